@@ -1,0 +1,105 @@
+import js from '@eslint/js';
+import importPlugin from 'eslint-plugin-import';
+import react from 'eslint-plugin-react';
+import reactHooks from 'eslint-plugin-react-hooks';
+import globals from 'globals';
+
+const tests = ['**/*.test.js'];
+
+const oneWayImports = [
+  { target: './rules', from: ['./server', './app'] },
+  { target: './server', from: './app' },
+  { target: './app', from: './server' },
+  {
+    target: ['./server/database', './server/http', './server/realtime'],
+    from: './server',
+    except: ['./database', './http', './realtime'],
+    message: 'The base layers know no subject.',
+  },
+  { target: './app/src/services', from: './app/src', except: ['./services', './utils'] },
+  {
+    target: ['./app/src/hooks', './app/src/context'],
+    from: ['./app/src/screens', './app/src/navigation'],
+  },
+  { target: './app/src/components', from: ['./app/src/screens', './app/src/navigation'] },
+];
+
+export default [
+  { ignores: ['web/', 'data/', 'demo-data/', 'test-results/', 'app/{android,ios,dist,.expo}/'] },
+  js.configs.recommended,
+  {
+    plugins: { import: importPlugin },
+    languageOptions: { ecmaVersion: 'latest', sourceType: 'module' },
+    settings: { 'import/ignore': ['node_modules'] },
+    rules: {
+      eqeqeq: ['error', 'always', { null: 'ignore' }],
+      'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+      'prefer-const': 'error',
+      'import/named': 'error',
+      'import/no-duplicates': 'error',
+    },
+  },
+  {
+    ignores: tests,
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': ['error', { zones: oneWayImports }],
+    },
+  },
+  {
+    ignores: ['app/src/**', 'rules/**'],
+    languageOptions: { globals: globals.node },
+  },
+  {
+    files: ['e2e/**', 'bench/**'],
+    languageOptions: { globals: globals.browser },
+  },
+  {
+    files: ['server/**', 'rules/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'NewExpression[callee.name="Date"][arguments.length=0]',
+          message: 'The one clock is Date.now().',
+        },
+      ],
+    },
+  },
+  {
+    files: ['rules/**'],
+    ignores: tests,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { object: 'Date', property: 'now', message: 'A rule takes the time as an argument.' },
+      ],
+    },
+  },
+  {
+    files: ['app/**'],
+    plugins: { react, 'react-hooks': reactHooks },
+    languageOptions: {
+      parserOptions: { ecmaFeatures: { jsx: true } },
+      globals: {
+        ...globals.browser,
+        __DEV__: 'readonly',
+        process: 'readonly',
+        require: 'readonly',
+      },
+    },
+    settings: { react: { version: 'detect' } },
+    rules: {
+      ...react.configs.recommended.rules,
+      ...react.configs['jsx-runtime'].rules,
+      ...reactHooks.configs.recommended.rules,
+      'react/prop-types': 'off',
+      'react/no-unescaped-entities': 'off',
+      'react-hooks/exhaustive-deps': 'error',
+    },
+  },
+  {
+    files: ['app/**/*.test.js', 'app/testing/**'],
+    languageOptions: { globals: globals.jest },
+  },
+];
