@@ -1,0 +1,56 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+import { installIfNeeded } from './install.js';
+import { suites } from './testing/suites.js';
+
+// npm test [SUITE...] [PART OF A TEST FILE'S PATH...]
+
+const isSuite = word => Object.hasOwn(suites, word);
+const given = process.argv.slice(2);
+const words = given.filter(word => !isSuite(word));
+if (words.length > 0 && !given.some(isSuite)) {
+  console.error(`Name a suite first: ${Object.keys(suites).join(', ')}.`);
+  process.exit(2);
+}
+const chosen = given.length > 0 ? given.filter(isSuite) : Object.keys(suites);
+
+// Lets the exit handlers remove what was started.
+for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => process.exit(1));
+
+await installIfNeeded();
+const reports = mkdtempSync(path.join(os.tmpdir(), 'test-reports-'));
+process.once('exit', () => rmSync(reports, { recursive: true }));
+
+const summary = [];
+const results = [];
+let failed = false;
+for (const name of chosen) {
+  const { run, needs } = suites[name];
+  if (needs && !needs.found()) {
+    results.push({ name: `the ${name} suite`, skip: `install ${needs.install}` });
+    continue;
+  }
+  console.log(`\n=== ${name} ===`);
+  const startedAt = performance.now();
+  const outcome = await run(path.join(reports, `${name}.json`), words);
+  const seconds = Math.round((performance.now() - startedAt) / 1000);
+  summary.push(`${outcome.passed ? 'passed ' : 'FAILED '} ${name} (${seconds} s)`);
+  results.push(...outcome.results);
+  failed ||= !outcome.passed;
+}
+
+// A test that suits only one of the two databases has not been skipped if it ran on that one.
+const ran = new Set(results.filter(({ skip }) => !skip).map(({ name }) => name));
+const skips = results.filter(({ name }) => !ran.has(name));
+const skipLines = skips.map(
+  ({ name, skip }) => `skipped ${name}${skip === true ? '' : `: ${skip}`}`,
+);
+console.log(['', ...summary, ...new Set(skipLines)].join('\n'));
+
+// The samples in ../shared are no part of the repository, so CI may lack them.
+if (process.env.CI === 'true' && skips.some(({ skip }) => !String(skip).includes('shared'))) {
+  console.error('Under CI=true a skip is a failure.');
+  failed = true;
+}
+process.exitCode = failed ? 1 : 0;

@@ -1,0 +1,89 @@
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+import { findPostgres, startCluster } from '../postgres-cluster.js';
+import { findProgram, root, run } from '../run.js';
+
+// Each suite's `run` takes a file for its runner's report and the words that narrow it to some
+// test files. It gives `{ passed, results }`, where a result is `{ name, skip }`.
+
+const readReport = file => (existsSync(file) ? JSON.parse(readFileSync(file)) : null);
+
+function testFiles(folder, words) {
+  return readdirSync(path.join(root, folder), { recursive: true })
+    .map(name => path.join(folder, name))
+    .filter(file => file.endsWith('.test.js'))
+    .filter(file => words.length === 0 || words.some(word => file.includes(word)))
+    .sort();
+}
+
+async function runNodeTests(files, report, env) {
+  if (files.length === 0) return { passed: true, results: [] };
+  const flags = [
+    '--test',
+    '--test-timeout=600000',
+    `--test-concurrency=${Math.min(os.availableParallelism(), 4)}`,
+    '--test-reporter=spec',
+    '--test-reporter-destination=stdout',
+    '--test-reporter=./scripts/testing/results-reporter.js',
+    `--test-reporter-destination=${report}`,
+  ];
+  const passed = await run(process.execPath, [...flags, ...files], env);
+  return { passed, results: readReport(report) ?? [] };
+}
+
+const onEmbedded = folder => (report, words) =>
+  runNodeTests(testFiles(folder, words), report, { TEST_DATABASE_URL: undefined });
+
+async function serverOnPostgres(report, words) {
+  const files = testFiles('server', words).filter(file => !file.includes('embedded'));
+  const cluster = await startCluster({ fsync: 'off' });
+  return runNodeTests(files, report, { TEST_DATABASE_URL: cluster.url }).finally(cluster.stop);
+}
+
+async function app(report, words) {
+  const flags = ['--json', `--outputFile=${report}`];
+  const passed = await run('npm', ['test', '-w', 'app', '--', ...flags, ...words]);
+  const results = (readReport(report)?.testResults ?? [])
+    .flatMap(file => file.assertionResults)
+    .map(({ fullName, status }) => ({ name: fullName, skip: status === 'pending' }));
+  return { passed, results };
+}
+
+const specsIn = suite => [...(suite.specs ?? []), ...(suite.suites ?? []).flatMap(specsIn)];
+
+async function browser(report, words) {
+  const passed =
+    (await run(process.execPath, ['scripts/get-ready.js'])) &&
+    (await run('npx', ['playwright', 'test', '--reporter=list,json', ...words], {
+      PLAYWRIGHT_JSON_OUTPUT_NAME: report,
+    }));
+  const results = specsIn(readReport(report) ?? {}).flatMap(({ title, tests }) =>
+    tests.map(({ status, annotations }) => ({
+      name: title,
+      skip:
+        status === 'skipped' &&
+        (annotations.find(({ type }) => type === 'skip')?.description ?? true),
+    })),
+  );
+  return { passed, results };
+}
+
+const postgres = {
+  found: findPostgres,
+  install: 'PostgreSQL 15 or newer (apt install postgresql)',
+};
+const chromium = {
+  found: () => findProgram('chromium'),
+  install: 'Chromium (apt install chromium)',
+};
+
+export const suites = {
+  rules: { run: onEmbedded('rules') },
+  embedded: { run: onEmbedded('server') },
+  postgres: { run: serverOnPostgres, needs: postgres },
+  system: { run: onEmbedded('test') },
+  app: { run: app },
+  build: { run: async () => ({ passed: await run('npm', ['run', 'build']), results: [] }) },
+  browser: { run: browser, needs: chromium },
+};
