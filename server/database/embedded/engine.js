@@ -11,6 +11,9 @@ const SETTINGS = {
   fsync: 'on',
   // Emscripten's fdatasync does nothing.
   wal_sync_method: 'fsync',
+  // With every change and its page in the log, a copy taken mid-write can be made whole.
+  wal_level: 'replica',
+  full_page_writes: 'on',
   min_wal_size: '32MB',
   max_wal_size: '64MB',
   timezone: 'UTC',

@@ -93,6 +93,6 @@ export async function openEmbedded({ folder: givenFolder, log }) {
     unlock();
     throw error;
   });
-  const upkeep = startUpkeep(query, log);
+  const upkeep = startUpkeep({ folder, query, log });
   return { connect, query, end: () => (ending ??= close()) };
 }
