@@ -1,0 +1,31 @@
+import { daysBetween } from './calendar.js';
+
+const ADULT_YEARS = 18;
+
+function wholeMonths(dateOfBirth, today) {
+  const [birthYear, birthMonth, birthDay] = dateOfBirth.split('-').map(Number);
+  const [year, month, day] = today.split('-').map(Number);
+  return (year - birthYear) * 12 + (month - birthMonth) - (day < birthDay ? 1 : 0);
+}
+
+const count = (amount, unit) => `${amount} ${unit}${amount === 1 ? '' : 's'}`;
+
+// As a pediatrician says it: days for a newborn, then weeks, months until two, then years.
+export function ageInWords(dateOfBirth, today) {
+  const days = daysBetween(dateOfBirth, today);
+  if (days <= 0) return 'Newborn';
+  if (days < 28) return count(days, 'day');
+  const months = wholeMonths(dateOfBirth, today);
+  if (months < 2) return count(Math.floor(days / 7), 'week');
+  if (months < 24) return count(months, 'month');
+  return count(Math.floor(months / 12), 'year');
+}
+
+// `today` is the latest date that any of the practice's clinics has reached.
+export function birthDateProblem(dateOfBirth, today) {
+  if (dateOfBirth > today) return 'The date of birth cannot be in the future.';
+  if (wholeMonths(dateOfBirth, today) >= ADULT_YEARS * 12) {
+    return `The practice sees children under ${ADULT_YEARS}. Check the year.`;
+  }
+  return null;
+}

@@ -1,0 +1,7 @@
+// Sizes and counts that both the app and the server hold input to.
+export const MAX_NAME_LENGTH = 120;
+export const MIN_PASSWORD_LENGTH = 8;
+export const MAX_PASSWORD_LENGTH = 200;
+export const MAX_CHILDREN = 100;
+export const MAX_ALLERGIES = 50;
+export const MAX_PAGE_SIZE = 200;

@@ -1,0 +1,58 @@
+// Who may see what is decided here and nowhere else.
+import { sql } from 'kysely';
+import { forbidden, notFound } from '../http/refusal.js';
+
+const isOwn = (actor, thing) => actor.role === 'guardian' && thing.guardianId === actor.id;
+const isTheirDoctor = (actor, thing) => actor.role === 'doctor' && thing.doctorId === actor.id;
+const isTheirDesk = (actor, thing) => actor.role === 'staff' && thing.clinicId === actor.clinicId;
+
+// SQL conditions on a query of `children`.
+export const hasVisitWith = doctorId =>
+  sql`exists (select from appointments where child_id = children.id and doctor_id = ${doctorId})`;
+export const hasThreadWith = doctorId =>
+  sql`exists (select from conversations where child_id = children.id and doctor_id = ${doctorId})`;
+
+const CHILD_ACCESS = {
+  // The name, the birth date and the guardian's contact.
+  contact: (actor, child) => actor.role === 'staff' || CHILD_ACCESS.profile(actor, child),
+  profile: (actor, child) => isOwn(actor, child) || child.hasVisit || child.hasThread,
+  records: (actor, child) => isOwn(actor, child) || child.hasVisit,
+  book: (actor, child) => isOwn(actor, child) || actor.role === 'staff',
+  edit: isOwn,
+};
+
+export function checkChild(actor, child, need) {
+  if (!child || child.deletedAt) throw notFound('child');
+  if (!CHILD_ACCESS[need](actor, child)) throw forbidden();
+  return child;
+}
+
+// `lock` holds the child's row until the transaction ends.
+export async function requireChild(db, actor, childId, need, { lock = false } = {}) {
+  const child = await db
+    .selectFrom('children')
+    .selectAll()
+    .$if(actor.role === 'doctor', query =>
+      query.select([
+        hasVisitWith(actor.id).as('hasVisit'),
+        hasThreadWith(actor.id).as('hasThread'),
+      ]),
+    )
+    .where('id', '=', childId)
+    .$if(lock, query => query.forNoKeyUpdate())
+    .executeTakeFirst();
+  return checkChild(actor, child, need);
+}
+
+// A visit or a thread belongs to its family, its doctor and, if it names a clinic, that desk.
+// A thread with a doctor names no clinic.
+export function checkParty(actor, thing) {
+  if (isOwn(actor, thing) || isTheirDoctor(actor, thing) || isTheirDesk(actor, thing)) return thing;
+  throw forbidden();
+}
+
+// A doctor's queue and hours are theirs and their desk's.
+export function checkWorksWith(actor, doctor) {
+  checkParty(actor, { doctorId: doctor.id, clinicId: doctor.clinicId });
+  return doctor;
+}

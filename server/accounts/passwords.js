@@ -1,0 +1,44 @@
+import { createHash } from 'node:crypto';
+import { Piscina } from 'piscina';
+import { tooMany } from '../http/rate-limits.js';
+
+const WRONG_PASSWORDS = { name: 'passwords', points: 10, seconds: 15 * 60 };
+
+export function createPasswords({ rateLimits, onStop }) {
+  const workers = new Piscina({
+    filename: new URL('./password-worker.js', import.meta.url).href,
+    minThreads: 0,
+    maxThreads: 2,
+    idleTimeout: 30_000,
+    execArgv: [],
+  });
+  onStop(() => workers.destroy());
+  const wrongPasswords = rateLimits.exact(WRONG_PASSWORDS);
+  const keyOf = email => createHash('sha256').update(email).digest('hex');
+  const lockedOut = ({ msBeforeNext }) => tooMany(msBeforeNext, 'wrong passwords');
+
+  async function refuseIfLockedOut(key) {
+    const tally = await wrongPasswords.get(key);
+    if (tally?.remainingPoints === 0) throw lockedOut(tally);
+  }
+
+  return {
+    hash: password => workers.run(password, { name: 'hash' }),
+
+    // The tally is read again after the check, so guesses sent all at once count too.
+    async matches({ email, password, passwordHash }) {
+      const key = keyOf(email);
+      await refuseIfLockedOut(key);
+      if (await workers.run({ password, passwordHash }, { name: 'matches' })) {
+        await refuseIfLockedOut(key);
+        return true;
+      }
+      await wrongPasswords.consume(key).catch(outcome => {
+        throw outcome instanceof Error ? outcome : lockedOut(outcome);
+      });
+      return false;
+    },
+
+    forgetWrongTries: email => wrongPasswords.delete(keyOf(email)),
+  };
+}

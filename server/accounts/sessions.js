@@ -1,0 +1,74 @@
+import jwt from 'jsonwebtoken';
+import { sql } from 'kysely';
+import { DAY, HOUR } from '../../rules/calendar.js';
+import { batched } from '../database/batched.js';
+import { signedOut } from '../http/refusal.js';
+import { toSession } from '../realtime/audiences.js';
+
+export const UNUSED_SESSION_LIFE = 30 * DAY;
+const AUDIENCE = 'session';
+
+export function createSessions({ db, sockets }, signingKey) {
+  const liveSession = batched(async sessionIds => {
+    const { rows } = await sql`
+      select s.id as session_id, s.last_used_at, u.id, u.role, u.clinic_id
+      from sessions s join users u on u.id = s.user_id
+      where s.id = any(${sessionIds}) and u.active and u.deleted_at is null`.execute(db);
+    return new Map(rows.map(row => [row.sessionId, row]));
+  });
+
+  async function actorOfSession(sessionId) {
+    const session = await liveSession(sessionId);
+    const now = Date.now();
+    if (!session || now - session.lastUsedAt > UNUSED_SESSION_LIFE) throw signedOut();
+    if (now - session.lastUsedAt > HOUR) {
+      session.lastUsedAt = new Date(now);
+      const { lastUsedAt } = session;
+      await db.updateTable('sessions').set({ lastUsedAt }).where('id', '=', sessionId).execute();
+    }
+    return { id: session.id, role: session.role, clinicId: session.clinicId, sessionId };
+  }
+
+  function sessionIdOf(token) {
+    try {
+      return jwt.verify(token, signingKey, { algorithms: ['HS256'], audience: AUDIENCE }).sid;
+    } catch {
+      throw signedOut();
+    }
+  }
+
+  return {
+    actorOfSession,
+    actorOf: async token => actorOfSession(sessionIdOf(token)),
+
+    async begin(user, userAgent) {
+      const now = new Date(Date.now());
+      const { id } = await db
+        .insertInto('sessions')
+        .values({
+          userId: user.id,
+          userAgent: userAgent?.slice(0, 300),
+          createdAt: now,
+          lastUsedAt: now,
+        })
+        .returning('id')
+        .executeTakeFirstOrThrow();
+      return jwt.sign({ sid: id, role: user.role }, signingKey, {
+        subject: user.id,
+        audience: AUDIENCE,
+      });
+    },
+
+    // Gives the step that closes their sockets, to be called after the commit.
+    async end(trx, userId, { only, except } = {}) {
+      const ended = await trx
+        .deleteFrom('sessions')
+        .where('userId', '=', userId)
+        .$if(Boolean(only), query => query.where('id', '=', only))
+        .$if(Boolean(except), query => query.where('id', '<>', except))
+        .returning('id')
+        .execute();
+      return () => sockets.signOut(ended.map(({ id }) => toSession(id)));
+    },
+  };
+}

@@ -1,0 +1,65 @@
+import { signIn, signUp } from '../../rules/schemas/accounts.js';
+import { audit } from '../access/audit.js';
+import { Refusal } from '../http/refusal.js';
+import { PUBLIC, SIGNED_IN } from '../http/roles.js';
+import { readPhone } from './phone.js';
+import { findUserByEmail, insertUser, userView } from './users.js';
+
+export const signedIn = async ({ sessions }, user, request) => ({
+  token: await sessions.begin(user, request.headers['user-agent']),
+  user: userView(user),
+});
+
+export const signInRoutes = [
+  {
+    method: 'POST',
+    path: '/auth/signup',
+    summary: 'Make a guardian account and sign in',
+    roles: PUBLIC,
+    body: signUp,
+    status: 201,
+    async handle(context, { body: { fullName, email, password, phone }, request }) {
+      const columns = {
+        role: 'guardian',
+        fullName,
+        email,
+        phone: readPhone(phone, context.settings),
+        passwordHash: await context.passwords.hash(password),
+      };
+      const user = await context.db.transaction().execute(async trx => {
+        const created = await insertUser(trx, columns);
+        await audit(trx, created, 'account.created', { subjectId: created.id });
+        return created;
+      });
+      return signedIn(context, user, request);
+    },
+  },
+  {
+    method: 'POST',
+    path: '/auth/login',
+    summary: 'Sign in by password',
+    roles: PUBLIC,
+    body: signIn,
+    async handle(context, { body, request }) {
+      const user = await findUserByEmail(context.db, body.email);
+      if (!(await context.passwords.matches({ ...body, passwordHash: user?.passwordHash }))) {
+        throw new Refusal('unauthorized', 'The e-mail address or the password is wrong.');
+      }
+      if (!user.active) {
+        throw new Refusal('unauthorized', 'This account is switched off. Ask the practice.');
+      }
+      return signedIn(context, user, request);
+    },
+  },
+  {
+    method: 'POST',
+    path: '/auth/logout',
+    summary: 'End this token',
+    roles: SIGNED_IN,
+    status: 204,
+    async handle({ db, sessions }, { actor }) {
+      const closeSockets = await sessions.end(db, actor.id, { only: actor.sessionId });
+      closeSockets();
+    },
+  },
+];

@@ -1,0 +1,48 @@
+import { nameColumns } from '../database/search.js';
+import { Refusal } from '../http/refusal.js';
+
+export const userView = user => ({
+  id: user.id,
+  role: user.role,
+  fullName: user.fullName,
+  email: user.email,
+  emailProven: Boolean(user.emailProvenAt),
+  phone: user.phone,
+  secondPhone: user.secondPhone,
+  clinicId: user.clinicId,
+  specialty: user.specialty,
+  consultTypes: user.consultTypes,
+  active: user.active,
+  createdAt: user.createdAt,
+});
+
+const liveUsers = db => db.selectFrom('users').selectAll().where('deletedAt', 'is', null);
+
+export const findUser = (db, id) => liveUsers(db).where('id', '=', id).executeTakeFirst();
+
+export const findUserByEmail = (db, email) =>
+  liveUsers(db).where('email', '=', email).executeTakeFirst();
+
+function explainTakenEmail(error) {
+  if (error.constraint !== 'users_email') throw error;
+  const message = 'This e-mail address already has an account.';
+  throw new Refusal('email_taken', message, { fields: { email: message } });
+}
+
+export const insertUser = (db, { fullName, ...columns }) =>
+  db
+    .insertInto('users')
+    .values({ ...columns, ...nameColumns(fullName), createdAt: new Date(Date.now()) })
+    .returningAll()
+    .executeTakeFirstOrThrow()
+    .catch(explainTakenEmail);
+
+// Columns that are undefined stay as they are.
+export const updateUser = (db, id, { fullName, ...columns }) =>
+  db
+    .updateTable('users')
+    .set({ id, ...columns, ...nameColumns(fullName) })
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow()
+    .catch(explainTakenEmail);

@@ -1,0 +1,22 @@
+import { audit } from '../access/audit.js';
+import { toDesk, toUser } from '../realtime/audiences.js';
+
+// Every change to a visit passes through here, in its transaction. `action` reads like "booked" or
+// "cancelled"; `actor` is null when the clock made the change. `before` is the row before a move.
+// Gives the step that tells the open apps, to be called after the commit.
+export async function recordChange(context, trx, { actor, action, appointment, before }) {
+  const { id, childId, guardianId } = appointment;
+  await audit(trx, actor, `appointment.${action}`, { childId, subjectId: id });
+  return () => {
+    const places = before ? [before, appointment] : [appointment];
+    const workers = places.flatMap(({ doctorId, clinicId }) => [
+      toUser(doctorId),
+      toDesk(clinicId),
+    ]);
+    context.sockets.send([toUser(guardianId), ...workers], {
+      type: 'stale',
+      keys: [['appointments']],
+    });
+    for (const { doctorId, date } of places) context.events.emit('day.changed', { doctorId, date });
+  };
+}

@@ -1,0 +1,65 @@
+import { checkParty } from '../access/access.js';
+import { notFound } from '../http/refusal.js';
+
+// Visits, as `a`, with the people and the place that every screen shows beside them.
+export const selectAppointments = db =>
+  db
+    .selectFrom('appointments as a')
+    .innerJoin('children as child', 'child.id', 'a.childId')
+    .innerJoin('users as guardian', 'guardian.id', 'a.guardianId')
+    .innerJoin('users as doctor', 'doctor.id', 'a.doctorId')
+    .innerJoin('clinics as clinic', 'clinic.id', 'a.clinicId')
+    .selectAll('a')
+    .select([
+      'child.fullName as childName',
+      'child.dateOfBirth',
+      'guardian.fullName as guardianName',
+      'guardian.phone as guardianPhone',
+      'guardian.secondPhone as guardianSecondPhone',
+      'doctor.fullName as doctorName',
+      'doctor.specialty',
+      'clinic.name as clinicName',
+      'clinic.timezone',
+      'clinic.phone as clinicPhone',
+      'clinic.address as clinicAddress',
+    ])
+    .where('child.deletedAt', 'is', null);
+
+export const appointmentView = row => ({
+  id: row.id,
+  childId: row.childId,
+  doctorId: row.doctorId,
+  bookedBy: row.bookedBy,
+  type: row.type,
+  scheduled: row.scheduled,
+  date: row.date,
+  startsAt: row.startsAt,
+  endsAt: row.endsAt,
+  reason: row.reason,
+  status: row.status,
+  roomName: row.roomName,
+  roomOpen: row.status === 'in_consult' && row.type !== 'clinic',
+  cancelledAt: row.cancelledAt,
+  queue: null,
+  child: { id: row.childId, fullName: row.childName, dateOfBirth: row.dateOfBirth },
+  guardian: {
+    id: row.guardianId,
+    fullName: row.guardianName,
+    phone: row.guardianPhone,
+    secondPhone: row.guardianSecondPhone,
+  },
+  doctor: { id: row.doctorId, fullName: row.doctorName, specialty: row.specialty },
+  clinic: {
+    id: row.clinicId,
+    name: row.clinicName,
+    timezone: row.timezone,
+    phone: row.clinicPhone,
+    address: row.clinicAddress,
+  },
+});
+
+export async function requireAppointment(db, actor, appointmentId) {
+  const row = await selectAppointments(db).where('a.id', '=', appointmentId).executeTakeFirst();
+  if (!row) throw notFound('visit');
+  return checkParty(actor, row);
+}

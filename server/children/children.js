@@ -1,0 +1,94 @@
+import { birthDateProblem } from '../../rules/age.js';
+import { dateIn } from '../../rules/calendar.js';
+import { MAX_CHILDREN } from '../../rules/limits.js';
+import { requireChild } from '../access/access.js';
+import { audit } from '../access/audit.js';
+import { selectDoctors } from '../clinics/doctors.js';
+import { nameColumns } from '../database/search.js';
+import { forbidden, invalid, notFound, Refusal } from '../http/refusal.js';
+
+export function childView(actor, child) {
+  const { id, guardianId, fullName, dateOfBirth, primaryDoctorId } = child;
+  const forDesk = { id, guardianId, fullName, dateOfBirth };
+  if (actor.role === 'staff') return forDesk;
+  const { sex, bloodGroup, allergies, noKnownAllergies, photoKey } = child;
+  return { ...forDesk, sex, bloodGroup, allergies, noKnownAllergies, primaryDoctorId, photoKey };
+}
+
+async function checkBirthDate(db, dateOfBirth) {
+  const clinics = await db.selectFrom('clinics').select('timezone').distinct().execute();
+  const zones = clinics.length > 0 ? clinics.map(clinic => clinic.timezone) : ['UTC'];
+  const dates = zones.map(zone => dateIn(zone, Date.now()));
+  const problem = birthDateProblem(dateOfBirth, dates.sort().at(-1));
+  if (problem) throw invalid({ dateOfBirth: problem });
+}
+
+async function checkPrimaryDoctor(db, doctorId) {
+  const doctor = await selectDoctors(db).where('users.id', '=', doctorId).executeTakeFirst();
+  if (!doctor?.active) throw invalid({ primaryDoctorId: "Choose one of the practice's doctors." });
+}
+
+// Only what changes is checked, so an 18-year-old's allergies stay editable.
+async function checkedColumns(db, { fullName, ...fields }, before = {}) {
+  const changes = name => fields[name] && fields[name] !== before[name];
+  if (changes('dateOfBirth')) await checkBirthDate(db, fields.dateOfBirth);
+  if (changes('primaryDoctorId')) await checkPrimaryDoctor(db, fields.primaryDoctorId);
+  const hasAllergies = (fields.allergies ?? before.allergies)?.length > 0;
+  return { ...fields, ...nameColumns(fullName), ...(hasAllergies && { noKnownAllergies: false }) };
+}
+
+export function guardianIdFor(actor, guardianId) {
+  if (actor.role === 'staff') {
+    if (!guardianId) throw invalid({ guardianId: 'Choose the family.' });
+    return guardianId;
+  }
+  if (guardianId && guardianId !== actor.id) throw forbidden();
+  return actor.id;
+}
+
+export const childrenOf = (db, guardianId) =>
+  db
+    .selectFrom('children')
+    .selectAll()
+    .where('guardianId', '=', guardianId)
+    .where('deletedAt', 'is', null)
+    .orderBy('dateOfBirth')
+    .orderBy('fullName')
+    .execute();
+
+export const addChild = (db, actor, { guardianId: givenGuardianId, ...fields }) =>
+  db.transaction().execute(async trx => {
+    const guardianId = guardianIdFor(actor, givenGuardianId);
+    const guardian = await trx
+      .selectFrom('users')
+      .select('id')
+      .where(eb => eb.and({ id: guardianId, role: 'guardian' }))
+      .where('deletedAt', 'is', null)
+      .forNoKeyUpdate()
+      .executeTakeFirst();
+    if (!guardian) throw notFound('family');
+    if ((await childrenOf(trx, guardianId)).length >= MAX_CHILDREN) {
+      throw new Refusal('limit_reached', `An account holds at most ${MAX_CHILDREN} children.`);
+    }
+    const columns = await checkedColumns(trx, fields);
+    const child = await trx
+      .insertInto('children')
+      .values({ ...columns, guardianId, createdAt: new Date(Date.now()) })
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    await audit(trx, actor, 'child.added', { childId: child.id });
+    return child;
+  });
+
+export const changeChild = (db, actor, childId, fields) =>
+  db.transaction().execute(async trx => {
+    const before = await requireChild(trx, actor, childId, 'edit', { lock: true });
+    const columns = await checkedColumns(trx, fields, before);
+    await audit(trx, actor, 'child.changed', { childId, detail: { fields: Object.keys(fields) } });
+    return trx
+      .updateTable('children')
+      .set({ id: childId, ...columns })
+      .where('id', '=', childId)
+      .returningAll()
+      .executeTakeFirstOrThrow();
+  });

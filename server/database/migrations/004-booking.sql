@@ -1,0 +1,51 @@
+create table availability (
+  id uuid primary key default gen_random_uuid(),
+  doctor_id uuid not null references users,
+  weekday smallint not null check (weekday between 0 and 6),
+  -- Clinic time, as HH:MM.
+  start text not null,
+  "end" text not null,
+  slot_minutes smallint not null check (slot_minutes between 10 and 60)
+);
+create index availability_doctor on availability (doctor_id);
+
+create table blocked_dates (
+  id uuid primary key default gen_random_uuid(),
+  doctor_id uuid not null references users,
+  date date not null,
+  reason text,
+  unique (doctor_id, date)
+);
+
+create table appointments (
+  id uuid primary key default gen_random_uuid(),
+  child_id uuid not null references children,
+  guardian_id uuid not null references users,
+  doctor_id uuid not null references users,
+  clinic_id uuid not null references clinics,
+  booked_by uuid not null references users,
+  client_id uuid,
+  type text not null check (type in ('clinic', 'remote', 'video')),
+  -- False for a walk-in or a consult started from a conversation, which takes no slot.
+  scheduled boolean not null default true,
+  -- The day in the clinic's time zone.
+  date date not null,
+  starts_at timestamptz not null,
+  ends_at timestamptz not null,
+  reason text not null default '',
+  status text not null check (
+    status in ('booked', 'checked_in', 'waiting', 'in_consult', 'completed', 'cancelled', 'no_show')
+  ),
+  room_name text,
+  created_at timestamptz not null,
+  cancelled_at timestamptz,
+  cancelled_by uuid references users,
+  constraint appointments_no_overlap exclude using gist (
+    doctor_id with =, tstzrange(starts_at, ends_at) with &&
+  ) where (scheduled and status <> 'cancelled')
+);
+create index appointments_doctor_day on appointments (doctor_id, date);
+create index appointments_child on appointments (child_id, doctor_id);
+create index appointments_guardian on appointments (guardian_id, starts_at, id);
+create unique index appointments_once on appointments (booked_by, client_id)
+  where client_id is not null;

@@ -1,0 +1,38 @@
+const STATUS_OF_CODE = {
+  invalid: 400,
+  not_a_slot: 400,
+  unauthorized: 401,
+  needs_birth_date: 401,
+  forbidden: 403,
+  staff_only: 403,
+  not_found: 404,
+  slot_taken: 409,
+  limit_reached: 409,
+  child_busy: 409,
+  wrong_status: 409,
+  too_early: 409,
+  room_closed: 409,
+  has_appointments: 409,
+  email_taken: 409,
+  too_large: 413,
+  unsupported_type: 413,
+  rate_limited: 429,
+  internal: 500,
+  unavailable: 503,
+};
+
+// An answer of "no", with a message that is fit to show a parent.
+export class Refusal extends Error {
+  constructor(code, message, { fields, retryAfterSeconds } = {}) {
+    super(message);
+    Object.assign(this, { code, fields, retryAfterSeconds, status: STATUS_OF_CODE[code] });
+  }
+}
+
+export const invalid = fields => new Refusal('invalid', Object.values(fields)[0], { fields });
+
+export const forbidden = () => new Refusal('forbidden', 'You do not have access to this.');
+
+export const notFound = thing => new Refusal('not_found', `This ${thing} could not be found.`);
+
+export const signedOut = () => new Refusal('unauthorized', 'Please sign in again.');

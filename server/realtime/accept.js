@@ -1,0 +1,45 @@
+import { WebSocketServer } from 'ws';
+import { connectionHandler } from './connection.js';
+import { SIGNED_OUT, writeFrame } from './sockets.js';
+
+const MAX_FRAME_BYTES = 64 * 1024;
+const HEARTBEAT_MS = 30_000;
+const GOING_AWAY = 1001;
+
+export function acceptSockets(httpServer, context, frames) {
+  const server = new WebSocketServer({ noServer: true, path: '/ws', maxPayload: MAX_FRAME_BYTES });
+  const converse = connectionHandler(context, frames);
+  const unanswered = new WeakSet();
+
+  httpServer.on('upgrade', (request, stream, head) =>
+    server.handleUpgrade(request, stream, head, socket => {
+      socket.on('pong', () => unanswered.delete(socket));
+      converse(socket);
+    }),
+  );
+
+  const heartbeat = setInterval(() => {
+    for (const socket of server.clients) {
+      if (unanswered.has(socket)) socket.terminate();
+      else socket.ping();
+      unanswered.add(socket);
+    }
+  }, HEARTBEAT_MS).unref();
+
+  // Among the missed events may be a sign-out.
+  context.events.on('missed', () => {
+    for (const socket of server.clients) {
+      if (!socket.actor) continue;
+      context.sessions.actorOfSession(socket.actor.sessionId).then(
+        () => writeFrame(socket, JSON.stringify({ type: 'resync' })),
+        error => socket.close(error.code === 'unauthorized' ? SIGNED_OUT : GOING_AWAY),
+      );
+    }
+  });
+
+  return () => {
+    clearInterval(heartbeat);
+    for (const socket of server.clients) socket.close(GOING_AWAY);
+    server.close();
+  };
+}

@@ -1,0 +1,78 @@
+import { refusalFor } from '../http/failures.js';
+import { parseInput } from '../http/input.js';
+import { forbidden, invalid, signedOut } from '../http/refusal.js';
+import { SIGNED_OUT, writeFrame } from './sockets.js';
+
+const AUTH_DEADLINE_MS = 10_000;
+const MAX_WAITING_FRAMES = 64;
+const TRY_AGAIN_LATER = 1013;
+
+function readFrame(data) {
+  try {
+    return JSON.parse(data) ?? {};
+  } catch {
+    return {};
+  }
+}
+
+// One socket's conversation: `auth` first, then its frames one at a time, in the order sent.
+export function connectionHandler(context, frames) {
+  const { log, rateLimits, sessions, sockets } = context;
+  const definitions = new Map(frames.map(definition => [definition.type, definition]));
+  const spend = rateLimits.perTime({ name: 'messages', points: 3000, seconds: 60 });
+
+  return socket => {
+    const reply = frame => writeFrame(socket, JSON.stringify(frame));
+    const deadline = setTimeout(() => socket.close(TRY_AGAIN_LATER), AUTH_DEADLINE_MS);
+    let turn = Promise.resolve();
+    let waiting = 0;
+
+    async function signIn(frame) {
+      if (frame.type !== 'auth') throw signedOut();
+      const actor = await sessions.actorOf(frame.token);
+      if (socket.readyState !== socket.OPEN) return;
+      clearTimeout(deadline);
+      socket.actor = actor;
+      sockets.add(socket, actor);
+      reply({ type: 'ready', now: Date.now() });
+    }
+
+    async function dispatch(frame) {
+      await spend(socket.actor.id);
+      if (frame.type === 'ping') return reply({ type: 'pong' });
+      const definition = definitions.get(frame.type);
+      if (!definition) throw invalid({ type: 'Send a JSON object with a known type.' });
+      const actor = await sessions.actorOfSession(socket.actor.sessionId);
+      if (!definition.roles.includes(actor.role)) throw forbidden();
+      await definition.handle(context, {
+        actor,
+        frame: parseInput(definition.schema, frame),
+        reply,
+      });
+    }
+
+    async function receive(frame) {
+      if (socket.readyState !== socket.OPEN) return;
+      try {
+        await (socket.actor ? dispatch(frame) : signIn(frame));
+      } catch (error) {
+        const { code, message } = refusalFor(error, log, 'socket');
+        if (code === 'unauthorized') return socket.close(SIGNED_OUT);
+        if (!socket.actor) return socket.close(TRY_AGAIN_LATER);
+        const clientId = typeof frame.clientId === 'string' ? frame.clientId : undefined;
+        reply({ type: 'error', clientId, code, message });
+      }
+    }
+
+    socket.on('message', data => {
+      if (++waiting >= MAX_WAITING_FRAMES) socket.pause();
+      turn = turn.then(async () => {
+        await receive(readFrame(data));
+        if (--waiting === 0) socket.resume();
+      });
+    });
+    // ws closes the socket itself after a broken or oversized frame.
+    socket.on('error', () => {});
+    socket.once('close', () => clearTimeout(deadline));
+  };
+}

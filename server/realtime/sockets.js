@@ -1,0 +1,54 @@
+import { EventEmitter } from 'node:events';
+import { audiencesOf } from './audiences.js';
+
+export const SIGNED_OUT = 4401;
+const MAX_UNREAD_BYTES = 1024 * 1024;
+
+export function writeFrame(socket, text) {
+  // A client that does not read is dropped; it refetches when it comes back.
+  if (socket.bufferedAmount > MAX_UNREAD_BYTES) socket.terminate();
+  else socket.send(text);
+}
+
+// The signed-in sockets of this server, by audience.
+export function createSockets(events) {
+  const members = new Map();
+  const presence = new EventEmitter();
+  const socketsOf = audiences =>
+    new Set(audiences.flatMap(audience => [...(members.get(audience) ?? [])]));
+
+  function add(socket, actor) {
+    const audiences = audiencesOf(actor);
+    for (const audience of audiences) {
+      members.set(audience, (members.get(audience) ?? new Set()).add(socket));
+    }
+    presence.emit('opened', actor);
+    socket.once('close', () => {
+      for (const audience of audiences) {
+        members.get(audience).delete(socket);
+        if (members.get(audience).size === 0) members.delete(audience);
+      }
+      presence.emit('closed', actor);
+    });
+  }
+
+  function sendHere(audiences, frame) {
+    const sockets = socketsOf(audiences);
+    if (sockets.size === 0) return;
+    const text = JSON.stringify(frame);
+    for (const socket of sockets) writeFrame(socket, text);
+  }
+
+  events.on('frame', ({ audiences, frame }) => sendHere(audiences, frame));
+  events.on('sign-out', audiences => socketsOf(audiences).forEach(s => s.close(SIGNED_OUT)));
+
+  return {
+    add,
+    presence,
+    sendHere,
+    isHere: audience => members.has(audience),
+    // These two reach the sockets of every server.
+    send: (audiences, frame) => events.emit('frame', { audiences, frame }),
+    signOut: audiences => events.emit('sign-out', audiences),
+  };
+}

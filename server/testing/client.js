@@ -1,0 +1,76 @@
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import WebSocket from 'ws';
+
+const PATIENCE_MS = 20_000;
+
+async function openSocket(url, token) {
+  const socket = new WebSocket(`${url.replace('http', 'ws')}/ws`);
+  const frames = [];
+  const taken = new Set();
+  socket.on('message', data => frames.push(JSON.parse(data)));
+  socket.on('error', () => {});
+  const closed = new Promise(resolve => socket.once('close', resolve));
+  const send = frame => socket.send(JSON.stringify(frame));
+
+  // The first frame of this type, past or future, that fits and that no earlier call took.
+  async function next(type, fits = () => true) {
+    const signal = AbortSignal.timeout(PATIENCE_MS);
+    for (;;) {
+      const frame = frames.find(seen => !taken.has(seen) && seen.type === type && fits(seen));
+      if (frame) {
+        taken.add(frame);
+        return frame;
+      }
+      await once(socket, 'message', { signal }).catch(() =>
+        assert.fail(`No fitting ${type} among ${JSON.stringify(frames)}`),
+      );
+    }
+  }
+
+  await once(socket, 'open');
+  if (token) {
+    send({ type: 'auth', token });
+    await next('ready');
+  }
+  return { socket, frames, closed, send, next, close: () => socket.close() };
+}
+
+// `get` and its kin give `{status, body, headers}`; under `ok` they insist on success and give the body.
+export function clientFor(url, token) {
+  async function request(method, path, body) {
+    const isJson = body !== undefined && !(body instanceof FormData);
+    const response = await fetch(url + path, {
+      method,
+      headers: {
+        ...(token && { authorization: `Bearer ${token}` }),
+        ...(isJson && { 'content-type': 'application/json' }),
+      },
+      body: isJson ? JSON.stringify(body) : body,
+    });
+    const { status, headers } = response;
+    const answersJson = headers.get('content-type')?.includes('json');
+    const answer = answersJson ? await response.json() : Buffer.from(await response.arrayBuffer());
+    return { status, headers, body: answer };
+  }
+
+  const client = { token, request, ok: {}, connect: () => openSocket(url, token) };
+  for (const method of ['get', 'post', 'put', 'patch', 'delete']) {
+    client[method] = (path, body) => request(method.toUpperCase(), path, body);
+    client.ok[method] = async (path, body) => {
+      const reply = await client[method](path, body);
+      assert.ok(reply.status < 300, `${method} ${path}: ${JSON.stringify(reply.body)}`);
+      return reply.body;
+    };
+  }
+  return client;
+}
+
+export function assertRefused(reply, status, code) {
+  assert.deepEqual(
+    [reply.status, reply.body.error?.code],
+    [status, code],
+    JSON.stringify(reply.body),
+  );
+  return reply.body.error;
+}
