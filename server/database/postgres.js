@@ -1,13 +1,7 @@
 import pg from 'pg';
+import { valueParsers } from './value-parsers.js';
 
-const { DATE, INT8, NUMERIC } = pg.types.builtins;
 const MAX_PREPARED_STATEMENTS = 500;
-
-// A date stays text: pg would turn it into local midnight, which is another day in some zones.
-const types = new pg.TypeOverrides();
-types.setTypeParser(DATE, String);
-types.setTypeParser(INT8, Number);
-types.setTypeParser(NUMERIC, Number);
 
 // Naming a statement lets each connection parse and plan it once.
 const statementNames = new Map();
@@ -19,7 +13,12 @@ function statementName(text) {
 }
 
 export function openPostgres(connectionString, log) {
-  const pool = new pg.Pool({ connectionString, types, max: 16, connectionTimeoutMillis: 5000 });
+  const pool = new pg.Pool({
+    connectionString,
+    types: valueParsers,
+    max: 16,
+    connectionTimeoutMillis: 5000,
+  });
   pool.on('error', error => log.warn({ err: error }, 'database connection lost'));
   // A connection that is in use reports its loss through the query that fails.
   pool.on('connect', client => client.on('error', () => {}));
