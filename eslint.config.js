@@ -22,6 +22,12 @@ const oneWayImports = [
     from: ['./app/src/screens', './app/src/navigation'],
   },
   { target: './app/src/components', from: ['./app/src/screens', './app/src/navigation'] },
+  {
+    target: ['./app/src/screens', './app/src/components', './app/src/navigation'],
+    from: './app/src/services',
+    message: 'A screen reaches a service through a hook.',
+  },
+  { target: './app/src/utils', from: './app/src', except: ['./utils'] },
 ];
 
 export default [

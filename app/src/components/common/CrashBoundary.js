@@ -1,0 +1,24 @@
+import { Component } from 'react';
+import { View } from 'react-native';
+import { restartApp } from '../../utils/restartApp';
+import { EmptyState } from './EmptyState';
+
+export class CrashBoundary extends Component {
+  state = { crashed: false };
+
+  static getDerivedStateFromError = () => ({ crashed: true });
+
+  render() {
+    if (!this.state.crashed) return this.props.children;
+    return (
+      <View role="alert" className="flex-1 justify-center bg-page">
+        <EmptyState
+          icon="error"
+          tone="bad"
+          message="This screen could not be shown. Check your connection and reload."
+          action={{ label: 'Reload', icon: 'refresh', onPress: restartApp }}
+        />
+      </View>
+    );
+  }
+}

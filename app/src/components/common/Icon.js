@@ -1,0 +1,29 @@
+import MaterialIcons from '@expo/vector-icons/MaterialIcons';
+import { View } from 'react-native';
+import { useAppearance } from '../../context/AppearanceContext';
+import { tones } from '../../theme/tones';
+
+// Write `name` out in full somewhere in the source: the web build keeps only the icons it finds.
+export function Icon({ name, size = 20, color = 'quiet' }) {
+  const { colors } = useAppearance();
+  return (
+    <View aria-hidden style={{ width: size, height: size }}>
+      <MaterialIcons
+        name={name}
+        size={size}
+        color={colors[color] ?? color}
+        style={{ lineHeight: size }}
+      />
+    </View>
+  );
+}
+
+export function IconCircle({ name, tone = 'brand', size = 44 }) {
+  return (
+    <View
+      className={`items-center justify-center rounded-full ${tones[tone].ground}`}
+      style={{ width: size, height: size }}>
+      <Icon name={name} size={Math.round(size / 2)} color={tones[tone].color} />
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+import { View } from 'react-native';
+import { twMerge } from 'tailwind-merge';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { tones } from '../../theme/tones';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+// `children` go under the message: a button, say, or a phone link.
+export function Notice({ tone = 'note', icon, title, message, className, children, ...props }) {
+  const look = tones[tone];
+  return (
+    <View className={twMerge('flex-row gap-2.5 rounded-lg p-3', look.ground, className)} {...props}>
+      <Icon name={icon ?? look.icon} color={look.color} />
+      <View className="flex-1 gap-1">
+        {title ? <Text className={`font-semibold text-sm ${look.text}`}>{title}</Text> : null}
+        {message ? <Text className={`text-sm ${look.text}`}>{message}</Text> : null}
+        {children}
+      </View>
+    </View>
+  );
+}
+
+export function ErrorNotice({ error, ...props }) {
+  useAnnouncement(error?.message);
+  return error ? <Notice role="alert" tone="bad" message={error.message} {...props} /> : null;
+}

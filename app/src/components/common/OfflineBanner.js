@@ -1,0 +1,28 @@
+import { View } from 'react-native';
+import { useOnline, useSocketStatus } from '../../hooks/useConnection';
+import { useDebounced } from '../../hooks/useDebounced';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const BRIEF_DROP_MS = 5000;
+
+// A weak signal often counts as a connection, so a server that stays out of reach shows too.
+export function OfflineBanner() {
+  const online = useOnline();
+  const connecting = useSocketStatus() === 'connecting';
+  const unreachable = useDebounced(connecting, BRIEF_DROP_MS, false) && connecting;
+  if (online && !unreachable) return null;
+
+  return (
+    <View
+      role="status"
+      aria-live="polite"
+      className="flex-row flex-wrap items-center justify-center gap-x-2 bg-caution-tint px-5 py-2">
+      <Icon name="cloud-off" size={16} color="caution" />
+      <Text variant="label" className="text-caution">
+        Offline
+      </Text>
+      <Text className="shrink text-sm text-caution">This may be out of date.</Text>
+    </View>
+  );
+}

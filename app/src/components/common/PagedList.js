@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { FlatList, View } from 'react-native';
+import { Button } from './Button';
+import { QueryState, usableData } from './QueryState';
+
+const byId = item => item.id;
+
+// The body of a <Screen scroll={false}>, for a usePagedQuery. `header` scrolls with the items.
+export function PagedList({ query, renderItem, header, empty, columns = 1, ...list }) {
+  const [refreshing, setRefreshing] = useState(false);
+
+  function refresh() {
+    if (query.isPaused) return;
+    setRefreshing(true);
+    query.refetch().finally(() => setRefreshing(false));
+  }
+
+  const more = query.hasNextPage ? (
+    <Button
+      variant="link"
+      label={query.isFetchNextPageError ? "Couldn't load more. Try again" : 'Show more'}
+      busy={query.isFetchingNextPage}
+      onPress={query.fetchNextPage}
+    />
+  ) : null;
+
+  return (
+    <FlatList
+      key={columns}
+      data={usableData(query) ?? []}
+      keyExtractor={byId}
+      numColumns={columns}
+      renderItem={({ item, index }) => (
+        <View className="px-1.5" style={{ width: `${100 / columns}%` }}>
+          {renderItem(item, index)}
+        </View>
+      )}
+      ListHeaderComponent={header ? <View className="gap-3 px-1.5">{header}</View> : null}
+      ListEmptyComponent={<QueryState query={query}>{() => empty}</QueryState>}
+      ListFooterComponent={more}
+      onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
+      refreshing={refreshing && !query.isPaused}
+      onRefresh={refresh}
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="gap-3 px-3.5 py-4"
+      {...list}
+    />
+  );
+}

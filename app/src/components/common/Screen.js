@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { twMerge } from 'tailwind-merge';
+import { useDeskWidth } from '../../hooks/useDeskWidth';
+import { OfflineBanner } from './OfflineBanner';
+import { ScreenHeader } from './ScreenHeader';
+
+// The frame of every screen. The body scrolls and spaces its children, unless `scroll` is false:
+// then it is a bare box for a list that scrolls by itself. Without a title there is no header.
+export function Screen({ wide, scroll = true, scrollRef, footer, className, children, ...header }) {
+  const insets = useSafeAreaInsets();
+  const isTab = useNavigation().getState()?.type === 'tab';
+  const aboveTabBar = !useDeskWidth() && isTab;
+  const column = `w-full self-center ${wide ? 'max-w-[1440px]' : 'max-w-[720px]'}`;
+  const bottom = aboveTabBar ? 0 : insets.bottom;
+
+  return (
+    <View
+      role="main"
+      className="flex-1 bg-page"
+      style={{ paddingLeft: insets.left, paddingRight: insets.right }}>
+      <View className={header.title ? 'bg-card' : ''} style={{ paddingTop: insets.top }}>
+        {header.title ? <ScreenHeader {...header} isTab={isTab} className={column} /> : null}
+      </View>
+      <OfflineBanner />
+      {/* The keyboard covers the home bar, so the room kept for that is given back. */}
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={{ flex: 1 }}>
+        {scroll ? (
+          <ScrollView
+            ref={scrollRef}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName="grow">
+            <View className={twMerge('grow gap-4 px-5 py-4', column, className)}>{children}</View>
+          </ScrollView>
+        ) : (
+          <View className={twMerge('flex-1', column, className)}>{children}</View>
+        )}
+        <View
+          className={footer ? 'border-t border-line bg-card' : ''}
+          style={{ paddingBottom: bottom }}>
+          {footer ? <View className={`gap-2 px-5 py-3 ${column}`}>{footer}</View> : null}
+        </View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}

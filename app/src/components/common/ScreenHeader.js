@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { useSession } from '../../context/SessionContext';
+import { Avatar } from './Avatar';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export function ScreenHeader({ title, subtitle, right, onBack, isTab, className }) {
+  const navigation = useNavigation();
+  const { user } = useSession();
+  const goBack = onBack ?? (!isTab && navigation.canGoBack() ? navigation.goBack : null);
+
+  return (
+    <View className={`min-h-[68px] flex-row items-center gap-2 px-5 py-2.5 ${className}`}>
+      {goBack ? (
+        <IconButton icon="arrow-back" label="Back" onPress={goBack} className="-ml-3" />
+      ) : null}
+      <View className="flex-1">
+        <Text variant="title" role="heading" aria-level={1} numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="quiet" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {right}
+      {isTab ? (
+        <Touchable
+          aria-label="Settings"
+          onPress={() => navigation.navigate('Settings')}
+          className="items-center justify-center rounded-full">
+          <Avatar name={user.fullName} />
+        </Touchable>
+      ) : null}
+    </View>
+  );
+}

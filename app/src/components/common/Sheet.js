@@ -1,0 +1,43 @@
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDeskWidth } from '../../hooks/useDeskWidth';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { ToastHost } from './ToastHost';
+
+// Sits at the bottom edge on a phone, and in the middle at desk width.
+export function Sheet({ visible = true, title, onClose, footer, children }) {
+  const insets = useSafeAreaInsets();
+  const centred = useDeskWidth();
+  if (!visible) return null;
+
+  return (
+    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <View
+          className={`flex-1 items-center bg-black/50 ${centred ? 'justify-center' : 'justify-end'}`}
+          style={{ paddingTop: insets.top + 24, paddingBottom: centred ? 24 : 0 }}>
+          <View
+            className={`z-10 w-full max-w-lg shrink bg-card ${centred ? 'rounded-2xl' : 'rounded-t-2xl'}`}
+            style={{ paddingBottom: insets.bottom + 16 }}>
+            <View className="flex-row items-center gap-2 pb-1 pl-5 pr-3 pt-3">
+              <Text variant="heading" className="flex-1 font-bold text-lg">
+                {title}
+              </Text>
+              <IconButton icon="close" label="Close" color="quiet" onPress={onClose} />
+            </View>
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName="gap-4 px-5 py-1">
+              {children}
+            </ScrollView>
+            {footer ? <View className="gap-2 px-5 pt-4">{footer}</View> : null}
+          </View>
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
+        </View>
+      </KeyboardAvoidingView>
+      <ToastHost />
+    </Modal>
+  );
+}

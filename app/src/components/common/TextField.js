@@ -1,0 +1,58 @@
+import { useId, useState } from 'react';
+import { TextInput, View } from 'react-native';
+import { twMerge } from 'tailwind-merge';
+import { useAppearance } from '../../context/AppearanceContext';
+import { bindToForm, Field, inputBox } from './Field';
+import { IconButton } from './IconButton';
+
+const verbatim = { autoCapitalize: 'none', autoCorrect: false };
+
+const keyboards = {
+  name: { autoCapitalize: 'words', autoCorrect: false },
+  email: { ...verbatim, inputMode: 'email', autoComplete: 'email' },
+  phone: { inputMode: 'tel', autoComplete: 'tel' },
+  password: { ...verbatim, autoComplete: 'current-password' },
+  newPassword: { ...verbatim, autoComplete: 'new-password' },
+  code: { inputMode: 'numeric', autoComplete: 'one-time-code' },
+  decimal: { inputMode: 'decimal' },
+};
+
+// `kind` picks the keyboard and autofill. `limit` shows a counter, but cuts off nothing pasted.
+export const TextField = bindToForm(function TextField(props) {
+  const { label, hint, error, kind, limit, value, onChange, className, ...input } = props;
+  const { colors } = useAppearance();
+  const [revealed, setRevealed] = useState(false);
+  const noteId = useId();
+  const secret = kind === 'password' || kind === 'newPassword';
+  const text = String(value ?? '');
+  const counter = limit && `${text.length}/${limit}`;
+
+  return (
+    <Field {...{ label, hint, error, counter, noteId, className }}>
+      <View className="justify-center">
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          aria-describedby={error || hint ? noteId : undefined}
+          value={text}
+          onChangeText={onChange}
+          secureTextEntry={secret && !revealed}
+          placeholderTextColor={colors.quiet}
+          textAlignVertical={input.multiline ? 'top' : 'center'}
+          className={twMerge(inputBox(error), secret && 'pr-12', input.multiline && 'min-h-28')}
+          {...keyboards[kind]}
+          {...input}
+        />
+        {secret ? (
+          <IconButton
+            icon={revealed ? 'visibility-off' : 'visibility'}
+            label={revealed ? 'Hide password' : 'Show password'}
+            color="quiet"
+            onPress={() => setRevealed(!revealed)}
+            className="absolute right-1"
+          />
+        ) : null}
+      </View>
+    </Field>
+  );
+});

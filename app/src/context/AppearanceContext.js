@@ -1,0 +1,49 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { createContext, useContext, useEffect, useMemo, useState } from 'react';
+import { Platform, useColorScheme } from 'react-native';
+import { ColorRoot } from '../theme/ColorRoot';
+import { fonts } from '../theme/fonts';
+import { palettes } from '../theme/palettes';
+
+const STORAGE_KEY = 'appearance';
+
+const AppearanceContext = createContext(null);
+
+// { choice: 'system' | 'light' | 'dark', choose(choice), scheme, colors }
+export const useAppearance = () => useContext(AppearanceContext);
+
+export function AppearanceProvider({ children }) {
+  const [choice, setChoice] = useState(null);
+  const deviceScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = choice in palettes ? choice : deviceScheme;
+  const [fontsLoaded, fontError] = useFonts(fonts);
+
+  useEffect(() => {
+    AsyncStorage.getItem(STORAGE_KEY)
+      .catch(() => null)
+      .then(saved => setChoice(saved ?? 'system'));
+  }, []);
+
+  const appearance = useMemo(() => {
+    function choose(next) {
+      setChoice(next);
+      return AsyncStorage.setItem(STORAGE_KEY, next);
+    }
+    return { choice, choose, scheme, colors: palettes[scheme] };
+  }, [choice, scheme]);
+
+  // A browser swaps fonts in as they arrive; a phone keeps what it first drew.
+  const canDrawText = fontsLoaded || fontError || Platform.OS === 'web';
+  if (!choice || !canDrawText) return null;
+
+  return (
+    <AppearanceContext.Provider value={appearance}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <ColorRoot choice={choice} scheme={scheme}>
+        {children}
+      </ColorRoot>
+    </AppearanceContext.Provider>
+  );
+}

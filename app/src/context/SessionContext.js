@@ -1,0 +1,48 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { createContext, useContext, useEffect, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+import { signOut } from '../services/auth';
+import { watchConnectivity } from '../services/connectivity';
+import { createQueryClient, persistenceIn } from '../services/queryCache';
+import { identityOf, restoreSession, session, startSession, updateUser } from '../services/session';
+
+export const SessionContext = createContext(null);
+
+// { user, token, store, signIn({ token, user }), updateUser(user), signOut() }
+export const useSession = () => useContext(SessionContext);
+
+// Everything below is made anew for each person, so nothing of the last one stays in memory.
+export function SessionProvider({ children }) {
+  const { restored, user, token, store } = useStore(session);
+
+  useEffect(() => {
+    watchConnectivity();
+    restoreSession();
+  }, []);
+
+  const value = useMemo(
+    () => ({ user, token, store, signIn: startSession, updateUser, signOut }),
+    [user, token, store],
+  );
+  if (!restored) return null;
+
+  return (
+    <SessionContext.Provider key={identityOf(user)} value={value}>
+      <PersonalCache store={store}>{children}</PersonalCache>
+    </SessionContext.Provider>
+  );
+}
+
+function PersonalCache({ store, children }) {
+  const [client] = useState(createQueryClient);
+  const persistence = useMemo(() => store && persistenceIn(store), [store]);
+  useEffect(() => () => client.clear(), [client]);
+
+  if (!store) return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
+  return (
+    <PersistQueryClientProvider client={client} persistOptions={persistence}>
+      {children}
+    </PersistQueryClientProvider>
+  );
+}

@@ -1,0 +1,63 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useMemo } from 'react';
+import { expo } from '../../app.json';
+import { useAppearance } from '../context/AppearanceContext';
+import { useSession } from '../context/SessionContext';
+import { useOnline } from '../hooks/useConnection';
+import { linkingFor } from './linking';
+import { RoleTabs } from './RoleTabs';
+import { routesFor } from './routes';
+import { screenLayout } from './screenLayout';
+import { WhileSignedIn } from './WhileSignedIn';
+
+const Stack = createNativeStackNavigator();
+
+// Titles are kept in the browser's history, so they never name a child.
+const documentTitle = { formatter: () => expo.name };
+
+function useNavigationTheme() {
+  const { scheme, colors } = useAppearance();
+  return useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: scheme === 'dark',
+      colors: { ...DefaultTheme.colors, background: colors.page, card: colors.card },
+    }),
+    [scheme, colors],
+  );
+}
+
+export function Navigation() {
+  const { user } = useSession();
+  const role = user?.role ?? 'visitor';
+  const routes = useMemo(() => routesFor(role), [role]);
+  const linking = useMemo(() => linkingFor(routes), [routes]);
+  const theme = useNavigationTheme();
+  const online = useOnline();
+
+  // Fetched ahead, so that every screen of this role still opens once the signal is gone.
+  useEffect(() => {
+    if (online) Promise.allSettled([...routes.tabs, ...routes.stack].map(route => route.preload()));
+  }, [routes, online]);
+
+  return (
+    <NavigationContainer linking={linking} theme={theme} documentTitle={documentTitle}>
+      {user ? <WhileSignedIn /> : null}
+      <Stack.Navigator screenLayout={screenLayout} screenOptions={{ headerShown: false }}>
+        {user ? (
+          <Stack.Screen name="Tabs">{() => <RoleTabs tabs={routes.tabs} />}</Stack.Screen>
+        ) : null}
+        {routes.stack.map(({ name, Screen, options }) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={Screen}
+            options={options}
+            initialParams={{}}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,51 @@
+import { View } from 'react-native';
+import { CountBadge, Icon, Text, Touchable } from '../components/common';
+
+const useNoBadge = () => 0;
+
+// Along the bottom of a phone, and a rail at desk width.
+export function TabBar({ tabs, rail, state, navigation, insets }) {
+  return (
+    <View
+      role="navigation"
+      className={`border-line bg-card ${rail ? 'w-52 border-r' : 'border-t'}`}
+      style={{ paddingBottom: insets.bottom, paddingTop: rail ? insets.top : 0 }}>
+      <View role="tablist" className={rail ? 'gap-1 p-3' : 'flex-row px-1'}>
+        {tabs.map((tab, index) => (
+          <Tab
+            key={tab.name}
+            {...tab}
+            rail={rail}
+            chosen={index === state.index}
+            onPress={() => navigation.navigate(tab.name)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+function Tab({ name, icon, useBadge = useNoBadge, rail, chosen, onPress }) {
+  const count = useBadge();
+  const box = rail
+    ? `min-h-12 flex-row gap-3 rounded-lg px-3 ${chosen ? 'bg-brand-tint' : ''}`
+    : 'min-h-14 shrink grow justify-center gap-0.5 px-1 py-1.5';
+
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={chosen}
+      aria-label={count ? `${name}, ${count} unread` : name}
+      onPress={onPress}
+      className={`items-center ${box}`}>
+      <Icon name={icon} size={24} color={chosen ? 'link' : 'quiet'} />
+      <Text
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        className={`font-semibold ${rail ? 'flex-1 text-sm' : 'text-xs'} ${chosen ? 'text-link' : 'text-quiet'}`}>
+        {name}
+      </Text>
+      <CountBadge count={count} className={rail ? '' : 'absolute left-1/2 top-0.5 ml-1'} />
+    </Touchable>
+  );
+}

@@ -1,0 +1,18 @@
+import { useIsFocused } from '@react-navigation/native';
+import { Suspense } from 'react';
+import { Platform, View } from 'react-native';
+import { CrashBoundary, Loading } from '../components/common';
+
+function ScreenLayout({ children }) {
+  // A browser would let the keyboard reach a tab that lies behind the open one.
+  const hidden = !useIsFocused() && Platform.OS === 'web';
+  return (
+    <View className={hidden ? 'hidden' : 'flex-1 justify-center'}>
+      <CrashBoundary>
+        <Suspense fallback={<Loading />}>{children}</Suspense>
+      </CrashBoundary>
+    </View>
+  );
+}
+
+export const screenLayout = ({ children }) => <ScreenLayout>{children}</ScreenLayout>;

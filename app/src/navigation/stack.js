@@ -1,0 +1,70 @@
+// The screens that open over the tabs. A visitor is someone who has not signed in.
+// Only parameters whose names end in "Id" reach the address bar and survive a reload.
+
+export const stackScreens = [
+  // Signing in
+  {
+    name: 'SignIn',
+    path: 'sign-in',
+    roles: ['visitor'],
+    load: () => import('../screens/auth/SignIn'),
+  },
+  {
+    name: 'SignUp',
+    path: 'sign-up',
+    roles: ['visitor'],
+    load: () => import('../screens/auth/SignUp'),
+  },
+
+  // Account and children
+  {
+    name: 'Settings',
+    path: 'settings',
+    roles: ['guardian', 'doctor', 'staff', 'admin'],
+    load: () => import('../screens/settings/Settings'),
+  },
+  {
+    name: 'ChildProfile',
+    path: 'child/:childId?',
+    roles: ['guardian'],
+    load: () => import('../screens/children/ChildProfile'),
+  },
+
+  // Visits
+  {
+    name: 'BookVisit',
+    path: 'book',
+    roles: ['guardian', 'staff'],
+    load: () => import('../screens/booking/BookVisit'),
+  },
+  {
+    name: 'AppointmentDetail',
+    path: 'appointments/:appointmentId',
+    roles: ['guardian', 'doctor', 'staff'],
+    load: () => import('../screens/appointments/AppointmentDetail'),
+  },
+
+  // Records
+  {
+    name: 'PatientChart',
+    path: 'patients/:childId',
+    roles: ['doctor'],
+    load: () => import('../screens/patients/PatientChart'),
+  },
+
+  // Messages
+  {
+    name: 'Conversation',
+    path: 'messages/:conversationId',
+    roles: ['guardian', 'doctor', 'staff'],
+    load: () => import('../screens/messages/Conversation'),
+  },
+
+  // Calls
+  {
+    name: 'Call',
+    path: 'call/:appointmentId',
+    roles: ['guardian', 'doctor'],
+    load: () => import('../screens/calls/Call'),
+  },
+];

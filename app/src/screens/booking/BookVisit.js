@@ -1,0 +1,5 @@
+import { Screen } from '../../components/common';
+
+export default function BookVisit() {
+  return <Screen title="Book a visit" />;
+}

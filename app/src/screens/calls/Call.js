@@ -1,0 +1,5 @@
+import { Screen } from '../../components/common';
+
+export default function Call() {
+  return <Screen title="Call" />;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../components/common';
+
+export default function DeskBook() {
+  return <Screen title="Book" />;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../components/common';
+
+export default function Conversation() {
+  return <Screen title="Conversation" />;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../components/common';
+
+export default function Patients() {
+  return <Screen title="Patients" />;
+}

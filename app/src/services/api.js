@@ -1,0 +1,45 @@
+import axios from 'axios';
+import { ApiError, unreachable } from './ApiError';
+import { serverUrl } from './serverUrl';
+import { currentToken, endSessionOf } from './session';
+
+const TIMEOUT_MS = 20_000;
+
+export const authHeaders = (token = currentToken()) =>
+  token ? { Authorization: `Bearer ${token}` } : {};
+
+async function toApiError({ response }) {
+  const body = response?.data;
+  const isJsonBlob = body instanceof Blob && body.type.includes('json');
+  const refusal = (isJsonBlob ? JSON.parse(await body.text()) : body)?.error;
+  return refusal?.code ? new ApiError({ ...refusal, status: response.status }) : unreachable();
+}
+
+// Options are axios's, and `keepSession` for a route whose 401 means a wrong password or code.
+async function request({ keepSession, headers, ...options }) {
+  const token = currentToken();
+  try {
+    const response = await axios.request({
+      baseURL: serverUrl,
+      timeout: TIMEOUT_MS,
+      headers: { ...authHeaders(token), ...headers },
+      ...options,
+    });
+    return response.data;
+  } catch (failure) {
+    if (axios.isCancel(failure)) throw new ApiError({ code: 'cancelled', message: 'Cancelled.' });
+    const error = await toApiError(failure);
+    if (error.code === 'unauthorized' && !keepSession) endSessionOf(token);
+    throw error;
+  }
+}
+
+const withBody = method => (url, data, options) => request({ method, url, data, ...options });
+
+export const api = {
+  get: (url, params, options) => request({ url, params, ...options }),
+  post: withBody('post'),
+  put: withBody('put'),
+  patch: withBody('patch'),
+  delete: withBody('delete'),
+};

@@ -1,0 +1,26 @@
+const SESSION = 'session';
+
+// Clinic PCs are shared, so only a guardian's data outlives the tab.
+const areaFor = user => (user.role === 'guardian' ? localStorage : sessionStorage);
+
+export function storageFor(user) {
+  const area = areaFor(user);
+  return {
+    getItem: async key => area.getItem(key),
+    setItem: async (key, value) => area.setItem(key, value),
+    removeItem: async key => area.removeItem(key),
+    getAllKeys: async () => Object.keys(area),
+  };
+}
+
+export const readSession = async () =>
+  JSON.parse(sessionStorage.getItem(SESSION) ?? localStorage.getItem(SESSION));
+
+export const writeSession = async ({ token, user }) =>
+  areaFor(user).setItem(SESSION, JSON.stringify({ token, user }));
+
+export const eraseSession = async user => areaFor(user).removeItem(SESSION);
+
+export function watchOtherTabs(onChange) {
+  window.addEventListener('storage', event => event.key === SESSION && onChange());
+}

@@ -1,0 +1,26 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { setServerTime } from '../utils/clock';
+import { refetch } from './queryCache';
+import { endSessionOf } from './session';
+import { socket } from './socket';
+
+// Keeps the socket open and the cache in step with the server, until the result is called.
+export function startLiveUpdates(token, queryClient) {
+  const subscriptions = [
+    socket.on('ready', frame => {
+      setServerTime(frame.now);
+      refetch(queryClient);
+    }),
+    socket.on('resync', () => refetch(queryClient)),
+    socket.on('stale', ({ keys }) => keys.forEach(key => refetch(queryClient, key))),
+    socket.on('refused', endSessionOf),
+    onlineManager.subscribe(online => (online ? socket.wake() : socket.drop())),
+    focusManager.subscribe(focused => focused && socket.wake()),
+  ];
+  socket.connect(token);
+
+  return () => {
+    subscriptions.forEach(unsubscribe => unsubscribe());
+    socket.close();
+  };
+}

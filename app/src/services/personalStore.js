@@ -1,0 +1,24 @@
+const PERSONAL = 'person:';
+
+// One person's cache, drafts and outbox. Once closed it drops writes, so that a save which was
+// under way at sign-out leaves nothing behind.
+export function openPersonalStore(storage, userId) {
+  const prefix = `${PERSONAL}${userId}:`;
+  let open = true;
+
+  async function removeWhere(matches) {
+    const keys = (await storage.getAllKeys()).filter(key => key.startsWith(PERSONAL));
+    await Promise.all(keys.filter(matches).map(key => storage.removeItem(key)));
+  }
+
+  return {
+    getItem: async key => (open ? storage.getItem(prefix + key) : null),
+    setItem: async (key, text) => (open ? storage.setItem(prefix + key, text) : undefined),
+    removeItem: async key => (open ? storage.removeItem(prefix + key) : undefined),
+    removeOtherPeople: () => removeWhere(key => !key.startsWith(prefix)),
+    wipe() {
+      open = false;
+      return removeWhere(key => key.startsWith(prefix));
+    },
+  };
+}

@@ -1,0 +1,8 @@
+import MaterialIcons from '@expo/vector-icons/MaterialIcons';
+
+export const fonts = {
+  InterRegular: require('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf'),
+  InterSemiBold: require('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf'),
+  InterBold: require('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf'),
+  ...MaterialIcons.font,
+};
