@@ -19,6 +19,9 @@
       #root {
         display: flex;
       }
+      :root ::placeholder {
+        color: rgb(var(--quiet));
+      }
       :root :focus-visible {
         outline: 2px solid rgb(var(--link));
         outline-offset: 2px;

@@ -74,7 +74,7 @@ const postgres = {
   install: 'PostgreSQL 15 or newer (apt install postgresql)',
 };
 const chromium = {
-  found: () => findProgram('chromium'),
+  found: () => process.env.CHROMIUM || findProgram('chromium'),
   install: 'Chromium (apt install chromium)',
 };
 

@@ -7,7 +7,7 @@ export default function SignUp({ navigation }) {
   const { control, submit, busy, error, setFocus } = useSignUpForm();
   const thenFocus = name => ({ enterKeyHint: 'next', onSubmitEditing: () => setFocus(name) });
   return (
-    <AuthFrame title="Sign up" subtitle="For parents and carers. You add your children next.">
+    <AuthFrame title="Sign up" subtitle="An account for a parent or carer.">
       <TextField
         control={control}
         name="fullName"

@@ -1,0 +1,35 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+
+function layoutFaults() {
+  const roles = ['button', 'link', 'tab', 'radio', 'checkbox', 'switch', 'option'];
+  const targets = ['a, button, input, textarea, select', ...roles.map(role => `[role=${role}]`)];
+  const describe = (element, box) =>
+    `"${(element.ariaLabel ?? element.textContent).slice(0, 40)}" ${Math.round(box.width)}x${Math.round(box.height)}`;
+  const scrollsSideways = element =>
+    element &&
+    (['auto', 'scroll'].includes(getComputedStyle(element).overflowX) ||
+      scrollsSideways(element.parentElement));
+
+  const faults = [];
+  for (const element of document.querySelectorAll('body *')) {
+    const box = element.getBoundingClientRect();
+    if (!box.width || !box.height || element.closest('[aria-hidden=true]')) continue;
+    if (element.matches(targets.join()) && Math.min(box.width, box.height) < 43.5) {
+      faults.push(`small target: ${describe(element, box)}`);
+    }
+    if ((box.right > innerWidth + 1 || box.left < -1) && !scrollsSideways(element.parentElement)) {
+      faults.push(`off the side: ${describe(element, box)}`);
+    }
+  }
+  return faults;
+}
+
+// No axe-core violation, no target under 44 points, and nothing off the side of the screen.
+export async function expectAccessible(page) {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const broken = violations.flatMap(({ id, nodes }) =>
+    nodes.map(node => `${id}: ${node.failureSummary} ${node.html.slice(0, 240)}`),
+  );
+  expect([...broken, ...(await page.evaluate(layoutFaults))]).toEqual([]);
+}

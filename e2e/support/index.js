@@ -1,0 +1,4 @@
+export { expect } from '@playwright/test';
+export { expectAccessible } from './accessibility.js';
+export { DESK, test } from './fixtures.js';
+export { snap } from './snap.js';

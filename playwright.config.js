@@ -1,0 +1,22 @@
+import { availableParallelism } from 'node:os';
+import { defineConfig } from '@playwright/test';
+import { launchOptions } from './e2e/support/chromium.js';
+
+export default defineConfig({
+  testDir: 'e2e',
+  // Each test runs a server, a database and a browser or three.
+  workers: Math.max(1, Math.floor(availableParallelism() / 4)),
+  fullyParallel: true,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: {
+    launchOptions,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    timezoneId: 'America/New_York',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
+});
