@@ -1,0 +1,31 @@
+import assert from 'node:assert/strict';
+import process from 'node:process';
+import { test } from 'node:test';
+import { formatClock, formatDate, formatDay, formatWhen } from './clinic-time.js';
+
+const NEW_YORK = 'America/New_York';
+const now = Date.parse('2027-03-02T03:00:00Z');
+
+test("a visit is told in the clinic's time, with the zone named only on a device elsewhere", () => {
+  process.env.TZ = 'America/Toronto';
+  assert.equal(formatWhen('2027-03-02T14:00:00Z', NEW_YORK, now), 'Tomorrow at 9:00 AM');
+  process.env.TZ = 'Asia/Tokyo';
+  assert.equal(
+    formatWhen('2027-03-15T17:30:00Z', NEW_YORK, now),
+    'Mon, Mar 15 at 1:30 PM (New York time)',
+  );
+});
+
+test('a calendar date and a time of day read the same on every device', () => {
+  for (const zone of ['Pacific/Tongatapu', 'Pacific/Pago_Pago', NEW_YORK]) {
+    process.env.TZ = zone;
+    assert.equal(formatDate('2020-04-05'), 'Apr 5, 2020');
+    assert.equal(formatClock('00:05'), '12:05 AM');
+  }
+});
+
+test('the year is given unless it is known to be this one', () => {
+  assert.equal(formatDay('2027-03-01', '2027-03-01'), 'Today');
+  assert.equal(formatDay('2026-12-20', '2027-03-01'), 'Sun, Dec 20, 2026');
+  assert.equal(formatDay('2027-03-01'), 'Mon, Mar 1, 2027');
+});
