@@ -4,6 +4,7 @@ import * as SecureStore from 'expo-secure-store';
 
 const TOKEN = 'token';
 const USER = 'user';
+const BUNDLED_FONTS = 'ExponentAsset';
 const keychain = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const storageFor = () => AsyncStorage;
@@ -24,7 +25,11 @@ export async function eraseSession() {
   await SecureStore.deleteItemAsync(TOKEN, keychain);
   // Pickers, the camera and downloads all leave their copies in the cache folder.
   for (const entry of new Directory(Paths.cache).list()) {
-    if (!entry.name.startsWith('ExponentAsset')) entry.delete();
+    try {
+      if (!entry.name.startsWith(BUNDLED_FONTS)) entry.delete();
+    } catch {
+      // The system keeps entries of its own there, which an app may not delete.
+    }
   }
 }
 

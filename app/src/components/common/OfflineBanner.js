@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useOnline, useSocketStatus } from '../../hooks/useConnection';
 import { useDebounced } from '../../hooks/useDebounced';
@@ -11,7 +12,8 @@ export function OfflineBanner() {
   const online = useOnline();
   const connecting = useSocketStatus() === 'connecting';
   const unreachable = useDebounced(connecting, BRIEF_DROP_MS, false) && connecting;
-  if (online && !unreachable) return null;
+  const onTop = useIsFocused();
+  if (!onTop || (online && !unreachable)) return null;
 
   return (
     <View

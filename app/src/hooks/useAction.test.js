@@ -1,0 +1,19 @@
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { renderScreen } from '../../testing/render';
+import { Button } from '../components/common';
+import { useAction } from './useAction';
+
+test('offline, an action is refused and does not happen when the connection returns', async () => {
+  const book = jest.fn();
+  await renderScreen(function Booking() {
+    return <Button label="Book" onPress={useAction(book).run} />;
+  });
+  act(() => onlineManager.setOnline(false));
+  fireEvent.press(screen.getByRole('button', { name: 'Book' }));
+  expect(await screen.findByText(/You're offline/)).toBeOnTheScreen();
+
+  act(() => onlineManager.setOnline(true));
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+  expect(book).not.toHaveBeenCalled();
+});

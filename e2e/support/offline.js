@@ -1,0 +1,14 @@
+import { expect } from '@playwright/test';
+
+async function filesNotYetKept() {
+  await navigator.serviceWorker.ready;
+  const urls = [...document.scripts].map(script => script.src);
+  urls.push(...performance.getEntriesByType('resource').map(file => file.name));
+  const appFiles = urls.filter(url => url.includes('/_expo/'));
+  const copies = await Promise.all(appFiles.map(url => caches.match(url, { ignoreVary: true })));
+  return appFiles.filter((_url, index) => !copies[index]);
+}
+
+// Waits until a page opened with { serviceWorkers: 'allow' } can be reloaded offline.
+export const offlineCopyReady = page =>
+  expect.poll(() => page.evaluate(filesNotYetKept)).toEqual([]);
