@@ -1,10 +1,11 @@
 import { accounts } from './accounts/index.js';
 import { children } from './children/index.js';
 import { clinics } from './clinics/index.js';
+import { mail } from './mail/index.js';
 
 // Each may have `routes`, socket `frames`, timed `jobs`, and a `start` that adds services to the
 // context. They start in this order.
-export const subjects = [accounts, clinics, children];
+export const subjects = [accounts, mail, clinics, children];
 
 export const routes = subjects.flatMap(subject => subject.routes ?? []);
 export const frames = subjects.flatMap(subject => subject.frames ?? []);

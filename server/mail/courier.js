@@ -1,0 +1,51 @@
+import { claimDueMails, giveUp, markSent, tryLater } from './outbox.js';
+
+const AT_ONCE = 4;
+
+// Any other failure, a wrong SMTP password included, is ours to mend, and the mail waits for that.
+const isUnknownRecipient = ({ command, responseCode }) =>
+  command === 'RCPT TO' && [550, 551, 553].includes(responseCode);
+
+// Empties the outbox in the background, so that no request waits for the mail server.
+export function createCourier({ db, log, onStop }, deliver) {
+  let rounds = Promise.resolve();
+  let roundIsWaiting = false;
+  let stopping = false;
+
+  async function send(mail) {
+    if (mail.expiresAt <= Date.now()) {
+      log.warn({ tries: mail.tries - 1 }, 'mail expired unsent');
+      return giveUp(db, mail);
+    }
+    try {
+      await deliver(mail);
+    } catch (error) {
+      log.warn({ err: error, smtpCode: error.responseCode, tries: mail.tries }, 'mail not sent');
+      return isUnknownRecipient(error) ? giveUp(db, mail) : tryLater(db, mail);
+    }
+    return markSent(db, mail);
+  }
+
+  async function round() {
+    roundIsWaiting = false;
+    while (!stopping) {
+      const mails = await claimDueMails(db, AT_ONCE);
+      await Promise.all(mails.map(send));
+      if (mails.length < AT_ONCE) return;
+    }
+  }
+
+  onStop(() => {
+    stopping = true;
+    return rounds;
+  });
+
+  // Settles when what is due now has been tried.
+  return function sendDue() {
+    if (!roundIsWaiting) {
+      roundIsWaiting = true;
+      rounds = rounds.then(round).catch(error => log.error({ err: error }, 'outbox not read'));
+    }
+    return rounds;
+  };
+}

@@ -1,0 +1,41 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { HOUR } from '../../rules/calendar.js';
+import { createCourier } from './courier.js';
+import { forgetOldMails, storeMail } from './outbox.js';
+import { createSeal } from './seal.js';
+import { createTransport } from './transport.js';
+
+const nothing = () => {};
+
+// A retry keeps its Message-ID, so a mailbox can drop a copy whose first delivery went unconfirmed.
+const messageIdOf = sealed =>
+  `<${createHash('sha256').update(sealed).digest('hex').slice(0, 32)}@pediatric-telemedicine>`;
+
+function createMail(context) {
+  const transport = createTransport(context.settings);
+  if (!transport) return { available: false, queue: async () => nothing, sendDue: nothing };
+  const seal = createSeal(context.signingKey);
+  const sendDue = createCourier(context, ({ sealed }) =>
+    transport({ ...seal.open(sealed), messageId: messageIdOf(sealed) }),
+  );
+  return {
+    available: true,
+    sendDue,
+    // Call it in the transaction that makes the change. A `key` is mailed once, however often it is
+    // queued. Gives the step that sends at once, to be called after the commit.
+    async queue(trx, { key = randomUUID(), expiresAt, to, ...content }) {
+      if (!to) return nothing;
+      const sealed = seal.close({ ...content, to: { address: to } });
+      await storeMail(trx, { key, sealed, expiresAt });
+      return () => void sendDue();
+    },
+  };
+}
+
+export const mail = {
+  start: context => ({ mail: createMail(context) }),
+  jobs: [
+    { name: 'send mail', everyMs: 1000, run: context => void context.mail.sendDue() },
+    { name: 'forget old mail', everyMs: HOUR, run: ({ db }) => forgetOldMails(db) },
+  ],
+};

@@ -1,0 +1,103 @@
+import assert from 'node:assert/strict';
+import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { after, test } from 'node:test';
+import { simpleParser } from 'mailparser';
+import { MINUTE } from '../../rules/calendar.js';
+import { startMailbox } from '../testing/mailbox.js';
+import { startPractice } from '../testing/practice.js';
+import { mail as mailSubject } from './index.js';
+import { createTransport } from './transport.js';
+
+const refusals = { 'nobody@example.org': 550, 'busy@example.org': 451 };
+const mailbox = await startMailbox({
+  onRcptTo({ address }, _session, done) {
+    const responseCode = refusals[address];
+    done(responseCode && Object.assign(new Error('No'), { responseCode }));
+  },
+});
+const practice = await startPractice({ variables: mailbox.variables });
+after(async () => {
+  await practice.stop();
+  await mailbox.stop();
+});
+
+const sendDue = () => practice.context.mail.sendDue();
+const countFor = to => mailbox.mails.filter(mail => mail.to === to).length;
+const rowOf = key =>
+  practice.context.db.selectFrom('mails').selectAll().where('key', '=', key).executeTakeFirst();
+const queue = (to, more) =>
+  practice.context.mail.queue(practice.context.db, {
+    key: to,
+    to,
+    subject: 'Hello',
+    text: 'A secret',
+    ...more,
+  });
+
+test('a mail arrives as written, and its text cannot add headers or recipients', async () => {
+  await queue('pat@example.org', { subject: 'José\r\nBcc: spy@example.org', text: 'Núñez 王' });
+  const { from, subject, text } = await mailbox.next('pat@example.org');
+  assert.deepEqual([from, text.trim()], ['clinic@example.org', 'Núñez 王']);
+  assert.equal(subject, 'José Bcc: spy@example.org');
+});
+
+test('a key is mailed once, and a rolled-back mail never', async () => {
+  const { db, mail } = practice.context;
+  const undone = db.transaction().execute(async trx => {
+    await mail.queue(trx, { to: 'undone@example.org', subject: 'No', text: 'No' });
+    throw new Error('undone');
+  });
+  await assert.rejects(undone);
+  for (let round = 0; round < 3; round++) {
+    await queue('once@example.org');
+    await sendDue();
+  }
+  assert.deepEqual([countFor('once@example.org'), countFor('undone@example.org')], [1, 0]);
+});
+
+test('two senders on one outbox send each mail once', async () => {
+  const { mail: other } = mailSubject.start(practice.context);
+  await Promise.all(Array.from({ length: 20 }, (_, n) => queue('many@example.org', { key: n })));
+  await Promise.all([sendDue(), other.sendDue()]);
+  assert.equal(countFor('many@example.org'), 20);
+});
+
+test('mail waits unreadable through an outage and a restart, unless it expires', async () => {
+  await mailbox.stop();
+  await queue('patient@example.org');
+  await queue('late@example.org', { expiresAt: new Date(Date.now() + 10 * MINUTE) });
+  await sendDue();
+  const waiting = await rowOf('patient@example.org');
+  assert.ok(waiting.tries > 0);
+  const decoded = waiting.sealed.split('.').map(part => Buffer.from(part, 'base64'));
+  assert.doesNotMatch(waiting.sealed + decoded.join(), /secret/);
+  await practice.restart(async () => {
+    practice.clock.advance(20 * MINUTE);
+    await mailbox.resume();
+  });
+  await sendDue();
+  assert.deepEqual([countFor('patient@example.org'), countFor('late@example.org')], [1, 0]);
+  assert.equal((await rowOf('patient@example.org')).sealed, null);
+  assert.equal((await rowOf('late@example.org')).sealed, null);
+});
+
+test('an unknown recipient is given up, and a busy one is tried again', async () => {
+  await Promise.all(Object.keys(refusals).map(address => queue(address)));
+  await sendDue();
+  assert.equal((await rowOf('nobody@example.org')).sealed, null);
+  delete refusals['busy@example.org'];
+  practice.clock.advance(15 * MINUTE);
+  await mailbox.next('busy@example.org');
+});
+
+test('with a mail folder, each mail is an .eml file', async t => {
+  const MAIL_DIR = await mkdtemp(path.join(tmpdir(), 'pediatric-mail-'));
+  t.after(() => rm(MAIL_DIR, { recursive: true }));
+  await createTransport({ MAIL_DIR })({ to: 'pat@example.org', subject: 'Hello', text: 'Hi' });
+  const [name, ...others] = await readdir(MAIL_DIR);
+  const { subject, to } = await simpleParser(await readFile(path.join(MAIL_DIR, name)));
+  assert.deepEqual([path.extname(name), others], ['.eml', []]);
+  assert.deepEqual([subject, to.text], ['Hello', 'pat@example.org']);
+});

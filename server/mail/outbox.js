@@ -1,0 +1,47 @@
+import { sql } from 'kysely';
+import { DAY, MINUTE } from '../../rules/calendar.js';
+
+const USUAL_LIFE = 3 * DAY;
+// Longer than a booking's horizon, so a visit's mail cannot be queued a second time.
+const KEY_LIFE = 90 * DAY;
+// A mail whose server died while sending it is taken up again after this long.
+const CLAIM_LIFE = 3 * MINUTE;
+const FIRST_WAIT = 5000;
+const LONGEST_WAIT = 15 * MINUTE;
+
+const inMs = ms => new Date(Date.now() + ms);
+
+export const storeMail = (trx, { key, sealed, expiresAt = inMs(USUAL_LIFE) }) =>
+  trx
+    .insertInto('mails')
+    .values({ key, sealed, nextTryAt: inMs(0), expiresAt })
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+
+// Newest first: after an outage, a code that somebody is waiting for goes ahead of the backlog.
+export async function claimDueMails(db, limit) {
+  const { rows } = await sql`
+    with due as materialized (
+      select key from mails where sealed is not null and next_try_at <= ${inMs(0)}
+      order by next_try_at desc limit ${limit} for update skip locked
+    )
+    update mails set tries = tries + 1, next_try_at = ${inMs(CLAIM_LIFE)}
+    from due where mails.key = due.key
+    returning mails.key, sealed, tries, expires_at`.execute(db);
+  return rows;
+}
+
+const update = (db, { key }, columns) =>
+  db.updateTable('mails').set(columns).where('key', '=', key).execute();
+
+export const markSent = (db, mail) => update(db, mail, { sealed: null, sentAt: inMs(0) });
+
+export const giveUp = (db, mail) => update(db, mail, { sealed: null });
+
+export function tryLater(db, mail) {
+  const wait = Math.min(FIRST_WAIT * 2 ** (mail.tries - 1), LONGEST_WAIT);
+  return update(db, mail, { nextTryAt: new Date(Math.min(inMs(wait), mail.expiresAt)) });
+}
+
+export const forgetOldMails = db =>
+  db.deleteFrom('mails').where('expiresAt', '<', inMs(-KEY_LIFE)).execute();

@@ -1,0 +1,34 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, rename, writeFile } from 'node:fs/promises';
+import { hostname } from 'node:os';
+import path from 'node:path';
+import nodemailer from 'nodemailer';
+
+const SMTP_PATIENCE = { connectionTimeout: 10_000, greetingTimeout: 10_000, socketTimeout: 20_000 };
+
+function toServer(url, defaults) {
+  const transport = nodemailer.createTransport({ url, ...SMTP_PATIENCE }, defaults);
+  return message => transport.sendMail(message);
+}
+
+function toFolder(folder, defaults) {
+  const composer = nodemailer.createTransport({ streamTransport: true, buffer: true }, defaults);
+  return async message => {
+    const { message: bytes } = await composer.sendMail(message);
+    const file = path.join(folder, `${Date.now()}-${randomUUID()}`);
+    await mkdir(folder, { recursive: true, mode: 0o700 });
+    // Whoever watches the folder sees only whole mails.
+    await writeFile(`${file}.part`, bytes, { mode: 0o600 });
+    await rename(`${file}.part`, `${file}.eml`);
+  };
+}
+
+// Gives `await deliver(message)`, or null where mail is not set up.
+export function createTransport({ SMTP_URL, MAIL_DIR, MAIL_FROM }) {
+  const defaults = {
+    from: MAIL_FROM ?? `Pediatric Telemedicine <no-reply@${hostname()}>`,
+    headers: { 'Auto-Submitted': 'auto-generated' },
+  };
+  if (MAIL_DIR) return toFolder(MAIL_DIR, defaults);
+  return SMTP_URL ? toServer(SMTP_URL, defaults) : null;
+}
