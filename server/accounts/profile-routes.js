@@ -2,7 +2,7 @@ import { accountChanges } from '../../rules/schemas/accounts.js';
 import { audit } from '../access/audit.js';
 import { SIGNED_IN } from '../http/roles.js';
 import { readPhone } from './phone.js';
-import { findUser, updateUser, userView } from './users.js';
+import { findUser, updateUser, accountView } from './users.js';
 
 export const profileRoutes = [
   {
@@ -10,7 +10,7 @@ export const profileRoutes = [
     path: '/account',
     summary: 'Read your own profile',
     roles: SIGNED_IN,
-    handle: async ({ db }, { actor }) => userView(await findUser(db, actor.id)),
+    handle: async ({ db }, { actor }) => accountView(await findUser(db, actor.id)),
   },
   {
     method: 'PATCH',
@@ -27,7 +27,7 @@ export const profileRoutes = [
       return db.transaction().execute(async trx => {
         const detail = { fields: Object.keys(body) };
         await audit(trx, actor, 'account.changed', { subjectId: actor.id, detail });
-        return userView(await updateUser(trx, actor.id, columns));
+        return accountView(await updateUser(trx, actor.id, columns));
       });
     },
   },

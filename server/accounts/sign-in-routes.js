@@ -3,11 +3,11 @@ import { audit } from '../access/audit.js';
 import { Refusal } from '../http/refusal.js';
 import { PUBLIC, SIGNED_IN } from '../http/roles.js';
 import { readPhone } from './phone.js';
-import { findUserByEmail, insertUser, userView } from './users.js';
+import { findUserByEmail, insertUser, accountView } from './users.js';
 
 export const signedIn = async ({ sessions }, user, request) => ({
   token: await sessions.begin(user, request.headers['user-agent']),
-  user: userView(user),
+  user: accountView(user),
 });
 
 export const signInRoutes = [

@@ -1,5 +1,6 @@
 import { nameColumns } from '../database/search.js';
 import { Refusal } from '../http/refusal.js';
+import { toUser } from '../realtime/audiences.js';
 
 export const userView = user => ({
   id: user.id,
@@ -16,9 +17,23 @@ export const userView = user => ({
   createdAt: user.createdAt,
 });
 
+// What a person sees of their own account.
+export const accountView = user => ({
+  ...userView(user),
+  hasPassword: Boolean(user.passwordHash),
+  notifications: user.notifications,
+  emailCorrection: user.emailCorrection,
+});
+
+export const refreshAccount = ({ sockets }, userId) =>
+  sockets.send([toUser(userId)], { type: 'stale', keys: [['account']] });
+
 const liveUsers = db => db.selectFrom('users').selectAll().where('deletedAt', 'is', null);
 
 export const findUser = (db, id) => liveUsers(db).where('id', '=', id).executeTakeFirst();
+
+export const lockUser = (trx, id) =>
+  liveUsers(trx).where('id', '=', id).forNoKeyUpdate().executeTakeFirst();
 
 export const findUserByEmail = (db, email) =>
   liveUsers(db).where('email', '=', email).executeTakeFirst();

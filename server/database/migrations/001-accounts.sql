@@ -16,8 +16,12 @@ create table users (
   search_name text not null,
   email text,
   email_proven_at timestamptz,
+  -- The desk's last correction of the address, until the family has seen it.
+  email_correction jsonb,
   phone text,
   second_phone text,
+  notifications jsonb not null
+    default '{"messages": true, "queue": true, "visits": true, "reminders": true}',
   password_hash text,
   clinic_id uuid references clinics,
   specialty text,
@@ -39,6 +43,21 @@ create table sessions (
   last_used_at timestamptz not null
 );
 create index sessions_user on sessions (user_id);
+create index sessions_age on sessions (last_used_at);
+
+-- A code's row outlives it by a day: the rows are also the tally of an address's wrong tries.
+create table codes (
+  id uuid primary key default gen_random_uuid(),
+  email text not null,
+  -- The signed-in account that asked for it; null for a code that signs in.
+  user_id uuid references users,
+  -- Null once the code is used or replaced.
+  digest text,
+  wrong_tries smallint not null default 0,
+  created_at timestamptz not null
+);
+create index codes_email on codes (email);
+create index codes_age on codes (created_at);
 
 -- The layout is rate-limiter-flexible's.
 create table rate_limits (
