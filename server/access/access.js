@@ -44,10 +44,13 @@ export async function requireChild(db, actor, childId, need, { lock = false } = 
   return checkChild(actor, child, need);
 }
 
+const isParty = (actor, thing) =>
+  isOwn(actor, thing) || isTheirDoctor(actor, thing) || isTheirDesk(actor, thing);
+
 // A visit or a thread belongs to its family, its doctor and, if it names a clinic, that desk.
 // A thread with a doctor names no clinic.
 export function checkParty(actor, thing) {
-  if (isOwn(actor, thing) || isTheirDoctor(actor, thing) || isTheirDesk(actor, thing)) return thing;
+  if (isParty(actor, thing)) return thing;
   throw forbidden();
 }
 
@@ -55,4 +58,26 @@ export function checkParty(actor, thing) {
 export function checkWorksWith(actor, doctor) {
   checkParty(actor, { doctorId: doctor.id, clinicId: doctor.clinicId });
   return doctor;
+}
+
+export function checkUploader(actor, file) {
+  if (!file) throw notFound('file');
+  if (file.uploaderId !== actor.id) throw forbidden();
+}
+
+// Until it is attached a file is its uploader's. From then on it is seen by whoever sees a record,
+// profile or thread that holds it, and is gone when they are. Gives that holder.
+export function checkFile(actor, file, holders) {
+  if (!file?.wasAttached) return checkUploader(actor, file);
+  if (holders.length === 0) throw notFound('file');
+  const holder = holders.find(({ need, ...thing }) =>
+    need === 'thread' ? isParty(actor, thing) : CHILD_ACCESS[need](actor, thing),
+  );
+  if (!holder) throw forbidden();
+  return holder;
+}
+
+// A family deletes its own uploads, and a doctor withdraws their own entries.
+export function checkAuthor(actor, record) {
+  if (record.authorId !== actor.id || record.authorRole !== actor.role) throw forbidden();
 }

@@ -11,3 +11,7 @@ export const audit = (db, actor, action, { childId, subjectId, detail } = {}) =>
       detail: detail ? JSON.stringify(detail) : null,
     })
     .execute();
+
+export async function auditChartRead(db, actor, childId, subjectId) {
+  if (actor.role === 'doctor') await audit(db, actor, 'chart.opened', { childId, subjectId });
+}

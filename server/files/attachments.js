@@ -1,0 +1,55 @@
+// A file is held by the records, messages and profiles whose columns name it.
+import { sql } from 'kysely';
+import { DAY } from '../../rules/calendar.js';
+import { isImage } from '../../rules/files.js';
+import { checkFile, checkUploader, hasThreadWith, hasVisitWith } from '../access/access.js';
+import { invalid } from '../http/refusal.js';
+
+// Longer than the outbox keeps trying, and than a backup that began before a deletion runs.
+export const KEEP_LOOSE_FILES_MS = 3 * DAY;
+
+export const reviewTime = () => new Date(Date.now() + KEEP_LOOSE_FILES_MS);
+
+// Call it in the transaction that stores the key. `field` names the input in a refusal.
+export async function attachFile(trx, actor, key, { field = 'fileKey', imageOnly = false } = {}) {
+  const file = await trx
+    .updateTable('files')
+    .set({ wasAttached: true })
+    .where('key', '=', key)
+    .returning(['key', 'uploaderId', 'mime', 'size', 'width', 'height'])
+    .executeTakeFirst();
+  checkUploader(actor, file);
+  if (imageOnly && !isImage(file.mime)) throw invalid({ [field]: 'Choose a JPEG or PNG picture.' });
+  return file;
+}
+
+// Call it in the transaction that drops the key. The file goes unless something else holds it.
+export const releaseFile = (trx, key) =>
+  trx.updateTable('files').set({ reviewAt: reviewTime() }).where('key', '=', key).execute();
+
+// A SQL condition on a query of `files`. Withdrawn records and deleted children's are retained.
+export const isHeld = sql`(
+  exists (select from records where file_key = files.key)
+  or exists (select from children where photo_key = files.key)
+  or exists (select from messages where attachment_key = files.key)
+)`;
+
+const visibleHolders = (actor, key) => sql`
+  select holder.*, children.guardian_id,
+    ${hasVisitWith(actor.id)} as has_visit, ${hasThreadWith(actor.id)} as has_thread
+  from (
+    select 'records' as need, child_id, null::uuid as doctor_id, null::uuid as clinic_id
+      from records where file_key = ${key} and withdrawn_at is null
+    union select 'profile', id, null, null from children where photo_key = ${key}
+    union select 'thread', conversations.child_id, conversations.doctor_id, conversations.clinic_id
+      from messages join conversations on conversations.id = messages.conversation_id
+      where attachment_key = ${key}
+  ) holder
+  join children on children.id = holder.child_id and children.deleted_at is null`;
+
+// Gives the file, and the holder through which this person may see it.
+export async function requireFile(db, actor, key) {
+  const file = await db.selectFrom('files').selectAll().where('key', '=', key).executeTakeFirst();
+  const holders = file?.wasAttached ? (await visibleHolders(actor, key).execute(db)).rows : [];
+  return { file, holder: checkFile(actor, file, holders) };
+}

@@ -1,0 +1,72 @@
+import path from 'node:path';
+import * as z from 'zod';
+import { MINUTE } from '../../rules/calendar.js';
+import { isImage, JPEG } from '../../rules/files.js';
+import { id } from '../../rules/schemas/common.js';
+import { auditChartRead } from '../access/audit.js';
+import { notFound } from '../http/refusal.js';
+import { requireFile } from './attachments.js';
+import { pathOfFile, pathOfThumbnail } from './disk.js';
+import { receiveFile } from './multipart.js';
+import { storeFile } from './store.js';
+import { sweepFiles } from './sweep.js';
+
+const roles = ['guardian', 'doctor', 'staff'];
+
+function send(response, filePath, mime) {
+  const options = {
+    root: path.dirname(filePath),
+    headers: { 'Content-Type': mime },
+    cacheControl: false,
+    lastModified: false,
+    acceptRanges: false,
+  };
+  return new Promise((resolve, reject) => {
+    response.sendFile(path.basename(filePath), options, error => {
+      const readerLeft = error?.code === 'ECONNABORTED' || error?.syscall === 'write';
+      if (!error || readerLeft) resolve();
+      else reject(new Error('A stored file could not be read.', { cause: error }));
+    });
+  });
+}
+
+const routes = [
+  {
+    method: 'POST',
+    path: '/files',
+    summary: 'Upload a JPEG, PNG or PDF, as multipart form data in the field "file"',
+    roles,
+    consumes: 'multipart/form-data',
+    status: 201,
+    async handle(context, { actor, request, response }) {
+      await context.spendUpload(actor.id);
+      return storeFile(context, actor, target => receiveFile(request, response, target));
+    },
+  },
+  {
+    method: 'GET',
+    path: '/files/:fileKey',
+    summary: "Download a file, or a picture's thumbnail",
+    roles,
+    params: z.object({ fileKey: id }),
+    query: z.object({ size: z.literal('thumb', 'Ask for "thumb", or for no size.').optional() }),
+    produces: 'application/octet-stream',
+    async handle({ db, settings: { DATA_DIR } }, { actor, params, query, response }) {
+      const { file, holder } = await requireFile(db, actor, params.fileKey);
+      if (query.size) {
+        if (!isImage(file.mime)) throw notFound('thumbnail');
+        return send(response, pathOfThumbnail(DATA_DIR, file.key), JPEG);
+      }
+      if (holder?.need === 'records') await auditChartRead(db, actor, holder.childId, file.key);
+      return send(response, pathOfFile(DATA_DIR, file.key), file.mime);
+    },
+  },
+];
+
+export const files = {
+  routes,
+  jobs: [{ name: 'sweep files', everyMs: 5 * MINUTE, run: sweepFiles }],
+  start: ({ rateLimits }) => ({
+    spendUpload: rateLimits.perTime({ name: 'uploads', points: 200, seconds: 600 }),
+  }),
+};

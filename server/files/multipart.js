@@ -1,0 +1,28 @@
+import path from 'node:path';
+import { promisify } from 'node:util';
+import multer from 'multer';
+import { MAX_FILE_BYTES, MEGABYTE, tooLargeMessage } from '../../rules/files.js';
+import { invalid, Refusal } from '../http/refusal.js';
+
+const limits = { fileSize: MAX_FILE_BYTES, files: 1, fields: 10, fieldSize: 4096 };
+const MAX_REQUEST_BYTES = MAX_FILE_BYTES + MEGABYTE;
+
+const tooLarge = () => new Refusal('too_large', tooLargeMessage());
+const notOneFile = () =>
+  invalid({ file: 'Send one whole file, as multipart form data in the field "file".' });
+
+// Streams the request's file to `target`. After a refusal the connection stays open and the rest
+// of the body is dropped, or the sender would see a broken pipe in place of the answer.
+export async function receiveFile(request, response, target) {
+  if (Number(request.headers['content-length']) > MAX_REQUEST_BYTES) throw tooLarge();
+  if (request.destroyed) throw notOneFile();
+  const storage = multer.diskStorage({
+    destination: (_request, _file, done) => done(null, path.dirname(target)),
+    filename: (_request, _file, done) => done(null, path.basename(target)),
+  });
+  await promisify(multer({ storage, limits }).single('file'))(request, response).catch(error => {
+    if (error.code === 'LIMIT_FILE_SIZE') throw tooLarge();
+    throw error.path ? error : notOneFile();
+  });
+  if (!request.file) throw notOneFile();
+}

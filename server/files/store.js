@@ -1,0 +1,81 @@
+import { randomUUID } from 'node:crypto';
+import { stat } from 'node:fs/promises';
+import path from 'node:path';
+import { fileTypeFromFile } from 'file-type';
+import { sql } from 'kysely';
+import { JPEG, MEGABYTE, PDF, PNG, wrongTypeMessage } from '../../rules/files.js';
+import { invalid, Refusal } from '../http/refusal.js';
+import { reviewTime } from './attachments.js';
+import { moveIntoStore, newUploadFolder, removeFromStore, removeUploadFolder } from './disk.js';
+import { prepareImage } from './images.js';
+
+const GIGABYTE = 1024 * MEGABYTE;
+export const MAX_STORED_BYTES = {
+  guardian: 5 * GIGABYTE,
+  doctor: 100 * GIGABYTE,
+  staff: 100 * GIGABYTE,
+};
+
+const MIME_OF_FORMAT = { jpg: JPEG, png: PNG, apng: PNG, pdf: PDF };
+
+async function prepare(source) {
+  const { size } = await stat(source);
+  if (size === 0) throw invalid({ file: 'This file is empty.' });
+  const format = (await fileTypeFromFile(source).catch(() => undefined))?.ext;
+  const mime = MIME_OF_FORMAT[format];
+  if (!mime) throw new Refusal('unsupported_type', wrongTypeMessage(format));
+  if (mime === PDF) return { mime, size, contentPath: source };
+  return { mime, ...(await prepareImage(source, mime)) };
+}
+
+const register = (db, actor, file) =>
+  db.transaction().execute(async trx => {
+    const { bytes } = await trx
+      .insertInto('fileUsage')
+      .values({ uploaderId: actor.id, bytes: file.size })
+      .onConflict(conflict =>
+        conflict
+          .column('uploaderId')
+          .doUpdateSet({ bytes: sql`file_usage.bytes + excluded.bytes` }),
+      )
+      .returning('bytes')
+      .executeTakeFirstOrThrow();
+    const cap = MAX_STORED_BYTES[actor.role];
+    if (bytes > cap) {
+      const message = `This account has used its ${cap / GIGABYTE} GB for files. Please tell the clinic.`;
+      throw new Refusal('limit_reached', message);
+    }
+    const times = { createdAt: new Date(Date.now()), reviewAt: reviewTime() };
+    await trx
+      .insertInto('files')
+      .values({ ...file, ...times, uploaderId: actor.id })
+      .execute();
+  });
+
+function explainFullDisk(error, log) {
+  if (error.code !== 'ENOSPC' && error.code !== 'EDQUOT') return error;
+  log.error('the disk is full: an upload was refused');
+  const message = "The clinic's server has no room for this file. Please tell the clinic.";
+  return new Refusal('unavailable', message);
+}
+
+// `write(target)` puts the uploaded bytes at that path. The upload's folder outlives a crash, and
+// tells the sweep of a stored file that may have no row.
+export async function storeFile({ db, settings, log }, actor, write) {
+  const key = randomUUID();
+  let folder;
+  try {
+    folder = await newUploadFolder(settings.DATA_DIR, key);
+    const source = path.join(folder, 'upload');
+    await write(source);
+    const { contentPath, thumbnailPath, ...file } = await prepare(source);
+    await moveIntoStore(settings.DATA_DIR, key, { contentPath, thumbnailPath });
+    await register(db, actor, { key, ...file });
+    return { fileKey: key, ...file };
+  } catch (error) {
+    await removeFromStore(settings.DATA_DIR, key);
+    throw explainFullDisk(error, log);
+  } finally {
+    if (folder) await removeUploadFolder(folder);
+  }
+}
