@@ -83,6 +83,20 @@ export default [
     },
   },
   {
+    files: ['app/src/**', 'rules/**'],
+    ignores: tests,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'date-fns',
+          message: "Import from 'date-fns/format' and so on: Metro bundles all of an index.",
+        },
+        { name: '@expo/vector-icons', message: 'Use Icon: the index holds every icon font.' },
+      ],
+    },
+  },
+  {
     files: ['app/**'],
     plugins: { react, 'react-hooks': reactHooks },
     languageOptions: {

@@ -19,6 +19,8 @@ const span = (first, last) =>
 // Latin letters and punctuation. The browser draws other scripts in the system's font.
 const textCharacters = `${span(0x20, 0x17f)}${span(0x218, 0x21b)}${span(0x2010, 0x2026)}\u202f€←→−≤≥`;
 
+const subsetOptions = { targetFormat: 'woff2', keepFeatures: ['kern', 'tnum'] };
+
 // Named by content, so that neither this script nor Metro can reuse an outdated copy.
 async function derive(source, extension, recipe, make) {
   const digest = createHash('sha256').update(fs.readFileSync(source)).update(recipe).digest('hex');
@@ -31,8 +33,8 @@ async function derive(source, extension, recipe, make) {
 }
 
 const subset = (font, characters) =>
-  derive(font, 'woff2', characters, () =>
-    subsetFont(fs.readFileSync(font), characters, { targetFormat: 'woff2' }),
+  derive(font, 'woff2', JSON.stringify([characters, subsetOptions]), () =>
+    subsetFont(fs.readFileSync(font), characters, subsetOptions),
   );
 
 function iconsNamedIn(sources, glyphs) {
