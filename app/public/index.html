@@ -19,6 +19,7 @@
       #root {
         display: flex;
       }
+      :root :placeholder-shown,
       :root ::placeholder {
         color: rgb(var(--quiet));
       }
