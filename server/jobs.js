@@ -1,5 +1,6 @@
 import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { isOutage } from './database/connection.js';
 
 // Every server runs every job, so a job claims its rows in the database before it acts on them.
 export function runJobs(context, jobs) {
@@ -10,7 +11,8 @@ export function runJobs(context, jobs) {
       try {
         await run(context);
       } catch (error) {
-        context.log.error({ err: error, job: name }, 'job failed');
+        // The requests that fail with it already report an outage.
+        context.log[isOutage(error) ? 'debug' : 'error']({ err: error, job: name }, 'job failed');
       }
       await sleep(everyMs, null, { signal: stopping.signal }).catch(() => {});
     }

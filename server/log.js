@@ -1,5 +1,7 @@
 import pino from 'pino';
 
+const MAX_UNWRITTEN_BYTES = 1024 * 1024;
+
 // An error's message and details can quote what a user sent, so only its kind and place are kept.
 const withoutUserData = error => ({
   type: error.name,
@@ -8,4 +10,10 @@ const withoutUserData = error => ({
   at: error.stack?.split('\n').filter(line => /^\s+at .*:\d+:\d+\)?$/.test(line)),
 });
 
-export const createLog = level => pino({ level, serializers: { err: withoutUserData } });
+export function createLog(level) {
+  const output = pino.destination({ maxLength: MAX_UNWRITTEN_BYTES });
+  // A log that cannot be written, as on a full disk, must not stop the server.
+  output.on('error', () => {});
+  const timestamp = pino.stdTimeFunctions.isoTime;
+  return pino({ level, timestamp, serializers: { err: withoutUserData } }, output);
+}

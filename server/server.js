@@ -1,8 +1,7 @@
-import { once } from 'node:events';
-import { mkdir } from 'node:fs/promises';
-import { createServer } from 'node:http';
+import { prepareDataFolder } from './data-folder.js';
 import { openDatabase } from './database/open.js';
 import { createApi } from './http/api.js';
+import { closeGently, createHttpServer, listenOn } from './http/listener.js';
 import { createRateLimits } from './http/rate-limits.js';
 import { runJobs } from './jobs.js';
 import { createLog } from './log.js';
@@ -12,7 +11,7 @@ import { acceptSockets } from './realtime/accept.js';
 import { frames, jobs, routes, subjects } from './subjects.js';
 
 async function openContext(settings, log, onStop) {
-  await mkdir(settings.DATA_DIR, { recursive: true, mode: 0o700 });
+  await prepareDataFolder(settings.DATA_DIR);
   const { db, pool } = await openDatabase(settings, log);
   onStop(() => db.destroy());
   const events = await openEvents(settings.DATABASE_URL, log);
@@ -30,16 +29,11 @@ async function openContext(settings, log, onStop) {
   return context;
 }
 
-async function listen(context) {
-  const { HOST, PORT } = context.settings;
-  const server = createServer(createApi(context, routes));
+function listen(context) {
+  const server = createHttpServer(createApi(context, routes));
   const closeSockets = acceptSockets(server, context, frames);
-  await once(server.listen(PORT, HOST), 'listening');
-  context.onStop(async () => {
-    closeSockets();
-    await once(server.close(), 'close');
-  });
-  return `http://${HOST.includes(':') ? `[${HOST}]` : HOST}:${server.address().port}`;
+  context.onStop(() => Promise.all([closeGently(server), closeSockets()]));
+  return listenOn(server, context.settings);
 }
 
 export async function startServer(settings, log = createLog(settings.LOG_LEVEL)) {

@@ -4,14 +4,23 @@ import { openEmbedded } from './embedded/open.js';
 import { migrate } from './migrate.js';
 import { openPostgres } from './postgres.js';
 
-export async function openDatabase({ DATABASE_URL, DATA_DIR }, log) {
-  const pool = DATABASE_URL
+// The embedded database's locks and its draft lie beside it, as `database.*`.
+export const embeddedFolder = dataFolder => path.join(dataFolder, 'database');
+
+export const openPool = ({ DATABASE_URL, DATA_DIR }, log) =>
+  DATABASE_URL
     ? openPostgres(DATABASE_URL, log)
-    : await openEmbedded({ folder: path.join(DATA_DIR, 'database'), log });
-  const db = new Kysely({
+    : openEmbedded({ folder: embeddedFolder(DATA_DIR), log });
+
+export const queryBuilderOn = pool =>
+  new Kysely({
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
+
+export async function openDatabase(settings, log) {
+  const pool = await openPool(settings, log);
+  const db = queryBuilderOn(pool);
   try {
     await migrate(db);
   } catch (error) {

@@ -1,36 +1,57 @@
 import pg from 'pg';
+import { DatabaseDown, lend, queryOnce } from './connection.js';
 import { valueParsers } from './value-parsers.js';
 
-const MAX_PREPARED_STATEMENTS = 500;
+const OLDEST_VERSION = 15;
+const PATIENCE_MS = 60_000;
 
-// Naming a statement lets each connection parse and plan it once.
-const statementNames = new Map();
-function statementName(text) {
-  if (!statementNames.has(text) && statementNames.size < MAX_PREPARED_STATEMENTS) {
-    statementNames.set(text, `s${statementNames.size}`);
+async function checkServer(pool) {
+  const { rows } = await queryOnce(
+    pool,
+    `select current_setting('server_version_num')::int / 10000 as version,
+      current_setting('server_encoding') as encoding`,
+  );
+  const [{ version, encoding }] = rows;
+  if (version < OLDEST_VERSION) {
+    throw new Error(`it is PostgreSQL ${version}, and ${OLDEST_VERSION} or newer is needed`);
   }
-  return statementNames.get(text);
+  if (encoding !== 'UTF8') throw new Error(`its encoding is ${encoding}, and UTF8 is needed`);
 }
 
-export function openPostgres(connectionString, log) {
-  const pool = new pg.Pool({
+export async function openPostgres(connectionString, log) {
+  const clients = new pg.Pool({
     connectionString,
     types: valueParsers,
     max: 16,
     connectionTimeoutMillis: 5000,
+    keepAlive: true,
+    // Frees the locks of a server that froze in the middle of a transaction.
+    idle_in_transaction_session_timeout: PATIENCE_MS,
+    options: '-c timezone=UTC -c datestyle=ISO',
   });
-  pool.on('error', error => log.warn({ err: error }, 'database connection lost'));
+  clients.on('error', error => log.debug({ err: error }, 'idle database connection lost'));
   // A connection that is in use reports its loss through the query that fails.
-  pool.on('connect', client => client.on('error', () => {}));
-  return {
-    async connect() {
-      const client = await pool.connect();
-      return {
-        query: (text, values) =>
-          client.query({ text, values, name: values?.length ? statementName(text) : undefined }),
-        release: () => client.release(),
-      };
-    },
-    end: () => pool.end(),
-  };
+  clients.on('connect', client => client.on('error', () => {}));
+
+  async function connect() {
+    const client = await clients.connect().catch(error => {
+      throw new DatabaseDown(error.message || error.code, error);
+    });
+    let lost = false;
+    return lend(client, {
+      timeoutMs: PATIENCE_MS,
+      release: () => client.release(lost),
+      onLost() {
+        lost = true;
+        client.connection.stream.destroy();
+      },
+    });
+  }
+
+  const pool = { connect, end: () => clients.end() };
+  await checkServer(pool).catch(async error => {
+    await pool.end();
+    throw new Error(`DATABASE_URL: the database cannot be used (${error.message}).`);
+  });
+  return pool;
 }

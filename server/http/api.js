@@ -1,7 +1,8 @@
+import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
 import { sql } from 'kysely';
-import { answerFailure } from './failures.js';
+import { answerFailure, placeOf } from './failures.js';
 import { notFound } from './refusal.js';
 import { routeHandlers } from './route-handler.js';
 import { webApp } from './web-app.js';
@@ -19,16 +20,37 @@ const securityHeaders = helmet({
       upgradeInsecureRequests: null,
     },
   },
+  // The practice's other sites may not be ready for it.
+  strictTransportSecurity: { includeSubDomains: false },
 });
+
+function limitBrowserFeatures(_request, response, next) {
+  response.setHeader('Permissions-Policy', 'camera=(self), microphone=(self), geolocation=()');
+  next();
+}
+
+const logRequests = log => (request, response, next) => {
+  const startedAt = performance.now();
+  response.once('finish', () => {
+    const ms = Math.round(performance.now() - startedAt);
+    log.debug({ place: placeOf(request), status: response.statusCode, ms }, 'request');
+  });
+  next();
+};
 
 export function createApi(context, routes) {
   const api = express();
   api.set('etag', false);
   api.disable('x-powered-by');
-  api.use(securityHeaders);
+  const { TRUST_PROXY, WEB_ORIGINS, LOG_LEVEL } = context.settings;
+  api.set('trust proxy', TRUST_PROXY);
+  if (LOG_LEVEL === 'debug') api.use(logRequests(context.log));
+  api.use(securityHeaders, limitBrowserFeatures);
+  if (WEB_ORIGINS)
+    api.use(cors({ origin: WEB_ORIGINS, exposedHeaders: ['Retry-After', 'Content-Disposition'] }));
   api.get('/health', async (_request, response) => {
     await sql`select 1`.execute(context.db);
-    response.json({ status: 'ok' });
+    response.set('Cache-Control', 'no-store').json({ status: 'ok' });
   });
   const handlerOf = routeHandlers(context);
   for (const route of routes) api[route.method.toLowerCase()](route.path, handlerOf(route));

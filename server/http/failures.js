@@ -1,9 +1,39 @@
+import { isOutage } from '../database/connection.js';
 import { Refusal } from './refusal.js';
+
+// The system's codes for a disk that takes no more, and PostgreSQL's.
+const DISK_FULL_CODES = ['ENOSPC', 'EDQUOT', 'EFBIG', '53100'];
+const RETRY_AFTER_SECONDS = 5;
+
+let outageLoggedAt = -Infinity;
+
+// An outage fails every request, so it is logged once in a while.
+function unavailable(error, log, cause, message) {
+  if (performance.now() - outageLoggedAt > RETRY_AFTER_SECONDS * 1000) {
+    outageLoggedAt = performance.now();
+    log.error({ err: error }, cause);
+  }
+  return new Refusal('unavailable', message, { retryAfterSeconds: RETRY_AFTER_SECONDS });
+}
 
 // Turns whatever was thrown into what the caller is told, and logs what is our fault.
 export function refusalFor(error, log, place) {
   if (error instanceof Refusal) return error;
-  if (error.status === 413) return new Refusal('too_large', 'This request is too large.');
+  if (DISK_FULL_CODES.includes(error.code)) {
+    const message =
+      "The clinic's server has run out of space. Try again later, or call the clinic.";
+    return unavailable(error, log, 'the disk is full', message);
+  }
+  if (isOutage(error)) {
+    const message = "The clinic's records cannot be reached just now. Try again in a moment.";
+    return unavailable(error, log, 'the database is unavailable', message);
+  }
+  if (error.status === 413) {
+    return new Refusal(
+      'too_large',
+      `This request is too large. The limit is ${error.limit / 1024} KB.`,
+    );
+  }
   if (error.status >= 400 && error.status < 500) {
     return new Refusal('invalid', 'This request could not be read.', {
       fields: { body: 'Send well-formed JSON to a well-formed address.' },
@@ -13,10 +43,14 @@ export function refusalFor(error, log, place) {
   return new Refusal('internal', 'Something went wrong on our side. Please try again.');
 }
 
+// The route's pattern, since the address itself can hold a searched name.
+export const placeOf = request => request.route && `${request.method} ${request.route.path}`;
+
 export const answerFailure = log => (error, request, response, _next) => {
-  const place = request.route && `${request.method} ${request.route.path}`;
+  const place = placeOf(request);
   const { status, code, message, fields, retryAfterSeconds } = refusalFor(error, log, place);
   if (response.headersSent) return response.destroy();
   if (retryAfterSeconds) response.set('Retry-After', String(retryAfterSeconds));
-  response.status(status).json({ error: { code, message, fields } });
+  response.removeHeader('Content-Disposition');
+  response.status(status).type('json').json({ error: { code, message, fields } });
 };

@@ -1,7 +1,17 @@
 import { invalid } from './refusal.js';
 
+const MAX_DEPTH = 16;
+
+const nestsDeeperThan = (levels, value) =>
+  typeof value === 'object' &&
+  value !== null &&
+  (levels === 0 || Object.values(value).some(inner => nestsDeeperThan(levels - 1, inner)));
+
 export function parseInput(schema, input) {
   if (!schema) return undefined;
+  if (nestsDeeperThan(MAX_DEPTH, input)) {
+    throw invalid({ body: `Nest JSON at most ${MAX_DEPTH} levels deep.` });
+  }
   const { data, error } = schema.safeParse(input ?? {});
   if (!error) return data;
   const fields = {};

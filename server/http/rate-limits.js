@@ -1,4 +1,5 @@
 import { RateLimiterMemory, RateLimiterPostgres } from 'rate-limiter-flexible';
+import { queryOnce } from '../database/connection.js';
 import { Refusal } from './refusal.js';
 
 const REPORTS_PER_WINDOW = 20;
@@ -13,12 +14,7 @@ export function tooMany(msBeforeNext, what = 'requests') {
 }
 
 export function createRateLimits(pool, factor, log) {
-  const storeClient = {
-    async query({ text, values }) {
-      const client = await pool.connect();
-      return client.query(text, values).finally(client.release);
-    },
-  };
+  const storeClient = { query: ({ text, values }) => queryOnce(pool, text, values) };
 
   // Counted in the database on every use: for guesses at passwords and codes.
   const exact = ({ name, points, seconds }) =>
@@ -41,7 +37,7 @@ export function createRateLimits(pool, factor, log) {
     const everywhere = exact({ name, points, seconds });
     const report = key =>
       everywhere.consume(key, lump).catch(outcome => {
-        if (outcome instanceof Error) log.warn({ err: outcome }, 'rate limit not shared');
+        if (outcome instanceof Error) log.debug({ err: outcome }, 'rate limit not shared');
         else here.block(key, Math.max(1, Math.ceil(outcome.msBeforeNext / 1000)));
       });
     return async key => {

@@ -4,7 +4,8 @@ import { parseInput } from './input.js';
 import { forbidden } from './refusal.js';
 import { PUBLIC } from './roles.js';
 
-const readJson = promisify(express.json({ limit: '64kb' }));
+// Whatever type the request claims, since scripts often leave it out.
+const readJson = promisify(express.json({ limit: '64kb', type: () => true }));
 
 // The one way in: token, rate, role, schemas, then the subject's function.
 export function routeHandlers(context) {

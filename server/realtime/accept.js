@@ -1,20 +1,28 @@
 import { WebSocketServer } from 'ws';
 import { connectionHandler } from './connection.js';
-import { SIGNED_OUT, writeFrame } from './sockets.js';
+import { dropIfBehind, SIGNED_OUT, writeFrame } from './sockets.js';
 
 const MAX_FRAME_BYTES = 64 * 1024;
 const HEARTBEAT_MS = 30_000;
+const GOODBYE_MS = 2000;
 const GOING_AWAY = 1001;
 
 export function acceptSockets(httpServer, context, frames) {
-  const server = new WebSocketServer({ noServer: true, path: '/ws', maxPayload: MAX_FRAME_BYTES });
+  const server = new WebSocketServer({
+    noServer: true,
+    path: '/ws',
+    maxPayload: MAX_FRAME_BYTES,
+    closeTimeout: GOODBYE_MS,
+  });
   const converse = connectionHandler(context, frames);
   const unanswered = new WeakSet();
+  const finishers = new WeakMap();
 
   httpServer.on('upgrade', (request, stream, head) =>
     server.handleUpgrade(request, stream, head, socket => {
       socket.on('pong', () => unanswered.delete(socket));
-      converse(socket);
+      socket.on('ping', () => dropIfBehind(socket));
+      finishers.set(socket, converse(socket));
     }),
   );
 
@@ -37,9 +45,13 @@ export function acceptSockets(httpServer, context, frames) {
     }
   });
 
-  return () => {
+  return async () => {
     clearInterval(heartbeat);
-    for (const socket of server.clients) socket.close(GOING_AWAY);
-    server.close();
+    const closed = new Promise(resolve => server.close(resolve));
+    for (const socket of server.clients)
+      finishers
+        .get(socket)()
+        .then(() => socket.close(GOING_AWAY));
+    await closed;
   };
 }

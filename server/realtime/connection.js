@@ -20,21 +20,26 @@ export function connectionHandler(context, frames) {
   const { log, rateLimits, sessions, sockets } = context;
   const definitions = new Map(frames.map(definition => [definition.type, definition]));
   const spend = rateLimits.perTime({ name: 'messages', points: 3000, seconds: 60 });
+  const spendConnection = rateLimits.perTime({ name: 'connections', points: 120, seconds: 60 });
 
   return socket => {
     const reply = frame => writeFrame(socket, JSON.stringify(frame));
     const deadline = setTimeout(() => socket.close(TRY_AGAIN_LATER), AUTH_DEADLINE_MS);
     let turn = Promise.resolve();
     let waiting = 0;
+    let finishing = false;
 
     async function signIn(frame) {
       if (frame.type !== 'auth') throw signedOut();
       const actor = await sessions.actorOf(frame.token);
+      await spendConnection(actor.id);
       if (socket.readyState !== socket.OPEN) return;
       clearTimeout(deadline);
       socket.actor = actor;
       sockets.add(socket, actor);
       reply({ type: 'ready', now: Date.now() });
+      // A sign-out during the first check would have found no socket to close.
+      await sessions.actorOfSession(actor.sessionId);
     }
 
     async function dispatch(frame) {
@@ -65,6 +70,7 @@ export function connectionHandler(context, frames) {
     }
 
     socket.on('message', data => {
+      if (finishing) return;
       if (++waiting >= MAX_WAITING_FRAMES) socket.pause();
       turn = turn.then(async () => {
         await receive(readFrame(data));
@@ -74,5 +80,11 @@ export function connectionHandler(context, frames) {
     // ws closes the socket itself after a broken or oversized frame.
     socket.on('error', () => {});
     socket.once('close', () => clearTimeout(deadline));
+
+    // Takes no more frames, and settles when those already taken are answered.
+    return () => {
+      finishing = true;
+      return turn;
+    };
   };
 }

@@ -4,7 +4,7 @@ import { openRelay } from './relay.js';
 // Emit after the commit. Listeners hear it at once on this server, and through PostgreSQL on every
 // other. `missed` says that this server was cut off for a while and should read the state afresh.
 export async function openEvents(databaseUrl, log) {
-  const here = new EventEmitter();
+  const here = new EventEmitter().setMaxListeners(0);
   const relay =
     databaseUrl && (await openRelay(databaseUrl, log, (name, payload) => here.emit(name, payload)));
   return {

@@ -5,6 +5,13 @@ const CHANNEL = 'clinic_events';
 const PART_LENGTH = 7900;
 const MAX_UNSENT = 10_000;
 const RETRY_MS = 500;
+const ROLL_CALL_MS = 2000;
+const PATIENCE_MS = 10_000;
+
+const NOTIFY = `select pg_notify('${CHANNEL}', part) from unnest($1::text[]) part`;
+const ROLL_CALL = `
+  select pid from pg_stat_activity
+  where datname = current_database() and application_name = '${CHANNEL}'`;
 
 // A notification holds 8,000 bytes. Those of one statement arrive together and in order, so a
 // batch travels as numbered parts that count down to 0.
@@ -26,6 +33,15 @@ function partReader(onEvents) {
   };
 }
 
+// Any failure ends the connection, which brings a new one.
+const ask = (client, text, values) =>
+  client.query(text, values).catch(error => {
+    client.connection.stream.destroy();
+    throw error;
+  });
+
+const peersOf = async client => (await ask(client, ROLL_CALL)).rows.map(({ pid }) => pid);
+
 // Carries events between servers. It notifies outside the transaction that caused the event,
 // because NOTIFY makes commits take turns.
 export async function openRelay(connectionString, log, deliver) {
@@ -33,12 +49,15 @@ export async function openRelay(connectionString, log, deliver) {
   let unsent = [];
   let sending = null;
   let closed = false;
+  let peers = [];
+  let rollCallDue = false;
+  const hasWork = () => client && (unsent.length > 0 || rollCallDue);
 
   async function connect() {
     const fresh = new pg.Client({
       connectionString,
-      keepAlive: true,
-      connectionTimeoutMillis: 5000,
+      connectionTimeoutMillis: PATIENCE_MS,
+      query_timeout: PATIENCE_MS,
     });
     const read = partReader(events => events.forEach(([name, payload]) => deliver(name, payload)));
     fresh.on('error', () => {});
@@ -46,9 +65,18 @@ export async function openRelay(connectionString, log, deliver) {
       if (processId !== fresh.processID) read(payload);
     });
     await fresh.connect();
-    await fresh.query(`listen ${CHANNEL}`);
+    await ask(fresh, `set application_name = ${CHANNEL}; listen ${CHANNEL}`);
+    peers = await peersOf(fresh);
     fresh.once('end', reconnect);
     client = fresh;
+  }
+
+  // A server that vanished may have committed changes that it never announced. Asking also finds
+  // out a connection that died in silence.
+  async function callRoll() {
+    const before = peers;
+    peers = await peersOf(client);
+    if (!closed && before.some(peer => !peers.includes(peer))) deliver('missed');
   }
 
   async function reconnect() {
@@ -56,33 +84,42 @@ export async function openRelay(connectionString, log, deliver) {
     if (!closed) log.warn('event connection lost');
     while (!closed && !client) await connect().catch(() => sleep(RETRY_MS));
     if (closed) return client?.end();
+    log.info('event connection restored');
     deliver('missed');
     flush();
   }
 
+  // One statement at a time: the roll call takes its turn among the notifications.
   async function sendAll() {
-    while (client && unsent.length > 0) {
+    while (hasWork()) {
       const batch = unsent;
       unsent = [];
-      await client
-        .query(`select pg_notify('${CHANNEL}', part) from unnest($1::text[]) part`, [
-          toParts(batch),
-        ])
-        .catch(() => {
-          unsent = [['missed']];
-          return sleep(RETRY_MS);
-        });
+      try {
+        if (batch.length > 0) await ask(client, NOTIFY, [toParts(batch)]);
+        if (rollCallDue) {
+          rollCallDue = false;
+          await callRoll();
+        }
+      } catch {
+        if (batch.length > 0) unsent.unshift(['missed']);
+        await sleep(RETRY_MS);
+        if (closed) unsent = [];
+      }
     }
   }
 
   function flush() {
     sending ??= sendAll().finally(() => {
       sending = null;
-      if (client && unsent.length > 0) flush();
+      if (hasWork()) flush();
     });
   }
 
   await connect();
+  const rollCalls = setInterval(() => {
+    rollCallDue = true;
+    flush();
+  }, ROLL_CALL_MS).unref();
   return {
     send(name, payload) {
       if (unsent.length >= MAX_UNSENT) unsent = [['missed']];
@@ -91,6 +128,7 @@ export async function openRelay(connectionString, log, deliver) {
     },
     async close() {
       closed = true;
+      clearInterval(rollCalls);
       await sending;
       await client?.end();
     },

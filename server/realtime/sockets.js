@@ -4,10 +4,14 @@ import { audiencesOf } from './audiences.js';
 export const SIGNED_OUT = 4401;
 const MAX_UNREAD_BYTES = 1024 * 1024;
 
-export function writeFrame(socket, text) {
-  // A client that does not read is dropped; it refetches when it comes back.
+// A client that does not read is dropped; it refetches when it comes back.
+export function dropIfBehind(socket) {
   if (socket.bufferedAmount > MAX_UNREAD_BYTES) socket.terminate();
-  else socket.send(text);
+}
+
+export function writeFrame(socket, text) {
+  dropIfBehind(socket);
+  socket.send(text);
 }
 
 // The signed-in sockets of this server, by audience.

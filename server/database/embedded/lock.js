@@ -16,10 +16,10 @@ function lockFile(file, options) {
 export function lockFolder(folder) {
   const unlock = lockFile(`${folder}.lock`);
   if (unlock) return unlock;
-  const message =
+  throw new Error(
     `Another process is using the database in ${folder}. ` +
-    'Stop it first, or set DATABASE_URL to run several servers.';
-  throw Object.assign(new Error(message), { code: 'folder_in_use' });
+      'Stop it first, or set DATABASE_URL to run several servers.',
+  );
 }
 
 // A checkpoint recycles the log that a copy in progress still needs.

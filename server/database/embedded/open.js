@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { Mutex, withTimeout } from 'async-mutex';
 import pg from 'pg';
+import { DatabaseDown, lend, queryOnce } from '../connection.js';
 import { valueParsers } from '../value-parsers.js';
 import { lockFolder } from './lock.js';
 import { startUpkeep } from './upkeep.js';
@@ -8,9 +9,6 @@ import { WorkerSocket } from './worker-socket.js';
 
 const LONGEST_WAIT_MS = 30_000;
 const RESTART_PAUSE_MS = 2000;
-
-// Carries PostgreSQL's code for "cannot connect now".
-const unavailable = message => Object.assign(new Error(message), { code: '57P03' });
 
 async function startSession(folder) {
   const socket = new WorkerSocket(folder);
@@ -22,11 +20,12 @@ async function startSession(folder) {
     types: valueParsers,
   });
   const session = { client, broken: false };
+  session.abandon = () => {
+    session.broken = true;
+    socket.destroy();
+  };
   session.stopped = new Promise(resolve => socket.once('close', resolve));
-  client.on('error', () => (session.broken = true));
-  client.connection.on('errorMessage', ({ severity }) => {
-    if (severity !== 'ERROR') session.broken = true;
-  });
+  client.on('error', session.abandon);
   await client.connect();
   return session;
 }
@@ -37,9 +36,9 @@ export async function openEmbedded({ folder: givenFolder, log }) {
   const folder = path.resolve(givenFolder);
   const unlock = lockFolder(folder);
   const mutex = new Mutex();
-  const turns = withTimeout(mutex, LONGEST_WAIT_MS, unavailable('The database is busy.'));
+  const turns = withTimeout(mutex, LONGEST_WAIT_MS, new DatabaseDown('The database is busy.'));
   let session;
-  let failedAt = -Infinity;
+  let failure = { at: -Infinity };
   let ending = null;
   let ended = false;
 
@@ -47,14 +46,15 @@ export async function openEmbedded({ folder: givenFolder, log }) {
     try {
       session = await startSession(folder);
     } catch (error) {
-      failedAt = performance.now();
-      throw unavailable(`The database in ${folder} did not start: ${error.message}`);
+      const message = `The database in ${folder} did not start: ${error.message}`;
+      failure = { at: performance.now(), error: new DatabaseDown(message, error) };
+      throw failure.error;
     }
   }
 
   // After a PANIC, as on a full disk, a new engine recovers from the write-ahead log.
   async function restart() {
-    if (performance.now() - failedAt < RESTART_PAUSE_MS) throw unavailable('The database is down.');
+    if (performance.now() - failure.at < RESTART_PAUSE_MS) throw failure.error;
     log.error('the embedded database stopped and is starting again');
     await session.stopped;
     await start();
@@ -63,21 +63,17 @@ export async function openEmbedded({ folder: givenFolder, log }) {
   async function connect() {
     const release = await turns.acquire();
     try {
-      if (ended) throw unavailable('The database is closed.');
+      if (ended) throw new DatabaseDown('The database is closed.');
       if (session.broken) await restart();
     } catch (error) {
       release();
       throw error;
     }
     upkeep.countUse();
-    const { client } = session;
-    return { query: (...args) => client.query(...args), release };
+    return lend(session.client, { release, onLost: session.abandon });
   }
 
-  async function query(text, values) {
-    const connection = await connect();
-    return connection.query(text, values).finally(connection.release);
-  }
+  const query = (text, values) => queryOnce({ connect }, text, values);
 
   async function close() {
     await upkeep.stop();

@@ -114,7 +114,7 @@ describe('an open embedded database', () => {
     limitFiles(0);
     const refusal = await database.query('insert into visits values (5)').catch(error => error);
     limitFiles('unlimited');
-    assert.equal(refusal.severity, 'PANIC');
+    assert.equal(refusal.cause.severity, 'PANIC');
     const { rows } = await database.query('select id from visits where id in (4, 5)');
     assert.deepEqual(rows, [{ id: 4 }]);
   });

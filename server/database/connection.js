@@ -1,0 +1,55 @@
+import pg from 'pg';
+
+const MAX_PREPARED_STATEMENTS = 500;
+
+// PostgreSQL's codes for a lost connection, a lack of resources, a shutdown, a disk fault, and a
+// standby that has taken the primary's address.
+const OUTAGE_CODES = /^(08|53|57|58|25006|25P03)/;
+
+export const isOutage = error =>
+  error instanceof DatabaseDown ||
+  (error instanceof pg.DatabaseError && OUTAGE_CODES.test(error.code));
+
+export class DatabaseDown extends Error {
+  name = 'DatabaseDown';
+
+  constructor(message, cause) {
+    super(message, { cause });
+    this.code = cause?.code;
+  }
+}
+
+// Naming a statement lets each connection parse and plan it once.
+const statementNames = new Map();
+function statementName(text) {
+  if (!statementNames.has(text) && statementNames.size < MAX_PREPARED_STATEMENTS) {
+    statementNames.set(text, `s${statementNames.size}`);
+  }
+  return statementNames.get(text);
+}
+
+// A server may word the severity in its own language, so only the two gravest are looked for.
+const isOrdinary = error =>
+  error instanceof pg.DatabaseError && !/^(FATAL|PANIC)$/.test(error.severity);
+
+// What a pool lends out: a pg client whose every way of losing the database is a DatabaseDown.
+// `timeoutMs` spares statements without values, which is how migrations come.
+export function lend(client, { release, onLost, timeoutMs }) {
+  async function query(text, values) {
+    const options = values?.length && { name: statementName(text), query_timeout: timeoutMs };
+    try {
+      return await client.query({ text, values, ...options });
+    } catch (error) {
+      // A TypeError is pg refusing a value that it cannot send.
+      if (error instanceof TypeError || isOrdinary(error)) throw error;
+      onLost();
+      throw new DatabaseDown(error.message, error);
+    }
+  }
+  return { query, release };
+}
+
+export async function queryOnce(pool, text, values) {
+  const connection = await pool.connect();
+  return connection.query(text, values).finally(connection.release);
+}

@@ -1,0 +1,26 @@
+const LONGEST_STOP_MS = 30_000;
+
+// Ties a started server to this process's signals and last-resort handlers.
+export function runUntilSignal({ stop, context: { log } }) {
+  // Node's own report of these would print the error whole, with whatever data it quotes.
+  process.on('unhandledRejection', error => log.error({ err: error }, 'background work failed'));
+  process.on('uncaughtException', error => {
+    log.fatal({ err: error }, 'crashed');
+    process.exit(1);
+  });
+
+  // Ctrl-C under npm arrives twice, so a repeated signal does not cut the stop short.
+  let stopping = false;
+  async function stopGently(signal) {
+    if (stopping) return;
+    stopping = true;
+    log.info({ signal }, 'stopping');
+    setTimeout(() => {
+      log.error('did not stop in time');
+      process.exit(1);
+    }, LONGEST_STOP_MS);
+    await stop();
+    process.exit(0);
+  }
+  process.on('SIGINT', stopGently).on('SIGTERM', stopGently);
+}
