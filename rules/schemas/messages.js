@@ -1,0 +1,25 @@
+import * as z from 'zod';
+import { MAX_MESSAGE_LENGTH } from '../limits.js';
+import { id, instant, optional, text } from './common.js';
+
+export const seq = z.int32().min(0);
+
+export const conversationPair = z
+  .object({ childId: id, doctorId: optional(id), clinicId: optional(id) })
+  .refine(({ doctorId, clinicId }) => Boolean(doctorId) !== Boolean(clinicId), {
+    path: ['doctorId'],
+    error: "Choose either a doctor or a clinic's front desk.",
+  });
+
+export const newMessage = z
+  .object({
+    clientId: id,
+    conversationId: id,
+    body: text('a message', MAX_MESSAGE_LENGTH).nullish(),
+    attachmentKey: optional(id),
+    writtenAt: optional(instant),
+  })
+  .refine(({ body, attachmentKey }) => Boolean(body || attachmentKey), {
+    path: ['body'],
+    error: 'Write a message or add an image.',
+  });

@@ -1,0 +1,85 @@
+import { sql } from 'kysely';
+import { checkNewThread, checkParty, hasVisitWith, requireChild } from '../access/access.js';
+import { audit } from '../access/audit.js';
+import { requireDoctor } from '../clinics/doctors.js';
+import { notFound, Refusal } from '../http/refusal.js';
+import { toDesk, toUser } from '../realtime/audiences.js';
+import { conversationView, isOpen, selectConversations } from './view.js';
+
+export const audiencesOfThread = ({ guardianId, doctorId, clinicId }) => [
+  toUser(guardianId),
+  doctorId ? toUser(doctorId) : toDesk(clinicId),
+];
+
+export const doctorHasLeft = () =>
+  new Refusal(
+    'wrong_status',
+    'This doctor is no longer at the practice. Write to the front desk instead.',
+  );
+
+function checkThread(actor, thread) {
+  if (!thread) throw notFound('conversation');
+  return checkParty(actor, thread);
+}
+
+// Only what a send or a read needs. It is written out because every message runs it.
+export async function requireThread(db, actor, conversationId) {
+  const { rows } = await sql`
+    select c.id, c.child_id, c.doctor_id, c.clinic_id, c.last_seq, c.family_read_seq,
+      c.practice_read_seq, child.guardian_id, ${isOpen} as open
+    from conversations c
+    join children child on child.id = c.child_id and child.deleted_at is null
+    left join users doctor on doctor.id = c.doctor_id
+    where c.id = ${conversationId}`.execute(db);
+  return checkThread(actor, rows[0]);
+}
+
+export async function readConversation(db, actor, conversationId) {
+  const row = await selectConversations(db).where('c.id', '=', conversationId).executeTakeFirst();
+  return conversationView(actor, checkThread(actor, row));
+}
+
+const findThread = (db, { childId, doctorId, clinicId }) =>
+  db
+    .selectFrom('conversations')
+    .select('id')
+    .where(eb => eb.and(doctorId ? { childId, doctorId } : { childId, clinicId }))
+    .executeTakeFirst();
+
+async function checkDoctorThread(trx, child, doctorId) {
+  const doctor = await requireDoctor(trx, doctorId);
+  const { hasVisit } = await trx
+    .selectFrom('children')
+    .select(hasVisitWith(doctorId).as('hasVisit'))
+    .where('id', '=', child.id)
+    .executeTakeFirstOrThrow();
+  checkNewThread({ hasVisit, isPrimary: child.primaryDoctorId === doctorId });
+  if (!doctor.active) throw doctorHasLeft();
+}
+
+const checkClinic = (trx, clinicId) =>
+  trx
+    .selectFrom('clinics')
+    .select('id')
+    .where('id', '=', clinicId)
+    .executeTakeFirstOrThrow(() => notFound('clinic'));
+
+// Gives the one conversation of a child with a doctor or with a desk, and starts it if need be.
+export const openConversation = (db, actor, { childId, doctorId, clinicId }) =>
+  db.transaction().execute(async trx => {
+    const pair = { childId, doctorId, clinicId };
+    // A doctor has no contact with a stranger's child, so cannot gain any by starting a thread.
+    const child = await requireChild(trx, actor, childId, 'contact', { lock: true });
+    checkParty(actor, { ...pair, guardianId: child.guardianId });
+    let thread = await findThread(trx, pair);
+    if (!thread) {
+      await (doctorId ? checkDoctorThread(trx, child, doctorId) : checkClinic(trx, clinicId));
+      thread = await trx
+        .insertInto('conversations')
+        .values(pair)
+        .returning('id')
+        .executeTakeFirstOrThrow();
+      await audit(trx, actor, 'conversation.started', { childId, subjectId: thread.id });
+    }
+    return readConversation(trx, actor, thread.id);
+  });

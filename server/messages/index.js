@@ -1,0 +1,84 @@
+import * as z from 'zod';
+import { id, idParams, instant } from '../../rules/schemas/common.js';
+import { conversationPair, newMessage, seq } from '../../rules/schemas/messages.js';
+import { pageQuery } from '../http/paging.js';
+import { openConversation, readConversation } from './conversations.js';
+import { listMessages, markRead } from './history.js';
+import { countUnread, listConversations, listRecipients } from './inbox.js';
+import { sendMessage } from './send.js';
+
+const roles = ['guardian', 'doctor', 'staff'];
+
+const routes = [
+  {
+    method: 'POST',
+    path: '/conversations',
+    summary: "Open a child's one conversation with a doctor or a front desk",
+    roles,
+    body: conversationPair,
+    handle: ({ db }, { actor, body }) => openConversation(db, actor, body),
+  },
+  {
+    method: 'GET',
+    path: '/conversations',
+    summary: 'List your conversations, latest first',
+    roles,
+    query: pageQuery(instant, id).extend({ unread: z.stringbool().optional() }),
+    handle: ({ db }, { actor, query }) => listConversations(db, actor, query),
+  },
+  {
+    method: 'GET',
+    path: '/conversations/unread',
+    summary: 'Count your unread messages, up to 100',
+    roles,
+    handle: ({ db }, { actor }) => countUnread(db, actor),
+  },
+  {
+    method: 'GET',
+    path: '/conversations/recipients',
+    summary: 'List the doctors and desks to whom a family can write',
+    roles: ['guardian'],
+    handle: ({ db }, { actor }) => listRecipients(db, actor.id),
+  },
+  {
+    method: 'GET',
+    path: '/conversations/:id',
+    summary: 'Read who is in a conversation',
+    roles,
+    params: idParams,
+    handle: ({ db }, { actor, params }) => readConversation(db, actor, params.id),
+  },
+  {
+    method: 'GET',
+    path: '/conversations/:id/messages',
+    summary: "List a conversation's messages, newest first, or those whose seq is below `before`",
+    roles,
+    params: idParams,
+    query: pageQuery(seq).extend({ before: z.coerce.number().pipe(seq).optional() }),
+    handle: ({ db }, { actor, params, query }) => listMessages(db, actor, params.id, query),
+  },
+  {
+    method: 'POST',
+    path: '/conversations/:id/read',
+    summary: "Mark the other side's messages as read: all, or those up to `upToSeq`",
+    roles,
+    params: idParams,
+    body: z.object({ upToSeq: seq.optional() }),
+    status: 204,
+    handle: (context, { actor, params, body }) => markRead(context, actor, params.id, body.upToSeq),
+  },
+];
+
+const frames = [
+  {
+    type: 'message.send',
+    roles,
+    schema: newMessage,
+    async handle(context, { actor, frame, reply }) {
+      const { message, isNew } = await sendMessage(context, actor, frame);
+      if (!isNew) reply({ type: 'message.new', message });
+    },
+  },
+];
+
+export const messages = { routes, frames };
