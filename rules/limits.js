@@ -4,4 +4,5 @@ export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 200;
 export const MAX_CHILDREN = 100;
 export const MAX_ALLERGIES = 50;
+export const MAX_MESSAGE_LENGTH = 2000;
 export const MAX_PAGE_SIZE = 200;

@@ -1,6 +1,6 @@
 // Who may see what is decided here and nowhere else.
 import { sql } from 'kysely';
-import { forbidden, notFound } from '../http/refusal.js';
+import { forbidden, notFound, Refusal } from '../http/refusal.js';
 
 const isOwn = (actor, thing) => actor.role === 'guardian' && thing.guardianId === actor.id;
 const isTheirDoctor = (actor, thing) => actor.role === 'doctor' && thing.doctorId === actor.id;
@@ -52,6 +52,15 @@ const isParty = (actor, thing) =>
 export function checkParty(actor, thing) {
   if (isParty(actor, thing)) return thing;
   throw forbidden();
+}
+
+// A thread opens the child's profile to its doctor, so it takes a tie to start one.
+export function checkNewThread({ isPrimary, hasVisit }) {
+  if (isPrimary || hasVisit) return;
+  throw new Refusal(
+    'forbidden',
+    "You can write to your child's primary doctor, or to a doctor with whom your child has a visit.",
+  );
 }
 
 // A doctor's queue and hours are theirs and their desk's.

@@ -41,7 +41,11 @@ test("nobody opens a thread in another's name", async () => {
   for (const who of [doctor, farDesk, otherFamily]) {
     assertRefused(await who.post('/conversations', withDesk), 403, 'forbidden');
   }
-  assertRefused(await family.post('/conversations', { ...withDoctor, ...withDesk }), 400, 'invalid');
+  assertRefused(
+    await family.post('/conversations', { ...withDoctor, ...withDesk }),
+    400,
+    'invalid',
+  );
 });
 
 test('a guardian can write to exactly the listed recipients', async () => {
@@ -55,12 +59,16 @@ test('a guardian can write to exactly the listed recipients', async () => {
   await change('users', gone.id, { active: false });
 
   const { items } = await family.ok.get('/conversations/recipients');
-  assert.deepEqual(items.flatMap(item => item.doctor?.fullName ?? []), ['Dr. Z', 'Dr. V']);
+  assert.deepEqual(
+    items.flatMap(item => item.doctor?.fullName ?? []),
+    ['Dr. Z', 'Dr. V'],
+  );
   assert.ok(items.some(item => item.clinicId === primary.clinic.id));
   for (const { childId, doctorId, clinicId } of items) {
     await family.ok.post('/conversations', { childId, doctorId, clinicId });
   }
-  const open = doctor => family.post('/conversations', { childId: family.child.id, doctorId: doctor.id });
+  const open = doctor =>
+    family.post('/conversations', { childId: family.child.id, doctorId: doctor.id });
   assert.match(assertRefused(await open(unknown), 403, 'forbidden').message, /primary doctor/);
   assertRefused(await open(gone), 409, 'wrong_status');
 });
@@ -80,7 +88,10 @@ test("a doctor's thread and a desk's are each closed to the other, on sockets to
   const nextBody = async socket => (await socket.next('message.new')).message.body;
   assert.equal(await nextBody(atDesk), 'A form');
   assert.deepEqual([await nextBody(atDoctor), await nextBody(atDoctor)], ['A rash', 'It itches']);
-  for (const [who, { id }] of [[desk, thread], [doctor, deskThread]]) {
+  for (const [who, { id }] of [
+    [desk, thread],
+    [doctor, deskThread],
+  ]) {
     assertRefused(await who.get(`/conversations/${id}`), 403, 'forbidden');
     assertRefused(await who.get(`/conversations/${id}/messages`), 403, 'forbidden');
     assertRefused(await who.post(`/conversations/${id}/read`), 403, 'forbidden');

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { attachFile } from '../files/attachments.js';
 import { audiencesOfThread, doctorHasLeft, requireThread } from './conversations.js';
 import { messageColumns } from './history.js';
 import { sideOf } from './view.js';
@@ -35,6 +36,14 @@ async function append(db, actor, { conversationId, clientId, body, attachmentKey
   return rows[0];
 }
 
+function store(db, actor, draft) {
+  if (!draft.attachmentKey) return append(db, actor, draft);
+  return db.transaction().execute(async trx => {
+    await attachFile(trx, actor, draft.attachmentKey, { field: 'attachmentKey', imageOnly: true });
+    return append(trx, actor, draft);
+  });
+}
+
 function unlessRepeated(error) {
   if (error.constraint !== 'messages_once') throw error;
 }
@@ -42,7 +51,7 @@ function unlessRepeated(error) {
 // Gives the stored message, and whether this call stored it and told both sides.
 export async function sendMessage({ db, sockets }, actor, draft) {
   const thread = await requireThread(db, actor, draft.conversationId);
-  const message = thread.open && (await append(db, actor, draft).catch(unlessRepeated));
+  const message = thread.open && (await store(db, actor, draft).catch(unlessRepeated));
   if (message) {
     sockets.send(audiencesOfThread(thread), { type: 'message.new', message });
     return { message, isNew: true };

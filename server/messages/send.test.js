@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { pdfOf, upload } from '../testing/files.js';
 import { startPractice } from '../testing/practice.js';
 import { addThread, deliver, sendFrame, wholeThread, write } from '../testing/threads.js';
 
@@ -17,7 +18,8 @@ test('a message reaches every device on both sides, as typed', async () => {
   const body = `<b>38,5°</b> '; --\n熱 🤒`;
   const message = await deliver(phone, sendFrame(thread, body));
   assert.deepEqual([message.body, message.senderId, message.readAt], [body, family.id, null]);
-  for (const socket of others) assert.deepEqual((await socket.next('message.new')).message, message);
+  for (const socket of others)
+    assert.deepEqual((await socket.next('message.new')).message, message);
   assert.deepEqual(await wholeThread(doctor, thread), [message]);
 });
 
@@ -34,7 +36,10 @@ test('a send that is repeated after a lost reply is one message, told again to i
   await atDoctor.next('message.new', ({ message }) => message.body === 'Next');
   assert.deepEqual(
     atDoctor.frames.flatMap(({ message }) => (message ? [[message.seq, message.body]] : [])),
-    [[1, 'Once'], [2, 'Next']],
+    [
+      [1, 'Once'],
+      [2, 'Next'],
+    ],
   );
   assert.equal((await doctor.ok.get(`/conversations/${thread.id}`)).unread, 2);
 });
@@ -65,7 +70,10 @@ test('both sides writing and reading at once leave one gapless order and true co
   );
 
   const stored = await wholeThread(family, thread);
-  assert.deepEqual(stored.map(message => message.seq), Array.from({ length: 240 }, (_, index) => index + 1));
+  assert.deepEqual(
+    stored.map(message => message.seq),
+    Array.from({ length: 240 }, (_, index) => index + 1),
+  );
   for (const message of told.flat()) assert.equal(stored[message.seq - 1].id, message.id);
   const times = stored.map(message => message.sentAt);
   assert.deepEqual(times, times.toSorted());
@@ -83,7 +91,7 @@ test('a message needs text or an image, and at most 2,000 characters', async () 
   assert.equal((await deliver(socket, sendFrame(thread, 'a'.repeat(2000)))).seq, 1);
 });
 
-test("another family cannot write into a thread", async () => {
+test('another family cannot write into a thread', async () => {
   const { doctor, thread } = await addThread(practice);
   const socket = await (await practice.addFamily()).connect();
   assert.equal((await refusalOf(socket, sendFrame(thread, 'Hello'))).code, 'forbidden');
@@ -95,7 +103,10 @@ test('the time of writing is kept, but never lies after the sending', async () =
   const socket = await family.connect();
   const writtenAt = '2027-03-01T03:00:00.000Z';
   assert.equal((await deliver(socket, sendFrame(thread, 'A', { writtenAt }))).writtenAt, writtenAt);
-  const early = await deliver(socket, sendFrame(thread, 'B', { writtenAt: '2031-01-01T00:00:00Z' }));
+  const early = await deliver(
+    socket,
+    sendFrame(thread, 'B', { writtenAt: '2031-01-01T00:00:00Z' }),
+  );
   assert.ok(early.writtenAt <= early.sentAt);
 });
 
@@ -109,4 +120,26 @@ test('a doctor who has left gets nothing new, and what was stored stays confirme
   assert.match((await refusalOf(socket, sendFrame(thread, 'After'))).message, /front desk/);
   assert.deepEqual(await deliver(socket, frame), stored);
   assert.equal((await family.ok.get(`/conversations/${thread.id}`)).open, false);
+});
+
+test('an image is seen by the two sides of its thread alone', async () => {
+  const { doctor, family, thread } = await addThread(practice);
+  const desk = await practice.addDesk({ clinic: doctor.clinic });
+  const { fileKey } = await upload(family);
+  const statusFor = async who => (await who.get(`/files/${fileKey}`)).status;
+  assert.equal(await statusFor(doctor), 403);
+  const frame = sendFrame(thread, undefined, { attachmentKey: fileKey });
+  const message = await deliver(await family.connect(), frame);
+  assert.deepEqual([message.body, message.attachmentKey], ['', fileKey]);
+  assert.deepEqual(await Promise.all([family, doctor, desk].map(statusFor)), [200, 200, 403]);
+});
+
+test("only the sender's own image can be attached", async () => {
+  const { doctor, family, thread } = await addThread(practice);
+  const socket = await family.connect();
+  const attach = ({ fileKey }) =>
+    refusalOf(socket, sendFrame(thread, '', { attachmentKey: fileKey }));
+  assert.equal((await attach(await upload(doctor))).code, 'forbidden');
+  assert.match((await attach(await upload(family, pdfOf()))).message, /JPEG or PNG/);
+  assert.deepEqual(await wholeThread(family, thread), []);
 });

@@ -29,7 +29,7 @@ create table messages (
   from_family boolean not null,
   client_id uuid not null,
   body text not null,
-  attachment_key uuid,
+  attachment_key uuid references files,
   written_at timestamptz,
   sent_at timestamptz not null,
   read_at timestamptz,
@@ -37,3 +37,4 @@ create table messages (
   constraint messages_once unique (sender_id, client_id),
   check (body <> '' or attachment_key is not null)
 );
+create index messages_attachment on messages (attachment_key) where attachment_key is not null;
