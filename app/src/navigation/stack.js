@@ -55,7 +55,7 @@ export const stackScreens = [
   // Messages
   {
     name: 'Conversation',
-    path: 'messages/:conversationId',
+    path: 'conversation/:conversationId?',
     roles: ['guardian', 'doctor', 'staff'],
     load: () => import('../screens/messages/Conversation'),
   },
