@@ -42,7 +42,7 @@ function Tab({ name, icon, useBadge = useNoBadge, rail, chosen, onPress }) {
       <Text
         numberOfLines={1}
         maxFontSizeMultiplier={1.3}
-        className={`font-semibold ${rail ? 'flex-1 text-sm' : 'text-xs'} ${chosen ? 'text-link' : 'text-quiet'}`}>
+        className={`font-semibold ${rail ? 'flex-1 text-sm' : 'text-xs web:text-[length:min(0.75rem,3.75vw)] web:leading-snug'} ${chosen ? 'text-link' : 'text-quiet'}`}>
         {name}
       </Text>
       <CountBadge count={count} className={rail ? '' : 'absolute left-1/2 top-0.5 ml-1'} />

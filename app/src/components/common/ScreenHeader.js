@@ -6,6 +6,7 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+// The header does not scroll, so its text grows only so far with the reader's text size.
 export function ScreenHeader({ title, subtitle, right, onBack, isTab, className }) {
   const navigation = useNavigation();
   const { user } = useSession();
@@ -17,11 +18,21 @@ export function ScreenHeader({ title, subtitle, right, onBack, isTab, className 
         <IconButton icon="arrow-back" label="Back" onPress={goBack} className="-ml-3" />
       ) : null}
       <View className="flex-1">
-        <Text variant="title" role="heading" aria-level={1} numberOfLines={2}>
+        <Text
+          variant="title"
+          role="heading"
+          aria-level={1}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+          className="web:text-[length:min(1.375rem,8vw)] web:leading-tight">
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="quiet" numberOfLines={2}>
+          <Text
+            variant="quiet"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+            className="web:text-[length:min(0.875rem,5.5vw)] web:leading-snug">
             {subtitle}
           </Text>
         ) : null}

@@ -16,7 +16,7 @@ export function Text({ variant = 'body', className, ...props }) {
   return (
     <NativeText
       {...(variant === 'heading' && { role: 'heading', 'aria-level': 2 })}
-      className={twMerge('font-normal text-base text-ink', variants[variant], className)}
+      className={twMerge('min-w-0 font-normal text-base text-ink', variants[variant], className)}
       {...props}
     />
   );
