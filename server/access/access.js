@@ -18,6 +18,7 @@ const CHILD_ACCESS = {
   profile: (actor, child) => isOwn(actor, child) || child.hasVisit || child.hasThread,
   records: (actor, child) => isOwn(actor, child) || child.hasVisit,
   book: (actor, child) => isOwn(actor, child) || actor.role === 'staff',
+  consult: (actor, child) => child.hasThread,
   edit: isOwn,
 };
 

@@ -1,9 +1,12 @@
+import { dateIn } from '../../rules/calendar.js';
 import { audit } from '../access/audit.js';
+import { announceQueue } from '../queue/pushes.js';
 import { toDesk, toUser } from '../realtime/audiences.js';
 
 // Every change to a visit passes through here, in its transaction. `action` reads like "booked" or
 // "cancelled"; `actor` is null when the clock made the change. `before` is the row before a move.
-// Gives the step that tells the open apps, to be called after the commit.
+// Both rows carry their clinic's `timezone`. Gives the step that tells the open apps, to be called
+// after the commit.
 export async function recordChange(context, trx, { actor, action, appointment, before }) {
   const { id, childId, guardianId } = appointment;
   await audit(trx, actor, `appointment.${action}`, { childId, subjectId: id });
@@ -17,6 +20,9 @@ export async function recordChange(context, trx, { actor, action, appointment, b
       type: 'stale',
       keys: [['appointments']],
     });
-    for (const { doctorId, date } of places) context.events.emit('day.changed', { doctorId, date });
+    for (const { doctorId, clinicId, timezone, date } of places) {
+      if (date !== dateIn(timezone, Date.now())) continue;
+      announceQueue(context, { id: doctorId, clinicId, timezone }, guardianId);
+    }
   };
 }

@@ -41,6 +41,7 @@ export const appointmentView = row => ({
   roomOpen: row.status === 'in_consult' && row.type !== 'clinic',
   cancelledAt: row.cancelledAt,
   queue: null,
+  lateMinutes: 0,
   child: { id: row.childId, fullName: row.childName, dateOfBirth: row.dateOfBirth },
   guardian: {
     id: row.guardianId,

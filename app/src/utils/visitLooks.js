@@ -1,0 +1,16 @@
+// How a visit's type and status are shown.
+export const TYPE_LOOKS = {
+  clinic: { label: 'In clinic', icon: 'local-hospital' },
+  remote: { label: 'Remote', icon: 'call' },
+  video: { label: 'Video', icon: 'videocam' },
+};
+
+export const STATUS_LOOKS = {
+  booked: { label: 'Booked', tone: 'brand' },
+  checked_in: { label: 'Checked in', tone: 'good' },
+  waiting: { label: 'Waiting', tone: 'caution' },
+  in_consult: { label: 'In consult', tone: 'note' },
+  completed: { label: 'Completed', tone: 'quiet' },
+  cancelled: { label: 'Cancelled', tone: 'bad' },
+  no_show: { label: 'No-show', tone: 'bad' },
+};

@@ -1,0 +1,61 @@
+// The order of a doctor's queue for one day, and what it tells each family about their wait.
+import { tzOffset } from '@date-fns/tz';
+import { DAY, MINUTE } from './calendar.js';
+import { QUEUED_STATUSES } from './visit-status.js';
+import { waitRanges } from './wait-range.js';
+
+export const USUAL_SLOT_MINUTES = 15;
+const LATE_FROM_MINUTES = 10;
+const LATE_STEP_MINUTES = 5;
+
+const isInConsult = visit => visit.status === 'in_consult';
+
+// Whoever is in consult is ahead of everyone, wherever they were called from.
+export const inQueueOrder = visits =>
+  visits
+    .filter(visit => QUEUED_STATUSES.includes(visit.status))
+    .sort((one, other) => isInConsult(other) - isInConsult(one) || one.position - other.position);
+
+// The queue with one entry put at a place, counted from 1. A place that is out of reach, because
+// the queue has just shrunk or its head is in consult, gives the nearest one.
+export function movedTo(queue, entry, toPosition) {
+  const others = queue.filter(other => other !== entry);
+  const index = Math.max(toPosition - 1, others.filter(isInConsult).length);
+  return [...others.slice(0, index), entry, ...others.slice(index)];
+}
+
+const minuteOfDay = time => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+
+// `blocks` are the doctor's hours on the visit's weekday.
+export function slotMinutesAt(startsAt, blocks, timezone) {
+  const minute = ((startsAt.getTime() + tzOffset(timezone, startsAt) * MINUTE) % DAY) / MINUTE;
+  const distance = ({ start, end }) =>
+    Math.max(0, minuteOfDay(start) - minute, Math.floor(minute) + 1 - minuteOfDay(end));
+  const [nearest] = [...blocks].sort((one, other) => distance(one) - distance(other));
+  return nearest?.slotMinutes ?? USUAL_SLOT_MINUTES;
+}
+
+export function waitsOf(queue, { blocks, timezone, consultMinutes }, now) {
+  const [head] = queue;
+  const elapsed = head && isInConsult(head) ? (now - head.calledAt) / MINUTE : 0;
+  const ranges = waitRanges(consultMinutes, queue.length, elapsed);
+  return queue.map((visit, ahead) => ({
+    position: ahead + 1,
+    waitMinutes: ahead * slotMinutesAt(visit.startsAt, blocks, timezone),
+    range: ranges[ahead],
+  }));
+}
+
+// A family that came late, or without a booking, is not the doctor running late.
+function delayOf(visit, now) {
+  if (!visit.scheduled) return 0;
+  const due = Math.max(visit.startsAt, visit.enteredAt);
+  if (!isInConsult(visit)) return now - due;
+  return Math.max(visit.calledAt, now - (visit.endsAt - visit.startsAt)) - due;
+}
+
+// How far behind the doctor is, in steps so that the card stays calm; 0 when not worth saying.
+export function lateMinutesOf(queue, now) {
+  const minutes = Math.max(0, ...queue.map(visit => delayOf(visit, now))) / MINUTE;
+  return minutes < LATE_FROM_MINUTES ? 0 : minutes - (minutes % LATE_STEP_MINUTES);
+}

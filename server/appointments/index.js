@@ -1,0 +1,60 @@
+import * as z from 'zod';
+import { id, idParams, optional, text, visitType } from '../../rules/schemas/common.js';
+import { rolesFor } from '../../rules/visit-status.js';
+import { viewWithQueue } from '../queue/read.js';
+import { takeStep } from './steps.js';
+import { addUnscheduledVisit } from './unscheduled.js';
+import { requireAppointment } from './view.js';
+
+const STEP_SUMMARIES = {
+  cancel: 'Cancel a visit',
+  'check-in': "Check in; the desk can also put today's no-show at the back of the queue",
+  'undo-check-in': 'Take a check-in back',
+  start: 'Start the consult, which opens the room of a remote or video visit',
+  complete: "Complete the consult; the desk can do so for an earlier day's",
+  return: 'Return the patient in consult to their place in the queue',
+  'no-show': "Mark a no-show; the desk can do so for an earlier day's visit",
+};
+
+const stepRoute = ([action, summary]) => ({
+  method: 'POST',
+  path: `/appointments/:id/${action}`,
+  summary,
+  roles: rolesFor(action),
+  params: idParams,
+  handle: async (context, { actor, params }) =>
+    viewWithQueue(context, await takeStep(context, actor, action, params.id)),
+});
+
+const routes = [
+  {
+    method: 'POST',
+    path: '/appointments/unscheduled',
+    summary: 'Add a walk-in (desk), or start a remote consult from a conversation (doctor)',
+    roles: ['doctor', 'staff'],
+    body: z.object({
+      childId: id,
+      doctorId: id,
+      type: visitType,
+      reason: optional(text('a reason', 300)),
+    }),
+    status: 201,
+    async handle(context, { actor, body, response }) {
+      const { appointment, reused } = await addUnscheduledVisit(context, actor, body);
+      if (reused) response.status(200);
+      return viewWithQueue(context, appointment);
+    },
+  },
+  {
+    method: 'GET',
+    path: '/appointments/:id',
+    summary: 'Read a visit, with its place in the queue',
+    roles: ['guardian', 'doctor', 'staff'],
+    params: idParams,
+    handle: async (context, { actor, params }) =>
+      viewWithQueue(context, await requireAppointment(context.db, actor, params.id)),
+  },
+  ...Object.entries(STEP_SUMMARIES).map(stepRoute),
+];
+
+export const appointments = { routes };

@@ -1,0 +1,124 @@
+// Takes a visit from one status to the next.
+import { randomUUID } from 'node:crypto';
+import { MINUTE } from '../../rules/calendar.js';
+import { OPEN_STATUSES, outcomeOf, QUEUED_STATUSES } from '../../rules/visit-status.js';
+import { lockDoctor } from '../clinics/doctors.js';
+import { Refusal } from '../http/refusal.js';
+import { recordChange } from './changes.js';
+import { hasStatus } from './statuses.js';
+import { appointmentView, requireAppointment, selectAppointments } from './view.js';
+
+const LOGGED_AS = {
+  'check-in': 'checked_in',
+  'undo-check-in': 'check_in_undone',
+  start: 'started',
+  complete: 'completed',
+  return: 'returned',
+  'no-show': 'no_show',
+  cancel: 'cancelled',
+};
+
+// Runs `work(trx, doctor)` with the doctor locked. It gives `{ announce, ... }`, as `enterStatus` does.
+export async function withDoctorLocked({ db }, doctorId, work) {
+  const { announce, ...result } = await db
+    .transaction()
+    .execute(async trx => work(trx, await lockDoctor(trx, doctorId)));
+  announce?.();
+  return result;
+}
+
+const queueOf = (db, { doctorId, date }) =>
+  db
+    .selectFrom('appointments as a')
+    .where('a.doctorId', '=', doctorId)
+    .where('a.date', '=', date)
+    .where(hasStatus(QUEUED_STATUSES));
+
+async function backOfQueue(trx, visit) {
+  const { last } = await queueOf(trx, visit)
+    .select(({ fn }) => fn.max('position').as('last'))
+    .executeTakeFirst();
+  return (last ?? 0) + 1;
+}
+
+async function checkDoctorIsFree(trx, visit) {
+  const current = await queueOf(trx, visit)
+    .select('id')
+    .where('a.status', '=', 'in_consult')
+    .executeTakeFirst();
+  if (current) {
+    throw new Refusal(
+      'wrong_status',
+      'Complete your current patient first, or return them to the queue.',
+    );
+  }
+}
+
+async function columnsFor(trx, actor, visit, status) {
+  const now = new Date(Date.now());
+  const joins = QUEUED_STATUSES.includes(status) && !QUEUED_STATUSES.includes(visit.status);
+  const isTimed = status === 'completed' && actor.role === 'doctor' && visit.calledAt;
+  return {
+    status,
+    ...(joins && { position: await backOfQueue(trx, visit), enteredAt: now }),
+    ...(status !== 'completed' && { calledAt: null, roomName: null }),
+    ...(status === 'in_consult' && {
+      calledAt: now,
+      roomName: visit.type === 'clinic' ? null : randomUUID(),
+    }),
+    ...(isTimed && { consultMinutes: (now - visit.calledAt) / MINUTE }),
+    ...(status === 'cancelled' && { cancelledAt: now, cancelledBy: actor.id }),
+  };
+}
+
+// The caller holds the doctor's lock and has decided that the change is allowed.
+export async function enterStatus(context, trx, { actor, action, visit, status }) {
+  if (status === 'in_consult') await checkDoctorIsFree(trx, visit);
+  const columns = await columnsFor(trx, actor, visit, status);
+  await trx.updateTable('appointments').set(columns).where('id', '=', visit.id).execute();
+  const appointment = { ...visit, ...columns };
+  const announce = await recordChange(context, trx, { actor, action, appointment });
+  return { appointment, announce };
+}
+
+// Gives the status that follows, or throws the table's refusal.
+export function checkStep(actor, action, visit) {
+  const { status, refusal } = outcomeOf(action, appointmentView(visit), actor.role, Date.now());
+  if (refusal) throw new Refusal(refusal.code, refusal.message);
+  return status;
+}
+
+export const applyStep = (context, trx, actor, action, visit) =>
+  enterStatus(context, trx, {
+    actor,
+    action: LOGGED_AS[action],
+    visit,
+    status: checkStep(actor, action, visit),
+  });
+
+export async function takeStep(context, actor, action, appointmentId) {
+  const { doctorId } = await requireAppointment(context.db, actor, appointmentId);
+  const { appointment } = await withDoctorLocked(context, doctorId, async trx => {
+    const visit = await requireAppointment(trx, actor, appointmentId);
+    return visit.doctorId === doctorId ? applyStep(context, trx, actor, action, visit) : {};
+  });
+  // It was moved to another doctor while this waited for the lock.
+  return appointment ?? takeStep(context, actor, action, appointmentId);
+}
+
+// For a guardian who is leaving the practice. It locks doctors, so call it before locking or deleting
+// their children. Gives the step to be called after the commit.
+export async function cancelFamilyVisits(context, trx, actor) {
+  const openVisits = selectAppointments(trx)
+    .where('a.guardianId', '=', actor.id)
+    .where(hasStatus(OPEN_STATUSES))
+    .orderBy('a.doctorId');
+  const doctorIds = new Set((await openVisits.execute()).map(visit => visit.doctorId));
+  for (const doctorId of doctorIds) await lockDoctor(trx, doctorId);
+  const changes = [];
+  for (const visit of await openVisits.execute()) {
+    const change = { actor, action: 'cancelled', visit, status: 'cancelled' };
+    changes.push(await enterStatus(context, trx, change));
+  }
+  return () => changes.forEach(({ announce }) => announce());
+}

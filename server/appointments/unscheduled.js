@@ -1,0 +1,72 @@
+// Visits that take no slot: the desk's walk-in, and the doctor's consult from a conversation.
+import { dateIn, MINUTE } from '../../rules/calendar.js';
+import { USUAL_SLOT_MINUTES } from '../../rules/queue.js';
+import { OPEN_STATUSES, QUEUED_STATUSES } from '../../rules/visit-status.js';
+import { checkWorksWith, requireChild } from '../access/access.js';
+import { invalid, Refusal } from '../http/refusal.js';
+import { hasStatus } from './statuses.js';
+import { applyStep, enterStatus, withDoctorLocked } from './steps.js';
+import { requireAppointment, selectAppointments } from './view.js';
+
+const openVisitsToday = (trx, child, doctor) =>
+  selectAppointments(trx)
+    .where('a.childId', '=', child.id)
+    .where('a.doctorId', '=', doctor.id)
+    .where('a.date', '=', dateIn(doctor.timezone, Date.now()))
+    .where(hasStatus(OPEN_STATUSES))
+    .orderBy('a.startsAt')
+    .execute();
+
+async function insertVisit(trx, actor, { child, doctor, type, reason }) {
+  const now = new Date(Date.now());
+  const { id } = await trx
+    .insertInto('appointments')
+    .values({
+      childId: child.id,
+      guardianId: child.guardianId,
+      doctorId: doctor.id,
+      clinicId: doctor.clinicId,
+      bookedBy: actor.id,
+      type,
+      reason: reason ?? '',
+      scheduled: false,
+      status: 'booked',
+      date: dateIn(doctor.timezone, now),
+      startsAt: now,
+      endsAt: new Date(now.getTime() + USUAL_SLOT_MINUTES * MINUTE),
+      createdAt: now,
+    })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return requireAppointment(trx, actor, id);
+}
+
+async function addWalkIn(context, trx, actor, { childId, doctor, type, reason }) {
+  const child = await requireChild(trx, actor, childId, 'book', { lock: true });
+  if (!doctor.active) throw invalid({ doctorId: 'This doctor is no longer seeing patients.' });
+  const open = await openVisitsToday(trx, child, doctor);
+  if (open.some(visit => QUEUED_STATUSES.includes(visit.status))) {
+    throw new Refusal('child_busy', "This child is already in this doctor's queue.");
+  }
+  const visit = await insertVisit(trx, actor, { child, doctor, type, reason });
+  const status = type === 'clinic' ? 'checked_in' : 'waiting';
+  return enterStatus(context, trx, { actor, action: 'walked_in', visit, status });
+}
+
+async function startConsult(context, trx, actor, { childId, doctor, type, reason }) {
+  const child = await requireChild(trx, actor, childId, 'consult', { lock: true });
+  if (type === 'clinic') throw invalid({ type: 'Choose a remote or video consult.' });
+  const calls = (await openVisitsToday(trx, child, doctor)).filter(open => open.type !== 'clinic');
+  const underWay = calls.find(call => call.status === 'in_consult');
+  if (underWay) return { appointment: underWay, reused: true };
+  const visit = calls[0] ?? (await insertVisit(trx, actor, { child, doctor, type, reason }));
+  return { ...(await applyStep(context, trx, actor, 'start', visit)), reused: calls.length > 0 };
+}
+
+// Gives `{ appointment, reused }`.
+export const addUnscheduledVisit = (context, actor, { doctorId, ...fields }) =>
+  withDoctorLocked(context, doctorId, (trx, doctor) => {
+    checkWorksWith(actor, doctor);
+    const add = actor.role === 'staff' ? addWalkIn : startConsult;
+    return add(context, trx, actor, { ...fields, doctor });
+  });

@@ -1,0 +1,40 @@
+// Whether a family that is waiting for a call has the app open. Each server keeps saying which of
+// them it holds a socket for; what a server said lapses when it falls silent, so a killed one
+// leaves nobody online.
+import { randomUUID } from 'node:crypto';
+import { toUser } from '../realtime/audiences.js';
+
+const LAPSES_AFTER_MS = 10_000;
+
+export function createOnline({ events, sockets }, pushQueue) {
+  const serverId = randomUUID();
+  const reports = new Map();
+  const isHere = visit => sockets.isHere(toUser(visit.guardianId));
+
+  // `doctors` maps a visit's id to its doctor.
+  function hear(from, doctors) {
+    const before = reports.get(from)?.doctors ?? {};
+    if (Object.keys(doctors).length > 0) reports.set(from, { doctors, heardAt: Date.now() });
+    else reports.delete(from);
+    for (const [visitId, doctor] of Object.entries({ ...before, ...doctors })) {
+      if (visitId in before !== visitId in doctors) pushQueue(doctor);
+    }
+  }
+  events.on('queue.online', ({ from, doctors }) => hear(from, doctors));
+
+  return {
+    has: visit =>
+      isHere(visit) ||
+      [...reports].some(([from, { doctors }]) => from !== serverId && visit.id in doctors),
+
+    report(calls) {
+      const here = calls.filter(isHere).map(({ id, doctor }) => [id, doctor]);
+      if (here.length > 0 || reports.has(serverId)) {
+        events.emit('queue.online', { from: serverId, doctors: Object.fromEntries(here) });
+      }
+      for (const [from, { heardAt }] of reports) {
+        if (Date.now() - heardAt > LAPSES_AFTER_MS) hear(from, {});
+      }
+    },
+  };
+}

@@ -1,0 +1,80 @@
+import { sql } from 'kysely';
+import { dateIn, weekdayOf } from '../../rules/calendar.js';
+import { inQueueOrder, lateMinutesOf, waitsOf } from '../../rules/queue.js';
+import { isToday, OPEN_STATUSES } from '../../rules/visit-status.js';
+import { RECENT_CONSULTS } from '../../rules/wait-range.js';
+import { hasStatus } from '../appointments/statuses.js';
+import { appointmentView, selectAppointments } from '../appointments/view.js';
+
+// The visits of a doctor's day that someone may still act on.
+export const visitsOfDay = (db, doctorId, date) =>
+  selectAppointments(db)
+    .where('a.doctorId', '=', doctorId)
+    .where('a.date', '=', date)
+    .where(hasStatus([...OPEN_STATUSES, 'no_show']))
+    .orderBy('a.startsAt')
+    .execute();
+
+async function paceOf(db, doctorId, date) {
+  const { rows } = await sql`
+    select
+      (select coalesce(json_agg(json_build_object(
+          'start', start, 'end', "end", 'slotMinutes', slot_minutes) order by start), '[]')
+        from availability where doctor_id = ${doctorId} and weekday = ${weekdayOf(date)}) as blocks,
+      to_json(array(
+        select consult_minutes from appointments
+        where doctor_id = ${doctorId} and consult_minutes is not null
+        order by called_at desc limit ${sql.lit(RECENT_CONSULTS)})) as consult_minutes`.execute(db);
+  return rows[0];
+}
+
+// Today's queue, whole, as the doctor and the desk see it. Not for use in a transaction.
+export async function readQueue({ db, online }, { id: doctorId, timezone }) {
+  const now = Date.now();
+  const date = dateIn(timezone, now);
+  const [visits, pace] = await Promise.all([
+    visitsOfDay(db, doctorId, date),
+    paceOf(db, doctorId, date),
+  ]);
+  const queue = inQueueOrder(visits);
+  const waits = waitsOf(queue, { ...pace, timezone }, now);
+  const lateMinutes = lateMinutesOf(queue, now);
+  const having = status => visits.filter(visit => visit.status === status).map(appointmentView);
+  return {
+    doctorId,
+    date,
+    lateMinutes,
+    entries: queue.map((visit, index) => ({
+      appointmentId: visit.id,
+      status: visit.status,
+      ...waits[index],
+      enteredAt: visit.enteredAt,
+      calledAt: visit.calledAt,
+      online: visit.type === 'clinic' ? null : online.has(visit),
+      appointment: { ...appointmentView(visit), queue: waits[index] },
+    })),
+    expected: having('booked').map(visit => ({ ...visit, lateMinutes })),
+    noShows: having('no_show'),
+  };
+}
+
+// Turns rows of `selectAppointments` into what the API gives, with today's places in the queue.
+// Visits of other days cost no query. Not for use in a transaction.
+export function viewsWithQueue(context, rows) {
+  const now = Date.now();
+  const queues = new Map();
+  return Promise.all(
+    rows.map(async row => {
+      const view = appointmentView(row);
+      if (!OPEN_STATUSES.includes(row.status) || !isToday(view, now)) return view;
+      const { doctorId, timezone } = row;
+      if (!queues.has(doctorId))
+        queues.set(doctorId, readQueue(context, { id: doctorId, timezone }));
+      const { entries, lateMinutes } = await queues.get(doctorId);
+      const entry = entries.find(({ appointmentId }) => appointmentId === row.id);
+      return entry?.appointment ?? { ...view, lateMinutes };
+    }),
+  );
+}
+
+export const viewWithQueue = async (context, row) => (await viewsWithQueue(context, [row]))[0];

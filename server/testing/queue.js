@@ -1,0 +1,42 @@
+import { MINUTE } from '../../rules/calendar.js';
+
+// A Monday, 10:00 in New York.
+export const MID_MORNING = '2027-03-01T15:00:00Z';
+
+export const minutesFromNow = minutes => new Date(Date.now() + minutes * MINUTE);
+
+export const act = (person, action, visit) => person.ok.post(`/appointments/${visit.id}/${action}`);
+
+// A family whose `visit` is booked this many minutes from now.
+export async function bookedFamily(practice, doctor, minutes, { name, ...columns } = {}) {
+  const family = await practice.addFamily({ child: name && { fullName: name } });
+  const { child } = family;
+  const startsAt = minutesFromNow(minutes);
+  return { ...family, visit: await practice.addVisit({ child, doctor, startsAt, ...columns }) };
+}
+
+// A family for each name, in slots that follow one another, checked in by the desk in that order.
+export async function queuedFamilies(practice, { doctor, desk }, names) {
+  const families = [];
+  for (const name of names) {
+    const family = await bookedFamily(practice, doctor, 15 * families.length + 1, { name });
+    await act(desk, 'check-in', family.visit);
+    families.push(family);
+  }
+  return families;
+}
+
+// Completed consults of these lengths, on the days before today.
+export async function addTimedConsults(practice, doctor, lengths) {
+  const { child } = await practice.addFamily();
+  for (const [index, consultMinutes] of lengths.entries()) {
+    const startsAt = minutesFromNow(-24 * 60 - 60 * index);
+    const timed = { status: 'completed', calledAt: startsAt, consultMinutes };
+    await practice.addVisit({ child, doctor, startsAt, ...timed });
+  }
+}
+
+export async function namesInQueue(person, doctor) {
+  const { entries } = await person.ok.get(`/doctors/${doctor.id}/queue`);
+  return entries.map(entry => entry.appointment.child.fullName);
+}
