@@ -21,4 +21,20 @@ export const commands = {
       runUntilSignal(await runDemo(process.env));
     },
   },
+  backup: {
+    takes: 'FILE',
+    summary: 'Write the database and files to one archive, also while the server runs',
+    async run(file) {
+      const { backUp } = await import('./backup/backup.js');
+      await backUp(readSettings(process.env), file, console.log);
+    },
+  },
+  restore: {
+    takes: 'FILE',
+    summary: 'Check a backup and load it into an empty DATA_DIR and database',
+    async run(file) {
+      const { restore } = await import('./backup/restore.js');
+      await restore(readSettings(process.env), file, console.log);
+    },
+  },
 };

@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pino from 'pino';
 import { openEmbedded } from './embedded/open.js';
 import { migrate } from './migrate.js';
 import { openPostgres } from './postgres.js';
@@ -7,16 +8,31 @@ import { openPostgres } from './postgres.js';
 // The embedded database's locks and its draft lie beside it, as `database.*`.
 export const embeddedFolder = dataFolder => path.join(dataFolder, 'database');
 
-export const openPool = ({ DATABASE_URL, DATA_DIR }, log) =>
+const openPool = ({ DATABASE_URL, DATA_DIR }, log) =>
   DATABASE_URL
     ? openPostgres(DATABASE_URL, log)
     : openEmbedded({ folder: embeddedFolder(DATA_DIR), log });
 
-export const queryBuilderOn = pool =>
+const queryBuilderOn = pool =>
   new Kysely({
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
+
+// Runs its queries in whatever transaction the connection is in.
+export const queryBuilderWithin = ({ query }) =>
+  queryBuilderOn({ connect: async () => ({ query, release() {} }) });
+
+// One connection to the database as it stands, unmigrated. What `work` leaves uncommitted is undone.
+export async function withConnection(settings, work) {
+  const pool = await openPool(settings, pino({ enabled: false }));
+  try {
+    const connection = await pool.connect();
+    return await work(connection).finally(connection.release);
+  } finally {
+    await pool.end();
+  }
+}
 
 export async function openDatabase(settings, log) {
   const pool = await openPool(settings, log);

@@ -1,12 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import { syncToDisk } from '../sync-to-disk.js';
 import { startEngine } from './engine.js';
-
-function syncToDisk(file) {
-  const descriptor = fs.openSync(file, 'r');
-  fs.fsyncSync(descriptor);
-  fs.closeSync(descriptor);
-}
 
 // A half-made database never opens, so it is made beside its place and moved there once whole.
 export async function createFolder(folder) {

@@ -1,0 +1,68 @@
+import { existsSync, statSync } from 'node:fs';
+import { open, rename } from 'node:fs/promises';
+import path from 'node:path';
+import { copyFolder } from '../database/embedded/copy-folder.js';
+import { embeddedFolder, withConnection } from '../database/open.js';
+import { syncToDisk } from '../database/sync-to-disk.js';
+import { writeArchive } from './archive.js';
+import { dumpTables } from './dump-tables.js';
+import { ignoreMissing, keptFiles, keptNames } from './kept-files.js';
+import { createProgress } from './progress.js';
+import { withScratchFolder } from './scratch-folder.js';
+
+async function checkPlaces({ DATA_DIR, DATABASE_URL }, file) {
+  if ((await keptNames(DATA_DIR)).length === 0) {
+    throw new Error(`DATA_DIR: ${DATA_DIR} holds no practice. Use the server's own settings.`);
+  }
+  if (!DATABASE_URL && !existsSync(embeddedFolder(DATA_DIR))) {
+    throw new Error(`DATABASE_URL is not set, and ${DATA_DIR} holds no embedded database.`);
+  }
+  if (file.startsWith(DATA_DIR + path.sep)) {
+    throw new Error(`Keep the backup outside DATA_DIR (${DATA_DIR}).`);
+  }
+  if (!existsSync(path.dirname(file))) throw new Error(`There is no folder ${path.dirname(file)}.`);
+  const existing = statSync(file, { throwIfNoEntry: false });
+  if (existing && (existing.size > 0 || !existing.isFile())) {
+    throw new Error(`${file} exists already. Give the backup a new name.`);
+  }
+}
+
+async function addFiles(dataFolder, archive, progress) {
+  for await (const name of keptFiles(dataFolder)) {
+    const handle = await open(path.join(dataFolder, name)).catch(ignoreMissing);
+    if (!handle) continue;
+    try {
+      const { size } = await handle.stat();
+      const bytes = size === 0 ? [] : handle.createReadStream({ end: size - 1 });
+      await archive.addStream(`files/${name}`, size, bytes);
+      progress.countFile(size);
+    } finally {
+      await handle.close();
+    }
+  }
+}
+
+// The rows go first. A file is on disk before any row names it and outlasts that row by a day,
+// so the files that follow include every one that the rows need.
+export async function backUp(settings, givenFile, say) {
+  const file = path.resolve(givenFile);
+  const { DATA_DIR, DATABASE_URL } = settings;
+  await checkPlaces(settings, file);
+  say(`Backing up ${DATABASE_URL ? 'PostgreSQL' : 'the embedded database'} and ${DATA_DIR}`);
+  const progress = createProgress(say);
+
+  await withScratchFolder(`${file}.unfinished-`, async scratch => {
+    // A running server holds the embedded database, so its rows are read from a copy.
+    if (!DATABASE_URL) await copyFolder(embeddedFolder(DATA_DIR), embeddedFolder(scratch));
+    const draft = path.join(scratch, 'archive');
+    await writeArchive(draft, async archive => {
+      await withConnection({ DATABASE_URL, DATA_DIR: scratch }, connection =>
+        dumpTables(connection, archive, progress),
+      );
+      await addFiles(DATA_DIR, archive, progress);
+    });
+    await rename(draft, file);
+    syncToDisk(path.dirname(file));
+  });
+  say(`Wrote ${progress.summary()} to ${file}`);
+}
