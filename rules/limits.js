@@ -2,6 +2,8 @@
 export const MAX_NAME_LENGTH = 120;
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 200;
+export const CODE_DIGITS = 6;
+export const CODE_MINUTES = 10;
 export const MAX_CHILDREN = 100;
 export const MAX_ALLERGIES = 50;
 export const MAX_MESSAGE_LENGTH = 2000;

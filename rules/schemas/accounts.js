@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '../limits.js';
-import { email, fullName, optional, phone } from './common.js';
+import { CODE_DIGITS, MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '../limits.js';
+import { date, email, fullName, optional, phone } from './common.js';
 
 const password = z
   .string('Enter a password.')
@@ -11,12 +11,37 @@ export const newPassword = password.min(
   `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
 );
 
+// An account that signs in only by code has none.
+const currentPassword = password.optional();
+
+const enterCode = `Enter the ${CODE_DIGITS} digits from the e-mail.`;
+const code = z
+  .string(enterCode)
+  .overwrite(typed => typed.normalize('NFKC').replace(/[\s-]/g, ''))
+  .regex(new RegExp(`^\\d{${CODE_DIGITS}}$`), enterCode);
+
+const toggle = z.boolean('Answer yes or no.').optional();
+
 export const signUp = z.object({ fullName, email, password: newPassword, phone: optional(phone) });
 
 export const signIn = z.object({ email, password: password.min(1, 'Enter your password.') });
 
-export const accountChanges = z.object({
-  fullName: fullName.optional(),
-  phone: optional(phone),
-  secondPhone: optional(phone),
+export const codeRequest = z.object({ email });
+
+export const codeSignIn = z.object({ email, code, childDateOfBirth: optional(date) });
+
+export const passwordReset = codeSignIn.extend({ newPassword });
+
+export const passwordChange = z.object({ currentPassword, newPassword });
+
+export const addressRequest = z.object({ email, currentPassword });
+
+export const addressProof = z.object({ email, code });
+
+export const profile = z.object({ fullName, phone: optional(phone), secondPhone: optional(phone) });
+
+export const accountChanges = profile.partial().extend({
+  notifications: z
+    .object({ messages: toggle, queue: toggle, visits: toggle, reminders: toggle })
+    .optional(),
 });

@@ -2,7 +2,26 @@ import { accountChanges } from '../../rules/schemas/accounts.js';
 import { audit } from '../access/audit.js';
 import { SIGNED_IN } from '../http/roles.js';
 import { readPhone } from './phone.js';
-import { findUser, updateUser, accountView } from './users.js';
+import { lockOwnAccount } from './sessions.js';
+import { accountView, findUser, refreshAccount, updateUser } from './users.js';
+
+async function changeProfile(context, actor, changes) {
+  const { db, settings } = context;
+  const columns = {
+    fullName: changes.fullName,
+    phone: readPhone(changes.phone, settings),
+    secondPhone: readPhone(changes.secondPhone, settings, 'secondPhone'),
+  };
+  const user = await db.transaction().execute(async trx => {
+    const before = await lockOwnAccount(trx, actor);
+    const notifications = JSON.stringify({ ...before.notifications, ...changes.notifications });
+    const detail = { fields: Object.keys(changes) };
+    await audit(trx, actor, 'account.changed', { subjectId: actor.id, detail });
+    return updateUser(trx, actor.id, { ...columns, notifications });
+  });
+  refreshAccount(context, actor.id);
+  return user;
+}
 
 export const profileRoutes = [
   {
@@ -15,20 +34,10 @@ export const profileRoutes = [
   {
     method: 'PATCH',
     path: '/account',
-    summary: 'Change your name or phone numbers',
+    summary: 'Change your name, phone numbers or notifications',
     roles: SIGNED_IN,
     body: accountChanges,
-    handle({ db, settings }, { actor, body }) {
-      const columns = {
-        fullName: body.fullName,
-        phone: readPhone(body.phone, settings),
-        secondPhone: readPhone(body.secondPhone, settings, 'secondPhone'),
-      };
-      return db.transaction().execute(async trx => {
-        const detail = { fields: Object.keys(body) };
-        await audit(trx, actor, 'account.changed', { subjectId: actor.id, detail });
-        return accountView(await updateUser(trx, actor.id, columns));
-      });
-    },
+    handle: async (context, { actor, body }) =>
+      accountView(await changeProfile(context, actor, body)),
   },
 ];

@@ -4,9 +4,23 @@ import { DAY, HOUR } from '../../rules/calendar.js';
 import { batched } from '../database/batched.js';
 import { signedOut } from '../http/refusal.js';
 import { toSession } from '../realtime/audiences.js';
+import { lockUser } from './users.js';
 
-export const UNUSED_SESSION_LIFE = 30 * DAY;
+const UNUSED_SESSION_LIFE = 30 * DAY;
 const AUDIENCE = 'session';
+
+export const oldestLiveUse = () => new Date(Date.now() - UNUSED_SESSION_LIFE);
+
+export const forgetUnusedSessions = db =>
+  db.deleteFrom('sessions').where('lastUsedAt', '<', oldestLiveUse()).execute();
+
+// For a change that must not land once the actor's token has been ended, as by a takeover.
+export async function lockOwnAccount(trx, actor) {
+  const user = await lockUser(trx, actor.id);
+  const session = trx.selectFrom('sessions').select('id').where('id', '=', actor.sessionId);
+  if (!user || !(await session.executeTakeFirst())) throw signedOut();
+  return user;
+}
 
 export function createSessions({ db, sockets }, signingKey) {
   const liveSession = batched(async sessionIds => {
@@ -20,7 +34,7 @@ export function createSessions({ db, sockets }, signingKey) {
   async function actorOfSession(sessionId) {
     const session = await liveSession(sessionId);
     const now = Date.now();
-    if (!session || now - session.lastUsedAt > UNUSED_SESSION_LIFE) throw signedOut();
+    if (!session || session.lastUsedAt < oldestLiveUse()) throw signedOut();
     if (now - session.lastUsedAt > HOUR) {
       session.lastUsedAt = new Date(now);
       const { lastUsedAt } = session;
@@ -41,9 +55,9 @@ export function createSessions({ db, sockets }, signingKey) {
     actorOfSession,
     actorOf: async token => actorOfSession(sessionIdOf(token)),
 
-    async begin(user, userAgent) {
+    async begin(user, userAgent, trx = db) {
       const now = new Date(Date.now());
-      const { id } = await db
+      const { id } = await trx
         .insertInto('sessions')
         .values({
           userId: user.id,

@@ -3,12 +3,20 @@ import { audit } from '../access/audit.js';
 import { Refusal } from '../http/refusal.js';
 import { PUBLIC, SIGNED_IN } from '../http/roles.js';
 import { readPhone } from './phone.js';
-import { findUserByEmail, insertUser, accountView } from './users.js';
+import { accountView, checkActive, findUserByEmail, insertUser, lockUser } from './users.js';
 
-export const signedIn = async ({ sessions }, user, request) => ({
-  token: await sessions.begin(user, request.headers['user-agent']),
-  user: accountView(user),
-});
+const wrongPassword = () =>
+  new Refusal('unauthorized', 'The e-mail address or the password is wrong.');
+
+// A password takes a while to check. One that was replaced in that while must not yield a token.
+export const signedIn = ({ db, sessions }, checked, request) =>
+  db.transaction().execute(async trx => {
+    const user = await lockUser(trx, checked.id);
+    if (!user || user.passwordHash !== checked.passwordHash) throw wrongPassword();
+    checkActive(user);
+    const token = await sessions.begin(user, request.headers['user-agent'], trx);
+    return { token, user: accountView(user) };
+  });
 
 export const signInRoutes = [
   {
@@ -43,10 +51,7 @@ export const signInRoutes = [
     async handle(context, { body, request }) {
       const user = await findUserByEmail(context.db, body.email);
       if (!(await context.passwords.matches({ ...body, passwordHash: user?.passwordHash }))) {
-        throw new Refusal('unauthorized', 'The e-mail address or the password is wrong.');
-      }
-      if (!user.active) {
-        throw new Refusal('unauthorized', 'This account is switched off. Ask the practice.');
+        throw wrongPassword();
       }
       return signedIn(context, user, request);
     },

@@ -38,6 +38,15 @@ export const lockUser = (trx, id) =>
 export const findUserByEmail = (db, email) =>
   liveUsers(db).where('email', '=', email).executeTakeFirst();
 
+export const lockUserByEmail = (trx, email) =>
+  liveUsers(trx).where('email', '=', email).forNoKeyUpdate().executeTakeFirst();
+
+export function checkActive(user) {
+  if (!user.active) {
+    throw new Refusal('unauthorized', 'This account is switched off. Ask the practice.');
+  }
+}
+
 function explainTakenEmail(error) {
   if (error.constraint !== 'users_email') throw error;
   const message = 'This e-mail address already has an account.';

@@ -1,0 +1,103 @@
+import { createHmac, randomInt } from 'node:crypto';
+import { sql } from 'kysely';
+import { DAY, HOUR, MINUTE } from '../../rules/calendar.js';
+import { CODE_DIGITS, CODE_MINUTES } from '../../rules/limits.js';
+import { tooMany } from '../http/rate-limits.js';
+import { Refusal } from '../http/refusal.js';
+import { codeMail } from './mails.js';
+
+const CODE_LIFE = CODE_MINUTES * MINUTE;
+const TRIES_PER_CODE = 5;
+// Both are an address's, whoever asks and whether or not it has an account.
+const CODES_PER_HOUR = 10;
+const WRONG_TRIES_PER_DAY = 20;
+const CODES_PER_CALLER = { name: 'codes', points: 100, seconds: 15 * 60 };
+
+// A refusal that uses up one of the code's tries.
+export class WrongTry extends Refusal {}
+
+function wrongCode() {
+  const message = 'This code is wrong or has run out. Check it, or ask for a new one.';
+  return new WrongTry('unauthorized', message, { fields: { code: message } });
+}
+
+const ageOf = code => Date.now() - code.createdAt;
+
+// The address's codes of the last day, oldest first. Parallel callers take turns from here on.
+async function lockCodesOf(trx, email) {
+  await sql`select pg_advisory_xact_lock(hashtextextended(${`code ${email}`}, 0))`.execute(trx);
+  const codes = await trx
+    .selectFrom('codes')
+    .selectAll()
+    .where('email', '=', email)
+    .where('createdAt', '>', new Date(Date.now() - DAY))
+    .orderBy('createdAt')
+    .execute();
+  const missed = codes.filter(code => code.wrongTries > 0);
+  if (missed.reduce((sum, code) => sum + code.wrongTries, 0) >= WRONG_TRIES_PER_DAY) {
+    throw tooMany(DAY - ageOf(missed[0]), 'wrong codes');
+  }
+  return codes;
+}
+
+const update = (trx, { id }, columns) =>
+  trx.updateTable('codes').set(columns).where('id', '=', id).execute();
+
+// A code is for one address. With a `userId` it proves that address to that signed-in account;
+// without, it signs in. Neither kind serves as the other.
+export function createCodes(context, signingKey) {
+  const spend = context.rateLimits.perTime(CODES_PER_CALLER);
+  const digestOf = (email, code) =>
+    createHmac('sha256', signingKey).update(`code ${email} ${code}`).digest('base64');
+  const latestFor = (codes, userId) => codes.find(code => code.digest && code.userId === userId);
+
+  async function send({ email, userId = null, caller }) {
+    const { db, mail } = context;
+    if (!mail.available) return;
+    await spend(caller);
+    const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
+    const sendNow = await db.transaction().execute(async trx => {
+      const codes = await lockCodesOf(trx, email);
+      const recent = codes.filter(earlier => ageOf(earlier) < HOUR);
+      if (recent.length >= CODES_PER_HOUR) throw tooMany(HOUR - ageOf(recent[0]), 'codes');
+      const replaced = latestFor(codes, userId);
+      if (replaced) await update(trx, replaced, { digest: null });
+      const now = Date.now();
+      const row = { email, userId, digest: digestOf(email, code), createdAt: new Date(now) };
+      await trx.insertInto('codes').values(row).execute();
+      const content = codeMail(code, userId ? 'confirm your address' : 'sign in');
+      return mail.queue(trx, { ...content, to: email, expiresAt: new Date(now + CODE_LIFE) });
+    });
+    sendNow();
+  }
+
+  // Runs `use(trx)` for the right code, and spends the code with it. `use` may throw a WrongTry
+  // before it changes anything; any other refusal leaves the code as it was.
+  async function redeem({ email, code, userId = null }, use) {
+    const outcome = await context.db.transaction().execute(async trx => {
+      const live = latestFor(await lockCodesOf(trx, email), userId);
+      if (!live || ageOf(live) > CODE_LIFE || live.wrongTries >= TRIES_PER_CODE) throw wrongCode();
+      try {
+        if (live.digest !== digestOf(email, code)) throw wrongCode();
+        const result = await use(trx);
+        await update(trx, live, { digest: null });
+        return result;
+      } catch (error) {
+        if (!(error instanceof WrongTry)) throw error;
+        await update(trx, live, { wrongTries: live.wrongTries + 1 });
+        // Returned, not thrown, so that the count is committed.
+        return error;
+      }
+    });
+    if (outcome instanceof WrongTry) throw outcome;
+    return outcome;
+  }
+
+  return { send, redeem };
+}
+
+export const forgetOldCodes = db =>
+  db
+    .deleteFrom('codes')
+    .where('createdAt', '<', new Date(Date.now() - DAY))
+    .execute();

@@ -1,0 +1,59 @@
+import { audit } from '../access/audit.js';
+import { invalid } from '../http/refusal.js';
+import { addressChangedMail, passwordChangedMail } from './mails.js';
+import { lockOwnAccount } from './sessions.js';
+import { findUser, refreshAccount, updateUser } from './users.js';
+
+const provenAddressOf = user => (user.emailProvenAt ? user.email : null);
+
+// A device that was left signed in is not enough to take the account away from its owner.
+async function checkCurrentPassword({ passwords }, { email, passwordHash }, password) {
+  if (!passwordHash) return;
+  if (!password) throw invalid({ currentPassword: 'Enter your current password.' });
+  if (!(await passwords.matches({ email, password, passwordHash }))) {
+    throw invalid({ currentPassword: 'This is not your current password.' });
+  }
+}
+
+export async function changePassword(context, actor, { currentPassword, newPassword }) {
+  const { db, mail, passwords, sessions } = context;
+  await checkCurrentPassword(context, await findUser(db, actor.id), currentPassword);
+  const passwordHash = await passwords.hash(newPassword);
+  const { user, closeSockets } = await db.transaction().execute(async trx => {
+    const before = await lockOwnAccount(trx, actor);
+    await audit(trx, actor, 'account.password_changed', { subjectId: actor.id });
+    if (before.passwordHash) {
+      await mail.queue(trx, { ...passwordChangedMail, to: provenAddressOf(before) });
+    }
+    return {
+      user: await updateUser(trx, actor.id, { passwordHash }),
+      closeSockets: await sessions.end(trx, actor.id, { except: actor.sessionId }),
+    };
+  });
+  closeSockets();
+  return user;
+}
+
+// For the account's own address, to prove it, or for a new one. Whether a new one is taken is told
+// only to someone who brings its code.
+export async function sendAddressCode(context, actor, { email, currentPassword }) {
+  const user = await findUser(context.db, actor.id);
+  if (email !== user.email) await checkCurrentPassword(context, user, currentPassword);
+  await context.codes.send({ email, userId: actor.id, caller: actor.id });
+}
+
+export async function confirmAddress(context, actor, { email, code }) {
+  const user = await context.codes.redeem({ email, code, userId: actor.id }, async trx => {
+    const before = await lockOwnAccount(trx, actor);
+    const moved = before.email !== email;
+    if (moved)
+      await context.mail.queue(trx, { ...addressChangedMail, to: provenAddressOf(before) });
+    await audit(trx, actor, moved ? 'account.address_changed' : 'account.address_proven', {
+      subjectId: actor.id,
+      detail: { from: before.email, to: email },
+    });
+    return updateUser(trx, actor.id, { email, emailProvenAt: new Date(Date.now()) });
+  });
+  refreshAccount(context, actor.id);
+  return user;
+}

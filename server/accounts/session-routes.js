@@ -1,0 +1,65 @@
+import { MAX_PAGE_SIZE } from '../../rules/limits.js';
+import { idParams } from '../../rules/schemas/common.js';
+import { audit } from '../access/audit.js';
+import { forbidden, notFound } from '../http/refusal.js';
+import { SIGNED_IN } from '../http/roles.js';
+import { deviceName } from './device-name.js';
+import { oldestLiveUse } from './sessions.js';
+
+async function endSessions({ db, sessions }, actor, which) {
+  const closeSockets = await db.transaction().execute(async trx => {
+    await audit(trx, actor, 'account.devices_signed_out', { subjectId: actor.id });
+    return sessions.end(trx, actor.id, which);
+  });
+  closeSockets();
+}
+
+export const sessionRoutes = [
+  {
+    method: 'GET',
+    path: '/account/sessions',
+    summary: 'List the devices that are signed in as you, this one first',
+    roles: SIGNED_IN,
+    async handle({ db }, { actor }) {
+      const rows = await db
+        .selectFrom('sessions')
+        .select(['id', 'userAgent', 'createdAt', 'lastUsedAt'])
+        .select(eb => eb('id', '=', actor.sessionId).as('current'))
+        .where('userId', '=', actor.id)
+        .where('lastUsedAt', '>=', oldestLiveUse())
+        .orderBy('current', 'desc')
+        .orderBy('lastUsedAt', 'desc')
+        .limit(MAX_PAGE_SIZE)
+        .execute();
+      return {
+        items: rows.map(({ userAgent, ...row }) => ({ ...row, name: deviceName(userAgent) })),
+      };
+    },
+  },
+  {
+    method: 'DELETE',
+    path: '/account/sessions',
+    summary: 'Sign out every other device',
+    roles: SIGNED_IN,
+    status: 204,
+    handle: (context, { actor }) => endSessions(context, actor, { except: actor.sessionId }),
+  },
+  {
+    method: 'DELETE',
+    path: '/account/sessions/:id',
+    summary: 'Sign out one device',
+    roles: SIGNED_IN,
+    params: idParams,
+    status: 204,
+    async handle(context, { actor, params }) {
+      const session = await context.db
+        .selectFrom('sessions')
+        .select('userId')
+        .where('id', '=', params.id)
+        .executeTakeFirst();
+      if (!session) throw notFound('device');
+      if (session.userId !== actor.id) throw forbidden();
+      await endSessions(context, actor, { only: params.id });
+    },
+  },
+];
