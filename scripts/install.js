@@ -4,7 +4,7 @@ import { root, run } from './run.js';
 
 const packagesIn = file => JSON.parse(readFileSync(path.join(root, file))).packages;
 
-function isInstalled() {
+export function isInstalled() {
   const record = 'node_modules/.package-lock.json';
   if (!existsSync(path.join(root, record))) return false;
   const installed = packagesIn(record);

@@ -50,11 +50,13 @@ async function app(report, words) {
   return { passed, results };
 }
 
+const build = async () => ({ passed: await run('npm', ['run', 'build']), results: [] });
+
 const specsIn = suite => [...(suite.specs ?? []), ...(suite.suites ?? []).flatMap(specsIn)];
 
 async function browser(report, words) {
   const passed =
-    (await run(process.execPath, ['scripts/get-ready.js'])) &&
+    (await build()).passed &&
     (await run('npx', ['playwright', 'test', '--reporter=list,json', ...words], {
       PLAYWRIGHT_JSON_OUTPUT_NAME: report,
     }));
@@ -84,6 +86,6 @@ export const suites = {
   postgres: { run: serverOnPostgres, needs: postgres },
   system: { run: onEmbedded('test') },
   app: { run: app },
-  build: { run: async () => ({ passed: await run('npm', ['run', 'build']), results: [] }) },
+  build: { run: build },
   browser: { run: browser, needs: chromium },
 };

@@ -2,7 +2,7 @@ import { opendir, readdir, stat } from 'node:fs/promises';
 import path from 'node:path';
 
 // The database is saved as rows, and the others hold nothing that lasts.
-const NOT_KEPT = /^(database(\..*)?|tmp|lost\+found)$/;
+const NOT_KEPT = /^(database(\..*)?|incoming|lost\+found)$/;
 
 export const isKept = relativePath => !NOT_KEPT.test(relativePath.split('/')[0]);
 

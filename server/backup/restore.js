@@ -78,14 +78,14 @@ export async function restore(settings, file, say) {
   progress.expectRows(manifest.tables);
 
   await prepareDataFolder(DATA_DIR);
-  await mkdir(path.join(DATA_DIR, 'tmp'), { recursive: true, mode: 0o700 });
+  await mkdir(path.join(DATA_DIR, 'incoming'), { recursive: true, mode: 0o700 });
   await withConnection(settings, async connection => {
     if (Object.keys(await readTables(connection)).length > 0) {
       throw new Error(`The database already has tables. ${NEVER_OVERWRITES}`);
     }
     await beginLongTransaction(connection, 'read write');
     const loader = await startLoading(connection, manifest);
-    await withScratchFolder(path.join(DATA_DIR, 'tmp', 'restore-'), async scratch => {
+    await withScratchFolder(path.join(DATA_DIR, 'incoming', 'restore-'), async scratch => {
       await unpack(file, loader, scratch, progress);
       await loader.finish();
       for (const name of await keptNames(scratch)) {
