@@ -1,0 +1,44 @@
+import * as z from 'zod';
+import { newPassword } from './accounts.js';
+import { email, fullName, id, optional, phone, requiredText, text, visitType } from './common.js';
+
+function isTimeZone(timeZone) {
+  try {
+    return /^[a-z]/i.test(timeZone) && Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+  } catch {
+    return false;
+  }
+}
+
+export const newClinic = z.object({
+  name: requiredText("the clinic's name", 120),
+  timezone: text('a time zone', 64)
+    .overwrite(typed => typed.replaceAll(' ', '_'))
+    .refine(isTimeZone, 'Enter a time zone, such as America/New_York.'),
+  phone: optional(phone),
+  address: optional(text('an address', 300)),
+});
+
+export const clinicChanges = newClinic.partial();
+
+export const newUser = z.object({
+  role: z.enum(['doctor', 'staff', 'admin', 'guardian'], 'Choose a role.'),
+  fullName,
+  email,
+  password: newPassword,
+  clinicId: optional(id),
+  specialty: optional(text('a specialty', 80)),
+  consultTypes: z.array(visitType).min(1, 'Choose at least one kind of visit.').max(10).optional(),
+});
+
+export const userChanges = newUser
+  .omit({ email: true })
+  .extend({ active: z.boolean('Answer yes or no.') })
+  .partial();
+
+export const firstAdmin = z.object({
+  setupCode: requiredText('the set-up code', 100),
+  fullName,
+  email,
+  password: newPassword,
+});

@@ -1,0 +1,79 @@
+import * as z from 'zod';
+import {
+  clinicChanges,
+  firstAdmin,
+  newClinic,
+  newUser,
+  userChanges,
+} from '../../rules/schemas/admin.js';
+import { email, idParams } from '../../rules/schemas/common.js';
+import { signedIn } from '../accounts/sign-in-routes.js';
+import { userView } from '../accounts/users.js';
+import { PUBLIC } from '../http/roles.js';
+import { addClinic, changeClinic } from './clinics.js';
+import { setUpByCode, setUpFromSettings } from './first-admin.js';
+import { addUser, changeUser, listUsers } from './users.js';
+
+const roles = ['admin'];
+
+const routes = [
+  {
+    method: 'POST',
+    path: '/admin/setup',
+    summary: 'Make the first admin with the code that the first start shows',
+    roles: PUBLIC,
+    body: firstAdmin,
+    status: 201,
+    handle: async (context, { body, request }) =>
+      signedIn(context, await setUpByCode(context, body), request),
+  },
+  {
+    method: 'POST',
+    path: '/admin/clinics',
+    summary: 'Add a clinic',
+    roles,
+    body: newClinic,
+    status: 201,
+    handle: (context, { actor, body }) => addClinic(context, actor, body),
+  },
+  {
+    method: 'PATCH',
+    path: '/admin/clinics/:id',
+    summary: 'Change a clinic',
+    roles,
+    params: idParams,
+    body: clinicChanges,
+    handle: (context, { actor, params, body }) => changeClinic(context, actor, params.id, body),
+  },
+  {
+    method: 'GET',
+    path: '/admin/users',
+    summary: 'List doctors, desk staff and admins, or find any account by its address',
+    roles,
+    query: z.object({ email: email.optional() }),
+    handle: async ({ db }, { query }) => ({
+      items: (await listUsers(db, query.email)).map(userView),
+    }),
+  },
+  {
+    method: 'POST',
+    path: '/admin/users',
+    summary: 'Add a doctor, a desk worker or an admin',
+    roles,
+    body: newUser,
+    status: 201,
+    handle: async (context, { actor, body }) => userView(await addUser(context, actor, body)),
+  },
+  {
+    method: 'PATCH',
+    path: '/admin/users/:id',
+    summary: 'Grant a role, switch an account off or on, or reset its password',
+    roles,
+    params: idParams,
+    body: userChanges,
+    handle: async (context, { actor, params, body }) =>
+      userView(await changeUser(context, actor, params.id, body)),
+  },
+];
+
+export const admin = { routes, start: setUpFromSettings };

@@ -1,0 +1,61 @@
+import { readFile } from 'node:fs/promises';
+import { OpenApiGeneratorV31 } from '@asteasolutions/zod-to-openapi';
+import * as z from 'zod';
+import { PUBLIC } from './roles.js';
+
+const json = schema => ({ 'application/json': { schema } });
+
+const failure = z
+  .object({
+    error: z.object({
+      code: z.string(),
+      message: z.string(),
+      fields: z.record(z.string(), z.string()).optional(),
+    }),
+  })
+  .meta({ id: 'Error' });
+
+function requestBody({ body, multipart }) {
+  if (multipart) return { content: { 'multipart/form-data': { schema: multipart } } };
+  return body && { content: json(body) };
+}
+
+function operation(route) {
+  const { status = 200, produces = 'application/json' } = route;
+  const isPublic = route.roles === PUBLIC;
+  const types = [202, 204].includes(status) ? [] : [produces].flat();
+  return {
+    method: route.method.toLowerCase(),
+    path: route.path.replace(/:(\w+)/g, '{$1}'),
+    summary: route.summary,
+    description: isPublic ? 'Needs no token.' : `Roles: ${route.roles.join(', ')}.`,
+    tags: [route.path.split('/')[1]],
+    security: isPublic ? [] : [{ token: [] }],
+    request: { params: route.params, query: route.query, body: requestBody(route) },
+    responses: {
+      [status]: {
+        description: 'Done.',
+        content: Object.fromEntries(types.map(type => [type, { schema: {} }])),
+      },
+      default: { description: 'Refused.', content: json(failure) },
+    },
+  };
+}
+
+// The API as OpenAPI, from the schemas that validate it.
+export async function describeApi(routes) {
+  const manifest = await readFile(new URL('../../package.json', import.meta.url));
+  const generator = new OpenApiGeneratorV31([
+    {
+      type: 'component',
+      componentType: 'securitySchemes',
+      name: 'token',
+      component: { type: 'http', scheme: 'bearer' },
+    },
+    ...routes.map(route => ({ type: 'route', route: operation(route) })),
+  ]);
+  return generator.generateDocument({
+    openapi: '3.1.0',
+    info: { title: 'Pediatric Telemedicine', version: JSON.parse(manifest).version },
+  });
+}
