@@ -33,7 +33,11 @@ export const newUser = z.object({
 
 export const userChanges = newUser
   .omit({ email: true })
-  .extend({ active: z.boolean('Answer yes or no.') })
+  .extend({
+    active: z.boolean('Answer yes or no.'),
+    // Left empty, the password stays as it is.
+    password: z.preprocess(typed => typed || undefined, newPassword.optional()),
+  })
   .partial();
 
 export const firstAdmin = z.object({

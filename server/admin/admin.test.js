@@ -79,5 +79,8 @@ test('the list holds no family, which is found only by its whole address', async
   const { items } = await admin.ok.get('/admin/users');
   assert.ok(items.length > 0 && items.every(user => user.role !== 'guardian'));
   const found = await admin.ok.get(`/admin/users?email=${family.email}`);
-  assert.deepEqual(found.items.map(user => user.id), [family.id]);
+  assert.deepEqual(
+    found.items.map(user => user.id),
+    [family.id],
+  );
 });

@@ -12,7 +12,9 @@ test('the set-up code makes one admin, once', async t => {
     practice.stranger.post('/admin/setup', { setupCode, email, fullName: 'A', password: PASSWORD });
   assertRefused(await setUp('0000-0000-0000-0000-0000', 'a@example.org'), 400, 'invalid');
   const asTyped = ` ${setupCodeOf(practice.context).toUpperCase().replaceAll('-', ' ')}`;
-  const replies = await Promise.all(['a', 'b', 'c'].map(name => setUp(asTyped, `${name}@example.org`)));
+  const replies = await Promise.all(
+    ['a', 'b', 'c'].map(name => setUp(asTyped, `${name}@example.org`)),
+  );
   assert.deepEqual(replies.map(reply => reply.status).sort(), [201, 403, 403]);
   assert.equal(replies.find(reply => reply.status === 201).body.user.role, 'admin');
 });

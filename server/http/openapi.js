@@ -1,5 +1,4 @@
 import { readFile } from 'node:fs/promises';
-import { OpenApiGeneratorV31 } from '@asteasolutions/zod-to-openapi';
 import * as z from 'zod';
 import { PUBLIC } from './roles.js';
 
@@ -43,7 +42,8 @@ function operation(route) {
 }
 
 // The API as OpenAPI, from the schemas that validate it.
-export async function describeApi(routes) {
+async function describeApi(routes) {
+  const { OpenApiGeneratorV31 } = await import('@asteasolutions/zod-to-openapi');
   const manifest = await readFile(new URL('../../package.json', import.meta.url));
   const generator = new OpenApiGeneratorV31([
     {
@@ -58,4 +58,15 @@ export async function describeApi(routes) {
     openapi: '3.1.0',
     info: { title: 'Pediatric Telemedicine', version: JSON.parse(manifest).version },
   });
+}
+
+export function openApiRoute(allRoutes) {
+  let description;
+  return {
+    method: 'GET',
+    path: '/openapi.json',
+    summary: 'Describe this API',
+    roles: PUBLIC,
+    handle: () => (description ??= describeApi(allRoutes())),
+  };
 }

@@ -15,6 +15,12 @@ export const stackScreens = [
     roles: ['visitor'],
     load: () => import('../screens/auth/SignUp'),
   },
+  {
+    name: 'SetUp',
+    path: 'set-up',
+    roles: ['visitor'],
+    load: () => import('../screens/admin/SetUp'),
+  },
 
   // Account and children
   {

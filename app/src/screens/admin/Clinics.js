@@ -1,5 +1,34 @@
-import { Screen } from '../../components/common';
+import { useState } from 'react';
+import { ClinicSheet } from '../../components/admin/ClinicSheet';
+import { Button, EmptyState, ListRow, QueryState, RowGroup, Screen } from '../../components/common';
+import { useClinics } from '../../hooks/admin/useClinics';
 
 export default function Clinics() {
-  return <Screen title="Clinics" />;
+  const clinics = useClinics();
+  const [edited, setEdited] = useState(null);
+  return (
+    <Screen
+      title="Clinics"
+      subtitle="Where the practice sees its patients"
+      footer={<Button label="Add a clinic" icon="add" onPress={() => setEdited({})} />}>
+      <QueryState
+        query={clinics}
+        empty={<EmptyState icon="local-hospital" message="Start by adding your first clinic." />}>
+        {items => (
+          <RowGroup footnote="Add each clinic's doctors and front desk under Staff.">
+            {items.map(clinic => (
+              <ListRow
+                key={clinic.id}
+                icon="local-hospital"
+                title={clinic.name}
+                subtitle={[clinic.address, clinic.timezone].filter(Boolean).join(' · ')}
+                onPress={() => setEdited(clinic)}
+              />
+            ))}
+          </RowGroup>
+        )}
+      </QueryState>
+      {edited ? <ClinicSheet clinic={edited} onClose={() => setEdited(null)} /> : null}
+    </Screen>
+  );
 }

@@ -1,5 +1,61 @@
-import { Screen } from '../../components/common';
+import { useState } from 'react';
+import { ROLE_LABELS, StaffSheet } from '../../components/admin/StaffSheet';
+import {
+  Avatar,
+  Button,
+  EmptyState,
+  ListRow,
+  QueryState,
+  RowGroup,
+  Screen,
+  SearchField,
+  StatusPill,
+} from '../../components/common';
+import { useClinics } from '../../hooks/admin/useClinics';
+import { useAccountByEmail, useStaff } from '../../hooks/admin/useStaff';
+import { useDebounced } from '../../hooks/useDebounced';
 
 export default function Staff() {
-  return <Screen title="Staff" />;
+  const [search, setSearch] = useState('');
+  const [edited, setEdited] = useState(null);
+  const clinics = useClinics().data ?? [];
+  const everyone = useStaff();
+  const found = useAccountByEmail(useDebounced(search));
+  const clinicName = person => clinics.find(clinic => clinic.id === person.clinicId)?.name;
+
+  return (
+    <Screen
+      title="Staff"
+      subtitle="Doctors, front desk and admins"
+      footer={<Button label="Add a person" icon="add" onPress={() => setEdited({})} />}>
+      <SearchField
+        label="Find any account by its whole e-mail"
+        value={search}
+        onChange={setSearch}
+      />
+      <QueryState
+        query={found.isEnabled ? found : everyone}
+        empty={<EmptyState icon="search" message="No account has this address." />}>
+        {people => (
+          <RowGroup footnote="A new doctor signs in and sets their hours under Schedule. Families can then book.">
+            {people.map(person => (
+              <ListRow
+                key={person.id}
+                left={<Avatar name={person.fullName} size={40} />}
+                title={person.fullName}
+                subtitle={[ROLE_LABELS[person.role], clinicName(person)]
+                  .filter(Boolean)
+                  .join(' · ')}
+                right={person.active ? undefined : <StatusPill label="Switched off" tone="quiet" />}
+                onPress={() => setEdited(person)}
+              />
+            ))}
+          </RowGroup>
+        )}
+      </QueryState>
+      {edited ? (
+        <StaffSheet person={edited} clinics={clinics} onClose={() => setEdited(null)} />
+      ) : null}
+    </Screen>
+  );
 }

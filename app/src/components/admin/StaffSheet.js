@@ -1,0 +1,70 @@
+import { useWatch } from 'react-hook-form';
+import { useStaffForm } from '../../hooks/admin/useStaff';
+import { ChoiceField, Notice, TextField, ToggleRow } from '../common';
+import { FormSheet } from './FormSheet';
+
+export const ROLE_LABELS = {
+  doctor: 'Doctor',
+  staff: 'Front desk',
+  admin: 'Admin',
+  guardian: 'Guardian',
+};
+
+const toOptions = labels => Object.entries(labels).map(([value, label]) => ({ value, label }));
+
+const VISIT_KINDS = toOptions({ clinic: 'In clinic', remote: 'Remote', video: 'Video' });
+
+export function StaffSheet({ person, clinics, onClose }) {
+  const form = useStaffForm(person, clinics, onClose);
+  const { control } = form;
+  const role = useWatch({ control, name: 'role' });
+  const isNew = !person.id;
+  const roles = toOptions(ROLE_LABELS).filter(({ value }) => !isNew || value !== 'guardian');
+
+  return (
+    <FormSheet title={person.email ?? 'New person'} form={form} onClose={onClose}>
+      <ChoiceField control={control} name="role" label="Role" options={roles} />
+      {person.role === 'guardian' && role !== 'guardian' && !person.emailProven ? (
+        <Notice
+          tone="caution"
+          message="This address is not proven, so anyone could have signed up with it. Set a new password below and hand it over in person."
+        />
+      ) : null}
+      <TextField control={control} name="fullName" label="Name" kind="name" />
+      {isNew ? (
+        <TextField control={control} name="email" label="E-mail" kind="email" autoComplete="off" />
+      ) : null}
+      {role === 'doctor' || role === 'staff' ? (
+        <ChoiceField
+          control={control}
+          name="clinicId"
+          label="Clinic"
+          hint={clinics.length === 0 ? 'Add a clinic first, under Clinics.' : undefined}
+          options={clinics.map(clinic => ({ value: clinic.id, label: clinic.name }))}
+        />
+      ) : null}
+      {role === 'doctor' ? (
+        <>
+          <TextField control={control} name="specialty" label="Specialty" />
+          <ChoiceField
+            control={control}
+            name="consultTypes"
+            label="Kinds of visit"
+            options={VISIT_KINDS}
+            multiple
+          />
+        </>
+      ) : null}
+      <TextField
+        control={control}
+        name="password"
+        label={isNew ? 'First password' : 'New password'}
+        hint={isNew ? 'At least 8 characters.' : 'Leave it empty to keep their password.'}
+        kind="newPassword"
+      />
+      {isNew ? null : (
+        <ToggleRow control={control} name="active" title="Can sign in" className="px-0" />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,21 @@
+import { useQuery } from '@tanstack/react-query';
+import { newClinic } from '../../../../rules/schemas/admin.js';
+import { fetchClinics, saveClinic } from '../../services/admin';
+import { formatPhone } from '../../utils/phone';
+import { useSchemaForm } from '../useSchemaForm';
+
+export const useClinics = () => useQuery({ queryKey: ['clinics'], queryFn: fetchClinics });
+
+export const useClinicForm = (clinic, onSuccess) =>
+  useSchemaForm({
+    schema: newClinic,
+    defaultValues: {
+      name: clinic.name ?? '',
+      timezone: clinic.timezone ?? Intl.DateTimeFormat().resolvedOptions().timeZone,
+      phone: clinic.phone ? formatPhone(clinic.phone) : '',
+      address: clinic.address ?? '',
+    },
+    send: fields => saveClinic(clinic.id, fields),
+    invalidates: [['clinics']],
+    onSuccess,
+  });

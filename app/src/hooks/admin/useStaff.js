@@ -1,0 +1,36 @@
+import { useQuery } from '@tanstack/react-query';
+import { newUser, userChanges } from '../../../../rules/schemas/admin.js';
+import { email, VISIT_TYPES } from '../../../../rules/schemas/common.js';
+import { fetchUsers, saveUser } from '../../services/admin';
+import { useSchemaForm } from '../useSchemaForm';
+
+export const useStaff = () => useQuery({ queryKey: ['staff'], queryFn: () => fetchUsers() });
+
+// Finds any account, a family's too, once a whole address is typed.
+export function useAccountByEmail(typed) {
+  const { data: address } = email.safeParse(typed);
+  return useQuery({
+    queryKey: ['staff', address],
+    queryFn: () => fetchUsers(address),
+    enabled: Boolean(address),
+    meta: { persist: false },
+  });
+}
+
+export const useStaffForm = (person, clinics, onSuccess) =>
+  useSchemaForm({
+    schema: person.id ? userChanges : newUser,
+    defaultValues: {
+      role: person.role ?? 'doctor',
+      fullName: person.fullName ?? '',
+      email: person.email ?? '',
+      password: '',
+      clinicId: person.clinicId ?? (clinics.length === 1 ? clinics[0].id : ''),
+      specialty: person.specialty ?? '',
+      consultTypes: person.consultTypes ?? VISIT_TYPES,
+      active: person.active ?? true,
+    },
+    send: fields => saveUser(person.id, fields),
+    invalidates: [['staff']],
+    onSuccess,
+  });
