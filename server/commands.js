@@ -11,6 +11,11 @@ export const commands = {
       const server = await startServer(settings);
       runUntilSignal(server);
       console.log(`Serving ${server.url}`);
+      const { needsFirstAdmin, setupCodeOf } = await import('./admin/first-admin.js');
+      if (await needsFirstAdmin(server.context.db)) {
+        console.log(`There is no admin yet. Make the first one at ${server.url}/app/set-up`);
+        console.log(`with this one-time set-up code: ${setupCodeOf(server.context)}`);
+      }
     },
   },
   demo: {
@@ -19,6 +24,14 @@ export const commands = {
       const { runDemo } = await import('./demo/run.js');
       const { runUntilSignal } = await import('./lifetime.js');
       runUntilSignal(await runDemo(process.env));
+    },
+  },
+  'reset-admin': {
+    takes: 'EMAIL',
+    summary: 'Give an admin who is locked out a new password',
+    async run(email) {
+      const { resetAdminPassword } = await import('./admin/rescue.js');
+      console.log(`New password: ${await resetAdminPassword(readSettings(process.env), email)}`);
     },
   },
   backup: {

@@ -1,16 +1,32 @@
 import { accounts } from './accounts/index.js';
+import { admin } from './admin/index.js';
 import { appointments } from './appointments/index.js';
 import { children } from './children/index.js';
 import { clinics } from './clinics/index.js';
 import { files } from './files/index.js';
+import { openApiRoute } from './http/openapi.js';
 import { mail } from './mail/index.js';
 import { messages } from './messages/index.js';
 import { queue } from './queue/index.js';
+import { version } from './version.js';
 
 // Each may have `routes`, socket `frames`, timed `jobs`, and a `start` that adds services to the
 // context. They start in this order.
-export const subjects = [accounts, mail, clinics, children, files, messages, appointments, queue];
+export const subjects = [
+  accounts,
+  mail,
+  admin,
+  clinics,
+  children,
+  files,
+  messages,
+  appointments,
+  queue,
+];
 
-export const routes = subjects.flatMap(subject => subject.routes ?? []);
+export const routes = [
+  ...subjects.flatMap(subject => subject.routes ?? []),
+  openApiRoute(() => routes, version),
+];
 export const frames = subjects.flatMap(subject => subject.frames ?? []);
 export const jobs = subjects.flatMap(subject => subject.jobs ?? []);

@@ -1,3 +1,4 @@
+import { needsFirstAdmin } from '../admin/first-admin.js';
 import { PUBLIC } from '../http/roles.js';
 
 export const practiceRoute = {
@@ -5,5 +6,8 @@ export const practiceRoute = {
   path: '/practice',
   summary: 'Read what the sign-in screens can offer',
   roles: PUBLIC,
-  handle: async ({ mail }) => ({ signInByCode: mail.available }),
+  handle: async ({ db, mail }) => ({
+    signInByCode: mail.available,
+    needsFirstAdmin: await needsFirstAdmin(db),
+  }),
 };

@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { readSettings } from '../settings.js';
 import { assertRefused } from '../testing/client.js';
 import { PASSWORD } from '../testing/people.js';
 import { startPractice } from '../testing/practice.js';
 import { setupCodeOf } from './first-admin.js';
+import { resetAdminPassword } from './rescue.js';
 
 test('the set-up code makes one admin, once', async t => {
   const practice = await startPractice();
@@ -28,4 +30,19 @@ test('the settings make an admin only where there is none', async t => {
   const signIn = email => practice.stranger.post('/auth/login', { email, password: PASSWORD });
   assert.equal((await signIn('boss@example.org')).body.user.role, 'admin');
   assertRefused(await signIn('other@example.org'), 401, 'unauthorized');
+});
+
+test("the server's operator can give a locked-out admin, and nobody else, a new password", async t => {
+  const practice = await startPractice();
+  t.after(practice.stop);
+  const [admin, doctor] = [await practice.addAdmin(), await practice.addDoctor()];
+  const settings = readSettings(practice.storage.variables);
+  let password;
+  await practice.restart(async () => {
+    await assert.rejects(resetAdminPassword(settings, doctor.email), /No admin has/);
+    password = await resetAdminPassword(settings, admin.email.toUpperCase());
+  });
+  assertRefused(await admin.get('/account'), 401, 'unauthorized');
+  const { user } = await practice.stranger.ok.post('/auth/login', { email: admin.email, password });
+  assert.equal(user.id, admin.id);
 });

@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import * as z from 'zod';
 import { PUBLIC } from './roles.js';
 
@@ -14,8 +13,14 @@ const failure = z
   })
   .meta({ id: 'Error' });
 
-function requestBody({ body, multipart }) {
-  if (multipart) return { content: { 'multipart/form-data': { schema: multipart } } };
+const oneFile = {
+  type: 'object',
+  required: ['file'],
+  properties: { file: { type: 'string', format: 'binary' } },
+};
+
+function requestBody({ body, consumes }) {
+  if (consumes) return { content: { [consumes]: { schema: oneFile } } };
   return body && { content: json(body) };
 }
 
@@ -42,9 +47,8 @@ function operation(route) {
 }
 
 // The API as OpenAPI, from the schemas that validate it.
-async function describeApi(routes) {
+async function describeApi(routes, version) {
   const { OpenApiGeneratorV31 } = await import('@asteasolutions/zod-to-openapi');
-  const manifest = await readFile(new URL('../../package.json', import.meta.url));
   const generator = new OpenApiGeneratorV31([
     {
       type: 'component',
@@ -56,17 +60,17 @@ async function describeApi(routes) {
   ]);
   return generator.generateDocument({
     openapi: '3.1.0',
-    info: { title: 'Pediatric Telemedicine', version: JSON.parse(manifest).version },
+    info: { title: 'Pediatric Telemedicine', version },
   });
 }
 
-export function openApiRoute(allRoutes) {
+export function openApiRoute(allRoutes, version) {
   let description;
   return {
     method: 'GET',
     path: '/openapi.json',
     summary: 'Describe this API',
     roles: PUBLIC,
-    handle: () => (description ??= describeApi(allRoutes())),
+    handle: () => (description ??= describeApi(allRoutes(), version)),
   };
 }
