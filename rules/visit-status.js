@@ -75,7 +75,7 @@ function queued(visit, now) {
   return minutesSinceStart(visit, now) < 0 ? 'booked' : 'waiting';
 }
 
-const NOT_YET_SEEN = ['booked', 'checked_in', 'waiting'];
+export const NOT_YET_SEEN = ['booked', 'checked_in', 'waiting'];
 
 // prettier-ignore
 const STEPS = [

@@ -1,13 +1,16 @@
 import { accounts } from './accounts/index.js';
 import { admin } from './admin/index.js';
 import { appointments } from './appointments/index.js';
+import { booking } from './booking/index.js';
 import { children } from './children/index.js';
 import { clinics } from './clinics/index.js';
 import { files } from './files/index.js';
+import { guardians } from './guardians/index.js';
 import { openApiRoute } from './http/openapi.js';
 import { mail } from './mail/index.js';
 import { messages } from './messages/index.js';
 import { queue } from './queue/index.js';
+import { schedule } from './schedule/index.js';
 import { version } from './version.js';
 
 // Each may have `routes`, socket `frames`, timed `jobs`, and a `start` that adds services to the
@@ -18,6 +21,9 @@ export const subjects = [
   admin,
   clinics,
   children,
+  guardians,
+  schedule,
+  booking,
   files,
   messages,
   appointments,

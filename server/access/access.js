@@ -45,7 +45,7 @@ export async function requireChild(db, actor, childId, need, { lock = false } = 
   return checkChild(actor, child, need);
 }
 
-const isParty = (actor, thing) =>
+export const isParty = (actor, thing) =>
   isOwn(actor, thing) || isTheirDoctor(actor, thing) || isTheirDesk(actor, thing);
 
 // A visit or a thread belongs to its family, its doctor and, if it names a clinic, that desk.
@@ -54,6 +54,14 @@ export function checkParty(actor, thing) {
   if (isParty(actor, thing)) return thing;
   throw forbidden();
 }
+
+// The same rule as a condition on a query of visits, as `a`.
+export const isVisitOf = actor =>
+  ({
+    guardian: sql`a.guardian_id = ${actor.id}`,
+    doctor: sql`a.doctor_id = ${actor.id}`,
+    staff: sql`a.clinic_id = ${actor.clinicId}`,
+  })[actor.role];
 
 // A thread opens the child's profile to its doctor, so it takes a tie to start one.
 export function checkNewThread({ isPrimary, hasVisit }) {
@@ -91,3 +99,11 @@ export function checkFile(actor, file, holders) {
 export function checkAuthor(actor, record) {
   if (record.authorId !== actor.id || record.authorRole !== actor.role) throw forbidden();
 }
+
+// An admin sets up any doctor's hours.
+export const checkSetsHours = (actor, doctor) =>
+  actor.role === 'admin' ? doctor : checkWorksWith(actor, doctor);
+
+// A family books with any doctor of the practice, and a desk with its own clinic's.
+export const checkBooksWith = (actor, doctor) =>
+  actor.role === 'guardian' ? doctor : checkWorksWith(actor, doctor);

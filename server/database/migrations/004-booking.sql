@@ -36,6 +36,9 @@ create table appointments (
   status text not null check (
     status in ('booked', 'checked_in', 'waiting', 'in_consult', 'completed', 'cancelled', 'no_show')
   ),
+  -- The doctor's hours or blocked dates no longer cover it.
+  stranded boolean not null default false,
+  times_moved integer not null default 0,
   room_name text,
   created_at timestamptz not null,
   cancelled_at timestamptz,
@@ -47,5 +50,12 @@ create table appointments (
 create index appointments_doctor_day on appointments (doctor_id, date);
 create index appointments_child on appointments (child_id, doctor_id);
 create index appointments_guardian on appointments (guardian_id, starts_at, id);
+create index appointments_doctor on appointments (doctor_id, starts_at, id);
+create index appointments_clinic on appointments (clinic_id, starts_at, id);
 create unique index appointments_once on appointments (booked_by, client_id)
   where client_id is not null;
+
+-- The desk finds a family by part of an address or a number.
+create index users_email_search on users using gin (email gin_trgm_ops);
+create index users_phone_search on users using gin (phone gin_trgm_ops);
+create index users_second_phone_search on users using gin (second_phone gin_trgm_ops);

@@ -1,0 +1,61 @@
+import * as z from 'zod';
+import { daysBetween } from '../calendar.js';
+import { minutesOf, overlaps, slotsInBlock } from '../slots.js';
+import { date, optional, text, time } from './common.js';
+
+const MAX_BLOCKS = 70;
+const MAX_DAYS_BLOCKED_AT_ONCE = 366;
+export const MAX_BLOCK_REASON_LENGTH = 120;
+
+const wholeNumber = (min, max, message) => z.int(message).min(min, message).max(max, message);
+
+export const hoursBlock = z
+  .object({
+    weekday: wholeNumber(0, 6, 'Choose a day, from 0 (Sunday) to 6.'),
+    start: time,
+    end: z.union([time, z.literal('24:00')], 'Enter a time, such as 17:00.'),
+    slotMinutes: wholeNumber(10, 60, 'A slot lasts 10 to 60 minutes.'),
+  })
+  .superRefine((block, context) => {
+    if (context.issues.length > 0 || slotsInBlock(block) >= 1) return;
+    const message =
+      block.end <= block.start ? 'End after the start.' : 'Leave room for at least one slot.';
+    context.addIssue({ code: 'custom', path: ['end'], message });
+  });
+
+const minutesIn = block => [minutesOf(block.start), minutesOf(block.end)];
+
+export const blocksOverlap = (one, other) =>
+  one.weekday === other.weekday && overlaps(minutesIn(one), minutesIn(other));
+
+export const OVERLAP_MESSAGE = 'These hours overlap others on the same day.';
+
+export const weeklyHours = z.object({
+  blocks: z
+    .array(hoursBlock, 'List the hours.')
+    .max(MAX_BLOCKS, `A week holds at most ${MAX_BLOCKS} blocks of hours.`)
+    .superRefine((blocks, context) => {
+      if (context.issues.length > 0) return;
+      const index = blocks.findIndex((block, at) =>
+        blocks.slice(0, at).some(earlier => blocksOverlap(earlier, block)),
+      );
+      if (index < 0) return;
+      context.addIssue({ code: 'custom', path: [index, 'start'], message: OVERLAP_MESSAGE });
+    }),
+});
+
+// `until` makes it a run of days, both ends included.
+export const daysOff = z
+  .object({
+    date,
+    until: optional(date),
+    reason: optional(text('a reason', MAX_BLOCK_REASON_LENGTH)),
+  })
+  .refine(({ date, until }) => !until || until >= date, {
+    path: ['until'],
+    error: 'The last day cannot be before the first.',
+  })
+  .refine(({ date, until }) => !until || daysBetween(date, until) < MAX_DAYS_BLOCKED_AT_ONCE, {
+    path: ['until'],
+    error: 'Block at most a year at once.',
+  });

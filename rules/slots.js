@@ -1,0 +1,87 @@
+// A doctor's calendar is `{ timezone, blocks, blockedDates, busy }`: the weekly hours, the days off,
+// and the periods that visits have taken. A period is `[start, end]` in milliseconds.
+import { tzOffset } from '@date-fns/tz';
+import { bookingWindow } from './booking.js';
+import { addDays, DAY, dateIn, HOUR, MINUTE, weekdayOf } from './calendar.js';
+
+// No zone's clocks are further than this from UTC.
+const WIDEST_OFFSET = 14 * HOUR;
+
+export const minutesOf = time => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+
+export const overlaps = (one, other) => one[0] < other[1] && other[0] < one[1];
+
+export const slotsInBlock = ({ start, end, slotMinutes }) =>
+  Math.floor((minutesOf(end) - minutesOf(start)) / slotMinutes);
+
+const offsetAt = (timezone, instant) => tzOffset(timezone, new Date(instant)) * MINUTE;
+
+// Gives the function that turns a stretch of one day's wall clock into a period. Asking for an
+// offset is slow, so an ordinary day asks twice in all. When the clocks change, a time that comes
+// twice means its first coming, and a stretch that is skipped or cut by the change gives nothing.
+function periodsOn(timezone, date) {
+  const midnight = Date.parse(date);
+  const before = offsetAt(timezone, midnight - WIDEST_OFFSET);
+  const after = offsetAt(timezone, midnight + DAY + WIDEST_OFFSET);
+  const holds = (offset, from, to) =>
+    offsetAt(timezone, from - offset) === offset && offsetAt(timezone, to - offset - 1) === offset;
+  return (minute, length) => {
+    const from = midnight + minute * MINUTE;
+    const to = from + length * MINUTE;
+    const offset = before === after ? before : [before, after].find(one => holds(one, from, to));
+    return offset === undefined ? null : [from - offset, to - offset];
+  };
+}
+
+function blocksOn({ blocks, blockedDates }, date) {
+  const weekday = weekdayOf(date);
+  return blockedDates.includes(date) ? [] : blocks.filter(block => block.weekday === weekday);
+}
+
+// A day's slots inside the booking window, taken or not, earliest first.
+export function offeredSlots(calendar, date, now) {
+  const blocks = blocksOn(calendar, date);
+  if (blocks.length === 0) return [];
+  const { earliest, latest } = bookingWindow(now);
+  const periodOf = periodsOn(calendar.timezone, date);
+  const slots = [];
+  for (const block of blocks) {
+    const opens = minutesOf(block.start);
+    for (let index = 0, count = slotsInBlock(block); index < count; index++) {
+      const slot = periodOf(opens + index * block.slotMinutes, block.slotMinutes);
+      if (slot && slot[0] >= earliest && slot[0] <= latest) slots.push(slot);
+    }
+  }
+  return slots.sort((one, other) => one[0] - other[0]);
+}
+
+export const isTaken = ({ busy }, slot) => busy.some(period => overlaps(period, slot));
+
+// `{ date, slots }` for each day from `from` to `to`, with the slots that can be booked now.
+export function* freeDays(calendar, from, to, now) {
+  for (let date = from; date <= to; date = addDays(date, 1)) {
+    const midnight = Date.parse(date);
+    const around = [midnight - WIDEST_OFFSET, midnight + DAY + WIDEST_OFFSET];
+    const day = { busy: calendar.busy.filter(period => overlaps(period, around)) };
+    yield { date, slots: offeredSlots(calendar, date, now).filter(slot => !isTaken(day, slot)) };
+  }
+}
+
+// The part of a range of dates that can touch the booking window, in whatever zone.
+export function datesInWindow(now, { from, to } = {}) {
+  const { earliest, latest } = bookingWindow(now);
+  const [first, last] = [earliest - WIDEST_OFFSET, latest + WIDEST_OFFSET].map(instant =>
+    new Date(instant).toISOString().slice(0, 10),
+  );
+  return { from: from > first ? from : first, to: to < last ? to : last };
+}
+
+// Whether the doctor still works throughout a visit. It need not be on today's grid of slots.
+export function isWithinHours(calendar, [start, end]) {
+  const date = dateIn(calendar.timezone, start);
+  const from = (start + offsetAt(calendar.timezone, start) - Date.parse(date)) / MINUTE;
+  const to = from + (end - start) / MINUTE;
+  return blocksOn(calendar, date).some(
+    block => minutesOf(block.start) <= from && to <= minutesOf(block.end),
+  );
+}

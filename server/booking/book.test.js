@@ -1,0 +1,137 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { after, test } from 'node:test';
+import { at, book, slotStarts } from '../testing/booking.js';
+import { assertRefused } from '../testing/client.js';
+import { startPractice } from '../testing/practice.js';
+
+const practice = await startPractice();
+after(practice.stop);
+
+const cast = async doctor => [await practice.addFamily(), await practice.addDoctor(doctor)];
+const several = (length, make) => Promise.all(Array.from({ length }, (_, index) => make(index)));
+
+function tally(replies) {
+  const counts = {};
+  for (const { status, body } of replies) {
+    const outcome = body.error?.code ?? status;
+    counts[outcome] = (counts[outcome] ?? 0) + 1;
+  }
+  return counts;
+}
+
+test('a booked slot is gone for others, and is free again once cancelled', async () => {
+  const [family, doctor] = await cast();
+  const other = await practice.addFamily();
+  const { status, body } = await book(family, doctor, '2027-03-08T09:00:00-05:00');
+  assert.deepEqual(
+    [status, body.status, body.startsAt, body.endsAt, body.date, body.bookedBy],
+    [201, 'booked', at('09:00'), at('09:15'), '2027-03-08', family.id],
+  );
+  assert.deepEqual(body, await family.ok.get(`/appointments/${body.id}`));
+  assert.equal((await slotStarts(other, doctor))[0], at('09:15'));
+  const refusal = assertRefused(await book(other, doctor, at('09:00')), 409, 'slot_taken');
+  assert.match(refusal.message, /^Slot just taken/);
+
+  await family.ok.post(`/appointments/${body.id}/cancel`);
+  assert.equal((await book(other, doctor, at('09:00'))).status, 201);
+});
+
+test('50 bookings of one slot at once give one winner', async () => {
+  const doctor = await practice.addDoctor();
+  const families = await several(50, () => practice.addFamily());
+  const replies = await Promise.all(families.map(family => book(family, doctor, at('09:00'))));
+  assert.deepEqual(tally(replies), { 201: 1, slot_taken: 49 });
+});
+
+test('8 bookings at once for one child, by the family and the desk, give three', async () => {
+  const [family, desk] = [await practice.addFamily(), await practice.addDesk()];
+  const doctors = await several(8, () => practice.addDoctor());
+  const replies = await several(8, index =>
+    book(index % 2 ? desk : family, doctors[index], at(`${index + 9}:00`.padStart(5, '0')), {
+      childId: family.child.id,
+    }),
+  );
+  assert.deepEqual(tally(replies), { 201: 3, limit_reached: 5 });
+});
+
+test('a child cannot be with two doctors at once, though a sibling can', async () => {
+  const [family, doctor] = await cast();
+  const others = await several(4, () => practice.addDoctor());
+  const replies = await Promise.all(others.map(other => book(family, other, at('10:00'))));
+  assert.deepEqual(tally(replies), { 201: 1, child_busy: 3 });
+  const sibling = await practice.addChild(family);
+  assert.equal((await book(family, doctor, at('10:00'), { childId: sibling.id })).status, 201);
+});
+
+test("the limit counts today's overdue visit, but not yesterday's or a closed one", async () => {
+  const [family, doctor] = await cast();
+  const add = (startsAt, status) =>
+    practice.addVisit({ child: family.child, doctor, startsAt, status });
+  await add(at('23:00', '2027-02-28'), 'booked');
+  await add(at('05:00', '2027-03-01'), 'completed');
+  await add(at('06:00', '2027-03-01'), 'booked');
+  assert.equal((await book(family, doctor, at('09:00'))).status, 201);
+  assert.equal((await book(family, doctor, at('10:00'))).status, 201);
+  assertRefused(await book(family, doctor, at('11:00')), 409, 'limit_reached');
+  assertRefused(await book(family, doctor, at('10:00')), 409, 'slot_taken');
+  assertRefused(await book(family, doctor, at('10:05')), 400, 'not_a_slot');
+});
+
+test('a time that is not on offer is refused', async () => {
+  const hours = [1, 5, 6].map(weekday => ({
+    weekday,
+    start: '07:00',
+    end: '12:00',
+    slotMinutes: 30,
+  }));
+  const [family, doctor] = await cast({ hours, consultTypes: ['clinic'] });
+  await doctor.ok.post(`/doctors/${doctor.id}/blocked-dates`, { date: '2027-03-05' });
+  const times = {
+    'off the grid': at('09:10'),
+    'a second late': '2027-03-08T14:00:01Z',
+    'at closing time': at('12:00'),
+    'on a day without hours': at('09:00', '2027-03-09'),
+    'on a blocked date': at('09:00', '2027-03-05'),
+    'in the past': at('09:00', '2027-02-22'),
+    'within the hour': at('07:30', '2027-03-01'),
+    'on the 61st day': '2027-05-01T13:00:00Z',
+  };
+  for (const [name, startsAt] of Object.entries(times)) {
+    assert.equal((await book(family, doctor, startsAt)).body.error?.code, 'not_a_slot', name);
+  }
+  assertRefused(await book(family, doctor, at('09:00'), { type: 'video' }), 400, 'not_a_slot');
+  const gone = await practice.addDoctor({ active: false });
+  assertRefused(await book(family, gone, at('09:00')), 400, 'not_a_slot');
+  assert.deepEqual((await family.ok.get('/appointments')).items, []);
+});
+
+test('a repeated clientId gives the first booking, also at once and for another time', async () => {
+  const [family, doctor] = await cast();
+  const clientId = randomUUID();
+  const replies = await several(6, () => book(family, doctor, at('09:00'), { clientId }));
+  replies.push(await book(family, doctor, at('13:00'), { clientId }));
+  assert.deepEqual(tally(replies), { 200: 6, 201: 1 });
+  assert.equal(new Set(replies.map(({ body }) => body.id)).size, 1);
+
+  const other = await practice.addFamily();
+  assertRefused(await book(other, doctor, at('09:00'), { clientId }), 409, 'slot_taken');
+});
+
+test('the reason may be left out, and holds 300 characters', async () => {
+  const [family, doctor] = await cast();
+  const tooLong = await book(family, doctor, at('09:00'), { reason: 'é'.repeat(301) });
+  assert.match(assertRefused(tooLong, 400, 'invalid').fields.reason, /300/);
+  assert.equal((await book(family, doctor, at('09:00'), { reason: undefined })).body.reason, '');
+});
+
+test("nobody books for another family's child, and a desk only with its own doctors", async () => {
+  const [family, doctor] = await cast();
+  const childId = family.child.id;
+  const farDesk = await practice.addDesk({ clinic: await practice.addClinic() });
+  for (const person of [await practice.addFamily(), farDesk, doctor]) {
+    assertRefused(await book(person, doctor, at('09:00'), { childId }), 403, 'forbidden');
+  }
+  assertRefused(await book(family, { id: randomUUID() }, at('09:00')), 404, 'not_found');
+  assertRefused(await book(family, doctor, at('09:00'), { childId: doctor.id }), 404, 'not_found');
+});

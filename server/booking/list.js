@@ -1,0 +1,61 @@
+import { sql } from 'kysely';
+import { DAY, dateIn } from '../../rules/calendar.js';
+import { NOT_YET_SEEN, OPEN_STATUSES } from '../../rules/visit-status.js';
+import { isVisitOf } from '../access/access.js';
+import { hasStatus } from '../appointments/statuses.js';
+import { selectAppointments } from '../appointments/view.js';
+import { pageOf } from '../http/paging.js';
+import { viewsWithQueue } from '../queue/read.js';
+
+export const VIEWS = ['upcoming', 'past', 'cancelled', 'stranded'];
+
+// Its doctor has dropped the hours, or has left the clinic.
+const isStranded = sql`a.scheduled and ${hasStatus(NOT_YET_SEEN)} and (a.stranded or not (
+  doctor.active and doctor.role = 'doctor' and doctor.clinic_id = a.clinic_id))`;
+
+// Each clinic has its own today. The bound on the start only lets an index narrow the search.
+async function upcomingCondition(db) {
+  const now = Date.now();
+  const zones = await db.selectFrom('clinics').select('timezone').distinct().execute();
+  const todays = Object.fromEntries(zones.map(({ timezone }) => [timezone, dateIn(timezone, now)]));
+  return sql`a.starts_at > ${new Date(now - 2 * DAY)} and ${hasStatus(OPEN_STATUSES)}
+    and a.date >= (${JSON.stringify(todays)}::jsonb ->> clinic.timezone)::date`;
+}
+
+async function conditionOf(db, view) {
+  if (!view) return sql`true`;
+  if (view === 'cancelled') return hasStatus(['cancelled']);
+  const isUpcoming = await upcomingCondition(db);
+  if (view === 'past') return sql`a.status <> 'cancelled' and not (${isUpcoming})`;
+  return view === 'stranded' ? sql`${isUpcoming} and ${isStranded}` : isUpcoming;
+}
+
+const isOn = date => sql`a.date = ${date}
+  and a.starts_at between ${new Date(Date.parse(date) - DAY)} and ${new Date(Date.parse(date) + 2 * DAY)}`;
+
+// What is still to come, and a single day, read soonest first. The rest read latest first.
+export async function listAppointments(context, actor, query) {
+  const { view, date, cursor, limit } = query;
+  const isSoonestFirst = view === 'upcoming' || view === 'stranded' || Boolean(date);
+  const [direction, beyond] = isSoonestFirst ? ['asc', sql`>`] : ['desc', sql`<`];
+
+  let visits = selectAppointments(context.db)
+    .where(isVisitOf(actor))
+    .where(await conditionOf(context.db, view));
+  for (const name of ['childId', 'guardianId', 'doctorId']) {
+    if (query[name]) visits = visits.where(`a.${name}`, '=', query[name]);
+  }
+  if (date) visits = visits.where(isOn(date));
+  if (cursor) {
+    visits = visits.where(
+      sql`(a.starts_at, a.id) ${beyond} (${new Date(cursor[0])}, ${cursor[1]})`,
+    );
+  }
+  const rows = await visits
+    .orderBy('a.startsAt', direction)
+    .orderBy('a.id', direction)
+    .limit(limit + 1)
+    .execute();
+  const page = pageOf(rows, limit, row => [row.startsAt, row.id]);
+  return { ...page, items: await viewsWithQueue(context, page.items) };
+}

@@ -1,0 +1,100 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { assertRefused } from '../testing/client.js';
+import { startPractice } from '../testing/practice.js';
+
+const practice = await startPractice();
+after(practice.stop);
+const desk = await practice.addDesk({ fullName: 'José Desk' });
+
+await practice.addFamily({
+  fullName: 'José Núñez',
+  email: 'j_n@example.org',
+  phone: '+12125550142',
+  child: { fullName: 'Wulan', allergies: ['Latex'] },
+});
+await practice.addFamily({
+  fullName: "Maeve O'Hara",
+  email: 'jan@example.com',
+  phone: '+13105550199',
+  secondPhone: '+442079460958',
+  child: { fullName: '李明' },
+});
+
+const search = async q => (await desk.ok.get(`/guardians?q=${encodeURIComponent(q)}`)).items;
+const namesFor = async q => (await search(q)).map(family => family.fullName);
+
+test('a family is found by name, child, address or phone, as people type them', async () => {
+  const queries = {
+    'José Núñez': [
+      'jose nunez',
+      'NUÑEZ, josé',
+      'wul',
+      ' J_N@Example.org',
+      'j_n@',
+      '(212) 555-0142',
+      '1-212-555-0142',
+      '0142',
+      '212 555',
+    ],
+    "Maeve O'Hara": [
+      'ohara',
+      'O’Hara',
+      '李',
+      'example.com',
+      '+44 20 7946 0958',
+      '020 7946 0958',
+      '020 7946',
+      '011 44 20 7946 0958',
+    ],
+  };
+  for (const [name, typed] of Object.entries(queries)) {
+    for (const q of typed) assert.deepEqual(await namesFor(q), [name], q);
+  }
+});
+
+test('wildcards and near-empty searches find nobody', async () => {
+  for (const q of ['', 'j', '%%', '__', '%@', '12']) assert.deepEqual(await namesFor(q), [], q);
+});
+
+test('a result has contact details and names, and nothing clinical', async () => {
+  const [family] = await search('wulan');
+  assert.deepEqual([family.phone, family.emailProven], ['+12125550142', false]);
+  assert.deepEqual(Object.keys(family.children[0]), [
+    'id',
+    'guardianId',
+    'fullName',
+    'dateOfBirth',
+  ]);
+});
+
+test('among many matches the closest comes first, and the rest are announced', async () => {
+  for (let n = 0; n < 25; n++) await practice.addGuardian({ fullName: `Joanna Leeds ${n}` });
+  await practice.addGuardian({ fullName: 'Ann Lee' });
+  const { items, hasMore } = await desk.ok.get('/guardians?q=ann+lee');
+  assert.deepEqual([items[0].fullName, items.length, hasMore], ['Ann Lee', 20, true]);
+});
+
+test('the desk registers a family without an address, and adds one later', async () => {
+  const { status, body } = await desk.post('/guardians', {
+    fullName: 'Ife',
+    phone: '646.555.0111',
+  });
+  assert.deepEqual(
+    [status, body.role, body.phone, body.email],
+    [201, 'guardian', '+16465550111', null],
+  );
+  const changed = await desk.ok.patch(`/guardians/${body.id}`, { email: ' Ife@Example.org' });
+  assert.deepEqual([changed.email, changed.emailProven], ['ife@example.org', false]);
+  const twice = await desk.post('/guardians', { fullName: 'Ife', email: 'IFE@example.org' });
+  assertRefused(twice, 409, 'email_taken');
+  assertRefused(await desk.post('/guardians', { fullName: 'Ife', phone: '555' }), 400, 'invalid');
+});
+
+test('a proven address, and anyone who is not a guardian, are out of reach', async () => {
+  const proven = await practice.addGuardian({ emailProvenAt: new Date(Date.now()) });
+  const change = { email: 'new@example.org' };
+  assertRefused(await desk.patch(`/guardians/${proven.id}`, change), 403, 'forbidden');
+  assertRefused(await desk.patch(`/guardians/${desk.id}`, change), 404, 'not_found');
+  assertRefused(await desk.get(`/guardians/${desk.id}`), 404, 'not_found');
+});

@@ -1,0 +1,50 @@
+// A visit is stranded when its doctor no longer works at its time. It is kept, and marked, until
+// the desk moves or cancels it or the hours come back.
+import { sql } from 'kysely';
+import { dateIn } from '../../rules/calendar.js';
+import { isWithinHours } from '../../rules/slots.js';
+import { NOT_YET_SEEN } from '../../rules/visit-status.js';
+import { hasStatus } from '../appointments/statuses.js';
+
+export const weeklyBlocksOf = (db, doctorId) =>
+  db
+    .selectFrom('availability')
+    .select(['weekday', 'start', 'end', 'slotMinutes'])
+    .where('doctorId', '=', doctorId)
+    .orderBy('weekday')
+    .orderBy('start')
+    .execute();
+
+export const comingBlockedDatesOf = (db, doctor) =>
+  db
+    .selectFrom('blockedDates')
+    .selectAll()
+    .where('doctorId', '=', doctor.id)
+    .where('date', '>=', dateIn(doctor.timezone, Date.now()))
+    .orderBy('date')
+    .execute();
+
+// Call it under the doctor's lock after any change of their schedule. Gives the stranded visits.
+export async function markStranded(trx, doctor) {
+  const calendar = {
+    timezone: doctor.timezone,
+    blocks: await weeklyBlocksOf(trx, doctor.id),
+    blockedDates: (await comingBlockedDatesOf(trx, doctor)).map(({ date }) => date),
+  };
+  const visits = await trx
+    .selectFrom('appointments as a')
+    .select(['id', 'date', 'startsAt', 'endsAt', 'stranded'])
+    .where('doctorId', '=', doctor.id)
+    .where('date', '>=', dateIn(doctor.timezone, Date.now()))
+    .where('scheduled', '=', true)
+    .where(hasStatus(NOT_YET_SEEN))
+    .execute();
+  const isStranded = visit => !isWithinHours(calendar, [+visit.startsAt, +visit.endsAt]);
+  const changed = visits.filter(visit => visit.stranded !== isStranded(visit));
+  await trx
+    .updateTable('appointments')
+    .set({ stranded: sql`not stranded` })
+    .where('id', '=', sql`any(${changed.map(({ id }) => id)})`)
+    .execute();
+  return visits.filter(isStranded);
+}
