@@ -50,4 +50,13 @@ export const commands = {
       await restore(readSettings(process.env), file, console.log);
     },
   },
+  'import-diagnoses': {
+    takes: 'FILE',
+    summary: 'Load the ICD-10-CM code file from CMS; running servers take it up by themselves',
+    async run(file) {
+      const { DATA_DIR } = readSettings(process.env);
+      const { importDiagnoses } = await import('./diagnoses/import.js');
+      console.log(`Imported ${await importDiagnoses(DATA_DIR, file)} codes into ${DATA_DIR}.`);
+    },
+  },
 };

@@ -4,12 +4,14 @@ import { appointments } from './appointments/index.js';
 import { booking } from './booking/index.js';
 import { children } from './children/index.js';
 import { clinics } from './clinics/index.js';
+import { diagnoses } from './diagnoses/index.js';
 import { files } from './files/index.js';
 import { guardians } from './guardians/index.js';
 import { openApiRoute } from './http/openapi.js';
 import { mail } from './mail/index.js';
 import { messages } from './messages/index.js';
 import { queue } from './queue/index.js';
+import { records } from './records/index.js';
 import { schedule } from './schedule/index.js';
 import { version } from './version.js';
 
@@ -25,6 +27,8 @@ export const subjects = [
   schedule,
   booking,
   files,
+  diagnoses,
+  records,
   messages,
   appointments,
   queue,

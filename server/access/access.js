@@ -95,6 +95,12 @@ export function checkFile(actor, file, holders) {
   return holder;
 }
 
+// Anything clinical in a chart is a doctor's.
+export function checkMayWrite(actor, { kind, diagnosisCode, diagnosisTitle, vitals }) {
+  const isClinical = kind !== 'document' || diagnosisCode || diagnosisTitle || vitals;
+  if (isClinical && actor.role !== 'doctor') throw forbidden();
+}
+
 // A family deletes its own uploads, and a doctor withdraws their own entries.
 export function checkAuthor(actor, record) {
   if (record.authorId !== actor.id || record.authorRole !== actor.role) throw forbidden();

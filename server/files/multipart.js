@@ -22,7 +22,8 @@ export async function receiveFile(request, response, target) {
   });
   await promisify(multer({ storage, limits }).single('file'))(request, response).catch(error => {
     if (error.code === 'LIMIT_FILE_SIZE') throw tooLarge();
-    throw error.path ? error : notOneFile();
+    const isOurDisk = error.syscall && error.syscall !== 'read';
+    throw isOurDisk ? error : notOneFile();
   });
   if (!request.file) throw notOneFile();
 }

@@ -52,20 +52,12 @@ const register = (db, actor, file) =>
       .execute();
   });
 
-function explainFullDisk(error, log) {
-  if (error.code !== 'ENOSPC' && error.code !== 'EDQUOT') return error;
-  log.error('the disk is full: an upload was refused');
-  const message = "The clinic's server has no room for this file. Please tell the clinic.";
-  return new Refusal('unavailable', message);
-}
-
 // `write(target)` puts the uploaded bytes at that path. The upload's folder outlives a crash, and
 // tells the sweep of a stored file that may have no row.
-export async function storeFile({ db, settings, log }, actor, write) {
+export async function storeFile({ db, settings }, actor, write) {
   const key = randomUUID();
-  let folder;
+  const folder = await newUploadFolder(settings.DATA_DIR, key);
   try {
-    folder = await newUploadFolder(settings.DATA_DIR, key);
     const source = path.join(folder, 'upload');
     await write(source);
     const { contentPath, thumbnailPath, ...file } = await prepare(source);
@@ -74,8 +66,8 @@ export async function storeFile({ db, settings, log }, actor, write) {
     return { fileKey: key, ...file };
   } catch (error) {
     await removeFromStore(settings.DATA_DIR, key);
-    throw explainFullDisk(error, log);
+    throw error;
   } finally {
-    if (folder) await removeUploadFolder(folder);
+    await removeUploadFolder(folder);
   }
 }

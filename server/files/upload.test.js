@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { WriteStream } from 'node:fs';
 import { readdir } from 'node:fs/promises';
 import { request } from 'node:http';
 import path from 'node:path';
@@ -9,7 +10,7 @@ import { MAX_FILE_BYTES, MEGABYTE } from '../../rules/files.js';
 import { assertRefused } from '../testing/client.js';
 import { formWith, pdfOf, pictureOf, upload } from '../testing/files.js';
 import { startPractice } from '../testing/practice.js';
-import { MAX_STORED_BYTES, storeFile } from './store.js';
+import { MAX_STORED_BYTES } from './store.js';
 
 const practice = await startPractice();
 after(practice.stop);
@@ -136,9 +137,14 @@ test("an account's cap holds when uploads race for its last bytes", async () => 
   assert.equal((await storedFiles()).length, before.length + 2);
 });
 
-test('a full disk is named as the cause', async () => {
-  const context = { ...practice.context, log: { error() {} } };
-  const write = () => Promise.reject(Object.assign(new Error('no space'), { code: 'ENOSPC' }));
-  await assert.rejects(storeFile(context, guardian, write), { status: 503, message: /no room/ });
+test('a full disk is named as the cause, and the next upload works', async t => {
+  const full = Object.assign(new Error('no space'), { code: 'ENOSPC', syscall: 'write' });
+  t.mock.method(practice.context.log, 'error', () => {});
+  const writes = ['_write', '_writev'].map(name =>
+    t.mock.method(WriteStream.prototype, name, (...given) => given.at(-1)(full)),
+  );
+  assert.match(assertRefused(await send(pdfOf(MEGABYTE)), 503, 'unavailable').message, /space/);
+  for (const write of writes) write.mock.restore();
   assert.deepEqual(await listed('incoming'), []);
+  assert.equal((await send(pdfOf())).status, 201);
 });

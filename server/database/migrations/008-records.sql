@@ -26,11 +26,5 @@ create index records_child_kind on records (child_id, kind, created_at, seq)
 create index records_file on records (file_key) where file_key is not null;
 create unique index records_once on records (author_id, client_id) where client_id is not null;
 
--- The code set that the practice imported, if any, as one row.
-create table diagnosis_imports (
-  id uuid primary key default gen_random_uuid(),
-  imported_at timestamptz not null,
-  -- A line a code: the code, a tab, the title.
-  codes text not null
-);
-create unique index diagnosis_imports_single on diagnosis_imports ((true));
+-- A doctor's patients are listed by name.
+create index children_by_name on children (search_name, id);

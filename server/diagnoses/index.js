@@ -1,0 +1,21 @@
+import { searchQuery } from '../../rules/schemas/common.js';
+import { openCatalogue } from './catalogue.js';
+
+const routes = [
+  {
+    method: 'GET',
+    path: '/diagnoses',
+    summary: 'Search ICD-10-CM by words, everyday names or code, best first',
+    roles: ['doctor'],
+    query: searchQuery,
+    async handle({ catalogue }, { query }) {
+      const { search } = await catalogue();
+      return { items: search(query.q).map(({ code, title }) => ({ code, title })) };
+    },
+  },
+];
+
+export const diagnoses = {
+  routes,
+  start: ({ settings }) => ({ catalogue: openCatalogue(settings.DATA_DIR) }),
+};

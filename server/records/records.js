@@ -1,0 +1,134 @@
+import { sql } from 'kysely';
+import { checkAuthor, checkMayWrite, requireChild } from '../access/access.js';
+import { audit, auditChartRead } from '../access/audit.js';
+import { diagnosisColumns } from '../diagnoses/catalogue.js';
+import { attachFile, releaseFile } from '../files/attachments.js';
+import { pageOf } from '../http/paging.js';
+import { invalid, notFound } from '../http/refusal.js';
+import { toUser } from '../realtime/audiences.js';
+import { recordView, selectRecords } from './view.js';
+
+export async function listRecords(db, actor, childId, { kind, cursor, limit }) {
+  await requireChild(db, actor, childId, 'records');
+  const rows = await selectRecords(db)
+    .where('childId', '=', childId)
+    .$if(Boolean(kind), query => query.where('kind', '=', kind))
+    .$if(Boolean(cursor), query =>
+      query.where(sql`(records.created_at, seq) < (${cursor[0]}, ${cursor[1]})`),
+    )
+    .orderBy('records.createdAt', 'desc')
+    .orderBy('seq', 'desc')
+    .limit(limit + 1)
+    .execute();
+  await auditChartRead(db, actor, childId);
+  const page = pageOf(rows, limit, row => [row.createdAt, row.seq]);
+  return { ...page, items: page.items.map(recordView) };
+}
+
+async function findRecord(db, recordId) {
+  const record = await selectRecords(db).where('records.id', '=', recordId).executeTakeFirst();
+  if (!record) throw notFound('record');
+  return record;
+}
+
+export async function readRecord(db, actor, recordId) {
+  const record = await findRecord(db, recordId);
+  await requireChild(db, actor, record.childId, 'records');
+  await auditChartRead(db, actor, record.childId, recordId);
+  return recordView(record);
+}
+
+// Gives the step that, after the commit, refreshes every open copy of the chart.
+async function announcement({ sockets }, trx, child, recordId) {
+  const doctors = await trx
+    .selectFrom('appointments')
+    .select('doctorId')
+    .distinct()
+    .where('childId', '=', child.id)
+    .execute();
+  const readers = [child.guardianId, ...doctors.map(row => row.doctorId)];
+  const keys = [child.id, recordId].map(id => ['records', id]);
+  return () => sockets.send(readers.map(toUser), { type: 'stale', keys });
+}
+
+async function checkVisit(trx, childId, appointmentId) {
+  const visit = await trx
+    .selectFrom('appointments')
+    .select('id')
+    .where(eb => eb.and({ id: appointmentId, childId }))
+    .executeTakeFirst();
+  if (!visit) throw invalid({ appointmentId: "Choose one of this child's visits." });
+}
+
+async function earlierRecord(trx, { authorId, clientId, childId }) {
+  const earlier = await trx
+    .selectFrom('records')
+    .select(['id', 'childId'])
+    .where(eb => eb.and({ authorId, clientId }))
+    .executeTakeFirstOrThrow();
+  if (earlier.childId !== childId)
+    throw invalid({ clientId: 'This id was used for another child.' });
+  return findRecord(trx, earlier.id);
+}
+
+function vitalsColumn(vitals) {
+  const taken = Object.entries(vitals ?? {}).filter(([, value]) => value != null);
+  return taken.length > 0 ? JSON.stringify(Object.fromEntries(taken)) : null;
+}
+
+// A repeated `clientId` gives the record that it made the first time.
+export async function addRecord(context, actor, childId, fields) {
+  const vitals = vitalsColumn(fields.vitals);
+  checkMayWrite(actor, { ...fields, vitals });
+  const row = {
+    ...fields,
+    ...(await diagnosisColumns(context, fields)),
+    vitals,
+    childId,
+    authorId: actor.id,
+    authorRole: actor.role,
+    createdAt: new Date(Date.now()),
+  };
+  const { record, announce } = await context.db.transaction().execute(async trx => {
+    const child = await requireChild(trx, actor, childId, 'records', { lock: true });
+    if (row.appointmentId) await checkVisit(trx, childId, row.appointmentId);
+    if (row.fileKey) await attachFile(trx, actor, row.fileKey);
+    const added = await trx
+      .insertInto('records')
+      .values(row)
+      .onConflict(conflict => conflict.doNothing())
+      .returning('id')
+      .executeTakeFirst();
+    if (!added) return { record: await earlierRecord(trx, row) };
+    await audit(trx, actor, 'record.added', { childId, subjectId: added.id });
+    return {
+      record: await findRecord(trx, added.id),
+      announce: await announcement(context, trx, child, added.id),
+    };
+  });
+  announce?.();
+  return { record: recordView(record), isRepeat: !announce };
+}
+
+// A family's upload is erased. A doctor's entry is hidden, and retained.
+export async function removeRecord(context, actor, recordId) {
+  const announce = await context.db.transaction().execute(async trx => {
+    const record = await findRecord(trx, recordId);
+    const child = await requireChild(trx, actor, record.childId, 'records', { lock: true });
+    checkAuthor(actor, record);
+    const erases = actor.role === 'guardian';
+    const change = erases
+      ? trx.deleteFrom('records')
+      : trx.updateTable('records').set({ withdrawnAt: new Date(Date.now()) });
+    await change
+      .where('id', '=', recordId)
+      .where('withdrawnAt', 'is', null)
+      .returning('id')
+      .executeTakeFirstOrThrow(() => notFound('record'));
+    if (erases && record.fileKey) await releaseFile(trx, record.fileKey);
+    const action = erases ? 'record.deleted' : 'record.withdrawn';
+    await audit(trx, actor, action, { childId: child.id, subjectId: recordId });
+    return announcement(context, trx, child, recordId);
+  });
+  announce();
+}
