@@ -3,6 +3,7 @@ import { isSupportedCountry } from 'libphonenumber-js';
 import * as z from 'zod';
 import { newPassword } from '../rules/schemas/accounts.js';
 import { email } from '../rules/schemas/common.js';
+import { iceServers } from './calls/ice-servers.js';
 
 const folder = z.string().transform(value => path.resolve(value));
 
@@ -45,6 +46,7 @@ const environment = z.object({
     .toUpperCase()
     .refine(isSupportedCountry, 'Give a two-letter country code, such as US.')
     .default('US'),
+  ICE_SERVERS: iceServers.default([]),
   RATE_LIMIT_FACTOR: z.coerce.number('Give a number above 0.').positive().default(1),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });

@@ -1,0 +1,60 @@
+import { idParams } from '../../rules/schemas/common.js';
+import { audit } from '../access/audit.js';
+import { appointmentView, requireAppointment } from '../appointments/view.js';
+import { Refusal } from '../http/refusal.js';
+import { toUser } from '../realtime/audiences.js';
+import { issueCallToken, readCallToken } from './call-token.js';
+import { iceServersUntil } from './ice-servers.js';
+import { signalFrame } from './signal.js';
+
+const PARTICIPANTS = ['guardian', 'doctor'];
+
+const roomClosed = () =>
+  new Refusal('room_closed', 'This call is not open. You can join once the doctor starts it.');
+
+async function requireOpenRoom(db, actor, appointmentId) {
+  const visit = await requireAppointment(db, actor, appointmentId);
+  if (!appointmentView(visit).roomOpen) throw roomClosed();
+  return visit;
+}
+
+const routes = [
+  {
+    method: 'POST',
+    path: '/appointments/:id/call-token',
+    summary: "Get a two-hour token for a visit's open call",
+    roles: PARTICIPANTS,
+    params: idParams,
+    async handle({ db, settings, signingKey }, { actor, params }) {
+      const visit = await requireOpenRoom(db, actor, params.id);
+      const { id, childId, roomName } = visit;
+      await audit(db, actor, 'call.joined', { childId, subjectId: id });
+      const grant = issueCallToken(signingKey, actor, visit);
+      const iceServers = iceServersUntil(settings.ICE_SERVERS, grant.expiresAt, roomName);
+      return { ...grant, roomName, iceServers };
+    },
+  },
+];
+
+// The server keeps nothing about a call, so any server can carry any signal, also after a restart.
+// The sender's own devices hear it too: that is how an older one learns to leave.
+const frames = [
+  {
+    type: 'call.signal',
+    roles: PARTICIPANTS,
+    schema: signalFrame,
+    async handle({ db, signingKey, sockets }, { actor, frame }) {
+      const { appointmentId, roomName, issuedAt } = readCallToken(signingKey, actor, frame.token);
+      const visit = await requireOpenRoom(db, actor, appointmentId);
+      if (visit.roomName !== roomName) throw roomClosed();
+      sockets.send([toUser(visit.guardianId), toUser(visit.doctorId)], {
+        type: 'call.signal',
+        roomName,
+        from: { clientId: frame.clientId, role: actor.role, issuedAt: new Date(issuedAt) },
+        signal: frame.signal,
+      });
+    },
+  },
+];
+
+export const calls = { routes, frames };
