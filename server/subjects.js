@@ -2,6 +2,7 @@ import { accounts } from './accounts/index.js';
 import { admin } from './admin/index.js';
 import { appointments } from './appointments/index.js';
 import { booking } from './booking/index.js';
+import { calls } from './calls/index.js';
 import { children } from './children/index.js';
 import { clinics } from './clinics/index.js';
 import { diagnoses } from './diagnoses/index.js';
@@ -10,6 +11,7 @@ import { guardians } from './guardians/index.js';
 import { openApiRoute } from './http/openapi.js';
 import { mail } from './mail/index.js';
 import { messages } from './messages/index.js';
+import { notices } from './notices/index.js';
 import { queue } from './queue/index.js';
 import { records } from './records/index.js';
 import { schedule } from './schedule/index.js';
@@ -32,6 +34,8 @@ export const subjects = [
   messages,
   appointments,
   queue,
+  calls,
+  notices,
 ];
 
 export const routes = [

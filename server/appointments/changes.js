@@ -1,5 +1,6 @@
 import { dateIn } from '../../rules/calendar.js';
 import { audit } from '../access/audit.js';
+import { tellFamily } from '../notices/tell-family.js';
 import { announceQueue } from '../queue/pushes.js';
 import { toDesk, toUser } from '../realtime/audiences.js';
 
@@ -10,7 +11,9 @@ import { toDesk, toUser } from '../realtime/audiences.js';
 export async function recordChange(context, trx, { actor, action, appointment, before }) {
   const { id, childId, guardianId } = appointment;
   await audit(trx, actor, `appointment.${action}`, { childId, subjectId: id });
+  const sendNotices = await tellFamily(context, trx, { actor, action, appointment, before });
   return () => {
+    sendNotices();
     const places = before ? [before, appointment] : [appointment];
     const workers = places.flatMap(({ doctorId, clinicId }) => [
       toUser(doctorId),

@@ -1,0 +1,31 @@
+import * as z from 'zod';
+import { requiredText } from '../../rules/schemas/common.js';
+import { SIGNED_IN } from '../http/roles.js';
+
+// A session has one device, and a device belongs to whoever signed in on it last.
+const registerDevice = (db, { id: userId, sessionId }, { pushToken, platform }) =>
+  db.transaction().execute(async trx => {
+    await trx
+      .deleteFrom('devices')
+      .where('sessionId', '=', sessionId)
+      .where('pushToken', '<>', pushToken)
+      .execute();
+    return trx
+      .insertInto('devices')
+      .values({ userId, sessionId, pushToken, platform })
+      .onConflict(taken => taken.column('pushToken').doUpdateSet({ userId, sessionId, platform }))
+      .returning(['id', 'userId', 'pushToken', 'platform'])
+      .executeTakeFirstOrThrow();
+  });
+
+export const deviceRoute = {
+  method: 'POST',
+  path: '/devices',
+  summary: 'Register this device for notices',
+  roles: SIGNED_IN,
+  body: z.object({
+    pushToken: requiredText('a push token', 512),
+    platform: requiredText('a platform', 20),
+  }),
+  handle: ({ db }, { actor, body }) => registerDevice(db, actor, body),
+};

@@ -1,0 +1,56 @@
+import { randomUUID } from 'node:crypto';
+import { DAY } from '../../rules/calendar.js';
+import { checkParty } from '../access/access.js';
+import { selectAppointments } from '../appointments/view.js';
+import { toUser } from '../realtime/audiences.js';
+
+// Longer than a booking's horizon: an unseen notice outlives the date that the family remembers.
+const NOTICE_LIFE = 90 * DAY;
+const MAX_LISTED = 50;
+
+export const refreshNotices = ({ sockets }, guardianId) =>
+  sockets.send([toUser(guardianId)], { type: 'stale', keys: [['notices']] });
+
+// After a second change the family still remembers the first time, so that one is kept.
+export function storeNotice(trx, kind, appointment, before = appointment) {
+  const news = { id: randomUUID(), kind, createdAt: new Date(Date.now()) };
+  return trx
+    .insertInto('notices')
+    .values({
+      ...news,
+      appointmentId: appointment.id,
+      guardianId: appointment.guardianId,
+      previousStartsAt: before.startsAt,
+    })
+    .onConflict(earlier => earlier.column('appointmentId').doUpdateSet(news))
+    .execute();
+}
+
+export const dropNoticeOf = (trx, appointment) =>
+  trx.deleteFrom('notices').where('appointmentId', '=', appointment.id).execute();
+
+export const noticesOf = (db, guardianId) =>
+  selectAppointments(db)
+    .innerJoin('notices as n', 'n.appointmentId', 'a.id')
+    .clearSelect()
+    .select(['n.id', 'n.kind', 'n.appointmentId', 'n.previousStartsAt', 'n.createdAt'])
+    .select(['a.startsAt', 'clinic.timezone'])
+    .select(['child.fullName as childName', 'doctor.fullName as doctorName'])
+    .where('n.guardianId', '=', guardianId)
+    .orderBy('n.createdAt', 'desc')
+    .limit(MAX_LISTED)
+    .execute();
+
+// One that is gone already was seen on another device, which is no error.
+export async function dismissNotice(db, actor, id) {
+  const notice = await db.selectFrom('notices').selectAll().where('id', '=', id).executeTakeFirst();
+  if (!notice) return;
+  checkParty(actor, notice);
+  await db.deleteFrom('notices').where('id', '=', id).execute();
+}
+
+export const forgetOldNotices = db =>
+  db
+    .deleteFrom('notices')
+    .where('createdAt', '<', new Date(Date.now() - NOTICE_LIFE))
+    .execute();

@@ -1,0 +1,78 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { assertRefused } from '../testing/client.js';
+import { startPractice } from '../testing/practice.js';
+import { book, cancel, move } from '../testing/visit-changes.js';
+
+const practice = await startPractice();
+after(practice.stop);
+const desk = await practice.addDesk();
+
+const TUESDAY = '2027-03-02T14:00:00.000Z';
+const WEDNESDAY = '2027-03-03T15:00:00.000Z';
+const noticesOf = async family => (await family.ok.get('/notices')).items;
+
+async function addBooking() {
+  const family = await practice.addFamily();
+  return { family, visit: await book(family, await practice.addDoctor(), TUESDAY) };
+}
+
+test("the clinic's move waits for the family until it is dismissed", async () => {
+  const { family, visit } = await addBooking();
+  assert.deepEqual(await noticesOf(family), []);
+  await move(desk, visit, WEDNESDAY);
+  const [{ id, createdAt, ...notice }] = await noticesOf(family);
+  assert.ok(createdAt);
+  assert.deepEqual(notice, {
+    kind: 'moved',
+    appointmentId: visit.id,
+    previousStartsAt: TUESDAY,
+    startsAt: WEDNESDAY,
+    timezone: 'America/New_York',
+    childName: 'Mia Rivera',
+    doctorName: 'Dr. Amara Okafor',
+  });
+
+  const other = await practice.addFamily();
+  assert.deepEqual(await noticesOf(other), []);
+  assertRefused(await other.delete(`/notices/${id}`), 403, 'forbidden');
+  await family.ok.delete(`/notices/${id}`);
+  await family.ok.delete(`/notices/${id}`);
+  assert.deepEqual(await noticesOf(family), []);
+});
+
+test('a second change replaces the first, and dismissing the first does not hide it', async () => {
+  const { family, visit } = await addBooking();
+  const moved = await move(desk, visit, WEDNESDAY);
+  const [first] = await noticesOf(family);
+  const socket = await family.connect();
+  await cancel(desk, moved);
+  await socket.next('stale', ({ keys }) => keys.flat().includes('notices'));
+  await family.ok.delete(`/notices/${first.id}`);
+  const left = (await noticesOf(family)).map(notice => [notice.kind, notice.previousStartsAt]);
+  assert.deepEqual(left, [['cancelled', TUESDAY]]);
+});
+
+test("the family's own change raises no notice and ends an earlier one", async () => {
+  const { family, visit } = await addBooking();
+  await cancel(family, await move(desk, visit, WEDNESDAY));
+  assert.deepEqual(await noticesOf(family), []);
+});
+
+test('a device is stored once, follows its last user, and goes on sign-out', async () => {
+  const [first, second] = [await practice.addGuardian(), await practice.addGuardian()];
+  const stored = () =>
+    practice.context.db.selectFrom('devices').select(['userId', 'pushToken']).execute();
+  const register = (person, pushToken) =>
+    person.ok.post('/devices', { pushToken, platform: 'ios' });
+
+  await register(first, 'old');
+  const device = await register(first, 'new');
+  assert.deepEqual(device, { id: device.id, userId: first.id, pushToken: 'new', platform: 'ios' });
+  assert.deepEqual(await register(first, 'new'), device);
+  await register(second, 'new');
+  assert.deepEqual(await stored(), [{ userId: second.id, pushToken: 'new' }]);
+  await second.ok.post('/auth/logout');
+  assert.deepEqual(await stored(), []);
+  assertRefused(await first.post('/devices', { platform: 'ios' }), 400, 'invalid');
+});

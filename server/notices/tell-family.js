@@ -1,0 +1,40 @@
+import { dropNoticeOf, refreshNotices, storeNotice } from './notices.js';
+import { skipNeedlessReminder, withdrawReminder } from './reminders.js';
+import { selectVisitsToMail, visitMail } from './visit-mail.js';
+
+const nothing = () => {};
+
+const isByClinic = actor => actor?.role !== 'guardian';
+
+// What the family itself moves or cancels is no news to it, and ends an earlier notice.
+async function keepNotice(context, trx, { actor, action, appointment, before }) {
+  if (action === 'booked') return nothing;
+  if (isByClinic(actor)) await storeNotice(trx, action, appointment, before);
+  else await dropNoticeOf(trx, appointment);
+  return () => refreshNotices(context, appointment.guardianId);
+}
+
+function mailKindOf({ actor, action, appointment }) {
+  if (!appointment.scheduled) return null;
+  if (action !== 'booked' && isByClinic(actor)) return action;
+  return action === 'cancelled' ? null : 'confirmed';
+}
+
+async function queueMail({ mail }, trx, change) {
+  if (!mail.available) return nothing;
+  const { action, appointment, before } = change;
+  if (action !== 'booked') await withdrawReminder(trx, before ?? appointment);
+  const kind = mailKindOf(change);
+  const visit =
+    kind && (await selectVisitsToMail(trx).where('a.id', '=', appointment.id).executeTakeFirst());
+  if (!visit) return nothing;
+  if (kind !== 'cancelled') await skipNeedlessReminder(trx, visit);
+  return mail.queue(trx, visitMail(kind, visit, before));
+}
+
+// Runs in the transaction of a change to a visit. Gives the step to call after the commit.
+export async function tellFamily(context, trx, change) {
+  if (!['booked', 'moved', 'cancelled'].includes(change.action)) return nothing;
+  const steps = [await keepNotice(context, trx, change), await queueMail(context, trx, change)];
+  return () => steps.forEach(step => step());
+}

@@ -1,0 +1,52 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js';
+import { dateIn } from '../../rules/calendar.js';
+import { formatDay, formatTime, zoneName } from '../../rules/clinic-time.js';
+import { selectAppointments } from '../appointments/view.js';
+
+const WORDS = {
+  confirmed: { subject: 'Your visit is booked', opening: 'Your visit is booked.' },
+  reminder: { subject: 'A reminder of your visit', opening: 'Your visit is coming up.' },
+  moved: { subject: 'Your visit was moved', opening: 'The clinic has moved your visit.' },
+  cancelled: {
+    subject: 'Your visit was cancelled',
+    opening: 'The clinic has cancelled this visit. You can book another in the app.',
+  },
+};
+
+export const selectVisitsToMail = db =>
+  selectAppointments(db)
+    .select(['guardian.email', 'guardian.emailProvenAt'])
+    .where('guardian.email', 'is not', null)
+    .where('guardian.deletedAt', 'is', null);
+
+const when = (instant, timezone) =>
+  `${formatDay(dateIn(timezone, instant))} at ${formatTime(instant, timezone)} (${zoneName(timezone)})`;
+
+const place = ({ type, clinicName, clinicAddress }) =>
+  type === 'clinic' ? [clinicName, clinicAddress].filter(Boolean).join(', ') : 'a call in the app';
+
+const paragraph = (...lines) => lines.filter(Boolean).join('\n');
+
+// No mail gives the reason or the specialty. An address that is not proven may be a stranger's,
+// so its mail names no person either.
+export function visitMail(kind, visit, before) {
+  const { timezone, clinicPhone } = visit;
+  const proven = Boolean(visit.emailProvenAt);
+  const phone = clinicPhone && parsePhoneNumberFromString(clinicPhone)?.formatInternational();
+  const paragraphs = [
+    WORDS[kind].opening,
+    paragraph(
+      proven && `For: ${visit.childName}`,
+      proven && `With: ${visit.doctorName}`,
+      `When: ${when(visit.startsAt, timezone)}`,
+      before && `Instead of: ${when(before.startsAt, before.timezone)}`,
+      kind !== 'cancelled' && `Where: ${place(visit)}`,
+    ),
+    paragraph(
+      'The details are in the app.',
+      !proven && 'If this is not meant for you, please tell the clinic.',
+    ),
+    paragraph(visit.clinicName, phone),
+  ];
+  return { to: visit.email, subject: WORDS[kind].subject, text: `${paragraphs.join('\n\n')}\n` };
+}

@@ -1,0 +1,106 @@
+import assert from 'node:assert/strict';
+import { after, beforeEach, test } from 'node:test';
+import { startMailbox } from '../testing/mailbox.js';
+import { MONDAY_MORNING, startPractice } from '../testing/practice.js';
+import { book, cancel, move } from '../testing/visit-changes.js';
+import { queueReminders } from './reminders.js';
+
+const mailbox = await startMailbox();
+const practice = await startPractice({ variables: mailbox.variables });
+after(async () => {
+  await practice.stop();
+  await mailbox.stop();
+});
+beforeEach(() => practice.clock.set(MONDAY_MORNING));
+const desk = await practice.addDesk();
+
+const WEDNESDAY = '2027-03-03T14:00:00Z';
+// The clocks have changed by then.
+const LATER_MONDAY = '2027-03-15T13:00:00Z';
+const BOOKED = 'Your visit is booked';
+const REMINDER = 'A reminder of your visit';
+const MOVED = 'Your visit was moved';
+
+async function addBooking(startsAt = WEDNESDAY, columns) {
+  const family = await practice.addFamily({ emailProvenAt: new Date(Date.now()), ...columns });
+  const visit = await book(family, await practice.addDoctor(), startsAt);
+  await practice.context.mail.sendDue();
+  return { family, visit };
+}
+
+// Two rounds at once stand for two servers.
+async function mailsAt(instant, { email }) {
+  const { context } = practice;
+  practice.clock.set(instant);
+  await Promise.all([queueReminders(context), queueReminders(context)]);
+  await context.mail.sendDue();
+  return mailbox.mails.filter(mail => mail.to === email).map(mail => mail.subject);
+}
+
+test('a confirmation gives clinic time and no clinical text', async () => {
+  const { family } = await addBooking();
+  const { subject, text } = await mailbox.next(family.email);
+  assert.equal(subject, BOOKED);
+  assert.match(text, /For: Mia Rivera\nWith: Dr\. Amara Okafor\n/);
+  assert.match(text, /When: Wed, Mar 3, 2027 at 9:00 AM \(New York time\)/);
+  assert.match(text, /12 River Road[^]*\+1 212 555 0100/);
+  assert.doesNotMatch(text, /Fever|General pediatrics/);
+});
+
+test('mail to an unproven address names nobody', async () => {
+  const { family, visit } = await addBooking(WEDNESDAY, { emailProvenAt: null });
+  await cancel(desk, await move(desk, visit, LATER_MONDAY));
+  for (let count = 0; count < 3; count++) {
+    const { subject, text } = await mailbox.next(family.email);
+    assert.match(text, /9:00 AM/);
+    assert.doesNotMatch(subject + text, /Mia|Rivera|Okafor|Fever/);
+  }
+});
+
+test('one reminder goes a day ahead, also across a restart', async () => {
+  const { family } = await addBooking();
+  assert.deepEqual(await mailsAt('2027-03-02T13:50:00Z', family), [BOOKED]);
+  assert.deepEqual(await mailsAt('2027-03-02T14:01:00Z', family), [BOOKED, REMINDER]);
+  await practice.restart();
+  assert.deepEqual(await mailsAt('2027-03-02T20:00:00Z', family), [BOOKED, REMINDER]);
+});
+
+test('a moved visit is reminded of at its new time', async () => {
+  const { family, visit } = await addBooking();
+  await mailsAt('2027-03-02T15:00:00Z', family);
+  await move(desk, visit, LATER_MONDAY);
+  const { text } = await mailbox.next(family.email, mail => mail.subject === MOVED);
+  assert.match(text, /When: Mon, Mar 15, 2027 at 9:00 AM.*\nInstead of: Wed, Mar 3/);
+  const all = await mailsAt('2027-03-14T13:01:00Z', family);
+  assert.deepEqual(all, [BOOKED, REMINDER, MOVED, REMINDER]);
+});
+
+test('no reminder follows a cancellation, a late booking or the toggle', async () => {
+  const cancelled = await addBooking();
+  await cancel(cancelled.family, cancelled.visit);
+  const quiet = await addBooking(WEDNESDAY, { notifications: { reminders: false } });
+  practice.clock.set('2027-03-02T15:00:00Z');
+  const late = await addBooking();
+  for (const { family } of [cancelled, quiet, late]) {
+    assert.deepEqual(await mailsAt('2027-03-02T16:00:00Z', family), [BOOKED]);
+  }
+});
+
+test('a reminder that waits for the mail server is withdrawn with its visit', async () => {
+  const { family, visit } = await addBooking();
+  await mailbox.stop();
+  await mailsAt('2027-03-02T15:00:00Z', family);
+  await cancel(desk, visit);
+  await practice.context.mail.sendDue();
+  await mailbox.resume();
+  const all = await mailsAt('2027-03-02T16:00:00Z', family);
+  assert.deepEqual(all, [BOOKED, 'Your visit was cancelled']);
+});
+
+test('a walk-in gets no mail, and a family with no address can be booked', async () => {
+  const [family, doctor] = [await practice.addFamily(), await practice.addDoctor()];
+  const walkIn = { childId: family.child.id, doctorId: doctor.id, type: 'clinic' };
+  await desk.ok.post('/appointments/unscheduled', walkIn);
+  await addBooking(WEDNESDAY, { email: null });
+  assert.deepEqual(await mailsAt(MONDAY_MORNING, family), []);
+});
