@@ -1,0 +1,138 @@
+import assert from 'node:assert/strict';
+import { after, beforeEach, test } from 'node:test';
+import { MINUTE } from '../../rules/calendar.js';
+import { assertRefused } from '../testing/client.js';
+import { startPractice } from '../testing/practice.js';
+import { act, bookedFamily, MID_MORNING, namesInQueue, queuedFamilies } from '../testing/queue.js';
+import { cancelFamilyVisits } from './steps.js';
+
+const practice = await startPractice({ now: MID_MORNING });
+after(practice.stop);
+
+let doctor, desk;
+beforeEach(async () => {
+  practice.clock.set(MID_MORNING);
+  [doctor, desk] = [await practice.addDoctor(), await practice.addDesk()];
+});
+
+const booked = (minutes, columns) => bookedFamily(practice, doctor, minutes, columns);
+const attempt = (person, action, visit) => person.post(`/appointments/${visit.id}/${action}`);
+const unscheduled = (person, { child }, type) =>
+  person.post('/appointments/unscheduled', { childId: child.id, doctorId: doctor.id, type });
+const openThread = family =>
+  family.ok.post('/conversations', { childId: family.child.id, doctorId: doctor.id });
+
+test('a guardian cancels until two hours before; after that only the desk does', async () => {
+  const [early, late] = [await booked(180), await booked(90)];
+  const cancelled = await act(early, 'cancel', early.visit);
+  assert.deepEqual([cancelled.status, Boolean(cancelled.cancelledAt)], ['cancelled', true]);
+  assertRefused(await attempt(early, 'cancel', early.visit), 409, 'wrong_status');
+
+  const { message } = assertRefused(await attempt(late, 'cancel', late.visit), 403, 'staff_only');
+  assert.match(message, /staff.*\+12125550100/);
+  assert.equal((await act(desk, 'cancel', late.visit)).status, 'cancelled');
+});
+
+test('a guardian checks in once, near the start, and learns their place', async () => {
+  const family = await booked(40);
+  assertRefused(await attempt(family, 'check-in', family.visit), 409, 'too_early');
+  practice.clock.advance(15 * MINUTE);
+  const { queue } = await act(family, 'check-in', family.visit);
+  assert.deepEqual(queue, { position: 1, waitMinutes: 0, range: null });
+  assertRefused(await attempt(family, 'check-in', family.visit), 409, 'wrong_status');
+});
+
+test('nobody outside a visit reads it or acts on it', async () => {
+  const { visit } = await booked(10);
+  const otherDesk = await practice.addDesk({ clinic: await practice.addClinic() });
+  for (const person of [await practice.addFamily(), await practice.addDoctor(), otherDesk]) {
+    assertRefused(await person.get(`/appointments/${visit.id}`), 403, 'forbidden');
+    for (const action of ['cancel', 'check-in', 'no-show']) {
+      assertRefused(await attempt(person, action, visit), 403, 'forbidden');
+    }
+  }
+});
+
+test('a no-show who turns up joins the back, and every correction is logged', async () => {
+  const { visit } = await booked(-14, { name: 'Late', minutes: 10 });
+  assertRefused(await attempt(doctor, 'no-show', visit), 409, 'too_early');
+  practice.clock.advance(MINUTE);
+  await act(doctor, 'no-show', visit);
+  await queuedFamilies(practice, { doctor, desk }, ['A']);
+  await act(desk, 'check-in', visit);
+  assert.deepEqual(await namesInQueue(doctor, doctor), ['A', 'Late']);
+
+  await act(desk, 'undo-check-in', visit);
+  const trail = await practice.context.db
+    .selectFrom('auditEvents')
+    .select(['actorId', 'action'])
+    .where('subjectId', '=', visit.id)
+    .orderBy('id')
+    .execute();
+  assert.deepEqual(trail, [
+    { actorId: doctor.id, action: 'appointment.no_show' },
+    { actorId: desk.id, action: 'appointment.checked_in' },
+    { actorId: desk.id, action: 'appointment.check_in_undone' },
+  ]);
+});
+
+test("a call's room is open only while the doctor has it in consult, and is new each time", async () => {
+  const family = await booked(120, { type: 'video' });
+  const first = await act(doctor, 'start', family.visit);
+  assert.deepEqual([first.roomOpen, first.queue.position], [true, 1]);
+  const returned = await act(doctor, 'return', family.visit);
+  assert.deepEqual(
+    [returned.status, returned.roomOpen, returned.roomName],
+    ['booked', false, null],
+  );
+  assert.notEqual((await act(doctor, 'start', family.visit)).roomName, first.roomName);
+  assert.equal((await act(doctor, 'complete', family.visit)).roomOpen, false);
+});
+
+test('a walk-in joins the back once, even with three visits booked', async () => {
+  await queuedFamilies(practice, { doctor, desk }, ['A']);
+  const family = await practice.addFamily();
+  for (const day of ['02', '03', '04']) {
+    await practice.addVisit({ child: family.child, doctor, startsAt: `2027-03-${day}T15:00:00Z` });
+  }
+  const replies = await Promise.all([1, 2].map(() => unscheduled(desk, family, 'clinic')));
+  const [added, repeat] = replies.sort((one, other) => one.status - other.status);
+  assert.deepEqual([added.status, added.body.status], [201, 'checked_in']);
+  assert.deepEqual(added.body.queue, { position: 2, waitMinutes: 15, range: null });
+  assertRefused(repeat, 409, 'child_busy');
+});
+
+test('a doctor starts a consult only from a conversation, and only one', async () => {
+  const family = await practice.addFamily({ child: { primaryDoctorId: doctor.id } });
+  assertRefused(await unscheduled(doctor, family, 'remote'), 403, 'forbidden');
+  await openThread(family);
+  assertRefused(await unscheduled(doctor, family, 'clinic'), 400, 'invalid');
+  const first = await unscheduled(doctor, family, 'remote');
+  assert.deepEqual([first.status, first.body.roomOpen], [201, true]);
+  const again = await unscheduled(doctor, family, 'remote');
+  assert.deepEqual([again.status, again.body.roomName], [200, first.body.roomName]);
+});
+
+test("a consult from a conversation starts today's open call early, once the doctor is free", async () => {
+  const family = await booked(180, { type: 'video' });
+  await openThread(family);
+  const [current] = await queuedFamilies(practice, { doctor, desk }, ['A']);
+  await act(doctor, 'start', current.visit);
+  assertRefused(await unscheduled(doctor, family, 'remote'), 409, 'wrong_status');
+  await act(doctor, 'complete', current.visit);
+  const { status, body } = await unscheduled(doctor, family, 'remote');
+  assert.deepEqual([status, body.id, body.status], [200, family.visit.id, 'in_consult']);
+});
+
+test("a family that leaves has its open visits cancelled, and nobody else's", async () => {
+  const [leaving] = await queuedFamilies(practice, { doctor, desk }, ['A', 'B']);
+  const later = await practice.addVisit({
+    child: leaving.child,
+    doctor: await practice.addDoctor(),
+    startsAt: '2027-03-08T15:00:00Z',
+  });
+  const { context } = practice;
+  await context.db.transaction().execute(trx => cancelFamilyVisits(context, trx, leaving));
+  assert.deepEqual(await namesInQueue(desk, doctor), ['B']);
+  assert.equal((await desk.ok.get(`/appointments/${later.id}`)).status, 'cancelled');
+});

@@ -1,0 +1,146 @@
+import assert from 'node:assert/strict';
+import { after, beforeEach, test } from 'node:test';
+import { DAY, MINUTE } from '../../rules/calendar.js';
+import { startPractice } from '../testing/practice.js';
+import { act, bookedFamily, MID_MORNING, queuedFamilies } from '../testing/queue.js';
+import { queueDueCalls, refreshQueues } from './jobs.js';
+
+const practice = await startPractice({ now: MID_MORNING });
+after(practice.stop);
+
+let doctor, desk;
+beforeEach(async () => {
+  practice.clock.set(MID_MORNING);
+  const clinic = await practice.addClinic();
+  [doctor, desk] = [await practice.addDoctor({ clinic }), await practice.addDesk({ clinic })];
+});
+
+const queueUp = (...names) => queuedFamilies(practice, { doctor, desk }, names);
+const statusOf = async visit => (await desk.ok.get(`/appointments/${visit.id}`)).status;
+const queueWhere = (socket, fits) => socket.next('queue.updated', fits);
+
+test('a family hears of its own place, and of nobody else', async () => {
+  const [first, second] = await queueUp('Ada', 'Ben');
+  const [leaving, staying] = [await first.connect(), await second.connect()];
+  const outsider = await (await bookedFamily(practice, doctor, 240)).connect();
+  await act(doctor, 'start', first.visit);
+  await act(doctor, 'complete', first.visit);
+
+  assert.deepEqual(await queueWhere(staying, ({ entries }) => entries[0].position === 1), {
+    type: 'queue.updated',
+    doctorId: doctor.id,
+    date: '2027-03-01',
+    lateMinutes: 0,
+    entries: [
+      {
+        appointmentId: second.visit.id,
+        status: 'checked_in',
+        position: 1,
+        waitMinutes: 0,
+        range: null,
+      },
+    ],
+  });
+  await queueWhere(leaving, ({ entries }) => entries.length === 0);
+  assert.doesNotMatch(JSON.stringify(staying.frames), new RegExp(`Ada|${first.visit.id}`));
+  outsider.send({ type: 'ping' });
+  await outsider.next('pong');
+  assert.deepEqual(
+    outsider.frames.map(frame => frame.type),
+    ['ready', 'pong'],
+  );
+});
+
+test('the doctor and the desk get the queue as they would fetch it', async () => {
+  const sockets = [await doctor.connect(), await desk.connect()];
+  await bookedFamily(practice, doctor, 240);
+  await queueUp('Ada', 'Ben');
+  const queue = await desk.ok.get(`/doctors/${doctor.id}/queue`);
+  for (const socket of sockets) {
+    const frame = await queueWhere(socket, ({ entries }) => entries.length === 2);
+    assert.deepEqual(frame, { type: 'queue.updated', ...queue });
+  }
+});
+
+test("a change to another day's visit reads no queue", async t => {
+  const family = await bookedFamily(practice, doctor, 24 * 60);
+  const emit = t.mock.method(practice.context.events, 'emit');
+  await act(family, 'cancel', family.visit);
+  const names = emit.mock.calls.map(call => call.arguments[0]);
+  assert.ok(names.length > 0 && !names.includes('queue.changed'));
+});
+
+test('a family still at home hears that the doctor is late, and that they caught up', async () => {
+  const [waiting] = await queueUp('Ada');
+  const family = await bookedFamily(practice, doctor, 120);
+  const socket = await family.connect();
+  practice.clock.advance(23 * MINUTE);
+  await refreshQueues(practice.context);
+  const { lateMinutes, entries } = await queueWhere(socket);
+  assert.deepEqual([lateMinutes, entries], [20, []]);
+  assert.equal((await family.ok.get(`/appointments/${family.visit.id}`)).lateMinutes, 20);
+
+  await act(desk, 'cancel', waiting.visit);
+  await queueWhere(socket, frame => frame.lateMinutes === 0);
+});
+
+test('a call joins the queue at its start by itself, once', async () => {
+  const family = await bookedFamily(practice, doctor, 30, { type: 'video' });
+  const inClinic = await bookedFamily(practice, doctor, 10);
+  const socket = await family.connect();
+  await queueDueCalls(practice.context);
+  assert.equal(await statusOf(family.visit), 'booked');
+
+  practice.clock.advance(30 * MINUTE);
+  await queueWhere(socket, ({ entries }) => entries[0]?.status === 'waiting');
+  await queueDueCalls(practice.context);
+  const { db } = practice.context;
+  const trail = db
+    .selectFrom('auditEvents')
+    .select('action')
+    .where('subjectId', '=', family.visit.id);
+  assert.deepEqual(await trail.execute(), [{ action: 'appointment.waiting' }]);
+  assert.equal(await statusOf(inClinic.visit), 'booked');
+});
+
+test('the doctor sees a waiting family come online and go', async () => {
+  const family = await bookedFamily(practice, doctor, -1, { type: 'remote' });
+  const socket = await doctor.connect();
+  await queueDueCalls(practice.context);
+  assert.equal((await doctor.ok.get(`/doctors/${doctor.id}/queue`)).entries[0].online, false);
+  const phone = await family.connect();
+  await queueWhere(socket, ({ entries }) => entries[0]?.online);
+  socket.frames.length = 0;
+  phone.close();
+  await queueWhere(socket, ({ entries }) => entries[0].online === false);
+});
+
+test('what another server said of who is online lapses when it falls silent', async () => {
+  const { visit } = await bookedFamily(practice, doctor, -1, { type: 'video' });
+  await queueDueCalls(practice.context);
+  const socket = await doctor.connect();
+  const { id, clinicId, clinic } = doctor;
+  const doctors = { [visit.id]: { id, clinicId, timezone: clinic.timezone } };
+  practice.context.events.emit('queue.online', { from: 'a server about to be killed', doctors });
+  await queueWhere(socket, ({ entries }) => entries[0].online);
+  socket.frames.length = 0;
+  practice.clock.advance(MINUTE);
+  await queueWhere(socket, ({ entries }) => !entries[0].online);
+});
+
+test("calls that fell due during a stop join in order, but not yesterday's", async () => {
+  const call = minutes => bookedFamily(practice, doctor, minutes, { type: 'video', minutes: 10 });
+  const [second, first, stale] = [
+    await call(24 * 60 - 15),
+    await call(24 * 60 - 30),
+    await call(60),
+  ];
+  await practice.restart(() => practice.clock.advance(DAY));
+  await queueDueCalls(practice.context);
+  const { entries } = await doctor.ok.get(`/doctors/${doctor.id}/queue`);
+  assert.deepEqual(
+    entries.map(entry => entry.appointmentId),
+    [first.visit.id, second.visit.id],
+  );
+  assert.equal(await statusOf(stale.visit), 'booked');
+});
