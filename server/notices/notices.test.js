@@ -48,6 +48,7 @@ test('a second change replaces the first, and dismissing the first does not hide
   const socket = await family.connect();
   await cancel(desk, moved);
   await socket.next('stale', ({ keys }) => keys.flat().includes('notices'));
+  await socket.next('notice.new', ({ kind }) => kind === 'cancelled');
   await family.ok.delete(`/notices/${first.id}`);
   const left = (await noticesOf(family)).map(notice => [notice.kind, notice.previousStartsAt]);
   assert.deepEqual(left, [['cancelled', TUESDAY]]);

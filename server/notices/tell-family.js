@@ -1,22 +1,30 @@
+import { toUser } from '../realtime/audiences.js';
 import { dropNoticeOf, refreshNotices, storeNotice } from './notices.js';
 import { skipNeedlessReminder, withdrawReminder } from './reminders.js';
 import { selectVisitsToMail, visitMail } from './visit-mail.js';
 
 const nothing = () => {};
 
+const NEWS = { booked: 'confirmed', rescheduled: 'moved', cancelled: 'cancelled' };
+
 const isByClinic = actor => actor?.role !== 'guardian';
 
 // What the family itself moves or cancels is no news to it, and ends an earlier notice.
 async function keepNotice(context, trx, { actor, action, appointment, before }) {
   if (action === 'booked') return nothing;
-  if (isByClinic(actor)) await storeNotice(trx, action, appointment, before);
-  else await dropNoticeOf(trx, appointment);
-  return () => refreshNotices(context, appointment.guardianId);
+  const { id: appointmentId, guardianId } = appointment;
+  const kind = isByClinic(actor) && NEWS[action];
+  await (kind ? storeNotice(trx, kind, appointment, before) : dropNoticeOf(trx, appointment));
+  return () => {
+    refreshNotices(context, guardianId);
+    if (kind)
+      context.sockets.send([toUser(guardianId)], { type: 'notice.new', kind, appointmentId });
+  };
 }
 
 function mailKindOf({ actor, action, appointment }) {
   if (!appointment.scheduled) return null;
-  if (action !== 'booked' && isByClinic(actor)) return action;
+  if (isByClinic(actor)) return NEWS[action];
   return action === 'cancelled' ? null : 'confirmed';
 }
 
@@ -34,7 +42,7 @@ async function queueMail({ mail }, trx, change) {
 
 // Runs in the transaction of a change to a visit. Gives the step to call after the commit.
 export async function tellFamily(context, trx, change) {
-  if (!['booked', 'moved', 'cancelled'].includes(change.action)) return nothing;
+  if (!NEWS[change.action]) return nothing;
   const steps = [await keepNotice(context, trx, change), await queueMail(context, trx, change)];
   return () => steps.forEach(step => step());
 }
