@@ -6,6 +6,7 @@ import { calls } from './calls/index.js';
 import { children } from './children/index.js';
 import { clinics } from './clinics/index.js';
 import { diagnoses } from './diagnoses/index.js';
+import { familyExport } from './export/index.js';
 import { files } from './files/index.js';
 import { guardians } from './guardians/index.js';
 import { openApiRoute } from './http/openapi.js';
@@ -29,6 +30,7 @@ export const subjects = [
   schedule,
   booking,
   files,
+  familyExport,
   diagnoses,
   records,
   messages,

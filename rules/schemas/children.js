@@ -1,8 +1,9 @@
 import * as z from 'zod';
+import { withTypedAllergies } from '../allergies.js';
 import { MAX_ALLERGIES } from '../limits.js';
 import { date, fullName, id, optional, requiredText, text } from './common.js';
 
-export const childFields = z.object({
+const childFields = z.object({
   fullName,
   dateOfBirth: date,
   sex: z.enum(['f', 'm', 'other'], 'Choose one.'),
@@ -13,8 +14,26 @@ export const childFields = z.object({
     .optional(),
   noKnownAllergies: z.boolean('Answer yes or no.').optional(),
   primaryDoctorId: optional(id),
+  photoKey: optional(id),
 });
 
-export const newChild = childFields.extend({ guardianId: id.optional() });
+export const newChild = childFields.extend({ guardianId: id.optional(), clientId: id.optional() });
 
 export const childChanges = childFields.partial();
+
+export const allergiesProblem = allergies =>
+  childFields.shape.allergies.safeParse(allergies).error?.issues[0].message;
+
+// The app's form. An allergy that is still in its text box counts as entered.
+export const childForm = childFields
+  .extend({
+    dateOfBirth: z.string().min(1, 'Enter the date of birth.').pipe(date),
+    typedAllergy: z.string(),
+    newPhoto: z.any().optional(),
+  })
+  .transform(({ typedAllergy, ...fields }, context) => {
+    const allergies = withTypedAllergies(fields.allergies, typedAllergy);
+    const message = allergiesProblem(allergies);
+    if (message) context.issues.push({ code: 'custom', path: ['typedAllergy'], message });
+    return { ...fields, allergies };
+  });

@@ -1,6 +1,7 @@
 import { accountChanges } from '../../rules/schemas/accounts.js';
 import { audit } from '../access/audit.js';
 import { SIGNED_IN } from '../http/roles.js';
+import { deleteAccount } from './deletion.js';
 import { readPhone } from './phone.js';
 import { lockOwnAccount } from './sessions.js';
 import { accountView, findUser, refreshAccount, updateUser } from './users.js';
@@ -39,5 +40,13 @@ export const profileRoutes = [
     body: accountChanges,
     handle: async (context, { actor, body }) =>
       accountView(await changeProfile(context, actor, body)),
+  },
+  {
+    method: 'DELETE',
+    path: '/account',
+    summary: 'Delete your account and your children, and cancel their upcoming visits',
+    roles: SIGNED_IN,
+    status: 204,
+    handle: (context, { actor }) => deleteAccount(context, actor),
   },
 ];

@@ -3,8 +3,10 @@ import { dateIn } from '../../rules/calendar.js';
 import { MAX_CHILDREN } from '../../rules/limits.js';
 import { requireChild } from '../access/access.js';
 import { audit } from '../access/audit.js';
+import { lockUser } from '../accounts/users.js';
 import { selectDoctors } from '../clinics/doctors.js';
 import { nameColumns } from '../database/search.js';
+import { attachFile, releaseFile } from '../files/attachments.js';
 import { forbidden, invalid, notFound, Refusal } from '../http/refusal.js';
 
 export function childView(actor, child) {
@@ -26,6 +28,12 @@ async function checkBirthDate(db, dateOfBirth) {
 async function checkPrimaryDoctor(db, doctorId) {
   const doctor = await selectDoctors(db).where('users.id', '=', doctorId).executeTakeFirst();
   if (!doctor?.active) throw invalid({ primaryDoctorId: "Choose one of the practice's doctors." });
+}
+
+async function swapPhoto(trx, actor, oldKey, newKey) {
+  if (newKey === undefined || newKey === oldKey) return;
+  if (newKey) await attachFile(trx, actor, newKey, { field: 'photoKey', imageOnly: true });
+  if (oldKey) await releaseFile(trx, oldKey);
 }
 
 // Only what changes is checked, so an 18-year-old's allergies stay editable.
@@ -56,24 +64,34 @@ export const childrenOf = (db, guardianId) =>
     .orderBy('fullName')
     .execute();
 
-export const addChild = (db, actor, { guardianId: givenGuardianId, ...fields }) =>
+async function saveChanges(trx, actor, before, fields) {
+  const childId = before.id;
+  const columns = await checkedColumns(trx, fields, before);
+  await swapPhoto(trx, actor, before.photoKey, fields.photoKey);
+  await audit(trx, actor, 'child.changed', { childId, detail: { fields: Object.keys(fields) } });
+  return trx
+    .updateTable('children')
+    .set({ id: childId, ...columns })
+    .where('id', '=', childId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export const addChild = (db, actor, { guardianId: givenGuardianId, clientId, ...fields }) =>
   db.transaction().execute(async trx => {
     const guardianId = guardianIdFor(actor, givenGuardianId);
-    const guardian = await trx
-      .selectFrom('users')
-      .select('id')
-      .where(eb => eb.and({ id: guardianId, role: 'guardian' }))
-      .where('deletedAt', 'is', null)
-      .forNoKeyUpdate()
-      .executeTakeFirst();
-    if (!guardian) throw notFound('family');
-    if ((await childrenOf(trx, guardianId)).length >= MAX_CHILDREN) {
+    if ((await lockUser(trx, guardianId))?.role !== 'guardian') throw notFound('family');
+    const siblings = await childrenOf(trx, guardianId);
+    const addedBefore = clientId && siblings.find(sibling => sibling.clientId === clientId);
+    if (addedBefore) return saveChanges(trx, actor, addedBefore, fields);
+    if (siblings.length >= MAX_CHILDREN) {
       throw new Refusal('limit_reached', `An account holds at most ${MAX_CHILDREN} children.`);
     }
     const columns = await checkedColumns(trx, fields);
+    await swapPhoto(trx, actor, null, fields.photoKey);
     const child = await trx
       .insertInto('children')
-      .values({ ...columns, guardianId, createdAt: new Date(Date.now()) })
+      .values({ ...columns, guardianId, clientId, createdAt: new Date(Date.now()) })
       .returningAll()
       .executeTakeFirstOrThrow();
     await audit(trx, actor, 'child.added', { childId: child.id });
@@ -83,12 +101,5 @@ export const addChild = (db, actor, { guardianId: givenGuardianId, ...fields }) 
 export const changeChild = (db, actor, childId, fields) =>
   db.transaction().execute(async trx => {
     const before = await requireChild(trx, actor, childId, 'edit', { lock: true });
-    const columns = await checkedColumns(trx, fields, before);
-    await audit(trx, actor, 'child.changed', { childId, detail: { fields: Object.keys(fields) } });
-    return trx
-      .updateTable('children')
-      .set({ id: childId, ...columns })
-      .where('id', '=', childId)
-      .returningAll()
-      .executeTakeFirstOrThrow();
+    return saveChanges(trx, actor, before, fields);
   });

@@ -1,6 +1,9 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
+import { DAY } from '../../rules/calendar.js';
 import { assertRefused } from '../testing/client.js';
+import { pdfOf, upload } from '../testing/files.js';
 import { startPractice } from '../testing/practice.js';
 
 const practice = await startPractice();
@@ -42,4 +45,73 @@ test('the desk sees a name and a birth date, and nothing clinical', async () => 
   const [desk, family] = [await practice.addDesk(), await practice.addFamily()];
   const child = await desk.ok.get(`/children/${family.child.id}`);
   assert.deepEqual(Object.keys(child), ['id', 'guardianId', 'fullName', 'dateOfBirth']);
+});
+
+test('saving again after a lost reply adds the child once, as last typed', async () => {
+  const guardian = await practice.addGuardian();
+  const save = changes => guardian.ok.post('/children', { ...form, ...changes });
+  const clientId = randomUUID();
+  await Promise.all([save({ clientId }), save({ clientId })]);
+  await save({ clientId, fullName: 'Alan' });
+  const { items } = await guardian.ok.get('/children');
+  assert.deepEqual(
+    items.map(child => child.fullName),
+    ['Alan'],
+  );
+});
+
+test('"none known" is only ever ticked, and an allergy unticks it', async () => {
+  const family = await practice.addFamily();
+  const change = async changes =>
+    (await family.ok.patch(`/children/${family.child.id}`, changes)).noKnownAllergies;
+  assert.equal(await change({ allergies: [] }), false);
+  assert.equal(await change({ noKnownAllergies: true }), true);
+  assert.equal(await change({ allergies: ['Egg'] }), false);
+  assert.equal(await change({ noKnownAllergies: true }), false);
+  assert.equal(await change({ allergies: [] }), false);
+});
+
+test("a photo is the family's own picture, and the child's doctor sees it until it is removed", async () => {
+  const [doctor, other] = [await practice.addDoctor(), await practice.addGuardian()];
+  const family = await practice.addFamily();
+  await practice.addVisit({ child: family.child, doctor, startsAt: '2027-03-02T15:00Z' });
+  const setPhoto = ({ fileKey }) =>
+    family.patch(`/children/${family.child.id}`, { photoKey: fileKey });
+  assertRefused(await setPhoto(await upload(other)), 403, 'forbidden');
+  assertRefused(await setPhoto(await upload(family, pdfOf())), 400, 'invalid');
+
+  const { photoKey } = (await setPhoto(await upload(family))).body;
+  await doctor.ok.get(`/files/${photoKey}`);
+  assertRefused(await other.get(`/files/${photoKey}`), 403, 'forbidden');
+  await setPhoto({ fileKey: null });
+  assertRefused(await doctor.get(`/files/${photoKey}`), 404, 'not_found');
+});
+
+test("a child is deleted only once no visit is upcoming, by the clinic's day", async () => {
+  const [doctor, family] = [await practice.addDoctor(), await practice.addFamily()];
+  const path = `/children/${family.child.id}`;
+  await practice.addVisit({ child: family.child, doctor, startsAt: '2027-03-01T15:00Z' });
+  practice.clock.set('2027-03-02T04:50Z');
+  assertRefused(await family.delete(path), 409, 'has_appointments');
+  practice.clock.set('2027-03-02T05:10Z');
+  assert.equal((await family.delete(path)).status, 204);
+  assertRefused(await family.get(path), 404, 'not_found');
+  assert.deepEqual((await family.ok.get('/children')).items, []);
+});
+
+test('a guardian sees who opened the chart, once for each doctor and day', async () => {
+  const [first, second] = [await practice.addDoctor(), await practice.addDoctor()];
+  const family = await practice.addFamily();
+  const path = `/children/${family.child.id}`;
+  for (const doctor of [first, second]) {
+    await practice.addVisit({ child: family.child, doctor, startsAt: '2027-03-02T15:00Z' });
+  }
+  for (const reader of [first, second, first, family]) await reader.ok.get(`${path}/records`);
+  practice.clock.advance(DAY);
+  await second.ok.get(`${path}/records`);
+
+  const page = await family.ok.get(`${path}/chart-openings?limit=2`);
+  const rest = await family.ok.get(`${path}/chart-openings?cursor=${page.next}`);
+  const readers = [...page.items, ...rest.items].map(({ doctor }) => doctor.id);
+  assert.deepEqual(readers, [second.id, first.id, second.id]);
 });

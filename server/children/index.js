@@ -2,7 +2,18 @@ import * as z from 'zod';
 import { childChanges, newChild } from '../../rules/schemas/children.js';
 import { id, idParams } from '../../rules/schemas/common.js';
 import { requireChild } from '../access/access.js';
+import { pageOf, pageQuery } from '../http/paging.js';
+import { toUser } from '../realtime/audiences.js';
+import { openingView, selectChartOpenings } from './chart-openings.js';
 import { addChild, changeChild, childrenOf, childView, guardianIdFor } from './children.js';
+import { deleteChild } from './deletion.js';
+
+// Visits and threads show the child's name too.
+const refreshFamily = ({ sockets }, { guardianId }) =>
+  sockets.send([toUser(guardianId)], {
+    type: 'stale',
+    keys: [['children'], ['appointments'], ['conversations']],
+  });
 
 const routes = [
   {
@@ -23,7 +34,11 @@ const routes = [
     roles: ['guardian', 'staff'],
     body: newChild,
     status: 201,
-    handle: async ({ db }, { actor, body }) => childView(actor, await addChild(db, actor, body)),
+    async handle(context, { actor, body }) {
+      const child = await addChild(context.db, actor, body);
+      refreshFamily(context, child);
+      return childView(actor, child);
+    },
   },
   {
     method: 'GET',
@@ -41,8 +56,37 @@ const routes = [
     roles: ['guardian'],
     params: idParams,
     body: childChanges,
-    handle: async ({ db }, { actor, params, body }) =>
-      childView(actor, await changeChild(db, actor, params.id, body)),
+    async handle(context, { actor, params, body }) {
+      const child = await changeChild(context.db, actor, params.id, body);
+      refreshFamily(context, child);
+      return childView(actor, child);
+    },
+  },
+  {
+    method: 'DELETE',
+    path: '/children/:id',
+    summary: "Delete a child's profile, unless a visit is upcoming",
+    roles: ['guardian'],
+    params: idParams,
+    status: 204,
+    async handle(context, { actor, params }) {
+      refreshFamily(context, await deleteChild(context.db, actor, params.id));
+    },
+  },
+  {
+    method: 'GET',
+    path: '/children/:id/chart-openings',
+    summary: "List who opened a child's chart, once for each doctor and day, latest first",
+    roles: ['guardian'],
+    params: idParams,
+    query: pageQuery(z.int()),
+    async handle({ db }, { actor, params, query: { cursor, limit } }) {
+      await requireChild(db, actor, params.id, 'records');
+      const rows = await selectChartOpenings(db, params.id, cursor?.[0])
+        .limit(limit + 1)
+        .execute();
+      return pageOf(rows.map(openingView), limit, opening => [opening.id]);
+    },
   },
 ];
 

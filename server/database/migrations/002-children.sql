@@ -10,6 +10,8 @@ create table children (
   no_known_allergies boolean not null default false,
   primary_doctor_id uuid references users,
   photo_key uuid,
+  -- Chosen by the form that added the child, so that saving again after a lost reply adds no twin.
+  client_id uuid,
   created_at timestamptz not null,
   deleted_at timestamptz
 );

@@ -1,0 +1,60 @@
+import { audit } from '../access/audit.js';
+import { cancelFamilyVisits } from '../appointments/steps.js';
+import { hasUpcomingVisit } from '../appointments/upcoming.js';
+import { hideChild } from '../children/deletion.js';
+import { Refusal } from '../http/refusal.js';
+import { lockOwnAccount } from './sessions.js';
+import { updateUser } from './users.js';
+
+async function removeFamily(context, trx, actor) {
+  const announce = await cancelFamilyVisits(context, trx, actor);
+  const children = await trx
+    .selectFrom('children')
+    .selectAll()
+    .where('guardianId', '=', actor.id)
+    .where('deletedAt', 'is', null)
+    .forNoKeyUpdate()
+    .execute();
+  // A visit that is booked in this very moment makes it refuse, rather than be left behind.
+  for (const child of children) await hideChild(trx, actor, child);
+  return announce;
+}
+
+async function checkNoPatientIsLeftWaiting(trx, doctor) {
+  if (await hasUpcomingVisit(trx, 'a.doctorId', doctor.id)) {
+    const message = 'You have upcoming visits. Ask the front desk to move or cancel them first.';
+    throw new Refusal('has_appointments', message);
+  }
+}
+
+async function checkAnAdminRemains(trx) {
+  const admins = await trx
+    .selectFrom('users')
+    .select('id')
+    .where(eb => eb.and({ role: 'admin', active: true }))
+    .where('deletedAt', 'is', null)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  if (admins.length < 2) {
+    throw new Refusal('forbidden', 'You are the only admin. Make someone else an admin first.');
+  }
+}
+
+export async function deleteAccount(context, actor) {
+  const afterCommit = await context.db.transaction().execute(async trx => {
+    if (actor.role === 'admin') await checkAnAdminRemains(trx);
+    await lockOwnAccount(trx, actor);
+    if (actor.role === 'doctor') await checkNoPatientIsLeftWaiting(trx, actor);
+    const announcements =
+      actor.role === 'guardian' ? [await removeFamily(context, trx, actor)] : [];
+    await updateUser(trx, actor.id, {
+      deletedAt: new Date(Date.now()),
+      active: false,
+      passwordHash: null,
+    });
+    await audit(trx, actor, 'account.deleted', { subjectId: actor.id });
+    return [await context.sessions.end(trx, actor.id), ...announcements];
+  });
+  afterCommit.forEach(step => step());
+}

@@ -1,0 +1,68 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { assertRefused } from '../testing/client.js';
+import { PASSWORD } from '../testing/people.js';
+import { startPractice } from '../testing/practice.js';
+
+const practice = await startPractice();
+after(practice.stop);
+const { stranger } = practice;
+const rowsOf = (table, childId) =>
+  practice.context.db.selectFrom(table).selectAll().where('childId', '=', childId).execute();
+
+test('deleting a family cancels its visits, hides its chart and frees its address', async () => {
+  const [doctor, family] = [await practice.addDoctor(), await practice.addFamily()];
+  const { child, email } = family;
+  const inAnHour = await practice.addVisit({ child, doctor, startsAt: '2027-03-01T13:00Z' });
+  const records = `/children/${child.id}/records`;
+  await doctor.ok.post(records, { kind: 'visit_note', title: 'Otitis', body: 'Left ear' });
+  const socket = await family.connect();
+
+  assert.equal((await family.delete('/account')).status, 204);
+  assert.equal(await socket.closed, 4401);
+  assertRefused(await family.get('/account'), 401, 'unauthorized');
+  const signIn = await stranger.post('/auth/login', { email, password: PASSWORD });
+  assertRefused(signIn, 401, 'unauthorized');
+  assertRefused(await doctor.get(records), 404, 'not_found');
+  const [visit] = await rowsOf('appointments', child.id);
+  assert.deepEqual([visit.id, visit.status], [inAnHour.id, 'cancelled']);
+  assert.equal((await rowsOf('records', child.id)).length, 1);
+
+  const form = { fullName: 'Pat', email, password: PASSWORD };
+  const { token, user } = await stranger.ok.post('/auth/signup', form);
+  assert.notEqual(user.id, family.id);
+  assert.deepEqual((await practice.as(token).ok.get('/children')).items, []);
+});
+
+test('a booking that races a deletion is never left behind', async () => {
+  const [doctor, desk] = [await practice.addDoctor(), await practice.addDesk()];
+  for (let round = 0; round < 16; round++) {
+    const family = await practice.addFamily();
+    const childId = family.child.id;
+    const startsAt = new Date(Date.parse('2027-03-03T14:00Z') + round * 900_000).toISOString();
+    const visit = { childId, doctorId: doctor.id, type: 'clinic', startsAt, reason: 'Cough' };
+    const [booking, deletion] = await Promise.all([
+      desk.post('/appointments', visit),
+      family.delete(round % 2 ? '/account' : `/children/${childId}`),
+    ]);
+    const live = (await rowsOf('appointments', childId)).filter(row => row.status === 'booked');
+    assert.match(
+      `${booking.status} ${deletion.status} ${live.length}`,
+      /^(201 409 1|201 204 0|404 204 0)$/,
+    );
+  }
+});
+
+test('a doctor with upcoming visits cannot leave', async () => {
+  const [busy, free] = [await practice.addDoctor(), await practice.addDoctor()];
+  const { child } = await practice.addFamily();
+  await practice.addVisit({ child, doctor: busy, startsAt: '2027-03-02T15:00Z' });
+  assertRefused(await busy.delete('/account'), 409, 'has_appointments');
+  await free.ok.delete('/account');
+});
+
+test('of two admins who leave at once, one stays', async () => {
+  const admins = [await practice.addAdmin(), await practice.addAdmin()];
+  const replies = await Promise.all(admins.map(admin => admin.delete('/account')));
+  assert.deepEqual(replies.map(reply => reply.status).sort(), [204, 403]);
+});

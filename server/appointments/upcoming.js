@@ -1,0 +1,18 @@
+import { addDays, dateIn } from '../../rules/calendar.js';
+import { OPEN_STATUSES } from '../../rules/visit-status.js';
+import { hasStatus } from './statuses.js';
+
+// Whether a child or a doctor has an open visit of today or later, in its clinic's time zone.
+export async function hasUpcomingVisit(db, column, id) {
+  const now = Date.now();
+  const lastDays = await db
+    .selectFrom('appointments as a')
+    .innerJoin('clinics', 'clinics.id', 'a.clinicId')
+    .select(({ fn }) => ['timezone', fn.max('a.date').as('date')])
+    .where(column, '=', id)
+    .where('a.date', '>=', addDays(dateIn('UTC', now), -1))
+    .where(hasStatus(OPEN_STATUSES))
+    .groupBy('timezone')
+    .execute();
+  return lastDays.some(({ date, timezone }) => date >= dateIn(timezone, now));
+}

@@ -1,0 +1,30 @@
+import { sql } from 'kysely';
+
+const lastEventId = sql`max(event.id)`;
+
+// Every read is logged, down to a thumbnail, so a family is shown one line a doctor and day.
+export const selectChartOpenings = (db, childId, beforeId) =>
+  db
+    .selectFrom('auditEvents as event')
+    .innerJoin('users as reader', 'reader.id', 'event.actorId')
+    .leftJoin('clinics as clinic', 'clinic.id', 'reader.clinicId')
+    .select([
+      lastEventId.as('id'),
+      sql`max(event.at)`.as('openedAt'),
+      sql`coalesce(clinic.timezone, 'UTC')`.as('timezone'),
+      sql`(event.at at time zone coalesce(clinic.timezone, 'UTC'))::date`.as('day'),
+      'reader.id as doctorId',
+      'reader.fullName as doctorName',
+    ])
+    .where('event.childId', '=', childId)
+    .where('event.action', '=', 'chart.opened')
+    .groupBy(['reader.id', 'clinic.id', 'day'])
+    .$if(beforeId !== undefined, query => query.having(lastEventId, '<', beforeId))
+    .orderBy(lastEventId, 'desc');
+
+export const openingView = ({ id, openedAt, timezone, doctorId, doctorName }) => ({
+  id,
+  openedAt,
+  timezone,
+  doctor: { id: doctorId, fullName: doctorName },
+});

@@ -1,0 +1,30 @@
+import { requireChild } from '../access/access.js';
+import { audit } from '../access/audit.js';
+import { hasUpcomingVisit } from '../appointments/upcoming.js';
+import { releaseFile } from '../files/attachments.js';
+import { Refusal } from '../http/refusal.js';
+
+// The caller holds the child's lock, which a booking takes too. The chart is retained; the photo,
+// which is not part of it, goes.
+export async function hideChild(trx, actor, child) {
+  if (await hasUpcomingVisit(trx, 'a.childId', child.id)) {
+    throw new Refusal(
+      'has_appointments',
+      `${child.fullName} has an upcoming visit. Cancel it first, or wait until it is over.`,
+    );
+  }
+  await trx
+    .updateTable('children')
+    .set({ deletedAt: new Date(Date.now()), photoKey: null })
+    .where('id', '=', child.id)
+    .execute();
+  if (child.photoKey) await releaseFile(trx, child.photoKey);
+  await audit(trx, actor, 'child.deleted', { childId: child.id });
+}
+
+export const deleteChild = (db, actor, childId) =>
+  db.transaction().execute(async trx => {
+    const child = await requireChild(trx, actor, childId, 'edit', { lock: true });
+    await hideChild(trx, actor, child);
+    return child;
+  });

@@ -1,0 +1,116 @@
+// What a family's zip holds: all that its guardian can see in the app, and nothing else.
+import { createReadStream } from 'node:fs';
+import { Readable } from 'node:stream';
+import { JPEG, PDF, PNG } from '../../rules/files.js';
+import { accountView, findUser } from '../accounts/users.js';
+import { appointmentView, selectAppointments } from '../appointments/view.js';
+import { openingView, selectChartOpenings } from '../children/chart-openings.js';
+import { childrenOf, childView } from '../children/children.js';
+import { pathOfFile } from '../files/disk.js';
+import { selectConversations } from '../messages/view.js';
+import { recordView, selectRecords } from '../records/view.js';
+import { createNamer } from './names.js';
+
+const MESSAGES_AT_ONCE = 500;
+const EXTENSIONS = { [JPEG]: '.jpg', [PNG]: '.png', [PDF]: '.pdf' };
+
+const README = `Your family's data
+
+account.json holds your own details. Each child has a folder under children/:
+
+  profile.json         the profile, beside its photo
+  visits.json          every visit
+  records.json         every record; their files are in records/
+  messages/            one file a conversation; its pictures are beside it
+  chart-openings.json  which doctor opened the chart, and when
+
+Any text editor opens the .json files. Times are in UTC.
+This is health information: keep it somewhere private.
+`;
+
+const asJson = value => JSON.stringify(value, null, 2);
+const textEntry = (name, text) => ({
+  name,
+  stream: Readable.from(text, { objectMode: false }),
+  compress: true,
+});
+
+async function* messagesOf(db, thread) {
+  for (let seq = 0; seq < thread.lastSeq; seq += MESSAGES_AT_ONCE) {
+    yield* await db
+      .selectFrom('messages')
+      .innerJoin('users', 'users.id', 'messages.senderId')
+      .leftJoin('files', 'files.key', 'messages.attachmentKey')
+      .select(['fullName as from', 'body', 'writtenAt', 'sentAt', 'readAt', 'seq', 'key', 'mime'])
+      .where('conversationId', '=', thread.id)
+      .where(eb => eb.between('seq', seq + 1, seq + MESSAGES_AT_ONCE))
+      .orderBy('seq')
+      .execute();
+  }
+}
+
+async function* jsonList(items, view) {
+  let separator = '';
+  yield '[';
+  for await (const item of items) {
+    yield `${separator}\n${asJson(view(item))}`;
+    separator = ',';
+  }
+  yield '\n]\n';
+}
+
+// `listFile(folder, title, file)` gives the name under which that file will be in the zip.
+async function* childEntries(db, actor, child, { nameIn, listFile }) {
+  const folder = nameIn('children', child.fullName);
+  const listEntry = (name, rows, view) => textEntry(`${folder}/${name}`, jsonList(rows, view));
+
+  const photoFile = db.selectFrom('files').selectAll().where('key', '=', child.photoKey);
+  const photo = listFile(folder, 'photo', await photoFile.executeTakeFirst());
+  yield textEntry(`${folder}/profile.json`, asJson({ ...childView(actor, child), photo }));
+
+  const visits = selectAppointments(db).where('a.childId', '=', child.id).orderBy('a.startsAt');
+  yield listEntry('visits.json', await visits.execute(), appointmentView);
+
+  const records = selectRecords(db).where('records.childId', '=', child.id).orderBy('records.seq');
+  yield listEntry('records.json', await records.execute(), row => ({
+    ...recordView(row),
+    file: listFile(`${folder}/records`, row.title, { key: row.fileKey, mime: row.fileMime }),
+  }));
+
+  const openings = await selectChartOpenings(db, child.id).execute();
+  yield listEntry('chart-openings.json', openings, openingView);
+
+  const threads = selectConversations(db)
+    .where('c.childId', '=', child.id)
+    .where('lastSeq', '>', 0);
+  for (const thread of await threads.execute()) {
+    const title = thread.doctorName ?? `Front desk, ${thread.clinicName}`;
+    const messageView = ({ key, mime, ...message }) => ({
+      ...message,
+      picture: listFile(`${folder}/messages`, `${message.seq} ${title}`, { key, mime }),
+    });
+    const name = nameIn(`${folder}/messages`, title, '.json');
+    yield textEntry(name, jsonList(messagesOf(db, thread), messageView));
+  }
+}
+
+// Each entry must be read to its end before the next is asked for.
+export async function* familyEntries({ db, settings }, actor) {
+  const nameIn = createNamer();
+  const files = [];
+  function listFile(folder, title, file) {
+    if (!file?.key) return null;
+    const name = nameIn(folder, title, EXTENSIONS[file.mime]);
+    files.push({ name, key: file.key });
+    return name;
+  }
+
+  yield textEntry('README.txt', README);
+  yield textEntry('account.json', asJson(accountView(await findUser(db, actor.id))));
+  for (const child of await childrenOf(db, actor.id)) {
+    yield* childEntries(db, actor, child, { nameIn, listFile });
+  }
+  for (const { name, key } of files) {
+    yield { name, stream: createReadStream(pathOfFile(settings.DATA_DIR, key)), compress: false };
+  }
+}

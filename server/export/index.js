@@ -1,0 +1,24 @@
+import { audit } from '../access/audit.js';
+import { familyEntries } from './family.js';
+import { writeZip } from './zip.js';
+
+export const familyExport = {
+  start: ({ rateLimits }) => ({
+    spendExport: rateLimits.perTime({ name: 'downloads', points: 10, seconds: 60 * 60 }),
+  }),
+  routes: [
+    {
+      method: 'GET',
+      path: '/account/export',
+      summary: "Download your family's data and files",
+      roles: ['guardian'],
+      produces: 'application/zip',
+      async handle(context, { actor, response }) {
+        await context.spendExport(actor.id);
+        await audit(context.db, actor, 'account.exported', { subjectId: actor.id });
+        response.attachment('family-data.zip').flushHeaders();
+        await writeZip(familyEntries(context, actor), response);
+      },
+    },
+  ],
+};
