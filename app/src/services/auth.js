@@ -5,6 +5,14 @@ export const signUp = details => api.post('/auth/signup', details);
 
 export const signIn = credentials => api.post('/auth/login', credentials);
 
+export const requestCode = ({ email }) => api.post('/auth/otp/request', { email });
+
+export const signInByCode = proof => api.post('/auth/otp/verify', proof);
+
+export const resetPassword = proof => api.post('/auth/password-reset', proof);
+
+export const fetchPractice = () => api.get('/practice');
+
 export const fetchAccount = () => api.get('/account');
 
 // The device forgets the person at once, also when the server cannot be told.

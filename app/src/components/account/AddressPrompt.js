@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { useSession } from '../../context/SessionContext';
+import { useDismissCorrection } from '../../hooks/account/useAccountForms';
+import { usePractice } from '../../hooks/account/usePractice';
+import { Button, ListRow, Notice } from '../common';
+
+function CorrectionNotice({ correction: { from, to } }) {
+  const dismiss = useDismissCorrection();
+  const change = from
+    ? `changed your e-mail address from ${from} to`
+    : 'set your e-mail address to';
+  return (
+    <Notice
+      tone="caution"
+      message={`The front desk ${change} ${to}. If that is wrong, tell the clinic.`}>
+      <Button
+        variant="link"
+        label="Got it"
+        busy={dismiss.busy}
+        onPress={dismiss.run}
+        className="-ml-2 self-start"
+      />
+    </Notice>
+  );
+}
+
+// What a person should know or do about their address. Mostly it draws nothing.
+export function AddressPrompt() {
+  const navigation = useNavigation();
+  const { user } = useSession();
+  const { signInByCode } = usePractice();
+  return (
+    <>
+      {user.emailCorrection ? <CorrectionNotice correction={user.emailCorrection} /> : null}
+      {signInByCode && !user.emailProven ? (
+        <ListRow
+          icon="mark-email-unread"
+          tone="note"
+          title="Confirm your e-mail"
+          subtitle="So that you can always get back in."
+          onPress={() => navigation.navigate('EmailAddress')}
+          className="rounded-2xl bg-card"
+        />
+      ) : null}
+    </>
+  );
+}

@@ -1,0 +1,20 @@
+import { View } from 'react-native';
+import { withoutAllergiesInWords } from '../../../../rules/allergies.js';
+import { StatusPill, Text } from '../common';
+
+export function Allergies({ child }) {
+  return (
+    <View className="flex-row flex-wrap items-center gap-2">
+      <Text variant="label">Allergies</Text>
+      {child.allergies.map((allergy, index) => (
+        <StatusPill key={index} label={allergy} tone="bad" icon="warning" />
+      ))}
+      {child.allergies.length === 0 ? (
+        <StatusPill
+          label={withoutAllergiesInWords(child)}
+          tone={child.noKnownAllergies ? 'good' : 'quiet'}
+        />
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+import { Avatar } from '../common';
+
+export const ChildAvatar = ({ child, size }) => <Avatar name={child.fullName} size={size} />;

@@ -1,0 +1,71 @@
+import * as schemas from '../../../../rules/schemas/accounts.js';
+import { useSession } from '../../context/SessionContext';
+import * as account from '../../services/account';
+import { formatPhone } from '../../utils/phone';
+import { useAction } from '../useAction';
+import { useSchemaForm } from '../useSchemaForm';
+
+// The options of a change that answers with the account.
+function useNewAccount(onDone) {
+  const { updateUser } = useSession();
+  return {
+    invalidates: [['account']],
+    async onSuccess(user) {
+      await updateUser(user);
+      onDone?.();
+    },
+  };
+}
+
+export const contactValuesOf = ({ fullName, phone, secondPhone }) => ({
+  fullName,
+  phone: phone ? formatPhone(phone) : '',
+  secondPhone: secondPhone ? formatPhone(secondPhone) : '',
+});
+
+export const useContactForm = onDone =>
+  useSchemaForm({
+    schema: schemas.profile,
+    defaultValues: contactValuesOf(useSession().user),
+    send: account.changeAccount,
+    ...useNewAccount(onDone),
+  });
+
+export const usePasswordForm = onDone =>
+  useSchemaForm({
+    schema: schemas.passwordChange,
+    defaultValues: { currentPassword: '', newPassword: '' },
+    send: account.changePassword,
+    ...useNewAccount(onDone),
+  });
+
+export const useNewAddressForm = onSent =>
+  useSchemaForm({
+    schema: schemas.addressRequest,
+    defaultValues: { email: '', currentPassword: '' },
+    send: account.requestAddressCode,
+    onSuccess: (_reply, request) => onSent(request),
+  });
+
+export const useAddressCodeRequest = onSent =>
+  useAction(account.requestAddressCode, { onSuccess: (_reply, request) => onSent(request) });
+
+export const useAddressProofForm = (email, onDone) =>
+  useSchemaForm({
+    schema: schemas.addressProof,
+    defaultValues: { email, code: '' },
+    send: account.confirmAddress,
+    fieldOfCode: { email_taken: 'code' },
+    ...useNewAccount(onDone),
+  });
+
+export const useDismissCorrection = () =>
+  useAction(account.dismissCorrection, { invalidates: [['account']] });
+
+// The switch moves at once, and moves back if the change is not saved.
+export function useNotification(kind) {
+  const { user } = useSession();
+  const save = on => account.changeAccount({ notifications: { [kind]: on } });
+  const { run, busy, input } = useAction(save, useNewAccount());
+  return { value: busy ? input : (user.notifications?.[kind] ?? true), onChange: run };
+}
