@@ -1,3 +1,5 @@
+import { useVisitChangeCount } from '../hooks/notices/useVisitChanges';
+
 // Each role's tabs, in order. `useBadge` may name a hook that returns the tab's count.
 
 const messages = {
@@ -15,6 +17,7 @@ export const tabsByRole = {
       name: 'Home',
       path: 'home',
       icon: 'home',
+      useBadge: useVisitChangeCount,
       load: () => import('../screens/home/GuardianHome'),
     },
     {
