@@ -1,5 +1,6 @@
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmHost, CrashBoundary, ToastHost } from './src/components/common';
+import { UnlockGate } from './src/components/unlock/UnlockGate';
 import { AppearanceProvider } from './src/context/AppearanceContext';
 import { SessionProvider } from './src/context/SessionContext';
 import { Navigation } from './src/navigation/Navigation';
@@ -10,8 +11,10 @@ export function App() {
       <AppearanceProvider>
         <CrashBoundary>
           <SessionProvider>
-            <Navigation />
-            <ToastHost />
+            <UnlockGate>
+              <Navigation />
+              <ToastHost />
+            </UnlockGate>
             <ConfirmHost />
           </SessionProvider>
         </CrashBoundary>

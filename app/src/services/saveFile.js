@@ -1,5 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { onErrand } from '../utils/errand';
 import { authHeaders } from './api';
 import { unreachable } from './ApiError';
 import { serverUrl } from './serverUrl';
@@ -11,5 +12,5 @@ export async function saveFile({ path, fileName, mimeType }) {
   }).catch(() => {
     throw unreachable();
   });
-  await shareAsync(file.uri, { mimeType });
+  await onErrand(() => shareAsync(file.uri, { mimeType }));
 }

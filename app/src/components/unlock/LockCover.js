@@ -1,0 +1,38 @@
+import { useEffect } from 'react';
+import { BackHandler, Keyboard, Modal, Platform, View } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
+import { useSession } from '../../context/SessionContext';
+import { Button, IconCircle, Text } from '../common';
+
+// It has to lie over an open sheet too, and iOS will not present a second modal beside a first.
+function OnTop({ children }) {
+  if (Platform.OS === 'ios') return <FullWindowOverlay>{children}</FullWindowOverlay>;
+  return (
+    <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={BackHandler.exitApp}>
+      {children}
+    </Modal>
+  );
+}
+
+export function LockCover({ onUnlock }) {
+  const { signOut } = useSession();
+  useEffect(() => Keyboard.dismiss(), []);
+
+  return (
+    <OnTop>
+      <View aria-modal className="absolute inset-0 justify-center gap-4 bg-page px-5">
+        <View className="items-center gap-3 pb-4">
+          <IconCircle name="lock" size={72} />
+          <Text variant="title" role="heading">
+            The app is locked
+          </Text>
+          <Text className="text-center text-quiet">
+            Unlock it as you unlock this device, or sign out and sign in again.
+          </Text>
+        </View>
+        <Button label="Unlock" onPress={onUnlock} />
+        <Button label="Sign out" variant="link" onPress={signOut} />
+      </View>
+    </OnTop>
+  );
+}

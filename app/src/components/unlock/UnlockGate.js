@@ -1,0 +1,19 @@
+import { View } from 'react-native';
+import { UnlockContext } from '../../context/UnlockContext';
+import { useUnlockGate } from '../../hooks/unlock/useUnlockGate';
+import { LockCover } from './LockCover';
+
+// The app stays mounted under the cover, so a draft or a call survives the lock.
+export function UnlockGate({ children }) {
+  const { enabled, setEnabled, locked, unlock } = useUnlockGate();
+  if (enabled === null) return null;
+
+  return (
+    <UnlockContext.Provider value={{ enabled, setEnabled }}>
+      <View aria-hidden={locked} collapsable={false} style={{ flex: 1, opacity: locked ? 0 : 1 }}>
+        {children}
+      </View>
+      {locked ? <LockCover onUnlock={unlock} /> : null}
+    </UnlockContext.Provider>
+  );
+}

@@ -1,0 +1,2 @@
+// A browser cannot ask for the device's unlock.
+export const UnlockGate = ({ children }) => children;

@@ -1,0 +1,50 @@
+import { useCallback, useEffect, useState } from 'react';
+import { useSession } from '../../context/SessionContext';
+import { askToUnlock, watchLeaving } from '../../services/deviceUnlock';
+import { toast } from '../../utils/toast';
+
+const KEY = 'unlock';
+
+// The choice belongs to this person on this device, and ends when they sign out: so a password
+// always gets them back in. `enabled` is null until it has been read.
+export function useUnlockGate() {
+  const { store } = useSession();
+  const [enabled, setEnabled] = useState(store ? null : false);
+  const [locked, setLocked] = useState(false);
+
+  // Removing a device's passcode takes that passcode, so having none is no way round the gate.
+  const unlock = useCallback(async () => {
+    if ((await askToUnlock()) !== 'failed') setLocked(false);
+  }, []);
+
+  useEffect(() => {
+    store
+      ?.getItem(KEY)
+      .catch(() => 'unreadable')
+      .then(saved => {
+        setLocked(Boolean(saved));
+        setEnabled(Boolean(saved));
+        if (saved) unlock();
+      });
+  }, [store, unlock]);
+
+  useEffect(() => {
+    if (enabled) return watchLeaving({ onLeave: () => setLocked(true), onReturn: unlock });
+  }, [enabled, unlock]);
+
+  async function choose(on) {
+    const outcome = on ? await askToUnlock() : 'passed';
+    if (outcome === 'no-lock') {
+      toast("Set a screen lock in your phone's Settings first.", { tone: 'caution' });
+    }
+    if (outcome !== 'passed') return;
+    try {
+      await (on ? store.setItem(KEY, 'on') : store.removeItem(KEY));
+      setEnabled(on);
+    } catch {
+      toast('This could not be saved on the device. Try again.', { tone: 'bad' });
+    }
+  }
+
+  return { enabled, locked, unlock, setEnabled: choose };
+}
