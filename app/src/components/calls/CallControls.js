@@ -1,0 +1,55 @@
+import { View } from 'react-native';
+import { Icon, Text, Touchable } from '../common';
+
+const LOOKS = {
+  plain: { ground: 'bg-inset', color: 'ink' },
+  off: { ground: 'bg-ink', color: 'card' },
+  end: { ground: 'bg-bad', color: 'card' },
+};
+
+function Control({ icon, label, look = 'plain', ...props }) {
+  const { ground, color } = LOOKS[look];
+  return (
+    <Touchable className="max-w-24 flex-1 items-center gap-1" {...props}>
+      <View className={`h-14 w-14 items-center justify-center rounded-full ${ground}`}>
+        <Icon name={icon} size={26} color={color} />
+      </View>
+      <Text variant="caption" className="text-center font-semibold text-ink">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function CallControls({ call: { phase, muted, cameraOn }, media, video, onEnd }) {
+  const disabled = phase === 'starting' || phase === 'stopped';
+  return (
+    <View className="flex-row justify-center">
+      <Control
+        icon={muted ? 'mic-off' : 'mic'}
+        label={muted ? 'Unmute' : 'Mute'}
+        look={muted ? 'off' : 'plain'}
+        disabled={disabled}
+        onPress={() => media.setMuted(!muted)}
+      />
+      {video ? (
+        <>
+          <Control
+            icon={cameraOn ? 'videocam' : 'videocam-off'}
+            label={cameraOn ? 'Stop camera' : 'Start camera'}
+            look={cameraOn ? 'plain' : 'off'}
+            disabled={disabled}
+            onPress={() => media.setCamera(!cameraOn)}
+          />
+          <Control
+            icon="cameraswitch"
+            label="Flip camera"
+            disabled={!cameraOn}
+            onPress={media.flip}
+          />
+        </>
+      ) : null}
+      <Control icon="call-end" label="End call" look="end" onPress={onEnd} />
+    </View>
+  );
+}

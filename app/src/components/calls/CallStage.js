@@ -1,0 +1,75 @@
+import { View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { Avatar, StatusPill, Text } from '../common';
+import { StreamSound, StreamView } from './StreamView';
+
+const QUALITY = {
+  good: { label: 'Good connection', tone: 'good', icon: 'signal-cellular-alt' },
+  fair: { label: 'Fair connection', tone: 'caution', icon: 'signal-cellular-alt-2-bar' },
+  poor: { label: 'Poor connection', tone: 'bad', icon: 'signal-cellular-alt-1-bar' },
+};
+
+const STATUS = {
+  starting: 'Getting ready…',
+  waiting: 'Waiting for them to join',
+  connecting: 'Connecting…',
+  reconnecting: 'Reconnecting…',
+  live: 'Connected',
+  placeholder: 'Placeholder feed',
+  stopped: 'Not connected',
+};
+
+function OwnPicture({ call: { camera, facing } }) {
+  // A computer's camera has no side, and faces its user.
+  const side = camera ? camera.getTracks()[0]?.getSettings().facingMode : facing;
+  return (
+    <View className="absolute bottom-3 right-3 h-28 w-20 items-center justify-center overflow-hidden rounded-xl border border-edge bg-inset">
+      {camera ? (
+        <StreamView inset stream={camera} label="Your video" mirror={side !== 'environment'} />
+      ) : (
+        <Text variant="caption">{side === 'user' ? 'Front' : 'Back'}</Text>
+      )}
+    </View>
+  );
+}
+
+export function CallStage({ call, name }) {
+  const { phase, other, remoteAudio, remoteVideo } = call;
+  const live = phase === 'live';
+  const showsThem = live && remoteVideo && other?.cameraOn && !call.audioOnly;
+  useAnnouncement(STATUS[phase]);
+
+  return (
+    <View
+      className={`min-h-[280px] grow overflow-hidden rounded-2xl ${showsThem ? 'bg-black' : 'bg-card'}`}>
+      {remoteAudio ? <StreamSound stream={remoteAudio} /> : null}
+      {showsThem ? <StreamView stream={remoteVideo} label={`Video of ${name}`} /> : null}
+      <View className="min-h-12 flex-row flex-wrap gap-2 p-3">
+        {live && call.quality ? <StatusPill {...QUALITY[call.quality]} /> : null}
+        {live && other?.muted ? (
+          <StatusPill tone="quiet" icon="mic-off" label="They are muted" />
+        ) : null}
+        {live && (call.audioOnly || other?.audioOnly) ? (
+          <StatusPill
+            tone="note"
+            icon="videocam-off"
+            label={call.audioOnly ? 'Audio only' : 'They chose audio only'}
+          />
+        ) : null}
+      </View>
+      {showsThem ? null : (
+        <View
+          className={`grow items-center justify-center gap-2 px-5 ${call.cameraOn ? 'pb-32' : 'pb-12'}`}>
+          <Avatar name={name} size={88} />
+          <Text variant="strong" className="text-center">
+            {name}
+          </Text>
+          <Text role="status" variant="quiet" className="text-center">
+            {STATUS[phase]}
+          </Text>
+        </View>
+      )}
+      {call.cameraOn ? <OwnPicture call={call} /> : null}
+    </View>
+  );
+}

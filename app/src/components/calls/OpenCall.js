@@ -1,0 +1,31 @@
+import { ageInWords } from '../../../../rules/age.js';
+import { useSession } from '../../context/SessionContext';
+import { useCall } from '../../hooks/calls/useCall';
+import { EmergencyLine, IconButton, Screen } from '../common';
+import { CallControls } from './CallControls';
+import { CallStage } from './CallStage';
+import { CallTrouble } from './CallTrouble';
+
+export function OpenCall({ appointment, onEnd, onRejoin, onMessage }) {
+  const { child, clinic, doctor, guardian, date, type } = appointment;
+  const { call, media } = useCall(appointment);
+  const other = useSession().user.role === 'doctor' ? guardian : doctor;
+
+  return (
+    <Screen
+      wide
+      title={child.fullName}
+      subtitle={`${ageInWords(child.dateOfBirth, date)} · with ${other.fullName}`}
+      onBack={onEnd}
+      right={<IconButton icon="chat" label="Messages" variant="secondary" onPress={onMessage} />}
+      footer={
+        <>
+          <CallControls call={call} media={media} video={type === 'video'} onEnd={onEnd} />
+          <EmergencyLine phone={clinic.phone} />
+        </>
+      }>
+      <CallTrouble call={call} media={media} onRejoin={onRejoin} onMessage={onMessage} />
+      <CallStage call={call} name={other.fullName} />
+    </Screen>
+  );
+}

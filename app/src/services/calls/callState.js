@@ -1,0 +1,31 @@
+import { createStore } from 'zustand/vanilla';
+
+export const NO_LINK = { remoteAudio: null, remoteVideo: null, quality: null, slow: false };
+
+// What the Call screen draws.
+export const createCallState = () =>
+  createStore(() => ({
+    // 'starting', 'waiting', 'connecting', 'live', 'reconnecting', 'placeholder' or 'stopped'
+    phase: 'starting',
+    // Why it stopped: { cause: 'microphone' | 'refused' | 'elsewhere', detail }
+    stoppedBy: null,
+    // It has been trying to connect for too long.
+    stalled: false,
+    muted: false,
+    cameraOn: false,
+    // 'denied', 'insecure' or 'unavailable'
+    cameraFault: null,
+    facing: 'user',
+    audioOnly: false,
+    // The other side's muted, cameraOn and audioOnly, while they are in the room.
+    other: null,
+    microphone: null,
+    camera: null,
+    ...NO_LINK,
+  }));
+
+export const flipped = ({ facing }) => ({ facing: facing === 'user' ? 'environment' : 'user' });
+
+// Calls `handler` with 'good', 'fair', 'poor' or null at each change, until the result is called.
+export const watchQuality = (state, handler) =>
+  state.subscribe(({ quality }, before) => quality !== before.quality && handler(quality));

@@ -1,0 +1,116 @@
+import { newId } from '../../utils/newId';
+import { socket } from '../socket';
+import { NO_LINK } from './callState';
+import { openLink } from './link';
+import { takeSeat } from './seat';
+
+const TICK_MS = 3000;
+const GONE_AFTER_MS = 4 * TICK_MS;
+const STALLED_AFTER_MS = 20_000;
+
+// Keeps a link to the other participant for as long as both are in the room. Each side repeats
+// "here", so a lost signal heals itself. Only the doctor offers, so offers never cross.
+export function enterRoom({ token, room, role, state, onLost }) {
+  const seat = takeSeat({ token, room, role, onSignal, onLost });
+  let peer = null;
+  let link = null;
+  let heardAt = 0;
+  let tryingSince = null;
+  let wasLive = false;
+
+  function announce() {
+    const { muted, cameraOn, audioOnly } = state.getState();
+    seat.send({ kind: 'here', muted, cameraOn, audioOnly });
+  }
+
+  function tracks() {
+    const { microphone, camera, other } = state.getState();
+    const video = other?.audioOnly ? null : camera?.getTracks()[0];
+    return { audio: microphone?.getTracks()[0], video };
+  }
+
+  function phaseNow() {
+    if (link?.isConnected()) return 'live';
+    if (!peer && socket.status() === 'ready') return 'waiting';
+    return wasLive ? 'reconnecting' : 'connecting';
+  }
+
+  function showPhase() {
+    const phase = phaseNow();
+    wasLive = phase === 'live' || phase === 'reconnecting';
+    tryingSince = phase === 'live' || phase === 'waiting' ? null : (tryingSince ?? Date.now());
+    const stalled = tryingSince !== null && Date.now() - tryingSince > STALLED_AFTER_MS;
+    state.setState({ phase, stalled });
+  }
+
+  function replaceLink(linkId) {
+    link?.close();
+    state.setState(NO_LINK);
+    const onStream = (kind, stream) =>
+      state.setState({ [kind === 'audio' ? 'remoteAudio' : 'remoteVideo']: stream });
+    const { iceServers } = room;
+    link =
+      linkId &&
+      openLink({ linkId, iceServers, send: seat.send, tracks, onStream, onChange: showPhase });
+  }
+
+  function setPeer(from) {
+    peer = from;
+    replaceLink(null);
+    state.setState({ other: null });
+    if (peer) announce();
+  }
+
+  function onHere({ kind: _, ...other }) {
+    state.setState({ other });
+    if (role !== 'doctor' || (link && !link.isBroken())) return link?.updateTracks();
+    replaceLink(newId());
+    link.offer(peer.clientId);
+  }
+
+  function onSignal(signal, from) {
+    if (from.clientId !== peer?.clientId) {
+      if (signal.kind !== 'here' || from.issuedAt < peer?.issuedAt) return;
+      setPeer(from);
+    }
+    heardAt = Date.now();
+    if (signal.kind === 'bye') setPeer(null);
+    if (signal.kind === 'here') onHere(signal);
+    if (signal.kind === 'offer') replaceLink(signal.linkId);
+    if (link && signal.linkId === link.linkId) link.receive(signal);
+    showPhase();
+  }
+
+  async function measure(measured) {
+    const quality = await measured.measure().catch(() => null);
+    if (measured !== link) return;
+    state.setState(before => ({ quality, slow: quality === 'poor' && before.quality === 'poor' }));
+  }
+
+  function tick() {
+    // With our own socket down, their silence says nothing.
+    if (socket.status() !== 'ready') heardAt = Date.now();
+    if (link?.isConnected()) measure(link);
+    else if (peer && Date.now() - heardAt > GONE_AFTER_MS) setPeer(null);
+    announce();
+    showPhase();
+  }
+
+  const timer = setInterval(tick, TICK_MS);
+  const stopWatching = socket.on('status', tick);
+  tick();
+
+  return {
+    // After a change of this side's microphone or camera.
+    update() {
+      announce();
+      link?.updateTracks();
+    },
+    leave() {
+      clearInterval(timer);
+      stopWatching();
+      seat.leave();
+      replaceLink(null);
+    },
+  };
+}

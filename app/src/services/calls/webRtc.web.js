@@ -1,0 +1,18 @@
+export const hasWebRtc = () => typeof RTCPeerConnection === 'function';
+
+export const createConnection = config => new RTCPeerConnection(config);
+
+export const streamOf = track => new MediaStream([track]);
+
+export async function capture(constraints) {
+  if (!isSecureContext) throw new DOMException('Calls need HTTPS.', 'InsecurePageError');
+  return navigator.mediaDevices.getUserMedia(constraints);
+}
+
+export const release = stream => stream.getTracks().forEach(track => track.stop());
+
+// A browser routes the sound itself. This keeps its screen on, where it allows that.
+export function holdCallAudio() {
+  const lock = navigator.wakeLock?.request().catch(() => null);
+  return () => lock?.then(held => held?.release());
+}
