@@ -15,7 +15,7 @@ const mark = scale => `
       <circle cx="34" cy="52" r="5" /><circle cx="66" cy="52" r="5" />
       <g fill="none" stroke="black" stroke-width="6" stroke-linecap="round">
         <path d="M36 68 Q50 81 64 68" />
-        <path d="M47 4 C60 10 64 27 53 31 C45 34 39 26 45 21" />
+        <path d="M40 0 C58 7 64 27 53 31 C45 34 39 26 45 21" />
       </g>
     </g>
   </mask>
