@@ -14,3 +14,6 @@ export const unreachable = () =>
 
 export const offline = () =>
   new ApiError({ code: 'offline', message: "You're offline. Connect and try again." });
+
+export const fileIsGone = () =>
+  new ApiError({ code: 'not_found', message: 'This file is no longer available.', status: 404 });

@@ -1,0 +1,54 @@
+import { lazy, Suspense, useState } from 'react';
+import { View } from 'react-native';
+import { formatBytes, MAX_FILE_BYTES } from '../../../../rules/files.js';
+import { useFileChoice } from '../../hooks/files/useFileChoice';
+import { ErrorNotice, ListRow, Loading, Notice, RowGroup } from '../common';
+
+const CameraCapture = lazy(() => import('./CameraCapture'));
+
+const NO_PHOTOS = 'Access to photos is off. Allow it in your settings, or choose a file.';
+const NO_CAMERA = 'The camera is not available. Allow it in your settings, or choose a file.';
+
+// The camera, the gallery and the device's files, as rows.
+export function FileSources({ imagesOnly, onPicked }) {
+  const choice = useFileChoice({ imagesOnly, onPicked });
+  const [camera, setCamera] = useState('closed');
+  const kinds = imagesOnly ? 'JPEG or PNG' : 'PDF, JPEG or PNG';
+  const obstacle = choice.photosDenied ? NO_PHOTOS : camera === 'unavailable' && NO_CAMERA;
+
+  function onPhoto(photo) {
+    setCamera('closed');
+    choice.fromCamera(photo);
+  }
+
+  if (choice.busy) return <Loading />;
+  return (
+    <View className="gap-3">
+      <ErrorNotice error={choice.error} />
+      {obstacle ? <Notice role="status" message={obstacle} /> : null}
+      <RowGroup>
+        {obstacle ? null : (
+          <ListRow icon="photo-camera" title="Take a photo" onPress={() => setCamera('open')} />
+        )}
+        {choice.photosDenied ? null : (
+          <ListRow icon="photo-library" title="Choose from gallery" onPress={choice.fromGallery} />
+        )}
+        <ListRow
+          icon="attach-file"
+          title="Choose a file"
+          subtitle={`${kinds}, up to ${formatBytes(MAX_FILE_BYTES)}`}
+          onPress={choice.fromFiles}
+        />
+      </RowGroup>
+      {camera === 'open' ? (
+        <Suspense>
+          <CameraCapture
+            onPhoto={onPhoto}
+            onClose={() => setCamera('closed')}
+            onUnavailable={() => setCamera('unavailable')}
+          />
+        </Suspense>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,42 @@
+import { api } from './api';
+import { unreachable } from './ApiError';
+import { download } from './download';
+import { formWith } from './localFiles';
+
+// A slow upload may take as long as it needs; one that makes no progress for this long is lost.
+const STALLED_AFTER_MS = 90_000;
+
+// `onProgress` gets a share from 0 to 1. Gives { fileKey, mime, size, width, height }.
+export async function uploadFile(file, { onProgress, signal } = {}) {
+  const form = await formWith(file);
+  const request = new AbortController();
+  const stop = () => request.abort();
+  let stall = setTimeout(stop, STALLED_AFTER_MS);
+  if (signal?.aborted) stop();
+  signal?.addEventListener('abort', stop);
+  try {
+    return await api.post('/files', form, {
+      timeout: 0,
+      signal: request.signal,
+      // Without it axios labels a phone's form as URL-encoded. The platform adds the boundary.
+      headers: { 'Content-Type': 'multipart/form-data' },
+      onUploadProgress({ progress = 0 }) {
+        clearTimeout(stall);
+        stall = setTimeout(stop, STALLED_AFTER_MS);
+        onProgress?.(Math.min(1, progress));
+      },
+    });
+  } catch (error) {
+    throw error.code === 'cancelled' && !signal?.aborted ? unreachable() : error;
+  } finally {
+    clearTimeout(stall);
+    signal?.removeEventListener('abort', stop);
+  }
+}
+
+export const filePath = fileKey => `/files/${fileKey}`;
+
+export const fetchFile = (fileKey, { thumb }) =>
+  thumb
+    ? download(`${filePath(fileKey)}?size=thumb`, `${fileKey}-thumb`)
+    : download(filePath(fileKey), fileKey);
