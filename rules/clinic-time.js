@@ -14,6 +14,11 @@ export const formatTime = (instant, timezone) => formatIn(instant, timezone, 'h:
 // "9:00 AM", from "09:00".
 export const formatClock = time => formatTime(`2000-01-01T${time}:00Z`, 'UTC');
 
+export function partOfDay(instant, timezone) {
+  const hour = Number(formatIn(instant, timezone, 'H'));
+  return hour < 12 ? 'Morning' : hour < 17 ? 'Afternoon' : 'Evening';
+}
+
 // A calendar date is the same day in every zone. `pattern` is date-fns's.
 export const formatDate = (date, pattern = 'MMM d, yyyy') =>
   formatIn(`${date}T12:00:00Z`, 'UTC', pattern);

@@ -9,6 +9,8 @@ const WIDEST_OFFSET = 14 * HOUR;
 
 export const minutesOf = time => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 
+export const periodOf = ({ startsAt, endsAt }) => [+new Date(startsAt), +new Date(endsAt)];
+
 export const overlaps = (one, other) => one[0] < other[1] && other[0] < one[1];
 
 export const slotsInBlock = ({ start, end, slotMinutes }) =>
@@ -43,12 +45,12 @@ export function offeredSlots(calendar, date, now) {
   const blocks = blocksOn(calendar, date);
   if (blocks.length === 0) return [];
   const { earliest, latest } = bookingWindow(now);
-  const periodOf = periodsOn(calendar.timezone, date);
+  const periodAt = periodsOn(calendar.timezone, date);
   const slots = [];
   for (const block of blocks) {
     const opens = minutesOf(block.start);
     for (let index = 0, count = slotsInBlock(block); index < count; index++) {
-      const slot = periodOf(opens + index * block.slotMinutes, block.slotMinutes);
+      const slot = periodAt(opens + index * block.slotMinutes, block.slotMinutes);
       if (slot && slot[0] >= earliest && slot[0] <= latest) slots.push(slot);
     }
   }

@@ -5,7 +5,7 @@ import { dateIn, HOUR, MINUTE } from './calendar.js';
 export const QUEUED_STATUSES = ['checked_in', 'waiting', 'in_consult'];
 export const OPEN_STATUSES = ['booked', ...QUEUED_STATUSES];
 
-const CUTOFF_HOURS = 2;
+export const CUTOFF_HOURS = 2;
 const CHECK_IN_MINUTES = 30;
 const NO_SHOW_MINUTES = 15;
 

@@ -16,3 +16,5 @@ export const newBooking = z.object({
 });
 
 export const newTime = z.object({ startsAt: instant, doctorId: id.nullish() });
+
+export const walkIn = z.object({ doctorId: z.guid('Choose a doctor.'), reason: visitReason });

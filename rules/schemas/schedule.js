@@ -5,11 +5,11 @@ import { date, optional, text, time } from './common.js';
 
 const MAX_BLOCKS = 70;
 const MAX_DAYS_BLOCKED_AT_ONCE = 366;
-export const MAX_BLOCK_REASON_LENGTH = 120;
+const MAX_BLOCK_REASON_LENGTH = 120;
 
 const wholeNumber = (min, max, message) => z.int(message).min(min, message).max(max, message);
 
-export const hoursBlock = z
+const hoursBlock = z
   .object({
     weekday: wholeNumber(0, 6, 'Choose a day, from 0 (Sunday) to 6.'),
     start: time,
@@ -25,10 +25,10 @@ export const hoursBlock = z
 
 const minutesIn = block => [minutesOf(block.start), minutesOf(block.end)];
 
-export const blocksOverlap = (one, other) =>
+const blocksOverlap = (one, other) =>
   one.weekday === other.weekday && overlaps(minutesIn(one), minutesIn(other));
 
-export const OVERLAP_MESSAGE = 'These hours overlap others on the same day.';
+const OVERLAP_MESSAGE = 'These hours overlap others on the same day.';
 
 export const weeklyHours = z.object({
   blocks: z
@@ -43,6 +43,24 @@ export const weeklyHours = z.object({
       context.addIssue({ code: 'custom', path: [index, 'start'], message: OVERLAP_MESSAGE });
     }),
 });
+
+// The editor's form: one stretch of hours on one or more days. Gives the whole week, with `others`.
+export const hoursForm = others =>
+  z
+    .object({
+      weekdays: z.array(z.int()).min(1, 'Choose at least one day.'),
+      start: z.string(),
+      end: z.string().transform(end => (end === '00:00' ? '24:00' : end)),
+      slotMinutes: z.string().transform(Number),
+    })
+    .transform(({ weekdays, ...hours }, context) => {
+      const added = weekdays.map(weekday => ({ weekday, ...hours }));
+      const { data, error } = weeklyHours.safeParse({ blocks: [...others, ...added] });
+      for (const { path, message } of error?.issues ?? []) {
+        context.addIssue({ code: 'custom', path: [path[2] ?? 'weekdays'], message });
+      }
+      return data;
+    });
 
 // `until` makes it a run of days, both ends included.
 export const daysOff = z

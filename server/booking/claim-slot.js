@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { bookingWindow, DAYS_AHEAD, LEAD_HOURS, MAX_UPCOMING_VISITS } from '../../rules/booking.js';
 import { addDays, dateIn } from '../../rules/calendar.js';
-import { isTaken, offeredSlots, overlaps } from '../../rules/slots.js';
+import { isTaken, offeredSlots, overlaps, periodOf } from '../../rules/slots.js';
 import { OPEN_STATUSES } from '../../rules/visit-status.js';
 import { hasStatus } from '../appointments/statuses.js';
 import { Refusal } from '../http/refusal.js';
@@ -63,7 +63,6 @@ export async function claimSlot(trx, { doctor, child, type, startsAt, movingId }
       `${child.fullName} already has ${MAX_UPCOMING_VISITS} upcoming visits, the most at one time. Move or cancel one of them first.`,
     );
   }
-  const periodOf = visit => [Date.parse(visit.startsAt), Date.parse(visit.endsAt)];
   if (upcoming.some(visit => overlaps(periodOf(visit), slot))) {
     const message = `${child.fullName} has another visit at this time. Choose a different time.`;
     throw new Refusal('child_busy', message);

@@ -2,7 +2,7 @@
 // the desk moves or cancels it or the hours come back.
 import { sql } from 'kysely';
 import { dateIn } from '../../rules/calendar.js';
-import { isWithinHours } from '../../rules/slots.js';
+import { isWithinHours, periodOf } from '../../rules/slots.js';
 import { NOT_YET_SEEN } from '../../rules/visit-status.js';
 import { hasStatus } from '../appointments/statuses.js';
 
@@ -39,7 +39,7 @@ export async function markStranded(trx, doctor) {
     .where('scheduled', '=', true)
     .where(hasStatus(NOT_YET_SEEN))
     .execute();
-  const isStranded = visit => !isWithinHours(calendar, [+visit.startsAt, +visit.endsAt]);
+  const isStranded = visit => !isWithinHours(calendar, periodOf(visit));
   const changed = visits.filter(visit => visit.stranded !== isStranded(visit));
   await trx
     .updateTable('appointments')

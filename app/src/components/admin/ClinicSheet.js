@@ -1,6 +1,5 @@
 import { useClinicForm } from '../../hooks/admin/useClinics';
-import { TextField } from '../common';
-import { FormSheet } from './FormSheet';
+import { FormSheet, TextField } from '../common';
 
 export function ClinicSheet({ clinic, onClose }) {
   const form = useClinicForm(clinic, onClose);

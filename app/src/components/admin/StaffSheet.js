@@ -1,7 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { useStaffForm } from '../../hooks/admin/useStaff';
-import { ChoiceField, Notice, TextField, ToggleRow } from '../common';
-import { FormSheet } from './FormSheet';
+import { ChoiceField, FormSheet, Notice, TextField, ToggleRow } from '../common';
 
 export const ROLE_LABELS = {
   doctor: 'Doctor',

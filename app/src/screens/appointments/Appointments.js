@@ -1,5 +1,45 @@
-import { Screen } from '../../components/common';
+import { useState } from 'react';
+import { AppointmentCard } from '../../components/appointments/AppointmentCard';
+import { Button, EmptyState, PagedList, Screen, Segments } from '../../components/common';
+import { useAppointments } from '../../hooks/booking/useAppointments';
+import { useDeskWidth } from '../../hooks/useDeskWidth';
 
-export default function Appointments() {
-  return <Screen title="Appointments" />;
+const VIEWS = [
+  { value: 'upcoming', label: 'Upcoming', empty: 'No upcoming visits.' },
+  { value: 'past', label: 'Past', empty: 'No past visits yet.' },
+  { value: 'cancelled', label: 'Cancelled', empty: 'No cancelled visits.' },
+];
+
+export default function Appointments({ navigation }) {
+  const [view, setView] = useState('upcoming');
+  const visits = useAppointments({ view });
+  const book = {
+    label: 'Book a visit',
+    icon: 'add',
+    onPress: () => navigation.navigate('BookVisit'),
+  };
+  const { empty } = VIEWS.find(({ value }) => value === view);
+  const isEmpty = visits.data?.length === 0;
+
+  return (
+    <Screen
+      title="Appointments"
+      subtitle="Your children's visits"
+      scroll={false}
+      footer={isEmpty ? null : <Button {...book} />}>
+      <PagedList
+        query={visits}
+        columns={useDeskWidth() ? 2 : 1}
+        header={<Segments label="Visits to show" options={VIEWS} value={view} onChange={setView} />}
+        empty={<EmptyState icon="event" message={empty} action={book} />}
+        renderItem={visit => (
+          <AppointmentCard
+            appointment={visit}
+            className="grow"
+            onPress={() => navigation.navigate('AppointmentDetail', { appointmentId: visit.id })}
+          />
+        )}
+      />
+    </Screen>
+  );
 }

@@ -1,6 +1,10 @@
-import { Button, confirm, ErrorNotice, Sheet } from '../common';
+import { Button } from './Button';
+import { confirm } from './confirm';
+import { ErrorNotice } from './Notice';
+import { Sheet } from './Sheet';
 
-export function FormSheet({ title, form, onClose, children }) {
+// A sheet around a useSchemaForm. It asks before closing on what was typed.
+export function FormSheet({ title, submitLabel = 'Save', form, onClose, children }) {
   const { isDirty } = form.formState;
   async function close() {
     const question = {
@@ -14,7 +18,7 @@ export function FormSheet({ title, form, onClose, children }) {
   const footer = (
     <>
       <ErrorNotice error={form.error} />
-      <Button label="Save" busy={form.busy} onPress={form.submit} />
+      <Button label={submitLabel} busy={form.busy} onPress={form.submit} />
     </>
   );
   return (

@@ -1,0 +1,56 @@
+import { View } from 'react-native';
+import { dateIn } from '../../../../rules/calendar.js';
+import { formatClinicTime, formatDay } from '../../../../rules/clinic-time.js';
+import { useNow } from '../../hooks/useNow';
+import { STATUS_LOOKS, TYPE_LOOKS } from '../../utils/visitLooks';
+import { Avatar, Card, Icon, StatusPill, Text, Touchable } from '../common';
+
+function Fact({ icon, label }) {
+  return (
+    <View className="max-w-full flex-row items-center gap-1.5">
+      <Icon name={icon} size={16} color="link" />
+      <Text className="shrink text-sm">{label}</Text>
+    </View>
+  );
+}
+
+// `children` go under the facts, outside the part that `onPress` answers, so they may be buttons.
+export function AppointmentCard({ appointment, onPress, children, className }) {
+  const { child, doctor, clinic, date, startsAt, type, status, reason, queue } = appointment;
+  const today = dateIn(clinic.timezone, useNow(60_000));
+  const Summary = onPress ? Touchable : View;
+  return (
+    <Card className={className}>
+      <Summary className="gap-3" {...(onPress && { onPress })}>
+        <View className="flex-row items-start gap-3">
+          <Avatar name={child.fullName} />
+          <View className="flex-1">
+            <View className="flex-row flex-wrap items-start justify-between gap-x-2">
+              <Text variant="strong" className="shrink">
+                {child.fullName}
+              </Text>
+              <StatusPill {...STATUS_LOOKS[status]} />
+            </View>
+            <Text variant="quiet">{doctor.fullName}</Text>
+          </View>
+        </View>
+        <View className="flex-row flex-wrap gap-x-4 gap-y-1">
+          <Fact icon="event" label={formatDay(date, today)} />
+          <Fact icon="schedule" label={formatClinicTime(startsAt, clinic.timezone)} />
+          <Fact {...TYPE_LOOKS[type]} />
+          {queue && status !== 'in_consult' ? (
+            <Fact icon="format-list-numbered" label={`Number ${queue.position} in the queue`} />
+          ) : null}
+        </View>
+        {reason ? (
+          <View className="rounded-lg bg-inset px-3 py-2">
+            <Text variant="quiet" numberOfLines={2}>
+              {reason}
+            </Text>
+          </View>
+        ) : null}
+      </Summary>
+      {children}
+    </Card>
+  );
+}

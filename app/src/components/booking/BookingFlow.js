@@ -1,0 +1,131 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+import { visitReason } from '../../../../rules/schemas/booking.js';
+import { useSession } from '../../context/SessionContext';
+import { useAppointments } from '../../hooks/booking/useAppointments';
+import { useBookingSteps } from '../../hooks/booking/useBookingSteps';
+import { needsAnotherTime, useConfirmBooking } from '../../hooks/booking/useConfirmBooking';
+import { useStepBack } from '../../hooks/booking/useStepBack';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { toast } from '../../utils/toast';
+import { Button, EmergencyLine, ErrorNotice, Screen } from '../common';
+import { BookingRefusal, CutoffNotice, LimitNotice } from './BookingNotices';
+import { BookingSummary, ChoicesSoFar } from './BookingSummary';
+import { ChildPicker, TypePicker } from './ChoicePickers';
+import { DoctorPicker } from './DoctorPicker';
+import { ReasonField } from './ReasonField';
+import { SlotPicker } from './SlotPicker';
+import { StepBar } from './StepBar';
+
+const QUESTIONS = {
+  child: 'Who is the visit for?',
+  doctor: 'Choose a doctor',
+  type: 'Choose the type of visit',
+  slot: 'Choose a time',
+  confirm: 'Check and confirm',
+};
+
+// `family` is the children to choose from. With `moving`, that visit gets a new time.
+export function BookingFlow({ family, doctors, given, moving }) {
+  const navigation = useNavigation();
+  const isGuardian = useSession().user.role === 'guardian';
+  const steps = useBookingSteps({ children: family, doctors, given, moving });
+  const { step, chosen, options } = steps;
+  const { child, doctor } = chosen;
+  const [reason, setReason] = useState('');
+  const [day, setDay] = useState(null);
+  const reasonError = visitReason.safeParse(reason).error?.issues[0].message;
+  const allowLeaving = useStepBack(steps.back, reason.trim() !== '');
+  const upcoming = useAppointments({ view: 'upcoming', childId: child?.id }, { enabled: !!child });
+  const otherVisits = (upcoming.data ?? []).filter(({ id }) => id !== moving?.id);
+
+  const confirming = useConfirmBooking({
+    moving,
+    onTimeLost: () => steps.answer({ slot: null }),
+    onDone(visit, wanted) {
+      allowLeaving();
+      if (moving) {
+        toast('Visit moved.');
+        return navigation.goBack();
+      }
+      if (visit.startsAt !== wanted.startsAt || visit.doctorId !== wanted.doctor.id) {
+        toast('Your earlier try had gone through, so that is the visit.', { tone: 'note' });
+      }
+      navigation.replace('AppointmentDetail', { appointmentId: visit.id, justBooked: true });
+    },
+  });
+
+  const scrollRef = useRef(null);
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [step]);
+  useAnnouncement(confirming.error ? null : QUESTIONS[step]);
+
+  function answer(changes) {
+    confirming.reset();
+    steps.answer(changes);
+  }
+
+  const bodies = {
+    child: <ChildPicker family={family} chosen={child} onChoose={childId => answer({ childId })} />,
+    doctor: (
+      <DoctorPicker
+        doctors={options.doctors}
+        primaryId={child?.primaryDoctorId}
+        chosen={doctor}
+        onChoose={doctorId => answer({ doctorId })}
+      />
+    ),
+    type: <TypePicker {...chosen} types={options.types} onChoose={type => answer({ type })} />,
+    slot: (
+      <SlotPicker
+        {...{ doctor, day, otherVisits }}
+        startsAt={chosen.startsAt}
+        onChooseDay={setDay}
+        onChoose={startsAt => answer({ slot: { doctorId: doctor.id, startsAt } })}
+      />
+    ),
+    confirm: (
+      <>
+        {isGuardian ? <CutoffNotice startsAt={chosen.startsAt} /> : null}
+        <BookingSummary steps={steps} moving={moving} />
+        {moving ? null : <ReasonField value={reason} onChange={setReason} error={reasonError} />}
+      </>
+    ),
+  };
+
+  const nearest = doctor ?? doctors.find(({ id }) => id === child?.primaryDoctorId) ?? doctors[0];
+  const isTimeLost = needsAnotherTime(confirming.error);
+  const footer = [
+    step === 'confirm' && !isTimeLost && confirming.error && (
+      <BookingRefusal key="refusal" error={confirming.error} />
+    ),
+    step === 'confirm' && (
+      <Button
+        key="confirm"
+        label={moving ? 'Confirm new time' : 'Confirm booking'}
+        busy={confirming.busy}
+        disabled={Boolean(reasonError)}
+        onPress={() => confirming.run({ ...chosen, reason })}
+      />
+    ),
+    steps.isAnswered && <Button key="next" label="Continue" onPress={() => answer({})} />,
+    isGuardian && <EmergencyLine key="line" phone={nearest?.clinic.phone} className="-mb-2" />,
+  ].filter(Boolean);
+
+  return (
+    <Screen
+      title={moving ? 'Reschedule' : 'Book a visit'}
+      subtitle={QUESTIONS[step]}
+      scrollRef={scrollRef}
+      footer={footer.length > 0 ? footer : null}>
+      <StepBar {...steps.progress} />
+      {isTimeLost ? <ErrorNotice error={confirming.error} /> : null}
+      {moving || confirming.error || confirming.busy || confirming.result ? null : (
+        <LimitNotice child={child} visits={otherVisits} />
+      )}
+      <ChoicesSoFar steps={steps} />
+      {bodies[step]}
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { MAX_UPCOMING_VISITS } from '../../../../rules/booking.js';
+import { formatWhen } from '../../../../rules/clinic-time.js';
+import { CUTOFF_HOURS, isInsideCutoff } from '../../../../rules/visit-status.js';
+import { useNow } from '../../hooks/useNow';
+import { Button, ErrorNotice, Notice, Text } from '../common';
+
+export function CutoffNotice({ startsAt }) {
+  if (!isInsideCutoff(startsAt, useNow())) return null;
+  return (
+    <Notice
+      tone="caution"
+      message={`This visit starts in less than ${CUTOFF_HOURS} hours. Once you confirm, only clinic staff can cancel or move it.`}
+    />
+  );
+}
+
+// Said at the start, so that nobody picks a time only to be refused at the end.
+export function LimitNotice({ child, visits }) {
+  const navigation = useNavigation();
+  const now = useNow();
+  if (!child || visits.length < MAX_UPCOMING_VISITS) return null;
+  return (
+    <Notice
+      tone="caution"
+      title={`${child.fullName} already has ${visits.length} upcoming visits`}
+      message="That is the most at one time. Open one to move or cancel it.">
+      {visits.map(({ id, startsAt, clinic }) => (
+        <Button
+          key={id}
+          variant="link"
+          className="justify-start px-0"
+          label={formatWhen(startsAt, clinic.timezone, now)}
+          onPress={() => navigation.push('AppointmentDetail', { appointmentId: id })}
+        />
+      ))}
+    </Notice>
+  );
+}
+
+export function BookingRefusal({ error }) {
+  return (
+    <ErrorNotice error={error}>
+      {error.code === 'unreachable' ? (
+        <Text className="text-sm text-bad">Confirming again is safe: it never books twice.</Text>
+      ) : null}
+    </ErrorNotice>
+  );
+}

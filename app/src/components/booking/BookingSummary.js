@@ -1,0 +1,83 @@
+import { View } from 'react-native';
+import { ageInWords } from '../../../../rules/age.js';
+import { dateIn } from '../../../../rules/calendar.js';
+import { formatWhen } from '../../../../rules/clinic-time.js';
+import { useNow } from '../../hooks/useNow';
+import { TYPE_LOOKS } from '../../utils/visitLooks';
+import { Chip, Icon, ListRow, RowGroup, StatusPill } from '../common';
+
+// The answers before the step on screen. One that has alternatives can be tapped to change it.
+export function ChoicesSoFar({ steps }) {
+  const { child, doctor, type } = steps.chosen;
+  const answers = [
+    { step: 'child', icon: 'child-care', label: child?.fullName },
+    { step: 'doctor', icon: 'medical-services', label: doctor?.fullName },
+    { step: 'type', ...TYPE_LOOKS[type] },
+  ].slice(0, steps.progress.done - 1);
+  if (answers.length === 0 || steps.step === 'confirm') return null;
+  return (
+    <View className="flex-row flex-wrap items-center gap-2">
+      {answers.map(({ step, icon, label }) =>
+        steps.canChange(step) ? (
+          <Chip
+            key={step}
+            {...{ icon, label }}
+            aria-label={`${label}, change`}
+            className="px-3"
+            onPress={() => steps.revisit(step)}
+          />
+        ) : (
+          <StatusPill key={step} {...{ icon, label }} className="self-center" />
+        ),
+      )}
+    </View>
+  );
+}
+
+export function BookingSummary({ steps, moving }) {
+  const { child, doctor, type, startsAt } = steps.chosen;
+  const { clinic } = doctor;
+  const now = useNow();
+  const rows = [
+    {
+      step: 'slot',
+      icon: 'event',
+      title: formatWhen(startsAt, clinic.timezone, now),
+      subtitle: moving && `Was ${formatWhen(moving.startsAt, moving.clinic.timezone, now)}`,
+    },
+    {
+      step: 'child',
+      icon: 'child-care',
+      title: child.fullName,
+      subtitle: ageInWords(child.dateOfBirth, dateIn(clinic.timezone, now)),
+    },
+    {
+      step: 'doctor',
+      icon: 'medical-services',
+      title: doctor.fullName,
+      subtitle: doctor.specialty,
+    },
+    {
+      step: 'type',
+      icon: TYPE_LOOKS[type].icon,
+      title: TYPE_LOOKS[type].label,
+      subtitle: type === 'clinic' ? clinic.name : 'In this app',
+    },
+  ];
+  return (
+    <RowGroup>
+      {rows.map(({ step, ...row }) => (
+        <ListRow
+          key={step}
+          {...row}
+          className="py-2"
+          {...(steps.canChange(step) && {
+            'aria-label': `${row.title}, change`,
+            right: <Icon name="edit" color="link" />,
+            onPress: () => steps.revisit(step),
+          })}
+        />
+      ))}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,85 @@
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { formatDate } from '../../../../rules/clinic-time.js';
+import { IconButton, Text, Touchable } from '../common';
+
+function Day({ date, freeSlots, isToday, selected, onPress }) {
+  const hasRoom = freeSlots > 0;
+  const ink = usual => (selected ? 'text-on-brand' : hasRoom ? usual : 'text-quiet');
+  const room = hasRoom ? `${freeSlots} free` : 'None';
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={selected}
+      aria-label={`${formatDate(date, 'EEEE, MMMM d')}, ${hasRoom ? room : 'no free times'}`}
+      disabled={!hasRoom && !selected}
+      // The arrows above lead the keyboard through the days, in place of sixty stops.
+      tabIndex={selected ? 0 : -1}
+      onPress={onPress}
+      className={`mr-2 w-16 items-center rounded-xl py-2 ${selected ? 'bg-brand' : hasRoom ? 'bg-card' : 'bg-inset'}`}>
+      <Text variant="caption" maxFontSizeMultiplier={1.5} className={ink('text-quiet')}>
+        {isToday ? 'Today' : formatDate(date, 'EEE')}
+      </Text>
+      <Text variant="title" maxFontSizeMultiplier={1.5} className={ink('text-ink')}>
+        {formatDate(date, 'd')}
+      </Text>
+      <Text variant="caption" maxFontSizeMultiplier={1.5} className={ink('text-good')}>
+        {room}
+      </Text>
+    </Touchable>
+  );
+}
+
+// `days` start at the clinic's today.
+export function DayStrip({ days, date, onChoose }) {
+  const strip = useRef(null);
+  const [contentWidth, setContentWidth] = useState(0);
+  const [width, setWidth] = useState(0);
+  const index = days.findIndex(day => day.date === date);
+  const centre = ((index + 0.5) * contentWidth) / days.length;
+  useEffect(() => {
+    if (width > 0) strip.current?.scrollTo({ x: Math.max(0, centre - width / 2) });
+  }, [centre, width]);
+
+  const hasRoom = day => day.freeSlots > 0;
+  const arrow = day => ({ disabled: !day, onPress: () => onChoose(day.date) });
+  return (
+    <View className="gap-1">
+      <View className="flex-row items-center">
+        <Text variant="heading" aria-live="polite" className="flex-1">
+          {formatDate(date, 'EEEE, MMMM d')}
+        </Text>
+        <IconButton
+          icon="chevron-left"
+          label="Earlier day"
+          {...arrow(days.slice(0, index).findLast(hasRoom))}
+        />
+        <IconButton
+          icon="chevron-right"
+          label="Later day"
+          className="-mr-2"
+          {...arrow(days.slice(index + 1).find(hasRoom))}
+        />
+      </View>
+      <ScrollView
+        ref={strip}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        onContentSizeChange={setContentWidth}
+        className="-mx-5 grow-0">
+        <View role="radiogroup" aria-label="Day" className="flex-row pl-5 pr-3">
+          {days.map((day, at) => (
+            <Day
+              key={day.date}
+              {...day}
+              isToday={at === 0}
+              selected={at === index}
+              onPress={() => onChoose(day.date)}
+            />
+          ))}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,101 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { DAYS_AHEAD } from '../../../../rules/booking.js';
+import { formatWhen } from '../../../../rules/clinic-time.js';
+import { useNow } from '../../hooks/useNow';
+import { TYPE_LOOKS } from '../../utils/visitLooks';
+import { Avatar, Chip, EmptyState, Icon, SearchField, StatusPill, Text } from '../common';
+import { ChoiceCard, ChoiceList } from './ChoiceCard';
+
+const FEW_DOCTORS = 5;
+
+const plain = text => text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
+
+function matches({ fullName, specialty, clinic }, search) {
+  const known = plain([fullName, specialty, clinic.name].join(' '));
+  return plain(search)
+    .split(/\s+/)
+    .every(word => known.includes(word));
+}
+
+// The order does not follow the next free time, so that no card moves under a thumb.
+const inOrder = (doctors, primaryId) =>
+  [...doctors].sort(
+    (one, other) =>
+      (other.id === primaryId) - (one.id === primaryId) || !one.nextFreeAt - !other.nextFreeAt,
+  );
+
+function DoctorChoice({ doctor, isPrimary, ...props }) {
+  const { fullName, specialty, clinic, consultTypes, nextFreeAt } = doctor;
+  const now = useNow();
+  return (
+    <ChoiceCard
+      left={<Avatar name={fullName} size={48} />}
+      title={fullName}
+      subtitle={[specialty, clinic.name].filter(Boolean).join(' · ')}
+      {...props}>
+      <View className="flex-row flex-wrap gap-1.5">
+        {isPrimary ? <StatusPill label="Primary doctor" icon="favorite" /> : null}
+        {consultTypes.map(type => (
+          <StatusPill key={type} tone="quiet" label={TYPE_LOOKS[type].label} />
+        ))}
+      </View>
+      <View className="flex-row items-center gap-1.5">
+        <Icon name="schedule" size={16} color={nextFreeAt ? 'good' : 'quiet'} />
+        <Text variant="label" className={`flex-1 ${nextFreeAt ? 'text-good' : 'text-quiet'}`}>
+          {nextFreeAt
+            ? `Next free: ${formatWhen(nextFreeAt, clinic.timezone, now)}`
+            : `No free times in the next ${DAYS_AHEAD} days`}
+        </Text>
+      </View>
+    </ChoiceCard>
+  );
+}
+
+export function DoctorPicker({ doctors, primaryId, chosen, onChoose }) {
+  const [search, setSearch] = useState('');
+  const [clinicId, setClinicId] = useState(null);
+  if (doctors.length === 0) {
+    const message = 'No doctor takes these bookings yet. Please contact the clinic.';
+    return <EmptyState icon="medical-services" message={message} />;
+  }
+
+  const clinics = new Map(doctors.map(({ clinic }) => [clinic.id, clinic.name]));
+  const shown = inOrder(doctors, primaryId).filter(
+    doctor => (!clinicId || doctor.clinicId === clinicId) && matches(doctor, search),
+  );
+  return (
+    <>
+      {doctors.length > FEW_DOCTORS ? (
+        <SearchField label="Search by name or specialty" value={search} onChange={setSearch} />
+      ) : null}
+      {doctors.length > FEW_DOCTORS && clinics.size > 1 ? (
+        <View role="radiogroup" aria-label="Clinic" className="flex-row flex-wrap gap-2">
+          {[[null, 'All clinics'], ...clinics].map(([id, name]) => (
+            <Chip
+              key={id}
+              label={name}
+              selected={id === clinicId}
+              onPress={() => setClinicId(id)}
+            />
+          ))}
+        </View>
+      ) : null}
+      {shown.length === 0 ? (
+        <EmptyState icon="search" message="No doctor matches. Try fewer words." />
+      ) : (
+        <ChoiceList label="Doctor">
+          {shown.map(doctor => (
+            <DoctorChoice
+              key={doctor.id}
+              doctor={doctor}
+              isPrimary={doctor.id === primaryId}
+              selected={doctor.id === chosen?.id}
+              onPress={() => onChoose(doctor.id)}
+            />
+          ))}
+        </ChoiceList>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import { View } from 'react-native';
+import { MAX_REASON_LENGTH } from '../../../../rules/booking.js';
+import { Chip, Text, TextField } from '../common';
+
+const COMMON_REASONS = [
+  'Fever',
+  'Cough or cold',
+  'Ear pain',
+  'Rash',
+  'Upset stomach',
+  'Check-up',
+  'Vaccination',
+  'Follow-up',
+];
+
+const partsOf = text => text.split(',').filter(part => part.trim() !== '');
+const has = (text, reason) => partsOf(text).some(part => part.trim() === reason);
+
+// A chip adds its words to the text, or takes them out, and leaves the rest as it was typed.
+function toggled(text, reason) {
+  const parts = partsOf(text);
+  const changed = has(text, reason)
+    ? parts.filter(part => part.trim() !== reason)
+    : [...parts, ` ${reason}`];
+  return changed.join(',').trim();
+}
+
+export function ReasonField({ value, onChange, error, ...input }) {
+  return (
+    <View className="gap-3">
+      <Text variant="heading">What is the visit about?</Text>
+      <View role="group" aria-label="Common reasons" className="flex-row flex-wrap gap-2">
+        {COMMON_REASONS.map(reason => (
+          <Chip
+            key={reason}
+            role="checkbox"
+            label={reason}
+            selected={has(value, reason)}
+            className="px-3"
+            onPress={() => onChange(toggled(value, reason))}
+          />
+        ))}
+      </View>
+      <TextField
+        label="Reason (optional)"
+        multiline
+        limit={MAX_REASON_LENGTH}
+        {...{ value, onChange, error }}
+        {...input}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { formatTime } from '../../../../rules/clinic-time.js';
+import { useSiblingOffer } from '../../hooks/booking/useSiblingOffer';
+import { Button, Card, Text } from '../common';
+
+// Opens the last step of a booking, with everything but the reason filled in.
+export function SiblingOffer({ appointment }) {
+  const navigation = useNavigation();
+  const { siblings, slot } = useSiblingOffer(appointment);
+  if (!slot || siblings.length === 0) return null;
+
+  const { doctor, guardian, clinic, type } = appointment;
+  const time = formatTime(slot.startsAt, clinic.timezone);
+  const choices = { guardianId: guardian.id, doctorId: doctor.id, type, startsAt: slot.startsAt };
+  return (
+    <Card title="A visit for a sibling too?">
+      <Text variant="quiet">
+        {doctor.fullName} is next free at {time} that day.
+      </Text>
+      <View className="flex-row flex-wrap gap-2">
+        {siblings.map(child => (
+          <Button
+            key={child.id}
+            pill
+            variant="secondary"
+            icon="add"
+            label={`Book ${child.fullName} at ${time}`}
+            onPress={() => navigation.push('BookVisit', { ...choices, childId: child.id })}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+}

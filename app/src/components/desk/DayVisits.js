@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { addDays, dateIn } from '../../../../rules/calendar.js';
+import { formatDay } from '../../../../rules/clinic-time.js';
+import { date as dateSchema } from '../../../../rules/schemas/common.js';
+import { useSession } from '../../context/SessionContext';
+import { useClinics } from '../../hooks/admin/useClinics';
+import { useAppointments } from '../../hooks/booking/useAppointments';
+import { useDoctors } from '../../hooks/booking/useDoctors';
+import { useNow } from '../../hooks/useNow';
+import { VisitList } from '../appointments/VisitList';
+import {
+  Card,
+  ChoiceField,
+  Columns,
+  DateField,
+  EmptyState,
+  IconButton,
+  QueryState,
+  Text,
+} from '../common';
+import { DeskVisit } from './DeskVisit';
+
+function VisitsOfDay({ today }) {
+  // A date is not whole while it is being typed, so the list keeps to the last one that was.
+  const [{ typed, date }, setDay] = useState({ typed: today, date: today });
+  const enter = value => setDay({ typed: value, date: dateSchema.safeParse(value).data ?? date });
+  const [doctorId, setDoctorId] = useState();
+  const doctors = (useDoctors().data ?? []).map(({ id, fullName }) => ({
+    value: id,
+    label: fullName,
+  }));
+  const visits = useAppointments({ date, doctorId }, { meta: { persist: date === today } });
+
+  const filters = (
+    <Card>
+      <View className="flex-row flex-wrap items-end">
+        <DateField label="Day" value={typed} onChange={enter} className="shrink grow basis-36" />
+        <IconButton
+          icon="chevron-left"
+          label="Day before"
+          onPress={() => enter(addDays(date, -1))}
+        />
+        <IconButton
+          icon="chevron-right"
+          label="Day after"
+          onPress={() => enter(addDays(date, 1))}
+        />
+      </View>
+      <ChoiceField
+        label="Doctor"
+        options={[{ label: 'All' }, ...doctors]}
+        value={doctorId}
+        onChange={setDoctorId}
+      />
+    </Card>
+  );
+  const list = (
+    <>
+      <Text variant="heading" className="px-1">
+        {formatDay(date, today)}
+      </Text>
+      <VisitList
+        query={visits}
+        empty={
+          <EmptyState icon="event" message="No visits on this day. Find a family to book one." />
+        }
+        renderVisit={visit => <DeskVisit key={visit.id} visit={visit} withContact />}
+      />
+    </>
+  );
+  return <Columns first={filters} second={list} />;
+}
+
+export function DayVisits() {
+  const { clinicId } = useSession().user;
+  const now = useNow(60_000);
+  return (
+    <QueryState query={useClinics()}>
+      {clinics => (
+        <VisitsOfDay
+          today={dateIn(clinics.find(({ id }) => id === clinicId)?.timezone ?? 'UTC', now)}
+        />
+      )}
+    </QueryState>
+  );
+}

@@ -1,0 +1,99 @@
+import { MAX_REASON_LENGTH } from '../../../../rules/booking.js';
+import { useDoctors } from '../../hooks/booking/useDoctors';
+import { useChildForm } from '../../hooks/children/useChildForm';
+import { useAddressForm, useRegisterForm, useWalkInForm } from '../../hooks/desk/useFamilies';
+import { toast } from '../../utils/toast';
+import { ChildFields } from '../children/ChildFields';
+import { ChoiceField, FormSheet, QueryState, Sheet, TextField } from '../common';
+
+// The browser's autofill would offer the clerk's own details.
+const fieldOf = ({ control, submit }) => ({
+  control,
+  onSubmitEditing: submit,
+  autoComplete: 'off',
+});
+
+export function RegisterSheet({ search, onDone, onClose }) {
+  const form = useRegisterForm(search, onDone);
+  return (
+    <FormSheet title="Register a family" submitLabel="Register" {...{ form, onClose }}>
+      <TextField
+        {...fieldOf(form)}
+        name="fullName"
+        label="Guardian's full name"
+        kind="name"
+        autoFocus
+      />
+      <TextField {...fieldOf(form)} name="phone" label="Phone" kind="phone" />
+      <TextField
+        {...fieldOf(form)}
+        name="email"
+        label="E-mail (optional)"
+        kind="email"
+        hint="With it, the family can take over this account in the app, by a code."
+      />
+    </FormSheet>
+  );
+}
+
+export function AddressSheet({ family, onClose }) {
+  const form = useAddressForm(family, () => {
+    toast('Address saved.');
+    onClose();
+  });
+  return (
+    <FormSheet title={`E-mail for ${family.fullName}`} {...{ form, onClose }}>
+      <TextField
+        {...fieldOf(form)}
+        name="email"
+        label="E-mail"
+        kind="email"
+        hint="Be sure who is asking: this address opens the account. The change is logged and shown to the family."
+        autoFocus
+      />
+    </FormSheet>
+  );
+}
+
+export function AddChildSheet({ family, onClose }) {
+  const form = useChildForm({ guardianId: family.id, onSuccess: onClose });
+  return (
+    <FormSheet
+      title={`Add a child for ${family.fullName}`}
+      submitLabel="Add child"
+      {...{ form, onClose }}>
+      <ChildFields control={form.control} />
+    </FormSheet>
+  );
+}
+
+function WalkInForm({ title, child, doctors, onClose }) {
+  const form = useWalkInForm(child, doctors, ({ doctor, queue }) => {
+    const place = queue ? `number ${queue.position} ` : '';
+    toast(`${child.fullName} is ${place}in the queue for ${doctor.fullName}.`);
+    onClose();
+  });
+  const options = doctors.map(({ id, fullName }) => ({ value: id, label: fullName }));
+  return (
+    <FormSheet submitLabel="Add to the queue" {...{ title, form, onClose }}>
+      <ChoiceField control={form.control} name="doctorId" label="Doctor" options={options} />
+      <TextField
+        {...fieldOf(form)}
+        name="reason"
+        label="Reason (optional)"
+        limit={MAX_REASON_LENGTH}
+      />
+    </FormSheet>
+  );
+}
+
+export function WalkInSheet({ child, onClose }) {
+  const doctors = useDoctors();
+  const title = `Walk-in: ${child.fullName}`;
+  if (doctors.data) return <WalkInForm {...{ title, child, onClose }} doctors={doctors.data} />;
+  return (
+    <Sheet {...{ title, onClose }}>
+      <QueryState query={doctors} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,50 @@
+import { useState } from 'react';
+
+const only = options => (options.length === 1 ? options[0] : undefined);
+
+// The answers so far and the step on screen. A step with one possible answer is not asked. An
+// answer outlives Back, and stops counting only while an earlier one rules it out.
+// `given` holds the answers that came with the screen. `moving` is the visit to reschedule, if any.
+export function useBookingSteps({ children, doctors: allDoctors, given, moving }) {
+  const [answers, setAnswers] = useState({
+    childId: given.childId,
+    doctorId: given.doctorId ?? moving?.doctorId,
+    type: given.type,
+    slot: given.startsAt && { doctorId: given.doctorId, startsAt: given.startsAt },
+  });
+  const [revisited, setRevisited] = useState(null);
+
+  const doctors = allDoctors.filter(one => !moving || one.consultTypes.includes(moving.type));
+  const child = children.find(({ id }) => id === answers.childId) ?? only(children);
+  const doctor = doctors.find(({ id }) => id === answers.doctorId) ?? only(doctors);
+  const types = moving ? [moving.type] : (doctor?.consultTypes ?? []);
+  const type = types.find(one => one === answers.type) ?? only(types);
+  const startsAt = doctor && answers.slot?.doctorId === doctor.id ? answers.slot.startsAt : null;
+
+  const steps = [
+    { name: 'child', answer: child, isAsked: children.length !== 1 },
+    { name: 'doctor', answer: doctor, isAsked: doctors.length !== 1 },
+    { name: 'type', answer: type, isAsked: types.length !== 1 },
+    { name: 'slot', answer: startsAt, isAsked: true },
+    { name: 'confirm', isAsked: true },
+  ];
+  const index = steps.findIndex(({ name, answer }) => name === revisited || !answer);
+  const previous = steps.slice(0, index).findLast(step => step.isAsked);
+  // Whoever came to pick a new time leaves from there.
+  const isFirst = !previous || (moving && steps[index].name === 'slot');
+
+  return {
+    options: { children, doctors, types },
+    chosen: { child, doctor, type, startsAt },
+    step: steps[index].name,
+    progress: { done: index + 1, of: steps.length },
+    isAnswered: Boolean(steps[index].answer),
+    canChange: name => steps.find(step => step.name === name).isAsked,
+    revisit: setRevisited,
+    back: isFirst ? null : () => setRevisited(previous.name),
+    answer(changes) {
+      setAnswers(before => ({ ...before, ...changes }));
+      setRevisited(null);
+    },
+  };
+}

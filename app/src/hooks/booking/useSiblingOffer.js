@@ -1,0 +1,21 @@
+import { MAX_UPCOMING_VISITS } from '../../../../rules/booking.js';
+import { useChildren } from '../children/useChildren';
+import { useAppointments } from './useAppointments';
+import { useSlots } from './useSlots';
+
+// The doctor's next free slot after a visit, and the family's children with no visit that day.
+export function useSiblingOffer({ guardian, childId, doctorId, date, endsAt, status }) {
+  const children = useChildren(guardian.id).data ?? [];
+  const upcoming = useAppointments({ view: 'upcoming', guardianId: guardian.id }).data;
+  const slots = useSlots(doctorId, date).data ?? [];
+
+  function couldCome({ id }) {
+    const visits = upcoming.filter(visit => visit.childId === id);
+    const isFree = visits.every(visit => visit.date !== date);
+    return id !== childId && isFree && visits.length < MAX_UPCOMING_VISITS;
+  }
+  return {
+    siblings: upcoming && status === 'booked' ? children.filter(couldCome) : [],
+    slot: slots.find(slot => slot.startsAt >= endsAt),
+  };
+}

@@ -1,0 +1,61 @@
+import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
+import { addressCorrection, newGuardian } from '../../../../rules/schemas/guardians.js';
+import { walkIn } from '../../../../rules/schemas/booking.js';
+import { addWalkIn } from '../../services/booking';
+import {
+  correctAddress,
+  fetchFamily,
+  registerFamily,
+  searchFamilies,
+} from '../../services/guardians';
+import { useSchemaForm } from '../useSchemaForm';
+
+export const useFamilySearch = search =>
+  useQuery({
+    queryKey: ['guardians', 'search', search],
+    queryFn: () => searchFamilies(search),
+    placeholderData: keepPreviousData,
+    gcTime: 60_000,
+    meta: { persist: false },
+  });
+
+export const useFamily = guardianId =>
+  useQuery({ queryKey: ['guardians', guardianId], queryFn: () => fetchFamily(guardianId) });
+
+// What was searched for in vain is the first thing known about the new family.
+function fieldsFrom(search) {
+  const field = search.includes('@') ? 'email' : /\p{L}/u.test(search) ? 'fullName' : 'phone';
+  return { fullName: '', phone: '', email: '', [field]: search };
+}
+
+export function useRegisterForm(search, onDone) {
+  const queryClient = useQueryClient();
+  return useSchemaForm({
+    schema: newGuardian,
+    defaultValues: fieldsFrom(search),
+    send: registerFamily,
+    invalidates: [['guardians']],
+    onSuccess(family) {
+      queryClient.setQueryData(['guardians', family.id], family);
+      onDone(family);
+    },
+  });
+}
+
+export const useAddressForm = (family, onSuccess) =>
+  useSchemaForm({
+    schema: addressCorrection,
+    defaultValues: { email: family.email ?? '' },
+    send: fields => correctAddress(family.id, fields),
+    invalidates: [['guardians']],
+    onSuccess,
+  });
+
+export const useWalkInForm = (child, doctors, onSuccess) =>
+  useSchemaForm({
+    schema: walkIn,
+    defaultValues: { doctorId: doctors.length === 1 ? doctors[0].id : '', reason: '' },
+    send: fields => addWalkIn({ ...fields, childId: child.id }),
+    invalidates: [['appointments'], ['queue']],
+    onSuccess,
+  });
