@@ -1,0 +1,42 @@
+import assert from 'node:assert/strict';
+import { existsSync } from 'node:fs';
+import { test } from 'node:test';
+import { HOUR } from '../../rules/calendar.js';
+import { clientFor } from '../testing/client.js';
+import { clock } from '../testing/clock.js';
+import { daytimeZone, DEMO_PASSWORD } from './cast.js';
+import { runDemo } from './run.js';
+
+test('it is daytime at one of the zones at every hour of the year', () => {
+  const newYear = Date.parse('2027-01-01');
+  for (let hour = 0; hour < 365 * 24; hour++) assert.ok(daytimeZone(newYear + hour * HOUR));
+});
+
+test('in the middle of a Sunday night it has a queue and slots today, and leaves nothing behind', async t => {
+  clock.set('2027-03-14T06:50:00Z');
+  const printed = t.mock.method(console, 'log', () => {});
+  const demo = await runDemo({
+    PORT: '0',
+    DATABASE_URL: 'postgres://127.0.0.1:1/real',
+    HOST: '::',
+  });
+  t.after(demo.stop);
+  assert.match(demo.url, /^http:\/\/127\.0\.0\.1:/);
+
+  const clients = {};
+  for (const email of printed.mock.calls[0].arguments[0].match(/\S+@example\.org/g)) {
+    const signIn = { email, password: DEMO_PASSWORD };
+    const { token, user } = await clientFor(demo.url).ok.post('/auth/login', signIn);
+    clients[user.role] = clientFor(demo.url, token);
+  }
+  assert.deepEqual(Object.keys(clients), ['guardian', 'doctor', 'staff', 'admin']);
+
+  const [{ queue, doctorId, date }] = (await clients.guardian.ok.get('/appointments?view=upcoming'))
+    .items;
+  assert.deepEqual([queue.position, queue.waitMinutes, Boolean(queue.range)], [4, 45, true]);
+  const slots = await clients.guardian.ok.get(`/doctors/${doctorId}/slots?from=${date}&to=${date}`);
+  assert.ok(slots.items.length > 0);
+
+  await demo.stop();
+  assert.equal(existsSync(demo.context.settings.DATA_DIR), false);
+});
