@@ -1,0 +1,118 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { after, test } from 'node:test';
+import { frames, routes } from '../subjects.js';
+import { ACCESS_ROWS, NEEDS_A_CODE } from '../testing/access-rows.js';
+import { EVERYONE, newWorld, SECRETS, SIGNED_IN } from '../testing/access-world.js';
+import { startMailbox } from '../testing/mailbox.js';
+import { MONDAY_MORNING, startPractice } from '../testing/practice.js';
+
+const mailbox = await startMailbox();
+const practice = Object.assign(await startPractice({ variables: mailbox.variables }), { mailbox });
+after(() => practice.stop().then(mailbox.stop));
+
+const STATUS_OF_CODE = { forbidden: 403, unauthorized: 401 };
+
+// A pong comes after the answer to every earlier frame.
+async function settle(socket) {
+  socket.send({ type: 'ping' });
+  await Promise.race([socket.next('pong'), socket.closed]);
+}
+
+async function sendFrame(person, type, fields) {
+  const socket = await person.connect();
+  socket.send({ type, clientId: randomUUID(), ...fields });
+  if (!person.token) return { status: (await socket.closed) - 4000, body: socket.frames };
+  await settle(socket);
+  socket.close();
+  const error = socket.frames.find(frame => frame.type === 'error');
+  return { status: error ? STATUS_OF_CODE[error.code] : 200, body: socket.frames };
+}
+
+function call(person, name, { params, query, body } = {}) {
+  const [method, pattern] = name.split(' ');
+  if (!pattern) return sendFrame(person, name, body);
+  const path = pattern.replace(/:(\w+)/g, (_, param) => params[param]);
+  return person.request(
+    method,
+    `${path}?${new URLSearchParams(query)}`,
+    method === 'GET' ? undefined : body,
+  );
+}
+
+function assertKeepsSecrets(who, shown) {
+  const text = Buffer.isBuffer(shown) ? shown.toString() : JSON.stringify(shown);
+  for (const [name, secret] of Object.entries(SECRETS)) {
+    assert.ok(secret.seenBy.includes(who) || !text.includes(secret.text), `${who} saw ${name}`);
+  }
+}
+
+const auditCount = async () =>
+  (
+    await practice.context.db
+      .selectFrom('auditEvents')
+      .select(({ fn }) => fn.countAll().as('count'))
+      .executeTakeFirst()
+  ).count;
+
+// Everyone listens while `act` runs, and must hear nothing that is not theirs.
+async function inWorld(act) {
+  practice.clock.set(MONDAY_MORNING);
+  const world = await newWorld(practice);
+  const sockets = await Promise.all(SIGNED_IN.map(who => world[who].connect()));
+  await act(world);
+  // Queue pushes read the database first, which this waits out.
+  await world.doctor.get(`/doctors/${world.doctor.id}/queue`);
+  for (const [index, socket] of sockets.entries()) {
+    const who = SIGNED_IN[index];
+    socket.close();
+    await socket.closed;
+    assertKeepsSecrets(who, socket.frames);
+    if (!who.startsWith('other') && who !== 'admin') continue;
+    const heard = JSON.stringify(socket.frames);
+    for (const { id } of [world.guardian, world.child])
+      assert.ok(!heard.includes(id), `${who} heard of the family`);
+    const types = socket.frames.map(frame => frame.type);
+    assert.deepEqual(
+      types.filter(type => /^(message|call)\./.test(type)),
+      [],
+      who,
+    );
+  }
+}
+
+test('every route and frame has a row, and every row a route or frame', () => {
+  const defined = [
+    ...routes.map(({ method, path }) => `${method} ${path}`),
+    ...frames.map(({ type }) => type),
+  ];
+  assert.deepEqual([...new Set(ACCESS_ROWS.map(([name]) => name))].sort(), defined.sort());
+});
+
+for (const [name, allowed, prepare] of ACCESS_ROWS) {
+  test(`${name} is for ${allowed.join(', ') || 'the holder of a code'}`, async () => {
+    async function succeed(world, who, input) {
+      const { status, body } = await call(world[who], name, input);
+      assert.ok(status < 300, `${who} got ${status}: ${JSON.stringify(body)}`);
+      assertKeepsSecrets(who, body);
+    }
+
+    const onlyReads = name.startsWith('GET');
+    await inWorld(async world => {
+      const input = await prepare?.(world, practice);
+      const logged = await auditCount();
+      for (const who of EVERYONE.filter(one => !allowed.includes(one))) {
+        const { status, body } = await call(world[who], name, input);
+        assert.equal(status, NEEDS_A_CODE[name] ?? (who === 'nobody' ? 401 : 403), who);
+        assertKeepsSecrets('nobody', body);
+      }
+      assert.equal(await auditCount(), logged, 'a refused call changed something');
+      if (onlyReads) for (const who of allowed) await succeed(world, who, input);
+    });
+    for (const who of onlyReads ? [] : allowed) {
+      await inWorld(async world =>
+        succeed(world, who, await prepare?.(world, practice, world[who])),
+      );
+    }
+  });
+}

@@ -1,0 +1,310 @@
+// Who may use each route and frame. A row is `[name, allowed, prepare]`. `prepare` readies a world
+// and gives the `params`, `query` and `body` of a call that succeeds for whoever is allowed.
+import { randomUUID } from 'node:crypto';
+import { DESKS, DOCTORS, EVERYONE, FAMILY, GUARDIANS, SIGNED_IN } from './access-world.js';
+import { formWith, pdfOf } from './files.js';
+import { PASSWORD } from './people.js';
+
+const ADMIN = ['admin'];
+const PARTIES = ['guardian', 'doctor', 'desk'];
+const CARERS = ['guardian', 'doctor'];
+const WORKERS = ['doctor', 'desk'];
+const SCHEDULERS = [...WORKERS, 'admin'];
+const NOT_ADMIN = [...GUARDIANS, ...DOCTORS, ...DESKS];
+
+const FREE_SLOT = '2027-03-10T15:00:00Z';
+const DAY_OFF = '2027-03-03';
+const newEmail = () => `${randomUUID()}@example.org`;
+const newPerson = () => ({ fullName: 'New', email: newEmail(), password: PASSWORD });
+const newChild = { fullName: 'Baby', dateOfBirth: '2026-01-01', sex: 'f' };
+
+const body = fields => () => ({ body: typeof fields === 'function' ? fields() : fields });
+const on = (find, rest) => async world => ({ params: { id: (await find(world)).id }, ...rest });
+const onChild = rest => on(world => world.child, rest);
+const onDoctor = rest => on(world => world.doctor, rest);
+const onVisit = rest => on(world => world.visit, rest);
+const onToday = (status, minutes = 10) => on(world => world.visitIn(minutes, { status }));
+const onFile = attach => async world => {
+  const fileKey = await world.newFile();
+  await attach(world, fileKey);
+  return { params: { fileKey }, query: { size: 'thumb' } };
+};
+const inQueue =
+  fields =>
+  async ({ doctor, visitIn }) => ({
+    params: { id: doctor.id },
+    body: { appointmentId: (await visitIn(10, { status: 'checked_in' })).id, ...fields },
+  });
+const note = world => world.addRecord(world.doctor, { kind: 'visit_note', body: 'Well' });
+const ownUpload = async (world, fileKey) =>
+  world.addRecord(world.guardian, {
+    kind: 'document',
+    fileKey: fileKey ?? (await world.newFile()),
+  });
+const openCall = world =>
+  world.visitIn(10, {
+    type: 'video',
+    status: 'in_consult',
+    roomName: randomUUID(),
+    calledAt: new Date(Date.now()),
+  });
+
+// These need a code, which nobody has. They must refuse everyone alike, with this status.
+export const NEEDS_A_CODE = {
+  'POST /auth/otp/verify': 401,
+  'POST /auth/password-reset': 401,
+  'POST /admin/setup': 403,
+};
+
+const accountRows = [
+  ['GET /practice', EVERYONE],
+  ['GET /openapi.json', EVERYONE],
+  ['POST /auth/signup', EVERYONE, body(newPerson)],
+  [
+    'POST /auth/login',
+    EVERYONE,
+    world => ({ body: { email: world.otherFamily.email, password: PASSWORD } }),
+  ],
+  ['POST /auth/otp/request', EVERYONE, body(() => ({ email: newEmail() }))],
+  [
+    'POST /auth/otp/verify',
+    [],
+    ({ guardian }) => ({ body: { email: guardian.email, code: '123456' } }),
+  ],
+  [
+    'POST /auth/password-reset',
+    [],
+    ({ guardian }) => ({ body: { email: guardian.email, code: '123456', newPassword: PASSWORD } }),
+  ],
+  ['POST /auth/logout', SIGNED_IN],
+  ['GET /account', SIGNED_IN],
+  ['PATCH /account', SIGNED_IN, body({ fullName: 'Renamed' })],
+  [
+    'DELETE /account',
+    SIGNED_IN,
+    async (world, practice) => {
+      await practice.context.db
+        .updateTable('appointments')
+        .set({ status: 'completed' })
+        .where('doctorId', '=', world.doctor.id)
+        .execute();
+    },
+  ],
+  [
+    'POST /account/password',
+    SIGNED_IN,
+    body({ currentPassword: PASSWORD, newPassword: 'another one' }),
+  ],
+  [
+    'POST /account/email/request',
+    SIGNED_IN,
+    body(() => ({ email: newEmail(), currentPassword: PASSWORD })),
+  ],
+  [
+    'POST /account/email/verify',
+    SIGNED_IN,
+    async (world, practice, person) => {
+      const email = newEmail();
+      if (!person?.id) return { body: { email, code: '123456' } };
+      await person.ok.post('/account/email/request', { email, currentPassword: PASSWORD });
+      return { body: { email, code: await practice.mailbox.nextCode(email) } };
+    },
+  ],
+  ['DELETE /account/email/correction', GUARDIANS],
+  ['GET /account/sessions', SIGNED_IN],
+  ['DELETE /account/sessions', SIGNED_IN],
+  [
+    'DELETE /account/sessions/:id',
+    FAMILY,
+    on(async ({ guardian }) => (await guardian.ok.get('/account/sessions')).items[0]),
+  ],
+  ['GET /account/export', GUARDIANS],
+  ['POST /devices', SIGNED_IN, body(() => ({ pushToken: randomUUID(), platform: 'web' }))],
+  ['GET /notices', GUARDIANS],
+  [
+    'DELETE /notices/:id',
+    FAMILY,
+    on(async ({ desk, guardian, visit }) => {
+      await desk.ok.post(`/appointments/${visit.id}/cancel`);
+      return (await guardian.ok.get('/notices')).items[0];
+    }),
+  ],
+];
+
+const adminRows = [
+  ['POST /admin/setup', [], body(() => ({ ...newPerson(), setupCode: 'guess' }))],
+  ['POST /admin/clinics', ADMIN, body({ name: 'Hill', timezone: 'America/New_York' })],
+  ['PATCH /admin/clinics/:id', ADMIN, on(world => world.doctor.clinic, { body: { name: 'Vale' } })],
+  ['GET /admin/users', ADMIN, ({ guardian }) => ({ query: { email: guardian.email } })],
+  ['POST /admin/users', ADMIN, body(() => ({ ...newPerson(), role: 'admin' }))],
+  ['PATCH /admin/users/:id', ADMIN, on(world => world.guardian, { body: { active: false } })],
+  ['GET /clinics', SIGNED_IN],
+];
+
+const familyRows = [
+  [
+    'GET /children',
+    [...FAMILY, ...DESKS],
+    ({ guardian }) => ({ query: { guardianId: guardian.id } }),
+  ],
+  [
+    'POST /children',
+    [...FAMILY, ...DESKS],
+    ({ guardian }) => ({ body: { ...newChild, guardianId: guardian.id } }),
+  ],
+  ['GET /children/:id', [...CARERS, ...DESKS], onChild()],
+  ['PATCH /children/:id', FAMILY, onChild({ body: { bloodGroup: 'A+' } })],
+  ['DELETE /children/:id', FAMILY, on(({ guardian }) => guardian.ok.post('/children', newChild))],
+  ['GET /children/:id/chart-openings', FAMILY, onChild()],
+  ['GET /guardians', DESKS, () => ({ query: { q: 'zephyr' } })],
+  ['POST /guardians', DESKS, body({ fullName: 'Walk In' })],
+  ['GET /guardians/:id', DESKS, on(world => world.guardian)],
+  [
+    'PATCH /guardians/:id',
+    DESKS,
+    world => on(() => world.guardian, { body: { email: newEmail() } })(),
+  ],
+  ['GET /patients', DOCTORS, () => ({ query: { q: 'zephyr' } })],
+];
+
+const scheduleRows = [
+  ['GET /doctors', SIGNED_IN],
+  ['GET /doctors/:id/slots', SIGNED_IN, onDoctor({ query: { from: DAY_OFF, to: DAY_OFF } })],
+  ['GET /doctors/:id/days', SIGNED_IN, onDoctor()],
+  ['GET /doctors/:id/availability', SCHEDULERS, onDoctor()],
+  ['PUT /doctors/:id/availability', SCHEDULERS, onDoctor({ body: { blocks: [] } })],
+  ['GET /doctors/:id/blocked-dates', SCHEDULERS, onDoctor()],
+  ['POST /doctors/:id/blocked-dates', SCHEDULERS, onDoctor({ body: { date: DAY_OFF } })],
+  [
+    'DELETE /doctors/:id/blocked-dates/:date',
+    SCHEDULERS,
+    async ({ doctor }) => {
+      await doctor.ok.post(`/doctors/${doctor.id}/blocked-dates`, { date: DAY_OFF });
+      return { params: { id: doctor.id, date: DAY_OFF } };
+    },
+  ],
+];
+
+const withDoctor = ({ child, doctor }, fields) => ({
+  body: { childId: child.id, doctorId: doctor.id, ...fields },
+});
+
+const visitRows = [
+  [
+    'POST /appointments',
+    ['guardian', 'desk'],
+    world => withDoctor(world, { type: 'clinic', startsAt: FREE_SLOT, reason: 'Rash' }),
+  ],
+  [
+    'POST /appointments/unscheduled',
+    WORKERS,
+    async world => {
+      await world.doctorThread();
+      return withDoctor(world, { type: 'remote' });
+    },
+  ],
+  ['GET /appointments', NOT_ADMIN],
+  ['GET /appointments', NOT_ADMIN, ({ child }) => ({ query: { childId: child.id } })],
+  ['GET /appointments/:id', PARTIES, onVisit()],
+  ['GET /appointments/:id/calendar.ics', PARTIES, onVisit()],
+  [
+    'POST /appointments/:id/reschedule',
+    ['guardian', 'desk'],
+    onVisit({ body: { startsAt: FREE_SLOT } }),
+  ],
+  ['POST /appointments/:id/cancel', ['guardian', 'desk'], onVisit()],
+  ['POST /appointments/:id/check-in', ['guardian', 'desk'], onToday('booked')],
+  ['POST /appointments/:id/undo-check-in', ['desk'], onToday('checked_in')],
+  ['POST /appointments/:id/start', ['doctor'], onToday('checked_in')],
+  ['POST /appointments/:id/complete', ['doctor'], on(openCall)],
+  ['POST /appointments/:id/return', ['doctor'], on(openCall)],
+  ['POST /appointments/:id/no-show', ['doctor'], onToday('booked', -30)],
+  ['POST /appointments/:id/call-token', CARERS, on(openCall)],
+  ['GET /queues', DESKS, inQueue()],
+  ['GET /doctors/:id/queue', WORKERS, inQueue()],
+  ['POST /doctors/:id/queue/call-next', ['doctor'], inQueue()],
+  ['POST /doctors/:id/queue/move', ['desk'], inQueue({ toPosition: 2 })],
+  ['POST /doctors/:id/queue/skip', ['desk'], inQueue()],
+  [
+    'call.signal',
+    CARERS,
+    async (world, _practice, person) => {
+      const holder = person === world.doctor ? person : world.guardian;
+      const { token } = await holder.ok.post(
+        `/appointments/${(await openCall(world)).id}/call-token`,
+      );
+      return { body: { token, signal: { kind: 'bye' } } };
+    },
+  ],
+];
+
+const recordRows = [
+  ['POST /files', NOT_ADMIN, body(() => formWith(pdfOf()))],
+  ['GET /files/:fileKey', FAMILY, onFile(() => {})],
+  ['GET /files/:fileKey', CARERS, onFile(ownUpload)],
+  ['GET /files/:fileKey', CARERS, onFile((world, key) => world.doctorThread(key))],
+  ['GET /files/:fileKey', ['guardian', 'desk'], onFile((world, key) => world.deskThread(key))],
+  [
+    'GET /files/:fileKey',
+    CARERS,
+    onFile(({ guardian, child }, photoKey) =>
+      guardian.ok.patch(`/children/${child.id}`, { photoKey }),
+    ),
+  ],
+  ['GET /diagnoses', DOCTORS, () => ({ query: { q: 'otitis' } })],
+  ['GET /children/:id/records', CARERS, on(async world => (await note(world)) && world.child)],
+  [
+    'POST /children/:id/records',
+    ['doctor'],
+    onChild({ body: { kind: 'visit_note', title: 'Note', body: 'Well' } }),
+  ],
+  [
+    'POST /children/:id/records',
+    FAMILY,
+    async world => ({
+      params: { id: world.child.id },
+      body: { kind: 'document', title: 'Lab', fileKey: await world.newFile() },
+    }),
+  ],
+  ['GET /records/:id', CARERS, on(note)],
+  ['DELETE /records/:id', ['doctor'], on(note)],
+  ['DELETE /records/:id', FAMILY, on(world => ownUpload(world))],
+];
+
+const threadRows = (allowed, threadOf, otherSide) => [
+  [
+    'POST /conversations',
+    allowed,
+    world => ({ body: { childId: world.child.id, ...otherSide(world) } }),
+  ],
+  ['GET /conversations', NOT_ADMIN, on(threadOf)],
+  ['GET /conversations/:id', allowed, on(threadOf)],
+  ['GET /conversations/:id/messages', allowed, on(threadOf)],
+  ['POST /conversations/:id/read', allowed, on(threadOf)],
+  [
+    'message.send',
+    allowed,
+    async world => ({ body: { conversationId: (await threadOf(world)).id, body: 'Hello' } }),
+  ],
+];
+
+export const ACCESS_ROWS = [
+  ...accountRows,
+  ...adminRows,
+  ...familyRows,
+  ...scheduleRows,
+  ...visitRows,
+  ...recordRows,
+  ...threadRows(
+    CARERS,
+    world => world.doctorThread(),
+    ({ doctor }) => ({ doctorId: doctor.id }),
+  ),
+  ...threadRows(
+    ['guardian', 'desk'],
+    world => world.deskThread(),
+    ({ desk }) => ({ clinicId: desk.clinicId }),
+  ),
+  ['GET /conversations/unread', NOT_ADMIN],
+  ['GET /conversations/recipients', GUARDIANS],
+];
