@@ -16,6 +16,10 @@ const minutesSinceStart = (visit, now) => (now - new Date(visit.startsAt)) / MIN
 
 export const isToday = (visit, now) => visit.date === todayOf(visit, now);
 
+export const isRoomOpen = ({ status, type }) => status === 'in_consult' && type !== 'clinic';
+
+export const checkInOpensAt = visit => new Date(visit.startsAt) - CHECK_IN_MINUTES * MINUTE;
+
 // A condition gives nothing when it is met, and otherwise the refusal.
 const unless = (isMet, code, message) => (isMet ? null : { code, message });
 
@@ -45,7 +49,7 @@ const onItsDay = (visit, now) =>
 
 const aroundItsStart = (visit, now) =>
   unless(
-    minutesSinceStart(visit, now) >= -CHECK_IN_MINUTES,
+    now >= checkInOpensAt(visit),
     'too_early',
     `Check-in opens ${CHECK_IN_MINUTES} minutes before the visit.`,
   ) ??

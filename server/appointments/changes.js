@@ -24,8 +24,11 @@ export async function recordChange(context, trx, { actor, action, appointment, b
       keys: [['appointments']],
     });
     for (const { doctorId, clinicId, timezone, date } of places) {
-      if (date !== dateIn(timezone, Date.now())) continue;
-      announceQueue(context, { id: doctorId, clinicId, timezone }, guardianId);
+      const today = dateIn(timezone, Date.now());
+      if (date === today) announceQueue(context, { id: doctorId, clinicId, timezone }, guardianId);
+      // The desk's queue screen lists earlier days' unfinished visits.
+      if (date < today)
+        context.sockets.send([toDesk(clinicId)], { type: 'stale', keys: [['queue']] });
     }
   };
 }

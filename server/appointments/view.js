@@ -1,3 +1,4 @@
+import { isRoomOpen } from '../../rules/visit-status.js';
 import { checkParty } from '../access/access.js';
 import { notFound } from '../http/refusal.js';
 
@@ -38,7 +39,7 @@ export const appointmentView = row => ({
   reason: row.reason,
   status: row.status,
   roomName: row.roomName,
-  roomOpen: row.status === 'in_consult' && row.type !== 'clinic',
+  roomOpen: isRoomOpen(row),
   cancelledAt: row.cancelledAt,
   queue: null,
   lateMinutes: 0,

@@ -32,8 +32,9 @@ export async function readDesk(context, clinicId) {
     doctors.map(async doctor => ({ ...(await readQueue(context, doctor)), doctor })),
   );
   return {
-    clinic,
+    clinicName: clinic.name,
     date,
+    timezone: clinic.timezone,
     items: queues.filter(queue => queue.doctor.active || hasVisits(queue)),
     unfinished: (await unfinishedBefore(db, clinicId, date)).map(appointmentView),
   };

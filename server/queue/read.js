@@ -43,6 +43,7 @@ export async function readQueue({ db, online }, { id: doctorId, timezone }) {
   return {
     doctorId,
     date,
+    timezone,
     lateMinutes,
     entries: queue.map((visit, index) => ({
       appointmentId: visit.id,

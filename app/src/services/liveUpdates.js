@@ -1,6 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { setServerTime } from '../utils/clock';
 import { refetch } from './queryCache';
+import { applyQueueFrame } from './queueUpdates';
 import { endSessionOf } from './session';
 import { socket } from './socket';
 
@@ -13,6 +14,7 @@ export function startLiveUpdates(token, queryClient) {
     }),
     socket.on('resync', () => refetch(queryClient)),
     socket.on('stale', ({ keys }) => keys.forEach(key => refetch(queryClient, key))),
+    socket.on('queue.updated', frame => applyQueueFrame(queryClient, frame)),
     socket.on('refused', endSessionOf),
     onlineManager.subscribe(online => (online ? socket.wake() : socket.drop())),
     focusManager.subscribe(focused => focused && socket.wake()),

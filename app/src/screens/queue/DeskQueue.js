@@ -1,5 +1,69 @@
-import { Screen } from '../../components/common';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { formatDate } from '../../../../rules/clinic-time.js';
+import { Button, EmptyState, QueryState, Screen, SearchField } from '../../components/common';
+import { Arrivals } from '../../components/queue/Arrivals';
+import { DoctorColumn } from '../../components/queue/DoctorColumn';
+import { Unfinished } from '../../components/queue/Unfinished';
+import { useDesk } from '../../hooks/queue/useQueues';
 
-export default function DeskQueue() {
-  return <Screen title="Queue" />;
+const COLUMN_WIDTH = 340;
+
+const isIdle = ({ entries, expected }) => entries.length + expected.length === 0;
+
+function Columns({ queues }) {
+  const [width, setWidth] = useState(0);
+  const count = Math.max(1, Math.min(Math.floor(width / COLUMN_WIDTH), Math.max(2, queues.length)));
+  return (
+    <View
+      className="-m-2 flex-row flex-wrap"
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      {[...queues]
+        .sort((one, other) => isIdle(one) - isIdle(other))
+        .map(queue => (
+          <View key={queue.doctorId} className="p-2" style={{ width: `${100 / count}%` }}>
+            <DoctorColumn queue={queue} />
+          </View>
+        ))}
+    </View>
+  );
+}
+
+export default function DeskQueue({ navigation }) {
+  const query = useDesk();
+  const [search, setSearch] = useState('');
+  const desk = query.data;
+  const openBook = () => navigation.navigate('Book');
+
+  return (
+    <Screen
+      wide
+      title="Queue"
+      subtitle={desk && `${desk.clinicName} · ${formatDate(desk.date, 'EEEE, MMMM d')}`}>
+      <QueryState
+        query={query}
+        empty={
+          <EmptyState icon="badge" message="This clinic has no doctors yet. An admin adds them." />
+        }>
+        {({ items, unfinished }) => (
+          <>
+            <View className="flex-row flex-wrap items-center gap-2">
+              <View className="max-w-md shrink grow basis-48">
+                <SearchField label="Find a name" value={search} onChange={setSearch} />
+              </View>
+              <Button label="Walk-in" icon="add" variant="secondary" onPress={openBook} />
+            </View>
+            {search.trim() ? (
+              <Arrivals queues={items} search={search} onBook={openBook} />
+            ) : (
+              <>
+                <Unfinished visits={unfinished} />
+                <Columns queues={items} />
+              </>
+            )}
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
 }

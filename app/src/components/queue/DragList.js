@@ -1,0 +1,37 @@
+// Its libraries are large, so it is loaded only by the desk, on demand.
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import Sortable from 'react-native-sortables';
+import { useOnline } from '../../hooks/useConnection';
+import { Icon } from '../common';
+
+const idOf = entry => entry.appointmentId;
+
+export default function DragList({ entries, renderRow, onDrop }) {
+  const grip = place => (
+    <Sortable.Handle>
+      <View testID="grip" className="-ml-2 min-h-11 flex-row items-center web:cursor-grab">
+        <Icon name="drag-indicator" />
+        {place}
+      </View>
+    </Sortable.Handle>
+  );
+
+  return (
+    <GestureHandlerRootView style={{ flexGrow: 0 }}>
+      <Sortable.Grid
+        data={entries}
+        keyExtractor={idOf}
+        renderItem={({ item, index }) => renderRow(item, index, grip)}
+        customHandle
+        sortEnabled={useOnline()}
+        dragActivationDelay={0}
+        activeItemScale={1.02}
+        enableActiveItemSnap={false}
+        inactiveItemOpacity={1}
+        overDrag="vertical"
+        onDragEnd={({ key, fromIndex, toIndex }) => fromIndex !== toIndex && onDrop(key, toIndex)}
+      />
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,89 @@
+import { useIsFocused } from '@react-navigation/native';
+import { View } from 'react-native';
+import { useFreshness } from '../../hooks/queue/useFreshness';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useNow } from '../../hooks/useNow';
+import { TYPE_LOOKS } from '../../utils/visitLooks';
+import { Icon, Notice, Text } from '../common';
+import { cardWords } from './cardWords';
+import { QueueLine } from './QueueLine';
+
+const IN_QUEUE = { ground: 'bg-brand', text: 'text-on-brand', color: 'on-brand' };
+const LOOKS = {
+  expected: { ground: 'bg-brand-tint', text: 'text-link', color: 'link' },
+  waiting: IN_QUEUE,
+  next: IN_QUEUE,
+  called: { ground: 'bg-good', text: 'text-on-brand', color: 'on-brand' },
+};
+
+function Position({ position }) {
+  return (
+    <View className="items-center">
+      <Text className="font-semibold text-xs text-on-brand">Position</Text>
+      <Text
+        className="font-bold text-[64px] leading-[68px] text-on-brand"
+        maxFontSizeMultiplier={1.3}>
+        {position}
+      </Text>
+    </View>
+  );
+}
+
+// A family's view of a visit that is open today. `query` is where the visit came from, for its age.
+export function QueueCard({ visit, query }) {
+  const { stage, headline, detail } = cardWords(visit, useNow());
+  const { isLive, words: freshness } = useFreshness(query);
+  const { ground, text, color } = LOOKS[stage];
+  const position = LOOKS[stage] === IN_QUEUE ? visit.queue.position : null;
+  const isLate = visit.status === 'booked' && visit.lateMinutes > 0;
+  const lateness = isLate ? `The doctor is running about ${visit.lateMinutes} min late.` : null;
+  const { fullName } = visit.child;
+  const spoken = [fullName, position && `position ${position}`, headline, lateness];
+  useAnnouncement(useIsFocused() && spoken.filter(Boolean).join(', '));
+
+  return (
+    <View role="status" aria-live="polite" aria-label={`Queue for ${fullName}`} className="gap-2">
+      <View className={`gap-4 rounded-2xl p-5 ${ground}`}>
+        <View className="flex-row flex-wrap items-center gap-x-5 gap-y-2">
+          {position ? (
+            <Position position={position} />
+          ) : (
+            <Icon
+              name={stage === 'called' ? TYPE_LOOKS[visit.type].icon : 'schedule'}
+              size={44}
+              color={color}
+            />
+          )}
+          <View className="shrink grow basis-32 gap-0.5">
+            {stage === 'waiting' ? (
+              <Text className={`font-semibold text-xs ${text}`}>Estimated wait</Text>
+            ) : null}
+            <Text className={`font-bold text-2xl ${text}`}>{headline}</Text>
+            {/* The range drifts by the minute, which is not worth interrupting anyone for. */}
+            {detail ? (
+              <Text aria-live="off" className={`text-sm ${text}`}>
+                {detail}
+              </Text>
+            ) : null}
+          </View>
+        </View>
+        {position ? <QueueLine ahead={position - 1} /> : null}
+        {position ? (
+          <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+            <Text className={`text-sm ${text}`}>
+              {position === 1 ? 'Nobody' : position - 1} ahead of you
+            </Text>
+            {isLive ? (
+              <View className="flex-row items-center gap-1.5">
+                <View className="h-2 w-2 rounded-full bg-on-brand" />
+                <Text className={`font-semibold text-sm ${text}`}>{freshness}</Text>
+              </View>
+            ) : null}
+          </View>
+        ) : null}
+      </View>
+      {lateness ? <Notice tone="caution" icon="hourglass-top" message={lateness} /> : null}
+      {isLive ? null : <Notice tone="caution" icon="sync-problem" message={freshness} />}
+    </View>
+  );
+}

@@ -1,0 +1,15 @@
+import { OPEN_STATUSES } from '../../../../rules/visit-status.js';
+import { useVisitActions } from '../../hooks/visits/useVisitActions';
+import { JoinButton } from './JoinButton';
+import { StepButton } from './StepButton';
+
+// The one thing a family does on the day: check in at the clinic, or join the call.
+export function FamilyAction({ visit, pill }) {
+  const isEarly = useVisitActions(visit)['check-in']?.refusal?.code === 'too_early';
+  if (visit.type === 'clinic') {
+    return (
+      <StepButton visit={visit} action="check-in" variant="main" pill={pill} disabled={isEarly} />
+    );
+  }
+  return OPEN_STATUSES.includes(visit.status) ? <JoinButton visit={visit} pill={pill} /> : null;
+}

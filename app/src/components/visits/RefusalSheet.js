@@ -1,0 +1,28 @@
+import { useOpenConversation } from '../../hooks/messages/useOpenConversation';
+import { formatPhone } from '../../utils/phone';
+import { Button, PhoneLink, Sheet, Text } from '../common';
+
+export function RefusalSheet({ visit, refusal, onClose }) {
+  const openConversation = useOpenConversation();
+  const { id: clinicId, phone } = visit.clinic;
+  const isForTheDesk = refusal.code === 'staff_only';
+
+  function messageDesk() {
+    onClose();
+    openConversation({ childId: visit.childId, clinicId });
+  }
+
+  return (
+    <Sheet
+      title={isForTheDesk ? 'Ask the front desk' : 'Not yet'}
+      onClose={onClose}
+      footer={
+        isForTheDesk ? (
+          <Button label="Message the front desk" icon="chat" onPress={messageDesk} />
+        ) : null
+      }>
+      <Text>{phone ? refusal.message.replace(phone, formatPhone(phone)) : refusal.message}</Text>
+      {isForTheDesk ? <PhoneLink phone={phone} /> : null}
+    </Sheet>
+  );
+}

@@ -1,0 +1,72 @@
+import { View } from 'react-native';
+import { ageInWords } from '../../../../rules/age.js';
+import { dateIn } from '../../../../rules/calendar.js';
+import { formatWhen } from '../../../../rules/clinic-time.js';
+import { useSession } from '../../context/SessionContext';
+import { useNow } from '../../hooks/useNow';
+import { STATUS_LOOKS, TYPE_LOOKS } from '../../utils/visitLooks';
+import { Avatar, Card, IconCircle, PhoneLink, StatusPill, Text } from '../common';
+
+const TYPE_HINTS = {
+  remote: 'Audio and text, here in the app',
+  video: 'A video call, here in the app',
+};
+
+function Fact({ icon, title, detail, children }) {
+  return (
+    <View className="flex-row gap-3">
+      <IconCircle name={icon} size={40} />
+      <View className="min-h-10 flex-1 justify-center">
+        <Text variant="strong">{title}</Text>
+        {detail ? <Text variant="quiet">{detail}</Text> : null}
+        {children}
+      </View>
+    </View>
+  );
+}
+
+export function VisitFacts({ visit }) {
+  const { user } = useSession();
+  const now = useNow();
+  const { child, clinic, doctor, guardian, queue, type } = visit;
+  const isFamily = user.role === 'guardian';
+  const place = [clinic.name, clinic.address].filter(Boolean).join(', ');
+
+  return (
+    <Card className="gap-4">
+      <View className="flex-row flex-wrap items-center gap-3 border-b border-line pb-4">
+        <Avatar name={child.fullName} size={40} />
+        <View className="shrink grow basis-28">
+          <Text variant="heading">{child.fullName}</Text>
+          <Text variant="quiet">{ageInWords(child.dateOfBirth, dateIn(clinic.timezone, now))}</Text>
+        </View>
+        <StatusPill {...STATUS_LOOKS[visit.status]} className="self-center" />
+      </View>
+      <Fact
+        icon="schedule"
+        title={formatWhen(visit.startsAt, clinic.timezone, now)}
+        detail={visit.scheduled ? null : 'Without a booking'}
+      />
+      {queue && !isFamily ? (
+        <Fact
+          icon="format-list-numbered"
+          title={`Position ${queue.position}`}
+          detail={queue.position > 1 ? `about ${queue.waitMinutes} min` : null}
+        />
+      ) : null}
+      <Fact
+        icon={TYPE_LOOKS[type].icon}
+        title={TYPE_LOOKS[type].label}
+        detail={TYPE_HINTS[type] ?? place}
+      />
+      <Fact icon="medical-services" title={doctor.fullName} detail={doctor.specialty} />
+      {visit.reason ? <Fact icon="notes" title="Reason" detail={visit.reason} /> : null}
+      {isFamily ? null : (
+        <Fact icon="person" title={guardian.fullName} detail="Guardian">
+          <PhoneLink phone={guardian.phone} />
+          <PhoneLink phone={guardian.secondPhone} />
+        </Fact>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,18 @@
+import { MINUTE } from '../../../../rules/calendar.js';
+import { useSocketStatus } from '../useConnection';
+import { useNow } from '../useNow';
+
+function ageInWords(age) {
+  const minutes = Math.floor(age / MINUTE);
+  if (minutes < 1) return 'under a minute ago';
+  return minutes < 120 ? `${minutes} min ago` : `${Math.floor(minutes / 60)} hours ago`;
+}
+
+// Whether a query's data follows the queue as it moves, and if not, how old it is.
+export function useFreshness({ dataUpdatedAt, isFetching, isError }) {
+  useNow();
+  const age = Date.now() - dataUpdatedAt;
+  const isCatchingUp = isError || (isFetching && age > MINUTE);
+  const isLive = useSocketStatus() === 'ready' && !isCatchingUp;
+  return { isLive, words: isLive ? 'Live' : `Not live. Updated ${ageInWords(age)}` };
+}

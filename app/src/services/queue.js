@@ -1,0 +1,13 @@
+import { api } from './api';
+
+export const DESK_KEY = ['queue', 'desk'];
+
+export const fetchDesk = () => api.get('/queues');
+
+export const fetchQueue = doctorId => api.get(`/doctors/${doctorId}/queue`);
+
+export const callNext = doctorId => api.post(`/doctors/${doctorId}/queue/call-next`);
+
+// Without `toPosition` it is a skip.
+export const moveEntry = (doctorId, entry) =>
+  api.post(`/doctors/${doctorId}/queue/${entry.toPosition ? 'move' : 'skip'}`, entry);
