@@ -40,6 +40,9 @@ export const addressProof = z.object({ email, code });
 
 export const profile = z.object({ fullName, phone: optional(phone), secondPhone: optional(phone) });
 
+// The app's last step for someone who came in by code.
+export const welcome = profile.extend({ newPassword: optional(newPassword) });
+
 export const accountChanges = profile.partial().extend({
   notifications: z
     .object({ messages: toggle, queue: toggle, visits: toggle, reminders: toggle })

@@ -1,6 +1,8 @@
 // The screens that open over the tabs. A visitor is someone who has not signed in.
 // Only parameters whose names end in "Id" reach the address bar and survive a reload.
 
+const signedIn = ['guardian', 'doctor', 'staff', 'admin'];
+
 export const stackScreens = [
   // Signing in
   {
@@ -16,6 +18,18 @@ export const stackScreens = [
     load: () => import('../screens/auth/SignUp'),
   },
   {
+    name: 'CodeSignIn',
+    path: 'code',
+    roles: ['visitor'],
+    load: () => import('../screens/auth/CodeSignIn'),
+  },
+  {
+    name: 'PasswordReset',
+    path: 'reset-password',
+    roles: ['visitor'],
+    load: () => import('../screens/auth/PasswordReset'),
+  },
+  {
     name: 'SetUp',
     path: 'set-up',
     roles: ['visitor'],
@@ -26,8 +40,50 @@ export const stackScreens = [
   {
     name: 'Settings',
     path: 'settings',
-    roles: ['guardian', 'doctor', 'staff', 'admin'],
+    roles: signedIn,
     load: () => import('../screens/settings/Settings'),
+  },
+  {
+    name: 'ContactDetails',
+    path: 'settings/contact',
+    roles: signedIn,
+    load: () => import('../screens/settings/ContactDetails'),
+  },
+  {
+    name: 'EmailAddress',
+    path: 'settings/email',
+    roles: signedIn,
+    load: () => import('../screens/settings/EmailAddress'),
+  },
+  {
+    name: 'Password',
+    path: 'settings/password',
+    roles: signedIn,
+    load: () => import('../screens/settings/Password'),
+  },
+  {
+    name: 'Devices',
+    path: 'settings/devices',
+    roles: signedIn,
+    load: () => import('../screens/settings/Devices'),
+  },
+  {
+    name: 'DeleteAccount',
+    path: 'settings/delete',
+    roles: signedIn,
+    load: () => import('../screens/settings/DeleteAccount'),
+  },
+  {
+    name: 'YourData',
+    path: 'settings/data',
+    roles: ['guardian'],
+    load: () => import('../screens/settings/YourData'),
+  },
+  {
+    name: 'ChartOpenings',
+    path: 'settings/data/:childId',
+    roles: ['guardian'],
+    load: () => import('../screens/settings/ChartOpenings'),
   },
   {
     name: 'ChildProfile',

@@ -1,4 +1,7 @@
 import { api } from './api';
+import { signOut } from './auth';
+import { currentToken } from './session';
+import { socket } from './socket';
 
 export const changeAccount = (changes, options) => api.patch('/account', changes, options);
 
@@ -18,7 +21,15 @@ export const signOutDevice = ({ id }) => api.delete(`/account/sessions/${id}`);
 
 export const signOutOtherDevices = () => api.delete('/account/sessions');
 
-export const deleteAccount = () => api.delete('/account');
+// The server would close the socket ahead of its reply, which reads as a session that ran out.
+export async function deleteAccount() {
+  socket.close();
+  await api.delete('/account').catch(error => {
+    if (currentToken()) socket.connect(currentToken());
+    throw error;
+  });
+  await signOut();
+}
 
 export const familyZip = {
   path: '/account/export',

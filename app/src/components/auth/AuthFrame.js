@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 import { IconCircle, Screen, Text } from '../common';
 
-export function AuthFrame({ title, subtitle, children }) {
+export function AuthFrame({ icon = 'child-care', title, subtitle, children }) {
   return (
     <Screen className="max-w-md justify-center py-8">
       <View className="mb-3 items-center gap-2">
-        <IconCircle name="child-care" size={72} />
+        <IconCircle name={icon} size={72} />
         <Text variant="display" role="heading" aria-level={1} className="mt-2 text-center">
           {title}
         </Text>

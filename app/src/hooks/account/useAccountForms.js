@@ -2,6 +2,7 @@ import * as schemas from '../../../../rules/schemas/accounts.js';
 import { useSession } from '../../context/SessionContext';
 import * as account from '../../services/account';
 import { formatPhone } from '../../utils/phone';
+import { toast } from '../../utils/toast';
 import { useAction } from '../useAction';
 import { useSchemaForm } from '../useSchemaForm';
 
@@ -69,3 +70,9 @@ export function useNotification(kind) {
   const { run, busy, input } = useAction(save, useNewAccount());
   return { value: busy ? input : (user.notifications?.[kind] ?? true), onChange: run };
 }
+
+export const useDeleteAccount = () =>
+  useAction(account.deleteAccount, {
+    onSuccess: () => toast('Your account is deleted.'),
+    onError: null,
+  });

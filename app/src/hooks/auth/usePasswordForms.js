@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import * as schemas from '../../../../rules/schemas/accounts.js';
 import { useSession } from '../../context/SessionContext';
 import { unreachable } from '../../services/ApiError';
@@ -15,12 +16,14 @@ export function useSignInForm() {
 }
 
 export function useSignUpForm() {
-  return useSchemaForm({
+  const [addressIsTaken, setAddressIsTaken] = useState(false);
+  const form = useSchemaForm({
     schema: schemas.signUp,
     defaultValues: { fullName: '', email: '', phone: '', password: '' },
     send: auth.signUp,
-    fieldOfCode: { email_taken: 'email' },
     onSuccess: useSession().signIn,
+    onError: error => setAddressIsTaken(error.code === 'email_taken'),
     whenOffline: unreachable,
   });
+  return { ...form, addressIsTaken };
 }

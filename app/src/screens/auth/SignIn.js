@@ -1,12 +1,26 @@
 import { AuthFrame } from '../../components/auth/AuthFrame';
 import { AuthSwitch } from '../../components/auth/AuthSwitch';
-import { Button, ErrorNotice, TextField } from '../../components/common';
+import { Button, ErrorNotice, Notice, TextField } from '../../components/common';
+import { usePractice } from '../../hooks/account/usePractice';
 import { useSignInForm } from '../../hooks/auth/usePasswordForms';
 
 export default function SignIn({ navigation }) {
-  const { control, submit, busy, error, setFocus } = useSignInForm();
+  const { control, submit, busy, error, setFocus, getValues } = useSignInForm();
+  const { signInByCode, needsFirstAdmin } = usePractice();
+  const open = screen => () => navigation.navigate(screen, { email: getValues('email') });
+
   return (
     <AuthFrame title="Sign in" subtitle="Your child's clinic, wherever you are.">
+      {needsFirstAdmin ? (
+        <Notice message="This practice has no admin yet.">
+          <Button
+            variant="link"
+            label="Set up the practice"
+            onPress={() => navigation.navigate('SetUp')}
+            className="-ml-2 self-start"
+          />
+        </Notice>
+      ) : null}
       <TextField
         control={control}
         name="email"
@@ -23,8 +37,24 @@ export default function SignIn({ navigation }) {
         enterKeyHint="go"
         onSubmitEditing={submit}
       />
+      {signInByCode ? (
+        <Button
+          variant="link"
+          label="Forgot password?"
+          onPress={open('PasswordReset')}
+          className="-my-3 -mr-2 self-end"
+        />
+      ) : null}
       <ErrorNotice error={error} />
       <Button label="Sign in" busy={busy} onPress={submit} className="mt-2" />
+      {signInByCode ? (
+        <Button
+          variant="secondary"
+          icon="mail"
+          label="E-mail me a code"
+          onPress={open('CodeSignIn')}
+        />
+      ) : null}
       <AuthSwitch
         question="New here?"
         label="Sign up"

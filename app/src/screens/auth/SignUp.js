@@ -1,10 +1,13 @@
 import { AuthFrame } from '../../components/auth/AuthFrame';
 import { AuthSwitch } from '../../components/auth/AuthSwitch';
-import { Button, ErrorNotice, TextField } from '../../components/common';
+import { NewPasswordField } from '../../components/auth/NewPasswordField';
+import { Button, ErrorNotice, Notice, TextField } from '../../components/common';
+import { usePractice } from '../../hooks/account/usePractice';
 import { useSignUpForm } from '../../hooks/auth/usePasswordForms';
 
 export default function SignUp({ navigation }) {
-  const { control, submit, busy, error, setFocus } = useSignUpForm();
+  const { control, submit, busy, error, setFocus, getValues, addressIsTaken } = useSignUpForm();
+  const { signInByCode } = usePractice();
   const thenFocus = name => ({ enterKeyHint: 'next', onSubmitEditing: () => setFocus(name) });
   return (
     <AuthFrame title="Sign up" subtitle="An account for a parent or carer.">
@@ -23,6 +26,16 @@ export default function SignUp({ navigation }) {
         kind="email"
         {...thenFocus('phone')}
       />
+      {signInByCode && addressIsTaken ? (
+        <Notice message="The front desk may have registered you already.">
+          <Button
+            variant="link"
+            label="Open that account with a code"
+            onPress={() => navigation.navigate('CodeSignIn', { email: getValues('email') })}
+            className="-ml-2 self-start"
+          />
+        </Notice>
+      ) : null}
       <TextField
         control={control}
         name="phone"
@@ -31,13 +44,10 @@ export default function SignUp({ navigation }) {
         kind="phone"
         {...thenFocus('password')}
       />
-      <TextField
+      <NewPasswordField
         control={control}
         name="password"
         label="Password"
-        hint="At least 8 characters."
-        kind="newPassword"
-        enterKeyHint="go"
         onSubmitEditing={submit}
       />
       <ErrorNotice error={error} />

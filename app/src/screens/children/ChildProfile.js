@@ -1,5 +1,51 @@
-import { Screen } from '../../components/common';
+import { ChildFields } from '../../components/children/ChildFields';
+import { DeleteChildButton } from '../../components/children/DeleteChildButton';
+import { Button, Card, ErrorNotice, QueryState, Screen } from '../../components/common';
+import { usableData } from '../../components/common/QueryState';
+import { useChildForm } from '../../hooks/children/useChildForm';
+import { useChild } from '../../hooks/children/useChildren';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { toast } from '../../utils/toast';
 
-export default function ChildProfile() {
-  return <Screen title="Child profile" />;
+function ProfileForm({ child, navigation }) {
+  const { control, submit, busy, error, formState } = useChildForm({
+    child,
+    onSuccess: saved => leave(`${saved.fullName} is ${child ? 'saved' : 'added'}.`),
+  });
+  const allowLeaving = useLeaveGuard(formState.isDirty);
+
+  function leave(message) {
+    allowLeaving();
+    navigation.goBack();
+    toast(message);
+  }
+
+  const footer = (
+    <>
+      <ErrorNotice error={error} />
+      <Button label="Save" busy={busy} onPress={submit} />
+    </>
+  );
+  return (
+    <Screen title={child?.fullName ?? 'Add a child'} footer={footer}>
+      <Card>
+        <ChildFields control={control} />
+      </Card>
+      {child ? (
+        <DeleteChildButton child={child} onDeleted={() => leave(`${child.fullName} is deleted.`)} />
+      ) : null}
+    </Screen>
+  );
+}
+
+export default function ChildProfile({ route, navigation }) {
+  const { childId } = route.params;
+  const query = useChild(childId);
+  const child = usableData(query);
+  if (child || !childId) return <ProfileForm key={childId} child={child} navigation={navigation} />;
+  return (
+    <Screen title="Child profile">
+      <QueryState query={query} />
+    </Screen>
+  );
 }

@@ -1,12 +1,50 @@
+import { AddressPrompt } from '../../components/account/AddressPrompt';
 import { ListRow, RowGroup, Screen } from '../../components/common';
+import { AppearanceChoice } from '../../components/settings/AppearanceChoice';
+import { NotificationRows } from '../../components/settings/NotificationRows';
+import { ProfileCard } from '../../components/settings/ProfileCard';
+import { SignOutRow } from '../../components/settings/SignOutRow';
 import { useSession } from '../../context/SessionContext';
+import { formatPhone } from '../../utils/phone';
 
-export default function Settings() {
-  const { user, signOut } = useSession();
+export default function Settings({ navigation }) {
+  const { user } = useSession();
+  const open = screen => () => navigation.navigate(screen);
+  const phones = [user.phone, user.secondPhone].filter(Boolean).map(formatPhone);
+
   return (
-    <Screen title="Settings" subtitle={user.fullName}>
+    <Screen title="Settings">
+      <ProfileCard />
+      <AddressPrompt />
+      <RowGroup title="Account">
+        <ListRow
+          icon="person"
+          title="Name and phone"
+          subtitle={phones.join('\n') || 'No phone number yet'}
+          onPress={open('ContactDetails')}
+        />
+        <ListRow icon="mail" title="E-mail address" onPress={open('EmailAddress')} />
+        <ListRow
+          icon="lock"
+          title="Password"
+          subtitle={user.hasPassword === false ? 'Not set: you sign in by code' : null}
+          onPress={open('Password')}
+        />
+        <ListRow icon="devices" title="Signed-in devices" onPress={open('Devices')} />
+        {user.role === 'guardian' ? (
+          <ListRow
+            icon="privacy-tip"
+            title="Your data"
+            subtitle="Who sees it, and a copy to keep"
+            onPress={open('YourData')}
+          />
+        ) : null}
+      </RowGroup>
+      <NotificationRows />
+      <AppearanceChoice />
       <RowGroup>
-        <ListRow icon="logout" tone="bad" title="Sign out" onPress={signOut} />
+        <SignOutRow />
+        <ListRow icon="delete" tone="bad" title="Delete account" onPress={open('DeleteAccount')} />
       </RowGroup>
     </Screen>
   );

@@ -1,0 +1,24 @@
+import { TextField } from '../common';
+
+export function ContactFields({ control, setFocus }) {
+  return (
+    <>
+      <TextField
+        control={control}
+        name="fullName"
+        label="Your name"
+        kind="name"
+        autoComplete="name"
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus('phone')}
+      />
+      <TextField
+        control={control}
+        name="phone"
+        label="Phone (optional)"
+        hint="So that the clinic can reach you about a visit."
+        kind="phone"
+      />
+    </>
+  );
+}

@@ -1,0 +1,26 @@
+import { useState } from 'react';
+import { useSession } from '../../context/SessionContext';
+import { CodeEntryStep } from './CodeEntryStep';
+import { CodeRequestStep } from './CodeRequestStep';
+import { WelcomeStep } from './WelcomeStep';
+
+// The address, then its code, then a welcome for whoever proves that address for the first time.
+export function CodeSteps({ title, typedEmail = '', resetsPassword }) {
+  const { signIn } = useSession();
+  const [{ email, sent }, setAddress] = useState({ email: typedEmail, sent: false });
+  const [firstEntry, setFirstEntry] = useState(null);
+
+  if (firstEntry) return <WelcomeStep entry={firstEntry} />;
+  if (!sent) {
+    const onSent = address => setAddress({ email: address, sent: true });
+    return <CodeRequestStep title={title} email={email} onSent={onSent} />;
+  }
+  return (
+    <CodeEntryStep
+      email={email}
+      resetsPassword={resetsPassword}
+      onEntered={entry => (entry.arrival === 'known' ? signIn(entry) : setFirstEntry(entry))}
+      onBack={() => setAddress({ email, sent: false })}
+    />
+  );
+}

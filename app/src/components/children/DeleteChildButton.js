@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDeleteChild } from '../../hooks/children/useChildForm';
+import { toast } from '../../utils/toast';
+import { Button, confirm } from '../common';
+
+export function DeleteChildButton({ child, onDeleted }) {
+  const navigation = useNavigation();
+  const seeVisits = {
+    label: 'See visits',
+    onPress: () => navigation.popTo('Tabs', { screen: 'Appointments' }),
+  };
+  const { run, busy } = useDeleteChild(child.id, {
+    onSuccess: onDeleted,
+    onError: ({ code, message }) =>
+      toast(message, { tone: 'bad', action: code === 'has_appointments' ? seeVisits : undefined }),
+  });
+
+  async function ask() {
+    const isSure = await confirm({
+      title: `Delete ${child.fullName}?`,
+      message:
+        'The profile, records and messages leave the app, and this cannot be undone. The clinic keeps the medical history as its policy requires.',
+      confirmLabel: 'Delete profile',
+      cancelLabel: 'Keep it',
+      danger: true,
+    });
+    if (isSure) run();
+  }
+
+  return <Button variant="danger" icon="delete" label="Delete child" busy={busy} onPress={ask} />;
+}

@@ -1,0 +1,40 @@
+import { useSession } from '../../context/SessionContext';
+import { useAddressCodeRequest, useNewAddressForm } from '../../hooks/account/useAccountForms';
+import { Button, Card, ErrorNotice, StatusPill, Text, TextField } from '../common';
+import { CurrentPasswordField } from './CurrentPasswordField';
+
+export function CurrentAddressCard({ canConfirm, onSent }) {
+  const { email, emailProven } = useSession().user;
+  const { run, busy } = useAddressCodeRequest(onSent);
+  const status = emailProven
+    ? { label: 'Confirmed', tone: 'good', icon: 'verified' }
+    : { label: 'Not confirmed', tone: 'caution' };
+
+  return (
+    <Card title="Your address" action={<StatusPill {...status} />}>
+      <Text>{email}</Text>
+      {canConfirm && !emailProven ? (
+        <Button label="Confirm it by code" busy={busy} onPress={() => run({ email })} />
+      ) : null}
+    </Card>
+  );
+}
+
+export function NewAddressCard({ onSent }) {
+  const { control, submit, busy, error } = useNewAddressForm(onSent);
+  return (
+    <Card title="Change it" className="gap-4">
+      <TextField
+        control={control}
+        name="email"
+        label="New e-mail"
+        hint="Nothing changes until you enter the code that we send there."
+        kind="email"
+        onSubmitEditing={submit}
+      />
+      <CurrentPasswordField control={control} enterKeyHint="send" onSubmitEditing={submit} />
+      <ErrorNotice error={error} />
+      <Button variant="secondary" label="Send code" busy={busy} onPress={submit} />
+    </Card>
+  );
+}

@@ -1,0 +1,32 @@
+import { useAddressCodeRequest, useAddressProofForm } from '../../hooks/account/useAccountForms';
+import { toast } from '../../utils/toast';
+import { CodeField } from '../auth/CodeField';
+import { Button, Card, ErrorNotice, Screen, Text } from '../common';
+
+// `request` is what asked for the code, and can ask again.
+export function AddressCodeStep({ request, onConfirmed, onBack }) {
+  const form = useAddressProofForm(request.email, onConfirmed);
+  const anotherCode = useAddressCodeRequest(() => {
+    form.resetField('code');
+    toast('A new code is on its way. Use the newest one.');
+  });
+
+  return (
+    <Screen
+      title="Enter your code"
+      onBack={onBack}
+      footer={<Button label="Confirm address" busy={form.busy} onPress={form.submit} />}>
+      <Card className="gap-4">
+        <Text>We sent it to {request.email}.</Text>
+        <CodeField control={form.control} name="code" onSubmitEditing={form.submit} />
+      </Card>
+      <ErrorNotice error={form.error} />
+      <Button
+        variant="link"
+        label="Send a new code"
+        busy={anotherCode.busy}
+        onPress={() => anotherCode.run(request)}
+      />
+    </Screen>
+  );
+}

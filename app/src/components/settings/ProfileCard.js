@@ -1,0 +1,19 @@
+import { View } from 'react-native';
+import { useSession } from '../../context/SessionContext';
+import { Avatar, Card, StatusPill, Text } from '../common';
+
+export function ProfileCard() {
+  const { user } = useSession();
+  return (
+    <Card className="flex-row items-center gap-4">
+      <Avatar name={user.fullName} size={64} />
+      <View className="flex-1 gap-0.5">
+        <Text variant="title">{user.fullName}</Text>
+        <Text variant="quiet">{user.email}</Text>
+        {user.emailProven ? (
+          <StatusPill label="Confirmed" tone="good" icon="verified" className="mt-1" />
+        ) : null}
+      </View>
+    </Card>
+  );
+}

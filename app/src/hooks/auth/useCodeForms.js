@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import * as schemas from '../../../../rules/schemas/accounts.js';
+import { useSession } from '../../context/SessionContext';
+import { changeAccount, changePassword } from '../../services/account';
+import { authHeaders } from '../../services/api';
+import { unreachable } from '../../services/ApiError';
+import * as auth from '../../services/auth';
+import { contactValuesOf } from '../account/useAccountForms';
+import { useAction } from '../useAction';
+import { useSchemaForm } from '../useSchemaForm';
+
+export const useCodeRequestForm = (email, onSent) =>
+  useSchemaForm({
+    schema: schemas.codeRequest,
+    defaultValues: { email },
+    send: auth.requestCode,
+    onSuccess: (_reply, request) => onSent(request.email),
+    whenOffline: unreachable,
+  });
+
+export const useAnotherCode = onSuccess =>
+  useAction(auth.requestCode, { onSuccess, whenOffline: unreachable });
+
+export function useCodeForm({ email, resetsPassword, onSuccess }) {
+  const [needsBirthDate, setNeedsBirthDate] = useState(false);
+  const form = useSchemaForm({
+    schema: resetsPassword ? schemas.passwordReset : schemas.codeSignIn,
+    defaultValues: { email, code: '', childDateOfBirth: '', newPassword: '' },
+    send: resetsPassword ? auth.resetPassword : auth.signInByCode,
+    onSuccess,
+    onError: error => error.code === 'needs_birth_date' && setNeedsBirthDate(true),
+    whenOffline: unreachable,
+  });
+  return { ...form, needsBirthDate };
+}
+
+// Runs before the session starts, so it brings its own token.
+export function useWelcomeForm({ token, user, arrival }) {
+  const options = { headers: authHeaders(token) };
+  const contact = contactValuesOf(user);
+  return useSchemaForm({
+    schema: schemas.welcome,
+    defaultValues: { ...contact, ...(arrival === 'new' && { fullName: '' }), newPassword: '' },
+    async send({ newPassword, ...details }) {
+      const changed = await changeAccount(details, options);
+      const setsPassword = newPassword && !changed.hasPassword;
+      return {
+        token,
+        user: setsPassword ? await changePassword({ newPassword }, options) : changed,
+      };
+    },
+    onSuccess: useSession().signIn,
+    whenOffline: unreachable,
+  });
+}

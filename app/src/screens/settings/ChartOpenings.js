@@ -1,0 +1,28 @@
+import { formatWhen } from '../../../../rules/clinic-time.js';
+import { Avatar, EmptyState, ListRow, PagedList, Screen } from '../../components/common';
+import { useChartOpenings, useChild } from '../../hooks/children/useChildren';
+import { useNow } from '../../hooks/useNow';
+
+export default function ChartOpenings({ route }) {
+  const { childId } = route.params;
+  const child = useChild(childId).data;
+  const openings = useChartOpenings(childId);
+  const now = useNow();
+
+  return (
+    <Screen title="Who opened the chart" subtitle={child?.fullName} scroll={false}>
+      <PagedList
+        query={openings}
+        empty={<EmptyState icon="visibility-off" message="No doctor has opened this chart yet." />}
+        renderItem={({ doctor, openedAt, timezone }) => (
+          <ListRow
+            left={<Avatar name={doctor.fullName} />}
+            title={doctor.fullName}
+            subtitle={formatWhen(openedAt, timezone, now)}
+            className="rounded-2xl bg-card"
+          />
+        )}
+      />
+    </Screen>
+  );
+}

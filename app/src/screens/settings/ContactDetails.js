@@ -1,0 +1,33 @@
+import { ContactFields } from '../../components/account/ContactFields';
+import { Button, Card, ErrorNotice, Screen, TextField } from '../../components/common';
+import { useContactForm } from '../../hooks/account/useAccountForms';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { toast } from '../../utils/toast';
+
+export default function ContactDetails({ navigation }) {
+  const { control, setFocus, submit, busy, error, formState } = useContactForm(() => {
+    allowLeaving();
+    navigation.goBack();
+    toast('Your details are saved.');
+  });
+  const allowLeaving = useLeaveGuard(formState.isDirty);
+
+  return (
+    <Screen title="Name and phone" footer={<Button label="Save" busy={busy} onPress={submit} />}>
+      <Card className="gap-4">
+        <ContactFields control={control} setFocus={setFocus} />
+        <TextField
+          control={control}
+          name="secondPhone"
+          label="Second phone (optional)"
+          hint="A number to try when you do not answer."
+          kind="phone"
+          autoComplete="off"
+          enterKeyHint="done"
+          onSubmitEditing={submit}
+        />
+      </Card>
+      <ErrorNotice error={error} />
+    </Screen>
+  );
+}

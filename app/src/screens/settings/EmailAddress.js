@@ -1,0 +1,32 @@
+import { useState } from 'react';
+import { Notice, Screen } from '../../components/common';
+import { CurrentAddressCard, NewAddressCard } from '../../components/settings/AddressCards';
+import { AddressCodeStep } from '../../components/settings/AddressCodeStep';
+import { usePractice } from '../../hooks/account/usePractice';
+import { toast } from '../../utils/toast';
+
+export default function EmailAddress({ navigation }) {
+  const sendsMail = usePractice().signInByCode !== false;
+  const [request, setRequest] = useState(null);
+
+  function finish() {
+    navigation.goBack();
+    toast('Your address is confirmed.');
+  }
+
+  if (request) {
+    return (
+      <AddressCodeStep request={request} onConfirmed={finish} onBack={() => setRequest(null)} />
+    );
+  }
+  return (
+    <Screen title="E-mail address">
+      <CurrentAddressCard canConfirm={sendsMail} onSent={setRequest} />
+      {sendsMail ? (
+        <NewAddressCard onSent={setRequest} />
+      ) : (
+        <Notice message="This practice sends no e-mail, so an address cannot be changed here. Ask your clinic." />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import { NewPasswordField } from '../../components/auth/NewPasswordField';
+import { Button, Card, ErrorNotice, Screen, Text } from '../../components/common';
+import { CurrentPasswordField } from '../../components/settings/CurrentPasswordField';
+import { usePasswordForm } from '../../hooks/account/useAccountForms';
+import { usePractice } from '../../hooks/account/usePractice';
+import { toast } from '../../utils/toast';
+
+export default function Password({ navigation }) {
+  const { signInByCode } = usePractice();
+  const { control, setFocus, submit, busy, error } = usePasswordForm(() => {
+    navigation.goBack();
+    toast('Your new password is saved.');
+  });
+
+  return (
+    <Screen title="Password" footer={<Button label="Save password" busy={busy} onPress={submit} />}>
+      <Card className="gap-4">
+        <CurrentPasswordField
+          control={control}
+          hint={signInByCode ? 'Forgotten it? Sign out, then choose "Forgot password?".' : null}
+          enterKeyHint="next"
+          onSubmitEditing={() => setFocus('newPassword')}
+        />
+        <NewPasswordField control={control} onSubmitEditing={submit} />
+      </Card>
+      <ErrorNotice error={error} />
+      <Text variant="quiet" className="px-1">
+        Saving signs out your other devices.
+      </Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import { ChildAvatar } from '../../components/children/ChildAvatar';
+import { Card, ListRow, QueryState, RowGroup, Screen, Text } from '../../components/common';
+import { DownloadButton } from '../../components/settings/DownloadButton';
+import { useChildren } from '../../hooks/children/useChildren';
+
+const VIEWERS = [
+  {
+    icon: 'medical-services',
+    title: "Your child's doctors",
+    subtitle:
+      'A doctor sees the profile and your contact details once you book or write, and the records once you book. Each sees only their own conversation.',
+  },
+  {
+    icon: 'support-agent',
+    title: 'The front desk',
+    subtitle:
+      'Names, birth dates, your contact details, visits with their reason, and what you write to the desk. Never records, or what you write to a doctor.',
+  },
+  {
+    icon: 'admin-panel-settings',
+    title: 'Admins and other families',
+    subtitle:
+      'Nothing about your children. In a queue, other families see only how many are ahead.',
+  },
+];
+
+export default function YourData({ navigation }) {
+  const children = useChildren();
+  return (
+    <Screen title="Your data">
+      <Card title="A copy to keep">
+        <Text variant="quiet">
+          One zip file with your details and each child's profile, visits, records, messages and
+          files.
+        </Text>
+        <DownloadButton />
+      </Card>
+      <QueryState query={children}>
+        {all =>
+          all.length === 0 ? null : (
+            <RowGroup title="Who opened the chart">
+              {all.map(child => (
+                <ListRow
+                  key={child.id}
+                  left={<ChildAvatar child={child} size={36} />}
+                  title={child.fullName}
+                  onPress={() => navigation.navigate('ChartOpenings', { childId: child.id })}
+                />
+              ))}
+            </RowGroup>
+          )
+        }
+      </QueryState>
+      <RowGroup title="Who can see what">
+        {VIEWERS.map(viewer => (
+          <ListRow key={viewer.title} className="items-start" {...viewer} />
+        ))}
+      </RowGroup>
+    </Screen>
+  );
+}
