@@ -1,10 +1,7 @@
 import { PASSWORD } from '../server/testing/people.js';
 import { DESK, expect, expectAccessible, snap, test } from './support/index.js';
+import { button, field, tab, title } from './support/locators.js';
 
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const tab = (page, name) => page.getByRole('tab', { name });
-const title = (page, name) => page.getByRole('heading', { name, level: 1 });
 const stored = (page, area) => page.evaluate(name => Object.keys(window[name]), area);
 
 async function signIn(page, email, password = PASSWORD) {

@@ -1,0 +1,160 @@
+import { PASSWORD } from '../server/testing/people.js';
+import { expect, expectAccessible, snap, test as testWithoutMail } from './support/index.js';
+import { button, field, row, tab, title } from './support/locators.js';
+import { testWithMail as test } from './support/with-mail.js';
+
+const proven = { emailProvenAt: new Date() };
+const otherThan = code => (code === '111111' ? '222222' : '111111');
+const signInStatus = async (practice, email, password) =>
+  (await practice.stranger.post('/auth/login', { email, password })).status;
+
+async function askForCode(page, email, way = 'E-mail me a code') {
+  await field(page, 'E-mail').fill(email);
+  await button(page, way).click();
+  await button(page, 'Send code').click();
+  await expect(title(page, 'Enter your code')).toBeVisible();
+}
+
+testWithoutMail('with no mail set up, no code is offered', async ({ openAs }) => {
+  const page = await openAs(null);
+  await Promise.all([page.waitForResponse('**/practice'), page.reload()]);
+  await expect(page.getByText('Set up the practice')).toBeVisible();
+  await expect(page.getByRole('button', { name: /code|Forgot/ })).toHaveCount(0);
+});
+
+test('a newcomer signs in by code, after a slip, and gives a name', async ({
+  openAs,
+  practice,
+  mailbox,
+}) => {
+  await practice.addAdmin();
+  const page = await openAs(null);
+  await expect(button(page, 'Forgot password?')).toBeVisible();
+  await expectAccessible(page);
+  await snap(page, 'sign-in-with-codes');
+  await askForCode(page, ' Wulan@Example.org');
+  const code = await mailbox.nextCode('wulan@example.org');
+  await page.keyboard.type(otherThan(code));
+  await button(page, 'Sign in').click();
+  await expect(field(page, 'Code')).toHaveAccessibleDescription(/wrong or has run out/);
+  await expectAccessible(page);
+  await snap(page, 'code-wrong');
+
+  await field(page, 'Code').focus();
+  await page.keyboard.insertText(`${code.slice(0, 3)} ${code.slice(3)}`);
+  await expect(field(page, 'Code')).toHaveValue(code);
+  await button(page, 'Sign in').click();
+  await expect(title(page, 'Welcome')).toBeVisible();
+  await field(page, 'Your name').fill('Wulan');
+  await expectAccessible(page);
+  await button(page, 'Continue').click();
+  await button(page, 'Settings').click();
+  await expect(page.getByRole('main').getByText('Wulan', { exact: true })).toBeVisible();
+  await expect(row(page, /^Password/)).toContainText('you sign in by code');
+});
+
+test('a family that the desk registered takes its account over', async ({
+  openAs,
+  practice,
+  mailbox,
+}) => {
+  const { email } = await practice.addFamily({ passwordHash: null });
+  const page = await openAs(null, { path: '/app/sign-up', colorScheme: 'dark' });
+  await field(page, 'Your name').fill('Pat');
+  await field(page, 'E-mail').fill(email);
+  await field(page, 'Password').fill(PASSWORD);
+  await button(page, 'Create account').click();
+  await button(page, 'Open that account with a code').click();
+  await expect(title(page, 'Sign in by code')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Send code').click();
+  await field(page, 'Code').fill(await mailbox.nextCode(email));
+  await button(page, 'Sign in').click();
+
+  const birthDate = page.getByLabel("Child's date of birth");
+  await birthDate.fill('2020-05-04');
+  await snap(page, 'code-birth-date-dark');
+  await button(page, 'Sign in').click();
+  await expect(birthDate).toHaveAccessibleDescription(/does not match/);
+  await expectAccessible(page);
+  await birthDate.fill('2020-04-05');
+  await button(page, 'Sign in').click();
+
+  await expect(title(page, 'Welcome')).toBeVisible();
+  await field(page, 'New password (optional)').fill('our own password');
+  await snap(page, 'welcome-dark');
+  await button(page, 'Continue').click();
+  await expect(tab(page, 'Home')).toBeVisible();
+  await page.goto('/app/settings/data');
+  await expect(row(page, 'Mia Rivera')).toBeVisible();
+  expect(await signInStatus(practice, email, 'our own password')).toBe(200);
+});
+
+test('a forgotten password is reset with a second code', async ({ openAs, practice, mailbox }) => {
+  const family = await practice.addFamily(proven);
+  const [lostPhone, page] = [await openAs(family), await openAs(null)];
+  await askForCode(page, family.email, 'Forgot password?');
+  await mailbox.nextCode(family.email);
+  await button(page, 'Send a new code').click();
+  await expect(page.getByText('A new code is on its way')).toBeVisible();
+  await field(page, 'Code').fill(await mailbox.nextCode(family.email));
+  await field(page, 'New password').fill('a fresh start');
+  await expectAccessible(page);
+  await snap(page, 'reset');
+  await button(page, 'Save and sign in').click();
+  await expect(tab(page, 'Home')).toBeVisible();
+  await expect(title(lostPhone, 'Sign in')).toBeVisible();
+  expect(await signInStatus(practice, family.email, 'a fresh start')).toBe(200);
+});
+
+test('the prompt proves an address, and a wrong code signs nobody out', async ({
+  openAs,
+  practice,
+  mailbox,
+}) => {
+  const family = await practice.addFamily();
+  const page = await openAs(family, { path: '/app/settings' });
+  await row(page, 'Confirm your e-mail').click();
+  await expect(button(page, 'Confirm it by code')).toBeVisible();
+  await expectAccessible(page);
+  await snap(page, 'email-address');
+  await button(page, 'Confirm it by code').click();
+  const code = await mailbox.nextCode(family.email);
+  await field(page, 'Code').fill(otherThan(code));
+  await button(page, 'Confirm address').click();
+  await expect(field(page, 'Code')).toHaveAttribute('aria-invalid', 'true');
+  await expectAccessible(page);
+  await field(page, 'Code').fill(code);
+  await button(page, 'Confirm address').click();
+  await expect(title(page, 'Settings')).toBeVisible();
+  await expect(row(page, 'Confirm your e-mail')).toBeHidden();
+  expect(await signInStatus(practice, family.email, PASSWORD)).toBe(200);
+});
+
+test('an address is changed by a code sent to the new one', async ({
+  openAs,
+  practice,
+  mailbox,
+}) => {
+  const page = await openAs(await practice.addFamily(proven), { path: '/app/settings' });
+  await row(page, 'E-mail address').click();
+  await field(page, 'New e-mail').fill('new@example.org');
+  await field(page, 'Current password').fill(PASSWORD);
+  await button(page, 'Send code').click();
+  await field(page, 'Code').fill(await mailbox.nextCode('new@example.org'));
+  await button(page, 'Confirm address').click();
+  await expect(title(page, 'Settings')).toBeVisible();
+  await expect(page.getByText('new@example.org')).toBeVisible();
+});
+
+test("the desk's correction of an address is shown to the family", async ({ openAs, practice }) => {
+  const [desk, family] = [await practice.addDesk(), await practice.addFamily()];
+  const page = await openAs(family, { path: '/app/settings' });
+  await expect(title(page, 'Settings')).toBeVisible();
+  await desk.ok.patch(`/guardians/${family.id}`, { email: 'right@example.org' });
+  await expect(page.getByText(`from ${family.email} to right@example.org`).last()).toBeVisible();
+  await expectAccessible(page);
+  await snap(page, 'correction');
+  await button(page, 'Got it').click();
+  await expect(button(page, 'Got it')).toBeHidden();
+});
