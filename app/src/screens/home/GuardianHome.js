@@ -1,5 +1,49 @@
-import { Screen } from '../../components/common';
+import { AddressPrompt } from '../../components/account/AddressPrompt';
+import { Button, EmptyState, QueryState, Screen } from '../../components/common';
+import { Children } from '../../components/home/Children';
+import { Visits } from '../../components/home/Visits';
+import { VisitChanges } from '../../components/notices/VisitChanges';
+import { useSession } from '../../context/SessionContext';
+import { useChildren } from '../../hooks/children/useChildren';
+import { useNow } from '../../hooks/useNow';
 
-export default function GuardianHome() {
-  return <Screen title="Home" />;
+function greetingAt(now) {
+  const hour = new Date(now).getHours();
+  if (hour >= 4 && hour < 12) return 'Good morning';
+  return hour >= 12 && hour < 18 ? 'Good afternoon' : 'Good evening';
+}
+
+export default function GuardianHome({ navigation }) {
+  const { user } = useSession();
+  const children = useChildren();
+  const footers = {
+    book: { label: 'Book a visit', icon: 'add', onPress: () => navigation.navigate('BookVisit') },
+    add: { label: 'Add a child', icon: 'add', onPress: () => navigation.navigate('ChildProfile') },
+  };
+  const mainAction = children.data && footers[children.data.length > 0 ? 'book' : 'add'];
+
+  return (
+    <Screen
+      title={greetingAt(useNow(60_000))}
+      subtitle={user.fullName}
+      footer={mainAction && <Button {...mainAction} />}>
+      <VisitChanges />
+      <QueryState
+        query={children}
+        empty={
+          <EmptyState
+            icon="child-care"
+            message="Start with your child's name and birthday. Then you can book visits."
+          />
+        }>
+        {family => (
+          <>
+            <Visits family={family} />
+            <Children family={family} />
+          </>
+        )}
+      </QueryState>
+      <AddressPrompt />
+    </Screen>
+  );
 }

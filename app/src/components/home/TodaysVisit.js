@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatTime } from '../../../../rules/clinic-time.js';
+import { TYPE_LOOKS } from '../../utils/visitLooks';
+import { ChildAvatar } from '../children/ChildAvatar';
+import { Card, EmergencyLine, ListRow } from '../common';
+import { QueueCard } from '../queue/QueueCard';
+import { FamilyAction } from '../visits/FamilyAction';
+
+export function TodaysVisit({ visit, child = visit.child, query }) {
+  const navigation = useNavigation();
+  const { clinic, doctor, type } = visit;
+  const time = formatTime(visit.startsAt, clinic.timezone);
+  return (
+    <Card className="pb-1">
+      <ListRow
+        left={<ChildAvatar child={child} />}
+        title={child.fullName}
+        subtitle={`Today, ${time} · ${TYPE_LOOKS[type].label}\n${doctor.fullName}`}
+        onPress={() => navigation.navigate('AppointmentDetail', { appointmentId: visit.id })}
+        className="p-0"
+      />
+      <QueueCard visit={visit} query={query} />
+      <FamilyAction visit={visit} pill />
+      <EmergencyLine phone={clinic.phone} className="-mt-2 min-h-11" />
+    </Card>
+  );
+}
