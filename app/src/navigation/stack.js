@@ -108,6 +108,24 @@ export const stackScreens = [
 
   // Records
   {
+    name: 'RecordDetail',
+    path: 'records/:recordId',
+    roles: ['guardian', 'doctor'],
+    load: () => import('../screens/records/RecordDetail'),
+  },
+  {
+    name: 'UploadRecord',
+    path: 'upload/:childId',
+    roles: ['guardian'],
+    load: () => import('../screens/records/UploadRecord'),
+  },
+  {
+    name: 'NoteEditor',
+    path: 'patients/:childId/note',
+    roles: ['doctor'],
+    load: () => import('../screens/patients/NoteEditor'),
+  },
+  {
     name: 'PatientChart',
     path: 'patients/:childId',
     roles: ['doctor'],

@@ -1,5 +1,57 @@
-import { Screen } from '../../components/common';
+import { useState } from 'react';
+import { Button, EmptyState, Screen, Segments } from '../../components/common';
+import { VisitList } from '../../components/patients/VisitList';
+import { ChildCard } from '../../components/records/ChildCard';
+import { RecordList } from '../../components/records/RecordList';
+import { useSession } from '../../context/SessionContext';
+import { useOpenConversation } from '../../hooks/messages/useOpenConversation';
 
-export default function PatientChart() {
-  return <Screen title="Chart" />;
+const SECTIONS = [
+  { value: 'records', label: 'Records' },
+  { value: 'visits', label: 'Visits' },
+];
+
+export default function PatientChart({ route, navigation }) {
+  const { childId, appointmentId } = route.params;
+  const { user } = useSession();
+  const openConversation = useOpenConversation();
+  const [section, setSection] = useState('records');
+  const addNote = () => navigation.navigate('NoteEditor', { childId, appointmentId });
+
+  const header = (
+    <>
+      <ChildCard childId={childId} withAllergies>
+        <Button
+          pill
+          variant="secondary"
+          icon="chat"
+          label="Message the family"
+          onPress={() => openConversation({ childId, doctorId: user.id })}
+        />
+      </ChildCard>
+      <Segments
+        label="Part of the chart"
+        options={SECTIONS}
+        value={section}
+        onChange={setSection}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title="Patient chart"
+      scroll={false}
+      footer={<Button icon="edit-note" label="Add note" onPress={addNote} />}>
+      {section === 'records' ? (
+        <RecordList
+          childId={childId}
+          header={header}
+          empty={<EmptyState icon="folder-open" message="No records yet. Add the first note." />}
+        />
+      ) : (
+        <VisitList childId={childId} header={header} />
+      )}
+    </Screen>
+  );
 }

@@ -1,5 +1,63 @@
-import { Screen } from '../../components/common';
+import { Button, EmptyState, QueryState, Screen } from '../../components/common';
+import { ChipRow } from '../../components/records/ChipRow';
+import { RecordList } from '../../components/records/RecordList';
+import { useAge } from '../../hooks/children/useAge';
+import { useChildren } from '../../hooks/children/useChildren';
 
-export default function Records() {
-  return <Screen title="Records" />;
+function ChildRecords({ child, siblings, navigation }) {
+  const age = useAge(child.dateOfBirth);
+  const upload = () => navigation.navigate('UploadRecord', { childId: child.id });
+  const chooser = (
+    <ChipRow
+      label="Child"
+      options={siblings.map(({ id, fullName }) => ({ value: id, label: fullName, icon: 'face' }))}
+      value={child.id}
+      onChange={childId => navigation.setParams({ childId })}
+    />
+  );
+
+  return (
+    <Screen
+      title="Records"
+      subtitle={`${child.fullName} · ${age}`}
+      scroll={false}
+      footer={<Button icon="upload" label="Upload" onPress={upload} />}>
+      <RecordList
+        childId={child.id}
+        header={siblings.length > 1 ? chooser : null}
+        empty={
+          <EmptyState
+            icon="folder-open"
+            message="No records yet. The doctor's notes will show here, and you can upload your own documents."
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+export default function Records({ route, navigation }) {
+  const query = useChildren();
+  const children = query.data ?? [];
+  const child = children.find(({ id }) => id === route.params?.childId) ?? children[0];
+  if (child) return <ChildRecords child={child} siblings={children} navigation={navigation} />;
+
+  const addChild = {
+    label: 'Add a child',
+    icon: 'add',
+    onPress: () => navigation.navigate('ChildProfile'),
+  };
+  return (
+    <Screen title="Records">
+      <QueryState query={query}>
+        {() => (
+          <EmptyState
+            icon="folder-open"
+            message="Add a child to keep their records here."
+            action={addChild}
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
 }

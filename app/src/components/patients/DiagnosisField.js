@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { useDiagnoses } from '../../hooks/records/useRecords';
+import { diagnosisInWords } from '../../utils/recordLooks';
+import { Field, IconButton, ListRow, QueryState, RowGroup, SearchField, Text } from '../common';
+
+const SHOWN = 8;
+
+function Matches({ query, onChoose }) {
+  const none = <Text variant="quiet">No diagnosis matches. Try other words, or a code.</Text>;
+  if (query.isPaused) return <Text variant="quiet">The search needs a connection.</Text>;
+  return (
+    <QueryState query={query} empty={none}>
+      {matches => (
+        <RowGroup footnote={matches.length > SHOWN && 'Add a word to narrow the list.'}>
+          {matches.slice(0, SHOWN).map(({ code, title }) => (
+            <ListRow
+              key={code}
+              title={code}
+              subtitle={title}
+              right={null}
+              onPress={() => onChoose(code, title)}
+            />
+          ))}
+        </RowGroup>
+      )}
+    </QueryState>
+  );
+}
+
+export function DiagnosisField({ form: { control, setValue, formState } }) {
+  const [diagnosisCode, diagnosisTitle] = useWatch({
+    control,
+    name: ['diagnosisCode', 'diagnosisTitle'],
+  });
+  const [typed, setTyped] = useState('');
+  const query = useDiagnoses(typed);
+
+  function choose(code, title) {
+    setValue('diagnosisCode', code, { shouldValidate: true });
+    setValue('diagnosisTitle', title);
+    setTyped('');
+  }
+
+  return (
+    <Field label="Diagnosis" error={formState.errors.diagnosisCode?.message}>
+      {diagnosisCode ? (
+        <View className="flex-row items-center gap-2 rounded-lg bg-brand-tint py-1 pl-3.5 pr-1">
+          <Text variant="label" className="flex-1 text-link">
+            {diagnosisInWords({ diagnosisCode, diagnosisTitle })}
+          </Text>
+          <IconButton
+            icon="close"
+            label="Remove diagnosis"
+            color="link"
+            onPress={() => choose('', '')}
+          />
+        </View>
+      ) : (
+        <>
+          <SearchField
+            label="Search diagnoses"
+            placeholder="Name or ICD-10 code"
+            value={typed}
+            onChange={setTyped}
+          />
+          {typed.trim() ? <Matches query={query} onChoose={choose} /> : null}
+        </>
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,44 @@
+import { View } from 'react-native';
+import { isImage, PDF } from '../../../../rules/files.js';
+import { tones } from '../../theme/tones';
+import { dateOfRecord, diagnosisInWords, KIND_LOOKS } from '../../utils/recordLooks';
+import { Card, Icon, Text } from '../common';
+import { StoredImage } from '../files/StoredImage';
+
+const TILE = { width: 60, height: 60 };
+
+function Tile({ record: { kind, fileKey, fileMime } }) {
+  if (isImage(fileMime)) {
+    return <StoredImage thumb fileKey={fileKey} style={TILE} className="rounded-xl" />;
+  }
+  const { icon, tone } = KIND_LOOKS[kind];
+  return (
+    <View style={TILE} className={`items-center justify-center rounded-xl ${tones[tone].ground}`}>
+      <Icon name={fileMime === PDF ? 'picture-as-pdf' : icon} size={28} color={tones[tone].color} />
+    </View>
+  );
+}
+
+export function RecordCard({ record, onPress }) {
+  const diagnosis = diagnosisInWords(record);
+  return (
+    <Card onPress={onPress}>
+      <View className="flex-row items-center gap-3">
+        <Tile record={record} />
+        <View className="flex-1">
+          <Text variant="strong">{record.title}</Text>
+          <Text variant="quiet">{`${KIND_LOOKS[record.kind].label} · ${dateOfRecord(record)}`}</Text>
+          <Text variant="quiet">{record.authorName}</Text>
+        </View>
+        <Icon name="chevron-right" size={24} />
+      </View>
+      {diagnosis ? (
+        <View className="rounded-lg bg-inset px-3 py-2">
+          <Text numberOfLines={2} className="text-sm">
+            {diagnosis}
+          </Text>
+        </View>
+      ) : null}
+    </Card>
+  );
+}

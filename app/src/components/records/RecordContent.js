@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { formatBytes, isImage } from '../../../../rules/files.js';
+import { VITALS } from '../../../../rules/schemas/records.js';
+import { diagnosisInWords } from '../../utils/recordLooks';
+import { Card, ListRow, RowGroup, Text, Touchable } from '../common';
+import { FileViewer } from '../files/FileViewer';
+import { StoredImage } from '../files/StoredImage';
+
+function Vitals({ vitals }) {
+  const taken = Object.entries(VITALS).filter(([name]) => name in vitals);
+  return (
+    <Card title="Vitals">
+      <View className="flex-row flex-wrap gap-2">
+        {taken.map(([name, { label, unit }]) => (
+          <View key={name} accessible className="grow rounded-lg bg-inset px-3 py-2">
+            <Text variant="strong">{`${vitals[name]} ${unit}`}</Text>
+            <Text variant="quiet">{label}</Text>
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+function Attachment({ record: { fileKey, fileMime, fileSize, title } }) {
+  const [opened, setOpened] = useState(null);
+  const open = () => setOpened({ fileKey, mime: fileMime });
+  return (
+    <>
+      {isImage(fileMime) ? (
+        <Card>
+          <Touchable aria-label="Open photo" onPress={open} className="gap-2">
+            <StoredImage thumb fileKey={fileKey} fit="contain" className="h-64 rounded-lg" />
+            <Text variant="label" className="text-center text-link">
+              Open photo
+            </Text>
+          </Touchable>
+        </Card>
+      ) : (
+        <RowGroup>
+          <ListRow
+            icon="picture-as-pdf"
+            title="Open PDF"
+            subtitle={formatBytes(fileSize)}
+            onPress={open}
+          />
+        </RowGroup>
+      )}
+      <FileViewer file={opened} title={title} onClose={() => setOpened(null)} />
+    </>
+  );
+}
+
+export function RecordContent({ record }) {
+  const diagnosis = diagnosisInWords(record);
+  return (
+    <>
+      {diagnosis ? (
+        <Card title="Diagnosis">
+          <Text selectable>{diagnosis}</Text>
+        </Card>
+      ) : null}
+      {record.body ? (
+        <Card title="Note">
+          <Text selectable>{record.body}</Text>
+        </Card>
+      ) : null}
+      {record.vitals ? <Vitals vitals={record.vitals} /> : null}
+      {record.fileKey ? <Attachment record={record} /> : null}
+    </>
+  );
+}

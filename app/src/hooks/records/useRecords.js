@@ -1,0 +1,62 @@
+import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  fetchDiagnoses,
+  fetchPatients,
+  fetchRecord,
+  fetchRecords,
+  removeRecord,
+} from '../../services/records';
+import { useAction } from '../useAction';
+import { useDebounced } from '../useDebounced';
+import { usePagedQuery } from '../usePagedQuery';
+
+export const useRecords = (childId, kind) =>
+  usePagedQuery({
+    queryKey: ['records', childId, kind ?? 'all'],
+    fetchPage: cursor => fetchRecords(childId, kind, cursor),
+  });
+
+const listedRecord = (queryClient, recordId) =>
+  queryClient
+    .getQueriesData({ queryKey: ['records'] })
+    .flatMap(([, data]) => data?.pages ?? [])
+    .flatMap(page => page.items)
+    .find(record => record.id === recordId);
+
+// Starts from the list, so a record opens at once, and offline.
+export function useRecord(recordId) {
+  const queryClient = useQueryClient();
+  return useQuery({
+    queryKey: ['records', recordId],
+    queryFn: () => fetchRecord(recordId),
+    initialData: () => listedRecord(queryClient, recordId),
+    meta: { persist: false },
+  });
+}
+
+export const useRemoveRecord = (record, onSuccess) =>
+  useAction(() => removeRecord(record.id), {
+    invalidates: [['records', record.childId]],
+    onSuccess,
+  });
+
+export function usePatients(typed) {
+  const q = useDebounced(typed.trim());
+  return usePagedQuery({
+    queryKey: ['children', 'patients', q],
+    fetchPage: cursor => fetchPatients(q, cursor),
+    placeholderData: keepPreviousData,
+    meta: { persist: q === '' },
+  });
+}
+
+export function useDiagnoses(typed) {
+  const q = useDebounced(typed.trim(), 150);
+  return useQuery({
+    queryKey: ['diagnoses', q],
+    queryFn: () => fetchDiagnoses(q),
+    enabled: q !== '',
+    placeholderData: keepPreviousData,
+    meta: { persist: false },
+  });
+}

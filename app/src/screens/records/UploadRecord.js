@@ -1,0 +1,72 @@
+import { useRef } from 'react';
+import { MAX_TITLE_LENGTH } from '../../../../rules/schemas/records.js';
+import { Screen, Text, TextField } from '../../components/common';
+import { FileSources } from '../../components/files/FileSources';
+import { ChildCard } from '../../components/records/ChildCard';
+import { ChosenFile } from '../../components/records/ChosenFile';
+import { SaveFooter } from '../../components/records/SaveFooter';
+import { useRecordForm } from '../../hooks/records/useRecordForm';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { toast } from '../../utils/toast';
+
+const titleFrom = (name = '') =>
+  [...name.replace(/\.\w+$/, '').replaceAll('_', ' ')].slice(0, MAX_TITLE_LENGTH).join('');
+
+export default function UploadRecord({ route, navigation }) {
+  const { childId } = route.params;
+  const suggested = useRef('');
+  const form = useRecordForm({
+    childId,
+    defaultValues: { kind: 'document', title: '' },
+    onSuccess() {
+      allowLeaving();
+      toast('Document uploaded');
+      navigation.goBack();
+    },
+  });
+  const { control, file, busy } = form;
+  const allowLeaving = useLeaveGuard(Boolean(file) || form.formState.isDirty);
+
+  // The file's name stands in for a title, but never in place of one that was typed.
+  function choose(picked) {
+    form.setFile(picked);
+    if (form.getValues('title') !== suggested.current) return;
+    suggested.current = titleFrom(picked.name);
+    form.setValue('title', suggested.current);
+  }
+
+  return (
+    <Screen
+      title="Upload a document"
+      subtitle="A lab sheet, a letter or a photo"
+      footer={file && <SaveFooter form={form} icon="upload" label="Upload" />}>
+      <ChildCard childId={childId} />
+      {file ? (
+        <>
+          <TextField
+            control={control}
+            name="title"
+            label="Title"
+            placeholder="Blood test, March"
+            limit={MAX_TITLE_LENGTH}
+            readOnly={busy}
+            selectTextOnFocus
+            onSubmitEditing={form.submit}
+          />
+          <ChosenFile
+            file={file}
+            action="Change"
+            disabled={busy}
+            onAction={() => form.setFile(null)}
+          />
+        </>
+      ) : (
+        <FileSources onPicked={choose} />
+      )}
+      <Text variant="quiet" className="px-1">
+        Only you and the doctors who see your child can open it. Photos are stored without their
+        location.
+      </Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,15 @@
+import { api } from './api';
+
+export const fetchRecords = (childId, kind, cursor) =>
+  api.get(`/children/${childId}/records`, { kind, cursor, limit: 30 });
+
+export const fetchRecord = recordId => api.get(`/records/${recordId}`);
+
+export const addRecord = (childId, fields, options) =>
+  api.post(`/children/${childId}/records`, fields, options);
+
+export const removeRecord = recordId => api.delete(`/records/${recordId}`);
+
+export const fetchPatients = (q, cursor) => api.get('/patients', { q, cursor });
+
+export const fetchDiagnoses = async q => (await api.get('/diagnoses', { q })).items;
