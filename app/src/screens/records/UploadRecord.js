@@ -21,7 +21,7 @@ export default function UploadRecord({ route, navigation }) {
     onSuccess() {
       allowLeaving();
       toast('Document uploaded');
-      navigation.goBack();
+      if (navigation.isFocused()) navigation.goBack();
     },
   });
   const { control, file, busy } = form;

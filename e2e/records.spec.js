@@ -1,0 +1,184 @@
+import { pdfOf, upload } from '../server/testing/files.js';
+import { DESK, expect, expectAccessible, snap, test } from './support/index.js';
+import { chooseFile, decodedSize } from './support/uploads.js';
+
+const OTITIS = 'H66.90 · Otitis media, unspecified, unspecified ear';
+
+async function newChart(practice, child = { fullName: 'José Núñez', allergies: ['Penicillin'] }) {
+  const [family, doctor] = [await practice.addFamily({ child }), await practice.addDoctor()];
+  const visit = {
+    child: family.child,
+    doctor,
+    startsAt: '2027-02-22T14:00:00Z',
+    status: 'completed',
+  };
+  await practice.addVisit(visit);
+  const add = (author, fields) => author.ok.post(`/children/${family.child.id}/records`, fields);
+  return { family, doctor, add };
+}
+
+const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
+const field = (page, name) => page.getByRole('textbox', { name, exact: true });
+
+test('a note with a diagnosis shows its code and title, and the guardian sees it read-only', async ({
+  practice,
+  openAs,
+}) => {
+  const { family, doctor } = await newChart(practice);
+  const guardian = await openAs(family, { path: '/app/records' });
+  await expect(guardian.getByText(/^No records yet/)).toBeVisible();
+  await expectAccessible(guardian);
+  await snap(guardian, 'records-empty');
+
+  const page = await openAs(doctor, { path: '/app/patients' });
+  await page.getByRole('searchbox').fill('nobody');
+  await expect(page.getByText(/None of your patients/)).toBeVisible();
+  await page.getByRole('searchbox').fill('jose nunez');
+  await expect(button(page, /José Núñez/)).toBeVisible();
+  await expectAccessible(page);
+  await snap(page, 'patients');
+  await button(page, /José Núñez/).click();
+  await expect(page.getByText('Penicillin')).toBeVisible();
+  await button(page, 'Add note').click();
+  await expect(page.getByText(/The guardian will see this note/)).toBeVisible();
+  await snap(page, 'note-blank');
+  await field(page, 'Note').fill('Red, bulging left eardrum.\nReview in <b>three</b> days.');
+  await page.getByRole('searchbox', { name: 'Search diagnoses' }).fill('otitis');
+  await button(page, /^H66\.93 /).scrollIntoViewIfNeeded();
+  await expectAccessible(page);
+  await snap(page, 'note-search');
+  await button(page, /^H66\.90 /).click();
+  await field(page, 'Weight (kg)').fill('21,4');
+  await field(page, 'Temperature (°C)').fill('101');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText('Enter the temperature in °C, from 25 to 45.');
+  await snap(page, 'note-vitals');
+  await field(page, 'Temperature (°C)').fill('38,3');
+  await button(page, 'Save').click();
+  await expect(button(page, /^Visit note/)).toContainText(OTITIS);
+  await expectAccessible(page);
+  await snap(page, 'chart');
+
+  await button(guardian, /^Visit note/).click();
+  const detail = guardian.getByRole('main');
+  for (const words of [OTITIS, 'Review in <b>three</b> days.', '21.4 kg', '38.3 °C', 'Read-only']) {
+    await expect(detail).toContainText(words);
+  }
+  await expect(detail.getByRole('button')).toHaveCount(1);
+  await expectAccessible(guardian);
+  await snap(guardian, 'record-note');
+
+  await button(page, /^Visit note/).click();
+  await button(page, 'Withdraw').click();
+  await button(page.getByRole('dialog'), 'Withdraw').click();
+  await expect(detail).toContainText('This record could not be found.');
+  await page.getByRole('radio', { name: 'Visits' }).click();
+  await expect(button(page, /Fever/)).toContainText('Feb 22');
+  await expectAccessible(page);
+  await snap(page, 'chart-visits');
+});
+
+test("a second guardian who opens the first child's record by its id is denied", async ({
+  practice,
+  openAs,
+}) => {
+  const { doctor, add } = await newChart(practice);
+  const { id } = await add(doctor, { kind: 'lab_result', title: 'Blood count' });
+  const page = await openAs(await practice.addFamily(), { path: `/app/records/${id}` });
+  await expect(page.getByText('You do not have access to this.')).toBeVisible();
+  await expect(page.locator('body')).not.toContainText(/Blood count|José/);
+  await expectAccessible(page);
+});
+
+test('an unsaved note survives Back, a reload and a failed save', async ({ practice, openAs }) => {
+  const { family, doctor } = await newChart(practice);
+  const page = await openAs(doctor, { path: `/app/patients/${family.child.id}`, viewport: DESK });
+  await button(page, 'Add note').click();
+  await page.getByRole('radio', { name: 'Lab result', exact: true }).click();
+  await field(page, 'Note').fill('Ferritin 9');
+  await button(page, 'Back').click();
+  await button(page, 'Add note').click();
+  await page.reload();
+  await expect(field(page, 'Title')).toHaveValue('Lab result');
+  await expect(field(page, 'Note')).toHaveValue('Ferritin 9');
+  await button(page, 'Attach a file').click();
+  await snap(page, 'note-picker-desk');
+  await chooseFile(page, { name: 'lab.pdf', buffer: pdfOf() });
+  await page.route('**/records', route => route.abort(), { times: 1 });
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText("Can't connect");
+  await snap(page, 'note-desk');
+  await button(page, 'Try again').click();
+  await expect(button(page, /^Lab result/)).toBeVisible();
+  const { items } = await family.ok.get(`/children/${family.child.id}/records`);
+  expect(items).toMatchObject([{ body: 'Ferritin 9', fileMime: 'application/pdf' }]);
+  await button(page, 'Add note').click();
+  await expect(field(page, 'Note')).toHaveValue('');
+});
+
+test('records are by child and kind, paged, and readable offline', async ({ practice, openAs }) => {
+  const { family, doctor, add } = await newChart(practice);
+  await practice.addChild(family, { fullName: 'Lucía Núñez' });
+  for (let dose = 1; dose <= 32; dose++)
+    await add(doctor, { kind: 'vaccination', title: `Dose ${dose}` });
+  await add(doctor, { kind: 'prescription', title: 'Amoxicillin', body: '5 ml, twice a day' });
+  await add(doctor, { kind: 'visit_note', title: 'Ear check', diagnosisCode: 'H66.90' });
+  await add(family, { kind: 'document', title: 'Rash', fileKey: (await upload(family)).fileKey });
+  const page = await openAs(family, { path: '/app/records', colorScheme: 'dark' });
+  const chip = name => page.getByRole('radio', { name });
+  expect(await decodedSize(button(page, /^Rash/))).toEqual([120, 80]);
+  await expectAccessible(page);
+  await snap(page, 'records-dark');
+
+  await chip('Vaccinations').click();
+  await expect(button(page, /^Rash/)).toBeHidden();
+  await page.mouse.move(200, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(button(page, /^Dose 1 /)).toBeVisible({ timeout: 500 });
+  }).toPass();
+  await chip('Lucía Núñez').click();
+  await expect(page.getByText('No vaccinations yet.')).toBeVisible();
+  await button(page, 'Show all records').click();
+  await chip('José Núñez').click();
+
+  await page.context().setOffline(true);
+  await button(page, /^Amoxicillin/).click();
+  await expect(page.getByText('5 ml, twice a day')).toBeVisible();
+});
+
+test('long names and doubled text break no screen on a narrow phone', async ({
+  practice,
+  openAs,
+}) => {
+  const fullName = 'Maximiliana Wolfeschlegelsteinhausenbergerdorff-Rivera';
+  const { family, doctor, add } = await newChart(practice, { fullName, allergies: ['Tree nuts'] });
+  await practice.addChild(family, { fullName: `${fullName} II` });
+  const { id } = await add(doctor, {
+    kind: 'prescription',
+    title: 'W'.repeat(80),
+    diagnosisCode: 'H66.001',
+    vitals: { weightKg: 21.45, heightCm: 118, tempC: 38.5 },
+    fileKey: (await upload(doctor, pdfOf())).fileKey,
+  });
+  const childId = family.child.id;
+  const screens = [
+    [family, 'records', 'WWW'],
+    [family, `records/${id}`, 'Open PDF'],
+    [family, `upload/${childId}`, fullName],
+    [doctor, 'patients', fullName],
+    [doctor, `patients/${childId}`, 'WWW'],
+    [doctor, `patients/${childId}/note`, fullName],
+  ];
+  for (const [index, [person, path, words]] of screens.entries()) {
+    const page = await openAs(person, {
+      path: `/app/${path}`,
+      viewport: { width: 320, height: 640 },
+    });
+    await expect(page.getByRole('main').last()).toContainText(words);
+    await page.evaluate(() => (document.documentElement.style.fontSize = '200%'));
+    await expectAccessible(page);
+    await snap(page, `records-narrow-${index}`);
+    await page.close();
+  }
+});
