@@ -1,5 +1,61 @@
-import { Screen } from '../../components/common';
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect, useReducer, useRef } from 'react';
+import { OpenCall } from '../../components/calls/OpenCall';
+import { EmergencyLine, EmptyState, Loading, QueryState, Screen } from '../../components/common';
+import { usableData } from '../../components/common/QueryState';
+import { useOpenConversation } from '../../hooks/messages/useOpenConversation';
+import { useVisit } from '../../hooks/visits/useVisit';
+import { toast } from '../../utils/toast';
 
-export default function Call() {
-  return <Screen title="Call" />;
+const NOT_OPEN = 'This call is not open. It opens when the doctor starts the consult.';
+
+export default function Call({ route, navigation }) {
+  const { appointmentId } = route.params;
+  const query = useVisit(appointmentId);
+  const visit = usableData(query);
+  const openConversation = useOpenConversation();
+  const [joinings, rejoin] = useReducer(count => count + 1, 0);
+  const focused = useIsFocused();
+  const isOpen = Boolean(visit?.roomOpen);
+  const wasOpen = useRef(false);
+
+  const end = useCallback(
+    () => navigation.popTo('AppointmentDetail', { appointmentId }),
+    [navigation, appointmentId],
+  );
+
+  useEffect(() => {
+    if (isOpen) wasOpen.current = true;
+    if (isOpen || !wasOpen.current || !focused) return;
+    toast('The call has ended.', { tone: 'note' });
+    end();
+  }, [isOpen, focused, end]);
+
+  const message = () => openConversation(visit);
+  if (isOpen) {
+    return (
+      <OpenCall
+        key={`${visit.roomName}:${joinings}`}
+        appointment={visit}
+        onEnd={end}
+        onRejoin={rejoin}
+        onMessage={message}
+      />
+    );
+  }
+
+  const action = { label: 'Send a message', onPress: message };
+  return (
+    <Screen title="Call" footer={visit ? <EmergencyLine phone={visit.clinic.phone} /> : null}>
+      <QueryState query={query}>
+        {() =>
+          query.isFetchedAfterMount || !query.isFetching ? (
+            <EmptyState icon="videocam-off" message={NOT_OPEN} action={action} />
+          ) : (
+            <Loading />
+          )
+        }
+      </QueryState>
+    </Screen>
+  );
 }

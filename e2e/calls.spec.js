@@ -1,0 +1,113 @@
+import {
+  addOpenCall,
+  addWaitingVisit,
+  caller,
+  devicesInUse,
+  expectHearing,
+  expectSeeing,
+} from './support/calls.js';
+import { DESK, expect, expectAccessible, snap, test } from './support/index.js';
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+
+test('Join turns on when the doctor starts the video, and each sees the other', async ({
+  practice,
+  openAs,
+}) => {
+  const { family, doctor, visit } = await addWaitingVisit(practice);
+  const parent = await openAs(family, caller({ path: `/app/appointments/${visit.id}` }));
+  await expect(button(parent, 'Join call')).toBeDisabled();
+
+  const doctors = await openAs(doctor, caller({ viewport: DESK }));
+  await doctors.getByRole('button', { name: /^Start video/ }).click();
+  await expect(doctors.getByText('Waiting for them to join')).toBeVisible();
+  await button(parent, 'Join call').click();
+
+  for (const page of [parent, doctors]) {
+    await expectSeeing(page);
+    await expectHearing(page);
+    await expect(page.getByRole('heading', { name: 'Mia Rivera' })).toBeVisible();
+    await expect(page.getByText(/^6 years · with/)).toBeVisible();
+    await expect(page.getByText(/^(Good|Fair|Poor) connection$/)).toBeVisible();
+    await expectAccessible(page);
+  }
+  await snap(parent, 'call');
+  await snap(doctors, 'call-desk');
+
+  await doctor.ok.post(`/appointments/${visit.id}/complete`);
+  await expect(parent).toHaveURL(`/app/appointments/${visit.id}`);
+  await expect.poll(() => devicesInUse(parent)).toEqual([]);
+});
+
+test('with the camera denied, the call says how to allow it and audio works', async ({
+  practice,
+  openAs,
+}) => {
+  const { family, doctor, path } = await addOpenCall(practice);
+  const doctors = await openAs(doctor, caller({ path }));
+  const parent = await openAs(family, caller({ path, permissions: ['microphone'] }));
+
+  const notice = parent.getByRole('alert');
+  await expect(notice).toContainText('The camera is not allowed');
+  await expect(notice).toContainText('site settings');
+  await expect(button(notice, 'Send a message')).toBeVisible();
+  await expectAccessible(parent);
+  await snap(parent, 'call-camera-denied');
+  await button(notice, 'Continue with audio only').click();
+  await expectHearing(parent);
+  await expectHearing(doctors);
+  await expect(doctors.getByLabel(/^Video of /)).toHaveCount(0);
+
+  await parent.context().grantPermissions(['camera']);
+  await button(parent, 'Start camera').click();
+  await expectSeeing(doctors);
+});
+
+test('mute, camera and flip reach the other side, and both can rejoin', async ({
+  practice,
+  openAs,
+}) => {
+  const { family, doctor, visit, path } = await addOpenCall(practice);
+  const parent = await openAs(family, caller({ path }));
+  const doctors = await openAs(doctor, caller({ path, colorScheme: 'dark' }));
+  await expectSeeing(doctors);
+
+  await button(parent, 'Flip camera').click();
+  await expectSeeing(doctors);
+  await button(parent, 'Mute').click();
+  await expect(doctors.getByText('They are muted')).toBeVisible();
+  expect(await parent.evaluate(() => window.captured[0].enabled)).toBe(false);
+  await button(parent, 'Stop camera').click();
+  await expect(doctors.getByLabel(/^Video of /)).toHaveCount(0);
+  expect(await devicesInUse(parent)).toEqual(['audio']);
+  await expectAccessible(doctors);
+  await snap(doctors, 'call-dark');
+
+  await button(parent, 'End call').click();
+  await expect(parent).toHaveURL(`/app/appointments/${visit.id}`);
+  await expect(doctors.getByText('Waiting for them to join')).toBeVisible();
+  await expect.poll(() => devicesInUse(parent)).toEqual([]);
+  await button(parent, 'Join call').click();
+  await expectSeeing(doctors);
+  await doctors.reload();
+  await expectSeeing(doctors);
+  await expectSeeing(parent);
+});
+
+test('a remote consult uses no camera, and moves to the device that joins last', async ({
+  practice,
+  openAs,
+}) => {
+  const { family, doctor, path } = await addOpenCall(practice, 'remote');
+  const doctors = await openAs(doctor, caller({ path }));
+  const first = await openAs(family, caller({ path }));
+  await expectHearing(first);
+  expect(await devicesInUse(first)).toEqual(['audio']);
+  await expect(button(first, 'Start camera')).toHaveCount(0);
+
+  const second = await openAs(family, caller({ path }));
+  await expect(first.getByRole('alert')).toContainText('You joined somewhere else');
+  expect(await devicesInUse(first)).toEqual([]);
+  await expectHearing(second);
+  await expectHearing(doctors);
+});
