@@ -1,0 +1,16 @@
+import { api } from '../api';
+
+export const fetchConversations = params => api.get('/conversations', params);
+
+export const fetchConversation = id => api.get(`/conversations/${id}`);
+
+export const openThread = ({ childId, doctorId, clinicId }) =>
+  api.post('/conversations', { childId, doctorId, clinicId });
+
+export const fetchRecipients = () => api.get('/conversations/recipients');
+
+export const fetchUnread = () => api.get('/conversations/unread');
+
+export const fetchMessages = (id, params) => api.get(`/conversations/${id}/messages`, params);
+
+export const markRead = (id, upToSeq) => api.post(`/conversations/${id}/read`, { upToSeq });

@@ -1,0 +1,36 @@
+// What the device holds of a thread: { newestFirst, theyReadUpTo }. The messages are one unbroken
+// run of places, so nothing can be missing between two that are shown.
+
+export const newestSeq = history => history?.newestFirst[0]?.seq ?? 0;
+
+export const oldestSeq = history => history?.newestFirst.at(-1)?.seq ?? 1;
+
+// Joins a page from the server to what is held. Past a gap only the newer part is kept: the rest
+// comes back on scrolling.
+export function withPage(history, { items, theyReadUpTo = 0 }) {
+  const known = [...(history?.newestFirst ?? []), ...items];
+  const bySeq = new Map(known.map(message => [message.seq, message]));
+  const newestFirst = [];
+  for (let seq = Math.max(newestSeq(history), items[0]?.seq ?? 0); bySeq.has(seq); seq--) {
+    newestFirst.push(bySeq.get(seq));
+  }
+  return { newestFirst, theyReadUpTo: Math.max(history?.theyReadUpTo ?? 0, theyReadUpTo) };
+}
+
+export function withReadMark(history, { byFamily, upToSeq, readAt }, isFamily) {
+  const isMarked = ({ seq, fromFamily }) => seq <= upToSeq && fromFamily !== byFamily;
+  return {
+    newestFirst: history.newestFirst.map(message =>
+      isMarked(message) && !message.readAt ? { ...message, readAt } : message,
+    ),
+    theyReadUpTo: Math.max(history.theyReadUpTo, byFamily === isFamily ? 0 : upToSeq),
+  };
+}
+
+// False after the server was restored from a backup, which hands out the same places again.
+export function agreesWith(history, { items }) {
+  const newest = history?.newestFirst[0];
+  if (!newest) return true;
+  if (newest.seq > (items[0]?.seq ?? 0)) return false;
+  return items.every(({ seq, id }) => seq !== newest.seq || id === newest.id);
+}

@@ -1,0 +1,160 @@
+import { DAY, MINUTE } from '../../../../rules/calendar.js';
+import { threadKey } from '../../../../rules/messages.js';
+import { createEntries } from './outboxEntries.js';
+import { sendOverSocket } from './sendOverSocket.js';
+
+const TRY_FOR_MS = DAY;
+const FIRST_RETRY_MS = 1000;
+const LAST_RETRY_MS = MINUTE;
+
+// Asking again would bring the same answer. Anything else may pass.
+const REFUSALS = [
+  'invalid',
+  'forbidden',
+  'not_found',
+  'wrong_status',
+  'limit_reached',
+  'too_large',
+  'unsupported_type',
+];
+
+// 'sending', 'failed' (out of time) or 'refused'. `now` is the device's time.
+export function stateOf(entry, now) {
+  if (entry.refusal) return 'refused';
+  return now < entry.tryUntil ? 'sending' : 'failed';
+}
+
+// Keeps each message until the server has it. A thread's messages go one at a time, in the order
+// written; one that has failed or was refused holds up nothing.
+//   images: keep(file), upload(kept), drop(kept)
+//   clock: now() of the device, serverNow(), setTimeout, clearTimeout
+export function createOutbox(parts) {
+  const { storage, socket, images, openThread, clock, newId, onChange } = parts;
+  const busyThreads = new Set();
+  const pauses = new Set();
+  let stopped = false;
+
+  const entries = createEntries(storage, all => {
+    if (stopped) return;
+    onChange(all);
+    sendAll();
+  });
+
+  const canSend = () => !stopped && socket.status() === 'ready';
+  const nextOf = thread =>
+    entries.all().find(entry => entry.thread === thread && stateOf(entry, clock.now()) === 'sending');
+
+  // The device's clock may be wrong, so only the age of a message is taken from it.
+  function writtenAtOf({ writtenAt, writtenOffline }) {
+    const age = Math.max(0, clock.now() - writtenAt);
+    if (writtenOffline || age >= MINUTE) return new Date(clock.serverNow() - age).toISOString();
+  }
+
+  async function takeStep(entry) {
+    const { clientId, conversationId, to, body, image, attachmentKey } = entry;
+    if (!conversationId) {
+      return entries.update(clientId, { conversationId: (await openThread(to)).id });
+    }
+    if (image && !attachmentKey) {
+      return entries.update(clientId, { attachmentKey: (await images.upload(image)).fileKey });
+    }
+    const writtenAt = writtenAtOf(entry);
+    await sendOverSocket(socket, clock, { clientId, conversationId, body, attachmentKey, writtenAt });
+    return forget(clientId);
+  }
+
+  function attempt(entry) {
+    return takeStep(entry).catch(error => {
+      if (!REFUSALS.includes(error.code)) throw error;
+      return entries.update(entry.clientId, { refusal: error.message });
+    });
+  }
+
+  const pause = failures =>
+    new Promise(resolve => {
+      const end = () => {
+        clock.clearTimeout(timer);
+        pauses.delete(end);
+        resolve();
+      };
+      const timer = clock.setTimeout(end, Math.min(LAST_RETRY_MS, FIRST_RETRY_MS * 2 ** failures));
+      pauses.add(end);
+    });
+
+  const endPauses = () => [...pauses].forEach(end => end());
+
+  async function sendThread(thread) {
+    busyThreads.add(thread);
+    // The socket's other listeners go first: one of them sets the server's time.
+    await undefined;
+    let failures = 0;
+    while (canSend() && nextOf(thread)) {
+      try {
+        await attempt(nextOf(thread));
+        failures = 0;
+      } catch {
+        if (canSend()) await pause(failures++);
+      }
+    }
+    busyThreads.delete(thread);
+  }
+
+  function sendAll() {
+    for (const { thread } of entries.all()) if (!busyThreads.has(thread)) sendThread(thread);
+  }
+
+  async function forget(clientId) {
+    const entry = entries.find(clientId);
+    if (!entry) return;
+    await entries.remove(clientId);
+    if (entry.image) await images.drop(entry.image);
+  }
+
+  // Takes messages that the server has. If this fails, the next send is answered as a repeat.
+  const confirm = messages => messages.forEach(({ clientId }) => forget(clientId).catch(() => {}));
+
+  const subscriptions = [
+    socket.on('message.new', ({ message }) => confirm([message])),
+    socket.on('status', () => {
+      endPauses();
+      sendAll();
+    }),
+  ];
+
+  return {
+    confirm,
+    discard: forget,
+    load: entries.load,
+
+    // Resolves once the message is safe on disk. `to.id` is missing until the thread is started.
+    async add({ to: { id, childId, doctorId, clinicId }, body, image }) {
+      const to = { childId, doctorId, clinicId };
+      const kept = image ? await images.keep(image) : undefined;
+      const writtenAt = clock.now();
+      await entries.add({
+        clientId: newId(),
+        thread: threadKey(to),
+        conversationId: id,
+        to,
+        body,
+        image: kept,
+        writtenAt,
+        writtenOffline: !canSend(),
+        tryUntil: writtenAt + TRY_FOR_MS,
+      });
+    },
+
+    // The image is uploaded again: the server clears those that no message holds.
+    async retry(clientId) {
+      const tryUntil = clock.now() + TRY_FOR_MS;
+      await entries.update(clientId, { tryUntil, refusal: undefined, attachmentKey: undefined });
+      endPauses();
+    },
+
+    stop() {
+      stopped = true;
+      subscriptions.forEach(unsubscribe => unsubscribe());
+      endPauses();
+    },
+  };
+}

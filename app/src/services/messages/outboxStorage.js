@@ -1,0 +1,30 @@
+import { UNSENT } from '../personalStore.js';
+
+const PREFIX = `${UNSENT}message:`;
+const VERSION = 1;
+
+const inOrderWritten = (a, b) => a.order - b.order || (a.clientId < b.clientId ? -1 : 1);
+
+// What a later version wrote, or what is damaged, is left as it is.
+function parse(text) {
+  try {
+    const { version, entry } = JSON.parse(text);
+    return version === VERSION ? [entry] : [];
+  } catch {
+    return [];
+  }
+}
+
+export const isOutboxKey = key => key.includes(PREFIX);
+
+// Each message has a key of its own, so two tabs never overwrite each other's.
+export const outboxStorage = store => ({
+  async readAll() {
+    const texts = await Promise.all((await store.keys(PREFIX)).map(store.getItem));
+    return texts.flatMap(parse).sort(inOrderWritten);
+  },
+  read: async clientId => parse(await store.getItem(PREFIX + clientId))[0],
+  write: entry =>
+    store.setItem(PREFIX + entry.clientId, JSON.stringify({ version: VERSION, entry })),
+  remove: clientId => store.removeItem(PREFIX + clientId),
+});

@@ -1,0 +1,76 @@
+import { refetch } from '../queryCache';
+import { socket } from '../socket';
+import { fetchMessages } from './conversations';
+import { agreesWith, newestSeq, oldestSeq, withPage, withReadMark } from './history';
+import { unsent } from './unsent';
+
+const KEPT_THREADS = 20;
+const LIST_REFRESH_MS = 250;
+
+export const historyKey = id => ['messages', id];
+
+function dropOldThreads(queryClient) {
+  const cache = queryClient.getQueryCache();
+  cache
+    .findAll({ queryKey: ['messages'], type: 'inactive', fetchStatus: 'idle' })
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .slice(KEPT_THREADS - 1)
+    .forEach(query => cache.remove(query));
+}
+
+// Fetches the newest page alone, however much was missed or has been scrolled through.
+export const historyQuery = (queryClient, id) => ({
+  queryKey: historyKey(id),
+  structuralSharing: false,
+  async queryFn() {
+    const before = queryClient.getQueryData(historyKey(id));
+    const page = await fetchMessages(id);
+    unsent.getState().outbox?.confirm(page.items);
+    dropOldThreads(queryClient);
+    const held = queryClient.getQueryData(historyKey(id));
+    return withPage(agreesWith(before, page) ? held : undefined, page);
+  },
+});
+
+export async function fetchOlder(queryClient, id) {
+  const before = oldestSeq(queryClient.getQueryData(historyKey(id)));
+  const page = await fetchMessages(id, { before });
+  queryClient.setQueryData(historyKey(id), history => withPage(history, page));
+}
+
+// Keeps threads, lists and the badge in step with the socket, until the result is called.
+export function followThreads(queryClient, isFamily) {
+  let refreshing = null;
+
+  function refreshLists() {
+    refreshing ??= setTimeout(() => {
+      refreshing = null;
+      refetch(queryClient, ['conversations', 'inbox']);
+    }, LIST_REFRESH_MS);
+  }
+
+  function onMessage({ message }) {
+    const key = historyKey(message.conversationId);
+    const history = queryClient.getQueryData(key);
+    const follows = message.seq <= newestSeq(history) + 1;
+    // A family's device keeps every new thread, for when the signal is gone.
+    const isWanted = isFamily || queryClient.getQueryState(key);
+    if (!follows) refetch(queryClient, key);
+    else if (isWanted) queryClient.setQueryData(key, withPage(history, { items: [message] }));
+    refreshLists();
+  }
+
+  function onRead(mark) {
+    const key = historyKey(mark.conversationId);
+    const history = queryClient.getQueryData(key);
+    if (history) queryClient.setQueryData(key, withReadMark(history, mark, isFamily));
+    else refetch(queryClient, key);
+    if (mark.byFamily === isFamily) refreshLists();
+  }
+
+  const subscriptions = [socket.on('message.new', onMessage), socket.on('message.read', onRead)];
+  return () => {
+    clearTimeout(refreshing);
+    subscriptions.forEach(unsubscribe => unsubscribe());
+  };
+}
