@@ -1,6 +1,33 @@
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { stateOf } from '../../services/messages/outbox';
 import { unsent } from '../../services/messages/unsent';
+import { useSocketStatus } from '../useConnection';
+import { useNow } from '../useNow';
 
-export const useUnsent = () => useStore(unsent);
+const USUAL_SEND_MS = 3000;
+const IDLE_TICK_MS = 3_600_000;
 
 export const useUnsentCount = () => useStore(unsent, ({ entries }) => entries.length);
+
+export const useOutbox = () => useStore(unsent, ({ outbox }) => outbox);
+
+export const useDrafts = () => useStore(unsent, ({ drafts }) => drafts);
+
+// The waiting messages, each with its `state`, and `isLate` once it takes longer than a send does.
+export function useUnsent() {
+  const entries = useStore(unsent, state => state.entries);
+  const connected = useSocketStatus() === 'ready';
+  useNow(entries.length > 0 ? USUAL_SEND_MS : IDLE_TICK_MS);
+  const now = entries.length > 0 ? Date.now() : 0;
+
+  return useMemo(
+    () =>
+      entries.map(entry => ({
+        ...entry,
+        state: stateOf(entry, now),
+        isLate: !connected || Boolean(entry.refusal) || now - entry.writtenAt >= USUAL_SEND_MS,
+      })),
+    [entries, connected, now],
+  );
+}

@@ -1,5 +1,17 @@
-import { Screen } from '../../components/common';
+import { threadKey } from '../../../../rules/messages.js';
+import { QueryState, Screen } from '../../components/common';
+import { Thread } from '../../components/messages/Thread';
+import { useConversation } from '../../hooks/messages/useConversation';
+import { isWithdrawn } from '../../utils/errors';
 
-export default function Conversation() {
-  return <Screen title="Conversation" />;
+export default function Conversation({ route }) {
+  const query = useConversation(route.params);
+  if (query.data && !isWithdrawn(query.error)) {
+    return <Thread key={threadKey(query.data)} conversation={query.data} />;
+  }
+  return (
+    <Screen title="Conversation">
+      <QueryState query={query} />
+    </Screen>
+  );
 }

@@ -1,5 +1,50 @@
-import { Screen } from '../../components/common';
+import { useState } from 'react';
+import { Button, EmptyState, PagedList, Screen, Segments } from '../../components/common';
+import { ThreadRow } from '../../components/messages/ThreadRow';
+import { useSession } from '../../context/SessionContext';
+import { useUnreadCount } from '../../hooks/messages/useInbox';
+import { useOpenConversation } from '../../hooks/messages/useOpenConversation';
+import { useThreadList } from '../../hooks/messages/useThreadList';
+import { useNow } from '../../hooks/useNow';
 
-export default function Messages() {
-  return <Screen title="Messages" />;
+const WORDS = {
+  guardian: {
+    subtitle: 'With your doctors and the front desk',
+    empty: "No messages yet. Write to your child's doctor or the front desk.",
+  },
+  doctor: { subtitle: "With your patients' families", empty: 'No messages yet. Write to a family.' },
+  staff: { subtitle: 'Shared by the front desk', empty: 'No messages yet. Write to a family.' },
+};
+
+export default function Messages({ navigation }) {
+  const { role } = useSession().user;
+  const [unread, setUnread] = useState(false);
+  const threads = useThreadList({ unread });
+  const openPair = useOpenConversation();
+  const now = useNow(60_000);
+  const filters = [
+    { value: false, label: 'All' },
+    { value: true, label: 'Unread', count: useUnreadCount() },
+  ];
+
+  const open = thread =>
+    thread.id ? navigation.navigate('Conversation', { conversationId: thread.id }) : openPair(thread);
+
+  return (
+    <Screen
+      title="Messages"
+      subtitle={WORDS[role].subtitle}
+      scroll={false}
+      footer={<Button icon="edit" label="New message" onPress={() => navigation.navigate('NewMessage')} />}>
+      <PagedList
+        query={threads}
+        keyExtractor={thread => thread.key}
+        header={
+          role !== 'guardian' && <Segments label="Show" options={filters} value={unread} onChange={setUnread} />
+        }
+        renderItem={thread => <ThreadRow {...{ thread, role, now }} onPress={() => open(thread)} />}
+        empty={<EmptyState icon="chat" message={unread ? 'Everything is read.' : WORDS[role].empty} />}
+      />
+    </Screen>
+  );
 }

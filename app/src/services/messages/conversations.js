@@ -14,3 +14,7 @@ export const fetchUnread = () => api.get('/conversations/unread');
 export const fetchMessages = (id, params) => api.get(`/conversations/${id}/messages`, params);
 
 export const markRead = (id, upToSeq) => api.post(`/conversations/${id}/read`, { upToSeq });
+
+// Starts today's open call with this child, or a new one that takes no slot.
+export const startRemoteConsult = ({ childId, doctorId }) =>
+  api.post('/appointments/unscheduled', { childId, doctorId, type: 'remote' });

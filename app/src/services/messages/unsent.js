@@ -1,4 +1,4 @@
 import { createStore } from 'zustand/vanilla';
 
-// The signed-in person's outbox, and the messages that wait in it.
-export const unsent = createStore(() => ({ outbox: null, entries: [] }));
+// The signed-in person's outbox, the messages that wait in it, and their drafts by thread.
+export const unsent = createStore(() => ({ outbox: null, entries: [], drafts: {} }));

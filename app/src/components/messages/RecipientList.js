@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { threadKey } from '../../../../rules/messages.js';
+import { useRecipients } from '../../hooks/messages/useInbox';
+import { Avatar, EmptyState, IconCircle, ListRow, QueryState, RowGroup } from '../common';
+
+const NO_DOCTOR = 'To write to a doctor, choose a primary doctor in the profile or book a visit.';
+
+function Recipient({ recipient: { doctor, clinic, isPrimary }, onPress }) {
+  return doctor ? (
+    <ListRow
+      left={<Avatar name={doctor.fullName} />}
+      title={doctor.fullName}
+      subtitle={isPrimary ? 'Primary doctor' : doctor.specialty}
+      onPress={onPress}
+    />
+  ) : (
+    <ListRow
+      left={<IconCircle name="support-agent" tone="good" />}
+      title="Front desk"
+      subtitle={clinic.name}
+      onPress={onPress}
+    />
+  );
+}
+
+// Whom a family can write to, child by child.
+export function RecipientList({ onPick }) {
+  const navigation = useNavigation();
+  const addChild = { label: 'Add a child', onPress: () => navigation.replace('ChildProfile') };
+  const empty = <EmptyState icon="child-care" message="Each conversation is about one child." action={addChild} />;
+
+  function groups(recipients) {
+    const children = new Map(recipients.map(({ child }) => [child.id, child]));
+    return [...children.values()].map(child => {
+      const own = recipients.filter(({ childId }) => childId === child.id);
+      return (
+        <RowGroup key={child.id} title={`About ${child.fullName}`} footnote={own[0].doctor ? null : NO_DOCTOR}>
+          {own.map(recipient => (
+            <Recipient key={threadKey(recipient)} recipient={recipient} onPress={() => onPick(recipient)} />
+          ))}
+        </RowGroup>
+      );
+    });
+  }
+
+  return (
+    <QueryState query={useRecipients()} empty={empty}>
+      {groups}
+    </QueryState>
+  );
+}

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { useSession } from '../../context/SessionContext';
+import { useRemoteConsult } from '../../hooks/messages/useConversation';
+import { Button, EmergencyLine, PhoneLink } from '../common';
+
+function DoctorActions({ conversation }) {
+  const navigation = useNavigation();
+  const consult = useRemoteConsult(({ id }) => navigation.navigate('Call', { appointmentId: id }));
+  const openChart = () => navigation.navigate('PatientChart', { childId: conversation.childId });
+  return (
+    <View className="flex-row flex-wrap gap-2 py-2">
+      <Button
+        pill
+        variant="secondary"
+        icon="call"
+        label="Start remote consult"
+        busy={consult.busy}
+        onPress={() => consult.run(conversation)}
+      />
+      <Button pill variant="secondary" icon="description" label="Chart" onPress={openChart} />
+    </View>
+  );
+}
+
+// What each role needs at hand, above the messages.
+export function ThreadBar({ conversation }) {
+  const { role } = useSession().user;
+  return (
+    <View className="border-b border-line px-5">
+      {role === 'guardian' ? <EmergencyLine phone={conversation.clinic?.phone} className="min-h-8" /> : null}
+      {role === 'doctor' ? <DoctorActions conversation={conversation} /> : null}
+      {role === 'staff' ? <PhoneLink phone={conversation.guardian.phone} /> : null}
+    </View>
+  );
+}

@@ -1,0 +1,15 @@
+const hasKeyboard = () => matchMedia('(pointer: fine)').matches;
+
+// On a PC, Enter sends and Shift+Enter makes a new line. An Enter that picks a word in an input
+// method (keyCode 229 in Safari) does neither.
+export const composerInput = send => ({
+  rows: 1,
+  style: { fieldSizing: 'content' },
+  autoFocus: hasKeyboard(),
+  onKeyPress(event) {
+    const { key, shiftKey, isComposing, keyCode } = event.nativeEvent;
+    if (key !== 'Enter' || shiftKey || isComposing || keyCode === 229 || !hasKeyboard()) return;
+    event.preventDefault();
+    send();
+  },
+});

@@ -1,0 +1,26 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { oldestSeq } from '../../services/messages/history';
+import { fetchOlder, historyQuery } from '../../services/messages/threadCache';
+
+export function useHistory(conversationId) {
+  const queryClient = useQueryClient();
+  const query = useQuery({
+    ...historyQuery(queryClient, conversationId),
+    enabled: Boolean(conversationId),
+  });
+  const older = useMutation({
+    mutationFn: () => fetchOlder(queryClient, conversationId),
+    networkMode: 'online',
+  });
+  const hasOlder = oldestSeq(query.data) > 1;
+
+  return {
+    query,
+    older: hasOlder && {
+      load: () => older.isPending || older.mutate(),
+      busy: older.isPending && !older.isPaused,
+      waitsForSignal: older.isPaused,
+      failed: older.isError,
+    },
+  };
+}

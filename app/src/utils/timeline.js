@@ -1,0 +1,24 @@
+import { dateIn, MINUTE } from '../../../rules/calendar.js';
+
+const BURST_MS = 5 * MINUTE;
+
+// A thread's rows, newest first: what is still unsent, then the server's messages. A message
+// carries the `day` that it opens, and `startsBurst` unless its sender wrote just before.
+export function timelineOf({ messages, waiting, timezone }) {
+  const stored = new Set(messages.map(message => message.clientId));
+  const unsentRows = waiting
+    .filter(entry => !stored.has(entry.clientId))
+    .map(entry => ({ key: entry.clientId, entry }))
+    .reverse();
+
+  const days = messages.map(message => dateIn(timezone, message.sentAt));
+  const messageRows = messages.map((message, index) => {
+    const before = messages[index + 1];
+    const day = days[index] === days[index + 1] ? null : days[index];
+    const followsOn =
+      before?.senderId === message.senderId &&
+      Date.parse(message.sentAt) - Date.parse(before.sentAt) < BURST_MS;
+    return { key: message.id, message, day, startsBurst: Boolean(day) || !followsOn };
+  });
+  return [...unsentRows, ...messageRows];
+}
