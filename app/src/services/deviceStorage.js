@@ -33,4 +33,6 @@ export async function eraseSession() {
   }
 }
 
-export function watchOtherTabs() {}
+export const isSessionKey = key => key === USER;
+
+export const watchOtherTabs = () => () => {};

@@ -21,6 +21,11 @@ export const writeSession = async ({ token, user }) =>
 
 export const eraseSession = async user => areaFor(user).removeItem(SESSION);
 
-export function watchOtherTabs(onChange) {
-  window.addEventListener('storage', event => event.key === SESSION && onChange());
+export const isSessionKey = key => key === SESSION;
+
+// Calls `onChange` when another tab changes a key that fits, until the result is called.
+export function watchOtherTabs(fits, onChange) {
+  const listener = ({ key }) => key && fits(key) && onChange();
+  window.addEventListener('storage', listener);
+  return () => window.removeEventListener('storage', listener);
 }

@@ -1,5 +1,8 @@
 const PERSONAL = 'person:';
 
+// Begins the keys of what exists nowhere else: drafts and the outbox.
+export const UNSENT = 'unsent:';
+
 // One person's cache, drafts and outbox. Once closed it drops writes, so that a save which was
 // under way at sign-out leaves nothing behind.
 export function openPersonalStore(storage, userId) {
@@ -15,10 +18,15 @@ export function openPersonalStore(storage, userId) {
     getItem: async key => (open ? storage.getItem(prefix + key) : null),
     setItem: async (key, text) => (open ? storage.setItem(prefix + key, text) : undefined),
     removeItem: async key => (open ? storage.removeItem(prefix + key) : undefined),
+    keys: async start =>
+      (await storage.getAllKeys())
+        .filter(key => key.startsWith(prefix + start))
+        .map(key => key.slice(prefix.length)),
     removeOtherPeople: () => removeWhere(key => !key.startsWith(prefix)),
-    wipe() {
+    wipe({ keepUnsent } = {}) {
       open = false;
-      return removeWhere(key => key.startsWith(prefix));
+      const isKept = key => keepUnsent && key.startsWith(prefix + UNSENT);
+      return removeWhere(key => key.startsWith(prefix) && !isKept(key));
     },
   };
 }

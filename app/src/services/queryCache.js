@@ -6,6 +6,7 @@ import { isWithdrawn } from '../utils/errors';
 
 const KEEP_MS = 14 * 24 * 60 * 60 * 1000;
 const SAVED_PAGES = 2;
+const SAVED_MESSAGES = 50;
 
 const mayPass = error => !(error.status < 500);
 
@@ -18,10 +19,12 @@ export const createQueryClient = () =>
     },
   });
 
-const firstPages = data =>
-  data?.pageParams
-    ? { pages: data.pages.slice(0, SAVED_PAGES), pageParams: data.pageParams.slice(0, SAVED_PAGES) }
-    : data;
+// However far a list or a thread was scrolled, only its start is saved.
+function firstPages(data) {
+  if (data?.newestFirst) return { ...data, newestFirst: data.newestFirst.slice(0, SAVED_MESSAGES) };
+  if (!data?.pageParams) return data;
+  return { pages: data.pages.slice(0, SAVED_PAGES), pageParams: data.pageParams.slice(0, SAVED_PAGES) };
+}
 
 // A query stays off the disk with `meta: { persist: false }`.
 export const persistenceIn = storage => ({

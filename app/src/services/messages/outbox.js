@@ -127,22 +127,18 @@ export function createOutbox(parts) {
     load: entries.load,
 
     // Resolves once the message is safe on disk. `to.id` is missing until the thread is started.
-    async add({ to: { id, childId, doctorId, clinicId }, body, image }) {
-      const to = { childId, doctorId, clinicId };
-      const kept = image ? await images.keep(image) : undefined;
-      const writtenAt = clock.now();
-      await entries.add({
+    add: ({ to: { id, childId, doctorId, clinicId }, body, image }) =>
+      entries.add(async () => ({
         clientId: newId(),
-        thread: threadKey(to),
+        thread: threadKey({ childId, doctorId, clinicId }),
+        to: { childId, doctorId, clinicId },
         conversationId: id,
-        to,
         body,
-        image: kept,
-        writtenAt,
+        writtenAt: clock.now(),
         writtenOffline: !canSend(),
-        tryUntil: writtenAt + TRY_FOR_MS,
-      });
-    },
+        tryUntil: clock.now() + TRY_FOR_MS,
+        image: image ? await images.keep(image) : undefined,
+      })),
 
     // The image is uploaded again: the server clears those that no message holds.
     async retry(clientId) {

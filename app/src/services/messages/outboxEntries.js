@@ -19,8 +19,10 @@ export function createEntries(storage, onChange) {
     find: clientId => entries.find(entry => entry.clientId === clientId),
     load: () => inTurn(storage.readAll),
 
-    add: fields =>
+    // `prepare` runs in the turn, so a quick text cannot pass a photo that is still being saved.
+    add: prepare =>
       inTurn(async () => {
+        const fields = await prepare();
         // The order holds even if the device's clock is set back.
         const order = Math.max(fields.writtenAt, (entries.at(-1)?.order ?? 0) + 1);
         const entry = { ...fields, order };

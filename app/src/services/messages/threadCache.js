@@ -5,6 +5,7 @@ import { agreesWith, newestSeq, oldestSeq, withPage, withReadMark } from './hist
 import { unsent } from './unsent';
 
 const KEPT_THREADS = 20;
+const PREFETCHED_THREADS = 10;
 const LIST_REFRESH_MS = 250;
 
 export const historyKey = id => ['messages', id];
@@ -32,6 +33,13 @@ export const historyQuery = (queryClient, id) => ({
   },
 });
 
+export function prefetchThreads(queryClient, threads) {
+  for (const { id, lastSeq } of threads.slice(0, PREFETCHED_THREADS)) {
+    const isBehind = newestSeq(queryClient.getQueryData(historyKey(id))) < lastSeq;
+    if (isBehind) queryClient.prefetchQuery(historyQuery(queryClient, id));
+  }
+}
+
 export async function fetchOlder(queryClient, id) {
   const before = oldestSeq(queryClient.getQueryData(historyKey(id)));
   const page = await fetchMessages(id, { before });
@@ -53,8 +61,7 @@ export function followThreads(queryClient, isFamily) {
     const key = historyKey(message.conversationId);
     const history = queryClient.getQueryData(key);
     const follows = message.seq <= newestSeq(history) + 1;
-    // A family's device keeps every new thread, for when the signal is gone.
-    const isWanted = isFamily || queryClient.getQueryState(key);
+    const isWanted = queryClient.getQueryState(key);
     if (!follows) refetch(queryClient, key);
     else if (isWanted) queryClient.setQueryData(key, withPage(history, { items: [message] }));
     refreshLists();
