@@ -1,9 +1,11 @@
 import { useNotifier } from '../hooks/notices/useNotifier';
+import { useMessaging } from '../hooks/messages/useMessaging';
 import { useLiveSession } from '../hooks/useLiveSession';
 
 // The hooks that run for as long as someone is signed in, whatever screen is open.
 export function WhileSignedIn() {
   useLiveSession();
   useNotifier();
+  useMessaging();
   return null;
 }

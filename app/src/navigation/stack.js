@@ -139,6 +139,12 @@ export const stackScreens = [
     roles: ['guardian', 'doctor', 'staff'],
     load: () => import('../screens/messages/Conversation'),
   },
+  {
+    name: 'NewMessage',
+    path: 'new-message',
+    roles: ['guardian', 'doctor', 'staff'],
+    load: () => import('../screens/messages/NewMessage'),
+  },
 
   // Calls
   {

@@ -1,4 +1,5 @@
 import { useVisitChangeCount } from '../hooks/notices/useVisitChanges';
+import { useUnreadCount } from '../hooks/messages/useInbox';
 
 // Each role's tabs, in order. `useBadge` may name a hook that returns the tab's count.
 
@@ -6,6 +7,7 @@ const messages = {
   name: 'Messages',
   path: 'messages',
   icon: 'chat',
+  useBadge: useUnreadCount,
   load: () => import('../screens/messages/Messages'),
 };
 

@@ -11,7 +11,7 @@ export function openPersonalStore(storage, userId) {
 
   async function removeWhere(matches) {
     const keys = (await storage.getAllKeys()).filter(key => key.startsWith(PERSONAL));
-    await Promise.all(keys.filter(matches).map(key => storage.removeItem(key)));
+    return Promise.all(keys.filter(matches).map(key => storage.removeItem(key)));
   }
 
   return {

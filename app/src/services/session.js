@@ -2,14 +2,20 @@ import { createStore } from 'zustand/vanilla';
 import { dismissToast, toast } from '../utils/toast';
 import {
   eraseSession,
+  isSessionKey,
   readSession,
   storageFor,
   watchOtherTabs,
   writeSession,
 } from './deviceStorage';
+import { dropAllFiles } from './localFiles';
+import { unsent } from './messages/unsent';
 import { openPersonalStore } from './personalStore';
 
 const nobody = { token: null, user: null, store: null };
+
+// The store of a session that ended by itself.
+let interrupted = null;
 
 export const session = createStore(() => ({ restored: false, ...nobody }));
 
@@ -20,15 +26,17 @@ export const identityOf = user => (user ? `${user.id}:${user.role}` : 'nobody');
 
 const isCurrent = user => identityOf(user) === identityOf(session.getState().user);
 
-function adopt({ token, user }) {
+async function adopt({ token, user }) {
   if (isCurrent(user)) return session.setState({ token, user });
   const store = openPersonalStore(storageFor(user), user.id);
   session.setState({ token, user, store });
-  return store.removeOtherPeople();
+  const someoneLeftThings = (await store.removeOtherPeople()).length > 0;
+  if (someoneLeftThings) await dropAllFiles();
 }
 
 export async function startSession({ token, user }) {
-  if (!isCurrent(user)) await endSession();
+  if (!isCurrent(user)) await leave();
+  interrupted = null;
   await Promise.all([writeSession({ token, user }), adopt({ token, user })]);
 }
 
@@ -37,26 +45,38 @@ export async function updateUser(user) {
   if (current?.id === user.id) await startSession({ token, user });
 }
 
-export async function endSession() {
+async function leave({ keepUnsent } = {}) {
   const { user, store } = session.getState();
   dismissToast();
   if (!user) return;
   session.setState(nobody);
-  await Promise.all([store.wipe(), eraseSession(user)]);
+  await Promise.all([store.wipe({ keepUnsent }), eraseSession(user), keepUnsent || dropAllFiles()]);
 }
 
-// A refusal of an earlier token says nothing about the present one.
+// The device forgets the person. Deleting an account may have ended the session a moment before.
+export async function endSession() {
+  await Promise.all([leave(), interrupted && Promise.all([interrupted.wipe(), dropAllFiles()])]);
+  interrupted = null;
+}
+
+// The server ended the session, so nobody could be asked about unsent messages. They wait, unseen,
+// until their writer signs in again, and are erased if someone else does.
 export function endSessionOf(refusedToken) {
+  // A refusal of an earlier token says nothing about the present one.
   if (!refusedToken || refusedToken !== currentToken()) return;
-  endSession();
-  toast('You were signed out. Sign in again to continue.', { tone: 'note' });
+  const hasUnsent = unsent.getState().entries.length > 0;
+  interrupted = session.getState().store;
+  leave({ keepUnsent: true });
+  const aim = hasUnsent ? 'send your unsent messages' : 'continue';
+  toast(`You were signed out. Sign in again to ${aim}.`, { tone: hasUnsent ? 'caution' : 'note' });
 }
 
 export async function restoreSession() {
   const saved = await readSession().catch(() => null);
-  if (!isCurrent(saved?.user)) session.getState().store?.wipe();
+  if (!isCurrent(saved?.user)) session.getState().store?.wipe({ keepUnsent: true });
+  interrupted = null;
   if (saved) await adopt(saved);
   session.setState({ restored: true, ...(!saved && nobody) });
 }
 
-watchOtherTabs(restoreSession);
+watchOtherTabs(isSessionKey, restoreSession);

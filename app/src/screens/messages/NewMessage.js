@@ -1,0 +1,23 @@
+import { Screen } from '../../components/common';
+import { FamilyChoice } from '../../components/messages/FamilyChoice';
+import { PatientChoice } from '../../components/messages/PatientChoice';
+import { RecipientList } from '../../components/messages/RecipientList';
+import { useSession } from '../../context/SessionContext';
+
+const CHOICES = { guardian: RecipientList, doctor: PatientChoice, staff: FamilyChoice };
+
+export default function NewMessage({ navigation }) {
+  const { role } = useSession().user;
+  const Choice = CHOICES[role];
+  const open = ({ childId, doctorId, clinicId }) =>
+    navigation.replace('Conversation', { childId, doctorId, clinicId });
+
+  return (
+    <Screen
+      title="New message"
+      subtitle={role === 'guardian' ? 'Choose who to write to' : 'Choose the child'}
+      scroll={role !== 'doctor'}>
+      <Choice onPick={open} />
+    </Screen>
+  );
+}
