@@ -2,9 +2,17 @@ import { pictureOf } from '../server/testing/files.js';
 import { PASSWORD } from '../server/testing/people.js';
 import { addThread, wholeThread, write } from '../server/testing/threads.js';
 import { expect, expectAccessible, offlineCopyReady, snap, test } from './support/index.js';
-import { addressOf, bubble, expectThread, messageBox, savedOnDevice, send } from './support/threads.js';
+import {
+  addressOf,
+  bubble,
+  expectThread,
+  messageBox,
+  savedOnDevice,
+  send,
+} from './support/threads.js';
 
-const bodiesOf = async (person, thread) => (await wholeThread(person, thread)).map(({ body }) => body);
+const bodiesOf = async (person, thread) =>
+  (await wholeThread(person, thread)).map(({ body }) => body);
 const banner = page => page.getByText('Offline', { exact: true });
 
 // A parent in a thread, on a device that has loaded the app and then lost its signal.
@@ -37,7 +45,10 @@ async function attachPhoto(page) {
 const expectPicture = place =>
   expect.poll(() => place.locator('img').evaluate(image => image.naturalWidth)).toBeGreaterThan(0);
 
-test('a message written offline shows "sending", and reaches the doctor once on reconnecting', async ({ practice, openAs }) => {
+test('a message written offline shows "sending", and reaches the doctor once on reconnecting', async ({
+  practice,
+  openAs,
+}) => {
   const { doctor, family, thread } = await addThread(practice);
   const atDoctor = await openAs(doctor, { path: addressOf(thread) });
   const page = await offlineIn(openAs, family, thread);
@@ -54,7 +65,10 @@ test('a message written offline shows "sending", and reaches the doctor once on 
   expect(await bodiesOf(doctor, thread)).toEqual(['She has a rash']);
 });
 
-test('a text, a photo and a text outlive a reload while offline, and arrive in that order', async ({ practice, openAs }) => {
+test('a text, a photo and a text outlive a reload while offline, and arrive in that order', async ({
+  practice,
+  openAs,
+}) => {
   const { doctor, family, thread } = await addThread(practice);
   await write(doctor, thread, 'Send me a photo');
   const page = await offlineIn(openAs, family, thread);
@@ -87,7 +101,10 @@ test('a text, a photo and a text outlive a reload while offline, and arrive in t
   await expectPicture(atDoctor.getByRole('dialog'));
 });
 
-test('three messages that come while the app is offline all appear on reconnecting', async ({ practice, openAs }) => {
+test('three messages that come while the app is offline all appear on reconnecting', async ({
+  practice,
+  openAs,
+}) => {
   const { doctor, family, thread } = await addThread(practice);
   const page = await offlineIn(openAs, family, thread);
   await write(doctor, thread, 'One', 'Two', 'Three');
@@ -96,7 +113,10 @@ test('three messages that come while the app is offline all appear on reconnecti
   await expectThread(page, ['One', 'Two', 'Three']);
 });
 
-test('offline, saved threads open under the banner and a first message can be written', async ({ practice, openAs }) => {
+test('offline, saved threads open under the banner and a first message can be written', async ({
+  practice,
+  openAs,
+}) => {
   const { doctor, family, thread } = await addThread(practice);
   await write(doctor, thread, 'Give 5 ml', 'Every six hours');
   const page = await openAs(family, { serviceWorkers: 'allow' });
@@ -121,7 +141,9 @@ test('offline, saved threads open under the banner and a first message can be wr
   await page.context().setOffline(false);
   await expect(page.getByRole('button', { name: /You, We are stuck/ })).toBeVisible();
   const { items } = await (await practice.addDesk()).ok.get('/conversations');
-  expect(items).toMatchObject([{ unread: 1, lastMessage: { preview: 'We are stuck in the lift' } }]);
+  expect(items).toMatchObject([
+    { unread: 1, lastMessage: { preview: 'We are stuck in the lift' } },
+  ]);
 });
 
 test('two tabs share one outbox', async ({ practice, openAs }) => {
@@ -134,11 +156,15 @@ test('two tabs share one outbox', async ({ practice, openAs }) => {
   await send(one, 'C third');
   await expectThread(two, ['A first', 'B second', 'C third']);
   await one.context().setOffline(false);
-  for (const page of [one, two]) await expect(page.getByText('sent', { exact: true })).toHaveCount(3);
+  for (const page of [one, two])
+    await expect(page.getByText('sent', { exact: true })).toHaveCount(3);
   expect(await bodiesOf(doctor, thread)).toEqual(['A first', 'B second', 'C third']);
 });
 
-test('a refused message keeps its text, says why, and can be discarded', async ({ practice, openAs }) => {
+test('a refused message keeps its text, says why, and can be discarded', async ({
+  practice,
+  openAs,
+}) => {
   const { doctor, family, thread } = await addThread(practice);
   const page = await offlineIn(openAs, family, thread);
   await send(page, 'Is this dose right?');

@@ -5,7 +5,10 @@ import { addThread, wholeThread, write } from '../server/testing/threads.js';
 import { DESK, expect, expectAccessible, snap, test } from './support/index.js';
 import { addressOf, bubble, expectThread, messageBox, send } from './support/threads.js';
 
-test('a parent starts a thread, and sees it sent, read and answered', async ({ practice, openAs }) => {
+test('a parent starts a thread, and sees it sent, read and answered', async ({
+  practice,
+  openAs,
+}) => {
   const doctor = await practice.addDoctor();
   const family = await practice.addFamily({ child: { primaryDoctorId: doctor.id } });
   const atDoctor = await openAs(doctor, { path: '/app/messages' });
@@ -39,7 +42,10 @@ test('a parent starts a thread, and sees it sent, read and answered', async ({ p
   await expect(atDoctor.getByRole('tab', { name: 'Messages', exact: true })).toBeVisible();
 });
 
-test('the desk has a thread of its own, and reads nothing that goes to the doctor', async ({ practice, openAs }) => {
+test('the desk has a thread of its own, and reads nothing that goes to the doctor', async ({
+  practice,
+  openAs,
+}) => {
   const { doctor, family, thread } = await addThread(practice);
   await write(family, thread, 'A private worry');
   const page = await openAs(await practice.addDesk(), { path: '/app/messages', viewport: DESK });
@@ -69,9 +75,17 @@ test('the desk has a thread of its own, and reads nothing that goes to the docto
   await expect(atDoctor.getByText('You do not have access to this.')).toBeVisible();
 });
 
-test('a doctor writes to a patient and starts a remote consult from there', async ({ practice, openAs }) => {
+test('a doctor writes to a patient and starts a remote consult from there', async ({
+  practice,
+  openAs,
+}) => {
   const [doctor, family] = [await practice.addDoctor(), await practice.addFamily()];
-  await practice.addVisit({ child: family.child, doctor, startsAt: MONDAY_MORNING, status: 'completed' });
+  await practice.addVisit({
+    child: family.child,
+    doctor,
+    startsAt: MONDAY_MORNING,
+    status: 'completed',
+  });
   const page = await openAs(doctor, { path: '/app/new-message' });
   await expect(page.getByRole('button', { name: /Mia Rivera/ })).toBeVisible();
   await expectAccessible(page);
@@ -94,7 +108,10 @@ test('a draft outlives Back and a reload', async ({ practice, openAs }) => {
   await expect(messageBox(page)).toHaveValue('Half a thought');
 });
 
-test('a long thread opens at its end, loads older messages on scroll, and reads only what is in view', async ({ practice, openAs }) => {
+test('a long thread opens at its end, loads older messages on scroll, and reads only what is in view', async ({
+  practice,
+  openAs,
+}) => {
   const { doctor, family, thread } = await addThread(practice);
   for (let count = 1; count <= 130; count++) {
     const draft = { conversationId: thread.id, clientId: randomUUID(), body: `Note ${count}.` };
@@ -122,8 +139,13 @@ test('a long thread opens at its end, loads older messages on scroll, and reads 
   await expect.poll(unread).toBe(0);
 });
 
-test('long names, a narrow screen, the dark look and large text break nothing', async ({ practice, openAs }) => {
-  const doctor = await practice.addDoctor({ fullName: 'Dr. Oluwadamilola Wojciechowska-Featherstonehaugh' });
+test('long names, a narrow screen, the dark look and large text break nothing', async ({
+  practice,
+  openAs,
+}) => {
+  const doctor = await practice.addDoctor({
+    fullName: 'Dr. Oluwadamilola Wojciechowska-Featherstonehaugh',
+  });
   const child = { fullName: 'Maximiliana Guadalupe de los Santos Villanueva' };
   const { family, thread } = await addThread(practice, { doctor, child });
   await write(family, thread, `https://example.org/${'x'.repeat(120)}`);

@@ -18,4 +18,7 @@ export const expectThread = (page, texts) =>
 
 // The cache is written a moment after it changes.
 export const savedOnDevice = (page, text) =>
-  page.waitForFunction(wanted => Object.values(localStorage).some(value => value.includes(wanted)), text);
+  page.waitForFunction(
+    wanted => Object.values(localStorage).some(value => value.includes(wanted)),
+    text,
+  );

@@ -23,7 +23,10 @@ export const createQueryClient = () =>
 function firstPages(data) {
   if (data?.newestFirst) return { ...data, newestFirst: data.newestFirst.slice(0, SAVED_MESSAGES) };
   if (!data?.pageParams) return data;
-  return { pages: data.pages.slice(0, SAVED_PAGES), pageParams: data.pageParams.slice(0, SAVED_PAGES) };
+  return {
+    pages: data.pages.slice(0, SAVED_PAGES),
+    pageParams: data.pageParams.slice(0, SAVED_PAGES),
+  };
 }
 
 // A query stays off the disk with `meta: { persist: false }`.

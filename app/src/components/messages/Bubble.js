@@ -2,10 +2,30 @@ import { View } from 'react-native';
 import { Icon, Text } from '../common';
 
 const looks = {
-  theirs: { box: 'self-start rounded-bl-md bg-card', text: 'text-ink', note: 'text-quiet', icon: 'quiet' },
-  ours: { box: 'self-end rounded-br-md bg-brand', text: 'text-on-brand', note: 'text-on-brand', icon: 'on-brand' },
-  waiting: { box: 'self-end rounded-br-md bg-brand-tint', text: 'text-ink', note: 'text-link', icon: 'link' },
-  stuck: { box: 'self-end rounded-br-md bg-bad-tint', text: 'text-ink', note: 'text-bad', icon: 'bad' },
+  theirs: {
+    box: 'self-start rounded-bl-md bg-card',
+    text: 'text-ink',
+    note: 'text-quiet',
+    icon: 'quiet',
+  },
+  ours: {
+    box: 'self-end rounded-br-md bg-brand',
+    text: 'text-on-brand',
+    note: 'text-on-brand',
+    icon: 'on-brand',
+  },
+  waiting: {
+    box: 'self-end rounded-br-md bg-brand-tint',
+    text: 'text-ink',
+    note: 'text-link',
+    icon: 'link',
+  },
+  stuck: {
+    box: 'self-end rounded-br-md bg-bad-tint',
+    text: 'text-ink',
+    note: 'text-bad',
+    icon: 'bad',
+  },
 };
 
 export const PICTURE = 'h-48 w-56 max-w-full overflow-hidden rounded-xl bg-inset';

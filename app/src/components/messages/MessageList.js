@@ -30,12 +30,16 @@ export function MessageList({ conversation, history, older, waiting }) {
   const timezone = zoneOf(conversation);
   const today = dateIn(timezone, useNow(60_000));
   const messages = history?.newestFirst ?? NONE;
-  const rows = useMemo(() => timelineOf({ messages, waiting, timezone }), [messages, waiting, timezone]);
+  const rows = useMemo(
+    () => timelineOf({ messages, waiting, timezone }),
+    [messages, waiting, timezone],
+  );
 
   const isOurs = message => message.fromFamily === (user.role === 'guardian');
   const unread = messages.filter(message => !isOurs(message) && !message.readAt);
   const [firstNewSeq, setFirstNewSeq] = useState(null);
-  if (!firstNewSeq && conversation.unread > 0 && unread.length > 0) setFirstNewSeq(unread.at(-1).seq);
+  if (!firstNewSeq && conversation.unread > 0 && unread.length > 0)
+    setFirstNewSeq(unread.at(-1).seq);
   useReadMarks(conversation.id, unread[0]?.seq, atEnd);
 
   const toEnd = () => list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -90,7 +94,7 @@ export function MessageList({ conversation, history, older, waiting }) {
       )}
       {viewed ? (
         <FileViewer
-          file={{ fileKey: viewed.attachmentKey, mime: 'image/jpeg' }}
+          file={{ fileKey: viewed.attachmentKey }}
           title={conversation.child.fullName}
           onClose={() => setViewed(null)}
         />

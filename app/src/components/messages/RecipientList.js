@@ -27,16 +27,29 @@ function Recipient({ recipient: { doctor, clinic, isPrimary }, onPress }) {
 export function RecipientList({ onPick }) {
   const navigation = useNavigation();
   const addChild = { label: 'Add a child', onPress: () => navigation.replace('ChildProfile') };
-  const empty = <EmptyState icon="child-care" message="Each conversation is about one child." action={addChild} />;
+  const empty = (
+    <EmptyState
+      icon="child-care"
+      message="Each conversation is about one child."
+      action={addChild}
+    />
+  );
 
   function groups(recipients) {
     const children = new Map(recipients.map(({ child }) => [child.id, child]));
     return [...children.values()].map(child => {
       const own = recipients.filter(({ childId }) => childId === child.id);
       return (
-        <RowGroup key={child.id} title={`About ${child.fullName}`} footnote={own[0].doctor ? null : NO_DOCTOR}>
+        <RowGroup
+          key={child.id}
+          title={`About ${child.fullName}`}
+          footnote={own[0].doctor ? null : NO_DOCTOR}>
           {own.map(recipient => (
-            <Recipient key={threadKey(recipient)} recipient={recipient} onPress={() => onPick(recipient)} />
+            <Recipient
+              key={threadKey(recipient)}
+              recipient={recipient}
+              onPress={() => onPick(recipient)}
+            />
           ))}
         </RowGroup>
       );

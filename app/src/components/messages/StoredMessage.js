@@ -41,8 +41,15 @@ export const StoredMessage = memo(function StoredMessage(props) {
   const time = formatTime(sentAt, timezone);
 
   const picture = attachmentKey && (
-    <Touchable aria-label={`Open the photo from ${senderName}`} onPress={() => props.onOpenImage(message)}>
-      <StoredImage thumb fileKey={attachmentKey} label={`Photo from ${senderName}`} className={PICTURE} />
+    <Touchable
+      aria-label={`Open the photo from ${senderName}`}
+      onPress={() => props.onOpenImage(message)}>
+      <StoredImage
+        thumb
+        fileKey={attachmentKey}
+        label={`Photo from ${senderName}`}
+        className={PICTURE}
+      />
     </Touchable>
   );
 
@@ -50,7 +57,10 @@ export const StoredMessage = memo(function StoredMessage(props) {
     <View>
       {day ? <Divider label={formatDay(day, today) + (zone ? ` · ${zone}` : '')} /> : null}
       {isFirstNew ? <Divider isNew label="New messages" /> : null}
-      <View role="article" aria-label={`From ${senderName}`} className={startsBurst ? 'pt-3' : 'pt-1'}>
+      <View
+        role="article"
+        aria-label={`From ${senderName}`}
+        className={startsBurst ? 'pt-3' : 'pt-1'}>
         {startsBurst && props.showsName ? (
           <Text variant="caption" className={`px-3 pb-1 ${isOurs ? 'self-end' : ''}`}>
             {senderName}

@@ -18,7 +18,10 @@ function DoctorHasLeft({ conversation: { childId, clinic } }) {
     <>
       <Notice message="This doctor is no longer at the practice." />
       {clinic ? (
-        <Button label="Write to the front desk" onPress={() => open({ childId, clinicId: clinic.id })} />
+        <Button
+          label="Write to the front desk"
+          onPress={() => open({ childId, clinicId: clinic.id })}
+        />
       ) : null}
     </>
   );

@@ -28,7 +28,9 @@ export function ThreadBar({ conversation }) {
   const { role } = useSession().user;
   return (
     <View className="border-b border-line px-5">
-      {role === 'guardian' ? <EmergencyLine phone={conversation.clinic?.phone} className="min-h-8" /> : null}
+      {role === 'guardian' ? (
+        <EmergencyLine phone={conversation.clinic?.phone} className="min-h-8" />
+      ) : null}
       {role === 'doctor' ? <DoctorActions conversation={conversation} /> : null}
       {role === 'staff' ? <PhoneLink phone={conversation.guardian.phone} /> : null}
     </View>

@@ -26,7 +26,12 @@ export function UnsentMessage({ entry: { clientId, body, image, state, isLate, r
     <View role="article" aria-label="Unsent message" className="pt-1">
       <View className="flex-row items-center justify-end">
         {isLate ? (
-          <IconButton icon="delete-outline" label="Discard message" color="quiet" onPress={discard} />
+          <IconButton
+            icon="delete-outline"
+            label="Discard message"
+            color="quiet"
+            onPress={discard}
+          />
         ) : null}
         <Bubble
           look={isStuck ? 'stuck' : 'waiting'}

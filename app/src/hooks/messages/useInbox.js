@@ -15,7 +15,8 @@ export const useInbox = ({ unread = false, enabled = true } = {}) =>
   });
 
 export const useUnreadCount = () =>
-  useQuery({ queryKey: ['conversations', 'inbox', 'unread'], queryFn: fetchUnread }).data?.total ?? 0;
+  useQuery({ queryKey: ['conversations', 'inbox', 'unread'], queryFn: fetchUnread }).data?.total ??
+  0;
 
 const itemsOf = ({ items }) => items;
 

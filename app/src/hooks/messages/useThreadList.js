@@ -21,5 +21,8 @@ export function useThreadList({ unread }) {
   }
   const all = [...threads.values()];
   const isWaiting = thread => thread.waiting.length > 0;
-  return { ...inbox, data: [...all.filter(isWaiting), ...all.filter(thread => !isWaiting(thread))] };
+  return {
+    ...inbox,
+    data: [...all.filter(isWaiting), ...all.filter(thread => !isWaiting(thread))],
+  };
 }

@@ -17,7 +17,12 @@ const thread = {
   child: { id: 'mia', fullName: 'Mia Rivera', dateOfBirth: '2020-04-05' },
   doctor: { id: 'doctor-id', fullName: 'Dr. Okafor' },
   guardian: { id: 'guardian-id', fullName: 'Pat Rivera' },
-  clinic: { id: 'riverside', name: 'Riverside', phone: '+12125550100', timezone: 'America/New_York' },
+  clinic: {
+    id: 'riverside',
+    name: 'Riverside',
+    phone: '+12125550100',
+    timezone: 'America/New_York',
+  },
   open: true,
 };
 const from = role => ({

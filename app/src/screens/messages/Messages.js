@@ -12,7 +12,10 @@ const WORDS = {
     subtitle: 'With your doctors and the front desk',
     empty: "No messages yet. Write to your child's doctor or the front desk.",
   },
-  doctor: { subtitle: "With your patients' families", empty: 'No messages yet. Write to a family.' },
+  doctor: {
+    subtitle: "With your patients' families",
+    empty: 'No messages yet. Write to a family.',
+  },
   staff: { subtitle: 'Shared by the front desk', empty: 'No messages yet. Write to a family.' },
 };
 
@@ -28,22 +31,30 @@ export default function Messages({ navigation }) {
   ];
 
   const open = thread =>
-    thread.id ? navigation.navigate('Conversation', { conversationId: thread.id }) : openPair(thread);
+    thread.id
+      ? navigation.navigate('Conversation', { conversationId: thread.id })
+      : openPair(thread);
 
   return (
     <Screen
       title="Messages"
       subtitle={WORDS[role].subtitle}
       scroll={false}
-      footer={<Button icon="edit" label="New message" onPress={() => navigation.navigate('NewMessage')} />}>
+      footer={
+        <Button icon="edit" label="New message" onPress={() => navigation.navigate('NewMessage')} />
+      }>
       <PagedList
         query={threads}
         keyExtractor={thread => thread.key}
         header={
-          role !== 'guardian' && <Segments label="Show" options={filters} value={unread} onChange={setUnread} />
+          role !== 'guardian' && (
+            <Segments label="Show" options={filters} value={unread} onChange={setUnread} />
+          )
         }
         renderItem={thread => <ThreadRow {...{ thread, role, now }} onPress={() => open(thread)} />}
-        empty={<EmptyState icon="chat" message={unread ? 'Everything is read.' : WORDS[role].empty} />}
+        empty={
+          <EmptyState icon="chat" message={unread ? 'Everything is read.' : WORDS[role].empty} />
+        }
       />
     </Screen>
   );

@@ -7,9 +7,12 @@ const page = (newest, size) => ({
 });
 
 test('whatever pages come in whatever order, the newest message is held and none is skipped', () => {
-  const pages = fc.array(fc.tuple(fc.integer({ min: 1, max: 40 }), fc.integer({ min: 1, max: 8 })), {
-    minLength: 1,
-  });
+  const pages = fc.array(
+    fc.tuple(fc.integer({ min: 1, max: 40 }), fc.integer({ min: 1, max: 8 })),
+    {
+      minLength: 1,
+    },
+  );
   fc.assert(
     fc.property(pages, ranges => {
       const { newestFirst } = ranges.map(range => page(...range)).reduce(withPage, undefined);
@@ -24,7 +27,13 @@ test('whatever pages come in whatever order, the newest message is held and none
 test('a page that was under way does not take back a read mark', () => {
   const mark = { byFamily: false, upToSeq: 4, readAt: 'noon' };
   const marked = withReadMark(withPage(undefined, page(5, 5)), mark, true);
-  expect(marked.newestFirst.map(({ readAt }) => readAt)).toEqual([null, 'noon', null, 'noon', null]);
+  expect(marked.newestFirst.map(({ readAt }) => readAt)).toEqual([
+    null,
+    'noon',
+    null,
+    'noon',
+    null,
+  ]);
   expect(withPage(marked, { ...page(5, 5), theyReadUpTo: 1 }).theyReadUpTo).toBe(4);
 });
 

@@ -42,7 +42,9 @@ export function createOutbox(parts) {
 
   const canSend = () => !stopped && socket.status() === 'ready';
   const nextOf = thread =>
-    entries.all().find(entry => entry.thread === thread && stateOf(entry, clock.now()) === 'sending');
+    entries
+      .all()
+      .find(entry => entry.thread === thread && stateOf(entry, clock.now()) === 'sending');
 
   // The device's clock may be wrong, so only the age of a message is taken from it.
   function writtenAtOf({ writtenAt, writtenOffline }) {
@@ -59,7 +61,13 @@ export function createOutbox(parts) {
       return entries.update(clientId, { attachmentKey: (await images.upload(image)).fileKey });
     }
     const writtenAt = writtenAtOf(entry);
-    await sendOverSocket(socket, clock, { clientId, conversationId, body, attachmentKey, writtenAt });
+    await sendOverSocket(socket, clock, {
+      clientId,
+      conversationId,
+      body,
+      attachmentKey,
+      writtenAt,
+    });
     return forget(clientId);
   }
 

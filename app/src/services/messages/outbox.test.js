@@ -99,7 +99,10 @@ test('a restart keeps text, images and order, also if the clock was set back', a
   await start();
   socket.connect();
   await pass();
-  expect(socket.stored()).toMatchObject([{ body: 'A', attachmentKey: 'key-of-rash' }, { body: 'B' }]);
+  expect(socket.stored()).toMatchObject([
+    { body: 'A', attachmentKey: 'key-of-rash' },
+    { body: 'B' },
+  ]);
   expect(images.drop).toHaveBeenCalledWith({ kept: 'rash' });
 });
 

@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import { formatDate } from '../../../../rules/clinic-time.js';
+import { MIN_SEARCH_LENGTH } from '../../../../rules/schemas/guardians.js';
+import { useSession } from '../../context/SessionContext';
+import { useFamilySearch } from '../../hooks/desk/useFamilies';
+import { useDebounced } from '../../hooks/useDebounced';
+import { formatPhone } from '../../utils/phone';
+import { Avatar, EmptyState, ListRow, QueryState, RowGroup, SearchField } from '../common';
+
+function Family({ family: { fullName, phone, email, children }, onPick }) {
+  const { clinicId } = useSession().user;
+  // Without an address nobody can sign in, so a message would wait unread.
+  const caveat = !email && 'This family has no e-mail address and cannot read messages. Call them.';
+  return (
+    <RowGroup
+      title={phone ? `${fullName} · ${formatPhone(phone)}` : fullName}
+      footnote={children.length > 0 ? caveat : 'This family has no children to write about yet.'}>
+      {children.map(child => (
+        <ListRow
+          key={child.id}
+          left={<Avatar name={child.fullName} />}
+          title={child.fullName}
+          subtitle={`Born ${formatDate(child.dateOfBirth)}`}
+          onPress={() => onPick({ childId: child.id, clinicId })}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+function Matches({ search, onPick }) {
+  const empty = <EmptyState icon="search" message="No family matches. Check the spelling." />;
+  return (
+    <QueryState query={useFamilySearch(search)} empty={empty}>
+      {({ items }) => items.map(family => <Family key={family.id} {...{ family, onPick }} />)}
+    </QueryState>
+  );
+}
+
+// The desk writes to any family.
+export function FamilyChoice({ onPick }) {
+  const [typed, setTyped] = useState('');
+  const search = useDebounced(typed.trim());
+  return (
+    <>
+      <SearchField
+        autoFocus
+        label="Name, phone, e-mail or child"
+        value={typed}
+        onChange={setTyped}
+      />
+      {search.length < MIN_SEARCH_LENGTH ? (
+        <EmptyState icon="people" message="Find the family that you want to write to." />
+      ) : (
+        <Matches {...{ search, onPick }} />
+      )}
+    </>
+  );
+}
