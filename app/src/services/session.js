@@ -10,7 +10,7 @@ import {
 } from './deviceStorage';
 import { dropAllFiles } from './localFiles';
 import { unsent } from './messages/unsent';
-import { openPersonalStore } from './personalStore';
+import { openPersonalStore, UNSENT } from './personalStore';
 
 const nobody = { token: null, user: null, store: null };
 
@@ -45,17 +45,22 @@ export async function updateUser(user) {
   if (current?.id === user.id) await startSession({ token, user });
 }
 
+async function forget(store, options) {
+  await store.wipe(options);
+  if ((await store.keys(UNSENT)).length === 0) await dropAllFiles();
+}
+
 async function leave({ keepUnsent } = {}) {
   const { user, store } = session.getState();
   dismissToast();
   if (!user) return;
   session.setState(nobody);
-  await Promise.all([store.wipe({ keepUnsent }), eraseSession(user), keepUnsent || dropAllFiles()]);
+  await Promise.all([forget(store, { keepUnsent }), eraseSession(user)]);
 }
 
 // The device forgets the person. Deleting an account may have ended the session a moment before.
 export async function endSession() {
-  await Promise.all([leave(), interrupted && Promise.all([interrupted.wipe(), dropAllFiles()])]);
+  await Promise.all([leave(), interrupted && forget(interrupted)]);
   interrupted = null;
 }
 
