@@ -9,6 +9,12 @@ import { lockUser } from './users.js';
 const UNUSED_SESSION_LIFE = 30 * DAY;
 const AUDIENCE = 'session';
 
+export const signToken = (signingKey, user, sessionId) =>
+  jwt.sign({ sid: sessionId, role: user.role }, signingKey, {
+    subject: user.id,
+    audience: AUDIENCE,
+  });
+
 export const oldestLiveUse = () => new Date(Date.now() - UNUSED_SESSION_LIFE);
 
 export const forgetUnusedSessions = db =>
@@ -67,10 +73,7 @@ export function createSessions({ db, sockets }, signingKey) {
         })
         .returning('id')
         .executeTakeFirstOrThrow();
-      return jwt.sign({ sid: id, role: user.role }, signingKey, {
-        subject: user.id,
-        audience: AUDIENCE,
-      });
+      return signToken(signingKey, user, id);
     },
 
     // Gives the step that closes their sockets, to be called after the commit.

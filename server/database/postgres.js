@@ -2,6 +2,7 @@ import pg from 'pg';
 import { DatabaseDown, lend, queryOnce } from './connection.js';
 import { valueParsers } from './value-parsers.js';
 
+export const POOL_SIZE = 16;
 const OLDEST_VERSION = 15;
 const PATIENCE_MS = 60_000;
 
@@ -22,7 +23,7 @@ export async function openPostgres(connectionString, log) {
   const clients = new pg.Pool({
     connectionString,
     types: valueParsers,
-    max: 16,
+    max: POOL_SIZE,
     connectionTimeoutMillis: 5000,
     keepAlive: true,
     // Frees the locks of a server that froze in the middle of a transaction.
