@@ -13,6 +13,7 @@ async function removeFamily(context, trx, actor) {
     .selectAll()
     .where('guardianId', '=', actor.id)
     .where('deletedAt', 'is', null)
+    .orderBy('id')
     .forNoKeyUpdate()
     .execute();
   // A visit that is booked in this very moment makes it refuse, rather than be left behind.

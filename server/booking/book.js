@@ -1,55 +1,102 @@
-import { checkBooksWith, checkParty, requireChild } from '../access/access.js';
+import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
+import { checkBooksWith, checkChild, checkParty } from '../access/access.js';
 import { recordChange } from '../appointments/changes.js';
 import { selectAppointments } from '../appointments/view.js';
-import { lockDoctor } from '../clinics/doctors.js';
+import { checkDoctor, lockDoctors } from '../clinics/doctors.js';
+import { batchedInsert, batchedOn, byId } from '../database/batched.js';
+import { inGroups, sideBySide } from '../database/groups.js';
 import { notFound, Refusal } from '../http/refusal.js';
-import { claimSlot, explainOverlap } from './claim-slot.js';
+import { explainOverlap, slotClaimer } from './claim-slot.js';
 
-async function insertBooking(context, actor, booking) {
-  const { childId, doctorId, type, startsAt, reason = '', clientId = null } = booking;
-  const { row, tell } = await context.db.transaction().execute(async trx => {
-    const doctor = checkBooksWith(actor, await lockDoctor(trx, doctorId));
-    const child = await requireChild(trx, actor, childId, 'book', { lock: true });
-    const place = await claimSlot(trx, { doctor, child, type, startsAt });
-    const { id } = await trx
-      .insertInto('appointments')
-      .values({
-        ...place,
-        childId,
-        guardianId: child.guardianId,
-        bookedBy: actor.id,
-        clientId,
-        type,
-        reason,
-        status: 'booked',
-        createdAt: new Date(Date.now()),
-      })
-      .returning('id')
-      .executeTakeFirstOrThrow()
-      .catch(explainOverlap);
-    const row = await selectAppointments(trx).where('a.id', '=', id).executeTakeFirstOrThrow();
-    return {
-      row,
-      tell: await recordChange(context, trx, { actor, action: 'booked', appointment: row }),
-    };
-  });
-  tell();
-  return row;
+async function lockChildren(trx, ids) {
+  const { rows } = await sql`
+    select id, guardian_id, full_name, deleted_at from children
+    where id = any(${ids}) order by id for no key update`.execute(trx);
+  return byId(rows);
 }
+
+const insertVisit = batchedInsert('appointments');
+
+const readVisit = batchedOn(async (trx, ids) =>
+  byId(
+    await selectAppointments(trx)
+      .where(sql`a.id = any(${ids})`)
+      .execute(),
+  ),
+);
+
+async function storeVisit(context, trx, { actor, child, type, reason, clientId }, place) {
+  const id = randomUUID();
+  await insertVisit(trx, {
+    id,
+    childId: child.id,
+    guardianId: child.guardianId,
+    bookedBy: actor.id,
+    clientId,
+    type,
+    reason,
+    status: 'booked',
+    createdAt: new Date(Date.now()),
+    ...place,
+  });
+  const row = await readVisit(trx, id);
+  const tell = await recordChange(context, trx, { actor, action: 'booked', appointment: row });
+  return { row, tell };
+}
+
+const isRefusal = outcome => outcome instanceof Refusal;
+
+// A booking that is refused drops out, and the rest of its group goes on.
+const unlessRefused = step => outcome => {
+  try {
+    return isRefusal(outcome) ? outcome : step(outcome);
+  } catch (error) {
+    if (isRefusal(error)) return error;
+    throw error;
+  }
+};
+
+async function bookAll(context, trx, bookings) {
+  const all = field => bookings.map(booking => booking[field]);
+  const doctors = await lockDoctors(trx, all('doctorId'));
+  const children = await lockChildren(trx, all('childId'));
+  const wishes = bookings.map(
+    unlessRefused(booking => ({
+      ...booking,
+      doctor: checkBooksWith(booking.actor, checkDoctor(doctors.get(booking.doctorId))),
+      child: checkChild(booking.actor, children.get(booking.childId), 'book'),
+    })),
+  );
+  const allowed = wishes.filter(wish => !isRefusal(wish));
+  const places = wishes.map(unlessRefused(await slotClaimer(trx, allowed)));
+  return sideBySide(
+    places.map((place, index) =>
+      isRefusal(place) ? place : storeVisit(context, trx, wishes[index], place),
+    ),
+  );
+}
+
+// When many book at once, each statement and the flush to disk serve them all.
+export const startBooking = context => ({
+  joinBookings: inGroups(context.db, (trx, bookings) => bookAll(context, trx, bookings)),
+});
 
 // A repeat always fails, on its own slot or on its `clientId`, so only a failure looks for the
 // first try. Gives the visit's row, and whether it was there already.
 export async function bookVisit(context, actor, booking) {
   try {
-    return { row: await insertBooking(context, actor, booking), isRepeat: false };
+    const { row, tell } = await context.joinBookings({ actor, ...booking }).catch(explainOverlap);
+    tell();
+    return { row, isRepeat: false };
   } catch (error) {
-    const mayBeRepeat = error instanceof Refusal || error.constraint === 'appointments_once';
+    const mayBeRepeat = isRefusal(error) || error.constraint === 'appointments_once';
     if (!booking.clientId || !mayBeRepeat) throw error;
     const row = await selectAppointments(context.db)
       .where('a.bookedBy', '=', actor.id)
       .where('a.clientId', '=', booking.clientId)
       .executeTakeFirst();
     if (row) return { row: checkParty(actor, row), isRepeat: true };
-    throw error instanceof Refusal ? error : notFound('visit');
+    throw isRefusal(error) ? error : notFound('visit');
   }
 }

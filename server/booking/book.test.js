@@ -135,3 +135,28 @@ test("nobody books for another family's child, and a desk only with its own doct
   assertRefused(await book(family, { id: randomUUID() }, at('09:00')), 404, 'not_found');
   assertRefused(await book(family, doctor, at('09:00'), { childId: doctor.id }), 404, 'not_found');
 });
+
+test('in a crowd each booking gets its own answer, and only those made are logged', async () => {
+  const [family, doctor] = await cast();
+  const [other, stranger] = await several(2, () => practice.addFamily());
+  const replies = await Promise.all([
+    book(stranger, doctor, at('09:00'), { childId: family.child.id }),
+    book(stranger, doctor, at('09:07')),
+    book(stranger, { id: randomUUID() }, at('09:00')),
+    book(family, doctor, at('09:00')),
+    book(other, doctor, at('09:15')),
+  ]);
+  assert.deepEqual(
+    replies.map(({ body }) => body.error?.code ?? body.childId),
+    ['forbidden', 'not_a_slot', 'not_found', family.child.id, other.child.id],
+  );
+  const logged = await practice.context.db
+    .selectFrom('auditEvents')
+    .select(['actorId', 'subjectId'])
+    .where('actorId', 'in', [family.id, other.id, stranger.id])
+    .execute();
+  assert.deepEqual(
+    new Set(logged.map(event => `${event.actorId} ${event.subjectId}`)),
+    new Set(replies.slice(3).map(({ body }) => `${body.bookedBy} ${body.id}`)),
+  );
+});

@@ -5,29 +5,22 @@ import { isTaken, offeredSlots, overlaps, periodOf } from '../../rules/slots.js'
 import { OPEN_STATUSES } from '../../rules/visit-status.js';
 import { hasStatus } from '../appointments/statuses.js';
 import { Refusal } from '../http/refusal.js';
-import { calendarColumns } from '../schedule/calendars.js';
+import { calendarKey, readCalendars } from '../schedule/calendars.js';
 
 const notASlot = message => new Refusal('not_a_slot', message);
 
 const slotTaken = () => new Refusal('slot_taken', 'Slot just taken. Choose another time.');
 
-// The doctor's day and the child's open visits. Those of yesterday by UTC are read too, because
-// only each visit's own clinic can say whether its day is over.
-async function readFacts(trx, { doctor, child, date, movingId = null, now }) {
+// Those of yesterday by UTC are read too, because only a visit's own clinic can say whether its day
+// is over.
+async function readUpcoming(trx, childIds, now) {
   const { rows } = await sql`
-    select ${calendarColumns(doctor.id, date, date, movingId)},
-      (select coalesce(json_agg(json_build_object(
-          'date', a.date, 'timezone', c.timezone,
-          'startsAt', a.starts_at, 'endsAt', a.ends_at)), '[]')
-        from appointments a join clinics c on c.id = a.clinic_id
-        where a.child_id = ${child.id} and ${hasStatus(OPEN_STATUSES)}
-          and a.date >= ${addDays(dateIn('UTC', now), -1)} and a.id is distinct from ${movingId}
-      ) as open_visits`.execute(trx);
-  const { openVisits, ...calendar } = rows[0];
-  return {
-    calendar: { ...calendar, timezone: doctor.timezone },
-    upcoming: openVisits.filter(visit => visit.date >= dateIn(visit.timezone, now)),
-  };
+    select a.id, a.child_id, a.date, a.starts_at, a.ends_at,
+      (select timezone from clinics where id = a.clinic_id)
+    from appointments a
+    where a.child_id = any(${childIds}) and ${hasStatus(OPEN_STATUSES)}
+      and a.date >= ${addDays(dateIn('UTC', now), -1)}`.execute(trx);
+  return rows.filter(visit => visit.date >= dateIn(visit.timezone, now));
 }
 
 function checkOffer(doctor, type, start, now) {
@@ -45,34 +38,56 @@ function checkOffer(doctor, type, start, now) {
   }
 }
 
-// Derives the slot afresh and applies every booking rule. The caller holds the doctor's lock and
-// the child's. Gives the columns that put a visit there. `movingId` is a visit being rescheduled.
-export async function claimSlot(trx, { doctor, child, type, startsAt, movingId }) {
-  const now = Date.now();
-  const start = Date.parse(startsAt);
-  checkOffer(doctor, type, start, now);
-  const date = dateIn(doctor.timezone, start);
-  const { calendar, upcoming } = await readFacts(trx, { doctor, child, date, movingId, now });
-
+// Derives the slot afresh. A visit that is `moving` does not stand in its own way.
+function findSlot({ doctor, moving }, calendar, date, start, now) {
   const slot = offeredSlots(calendar, date, now).find(offered => offered[0] === start);
   if (!slot) throw notASlot(`${doctor.fullName} has no slot at this time. Choose another.`);
-  if (isTaken(calendar, slot)) throw slotTaken();
-  if (!movingId && upcoming.length >= MAX_UPCOMING_VISITS) {
+  const vacated = moving?.scheduled && moving.doctorId === doctor.id ? +moving.startsAt : null;
+  if (isTaken({ busy: calendar.busy.filter(([from]) => from !== vacated) }, slot))
+    throw slotTaken();
+  return slot;
+}
+
+function checkChildIsFree({ child, moving }, upcoming, slot) {
+  const others = upcoming.filter(
+    visit => visit.childId === child.id && !(moving && visit.id === moving.id),
+  );
+  if (!moving && others.length >= MAX_UPCOMING_VISITS) {
     throw new Refusal(
       'limit_reached',
       `${child.fullName} already has ${MAX_UPCOMING_VISITS} upcoming visits, the most at one time. Move or cancel one of them first.`,
     );
   }
-  if (upcoming.some(visit => overlaps(periodOf(visit), slot))) {
+  if (others.some(visit => overlaps(periodOf(visit), slot))) {
     const message = `${child.fullName} has another visit at this time. Choose a different time.`;
     throw new Refusal('child_busy', message);
   }
-  return {
-    doctorId: doctor.id,
-    clinicId: doctor.clinicId,
-    date,
-    startsAt: new Date(slot[0]),
-    endsAt: new Date(slot[1]),
+}
+
+// A wish is `{ doctor, child, type, startsAt, moving? }`, and the caller holds the locks of its
+// doctor and child. Gives `claim(wish)`, which applies every booking rule, counts the earlier
+// claims as visits, and gives the columns that put a visit in the slot.
+export async function slotClaimer(trx, wishes) {
+  const now = Date.now();
+  const dateOf = ({ doctor, startsAt }) => dateIn(doctor.timezone, Date.parse(startsAt));
+  const keyOf = (doctor, date) => calendarKey(doctor.id, { from: date, to: date });
+  const keys = wishes.map(wish => keyOf(wish.doctor, dateOf(wish)));
+  const childIds = wishes.map(wish => wish.child.id);
+  const calendars = await readCalendars(trx, [...new Set(keys)]);
+  const upcoming = await readUpcoming(trx, childIds, now);
+
+  return function claim(wish) {
+    const { doctor, child, type } = wish;
+    const start = Date.parse(wish.startsAt);
+    checkOffer(doctor, type, start, now);
+    const date = dateOf(wish);
+    const calendar = calendars.get(keyOf(doctor, date));
+    const slot = findSlot(wish, calendar, date, start, now);
+    checkChildIsFree(wish, upcoming, slot);
+    const [startsAt, endsAt] = slot.map(instant => new Date(instant));
+    calendar.busy.push(slot);
+    upcoming.push({ childId: child.id, startsAt, endsAt });
+    return { doctorId: doctor.id, clinicId: doctor.clinicId, date, startsAt, endsAt };
   };
 }
 

@@ -5,7 +5,7 @@ import { rolesFor } from '../../rules/visit-status.js';
 import { appointmentView, requireAppointment } from '../appointments/view.js';
 import { pageQuery } from '../http/paging.js';
 import { viewWithQueue } from '../queue/read.js';
-import { bookVisit } from './book.js';
+import { bookVisit, startBooking } from './book.js';
 import { calendarFileOf } from './calendar-file.js';
 import { listAppointments, VIEWS } from './list.js';
 import { rescheduleVisit } from './reschedule.js';
@@ -65,4 +65,4 @@ const routes = [
   },
 ];
 
-export const booking = { routes };
+export const booking = { routes, start: startBooking };

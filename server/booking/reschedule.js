@@ -1,14 +1,9 @@
-import { sql } from 'kysely';
 import { checkBooksWith, requireChild } from '../access/access.js';
 import { recordChange } from '../appointments/changes.js';
 import { checkStep } from '../appointments/steps.js';
 import { requireAppointment } from '../appointments/view.js';
-import { requireDoctor } from '../clinics/doctors.js';
-import { claimSlot, explainOverlap } from './claim-slot.js';
-
-// In the order of their ids, so that two moves in opposite directions cannot deadlock.
-const lockDoctors = (trx, ids) =>
-  sql`select from users where id = any(${ids}) order by id for no key update`.execute(trx);
+import { lockDoctors, requireDoctor } from '../clinics/doctors.js';
+import { explainOverlap, slotClaimer } from './claim-slot.js';
 
 async function move(context, trx, actor, before, { doctorId, startsAt }) {
   const isThere = before.doctorId === doctorId && +before.startsAt === Date.parse(startsAt);
@@ -19,7 +14,8 @@ async function move(context, trx, actor, before, { doctorId, startsAt }) {
   const doctor = checkBooksWith(actor, await requireDoctor(trx, doctorId));
   const child = await requireChild(trx, actor, before.childId, 'book', { lock: true });
   const { id, type } = before;
-  const place = await claimSlot(trx, { doctor, child, type, startsAt, movingId: id });
+  const wish = { doctor, child, type, startsAt, moving: before };
+  const place = (await slotClaimer(trx, [wish]))(wish);
   if (isThere && before.status === 'booked') return { row: before };
 
   await trx

@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+import { byId } from '../database/batched.js';
 import { notFound } from '../http/refusal.js';
 
 // Doctors with their clinic's time zone. A deactivated one is kept: their visits still need moving.
@@ -9,20 +11,26 @@ export const selectDoctors = db =>
     .where('role', '=', 'doctor')
     .where('deletedAt', 'is', null);
 
-export async function requireDoctor(db, doctorId) {
-  const doctor = await selectDoctors(db).where('users.id', '=', doctorId).executeTakeFirst();
+export function checkDoctor(doctor) {
   if (!doctor) throw notFound('doctor');
   return doctor;
 }
 
+export const requireDoctor = async (db, doctorId) =>
+  checkDoctor(await selectDoctors(db).where('users.id', '=', doctorId).executeTakeFirst());
+
 // Whatever changes a doctor's visits or queue takes this lock first, and a child's lock after it.
 // Racing writers then take turns instead of deadlocking on the overlap constraint. Read what you
 // check in a later statement: this one's snapshot is from before the wait.
-export async function lockDoctor(trx, doctorId) {
-  const doctor = await selectDoctors(trx)
-    .where('users.id', '=', doctorId)
-    .forNoKeyUpdate('users')
-    .executeTakeFirst();
-  if (!doctor) throw notFound('doctor');
-  return doctor;
-}
+// Several are locked in the order of their ids, so that two writers cannot deadlock. Gives a Map.
+export const lockDoctors = async (trx, ids) =>
+  byId(
+    await selectDoctors(trx)
+      .where(sql`users.id = any(${ids})`)
+      .orderBy('users.id')
+      .forNoKeyUpdate('users')
+      .execute(),
+  );
+
+export const lockDoctor = async (trx, doctorId) =>
+  checkDoctor((await lockDoctors(trx, [doctorId])).get(doctorId));

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { DAY, MINUTE } from '../../rules/calendar.js';
+import { batchedInsert } from '../database/batched.js';
 
 const USUAL_LIFE = 3 * DAY;
 // Longer than a booking's horizon, so a visit's mail cannot be queued a second time.
@@ -11,12 +12,10 @@ const LONGEST_WAIT = 15 * MINUTE;
 
 const inMs = ms => new Date(Date.now() + ms);
 
+const insertMail = batchedInsert('mails', 'on conflict do nothing');
+
 export const storeMail = (trx, { key, sealed, expiresAt = inMs(USUAL_LIFE) }) =>
-  trx
-    .insertInto('mails')
-    .values({ key, sealed, nextTryAt: inMs(0), expiresAt })
-    .onConflict(conflict => conflict.doNothing())
-    .execute();
+  insertMail(trx, { key, sealed, nextTryAt: inMs(0), expiresAt });
 
 // Newest first: after an outage, a code that somebody is waiting for goes ahead of the backlog.
 export async function claimDueMails(db, limit) {

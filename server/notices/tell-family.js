@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+import { batchedOn, byId } from '../database/batched.js';
 import { toUser } from '../realtime/audiences.js';
 import { dropNoticeOf, refreshNotices, storeNotice } from './notices.js';
 import { skipNeedlessReminder, withdrawReminder } from './reminders.js';
@@ -22,6 +24,14 @@ async function keepNotice(context, trx, { actor, action, appointment, before }) 
   };
 }
 
+const visitToMail = batchedOn(async (trx, ids) =>
+  byId(
+    await selectVisitsToMail(trx)
+      .where(sql`a.id = any(${ids})`)
+      .execute(),
+  ),
+);
+
 function mailKindOf({ actor, action, appointment }) {
   if (!appointment.scheduled) return null;
   if (isByClinic(actor)) return NEWS[action];
@@ -33,8 +43,7 @@ async function queueMail({ mail }, trx, change) {
   const { action, appointment, before } = change;
   if (action !== 'booked') await withdrawReminder(trx, before ?? appointment);
   const kind = mailKindOf(change);
-  const visit =
-    kind && (await selectVisitsToMail(trx).where('a.id', '=', appointment.id).executeTakeFirst());
+  const visit = kind && (await visitToMail(trx, appointment.id));
   if (!visit) return nothing;
   if (kind !== 'cancelled') await skipNeedlessReminder(trx, visit);
   return mail.queue(trx, visitMail(kind, visit, before));
