@@ -1,5 +1,53 @@
-import { Screen } from '../../components/common';
+import { BookingFlow } from '../../components/booking/BookingFlow';
+import { EmptyState, QueryState, Screen } from '../../components/common';
+import { usableData } from '../../components/common/QueryState';
+import { useSession } from '../../context/SessionContext';
+import { useDoctors } from '../../hooks/booking/useDoctors';
+import { useChildren } from '../../hooks/children/useChildren';
+import { useVisit } from '../../hooks/visits/useVisit';
 
-export default function BookVisit() {
-  return <Screen title="Book a visit" />;
+// Stands in for the flow until its queries have data.
+function Pending({ title, queries }) {
+  const query = queries.find(one => usableData(one) === undefined);
+  return (
+    <Screen title={title}>
+      <QueryState query={query}>{() => null}</QueryState>
+    </Screen>
+  );
+}
+
+const areLoaded = queries => queries.every(query => usableData(query) !== undefined);
+
+function NewVisit({ given, navigation }) {
+  const isGuardian = useSession().user.role === 'guardian';
+  const queries = [useChildren(given.guardianId), useDoctors()];
+  if (!areLoaded(queries)) return <Pending title="Book a visit" queries={queries} />;
+
+  const [children, doctors] = queries.map(query => query.data);
+  if (children.length > 0) return <BookingFlow {...{ doctors, given }} family={children} />;
+
+  const add = {
+    label: 'Add a child',
+    icon: 'add',
+    onPress: () => navigation.navigate('ChildProfile'),
+  };
+  return (
+    <Screen title="Book a visit">
+      <EmptyState icon="child-care" message="Add a child first." action={isGuardian && add} />
+    </Screen>
+  );
+}
+
+function MovedVisit({ given }) {
+  const queries = [useVisit(given.appointmentId), useDoctors()];
+  if (!areLoaded(queries)) return <Pending title="Reschedule" queries={queries} />;
+  const [moving, doctors] = queries.map(query => query.data);
+  return <BookingFlow {...{ doctors, given, moving }} family={[moving.child]} />;
+}
+
+// params: `appointmentId` to reschedule; else any of childId, doctorId, type and startsAt, and at
+// the desk guardianId.
+export default function BookVisit({ route: { params: given = {} }, navigation }) {
+  const Flow = given.appointmentId ? MovedVisit : NewVisit;
+  return <Flow {...{ given, navigation }} />;
 }
