@@ -26,13 +26,12 @@ function dueVisits(db) {
   const dates = [-1, 0, 1, 2].map(days => addDays(dateIn('UTC', now), days));
   const doctors = sql`array(select id from users where role = 'doctor')`;
   return (
-    selectVisitsToMail(db)
+    selectVisitsToMail(db, 'reminders')
       // These two lead to the index of each doctor's days.
       .where(sql`a.doctor_id = any(${doctors}) and a.date = any(${dates})`)
       .where('a.status', '=', 'booked')
       .where('a.startsAt', '>', new Date(now + LAST_CALL))
       .where('a.startsAt', '<=', new Date(now + LEAD))
-      .where(sql`(guardian.notifications ->> 'reminders')::boolean is not false`)
       .where(sql`not exists (select from mails where key = ${KEY_IN_SQL})`)
       .limit(BATCH)
       // A visit that is being changed waits for the next round.

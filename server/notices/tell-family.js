@@ -26,7 +26,7 @@ async function keepNotice(context, trx, { actor, action, appointment, before }) 
 
 const visitToMail = batchedOn(async (trx, ids) =>
   byId(
-    await selectVisitsToMail(trx)
+    await selectVisitsToMail(trx, 'visits')
       .where(sql`a.id = any(${ids})`)
       .execute(),
   ),

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { dateIn } from '../../rules/calendar.js';
 import { formatDay, formatTime, zoneName } from '../../rules/clinic-time.js';
@@ -13,11 +14,13 @@ const WORDS = {
   },
 };
 
-export const selectVisitsToMail = db =>
+// `toggle` names the guardian's setting that the mail follows.
+export const selectVisitsToMail = (db, toggle) =>
   selectAppointments(db)
     .select(['guardian.email', 'guardian.emailProvenAt'])
     .where('guardian.email', 'is not', null)
-    .where('guardian.deletedAt', 'is', null);
+    .where('guardian.deletedAt', 'is', null)
+    .where(sql`(guardian.notifications ->> ${sql.lit(toggle)})::boolean is not false`);
 
 const when = (instant, timezone) =>
   `${formatDay(dateIn(timezone, instant))} at ${formatTime(instant, timezone)} (${zoneName(timezone)})`;

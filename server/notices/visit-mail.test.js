@@ -97,6 +97,12 @@ test('a reminder that waits for the mail server is withdrawn with its visit', as
   assert.deepEqual(all, [BOOKED, 'Your visit was cancelled']);
 });
 
+test('with visit changes turned off, only the reminder is mailed', async () => {
+  const { family, visit } = await addBooking(WEDNESDAY, { notifications: { visits: false } });
+  await move(desk, visit, LATER_MONDAY);
+  assert.deepEqual(await mailsAt('2027-03-14T13:01:00Z', family), [REMINDER]);
+});
+
 test('a walk-in gets no mail, and a family with no address can be booked', async () => {
   const [family, doctor] = [await practice.addFamily(), await practice.addDoctor()];
   const walkIn = { childId: family.child.id, doctorId: doctor.id, type: 'clinic' };
