@@ -19,7 +19,12 @@ const ROWS_OF_ROLE = {
       title: 'Visit changes',
       subtitle: 'Booked, moved or cancelled',
     },
-    { kind: 'reminders', icon: 'alarm', title: 'Reminders', subtitle: 'The day before a visit' },
+    {
+      kind: 'reminders',
+      icon: 'alarm',
+      title: 'Reminders',
+      subtitle: 'By e-mail, the day before a visit',
+    },
   ],
   doctor: [messages],
   staff: [messages],

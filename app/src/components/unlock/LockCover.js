@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { BackHandler, Keyboard, Modal, Platform, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
-import { useSession } from '../../context/SessionContext';
+import { useSignOut } from '../../hooks/account/useSignOut';
 import { Button, IconCircle, Text } from '../common';
 
 // It has to lie over an open sheet too, and iOS will not present a second modal beside a first.
@@ -15,7 +15,7 @@ function OnTop({ children }) {
 }
 
 export function LockCover({ onUnlock }) {
-  const { signOut } = useSession();
+  const signOut = useSignOut();
   useEffect(() => Keyboard.dismiss(), []);
 
   return (

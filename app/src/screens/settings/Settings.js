@@ -4,6 +4,7 @@ import { AppearanceChoice } from '../../components/settings/AppearanceChoice';
 import { NotificationRows } from '../../components/settings/NotificationRows';
 import { ProfileCard } from '../../components/settings/ProfileCard';
 import { SignOutRow } from '../../components/settings/SignOutRow';
+import { UnlockRow } from '../../components/unlock/UnlockRow';
 import { useSession } from '../../context/SessionContext';
 import { formatPhone } from '../../utils/phone';
 
@@ -41,6 +42,7 @@ export default function Settings({ navigation }) {
         ) : null}
       </RowGroup>
       <NotificationRows />
+      <UnlockRow />
       <AppearanceChoice />
       <RowGroup>
         <SignOutRow />
