@@ -93,6 +93,10 @@ export function installWebRtc(permissions = ['microphone', 'camera']) {
     WebRTCModule,
     InCallManager,
     emit,
+    unplug(device) {
+      const [trackId] = [...openTracks].find(([, name]) => name === device);
+      emit('mediaStreamTrackEnded', { trackId });
+    },
     devicesInUse: () => [...openTracks.values()],
     devicesSent: () => [...sent.values()].filter(Boolean),
   };

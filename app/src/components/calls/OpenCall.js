@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { ageInWords } from '../../../../rules/age.js';
 import { useSession } from '../../context/SessionContext';
 import { useCall } from '../../hooks/calls/useCall';
@@ -6,10 +7,14 @@ import { CallControls } from './CallControls';
 import { CallStage } from './CallStage';
 import { CallTrouble } from './CallTrouble';
 
+// The call goes on under a chart or a thread that is opened from here.
 export function OpenCall({ appointment, onEnd, onRejoin, onMessage }) {
   const { child, clinic, doctor, guardian, date, type } = appointment;
   const { call, media } = useCall(appointment);
-  const other = useSession().user.role === 'doctor' ? guardian : doctor;
+  const navigation = useNavigation();
+  const isDoctor = useSession().user.role === 'doctor';
+  const other = isDoctor ? guardian : doctor;
+  const openChart = () => navigation.navigate('PatientChart', { childId: child.id });
 
   return (
     <Screen
@@ -17,7 +22,14 @@ export function OpenCall({ appointment, onEnd, onRejoin, onMessage }) {
       title={child.fullName}
       subtitle={`${ageInWords(child.dateOfBirth, date)} · with ${other.fullName}`}
       onBack={onEnd}
-      right={<IconButton icon="chat" label="Messages" variant="secondary" onPress={onMessage} />}
+      right={
+        <>
+          {isDoctor ? (
+            <IconButton icon="description" label="Chart" variant="secondary" onPress={openChart} />
+          ) : null}
+          <IconButton icon="chat" label="Messages" variant="secondary" onPress={onMessage} />
+        </>
+      }
       footer={
         <>
           <CallControls call={call} media={media} video={type === 'video'} onEnd={onEnd} />

@@ -46,7 +46,10 @@ export default function Call({ route, navigation }) {
 
   const action = { label: 'Send a message', onPress: message };
   return (
-    <Screen title="Call" footer={visit ? <EmergencyLine phone={visit.clinic.phone} /> : null}>
+    <Screen
+      title="Call"
+      subtitle={visit?.child.fullName}
+      footer={visit ? <EmergencyLine phone={visit.clinic.phone} /> : null}>
       <QueryState query={query}>
         {() =>
           query.isFetchedAfterMount || !query.isFetching ? (

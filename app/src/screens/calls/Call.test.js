@@ -107,6 +107,15 @@ test('a denied camera leads to Settings, and the call goes on', async () => {
   expect(native.devicesInUse()).toEqual(['microphone']);
 });
 
+test('a camera that is taken away is said so, and given back', async () => {
+  const native = installWebRtc();
+  await join('guardian');
+  act(() => native.unplug('user camera'));
+  await settle();
+  expect(screen.getByText('The camera could not be used')).toBeTruthy();
+  expect(native.devicesInUse()).toEqual(['microphone']);
+});
+
 test('a refused token shows its cause and opens no device', async () => {
   const native = installWebRtc();
   await join('guardian', refusal(409, { code: 'room_closed', message: 'The room is closed.' }));

@@ -11,7 +11,7 @@ export function openLink({ linkId, iceServers, send, tracks, onStream, onChange 
   let deadline = Date.now() + CONNECT_PATIENCE_MS;
   let steps = Promise.resolve();
   let closed = false;
-  let lastSample;
+  let lastSample = { received: 0, lost: 0 };
 
   // A step that fails leaves the link unconnected, and so it is replaced at its deadline.
   function inTurn(step) {
@@ -71,11 +71,11 @@ export function openLink({ linkId, iceServers, send, tracks, onStream, onChange 
       }),
     receive: signal => inTurn(() => receivers[signal.kind](signal)),
     updateTracks: () => inTurn(putTracks),
-    // The quality since the last call, or null the first time.
+    // The quality since the last call, or null before anything has arrived.
     async measure() {
       const before = lastSample;
       lastSample = sampleOf(await connection.getStats());
-      return before ? qualityBetween(before, lastSample) : null;
+      return lastSample.received > 0 ? qualityBetween(before, lastSample) : null;
     },
     close() {
       closed = true;

@@ -12,6 +12,9 @@ const FAULTS = {
 };
 const faultOf = error => FAULTS[error.name] ?? 'unavailable';
 
+// The device was unplugged or its permission withdrawn. Our own release does not count.
+const whenLost = (stream, handler) => stream.getTracks()[0].addEventListener('ended', handler);
+
 // A real call, straight between the two devices.
 export function createPeerMedia({ role, video }) {
   const state = createCallState();
@@ -46,8 +49,9 @@ export function createPeerMedia({ role, video }) {
     if (!needed()) return;
     try {
       const camera = await capture({ video: { ...PICTURE, facingMode: facing } });
-      if (needed()) change({ camera, cameraOn: true });
-      else release(camera);
+      if (!needed()) return release(camera);
+      whenLost(camera, () => setCamera(false).then(() => change({ cameraFault: 'unavailable' })));
+      change({ camera, cameraOn: true });
     } catch (error) {
       change({ cameraOn: false, cameraFault: faultOf(error) });
     }
@@ -79,6 +83,7 @@ export function createPeerMedia({ role, video }) {
       );
       if (!microphone) return;
       if (hasStopped()) return release(microphone);
+      whenLost(microphone, () => stop({ cause: 'microphone', detail: 'unavailable' }));
       releaseAudio = holdCallAudio();
       change({ microphone });
       setMuted(state.getState().muted);
