@@ -2,9 +2,9 @@ import { claimDueMails, giveUp, markSent, tryLater } from './outbox.js';
 
 const AT_ONCE = 4;
 
-// Any other failure, a wrong SMTP password included, is ours to mend, and the mail waits for that.
-const isUnknownRecipient = ({ command, responseCode }) =>
-  command === 'RCPT TO' && [550, 551, 553].includes(responseCode);
+// RFC 3463's "no such mailbox, host or address". Any other failure, such as a wrong SMTP password or
+// a refusal to relay, is the practice's to mend, and the mail waits for that.
+const isUnknownRecipient = ({ response }) => /^5\d\d[ -]5\.1\.[123]\b/.test(response);
 
 // Empties the outbox in the background, so that no request waits for the mail server.
 export function createCourier({ db, log, onStop }, deliver) {

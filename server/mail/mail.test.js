@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { EventEmitter, once } from 'node:events';
 import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -10,11 +11,16 @@ import { startPractice } from '../testing/practice.js';
 import { mail as mailSubject } from './index.js';
 import { createTransport } from './transport.js';
 
-const refusals = { 'nobody@example.org': 550, 'busy@example.org': 451 };
+const refusals = {
+  'nobody@example.org': { responseCode: 550, message: '5.1.1 No such user' },
+  'busy@example.org': { responseCode: 451, message: '4.3.0 Try later' },
+  'relayed@example.org': { responseCode: 550, message: '5.7.1 Relaying denied' },
+};
+const hanging = new EventEmitter();
 const mailbox = await startMailbox({
   onRcptTo({ address }, _session, done) {
-    const responseCode = refusals[address];
-    done(responseCode && Object.assign(new Error('No'), { responseCode }));
+    if (address === 'slow@example.org') return void hanging.emit('held', done);
+    done(refusals[address] && Object.assign(new Error(), refusals[address]));
   },
 });
 const practice = await startPractice({ variables: mailbox.variables });
@@ -83,13 +89,39 @@ test('mail waits unreadable through an outage and a restart, unless it expires',
   assert.equal((await rowOf('late@example.org')).sealed, null);
 });
 
-test('an unknown recipient is given up, and a busy one is tried again', async () => {
+test('an unknown recipient is given up, and any other refusal is tried again', async () => {
   await Promise.all(Object.keys(refusals).map(address => queue(address)));
   await sendDue();
   assert.equal((await rowOf('nobody@example.org')).sealed, null);
   delete refusals['busy@example.org'];
+  delete refusals['relayed@example.org'];
   practice.clock.advance(15 * MINUTE);
   await mailbox.next('busy@example.org');
+  await mailbox.next('relayed@example.org');
+});
+
+test('a mail server that hangs holds up no request', async () => {
+  const held = once(hanging, 'held');
+  await practice.stranger.ok.post('/auth/otp/request', { email: 'slow@example.org' });
+  const [letGo] = await held;
+  await practice.stranger.ok.post('/auth/otp/request', { email: 'behind@example.org' });
+  letGo();
+  await mailbox.next('slow@example.org');
+  await mailbox.next('behind@example.org');
+});
+
+test("the address's user and password are given to the mail server", async t => {
+  const guarded = await startMailbox({
+    disabledCommands: ['STARTTLS'],
+    onAuth: ({ username, password }, _session, done) =>
+      `${username} ${password}` === 'desk@clinic p/w:1'
+        ? done(null, { user: username })
+        : done(new Error('No')),
+  });
+  t.after(guarded.stop);
+  const SMTP_URL = guarded.variables.SMTP_URL.replace('//', '//desk%40clinic:p%2Fw%3A1@');
+  await createTransport({ SMTP_URL })({ to: 'pat@example.org', subject: 'Hello', text: 'Hi' });
+  assert.equal((await guarded.next('pat@example.org')).subject, 'Hello');
 });
 
 test('with a mail folder, each mail is an .eml file', async t => {

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { DAY, MINUTE } from '../../rules/calendar.js';
 import { batchedInsert } from '../database/batched.js';
 
-const USUAL_LIFE = 3 * DAY;
+const USUAL_LIFE = 14 * DAY;
 // Longer than a booking's horizon, so a visit's mail cannot be queued a second time.
 const KEY_LIFE = 90 * DAY;
 // A mail whose server died while sending it is taken up again after this long.
