@@ -1,5 +1,7 @@
+import { pictureOf } from '../server/testing/files.js';
 import { expect, expectAccessible, snap, test } from './support/index.js';
 import { button, field, radio, row, tab, title } from './support/locators.js';
+import { chooseFile } from './support/uploads.js';
 
 const birthDate = page => page.getByLabel('Date of birth');
 const childrenOf = async guardian => (await guardian.ok.get('/children')).items;
@@ -125,4 +127,41 @@ test('a child is deleted only when no visit is upcoming', async ({ openAs, pract
   await expect(tab(page, 'Home')).toBeVisible();
   await expect(row(page, 'Mia Rivera')).toBeHidden();
   expect(await childrenOf(family)).toEqual([]);
+});
+
+test('a photo and a primary doctor are chosen, and taken off again', async ({
+  openAs,
+  practice,
+}) => {
+  const [doctor, guardian] = [await practice.addDoctor(), await practice.addGuardian()];
+  const page = await openAs(guardian, { path: '/app/child' });
+  let uploads = 0;
+  page.on('request', request => request.url().endsWith('/files') && uploads++);
+  await button(page, 'Add a photo').click();
+  await chooseFile(page, { name: 'al.jpg', buffer: await pictureOf().jpeg().toBuffer() });
+  await fillChild(page, '2002-04-05');
+  await button(page, 'Primary doctor: None chosen').click();
+  await expect(page.getByRole('radio', { name: doctor.fullName })).toBeVisible();
+  await expectAccessible(page);
+  await snap(page, 'child-doctor');
+  await page.getByRole('radio', { name: doctor.fullName }).click();
+  await button(page, 'Save').click();
+  await expect(birthDate(page)).toHaveAccessibleDescription(/under 18/);
+  await birthDate(page).fill('2020-04-05');
+  await button(page, 'Save').click();
+  await expect(tab(page, 'Home')).toBeVisible();
+  const [child] = await childrenOf(guardian);
+  expect([child.primaryDoctorId, uploads]).toEqual([doctor.id, 1]);
+
+  await page.goto(profileOf({ child }).path);
+  const photo = page.getByRole('img', { name: "The child's photo" }).locator('img');
+  await expect(photo).not.toHaveJSProperty('naturalWidth', 0);
+  await expectAccessible(page);
+  await snap(page, 'child-photo');
+  await button(page, 'Remove photo').click();
+  await button(page, `Primary doctor: ${doctor.fullName}`).click();
+  await button(page, 'No primary doctor').click();
+  await button(page, 'Save').click();
+  await expect(tab(page, 'Home')).toBeVisible();
+  expect(await childrenOf(guardian)).toMatchObject([{ photoKey: null, primaryDoctorId: null }]);
 });

@@ -1,3 +1,7 @@
+import { useImageSource } from '../../hooks/files/useFileContent';
 import { Avatar } from '../common';
 
-export const ChildAvatar = ({ child, size }) => <Avatar name={child.fullName} size={size} />;
+export function ChildAvatar({ child, size }) {
+  const source = useImageSource(child.photoKey, { thumb: true });
+  return <Avatar name={child.fullName} source={source} size={size} />;
+}

@@ -5,6 +5,7 @@ import { addDays } from '../../../../rules/calendar.js';
 import { useToday } from '../../hooks/useToday';
 import { ChoiceField, DateField, TextField } from '../common';
 import { AllergyField } from './AllergyField';
+import { PrimaryDoctorField } from './PrimaryDoctorField';
 
 const SEXES = [
   { value: 'f', label: 'Female' },
@@ -55,6 +56,7 @@ export function ChildFields({ control }) {
       <ChoiceField control={control} name="sex" label="Sex" options={SEXES} />
       <AllergyField control={control} />
       <BloodGroupField control={control} />
+      <PrimaryDoctorField control={control} name="primaryDoctorId" />
     </View>
   );
 }

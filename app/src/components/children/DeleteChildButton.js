@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDeleteChild } from '../../hooks/children/useChildForm';
 import { toast } from '../../utils/toast';
-import { Button, confirm } from '../common';
+import { confirm, IconButton } from '../common';
 
 export function DeleteChildButton({ child, onDeleted }) {
   const navigation = useNavigation();
@@ -27,5 +27,7 @@ export function DeleteChildButton({ child, onDeleted }) {
     if (isSure) run();
   }
 
-  return <Button variant="danger" icon="delete" label="Delete child" busy={busy} onPress={ask} />;
+  return (
+    <IconButton variant="danger" icon="delete" label="Delete child" disabled={busy} onPress={ask} />
+  );
 }

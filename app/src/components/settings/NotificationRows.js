@@ -36,7 +36,7 @@ export function NotificationRows() {
   const rows = ROWS_OF_ROLE[useSession().user.role];
   if (!rows) return null;
   return (
-    <RowGroup title="Notifications" footnote="Unread badges show whatever you choose.">
+    <RowGroup title="Notifications" footnote="Unread badges always show.">
       {rows.map(row => (
         <NotificationRow key={row.kind} {...row} />
       ))}

@@ -5,9 +5,9 @@ import { Avatar, Card, StatusPill, Text } from '../common';
 export function ProfileCard() {
   const { user } = useSession();
   return (
-    <Card className="flex-row items-center gap-4">
+    <Card className="flex-row flex-wrap items-center gap-4">
       <Avatar name={user.fullName} size={64} />
-      <View className="flex-1 gap-0.5">
+      <View className="shrink grow basis-[9rem] gap-0.5">
         <Text variant="title">{user.fullName}</Text>
         <Text variant="quiet">{user.email}</Text>
         {user.emailProven ? (

@@ -1,6 +1,7 @@
 import * as schemas from '../../../../rules/schemas/accounts.js';
 import { useSession } from '../../context/SessionContext';
 import * as account from '../../services/account';
+import { changedFields } from '../../utils/changedFields';
 import { formatPhone } from '../../utils/phone';
 import { toast } from '../../utils/toast';
 import { useAction } from '../useAction';
@@ -24,13 +25,15 @@ export const contactValuesOf = ({ fullName, phone, secondPhone }) => ({
   secondPhone: secondPhone ? formatPhone(secondPhone) : '',
 });
 
-export const useContactForm = onDone =>
-  useSchemaForm({
+export function useContactForm(onDone) {
+  const form = useSchemaForm({
     schema: schemas.profile,
     defaultValues: contactValuesOf(useSession().user),
-    send: account.changeAccount,
+    send: fields => account.changeAccount(changedFields(form.formState.defaultValues, fields)),
     ...useNewAccount(onDone),
   });
+  return form;
+}
 
 export const usePasswordForm = onDone =>
   useSchemaForm({

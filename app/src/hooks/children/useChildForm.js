@@ -1,7 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { childForm } from '../../../../rules/schemas/children.js';
 import { addChild, changeChild, deleteChild } from '../../services/children';
+import { uploadFile } from '../../services/files';
+import { changedFields } from '../../utils/changedFields';
 import { newId } from '../../utils/newId';
 import { useAction } from '../useAction';
 import { useSchemaForm } from '../useSchemaForm';
@@ -20,22 +22,24 @@ const valuesOf = child => ({
   newPhoto: null,
 });
 
-// Only these are sent, so a form that was opened earlier cannot undo another device's change.
-const changedFrom = (before, fields) =>
-  Object.fromEntries(
-    Object.entries(fields).filter(
-      ([name, value]) => JSON.stringify(value) !== JSON.stringify(before[name]),
-    ),
-  );
-
 // Edits `child`, or adds one: to the family `guardianId` when the desk does.
 export function useChildForm({ child, guardianId, onSuccess }) {
   const queryClient = useQueryClient();
   const [clientId, setClientId] = useState(newId);
+  const uploaded = useRef(null);
+
+  // A save that is refused for another field does not cost a second upload.
+  async function keyOf(photo) {
+    if (uploaded.current?.uri !== photo.uri) {
+      uploaded.current = { ...(await uploadFile(photo)), uri: photo.uri };
+    }
+    return uploaded.current.fileKey;
+  }
 
   async function send({ newPhoto, ...fields }) {
+    if (newPhoto) fields.photoKey = await keyOf(newPhoto);
     if (!child) return addChild({ ...fields, guardianId, clientId });
-    return changeChild(child.id, changedFrom(form.formState.defaultValues, fields));
+    return changeChild(child.id, changedFields(form.formState.defaultValues, fields));
   }
 
   const form = useSchemaForm({

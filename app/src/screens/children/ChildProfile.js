@@ -1,6 +1,7 @@
 import { ChildFields } from '../../components/children/ChildFields';
 import { DeleteChildButton } from '../../components/children/DeleteChildButton';
-import { Button, Card, ErrorNotice, QueryState, Screen } from '../../components/common';
+import { PhotoField } from '../../components/children/PhotoField';
+import { Button, Card, ErrorNotice, QueryState, Screen, Text } from '../../components/common';
 import { usableData } from '../../components/common/QueryState';
 import { useChildForm } from '../../hooks/children/useChildForm';
 import { useChild } from '../../hooks/children/useChildren';
@@ -23,17 +24,24 @@ function ProfileForm({ child, navigation }) {
   const footer = (
     <>
       <ErrorNotice error={error} />
+      {/* The field at fault may have scrolled out of sight. */}
+      {Object.keys(formState.errors).length > 0 ? (
+        <Text variant="quiet" className="text-center text-bad">
+          Not saved yet. A field above needs a look.
+        </Text>
+      ) : null}
       <Button label="Save" busy={busy} onPress={submit} />
     </>
   );
+  const deleteButton = child && (
+    <DeleteChildButton child={child} onDeleted={() => leave(`${child.fullName} is deleted.`)} />
+  );
   return (
-    <Screen title={child?.fullName ?? 'Add a child'} footer={footer}>
-      <Card>
+    <Screen title={child?.fullName ?? 'Add a child'} right={deleteButton} footer={footer}>
+      <Card className="gap-4">
+        <PhotoField control={control} />
         <ChildFields control={control} />
       </Card>
-      {child ? (
-        <DeleteChildButton child={child} onDeleted={() => leave(`${child.fullName} is deleted.`)} />
-      ) : null}
     </Screen>
   );
 }

@@ -44,6 +44,7 @@ export default function Settings({ navigation }) {
       <NotificationRows />
       <UnlockRow />
       <AppearanceChoice />
+      <UnlockRow />
       <RowGroup>
         <SignOutRow />
         <ListRow icon="delete" tone="bad" title="Delete account" onPress={open('DeleteAccount')} />

@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+import { Button, IconCircle } from '../common';
+import { FilePicker } from '../files/FilePicker';
+import { LocalImage } from '../files/LocalImage';
+import { StoredImage } from '../files/StoredImage';
+
+const SIZE = 72;
+const look = {
+  label: "The child's photo",
+  className: 'rounded-full',
+  style: { width: SIZE, height: SIZE },
+};
+
+function Photo({ picked, fileKey }) {
+  if (picked) return <LocalImage file={picked} {...look} />;
+  if (fileKey) return <StoredImage fileKey={fileKey} thumb {...look} />;
+  return <IconCircle name="child-care" size={SIZE} />;
+}
+
+// Like every other field, a photo stays on the device until the form is saved.
+export function PhotoField({ control }) {
+  const { field: saved } = useController({ control, name: 'photoKey' });
+  const { field: picked } = useController({ control, name: 'newPhoto' });
+  const [picking, setPicking] = useState(false);
+  const hasPhoto = Boolean(picked.value ?? saved.value);
+
+  function remove() {
+    picked.onChange(null);
+    saved.onChange(null);
+  }
+
+  return (
+    <View className="flex-row flex-wrap items-center gap-3">
+      <Photo picked={picked.value} fileKey={saved.value} />
+      <Button
+        pill
+        variant="secondary"
+        icon={hasPhoto ? undefined : 'photo-camera'}
+        label={hasPhoto ? 'Change photo' : 'Add a photo'}
+        onPress={() => setPicking(true)}
+      />
+      {hasPhoto ? (
+        <Button variant="link" label="Remove" aria-label="Remove photo" onPress={remove} />
+      ) : null}
+      <FilePicker
+        imagesOnly
+        visible={picking}
+        onPicked={picked.onChange}
+        onClose={() => setPicking(false)}
+      />
+    </View>
+  );
+}

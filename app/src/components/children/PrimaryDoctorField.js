@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { useDoctors } from '../../hooks/booking/useDoctors';
+import { DoctorPicker } from '../booking/DoctorPicker';
+import { bindToForm, Button, Field, Icon, QueryState, Sheet, Text, Touchable } from '../common';
+import { inputBox } from '../common/Field';
+
+function nameOf(doctorId, doctors) {
+  if (!doctorId) return 'None chosen';
+  if (!doctors) return 'Chosen earlier';
+  return doctors.find(({ id }) => id === doctorId)?.fullName ?? 'No longer at the practice';
+}
+
+export const PrimaryDoctorField = bindToForm(function PrimaryDoctorField(props) {
+  const { value, onChange, error } = props;
+  const doctors = useDoctors();
+  const [choosing, setChoosing] = useState(false);
+  const name = nameOf(value, doctors.data);
+
+  function choose(doctorId) {
+    onChange(doctorId);
+    setChoosing(false);
+  }
+
+  const clear = (
+    <Button variant="secondary" label="No primary doctor" onPress={() => choose(null)} />
+  );
+  return (
+    <Field
+      label="Primary doctor (optional)"
+      hint="Comes first when booking, and can be written to before a first visit."
+      error={error}>
+      <Touchable
+        aria-label={`Primary doctor: ${name}`}
+        onPress={() => setChoosing(true)}
+        className={`flex-row items-center gap-2 ${inputBox(error)}`}>
+        <Text className={`flex-1 ${value ? '' : 'text-quiet'}`}>{name}</Text>
+        <Icon name="expand-more" size={24} />
+      </Touchable>
+      <Sheet
+        visible={choosing}
+        title="Primary doctor"
+        onClose={() => setChoosing(false)}
+        footer={value ? clear : null}>
+        <QueryState query={doctors}>
+          {all => <DoctorPicker doctors={all} chosen={{ id: value }} onChoose={choose} />}
+        </QueryState>
+      </Sheet>
+    </Field>
+  );
+});
