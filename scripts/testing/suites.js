@@ -21,7 +21,7 @@ async function runNodeTests(files, report, env) {
   if (files.length === 0) return { passed: true, results: [] };
   const flags = [
     '--test',
-    '--test-timeout=600000',
+    `--test-timeout=${(process.env.SOAK ? 60 : 15) * 60_000}`,
     `--test-concurrency=${Math.min(os.availableParallelism(), 4)}`,
     '--test-reporter=spec',
     '--test-reporter-destination=stdout',

@@ -11,6 +11,17 @@ const tooLarge = () => new Refusal('too_large', tooLargeMessage());
 const notOneFile = () =>
   invalid({ file: 'Send one whole file, as multipart form data in the field "file".' });
 
+// multer hears an oversized body to its end before it objects, and one of no stated length may
+// have none.
+const overrun = request =>
+  new Promise((_resolve, reject) => {
+    let bytes = 0;
+    request.on('data', chunk => {
+      bytes += chunk.length;
+      if (bytes > MAX_REQUEST_BYTES) reject(new multer.MulterError('LIMIT_FILE_SIZE'));
+    });
+  });
+
 // Streams the request's file to `target`. After a refusal the connection stays open and the rest
 // of the body is dropped, or the sender would see a broken pipe in place of the answer.
 export async function receiveFile(request, response, target) {
@@ -20,7 +31,8 @@ export async function receiveFile(request, response, target) {
     destination: (_request, _file, done) => done(null, path.dirname(target)),
     filename: (_request, _file, done) => done(null, path.basename(target)),
   });
-  await promisify(multer({ storage, limits }).single('file'))(request, response).catch(error => {
+  const received = promisify(multer({ storage, limits }).single('file'))(request, response);
+  await Promise.race([received, overrun(request)]).catch(error => {
     if (error.code === 'LIMIT_FILE_SIZE') throw tooLarge();
     const isOurDisk = error.syscall && error.syscall !== 'read';
     throw isOurDisk ? error : notOneFile();

@@ -1,5 +1,5 @@
 import { isOutage } from '../database/connection.js';
-import { Refusal } from './refusal.js';
+import { invalid, Refusal } from './refusal.js';
 
 // The system's codes for a disk that takes no more, and PostgreSQL's.
 const DISK_FULL_CODES = ['ENOSPC', 'EDQUOT', 'EFBIG', '53100'];
@@ -28,17 +28,9 @@ export function refusalFor(error, log, place) {
     const message = "The clinic's records cannot be reached just now. Try again in a moment.";
     return unavailable(error, log, 'the database is unavailable', message);
   }
-  if (error.status === 413) {
-    return new Refusal(
-      'too_large',
-      `This request is too large. The limit is ${error.limit / 1024} KB.`,
-    );
-  }
-  if (error.status >= 400 && error.status < 500) {
-    return new Refusal('invalid', 'This request could not be read.', {
-      fields: { body: 'Send well-formed JSON to a well-formed address.' },
-    });
-  }
+  // Express's own refusals, such as of a broken percent sign.
+  if (error.status >= 400 && error.status < 500)
+    return invalid({ address: 'This address could not be read.' });
   log.error({ err: error, place }, 'request failed');
   return new Refusal('internal', 'Something went wrong on our side. Please try again.');
 }

@@ -1,11 +1,7 @@
-import { promisify } from 'node:util';
-import express from 'express';
 import { parseInput } from './input.js';
+import { readJsonBody } from './json-body.js';
 import { forbidden } from './refusal.js';
 import { PUBLIC } from './roles.js';
-
-// Whatever type the request claims, since scripts often leave it out.
-const readJson = promisify(express.json({ limit: '64kb', type: () => true }));
 
 // The one way in: token, rate, role, schemas, then the subject's function.
 export function routeHandlers(context) {
@@ -25,13 +21,13 @@ export function routeHandlers(context) {
   return route => async (request, response) => {
     response.setHeader('Cache-Control', 'no-store');
     const actor = await admit(route, request);
-    if (route.body) await readJson(request, response);
+    const body = route.body && (await readJsonBody(request));
     response.status(route.status ?? 200);
     const reply = await route.handle(context, {
       actor,
       params: parseInput(route.params, request.params),
       query: route.query && parseInput(route.query, request.query),
-      body: parseInput(route.body, request.body),
+      body: parseInput(route.body, body),
       request,
       response,
     });

@@ -58,12 +58,13 @@ export function connectionHandler(context, frames) {
 
     async function receive(frame) {
       if (socket.readyState !== socket.OPEN) return;
+      const isFirst = !socket.actor;
       try {
-        await (socket.actor ? dispatch(frame) : signIn(frame));
+        await (isFirst ? signIn(frame) : dispatch(frame));
       } catch (error) {
         const { code, message } = refusalFor(error, log, 'socket');
         if (code === 'unauthorized') return socket.close(SIGNED_OUT);
-        if (!socket.actor) return socket.close(TRY_AGAIN_LATER);
+        if (isFirst) return socket.close(TRY_AGAIN_LATER);
         const clientId = typeof frame.clientId === 'string' ? frame.clientId : undefined;
         reply({ type: 'error', clientId, code, message });
       }
