@@ -31,7 +31,12 @@ async function openSocket(url, token) {
   await once(socket, 'open');
   if (token) {
     send({ type: 'auth', token });
-    await next('ready');
+    const turnedAway = closed.then(status => {
+      throw Object.assign(new Error(`The socket closed with ${status}.`), {
+        code: 'SOCKET_CLOSED',
+      });
+    });
+    await Promise.race([next('ready'), turnedAway]);
   }
   return { socket, frames, closed, send, next, close: () => socket.close() };
 }

@@ -1,0 +1,51 @@
+import { upload } from '../../server/testing/files.js';
+import { act, minutesFromNow } from '../../server/testing/queue.js';
+import { addThread, write } from '../../server/testing/threads.js';
+
+// A fresh clinic with one of everything, so that input can name things that really exist.
+// `ids` lists them by the first part of the addresses that take them.
+export async function setScene(practice) {
+  const clinic = await practice.addClinic();
+  const [doctor, staff] = [
+    await practice.addDoctor({ clinic }),
+    await practice.addDesk({ clinic }),
+  ];
+  const { family, thread } = await addThread(practice, { doctor });
+  const { child } = family;
+  const addVisit = (minutes, columns) =>
+    practice.addVisit({ child, doctor, startsAt: minutesFromNow(minutes), ...columns });
+  const visits = [
+    await addVisit(3 * 24 * 60),
+    await addVisit(5),
+    await addVisit(25, { type: 'video' }),
+    await addVisit(-40),
+    await addVisit(-7 * 24 * 60, { status: 'completed' }),
+  ];
+  await act(staff, 'check-in', visits[1]);
+  await act(doctor, 'start', visits[2]);
+  const { fileKey } = await upload(family);
+  const document = { kind: 'document', title: 'Rash', fileKey };
+  const record = await family.ok.post(`/children/${child.id}/records`, document);
+  await write(family, thread, 'Hello');
+
+  return {
+    people: {
+      guardian: family,
+      doctor,
+      staff,
+      admin: await practice.addAdmin(),
+      public: practice.stranger,
+    },
+    ids: {
+      appointments: visits.map(({ id }) => id),
+      children: [child.id],
+      clinics: [clinic.id],
+      conversations: [thread.id],
+      doctors: [doctor.id],
+      files: [fileKey, (await upload(family)).fileKey],
+      guardians: [family.id],
+      records: [record.id],
+      users: [staff.id],
+    },
+  };
+}

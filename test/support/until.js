@@ -1,0 +1,16 @@
+import assert from 'node:assert/strict';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+const PATIENCE_MS = 60_000;
+
+export async function until(what, check) {
+  const deadline = performance.now() + PATIENCE_MS;
+  for (;;) {
+    const found = await check();
+    if (found) return found;
+    assert.ok(performance.now() < deadline, `Gave up waiting until ${what}.`);
+    await sleep(25);
+  }
+}
+
+export const times = (count, make) => Promise.all(Array.from({ length: count }, (_, n) => make(n)));
