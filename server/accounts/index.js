@@ -21,7 +21,7 @@ export const accounts = {
   ],
   jobs: [
     { name: 'forget old codes', everyMs: HOUR, run: ({ db }) => forgetOldCodes(db) },
-    { name: 'forget unused tokens', everyMs: HOUR, run: ({ db }) => forgetUnusedSessions(db) },
+    { name: 'forget unused tokens', everyMs: HOUR, run: forgetUnusedSessions },
   ],
   async start(context) {
     const signingKey = await loadSigningKey(context.settings.DATA_DIR);

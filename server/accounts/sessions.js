@@ -17,8 +17,11 @@ export const signToken = (signingKey, user, sessionId) =>
 
 export const oldestLiveUse = () => new Date(Date.now() - UNUSED_SESSION_LIFE);
 
-export const forgetUnusedSessions = db =>
-  db.deleteFrom('sessions').where('lastUsedAt', '<', oldestLiveUse()).execute();
+export async function forgetUnusedSessions({ db, sockets }) {
+  const unused = db.deleteFrom('sessions').where('lastUsedAt', '<', oldestLiveUse());
+  const ended = await unused.returning('id').execute();
+  if (ended.length > 0) sockets.signOut(ended.map(({ id }) => toSession(id)));
+}
 
 // For a change that must not land once the actor's token has been ended, as by a takeover.
 export async function lockOwnAccount(trx, actor) {

@@ -4,6 +4,7 @@ import { DAY, MINUTE } from '../../rules/calendar.js';
 import { assertRefused } from '../testing/client.js';
 import { PASSWORD } from '../testing/people.js';
 import { startPractice } from '../testing/practice.js';
+import { forgetUnusedSessions } from './sessions.js';
 
 const practice = await startPractice();
 after(practice.stop);
@@ -54,9 +55,16 @@ test('signing out ends the token and closes its socket, and no other', async () 
 
 test('a token ends after 30 days unused', async () => {
   const [regular, absent] = [await practice.addGuardian(), await practice.addGuardian()];
+  const idleSocket = await absent.connect();
+  // Once this is answered, the server is done with the socket's sign-in.
+  idleSocket.send({ type: 'ping' });
+  await idleSocket.next('pong');
   practice.clock.advance(29 * DAY);
   await regular.ok.get('/account');
   practice.clock.advance(2 * DAY);
   await regular.ok.get('/account');
   assertRefused(await absent.get('/account'), 401, 'unauthorized');
+  await forgetUnusedSessions(practice.context);
+  assert.equal(await idleSocket.closed, 4401);
+  await regular.ok.get('/account');
 });
