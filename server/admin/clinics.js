@@ -1,28 +1,9 @@
-import { dateIn } from '../../rules/calendar.js';
-import { OPEN_STATUSES } from '../../rules/visit-status.js';
 import { audit } from '../access/audit.js';
 import { readPhone } from '../accounts/phone.js';
+import { hasUpcomingVisit } from '../appointments/upcoming.js';
 import { notFound, Refusal } from '../http/refusal.js';
 
-export const hasUpcomingVisits = async (trx, clinic, doctorId) =>
-  Boolean(
-    await trx
-      .selectFrom('appointments')
-      .select('id')
-      .where('doctorId', 'in', eb =>
-        eb
-          .selectFrom('users')
-          .select('users.id')
-          .where(eb => eb.and({ 'users.role': 'doctor', 'users.clinicId': clinic.id }))
-          .$if(Boolean(doctorId), query => query.where('users.id', '=', doctorId)),
-      )
-      .where('date', '>=', dateIn(clinic.timezone, Date.now()))
-      .where('status', 'in', OPEN_STATUSES)
-      .limit(1)
-      .executeTakeFirst(),
-  );
-
-export const findClinic = (db, id) =>
+const findClinic = (db, id) =>
   db.selectFrom('clinics').selectAll().where('id', '=', id).executeTakeFirst();
 
 export const addClinic = ({ db, settings }, actor, fields) =>
@@ -41,7 +22,7 @@ export const changeClinic = ({ db, settings }, actor, id, fields) =>
     const before = await findClinic(trx, id);
     if (!before) throw notFound('clinic');
     const movesZone = fields.timezone && fields.timezone !== before.timezone;
-    if (movesZone && (await hasUpcomingVisits(trx, before))) {
+    if (movesZone && (await hasUpcomingVisit(trx, 'a.clinicId', id))) {
       const message =
         'A new time zone would shift the visits that are booked. Have the desk cancel them first.';
       throw new Refusal('has_appointments', message, { fields: { timezone: message } });

@@ -2,9 +2,9 @@ import { sql } from 'kysely';
 import { VISIT_TYPES } from '../../rules/schemas/common.js';
 import { audit } from '../access/audit.js';
 import { findUser, insertUser, updateUser } from '../accounts/users.js';
+import { hasUpcomingVisit } from '../appointments/upcoming.js';
 import { childrenOf } from '../children/children.js';
 import { forbidden, invalid, notFound, Refusal } from '../http/refusal.js';
-import { findClinic, hasUpcomingVisits } from './clinics.js';
 
 const USUAL_SPECIALTY = 'Pediatrics';
 
@@ -53,7 +53,7 @@ async function checkMayLeavePost(trx, user) {
     throw invalid({ role: "This is a family's account. Add them with a work address instead." });
   }
   if (user.role !== 'doctor') return;
-  if (await hasUpcomingVisits(trx, await findClinic(trx, user.clinicId), user.id)) {
+  if (await hasUpcomingVisit(trx, 'a.doctorId', user.id)) {
     const message = 'This doctor has upcoming visits. Have the desk move or cancel them first.';
     throw new Refusal('has_appointments', message);
   }

@@ -2,7 +2,7 @@ import { addDays, dateIn } from '../../rules/calendar.js';
 import { OPEN_STATUSES } from '../../rules/visit-status.js';
 import { hasStatus } from './statuses.js';
 
-// Whether a child or a doctor has an open visit of today or later, in its clinic's time zone.
+// Whether a child, a doctor or a clinic has an open visit of today or later, in clinic time.
 export async function hasUpcomingVisit(db, column, id) {
   const now = Date.now();
   const lastDays = await db
