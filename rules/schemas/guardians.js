@@ -3,6 +3,8 @@ import { email, fullName, optional, phone } from './common.js';
 
 export const MIN_SEARCH_LENGTH = 2;
 
-export const newGuardian = z.object({ fullName, phone: optional(phone), email: optional(email) });
+export const guardianContact = z.object({ fullName, phone: optional(phone) });
+
+export const newGuardian = guardianContact.extend({ email: optional(email) });
 
 export const addressCorrection = z.object({ email });

@@ -98,3 +98,12 @@ test('a proven address, and anyone who is not a guardian, are out of reach', asy
   assertRefused(await desk.patch(`/guardians/${desk.id}`, change), 404, 'not_found');
   assertRefused(await desk.get(`/guardians/${desk.id}`), 404, 'not_found');
 });
+
+test('the desk corrects a mistyped phone only until the family uses the app', async () => {
+  const { id } = await desk.ok.post('/guardians', { fullName: 'Tomas', phone: '646 555 0121' });
+  const contact = { fullName: 'Tomáš Novák', phone: '646 555 0112' };
+  assert.equal((await desk.ok.put(`/guardians/${id}/contact`, contact)).phone, '+16465550112');
+  assert.deepEqual(await namesFor('novak'), ['Tomáš Novák']);
+  const signedUp = await practice.addGuardian();
+  assertRefused(await desk.put(`/guardians/${signedUp.id}/contact`, contact), 403, 'forbidden');
+});

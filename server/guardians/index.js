@@ -1,61 +1,8 @@
-import { sql } from 'kysely';
 import { idParams, searchQuery } from '../../rules/schemas/common.js';
-import { addressCorrection, newGuardian } from '../../rules/schemas/guardians.js';
-import { audit } from '../access/audit.js';
+import { addressCorrection, guardianContact, newGuardian } from '../../rules/schemas/guardians.js';
 import { correctAddress } from '../accounts/address-correction.js';
-import { readPhone } from '../accounts/phone.js';
-import { insertUser } from '../accounts/users.js';
-import { childView } from '../children/children.js';
-import { notFound } from '../http/refusal.js';
-import { searchGuardians, selectGuardians } from './search.js';
-
-const familyView = (actor, user, children) => ({
-  id: user.id,
-  role: user.role,
-  fullName: user.fullName,
-  email: user.email,
-  emailProven: Boolean(user.emailProvenAt),
-  phone: user.phone,
-  secondPhone: user.secondPhone,
-  createdAt: user.createdAt,
-  children: children.map(child => childView(actor, child)),
-});
-
-// Guardians with their children, in the order of `ids`.
-async function readFamilies(db, actor, ids) {
-  const [users, children] = await Promise.all([
-    selectGuardians(db)
-      .selectAll()
-      .where('id', '=', sql`any(${ids})`)
-      .execute(),
-    db
-      .selectFrom('children')
-      .selectAll()
-      .where('guardianId', '=', sql`any(${ids})`)
-      .where('deletedAt', 'is', null)
-      .orderBy('dateOfBirth')
-      .orderBy('fullName')
-      .execute(),
-  ]);
-  const childrenOf = user => children.filter(child => child.guardianId === user.id);
-  return users
-    .sort((one, other) => ids.indexOf(one.id) - ids.indexOf(other.id))
-    .map(user => familyView(actor, user, childrenOf(user)));
-}
-
-async function requireFamily(db, actor, guardianId) {
-  const [family] = await readFamilies(db, actor, [guardianId]);
-  if (!family) throw notFound('family');
-  return family;
-}
-
-export const registerFamily = ({ db, settings }, actor, { fullName, email, phone }) =>
-  db.transaction().execute(async trx => {
-    const columns = { role: 'guardian', fullName, email, phone: readPhone(phone, settings) };
-    const user = await insertUser(trx, columns);
-    await audit(trx, actor, 'guardian.registered', { subjectId: user.id });
-    return familyView(actor, user, []);
-  });
+import { correctContact, readFamilies, registerFamily, requireFamily } from './families.js';
+import { searchGuardians } from './search.js';
 
 const routes = [
   {
@@ -85,6 +32,18 @@ const routes = [
     roles: ['staff'],
     params: idParams,
     handle: ({ db }, { actor, params }) => requireFamily(db, actor, params.id),
+  },
+  {
+    method: 'PUT',
+    path: '/guardians/:id/contact',
+    summary: 'Correct the name or phone number of a family that has never signed in',
+    roles: ['staff'],
+    params: idParams,
+    body: guardianContact,
+    async handle(context, { actor, params, body }) {
+      await correctContact(context, actor, params.id, body);
+      return requireFamily(context.db, actor, params.id);
+    },
   },
   {
     method: 'PATCH',

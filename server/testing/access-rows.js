@@ -160,6 +160,13 @@ const familyRows = [
   ['POST /guardians', DESKS, body({ fullName: 'Walk In' })],
   ['GET /guardians/:id', DESKS, on(world => world.guardian)],
   [
+    'PUT /guardians/:id/contact',
+    DESKS,
+    on(world => world.desk.ok.post('/guardians', { fullName: 'Wakl In' }), {
+      body: { fullName: 'Walk In' },
+    }),
+  ],
+  [
     'PATCH /guardians/:id',
     DESKS,
     world => on(() => world.guardian, { body: { email: newEmail() } })(),

@@ -7,3 +7,6 @@ export const fetchFamily = guardianId => api.get(`/guardians/${guardianId}`);
 export const registerFamily = fields => api.post('/guardians', fields);
 
 export const correctAddress = (guardianId, fields) => api.patch(`/guardians/${guardianId}`, fields);
+
+export const correctContact = (guardianId, fields) =>
+  api.put(`/guardians/${guardianId}/contact`, fields);

@@ -16,9 +16,9 @@ import {
   Text,
 } from '../common';
 import { DeskVisit } from './DeskVisit';
-import { AddChildSheet, AddressSheet, WalkInSheet } from './FamilySheets';
+import { AddChildSheet, AddressSheet, ContactSheet, WalkInSheet } from './FamilySheets';
 
-function Contact({ family, onCorrect, onClose }) {
+function Contact({ family, onEdit, onCorrect, onClose }) {
   const { fullName, phone, secondPhone, email, emailProven } = family;
   return (
     <Card className="gap-1">
@@ -27,6 +27,9 @@ function Contact({ family, onCorrect, onClose }) {
         <Text variant="heading" className="flex-1 text-lg">
           {fullName}
         </Text>
+        {family.keptByDesk ? (
+          <IconButton icon="edit" color="link" label="Correct name or phone" onPress={onEdit} />
+        ) : null}
         <IconButton icon="close" color="quiet" label="Close this family" onPress={onClose} />
       </View>
       <View className="flex-row flex-wrap items-center gap-x-4">
@@ -112,7 +115,11 @@ export function FamilyPanel({ guardianId, isNew, onClose }) {
       <QueryState query={query}>
         {family => (
           <>
-            <Contact {...{ family, onClose }} onCorrect={() => setSheet({ name: 'address' })} />
+            <Contact
+              {...{ family, onClose }}
+              onEdit={() => setSheet({ name: 'contact' })}
+              onCorrect={() => setSheet({ name: 'address' })}
+            />
             <Children
               family={family}
               onAdd={() => setSheet({ name: 'child' })}
@@ -130,6 +137,7 @@ export function FamilyPanel({ guardianId, isNew, onClose }) {
               }
               renderVisit={visit => <DeskVisit key={visit.id} visit={visit} />}
             />
+            {sheet?.name === 'contact' ? <ContactSheet family={family} onClose={close} /> : null}
             {sheet?.name === 'address' ? <AddressSheet family={family} onClose={close} /> : null}
             {sheet?.name === 'child' ? <AddChildSheet family={family} onClose={close} /> : null}
             {sheet?.name === 'walk-in' ? <WalkInSheet child={sheet.child} onClose={close} /> : null}

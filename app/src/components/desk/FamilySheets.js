@@ -1,7 +1,12 @@
 import { MAX_REASON_LENGTH } from '../../../../rules/booking.js';
 import { useDoctors } from '../../hooks/booking/useDoctors';
 import { useChildForm } from '../../hooks/children/useChildForm';
-import { useAddressForm, useRegisterForm, useWalkInForm } from '../../hooks/desk/useFamilies';
+import {
+  useAddressForm,
+  useContactForm,
+  useRegisterForm,
+  useWalkInForm,
+} from '../../hooks/desk/useFamilies';
 import { toast } from '../../utils/toast';
 import { ChildFields } from '../children/ChildFields';
 import { ChoiceField, FormSheet, QueryState, Sheet, TextField } from '../common';
@@ -13,10 +18,9 @@ const fieldOf = ({ control, submit }) => ({
   autoComplete: 'off',
 });
 
-export function RegisterSheet({ search, onDone, onClose }) {
-  const form = useRegisterForm(search, onDone);
+function ContactFields({ form }) {
   return (
-    <FormSheet title="Register a family" submitLabel="Register" {...{ form, onClose }}>
+    <>
       <TextField
         {...fieldOf(form)}
         name="fullName"
@@ -25,6 +29,15 @@ export function RegisterSheet({ search, onDone, onClose }) {
         autoFocus
       />
       <TextField {...fieldOf(form)} name="phone" label="Phone" kind="phone" />
+    </>
+  );
+}
+
+export function RegisterSheet({ search, onDone, onClose }) {
+  const form = useRegisterForm(search, onDone);
+  return (
+    <FormSheet title="Register a family" submitLabel="Register" {...{ form, onClose }}>
+      <ContactFields form={form} />
       <TextField
         {...fieldOf(form)}
         name="email"
@@ -32,6 +45,15 @@ export function RegisterSheet({ search, onDone, onClose }) {
         kind="email"
         hint="With it, the family can take over this account in the app, by a code."
       />
+    </FormSheet>
+  );
+}
+
+export function ContactSheet({ family, onClose }) {
+  const form = useContactForm(family, onClose);
+  return (
+    <FormSheet title="Correct name or phone" {...{ form, onClose }}>
+      <ContactFields form={form} />
     </FormSheet>
   );
 }

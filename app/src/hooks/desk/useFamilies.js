@@ -1,13 +1,19 @@
 import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
-import { addressCorrection, newGuardian } from '../../../../rules/schemas/guardians.js';
+import {
+  addressCorrection,
+  guardianContact,
+  newGuardian,
+} from '../../../../rules/schemas/guardians.js';
 import { walkIn } from '../../../../rules/schemas/booking.js';
 import { addWalkIn } from '../../services/booking';
 import {
   correctAddress,
+  correctContact,
   fetchFamily,
   registerFamily,
   searchFamilies,
 } from '../../services/guardians';
+import { formatPhone } from '../../utils/phone';
 import { useSchemaForm } from '../useSchemaForm';
 
 export const useFamilySearch = search =>
@@ -48,6 +54,15 @@ export const useAddressForm = (family, onSuccess) =>
     defaultValues: { email: family.email ?? '' },
     send: fields => correctAddress(family.id, fields),
     invalidates: [['guardians']],
+    onSuccess,
+  });
+
+export const useContactForm = ({ id, fullName, phone }, onSuccess) =>
+  useSchemaForm({
+    schema: guardianContact,
+    defaultValues: { fullName, phone: phone ? formatPhone(phone) : '' },
+    send: fields => correctContact(id, fields),
+    invalidates: [['guardians'], ['appointments']],
     onSuccess,
   });
 

@@ -1,0 +1,70 @@
+import { sql } from 'kysely';
+import { audit } from '../access/audit.js';
+import { readPhone } from '../accounts/phone.js';
+import { insertUser, lockUser, updateUser } from '../accounts/users.js';
+import { childView } from '../children/children.js';
+import { notFound, Refusal } from '../http/refusal.js';
+import { selectGuardians } from './search.js';
+
+// Until a family signs in, nobody but the desk can keep its details right.
+const isKeptByDesk = user => !user.passwordHash && !user.emailProvenAt;
+
+const familyView = (actor, user, children) => ({
+  id: user.id,
+  role: user.role,
+  fullName: user.fullName,
+  email: user.email,
+  emailProven: Boolean(user.emailProvenAt),
+  phone: user.phone,
+  secondPhone: user.secondPhone,
+  keptByDesk: isKeptByDesk(user),
+  createdAt: user.createdAt,
+  children: children.map(child => childView(actor, child)),
+});
+
+// Guardians with their children, in the order of `ids`.
+export async function readFamilies(db, actor, ids) {
+  const [users, children] = await Promise.all([
+    selectGuardians(db)
+      .selectAll()
+      .where('id', '=', sql`any(${ids})`)
+      .execute(),
+    db
+      .selectFrom('children')
+      .selectAll()
+      .where('guardianId', '=', sql`any(${ids})`)
+      .where('deletedAt', 'is', null)
+      .orderBy('dateOfBirth')
+      .orderBy('fullName')
+      .execute(),
+  ]);
+  const childrenOf = user => children.filter(child => child.guardianId === user.id);
+  return users
+    .sort((one, other) => ids.indexOf(one.id) - ids.indexOf(other.id))
+    .map(user => familyView(actor, user, childrenOf(user)));
+}
+
+export async function requireFamily(db, actor, guardianId) {
+  const [family] = await readFamilies(db, actor, [guardianId]);
+  if (!family) throw notFound('family');
+  return family;
+}
+
+export const registerFamily = ({ db, settings }, actor, { fullName, email, phone }) =>
+  db.transaction().execute(async trx => {
+    const columns = { role: 'guardian', fullName, email, phone: readPhone(phone, settings) };
+    const user = await insertUser(trx, columns);
+    await audit(trx, actor, 'guardian.registered', { subjectId: user.id });
+    return familyView(actor, user, []);
+  });
+
+export const correctContact = ({ db, settings }, actor, guardianId, { fullName, phone }) =>
+  db.transaction().execute(async trx => {
+    const user = await lockUser(trx, guardianId);
+    if (user?.role !== 'guardian') throw notFound('family');
+    if (!isKeptByDesk(user)) {
+      throw new Refusal('forbidden', 'This family uses the app, and changes this in its Settings.');
+    }
+    await updateUser(trx, guardianId, { fullName, phone: readPhone(phone, settings) });
+    await audit(trx, actor, 'guardian.contact_corrected', { subjectId: guardianId });
+  });
