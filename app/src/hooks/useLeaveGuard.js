@@ -3,13 +3,16 @@ import { useRef } from 'react';
 import { confirm } from '../components/common/confirm';
 
 // Asks before Back discards what was typed. Call the result before leaving after a save.
-export function useLeaveGuard(hasUnsavedChanges) {
+// While there is a `stepBack`, every Back (the header's, Android's, a swipe) calls it instead.
+export function useLeaveGuard(hasUnsavedChanges, stepBack) {
   const navigation = useNavigation();
   const mayLeave = useRef(false);
 
-  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
+  usePreventRemove(hasUnsavedChanges || Boolean(stepBack), async ({ data }) => {
+    if (stepBack && !mayLeave.current && data.action.type !== 'POP_TO') return stepBack();
     const leave =
       mayLeave.current ||
+      !hasUnsavedChanges ||
       (await confirm({
         title: 'Discard changes?',
         message: 'What you entered has not been saved.',

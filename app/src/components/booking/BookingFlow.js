@@ -5,8 +5,8 @@ import { useSession } from '../../context/SessionContext';
 import { useAppointments } from '../../hooks/booking/useAppointments';
 import { useBookingSteps } from '../../hooks/booking/useBookingSteps';
 import { needsAnotherTime, useConfirmBooking } from '../../hooks/booking/useConfirmBooking';
-import { useStepBack } from '../../hooks/booking/useStepBack';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { toast } from '../../utils/toast';
 import { Button, EmergencyLine, ErrorNotice, Screen } from '../common';
 import { BookingRefusal, CutoffNotice, LimitNotice } from './BookingNotices';
@@ -35,7 +35,7 @@ export function BookingFlow({ family, doctors, given, moving }) {
   const [reason, setReason] = useState('');
   const [day, setDay] = useState(null);
   const reasonError = visitReason.safeParse(reason).error?.issues[0].message;
-  const allowLeaving = useStepBack(steps.back, reason.trim() !== '');
+  const allowLeaving = useLeaveGuard(reason.trim() !== '', steps.back);
   const upcoming = useAppointments({ view: 'upcoming', childId: child?.id }, { enabled: !!child });
   const otherVisits = (upcoming.data ?? []).filter(({ id }) => id !== moving?.id);
 
@@ -96,29 +96,28 @@ export function BookingFlow({ family, doctors, given, moving }) {
 
   const nearest = doctor ?? doctors.find(({ id }) => id === child?.primaryDoctorId) ?? doctors[0];
   const isTimeLost = needsAnotherTime(confirming.error);
-  const footer = [
-    step === 'confirm' && !isTimeLost && confirming.error && (
-      <BookingRefusal key="refusal" error={confirming.error} />
-    ),
-    step === 'confirm' && (
-      <Button
-        key="confirm"
-        label={moving ? 'Confirm new time' : 'Confirm booking'}
-        busy={confirming.busy}
-        disabled={Boolean(reasonError)}
-        onPress={() => confirming.run({ ...chosen, reason })}
-      />
-    ),
-    steps.isAnswered && <Button key="next" label="Continue" onPress={() => answer({})} />,
-    isGuardian && <EmergencyLine key="line" phone={nearest?.clinic.phone} className="-mb-2" />,
-  ].filter(Boolean);
+  const emergencyLine = isGuardian && <EmergencyLine phone={nearest?.clinic.phone} />;
+  const action =
+    step === 'confirm' ? (
+      <>
+        {confirming.error && !isTimeLost ? <BookingRefusal error={confirming.error} /> : null}
+        <Button
+          label={moving ? 'Confirm new time' : 'Confirm booking'}
+          busy={confirming.busy}
+          disabled={Boolean(reasonError)}
+          onPress={() => confirming.run({ ...chosen, reason })}
+        />
+      </>
+    ) : (
+      steps.isAnswered && <Button label="Continue" onPress={() => answer({})} />
+    );
 
   return (
     <Screen
       title={moving ? 'Reschedule' : 'Book a visit'}
       subtitle={QUESTIONS[step]}
       scrollRef={scrollRef}
-      footer={footer.length > 0 ? footer : null}>
+      footer={action || emergencyLine}>
       <StepBar {...steps.progress} />
       {isTimeLost ? <ErrorNotice error={confirming.error} /> : null}
       {moving || confirming.error || confirming.busy || confirming.result ? null : (
@@ -126,6 +125,7 @@ export function BookingFlow({ family, doctors, given, moving }) {
       )}
       <ChoicesSoFar steps={steps} />
       {bodies[step]}
+      {action && emergencyLine}
     </Screen>
   );
 }

@@ -16,7 +16,7 @@ function Day({ date, freeSlots, isToday, selected, onPress }) {
       // The arrows above lead the keyboard through the days, in place of sixty stops.
       tabIndex={selected ? 0 : -1}
       onPress={onPress}
-      className={`mr-2 w-16 items-center rounded-xl py-2 ${selected ? 'bg-brand' : hasRoom ? 'bg-card' : 'bg-inset'}`}>
+      className={`mr-2 w-[4rem] items-center rounded-xl py-2 ${selected ? 'bg-brand' : hasRoom ? 'bg-card' : 'bg-inset'}`}>
       <Text variant="caption" maxFontSizeMultiplier={1.5} className={ink('text-quiet')}>
         {isToday ? 'Today' : formatDate(date, 'EEE')}
       </Text>

@@ -32,15 +32,16 @@ function DoctorChoice({ doctor, isPrimary, ...props }) {
     <ChoiceCard
       left={<Avatar name={fullName} size={48} />}
       title={fullName}
-      subtitle={[specialty, clinic.name].filter(Boolean).join(' · ')}
+      subtitle={[specialty, clinic.name].filter(Boolean).join('\n')}
       {...props}>
-      <View className="flex-row flex-wrap gap-1.5">
+      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
         {isPrimary ? <StatusPill label="Primary doctor" icon="favorite" /> : null}
-        {consultTypes.map(type => (
-          <StatusPill key={type} tone="quiet" label={TYPE_LOOKS[type].label} />
-        ))}
+        <Text variant="quiet" className="shrink">
+          {consultTypes.map(type => TYPE_LOOKS[type].label).join(' · ')}
+        </Text>
       </View>
-      <View className="flex-row items-center gap-1.5">
+      <View
+        className={`flex-row items-center gap-1.5 rounded-lg px-3 py-2 ${nextFreeAt ? 'bg-good-tint' : 'bg-inset'}`}>
         <Icon name="schedule" size={16} color={nextFreeAt ? 'good' : 'quiet'} />
         <Text variant="label" className={`flex-1 ${nextFreeAt ? 'text-good' : 'text-quiet'}`}>
           {nextFreeAt

@@ -25,7 +25,7 @@ function toggled(text, reason) {
   return changed.join(',').trim();
 }
 
-export function ReasonField({ value, onChange, error, ...input }) {
+export function ReasonField({ value, onChange, error }) {
   return (
     <View className="gap-3">
       <Text variant="heading">What is the visit about?</Text>
@@ -46,7 +46,6 @@ export function ReasonField({ value, onChange, error, ...input }) {
         multiline
         limit={MAX_REASON_LENGTH}
         {...{ value, onChange, error }}
-        {...input}
       />
     </View>
   );
