@@ -1,0 +1,69 @@
+import { at, book, slotStarts } from '../server/testing/booking.js';
+import { button } from './support/booking.js';
+import { DESK, expect, expectAccessible, snap, test } from './support/index.js';
+
+const SCHEDULE = { path: '/app/schedule' };
+const field = (page, name) => page.getByLabel(name, { exact: true });
+
+test('a new doctor sets hours for several days, and overlapping ones are refused', async ({
+  practice,
+  openAs,
+}) => {
+  const doctor = await practice.addDoctor({ hours: [] });
+  const page = await openAs(doctor, SCHEDULE);
+  await expect(page.getByText('Families cannot book you yet')).toBeVisible();
+  await button(page, 'Add hours on Monday').click();
+  await page.getByRole('checkbox', { name: 'Wed' }).click();
+  await field(page, 'End').fill('12:00');
+  await field(page, 'Slot length in minutes').fill('5');
+  await button(page, 'Save hours').click();
+  await expect(page.getByRole('alert')).toHaveText('A slot lasts 10 to 60 minutes.');
+  await snap(page, 'schedule-sheet');
+  await expectAccessible(page);
+  await field(page, 'Slot length in minutes').fill('15');
+  await button(page, 'Save hours').click();
+  await expect(button(page, 'Wednesday, 9:00 AM – 12:00 PM, 12 slots of 15 min')).toBeVisible();
+
+  await button(page, 'Add hours on Monday').click();
+  await field(page, 'Start').fill('11:00');
+  await field(page, 'End').fill('00:00');
+  await button(page, 'Save hours').click();
+  await expect(page.getByRole('alert')).toContainText('overlap');
+  await field(page, 'Start').fill('23:00');
+  await button(page, 'Save hours').click();
+  await expect(button(page, 'Monday, 11:00 PM – 12:00 AM')).toBeVisible();
+  expect(await slotStarts(doctor, doctor)).toHaveLength(16);
+});
+
+test('removing hours or blocking dates shows the visits that it strands', async ({
+  practice,
+  openAs,
+}) => {
+  const [doctor, family] = [await practice.addDoctor(), await practice.addFamily()];
+  await book(family, doctor, at('16:00'), { reason: 'Monday visit' });
+  await book(family, doctor, at('09:00', '2027-03-10'), { reason: 'Wednesday visit' });
+  const page = await openAs(doctor, SCHEDULE);
+  await button(page, 'Monday, 9:00 AM').click();
+  await button(page, 'Remove these hours').click();
+  await page.getByRole('button', { name: 'Remove', exact: true }).click();
+  await expect(button(page, 'Monday visit')).toBeVisible();
+
+  await button(page, 'Block a date').click();
+  await field(page, 'Date').fill('2027-03-09');
+  await field(page, 'Last day (optional)').fill('2027-03-11');
+  await field(page, 'Reason (optional)').fill('Conference');
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Block', exact: true }).click();
+  await expect(button(page, 'Wednesday visit')).toBeVisible();
+  await snap(page, 'schedule');
+  await expectAccessible(page);
+  await page.setViewportSize(DESK);
+  await snap(page, 'schedule-desk');
+  await page.setViewportSize({ width: 320, height: 640 });
+  await page.evaluate(() => (document.documentElement.style.fontSize = '200%'));
+  await expectAccessible(page);
+
+  await button(page, 'Unblock Tue, Mar 9 to Thu, Mar 11').click();
+  await expect(page.getByText('No dates are blocked.')).toBeVisible();
+  await expect(button(page, 'Wednesday visit')).toHaveCount(0);
+});
