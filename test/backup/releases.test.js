@@ -1,0 +1,43 @@
+import assert from 'node:assert/strict';
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+import { test } from 'node:test';
+import { startCluster } from '../../scripts/postgres-cluster.js';
+import { PASSWORD } from '../../server/testing/people.js';
+import { MID_MORNING } from '../../server/testing/queue.js';
+import { wholeThread } from '../../server/testing/threads.js';
+import { backstage, closeAfter, DATABASES } from '../support/databases.js';
+import { mustRun } from '../support/server-process.js';
+import { emptyPlace } from './places.js';
+
+// keep-release.js makes these.
+const RELEASES = path.join(import.meta.dirname, 'releases');
+
+async function checkFamily({ stranger, as, context }) {
+  const guardians = context.db.selectFrom('users').select('email').where('role', '=', 'guardian');
+  const { email } = await guardians.executeTakeFirstOrThrow();
+  const parent = as((await stranger.ok.post('/auth/login', { email, password: PASSWORD })).token);
+  const itemsAt = async address => (await parent.ok.get(address)).items;
+
+  const [child] = await itemsAt('/children');
+  assert.deepEqual([child.fullName, child.dateOfBirth], ['Mia Rivera', '2020-04-05']);
+  const visits = await itemsAt('/appointments');
+  assert.equal(visits.length, 5);
+  assert.equal(visits.find(({ status }) => status === 'checked_in').queue.position, 2);
+  const [record] = await itemsAt(`/children/${child.id}/records`);
+  assert.equal((await parent.ok.get(`/files/${record.fileKey}`)).toString('hex', 0, 2), 'ffd8');
+  const [thread] = await itemsAt('/conversations');
+  assert.equal((await wholeThread(parent, thread))[0].body, 'Hello');
+}
+
+for (const release of readdirSync(RELEASES)) {
+  for (const { database, options } of DATABASES) {
+    test(`the backup ${release} opens on ${database}`, options, async t => {
+      const cluster = database === 'PostgreSQL' && (await startCluster());
+      if (cluster) closeAfter(t, cluster.stop);
+      const place = await emptyPlace(t, cluster);
+      await mustRun(['restore', path.join(RELEASES, release)], place.variables);
+      await backstage(place, checkFamily, MID_MORNING);
+    });
+  }
+}
