@@ -179,6 +179,37 @@ test('a refused message keeps its text, says why, and can be discarded', async (
   await expect(page.getByRole('article')).toHaveCount(0);
 });
 
+test('a message whose thread is gone is still shown, with its text', async ({
+  practice,
+  openAs,
+}) => {
+  const { family, thread } = await addThread(practice);
+  const page = await offlineIn(openAs, family, thread);
+  await send(page, 'A long account of the night');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('tab', { name: 'Messages' }).click();
+  await family.ok.delete(`/children/${family.child.id}`);
+  await page.context().setOffline(false);
+  await expect(bubble(page, 'A long account of the night')).toContainText('could not be found');
+  await expectAccessible(page);
+  await snap(page, 'inbox-stray');
+});
+
+test('a doctor is asked before closing a tab that holds an unsent message', async ({
+  practice,
+  openAs,
+}) => {
+  const { doctor, thread } = await addThread(practice);
+  const page = await openAs(doctor, { path: addressOf(thread) });
+  await expect(messageBox(page)).toBeVisible();
+  await page.context().setOffline(true);
+  await send(page, 'Stop the antibiotic');
+  const asked = page.waitForEvent('dialog');
+  await page.close({ runBeforeUnload: true });
+  expect((await asked).type()).toBe('beforeunload');
+  await (await asked).dismiss();
+});
+
 test.describe('when the session ends with a photo unsent', () => {
   async function interrupted(practice, openAs) {
     const made = await addThread(practice);

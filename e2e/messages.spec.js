@@ -123,10 +123,10 @@ test('a long thread opens at its end, loads older messages on scroll, and reads 
   const unread = async () => (await family.ok.get('/conversations/unread')).total;
   await expect.poll(unread).toBe(0);
 
-  await bubble(page, 'Note 130.').hover();
+  const list = page.getByRole('log');
   await expect(async () => {
-    await page.mouse.wheel(0, -1500);
-    await expect(bubble(page, 'Note 1.')).toBeInViewport({ timeout: 300 });
+    await list.press('Home');
+    await expect(bubble(page, 'Note 1.')).toBeInViewport({ timeout: 1000 });
   }).toPass({ intervals: [0] });
 
   await write(doctor, thread, 'Meanwhile');

@@ -12,9 +12,7 @@ export async function send(page, text) {
   await expect(bubble(page, text)).toBeVisible();
 }
 
-// The list is drawn from the bottom up, so the page holds the newest first.
-export const expectThread = (page, texts) =>
-  expect(page.getByRole('article')).toContainText(texts.toReversed());
+export const expectThread = (page, texts) => expect(page.getByRole('article')).toContainText(texts);
 
 // The cache is written a moment after it changes.
 export const savedOnDevice = (page, text) =>

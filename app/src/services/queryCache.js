@@ -3,10 +3,10 @@ import { QueryClient } from '@tanstack/react-query';
 import { removeOldestQuery } from '@tanstack/react-query-persist-client';
 import { version } from '../../package.json';
 import { isWithdrawn } from '../utils/errors';
+import { newestPageOf } from './messages/history';
 
 const KEEP_MS = 14 * 24 * 60 * 60 * 1000;
 const SAVED_PAGES = 2;
-const SAVED_MESSAGES = 50;
 
 const mayPass = error => !(error.status < 500);
 
@@ -21,7 +21,7 @@ export const createQueryClient = () =>
 
 // However far a list or a thread was scrolled, only its start is saved.
 function firstPages(data) {
-  if (data?.newestFirst) return { ...data, newestFirst: data.newestFirst.slice(0, SAVED_MESSAGES) };
+  if (data?.newestFirst) return newestPageOf(data);
   if (!data?.pageParams) return data;
   return {
     pages: data.pages.slice(0, SAVED_PAGES),

@@ -55,7 +55,7 @@ export function Composer({ conversation }) {
           value={text}
           onChangeText={setText}
           className="max-h-36 min-h-11 min-w-0 flex-1 rounded-3xl border border-edge bg-card px-4 py-[9px] font-normal text-base text-ink"
-          {...composerInput(send)}
+          {...composerInput(text, send)}
         />
         <IconButton
           icon="send"

@@ -1,19 +1,20 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import { dateIn } from '../../../../rules/calendar.js';
 import { useSession } from '../../context/SessionContext';
 import { useReadMarks } from '../../hooks/messages/useReadMarks';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useNow } from '../../hooks/useNow';
 import { zoneOf } from '../../utils/threadLabels';
 import { timelineOf } from '../../utils/timeline';
 import { Button } from '../common';
 import { FileViewer } from '../files/FileViewer';
+import { BottomUpList } from './BottomUpList';
 import { StoredMessage } from './StoredMessage';
 import { UnsentMessage } from './UnsentMessage';
 
 const NEAR_END = 80;
 const NONE = [];
-const keepsPlace = { minIndexForVisible: 0, autoscrollToTopThreshold: NEAR_END };
 
 function OlderMessages({ load, busy, failed, waitsForSignal }) {
   const waiting = waitsForSignal && 'Older messages will load when you reconnect';
@@ -21,7 +22,6 @@ function OlderMessages({ load, busy, failed, waitsForSignal }) {
   return <Button variant="link" label={label} busy={busy} onPress={load} />;
 }
 
-// Drawn from the bottom up, so a long thread opens at its end with no scrolling.
 export function MessageList({ conversation, history, older, waiting }) {
   const { user } = useSession();
   const list = useRef(null);
@@ -41,14 +41,15 @@ export function MessageList({ conversation, history, older, waiting }) {
   if (!firstNewSeq && conversation.unread > 0 && unread.length > 0)
     setFirstNewSeq(unread.at(-1).seq);
   useReadMarks(conversation.id, unread[0]?.seq, atEnd);
+  useAnnouncement(unread[0] && `New message from ${unread[0].senderName}`);
 
-  const toEnd = () => list.current?.scrollToOffset({ offset: 0, animated: false });
+  const toEnd = () => list.current?.toEnd();
   const lastWritten = waiting.at(-1)?.clientId;
   useEffect(() => {
     if (lastWritten) toEnd();
   }, [lastWritten]);
 
-  const renderItem = ({ item: { entry, message, day, startsBurst } }) =>
+  const renderRow = ({ entry, message, day, startsBurst }) =>
     entry ? (
       <UnsentMessage entry={entry} />
     ) : (
@@ -64,23 +65,14 @@ export function MessageList({ conversation, history, older, waiting }) {
 
   return (
     <View className="flex-1">
-      <FlatList
+      <BottomUpList
         ref={list}
-        inverted
-        role="region"
-        aria-label="Messages, newest first"
-        tabIndex={0}
-        data={rows}
-        renderItem={renderItem}
-        initialNumToRender={20}
-        maintainVisibleContentPosition={keepsPlace}
-        onScroll={({ nativeEvent }) => setAtEnd(nativeEvent.contentOffset.y <= NEAR_END)}
-        scrollEventThrottle={100}
-        onEndReached={() => older && !older.failed && older.load()}
-        ListFooterComponent={older ? <OlderMessages {...older} /> : null}
-        keyboardDismissMode="interactive"
-        keyboardShouldPersistTaps="handled"
-        contentContainerClassName="px-4 py-3"
+        rows={rows}
+        renderRow={renderRow}
+        top={older ? <OlderMessages {...older} /> : null}
+        nearEnd={NEAR_END}
+        onAtEnd={setAtEnd}
+        onNearTop={() => older && !older.failed && older.load()}
       />
       {atEnd ? null : (
         <Button

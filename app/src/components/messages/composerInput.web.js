@@ -2,8 +2,9 @@ const hasKeyboard = () => matchMedia('(pointer: fine)').matches;
 
 // On a PC, Enter sends and Shift+Enter makes a new line. An Enter that picks a word in an input
 // method (keyCode 229 in Safari) does neither.
-export const composerInput = send => ({
-  rows: 1,
+export const composerInput = (text, send) => ({
+  // For browsers that cannot size a box to its text.
+  rows: text.split('\n').length,
   style: { fieldSizing: 'content' },
   autoFocus: hasKeyboard(),
   onKeyPress(event) {

@@ -5,6 +5,7 @@ import {
   openThread,
   startRemoteConsult,
 } from '../../services/messages/conversations';
+import { partiesKey } from '../../services/messages/threadCache';
 import { useAction } from '../useAction';
 import { useRecipients } from './useInbox';
 
@@ -23,7 +24,7 @@ export function useConversation({ conversationId, ...pair }) {
     conversationId ? thread.id === conversationId : threadKey(thread) === threadKey(pair);
 
   const query = useQuery({
-    queryKey: ['conversations', conversationId ?? threadKey(pair)],
+    queryKey: partiesKey(conversationId ?? threadKey(pair)),
     queryFn: () => (conversationId ? fetchConversation(conversationId) : openThread(pair)),
   });
   return { ...query, data: query.data ?? [...knownThreads(queryClient), ...recipients].find(isIt) };

@@ -1,6 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { oldestSeq } from '../../services/messages/history';
-import { fetchOlder, historyQuery } from '../../services/messages/threadCache';
+import { dropOlder, fetchOlder, historyQuery } from '../../services/messages/threadCache';
 
 export function useHistory(conversationId) {
   const queryClient = useQueryClient();
@@ -12,6 +13,7 @@ export function useHistory(conversationId) {
     mutationFn: () => fetchOlder(queryClient, conversationId),
     networkMode: 'online',
   });
+  useEffect(() => () => void dropOlder(queryClient, conversationId), [queryClient, conversationId]);
   const hasOlder = oldestSeq(query.data) > 1;
 
   return {

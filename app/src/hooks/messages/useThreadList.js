@@ -20,9 +20,11 @@ export function useThreadList({ unread }) {
     if (hasContent && !threads.has(key)) threads.set(key, { ...thread, key, waiting, draft });
   }
   const all = [...threads.values()];
+  const isStray = entry => !unread && entry.state !== 'sending' && !threads.has(entry.thread);
   const isWaiting = thread => thread.waiting.length > 0;
   return {
     ...inbox,
+    strays: entries.filter(isStray),
     data: [...all.filter(isWaiting), ...all.filter(thread => !isWaiting(thread))],
   };
 }

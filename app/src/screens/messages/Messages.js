@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Button, EmptyState, PagedList, Screen, Segments } from '../../components/common';
+import { StrayMessages } from '../../components/messages/StrayMessages';
 import { ThreadRow } from '../../components/messages/ThreadRow';
 import { useSession } from '../../context/SessionContext';
 import { useUnreadCount } from '../../hooks/messages/useInbox';
@@ -9,7 +10,7 @@ import { useNow } from '../../hooks/useNow';
 
 const WORDS = {
   guardian: {
-    subtitle: 'With your doctors and the front desk',
+    subtitle: 'Doctors and the front desk',
     empty: "No messages yet. Write to your child's doctor or the front desk.",
   },
   doctor: {
@@ -30,6 +31,11 @@ export default function Messages({ navigation }) {
     { value: true, label: 'Unread', count: useUnreadCount() },
   ];
 
+  const filter = role !== 'guardian' && (
+    <Segments label="Show" options={filters} value={unread} onChange={setUnread} />
+  );
+  const strays = threads.strays?.length > 0 && <StrayMessages entries={threads.strays} />;
+
   const open = thread =>
     thread.id
       ? navigation.navigate('Conversation', { conversationId: thread.id })
@@ -47,8 +53,11 @@ export default function Messages({ navigation }) {
         query={threads}
         keyExtractor={thread => thread.key}
         header={
-          role !== 'guardian' && (
-            <Segments label="Show" options={filters} value={unread} onChange={setUnread} />
+          (filter || strays) && (
+            <>
+              {filter}
+              {strays}
+            </>
           )
         }
         renderItem={thread => <ThreadRow {...{ thread, role, now }} onPress={() => open(thread)} />}

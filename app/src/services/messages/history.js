@@ -1,9 +1,16 @@
 // What the device holds of a thread: { newestFirst, theyReadUpTo }. The messages are one unbroken
 // run of places, so nothing can be missing between two that are shown.
 
+const PAGE_LENGTH = 50;
+
 export const newestSeq = history => history?.newestFirst[0]?.seq ?? 0;
 
 export const oldestSeq = history => history?.newestFirst.at(-1)?.seq ?? 1;
+
+export const newestPageOf = history => ({
+  ...history,
+  newestFirst: history.newestFirst.slice(0, PAGE_LENGTH),
+});
 
 // Joins a page from the server to what is held. Past a gap only the newer part is kept: the rest
 // comes back on scrolling.

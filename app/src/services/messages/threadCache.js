@@ -1,23 +1,31 @@
 import { refetch } from '../queryCache';
 import { socket } from '../socket';
 import { fetchMessages } from './conversations';
-import { agreesWith, newestSeq, oldestSeq, withPage, withReadMark } from './history';
+import { agreesWith, newestPageOf, newestSeq, oldestSeq, withPage, withReadMark } from './history';
 import { unsent } from './unsent';
 
 const KEPT_THREADS = 20;
 const PREFETCHED_THREADS = 10;
 const LIST_REFRESH_MS = 250;
 
-export const historyKey = id => ['messages', id];
+const historyKey = id => ['messages', id];
+
+export const partiesKey = idOrPair => ['conversations', 'parties', idOrPair];
 
 function dropOldThreads(queryClient) {
   const cache = queryClient.getQueryCache();
-  cache
-    .findAll({ queryKey: ['messages'], type: 'inactive', fetchStatus: 'idle' })
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .slice(KEPT_THREADS - 1)
-    .forEach(query => cache.remove(query));
+  for (const queryKey of [['messages'], ['conversations', 'parties']]) {
+    cache
+      .findAll({ queryKey, type: 'inactive', fetchStatus: 'idle' })
+      .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+      .slice(KEPT_THREADS - 1)
+      .forEach(query => cache.remove(query));
+  }
 }
+
+// On leaving a thread, so that it opens as fast the next time however far it was scrolled.
+export const dropOlder = (queryClient, id) =>
+  queryClient.setQueryData(historyKey(id), history => history && newestPageOf(history));
 
 // Fetches the newest page alone, however much was missed or has been scrolled through.
 export const historyQuery = (queryClient, id) => ({
@@ -61,7 +69,8 @@ export function followThreads(queryClient, isFamily) {
     const key = historyKey(message.conversationId);
     const history = queryClient.getQueryData(key);
     const follows = message.seq <= newestSeq(history) + 1;
-    const isWanted = queryClient.getQueryState(key);
+    const isFromHere = unsent.getState().entries.some(entry => entry.clientId === message.clientId);
+    const isWanted = isFromHere || queryClient.getQueryState(key);
     if (!follows) refetch(queryClient, key);
     else if (isWanted) queryClient.setQueryData(key, withPage(history, { items: [message] }));
     refreshLists();

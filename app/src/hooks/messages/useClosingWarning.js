@@ -1,0 +1,2 @@
+// A phone keeps the outbox when the app is closed.
+export function useClosingWarning() {}
