@@ -129,9 +129,12 @@ test('a long thread opens at its end, loads older messages on scroll, and reads 
     await expect(bubble(page, 'Note 1.')).toBeInViewport({ timeout: 1000 });
   }).toPass({ intervals: [0] });
 
+  const marker = bubble(page, 'Note 20.');
+  await marker.scrollIntoViewIfNeeded();
+  const place = await marker.boundingBox();
   await write(doctor, thread, 'Meanwhile');
   await expect(page.getByRole('button', { name: '1 new' })).toBeVisible();
-  await expect(bubble(page, 'Note 1.')).toBeInViewport();
+  expect(await marker.boundingBox()).toEqual(place);
   await snap(page, 'conversation-scrolled');
   expect(await unread()).toBe(1);
   await page.getByRole('button', { name: '1 new' }).click();

@@ -1,4 +1,4 @@
-import { Fragment, useImperativeHandle, useRef } from 'react';
+import { Fragment, useImperativeHandle, useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 const scroller = {
@@ -16,9 +16,17 @@ export function BottomUpList({ ref, rows, renderRow, top, nearEnd, onAtEnd, onNe
   const box = useRef(null);
   useImperativeHandle(ref, () => ({ toEnd: () => box.current.scrollTo(0, 0) }));
 
+  // The browser holds its place in the list, which close to the end would hide a new row.
+  const atEnd = useRef(true);
+  const newestKey = rows[0]?.key;
+  useLayoutEffect(() => {
+    if (atEnd.current) box.current.scrollTo(0, 0);
+  }, [newestKey]);
+
   function onScroll() {
     const { scrollTop, scrollHeight, clientHeight } = box.current;
-    onAtEnd(-scrollTop <= nearEnd);
+    atEnd.current = -scrollTop <= nearEnd;
+    onAtEnd(atEnd.current);
     if (scrollHeight + scrollTop < 2 * clientHeight) onNearTop();
   }
 

@@ -13,7 +13,7 @@ export function useHistory(conversationId) {
     mutationFn: () => fetchOlder(queryClient, conversationId),
     networkMode: 'online',
   });
-  useEffect(() => () => void dropOlder(queryClient, conversationId), [queryClient, conversationId]);
+  useEffect(() => () => dropOlder(queryClient, conversationId), [queryClient, conversationId]);
   const hasOlder = oldestSeq(query.data) > 1;
 
   return {

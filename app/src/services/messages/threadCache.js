@@ -1,3 +1,4 @@
+import { isWithdrawn } from '../../utils/errors';
 import { refetch } from '../queryCache';
 import { socket } from '../socket';
 import { fetchMessages } from './conversations';
@@ -24,8 +25,11 @@ function dropOldThreads(queryClient) {
 }
 
 // On leaving a thread, so that it opens as fast the next time however far it was scrolled.
-export const dropOlder = (queryClient, id) =>
-  queryClient.setQueryData(historyKey(id), history => history && newestPageOf(history));
+export function dropOlder(queryClient, id) {
+  const { data, error } = queryClient.getQueryState(historyKey(id)) ?? {};
+  // Setting data would also clear a refusal, and so save a withdrawn thread again.
+  if (data && !isWithdrawn(error)) queryClient.setQueryData(historyKey(id), newestPageOf(data));
+}
 
 // Fetches the newest page alone, however much was missed or has been scrolled through.
 export const historyQuery = (queryClient, id) => ({
