@@ -12,9 +12,19 @@ export const searchKey = text =>
 export const nameColumns = fullName =>
   fullName === undefined ? {} : { fullName, searchName: searchKey(fullName) };
 
-// Matches a `searchName` column that holds every word of the query, in any order.
+// The indexes know text by its runs of three characters, a word's start counting as two.
+export const SHORTEST_INDEXED = 3;
+
+const isInLatinScript = text => /^[\p{Script=Latin}\P{L}]*$/u.test(text);
+
+// Matches a `searchName` column that holds every word of the query, in any order. One or two
+// letters stand for the start of a word, except in scripts where they can be a whole syllable.
 export function nameMatches(column, query) {
   const words = searchKey(query).split(' ').filter(Boolean).slice(0, 6);
-  return eb =>
-    words.length > 0 ? eb.and(words.map(word => eb(column, 'like', `%${word}%`))) : eb.lit(false);
+  const patternsOf = word =>
+    word.length < SHORTEST_INDEXED && isInLatinScript(query)
+      ? [`${word}%`, `% ${word}%`]
+      : [`%${word}%`];
+  const holds = (eb, word) => eb.or(patternsOf(word).map(pattern => eb(column, 'like', pattern)));
+  return eb => (words.length > 0 ? eb.and(words.map(word => holds(eb, word))) : eb.lit(false));
 }

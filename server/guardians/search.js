@@ -1,11 +1,11 @@
 import { sql } from 'kysely';
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { MIN_SEARCH_LENGTH } from '../../rules/schemas/guardians.js';
-import { nameMatches, searchKey } from '../database/search.js';
+import { nameMatches, searchKey, SHORTEST_INDEXED } from '../database/search.js';
 
 const MAX_RESULTS = 20;
 const MAX_CANDIDATES = 300;
-const MIN_PHONE_DIGITS = 3;
+const LINE_DIGITS = 6;
 
 const containing = text => `%${text.replace(/[\\%_]/g, '\\$&')}%`;
 
@@ -23,23 +23,29 @@ function phoneDigits(typed, region) {
 
 const likeness = (column, text) => sql`similarity(${sql.ref(column)}, ${text})`.as('likeness');
 
+// The index is asked only for `rarePart`: an area code or a mail domain is in most of the rows.
+function guardiansHolding(db, column, text, rarePart) {
+  const indexed = rarePart.length < SHORTEST_INDEXED ? text : rarePart;
+  return selectGuardians(db)
+    .select(['id', likeness(column, text)])
+    .where(column, 'like', containing(indexed))
+    .where(sql`strpos(${sql.ref(column)}, ${text}) > 0`);
+}
+
 function candidateQueries(db, typed, region) {
   if (!/[\p{L}@]/u.test(typed)) {
     const digits = phoneDigits(typed, region);
-    if (digits.length < MIN_PHONE_DIGITS) return [];
+    if (digits.length < SHORTEST_INDEXED) return [];
     return ['phone', 'secondPhone'].map(column =>
-      selectGuardians(db)
-        .select(['id', likeness(column, digits)])
-        .where(column, 'like', containing(digits)),
+      guardiansHolding(db, column, digits, digits.slice(-LINE_DIGITS)),
     );
   }
   const address = typed.toLowerCase();
-  const byAddress = selectGuardians(db)
-    .select(['id', likeness('email', address)])
-    .where('email', 'like', containing(address));
+  const byAddress = guardiansHolding(db, 'email', address, address.split('@')[0]);
   if (typed.includes('@')) return [byAddress];
   const byName = likeness('searchName', searchKey(typed));
   const hasName = nameMatches('searchName', typed);
+  const mayBeAddress = address.length >= SHORTEST_INDEXED && !/\s/.test(address);
   return [
     selectGuardians(db).select(['id', byName]).where(hasName),
     db
@@ -47,7 +53,7 @@ function candidateQueries(db, typed, region) {
       .select(['guardianId as id', byName])
       .where('deletedAt', 'is', null)
       .where(hasName),
-    byAddress,
+    ...(mayBeAddress ? [byAddress] : []),
   ];
 }
 
