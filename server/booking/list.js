@@ -10,16 +10,19 @@ import { viewsWithQueue } from '../queue/read.js';
 export const VIEWS = ['upcoming', 'past', 'cancelled', 'stranded'];
 
 // Its doctor has dropped the hours, or has left the clinic.
-const isStranded = sql`a.scheduled and ${hasStatus(NOT_YET_SEEN)} and (a.stranded or not (
-  doctor.active and doctor.role = 'doctor' and doctor.clinic_id = a.clinic_id))`;
+const isStranded = sql`a.scheduled and ${hasStatus(NOT_YET_SEEN)} and (
+  a.stranded or (a.doctor_id, a.clinic_id) not in (
+    select id, clinic_id from users where role = 'doctor' and active))`;
 
 // Each clinic has its own today. The bound on the start only lets an index narrow the search.
+// `coalesce` hides the rest from the planner, which would take it to rule out nearly every visit.
 async function upcomingCondition(db) {
   const now = Date.now();
-  const zones = await db.selectFrom('clinics').select('timezone').distinct().execute();
-  const todays = Object.fromEntries(zones.map(({ timezone }) => [timezone, dateIn(timezone, now)]));
-  return sql`a.starts_at > ${new Date(now - 2 * DAY)} and ${hasStatus(OPEN_STATUSES)}
-    and a.date >= (${JSON.stringify(todays)}::jsonb ->> clinic.timezone)::date`;
+  const clinics = await db.selectFrom('clinics').select(['id', 'timezone']).execute();
+  const ids = clinics.map(clinic => clinic.id);
+  const todays = clinics.map(clinic => dateIn(clinic.timezone, now));
+  return sql`a.starts_at > ${new Date(now - 2 * DAY)} and coalesce(${hasStatus(OPEN_STATUSES)}
+    and a.date >= (${todays}::date[])[array_position(${ids}::uuid[], a.clinic_id)], false)`;
 }
 
 async function conditionOf(db, view) {
@@ -27,7 +30,7 @@ async function conditionOf(db, view) {
   if (view === 'cancelled') return hasStatus(['cancelled']);
   const isUpcoming = await upcomingCondition(db);
   if (view === 'past') return sql`a.status <> 'cancelled' and not (${isUpcoming})`;
-  return view === 'stranded' ? sql`${isUpcoming} and ${isStranded}` : isUpcoming;
+  return view === 'stranded' ? sql`coalesce(${isStranded}, false) and ${isUpcoming}` : isUpcoming;
 }
 
 const isOn = date => sql`a.date = ${date}
@@ -39,7 +42,11 @@ export async function listAppointments(context, actor, query) {
   const isSoonestFirst = view === 'upcoming' || view === 'stranded' || Boolean(date);
   const [direction, beyond] = isSoonestFirst ? ['asc', sql`>`] : ['desc', sql`<`];
 
-  let visits = selectAppointments(context.db)
+  // The page is picked before anything is joined: with the joins, the planner sorts every match.
+  let visits = context.db
+    .selectFrom('appointments as a')
+    .select('a.id')
+    .where(sql`(select deleted_at is null from children where id = a.child_id)`)
     .where(isVisitOf(actor))
     .where(await conditionOf(context.db, view));
   for (const name of ['childId', 'guardianId', 'doctorId']) {
@@ -51,10 +58,9 @@ export async function listAppointments(context, actor, query) {
       sql`(a.starts_at, a.id) ${beyond} (${new Date(cursor[0])}, ${cursor[1]})`,
     );
   }
-  const rows = await visits
-    .orderBy('a.startsAt', direction)
-    .orderBy('a.id', direction)
-    .limit(limit + 1)
+  const inOrder = query => query.orderBy('a.startsAt', direction).orderBy('a.id', direction);
+  const rows = await inOrder(selectAppointments(context.db))
+    .where(sql`a.id = any(array${inOrder(visits).limit(limit + 1)})`)
     .execute();
   const page = pageOf(rows, limit, row => [row.startsAt, row.id]);
   return { ...page, items: await viewsWithQueue(context, page.items) };

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import pg from 'pg';
 
 const MAX_PREPARED_STATEMENTS = 500;
@@ -19,9 +20,15 @@ export class DatabaseDown extends Error {
   }
 }
 
+const UNPREPARED = '/* planned afresh */';
+
+// Ends a statement whose best plan depends on its values, as a search's does: `modifyEnd(this)`.
+export const plannedAfresh = sql.raw(UNPREPARED);
+
 // Naming a statement lets each connection parse and plan it once.
 const statementNames = new Map();
 function statementName(text) {
+  if (text.endsWith(UNPREPARED)) return undefined;
   if (!statementNames.has(text) && statementNames.size < MAX_PREPARED_STATEMENTS) {
     statementNames.set(text, `s${statementNames.size}`);
   }

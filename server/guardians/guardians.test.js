@@ -53,6 +53,14 @@ test('a family is found by name, child, address or phone, as people type them', 
   }
 });
 
+test('two letters find the start of a name, and a syllable of another script any part', async () => {
+  for (const q of ['nu', 'WU', 'josé n']) assert.deepEqual(await namesFor(q), ['José Núñez'], q);
+  assert.deepEqual(await namesFor('ez'), []);
+  await practice.addFamily({ fullName: '王丽', child: { fullName: 'Tao' } });
+  assert.ok((await namesFor('丽')).includes('王丽'));
+  assert.deepEqual(await namesFor('j_n@example.com'), []);
+});
+
 test('wildcards and near-empty searches find nobody', async () => {
   for (const q of ['', 'j', '%%', '__', '%@', '12']) assert.deepEqual(await namesFor(q), [], q);
 });
