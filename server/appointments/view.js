@@ -1,5 +1,6 @@
 import { isRoomOpen } from '../../rules/visit-status.js';
 import { checkParty } from '../access/access.js';
+import { compiledOnce } from '../database/compiled.js';
 import { notFound } from '../http/refusal.js';
 
 // Visits, as `a`, with the people and the place that every screen shows beside them.
@@ -60,8 +61,10 @@ export const appointmentView = row => ({
   },
 });
 
+const findAppointment = compiledOnce((db, id) => selectAppointments(db).where('a.id', '=', id));
+
 export async function requireAppointment(db, actor, appointmentId) {
-  const row = await selectAppointments(db).where('a.id', '=', appointmentId).executeTakeFirst();
+  const [row] = await findAppointment(db, appointmentId);
   if (!row) throw notFound('visit');
   return checkParty(actor, row);
 }

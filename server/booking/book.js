@@ -5,6 +5,7 @@ import { recordChange } from '../appointments/changes.js';
 import { selectAppointments } from '../appointments/view.js';
 import { checkDoctor, lockDoctors } from '../clinics/doctors.js';
 import { batchedInsert, batchedOn, byId } from '../database/batched.js';
+import { compiledOnce } from '../database/compiled.js';
 import { inGroups, sideBySide } from '../database/groups.js';
 import { notFound, Refusal } from '../http/refusal.js';
 import { explainOverlap, slotClaimer } from './claim-slot.js';
@@ -18,13 +19,10 @@ async function lockChildren(trx, ids) {
 
 const insertVisit = batchedInsert('appointments');
 
-const readVisit = batchedOn(async (trx, ids) =>
-  byId(
-    await selectAppointments(trx)
-      .where(sql`a.id = any(${ids})`)
-      .execute(),
-  ),
+const findVisits = compiledOnce((trx, ids) =>
+  selectAppointments(trx).where(sql`a.id = any(${ids})`),
 );
+const readVisit = batchedOn(async (trx, ids) => byId(await findVisits(trx, ids)));
 
 async function storeVisit(context, trx, { actor, child, type, reason, clientId }, place) {
   const id = randomUUID();

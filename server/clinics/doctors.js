@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { byId } from '../database/batched.js';
+import { compiledOnce } from '../database/compiled.js';
 import { notFound } from '../http/refusal.js';
 
 // Doctors with their clinic's time zone. A deactivated one is kept: their visits still need moving.
@@ -19,18 +20,18 @@ export function checkDoctor(doctor) {
 export const requireDoctor = async (db, doctorId) =>
   checkDoctor(await selectDoctors(db).where('users.id', '=', doctorId).executeTakeFirst());
 
+const lockRows = compiledOnce((trx, ids) =>
+  selectDoctors(trx)
+    .where(sql`users.id = any(${ids})`)
+    .orderBy('users.id')
+    .forNoKeyUpdate('users'),
+);
+
 // Whatever changes a doctor's visits or queue takes this lock first, and a child's lock after it.
 // Racing writers then take turns instead of deadlocking on the overlap constraint. Read what you
 // check in a later statement: this one's snapshot is from before the wait.
 // Several are locked in the order of their ids, so that two writers cannot deadlock. Gives a Map.
-export const lockDoctors = async (trx, ids) =>
-  byId(
-    await selectDoctors(trx)
-      .where(sql`users.id = any(${ids})`)
-      .orderBy('users.id')
-      .forNoKeyUpdate('users')
-      .execute(),
-  );
+export const lockDoctors = async (trx, ids) => byId(await lockRows(trx, ids));
 
 export const lockDoctor = async (trx, doctorId) =>
   checkDoctor((await lockDoctors(trx, [doctorId])).get(doctorId));

@@ -7,7 +7,7 @@ import { jobs } from './jobs.js';
 import { createOnline } from './online.js';
 import { callNext, moveEntry } from './order.js';
 import { createPushes } from './pushes.js';
-import { readQueue, viewWithQueue } from './read.js';
+import { queueReader, readQueue, viewWithQueue } from './read.js';
 
 const PLACE = 'Enter a place in the queue, from 1.';
 
@@ -63,7 +63,7 @@ const routes = [
 
 function start(context) {
   const pushQueue = createPushes(context);
-  return { pushQueue, online: createOnline(context, pushQueue) };
+  return { pushQueue, queueOf: queueReader(context), online: createOnline(context, pushQueue) };
 }
 
 export const queue = { routes, jobs, start };

@@ -5,36 +5,36 @@ import { isToday, OPEN_STATUSES } from '../../rules/visit-status.js';
 import { RECENT_CONSULTS } from '../../rules/wait-range.js';
 import { hasStatus } from '../appointments/statuses.js';
 import { appointmentView, selectAppointments } from '../appointments/view.js';
+import { batched } from '../database/batched.js';
+import { compiledOnce } from '../database/compiled.js';
 
 // The visits of a doctor's day that someone may still act on.
-export const visitsOfDay = (db, doctorId, date) =>
+export const visitsOfDay = compiledOnce((db, doctorId, date) =>
   selectAppointments(db)
     .where('a.doctorId', '=', doctorId)
     .where('a.date', '=', date)
     .where(hasStatus([...OPEN_STATUSES, 'no_show']))
-    .orderBy('a.startsAt')
-    .execute();
+    .orderBy('a.startsAt'),
+);
 
-async function paceOf(db, doctorId, date) {
-  const { rows } = await sql`
+const paceOf = compiledOnce(
+  (_db, doctorId, weekday) => sql`
     select
       (select coalesce(json_agg(json_build_object(
           'start', start, 'end', "end", 'slotMinutes', slot_minutes) order by start), '[]')
-        from availability where doctor_id = ${doctorId} and weekday = ${weekdayOf(date)}) as blocks,
+        from availability where doctor_id = ${doctorId} and weekday = ${weekday}) as blocks,
       to_json(array(
         select consult_minutes from appointments
         where doctor_id = ${doctorId} and consult_minutes is not null
-        order by called_at desc limit ${sql.lit(RECENT_CONSULTS)})) as consult_minutes`.execute(db);
-  return rows[0];
-}
+        order by called_at desc limit ${sql.lit(RECENT_CONSULTS)})) as consult_minutes`,
+);
 
-// Today's queue, whole, as the doctor and the desk see it. Not for use in a transaction.
-export async function readQueue({ db, online }, { id: doctorId, timezone }) {
+async function readWhole({ db, online }, doctorId, timezone) {
   const now = Date.now();
   const date = dateIn(timezone, now);
-  const [visits, pace] = await Promise.all([
+  const [visits, [pace]] = await Promise.all([
     visitsOfDay(db, doctorId, date),
-    paceOf(db, doctorId, date),
+    paceOf(db, doctorId, weekdayOf(date)),
   ]);
   const queue = inQueueOrder(visits);
   const waits = waitsOf(queue, { ...pace, timezone }, now);
@@ -59,19 +59,26 @@ export async function readQueue({ db, online }, { id: doctorId, timezone }) {
   };
 }
 
+// A change is followed by two reads, for its reply and for the sockets. They share one.
+export const queueReader = context =>
+  batched(async keys => {
+    const queues = await Promise.all(keys.map(key => readWhole(context, ...key.split(' '))));
+    return new Map(keys.map((key, index) => [key, queues[index]]));
+  });
+
+// Today's queue, whole, as the doctor and the desk see it. Not for use in a transaction.
+export const readQueue = ({ queueOf }, { id, timezone }) => queueOf(`${id} ${timezone}`);
+
 // Turns rows of `selectAppointments` into what the API gives, with today's places in the queue.
 // Visits of other days cost no query. Not for use in a transaction.
 export function viewsWithQueue(context, rows) {
   const now = Date.now();
-  const queues = new Map();
   return Promise.all(
     rows.map(async row => {
       const view = appointmentView(row);
       if (!OPEN_STATUSES.includes(row.status) || !isToday(view, now)) return view;
       const { doctorId, timezone } = row;
-      if (!queues.has(doctorId))
-        queues.set(doctorId, readQueue(context, { id: doctorId, timezone }));
-      const { entries, lateMinutes } = await queues.get(doctorId);
+      const { entries, lateMinutes } = await readQueue(context, { id: doctorId, timezone });
       const entry = entries.find(({ appointmentId }) => appointmentId === row.id);
       return entry?.appointment ?? { ...view, lateMinutes };
     }),
