@@ -29,6 +29,9 @@ test('the desk finds a family by phone and books, by keyboard alone', async ({
   await expect(page.getByRole('searchbox')).toBeFocused();
   await page.keyboard.type('(212) 555');
   await pressByKeyboard(page, button(page, 'Pat Rivera'));
+  await expect(button(page, 'Close this family')).toBeVisible();
+  await page.keyboard.press('Tab');
+  await expect(button(page, 'Close this family')).toBeFocused();
   await pressByKeyboard(page, button(page, 'Book for Mia Rivera'));
   await pressByKeyboard(page, choice(page, 'In clinic'), 'Space');
   await pressByKeyboard(page, button(page, 'Later day'));

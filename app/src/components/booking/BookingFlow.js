@@ -41,7 +41,10 @@ export function BookingFlow({ family, doctors, given, moving }) {
 
   const confirming = useConfirmBooking({
     moving,
-    onTimeLost: () => steps.answer({ slot: null }),
+    onTimeLost(itsDay) {
+      setDay(itsDay);
+      steps.answer({ slot: null });
+    },
     onDone(visit, wanted) {
       allowLeaving();
       if (moving) {

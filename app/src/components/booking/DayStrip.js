@@ -37,8 +37,11 @@ export function DayStrip({ days, date, onChoose }) {
   const [width, setWidth] = useState(0);
   const index = days.findIndex(day => day.date === date);
   const centre = ((index + 0.5) * contentWidth) / days.length;
+  const isPlaced = useRef(false);
   useEffect(() => {
-    if (width > 0) strip.current?.scrollTo({ x: Math.max(0, centre - width / 2) });
+    if (width === 0 || centre === 0) return;
+    strip.current?.scrollTo({ x: Math.max(0, centre - width / 2), animated: isPlaced.current });
+    isPlaced.current = true;
   }, [centre, width]);
 
   const hasRoom = day => day.freeSlots > 0;

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useAppointments } from '../../hooks/booking/useAppointments';
 import { useFamily } from '../../hooks/desk/useFamilies';
@@ -18,10 +18,15 @@ import {
 import { DeskVisit } from './DeskVisit';
 import { AddChildSheet, AddressSheet, ContactSheet, WalkInSheet } from './FamilySheets';
 
-function Contact({ family, onEdit, onCorrect, onClose }) {
+function Contact({ family, takesFocus, onEdit, onCorrect, onClose }) {
   const { fullName, phone, secondPhone, email, emailProven } = family;
+  // The keyboard carries on from here, not from the rest of the search results.
+  const card = useRef(null);
+  useEffect(() => {
+    if (takesFocus) card.current?.focus?.();
+  }, [takesFocus]);
   return (
-    <Card className="gap-1">
+    <Card ref={card} tabIndex={-1} className="gap-1">
       <View className="flex-row items-center gap-3">
         <Avatar name={fullName} />
         <Text variant="heading" className="flex-1 text-lg">
@@ -117,6 +122,7 @@ export function FamilyPanel({ guardianId, isNew, onClose }) {
           <>
             <Contact
               {...{ family, onClose }}
+              takesFocus={!isNew}
               onEdit={() => setSheet({ name: 'contact' })}
               onCorrect={() => setSheet({ name: 'address' })}
             />

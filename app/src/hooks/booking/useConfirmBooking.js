@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
+import { dateIn } from '../../../../rules/calendar.js';
 import { bookVisit, rescheduleVisit } from '../../services/booking';
 import { newId } from '../../utils/newId';
 import { useAction } from '../useAction';
@@ -27,11 +28,11 @@ export function useConfirmBooking({ moving, onDone, onTimeLost }) {
       queryClient.setQueryData(['appointments', visit.id], visit);
       onDone(visit, wanted);
     },
-    onError(error, { doctor }) {
+    onError(error, { doctor, startsAt }) {
       if (!needsAnotherTime(error)) return;
       // The list that offered the lost slot must not be shown again.
       queryClient.removeQueries({ queryKey: ['slots', doctor.id], type: 'inactive' });
-      onTimeLost();
+      onTimeLost({ doctorId: doctor.id, date: dateIn(doctor.clinic.timezone, startsAt) });
     },
   });
 }

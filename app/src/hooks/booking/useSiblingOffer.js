@@ -7,15 +7,13 @@ import { useSlots } from './useSlots';
 export function useSiblingOffer({ guardian, childId, doctorId, date, endsAt, status }) {
   const children = useChildren(guardian.id).data ?? [];
   const upcoming = useAppointments({ view: 'upcoming', guardianId: guardian.id }).data;
-  const slots = useSlots(doctorId, date).data ?? [];
 
   function couldCome({ id }) {
     const visits = upcoming.filter(visit => visit.childId === id);
     const isFree = visits.every(visit => visit.date !== date);
     return id !== childId && isFree && visits.length < MAX_UPCOMING_VISITS;
   }
-  return {
-    siblings: upcoming && status === 'booked' ? children.filter(couldCome) : [],
-    slot: slots.find(slot => slot.startsAt >= endsAt),
-  };
+  const siblings = upcoming && status === 'booked' ? children.filter(couldCome) : [];
+  const slots = useSlots(doctorId, date, { enabled: siblings.length > 0 }).data;
+  return { siblings, slot: slots?.find(slot => slot.startsAt >= endsAt) };
 }

@@ -7,7 +7,7 @@ const SLOTS_REFRESH_MS = 5000;
 const DAYS_REFRESH_MS = 30_000;
 
 // Yesterday's free times would only mislead, so none are saved on the device.
-function useFresh(queryKey, queryFn, everyMs) {
+function useFresh(queryKey, queryFn, everyMs, options) {
   const isFocused = useIsFocused();
   return useQuery({
     queryKey,
@@ -15,11 +15,12 @@ function useFresh(queryKey, queryFn, everyMs) {
     refetchInterval: isFocused && everyMs,
     gcTime: 60_000,
     meta: { persist: false },
+    ...options,
   });
 }
 
 export const useDays = doctorId =>
   useFresh(['slots', doctorId, 'days'], () => fetchDays(doctorId), DAYS_REFRESH_MS);
 
-export const useSlots = (doctorId, date) =>
-  useFresh(['slots', doctorId, date], () => fetchSlots(doctorId, date), SLOTS_REFRESH_MS);
+export const useSlots = (doctorId, date, options) =>
+  useFresh(['slots', doctorId, date], () => fetchSlots(doctorId, date), SLOTS_REFRESH_MS, options);
