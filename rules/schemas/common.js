@@ -36,7 +36,9 @@ export const time = z.iso.time({ precision: -1, error: 'Enter a time, such as 09
 
 export const instant = z.iso
   .datetime({ offset: true, error: 'Enter a date and time, such as 2027-03-01T14:00:00Z.' })
-  .refine(inLivingYears, 'Check the year.');
+  .refine(inLivingYears, 'Check the year.')
+  // No place is that far from UTC, and PostgreSQL refuses such an offset.
+  .refine(value => !/[+-](1[5-9]|2\d):\d\d$/.test(value), 'Check the time zone.');
 
 export const fullName = requiredText('a name', MAX_NAME_LENGTH);
 
