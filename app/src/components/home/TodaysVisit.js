@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatTime } from '../../../../rules/clinic-time.js';
+import { formatClinicTime } from '../../../../rules/clinic-time.js';
 import { TYPE_LOOKS } from '../../utils/visitLooks';
 import { ChildAvatar } from '../children/ChildAvatar';
 import { Card, EmergencyLine, ListRow } from '../common';
@@ -9,7 +9,7 @@ import { FamilyAction } from '../visits/FamilyAction';
 export function TodaysVisit({ visit, child = visit.child, query }) {
   const navigation = useNavigation();
   const { clinic, doctor, type } = visit;
-  const time = formatTime(visit.startsAt, clinic.timezone);
+  const time = formatClinicTime(visit.startsAt, clinic.timezone);
   return (
     <Card className="pb-1">
       <ListRow

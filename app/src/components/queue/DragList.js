@@ -26,6 +26,8 @@ export default function DragList({ entries, renderRow, onDrop }) {
         customHandle
         sortEnabled={useOnline()}
         dragActivationDelay={0}
+        // A quick hand is well on its way before the first frame.
+        dragActivationFailOffset={Infinity}
         activeItemScale={1.02}
         enableActiveItemSnap={false}
         inactiveItemOpacity={1}

@@ -18,7 +18,7 @@ const LOOKS = {
 
 function Position({ position }) {
   return (
-    <View className="items-center">
+    <View className="items-center self-start">
       <Text className="font-semibold text-xs text-on-brand">Position</Text>
       <Text
         className="font-bold text-[64px] leading-[68px] text-on-brand"
@@ -54,7 +54,7 @@ export function QueueCard({ visit, query }) {
               color={color}
             />
           )}
-          <View className="shrink grow basis-32 gap-0.5">
+          <View className={`shrink grow basis-32 gap-1 ${stage === 'waiting' ? 'self-start' : ''}`}>
             {stage === 'waiting' ? (
               <Text className={`font-semibold text-xs ${text}`}>Estimated wait</Text>
             ) : null}

@@ -4,7 +4,7 @@ import { Icon, Text } from '../common';
 
 const MOST_DRAWN = 4;
 
-const Link = () => <View className="h-0.5 min-w-1 flex-1 bg-on-brand/40" />;
+const Link = () => <View className="h-0.5 flex-1 bg-on-brand/40" />;
 
 // The queue as a picture: the family, those ahead, and the doctor at the end.
 export function QueueLine({ ahead }) {
@@ -13,7 +13,9 @@ export function QueueLine({ ahead }) {
   return (
     <View aria-hidden className="flex-row items-center">
       <View className="rounded-full bg-on-brand px-3 py-1.5">
-        <Text variant="label" className="text-brand">
+        <Text
+          allowFontScaling={false}
+          className="font-semibold text-[14px] leading-[20px] text-brand">
           You
         </Text>
       </View>

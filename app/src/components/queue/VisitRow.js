@@ -21,7 +21,7 @@ export function VisitRow({ left, steps = [], className, children, ...summary }) 
         className,
       )}>
       {left}
-      <View className="flex-1 flex-row flex-wrap items-center justify-end gap-2">
+      <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-2 gap-y-1">
         <VisitSummary {...summary} />
         {children}
         {steps.map(action => (

@@ -1,9 +1,11 @@
 import { Fragment, lazy, Suspense } from 'react';
 import { View } from 'react-native';
 import { useReorder } from '../../hooks/queue/useQueues';
-import { IconButton } from '../common';
+import { Button } from '../common';
 import { StepButton } from '../visits/StepButton';
 import { PlaceNumber, RowSection, VisitRow } from './VisitRow';
+
+const SMALL = { pill: true, variant: 'link', className: 'gap-1' };
 
 const PlainList = ({ entries, renderRow }) =>
   entries.map((entry, index) => (
@@ -24,21 +26,23 @@ export function WaitingList({ queue }) {
     const position = firstPlace + index;
     return (
       <VisitRow left={grip(<PlaceNumber position={position} />)} visit={visit} entry={entry}>
-        <View className="-mr-2 flex-row flex-wrap">
-          <StepButton visit={visit} action="undo-check-in" inList iconOnly />
-          <IconButton
+        <View className="-my-1 -mr-2 shrink flex-row flex-wrap justify-end">
+          <StepButton visit={visit} action="undo-check-in" inList label="Undo" {...SMALL} />
+          <Button
+            label="Up"
             icon="arrow-upward"
-            label={`Move up: ${visit.child.fullName}`}
-            color="link"
+            aria-label={`Move up: ${visit.child.fullName}`}
             disabled={index === 0}
             onPress={() => move(appointmentId, position - 1)}
+            {...SMALL}
           />
-          <IconButton
+          <Button
+            label="Skip"
             icon="arrow-downward"
-            label={`Skip: ${visit.child.fullName}`}
-            color="link"
+            aria-label={`Skip: ${visit.child.fullName}`}
             disabled={index === waiting.length - 1}
             onPress={() => skip(appointmentId)}
+            {...SMALL}
           />
         </View>
       </VisitRow>

@@ -8,7 +8,14 @@ export function FamilyAction({ visit, pill }) {
   const isEarly = useVisitActions(visit)['check-in']?.refusal?.code === 'too_early';
   if (visit.type === 'clinic') {
     return (
-      <StepButton visit={visit} action="check-in" variant="main" pill={pill} disabled={isEarly} />
+      <StepButton
+        visit={visit}
+        action="check-in"
+        done={null}
+        variant="main"
+        pill={pill}
+        disabled={isEarly}
+      />
     );
   }
   return OPEN_STATUSES.includes(visit.status) ? <JoinButton visit={visit} pill={pill} /> : null;

@@ -1,5 +1,4 @@
 import { useOpenConversation } from '../../hooks/messages/useOpenConversation';
-import { formatPhone } from '../../utils/phone';
 import { Button, PhoneLink, Sheet, Text } from '../common';
 
 export function RefusalSheet({ visit, refusal, onClose }) {
@@ -21,7 +20,7 @@ export function RefusalSheet({ visit, refusal, onClose }) {
           <Button label="Message the front desk" icon="chat" onPress={messageDesk} />
         ) : null
       }>
-      <Text>{phone ? refusal.message.replace(phone, formatPhone(phone)) : refusal.message}</Text>
+      <Text>{phone ? refusal.message.replace(phone, 'the clinic') : refusal.message}</Text>
       {isForTheDesk ? <PhoneLink phone={phone} /> : null}
     </Sheet>
   );

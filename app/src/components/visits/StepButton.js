@@ -3,17 +3,18 @@ import { useState } from 'react';
 import { useVisitActions } from '../../hooks/visits/useVisitActions';
 import { useVisitStep } from '../../hooks/visits/useVisitStep';
 import { toast } from '../../utils/toast';
-import { Button, confirm, IconButton } from '../common';
+import { Button, confirm } from '../common';
 import { RefusalSheet } from './RefusalSheet';
 import { STEP_LOOKS } from './stepLooks';
 
 // Draws nothing when the table of statuses offers this person no such step. One that is refused
 // explains itself when pressed. `inList` leaves those out, and names the child to a screen reader.
-export function StepButton({ visit, action, inList, iconOnly, variant = 'secondary', ...props }) {
+export function StepButton({ visit, action, inList, variant = 'secondary', ...props }) {
   const navigation = useNavigation();
   const outcome = useVisitActions(visit)[action];
   const [refusal, setRefusal] = useState(null);
-  const { label, icon, question, done, ...look } = STEP_LOOKS[action](visit);
+  const standard = STEP_LOOKS[action](visit);
+  const { question, done, ...look } = { variant, ...standard, ...props };
   const { run, busy } = useVisitStep(visit.id, action, () => done && toast(done));
   if (!outcome || (inList && outcome.refusal)) return null;
 
@@ -23,14 +24,13 @@ export function StepButton({ visit, action, inList, iconOnly, variant = 'seconda
     else if (!busy && (!question || (await confirm(question)))) run();
   }
 
-  const name = inList ? `${label}: ${visit.child.fullName}` : label;
-  if (iconOnly) return <IconButton icon={icon} label={name} color="link" onPress={press} />;
   return (
     <>
       <Button
-        {...{ label, icon, busy, variant, ...look, ...props }}
-        pill={inList || props.pill}
-        aria-label={name}
+        pill={inList}
+        {...look}
+        busy={busy}
+        aria-label={inList ? `${standard.label}: ${visit.child.fullName}` : undefined}
         onPress={press}
       />
       {refusal ? (

@@ -3,9 +3,11 @@ import { ageInWords } from '../../../../rules/age.js';
 import { dateIn } from '../../../../rules/calendar.js';
 import { formatWhen } from '../../../../rules/clinic-time.js';
 import { useSession } from '../../context/SessionContext';
+import { useChildren } from '../../hooks/children/useChildren';
 import { useNow } from '../../hooks/useNow';
 import { STATUS_LOOKS, TYPE_LOOKS } from '../../utils/visitLooks';
-import { Avatar, Card, IconCircle, PhoneLink, StatusPill, Text } from '../common';
+import { ChildAvatar } from '../children/ChildAvatar';
+import { Card, IconCircle, PhoneLink, StatusPill, Text } from '../common';
 
 const TYPE_HINTS = {
   remote: 'Audio and text, here in the app',
@@ -30,12 +32,13 @@ export function VisitFacts({ visit }) {
   const now = useNow();
   const { child, clinic, doctor, guardian, queue, type } = visit;
   const isFamily = user.role === 'guardian';
+  const { data: family } = useChildren(undefined, { enabled: isFamily });
   const place = [clinic.name, clinic.address].filter(Boolean).join(', ');
 
   return (
     <Card className="gap-4">
       <View className="flex-row flex-wrap items-center gap-3 border-b border-line pb-4">
-        <Avatar name={child.fullName} size={40} />
+        <ChildAvatar child={family?.find(({ id }) => id === child.id) ?? child} size={40} />
         <View className="shrink grow basis-28">
           <Text variant="heading">{child.fullName}</Text>
           <Text variant="quiet">{ageInWords(child.dateOfBirth, dateIn(clinic.timezone, now))}</Text>

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { formatDate } from '../../../../rules/clinic-time.js';
 import { Button, EmptyState, QueryState, Screen, SearchField } from '../../components/common';
 import { Arrivals } from '../../components/queue/Arrivals';
+import { dayInWords } from '../../components/queue/dayInWords';
 import { DoctorColumn } from '../../components/queue/DoctorColumn';
 import { Unfinished } from '../../components/queue/Unfinished';
 import { useDesk } from '../../hooks/queue/useQueues';
@@ -36,10 +36,7 @@ export default function DeskQueue({ navigation }) {
   const openBook = () => navigation.navigate('Book');
 
   return (
-    <Screen
-      wide
-      title="Queue"
-      subtitle={desk && `${desk.clinicName} · ${formatDate(desk.date, 'EEEE, MMMM d')}`}>
+    <Screen wide title="Queue" subtitle={desk && `${desk.clinicName} · ${dayInWords(desk)}`}>
       <QueryState
         query={query}
         empty={

@@ -1,6 +1,6 @@
-import { formatDate } from '../../../../rules/clinic-time.js';
 import { Button, Card, EmptyState, QueryState, Screen } from '../../components/common';
 import { CurrentPatient } from '../../components/queue/CurrentPatient';
+import { dayInWords } from '../../components/queue/dayInWords';
 import { LatePill } from '../../components/queue/LatePill';
 import { PlaceNumber, RowSection, VisitRow } from '../../components/queue/VisitRow';
 import { useSession } from '../../context/SessionContext';
@@ -44,10 +44,7 @@ export default function DoctorQueue({ navigation }) {
   };
 
   return (
-    <Screen
-      title="Queue"
-      subtitle={query.data && formatDate(query.data.date, 'EEEE, MMMM d')}
-      footer={footer}>
+    <Screen title="Queue" subtitle={query.data && dayInWords(query.data)} footer={footer}>
       <QueryState query={query}>
         {({ expected, noShows, lateMinutes }) => (
           <>

@@ -1,0 +1,70 @@
+import { QueryObserver } from '@tanstack/react-query';
+import { createQueryClient } from './queryCache';
+import { DESK_KEY } from './queue';
+import { applyQueueFrame } from './queueUpdates';
+
+const day = { doctorId: 'doctor', date: '2027-03-01' };
+const at = position => ({ position, waitMinutes: 15 * (position - 1), range: null });
+const visit = { id: 'ours', ...day, type: 'video', status: 'waiting', queue: at(4) };
+const frameWith = (status, position) => ({
+  type: 'queue.updated',
+  ...day,
+  lateMinutes: 20,
+  entries: [{ appointmentId: 'ours', status, ...at(position) }],
+});
+
+let client;
+beforeEach(() => {
+  jest.useFakeTimers();
+  client = createQueryClient();
+});
+
+function onScreen(queryKey, initialData, queryFn = jest.fn(async () => initialData)) {
+  const observer = new QueryObserver(client, {
+    queryKey,
+    initialData,
+    queryFn,
+    staleTime: Infinity,
+  });
+  observer.subscribe(() => {});
+  return { observer, queryFn, data: () => client.getQueryData(queryKey) };
+}
+
+test("a frame reaches its doctor's visits of that day, alone or in a list, with no request", () => {
+  const others = [
+    { id: 'tomorrow', ...day, date: '2027-03-02', status: 'booked' },
+    { id: 'elsewhere', ...day, doctorId: 'other', status: 'checked_in', queue: at(2) },
+  ];
+  const sibling = { id: 'sibling', ...day, status: 'booked' };
+  const alone = onScreen(['appointments', 'ours'], visit);
+  const list = onScreen(['appointments', 'list'], {
+    pages: [{ items: [visit, sibling, ...others] }],
+  });
+  applyQueueFrame(client, frameWith('in_consult', 1));
+
+  const [ours, later, ...rest] = list.data().pages[0].items;
+  expect(alone.data()).toMatchObject({ status: 'in_consult', roomOpen: true, queue: at(1) });
+  expect(ours).toEqual(alone.data());
+  expect(later).toMatchObject({ status: 'booked', lateMinutes: 20 });
+  expect(rest).toEqual(others);
+  expect(alone.queryFn).not.toHaveBeenCalled();
+});
+
+test('a slow reply from before the frame does not put the older place back', async () => {
+  const replies = [];
+  const queryFn = () => new Promise(resolve => replies.push(resolve));
+  const { observer, data } = onScreen(['appointments', 'ours'], visit, queryFn);
+  observer.refetch();
+  applyQueueFrame(client, frameWith('waiting', 3));
+  replies[0](visit);
+  await jest.advanceTimersByTimeAsync(10);
+  expect(data().queue.position).toBe(3);
+  expect(replies).toHaveLength(2);
+});
+
+test('the desk fetches everything when a frame is of a new day', async () => {
+  const { queryFn } = onScreen(DESK_KEY, { date: '2027-02-28', items: [{ doctorId: 'doctor' }] });
+  applyQueueFrame(client, frameWith('waiting', 1));
+  await jest.advanceTimersByTimeAsync(10);
+  expect(queryFn).toHaveBeenCalledTimes(1);
+});
