@@ -136,3 +136,10 @@ test("a family that leaves has its open visits cancelled, and nobody else's", as
   assert.deepEqual(await namesInQueue(desk, doctor), ['B']);
   assert.equal((await desk.ok.get(`/appointments/${later.id}`)).status, 'cancelled');
 });
+
+test('the unfinished visits of a doctor who has left can be closed, and hold no family back', async () => {
+  const [closing, leaving] = [await booked(-24 * 60), await booked(-23 * 60)];
+  await doctor.ok.delete('/account');
+  assert.equal((await act(desk, 'no-show', closing.visit)).status, 'no_show');
+  assert.equal((await leaving.delete('/account')).status, 204);
+});

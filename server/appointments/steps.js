@@ -1,8 +1,10 @@
 // Takes a visit from one status to the next.
 import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import { MINUTE } from '../../rules/calendar.js';
 import { OPEN_STATUSES, outcomeOf, QUEUED_STATUSES } from '../../rules/visit-status.js';
 import { lockDoctor } from '../clinics/doctors.js';
+import { compiledOnce } from '../database/compiled.js';
 import { Refusal } from '../http/refusal.js';
 import { recordChange } from './changes.js';
 import { hasStatus } from './statuses.js';
@@ -18,14 +20,25 @@ const LOGGED_AS = {
   cancel: 'cancelled',
 };
 
-// Runs `work(trx, doctor)` with the doctor locked. It gives `{ announce, ... }`, as `enterStatus` does.
-export async function withDoctorLocked({ db }, doctorId, work) {
-  const { announce, ...result } = await db
-    .transaction()
-    .execute(async trx => work(trx, await lockDoctor(trx, doctorId)));
+// `work(trx)` gives `{ announce, ... }`, as `enterStatus` does.
+async function commitAndAnnounce({ db }, work) {
+  const { announce, ...result } = await db.transaction().execute(work);
   announce?.();
   return result;
 }
+
+export const withDoctorLocked = (context, doctorId, work) =>
+  commitAndAnnounce(context, async trx => work(trx, await lockDoctor(trx, doctorId)));
+
+// The same lock, on someone who may be a doctor no longer: their old visits still need closing.
+const lockDoctorsOfVisits = compiledOnce((trx, ids) =>
+  trx
+    .selectFrom('users')
+    .select('id')
+    .where(sql`id = any(${ids})`)
+    .orderBy('id')
+    .forNoKeyUpdate(),
+);
 
 const queueOf = (db, { doctorId, date }) =>
   db
@@ -98,7 +111,8 @@ export const applyStep = (context, trx, actor, action, visit) =>
 
 export async function takeStep(context, actor, action, appointmentId) {
   const { doctorId } = await requireAppointment(context.db, actor, appointmentId);
-  const { appointment } = await withDoctorLocked(context, doctorId, async trx => {
+  const { appointment } = await commitAndAnnounce(context, async trx => {
+    await lockDoctorsOfVisits(trx, [doctorId]);
     const visit = await requireAppointment(trx, actor, appointmentId);
     return visit.doctorId === doctorId ? applyStep(context, trx, actor, action, visit) : {};
   });
@@ -111,10 +125,11 @@ export async function takeStep(context, actor, action, appointmentId) {
 export async function cancelFamilyVisits(context, trx, actor) {
   const openVisits = selectAppointments(trx)
     .where('a.guardianId', '=', actor.id)
-    .where(hasStatus(OPEN_STATUSES))
-    .orderBy('a.doctorId');
-  const doctorIds = new Set((await openVisits.execute()).map(visit => visit.doctorId));
-  for (const doctorId of doctorIds) await lockDoctor(trx, doctorId);
+    .where(hasStatus(OPEN_STATUSES));
+  await lockDoctorsOfVisits(
+    trx,
+    (await openVisits.execute()).map(visit => visit.doctorId),
+  );
   const changes = [];
   for (const visit of await openVisits.execute()) {
     const change = { actor, action: 'cancelled', visit, status: 'cancelled' };
