@@ -1,4 +1,3 @@
-import { EventEmitter } from 'node:events';
 import { audiencesOf } from './audiences.js';
 
 export const SIGNED_OUT = 4401;
@@ -17,7 +16,6 @@ export function writeFrame(socket, text) {
 // The signed-in sockets of this server, by audience.
 export function createSockets(events) {
   const members = new Map();
-  const presence = new EventEmitter();
   const socketsOf = audiences =>
     new Set(audiences.flatMap(audience => [...(members.get(audience) ?? [])]));
 
@@ -26,13 +24,11 @@ export function createSockets(events) {
     for (const audience of audiences) {
       members.set(audience, (members.get(audience) ?? new Set()).add(socket));
     }
-    presence.emit('opened', actor);
     socket.once('close', () => {
       for (const audience of audiences) {
         members.get(audience).delete(socket);
         if (members.get(audience).size === 0) members.delete(audience);
       }
-      presence.emit('closed', actor);
     });
   }
 
@@ -48,7 +44,6 @@ export function createSockets(events) {
 
   return {
     add,
-    presence,
     sendHere,
     isHere: audience => members.has(audience),
     // These two reach the sockets of every server.
