@@ -14,7 +14,10 @@ function Control({ icon, label, look = 'plain', ...props }) {
       <View className={`h-14 w-14 items-center justify-center rounded-full ${ground}`}>
         <Icon name={icon} size={26} color={color} />
       </View>
-      <Text variant="caption" className="text-center font-semibold text-ink">
+      <Text
+        variant="caption"
+        maxFontSizeMultiplier={1.3}
+        className="text-center font-semibold text-ink web:text-[length:min(0.75rem,4.5vw)] web:leading-snug">
         {label}
       </Text>
     </Touchable>

@@ -30,14 +30,10 @@ export function OpenCall({ appointment, onEnd, onRejoin, onMessage }) {
           <IconButton icon="chat" label="Messages" variant="secondary" onPress={onMessage} />
         </>
       }
-      footer={
-        <>
-          <CallControls call={call} media={media} video={type === 'video'} onEnd={onEnd} />
-          <EmergencyLine phone={clinic.phone} />
-        </>
-      }>
+      footer={<CallControls call={call} media={media} video={type === 'video'} onEnd={onEnd} />}>
       <CallTrouble call={call} media={media} onRejoin={onRejoin} onMessage={onMessage} />
       <CallStage call={call} name={other.fullName} />
+      <EmergencyLine phone={clinic.phone} className="-my-3" />
     </Screen>
   );
 }
