@@ -2,6 +2,8 @@ import jwt from 'jsonwebtoken';
 import { sql } from 'kysely';
 import { DAY, HOUR } from '../../rules/calendar.js';
 import { batched } from '../database/batched.js';
+import { compiledOnce } from '../database/compiled.js';
+import { onlySifts } from '../database/planning.js';
 import { signedOut } from '../http/refusal.js';
 import { toSession } from '../realtime/audiences.js';
 import { lockUser } from './users.js';
@@ -31,12 +33,16 @@ export async function lockOwnAccount(trx, actor) {
   return user;
 }
 
+const findLiveSessions = compiledOnce(
+  (_db, ids) => sql`
+    select s.id as session_id, s.last_used_at, u.id, u.role, u.clinic_id
+    from sessions s join users u on u.id = s.user_id
+    where s.id = any(${ids}) and ${onlySifts(sql`u.active and u.deleted_at is null`)}`,
+);
+
 export function createSessions({ db, sockets }, signingKey) {
   const liveSession = batched(async sessionIds => {
-    const { rows } = await sql`
-      select s.id as session_id, s.last_used_at, u.id, u.role, u.clinic_id
-      from sessions s join users u on u.id = s.user_id
-      where s.id = any(${sessionIds}) and u.active and u.deleted_at is null`.execute(db);
+    const rows = await findLiveSessions(db, sessionIds);
     return new Map(rows.map(row => [row.sessionId, row]));
   });
 

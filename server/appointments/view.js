@@ -3,14 +3,15 @@ import { checkParty } from '../access/access.js';
 import { compiledOnce } from '../database/compiled.js';
 import { notFound } from '../http/refusal.js';
 
-// Visits, as `a`, with the people and the place that every screen shows beside them.
+// Visits, as `a`, with the people and the place that every screen shows beside them. Each
+// join always finds its row; they are outer so that the planner starts from the visits.
 export const selectAppointments = db =>
   db
     .selectFrom('appointments as a')
-    .innerJoin('children as child', 'child.id', 'a.childId')
-    .innerJoin('users as guardian', 'guardian.id', 'a.guardianId')
-    .innerJoin('users as doctor', 'doctor.id', 'a.doctorId')
-    .innerJoin('clinics as clinic', 'clinic.id', 'a.clinicId')
+    .leftJoin('children as child', 'child.id', 'a.childId')
+    .leftJoin('users as guardian', 'guardian.id', 'a.guardianId')
+    .leftJoin('users as doctor', 'doctor.id', 'a.doctorId')
+    .leftJoin('clinics as clinic', 'clinic.id', 'a.clinicId')
     .selectAll('a')
     .select([
       'child.fullName as childName',

@@ -4,6 +4,7 @@ import { addDays, dateIn } from '../../rules/calendar.js';
 import { isTaken, offeredSlots, overlaps, periodOf } from '../../rules/slots.js';
 import { OPEN_STATUSES } from '../../rules/visit-status.js';
 import { hasStatus } from '../appointments/statuses.js';
+import { onlySifts } from '../database/planning.js';
 import { Refusal } from '../http/refusal.js';
 import { calendarKey, readCalendars } from '../schedule/calendars.js';
 
@@ -18,7 +19,7 @@ async function readUpcoming(trx, childIds, now) {
     select a.id, a.child_id, a.date, a.starts_at, a.ends_at,
       (select timezone from clinics where id = a.clinic_id)
     from appointments a
-    where a.child_id = any(${childIds}) and ${hasStatus(OPEN_STATUSES)}
+    where a.child_id = any(${childIds}) and ${onlySifts(hasStatus(OPEN_STATUSES))}
       and a.date >= ${addDays(dateIn('UTC', now), -1)}`.execute(trx);
   return rows.filter(visit => visit.date >= dateIn(visit.timezone, now));
 }

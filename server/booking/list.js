@@ -4,6 +4,7 @@ import { NOT_YET_SEEN, OPEN_STATUSES } from '../../rules/visit-status.js';
 import { isVisitOf } from '../access/access.js';
 import { hasStatus } from '../appointments/statuses.js';
 import { selectAppointments } from '../appointments/view.js';
+import { onlySifts } from '../database/planning.js';
 import { pageOf } from '../http/paging.js';
 import { viewsWithQueue } from '../queue/read.js';
 
@@ -15,14 +16,14 @@ const isStranded = sql`a.scheduled and ${hasStatus(NOT_YET_SEEN)} and (
     select id, clinic_id from users where role = 'doctor' and active))`;
 
 // Each clinic has its own today. The bound on the start only lets an index narrow the search.
-// `coalesce` hides the rest from the planner, which would take it to rule out nearly every visit.
 async function upcomingCondition(db) {
   const now = Date.now();
   const clinics = await db.selectFrom('clinics').select(['id', 'timezone']).execute();
   const ids = clinics.map(clinic => clinic.id);
   const todays = clinics.map(clinic => dateIn(clinic.timezone, now));
-  return sql`a.starts_at > ${new Date(now - 2 * DAY)} and coalesce(${hasStatus(OPEN_STATUSES)}
-    and a.date >= (${todays}::date[])[array_position(${ids}::uuid[], a.clinic_id)], false)`;
+  const isAhead = sql`${hasStatus(OPEN_STATUSES)}
+    and a.date >= (${todays}::date[])[array_position(${ids}::uuid[], a.clinic_id)]`;
+  return sql`a.starts_at > ${new Date(now - 2 * DAY)} and ${onlySifts(isAhead)}`;
 }
 
 async function conditionOf(db, view) {
@@ -30,7 +31,7 @@ async function conditionOf(db, view) {
   if (view === 'cancelled') return hasStatus(['cancelled']);
   const isUpcoming = await upcomingCondition(db);
   if (view === 'past') return sql`a.status <> 'cancelled' and not (${isUpcoming})`;
-  return view === 'stranded' ? sql`coalesce(${isStranded}, false) and ${isUpcoming}` : isUpcoming;
+  return view === 'stranded' ? sql`${onlySifts(isStranded)} and ${isUpcoming}` : isUpcoming;
 }
 
 const isOn = date => sql`a.date = ${date}

@@ -1,5 +1,5 @@
-import { sql } from 'kysely';
 import pg from 'pg';
+import { UNPREPARED } from './planning.js';
 
 const MAX_PREPARED_STATEMENTS = 500;
 
@@ -19,11 +19,6 @@ export class DatabaseDown extends Error {
     this.code = cause?.code;
   }
 }
-
-const UNPREPARED = '/* planned afresh */';
-
-// Ends a statement whose best plan depends on its values, as a search's does: `modifyEnd(this)`.
-export const plannedAfresh = sql.raw(UNPREPARED);
 
 // Naming a statement lets each connection parse and plan it once.
 const statementNames = new Map();

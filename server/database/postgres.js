@@ -28,7 +28,8 @@ export async function openPostgres(connectionString, log) {
     keepAlive: true,
     // Frees the locks of a server that froze in the middle of a transaction.
     idle_in_transaction_session_timeout: PATIENCE_MS,
-    options: '-c timezone=UTC -c datestyle=ISO',
+    // A statement is planned once, often while its tables are small, so indexes must look cheap.
+    options: '-c timezone=UTC -c datestyle=ISO -c random_page_cost=1.1 -c jit=off',
   });
   clients.on('error', error => log.debug({ err: error }, 'idle database connection lost'));
   // A connection that is in use reports its loss through the query that fails.

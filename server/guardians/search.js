@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { MIN_SEARCH_LENGTH } from '../../rules/schemas/guardians.js';
-import { plannedAfresh } from '../database/connection.js';
+import { plannedAfresh } from '../database/planning.js';
 import { nameMatches, searchKey, SHORTEST_INDEXED } from '../database/search.js';
 
 const MAX_RESULTS = 20;

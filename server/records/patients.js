@@ -1,29 +1,42 @@
 import { sql } from 'kysely';
 import { hasVisitWith } from '../access/access.js';
 import { childView } from '../children/children.js';
-import { plannedAfresh } from '../database/connection.js';
-import { nameMatches } from '../database/search.js';
+import { plannedAfresh } from '../database/planning.js';
+import { nameMatches, searchKey } from '../database/search.js';
 import { pageOf } from '../http/paging.js';
 
-// The children whose charts this doctor may open, by name.
-export async function findPatients(db, doctor, { q, cursor, limit }) {
-  const inOrder = query => query.orderBy('searchName').orderBy('id');
-  // Asking only for ids lets it walk the alphabet in the index, without reading a row.
+const inOrder = query => query.orderBy('searchName').orderBy('id');
+
+// Asking only for ids at first lets it walk the alphabet in the index, without reading a row.
+function patientsWhere(db, doctor, condition, after, limit) {
   const firstFew = inOrder(db.selectFrom('children'))
     .select('id')
     .where(hasVisitWith(doctor.id))
     .where('deletedAt', 'is', null)
-    .$if(q !== '', query => query.where(nameMatches('searchName', q)))
-    .$if(Boolean(cursor), query =>
-      query.where(sql`(search_name, id) > (${cursor[0]}, ${cursor[1]})`),
-    )
-    .limit(limit + 1);
-  const rows = await inOrder(db.selectFrom('children'))
+    .where(condition)
+    .$if(Boolean(after), query => query.where(sql`(search_name, id) > (${after[0]}, ${after[1]})`))
+    .limit(limit);
+  return inOrder(db.selectFrom('children'))
     .selectAll()
     .select(sql`(select full_name from users where id = guardian_id)`.as('guardianName'))
     .where(sql`id = any(array${firstFew})`)
     .modifyEnd(plannedAfresh)
     .execute();
+}
+
+// The children whose charts this doctor may open: first the names that start as typed, then those
+// that hold its words elsewhere, each by the alphabet.
+export async function findPatients(db, doctor, { q, cursor, limit }) {
+  const start = searchKey(q);
+  if (q !== '' && start === '') return { items: [] };
+  const startsAsTyped = sql`search_name like ${`${start}%`}`;
+  const isPastThose = cursor && !cursor[0].startsWith(start);
+  const rows = isPastThose ? [] : await patientsWhere(db, doctor, startsAsTyped, cursor, limit + 1);
+  if (q !== '' && rows.length <= limit) {
+    const holdsWords = eb => eb.and([eb.not(startsAsTyped), nameMatches('searchName', q)(eb)]);
+    const wanted = limit + 1 - rows.length;
+    rows.push(...(await patientsWhere(db, doctor, holdsWords, isPastThose && cursor, wanted)));
+  }
   const page = pageOf(rows, limit, row => [row.searchName, row.id]);
   const view = row => ({ ...childView(doctor, row), guardianName: row.guardianName });
   return { ...page, items: page.items.map(view) };

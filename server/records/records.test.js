@@ -136,3 +136,23 @@ test('a doctor finds their own patients, whatever the case and accents', async (
   assert.deepEqual([names(first), names(second)], [['José Núñez'], ['Mia Rivera']]);
   assert.equal(first.items[0].guardianName, 'Pat Rivera');
 });
+
+test('names that start as typed come first, and pages miss and repeat nobody', async () => {
+  const [family, doctor] = [await practice.addGuardian(), await practice.addDoctor()];
+  const inOrder = ['Mara Stone', 'Mark Mars', 'Ada Marsh', 'Omar Reed', 'Zoe Martin'];
+  for (const [day, fullName] of [...inOrder, 'Ben Lowe'].toReversed().entries()) {
+    const child = await practice.addChild(family, { fullName });
+    await practice.addVisit({ child, doctor, startsAt: `2027-04-1${day}T14:00:00Z` });
+  }
+  for (const limit of [1, 2, 3, 50]) {
+    const names = [];
+    let page;
+    do {
+      const cursor = page ? `&cursor=${page.next}` : '';
+      page = await doctor.ok.get(`/patients?q=mar&limit=${limit}${cursor}`);
+      names.push(...page.items.map(patient => patient.fullName));
+    } while (page.next);
+    assert.deepEqual(names, inOrder);
+  }
+  assert.deepEqual((await doctor.ok.get('/patients?q=%25')).items, []);
+});

@@ -1,11 +1,13 @@
 import { sql } from 'kysely';
 import { batched } from '../database/batched.js';
+import { compiledOnce } from '../database/compiled.js';
+import { onlySifts } from '../database/planning.js';
 
 export const calendarKey = (doctorId, { from, to }) => `${doctorId} ${from} ${to}`;
 
-// Gives a Map from each key to that doctor's calendar for those dates, as rules/slots.js takes it.
-export async function readCalendars(db, keys) {
-  const { rows } = await sql`
+// The bound on the start says nothing new. It narrows the search whichever index is chosen.
+const findCalendars = compiledOnce(
+  (_db, keys) => sql`
     select wanted.key, u.active, c.timezone,
       (select coalesce(json_agg(json_build_object(
           'weekday', weekday, 'start', start, 'end', "end", 'slotMinutes', slot_minutes)), '[]')
@@ -19,15 +21,21 @@ export async function readCalendars(db, keys) {
           date_part('epoch', starts_at) * 1000, date_part('epoch', ends_at) * 1000]::bigint[]), '[]')
         from appointments
         where doctor_id = u.id and date between first and last
-          and scheduled and status <> 'cancelled'
+          and starts_at between first - 1 and last + 2
+          and ${onlySifts(sql`scheduled and status <> 'cancelled'`)}
       ) as busy
     from (
       select key, split_part(key, ' ', 1)::uuid as id,
         split_part(key, ' ', 2)::date as first, split_part(key, ' ', 3)::date as last
       from unnest(${keys}::text[]) key
     ) wanted
-    join users u on u.id = wanted.id and u.role = 'doctor' and u.deleted_at is null
-    join clinics c on c.id = u.clinic_id`.execute(db);
+    join users u on u.id = wanted.id and u.role = 'doctor' and ${onlySifts(sql`u.deleted_at is null`)}
+    join clinics c on c.id = u.clinic_id`,
+);
+
+// Gives a Map from each key to that doctor's calendar for those dates, as rules/slots.js takes it.
+export async function readCalendars(db, keys) {
+  const rows = await findCalendars(db, keys);
   return new Map(rows.map(row => [row.key, row.active ? row : { ...row, blocks: [] }]));
 }
 

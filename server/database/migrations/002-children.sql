@@ -2,7 +2,7 @@ create table children (
   id uuid primary key default gen_random_uuid(),
   guardian_id uuid not null references users,
   full_name text not null,
-  search_name text not null,
+  search_name text collate "C" not null,
   date_of_birth date not null,
   sex text not null check (sex in ('f', 'm', 'other')),
   blood_group text,

@@ -27,4 +27,4 @@ create index records_file on records (file_key) where file_key is not null;
 create unique index records_once on records (author_id, client_id) where client_id is not null;
 
 -- A doctor's patients are listed by name.
-create index children_by_name on children (search_name, id) where deleted_at is null;
+create index children_by_name on children (search_name, id) include (deleted_at);
