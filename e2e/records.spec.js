@@ -42,8 +42,12 @@ test('a note with a diagnosis shows its code and title, and the guardian sees it
   await button(page, 'Add note').click();
   await expect(page.getByText(/The guardian will see this note/)).toBeVisible();
   await snap(page, 'note-blank');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('Write the note');
   await field(page, 'Note').fill('Red, bulging left eardrum.\nReview in <b>three</b> days.');
   await page.getByRole('searchbox', { name: 'Search diagnoses' }).fill('otitis');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText('Choose a diagnosis, or clear the search.');
   await button(page, /^H66\.93 /).scrollIntoViewIfNeeded();
   await expectAccessible(page);
   await snap(page, 'note-search');
@@ -109,9 +113,12 @@ test('an unsaved note survives Back, a reload and a failed save', async ({ pract
   await expect(page.getByRole('alert')).toContainText("Can't connect");
   await snap(page, 'note-desk');
   await button(page, 'Try again').click();
-  await expect(button(page, /^Lab result/)).toBeVisible();
+  await expect(page.getByText('Saved to the chart')).toBeVisible();
   const { items } = await family.ok.get(`/children/${family.child.id}/records`);
   expect(items).toMatchObject([{ body: 'Ferritin 9', fileMime: 'application/pdf' }]);
+  await page.goto(`/app/patients/${family.child.id}`);
+  await expect(button(page, /^Lab result/)).toBeVisible();
+  await snap(page, 'chart-desk');
   await button(page, 'Add note').click();
   await expect(field(page, 'Note')).toHaveValue('');
 });

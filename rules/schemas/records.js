@@ -41,3 +41,8 @@ export const newRecord = z.object({
   appointmentId: optional(id),
   clientId: optional(id),
 });
+
+// A diagnosis that was typed and never chosen must not be left out unnoticed.
+export const noteForm = newRecord.extend({
+  diagnosisSearch: z.string().trim().max(0, 'Choose a diagnosis, or clear the search.'),
+});

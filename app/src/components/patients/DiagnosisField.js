@@ -1,5 +1,4 @@
-import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { useDiagnoses } from '../../hooks/records/useRecords';
 import { diagnosisInWords } from '../../utils/recordLooks';
@@ -34,7 +33,8 @@ export function DiagnosisField({ form: { control, setValue, formState } }) {
     control,
     name: ['diagnosisCode', 'diagnosisTitle'],
   });
-  const [typed, setTyped] = useState('');
+  const { field: search, fieldState } = useController({ control, name: 'diagnosisSearch' });
+  const { value: typed, onChange: setTyped } = search;
   const query = useDiagnoses(typed);
 
   function choose(code, title) {
@@ -44,7 +44,7 @@ export function DiagnosisField({ form: { control, setValue, formState } }) {
   }
 
   return (
-    <Field label="Diagnosis" error={formState.errors.diagnosisCode?.message}>
+    <Field label="Diagnosis" error={(fieldState.error ?? formState.errors.diagnosisCode)?.message}>
       {diagnosisCode ? (
         <View className="flex-row items-center gap-2 rounded-lg bg-brand-tint py-1 pl-3.5 pr-1">
           <Text variant="label" className="flex-1 text-link">
@@ -60,6 +60,7 @@ export function DiagnosisField({ form: { control, setValue, formState } }) {
       ) : (
         <>
           <SearchField
+            ref={search.ref}
             label="Search diagnoses"
             placeholder="Name or ICD-10 code"
             value={typed}

@@ -34,7 +34,7 @@ export function NoteFields({ form }) {
   return (
     <>
       <ChoiceField control={form.control} name="kind" label="Kind" options={KINDS} />
-      <TextField {...text} name="title" label="Title" limit={MAX_TITLE_LENGTH} selectTextOnFocus />
+      <TextField {...text} name="title" label="Title" limit={MAX_TITLE_LENGTH} />
       <TextField {...text} name="body" label="Note" multiline />
       <DiagnosisField form={form} />
       <View className="flex-row flex-wrap gap-3">

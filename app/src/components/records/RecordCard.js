@@ -21,13 +21,15 @@ function Tile({ record: { kind, fileKey, fileMime } }) {
 
 export function RecordCard({ record, onPress }) {
   const diagnosis = diagnosisInWords(record);
+  const { label } = KIND_LOOKS[record.kind];
+  const facts = [label !== record.title && label, dateOfRecord(record)].filter(Boolean);
   return (
     <Card onPress={onPress}>
       <View className="flex-row items-center gap-3">
         <Tile record={record} />
         <View className="flex-1">
           <Text variant="strong">{record.title}</Text>
-          <Text variant="quiet">{`${KIND_LOOKS[record.kind].label} · ${dateOfRecord(record)}`}</Text>
+          <Text variant="quiet">{facts.join(' · ')}</Text>
           <Text variant="quiet">{record.authorName}</Text>
         </View>
         <Icon name="chevron-right" size={24} />

@@ -1,16 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { RECORD_KINDS } from '../../../../rules/schemas/records.js';
 import { useRecords } from '../../hooks/records/useRecords';
 import { KIND_LOOKS } from '../../utils/recordLooks';
 import { EmptyState, PagedList } from '../common';
-import { ChipRow } from './ChipRow';
+import { KindFilter } from './KindFilter';
 import { RecordCard } from './RecordCard';
-
-const FILTERS = [
-  { label: 'All' },
-  ...RECORD_KINDS.map(value => ({ value, label: KIND_LOOKS[value].plural })),
-];
 
 // A child's records under a filter by kind. `empty` shows when there are none of any kind.
 export function RecordList({ childId, header, empty }) {
@@ -25,9 +19,7 @@ export function RecordList({ childId, header, empty }) {
       header={
         <>
           {header}
-          {hasNone ? null : (
-            <ChipRow label="Kind of record" options={FILTERS} value={kind} onChange={setKind} />
-          )}
+          {hasNone ? null : <KindFilter value={kind} onChange={setKind} />}
         </>
       }
       empty={

@@ -7,7 +7,7 @@ import { useSchemaForm } from '../useSchemaForm';
 
 // The form of a new record, with its `file`, the upload's `progress` and a way to `cancel` it.
 // A retry does not send the file again, and the same words are saved once however often it is sent.
-export function useRecordForm({ childId, defaultValues, onSuccess }) {
+export function useRecordForm({ childId, schema = newRecord, defaultValues, onSuccess }) {
   const [file, setFile] = useState(null);
   const [progress, setProgress] = useState(null);
   const sending = useRef(null);
@@ -36,7 +36,7 @@ export function useRecordForm({ childId, defaultValues, onSuccess }) {
   }
 
   const form = useSchemaForm({
-    schema: newRecord,
+    schema,
     defaultValues,
     send,
     invalidates: [['records', childId]],

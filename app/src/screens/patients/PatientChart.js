@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { Button, EmptyState, Screen, Segments } from '../../components/common';
-import { VisitList } from '../../components/patients/VisitList';
+import { ChartVisits } from '../../components/patients/ChartVisits';
 import { ChildCard } from '../../components/records/ChildCard';
 import { RecordList } from '../../components/records/RecordList';
 import { useSession } from '../../context/SessionContext';
+import { useChild } from '../../hooks/children/useChildren';
 import { useOpenConversation } from '../../hooks/messages/useOpenConversation';
 
 const SECTIONS = [
@@ -12,11 +13,12 @@ const SECTIONS = [
 ];
 
 export default function PatientChart({ route, navigation }) {
-  const { childId, appointmentId } = route.params;
+  const { childId } = route.params;
   const { user } = useSession();
+  const child = useChild(childId).data;
   const openConversation = useOpenConversation();
   const [section, setSection] = useState('records');
-  const addNote = () => navigation.navigate('NoteEditor', { childId, appointmentId });
+  const addNote = () => navigation.navigate('NoteEditor', { childId });
 
   const header = (
     <>
@@ -41,6 +43,7 @@ export default function PatientChart({ route, navigation }) {
   return (
     <Screen
       title="Patient chart"
+      subtitle={child?.fullName}
       scroll={false}
       footer={<Button icon="edit-note" label="Add note" onPress={addNote} />}>
       {section === 'records' ? (
@@ -50,7 +53,7 @@ export default function PatientChart({ route, navigation }) {
           empty={<EmptyState icon="folder-open" message="No records yet. Add the first note." />}
         />
       ) : (
-        <VisitList childId={childId} header={header} />
+        <ChartVisits childId={childId} header={header} />
       )}
     </Screen>
   );

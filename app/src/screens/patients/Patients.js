@@ -21,11 +21,7 @@ export default function Patients({ navigation }) {
     : 'No patients yet. A child shows here once a visit with you is booked.';
 
   return (
-    <Screen
-      title="Patients"
-      subtitle="Children who have had or booked a visit with you"
-      wide
-      scroll={false}>
+    <Screen title="Patients" subtitle="Children with a visit to you" wide scroll={false}>
       <PagedList
         query={query}
         columns={isWide ? 2 : 1}

@@ -1,5 +1,4 @@
-import { Button, EmptyState, QueryState, Screen } from '../../components/common';
-import { ChipRow } from '../../components/records/ChipRow';
+import { Button, ChoiceField, EmptyState, QueryState, Screen } from '../../components/common';
 import { RecordList } from '../../components/records/RecordList';
 import { useAge } from '../../hooks/children/useAge';
 import { useChildren } from '../../hooks/children/useChildren';
@@ -8,9 +7,9 @@ function ChildRecords({ child, siblings, navigation }) {
   const age = useAge(child.dateOfBirth);
   const upload = () => navigation.navigate('UploadRecord', { childId: child.id });
   const chooser = (
-    <ChipRow
+    <ChoiceField
       label="Child"
-      options={siblings.map(({ id, fullName }) => ({ value: id, label: fullName, icon: 'face' }))}
+      options={siblings.map(({ id, fullName }) => ({ value: id, label: fullName }))}
       value={child.id}
       onChange={childId => navigation.setParams({ childId })}
     />
@@ -28,7 +27,7 @@ function ChildRecords({ child, siblings, navigation }) {
         empty={
           <EmptyState
             icon="folder-open"
-            message="No records yet. The doctor's notes will show here, and you can upload your own documents."
+            message="No records yet. Upload a lab sheet, a letter or a photo."
           />
         }
       />

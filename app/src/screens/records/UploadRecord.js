@@ -37,7 +37,7 @@ export default function UploadRecord({ route, navigation }) {
 
   return (
     <Screen
-      title="Upload a document"
+      title="Upload"
       subtitle="A lab sheet, a letter or a photo"
       footer={file && <SaveFooter form={form} icon="upload" label="Upload" />}>
       <ChildCard childId={childId} />
@@ -50,7 +50,6 @@ export default function UploadRecord({ route, navigation }) {
             placeholder="Blood test, March"
             limit={MAX_TITLE_LENGTH}
             readOnly={busy}
-            selectTextOnFocus
             onSubmitEditing={form.submit}
           />
           <ChosenFile

@@ -4,7 +4,7 @@ import { AppointmentCard } from '../appointments/AppointmentCard';
 import { EmptyState, PagedList } from '../common';
 
 // A child's visits with the doctor who is signed in, newest first.
-export function VisitList({ childId, header }) {
+export function ChartVisits({ childId, header }) {
   const navigation = useNavigation();
   return (
     <PagedList

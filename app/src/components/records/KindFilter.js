@@ -1,0 +1,32 @@
+import { ScrollView, View } from 'react-native';
+import { RECORD_KINDS } from '../../../../rules/schemas/records.js';
+import { useDeskWidth } from '../../hooks/useDeskWidth';
+import { KIND_LOOKS } from '../../utils/recordLooks';
+import { Chip } from '../common';
+
+// No `value` means every kind. The chips run off the side of a phone, and wrap for a mouse.
+export function KindFilter({ value, onChange }) {
+  const isWide = useDeskWidth();
+  const chips = (
+    <View
+      role="radiogroup"
+      aria-label="Kind of record"
+      className={`flex-row gap-2 ${isWide ? 'flex-wrap' : 'px-5'}`}>
+      <Chip label="All" selected={!value} onPress={() => onChange()} />
+      {RECORD_KINDS.map(kind => (
+        <Chip
+          key={kind}
+          label={KIND_LOOKS[kind].plural}
+          selected={kind === value}
+          onPress={() => onChange(kind)}
+        />
+      ))}
+    </View>
+  );
+  if (isWide) return chips;
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} className="-mx-5 grow-0">
+      {chips}
+    </ScrollView>
+  );
+}

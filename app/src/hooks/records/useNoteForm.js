@@ -1,0 +1,52 @@
+import { useEffect } from 'react';
+import { noteForm } from '../../../../rules/schemas/records.js';
+import { KIND_LOOKS } from '../../utils/recordLooks';
+import { useRecordForm } from './useRecordForm';
+
+const BLANK = {
+  kind: 'visit_note',
+  title: KIND_LOOKS.visit_note.label,
+  body: '',
+  diagnosisSearch: '',
+  diagnosisCode: '',
+  diagnosisTitle: '',
+  vitals: { weightKg: '', heightCm: '', tempC: '' },
+};
+
+// Until the doctor writes a title, it is the name of the kind.
+const isKindsName = title => Object.values(KIND_LOOKS).some(({ label }) => label === title);
+
+const saysNothing = ({ title, body, diagnosisSearch, diagnosisCode, vitals }) =>
+  isKindsName(title) &&
+  [body, diagnosisSearch, diagnosisCode, ...Object.values(vitals)].join('').trim() === '';
+
+// `draft` is a loaded useNoteDraft: the form starts from it, and every change goes to it.
+export function useNoteForm({ childId, appointmentId, draft, onSuccess }) {
+  const form = useRecordForm({
+    childId,
+    schema: noteForm,
+    defaultValues: { ...BLANK, ...draft.saved, ...(appointmentId && { appointmentId }) },
+    onSuccess,
+  });
+  const { watch, setValue, clearErrors } = form;
+
+  useEffect(() => {
+    const changes = watch((values, { name }) => {
+      if (!name) return;
+      draft.keep(values);
+      if (name === 'kind' && isKindsName(values.title)) {
+        setValue('title', KIND_LOOKS[values.kind].label);
+      }
+      if (name === 'body') clearErrors('body');
+    });
+    return changes.unsubscribe;
+  }, [watch, setValue, clearErrors, draft]);
+
+  function submit() {
+    if (form.file || !saysNothing(form.getValues())) return form.submit();
+    const message = 'Write the note, or add a diagnosis, vitals or a file.';
+    return form.setError('body', { message }, { shouldFocus: true });
+  }
+
+  return { ...form, submit };
+}

@@ -1,0 +1,104 @@
+import axios, { CanceledError } from 'axios';
+import { Directory, File, Paths } from 'expo-file-system';
+import { fetchFile, uploadFile } from './files';
+import { dropAllFiles, dropFile, keepFile } from './localFiles';
+import { endSession, startSession } from './session';
+
+function photoIn(folderName) {
+  const folder = new Directory(Paths.cache, folderName);
+  folder.create({ idempotent: true });
+  const file = new File(folder, 'photo.jpg');
+  file.write('pixels');
+  return { uri: file.uri, mime: 'image/jpeg' };
+}
+
+// A request that never answers, as on a signal that has gone.
+function hangRequests() {
+  const requests = [];
+  axios.defaults.adapter = config =>
+    new Promise((_resolve, reject) => {
+      requests.push(config);
+      config.signal.addEventListener('abort', () => reject(new CanceledError()));
+    });
+  return requests;
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  return startSession({ token: 'token', user: { id: 'pat', role: 'guardian' } });
+});
+afterEach(async () => {
+  jest.restoreAllMocks();
+  await dropAllFiles();
+  await endSession();
+});
+
+test("a kept photo is sent as a form's part after the picker's copy has gone", async () => {
+  const picked = photoIn('ImagePicker');
+  const kept = JSON.parse(JSON.stringify(await keepFile(picked)));
+  await dropFile(picked);
+  const append = jest.spyOn(FormData.prototype, 'append');
+  axios.defaults.adapter = jest.fn(async () => ({ status: 201, data: { fileKey: 'key' } }));
+
+  expect(await uploadFile(kept)).toEqual({ fileKey: 'key' });
+  const [field, part] = append.mock.calls[0];
+  expect([field, part.type, await new File(part.uri).text()]).toEqual([
+    'file',
+    'image/jpeg',
+    'pixels',
+  ]);
+  expect(axios.defaults.adapter.mock.calls[0][0].headers['Content-Type']).toBe(
+    'multipart/form-data',
+  );
+
+  await dropFile(kept);
+  await expect(uploadFile(kept)).rejects.toMatchObject({ code: 'not_found' });
+});
+
+test('an upload is given up only when it stops making progress', async () => {
+  const requests = hangRequests();
+  const failed = jest.fn();
+  uploadFile(photoIn('Camera')).catch(failed);
+  for (const progress of [0.1, 0.2, 0.3]) {
+    await jest.advanceTimersByTimeAsync(60_000);
+    requests[0].onUploadProgress({ progress });
+  }
+  expect(failed).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(91_000);
+  expect(failed.mock.calls[0][0].code).toBe('unreachable');
+});
+
+test('a download has the token in a header, and is fetched once', async () => {
+  const download = jest.spyOn(File, 'downloadFileAsync');
+  const uri = await fetchFile('key', { thumb: true });
+  expect(await fetchFile('key', { thumb: true })).toBe(uri);
+  expect(new File(uri).exists).toBe(true);
+  expect(download.mock.calls).toEqual([
+    [
+      expect.stringMatching(/\/files\/key\?size=thumb$/),
+      expect.anything(),
+      { headers: { Authorization: 'Bearer token' } },
+    ],
+  ]);
+});
+
+test.each([
+  ['timeout', 'unreachable'],
+  ['response has status: 404', 'not_found'],
+  ['response has status 403', 'not_found'],
+])('a download that fails with "%s" leaves no part to be shown later', async (message, code) => {
+  jest.spyOn(File, 'downloadFileAsync').mockImplementationOnce(async (_url, part) => {
+    part.write('half');
+    throw new Error(message);
+  });
+  await expect(fetchFile('key', {})).rejects.toMatchObject({ code });
+  expect(await new File(await fetchFile('key', {})).text()).not.toBe('half');
+});
+
+test('nothing of a person is left once their files are dropped', async () => {
+  await keepFile(photoIn('Camera'));
+  ['DocumentPicker', 'ImagePicker', 'ImageManipulator'].forEach(photoIn);
+  await fetchFile('key', {});
+  await dropAllFiles();
+  expect([...Paths.cache.list(), ...Paths.document.list()]).toEqual([]);
+});
