@@ -14,9 +14,9 @@ export function printedCode(text) {
 export function parseCodeFile(text) {
   const titles = new Map();
   for (const [index, line] of text.split(/\r\n|\r|\n/).entries()) {
-    const [, first, title] = /^(\S+)\s*(.*)$/s.exec(line.trim()) ?? [];
+    const [first, ...words] = line.trim().split(/\s+/);
     if (!first) continue;
-    const code = printedCode(first);
+    const [code, title] = [printedCode(first), words.join(' ')];
     if (!code || !title || /[\p{Control}\uFFFD]/u.test(title)) {
       throw new Error(
         `Line ${index + 1} is not a code and its title: ${JSON.stringify(line.slice(0, 60))}\n` +

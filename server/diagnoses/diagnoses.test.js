@@ -54,9 +54,17 @@ test('common codes are found by everyday words and by code before any import', a
 });
 
 test('a running server takes up an import, and drops a common code that it splits', async () => {
-  const lines = ['\uFEFFH6701   Otitis of a rare kind', '', 'L220\tDiaper dermatitis, mild ', ''];
+  const lines = [
+    '\uFEFFH6701   Otitis of\u00A0a rare kind',
+    '',
+    'L220\tDiaper dermatitis, mild ',
+    '',
+  ];
   assert.equal(await importText(lines.join('\r\n')), 2);
-  assert.equal((await codesFor('otitis')).at(-1), 'H67.01');
+  assert.deepEqual((await search('otitis')).at(-1), {
+    code: 'H67.01',
+    title: 'Otitis of a rare kind',
+  });
   assert.deepEqual(await codesFor('diaper dermatitis'), ['L22.0']);
 });
 

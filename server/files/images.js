@@ -1,62 +1,55 @@
-import { writeFile } from 'node:fs/promises';
+import { execFile } from 'node:child_process';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
 import { Semaphore } from 'async-mutex';
 import sharp from 'sharp';
-import { MAX_IMAGE_PIXELS, PNG, storedSize } from '../../rules/files.js';
+import { MAX_IMAGE_PIXELS, storedSize } from '../../rules/files.js';
 import { Refusal } from '../http/refusal.js';
+import { render } from './render.js';
 
-const THUMBNAIL = { width: 480, height: 480, fit: 'inside', withoutEnlargement: true };
+const RENDER_PROCESS = fileURLToPath(new URL('render-process.js', import.meta.url));
+const RENDER_TIMEOUT_MS = 120_000;
 
-// Two of Node's four pool threads stay free for the disk, and a costly image has both turns.
+// A progressive or turned picture is held in memory whole; the others pass through in strips.
+const COSTLY_PIXELS = { whole: 2_000_000, inStrips: 16_000_000 };
+
+// Two of Node's four pool threads stay free for the disk, and a costly picture takes both turns.
 const TURNS = 2;
-const COSTLY_PIXELS = 25_000_000;
 const turns = new Semaphore(TURNS);
-sharp.cache(false);
-sharp.concurrency(1);
 
-function refuseDamaged() {
+// sharp's errors have no codes.
+function explain({ message }) {
+  if (/: write error|unable to open for write/.test(message)) {
+    const isFull = /no space|quota|too large/i.test(message);
+    throw Object.assign(new Error(message), isFull && { code: 'ENOSPC' });
+  }
   throw new Refusal('unsupported_type', 'This picture is damaged or cut off. Choose it again.');
 }
 
-async function measure(source) {
-  const { autoOrient, isProgressive } = await sharp(source, { limitInputPixels: false })
-    .metadata()
-    .catch(refuseDamaged);
-  const pixels = autoOrient.width * autoOrient.height;
+// Each of the server's threads would keep the memory that it once needed. A process gives it all
+// back, and if the system kills it for want of memory, only this upload fails.
+async function renderApart(job) {
+  const { stdout } = await promisify(execFile)(
+    process.execPath,
+    [RENDER_PROCESS, JSON.stringify(job)],
+    {
+      timeout: RENDER_TIMEOUT_MS,
+    },
+  );
+  const { failure, ...rendered } = JSON.parse(stdout);
+  return failure ? explain({ message: failure }) : rendered;
+}
+
+export async function prepareImage(source, mime) {
+  const header = await sharp(source, { limitInputPixels: false }).metadata().catch(explain);
+  const pixels = header.width * header.height;
   if (pixels > MAX_IMAGE_PIXELS) {
     const limit = MAX_IMAGE_PIXELS / 1e6;
     throw new Refusal('too_large', `This picture has more than ${limit} megapixels.`);
   }
-  // A progressive image is decoded whole, the others strip by strip.
-  return { upright: autoOrient, isCostly: isProgressive || pixels > COSTLY_PIXELS };
-}
-
-async function render(source, mime, size) {
-  // Phones write JPEGs with harmless flaws, so only errors refuse a picture, not warnings.
-  const image = sharp(source, { autoOrient: true, failOn: 'error' }).resize({
-    ...size,
-    fit: 'fill',
-  });
-  const content = await (mime === PNG ? image.png() : image.jpeg({ quality: 88 })).toBuffer();
-  const thumbnail = await sharp(content)
-    .resize(THUMBNAIL)
-    .flatten({ background: 'white' })
-    .jpeg({ quality: 75 })
-    .toBuffer();
-  return { content, thumbnail };
-}
-
-// Writes the picture afresh beside its source: upright, in sRGB, and with no metadata.
-export async function prepareImage(source, mime) {
-  const { upright, isCostly } = await measure(source);
-  const size = storedSize(upright);
-  const paths = { contentPath: `${source}.content`, thumbnailPath: `${source}.thumbnail` };
-  return turns.runExclusive(
-    async () => {
-      const { content, thumbnail } = await render(source, mime, size).catch(refuseDamaged);
-      await writeFile(paths.contentPath, content);
-      await writeFile(paths.thumbnailPath, thumbnail);
-      return { ...paths, ...size, size: content.length };
-    },
-    isCostly ? TURNS : 1,
-  );
+  const job = { source, mime, ...storedSize(header.autoOrient) };
+  const isHeldWhole = header.isProgressive || header.orientation > 1;
+  return pixels > COSTLY_PIXELS[isHeldWhole ? 'whole' : 'inStrips']
+    ? turns.runExclusive(() => renderApart(job), TURNS)
+    : turns.runExclusive(() => render(job).catch(explain));
 }

@@ -67,6 +67,14 @@ test('a large photo is scaled down, and a long screenshot keeps its width', asyn
   assert.deepEqual([mime, width], ['image/png', 800]);
 });
 
+test('a large turned photo, which gets a process of its own, is treated alike', async () => {
+  const turned = pictureOf({ width: 2400, height: 1200 }).withMetadata({ orientation: 6 });
+  const photo = await turned.jpeg().toBuffer();
+  const { fileKey, width } = await upload(guardian, photo);
+  assert.deepEqual([width, await redCorner(await download(fileKey))], [1200, 'top right']);
+  assertRefused(await send(photo.subarray(0, photo.length / 2)), 413, 'unsupported_type');
+});
+
 test('the type comes from the bytes, and a refusal names it', async () => {
   assert.equal((await send(pdfOf(), 'Résumé 写真.jpg')).body.mime, 'application/pdf');
   const heic = Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic');
