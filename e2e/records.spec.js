@@ -189,3 +189,17 @@ test('long names and doubled text break no screen on a narrow phone', async ({
     await page.close();
   }
 });
+
+test('a child who has just booked is among the patients when the doctor looks again', async ({
+  practice,
+  openAs,
+}) => {
+  const [family, doctor] = [await practice.addFamily(), await practice.addDoctor()];
+  const page = await openAs(doctor, { path: '/app/patients', viewport: DESK });
+  await expect(page.getByText(/^No patients yet/)).toBeVisible();
+  await page.getByRole('tab', { name: 'Queue' }).click();
+  await practice.addVisit({ child: family.child, doctor, startsAt: '2027-03-02T14:00:00Z' });
+  await page.getByRole('tab', { name: 'Patients' }).click();
+  await expect(button(page, /Mia Rivera/)).toBeVisible();
+  await expectAccessible(page);
+});

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
 import {
   fetchDiagnoses,
@@ -46,6 +47,8 @@ export function usePatients(typed) {
     queryKey: ['children', 'patients', q],
     fetchPage: cursor => fetchPatients(q, cursor),
     placeholderData: keepPreviousData,
+    // The tab stays mounted, and a new booking may have added a patient since it was last in view.
+    subscribed: useIsFocused(),
     meta: { persist: q === '' },
   });
 }
