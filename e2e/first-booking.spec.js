@@ -1,0 +1,102 @@
+import { setupCodeOf } from '../server/admin/first-admin.js';
+import { PASSWORD } from '../server/testing/people.js';
+import { DESK, expect, expectAccessible, snap, test } from './support/index.js';
+import { button, field, radio, row, tab } from './support/locators.js';
+
+async function fill(page, values) {
+  for (const [name, value] of Object.entries(values)) {
+    await page.getByLabel(name, { exact: true }).filter({ visible: true }).last().fill(value);
+  }
+}
+
+async function signIn(page, email, password) {
+  await fill(page, { 'E-mail': email, Password: password });
+  await button(page, 'Sign in').click();
+}
+
+test('a practice gets from an empty server to its first booking by its screens alone', async ({
+  practice,
+  openAs,
+}) => {
+  const admin = await openAs(null, { viewport: DESK });
+  await button(admin, 'Set up the practice').click();
+  await expect(field(admin, 'Set-up code')).toBeVisible();
+  await fill(admin, {
+    'Set-up code': setupCodeOf(practice.context),
+    'Your name': 'Alex Moreau',
+    'E-mail': 'alex@example.org',
+    Password: PASSWORD,
+  });
+  await expectAccessible(admin);
+  await button(admin, 'Set up').click();
+
+  await button(admin, 'Add a clinic').click();
+  await fill(admin, { Name: 'Hill Clinic', 'Time zone': 'New York', Phone: '212 555 0100' });
+  await button(admin, 'Save').click();
+  await expect(field(admin, 'Time zone')).toHaveAccessibleDescription(/Enter a time zone/);
+  await fill(admin, { 'Time zone': 'America/New_York' });
+  await expectAccessible(admin);
+  await button(admin, 'Save').click();
+  await expect(row(admin, 'Hill Clinic')).toBeVisible();
+
+  await tab(admin, 'Staff').click();
+  await button(admin, 'Add a person').click();
+  await fill(admin, { Name: 'Dr. Li Wei', 'E-mail': 'li@example.org', 'First password': PASSWORD });
+  await snap(admin, 'admin-new-person');
+  await expectAccessible(admin);
+  await button(admin, 'Save').click();
+  await expect(row(admin, 'Dr. Li Wei')).toContainText('Doctor · Hill Clinic');
+  await expectAccessible(admin);
+
+  const doctor = await openAs(null);
+  await signIn(doctor, 'li@example.org', PASSWORD);
+  await tab(doctor, 'Schedule').click();
+  await button(doctor, 'Add hours on Monday').click();
+  await button(doctor, 'Save hours').click();
+  await expect(row(doctor, 'Monday, 9:00 AM')).toBeVisible();
+
+  const parent = await openAs(null);
+  await button(parent, 'Sign up').click();
+  await expect(field(parent, 'Your name')).toBeVisible();
+  await fill(parent, { 'Your name': 'Pat', 'E-mail': 'pat@example.org', Password: PASSWORD });
+  await button(parent, 'Create account').click();
+  await button(parent, 'Add a child').click();
+  await fill(parent, { "Child's full name": 'Mia', 'Date of birth': '2020-04-05' });
+  await radio(parent, 'Female').click();
+  await button(parent, 'Save').click();
+  await button(parent, 'Book a visit').click();
+  await parent.getByRole('radio', { name: 'In clinic' }).click();
+  await radio(parent, '9:00 AM').click();
+  await button(parent, 'Confirm booking').click();
+  await expect(parent.getByText('The visit is booked.')).toBeVisible();
+
+  await tab(doctor, 'Queue').click();
+  await expect(doctor.getByText('Mia').first()).toBeVisible();
+});
+
+test('an admin grants a role, resets a password and switches an account off', async ({
+  practice,
+  openAs,
+}) => {
+  await practice.addClinic();
+  const newcomer = await practice.addGuardian({ fullName: 'Robin Vega' });
+  const admin = await openAs(await practice.addAdmin(), { path: '/app/staff' });
+  await admin.getByLabel('Find any account').fill(newcomer.email.toUpperCase());
+  await row(admin, 'Robin Vega').click();
+  await radio(admin, 'Front desk').click();
+  await expect(admin.getByText('This address is not proven')).toBeVisible();
+  await fill(admin, { 'New password': 'handed over' });
+  await snap(admin, 'admin-grant-role');
+  await button(admin, 'Save').click();
+  await expect(row(admin, 'Robin Vega')).toContainText('Front desk');
+
+  const desk = await openAs(null);
+  await signIn(desk, newcomer.email, 'handed over');
+  await expect(tab(desk, 'Book')).toBeVisible();
+
+  await row(admin, 'Robin Vega').click();
+  await admin.getByRole('switch', { name: 'Can sign in' }).click();
+  await button(admin, 'Save').click();
+  await expect(row(admin, 'Robin Vega')).toContainText('Switched off');
+  await expect(button(desk, 'Sign in')).toBeVisible();
+});
