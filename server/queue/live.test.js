@@ -1,9 +1,12 @@
 import assert from 'node:assert/strict';
+import { EventEmitter } from 'node:events';
 import { after, beforeEach, test } from 'node:test';
 import { DAY, MINUTE } from '../../rules/calendar.js';
+import { toUser } from '../realtime/audiences.js';
 import { startPractice } from '../testing/practice.js';
 import { act, bookedFamily, MID_MORNING, queuedFamilies } from '../testing/queue.js';
 import { queueDueCalls, refreshQueues } from './jobs.js';
+import { createPushes } from './pushes.js';
 
 const practice = await startPractice({ now: MID_MORNING });
 after(practice.stop);
@@ -49,6 +52,25 @@ test('a family hears of its own place, and of nobody else', async () => {
     outsider.frames.map(frame => frame.type),
     ['ready', 'pong'],
   );
+});
+
+test('a family whose place is unchanged hears only the periodic refresh', async () => {
+  const [first, second] = await queueUp('Ada', 'Ben');
+  const heard = [];
+  // A pusher of its own, which the server's timed refresh does not reach.
+  const push = createPushes({
+    ...practice.context,
+    events: new EventEmitter(),
+    sockets: { sendHere: ([audience]) => heard.push(audience) },
+  });
+  async function familiesTold(guardianId) {
+    heard.length = 0;
+    await push({ ...doctor, timezone: doctor.clinic.timezone }, guardianId);
+    return [first, second].map(({ id }) => heard.includes(toUser(id)));
+  }
+  assert.deepEqual(await familiesTold(second.id), [true, true]);
+  assert.deepEqual(await familiesTold(second.id), [false, true]);
+  assert.deepEqual(await familiesTold(), [true, true]);
 });
 
 test('the doctor and the desk get the queue as they would fetch it', async () => {

@@ -24,26 +24,38 @@ export function createPushes(context) {
   const { log, sockets } = context;
   const lines = new Map();
 
-  function send(doctor, queue, alsoTold) {
-    const { doctorId, date, lateMinutes } = queue;
-    const type = 'queue.updated';
-    sockets.sendHere([toUser(doctorId), toDesk(doctor.clinicId)], { type, ...queue });
-    for (const [guardianId, entries] of entriesByFamily(queue.entries, alsoTold)) {
-      sockets.sendHere([toUser(guardianId)], { type, doctorId, date, lateMinutes, entries });
+  // Most changes leave most places as they were, and those families are spared the frame.
+  function tellFamilies(line, { doctorId, date, lateMinutes, entries: all }, guardianIds) {
+    const toldBefore = line.told;
+    line.told = new Map();
+    for (const [guardianId, entries] of entriesByFamily(all, guardianIds)) {
+      const frame = { type: 'queue.updated', doctorId, date, lateMinutes, entries };
+      const text = JSON.stringify(frame);
+      line.told.set(guardianId, text);
+      if (text !== toldBefore?.get(guardianId)) {
+        sockets.sendHere([toUser(guardianId)], frame);
+      }
     }
   }
 
   async function pushNext(line) {
-    const { doctor, guardianIds } = line.next;
+    const { doctor, guardianIds, toEveryone } = line.next;
     line.next = null;
     const queue = await readQueue(context, doctor);
+    sockets.sendHere([toUser(doctor.id), toDesk(doctor.clinicId)], {
+      type: 'queue.updated',
+      ...queue,
+    });
+    if (toEveryone) line.told = null;
+    for (const guardianId of guardianIds) line.told?.delete(guardianId);
     if (queue.lateMinutes > 0 || line.wasLate) {
       for (const visit of queue.expected) guardianIds.add(guardianOf(visit));
     }
     line.wasLate = queue.lateMinutes > 0;
-    send(doctor, queue, guardianIds);
+    tellFamilies(line, queue, guardianIds);
   }
 
+  // A push that no one family's visit brought about goes to them all.
   function push(doctor, guardianId) {
     if (!lines.has(doctor.id)) lines.set(doctor.id, { turn: Promise.resolve() });
     const line = lines.get(doctor.id);
@@ -54,6 +66,7 @@ export function createPushes(context) {
         .catch(error => log.error({ err: error }, 'queue push failed'));
     }
     if (guardianId) line.next.guardianIds.add(guardianId);
+    else line.next.toEveryone = true;
     return line.turn;
   }
 
