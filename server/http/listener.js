@@ -16,11 +16,23 @@ const BACKLOG = 8192;
 
 const connectionsOf = new WeakMap();
 
+// Some clients offer HTTP/2 as an upgrade with every request, and Node would hand them all to the
+// socket server. Only a WebSocket counts as one; other offers get an ordinary answer.
+const ONLY_WEBSOCKETS = {
+  set(offered) {
+    this.upgradeOffered = offered;
+  },
+  get() {
+    return this.upgradeOffered && this.headers.upgrade?.toLowerCase() === 'websocket';
+  },
+};
+
 // Express swaps the prototype of each request and response, which V8 makes slow, unless they
 // are born with it.
 function messageClassesOf(api) {
   class Request extends IncomingMessage {}
   class Response extends ServerResponse {}
+  Object.defineProperty(Request.prototype, 'upgrade', ONLY_WEBSOCKETS);
   api.request = Object.setPrototypeOf(Request.prototype, api.request);
   api.response = Object.setPrototypeOf(Response.prototype, api.response);
   return { IncomingMessage: Request, ServerResponse: Response };
