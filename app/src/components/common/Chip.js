@@ -9,7 +9,7 @@ export function Chip({ label, icon, selected, className, ...props }) {
     <Touchable
       {...(selected !== undefined && { role: 'radio', 'aria-checked': selected })}
       className={twMerge(
-        'max-w-full flex-row items-center justify-center gap-1.5 rounded-full border px-4 py-1.5',
+        'max-w-full flex-row items-center justify-center gap-1.5 rounded-[22px] border px-4 py-1.5',
         selected ? 'border-brand bg-brand' : 'border-line bg-card',
         className,
       )}

@@ -44,21 +44,23 @@ export function DiagnosisField({ form: { control, setValue, formState } }) {
   }
 
   return (
-    <Field label="Diagnosis" error={(fieldState.error ?? formState.errors.diagnosisCode)?.message}>
-      {diagnosisCode ? (
-        <View className="flex-row items-center gap-2 rounded-lg bg-brand-tint py-1 pl-3.5 pr-1">
-          <Text variant="label" className="flex-1 text-link">
-            {diagnosisInWords({ diagnosisCode, diagnosisTitle })}
-          </Text>
-          <IconButton
-            icon="close"
-            label="Remove diagnosis"
-            color="link"
-            onPress={() => choose('', '')}
-          />
-        </View>
-      ) : (
-        <>
+    <View className="gap-1.5">
+      <Field
+        label="Diagnosis"
+        error={(fieldState.error ?? formState.errors.diagnosisCode)?.message}>
+        {diagnosisCode ? (
+          <View className="flex-row items-center gap-2 rounded-lg bg-brand-tint py-1 pl-3.5 pr-1">
+            <Text variant="label" className="flex-1 text-link">
+              {diagnosisInWords({ diagnosisCode, diagnosisTitle })}
+            </Text>
+            <IconButton
+              icon="close"
+              label="Remove diagnosis"
+              color="link"
+              onPress={() => choose('', '')}
+            />
+          </View>
+        ) : (
           <SearchField
             ref={search.ref}
             label="Search diagnoses"
@@ -66,9 +68,9 @@ export function DiagnosisField({ form: { control, setValue, formState } }) {
             value={typed}
             onChange={setTyped}
           />
-          {typed.trim() ? <Matches query={query} onChoose={choose} /> : null}
-        </>
-      )}
-    </Field>
+        )}
+      </Field>
+      {typed.trim() ? <Matches query={query} onChoose={choose} /> : null}
+    </View>
   );
 }
