@@ -15,10 +15,12 @@ export const hasThreadWith = doctorId =>
 const CHILD_ACCESS = {
   // The name, the birth date and the guardian's contact.
   contact: (actor, child) => actor.role === 'staff' || CHILD_ACCESS.profile(actor, child),
-  profile: (actor, child) => isOwn(actor, child) || child.hasVisit || child.hasThread,
-  records: (actor, child) => isOwn(actor, child) || child.hasVisit,
+  profile: (actor, child) =>
+    CHILD_ACCESS.records(actor, child) || CHILD_ACCESS.consult(actor, child),
+  // Visits and threads outlast a change of role; what they open does not.
+  records: (actor, child) => isOwn(actor, child) || (actor.role === 'doctor' && child.hasVisit),
   book: (actor, child) => isOwn(actor, child) || actor.role === 'staff',
-  consult: (actor, child) => child.hasThread,
+  consult: (actor, child) => actor.role === 'doctor' && child.hasThread,
   edit: isOwn,
 };
 

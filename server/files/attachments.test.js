@@ -128,3 +128,12 @@ test('the sweep clears what a crash left of an upload, and keeps a file that has
   assert.deepEqual(folders.map(existsSync), [false, false]);
   assert.deepEqual([registered, orphan].map(onDisk), [true, false]);
 });
+
+test('a doctor who is given another role no longer opens the files of former patients', async () => {
+  for (const role of ['staff', 'guardian']) {
+    const { family, doctor, fileKey } = await newUpload();
+    await addRecord(family, family.child, fileKey);
+    await db.updateTable('users').set({ role }).where('id', '=', doctor.id).execute();
+    assert.equal((await doctor.get(`/files/${fileKey}`)).status, 403, role);
+  }
+});
