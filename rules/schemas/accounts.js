@@ -1,3 +1,4 @@
+import { parseDigits } from 'libphonenumber-js/min';
 import * as z from 'zod';
 import { CODE_DIGITS, MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '../limits.js';
 import { date, email, fullName, optional, phone } from './common.js';
@@ -14,10 +15,13 @@ export const newPassword = password.min(
 // An account that signs in only by code has none.
 const currentPassword = password.optional();
 
+// Arabic, Persian and East Asian keyboards type digits of their own.
+export const digitsIn = typed => parseDigits(typed);
+
 const enterCode = `Enter the ${CODE_DIGITS} digits from the e-mail.`;
 const code = z
   .string(enterCode)
-  .overwrite(typed => typed.normalize('NFKC').replace(/[\s-]/g, ''))
+  .overwrite(digitsIn)
   .regex(new RegExp(`^\\d{${CODE_DIGITS}}$`), enterCode);
 
 const toggle = z.boolean('Answer yes or no.').optional();

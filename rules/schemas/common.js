@@ -11,7 +11,15 @@ export const text = (label, max) =>
     .max(max, `Use at most ${max} characters.`)
     .refine(isStorable, 'This holds a character that cannot be saved.');
 
-export const requiredText = (label, max) => text(label, max).min(1, `Enter ${label}.`);
+const UNSEEN = /\p{Cf}/gu;
+
+// Text copied from a contact or a mail carries unseen marks, and some keyboards type wide forms.
+const plainly = typed => typed.normalize('NFKC').replace(UNSEEN, '').trim();
+
+export const requiredText = (label, max) =>
+  text(label, max)
+    .overwrite(typed => (plainly(typed) ? typed : ''))
+    .min(1, `Enter ${label}.`);
 
 // A field that was left blank or cleared is stored as null; one that was not sent stays as it is.
 export const optional = schema =>
@@ -43,12 +51,13 @@ export const instant = z.iso
 export const fullName = requiredText('a name', MAX_NAME_LENGTH);
 
 export const email = text('an e-mail address', 254)
+  .overwrite(plainly)
   .toLowerCase()
   .regex(z.regexes.html5Email, 'Enter an e-mail address, such as pat@example.org.')
   .regex(/@.+\./, 'Enter an e-mail address, such as pat@example.org.');
 
 // The server reads the number in the practice's region and stores it as E.164.
-export const phone = text('a phone number', 40);
+export const phone = text('a phone number', 40).overwrite(plainly);
 
 export const searchQuery = z.object({ q: text('something to search for', 120).default('') });
 

@@ -110,3 +110,25 @@ test('a device is named as its owner knows it', () => {
     'Unknown device',
   ]);
 });
+
+test('details that were pasted, or typed on another keyboard, are read as clean ones', async () => {
+  const guardian = await practice.addGuardian();
+  for (const phone of [
+    '(212)\u2009555\u200e-0142',
+    '212\u00a0555\u202f0142',
+    '＋１ ２１２ ５５５ ０１４２',
+  ]) {
+    assert.equal((await guardian.ok.patch('/account', { phone })).phone, '+12125550142');
+  }
+  const email = `\u202a${guardian.email.replace('@', '＠')}\u202c`;
+  const { user } = await practice.stranger.ok.post('/auth/login', { email, password: PASSWORD });
+  assert.equal(user.id, guardian.id);
+});
+
+test('a name keeps the unseen marks that its script needs, but cannot be only those', async () => {
+  const guardian = await practice.addGuardian();
+  const fullName = 'علی\u200cرضا';
+  assert.equal((await guardian.ok.patch('/account', { fullName })).fullName, fullName);
+  const blank = await guardian.patch('/account', { fullName: '\u200b \u200e' });
+  assert.equal(assertRefused(blank, 400, 'invalid').fields.fullName, 'Enter a name.');
+});

@@ -6,5 +6,7 @@ export function readPhone(typed, { PHONE_REGION }, field = 'phone') {
   if (!typed) return typed;
   const phone = parsePhoneNumberFromString(typed, PHONE_REGION);
   if (phone?.isPossible()) return phone.number;
-  throw invalid({ [field]: 'Enter the whole phone number, with its area code.' });
+  throw invalid({
+    [field]: 'Enter the whole phone number, with its area code. Start a foreign one with +.',
+  });
 }

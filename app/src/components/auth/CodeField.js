@@ -1,13 +1,14 @@
 import { useId, useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { CODE_DIGITS, CODE_MINUTES } from '../../../../rules/limits.js';
+import { digitsIn } from '../../../../rules/schemas/accounts.js';
 import { bindToForm, Field, Text } from '../common';
 
 const PLACES = [...Array(CODE_DIGITS).keys()];
 
 // A whole code that is pasted or autofilled takes the place of what was there.
 function codeIn(typed, before) {
-  const digits = typed.normalize('NFKC').replace(/\D/g, '');
+  const digits = digitsIn(typed);
   const isPasted = digits.length === before.length + CODE_DIGITS && digits.startsWith(before);
   return isPasted ? digits.slice(before.length) : digits.slice(0, CODE_DIGITS);
 }
