@@ -1,13 +1,14 @@
 import { audit } from '../access/audit.js';
 import { cancelFamilyVisits } from '../appointments/steps.js';
 import { hasUpcomingVisit } from '../appointments/upcoming.js';
+import { childAnnouncement } from '../children/announcement.js';
 import { hideChild } from '../children/deletion.js';
 import { Refusal } from '../http/refusal.js';
 import { lockOwnAccount } from './sessions.js';
 import { updateUser } from './users.js';
 
 async function removeFamily(context, trx, actor) {
-  const announce = await cancelFamilyVisits(context, trx, actor);
+  const announcements = [await cancelFamilyVisits(context, trx, actor)];
   const children = await trx
     .selectFrom('children')
     .selectAll()
@@ -17,8 +18,11 @@ async function removeFamily(context, trx, actor) {
     .forNoKeyUpdate()
     .execute();
   // A visit that is booked in this very moment makes it refuse, rather than be left behind.
-  for (const child of children) await hideChild(trx, actor, child);
-  return announce;
+  for (const child of children) {
+    await hideChild(trx, actor, child);
+    announcements.push(await childAnnouncement(context, trx, child, { deleted: true }));
+  }
+  return announcements;
 }
 
 async function checkNoPatientIsLeftWaiting(trx, doctor) {
@@ -47,8 +51,7 @@ export async function deleteAccount(context, actor) {
     if (actor.role === 'admin') await checkAnAdminRemains(trx);
     await lockOwnAccount(trx, actor);
     if (actor.role === 'doctor') await checkNoPatientIsLeftWaiting(trx, actor);
-    const announcements =
-      actor.role === 'guardian' ? [await removeFamily(context, trx, actor)] : [];
+    const announcements = actor.role === 'guardian' ? await removeFamily(context, trx, actor) : [];
     await updateUser(trx, actor.id, {
       deletedAt: new Date(Date.now()),
       active: false,

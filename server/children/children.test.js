@@ -5,6 +5,7 @@ import { DAY } from '../../rules/calendar.js';
 import { assertRefused } from '../testing/client.js';
 import { pdfOf, upload } from '../testing/files.js';
 import { startPractice } from '../testing/practice.js';
+import { addThread } from '../testing/threads.js';
 
 const practice = await startPractice();
 after(practice.stop);
@@ -114,4 +115,20 @@ test('a guardian sees who opened the chart, once for each doctor and day', async
   const rest = await family.ok.get(`${path}/chart-openings?cursor=${page.next}`);
   const readers = [...page.items, ...rest.items].map(({ doctor }) => doctor.id);
   assert.deepEqual(readers, [second.id, first.id, second.id]);
+});
+
+test("a change or a deletion refreshes the screens of the child's doctor, and of no other", async () => {
+  const { family, doctor } = await addThread(practice);
+  const [theirs, other] = [await doctor.connect(), await (await practice.addDoctor()).connect()];
+  const refreshes = subject => theirs.next('stale', ({ keys }) => keys.flat().includes(subject));
+  await family.ok.patch(`/children/${family.child.id}`, { allergies: ['Penicillin'] });
+  await refreshes('children');
+  await family.ok.delete('/account');
+  await refreshes('records');
+  other.send({ type: 'ping' });
+  await other.next('pong');
+  assert.deepEqual(
+    other.frames.map(({ type }) => type),
+    ['ready', 'pong'],
+  );
 });

@@ -3,17 +3,15 @@ import { childChanges, newChild } from '../../rules/schemas/children.js';
 import { id, idParams } from '../../rules/schemas/common.js';
 import { requireChild } from '../access/access.js';
 import { pageOf, pageQuery } from '../http/paging.js';
-import { toUser } from '../realtime/audiences.js';
+import { childAnnouncement } from './announcement.js';
 import { openingView, selectChartOpenings } from './chart-openings.js';
 import { addChild, changeChild, childrenOf, childView, guardianIdFor } from './children.js';
 import { deleteChild } from './deletion.js';
 
-// Visits and threads show the child's name too.
-const refreshFamily = ({ sockets }, { guardianId }) =>
-  sockets.send([toUser(guardianId)], {
-    type: 'stale',
-    keys: [['children'], ['appointments'], ['conversations']],
-  });
+async function announce(context, child, options) {
+  const send = await childAnnouncement(context, context.db, child, options);
+  send();
+}
 
 const routes = [
   {
@@ -36,7 +34,7 @@ const routes = [
     status: 201,
     async handle(context, { actor, body }) {
       const child = await addChild(context.db, actor, body);
-      refreshFamily(context, child);
+      await announce(context, child);
       return childView(actor, child);
     },
   },
@@ -58,7 +56,7 @@ const routes = [
     body: childChanges,
     async handle(context, { actor, params, body }) {
       const child = await changeChild(context.db, actor, params.id, body);
-      refreshFamily(context, child);
+      await announce(context, child);
       return childView(actor, child);
     },
   },
@@ -70,7 +68,7 @@ const routes = [
     params: idParams,
     status: 204,
     async handle(context, { actor, params }) {
-      refreshFamily(context, await deleteChild(context.db, actor, params.id));
+      await announce(context, await deleteChild(context.db, actor, params.id), { deleted: true });
     },
   },
   {
