@@ -1,0 +1,72 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { personWithRole, refusal, renderScreen } from '../../../testing/render';
+import AppointmentDetail from '../appointments/AppointmentDetail';
+import GuardianHome from '../home/GuardianHome';
+import DoctorQueue from './DoctorQueue';
+
+const NOW = '2027-03-01T15:00:00Z';
+const day = { date: '2027-03-01', timezone: 'America/New_York' };
+const child = { id: 'mia', fullName: 'Mia Rivera', dateOfBirth: '2020-04-05' };
+const doctor = { id: 'doctor-id', fullName: 'Dr. Amara Okafor' };
+const place = { position: 4, waitMinutes: 45, range: { lowMinutes: 33, highMinutes: 52 } };
+const visit = {
+  id: 'visit',
+  childId: child.id,
+  doctorId: doctor.id,
+  date: day.date,
+  startsAt: NOW,
+  scheduled: true,
+  type: 'clinic',
+  status: 'checked_in',
+  queue: place,
+  child,
+  doctor,
+  guardian: { fullName: 'Pat Rivera' },
+  clinic: { name: 'Riverside', timezone: day.timezone, phone: '+12125550100' },
+};
+const entryOf = appointment => ({
+  appointmentId: appointment.id,
+  status: appointment.status,
+  enteredAt: NOW,
+  ...place,
+  appointment,
+});
+const entries = [visit, { ...visit, id: 'other', child: { ...child, fullName: 'Leo' } }].map(
+  entryOf,
+);
+const queue = { ...day, doctorId: doctor.id, doctor, entries, expected: [], noShows: [] };
+
+const button = name => screen.findByRole('button', { name });
+
+beforeEach(() => jest.setSystemTime(new Date(NOW)));
+
+test('Home shows the place in the queue, and has the screen reader say it', async () => {
+  const replies = { 'GET /children': { items: [child] }, 'GET /appointments': { items: [visit] } };
+  await renderScreen(GuardianHome, { replies });
+  expect(await screen.findByText('Usually 33–52 min')).toBeOnTheScreen();
+  expect(screen.getByText(/^Not live/)).toBeOnTheScreen();
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Mia Rivera, position 4, about 45 min',
+  );
+});
+
+test('Join stays off while the room is closed', async () => {
+  const replies = { 'GET /appointments/visit': { ...visit, type: 'video', status: 'waiting' } };
+  await renderScreen(AppointmentDetail, { params: { appointmentId: 'visit' }, replies });
+  expect(await button('Join call')).toBeDisabled();
+});
+
+test('the doctor is told why Call next was refused', async () => {
+  const replies = {
+    'GET /doctors/doctor-id/queue': queue,
+    'POST /doctors/doctor-id/queue/call-next': refusal(409, {
+      code: 'wrong_status',
+      message: 'Nobody is waiting.',
+    }),
+  };
+  await renderScreen(DoctorQueue, { user: personWithRole('doctor'), replies });
+  await screen.findByText('Mia Rivera');
+  fireEvent.press(await button('Call next'));
+  expect(await screen.findByText('Nobody is waiting.')).toBeOnTheScreen();
+});
