@@ -49,7 +49,7 @@ export async function openRelay(connectionString, log, deliver) {
   let unsent = [];
   let sending = null;
   let closed = false;
-  let peers = [];
+  const peers = new Set();
   let rollCallDue = false;
   const hasWork = () => client && (unsent.length > 0 || rollCallDue);
 
@@ -62,11 +62,16 @@ export async function openRelay(connectionString, log, deliver) {
     const read = partReader(events => events.forEach(([name, payload]) => deliver(name, payload)));
     fresh.on('error', () => {});
     fresh.on('notification', ({ processId, payload }) => {
-      if (processId !== fresh.processID) read(payload);
+      if (processId === fresh.processID) return;
+      peers.add(processId);
+      read(payload);
     });
     await fresh.connect();
     await ask(fresh, `set application_name = ${CHANNEL}; listen ${CHANNEL}`);
-    peers = await peersOf(fresh);
+    peers.clear();
+    for (const peer of await peersOf(fresh)) peers.add(peer);
+    // An empty batch makes this server known before the others' next roll call.
+    await ask(fresh, NOTIFY, [toParts([])]);
     fresh.once('end', reconnect);
     client = fresh;
   }
@@ -74,9 +79,11 @@ export async function openRelay(connectionString, log, deliver) {
   // A server that vanished may have committed changes that it never announced. Asking also finds
   // out a connection that died in silence.
   async function callRoll() {
-    const before = peers;
-    peers = await peersOf(client);
-    if (!closed && before.some(peer => !peers.includes(peer))) deliver('missed');
+    const known = [...peers];
+    const present = await peersOf(client);
+    const gone = known.filter(peer => !present.includes(peer));
+    for (const peer of gone) peers.delete(peer);
+    if (!closed && gone.length > 0) deliver('missed');
   }
 
   async function reconnect() {
