@@ -1,63 +1,73 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
+import { formatClock, formatDate } from '../../../../rules/clinic-time.js';
 import { useAppearance } from '../../context/AppearanceContext';
 import { inputBox } from './Field';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-// The picker works in the device's zone. Noon, and a day in January, avoid its clock changes.
+// Hermes gives a past instant the zone's present offset, and the picker gives it the true one.
+// So a date stands at the device's noon, and a time is picked in UTC.
 const modes = {
-  date: { read: date => parseISO(`${date}T12:00`), stored: 'yyyy-MM-dd', shown: 'PP' },
-  time: { read: time => parseISO(`2001-01-15T${time}`), stored: 'HH:mm', shown: 'p' },
+  date: {
+    toPicker: date => parseISO(`${date}T12:00`),
+    fromPicker: moment => format(moment, 'yyyy-MM-dd'),
+    present: () => format(Date.now(), 'yyyy-MM-dd'),
+    inWords: formatDate,
+  },
+  time: {
+    timeZoneName: 'UTC',
+    toPicker: time => new Date(`2001-01-15T${time}:00Z`),
+    fromPicker: moment => moment.toISOString().slice(11, 16),
+    present: () => format(Date.now(), 'HH:mm'),
+    inWords: formatClock,
+  },
 };
 
 // Android's picker is a dialog. That of iOS unfolds under the field until it is tapped again.
 export function DateTimeInput({ mode, label, error, value, onChange, min, max }) {
   const { scheme } = useAppearance();
-  const [open, setOpen] = useState(false);
-  const { read, stored, shown } = modes[mode];
-  const picked = read(value || format(Date.now(), stored));
-  const text = value ? format(picked, shown) : `Choose a ${mode}`;
-  const inline = Platform.OS === 'ios';
+  const [unfolded, setUnfolded] = useState(false);
+  const { timeZoneName, toPicker, fromPicker, present, inWords } = modes[mode];
+  const text = value ? inWords(value) : `Choose a ${mode}`;
+  const shown = value || (min > present() ? min : present());
+  const picker = {
+    mode,
+    timeZoneName,
+    value: toPicker(shown),
+    minimumDate: min ? toPicker(min) : undefined,
+    maximumDate: max ? toPicker(max) : undefined,
+    onValueChange: (_event, moment) => onChange(fromPicker(moment)),
+  };
 
-  function toggle() {
+  useEffect(() => {
+    if (Platform.OS === 'android') return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
+
+  function open() {
     Keyboard.dismiss();
+    // As a component, the dialog would jump back to `value` each time the screen is redrawn.
+    if (Platform.OS === 'android') return DateTimePickerAndroid.open(picker);
     // The wheel reports only changes, so what it shows at first could not be chosen otherwise.
-    if (inline && !value) onChange(format(picked, stored));
-    setOpen(!open);
-  }
-
-  function pick(_event, date) {
-    setOpen(inline);
-    onChange(format(date, stored));
+    if (!value) onChange(shown);
+    setUnfolded(!unfolded);
   }
 
   return (
     <>
       <Touchable
         aria-label={`${label}, ${text}`}
-        aria-expanded={open}
-        onPress={toggle}
+        aria-expanded={unfolded}
+        onPress={open}
         className={`${inputBox(error)} flex-row items-center justify-between`}>
         <Text className={value ? '' : 'text-quiet'}>{text}</Text>
         <Icon name={mode === 'date' ? 'calendar-today' : 'schedule'} />
       </Touchable>
-      {open ? (
-        <DateTimePicker
-          mode={mode}
-          display={inline ? 'spinner' : 'default'}
-          themeVariant={scheme}
-          value={picked}
-          minimumDate={min ? read(min) : undefined}
-          maximumDate={max ? read(max) : undefined}
-          onValueChange={pick}
-          onDismiss={() => setOpen(false)}
-        />
-      ) : null}
+      {unfolded ? <DateTimePicker {...picker} display="spinner" themeVariant={scheme} /> : null}
     </>
   );
 }
