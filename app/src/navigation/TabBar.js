@@ -8,9 +8,13 @@ export function TabBar({ tabs, rail, state, navigation, insets }) {
   return (
     <View
       role="navigation"
-      className={`border-line bg-card ${rail ? 'w-52 border-r' : 'border-t'}`}
-      style={{ paddingBottom: insets.bottom, paddingTop: rail ? insets.top : 0 }}>
-      <View role="tablist" className={rail ? 'gap-1 p-3' : 'flex-row px-1'}>
+      className={`border-line bg-card ${rail ? 'border-r' : 'border-t'}`}
+      style={{
+        paddingBottom: insets.bottom,
+        paddingLeft: insets.left,
+        ...(rail ? { paddingTop: insets.top } : { paddingRight: insets.right }),
+      }}>
+      <View role="tablist" className={rail ? 'w-52 gap-1 p-3' : 'flex-row px-1'}>
         {tabs.map((tab, index) => (
           <Tab
             key={tab.name}

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { twMerge } from 'tailwind-merge';
 import { useDeskWidth } from '../../hooks/useDeskWidth';
+import { FormScroll } from './FormScroll';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader } from './ScreenHeader';
 
@@ -27,13 +28,13 @@ export function Screen({ wide, scroll = true, scrollRef, footer, className, chil
       {/* The keyboard covers the home bar, so the room kept for that is given back. */}
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={{ flex: 1 }}>
         {scroll ? (
-          <ScrollView
+          <FormScroll
             ref={scrollRef}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerClassName="grow">
             <View className={twMerge('grow gap-4 px-5 py-4', column, className)}>{children}</View>
-          </ScrollView>
+          </FormScroll>
         ) : (
           <View className={twMerge('flex-1', column, className)}>{children}</View>
         )}

@@ -1,7 +1,9 @@
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDeskWidth } from '../../hooks/useDeskWidth';
+import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
 
@@ -12,7 +14,7 @@ export function Sheet({ visible = true, title, onClose, footer, children }) {
   if (!visible) return null;
 
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Overlay transparent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View
           className={`flex-1 items-center bg-black/50 ${centred ? 'justify-center' : 'justify-end'}`}
@@ -26,18 +28,18 @@ export function Sheet({ visible = true, title, onClose, footer, children }) {
               </Text>
               <IconButton icon="close" label="Close" color="quiet" onPress={onClose} />
             </View>
-            <ScrollView
+            <FormScroll
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
               contentContainerClassName="gap-4 px-5 py-1">
               {children}
-            </ScrollView>
+            </FormScroll>
             {footer ? <View className="gap-2 px-5 pt-4">{footer}</View> : null}
           </View>
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
         </View>
       </KeyboardAvoidingView>
       <ToastHost />
-    </Modal>
+    </Overlay>
   );
 }

@@ -1,12 +1,13 @@
-import { KeyboardAvoidingView, Modal, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Text, ToastHost } from '../common';
+import { Overlay } from '../common/Overlay';
 
 // Covers the whole app, for the camera and the viewer.
 export function FullScreen({ title, action, onClose, children }) {
   const { top, bottom, left, right } = useSafeAreaInsets();
   return (
-    <Modal statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Overlay aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View
           className="flex-1 bg-card"
@@ -27,6 +28,6 @@ export function FullScreen({ title, action, onClose, children }) {
         </View>
       </KeyboardAvoidingView>
       <ToastHost />
-    </Modal>
+    </Overlay>
   );
 }
