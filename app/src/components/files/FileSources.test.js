@@ -46,7 +46,8 @@ async function show(props) {
 
 async function press(name) {
   const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  fireEvent.press(button);
+  await act(() => jest.advanceTimersByTimeAsync(1000));
 }
 
 beforeEach(() => {
