@@ -8,6 +8,10 @@ import { newestPageOf } from './messages/history';
 const KEEP_MS = 14 * 24 * 60 * 60 * 1000;
 const SAVED_PAGES = 2;
 
+// Android cannot read back a value of over 2 MB, and has 6 MB in all, the outbox included.
+// A character takes up to three bytes.
+const SAVED_CHARACTERS = 600_000;
+
 const mayPass = error => !(error.status < 500);
 
 export const createQueryClient = () =>
@@ -29,12 +33,28 @@ function firstPages(data) {
   };
 }
 
+function newestThatFit(saved) {
+  const whole = JSON.stringify(saved);
+  if (whole.length <= SAVED_CHARACTERS) return whole;
+  let room = SAVED_CHARACTERS;
+  const queries = [...saved.clientState.queries]
+    .sort((one, other) => other.state.dataUpdatedAt - one.state.dataUpdatedAt)
+    .filter(query => {
+      const { length } = JSON.stringify(query);
+      const fits = length <= room;
+      if (fits) room -= length;
+      return fits;
+    });
+  return JSON.stringify({ ...saved, clientState: { ...saved.clientState, queries } });
+}
+
 // A query stays off the disk with `meta: { persist: false }`.
 export const persistenceIn = storage => ({
   persister: createAsyncStoragePersister({
     storage,
     key: 'cache',
     throttleTime: 300,
+    serialize: newestThatFit,
     retry: removeOldestQuery,
   }),
   maxAge: KEEP_MS,

@@ -1,0 +1,19 @@
+import { QueryClient } from '@tanstack/react-query';
+import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
+import { persistenceIn } from './queryCache';
+
+test('the saved cache keeps the newest reads, within what Android can read back', async () => {
+  jest.useFakeTimers();
+  const queryClient = new QueryClient();
+  for (let chart = 1; chart <= 100; chart++) {
+    queryClient.setQueryData(['records', chart], '耳'.repeat(20_000));
+    jest.advanceTimersByTime(1000);
+  }
+  const setItem = jest.fn();
+  await persistQueryClientSave({ queryClient, ...persistenceIn({ setItem }) });
+
+  const [, saved] = setItem.mock.lastCall;
+  expect(new TextEncoder().encode(saved).length).toBeLessThan(2_000_000);
+  const charts = JSON.parse(saved).clientState.queries.map(({ queryKey }) => queryKey[1]);
+  expect([charts[0], charts.at(-1)]).toEqual([100, 72]);
+});
