@@ -6,6 +6,19 @@ import globals from 'globals';
 
 const tests = ['**/*.test.js'];
 
+// What a browser has and Hermes, the phones' engine, has not.
+const notInHermes = [
+  'MemberExpression[property.name=/^(toSorted|groupBy)$/]',
+  'MemberExpression[object.name="Array"][property.name="fromAsync"]',
+  'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
+  'CallExpression[callee.object.callee.property.name=/^(keys|values|entries)$/][callee.object.arguments.length=0]',
+].map(selector => ({ selector, message: 'Hermes, which runs the app on phones, lacks this.' }));
+
+const secondClock = {
+  selector: 'NewExpression[callee.name="Date"][arguments.length=0]',
+  message: 'The one clock is Date.now().',
+};
+
 const oneWayImports = [
   { target: './rules', from: ['./server', './app'] },
   { target: './server', from: './app' },
@@ -60,22 +73,17 @@ export default [
     files: ['e2e/**', 'bench/**'],
     languageOptions: { globals: globals.browser },
   },
+  { files: ['server/**', 'rules/**'], rules: { 'no-restricted-syntax': ['error', secondClock] } },
   {
-    files: ['server/**', 'rules/**'],
-    rules: {
-      'no-restricted-syntax': [
-        'error',
-        {
-          selector: 'NewExpression[callee.name="Date"][arguments.length=0]',
-          message: 'The one clock is Date.now().',
-        },
-      ],
-    },
+    files: ['app/src/**'],
+    ignores: [...tests, '**/*.web.js'],
+    rules: { 'no-restricted-syntax': ['error', ...notInHermes] },
   },
   {
     files: ['rules/**'],
     ignores: tests,
     rules: {
+      'no-restricted-syntax': ['error', secondClock, ...notInHermes],
       'no-restricted-properties': [
         'error',
         { object: 'Date', property: 'now', message: 'A rule takes the time as an argument.' },

@@ -26,7 +26,7 @@ function remainders(sorted, elapsed) {
 }
 
 function middleEightTenths(totals, widening) {
-  const sorted = totals.toSorted();
+  const sorted = totals.slice().sort();
   const [low, middle, high] = [0.1, 0.5, 0.9].map(share => sorted[share * REPLAYS]);
   return {
     lowMinutes: Math.max(0, Math.round(middle - (middle - low) * widening)),
