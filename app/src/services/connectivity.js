@@ -9,7 +9,11 @@ export function watchConnectivity() {
     NetInfo.addEventListener(network => setOnline(network.isConnected !== false)),
   );
   focusManager.setEventListener(setFocused => {
-    const watching = AppState.addEventListener('change', state => setFocused(state === 'active'));
+    const watching = AppState.addEventListener('change', state => {
+      // iOS tells a sleeping app of no change, so it could wake up offline and stay so.
+      if (state === 'active') NetInfo.refresh();
+      setFocused(state === 'active');
+    });
     return () => watching.remove();
   });
 }

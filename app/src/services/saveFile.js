@@ -6,10 +6,13 @@ import { unreachable } from './ApiError';
 import { downloadsFolder } from './localFiles';
 import { serverUrl } from './serverUrl';
 
+// expo-file-system leaves these as they are in a file's address, where Android refuses them.
+const UNFIT_FOR_A_URI = /[[\]^|]/g;
+
 export async function saveFile({ path, fileName, mimeType }) {
   const file = await File.downloadFileAsync(
     serverUrl + path,
-    new File(downloadsFolder(), fileName),
+    new File(downloadsFolder(), fileName.replace(UNFIT_FOR_A_URI, '_')),
     {
       headers: authHeaders(),
       idempotent: true,

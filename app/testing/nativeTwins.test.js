@@ -1,0 +1,154 @@
+// A file with a `.web.js` twin never runs in the browser tests, so each has a check here.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
+import { reloadAppAsync } from 'expo';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { Alert, Appearance, AppState, Linking } from 'react-native';
+import { Text } from '../src/components/common';
+import { renderScreen } from './render';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+const source = path.join(__dirname, '../src');
+const twins = readdirSync(source, { recursive: true })
+  .filter(file => file.endsWith('.web.js'))
+  .map(file => file.replace('.web.js', '').replaceAll(path.sep, '/'));
+
+// These have a test file of their own, which runs them against their native modules' stand-ins.
+const testedIn = {
+  'components/calls/StreamView': 'screens/calls/Call',
+  'components/common/DateTimeInput': 'components/common/DateTimeFields',
+  'components/common/FormScroll': 'components/common/FormScroll',
+  'components/files/PdfDocument': 'components/files/FileViewer',
+  'components/unlock/UnlockGate': 'components/unlock/UnlockGate',
+  'services/calls/webRtc': 'screens/calls/Call',
+  'services/download': 'services/files',
+  'services/localFiles': 'services/files',
+  'services/toJpeg': 'components/files/FileSources',
+};
+
+const checks = {
+  'components/calls/permissionHelp'({ howToAllow, openSettings }) {
+    expect(howToAllow('camera')).toMatch(/phone's Settings, allow the camera/);
+    openSettings();
+    expect(Linking.openSettings).toHaveBeenCalled();
+  },
+
+  async 'components/common/confirm'({ confirm }) {
+    const alert = jest.spyOn(Alert, 'alert');
+    const answerAfter = tap => {
+      const answer = confirm({ title: 'Delete?', confirmLabel: 'Delete' });
+      const [, , [cancel, accept], { onDismiss }] = alert.mock.lastCall;
+      ({ cancel: cancel.onPress, accept: accept.onPress, back: onDismiss })[tap]();
+      return answer;
+    };
+    const answers = await Promise.all(['accept', 'cancel', 'back'].map(answerAfter));
+    expect(answers).toEqual([true, false, false]);
+  },
+
+  async 'components/messages/BottomUpList'({ BottomUpList }) {
+    const onAtEnd = jest.fn();
+    const list = { rows: [{ key: 'newest' }], nearEnd: 80, onAtEnd };
+    await renderScreen(() => <BottomUpList {...list} renderRow={row => <Text>{row.key}</Text>} />);
+    const size = { height: 600, width: 300 };
+    for (const y of [200, 20]) {
+      const nativeEvent = { contentOffset: { y }, contentSize: size, layoutMeasurement: size };
+      fireEvent.scroll(screen.getByText('newest'), { nativeEvent });
+    }
+    expect(onAtEnd.mock.calls).toEqual([[false], [true]]);
+  },
+
+  'components/messages/composerInput': ({ composerInput }) =>
+    expect(composerInput('Hello', () => {})).toEqual({}),
+
+  'hooks/files/useContentUri': ({ useContentUri }) =>
+    expect(renderHook(() => useContentUri('file:///a')).result.current).toBe('file:///a'),
+
+  'hooks/messages/useClosingWarning': ({ useClosingWarning }) =>
+    expect(() => renderHook(() => useClosingWarning(true))).not.toThrow(),
+
+  'services/connectivity'({ watchConnectivity }) {
+    watchConnectivity();
+    expect(NetInfo.configure.mock.lastCall[0].reachabilityShouldRun()).toBe(false);
+    const [onNetwork] = NetInfo.addEventListener.mock.lastCall;
+    const [, onAppState] = AppState.addEventListener.mock.lastCall;
+    const state = () => [onlineManager.isOnline(), focusManager.isFocused()];
+
+    onNetwork({ isConnected: false });
+    onAppState('background');
+    expect(state()).toEqual([false, false]);
+
+    // The signal came back while the app slept, and nothing said so.
+    NetInfo.refresh.mockImplementationOnce(() => onNetwork({ isConnected: true }));
+    onAppState('active');
+    expect(state()).toEqual([true, true]);
+  },
+
+  async 'services/deviceStorage'({ writeSession, readSession, eraseSession }) {
+    const session = { token: 'secret', user: { id: 'pat' } };
+    await writeSession(session);
+    expect(await readSession()).toEqual(session);
+    for (const name of ['photo.jpg', 'ExponentAsset-1.ttf']) new File(Paths.cache, name).write('1');
+    await eraseSession();
+    expect(await readSession()).toBeNull();
+    expect(Paths.cache.list().map(({ name }) => name)).toEqual(['ExponentAsset-1.ttf']);
+
+    // iOS keeps the keychain when the app is removed.
+    await writeSession(session);
+    await AsyncStorage.clear();
+    expect(await readSession()).toBeNull();
+  },
+
+  'services/offlineCopy': ({ keepAppForOffline }) => expect(keepAppForOffline).not.toThrow(),
+
+  async 'services/saveFile'({ saveFile }) {
+    await saveFile({ path: '/files/key', fileName: 'Scan [2^3].pdf', mimeType: 'application/pdf' });
+    expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/\/Scan%20_2_3_\.pdf$/), {
+      mimeType: 'application/pdf',
+    });
+  },
+
+  'services/serverUrl'() {
+    process.env.EXPO_PUBLIC_SERVER_URL = 'https://clinic.example/';
+    jest.isolateModules(() => {
+      expect(require('../src/services/serverUrl').serverUrl).toBe('https://clinic.example');
+    });
+    delete process.env.EXPO_PUBLIC_SERVER_URL;
+  },
+
+  async 'theme/ColorRoot'({ ColorRoot }) {
+    const setScheme = jest.spyOn(Appearance, 'setColorScheme');
+    render(<ColorRoot choice="dark" scheme="dark" />);
+    await act(async () => screen.rerender(<ColorRoot choice="system" scheme="light" />));
+    expect(setScheme.mock.calls).toEqual([['dark'], ['unspecified']]);
+  },
+
+  'utils/newId': ({ newId }) => expect(newId()).toMatch(/^[\da-f-]{14}4[\da-f-]{21}$/),
+
+  'utils/restartApp': ({ restartApp }) => expect(restartApp).toBe(reloadAppAsync),
+};
+
+function namesExportedBy(file) {
+  const code = readFileSync(path.join(source, file), 'utf8');
+  const exports = /^export (?:(?:async )?function|const|\{(?: \w+ as)?) (\w+)/gm;
+  return [...code.matchAll(exports)].map(([, name]) => name);
+}
+
+test('each twin has a check', () => {
+  expect(Object.keys({ ...checks, ...testedIn }).sort()).toEqual([...twins].sort());
+  const files = readdirSync(source, { recursive: true });
+  for (const file of Object.values(testedIn)) expect(files).toContain(path.join(`${file}.test.js`));
+});
+
+test.each(twins)("%s loads with no native code, and has what the web's has", twin => {
+  const onTheWeb = namesExportedBy(`${twin}.web.js`);
+  expect(onTheWeb).not.toEqual([]);
+  expect(Object.keys(require(`../src/${twin}`))).toEqual(expect.arrayContaining(onTheWeb));
+});
+
+test.each(Object.keys(checks))('%s does its job', twin => checks[twin](require(`../src/${twin}`)));
