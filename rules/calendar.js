@@ -4,13 +4,17 @@ export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
-const utcDate = instant => new Date(instant).toISOString().slice(0, 10);
+export const utcDate = instant => new Date(instant).toISOString().slice(0, 10);
+
+// How far a zone's clocks are ahead of UTC at an instant, in milliseconds.
+export const offsetAt = (timezone, instant) => tzOffset(timezone, new Date(instant)) * MINUTE;
 
 // The calendar date, as YYYY-MM-DD, that a zone's clocks show at an instant.
-export function dateIn(timezone, instant) {
-  const moment = new Date(instant);
-  return utcDate(moment.getTime() + tzOffset(timezone, moment) * MINUTE);
-}
+export const dateIn = (timezone, instant) =>
+  utcDate(+new Date(instant) + offsetAt(timezone, instant));
+
+// No clinic's today is before yesterday in UTC.
+export const earliestToday = now => utcDate(now - DAY);
 
 export const addDays = (date, days) => utcDate(Date.parse(date) + days * DAY);
 
@@ -18,3 +22,6 @@ export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / D
 
 // 0 is Sunday.
 export const weekdayOf = date => new Date(date).getUTCDay();
+
+// Minutes since midnight, from "09:30".
+export const minutesOf = time => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));

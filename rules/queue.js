@@ -1,6 +1,5 @@
 // The order of a doctor's queue for one day, and what it tells each family about their wait.
-import { tzOffset } from '@date-fns/tz';
-import { DAY, MINUTE } from './calendar.js';
+import { DAY, MINUTE, minutesOf, offsetAt } from './calendar.js';
 import { QUEUED_STATUSES } from './visit-status.js';
 import { waitRanges } from './wait-range.js';
 
@@ -24,13 +23,11 @@ export function movedTo(queue, entry, toPosition) {
   return [...others.slice(0, index), entry, ...others.slice(index)];
 }
 
-const minuteOfDay = time => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
-
 // `blocks` are the doctor's hours on the visit's weekday.
 export function slotMinutesAt(startsAt, blocks, timezone) {
-  const minute = ((startsAt.getTime() + tzOffset(timezone, startsAt) * MINUTE) % DAY) / MINUTE;
+  const minute = ((startsAt.getTime() + offsetAt(timezone, startsAt)) % DAY) / MINUTE;
   const distance = ({ start, end }) =>
-    Math.max(0, minuteOfDay(start) - minute, Math.floor(minute) + 1 - minuteOfDay(end));
+    Math.max(0, minutesOf(start) - minute, Math.floor(minute) + 1 - minutesOf(end));
   const [nearest] = [...blocks].sort((one, other) => distance(one) - distance(other));
   return nearest?.slotMinutes ?? USUAL_SLOT_MINUTES;
 }

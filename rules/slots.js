@@ -1,13 +1,20 @@
 // A doctor's calendar is `{ timezone, blocks, blockedDates, busy }`: the weekly hours, the days off,
 // and the periods that visits have taken. A period is `[start, end]` in milliseconds.
-import { tzOffset } from '@date-fns/tz';
 import { bookingWindow } from './booking.js';
-import { addDays, DAY, dateIn, HOUR, MINUTE, weekdayOf } from './calendar.js';
+import {
+  addDays,
+  dateIn,
+  DAY,
+  HOUR,
+  MINUTE,
+  minutesOf,
+  offsetAt,
+  utcDate,
+  weekdayOf,
+} from './calendar.js';
 
 // No zone's clocks are further than this from UTC.
 const WIDEST_OFFSET = 14 * HOUR;
-
-export const minutesOf = time => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 
 export const periodOf = ({ startsAt, endsAt }) => [+new Date(startsAt), +new Date(endsAt)];
 
@@ -15,8 +22,6 @@ export const overlaps = (one, other) => one[0] < other[1] && other[0] < one[1];
 
 export const slotsInBlock = ({ start, end, slotMinutes }) =>
   Math.floor((minutesOf(end) - minutesOf(start)) / slotMinutes);
-
-const offsetAt = (timezone, instant) => tzOffset(timezone, new Date(instant)) * MINUTE;
 
 // Gives the function that turns a stretch of one day's wall clock into a period. Asking for an
 // offset is slow, so an ordinary day asks twice in all. When the clocks change, a time that comes
@@ -72,9 +77,7 @@ export function* freeDays(calendar, from, to, now) {
 // The part of a range of dates that can touch the booking window, in whatever zone.
 export function datesInWindow(now, { from, to } = {}) {
   const { earliest, latest } = bookingWindow(now);
-  const [first, last] = [earliest - WIDEST_OFFSET, latest + WIDEST_OFFSET].map(instant =>
-    new Date(instant).toISOString().slice(0, 10),
-  );
+  const [first, last] = [earliest - WIDEST_OFFSET, latest + WIDEST_OFFSET].map(utcDate);
   return { from: from > first ? from : first, to: to < last ? to : last };
 }
 

@@ -1,12 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { addDays, DAY, HOUR, MINUTE } from './calendar.js';
+import { addDays, DAY, HOUR, MINUTE, minutesOf } from './calendar.js';
 import {
   datesInWindow,
   freeDays,
   isWithinHours,
-  minutesOf,
   offeredSlots,
   overlaps,
   slotsInBlock,

@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { daysBetween } from '../calendar.js';
-import { minutesOf, overlaps, slotsInBlock } from '../slots.js';
+import { daysBetween, minutesOf } from '../calendar.js';
+import { overlaps, slotsInBlock } from '../slots.js';
 import { date, optional, text, time } from './common.js';
 
 const MAX_BLOCKS = 70;

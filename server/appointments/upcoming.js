@@ -1,4 +1,4 @@
-import { addDays, dateIn } from '../../rules/calendar.js';
+import { dateIn, earliestToday } from '../../rules/calendar.js';
 import { OPEN_STATUSES } from '../../rules/visit-status.js';
 import { hasStatus } from './statuses.js';
 
@@ -10,7 +10,7 @@ export async function hasUpcomingVisit(db, column, id) {
     .innerJoin('clinics', 'clinics.id', 'a.clinicId')
     .select(({ fn }) => ['timezone', fn.max('a.date').as('date')])
     .where(column, '=', id)
-    .where('a.date', '>=', addDays(dateIn('UTC', now), -1))
+    .where('a.date', '>=', earliestToday(now))
     .where(hasStatus(OPEN_STATUSES))
     .groupBy('timezone')
     .execute();

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { bookingWindow, DAYS_AHEAD, LEAD_HOURS, MAX_UPCOMING_VISITS } from '../../rules/booking.js';
-import { addDays, dateIn } from '../../rules/calendar.js';
+import { dateIn, earliestToday } from '../../rules/calendar.js';
 import { isTaken, offeredSlots, overlaps, periodOf } from '../../rules/slots.js';
 import { OPEN_STATUSES } from '../../rules/visit-status.js';
 import { hasStatus } from '../appointments/statuses.js';
@@ -20,7 +20,7 @@ async function readUpcoming(trx, childIds, now) {
       (select timezone from clinics where id = a.clinic_id)
     from appointments a
     where a.child_id = any(${childIds}) and ${onlySifts(hasStatus(OPEN_STATUSES))}
-      and a.date >= ${addDays(dateIn('UTC', now), -1)}`.execute(trx);
+      and a.date >= ${earliestToday(now)}`.execute(trx);
   return rows.filter(visit => visit.date >= dateIn(visit.timezone, now));
 }
 

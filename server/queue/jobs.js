@@ -1,6 +1,6 @@
 // What happens to a queue because time passes.
 import { sql } from 'kysely';
-import { addDays, dateIn, DAY } from '../../rules/calendar.js';
+import { dateIn, DAY, earliestToday } from '../../rules/calendar.js';
 import { QUEUED_STATUSES } from '../../rules/visit-status.js';
 import { hasStatus } from '../appointments/statuses.js';
 import { enterStatus, withDoctorLocked } from '../appointments/steps.js';
@@ -35,14 +35,13 @@ export async function queueDueCalls(context) {
   }
 }
 
-// No clinic's today is before yesterday in UTC.
 const selectQueued = db =>
   db
     .selectFrom('appointments as a')
     .innerJoin('clinics', 'clinics.id', 'a.clinicId')
     .select(['a.doctorId', 'a.clinicId', 'timezone'])
     .where(hasStatus(QUEUED_STATUSES))
-    .where('a.date', '>=', addDays(dateIn('UTC', Date.now()), -1));
+    .where('a.date', '>=', earliestToday(Date.now()));
 
 const doctorOf = ({ doctorId, clinicId, timezone }) => ({ id: doctorId, clinicId, timezone });
 
