@@ -1,7 +1,7 @@
 import { parseDigits } from 'libphonenumber-js/min';
 import * as z from 'zod';
 import { CODE_DIGITS, MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '../limits.js';
-import { date, email, fullName, optional, phone } from './common.js';
+import { date, email, fullName, optional, phone, yesOrNo } from './common.js';
 
 const password = z
   .string('Enter a password.')
@@ -24,7 +24,7 @@ const code = z
   .overwrite(digitsIn)
   .regex(new RegExp(`^\\d{${CODE_DIGITS}}$`), enterCode);
 
-const toggle = z.boolean('Answer yes or no.').optional();
+const toggle = yesOrNo.optional();
 
 export const signUp = z.object({ fullName, email, password: newPassword, phone: optional(phone) });
 

@@ -1,6 +1,16 @@
 import * as z from 'zod';
 import { newPassword } from './accounts.js';
-import { email, fullName, id, optional, phone, requiredText, text, visitType } from './common.js';
+import {
+  email,
+  fullName,
+  id,
+  optional,
+  phone,
+  requiredText,
+  text,
+  visitType,
+  yesOrNo,
+} from './common.js';
 
 function isTimeZone(timeZone) {
   try {
@@ -34,7 +44,7 @@ export const newUser = z.object({
 export const userChanges = newUser
   .omit({ email: true })
   .extend({
-    active: z.boolean('Answer yes or no.'),
+    active: yesOrNo,
     // Left empty, the password stays as it is.
     password: z.preprocess(typed => typed || undefined, newPassword.optional()),
   })

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { withTypedAllergies } from '../allergies.js';
 import { MAX_ALLERGIES } from '../limits.js';
-import { date, fullName, id, optional, requiredText, text } from './common.js';
+import { date, fullName, id, optional, requiredText, text, yesOrNo } from './common.js';
 
 const childFields = z.object({
   fullName,
@@ -12,7 +12,7 @@ const childFields = z.object({
     .array(requiredText('an allergy', 80), 'List the allergies.')
     .max(MAX_ALLERGIES, `List at most ${MAX_ALLERGIES} allergies.`)
     .optional(),
-  noKnownAllergies: z.boolean('Answer yes or no.').optional(),
+  noKnownAllergies: yesOrNo.optional(),
   primaryDoctorId: optional(id),
   photoKey: optional(id),
 });

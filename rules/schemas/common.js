@@ -30,6 +30,8 @@ export const optional = schema =>
     )
     .optional();
 
+export const yesOrNo = z.boolean('Answer yes or no.');
+
 export const id = z.guid('This is not a valid id.').toLowerCase();
 
 export const idParams = z.object({ id });

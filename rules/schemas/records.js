@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { id, optional, requiredText, text } from './common.js';
 
 export const MAX_TITLE_LENGTH = 80;
-export const MAX_NOTE_LENGTH = 10_000;
+const MAX_NOTE_LENGTH = 10_000;
 
 export const RECORD_KINDS = ['visit_note', 'lab_result', 'vaccination', 'prescription', 'document'];
 

@@ -16,9 +16,9 @@ import { addUser, changeUser, listUsers } from './users.js';
 
 const roles = ['admin'];
 
-// An admin manages sign-ins, and has no use for anyone's phone numbers or preferences.
-function accountView(user) {
-  const { phone, secondPhone, notifications, emailCorrection, ...account } = userView(user);
+// An admin manages sign-ins, and has no use for anyone's phone numbers.
+function adminsView(user) {
+  const { phone, secondPhone, ...account } = userView(user);
   return account;
 }
 
@@ -58,7 +58,7 @@ const routes = [
     roles,
     query: z.object({ email: email.optional() }),
     handle: async ({ db }, { query }) => ({
-      items: (await listUsers(db, query.email)).map(accountView),
+      items: (await listUsers(db, query.email)).map(adminsView),
     }),
   },
   {
@@ -68,7 +68,7 @@ const routes = [
     roles,
     body: newUser,
     status: 201,
-    handle: async (context, { actor, body }) => accountView(await addUser(context, actor, body)),
+    handle: async (context, { actor, body }) => adminsView(await addUser(context, actor, body)),
   },
   {
     method: 'PATCH',
@@ -78,7 +78,7 @@ const routes = [
     params: idParams,
     body: userChanges,
     handle: async (context, { actor, params, body }) =>
-      accountView(await changeUser(context, actor, params.id, body)),
+      adminsView(await changeUser(context, actor, params.id, body)),
   },
 ];
 

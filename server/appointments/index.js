@@ -1,4 +1,6 @@
 import * as z from 'zod';
+import { MAX_REASON_LENGTH } from '../../rules/booking.js';
+import { CARE_ROLES } from '../../rules/roles.js';
 import { id, idParams, optional, text, visitType } from '../../rules/schemas/common.js';
 import { rolesFor } from '../../rules/visit-status.js';
 import { viewWithQueue } from '../queue/read.js';
@@ -36,7 +38,7 @@ const routes = [
       childId: id,
       doctorId: id,
       type: visitType,
-      reason: optional(text('a reason', 300)),
+      reason: optional(text('a reason', MAX_REASON_LENGTH)),
     }),
     status: 201,
     async handle(context, { actor, body, response }) {
@@ -49,7 +51,7 @@ const routes = [
     method: 'GET',
     path: '/appointments/:id',
     summary: 'Read a visit, with its place in the queue',
-    roles: ['guardian', 'doctor', 'staff'],
+    roles: CARE_ROLES,
     params: idParams,
     handle: async (context, { actor, params }) =>
       viewWithQueue(context, await requireAppointment(context.db, actor, params.id)),

@@ -1,10 +1,8 @@
 // Takes a visit from one status to the next.
 import { randomUUID } from 'node:crypto';
-import { sql } from 'kysely';
 import { MINUTE } from '../../rules/calendar.js';
 import { OPEN_STATUSES, outcomeOf, QUEUED_STATUSES } from '../../rules/visit-status.js';
-import { lockDoctor } from '../clinics/doctors.js';
-import { compiledOnce } from '../database/compiled.js';
+import { lockDoctor, lockDoctorsOfVisits } from '../clinics/doctors.js';
 import { Refusal } from '../http/refusal.js';
 import { recordChange } from './changes.js';
 import { hasStatus } from './statuses.js';
@@ -29,16 +27,6 @@ async function commitAndAnnounce({ db }, work) {
 
 export const withDoctorLocked = (context, doctorId, work) =>
   commitAndAnnounce(context, async trx => work(trx, await lockDoctor(trx, doctorId)));
-
-// The same lock, on someone who may be a doctor no longer: their old visits still need closing.
-const lockDoctorsOfVisits = compiledOnce((trx, ids) =>
-  trx
-    .selectFrom('users')
-    .select('id')
-    .where(sql`id = any(${ids})`)
-    .orderBy('id')
-    .forNoKeyUpdate(),
-);
 
 const queueOf = (db, { doctorId, date }) =>
   db

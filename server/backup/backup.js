@@ -2,11 +2,12 @@ import { existsSync, statSync } from 'node:fs';
 import { open, rename } from 'node:fs/promises';
 import path from 'node:path';
 import { copyFolder } from '../database/embedded/copy-folder.js';
+import { ignoreMissing } from '../database/ignore-missing.js';
 import { embeddedFolder, withConnection } from '../database/open.js';
 import { syncToDisk } from '../database/sync-to-disk.js';
 import { writeArchive } from './archive.js';
 import { dumpTables } from './dump-tables.js';
-import { ignoreMissing, keptFiles, keptNames } from './kept-files.js';
+import { keptFiles, keptNames } from './kept-files.js';
 import { createProgress } from './progress.js';
 import { withScratchFolder } from './scratch-folder.js';
 

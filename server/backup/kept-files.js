@@ -1,15 +1,11 @@
 import { opendir, readdir, stat } from 'node:fs/promises';
 import path from 'node:path';
+import { ignoreMissing } from '../database/ignore-missing.js';
 
 // The database is saved as rows, and the others hold nothing that lasts.
 const NOT_KEPT = /^(database(\..*)?|incoming|lost\+found)$/;
 
 export const isKept = relativePath => !NOT_KEPT.test(relativePath.split('/')[0]);
-
-// For a file that the server cleared away a moment ago.
-export function ignoreMissing(error) {
-  if (error.code !== 'ENOENT') throw error;
-}
 
 export async function keptNames(dataFolder) {
   return ((await readdir(dataFolder).catch(ignoreMissing)) ?? []).filter(isKept);

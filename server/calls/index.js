@@ -1,6 +1,7 @@
 import { idParams } from '../../rules/schemas/common.js';
+import { isRoomOpen } from '../../rules/visit-status.js';
 import { audit } from '../access/audit.js';
-import { appointmentView, requireAppointment } from '../appointments/view.js';
+import { requireAppointment } from '../appointments/view.js';
 import { Refusal } from '../http/refusal.js';
 import { toUser } from '../realtime/audiences.js';
 import { issueCallToken, readCallToken } from './call-token.js';
@@ -14,7 +15,7 @@ const roomClosed = () =>
 
 async function requireOpenRoom(db, actor, appointmentId) {
   const visit = await requireAppointment(db, actor, appointmentId);
-  if (!appointmentView(visit).roomOpen) throw roomClosed();
+  if (!isRoomOpen(visit)) throw roomClosed();
   return visit;
 }
 

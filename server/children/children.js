@@ -4,7 +4,7 @@ import { MAX_CHILDREN } from '../../rules/limits.js';
 import { requireChild } from '../access/access.js';
 import { audit } from '../access/audit.js';
 import { lockUser } from '../accounts/users.js';
-import { selectDoctors } from '../clinics/doctors.js';
+import { findDoctor } from '../clinics/doctors.js';
 import { nameColumns } from '../database/search.js';
 import { attachFile, releaseFile } from '../files/attachments.js';
 import { forbidden, invalid, notFound, Refusal } from '../http/refusal.js';
@@ -26,7 +26,7 @@ async function checkBirthDate(db, dateOfBirth) {
 }
 
 async function checkPrimaryDoctor(db, doctorId) {
-  const doctor = await selectDoctors(db).where('users.id', '=', doctorId).executeTakeFirst();
+  const doctor = await findDoctor(db, doctorId);
   if (!doctor?.active) throw invalid({ primaryDoctorId: "Choose one of the practice's doctors." });
 }
 
@@ -54,15 +54,17 @@ export function guardianIdFor(actor, guardianId) {
   return actor.id;
 }
 
-export const childrenOf = (db, guardianId) =>
+// Eldest first.
+export const selectChildren = db =>
   db
     .selectFrom('children')
     .selectAll()
-    .where('guardianId', '=', guardianId)
     .where('deletedAt', 'is', null)
     .orderBy('dateOfBirth')
-    .orderBy('fullName')
-    .execute();
+    .orderBy('fullName');
+
+export const childrenOf = (db, guardianId) =>
+  selectChildren(db).where('guardianId', '=', guardianId).execute();
 
 async function saveChanges(trx, actor, before, fields) {
   const childId = before.id;

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { CARE_ROLES } from '../../rules/roles.js';
 import { childChanges, newChild } from '../../rules/schemas/children.js';
 import { id, idParams } from '../../rules/schemas/common.js';
 import { requireChild } from '../access/access.js';
@@ -42,7 +43,7 @@ const routes = [
     method: 'GET',
     path: '/children/:id',
     summary: "Read a child's profile",
-    roles: ['guardian', 'doctor', 'staff'],
+    roles: CARE_ROLES,
     params: idParams,
     handle: async ({ db }, { actor, params }) =>
       childView(actor, await requireChild(db, actor, params.id, 'contact')),

@@ -17,8 +17,10 @@ export function checkDoctor(doctor) {
   return doctor;
 }
 
-export const requireDoctor = async (db, doctorId) =>
-  checkDoctor(await selectDoctors(db).where('users.id', '=', doctorId).executeTakeFirst());
+export const findDoctor = (db, doctorId) =>
+  selectDoctors(db).where('users.id', '=', doctorId).executeTakeFirst();
+
+export const requireDoctor = async (db, doctorId) => checkDoctor(await findDoctor(db, doctorId));
 
 const lockRows = compiledOnce((trx, ids) =>
   selectDoctors(trx)
@@ -35,3 +37,13 @@ export const lockDoctors = async (trx, ids) => byId(await lockRows(trx, ids));
 
 export const lockDoctor = async (trx, doctorId) =>
   checkDoctor((await lockDoctors(trx, [doctorId])).get(doctorId));
+
+// The same lock, on someone who may be a doctor no longer: their old visits still need closing.
+export const lockDoctorsOfVisits = compiledOnce((trx, ids) =>
+  trx
+    .selectFrom('users')
+    .select('id')
+    .where(sql`id = any(${ids})`)
+    .orderBy('id')
+    .forNoKeyUpdate(),
+);

@@ -2,6 +2,7 @@ import path from 'node:path';
 import * as z from 'zod';
 import { MINUTE } from '../../rules/calendar.js';
 import { isImage, JPEG } from '../../rules/files.js';
+import { CARE_ROLES } from '../../rules/roles.js';
 import { id } from '../../rules/schemas/common.js';
 import { auditChartRead } from '../access/audit.js';
 import { notFound } from '../http/refusal.js';
@@ -11,7 +12,7 @@ import { receiveFile } from './multipart.js';
 import { storeFile } from './store.js';
 import { sweepFiles } from './sweep.js';
 
-const roles = ['guardian', 'doctor', 'staff'];
+const roles = CARE_ROLES;
 
 function send(response, filePath, mime) {
   const options = {

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { audit } from '../access/audit.js';
 import { readPhone } from '../accounts/phone.js';
 import { insertUser, lockUser, updateUser } from '../accounts/users.js';
-import { childView } from '../children/children.js';
+import { childView, selectChildren } from '../children/children.js';
 import { notFound, Refusal } from '../http/refusal.js';
 import { selectGuardians } from './search.js';
 
@@ -29,13 +29,8 @@ export async function readFamilies(db, actor, ids) {
       .selectAll()
       .where('id', '=', sql`any(${ids})`)
       .execute(),
-    db
-      .selectFrom('children')
-      .selectAll()
+    selectChildren(db)
       .where('guardianId', '=', sql`any(${ids})`)
-      .where('deletedAt', 'is', null)
-      .orderBy('dateOfBirth')
-      .orderBy('fullName')
       .execute(),
   ]);
   const childrenOf = user => children.filter(child => child.guardianId === user.id);

@@ -1,3 +1,5 @@
+import { ROLES } from '../../rules/roles.js';
+
 // For a route's `roles`.
 export const PUBLIC = 'public';
-export const SIGNED_IN = ['guardian', 'doctor', 'staff', 'admin'];
+export const SIGNED_IN = ROLES;

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { CARE_ROLES } from '../../rules/roles.js';
 import { id, idParams, instant } from '../../rules/schemas/common.js';
 import { conversationPair, newMessage, seq } from '../../rules/schemas/messages.js';
 import { pageQuery } from '../http/paging.js';
@@ -7,7 +8,7 @@ import { listMessages, markRead } from './history.js';
 import { countUnread, listConversations, listRecipients } from './inbox.js';
 import { sendMessage } from './send.js';
 
-const roles = ['guardian', 'doctor', 'staff'];
+const roles = CARE_ROLES;
 
 const routes = [
   {

@@ -1,16 +1,13 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { ignoreMissing } from '../ignore-missing.js';
 import { lockForCopy } from './lock.js';
 
 const CONTROL_FILE = 'global/pg_control';
 const LOG_FOLDER = 'pg_wal';
 
 // A file that vanishes was dropped by a change that the log will replay.
-function ignoreMissing(error) {
-  if (error.code !== 'ENOENT') throw error;
-}
-
 async function copyTree(from, to, leftOut) {
   await fs.mkdir(to, { mode: 0o700 });
   for (const entry of await fs.readdir(from, { withFileTypes: true })) {

@@ -1,0 +1,3 @@
+// Those who take part in a child's visits and conversations. An admin never does.
+export const CARE_ROLES = ['guardian', 'doctor', 'staff'];
+export const ROLES = [...CARE_ROLES, 'admin'];
