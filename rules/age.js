@@ -1,4 +1,5 @@
 import { daysBetween } from './calendar.js';
+import { counted } from './words.js';
 
 const ADULT_YEARS = 18;
 
@@ -8,17 +9,15 @@ function wholeMonths(dateOfBirth, today) {
   return (year - birthYear) * 12 + (month - birthMonth) - (day < birthDay ? 1 : 0);
 }
 
-const count = (amount, unit) => `${amount} ${unit}${amount === 1 ? '' : 's'}`;
-
 // As a pediatrician says it: days for a newborn, then weeks, months until two, then years.
 export function ageInWords(dateOfBirth, today) {
   const days = daysBetween(dateOfBirth, today);
   if (days <= 0) return 'Newborn';
-  if (days < 28) return count(days, 'day');
+  if (days < 28) return counted(days, 'day');
   const months = wholeMonths(dateOfBirth, today);
-  if (months < 2) return count(Math.floor(days / 7), 'week');
-  if (months < 24) return count(months, 'month');
-  return count(Math.floor(months / 12), 'year');
+  if (months < 2) return counted(Math.floor(days / 7), 'week');
+  if (months < 24) return counted(months, 'month');
+  return counted(Math.floor(months / 12), 'year');
 }
 
 // `today` is the latest date that any of the practice's clinics has reached.

@@ -6,6 +6,8 @@ export const JPEG = 'image/jpeg';
 export const PNG = 'image/png';
 export const PDF = 'application/pdf';
 
+export const EXTENSIONS = { [JPEG]: '.jpg', [PNG]: '.png', [PDF]: '.pdf' };
+
 export const isImage = mime => mime === JPEG || mime === PNG;
 
 // Rounded up, so that a file just over the limit never reads as the limit itself.

@@ -1,7 +1,6 @@
-const EVERY_MS = 1000;
+import { counted } from '../../rules/words.js';
 
-const counted = (count, thing) =>
-  `${count.toLocaleString('en-US')} ${thing}${count === 1 ? '' : 's'}`;
+const EVERY_MS = 1000;
 
 export function createProgress(say) {
   const done = { rows: 0, files: 0, bytes: 0 };

@@ -1,4 +1,5 @@
 import ical from 'ical-generator';
+import { clinicPlace } from '../../rules/words.js';
 
 const TITLES = { clinic: 'Clinic visit', remote: 'Remote consult', video: 'Video consult' };
 const REMINDER_SECONDS = 60 * 60;
@@ -17,9 +18,7 @@ export function calendarFileOf(visit) {
     end: visit.endsAt,
     status: isCancelled ? 'CANCELLED' : 'CONFIRMED',
     summary: `${TITLES[visit.type]}: ${visit.childName} with ${visit.doctorName}`,
-    location: isAtClinic
-      ? [visit.clinicName, visit.clinicAddress].filter(Boolean).join(', ')
-      : null,
+    location: isAtClinic ? clinicPlace(visit.clinicName, visit.clinicAddress) : null,
     description: [
       isAtClinic ? 'Check in from the app or at the front desk.' : 'Join from the app.',
       visit.clinicPhone && `${visit.clinicName}: ${visit.clinicPhone}`,

@@ -1,7 +1,7 @@
 // What a family's zip holds: all that its guardian can see in the app, and nothing else.
 import { createReadStream } from 'node:fs';
 import { Readable } from 'node:stream';
-import { JPEG, PDF, PNG } from '../../rules/files.js';
+import { EXTENSIONS } from '../../rules/files.js';
 import { accountView, findUser } from '../accounts/users.js';
 import { appointmentView, selectAppointments } from '../appointments/view.js';
 import { openingView, selectChartOpenings } from '../children/chart-openings.js';
@@ -12,7 +12,6 @@ import { recordView, selectRecords } from '../records/view.js';
 import { createNamer } from './names.js';
 
 const MESSAGES_AT_ONCE = 500;
-const EXTENSIONS = { [JPEG]: '.jpg', [PNG]: '.png', [PDF]: '.pdf' };
 
 const README = `Your family's data
 

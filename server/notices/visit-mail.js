@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { dateIn } from '../../rules/calendar.js';
 import { formatDay, formatTime, zoneName } from '../../rules/clinic-time.js';
+import { clinicPlace } from '../../rules/words.js';
 import { selectAppointments } from '../appointments/view.js';
 
 const WORDS = {
@@ -26,7 +27,7 @@ const when = (instant, timezone) =>
   `${formatDay(dateIn(timezone, instant))} at ${formatTime(instant, timezone)} (${zoneName(timezone)})`;
 
 const place = ({ type, clinicName, clinicAddress }) =>
-  type === 'clinic' ? [clinicName, clinicAddress].filter(Boolean).join(', ') : 'a call in the app';
+  type === 'clinic' ? clinicPlace(clinicName, clinicAddress) : 'a call in the app';
 
 const paragraph = (...lines) => lines.filter(Boolean).join('\n');
 

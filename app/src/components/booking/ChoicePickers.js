@@ -1,4 +1,5 @@
 import { formatDate } from '../../../../rules/clinic-time.js';
+import { clinicPlace } from '../../../../rules/words.js';
 import { TYPE_LOOKS } from '../../utils/visitLooks';
 import { ChildAvatar } from '../children/ChildAvatar';
 import { IconCircle } from '../common';
@@ -23,7 +24,7 @@ export function ChildPicker({ family, chosen, onChoose }) {
 
 export function TypePicker({ types, type: chosen, doctor: { clinic }, onChoose }) {
   const meanings = {
-    clinic: [clinic.name, clinic.address].filter(Boolean).join(', '),
+    clinic: clinicPlace(clinic.name, clinic.address),
     remote: 'Talk by audio and text, in this app',
     video: 'A live video call, in this app',
   };

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { formatClock, zoneName } from '../../../../rules/clinic-time.js';
 import { USUAL_SLOT_MINUTES } from '../../../../rules/queue.js';
 import { slotsInBlock } from '../../../../rules/slots.js';
+import { counted } from '../../../../rules/words.js';
 import { IconButton, Notice, RowGroup, Text, Touchable } from '../common';
 import { HoursSheet, WEEKDAYS } from './HoursSheet';
 
@@ -15,8 +16,7 @@ function suggestion(weekday, blocks) {
 
 function Block({ day, block, onPress }) {
   const hours = `${formatClock(block.start)} – ${formatClock(block.end)}`;
-  const count = slotsInBlock(block);
-  const slots = `${count} ${count === 1 ? 'slot' : 'slots'} of ${block.slotMinutes} min`;
+  const slots = `${counted(slotsInBlock(block), 'slot')} of ${block.slotMinutes} min`;
   return (
     <Touchable
       aria-label={`${day}, ${hours}, ${slots}`}

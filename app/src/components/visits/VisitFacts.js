@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { ageInWords } from '../../../../rules/age.js';
 import { dateIn } from '../../../../rules/calendar.js';
 import { formatWhen } from '../../../../rules/clinic-time.js';
+import { clinicPlace } from '../../../../rules/words.js';
 import { useSession } from '../../context/SessionContext';
 import { useChildren } from '../../hooks/children/useChildren';
 import { useNow } from '../../hooks/useNow';
@@ -33,7 +34,7 @@ export function VisitFacts({ visit }) {
   const { child, clinic, doctor, guardian, queue, type } = visit;
   const isFamily = user.role === 'guardian';
   const { data: family } = useChildren(undefined, { enabled: isFamily });
-  const place = [clinic.name, clinic.address].filter(Boolean).join(', ');
+  const place = clinicPlace(clinic.name, clinic.address);
 
   return (
     <Card className="gap-4">

@@ -1,13 +1,12 @@
-import { JPEG, PDF, PNG } from '../../../../rules/files.js';
+import { EXTENSIONS } from '../../../../rules/files.js';
 import { filePath } from '../../services/files';
 import { useSaveFile } from '../useSaveFile';
 
-const EXTENSIONS = { [JPEG]: 'jpg', [PNG]: 'png', [PDF]: 'pdf' };
 const UNFIT_FOR_A_FILE_NAME = /[\s"#%*./:<>?\\|]+/g;
 
 export function useSaveStoredFile({ fileKey, mime }, title) {
   const { run, busy } = useSaveFile();
   const name = title.replace(UNFIT_FOR_A_FILE_NAME, ' ').trim() || 'File';
-  const fileName = `${name}.${EXTENSIONS[mime]}`;
+  const fileName = `${name}${EXTENSIONS[mime]}`;
   return { busy, save: () => run({ path: filePath(fileKey), fileName, mimeType: mime }) };
 }
