@@ -7,7 +7,7 @@ import { watchConnectivity } from '../services/connectivity';
 import { createQueryClient, persistenceIn } from '../services/queryCache';
 import { identityOf, restoreSession, session, startSession, updateUser } from '../services/session';
 
-export const SessionContext = createContext(null);
+const SessionContext = createContext(null);
 
 // { user, token, store, signIn({ token, user }), updateUser(user), signOut() }
 export const useSession = () => useContext(SessionContext);

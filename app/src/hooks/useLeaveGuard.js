@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { confirm } from '../components/common/confirm';
+import { confirmDiscard } from '../components/common/confirmDiscard';
 
 // Asks before Back discards what was typed. Call the result before leaving after a save.
 // While there is a `stepBack`, every Back (the header's, Android's, a swipe) calls it instead.
@@ -13,13 +13,7 @@ export function useLeaveGuard(hasUnsavedChanges, stepBack) {
     const leave =
       mayLeave.current ||
       !hasUnsavedChanges ||
-      (await confirm({
-        title: 'Discard changes?',
-        message: 'What you entered has not been saved.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        danger: true,
-      }));
+      (await confirmDiscard('Discard changes?', 'What you entered has not been saved.'));
     if (leave) navigation.dispatch(data.action);
   });
 

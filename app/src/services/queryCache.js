@@ -1,11 +1,12 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
 import { removeOldestQuery } from '@tanstack/react-query-persist-client';
+import { DAY } from '../../../rules/calendar.js';
 import { version } from '../../package.json';
 import { isWithdrawn } from '../utils/errors';
 import { newestPageOf } from './messages/history';
 
-const KEEP_MS = 14 * 24 * 60 * 60 * 1000;
+const KEEP_MS = 14 * DAY;
 const SAVED_PAGES = 2;
 
 // Android cannot read back a value of over 2 MB, and has 6 MB in all, the outbox included.

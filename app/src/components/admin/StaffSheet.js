@@ -1,5 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { useStaffForm } from '../../hooks/admin/useStaff';
+import { TYPE_LOOKS } from '../../utils/visitLooks';
+import { PASSWORD_HINT } from '../auth/NewPasswordField';
 import { ChoiceField, FormSheet, Notice, TextField, ToggleRow } from '../common';
 
 export const ROLE_LABELS = {
@@ -11,7 +13,7 @@ export const ROLE_LABELS = {
 
 const toOptions = labels => Object.entries(labels).map(([value, label]) => ({ value, label }));
 
-const VISIT_KINDS = toOptions({ clinic: 'In clinic', remote: 'Remote', video: 'Video' });
+const VISIT_KINDS = Object.entries(TYPE_LOOKS).map(([value, { label }]) => ({ value, label }));
 
 export function StaffSheet({ person, clinics, onClose }) {
   const form = useStaffForm(person, clinics, onClose);
@@ -58,7 +60,7 @@ export function StaffSheet({ person, clinics, onClose }) {
         control={control}
         name="password"
         label={isNew ? 'First password' : 'New password'}
-        hint={isNew ? 'At least 8 characters.' : 'Leave it empty to keep their password.'}
+        hint={isNew ? PASSWORD_HINT : 'Leave it empty to keep their password.'}
         kind="newPassword"
       />
       {isNew ? null : (

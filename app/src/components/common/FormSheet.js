@@ -1,19 +1,13 @@
 import { Button } from './Button';
-import { confirm } from './confirm';
 import { ErrorNotice } from './Notice';
 import { Sheet } from './Sheet';
+import { confirmDiscard } from './confirmDiscard';
 
 // A sheet around a useSchemaForm. It asks before closing on what was typed.
 export function FormSheet({ title, submitLabel = 'Save', form, onClose, children }) {
   const { isDirty } = form.formState;
   async function close() {
-    const question = {
-      title: 'Discard your changes?',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      danger: true,
-    };
-    if (!isDirty || (await confirm(question))) onClose();
+    if (!isDirty || (await confirmDiscard('Discard your changes?'))) onClose();
   }
   const footer = (
     <>

@@ -13,7 +13,6 @@ const keyboards = {
   phone: { inputMode: 'tel', autoComplete: 'tel' },
   password: { ...verbatim, autoComplete: 'current-password' },
   newPassword: { ...verbatim, autoComplete: 'new-password' },
-  code: { inputMode: 'numeric', autoComplete: 'one-time-code' },
   decimal: { inputMode: 'decimal' },
 };
 

@@ -5,6 +5,7 @@ export { Chip } from './Chip';
 export { ChoiceField } from './ChoiceField';
 export { Columns } from './Columns';
 export { confirm, ConfirmHost } from './confirm';
+export { confirmDiscard } from './confirmDiscard';
 export { CountBadge } from './CountBadge';
 export { CrashBoundary } from './CrashBoundary';
 export { DateField, TimeField } from './DateTimeFields';

@@ -1,4 +1,4 @@
-import { confirm } from '../../components/common';
+import { confirm } from '../../components/common/confirm';
 import { useSession } from '../../context/SessionContext';
 import { useUnsentCount } from '../messages/useUnsent';
 

@@ -2,7 +2,7 @@ import { MINUTE } from '../../../../rules/calendar.js';
 import { useSocketStatus } from '../useConnection';
 import { useNow } from '../useNow';
 
-function ageInWords(age) {
+function howLongAgo(age) {
   const minutes = Math.floor(age / MINUTE);
   if (minutes < 1) return 'under a minute ago';
   return minutes < 120 ? `${minutes} min ago` : `${Math.floor(minutes / 60)} hours ago`;
@@ -14,5 +14,5 @@ export function useFreshness({ dataUpdatedAt, isFetching, isError }) {
   const age = Date.now() - dataUpdatedAt;
   const isCatchingUp = isError || (isFetching && age > MINUTE);
   const isLive = useSocketStatus() === 'ready' && !isCatchingUp;
-  return { isLive, words: isLive ? 'Live' : `Not live. Updated ${ageInWords(age)}` };
+  return { isLive, words: isLive ? 'Live' : `Not live. Updated ${howLongAgo(age)}` };
 }

@@ -1,5 +1,6 @@
 import { AuthFrame } from '../../components/auth/AuthFrame';
 import { AuthSwitch } from '../../components/auth/AuthSwitch';
+import { PASSWORD_HINT } from '../../components/auth/NewPasswordField';
 import { Button, ErrorNotice, TextField } from '../../components/common';
 import { useSetUpForm } from '../../hooks/admin/useSetUpForm';
 
@@ -21,7 +22,7 @@ export default function SetUp({ navigation }) {
         control={control}
         name="password"
         label="Password"
-        hint="At least 8 characters."
+        hint={PASSWORD_HINT}
         kind="newPassword"
         onSubmitEditing={submit}
       />

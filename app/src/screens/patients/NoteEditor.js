@@ -1,4 +1,4 @@
-import { Button, confirm, Notice, Screen } from '../../components/common';
+import { Button, confirmDiscard, Notice, Screen } from '../../components/common';
 import { NoteFields } from '../../components/patients/NoteFields';
 import { ChildCard } from '../../components/records/ChildCard';
 import { SaveFooter } from '../../components/records/SaveFooter';
@@ -7,13 +7,6 @@ import { useNoteDraft } from '../../hooks/records/useNoteDraft';
 import { useNoteForm } from '../../hooks/records/useNoteForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { toast } from '../../utils/toast';
-
-const DISCARD = {
-  title: 'Discard this note?',
-  confirmLabel: 'Discard',
-  cancelLabel: 'Keep editing',
-  danger: true,
-};
 
 function NoteForm({ childId, appointmentId, draft, navigation }) {
   const child = useChild(childId).data;
@@ -35,7 +28,7 @@ function NoteForm({ childId, appointmentId, draft, navigation }) {
     if (navigation.isFocused()) navigation.goBack();
   }
 
-  const discard = async () => (await confirm(DISCARD)) && leaveWithoutDraft();
+  const discard = async () => (await confirmDiscard('Discard this note?')) && leaveWithoutDraft();
 
   return (
     <Screen

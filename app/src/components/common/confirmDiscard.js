@@ -1,0 +1,4 @@
+import { confirm } from './confirm';
+
+export const confirmDiscard = (title, message) =>
+  confirm({ title, message, confirmLabel: 'Discard', cancelLabel: 'Keep editing', danger: true });
