@@ -1,4 +1,4 @@
-// Times and days in words. They are always the clinic's, wherever the reader is.
+// Times and days in words. A visit's are always the clinic's, wherever the reader is.
 import { TZDate, tzOffset } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 import { dateIn, daysBetween } from './calendar.js';
@@ -19,9 +19,16 @@ export function partOfDay(instant, timezone) {
   return hour < 12 ? 'Morning' : hour < 17 ? 'Afternoon' : 'Evening';
 }
 
+const DATE = 'MMM d, yyyy';
+
 // A calendar date is the same day in every zone. `pattern` is date-fns's.
-export const formatDate = (date, pattern = 'MMM d, yyyy') =>
-  formatIn(`${date}T12:00:00Z`, 'UTC', pattern);
+export const formatDate = (date, pattern = DATE) => formatIn(`${date}T12:00:00Z`, 'UTC', pattern);
+
+// "Monday, March 8"
+export const formatFullDay = date => formatDate(date, 'EEEE, MMMM d');
+
+// The reader's own date at an instant, for what belongs to no clinic.
+export const formatLocalDate = instant => format(new Date(instant), DATE);
 
 // "Tomorrow" or "Mon, Mar 8". Without `today` it is absolute, for what is read later, like mail.
 export function formatDay(date, today) {

@@ -1,4 +1,4 @@
-import { format } from 'date-fns/format';
+import { formatLocalDate } from '../../../rules/clinic-time.js';
 
 export const KIND_LOOKS = {
   visit_note: { label: 'Visit note', plural: 'Visit notes', icon: 'assignment', tone: 'brand' },
@@ -13,7 +13,7 @@ export const KIND_LOOKS = {
   document: { label: 'Document', plural: 'Documents', icon: 'description', tone: 'quiet' },
 };
 
-export const dateOfRecord = record => format(new Date(record.createdAt), 'MMM d, yyyy');
+export const dateOfRecord = record => formatLocalDate(record.createdAt);
 
 export const diagnosisInWords = ({ diagnosisCode, diagnosisTitle }) =>
   [diagnosisCode, diagnosisTitle].filter(Boolean).join(' · ');

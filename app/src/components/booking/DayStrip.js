@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import { formatDate } from '../../../../rules/clinic-time.js';
+import { formatDate, formatFullDay } from '../../../../rules/clinic-time.js';
 import { IconButton, Text, Touchable } from '../common';
 
 function Day({ date, freeSlots, isToday, selected, onPress }) {
@@ -11,7 +11,7 @@ function Day({ date, freeSlots, isToday, selected, onPress }) {
     <Touchable
       role="radio"
       aria-checked={selected}
-      aria-label={`${formatDate(date, 'EEEE, MMMM d')}, ${hasRoom ? room : 'no free times'}`}
+      aria-label={`${formatFullDay(date)}, ${hasRoom ? room : 'no free times'}`}
       disabled={!hasRoom && !selected}
       // The arrows above lead the keyboard through the days, in place of sixty stops.
       tabIndex={selected ? 0 : -1}
@@ -50,7 +50,7 @@ export function DayStrip({ days, date, onChoose }) {
     <View className="gap-1">
       <View className="flex-row items-center">
         <Text variant="heading" aria-live="polite" className="flex-1">
-          {formatDate(date, 'EEEE, MMMM d')}
+          {formatFullDay(date)}
         </Text>
         <IconButton
           icon="chevron-left"

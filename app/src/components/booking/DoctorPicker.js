@@ -3,20 +3,15 @@ import { View } from 'react-native';
 import { DAYS_AHEAD } from '../../../../rules/booking.js';
 import { formatWhen } from '../../../../rules/clinic-time.js';
 import { useNow } from '../../hooks/useNow';
+import { holdsEveryWord } from '../../utils/holdsEveryWord';
 import { TYPE_LOOKS } from '../../utils/visitLooks';
 import { Avatar, Chip, EmptyState, Icon, SearchField, StatusPill, Text } from '../common';
 import { ChoiceCard, ChoiceList } from './ChoiceCard';
 
 const FEW_DOCTORS = 5;
 
-const plain = text => text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
-
-function matches({ fullName, specialty, clinic }, search) {
-  const known = plain([fullName, specialty, clinic.name].join(' '));
-  return plain(search)
-    .split(/\s+/)
-    .every(word => known.includes(word));
-}
+const matches = ({ fullName, specialty, clinic }, search) =>
+  holdsEveryWord([fullName, specialty, clinic.name], search);
 
 // The order does not follow the next free time, so that no card moves under a thumb.
 const inOrder = (doctors, primaryId) =>

@@ -1,18 +1,11 @@
+import { holdsEveryWord } from '../../utils/holdsEveryWord';
 import { STATUS_LOOKS } from '../../utils/visitLooks';
 import { Card, EmptyState } from '../common';
 import { RowSection, VisitRow } from './VisitRow';
 
-const plain = text =>
-  text
-    .normalize('NFD')
-    .replace(/[^\p{L}\p{N}\s]/gu, '')
-    .toLowerCase();
-
 // Today's visits, across the doctors, whose child or guardian has each word in their name.
 export function Arrivals({ queues, search, onBook }) {
-  const words = plain(search).split(/\s+/);
-  const fits = ({ child, guardian }) =>
-    words.every(word => plain(`${child.fullName} ${guardian.fullName}`).includes(word));
+  const fits = ({ child, guardian }) => holdsEveryWord([child.fullName, guardian.fullName], search);
   const visits = queues
     .flatMap(({ entries, expected, noShows }) => [
       ...expected,

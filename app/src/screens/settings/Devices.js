@@ -1,4 +1,4 @@
-import { format } from 'date-fns/format';
+import { formatLocalDate } from '../../../../rules/clinic-time.js';
 import { Button, IconButton, ListRow, QueryState, RowGroup, Screen } from '../../components/common';
 import {
   useDevices,
@@ -6,18 +6,16 @@ import {
   useSignOutOtherDevices,
 } from '../../hooks/account/useDevices';
 
-const dayOf = instant => format(new Date(instant), 'MMM d, yyyy');
-
 function DeviceRow({ device }) {
   const { run, busy } = useSignOutDevice();
   const { name, current, createdAt, lastUsedAt } = device;
-  const use = current ? 'This device' : `Last used ${dayOf(lastUsedAt)}`;
+  const use = current ? 'This device' : `Last used ${formatLocalDate(lastUsedAt)}`;
   return (
     <ListRow
       icon="devices"
       tone={current ? 'good' : 'brand'}
       title={name}
-      subtitle={`${use}\nSigned in ${dayOf(createdAt)}`}
+      subtitle={`${use}\nSigned in ${formatLocalDate(createdAt)}`}
       right={
         current ? null : (
           <IconButton
