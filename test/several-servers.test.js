@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { SIGNED_OUT } from '../rules/socket.js';
 import { withConnection } from '../server/database/open.js';
-import { SIGNED_OUT } from '../server/realtime/sockets.js';
 import { assertRefused } from '../server/testing/client.js';
 import { formWith, pdfOf } from '../server/testing/files.js';
 import { startMailbox } from '../server/testing/mailbox.js';

@@ -1,6 +1,7 @@
 import { WebSocketServer } from 'ws';
+import { SIGNED_OUT } from '../../rules/socket.js';
 import { connectionHandler } from './connection.js';
-import { dropIfBehind, SIGNED_OUT, writeFrame } from './sockets.js';
+import { dropIfBehind, writeFrame } from './sockets.js';
 
 const MAX_FRAME_BYTES = 64 * 1024;
 const HEARTBEAT_MS = 30_000;

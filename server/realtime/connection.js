@@ -1,7 +1,8 @@
+import { SIGNED_OUT } from '../../rules/socket.js';
 import { refusalFor } from '../http/failures.js';
 import { parseInput } from '../http/input.js';
 import { forbidden, invalid, signedOut } from '../http/refusal.js';
-import { SIGNED_OUT, writeFrame } from './sockets.js';
+import { writeFrame } from './sockets.js';
 
 const AUTH_DEADLINE_MS = 10_000;
 const MAX_WAITING_FRAMES = 64;

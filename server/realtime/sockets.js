@@ -1,6 +1,6 @@
+import { SIGNED_OUT } from '../../rules/socket.js';
 import { audiencesOf } from './audiences.js';
 
-export const SIGNED_OUT = 4401;
 const MAX_UNREAD_BYTES = 1024 * 1024;
 
 // A client that does not read is dropped; it refetches when it comes back.

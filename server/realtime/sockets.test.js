@@ -4,9 +4,9 @@ import net from 'node:net';
 import { after, before, describe, mock, test } from 'node:test';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import WebSocket from 'ws';
+import { SIGNED_OUT } from '../../rules/socket.js';
 import { startPractice } from '../testing/practice.js';
 import { toUser } from './audiences.js';
-import { SIGNED_OUT } from './sockets.js';
 
 const TOO_BIG = 1009;
 const TRY_AGAIN_LATER = 1013;

@@ -1,4 +1,4 @@
-const SESSION_ENDED = 4401;
+import { SIGNED_OUT } from '../../../rules/socket.js';
 
 const defaultTiming = { firstRetryMs: 500, lastRetryMs: 15_000, quietMs: 20_000, replyMs: 8000 };
 
@@ -56,7 +56,7 @@ export function createSocket({ url, WebSocket, timing, random = Math.random }) {
   }
 
   function onClosed({ code }) {
-    if (code !== SESSION_ENDED) return retryLater();
+    if (code !== SIGNED_OUT) return retryLater();
     const refused = token;
     close();
     emit('refused', refused);
