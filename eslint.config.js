@@ -41,6 +41,19 @@ const oneWayImports = [
     message: 'A screen reaches a service through a hook.',
   },
   { target: './app/src/utils', from: './app/src', except: ['./utils'] },
+  { target: './app/src/theme', from: './app/src', except: ['./theme'] },
+  {
+    target: ['./app/src/hooks', './app/src/context'],
+    from: './app/src/components',
+    except: ['./common/confirm.js', './common/confirmDiscard.js'],
+    message: 'A hook draws nothing, though it may ask a question.',
+  },
+  { target: ['./rules', './server', './app'], from: ['./bench', './e2e', './scripts', './test'] },
+  {
+    target: ['./server/*.js', './server/!(testing)/**/*.js', './app/src'],
+    from: ['./server/testing', './app/testing'],
+    message: 'Test support is not shipped.',
+  },
 ];
 
 export default [
@@ -56,6 +69,7 @@ export default [
       'prefer-const': 'error',
       'import/named': 'error',
       'import/no-duplicates': 'error',
+      'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],
     },
   },
   {
@@ -68,6 +82,12 @@ export default [
   {
     ignores: ['app/src/**', 'rules/**'],
     languageOptions: { globals: globals.node },
+  },
+  {
+    // A clinic installs no development or app package.
+    files: ['server/**', 'rules/**'],
+    ignores: [...tests, 'server/testing/**'],
+    rules: { 'import/no-extraneous-dependencies': ['error', { devDependencies: false }] },
   },
   {
     files: ['e2e/**', 'bench/**'],
