@@ -8,8 +8,7 @@ import {
   expectSeeing,
 } from './support/calls.js';
 import { expect, expectAccessible, snap, test } from './support/index.js';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
+import { button } from './support/locators.js';
 
 test('a call outlives a restart of the server, and a broken link is replaced', async ({
   practice,

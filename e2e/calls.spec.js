@@ -7,8 +7,7 @@ import {
   expectSeeing,
 } from './support/calls.js';
 import { DESK, expect, expectAccessible, snap, test } from './support/index.js';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
+import { button } from './support/locators.js';
 
 test('Join turns on when the doctor starts the video, and each sees the other', async ({
   practice,

@@ -2,16 +2,12 @@ import { setupCodeOf } from '../server/admin/first-admin.js';
 import { PASSWORD } from '../server/testing/people.js';
 import { DESK, expect, expectAccessible, snap, test } from './support/index.js';
 import { button, field, radio, row, tab } from './support/locators.js';
+import { signIn } from './support/sign-in.js';
 
 async function fill(page, values) {
   for (const [name, value] of Object.entries(values)) {
     await page.getByLabel(name, { exact: true }).filter({ visible: true }).last().fill(value);
   }
-}
-
-async function signIn(page, email, password) {
-  await fill(page, { 'E-mail': email, Password: password });
-  await button(page, 'Sign in').click();
 }
 
 test('a practice gets from an empty server to its first booking by its screens alone', async ({

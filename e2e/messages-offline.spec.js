@@ -1,7 +1,7 @@
 import { pictureOf } from '../server/testing/files.js';
-import { PASSWORD } from '../server/testing/people.js';
 import { addThread, wholeThread, write } from '../server/testing/threads.js';
 import { expect, expectAccessible, offlineCopyReady, snap, test } from './support/index.js';
+import { signIn } from './support/sign-in.js';
 import {
   addressOf,
   bubble,
@@ -26,10 +26,8 @@ async function offlineIn(openAs, family, thread) {
   return page;
 }
 
-async function signIn(page, { email }) {
-  await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
-  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
-  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+async function signInToMessages(page, { email }) {
+  await signIn(page, email);
   await page.getByRole('tab', { name: 'Messages' }).click();
 }
 
@@ -225,14 +223,14 @@ test.describe('when the session ends with a photo unsent', () => {
 
   test('it is sent when its writer signs in again', async ({ practice, openAs }) => {
     const { doctor, family, thread, page } = await interrupted(practice, openAs);
-    await signIn(page, family);
+    await signInToMessages(page, family);
     await expect(page.getByRole('button', { name: /You, Photo · Still to go/ })).toBeVisible();
     expect(await bodiesOf(doctor, thread)).toEqual(['Still to go']);
   });
 
   test('the next person on the device finds nothing of it', async ({ practice, openAs }) => {
     const { doctor, thread, page } = await interrupted(practice, openAs);
-    await signIn(page, await practice.addGuardian({ fullName: 'Noor Haddad' }));
+    await signInToMessages(page, await practice.addGuardian({ fullName: 'Noor Haddad' }));
     await expect(page.getByText('No messages yet.')).toBeVisible();
     expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/Still to go|Mia/);
     expect(await bodiesOf(doctor, thread)).toEqual([]);

@@ -7,10 +7,10 @@ import {
   queuedFamilies,
 } from '../server/testing/queue.js';
 import { DESK, expect, expectAccessible, snap, test } from './support/index.js';
+import { button } from './support/locators.js';
 
 test.use({ now: MID_MORNING });
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const cardOf = (page, name) => page.getByRole('status', { name: `Queue for ${name}` });
 const detailOf = ({ visit }) => ({ path: `/app/appointments/${visit.id}` });
 const staffOf = async practice => ({

@@ -7,11 +7,11 @@ import {
   queuedFamilies,
 } from '../server/testing/queue.js';
 import { DESK, expect, expectAccessible, snap, test } from './support/index.js';
+import { button } from './support/locators.js';
 
 test.use({ now: MID_MORNING });
 
 const [ADA, BEN, CLEO] = ['Ada Brook', 'Ben Cole', 'Cleo Diaz'];
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const group = (page, name) => page.getByRole('group', { name, exact: true });
 const waiting = page => group(page, 'Waiting').getByRole('link');
 const startingWith = names => names.map(name => new RegExp(`^${name}`));

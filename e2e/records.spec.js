@@ -1,5 +1,6 @@
 import { pdfOf, upload } from '../server/testing/files.js';
 import { DESK, expect, expectAccessible, snap, test } from './support/index.js';
+import { button, field } from './support/locators.js';
 import { chooseFile, decodedSize } from './support/uploads.js';
 
 const OTITIS = 'H66.90 · Otitis media, unspecified, unspecified ear';
@@ -16,9 +17,6 @@ async function newChart(practice, child = { fullName: 'José Núñez', allergies
   const add = (author, fields) => author.ok.post(`/children/${family.child.id}/records`, fields);
   return { family, doctor, add };
 }
-
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 
 test('a note with a diagnosis shows its code and title, and the guardian sees it read-only', async ({
   practice,

@@ -4,15 +4,14 @@ import { PASSWORD } from '../server/testing/people.js';
 import { addThread, write } from '../server/testing/threads.js';
 import { DESK, expect, expectAccessible, snap, test } from './support/index.js';
 import { button, field, radio, row, tab, title } from './support/locators.js';
+import { signIn } from './support/sign-in.js';
 
 const SETTINGS = { path: '/app/settings' };
 const everythingStored = page =>
   page.evaluate(() => JSON.stringify([{ ...localStorage }, { ...sessionStorage }]));
 
-async function signIn(page, email) {
-  await field(page, 'E-mail').fill(email);
-  await field(page, 'Password').fill(PASSWORD);
-  await button(page, 'Sign in').click();
+async function enterApp(page, email) {
+  await signIn(page, email);
   await expect(button(page, 'Settings')).toBeVisible();
 }
 
@@ -84,7 +83,7 @@ test('one device signs another out', async ({ openAs, practice }) => {
   const family = await practice.addFamily();
   const userAgent = 'Mozilla/5.0 (Windows NT 10.0; rv:130.0) Gecko/20100101 Firefox/130.0';
   const library = await openAs(null, { userAgent });
-  await signIn(library, family.email);
+  await enterApp(library, family.email);
   const page = await openAs(family, SETTINGS);
   await row(page, 'Signed-in devices').click();
   await expect(page.getByText('This device')).toBeVisible();
@@ -154,7 +153,7 @@ test('the next person on a device sees nothing of the last', async ({ openAs, pr
   await page.route(/\/(children|conversations|appointments)\b/, route =>
     route.request().url().includes('/app/') ? route.continue() : route.abort(),
   );
-  await signIn(page, next.email);
+  await enterApp(page, next.email);
   for (const name of ['Home', 'Appointments', 'Records', 'Messages']) {
     await tab(page, name).click();
     await expect(tab(page, name)).toHaveAttribute('aria-selected', 'true');

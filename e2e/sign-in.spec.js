@@ -1,14 +1,9 @@
 import { PASSWORD } from '../server/testing/people.js';
 import { DESK, expect, expectAccessible, snap, test } from './support/index.js';
 import { button, field, tab, title } from './support/locators.js';
+import { signIn } from './support/sign-in.js';
 
 const stored = (page, area) => page.evaluate(name => Object.keys(window[name]), area);
-
-async function signIn(page, email, password = PASSWORD) {
-  await field(page, 'E-mail').fill(email);
-  await field(page, 'Password').fill(password);
-  await button(page, 'Sign in').click();
-}
 
 test('a parent signs up, is told what to mend, and lands on Home', async ({ openAs, practice }) => {
   const other = await practice.addGuardian();

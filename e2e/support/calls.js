@@ -27,7 +27,7 @@ export const caller = ({ config, before, ...options } = {}) => ({
   ...options,
 });
 
-export const statsOf = page =>
+const statsOf = page =>
   page.evaluate(async () => {
     const connection = window.connections.at(-1);
     if (!connection || connection.signalingState === 'closed') return [];
