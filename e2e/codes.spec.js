@@ -1,10 +1,10 @@
+import { otherThan } from '../server/testing/mailbox.js';
 import { PASSWORD } from '../server/testing/people.js';
 import { expect, expectAccessible, snap, test as testWithoutMail } from './support/index.js';
 import { button, field, row, tab, title } from './support/locators.js';
 import { testWithMail as test } from './support/with-mail.js';
 
 const proven = { emailProvenAt: new Date() };
-const otherThan = code => (code === '111111' ? '222222' : '111111');
 const signInStatus = async (practice, email, password) =>
   (await practice.stranger.post('/auth/login', { email, password })).status;
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { act, MID_MORNING, queuedFamilies } from '../server/testing/queue.js';
-import { book, cancel, move } from '../server/testing/visit-changes.js';
+import { booked, cancel, move } from '../server/testing/visit-changes.js';
 import { expect, expectAccessible, snap, test } from './support/index.js';
 
 test.use({ now: MID_MORNING });
@@ -57,7 +57,7 @@ test('with a toggle off there is no notice, and the badge still counts', async (
 }) => {
   const [doctor, desk] = [await practice.addDoctor(), await practice.addDesk()];
   const family = await practice.addFamily();
-  const visit = await book(family, doctor, '2027-03-02T14:00:00Z');
+  const visit = await booked(family, doctor, '2027-03-02T14:00:00Z');
   const user = await family.ok.patch('/account', { notifications: { messages: false } });
   const page = await openOnRecords(openAs, { ...family, user });
 
@@ -74,7 +74,7 @@ test('a family that was offline learns that the clinic moved its visit', async (
 }) => {
   const [doctor, desk] = [await practice.addDoctor(), await practice.addDesk()];
   const family = await practice.addFamily();
-  const visit = await book(family, doctor, '2027-03-02T14:00:00Z');
+  const visit = await booked(family, doctor, '2027-03-02T14:00:00Z');
   const page = await openOnRecords(openAs, family);
   await page.context().setOffline(true);
   await expect(page.getByText(/^Offline/).first()).toBeVisible();

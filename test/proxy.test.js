@@ -4,16 +4,17 @@ import https from 'node:https';
 import { buffer } from 'node:stream/consumers';
 import { test } from 'node:test';
 import WebSocket from 'ws';
+import { MEGABYTE } from '../rules/files.js';
 import { assertRefused } from '../server/testing/client.js';
 import { formWith, pdfOf } from '../server/testing/files.js';
 import { PASSWORD } from '../server/testing/people.js';
+import { times } from '../server/testing/times.js';
 import { backstage, closeAfter, storageOn } from './support/databases.js';
 import { needsNginx, startNginx } from './support/nginx.js';
 import { startProcess } from './support/server-process.js';
-import { times, until } from './support/until.js';
+import { until } from './support/until.js';
 
 const FAMILIES = 40;
-const MEGABYTE = 2 ** 20;
 
 // Calls the proxy from one loopback address, which stands for one place on the internet.
 function callerAt(t, localAddress, { url, ca }) {

@@ -9,9 +9,10 @@ import { startMailbox } from '../server/testing/mailbox.js';
 import { PASSWORD } from '../server/testing/people.js';
 import { act, bookedFamily, MID_MORNING } from '../server/testing/queue.js';
 import { addThread, deliver, sendFrame } from '../server/testing/threads.js';
+import { times } from '../server/testing/times.js';
 import { backstage, closeAfter, needsPostgres, storageOn } from './support/databases.js';
 import { startProcess } from './support/server-process.js';
-import { times, until } from './support/until.js';
+import { until } from './support/until.js';
 
 async function startBoth(t, variables) {
   const servers = await times(2, () => startProcess(variables));

@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { DAY, HOUR, MINUTE } from '../../rules/calendar.js';
 import { assertRefused } from '../testing/client.js';
-import { startMailbox } from '../testing/mailbox.js';
+import { otherThan, startMailbox } from '../testing/mailbox.js';
 import { startPractice } from '../testing/practice.js';
+import { times } from '../testing/times.js';
 import { forgetOldCodes } from './codes.js';
 
 const mailbox = await startMailbox();
@@ -15,8 +16,6 @@ after(async () => {
 
 const ask = email => practice.stranger.post('/auth/otp/request', { email });
 const verify = (email, code) => practice.stranger.post('/auth/otp/verify', { email, code });
-const otherThan = code => (code === '111111' ? '222222' : '111111');
-const times = (count, act) => Promise.all(Array.from({ length: count }, act));
 async function codeFor(email) {
   assert.equal((await ask(email)).status, 202);
   return mailbox.nextCode(email);

@@ -1,8 +1,9 @@
 import { json } from 'node:stream/consumers';
 import * as z from 'zod';
+import { MEGABYTE } from '../../rules/files.js';
 import { bytesOf, DamagedBackup, FORMAT, MANIFEST } from './archive.js';
 
-const MAX_MANIFEST_BYTES = 2 ** 20;
+const MAX_MANIFEST_BYTES = MEGABYTE;
 
 const manifest = z.object({
   format: z.literal(FORMAT),

@@ -1,3 +1,4 @@
+import { MEGABYTE } from '../../rules/files.js';
 import { counted } from '../../rules/words.js';
 
 const EVERY_MS = 1000;
@@ -6,7 +7,7 @@ export function createProgress(say) {
   const done = { rows: 0, files: 0, bytes: 0 };
   let allRows = 0;
   let saidAt = -Infinity;
-  const files = () => `${counted(done.files, 'file')} (${(done.bytes / 2 ** 20).toFixed(1)} MB)`;
+  const files = () => `${counted(done.files, 'file')} (${(done.bytes / MEGABYTE).toFixed(1)} MB)`;
 
   function report(text) {
     if (performance.now() - saidAt < EVERY_MS) return;

@@ -3,6 +3,7 @@ import { mkdir, rename } from 'node:fs/promises';
 import path from 'node:path';
 import { text } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
+import { MEGABYTE } from '../../rules/files.js';
 import { prepareDataFolder } from '../data-folder.js';
 import { refuseIfNewer } from '../database/migrate.js';
 import { withConnection } from '../database/open.js';
@@ -16,7 +17,7 @@ import { createProgress } from './progress.js';
 import { withScratchFolder } from './scratch-folder.js';
 
 const TABLE_ENTRY = /^tables\/([^/]+)\/\d+\.json$/;
-const MAX_BATCH_BYTES = 256 * 2 ** 20;
+const MAX_BATCH_BYTES = 256 * MEGABYTE;
 
 const NEVER_OVERWRITES = 'A restore never overwrites: give it an empty DATA_DIR and database.';
 

@@ -4,12 +4,12 @@ import { after, test } from 'node:test';
 import { at, book, slotStarts } from '../testing/booking.js';
 import { assertRefused } from '../testing/client.js';
 import { startPractice } from '../testing/practice.js';
+import { times } from '../testing/times.js';
 
 const practice = await startPractice();
 after(practice.stop);
 
 const cast = async doctor => [await practice.addFamily(), await practice.addDoctor(doctor)];
-const several = (length, make) => Promise.all(Array.from({ length }, (_, index) => make(index)));
 
 function tally(replies) {
   const counts = {};
@@ -39,15 +39,15 @@ test('a booked slot is gone for others, and is free again once cancelled', async
 
 test('50 bookings of one slot at once give one winner', async () => {
   const doctor = await practice.addDoctor();
-  const families = await several(50, () => practice.addFamily());
+  const families = await times(50, () => practice.addFamily());
   const replies = await Promise.all(families.map(family => book(family, doctor, at('09:00'))));
   assert.deepEqual(tally(replies), { 201: 1, slot_taken: 49 });
 });
 
 test('8 bookings at once for one child, by the family and the desk, give three', async () => {
   const [family, desk] = [await practice.addFamily(), await practice.addDesk()];
-  const doctors = await several(8, () => practice.addDoctor());
-  const replies = await several(8, index =>
+  const doctors = await times(8, () => practice.addDoctor());
+  const replies = await times(8, index =>
     book(index % 2 ? desk : family, doctors[index], at(`${index + 9}:00`.padStart(5, '0')), {
       childId: family.child.id,
     }),
@@ -57,7 +57,7 @@ test('8 bookings at once for one child, by the family and the desk, give three',
 
 test('a child cannot be with two doctors at once, though a sibling can', async () => {
   const [family, doctor] = await cast();
-  const others = await several(4, () => practice.addDoctor());
+  const others = await times(4, () => practice.addDoctor());
   const replies = await Promise.all(others.map(other => book(family, other, at('10:00'))));
   assert.deepEqual(tally(replies), { 201: 1, child_busy: 3 });
   const sibling = await practice.addChild(family);
@@ -87,7 +87,7 @@ test('a time that is not on offer is refused', async () => {
   }));
   const [family, doctor] = await cast({ hours, consultTypes: ['clinic'] });
   await doctor.ok.post(`/doctors/${doctor.id}/blocked-dates`, { date: '2027-03-05' });
-  const times = {
+  const starts = {
     'off the grid': at('09:10'),
     'a second late': '2027-03-08T14:00:01Z',
     'at closing time': at('12:00'),
@@ -97,7 +97,7 @@ test('a time that is not on offer is refused', async () => {
     'within the hour': at('07:30', '2027-03-01'),
     'on the 61st day': '2027-05-01T13:00:00Z',
   };
-  for (const [name, startsAt] of Object.entries(times)) {
+  for (const [name, startsAt] of Object.entries(starts)) {
     assert.equal((await book(family, doctor, startsAt)).body.error?.code, 'not_a_slot', name);
   }
   assertRefused(await book(family, doctor, at('09:00'), { type: 'video' }), 400, 'not_a_slot');
@@ -109,7 +109,7 @@ test('a time that is not on offer is refused', async () => {
 test('a repeated clientId gives the first booking, also at once and for another time', async () => {
   const [family, doctor] = await cast();
   const clientId = randomUUID();
-  const replies = await several(6, () => book(family, doctor, at('09:00'), { clientId }));
+  const replies = await times(6, () => book(family, doctor, at('09:00'), { clientId }));
   replies.push(await book(family, doctor, at('13:00'), { clientId }));
   assert.deepEqual(tally(replies), { 200: 6, 201: 1 });
   assert.equal(new Set(replies.map(({ body }) => body.id)).size, 1);
@@ -138,7 +138,7 @@ test("nobody books for another family's child, and a desk only with its own doct
 
 test('in a crowd each booking gets its own answer, and only those made are logged', async () => {
   const [family, doctor] = await cast();
-  const [other, stranger] = await several(2, () => practice.addFamily());
+  const [other, stranger] = await times(2, () => practice.addFamily());
   const replies = await Promise.all([
     book(stranger, doctor, at('09:00'), { childId: family.child.id }),
     book(stranger, doctor, at('09:07')),

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { assertRefused } from '../testing/client.js';
 import { startPractice } from '../testing/practice.js';
-import { book, cancel, move } from '../testing/visit-changes.js';
+import { booked, cancel, move } from '../testing/visit-changes.js';
 
 const practice = await startPractice();
 after(practice.stop);
@@ -14,7 +14,7 @@ const noticesOf = async family => (await family.ok.get('/notices')).items;
 
 async function addBooking() {
   const family = await practice.addFamily();
-  return { family, visit: await book(family, await practice.addDoctor(), TUESDAY) };
+  return { family, visit: await booked(family, await practice.addDoctor(), TUESDAY) };
 }
 
 test("the clinic's move waits for the family until it is dismissed", async () => {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
 import { startMailbox } from '../testing/mailbox.js';
 import { MONDAY_MORNING, startPractice } from '../testing/practice.js';
-import { book, cancel, move } from '../testing/visit-changes.js';
+import { booked, cancel, move } from '../testing/visit-changes.js';
 import { queueReminders } from './reminders.js';
 
 const mailbox = await startMailbox();
@@ -23,7 +23,7 @@ const MOVED = 'Your visit was moved';
 
 async function addBooking(startsAt = WEDNESDAY, columns) {
   const family = await practice.addFamily({ emailProvenAt: new Date(Date.now()), ...columns });
-  const visit = await book(family, await practice.addDoctor(), startsAt);
+  const visit = await booked(family, await practice.addDoctor(), startsAt);
   await practice.context.mail.sendDue();
   return { family, visit };
 }

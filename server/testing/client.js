@@ -1,32 +1,22 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import WebSocket from 'ws';
-
-const PATIENCE_MS = 20_000;
+import { takerOf } from './arrivals.js';
 
 async function openSocket(url, token) {
   const socket = new WebSocket(`${url.replace('http', 'ws')}/ws`);
   const frames = [];
-  const taken = new Set();
   socket.on('message', data => frames.push(JSON.parse(data)));
   socket.on('error', () => {});
   const closed = new Promise(resolve => socket.once('close', resolve));
   const send = frame => socket.send(JSON.stringify(frame));
 
-  // The first frame of this type, past or future, that fits and that no earlier call took.
-  async function next(type, fits = () => true) {
-    const signal = AbortSignal.timeout(PATIENCE_MS);
-    for (;;) {
-      const frame = frames.find(seen => !taken.has(seen) && seen.type === type && fits(seen));
-      if (frame) {
-        taken.add(frame);
-        return frame;
-      }
-      await once(socket, 'message', { signal }).catch(() =>
-        assert.fail(`No fitting ${type} among ${JSON.stringify(frames)}`),
-      );
-    }
-  }
+  const take = takerOf(frames, socket, 'message');
+  const next = (type, fits = () => true) =>
+    take(
+      frame => frame.type === type && fits(frame),
+      () => `No fitting ${type} among ${JSON.stringify(frames)}`,
+    );
 
   await once(socket, 'open');
   if (token) {

@@ -1,14 +1,11 @@
-import assert from 'node:assert/strict';
 import { EventEmitter, once } from 'node:events';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
-
-const PATIENCE_MS = 20_000;
+import { takerOf } from './arrivals.js';
 
 // A real SMTP server on loopback. Pass its `variables` to startPractice.
 export async function startMailbox(smtpOptions) {
   const mails = [];
-  const taken = new Set();
   const arrivals = new EventEmitter().setMaxListeners(0);
   let server;
 
@@ -31,18 +28,12 @@ export async function startMailbox(smtpOptions) {
     return server.server.address().port;
   }
 
-  // The first mail to this address, past or future, that fits and that no earlier call took.
-  async function next(to, fits = () => true) {
-    const signal = AbortSignal.timeout(PATIENCE_MS);
-    for (;;) {
-      const mail = mails.find(seen => !taken.has(seen) && seen.to === to && fits(seen));
-      if (mail) {
-        taken.add(mail);
-        return mail;
-      }
-      await once(arrivals, 'mail', { signal }).catch(() => assert.fail(`No mail for ${to}`));
-    }
-  }
+  const take = takerOf(mails, arrivals, 'mail');
+  const next = (to, fits = () => true) =>
+    take(
+      mail => mail.to === to && fits(mail),
+      () => `No mail for ${to}`,
+    );
 
   const codeIn = mail => /\b\d{6}\b/.exec(mail.text)?.[0];
   const port = await listen(0);
@@ -55,3 +46,5 @@ export async function startMailbox(smtpOptions) {
     resume: () => listen(port),
   };
 }
+
+export const otherThan = code => (code === '111111' ? '222222' : '111111');

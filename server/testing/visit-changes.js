@@ -1,13 +1,12 @@
-export const book = (family, doctor, startsAt) =>
-  family.ok.post('/appointments', {
-    childId: family.child.id,
-    doctorId: doctor.id,
-    type: 'clinic',
-    startsAt,
-    reason: 'Fever',
-  });
+import { book } from './booking.js';
+import { act } from './queue.js';
+
+// Changes that must succeed. Each gives the visit.
+
+export const booked = (family, doctor, startsAt) =>
+  book(family.ok, doctor, startsAt, { childId: family.child.id });
 
 export const move = (person, visit, startsAt) =>
   person.ok.post(`/appointments/${visit.id}/reschedule`, { startsAt });
 
-export const cancel = (person, visit) => person.ok.post(`/appointments/${visit.id}/cancel`);
+export const cancel = (person, visit) => act(person, 'cancel', visit);

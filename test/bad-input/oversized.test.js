@@ -4,14 +4,14 @@ import { readFileSync } from 'node:fs';
 import http from 'node:http';
 import { json } from 'node:stream/consumers';
 import { test } from 'node:test';
+import { MEGABYTE } from '../../rules/files.js';
 import { assertRefused } from '../../server/testing/client.js';
 import { formWith, pictureOf } from '../../server/testing/files.js';
+import { times } from '../../server/testing/times.js';
 import { backstage, closeAfter, storageOn } from '../support/databases.js';
 import { startProcess } from '../support/server-process.js';
-import { times } from '../support/until.js';
 import { deeplyNested } from './spoilers.js';
 
-const MEGABYTE = 2 ** 20;
 const PART =
   '--x\r\nContent-Disposition: form-data; name="file"; filename="a.pdf"\r\n\r\n%PDF-1.4\n';
 

@@ -12,5 +12,3 @@ export async function until(what, check) {
     await sleep(25);
   }
 }
-
-export const times = (count, make) => Promise.all(Array.from({ length: count }, (_, n) => make(n)));

@@ -4,7 +4,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { clientFor } from '../../server/testing/client.js';
 import { formWith, pdfOf, pictureOf } from '../../server/testing/files.js';
 import { addThread, sendFrame } from '../../server/testing/threads.js';
-import { times, until } from './until.js';
+import { times } from '../../server/testing/times.js';
+import { until } from './until.js';
 
 // Families who book, write and upload without pause, and a ledger of what they were told is saved.
 
