@@ -4,12 +4,13 @@ import fs from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
+import { root } from './run.js';
 import { compressFolder } from './web/compress.js';
-import { appDir, digestOf, rootDir, sourceFiles } from './web/sources.js';
+import { appDir, digestOf, sourceFiles } from './web/sources.js';
 
 const { quick } = parseArgs({ options: { quick: { type: 'boolean' } } }).values;
 
-const webDir = path.join(rootDir, 'web');
+const webDir = path.join(root, 'web');
 const exportDir = path.join(appDir, 'dist');
 const stampFile = path.join(webDir, '.sources');
 

@@ -1,10 +1,9 @@
 import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
-import { fileURLToPath } from 'node:url';
+import { root } from '../run.js';
 
-export const rootDir = fileURLToPath(new URL('../..', import.meta.url));
-export const appDir = path.join(rootDir, 'app');
+export const appDir = path.join(root, 'app');
 
 export const filesIn = (folder, { recursive = true } = {}) =>
   fs
@@ -15,10 +14,10 @@ export const filesIn = (folder, { recursive = true } = {}) =>
 // Everything that the web build is made from.
 export const sourceFiles = () =>
   [
-    ...['package-lock.json', 'scripts/build-web.js'].map(file => path.join(rootDir, file)),
+    ...['package-lock.json', 'scripts/build-web.js'].map(file => path.join(root, file)),
     ...filesIn(appDir, { recursive: false }),
     ...['app/src', 'app/public', 'rules', 'scripts/web'].flatMap(folder =>
-      filesIn(path.join(rootDir, folder)),
+      filesIn(path.join(root, folder)),
     ),
   ]
     .filter(file => !file.endsWith('.test.js') && fs.existsSync(file))
@@ -26,6 +25,6 @@ export const sourceFiles = () =>
 
 export function digestOf(files) {
   const hash = createHash('sha256');
-  for (const file of files) hash.update(path.relative(rootDir, file)).update(fs.readFileSync(file));
+  for (const file of files) hash.update(path.relative(root, file)).update(fs.readFileSync(file));
   return hash.digest('hex');
 }
