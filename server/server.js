@@ -1,4 +1,4 @@
-import { prepareDataFolder } from './data-folder.js';
+import { checkDatabaseFits, checkFolderFits, prepareDataFolder } from './data-folder.js';
 import { openDatabase } from './database/open.js';
 import { createApi } from './http/api.js';
 import { closeGently, createHttpServer, listenOn } from './http/listener.js';
@@ -12,8 +12,10 @@ import { frames, jobs, routes, subjects } from './subjects.js';
 
 async function openContext(settings, log, onStop) {
   await prepareDataFolder(settings.DATA_DIR);
+  checkDatabaseFits(settings);
   const { db, pool } = await openDatabase(settings, log);
   onStop(() => db.destroy());
+  await checkFolderFits(settings, db);
   const events = await openEvents(settings.DATABASE_URL, log);
   onStop(events.close);
   const context = {

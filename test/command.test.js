@@ -6,7 +6,10 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { freePort } from '../scripts/postgres-cluster.js';
 import { withConnection } from '../server/database/open.js';
-import { backstage, closeAfter, DATABASES, storageOn } from './support/databases.js';
+import { MID_MORNING } from '../server/testing/queue.js';
+import { scratchFolder } from './backup/places.js';
+import { backstage, closeAfter, DATABASES, needsPostgres, storageOn } from './support/databases.js';
+import { setScene } from './support/scene.js';
 import { mustRun, runCommand, startProcess } from './support/server-process.js';
 
 async function assertFails(args, variables, words, expectedStatus = 1) {
@@ -36,12 +39,27 @@ test('a start with a wrong setting names it', async t => {
     [{ PORT: 'eighty' }, /^PORT: Give a number/m],
     [{ PORT: String(taken.address().port) }, /^PORT: \d+ is in use/m],
     [{ DATA_DIR: path.join(import.meta.filename, 'data') }, /^DATA_DIR: /m],
-    [{ DATABASE_URL: nowhere }, /^DATABASE_URL: .*ECONNREFUSED/m],
+    [{ DATABASE_URL: nowhere, DATA_DIR: scratchFolder(t) }, /^DATABASE_URL: .*ECONNREFUSED/m],
     [{ ADMIN_EMAIL: 'alex@example.org' }, /^ADMIN_PASSWORD: Set it too/m],
     [{ TRUST_PROXY: '0.0.0.0/0', PHONE_REGION: 'USA' }, /^TRUST_PROXY: [^]*^PHONE_REGION: /m],
   ]) {
     assert.doesNotMatch(await assertFails(['serve'], { ...variables, ...wrong }, words), /secret/);
   }
+});
+
+test('a lost or stray setting begins no second practice', needsPostgres, async t => {
+  const storage = await storageOn(t, 'PostgreSQL');
+  const embedded = await storageOn(t, 'the embedded database');
+  for (const place of [storage, embedded]) await backstage(place, setScene, MID_MORNING);
+  const { DATA_DIR, DATABASE_URL } = storage.variables;
+  const elsewhere = scratchFolder(t);
+  for (const args of [['serve'], ['backup', `${elsewhere}/b`], ['reset-admin', 'a@example.org']]) {
+    await assertFails(args, { DATA_DIR }, /^DATABASE_URL: Set it/);
+    await assertFails(args, { ...embedded.variables, DATABASE_URL }, /^DATABASE_URL: It is set/);
+    await assertFails(args, { DATA_DIR: elsewhere, DATABASE_URL }, /^DATA_DIR: /);
+  }
+  assert.ok(!fs.existsSync(`${DATA_DIR}/database`));
+  assert.deepEqual(fs.readdirSync(elsewhere), []);
 });
 
 test('the data folder is private, and a second server on it is refused', async t => {

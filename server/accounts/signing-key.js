@@ -2,9 +2,11 @@ import { createSecretKey, randomBytes, randomUUID } from 'node:crypto';
 import { link, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+export const signingKeyFile = dataFolder => path.join(dataFolder, 'signing.key');
+
 // Linking never replaces a file, so servers that start together all end up with the first key.
 export async function loadSigningKey(dataFolder) {
-  const file = path.join(dataFolder, 'signing.key');
+  const file = signingKeyFile(dataFolder);
   const offer = `${file}.${randomUUID()}`;
   return createSecretKey(
     await readFile(file).catch(async error => {

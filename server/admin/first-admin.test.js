@@ -37,6 +37,8 @@ test("the server's operator can give a locked-out admin, and nobody else, a new 
   t.after(practice.stop);
   const [admin, doctor] = [await practice.addAdmin(), await practice.addDoctor()];
   const settings = readSettings(practice.storage.variables);
+  const guess = { email: admin.email, password: 'wrong' };
+  await Promise.all(Array.from({ length: 10 }, () => practice.stranger.post('/auth/login', guess)));
   let password;
   await practice.restart(async () => {
     await assert.rejects(resetAdminPassword(settings, doctor.email), /No admin has/);

@@ -1,23 +1,18 @@
 import { existsSync, statSync } from 'node:fs';
 import { open, rename } from 'node:fs/promises';
 import path from 'node:path';
+import { requirePractice } from '../data-folder.js';
 import { copyFolder } from '../database/embedded/copy-folder.js';
 import { ignoreMissing } from '../database/ignore-missing.js';
 import { embeddedFolder, withConnection } from '../database/open.js';
 import { syncToDisk } from '../database/sync-to-disk.js';
 import { writeArchive } from './archive.js';
 import { dumpTables } from './dump-tables.js';
-import { keptFiles, keptNames } from './kept-files.js';
+import { keptFiles } from './kept-files.js';
 import { createProgress } from './progress.js';
 import { withScratchFolder } from './scratch-folder.js';
 
-async function checkPlaces({ DATA_DIR, DATABASE_URL }, file) {
-  if ((await keptNames(DATA_DIR)).length === 0) {
-    throw new Error(`DATA_DIR: ${DATA_DIR} holds no practice. Use the server's own settings.`);
-  }
-  if (!DATABASE_URL && !existsSync(embeddedFolder(DATA_DIR))) {
-    throw new Error(`DATABASE_URL is not set, and ${DATA_DIR} holds no embedded database.`);
-  }
+function checkTarget(DATA_DIR, file) {
   if (file.startsWith(DATA_DIR + path.sep)) {
     throw new Error(`Keep the backup outside DATA_DIR (${DATA_DIR}).`);
   }
@@ -48,7 +43,8 @@ async function addFiles(dataFolder, archive, progress) {
 export async function backUp(settings, givenFile, say) {
   const file = path.resolve(givenFile);
   const { DATA_DIR, DATABASE_URL } = settings;
-  await checkPlaces(settings, file);
+  requirePractice(settings);
+  checkTarget(DATA_DIR, file);
   say(`Backing up ${DATABASE_URL ? 'PostgreSQL' : 'the embedded database'} and ${DATA_DIR}`);
   const progress = createProgress(say);
 
