@@ -12,19 +12,29 @@ import {
   yesOrNo,
 } from './common.js';
 
-function isTimeZone(timeZone) {
+function resolvedZone(timeZone) {
   try {
-    return /^[a-z]/i.test(timeZone) && Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+    return new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
   } catch {
-    return false;
+    return null;
   }
+}
+
+// Short names are accepted by Intl but mislead: "EST" has no summer time, and "BST" is Dhaka's.
+const isTimeZone = name => (name === 'UTC' || name.includes('/')) && Boolean(resolvedZone(name));
+
+// Mends spaces and case, but keeps the name: Intl would turn Kyiv into Kiev.
+function tidyZone(typed) {
+  const name = typed.replaceAll(' ', '_');
+  const resolved = resolvedZone(name);
+  return resolved?.toLowerCase() === name.toLowerCase() ? resolved : name;
 }
 
 export const newClinic = z.object({
   name: requiredText("the clinic's name", 120),
   timezone: text('a time zone', 64)
-    .overwrite(typed => typed.replaceAll(' ', '_'))
-    .refine(isTimeZone, 'Enter a time zone, such as America/New_York.'),
+    .overwrite(tidyZone)
+    .refine(isTimeZone, 'Enter a time zone by its city, such as America/New_York.'),
   phone: optional(phone),
   address: optional(text('an address', 300)),
 });

@@ -11,11 +11,13 @@ const signIn = (email, password) => practice.stranger.post('/auth/login', { emai
 const change = (user, changes) => admin.patch(`/admin/users/${user.id}`, changes);
 
 test('a clinic needs a real time zone, and its phone is stored as E.164', async () => {
-  const form = { name: 'Hill', timezone: 'America/New York', phone: '(212) 555-0142' };
+  const form = { name: 'Hill', timezone: 'america/new york', phone: '(212) 555-0142' };
   const clinic = await admin.ok.post('/admin/clinics', form);
   assert.deepEqual([clinic.timezone, clinic.phone], ['America/New_York', '+12125550142']);
-  const reply = await admin.post('/admin/clinics', { ...form, timezone: 'Mars/Olympus' });
-  assert.ok(assertRefused(reply, 400, 'invalid').fields.timezone);
+  for (const timezone of ['Mars/Olympus', 'EST', 'BST', 'GMT', '+01:00']) {
+    const reply = await admin.post('/admin/clinics', { ...form, timezone });
+    assert.ok(assertRefused(reply, 400, 'invalid').fields.timezone, timezone);
+  }
 });
 
 test('a new doctor can sign in, with a proven address and every kind of visit', async () => {
