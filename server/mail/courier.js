@@ -30,8 +30,8 @@ export function createCourier({ db, log, onStop }, deliver) {
     roundIsWaiting = false;
     while (!stopping) {
       const mails = await claimDueMails(db, AT_ONCE);
+      if (mails.length === 0) return;
       await Promise.all(mails.map(send));
-      if (mails.length < AT_ONCE) return;
     }
   }
 

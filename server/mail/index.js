@@ -22,11 +22,12 @@ function createMail(context) {
     available: true,
     sendDue,
     // Call it in the transaction that makes the change. A `key` is mailed once, however often it is
-    // queued. Gives the step that sends at once, to be called after the commit.
-    async queue(trx, { key = randomUUID(), expiresAt, to, ...content }) {
+    // queued, and waits for the key that it `follows`. Gives the step that sends at once, to be called
+    // after the commit.
+    async queue(trx, { key = randomUUID(), follows, expiresAt, to, ...content }) {
       if (!to) return nothing;
       const sealed = seal.close({ ...content, to: { address: to } });
-      await storeMail(trx, { key, sealed, expiresAt });
+      await storeMail(trx, { key, sealed, follows, expiresAt });
       return () => void sendDue();
     },
   };

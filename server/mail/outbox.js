@@ -14,14 +14,15 @@ const inMs = ms => new Date(Date.now() + ms);
 
 const insertMail = batchedInsert('mails', 'on conflict do nothing');
 
-export const storeMail = (trx, { key, sealed, expiresAt = inMs(USUAL_LIFE) }) =>
-  insertMail(trx, { key, sealed, nextTryAt: inMs(0), expiresAt });
+export const storeMail = (trx, { key, sealed, follows = null, expiresAt = inMs(USUAL_LIFE) }) =>
+  insertMail(trx, { key, sealed, follows, nextTryAt: inMs(0), expiresAt });
 
 // Newest first: after an outage, a code that somebody is waiting for goes ahead of the backlog.
 export async function claimDueMails(db, limit) {
   const { rows } = await sql`
     with due as materialized (
       select key from mails where sealed is not null and next_try_at <= ${inMs(0)}
+        and (select sealed from mails earlier where earlier.key = mails.follows) is null
       order by next_try_at desc limit ${limit} for update skip locked
     )
     update mails set tries = tries + 1, next_try_at = ${inMs(CLAIM_LIFE)}

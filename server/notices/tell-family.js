@@ -38,6 +38,12 @@ function mailKindOf({ actor, action, appointment }) {
   return action === 'cancelled' ? null : 'confirmed';
 }
 
+// After an outage, "booked" must not arrive behind "cancelled" as if it were the latest word.
+function placeInLine({ id, timesMoved }, action) {
+  const step = timesMoved + (action === 'cancelled' ? 1 : 0);
+  return { key: `visit:${id}:${step}`, follows: `visit:${id}:${step - 1}` };
+}
+
 async function queueMail({ mail }, trx, change) {
   if (!mail.available) return nothing;
   const { action, appointment, before } = change;
@@ -46,7 +52,7 @@ async function queueMail({ mail }, trx, change) {
   const visit = kind && (await visitToMail(trx, appointment.id));
   if (!visit) return nothing;
   if (kind !== 'cancelled') await skipNeedlessReminder(trx, visit);
-  return mail.queue(trx, visitMail(kind, visit, before));
+  return mail.queue(trx, { ...visitMail(kind, visit, before), ...placeInLine(visit, action) });
 }
 
 // Runs in the transaction of a change to a visit. Gives the step to call after the commit.

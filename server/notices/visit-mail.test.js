@@ -97,6 +97,18 @@ test('a reminder that waits for the mail server is withdrawn with its visit', as
   assert.deepEqual(all, [BOOKED, 'Your visit was cancelled']);
 });
 
+test("after an outage a visit's mails arrive in the order of its changes", async () => {
+  await mailbox.stop();
+  const { family, visit } = await addBooking();
+  const moved = await move(desk, visit, LATER_MONDAY);
+  await mailsAt('2027-03-01T18:00:00Z', family);
+  await mailbox.resume();
+  await cancel(desk, moved);
+  await practice.context.mail.sendDue();
+  const all = await mailsAt('2027-03-01T19:00:00Z', family);
+  assert.deepEqual(all, [BOOKED, MOVED, 'Your visit was cancelled']);
+});
+
 test('with visit changes turned off, only the reminder is mailed', async () => {
   const { family, visit } = await addBooking(WEDNESDAY, { notifications: { visits: false } });
   await move(desk, visit, LATER_MONDAY);
