@@ -35,6 +35,16 @@ async function assertEverydayWordsWork() {
     'pink eye': 'H10.9',
     'strep throat': 'J02.0',
     'well-child': 'Z00.129',
+    'ear infections': 'H66.90',
+    'right acute otitis media': 'H66.91',
+    'otitis externa': 'H60.90',
+    'acute gastroenteritis': 'A08.4',
+    'asthma exacerbation': 'J45.901',
+    'hand, foot and mouth disease': 'B08.4',
+    'food allergies': 'Z91.018',
+    vaccines: 'Z23',
+    rashes: 'R21',
+    seizure: 'R56.9',
     ADHD: 'F90.2',
     flu: 'J11.1',
     uti: 'N39.0',
@@ -99,6 +109,8 @@ test('with the whole release, common codes still come first', { skip: cms.skip }
   assert.equal(await importDiagnoses(DATA_DIR, cms.path), 74_719);
   await assertEverydayWordsWork();
   assert.equal((await codesFor('kawasaki'))[0], 'M30.3');
+  assert.equal((await codesFor('mumps'))[0], 'B26.9');
+  assert.doesNotMatch(JSON.stringify(await search('contusion')), /sequela/);
   assert.equal((await codesFor('qa00101'))[0], 'QA0.0101');
   assert.equal((await codesFor('a')).length, 20);
 });

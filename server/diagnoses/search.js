@@ -8,12 +8,33 @@ const MAX_TERMS = 12;
 
 const withoutDot = code => code.replace('.', '');
 const wordsIn = text => searchKey(text).split(' ').filter(Boolean);
-const wordsOf = ({ code, title, names = [] }) =>
-  wordsIn([withoutDot(code), title, ...names].join(' '));
+
+// Rough, but the same for what is typed and what is listed. It spares "otitis" and "virus".
+const singular = word =>
+  word
+    .replace(/(?<=..)ies$/, 'y')
+    .replace(/(?<=sh|x)es$/, '')
+    .replace(/(?<=[a-z]{2}[^isu\d])s$/, '');
+
+const singularsIn = text => wordsIn(text).map(singular);
+
+// A plural is listed as it stands too, so that it is found while it is being typed.
+const wordsOf = ({ code, title, names = [] }) => [
+  withoutDot(code).toLowerCase(),
+  ...wordsIn([title, ...names].join(' ')).flatMap(word => [word, singular(word)]),
+];
+
+const ADDS_NOTHING = /,? ?(unspecified|without complications?|uncomplicated|initial encounter)/gi;
+const IS_AFTERCARE = /sequela$|subsequent encounter/;
+
+const specificityOf = title =>
+  title.replace(ADDS_NOTHING, '').length + (IS_AFTERCARE.test(title) ? 1000 : 0);
 
 function termsOf(query) {
-  const typed = query.split(/\s+/).map(word => (printedCode(word) ? withoutDot(word) : word));
-  return wordsIn(typed.join(' ')).slice(0, MAX_TERMS);
+  return query
+    .split(/\s+/)
+    .flatMap(word => (printedCode(word) ? withoutDot(word).toLowerCase() : singularsIn(word)))
+    .slice(0, MAX_TERMS);
 }
 
 // A later year's file may reword a common code, or retire it by splitting it into longer ones.
@@ -33,19 +54,23 @@ export async function buildSearch(imported) {
   const byCode = new Map(common.map(entry => [entry.code, entry]));
   const rest = [...imported]
     .filter(([code]) => !byCode.has(code))
-    .map(([code, title]) => ({ code, title }))
-    .sort((a, b) => a.title.length - b.title.length);
+    .map(([code, title]) => ({ code, title, specificity: specificityOf(title) }))
+    .sort((a, b) => a.specificity - b.specificity);
   for (const entry of rest) byCode.set(entry.code, entry);
-  const byName = new Map(
-    common.toReversed().flatMap(entry => entry.names.map(name => [searchKey(name), entry])),
-  );
+  const byName = new Map();
+  for (const entry of common) {
+    for (const name of entry.names) {
+      const key = singularsIn(name).join(' ');
+      byName.set(key, [...(byName.get(key) ?? []), entry]);
+    }
+  }
   const finders = [await indexWords(common, wordsOf), await indexWords(rest, wordsOf)];
 
   function search(query) {
     const terms = termsOf(query);
     if (terms.length === 0) return query ? [] : common.slice(0, MAX_RESULTS);
-    const exact = byCode.get(printedCode(terms.join(''))) ?? byName.get(terms.join(' '));
-    const found = new Set(exact && [exact]);
+    const byItsCode = byCode.get(printedCode(terms.join('')));
+    const found = new Set(byItsCode ? [byItsCode] : byName.get(terms.join(' ')));
     for (const find of finders) {
       for (const asPrefixes of [false, true]) {
         if (found.size >= MAX_RESULTS) break;
