@@ -27,6 +27,9 @@
         outline: 2px solid rgb(var(--link));
         outline-offset: 2px;
       }
+      :root [data-screen]:focus-visible {
+        outline: none;
+      }
       :root :is(input, textarea):focus-visible {
         outline-offset: -1px;
       }

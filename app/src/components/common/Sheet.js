@@ -1,5 +1,6 @@
 import { KeyboardAvoidingView, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFocusReturn } from '../../hooks/keyboardFocus';
 import { useDeskWidth } from '../../hooks/useDeskWidth';
 import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';
@@ -11,6 +12,7 @@ import { ToastHost } from './ToastHost';
 export function Sheet({ visible = true, title, onClose, footer, children }) {
   const insets = useSafeAreaInsets();
   const centred = useDeskWidth();
+  useFocusReturn(visible);
   if (!visible) return null;
 
   return (

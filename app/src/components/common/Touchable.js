@@ -1,14 +1,15 @@
 import { Pressable } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
-const pressedBySpace = ['checkbox', 'radio', 'switch', 'tab'];
+// The key that a browser leaves to us for each role. It handles the others by itself.
+const keys = { checkbox: ' ', radio: ' ', switch: ' ', tab: ' ', link: 'Enter' };
 
 // The base of everything that can be tapped: thumb-sized, with feedback, and usable by keyboard.
 export function Touchable({ role = 'button', onPress, disabled, className, ...props }) {
   function onKeyDown(event) {
-    if (event.key !== ' ' || disabled || !pressedBySpace.includes(role)) return;
+    if (event.key !== keys[role] || disabled || !onPress) return;
     event.preventDefault();
-    onPress?.();
+    if (!event.repeat) onPress();
   }
 
   return (
