@@ -9,12 +9,15 @@ import { linkingFor } from './linking';
 import { RoleTabs } from './RoleTabs';
 import { routesFor } from './routes';
 import { screenLayout } from './screenLayout';
+import { usePlace } from './usePlace';
 import { WhileSignedIn } from './WhileSignedIn';
 
 const Stack = createNativeStackNavigator();
 
-// Titles are kept in the browser's history, so they never name a child.
-const documentTitle = { formatter: () => expo.name };
+const documentTitle = {
+  formatter: (options, route) =>
+    [options?.title ?? route?.name, expo.name].filter(Boolean).join(' · '),
+};
 
 function useNavigationTheme() {
   const { scheme, colors } = useAppearance();
@@ -33,6 +36,7 @@ export function Navigation() {
   const role = user?.role ?? 'visitor';
   const routes = useMemo(() => routesFor(role), [role]);
   const linking = useMemo(() => linkingFor(routes), [routes]);
+  const place = usePlace(user, linking);
   const theme = useNavigationTheme();
   const online = useOnline();
 
@@ -42,18 +46,18 @@ export function Navigation() {
   }, [routes, online]);
 
   return (
-    <NavigationContainer linking={linking} theme={theme} documentTitle={documentTitle}>
+    <NavigationContainer linking={linking} theme={theme} documentTitle={documentTitle} {...place}>
       {user ? <WhileSignedIn /> : null}
       <Stack.Navigator screenLayout={screenLayout} screenOptions={{ headerShown: false }}>
         {user ? (
           <Stack.Screen name="Tabs">{() => <RoleTabs tabs={routes.tabs} />}</Stack.Screen>
         ) : null}
-        {routes.stack.map(({ name, Screen, options }) => (
+        {routes.stack.map(({ name, title, Screen }) => (
           <Stack.Screen
             key={name}
             name={name}
             component={Screen}
-            options={options}
+            options={{ title }}
             initialParams={{}}
           />
         ))}

@@ -1,6 +1,9 @@
 import { View } from 'react-native';
 import { CountBadge, Icon, Text, Touchable } from '../components/common';
+import { useUnreadCount } from '../hooks/messages/useInbox';
+import { useVisitChangeCount } from '../hooks/notices/useVisitChanges';
 
+const badges = { Home: useVisitChangeCount, Messages: useUnreadCount };
 const useNoBadge = () => 0;
 
 // Along the bottom of a phone, and a rail at desk width.
@@ -29,7 +32,8 @@ export function TabBar({ tabs, rail, state, navigation, insets }) {
   );
 }
 
-function Tab({ name, icon, useBadge = useNoBadge, rail, chosen, onPress }) {
+function Tab({ name, icon, rail, chosen, onPress }) {
+  const useBadge = badges[name] ?? useNoBadge;
   const count = useBadge();
   const box = rail
     ? `min-h-12 flex-row gap-3 rounded-lg px-3 ${chosen ? 'bg-brand-tint' : ''}`

@@ -1,5 +1,6 @@
 // The screens that open over the tabs. A visitor is someone who has not signed in.
 // Only parameters whose names end in "Id" reach the address bar and survive a reload.
+// A browser keeps `title` in its history, so it is fixed and never names a child.
 
 const signedIn = ['guardian', 'doctor', 'staff', 'admin'];
 
@@ -7,30 +8,35 @@ export const stackScreens = [
   // Signing in
   {
     name: 'SignIn',
+    title: 'Sign in',
     path: 'sign-in',
     roles: ['visitor'],
     load: () => import('../screens/auth/SignIn'),
   },
   {
     name: 'SignUp',
+    title: 'Sign up',
     path: 'sign-up',
     roles: ['visitor'],
     load: () => import('../screens/auth/SignUp'),
   },
   {
     name: 'CodeSignIn',
+    title: 'Sign in by code',
     path: 'code',
     roles: ['visitor'],
     load: () => import('../screens/auth/CodeSignIn'),
   },
   {
     name: 'PasswordReset',
+    title: 'Reset your password',
     path: 'reset-password',
     roles: ['visitor'],
     load: () => import('../screens/auth/PasswordReset'),
   },
   {
     name: 'SetUp',
+    title: 'Set up the practice',
     path: 'set-up',
     roles: ['visitor'],
     load: () => import('../screens/admin/SetUp'),
@@ -39,54 +45,63 @@ export const stackScreens = [
   // Account and children
   {
     name: 'Settings',
+    title: 'Settings',
     path: 'settings',
     roles: signedIn,
     load: () => import('../screens/settings/Settings'),
   },
   {
     name: 'ContactDetails',
+    title: 'Name and phone',
     path: 'settings/contact',
     roles: signedIn,
     load: () => import('../screens/settings/ContactDetails'),
   },
   {
     name: 'EmailAddress',
+    title: 'E-mail address',
     path: 'settings/email',
     roles: signedIn,
     load: () => import('../screens/settings/EmailAddress'),
   },
   {
     name: 'Password',
+    title: 'Password',
     path: 'settings/password',
     roles: signedIn,
     load: () => import('../screens/settings/Password'),
   },
   {
     name: 'Devices',
+    title: 'Signed-in devices',
     path: 'settings/devices',
     roles: signedIn,
     load: () => import('../screens/settings/Devices'),
   },
   {
     name: 'DeleteAccount',
+    title: 'Delete account',
     path: 'settings/delete',
     roles: signedIn,
     load: () => import('../screens/settings/DeleteAccount'),
   },
   {
     name: 'YourData',
+    title: 'Your data',
     path: 'settings/data',
     roles: ['guardian'],
     load: () => import('../screens/settings/YourData'),
   },
   {
     name: 'ChartOpenings',
+    title: 'Who opened the chart',
     path: 'settings/data/:childId',
     roles: ['guardian'],
     load: () => import('../screens/settings/ChartOpenings'),
   },
   {
     name: 'ChildProfile',
+    title: 'Child profile',
     path: 'child/:childId?',
     roles: ['guardian'],
     load: () => import('../screens/children/ChildProfile'),
@@ -95,12 +110,14 @@ export const stackScreens = [
   // Visits
   {
     name: 'BookVisit',
+    title: 'Book a visit',
     path: 'book',
     roles: ['guardian', 'staff'],
     load: () => import('../screens/booking/BookVisit'),
   },
   {
     name: 'AppointmentDetail',
+    title: 'Appointment',
     path: 'appointments/:appointmentId',
     roles: ['guardian', 'doctor', 'staff'],
     load: () => import('../screens/appointments/AppointmentDetail'),
@@ -109,24 +126,28 @@ export const stackScreens = [
   // Records
   {
     name: 'RecordDetail',
+    title: 'Record',
     path: 'records/:recordId',
     roles: ['guardian', 'doctor'],
     load: () => import('../screens/records/RecordDetail'),
   },
   {
     name: 'UploadRecord',
+    title: 'Upload',
     path: 'upload/:childId',
     roles: ['guardian'],
     load: () => import('../screens/records/UploadRecord'),
   },
   {
     name: 'NoteEditor',
+    title: 'Add note',
     path: 'patients/:childId/note',
     roles: ['doctor'],
     load: () => import('../screens/patients/NoteEditor'),
   },
   {
     name: 'PatientChart',
+    title: 'Patient chart',
     path: 'patients/:childId',
     roles: ['doctor'],
     load: () => import('../screens/patients/PatientChart'),
@@ -135,12 +156,14 @@ export const stackScreens = [
   // Messages
   {
     name: 'Conversation',
+    title: 'Conversation',
     path: 'conversation/:conversationId?',
     roles: ['guardian', 'doctor', 'staff'],
     load: () => import('../screens/messages/Conversation'),
   },
   {
     name: 'NewMessage',
+    title: 'New message',
     path: 'new-message',
     roles: ['guardian', 'doctor', 'staff'],
     load: () => import('../screens/messages/NewMessage'),
@@ -149,6 +172,7 @@ export const stackScreens = [
   // Calls
   {
     name: 'Call',
+    title: 'Call',
     path: 'call/:appointmentId',
     roles: ['guardian', 'doctor'],
     load: () => import('../screens/calls/Call'),

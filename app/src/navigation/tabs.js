@@ -1,13 +1,9 @@
-import { useVisitChangeCount } from '../hooks/notices/useVisitChanges';
-import { useUnreadCount } from '../hooks/messages/useInbox';
-
-// Each role's tabs, in order. `useBadge` may name a hook that returns the tab's count.
+// Each role's tabs, in order.
 
 const messages = {
   name: 'Messages',
   path: 'messages',
   icon: 'chat',
-  useBadge: useUnreadCount,
   load: () => import('../screens/messages/Messages'),
 };
 
@@ -19,7 +15,6 @@ export const tabsByRole = {
       name: 'Home',
       path: 'home',
       icon: 'home',
-      useBadge: useVisitChangeCount,
       load: () => import('../screens/home/GuardianHome'),
     },
     {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { RECORD_KINDS } from '../../../../rules/schemas/records.js';
 import { useRecords } from '../../hooks/records/useRecords';
+import { useKeptChoice } from '../../hooks/useKeptChoice';
 import { KIND_LOOKS } from '../../utils/recordLooks';
 import { EmptyState, PagedList } from '../common';
 import { KindFilter } from './KindFilter';
@@ -9,7 +10,7 @@ import { RecordCard } from './RecordCard';
 // A child's records under a filter by kind. `empty` shows when there are none of any kind.
 export function RecordList({ childId, header, empty }) {
   const navigation = useNavigation();
-  const [kind, setKind] = useState();
+  const [kind, setKind] = useKeptChoice('kindId', [undefined, ...RECORD_KINDS]);
   const query = useRecords(childId, kind);
   const hasNone = !kind && query.data?.length === 0;
 

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { Button, EmptyState, PagedList, Screen, Segments } from '../../components/common';
 import { StrayMessages } from '../../components/messages/StrayMessages';
 import { ThreadRow } from '../../components/messages/ThreadRow';
@@ -6,6 +5,7 @@ import { useSession } from '../../context/SessionContext';
 import { useUnreadCount } from '../../hooks/messages/useInbox';
 import { useOpenConversation } from '../../hooks/messages/useOpenConversation';
 import { useThreadList } from '../../hooks/messages/useThreadList';
+import { useKeptChoice } from '../../hooks/useKeptChoice';
 import { useNow } from '../../hooks/useNow';
 
 const WORDS = {
@@ -22,17 +22,18 @@ const WORDS = {
 
 export default function Messages({ navigation }) {
   const { role } = useSession().user;
-  const [unread, setUnread] = useState(false);
+  const [view, setView] = useKeptChoice('viewId', ['all', 'unread']);
+  const unread = view === 'unread';
   const threads = useThreadList({ unread });
   const openPair = useOpenConversation();
   const now = useNow(60_000);
   const filters = [
-    { value: false, label: 'All' },
-    { value: true, label: 'Unread', count: useUnreadCount() },
+    { value: 'all', label: 'All' },
+    { value: 'unread', label: 'Unread', count: useUnreadCount() },
   ];
 
   const filter = role !== 'guardian' && (
-    <Segments label="Show" options={filters} value={unread} onChange={setUnread} />
+    <Segments label="Show" options={filters} value={view} onChange={setView} />
   );
   const strays = threads.strays?.length > 0 && <StrayMessages entries={threads.strays} />;
 

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { Button, EmptyState, Screen, Segments } from '../../components/common';
 import { ChartVisits } from '../../components/patients/ChartVisits';
 import { ChildCard } from '../../components/records/ChildCard';
@@ -6,6 +5,7 @@ import { RecordList } from '../../components/records/RecordList';
 import { useSession } from '../../context/SessionContext';
 import { useChild } from '../../hooks/children/useChildren';
 import { useOpenConversation } from '../../hooks/messages/useOpenConversation';
+import { useKeptChoice } from '../../hooks/useKeptChoice';
 
 const SECTIONS = [
   { value: 'records', label: 'Records' },
@@ -17,7 +17,7 @@ export default function PatientChart({ route, navigation }) {
   const { user } = useSession();
   const child = useChild(childId).data;
   const openConversation = useOpenConversation();
-  const [section, setSection] = useState('records');
+  const [section, setSection] = useKeptChoice('viewId', ['records', 'visits']);
   const addNote = () => navigation.navigate('NoteEditor', { childId });
 
   const header = (

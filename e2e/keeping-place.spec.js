@@ -1,0 +1,95 @@
+import { PASSWORD } from '../server/testing/people.js';
+import { addThread, write } from '../server/testing/threads.js';
+import { expect, test } from './support/index.js';
+import { button, field, radio, row, tab, title } from './support/locators.js';
+
+async function signIn(page, { email }) {
+  await field(page, 'E-mail').fill(email);
+  await field(page, 'Password').fill(PASSWORD);
+  await page.keyboard.press('Enter');
+}
+
+test('a reload keeps the chart, its segment and filter, and where Back leads', async ({
+  practice,
+  openAs,
+}) => {
+  const { doctor, family } = await addThread(practice);
+  await practice.addVisit({ child: family.child, doctor, startsAt: '2027-03-02T14:00:00Z' });
+  await doctor.ok.post(`/children/${family.child.id}/records`, {
+    kind: 'vaccination',
+    title: 'Flu',
+  });
+  const page = await openAs(doctor);
+  await tab(page, 'Patients').click();
+  await row(page, 'Mia Rivera').click();
+  await radio(page, 'Vaccinations').click();
+  await radio(page, 'Visits').click();
+  await row(page, 'Fever').click();
+  await expect(page).toHaveURL(/appointments/);
+
+  await page.reload();
+  await button(page, 'Back').click();
+  await expect(radio(page, 'Visits')).toBeChecked();
+  await radio(page, 'Records').click();
+  await expect(radio(page, 'Vaccinations')).toBeChecked();
+  await button(page, 'Back').click();
+  await expect(tab(page, 'Patients')).toHaveAttribute('aria-selected', 'true');
+});
+
+test("the browser's Back and Forward keep the chosen child and segment", async ({
+  practice,
+  openAs,
+}) => {
+  const { doctor, family, thread } = await addThread(practice);
+  await practice.addChild(family, { fullName: 'Leo Rivera', dateOfBirth: '2026-11-20' });
+  await write(family, thread, 'Is 38.4 a fever?');
+  const page = await openAs(family, { path: '/app/records' });
+  await radio(page, 'Leo Rivera').click();
+  await button(page, 'Upload').click();
+  await expect(page).toHaveURL(/upload/);
+  await page.reload();
+  await expect(title(page, 'Upload')).toBeVisible();
+  await page.goBack();
+  await expect(radio(page, 'Leo Rivera')).toBeChecked();
+  await page.goForward();
+  await expect(title(page, 'Upload')).toBeVisible();
+
+  const atDoctor = await openAs(doctor, { path: '/app/messages' });
+  await atDoctor.getByRole('radio', { name: 'Unread' }).click();
+  await expect(atDoctor).toHaveURL(/unread/);
+  await atDoctor.reload();
+  await expect(atDoctor.getByRole('radio', { name: 'Unread' })).toBeChecked();
+});
+
+test('a link opened while signed out leads there after sign-in, once', async ({
+  practice,
+  openAs,
+}) => {
+  const family = await practice.addFamily();
+  const page = await openAs(null, { path: `/app/child/${family.child.id}` });
+  await signIn(page, family);
+  await expect(title(page, 'Mia Rivera')).toBeVisible();
+  await expect(page).toHaveURL(new RegExp(family.child.id));
+
+  await button(page, 'Back').click();
+  await button(page, 'Settings').click();
+  await row(page, 'Sign out').click();
+  await signIn(page, family);
+  await expect(tab(page, 'Home')).toHaveAttribute('aria-selected', 'true');
+});
+
+for (const [who, lands] of [
+  ['same', 'Book'],
+  ['next', 'Queue'],
+]) {
+  test(`after a session ends at the desk, the ${who} person starts on ${lands}`, async ({
+    practice,
+    openAs,
+  }) => {
+    const people = { same: await practice.addDesk(), next: await practice.addDesk() };
+    await people.same.ok.post('/auth/logout');
+    const page = await openAs(people.same, { path: '/app/desk' });
+    await signIn(page, people[who]);
+    await expect(tab(page, lands)).toHaveAttribute('aria-selected', 'true');
+  });
+}
