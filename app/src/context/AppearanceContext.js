@@ -1,8 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { createContext, useContext, useEffect, useMemo, useState } from 'react';
-import { Platform, useColorScheme } from 'react-native';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+  useSyncExternalStore,
+} from 'react';
+import { Appearance, Platform } from 'react-native';
 import { ColorRoot } from '../theme/ColorRoot';
 import { fonts } from '../theme/fonts';
 import { palettes } from '../theme/palettes';
@@ -14,9 +21,16 @@ const AppearanceContext = createContext(null);
 // { choice: 'system' | 'light' | 'dark', choose(choice), scheme, colors }
 export const useAppearance = () => useContext(AppearanceContext);
 
+// The web's useColorScheme misses a change that comes while the app is starting.
+function watchScheme(onChange) {
+  const subscription = Appearance.addChangeListener(onChange);
+  return () => subscription.remove();
+}
+const schemeOfDevice = () => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light');
+
 export function AppearanceProvider({ children }) {
   const [choice, setChoice] = useState(null);
-  const deviceScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const deviceScheme = useSyncExternalStore(watchScheme, schemeOfDevice);
   const scheme = choice in palettes ? choice : deviceScheme;
   const [fontsLoaded, fontError] = useFonts(fonts);
 
