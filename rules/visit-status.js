@@ -20,6 +20,11 @@ export const isRoomOpen = ({ status, type }) => status === 'in_consult' && type 
 
 export const checkInOpensAt = visit => new Date(visit.startsAt) - CHECK_IN_MINUTES * MINUTE;
 
+// Whether a family has a card for it. The check-in of a visit just after midnight opens before its day.
+export const isAtHand = (visit, now) =>
+  OPEN_STATUSES.includes(visit.status) &&
+  (isToday(visit, now) || (visit.date > todayOf(visit, now) && now >= checkInOpensAt(visit)));
+
 // A condition gives nothing when it is met, and otherwise the refusal.
 const unless = (isMet, code, message) => (isMet ? null : { code, message });
 
@@ -46,6 +51,15 @@ const isCall = ({ type }) =>
 const onItsDay = (visit, now) =>
   unless(visit.date <= todayOf(visit, now), 'too_early', 'This visit is on a later day.') ??
   unless(isToday(visit, now), 'wrong_status', 'The day of this visit has passed.');
+
+const atHand = (visit, now) => (isAtHand(visit, now) ? null : onItsDay(visit, now));
+
+const doctorIsThere = visit =>
+  unless(
+    !visit.stranded,
+    'staff_only',
+    `The doctor is not available for this visit, so it needs a new time. ${askTheDesk(visit)}`,
+  );
 
 const aroundItsStart = (visit, now) =>
   unless(
@@ -84,10 +98,10 @@ export const NOT_YET_SEEN = ['booked', 'checked_in', 'waiting'];
 // prettier-ignore
 const STEPS = [
   // action         who         from                       to            when
-  ['check-in',      'guardian', ['booked'],                'checked_in', [inClinic, aroundItsStart, onItsDay]],
-  ['check-in',      'staff',    ['booked'],                'checked_in', [inClinic, onItsDay]],
+  ['check-in',      'guardian', ['booked'],                'checked_in', [inClinic, aroundItsStart, atHand, doctorIsThere]],
+  ['check-in',      'staff',    ['booked'],                'checked_in', [inClinic, atHand]],
   ['check-in',      'staff',    ['no_show'],               queued,       [onItsDay]],
-  ['undo-check-in', 'staff',    ['checked_in'],            'booked',     [onItsDay]],
+  ['undo-check-in', 'staff',    ['checked_in'],            'booked',     [atHand]],
   ['start',         'doctor',   ['checked_in', 'waiting'], 'in_consult', [onItsDay]],
   ['start',         'doctor',   ['booked'],                'in_consult', [isCall, onItsDay]],
   ['complete',      'doctor',   ['in_consult'],            'completed',  []],

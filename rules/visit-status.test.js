@@ -73,6 +73,20 @@ test('Check in is drawn only on the day of a visit in the clinic', () => {
   );
 });
 
+test('check-in opens 30 minutes ahead also when the visit is just after midnight', () => {
+  const start = Date.parse('2027-03-02T00:15:00-05:00');
+  const outcome = (action, role, from, minutes) => {
+    const atNight = { ...visit(from), date: '2027-03-02', startsAt: new Date(start) };
+    const { status, refusal } = outcomeOf(action, atNight, role, start + minutes * MINUTE);
+    return status ?? refusal.code;
+  };
+  for (const role of ['guardian', 'staff']) {
+    assert.equal(outcome('check-in', role, 'booked', -31), 'too_early');
+    assert.equal(outcome('check-in', role, 'booked', -30), 'checked_in');
+  }
+  assert.equal(outcome('undo-check-in', 'staff', 'checked_in', -25), 'booked');
+});
+
 test('someone can always close an open visit, and nobody can reopen a finished one', () => {
   const moment = fc.integer({ min: START - DAY / 2, max: START + 3 * DAY });
   const property = fc.property(fc.constantFrom(...VISIT_TYPES), moment, (type, now) => {

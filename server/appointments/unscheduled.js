@@ -4,6 +4,7 @@ import { USUAL_SLOT_MINUTES } from '../../rules/queue.js';
 import { OPEN_STATUSES, QUEUED_STATUSES } from '../../rules/visit-status.js';
 import { checkWorksWith, requireChild } from '../access/access.js';
 import { invalid, Refusal } from '../http/refusal.js';
+import { isDayOff } from '../schedule/stranded.js';
 import { hasStatus } from './statuses.js';
 import { applyStep, enterStatus, withDoctorLocked } from './steps.js';
 import { requireAppointment, selectAppointments } from './view.js';
@@ -19,6 +20,7 @@ const openVisitsToday = (trx, child, doctor) =>
 
 async function insertVisit(trx, actor, { child, doctor, type, reason }) {
   const now = new Date(Date.now());
+  const date = dateIn(doctor.timezone, now);
   const { id } = await trx
     .insertInto('appointments')
     .values({
@@ -31,7 +33,8 @@ async function insertVisit(trx, actor, { child, doctor, type, reason }) {
       reason: reason ?? '',
       scheduled: false,
       status: 'booked',
-      date: dateIn(doctor.timezone, now),
+      stranded: isDayOff(doctor.id, date),
+      date,
       startsAt: now,
       endsAt: new Date(now.getTime() + USUAL_SLOT_MINUTES * MINUTE),
       createdAt: now,

@@ -1,7 +1,12 @@
-import { isRoomOpen } from '../../rules/visit-status.js';
+import { sql } from 'kysely';
+import { isRoomOpen, NOT_YET_SEEN } from '../../rules/visit-status.js';
 import { checkParty } from '../access/access.js';
 import { compiledOnce } from '../database/compiled.js';
 import { notFound } from '../http/refusal.js';
+
+// Its doctor has dropped the hours, or has left the clinic.
+export const doctorIsAway = sql`(a.stranded
+  or not (doctor.role = 'doctor' and doctor.active and doctor.clinic_id = a.clinic_id))`;
 
 // Visits, as `a`, with the people and the place that every screen shows beside them. Each
 // join always finds its row; they are outer so that the planner starts from the visits.
@@ -21,6 +26,7 @@ export const selectAppointments = db =>
       'guardian.secondPhone as guardianSecondPhone',
       'doctor.fullName as doctorName',
       'doctor.specialty',
+      doctorIsAway.as('doctorAway'),
       'clinic.name as clinicName',
       'clinic.timezone',
       'clinic.phone as clinicPhone',
@@ -40,6 +46,7 @@ export const appointmentView = row => ({
   endsAt: row.endsAt,
   reason: row.reason,
   status: row.status,
+  stranded: row.doctorAway && NOT_YET_SEEN.includes(row.status),
   roomName: row.roomName,
   roomOpen: isRoomOpen(row),
   cancelledAt: row.cancelledAt,

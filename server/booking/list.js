@@ -10,8 +10,8 @@ import { viewsWithQueue } from '../queue/read.js';
 
 export const VIEWS = ['upcoming', 'past', 'cancelled', 'stranded'];
 
-// Its doctor has dropped the hours, or has left the clinic.
-const isStranded = sql`a.scheduled and ${hasStatus(NOT_YET_SEEN)} and (
+// `doctorIsAway`, put so that it needs no join.
+const isStranded = sql`${hasStatus(NOT_YET_SEEN)} and (
   a.stranded or (a.doctor_id, a.clinic_id) not in (
     select id, clinic_id from users where role = 'doctor' and active))`;
 

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { addDays, DAY, dateIn, HOUR } from '../../rules/calendar.js';
+import { doctorIsAway } from '../appointments/view.js';
 import { giveUp, storeMail } from '../mail/outbox.js';
 import { selectVisitsToMail, visitMail } from './visit-mail.js';
 
@@ -30,6 +31,7 @@ function dueVisits(db) {
       // These two lead to the index of each doctor's days.
       .where(sql`a.doctor_id = any(${doctors}) and a.date = any(${dates})`)
       .where('a.status', '=', 'booked')
+      .where(sql`not ${doctorIsAway}`)
       .where('a.startsAt', '>', new Date(now + LAST_CALL))
       .where('a.startsAt', '<=', new Date(now + LEAD))
       .where(sql`not exists (select from mails where key = ${KEY_IN_SQL})`)

@@ -86,6 +86,15 @@ test('no reminder follows a cancellation, a late booking or the toggle', async (
   }
 });
 
+test("a visit on its doctor's day off is reminded of only once the day is open again", async () => {
+  const { family, visit } = await addBooking();
+  const daysOff = `/doctors/${visit.doctorId}/blocked-dates`;
+  await desk.ok.post(daysOff, { date: visit.date });
+  assert.deepEqual(await mailsAt('2027-03-02T15:00:00Z', family), [BOOKED]);
+  await desk.ok.delete(`${daysOff}/${visit.date}`);
+  assert.deepEqual(await mailsAt('2027-03-02T16:00:00Z', family), [BOOKED, REMINDER]);
+});
+
 test('a reminder that waits for the mail server is withdrawn with its visit', async () => {
   const { family, visit } = await addBooking();
   await mailbox.stop();

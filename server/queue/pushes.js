@@ -14,7 +14,8 @@ function entriesByFamily(entries, alsoTold) {
   const families = new Map([...alsoTold].map(guardianId => [guardianId, []]));
   for (const { appointment, appointmentId, status, position, waitMinutes, range } of entries) {
     const own = families.get(guardianOf(appointment)) ?? [];
-    own.push({ appointmentId, status, position, waitMinutes, range });
+    const { stranded } = appointment;
+    own.push({ appointmentId, status, position, waitMinutes, range, stranded });
     families.set(guardianOf(appointment), own);
   }
   return families;

@@ -7,6 +7,7 @@ import { hasStatus } from '../appointments/statuses.js';
 import { appointmentView, selectAppointments } from '../appointments/view.js';
 import { batched } from '../database/batched.js';
 import { compiledOnce } from '../database/compiled.js';
+import { isDayOff } from '../schedule/stranded.js';
 
 // The visits of a doctor's day that someone may still act on.
 export const visitsOfDay = compiledOnce((db, doctorId, date) =>
@@ -18,8 +19,8 @@ export const visitsOfDay = compiledOnce((db, doctorId, date) =>
 );
 
 const paceOf = compiledOnce(
-  (_db, doctorId, weekday) => sql`
-    select
+  (_db, doctorId, date, weekday) => sql`
+    select ${isDayOff(doctorId, date)} as day_off,
       (select coalesce(json_agg(json_build_object(
           'start', start, 'end', "end", 'slotMinutes', slot_minutes) order by start), '[]')
         from availability where doctor_id = ${doctorId} and weekday = ${weekday}) as blocks,
@@ -34,16 +35,21 @@ async function readWhole({ db, online }, doctorId, timezone) {
   const date = dateIn(timezone, now);
   const [visits, [pace]] = await Promise.all([
     visitsOfDay(db, doctorId, date),
-    paceOf(db, doctorId, weekdayOf(date)),
+    paceOf(db, doctorId, date, weekdayOf(date)),
   ]);
   const queue = inQueueOrder(visits);
   const waits = waitsOf(queue, { ...pace, timezone }, now);
-  const lateMinutes = lateMinutesOf(queue, now);
+  // A doctor who is away is not late.
+  const lateMinutes = lateMinutesOf(
+    queue.filter(visit => !visit.doctorAway),
+    now,
+  );
   const having = status => visits.filter(visit => visit.status === status).map(appointmentView);
   return {
     doctorId,
     date,
     timezone,
+    dayOff: pace.dayOff,
     lateMinutes,
     entries: queue.map((visit, index) => ({
       appointmentId: visit.id,

@@ -15,13 +15,18 @@ const MAX_DAYS_TO_BLOCKED_DATE = 2 * 366;
 // Runs `change` under the doctor's lock. The reply lists the stranded visits that `concerns` picks.
 // An admin, who sees no visits, learns only how many there are.
 async function changeSchedule(context, actor, doctorId, { action, change, concerns = () => true }) {
-  const { doctor, result, ids } = await context.db.transaction().execute(async trx => {
-    const doctor = checkSetsHours(actor, await lockDoctor(trx, doctorId));
-    const result = await change(trx, doctor);
-    await audit(trx, actor, action, { subjectId: doctorId });
-    const stranded = await markStranded(trx, doctor);
-    return { doctor, result, ids: stranded.filter(concerns).map(({ id }) => id) };
-  });
+  const { doctor, result, stranded, changed } = await context.db
+    .transaction()
+    .execute(async trx => {
+      const doctor = checkSetsHours(actor, await lockDoctor(trx, doctorId));
+      const result = await change(trx, doctor);
+      await audit(trx, actor, action, { subjectId: doctorId });
+      return { doctor, result, ...(await markStranded(trx, doctor)) };
+    });
+  const ids = stranded.filter(concerns).map(({ id }) => id);
+  const families = changed.map(({ guardianId }) => toUser(guardianId));
+  if (families.length > 0)
+    context.sockets.send(families, { type: 'stale', keys: [['appointments']] });
   context.sockets.send([toUser(doctorId), toDesk(doctor.clinicId)], {
     type: 'stale',
     keys: [['doctors'], ['slots'], ['appointments']],

@@ -3,7 +3,7 @@
 import { sql } from 'kysely';
 import { dateIn } from '../../rules/calendar.js';
 import { isWithinHours, periodOf } from '../../rules/slots.js';
-import { NOT_YET_SEEN } from '../../rules/visit-status.js';
+import { NOT_YET_SEEN, OPEN_STATUSES } from '../../rules/visit-status.js';
 import { hasStatus } from '../appointments/statuses.js';
 
 export const weeklyBlocksOf = (db, doctorId) =>
@@ -24,7 +24,11 @@ export const comingBlockedDatesOf = (db, doctor) =>
     .orderBy('date')
     .execute();
 
-// Call it under the doctor's lock after any change of their schedule. Gives the stranded visits.
+export const isDayOff = (doctorId, date) =>
+  sql`exists (select from blocked_dates where doctor_id = ${doctorId} and date = ${date})`;
+
+// Call it under the doctor's lock after any change of their schedule. Gives the stranded visits, and
+// those whose mark `changed`.
 export async function markStranded(trx, doctor) {
   const calendar = {
     timezone: doctor.timezone,
@@ -33,18 +37,23 @@ export async function markStranded(trx, doctor) {
   };
   const visits = await trx
     .selectFrom('appointments as a')
-    .select(['id', 'date', 'startsAt', 'endsAt', 'stranded'])
+    .select(['id', 'guardianId', 'status', 'scheduled', 'date', 'startsAt', 'endsAt', 'stranded'])
     .where('doctorId', '=', doctor.id)
     .where('date', '>=', dateIn(doctor.timezone, Date.now()))
-    .where('scheduled', '=', true)
-    .where(hasStatus(NOT_YET_SEEN))
+    // One in consult, or a no-show, may yet return to the queue.
+    .where(hasStatus([...OPEN_STATUSES, 'no_show']))
     .execute();
-  const isStranded = visit => !isWithinHours(calendar, periodOf(visit));
+  // A walk-in is seen outside the hours too, but not on a day off.
+  const isStranded = visit =>
+    visit.scheduled
+      ? !isWithinHours(calendar, periodOf(visit))
+      : calendar.blockedDates.includes(visit.date);
   const changed = visits.filter(visit => visit.stranded !== isStranded(visit));
   await trx
     .updateTable('appointments')
     .set({ stranded: sql`not stranded` })
     .where('id', '=', sql`any(${changed.map(({ id }) => id)})`)
     .execute();
-  return visits.filter(isStranded);
+  const waiting = visits.filter(visit => NOT_YET_SEEN.includes(visit.status));
+  return { changed, stranded: waiting.filter(isStranded) };
 }

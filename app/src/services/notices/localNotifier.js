@@ -10,9 +10,9 @@ const TEXTS = {
   cancelled: 'The clinic cancelled your visit.',
 };
 
-function stageOf({ status, position }) {
+function stageOf({ status, position, stranded }) {
   if (status === 'in_consult') return 'ready';
-  return position === 1 ? 'next' : null;
+  return position === 1 && !stranded ? 'next' : null;
 }
 
 // The Notifier that needs no push service: it makes its notices from the socket's frames.
