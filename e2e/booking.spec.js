@@ -7,6 +7,11 @@ const BOOKING = { path: '/app/book' };
 const confirmBooking = page => button(page, 'Confirm booking').click();
 const expectBooked = page => expect(page.getByText('The visit is booked.')).toBeVisible();
 
+async function loseReply(route) {
+  await route.fetch();
+  await route.abort();
+}
+
 test('Monday lists 12 slots, and a booked one disappears for others', async ({
   practice,
   openAs,
@@ -113,16 +118,37 @@ test('a retry after a lost reply books once', async ({ practice, openAs }) => {
   const page = await openAs(family, BOOKING);
   await openDay(page);
   await slot(page, '9:00 AM').click();
-  async function loseReply(route) {
-    await route.fetch();
-    await route.abort();
-  }
   await page.route(`${practice.url}/appointments`, loseReply, { times: 1 });
   await confirmBooking(page);
   await expect(page.getByRole('alert')).toContainText("Can't connect");
   await confirmBooking(page);
   await expectBooked(page);
   expect(await upcomingOf(family)).toHaveLength(1);
+});
+
+test('a reload keeps the step and every choice, and a lost reply still books once', async ({
+  practice,
+  openAs,
+}) => {
+  await practice.addDoctor();
+  const family = await practice.addFamily();
+  const page = await openAs(family);
+  await button(page, 'Book a visit').click();
+  await openDay(page);
+  await page.reload();
+  await expect(choice(page, 'Monday, March 8,')).toBeChecked();
+  await slot(page, '9:00 AM').click();
+  await page.getByRole('textbox', { name: 'Reason' }).fill('Rash');
+  await page.route(`${practice.url}/appointments`, loseReply, { times: 1 });
+  await confirmBooking(page);
+  await expect(page.getByRole('alert')).toContainText("Can't connect");
+  await page.reload();
+  await expect(page.getByRole('textbox', { name: 'Reason' })).toHaveValue('Rash');
+  expect(page.url()).not.toContain('Rash');
+  await confirmBooking(page);
+  await expectBooked(page);
+  expect(await upcomingOf(family)).toMatchObject([{ startsAt: at('09:00'), reason: 'Rash' }]);
+  expect(await page.evaluate(() => Object.keys(localStorage).join())).not.toContain('booking');
 });
 
 test('with no connection a booking is refused on the device, and not sent later', async ({

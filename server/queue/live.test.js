@@ -41,6 +41,7 @@ test('a family hears of its own place, and of nobody else', async () => {
         position: 1,
         waitMinutes: 0,
         range: null,
+        stranded: false,
       },
     ],
   });

@@ -5,6 +5,8 @@ export const TYPE_LOOKS = {
   video: { label: 'Video', icon: 'videocam' },
 };
 
+export const STRANDED_LOOK = { label: 'Needs a new time', tone: 'caution' };
+
 export const STATUS_LOOKS = {
   booked: { label: 'Booked', tone: 'brand' },
   checked_in: { label: 'Checked in', tone: 'good' },

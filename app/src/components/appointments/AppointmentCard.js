@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { dateIn } from '../../../../rules/calendar.js';
 import { formatClinicTime, formatDay } from '../../../../rules/clinic-time.js';
 import { useNow } from '../../hooks/useNow';
-import { STATUS_LOOKS, TYPE_LOOKS } from '../../utils/visitLooks';
+import { STATUS_LOOKS, STRANDED_LOOK, TYPE_LOOKS } from '../../utils/visitLooks';
 import { Avatar, Card, Icon, StatusPill, Text, Touchable } from '../common';
 
 function Fact({ icon, label }) {
@@ -34,10 +34,11 @@ export function AppointmentCard({ appointment, onPress, children, className }) {
             <Text variant="quiet">{doctor.fullName}</Text>
           </View>
         </View>
-        <View className="flex-row flex-wrap gap-x-4 gap-y-1">
+        <View className="flex-row flex-wrap items-center gap-x-4 gap-y-1">
           <Fact icon="event" label={formatDay(date, today)} />
           <Fact icon="schedule" label={formatClinicTime(startsAt, clinic.timezone)} />
           <Fact {...TYPE_LOOKS[type]} />
+          {appointment.stranded ? <StatusPill {...STRANDED_LOOK} /> : null}
           {queue && status !== 'in_consult' ? (
             <Fact icon="format-list-numbered" label={`Number ${queue.position} in the queue`} />
           ) : null}

@@ -1,15 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { visitReason } from '../../../../rules/schemas/booking.js';
 import { useSession } from '../../context/SessionContext';
 import { useAppointments } from '../../hooks/booking/useAppointments';
-import { useBookingSteps } from '../../hooks/booking/useBookingSteps';
 import { needsAnotherTime, useConfirmBooking } from '../../hooks/booking/useConfirmBooking';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { newId } from '../../utils/newId';
 import { toast } from '../../utils/toast';
 import { Button, EmergencyLine, ErrorNotice, Screen } from '../common';
 import { BookingRefusal, CutoffNotice, LimitNotice } from './BookingNotices';
+import { bookingSteps } from './bookingSteps';
 import { BookingSummary, ChoicesSoFar } from './BookingSummary';
 import { ChildPicker, TypePicker } from './ChoicePickers';
 import { DoctorPicker } from './DoctorPicker';
@@ -26,14 +27,15 @@ const QUESTIONS = {
 };
 
 // `family` is the children to choose from. With `moving`, that visit gets a new time.
-export function BookingFlow({ family, doctors, given, moving }) {
+export function BookingFlow({ family, doctors, moving, draft, changeDraft }) {
   const navigation = useNavigation();
   const isGuardian = useSession().user.role === 'guardian';
-  const steps = useBookingSteps({ children: family, doctors, given, moving });
+  const steps = bookingSteps({ children: family, doctors, moving, draft, changeDraft });
   const { step, chosen, options } = steps;
   const { child, doctor } = chosen;
-  const [reason, setReason] = useState('');
-  const [day, setDay] = useState(null);
+  const { reason, day, clientIds } = draft;
+  const setReason = text => changeDraft({ reason: text });
+  const setDay = shown => changeDraft({ day: shown });
   const reasonError = visitReason.safeParse(reason).error?.issues[0].message;
   const allowLeaving = useLeaveGuard(reason.trim() !== '', steps.back);
   const upcoming = useAppointments({ view: 'upcoming', childId: child?.id }, { enabled: !!child });
@@ -51,7 +53,8 @@ export function BookingFlow({ family, doctors, given, moving }) {
         toast('Visit moved.');
         return navigation.goBack();
       }
-      if (visit.startsAt !== wanted.startsAt || visit.doctorId !== wanted.doctor.id) {
+      const isAsWanted = ['startsAt', 'type'].every(field => visit[field] === wanted[field]);
+      if (!isAsWanted || visit.doctorId !== wanted.doctor.id) {
         toast('Your earlier try had gone through, so that is the visit.', { tone: 'note' });
       }
       navigation.replace('AppointmentDetail', { appointmentId: visit.id, justBooked: true });
@@ -67,6 +70,13 @@ export function BookingFlow({ family, doctors, given, moving }) {
   function answer(changes) {
     confirming.reset();
     steps.answer(changes);
+  }
+
+  // Every try for one child carries one id, so a try whose reply was lost is found, not doubled.
+  function confirm() {
+    const clientId = clientIds[child.id] ?? newId();
+    changeDraft({ clientIds: { ...clientIds, [child.id]: clientId } });
+    confirming.run({ ...chosen, reason, clientId });
   }
 
   const bodies = {
@@ -108,7 +118,7 @@ export function BookingFlow({ family, doctors, given, moving }) {
           label={moving ? 'Confirm new time' : 'Confirm booking'}
           busy={confirming.busy}
           disabled={Boolean(reasonError)}
-          onPress={() => confirming.run({ ...chosen, reason })}
+          onPress={confirm}
         />
       </>
     ) : (

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useAppointments } from '../../hooks/booking/useAppointments';
 import { useDoctors } from '../../hooks/booking/useDoctors';
 import { VisitList } from '../appointments/VisitList';
 import { Card, ChoiceField, Columns, EmptyState, QueryState, Text } from '../common';
@@ -25,8 +26,9 @@ function DoctorsDaysOff({ doctors }) {
   );
 }
 
-// `stranded` is the query of visits whose doctor is not there. Each leaves it once moved or cancelled.
-export function DaysOff({ stranded }) {
+// A visit whose doctor is not there is listed until it is moved or cancelled.
+export function DaysOff() {
+  const stranded = useAppointments({ view: 'stranded' });
   const noDoctors = (
     <EmptyState icon="medical-services" message="This clinic has no doctors. An admin adds them." />
   );

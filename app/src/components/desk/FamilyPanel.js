@@ -16,7 +16,8 @@ import {
   Text,
 } from '../common';
 import { DeskVisit } from './DeskVisit';
-import { AddChildSheet, AddressSheet, ContactSheet, WalkInSheet } from './FamilySheets';
+import { AddChildSheet, AddressSheet, ContactSheet } from './FamilySheets';
+import { WalkInSheet } from './WalkInSheet';
 
 function Contact({ family, takesFocus, onEdit, onCorrect, onClose }) {
   const { fullName, phone, secondPhone, email, emailProven } = family;
@@ -38,8 +39,8 @@ function Contact({ family, takesFocus, onEdit, onCorrect, onClose }) {
         <IconButton icon="close" color="quiet" label="Close this family" onPress={onClose} />
       </View>
       <View className="flex-row flex-wrap items-center gap-x-4">
-        <PhoneLink phone={phone} />
-        <PhoneLink phone={secondPhone} />
+        <PhoneLink phone={phone} className="self-center" />
+        <PhoneLink phone={secondPhone} className="self-center" />
         <View className="min-h-11 max-w-full flex-row flex-wrap items-center gap-x-2">
           <Text variant="quiet" className="shrink">
             {email ?? 'No e-mail address'}

@@ -1,15 +1,8 @@
-import { MAX_REASON_LENGTH } from '../../../../rules/booking.js';
-import { useDoctors } from '../../hooks/booking/useDoctors';
 import { useChildForm } from '../../hooks/children/useChildForm';
-import {
-  useAddressForm,
-  useContactForm,
-  useRegisterForm,
-  useWalkInForm,
-} from '../../hooks/desk/useFamilies';
+import { useAddressForm, useContactForm, useRegisterForm } from '../../hooks/desk/useFamilies';
 import { toast } from '../../utils/toast';
 import { ChildFields } from '../children/ChildFields';
-import { ChoiceField, FormSheet, QueryState, Sheet, TextField } from '../common';
+import { FormSheet, TextField } from '../common';
 
 // The browser's autofill would offer the clerk's own details.
 const fieldOf = ({ control, submit }) => ({
@@ -86,36 +79,5 @@ export function AddChildSheet({ family, onClose }) {
       {...{ form, onClose }}>
       <ChildFields control={form.control} />
     </FormSheet>
-  );
-}
-
-function WalkInForm({ title, child, doctors, onClose }) {
-  const form = useWalkInForm(child, doctors, ({ doctor, queue }) => {
-    const place = queue ? `number ${queue.position} ` : '';
-    toast(`${child.fullName} is ${place}in the queue for ${doctor.fullName}.`);
-    onClose();
-  });
-  const options = doctors.map(({ id, fullName }) => ({ value: id, label: fullName }));
-  return (
-    <FormSheet submitLabel="Add to the queue" {...{ title, form, onClose }}>
-      <ChoiceField control={form.control} name="doctorId" label="Doctor" options={options} />
-      <TextField
-        {...fieldOf(form)}
-        name="reason"
-        label="Reason (optional)"
-        limit={MAX_REASON_LENGTH}
-      />
-    </FormSheet>
-  );
-}
-
-export function WalkInSheet({ child, onClose }) {
-  const doctors = useDoctors();
-  const title = `Walk-in: ${child.fullName}`;
-  if (doctors.data) return <WalkInForm {...{ title, child, onClose }} doctors={doctors.data} />;
-  return (
-    <Sheet {...{ title, onClose }}>
-      <QueryState query={doctors} />
-    </Sheet>
   );
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatClinicTime } from '../../../../rules/clinic-time.js';
+import { formatWhen } from '../../../../rules/clinic-time.js';
+import { useNow } from '../../hooks/useNow';
 import { TYPE_LOOKS } from '../../utils/visitLooks';
 import { ChildAvatar } from '../children/ChildAvatar';
 import { Card, EmergencyLine, ListRow } from '../common';
@@ -9,13 +10,13 @@ import { FamilyAction } from '../visits/FamilyAction';
 export function TodaysVisit({ visit, child = visit.child, query }) {
   const navigation = useNavigation();
   const { clinic, doctor, type } = visit;
-  const time = formatClinicTime(visit.startsAt, clinic.timezone);
+  const time = formatWhen(visit.startsAt, clinic.timezone, useNow());
   return (
     <Card className="pb-1">
       <ListRow
         left={<ChildAvatar child={child} />}
         title={child.fullName}
-        subtitle={`Today, ${time} · ${TYPE_LOOKS[type].label}\n${doctor.fullName}`}
+        subtitle={`${time} · ${TYPE_LOOKS[type].label}\n${doctor.fullName}`}
         onPress={() => navigation.navigate('AppointmentDetail', { appointmentId: visit.id })}
         className="p-0"
       />

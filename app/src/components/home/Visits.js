@@ -1,23 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatWhen } from '../../../../rules/clinic-time.js';
-import { isToday } from '../../../../rules/visit-status.js';
+import { isAtHand } from '../../../../rules/visit-status.js';
 import { useAppointments } from '../../hooks/booking/useAppointments';
 import { useNow } from '../../hooks/useNow';
-import { TYPE_LOOKS } from '../../utils/visitLooks';
+import { STRANDED_LOOK, TYPE_LOOKS } from '../../utils/visitLooks';
 import { ListRow, QueryState, RowGroup } from '../common';
 import { TodaysVisit } from './TodaysVisit';
 
 const placeOf = visit => visit.queue?.position ?? Number.MAX_SAFE_INTEGER;
 
-// Each of today's visits, the most pressing first, and then the next one after today.
+const describe = ({ child, doctor, stranded }) =>
+  `${child.fullName} with ${doctor.fullName}${stranded ? `\n${STRANDED_LOOK.label}` : ''}`;
+
+// Each of today's visits, the most pressing first. Then those of the next day that has any, since
+// siblings come together, and any that need a new time.
 export function Visits({ family }) {
   const navigation = useNavigation();
   const query = useAppointments({ view: 'upcoming' });
   const now = useNow();
 
   function cards(visits) {
-    const todays = visits.filter(visit => isToday(visit, now));
-    const next = visits.find(visit => !todays.includes(visit) && new Date(visit.startsAt) > now);
+    const todays = visits.filter(visit => isAtHand(visit, now));
+    const later = visits.filter(visit => !todays.includes(visit) && new Date(visit.startsAt) > now);
+    const next = later.filter(visit => visit.date === later[0].date || visit.stranded);
     return (
       <>
         {todays
@@ -30,17 +35,24 @@ export function Visits({ family }) {
               query={query}
             />
           ))}
-        {next ? (
-          <RowGroup title="Next visit">
-            <ListRow
-              icon={TYPE_LOOKS[next.type].icon}
-              title={formatWhen(next.startsAt, next.clinic.timezone, now)}
-              subtitle={`${next.child.fullName} with ${next.doctor.fullName}`}
-              onPress={() => navigation.navigate('AppointmentDetail', { appointmentId: next.id })}
-            />
+        {next.length > 0 ? (
+          <RowGroup title={next.length === 1 ? 'Next visit' : 'Next visits'}>
+            {next.map(visit => (
+              <ListRow
+                key={visit.id}
+                {...(visit.stranded
+                  ? { icon: 'event-busy', tone: STRANDED_LOOK.tone }
+                  : { icon: TYPE_LOOKS[visit.type].icon })}
+                title={formatWhen(visit.startsAt, visit.clinic.timezone, now)}
+                subtitle={describe(visit)}
+                onPress={() =>
+                  navigation.navigate('AppointmentDetail', { appointmentId: visit.id })
+                }
+              />
+            ))}
           </RowGroup>
         ) : null}
-        {next || todays.length > 0 ? null : (
+        {next.length + todays.length > 0 ? null : (
           <RowGroup>
             <ListRow
               icon="event-available"

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Avatar, Card, Text } from '../common';
+import { Avatar, Card, StatusPill, Text } from '../common';
 import { LatePill } from './LatePill';
 import { PlaceNumber, RowSection, VisitRow } from './VisitRow';
 import { WaitingList } from './WaitingList';
@@ -29,6 +29,7 @@ export function DoctorColumn({ queue }) {
           <Text variant="heading">{doctor.fullName}</Text>
           {doctor.specialty ? <Text variant="quiet">{doctor.specialty}</Text> : null}
         </View>
+        {queue.dayOff ? <StatusPill label="Away today" tone="caution" icon="event-busy" /> : null}
         <LatePill minutes={lateMinutes} />
       </View>
       {current ? (

@@ -11,6 +11,12 @@ import { QueueLine } from './QueueLine';
 const IN_QUEUE = { ground: 'bg-brand', text: 'text-on-brand', color: 'on-brand' };
 const LOOKS = {
   expected: { ground: 'bg-brand-tint', text: 'text-link', color: 'link' },
+  stranded: {
+    ground: 'bg-caution-tint',
+    text: 'text-caution',
+    color: 'caution',
+    icon: 'event-busy',
+  },
   waiting: IN_QUEUE,
   next: IN_QUEUE,
   called: { ground: 'bg-good', text: 'text-on-brand', color: 'on-brand' },
@@ -29,13 +35,13 @@ function Position({ position }) {
   );
 }
 
-// A family's view of a visit that is open today. `query` is where the visit came from, for its age.
+// A family's view of a visit that is at hand. `query` is where the visit came from, for its age.
 export function QueueCard({ visit, query }) {
   const { stage, headline, detail } = cardWords(visit, useNow());
   const { isLive, words: freshness } = useFreshness(query);
-  const { ground, text, color } = LOOKS[stage];
+  const { ground, text, color, icon = 'schedule' } = LOOKS[stage];
   const position = LOOKS[stage] === IN_QUEUE ? visit.queue.position : null;
-  const isLate = visit.status === 'booked' && visit.lateMinutes > 0;
+  const isLate = visit.status === 'booked' && !visit.stranded && visit.lateMinutes > 0;
   const lateness = isLate ? `The doctor is running about ${visit.lateMinutes} min late.` : null;
   const { fullName } = visit.child;
   const spoken = [fullName, position && `position ${position}`, headline, lateness];
@@ -49,7 +55,7 @@ export function QueueCard({ visit, query }) {
             <Position position={position} />
           ) : (
             <Icon
-              name={stage === 'called' ? TYPE_LOOKS[visit.type].icon : 'schedule'}
+              name={stage === 'called' ? TYPE_LOOKS[visit.type].icon : icon}
               size={44}
               color={color}
             />

@@ -1,5 +1,6 @@
 import { formatClinicTime, formatTime } from '../../../../rules/clinic-time.js';
-import { checkInOpensAt, outcomeOf } from '../../../../rules/visit-status.js';
+import { checkInOpensAt, isToday, outcomeOf } from '../../../../rules/visit-status.js';
+import { STRANDED_LOOK } from '../../utils/visitLooks';
 
 function beforeCheckIn(visit, now) {
   if (visit.type !== 'clinic') return 'You join the queue then. Keep the app open.';
@@ -12,13 +13,22 @@ function beforeCheckIn(visit, now) {
 const usualWait = ({ lowMinutes, highMinutes }) =>
   `Usually ${lowMinutes === highMinutes ? highMinutes : `${lowMinutes}–${highMinutes}`} min`;
 
-// What a family's card says of a visit that is open today. `stage` picks its look.
+export const strandedWords = ({ doctor }) =>
+  `${doctor.fullName} is not available for this visit. Reschedule it, or ask the front desk.`;
+
+// What a family's card says of a visit that is at hand. `stage` picks its look.
 export function cardWords(visit, now) {
   const { queue, status, startsAt, clinic } = visit;
   const isCall = visit.type !== 'clinic';
+  if (visit.stranded) {
+    return { stage: 'stranded', headline: STRANDED_LOOK.label, detail: strandedWords(visit) };
+  }
   if (status === 'booked') {
     const headline = formatClinicTime(startsAt, clinic.timezone);
     return { stage: 'expected', headline, detail: beforeCheckIn(visit, now) };
+  }
+  if (!isToday(visit, now)) {
+    return { stage: 'expected', headline: 'Checked in', detail: 'Your place shows from midnight.' };
   }
   if (!queue) return { stage: 'expected', headline: 'Updating…' };
   if (status === 'in_consult') {

@@ -3,9 +3,12 @@ import { useVisitActions } from '../../hooks/visits/useVisitActions';
 import { JoinButton } from './JoinButton';
 import { StepButton } from './StepButton';
 
-// The one thing a family does on the day: check in at the clinic, or join the call.
+// The one thing a family does on the day: check in at the clinic, or join the call. Without its
+// doctor, a visit can only be moved.
 export function FamilyAction({ visit, pill }) {
   const isEarly = useVisitActions(visit)['check-in']?.refusal?.code === 'too_early';
+  if (visit.stranded)
+    return <StepButton visit={visit} action="reschedule" variant="main" pill={pill} />;
   if (visit.type === 'clinic') {
     return (
       <StepButton

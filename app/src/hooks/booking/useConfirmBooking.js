@@ -1,24 +1,18 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useRef } from 'react';
 import { dateIn } from '../../../../rules/calendar.js';
 import { bookVisit, rescheduleVisit } from '../../services/booking';
-import { newId } from '../../utils/newId';
 import { useAction } from '../useAction';
 
 // These are about the time alone: everything else that was chosen still stands.
 export const needsAnotherTime = error =>
   ['slot_taken', 'not_a_slot', 'child_busy'].includes(error?.code);
 
-// Every try for one child carries one id, so a try whose reply was lost is found, not doubled.
 export function useConfirmBooking({ moving, onDone, onTimeLost }) {
   const queryClient = useQueryClient();
-  const clientIds = useRef({});
 
-  function send({ child, doctor, type, startsAt, reason }) {
+  function send({ child, doctor, type, startsAt, reason, clientId }) {
     const time = { doctorId: doctor.id, startsAt };
     if (moving) return rescheduleVisit(moving.id, time);
-    clientIds.current[child.id] ??= newId();
-    const clientId = clientIds.current[child.id];
     return bookVisit({ ...time, childId: child.id, type, reason, clientId });
   }
 

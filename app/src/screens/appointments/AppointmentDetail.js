@@ -1,8 +1,9 @@
 import { View } from 'react-native';
-import { actionsFor, isToday, OPEN_STATUSES } from '../../../../rules/visit-status.js';
+import { actionsFor, isAtHand, OPEN_STATUSES } from '../../../../rules/visit-status.js';
 import { SiblingOffer } from '../../components/booking/SiblingOffer';
 import { Button, EmergencyLine, Notice, QueryState, Screen } from '../../components/common';
 import { usableData } from '../../components/common/QueryState';
+import { strandedWords } from '../../components/queue/cardWords';
 import { QueueCard } from '../../components/queue/QueueCard';
 import { FamilyAction } from '../../components/visits/FamilyAction';
 import { JoinButton } from '../../components/visits/JoinButton';
@@ -12,6 +13,7 @@ import { VisitLinks } from '../../components/visits/VisitLinks';
 import { useSession } from '../../context/SessionContext';
 import { useNow } from '../../hooks/useNow';
 import { useVisit } from '../../hooks/visits/useVisit';
+import { STRANDED_LOOK } from '../../utils/visitLooks';
 
 const MAIN_STEPS = ['check-in', 'start', 'complete'];
 const OTHER_STEPS = ['return', 'undo-check-in', 'no-show', 'reschedule', 'cancel'];
@@ -22,6 +24,7 @@ function mainAction(visit, role, now, navigation) {
   if (role !== 'guardian') {
     return action && <StepButton key={action} visit={visit} action={action} variant="main" />;
   }
+  if (visit.stranded) return null;
   if (isOpen) return (action || visit.type !== 'clinic') && <FamilyAction visit={visit} />;
   const { childId, doctorId } = visit;
   const bookAgain = () => navigation.navigate('BookVisit', { childId, doctorId });
@@ -47,9 +50,11 @@ export default function AppointmentDetail({ route, navigation }) {
                 <SiblingOffer appointment={visit} />
               </>
             ) : null}
-            {isFamily && isToday(visit, now) && OPEN_STATUSES.includes(visit.status) ? (
+            {isFamily && isAtHand(visit, now) ? (
               <QueueCard visit={visit} query={query} />
-            ) : null}
+            ) : (
+              <StrandedVisitNotice visit={visit} isFamily={isFamily} />
+            )}
             {role === 'doctor' && visit.roomOpen ? <JoinButton visit={visit} /> : null}
             <VisitFacts visit={visit} />
             <OtherSteps visit={visit} actions={actionsFor(visit, role, now)} />
@@ -59,6 +64,13 @@ export default function AppointmentDetail({ route, navigation }) {
         )}
       </QueryState>
     </Screen>
+  );
+}
+
+function StrandedVisitNotice({ visit, isFamily }) {
+  if (!visit.stranded) return null;
+  return (
+    <Notice tone="caution" title={STRANDED_LOOK.label} message={isFamily && strandedWords(visit)} />
   );
 }
 

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { AppointmentCard } from '../../components/appointments/AppointmentCard';
 import { Button, EmptyState, PagedList, Screen, Segments } from '../../components/common';
 import { useAppointments } from '../../hooks/booking/useAppointments';
@@ -10,15 +9,15 @@ const VIEWS = [
   { value: 'cancelled', label: 'Cancelled', empty: 'No cancelled visits.' },
 ];
 
-export default function Appointments({ navigation }) {
-  const [view, setView] = useState('upcoming');
+export default function Appointments({ route, navigation }) {
+  const { value: view, empty } = VIEWS.find(one => one.value === route.params?.viewId) ?? VIEWS[0];
+  const setView = viewId => navigation.setParams({ viewId });
   const visits = useAppointments({ view });
   const book = {
     label: 'Book a visit',
     icon: 'add',
     onPress: () => navigation.navigate('BookVisit'),
   };
-  const { empty } = VIEWS.find(({ value }) => value === view);
   const isEmpty = visits.data?.length === 0;
 
   return (

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button, EmptyState, QueryState, Screen, SearchField } from '../../components/common';
+import { StrandedNotice } from '../../components/desk/StrandedNotice';
 import { Arrivals } from '../../components/queue/Arrivals';
 import { dayInWords } from '../../components/queue/dayInWords';
 import { DoctorColumn } from '../../components/queue/DoctorColumn';
@@ -33,7 +34,7 @@ export default function DeskQueue({ navigation }) {
   const query = useDesk();
   const [search, setSearch] = useState('');
   const desk = query.data;
-  const openBook = () => navigation.navigate('Book');
+  const openBook = () => navigation.navigate('Book', { viewId: 'families' });
 
   return (
     <Screen wide title="Queue" subtitle={desk && `${desk.clinicName} · ${dayInWords(desk)}`}>
@@ -54,6 +55,7 @@ export default function DeskQueue({ navigation }) {
               <Arrivals queues={items} search={search} onBook={openBook} />
             ) : (
               <>
+                <StrandedNotice />
                 <Unfinished visits={unfinished} />
                 <Columns queues={items} />
               </>

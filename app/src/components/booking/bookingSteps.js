@@ -1,22 +1,16 @@
-import { useState } from 'react';
-
 const only = options => (options.length === 1 ? options[0] : undefined);
 
 // The answers so far and the step on screen. A step with one possible answer is not asked. An
 // answer outlives Back, and stops counting only while an earlier one rules it out.
-// `given` holds the answers that came with the screen. `moving` is the visit to reschedule, if any.
-export function useBookingSteps({ children, doctors: allDoctors, given, moving }) {
-  const [answers, setAnswers] = useState({
-    childId: given.childId,
-    doctorId: given.doctorId ?? moving?.doctorId,
-    type: given.type,
-    slot: given.startsAt && { doctorId: given.doctorId, startsAt: given.startsAt },
-  });
-  const [revisited, setRevisited] = useState(null);
+// `moving` is the visit to reschedule, if any.
+export function bookingSteps({ children, doctors: allDoctors, moving, draft, changeDraft }) {
+  const { answers, revisited } = draft;
+  const revisit = name => changeDraft({ revisited: name });
 
+  const doctorId = answers.doctorId ?? moving?.doctorId;
   const doctors = allDoctors.filter(one => !moving || one.consultTypes.includes(moving.type));
   const child = children.find(({ id }) => id === answers.childId) ?? only(children);
-  const doctor = doctors.find(({ id }) => id === answers.doctorId) ?? only(doctors);
+  const doctor = doctors.find(({ id }) => id === doctorId) ?? only(doctors);
   const types = moving ? [moving.type] : (doctor?.consultTypes ?? []);
   const type = types.find(one => one === answers.type) ?? only(types);
   const startsAt = doctor && answers.slot?.doctorId === doctor.id ? answers.slot.startsAt : null;
@@ -40,11 +34,8 @@ export function useBookingSteps({ children, doctors: allDoctors, given, moving }
     progress: { done: index + 1, of: steps.length },
     isAnswered: Boolean(steps[index].answer),
     canChange: name => steps.find(step => step.name === name).isAsked,
-    revisit: setRevisited,
-    back: isFirst ? null : () => setRevisited(previous.name),
-    answer(changes) {
-      setAnswers(before => ({ ...before, ...changes }));
-      setRevisited(null);
-    },
+    revisit,
+    back: isFirst ? null : () => revisit(previous.name),
+    answer: changes => changeDraft({ answers: { ...answers, ...changes }, revisited: null }),
   };
 }

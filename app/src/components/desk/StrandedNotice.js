@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+import { useAppointments } from '../../hooks/booking/useAppointments';
+import { Button, Notice } from '../common';
+
+export function StrandedNotice() {
+  const navigation = useNavigation();
+  const stranded = useAppointments({ view: 'stranded' });
+  const count = stranded.data?.length;
+  if (!count) return null;
+  const visits =
+    count === 1 ? '1 visit needs' : `${count}${stranded.hasNextPage ? '+' : ''} visits need`;
+  return (
+    <Notice tone="caution" title={`${visits} a new time, because the doctor is not there.`}>
+      <Button
+        variant="link"
+        label="Work through them"
+        className="self-start px-0"
+        onPress={() => navigation.navigate('Book', { viewId: 'daysOff' })}
+      />
+    </Notice>
+  );
+}

@@ -1,0 +1,46 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useSession } from '../../context/SessionContext';
+import { newId } from '../../utils/newId';
+
+const KEY = 'booking-draft';
+
+const draftFrom = ({ draftId, childId, doctorId, type, startsAt }) => ({
+  id: draftId ?? newId(),
+  answers: { childId, doctorId, type, slot: startsAt && { doctorId, startsAt } },
+  revisited: null,
+  day: null,
+  reason: '',
+  clientIds: {},
+});
+
+// All that was entered in the booking on screen, starting from the screen's params. It is kept on
+// the device until the screen is left, and the address names it, so a reload carries on with it.
+// Gives `[draft, change(fields)]`; the draft is undefined while it is read.
+export function useBookingDraft(params) {
+  const { store } = useSession();
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const [blank] = useState(() => draftFrom(params));
+  const [draft, setDraft] = useState(params.draftId ? undefined : blank);
+
+  useEffect(() => {
+    if (draft) return;
+    store.getItem(KEY).then(text => {
+      const saved = JSON.parse(text);
+      setDraft(saved?.id === blank.id ? saved : blank);
+    });
+  }, [store, draft, blank]);
+
+  useEffect(() => {
+    if (draft && isFocused) store.setItem(KEY, JSON.stringify(draft));
+  }, [store, draft, isFocused]);
+
+  useEffect(() => () => void store.removeItem(KEY), [store]);
+
+  useEffect(() => {
+    if (params.draftId !== blank.id) navigation.setParams({ draftId: blank.id });
+  }, [navigation, params.draftId, blank]);
+
+  return [draft, fields => setDraft(before => ({ ...before, ...fields }))];
+}
