@@ -137,6 +137,10 @@ test('a reload keeps the step and every choice, and a lost reply still books onc
   await openDay(page);
   await page.reload();
   await expect(choice(page, 'Monday, March 8,')).toBeChecked();
+  await page.goBack();
+  await expect(choice(page, 'In clinic')).toBeChecked();
+  await expect(page).toHaveURL(/app\/book/);
+  await button(page, 'Continue').click();
   await slot(page, '9:00 AM').click();
   await page.getByRole('textbox', { name: 'Reason' }).fill('Rash');
   await page.route(`${practice.url}/appointments`, loseReply, { times: 1 });

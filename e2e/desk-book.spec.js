@@ -119,6 +119,8 @@ test("the desk blocks a sick doctor's day and works through its visits", async (
   await expectAccessible(page);
 
   await page.reload();
+  await expect(choice(page, 'Days off')).toBeChecked();
+  await page.getByRole('tab', { name: 'Queue' }).click();
   await expect(page.getByText('2 visits need a new time')).toBeVisible();
   await button(page, 'Work through them').click();
   await button(page, 'Reschedule: Mia Rivera').click();

@@ -200,3 +200,16 @@ test("the desk sees its doctors side by side, and closes yesterday's visits", as
   await snap(page, 'desk-detail');
   await expectAccessible(page);
 });
+
+test('a late doctor is not offered no-show for a family that is online', async ({
+  practice,
+  openAs,
+}) => {
+  const doctor = await practice.addDoctor();
+  const caller = await bookedFamily(practice, doctor, -40, { name: CLEO, type: 'video' });
+  const page = await openAs(doctor);
+  await expect(button(page, `Mark no-show: ${CLEO}`)).toBeVisible();
+  await caller.connect();
+  await expect(waiting(page)).toContainText('Family online');
+  await expect(button(page, `Mark no-show: ${CLEO}`)).toHaveCount(0);
+});

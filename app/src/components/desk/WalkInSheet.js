@@ -2,16 +2,16 @@ import { MAX_REASON_LENGTH } from '../../../../rules/booking.js';
 import { useWalkInForm } from '../../hooks/desk/useFamilies';
 import { useDesk } from '../../hooks/queue/useQueues';
 import { toast } from '../../utils/toast';
-import { ChoiceField, FormSheet, QueryState, Sheet, TextField } from '../common';
+import { ChoiceField, EmptyState, FormSheet, QueryState, Sheet, Text, TextField } from '../common';
 
 function choiceOf({ doctor, dayOff, entries }) {
   const standing = dayOff ? 'away today' : `${entries.length} in the queue`;
   return { value: doctor.id, label: `${doctor.fullName} · ${standing}` };
 }
 
-function WalkInForm({ title, child, queues, onClose }) {
+function WalkInForm({ title, child, replacing, queues, onClose }) {
   const doctors = queues.map(({ doctor }) => doctor);
-  const form = useWalkInForm(child, doctors, ({ doctor, queue }) => {
+  const form = useWalkInForm({ child, doctors, replacing }, ({ doctor, queue }) => {
     const place = queue ? `number ${queue.position} ` : '';
     toast(`${child.fullName} is ${place}in the queue for ${doctor.fullName}.`);
     onClose();
@@ -33,18 +33,28 @@ function WalkInForm({ title, child, queues, onClose }) {
         autoComplete="off"
         onSubmitEditing={submit}
       />
+      {replacing ? (
+        <Text variant="quiet">This cancels the visit with {replacing.doctor.fullName}.</Text>
+      ) : null}
     </FormSheet>
   );
 }
 
-export function WalkInSheet({ child, onClose }) {
+// `replacing` is the child's visit of today with a doctor who is away.
+export function WalkInSheet({ child, replacing, onClose }) {
   const desk = useDesk();
   const title = `Walk-in: ${child.fullName}`;
-  const queues = desk.data?.items.filter(({ doctor }) => doctor.active);
-  if (queues) return <WalkInForm {...{ title, child, queues, onClose }} />;
+  const queues = desk.data?.items.filter(
+    ({ doctor }) => doctor.active && doctor.id !== replacing?.doctorId,
+  );
+  if (queues?.length) return <WalkInForm {...{ title, child, replacing, queues, onClose }} />;
   return (
     <Sheet {...{ title, onClose }}>
-      <QueryState query={desk} />
+      <QueryState query={desk}>
+        {() => (
+          <EmptyState icon="medical-services" message="No doctor here can take this child today." />
+        )}
+      </QueryState>
     </Sheet>
   );
 }

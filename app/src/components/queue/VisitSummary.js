@@ -4,7 +4,7 @@ import { ageInWords } from '../../../../rules/age.js';
 import { dateIn, MINUTE } from '../../../../rules/calendar.js';
 import { formatDay, formatTime } from '../../../../rules/clinic-time.js';
 import { useNow } from '../../hooks/useNow';
-import { TYPE_LOOKS } from '../../utils/visitLooks';
+import { STRANDED_LOOK, TYPE_LOOKS } from '../../utils/visitLooks';
 import { StatusPill, Text, Touchable } from '../common';
 
 function timeSpent({ status, calledAt, enteredAt }, now) {
@@ -40,10 +40,11 @@ export function VisitSummary({ visit, entry, note }) {
           {note}
         </Text>
       ) : null}
-      {entry || type !== 'clinic' ? (
+      {entry || type !== 'clinic' || visit.stranded ? (
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 pt-0.5">
           {entry ? <Text variant="quiet">{timeSpent(entry, now)}</Text> : null}
           {type === 'clinic' ? null : <StatusPill {...TYPE_LOOKS[type]} tone="note" />}
+          {visit.stranded ? <StatusPill {...STRANDED_LOOK} /> : null}
           {entry?.online === true ? <StatusPill label="Family online" tone="good" /> : null}
           {entry?.online === false ? <StatusPill label="Family not online" tone="caution" /> : null}
         </View>

@@ -13,6 +13,7 @@ import {
   registerFamily,
   searchFamilies,
 } from '../../services/guardians';
+import { takeStep } from '../../services/visits';
 import { formatPhone } from '../../utils/phone';
 import { useSchemaForm } from '../useSchemaForm';
 
@@ -66,11 +67,19 @@ export const useContactForm = ({ id, fullName, phone }, onSuccess) =>
     onSuccess,
   });
 
-export const useWalkInForm = (child, doctors, onSuccess) =>
+// The visit that it is `replacing` is cancelled only once the child has the new place.
+export const useWalkInForm = ({ child, doctors, replacing }, onSuccess) =>
   useSchemaForm({
     schema: walkIn,
-    defaultValues: { doctorId: doctors.length === 1 ? doctors[0].id : '', reason: '' },
-    send: fields => addWalkIn({ ...fields, childId: child.id }),
+    defaultValues: {
+      doctorId: doctors.length === 1 ? doctors[0].id : '',
+      reason: replacing?.reason ?? '',
+    },
+    async send(fields) {
+      const visit = await addWalkIn({ ...fields, childId: child.id });
+      if (replacing) await takeStep(replacing.id, 'cancel');
+      return visit;
+    },
     invalidates: [['appointments'], ['queue']],
     onSuccess,
   });

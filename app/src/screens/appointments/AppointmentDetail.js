@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { actionsFor, isAtHand, OPEN_STATUSES } from '../../../../rules/visit-status.js';
+import { actionsFor, isAtHand, isToday, OPEN_STATUSES } from '../../../../rules/visit-status.js';
 import { SiblingOffer } from '../../components/booking/SiblingOffer';
 import { Button, EmergencyLine, Notice, QueryState, Screen } from '../../components/common';
 import { usableData } from '../../components/common/QueryState';
@@ -21,6 +21,10 @@ const OTHER_STEPS = ['return', 'undo-check-in', 'no-show', 'reschedule', 'cancel
 function mainAction(visit, role, now, navigation) {
   const isOpen = OPEN_STATUSES.includes(visit.status);
   const action = MAIN_STEPS.find(step => step in actionsFor(visit, role, now));
+  if (role === 'doctor' && visit.status === 'completed' && isToday(visit, now)) {
+    const openQueue = () => navigation.popTo('Tabs', { screen: 'Queue' });
+    return <Button label="Next patient" icon="arrow-forward" onPress={openQueue} />;
+  }
   if (role !== 'guardian') {
     return action && <StepButton key={action} visit={visit} action={action} variant="main" />;
   }

@@ -26,7 +26,8 @@ export default function DoctorQueue({ navigation }) {
   const entries = query.data?.entries ?? [];
   const current = entries.find(entry => entry.status === 'in_consult');
   const waiting = entries.filter(entry => entry !== current);
-  const steps = current ? ['no-show'] : ['no-show', 'start'];
+  const start = current ? [] : ['start'];
+  const steps = ['no-show', ...start];
 
   // Complete is on the patient's card and never here, so a double tap cannot finish a consult.
   const footer = (
@@ -67,7 +68,8 @@ export default function DoctorQueue({ navigation }) {
                       visit={entry.appointment}
                       entry={entry}
                       note={entry.appointment.reason}
-                      steps={steps}
+                      // A family that is online has shown up, however late the doctor is.
+                      steps={entry.online ? start : steps}
                     />
                   ))}
                 </RowSection>
