@@ -11,6 +11,10 @@ export const commands = {
       const server = await startServer(settings);
       runUntilSignal(server);
       console.log(`Serving ${server.url}`);
+      const { isWebAppBuilt } = await import('./http/web-app.js');
+      if (!isWebAppBuilt()) {
+        server.context.log.warn('serving only the API: `npm run build` makes the web app');
+      }
       const { needsFirstAdmin, setupCodeOf } = await import('./admin/first-admin.js');
       if (await needsFirstAdmin(server.context.db)) {
         console.log(`There is no admin yet. Make the first one at ${server.url}/app/set-up`);

@@ -1,4 +1,4 @@
-import { existsSync, statSync } from 'node:fs';
+import { existsSync, readdirSync, statSync } from 'node:fs';
 import { open, rename } from 'node:fs/promises';
 import path from 'node:path';
 import { requirePractice } from '../data-folder.js';
@@ -6,6 +6,7 @@ import { copyFolder } from '../database/embedded/copy-folder.js';
 import { ignoreMissing } from '../database/ignore-missing.js';
 import { embeddedFolder, withConnection } from '../database/open.js';
 import { syncToDisk } from '../database/sync-to-disk.js';
+import { filesFolder } from '../files/disk.js';
 import { writeArchive } from './archive.js';
 import { dumpTables } from './dump-tables.js';
 import { keptFiles } from './kept-files.js';
@@ -21,6 +22,13 @@ function checkTarget(DATA_DIR, file) {
   if (existing && (existing.size > 0 || !existing.isFile())) {
     throw new Error(`${file} exists already. Give the backup a new name.`);
   }
+}
+
+// Uploads may lie on a disk of their own. A backup without them must not pass for a whole one.
+function checkUploadsAreThere(dataFolder) {
+  const folder = filesFolder(dataFolder);
+  if (existsSync(folder) && readdirSync(folder).length > 0) return;
+  throw new Error(`The database lists uploads, but ${folder} holds none. Is its disk mounted?`);
 }
 
 async function addFiles(dataFolder, archive, progress) {
@@ -53,9 +61,10 @@ export async function backUp(settings, givenFile, say) {
     if (!DATABASE_URL) await copyFolder(embeddedFolder(DATA_DIR), embeddedFolder(scratch));
     const draft = path.join(scratch, 'archive');
     await writeArchive(draft, async archive => {
-      await withConnection({ DATABASE_URL, DATA_DIR: scratch }, connection =>
+      const { tables } = await withConnection({ DATABASE_URL, DATA_DIR: scratch }, connection =>
         dumpTables(connection, archive, progress),
       );
+      if (tables.files?.rows > 0) checkUploadsAreThere(DATA_DIR);
       await addFiles(DATA_DIR, archive, progress);
     });
     await rename(draft, file);

@@ -22,7 +22,7 @@ async function readManifest(connection) {
   return { format: FORMAT, version, createdAt, migrations, tables, sequences };
 }
 
-// Every table as of one moment, however long the reading takes.
+// Every table as of one moment, however long the reading takes. Gives the manifest.
 export async function dumpTables(connection, archive, progress) {
   await beginLongTransaction(connection, 'isolation level repeatable read read only');
   const manifest = await readManifest(connection);
@@ -44,4 +44,5 @@ export async function dumpTables(connection, archive, progress) {
     await connection.query('close dump');
   }
   await connection.query('commit');
+  return manifest;
 }

@@ -5,7 +5,7 @@ import path from 'node:path';
 
 const OWNER_ONLY = { recursive: true, mode: 0o700 };
 
-const filesFolder = dataDir => path.join(dataDir, 'files');
+export const filesFolder = dataDir => path.join(dataDir, 'files');
 const incomingFolder = dataDir => path.join(dataDir, 'incoming');
 
 export const pathOfFile = (dataDir, key) => path.join(filesFolder(dataDir), key.slice(0, 2), key);

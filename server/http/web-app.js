@@ -1,9 +1,12 @@
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import express from 'express';
 import expressStaticGzip from 'express-static-gzip';
 
 const WEB_FOLDER = fileURLToPath(new URL('../../web', import.meta.url));
+
+export const isWebAppBuilt = () => existsSync(path.join(WEB_FOLDER, 'index.html'));
 
 const hasHashInName = file => /[0-9a-f]{16,}/.test(path.basename(file));
 
