@@ -41,6 +41,20 @@ test('switching off ends tokens and sockets, and switching on lets them sign in 
   assert.equal((await signIn(desk.email, PASSWORD)).status, 200);
 });
 
+test('the desk and the family hear at once that a doctor is switched off', async () => {
+  const clinic = await practice.addClinic();
+  const [doctor, desk] = [await practice.addDoctor({ clinic }), await practice.addDesk({ clinic })];
+  const family = await practice.addFamily();
+  const { child } = family;
+  const { id } = await practice.addVisit({ child, doctor, startsAt: '2027-03-02T14:00:00Z' });
+  const sockets = [await desk.connect(), await family.connect()];
+  await change(doctor, { active: false });
+  for (const socket of sockets) {
+    await socket.next('stale', ({ keys }) => keys.flat().includes('appointments'));
+  }
+  assert.equal((await family.ok.get(`/appointments/${id}`)).stranded, true);
+});
+
 test('a reset password replaces the old one and lifts a lock-out', async () => {
   const desk = await practice.addDesk();
   await Promise.all(Array.from({ length: 10 }, () => signIn(desk.email, 'wrong')));

@@ -5,6 +5,7 @@ import { findUser, insertUser, updateUser } from '../accounts/users.js';
 import { hasUpcomingVisit } from '../appointments/upcoming.js';
 import { childrenOf } from '../children/children.js';
 import { forbidden, invalid, notFound, Refusal } from '../http/refusal.js';
+import { announceSwitch } from '../schedule/announcement.js';
 
 const USUAL_SPECIALTY = 'Pediatrics';
 
@@ -94,6 +95,7 @@ export async function changeUser(context, actor, userId, { password, ...fields }
     if (losesAccess || password) return sessions.end(trx, userId, { except: actor.sessionId });
   });
   closeSockets?.();
+  if (fields.active !== undefined) await announceSwitch(context, userId);
   const user = await findUser(db, userId);
   if (password && user.email) await passwords.forgetWrongTries(user.email);
   return user;

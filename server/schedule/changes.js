@@ -5,9 +5,8 @@ import { audit } from '../access/audit.js';
 import { selectAppointments } from '../appointments/view.js';
 import { lockDoctor } from '../clinics/doctors.js';
 import { invalid, notFound } from '../http/refusal.js';
-import { announceQueue } from '../queue/pushes.js';
 import { viewsWithQueue } from '../queue/read.js';
-import { toDesk, toUser } from '../realtime/audiences.js';
+import { announceSchedule } from './announcement.js';
 import { markStranded, weeklyBlocksOf } from './stranded.js';
 
 const MAX_DAYS_TO_BLOCKED_DATE = 2 * 366;
@@ -24,15 +23,7 @@ async function changeSchedule(context, actor, doctorId, { action, change, concer
       return { doctor, result, ...(await markStranded(trx, doctor)) };
     });
   const ids = stranded.filter(concerns).map(({ id }) => id);
-  const families = changed.map(({ guardianId }) => toUser(guardianId));
-  if (families.length > 0)
-    context.sockets.send(families, { type: 'stale', keys: [['appointments']] });
-  context.sockets.send([toUser(doctorId), toDesk(doctor.clinicId)], {
-    type: 'stale',
-    keys: [['doctors'], ['slots'], ['appointments']],
-  });
-  // The wait in today's queue is reckoned in slot lengths.
-  announceQueue(context, doctor);
+  announceSchedule(context, doctor, changed);
   const rows = await selectAppointments(context.db)
     .where('a.id', '=', sql`any(${ids})`)
     .orderBy('a.startsAt')

@@ -1,0 +1,34 @@
+import { earliestToday } from '../../rules/calendar.js';
+import { OPEN_STATUSES } from '../../rules/visit-status.js';
+import { hasStatus } from '../appointments/statuses.js';
+import { findDoctor } from '../clinics/doctors.js';
+import { announceQueue } from '../queue/pushes.js';
+import { toDesk, toUser } from '../realtime/audiences.js';
+
+// After the commit. `visits` are those that the change stranded or gave back their doctor.
+export function announceSchedule(context, doctor, visits) {
+  const families = visits.map(({ guardianId }) => toUser(guardianId));
+  if (families.length > 0)
+    context.sockets.send(families, { type: 'stale', keys: [['appointments']] });
+  context.sockets.send([toUser(doctor.id), toDesk(doctor.clinicId)], {
+    type: 'stale',
+    keys: [['doctors'], ['slots'], ['appointments']],
+  });
+  // The wait in today's queue is reckoned in slot lengths.
+  announceQueue(context, doctor);
+}
+
+// Switching a doctor off strands every open visit, and switching them on undoes that.
+export async function announceSwitch(context, doctorId) {
+  const doctor = await findDoctor(context.db, doctorId);
+  if (!doctor) return;
+  const visits = await context.db
+    .selectFrom('appointments as a')
+    .select('guardianId')
+    .distinct()
+    .where('doctorId', '=', doctorId)
+    .where('date', '>=', earliestToday(Date.now()))
+    .where(hasStatus(OPEN_STATUSES))
+    .execute();
+  announceSchedule(context, doctor, visits);
+}
