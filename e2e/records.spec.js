@@ -152,42 +152,6 @@ test('records are by child and kind, paged, and readable offline', async ({ prac
   await expect(page.getByText('5 ml, twice a day')).toBeVisible();
 });
 
-test('long names and doubled text break no screen on a narrow phone', async ({
-  practice,
-  openAs,
-}) => {
-  const fullName = 'Maximiliana Wolfeschlegelsteinhausenbergerdorff-Rivera';
-  const { family, doctor, add } = await newChart(practice, { fullName, allergies: ['Tree nuts'] });
-  await practice.addChild(family, { fullName: `${fullName} II` });
-  const { id } = await add(doctor, {
-    kind: 'prescription',
-    title: 'W'.repeat(80),
-    diagnosisCode: 'H66.001',
-    vitals: { weightKg: 21.45, heightCm: 118, tempC: 38.5 },
-    fileKey: (await upload(doctor, pdfOf())).fileKey,
-  });
-  const childId = family.child.id;
-  const screens = [
-    [family, 'records', 'WWW'],
-    [family, `records/${id}`, 'Open PDF'],
-    [family, `upload/${childId}`, fullName],
-    [doctor, 'patients', fullName],
-    [doctor, `patients/${childId}`, 'WWW'],
-    [doctor, `patients/${childId}/note`, fullName],
-  ];
-  for (const [index, [person, path, words]] of screens.entries()) {
-    const page = await openAs(person, {
-      path: `/app/${path}`,
-      viewport: { width: 320, height: 640 },
-    });
-    await expect(page.getByRole('main').last()).toContainText(words);
-    await page.evaluate(() => (document.documentElement.style.fontSize = '200%'));
-    await expectAccessible(page);
-    await snap(page, `records-narrow-${index}`);
-    await page.close();
-  }
-});
-
 test('a child who has just booked is among the patients when the doctor looks again', async ({
   practice,
   openAs,

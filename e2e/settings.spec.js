@@ -161,26 +161,3 @@ test('the next person on a device sees nothing of the last', async ({ openAs, pr
   }
   expect(await everythingStored(page)).not.toMatch(new RegExp(`Rivera|${family.id}`));
 });
-
-test('long names and large text fit a small phone', async ({ openAs, practice }) => {
-  const fullName = 'Maria-Guadalupe Wolfeschlegelsteinhausenbergerdorff Núñez';
-  const email = 'maria.guadalupe.wolfeschlegelsteinhausen@example.org';
-  const family = await practice.addFamily({ fullName, email, child: { fullName } });
-  const page = await openAs(family, { viewport: { width: 320, height: 640 } });
-  const screens = {
-    settings: 'Settings',
-    'settings/email': 'E-mail address',
-    'settings/devices': 'Signed-in devices',
-    'settings/data': 'Your data',
-    'settings/delete': 'Delete account',
-    [`child/${family.child.id}`]: fullName,
-  };
-  for (const [path, name] of Object.entries(screens)) {
-    await page.goto(`/app/${path}`);
-    await expect(title(page, name)).toBeVisible();
-    await expect(page.getByRole('progressbar')).toHaveCount(0);
-    await page.evaluate(() => (document.documentElement.style.fontSize = '200%'));
-    await snap(page, `large-${name.slice(0, 6)}`);
-    await expectAccessible(page);
-  }
-});

@@ -26,10 +26,14 @@ function layoutFaults() {
 }
 
 // No axe-core violation, no target under 44 points, and nothing off the side of the screen.
-export async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+export async function expectAccessible(page, { soft = false } = {}) {
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .setLegacyMode()
+    .analyze();
   const broken = violations.flatMap(({ id, nodes }) =>
     nodes.map(node => `${id}: ${node.failureSummary} ${node.html.slice(0, 240)}`),
   );
-  expect([...broken, ...(await page.evaluate(layoutFaults))]).toEqual([]);
+  const faults = [...broken, ...(await page.evaluate(layoutFaults))];
+  expect.configure({ soft })(faults).toEqual([]);
 }
