@@ -1,23 +1,26 @@
 import { Children } from 'react';
 import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
+import { Beside } from './Beside';
 import { Icon, IconCircle } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export function ListRow({ title, subtitle, icon, tone, left, right, className, ...props }) {
+export function ListRow({ title, subtitle, icon, tone, left, right, top, className, ...props }) {
   const Row = props.onPress ? Touchable : View;
   return (
     <Row
       className={twMerge('min-h-14 flex-row items-center gap-3 px-4 py-3', className)}
       {...props}>
-      {icon ? <IconCircle name={icon} tone={tone} size={36} /> : left}
-      <View className="flex-1">
+      <Beside
+        top={top}
+        picture={icon ? <IconCircle name={icon} tone={tone} size={36} /> : left}
+        className="flex-1">
         <Text variant="strong" className={tone === 'bad' ? 'text-bad' : ''}>
           {title}
         </Text>
         {subtitle ? <Text variant="quiet">{subtitle}</Text> : null}
-      </View>
+      </Beside>
       {right === undefined && props.onPress ? <Icon name="chevron-right" size={24} /> : right}
     </Row>
   );

@@ -25,7 +25,10 @@ export function Sheet({ visible = true, title, onClose, footer, children }) {
             className={`z-10 w-full max-w-lg shrink bg-card ${centred ? 'rounded-2xl' : 'rounded-t-2xl'}`}
             style={{ paddingBottom: insets.bottom + 16 }}>
             <View className="flex-row items-center gap-2 pb-1 pl-5 pr-3 pt-3">
-              <Text variant="heading" className="flex-1 font-bold text-lg">
+              <Text
+                variant="heading"
+                maxFontSizeMultiplier={1.4}
+                className="flex-1 font-bold text-lg web:text-[length:min(1.125rem,7vw)] web:leading-snug">
                 {title}
               </Text>
               <IconButton icon="close" label="Close" color="quiet" onPress={onClose} />

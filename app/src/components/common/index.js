@@ -1,4 +1,5 @@
 export { Avatar } from './Avatar';
+export { Beside } from './Beside';
 export { Button } from './Button';
 export { Card } from './Card';
 export { Chip } from './Chip';

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { isImage, PDF } from '../../../../rules/files.js';
 import { tones } from '../../theme/tones';
 import { dateOfRecord, diagnosisInWords, KIND_LOOKS } from '../../utils/recordLooks';
-import { Card, Icon, Text } from '../common';
+import { Beside, Card, Icon, Text } from '../common';
 import { StoredImage } from '../files/StoredImage';
 
 const TILE = { width: 60, height: 60 };
@@ -26,12 +26,11 @@ export function RecordCard({ record, onPress }) {
   return (
     <Card onPress={onPress}>
       <View className="flex-row items-center gap-3">
-        <Tile record={record} />
-        <View className="flex-1">
+        <Beside picture={<Tile record={record} />} className="flex-1">
           <Text variant="strong">{record.title}</Text>
           <Text variant="quiet">{facts.join(' · ')}</Text>
           <Text variant="quiet">{record.authorName}</Text>
-        </View>
+        </Beside>
         <Icon name="chevron-right" size={24} />
       </View>
       {diagnosis ? (

@@ -60,11 +60,11 @@ export default function DeleteAccount() {
   return (
     <Screen title="Delete account" footer={footer}>
       <RowGroup title="What the clinic keeps">
-        <ListRow icon="inventory-2" tone="caution" className="items-start" {...retained} />
+        <ListRow icon="inventory-2" tone="caution" top {...retained} />
       </RowGroup>
       <RowGroup title="What happens now">
         {effects.map(effect => (
-          <ListRow key={effect.title} className="items-start" {...effect} />
+          <ListRow key={effect.title} top {...effect} />
         ))}
       </RowGroup>
       {isFamily ? <DownloadButton variant="secondary" /> : null}

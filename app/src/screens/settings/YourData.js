@@ -53,7 +53,7 @@ export default function YourData({ navigation }) {
       </QueryState>
       <RowGroup title="Who can see what">
         {VIEWERS.map(viewer => (
-          <ListRow key={viewer.title} className="items-start" {...viewer} />
+          <ListRow key={viewer.title} top {...viewer} />
         ))}
       </RowGroup>
     </Screen>
