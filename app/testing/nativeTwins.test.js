@@ -128,6 +128,11 @@ const checks = {
     expect(setScheme.mock.calls).toEqual([['dark'], ['unspecified']]);
   },
 
+  'hooks/keyboardFocus': ({ useScreenFocus }) =>
+    expect(renderHook(useScreenFocus).result.current).toBeNull(),
+
+  'navigation/usePlace': ({ usePlace }) => expect(renderHook(usePlace).result.current).toBeNull(),
+
   'utils/newId': ({ newId }) => expect(newId()).toMatch(/^[\da-f-]{14}4[\da-f-]{21}$/),
 
   'utils/restartApp': ({ restartApp }) => expect(restartApp).toBe(reloadAppAsync),
