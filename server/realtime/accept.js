@@ -1,10 +1,10 @@
 import { WebSocketServer } from 'ws';
 import { SIGNED_OUT } from '../../rules/socket.js';
 import { connectionHandler } from './connection.js';
+import { startHeartbeat } from './heartbeat.js';
 import { dropIfBehind, writeFrame } from './sockets.js';
 
 const MAX_FRAME_BYTES = 64 * 1024;
-const HEARTBEAT_MS = 30_000;
 const GOODBYE_MS = 2000;
 const GOING_AWAY = 1001;
 
@@ -16,24 +16,16 @@ export function acceptSockets(httpServer, context, frames) {
     closeTimeout: GOODBYE_MS,
   });
   const converse = connectionHandler(context, frames);
-  const unanswered = new WeakSet();
+  const heartbeat = startHeartbeat();
   const finishers = new WeakMap();
 
   httpServer.on('upgrade', (request, stream, head) =>
     server.handleUpgrade(request, stream, head, socket => {
-      socket.on('pong', () => unanswered.delete(socket));
+      heartbeat.watch(socket);
       socket.on('ping', () => dropIfBehind(socket));
       finishers.set(socket, converse(socket));
     }),
   );
-
-  const heartbeat = setInterval(() => {
-    for (const socket of server.clients) {
-      if (unanswered.has(socket)) socket.terminate();
-      else socket.ping();
-      unanswered.add(socket);
-    }
-  }, HEARTBEAT_MS).unref();
 
   // Among the missed events may be a sign-out.
   context.events.on('missed', () => {
@@ -47,7 +39,7 @@ export function acceptSockets(httpServer, context, frames) {
   });
 
   return async () => {
-    clearInterval(heartbeat);
+    heartbeat.stop();
     const closed = new Promise(resolve => server.close(resolve));
     for (const socket of server.clients)
       finishers
