@@ -1,8 +1,9 @@
 // Takes a visit from one status to the next.
 import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import { MINUTE } from '../../rules/calendar.js';
 import { OPEN_STATUSES, outcomeOf, QUEUED_STATUSES } from '../../rules/visit-status.js';
-import { lockDoctor, lockDoctorsOfVisits } from '../clinics/doctors.js';
+import { lockDoctor, lockDoctorOfVisit, lockDoctorsOfVisits } from '../clinics/doctors.js';
 import { Refusal } from '../http/refusal.js';
 import { recordChange } from './changes.js';
 import { hasStatus } from './statuses.js';
@@ -35,12 +36,8 @@ const queueOf = (db, { doctorId, date }) =>
     .where('a.date', '=', date)
     .where(hasStatus(QUEUED_STATUSES));
 
-async function backOfQueue(trx, visit) {
-  const { last } = await queueOf(trx, visit)
-    .select(({ fn }) => fn.max('position').as('last'))
-    .executeTakeFirst();
-  return (last ?? 0) + 1;
-}
+const backOfQueue = (db, visit) =>
+  queueOf(db, visit).select(sql`coalesce(max(a.position), 0) + 1`.as('position'));
 
 async function checkDoctorIsFree(trx, visit) {
   const current = await queueOf(trx, visit)
@@ -55,13 +52,13 @@ async function checkDoctorIsFree(trx, visit) {
   }
 }
 
-async function columnsFor(trx, actor, visit, status) {
+function columnsFor(trx, actor, visit, status) {
   const now = new Date(Date.now());
   const joins = QUEUED_STATUSES.includes(status) && !QUEUED_STATUSES.includes(visit.status);
   const isTimed = status === 'completed' && actor.role === 'doctor' && visit.calledAt;
   return {
     status,
-    ...(joins && { position: await backOfQueue(trx, visit), enteredAt: now }),
+    ...(joins && { position: backOfQueue(trx, visit), enteredAt: now }),
     ...(status !== 'completed' && { calledAt: null, roomName: null }),
     ...(status === 'in_consult' && {
       calledAt: now,
@@ -75,9 +72,14 @@ async function columnsFor(trx, actor, visit, status) {
 // The caller holds the doctor's lock and has decided that the change is allowed.
 export async function enterStatus(context, trx, { actor, action, visit, status }) {
   if (status === 'in_consult') await checkDoctorIsFree(trx, visit);
-  const columns = await columnsFor(trx, actor, visit, status);
-  await trx.updateTable('appointments').set(columns).where('id', '=', visit.id).execute();
-  const appointment = { ...visit, ...columns };
+  const columns = columnsFor(trx, actor, visit, status);
+  const stored = await trx
+    .updateTable('appointments')
+    .set(columns)
+    .where('id', '=', visit.id)
+    .returning(Object.keys(columns))
+    .executeTakeFirstOrThrow();
+  const appointment = { ...visit, ...stored };
   const announce = await recordChange(context, trx, { actor, action, appointment });
   return { appointment, announce };
 }
@@ -98,11 +100,10 @@ export const applyStep = (context, trx, actor, action, visit) =>
   });
 
 export async function takeStep(context, actor, action, appointmentId) {
-  const { doctorId } = await requireAppointment(context.db, actor, appointmentId);
   const { appointment } = await commitAndAnnounce(context, async trx => {
-    await lockDoctorsOfVisits(trx, [doctorId]);
+    const [locked] = await lockDoctorOfVisit(trx, appointmentId);
     const visit = await requireAppointment(trx, actor, appointmentId);
-    return visit.doctorId === doctorId ? applyStep(context, trx, actor, action, visit) : {};
+    return visit.doctorId === locked?.id ? applyStep(context, trx, actor, action, visit) : {};
   });
   // It was moved to another doctor while this waited for the lock.
   return appointment ?? takeStep(context, actor, action, appointmentId);

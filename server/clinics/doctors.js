@@ -47,3 +47,9 @@ export const lockDoctorsOfVisits = compiledOnce((trx, ids) =>
     .orderBy('id')
     .forNoKeyUpdate(),
 );
+
+export const lockDoctorOfVisit = compiledOnce(
+  (_trx, appointmentId) => sql`
+    select id from users where id = (select doctor_id from appointments where id = ${appointmentId})
+    for no key update`,
+);
