@@ -26,7 +26,7 @@ export const accountView = user => ({
 });
 
 export const refreshAccount = ({ sockets }, userId) =>
-  sockets.send([toUser(userId)], { type: 'stale', keys: [['account']] });
+  sockets.refresh([toUser(userId)], [['account']]);
 
 const liveUsers = db => db.selectFrom('users').selectAll().where('deletedAt', 'is', null);
 

@@ -19,16 +19,12 @@ export async function recordChange(context, trx, { actor, action, appointment, b
       toUser(doctorId),
       toDesk(clinicId),
     ]);
-    context.sockets.send([toUser(guardianId), ...workers], {
-      type: 'stale',
-      keys: [['appointments']],
-    });
+    context.sockets.refresh([toUser(guardianId), ...workers], [['appointments']]);
     for (const { doctorId, clinicId, timezone, date } of places) {
       const today = dateIn(timezone, Date.now());
       if (date === today) announceQueue(context, { id: doctorId, clinicId, timezone }, guardianId);
       // The desk's queue screen lists earlier days' unfinished visits.
-      if (date < today)
-        context.sockets.send([toDesk(clinicId)], { type: 'stale', keys: [['queue']] });
+      if (date < today) context.sockets.refresh([toDesk(clinicId)], [['queue']]);
     }
   };
 }

@@ -12,5 +12,5 @@ export async function childAnnouncement({ sockets }, db, child, { deleted = fals
     union select doctor_id, clinic_id from conversations where child_id = ${child.id}`.execute(db);
   const practice = rows.map(row => (row.doctorId ? toUser(row.doctorId) : toDesk(row.clinicId)));
   const keys = deleted ? [...PROFILE, ['records', child.id]] : PROFILE;
-  return () => sockets.send([toUser(child.guardianId), ...practice], { type: 'stale', keys });
+  return () => sockets.refresh([toUser(child.guardianId), ...practice], keys);
 }

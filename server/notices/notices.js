@@ -9,7 +9,7 @@ const NOTICE_LIFE = 90 * DAY;
 const MAX_LISTED = 50;
 
 export const refreshNotices = ({ sockets }, guardianId) =>
-  sockets.send([toUser(guardianId)], { type: 'stale', keys: [['notices']] });
+  sockets.refresh([toUser(guardianId)], [['notices']]);
 
 // After a second change the family still remembers the first time, so that one is kept.
 export function storeNotice(trx, kind, appointment, before = appointment) {

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
-import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { dateIn } from '../../rules/calendar.js';
 import { formatDay, formatTime, zoneName } from '../../rules/clinic-time.js';
+import { formatPhone } from '../../rules/phone.js';
 import { clinicPlace } from '../../rules/words.js';
 import { selectAppointments } from '../appointments/view.js';
 
@@ -36,7 +36,6 @@ const paragraph = (...lines) => lines.filter(Boolean).join('\n');
 export function visitMail(kind, visit, before) {
   const { timezone, clinicPhone } = visit;
   const proven = Boolean(visit.emailProvenAt);
-  const phone = clinicPhone && parsePhoneNumberFromString(clinicPhone)?.formatInternational();
   const paragraphs = [
     WORDS[kind].opening,
     paragraph(
@@ -50,7 +49,7 @@ export function visitMail(kind, visit, before) {
       'The details are in the app.',
       !proven && 'If this is not meant for you, please tell the clinic.',
     ),
-    paragraph(visit.clinicName, phone),
+    paragraph(visit.clinicName, formatPhone(clinicPhone)),
   ];
   return { to: visit.email, subject: WORDS[kind].subject, text: `${paragraphs.join('\n\n')}\n` };
 }

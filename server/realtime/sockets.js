@@ -46,8 +46,11 @@ export function createSockets(events) {
     add,
     sendHere,
     isHere: audience => members.has(audience),
-    // These two reach the sockets of every server.
+    // These reach the sockets of every server.
     send: (audiences, frame) => events.emit('frame', { audiences, frame }),
+    // Makes the apps fetch the queries with these keys again.
+    refresh: (audiences, keys) =>
+      events.emit('frame', { audiences, frame: { type: 'stale', keys } }),
     signOut: audiences => events.emit('sign-out', audiences),
   };
 }

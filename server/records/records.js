@@ -48,7 +48,7 @@ async function announcement({ sockets }, trx, child, recordId) {
     .execute();
   const readers = [child.guardianId, ...doctors.map(row => row.doctorId)];
   const keys = [child.id, recordId].map(id => ['records', id]);
-  return () => sockets.send(readers.map(toUser), { type: 'stale', keys });
+  return () => sockets.refresh(readers.map(toUser), keys);
 }
 
 async function checkVisit(trx, childId, appointmentId) {

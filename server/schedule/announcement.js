@@ -8,12 +8,11 @@ import { toDesk, toUser } from '../realtime/audiences.js';
 // After the commit. `visits` are those that the change stranded or gave back their doctor.
 export function announceSchedule(context, doctor, visits) {
   const families = visits.map(({ guardianId }) => toUser(guardianId));
-  if (families.length > 0)
-    context.sockets.send(families, { type: 'stale', keys: [['appointments']] });
-  context.sockets.send([toUser(doctor.id), toDesk(doctor.clinicId)], {
-    type: 'stale',
-    keys: [['doctors'], ['slots'], ['appointments']],
-  });
+  if (families.length > 0) context.sockets.refresh(families, [['appointments']]);
+  context.sockets.refresh(
+    [toUser(doctor.id), toDesk(doctor.clinicId)],
+    [['doctors'], ['slots'], ['appointments']],
+  );
   // The wait in today's queue is reckoned in slot lengths.
   announceQueue(context, doctor);
 }

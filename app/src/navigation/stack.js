@@ -1,8 +1,8 @@
+import { CARE_ROLES, ROLES } from '../../../rules/roles.js';
+
 // The screens that open over the tabs. A visitor is someone who has not signed in.
 // Only parameters whose names end in "Id" reach the address bar and survive a reload.
 // A browser keeps `title` in its history, so it is fixed and never names a child.
-
-const signedIn = ['guardian', 'doctor', 'staff', 'admin'];
 
 export const stackScreens = [
   // Signing in
@@ -47,42 +47,42 @@ export const stackScreens = [
     name: 'Settings',
     title: 'Settings',
     path: 'settings',
-    roles: signedIn,
+    roles: ROLES,
     load: () => import('../screens/settings/Settings'),
   },
   {
     name: 'ContactDetails',
     title: 'Name and phone',
     path: 'settings/contact',
-    roles: signedIn,
+    roles: ROLES,
     load: () => import('../screens/settings/ContactDetails'),
   },
   {
     name: 'EmailAddress',
     title: 'E-mail address',
     path: 'settings/email',
-    roles: signedIn,
+    roles: ROLES,
     load: () => import('../screens/settings/EmailAddress'),
   },
   {
     name: 'Password',
     title: 'Password',
     path: 'settings/password',
-    roles: signedIn,
+    roles: ROLES,
     load: () => import('../screens/settings/Password'),
   },
   {
     name: 'Devices',
     title: 'Signed-in devices',
     path: 'settings/devices',
-    roles: signedIn,
+    roles: ROLES,
     load: () => import('../screens/settings/Devices'),
   },
   {
     name: 'DeleteAccount',
     title: 'Delete account',
     path: 'settings/delete',
-    roles: signedIn,
+    roles: ROLES,
     load: () => import('../screens/settings/DeleteAccount'),
   },
   {
@@ -119,7 +119,7 @@ export const stackScreens = [
     name: 'AppointmentDetail',
     title: 'Appointment',
     path: 'appointments/:appointmentId',
-    roles: ['guardian', 'doctor', 'staff'],
+    roles: CARE_ROLES,
     load: () => import('../screens/appointments/AppointmentDetail'),
   },
 
@@ -158,14 +158,14 @@ export const stackScreens = [
     name: 'Conversation',
     title: 'Conversation',
     path: 'conversation/:conversationId?',
-    roles: ['guardian', 'doctor', 'staff'],
+    roles: CARE_ROLES,
     load: () => import('../screens/messages/Conversation'),
   },
   {
     name: 'NewMessage',
     title: 'New message',
     path: 'new-message',
-    roles: ['guardian', 'doctor', 'staff'],
+    roles: CARE_ROLES,
     load: () => import('../screens/messages/NewMessage'),
   },
 

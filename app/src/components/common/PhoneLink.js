@@ -1,6 +1,6 @@
 import { Linking, Platform } from 'react-native';
 import { twMerge } from 'tailwind-merge';
-import { formatPhone } from '../../utils/phone';
+import { formatPhone } from '../../../../rules/phone.js';
 import { toast } from '../../utils/toast';
 import { Icon } from './Icon';
 import { Text } from './Text';

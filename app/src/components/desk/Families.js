@@ -1,9 +1,9 @@
 import { useState } from 'react';
+import { formatPhone } from '../../../../rules/phone.js';
 import { MIN_SEARCH_LENGTH } from '../../../../rules/schemas/guardians.js';
 import { useFamilySearch } from '../../hooks/desk/useFamilies';
 import { useDebounced } from '../../hooks/useDebounced';
 import { useDeskWidth } from '../../hooks/useDeskWidth';
-import { formatPhone } from '../../utils/phone';
 import {
   Avatar,
   Button,

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { formatDate } from '../../../../rules/clinic-time.js';
+import { formatPhone } from '../../../../rules/phone.js';
 import { MIN_SEARCH_LENGTH } from '../../../../rules/schemas/guardians.js';
 import { useSession } from '../../context/SessionContext';
 import { useFamilySearch } from '../../hooks/desk/useFamilies';
 import { useDebounced } from '../../hooks/useDebounced';
-import { formatPhone } from '../../utils/phone';
 import { Avatar, EmptyState, ListRow, QueryState, RowGroup, SearchField } from '../common';
 
 function Family({ family: { fullName, phone, email, children }, onPick }) {

@@ -1,8 +1,8 @@
+import { formatPhone } from '../../../../rules/phone.js';
 import * as schemas from '../../../../rules/schemas/accounts.js';
 import { useSession } from '../../context/SessionContext';
 import * as account from '../../services/account';
 import { changedFields } from '../../utils/changedFields';
-import { formatPhone } from '../../utils/phone';
 import { toast } from '../../utils/toast';
 import { useAction } from '../useAction';
 import { useSchemaForm } from '../useSchemaForm';
@@ -21,8 +21,8 @@ function useNewAccount(onDone) {
 
 export const contactValuesOf = ({ fullName, phone, secondPhone }) => ({
   fullName,
-  phone: phone ? formatPhone(phone) : '',
-  secondPhone: secondPhone ? formatPhone(secondPhone) : '',
+  phone: formatPhone(phone),
+  secondPhone: formatPhone(secondPhone),
 });
 
 export function useContactForm(onDone) {

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
+import { formatPhone } from '../../../../rules/phone.js';
 import { newClinic } from '../../../../rules/schemas/admin.js';
 import { fetchClinics, saveClinic } from '../../services/admin';
-import { formatPhone } from '../../utils/phone';
 import { useSchemaForm } from '../useSchemaForm';
 
 export const useClinics = () => useQuery({ queryKey: ['clinics'], queryFn: fetchClinics });
@@ -12,7 +12,7 @@ export const useClinicForm = (clinic, onSuccess) =>
     defaultValues: {
       name: clinic.name ?? '',
       timezone: clinic.timezone ?? Intl.DateTimeFormat().resolvedOptions().timeZone,
-      phone: clinic.phone ? formatPhone(clinic.phone) : '',
+      phone: formatPhone(clinic.phone),
       address: clinic.address ?? '',
     },
     send: fields => saveClinic(clinic.id, fields),

@@ -1,4 +1,5 @@
 import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
+import { formatPhone } from '../../../../rules/phone.js';
 import {
   addressCorrection,
   guardianContact,
@@ -14,7 +15,6 @@ import {
   searchFamilies,
 } from '../../services/guardians';
 import { takeStep } from '../../services/visits';
-import { formatPhone } from '../../utils/phone';
 import { useSchemaForm } from '../useSchemaForm';
 
 export const useFamilySearch = search =>
@@ -61,7 +61,7 @@ export const useAddressForm = (family, onSuccess) =>
 export const useContactForm = ({ id, fullName, phone }, onSuccess) =>
   useSchemaForm({
     schema: guardianContact,
-    defaultValues: { fullName, phone: phone ? formatPhone(phone) : '' },
+    defaultValues: { fullName, phone: formatPhone(phone) },
     send: fields => correctContact(id, fields),
     invalidates: [['guardians'], ['appointments']],
     onSuccess,

@@ -1,3 +1,4 @@
+import { formatPhone } from '../../../../rules/phone.js';
 import { AddressPrompt } from '../../components/account/AddressPrompt';
 import { ListRow, RowGroup, Screen } from '../../components/common';
 import { AppearanceChoice } from '../../components/settings/AppearanceChoice';
@@ -6,7 +7,6 @@ import { ProfileCard } from '../../components/settings/ProfileCard';
 import { SignOutRow } from '../../components/settings/SignOutRow';
 import { UnlockRow } from '../../components/unlock/UnlockRow';
 import { useSession } from '../../context/SessionContext';
-import { formatPhone } from '../../utils/phone';
 
 export default function Settings({ navigation }) {
   const { user } = useSession();
