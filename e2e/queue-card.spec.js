@@ -197,3 +197,21 @@ test('twins far back in a queue fit a small phone with large text', async ({
     await expectAccessible(page);
   }
 });
+
+test('a family that is marked no-show is told how to get back in the queue', async ({
+  practice,
+  openAs,
+}) => {
+  const [doctor, desk] = [await practice.addDoctor(), await practice.addDesk()];
+  const family = await bookedFamily(practice, doctor, -20);
+  const page = await openAs(family);
+  await expect(page.getByText('Check in when you arrive')).toBeVisible();
+  await act(doctor, 'no-show', family.visit);
+  const notice = page.getByRole('status').filter({ hasText: 'Mia Rivera missed the visit' });
+  await expect(notice).toContainText("put you back in today's queue");
+  await snap(page, 'home-missed');
+  await expectAccessible(page);
+  await act(desk, 'check-in', family.visit);
+  await expect(page.getByText("You're next", { exact: true })).toBeVisible();
+  await expect(notice).toHaveCount(0);
+});

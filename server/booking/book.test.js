@@ -5,6 +5,7 @@ import { at, book, slotStarts } from '../testing/booking.js';
 import { assertRefused } from '../testing/client.js';
 import { startPractice } from '../testing/practice.js';
 import { times } from '../testing/times.js';
+import { bookVisit } from './book.js';
 
 const practice = await startPractice();
 after(practice.stop);
@@ -158,5 +159,38 @@ test('in a crowd each booking gets its own answer, and only those made are logge
   assert.deepEqual(
     new Set(logged.map(event => `${event.actorId} ${event.subjectId}`)),
     new Set(replies.slice(3).map(({ body }) => `${body.bookedBy} ${body.id}`)),
+  );
+});
+
+test('a booking that the database turns down costs those in its transaction nothing', async () => {
+  const [family, doctor] = await cast();
+  const [unstorable, neighbour] = await times(2, () => practice.addFamily());
+  const clientId = randomUUID();
+  const wish = (person, time, fields) =>
+    bookVisit(practice.context, person.user, {
+      childId: person.child.id,
+      doctorId: doctor.id,
+      type: 'clinic',
+      startsAt: at(time),
+      reason: '',
+      ...fields,
+    });
+  // The neighbour wants the slots that the repeat and the unstorable one claim before they fail.
+  const outcomes = await Promise.allSettled([
+    wish(family, '09:00', { clientId }),
+    wish(family, '09:15', { clientId }),
+    wish(unstorable, '09:30', { reason: null }),
+    wish(neighbour, '09:15'),
+    wish(neighbour, '09:30'),
+  ]);
+  const NOT_NULL_VIOLATION = '23502';
+  assert.deepEqual(
+    outcomes.map(({ value, reason }) => reason?.code ?? (value.isRepeat ? 'repeat' : 'booked')),
+    ['booked', 'repeat', NOT_NULL_VIOLATION, 'booked', 'booked'],
+  );
+  const { items } = await doctor.ok.get('/appointments?view=upcoming');
+  assert.deepEqual(
+    items.map(visit => visit.id),
+    [0, 3, 4].map(index => outcomes[index].value.row.id),
   );
 });

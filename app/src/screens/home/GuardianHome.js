@@ -1,6 +1,7 @@
 import { AddressPrompt } from '../../components/account/AddressPrompt';
 import { Button, EmptyState, QueryState, Screen } from '../../components/common';
 import { Children } from '../../components/home/Children';
+import { MissedVisits } from '../../components/home/MissedVisits';
 import { Visits } from '../../components/home/Visits';
 import { VisitChanges } from '../../components/notices/VisitChanges';
 import { useSession } from '../../context/SessionContext';
@@ -38,6 +39,7 @@ export default function GuardianHome({ navigation }) {
         }>
         {family => (
           <>
+            <MissedVisits />
             <Visits family={family} />
             <Children family={family} />
           </>
