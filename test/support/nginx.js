@@ -1,10 +1,11 @@
-import { execFileSync, spawn } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import fs from 'node:fs';
 import net from 'node:net';
 import os from 'node:os';
 import { freePort } from '../../scripts/postgres-cluster.js';
 import { findProgram } from '../../scripts/run.js';
+import { newCertificate } from './certificate.js';
 import { until } from './until.js';
 
 const NGINX = findProgram('nginx', ['/usr/sbin']);
@@ -25,9 +26,7 @@ const listens = port =>
 // Runs docs/nginx.conf as it stands, with only its ports and paths changed.
 export async function startNginx(serverPort) {
   const folder = fs.mkdtempSync(`${os.tmpdir()}/nginx-`);
-  const newCertificate = `req -x509 -newkey rsa:2048 -nodes -days 2 -subj /CN=clinic
-    -addext subjectAltName=IP:127.0.0.1 -keyout privkey.pem -out fullchain.pem`;
-  execFileSync('openssl', newCertificate.split(/\s+/), { cwd: folder, stdio: 'ignore' });
+  newCertificate(folder);
 
   const port = await freePort();
   const site = fs
