@@ -25,7 +25,7 @@ export function stateOf(entry, now) {
 }
 
 // Keeps each message until the server has it. A thread's messages go one at a time, in the order
-// written; one that has failed or was refused holds up nothing.
+// written. A failed one holds up nothing and is never overtaken: it goes when a later one does.
 //   images: keep(file), upload(kept), drop(kept)
 //   clock: now() of the device, serverNow(), setTimeout, clearTimeout
 export function createOutbox(parts) {
@@ -41,10 +41,21 @@ export function createOutbox(parts) {
   });
 
   const canSend = () => !stopped && socket.status() === 'ready';
-  const nextOf = thread =>
-    entries
-      .all()
-      .find(entry => entry.thread === thread && stateOf(entry, clock.now()) === 'sending');
+  const isIn = state => entry => stateOf(entry, clock.now()) === state;
+  const entriesOf = thread => entries.all().filter(entry => entry.thread === thread);
+
+  function nextOf(thread) {
+    const inLine = entriesOf(thread).filter(entry => !entry.refusal);
+    return inLine.some(isIn('sending')) ? inLine[0] : undefined;
+  }
+
+  // The image is uploaded again: the server clears those that no message holds.
+  const renew = ({ clientId }) =>
+    entries.update(clientId, {
+      tryUntil: clock.now() + TRY_FOR_MS,
+      refusal: undefined,
+      attachmentKey: undefined,
+    });
 
   // The device's clock may be wrong, so only the age of a message is taken from it.
   function writtenAtOf({ writtenAt, writtenOffline }) {
@@ -54,6 +65,7 @@ export function createOutbox(parts) {
 
   async function takeStep(entry) {
     const { clientId, conversationId, to, body, image, attachmentKey } = entry;
+    if (isIn('failed')(entry)) return renew(entry);
     if (!conversationId) {
       return entries.update(clientId, { conversationId: (await openThread(to)).id });
     }
@@ -148,10 +160,10 @@ export function createOutbox(parts) {
         image: image ? await images.keep(image) : undefined,
       })),
 
-    // The image is uploaded again: the server clears those that no message holds.
+    // One tap sends all that ran out of time in that thread.
     async retry(clientId) {
-      const tryUntil = clock.now() + TRY_FOR_MS;
-      await entries.update(clientId, { tryUntil, refusal: undefined, attachmentKey: undefined });
+      const isWanted = entry => entry.clientId === clientId || isIn('failed')(entry);
+      await Promise.all(entriesOf(entries.find(clientId)?.thread).filter(isWanted).map(renew));
       endPauses();
     },
 

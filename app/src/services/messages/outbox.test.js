@@ -132,19 +132,38 @@ test('two tabs lose and double nothing', async () => {
   expect([disk.size, one.entries(), two.entries()]).toEqual([0, [], []]);
 });
 
-test('after 24 hours a message has failed, and goes only when it is retried', async () => {
+test.each([0, 1, 2])(
+  'after 24 hours A, B and C have failed, and a retry of number %i sends all, in order',
+  async tapped => {
+    const outbox = await start();
+    await outbox.write('A', 'B', 'C');
+    await outbox.add({ to: sibling, body: 'Sibling' });
+    await pass(DAY - 1);
+    expect(outbox.states()).toEqual(Array(4).fill('sending'));
+    await pass(1);
+    socket.connect();
+    await pass(HOUR);
+    expect([delivered(), outbox.states()]).toEqual([[], Array(4).fill('failed')]);
+    await outbox.retry(outbox.entries()[tapped].clientId);
+    await pass();
+    expect([delivered(), outbox.states()]).toEqual([['A', 'B', 'C'], ['failed']]);
+    expect(socket.stored()[0].writtenAt).toBe('2027-03-01T12:00:00.000Z');
+  },
+);
+
+test('a later message takes a failed one along, ahead of it, and with its photo sent afresh', async () => {
   const outbox = await start();
-  await outbox.write('Old');
-  await pass(DAY - 1);
-  expect(outbox.states()).toEqual(['sending']);
-  await pass(1);
-  await outbox.write('New');
   socket.connect();
+  refuseNext('unavailable');
+  await outbox.add({ to, body: 'Old', image: 'rash' });
   await pass();
-  expect([delivered(), outbox.states()]).toEqual([['New'], ['failed']]);
-  await outbox.retry(outbox.entries()[0].clientId);
+  jest.setSystemTime(Date.now() + 4 * DAY);
+  await pass(HOUR);
+  expect(outbox.states()).toEqual(['failed']);
+  await outbox.write('New');
   await pass();
-  expect(socket.stored()[1]).toMatchObject({ body: 'Old', writtenAt: '2027-03-01T12:00:00.000Z' });
+  expect(delivered()).toEqual(['Old', 'New']);
+  expect(images.upload).toHaveBeenCalledTimes(2);
 });
 
 test('a refused message keeps its text and its cause, holds up nothing, and can be discarded', async () => {
