@@ -20,7 +20,7 @@ export function useComposer(conversation) {
 
   const setText = next => saveDraft(store, thread, next);
   const body = text.trim();
-  const excess = body.length - MAX_MESSAGE_LENGTH;
+  const excess = [...body].length - MAX_MESSAGE_LENGTH;
   const tooLong =
     excess > 0 && `Too long by ${excess}. A message holds ${MAX_MESSAGE_LENGTH} characters.`;
   const canSend = Boolean(body || image) && !tooLong;
