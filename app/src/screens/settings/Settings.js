@@ -42,7 +42,6 @@ export default function Settings({ navigation }) {
         ) : null}
       </RowGroup>
       <NotificationRows />
-      <UnlockRow />
       <AppearanceChoice />
       <UnlockRow />
       <RowGroup>

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Alert } from 'react-native';
 import { personWithRole, refusal, renderApp, renderScreen } from '../../../testing/render';
+import { UnlockContext } from '../../context/UnlockContext';
 import { unsent } from '../../services/messages/unsent';
 import { currentToken } from '../../services/session';
 import ChartOpenings from './ChartOpenings';
@@ -29,6 +30,15 @@ test.each([
   await renderScreen(Settings, { user: personWithRole(role) });
   const name = /messages|turn|changes|Reminders/;
   expect(screen.queryAllByRole('switch', { name })).toHaveLength(count);
+});
+
+test('a phone that can be locked has one switch for it', async () => {
+  await renderScreen(props => (
+    <UnlockContext.Provider value={{ enabled: false }}>
+      <Settings {...props} />
+    </UnlockContext.Provider>
+  ));
+  expect(screen.getAllByRole('switch', { name: /Ask to unlock/ })).toHaveLength(1);
 });
 
 test('signing out asks first while messages are unsent', async () => {
