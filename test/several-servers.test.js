@@ -71,6 +71,16 @@ test('two servers act as one', needsPostgres, async t => {
     await mailbox.next(rivals[outcomes.indexOf(201)].email);
   });
 
+  await t.test('of 60 mails, which both are sending, each goes out once', async () => {
+    const addressOf = n => `parent${n}@example.org`;
+    await times(60, n => servers[n % 2].as().ok.post('/auth/otp/request', { email: addressOf(n) }));
+    const codes = await times(60, n => mailbox.nextCode(addressOf(n)));
+    const waiting = 'select from mails where sealed is not null';
+    await until('the outbox is empty', async () => (await ask(waiting)).length === 0);
+    assert.deepEqual(await ask('select distinct tries from mails'), [{ tries: 1 }]);
+    await two.as().ok.post('/auth/otp/verify', { email: addressOf(0), code: codes[0] });
+  });
+
   await t.test('a check-in on one reaches the family on the other', async () => {
     const socket = await two.as(inClinic).connect();
     await act(one.as(desk), 'check-in', inClinic.visit);
