@@ -7,6 +7,7 @@ import { sideOf } from './view.js';
 export const messageColumns = sql`
   m.id, m.conversation_id, m.seq, m.sender_id, m.from_family, m.client_id, m.body,
   m.attachment_key, m.written_at, m.sent_at, m.read_at,
+  (select mime from files where key = m.attachment_key) as attachment_mime,
   (select full_name from users where id = m.sender_id) as sender_name`;
 
 // Places have no gaps, so a page is a range of them however long the thread is.

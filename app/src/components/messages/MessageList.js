@@ -86,7 +86,7 @@ export function MessageList({ conversation, history, older, waiting }) {
       )}
       {viewed ? (
         <FileViewer
-          file={{ fileKey: viewed.attachmentKey }}
+          file={{ fileKey: viewed.attachmentKey, mime: viewed.attachmentMime }}
           title={conversation.child.fullName}
           onClose={() => setViewed(null)}
         />
