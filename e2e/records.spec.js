@@ -121,6 +121,24 @@ test('an unsaved note survives Back, a reload and a failed save', async ({ pract
   await expect(field(page, 'Note')).toHaveValue('');
 });
 
+test('a note whose reply was lost is saved once, also after a reload', async ({
+  practice,
+  openAs,
+}) => {
+  const { family, doctor } = await newChart(practice);
+  const page = await openAs(doctor, { path: `/app/patients/${family.child.id}/note` });
+  await field(page, 'Note').fill('Ferritin 9');
+  const loseReply = route => route.fetch().then(() => route.abort());
+  await page.route('**/records', loseReply, { times: 1 });
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText("Can't connect");
+  await page.reload();
+  await button(page, 'Save').click();
+  await expect(page.getByText('Saved to the chart')).toBeVisible();
+  const { items } = await family.ok.get(`/children/${family.child.id}/records`);
+  expect(items).toMatchObject([{ body: 'Ferritin 9' }]);
+});
+
 test('records are by child and kind, paged, and readable offline', async ({ practice, openAs }) => {
   const { family, doctor, add } = await newChart(practice);
   await practice.addChild(family, { fullName: 'Lucía Núñez' });

@@ -1,11 +1,12 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useSession } from '../../context/SessionContext';
+import { UNSENT } from '../../services/personalStore';
 
 // A child's unsaved note, kept on the device. `saved` is undefined while it loads, then the values
 // or null.
 export function useNoteDraft(childId) {
   const { store } = useSession();
-  const key = `note-draft:${childId}`;
+  const key = `${UNSENT}note:${childId}`;
   const [saved, setSaved] = useState();
 
   useEffect(() => {

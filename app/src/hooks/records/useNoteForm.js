@@ -22,10 +22,13 @@ const saysNothing = ({ title, body, diagnosisSearch, diagnosisCode, vitals }) =>
 
 // `draft` is a loaded useNoteDraft: the form starts from it, and every change goes to it.
 export function useNoteForm({ childId, appointmentId, draft, onSuccess }) {
+  const { lastTry, ...saved } = draft.saved ?? {};
   const form = useRecordForm({
     childId,
     schema: noteForm,
-    defaultValues: { ...BLANK, ...draft.saved, ...(appointmentId && { appointmentId }) },
+    defaultValues: { ...BLANK, ...saved, ...(appointmentId && { appointmentId }) },
+    lastTry,
+    onTry: attempt => draft.keep({ ...form.getValues(), lastTry: attempt }),
     onSuccess,
   });
   const { watch, setValue, clearErrors } = form;

@@ -7,12 +7,14 @@ import { useSchemaForm } from '../useSchemaForm';
 
 // The form of a new record, with its `file`, the upload's `progress` and a way to `cancel` it.
 // A retry does not send the file again, and the same words are saved once however often it is sent.
-export function useRecordForm({ childId, schema = newRecord, defaultValues, onSuccess }) {
+// To hold that across a restart, keep what `onTry` is given and pass it back as `lastTry`.
+export function useRecordForm(options) {
+  const { childId, schema = newRecord, defaultValues, lastTry, onTry, onSuccess } = options;
   const [file, setFile] = useState(null);
   const [progress, setProgress] = useState(null);
   const sending = useRef(null);
   const fileKeys = useRef(new Map()).current;
-  const clientIds = useRef(new Map()).current;
+  const clientIds = useRef(new Map(lastTry && [[lastTry.words, lastTry.clientId]])).current;
 
   useEffect(() => () => sending.current?.abort(), []);
 
@@ -20,8 +22,8 @@ export function useRecordForm({ childId, schema = newRecord, defaultValues, onSu
     sending.current = new AbortController();
     setProgress(0);
     try {
-      const options = { onProgress: setProgress, signal: sending.current.signal };
-      fileKeys.set(file, (await uploadFile(file, options)).fileKey);
+      const { signal } = sending.current;
+      fileKeys.set(file, (await uploadFile(file, { onProgress: setProgress, signal })).fileKey);
     } finally {
       setProgress(null);
     }
@@ -32,7 +34,9 @@ export function useRecordForm({ childId, schema = newRecord, defaultValues, onSu
     const fields = { ...values, fileKey: fileKeys.get(file) };
     const content = JSON.stringify(fields);
     if (!clientIds.has(content)) clientIds.set(content, newId());
-    return addRecord(childId, { ...fields, clientId: clientIds.get(content) });
+    const clientId = clientIds.get(content);
+    onTry?.({ words: JSON.stringify(values), clientId });
+    return addRecord(childId, { ...fields, clientId });
   }
 
   const form = useSchemaForm({
