@@ -1,47 +1,17 @@
-import { pictureOf } from '../server/testing/files.js';
-import { addThread, wholeThread, write } from '../server/testing/threads.js';
+import { addThread, write } from '../server/testing/threads.js';
 import { expect, expectAccessible, offlineCopyReady, snap, test } from './support/index.js';
-import { signIn } from './support/sign-in.js';
 import {
   addressOf,
+  attachPhoto,
+  banner,
+  bodiesOf,
   bubble,
+  expectPicture,
   expectThread,
-  messageBox,
+  offlineIn,
   savedOnDevice,
   send,
 } from './support/threads.js';
-
-const bodiesOf = async (person, thread) =>
-  (await wholeThread(person, thread)).map(({ body }) => body);
-const banner = page => page.getByText('Offline', { exact: true });
-
-// A parent in a thread, on a device that has loaded the app and then lost its signal.
-async function offlineIn(openAs, family, thread) {
-  const page = await openAs(family, { path: addressOf(thread), serviceWorkers: 'allow' });
-  await expect(messageBox(page)).toBeVisible();
-  await offlineCopyReady(page);
-  await savedOnDevice(page, 'theyReadUpTo');
-  await page.context().setOffline(true);
-  await expect(banner(page)).toBeVisible();
-  return page;
-}
-
-async function signInToMessages(page, { email }) {
-  await signIn(page, email);
-  await page.getByRole('tab', { name: 'Messages' }).click();
-}
-
-async function attachPhoto(page) {
-  await page.getByRole('button', { name: 'Add a photo' }).click();
-  const choosing = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: /file/i }).click();
-  const buffer = await pictureOf({ width: 900, height: 600 }).jpeg().toBuffer();
-  await (await choosing).setFiles({ name: 'rash.jpg', mimeType: 'image/jpeg', buffer });
-  await expect(page.getByRole('button', { name: 'Remove photo' })).toBeVisible();
-}
-
-const expectPicture = place =>
-  expect.poll(() => place.locator('img').evaluate(image => image.naturalWidth)).toBeGreaterThan(0);
 
 test('a message written offline shows "sending", and reaches the doctor once on reconnecting', async ({
   practice,
@@ -97,6 +67,9 @@ test('a text, a photo and a text outlive a reload while offline, and arrive in t
   await snap(atDoctor, 'conversation-doctor');
   await atDoctor.getByRole('button', { name: /Open the photo/ }).click();
   await expectPicture(atDoctor.getByRole('dialog'));
+  const saving = atDoctor.waitForEvent('download');
+  await atDoctor.getByRole('button', { name: 'Save' }).click();
+  expect((await saving).suggestedFilename()).toBe('Mia Rivera.jpg');
 });
 
 test('three messages that come while the app is offline all appear on reconnecting', async ({
@@ -191,48 +164,4 @@ test('a message whose thread is gone is still shown, with its text', async ({
   await expect(bubble(page, 'A long account of the night')).toContainText('could not be found');
   await expectAccessible(page);
   await snap(page, 'inbox-stray');
-});
-
-test('a doctor is asked before closing a tab that holds an unsent message', async ({
-  practice,
-  openAs,
-}) => {
-  const { doctor, thread } = await addThread(practice);
-  const page = await openAs(doctor, { path: addressOf(thread) });
-  await expect(messageBox(page)).toBeVisible();
-  await page.context().setOffline(true);
-  await send(page, 'Stop the antibiotic');
-  const asked = page.waitForEvent('dialog');
-  await page.close({ runBeforeUnload: true });
-  expect((await asked).type()).toBe('beforeunload');
-  await (await asked).dismiss();
-});
-
-test.describe('when the session ends with a photo unsent', () => {
-  async function interrupted(practice, openAs) {
-    const made = await addThread(practice);
-    const page = await offlineIn(openAs, made.family, made.thread);
-    await attachPhoto(page);
-    await send(page, 'Still to go');
-    await made.family.ok.post('/auth/logout');
-    await page.context().setOffline(false);
-    await expect(page.getByText('Sign in again to send your unsent messages.')).toBeVisible();
-    await page.reload();
-    return { ...made, page };
-  }
-
-  test('it is sent when its writer signs in again', async ({ practice, openAs }) => {
-    const { doctor, family, thread, page } = await interrupted(practice, openAs);
-    await signInToMessages(page, family);
-    await expect(page.getByRole('button', { name: /You, Photo · Still to go/ })).toBeVisible();
-    expect(await bodiesOf(doctor, thread)).toEqual(['Still to go']);
-  });
-
-  test('the next person on the device finds nothing of it', async ({ practice, openAs }) => {
-    const { doctor, thread, page } = await interrupted(practice, openAs);
-    await signInToMessages(page, await practice.addGuardian({ fullName: 'Noor Haddad' }));
-    await expect(page.getByText('No messages yet.')).toBeVisible();
-    expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/Still to go|Mia/);
-    expect(await bodiesOf(doctor, thread)).toEqual([]);
-  });
 });

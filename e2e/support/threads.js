@@ -1,4 +1,7 @@
 import { expect } from '@playwright/test';
+import { pictureOf } from '../../server/testing/files.js';
+import { wholeThread } from '../../server/testing/threads.js';
+import { offlineCopyReady } from './offline.js';
 
 export const addressOf = thread => `/app/conversation/${thread.id}`;
 
@@ -20,3 +23,31 @@ export const savedOnDevice = (page, text) =>
     wanted => Object.values(localStorage).some(value => value.includes(wanted)),
     text,
   );
+
+export const bodiesOf = async (person, thread) =>
+  (await wholeThread(person, thread)).map(({ body }) => body);
+export const banner = page => page.getByText('Offline', { exact: true });
+
+// A parent in a thread, on a device that has loaded the app and then lost its signal.
+export async function offlineIn(openAs, family, thread, whileOnline) {
+  const page = await openAs(family, { path: addressOf(thread), serviceWorkers: 'allow' });
+  await expect(messageBox(page)).toBeVisible();
+  await whileOnline?.(page);
+  await offlineCopyReady(page);
+  await savedOnDevice(page, 'theyReadUpTo');
+  await page.context().setOffline(true);
+  await expect(banner(page)).toBeVisible();
+  return page;
+}
+
+export async function attachPhoto(page) {
+  await page.getByRole('button', { name: 'Add a photo' }).click();
+  const choosing = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: /file/i }).click();
+  const buffer = await pictureOf({ width: 900, height: 600 }).jpeg().toBuffer();
+  await (await choosing).setFiles({ name: 'rash.jpg', mimeType: 'image/jpeg', buffer });
+  await expect(page.getByRole('button', { name: 'Remove photo' })).toBeVisible();
+}
+
+export const expectPicture = place =>
+  expect.poll(() => place.locator('img').evaluate(image => image.naturalWidth)).toBeGreaterThan(0);

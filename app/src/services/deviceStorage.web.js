@@ -1,7 +1,8 @@
+import { forgetDownloads, outlivesTab } from './browserData';
+
 const SESSION = 'session';
 
-// Clinic PCs are shared, so only a guardian's data outlives the tab.
-const areaFor = user => (user.role === 'guardian' ? localStorage : sessionStorage);
+const areaFor = user => (outlivesTab(user) ? localStorage : sessionStorage);
 
 export function storageFor(user) {
   const area = areaFor(user);
@@ -19,7 +20,10 @@ export const readSession = async () =>
 export const writeSession = async ({ token, user }) =>
   areaFor(user).setItem(SESSION, JSON.stringify({ token, user }));
 
-export const eraseSession = async user => areaFor(user).removeItem(SESSION);
+export async function eraseSession(user) {
+  areaFor(user).removeItem(SESSION);
+  await forgetDownloads(user);
+}
 
 export const isSessionKey = key => key === SESSION;
 

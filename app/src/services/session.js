@@ -14,7 +14,7 @@ import { openPersonalStore, UNSENT } from './personalStore';
 
 const nobody = { token: null, user: null, store: null };
 
-// The store of a session that ended by itself.
+// A session that ended by itself.
 let interrupted = null;
 
 export const session = createStore(() => ({ restored: false, ...nobody }));
@@ -31,7 +31,7 @@ async function adopt({ token, user }) {
   const store = openPersonalStore(storageFor(user), user.id);
   session.setState({ token, user, store });
   const someoneLeftThings = (await store.removeOtherPeople()).length > 0;
-  if (someoneLeftThings) await dropAllFiles();
+  if (someoneLeftThings) await dropAllFiles(user);
 }
 
 export async function startSession({ token, user }) {
@@ -45,9 +45,9 @@ export async function updateUser(user) {
   if (current?.id === user.id) await startSession({ token, user });
 }
 
-async function forget(store, options) {
+async function forget({ user, store }, options) {
   await store.wipe(options);
-  if ((await store.keys(UNSENT)).length === 0) await dropAllFiles();
+  if ((await store.keys(UNSENT)).length === 0) await dropAllFiles(user);
 }
 
 async function leave({ keepUnsent } = {}) {
@@ -55,7 +55,7 @@ async function leave({ keepUnsent } = {}) {
   dismissToast();
   if (!user) return;
   session.setState(nobody);
-  await Promise.all([forget(store, { keepUnsent }), eraseSession(user)]);
+  await Promise.all([forget({ user, store }, { keepUnsent }), eraseSession(user)]);
 }
 
 // The device forgets the person. Deleting an account may have ended the session a moment before.
@@ -70,7 +70,7 @@ export function endSessionOf(refusedToken) {
   // A refusal of an earlier token says nothing about the present one.
   if (!refusedToken || refusedToken !== currentToken()) return;
   const hasUnsent = unsent.getState().entries.length > 0;
-  interrupted = session.getState().store;
+  interrupted = session.getState();
   leave({ keepUnsent: true });
   const aim = hasUnsent ? 'send your unsent messages' : 'continue';
   toast(`You were signed out. Sign in again to ${aim}.`, { tone: hasUnsent ? 'caution' : 'note' });
