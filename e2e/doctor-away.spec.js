@@ -35,6 +35,7 @@ test("the desk hands a sick doctor's waiting patient to a colleague", async ({
   await practice.addDoctor({ fullName: 'Dr. Abe First' });
   const colleague = await practice.addDoctor({ fullName: 'Dr. Li Wei' });
   const [family] = await queuedFamilies(practice, { doctor, desk }, ['Ada Stone']);
+  await bookedFamily(practice, doctor, 120, { name: 'Ben Moss' });
   await blockToday(desk, doctor);
   const page = await openAs(desk, { viewport: DESK });
   await expect(page.getByText('Away today')).toBeVisible();
@@ -45,7 +46,9 @@ test("the desk hands a sick doctor's waiting patient to a colleague", async ({
   await expectAccessible(page);
   await button(page, 'Add to the queue').click();
   await expect(page.getByText('Ada Stone is number 1 in the queue for Dr. Li Wei.')).toBeVisible();
-  await expect(page.getByText('Every booked visit has its doctor.')).toBeVisible();
+  // Ben is still at home, so no queue is offered for him.
+  await expect(page.getByRole('button', { name: 'Another queue' })).toHaveCount(0);
+  await expect(button(page, 'Reschedule: Ben Moss')).toBeVisible();
   expect(await namesInQueue(desk, colleague)).toEqual(['Ada Stone']);
   expect((await family.ok.get(`/appointments/${family.visit.id}`)).status).toBe('cancelled');
 });

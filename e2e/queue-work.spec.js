@@ -213,3 +213,16 @@ test('a late doctor is not offered no-show for a family that is online', async (
   await expect(waiting(page)).toContainText('Family online');
   await expect(button(page, `Mark no-show: ${CLEO}`)).toHaveCount(0);
 });
+
+test("after completing on a visit's own screen, the doctor is led back to the queue", async ({
+  practice,
+  openAs,
+}) => {
+  const doctor = await practice.addDoctor();
+  const { visit } = await bookedFamily(practice, doctor, 5, { type: 'video' });
+  await doctor.ok.post(`/appointments/${visit.id}/start`);
+  const page = await openAs(doctor, { path: `/app/appointments/${visit.id}` });
+  await button(page, 'Complete').click();
+  await button(page, 'Next patient').click();
+  await expect(button(page, 'Call next')).toBeVisible();
+});

@@ -12,7 +12,7 @@ import { WalkInSheet } from './WalkInSheet';
 function AnotherQueue({ visit }) {
   const [isOpen, setOpen] = useState(false);
   const now = useNow();
-  if (!visit.stranded || visit.type !== 'clinic' || !isToday(visit, now)) return null;
+  if (!visit.stranded || visit.status !== 'checked_in' || !isToday(visit, now)) return null;
   return (
     <>
       <Button
