@@ -5,7 +5,7 @@ import { launchOptions } from './e2e/support/chromium.js';
 export default defineConfig({
   testDir: 'e2e',
   // Each test runs a server, a database and a browser or three.
-  workers: Math.max(1, Math.floor(availableParallelism() / 4)),
+  workers: Math.max(1, Math.floor(availableParallelism() / 2)),
   fullyParallel: true,
   timeout: 120_000,
   expect: { timeout: 15_000 },
