@@ -1,6 +1,7 @@
 import { at, book } from '../server/testing/booking.js';
-import { button, choice } from './support/booking.js';
+import { choice } from './support/booking.js';
 import { expect, expectAccessible, test } from './support/index.js';
+import { row } from './support/locators.js';
 
 test('visits are sorted into Upcoming, Past and Cancelled, live', async ({ practice, openAs }) => {
   const [doctor, family] = [await practice.addDoctor(), await practice.addFamily()];
@@ -8,13 +9,13 @@ test('visits are sorted into Upcoming, Past and Cancelled, live', async ({ pract
   await practice.addVisit({ child: family.child, doctor, ...seen });
   const visit = (await book(family, doctor, at('09:00'), { reason: 'Ear pain' })).body;
   const page = await openAs(family, { path: '/app/appointments' });
-  await expect(button(page, 'Ear pain')).toContainText('Mon, Mar 8');
+  await expect(row(page, 'Ear pain')).toContainText('Mon, Mar 8');
   await (await practice.addDesk()).ok.post(`/appointments/${visit.id}/cancel`);
   await expect(page.getByText('No upcoming visits.')).toBeVisible();
   await choice(page, 'Past').click();
-  await expect(button(page, 'Flu shot')).toContainText('Dec 1, 2026');
+  await expect(row(page, 'Flu shot')).toContainText('Dec 1, 2026');
   await choice(page, 'Cancelled').click();
-  await button(page, 'Ear pain').click();
+  await row(page, 'Ear pain').click();
   await expect(page).toHaveURL(new RegExp(visit.id));
 });
 

@@ -1,6 +1,7 @@
 import { at, book } from '../server/testing/booking.js';
-import { allSlots, button, choice, openDay, slot, upcomingOf } from './support/booking.js';
+import { allSlots, choice, openDay, slot, upcomingOf } from './support/booking.js';
 import { expect, expectAccessible, snap, test } from './support/index.js';
+import { button, row } from './support/locators.js';
 
 const MONDAY_HOURS = [{ weekday: 1, start: '09:00', end: '12:00', slotMinutes: 15 }];
 const BOOKING = { path: '/app/book' };
@@ -104,7 +105,7 @@ test("Back keeps every choice, the browser's too", async ({ practice, openAs }) 
   await button(page, 'Back').click();
   await button(page, 'Keep editing').click();
   await button(page, 'Continue').click();
-  await expect(button(page, 'Mon, Mar 8 at 2:00 PM')).toBeVisible();
+  await expect(row(page, 'Mon, Mar 8 at 2:00 PM')).toBeVisible();
   await expect(page.getByRole('textbox', { name: 'Reason' })).toHaveValue('Rash, left arm');
   await confirmBooking(page);
   await expectBooked(page);
@@ -195,7 +196,7 @@ test('after a booking, one tap offers the next slot for a sibling', async ({
   await expect(offer).toBeVisible();
   await snap(page, 'book-sibling');
   await offer.click();
-  await expect(button(page, 'Mon, Mar 8 at 9:30 AM, change')).toBeVisible();
+  await expect(row(page, 'Mon, Mar 8 at 9:30 AM, change')).toBeVisible();
   await book(await practice.addFamily(), doctor, at('09:30'));
   await confirmBooking(page);
   await expect(choice(page, 'Monday, March 8,')).toBeChecked();
@@ -215,7 +216,7 @@ test('at the limit of three, booking says so at once and rescheduling works', as
   const page = await openAs(family, BOOKING);
   await expect(page.getByText('Mia Rivera already has 3 upcoming visits')).toBeVisible();
   await expectAccessible(page);
-  await button(page, 'Mon, Mar 8 at 9:00 AM').click();
+  await row(page, 'Mon, Mar 8 at 9:00 AM').click();
   await button(page, 'Reschedule').click();
   await choice(page, 'Tuesday, March 9,').click();
   await slot(page, '3:00 PM').click();
@@ -241,7 +242,7 @@ test("a device in another zone is shown the clinic's times, and told so", async 
   await openDay(page);
   await expect(page.getByText('in New York time')).toBeVisible();
   await slot(page, '11:45 AM').click();
-  await expect(button(page, 'Mon, Mar 8 at 11:45 AM (New York time)')).toBeVisible();
+  await expect(row(page, 'Mon, Mar 8 at 11:45 AM (New York time)')).toBeVisible();
   await confirmBooking(page);
   await expectBooked(page);
   expect(await upcomingOf(family)).toMatchObject([{ startsAt: at('11:45') }]);

@@ -1,6 +1,7 @@
 import { at, book } from '../server/testing/booking.js';
-import { button, choice, openDay, slot, upcomingOf } from './support/booking.js';
+import { choice, openDay, slot, upcomingOf } from './support/booking.js';
 import { DESK, expect, expectAccessible, snap, test } from './support/index.js';
+import { button, row } from './support/locators.js';
 
 const AT_DESK = { path: '/app/desk', viewport: DESK };
 const field = (page, name) => page.getByRole('dialog').getByLabel(name, { exact: true });
@@ -28,7 +29,7 @@ test('the desk finds a family by phone and books, by keyboard alone', async ({
   const page = await openAs(desk, AT_DESK);
   await expect(page.getByRole('searchbox')).toBeFocused();
   await page.keyboard.type('(212) 555');
-  await pressByKeyboard(page, button(page, 'Pat Rivera'));
+  await pressByKeyboard(page, row(page, 'Pat Rivera'));
   await expect(button(page, 'Close this family')).toBeVisible();
   await page.keyboard.press('Tab');
   await expect(button(page, 'Close this family')).toBeFocused();
@@ -124,7 +125,7 @@ test("the desk blocks a sick doctor's day and works through its visits", async (
   await expect(page.getByText('2 visits need a new time')).toBeVisible();
   await button(page, 'Work through them').click();
   await button(page, 'Reschedule: Mia Rivera').click();
-  await button(page, `${sick.fullName}, change`).click();
+  await row(page, `${sick.fullName}, change`).click();
   await choice(page, colleague.fullName).click();
   await slot(page, '9:00 AM').click();
   await button(page, 'Confirm new time').click();
@@ -153,7 +154,7 @@ test("the desk finds any day's visits, also on a small phone", async ({ practice
 
   await choice(page, 'Families').click();
   await page.getByRole('searchbox').fill('mia');
-  await button(page, 'Pat Rivera').click();
+  await row(page, 'Pat Rivera').click();
   await expect(button(page, 'Cancel visit: Mia Rivera')).toBeVisible();
   await snap(page, 'desk-phone-family');
   await page.evaluate(() => (document.documentElement.style.fontSize = '200%'));

@@ -4,8 +4,9 @@ import {
   namesInQueue,
   queuedFamilies,
 } from '../server/testing/queue.js';
-import { button, choice } from './support/booking.js';
+import { choice } from './support/booking.js';
 import { DESK, expect, expectAccessible, snap, test } from './support/index.js';
+import { button } from './support/locators.js';
 
 test.use({ now: MID_MORNING });
 

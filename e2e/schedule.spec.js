@@ -1,6 +1,6 @@
 import { at, book, slotStarts } from '../server/testing/booking.js';
-import { button } from './support/booking.js';
 import { DESK, expect, expectAccessible, snap, test } from './support/index.js';
+import { button, row } from './support/locators.js';
 
 const SCHEDULE = { path: '/app/schedule' };
 const field = (page, name) => page.getByLabel(name, { exact: true });
@@ -22,7 +22,7 @@ test('a new doctor sets hours for several days, and overlapping ones are refused
   await expectAccessible(page);
   await field(page, 'Slot length in minutes').fill('15');
   await button(page, 'Save hours').click();
-  await expect(button(page, 'Wednesday, 9:00 AM – 12:00 PM, 12 slots of 15 min')).toBeVisible();
+  await expect(row(page, 'Wednesday, 9:00 AM – 12:00 PM, 12 slots of 15 min')).toBeVisible();
 
   await button(page, 'Add hours on Monday').click();
   await field(page, 'Start').fill('11:00');
@@ -31,7 +31,7 @@ test('a new doctor sets hours for several days, and overlapping ones are refused
   await expect(page.getByRole('alert')).toContainText('overlap');
   await field(page, 'Start').fill('23:00');
   await button(page, 'Save hours').click();
-  await expect(button(page, 'Monday, 11:00 PM – 12:00 AM')).toBeVisible();
+  await expect(row(page, 'Monday, 11:00 PM – 12:00 AM')).toBeVisible();
   expect(await slotStarts(doctor, doctor)).toHaveLength(16);
 });
 
@@ -43,10 +43,10 @@ test('removing hours or blocking dates shows the visits that it strands', async 
   await book(family, doctor, at('16:00'), { reason: 'Monday visit' });
   await book(family, doctor, at('09:00', '2027-03-10'), { reason: 'Wednesday visit' });
   const page = await openAs(doctor, SCHEDULE);
-  await button(page, 'Monday, 9:00 AM').click();
+  await row(page, 'Monday, 9:00 AM').click();
   await button(page, 'Remove these hours').click();
   await page.getByRole('button', { name: 'Remove', exact: true }).click();
-  await expect(button(page, 'Monday visit')).toBeVisible();
+  await expect(row(page, 'Monday visit')).toBeVisible();
 
   await button(page, 'Block a date').click();
   await field(page, 'Date').fill('2027-03-09');
@@ -54,7 +54,7 @@ test('removing hours or blocking dates shows the visits that it strands', async 
   await field(page, 'Reason (optional)').fill('Conference');
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Block', exact: true }).click();
-  await expect(button(page, 'Wednesday visit')).toBeVisible();
+  await expect(row(page, 'Wednesday visit')).toBeVisible();
   await snap(page, 'schedule');
   await expectAccessible(page);
   await page.setViewportSize(DESK);
@@ -65,5 +65,5 @@ test('removing hours or blocking dates shows the visits that it strands', async 
 
   await button(page, 'Unblock Tue, Mar 9 to Thu, Mar 11').click();
   await expect(page.getByText('No dates are blocked.')).toBeVisible();
-  await expect(button(page, 'Wednesday visit')).toHaveCount(0);
+  await expect(row(page, 'Wednesday visit')).toHaveCount(0);
 });

@@ -1,8 +1,8 @@
-export const button = (page, name) => page.getByRole('button', { name });
+import { radio } from './locators.js';
 
 export const choice = (page, name) => page.getByRole('radio', { name });
 
-export const slot = (page, time) => page.getByRole('radio', { name: time, exact: true });
+export const slot = (page, time) => radio(page, time);
 
 export const allSlots = page => choice(page, /^\d+:\d\d [AP]M$/);
 
