@@ -1,0 +1,75 @@
+import { act } from '@testing-library/react-native';
+import axios, { AxiosError } from 'axios';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import http from 'node:http';
+import path from 'node:path';
+
+const LOGINS = { guardian: 'parent', doctor: 'doctor', staff: 'desk', admin: 'admin' };
+
+function addressOf(server) {
+  return new Promise((resolve, reject) => {
+    server.stdout.on('data', text => {
+      const [, address] = /practice is at (\S+)/.exec(text) ?? [];
+      if (address) resolve(address);
+    });
+    server.on('exit', code => reject(new Error(`The demo ended with code ${code}.`)));
+  });
+}
+
+// Under Jest, fetch and XMLHttpRequest are the phone's, with nothing behind them.
+async function send(address, config) {
+  const options = { method: config.method, headers: config.headers.toJSON(), agent: false };
+  const request = http.request(address + axios.getUri(config), options).end(config.data);
+  const [response] = await once(request, 'response');
+  const data = (await response.setEncoding('utf8').toArray()).join('');
+  const answer = { status: response.statusCode, data };
+  if (answer.status < 400) return answer;
+  throw new AxiosError('Refused', undefined, config, undefined, answer);
+}
+
+// The real server with the sample practice, which from now on answers the app's requests.
+export async function startDemoPractice() {
+  const server = spawn(process.execPath, [path.join(__dirname, '../../server/cli.js'), 'demo'], {
+    env: { ...process.env, PORT: '0' },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const address = await addressOf(server);
+  const underWay = [];
+  const refused = [];
+  axios.defaults.adapter = config => {
+    const answer = send(address, config);
+    underWay.push(answer.catch(() => refused.push(`${config.method} ${config.url}`)));
+    return answer;
+  };
+
+  const sessions = {};
+  for (const [role, login] of Object.entries(LOGINS)) {
+    const credentials = { email: `${login}@example.org`, password: 'demo-password' };
+    sessions[role] = (await axios.post('/auth/login', credentials)).data;
+  }
+  const ask = async (role, request) => {
+    const headers = { Authorization: `Bearer ${sessions[role].token}` };
+    return (await axios.request({ ...request, headers })).data;
+  };
+
+  return {
+    sessions,
+    ask,
+    // Waits until the app asks for nothing more. Gives the requests that the server refused.
+    async settle() {
+      for (let quiet = 0; quiet < 3;) {
+        quiet = underWay.length > 0 ? 0 : quiet + 1;
+        await act(async () => {
+          await Promise.all(underWay.splice(0));
+          await jest.advanceTimersByTimeAsync(100);
+        });
+      }
+      return refused.splice(0);
+    },
+    async stop() {
+      server.kill();
+      await once(server, 'exit');
+    },
+  };
+}
