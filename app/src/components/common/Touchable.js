@@ -7,7 +7,7 @@ const keys = { checkbox: ' ', radio: ' ', switch: ' ', tab: ' ', link: 'Enter' }
 // The base of everything that can be tapped: thumb-sized, with feedback, and usable by keyboard.
 export function Touchable({ role = 'button', onPress, disabled, className, ...props }) {
   function onKeyDown(event) {
-    if (event.key !== keys[role] || disabled || !onPress) return;
+    if (!keys[role] || event.key !== keys[role] || disabled || !onPress) return;
     event.preventDefault();
     if (!event.repeat) onPress();
   }
