@@ -1,13 +1,7 @@
-import { PASSWORD } from '../server/testing/people.js';
 import { addThread, write } from '../server/testing/threads.js';
 import { expect, test } from './support/index.js';
-import { button, field, radio, row, tab, title } from './support/locators.js';
-
-async function signIn(page, { email }) {
-  await field(page, 'E-mail').fill(email);
-  await field(page, 'Password').fill(PASSWORD);
-  await page.keyboard.press('Enter');
-}
+import { button, radio, row, tab, title } from './support/locators.js';
+import { signIn } from './support/sign-in.js';
 
 test('a reload keeps the chart, its segment and filter, and where Back leads', async ({
   practice,
@@ -61,20 +55,39 @@ test("the browser's Back and Forward keep the chosen child and segment", async (
   await expect(atDoctor.getByRole('radio', { name: 'Unread' })).toBeChecked();
 });
 
+test("the desk's day and doctor outlast a reload and a visit to another tab", async ({
+  practice,
+  openAs,
+}) => {
+  await practice.addDoctor();
+  await practice.addDoctor({ fullName: 'Dr. Li Wei' });
+  const page = await openAs(await practice.addDesk(), { path: '/app/desk' });
+  const day = page.getByLabel('Day', { exact: true });
+  await radio(page, 'Visits').click();
+  await day.fill('2027-03-09');
+  await radio(page, 'Dr. Li Wei').click();
+  await tab(page, 'Messages').click();
+  await expect(page).toHaveURL(/messages/);
+  await page.reload();
+  await tab(page, 'Book').click();
+  await expect(day).toHaveValue('2027-03-09');
+  await expect(radio(page, 'Dr. Li Wei')).toBeChecked();
+});
+
 test('a link opened while signed out leads there after sign-in, once', async ({
   practice,
   openAs,
 }) => {
   const family = await practice.addFamily();
   const page = await openAs(null, { path: `/app/child/${family.child.id}` });
-  await signIn(page, family);
+  await signIn(page, family.email);
   await expect(title(page, 'Mia Rivera')).toBeVisible();
   await expect(page).toHaveURL(new RegExp(family.child.id));
 
   await button(page, 'Back').click();
   await button(page, 'Settings').click();
   await row(page, 'Sign out').click();
-  await signIn(page, family);
+  await signIn(page, family.email);
   await expect(tab(page, 'Home')).toHaveAttribute('aria-selected', 'true');
 });
 
@@ -89,7 +102,7 @@ for (const [who, lands] of [
     const people = { same: await practice.addDesk(), next: await practice.addDesk() };
     await people.same.ok.post('/auth/logout');
     const page = await openAs(people.same, { path: '/app/desk' });
-    await signIn(page, people[who]);
+    await signIn(page, people[who].email);
     await expect(tab(page, lands)).toHaveAttribute('aria-selected', 'true');
   });
 }

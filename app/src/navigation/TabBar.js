@@ -24,7 +24,7 @@ export function TabBar({ tabs, rail, state, navigation, insets }) {
             {...tab}
             rail={rail}
             chosen={index === state.index}
-            onPress={() => navigation.navigate(tab.name)}
+            onPress={() => navigation.navigate(tab.name, state.routes[index].params)}
           />
         ))}
       </View>

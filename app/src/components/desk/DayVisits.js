@@ -1,3 +1,4 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { addDays, dateIn } from '../../../../rules/calendar.js';
@@ -7,6 +8,7 @@ import { useSession } from '../../context/SessionContext';
 import { useClinics } from '../../hooks/admin/useClinics';
 import { useAppointments } from '../../hooks/booking/useAppointments';
 import { useDoctors } from '../../hooks/booking/useDoctors';
+import { useKeptChoice } from '../../hooks/useKeptChoice';
 import { useNow } from '../../hooks/useNow';
 import { VisitList } from '../appointments/VisitList';
 import {
@@ -22,20 +24,31 @@ import {
 import { DeskVisit } from './DeskVisit';
 
 function VisitsOfDay({ today }) {
+  const navigation = useNavigation();
+  const date = dateSchema.safeParse(useRoute().params?.dayId).data ?? today;
   // A date is not whole while it is being typed, so the list keeps to the last one that was.
-  const [{ typed, date }, setDay] = useState({ typed: today, date: today });
-  const enter = value => setDay({ typed: value, date: dateSchema.safeParse(value).data ?? date });
-  const [doctorId, setDoctorId] = useState();
+  const [typed, setTyped] = useState(date);
+  function enter(value) {
+    setTyped(value);
+    if (dateSchema.safeParse(value).success) navigation.setParams({ dayId: value });
+  }
   const doctors = (useDoctors().data ?? []).map(({ id, fullName }) => ({
     value: id,
     label: fullName,
   }));
+  const ids = doctors.map(({ value }) => value);
+  const [doctorId, setDoctorId] = useKeptChoice('doctorId', [undefined, ...ids]);
   const visits = useAppointments({ date, doctorId }, { meta: { persist: date === today } });
 
   const filters = (
     <Card>
       <View className="flex-row flex-wrap items-end">
-        <DateField label="Day" value={typed} onChange={enter} className="shrink grow basis-36" />
+        <DateField
+          label="Day"
+          value={typed}
+          onChange={enter}
+          className="shrink grow basis-[9rem]"
+        />
         <IconButton
           icon="chevron-left"
           label="Day before"

@@ -1,13 +1,14 @@
-import { useState } from 'react';
 import { useAppointments } from '../../hooks/booking/useAppointments';
 import { useDoctors } from '../../hooks/booking/useDoctors';
+import { useKeptChoice } from '../../hooks/useKeptChoice';
 import { VisitList } from '../appointments/VisitList';
 import { Card, ChoiceField, Columns, EmptyState, QueryState, Text } from '../common';
 import { BlockedDates } from '../schedule/BlockedDates';
 import { DeskVisit } from './DeskVisit';
 
 function DoctorsDaysOff({ doctors }) {
-  const [doctorId, setDoctorId] = useState(doctors.length === 1 ? doctors[0].id : null);
+  const ids = doctors.map(({ id }) => id);
+  const [doctorId, setDoctorId] = useKeptChoice('awayId', ids.length === 1 ? ids : [null, ...ids]);
   const doctor = doctors.find(({ id }) => id === doctorId);
   return (
     <>

@@ -2,6 +2,7 @@ import { AppointmentCard } from '../../components/appointments/AppointmentCard';
 import { Button, EmptyState, PagedList, Screen, Segments } from '../../components/common';
 import { useAppointments } from '../../hooks/booking/useAppointments';
 import { useDeskWidth } from '../../hooks/useDeskWidth';
+import { useKeptChoice } from '../../hooks/useKeptChoice';
 
 const VIEWS = [
   { value: 'upcoming', label: 'Upcoming', empty: 'No upcoming visits.' },
@@ -9,28 +10,30 @@ const VIEWS = [
   { value: 'cancelled', label: 'Cancelled', empty: 'No cancelled visits.' },
 ];
 
-export default function Appointments({ route, navigation }) {
-  const { value: view, empty } = VIEWS.find(one => one.value === route.params?.viewId) ?? VIEWS[0];
-  const setView = viewId => navigation.setParams({ viewId });
+export default function Appointments({ navigation }) {
+  const [view, setView] = useKeptChoice(
+    'viewId',
+    VIEWS.map(({ value }) => value),
+  );
+  const { empty } = VIEWS.find(({ value }) => value === view);
   const visits = useAppointments({ view });
   const book = {
     label: 'Book a visit',
     icon: 'add',
     onPress: () => navigation.navigate('BookVisit'),
   };
-  const isEmpty = visits.data?.length === 0;
 
   return (
     <Screen
       title="Appointments"
       subtitle="Your children's visits"
       scroll={false}
-      footer={isEmpty ? null : <Button {...book} />}>
+      footer={<Button {...book} />}>
       <PagedList
         query={visits}
         columns={useDeskWidth() ? 2 : 1}
         header={<Segments label="Visits to show" options={VIEWS} value={view} onChange={setView} />}
-        empty={<EmptyState icon="event" message={empty} action={book} />}
+        empty={<EmptyState icon="event" message={empty} />}
         renderItem={visit => (
           <AppointmentCard
             appointment={visit}

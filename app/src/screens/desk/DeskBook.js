@@ -4,6 +4,7 @@ import { DaysOff } from '../../components/desk/DaysOff';
 import { DayVisits } from '../../components/desk/DayVisits';
 import { Families } from '../../components/desk/Families';
 import { StrandedNotice } from '../../components/desk/StrandedNotice';
+import { useKeptChoice } from '../../hooks/useKeptChoice';
 
 const VIEWS = [
   { value: 'families', label: 'Families' },
@@ -13,8 +14,10 @@ const VIEWS = [
 
 // The view and the open family are in the address, so a reload keeps them.
 export default function DeskBook({ route, navigation }) {
-  const { value: view } = VIEWS.find(one => one.value === route.params?.viewId) ?? VIEWS[0];
-  const setView = viewId => navigation.setParams({ viewId });
+  const [view, setView] = useKeptChoice(
+    'viewId',
+    VIEWS.map(({ value }) => value),
+  );
   const [search, setSearch] = useState('');
   return (
     <Screen title="Book" subtitle="Families, visits and days off" wide>
