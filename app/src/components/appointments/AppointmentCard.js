@@ -25,7 +25,7 @@ export function AppointmentCard({ appointment, onPress, children, className }) {
         <View className="flex-row items-start gap-3">
           <Avatar name={child.fullName} />
           <View className="flex-1">
-            <View className="flex-row flex-wrap items-start justify-between gap-x-2">
+            <View className="flex-row flex-wrap items-start justify-between gap-x-2 gap-y-0.5">
               <Text variant="strong" className="shrink">
                 {child.fullName}
               </Text>
@@ -40,7 +40,7 @@ export function AppointmentCard({ appointment, onPress, children, className }) {
           <Fact {...TYPE_LOOKS[type]} />
           {appointment.stranded ? <StatusPill {...STRANDED_LOOK} /> : null}
           {queue && status !== 'in_consult' ? (
-            <Fact icon="format-list-numbered" label={`Number ${queue.position} in the queue`} />
+            <Fact icon="format-list-numbered" label={`Position ${queue.position} in the queue`} />
           ) : null}
         </View>
         {reason ? (

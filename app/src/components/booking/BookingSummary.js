@@ -22,6 +22,7 @@ export function ChoicesSoFar({ steps }) {
           <Chip
             key={step}
             {...{ icon, label }}
+            lines={step === 'child' ? 2 : 1}
             aria-label={`${label}, change`}
             className="px-3"
             onPress={() => steps.revisit(step)}

@@ -1,7 +1,7 @@
 import { Platform, useWindowDimensions, View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
-const NARROWEST_EMS = 6;
+const NARROWEST_EMS = 6.5;
 
 // Text beside a `picture`. When large text would break its words there, it moves under it.
 export function Beside({ picture, top, className, children }) {

@@ -4,7 +4,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 // A radio when `selected` is given (pass role="checkbox" where several can be), else a button.
-export function Chip({ label, icon, selected, className, ...props }) {
+export function Chip({ label, icon, selected, lines, className, ...props }) {
   return (
     <Touchable
       {...(selected !== undefined && { role: 'radio', 'aria-checked': selected })}
@@ -15,7 +15,10 @@ export function Chip({ label, icon, selected, className, ...props }) {
       )}
       {...props}>
       {icon ? <Icon name={icon} size={18} color={selected ? 'on-brand' : 'quiet'} /> : null}
-      <Text variant="label" className={`shrink ${selected ? 'text-on-brand' : ''}`}>
+      <Text
+        variant="label"
+        numberOfLines={lines}
+        className={`shrink ${selected ? 'text-on-brand' : ''}`}>
         {label}
       </Text>
     </Touchable>

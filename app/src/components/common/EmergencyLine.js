@@ -3,10 +3,18 @@ import { twMerge } from 'tailwind-merge';
 import { PhoneLink } from './PhoneLink';
 import { Text } from './Text';
 
+// It stays on screen, so its words grow only so far with the reader's text size.
 export function EmergencyLine({ phone, className }) {
   return (
-    <View className={twMerge('flex-row flex-wrap items-center justify-center gap-x-2', className)}>
-      <Text variant="caption" className="shrink text-center">
+    <View
+      className={twMerge(
+        '-mx-4 flex-row flex-wrap items-center justify-center gap-x-2',
+        className,
+      )}>
+      <Text
+        variant="caption"
+        maxFontSizeMultiplier={1.4}
+        className="shrink text-center web:text-[length:min(0.75rem,5vw)] web:leading-snug">
         {phone ? 'Not for emergencies. Clinic:' : 'Not for emergencies.'}
       </Text>
       <PhoneLink phone={phone} />

@@ -7,6 +7,7 @@ import { VisitList } from '../appointments/VisitList';
 import { ChildIdentity } from '../children/ChildIdentity';
 import {
   Avatar,
+  Beside,
   Button,
   Card,
   IconButton,
@@ -29,10 +30,9 @@ function Contact({ family, takesFocus, onEdit, onCorrect, onClose }) {
   return (
     <Card ref={card} tabIndex={-1} className="gap-1">
       <View className="flex-row items-center gap-3">
-        <Avatar name={fullName} />
-        <Text variant="heading" className="flex-1 text-lg">
-          {fullName}
-        </Text>
+        <Beside picture={<Avatar name={fullName} />} className="flex-1">
+          <Text variant="heading">{fullName}</Text>
+        </Beside>
         {family.keptByDesk ? (
           <IconButton icon="edit" color="link" label="Correct name or phone" onPress={onEdit} />
         ) : null}

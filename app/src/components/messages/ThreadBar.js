@@ -29,7 +29,7 @@ export function ThreadBar({ conversation }) {
   return (
     <View className="border-b border-line px-5">
       {role === 'guardian' ? (
-        <EmergencyLine phone={conversation.clinic?.phone} className="-mx-4 min-h-8" />
+        <EmergencyLine phone={conversation.clinic?.phone} className="min-h-8" />
       ) : null}
       {role === 'doctor' ? <DoctorActions conversation={conversation} /> : null}
       {role === 'staff' ? <PhoneLink phone={conversation.guardian.phone} /> : null}

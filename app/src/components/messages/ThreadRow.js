@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { dateIn } from '../../../../rules/calendar.js';
 import { formatDay, formatTime } from '../../../../rules/clinic-time.js';
 import { threadLabels, zoneOf } from '../../utils/threadLabels';
-import { Avatar, CountBadge, IconCircle, Text, Touchable } from '../common';
+import { Avatar, Beside, CountBadge, IconCircle, Text, Touchable } from '../common';
 
 function timeOf(thread, now) {
   const zone = zoneOf(thread);
@@ -24,6 +24,7 @@ function previewOf({ waiting, draft, lastMessage }, isFamily) {
   return { prefix: fromFamily === isFamily && 'You', color: 'text-quiet', text };
 }
 
+// Names are never cut short: twins' threads may differ only at the end of one.
 export function ThreadRow({ thread, role, now, onPress }) {
   const isFamily = role === 'guardian';
   const { title, subtitle } = threadLabels(thread, role, now);
@@ -31,29 +32,28 @@ export function ThreadRow({ thread, role, now, onPress }) {
   const { unread, lastMessageAt } = thread;
   const time = lastMessageAt && timeOf(thread, now);
   const spoken = [title, subtitle, unread && `${unread} unread`, prefix, text, time];
+  const picture =
+    isFamily && !thread.doctor ? (
+      <IconCircle name="support-agent" tone="good" size={48} />
+    ) : (
+      <Avatar name={title} size={48} />
+    );
 
   return (
     <Touchable
       aria-label={spoken.filter(Boolean).join(', ')}
       onPress={onPress}
-      className="flex-row items-center gap-3 rounded-2xl bg-card p-4">
-      {isFamily && !thread.doctor ? (
-        <IconCircle name="support-agent" tone="good" size={48} />
-      ) : (
-        <Avatar name={title} size={48} />
-      )}
-      <View className="flex-1 gap-0.5">
+      className="rounded-2xl bg-card p-4">
+      <Beside picture={picture}>
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
-          <Text variant="strong" numberOfLines={2} className="shrink">
+          <Text variant="strong" className="shrink">
             {title}
           </Text>
           <Text variant="caption" className={unread ? 'font-semibold text-link' : ''}>
             {time}
           </Text>
         </View>
-        <Text variant="caption" numberOfLines={2}>
-          {subtitle}
-        </Text>
+        <Text variant="caption">{subtitle}</Text>
         <View className="flex-row items-center gap-2">
           <Text variant={unread ? 'label' : 'quiet'} numberOfLines={1} className="flex-1">
             {prefix ? <Text className={`text-sm ${color}`}>{prefix}: </Text> : null}
@@ -61,7 +61,7 @@ export function ThreadRow({ thread, role, now, onPress }) {
           </Text>
           <CountBadge count={unread} />
         </View>
-      </View>
+      </Beside>
     </Touchable>
   );
 }

@@ -35,8 +35,13 @@ export function HoursSheet({ doctorId, blocks, block, isNew, onClose }) {
       {...{ form, onClose }}>
       <ChoiceField control={control} name="weekdays" label="Days" multiple options={WEEKDAYS} />
       <View className="flex-row flex-wrap gap-3">
-        <TimeField control={control} name="start" label="Start" className="grow basis-32" />
-        <TimeField control={control} name="end" label="End" className="grow basis-32" />
+        <TimeField
+          control={control}
+          name="start"
+          label="Start"
+          className="shrink grow basis-[9rem]"
+        />
+        <TimeField control={control} name="end" label="End" className="shrink grow basis-[9rem]" />
       </View>
       <TextField
         control={control}

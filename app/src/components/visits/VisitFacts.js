@@ -8,7 +8,7 @@ import { useChildren } from '../../hooks/children/useChildren';
 import { useNow } from '../../hooks/useNow';
 import { STATUS_LOOKS, TYPE_LOOKS } from '../../utils/visitLooks';
 import { ChildAvatar } from '../children/ChildAvatar';
-import { Card, IconCircle, PhoneLink, StatusPill, Text } from '../common';
+import { Beside, Card, IconCircle, PhoneLink, StatusPill, Text } from '../common';
 
 const TYPE_HINTS = {
   remote: 'Audio and text, here in the app',
@@ -17,14 +17,13 @@ const TYPE_HINTS = {
 
 function Fact({ icon, title, detail, children }) {
   return (
-    <View className="flex-row gap-3">
-      <IconCircle name={icon} size={40} />
-      <View className="min-h-10 flex-1 justify-center">
+    <Beside top picture={<IconCircle name={icon} size={40} />}>
+      <View className="min-h-10 justify-center">
         <Text variant="strong">{title}</Text>
         {detail ? <Text variant="quiet">{detail}</Text> : null}
         {children}
       </View>
-    </View>
+    </Beside>
   );
 }
 
@@ -40,7 +39,7 @@ export function VisitFacts({ visit }) {
     <Card className="gap-4">
       <View className="flex-row flex-wrap items-center gap-3 border-b border-line pb-4">
         <ChildAvatar child={family?.find(({ id }) => id === child.id) ?? child} size={40} />
-        <View className="shrink grow basis-28">
+        <View className="shrink grow basis-[11rem]">
           <Text variant="heading">{child.fullName}</Text>
           <Text variant="quiet">{ageInWords(child.dateOfBirth, dateIn(clinic.timezone, now))}</Text>
         </View>
