@@ -71,6 +71,7 @@ test('a sheet holds the focus, and gives it back', async ({ practice, openAs }) 
   await page.keyboard.press('Escape');
   await press(page, button(page, 'Keep editing'));
   await expect(name).toBeFocused();
+  await expect(sheet).toHaveAccessibleName('Register a family');
   await page.keyboard.press('Escape');
   await press(page, button(page, 'Discard'), 'Space');
   await expect(opener).toBeFocused();

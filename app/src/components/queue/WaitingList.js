@@ -1,7 +1,7 @@
 import { Fragment, lazy, Suspense } from 'react';
 import { View } from 'react-native';
 import { useReorder } from '../../hooks/queue/useQueues';
-import { Button } from '../common';
+import { Button, Loading } from '../common';
 import { StepButton } from '../visits/StepButton';
 import { PlaceNumber, RowSection, VisitRow } from './VisitRow';
 
@@ -12,7 +12,8 @@ const PlainList = ({ entries, renderRow }) =>
     <Fragment key={entry.appointmentId}>{renderRow(entry, index, place => place)}</Fragment>
   ));
 
-// The buttons do all that dragging does, so the list works before that code loads, or without it.
+// The buttons do all that dragging does, so the list works if that code fails to load. It is not
+// shown meanwhile: swapping its rows for new ones would lose the focus, or a click under way.
 const DragList = lazy(() => import('./DragList').catch(() => ({ default: PlainList })));
 
 // Those waiting for one doctor, as the desk reorders them.
@@ -49,11 +50,14 @@ export function WaitingList({ queue }) {
     );
   }
 
-  const list = { entries: waiting, renderRow };
   return (
     <RowSection title="Waiting" count={waiting.length} level={3}>
-      <Suspense fallback={<PlainList {...list} />}>
-        <DragList {...list} onDrop={(id, index) => move(id, firstPlace + index)} />
+      <Suspense fallback={<Loading />}>
+        <DragList
+          entries={waiting}
+          renderRow={renderRow}
+          onDrop={(id, index) => move(id, firstPlace + index)}
+        />
       </Suspense>
     </RowSection>
   );
