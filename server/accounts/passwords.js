@@ -1,18 +1,21 @@
 import { createHash } from 'node:crypto';
+import { Semaphore } from 'async-mutex';
 import { Piscina } from 'piscina';
 import { tooMany } from '../http/rate-limits.js';
 
 const WRONG_PASSWORDS = { name: 'passwords', points: 10, seconds: 15 * 60 };
+const WORKERS = 2;
 
 export function createPasswords({ rateLimits, onStop }) {
   const workers = new Piscina({
     filename: new URL('./password-worker.js', import.meta.url).href,
     minThreads: 0,
-    maxThreads: 2,
+    maxThreads: WORKERS,
     idleTimeout: 30_000,
     execArgv: [],
   });
   onStop(() => workers.destroy());
+  const turns = new Semaphore(WORKERS + 1);
   const wrongPasswords = rateLimits.exact(WRONG_PASSWORDS);
   const keyOf = email => createHash('sha256').update(email).digest('hex');
   const lockedOut = ({ msBeforeNext }) => tooMany(msBeforeNext, 'wrong passwords');
@@ -23,6 +26,10 @@ export function createPasswords({ rateLimits, onStop }) {
   }
 
   return {
+    // Sign-ins wait for a worker anyway. Waiting before their queries leaves the database's
+    // connections to everyone else.
+    inTurn: signIn => turns.runExclusive(signIn),
+
     hash: password => workers.run(password, { name: 'hash' }),
 
     // The tally is read again after the check, so guesses sent all at once count too.

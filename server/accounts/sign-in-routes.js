@@ -49,10 +49,12 @@ export const signInRoutes = [
     roles: PUBLIC,
     body: signIn,
     async handle(context, { body, request }) {
-      const user = await findUserByEmail(context.db, body.email);
-      if (!(await context.passwords.matches({ ...body, passwordHash: user?.passwordHash }))) {
+      const user = await context.passwords.inTurn(async () => {
+        const found = await findUserByEmail(context.db, body.email);
+        if (await context.passwords.matches({ ...body, passwordHash: found?.passwordHash }))
+          return found;
         throw wrongPassword();
-      }
+      });
       return signedIn(context, user, request);
     },
   },
