@@ -6,17 +6,17 @@ import { row } from './support/locators.js';
 test('visits are sorted into Upcoming, Past and Cancelled, live', async ({ practice, openAs }) => {
   const [doctor, family] = [await practice.addDoctor(), await practice.addFamily()];
   const seen = { startsAt: at('09:00', '2026-12-01'), status: 'completed', reason: 'Flu shot' };
-  await practice.addVisit({ child: family.child, doctor, ...seen });
-  const visit = (await book(family, doctor, at('09:00'), { reason: 'Ear pain' })).body;
+  await practice.addAppointment({ child: family.child, doctor, ...seen });
+  const appointment = (await book(family, doctor, at('09:00'), { reason: 'Ear pain' })).body;
   const page = await openAs(family, { path: '/app/appointments' });
   await expect(row(page, 'Ear pain')).toContainText('Mon, Mar 8');
-  await (await practice.addDesk()).ok.post(`/appointments/${visit.id}/cancel`);
+  await (await practice.addDesk()).ok.post(`/appointments/${appointment.id}/cancel`);
   await expect(page.getByText('No upcoming visits.')).toBeVisible();
   await choice(page, 'Past').click();
   await expect(row(page, 'Flu shot')).toContainText('Dec 1, 2026');
   await choice(page, 'Cancelled').click();
   await row(page, 'Ear pain').click();
-  await expect(page).toHaveURL(new RegExp(visit.id));
+  await expect(page).toHaveURL(new RegExp(appointment.id));
 });
 
 test('a large practice can be searched and filtered by clinic', async ({ practice, openAs }) => {

@@ -225,7 +225,7 @@ test('at the limit of three, booking says so at once and rescheduling works', as
   await button(page, 'Confirm new time').click();
   await expect(page.getByText('Visit moved.')).toBeVisible();
   await expect(button(page, 'Reschedule')).toBeVisible();
-  expect((await upcomingOf(family)).map(visit => visit.startsAt)).toEqual([
+  expect((await upcomingOf(family)).map(appointment => appointment.startsAt)).toEqual([
     at('10:00'),
     at('11:00'),
     at('15:00', '2027-03-09'),

@@ -1,7 +1,7 @@
 import { HOUR } from '../rules/calendar.js';
 import {
   addOpenCall,
-  addWaitingVisit,
+  addWaitingAppointment,
   caller,
   devicesInUse,
   expectHearing,
@@ -103,14 +103,14 @@ test('a closed room stays closed, and a browser with no WebRTC says it is no liv
   practice,
   openAs,
 }) => {
-  const { family, doctor, visit } = await addWaitingVisit(practice);
+  const { family, doctor, appointment } = await addWaitingAppointment(practice);
   const parent = await openAs(family, {
-    path: `/app/call/${visit.id}`,
+    path: `/app/call/${appointment.id}`,
     before: page => page.addInitScript(() => delete window.RTCPeerConnection),
   });
   await expect(parent.getByText('This call is not open.')).toBeVisible();
   await expectAccessible(parent);
-  await doctor.ok.post(`/appointments/${visit.id}/start`);
+  await doctor.ok.post(`/appointments/${appointment.id}/start`);
   await expect(parent.getByRole('alert')).toContainText('This is not a live call');
   await expectAccessible(parent);
   await snap(parent, 'call-placeholder');

@@ -1,6 +1,6 @@
 import {
   addOpenCall,
-  addWaitingVisit,
+  addWaitingAppointment,
   caller,
   devicesInUse,
   expectHearing,
@@ -13,8 +13,8 @@ test('Join turns on when the doctor starts the video, and each sees the other', 
   practice,
   openAs,
 }) => {
-  const { family, doctor, visit } = await addWaitingVisit(practice);
-  const parent = await openAs(family, caller({ path: `/app/appointments/${visit.id}` }));
+  const { family, doctor, appointment } = await addWaitingAppointment(practice);
+  const parent = await openAs(family, caller({ path: `/app/appointments/${appointment.id}` }));
   await expect(button(parent, 'Join call')).toBeDisabled();
 
   const doctors = await openAs(doctor, caller({ viewport: DESK }));
@@ -33,8 +33,8 @@ test('Join turns on when the doctor starts the video, and each sees the other', 
   await snap(parent, 'call');
   await snap(doctors, 'call-desk');
 
-  await doctor.ok.post(`/appointments/${visit.id}/complete`);
-  await expect(parent).toHaveURL(`/app/appointments/${visit.id}`);
+  await doctor.ok.post(`/appointments/${appointment.id}/complete`);
+  await expect(parent).toHaveURL(`/app/appointments/${appointment.id}`);
   await expect.poll(() => devicesInUse(parent)).toEqual([]);
 });
 
@@ -66,7 +66,7 @@ test('mute, camera and flip reach the other side, and both can rejoin', async ({
   practice,
   openAs,
 }) => {
-  const { family, doctor, visit, path } = await addOpenCall(practice);
+  const { family, doctor, appointment, path } = await addOpenCall(practice);
   const parent = await openAs(family, caller({ path }));
   const doctors = await openAs(doctor, caller({ path, colorScheme: 'dark' }));
   await expectSeeing(doctors);
@@ -83,7 +83,7 @@ test('mute, camera and flip reach the other side, and both can rejoin', async ({
   await snap(doctors, 'call-dark');
 
   await button(parent, 'End call').click();
-  await expect(parent).toHaveURL(`/app/appointments/${visit.id}`);
+  await expect(parent).toHaveURL(`/app/appointments/${appointment.id}`);
   await expect(doctors.getByText('Waiting for them to join')).toBeVisible();
   await expect.poll(() => devicesInUse(parent)).toEqual([]);
   await button(parent, 'Join call').click();

@@ -110,7 +110,7 @@ test("unsaved edits are kept on Back, and leave another device's change alone", 
 
 test('a child is deleted only when no visit is upcoming', async ({ openAs, practice }) => {
   const [doctor, family] = [await practice.addDoctor(), await practice.addFamily()];
-  const visit = await practice.addVisit({
+  const appointment = await practice.addAppointment({
     child: family.child,
     doctor,
     startsAt: '2027-03-02T15:00Z',
@@ -121,7 +121,7 @@ test('a child is deleted only when no visit is upcoming', async ({ openAs, pract
   await expect(page.getByText('Mia Rivera has an upcoming visit')).toBeVisible();
   await snap(page, 'child-delete-refused');
 
-  await family.ok.post(`/appointments/${visit.id}/cancel`);
+  await family.ok.post(`/appointments/${appointment.id}/cancel`);
   await button(page, 'Delete child').click();
   await button(page, 'Delete profile').click();
   await expect(tab(page, 'Home')).toBeVisible();

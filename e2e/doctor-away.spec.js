@@ -51,5 +51,5 @@ test("the desk hands a sick doctor's waiting patient to a colleague", async ({
   await expect(page.getByRole('button', { name: 'Another queue' })).toHaveCount(0);
   await expect(button(page, 'Reschedule: Ben Moss')).toBeVisible();
   expect(await namesInQueue(desk, colleague)).toEqual(['Ada Stone']);
-  expect((await family.ok.get(`/appointments/${family.visit.id}`)).status).toBe('cancelled');
+  expect((await family.ok.get(`/appointments/${family.appointment.id}`)).status).toBe('cancelled');
 });

@@ -43,7 +43,7 @@ const ROWS = {
   ChildProfile: ['Penicillin'],
   Home: ['Position'],
   Appointments: ['Ear pain', [press('radio', 'Past'), 'No past visits']],
-  BookVisit: [
+  BookAppointment: [
     'Leo Núñez',
     [press('radio', CHILD), 'Next free'],
     [press('radio', DOCTOR), 'live video call'],

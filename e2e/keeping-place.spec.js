@@ -8,7 +8,7 @@ test('a reload keeps the chart, its segment and filter, and where Back leads', a
   openAs,
 }) => {
   const { doctor, family } = await addThread(practice);
-  await practice.addVisit({ child: family.child, doctor, startsAt: '2027-03-02T14:00:00Z' });
+  await practice.addAppointment({ child: family.child, doctor, startsAt: '2027-03-02T14:00:00Z' });
   await doctor.ok.post(`/children/${family.child.id}/records`, {
     kind: 'vaccination',
     title: 'Flu',

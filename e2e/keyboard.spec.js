@@ -36,13 +36,13 @@ test('the desk checks in and opens a visit by keyboard, and Back restores the fo
   await press(page, button(page, 'Check in: Mia Rivera'), 'Space');
   await expect(button(page, 'Undo check-in: Mia Rivera')).toBeVisible();
 
-  const visit = page.getByRole('link', { name: /Mia Rivera/ });
-  await press(page, visit);
+  const appointment = page.getByRole('link', { name: /Mia Rivera/ });
+  await press(page, appointment);
   await expect(title(page, 'Appointment')).toBeVisible();
   await page.keyboard.press('Tab');
   await expect(button(page, 'Back')).toBeFocused();
   await page.keyboard.press('Enter');
-  await expect(visit).toBeFocused();
+  await expect(appointment).toBeFocused();
 
   for (const [name, key] of [
     ['Messages', 'Space'],

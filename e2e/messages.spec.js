@@ -80,7 +80,7 @@ test('a doctor writes to a patient and starts a remote consult from there', asyn
   openAs,
 }) => {
   const [doctor, family] = [await practice.addDoctor(), await practice.addFamily()];
-  await practice.addVisit({
+  await practice.addAppointment({
     child: family.child,
     doctor,
     startsAt: MONDAY_MORNING,
@@ -93,8 +93,8 @@ test('a doctor writes to a patient and starts a remote consult from there', asyn
   await send(page, 'I will call you now.');
   await page.getByRole('button', { name: 'Start remote consult' }).click();
   await expect(page).toHaveURL(/\/app\/call\//);
-  const visit = await family.ok.get(`/appointments/${page.url().split('/').at(-1)}`);
-  expect(visit).toMatchObject({ type: 'remote', status: 'in_consult', roomOpen: true });
+  const appointment = await family.ok.get(`/appointments/${page.url().split('/').at(-1)}`);
+  expect(appointment).toMatchObject({ type: 'remote', status: 'in_consult', roomOpen: true });
 });
 
 test('a draft outlives Back and a reload', async ({ practice, openAs }) => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { act, MID_MORNING, queuedFamilies } from '../server/testing/queue.js';
-import { booked, cancel, move } from '../server/testing/visit-changes.js';
+import { booked, cancel, move } from '../server/testing/appointment-changes.js';
 import { expect, expectAccessible, snap, test } from './support/index.js';
 
 test.use({ now: MID_MORNING });
@@ -33,14 +33,14 @@ test('the queue and a message raise notices that lead to the thing', async ({
   const [ahead, family] = await queuedFamilies(practice, { doctor, desk }, ['Ada', 'Mia']);
   const page = await openOnRecords(openAs, family);
 
-  await act(doctor, 'start', ahead.visit);
-  await act(doctor, 'complete', ahead.visit);
+  await act(doctor, 'start', ahead.appointment);
+  await act(doctor, 'complete', ahead.appointment);
   await expect(notice(page, "You're next.")).toBeVisible();
-  await act(doctor, 'start', family.visit);
+  await act(doctor, 'start', family.appointment);
   await expect(notice(page, 'The doctor is ready.')).toBeVisible();
   await snap(page, 'notice');
   await open(page, 'The doctor is ready.');
-  await expect(page).toHaveURL(`/app/appointments/${family.visit.id}`);
+  await expect(page).toHaveURL(`/app/appointments/${family.appointment.id}`);
 
   await write(family, doctor, 'It is an ear infection.');
   await expect(notice(page, 'New message from Dr. Amara Okafor.')).not.toContainText('infection');
@@ -57,14 +57,14 @@ test('with a toggle off there is no notice, and the badge still counts', async (
 }) => {
   const [doctor, desk] = [await practice.addDoctor(), await practice.addDesk()];
   const family = await practice.addFamily();
-  const visit = await booked(family, doctor, '2027-03-02T14:00:00Z');
+  const appointment = await booked(family, doctor, '2027-03-02T14:00:00Z');
   const user = await family.ok.patch('/account', { notifications: { messages: false } });
   const page = await openOnRecords(openAs, { ...family, user });
 
   await write(family, doctor, 'Hello');
   await expect(page.getByRole('tab', { name: /Messages/ })).toContainText('1');
   expect(await notice(page, 'New message').count()).toBe(0);
-  await cancel(desk, visit);
+  await cancel(desk, appointment);
   await expect(notice(page, 'The clinic cancelled your visit.')).toBeVisible();
 });
 
@@ -74,11 +74,11 @@ test('a family that was offline learns that the clinic moved its visit', async (
 }) => {
   const [doctor, desk] = [await practice.addDoctor(), await practice.addDesk()];
   const family = await practice.addFamily();
-  const visit = await booked(family, doctor, '2027-03-02T14:00:00Z');
+  const appointment = await booked(family, doctor, '2027-03-02T14:00:00Z');
   const page = await openOnRecords(openAs, family);
   await page.context().setOffline(true);
   await expect(page.getByText(/^Offline/).first()).toBeVisible();
-  await move(desk, visit, '2027-03-04T15:30:00Z');
+  await move(desk, appointment, '2027-03-04T15:30:00Z');
   await page.context().setOffline(false);
 
   const home = page.getByRole('tab', { name: /Home/ });

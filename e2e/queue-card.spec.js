@@ -12,7 +12,7 @@ import { button } from './support/locators.js';
 test.use({ now: MID_MORNING });
 
 const cardOf = (page, name) => page.getByRole('status', { name: `Queue for ${name}` });
-const detailOf = ({ visit }) => ({ path: `/app/appointments/${visit.id}` });
+const detailOf = ({ appointment }) => ({ path: `/app/appointments/${appointment.id}` });
 const staffOf = async practice => ({
   doctor: await practice.addDoctor(),
   desk: await practice.addDesk(),
@@ -50,7 +50,7 @@ test('cancelling 90 minutes ahead is refused with a staff-only notice', async ({
   await expect(notice.getByRole('link')).toHaveAttribute('href', 'tel:+12125550100');
   await snap(page, 'detail-staff-only');
   await expectAccessible(page);
-  expect((await family.ok.get(`/appointments/${family.visit.id}`)).status).toBe('booked');
+  expect((await family.ok.get(`/appointments/${family.appointment.id}`)).status).toBe('booked');
 });
 
 test('a later visit goes into the calendar, and is cancelled after a question, online only', async ({
@@ -69,7 +69,7 @@ test('a later visit goes into the calendar, and is cancelled after a question, o
   await button(page, 'Yes, cancel it').click();
   await expect(page.getByText("You're offline. Connect and try again.")).toBeVisible();
   await page.context().setOffline(false);
-  expect((await family.ok.get(`/appointments/${family.visit.id}`)).status).toBe('booked');
+  expect((await family.ok.get(`/appointments/${family.appointment.id}`)).status).toBe('booked');
 
   await button(page, 'Cancel visit').click();
   await button(page, 'Yes, cancel it').click();
@@ -150,8 +150,8 @@ test('a card that lost its socket says how old it is, and catches up', async ({
   isReachable = false;
   await Promise.all(links.map(link => link.close()));
   await expect(card).toContainText('Not live. Updated under a minute ago');
-  await act(staff.doctor, 'start', first.visit);
-  await act(staff.doctor, 'complete', first.visit);
+  await act(staff.doctor, 'start', first.appointment);
+  await act(staff.doctor, 'complete', first.appointment);
   await page.clock.fastForward(7 * MINUTE);
   await expect(card).toContainText(/Position\s*3.*Not live. Updated [78] min ago/);
   await snap(page, 'home-not-live');
@@ -167,7 +167,7 @@ test('Join turns on by itself when the doctor opens the room', async ({ practice
   const page = await openAs(family);
   await expect(cardOf(page, 'Mia Rivera')).toContainText("You're next");
   await expect(button(page, 'Join call')).toBeDisabled();
-  await act(doctor, 'start', family.visit);
+  await act(doctor, 'start', family.appointment);
   await expect(cardOf(page, 'Mia Rivera')).toContainText('The doctor is ready');
   await expect(button(page, 'Join call').first()).toBeEnabled();
   await snap(page, 'home-ready');
@@ -183,8 +183,12 @@ test('twins far back in a queue fit a small phone with large text', async ({
   const name = 'Maximiliana Wolfeschlegelsteinhausen-Núñez';
   const family = await bookedFamily(practice, staff.doctor, 15 * others.length + 30, { name });
   const twin = await practice.addChild(family, { fullName: `${name} II` });
-  await practice.addVisit({ child: twin, doctor: staff.doctor, startsAt: family.visit.endsAt });
-  await act(staff.desk, 'check-in', family.visit);
+  await practice.addAppointment({
+    child: twin,
+    doctor: staff.doctor,
+    startsAt: family.appointment.endsAt,
+  });
+  await act(staff.desk, 'check-in', family.appointment);
 
   for (const options of [{}, detailOf(family)]) {
     const page = await openAs(family, { viewport: { width: 320, height: 640 }, ...options });
@@ -206,12 +210,12 @@ test('a family that is marked no-show is told how to get back in the queue', asy
   const family = await bookedFamily(practice, doctor, -20);
   const page = await openAs(family);
   await expect(page.getByText('Check in when you arrive')).toBeVisible();
-  await act(doctor, 'no-show', family.visit);
+  await act(doctor, 'no-show', family.appointment);
   const notice = page.getByRole('status').filter({ hasText: 'Mia Rivera missed the visit' });
   await expect(notice).toContainText("put you back in today's queue");
   await snap(page, 'home-missed');
   await expectAccessible(page);
-  await act(desk, 'check-in', family.visit);
+  await act(desk, 'check-in', family.appointment);
   await expect(page.getByText("You're next", { exact: true })).toBeVisible();
   await expect(notice).toHaveCount(0);
 });

@@ -60,7 +60,7 @@ test('the doctor calls, returns, marks a no-show and starts a video', async ({
   await expect(group(page, 'No-shows')).toContainText('Noor Haddad');
 
   await button(page, `Start video: ${CLEO}`).click();
-  await expect(page).toHaveURL(new RegExp(`/call/${caller.visit.id}`));
+  await expect(page).toHaveURL(new RegExp(`/call/${caller.appointment.id}`));
 });
 
 test('the desk checks in, moves, skips and undoes by keyboard alone', async ({
@@ -102,7 +102,7 @@ test('the desk drags a child to the front, and the family sees it', async ({
   openAs,
 }) => {
   const { doctor, desk, families } = await morning(practice, ['Zoe Park', ADA, BEN, CLEO]);
-  await act(doctor, 'start', families[0].visit);
+  await act(doctor, 'start', families[0].appointment);
   const parent = await openAs(families[3]);
   const page = await openDesk(openAs, desk);
   const grips = page.getByTestId('grip');
@@ -161,13 +161,13 @@ test("the desk sees its doctors side by side, and closes yesterday's visits", as
   const { doctor, desk } = await morning(practice, ['Lena Ortiz']);
   practice.clock.advance(DAY);
   const [current] = await queuedFamilies(practice, { doctor, desk }, [ADA, BEN, CLEO]);
-  await act(doctor, 'start', current.visit);
+  await act(doctor, 'start', current.appointment);
   const colleague = await practice.addDoctor({ fullName: 'Dr. Tomás Lindgren' });
   await queuedFamilies(practice, { doctor: colleague, desk }, ['Iris Wu']);
   await bookedFamily(practice, colleague, -20, { name: 'Omar Said', type: 'video' });
   await bookedFamily(practice, colleague, 90, { name: 'Maximiliana Wolfeschlegelsteinhausen' });
   const absent = await bookedFamily(practice, doctor, -40, { name: 'Noor Haddad' });
-  await act(doctor, 'no-show', absent.visit);
+  await act(doctor, 'no-show', absent.appointment);
   await practice.addDoctor({ fullName: 'Dr. Beatrix Yoon' });
   practice.clock.advance(12 * MINUTE);
 
@@ -219,9 +219,9 @@ test("after completing on a visit's own screen, the doctor is led back to the qu
   openAs,
 }) => {
   const doctor = await practice.addDoctor();
-  const { visit } = await bookedFamily(practice, doctor, 5, { type: 'video' });
-  await doctor.ok.post(`/appointments/${visit.id}/start`);
-  const page = await openAs(doctor, { path: `/app/appointments/${visit.id}` });
+  const { appointment } = await bookedFamily(practice, doctor, 5, { type: 'video' });
+  await doctor.ok.post(`/appointments/${appointment.id}/start`);
+  const page = await openAs(doctor, { path: `/app/appointments/${appointment.id}` });
   await button(page, 'Complete').click();
   await button(page, 'Next patient').click();
   await expect(button(page, 'Call next')).toBeVisible();

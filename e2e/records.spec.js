@@ -7,13 +7,13 @@ const OTITIS = 'H66.90 · Otitis media, unspecified, unspecified ear';
 
 async function newChart(practice, child = { fullName: 'José Núñez', allergies: ['Penicillin'] }) {
   const [family, doctor] = [await practice.addFamily({ child }), await practice.addDoctor()];
-  const visit = {
+  const appointment = {
     child: family.child,
     doctor,
     startsAt: '2027-02-22T14:00:00Z',
     status: 'completed',
   };
-  await practice.addVisit(visit);
+  await practice.addAppointment(appointment);
   const add = (author, fields) => author.ok.post(`/children/${family.child.id}/records`, fields);
   return { family, doctor, add };
 }
@@ -178,7 +178,7 @@ test('a child who has just booked is among the patients when the doctor looks ag
   const page = await openAs(doctor, { path: '/app/patients', viewport: DESK });
   await expect(page.getByText(/^No patients yet/)).toBeVisible();
   await page.getByRole('tab', { name: 'Queue' }).click();
-  await practice.addVisit({ child: family.child, doctor, startsAt: '2027-03-02T14:00:00Z' });
+  await practice.addAppointment({ child: family.child, doctor, startsAt: '2027-03-02T14:00:00Z' });
   await page.getByRole('tab', { name: 'Patients' }).click();
   await expect(button(page, /Mia Rivera/)).toBeVisible();
   await expectAccessible(page);

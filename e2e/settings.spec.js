@@ -97,7 +97,7 @@ test('one device signs another out', async ({ openAs, practice }) => {
 
 test('Your data names who opened the chart, and gives a zip', async ({ openAs, practice }) => {
   const { doctor, family, thread } = await addThread(practice);
-  await practice.addVisit({ child: family.child, doctor, startsAt: '2027-03-02T15:00Z' });
+  await practice.addAppointment({ child: family.child, doctor, startsAt: '2027-03-02T15:00Z' });
   await doctor.ok.get(`/children/${family.child.id}/records`);
   await write(family, thread, 'She slept well');
   const page = await openAs(family, SETTINGS);
@@ -121,7 +121,7 @@ test('Your data names who opened the chart, and gives a zip', async ({ openAs, p
 
 test('deleting an account says first what is kept', async ({ openAs, practice }) => {
   const [doctor, family] = [await practice.addDoctor(), await practice.addFamily()];
-  await practice.addVisit({ child: family.child, doctor, startsAt: '2027-03-02T15:00Z' });
+  await practice.addAppointment({ child: family.child, doctor, startsAt: '2027-03-02T15:00Z' });
   const page = await openAs(family, SETTINGS);
   await row(page, 'Delete account').click();
   await expect(page.getByRole('heading', { name: 'What the clinic keeps' })).toBeVisible();

@@ -132,7 +132,7 @@ test("a doctor's unsaved note outlives a session that ends by itself", async ({
   openAs,
 }) => {
   const { doctor, family } = await addThread(practice);
-  await practice.addVisit({ child: family.child, doctor, startsAt: '2027-02-22T14:00:00Z' });
+  await practice.addAppointment({ child: family.child, doctor, startsAt: '2027-02-22T14:00:00Z' });
   const path = `/app/patients/${family.child.id}/note`;
   const page = await openAs(doctor, { path });
   const note = page.getByRole('textbox', { name: 'Note', exact: true });

@@ -2,7 +2,7 @@ import { DAY, HOUR } from './calendar.js';
 
 export const LEAD_HOURS = 1;
 export const DAYS_AHEAD = 60;
-export const MAX_UPCOMING_VISITS = 3;
+export const MAX_UPCOMING_APPOINTMENTS = 3;
 export const MAX_REASON_LENGTH = 300;
 
 // A slot can be booked if it starts between these two instants.

@@ -1,18 +1,18 @@
 // The order of a doctor's queue for one day, and what it tells each family about their wait.
 import { DAY, MINUTE, minutesOf, offsetAt } from './calendar.js';
-import { QUEUED_STATUSES } from './visit-status.js';
+import { QUEUED_STATUSES } from './appointment-status.js';
 import { waitRanges } from './wait-range.js';
 
 export const USUAL_SLOT_MINUTES = 15;
 const LATE_FROM_MINUTES = 10;
 const LATE_STEP_MINUTES = 5;
 
-const isInConsult = visit => visit.status === 'in_consult';
+const isInConsult = appointment => appointment.status === 'in_consult';
 
 // Whoever is in consult is ahead of everyone, wherever they were called from.
-export const inQueueOrder = visits =>
-  visits
-    .filter(visit => QUEUED_STATUSES.includes(visit.status))
+export const inQueueOrder = appointments =>
+  appointments
+    .filter(appointment => QUEUED_STATUSES.includes(appointment.status))
     .sort((one, other) => isInConsult(other) - isInConsult(one) || one.position - other.position);
 
 // The queue with one entry put at a place, counted from 1. A place that is out of reach, because
@@ -36,23 +36,23 @@ export function waitsOf(queue, { blocks, timezone, consultMinutes }, now) {
   const [head] = queue;
   const elapsed = head && isInConsult(head) ? (now - head.calledAt) / MINUTE : 0;
   const ranges = waitRanges(consultMinutes, queue.length, elapsed);
-  return queue.map((visit, ahead) => ({
+  return queue.map((appointment, ahead) => ({
     position: ahead + 1,
-    waitMinutes: ahead * slotMinutesAt(visit.startsAt, blocks, timezone),
+    waitMinutes: ahead * slotMinutesAt(appointment.startsAt, blocks, timezone),
     range: ranges[ahead],
   }));
 }
 
 // A family that came late, or without a booking, is not the doctor running late.
-function delayOf(visit, now) {
-  if (!visit.scheduled) return 0;
-  const due = Math.max(visit.startsAt, visit.enteredAt);
-  if (!isInConsult(visit)) return now - due;
-  return Math.max(visit.calledAt, now - (visit.endsAt - visit.startsAt)) - due;
+function delayOf(appointment, now) {
+  if (!appointment.scheduled) return 0;
+  const due = Math.max(appointment.startsAt, appointment.enteredAt);
+  if (!isInConsult(appointment)) return now - due;
+  return Math.max(appointment.calledAt, now - (appointment.endsAt - appointment.startsAt)) - due;
 }
 
 // How far behind the doctor is, in steps so that the card stays calm; 0 when not worth saying.
 export function lateMinutesOf(queue, now) {
-  const minutes = Math.max(0, ...queue.map(visit => delayOf(visit, now))) / MINUTE;
+  const minutes = Math.max(0, ...queue.map(appointment => delayOf(appointment, now))) / MINUTE;
   return minutes < LATE_FROM_MINUTES ? 0 : minutes - (minutes % LATE_STEP_MINUTES);
 }

@@ -3,12 +3,12 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { MINUTE } from './calendar.js';
 import { inQueueOrder, lateMinutesOf, movedTo, slotMinutesAt, waitsOf } from './queue.js';
-import { QUEUED_STATUSES } from './visit-status.js';
+import { QUEUED_STATUSES } from './appointment-status.js';
 
 const timezone = 'America/New_York';
 const at = time => new Date(`2027-03-01T${time}-05:00`);
 
-const visit = (status, starts, entered, called) => ({
+const appointment = (status, starts, entered, called) => ({
   status,
   scheduled: true,
   startsAt: at(starts),
@@ -30,19 +30,28 @@ test("the slot length is the holding block's, else the nearest block's, else 15"
 });
 
 test('the doctor is late from 10 minutes behind, counted in fives', () => {
-  const queue = [visit('checked_in', '10:00', '09:50')];
+  const queue = [appointment('checked_in', '10:00', '09:50')];
   const lateAt = time => lateMinutesOf(queue, at(time).getTime());
   assert.deepEqual(['09:55', '10:09:59', '10:10', '10:44'].map(lateAt), [0, 0, 10, 40]);
 });
 
 test('a late call or a long consult is lateness', () => {
-  assert.equal(lateMinutesOf([visit('in_consult', '10:00', '09:50', '10:20')], at('10:25')), 20);
-  assert.equal(lateMinutesOf([visit('in_consult', '10:00', '09:50', '10:00')], at('10:40')), 25);
+  assert.equal(
+    lateMinutesOf([appointment('in_consult', '10:00', '09:50', '10:20')], at('10:25')),
+    20,
+  );
+  assert.equal(
+    lateMinutesOf([appointment('in_consult', '10:00', '09:50', '10:00')], at('10:40')),
+    25,
+  );
 });
 
 test('a family that came late or walked in is not lateness', () => {
-  const walkIn = { ...visit('checked_in', '09:00', '09:00'), scheduled: false };
-  assert.equal(lateMinutesOf([walkIn, visit('checked_in', '09:00', '10:00')], at('10:05')), 0);
+  const walkIn = { ...appointment('checked_in', '09:00', '09:00'), scheduled: false };
+  assert.equal(
+    lateMinutesOf([walkIn, appointment('checked_in', '09:00', '10:00')], at('10:05')),
+    0,
+  );
 });
 
 test('random moves lose and double nobody, and keep the order of the rest', () => {
@@ -51,17 +60,17 @@ test('random moves lose and double nobody, and keep the order of the rest', () =
   });
   const moves = fc.array(fc.tuple(fc.nat(), fc.integer({ min: 1, max: 15 })), { maxLength: 30 });
   const property = fc.property(statuses, fc.boolean(), moves, (some, isBusy, moves) => {
-    const visits = ['waiting', ...some, isBusy ? 'in_consult' : 'cancelled'].map(
-      (status, position) => ({ ...visit(status, '10:00', '10:00', '10:00'), position }),
+    const appointments = ['waiting', ...some, isBusy ? 'in_consult' : 'cancelled'].map(
+      (status, position) => ({ ...appointment(status, '10:00', '10:00', '10:00'), position }),
     );
-    const queued = visits.filter(({ status }) => QUEUED_STATUSES.includes(status));
+    const queued = appointments.filter(({ status }) => QUEUED_STATUSES.includes(status));
     const firstFree = isBusy ? 1 : 0;
     for (const [pick, toPosition] of moves) {
-      const before = inQueueOrder(visits);
+      const before = inQueueOrder(appointments);
       const entry = before[firstFree + (pick % (before.length - firstFree))];
       movedTo(before, entry, toPosition).forEach((moved, index) => (moved.position = index + 1));
 
-      const after = inQueueOrder(visits);
+      const after = inQueueOrder(appointments);
       const rest = queue => queue.filter(other => other !== entry);
       assert.equal(after.length, queued.length);
       assert.deepEqual(rest(after), rest(before));

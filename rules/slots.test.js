@@ -106,19 +106,19 @@ test("every slot is on its block's grid by the wall clock, and no two overlap", 
 });
 
 test('the free slots are exactly the offered ones that no visit touches', () => {
-  const someVisits = fc.array(
+  const someAppointments = fc.array(
     fc.tuple(fc.integer({ min: -900, max: 2300 }), fc.integer({ min: 10, max: 60 })),
   );
-  check(somePlace, someBlocks, someVisits, ({ timezone, date }, blocks, visits) => {
+  check(somePlace, someBlocks, someAppointments, ({ timezone, date }, blocks, appointments) => {
     const minute = offset => Date.parse(date) + offset * MINUTE;
-    const busy = visits.map(([start, length]) => [minute(start), minute(start + length)]);
+    const busy = appointments.map(([start, length]) => [minute(start), minute(start + length)]);
     const blockedDates = [addDays(date, 1)];
     const calendar = calendarOf(timezone, blocks, { busy, blockedDates });
     const [day, dayOff] = freeDays(calendar, date, blockedDates[0], weekBefore(date));
     const offered = offeredSlots(calendar, date, weekBefore(date));
     assert.deepEqual(
       day.slots,
-      offered.filter(slot => !busy.some(visit => overlaps(visit, slot))),
+      offered.filter(slot => !busy.some(appointment => overlaps(appointment, slot))),
     );
     assert.deepEqual(dayOff.slots, []);
   });

@@ -83,7 +83,7 @@ test('two servers act as one', needsPostgres, async t => {
 
   await t.test('a check-in on one reaches the family on the other', async () => {
     const socket = await two.as(inClinic).connect();
-    await act(one.as(desk), 'check-in', inClinic.visit);
+    await act(one.as(desk), 'check-in', inClinic.appointment);
     await socket.next('queue.updated', ({ entries }) => entries[0]?.position === 1);
   });
 
@@ -107,15 +107,15 @@ test('two servers act as one', needsPostgres, async t => {
   });
 
   await t.test('a video visit becomes waiting once, and its signals cross', async () => {
-    const { visit } = onVideo;
+    const { appointment } = onVideo;
     const listener = await two.as(onVideo).connect();
     await ask(
       `update appointments set starts_at = '2027-03-01T14:45Z', ends_at = '2027-03-01T15:00Z' where id = $1`,
-      [visit.id],
+      [appointment.id],
     );
     await listener.next('queue.updated', ({ entries }) => entries[0]?.status === 'waiting');
-    await act(one.as(doctor), 'start', visit);
-    const { token } = await act(two.as(doctor), 'call-token', visit);
+    await act(one.as(doctor), 'start', appointment);
+    const { token } = await act(two.as(doctor), 'call-token', appointment);
     const signal = { kind: 'answer', linkId: randomUUID(), sdp: 'v'.repeat(30_000) };
     (await one.as(doctor).connect()).send({
       type: 'call.signal',
@@ -125,7 +125,7 @@ test('two servers act as one', needsPostgres, async t => {
     });
     assert.deepEqual((await listener.next('call.signal')).signal, signal);
     const logged = `select action from audit_events where subject_id = $1 and action like '%waiting'`;
-    assert.equal((await ask(logged, [visit.id])).length, 1);
+    assert.equal((await ask(logged, [appointment.id])).length, 1);
   });
 
   await t.test('a sign-out on one ends the token and its socket on the other', async () => {

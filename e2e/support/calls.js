@@ -60,21 +60,21 @@ export const devicesInUse = page =>
   );
 
 // A visit whose time has come, waiting for its doctor.
-export async function addWaitingVisit(practice, type = 'video') {
+export async function addWaitingAppointment(practice, type = 'video') {
   const [family, doctor] = [await practice.addFamily(), await practice.addDoctor()];
-  const visit = await practice.addVisit({
+  const appointment = await practice.addAppointment({
     child: family.child,
     doctor,
     type,
     startsAt: Date.now(),
   });
-  const status = async () => (await family.ok.get(`/appointments/${visit.id}`)).status;
+  const status = async () => (await family.ok.get(`/appointments/${appointment.id}`)).status;
   await expect.poll(status).toBe('waiting');
-  return { family, doctor, visit };
+  return { family, doctor, appointment };
 }
 
 export async function addOpenCall(practice, type) {
-  const cast = await addWaitingVisit(practice, type);
-  await cast.doctor.ok.post(`/appointments/${cast.visit.id}/start`);
-  return { ...cast, path: `/app/call/${cast.visit.id}` };
+  const cast = await addWaitingAppointment(practice, type);
+  await cast.doctor.ok.post(`/appointments/${cast.appointment.id}/start`);
+  return { ...cast, path: `/app/call/${cast.appointment.id}` };
 }

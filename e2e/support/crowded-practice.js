@@ -44,16 +44,26 @@ export async function addCrowdedPractice(practice) {
   });
 
   const [seen] = await queuedFamilies(practice, { doctor, desk }, ['Noor Haddad', 'Ben Cole']);
-  await act(doctor, 'start', seen.visit);
+  await act(doctor, 'start', seen.appointment);
   const reason = 'Ear pain and a fever since Saturday night, and she will not eat';
-  const visit = await practice.addVisit({ child, doctor, reason, startsAt: minutesFromNow(31) });
-  await act(desk, 'check-in', visit);
+  const appointment = await practice.addAppointment({
+    child,
+    doctor,
+    reason,
+    startsAt: minutesFromNow(31),
+  });
+  await act(desk, 'check-in', appointment);
   await bookedFamily(practice, doctor, 90, { name: 'Anastasia Papadopoulou-Lindqvist' });
   await book(family, doctor, at('10:00'), { childId: baby.id, type: 'video' });
   const startsAt = minutesFromNow(120);
-  const call = await practice.addVisit({ child: baby, doctor: colleague, type: 'video', startsAt });
+  const call = await practice.addAppointment({
+    child: baby,
+    doctor: colleague,
+    type: 'video',
+    startsAt,
+  });
 
-  const ids = { childId: child.id, appointmentId: visit.id, callId: call.id };
+  const ids = { childId: child.id, appointmentId: appointment.id, callId: call.id };
   Object.assign(ids, await addChart({ family, doctor, childId: child.id }));
   const admin = await practice.addAdmin();
   return { ids, people: { visitor: null, guardian: family, doctor, staff: desk, admin } };

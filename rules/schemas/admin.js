@@ -8,7 +8,7 @@ import {
   phone,
   requiredText,
   text,
-  visitType,
+  appointmentType,
   yesOrNo,
 } from './common.js';
 
@@ -48,7 +48,11 @@ export const newUser = z.object({
   password: newPassword,
   clinicId: optional(id),
   specialty: optional(text('a specialty', 80)),
-  consultTypes: z.array(visitType).min(1, 'Choose at least one kind of visit.').max(10).optional(),
+  consultTypes: z
+    .array(appointmentType)
+    .min(1, 'Choose at least one kind of visit.')
+    .max(10)
+    .optional(),
 });
 
 export const userChanges = newUser

@@ -1,20 +1,20 @@
 import * as z from 'zod';
 import { MAX_REASON_LENGTH } from '../booking.js';
-import { id, instant, text, visitType } from './common.js';
+import { id, instant, text, appointmentType } from './common.js';
 
-export const visitReason = text('the reason for the visit', MAX_REASON_LENGTH)
+export const appointmentReason = text('the reason for the visit', MAX_REASON_LENGTH)
   .nullish()
   .transform(reason => reason ?? '');
 
 export const newBooking = z.object({
   childId: id,
   doctorId: id,
-  type: visitType,
+  type: appointmentType,
   startsAt: instant,
-  reason: visitReason,
+  reason: appointmentReason,
   clientId: id.nullish(),
 });
 
 export const newTime = z.object({ startsAt: instant, doctorId: id.nullish() });
 
-export const walkIn = z.object({ doctorId: z.guid('Choose a doctor.'), reason: visitReason });
+export const walkIn = z.object({ doctorId: z.guid('Choose a doctor.'), reason: appointmentReason });

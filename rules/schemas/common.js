@@ -63,6 +63,6 @@ export const phone = text('a phone number', 40).overwrite(plainly);
 
 export const searchQuery = z.object({ q: text('something to search for', 120).default('') });
 
-export const VISIT_TYPES = ['clinic', 'remote', 'video'];
+export const APPOINTMENT_TYPES = ['clinic', 'remote', 'video'];
 
-export const visitType = z.enum(VISIT_TYPES, 'Choose in clinic, remote or video.');
+export const appointmentType = z.enum(APPOINTMENT_TYPES, 'Choose in clinic, remote or video.');

@@ -7,7 +7,7 @@ const isTheirDoctor = (actor, thing) => actor.role === 'doctor' && thing.doctorI
 const isTheirDesk = (actor, thing) => actor.role === 'staff' && thing.clinicId === actor.clinicId;
 
 // SQL conditions on a query of `children`.
-export const hasVisitWith = doctorId =>
+export const hasAppointmentWith = doctorId =>
   sql`exists (select from appointments where child_id = children.id and doctor_id = ${doctorId})`;
 export const hasThreadWith = doctorId =>
   sql`exists (select from conversations where child_id = children.id and doctor_id = ${doctorId})`;
@@ -18,7 +18,8 @@ const CHILD_ACCESS = {
   profile: (actor, child) =>
     CHILD_ACCESS.records(actor, child) || CHILD_ACCESS.consult(actor, child),
   // Visits and threads outlast a change of role; what they open does not.
-  records: (actor, child) => isOwn(actor, child) || (actor.role === 'doctor' && child.hasVisit),
+  records: (actor, child) =>
+    isOwn(actor, child) || (actor.role === 'doctor' && child.hasAppointment),
   book: (actor, child) => isOwn(actor, child) || actor.role === 'staff',
   consult: (actor, child) => actor.role === 'doctor' && child.hasThread,
   edit: isOwn,
@@ -37,7 +38,7 @@ export async function requireChild(db, actor, childId, need, { lock = false } = 
     .selectAll()
     .$if(actor.role === 'doctor', query =>
       query.select([
-        hasVisitWith(actor.id).as('hasVisit'),
+        hasAppointmentWith(actor.id).as('hasAppointment'),
         hasThreadWith(actor.id).as('hasThread'),
       ]),
     )
@@ -58,7 +59,7 @@ export function checkParty(actor, thing) {
 }
 
 // The same rule as a condition on a query of visits, as `a`.
-export const isVisitOf = actor =>
+export const isAppointmentOf = actor =>
   ({
     guardian: sql`a.guardian_id = ${actor.id}`,
     doctor: sql`a.doctor_id = ${actor.id}`,
@@ -66,8 +67,8 @@ export const isVisitOf = actor =>
   })[actor.role];
 
 // A thread opens the child's profile to its doctor, so it takes a tie to start one.
-export function checkNewThread({ isPrimary, hasVisit }) {
-  if (isPrimary || hasVisit) return;
+export function checkNewThread({ isPrimary, hasAppointment }) {
+  if (isPrimary || hasAppointment) return;
   throw new Refusal(
     'forbidden',
     "You can write to your child's primary doctor, or to a doctor with whom your child has a visit.",

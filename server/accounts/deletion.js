@@ -1,6 +1,6 @@
 import { audit } from '../access/audit.js';
-import { cancelFamilyVisits } from '../appointments/steps.js';
-import { hasUpcomingVisit } from '../appointments/upcoming.js';
+import { cancelFamilyAppointments } from '../appointments/steps.js';
+import { hasUpcomingAppointment } from '../appointments/upcoming.js';
 import { childAnnouncement } from '../children/announcement.js';
 import { hideChild } from '../children/deletion.js';
 import { Refusal } from '../http/refusal.js';
@@ -8,7 +8,7 @@ import { lockOwnAccount } from './sessions.js';
 import { updateUser } from './users.js';
 
 async function removeFamily(context, trx, actor) {
-  const announcements = [await cancelFamilyVisits(context, trx, actor)];
+  const announcements = [await cancelFamilyAppointments(context, trx, actor)];
   const children = await trx
     .selectFrom('children')
     .selectAll()
@@ -26,7 +26,7 @@ async function removeFamily(context, trx, actor) {
 }
 
 async function checkNoPatientIsLeftWaiting(trx, doctor) {
-  if (await hasUpcomingVisit(trx, 'a.doctorId', doctor.id)) {
+  if (await hasUpcomingAppointment(trx, 'a.doctorId', doctor.id)) {
     const message = 'You have upcoming visits. Ask the front desk to move or cancel them first.';
     throw new Refusal('has_appointments', message);
   }

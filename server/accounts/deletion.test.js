@@ -13,7 +13,7 @@ const rowsOf = (table, childId) =>
 test('deleting a family cancels its visits, hides its chart and frees its address', async () => {
   const [doctor, family] = [await practice.addDoctor(), await practice.addFamily()];
   const { child, email } = family;
-  const inAnHour = await practice.addVisit({ child, doctor, startsAt: '2027-03-01T13:00Z' });
+  const inAnHour = await practice.addAppointment({ child, doctor, startsAt: '2027-03-01T13:00Z' });
   const records = `/children/${child.id}/records`;
   await doctor.ok.post(records, { kind: 'visit_note', title: 'Otitis', body: 'Left ear' });
   const socket = await family.connect();
@@ -24,8 +24,8 @@ test('deleting a family cancels its visits, hides its chart and frees its addres
   const signIn = await stranger.post('/auth/login', { email, password: PASSWORD });
   assertRefused(signIn, 401, 'unauthorized');
   assertRefused(await doctor.get(records), 404, 'not_found');
-  const [visit] = await rowsOf('appointments', child.id);
-  assert.deepEqual([visit.id, visit.status], [inAnHour.id, 'cancelled']);
+  const [appointment] = await rowsOf('appointments', child.id);
+  assert.deepEqual([appointment.id, appointment.status], [inAnHour.id, 'cancelled']);
   assert.equal((await rowsOf('records', child.id)).length, 1);
 
   const form = { fullName: 'Pat', email, password: PASSWORD };
@@ -40,9 +40,9 @@ test('a booking that races a deletion is never left behind', async () => {
     const family = await practice.addFamily();
     const childId = family.child.id;
     const startsAt = new Date(Date.parse('2027-03-03T14:00Z') + round * 900_000).toISOString();
-    const visit = { childId, doctorId: doctor.id, type: 'clinic', startsAt, reason: 'Cough' };
+    const appointment = { childId, doctorId: doctor.id, type: 'clinic', startsAt, reason: 'Cough' };
     const [booking, deletion] = await Promise.all([
-      desk.post('/appointments', visit),
+      desk.post('/appointments', appointment),
       family.delete(round % 2 ? '/account' : `/children/${childId}`),
     ]);
     const live = (await rowsOf('appointments', childId)).filter(row => row.status === 'booked');
@@ -56,7 +56,7 @@ test('a booking that races a deletion is never left behind', async () => {
 test('a doctor with upcoming visits cannot leave', async () => {
   const [busy, free] = [await practice.addDoctor(), await practice.addDoctor()];
   const { child } = await practice.addFamily();
-  await practice.addVisit({ child, doctor: busy, startsAt: '2027-03-02T15:00Z' });
+  await practice.addAppointment({ child, doctor: busy, startsAt: '2027-03-02T15:00Z' });
   assertRefused(await busy.delete('/account'), 409, 'has_appointments');
   await free.ok.delete('/account');
 });

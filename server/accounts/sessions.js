@@ -2,8 +2,8 @@ import jwt from 'jsonwebtoken';
 import { sql } from 'kysely';
 import { DAY, HOUR } from '../../rules/calendar.js';
 import { batched } from '../database/batched.js';
-import { compiledOnce } from '../database/compiled.js';
-import { onlySifts } from '../database/planning.js';
+import { precompiled } from '../database/precompiled.js';
+import { filterOnly } from '../database/planner-hints.js';
 import { signedOut } from '../http/refusal.js';
 import { toSession } from '../realtime/audiences.js';
 import { lockUser } from './users.js';
@@ -33,11 +33,11 @@ export async function lockOwnAccount(trx, actor) {
   return user;
 }
 
-const findLiveSessions = compiledOnce(
+const findLiveSessions = precompiled(
   (_db, ids) => sql`
     select s.id as session_id, s.last_used_at, u.id, u.role, u.clinic_id
     from sessions s join users u on u.id = s.user_id
-    where s.id = any(${ids}) and ${onlySifts(sql`u.active and u.deleted_at is null`)}`,
+    where s.id = any(${ids}) and ${filterOnly(sql`u.active and u.deleted_at is null`)}`,
 );
 
 export function createSessions({ db, sockets }, signingKey) {

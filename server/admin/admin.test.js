@@ -46,7 +46,7 @@ test('the desk and the family hear at once that a doctor is switched off', async
   const [doctor, desk] = [await practice.addDoctor({ clinic }), await practice.addDesk({ clinic })];
   const family = await practice.addFamily();
   const { child } = family;
-  const { id } = await practice.addVisit({ child, doctor, startsAt: '2027-03-02T14:00:00Z' });
+  const { id } = await practice.addAppointment({ child, doctor, startsAt: '2027-03-02T14:00:00Z' });
   const sockets = [await desk.connect(), await family.connect()];
   await change(doctor, { active: false });
   for (const socket of sockets) {
@@ -74,7 +74,7 @@ test('a role is granted to an empty account, not to a family', async () => {
 test('upcoming visits hold a doctor to their post and a clinic to its zone', async () => {
   const doctor = await practice.addDoctor({ clinic: await practice.addClinic() });
   const { child } = await practice.addFamily();
-  await practice.addVisit({ child, doctor, startsAt: '2027-03-02T14:00:00Z' });
+  await practice.addAppointment({ child, doctor, startsAt: '2027-03-02T14:00:00Z' });
   assertRefused(await change(doctor, { role: 'staff' }), 409, 'has_appointments');
   const moved = await admin.patch(`/admin/clinics/${doctor.clinicId}`, { timezone: 'Asia/Tokyo' });
   assertRefused(moved, 409, 'has_appointments');

@@ -1,6 +1,6 @@
 import { audit } from '../access/audit.js';
 import { readPhone } from '../accounts/phone.js';
-import { hasUpcomingVisit } from '../appointments/upcoming.js';
+import { hasUpcomingAppointment } from '../appointments/upcoming.js';
 import { notFound, Refusal } from '../http/refusal.js';
 
 const findClinic = (db, id) =>
@@ -22,7 +22,7 @@ export const changeClinic = ({ db, settings }, actor, id, fields) =>
     const before = await findClinic(trx, id);
     if (!before) throw notFound('clinic');
     const movesZone = fields.timezone && fields.timezone !== before.timezone;
-    if (movesZone && (await hasUpcomingVisit(trx, 'a.clinicId', id))) {
+    if (movesZone && (await hasUpcomingAppointment(trx, 'a.clinicId', id))) {
       const message =
         'A new time zone would shift the visits that are booked. Have the desk cancel them first.';
       throw new Refusal('has_appointments', message, { fields: { timezone: message } });

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
-import { VISIT_TYPES } from '../../rules/schemas/common.js';
+import { APPOINTMENT_TYPES } from '../../rules/schemas/common.js';
 import { audit } from '../access/audit.js';
 import { findUser, insertUser, updateUser } from '../accounts/users.js';
-import { hasUpcomingVisit } from '../appointments/upcoming.js';
+import { hasUpcomingAppointment } from '../appointments/upcoming.js';
 import { childrenOf } from '../children/children.js';
 import { forbidden, invalid, notFound, Refusal } from '../http/refusal.js';
 import { announceSwitch } from '../schedule/announcement.js';
@@ -23,7 +23,7 @@ async function clinicIdFor(trx, clinicId) {
 // Each role keeps only the columns that mean something for it.
 async function roleColumns(trx, { role, clinicId, specialty, consultTypes }) {
   const isDoctor = role === 'doctor';
-  const offered = VISIT_TYPES.filter(type => consultTypes?.includes(type) ?? true);
+  const offered = APPOINTMENT_TYPES.filter(type => consultTypes?.includes(type) ?? true);
   return {
     role,
     clinicId: isDoctor || role === 'staff' ? await clinicIdFor(trx, clinicId) : null,
@@ -54,7 +54,7 @@ async function checkMayLeavePost(trx, user) {
     throw invalid({ role: "This is a family's account. Add them with a work address instead." });
   }
   if (user.role !== 'doctor') return;
-  if (await hasUpcomingVisit(trx, 'a.doctorId', user.id)) {
+  if (await hasUpcomingAppointment(trx, 'a.doctorId', user.id)) {
     const message = 'This doctor has upcoming visits. Have the desk move or cancel them first.';
     throw new Refusal('has_appointments', message);
   }

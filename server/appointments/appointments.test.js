@@ -4,7 +4,7 @@ import { MINUTE } from '../../rules/calendar.js';
 import { assertRefused } from '../testing/client.js';
 import { startPractice } from '../testing/practice.js';
 import { act, bookedFamily, MID_MORNING, namesInQueue, queuedFamilies } from '../testing/queue.js';
-import { cancelFamilyVisits } from './steps.js';
+import { cancelFamilyAppointments } from './steps.js';
 
 const practice = await startPractice({ now: MID_MORNING });
 after(practice.stop);
@@ -16,7 +16,8 @@ beforeEach(async () => {
 });
 
 const booked = (minutes, columns) => bookedFamily(practice, doctor, minutes, columns);
-const attempt = (person, action, visit) => person.post(`/appointments/${visit.id}/${action}`);
+const attempt = (person, action, appointment) =>
+  person.post(`/appointments/${appointment.id}/${action}`);
 const unscheduled = (person, { child }, type) =>
   person.post('/appointments/unscheduled', { childId: child.id, doctorId: doctor.id, type });
 const openThread = family =>
@@ -24,49 +25,53 @@ const openThread = family =>
 
 test('a guardian cancels until two hours before; after that only the desk does', async () => {
   const [early, late] = [await booked(180), await booked(90)];
-  const cancelled = await act(early, 'cancel', early.visit);
+  const cancelled = await act(early, 'cancel', early.appointment);
   assert.deepEqual([cancelled.status, Boolean(cancelled.cancelledAt)], ['cancelled', true]);
-  assertRefused(await attempt(early, 'cancel', early.visit), 409, 'wrong_status');
+  assertRefused(await attempt(early, 'cancel', early.appointment), 409, 'wrong_status');
 
-  const { message } = assertRefused(await attempt(late, 'cancel', late.visit), 403, 'staff_only');
+  const { message } = assertRefused(
+    await attempt(late, 'cancel', late.appointment),
+    403,
+    'staff_only',
+  );
   assert.match(message, /staff.*\+12125550100/);
-  assert.equal((await act(desk, 'cancel', late.visit)).status, 'cancelled');
+  assert.equal((await act(desk, 'cancel', late.appointment)).status, 'cancelled');
 });
 
 test('a guardian checks in once, near the start, and learns their place', async () => {
   const family = await booked(40);
-  assertRefused(await attempt(family, 'check-in', family.visit), 409, 'too_early');
+  assertRefused(await attempt(family, 'check-in', family.appointment), 409, 'too_early');
   practice.clock.advance(15 * MINUTE);
-  const { queue } = await act(family, 'check-in', family.visit);
+  const { queue } = await act(family, 'check-in', family.appointment);
   assert.deepEqual(queue, { position: 1, waitMinutes: 0, range: null });
-  assertRefused(await attempt(family, 'check-in', family.visit), 409, 'wrong_status');
+  assertRefused(await attempt(family, 'check-in', family.appointment), 409, 'wrong_status');
 });
 
 test('nobody outside a visit reads it or acts on it', async () => {
-  const { visit } = await booked(10);
+  const { appointment } = await booked(10);
   const otherDesk = await practice.addDesk({ clinic: await practice.addClinic() });
   for (const person of [await practice.addFamily(), await practice.addDoctor(), otherDesk]) {
-    assertRefused(await person.get(`/appointments/${visit.id}`), 403, 'forbidden');
+    assertRefused(await person.get(`/appointments/${appointment.id}`), 403, 'forbidden');
     for (const action of ['cancel', 'check-in', 'no-show']) {
-      assertRefused(await attempt(person, action, visit), 403, 'forbidden');
+      assertRefused(await attempt(person, action, appointment), 403, 'forbidden');
     }
   }
 });
 
 test('a no-show who turns up joins the back, and every correction is logged', async () => {
-  const { visit } = await booked(-14, { name: 'Late', minutes: 10 });
-  assertRefused(await attempt(doctor, 'no-show', visit), 409, 'too_early');
+  const { appointment } = await booked(-14, { name: 'Late', minutes: 10 });
+  assertRefused(await attempt(doctor, 'no-show', appointment), 409, 'too_early');
   practice.clock.advance(MINUTE);
-  await act(doctor, 'no-show', visit);
+  await act(doctor, 'no-show', appointment);
   await queuedFamilies(practice, { doctor, desk }, ['A']);
-  await act(desk, 'check-in', visit);
+  await act(desk, 'check-in', appointment);
   assert.deepEqual(await namesInQueue(doctor, doctor), ['A', 'Late']);
 
-  await act(desk, 'undo-check-in', visit);
+  await act(desk, 'undo-check-in', appointment);
   const trail = await practice.context.db
     .selectFrom('auditEvents')
     .select(['actorId', 'action'])
-    .where('subjectId', '=', visit.id)
+    .where('subjectId', '=', appointment.id)
     .orderBy('id')
     .execute();
   assert.deepEqual(trail, [
@@ -78,22 +83,26 @@ test('a no-show who turns up joins the back, and every correction is logged', as
 
 test("a call's room is open only while the doctor has it in consult, and is new each time", async () => {
   const family = await booked(120, { type: 'video' });
-  const first = await act(doctor, 'start', family.visit);
+  const first = await act(doctor, 'start', family.appointment);
   assert.deepEqual([first.roomOpen, first.queue.position], [true, 1]);
-  const returned = await act(doctor, 'return', family.visit);
+  const returned = await act(doctor, 'return', family.appointment);
   assert.deepEqual(
     [returned.status, returned.roomOpen, returned.roomName],
     ['booked', false, null],
   );
-  assert.notEqual((await act(doctor, 'start', family.visit)).roomName, first.roomName);
-  assert.equal((await act(doctor, 'complete', family.visit)).roomOpen, false);
+  assert.notEqual((await act(doctor, 'start', family.appointment)).roomName, first.roomName);
+  assert.equal((await act(doctor, 'complete', family.appointment)).roomOpen, false);
 });
 
 test('a walk-in joins the back once, even with three visits booked', async () => {
   await queuedFamilies(practice, { doctor, desk }, ['A']);
   const family = await practice.addFamily();
   for (const day of ['02', '03', '04']) {
-    await practice.addVisit({ child: family.child, doctor, startsAt: `2027-03-${day}T15:00:00Z` });
+    await practice.addAppointment({
+      child: family.child,
+      doctor,
+      startsAt: `2027-03-${day}T15:00:00Z`,
+    });
   }
   const replies = await Promise.all([1, 2].map(() => unscheduled(desk, family, 'clinic')));
   const [added, repeat] = replies.sort((one, other) => one.status - other.status);
@@ -117,22 +126,22 @@ test("a consult from a conversation starts today's open call early, once the doc
   const family = await booked(180, { type: 'video' });
   await openThread(family);
   const [current] = await queuedFamilies(practice, { doctor, desk }, ['A']);
-  await act(doctor, 'start', current.visit);
+  await act(doctor, 'start', current.appointment);
   assertRefused(await unscheduled(doctor, family, 'remote'), 409, 'wrong_status');
-  await act(doctor, 'complete', current.visit);
+  await act(doctor, 'complete', current.appointment);
   const { status, body } = await unscheduled(doctor, family, 'remote');
-  assert.deepEqual([status, body.id, body.status], [200, family.visit.id, 'in_consult']);
+  assert.deepEqual([status, body.id, body.status], [200, family.appointment.id, 'in_consult']);
 });
 
 test("a family that leaves has its open visits cancelled, and nobody else's", async () => {
   const [leaving] = await queuedFamilies(practice, { doctor, desk }, ['A', 'B']);
-  const later = await practice.addVisit({
+  const later = await practice.addAppointment({
     child: leaving.child,
     doctor: await practice.addDoctor(),
     startsAt: '2027-03-08T15:00:00Z',
   });
   const { context } = practice;
-  await context.db.transaction().execute(trx => cancelFamilyVisits(context, trx, leaving));
+  await context.db.transaction().execute(trx => cancelFamilyAppointments(context, trx, leaving));
   assert.deepEqual(await namesInQueue(desk, doctor), ['B']);
   assert.equal((await desk.ok.get(`/appointments/${later.id}`)).status, 'cancelled');
 });
@@ -140,6 +149,6 @@ test("a family that leaves has its open visits cancelled, and nobody else's", as
 test('the unfinished visits of a doctor who has left can be closed, and hold no family back', async () => {
   const [closing, leaving] = [await booked(-24 * 60), await booked(-23 * 60)];
   await doctor.ok.delete('/account');
-  assert.equal((await act(desk, 'no-show', closing.visit)).status, 'no_show');
+  assert.equal((await act(desk, 'no-show', closing.appointment)).status, 'no_show');
   assert.equal((await leaving.delete('/account')).status, 204);
 });

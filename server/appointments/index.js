@@ -1,11 +1,11 @@
 import * as z from 'zod';
 import { MAX_REASON_LENGTH } from '../../rules/booking.js';
 import { CARE_ROLES } from '../../rules/roles.js';
-import { id, idParams, optional, text, visitType } from '../../rules/schemas/common.js';
-import { rolesFor } from '../../rules/visit-status.js';
+import { id, idParams, optional, text, appointmentType } from '../../rules/schemas/common.js';
+import { rolesFor } from '../../rules/appointment-status.js';
 import { viewWithQueue } from '../queue/read.js';
 import { takeStep } from './steps.js';
-import { addUnscheduledVisit } from './unscheduled.js';
+import { addUnscheduledAppointment } from './unscheduled.js';
 import { requireAppointment } from './view.js';
 
 const STEP_SUMMARIES = {
@@ -37,12 +37,12 @@ const routes = [
     body: z.object({
       childId: id,
       doctorId: id,
-      type: visitType,
+      type: appointmentType,
       reason: optional(text('a reason', MAX_REASON_LENGTH)),
     }),
     status: 201,
     async handle(context, { actor, body, response }) {
-      const { appointment, reused } = await addUnscheduledVisit(context, actor, body);
+      const { appointment, reused } = await addUnscheduledAppointment(context, actor, body);
       if (reused) response.status(200);
       return viewWithQueue(context, appointment);
     },

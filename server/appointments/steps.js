@@ -2,8 +2,8 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { MINUTE } from '../../rules/calendar.js';
-import { OPEN_STATUSES, outcomeOf, QUEUED_STATUSES } from '../../rules/visit-status.js';
-import { lockDoctor, lockDoctorOfVisit, lockDoctorsOfVisits } from '../clinics/doctors.js';
+import { OPEN_STATUSES, outcomeOf, QUEUED_STATUSES } from '../../rules/appointment-status.js';
+import { lockDoctor, lockDoctorByAppointmentId, lockUsers } from '../clinics/doctors.js';
 import { Refusal } from '../http/refusal.js';
 import { recordChange } from './changes.js';
 import { hasStatus } from './statuses.js';
@@ -36,11 +36,11 @@ const queueOf = (db, { doctorId, date }) =>
     .where('a.date', '=', date)
     .where(hasStatus(QUEUED_STATUSES));
 
-const backOfQueue = (db, visit) =>
-  queueOf(db, visit).select(sql`coalesce(max(a.position), 0) + 1`.as('position'));
+const backOfQueue = (db, appointment) =>
+  queueOf(db, appointment).select(sql`coalesce(max(a.position), 0) + 1`.as('position'));
 
-async function checkDoctorIsFree(trx, visit) {
-  const current = await queueOf(trx, visit)
+async function checkDoctorIsFree(trx, appointment) {
+  const current = await queueOf(trx, appointment)
     .select('id')
     .where('a.status', '=', 'in_consult')
     .executeTakeFirst();
@@ -52,76 +52,83 @@ async function checkDoctorIsFree(trx, visit) {
   }
 }
 
-function columnsFor(trx, actor, visit, status) {
+function columnsFor(trx, actor, appointment, status) {
   const now = new Date(Date.now());
-  const joins = QUEUED_STATUSES.includes(status) && !QUEUED_STATUSES.includes(visit.status);
-  const isTimed = status === 'completed' && actor.role === 'doctor' && visit.calledAt;
+  const joins = QUEUED_STATUSES.includes(status) && !QUEUED_STATUSES.includes(appointment.status);
+  const isTimed = status === 'completed' && actor.role === 'doctor' && appointment.calledAt;
   return {
     status,
-    ...(joins && { position: backOfQueue(trx, visit), enteredAt: now }),
+    ...(joins && { position: backOfQueue(trx, appointment), enteredAt: now }),
     ...(status !== 'completed' && { calledAt: null, roomName: null }),
     ...(status === 'in_consult' && {
       calledAt: now,
-      roomName: visit.type === 'clinic' ? null : randomUUID(),
+      roomName: appointment.type === 'clinic' ? null : randomUUID(),
     }),
-    ...(isTimed && { consultMinutes: (now - visit.calledAt) / MINUTE }),
+    ...(isTimed && { consultMinutes: (now - appointment.calledAt) / MINUTE }),
     ...(status === 'cancelled' && { cancelledAt: now, cancelledBy: actor.id }),
   };
 }
 
 // The caller holds the doctor's lock and has decided that the change is allowed.
-export async function enterStatus(context, trx, { actor, action, visit, status }) {
-  if (status === 'in_consult') await checkDoctorIsFree(trx, visit);
-  const columns = columnsFor(trx, actor, visit, status);
+export async function enterStatus(context, trx, { actor, action, appointment: before, status }) {
+  if (status === 'in_consult') await checkDoctorIsFree(trx, before);
+  const columns = columnsFor(trx, actor, before, status);
   const stored = await trx
     .updateTable('appointments')
     .set(columns)
-    .where('id', '=', visit.id)
+    .where('id', '=', before.id)
     .returning(Object.keys(columns))
     .executeTakeFirstOrThrow();
-  const appointment = { ...visit, ...stored };
+  const appointment = { ...before, ...stored };
   const announce = await recordChange(context, trx, { actor, action, appointment });
   return { appointment, announce };
 }
 
 // Gives the status that follows, or throws the table's refusal.
-export function checkStep(actor, action, visit) {
-  const { status, refusal } = outcomeOf(action, appointmentView(visit), actor.role, Date.now());
+export function checkStep(actor, action, appointment) {
+  const { status, refusal } = outcomeOf(
+    action,
+    appointmentView(appointment),
+    actor.role,
+    Date.now(),
+  );
   if (refusal) throw new Refusal(refusal.code, refusal.message);
   return status;
 }
 
-export const applyStep = (context, trx, actor, action, visit) =>
+export const applyStep = (context, trx, actor, action, appointment) =>
   enterStatus(context, trx, {
     actor,
     action: LOGGED_AS[action],
-    visit,
-    status: checkStep(actor, action, visit),
+    appointment,
+    status: checkStep(actor, action, appointment),
   });
 
 export async function takeStep(context, actor, action, appointmentId) {
-  const { appointment } = await commitAndAnnounce(context, async trx => {
-    const [locked] = await lockDoctorOfVisit(trx, appointmentId);
-    const visit = await requireAppointment(trx, actor, appointmentId);
-    return visit.doctorId === locked?.id ? applyStep(context, trx, actor, action, visit) : {};
+  const { appointment: changed } = await commitAndAnnounce(context, async trx => {
+    const [locked] = await lockDoctorByAppointmentId(trx, appointmentId);
+    const appointment = await requireAppointment(trx, actor, appointmentId);
+    return appointment.doctorId === locked?.id
+      ? applyStep(context, trx, actor, action, appointment)
+      : {};
   });
   // It was moved to another doctor while this waited for the lock.
-  return appointment ?? takeStep(context, actor, action, appointmentId);
+  return changed ?? takeStep(context, actor, action, appointmentId);
 }
 
 // For a guardian who is leaving the practice. It locks doctors, so call it before locking or deleting
 // their children. Gives the step to be called after the commit.
-export async function cancelFamilyVisits(context, trx, actor) {
-  const openVisits = selectAppointments(trx)
+export async function cancelFamilyAppointments(context, trx, actor) {
+  const openAppointments = selectAppointments(trx)
     .where('a.guardianId', '=', actor.id)
     .where(hasStatus(OPEN_STATUSES));
-  await lockDoctorsOfVisits(
+  await lockUsers(
     trx,
-    (await openVisits.execute()).map(visit => visit.doctorId),
+    (await openAppointments.execute()).map(appointment => appointment.doctorId),
   );
   const changes = [];
-  for (const visit of await openVisits.execute()) {
-    const change = { actor, action: 'cancelled', visit, status: 'cancelled' };
+  for (const appointment of await openAppointments.execute()) {
+    const change = { actor, action: 'cancelled', appointment, status: 'cancelled' };
     changes.push(await enterStatus(context, trx, change));
   }
   return () => changes.forEach(({ announce }) => announce());

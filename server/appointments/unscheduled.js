@@ -1,7 +1,7 @@
 // Visits that take no slot: the desk's walk-in, and the doctor's consult from a conversation.
 import { dateIn, MINUTE } from '../../rules/calendar.js';
 import { USUAL_SLOT_MINUTES } from '../../rules/queue.js';
-import { OPEN_STATUSES, QUEUED_STATUSES } from '../../rules/visit-status.js';
+import { OPEN_STATUSES, QUEUED_STATUSES } from '../../rules/appointment-status.js';
 import { checkWorksWith, requireChild } from '../access/access.js';
 import { invalid, Refusal } from '../http/refusal.js';
 import { isDayOff } from '../schedule/stranded.js';
@@ -9,7 +9,7 @@ import { hasStatus } from './statuses.js';
 import { applyStep, enterStatus, withDoctorLocked } from './steps.js';
 import { requireAppointment, selectAppointments } from './view.js';
 
-const openVisitsToday = (trx, child, doctor) =>
+const openAppointmentsToday = (trx, child, doctor) =>
   selectAppointments(trx)
     .where('a.childId', '=', child.id)
     .where('a.doctorId', '=', doctor.id)
@@ -18,7 +18,7 @@ const openVisitsToday = (trx, child, doctor) =>
     .orderBy('a.startsAt')
     .execute();
 
-async function insertVisit(trx, actor, { child, doctor, type, reason }) {
+async function insertAppointment(trx, actor, { child, doctor, type, reason }) {
   const now = new Date(Date.now());
   const date = dateIn(doctor.timezone, now);
   const { id } = await trx
@@ -47,27 +47,33 @@ async function insertVisit(trx, actor, { child, doctor, type, reason }) {
 async function addWalkIn(context, trx, actor, { childId, doctor, type, reason }) {
   const child = await requireChild(trx, actor, childId, 'book', { lock: true });
   if (!doctor.active) throw invalid({ doctorId: 'This doctor is no longer seeing patients.' });
-  const open = await openVisitsToday(trx, child, doctor);
-  if (open.some(visit => QUEUED_STATUSES.includes(visit.status))) {
+  const open = await openAppointmentsToday(trx, child, doctor);
+  if (open.some(appointment => QUEUED_STATUSES.includes(appointment.status))) {
     throw new Refusal('child_busy', "This child is already in this doctor's queue.");
   }
-  const visit = await insertVisit(trx, actor, { child, doctor, type, reason });
+  const appointment = await insertAppointment(trx, actor, { child, doctor, type, reason });
   const status = type === 'clinic' ? 'checked_in' : 'waiting';
-  return enterStatus(context, trx, { actor, action: 'walked_in', visit, status });
+  return enterStatus(context, trx, { actor, action: 'walked_in', appointment, status });
 }
 
 async function startConsult(context, trx, actor, { childId, doctor, type, reason }) {
   const child = await requireChild(trx, actor, childId, 'consult', { lock: true });
   if (type === 'clinic') throw invalid({ type: 'Choose a remote or video consult.' });
-  const calls = (await openVisitsToday(trx, child, doctor)).filter(open => open.type !== 'clinic');
+  const calls = (await openAppointmentsToday(trx, child, doctor)).filter(
+    open => open.type !== 'clinic',
+  );
   const underWay = calls.find(call => call.status === 'in_consult');
   if (underWay) return { appointment: underWay, reused: true };
-  const visit = calls[0] ?? (await insertVisit(trx, actor, { child, doctor, type, reason }));
-  return { ...(await applyStep(context, trx, actor, 'start', visit)), reused: calls.length > 0 };
+  const appointment =
+    calls[0] ?? (await insertAppointment(trx, actor, { child, doctor, type, reason }));
+  return {
+    ...(await applyStep(context, trx, actor, 'start', appointment)),
+    reused: calls.length > 0,
+  };
 }
 
 // Gives `{ appointment, reused }`.
-export const addUnscheduledVisit = (context, actor, { doctorId, ...fields }) =>
+export const addUnscheduledAppointment = (context, actor, { doctorId, ...fields }) =>
   withDoctorLocked(context, doctorId, (trx, doctor) => {
     checkWorksWith(actor, doctor);
     const add = actor.role === 'staff' ? addWalkIn : startConsult;

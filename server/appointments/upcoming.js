@@ -1,9 +1,9 @@
 import { dateIn, earliestToday } from '../../rules/calendar.js';
-import { OPEN_STATUSES } from '../../rules/visit-status.js';
+import { OPEN_STATUSES } from '../../rules/appointment-status.js';
 import { hasStatus } from './statuses.js';
 
 // Whether a child, a doctor or a clinic has an open visit of today or later, in clinic time.
-export async function hasUpcomingVisit(db, column, id) {
+export async function hasUpcomingAppointment(db, column, id) {
   const now = Date.now();
   const lastDays = await db
     .selectFrom('appointments as a')

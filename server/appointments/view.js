@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
-import { isRoomOpen, NOT_YET_SEEN } from '../../rules/visit-status.js';
+import { isRoomOpen, NOT_YET_SEEN } from '../../rules/appointment-status.js';
 import { checkParty } from '../access/access.js';
-import { compiledOnce } from '../database/compiled.js';
+import { precompiled } from '../database/precompiled.js';
 import { notFound } from '../http/refusal.js';
 
 // Its doctor has dropped the hours, or has left the clinic.
@@ -69,7 +69,7 @@ export const appointmentView = row => ({
   },
 });
 
-const findAppointment = compiledOnce((db, id) => selectAppointments(db).where('a.id', '=', id));
+const findAppointment = precompiled((db, id) => selectAppointments(db).where('a.id', '=', id));
 
 export async function requireAppointment(db, actor, appointmentId) {
   const [row] = await findAppointment(db, appointmentId);

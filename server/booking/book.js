@@ -5,8 +5,8 @@ import { recordChange } from '../appointments/changes.js';
 import { selectAppointments } from '../appointments/view.js';
 import { checkDoctor, lockDoctors } from '../clinics/doctors.js';
 import { batchedInsert, batchedOn, byId } from '../database/batched.js';
-import { compiledOnce } from '../database/compiled.js';
-import { inGroups, sideBySide } from '../database/groups.js';
+import { precompiled } from '../database/precompiled.js';
+import { groupCommit, awaitAll } from '../database/group-commit.js';
 import { notFound, Refusal } from '../http/refusal.js';
 import { explainOverlap, slotClaimer } from './claim-slot.js';
 
@@ -17,16 +17,16 @@ async function lockChildren(trx, ids) {
   return byId(rows);
 }
 
-const insertVisit = batchedInsert('appointments');
+const insertAppointment = batchedInsert('appointments');
 
-const findVisits = compiledOnce((trx, ids) =>
+const findAppointments = precompiled((trx, ids) =>
   selectAppointments(trx).where(sql`a.id = any(${ids})`),
 );
-const readVisit = batchedOn(async (trx, ids) => byId(await findVisits(trx, ids)));
+const readAppointment = batchedOn(async (trx, ids) => byId(await findAppointments(trx, ids)));
 
-async function storeVisit(context, trx, { actor, child, type, reason, clientId }, place) {
+async function storeAppointment(context, trx, { actor, child, type, reason, clientId }, place) {
   const id = randomUUID();
-  await insertVisit(trx, {
+  await insertAppointment(trx, {
     id,
     childId: child.id,
     guardianId: child.guardianId,
@@ -38,7 +38,7 @@ async function storeVisit(context, trx, { actor, child, type, reason, clientId }
     createdAt: new Date(Date.now()),
     ...place,
   });
-  const row = await readVisit(trx, id);
+  const row = await readAppointment(trx, id);
   const tell = await recordChange(context, trx, { actor, action: 'booked', appointment: row });
   return { row, tell };
 }
@@ -59,30 +59,30 @@ async function bookAll(context, trx, bookings) {
   const all = field => bookings.map(booking => booking[field]);
   const doctors = await lockDoctors(trx, all('doctorId'));
   const children = await lockChildren(trx, all('childId'));
-  const wishes = bookings.map(
+  const requests = bookings.map(
     unlessRefused(booking => ({
       ...booking,
       doctor: checkBooksWith(booking.actor, checkDoctor(doctors.get(booking.doctorId))),
       child: checkChild(booking.actor, children.get(booking.childId), 'book'),
     })),
   );
-  const allowed = wishes.filter(wish => !isRefusal(wish));
-  const places = wishes.map(unlessRefused(await slotClaimer(trx, allowed)));
-  return sideBySide(
+  const allowed = requests.filter(request => !isRefusal(request));
+  const places = requests.map(unlessRefused(await slotClaimer(trx, allowed)));
+  return awaitAll(
     places.map((place, index) =>
-      isRefusal(place) ? place : storeVisit(context, trx, wishes[index], place),
+      isRefusal(place) ? place : storeAppointment(context, trx, requests[index], place),
     ),
   );
 }
 
 // When many book at once, each statement and the flush to disk serve them all.
 export const startBooking = context => ({
-  joinBookings: inGroups(context.db, (trx, bookings) => bookAll(context, trx, bookings)),
+  joinBookings: groupCommit(context.db, (trx, bookings) => bookAll(context, trx, bookings)),
 });
 
 // A repeat always fails, on its own slot or on its `clientId`, so only a failure looks for the
 // first try. Gives the visit's row, and whether it was there already.
-export async function bookVisit(context, actor, booking) {
+export async function bookAppointment(context, actor, booking) {
   try {
     const { row, tell } = await context.joinBookings({ actor, ...booking }).catch(explainOverlap);
     tell();

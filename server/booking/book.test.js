@@ -5,7 +5,7 @@ import { at, book, slotStarts } from '../testing/booking.js';
 import { assertRefused } from '../testing/client.js';
 import { startPractice } from '../testing/practice.js';
 import { times } from '../testing/times.js';
-import { bookVisit } from './book.js';
+import { bookAppointment } from './book.js';
 
 const practice = await startPractice();
 after(practice.stop);
@@ -68,7 +68,7 @@ test('a child cannot be with two doctors at once, though a sibling can', async (
 test("the limit counts today's overdue visit, but not yesterday's or a closed one", async () => {
   const [family, doctor] = await cast();
   const add = (startsAt, status) =>
-    practice.addVisit({ child: family.child, doctor, startsAt, status });
+    practice.addAppointment({ child: family.child, doctor, startsAt, status });
   await add(at('23:00', '2027-02-28'), 'booked');
   await add(at('05:00', '2027-03-01'), 'completed');
   await add(at('06:00', '2027-03-01'), 'booked');
@@ -166,8 +166,8 @@ test('a booking that the database turns down costs those in its transaction noth
   const [family, doctor] = await cast();
   const [unstorable, neighbour] = await times(2, () => practice.addFamily());
   const clientId = randomUUID();
-  const wish = (person, time, fields) =>
-    bookVisit(practice.context, person.user, {
+  const request = (person, time, fields) =>
+    bookAppointment(practice.context, person.user, {
       childId: person.child.id,
       doctorId: doctor.id,
       type: 'clinic',
@@ -177,11 +177,11 @@ test('a booking that the database turns down costs those in its transaction noth
     });
   // The neighbour wants the slots that the repeat and the unstorable one claim before they fail.
   const outcomes = await Promise.allSettled([
-    wish(family, '09:00', { clientId }),
-    wish(family, '09:15', { clientId }),
-    wish(unstorable, '09:30', { reason: null }),
-    wish(neighbour, '09:15'),
-    wish(neighbour, '09:30'),
+    request(family, '09:00', { clientId }),
+    request(family, '09:15', { clientId }),
+    request(unstorable, '09:30', { reason: null }),
+    request(neighbour, '09:15'),
+    request(neighbour, '09:30'),
   ]);
   const NOT_NULL_VIOLATION = '23502';
   assert.deepEqual(
@@ -190,7 +190,7 @@ test('a booking that the database turns down costs those in its transaction noth
   );
   const { items } = await doctor.ok.get('/appointments?view=upcoming');
   assert.deepEqual(
-    items.map(visit => visit.id),
+    items.map(appointment => appointment.id),
     [0, 3, 4].map(index => outcomes[index].value.row.id),
   );
 });

@@ -1,10 +1,15 @@
 import { sql } from 'kysely';
-import { bookingWindow, DAYS_AHEAD, LEAD_HOURS, MAX_UPCOMING_VISITS } from '../../rules/booking.js';
+import {
+  bookingWindow,
+  DAYS_AHEAD,
+  LEAD_HOURS,
+  MAX_UPCOMING_APPOINTMENTS,
+} from '../../rules/booking.js';
 import { dateIn, earliestToday } from '../../rules/calendar.js';
 import { isTaken, offeredSlots, overlaps, periodOf } from '../../rules/slots.js';
-import { OPEN_STATUSES } from '../../rules/visit-status.js';
+import { OPEN_STATUSES } from '../../rules/appointment-status.js';
 import { hasStatus } from '../appointments/statuses.js';
-import { onlySifts } from '../database/planning.js';
+import { filterOnly } from '../database/planner-hints.js';
 import { Refusal } from '../http/refusal.js';
 import { calendarKey, readCalendars } from '../schedule/calendars.js';
 
@@ -19,9 +24,9 @@ async function readUpcoming(trx, childIds, now) {
     select a.id, a.child_id, a.date, a.starts_at, a.ends_at,
       (select timezone from clinics where id = a.clinic_id)
     from appointments a
-    where a.child_id = any(${childIds}) and ${onlySifts(hasStatus(OPEN_STATUSES))}
+    where a.child_id = any(${childIds}) and ${filterOnly(hasStatus(OPEN_STATUSES))}
       and a.date >= ${earliestToday(now)}`.execute(trx);
-  return rows.filter(visit => visit.date >= dateIn(visit.timezone, now));
+  return rows.filter(appointment => appointment.date >= dateIn(appointment.timezone, now));
 }
 
 function checkOffer(doctor, type, start, now) {
@@ -51,40 +56,40 @@ function findSlot({ doctor, moving }, calendar, date, start, now) {
 
 function checkChildIsFree({ child, moving }, upcoming, slot) {
   const others = upcoming.filter(
-    visit => visit.childId === child.id && !(moving && visit.id === moving.id),
+    appointment => appointment.childId === child.id && !(moving && appointment.id === moving.id),
   );
-  if (!moving && others.length >= MAX_UPCOMING_VISITS) {
+  if (!moving && others.length >= MAX_UPCOMING_APPOINTMENTS) {
     throw new Refusal(
       'limit_reached',
-      `${child.fullName} already has ${MAX_UPCOMING_VISITS} upcoming visits, the most at one time. Move or cancel one of them first.`,
+      `${child.fullName} already has ${MAX_UPCOMING_APPOINTMENTS} upcoming visits, the most at one time. Move or cancel one of them first.`,
     );
   }
-  if (others.some(visit => overlaps(periodOf(visit), slot))) {
+  if (others.some(appointment => overlaps(periodOf(appointment), slot))) {
     const message = `${child.fullName} has another visit at this time. Choose a different time.`;
     throw new Refusal('child_busy', message);
   }
 }
 
-// A wish is `{ doctor, child, type, startsAt, moving? }`, and the caller holds the locks of its
-// doctor and child. Gives `claim(wish)`, which applies every booking rule, counts the earlier
+// A request is `{ doctor, child, type, startsAt, moving? }`, and the caller holds the locks of its
+// doctor and child. Gives `claim(request)`, which applies every booking rule, counts the earlier
 // claims as visits, and gives the columns that put a visit in the slot.
-export async function slotClaimer(trx, wishes) {
+export async function slotClaimer(trx, requests) {
   const now = Date.now();
   const dateOf = ({ doctor, startsAt }) => dateIn(doctor.timezone, Date.parse(startsAt));
   const keyOf = (doctor, date) => calendarKey(doctor.id, { from: date, to: date });
-  const keys = wishes.map(wish => keyOf(wish.doctor, dateOf(wish)));
-  const childIds = wishes.map(wish => wish.child.id);
+  const keys = requests.map(request => keyOf(request.doctor, dateOf(request)));
+  const childIds = requests.map(request => request.child.id);
   const calendars = await readCalendars(trx, [...new Set(keys)]);
   const upcoming = await readUpcoming(trx, childIds, now);
 
-  return function claim(wish) {
-    const { doctor, child, type } = wish;
-    const start = Date.parse(wish.startsAt);
+  return function claim(request) {
+    const { doctor, child, type } = request;
+    const start = Date.parse(request.startsAt);
     checkOffer(doctor, type, start, now);
-    const date = dateOf(wish);
+    const date = dateOf(request);
     const calendar = calendars.get(keyOf(doctor, date));
-    const slot = findSlot(wish, calendar, date, start, now);
-    checkChildIsFree(wish, upcoming, slot);
+    const slot = findSlot(request, calendar, date, start, now);
+    checkChildIsFree(request, upcoming, slot);
     const [startsAt, endsAt] = slot.map(instant => new Date(instant));
     calendar.busy.push(slot);
     upcoming.push({ childId: child.id, startsAt, endsAt });

@@ -2,14 +2,14 @@ import * as z from 'zod';
 import { CARE_ROLES } from '../../rules/roles.js';
 import { newBooking, newTime } from '../../rules/schemas/booking.js';
 import { date, id, idParams, instant } from '../../rules/schemas/common.js';
-import { rolesFor } from '../../rules/visit-status.js';
+import { rolesFor } from '../../rules/appointment-status.js';
 import { appointmentView, requireAppointment } from '../appointments/view.js';
 import { pageQuery } from '../http/paging.js';
 import { viewWithQueue } from '../queue/read.js';
-import { bookVisit, startBooking } from './book.js';
+import { bookAppointment, startBooking } from './book.js';
 import { calendarFileOf } from './calendar-file.js';
 import { listAppointments, VIEWS } from './list.js';
-import { rescheduleVisit } from './reschedule.js';
+import { rescheduleAppointment } from './reschedule.js';
 
 const routes = [
   {
@@ -20,7 +20,7 @@ const routes = [
     body: newBooking,
     status: 201,
     async handle(context, { actor, body, response }) {
-      const { row, isRepeat } = await bookVisit(context, actor, body);
+      const { row, isRepeat } = await bookAppointment(context, actor, body);
       if (!isRepeat) return appointmentView(row);
       response.status(200);
       return viewWithQueue(context, row);
@@ -48,7 +48,7 @@ const routes = [
     params: idParams,
     body: newTime,
     handle: async (context, { actor, params, body }) =>
-      viewWithQueue(context, await rescheduleVisit(context, actor, params.id, body)),
+      viewWithQueue(context, await rescheduleAppointment(context, actor, params.id, body)),
   },
   {
     method: 'GET',
@@ -58,8 +58,8 @@ const routes = [
     params: idParams,
     produces: 'text/calendar',
     async handle({ db }, { actor, params, response }) {
-      const visit = await requireAppointment(db, actor, params.id);
-      response.attachment('visit.ics').send(calendarFileOf(visit));
+      const appointment = await requireAppointment(db, actor, params.id);
+      response.attachment('visit.ics').send(calendarFileOf(appointment));
     },
   },
 ];

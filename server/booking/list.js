@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
 import { DAY, dateIn } from '../../rules/calendar.js';
-import { NOT_YET_SEEN, OPEN_STATUSES } from '../../rules/visit-status.js';
-import { isVisitOf } from '../access/access.js';
+import { NOT_YET_SEEN, OPEN_STATUSES } from '../../rules/appointment-status.js';
+import { isAppointmentOf } from '../access/access.js';
 import { hasStatus } from '../appointments/statuses.js';
 import { selectAppointments } from '../appointments/view.js';
-import { onlySifts } from '../database/planning.js';
+import { filterOnly } from '../database/planner-hints.js';
 import { pageOf } from '../http/paging.js';
 import { viewsWithQueue } from '../queue/read.js';
 
@@ -23,7 +23,7 @@ async function upcomingCondition(db) {
   const todays = clinics.map(clinic => dateIn(clinic.timezone, now));
   const isAhead = sql`${hasStatus(OPEN_STATUSES)}
     and a.date >= (${todays}::date[])[array_position(${ids}::uuid[], a.clinic_id)]`;
-  return sql`a.starts_at > ${new Date(now - 2 * DAY)} and ${onlySifts(isAhead)}`;
+  return sql`a.starts_at > ${new Date(now - 2 * DAY)} and ${filterOnly(isAhead)}`;
 }
 
 async function conditionOf(db, view) {
@@ -31,7 +31,7 @@ async function conditionOf(db, view) {
   if (view === 'cancelled') return hasStatus(['cancelled']);
   const isUpcoming = await upcomingCondition(db);
   if (view === 'past') return sql`a.status <> 'cancelled' and not (${isUpcoming})`;
-  return view === 'stranded' ? sql`${onlySifts(isStranded)} and ${isUpcoming}` : isUpcoming;
+  return view === 'stranded' ? sql`${filterOnly(isStranded)} and ${isUpcoming}` : isUpcoming;
 }
 
 const isOn = date => sql`a.date = ${date}
@@ -44,24 +44,24 @@ export async function listAppointments(context, actor, query) {
   const [direction, beyond] = isSoonestFirst ? ['asc', sql`>`] : ['desc', sql`<`];
 
   // The page is picked before anything is joined: with the joins, the planner sorts every match.
-  let visits = context.db
+  let appointments = context.db
     .selectFrom('appointments as a')
     .select('a.id')
     .where(sql`(select deleted_at is null from children where id = a.child_id)`)
-    .where(isVisitOf(actor))
+    .where(isAppointmentOf(actor))
     .where(await conditionOf(context.db, view));
   for (const name of ['childId', 'guardianId', 'doctorId']) {
-    if (query[name]) visits = visits.where(`a.${name}`, '=', query[name]);
+    if (query[name]) appointments = appointments.where(`a.${name}`, '=', query[name]);
   }
-  if (date) visits = visits.where(isOn(date));
+  if (date) appointments = appointments.where(isOn(date));
   if (cursor) {
-    visits = visits.where(
+    appointments = appointments.where(
       sql`(a.starts_at, a.id) ${beyond} (${new Date(cursor[0])}, ${cursor[1]})`,
     );
   }
   const inOrder = query => query.orderBy('a.startsAt', direction).orderBy('a.id', direction);
   const rows = await inOrder(selectAppointments(context.db))
-    .where(sql`a.id = any(array${inOrder(visits).limit(limit + 1)})`)
+    .where(sql`a.id = any(array${inOrder(appointments).limit(limit + 1)})`)
     .execute();
   const page = pageOf(rows, limit, row => [row.startsAt, row.id]);
   return { ...page, items: await viewsWithQueue(context, page.items) };

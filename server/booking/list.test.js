@@ -17,7 +17,7 @@ const [desk, family, other] = [
 ];
 const sibling = await practice.addChild(family);
 
-const visits = {
+const appointments = {
   missed: { startsAt: at('23:00', '2027-02-28') },
   overThere: { startsAt: '2027-03-01T10:00:00Z', doctor: farDoctor },
   seen: { startsAt: at('05:30', '2027-03-01'), status: 'completed' },
@@ -27,12 +27,14 @@ const visits = {
   siblings: { startsAt: at('10:00'), child: sibling, doctor: colleague },
   others: { startsAt: at('11:00'), child: other.child },
 };
-for (const [reason, visit] of Object.entries(visits)) {
-  await practice.addVisit({ child: family.child, doctor, reason, ...visit });
+for (const [reason, appointment] of Object.entries(appointments)) {
+  await practice.addAppointment({ child: family.child, doctor, reason, ...appointment });
 }
 
 const listed = async (person, query = '') =>
-  (await person.ok.get(`/appointments?${query}`)).items.map(visit => visit.reason).join(' ');
+  (await person.ok.get(`/appointments?${query}`)).items
+    .map(appointment => appointment.reason)
+    .join(' ');
 
 test("each visit is in one of upcoming, past and cancelled, by its own clinic's day", async () => {
   assert.equal(await listed(family, 'view=upcoming'), 'queued coming siblings');
@@ -63,7 +65,7 @@ test('pages follow on without a gap or a repeat', async () => {
     do {
       const cursor = page.next ? `&cursor=${page.next}` : '';
       page = await desk.ok.get(`/appointments?limit=2&${query}${cursor}`);
-      reasons.push(...page.items.map(visit => visit.reason));
+      reasons.push(...page.items.map(appointment => appointment.reason));
     } while (page.next);
     assert.equal(reasons.join(' '), await listed(desk, query));
   }

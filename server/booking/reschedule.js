@@ -14,8 +14,8 @@ async function move(context, trx, actor, before, { doctorId, startsAt }) {
   const doctor = checkBooksWith(actor, await requireDoctor(trx, doctorId));
   const child = await requireChild(trx, actor, before.childId, 'book', { lock: true });
   const { id, type } = before;
-  const wish = { doctor, child, type, startsAt, moving: before };
-  const place = (await slotClaimer(trx, [wish]))(wish);
+  const request = { doctor, child, type, startsAt, moving: before };
+  const place = (await slotClaimer(trx, [request]))(request);
   if (isThere && before.status === 'booked') return { row: before };
 
   await trx
@@ -30,7 +30,7 @@ async function move(context, trx, actor, before, { doctorId, startsAt }) {
 }
 
 // One step: if the new slot is lost, the visit stays where it was.
-export async function rescheduleVisit(context, actor, appointmentId, wanted) {
+export async function rescheduleAppointment(context, actor, appointmentId, wanted) {
   const seen = await requireAppointment(context.db, actor, appointmentId);
   const doctorId = wanted.doctorId ?? seen.doctorId;
   const { row, tell } = await context.db.transaction().execute(async trx => {
@@ -41,5 +41,5 @@ export async function rescheduleVisit(context, actor, appointmentId, wanted) {
   });
   tell?.();
   // Without a row, it went to another doctor while this waited for the lock.
-  return row ?? rescheduleVisit(context, actor, appointmentId, wanted);
+  return row ?? rescheduleAppointment(context, actor, appointmentId, wanted);
 }

@@ -8,50 +8,50 @@ const practice = await startPractice();
 after(practice.stop);
 const desk = await practice.addDesk();
 
-const move = (person, visit, startsAt, doctor) =>
-  person.post(`/appointments/${visit.id}/reschedule`, { startsAt, doctorId: doctor?.id });
+const move = (person, appointment, startsAt, doctor) =>
+  person.post(`/appointments/${appointment.id}/reschedule`, { startsAt, doctorId: doctor?.id });
 
 async function booked(startsAt = at('09:00'), given) {
   const [family, doctor] = [await practice.addFamily(), given ?? (await practice.addDoctor())];
-  return { family, doctor, visit: (await book(family, doctor, startsAt)).body };
+  return { family, doctor, appointment: (await book(family, doctor, startsAt)).body };
 }
 
 test('a move keeps the id, frees the old slot, and works at the limit of three', async () => {
-  const { family, doctor, visit } = await booked();
+  const { family, doctor, appointment } = await booked();
   await book(family, doctor, at('10:00'));
   await book(family, doctor, at('11:00'));
-  const { body } = await move(family, visit, at('09:15'));
-  assert.deepEqual([body.id, body.startsAt, body.reason], [visit.id, at('09:15'), 'Fever']);
+  const { body } = await move(family, appointment, at('09:15'));
+  assert.deepEqual([body.id, body.startsAt, body.reason], [appointment.id, at('09:15'), 'Fever']);
   assert.deepEqual((await slotStarts(family, doctor)).slice(0, 2), [at('09:00'), at('09:30')]);
 });
 
 test('the old slot is kept when the new one is lost', async () => {
-  const { family, doctor, visit } = await booked();
+  const { family, doctor, appointment } = await booked();
   await booked(at('10:00'), doctor);
   await book(family, await practice.addDoctor(), at('11:00'));
-  assertRefused(await move(family, visit, at('10:00')), 409, 'slot_taken');
-  assertRefused(await move(family, visit, at('11:00')), 409, 'child_busy');
-  assertRefused(await move(family, visit, at('18:00')), 400, 'not_a_slot');
-  assert.deepEqual(await family.ok.get(`/appointments/${visit.id}`), visit);
+  assertRefused(await move(family, appointment, at('10:00')), 409, 'slot_taken');
+  assertRefused(await move(family, appointment, at('11:00')), 409, 'child_busy');
+  assertRefused(await move(family, appointment, at('18:00')), 400, 'not_a_slot');
+  assert.deepEqual(await family.ok.get(`/appointments/${appointment.id}`), appointment);
 });
 
 test('inside two hours only the desk moves a visit, but a repeated move still succeeds', async () => {
-  const { family, visit } = await booked();
+  const { family, appointment } = await booked();
   const soon = at('09:00', '2027-03-01');
-  assert.equal((await move(family, visit, soon)).status, 200);
-  assert.equal((await move(family, visit, soon)).status, 200);
-  assertRefused(await move(family, visit, at('10:00')), 403, 'staff_only');
-  assert.equal((await move(desk, visit, at('10:00'))).status, 200);
+  assert.equal((await move(family, appointment, soon)).status, 200);
+  assert.equal((await move(family, appointment, soon)).status, 200);
+  assertRefused(await move(family, appointment, at('10:00')), 403, 'staff_only');
+  assert.equal((await move(desk, appointment, at('10:00'))).status, 200);
 });
 
 test('the desk moves a checked-in child out of the queue, and no closed visit', async () => {
-  const { doctor, visit } = await booked(at('09:00', '2027-03-01'));
-  await desk.ok.post(`/appointments/${visit.id}/check-in`);
-  const { body } = await move(desk, visit, at('09:00'));
+  const { doctor, appointment } = await booked(at('09:00', '2027-03-01'));
+  await desk.ok.post(`/appointments/${appointment.id}/check-in`);
+  const { body } = await move(desk, appointment, at('09:00'));
   assert.deepEqual([body.status, body.queue], ['booked', null]);
   assert.deepEqual((await desk.ok.get(`/doctors/${doctor.id}/queue`)).entries, []);
-  await desk.ok.post(`/appointments/${visit.id}/cancel`);
-  assertRefused(await move(desk, visit, at('10:00')), 409, 'wrong_status');
+  await desk.ok.post(`/appointments/${appointment.id}/cancel`);
+  assertRefused(await move(desk, appointment, at('10:00')), 409, 'wrong_status');
 });
 
 test('moves in opposite directions between two doctors all go through', async () => {
@@ -59,7 +59,9 @@ test('moves in opposite directions between two doctors all go through', async ()
   const hours = ['09', '10', '11', '12', '13', '14', '15', '16'];
   const cases = await Promise.all(hours.map((hour, n) => booked(at(`${hour}:00`), doctors[n % 2])));
   const replies = await Promise.all(
-    cases.map(({ family, visit }, n) => move(family, visit, visit.startsAt, doctors[1 - (n % 2)])),
+    cases.map(({ family, appointment }, n) =>
+      move(family, appointment, appointment.startsAt, doctors[1 - (n % 2)]),
+    ),
   );
   assert.deepEqual(
     replies.map(({ body }) => body.doctorId),
@@ -68,21 +70,21 @@ test('moves in opposite directions between two doctors all go through', async ()
 });
 
 test("a family moves to another clinic's doctor, which the desk cannot", async () => {
-  const { family, visit } = await booked();
+  const { family, appointment } = await booked();
   const clinic = await practice.addClinic({ timezone: 'America/Los_Angeles' });
   const farDoctor = await practice.addDoctor({ clinic });
-  assertRefused(await move(desk, visit, at('12:00'), farDoctor), 403, 'forbidden');
-  assertRefused(await move(await practice.addFamily(), visit, at('12:00')), 403, 'forbidden');
-  assert.equal((await move(family, visit, at('12:00'), farDoctor)).body.clinic.id, clinic.id);
-  assertRefused(await desk.get(`/appointments/${visit.id}`), 403, 'forbidden');
+  assertRefused(await move(desk, appointment, at('12:00'), farDoctor), 403, 'forbidden');
+  assertRefused(await move(await practice.addFamily(), appointment, at('12:00')), 403, 'forbidden');
+  assert.equal((await move(family, appointment, at('12:00'), farDoctor)).body.clinic.id, clinic.id);
+  assertRefused(await desk.get(`/appointments/${appointment.id}`), 403, 'forbidden');
 });
 
 test('the calendar file has no clinical text, keeps names as text, and follows a move', async () => {
   const fullName = 'Al; Jr,\r\nEND:VEVENT\rX-EVIL:1';
   const family = await practice.addFamily({ child: { fullName } });
-  const visit = (await book(family, await practice.addDoctor(), at('09:00'))).body;
+  const appointment = (await book(family, await practice.addDoctor(), at('09:00'))).body;
   async function download() {
-    const { body, headers } = await family.get(`/appointments/${visit.id}/calendar.ics`);
+    const { body, headers } = await family.get(`/appointments/${appointment.id}/calendar.ics`);
     assert.match(headers.get('content-type'), /^text\/calendar/);
     return body
       .toString()
@@ -91,10 +93,10 @@ test('the calendar file has no clinical text, keeps names as text, and follows a
   }
   const lines = await download();
   const summary = 'Clinic visit: Al\\; Jr\\,\\nEND:VEVENT\\nX-EVIL:1 with Dr. Amara Okafor';
-  for (const line of [`UID:${visit.id}`, 'DTSTART:20270308T140000Z', `SUMMARY:${summary}`]) {
+  for (const line of [`UID:${appointment.id}`, 'DTSTART:20270308T140000Z', `SUMMARY:${summary}`]) {
     assert.ok(lines.includes(line), `${line} in ${lines.join('\n')}`);
   }
   assert.ok(!lines.some(line => line.startsWith('X-EVIL') || /Fever|General/.test(line)));
-  await move(family, visit, at('10:00'));
+  await move(family, appointment, at('10:00'));
   assert.ok((await download()).includes('SEQUENCE:1'));
 });

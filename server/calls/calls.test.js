@@ -12,7 +12,7 @@ const HERE = { kind: 'here', muted: false, cameraOn: true, audioOnly: false };
 
 async function addCall(columns) {
   const [family, doctor] = [await practice.addFamily(), await practice.addDoctor()];
-  const visit = await practice.addVisit({
+  const appointment = await practice.addAppointment({
     child: family.child,
     doctor,
     startsAt: Date.now(),
@@ -21,14 +21,14 @@ async function addCall(columns) {
     roomName: randomUUID(),
     ...columns,
   });
-  const path = `/appointments/${visit.id}/call-token`;
+  const path = `/appointments/${appointment.id}/call-token`;
   const change = values =>
     practice.context.db
       .updateTable('appointments')
       .set(values)
-      .where('id', '=', visit.id)
+      .where('id', '=', appointment.id)
       .execute();
-  return { family, doctor, visit, path, change };
+  return { family, doctor, appointment, path, change };
 }
 
 // Gives what the sender hears back: the signal itself, or the refusal.
@@ -47,16 +47,16 @@ async function signalsHeardBy(socket) {
 }
 
 test('the two participants get two-hour tokens and hear each other', async () => {
-  const { family, doctor, visit, path } = await addCall();
+  const { family, doctor, appointment, path } = await addCall();
   const grant = await family.ok.post(path);
-  assert.equal(grant.roomName, visit.roomName);
+  assert.equal(grant.roomName, appointment.roomName);
   assert.equal(Date.parse(grant.expiresAt) - Date.parse(grant.issuedAt), 2 * HOUR);
   assert.deepEqual(grant.iceServers, [{ urls: ['stun:127.0.0.1'] }]);
 
   const [parent, doctors] = [await family.connect(), await doctor.connect()];
   await send(parent, grant.token);
   const heard = await doctors.next('call.signal');
-  assert.deepEqual([heard.roomName, heard.from.role], [visit.roomName, 'guardian']);
+  assert.deepEqual([heard.roomName, heard.from.role], [appointment.roomName, 'guardian']);
   assert.deepEqual(heard.signal, HERE);
   assert.ok(!JSON.stringify(heard).includes(grant.token));
 

@@ -1,5 +1,5 @@
 import { idParams } from '../../rules/schemas/common.js';
-import { isRoomOpen } from '../../rules/visit-status.js';
+import { isRoomOpen } from '../../rules/appointment-status.js';
 import { audit } from '../access/audit.js';
 import { requireAppointment } from '../appointments/view.js';
 import { Refusal } from '../http/refusal.js';
@@ -14,9 +14,9 @@ const roomClosed = () =>
   new Refusal('room_closed', 'This call is not open. You can join once the doctor starts it.');
 
 async function requireOpenRoom(db, actor, appointmentId) {
-  const visit = await requireAppointment(db, actor, appointmentId);
-  if (!isRoomOpen(visit)) throw roomClosed();
-  return visit;
+  const appointment = await requireAppointment(db, actor, appointmentId);
+  if (!isRoomOpen(appointment)) throw roomClosed();
+  return appointment;
 }
 
 const routes = [
@@ -27,10 +27,10 @@ const routes = [
     roles: PARTICIPANTS,
     params: idParams,
     async handle({ db, settings, signingKey }, { actor, params }) {
-      const visit = await requireOpenRoom(db, actor, params.id);
-      const { id, childId, roomName } = visit;
+      const appointment = await requireOpenRoom(db, actor, params.id);
+      const { id, childId, roomName } = appointment;
       await audit(db, actor, 'call.joined', { childId, subjectId: id });
-      const grant = issueCallToken(signingKey, actor, visit);
+      const grant = issueCallToken(signingKey, actor, appointment);
       const iceServers = iceServersUntil(settings.ICE_SERVERS, grant.expiresAt, roomName);
       return { ...grant, roomName, iceServers };
     },
@@ -46,9 +46,9 @@ const frames = [
     schema: signalFrame,
     async handle({ db, signingKey, sockets }, { actor, frame }) {
       const { appointmentId, roomName, issuedAt } = readCallToken(signingKey, actor, frame.token);
-      const visit = await requireOpenRoom(db, actor, appointmentId);
-      if (visit.roomName !== roomName) throw roomClosed();
-      sockets.send([toUser(visit.guardianId), toUser(visit.doctorId)], {
+      const appointment = await requireOpenRoom(db, actor, appointmentId);
+      if (appointment.roomName !== roomName) throw roomClosed();
+      sockets.send([toUser(appointment.guardianId), toUser(appointment.doctorId)], {
         type: 'call.signal',
         roomName,
         from: { clientId: frame.clientId, role: actor.role, issuedAt: new Date(issuedAt) },

@@ -75,7 +75,7 @@ test('"none known" is only ever ticked, and an allergy unticks it', async () => 
 test("a photo is the family's own picture, and the child's doctor sees it until it is removed", async () => {
   const [doctor, other] = [await practice.addDoctor(), await practice.addGuardian()];
   const family = await practice.addFamily();
-  await practice.addVisit({ child: family.child, doctor, startsAt: '2027-03-02T15:00Z' });
+  await practice.addAppointment({ child: family.child, doctor, startsAt: '2027-03-02T15:00Z' });
   const setPhoto = ({ fileKey }) =>
     family.patch(`/children/${family.child.id}`, { photoKey: fileKey });
   assertRefused(await setPhoto(await upload(other)), 403, 'forbidden');
@@ -91,7 +91,7 @@ test("a photo is the family's own picture, and the child's doctor sees it until 
 test("a child is deleted only once no visit is upcoming, by the clinic's day", async () => {
   const [doctor, family] = [await practice.addDoctor(), await practice.addFamily()];
   const path = `/children/${family.child.id}`;
-  await practice.addVisit({ child: family.child, doctor, startsAt: '2027-03-01T15:00Z' });
+  await practice.addAppointment({ child: family.child, doctor, startsAt: '2027-03-01T15:00Z' });
   practice.clock.set('2027-03-02T04:50Z');
   assertRefused(await family.delete(path), 409, 'has_appointments');
   practice.clock.set('2027-03-02T05:10Z');
@@ -105,7 +105,7 @@ test('a guardian sees who opened the chart, once for each doctor and day', async
   const family = await practice.addFamily();
   const path = `/children/${family.child.id}`;
   for (const doctor of [first, second]) {
-    await practice.addVisit({ child: family.child, doctor, startsAt: '2027-03-02T15:00Z' });
+    await practice.addAppointment({ child: family.child, doctor, startsAt: '2027-03-02T15:00Z' });
   }
   for (const reader of [first, second, first, family]) await reader.ok.get(`${path}/records`);
   practice.clock.advance(DAY);

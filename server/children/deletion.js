@@ -1,13 +1,13 @@
 import { requireChild } from '../access/access.js';
 import { audit } from '../access/audit.js';
-import { hasUpcomingVisit } from '../appointments/upcoming.js';
+import { hasUpcomingAppointment } from '../appointments/upcoming.js';
 import { releaseFile } from '../files/attachments.js';
 import { Refusal } from '../http/refusal.js';
 
 // The caller holds the child's lock, which a booking takes too. The chart is retained; the photo,
 // which is not part of it, goes.
 export async function hideChild(trx, actor, child) {
-  if (await hasUpcomingVisit(trx, 'a.childId', child.id)) {
+  if (await hasUpcomingAppointment(trx, 'a.childId', child.id)) {
     throw new Refusal(
       'has_appointments',
       `${child.fullName} has an upcoming visit. Cancel it first, or wait until it is over.`,

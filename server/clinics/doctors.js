@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { byId } from '../database/batched.js';
-import { compiledOnce } from '../database/compiled.js';
+import { precompiled } from '../database/precompiled.js';
 import { notFound } from '../http/refusal.js';
 
 // Doctors with their clinic's time zone. A deactivated one is kept: their visits still need moving.
@@ -22,7 +22,7 @@ export const findDoctor = (db, doctorId) =>
 
 export const requireDoctor = async (db, doctorId) => checkDoctor(await findDoctor(db, doctorId));
 
-const lockRows = compiledOnce((trx, ids) =>
+const lockRows = precompiled((trx, ids) =>
   selectDoctors(trx)
     .where(sql`users.id = any(${ids})`)
     .orderBy('users.id')
@@ -39,7 +39,7 @@ export const lockDoctor = async (trx, doctorId) =>
   checkDoctor((await lockDoctors(trx, [doctorId])).get(doctorId));
 
 // The same lock, on someone who may be a doctor no longer: their old visits still need closing.
-export const lockDoctorsOfVisits = compiledOnce((trx, ids) =>
+export const lockUsers = precompiled((trx, ids) =>
   trx
     .selectFrom('users')
     .select('id')
@@ -48,7 +48,7 @@ export const lockDoctorsOfVisits = compiledOnce((trx, ids) =>
     .forNoKeyUpdate(),
 );
 
-export const lockDoctorOfVisit = compiledOnce(
+export const lockDoctorByAppointmentId = precompiled(
   (_trx, appointmentId) => sql`
     select id from users where id = (select doctor_id from appointments where id = ${appointmentId})
     for no key update`,

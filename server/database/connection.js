@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { UNPREPARED } from './planning.js';
+import { UNPREPARED } from './planner-hints.js';
 
 const MAX_PREPARED_STATEMENTS = 500;
 

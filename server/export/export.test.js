@@ -30,7 +30,7 @@ async function addDocument(family, title, bytes) {
 test('the zip holds the profile, visits, records, messages and their files', async () => {
   const { doctor, family, thread } = await addThread(practice, { child: { fullName: 'José 王' } });
   const { child } = family;
-  await practice.addVisit({ child, doctor, startsAt: '2027-03-02T15:00Z', reason: 'Cough' });
+  await practice.addAppointment({ child, doctor, startsAt: '2027-03-02T15:00Z', reason: 'Cough' });
   await family.ok.patch(`/children/${child.id}`, { photoKey: (await upload(family)).fileKey });
   const pdfs = [pdfOf(3_000_000), pdfOf(500)];
   for (const pdf of pdfs) await addDocument(family, '../../Lab: "A"', pdf);
@@ -64,7 +64,7 @@ test('the zip holds nothing that the guardian cannot see in the app', async () =
   const neighbours = await addThread(practice, { doctor, child: { fullName: 'Hidden Neighbour' } });
   await write(doctor, neighbours.thread, 'Hidden answer');
   await practice.addChild(family, { fullName: 'Hidden Sibling', deletedAt: new Date(Date.now()) });
-  await practice.addVisit({ child: family.child, doctor, startsAt: '2027-03-02T15:00Z' });
+  await practice.addAppointment({ child: family.child, doctor, startsAt: '2027-03-02T15:00Z' });
   const note = { kind: 'visit_note', title: 'Hidden note', body: 'Wrong chart' };
   const { id } = await doctor.ok.post(`/children/${family.child.id}/records`, note);
   await practice.context.db

@@ -67,8 +67,10 @@ async function* childEntries(db, actor, child, { nameIn, listFile }) {
   const photo = listFile(folder, 'photo', await photoFile.executeTakeFirst());
   yield textEntry(`${folder}/profile.json`, asJson({ ...childView(actor, child), photo }));
 
-  const visits = selectAppointments(db).where('a.childId', '=', child.id).orderBy('a.startsAt');
-  yield listEntry('visits.json', await visits.execute(), appointmentView);
+  const appointments = selectAppointments(db)
+    .where('a.childId', '=', child.id)
+    .orderBy('a.startsAt');
+  yield listEntry('visits.json', await appointments.execute(), appointmentView);
 
   const records = selectRecords(db).where('records.childId', '=', child.id).orderBy('records.seq');
   yield listEntry('records.json', await records.execute(), row => ({

@@ -2,7 +2,7 @@
 import { sql } from 'kysely';
 import { DAY } from '../../rules/calendar.js';
 import { isImage } from '../../rules/files.js';
-import { checkFile, checkUploader, hasThreadWith, hasVisitWith } from '../access/access.js';
+import { checkFile, checkUploader, hasThreadWith, hasAppointmentWith } from '../access/access.js';
 import { invalid } from '../http/refusal.js';
 
 // Longer than the outbox keeps trying, and than a backup that began before a deletion runs.
@@ -36,7 +36,7 @@ export const isHeld = sql`(
 
 const visibleHolders = (actor, key) => sql`
   select holder.*, children.guardian_id,
-    ${hasVisitWith(actor.id)} as has_visit, ${hasThreadWith(actor.id)} as has_thread
+    ${hasAppointmentWith(actor.id)} as has_appointment, ${hasThreadWith(actor.id)} as has_thread
   from (
     select 'records' as need, child_id, null::uuid as doctor_id, null::uuid as clinic_id
       from records where file_key = ${key} and withdrawn_at is null

@@ -25,7 +25,7 @@ const outsiders = {
 
 async function newUpload() {
   const [family, doctor] = [await practice.addFamily(), await practice.addDoctor()];
-  await practice.addVisit({ child: family.child, doctor, startsAt: '2027-03-01T14:00:00Z' });
+  await practice.addAppointment({ child: family.child, doctor, startsAt: '2027-03-01T14:00:00Z' });
   const { fileKey } = await upload(family);
   const statusFor = async (person, query = '') =>
     (await person.get(`/files/${fileKey}${query}`)).status;

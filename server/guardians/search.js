@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { MIN_SEARCH_LENGTH } from '../../rules/schemas/guardians.js';
-import { plannedAfresh } from '../database/planning.js';
+import { skipPlanCache } from '../database/planner-hints.js';
 import { nameMatches, searchKey, SHORTEST_INDEXED } from '../database/search.js';
 
 const MAX_RESULTS = 20;
@@ -65,7 +65,7 @@ export async function searchGuardians({ db, settings }, typed) {
   }
   const found = await Promise.all(
     candidateQueries(db, typed, settings.PHONE_REGION).map(query =>
-      query.limit(MAX_CANDIDATES).modifyEnd(plannedAfresh).execute(),
+      query.limit(MAX_CANDIDATES).modifyEnd(skipPlanCache).execute(),
     ),
   );
   const ranked = found.flat().sort((one, other) => other.likeness - one.likeness);

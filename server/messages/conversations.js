@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { checkNewThread, checkParty, hasVisitWith, requireChild } from '../access/access.js';
+import { checkNewThread, checkParty, hasAppointmentWith, requireChild } from '../access/access.js';
 import { audit } from '../access/audit.js';
 import { requireDoctor } from '../clinics/doctors.js';
 import { notFound, Refusal } from '../http/refusal.js';
@@ -48,12 +48,12 @@ const findThread = (db, { childId, doctorId, clinicId }) =>
 
 async function checkDoctorThread(trx, child, doctorId) {
   const doctor = await requireDoctor(trx, doctorId);
-  const { hasVisit } = await trx
+  const { hasAppointment } = await trx
     .selectFrom('children')
-    .select(hasVisitWith(doctorId).as('hasVisit'))
+    .select(hasAppointmentWith(doctorId).as('hasAppointment'))
     .where('id', '=', child.id)
     .executeTakeFirstOrThrow();
-  checkNewThread({ hasVisit, isPrimary: child.primaryDoctorId === doctorId });
+  checkNewThread({ hasAppointment, isPrimary: child.primaryDoctorId === doctorId });
   if (!doctor.active) throw doctorHasLeft();
 }
 

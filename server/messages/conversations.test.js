@@ -11,7 +11,7 @@ const change = (table, id, columns) =>
 
 test('a child and a doctor have one conversation, also when it is opened many times at once', async () => {
   const [doctor, family] = [await practice.addDoctor(), await practice.addFamily()];
-  await practice.addVisit({ child: family.child, doctor, startsAt: MONDAY_MORNING });
+  await practice.addAppointment({ child: family.child, doctor, startsAt: MONDAY_MORNING });
   const pair = { childId: family.child.id, doctorId: doctor.id };
   const openers = [family, doctor, family, doctor, family, doctor];
   const opened = await Promise.all(openers.map(who => who.ok.post('/conversations', pair)));
@@ -30,7 +30,11 @@ test("a doctor gains no access to a stranger's child by opening a thread", async
 test("nobody opens a thread in another's name", async () => {
   const { doctor, family } = await addThread(practice);
   const [colleague, desk] = [await practice.addDoctor(), await practice.addDesk()];
-  await practice.addVisit({ child: family.child, doctor: colleague, startsAt: MONDAY_MORNING });
+  await practice.addAppointment({
+    child: family.child,
+    doctor: colleague,
+    startsAt: MONDAY_MORNING,
+  });
   const farDesk = await practice.addDesk({ clinic: await practice.addClinic() });
   const otherFamily = await practice.addFamily();
   const withDoctor = { childId: family.child.id, doctorId: doctor.id };
@@ -54,7 +58,7 @@ test('a guardian can write to exactly the listed recipients', async () => {
   );
   const family = await practice.addFamily({ child: { primaryDoctorId: primary.id } });
   for (const doctor of [visited, gone]) {
-    await practice.addVisit({ child: family.child, doctor, startsAt: MONDAY_MORNING });
+    await practice.addAppointment({ child: family.child, doctor, startsAt: MONDAY_MORNING });
   }
   await change('users', gone.id, { active: false });
 

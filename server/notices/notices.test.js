@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { assertRefused } from '../testing/client.js';
 import { startPractice } from '../testing/practice.js';
-import { booked, cancel, move } from '../testing/visit-changes.js';
+import { booked, cancel, move } from '../testing/appointment-changes.js';
 
 const practice = await startPractice();
 after(practice.stop);
@@ -14,18 +14,18 @@ const noticesOf = async family => (await family.ok.get('/notices')).items;
 
 async function addBooking() {
   const family = await practice.addFamily();
-  return { family, visit: await booked(family, await practice.addDoctor(), TUESDAY) };
+  return { family, appointment: await booked(family, await practice.addDoctor(), TUESDAY) };
 }
 
 test("the clinic's move waits for the family until it is dismissed", async () => {
-  const { family, visit } = await addBooking();
+  const { family, appointment } = await addBooking();
   assert.deepEqual(await noticesOf(family), []);
-  await move(desk, visit, WEDNESDAY);
+  await move(desk, appointment, WEDNESDAY);
   const [{ id, createdAt, ...notice }] = await noticesOf(family);
   assert.ok(createdAt);
   assert.deepEqual(notice, {
     kind: 'moved',
-    appointmentId: visit.id,
+    appointmentId: appointment.id,
     previousStartsAt: TUESDAY,
     startsAt: WEDNESDAY,
     timezone: 'America/New_York',
@@ -42,8 +42,8 @@ test("the clinic's move waits for the family until it is dismissed", async () =>
 });
 
 test('a second change replaces the first, and dismissing the first does not hide it', async () => {
-  const { family, visit } = await addBooking();
-  const moved = await move(desk, visit, WEDNESDAY);
+  const { family, appointment } = await addBooking();
+  const moved = await move(desk, appointment, WEDNESDAY);
   const [first] = await noticesOf(family);
   const socket = await family.connect();
   await cancel(desk, moved);
@@ -55,8 +55,8 @@ test('a second change replaces the first, and dismissing the first does not hide
 });
 
 test("the family's own change raises no notice and ends an earlier one", async () => {
-  const { family, visit } = await addBooking();
-  await cancel(family, await move(desk, visit, WEDNESDAY));
+  const { family, appointment } = await addBooking();
+  await cancel(family, await move(desk, appointment, WEDNESDAY));
   assert.deepEqual(await noticesOf(family), []);
 });
 

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { addDays, DAY, dateIn, HOUR } from '../../rules/calendar.js';
 import { doctorIsAway } from '../appointments/view.js';
 import { giveUp, storeMail } from '../mail/outbox.js';
-import { selectVisitsToMail, visitMail } from './visit-mail.js';
+import { selectAppointmentsToMail, appointmentMail } from './visit-mail.js';
 
 const LEAD = DAY;
 // After an outage, a reminder this close to its visit is no longer worth sending.
@@ -14,20 +14,20 @@ const keyOf = ({ id, startsAt }) => `reminder:${id}:${Math.floor(new Date(starts
 const KEY_IN_SQL = sql`'reminder:' || a.id || ':' || floor(extract(epoch from a.starts_at))::bigint`;
 
 // A reminder that still waits for the mail server would give a time that no longer holds.
-export const withdrawReminder = (trx, visit) => giveUp(trx, { key: keyOf(visit) });
+export const withdrawReminder = (trx, appointment) => giveUp(trx, { key: keyOf(appointment) });
 
 // A family that is told of a visit within its last day needs no reminder on top.
-export async function skipNeedlessReminder(trx, visit) {
-  if (visit.startsAt - Date.now() > LEAD) return;
-  await storeMail(trx, { key: keyOf(visit), sealed: null });
+export async function skipNeedlessReminder(trx, appointment) {
+  if (appointment.startsAt - Date.now() > LEAD) return;
+  await storeMail(trx, { key: keyOf(appointment), sealed: null });
 }
 
-function dueVisits(db) {
+function dueAppointments(db) {
   const now = Date.now();
   const dates = [-1, 0, 1, 2].map(days => addDays(dateIn('UTC', now), days));
   const doctors = sql`array(select id from users where role = 'doctor')`;
   return (
-    selectVisitsToMail(db, 'reminders')
+    selectAppointmentsToMail(db, 'reminders')
       // These two lead to the index of each doctor's days.
       .where(sql`a.doctor_id = any(${doctors}) and a.date = any(${dates})`)
       .where('a.status', '=', 'booked')
@@ -45,15 +45,19 @@ function dueVisits(db) {
 
 export async function queueReminders({ db, mail }) {
   if (!mail.available) return;
-  let visits;
+  let appointments;
   do {
     await db.transaction().execute(async trx => {
-      visits = await dueVisits(trx);
+      appointments = await dueAppointments(trx);
       // One order on every server, so that two never wait for each other's keys.
-      for (const visit of visits.sort((a, b) => a.id.localeCompare(b.id))) {
-        const content = visitMail('reminder', visit);
-        await mail.queue(trx, { ...content, key: keyOf(visit), expiresAt: visit.startsAt });
+      for (const appointment of appointments.sort((a, b) => a.id.localeCompare(b.id))) {
+        const content = appointmentMail('reminder', appointment);
+        await mail.queue(trx, {
+          ...content,
+          key: keyOf(appointment),
+          expiresAt: appointment.startsAt,
+        });
       }
     });
-  } while (visits.length === BATCH);
+  } while (appointments.length === BATCH);
 }

@@ -3,7 +3,7 @@ import { batchedOn, byId } from '../database/batched.js';
 import { toUser } from '../realtime/audiences.js';
 import { dropNoticeOf, refreshNotices, storeNotice } from './notices.js';
 import { skipNeedlessReminder, withdrawReminder } from './reminders.js';
-import { selectVisitsToMail, visitMail } from './visit-mail.js';
+import { selectAppointmentsToMail, appointmentMail } from './visit-mail.js';
 
 const nothing = () => {};
 
@@ -24,9 +24,9 @@ async function keepNotice(context, trx, { actor, action, appointment, before }) 
   };
 }
 
-const visitToMail = batchedOn(async (trx, ids) =>
+const appointmentToMail = batchedOn(async (trx, ids) =>
   byId(
-    await selectVisitsToMail(trx, 'visits')
+    await selectAppointmentsToMail(trx, 'visits')
       .where(sql`a.id = any(${ids})`)
       .execute(),
   ),
@@ -49,10 +49,10 @@ async function queueMail({ mail }, trx, change) {
   const { action, appointment, before } = change;
   if (action !== 'booked') await withdrawReminder(trx, before ?? appointment);
   const kind = mailKindOf(change);
-  const visit = kind && (await visitToMail(trx, appointment.id));
-  if (!visit) return nothing;
-  if (kind !== 'cancelled') await skipNeedlessReminder(trx, visit);
-  return mail.queue(trx, { ...visitMail(kind, visit, before), ...placeInLine(visit, action) });
+  const row = kind && (await appointmentToMail(trx, appointment.id));
+  if (!row) return nothing;
+  if (kind !== 'cancelled') await skipNeedlessReminder(trx, row);
+  return mail.queue(trx, { ...appointmentMail(kind, row, before), ...placeInLine(row, action) });
 }
 
 // Runs in the transaction of a change to a visit. Gives the step to call after the commit.

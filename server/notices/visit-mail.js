@@ -16,7 +16,7 @@ const WORDS = {
 };
 
 // `toggle` names the guardian's setting that the mail follows.
-export const selectVisitsToMail = (db, toggle) =>
+export const selectAppointmentsToMail = (db, toggle) =>
   selectAppointments(db)
     .select(['guardian.email', 'guardian.emailProvenAt'])
     .where('guardian.email', 'is not', null)
@@ -33,23 +33,27 @@ const paragraph = (...lines) => lines.filter(Boolean).join('\n');
 
 // No mail gives the reason or the specialty. An address that is not proven may be a stranger's,
 // so its mail names no person either.
-export function visitMail(kind, visit, before) {
-  const { timezone, clinicPhone } = visit;
-  const proven = Boolean(visit.emailProvenAt);
+export function appointmentMail(kind, appointment, before) {
+  const { timezone, clinicPhone } = appointment;
+  const proven = Boolean(appointment.emailProvenAt);
   const paragraphs = [
     WORDS[kind].opening,
     paragraph(
-      proven && `For: ${visit.childName}`,
-      proven && `With: ${visit.doctorName}`,
-      `When: ${when(visit.startsAt, timezone)}`,
+      proven && `For: ${appointment.childName}`,
+      proven && `With: ${appointment.doctorName}`,
+      `When: ${when(appointment.startsAt, timezone)}`,
       before && `Instead of: ${when(before.startsAt, before.timezone)}`,
-      kind !== 'cancelled' && `Where: ${place(visit)}`,
+      kind !== 'cancelled' && `Where: ${place(appointment)}`,
     ),
     paragraph(
       'The details are in the app.',
       !proven && 'If this is not meant for you, please tell the clinic.',
     ),
-    paragraph(visit.clinicName, formatPhone(clinicPhone)),
+    paragraph(appointment.clinicName, formatPhone(clinicPhone)),
   ];
-  return { to: visit.email, subject: WORDS[kind].subject, text: `${paragraphs.join('\n\n')}\n` };
+  return {
+    to: appointment.email,
+    subject: WORDS[kind].subject,
+    text: `${paragraphs.join('\n\n')}\n`,
+  };
 }

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
 import { startMailbox } from '../testing/mailbox.js';
 import { MONDAY_MORNING, startPractice } from '../testing/practice.js';
-import { booked, cancel, move } from '../testing/visit-changes.js';
+import { booked, cancel, move } from '../testing/appointment-changes.js';
 import { queueReminders } from './reminders.js';
 
 const mailbox = await startMailbox();
@@ -23,9 +23,9 @@ const MOVED = 'Your visit was moved';
 
 async function addBooking(startsAt = WEDNESDAY, columns) {
   const family = await practice.addFamily({ emailProvenAt: new Date(Date.now()), ...columns });
-  const visit = await booked(family, await practice.addDoctor(), startsAt);
+  const appointment = await booked(family, await practice.addDoctor(), startsAt);
   await practice.context.mail.sendDue();
-  return { family, visit };
+  return { family, appointment };
 }
 
 // Two rounds at once stand for two servers.
@@ -48,8 +48,8 @@ test('a confirmation gives clinic time and no clinical text', async () => {
 });
 
 test('mail to an unproven address names nobody', async () => {
-  const { family, visit } = await addBooking(WEDNESDAY, { emailProvenAt: null });
-  await cancel(desk, await move(desk, visit, LATER_MONDAY));
+  const { family, appointment } = await addBooking(WEDNESDAY, { emailProvenAt: null });
+  await cancel(desk, await move(desk, appointment, LATER_MONDAY));
   for (let count = 0; count < 3; count++) {
     const { subject, text } = await mailbox.next(family.email);
     assert.match(text, /9:00 AM/);
@@ -66,9 +66,9 @@ test('one reminder goes a day ahead, also across a restart', async () => {
 });
 
 test('a moved visit is reminded of at its new time', async () => {
-  const { family, visit } = await addBooking();
+  const { family, appointment } = await addBooking();
   await mailsAt('2027-03-02T15:00:00Z', family);
-  await move(desk, visit, LATER_MONDAY);
+  await move(desk, appointment, LATER_MONDAY);
   const { text } = await mailbox.next(family.email, mail => mail.subject === MOVED);
   assert.match(text, /When: Mon, Mar 15, 2027 at 9:00 AM.*\nInstead of: Wed, Mar 3/);
   const all = await mailsAt('2027-03-14T13:01:00Z', family);
@@ -77,7 +77,7 @@ test('a moved visit is reminded of at its new time', async () => {
 
 test('no reminder follows a cancellation, a late booking or the toggle', async () => {
   const cancelled = await addBooking();
-  await cancel(cancelled.family, cancelled.visit);
+  await cancel(cancelled.family, cancelled.appointment);
   const quiet = await addBooking(WEDNESDAY, { notifications: { reminders: false } });
   practice.clock.set('2027-03-02T15:00:00Z');
   const late = await addBooking();
@@ -87,19 +87,19 @@ test('no reminder follows a cancellation, a late booking or the toggle', async (
 });
 
 test("a visit on its doctor's day off is reminded of only once the day is open again", async () => {
-  const { family, visit } = await addBooking();
-  const daysOff = `/doctors/${visit.doctorId}/blocked-dates`;
-  await desk.ok.post(daysOff, { date: visit.date });
+  const { family, appointment } = await addBooking();
+  const daysOff = `/doctors/${appointment.doctorId}/blocked-dates`;
+  await desk.ok.post(daysOff, { date: appointment.date });
   assert.deepEqual(await mailsAt('2027-03-02T15:00:00Z', family), [BOOKED]);
-  await desk.ok.delete(`${daysOff}/${visit.date}`);
+  await desk.ok.delete(`${daysOff}/${appointment.date}`);
   assert.deepEqual(await mailsAt('2027-03-02T16:00:00Z', family), [BOOKED, REMINDER]);
 });
 
 test('a reminder that waits for the mail server is withdrawn with its visit', async () => {
-  const { family, visit } = await addBooking();
+  const { family, appointment } = await addBooking();
   await mailbox.stop();
   await mailsAt('2027-03-02T15:00:00Z', family);
-  await cancel(desk, visit);
+  await cancel(desk, appointment);
   await practice.context.mail.sendDue();
   await mailbox.resume();
   const all = await mailsAt('2027-03-02T16:00:00Z', family);
@@ -108,8 +108,8 @@ test('a reminder that waits for the mail server is withdrawn with its visit', as
 
 test("after an outage a visit's mails arrive in the order of its changes", async () => {
   await mailbox.stop();
-  const { family, visit } = await addBooking();
-  const moved = await move(desk, visit, LATER_MONDAY);
+  const { family, appointment } = await addBooking();
+  const moved = await move(desk, appointment, LATER_MONDAY);
   await mailsAt('2027-03-01T18:00:00Z', family);
   await mailbox.resume();
   await cancel(desk, moved);
@@ -119,8 +119,8 @@ test("after an outage a visit's mails arrive in the order of its changes", async
 });
 
 test('with visit changes turned off, only the reminder is mailed', async () => {
-  const { family, visit } = await addBooking(WEDNESDAY, { notifications: { visits: false } });
-  await move(desk, visit, LATER_MONDAY);
+  const { family, appointment } = await addBooking(WEDNESDAY, { notifications: { visits: false } });
+  await move(desk, appointment, LATER_MONDAY);
   assert.deepEqual(await mailsAt('2027-03-14T13:01:00Z', family), [REMINDER]);
 });
 

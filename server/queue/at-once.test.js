@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import fc from 'fast-check';
 import { MINUTE } from '../../rules/calendar.js';
-import { QUEUED_STATUSES } from '../../rules/visit-status.js';
+import { QUEUED_STATUSES } from '../../rules/appointment-status.js';
 import { startPractice } from '../testing/practice.js';
 import { bookedFamily, MID_MORNING } from '../testing/queue.js';
 import { queueDueCalls } from './jobs.js';
@@ -17,28 +17,32 @@ after(async () => {
   await practice.stop();
 });
 
-const VISITS = 10;
+const APPOINTMENTS = 10;
 
 async function clinicDay() {
   const clinic = await practice.addClinic();
   const [doctor, desk] = [await practice.addDoctor({ clinic }), await practice.addDesk({ clinic })];
-  const visits = [];
-  while (visits.length < VISITS) {
-    visits.push((await bookedFamily(practice, doctor, -20 - 20 * visits.length)).visit);
+  const appointments = [];
+  while (appointments.length < APPOINTMENTS) {
+    appointments.push(
+      (await bookedFamily(practice, doctor, -20 - 20 * appointments.length)).appointment,
+    );
   }
-  return { doctor, desk, visits, queuePath: `/doctors/${doctor.id}/queue` };
+  return { doctor, desk, appointments, queuePath: `/doctors/${doctor.id}/queue` };
 }
 
 const idsOf = ({ entries }) =>
   entries.map(entry => `${entry.appointmentId} ${entry.status}`).join();
 
 test('random actions at once never lose or double an entry', async () => {
-  const { doctor, desk, visits, queuePath } = await clinicDay();
+  const { doctor, desk, appointments, queuePath } = await clinicDay();
   const socket = await second.as(desk.token).connect();
-  const step = (person, action) => (server, visit) =>
-    server.as(person.token).post(`/appointments/${visit.id}/${action}`);
-  const onQueue = (person, action) => (server, visit, toPosition) =>
-    server.as(person.token).post(`${queuePath}/${action}`, { appointmentId: visit.id, toPosition });
+  const step = (person, action) => (server, appointment) =>
+    server.as(person.token).post(`/appointments/${appointment.id}/${action}`);
+  const onQueue = (person, action) => (server, appointment, toPosition) =>
+    server
+      .as(person.token)
+      .post(`${queuePath}/${action}`, { appointmentId: appointment.id, toPosition });
   const actions = [
     ...Array(3).fill(step(desk, 'check-in')),
     step(desk, 'undo-check-in'),
@@ -49,8 +53,8 @@ test('random actions at once never lose or double an entry', async () => {
   const anyAction = fc.tuple(
     fc.constantFrom(...actions),
     fc.constantFrom(practice, second),
-    fc.constantFrom(...visits),
-    fc.integer({ min: 1, max: VISITS }),
+    fc.constantFrom(...appointments),
+    fc.integer({ min: 1, max: APPOINTMENTS }),
   );
   const round = fc.noBias(fc.array(anyAction, { minLength: 10, maxLength: 10 }));
 
@@ -85,14 +89,14 @@ test('random actions at once never lose or double an entry', async () => {
 });
 
 test('a socket never gets an older queue after a newer one', async () => {
-  const { desk, visits } = await clinicDay();
+  const { desk, appointments } = await clinicDay();
   const socket = await desk.connect();
   await Promise.all(
-    visits.map(({ id }, index) =>
+    appointments.map(({ id }, index) =>
       (index % 2 ? second : practice).as(desk.token).ok.post(`/appointments/${id}/check-in`),
     ),
   );
-  await socket.next('queue.updated', ({ entries }) => entries.length === VISITS);
+  await socket.next('queue.updated', ({ entries }) => entries.length === APPOINTMENTS);
   const lengths = socket.frames.filter(frame => frame.entries).map(frame => frame.entries.length);
   assert.deepEqual(
     lengths,
@@ -110,7 +114,7 @@ test('a call joins the queue once, and its family shows as online, whichever ser
   const trail = await practice.context.db
     .selectFrom('auditEvents')
     .select('action')
-    .where('subjectId', '=', family.visit.id)
+    .where('subjectId', '=', family.appointment.id)
     .execute();
   assert.deepEqual(trail, [{ action: 'appointment.waiting' }]);
   await socket.next('queue.updated', ({ entries }) => entries[0]?.online);

@@ -1,5 +1,5 @@
 import { dateIn } from '../../rules/calendar.js';
-import { OPEN_STATUSES } from '../../rules/visit-status.js';
+import { OPEN_STATUSES } from '../../rules/appointment-status.js';
 import { hasStatus } from '../appointments/statuses.js';
 import { appointmentView, selectAppointments } from '../appointments/view.js';
 import { selectDoctors } from '../clinics/doctors.js';
@@ -18,7 +18,7 @@ const unfinishedBefore = (db, clinicId, date) =>
     .limit(MAX_UNFINISHED)
     .execute();
 
-const hasVisits = ({ entries, expected, noShows }) =>
+const hasAppointments = ({ entries, expected, noShows }) =>
   entries.length + expected.length + noShows.length > 0;
 
 export async function readDesk(context, clinicId) {
@@ -35,7 +35,7 @@ export async function readDesk(context, clinicId) {
     clinicName: clinic.name,
     date,
     timezone: clinic.timezone,
-    items: queues.filter(queue => queue.doctor.active || hasVisits(queue)),
+    items: queues.filter(queue => queue.doctor.active || hasAppointments(queue)),
     unfinished: (await unfinishedBefore(db, clinicId, date)).map(appointmentView),
   };
 }

@@ -1,7 +1,7 @@
 // What happens to a queue because time passes.
 import { sql } from 'kysely';
 import { dateIn, DAY, earliestToday } from '../../rules/calendar.js';
-import { QUEUED_STATUSES } from '../../rules/visit-status.js';
+import { QUEUED_STATUSES } from '../../rules/appointment-status.js';
 import { hasStatus } from '../appointments/statuses.js';
 import { enterStatus, withDoctorLocked } from '../appointments/steps.js';
 import { selectAppointments } from '../appointments/view.js';
@@ -22,13 +22,13 @@ export async function queueDueCalls(context) {
   for (const { id, doctorId, date, timezone } of await selectDueCalls(context.db).execute()) {
     if (date !== dateIn(timezone, Date.now())) continue;
     await withDoctorLocked(context, doctorId, async trx => {
-      const visit = await selectDueCalls(trx).where('a.id', '=', id).executeTakeFirst();
+      const appointment = await selectDueCalls(trx).where('a.id', '=', id).executeTakeFirst();
       // Another server may have been first.
-      if (visit?.doctorId !== doctorId) return {};
+      if (appointment?.doctorId !== doctorId) return {};
       return enterStatus(context, trx, {
         actor: null,
         action: 'waiting',
-        visit,
+        appointment,
         status: 'waiting',
       });
     });

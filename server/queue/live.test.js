@@ -19,15 +19,15 @@ beforeEach(async () => {
 });
 
 const queueUp = (...names) => queuedFamilies(practice, { doctor, desk }, names);
-const statusOf = async visit => (await desk.ok.get(`/appointments/${visit.id}`)).status;
+const statusOf = async appointment => (await desk.ok.get(`/appointments/${appointment.id}`)).status;
 const queueWhere = (socket, fits) => socket.next('queue.updated', fits);
 
 test('a family hears of its own place, and of nobody else', async () => {
   const [first, second] = await queueUp('Ada', 'Ben');
   const [leaving, staying] = [await first.connect(), await second.connect()];
   const outsider = await (await bookedFamily(practice, doctor, 240)).connect();
-  await act(doctor, 'start', first.visit);
-  await act(doctor, 'complete', first.visit);
+  await act(doctor, 'start', first.appointment);
+  await act(doctor, 'complete', first.appointment);
 
   assert.deepEqual(await queueWhere(staying, ({ entries }) => entries[0].position === 1), {
     type: 'queue.updated',
@@ -36,7 +36,7 @@ test('a family hears of its own place, and of nobody else', async () => {
     lateMinutes: 0,
     entries: [
       {
-        appointmentId: second.visit.id,
+        appointmentId: second.appointment.id,
         status: 'checked_in',
         position: 1,
         waitMinutes: 0,
@@ -46,7 +46,7 @@ test('a family hears of its own place, and of nobody else', async () => {
     ],
   });
   await queueWhere(leaving, ({ entries }) => entries.length === 0);
-  assert.doesNotMatch(JSON.stringify(staying.frames), new RegExp(`Ada|${first.visit.id}`));
+  assert.doesNotMatch(JSON.stringify(staying.frames), new RegExp(`Ada|${first.appointment.id}`));
   outsider.send({ type: 'ping' });
   await outsider.next('pong');
   assert.deepEqual(
@@ -88,7 +88,7 @@ test('the doctor and the desk get the queue as they would fetch it', async () =>
 test("a change to another day's visit reads no queue", async t => {
   const family = await bookedFamily(practice, doctor, 24 * 60);
   const emit = t.mock.method(practice.context.events, 'emit');
-  await act(family, 'cancel', family.visit);
+  await act(family, 'cancel', family.appointment);
   const names = emit.mock.calls.map(call => call.arguments[0]);
   assert.ok(names.length > 0 && !names.includes('queue.changed'));
 });
@@ -101,9 +101,9 @@ test('a family still at home hears that the doctor is late, and that they caught
   await refreshQueues(practice.context);
   const { lateMinutes, entries } = await queueWhere(socket);
   assert.deepEqual([lateMinutes, entries], [20, []]);
-  assert.equal((await family.ok.get(`/appointments/${family.visit.id}`)).lateMinutes, 20);
+  assert.equal((await family.ok.get(`/appointments/${family.appointment.id}`)).lateMinutes, 20);
 
-  await act(desk, 'cancel', waiting.visit);
+  await act(desk, 'cancel', waiting.appointment);
   await queueWhere(socket, frame => frame.lateMinutes === 0);
 });
 
@@ -112,7 +112,7 @@ test('a call joins the queue at its start by itself, once', async () => {
   const inClinic = await bookedFamily(practice, doctor, 10);
   const socket = await family.connect();
   await queueDueCalls(practice.context);
-  assert.equal(await statusOf(family.visit), 'booked');
+  assert.equal(await statusOf(family.appointment), 'booked');
 
   practice.clock.advance(30 * MINUTE);
   await queueWhere(socket, ({ entries }) => entries[0]?.status === 'waiting');
@@ -121,9 +121,9 @@ test('a call joins the queue at its start by itself, once', async () => {
   const trail = db
     .selectFrom('auditEvents')
     .select('action')
-    .where('subjectId', '=', family.visit.id);
+    .where('subjectId', '=', family.appointment.id);
   assert.deepEqual(await trail.execute(), [{ action: 'appointment.waiting' }]);
-  assert.equal(await statusOf(inClinic.visit), 'booked');
+  assert.equal(await statusOf(inClinic.appointment), 'booked');
 });
 
 test('the doctor sees a waiting family come online and go', async () => {
@@ -139,11 +139,11 @@ test('the doctor sees a waiting family come online and go', async () => {
 });
 
 test('what another server said of who is online lapses when it falls silent', async () => {
-  const { visit } = await bookedFamily(practice, doctor, -1, { type: 'video' });
+  const { appointment } = await bookedFamily(practice, doctor, -1, { type: 'video' });
   await queueDueCalls(practice.context);
   const socket = await doctor.connect();
   const { id, clinicId, clinic } = doctor;
-  const doctors = { [visit.id]: { id, clinicId, timezone: clinic.timezone } };
+  const doctors = { [appointment.id]: { id, clinicId, timezone: clinic.timezone } };
   practice.context.events.emit('queue.online', { from: 'a server about to be killed', doctors });
   await queueWhere(socket, ({ entries }) => entries[0].online);
   socket.frames.length = 0;
@@ -163,7 +163,7 @@ test("calls that fell due during a stop join in order, but not yesterday's", asy
   const { entries } = await doctor.ok.get(`/doctors/${doctor.id}/queue`);
   assert.deepEqual(
     entries.map(entry => entry.appointmentId),
-    [first.visit.id, second.visit.id],
+    [first.appointment.id, second.appointment.id],
   );
-  assert.equal(await statusOf(stale.visit), 'booked');
+  assert.equal(await statusOf(stale.appointment), 'booked');
 });

@@ -9,23 +9,23 @@ const LAPSES_AFTER_MS = 10_000;
 export function createOnline({ events, sockets }, pushQueue) {
   const serverId = randomUUID();
   const reports = new Map();
-  const isHere = visit => sockets.isHere(toUser(visit.guardianId));
+  const isHere = appointment => sockets.isHere(toUser(appointment.guardianId));
 
   // `doctors` maps a visit's id to its doctor.
   function hear(from, doctors) {
     const before = reports.get(from)?.doctors ?? {};
     if (Object.keys(doctors).length > 0) reports.set(from, { doctors, heardAt: Date.now() });
     else reports.delete(from);
-    for (const [visitId, doctor] of Object.entries({ ...before, ...doctors })) {
-      if (visitId in before !== visitId in doctors) pushQueue(doctor);
+    for (const [appointmentId, doctor] of Object.entries({ ...before, ...doctors })) {
+      if (appointmentId in before !== appointmentId in doctors) pushQueue(doctor);
     }
   }
   events.on('queue.online', ({ from, doctors }) => hear(from, doctors));
 
   return {
-    has: visit =>
-      isHere(visit) ||
-      [...reports].some(([from, { doctors }]) => from !== serverId && visit.id in doctors),
+    has: appointment =>
+      isHere(appointment) ||
+      [...reports].some(([from, { doctors }]) => from !== serverId && appointment.id in doctors),
 
     report(calls) {
       const here = calls.filter(isHere).map(({ id, doctor }) => [id, doctor]);

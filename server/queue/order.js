@@ -6,18 +6,22 @@ import { recordChange } from '../appointments/changes.js';
 import { applyStep, withDoctorLocked } from '../appointments/steps.js';
 import { requireAppointment } from '../appointments/view.js';
 import { Refusal } from '../http/refusal.js';
-import { visitsOfDay } from './read.js';
+import { appointmentsOfDay } from './read.js';
 
 const withQueueLocked = (context, actor, doctorId, work) =>
   withDoctorLocked(context, doctorId, async (trx, doctor) => {
     checkWorksWith(actor, doctor);
-    const visits = await visitsOfDay(trx, doctorId, dateIn(doctor.timezone, Date.now()));
-    return { doctor, ...(await work(trx, inQueueOrder(visits))) };
+    const appointments = await appointmentsOfDay(
+      trx,
+      doctorId,
+      dateIn(doctor.timezone, Date.now()),
+    );
+    return { doctor, ...(await work(trx, inQueueOrder(appointments))) };
   });
 
 export const callNext = (context, actor, doctorId) =>
   withQueueLocked(context, actor, doctorId, (trx, queue) => {
-    const next = queue.find(visit => visit.status !== 'in_consult');
+    const next = queue.find(entry => entry.status !== 'in_consult');
     if (!next) throw new Refusal('wrong_status', 'Nobody is waiting.');
     return applyStep(context, trx, actor, 'start', next);
   });
@@ -25,7 +29,7 @@ export const callNext = (context, actor, doctorId) =>
 // Without `toPosition` it is a skip: one place down from wherever the entry is by now.
 export const moveEntry = (context, actor, doctorId, { appointmentId, toPosition }) =>
   withQueueLocked(context, actor, doctorId, async (trx, queue) => {
-    const index = queue.findIndex(visit => visit.id === appointmentId);
+    const index = queue.findIndex(entry => entry.id === appointmentId);
     const appointment = queue[index];
     if (!appointment || appointment.status === 'in_consult') {
       await requireAppointment(trx, actor, appointmentId);
@@ -34,7 +38,7 @@ export const moveEntry = (context, actor, doctorId, { appointmentId, toPosition 
     const order = movedTo(queue, appointment, toPosition ?? index + 2);
     await sql`
       update appointments set position = place
-      from unnest(${order.map(visit => visit.id)}::uuid[]) with ordinality as moved (id, place)
+      from unnest(${order.map(entry => entry.id)}::uuid[]) with ordinality as moved (id, place)
       where appointments.id = moved.id and position is distinct from place`.execute(trx);
     const action = toPosition ? 'reordered' : 'skipped';
     return { announce: await recordChange(context, trx, { actor, action, appointment }) };

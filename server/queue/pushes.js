@@ -7,7 +7,7 @@ import { readQueue } from './read.js';
 export const announceQueue = ({ events }, { id, clinicId, timezone }, guardianId) =>
   events.emit('queue.changed', { doctor: { id, clinicId, timezone }, guardianId });
 
-const guardianOf = visit => visit.guardian.id;
+const guardianOf = appointment => appointment.guardian.id;
 
 // A family learns its own children's places and nothing of anyone else.
 function entriesByFamily(entries, alsoTold) {
@@ -50,7 +50,7 @@ export function createPushes(context) {
     if (toEveryone) line.told = null;
     for (const guardianId of guardianIds) line.told?.delete(guardianId);
     if (queue.lateMinutes > 0 || line.wasLate) {
-      for (const visit of queue.expected) guardianIds.add(guardianOf(visit));
+      for (const appointment of queue.expected) guardianIds.add(guardianOf(appointment));
     }
     line.wasLate = queue.lateMinutes > 0;
     tellFamilies(line, queue, guardianIds);

@@ -24,15 +24,16 @@ beforeEach(async () => {
 });
 
 const queueUp = (...names) => queuedFamilies(practice, { doctor, desk }, names);
-const cardOf = async family => (await family.ok.get(`/appointments/${family.visit.id}`)).queue;
+const cardOf = async family =>
+  (await family.ok.get(`/appointments/${family.appointment.id}`)).queue;
 const names = () => namesInQueue(desk, doctor);
 
 test('three ahead is place 4 and 45 minutes, until the doctor completes one', async () => {
   const [first, , , ours] = await queueUp('A', 'B', 'C', 'D');
   assert.deepEqual(await cardOf(ours), { position: 4, waitMinutes: 45, range: null });
-  assert.equal((await doctor.ok.post(`${queuePath}/call-next`)).id, first.visit.id);
+  assert.equal((await doctor.ok.post(`${queuePath}/call-next`)).id, first.appointment.id);
   assert.equal((await cardOf(ours)).position, 4);
-  await act(doctor, 'complete', first.visit);
+  await act(doctor, 'complete', first.appointment);
   assert.deepEqual(await cardOf(ours), { position: 3, waitMinutes: 30, range: null });
   assert.equal(await cardOf(first), null);
 });
@@ -50,10 +51,10 @@ test('the wait is in the slots of the block that holds the visit', async () => {
 test("the range appears with the doctor's thirtieth timed consult", async () => {
   await addTimedConsults(practice, doctor, Array(29).fill(20));
   const [first, , , ours] = await queueUp('A', 'B', 'C', 'D');
-  await act(doctor, 'start', first.visit);
+  await act(doctor, 'start', first.appointment);
   assert.equal((await cardOf(ours)).range, null);
   practice.clock.advance(19.5 * MINUTE);
-  await act(doctor, 'complete', first.visit);
+  await act(doctor, 'complete', first.appointment);
   assert.deepEqual(await cardOf(ours), {
     position: 3,
     waitMinutes: 30,
@@ -64,23 +65,27 @@ test("the range appears with the doctor's thirtieth timed consult", async () => 
 test('a doctor has one patient at a time, who is ahead of everyone until returned', async () => {
   assertRefused(await doctor.post(`${queuePath}/call-next`), 409, 'wrong_status');
   const [first, , third] = await queueUp('A', 'B', 'C');
-  await act(doctor, 'start', third.visit);
+  await act(doctor, 'start', third.appointment);
   assert.deepEqual(await names(), ['C', 'A', 'B']);
   assertRefused(await doctor.post(`${queuePath}/call-next`), 409, 'wrong_status');
-  assertRefused(await doctor.post(`/appointments/${first.visit.id}/start`), 409, 'wrong_status');
-  assert.equal((await act(doctor, 'return', third.visit)).status, 'checked_in');
+  assertRefused(
+    await doctor.post(`/appointments/${first.appointment.id}/start`),
+    409,
+    'wrong_status',
+  );
+  assert.equal((await act(doctor, 'return', third.appointment)).status, 'checked_in');
   assert.deepEqual(await names(), ['A', 'B', 'C']);
 });
 
 test('the desk moves and skips, but never ahead of the patient in consult', async () => {
   const [a, b, , d] = await queueUp('A', 'B', 'C', 'D');
-  const move = ({ visit }, toPosition) =>
-    desk.post(`${queuePath}/move`, { appointmentId: visit.id, toPosition });
-  await desk.ok.post(`${queuePath}/skip`, { appointmentId: b.visit.id });
+  const move = ({ appointment }, toPosition) =>
+    desk.post(`${queuePath}/move`, { appointmentId: appointment.id, toPosition });
+  await desk.ok.post(`${queuePath}/skip`, { appointmentId: b.appointment.id });
   assert.deepEqual(await names(), ['A', 'C', 'B', 'D']);
-  await act(doctor, 'start', a.visit);
+  await act(doctor, 'start', a.appointment);
   const { body } = await move(d, 1);
-  assert.equal(body.entries[1].appointmentId, d.visit.id);
+  assert.equal(body.entries[1].appointmentId, d.appointment.id);
   assert.deepEqual(await names(), ['A', 'D', 'C', 'B']);
   await move(d, 99);
   assert.deepEqual(await names(), ['A', 'C', 'B', 'D']);
@@ -90,10 +95,13 @@ test('the desk moves and skips, but never ahead of the patient in consult', asyn
 
 test('a check-in that is undone and made again joins the back', async () => {
   const [first] = await queueUp('A', 'B');
-  await act(desk, 'undo-check-in', first.visit);
+  await act(desk, 'undo-check-in', first.appointment);
   const { entries, expected } = await doctor.ok.get(queuePath);
-  assert.deepEqual([entries.length, expected.map(visit => visit.id)], [1, [first.visit.id]]);
-  await act(desk, 'check-in', first.visit);
+  assert.deepEqual(
+    [entries.length, expected.map(appointment => appointment.id)],
+    [1, [first.appointment.id]],
+  );
+  await act(desk, 'check-in', first.appointment);
   assert.deepEqual(await names(), ['B', 'A']);
 });
 
@@ -104,7 +112,7 @@ test("a queue is its doctor's and their desk's alone", async () => {
   for (const person of [family, otherDesk, colleague]) {
     assertRefused(await person.get(queuePath), 403, 'forbidden');
     assertRefused(await person.post(`${queuePath}/call-next`), 403, 'forbidden');
-    const entry = { appointmentId: family.visit.id };
+    const entry = { appointmentId: family.appointment.id };
     assertRefused(await person.post(`${queuePath}/skip`, entry), 403, 'forbidden');
   }
   assert.deepEqual((await otherDesk.ok.get('/queues')).items, []);
@@ -113,22 +121,22 @@ test("a queue is its doctor's and their desk's alone", async () => {
 test("yesterday's leftovers are in no queue, and the desk can close each", async () => {
   const [seen, left] = await queueUp('A', 'B');
   const absent = await bookedFamily(practice, doctor, 120);
-  await act(doctor, 'start', seen.visit);
-  assertRefused(await desk.post(`/appointments/${seen.visit.id}/complete`), 403, 'forbidden');
+  await act(doctor, 'start', seen.appointment);
+  assertRefused(await desk.post(`/appointments/${seen.appointment.id}/complete`), 403, 'forbidden');
 
   practice.clock.advance(DAY);
   const [today] = await queueUp('C');
   assert.equal(await cardOf(left), null);
-  assert.equal((await doctor.ok.post(`${queuePath}/call-next`)).id, today.visit.id);
+  assert.equal((await doctor.ok.post(`${queuePath}/call-next`)).id, today.appointment.id);
   const { items, unfinished } = await desk.ok.get('/queues');
   assert.equal(items[0].entries.length, 1);
   assert.deepEqual(
-    unfinished.map(visit => visit.status),
+    unfinished.map(appointment => appointment.status),
     ['in_consult', 'checked_in', 'booked'],
   );
 
-  await act(desk, 'complete', seen.visit);
-  await act(desk, 'cancel', left.visit);
-  await act(desk, 'no-show', absent.visit);
+  await act(desk, 'complete', seen.appointment);
+  await act(desk, 'cancel', left.appointment);
+  await act(desk, 'no-show', absent.appointment);
   assert.deepEqual((await desk.ok.get('/queues')).unfinished, []);
 });

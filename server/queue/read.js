@@ -1,16 +1,16 @@
 import { sql } from 'kysely';
 import { dateIn, weekdayOf } from '../../rules/calendar.js';
 import { inQueueOrder, lateMinutesOf, waitsOf } from '../../rules/queue.js';
-import { isToday, OPEN_STATUSES } from '../../rules/visit-status.js';
+import { isToday, OPEN_STATUSES } from '../../rules/appointment-status.js';
 import { RECENT_CONSULTS } from '../../rules/wait-range.js';
 import { hasStatus } from '../appointments/statuses.js';
 import { appointmentView, selectAppointments } from '../appointments/view.js';
 import { batched } from '../database/batched.js';
-import { compiledOnce } from '../database/compiled.js';
+import { precompiled } from '../database/precompiled.js';
 import { isDayOff } from '../schedule/stranded.js';
 
 // The visits of a doctor's day that someone may still act on.
-export const visitsOfDay = compiledOnce((db, doctorId, date) =>
+export const appointmentsOfDay = precompiled((db, doctorId, date) =>
   selectAppointments(db)
     .where('a.doctorId', '=', doctorId)
     .where('a.date', '=', date)
@@ -18,7 +18,7 @@ export const visitsOfDay = compiledOnce((db, doctorId, date) =>
     .orderBy('a.startsAt'),
 );
 
-const paceOf = compiledOnce(
+const paceOf = precompiled(
   (_db, doctorId, date, weekday) => sql`
     select ${isDayOff(doctorId, date)} as day_off,
       (select coalesce(json_agg(json_build_object(
@@ -33,34 +33,35 @@ const paceOf = compiledOnce(
 async function readWhole({ db, online }, doctorId, timezone) {
   const now = Date.now();
   const date = dateIn(timezone, now);
-  const [visits, [pace]] = await Promise.all([
-    visitsOfDay(db, doctorId, date),
+  const [appointments, [pace]] = await Promise.all([
+    appointmentsOfDay(db, doctorId, date),
     paceOf(db, doctorId, date, weekdayOf(date)),
   ]);
-  const queue = inQueueOrder(visits);
+  const queue = inQueueOrder(appointments);
   const waits = waitsOf(queue, { ...pace, timezone }, now);
   // A doctor who is away is not late.
   const lateMinutes = lateMinutesOf(
-    queue.filter(visit => !visit.doctorAway),
+    queue.filter(appointment => !appointment.doctorAway),
     now,
   );
-  const having = status => visits.filter(visit => visit.status === status).map(appointmentView);
+  const having = status =>
+    appointments.filter(appointment => appointment.status === status).map(appointmentView);
   return {
     doctorId,
     date,
     timezone,
     dayOff: pace.dayOff,
     lateMinutes,
-    entries: queue.map((visit, index) => ({
-      appointmentId: visit.id,
-      status: visit.status,
+    entries: queue.map((appointment, index) => ({
+      appointmentId: appointment.id,
+      status: appointment.status,
       ...waits[index],
-      enteredAt: visit.enteredAt,
-      calledAt: visit.calledAt,
-      online: visit.type === 'clinic' ? null : online.has(visit),
-      appointment: { ...appointmentView(visit), queue: waits[index] },
+      enteredAt: appointment.enteredAt,
+      calledAt: appointment.calledAt,
+      online: appointment.type === 'clinic' ? null : online.has(appointment),
+      appointment: { ...appointmentView(appointment), queue: waits[index] },
     })),
-    expected: having('booked').map(visit => ({ ...visit, lateMinutes })),
+    expected: having('booked').map(appointment => ({ ...appointment, lateMinutes })),
     noShows: having('no_show'),
   };
 }

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
-import { hasVisitWith } from '../access/access.js';
+import { hasAppointmentWith } from '../access/access.js';
 import { childView } from '../children/children.js';
-import { plannedAfresh } from '../database/planning.js';
+import { skipPlanCache } from '../database/planner-hints.js';
 import { nameMatches, searchKey } from '../database/search.js';
 import { pageOf } from '../http/paging.js';
 
@@ -11,7 +11,7 @@ const inOrder = query => query.orderBy('searchName').orderBy('id');
 function patientsWhere(db, doctor, condition, after, limit) {
   const firstFew = inOrder(db.selectFrom('children'))
     .select('id')
-    .where(hasVisitWith(doctor.id))
+    .where(hasAppointmentWith(doctor.id))
     .where('deletedAt', 'is', null)
     .where(condition)
     .$if(Boolean(after), query => query.where(sql`(search_name, id) > (${after[0]}, ${after[1]})`))
@@ -20,7 +20,7 @@ function patientsWhere(db, doctor, condition, after, limit) {
     .selectAll()
     .select(sql`(select full_name from users where id = guardian_id)`.as('guardianName'))
     .where(sql`id = any(array${firstFew})`)
-    .modifyEnd(plannedAfresh)
+    .modifyEnd(skipPlanCache)
     .execute();
 }
 

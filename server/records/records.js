@@ -51,13 +51,13 @@ async function announcement({ sockets }, trx, child, recordId) {
   return () => sockets.refresh(readers.map(toUser), keys);
 }
 
-async function checkVisit(trx, childId, appointmentId) {
-  const visit = await trx
+async function checkAppointment(trx, childId, appointmentId) {
+  const appointment = await trx
     .selectFrom('appointments')
     .select('id')
     .where(eb => eb.and({ id: appointmentId, childId }))
     .executeTakeFirst();
-  if (!visit) throw invalid({ appointmentId: "Choose one of this child's visits." });
+  if (!appointment) throw invalid({ appointmentId: "Choose one of this child's visits." });
 }
 
 async function earlierRecord(trx, { authorId, clientId, childId }) {
@@ -91,7 +91,7 @@ export async function addRecord(context, actor, childId, fields) {
   };
   const { record, announce } = await context.db.transaction().execute(async trx => {
     const child = await requireChild(trx, actor, childId, 'records', { lock: true });
-    if (row.appointmentId) await checkVisit(trx, childId, row.appointmentId);
+    if (row.appointmentId) await checkAppointment(trx, childId, row.appointmentId);
     if (row.fileKey) await attachFile(trx, actor, row.fileKey);
     const added = await trx
       .insertInto('records')

@@ -12,8 +12,8 @@ const note = { kind: 'visit_note', title: 'Ear check' };
 async function newChart() {
   const [family, doctor] = [await practice.addFamily(), await practice.addDoctor()];
   const startsAt = '2027-03-01T14:00:00Z';
-  const visit = await practice.addVisit({ child: family.child, doctor, startsAt });
-  return { family, doctor, visit, chart: `/children/${family.child.id}/records` };
+  const appointment = await practice.addAppointment({ child: family.child, doctor, startsAt });
+  return { family, doctor, appointment, chart: `/children/${family.child.id}/records` };
 }
 
 async function trailOf(child) {
@@ -22,14 +22,14 @@ async function trailOf(child) {
 }
 
 test("a doctor's note reaches the family live, with its diagnosis and vitals", async () => {
-  const { family, doctor, visit, chart } = await newChart();
+  const { family, doctor, appointment, chart } = await newChart();
   const [socket, other] = [await family.connect(), await (await practice.addFamily()).connect()];
   const added = await doctor.ok.post(chart, {
     ...note,
     diagnosisCode: 'h6690',
     diagnosisTitle: 'Something else',
     vitals: { weightKg: '21,4', heightCm: '', tempC: 38.5 },
-    appointmentId: visit.id,
+    appointmentId: appointment.id,
   });
   assert.deepEqual((await socket.next('stale')).keys[0], ['records', family.child.id]);
   const seen = await family.ok.get(`/records/${added.id}`);
@@ -48,8 +48,8 @@ test("a doctor's note reaches the family live, with its diagnosis and vitals", a
 });
 
 test("a note with an unknown code or another child's visit is refused", async () => {
-  const [{ doctor, chart }, { visit }] = [await newChart(), await newChart()];
-  const wrong = { diagnosisCode: 'otitis', appointmentId: visit.id, title: 'x'.repeat(81) };
+  const [{ doctor, chart }, { appointment }] = [await newChart(), await newChart()];
+  const wrong = { diagnosisCode: 'otitis', appointmentId: appointment.id, title: 'x'.repeat(81) };
   for (const [field, value] of Object.entries(wrong)) {
     const reply = await doctor.post(chart, { ...note, [field]: value });
     assert.ok(assertRefused(reply, 400, 'invalid').fields[field]);
@@ -128,7 +128,7 @@ test('a doctor finds their own patients, whatever the case and accents', async (
   const { doctor, family } = await newChart();
   const child = await practice.addChild(family, { fullName: 'José Núñez' });
   await practice.addChild(family, { fullName: 'Jose Nunez Junior' });
-  await practice.addVisit({ child, doctor, startsAt: '2027-03-02T14:00:00Z' });
+  await practice.addAppointment({ child, doctor, startsAt: '2027-03-02T14:00:00Z' });
   const names = page => page.items.map(patient => patient.fullName);
   assert.deepEqual(names(await doctor.ok.get('/patients?q=nunez%20JOSE')), ['José Núñez']);
   const first = await doctor.ok.get('/patients?limit=1');
@@ -142,7 +142,7 @@ test('names that start as typed come first, and pages miss and repeat nobody', a
   const inOrder = ['Mara Stone', 'Mark Mars', 'Ada Marsh', 'Omar Reed', 'Zoe Martin'];
   for (const [day, fullName] of [...inOrder, 'Ben Lowe'].toReversed().entries()) {
     const child = await practice.addChild(family, { fullName });
-    await practice.addVisit({ child, doctor, startsAt: `2027-04-1${day}T14:00:00Z` });
+    await practice.addAppointment({ child, doctor, startsAt: `2027-04-1${day}T14:00:00Z` });
   }
   for (const limit of [1, 2, 3, 50]) {
     const names = [];

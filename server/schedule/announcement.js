@@ -1,13 +1,13 @@
 import { earliestToday } from '../../rules/calendar.js';
-import { OPEN_STATUSES } from '../../rules/visit-status.js';
+import { OPEN_STATUSES } from '../../rules/appointment-status.js';
 import { hasStatus } from '../appointments/statuses.js';
 import { findDoctor } from '../clinics/doctors.js';
 import { announceQueue } from '../queue/pushes.js';
 import { toDesk, toUser } from '../realtime/audiences.js';
 
 // After the commit. `visits` are those that the change stranded or gave back their doctor.
-export function announceSchedule(context, doctor, visits) {
-  const families = visits.map(({ guardianId }) => toUser(guardianId));
+export function announceSchedule(context, doctor, appointments) {
+  const families = appointments.map(({ guardianId }) => toUser(guardianId));
   if (families.length > 0) context.sockets.refresh(families, [['appointments']]);
   context.sockets.refresh(
     [toUser(doctor.id), toDesk(doctor.clinicId)],
@@ -21,7 +21,7 @@ export function announceSchedule(context, doctor, visits) {
 export async function announceSwitch(context, doctorId) {
   const doctor = await findDoctor(context.db, doctorId);
   if (!doctor) return;
-  const visits = await context.db
+  const appointments = await context.db
     .selectFrom('appointments as a')
     .select('guardianId')
     .distinct()
@@ -29,5 +29,5 @@ export async function announceSwitch(context, doctorId) {
     .where('date', '>=', earliestToday(Date.now()))
     .where(hasStatus(OPEN_STATUSES))
     .execute();
-  announceSchedule(context, doctor, visits);
+  announceSchedule(context, doctor, appointments);
 }

@@ -1,12 +1,12 @@
 import { sql } from 'kysely';
 import { batched } from '../database/batched.js';
-import { compiledOnce } from '../database/compiled.js';
-import { onlySifts } from '../database/planning.js';
+import { precompiled } from '../database/precompiled.js';
+import { filterOnly } from '../database/planner-hints.js';
 
 export const calendarKey = (doctorId, { from, to }) => `${doctorId} ${from} ${to}`;
 
 // The bound on the start says nothing new. It narrows the search whichever index is chosen.
-const findCalendars = compiledOnce(
+const findCalendars = precompiled(
   (_db, keys) => sql`
     select wanted.key, u.active, c.timezone,
       (select coalesce(json_agg(json_build_object(
@@ -22,14 +22,14 @@ const findCalendars = compiledOnce(
         from appointments
         where doctor_id = u.id and date between first and last
           and starts_at between first - 1 and last + 2
-          and ${onlySifts(sql`scheduled and status <> 'cancelled'`)}
+          and ${filterOnly(sql`scheduled and status <> 'cancelled'`)}
       ) as busy
     from (
       select key, split_part(key, ' ', 1)::uuid as id,
         split_part(key, ' ', 2)::date as first, split_part(key, ' ', 3)::date as last
       from unnest(${keys}::text[]) key
     ) wanted
-    join users u on u.id = wanted.id and u.role = 'doctor' and ${onlySifts(sql`u.deleted_at is null`)}
+    join users u on u.id = wanted.id and u.role = 'doctor' and ${filterOnly(sql`u.deleted_at is null`)}
     join clinics c on c.id = u.clinic_id`,
 );
 

@@ -54,7 +54,7 @@ export function blockDates(context, actor, doctorId, { date, until, reason = nul
   const dates = Array.from({ length }, (_, index) => addDays(date, index));
   return changeSchedule(context, actor, doctorId, {
     action: 'date.blocked',
-    concerns: visit => dates.includes(visit.date),
+    concerns: appointment => dates.includes(appointment.date),
     async change(trx, doctor) {
       const daysAway = daysBetween(dateIn(doctor.timezone, Date.now()), date);
       if (daysAway < 0) throw invalid({ date: 'Choose today or a later day.' });

@@ -12,13 +12,13 @@ const [desk, admin] = [await practice.addDesk(), await practice.addAdmin()];
 const monday = (start, end, slotMinutes = 15) => ({ weekday: 1, start, end, slotMinutes });
 const setHours = (person, doctor, ...blocks) =>
   person.put(`/doctors/${doctor.id}/availability`, { blocks });
-const ids = visits => visits.map(visit => visit.id);
+const ids = appointments => appointments.map(appointment => appointment.id);
 const strandedOf = async doctor =>
   ids((await desk.ok.get(`/appointments?view=stranded&doctorId=${doctor.id}`)).items);
 
-async function withVisit(startsAt, hours) {
+async function withAppointment(startsAt, hours) {
   const [family, doctor] = [await practice.addFamily(), await practice.addDoctor({ hours })];
-  return { family, doctor, visit: (await book(family, doctor, startsAt)).body };
+  return { family, doctor, appointment: (await book(family, doctor, startsAt)).body };
 }
 
 test('an admin sets Monday 09:00 to 12:00, which gives 12 slots', async () => {
@@ -62,29 +62,32 @@ test('bad hours are refused at their field, and the old ones stay', async () => 
 });
 
 test('after slots get shorter, a longer visit still takes all of its time', async () => {
-  const { family, doctor } = await withVisit(at('09:00'), [monday('09:00', '12:00', 30)]);
+  const { family, doctor } = await withAppointment(at('09:00'), [monday('09:00', '12:00', 30)]);
   assert.deepEqual((await setHours(doctor, doctor, monday('09:00', '12:00'))).body.stranded, []);
   assert.equal((await slotStarts(family, doctor))[0], at('09:30'));
   assertRefused(await book(await practice.addFamily(), doctor, at('09:15')), 409, 'slot_taken');
 });
 
 test('shorter hours strand a visit until the desk moves it', async () => {
-  const { family, doctor, visit } = await withVisit(at('11:45'));
+  const { family, doctor, appointment } = await withAppointment(at('11:45'));
   const { body } = await setHours(doctor, doctor, monday('09:00', '11:55'));
-  assert.deepEqual(ids(body.stranded), [visit.id]);
+  assert.deepEqual(ids(body.stranded), [appointment.id]);
   assert.equal(body.stranded[0].guardian.phone, family.phone);
-  assert.deepEqual(await strandedOf(doctor), [visit.id]);
-  await desk.ok.post(`/appointments/${visit.id}/reschedule`, { startsAt: at('09:00') });
+  assert.deepEqual(await strandedOf(doctor), [appointment.id]);
+  await desk.ok.post(`/appointments/${appointment.id}/reschedule`, { startsAt: at('09:00') });
   assert.deepEqual(await strandedOf(doctor), []);
 });
 
 test('a blocked run of dates keeps and lists its visits, until it is opened again', async () => {
-  const { family, doctor, visit } = await withVisit(at('09:00', '2027-03-09'));
+  const { family, doctor, appointment } = await withAppointment(at('09:00', '2027-03-09'));
   const path = `/doctors/${doctor.id}/blocked-dates`;
   const reply = await desk.post(path, { date: '2027-03-08', until: '2027-03-10', reason: 'Sick' });
   assert.deepEqual([reply.status, reply.body.date], [201, '2027-03-08']);
-  assert.deepEqual([ids(reply.body.stranded), await strandedOf(doctor)], [[visit.id], [visit.id]]);
-  assert.equal((await family.ok.get(`/appointments/${visit.id}`)).status, 'booked');
+  assert.deepEqual(
+    [ids(reply.body.stranded), await strandedOf(doctor)],
+    [[appointment.id], [appointment.id]],
+  );
+  assert.equal((await family.ok.get(`/appointments/${appointment.id}`)).status, 'booked');
   assert.deepEqual(await slotStarts(family, doctor, '2027-03-08', '2027-03-10'), []);
 
   const again = await admin.ok.post(path, { date: '2027-03-09' });
@@ -100,18 +103,23 @@ test('a blocked run of dates keeps and lists its visits, until it is opened agai
 });
 
 test('a deactivated doctor is not offered, and their visits wait for the desk', async () => {
-  const { family, doctor, visit } = await withVisit(at('09:00'));
+  const { family, doctor, appointment } = await withAppointment(at('09:00'));
   await updateUser(practice.context.db, doctor.id, { active: false });
   assert.ok(!ids((await family.ok.get('/doctors')).items).includes(doctor.id));
   assert.deepEqual(await slotStarts(family, doctor), []);
-  assert.deepEqual(await strandedOf(doctor), [visit.id]);
+  assert.deepEqual(await strandedOf(doctor), [appointment.id]);
   const { id: doctorId } = await practice.addDoctor();
-  await desk.ok.post(`/appointments/${visit.id}/reschedule`, { startsAt: at('09:00'), doctorId });
+  await desk.ok.post(`/appointments/${appointment.id}/reschedule`, {
+    startsAt: at('09:00'),
+    doctorId,
+  });
   assert.deepEqual(await strandedOf(doctor), []);
 });
 
 test('the next free time skips what is taken or blocked, however far off it is', async () => {
-  const { family, doctor } = await withVisit(at('09:00', '2027-03-01'), [monday('09:00', '09:30')]);
+  const { family, doctor } = await withAppointment(at('09:00', '2027-03-01'), [
+    monday('09:00', '09:30'),
+  ]);
   const nextFree = async () =>
     (await family.ok.get('/doctors')).items.find(({ id }) => id === doctor.id).nextFreeAt;
   const block = until =>

@@ -3,7 +3,7 @@
 import { sql } from 'kysely';
 import { dateIn } from '../../rules/calendar.js';
 import { isWithinHours, periodOf } from '../../rules/slots.js';
-import { NOT_YET_SEEN, OPEN_STATUSES } from '../../rules/visit-status.js';
+import { NOT_YET_SEEN, OPEN_STATUSES } from '../../rules/appointment-status.js';
 import { hasStatus } from '../appointments/statuses.js';
 
 export const weeklyBlocksOf = (db, doctorId) =>
@@ -35,7 +35,7 @@ export async function markStranded(trx, doctor) {
     blocks: await weeklyBlocksOf(trx, doctor.id),
     blockedDates: (await comingBlockedDatesOf(trx, doctor)).map(({ date }) => date),
   };
-  const visits = await trx
+  const appointments = await trx
     .selectFrom('appointments as a')
     .select(['id', 'guardianId', 'status', 'scheduled', 'date', 'startsAt', 'endsAt', 'stranded'])
     .where('doctorId', '=', doctor.id)
@@ -44,16 +44,18 @@ export async function markStranded(trx, doctor) {
     .where(hasStatus([...OPEN_STATUSES, 'no_show']))
     .execute();
   // A walk-in is seen outside the hours too, but not on a day off.
-  const isStranded = visit =>
-    visit.scheduled
-      ? !isWithinHours(calendar, periodOf(visit))
-      : calendar.blockedDates.includes(visit.date);
-  const changed = visits.filter(visit => visit.stranded !== isStranded(visit));
+  const isStranded = appointment =>
+    appointment.scheduled
+      ? !isWithinHours(calendar, periodOf(appointment))
+      : calendar.blockedDates.includes(appointment.date);
+  const changed = appointments.filter(
+    appointment => appointment.stranded !== isStranded(appointment),
+  );
   await trx
     .updateTable('appointments')
     .set({ stranded: sql`not stranded` })
     .where('id', '=', sql`any(${changed.map(({ id }) => id)})`)
     .execute();
-  const waiting = visits.filter(visit => NOT_YET_SEEN.includes(visit.status));
+  const waiting = appointments.filter(appointment => NOT_YET_SEEN.includes(appointment.status));
   return { changed, stranded: waiting.filter(isStranded) };
 }

@@ -10,21 +10,21 @@ after(practice.stop);
 const desk = await practice.addDesk();
 
 const TODAY = '2027-03-01';
-const ids = visits => visits.map(visit => visit.id).sort();
+const ids = appointments => appointments.map(appointment => appointment.id).sort();
 const blockToday = doctor => desk.ok.post(`/doctors/${doctor.id}/blocked-dates`, { date: TODAY });
 const strandedOf = async doctor =>
   ids((await desk.ok.get(`/appointments?view=stranded&doctorId=${doctor.id}`)).items);
 
 async function walkIn(doctor) {
   const { child } = await practice.addFamily();
-  const visit = { childId: child.id, doctorId: doctor.id, type: 'clinic' };
-  return desk.ok.post('/appointments/unscheduled', visit);
+  const appointment = { childId: child.id, doctorId: doctor.id, type: 'clinic' };
+  return desk.ok.post('/appointments/unscheduled', appointment);
 }
 
 test("everyone who waits for a sick doctor is on the desk's list, however they got there", async () => {
   const doctor = await practice.addDoctor();
   const [called, waiting] = [await walkIn(doctor), await walkIn(doctor)];
-  const { visit: missed } = await bookedFamily(practice, doctor, -30);
+  const { appointment: missed } = await bookedFamily(practice, doctor, -30);
   await act(doctor, 'start', called);
   await act(doctor, 'no-show', missed);
   assert.deepEqual(ids((await blockToday(doctor)).stranded), [waiting.id]);
@@ -48,7 +48,7 @@ test('a change of hours strands no walk-in', async () => {
 test('the family of a stranded visit hears of it, and is sent to the desk to check in', async () => {
   const doctor = await practice.addDoctor();
   const family = await bookedFamily(practice, doctor, 20);
-  const path = `/appointments/${family.visit.id}`;
+  const path = `/appointments/${family.appointment.id}`;
   assert.equal((await family.ok.get(path)).stranded, false);
   const socket = await family.connect();
   await blockToday(doctor);
@@ -56,7 +56,7 @@ test('the family of a stranded visit hears of it, and is sent to the desk to che
   assert.equal((await family.ok.get(path)).stranded, true);
   const { message } = assertRefused(await family.post(`${path}/check-in`), 403, 'staff_only');
   assert.match(message, /doctor is not available/);
-  assert.equal((await act(desk, 'cancel', family.visit)).stranded, false);
+  assert.equal((await act(desk, 'cancel', family.appointment)).stranded, false);
 });
 
 test('a doctor who is away is not said to be late', async () => {
@@ -74,8 +74,8 @@ test('a doctor who is away is not said to be late', async () => {
 
 test("a deactivated doctor's visits are stranded too", async () => {
   const doctor = await practice.addDoctor();
-  const visit = await walkIn(doctor);
+  const appointment = await walkIn(doctor);
   await updateUser(practice.context.db, doctor.id, { active: false });
-  assert.deepEqual(await strandedOf(doctor), [visit.id]);
-  assert.equal((await desk.ok.get(`/appointments/${visit.id}`)).stranded, true);
+  assert.deepEqual(await strandedOf(doctor), [appointment.id]);
+  assert.equal((await desk.ok.get(`/appointments/${appointment.id}`)).stranded, true);
 });

@@ -22,8 +22,8 @@ const body = fields => () => ({ body: typeof fields === 'function' ? fields() : 
 const on = (find, rest) => async world => ({ params: { id: (await find(world)).id }, ...rest });
 const onChild = rest => on(world => world.child, rest);
 const onDoctor = rest => on(world => world.doctor, rest);
-const onVisit = rest => on(world => world.visit, rest);
-const onToday = (status, minutes = 10) => on(world => world.visitIn(minutes, { status }));
+const onAppointment = rest => on(world => world.appointment, rest);
+const onToday = (status, minutes = 10) => on(world => world.appointmentIn(minutes, { status }));
 const onFile = attach => async world => {
   const fileKey = await world.newFile();
   await attach(world, fileKey);
@@ -31,9 +31,9 @@ const onFile = attach => async world => {
 };
 const inQueue =
   fields =>
-  async ({ doctor, visitIn }) => ({
+  async ({ doctor, appointmentIn }) => ({
     params: { id: doctor.id },
-    body: { appointmentId: (await visitIn(10, { status: 'checked_in' })).id, ...fields },
+    body: { appointmentId: (await appointmentIn(10, { status: 'checked_in' })).id, ...fields },
   });
 const note = world => world.addRecord(world.doctor, { kind: 'visit_note', body: 'Well' });
 const ownUpload = async (world, fileKey) =>
@@ -42,7 +42,7 @@ const ownUpload = async (world, fileKey) =>
     fileKey: fileKey ?? (await world.newFile()),
   });
 const openCall = world =>
-  world.visitIn(10, {
+  world.appointmentIn(10, {
     type: 'video',
     status: 'in_consult',
     roomName: randomUUID(),
@@ -124,8 +124,8 @@ const accountRows = [
   [
     'DELETE /notices/:id',
     FAMILY,
-    on(async ({ desk, guardian, visit }) => {
-      await desk.ok.post(`/appointments/${visit.id}/cancel`);
+    on(async ({ desk, guardian, appointment }) => {
+      await desk.ok.post(`/appointments/${appointment.id}/cancel`);
       return (await guardian.ok.get('/notices')).items[0];
     }),
   ],
@@ -196,7 +196,7 @@ const withDoctor = ({ child, doctor }, fields) => ({
   body: { childId: child.id, doctorId: doctor.id, ...fields },
 });
 
-const visitRows = [
+const appointmentRows = [
   [
     'POST /appointments',
     ['guardian', 'desk'],
@@ -212,14 +212,14 @@ const visitRows = [
   ],
   ['GET /appointments', NOT_ADMIN],
   ['GET /appointments', NOT_ADMIN, ({ child }) => ({ query: { childId: child.id } })],
-  ['GET /appointments/:id', PARTIES, onVisit()],
-  ['GET /appointments/:id/calendar.ics', PARTIES, onVisit()],
+  ['GET /appointments/:id', PARTIES, onAppointment()],
+  ['GET /appointments/:id/calendar.ics', PARTIES, onAppointment()],
   [
     'POST /appointments/:id/reschedule',
     ['guardian', 'desk'],
-    onVisit({ body: { startsAt: FREE_SLOT } }),
+    onAppointment({ body: { startsAt: FREE_SLOT } }),
   ],
-  ['POST /appointments/:id/cancel', ['guardian', 'desk'], onVisit()],
+  ['POST /appointments/:id/cancel', ['guardian', 'desk'], onAppointment()],
   ['POST /appointments/:id/check-in', ['guardian', 'desk'], onToday('booked')],
   ['POST /appointments/:id/undo-check-in', ['desk'], onToday('checked_in')],
   ['POST /appointments/:id/start', ['doctor'], onToday('checked_in')],
@@ -300,7 +300,7 @@ export const ACCESS_ROWS = [
   ...adminRows,
   ...familyRows,
   ...scheduleRows,
-  ...visitRows,
+  ...appointmentRows,
   ...recordRows,
   ...threadRows(
     CARERS,

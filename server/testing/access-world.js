@@ -42,14 +42,14 @@ export async function newWorld(practice) {
   const { guardian, otherFamily, doctor, desk } = people;
   const { child } = guardian;
   const today = Date.now();
-  let visits = 0;
-  const visitIn = (minutes, columns) =>
-    practice.addVisit({
+  let appointments = 0;
+  const appointmentIn = (minutes, columns) =>
+    practice.addAppointment({
       child,
       doctor,
       startsAt: today + minutes * MINUTE,
       reason: SECRETS.reason.text,
-      position: ++visits,
+      position: ++appointments,
       enteredAt: new Date(today),
       ...columns,
     });
@@ -61,9 +61,9 @@ export async function newWorld(practice) {
     return thread;
   }
 
-  const visit = await visitIn(2 * 24 * 60);
+  const appointment = await appointmentIn(2 * 24 * 60);
   // The other family shares the queue, so it hears of every change to it.
-  await visitIn(60, {
+  await appointmentIn(60, {
     child: otherFamily.child,
     reason: 'Cough',
     status: 'checked_in',
@@ -76,8 +76,8 @@ export async function newWorld(practice) {
     ...people,
     people,
     child,
-    visit,
-    visitIn,
+    appointment,
+    appointmentIn,
     addRecord,
     newFile: async (person = guardian) => (await upload(person)).fileKey,
     doctorThread: key => addThread({ doctorId: doctor.id }, SECRETS.toDoctor.text, key),

@@ -1,5 +1,5 @@
 import { dateIn, MINUTE } from '../../rules/calendar.js';
-import { VISIT_TYPES } from '../../rules/schemas/common.js';
+import { APPOINTMENT_TYPES } from '../../rules/schemas/common.js';
 import { hash } from '../accounts/password-worker.js';
 import { insertUser, userView } from '../accounts/users.js';
 import { nameColumns } from '../database/search.js';
@@ -52,7 +52,7 @@ export function peopleOf(practice) {
     const doctor = await addWorker('doctor', {
       fullName: 'Dr. Amara Okafor',
       specialty: 'General pediatrics',
-      consultTypes: VISIT_TYPES,
+      consultTypes: APPOINTMENT_TYPES,
       ...columns,
     });
     const blocks = hours.map(block => ({ ...block, doctorId: doctor.id }));
@@ -80,7 +80,7 @@ export function peopleOf(practice) {
   }
 
   // A booked visit at any time, past the booking rules.
-  function addVisit({ child, doctor, startsAt, minutes = 15, ...columns }) {
+  function addAppointment({ child, doctor, startsAt, minutes = 15, ...columns }) {
     const start = new Date(startsAt);
     return insert('appointments', {
       childId: child.id,
@@ -105,7 +105,7 @@ export function peopleOf(practice) {
     addGuardian,
     addChild,
     addFamily,
-    addVisit,
+    addAppointment,
     addDesk: columns => addWorker('staff', { fullName: 'Sam Lindqvist', ...columns }),
     addAdmin: columns => addPerson('admin', { fullName: 'Alex Admin', ...columns }),
   };

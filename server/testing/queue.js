@@ -5,14 +5,18 @@ export const MID_MORNING = '2027-03-01T15:00:00Z';
 
 export const minutesFromNow = minutes => new Date(Date.now() + minutes * MINUTE);
 
-export const act = (person, action, visit) => person.ok.post(`/appointments/${visit.id}/${action}`);
+export const act = (person, action, appointment) =>
+  person.ok.post(`/appointments/${appointment.id}/${action}`);
 
 // A family whose `visit` is booked this many minutes from now.
 export async function bookedFamily(practice, doctor, minutes, { name, ...columns } = {}) {
   const family = await practice.addFamily({ child: name && { fullName: name } });
   const { child } = family;
   const startsAt = minutesFromNow(minutes);
-  return { ...family, visit: await practice.addVisit({ child, doctor, startsAt, ...columns }) };
+  return {
+    ...family,
+    appointment: await practice.addAppointment({ child, doctor, startsAt, ...columns }),
+  };
 }
 
 // A family for each name, in slots that follow one another, checked in by the desk in that order.
@@ -20,7 +24,7 @@ export async function queuedFamilies(practice, { doctor, desk }, names) {
   const families = [];
   for (const name of names) {
     const family = await bookedFamily(practice, doctor, 15 * families.length + 1, { name });
-    await act(desk, 'check-in', family.visit);
+    await act(desk, 'check-in', family.appointment);
     families.push(family);
   }
   return families;
@@ -32,7 +36,7 @@ export async function addTimedConsults(practice, doctor, lengths) {
   for (const [index, consultMinutes] of lengths.entries()) {
     const startsAt = minutesFromNow(-24 * 60 - 60 * index);
     const timed = { status: 'completed', calledAt: startsAt, consultMinutes };
-    await practice.addVisit({ child, doctor, startsAt, ...timed });
+    await practice.addAppointment({ child, doctor, startsAt, ...timed });
   }
 }
 

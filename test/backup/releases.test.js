@@ -21,9 +21,9 @@ async function checkFamily({ stranger, as, context }) {
 
   const [child] = await itemsAt('/children');
   assert.deepEqual([child.fullName, child.dateOfBirth], ['Mia Rivera', '2020-04-05']);
-  const visits = await itemsAt('/appointments');
-  assert.equal(visits.length, 5);
-  assert.equal(visits.find(({ status }) => status === 'checked_in').queue.position, 2);
+  const appointments = await itemsAt('/appointments');
+  assert.equal(appointments.length, 5);
+  assert.equal(appointments.find(({ status }) => status === 'checked_in').queue.position, 2);
   const [record] = await itemsAt(`/children/${child.id}/records`);
   assert.equal((await parent.ok.get(`/files/${record.fileKey}`)).toString('hex', 0, 2), 'ffd8');
   const [thread] = await itemsAt('/conversations');

@@ -12,17 +12,17 @@ export async function setScene(practice) {
   ];
   const { family, thread } = await addThread(practice, { doctor });
   const { child } = family;
-  const addVisit = (minutes, columns) =>
-    practice.addVisit({ child, doctor, startsAt: minutesFromNow(minutes), ...columns });
-  const visits = [
-    await addVisit(3 * 24 * 60),
-    await addVisit(5),
-    await addVisit(25, { type: 'video' }),
-    await addVisit(-40),
-    await addVisit(-7 * 24 * 60, { status: 'completed' }),
+  const addAppointment = (minutes, columns) =>
+    practice.addAppointment({ child, doctor, startsAt: minutesFromNow(minutes), ...columns });
+  const appointments = [
+    await addAppointment(3 * 24 * 60),
+    await addAppointment(5),
+    await addAppointment(25, { type: 'video' }),
+    await addAppointment(-40),
+    await addAppointment(-7 * 24 * 60, { status: 'completed' }),
   ];
-  await act(staff, 'check-in', visits[1]);
-  await act(doctor, 'start', visits[2]);
+  await act(staff, 'check-in', appointments[1]);
+  await act(doctor, 'start', appointments[2]);
   const { fileKey } = await upload(family);
   const document = { kind: 'document', title: 'Rash', fileKey };
   const record = await family.ok.post(`/children/${child.id}/records`, document);
@@ -37,7 +37,7 @@ export async function setScene(practice) {
       public: practice.stranger,
     },
     ids: {
-      appointments: visits.map(({ id }) => id),
+      appointments: appointments.map(({ id }) => id),
       children: [child.id],
       clinics: [clinic.id],
       conversations: [thread.id],

@@ -36,8 +36,17 @@ async function bookAndCancel(client, { family, doctor }, ledger) {
   }
   const slots = `/doctors/${doctor.id}/slots?from=2027-03-03&to=2027-03-03`;
   const [{ startsAt }] = accepted(await client.get(slots), ledger).items;
-  const visit = { childId: family.child.id, doctorId: doctor.id, type: 'clinic', reason: 'Cough' };
-  const reply = await client.post('/appointments', { ...visit, startsAt, clientId: randomUUID() });
+  const appointment = {
+    childId: family.child.id,
+    doctorId: doctor.id,
+    type: 'clinic',
+    reason: 'Cough',
+  };
+  const reply = await client.post('/appointments', {
+    ...appointment,
+    startsAt,
+    clientId: randomUUID(),
+  });
   ledger.booked.push(accepted(reply, ledger).id);
 }
 

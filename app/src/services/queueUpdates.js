@@ -1,5 +1,5 @@
 // Writes a `queue.updated` frame into whatever the cache holds of that queue.
-import { isRoomOpen, OPEN_STATUSES } from '../../../rules/visit-status.js';
+import { isRoomOpen, OPEN_STATUSES } from '../../../rules/appointment-status.js';
 import { refetch } from './queryCache';
 import { DESK_KEY } from './queue';
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import { visitReason } from '../../../../rules/schemas/booking.js';
+import { appointmentReason } from '../../../../rules/schemas/booking.js';
 import { useSession } from '../../context/SessionContext';
 import { useAppointments } from '../../hooks/booking/useAppointments';
 import { needsAnotherTime, useConfirmBooking } from '../../hooks/booking/useConfirmBooking';
@@ -36,7 +36,7 @@ export function BookingFlow({ family, doctors, moving, draft, changeDraft }) {
   const { reason, day, clientIds } = draft;
   const setReason = text => changeDraft({ reason: text });
   const setDay = shown => changeDraft({ day: shown });
-  const reasonError = visitReason.safeParse(reason).error?.issues[0].message;
+  const reasonError = appointmentReason.safeParse(reason).error?.issues[0].message;
   const allowLeaving = useLeaveGuard(reason.trim() !== '', steps.back);
   const upcoming = useAppointments({ view: 'upcoming', childId: child?.id }, { enabled: !!child });
   const otherVisits = (upcoming.data ?? []).filter(({ id }) => id !== moving?.id);

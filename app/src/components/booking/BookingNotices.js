@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { MAX_UPCOMING_VISITS } from '../../../../rules/booking.js';
+import { MAX_UPCOMING_APPOINTMENTS } from '../../../../rules/booking.js';
 import { formatWhen } from '../../../../rules/clinic-time.js';
-import { CUTOFF_HOURS, isInsideCutoff } from '../../../../rules/visit-status.js';
+import { CUTOFF_HOURS, isInsideCutoff } from '../../../../rules/appointment-status.js';
 import { useNow } from '../../hooks/useNow';
 import { Button, ErrorNotice, Notice, Text } from '../common';
 
@@ -19,7 +19,7 @@ export function CutoffNotice({ startsAt }) {
 export function LimitNotice({ child, visits }) {
   const navigation = useNavigation();
   const now = useNow();
-  if (!child || visits.length < MAX_UPCOMING_VISITS) return null;
+  if (!child || visits.length < MAX_UPCOMING_APPOINTMENTS) return null;
   return (
     <Notice
       tone="caution"

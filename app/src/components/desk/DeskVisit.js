@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { isToday } from '../../../../rules/visit-status.js';
+import { isToday } from '../../../../rules/appointment-status.js';
 import { useNow } from '../../hooks/useNow';
 import { AppointmentCard } from '../appointments/AppointmentCard';
 import { Button, PhoneLink, Text } from '../common';

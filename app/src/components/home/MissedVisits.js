@@ -1,5 +1,5 @@
 import { formatClinicTime } from '../../../../rules/clinic-time.js';
-import { isToday } from '../../../../rules/visit-status.js';
+import { isToday } from '../../../../rules/appointment-status.js';
 import { useAppointments } from '../../hooks/booking/useAppointments';
 import { useNow } from '../../hooks/useNow';
 import { Notice, PhoneLink } from '../common';

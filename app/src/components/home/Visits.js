@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatWhen } from '../../../../rules/clinic-time.js';
-import { isAtHand } from '../../../../rules/visit-status.js';
+import { hasQueueCard } from '../../../../rules/appointment-status.js';
 import { useAppointments } from '../../hooks/booking/useAppointments';
 import { useNow } from '../../hooks/useNow';
 import { STRANDED_LOOK, TYPE_LOOKS } from '../../utils/visitLooks';
@@ -20,7 +20,7 @@ export function Visits({ family }) {
   const now = useNow();
 
   function cards(visits) {
-    const todays = visits.filter(visit => isAtHand(visit, now));
+    const todays = visits.filter(visit => hasQueueCard(visit, now));
     const later = visits.filter(visit => !todays.includes(visit) && new Date(visit.startsAt) > now);
     const next = later.filter(visit => visit.date === later[0].date || visit.stranded);
     return (

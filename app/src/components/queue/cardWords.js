@@ -1,5 +1,5 @@
 import { formatClinicTime, formatTime } from '../../../../rules/clinic-time.js';
-import { checkInOpensAt, isToday, outcomeOf } from '../../../../rules/visit-status.js';
+import { checkInOpensAt, isToday, outcomeOf } from '../../../../rules/appointment-status.js';
 import { STRANDED_LOOK } from '../../utils/visitLooks';
 
 function beforeCheckIn(visit, now) {

@@ -1,4 +1,4 @@
-import { OPEN_STATUSES } from '../../../../rules/visit-status.js';
+import { OPEN_STATUSES } from '../../../../rules/appointment-status.js';
 import { useVisitActions } from '../../hooks/visits/useVisitActions';
 import { JoinButton } from './JoinButton';
 import { StepButton } from './StepButton';

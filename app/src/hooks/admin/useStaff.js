@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { newUser, userChanges } from '../../../../rules/schemas/admin.js';
-import { email, VISIT_TYPES } from '../../../../rules/schemas/common.js';
+import { email, APPOINTMENT_TYPES } from '../../../../rules/schemas/common.js';
 import { fetchUsers, saveUser } from '../../services/admin';
 import { useSchemaForm } from '../useSchemaForm';
 
@@ -27,7 +27,7 @@ export const useStaffForm = (person, clinics, onSuccess) =>
       password: '',
       clinicId: person.clinicId ?? (clinics.length === 1 ? clinics[0].id : ''),
       specialty: person.specialty ?? '',
-      consultTypes: person.consultTypes ?? VISIT_TYPES,
+      consultTypes: person.consultTypes ?? APPOINTMENT_TYPES,
       active: person.active ?? true,
     },
     send: fields => saveUser(person.id, fields),

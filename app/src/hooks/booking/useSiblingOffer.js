@@ -1,4 +1,4 @@
-import { MAX_UPCOMING_VISITS } from '../../../../rules/booking.js';
+import { MAX_UPCOMING_APPOINTMENTS } from '../../../../rules/booking.js';
 import { useChildren } from '../children/useChildren';
 import { useAppointments } from './useAppointments';
 import { useSlots } from './useSlots';
@@ -11,7 +11,7 @@ export function useSiblingOffer({ guardian, childId, doctorId, date, endsAt, sta
   function couldCome({ id }) {
     const visits = upcoming.filter(visit => visit.childId === id);
     const isFree = visits.every(visit => visit.date !== date);
-    return id !== childId && isFree && visits.length < MAX_UPCOMING_VISITS;
+    return id !== childId && isFree && visits.length < MAX_UPCOMING_APPOINTMENTS;
   }
   const siblings = upcoming && status === 'booked' ? children.filter(couldCome) : [];
   const slots = useSlots(doctorId, date, { enabled: siblings.length > 0 }).data;

@@ -1,4 +1,4 @@
-import { actionsFor } from '../../../../rules/visit-status.js';
+import { actionsFor } from '../../../../rules/appointment-status.js';
 import { useSession } from '../../context/SessionContext';
 import { useNow } from '../useNow';
 

@@ -1,5 +1,10 @@
 import { View } from 'react-native';
-import { actionsFor, isAtHand, isToday, OPEN_STATUSES } from '../../../../rules/visit-status.js';
+import {
+  actionsFor,
+  hasQueueCard,
+  isToday,
+  OPEN_STATUSES,
+} from '../../../../rules/appointment-status.js';
 import { SiblingOffer } from '../../components/booking/SiblingOffer';
 import { Button, EmergencyLine, Notice, QueryState, Screen } from '../../components/common';
 import { usableData } from '../../components/common/QueryState';
@@ -54,7 +59,7 @@ export default function AppointmentDetail({ route, navigation }) {
                 <SiblingOffer appointment={visit} />
               </>
             ) : null}
-            {isFamily && isAtHand(visit, now) ? (
+            {isFamily && hasQueueCard(visit, now) ? (
               <QueueCard visit={visit} query={query} />
             ) : (
               <StrandedVisitNotice visit={visit} isFamily={isFamily} />

@@ -2,14 +2,14 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { DAY, MINUTE } from './calendar.js';
-import { VISIT_TYPES } from './schemas/common.js';
-import { actionsFor, OPEN_STATUSES, outcomeOf } from './visit-status.js';
+import { APPOINTMENT_TYPES } from './schemas/common.js';
+import { actionsFor, OPEN_STATUSES, outcomeOf } from './appointment-status.js';
 
 // Noon in New York.
 const START = Date.parse('2027-03-01T17:00:00Z');
 const ROLES = ['guardian', 'doctor', 'staff'];
 const clinic = { timezone: 'America/New_York', phone: '+12125550100' };
-const visit = (status, type = 'clinic') => ({
+const appointment = (status, type = 'clinic') => ({
   status,
   type,
   clinic,
@@ -54,19 +54,19 @@ const CASES = [
 
 test('each step has its people, its statuses and its times, to the millisecond', () => {
   for (const [role, action, from, type, offset, expected] of CASES) {
-    const { status, refusal } = outcomeOf(action, visit(from, type), role, START + offset);
+    const { status, refusal } = outcomeOf(action, appointment(from, type), role, START + offset);
     assert.equal(status ?? refusal.code, expected, `${role} ${action} ${from} at ${offset}`);
   }
 });
 
 test('Cancel is still drawn inside the cutoff, to explain itself', () => {
-  const { cancel } = actionsFor(visit('booked'), 'guardian', START - 90 * MINUTE);
+  const { cancel } = actionsFor(appointment('booked'), 'guardian', START - 90 * MINUTE);
   assert.match(cancel.refusal.message, /Only clinic staff can cancel.*2 hours/);
 });
 
 test('Check in is drawn only on the day of a visit in the clinic', () => {
   const hasCheckIn = (type, now) =>
-    'check-in' in actionsFor(visit('booked', type), 'guardian', now);
+    'check-in' in actionsFor(appointment('booked', type), 'guardian', now);
   assert.deepEqual(
     [hasCheckIn('clinic', START - DAY), hasCheckIn('video', START), hasCheckIn('clinic', START)],
     [false, false, true],
@@ -76,7 +76,7 @@ test('Check in is drawn only on the day of a visit in the clinic', () => {
 test('check-in opens 30 minutes ahead also when the visit is just after midnight', () => {
   const start = Date.parse('2027-03-02T00:15:00-05:00');
   const outcome = (action, role, from, minutes) => {
-    const atNight = { ...visit(from), date: '2027-03-02', startsAt: new Date(start) };
+    const atNight = { ...appointment(from), date: '2027-03-02', startsAt: new Date(start) };
     const { status, refusal } = outcomeOf(action, atNight, role, start + minutes * MINUTE);
     return status ?? refusal.code;
   };
@@ -89,9 +89,9 @@ test('check-in opens 30 minutes ahead also when the visit is just after midnight
 
 test('someone can always close an open visit, and nobody can reopen a finished one', () => {
   const moment = fc.integer({ min: START - DAY / 2, max: START + 3 * DAY });
-  const property = fc.property(fc.constantFrom(...VISIT_TYPES), moment, (type, now) => {
+  const property = fc.property(fc.constantFrom(...APPOINTMENT_TYPES), moment, (type, now) => {
     const next = from =>
-      ROLES.flatMap(role => Object.values(actionsFor(visit(from, type), role, now)))
+      ROLES.flatMap(role => Object.values(actionsFor(appointment(from, type), role, now)))
         .map(outcome => outcome.status)
         .filter(Boolean);
     for (const from of OPEN_STATUSES) assert.ok(next(from).some(to => !OPEN_STATUSES.includes(to)));

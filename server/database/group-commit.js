@@ -8,7 +8,7 @@ const MAX_WAIT_MS = 100;
 // Gives `write(item)`. Items that arrive while a group is being written form the next group, which
 // shares one transaction and one flush to disk; an item that finds none under way goes at once.
 // `writeAll(trx, items)` gives each item's result, or the Error that refuses it.
-export function inGroups(db, writeAll) {
+export function groupCommit(db, writeAll) {
   let underWay = Promise.resolve();
 
   async function commit(items) {
@@ -41,7 +41,7 @@ export function inGroups(db, writeAll) {
 }
 
 // Like Promise.all, but it lets every step end first: none may outlive its transaction.
-export async function sideBySide(steps) {
+export async function awaitAll(steps) {
   await Promise.allSettled(steps);
   return Promise.all(steps);
 }

@@ -5,7 +5,7 @@ import { createLog } from '../log.js';
 import { newStorage } from '../testing/storage.js';
 import { batchedInsert } from './batched.js';
 import { DatabaseDown } from './connection.js';
-import { inGroups, sideBySide } from './groups.js';
+import { groupCommit, awaitAll } from './group-commit.js';
 import { openDatabase } from './open.js';
 
 const storage = await newStorage();
@@ -17,7 +17,7 @@ const insertNote = batchedInsert('notes');
 
 async function writeNotes(trx, texts) {
   const { rows } = await sql`select txid_current() as batch`.execute(trx);
-  await sideBySide(texts.map(noteText => insertNote(trx, { noteText, ...rows[0] })));
+  await awaitAll(texts.map(noteText => insertNote(trx, { noteText, ...rows[0] })));
   return texts.map(text => text.length);
 }
 
@@ -25,7 +25,7 @@ const takeNotes = async () => (await sql`delete from notes returning *`.execute(
 
 test('writes of one moment share a transaction, and each gets its own result', async () => {
   const texts = ['a', `"O'Hara" \\ {1,2}`, '小明 🙂'];
-  const results = await Promise.all(texts.map(inGroups(db, writeNotes)));
+  const results = await Promise.all(texts.map(groupCommit(db, writeNotes)));
   assert.deepEqual(
     results,
     texts.map(text => text.length),
@@ -39,7 +39,7 @@ test('writes of one moment share a transaction, and each gets its own result', a
 });
 
 test('a write that the database refuses fails alone, and the others are stored once', async () => {
-  const outcomes = await Promise.allSettled(['a', 'bad', 'c'].map(inGroups(db, writeNotes)));
+  const outcomes = await Promise.allSettled(['a', 'bad', 'c'].map(groupCommit(db, writeNotes)));
   assert.deepEqual(
     outcomes.map(({ value, reason }) => value ?? reason.code),
     [1, '23514', 1],
@@ -49,7 +49,7 @@ test('a write that the database refuses fails alone, and the others are stored o
 
 test('a group that met an outage is not run again, since it may have committed', async () => {
   let runs = 0;
-  const write = inGroups(db, () => {
+  const write = groupCommit(db, () => {
     runs++;
     throw new DatabaseDown('lost');
   });

@@ -1,7 +1,7 @@
 // For a statement that runs very often: building it takes longer than PostgreSQL takes to answer.
 // `build(db, ...values)` runs once, on stand-ins, so it must pass its values on untouched.
 // Gives `await rows(db, ...values)`.
-export function compiledOnce(build) {
+export function precompiled(build) {
   let compiled;
   let standIns;
   return async (db, ...values) => {

@@ -11,19 +11,21 @@ const NO_SHOW_MINUTES = 15;
 
 export const isInsideCutoff = (startsAt, now) => new Date(startsAt) - now < CUTOFF_HOURS * HOUR;
 
-const todayOf = (visit, now) => dateIn(visit.clinic.timezone, now);
-const minutesSinceStart = (visit, now) => (now - new Date(visit.startsAt)) / MINUTE;
+const todayOf = (appointment, now) => dateIn(appointment.clinic.timezone, now);
+const minutesSinceStart = (appointment, now) => (now - new Date(appointment.startsAt)) / MINUTE;
 
-export const isToday = (visit, now) => visit.date === todayOf(visit, now);
+export const isToday = (appointment, now) => appointment.date === todayOf(appointment, now);
 
 export const isRoomOpen = ({ status, type }) => status === 'in_consult' && type !== 'clinic';
 
-export const checkInOpensAt = visit => new Date(visit.startsAt) - CHECK_IN_MINUTES * MINUTE;
+export const checkInOpensAt = appointment =>
+  new Date(appointment.startsAt) - CHECK_IN_MINUTES * MINUTE;
 
 // Whether a family has a card for it. The check-in of a visit just after midnight opens before its day.
-export const isAtHand = (visit, now) =>
-  OPEN_STATUSES.includes(visit.status) &&
-  (isToday(visit, now) || (visit.date > todayOf(visit, now) && now >= checkInOpensAt(visit)));
+export const hasQueueCard = (appointment, now) =>
+  OPEN_STATUSES.includes(appointment.status) &&
+  (isToday(appointment, now) ||
+    (appointment.date > todayOf(appointment, now) && now >= checkInOpensAt(appointment)));
 
 // A condition gives nothing when it is met, and otherwise the refusal.
 const unless = (isMet, code, message) => (isMet ? null : { code, message });
@@ -31,15 +33,15 @@ const unless = (isMet, code, message) => (isMet ? null : { code, message });
 const askTheDesk = ({ clinic }) =>
   clinic.phone ? `Please call ${clinic.phone}.` : 'Please contact the clinic.';
 
-const beforeCutoff = verb => (visit, now) =>
+const beforeCutoff = verb => (appointment, now) =>
   unless(
-    visit.status === 'booked' && !isInsideCutoff(visit.startsAt, now),
+    appointment.status === 'booked' && !isInsideCutoff(appointment.startsAt, now),
     'staff_only',
     `Only clinic staff can ${verb} a visit ${
-      visit.status === 'booked'
+      appointment.status === 'booked'
         ? `less than ${CUTOFF_HOURS} hours before it starts`
         : 'in the queue'
-    }. ${askTheDesk(visit)}`,
+    }. ${askTheDesk(appointment)}`,
   );
 
 const inClinic = ({ type }) =>
@@ -48,49 +50,53 @@ const inClinic = ({ type }) =>
 const isCall = ({ type }) =>
   unless(type !== 'clinic', 'wrong_status', 'This child has not been checked in yet.');
 
-const onItsDay = (visit, now) =>
-  unless(visit.date <= todayOf(visit, now), 'too_early', 'This visit is on a later day.') ??
-  unless(isToday(visit, now), 'wrong_status', 'The day of this visit has passed.');
-
-const atHand = (visit, now) => (isAtHand(visit, now) ? null : onItsDay(visit, now));
-
-const doctorIsThere = visit =>
+const onItsDay = (appointment, now) =>
   unless(
-    !visit.stranded,
+    appointment.date <= todayOf(appointment, now),
+    'too_early',
+    'This visit is on a later day.',
+  ) ?? unless(isToday(appointment, now), 'wrong_status', 'The day of this visit has passed.');
+
+const atHand = (appointment, now) =>
+  hasQueueCard(appointment, now) ? null : onItsDay(appointment, now);
+
+const doctorIsThere = appointment =>
+  unless(
+    !appointment.stranded,
     'staff_only',
-    `The doctor is not available for this visit, so it needs a new time. ${askTheDesk(visit)}`,
+    `The doctor is not available for this visit, so it needs a new time. ${askTheDesk(appointment)}`,
   );
 
-const aroundItsStart = (visit, now) =>
+const aroundItsStart = (appointment, now) =>
   unless(
-    now >= checkInOpensAt(visit),
+    now >= checkInOpensAt(appointment),
     'too_early',
     `Check-in opens ${CHECK_IN_MINUTES} minutes before the visit.`,
   ) ??
   unless(
-    minutesSinceStart(visit, now) <= CHECK_IN_MINUTES,
+    minutesSinceStart(appointment, now) <= CHECK_IN_MINUTES,
     'staff_only',
-    `The visit was due over ${CHECK_IN_MINUTES} minutes ago, so only the front desk can check you in. ${askTheDesk(visit)}`,
+    `The visit was due over ${CHECK_IN_MINUTES} minutes ago, so only the front desk can check you in. ${askTheDesk(appointment)}`,
   );
 
-const overdue = (visit, now) =>
+const overdue = (appointment, now) =>
   unless(
-    minutesSinceStart(visit, now) >= NO_SHOW_MINUTES,
+    minutesSinceStart(appointment, now) >= NO_SHOW_MINUTES,
     'too_early',
     `A no-show can be marked from ${NO_SHOW_MINUTES} minutes after the start.`,
   );
 
-const leftOver = code => (visit, now) =>
+const leftOver = code => (appointment, now) =>
   unless(
-    visit.date < todayOf(visit, now),
+    appointment.date < todayOf(appointment, now),
     code,
     'Until the day is over, this is up to the doctor.',
   );
 
 // A call that was started ahead of its time goes back to waiting for that time.
-function queued(visit, now) {
-  if (visit.type === 'clinic') return 'checked_in';
-  return minutesSinceStart(visit, now) < 0 ? 'booked' : 'waiting';
+function queued(appointment, now) {
+  if (appointment.type === 'clinic') return 'checked_in';
+  return minutesSinceStart(appointment, now) < 0 ? 'booked' : 'waiting';
 }
 
 export const NOT_YET_SEEN = ['booked', 'checked_in', 'waiting'];
@@ -134,26 +140,26 @@ const stepFor = (action, { status }, role) =>
   STEPS.find(step => step.action === action && step.role === role && step.from.includes(status));
 
 // Gives `{ status }` when this role may take this action now, else `{ refusal: { code, message } }`.
-export function outcomeOf(action, visit, role, now) {
+export function outcomeOf(action, appointment, role, now) {
   if (!rolesFor(action).includes(role)) {
     return { refusal: { code: 'forbidden', message: 'You do not have access to this.' } };
   }
-  const step = stepFor(action, visit, role);
-  if (!step) return { refusal: { code: 'wrong_status', message: STANDING[visit.status] } };
-  const refusal = step.when.map(condition => condition(visit, now)).find(Boolean);
+  const step = stepFor(action, appointment, role);
+  if (!step) return { refusal: { code: 'wrong_status', message: STANDING[appointment.status] } };
+  const refusal = step.when.map(condition => condition(appointment, now)).find(Boolean);
   if (refusal) return { refusal };
-  return { status: typeof step.to === 'function' ? step.to(visit, now) : step.to };
+  return { status: typeof step.to === 'function' ? step.to(appointment, now) : step.to };
 }
 
 // The buttons to draw, by action. One that only time or the front desk stands in the way of stays,
 // with its refusal, so that it can explain itself.
-export function actionsFor(visit, role, now) {
-  const outcomes = STEPS.filter(step => step === stepFor(step.action, visit, role)).map(
-    ({ action }) => [action, outcomeOf(action, visit, role, now)],
+export function actionsFor(appointment, role, now) {
+  const outcomes = STEPS.filter(step => step === stepFor(step.action, appointment, role)).map(
+    ({ action }) => [action, outcomeOf(action, appointment, role, now)],
   );
   const isWorthShowing = ({ refusal }) =>
     !refusal ||
     refusal.code === 'staff_only' ||
-    (refusal.code === 'too_early' && isToday(visit, now));
+    (refusal.code === 'too_early' && isToday(appointment, now));
   return Object.fromEntries(outcomes.filter(([, outcome]) => isWorthShowing(outcome)));
 }

@@ -6,7 +6,7 @@ import { act } from './queue.js';
 export const booked = (family, doctor, startsAt) =>
   book(family.ok, doctor, startsAt, { childId: family.child.id });
 
-export const move = (person, visit, startsAt) =>
-  person.ok.post(`/appointments/${visit.id}/reschedule`, { startsAt });
+export const move = (person, appointment, startsAt) =>
+  person.ok.post(`/appointments/${appointment.id}/reschedule`, { startsAt });
 
-export const cancel = (person, visit) => act(person, 'cancel', visit);
+export const cancel = (person, appointment) => act(person, 'cancel', appointment);

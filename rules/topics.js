@@ -1,0 +1,13 @@
+// What a `stale` frame can name. The app's query keys start with these, so that one topic
+// invalidates every query under it.
+export const TOPICS = {
+  account: 'account',
+  appointments: 'appointments',
+  children: 'children',
+  conversations: 'conversations',
+  doctors: 'doctors',
+  notices: 'notices',
+  queue: 'queue',
+  records: 'records',
+  slots: 'slots',
+};
