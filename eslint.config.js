@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import importPlugin from 'eslint-plugin-import';
 import react from 'eslint-plugin-react';
@@ -19,7 +20,58 @@ const secondClock = {
   message: 'The one clock is Date.now().',
 };
 
+// A folder of the server imports only from those before it, so no circle can form.
+const SERVER_LAYERS = [
+  'database',
+  'http',
+  'realtime',
+  'access',
+  'users',
+  'clinics',
+  'files',
+  'diagnoses',
+  'mail',
+  'appointments',
+  'children',
+  'queue',
+  'schedule',
+  'booking',
+  'messages',
+  'records',
+  'calls',
+  'accounts',
+  'guardians',
+  'admin',
+  'export',
+  'notifications',
+  'backup',
+  'demo',
+  'testing',
+];
+
+for (const entry of readdirSync(new URL('server', import.meta.url), { withFileTypes: true })) {
+  if (entry.isDirectory() && !SERVER_LAYERS.includes(entry.name)) {
+    throw new Error(`Give server/${entry.name} its place in SERVER_LAYERS.`);
+  }
+}
+
+const serverFolders = names => names.map(name => `./server/${name}`);
+const allLayersBut = (...names) => SERVER_LAYERS.filter(name => !names.includes(name));
+
+const serverLayers = SERVER_LAYERS.slice(0, -1).map((name, index) => ({
+  target: `./server/${name}`,
+  from: serverFolders(SERVER_LAYERS.slice(index + 1)),
+  message: 'A folder imports only from those before it in SERVER_LAYERS.',
+}));
+
 const oneWayImports = [
+  ...serverLayers,
+  {
+    // `calls` relays the signals of a call, which are no news to anyone.
+    target: serverFolders(allLayersBut('realtime', 'mail', 'notifications', 'calls', 'testing')),
+    from: serverFolders(['realtime', 'mail']),
+    message: 'Publish what happened: notifications decides who is told.',
+  },
   { target: './rules', from: ['./server', './app'] },
   { target: './server', from: './app' },
   { target: './app', from: './server' },

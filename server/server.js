@@ -1,14 +1,17 @@
 import { checkDatabaseFits, checkFolderFits, prepareDataFolder } from './data-folder.js';
+import { createGroupCommit } from './database/batching.js';
 import { openDatabase } from './database/open.js';
+import { createTransactions } from './database/transaction.js';
 import { createApi } from './http/api.js';
 import { closeGently, createHttpServer, listenOn } from './http/listener.js';
 import { createRateLimits } from './http/rate-limits.js';
+import { Refusal } from './http/refusal.js';
 import { runJobs } from './jobs.js';
 import { createLog } from './log.js';
 import { openEvents } from './realtime/events.js';
 import { createSockets } from './realtime/sockets.js';
 import { acceptSockets } from './realtime/accept.js';
-import { frames, jobs, routes, subjects } from './subjects.js';
+import { dispatch, frames, jobs, routes, subjects } from './subjects.js';
 
 async function openContext(settings, log, onStop) {
   await prepareDataFolder(settings.DATA_DIR);
@@ -18,10 +21,13 @@ async function openContext(settings, log, onStop) {
   await checkFolderFits(settings, db);
   const events = await openEvents(settings.DATABASE_URL, log);
   onStop(events.close);
+  const transaction = createTransactions(db, (...event) => dispatch(context, ...event));
   const context = {
     settings,
     log,
     db,
+    transaction,
+    groupCommit: createGroupCommit(transaction, error => error instanceof Refusal),
     events,
     onStop,
     sockets: createSockets(events),

@@ -12,14 +12,14 @@ import { guardians } from './guardians/index.js';
 import { openApiRoute } from './http/openapi.js';
 import { mail } from './mail/index.js';
 import { messages } from './messages/index.js';
-import { notices } from './notices/index.js';
+import { notifications } from './notifications/index.js';
 import { queue } from './queue/index.js';
 import { records } from './records/index.js';
 import { schedule } from './schedule/index.js';
 import { version } from './version.js';
 
-// Each may have `routes`, socket `frames`, timed `jobs`, and a `start` that adds services to the
-// context. They start in this order.
+// Each may have `routes`, socket `frames`, timed `jobs`, `listeners` by event name, and a `start`
+// that adds services to the context. They start in this order.
 export const subjects = [
   accounts,
   mail,
@@ -37,7 +37,7 @@ export const subjects = [
   appointments,
   queue,
   calls,
-  notices,
+  notifications,
 ];
 
 export const routes = [
@@ -46,3 +46,10 @@ export const routes = [
 ];
 export const frames = subjects.flatMap(subject => subject.frames ?? []);
 export const jobs = subjects.flatMap(subject => subject.jobs ?? []);
+
+// Hands what a transaction publishes to its listeners, one after another.
+export async function dispatch(context, trx, name, event) {
+  const listeners = subjects.flatMap(subject => subject.listeners?.[name] ?? []);
+  if (listeners.length === 0) throw new Error(`Nothing listens for the event ${name}.`);
+  for (const listener of listeners) await listener(context, trx, event);
+}

@@ -1,8 +1,9 @@
 // Who may see what is decided here and nowhere else.
 import { sql } from 'kysely';
-import { forbidden, notFound, Refusal } from '../http/refusal.js';
+import { forbidden, invalid, notFound, Refusal } from '../http/refusal.js';
+import { childIdsOf, guardianIdsColumn } from './guardians.js';
 
-const isOwn = (actor, thing) => actor.role === 'guardian' && thing.guardianId === actor.id;
+const isOwn = (actor, thing) => actor.role === 'guardian' && thing.guardianIds?.includes(actor.id);
 const isTheirDoctor = (actor, thing) => actor.role === 'doctor' && thing.doctorId === actor.id;
 const isTheirDesk = (actor, thing) => actor.role === 'staff' && thing.clinicId === actor.clinicId;
 
@@ -36,6 +37,7 @@ export async function requireChild(db, actor, childId, need, { lock = false } = 
   const child = await db
     .selectFrom('children')
     .selectAll()
+    .select(guardianIdsColumn('children.id'))
     .$if(actor.role === 'doctor', query =>
       query.select([
         hasAppointmentWith(actor.id).as('hasAppointment'),
@@ -46,6 +48,19 @@ export async function requireChild(db, actor, childId, need, { lock = false } = 
     .$if(lock, query => query.forNoKeyUpdate())
     .executeTakeFirst();
   return checkChild(actor, child, need);
+}
+
+// The desk sees who a child is, and nothing clinical.
+export const seesProfile = actor => actor.role !== 'staff';
+
+// The family that a request is about: one's own, or the one that the desk names.
+export function guardianIdFor(actor, guardianId) {
+  if (actor.role === 'staff') {
+    if (!guardianId) throw invalid({ guardianId: 'Choose the family.' });
+    return guardianId;
+  }
+  if (guardianId && guardianId !== actor.id) throw forbidden();
+  return actor.id;
 }
 
 export const isParty = (actor, thing) =>
@@ -66,9 +81,26 @@ export const isAppointmentOf = actor =>
     staff: sql`a.clinic_id = ${actor.clinicId}`,
   })[actor.role];
 
-// A thread opens the child's profile to its doctor, so it takes a tie to start one.
-export function checkNewThread({ isPrimary, hasAppointment }) {
-  if (isPrimary || hasAppointment) return;
+// The same rule as a condition on a query of conversations, as `c`. A doctor's id and a clinic's
+// never meet, so one index serves both kinds of inbox.
+export function isConversationOf(actor) {
+  if (actor.role === 'guardian') return sql`c.child_id = any(${childIdsOf(actor.id)})`;
+  const ownerId = actor.role === 'doctor' ? actor.id : actor.clinicId;
+  return sql`coalesce(c.doctor_id, c.clinic_id) = ${ownerId}`;
+}
+
+// A thread opens the child's profile to its doctor, so only these can be in one. It is a SQL array
+// on a query of children, as `child`.
+export const writableDoctorIds = sql`array(
+  select child.primary_doctor_id
+  union select doctor_id from appointments where child_id = child.id
+  union select doctor_id from conversations where child_id = child.id)`;
+
+export async function checkNewThread(db, childId, doctorId) {
+  const { rows } = await sql`
+    select from children child
+    where id = ${childId} and ${doctorId} = any(${writableDoctorIds})`.execute(db);
+  if (rows.length > 0) return;
   throw new Refusal(
     'forbidden',
     "You can write to your child's primary doctor, or to a doctor with whom your child has a visit.",
@@ -79,6 +111,10 @@ export function checkNewThread({ isPrimary, hasAppointment }) {
 export function checkWorksWith(actor, doctor) {
   checkParty(actor, { doctorId: doctor.id, clinicId: doctor.clinicId });
   return doctor;
+}
+
+export function checkOwner(actor, { userId }) {
+  if (userId !== actor.id) throw forbidden();
 }
 
 export function checkUploader(actor, file) {

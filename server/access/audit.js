@@ -1,4 +1,4 @@
-import { batchedInsert } from '../database/batched.js';
+import { batchedInsert } from '../database/batching.js';
 
 const insertEvent = batchedInsert('audit_events');
 

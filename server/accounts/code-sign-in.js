@@ -3,7 +3,8 @@ import { audit } from '../access/audit.js';
 import { childrenOf } from '../children/children.js';
 import { Refusal } from '../http/refusal.js';
 import { WrongTry } from './codes.js';
-import { checkActive, insertUser, lockUserByEmail, updateUser } from './users.js';
+import { endSessions } from './sessions.js';
+import { checkActive, insertUser, lockUserByEmail, updateUser } from '../users/users.js';
 
 // The address may have been mistyped, so holding its mailbox is not enough to be given a family.
 async function checkKnowsAChild(trx, user, childDateOfBirth) {
@@ -34,10 +35,10 @@ async function openAccount(trx, email, passwordHash) {
 // Signs in whoever holds the address's mailbox; with a `newPassword`, sets that too. Gives the user,
 // and `arrival`: "new" for an account made now, "first" at an address's first proof, or "known".
 export async function enterByCode(context, { email, code, childDateOfBirth, newPassword }) {
-  const { codes, passwords, sessions } = context;
+  const { codes, passwords } = context;
   const passwordHash = newPassword ? await passwords.hash(newPassword) : null;
 
-  const { closeSockets, ...entry } = await codes.redeem({ email, code }, async trx => {
+  const { replacedPassword, ...entry } = await codes.redeem({ email, code }, async trx => {
     const user = await lockUserByEmail(trx, email);
     if (!user) return { user: await openAccount(trx, email, passwordHash), arrival: 'new' };
     checkActive(user);
@@ -49,16 +50,14 @@ export async function enterByCode(context, { email, code, childDateOfBirth, newP
     const emailProvenAt = user.emailProvenAt ?? new Date(Date.now());
     const action = arrival === 'first' ? 'account.taken_over' : 'account.password_reset';
     await audit(trx, user, action, { subjectId: user.id });
+    await endSessions(trx, user.id);
     return {
       user: await updateUser(trx, user.id, { emailProvenAt, passwordHash }),
       arrival,
-      closeSockets: await sessions.end(trx, user.id),
+      replacedPassword: true,
     };
   });
 
-  if (closeSockets) {
-    closeSockets();
-    await passwords.forgetWrongTries(email);
-  }
+  if (replacedPassword) await passwords.forgetWrongTries(email);
   return entry;
 }

@@ -4,7 +4,6 @@ import { DAY, HOUR, MINUTE } from '../../rules/calendar.js';
 import { CODE_DIGITS, CODE_MINUTES } from '../../rules/limits.js';
 import { tooMany } from '../http/rate-limits.js';
 import { Refusal } from '../http/refusal.js';
-import { codeMail } from './mails.js';
 
 const CODE_LIFE = CODE_MINUTES * MINUTE;
 const TRIES_PER_CODE = 5;
@@ -52,11 +51,10 @@ export function createCodes(context, signingKey) {
   const latestFor = (codes, userId) => codes.find(code => code.digest && code.userId === userId);
 
   async function send({ email, userId = null, caller }) {
-    const { db, mail } = context;
-    if (!mail.available) return;
+    if (!context.mail.available) return;
     await spend(caller);
     const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
-    const sendNow = await db.transaction().execute(async trx => {
+    await context.transaction(async trx => {
       const codes = await lockCodesOf(trx, email);
       const recent = codes.filter(earlier => ageOf(earlier) < HOUR);
       if (recent.length >= CODES_PER_HOUR) throw tooMany(HOUR - ageOf(recent[0]), 'codes');
@@ -65,16 +63,15 @@ export function createCodes(context, signingKey) {
       const now = Date.now();
       const row = { email, userId, digest: digestOf(email, code), createdAt: new Date(now) };
       await trx.insertInto('codes').values(row).execute();
-      const content = codeMail(code, userId ? 'confirm your address' : 'sign in');
-      return mail.queue(trx, { ...content, to: email, expiresAt: new Date(now + CODE_LIFE) });
+      const expiresAt = new Date(now + CODE_LIFE);
+      await trx.publish('code.issued', { email, code, signsIn: !userId, expiresAt });
     });
-    sendNow();
   }
 
   // Runs `use(trx)` for the right code, and spends the code with it. `use` may throw a WrongTry
   // before it changes anything; any other refusal leaves the code as it was.
   async function redeem({ email, code, userId = null }, use) {
-    const outcome = await context.db.transaction().execute(async trx => {
+    const outcome = await context.transaction(async trx => {
       const live = latestFor(await lockCodesOf(trx, email), userId);
       if (!live || ageOf(live) > CODE_LIFE || live.wrongTries >= TRIES_PER_CODE) throw wrongCode();
       try {

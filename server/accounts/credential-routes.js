@@ -1,7 +1,7 @@
 import { addressProof, addressRequest, passwordChange } from '../../rules/schemas/accounts.js';
 import { SIGNED_IN } from '../http/roles.js';
 import { changePassword, confirmAddress, sendAddressCode } from './credentials.js';
-import { accountView, refreshAccount, updateUser } from './users.js';
+import { accountView, updateUser } from '../users/users.js';
 
 export const credentialRoutes = [
   {
@@ -37,9 +37,10 @@ export const credentialRoutes = [
     summary: "Put away the note about the desk's correction of your address",
     roles: ['guardian'],
     status: 204,
-    async handle(context, { actor }) {
-      await updateUser(context.db, actor.id, { emailCorrection: null });
-      refreshAccount(context, actor.id);
-    },
+    handle: (context, { actor }) =>
+      context.transaction(async trx => {
+        await updateUser(trx, actor.id, { emailCorrection: null });
+        await trx.publish('account.changed', { userId: actor.id });
+      }),
   },
 ];

@@ -1,10 +1,7 @@
 import { audit } from '../access/audit.js';
 import { invalid } from '../http/refusal.js';
-import { addressChangedMail, passwordChangedMail } from './mails.js';
-import { lockOwnAccount } from './sessions.js';
-import { findUser, refreshAccount, updateUser } from './users.js';
-
-const provenAddressOf = user => (user.emailProvenAt ? user.email : null);
+import { endSessions, lockOwnAccount } from './sessions.js';
+import { findUser, updateUser } from '../users/users.js';
 
 // A device that was left signed in is not enough to take the account away from its owner.
 async function checkCurrentPassword({ passwords }, { email, passwordHash }, password) {
@@ -16,22 +13,16 @@ async function checkCurrentPassword({ passwords }, { email, passwordHash }, pass
 }
 
 export async function changePassword(context, actor, { currentPassword, newPassword }) {
-  const { db, mail, passwords, sessions } = context;
+  const { db, passwords } = context;
   await checkCurrentPassword(context, await findUser(db, actor.id), currentPassword);
   const passwordHash = await passwords.hash(newPassword);
-  const { user, closeSockets } = await db.transaction().execute(async trx => {
+  return context.transaction(async trx => {
     const before = await lockOwnAccount(trx, actor);
     await audit(trx, actor, 'account.password_changed', { subjectId: actor.id });
-    if (before.passwordHash) {
-      await mail.queue(trx, { ...passwordChangedMail, to: provenAddressOf(before) });
-    }
-    return {
-      user: await updateUser(trx, actor.id, { passwordHash }),
-      closeSockets: await sessions.end(trx, actor.id, { except: actor.sessionId }),
-    };
+    await trx.publish('account.password_changed', { before });
+    await endSessions(trx, actor.id, { except: actor.sessionId });
+    return updateUser(trx, actor.id, { passwordHash });
   });
-  closeSockets();
-  return user;
 }
 
 // For the account's own address, to prove it, or for a new one. Whether a new one is taken is told
@@ -43,17 +34,15 @@ export async function sendAddressCode(context, actor, { email, currentPassword }
 }
 
 export async function confirmAddress(context, actor, { email, code }) {
-  const user = await context.codes.redeem({ email, code, userId: actor.id }, async trx => {
+  return context.codes.redeem({ email, code, userId: actor.id }, async trx => {
     const before = await lockOwnAccount(trx, actor);
     const moved = before.email !== email;
-    if (moved)
-      await context.mail.queue(trx, { ...addressChangedMail, to: provenAddressOf(before) });
+    if (moved) await trx.publish('account.address_changed', { before });
+    await trx.publish('account.changed', { userId: actor.id });
     await audit(trx, actor, moved ? 'account.address_changed' : 'account.address_proven', {
       subjectId: actor.id,
       detail: { from: before.email, to: email },
     });
     return updateUser(trx, actor.id, { email, emailProvenAt: new Date(Date.now()) });
   });
-  refreshAccount(context, actor.id);
-  return user;
 }

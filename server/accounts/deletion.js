@@ -1,14 +1,13 @@
 import { audit } from '../access/audit.js';
 import { cancelFamilyAppointments } from '../appointments/steps.js';
 import { hasUpcomingAppointment } from '../appointments/upcoming.js';
-import { childAnnouncement } from '../children/announcement.js';
 import { hideChild } from '../children/deletion.js';
 import { Refusal } from '../http/refusal.js';
-import { lockOwnAccount } from './sessions.js';
-import { updateUser } from './users.js';
+import { endSessions, lockOwnAccount } from './sessions.js';
+import { updateUser } from '../users/users.js';
 
-async function removeFamily(context, trx, actor) {
-  const announcements = [await cancelFamilyAppointments(context, trx, actor)];
+async function removeFamily(trx, actor) {
+  await cancelFamilyAppointments(trx, actor);
   const children = await trx
     .selectFrom('children')
     .selectAll()
@@ -18,11 +17,7 @@ async function removeFamily(context, trx, actor) {
     .forNoKeyUpdate()
     .execute();
   // A visit that is booked in this very moment makes it refuse, rather than be left behind.
-  for (const child of children) {
-    await hideChild(trx, actor, child);
-    announcements.push(await childAnnouncement(context, trx, child, { deleted: true }));
-  }
-  return announcements;
+  for (const child of children) await hideChild(trx, actor, child);
 }
 
 async function checkNoPatientIsLeftWaiting(trx, doctor) {
@@ -47,18 +42,17 @@ async function checkAnAdminRemains(trx) {
 }
 
 export async function deleteAccount(context, actor) {
-  const afterCommit = await context.db.transaction().execute(async trx => {
+  await context.transaction(async trx => {
     if (actor.role === 'admin') await checkAnAdminRemains(trx);
     await lockOwnAccount(trx, actor);
     if (actor.role === 'doctor') await checkNoPatientIsLeftWaiting(trx, actor);
-    const announcements = actor.role === 'guardian' ? await removeFamily(context, trx, actor) : [];
+    if (actor.role === 'guardian') await removeFamily(trx, actor);
     await updateUser(trx, actor.id, {
       deletedAt: new Date(Date.now()),
       active: false,
       passwordHash: null,
     });
     await audit(trx, actor, 'account.deleted', { subjectId: actor.id });
-    return [await context.sessions.end(trx, actor.id), ...announcements];
+    await endSessions(trx, actor.id);
   });
-  afterCommit.forEach(step => step());
 }

@@ -3,7 +3,6 @@ import { codeRoutes } from './code-routes.js';
 import { createCodes, forgetOldCodes } from './codes.js';
 import { credentialRoutes } from './credential-routes.js';
 import { createPasswords } from './passwords.js';
-import { practiceRoute } from './practice-route.js';
 import { profileRoutes } from './profile-routes.js';
 import { sessionRoutes } from './session-routes.js';
 import { createSessions, forgetUnusedSessions } from './sessions.js';
@@ -11,14 +10,7 @@ import { signInRoutes } from './sign-in-routes.js';
 import { loadSigningKey } from './signing-key.js';
 
 export const accounts = {
-  routes: [
-    practiceRoute,
-    ...signInRoutes,
-    ...codeRoutes,
-    ...profileRoutes,
-    ...credentialRoutes,
-    ...sessionRoutes,
-  ],
+  routes: [...signInRoutes, ...codeRoutes, ...profileRoutes, ...credentialRoutes, ...sessionRoutes],
   jobs: [
     { name: 'forget old codes', everyMs: HOUR, run: ({ db }) => forgetOldCodes(db) },
     { name: 'forget unused tokens', everyMs: HOUR, run: forgetUnusedSessions },

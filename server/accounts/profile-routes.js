@@ -2,26 +2,25 @@ import { accountChanges } from '../../rules/schemas/accounts.js';
 import { audit } from '../access/audit.js';
 import { SIGNED_IN } from '../http/roles.js';
 import { deleteAccount } from './deletion.js';
-import { readPhone } from './phone.js';
+import { readPhone } from '../users/phone.js';
 import { lockOwnAccount } from './sessions.js';
-import { accountView, findUser, refreshAccount, updateUser } from './users.js';
+import { accountView, findUser, updateUser } from '../users/users.js';
 
 async function changeProfile(context, actor, changes) {
-  const { db, settings } = context;
+  const { settings } = context;
   const columns = {
     fullName: changes.fullName,
     phone: readPhone(changes.phone, settings),
     secondPhone: readPhone(changes.secondPhone, settings, 'secondPhone'),
   };
-  const user = await db.transaction().execute(async trx => {
+  return context.transaction(async trx => {
     const before = await lockOwnAccount(trx, actor);
     const notifications = JSON.stringify({ ...before.notifications, ...changes.notifications });
     const detail = { fields: Object.keys(changes) };
     await audit(trx, actor, 'account.changed', { subjectId: actor.id, detail });
+    await trx.publish('account.changed', { userId: actor.id });
     return updateUser(trx, actor.id, { ...columns, notifications });
   });
-  refreshAccount(context, actor.id);
-  return user;
 }
 
 export const profileRoutes = [

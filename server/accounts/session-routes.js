@@ -1,18 +1,17 @@
 import { MAX_PAGE_SIZE } from '../../rules/limits.js';
 import { idParams } from '../../rules/schemas/common.js';
+import { checkOwner } from '../access/access.js';
 import { audit } from '../access/audit.js';
-import { forbidden, notFound } from '../http/refusal.js';
+import { notFound } from '../http/refusal.js';
 import { SIGNED_IN } from '../http/roles.js';
 import { deviceName } from './device-name.js';
-import { oldestLiveUse } from './sessions.js';
+import { endSessions, oldestLiveUse } from './sessions.js';
 
-async function endSessions({ db, sessions }, actor, which) {
-  const closeSockets = await db.transaction().execute(async trx => {
+const signOutDevices = (context, actor, which) =>
+  context.transaction(async trx => {
     await audit(trx, actor, 'account.devices_signed_out', { subjectId: actor.id });
-    return sessions.end(trx, actor.id, which);
+    await endSessions(trx, actor.id, which);
   });
-  closeSockets();
-}
 
 export const sessionRoutes = [
   {
@@ -42,7 +41,7 @@ export const sessionRoutes = [
     summary: 'Sign out every other device',
     roles: SIGNED_IN,
     status: 204,
-    handle: (context, { actor }) => endSessions(context, actor, { except: actor.sessionId }),
+    handle: (context, { actor }) => signOutDevices(context, actor, { except: actor.sessionId }),
   },
   {
     method: 'DELETE',
@@ -58,8 +57,8 @@ export const sessionRoutes = [
         .where('id', '=', params.id)
         .executeTakeFirst();
       if (!session) throw notFound('device');
-      if (session.userId !== actor.id) throw forbidden();
-      await endSessions(context, actor, { only: params.id });
+      checkOwner(actor, session);
+      await signOutDevices(context, actor, { only: params.id });
     },
   },
 ];

@@ -1,12 +1,11 @@
 import jwt from 'jsonwebtoken';
 import { sql } from 'kysely';
 import { DAY, HOUR } from '../../rules/calendar.js';
-import { batched } from '../database/batched.js';
+import { batched } from '../database/batching.js';
 import { precompiled } from '../database/precompiled.js';
 import { filterOnly } from '../database/planner-hints.js';
 import { signedOut } from '../http/refusal.js';
-import { toSession } from '../realtime/audiences.js';
-import { lockUser } from './users.js';
+import { lockUser } from '../users/users.js';
 
 const UNUSED_SESSION_LIFE = 30 * DAY;
 const AUDIENCE = 'session';
@@ -19,11 +18,25 @@ export const signToken = (signingKey, user, sessionId) =>
 
 export const oldestLiveUse = () => new Date(Date.now() - UNUSED_SESSION_LIFE);
 
-export async function forgetUnusedSessions({ db, sockets }) {
-  const unused = db.deleteFrom('sessions').where('lastUsedAt', '<', oldestLiveUse());
-  const ended = await unused.returning('id').execute();
-  if (ended.length > 0) sockets.signOut(ended.map(({ id }) => toSession(id)));
+async function deleteSessions(trx, query) {
+  const ended = await query.returning('id').execute();
+  await trx.publish('sessions.ended', { sessionIds: ended.map(({ id }) => id) });
 }
+
+export const endSessions = (trx, userId, { only, except } = {}) =>
+  deleteSessions(
+    trx,
+    trx
+      .deleteFrom('sessions')
+      .where('userId', '=', userId)
+      .$if(Boolean(only), query => query.where('id', '=', only))
+      .$if(Boolean(except), query => query.where('id', '<>', except)),
+  );
+
+export const forgetUnusedSessions = ({ transaction }) =>
+  transaction(trx =>
+    deleteSessions(trx, trx.deleteFrom('sessions').where('lastUsedAt', '<', oldestLiveUse())),
+  );
 
 // For a change that must not land once the actor's token has been ended, as by a takeover.
 export async function lockOwnAccount(trx, actor) {
@@ -40,7 +53,7 @@ const findLiveSessions = precompiled(
     where s.id = any(${ids}) and ${filterOnly(sql`u.active and u.deleted_at is null`)}`,
 );
 
-export function createSessions({ db, sockets }, signingKey) {
+export function createSessions({ db }, signingKey) {
   const liveSession = batched(async sessionIds => {
     const rows = await findLiveSessions(db, sessionIds);
     return new Map(rows.map(row => [row.sessionId, row]));
@@ -83,18 +96,6 @@ export function createSessions({ db, sockets }, signingKey) {
         .returning('id')
         .executeTakeFirstOrThrow();
       return signToken(signingKey, user, id);
-    },
-
-    // Gives the step that closes their sockets, to be called after the commit.
-    async end(trx, userId, { only, except } = {}) {
-      const ended = await trx
-        .deleteFrom('sessions')
-        .where('userId', '=', userId)
-        .$if(Boolean(only), query => query.where('id', '=', only))
-        .$if(Boolean(except), query => query.where('id', '<>', except))
-        .returning('id')
-        .execute();
-      return () => sockets.signOut(ended.map(({ id }) => toSession(id)));
     },
   };
 }

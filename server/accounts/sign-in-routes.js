@@ -2,19 +2,20 @@ import { signIn, signUp } from '../../rules/schemas/accounts.js';
 import { audit } from '../access/audit.js';
 import { Refusal } from '../http/refusal.js';
 import { PUBLIC, SIGNED_IN } from '../http/roles.js';
-import { readPhone } from './phone.js';
-import { accountView, checkActive, findUserByEmail, insertUser, lockUser } from './users.js';
+import { readPhone } from '../users/phone.js';
+import { accountView, checkActive, findUserByEmail, insertUser, lockUser } from '../users/users.js';
+import { endSessions } from './sessions.js';
 
 const wrongPassword = () =>
   new Refusal('unauthorized', 'The e-mail address or the password is wrong.');
 
 // A password takes a while to check. One that was replaced in that while must not yield a token.
-export const signedIn = ({ db, sessions }, checked, request) =>
-  db.transaction().execute(async trx => {
+export const signedIn = (context, checked, request) =>
+  context.transaction(async trx => {
     const user = await lockUser(trx, checked.id);
     if (!user || user.passwordHash !== checked.passwordHash) throw wrongPassword();
     checkActive(user);
-    const token = await sessions.begin(user, request.headers['user-agent'], trx);
+    const token = await context.sessions.begin(user, request.headers['user-agent'], trx);
     return { token, user: accountView(user) };
   });
 
@@ -34,7 +35,7 @@ export const signInRoutes = [
         phone: readPhone(phone, context.settings),
         passwordHash: await context.passwords.hash(password),
       };
-      const user = await context.db.transaction().execute(async trx => {
+      const user = await context.transaction(async trx => {
         const created = await insertUser(trx, columns);
         await audit(trx, created, 'account.created', { subjectId: created.id });
         return created;
@@ -64,9 +65,7 @@ export const signInRoutes = [
     summary: 'End this token',
     roles: SIGNED_IN,
     status: 204,
-    async handle({ db, sessions }, { actor }) {
-      const closeSockets = await sessions.end(db, actor.id, { only: actor.sessionId });
-      closeSockets();
-    },
+    handle: (context, { actor }) =>
+      context.transaction(trx => endSessions(trx, actor.id, { only: actor.sessionId })),
   },
 ];

@@ -1,24 +1,24 @@
 import { audit } from '../access/audit.js';
-import { readPhone } from '../accounts/phone.js';
+import { readPhone } from '../users/phone.js';
 import { hasUpcomingAppointment } from '../appointments/upcoming.js';
 import { notFound, Refusal } from '../http/refusal.js';
 
 const findClinic = (db, id) =>
   db.selectFrom('clinics').selectAll().where('id', '=', id).executeTakeFirst();
 
-export const addClinic = ({ db, settings }, actor, fields) =>
-  db.transaction().execute(async trx => {
+export const addClinic = (context, actor, fields) =>
+  context.transaction(async trx => {
     const clinic = await trx
       .insertInto('clinics')
-      .values({ ...fields, phone: readPhone(fields.phone, settings) })
+      .values({ ...fields, phone: readPhone(fields.phone, context.settings) })
       .returningAll()
       .executeTakeFirstOrThrow();
     await audit(trx, actor, 'clinic.added', { subjectId: clinic.id });
     return clinic;
   });
 
-export const changeClinic = ({ db, settings }, actor, id, fields) =>
-  db.transaction().execute(async trx => {
+export const changeClinic = (context, actor, id, fields) =>
+  context.transaction(async trx => {
     const before = await findClinic(trx, id);
     if (!before) throw notFound('clinic');
     const movesZone = fields.timezone && fields.timezone !== before.timezone;
@@ -31,7 +31,7 @@ export const changeClinic = ({ db, settings }, actor, id, fields) =>
     await audit(trx, actor, 'clinic.changed', { subjectId: id, detail });
     return trx
       .updateTable('clinics')
-      .set({ ...fields, id, phone: readPhone(fields.phone, settings) })
+      .set({ ...fields, id, phone: readPhone(fields.phone, context.settings) })
       .where('id', '=', id)
       .returningAll()
       .executeTakeFirstOrThrow();

@@ -27,9 +27,9 @@ function isSetupCode(context, typed) {
   return given.length === wanted.length && timingSafeEqual(given, wanted);
 }
 
-async function addFirstAdmin({ db, passwords }, { password, ...fields }) {
-  const passwordHash = await passwords.hash(password);
-  return db.transaction().execute(async trx => {
+async function addFirstAdmin(context, { password, ...fields }) {
+  const passwordHash = await context.passwords.hash(password);
+  return context.transaction(async trx => {
     await sql`select pg_advisory_xact_lock(hashtext('first admin'))`.execute(trx);
     if (!(await needsFirstAdmin(trx))) return null;
     return insertByAdmin(trx, null, { ...fields, role: 'admin', passwordHash });

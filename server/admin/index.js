@@ -8,10 +8,11 @@ import {
 } from '../../rules/schemas/admin.js';
 import { email, idParams } from '../../rules/schemas/common.js';
 import { signedIn } from '../accounts/sign-in-routes.js';
-import { userView } from '../accounts/users.js';
+import { userView } from '../users/users.js';
 import { PUBLIC } from '../http/roles.js';
 import { addClinic, changeClinic } from './clinics.js';
 import { setUpByCode, setUpFromSettings } from './first-admin.js';
+import { practiceRoute } from './practice-route.js';
 import { addUser, changeUser, listUsers } from './users.js';
 
 const roles = ['admin'];
@@ -23,6 +24,7 @@ function adminsView(user) {
 }
 
 const routes = [
+  practiceRoute,
   {
     method: 'POST',
     path: '/admin/setup',

@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { email as emailSchema } from '../../rules/schemas/common.js';
 import { audit } from '../access/audit.js';
 import { createPasswords } from '../accounts/passwords.js';
-import { findUserByEmail, updateUser } from '../accounts/users.js';
+import { findUserByEmail, updateUser } from '../users/users.js';
 import { requirePractice } from '../data-folder.js';
 import { openDatabase } from '../database/open.js';
 import { createRateLimits } from '../http/rate-limits.js';

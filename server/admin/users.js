@@ -1,11 +1,11 @@
 import { sql } from 'kysely';
 import { APPOINTMENT_TYPES } from '../../rules/schemas/common.js';
 import { audit } from '../access/audit.js';
-import { findUser, insertUser, updateUser } from '../accounts/users.js';
+import { insertUser, updateUser } from '../users/users.js';
+import { endSessions } from '../accounts/sessions.js';
 import { hasUpcomingAppointment } from '../appointments/upcoming.js';
 import { childrenOf } from '../children/children.js';
 import { forbidden, invalid, notFound, Refusal } from '../http/refusal.js';
-import { announceSwitch } from '../schedule/announcement.js';
 
 const USUAL_SPECIALTY = 'Pediatrics';
 
@@ -44,9 +44,9 @@ export async function insertByAdmin(trx, actor, { fullName, email, passwordHash,
   return user;
 }
 
-export async function addUser({ db, passwords }, actor, { password, ...fields }) {
-  const passwordHash = await passwords.hash(password);
-  return db.transaction().execute(trx => insertByAdmin(trx, actor, { ...fields, passwordHash }));
+export async function addUser(context, actor, { password, ...fields }) {
+  const passwordHash = await context.passwords.hash(password);
+  return context.transaction(trx => insertByAdmin(trx, actor, { ...fields, passwordHash }));
 }
 
 async function checkMayLeavePost(trx, user) {
@@ -76,9 +76,9 @@ async function lockBoth(trx, actor, userId) {
 }
 
 export async function changeUser(context, actor, userId, { password, ...fields }) {
-  const { db, passwords, sessions } = context;
+  const { passwords } = context;
   const passwordHash = password && (await passwords.hash(password));
-  const closeSockets = await db.transaction().execute(async trx => {
+  const user = await context.transaction(async trx => {
     const before = await lockBoth(trx, actor, userId);
     if (!before) throw notFound('account');
     const post = await roleColumns(trx, { ...before, ...fields });
@@ -89,14 +89,13 @@ export async function changeUser(context, actor, userId, { password, ...fields }
     }
     if (changesPost) await checkMayLeavePost(trx, before);
     const { fullName, active } = fields;
-    await updateUser(trx, userId, { ...post, fullName, active, passwordHash });
+    const changed = await updateUser(trx, userId, { ...post, fullName, active, passwordHash });
     const detail = { role: post.role, active, passwordReset: Boolean(password) };
     await audit(trx, actor, 'user.changed', { subjectId: userId, detail });
-    if (losesAccess || password) return sessions.end(trx, userId, { except: actor.sessionId });
+    if (losesAccess || password) await endSessions(trx, userId, { except: actor.sessionId });
+    await trx.publish('user.changed', { before, user: changed });
+    return changed;
   });
-  closeSockets?.();
-  if (fields.active !== undefined) await announceSwitch(context, userId);
-  const user = await findUser(db, userId);
   if (password && user.email) await passwords.forgetWrongTries(user.email);
   return user;
 }

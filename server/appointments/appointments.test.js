@@ -141,7 +141,7 @@ test("a family that leaves has its open visits cancelled, and nobody else's", as
     startsAt: '2027-03-08T15:00:00Z',
   });
   const { context } = practice;
-  await context.db.transaction().execute(trx => cancelFamilyAppointments(context, trx, leaving));
+  await context.transaction(trx => cancelFamilyAppointments(trx, leaving));
   assert.deepEqual(await namesInQueue(desk, doctor), ['B']);
   assert.equal((await desk.ok.get(`/appointments/${later.id}`)).status, 'cancelled');
 });

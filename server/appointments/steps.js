@@ -19,15 +19,8 @@ const LOGGED_AS = {
   cancel: 'cancelled',
 };
 
-// `work(trx)` gives `{ announce, ... }`, as `enterStatus` does.
-async function commitAndAnnounce({ db }, work) {
-  const { announce, ...result } = await db.transaction().execute(work);
-  announce?.();
-  return result;
-}
-
 export const withDoctorLocked = (context, doctorId, work) =>
-  commitAndAnnounce(context, async trx => work(trx, await lockDoctor(trx, doctorId)));
+  context.transaction(async trx => work(trx, await lockDoctor(trx, doctorId)));
 
 const queueOf = (db, { doctorId, date }) =>
   db
@@ -70,7 +63,7 @@ function columnsFor(trx, actor, appointment, status) {
 }
 
 // The caller holds the doctor's lock and has decided that the change is allowed.
-export async function enterStatus(context, trx, { actor, action, appointment: before, status }) {
+export async function enterStatus(trx, { actor, action, appointment: before, status }) {
   if (status === 'in_consult') await checkDoctorIsFree(trx, before);
   const columns = columnsFor(trx, actor, before, status);
   const stored = await trx
@@ -80,8 +73,8 @@ export async function enterStatus(context, trx, { actor, action, appointment: be
     .returning(Object.keys(columns))
     .executeTakeFirstOrThrow();
   const appointment = { ...before, ...stored };
-  const announce = await recordChange(context, trx, { actor, action, appointment });
-  return { appointment, announce };
+  await recordChange(trx, { actor, action, appointment });
+  return appointment;
 }
 
 // Gives the status that follows, or throws the table's refusal.
@@ -96,8 +89,8 @@ export function checkStep(actor, action, appointment) {
   return status;
 }
 
-export const applyStep = (context, trx, actor, action, appointment) =>
-  enterStatus(context, trx, {
+export const applyStep = (trx, actor, action, appointment) =>
+  enterStatus(trx, {
     actor,
     action: LOGGED_AS[action],
     appointment,
@@ -105,20 +98,18 @@ export const applyStep = (context, trx, actor, action, appointment) =>
   });
 
 export async function takeStep(context, actor, action, appointmentId) {
-  const { appointment: changed } = await commitAndAnnounce(context, async trx => {
+  const changed = await context.transaction(async trx => {
     const [locked] = await lockDoctorByAppointmentId(trx, appointmentId);
     const appointment = await requireAppointment(trx, actor, appointmentId);
-    return appointment.doctorId === locked?.id
-      ? applyStep(context, trx, actor, action, appointment)
-      : {};
+    if (appointment.doctorId === locked?.id) return applyStep(trx, actor, action, appointment);
   });
-  // It was moved to another doctor while this waited for the lock.
+  // Without a result, it was moved to another doctor while this waited for the lock.
   return changed ?? takeStep(context, actor, action, appointmentId);
 }
 
 // For a guardian who is leaving the practice. It locks doctors, so call it before locking or deleting
-// their children. Gives the step to be called after the commit.
-export async function cancelFamilyAppointments(context, trx, actor) {
+// their children.
+export async function cancelFamilyAppointments(trx, actor) {
   const openAppointments = selectAppointments(trx)
     .where('a.guardianId', '=', actor.id)
     .where(hasStatus(OPEN_STATUSES));
@@ -126,10 +117,7 @@ export async function cancelFamilyAppointments(context, trx, actor) {
     trx,
     (await openAppointments.execute()).map(appointment => appointment.doctorId),
   );
-  const changes = [];
   for (const appointment of await openAppointments.execute()) {
-    const change = { actor, action: 'cancelled', appointment, status: 'cancelled' };
-    changes.push(await enterStatus(context, trx, change));
+    await enterStatus(trx, { actor, action: 'cancelled', appointment, status: 'cancelled' });
   }
-  return () => changes.forEach(({ announce }) => announce());
 }

@@ -3,8 +3,8 @@ import { dateIn, MINUTE } from '../../rules/calendar.js';
 import { USUAL_SLOT_MINUTES } from '../../rules/queue.js';
 import { OPEN_STATUSES, QUEUED_STATUSES } from '../../rules/appointment-status.js';
 import { checkWorksWith, requireChild } from '../access/access.js';
+import { isDayOff } from '../clinics/hours.js';
 import { invalid, Refusal } from '../http/refusal.js';
-import { isDayOff } from '../schedule/stranded.js';
 import { hasStatus } from './statuses.js';
 import { applyStep, enterStatus, withDoctorLocked } from './steps.js';
 import { requireAppointment, selectAppointments } from './view.js';
@@ -44,7 +44,7 @@ async function insertAppointment(trx, actor, { child, doctor, type, reason }) {
   return requireAppointment(trx, actor, id);
 }
 
-async function addWalkIn(context, trx, actor, { childId, doctor, type, reason }) {
+async function addWalkIn(trx, actor, { childId, doctor, type, reason }) {
   const child = await requireChild(trx, actor, childId, 'book', { lock: true });
   if (!doctor.active) throw invalid({ doctorId: 'This doctor is no longer seeing patients.' });
   const open = await openAppointmentsToday(trx, child, doctor);
@@ -53,10 +53,12 @@ async function addWalkIn(context, trx, actor, { childId, doctor, type, reason })
   }
   const appointment = await insertAppointment(trx, actor, { child, doctor, type, reason });
   const status = type === 'clinic' ? 'checked_in' : 'waiting';
-  return enterStatus(context, trx, { actor, action: 'walked_in', appointment, status });
+  return {
+    appointment: await enterStatus(trx, { actor, action: 'walked_in', appointment, status }),
+  };
 }
 
-async function startConsult(context, trx, actor, { childId, doctor, type, reason }) {
+async function startConsult(trx, actor, { childId, doctor, type, reason }) {
   const child = await requireChild(trx, actor, childId, 'consult', { lock: true });
   if (type === 'clinic') throw invalid({ type: 'Choose a remote or video consult.' });
   const calls = (await openAppointmentsToday(trx, child, doctor)).filter(
@@ -67,7 +69,7 @@ async function startConsult(context, trx, actor, { childId, doctor, type, reason
   const appointment =
     calls[0] ?? (await insertAppointment(trx, actor, { child, doctor, type, reason }));
   return {
-    ...(await applyStep(context, trx, actor, 'start', appointment)),
+    appointment: await applyStep(trx, actor, 'start', appointment),
     reused: calls.length > 0,
   };
 }
@@ -77,5 +79,5 @@ export const addUnscheduledAppointment = (context, actor, { doctorId, ...fields 
   withDoctorLocked(context, doctorId, (trx, doctor) => {
     checkWorksWith(actor, doctor);
     const add = actor.role === 'staff' ? addWalkIn : startConsult;
-    return add(context, trx, actor, { ...fields, doctor });
+    return add(trx, actor, { ...fields, doctor });
   });

@@ -1,14 +1,13 @@
 import { sql } from 'kysely';
 import { isRoomOpen, NOT_YET_SEEN } from '../../rules/appointment-status.js';
 import { checkParty } from '../access/access.js';
+import { guardianIdsColumn } from '../access/guardians.js';
+import { batchedOn, byId } from '../database/batching.js';
 import { precompiled } from '../database/precompiled.js';
 import { notFound } from '../http/refusal.js';
+import { doctorIsAway } from './statuses.js';
 
-// Its doctor has dropped the hours, or has left the clinic.
-export const doctorIsAway = sql`(a.stranded
-  or not (doctor.role = 'doctor' and doctor.active and doctor.clinic_id = a.clinic_id))`;
-
-// Visits, as `a`, with the people and the place that every screen shows beside them. Each
+// Appointments, as `a`, with the people and the place that every screen shows beside them. Each
 // join always finds its row; they are outer so that the planner starts from the visits.
 export const selectAppointments = db =>
   db
@@ -19,6 +18,7 @@ export const selectAppointments = db =>
     .leftJoin('clinics as clinic', 'clinic.id', 'a.clinicId')
     .selectAll('a')
     .select([
+      guardianIdsColumn('a.childId'),
       'child.fullName as childName',
       'child.dateOfBirth',
       'guardian.fullName as guardianName',
@@ -69,10 +69,12 @@ export const appointmentView = row => ({
   },
 });
 
-const findAppointment = precompiled((db, id) => selectAppointments(db).where('a.id', '=', id));
+const selectByIds = precompiled((db, ids) => selectAppointments(db).where(sql`a.id = any(${ids})`));
+
+export const findAppointment = batchedOn(async (db, ids) => byId(await selectByIds(db, ids)));
 
 export async function requireAppointment(db, actor, appointmentId) {
-  const [row] = await findAppointment(db, appointmentId);
+  const row = await findAppointment(db, appointmentId);
   if (!row) throw notFound('visit');
   return checkParty(actor, row);
 }

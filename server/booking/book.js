@@ -1,34 +1,23 @@
 import { randomUUID } from 'node:crypto';
-import { sql } from 'kysely';
 import { checkBooksWith, checkChild, checkParty } from '../access/access.js';
 import { recordChange } from '../appointments/changes.js';
-import { selectAppointments } from '../appointments/view.js';
-import { checkDoctor, lockDoctors } from '../clinics/doctors.js';
-import { batchedInsert, batchedOn, byId } from '../database/batched.js';
-import { precompiled } from '../database/precompiled.js';
-import { groupCommit, awaitAll } from '../database/group-commit.js';
+import { findAppointment, selectAppointments } from '../appointments/view.js';
+import { lockChild } from '../children/children.js';
+import { lockDoctor } from '../clinics/doctors.js';
+import { batchedInsert } from '../database/batching.js';
 import { notFound, Refusal } from '../http/refusal.js';
-import { explainOverlap, slotClaimer } from './claim-slot.js';
-
-async function lockChildren(trx, ids) {
-  const { rows } = await sql`
-    select id, guardian_id, full_name, deleted_at from children
-    where id = any(${ids}) order by id for no key update`.execute(trx);
-  return byId(rows);
-}
+import { claimSlot, explainOverlap } from './claim-slot.js';
 
 const insertAppointment = batchedInsert('appointments');
 
-const findAppointments = precompiled((trx, ids) =>
-  selectAppointments(trx).where(sql`a.id = any(${ids})`),
-);
-const readAppointment = batchedOn(async (trx, ids) => byId(await findAppointments(trx, ids)));
-
-async function storeAppointment(context, trx, { actor, child, type, reason, clientId }, place) {
+async function book(trx, actor, { doctorId, childId, type, startsAt, reason, clientId }) {
+  const doctor = checkBooksWith(actor, await lockDoctor(trx, doctorId));
+  const child = checkChild(actor, await lockChild(trx, childId), 'book');
+  const slot = await claimSlot(trx, { doctor, child, type, startsAt });
   const id = randomUUID();
   await insertAppointment(trx, {
     id,
-    childId: child.id,
+    childId,
     guardianId: child.guardianId,
     bookedBy: actor.id,
     clientId,
@@ -36,65 +25,28 @@ async function storeAppointment(context, trx, { actor, child, type, reason, clie
     reason,
     status: 'booked',
     createdAt: new Date(Date.now()),
-    ...place,
+    ...slot,
   });
-  const row = await readAppointment(trx, id);
-  const tell = await recordChange(context, trx, { actor, action: 'booked', appointment: row });
-  return { row, tell };
+  const appointment = await findAppointment(trx, id);
+  await recordChange(trx, { actor, action: 'booked', appointment });
+  return appointment;
 }
 
-const isRefusal = outcome => outcome instanceof Refusal;
-
-// A booking that is refused drops out, and the rest of its group goes on.
-const unlessRefused = step => outcome => {
+// A retry always fails, on its own slot or on its `clientId`, so only a failure looks for the
+// first try. Gives the appointment's row, and whether it was there already.
+export async function bookAppointment(context, actor, request) {
   try {
-    return isRefusal(outcome) ? outcome : step(outcome);
-  } catch (error) {
-    if (isRefusal(error)) return error;
-    throw error;
-  }
-};
-
-async function bookAll(context, trx, bookings) {
-  const all = field => bookings.map(booking => booking[field]);
-  const doctors = await lockDoctors(trx, all('doctorId'));
-  const children = await lockChildren(trx, all('childId'));
-  const requests = bookings.map(
-    unlessRefused(booking => ({
-      ...booking,
-      doctor: checkBooksWith(booking.actor, checkDoctor(doctors.get(booking.doctorId))),
-      child: checkChild(booking.actor, children.get(booking.childId), 'book'),
-    })),
-  );
-  const allowed = requests.filter(request => !isRefusal(request));
-  const places = requests.map(unlessRefused(await slotClaimer(trx, allowed)));
-  return awaitAll(
-    places.map((place, index) =>
-      isRefusal(place) ? place : storeAppointment(context, trx, requests[index], place),
-    ),
-  );
-}
-
-// When many book at once, each statement and the flush to disk serve them all.
-export const startBooking = context => ({
-  joinBookings: groupCommit(context.db, (trx, bookings) => bookAll(context, trx, bookings)),
-});
-
-// A repeat always fails, on its own slot or on its `clientId`, so only a failure looks for the
-// first try. Gives the visit's row, and whether it was there already.
-export async function bookAppointment(context, actor, booking) {
-  try {
-    const { row, tell } = await context.joinBookings({ actor, ...booking }).catch(explainOverlap);
-    tell();
+    const row = await context.groupCommit(trx => book(trx, actor, request)).catch(explainOverlap);
     return { row, isRepeat: false };
   } catch (error) {
-    const mayBeRepeat = isRefusal(error) || error.constraint === 'appointments_once';
-    if (!booking.clientId || !mayBeRepeat) throw error;
+    const isRefusal = error instanceof Refusal;
+    const mayBeRepeat = isRefusal || error.constraint === 'appointments_once';
+    if (!request.clientId || !mayBeRepeat) throw error;
     const row = await selectAppointments(context.db)
       .where('a.bookedBy', '=', actor.id)
-      .where('a.clientId', '=', booking.clientId)
+      .where('a.clientId', '=', request.clientId)
       .executeTakeFirst();
     if (row) return { row: checkParty(actor, row), isRepeat: true };
-    throw isRefusal(error) ? error : notFound('visit');
+    throw isRefusal ? error : notFound('visit');
   }
 }

@@ -5,10 +5,10 @@ import {
   LEAD_HOURS,
   MAX_UPCOMING_APPOINTMENTS,
 } from '../../rules/booking.js';
-import { dateIn, earliestToday } from '../../rules/calendar.js';
+import { dateIn } from '../../rules/calendar.js';
 import { isTaken, offeredSlots, overlaps, periodOf } from '../../rules/slots.js';
-import { OPEN_STATUSES } from '../../rules/appointment-status.js';
-import { hasStatus } from '../appointments/statuses.js';
+import { upcomingCondition } from '../appointments/upcoming.js';
+import { batchedOn } from '../database/batching.js';
 import { filterOnly } from '../database/planner-hints.js';
 import { Refusal } from '../http/refusal.js';
 import { calendarKey, readCalendars } from '../schedule/calendars.js';
@@ -17,17 +17,19 @@ const notASlot = message => new Refusal('not_a_slot', message);
 
 const slotTaken = () => new Refusal('slot_taken', 'Slot just taken. Choose another time.');
 
-// Those of yesterday by UTC are read too, because only a visit's own clinic can say whether its day
-// is over.
-async function readUpcoming(trx, childIds, now) {
-  const { rows } = await sql`
-    select a.id, a.child_id, a.date, a.starts_at, a.ends_at,
-      (select timezone from clinics where id = a.clinic_id)
-    from appointments a
-    where a.child_id = any(${childIds}) and ${filterOnly(hasStatus(OPEN_STATUSES))}
-      and a.date >= ${earliestToday(now)}`.execute(trx);
-  return rows.filter(appointment => appointment.date >= dateIn(appointment.timezone, now));
-}
+// Both are kept for the transaction, so that the bookings of one group commit see each other's claims.
+const calendarOf = batchedOn(readCalendars, { cache: true });
+const upcomingOf = batchedOn(
+  async (trx, childIds) => {
+    const { rows } = await sql`
+      select a.id, a.child_id, a.starts_at, a.ends_at from appointments a
+      where a.child_id = any(${childIds}) and ${filterOnly(await upcomingCondition(trx))}`.execute(
+      trx,
+    );
+    return new Map(childIds.map(id => [id, rows.filter(row => row.childId === id)]));
+  },
+  { cache: true },
+);
 
 function checkOffer(doctor, type, start, now) {
   const { earliest, latest } = bookingWindow(now);
@@ -55,9 +57,7 @@ function findSlot({ doctor, moving }, calendar, date, start, now) {
 }
 
 function checkChildIsFree({ child, moving }, upcoming, slot) {
-  const others = upcoming.filter(
-    appointment => appointment.childId === child.id && !(moving && appointment.id === moving.id),
-  );
+  const others = upcoming.filter(({ id }) => !(moving && id === moving.id));
   if (!moving && others.length >= MAX_UPCOMING_APPOINTMENTS) {
     throw new Refusal(
       'limit_reached',
@@ -70,31 +70,22 @@ function checkChildIsFree({ child, moving }, upcoming, slot) {
   }
 }
 
-// A request is `{ doctor, child, type, startsAt, moving? }`, and the caller holds the locks of its
-// doctor and child. Gives `claim(request)`, which applies every booking rule, counts the earlier
-// claims as visits, and gives the columns that put a visit in the slot.
-export async function slotClaimer(trx, requests) {
+// Applies every booking rule, and gives the columns that put an appointment in the slot. `request` is
+// `{ doctor, child, type, startsAt, moving? }`, and the caller holds the doctor's and child's locks.
+export async function claimSlot(trx, request) {
+  const { doctor, child, type } = request;
   const now = Date.now();
-  const dateOf = ({ doctor, startsAt }) => dateIn(doctor.timezone, Date.parse(startsAt));
-  const keyOf = (doctor, date) => calendarKey(doctor.id, { from: date, to: date });
-  const keys = requests.map(request => keyOf(request.doctor, dateOf(request)));
-  const childIds = requests.map(request => request.child.id);
-  const calendars = await readCalendars(trx, [...new Set(keys)]);
-  const upcoming = await readUpcoming(trx, childIds, now);
-
-  return function claim(request) {
-    const { doctor, child, type } = request;
-    const start = Date.parse(request.startsAt);
-    checkOffer(doctor, type, start, now);
-    const date = dateOf(request);
-    const calendar = calendars.get(keyOf(doctor, date));
-    const slot = findSlot(request, calendar, date, start, now);
-    checkChildIsFree(request, upcoming, slot);
-    const [startsAt, endsAt] = slot.map(instant => new Date(instant));
-    calendar.busy.push(slot);
-    upcoming.push({ childId: child.id, startsAt, endsAt });
-    return { doctorId: doctor.id, clinicId: doctor.clinicId, date, startsAt, endsAt };
-  };
+  const start = Date.parse(request.startsAt);
+  checkOffer(doctor, type, start, now);
+  const date = dateIn(doctor.timezone, start);
+  const calendar = await calendarOf(trx, calendarKey(doctor.id, { from: date, to: date }));
+  const upcoming = await upcomingOf(trx, child.id);
+  const slot = findSlot(request, calendar, date, start, now);
+  checkChildIsFree(request, upcoming, slot);
+  const [startsAt, endsAt] = slot.map(instant => new Date(instant));
+  calendar.busy.push(slot);
+  upcoming.push({ startsAt, endsAt });
+  return { doctorId: doctor.id, clinicId: doctor.clinicId, date, startsAt, endsAt };
 }
 
 // The database has the last word on overlaps, as after a clinic changes its time zone.

@@ -48,7 +48,7 @@ const frames = [
       const { appointmentId, roomName, issuedAt } = readCallToken(signingKey, actor, frame.token);
       const appointment = await requireOpenRoom(db, actor, appointmentId);
       if (appointment.roomName !== roomName) throw roomClosed();
-      sockets.send([toUser(appointment.guardianId), toUser(appointment.doctorId)], {
+      sockets.send([...appointment.guardianIds, appointment.doctorId].map(toUser), {
         type: 'call.signal',
         roomName,
         from: { clientId: frame.clientId, role: actor.role, issuedAt: new Date(issuedAt) },

@@ -1,18 +1,22 @@
+import { sql } from 'kysely';
 import { birthDateProblem } from '../../rules/age.js';
 import { dateIn } from '../../rules/calendar.js';
 import { MAX_CHILDREN } from '../../rules/limits.js';
-import { requireChild } from '../access/access.js';
+import { guardianIdFor, requireChild, seesProfile } from '../access/access.js';
 import { audit } from '../access/audit.js';
-import { lockUser } from '../accounts/users.js';
+import { childIdsOf, guardianIdsColumn } from '../access/guardians.js';
+import { lockUser } from '../users/users.js';
 import { findDoctor } from '../clinics/doctors.js';
+import { batchedOn, byId } from '../database/batching.js';
+import { precompiled } from '../database/precompiled.js';
 import { nameColumns } from '../database/search.js';
 import { attachFile, releaseFile } from '../files/attachments.js';
-import { forbidden, invalid, notFound, Refusal } from '../http/refusal.js';
+import { invalid, notFound, Refusal } from '../http/refusal.js';
 
 export function childView(actor, child) {
   const { id, guardianId, fullName, dateOfBirth, primaryDoctorId } = child;
   const forDesk = { id, guardianId, fullName, dateOfBirth };
-  if (actor.role === 'staff') return forDesk;
+  if (!seesProfile(actor)) return forDesk;
   const { sex, bloodGroup, allergies, noKnownAllergies, photoKey } = child;
   return { ...forDesk, sex, bloodGroup, allergies, noKnownAllergies, primaryDoctorId, photoKey };
 }
@@ -45,14 +49,17 @@ async function checkedColumns(db, { fullName, ...fields }, before = {}) {
   return { ...fields, ...nameColumns(fullName), ...(hasAllergies && { noKnownAllergies: false }) };
 }
 
-export function guardianIdFor(actor, guardianId) {
-  if (actor.role === 'staff') {
-    if (!guardianId) throw invalid({ guardianId: 'Choose the family.' });
-    return guardianId;
-  }
-  if (guardianId && guardianId !== actor.id) throw forbidden();
-  return actor.id;
-}
+const lockRows = precompiled((trx, ids) =>
+  trx
+    .selectFrom('children')
+    .select(['id', 'guardianId', 'fullName', 'deletedAt', guardianIdsColumn('children.id')])
+    .where(sql`id = any(${ids})`)
+    .orderBy('id')
+    .forNoKeyUpdate(),
+);
+
+// Gives what `checkChild` needs for a family or the desk.
+export const lockChild = batchedOn(async (trx, ids) => byId(await lockRows(trx, ids)));
 
 // Eldest first.
 export const selectChildren = db =>
@@ -64,13 +71,16 @@ export const selectChildren = db =>
     .orderBy('fullName');
 
 export const childrenOf = (db, guardianId) =>
-  selectChildren(db).where('guardianId', '=', guardianId).execute();
+  selectChildren(db)
+    .where(sql`id = any(${childIdsOf(guardianId)})`)
+    .execute();
 
 async function saveChanges(trx, actor, before, fields) {
   const childId = before.id;
   const columns = await checkedColumns(trx, fields, before);
   await swapPhoto(trx, actor, before.photoKey, fields.photoKey);
   await audit(trx, actor, 'child.changed', { childId, detail: { fields: Object.keys(fields) } });
+  await trx.publish('child.changed', { childId });
   return trx
     .updateTable('children')
     .set({ id: childId, ...columns })
@@ -79,8 +89,8 @@ async function saveChanges(trx, actor, before, fields) {
     .executeTakeFirstOrThrow();
 }
 
-export const addChild = (db, actor, { guardianId: givenGuardianId, clientId, ...fields }) =>
-  db.transaction().execute(async trx => {
+export const addChild = (context, actor, { guardianId: givenGuardianId, clientId, ...fields }) =>
+  context.transaction(async trx => {
     const guardianId = guardianIdFor(actor, givenGuardianId);
     if ((await lockUser(trx, guardianId))?.role !== 'guardian') throw notFound('family');
     const siblings = await childrenOf(trx, guardianId);
@@ -97,11 +107,12 @@ export const addChild = (db, actor, { guardianId: givenGuardianId, clientId, ...
       .returningAll()
       .executeTakeFirstOrThrow();
     await audit(trx, actor, 'child.added', { childId: child.id });
+    await trx.publish('child.changed', { childId: child.id });
     return child;
   });
 
-export const changeChild = (db, actor, childId, fields) =>
-  db.transaction().execute(async trx => {
+export const changeChild = (context, actor, childId, fields) =>
+  context.transaction(async trx => {
     const before = await requireChild(trx, actor, childId, 'edit', { lock: true });
     return saveChanges(trx, actor, before, fields);
   });

@@ -20,11 +20,11 @@ export async function hideChild(trx, actor, child) {
     .execute();
   if (child.photoKey) await releaseFile(trx, child.photoKey);
   await audit(trx, actor, 'child.deleted', { childId: child.id });
+  await trx.publish('child.deleted', { childId: child.id });
 }
 
-export const deleteChild = (db, actor, childId) =>
-  db.transaction().execute(async trx => {
+export const deleteChild = (context, actor, childId) =>
+  context.transaction(async trx => {
     const child = await requireChild(trx, actor, childId, 'edit', { lock: true });
     await hideChild(trx, actor, child);
-    return child;
   });

@@ -2,17 +2,11 @@ import * as z from 'zod';
 import { CARE_ROLES } from '../../rules/roles.js';
 import { childChanges, newChild } from '../../rules/schemas/children.js';
 import { id, idParams } from '../../rules/schemas/common.js';
-import { requireChild } from '../access/access.js';
+import { guardianIdFor, requireChild } from '../access/access.js';
 import { pageOf, pageQuery } from '../http/paging.js';
-import { childAnnouncement } from './announcement.js';
 import { openingView, selectChartOpenings } from './chart-openings.js';
-import { addChild, changeChild, childrenOf, childView, guardianIdFor } from './children.js';
+import { addChild, changeChild, childrenOf, childView } from './children.js';
 import { deleteChild } from './deletion.js';
-
-async function announce(context, child, options) {
-  const send = await childAnnouncement(context, context.db, child, options);
-  send();
-}
 
 const routes = [
   {
@@ -34,8 +28,7 @@ const routes = [
     body: newChild,
     status: 201,
     async handle(context, { actor, body }) {
-      const child = await addChild(context.db, actor, body);
-      await announce(context, child);
+      const child = await addChild(context, actor, body);
       return childView(actor, child);
     },
   },
@@ -56,8 +49,7 @@ const routes = [
     params: idParams,
     body: childChanges,
     async handle(context, { actor, params, body }) {
-      const child = await changeChild(context.db, actor, params.id, body);
-      await announce(context, child);
+      const child = await changeChild(context, actor, params.id, body);
       return childView(actor, child);
     },
   },
@@ -68,9 +60,7 @@ const routes = [
     roles: ['guardian'],
     params: idParams,
     status: 204,
-    async handle(context, { actor, params }) {
-      await announce(context, await deleteChild(context.db, actor, params.id), { deleted: true });
-    },
+    handle: (context, { actor, params }) => deleteChild(context, actor, params.id),
   },
   {
     method: 'GET',

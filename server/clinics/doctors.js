@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { byId } from '../database/batched.js';
+import { batchedOn, byId } from '../database/batching.js';
 import { precompiled } from '../database/precompiled.js';
 import { notFound } from '../http/refusal.js';
 
@@ -12,7 +12,7 @@ export const selectDoctors = db =>
     .where('role', '=', 'doctor')
     .where('deletedAt', 'is', null);
 
-export function checkDoctor(doctor) {
+function checkDoctor(doctor) {
   if (!doctor) throw notFound('doctor');
   return doctor;
 }
@@ -35,8 +35,9 @@ const lockRows = precompiled((trx, ids) =>
 // Several are locked in the order of their ids, so that two writers cannot deadlock. Gives a Map.
 export const lockDoctors = async (trx, ids) => byId(await lockRows(trx, ids));
 
-export const lockDoctor = async (trx, doctorId) =>
-  checkDoctor((await lockDoctors(trx, [doctorId])).get(doctorId));
+const lockInBatch = batchedOn(lockDoctors);
+
+export const lockDoctor = async (trx, doctorId) => checkDoctor(await lockInBatch(trx, doctorId));
 
 // The same lock, on someone who may be a doctor no longer: their old visits still need closing.
 export const lockUsers = precompiled((trx, ids) =>

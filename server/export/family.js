@@ -2,7 +2,7 @@
 import { createReadStream } from 'node:fs';
 import { Readable } from 'node:stream';
 import { EXTENSIONS } from '../../rules/files.js';
-import { accountView, findUser } from '../accounts/users.js';
+import { accountView, findUser } from '../users/users.js';
 import { appointmentView, selectAppointments } from '../appointments/view.js';
 import { openingView, selectChartOpenings } from '../children/chart-openings.js';
 import { childrenOf, childView } from '../children/children.js';

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { DAY } from '../../rules/calendar.js';
 import { isImage } from '../../rules/files.js';
 import { checkFile, checkUploader, hasThreadWith, hasAppointmentWith } from '../access/access.js';
+import { guardianIdsOf } from '../access/guardians.js';
 import { invalid } from '../http/refusal.js';
 
 // Longer than the outbox keeps trying, and than a backup that began before a deletion runs.
@@ -35,7 +36,7 @@ export const isHeld = sql`(
 )`;
 
 const visibleHolders = (actor, key) => sql`
-  select holder.*, children.guardian_id,
+  select holder.*, ${guardianIdsOf(sql.ref('children.id'))} as guardian_ids,
     ${hasAppointmentWith(actor.id)} as has_appointment, ${hasThreadWith(actor.id)} as has_thread
   from (
     select 'records' as need, child_id, null::uuid as doctor_id, null::uuid as clinic_id

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { audit } from '../access/audit.js';
-import { readPhone } from '../accounts/phone.js';
-import { insertUser, lockUser, updateUser } from '../accounts/users.js';
+import { readPhone } from '../users/phone.js';
+import { insertUser, lockUser, updateUser } from '../users/users.js';
 import { childView, selectChildren } from '../children/children.js';
 import { notFound, Refusal } from '../http/refusal.js';
 import { selectGuardians } from './search.js';
@@ -45,21 +45,26 @@ export async function requireFamily(db, actor, guardianId) {
   return family;
 }
 
-export const registerFamily = ({ db, settings }, actor, { fullName, email, phone }) =>
-  db.transaction().execute(async trx => {
-    const columns = { role: 'guardian', fullName, email, phone: readPhone(phone, settings) };
+export const registerFamily = (context, actor, { fullName, email, phone }) =>
+  context.transaction(async trx => {
+    const columns = {
+      role: 'guardian',
+      fullName,
+      email,
+      phone: readPhone(phone, context.settings),
+    };
     const user = await insertUser(trx, columns);
     await audit(trx, actor, 'guardian.registered', { subjectId: user.id });
     return familyView(actor, user, []);
   });
 
-export const correctContact = ({ db, settings }, actor, guardianId, { fullName, phone }) =>
-  db.transaction().execute(async trx => {
+export const correctContact = (context, actor, guardianId, { fullName, phone }) =>
+  context.transaction(async trx => {
     const user = await lockUser(trx, guardianId);
     if (user?.role !== 'guardian') throw notFound('family');
     if (!isKeptByDesk(user)) {
       throw new Refusal('forbidden', 'This family uses the app, and changes this in its Settings.');
     }
-    await updateUser(trx, guardianId, { fullName, phone: readPhone(phone, settings) });
+    await updateUser(trx, guardianId, { fullName, phone: readPhone(phone, context.settings) });
     await audit(trx, actor, 'guardian.contact_corrected', { subjectId: guardianId });
   });

@@ -1,11 +1,9 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { HOUR } from '../../rules/calendar.js';
-import { createCourier } from './courier.js';
+import { createSender } from './sender.js';
 import { forgetOldMails, storeMail } from './outbox.js';
 import { createSeal } from './seal.js';
 import { createTransport } from './transport.js';
-
-const nothing = () => {};
 
 // A retry keeps its Message-ID, so a mailbox can drop a copy whose first delivery went unconfirmed.
 const messageIdOf = sealed =>
@@ -13,22 +11,21 @@ const messageIdOf = sealed =>
 
 function createMail(context) {
   const transport = createTransport(context.settings);
-  if (!transport) return { available: false, queue: async () => nothing, sendDue: nothing };
+  if (!transport) return { available: false, queue: async () => {}, sendDue() {} };
   const seal = createSeal(context.signingKey);
-  const sendDue = createCourier(context, ({ sealed }) =>
+  const sendDue = createSender(context, ({ sealed }) =>
     transport({ ...seal.open(sealed), messageId: messageIdOf(sealed) }),
   );
   return {
     available: true,
     sendDue,
     // Call it in the transaction that makes the change. A `key` is mailed once, however often it is
-    // queued, and waits for the key that it `follows`. Gives the step that sends at once, to be called
-    // after the commit.
+    // queued, and waits for the key that it `follows`.
     async queue(trx, { key = randomUUID(), follows, expiresAt, to, ...content }) {
-      if (!to) return nothing;
+      if (!to) return;
       const sealed = seal.close({ ...content, to: { address: to } });
       await storeMail(trx, { key, sealed, follows, expiresAt });
-      return () => void sendDue();
+      trx.afterCommit(sendDue);
     },
   };
 }

@@ -34,13 +34,9 @@ const countFor = to => mailbox.mails.filter(mail => mail.to === to).length;
 const rowOf = key =>
   practice.context.db.selectFrom('mails').selectAll().where('key', '=', key).executeTakeFirst();
 const queue = (to, more) =>
-  practice.context.mail.queue(practice.context.db, {
-    key: to,
-    to,
-    subject: 'Hello',
-    text: 'A secret',
-    ...more,
-  });
+  practice.context.transaction(trx =>
+    practice.context.mail.queue(trx, { key: to, to, subject: 'Hello', text: 'A secret', ...more }),
+  );
 
 test('a mail arrives as written, and its text cannot add headers or recipients', async () => {
   await queue('pat@example.org', { subject: 'José\r\nBcc: spy@example.org', text: 'Núñez 王' });
@@ -50,8 +46,8 @@ test('a mail arrives as written, and its text cannot add headers or recipients',
 });
 
 test('a key is mailed once, and a rolled-back mail never', async () => {
-  const { db, mail } = practice.context;
-  const undone = db.transaction().execute(async trx => {
+  const { transaction, mail } = practice.context;
+  const undone = transaction(async trx => {
     await mail.queue(trx, { to: 'undone@example.org', subject: 'No', text: 'No' });
     throw new Error('undone');
   });

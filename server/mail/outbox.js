@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { DAY, MINUTE } from '../../rules/calendar.js';
-import { batchedInsert } from '../database/batched.js';
+import { batchedInsert } from '../database/batching.js';
 
 const USUAL_LIFE = 14 * DAY;
 // Longer than a booking's horizon, so a visit's mail cannot be queued a second time.

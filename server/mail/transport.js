@@ -4,13 +4,13 @@ import { hostname } from 'node:os';
 import path from 'node:path';
 import nodemailer from 'nodemailer';
 
-const SMTP_PATIENCE = { connectionTimeout: 10_000, greetingTimeout: 10_000, socketTimeout: 20_000 };
+const SMTP_TIMEOUTS = { connectionTimeout: 10_000, greetingTimeout: 10_000, socketTimeout: 20_000 };
 
 function toServer(url, defaults) {
   // Left to itself, nodemailer sends the password in the clear to a server that offers no STARTTLS.
   const { password, searchParams } = new URL(url);
   const requireTLS = Boolean(password) && searchParams.get('requireTLS') !== 'false';
-  const options = { url, ...(requireTLS && { requireTLS }), ...SMTP_PATIENCE };
+  const options = { url, ...(requireTLS && { requireTLS }), ...SMTP_TIMEOUTS };
   const transport = nodemailer.createTransport(options, defaults);
   return message => transport.sendMail(message);
 }

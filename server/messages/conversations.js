@@ -1,15 +1,10 @@
 import { sql } from 'kysely';
-import { checkNewThread, checkParty, hasAppointmentWith, requireChild } from '../access/access.js';
+import { checkNewThread, checkParty, requireChild } from '../access/access.js';
 import { audit } from '../access/audit.js';
+import { guardianIdsOf } from '../access/guardians.js';
 import { requireDoctor } from '../clinics/doctors.js';
 import { notFound, Refusal } from '../http/refusal.js';
-import { toDesk, toUser } from '../realtime/audiences.js';
 import { conversationView, isOpen, selectConversations } from './view.js';
-
-export const audiencesOfThread = ({ guardianId, doctorId, clinicId }) => [
-  toUser(guardianId),
-  doctorId ? toUser(doctorId) : toDesk(clinicId),
-];
 
 export const doctorHasLeft = () =>
   new Refusal(
@@ -26,7 +21,7 @@ function checkThread(actor, thread) {
 export async function requireThread(db, actor, conversationId) {
   const { rows } = await sql`
     select c.id, c.child_id, c.doctor_id, c.clinic_id, c.last_seq, c.family_read_seq,
-      c.practice_read_seq, child.guardian_id, ${isOpen} as open
+      c.practice_read_seq, ${guardianIdsOf(sql.ref('c.childId'))} as guardian_ids, ${isOpen} as open
     from conversations c
     join children child on child.id = c.child_id and child.deleted_at is null
     left join users doctor on doctor.id = c.doctor_id
@@ -48,12 +43,7 @@ const findThread = (db, { childId, doctorId, clinicId }) =>
 
 async function checkDoctorThread(trx, child, doctorId) {
   const doctor = await requireDoctor(trx, doctorId);
-  const { hasAppointment } = await trx
-    .selectFrom('children')
-    .select(hasAppointmentWith(doctorId).as('hasAppointment'))
-    .where('id', '=', child.id)
-    .executeTakeFirstOrThrow();
-  checkNewThread({ hasAppointment, isPrimary: child.primaryDoctorId === doctorId });
+  await checkNewThread(trx, child.id, doctorId);
   if (!doctor.active) throw doctorHasLeft();
 }
 
@@ -65,12 +55,12 @@ const checkClinic = (trx, clinicId) =>
     .executeTakeFirstOrThrow(() => notFound('clinic'));
 
 // Gives the one conversation of a child with a doctor or with a desk, and starts it if need be.
-export const openConversation = (db, actor, { childId, doctorId, clinicId }) =>
-  db.transaction().execute(async trx => {
+export const openConversation = (context, actor, { childId, doctorId, clinicId }) =>
+  context.transaction(async trx => {
     const pair = { childId, doctorId, clinicId };
     // A doctor has no contact with a stranger's child, so cannot gain any by starting a thread.
     const child = await requireChild(trx, actor, childId, 'contact', { lock: true });
-    checkParty(actor, { ...pair, guardianId: child.guardianId });
+    checkParty(actor, { ...pair, guardianIds: child.guardianIds });
     let thread = await findThread(trx, pair);
     if (!thread) {
       await (doctorId ? checkDoctorThread(trx, child, doctorId) : checkClinic(trx, clinicId));

@@ -1,16 +1,16 @@
 import { sql } from 'kysely';
 import { pageOf } from '../http/paging.js';
-import { audiencesOfThread, requireThread } from './conversations.js';
+import { requireThread } from './conversations.js';
 import { sideOf } from './view.js';
 
-// What is told of a message `m`.
+// The API's fields of a message `m`.
 export const messageColumns = sql`
   m.id, m.conversation_id, m.seq, m.sender_id, m.from_family, m.client_id, m.body,
   m.attachment_key, m.written_at, m.sent_at, m.read_at,
   (select mime from files where key = m.attachment_key) as attachment_mime,
   (select full_name from users where id = m.sender_id) as sender_name`;
 
-// Places have no gaps, so a page is a range of them however long the thread is.
+// A thread's `seq` has no gaps, so a page is a range of it however long the thread is.
 export async function listMessages(db, actor, conversationId, { cursor, before, limit }) {
   const thread = await requireThread(db, actor, conversationId);
   const below = Math.min(cursor?.[0] ?? before ?? Infinity, thread.lastSeq + 1);
@@ -23,8 +23,8 @@ export async function listMessages(db, actor, conversationId, { cursor, before, 
 }
 
 // A desk reads as one: whoever opens a message has read it for their colleagues too.
-export async function markRead({ db, sockets }, actor, conversationId, seenSeq) {
-  const thread = await requireThread(db, actor, conversationId);
+export async function markRead(trx, actor, conversationId, seenSeq) {
+  const thread = await requireThread(trx, actor, conversationId);
   const side = sideOf(actor);
   const readSoFar = thread[`${side}ReadSeq`];
   const upToSeq = Math.min(seenSeq ?? Infinity, thread.lastSeq);
@@ -43,15 +43,6 @@ export async function markRead({ db, sockets }, actor, conversationId, seenSeq) 
     set ${unread} = ${unread} - (select count(*) from marked),
       ${readSeq} = greatest(${readSeq}, ${upToSeq})
     where id = ${conversationId}
-    returning exists (select from marked) as changed`.execute(db);
-  if (!rows[0].changed) return;
-
-  sockets.send(audiencesOfThread(thread), {
-    type: 'message.read',
-    conversationId,
-    readerId: actor.id,
-    readAt,
-    upToSeq,
-    byFamily: side === 'family',
-  });
+    returning exists (select from marked) as changed`.execute(trx);
+  if (rows[0].changed) await trx.publish('conversation.read', { actor, thread, readAt, upToSeq });
 }

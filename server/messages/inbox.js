@@ -1,19 +1,14 @@
 import { sql } from 'kysely';
+import { isConversationOf, writableDoctorIds } from '../access/access.js';
+import { childIdsOf } from '../access/guardians.js';
 import { pageOf } from '../http/paging.js';
 import { conversationView, partiesView, selectConversations, sideOf } from './view.js';
 
 const MAX_UNREAD_TOTAL = 100;
 
-// A doctor's id and a clinic's never meet, so one index serves both kinds of inbox.
-function isInInboxOf(actor) {
-  if (actor.role === 'guardian') return sql`child.guardian_id = ${actor.id}`;
-  const ownerId = actor.role === 'doctor' ? actor.id : actor.clinicId;
-  return sql`coalesce(c.doctor_id, c.clinic_id) = ${ownerId}`;
-}
-
 export async function listConversations(db, actor, { cursor, limit, unread }) {
   const rows = await selectConversations(db)
-    .where(isInInboxOf(actor))
+    .where(isConversationOf(actor))
     .$if(Boolean(unread), query => query.where(sql`${unreadOf(actor)} > 0`))
     .$if(Boolean(cursor), query =>
       query.where(sql`(c.last_message_at, c.id) < (${cursor[0]}, ${cursor[1]})`),
@@ -36,7 +31,7 @@ export async function countUnread(db, actor) {
       select ${unreadOf(actor)} as unread
       from conversations c
       join children child on child.id = c.child_id and child.deleted_at is null
-      where ${isInInboxOf(actor)} and ${unreadOf(actor)} > 0
+      where ${isConversationOf(actor)} and ${unreadOf(actor)} > 0
       limit ${sql.lit(MAX_UNREAD_TOTAL)}
     ) waiting`.execute(db);
   return rows[0];
@@ -53,16 +48,12 @@ export async function listRecipients(db, guardianId) {
       select id as doctor_id, null::uuid as clinic_id, clinic_id as place_id,
         full_name as doctor_name, specialty
       from users
-      where role = 'doctor' and active and deleted_at is null and id = any(array(
-        select child.primary_doctor_id
-        union select doctor_id from appointments where child_id = child.id
-        union select doctor_id from conversations where child_id = child.id
-      ))
+      where role = 'doctor' and active and deleted_at is null and id = any(${writableDoctorIds})
       union all
       select null, id, id, null, null from clinics
     ) party
     join clinics clinic on clinic.id = party.place_id
-    where child.guardian_id = ${guardianId} and child.deleted_at is null
+    where child.id = any(${childIdsOf(guardianId)}) and child.deleted_at is null
     order by child.date_of_birth, child.full_name, child.id, is_primary desc, doctor_name,
       clinic_name`.execute(db);
   return { items: rows.map(row => ({ ...partiesView(row), isPrimary: row.isPrimary })) };

@@ -17,7 +17,7 @@ const routes = [
     summary: "Open a child's one conversation with a doctor or a front desk",
     roles,
     body: conversationPair,
-    handle: ({ db }, { actor, body }) => openConversation(db, actor, body),
+    handle: (context, { actor, body }) => openConversation(context, actor, body),
   },
   {
     method: 'GET',
@@ -66,7 +66,8 @@ const routes = [
     params: idParams,
     body: z.object({ upToSeq: seq.optional() }),
     status: 204,
-    handle: (context, { actor, params, body }) => markRead(context, actor, params.id, body.upToSeq),
+    handle: (context, { actor, params, body }) =>
+      context.transaction(trx => markRead(trx, actor, params.id, body.upToSeq)),
   },
 ];
 

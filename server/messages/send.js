@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { attachFile } from '../files/attachments.js';
-import { audiencesOfThread, doctorHasLeft, requireThread } from './conversations.js';
+import { doctorHasLeft, requireThread } from './conversations.js';
 import { messageColumns } from './history.js';
 import { sideOf } from './view.js';
 
@@ -11,7 +11,7 @@ async function findSent(db, actor, clientId) {
   return rows[0];
 }
 
-// One statement. The thread's row lock hands out the places, so every server agrees on the order,
+// One statement. The thread's row lock hands out each `seq`, so every server agrees on the order,
 // and a message never commits before the one ahead of it. Gives nothing for a repeated clientId.
 async function append(db, actor, { conversationId, clientId, body, attachmentKey, writtenAt }) {
   const fromFamily = sideOf(actor) === 'family';
@@ -19,7 +19,7 @@ async function append(db, actor, { conversationId, clientId, body, attachmentKey
   const now = Date.now();
   const written = writtenAt ? new Date(Math.min(Date.parse(writtenAt), now)) : null;
   const { rows } = await sql`
-    with place as (
+    with thread as (
       update conversations
       set last_seq = last_seq + 1, ${unread} = ${unread} + 1,
         last_message_at = greatest(last_message_at, ${new Date(now)})
@@ -31,17 +31,18 @@ async function append(db, actor, { conversationId, clientId, body, attachmentKey
       body, attachment_key, written_at)
     select id, last_seq, last_message_at, ${actor.id}, ${fromFamily}, ${clientId},
       ${body ?? ''}, ${attachmentKey ?? null}, ${written}
-    from place
+    from thread
     returning ${messageColumns}`.execute(db);
   return rows[0];
 }
 
-function store(db, actor, draft) {
-  if (!draft.attachmentKey) return append(db, actor, draft);
-  return db.transaction().execute(async trx => {
+async function store(trx, actor, thread, draft) {
+  if (draft.attachmentKey) {
     await attachFile(trx, actor, draft.attachmentKey, { field: 'attachmentKey', imageOnly: true });
-    return append(trx, actor, draft);
-  });
+  }
+  const message = await append(trx, actor, draft);
+  if (message) await trx.publish('message.sent', { actor, thread, message });
+  return message;
 }
 
 function unlessRepeated(error) {
@@ -49,13 +50,12 @@ function unlessRepeated(error) {
 }
 
 // Gives the stored message, and whether this call stored it and told both sides.
-export async function sendMessage({ db, sockets }, actor, draft) {
+export async function sendMessage({ db, transaction }, actor, draft) {
   const thread = await requireThread(db, actor, draft.conversationId);
-  const message = thread.open && (await store(db, actor, draft).catch(unlessRepeated));
-  if (message) {
-    sockets.send(audiencesOfThread(thread), { type: 'message.new', message });
-    return { message, isNew: true };
-  }
+  const message =
+    thread.open &&
+    (await transaction(trx => store(trx, actor, thread, draft)).catch(unlessRepeated));
+  if (message) return { message, isNew: true };
   const earlier = await findSent(db, actor, draft.clientId);
   if (!earlier) throw doctorHasLeft();
   return { message: earlier, isNew: false };

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { lastMessageOf } from '../../rules/messages.js';
+import { guardianIdsColumn } from '../access/guardians.js';
 
 // With `c` and `doctor`: whether anyone is there to read what the family writes.
 export const isOpen = sql`(c.doctor_id is null or (doctor.active and doctor.role = 'doctor'))`;
@@ -22,6 +23,7 @@ export const selectConversations = db =>
     .selectAll('c')
     .select([
       isOpen.as('open'),
+      guardianIdsColumn('c.childId'),
       'child.guardianId',
       'child.fullName as childName',
       'child.dateOfBirth',

@@ -3,7 +3,7 @@ import { OPEN_STATUSES } from '../../rules/appointment-status.js';
 import { hasStatus } from '../appointments/statuses.js';
 import { appointmentView, selectAppointments } from '../appointments/view.js';
 import { selectDoctors } from '../clinics/doctors.js';
-import { readQueue } from './read.js';
+import { readQueue } from '../appointments/queue-view.js';
 
 // Older ones take their place as these are closed.
 const MAX_UNFINISHED = 50;

@@ -4,10 +4,8 @@ import { checkWorksWith } from '../access/access.js';
 import { requireDoctor } from '../clinics/doctors.js';
 import { readDesk } from './desk.js';
 import { jobs } from './jobs.js';
-import { createOnline } from './online.js';
 import { callNext, moveEntry } from './order.js';
-import { createPushes } from './pushes.js';
-import { queueReader, readQueue, viewWithQueue } from './read.js';
+import { readQueue, viewWithQueue } from '../appointments/queue-view.js';
 
 const PLACE = 'Enter a place in the queue, from 1.';
 
@@ -16,7 +14,7 @@ const moving = {
   roles: ['staff'],
   params: idParams,
   async handle(context, { actor, params, body }) {
-    const { doctor } = await moveEntry(context, actor, params.id, body);
+    const doctor = await moveEntry(context, actor, params.id, body);
     return readQueue(context, doctor);
   },
 };
@@ -45,7 +43,7 @@ const routes = [
     roles: ['doctor'],
     params: idParams,
     handle: async (context, { actor, params }) =>
-      viewWithQueue(context, (await callNext(context, actor, params.id)).appointment),
+      viewWithQueue(context, await callNext(context, actor, params.id)),
   },
   {
     ...moving,
@@ -61,9 +59,4 @@ const routes = [
   },
 ];
 
-function start(context) {
-  const pushQueue = createPushes(context);
-  return { pushQueue, queueOf: queueReader(context), online: createOnline(context, pushQueue) };
-}
-
-export const queue = { routes, jobs, start };
+export const queue = { routes, jobs };

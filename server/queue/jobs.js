@@ -1,12 +1,8 @@
 // What happens to a queue because time passes.
-import { sql } from 'kysely';
-import { dateIn, DAY, earliestToday } from '../../rules/calendar.js';
-import { QUEUED_STATUSES } from '../../rules/appointment-status.js';
-import { hasStatus } from '../appointments/statuses.js';
+import { dateIn, DAY } from '../../rules/calendar.js';
+import { hasStatus, isCall } from '../appointments/statuses.js';
 import { enterStatus, withDoctorLocked } from '../appointments/steps.js';
 import { selectAppointments } from '../appointments/view.js';
-
-const isCall = sql`a.type <> 'clinic'`;
 
 const selectDueCalls = db =>
   selectAppointments(db)
@@ -24,8 +20,8 @@ export async function queueDueCalls(context) {
     await withDoctorLocked(context, doctorId, async trx => {
       const appointment = await selectDueCalls(trx).where('a.id', '=', id).executeTakeFirst();
       // Another server may have been first.
-      if (appointment?.doctorId !== doctorId) return {};
-      return enterStatus(context, trx, {
+      if (appointment?.doctorId !== doctorId) return;
+      return enterStatus(trx, {
         actor: null,
         action: 'waiting',
         appointment,
@@ -35,28 +31,4 @@ export async function queueDueCalls(context) {
   }
 }
 
-const selectQueued = db =>
-  db
-    .selectFrom('appointments as a')
-    .innerJoin('clinics', 'clinics.id', 'a.clinicId')
-    .select(['a.doctorId', 'a.clinicId', 'timezone'])
-    .where(hasStatus(QUEUED_STATUSES))
-    .where('a.date', '>=', earliestToday(Date.now()));
-
-const doctorOf = ({ doctorId, clinicId, timezone }) => ({ id: doctorId, clinicId, timezone });
-
-async function reportOnline({ db, online }) {
-  const calls = await selectQueued(db).select(['a.id', 'a.guardianId']).where(isCall).execute();
-  online.report(calls.map(call => ({ ...call, doctor: doctorOf(call) })));
-}
-
-// Lateness grows and a consult's remainder shrinks with nobody touching the queue.
-export async function refreshQueues({ db, pushQueue }) {
-  for (const row of await selectQueued(db).distinct().execute()) await pushQueue(doctorOf(row));
-}
-
-export const jobs = [
-  { name: 'queue due calls', everyMs: 1000, run: queueDueCalls },
-  { name: 'report who is online', everyMs: 2000, run: reportOnline },
-  { name: 'refresh queues', everyMs: 30_000, run: refreshQueues },
-];
+export const jobs = [{ name: 'queue due calls', everyMs: 1000, run: queueDueCalls }];

@@ -5,8 +5,9 @@ import { DAY, MINUTE } from '../../rules/calendar.js';
 import { toUser } from '../realtime/audiences.js';
 import { startPractice } from '../testing/practice.js';
 import { act, bookedFamily, MID_MORNING, queuedFamilies } from '../testing/queue.js';
-import { queueDueCalls, refreshQueues } from './jobs.js';
-import { createPushes } from './pushes.js';
+import { createQueuePusher } from '../notifications/queue-frames.js';
+import { refreshQueues } from '../notifications/queue-jobs.js';
+import { queueDueCalls } from './jobs.js';
 
 const practice = await startPractice({ now: MID_MORNING });
 after(practice.stop);
@@ -59,14 +60,14 @@ test('a family whose place is unchanged hears only the periodic refresh', async 
   const [first, second] = await queueUp('Ada', 'Ben');
   const heard = [];
   // A pusher of its own, which the server's timed refresh does not reach.
-  const push = createPushes({
+  const push = createQueuePusher({
     ...practice.context,
     events: new EventEmitter(),
     sockets: { sendHere: ([audience]) => heard.push(audience) },
   });
   async function familiesTold(guardianId) {
     heard.length = 0;
-    await push({ ...doctor, timezone: doctor.clinic.timezone }, guardianId);
+    await push({ ...doctor, timezone: doctor.clinic.timezone }, guardianId && [guardianId]);
     return [first, second].map(({ id }) => heard.includes(toUser(id)));
   }
   assert.deepEqual(await familiesTold(second.id), [true, true]);

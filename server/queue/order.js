@@ -6,7 +6,7 @@ import { recordChange } from '../appointments/changes.js';
 import { applyStep, withDoctorLocked } from '../appointments/steps.js';
 import { requireAppointment } from '../appointments/view.js';
 import { Refusal } from '../http/refusal.js';
-import { appointmentsOfDay } from './read.js';
+import { appointmentsOfDay } from '../appointments/queue-view.js';
 
 const withQueueLocked = (context, actor, doctorId, work) =>
   withDoctorLocked(context, doctorId, async (trx, doctor) => {
@@ -16,19 +16,19 @@ const withQueueLocked = (context, actor, doctorId, work) =>
       doctorId,
       dateIn(doctor.timezone, Date.now()),
     );
-    return { doctor, ...(await work(trx, inQueueOrder(appointments))) };
+    return work(trx, inQueueOrder(appointments), doctor);
   });
 
 export const callNext = (context, actor, doctorId) =>
   withQueueLocked(context, actor, doctorId, (trx, queue) => {
     const next = queue.find(entry => entry.status !== 'in_consult');
     if (!next) throw new Refusal('wrong_status', 'Nobody is waiting.');
-    return applyStep(context, trx, actor, 'start', next);
+    return applyStep(trx, actor, 'start', next);
   });
 
 // Without `toPosition` it is a skip: one place down from wherever the entry is by now.
 export const moveEntry = (context, actor, doctorId, { appointmentId, toPosition }) =>
-  withQueueLocked(context, actor, doctorId, async (trx, queue) => {
+  withQueueLocked(context, actor, doctorId, async (trx, queue, doctor) => {
     const index = queue.findIndex(entry => entry.id === appointmentId);
     const appointment = queue[index];
     if (!appointment || appointment.status === 'in_consult') {
@@ -41,5 +41,6 @@ export const moveEntry = (context, actor, doctorId, { appointmentId, toPosition 
       from unnest(${order.map(entry => entry.id)}::uuid[]) with ordinality as moved (id, place)
       where appointments.id = moved.id and position is distinct from place`.execute(trx);
     const action = toPosition ? 'reordered' : 'skipped';
-    return { announce: await recordChange(context, trx, { actor, action, appointment }) };
+    await recordChange(trx, { actor, action, appointment });
+    return doctor;
   });

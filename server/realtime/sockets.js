@@ -48,9 +48,6 @@ export function createSockets(events) {
     isHere: audience => members.has(audience),
     // These reach the sockets of every server.
     send: (audiences, frame) => events.emit('frame', { audiences, frame }),
-    // Makes the apps fetch the queries with these keys again.
-    refresh: (audiences, keys) =>
-      events.emit('frame', { audiences, frame: { type: 'stale', keys } }),
     signOut: audiences => events.emit('sign-out', audiences),
   };
 }

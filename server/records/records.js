@@ -5,7 +5,6 @@ import { diagnosisColumns } from '../diagnoses/catalogue.js';
 import { attachFile, releaseFile } from '../files/attachments.js';
 import { pageOf } from '../http/paging.js';
 import { invalid, notFound } from '../http/refusal.js';
-import { toUser } from '../realtime/audiences.js';
 import { recordView, selectRecords } from './view.js';
 
 export async function listRecords(db, actor, childId, { kind, cursor, limit }) {
@@ -36,19 +35,6 @@ export async function readRecord(db, actor, recordId) {
   await requireChild(db, actor, record.childId, 'records');
   await auditChartRead(db, actor, record.childId, recordId);
   return recordView(record);
-}
-
-// Gives the step that, after the commit, refreshes every open copy of the chart.
-async function announcement({ sockets }, trx, child, recordId) {
-  const doctors = await trx
-    .selectFrom('appointments')
-    .select('doctorId')
-    .distinct()
-    .where('childId', '=', child.id)
-    .execute();
-  const readers = [child.guardianId, ...doctors.map(row => row.doctorId)];
-  const keys = [child.id, recordId].map(id => ['records', id]);
-  return () => sockets.refresh(readers.map(toUser), keys);
 }
 
 async function checkAppointment(trx, childId, appointmentId) {
@@ -89,8 +75,8 @@ export async function addRecord(context, actor, childId, fields) {
     authorRole: actor.role,
     createdAt: new Date(Date.now()),
   };
-  const { record, announce } = await context.db.transaction().execute(async trx => {
-    const child = await requireChild(trx, actor, childId, 'records', { lock: true });
+  const { record, isRepeat = false } = await context.transaction(async trx => {
+    await requireChild(trx, actor, childId, 'records', { lock: true });
     if (row.appointmentId) await checkAppointment(trx, childId, row.appointmentId);
     if (row.fileKey) await attachFile(trx, actor, row.fileKey);
     const added = await trx
@@ -99,20 +85,18 @@ export async function addRecord(context, actor, childId, fields) {
       .onConflict(conflict => conflict.doNothing())
       .returning('id')
       .executeTakeFirst();
-    if (!added) return { record: await earlierRecord(trx, row) };
+    if (!added) return { record: await earlierRecord(trx, row), isRepeat: true };
     await audit(trx, actor, 'record.added', { childId, subjectId: added.id });
-    return {
-      record: await findRecord(trx, added.id),
-      announce: await announcement(context, trx, child, added.id),
-    };
+    const record = await findRecord(trx, added.id);
+    await trx.publish('record.added', { actor, record });
+    return { record };
   });
-  announce?.();
-  return { record: recordView(record), isRepeat: !announce };
+  return { record: recordView(record), isRepeat };
 }
 
 // A family's upload is erased. A doctor's entry is hidden, and retained.
 export async function removeRecord(context, actor, recordId) {
-  const announce = await context.db.transaction().execute(async trx => {
+  await context.transaction(async trx => {
     const record = await findRecord(trx, recordId);
     const child = await requireChild(trx, actor, record.childId, 'records', { lock: true });
     checkAuthor(actor, record);
@@ -128,7 +112,6 @@ export async function removeRecord(context, actor, recordId) {
     if (erases && record.fileKey) await releaseFile(trx, record.fileKey);
     const action = erases ? 'record.deleted' : 'record.withdrawn';
     await audit(trx, actor, action, { childId: child.id, subjectId: recordId });
-    return announcement(context, trx, child, recordId);
+    await trx.publish('record.removed', { actor, record });
   });
-  announce();
 }

@@ -1,19 +1,18 @@
 import { sql } from 'kysely';
-import { batched } from '../database/batched.js';
+import { weeklyBlocks } from '../clinics/hours.js';
+import { batched } from '../database/batching.js';
 import { precompiled } from '../database/precompiled.js';
 import { filterOnly } from '../database/planner-hints.js';
 
 export const calendarKey = (doctorId, { from, to }) => `${doctorId} ${from} ${to}`;
 
-// The bound on the start says nothing new. It narrows the search whichever index is chosen.
+const isWantedWeekday = sql`(weekday + 7 - date_part('dow', first)::int) % 7 <= last - first`;
+
+// The bound on `starts_at` is redundant: it keeps the scan short whichever index is chosen.
 const findCalendars = precompiled(
   (_db, keys) => sql`
     select wanted.key, u.active, c.timezone,
-      (select coalesce(json_agg(json_build_object(
-          'weekday', weekday, 'start', start, 'end', "end", 'slotMinutes', slot_minutes)), '[]')
-        from availability
-        where doctor_id = u.id and (weekday + 7 - date_part('dow', first)::int) % 7 <= last - first
-      ) as blocks,
+      ${weeklyBlocks(sql`u.id`, isWantedWeekday)} as blocks,
       (select coalesce(json_agg(date), '[]')
         from blocked_dates where doctor_id = u.id and date between first and last
       ) as blocked_dates,

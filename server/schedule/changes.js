@@ -4,26 +4,25 @@ import { checkSetsHours, isParty } from '../access/access.js';
 import { audit } from '../access/audit.js';
 import { selectAppointments } from '../appointments/view.js';
 import { lockDoctor } from '../clinics/doctors.js';
+import { weeklyBlocksOf } from '../clinics/hours.js';
 import { invalid, notFound } from '../http/refusal.js';
-import { viewsWithQueue } from '../queue/read.js';
-import { announceSchedule } from './announcement.js';
-import { markStranded, weeklyBlocksOf } from './stranded.js';
+import { viewsWithQueue } from '../appointments/queue-view.js';
+import { markStranded } from './stranded.js';
 
 const MAX_DAYS_TO_BLOCKED_DATE = 2 * 366;
 
 // Runs `change` under the doctor's lock. The reply lists the stranded visits that `concerns` picks.
 // An admin, who sees no visits, learns only how many there are.
 async function changeSchedule(context, actor, doctorId, { action, change, concerns = () => true }) {
-  const { doctor, result, stranded, changed } = await context.db
-    .transaction()
-    .execute(async trx => {
-      const doctor = checkSetsHours(actor, await lockDoctor(trx, doctorId));
-      const result = await change(trx, doctor);
-      await audit(trx, actor, action, { subjectId: doctorId });
-      return { doctor, result, ...(await markStranded(trx, doctor)) };
-    });
+  const { result, stranded } = await context.transaction(async trx => {
+    const doctor = checkSetsHours(actor, await lockDoctor(trx, doctorId));
+    const result = await change(trx, doctor);
+    await audit(trx, actor, action, { subjectId: doctorId });
+    const { stranded, changed } = await markStranded(trx, doctor);
+    await trx.publish('schedule.changed', { doctor, appointmentIds: changed.map(({ id }) => id) });
+    return { result, stranded };
+  });
   const ids = stranded.filter(concerns).map(({ id }) => id);
-  announceSchedule(context, doctor, changed);
   const rows = await selectAppointments(context.db)
     .where('a.id', '=', sql`any(${ids})`)
     .orderBy('a.startsAt')

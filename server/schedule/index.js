@@ -3,11 +3,11 @@ import { date, id, idParams } from '../../rules/schemas/common.js';
 import { daysOff, weeklyHours } from '../../rules/schemas/schedule.js';
 import { checkSetsHours } from '../access/access.js';
 import { requireDoctor } from '../clinics/doctors.js';
+import { comingBlockedDatesOf, weeklyBlocksOf } from '../clinics/hours.js';
 import { SIGNED_IN } from '../http/roles.js';
 import { calendarReader } from './calendars.js';
 import { blockDates, setWeeklyHours, unblockDates } from './changes.js';
 import { listDays, listDoctors, listSlots } from './free-slots.js';
-import { comingBlockedDatesOf, weeklyBlocksOf } from './stranded.js';
 
 const SCHEDULERS = ['doctor', 'staff', 'admin'];
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { updateUser } from '../accounts/users.js';
+import { updateUser } from '../users/users.js';
 import { at, book, slotStarts } from '../testing/booking.js';
 import { assertRefused } from '../testing/client.js';
 import { startPractice } from '../testing/practice.js';

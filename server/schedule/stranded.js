@@ -5,27 +5,7 @@ import { dateIn } from '../../rules/calendar.js';
 import { isWithinHours, periodOf } from '../../rules/slots.js';
 import { NOT_YET_SEEN, OPEN_STATUSES } from '../../rules/appointment-status.js';
 import { hasStatus } from '../appointments/statuses.js';
-
-export const weeklyBlocksOf = (db, doctorId) =>
-  db
-    .selectFrom('availability')
-    .select(['weekday', 'start', 'end', 'slotMinutes'])
-    .where('doctorId', '=', doctorId)
-    .orderBy('weekday')
-    .orderBy('start')
-    .execute();
-
-export const comingBlockedDatesOf = (db, doctor) =>
-  db
-    .selectFrom('blockedDates')
-    .selectAll()
-    .where('doctorId', '=', doctor.id)
-    .where('date', '>=', dateIn(doctor.timezone, Date.now()))
-    .orderBy('date')
-    .execute();
-
-export const isDayOff = (doctorId, date) =>
-  sql`exists (select from blocked_dates where doctor_id = ${doctorId} and date = ${date})`;
+import { comingBlockedDatesOf, weeklyBlocksOf } from '../clinics/hours.js';
 
 // Call it under the doctor's lock after any change of their schedule. Gives the stranded visits, and
 // those whose mark `changed`.
@@ -37,7 +17,7 @@ export async function markStranded(trx, doctor) {
   };
   const appointments = await trx
     .selectFrom('appointments as a')
-    .select(['id', 'guardianId', 'status', 'scheduled', 'date', 'startsAt', 'endsAt', 'stranded'])
+    .select(['id', 'status', 'scheduled', 'date', 'startsAt', 'endsAt', 'stranded'])
     .where('doctorId', '=', doctor.id)
     .where('date', '>=', dateIn(doctor.timezone, Date.now()))
     // One in consult, or a no-show, may yet return to the queue.

@@ -1,7 +1,7 @@
 import { dateIn, MINUTE } from '../../rules/calendar.js';
 import { APPOINTMENT_TYPES } from '../../rules/schemas/common.js';
 import { hash } from '../accounts/password-worker.js';
-import { insertUser, userView } from '../accounts/users.js';
+import { insertUser, userView } from '../users/users.js';
 import { nameColumns } from '../database/search.js';
 
 export const PASSWORD = 'correct horse battery';

@@ -1,15 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { DAY } from '../../rules/calendar.js';
-import { checkParty } from '../access/access.js';
+import { TOPICS } from '../../rules/topics.js';
+import { checkOwner } from '../access/access.js';
 import { selectAppointments } from '../appointments/view.js';
 import { toUser } from '../realtime/audiences.js';
+import { markStale } from './frames.js';
 
 // Longer than a booking's horizon: an unseen notice outlives the date that the family remembers.
 const NOTICE_LIFE = 90 * DAY;
 const MAX_LISTED = 50;
 
-export const refreshNotices = ({ sockets }, guardianId) =>
-  sockets.refresh([toUser(guardianId)], [['notices']]);
+export const refreshNotices = (context, trx, guardianId) =>
+  markStale(context, trx, [toUser(guardianId)], [TOPICS.notices]);
 
 // After a second change the family still remembers the first time, so that one is kept.
 export function storeNotice(trx, kind, appointment, before = appointment) {
@@ -42,11 +44,15 @@ export const noticesOf = (db, guardianId) =>
     .execute();
 
 // One that is gone already was seen on another device, which is no error.
-export async function dismissNotice(db, actor, id) {
-  const notice = await db.selectFrom('notices').selectAll().where('id', '=', id).executeTakeFirst();
-  if (!notice) return;
-  checkParty(actor, notice);
-  await db.deleteFrom('notices').where('id', '=', id).execute();
+export async function dismissNotice(context, trx, actor, id) {
+  const notice = await trx
+    .selectFrom('notices')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (notice) checkOwner(actor, { userId: notice.guardianId });
+  await trx.deleteFrom('notices').where('id', '=', id).execute();
+  refreshNotices(context, trx, actor.id);
 }
 
 export const forgetOldNotices = db =>

@@ -1,6 +1,5 @@
 import { nameColumns } from '../database/search.js';
 import { Refusal } from '../http/refusal.js';
-import { toUser } from '../realtime/audiences.js';
 
 export const userView = user => ({
   id: user.id,
@@ -24,9 +23,6 @@ export const accountView = user => ({
   notifications: user.notifications,
   emailCorrection: user.emailCorrection,
 });
-
-export const refreshAccount = ({ sockets }, userId) =>
-  sockets.refresh([toUser(userId)], [['account']]);
 
 const liveUsers = db => db.selectFrom('users').selectAll().where('deletedAt', 'is', null);
 

@@ -3,8 +3,8 @@ import { requiredText } from '../../rules/schemas/common.js';
 import { SIGNED_IN } from '../http/roles.js';
 
 // A session has one device, and a device belongs to whoever signed in on it last.
-const registerDevice = (db, { id: userId, sessionId }, { pushToken, platform }) =>
-  db.transaction().execute(async trx => {
+const registerDevice = (context, { id: userId, sessionId }, { pushToken, platform }) =>
+  context.transaction(async trx => {
     await trx
       .deleteFrom('devices')
       .where('sessionId', '=', sessionId)
@@ -27,5 +27,5 @@ export const deviceRoute = {
     pushToken: requiredText('a push token', 512),
     platform: requiredText('a platform', 20),
   }),
-  handle: ({ db }, { actor, body }) => registerDevice(db, actor, body),
+  handle: (context, { actor, body }) => registerDevice(context, actor, body),
 };

@@ -1,30 +1,17 @@
 import { sql } from 'kysely';
-import { DAY, dateIn } from '../../rules/calendar.js';
-import { NOT_YET_SEEN, OPEN_STATUSES } from '../../rules/appointment-status.js';
+import { DAY } from '../../rules/calendar.js';
+import { NOT_YET_SEEN } from '../../rules/appointment-status.js';
 import { isAppointmentOf } from '../access/access.js';
-import { hasStatus } from '../appointments/statuses.js';
-import { selectAppointments } from '../appointments/view.js';
+import { doctorIsAway, hasStatus } from './statuses.js';
+import { upcomingCondition } from './upcoming.js';
+import { selectAppointments } from './view.js';
 import { filterOnly } from '../database/planner-hints.js';
 import { pageOf } from '../http/paging.js';
-import { viewsWithQueue } from '../queue/read.js';
+import { viewsWithQueue } from './queue-view.js';
 
 export const VIEWS = ['upcoming', 'past', 'cancelled', 'stranded'];
 
-// `doctorIsAway`, put so that it needs no join.
-const isStranded = sql`${hasStatus(NOT_YET_SEEN)} and (
-  a.stranded or (a.doctor_id, a.clinic_id) not in (
-    select id, clinic_id from users where role = 'doctor' and active))`;
-
-// Each clinic has its own today. The bound on the start only lets an index narrow the search.
-async function upcomingCondition(db) {
-  const now = Date.now();
-  const clinics = await db.selectFrom('clinics').select(['id', 'timezone']).execute();
-  const ids = clinics.map(clinic => clinic.id);
-  const todays = clinics.map(clinic => dateIn(clinic.timezone, now));
-  const isAhead = sql`${hasStatus(OPEN_STATUSES)}
-    and a.date >= (${todays}::date[])[array_position(${ids}::uuid[], a.clinic_id)]`;
-  return sql`a.starts_at > ${new Date(now - 2 * DAY)} and ${filterOnly(isAhead)}`;
-}
+const isStranded = sql`${hasStatus(NOT_YET_SEEN)} and ${doctorIsAway}`;
 
 async function conditionOf(db, view) {
   if (!view) return sql`true`;

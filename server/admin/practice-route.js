@@ -1,5 +1,5 @@
-import { needsFirstAdmin } from '../admin/first-admin.js';
 import { PUBLIC } from '../http/roles.js';
+import { needsFirstAdmin } from './first-admin.js';
 
 export const practiceRoute = {
   method: 'GET',

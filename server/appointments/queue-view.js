@@ -3,11 +3,11 @@ import { dateIn, weekdayOf } from '../../rules/calendar.js';
 import { inQueueOrder, lateMinutesOf, waitsOf } from '../../rules/queue.js';
 import { isToday, OPEN_STATUSES } from '../../rules/appointment-status.js';
 import { RECENT_CONSULTS } from '../../rules/wait-range.js';
-import { hasStatus } from '../appointments/statuses.js';
-import { appointmentView, selectAppointments } from '../appointments/view.js';
-import { batched } from '../database/batched.js';
+import { hasStatus } from './statuses.js';
+import { appointmentView, selectAppointments } from './view.js';
+import { batched } from '../database/batching.js';
 import { precompiled } from '../database/precompiled.js';
-import { isDayOff } from '../schedule/stranded.js';
+import { isDayOff, weeklyBlocks } from '../clinics/hours.js';
 
 // The visits of a doctor's day that someone may still act on.
 export const appointmentsOfDay = precompiled((db, doctorId, date) =>
@@ -21,16 +21,14 @@ export const appointmentsOfDay = precompiled((db, doctorId, date) =>
 const paceOf = precompiled(
   (_db, doctorId, date, weekday) => sql`
     select ${isDayOff(doctorId, date)} as day_off,
-      (select coalesce(json_agg(json_build_object(
-          'start', start, 'end', "end", 'slotMinutes', slot_minutes) order by start), '[]')
-        from availability where doctor_id = ${doctorId} and weekday = ${weekday}) as blocks,
+      ${weeklyBlocks(doctorId, sql`weekday = ${weekday}`)} as blocks,
       to_json(array(
         select consult_minutes from appointments
         where doctor_id = ${doctorId} and consult_minutes is not null
         order by called_at desc limit ${sql.lit(RECENT_CONSULTS)})) as consult_minutes`,
 );
 
-async function readWhole({ db, online }, doctorId, timezone) {
+async function loadQueue({ db, online }, doctorId, timezone) {
   const now = Date.now();
   const date = dateIn(timezone, now);
   const [appointments, [pace]] = await Promise.all([
@@ -46,7 +44,7 @@ async function readWhole({ db, online }, doctorId, timezone) {
   );
   const having = status =>
     appointments.filter(appointment => appointment.status === status).map(appointmentView);
-  return {
+  const view = {
     doctorId,
     date,
     timezone,
@@ -64,17 +62,21 @@ async function readWhole({ db, online }, doctorId, timezone) {
     expected: having('booked').map(appointment => ({ ...appointment, lateMinutes })),
     noShows: having('no_show'),
   };
+  return { queue: view, appointments };
 }
 
 // A change is followed by two reads, for its reply and for the sockets. They share one.
 export const queueReader = context =>
   batched(async keys => {
-    const queues = await Promise.all(keys.map(key => readWhole(context, ...key.split(' '))));
+    const queues = await Promise.all(keys.map(key => loadQueue(context, ...key.split(' '))));
     return new Map(keys.map((key, index) => [key, queues[index]]));
   });
 
+// Gives today's `queue`, and the rows of `appointments` that it was made from.
+export const readDay = ({ queueOf }, { id, timezone }) => queueOf(`${id} ${timezone}`);
+
 // Today's queue, whole, as the doctor and the desk see it. Not for use in a transaction.
-export const readQueue = ({ queueOf }, { id, timezone }) => queueOf(`${id} ${timezone}`);
+export const readQueue = async (context, doctor) => (await readDay(context, doctor)).queue;
 
 // Turns rows of `selectAppointments` into what the API gives, with today's places in the queue.
 // Visits of other days cost no query. Not for use in a transaction.

@@ -9,18 +9,18 @@ const LAPSES_AFTER_MS = 10_000;
 export function createOnline({ events, sockets }, pushQueue) {
   const serverId = randomUUID();
   const reports = new Map();
-  const isHere = appointment => sockets.isHere(toUser(appointment.guardianId));
+  const isHere = appointment => appointment.guardianIds.some(id => sockets.isHere(toUser(id)));
 
   // `doctors` maps a visit's id to its doctor.
-  function hear(from, doctors) {
+  function receive(from, doctors) {
     const before = reports.get(from)?.doctors ?? {};
-    if (Object.keys(doctors).length > 0) reports.set(from, { doctors, heardAt: Date.now() });
+    if (Object.keys(doctors).length > 0) reports.set(from, { doctors, receivedAt: Date.now() });
     else reports.delete(from);
     for (const [appointmentId, doctor] of Object.entries({ ...before, ...doctors })) {
       if (appointmentId in before !== appointmentId in doctors) pushQueue(doctor);
     }
   }
-  events.on('queue.online', ({ from, doctors }) => hear(from, doctors));
+  events.on('queue.online', ({ from, doctors }) => receive(from, doctors));
 
   return {
     has: appointment =>
@@ -32,8 +32,8 @@ export function createOnline({ events, sockets }, pushQueue) {
       if (here.length > 0 || reports.has(serverId)) {
         events.emit('queue.online', { from: serverId, doctors: Object.fromEntries(here) });
       }
-      for (const [from, { heardAt }] of reports) {
-        if (Date.now() - heardAt > LAPSES_AFTER_MS) hear(from, {});
+      for (const [from, { receivedAt }] of reports) {
+        if (Date.now() - receivedAt > LAPSES_AFTER_MS) receive(from, {});
       }
     },
   };

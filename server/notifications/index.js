@@ -1,7 +1,11 @@
 import { HOUR, MINUTE } from '../../rules/calendar.js';
 import { idParams } from '../../rules/schemas/common.js';
 import { deviceRoute } from './devices.js';
-import { dismissNotice, forgetOldNotices, noticesOf, refreshNotices } from './notices.js';
+import { listeners } from './listeners/index.js';
+import { dismissNotice, forgetOldNotices, noticesOf } from './notices.js';
+import { createOnline } from './online.js';
+import { createQueuePusher } from './queue-frames.js';
+import { queueJobs } from './queue-jobs.js';
 import { queueReminders } from './reminders.js';
 
 const routes = [
@@ -20,16 +24,21 @@ const routes = [
     roles: ['guardian'],
     params: idParams,
     status: 204,
-    async handle(context, { actor, params }) {
-      await dismissNotice(context.db, actor, params.id);
-      refreshNotices(context, actor.id);
-    },
+    handle: (context, { actor, params }) =>
+      context.transaction(trx => dismissNotice(context, trx, actor, params.id)),
   },
 ];
 
 const jobs = [
+  ...queueJobs,
   { name: 'queue reminders', everyMs: MINUTE, run: queueReminders },
   { name: 'forget old notices', everyMs: HOUR, run: ({ db }) => forgetOldNotices(db) },
 ];
 
-export const notices = { routes, jobs };
+function start(context) {
+  const pushQueue = createQueuePusher(context);
+  return { pushQueue, online: createOnline(context, pushQueue) };
+}
+
+// Decides who is told of each event, in which words and by which way.
+export const notifications = { routes, jobs, listeners, start };

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { addDays, DAY, dateIn, HOUR } from '../../rules/calendar.js';
-import { doctorIsAway } from '../appointments/view.js';
+import { doctorIsAway } from '../appointments/statuses.js';
 import { giveUp, storeMail } from '../mail/outbox.js';
-import { selectAppointmentsToMail, appointmentMail } from './visit-mail.js';
+import { selectAppointmentsToMail, appointmentMail } from './appointment-mail.js';
 
 const LEAD = DAY;
 // After an outage, a reminder this close to its visit is no longer worth sending.
@@ -43,11 +43,12 @@ function dueAppointments(db) {
   );
 }
 
-export async function queueReminders({ db, mail }) {
+export async function queueReminders(context) {
+  const { mail } = context;
   if (!mail.available) return;
   let appointments;
   do {
-    await db.transaction().execute(async trx => {
+    await context.transaction(async trx => {
       appointments = await dueAppointments(trx);
       // One order on every server, so that two never wait for each other's keys.
       for (const appointment of appointments.sort((a, b) => a.id.localeCompare(b.id))) {

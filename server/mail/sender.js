@@ -1,13 +1,13 @@
 import { claimDueMails, giveUp, markSent, tryLater } from './outbox.js';
 
-const AT_ONCE = 4;
+const CONCURRENCY = 4;
 
 // RFC 3463's "no such mailbox, host or address". Any other failure, such as a wrong SMTP password or
 // a refusal to relay, is the practice's to mend, and the mail waits for that.
 const isUnknownRecipient = ({ response }) => /^5\d\d[ -]5\.1\.[123]\b/.test(response);
 
 // Empties the outbox in the background, so that no request waits for the mail server.
-export function createCourier({ db, log, onStop }, deliver) {
+export function createSender({ db, log, onStop }, deliver) {
   let rounds = Promise.resolve();
   let roundIsWaiting = false;
   let stopping = false;
@@ -29,7 +29,7 @@ export function createCourier({ db, log, onStop }, deliver) {
   async function round() {
     roundIsWaiting = false;
     while (!stopping) {
-      const mails = await claimDueMails(db, AT_ONCE);
+      const mails = await claimDueMails(db, CONCURRENCY);
       if (mails.length === 0) return;
       await Promise.all(mails.map(send));
     }

@@ -1,0 +1,18 @@
+import { TOPICS } from '../../../rules/topics.js';
+import { audiencesOfChild } from '../audiences.js';
+import { markStale } from '../frames.js';
+
+// Visits and threads show the child's name too.
+const PROFILE = [TOPICS.children, TOPICS.appointments, TOPICS.conversations];
+
+// A doctor must not go on reading old allergies, or the chart of a child who was deleted.
+export const childListeners = {
+  async 'child.changed'(context, trx, { childId }) {
+    markStale(context, trx, await audiencesOfChild(trx, childId), PROFILE);
+  },
+
+  async 'child.deleted'(context, trx, { childId }) {
+    const keys = [...PROFILE, [TOPICS.records, childId]];
+    markStale(context, trx, await audiencesOfChild(trx, childId), keys);
+  },
+};

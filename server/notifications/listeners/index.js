@@ -1,0 +1,21 @@
+import { accountListeners } from './accounts.js';
+import { appointmentListeners } from './appointments.js';
+import { childListeners } from './children.js';
+import { messageListeners } from './messages.js';
+import { recordListeners } from './records.js';
+import { scheduleListeners } from './schedule.js';
+
+const tables = [
+  accountListeners,
+  appointmentListeners,
+  childListeners,
+  messageListeners,
+  recordListeners,
+  scheduleListeners,
+];
+
+// For each event's name, its listeners. Each is `(context, trx, event) => …`.
+export const listeners = {};
+for (const [name, listener] of tables.flatMap(Object.entries)) {
+  listeners[name] = [...(listeners[name] ?? []), listener];
+}

@@ -1,0 +1,35 @@
+import { sql } from 'kysely';
+import { TOPICS } from '../../../rules/topics.js';
+import { upcomingCondition } from '../../appointments/upcoming.js';
+import { selectAppointments } from '../../appointments/view.js';
+import { findDoctor } from '../../clinics/doctors.js';
+import { toDesk, toUser } from '../../realtime/audiences.js';
+import { markStale } from '../frames.js';
+import { pushQueueAfterCommit } from '../queue-frames.js';
+
+// `appointments` are those that the change stranded or gave back their doctor.
+function tellOfSchedule(context, trx, doctor, appointments) {
+  const families = appointments.flatMap(({ guardianIds }) => guardianIds.map(toUser));
+  if (families.length > 0) markStale(context, trx, families, [TOPICS.appointments]);
+  const staff = [toUser(doctor.id), toDesk(doctor.clinicId)];
+  markStale(context, trx, staff, [TOPICS.doctors, TOPICS.slots, TOPICS.appointments]);
+  // The wait in today's queue depends on the hours.
+  pushQueueAfterCommit(context, trx, doctor);
+}
+
+export const scheduleListeners = {
+  async 'schedule.changed'(context, trx, { doctor, appointmentIds }) {
+    const changed = selectAppointments(trx).where(sql`a.id = any(${appointmentIds})`);
+    tellOfSchedule(context, trx, doctor, await changed.execute());
+  },
+
+  // Switching a doctor off strands every upcoming visit, and switching them on undoes that.
+  async 'user.changed'(context, trx, { before, user }) {
+    const doctor = before.active !== user.active && (await findDoctor(trx, user.id));
+    if (!doctor) return;
+    const upcoming = selectAppointments(trx)
+      .where('a.doctorId', '=', doctor.id)
+      .where(await upcomingCondition(trx));
+    tellOfSchedule(context, trx, doctor, await upcoming.execute());
+  },
+};

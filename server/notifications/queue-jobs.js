@@ -1,0 +1,32 @@
+import { QUEUED_STATUSES } from '../../rules/appointment-status.js';
+import { earliestToday } from '../../rules/calendar.js';
+import { guardianIdsColumn } from '../access/guardians.js';
+import { hasStatus, isCall } from '../appointments/statuses.js';
+
+const selectQueued = db =>
+  db
+    .selectFrom('appointments as a')
+    .innerJoin('clinics', 'clinics.id', 'a.clinicId')
+    .select(['a.doctorId', 'a.clinicId', 'timezone'])
+    .where(hasStatus(QUEUED_STATUSES))
+    .where('a.date', '>=', earliestToday(Date.now()));
+
+const doctorOf = ({ doctorId, clinicId, timezone }) => ({ id: doctorId, clinicId, timezone });
+
+async function reportOnline({ db, online }) {
+  const calls = await selectQueued(db)
+    .select(['a.id', guardianIdsColumn('a.childId')])
+    .where(isCall)
+    .execute();
+  online.report(calls.map(call => ({ ...call, doctor: doctorOf(call) })));
+}
+
+// Lateness grows and a consult's remainder shrinks with nobody touching the queue.
+export async function refreshQueues({ db, pushQueue }) {
+  for (const row of await selectQueued(db).distinct().execute()) await pushQueue(doctorOf(row));
+}
+
+export const queueJobs = [
+  { name: 'report who is online', everyMs: 2000, run: reportOnline },
+  { name: 'refresh queues', everyMs: 30_000, run: refreshQueues },
+];
