@@ -1,4 +1,5 @@
-// Times and days in words. A visit's are always the clinic's, wherever the reader is.
+// Times and days in words. A visit at the clinic is told by the clinic's clock, and a call by the
+// reader's own.
 import { TZDate, tzOffset } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 import { dateIn, daysBetween } from './calendar.js';
@@ -30,12 +31,12 @@ export const formatFullDay = date => formatDate(date, 'EEEE, MMMM d');
 // The reader's own date at an instant, for what belongs to no clinic.
 export const formatLocalDate = instant => format(new Date(instant), DATE);
 
+const formatPlainDay = (date, today) =>
+  formatDate(date, date.slice(0, 4) === today?.slice(0, 4) ? 'EEE, MMM d' : 'EEE, MMM d, yyyy');
+
 // "Tomorrow" or "Mon, Mar 8". Without `today` it is absolute, for what is read later, like mail.
-export function formatDay(date, today) {
-  const near = today ? NEAR_DAYS[daysBetween(today, date)] : null;
-  const isThisYear = date.slice(0, 4) === today?.slice(0, 4);
-  return near ?? formatDate(date, isThisYear ? 'EEE, MMM d' : 'EEE, MMM d, yyyy');
-}
+export const formatDay = (date, today) =>
+  (today ? NEAR_DAYS[daysBetween(today, date)] : null) ?? formatPlainDay(date, today);
 
 // "New York time"
 export const zoneName = timezone => `${timezone.split('/').at(-1).replaceAll('_', ' ')} time`;
@@ -52,6 +53,36 @@ export function formatClinicTime(instant, timezone) {
   return formatTime(instant, timezone) + (zone ? ` (${zone})` : '');
 }
 
+// The date, as YYYY-MM-DD, and the time that this device shows at an instant.
+export const ownDate = instant => format(new Date(instant), 'yyyy-MM-dd');
+export const formatOwnTime = instant => format(new Date(instant), 'h:mm a');
+
+// The clinic's day of an instant. It reads "Today" or "Tomorrow" only where it is that for the reader too.
+function formatClinicDay(instant, timezone, now) {
+  const [date, today] = [dateIn(timezone, instant), dateIn(timezone, now)];
+  const isShared = daysBetween(today, date) === daysBetween(ownDate(now), ownDate(instant));
+  return isShared ? formatDay(date, today) : formatPlainDay(date, today);
+}
+
 // "Tomorrow at 9:00 AM", with the zone's name on a device that is elsewhere.
 export const formatWhen = (instant, timezone, now) =>
-  `${formatDay(dateIn(timezone, instant), dateIn(timezone, now))} at ${formatClinicTime(instant, timezone)}`;
+  `${formatClinicDay(instant, timezone, now)} at ${formatClinicTime(instant, timezone)}`;
+
+// "11:00 PM (9:00 AM New York time)" on a device that is elsewhere, else "9:00 AM".
+export function formatCallTime(instant, timezone) {
+  const zone = foreignZoneName(timezone, instant);
+  return formatOwnTime(instant) + (zone ? ` (${formatTime(instant, timezone)} ${zone})` : '');
+}
+
+// The next three take an appointment, or any `{ type, startsAt, clinic: { timezone } }`.
+export const formatAppointmentDay = ({ type, startsAt, clinic }, now) =>
+  type === 'clinic'
+    ? formatClinicDay(startsAt, clinic.timezone, now)
+    : formatDay(ownDate(startsAt), ownDate(now));
+
+export const formatAppointmentTime = ({ type, startsAt, clinic }) =>
+  (type === 'clinic' ? formatClinicTime : formatCallTime)(startsAt, clinic.timezone);
+
+// "Today at 11:00 PM (9:00 AM New York time)"
+export const formatAppointmentWhen = (appointment, now) =>
+  `${formatAppointmentDay(appointment, now)} at ${formatAppointmentTime(appointment)}`;

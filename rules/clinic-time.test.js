@@ -1,7 +1,13 @@
 import assert from 'node:assert/strict';
 import process from 'node:process';
 import { test } from 'node:test';
-import { formatClock, formatDate, formatDay, formatWhen } from './clinic-time.js';
+import {
+  formatAppointmentWhen,
+  formatClock,
+  formatDate,
+  formatDay,
+  formatWhen,
+} from './clinic-time.js';
 
 const NEW_YORK = 'America/New_York';
 const now = Date.parse('2027-03-02T03:00:00Z');
@@ -28,4 +34,30 @@ test('the year is given unless it is known to be this one', () => {
   assert.equal(formatDay('2027-03-01', '2027-03-01'), 'Today');
   assert.equal(formatDay('2026-12-20', '2027-03-01'), 'Sun, Dec 20, 2026');
   assert.equal(formatDay('2027-03-01'), 'Mon, Mar 1, 2027');
+});
+
+test("a call is told by the reader's own day and time, and 'Today' is never another zone's day", () => {
+  const clinic = { timezone: NEW_YORK };
+  const when = (type, startsAt, at) => formatAppointmentWhen({ type, startsAt, clinic }, at);
+  process.env.TZ = 'Asia/Tokyo';
+  assert.equal(
+    when('video', '2027-03-02T14:00:00Z', now),
+    'Today at 11:00 PM (9:00 AM New York time)',
+  );
+  assert.equal(
+    when('clinic', '2027-03-02T14:00:00Z', now),
+    'Tue, Mar 2 at 9:00 AM (New York time)',
+  );
+  process.env.TZ = 'America/Los_Angeles';
+  const lateEvening = Date.parse('2027-03-02T05:30:00Z');
+  assert.equal(
+    when('remote', '2027-03-02T14:15:00Z', lateEvening),
+    'Tomorrow at 6:15 AM (9:15 AM New York time)',
+  );
+  assert.equal(
+    when('clinic', '2027-03-02T14:15:00Z', lateEvening),
+    'Tue, Mar 2 at 9:15 AM (New York time)',
+  );
+  process.env.TZ = NEW_YORK;
+  assert.equal(when('video', '2027-03-02T14:00:00Z', now), 'Tomorrow at 9:00 AM');
 });
