@@ -11,6 +11,6 @@ export function withTypedAllergies(allergies, typed) {
   return all;
 }
 
-// An empty list does not say that there are none: only the guardian's tick does.
+// An empty list means "not recorded" unless the guardian has ticked "no known allergies".
 export const withoutAllergiesInWords = child =>
   child.noKnownAllergies ? 'None known' : 'Not recorded';

@@ -1,5 +1,5 @@
-// Which status may follow which, for whom and when. The server enforces this table, and the app
-// draws its buttons from it. A `visit` is an appointment as the API gives it.
+// The state machine of an appointment: which role may change which status, and when. The server
+// enforces it, and the app draws its buttons from it. `appointment` is the API reply.
 import { dateIn, HOUR, MINUTE } from './calendar.js';
 
 export const QUEUED_STATUSES = ['checked_in', 'waiting', 'in_consult'];
@@ -21,16 +21,16 @@ export const isRoomOpen = ({ status, type }) => status === 'in_consult' && type 
 export const checkInOpensAt = appointment =>
   new Date(appointment.startsAt) - CHECK_IN_MINUTES * MINUTE;
 
-// Whether a family has a card for it. The check-in of a visit just after midnight opens before its day.
+// Whether Home shows the queue card. Check-in for a visit just after midnight opens the day before.
 export const hasQueueCard = (appointment, now) =>
   OPEN_STATUSES.includes(appointment.status) &&
   (isToday(appointment, now) ||
     (appointment.date > todayOf(appointment, now) && now >= checkInOpensAt(appointment)));
 
-// A condition gives nothing when it is met, and otherwise the refusal.
+// A condition returns null when it is met, and otherwise the refusal.
 const unless = (isMet, code, message) => (isMet ? null : { code, message });
 
-const askTheDesk = ({ clinic }) =>
+const contactSentence = ({ clinic }) =>
   clinic.phone ? `Please call ${clinic.phone}.` : 'Please contact the clinic.';
 
 const beforeCutoff = verb => (appointment, now) =>
@@ -41,7 +41,7 @@ const beforeCutoff = verb => (appointment, now) =>
       appointment.status === 'booked'
         ? `less than ${CUTOFF_HOURS} hours before it starts`
         : 'in the queue'
-    }. ${askTheDesk(appointment)}`,
+    }. ${contactSentence(appointment)}`,
   );
 
 const inClinic = ({ type }) =>
@@ -50,24 +50,24 @@ const inClinic = ({ type }) =>
 const isCall = ({ type }) =>
   unless(type !== 'clinic', 'wrong_status', 'This child has not been checked in yet.');
 
-const onItsDay = (appointment, now) =>
+const onAppointmentDay = (appointment, now) =>
   unless(
     appointment.date <= todayOf(appointment, now),
     'too_early',
     'This visit is on a later day.',
   ) ?? unless(isToday(appointment, now), 'wrong_status', 'The day of this visit has passed.');
 
-const atHand = (appointment, now) =>
-  hasQueueCard(appointment, now) ? null : onItsDay(appointment, now);
+const isCurrent = (appointment, now) =>
+  hasQueueCard(appointment, now) ? null : onAppointmentDay(appointment, now);
 
-const doctorIsThere = appointment =>
+const doctorIsAvailable = appointment =>
   unless(
     !appointment.stranded,
     'staff_only',
-    `The doctor is not available for this visit, so it needs a new time. ${askTheDesk(appointment)}`,
+    `The doctor is not available for this visit, so it needs a new time. ${contactSentence(appointment)}`,
   );
 
-const aroundItsStart = (appointment, now) =>
+const inCheckInWindow = (appointment, now) =>
   unless(
     now >= checkInOpensAt(appointment),
     'too_early',
@@ -76,7 +76,7 @@ const aroundItsStart = (appointment, now) =>
   unless(
     minutesSinceStart(appointment, now) <= CHECK_IN_MINUTES,
     'staff_only',
-    `The visit was due over ${CHECK_IN_MINUTES} minutes ago, so only the front desk can check you in. ${askTheDesk(appointment)}`,
+    `The visit was due over ${CHECK_IN_MINUTES} minutes ago, so only the front desk can check you in. ${contactSentence(appointment)}`,
   );
 
 const overdue = (appointment, now) =>
@@ -86,7 +86,7 @@ const overdue = (appointment, now) =>
     `A no-show can be marked from ${NO_SHOW_MINUTES} minutes after the start.`,
   );
 
-const leftOver = code => (appointment, now) =>
+const fromEarlierDay = code => (appointment, now) =>
   unless(
     appointment.date < todayOf(appointment, now),
     code,
@@ -104,25 +104,25 @@ export const NOT_YET_SEEN = ['booked', 'checked_in', 'waiting'];
 // prettier-ignore
 const STEPS = [
   // action         who         from                       to            when
-  ['check-in',      'guardian', ['booked'],                'checked_in', [inClinic, aroundItsStart, atHand, doctorIsThere]],
-  ['check-in',      'staff',    ['booked'],                'checked_in', [inClinic, atHand]],
-  ['check-in',      'staff',    ['no_show'],               queued,       [onItsDay]],
-  ['undo-check-in', 'staff',    ['checked_in'],            'booked',     [atHand]],
-  ['start',         'doctor',   ['checked_in', 'waiting'], 'in_consult', [onItsDay]],
-  ['start',         'doctor',   ['booked'],                'in_consult', [isCall, onItsDay]],
+  ['check-in',      'guardian', ['booked'],                'checked_in', [inClinic, inCheckInWindow, isCurrent, doctorIsAvailable]],
+  ['check-in',      'staff',    ['booked'],                'checked_in', [inClinic, isCurrent]],
+  ['check-in',      'staff',    ['no_show'],               queued,       [onAppointmentDay]],
+  ['undo-check-in', 'staff',    ['checked_in'],            'booked',     [isCurrent]],
+  ['start',         'doctor',   ['checked_in', 'waiting'], 'in_consult', [onAppointmentDay]],
+  ['start',         'doctor',   ['booked'],                'in_consult', [isCall, onAppointmentDay]],
   ['complete',      'doctor',   ['in_consult'],            'completed',  []],
-  ['complete',      'staff',    ['in_consult'],            'completed',  [leftOver('forbidden')]],
-  ['return',        'doctor',   ['in_consult'],            queued,       [onItsDay]],
+  ['complete',      'staff',    ['in_consult'],            'completed',  [fromEarlierDay('forbidden')]],
+  ['return',        'doctor',   ['in_consult'],            queued,       [onAppointmentDay]],
   ['no-show',       'doctor',   ['booked', 'waiting'],     'no_show',    [overdue]],
-  ['no-show',       'staff',    ['booked', 'waiting'],     'no_show',    [leftOver('forbidden')]],
+  ['no-show',       'staff',    ['booked', 'waiting'],     'no_show',    [fromEarlierDay('forbidden')]],
   ['reschedule',    'guardian', NOT_YET_SEEN,              'booked',     [beforeCutoff('move')]],
   ['reschedule',    'staff',    NOT_YET_SEEN,              'booked',     []],
   ['cancel',        'guardian', NOT_YET_SEEN,              'cancelled',  [beforeCutoff('cancel')]],
   ['cancel',        'staff',    NOT_YET_SEEN,              'cancelled',  []],
-  ['cancel',        'staff',    ['in_consult'],            'cancelled',  [leftOver('wrong_status')]],
+  ['cancel',        'staff',    ['in_consult'],            'cancelled',  [fromEarlierDay('wrong_status')]],
 ].map(([action, role, from, to, when]) => ({ action, role, from, to, when }));
 
-const STANDING = {
+const STATUS_MESSAGES = {
   booked: 'This visit is booked, and is not in the queue yet.',
   checked_in: 'This visit is checked in and waiting its turn.',
   waiting: 'This visit is waiting its turn in the queue.',
@@ -145,14 +145,15 @@ export function outcomeOf(action, appointment, role, now) {
     return { refusal: { code: 'forbidden', message: 'You do not have access to this.' } };
   }
   const step = stepFor(action, appointment, role);
-  if (!step) return { refusal: { code: 'wrong_status', message: STANDING[appointment.status] } };
+  if (!step)
+    return { refusal: { code: 'wrong_status', message: STATUS_MESSAGES[appointment.status] } };
   const refusal = step.when.map(condition => condition(appointment, now)).find(Boolean);
   if (refusal) return { refusal };
   return { status: typeof step.to === 'function' ? step.to(appointment, now) : step.to };
 }
 
-// The buttons to draw, by action. One that only time or the front desk stands in the way of stays,
-// with its refusal, so that it can explain itself.
+// The buttons to draw, by action. An action that is only too early, or needs the front desk, is
+// included with its refusal, so that the button can say why.
 export function actionsFor(appointment, role, now) {
   const outcomes = STEPS.filter(step => step === stepFor(step.action, appointment, role)).map(
     ({ action }) => [action, outcomeOf(action, appointment, role, now)],

@@ -7,5 +7,5 @@ export const lastMessageOf = ({ body, attachmentKey, fromFamily }) => ({
   fromFamily,
 });
 
-// Names a thread by its child and its doctor or desk, so also before the server has started it.
+// Identifies a conversation by its child and its doctor or desk, so it works before there is an id.
 export const threadKey = ({ childId, doctorId, clinicId }) => `${childId}:${doctorId ?? clinicId}`;

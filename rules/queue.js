@@ -15,8 +15,8 @@ export const inQueueOrder = appointments =>
     .filter(appointment => QUEUED_STATUSES.includes(appointment.status))
     .sort((one, other) => isInConsult(other) - isInConsult(one) || one.position - other.position);
 
-// The queue with one entry put at a place, counted from 1. A place that is out of reach, because
-// the queue has just shrunk or its head is in consult, gives the nearest one.
+// Returns the queue with one entry moved to a position, counted from 1. The position is clamped:
+// the queue may have shrunk, and nobody goes ahead of the patient in consult.
 export function movedTo(queue, entry, toPosition) {
   const others = queue.filter(other => other !== entry);
   const index = Math.max(toPosition - 1, others.filter(isInConsult).length);

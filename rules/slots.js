@@ -14,7 +14,7 @@ import {
 } from './calendar.js';
 
 // No zone's clocks are further than this from UTC.
-const WIDEST_OFFSET = 14 * HOUR;
+const MAX_UTC_OFFSET = 14 * HOUR;
 
 export const periodOf = ({ startsAt, endsAt }) => [+new Date(startsAt), +new Date(endsAt)];
 
@@ -23,13 +23,13 @@ export const overlaps = (one, other) => one[0] < other[1] && other[0] < one[1];
 export const slotsInBlock = ({ start, end, slotMinutes }) =>
   Math.floor((minutesOf(end) - minutesOf(start)) / slotMinutes);
 
-// Gives the function that turns a stretch of one day's wall clock into a period. Asking for an
-// offset is slow, so an ordinary day asks twice in all. When the clocks change, a time that comes
-// twice means its first coming, and a stretch that is skipped or cut by the change gives nothing.
+// Returns a function that converts a wall-clock start and length on `date` to a period. Offset
+// lookups are slow, so an ordinary day makes only two. On a daylight-saving change, a repeated time
+// means its first occurrence, and a period that is skipped or spans the change gives null.
 function periodsOn(timezone, date) {
   const midnight = Date.parse(date);
-  const before = offsetAt(timezone, midnight - WIDEST_OFFSET);
-  const after = offsetAt(timezone, midnight + DAY + WIDEST_OFFSET);
+  const before = offsetAt(timezone, midnight - MAX_UTC_OFFSET);
+  const after = offsetAt(timezone, midnight + DAY + MAX_UTC_OFFSET);
   const holds = (offset, from, to) =>
     offsetAt(timezone, from - offset) === offset && offsetAt(timezone, to - offset - 1) === offset;
   return (minute, length) => {
@@ -68,7 +68,7 @@ export const isTaken = ({ busy }, slot) => busy.some(period => overlaps(period, 
 export function* freeDays(calendar, from, to, now) {
   for (let date = from; date <= to; date = addDays(date, 1)) {
     const midnight = Date.parse(date);
-    const around = [midnight - WIDEST_OFFSET, midnight + DAY + WIDEST_OFFSET];
+    const around = [midnight - MAX_UTC_OFFSET, midnight + DAY + MAX_UTC_OFFSET];
     const day = { busy: calendar.busy.filter(period => overlaps(period, around)) };
     yield { date, slots: offeredSlots(calendar, date, now).filter(slot => !isTaken(day, slot)) };
   }
@@ -77,7 +77,7 @@ export function* freeDays(calendar, from, to, now) {
 // The part of a range of dates that can touch the booking window, in whatever zone.
 export function datesInWindow(now, { from, to } = {}) {
   const { earliest, latest } = bookingWindow(now);
-  const [first, last] = [earliest - WIDEST_OFFSET, latest + WIDEST_OFFSET].map(utcDate);
+  const [first, last] = [earliest - MAX_UTC_OFFSET, latest + MAX_UTC_OFFSET].map(utcDate);
   return { from: from > first ? from : first, to: to < last ? to : last };
 }
 

@@ -1,5 +1,5 @@
-// The range that the wait falls in 8 times in 10, from a doctor's own consults. It replays the queue
-// many times over with lengths drawn from those consults, so it assumes no shape for them.
+// An 80% prediction interval for the wait. It simulates the queue many times with lengths sampled
+// from the doctor's own consults (a bootstrap), so it assumes no distribution.
 
 export const MIN_TIMED_CONSULTS = 30;
 export const RECENT_CONSULTS = 100;
@@ -7,10 +7,10 @@ export const RECENT_CONSULTS = 100;
 // Anything longer is a Complete that was tapped late.
 const LONGEST_CONSULT_MINUTES = 120;
 const REPLAYS = 500;
-const LONGEST_FEW = 12;
+const MIN_TAIL_SAMPLES = 12;
 
 // Fixed, so that the same queue gives the same range on every server.
-function fixedDraws() {
+function seededSampler() {
   let state = 1;
   return values => {
     state = (state * 48271) % 2147483647;
@@ -18,14 +18,14 @@ function fixedDraws() {
   };
 }
 
-// What may be left of a consult that has run this long. One that outlasts nearly all is taken to
-// go on as the longest few did.
-function remainders(sorted, elapsed) {
-  const passed = Math.min(elapsed, sorted.at(-LONGEST_FEW));
+// The possible remaining lengths of a consult that has run for `elapsed` minutes. If it has
+// outlasted nearly all past consults, the longest few are used.
+function remainingMinutes(sorted, elapsed) {
+  const passed = Math.min(elapsed, sorted.at(-MIN_TAIL_SAMPLES));
   return sorted.filter(minutes => minutes >= passed).map(minutes => minutes - passed);
 }
 
-function middleEightTenths(totals, widening) {
+function predictionInterval(totals, widening) {
   const sorted = totals.slice().sort();
   const [low, middle, high] = [0.1, 0.5, 0.9].map(share => sorted[share * REPLAYS]);
   return {
@@ -42,8 +42,8 @@ export function waitRanges(consultMinutes, length, elapsed = 0) {
     .sort((one, other) => one - other);
   if (lengths.length < MIN_TIMED_CONSULTS) return Array(length).fill(null);
 
-  const draw = fixedDraws();
-  const first = remainders(lengths, elapsed);
+  const draw = seededSampler();
+  const first = remainingMinutes(lengths, elapsed);
   const totals = new Float64Array(REPLAYS);
   return Array.from({ length }, (_, ahead) => {
     if (ahead === 0) return null;
@@ -52,6 +52,6 @@ export function waitRanges(consultMinutes, length, elapsed = 0) {
         ahead === 1 ? first[Math.floor((replay * first.length) / REPLAYS)] : draw(lengths);
     }
     // The doctor's true pace is itself only estimated, and that error repeats for each child ahead.
-    return middleEightTenths(totals, Math.sqrt((lengths.length + ahead) / (lengths.length - 2)));
+    return predictionInterval(totals, Math.sqrt((lengths.length + ahead) / (lengths.length - 2)));
   });
 }

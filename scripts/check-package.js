@@ -10,7 +10,7 @@ import { createInterface } from 'node:readline';
 import { pathToFileURL } from 'node:url';
 import { root } from './run.js';
 
-const PATIENCE_MS = 180_000;
+const TIMEOUT_MS = 180_000;
 
 const place = fs.mkdtempSync(path.join(os.tmpdir(), 'package-'));
 process.once('exit', () => fs.rmSync(place, { recursive: true, force: true, maxRetries: 5 }));
@@ -43,7 +43,7 @@ const demo = spawn(path.join(place, 'node_modules/.bin/pediatric-telemedicine'),
   cwd: place,
   env: { PATH: process.env.PATH, PORT: '0' },
   stdio: ['ignore', 'pipe', 'inherit'],
-  timeout: PATIENCE_MS,
+  timeout: TIMEOUT_MS,
 });
 const exited = once(demo, 'exit');
 try {

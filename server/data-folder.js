@@ -8,7 +8,7 @@ const STICKY_BIT = 0o1000;
 export async function prepareDataFolder(folder) {
   try {
     await mkdir(folder, { recursive: true, mode: 0o700 });
-    // Closing a folder such as /tmp to others would break the machine.
+    // Making a shared folder such as /tmp private would break other programs.
     if ((await stat(folder)).mode & STICKY_BIT) throw new Error('it is shared with other users');
     await chmod(folder, 0o700);
   } catch (error) {
@@ -17,11 +17,11 @@ export async function prepareDataFolder(folder) {
 }
 
 // The first start writes the key, after the database is made.
-const wasServed = folder => existsSync(signingKeyFile(folder));
+const isInitialized = folder => existsSync(signingKeyFile(folder));
 
-// A setting that got lost must not begin a second, empty practice beside the real one.
-export function checkDatabaseFits({ DATA_DIR, DATABASE_URL }) {
-  if (!wasServed(DATA_DIR)) return;
+// A missing or extra DATABASE_URL must not start a second, empty practice beside the real one.
+export function checkDatabaseMatchesFolder({ DATA_DIR, DATABASE_URL }) {
+  if (!isInitialized(DATA_DIR)) return;
   const isEmbedded = existsSync(embeddedFolder(DATA_DIR));
   if (!DATABASE_URL && !isEmbedded) {
     throw new Error(
@@ -36,21 +36,21 @@ export function checkDatabaseFits({ DATA_DIR, DATABASE_URL }) {
   }
 }
 
-export async function checkFolderFits({ DATA_DIR }, db) {
+export async function checkFolderMatchesDatabase({ DATA_DIR }, db) {
   const upload = await db.selectFrom('files').select('key').limit(1).executeTakeFirst();
-  if (!upload || wasServed(DATA_DIR)) return;
+  if (!upload || isInitialized(DATA_DIR)) return;
   throw new Error(
     `DATA_DIR: The database lists uploads, but ${DATA_DIR} has no signing.key. ` +
       "Name the practice's own folder.",
   );
 }
 
-// For the commands that work on a practice and must never begin one.
+// For commands, such as backup, that need an existing practice and must never create one.
 export function requirePractice(settings) {
-  if (!wasServed(settings.DATA_DIR)) {
+  if (!isInitialized(settings.DATA_DIR)) {
     throw new Error(
       `DATA_DIR: ${settings.DATA_DIR} holds no practice. Use the server's own settings.`,
     );
   }
-  checkDatabaseFits(settings);
+  checkDatabaseMatchesFolder(settings);
 }

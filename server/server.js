@@ -1,9 +1,13 @@
-import { checkDatabaseFits, checkFolderFits, prepareDataFolder } from './data-folder.js';
+import {
+  checkDatabaseMatchesFolder,
+  checkFolderMatchesDatabase,
+  prepareDataFolder,
+} from './data-folder.js';
 import { createGroupCommit } from './database/batching.js';
 import { openDatabase } from './database/open.js';
 import { createTransactions } from './database/transaction.js';
 import { createApi } from './http/api.js';
-import { closeGently, createHttpServer, listenOn } from './http/listener.js';
+import { closeGracefully, createHttpServer, listenOn } from './http/listener.js';
 import { createRateLimits } from './http/rate-limits.js';
 import { Refusal } from './http/refusal.js';
 import { runJobs } from './jobs.js';
@@ -15,10 +19,10 @@ import { dispatch, frames, jobs, routes, subjects } from './subjects.js';
 
 async function openContext(settings, log, onStop) {
   await prepareDataFolder(settings.DATA_DIR);
-  checkDatabaseFits(settings);
+  checkDatabaseMatchesFolder(settings);
   const { db, pool } = await openDatabase(settings, log);
   onStop(() => db.destroy());
-  await checkFolderFits(settings, db);
+  await checkFolderMatchesDatabase(settings, db);
   const events = await openEvents(settings.DATABASE_URL, log);
   onStop(events.close);
   const transaction = createTransactions(db, (...event) => dispatch(context, ...event));
@@ -40,7 +44,7 @@ async function openContext(settings, log, onStop) {
 function listen(context) {
   const server = createHttpServer(createApi(context, routes));
   const closeSockets = acceptSockets(server, context, frames);
-  context.onStop(() => Promise.all([closeGently(server), closeSockets()]));
+  context.onStop(() => Promise.all([closeGracefully(server), closeSockets()]));
   return listenOn(server, context.settings);
 }
 

@@ -12,7 +12,7 @@ test('the fullest log is JSON lines with no patient data, token or code', async 
   const storage = await storageOn(t, 'the embedded database');
   const { family, doctor, thread } = await backstage(storage, async practice => {
     await practice.addAdmin();
-    // A fault of ours whose error quotes the whole row.
+    // Provokes a server error whose message quotes the whole row.
     await sql`alter table children add check (full_name <> 'Zephyrine Quill')`.execute(
       practice.context.db,
     );

@@ -23,7 +23,7 @@ function seededRandom(seed) {
 }
 
 // Cuts one chunk in twenty, at a random byte and in either direction.
-async function startBadLink(port, random) {
+async function startFlakyProxy(port, random) {
   const cuts = { up: 0, down: 0 };
   const link = net.createServer({ noDelay: true }, client => {
     const server = net.connect({ port, host: '127.0.0.1', noDelay: true });
@@ -80,7 +80,7 @@ test('1,000 messages over a connection cut at random, with restarts of the app: 
   const pair = { childId: family.child.id, clinicId: doctor.clinic.id };
   const threads = [thread, await family.ok.post('/conversations', pair)];
   const atDoctor = await doctor.connect();
-  const link = await startBadLink(new URL(practice.url).port, seededRandom(1));
+  const link = await startFlakyProxy(new URL(practice.url).port, seededRandom(1));
   const random = seededRandom(2);
   const device = { url: link.url, family, disk: new Map(), random: seededRandom(3) };
   let app = await startApp(device);

@@ -151,7 +151,7 @@ test('two servers act as one', needsPostgres, async t => {
     'after the listening connection drops, clients catch up and events flow',
     async () => {
       const [kept, ended] = [await two.as(doctor).connect(), await two.as(rivals[3]).connect()];
-      // A sign-out of which no server hears.
+      // Ends the session in the database directly, so that no server gets an event.
       await ask('delete from sessions where user_id = $1', [rivals[3].id]);
       const listeners = `from pg_stat_activity where application_name = 'clinic_events'`;
       assert.equal((await ask(`select pg_terminate_backend(pid) ${listeners}`)).length, 2);

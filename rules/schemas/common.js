@@ -11,14 +11,14 @@ export const text = (label, max) =>
     .max(max, `Use at most ${max} characters.`)
     .refine(isStorable, 'This holds a character that cannot be saved.');
 
-const UNSEEN = /\p{Cf}/gu;
+const INVISIBLE_CHARACTERS = /\p{Cf}/gu;
 
-// Text copied from a contact or a mail carries unseen marks, and some keyboards type wide forms.
-const plainly = typed => typed.normalize('NFKC').replace(UNSEEN, '').trim();
+// Pasted text can hold invisible formatting characters, and some keyboards type full-width ones.
+const normalizeText = typed => typed.normalize('NFKC').replace(INVISIBLE_CHARACTERS, '').trim();
 
 export const requiredText = (label, max) =>
   text(label, max)
-    .overwrite(typed => (plainly(typed) ? typed : ''))
+    .overwrite(typed => (normalizeText(typed) ? typed : ''))
     .min(1, `Enter ${label}.`);
 
 // A field that was left blank or cleared is stored as null; one that was not sent stays as it is.
@@ -36,30 +36,30 @@ export const id = z.guid('This is not a valid id.').toLowerCase();
 
 export const idParams = z.object({ id });
 
-const inLivingYears = value => value >= '1900' && value < '3000';
+const hasPlausibleYear = value => value >= '1900' && value < '3000';
 
 export const date = z.iso
   .date('Enter a real date, as year-month-day.')
-  .refine(inLivingYears, 'Check the year.');
+  .refine(hasPlausibleYear, 'Check the year.');
 
 export const time = z.iso.time({ precision: -1, error: 'Enter a time, such as 09:30.' });
 
 export const instant = z.iso
   .datetime({ offset: true, error: 'Enter a date and time, such as 2027-03-01T14:00:00Z.' })
-  .refine(inLivingYears, 'Check the year.')
+  .refine(hasPlausibleYear, 'Check the year.')
   // No place is that far from UTC, and PostgreSQL refuses such an offset.
   .refine(value => !/[+-](1[5-9]|2\d):\d\d$/.test(value), 'Check the time zone.');
 
 export const fullName = requiredText('a name', MAX_NAME_LENGTH);
 
 export const email = text('an e-mail address', 254)
-  .overwrite(plainly)
+  .overwrite(normalizeText)
   .toLowerCase()
   .regex(z.regexes.html5Email, 'Enter an e-mail address, such as pat@example.org.')
   .regex(/@.+\./, 'Enter an e-mail address, such as pat@example.org.');
 
 // The server reads the number in the practice's region and stores it as E.164.
-export const phone = text('a phone number', 40).overwrite(plainly);
+export const phone = text('a phone number', 40).overwrite(normalizeText);
 
 export const searchQuery = z.object({ q: text('something to search for', 120).default('') });
 

@@ -2,7 +2,7 @@ import { createHmac, randomInt } from 'node:crypto';
 import { sql } from 'kysely';
 import { DAY, HOUR, MINUTE } from '../../rules/calendar.js';
 import { CODE_DIGITS, CODE_MINUTES } from '../../rules/limits.js';
-import { tooMany } from '../http/rate-limits.js';
+import { rateLimited } from '../http/rate-limits.js';
 import { Refusal } from '../http/refusal.js';
 
 const CODE_LIFE = CODE_MINUTES * MINUTE;
@@ -34,7 +34,7 @@ async function lockCodesOf(trx, email) {
     .execute();
   const missed = codes.filter(code => code.wrongTries > 0);
   if (missed.reduce((sum, code) => sum + code.wrongTries, 0) >= WRONG_TRIES_PER_DAY) {
-    throw tooMany(DAY - ageOf(missed[0]), 'wrong codes');
+    throw rateLimited(DAY - ageOf(missed[0]), 'wrong codes');
   }
   return codes;
 }
@@ -45,19 +45,19 @@ const update = (trx, { id }, columns) =>
 // A code is for one address. With a `userId` it proves that address to that signed-in account;
 // without, it signs in. Neither kind serves as the other.
 export function createCodes(context, signingKey) {
-  const spend = context.rateLimits.perTime(CODES_PER_CALLER);
+  const limitCodes = context.rateLimits.approximate(CODES_PER_CALLER);
   const digestOf = (email, code) =>
     createHmac('sha256', signingKey).update(`code ${email} ${code}`).digest('base64');
   const latestFor = (codes, userId) => codes.find(code => code.digest && code.userId === userId);
 
   async function send({ email, userId = null, caller }) {
     if (!context.mail.available) return;
-    await spend(caller);
+    await limitCodes(caller);
     const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
     await context.transaction(async trx => {
       const codes = await lockCodesOf(trx, email);
       const recent = codes.filter(earlier => ageOf(earlier) < HOUR);
-      if (recent.length >= CODES_PER_HOUR) throw tooMany(HOUR - ageOf(recent[0]), 'codes');
+      if (recent.length >= CODES_PER_HOUR) throw rateLimited(HOUR - ageOf(recent[0]), 'codes');
       const replaced = latestFor(codes, userId);
       if (replaced) await update(trx, replaced, { digest: null });
       const now = Date.now();

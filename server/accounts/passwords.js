@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { Semaphore } from 'async-mutex';
 import { Piscina } from 'piscina';
-import { tooMany } from '../http/rate-limits.js';
+import { rateLimited } from '../http/rate-limits.js';
 
 const WRONG_PASSWORDS = { name: 'passwords', points: 10, seconds: 15 * 60 };
 const WORKERS = 2;
@@ -18,7 +18,7 @@ export function createPasswords({ rateLimits, onStop }) {
   const turns = new Semaphore(WORKERS + 1);
   const wrongPasswords = rateLimits.exact(WRONG_PASSWORDS);
   const keyOf = email => createHash('sha256').update(email).digest('hex');
-  const lockedOut = ({ msBeforeNext }) => tooMany(msBeforeNext, 'wrong passwords');
+  const lockedOut = ({ msBeforeNext }) => rateLimited(msBeforeNext, 'wrong passwords');
 
   async function refuseIfLockedOut(key) {
     const tally = await wrongPasswords.get(key);

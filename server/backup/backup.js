@@ -9,7 +9,7 @@ import { syncToDisk } from '../database/sync-to-disk.js';
 import { filesFolder } from '../files/disk.js';
 import { writeArchive } from './archive.js';
 import { dumpTables } from './dump-tables.js';
-import { keptFiles } from './kept-files.js';
+import { backedUpFiles } from './kept-files.js';
 import { createProgress } from './progress.js';
 import { withScratchFolder } from './scratch-folder.js';
 
@@ -24,15 +24,15 @@ function checkTarget(DATA_DIR, file) {
   }
 }
 
-// Uploads may lie on a disk of their own. A backup without them must not pass for a whole one.
-function checkUploadsAreThere(dataFolder) {
+// Uploads may be on a separate disk. If it is not mounted, the backup must fail.
+function checkUploadsExist(dataFolder) {
   const folder = filesFolder(dataFolder);
   if (existsSync(folder) && readdirSync(folder).length > 0) return;
   throw new Error(`The database lists uploads, but ${folder} holds none. Is its disk mounted?`);
 }
 
 async function addFiles(dataFolder, archive, progress) {
-  for await (const name of keptFiles(dataFolder)) {
+  for await (const name of backedUpFiles(dataFolder)) {
     const handle = await open(path.join(dataFolder, name)).catch(ignoreMissing);
     if (!handle) continue;
     try {
@@ -46,15 +46,15 @@ async function addFiles(dataFolder, archive, progress) {
   }
 }
 
-// The rows go first. A file is on disk before any row names it and outlasts that row by a day,
-// so the files that follow include every one that the rows need.
-export async function backUp(settings, givenFile, say) {
+// Rows are dumped before files. A file is written before any row refers to it and is deleted days
+// after that row, so the later file pass finds every file that the rows need.
+export async function backUp(settings, givenFile, print) {
   const file = path.resolve(givenFile);
   const { DATA_DIR, DATABASE_URL } = settings;
   requirePractice(settings);
   checkTarget(DATA_DIR, file);
-  say(`Backing up ${DATABASE_URL ? 'PostgreSQL' : 'the embedded database'} and ${DATA_DIR}`);
-  const progress = createProgress(say);
+  print(`Backing up ${DATABASE_URL ? 'PostgreSQL' : 'the embedded database'} and ${DATA_DIR}`);
+  const progress = createProgress(print);
 
   await withScratchFolder(`${file}.unfinished-`, async scratch => {
     // A running server holds the embedded database, so its rows are read from a copy.
@@ -64,11 +64,11 @@ export async function backUp(settings, givenFile, say) {
       const { tables } = await withConnection({ DATABASE_URL, DATA_DIR: scratch }, connection =>
         dumpTables(connection, archive, progress),
       );
-      if (tables.files?.rows > 0) checkUploadsAreThere(DATA_DIR);
+      if (tables.files?.rows > 0) checkUploadsExist(DATA_DIR);
       await addFiles(DATA_DIR, archive, progress);
     });
     await rename(draft, file);
     syncToDisk(path.dirname(file));
   });
-  say(`Wrote ${progress.summary()} to ${file}`);
+  print(`Wrote ${progress.summary()} to ${file}`);
 }

@@ -3,12 +3,13 @@ import { queryBuilderWithin } from '../database/open.js';
 import { DamagedBackup } from './archive.js';
 import { OUR_RELATIONS, quoted, readTables } from './catalog.js';
 
-// Rows come in no helpful order, and must not set off triggers a second time. A table's owner may
-// lift both kinds of guard, which needs no superuser. Putting a foreign key back checks every row.
-const GUARDS = `
-  select format('alter table %s drop constraint %I', conrelid::regclass, conname) as lift,
+// Tables load in any order and must not fire triggers again, so foreign keys and triggers are
+// disabled meanwhile. That needs only table ownership, not a superuser. Adding a foreign key back
+// validates every row.
+const CONSTRAINT_TOGGLES = `
+  select format('alter table %s drop constraint %I', conrelid::regclass, conname) as disable_sql,
     format('alter table %s add constraint %I %s', conrelid::regclass, conname,
-      pg_get_constraintdef(oid)) as put_back
+      pg_get_constraintdef(oid)) as enable_sql
   from pg_constraint where contype = 'f' and conrelid in (select oid from (${OUR_RELATIONS}) ours)
   union all
   select format('alter table %I disable trigger user', relname),
@@ -30,15 +31,15 @@ export async function startLoading(connection, manifest) {
   const db = queryBuilderWithin(connection);
   await migrate(db, { only: manifest.migrations, inTransaction: true });
   const schema = await readTables(connection);
-  const { rows: guards } = await connection.query(GUARDS);
-  for (const { lift } of guards) await connection.query(lift);
+  const { rows: toggles } = await connection.query(CONSTRAINT_TOGGLES);
+  for (const toggle of toggles) await connection.query(toggle.disable_sql);
 
   const tables = new Map();
   for (const [name, { columns, rows }] of Object.entries(manifest.tables)) {
     if (rows === 0 && !schema[name]) continue;
     tables.set(name, {
       insert: rows > 0 && insertInto(name, columns, schema[name]),
-      awaited: rows,
+      remainingRows: rows,
     });
     // A migration may have put rows of its own there.
     await connection.query(`truncate ${quoted(name)}`);
@@ -50,19 +51,20 @@ export async function startLoading(connection, manifest) {
       const table = tables.get(name);
       if (!table?.insert) throw new DamagedBackup(`its manifest lists no rows of ${name}`);
       const { rowCount } = await connection.query(table.insert, [json]);
-      table.awaited -= rowCount;
+      table.remainingRows -= rowCount;
       return rowCount;
     },
 
     async finish() {
-      for (const [name, { awaited }] of tables) {
-        if (awaited !== 0) throw new DamagedBackup(`the rows of ${name} do not match its manifest`);
+      for (const [name, { remainingRows }] of tables) {
+        if (remainingRows !== 0)
+          throw new DamagedBackup(`the rows of ${name} do not match its manifest`);
       }
       for (const { name, value } of manifest.sequences) {
         await connection.query('select setval($1, $2)', [quoted(name), value]);
       }
       for (const name of tables.keys()) await connection.query(`analyze ${quoted(name)}`);
-      for (const guard of guards) await connection.query(guard.put_back);
+      for (const toggle of toggles) await connection.query(toggle.enable_sql);
       await migrate(db, { inTransaction: true });
     },
   };

@@ -1,18 +1,18 @@
 import { MEGABYTE } from '../../rules/files.js';
 import { counted } from '../../rules/words.js';
 
-const EVERY_MS = 1000;
+const REPORT_INTERVAL_MS = 1000;
 
-export function createProgress(say) {
+export function createProgress(print) {
   const done = { rows: 0, files: 0, bytes: 0 };
   let allRows = 0;
-  let saidAt = -Infinity;
+  let printedAt = -Infinity;
   const files = () => `${counted(done.files, 'file')} (${(done.bytes / MEGABYTE).toFixed(1)} MB)`;
 
   function report(text) {
-    if (performance.now() - saidAt < EVERY_MS) return;
-    saidAt = performance.now();
-    say(text);
+    if (performance.now() - printedAt < REPORT_INTERVAL_MS) return;
+    printedAt = performance.now();
+    print(text);
   }
 
   return {

@@ -10,7 +10,7 @@ import { withConnection } from '../database/open.js';
 import { syncToDisk } from '../database/sync-to-disk.js';
 import { bytesOf, DamagedBackup, readArchive } from './archive.js';
 import { beginLongTransaction, readTables } from './catalog.js';
-import { isKept, keptNames } from './kept-files.js';
+import { isBackedUp, backedUpNames } from './kept-files.js';
 import { startLoading } from './load-tables.js';
 import { readManifest } from './manifest.js';
 import { createProgress } from './progress.js';
@@ -24,7 +24,8 @@ const NEVER_OVERWRITES = 'A restore never overwrites: give it an empty DATA_DIR 
 function fileNameOf({ name, type }) {
   const [top, ...parts] = name.split('/');
   const staysInside = parts.length > 0 && parts.every(part => !['', '.', '..'].includes(part));
-  if (top === 'files' && type === 'file' && staysInside && isKept(parts[0])) return parts.join('/');
+  if (top === 'files' && type === 'file' && staysInside && isBackedUp(parts[0]))
+    return parts.join('/');
   throw new DamagedBackup(`it holds a stray entry, ${name}`);
 }
 
@@ -53,10 +54,10 @@ async function unpack(file, loader, scratch, progress) {
     if (table) progress.countRows(await loader.addRows(table, await text(bytesOf(entry))));
     else if (!name.startsWith('files/')) entry.resume();
     else {
-      const place = path.join(scratch, fileNameOf(entry.header));
-      await mkdir(path.dirname(place), { recursive: true, mode: 0o700 });
-      await pipeline(bytesOf(entry), createWriteStream(place, { mode: 0o600, flush: true }));
-      for (let up = path.dirname(place); up !== scratch; up = path.dirname(up)) folders.add(up);
+      const fullPath = path.join(scratch, fileNameOf(entry.header));
+      await mkdir(path.dirname(fullPath), { recursive: true, mode: 0o700 });
+      await pipeline(bytesOf(entry), createWriteStream(fullPath, { mode: 0o600, flush: true }));
+      for (let up = path.dirname(fullPath); up !== scratch; up = path.dirname(up)) folders.add(up);
       progress.countFile(size);
     }
   }
@@ -65,17 +66,17 @@ async function unpack(file, loader, scratch, progress) {
 
 // The rows arrive in one transaction and the files in a scratch folder, so a restore that fails
 // leaves the place empty and can be run again.
-export async function restore(settings, file, say) {
+export async function restore(settings, file, print) {
   const { DATA_DIR } = settings;
   if (!statSync(file, { throwIfNoEntry: false })?.isFile())
     throw new Error(`There is no file ${file}.`);
-  if ((await keptNames(DATA_DIR)).length > 0) {
+  if ((await backedUpNames(DATA_DIR)).length > 0) {
     throw new Error(`DATA_DIR: ${DATA_DIR} is not empty. ${NEVER_OVERWRITES}`);
   }
-  say(`Checking ${file}`);
+  print(`Checking ${file}`);
   const manifest = await checkArchive(file);
-  say(`Restoring the backup of ${manifest.createdAt}, made by version ${manifest.version}`);
-  const progress = createProgress(say);
+  print(`Restoring the backup of ${manifest.createdAt}, made by version ${manifest.version}`);
+  const progress = createProgress(print);
   progress.expectRows(manifest.tables);
 
   await prepareDataFolder(DATA_DIR);
@@ -89,12 +90,12 @@ export async function restore(settings, file, say) {
     await withScratchFolder(path.join(DATA_DIR, 'incoming', 'restore-'), async scratch => {
       await unpack(file, loader, scratch, progress);
       await loader.finish();
-      for (const name of await keptNames(scratch)) {
+      for (const name of await backedUpNames(scratch)) {
         await rename(path.join(scratch, name), path.join(DATA_DIR, name));
       }
     });
     syncToDisk(DATA_DIR);
     await connection.query('commit');
   });
-  say(`Restored ${progress.summary()} to ${DATA_DIR}`);
+  print(`Restored ${progress.summary()} to ${DATA_DIR}`);
 }

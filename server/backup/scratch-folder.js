@@ -1,6 +1,6 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 
-// A private folder for unfinished work, which goes away however the work ends, short of a kill.
+// Runs `work` with a private temporary folder, which is removed on any exit except SIGKILL.
 export async function withScratchFolder(prefix, work) {
   const folder = mkdtempSync(prefix);
   const remove = () => rmSync(folder, { recursive: true, force: true, maxRetries: 5 });

@@ -30,20 +30,21 @@ function statementName(text) {
   return statementNames.get(text);
 }
 
-// A server may word the severity in its own language, so only the two gravest are looked for.
-const isOrdinary = error =>
+// True when the statement failed but the connection is still usable. Severity names can be
+// translated, so anything other than FATAL or PANIC counts.
+const isQueryError = error =>
   error instanceof pg.DatabaseError && !/^(FATAL|PANIC)$/.test(error.severity);
 
-// What a pool lends out: a pg client whose every way of losing the database is a DatabaseDown.
-// `timeoutMs` spares statements without values, which is how migrations come.
-export function lend(client, { release, onLost, timeoutMs }) {
+// Wraps a pooled pg client so that every kind of connection failure throws DatabaseDown.
+// `timeoutMs` applies only to statements with parameters, so migrations can run for longer.
+export function wrapClient(client, { release, onLost, timeoutMs }) {
   async function query(text, values) {
     const options = values?.length && { name: statementName(text), query_timeout: timeoutMs };
     try {
       return await client.query({ text, values, ...options });
     } catch (error) {
       // A TypeError is pg refusing a value that it cannot send.
-      if (error instanceof TypeError || isOrdinary(error)) throw error;
+      if (error instanceof TypeError || isQueryError(error)) throw error;
       onLost();
       throw new DatabaseDown(error.message, error);
     }

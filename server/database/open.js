@@ -5,7 +5,7 @@ import { openEmbedded } from './embedded/open.js';
 import { migrate } from './migrate.js';
 import { openPostgres } from './postgres.js';
 
-// The embedded database's locks and its draft lie beside it, as `database.*`.
+// The embedded database's lock files and temporary folder are its siblings, named `database.*`.
 export const embeddedFolder = dataFolder => path.join(dataFolder, 'database');
 
 const openPool = ({ DATABASE_URL, DATA_DIR }, log) =>

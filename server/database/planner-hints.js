@@ -6,6 +6,6 @@ export const UNPREPARED = '/* planned afresh */';
 // Ends a statement whose best plan depends on its values, as a search's does: `modifyEnd(this)`.
 export const skipPlanCache = sql.raw(UNPREPARED);
 
-// A condition that only sifts the rows which the others found. Seen plainly, it may look rare
-// enough to read a whole partial index for, above all while a new table has no statistics.
+// Hides a condition from the planner, so that it filters rows and never chooses the index.
+// Otherwise the planner may scan a whole partial index, above all on a table without statistics.
 export const filterOnly = condition => sql`coalesce(${condition}, false)`;

@@ -1,10 +1,10 @@
 import pg from 'pg';
-import { DatabaseDown, lend, queryOnce } from './connection.js';
+import { DatabaseDown, wrapClient, queryOnce } from './connection.js';
 import { valueParsers } from './value-parsers.js';
 
 export const POOL_SIZE = 16;
-const OLDEST_VERSION = 15;
-const PATIENCE_MS = 60_000;
+const MIN_POSTGRES_VERSION = 15;
+const TIMEOUT_MS = 60_000;
 
 async function checkServer(pool) {
   const { rows } = await queryOnce(
@@ -13,8 +13,8 @@ async function checkServer(pool) {
       current_setting('server_encoding') as encoding`,
   );
   const [{ version, encoding }] = rows;
-  if (version < OLDEST_VERSION) {
-    throw new Error(`it is PostgreSQL ${version}, and ${OLDEST_VERSION} or newer is needed`);
+  if (version < MIN_POSTGRES_VERSION) {
+    throw new Error(`it is PostgreSQL ${version}, and ${MIN_POSTGRES_VERSION} or newer is needed`);
   }
   if (encoding !== 'UTF8') throw new Error(`its encoding is ${encoding}, and UTF8 is needed`);
 }
@@ -27,7 +27,7 @@ export async function openPostgres(connectionString, log) {
     connectionTimeoutMillis: 5000,
     keepAlive: true,
     // Frees the locks of a server that froze in the middle of a transaction.
-    idle_in_transaction_session_timeout: PATIENCE_MS,
+    idle_in_transaction_session_timeout: TIMEOUT_MS,
     // A statement is planned once, often while its tables are small, so indexes must look cheap.
     options: '-c timezone=UTC -c datestyle=ISO -c random_page_cost=1.1 -c jit=off',
   });
@@ -40,8 +40,8 @@ export async function openPostgres(connectionString, log) {
       throw new DatabaseDown(error.message || error.code, error);
     });
     let lost = false;
-    return lend(client, {
-      timeoutMs: PATIENCE_MS,
+    return wrapClient(client, {
+      timeoutMs: TIMEOUT_MS,
       release: () => client.release(lost),
       onLost() {
         lost = true;

@@ -12,7 +12,7 @@ export const searchKey = text =>
 export const nameColumns = fullName =>
   fullName === undefined ? {} : { fullName, searchName: searchKey(fullName) };
 
-// The indexes know text by its runs of three characters, a word's start counting as two.
+// The search indexes are trigram indexes: they need three characters, or the start of a word.
 export const SHORTEST_INDEXED = 3;
 
 const isInLatinScript = text => /^[\p{Script=Latin}\P{L}]*$/u.test(text);

@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 
-// For a folder, this makes the names in it outlast a power cut.
+// fsync. On a folder, it makes created and renamed entries survive a power cut.
 export function syncToDisk(fileOrFolder) {
   const descriptor = fs.openSync(fileOrFolder, 'r');
   fs.fsyncSync(descriptor);

@@ -9,7 +9,7 @@ const MAX_TERMS = 12;
 const withoutDot = code => code.replace('.', '');
 const wordsIn = text => searchKey(text).split(' ').filter(Boolean);
 
-// Rough, but the same for what is typed and what is listed. It spares "otitis" and "virus".
+// A rough stemmer, applied to both queries and titles. It leaves "otitis" and "virus" alone.
 const singular = word =>
   word
     .replace(/(?<=..)ies$/, 'y')
@@ -18,17 +18,17 @@ const singular = word =>
 
 const singularsIn = text => wordsIn(text).map(singular);
 
-// A plural is listed as it stands too, so that it is found while it is being typed.
+// The plural is indexed too, so that a half-typed plural still matches as a prefix.
 const wordsOf = ({ code, title, names = [] }) => [
   withoutDot(code).toLowerCase(),
   ...wordsIn([title, ...names].join(' ')).flatMap(word => [word, singular(word)]),
 ];
 
-const ADDS_NOTHING = /,? ?(unspecified|without complications?|uncomplicated|initial encounter)/gi;
+const FILLER_WORDS = /,? ?(unspecified|without complications?|uncomplicated|initial encounter)/gi;
 const IS_AFTERCARE = /sequela$|subsequent encounter/;
 
 const specificityOf = title =>
-  title.replace(ADDS_NOTHING, '').length + (IS_AFTERCARE.test(title) ? 1000 : 0);
+  title.replace(FILLER_WORDS, '').length + (IS_AFTERCARE.test(title) ? 1000 : 0);
 
 function termsOf(query) {
   return query
@@ -38,7 +38,7 @@ function termsOf(query) {
 }
 
 // A later year's file may reword a common code, or retire it by splitting it into longer ones.
-function commonUnder(imported) {
+function currentCommonCodes(imported) {
   const codes = [...imported.keys()];
   const isSplit = code => !imported.has(code) && codes.some(other => other.startsWith(code));
   return COMMON_DIAGNOSES.filter(({ code }) => !isSplit(code)).map(entry => ({
@@ -50,7 +50,7 @@ function commonUnder(imported) {
 // `imported` is a Map from code to title. Best first: the very code or everyday name, the common
 // codes, then the rest from the most general title; whole words come before beginnings of words.
 export async function buildSearch(imported) {
-  const common = commonUnder(imported);
+  const common = currentCommonCodes(imported);
   const byCode = new Map(common.map(entry => [entry.code, entry]));
   const rest = [...imported]
     .filter(([code]) => !byCode.has(code))
@@ -69,8 +69,8 @@ export async function buildSearch(imported) {
   function search(query) {
     const terms = termsOf(query);
     if (terms.length === 0) return query ? [] : common.slice(0, MAX_RESULTS);
-    const byItsCode = byCode.get(printedCode(terms.join('')));
-    const found = new Set(byItsCode ? [byItsCode] : byName.get(terms.join(' ')));
+    const exactCodeMatch = byCode.get(printedCode(terms.join('')));
+    const found = new Set(exactCodeMatch ? [exactCodeMatch] : byName.get(terms.join(' ')));
     for (const find of finders) {
       for (const asPrefixes of [false, true]) {
         if (found.size >= MAX_RESULTS) break;

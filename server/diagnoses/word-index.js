@@ -1,8 +1,8 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 
-const ENTRIES_PER_TURN = 1000;
+const ENTRIES_PER_YIELD = 1000;
 
-function firstFrom(sortedWords, word) {
+function lowerBound(sortedWords, word) {
   let [low, high] = [0, sortedWords.length];
   while (low < high) {
     const middle = (low + high) >>> 1;
@@ -15,36 +15,36 @@ function firstFrom(sortedWords, word) {
 // Finds the entries that hold every word, in the entries' order, without scoring each match: that
 // keeps a one-letter search of 75,000 titles well under a millisecond.
 export async function indexWords(entries, wordsOf) {
-  const placesOfWord = new Map();
-  for (const [place, entry] of entries.entries()) {
-    if (place % ENTRIES_PER_TURN === 0) await nextTurn();
+  const postingsByWord = new Map();
+  for (const [entryIndex, entry] of entries.entries()) {
+    if (entryIndex % ENTRIES_PER_YIELD === 0) await yieldToEventLoop();
     for (const word of new Set(wordsOf(entry))) {
-      if (placesOfWord.has(word)) placesOfWord.get(word).push(place);
-      else placesOfWord.set(word, [place]);
+      if (postingsByWord.has(word)) postingsByWord.get(word).push(entryIndex);
+      else postingsByWord.set(word, [entryIndex]);
     }
   }
 
-  // The places of all words lie end to end in the words' order, so a prefix is one stretch.
-  const words = [...placesOfWord.keys()].sort();
+  // All posting lists are concatenated in word order, so a prefix's matches are one range.
+  const words = [...postingsByWord.keys()].sort();
   const starts = new Uint32Array(words.length + 1);
-  words.forEach((word, at) => (starts[at + 1] = starts[at] + placesOfWord.get(word).length));
-  const places = new Uint32Array(starts.at(-1));
-  words.forEach((word, at) => places.set(placesOfWord.get(word), starts[at]));
-  placesOfWord.clear();
+  words.forEach((word, at) => (starts[at + 1] = starts[at] + postingsByWord.get(word).length));
+  const postings = new Uint32Array(starts.at(-1));
+  words.forEach((word, at) => postings.set(postingsByWord.get(word), starts[at]));
+  postingsByWord.clear();
 
   const hits = new Uint8Array(entries.length);
   return function find(terms, { asPrefixes, limit }) {
     hits.fill(0);
     for (const [matched, term] of terms.entries()) {
-      const end = starts[firstFrom(words, term + (asPrefixes ? '\uffff' : '\0'))];
-      for (let at = starts[firstFrom(words, term)]; at < end; at++) {
-        if (hits[places[at]] === matched) hits[places[at]]++;
+      const end = starts[lowerBound(words, term + (asPrefixes ? '\uffff' : '\0'))];
+      for (let at = starts[lowerBound(words, term)]; at < end; at++) {
+        if (hits[postings[at]] === matched) hits[postings[at]]++;
       }
     }
     const found = [];
-    let place = -1;
-    while (found.length < limit && (place = hits.indexOf(terms.length, place + 1)) >= 0) {
-      found.push(entries[place]);
+    let entryIndex = -1;
+    while (found.length < limit && (entryIndex = hits.indexOf(terms.length, entryIndex + 1)) >= 0) {
+      found.push(entries[entryIndex]);
     }
     return found;
   };

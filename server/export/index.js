@@ -4,7 +4,7 @@ import { writeZip } from './zip.js';
 
 export const familyExport = {
   start: ({ rateLimits }) => ({
-    spendExport: rateLimits.perTime({ name: 'downloads', points: 10, seconds: 60 * 60 }),
+    limitExports: rateLimits.approximate({ name: 'downloads', points: 10, seconds: 60 * 60 }),
   }),
   routes: [
     {
@@ -14,7 +14,7 @@ export const familyExport = {
       roles: ['guardian'],
       produces: 'application/zip',
       async handle(context, { actor, response }) {
-        await context.spendExport(actor.id);
+        await context.limitExports(actor.id);
         await audit(context.db, actor, 'account.exported', { subjectId: actor.id });
         response.attachment('family-data.zip').flushHeaders();
         await writeZip(familyEntries(context, actor), response);

@@ -1,5 +1,5 @@
-// Where files lie. One under `files` is whole and never changes; an upload in progress has a
-// folder under `incoming`, named by its start and its key.
+// The layout on disk. A file under `files` is complete and immutable. An upload in progress has a
+// folder under `incoming`, named by its start time and its key.
 import { mkdir, open, readdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 
@@ -35,13 +35,13 @@ export const removeUploadFolder = folder => rm(folder, { recursive: true, force:
 
 // Once this returns, the file and its name survive a power cut.
 export async function moveIntoStore(dataDir, key, { contentPath, thumbnailPath }) {
-  const shelf = path.dirname(pathOfFile(dataDir, key));
-  const isNewShelf = await mkdir(shelf, OWNER_ONLY);
+  const shardFolder = path.dirname(pathOfFile(dataDir, key));
+  const isNewShard = await mkdir(shardFolder, OWNER_ONLY);
   const move = (from, to) => sync(from).then(() => rename(from, to));
   await move(contentPath, pathOfFile(dataDir, key));
   if (thumbnailPath) await move(thumbnailPath, pathOfThumbnail(dataDir, key));
-  await sync(shelf);
-  if (isNewShelf) await Promise.all([sync(filesFolder(dataDir)), sync(dataDir)]);
+  await sync(shardFolder);
+  if (isNewShard) await Promise.all([sync(filesFolder(dataDir)), sync(dataDir)]);
 }
 
 export async function removeFromStore(dataDir, key) {

@@ -24,8 +24,8 @@ function send(response, filePath, mime) {
   };
   return new Promise((resolve, reject) => {
     response.sendFile(path.basename(filePath), options, error => {
-      const readerLeft = error?.code === 'ECONNABORTED' || error?.syscall === 'write';
-      if (!error || readerLeft) resolve();
+      const clientDisconnected = error?.code === 'ECONNABORTED' || error?.syscall === 'write';
+      if (!error || clientDisconnected) resolve();
       else reject(new Error('A stored file could not be read.', { cause: error }));
     });
   });
@@ -40,7 +40,7 @@ const routes = [
     consumes: 'multipart/form-data',
     status: 201,
     async handle(context, { actor, request, response }) {
-      await context.spendUpload(actor.id);
+      await context.limitUploads(actor.id);
       return storeFile(context, actor, target => receiveFile(request, response, target));
     },
   },
@@ -68,6 +68,6 @@ export const files = {
   routes,
   jobs: [{ name: 'sweep files', everyMs: 5 * MINUTE, run: sweepFiles }],
   start: ({ rateLimits }) => ({
-    spendUpload: rateLimits.perTime({ name: 'uploads', points: 200, seconds: 600 }),
+    limitUploads: rateLimits.approximate({ name: 'uploads', points: 200, seconds: 600 }),
   }),
 };

@@ -11,9 +11,8 @@ const tooLarge = () => new Refusal('too_large', tooLargeMessage());
 const notOneFile = () =>
   invalid({ file: 'Send one whole file, as multipart form data in the field "file".' });
 
-// multer hears an oversized body to its end before it objects, and one of no stated length may
-// have none.
-const overrun = request =>
+// multer reads an oversized body to its end before it fails, and a chunked body may never end.
+const rejectWhenTooLarge = request =>
   new Promise((_resolve, reject) => {
     let bytes = 0;
     request.on('data', chunk => {
@@ -32,10 +31,10 @@ export async function receiveFile(request, response, target) {
     filename: (_request, _file, done) => done(null, path.basename(target)),
   });
   const received = promisify(multer({ storage, limits }).single('file'))(request, response);
-  await Promise.race([received, overrun(request)]).catch(error => {
+  await Promise.race([received, rejectWhenTooLarge(request)]).catch(error => {
     if (error.code === 'LIMIT_FILE_SIZE') throw tooLarge();
-    const isOurDisk = error.syscall && error.syscall !== 'read';
-    throw isOurDisk ? error : notOneFile();
+    const isDiskError = error.syscall && error.syscall !== 'read';
+    throw isDiskError ? error : notOneFile();
   });
   if (!request.file) throw notOneFile();
 }

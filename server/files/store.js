@@ -52,8 +52,8 @@ const register = (db, actor, file) =>
       .execute();
   });
 
-// `write(target)` puts the uploaded bytes at that path. The upload's folder outlives a crash, and
-// tells the sweep of a stored file that may have no row.
+// `write(target)` puts the uploaded bytes at that path. After a crash the upload's folder remains,
+// which lets the sweep find a stored file that never got its row.
 export async function storeFile({ db, settings }, actor, write) {
   const key = randomUUID();
   const folder = await newUploadFolder(settings.DATA_DIR, key);

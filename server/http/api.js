@@ -2,7 +2,7 @@ import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
 import { sql } from 'kysely';
-import { answerFailure, placeOf } from './failures.js';
+import { errorHandler, routePatternOf } from './failures.js';
 import { notFound } from './refusal.js';
 import { routeHandlers } from './route-handler.js';
 import { webApp } from './web-app.js';
@@ -33,7 +33,7 @@ const logRequests = log => (request, response, next) => {
   const startedAt = performance.now();
   response.once('finish', () => {
     const ms = Math.round(performance.now() - startedAt);
-    log.debug({ place: placeOf(request), status: response.statusCode, ms }, 'request');
+    log.debug({ place: routePatternOf(request), status: response.statusCode, ms }, 'request');
   });
   next();
 };
@@ -58,6 +58,6 @@ export function createApi(context, routes) {
   api.use(() => {
     throw notFound('address');
   });
-  api.use(answerFailure(context.log));
+  api.use(errorHandler(context.log));
   return api;
 }

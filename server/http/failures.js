@@ -1,7 +1,7 @@
 import { isOutage } from '../database/connection.js';
 import { invalid, Refusal } from './refusal.js';
 
-// The system's codes for a disk that takes no more, and PostgreSQL's.
+// The operating system's and PostgreSQL's codes for a full disk.
 const DISK_FULL_CODES = ['ENOSPC', 'EDQUOT', 'EFBIG', '53100'];
 const RETRY_AFTER_SECONDS = 5;
 
@@ -16,7 +16,7 @@ function unavailable(error, log, cause, message) {
   return new Refusal('unavailable', message, { retryAfterSeconds: RETRY_AFTER_SECONDS });
 }
 
-// Turns whatever was thrown into what the caller is told, and logs what is our fault.
+// Converts any thrown error to the Refusal that the client gets, and logs server faults.
 export function refusalFor(error, log, place) {
   if (error instanceof Refusal) return error;
   if (DISK_FULL_CODES.includes(error.code)) {
@@ -35,11 +35,11 @@ export function refusalFor(error, log, place) {
   return new Refusal('internal', 'Something went wrong on our side. Please try again.');
 }
 
-// The route's pattern, since the address itself can hold a searched name.
-export const placeOf = request => request.route && `${request.method} ${request.route.path}`;
+// Logs name the route pattern and not the URL, whose query can hold a name.
+export const routePatternOf = request => request.route && `${request.method} ${request.route.path}`;
 
-export const answerFailure = log => (error, request, response, _next) => {
-  const place = placeOf(request);
+export const errorHandler = log => (error, request, response, _next) => {
+  const place = routePatternOf(request);
   const { status, code, message, fields, retryAfterSeconds } = refusalFor(error, log, place);
   if (response.headersSent) return response.destroy();
   if (retryAfterSeconds) response.set('Retry-After', String(retryAfterSeconds));

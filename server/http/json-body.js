@@ -3,8 +3,8 @@ import { invalid, Refusal } from './refusal.js';
 
 const MAX_KILOBYTES = 64;
 
-// Reads the body as JSON whatever type it claims, since scripts often leave that out. Unlike
-// express.json, it refuses an oversized one at once rather than after hearing it to the end.
+// Reads the body as JSON whatever its Content-Type, since scripts often omit that. Unlike
+// express.json, it refuses an oversized body without reading it to the end.
 export async function readJsonBody(request) {
   try {
     const text = await getRawBody(request, {
@@ -14,7 +14,7 @@ export async function readJsonBody(request) {
     });
     return text === '' ? {} : JSON.parse(text);
   } catch (error) {
-    // The rest is dropped as it comes, or the sender would see a broken pipe and not the answer.
+    // Discard the rest of the body, or the client would get a broken pipe instead of the reply.
     request.resume();
     if (error.status !== 413) throw invalid({ body: 'Send well-formed JSON.' });
     throw new Refusal('too_large', `This request is too large. The limit is ${MAX_KILOBYTES} KB.`);

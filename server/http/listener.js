@@ -9,9 +9,9 @@ const TIMEOUTS = {
   // Longer than a proxy's, so that it never sends on a connection that is being closed.
   keepAliveTimeout: 65_000,
 };
-const SILENCE_MS = 120_000;
-const GRACE_MS = 20_000;
-// Room for a practice's clients to come back all at once.
+const IDLE_TIMEOUT_MS = 120_000;
+const SHUTDOWN_GRACE_MS = 20_000;
+// Large enough for all of a practice's clients to reconnect at once.
 const BACKLOG = 8192;
 
 const connectionsOf = new WeakMap();
@@ -27,8 +27,8 @@ const ONLY_WEBSOCKETS = {
   },
 };
 
-// Express swaps the prototype of each request and response, which V8 makes slow, unless they
-// are born with it.
+// Express changes the prototype of each request and response, which is slow in V8. Creating them
+// with that prototype makes the change a no-op.
 function messageClassesOf(api) {
   class Request extends IncomingMessage {}
   class Response extends ServerResponse {}
@@ -46,7 +46,7 @@ export function createHttpServer(api) {
     connections.add(connection);
     connection.once('close', () => connections.delete(connection));
   });
-  return server.setTimeout(SILENCE_MS);
+  return server.setTimeout(IDLE_TIMEOUT_MS);
 }
 
 export async function listenOn(server, { HOST, PORT }) {
@@ -61,7 +61,7 @@ export async function listenOn(server, { HOST, PORT }) {
 }
 
 // Lets the requests in flight finish, and closes each connection as soon as it has none.
-export async function closeGently(server) {
+export async function closeGracefully(server) {
   const connections = connectionsOf.get(server);
   server.prependListener('request', (_request, response) =>
     response.setHeader('Connection', 'close'),
@@ -73,7 +73,7 @@ export async function closeGently(server) {
   }, 50);
   const deadline = setTimeout(
     () => connections.forEach(connection => connection.destroy()),
-    GRACE_MS,
+    SHUTDOWN_GRACE_MS,
   );
   await new Promise(resolve => server.close(resolve));
   clearInterval(sweep);

@@ -5,7 +5,7 @@ import { Refusal } from './refusal.js';
 const REPORTS_PER_WINDOW = 20;
 const MAX_STORED_POINTS = 1e9;
 
-export function tooMany(msBeforeNext, what = 'requests') {
+export function rateLimited(msBeforeNext, what = 'requests') {
   const retryAfterSeconds = Math.max(1, Math.ceil(msBeforeNext / 1000));
   const wait = retryAfterSeconds > 60 ? `${Math.ceil(retryAfterSeconds / 60)} minutes` : 'a minute';
   return new Refusal('rate_limited', `Too many ${what}. Try again in ${wait}.`, {
@@ -28,25 +28,25 @@ export function createRateLimits(pool, factor, log) {
       duration: seconds,
     });
 
-  // Counted in memory and reported in lumps, so that servers share a limit without a write for
-  // each request. Gives `await spend(key)`, which refuses past the limit.
-  function perTime({ name, points: usualPoints, seconds }) {
-    const points = Math.min(MAX_STORED_POINTS, Math.ceil(usualPoints * factor));
-    const lump = Math.ceil(points / REPORTS_PER_WINDOW);
-    const here = new RateLimiterMemory({ points, duration: seconds });
-    const everywhere = exact({ name, points, seconds });
+  // Counted in memory and written to the database in batches, so that servers share a limit without
+  // a write per request. Returns `await limit(key)`, which throws past the limit.
+  function approximate({ name, points: basePoints, seconds }) {
+    const points = Math.min(MAX_STORED_POINTS, Math.ceil(basePoints * factor));
+    const batchSize = Math.ceil(points / REPORTS_PER_WINDOW);
+    const localLimiter = new RateLimiterMemory({ points, duration: seconds });
+    const sharedLimiter = exact({ name, points, seconds });
     const report = key =>
-      everywhere.consume(key, lump).catch(outcome => {
+      sharedLimiter.consume(key, batchSize).catch(outcome => {
         if (outcome instanceof Error) log.debug({ err: outcome }, 'rate limit not shared');
-        else here.block(key, Math.max(1, Math.ceil(outcome.msBeforeNext / 1000)));
+        else localLimiter.block(key, Math.max(1, Math.ceil(outcome.msBeforeNext / 1000)));
       });
     return async key => {
-      const { consumedPoints } = await here.consume(key).catch(({ msBeforeNext }) => {
-        throw tooMany(msBeforeNext, name);
+      const { consumedPoints } = await localLimiter.consume(key).catch(({ msBeforeNext }) => {
+        throw rateLimited(msBeforeNext, name);
       });
-      if (consumedPoints % lump === 0) report(key);
+      if (consumedPoints % batchSize === 0) report(key);
     };
   }
 
-  return { exact, perTime };
+  return { exact, approximate };
 }

@@ -21,7 +21,7 @@ const STATUS_OF_CODE = {
   unavailable: 503,
 };
 
-// An answer of "no", with a message that is fit to show a parent.
+// An expected error with an HTTP status, whose message is fit to show a parent.
 export class Refusal extends Error {
   constructor(code, message, { fields, retryAfterSeconds } = {}) {
     super(message);

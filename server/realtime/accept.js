@@ -5,7 +5,7 @@ import { startHeartbeat } from './heartbeat.js';
 import { dropIfBehind, writeFrame } from './sockets.js';
 
 const MAX_FRAME_BYTES = 64 * 1024;
-const GOODBYE_MS = 2000;
+const CLOSE_TIMEOUT_MS = 2000;
 const GOING_AWAY = 1001;
 
 export function acceptSockets(httpServer, context, frames) {
@@ -13,21 +13,21 @@ export function acceptSockets(httpServer, context, frames) {
     noServer: true,
     path: '/ws',
     maxPayload: MAX_FRAME_BYTES,
-    closeTimeout: GOODBYE_MS,
+    closeTimeout: CLOSE_TIMEOUT_MS,
   });
-  const converse = connectionHandler(context, frames);
+  const handleConnection = connectionHandler(context, frames);
   const heartbeat = startHeartbeat();
-  const finishers = new WeakMap();
+  const drainFunctions = new WeakMap();
 
   httpServer.on('upgrade', (request, stream, head) =>
     server.handleUpgrade(request, stream, head, socket => {
       heartbeat.watch(socket);
       socket.on('ping', () => dropIfBehind(socket));
-      finishers.set(socket, converse(socket));
+      drainFunctions.set(socket, handleConnection(socket));
     }),
   );
 
-  // Among the missed events may be a sign-out.
+  // This server may have missed a sign-out, so check each session before telling it to refetch.
   context.events.on('missed', () => {
     for (const socket of server.clients) {
       if (!socket.actor) continue;
@@ -42,7 +42,7 @@ export function acceptSockets(httpServer, context, frames) {
     heartbeat.stop();
     const closed = new Promise(resolve => server.close(resolve));
     for (const socket of server.clients)
-      finishers
+      drainFunctions
         .get(socket)()
         .then(() => socket.close(GOING_AWAY));
     await closed;

@@ -5,7 +5,7 @@ import { forbidden, invalid, signedOut } from '../http/refusal.js';
 import { writeFrame } from './sockets.js';
 
 const AUTH_DEADLINE_MS = 10_000;
-const MAX_WAITING_FRAMES = 64;
+const MAX_PENDING_FRAMES = 64;
 const TRY_AGAIN_LATER = 1013;
 
 function readFrame(data) {
@@ -16,35 +16,39 @@ function readFrame(data) {
   }
 }
 
-// One socket's conversation: `auth` first, then its frames one at a time, in the order sent.
+// Handles one socket: `auth` must come first, then frames run one at a time, in the order sent.
 export function connectionHandler(context, frames) {
   const { log, rateLimits, sessions, sockets } = context;
   const definitions = new Map(frames.map(definition => [definition.type, definition]));
-  const spend = rateLimits.perTime({ name: 'messages', points: 3000, seconds: 60 });
-  const spendConnection = rateLimits.perTime({ name: 'connections', points: 120, seconds: 60 });
+  const limitFrames = rateLimits.approximate({ name: 'messages', points: 3000, seconds: 60 });
+  const limitConnections = rateLimits.approximate({
+    name: 'connections',
+    points: 120,
+    seconds: 60,
+  });
 
   return socket => {
     const reply = frame => writeFrame(socket, JSON.stringify(frame));
     const deadline = setTimeout(() => socket.close(TRY_AGAIN_LATER), AUTH_DEADLINE_MS);
-    let turn = Promise.resolve();
-    let waiting = 0;
-    let finishing = false;
+    let frameQueue = Promise.resolve();
+    let pendingFrames = 0;
+    let draining = false;
 
     async function signIn(frame) {
       if (frame.type !== 'auth') throw signedOut();
       const actor = await sessions.actorOf(frame.token);
-      await spendConnection(actor.id);
+      await limitConnections(actor.id);
       if (socket.readyState !== socket.OPEN) return;
       clearTimeout(deadline);
       socket.actor = actor;
       sockets.add(socket, actor);
       reply({ type: 'ready', now: Date.now() });
-      // A sign-out during the first check would have found no socket to close.
+      // Check again: a sign-out before `sockets.add` could not have closed this socket.
       await sessions.actorOfSession(actor.sessionId);
     }
 
     async function dispatch(frame) {
-      await spend(socket.actor.id);
+      await limitFrames(socket.actor.id);
       if (frame.type === 'ping') return reply({ type: 'pong' });
       const definition = definitions.get(frame.type);
       if (!definition) throw invalid({ type: 'Send a JSON object with a known type.' });
@@ -72,21 +76,21 @@ export function connectionHandler(context, frames) {
     }
 
     socket.on('message', data => {
-      if (finishing) return;
-      if (++waiting >= MAX_WAITING_FRAMES) socket.pause();
-      turn = turn.then(async () => {
+      if (draining) return;
+      if (++pendingFrames >= MAX_PENDING_FRAMES) socket.pause();
+      frameQueue = frameQueue.then(async () => {
         await receive(readFrame(data));
-        if (--waiting === 0) socket.resume();
+        if (--pendingFrames === 0) socket.resume();
       });
     });
     // ws closes the socket itself after a broken or oversized frame.
     socket.on('error', () => {});
     socket.once('close', () => clearTimeout(deadline));
 
-    // Takes no more frames, and settles when those already taken are answered.
+    // Drains the socket: ignores new frames, and resolves once the pending ones are handled.
     return () => {
-      finishing = true;
-      return turn;
+      draining = true;
+      return frameQueue;
     };
   };
 }

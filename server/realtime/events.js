@@ -4,16 +4,17 @@ import { openRelay } from './relay.js';
 // Emit after the commit. Listeners hear it at once on this server, and through PostgreSQL on every
 // other. `missed` says that this server was cut off for a while and should read the state afresh.
 export async function openEvents(databaseUrl, log) {
-  const here = new EventEmitter().setMaxListeners(0);
+  const emitter = new EventEmitter().setMaxListeners(0);
   const relay =
-    databaseUrl && (await openRelay(databaseUrl, log, (name, payload) => here.emit(name, payload)));
+    databaseUrl &&
+    (await openRelay(databaseUrl, log, (name, payload) => emitter.emit(name, payload)));
   return {
     emit(name, payload) {
-      here.emit(name, payload);
+      emitter.emit(name, payload);
       if (relay) relay.send(name, payload);
     },
     on(name, listener) {
-      here.on(name, async payload => {
+      emitter.on(name, async payload => {
         try {
           await listener(payload);
         } catch (error) {

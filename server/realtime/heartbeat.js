@@ -1,27 +1,27 @@
 const HEARTBEAT_MS = 30_000;
-const SHIFTS = 300;
+const BUCKET_COUNT = 300;
 
-// Drops a socket that has not answered its last ping. Pinging thousands at once would hold up
-// every other frame, so the sockets take turns in small shifts.
+// Drops a socket that has not answered its last ping. Pinging thousands at once would delay other
+// frames, so sockets are spread over buckets and each tick pings one bucket.
 export function startHeartbeat() {
-  const shifts = Array.from({ length: SHIFTS }, () => new Set());
-  const unanswered = new WeakSet();
+  const buckets = Array.from({ length: BUCKET_COUNT }, () => new Set());
+  const awaitingPong = new WeakSet();
   let watched = 0;
-  let beats = 0;
+  let ticks = 0;
 
   const timer = setInterval(() => {
-    for (const socket of shifts[beats++ % SHIFTS]) {
-      if (unanswered.has(socket)) socket.terminate();
+    for (const socket of buckets[ticks++ % BUCKET_COUNT]) {
+      if (awaitingPong.has(socket)) socket.terminate();
       else socket.ping();
-      unanswered.add(socket);
+      awaitingPong.add(socket);
     }
-  }, HEARTBEAT_MS / SHIFTS).unref();
+  }, HEARTBEAT_MS / BUCKET_COUNT).unref();
 
   return {
     watch(socket) {
-      const shift = shifts[watched++ % SHIFTS].add(socket);
-      socket.on('pong', () => unanswered.delete(socket));
-      socket.once('close', () => shift.delete(socket));
+      const bucket = buckets[watched++ % BUCKET_COUNT].add(socket);
+      socket.on('pong', () => awaitingPong.delete(socket));
+      socket.once('close', () => bucket.delete(socket));
     },
     stop: () => clearInterval(timer),
   };

@@ -2,30 +2,30 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 
 const CHANNEL = 'clinic_events';
-const PART_LENGTH = 7900;
+const CHUNK_LENGTH = 7900;
 const MAX_UNSENT = 10_000;
 const RETRY_MS = 500;
-const ROLL_CALL_MS = 2000;
-const PATIENCE_MS = 10_000;
+const PEER_CHECK_INTERVAL_MS = 2000;
+const TIMEOUT_MS = 10_000;
 
-const NOTIFY = `select pg_notify('${CHANNEL}', part) from unnest($1::text[]) part`;
-const ROLL_CALL = `
+const NOTIFY = `select pg_notify('${CHANNEL}', chunk) from unnest($1::text[]) chunk`;
+const LIST_PEERS = `
   select pid from pg_stat_activity
   where datname = current_database() and application_name = '${CHANNEL}'`;
 
-// A notification holds 8,000 bytes. Those of one statement arrive together and in order, so a
-// batch travels as numbered parts that count down to 0.
-function toParts(events) {
+// A NOTIFY payload is limited to 8,000 bytes, so a batch is split into chunks numbered down to 0.
+// The notifications of one statement arrive together and in order.
+function toChunks(events) {
   const text = Buffer.from(JSON.stringify(events)).toString('base64');
-  const parts = text.match(new RegExp(`.{1,${PART_LENGTH}}`, 'g'));
-  return parts.map((part, index) => `${parts.length - 1 - index}:${part}`);
+  const chunks = text.match(new RegExp(`.{1,${CHUNK_LENGTH}}`, 'g'));
+  return chunks.map((chunk, index) => `${chunks.length - 1 - index}:${chunk}`);
 }
 
-function partReader(onEvents) {
+function chunkReader(onEvents) {
   let text = '';
   return payload => {
-    const [left, part] = payload.split(':');
-    text += part;
+    const [left, chunk] = payload.split(':');
+    text += chunk;
     if (left !== '0') return;
     const whole = text;
     text = '';
@@ -33,33 +33,34 @@ function partReader(onEvents) {
   };
 }
 
-// Any failure ends the connection, which brings a new one.
-const ask = (client, text, values) =>
+// Any failure destroys the connection, which triggers `reconnect`.
+const queryOrDisconnect = (client, text, values) =>
   client.query(text, values).catch(error => {
     client.connection.stream.destroy();
     throw error;
   });
 
-const peersOf = async client => (await ask(client, ROLL_CALL)).rows.map(({ pid }) => pid);
+const listPeers = async client =>
+  (await queryOrDisconnect(client, LIST_PEERS)).rows.map(({ pid }) => pid);
 
-// Carries events between servers. It notifies outside the transaction that caused the event,
-// because NOTIFY makes commits take turns.
+// Carries events between servers by LISTEN and NOTIFY. It notifies outside the transaction that
+// caused the event, because NOTIFY takes a global lock that would serialize commits.
 export async function openRelay(connectionString, log, deliver) {
   let client;
   let unsent = [];
   let sending = null;
   let closed = false;
   const peers = new Set();
-  let rollCallDue = false;
-  const hasWork = () => client && (unsent.length > 0 || rollCallDue);
+  let peerCheckDue = false;
+  const hasWork = () => client && (unsent.length > 0 || peerCheckDue);
 
   async function connect() {
     const fresh = new pg.Client({
       connectionString,
-      connectionTimeoutMillis: PATIENCE_MS,
-      query_timeout: PATIENCE_MS,
+      connectionTimeoutMillis: TIMEOUT_MS,
+      query_timeout: TIMEOUT_MS,
     });
-    const read = partReader(events => events.forEach(([name, payload]) => deliver(name, payload)));
+    const read = chunkReader(events => events.forEach(([name, payload]) => deliver(name, payload)));
     fresh.on('error', () => {});
     fresh.on('notification', ({ processId, payload }) => {
       if (processId === fresh.processID) return;
@@ -67,20 +68,20 @@ export async function openRelay(connectionString, log, deliver) {
       read(payload);
     });
     await fresh.connect();
-    await ask(fresh, `set application_name = ${CHANNEL}; listen ${CHANNEL}`);
+    await queryOrDisconnect(fresh, `set application_name = ${CHANNEL}; listen ${CHANNEL}`);
     peers.clear();
-    for (const peer of await peersOf(fresh)) peers.add(peer);
-    // An empty batch makes this server known before the others' next roll call.
-    await ask(fresh, NOTIFY, [toParts([])]);
+    for (const peer of await listPeers(fresh)) peers.add(peer);
+    // An empty batch announces this server, so that the others notice if it later disappears.
+    await queryOrDisconnect(fresh, NOTIFY, [toChunks([])]);
     fresh.once('end', reconnect);
     client = fresh;
   }
 
-  // A server that vanished may have committed changes that it never announced. Asking also finds
-  // out a connection that died in silence.
-  async function callRoll() {
+  // A server that crashed may have committed changes without announcing them, so its disappearance
+  // emits `missed`. The query also detects that our own connection has died.
+  async function checkPeers() {
     const known = [...peers];
-    const present = await peersOf(client);
+    const present = await listPeers(client);
     const gone = known.filter(peer => !present.includes(peer));
     for (const peer of gone) peers.delete(peer);
     if (!closed && gone.length > 0) deliver('missed');
@@ -96,16 +97,16 @@ export async function openRelay(connectionString, log, deliver) {
     flush();
   }
 
-  // One statement at a time: the roll call takes its turn among the notifications.
+  // The connection runs one statement at a time, so the peer check shares this loop.
   async function sendAll() {
     while (hasWork()) {
       const batch = unsent;
       unsent = [];
       try {
-        if (batch.length > 0) await ask(client, NOTIFY, [toParts(batch)]);
-        if (rollCallDue) {
-          rollCallDue = false;
-          await callRoll();
+        if (batch.length > 0) await queryOrDisconnect(client, NOTIFY, [toChunks(batch)]);
+        if (peerCheckDue) {
+          peerCheckDue = false;
+          await checkPeers();
         }
       } catch {
         if (batch.length > 0) unsent.unshift(['missed']);
@@ -123,10 +124,10 @@ export async function openRelay(connectionString, log, deliver) {
   }
 
   await connect();
-  const rollCalls = setInterval(() => {
-    rollCallDue = true;
+  const peerCheckTimer = setInterval(() => {
+    peerCheckDue = true;
     flush();
-  }, ROLL_CALL_MS).unref();
+  }, PEER_CHECK_INTERVAL_MS).unref();
   return {
     send(name, payload) {
       if (unsent.length >= MAX_UNSENT) unsent = [['missed']];
@@ -135,7 +136,7 @@ export async function openRelay(connectionString, log, deliver) {
     },
     async close() {
       closed = true;
-      clearInterval(rollCalls);
+      clearInterval(peerCheckTimer);
       await sending;
       await client?.end();
     },

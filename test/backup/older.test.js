@@ -7,12 +7,15 @@ import { appliedMigrations, migrate, MIGRATIONS_FOLDER } from '../../server/data
 import { queryBuilderWithin, withConnection } from '../../server/database/open.js';
 import { closeAfter, needsPostgres } from '../support/databases.js';
 import { mustRun } from '../support/server-process.js';
-import { emptyPlace, scratchFolder } from './places.js';
+import { emptyRestoreTarget, scratchFolder } from './places.js';
 
 test('a backup of an older schema is restored, then migrated', needsPostgres, async t => {
   const cluster = await startCluster();
   closeAfter(t, cluster.stop);
-  const [old, renewed] = [await emptyPlace(t, cluster), await emptyPlace(t, cluster)];
+  const [old, renewed] = [
+    await emptyRestoreTarget(t, cluster),
+    await emptyRestoreTarget(t, cluster),
+  ];
   const all = readdirSync(MIGRATIONS_FOLDER).map(name => name.replace('.sql', ''));
   const within = ({ variables }, work) =>
     withConnection(variables, connection => work(queryBuilderWithin(connection)));

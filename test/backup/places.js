@@ -13,7 +13,7 @@ export function scratchFolder(t) {
 let made = 0;
 
 // Where a restore can go. On a cluster, the database belongs to a user who is no superuser.
-export async function emptyPlace(t, cluster) {
+export async function emptyRestoreTarget(t, cluster) {
   const variables = { DATA_DIR: path.join(scratchFolder(t), 'data') };
   if (!cluster) return { variables };
   const name = `clinic${++made}`;

@@ -4,12 +4,12 @@ import { buffer } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { MANIFEST, readArchive, writeArchive } from '../../server/backup/archive.js';
 import { backUp } from '../../server/backup/backup.js';
-import { keptNames } from '../../server/backup/kept-files.js';
+import { backedUpNames } from '../../server/backup/kept-files.js';
 import { restore } from '../../server/backup/restore.js';
 import { backstage, storageOn } from '../support/databases.js';
 import { setScene } from '../support/scene.js';
 import { snapshotOf } from '../support/snapshot.js';
-import { emptyPlace, scratchFolder } from './places.js';
+import { emptyRestoreTarget, scratchFolder } from './places.js';
 
 const quietly = () => {};
 
@@ -33,10 +33,10 @@ test('backup and restore refuse what would lose or garble data', async t => {
   const folder = scratchFolder(t);
   const file = `${folder}/backup`;
   await backUp(storage.variables, file, quietly);
-  const place = await emptyPlace(t);
+  const place = await emptyRestoreTarget(t);
   const assertNotRestored = async (from, words) => {
     await assert.rejects(restore(place.variables, from, quietly), words);
-    assert.deepEqual(await keptNames(place.variables.DATA_DIR), []);
+    assert.deepEqual(await backedUpNames(place.variables.DATA_DIR), []);
   };
 
   await t.test('a backup over another, into the data folder, or of nothing', async () => {

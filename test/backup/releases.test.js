@@ -8,7 +8,7 @@ import { MID_MORNING } from '../../server/testing/queue.js';
 import { wholeThread } from '../../server/testing/threads.js';
 import { backstage, closeAfter, DATABASES } from '../support/databases.js';
 import { mustRun } from '../support/server-process.js';
-import { emptyPlace } from './places.js';
+import { emptyRestoreTarget } from './places.js';
 
 // keep-release.js makes these.
 const RELEASES = path.join(import.meta.dirname, 'releases');
@@ -35,7 +35,7 @@ for (const release of readdirSync(RELEASES)) {
     test(`the backup ${release} opens on ${database}`, options, async t => {
       const cluster = database === 'PostgreSQL' && (await startCluster());
       if (cluster) closeAfter(t, cluster.stop);
-      const place = await emptyPlace(t, cluster);
+      const place = await emptyRestoreTarget(t, cluster);
       await mustRun(['restore', path.join(RELEASES, release)], place.variables);
       await backstage(place, checkFamily, MID_MORNING);
     });

@@ -16,7 +16,7 @@ import { setScene } from '../support/scene.js';
 import { mustRun, startProcess } from '../support/server-process.js';
 import { snapshotOf } from '../support/snapshot.js';
 import { addBusyFamilies, newLedger, startWorkload } from '../support/workload.js';
-import { emptyPlace, scratchFolder } from './places.js';
+import { emptyRestoreTarget, scratchFolder } from './places.js';
 
 async function addAwkwardData(practice) {
   const { people } = await setScene(practice);
@@ -40,7 +40,10 @@ test('embedded to PostgreSQL and back gives the same rows and bytes', needsPostg
   const original = await snapshotOf(first);
   assert.equal(Object.keys(original.files).length, 5);
 
-  const [onPostgres, embeddedAgain] = [await emptyPlace(t, cluster), await emptyPlace(t)];
+  const [onPostgres, embeddedAgain] = [
+    await emptyRestoreTarget(t, cluster),
+    await emptyRestoreTarget(t),
+  ];
   for (const [from, file, to] of [
     [first, `${folder}/first`, onPostgres],
     [onPostgres, `${folder}/second`, embeddedAgain],
@@ -81,7 +84,7 @@ for (const { database, options } of DATABASES) {
     assert.ok(ledger.booked.length > savedBefore.booked.length);
     assert.deepEqual(ledger.refusals, []);
 
-    const place = await emptyPlace(t, storage.cluster);
+    const place = await emptyRestoreTarget(t, storage.cluster);
     await mustRun(['restore', file], place.variables);
     await backstage(place, practice => checkLedger(practice, savedBefore), Date.now());
   });

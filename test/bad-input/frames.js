@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { placesIn, sampleOf, shapeOf, withValueAt } from './samples.js';
+import { valuePathsIn, sampleOf, shapeOf, withValueAt } from './samples.js';
 import { setScene } from '../support/scene.js';
 import { BROKEN_JSON, seeded } from './spoilers.js';
 
@@ -28,7 +28,7 @@ export async function spoilFrame(practice, { type, roles, schema }, otherScene, 
   });
   const socket = await person.connect();
 
-  const texts = [['type'], ...placesIn(shape)].flatMap(place =>
+  const texts = [['type'], ...valuePathsIn(shape)].flatMap(place =>
     spoilersFor(scene, otherScene).map(spoiler =>
       JSON.stringify(withValueAt(place, spoiler, valid())),
     ),

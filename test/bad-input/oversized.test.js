@@ -20,7 +20,7 @@ function peakMegabytes({ child }) {
 }
 
 // Sends a body that has no end. The refusal must come while it is still being sent.
-async function sendEndlessly(url, headers, start) {
+async function sendEndlessBody(url, headers, start) {
   const request = http.request(url, {
     method: 'POST',
     headers,
@@ -67,10 +67,14 @@ test('input past a limit is refused early, under a memory cap', onLinux, async t
     for (const length of [{}, { 'content-length': 2 ** 32 }]) {
       await times(4, async () => {
         const headers = { authorization, ...length };
-        const reply = await sendEndlessly(`${server.url}/children`, headers, '{"fullName":"');
+        const reply = await sendEndlessBody(`${server.url}/children`, headers, '{"fullName":"');
         assert.match(assertRefused(reply, 413, 'too_large').message, /64 KB/);
         headers['content-type'] = 'multipart/form-data; boundary=x';
-        assertRefused(await sendEndlessly(`${server.url}/files`, headers, PART), 413, 'too_large');
+        assertRefused(
+          await sendEndlessBody(`${server.url}/files`, headers, PART),
+          413,
+          'too_large',
+        );
       });
     }
   });

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { routes } from '../../server/subjects.js';
-import { placesIn, sampleOf, shapeOf, withValueAt } from './samples.js';
+import { valuePathsIn, sampleOf, shapeOf, withValueAt } from './samples.js';
 import { setScene } from '../support/scene.js';
 import { BROKEN_JSON, seeded } from './spoilers.js';
 
@@ -72,7 +72,7 @@ export async function spoilRoute(practice, route, otherScene, round) {
   const statuses = [];
 
   for (const [part, shape] of shapes.get(route)) {
-    for (const place of placesIn(shape)) {
+    for (const place of valuePathsIn(shape)) {
       for (const spoiler of spoilersFor(scene, otherScene)) {
         const input = withValueAt([part, ...place], spoiler, validInput(route, scene, pick));
         statuses.push(await sendAs(input));

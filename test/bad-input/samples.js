@@ -58,12 +58,12 @@ export function sampleOf(shape, scene, pick, name = '') {
   );
 }
 
-// Every place in the input that holds a value, as a list of keys.
-export function placesIn(shape) {
+// The path to every value in the input, each as a list of keys.
+export function valuePathsIn(shape) {
   const inner = Object.entries({ ...shape.properties, ...(shape.items && { 0: shape.items }) });
   const places = [
-    ...(shape.anyOf ?? shape.oneOf ?? []).flatMap(placesIn),
-    ...inner.flatMap(([key, part]) => [[key], ...placesIn(part).map(rest => [key, ...rest])]),
+    ...(shape.anyOf ?? shape.oneOf ?? []).flatMap(valuePathsIn),
+    ...inner.flatMap(([key, part]) => [[key], ...valuePathsIn(part).map(rest => [key, ...rest])]),
   ];
   return [...new Map(places.map(place => [place.join(), place])).values()];
 }

@@ -26,7 +26,7 @@ const CURSORS = [[2 ** 53 - 1], ['a\0', NO_ID], ['1900-01-01T00:00:00+23:59', NO
 
 export const ROUNDS = sized({ test: 1, soak: 2 });
 
-// What PostgreSQL itself would refuse goes to every value; `npm test` samples the rest.
+// Values that PostgreSQL would refuse are tried in every field; `npm test` samples the others.
 const ALWAYS = [null, 'a\0b', Number.MAX_SAFE_INTEGER, '0000-01-01', NO_ID];
 const ONE_IN = sized({ test: 5, soak: 1 });
 

@@ -8,7 +8,7 @@ import { until } from '../support/until.js';
 
 const CLIENTS = sized({ test: 300, soak: 5000 });
 
-// Less patient than the app: no backoff and no jitter, so they all knock at once.
+// Unlike the app, these clients have no backoff or jitter, so they all reconnect at once.
 function keepConnected(url, token, crowd) {
   const socket = new WebSocket(`${url.replace('http', 'ws')}/ws`);
   socket.on('open', () => socket.send(JSON.stringify({ type: 'auth', token })));

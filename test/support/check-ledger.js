@@ -3,8 +3,8 @@ import { readFile, stat } from 'node:fs/promises';
 import { sql } from 'kysely';
 import { pathOfFile } from '../../server/files/disk.js';
 
-// Each finds the rows of a change that was only half made.
-const HALF_MADE = {
+// Each query finds rows left by a partly applied change.
+const PARTIAL_WRITE_QUERIES = {
   'a visit with no trace in the audit trail': sql`
     select id from appointments except select subject_id from audit_events`,
   'a cancellation with no time': sql`
@@ -17,7 +17,7 @@ const HALF_MADE = {
     except select uploader_id, bytes from file_usage`,
 };
 
-// Everything acknowledged is there, and nothing is half there.
+// Every acknowledged write is stored, and no write is partly stored.
 export async function checkLedger({ context: { db, settings } }, ledger) {
   const expected = {
     booked: db.selectFrom('appointments').select('id'),
@@ -41,7 +41,7 @@ export async function checkLedger({ context: { db, settings } }, ledger) {
     assert.ok(bytes.equals(await readFile(pathOfFile(settings.DATA_DIR, fileKey))));
   }
 
-  for (const [fault, query] of Object.entries(HALF_MADE)) {
+  for (const [fault, query] of Object.entries(PARTIAL_WRITE_QUERIES)) {
     assert.deepEqual((await query.execute(db)).rows, [], `Found ${fault}`);
   }
 }

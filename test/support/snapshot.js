@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { keptFiles } from '../../server/backup/kept-files.js';
+import { backedUpFiles } from '../../server/backup/kept-files.js';
 import { withConnection } from '../../server/database/open.js';
 
 const TABLES = `
@@ -21,7 +21,7 @@ export async function snapshotOf({ variables }) {
     }
     snapshot.guards = (await query(GUARDS)).rows.map(({ name }) => name).sort();
   });
-  for await (const name of keptFiles(variables.DATA_DIR)) {
+  for await (const name of backedUpFiles(variables.DATA_DIR)) {
     const bytes = await readFile(path.join(variables.DATA_DIR, name));
     snapshot.files[name] = createHash('sha256').update(bytes).digest('hex');
   }

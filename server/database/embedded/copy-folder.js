@@ -7,11 +7,11 @@ import { lockForCopy } from './lock.js';
 const CONTROL_FILE = 'global/pg_control';
 const LOG_FOLDER = 'pg_wal';
 
-// A file that vanishes was dropped by a change that the log will replay.
-async function copyTree(from, to, leftOut) {
+// A file may be deleted during the copy. That is safe: replaying the log deletes it too.
+async function copyTree(from, to, excluded) {
   await fs.mkdir(to, { mode: 0o700 });
   for (const entry of await fs.readdir(from, { withFileTypes: true })) {
-    if (entry.name === leftOut) continue;
+    if (entry.name === excluded) continue;
     const copy = entry.isDirectory() ? copyTree : fs.copyFile;
     await copy(path.join(from, entry.name), path.join(to, entry.name)).catch(ignoreMissing);
   }
@@ -25,13 +25,14 @@ export async function copyFolder(folder, copy) {
   while (!(unlock = lockForCopy(folder))) await sleep(50);
   try {
     const readControl = () => fs.readFile(path.join(folder, CONTROL_FILE));
-    // A server that starts or stops meanwhile checkpoints all the same, which shows here.
-    for (let whole = false; !whole;) {
+    // A server that starts or stops during the copy writes a checkpoint despite the lock. That
+    // changes the control file, and the copy is then made again.
+    for (let isConsistent = false; !isConsistent;) {
       const control = await readControl();
       await fs.rm(copy, { recursive: true, force: true });
       await copyTree(folder, copy, LOG_FOLDER);
       await copyTree(path.join(folder, LOG_FOLDER), path.join(copy, LOG_FOLDER));
-      whole = control.equals(await readControl());
+      isConsistent = control.equals(await readControl());
     }
   } finally {
     unlock();

@@ -3,14 +3,15 @@ import path from 'node:path';
 import { syncToDisk } from '../sync-to-disk.js';
 import { startEngine } from './engine.js';
 
-// A half-made database never opens, so it is made beside its place and moved there once whole.
+// A partly created database cannot be opened, so it is built in a temporary folder and renamed.
 export async function createFolder(folder) {
-  const draft = `${folder}.new`;
-  fs.rmSync(draft, { recursive: true, force: true });
-  fs.mkdirSync(draft, { mode: 0o700 });
-  await (await startEngine(draft)).close();
-  for (const name of fs.readdirSync(draft, { recursive: true })) syncToDisk(path.join(draft, name));
-  syncToDisk(draft);
-  fs.renameSync(draft, folder);
+  const temporary = `${folder}.new`;
+  fs.rmSync(temporary, { recursive: true, force: true });
+  fs.mkdirSync(temporary, { mode: 0o700 });
+  await (await startEngine(temporary)).close();
+  for (const name of fs.readdirSync(temporary, { recursive: true }))
+    syncToDisk(path.join(temporary, name));
+  syncToDisk(temporary);
+  fs.renameSync(temporary, folder);
   syncToDisk(path.dirname(folder));
 }

@@ -1,14 +1,14 @@
 import path from 'node:path';
 import { Mutex, withTimeout } from 'async-mutex';
 import pg from 'pg';
-import { DatabaseDown, lend, queryOnce } from '../connection.js';
+import { DatabaseDown, wrapClient, queryOnce } from '../connection.js';
 import { valueParsers } from '../value-parsers.js';
 import { lockFolder } from './lock.js';
-import { startUpkeep } from './upkeep.js';
+import { startMaintenance } from './maintenance.js';
 import { WorkerSocket } from './worker-socket.js';
 
-const LONGEST_WAIT_MS = 30_000;
-const RESTART_PAUSE_MS = 2000;
+const CONNECT_TIMEOUT_MS = 30_000;
+const RESTART_BACKOFF_MS = 2000;
 
 async function startSession(folder) {
   const socket = new WorkerSocket(folder);
@@ -36,7 +36,11 @@ export async function openEmbedded({ folder: givenFolder, log }) {
   const folder = path.resolve(givenFolder);
   const unlock = lockFolder(folder);
   const mutex = new Mutex();
-  const turns = withTimeout(mutex, LONGEST_WAIT_MS, new DatabaseDown('The database is busy.'));
+  const connectionLock = withTimeout(
+    mutex,
+    CONNECT_TIMEOUT_MS,
+    new DatabaseDown('The database is busy.'),
+  );
   let session;
   let failure = { at: -Infinity };
   let ending = null;
@@ -54,14 +58,14 @@ export async function openEmbedded({ folder: givenFolder, log }) {
 
   // After a PANIC, as on a full disk, a new engine recovers from the write-ahead log.
   async function restart() {
-    if (performance.now() - failure.at < RESTART_PAUSE_MS) throw failure.error;
+    if (performance.now() - failure.at < RESTART_BACKOFF_MS) throw failure.error;
     log.error('the embedded database stopped and is starting again');
     await session.stopped;
     await start();
   }
 
   async function connect() {
-    const release = await turns.acquire();
+    const release = await connectionLock.acquire();
     try {
       if (ended) throw new DatabaseDown('The database is closed.');
       if (session.broken) await restart();
@@ -69,14 +73,14 @@ export async function openEmbedded({ folder: givenFolder, log }) {
       release();
       throw error;
     }
-    upkeep.countUse();
-    return lend(session.client, { release, onLost: session.abandon });
+    maintenance.countUse();
+    return wrapClient(session.client, { release, onLost: session.abandon });
   }
 
   const query = (text, values) => queryOnce({ connect }, text, values);
 
   async function close() {
-    await upkeep.stop();
+    await maintenance.stop();
     await mutex.runExclusive(async () => {
       ended = true;
       if (!session.broken) await session.client.end();
@@ -89,6 +93,6 @@ export async function openEmbedded({ folder: givenFolder, log }) {
     unlock();
     throw error;
   });
-  const upkeep = startUpkeep({ folder, query, log });
+  const maintenance = startMaintenance({ folder, query, log });
   return { connect, query, end: () => (ending ??= close()) };
 }
