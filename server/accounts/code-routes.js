@@ -1,6 +1,7 @@
 import { codeRequest, codeSignIn, passwordReset } from '../../rules/schemas/accounts.js';
 import { PUBLIC } from '../http/roles.js';
 import { enterByCode } from './code-sign-in.js';
+import { codeSignInReply } from './replies.js';
 import { signedIn } from './sign-in-routes.js';
 
 async function signInByCode(context, { body, request }) {
@@ -24,6 +25,7 @@ export const codeRoutes = [
     summary: 'Sign in by code; a new address becomes a guardian',
     roles: PUBLIC,
     body: codeSignIn,
+    reply: codeSignInReply,
     handle: signInByCode,
   },
   {
@@ -32,6 +34,7 @@ export const codeRoutes = [
     summary: 'Set a new password by sign-in code, end every earlier token, and sign in',
     roles: PUBLIC,
     body: passwordReset,
+    reply: codeSignInReply,
     handle: signInByCode,
   },
 ];

@@ -2,6 +2,7 @@ import { addressProof, addressRequest, passwordChange } from '../../rules/schema
 import { SIGNED_IN } from '../http/roles.js';
 import { changePassword, confirmAddress, sendAddressCode } from './credentials.js';
 import { accountView, updateUser } from '../users/users.js';
+import { accountReply } from './replies.js';
 
 export const credentialRoutes = [
   {
@@ -10,6 +11,7 @@ export const credentialRoutes = [
     summary: 'Set or change your password, and end your other tokens',
     roles: SIGNED_IN,
     body: passwordChange,
+    reply: accountReply,
     handle: async (context, { actor, body }) =>
       accountView(await changePassword(context, actor, body)),
   },
@@ -28,6 +30,7 @@ export const credentialRoutes = [
     summary: 'Prove an address by its code, and make it yours',
     roles: SIGNED_IN,
     body: addressProof,
+    reply: accountReply,
     handle: async (context, { actor, body }) =>
       accountView(await confirmAddress(context, actor, body)),
   },

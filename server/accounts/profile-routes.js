@@ -3,6 +3,7 @@ import { audit } from '../access/audit.js';
 import { SIGNED_IN } from '../http/roles.js';
 import { deleteAccount } from './deletion.js';
 import { readPhone } from '../users/phone.js';
+import { accountReply } from './replies.js';
 import { lockOwnAccount } from './sessions.js';
 import { accountView, findUser, updateUser } from '../users/users.js';
 
@@ -29,6 +30,7 @@ export const profileRoutes = [
     path: '/account',
     summary: 'Read your own profile',
     roles: SIGNED_IN,
+    reply: accountReply,
     handle: async ({ db }, { actor }) => accountView(await findUser(db, actor.id)),
   },
   {
@@ -37,6 +39,7 @@ export const profileRoutes = [
     summary: 'Change your name, phone numbers or notifications',
     roles: SIGNED_IN,
     body: accountChanges,
+    reply: accountReply,
     handle: async (context, { actor, body }) =>
       accountView(await changeProfile(context, actor, body)),
   },

@@ -3,8 +3,10 @@ import { idParams } from '../../rules/schemas/common.js';
 import { checkOwner } from '../access/access.js';
 import { audit } from '../access/audit.js';
 import { notFound } from '../http/refusal.js';
+import { listOf } from '../http/replies.js';
 import { SIGNED_IN } from '../http/roles.js';
 import { deviceName } from './device-name.js';
+import { sessionReply } from './replies.js';
 import { endSessions, oldestLiveUse } from './sessions.js';
 
 const signOutDevices = (context, actor, which) =>
@@ -19,6 +21,7 @@ export const sessionRoutes = [
     path: '/account/sessions',
     summary: 'List the devices that are signed in as you, this one first',
     roles: SIGNED_IN,
+    reply: listOf(sessionReply),
     async handle({ db }, { actor }) {
       const rows = await db
         .selectFrom('sessions')

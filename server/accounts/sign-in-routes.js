@@ -4,6 +4,7 @@ import { Refusal } from '../http/refusal.js';
 import { PUBLIC, SIGNED_IN } from '../http/roles.js';
 import { readPhone } from '../users/phone.js';
 import { accountView, checkActive, findUserByEmail, insertUser, lockUser } from '../users/users.js';
+import { signInReply } from './replies.js';
 import { endSessions } from './sessions.js';
 
 const wrongPassword = () =>
@@ -27,6 +28,7 @@ export const signInRoutes = [
     roles: PUBLIC,
     body: signUp,
     status: 201,
+    reply: signInReply,
     async handle(context, { body: { fullName, email, password, phone }, request }) {
       const columns = {
         role: 'guardian',
@@ -49,6 +51,7 @@ export const signInRoutes = [
     summary: 'Sign in by password',
     roles: PUBLIC,
     body: signIn,
+    reply: signInReply,
     async handle(context, { body, request }) {
       const user = await context.passwords.inTurn(async () => {
         const found = await findUserByEmail(context.db, body.email);

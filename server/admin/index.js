@@ -7,12 +7,16 @@ import {
   userChanges,
 } from '../../rules/schemas/admin.js';
 import { email, idParams } from '../../rules/schemas/common.js';
+import { signInReply } from '../accounts/replies.js';
 import { signedIn } from '../accounts/sign-in-routes.js';
+import { clinicReply } from '../clinics/replies.js';
+import { listOf } from '../http/replies.js';
 import { userView } from '../users/users.js';
 import { PUBLIC } from '../http/roles.js';
 import { addClinic, changeClinic } from './clinics.js';
 import { setUpByCode, setUpFromSettings } from './first-admin.js';
 import { practiceRoute } from './practice-route.js';
+import { managedUserReply } from './replies.js';
 import { addUser, changeUser, listUsers } from './users.js';
 
 const roles = ['admin'];
@@ -32,6 +36,7 @@ const routes = [
     roles: PUBLIC,
     body: firstAdmin,
     status: 201,
+    reply: signInReply,
     handle: async (context, { body, request }) =>
       signedIn(context, await setUpByCode(context, body), request),
   },
@@ -42,6 +47,7 @@ const routes = [
     roles,
     body: newClinic,
     status: 201,
+    reply: clinicReply,
     handle: (context, { actor, body }) => addClinic(context, actor, body),
   },
   {
@@ -51,6 +57,7 @@ const routes = [
     roles,
     params: idParams,
     body: clinicChanges,
+    reply: clinicReply,
     handle: (context, { actor, params, body }) => changeClinic(context, actor, params.id, body),
   },
   {
@@ -59,6 +66,7 @@ const routes = [
     summary: 'List doctors, desk staff and admins, or find any account by its address',
     roles,
     query: z.object({ email: email.optional() }),
+    reply: listOf(managedUserReply),
     handle: async ({ db }, { query }) => ({
       items: (await listUsers(db, query.email)).map(adminsView),
     }),
@@ -70,6 +78,7 @@ const routes = [
     roles,
     body: newUser,
     status: 201,
+    reply: managedUserReply,
     handle: async (context, { actor, body }) => adminsView(await addUser(context, actor, body)),
   },
   {
@@ -79,6 +88,7 @@ const routes = [
     roles,
     params: idParams,
     body: userChanges,
+    reply: managedUserReply,
     handle: async (context, { actor, params, body }) =>
       adminsView(await changeUser(context, actor, params.id, body)),
   },

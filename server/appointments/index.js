@@ -12,9 +12,11 @@ import {
 } from '../../rules/schemas/common.js';
 import { rolesFor } from '../../rules/appointment-status.js';
 import { pageQuery } from '../http/paging.js';
+import { pagedListOf } from '../http/replies.js';
 import { calendarFileOf } from './calendar-file.js';
 import { listAppointments, VIEWS } from './list.js';
 import { queueReader, viewWithQueue } from './queue-view.js';
+import { appointmentReply } from './replies.js';
 import { takeStep } from './steps.js';
 import { addUnscheduledAppointment } from './unscheduled.js';
 import { requireAppointment } from './view.js';
@@ -35,6 +37,7 @@ const stepRoute = ([action, summary]) => ({
   summary,
   roles: rolesFor(action),
   params: idParams,
+  reply: appointmentReply,
   handle: async (context, { actor, params }) =>
     viewWithQueue(context, await takeStep(context, actor, action, params.id)),
 });
@@ -52,6 +55,8 @@ const routes = [
       reason: optional(text('a reason', MAX_REASON_LENGTH)),
     }),
     status: 201,
+    reply: appointmentReply,
+    otherReplies: { 200: appointmentReply },
     async handle(context, { actor, body, response }) {
       const { appointment, reused } = await addUnscheduledAppointment(context, actor, body);
       if (reused) response.status(200);
@@ -64,6 +69,7 @@ const routes = [
     summary: 'Read a visit, with its place in the queue',
     roles: CARE_ROLES,
     params: idParams,
+    reply: appointmentReply,
     handle: async (context, { actor, params }) =>
       viewWithQueue(context, await requireAppointment(context.db, actor, params.id)),
   },
@@ -79,6 +85,7 @@ const routes = [
       doctorId: id.optional(),
       date: date.optional(),
     }),
+    reply: pagedListOf(appointmentReply),
     handle: (context, { actor, query }) => listAppointments(context, actor, query),
   },
   {

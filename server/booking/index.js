@@ -2,6 +2,7 @@ import { rolesFor } from '../../rules/appointment-status.js';
 import { newBooking, newTime } from '../../rules/schemas/booking.js';
 import { idParams } from '../../rules/schemas/common.js';
 import { viewWithQueue } from '../appointments/queue-view.js';
+import { appointmentReply } from '../appointments/replies.js';
 import { appointmentView } from '../appointments/view.js';
 import { bookAppointment } from './book.js';
 import { rescheduleAppointment } from './reschedule.js';
@@ -14,6 +15,8 @@ const routes = [
     roles: ['guardian', 'staff'],
     body: newBooking,
     status: 201,
+    reply: appointmentReply,
+    otherReplies: { 200: appointmentReply },
     async handle(context, { actor, body, response }) {
       const { row, isRepeat } = await bookAppointment(context, actor, body);
       if (!isRepeat) return appointmentView(row);
@@ -28,6 +31,7 @@ const routes = [
     roles: rolesFor('reschedule'),
     params: idParams,
     body: newTime,
+    reply: appointmentReply,
     handle: async (context, { actor, params, body }) =>
       viewWithQueue(context, await rescheduleAppointment(context, actor, params.id, body)),
   },

@@ -6,6 +6,7 @@ import { Refusal } from '../http/refusal.js';
 import { toUser } from '../realtime/audiences.js';
 import { issueCallToken, readCallToken } from './call-token.js';
 import { iceServersUntil } from './ice-servers.js';
+import { callTokenReply } from './replies.js';
 import { signalFrame } from './signal.js';
 
 const PARTICIPANTS = ['guardian', 'doctor'];
@@ -26,6 +27,7 @@ const routes = [
     summary: "Get a two-hour token for a visit's open call",
     roles: PARTICIPANTS,
     params: idParams,
+    reply: callTokenReply,
     async handle({ db, settings, signingKey }, { actor, params }) {
       const appointment = await requireOpenRoom(db, actor, params.id);
       const { id, childId, roomName } = appointment;

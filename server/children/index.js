@@ -4,9 +4,11 @@ import { childChanges, newChild } from '../../rules/schemas/children.js';
 import { id, idParams } from '../../rules/schemas/common.js';
 import { guardianIdFor, requireChild } from '../access/access.js';
 import { pageOf, pageQuery } from '../http/paging.js';
+import { listOf, pagedListOf } from '../http/replies.js';
 import { openingView, selectChartOpenings } from './chart-openings.js';
 import { addChild, changeChild, childrenOf, childView } from './children.js';
 import { deleteChild } from './deletion.js';
+import { chartOpeningReply, childProfile, childReply } from './replies.js';
 
 const routes = [
   {
@@ -15,6 +17,7 @@ const routes = [
     summary: "List a family's children",
     roles: ['guardian', 'staff'],
     query: z.object({ guardianId: id.optional() }),
+    reply: listOf(childReply),
     async handle({ db }, { actor, query }) {
       const found = await childrenOf(db, guardianIdFor(actor, query.guardianId));
       return { items: found.map(child => childView(actor, child)) };
@@ -27,6 +30,7 @@ const routes = [
     roles: ['guardian', 'staff'],
     body: newChild,
     status: 201,
+    reply: childReply,
     async handle(context, { actor, body }) {
       const child = await addChild(context, actor, body);
       return childView(actor, child);
@@ -38,6 +42,7 @@ const routes = [
     summary: "Read a child's profile",
     roles: CARE_ROLES,
     params: idParams,
+    reply: childReply,
     handle: async ({ db }, { actor, params }) =>
       childView(actor, await requireChild(db, actor, params.id, 'contact')),
   },
@@ -48,6 +53,7 @@ const routes = [
     roles: ['guardian'],
     params: idParams,
     body: childChanges,
+    reply: childProfile,
     async handle(context, { actor, params, body }) {
       const child = await changeChild(context, actor, params.id, body);
       return childView(actor, child);
@@ -69,6 +75,7 @@ const routes = [
     roles: ['guardian'],
     params: idParams,
     query: pageQuery(z.int()),
+    reply: pagedListOf(chartOpeningReply),
     async handle({ db }, { actor, params, query: { cursor, limit } }) {
       await requireChild(db, actor, params.id, 'records');
       const rows = await selectChartOpenings(db, params.id, cursor?.[0])

@@ -1,5 +1,7 @@
 import { searchQuery } from '../../rules/schemas/common.js';
+import { listOf } from '../http/replies.js';
 import { openCatalogue } from './catalogue.js';
+import { diagnosisReply } from './replies.js';
 
 const routes = [
   {
@@ -8,6 +10,7 @@ const routes = [
     summary: 'Search ICD-10-CM by words, everyday names or code, best first',
     roles: ['doctor'],
     query: searchQuery,
+    reply: listOf(diagnosisReply),
     async handle({ catalogue }, { query }) {
       const { search } = await catalogue();
       return { items: search(query.q).map(({ code, title }) => ({ code, title })) };

@@ -9,6 +9,7 @@ import { notFound } from '../http/refusal.js';
 import { requireFile } from './attachments.js';
 import { pathOfFile, pathOfThumbnail } from './disk.js';
 import { receiveFile } from './multipart.js';
+import { uploadReply } from './replies.js';
 import { storeFile } from './store.js';
 import { sweepFiles } from './sweep.js';
 
@@ -39,6 +40,7 @@ const routes = [
     roles,
     consumes: 'multipart/form-data',
     status: 201,
+    reply: uploadReply,
     async handle(context, { actor, request, response }) {
       await context.limitUploads(actor.id);
       return storeFile(context, actor, target => receiveFile(request, response, target));

@@ -2,6 +2,7 @@ import { idParams, searchQuery } from '../../rules/schemas/common.js';
 import { addressCorrection, guardianContact, newGuardian } from '../../rules/schemas/guardians.js';
 import { correctAddress } from '../accounts/address-correction.js';
 import { correctContact, readFamilies, registerFamily, requireFamily } from './families.js';
+import { familyReply, familySearchReply } from './replies.js';
 import { searchGuardians } from './search.js';
 
 const routes = [
@@ -11,6 +12,7 @@ const routes = [
     summary: "Find families by a guardian's name, phone or e-mail address, or by a child's name",
     roles: ['staff'],
     query: searchQuery,
+    reply: familySearchReply,
     async handle(context, { actor, query }) {
       const { ids, hasMore } = await searchGuardians(context, query.q);
       return { items: await readFamilies(context.db, actor, ids), hasMore };
@@ -23,6 +25,7 @@ const routes = [
     roles: ['staff'],
     body: newGuardian,
     status: 201,
+    reply: familyReply,
     handle: (context, { actor, body }) => registerFamily(context, actor, body),
   },
   {
@@ -31,6 +34,7 @@ const routes = [
     summary: "Read a family's contact details and its children's names",
     roles: ['staff'],
     params: idParams,
+    reply: familyReply,
     handle: ({ db }, { actor, params }) => requireFamily(db, actor, params.id),
   },
   {
@@ -40,6 +44,7 @@ const routes = [
     roles: ['staff'],
     params: idParams,
     body: guardianContact,
+    reply: familyReply,
     async handle(context, { actor, params, body }) {
       await correctContact(context, actor, params.id, body);
       return requireFamily(context.db, actor, params.id);
@@ -52,6 +57,7 @@ const routes = [
     roles: ['staff'],
     params: idParams,
     body: addressCorrection,
+    reply: familyReply,
     async handle(context, { actor, params, body }) {
       await correctAddress(context, actor, params.id, body.email);
       return requireFamily(context.db, actor, params.id);

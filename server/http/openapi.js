@@ -1,33 +1,35 @@
+import { STATUS_CODES } from 'node:http';
 import * as z from 'zod';
+import { errorReply, repliesByStatus } from './replies.js';
 import { PUBLIC } from './roles.js';
 
 const json = schema => ({ 'application/json': { schema } });
 
-const failure = z
-  .object({
-    error: z.object({
-      code: z.string(),
-      message: z.string(),
-      fields: z.record(z.string(), z.string()).optional(),
-    }),
-  })
-  .meta({ id: 'Error' });
-
-const oneFile = {
-  type: 'object',
-  required: ['file'],
-  properties: { file: { type: 'string', format: 'binary' } },
-};
+const binary = { type: 'string', format: 'binary' };
+const oneFile = { type: 'object', required: ['file'], properties: { file: binary } };
 
 function requestBody({ body, consumes }) {
-  if (consumes) return { content: { [consumes]: { schema: oneFile } } };
-  return body && { content: json(body) };
+  if (consumes) return { required: true, content: { [consumes]: { schema: oneFile } } };
+  // A missing body is read as `{}`.
+  return body && { required: !body.safeParse({}).success, content: json(body) };
+}
+
+function responses(route) {
+  const downloads = [route.produces ?? []].flat().map(type => [type, { schema: binary }]);
+  const contentOf = schema =>
+    schema ? json(schema) : route.produces && Object.fromEntries(downloads);
+  const successes = Object.entries(repliesByStatus(route)).map(([status, schema]) => [
+    status,
+    { description: STATUS_CODES[status], content: contentOf(schema) },
+  ]);
+  return {
+    ...Object.fromEntries(successes),
+    default: { description: 'Refused', content: json(errorReply) },
+  };
 }
 
 function operation(route) {
-  const { status = 200, produces = 'application/json' } = route;
   const isPublic = route.roles === PUBLIC;
-  const types = [202, 204].includes(status) ? [] : [produces].flat();
   return {
     method: route.method.toLowerCase(),
     path: route.path.replace(/:(\w+)/g, '{$1}'),
@@ -36,13 +38,7 @@ function operation(route) {
     tags: [route.path.split('/')[1]],
     security: isPublic ? [] : [{ token: [] }],
     request: { params: route.params, query: route.query, body: requestBody(route) },
-    responses: {
-      [status]: {
-        description: 'Done.',
-        content: Object.fromEntries(types.map(type => [type, { schema: {} }])),
-      },
-      default: { description: 'Refused.', content: json(failure) },
-    },
+    responses: responses(route),
   };
 }
 
@@ -71,6 +67,7 @@ export function openApiRoute(allRoutes, version) {
     path: '/openapi.json',
     summary: 'Describe this API',
     roles: PUBLIC,
+    reply: z.looseObject({ openapi: z.string() }),
     handle: () => (description ??= describeApi(allRoutes(), version)),
   };
 }

@@ -3,9 +3,11 @@ import { CARE_ROLES } from '../../rules/roles.js';
 import { id, idParams, instant } from '../../rules/schemas/common.js';
 import { conversationPair, newMessage, seq } from '../../rules/schemas/messages.js';
 import { pageQuery } from '../http/paging.js';
+import { listOf, pagedListOf } from '../http/replies.js';
 import { openConversation, readConversation } from './conversations.js';
 import { listMessages, markRead } from './history.js';
 import { countUnread, listConversations, listRecipients } from './inbox.js';
+import { conversationReply, messagesReply, recipientReply, unreadReply } from './replies.js';
 import { sendMessage } from './send.js';
 
 const roles = CARE_ROLES;
@@ -17,6 +19,7 @@ const routes = [
     summary: "Open a child's one conversation with a doctor or a front desk",
     roles,
     body: conversationPair,
+    reply: conversationReply,
     handle: (context, { actor, body }) => openConversation(context, actor, body),
   },
   {
@@ -25,6 +28,7 @@ const routes = [
     summary: 'List your conversations, latest first',
     roles,
     query: pageQuery(instant, id).extend({ unread: z.stringbool().optional() }),
+    reply: pagedListOf(conversationReply),
     handle: ({ db }, { actor, query }) => listConversations(db, actor, query),
   },
   {
@@ -32,6 +36,7 @@ const routes = [
     path: '/conversations/unread',
     summary: 'Count your unread messages, up to 100',
     roles,
+    reply: unreadReply,
     handle: ({ db }, { actor }) => countUnread(db, actor),
   },
   {
@@ -39,6 +44,7 @@ const routes = [
     path: '/conversations/recipients',
     summary: 'List the doctors and desks to whom a family can write',
     roles: ['guardian'],
+    reply: listOf(recipientReply),
     handle: ({ db }, { actor }) => listRecipients(db, actor.id),
   },
   {
@@ -47,6 +53,7 @@ const routes = [
     summary: 'Read who is in a conversation',
     roles,
     params: idParams,
+    reply: conversationReply,
     handle: ({ db }, { actor, params }) => readConversation(db, actor, params.id),
   },
   {
@@ -56,6 +63,7 @@ const routes = [
     roles,
     params: idParams,
     query: pageQuery(seq).extend({ before: z.coerce.number().pipe(seq).optional() }),
+    reply: messagesReply,
     handle: ({ db }, { actor, params, query }) => listMessages(db, actor, params.id, query),
   },
   {

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { requiredText } from '../../rules/schemas/common.js';
 import { SIGNED_IN } from '../http/roles.js';
+import { deviceReply } from './replies.js';
 
 // A session has one device, and a device belongs to whoever signed in on it last.
 const registerDevice = (context, { id: userId, sessionId }, { pushToken, platform }) =>
@@ -27,5 +28,6 @@ export const deviceRoute = {
     pushToken: requiredText('a push token', 512),
     platform: requiredText('a platform', 20),
   }),
+  reply: deviceReply,
   handle: (context, { actor, body }) => registerDevice(context, actor, body),
 };

@@ -1,5 +1,6 @@
 import { HOUR, MINUTE } from '../../rules/calendar.js';
 import { idParams } from '../../rules/schemas/common.js';
+import { listOf } from '../http/replies.js';
 import { deviceRoute } from './devices.js';
 import { listeners } from './listeners/index.js';
 import { dismissNotice, forgetOldNotices, noticesOf } from './notices.js';
@@ -7,6 +8,7 @@ import { createOnline } from './online.js';
 import { createQueuePusher } from './queue-frames.js';
 import { queueJobs } from './queue-jobs.js';
 import { queueReminders } from './reminders.js';
+import { noticeReply } from './replies.js';
 
 const routes = [
   deviceRoute,
@@ -15,6 +17,7 @@ const routes = [
     path: '/notices',
     summary: 'List the visits that the clinic moved or cancelled, until each is dismissed',
     roles: ['guardian'],
+    reply: listOf(noticeReply),
     handle: async ({ db }, { actor }) => ({ items: await noticesOf(db, actor.id) }),
   },
   {

@@ -1,11 +1,13 @@
 import * as z from 'zod';
 import { id, idParams } from '../../rules/schemas/common.js';
 import { checkWorksWith } from '../access/access.js';
+import { appointmentReply } from '../appointments/replies.js';
 import { requireDoctor } from '../clinics/doctors.js';
 import { readDesk } from './desk.js';
 import { jobs } from './jobs.js';
 import { callNext, moveEntry } from './order.js';
 import { readQueue, viewWithQueue } from '../appointments/queue-view.js';
+import { deskReply, queueReply } from './replies.js';
 
 const PLACE = 'Enter a place in the queue, from 1.';
 
@@ -13,6 +15,7 @@ const moving = {
   method: 'POST',
   roles: ['staff'],
   params: idParams,
+  reply: queueReply,
   async handle(context, { actor, params, body }) {
     const doctor = await moveEntry(context, actor, params.id, body);
     return readQueue(context, doctor);
@@ -25,6 +28,7 @@ const routes = [
     path: '/queues',
     summary: "Read today's queues of the desk's clinic, and earlier days' unfinished visits",
     roles: ['staff'],
+    reply: deskReply,
     handle: (context, { actor }) => readDesk(context, actor.clinicId),
   },
   {
@@ -33,6 +37,7 @@ const routes = [
     summary: "Read a doctor's queue, expected visits and no-shows of today",
     roles: ['doctor', 'staff'],
     params: idParams,
+    reply: queueReply,
     handle: async (context, { actor, params }) =>
       readQueue(context, checkWorksWith(actor, await requireDoctor(context.db, params.id))),
   },
@@ -42,6 +47,7 @@ const routes = [
     summary: 'Start the consult of whoever is first in the queue',
     roles: ['doctor'],
     params: idParams,
+    reply: appointmentReply,
     handle: async (context, { actor, params }) =>
       viewWithQueue(context, await callNext(context, actor, params.id)),
   },

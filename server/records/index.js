@@ -2,8 +2,10 @@ import * as z from 'zod';
 import { id, idParams, instant, searchQuery } from '../../rules/schemas/common.js';
 import { newRecord, recordKind } from '../../rules/schemas/records.js';
 import { pageQuery } from '../http/paging.js';
+import { pagedListOf } from '../http/replies.js';
 import { findPatients } from './patients.js';
 import { addRecord, listRecords, readRecord, removeRecord } from './records.js';
+import { patientReply, recordReply } from './replies.js';
 
 const roles = ['guardian', 'doctor'];
 
@@ -17,6 +19,7 @@ const routes = [
     roles,
     params: idParams,
     query: pageQuery(moment, z.int()).extend({ kind: recordKind.optional() }),
+    reply: pagedListOf(recordReply),
     handle: ({ db }, { actor, params, query }) => listRecords(db, actor, params.id, query),
   },
   {
@@ -27,6 +30,8 @@ const routes = [
     params: idParams,
     body: newRecord,
     status: 201,
+    reply: recordReply,
+    otherReplies: { 200: recordReply },
     async handle(context, { actor, params, body, response }) {
       const { record, isRepeat } = await addRecord(context, actor, params.id, body);
       if (isRepeat) response.status(200);
@@ -39,6 +44,7 @@ const routes = [
     summary: 'Read a record',
     roles,
     params: idParams,
+    reply: recordReply,
     handle: ({ db }, { actor, params }) => readRecord(db, actor, params.id),
   },
   {
@@ -56,6 +62,7 @@ const routes = [
     summary: "List or search a doctor's patients by name",
     roles: ['doctor'],
     query: pageQuery(z.string().regex(/^[a-z0-9 ]*$/), id).extend(searchQuery.shape),
+    reply: pagedListOf(patientReply),
     handle: ({ db }, { actor, query }) => findPatients(db, actor, query),
   },
 ];

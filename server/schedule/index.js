@@ -4,10 +4,20 @@ import { daysOff, weeklyHours } from '../../rules/schemas/schedule.js';
 import { checkSetsHours } from '../access/access.js';
 import { requireDoctor } from '../clinics/doctors.js';
 import { comingBlockedDatesOf, weeklyBlocksOf } from '../clinics/hours.js';
+import { listOf } from '../http/replies.js';
 import { SIGNED_IN } from '../http/roles.js';
 import { calendarReader } from './calendars.js';
 import { blockDates, setWeeklyHours, unblockDates } from './changes.js';
 import { listDays, listDoctors, listSlots } from './free-slots.js';
+import {
+  blockedDateReply,
+  daysReply,
+  doctorReply,
+  hoursReply,
+  savedBlockedDateReply,
+  savedHoursReply,
+  slotsReply,
+} from './replies.js';
 
 const SCHEDULERS = ['doctor', 'staff', 'admin'];
 
@@ -22,6 +32,7 @@ const routes = [
     path: '/doctors',
     summary: 'List the doctors, each with their clinic and next free time',
     roles: SIGNED_IN,
+    reply: listOf(doctorReply),
     handle: async context => ({ items: await listDoctors(context) }),
   },
   {
@@ -31,6 +42,7 @@ const routes = [
     roles: SIGNED_IN,
     params: idParams,
     query: dateRange,
+    reply: slotsReply,
     handle: (context, { params, query }) => listSlots(context, params.id, query),
   },
   {
@@ -39,6 +51,7 @@ const routes = [
     summary: "Count a doctor's free slots on each day that can be booked",
     roles: SIGNED_IN,
     params: idParams,
+    reply: daysReply,
     handle: (context, { params }) => listDays(context, params.id),
   },
   {
@@ -47,6 +60,7 @@ const routes = [
     summary: "Read a doctor's weekly hours",
     roles: SCHEDULERS,
     params: idParams,
+    reply: hoursReply,
     async handle({ db }, { actor, params }) {
       const { timezone } = checkSetsHours(actor, await requireDoctor(db, params.id));
       return { timezone, blocks: await weeklyBlocksOf(db, params.id) };
@@ -59,6 +73,7 @@ const routes = [
     roles: SCHEDULERS,
     params: idParams,
     body: weeklyHours,
+    reply: savedHoursReply,
     handle: (context, { actor, params, body }) =>
       setWeeklyHours(context, actor, params.id, body.blocks),
   },
@@ -68,6 +83,7 @@ const routes = [
     summary: "List a doctor's blocked dates, from today on",
     roles: SCHEDULERS,
     params: idParams,
+    reply: listOf(blockedDateReply),
     async handle({ db }, { actor, params }) {
       const doctor = checkSetsHours(actor, await requireDoctor(db, params.id));
       return { items: await comingBlockedDatesOf(db, doctor) };
@@ -81,6 +97,7 @@ const routes = [
     params: idParams,
     body: daysOff,
     status: 201,
+    reply: savedBlockedDateReply,
     handle: (context, { actor, params, body }) => blockDates(context, actor, params.id, body),
   },
   {

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import WebSocket from 'ws';
 import { takerOf } from './arrivals.js';
+import { checkReply, findRoute } from './check-reply.js';
 
 async function openSocket(url, token) {
   const socket = new WebSocket(`${url.replace('http', 'ws')}/ws`);
@@ -32,6 +33,7 @@ async function openSocket(url, token) {
 }
 
 // `get` and its kin give `{status, body, headers}`; under `ok` they insist on success and give the body.
+// Every reply is checked against its route's schema.
 export function clientFor(url, token) {
   async function request(method, path, body) {
     const isJson = body !== undefined && !(body instanceof FormData);
@@ -46,6 +48,8 @@ export function clientFor(url, token) {
     const { status, headers } = response;
     const answersJson = headers.get('content-type')?.includes('json');
     const answer = answersJson ? await response.json() : Buffer.from(await response.arrayBuffer());
+    const route = findRoute(method, path);
+    if (route) checkReply(route, status, answersJson ? answer : undefined);
     return { status, headers, body: answer };
   }
 

@@ -1,0 +1,50 @@
+import * as z from 'zod';
+import { ROLES } from '../../rules/roles.js';
+import { appointmentType } from '../../rules/schemas/common.js';
+import { id, instant, text, textOrNull } from '../http/replies.js';
+
+export const userReply = z.strictObject({
+  id,
+  role: z.enum(ROLES),
+  fullName: text,
+  email: textOrNull,
+  emailProven: z.boolean(),
+  phone: textOrNull,
+  secondPhone: textOrNull,
+  clinicId: id.nullable(),
+  specialty: textOrNull,
+  consultTypes: z.array(appointmentType).nullable(),
+  active: z.boolean(),
+  createdAt: instant,
+});
+
+export const accountReply = userReply
+  .extend({
+    hasPassword: z.boolean(),
+    notifications: z.record(text, z.boolean()),
+    emailCorrection: z.strictObject({ from: textOrNull, to: textOrNull, at: instant }).nullable(),
+  })
+  .meta({ id: 'Account' });
+
+export const signInReply = z
+  .strictObject({ token: text, user: accountReply })
+  .meta({ id: 'SignIn' });
+
+export const codeSignInReply = signInReply.extend({
+  arrival: z
+    .enum(['new', 'first', 'known'])
+    .describe('`new`: the account was made now. `first`: its address was proven now.'),
+});
+
+export const sessionReply = z.strictObject({
+  id,
+  name: text,
+  current: z.boolean(),
+  createdAt: instant,
+  lastUsedAt: instant,
+});
+
+export const practiceReply = z.strictObject({
+  signInByCode: z.boolean(),
+  needsFirstAdmin: z.boolean(),
+});

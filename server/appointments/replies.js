@@ -1,0 +1,40 @@
+import * as z from 'zod';
+import { OPEN_STATUSES } from '../../rules/appointment-status.js';
+import { appointmentType } from '../../rules/schemas/common.js';
+import { clinicReply, doctorSummary } from '../clinics/replies.js';
+import { count, date, id, instant, text, textOrNull } from '../http/replies.js';
+import { childSummary } from '../users/replies.js';
+
+export const appointmentStatus = z.enum([...OPEN_STATUSES, 'completed', 'cancelled', 'no_show']);
+
+export const queuePosition = z.strictObject({
+  position: z.int().min(1),
+  waitMinutes: count,
+  range: z.strictObject({ lowMinutes: count, highMinutes: count }).nullable(),
+});
+
+export const appointmentReply = z
+  .strictObject({
+    id,
+    childId: id,
+    doctorId: id,
+    bookedBy: id,
+    type: appointmentType,
+    scheduled: z.boolean().describe('False for a walk-in, or a consult started from a message.'),
+    date,
+    startsAt: instant,
+    endsAt: instant,
+    reason: text,
+    status: appointmentStatus,
+    stranded: z.boolean().describe('Its doctor no longer works at this time.'),
+    roomName: textOrNull,
+    roomOpen: z.boolean(),
+    cancelledAt: instant.nullable(),
+    queue: queuePosition.nullable(),
+    lateMinutes: count,
+    child: childSummary,
+    guardian: z.strictObject({ id, fullName: text, phone: textOrNull, secondPhone: textOrNull }),
+    doctor: doctorSummary,
+    clinic: clinicReply,
+  })
+  .meta({ id: 'Appointment' });

@@ -1,0 +1,25 @@
+import * as z from 'zod';
+import { id, instant, text, textOrNull } from '../http/replies.js';
+import { childSummary } from '../users/replies.js';
+
+export const childForDesk = childSummary.extend({ guardianId: id }).meta({ id: 'ChildForDesk' });
+
+export const childProfile = childForDesk
+  .extend({
+    sex: z.enum(['f', 'm', 'other']),
+    bloodGroup: textOrNull,
+    allergies: z.array(text),
+    noKnownAllergies: z.boolean(),
+    primaryDoctorId: id.nullable(),
+    photoKey: id.nullable(),
+  })
+  .meta({ id: 'Child' });
+
+export const childReply = z.union([childProfile, childForDesk]);
+
+export const chartOpeningReply = z.strictObject({
+  id: z.int(),
+  openedAt: instant,
+  timezone: text,
+  doctor: z.strictObject({ id, fullName: text }),
+});

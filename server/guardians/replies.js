@@ -1,0 +1,20 @@
+import * as z from 'zod';
+import { childForDesk } from '../children/replies.js';
+import { id, instant, listOf, text, textOrNull } from '../http/replies.js';
+
+export const familyReply = z
+  .strictObject({
+    id,
+    role: z.literal('guardian'),
+    fullName: text,
+    email: textOrNull,
+    emailProven: z.boolean(),
+    phone: textOrNull,
+    secondPhone: textOrNull,
+    keptByDesk: z.boolean().describe('The family has never signed in, so the desk can edit it.'),
+    createdAt: instant,
+    children: z.array(childForDesk),
+  })
+  .meta({ id: 'Family' });
+
+export const familySearchReply = listOf(familyReply).extend({ hasMore: z.boolean() });

@@ -1,0 +1,53 @@
+import * as z from 'zod';
+import { doctorSummary } from '../clinics/replies.js';
+import { count, id, instant, pagedListOf, text, textOrNull } from '../http/replies.js';
+import { childSummary } from '../users/replies.js';
+
+const parties = z.strictObject({
+  childId: id,
+  doctorId: id.nullable(),
+  clinicId: id.nullable().describe('Set instead of `doctorId` for a front desk.'),
+  child: childSummary,
+  doctor: doctorSummary.nullable(),
+  clinic: z.strictObject({ id, name: text, phone: textOrNull, timezone: text }).nullable(),
+});
+
+export const recipientReply = parties.extend({ isPrimary: z.boolean() });
+
+export const conversationReply = parties
+  .extend({
+    id,
+    guardian: z.strictObject({ id, fullName: text, phone: textOrNull }),
+    open: z.boolean().describe('False once its doctor has left the practice.'),
+    unread: count,
+    lastSeq: count,
+    lastMessageAt: instant.nullable(),
+    lastMessage: z
+      .strictObject({ preview: text, hasImage: z.boolean(), fromFamily: z.boolean() })
+      .nullable(),
+  })
+  .meta({ id: 'Conversation' });
+
+const message = z
+  .strictObject({
+    id,
+    conversationId: id,
+    seq: count,
+    clientId: id,
+    senderId: id,
+    senderName: text,
+    fromFamily: z.boolean(),
+    body: text,
+    attachmentKey: id.nullable(),
+    attachmentMime: textOrNull,
+    writtenAt: instant.nullable(),
+    sentAt: instant,
+    readAt: instant.nullable(),
+  })
+  .meta({ id: 'Message' });
+
+export const messagesReply = pagedListOf(message).extend({
+  theyReadUpTo: count.describe('The last `seq` that the other side has read.'),
+});
+
+export const unreadReply = z.strictObject({ total: count });
