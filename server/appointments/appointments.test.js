@@ -122,13 +122,27 @@ test('a doctor starts a consult only from a conversation, and only one', async (
   assert.deepEqual([again.status, again.body.roomName], [200, first.body.roomName]);
 });
 
-test("a consult from a conversation starts today's open call early, once the doctor is free", async () => {
+test('a consult from a conversation leaves a later call booked, and waits for a free doctor', async () => {
   const family = await booked(180, { type: 'video' });
   await openThread(family);
   const [current] = await queuedFamilies(practice, { doctor, desk }, ['A']);
   await act(doctor, 'start', current.appointment);
   assertRefused(await unscheduled(doctor, family, 'remote'), 409, 'wrong_status');
   await act(doctor, 'complete', current.appointment);
+  const { status, body } = await unscheduled(doctor, family, 'remote');
+  assert.deepEqual([status, body.type, body.status], [201, 'remote', 'in_consult']);
+  await act(doctor, 'complete', body);
+  assert.equal((await family.ok.get(`/appointments/${family.appointment.id}`)).status, 'booked');
+});
+
+test('a consult from a conversation takes up a call that is waiting in the queue', async () => {
+  const family = await booked(0, { type: 'remote' });
+  await openThread(family);
+  const statusNow = async () =>
+    (await family.ok.get(`/appointments/${family.appointment.id}`)).status;
+  await act(doctor, 'start', family.appointment);
+  await act(doctor, 'return', family.appointment);
+  assert.equal(await statusNow(), 'waiting');
   const { status, body } = await unscheduled(doctor, family, 'remote');
   assert.deepEqual([status, body.id, body.status], [200, family.appointment.id, 'in_consult']);
 });

@@ -61,8 +61,9 @@ async function addWalkIn(trx, actor, { childId, doctor, type, reason }) {
 async function startConsult(trx, actor, { childId, doctor, type, reason }) {
   const child = await requireChild(trx, actor, childId, 'consult', { lock: true });
   if (type === 'clinic') throw invalid({ type: 'Choose a remote or video consult.' });
+  // A call that is booked for later is the family's to keep. Only one in the queue is taken up.
   const calls = (await openAppointmentsToday(trx, child, doctor)).filter(
-    open => open.type !== 'clinic',
+    open => open.type !== 'clinic' && QUEUED_STATUSES.includes(open.status),
   );
   const underWay = calls.find(call => call.status === 'in_consult');
   if (underWay) return { appointment: underWay, reused: true };
