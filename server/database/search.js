@@ -1,12 +1,6 @@
-import anyAscii from 'any-ascii';
+import { searchKey } from '../../rules/search-key.js';
 
-// Folds case, accents, script and punctuation the same way under every database locale.
-export const searchKey = text =>
-  anyAscii(text)
-    .toLowerCase()
-    .replace(/['`]/g, '')
-    .replace(/[^a-z0-9]+/g, ' ')
-    .trim();
+export { searchKey };
 
 // The columns that store a name as typed and as it is searched.
 export const nameColumns = fullName =>
