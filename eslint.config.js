@@ -64,6 +64,13 @@ const serverLayers = SERVER_LAYERS.slice(0, -1).map((name, index) => ({
   message: 'A folder imports only from those before it in SERVER_LAYERS.',
 }));
 
+const keyLiterals = [
+  'Property[key.name="queryKey"] > ArrayExpression',
+  'Property[key.name="invalidates"] > ArrayExpression > ArrayExpression',
+  'CallExpression[callee.property.name=/^[gs]etQuery(Data|State)$/] > ArrayExpression:first-child',
+  'CallExpression[callee.name="refetch"] > ArrayExpression',
+].map(selector => ({ selector, message: 'Take the key from services/queryKeys.' }));
+
 const oneWayImports = [
   ...serverLayers,
   {
@@ -149,7 +156,7 @@ export default [
   {
     files: ['app/src/**'],
     ignores: [...tests, '**/*.web.js'],
-    rules: { 'no-restricted-syntax': ['error', ...notInHermes] },
+    rules: { 'no-restricted-syntax': ['error', ...notInHermes, ...keyLiterals] },
   },
   {
     files: ['rules/**'],

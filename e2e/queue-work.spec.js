@@ -63,6 +63,14 @@ test('the doctor calls, returns, marks a no-show and starts a video', async ({
   await expect(page).toHaveURL(new RegExp(`/call/${caller.appointment.id}`));
 });
 
+test("the desk's search folds a name as the server's does", async ({ practice, openAs }) => {
+  const { doctor, desk } = await morning(practice, [ADA]);
+  await bookedFamily(practice, doctor, 60, { name: 'Søren Петров' });
+  const page = await openDesk(openAs, desk);
+  await page.getByLabel('Find a name').fill('soren petrov');
+  await expect(group(page, 'Found')).toContainText('Søren Петров');
+});
+
 test('the desk checks in, moves, skips and undoes by keyboard alone', async ({
   practice,
   openAs,

@@ -24,6 +24,7 @@ test("all of a guardian's screens and fonts fit the first load's budget", async 
   let total = 0;
   for (const response of files.values()) total += compressedSize(await response.body());
   expect([...files.keys()].join()).toMatch(/Inter.*woff2/);
+  expect([...files.keys()].join()).not.toMatch(/search-key/);
   expect(total).toBeLessThan(FIRST_LOAD_BUDGET);
 });
 

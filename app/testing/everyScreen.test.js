@@ -34,7 +34,7 @@ const rows = {
   YourData: { shows: 'Leo Rivera' },
   ChartOpenings: { shows: 'Mia Rivera' },
   ChildProfile: { shows: 'Penicillin', opens: [/^Primary doctor/, /Haddad/] },
-  BookVisit: { query: ['childId'], shows: /Haddad/ },
+  BookAppointment: { query: ['childId'], shows: /Haddad/ },
   AppointmentDetail: { shows: 'Earache and fever' },
   RecordDetail: { shows: 'Yearly check-up' },
   UploadRecord: { shows: 'Choose from gallery' },
@@ -67,13 +67,15 @@ async function findIds() {
   const find = async (role, url, matches = Boolean) =>
     (await practice.ask(role, { url })).items.find(matches);
   const child = await find('guardian', '/children', ({ fullName }) => fullName === 'Mia Rivera');
-  const visit = await find('guardian', '/appointments', ({ reason }) => /Earache/.test(reason));
+  const appointment = await find('guardian', '/appointments', ({ reason }) =>
+    /Earache/.test(reason),
+  );
   const note = await find('guardian', `/children/${child.id}/records`, ({ vitals }) => vitals);
   const threads = {};
   for (const role of ['guardian', 'doctor', 'staff']) {
     threads[role] = (await find(role, '/conversations')).id;
   }
-  const ids = { childId: child.id, appointmentId: visit.id, recordId: note.id };
+  const ids = { childId: child.id, appointmentId: appointment.id, recordId: note.id };
   return role => ({ ...ids, guardianId: child.guardianId, conversationId: threads[role] });
 }
 

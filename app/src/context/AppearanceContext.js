@@ -48,7 +48,7 @@ export function AppearanceProvider({ children }) {
     return { choice, choose, scheme, colors: palettes[scheme] };
   }, [choice, scheme]);
 
-  // A browser swaps fonts in as they arrive; a phone keeps what it first drew.
+  // A browser redraws text when a font arrives. A phone does not, so it waits for the fonts.
   const canDrawText = fontsLoaded || fontError || Platform.OS === 'web';
   if (!choice || !canDrawText) return null;
 

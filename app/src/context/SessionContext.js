@@ -4,15 +4,16 @@ import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { signOut } from '../services/auth';
 import { watchConnectivity } from '../services/connectivity';
-import { createQueryClient, persistenceIn } from '../services/queryCache';
-import { identityOf, restoreSession, session, startSession, updateUser } from '../services/session';
+import { createQueryClient, persistOptionsFor } from '../services/queryCache';
+import { restoreSession, session, startSession, updateUser } from '../services/session';
+import { identityOf } from '../utils/identityOf';
 
 const SessionContext = createContext(null);
 
 // { user, token, store, signIn({ token, user }), updateUser(user), signOut() }
 export const useSession = () => useContext(SessionContext);
 
-// Everything below is made anew for each person, so nothing of the last one stays in memory.
+// The `key` remounts the whole app for each user, so nothing of the previous one stays in memory.
 export function SessionProvider({ children }) {
   const { restored, user, token, store } = useStore(session);
 
@@ -36,7 +37,7 @@ export function SessionProvider({ children }) {
 
 function PersonalCache({ store, children }) {
   const [client] = useState(createQueryClient);
-  const persistence = useMemo(() => store && persistenceIn(store), [store]);
+  const persistence = useMemo(() => store && persistOptionsFor(store), [store]);
   useEffect(() => () => client.clear(), [client]);
 
   if (!store) return <QueryClientProvider client={client}>{children}</QueryClientProvider>;

@@ -1,3 +1,3 @@
-// A phone's own stack and dialogs move the focus.
+// On a phone, native navigation and dialogs manage the focus.
 export const useScreenFocus = () => null;
 export const useFocusReturn = () => {};

@@ -2,17 +2,18 @@ import { useEffect, useMemo, useRef } from 'react';
 
 const isShown = element => element !== document.body && element?.getClientRects().length > 0;
 
-// A focus whose element was covered or removed goes to the first of these that is on screen.
-function rescueFocus(...elements) {
+// If the focused element was hidden or removed, focuses the first visible one of `elements`.
+function restoreFocus(...elements) {
   if (!isShown(document.activeElement)) elements.find(isShown)?.focus({ preventScroll: true });
 }
 
-// Props for a screen's box. The keyboard starts at its top, and after Back is where it last was.
+// Props for a screen's container. Keyboard focus starts at its top, and returns to its last element
+// after Back.
 export function useScreenFocus(isOpen) {
   const ref = useRef(null);
   const last = useRef(null);
   useEffect(() => {
-    if (isOpen) rescueFocus(last.current, ref.current);
+    if (isOpen) restoreFocus(last.current, ref.current);
   }, [isOpen]);
 
   function onFocus({ target }) {
@@ -21,12 +22,13 @@ export function useScreenFocus(isOpen) {
   return { ref, onFocus, tabIndex: -1, dataSet: { screen: true } };
 }
 
-// Gives the focus back to what opened a sheet. That is noted before a field in it can take over.
+// Returns focus to the element that opened a sheet. That element is read during render, before a
+// field's autoFocus moves the focus.
 export function useFocusReturn(isOpen) {
   const opener = useMemo(() => (isOpen ? document.activeElement : null), [isOpen]);
   useEffect(() => {
     if (!opener) return;
     const screens = () => [...document.querySelectorAll('[data-screen]')].reverse();
-    return () => queueMicrotask(() => rescueFocus(opener, ...screens()));
+    return () => queueMicrotask(() => restoreFocus(opener, ...screens()));
   }, [opener]);
 }

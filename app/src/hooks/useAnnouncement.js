@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-// Has a phone's screen reader say each new message. In a browser role="alert" or "status" does.
+// Announces each new message to a phone's screen reader. On the web, role="alert" or "status" does
+// this.
 export function useAnnouncement(message) {
   useEffect(() => {
     if (message) AccessibilityInfo.announceForAccessibility(message);

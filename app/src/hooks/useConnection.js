@@ -10,7 +10,7 @@ export const useOnline = () => useSyncExternalStore(watchNetwork, () => onlineMa
 // 'ready', 'connecting' or 'closed'
 export const useSocketStatus = () => useSyncExternalStore(watchSocket, socket.status);
 
-export function useFrame(type, handler) {
+export function useSocketEvent(type, handler) {
   const latest = useRef(handler);
   useEffect(() => {
     latest.current = handler;

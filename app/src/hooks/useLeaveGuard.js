@@ -2,9 +2,9 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { confirmDiscard } from '../components/common/confirmDiscard';
 
-// React Navigation undoes a browser's Back that was held up, except to a page from before a reload.
-// Such a Back comes as a reset to a state that was read from the address, and so has no key.
-function keepAddress({ type, payload }) {
+// When a browser's Back is blocked, React Navigation restores the URL, unless that history entry
+// dates from before a reload. Such a Back arrives as a RESET with no state key, and is undone here.
+function undoBrowserBack({ type, payload }) {
   if (type === 'RESET' && !payload.key) globalThis.history?.forward();
 }
 
@@ -12,19 +12,19 @@ function keepAddress({ type, payload }) {
 // While there is a `stepBack`, every Back (the header's, Android's, a swipe) calls it instead.
 export function useLeaveGuard(hasUnsavedChanges, stepBack) {
   const navigation = useNavigation();
-  const mayLeave = useRef(false);
+  const canLeave = useRef(false);
 
   usePreventRemove(hasUnsavedChanges || Boolean(stepBack), async ({ data }) => {
-    if (!mayLeave.current) keepAddress(data.action);
-    if (stepBack && !mayLeave.current && data.action.type !== 'POP_TO') return stepBack();
+    if (!canLeave.current) undoBrowserBack(data.action);
+    if (stepBack && !canLeave.current && data.action.type !== 'POP_TO') return stepBack();
     const leave =
-      mayLeave.current ||
+      canLeave.current ||
       !hasUnsavedChanges ||
       (await confirmDiscard('Discard changes?', 'What you entered has not been saved.'));
     if (leave) navigation.dispatch(data.action);
   });
 
   return () => {
-    mayLeave.current = true;
+    canLeave.current = true;
   };
 }

@@ -3,12 +3,13 @@ import { useEffect } from 'react';
 import { useSession } from '../context/SessionContext';
 import { fetchAccount } from '../services/auth';
 import { startLiveUpdates } from '../services/liveUpdates';
+import { queryKeys } from '../services/queryKeys';
 
 export function useLiveSession() {
   const { token, updateUser } = useSession();
   const queryClient = useQueryClient();
   const { data: account } = useQuery({
-    queryKey: ['account'],
+    queryKey: queryKeys.account.all,
     queryFn: fetchAccount,
     meta: { persist: false },
     structuralSharing: false,

@@ -1,11 +1,11 @@
 import { useEffect, useReducer } from 'react';
 import { now } from '../utils/clock';
-import { useFrame } from './useConnection';
+import { useSocketEvent } from './useConnection';
 
-// The server's time in ms. The component is drawn again at each interval.
+// The server's time in ms. The component renders again at each interval.
 export function useNow(intervalMs = 10_000) {
   const [time, tick] = useReducer(now, undefined, now);
-  useFrame('ready', () => queueMicrotask(tick));
+  useSocketEvent('ready', () => queueMicrotask(tick));
   useEffect(() => {
     const timer = setInterval(tick, intervalMs);
     return () => clearInterval(timer);

@@ -9,7 +9,7 @@ import { linkingFor } from './linking';
 import { RoleTabs } from './RoleTabs';
 import { routesFor } from './routes';
 import { screenLayout } from './screenLayout';
-import { usePlace } from './usePlace';
+import { useNavigationRestore } from './useNavigationRestore';
 import { WhileSignedIn } from './WhileSignedIn';
 
 const Stack = createNativeStackNavigator();
@@ -36,7 +36,7 @@ export function Navigation() {
   const role = user?.role ?? 'visitor';
   const routes = useMemo(() => routesFor(role), [role]);
   const linking = useMemo(() => linkingFor(routes), [routes]);
-  const place = usePlace(user, linking);
+  const restoreProps = useNavigationRestore(user, linking);
   const theme = useNavigationTheme();
   const online = useOnline();
 
@@ -46,7 +46,11 @@ export function Navigation() {
   }, [routes, online]);
 
   return (
-    <NavigationContainer linking={linking} theme={theme} documentTitle={documentTitle} {...place}>
+    <NavigationContainer
+      linking={linking}
+      theme={theme}
+      documentTitle={documentTitle}
+      {...restoreProps}>
       {user ? <WhileSignedIn /> : null}
       <Stack.Navigator screenLayout={screenLayout} screenOptions={{ headerShown: false }}>
         {user ? (

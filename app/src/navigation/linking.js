@@ -3,9 +3,9 @@ import { expo } from '../../app.json';
 
 const pathsOf = routes => Object.fromEntries(routes.map(({ name, path }) => [name, `app/${path}`]));
 
-// Addresses end up in histories and proxy logs, so they carry ids and nothing else.
-function onlyIds(address) {
-  const [path, query = ''] = address.split('?');
+// URLs end up in browser histories and proxy logs, so they carry ids and nothing else.
+function onlyIds(url) {
+  const [path, query = ''] = url.split('?');
   const ids = query.split('&').filter(pair => /^\w+Id=(?!undefined$|null$)[\w-]+$/.test(pair));
   return ids.length > 0 ? `${path}?${ids.join('&')}` : path;
 }

@@ -2,7 +2,8 @@ import { lazy } from 'react';
 import { stackScreens } from './stack';
 import { tabsByRole } from './tabs';
 
-// Each screen is a download of its own on the web. Once fetched it is drawn without a pause.
+// Each screen is a separate chunk on the web. A preloaded one is handed to `lazy` as a synchronous
+// thenable, so it renders without suspending.
 function withComponent(route) {
   let loaded;
   const preload = () => route.load().then(module => (loaded = module));

@@ -5,7 +5,7 @@ import { CrashBoundary, Loading } from '../components/common';
 import { useScreenFocus } from '../hooks/keyboardFocus';
 
 function ScreenLayout({ children }) {
-  // A browser would let the keyboard reach a tab that lies behind the open one.
+  // On the web, inactive screens are hidden so that the Tab key cannot reach them.
   const isOpen = useIsFocused();
   const hidden = !isOpen && Platform.OS === 'web';
   return (

@@ -107,13 +107,13 @@ export const stackScreens = [
     load: () => import('../screens/children/ChildProfile'),
   },
 
-  // Visits
+  // Appointments
   {
-    name: 'BookVisit',
+    name: 'BookAppointment',
     title: 'Book a visit',
     path: 'book',
     roles: ['guardian', 'staff'],
-    load: () => import('../screens/booking/BookVisit'),
+    load: () => import('../screens/booking/BookAppointment'),
   },
   {
     name: 'AppointmentDetail',

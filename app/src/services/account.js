@@ -21,7 +21,8 @@ export const signOutDevice = ({ id }) => api.delete(`/account/sessions/${id}`);
 
 export const signOutOtherDevices = () => api.delete('/account/sessions');
 
-// The server would close the socket ahead of its reply, which reads as a session that ran out.
+// The socket is closed first. Otherwise the server closes it before replying, and the app reports
+// an expired session.
 export async function deleteAccount() {
   socket.close();
   await api.delete('/account').catch(error => {

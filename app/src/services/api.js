@@ -1,7 +1,7 @@
 import axios from 'axios';
 import { ApiError, unreachable } from './ApiError';
 import { serverUrl } from './serverUrl';
-import { currentToken, endSessionOf } from './session';
+import { currentToken, expireSession } from './session';
 
 const TIMEOUT_MS = 20_000;
 
@@ -29,7 +29,7 @@ async function request({ keepSession, headers, ...options }) {
   } catch (failure) {
     if (axios.isCancel(failure)) throw new ApiError({ code: 'cancelled', message: 'Cancelled.' });
     const error = await toApiError(failure);
-    if (error.code === 'unauthorized' && !keepSession) endSessionOf(token);
+    if (error.code === 'unauthorized' && !keepSession) expireSession(token);
     throw error;
   }
 }

@@ -15,7 +15,7 @@ export const fetchPractice = () => api.get('/practice');
 
 export const fetchAccount = () => api.get('/account');
 
-// The device forgets the person at once, also when the server cannot be told.
+// Clears the local session at once, even if the server cannot be reached.
 export function signOut() {
   api.post('/auth/logout', undefined, { keepSession: true }).catch(() => {});
   return endSession();

@@ -10,7 +10,7 @@ export function watchConnectivity() {
   );
   focusManager.setEventListener(setFocused => {
     const watching = AppState.addEventListener('change', state => {
-      // iOS tells a sleeping app of no change, so it could wake up offline and stay so.
+      // iOS sends a suspended app no network events, so the state is read again on resume.
       if (state === 'active') NetInfo.refresh();
       setFocused(state === 'active');
     });

@@ -27,9 +27,9 @@ export async function eraseSession(user) {
 
 export const isSessionKey = key => key === SESSION;
 
-// Calls `onChange` when another tab changes a key that fits, until the result is called.
-export function watchOtherTabs(fits, onChange) {
-  const listener = ({ key }) => key && fits(key) && onChange();
+// Calls `onChange` when another tab changes a key that `matches`. Returns the unsubscribe function.
+export function watchOtherTabs(matches, onChange) {
+  const listener = ({ key }) => key && matches(key) && onChange();
   window.addEventListener('storage', listener);
   return () => window.removeEventListener('storage', listener);
 }

@@ -1,16 +1,16 @@
 import * as LocalAuthentication from 'expo-local-authentication';
 import { AppState, Platform } from 'react-native';
-import { isOnErrand, onErrand } from '../utils/errand';
+import { isSystemDialogOpen, withSystemDialog } from '../utils/systemDialog';
 
-const LONGEST_ERRAND_MS = 5 * 60_000;
+const MAX_DIALOG_MS = 5 * 60_000;
 
-// 'passed', 'failed', or 'no-lock' on a device with no passcode, where nothing can be asked.
-// The passcode stays on offer, for a wet finger or a sensor that has locked itself.
+// Returns 'passed', 'failed', or 'no-lock' on a device with no passcode. The passcode is allowed as
+// a fallback for when biometrics fail.
 export async function askToUnlock() {
   try {
     const level = await LocalAuthentication.getEnrolledLevelAsync();
     if (level === LocalAuthentication.SecurityLevel.NONE) return 'no-lock';
-    const { success } = await onErrand(() =>
+    const { success } = await withSystemDialog(() =>
       LocalAuthentication.authenticateAsync({ promptMessage: 'Unlock Pediatric Telemedicine' }),
     );
     return success ? 'passed' : 'failed';
@@ -19,10 +19,11 @@ export async function askToUnlock() {
   }
 }
 
-// Tells when the person leaves the app and when they are back, until the result is called.
-// iOS is only 'inactive' under its dialogs, and shows pickers inside the app.
-export function watchLeaving({ onLeave, onReturn }) {
-  let errandBegan = null;
+// Calls `onLeave` when the app goes to the background and `onReturn` when it is back. A short
+// system dialog does not count. Only Android needs that check: iOS reports its dialogs as
+// 'inactive'. Returns the unsubscribe function.
+export function watchBackgrounding({ onLeave, onReturn }) {
+  let dialogOpenedAt = null;
   let left = false;
 
   function leave() {
@@ -32,13 +33,13 @@ export function watchLeaving({ onLeave, onReturn }) {
 
   const watching = AppState.addEventListener('change', state => {
     if (state === 'background') {
-      if (Platform.OS === 'android' && isOnErrand()) errandBegan = Date.now();
+      if (Platform.OS === 'android' && isSystemDialogOpen()) dialogOpenedAt = Date.now();
       else leave();
     }
     if (state !== 'active') return;
-    if (errandBegan !== null && Date.now() - errandBegan > LONGEST_ERRAND_MS) leave();
+    if (dialogOpenedAt !== null && Date.now() - dialogOpenedAt > MAX_DIALOG_MS) leave();
     if (left) onReturn();
-    errandBegan = null;
+    dialogOpenedAt = null;
     left = false;
   });
   return () => watching.remove();

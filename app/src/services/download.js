@@ -5,8 +5,8 @@ import { fileIsGone, unreachable } from './ApiError';
 import { downloadsFolder } from './localFiles';
 import { serverUrl } from './serverUrl';
 
-// A stored file never changes, so the copy serves until sign-out, also offline. It gets its name
-// only once it is whole: Android leaves the part that it has when a download breaks off.
+// A stored file never changes, so its local copy is reused until sign-out. It is downloaded under a
+// temporary name, because Android leaves a partial file when a download fails.
 export async function download(path, name) {
   const copy = new File(downloadsFolder(), name);
   if (copy.exists) return copy.uri;

@@ -7,8 +7,8 @@ const fetchBlob = path => api.get(path, undefined, { responseType: 'blob', timeo
 
 const noCopy = () => undefined;
 
-// A stored file never changes, so a family's copy serves until sign-out, also offline. A clinic's
-// PC keeps none, and neither does a browser whose storage is full or switched off.
+// A stored file never changes, so a family's copy is reused until sign-out. Nothing is cached for
+// staff, or when the browser's storage is full or disabled.
 export async function download(path, name) {
   const reader = await readSession();
   if (!reader || !outlivesTab(reader.user)) return fetchBlob(path);

@@ -1,14 +1,14 @@
 import { api } from './api';
 import { unreachable } from './ApiError';
 import { download } from './download';
-import { formWith } from './localFiles';
+import { toFormData } from './localFiles';
 
 // A slow upload may take as long as it needs; one that makes no progress for this long is lost.
 const STALLED_AFTER_MS = 90_000;
 
 // `onProgress` gets a share from 0 to 1. Gives { fileKey, mime, size, width, height }.
 export async function uploadFile(file, { onProgress, signal } = {}) {
-  const form = await formWith(file);
+  const form = await toFormData(file);
   const request = new AbortController();
   const stop = () => request.abort();
   let stall = setTimeout(stop, STALLED_AFTER_MS);

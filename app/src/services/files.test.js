@@ -1,7 +1,7 @@
 import axios, { CanceledError } from 'axios';
 import { Directory, File, Paths } from 'expo-file-system';
 import { fetchFile, uploadFile } from './files';
-import { dropAllFiles, dropFile, keepFile } from './localFiles';
+import { deleteAllLocalFiles, deleteLocalFile, persistFile } from './localFiles';
 import { endSession, startSession } from './session';
 
 function photoIn(folderName) {
@@ -29,14 +29,14 @@ beforeEach(() => {
 });
 afterEach(async () => {
   jest.restoreAllMocks();
-  await dropAllFiles();
+  await deleteAllLocalFiles();
   await endSession();
 });
 
 test("a kept photo is sent as a form's part after the picker's copy has gone", async () => {
   const picked = photoIn('ImagePicker');
-  const kept = JSON.parse(JSON.stringify(await keepFile(picked)));
-  await dropFile(picked);
+  const kept = JSON.parse(JSON.stringify(await persistFile(picked)));
+  await deleteLocalFile(picked);
   const append = jest.spyOn(FormData.prototype, 'append');
   axios.defaults.adapter = jest.fn(async () => ({ status: 201, data: { fileKey: 'key' } }));
 
@@ -51,7 +51,7 @@ test("a kept photo is sent as a form's part after the picker's copy has gone", a
     'multipart/form-data',
   );
 
-  await dropFile(kept);
+  await deleteLocalFile(kept);
   await expect(uploadFile(kept)).rejects.toMatchObject({ code: 'not_found' });
 });
 
@@ -96,9 +96,9 @@ test.each([
 });
 
 test('nothing of a person is left once their files are dropped', async () => {
-  await keepFile(photoIn('Camera'));
+  await persistFile(photoIn('Camera'));
   ['DocumentPicker', 'ImagePicker', 'ImageManipulator'].forEach(photoIn);
   await fetchFile('key', {});
-  await dropAllFiles();
+  await deleteAllLocalFiles();
   expect([...Paths.cache.list(), ...Paths.document.list()]).toEqual([]);
 });

@@ -2,7 +2,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { setServerTime } from '../utils/clock';
 import { refetch } from './queryCache';
 import { applyQueueFrame } from './queueUpdates';
-import { endSessionOf } from './session';
+import { expireSession } from './session';
 import { socket } from './socket';
 
 // Keeps the socket open and the cache in step with the server, until the result is called.
@@ -15,7 +15,7 @@ export function startLiveUpdates(token, queryClient) {
     socket.on('resync', () => refetch(queryClient)),
     socket.on('stale', ({ keys }) => keys.forEach(key => refetch(queryClient, key))),
     socket.on('queue.updated', frame => applyQueueFrame(queryClient, frame)),
-    socket.on('refused', endSessionOf),
+    socket.on('refused', expireSession),
     onlineManager.subscribe(online => (online ? socket.wake() : socket.drop())),
     focusManager.subscribe(focused => focused && socket.wake()),
   ];

@@ -9,7 +9,7 @@ const DOWNLOADS = 'downloads';
 // Ours, and those in which the camera, the pickers and the manipulator leave their copies.
 const CACHE_FOLDERS = [DOWNLOADS, 'Camera', 'DocumentPicker', 'ImagePicker', 'ImageManipulator'];
 
-function created(folder) {
+function ensureFolder(folder) {
   folder.create({ idempotent: true, intermediates: true });
   return folder;
 }
@@ -17,7 +17,7 @@ function created(folder) {
 // Not in the cache, which the system may empty before an unsent photo has gone out.
 const keptFolder = () => new Directory(Paths.document, 'kept');
 
-export const downloadsFolder = () => created(new Directory(Paths.cache, DOWNLOADS));
+export const downloadsFolder = () => ensureFolder(new Directory(Paths.cache, DOWNLOADS));
 
 const locate = file => (file.keptAs ? new File(keptFolder(), file.keptAs) : new File(file.uri));
 
@@ -35,27 +35,27 @@ export async function inspectFile(uri, headLength) {
   }
 }
 
-// What `useContentUri` shows: here an address, on the web a Blob.
+// The input of `useContentUri`: a file URI here, a Blob on the web.
 export async function contentOf(file) {
   const found = locate(file);
   if (!found.exists) throw fileIsGone();
   return found.uri;
 }
 
-export async function formWith(file) {
+export async function toFormData(file) {
   const form = new FormData();
   form.append('file', { uri: await contentOf(file), name: 'upload', type: file.mime });
   return form;
 }
 
-export async function keepFile({ uri, ...facts }) {
+export async function persistFile({ uri, ...metadata }) {
   const keptAs = newId();
-  await new File(uri).copy(new File(created(keptFolder()), keptAs));
-  return { ...facts, keptAs };
+  await new File(uri).copy(new File(ensureFolder(keptFolder()), keptAs));
+  return { ...metadata, keptAs };
 }
 
-export const dropFile = async file => remove(locate(file));
+export const deleteLocalFile = async file => remove(locate(file));
 
-export async function dropAllFiles() {
+export async function deleteAllLocalFiles() {
   [keptFolder(), ...CACHE_FOLDERS.map(name => new Directory(Paths.cache, name))].forEach(remove);
 }

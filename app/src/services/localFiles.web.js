@@ -1,5 +1,6 @@
-// A kept file lies in IndexedDB, which every tab shares and which outlives them. It is encrypted,
-// and its `secret` is stored with its message: what a clinic PC's closed tab leaves is unreadable.
+// Unsent attachments are stored in IndexedDB, which all tabs share and which outlives them. Each is
+// encrypted with a `secret` stored in its outbox entry, so a staff tab leaves nothing readable once
+// it is closed.
 import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
 import { bytesToHex, hexToBytes, managedNonce, randomBytes } from '@noble/ciphers/utils.js';
 import { createStore, del, delMany, get, keys, set } from 'idb-keyval';
@@ -9,21 +10,22 @@ import { fileIsGone } from './ApiError';
 import { forgetDownloads, outlivesTab } from './browserData';
 import { readSession } from './deviceStorage';
 
-const FAMILY_SHELF = 'family';
-const TAB_SHELF_LIFE = 14 * DAY;
+const FAMILY_NAMESPACE = 'family';
+const TAB_FILE_MAX_AGE = 14 * DAY;
 
 const kept = createStore('files', 'kept');
 
 const cipherOf = secret => managedNonce(xchacha20poly1305)(hexToBytes(secret));
 
-// A browser holds one family at a time, and beside it a doctor or a desk in each tab.
-function shelfOf(user) {
-  if (outlivesTab(user)) return FAMILY_SHELF;
+// A browser has one family's session, shared by its tabs, while each staff session has its own tab
+// and so its own namespace.
+function namespaceOf(user) {
+  if (outlivesTab(user)) return FAMILY_NAMESPACE;
   if (!sessionStorage.getItem('shelf')) sessionStorage.setItem('shelf', newId());
   return sessionStorage.getItem('shelf');
 }
 
-async function dropWhere(matches) {
+async function deleteWhere(matches) {
   const names = await keys(kept);
   await delMany(
     names.filter(name => matches(...name.split('/'))),
@@ -31,8 +33,8 @@ async function dropWhere(matches) {
   );
 }
 
-const isLeftBehind = (shelf, keptAt) =>
-  shelf !== FAMILY_SHELF && Date.now() - keptAt > TAB_SHELF_LIFE;
+const isExpired = (namespace, keptAt) =>
+  namespace !== FAMILY_NAMESPACE && Date.now() - keptAt > TAB_FILE_MAX_AGE;
 
 async function blobAt(uri) {
   const response = await fetch(uri).catch(() => null);
@@ -40,8 +42,8 @@ async function blobAt(uri) {
 }
 
 async function keptBlob({ keptAs, secret, mime }) {
-  const sealed = await get(keptAs, kept);
-  return sealed && new Blob([cipherOf(secret).decrypt(sealed)], { type: mime });
+  const encrypted = await get(keptAs, kept);
+  return encrypted && new Blob([cipherOf(secret).decrypt(encrypted)], { type: mime });
 }
 
 export async function inspectFile(uri, headLength) {
@@ -55,25 +57,28 @@ export async function contentOf(file) {
   return blob;
 }
 
-export async function formWith(file) {
+export async function toFormData(file) {
   const form = new FormData();
   form.append('file', await contentOf(file), 'upload');
   return form;
 }
 
-export async function keepFile({ uri, ...facts }) {
+export async function persistFile({ uri, ...metadata }) {
   const { user } = await readSession();
-  const keptAs = [shelfOf(user), Date.now(), newId()].join('/');
+  const keptAs = [namespaceOf(user), Date.now(), newId()].join('/');
   const secret = bytesToHex(randomBytes(32));
   const bytes = new Uint8Array(await (await contentOf({ uri })).arrayBuffer());
-  await dropWhere(isLeftBehind);
+  await deleteWhere(isExpired);
   await set(keptAs, cipherOf(secret).encrypt(bytes), kept);
-  return { ...facts, keptAs, secret };
+  return { ...metadata, keptAs, secret };
 }
 
-export const dropFile = async ({ uri, keptAs }) =>
+export const deleteLocalFile = async ({ uri, keptAs }) =>
   keptAs ? del(keptAs, kept) : URL.revokeObjectURL(uri);
 
-export async function dropAllFiles(user) {
-  await Promise.all([dropWhere(shelf => shelf === shelfOf(user)), forgetDownloads(user)]);
+export async function deleteAllLocalFiles(user) {
+  await Promise.all([
+    deleteWhere(namespace => namespace === namespaceOf(user)),
+    forgetDownloads(user),
+  ]);
 }

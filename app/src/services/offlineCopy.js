@@ -1,2 +1,2 @@
 // A phone has the whole app installed.
-export function keepAppForOffline() {}
+export function cacheAppForOffline() {}

@@ -4,7 +4,7 @@ const isEntryScript = url => /\/index-\w+\.js$/.test(url);
 
 // Keeps the app's own files, as the page loads them, for service-worker.js to serve when a reload
 // finds no connection. It holds nothing personal. Browsers allow it over HTTPS and on localhost.
-export async function keepAppForOffline() {
+export async function cacheAppForOffline() {
   if (__DEV__ || !navigator.serviceWorker) return;
   try {
     const thisBuild = [...document.scripts].map(script => script.src).find(isEntryScript);

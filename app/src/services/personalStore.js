@@ -1,6 +1,6 @@
 const PERSONAL = 'person:';
 
-// Begins the keys of what exists nowhere else: drafts and the outbox.
+// The key prefix of data that the server has no copy of: drafts and the outbox.
 export const UNSENT = 'unsent:';
 
 // One person's cache, drafts and outbox. Once closed it drops writes, so that a save which was

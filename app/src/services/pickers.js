@@ -7,14 +7,14 @@ import {
 } from 'expo-image-picker';
 import { Platform } from 'react-native';
 import { PDF } from '../../../rules/files.js';
-import { onErrand } from '../utils/errand';
+import { withSystemDialog } from '../utils/systemDialog';
 
 const SLIDE_AWAY_MS = 600;
 
-// iOS answers while its picker is still sliding away. A sheet that is closed under the picker in
-// that moment is never taken down, and unseen it swallows every touch.
+// iOS resolves while its picker is still animating out. A modal closed during that animation stays
+// mounted, invisible, and blocks all touches. So this waits for the animation.
 async function pickWith(picker) {
-  const { assets } = await onErrand(picker);
+  const { assets } = await withSystemDialog(picker);
   if (Platform.OS === 'ios') await new Promise(resolve => setTimeout(resolve, SLIDE_AWAY_MS));
   return assets?.[0] ?? null;
 }
@@ -25,7 +25,7 @@ export async function arePhotosDenied() {
 }
 
 export const askForPhotos = async () =>
-  (await onErrand(requestMediaLibraryPermissionsAsync)).granted;
+  (await withSystemDialog(requestMediaLibraryPermissionsAsync)).granted;
 
 export async function pickFromGallery() {
   const picked = await pickWith(() => launchImageLibraryAsync({ mediaTypes: ['images'] }));

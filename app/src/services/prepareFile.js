@@ -21,8 +21,8 @@ const measure = uri =>
     Image.getSize(uri, (width, height) => resolve({ width, height }), reject),
   );
 
-// A JPEG that the server would scale down is scaled here, which spares a weak signal the difference.
-const goesAsItIs = ({ mime, size, width, height }) =>
+// A JPEG that the server would scale down is scaled here first, to save upload time.
+const needsNoConversion = ({ mime, size, width, height }) =>
   size <= MAX_FILE_BYTES &&
   (mime === JPEG
     ? storedSize({ width, height }).width === width
@@ -30,7 +30,7 @@ const goesAsItIs = ({ mime, size, width, height }) =>
 
 async function prepareImage(file) {
   const measured = isImage(file.mime) && { ...file, ...(await measure(file.uri)) };
-  if (measured && goesAsItIs(measured)) return measured;
+  if (measured && needsNoConversion(measured)) return measured;
   const { uri, width, height } = await toJpeg(file.uri);
   const { size } = await inspectFile(uri, 0);
   return { uri, name: file.name, mime: JPEG, size, width, height };

@@ -2,9 +2,12 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { QueryClient } from '@tanstack/react-query';
 import { removeOldestQuery } from '@tanstack/react-query-persist-client';
 import { DAY } from '../../../rules/calendar.js';
-import { version } from '../../package.json';
-import { isWithdrawn } from '../utils/errors';
+import { isGoneOrForbidden } from '../utils/errors';
 import { newestPageOf } from './messages/history';
+
+// A saved cache with another value is discarded. It is not the app's version, so that an upgrade
+// keeps what a family has offline.
+const CACHE_FORMAT = '1.0.0';
 
 const KEEP_MS = 14 * DAY;
 const SAVED_PAGES = 2;
@@ -13,13 +16,14 @@ const SAVED_PAGES = 2;
 // A character takes up to three bytes.
 const SAVED_CHARACTERS = 600_000;
 
-const mayPass = error => !(error.status < 500);
+const isRetryable = error => !(error.status < 500);
 
 export const createQueryClient = () =>
   new QueryClient({
     defaultOptions: {
-      queries: { gcTime: KEEP_MS, retry: (failures, error) => failures < 2 && mayPass(error) },
-      // A booking must never wait for a connection and then happen unasked.
+      queries: { gcTime: KEEP_MS, retry: (failures, error) => failures < 2 && isRetryable(error) },
+      // React Query would otherwise queue an offline mutation and run it later, such as a booking
+      // that nobody expects any more.
       mutations: { networkMode: 'always' },
     },
   });
@@ -34,7 +38,7 @@ function firstPages(data) {
   };
 }
 
-function newestThatFit(saved) {
+function serializeWithinLimit(saved) {
   const whole = JSON.stringify(saved);
   if (whole.length <= SAVED_CHARACTERS) return whole;
   let room = SAVED_CHARACTERS;
@@ -50,28 +54,29 @@ function newestThatFit(saved) {
 }
 
 // A query stays off the disk with `meta: { persist: false }`.
-export const persistenceIn = storage => ({
+export const persistOptionsFor = storage => ({
   persister: createAsyncStoragePersister({
     storage,
     key: 'cache',
     throttleTime: 300,
-    serialize: newestThatFit,
+    serialize: serializeWithinLimit,
     retry: removeOldestQuery,
   }),
   maxAge: KEEP_MS,
-  buster: version,
+  buster: CACHE_FORMAT,
   dehydrateOptions: {
     serializeData: firstPages,
     shouldDehydrateMutation: () => false,
     shouldDehydrateQuery: ({ state, meta }) =>
       state.data !== undefined &&
       meta?.persist !== false &&
-      !isWithdrawn(state.error) &&
+      !isGoneOrForbidden(state.error) &&
       Date.now() - state.dataUpdatedAt < KEEP_MS,
   },
 });
 
-// Invalidating alone would accept a first fetch that set out before the change.
+// Cancels first, because invalidateQueries does not restart an initial fetch, which may predate the
+// change.
 export async function refetch(queryClient, queryKey) {
   await queryClient.cancelQueries({ queryKey });
   await queryClient.invalidateQueries({ queryKey });

@@ -1,6 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
-import { persistenceIn } from './queryCache';
+import { persistOptionsFor } from './queryCache';
 
 test('the saved cache keeps the newest reads, within what Android can read back', async () => {
   jest.useFakeTimers();
@@ -10,7 +10,7 @@ test('the saved cache keeps the newest reads, within what Android can read back'
     jest.advanceTimersByTime(1000);
   }
   const setItem = jest.fn();
-  await persistQueryClientSave({ queryClient, ...persistenceIn({ setItem }) });
+  await persistQueryClientSave({ queryClient, ...persistOptionsFor({ setItem }) });
 
   const [, saved] = setItem.mock.lastCall;
   expect(new TextEncoder().encode(saved).length).toBeLessThan(2_000_000);

@@ -1,7 +1,5 @@
 import { api } from './api';
 
-export const DESK_KEY = ['queue', 'desk'];
-
 export const fetchDesk = () => api.get('/queues');
 
 export const fetchQueue = doctorId => api.get(`/doctors/${doctorId}/queue`);

@@ -1,47 +1,59 @@
 // Writes a `queue.updated` frame into whatever the cache holds of that queue.
 import { isRoomOpen, OPEN_STATUSES } from '../../../rules/appointment-status.js';
 import { refetch } from './queryCache';
-import { DESK_KEY } from './queue';
+import { queryKeys } from './queryKeys';
 
-function updatedVisit(visit, { doctorId, date, entries, lateMinutes }) {
-  const isInThisQueue = visit.doctorId === doctorId && visit.date === date;
-  if (!isInThisQueue || !OPEN_STATUSES.includes(visit.status)) return visit;
-  const entry = entries.find(({ appointmentId }) => appointmentId === visit.id);
-  // Why it left is not in the frame. The `stale` frame that comes with it fetches that.
-  if (!entry) return { ...visit, queue: null, roomOpen: false, lateMinutes };
+function applyToAppointment(appointment, { doctorId, date, entries, lateMinutes }) {
+  const isInThisQueue = appointment.doctorId === doctorId && appointment.date === date;
+  if (!isInThisQueue || !OPEN_STATUSES.includes(appointment.status)) return appointment;
+  const entry = entries.find(({ appointmentId }) => appointmentId === appointment.id);
+  // The frame does not say why it left the queue. The `stale` frame that follows refetches its
+  // status.
+  if (!entry) return { ...appointment, queue: null, roomOpen: false, lateMinutes };
   const { status, position, waitMinutes, range } = entry;
-  const roomOpen = isRoomOpen({ ...visit, status });
-  return { ...visit, status, roomOpen, queue: { position, waitMinutes, range }, lateMinutes: 0 };
+  const roomOpen = isRoomOpen({ ...appointment, status });
+  return {
+    ...appointment,
+    status,
+    roomOpen,
+    queue: { position, waitMinutes, range },
+    lateMinutes: 0,
+  };
 }
 
-// The cache holds a visit alone, or in the pages of a list.
-function updatedVisits(data, frame) {
-  if (data.pages) return { ...data, pages: data.pages.map(page => updatedVisits(page, frame)) };
-  if (data.items) return { ...data, items: data.items.map(visit => updatedVisit(visit, frame)) };
-  return updatedVisit(data, frame);
+// The cache holds an appointment alone, or in the pages of a list.
+function applyToCachedData(data, frame) {
+  if (data.pages) return { ...data, pages: data.pages.map(page => applyToCachedData(page, frame)) };
+  if (data.items)
+    return {
+      ...data,
+      items: data.items.map(appointment => applyToAppointment(appointment, frame)),
+    };
+  return applyToAppointment(data, frame);
 }
 
-// Gives nothing on a new day or for a new doctor, when more has changed than the frame tells.
-function updatedDesk(desk, queue) {
+// Returns undefined on a new day or for a new doctor, so that the caller refetches.
+function applyToDesk(desk, queue) {
   const isThis = item => item.doctorId === queue.doctorId;
   if (desk.date !== queue.date || !desk.items.some(isThis)) return undefined;
   return { ...desk, items: desk.items.map(item => (isThis(item) ? { ...item, ...queue } : item)) };
 }
 
-// What no screen is showing is fetched when one does, and keeps its true age until then.
+// Updates active queries only. An inactive one keeps its timestamp and is refetched when a screen
+// needs it.
 function update(queryClient, key, change) {
   for (const { queryKey, state } of queryClient
     .getQueryCache()
     .findAll({ queryKey: key, type: 'active' })) {
     const data = state.data && change(state.data);
     if (data) queryClient.setQueryData(queryKey, data);
-    // A fetch that set out before the frame would put the older queue back.
+    // A fetch that started before the frame would overwrite it with older data.
     if (!data || state.fetchStatus === 'fetching') refetch(queryClient, queryKey);
   }
 }
 
 export function applyQueueFrame(queryClient, { type, ...queue }) {
-  update(queryClient, ['appointments'], data => updatedVisits(data, queue));
-  update(queryClient, ['queue', queue.doctorId], () => queue);
-  update(queryClient, DESK_KEY, desk => updatedDesk(desk, queue));
+  update(queryClient, queryKeys.appointments.all, data => applyToCachedData(data, queue));
+  update(queryClient, queryKeys.queue.ofDoctor(queue.doctorId), () => queue);
+  update(queryClient, queryKeys.queue.desk, desk => applyToDesk(desk, queue));
 }

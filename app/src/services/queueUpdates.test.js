@@ -1,11 +1,11 @@
 import { QueryObserver } from '@tanstack/react-query';
 import { createQueryClient } from './queryCache';
-import { DESK_KEY } from './queue';
+import { queryKeys } from './queryKeys';
 import { applyQueueFrame } from './queueUpdates';
 
 const day = { doctorId: 'doctor', date: '2027-03-01' };
 const at = position => ({ position, waitMinutes: 15 * (position - 1), range: null });
-const visit = { id: 'ours', ...day, type: 'video', status: 'waiting', queue: at(4) };
+const appointment = { id: 'ours', ...day, type: 'video', status: 'waiting', queue: at(4) };
 const frameWith = (status, position) => ({
   type: 'queue.updated',
   ...day,
@@ -36,9 +36,9 @@ test("a frame reaches its doctor's visits of that day, alone or in a list, with 
     { id: 'elsewhere', ...day, doctorId: 'other', status: 'checked_in', queue: at(2) },
   ];
   const sibling = { id: 'sibling', ...day, status: 'booked' };
-  const alone = onScreen(['appointments', 'ours'], visit);
+  const alone = onScreen(['appointments', 'ours'], appointment);
   const list = onScreen(['appointments', 'list'], {
-    pages: [{ items: [visit, sibling, ...others] }],
+    pages: [{ items: [appointment, sibling, ...others] }],
   });
   applyQueueFrame(client, frameWith('in_consult', 1));
 
@@ -53,17 +53,20 @@ test("a frame reaches its doctor's visits of that day, alone or in a list, with 
 test('a slow reply from before the frame does not put the older place back', async () => {
   const replies = [];
   const queryFn = () => new Promise(resolve => replies.push(resolve));
-  const { observer, data } = onScreen(['appointments', 'ours'], visit, queryFn);
+  const { observer, data } = onScreen(['appointments', 'ours'], appointment, queryFn);
   observer.refetch();
   applyQueueFrame(client, frameWith('waiting', 3));
-  replies[0](visit);
+  replies[0](appointment);
   await jest.advanceTimersByTimeAsync(10);
   expect(data().queue.position).toBe(3);
   expect(replies).toHaveLength(2);
 });
 
 test('the desk fetches everything when a frame is of a new day', async () => {
-  const { queryFn } = onScreen(DESK_KEY, { date: '2027-02-28', items: [{ doctorId: 'doctor' }] });
+  const { queryFn } = onScreen(queryKeys.queue.desk, {
+    date: '2027-02-28',
+    items: [{ doctorId: 'doctor' }],
+  });
   applyQueueFrame(client, frameWith('waiting', 1));
   await jest.advanceTimersByTimeAsync(10);
   expect(queryFn).toHaveBeenCalledTimes(1);

@@ -1,18 +1,18 @@
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { onErrand } from '../utils/errand';
+import { withSystemDialog } from '../utils/systemDialog';
 import { authHeaders } from './api';
 import { unreachable } from './ApiError';
 import { downloadsFolder } from './localFiles';
 import { serverUrl } from './serverUrl';
 
 // expo-file-system leaves these as they are in a file's address, where Android refuses them.
-const UNFIT_FOR_A_URI = /[[\]^|]/g;
+const UNSAFE_IN_URI = /[[\]^|]/g;
 
 export async function saveFile({ path, fileName, mimeType }) {
   const file = await File.downloadFileAsync(
     serverUrl + path,
-    new File(downloadsFolder(), fileName.replace(UNFIT_FOR_A_URI, '_')),
+    new File(downloadsFolder(), fileName.replace(UNSAFE_IN_URI, '_')),
     {
       headers: authHeaders(),
       idempotent: true,
@@ -20,5 +20,5 @@ export async function saveFile({ path, fileName, mimeType }) {
   ).catch(() => {
     throw unreachable();
   });
-  await onErrand(() => shareAsync(file.uri, { mimeType }));
+  await withSystemDialog(() => shareAsync(file.uri, { mimeType }));
 }

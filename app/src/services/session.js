@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { identityOf } from '../utils/identityOf';
 import { dismissToast, toast } from '../utils/toast';
 import {
   eraseSession,
@@ -8,36 +9,33 @@ import {
   watchOtherTabs,
   writeSession,
 } from './deviceStorage';
-import { dropAllFiles } from './localFiles';
+import { deleteAllLocalFiles } from './localFiles';
 import { unsent } from './messages/unsent';
 import { openPersonalStore, UNSENT } from './personalStore';
 
-const nobody = { token: null, user: null, store: null };
+const signedOut = { token: null, user: null, store: null };
 
-// A session that ended by itself.
-let interrupted = null;
+// The session that the server last ended, whose unsent messages are still on the device.
+let expiredSession = null;
 
-export const session = createStore(() => ({ restored: false, ...nobody }));
+export const session = createStore(() => ({ restored: false, ...signedOut }));
 
 export const currentToken = () => session.getState().token;
 
-// A new role counts as a new person: it may see other things, and keeps its data elsewhere.
-export const identityOf = user => (user ? `${user.id}:${user.role}` : 'nobody');
-
 const isCurrent = user => identityOf(user) === identityOf(session.getState().user);
 
-async function adopt({ token, user }) {
+async function activateSession({ token, user }) {
   if (isCurrent(user)) return session.setState({ token, user });
   const store = openPersonalStore(storageFor(user), user.id);
   session.setState({ token, user, store });
-  const someoneLeftThings = (await store.removeOtherPeople()).length > 0;
-  if (someoneLeftThings) await dropAllFiles(user);
+  const hadOtherUsersData = (await store.removeOtherPeople()).length > 0;
+  if (hadOtherUsersData) await deleteAllLocalFiles(user);
 }
 
 export async function startSession({ token, user }) {
-  if (!isCurrent(user)) await leave();
-  interrupted = null;
-  await Promise.all([writeSession({ token, user }), adopt({ token, user })]);
+  if (!isCurrent(user)) await clearSession();
+  expiredSession = null;
+  await Promise.all([writeSession({ token, user }), activateSession({ token, user })]);
 }
 
 export async function updateUser(user) {
@@ -45,33 +43,34 @@ export async function updateUser(user) {
   if (current?.id === user.id) await startSession({ token, user });
 }
 
-async function forget({ user, store }, options) {
+async function wipeUserData({ user, store }, options) {
   await store.wipe(options);
-  if ((await store.keys(UNSENT)).length === 0) await dropAllFiles(user);
+  if ((await store.keys(UNSENT)).length === 0) await deleteAllLocalFiles(user);
 }
 
-async function leave({ keepUnsent } = {}) {
+async function clearSession({ keepUnsent } = {}) {
   const { user, store } = session.getState();
   dismissToast();
   if (!user) return;
-  session.setState(nobody);
-  await Promise.all([forget({ user, store }, { keepUnsent }), eraseSession(user)]);
+  session.setState(signedOut);
+  await Promise.all([wipeUserData({ user, store }, { keepUnsent }), eraseSession(user)]);
 }
 
-// The device forgets the person. Deleting an account may have ended the session a moment before.
+// Erases the user's data from the device. It covers `expiredSession` too, since deleting an account
+// may have expired the session a moment earlier.
 export async function endSession() {
-  await Promise.all([leave(), interrupted && forget(interrupted)]);
-  interrupted = null;
+  await Promise.all([clearSession(), expiredSession && wipeUserData(expiredSession)]);
+  expiredSession = null;
 }
 
-// The server ended the session, so nobody could be asked about unsent messages. They wait, unseen,
-// until their writer signs in again, and are erased if someone else does.
-export function endSessionOf(refusedToken) {
-  // A refusal of an earlier token says nothing about the present one.
+// Handles a session that the server ended. Unsent messages stay on the device until the same user
+// signs in again, and are erased if someone else does.
+export function expireSession(refusedToken) {
+  // Ignores a late 401 for a token that has since been replaced.
   if (!refusedToken || refusedToken !== currentToken()) return;
   const hasUnsent = unsent.getState().entries.length > 0;
-  interrupted = session.getState();
-  leave({ keepUnsent: true });
+  expiredSession = session.getState();
+  clearSession({ keepUnsent: true });
   const aim = hasUnsent ? 'send your unsent messages' : 'continue';
   toast(`You were signed out. Sign in again to ${aim}.`, { tone: hasUnsent ? 'caution' : 'note' });
 }
@@ -79,9 +78,9 @@ export function endSessionOf(refusedToken) {
 export async function restoreSession() {
   const saved = await readSession().catch(() => null);
   if (!isCurrent(saved?.user)) session.getState().store?.wipe({ keepUnsent: true });
-  interrupted = null;
-  if (saved) await adopt(saved);
-  session.setState({ restored: true, ...(!saved && nobody) });
+  expiredSession = null;
+  if (saved) await activateSession(saved);
+  session.setState({ restored: true, ...(!saved && signedOut) });
 }
 
 watchOtherTabs(isSessionKey, restoreSession);

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getItemAsync } from 'expo-secure-store';
-import { endSession, endSessionOf, session, startSession, updateUser } from './session';
+import { endSession, expireSession, session, startSession, updateUser } from './session';
 
 const pat = { id: 'pat', role: 'guardian' };
 const sam = { id: 'sam', role: 'guardian' };
@@ -34,7 +34,7 @@ test('the next person finds nothing of the last', async () => {
 test('a new token keeps drafts, and a refusal of the old one ends nothing', async () => {
   await store().setItem('draft', 'A rash');
   await startSession({ token: 'second-token', user: pat });
-  endSessionOf('first-token');
+  expireSession('first-token');
   expect(await store().getItem('draft')).toBe('A rash');
 });
 

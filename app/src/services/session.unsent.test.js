@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { dropAllFiles } from './localFiles';
+import { deleteAllLocalFiles } from './localFiles';
 import { UNSENT } from './personalStore';
-import { endSession, endSessionOf, session, startSession } from './session';
+import { endSession, expireSession, session, startSession } from './session';
 
 jest.mock('./localFiles');
 
@@ -14,8 +14,8 @@ beforeEach(async () => {
   const { store } = session.getState();
   await store.setItem('cache', 'Records');
   await store.setItem(`${UNSENT}draft`, 'A question');
-  dropAllFiles.mockClear();
-  endSessionOf('token-of-pat');
+  deleteAllLocalFiles.mockClear();
+  expireSession('token-of-pat');
   await new Promise(resolve => setTimeout(resolve));
 });
 afterEach(endSession);
@@ -24,7 +24,7 @@ test('a session that ends by itself leaves only what is unsent, for its writer',
   expect(await saved()).toEqual(['person:pat:unsent:draft']);
   await signIn('pat');
   expect(await session.getState().store.getItem(`${UNSENT}draft`)).toBe('A question');
-  expect(dropAllFiles).not.toHaveBeenCalled();
+  expect(deleteAllLocalFiles).not.toHaveBeenCalled();
 });
 
 test.each([
@@ -33,5 +33,5 @@ test.each([
 ])('that is erased, with its photos, when %s', async (_name, step) => {
   await step();
   expect(await saved()).toEqual([]);
-  expect(dropAllFiles).toHaveBeenCalled();
+  expect(deleteAllLocalFiles).toHaveBeenCalled();
 });

@@ -2,14 +2,15 @@ import { SIGNED_OUT } from '../../../rules/socket.js';
 
 const defaultTiming = { firstRetryMs: 500, lastRetryMs: 15_000, quietMs: 20_000, replyMs: 8000 };
 
-// The link to the server. Its status is 'closed', 'connecting' or 'ready'. Besides the server's
-// frame types, `on` takes 'status' and 'refused' (the server ended this token's session).
+// The WebSocket client, which reconnects by itself. Its status is 'closed', 'connecting' or
+// 'ready'. Besides the server's frame types, `on` takes 'status' and 'refused' (the server ended
+// this token's session).
 export function createSocket({ url, WebSocket, timing, random = Math.random }) {
   const { firstRetryMs, lastRetryMs, quietMs, replyMs } = { ...defaultTiming, ...timing };
   const handlers = new Map();
   let status = 'closed';
   let token = null;
-  let link = null;
+  let ws = null;
   let failures = 0;
   let timer;
 
@@ -21,35 +22,35 @@ export function createSocket({ url, WebSocket, timing, random = Math.random }) {
     emit('status', next);
   }
 
-  function after(ms, step) {
+  function after(ms, task) {
     clearTimeout(timer);
-    timer = setTimeout(step, ms);
+    timer = setTimeout(task, ms);
   }
 
-  function hangUp() {
+  function disconnect() {
     clearTimeout(timer);
-    if (!link) return;
-    link.onopen = link.onmessage = link.onclose = null;
-    link.close();
-    link = null;
+    if (!ws) return;
+    ws.onopen = ws.onmessage = ws.onclose = null;
+    ws.close();
+    ws = null;
   }
 
   function retryLater() {
-    hangUp();
+    disconnect();
     const longest = Math.min(lastRetryMs, firstRetryMs * 2 ** failures++);
-    after((longest * (1 + random())) / 2, dial);
+    after((longest * (1 + random())) / 2, open);
     setStatus('connecting');
   }
 
-  function probe() {
-    link.send(JSON.stringify({ type: 'ping' }));
+  function ping() {
+    ws.send(JSON.stringify({ type: 'ping' }));
     after(replyMs, retryLater);
   }
 
   function receive(frame) {
     if (frame.type === 'ready') failures = 0;
     if (frame.type === 'ready' || status === 'ready') {
-      after(quietMs, probe);
+      after(quietMs, ping);
       setStatus('ready');
     }
     emit(frame.type, frame);
@@ -62,19 +63,19 @@ export function createSocket({ url, WebSocket, timing, random = Math.random }) {
     emit('refused', refused);
   }
 
-  function dial() {
-    hangUp();
-    link = new WebSocket(url);
-    link.onopen = () => link.send(JSON.stringify({ type: 'auth', token }));
-    link.onmessage = ({ data }) => receive(JSON.parse(data));
-    link.onclose = onClosed;
-    link.onerror = () => {}; // A close always follows.
+  function open() {
+    disconnect();
+    ws = new WebSocket(url);
+    ws.onopen = () => ws.send(JSON.stringify({ type: 'auth', token }));
+    ws.onmessage = ({ data }) => receive(JSON.parse(data));
+    ws.onclose = onClosed;
+    ws.onerror = () => {}; // A close always follows.
     after(2 * replyMs, retryLater);
     setStatus('connecting');
   }
 
   function close() {
-    hangUp();
+    disconnect();
     token = null;
     setStatus('closed');
   }
@@ -85,12 +86,12 @@ export function createSocket({ url, WebSocket, timing, random = Math.random }) {
     connect(sessionToken) {
       token = sessionToken;
       failures = 0;
-      dial();
+      open();
     },
     // False means that nothing was sent. True is no proof of arrival.
     send(frame) {
       if (status !== 'ready') return false;
-      link.send(JSON.stringify(frame));
+      ws.send(JSON.stringify(frame));
       return true;
     },
     on(type, handle) {
@@ -98,12 +99,12 @@ export function createSocket({ url, WebSocket, timing, random = Math.random }) {
       handlers.get(type).add(handle);
       return () => void handlers.get(type).delete(handle);
     },
-    // Back in the foreground: skip the wait, or test a link that may have died meanwhile.
+    // On returning to the foreground: reconnects at once, or pings a connection that may have died.
     wake() {
-      if (status === 'ready') probe();
-      else if (token) dial();
+      if (status === 'ready') ping();
+      else if (token) open();
     },
-    // The network is gone, so the link is too, although nothing has closed it.
+    // On losing the network, which fires no close event: drops the connection and starts retrying.
     drop() {
       if (token) retryLater();
     },

@@ -6,10 +6,10 @@ export async function toJpeg(uri) {
   const bitmap = await createImageBitmap(await contentOf({ uri }));
   const { width, height } = storedSize(bitmap);
   const canvas = Object.assign(document.createElement('canvas'), { width, height });
-  const brush = canvas.getContext('2d');
-  Object.assign(brush, { fillStyle: 'white', imageSmoothingQuality: 'high' });
-  brush.fillRect(0, 0, width, height);
-  brush.drawImage(bitmap, 0, 0, width, height);
+  const context = canvas.getContext('2d');
+  Object.assign(context, { fillStyle: 'white', imageSmoothingQuality: 'high' });
+  context.fillRect(0, 0, width, height);
+  context.drawImage(bitmap, 0, 0, width, height);
   bitmap.close();
   const blob = await new Promise(resolve => canvas.toBlob(resolve, JPEG, 0.85));
   return { uri: URL.createObjectURL(blob), width, height };

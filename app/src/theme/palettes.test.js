@@ -13,9 +13,13 @@ function contrast(one, other) {
   return (lighter + 0.05) / (darker + 0.05);
 }
 
-const pairs = (colors, grounds) => colors.flatMap(color => grounds.map(ground => [color, ground]));
+const pairs = (colors, grounds) =>
+  colors.flatMap(color => grounds.map(background => [color, background]));
 const plainGrounds = ['page', 'card', 'inset'];
-const tints = Object.values(tones).map(({ color, ground }) => [color, ground.replace('bg-', '')]);
+const tints = Object.values(tones).map(({ color, background }) => [
+  color,
+  background.replace('bg-', ''),
+]);
 
 const text = [
   ...pairs(['ink', 'quiet', 'link', 'good', 'caution', 'bad', 'note'], plainGrounds),
@@ -30,7 +34,7 @@ test('the measure agrees with the known extremes', () => {
 
 describe.each(Object.entries(palettes))('%s', (_scheme, palette) => {
   const below = (least, all) =>
-    all.filter(([color, ground]) => !(contrast(palette[color], palette[ground]) >= least));
+    all.filter(([color, background]) => !(contrast(palette[color], palette[background]) >= least));
 
   test('text reaches a contrast of 4.5 on every ground', () => {
     expect(below(4.5, text)).toEqual([]);

@@ -1,4 +1,4 @@
 import { createStore } from 'zustand/vanilla';
 
-// The thread on screen, whose new messages need no notice.
+// The id of the thread on screen. Its new messages raise no notice.
 export const conversationInView = createStore(() => ({ id: null }));

@@ -1,2 +1,2 @@
-// The thing asked for is gone, or is not this person's to see.
-export const isWithdrawn = error => error?.status === 403 || error?.status === 404;
+// The resource was deleted, or this user may not see it.
+export const isGoneOrForbidden = error => error?.status === 403 || error?.status === 404;

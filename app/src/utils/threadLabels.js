@@ -4,7 +4,7 @@ import { dateIn } from '../../../rules/calendar.js';
 // A doctor who has been given another role has no clinic any more.
 export const zoneOf = thread => thread.clinic?.timezone ?? 'UTC';
 
-// A family looks for whom they wrote to; the practice looks for the child.
+// A family sees a thread titled by its recipient; staff see it titled by the child.
 export function threadLabels(thread, role, now) {
   const { child, doctor, clinic, guardian } = thread;
   if (role !== 'guardian') {

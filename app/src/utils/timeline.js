@@ -1,9 +1,9 @@
 import { dateIn, MINUTE } from '../../../rules/calendar.js';
 
-const BURST_MS = 5 * MINUTE;
+const GROUP_GAP_MS = 5 * MINUTE;
 
-// A thread's rows, newest first: what is still unsent, then the server's messages. A message
-// carries the `day` that it opens, and `startsBurst` unless its sender wrote just before.
+// A thread's rows, newest first: unsent messages, then the server's. The first message of a day
+// carries `day`. `startsGroup` is false when the same sender wrote just before.
 export function timelineOf({ messages, waiting, timezone }) {
   const stored = new Set(messages.map(message => message.clientId));
   const unsentRows = waiting
@@ -17,8 +17,8 @@ export function timelineOf({ messages, waiting, timezone }) {
     const day = days[index] === days[index + 1] ? null : days[index];
     const followsOn =
       before?.senderId === message.senderId &&
-      Date.parse(message.sentAt) - Date.parse(before.sentAt) < BURST_MS;
-    return { key: message.id, message, day, startsBurst: Boolean(day) || !followsOn };
+      Date.parse(message.sentAt) - Date.parse(before.sentAt) < GROUP_GAP_MS;
+    return { key: message.id, message, day, startsGroup: Boolean(day) || !followsOn };
   });
   return [...unsentRows, ...messageRows];
 }

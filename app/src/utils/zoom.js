@@ -1,9 +1,9 @@
 // A view of a picture is { scale, x, y }: how much it is enlarged, and how far its middle lies
 // from the middle of its frame.
 export const MAX_SCALE = 8;
-export const WHOLE = { scale: 1, x: 0, y: 0 };
+export const INITIAL_VIEW = { scale: 1, x: 0, y: 0 };
 
-const within = (value, low, high) => Math.min(high, Math.max(low, value));
+const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
 
 export function fitInside(frame, { width, height }) {
   const scale = Math.min(frame.width / width, frame.height / height);
@@ -11,17 +11,17 @@ export function fitInside(frame, { width, height }) {
 }
 
 // Scales about the frame's middle, then moves, and never lets an edge come inside the frame.
-export function moved(view, { factor = 1, dx = 0, dy = 0 }, frame, picture) {
-  const scale = within(view.scale * factor, 1, MAX_SCALE);
+export function applyGesture(view, { factor = 1, dx = 0, dy = 0 }, frame, picture) {
+  const scale = clamp(view.scale * factor, 1, MAX_SCALE);
   function along(offset, shift, side) {
     const room = Math.max(0, (picture[side] * scale - frame[side]) / 2);
-    return within((offset * scale) / view.scale + shift, -room, room);
+    return clamp((offset * scale) / view.scale + shift, -room, room);
   }
   return { scale, x: along(view.x, dx, 'width'), y: along(view.y, dy, 'height') };
 }
 
-// The step from one reading of the fingers to the next: a drag, and with two a pinch as well.
-export function stepBetween(before, after) {
+// The gesture between two readings of the touches: a drag, and with two fingers also a pinch.
+export function gestureBetween(before, after) {
   if (before.length !== after.length) return {};
   const mean = (touches, axis) => (touches[0][axis] + touches.at(-1)[axis]) / 2;
   const spread = ([a, b]) => (b ? Math.max(1, Math.hypot(a.x - b.x, a.y - b.y)) : 1);

@@ -24,7 +24,7 @@ function CorrectionNotice({ correction: { from, to } }) {
   );
 }
 
-// What a person should know or do about their address. Mostly it draws nothing.
+// Prompts about the user's e-mail address when it is unconfirmed or the desk has changed it.
 export function AddressPrompt() {
   const navigation = useNavigation();
   const { user } = useSession();

@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { useStaffForm } from '../../hooks/admin/useStaff';
-import { TYPE_LOOKS } from '../../utils/visitLooks';
+import { TYPE_DISPLAY } from '../../utils/appointmentDisplay';
 import { PASSWORD_HINT } from '../auth/NewPasswordField';
 import { ChoiceField, FormSheet, Notice, TextField, ToggleRow } from '../common';
 
@@ -13,7 +13,7 @@ export const ROLE_LABELS = {
 
 const toOptions = labels => Object.entries(labels).map(([value, label]) => ({ value, label }));
 
-const VISIT_KINDS = Object.entries(TYPE_LOOKS).map(([value, { label }]) => ({ value, label }));
+const TYPE_OPTIONS = Object.entries(TYPE_DISPLAY).map(([value, { label }]) => ({ value, label }));
 
 export function StaffSheet({ person, clinics, onClose }) {
   const form = useStaffForm(person, clinics, onClose);
@@ -51,7 +51,7 @@ export function StaffSheet({ person, clinics, onClose }) {
             control={control}
             name="consultTypes"
             label="Kinds of visit"
-            options={VISIT_KINDS}
+            options={TYPE_OPTIONS}
             multiple
           />
         </>

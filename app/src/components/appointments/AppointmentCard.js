@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { dateIn } from '../../../../rules/calendar.js';
 import { formatClinicTime, formatDay } from '../../../../rules/clinic-time.js';
 import { useNow } from '../../hooks/useNow';
-import { STATUS_LOOKS, STRANDED_LOOK, TYPE_LOOKS } from '../../utils/visitLooks';
+import { STATUS_DISPLAY, STRANDED_DISPLAY, TYPE_DISPLAY } from '../../utils/appointmentDisplay';
 import { Avatar, Card, Icon, StatusPill, Text, Touchable } from '../common';
 
 function Fact({ icon, label }) {
@@ -14,7 +14,7 @@ function Fact({ icon, label }) {
   );
 }
 
-// `children` go under the facts, outside the part that `onPress` answers, so they may be buttons.
+// `children` are rendered outside the pressable area, so they may be buttons.
 export function AppointmentCard({ appointment, onPress, children, className }) {
   const { child, doctor, clinic, date, startsAt, type, status, reason, queue } = appointment;
   const today = dateIn(clinic.timezone, useNow(60_000));
@@ -29,7 +29,7 @@ export function AppointmentCard({ appointment, onPress, children, className }) {
               <Text variant="strong" className="shrink">
                 {child.fullName}
               </Text>
-              <StatusPill {...STATUS_LOOKS[status]} />
+              <StatusPill {...STATUS_DISPLAY[status]} />
             </View>
             <Text variant="quiet">{doctor.fullName}</Text>
           </View>
@@ -37,8 +37,8 @@ export function AppointmentCard({ appointment, onPress, children, className }) {
         <View className="flex-row flex-wrap items-center gap-x-4 gap-y-1">
           <Fact icon="event" label={formatDay(date, today)} />
           <Fact icon="schedule" label={formatClinicTime(startsAt, clinic.timezone)} />
-          <Fact {...TYPE_LOOKS[type]} />
-          {appointment.stranded ? <StatusPill {...STRANDED_LOOK} /> : null}
+          <Fact {...TYPE_DISPLAY[type]} />
+          {appointment.stranded ? <StatusPill {...STRANDED_DISPLAY} /> : null}
           {queue && status !== 'in_consult' ? (
             <Fact icon="format-list-numbered" label={`Position ${queue.position} in the queue`} />
           ) : null}

@@ -4,23 +4,23 @@ import { CODE_DIGITS, CODE_MINUTES } from '../../../../rules/limits.js';
 import { digitsIn } from '../../../../rules/schemas/accounts.js';
 import { bindToForm, Field, Text } from '../common';
 
-const PLACES = [...Array(CODE_DIGITS).keys()];
+const DIGIT_INDEXES = [...Array(CODE_DIGITS).keys()];
 
-// A whole code that is pasted or autofilled takes the place of what was there.
+// A complete code that is pasted or autofilled replaces the digits already typed.
 function codeIn(typed, before) {
   const digits = digitsIn(typed);
   const isPasted = digits.length === before.length + CODE_DIGITS && digits.startsWith(before);
   return isPasted ? digits.slice(before.length) : digits.slice(0, CODE_DIGITS);
 }
 
-// The boxes are a drawing. One unseen input lies over them, so that paste, autofill and screen
-// readers meet an ordinary field.
+// The boxes are only decoration. One invisible input covers them, so that paste, autofill and
+// screen readers work as with any field.
 export const CodeField = bindToForm(function CodeField({ value, onChange, error, ...input }) {
   const noteId = useId();
   const [focused, setFocused] = useState(false);
   const current = focused ? Math.min(value.length, CODE_DIGITS - 1) : null;
-  const outline = place => {
-    if (place === current) return 'border-2 border-brand';
+  const outline = index => {
+    if (index === current) return 'border-2 border-brand';
     return error ? 'border border-bad' : 'border border-edge';
   };
 
@@ -28,11 +28,11 @@ export const CodeField = bindToForm(function CodeField({ value, onChange, error,
     <Field label="Code" hint={`It works for ${CODE_MINUTES} minutes.`} {...{ error, noteId }}>
       <View>
         <View aria-hidden className="flex-row gap-[8px]">
-          {PLACES.map(place => (
+          {DIGIT_INDEXES.map(index => (
             <View
-              key={place}
-              className={`min-h-14 flex-1 items-center justify-center rounded-xl bg-card ${outline(place)}`}>
-              <Text variant="title">{value[place]}</Text>
+              key={index}
+              className={`min-h-14 flex-1 items-center justify-center rounded-xl bg-card ${outline(index)}`}>
+              <Text variant="title">{value[index]}</Text>
             </View>
           ))}
         </View>

@@ -18,7 +18,7 @@ export function CodeRequestStep({ title, email, onSent }) {
       />
       <ErrorNotice error={error} />
       <Button label="Send code" busy={busy} onPress={submit} className="mt-2" />
-      {/* A phone may close the page while its owner reads the mail. */}
+      {/* A phone's browser may reload the page while the user is in the mail app. */}
       <Button
         variant="link"
         label="I already have a code"

@@ -4,7 +4,8 @@ import { CodeEntryStep } from './CodeEntryStep';
 import { CodeRequestStep } from './CodeRequestStep';
 import { WelcomeStep } from './WelcomeStep';
 
-// The address, then its code, then a welcome for whoever proves that address for the first time.
+// Three steps: the e-mail address, its code, and a welcome form the first time that address is
+// verified.
 export function CodeSteps({ title, typedEmail = '', resetsPassword }) {
   const { signIn } = useSession();
   const [{ email, sent }, setAddress] = useState({ email: typedEmail, sent: false });

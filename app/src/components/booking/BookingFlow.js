@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { appointmentReason } from '../../../../rules/schemas/booking.js';
 import { useSession } from '../../context/SessionContext';
-import { useAppointments } from '../../hooks/booking/useAppointments';
-import { needsAnotherTime, useConfirmBooking } from '../../hooks/booking/useConfirmBooking';
+import { useAppointments } from '../../hooks/appointments/useAppointments';
+import { isSlotUnavailable, useConfirmBooking } from '../../hooks/booking/useConfirmBooking';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { newId } from '../../utils/newId';
@@ -26,11 +26,11 @@ const QUESTIONS = {
   confirm: 'Check and confirm',
 };
 
-// `family` is the children to choose from. With `moving`, that visit gets a new time.
-export function BookingFlow({ family, doctors, moving, draft, changeDraft }) {
+// `family` is the children to choose from. `rescheduling` is the appointment to move, if any.
+export function BookingFlow({ family, doctors, rescheduling, draft, changeDraft }) {
   const navigation = useNavigation();
   const isGuardian = useSession().user.role === 'guardian';
-  const steps = bookingSteps({ children: family, doctors, moving, draft, changeDraft });
+  const steps = bookingSteps({ children: family, doctors, rescheduling, draft, changeDraft });
   const { step, chosen, options } = steps;
   const { child, doctor } = chosen;
   const { reason, day, clientIds } = draft;
@@ -39,25 +39,27 @@ export function BookingFlow({ family, doctors, moving, draft, changeDraft }) {
   const reasonError = appointmentReason.safeParse(reason).error?.issues[0].message;
   const allowLeaving = useLeaveGuard(reason.trim() !== '', steps.back);
   const upcoming = useAppointments({ view: 'upcoming', childId: child?.id }, { enabled: !!child });
-  const otherVisits = (upcoming.data ?? []).filter(({ id }) => id !== moving?.id);
+  const otherAppointments = (upcoming.data ?? []).filter(({ id }) => id !== rescheduling?.id);
 
   const confirming = useConfirmBooking({
-    moving,
-    onTimeLost(itsDay) {
+    rescheduling,
+    onSlotLost(itsDay) {
       setDay(itsDay);
       steps.answer({ slot: null });
     },
-    onDone(visit, wanted) {
+    onDone(appointment, request) {
       allowLeaving();
-      if (moving) {
+      if (rescheduling) {
         toast('Visit moved.');
         return navigation.goBack();
       }
-      const isAsWanted = ['startsAt', 'type'].every(field => visit[field] === wanted[field]);
-      if (!isAsWanted || visit.doctorId !== wanted.doctor.id) {
+      const matchesRequest = ['startsAt', 'type'].every(
+        field => appointment[field] === request[field],
+      );
+      if (!matchesRequest || appointment.doctorId !== request.doctor.id) {
         toast('Your earlier try had gone through, so that is the visit.', { tone: 'note' });
       }
-      navigation.replace('AppointmentDetail', { appointmentId: visit.id, justBooked: true });
+      navigation.replace('AppointmentDetail', { appointmentId: appointment.id, justBooked: true });
     },
   });
 
@@ -72,7 +74,7 @@ export function BookingFlow({ family, doctors, moving, draft, changeDraft }) {
     steps.answer(changes);
   }
 
-  // Every try for one child carries one id, so a try whose reply was lost is found, not doubled.
+  // All attempts for one child share a clientId, so a retry after a lost reply cannot book twice.
   function confirm() {
     const clientId = clientIds[child.id] ?? newId();
     changeDraft({ clientIds: { ...clientIds, [child.id]: clientId } });
@@ -92,7 +94,7 @@ export function BookingFlow({ family, doctors, moving, draft, changeDraft }) {
     type: <TypePicker {...chosen} types={options.types} onChoose={type => answer({ type })} />,
     slot: (
       <SlotPicker
-        {...{ doctor, day, otherVisits }}
+        {...{ doctor, day, otherAppointments }}
         startsAt={chosen.startsAt}
         onChooseDay={setDay}
         onChoose={startsAt => answer({ slot: { doctorId: doctor.id, startsAt } })}
@@ -101,21 +103,23 @@ export function BookingFlow({ family, doctors, moving, draft, changeDraft }) {
     confirm: (
       <>
         {isGuardian ? <CutoffNotice startsAt={chosen.startsAt} /> : null}
-        <BookingSummary steps={steps} moving={moving} />
-        {moving ? null : <ReasonField value={reason} onChange={setReason} error={reasonError} />}
+        <BookingSummary steps={steps} rescheduling={rescheduling} />
+        {rescheduling ? null : (
+          <ReasonField value={reason} onChange={setReason} error={reasonError} />
+        )}
       </>
     ),
   };
 
   const nearest = doctor ?? doctors.find(({ id }) => id === child?.primaryDoctorId) ?? doctors[0];
-  const isTimeLost = needsAnotherTime(confirming.error);
+  const isSlotLost = isSlotUnavailable(confirming.error);
   const emergencyLine = isGuardian && <EmergencyLine phone={nearest?.clinic.phone} />;
   const action =
     step === 'confirm' ? (
       <>
-        {confirming.error && !isTimeLost ? <BookingRefusal error={confirming.error} /> : null}
+        {confirming.error && !isSlotLost ? <BookingRefusal error={confirming.error} /> : null}
         <Button
-          label={moving ? 'Confirm new time' : 'Confirm booking'}
+          label={rescheduling ? 'Confirm new time' : 'Confirm booking'}
           busy={confirming.busy}
           disabled={Boolean(reasonError)}
           onPress={confirm}
@@ -127,14 +131,14 @@ export function BookingFlow({ family, doctors, moving, draft, changeDraft }) {
 
   return (
     <Screen
-      title={moving ? 'Reschedule' : 'Book a visit'}
+      title={rescheduling ? 'Reschedule' : 'Book a visit'}
       subtitle={QUESTIONS[step]}
       scrollRef={scrollRef}
       footer={action || emergencyLine}>
       <StepBar {...steps.progress} />
-      {isTimeLost ? <ErrorNotice error={confirming.error} /> : null}
-      {moving || confirming.error || confirming.busy || confirming.result ? null : (
-        <LimitNotice child={child} visits={otherVisits} />
+      {isSlotLost ? <ErrorNotice error={confirming.error} /> : null}
+      {rescheduling || confirming.error || confirming.busy || confirming.result ? null : (
+        <LimitNotice child={child} appointments={otherAppointments} />
       )}
       <ChoicesSoFar steps={steps} />
       {bodies[step]}

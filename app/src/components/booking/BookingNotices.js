@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { CUTOFF_HOURS, isInsideCutoff } from '../../../../rules/appointment-status.js';
 import { MAX_UPCOMING_APPOINTMENTS } from '../../../../rules/booking.js';
 import { formatWhen } from '../../../../rules/clinic-time.js';
-import { CUTOFF_HOURS, isInsideCutoff } from '../../../../rules/appointment-status.js';
 import { useNow } from '../../hooks/useNow';
 import { Button, ErrorNotice, Notice, Text } from '../common';
 
@@ -15,17 +15,17 @@ export function CutoffNotice({ startsAt }) {
   );
 }
 
-// Said at the start, so that nobody picks a time only to be refused at the end.
-export function LimitNotice({ child, visits }) {
+// Shown from the first step, so that nobody picks a time only to be refused at the end.
+export function LimitNotice({ child, appointments }) {
   const navigation = useNavigation();
   const now = useNow();
-  if (!child || visits.length < MAX_UPCOMING_APPOINTMENTS) return null;
+  if (!child || appointments.length < MAX_UPCOMING_APPOINTMENTS) return null;
   return (
     <Notice
       tone="caution"
-      title={`${child.fullName} already has ${visits.length} upcoming visits`}
+      title={`${child.fullName} already has ${appointments.length} upcoming visits`}
       message="That is the most at one time. Open one to move or cancel it.">
-      {visits.map(({ id, startsAt, clinic }) => (
+      {appointments.map(({ id, startsAt, clinic }) => (
         <Button
           key={id}
           variant="link"

@@ -3,7 +3,7 @@ import { ageInWords } from '../../../../rules/age.js';
 import { dateIn } from '../../../../rules/calendar.js';
 import { formatWhen } from '../../../../rules/clinic-time.js';
 import { useNow } from '../../hooks/useNow';
-import { TYPE_LOOKS } from '../../utils/visitLooks';
+import { TYPE_DISPLAY } from '../../utils/appointmentDisplay';
 import { Chip, Icon, ListRow, RowGroup, StatusPill } from '../common';
 
 // The answers before the step on screen. One that has alternatives can be tapped to change it.
@@ -12,7 +12,7 @@ export function ChoicesSoFar({ steps }) {
   const answers = [
     { step: 'child', icon: 'child-care', label: child?.fullName },
     { step: 'doctor', icon: 'medical-services', label: doctor?.fullName },
-    { step: 'type', ...TYPE_LOOKS[type] },
+    { step: 'type', ...TYPE_DISPLAY[type] },
   ].slice(0, steps.progress.done - 1);
   if (answers.length === 0 || steps.step === 'confirm') return null;
   return (
@@ -35,7 +35,7 @@ export function ChoicesSoFar({ steps }) {
   );
 }
 
-export function BookingSummary({ steps, moving }) {
+export function BookingSummary({ steps, rescheduling }) {
   const { child, doctor, type, startsAt } = steps.chosen;
   const { clinic } = doctor;
   const now = useNow();
@@ -44,7 +44,9 @@ export function BookingSummary({ steps, moving }) {
       step: 'slot',
       icon: 'event',
       title: formatWhen(startsAt, clinic.timezone, now),
-      subtitle: moving && `Was ${formatWhen(moving.startsAt, moving.clinic.timezone, now)}`,
+      subtitle:
+        rescheduling &&
+        `Was ${formatWhen(rescheduling.startsAt, rescheduling.clinic.timezone, now)}`,
     },
     {
       step: 'child',
@@ -60,8 +62,8 @@ export function BookingSummary({ steps, moving }) {
     },
     {
       step: 'type',
-      icon: TYPE_LOOKS[type].icon,
-      title: TYPE_LOOKS[type].label,
+      icon: TYPE_DISPLAY[type].icon,
+      title: TYPE_DISPLAY[type].label,
       subtitle: type === 'clinic' ? clinic.name : 'In this app',
     },
   ];

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Beside, Card, Icon, Text } from '../common';
+import { MediaRow, Card, Icon, Text } from '../common';
 
 // One answer to a step. `children` go under the name and must hold no button.
 export function ChoiceCard({ left, title, subtitle, selected, children, ...props }) {
@@ -10,10 +10,10 @@ export function ChoiceCard({ left, title, subtitle, selected, children, ...props
       className={`border-2 p-3.5 ${selected ? 'border-brand' : 'border-card'}`}
       {...props}>
       <View className="flex-row items-center gap-3">
-        <Beside picture={left} className="flex-1">
+        <MediaRow picture={left} className="flex-1">
           <Text variant="strong">{title}</Text>
           {subtitle ? <Text variant="quiet">{subtitle}</Text> : null}
-        </Beside>
+        </MediaRow>
         <Icon
           name={selected ? 'check-circle' : 'chevron-right'}
           size={24}

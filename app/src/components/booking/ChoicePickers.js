@@ -1,6 +1,6 @@
 import { formatDate } from '../../../../rules/clinic-time.js';
 import { clinicPlace } from '../../../../rules/words.js';
-import { TYPE_LOOKS } from '../../utils/visitLooks';
+import { TYPE_DISPLAY } from '../../utils/appointmentDisplay';
 import { ChildAvatar } from '../children/ChildAvatar';
 import { IconCircle } from '../common';
 import { ChoiceCard, ChoiceList } from './ChoiceCard';
@@ -30,7 +30,7 @@ export function TypePicker({ types, type: chosen, doctor: { clinic }, onChoose }
   };
   return (
     <ChoiceList label="Type of visit">
-      {Object.entries(TYPE_LOOKS)
+      {Object.entries(TYPE_DISPLAY)
         .filter(([type]) => types.includes(type))
         .map(([type, { icon, label }]) => (
           <ChoiceCard

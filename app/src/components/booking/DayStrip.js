@@ -13,7 +13,7 @@ function Day({ date, freeSlots, isToday, selected, onPress }) {
       aria-checked={selected}
       aria-label={`${formatFullDay(date)}, ${hasRoom ? room : 'no free times'}`}
       disabled={!hasRoom && !selected}
-      // The arrows above lead the keyboard through the days, in place of sixty stops.
+      // Only the selected day is a tab stop. Keyboard users change the day with the arrow buttons.
       tabIndex={selected ? 0 : -1}
       onPress={onPress}
       className={`mr-2 w-[4rem] items-center rounded-xl py-2 ${selected ? 'bg-brand' : hasRoom ? 'bg-card' : 'bg-inset'}`}>

@@ -2,18 +2,18 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { DAYS_AHEAD } from '../../../../rules/booking.js';
 import { formatWhen } from '../../../../rules/clinic-time.js';
+import { matchesEveryWord } from '../../../../rules/search.js';
 import { useNow } from '../../hooks/useNow';
-import { holdsEveryWord } from '../../utils/holdsEveryWord';
-import { TYPE_LOOKS } from '../../utils/visitLooks';
+import { TYPE_DISPLAY } from '../../utils/appointmentDisplay';
 import { Avatar, Chip, EmptyState, Icon, SearchField, StatusPill, Text } from '../common';
 import { ChoiceCard, ChoiceList } from './ChoiceCard';
 
 const FEW_DOCTORS = 5;
 
 const matches = ({ fullName, specialty, clinic }, search) =>
-  holdsEveryWord([fullName, specialty, clinic.name], search);
+  matchesEveryWord([fullName, specialty, clinic.name], search);
 
-// The order does not follow the next free time, so that no card moves under a thumb.
+// Not sorted by next free time, which changes live and would move a card as it is tapped.
 const inOrder = (doctors, primaryId) =>
   [...doctors].sort(
     (one, other) =>
@@ -32,7 +32,7 @@ function DoctorChoice({ doctor, isPrimary, ...props }) {
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
         {isPrimary ? <StatusPill label="Primary doctor" icon="favorite" /> : null}
         <Text variant="quiet" className="shrink">
-          {consultTypes.map(type => TYPE_LOOKS[type].label).join(' · ')}
+          {consultTypes.map(type => TYPE_DISPLAY[type].label).join(' · ')}
         </Text>
       </View>
       <View

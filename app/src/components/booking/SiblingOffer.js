@@ -26,7 +26,7 @@ export function SiblingOffer({ appointment }) {
             variant="secondary"
             icon="add"
             label={`Book ${child.fullName} at ${time}`}
-            onPress={() => navigation.push('BookVisit', { ...choices, childId: child.id })}
+            onPress={() => navigation.push('BookAppointment', { ...choices, childId: child.id })}
           />
         ))}
       </View>

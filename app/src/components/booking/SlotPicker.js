@@ -10,10 +10,11 @@ import { DayStrip } from './DayStrip';
 
 const PART_ICONS = { Morning: 'wb-twilight', Afternoon: 'wb-sunny', Evening: 'nights-stay' };
 
-function SlotGroups({ slots, timezone, startsAt, otherVisits, onChoose }) {
+function SlotGroups({ slots, timezone, startsAt, otherAppointments, onChoose }) {
   const column = useDeskWidth() ? 'w-1/6' : 'w-1/3';
   const zone = foreignZoneName(timezone, slots[0].startsAt);
-  const clashes = slot => otherVisits.some(visit => overlaps(periodOf(visit), periodOf(slot)));
+  const clashes = slot =>
+    otherAppointments.some(appointment => overlaps(periodOf(appointment), periodOf(slot)));
   const parts = Object.keys(PART_ICONS)
     .map(part => [part, slots.filter(slot => partOfDay(slot.startsAt, timezone) === part)])
     .filter(([, inPart]) => inPart.length > 0);

@@ -1,17 +1,19 @@
 const only = options => (options.length === 1 ? options[0] : undefined);
 
-// The answers so far and the step on screen. A step with one possible answer is not asked. An
-// answer outlives Back, and stops counting only while an earlier one rules it out.
-// `moving` is the visit to reschedule, if any.
-export function bookingSteps({ children, doctors: allDoctors, moving, draft, changeDraft }) {
+// The booking wizard's answers and current step. A step with only one option is skipped. Answers
+// are kept after Back, and ignored only while an earlier answer makes them invalid. `rescheduling`
+// is the appointment to move, if any.
+export function bookingSteps({ children, doctors: allDoctors, rescheduling, draft, changeDraft }) {
   const { answers, revisited } = draft;
   const revisit = name => changeDraft({ revisited: name });
 
-  const doctorId = answers.doctorId ?? moving?.doctorId;
-  const doctors = allDoctors.filter(one => !moving || one.consultTypes.includes(moving.type));
+  const doctorId = answers.doctorId ?? rescheduling?.doctorId;
+  const doctors = allDoctors.filter(
+    one => !rescheduling || one.consultTypes.includes(rescheduling.type),
+  );
   const child = children.find(({ id }) => id === answers.childId) ?? only(children);
   const doctor = doctors.find(({ id }) => id === doctorId) ?? only(doctors);
-  const types = moving ? [moving.type] : (doctor?.consultTypes ?? []);
+  const types = rescheduling ? [rescheduling.type] : (doctor?.consultTypes ?? []);
   const type = types.find(one => one === answers.type) ?? only(types);
   const startsAt = doctor && answers.slot?.doctorId === doctor.id ? answers.slot.startsAt : null;
 
@@ -24,8 +26,8 @@ export function bookingSteps({ children, doctors: allDoctors, moving, draft, cha
   ];
   const index = steps.findIndex(({ name, answer }) => name === revisited || !answer);
   const previous = steps.slice(0, index).findLast(step => step.isAsked);
-  // Whoever came to pick a new time leaves from there.
-  const isFirst = !previous || (moving && steps[index].name === 'slot');
+  // Rescheduling starts at the slot step, so Back from there leaves the screen.
+  const isFirst = !previous || (rescheduling && steps[index].name === 'slot');
 
   return {
     options: { children, doctors, types },

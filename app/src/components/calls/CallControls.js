@@ -1,17 +1,17 @@
 import { View } from 'react-native';
 import { Icon, Text, Touchable } from '../common';
 
-const LOOKS = {
-  plain: { ground: 'bg-inset', color: 'ink' },
-  off: { ground: 'bg-ink', color: 'card' },
-  end: { ground: 'bg-bad', color: 'card' },
+const VARIANTS = {
+  plain: { background: 'bg-inset', color: 'ink' },
+  off: { background: 'bg-ink', color: 'card' },
+  end: { background: 'bg-bad', color: 'card' },
 };
 
-function Control({ icon, label, look = 'plain', ...props }) {
-  const { ground, color } = LOOKS[look];
+function Control({ icon, label, variant = 'plain', ...props }) {
+  const { background, color } = VARIANTS[variant];
   return (
     <Touchable className="max-w-24 flex-1 items-center gap-1" {...props}>
-      <View className={`h-14 w-14 items-center justify-center rounded-full ${ground}`}>
+      <View className={`h-14 w-14 items-center justify-center rounded-full ${background}`}>
         <Icon name={icon} size={26} color={color} />
       </View>
       <Text
@@ -31,7 +31,7 @@ export function CallControls({ call: { phase, muted, cameraOn }, media, video, o
       <Control
         icon={muted ? 'mic-off' : 'mic'}
         label={muted ? 'Unmute' : 'Mute'}
-        look={muted ? 'off' : 'plain'}
+        variant={muted ? 'off' : 'plain'}
         disabled={disabled}
         onPress={() => media.setMuted(!muted)}
       />
@@ -40,7 +40,7 @@ export function CallControls({ call: { phase, muted, cameraOn }, media, video, o
           <Control
             icon={cameraOn ? 'videocam' : 'videocam-off'}
             label={cameraOn ? 'Stop camera' : 'Start camera'}
-            look={cameraOn ? 'plain' : 'off'}
+            variant={cameraOn ? 'plain' : 'off'}
             disabled={disabled}
             onPress={() => media.setCamera(!cameraOn)}
           />
@@ -52,7 +52,7 @@ export function CallControls({ call: { phase, muted, cameraOn }, media, video, o
           />
         </>
       ) : null}
-      <Control icon="call-end" label="End call" look="end" onPress={onEnd} />
+      <Control icon="call-end" label="End call" variant="end" onPress={onEnd} />
     </View>
   );
 }

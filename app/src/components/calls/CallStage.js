@@ -19,8 +19,8 @@ const STATUS = {
   stopped: 'Not connected',
 };
 
-function OwnPicture({ call: { camera, facing } }) {
-  // A computer's camera has no side, and faces its user.
+function SelfView({ call: { camera, facing } }) {
+  // A webcam reports no facingMode. It faces its user, so it is mirrored too.
   const side = camera ? camera.getTracks()[0]?.getSettings().facingMode : facing;
   return (
     <View className="absolute bottom-3 right-3 h-28 w-20 items-center justify-center overflow-hidden rounded-xl border border-edge bg-inset">
@@ -36,14 +36,14 @@ function OwnPicture({ call: { camera, facing } }) {
 export function CallStage({ call, name }) {
   const { phase, other, remoteAudio, remoteVideo } = call;
   const live = phase === 'live';
-  const showsThem = live && remoteVideo && other?.cameraOn && !call.audioOnly;
+  const showsRemoteVideo = live && remoteVideo && other?.cameraOn && !call.audioOnly;
   useAnnouncement(STATUS[phase]);
 
   return (
     <View
-      className={`min-h-[280px] grow overflow-hidden rounded-2xl ${showsThem ? 'bg-black' : 'bg-card'}`}>
+      className={`min-h-[280px] grow overflow-hidden rounded-2xl ${showsRemoteVideo ? 'bg-black' : 'bg-card'}`}>
       {remoteAudio ? <StreamSound stream={remoteAudio} /> : null}
-      {showsThem ? <StreamView stream={remoteVideo} label={`Video of ${name}`} /> : null}
+      {showsRemoteVideo ? <StreamView stream={remoteVideo} label={`Video of ${name}`} /> : null}
       <View className="min-h-12 flex-row flex-wrap gap-2 p-3">
         {live && call.quality ? <StatusPill {...QUALITY[call.quality]} /> : null}
         {live && other?.muted ? (
@@ -57,7 +57,7 @@ export function CallStage({ call, name }) {
           />
         ) : null}
       </View>
-      {showsThem ? null : (
+      {showsRemoteVideo ? null : (
         <View
           className={`grow items-center justify-center gap-2 px-5 ${call.cameraOn ? 'pb-32' : 'pb-12'}`}>
           <Avatar name={name} size={88} />
@@ -69,7 +69,7 @@ export function CallStage({ call, name }) {
           </Text>
         </View>
       )}
-      {call.cameraOn ? <OwnPicture call={call} /> : null}
+      {call.cameraOn ? <SelfView call={call} /> : null}
     </View>
   );
 }

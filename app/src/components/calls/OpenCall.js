@@ -4,10 +4,10 @@ import { useSession } from '../../context/SessionContext';
 import { useCall } from '../../hooks/calls/useCall';
 import { EmergencyLine, IconButton, Screen } from '../common';
 import { CallControls } from './CallControls';
+import { CallProblemNotice } from './CallProblemNotice';
 import { CallStage } from './CallStage';
-import { CallTrouble } from './CallTrouble';
 
-// The call goes on under a chart or a thread that is opened from here.
+// The call keeps running while a chart or conversation is opened on top of this screen.
 export function OpenCall({ appointment, onEnd, onRejoin, onMessage }) {
   const { child, clinic, doctor, guardian, date, type } = appointment;
   const { call, media } = useCall(appointment);
@@ -31,7 +31,7 @@ export function OpenCall({ appointment, onEnd, onRejoin, onMessage }) {
         </>
       }
       footer={<CallControls call={call} media={media} video={type === 'video'} onEnd={onEnd} />}>
-      <CallTrouble call={call} media={media} onRejoin={onRejoin} onMessage={onMessage} />
+      <CallProblemNotice call={call} media={media} onRejoin={onRejoin} onMessage={onMessage} />
       <CallStage call={call} name={other.fullName} />
       <EmergencyLine phone={clinic.phone} className="-my-3" />
     </Screen>

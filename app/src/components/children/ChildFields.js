@@ -15,7 +15,7 @@ const SEXES = [
 
 const BLOOD_GROUPS = ['A+', 'A-', 'B+', 'B-', 'AB+', 'AB-', 'O+', 'O-'];
 
-// The age shows a slip in the year before it is saved.
+// Showing the age lets the parent notice a mistyped year before saving.
 function BirthDateField({ control }) {
   const today = useToday();
   const date = useWatch({ control, name: 'dateOfBirth' });
@@ -26,7 +26,7 @@ function BirthDateField({ control }) {
       name="dateOfBirth"
       label="Date of birth"
       hint={isPlausible ? `Age: ${ageInWords(date, today)}` : undefined}
-      // It may be tomorrow already at one of the practice's clinics.
+      // One day ahead, because a clinic in another time zone may already be in tomorrow.
       max={addDays(today, 1)}
     />
   );

@@ -1,16 +1,16 @@
 import { formatDate } from '../../../../rules/clinic-time.js';
 import { useAge } from '../../hooks/children/useAge';
-import { Beside, Text } from '../common';
+import { MediaRow, Text } from '../common';
 import { ChildAvatar } from './ChildAvatar';
 
 // The name is never cut short: twins may differ only at its end. `children` go under the age.
 export function ChildIdentity({ child, size, className, children }) {
   const age = useAge(child.dateOfBirth);
   return (
-    <Beside picture={<ChildAvatar child={child} size={size} />} className={className}>
+    <MediaRow picture={<ChildAvatar child={child} size={size} />} className={className}>
       <Text variant="strong">{child.fullName}</Text>
       <Text variant="quiet">{`${age} · born ${formatDate(child.dateOfBirth)}`}</Text>
       {children}
-    </Beside>
+    </MediaRow>
   );
 }

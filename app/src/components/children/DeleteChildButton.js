@@ -5,14 +5,17 @@ import { confirm, IconButton } from '../common';
 
 export function DeleteChildButton({ child, onDeleted }) {
   const navigation = useNavigation();
-  const seeVisits = {
+  const seeAppointments = {
     label: 'See visits',
     onPress: () => navigation.popTo('Tabs', { screen: 'Appointments' }),
   };
   const { run, busy } = useDeleteChild(child.id, {
     onSuccess: onDeleted,
     onError: ({ code, message }) =>
-      toast(message, { tone: 'bad', action: code === 'has_appointments' ? seeVisits : undefined }),
+      toast(message, {
+        tone: 'bad',
+        action: code === 'has_appointments' ? seeAppointments : undefined,
+      }),
   });
 
   async function ask() {

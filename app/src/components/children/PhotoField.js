@@ -7,15 +7,15 @@ import { LocalImage } from '../files/LocalImage';
 import { StoredImage } from '../files/StoredImage';
 
 const SIZE = 72;
-const look = {
+const imageProps = {
   label: "The child's photo",
   className: 'rounded-full',
   style: { width: SIZE, height: SIZE },
 };
 
 function Photo({ picked, fileKey }) {
-  if (picked) return <LocalImage file={picked} {...look} />;
-  if (fileKey) return <StoredImage fileKey={fileKey} thumb {...look} />;
+  if (picked) return <LocalImage file={picked} {...imageProps} />;
+  if (fileKey) return <StoredImage fileKey={fileKey} thumb {...imageProps} />;
   return <IconCircle name="child-care" size={SIZE} />;
 }
 

@@ -9,7 +9,7 @@ export function Avatar({ name, source, size = 44, tone = 'brand' }) {
     <View
       aria-hidden
       style={circle}
-      className={`items-center justify-center overflow-hidden rounded-full ${tones[tone].ground}`}>
+      className={`items-center justify-center overflow-hidden rounded-full ${tones[tone].background}`}>
       {source ? (
         <Image source={source} style={circle} />
       ) : (

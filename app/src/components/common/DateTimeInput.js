@@ -10,31 +10,32 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-// Hermes gives a past instant the zone's present offset, and the picker gives it the true one.
-// So a date stands at the device's noon, and a time is picked in UTC.
+// Hermes applies a zone's current UTC offset to past dates, while the native picker applies the
+// historical one. To keep the two from disagreeing, dates are passed as local noon and times in
+// UTC.
 const modes = {
   date: {
     toPicker: date => parseISO(`${date}T12:00`),
     fromPicker: moment => format(moment, 'yyyy-MM-dd'),
-    present: () => format(Date.now(), 'yyyy-MM-dd'),
-    inWords: formatDate,
+    current: () => format(Date.now(), 'yyyy-MM-dd'),
+    formatValue: formatDate,
   },
   time: {
     timeZoneName: 'UTC',
     toPicker: time => new Date(`2001-01-15T${time}:00Z`),
     fromPicker: moment => moment.toISOString().slice(11, 16),
-    present: () => format(Date.now(), 'HH:mm'),
-    inWords: formatClock,
+    current: () => format(Date.now(), 'HH:mm'),
+    formatValue: formatClock,
   },
 };
 
-// Android's picker is a dialog. That of iOS unfolds under the field until it is tapped again.
+// Android's picker is a dialog. On iOS it expands under the field until the field is tapped again.
 export function DateTimeInput({ mode, label, error, value, onChange, min, max }) {
   const { scheme } = useAppearance();
-  const [unfolded, setUnfolded] = useState(false);
-  const { timeZoneName, toPicker, fromPicker, present, inWords } = modes[mode];
-  const text = value ? inWords(value) : `Choose a ${mode}`;
-  const shown = value || (min > present() ? min : present());
+  const [expanded, setExpanded] = useState(false);
+  const { timeZoneName, toPicker, fromPicker, current, formatValue } = modes[mode];
+  const text = value ? formatValue(value) : `Choose a ${mode}`;
+  const shown = value || (min > current() ? min : current());
   const picker = {
     mode,
     timeZoneName,
@@ -52,22 +53,22 @@ export function DateTimeInput({ mode, label, error, value, onChange, min, max })
     Keyboard.dismiss();
     // As a component, the dialog would jump back to `value` each time the screen is redrawn.
     if (Platform.OS === 'android') return DateTimePickerAndroid.open(picker);
-    // The wheel reports only changes, so what it shows at first could not be chosen otherwise.
+    // The iOS wheel fires only on a change, so its initial value is selected here.
     if (!value) onChange(shown);
-    setUnfolded(!unfolded);
+    setExpanded(!expanded);
   }
 
   return (
     <>
       <Touchable
         aria-label={`${label}, ${text}`}
-        aria-expanded={unfolded}
+        aria-expanded={expanded}
         onPress={open}
         className={`${inputBox(error)} flex-row items-center justify-between`}>
         <Text className={value ? '' : 'text-quiet'}>{text}</Text>
         <Icon name={mode === 'date' ? 'calendar-today' : 'schedule'} />
       </Touchable>
-      {unfolded ? <DateTimePicker {...picker} display="spinner" themeVariant={scheme} /> : null}
+      {expanded ? <DateTimePicker {...picker} display="spinner" themeVariant={scheme} /> : null}
     </>
   );
 }

@@ -3,7 +3,7 @@ import { twMerge } from 'tailwind-merge';
 import { PhoneLink } from './PhoneLink';
 import { Text } from './Text';
 
-// It stays on screen, so its words grow only so far with the reader's text size.
+// This line is always on screen, so its font scaling is capped.
 export function EmergencyLine({ phone, className }) {
   return (
     <View

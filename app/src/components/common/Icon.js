@@ -21,7 +21,7 @@ export function Icon({ name, size = 20, color = 'quiet' }) {
 export function IconCircle({ name, tone = 'brand', size = 44 }) {
   return (
     <View
-      className={`items-center justify-center rounded-full ${tones[tone].ground}`}
+      className={`items-center justify-center rounded-full ${tones[tone].background}`}
       style={{ width: size, height: size }}>
       <Icon name={name} size={Math.round(size / 2)} color={tones[tone].color} />
     </View>

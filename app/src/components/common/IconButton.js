@@ -10,13 +10,17 @@ const variants = {
 };
 
 export function IconButton({ icon, label, variant = 'plain', color, className, ...props }) {
-  const look = variants[variant];
+  const styles = variants[variant];
   return (
     <Touchable
       aria-label={label}
-      className={twMerge('h-11 w-11 items-center justify-center rounded-full', look.box, className)}
+      className={twMerge(
+        'h-11 w-11 items-center justify-center rounded-full',
+        styles.box,
+        className,
+      )}
       {...props}>
-      <Icon name={icon} size={24} color={color ?? look.color} />
+      <Icon name={icon} size={24} color={color ?? styles.color} />
     </Touchable>
   );
 }

@@ -1,8 +1,8 @@
 import { Children } from 'react';
 import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
-import { Beside } from './Beside';
 import { Icon, IconCircle } from './Icon';
+import { MediaRow } from './MediaRow';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -12,7 +12,7 @@ export function ListRow({ title, subtitle, icon, tone, left, right, top, classNa
     <Row
       className={twMerge('min-h-14 flex-row items-center gap-3 px-4 py-3', className)}
       {...props}>
-      <Beside
+      <MediaRow
         top={top}
         picture={icon ? <IconCircle name={icon} tone={tone} size={36} /> : left}
         className="flex-1">
@@ -20,7 +20,7 @@ export function ListRow({ title, subtitle, icon, tone, left, right, top, classNa
           {title}
         </Text>
         {subtitle ? <Text variant="quiet">{subtitle}</Text> : null}
-      </Beside>
+      </MediaRow>
       {right === undefined && props.onPress ? <Icon name="chevron-right" size={24} /> : right}
     </Row>
   );

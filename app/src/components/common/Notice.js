@@ -7,13 +7,15 @@ import { Text } from './Text';
 
 // `children` go under the message: a button, say, or a phone link.
 export function Notice({ tone = 'note', icon, title, message, className, children, ...props }) {
-  const look = tones[tone];
+  const styles = tones[tone];
   return (
-    <View className={twMerge('flex-row gap-2.5 rounded-lg p-3', look.ground, className)} {...props}>
-      <Icon name={icon ?? look.icon} color={look.color} />
+    <View
+      className={twMerge('flex-row gap-2.5 rounded-lg p-3', styles.background, className)}
+      {...props}>
+      <Icon name={icon ?? styles.icon} color={styles.color} />
       <View className="flex-1 gap-1">
-        {title ? <Text className={`font-semibold text-sm ${look.text}`}>{title}</Text> : null}
-        {message ? <Text className={`text-sm ${look.text}`}>{message}</Text> : null}
+        {title ? <Text className={`font-semibold text-sm ${styles.text}`}>{title}</Text> : null}
+        {message ? <Text className={`text-sm ${styles.text}`}>{message}</Text> : null}
         {children}
       </View>
     </View>

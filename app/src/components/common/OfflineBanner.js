@@ -7,7 +7,8 @@ import { Text } from './Text';
 
 const BRIEF_DROP_MS = 5000;
 
-// A weak signal often counts as a connection, so a server that stays out of reach shows too.
+// A device with a weak signal still reports being online, so the banner also shows when the socket
+// has been down for a few seconds.
 export function OfflineBanner() {
   const online = useOnline();
   const connecting = useSocketStatus() === 'connecting';

@@ -1,6 +1,6 @@
 import { ActivityIndicator, View } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
-import { isWithdrawn } from '../../utils/errors';
+import { isGoneOrForbidden } from '../../utils/errors';
 import { EmptyState } from './EmptyState';
 
 export function Loading() {
@@ -12,17 +12,17 @@ export function Loading() {
   );
 }
 
-// Saved data wins over a failed fetch, unless the server says it is gone or not this person's.
-export const usableData = query => (isWithdrawn(query.error) ? undefined : query.data);
+// Cached data is shown even after a failed fetch, unless the server answered 403 or 404.
+export const usableData = query => (isGoneOrForbidden(query.error) ? undefined : query.data);
 
 const isEmpty = data => (data?.items ?? data)?.length === 0;
 
-// Shows `children(data)`, or what stands in for it: loading, an error, or the `empty` element.
+// Renders `children(data)`, or else the loading state, the error or the `empty` element.
 export function QueryState({ query, empty, children }) {
   const data = usableData(query);
   if (data !== undefined) return empty && isEmpty(data) ? empty : children(data);
 
-  if (isWithdrawn(query.error)) {
+  if (isGoneOrForbidden(query.error)) {
     return <EmptyState icon="block" tone="quiet" message={query.error.message} />;
   }
   if (query.isPaused) {

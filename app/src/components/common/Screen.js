@@ -25,7 +25,7 @@ export function Screen({ wide, scroll = true, scrollRef, footer, className, chil
         {header.title ? <ScreenHeader {...header} isTab={isTab} className={column} /> : null}
       </View>
       <OfflineBanner />
-      {/* The keyboard covers the home bar, so the room kept for that is given back. */}
+      {/* The keyboard covers the bottom inset, so the offset cancels that padding. */}
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={{ flex: 1 }}>
         {scroll ? (
           <FormScroll

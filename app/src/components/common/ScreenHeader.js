@@ -6,7 +6,7 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-// The header does not scroll, so its text grows only so far with the reader's text size.
+// The header does not scroll, so its font scaling is capped.
 export function ScreenHeader({ title, subtitle, right, onBack, isTab, className }) {
   const navigation = useNavigation();
   const { user } = useSession();

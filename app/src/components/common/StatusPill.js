@@ -5,12 +5,12 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 export function StatusPill({ label, tone = 'brand', icon, className }) {
-  const { ground, text, color } = tones[tone];
+  const { background, text, color } = tones[tone];
   return (
     <View
       className={twMerge(
         'max-w-full flex-row items-center gap-1 self-start rounded-full px-2.5 py-1',
-        ground,
+        background,
         className,
       )}>
       {icon ? <Icon name={icon} size={14} color={color} /> : null}

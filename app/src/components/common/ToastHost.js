@@ -14,7 +14,8 @@ const BELOW_HEADER = 76;
 
 const readingTimeMs = ({ message, action }) => (action ? 7000 : 3000) + message.length * 50;
 
-// An open sheet covers the app, so it has a host of its own, and the newest host shows the toast.
+// A modal covers the root toast host, so each modal renders its own. Only the last one mounted
+// shows the toast.
 export function ToastHost() {
   const id = useId();
   const { top } = useSafeAreaInsets();
@@ -38,7 +39,7 @@ export function ToastHost() {
 
 function Toast({ toast }) {
   const { message, tone, action } = toast;
-  const look = tones[tone];
+  const styles = tones[tone];
   useAnnouncement(message);
   useEffect(() => {
     const timer = setTimeout(dismissToast, readingTimeMs(toast));
@@ -53,9 +54,9 @@ function Toast({ toast }) {
   return (
     <View
       pointerEvents={action ? 'auto' : 'none'}
-      className={`min-h-12 w-full max-w-lg flex-row items-center gap-2.5 rounded-xl border border-edge px-4 ${look.ground}`}>
-      <Icon name={look.icon} color={look.color} />
-      <Text variant="label" className={`flex-1 py-3 ${look.text}`}>
+      className={`min-h-12 w-full max-w-lg flex-row items-center gap-2.5 rounded-xl border border-edge px-4 ${styles.background}`}>
+      <Icon name={styles.icon} color={styles.color} />
+      <Text variant="label" className={`flex-1 py-3 ${styles.text}`}>
         {message}
       </Text>
       {action ? <Button variant="link" label={action.label} onPress={act} /> : null}

@@ -1,7 +1,7 @@
 import { Pressable } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
-// The key that a browser leaves to us for each role. It handles the others by itself.
+// The activation key of each role that react-native-web does not handle itself.
 const keys = { checkbox: ' ', radio: ' ', switch: ' ', tab: ' ', link: 'Enter' };
 
 // The base of everything that can be tapped: thumb-sized, with feedback, and usable by keyboard.

@@ -1,5 +1,5 @@
 export { Avatar } from './Avatar';
-export { Beside } from './Beside';
+export { MediaRow } from './MediaRow';
 export { Button } from './Button';
 export { Card } from './Card';
 export { Chip } from './Chip';

@@ -1,14 +1,14 @@
-import { useAppointments } from '../../hooks/booking/useAppointments';
+import { useAppointments } from '../../hooks/appointments/useAppointments';
 import { useDoctors } from '../../hooks/booking/useDoctors';
-import { useKeptChoice } from '../../hooks/useKeptChoice';
-import { VisitList } from '../appointments/VisitList';
+import { useParamState } from '../../hooks/useParamState';
+import { AppointmentList } from '../appointments/AppointmentList';
 import { Card, ChoiceField, Columns, EmptyState, QueryState, Text } from '../common';
 import { BlockedDates } from '../schedule/BlockedDates';
-import { DeskVisit } from './DeskVisit';
+import { DeskAppointment } from './DeskAppointment';
 
 function DoctorsDaysOff({ doctors }) {
   const ids = doctors.map(({ id }) => id);
-  const [doctorId, setDoctorId] = useKeptChoice('awayId', ids.length === 1 ? ids : [null, ...ids]);
+  const [doctorId, setDoctorId] = useParamState('awayId', ids.length === 1 ? ids : [null, ...ids]);
   const doctor = doctors.find(({ id }) => id === doctorId);
   return (
     <>
@@ -27,7 +27,7 @@ function DoctorsDaysOff({ doctors }) {
   );
 }
 
-// A visit whose doctor is not there is listed until it is moved or cancelled.
+// The desk blocks a doctor's days here, and sees the appointments that then need a new time.
 export function DaysOff() {
   const stranded = useAppointments({ view: 'stranded' });
   const noDoctors = (
@@ -38,12 +38,12 @@ export function DaysOff() {
       {list => <DoctorsDaysOff doctors={list} />}
     </QueryState>
   );
-  const visits = (
+  const strandedList = (
     <>
       <Text variant="heading" className="px-1">
         Visits that need a new time
       </Text>
-      <VisitList
+      <AppointmentList
         query={stranded}
         empty={
           <EmptyState
@@ -52,9 +52,11 @@ export function DaysOff() {
             message="Every booked visit has its doctor."
           />
         }
-        renderVisit={visit => <DeskVisit key={visit.id} visit={visit} withContact />}
+        renderAppointment={appointment => (
+          <DeskAppointment key={appointment.id} appointment={appointment} withContact />
+        )}
       />
     </>
   );
-  return <Columns first={doctors} second={visits} />;
+  return <Columns first={doctors} second={strandedList} />;
 }

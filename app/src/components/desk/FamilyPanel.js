@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { useAppointments } from '../../hooks/booking/useAppointments';
+import { useAppointments } from '../../hooks/appointments/useAppointments';
 import { useFamily } from '../../hooks/desk/useFamilies';
-import { VisitList } from '../appointments/VisitList';
+import { AppointmentList } from '../appointments/AppointmentList';
 import { ChildIdentity } from '../children/ChildIdentity';
 import {
   Avatar,
-  Beside,
+  MediaRow,
   Button,
   Card,
   IconButton,
@@ -16,13 +16,13 @@ import {
   StatusPill,
   Text,
 } from '../common';
-import { DeskVisit } from './DeskVisit';
+import { DeskAppointment } from './DeskAppointment';
 import { AddChildSheet, AddressSheet, ContactSheet } from './FamilySheets';
 import { WalkInSheet } from './WalkInSheet';
 
 function Contact({ family, takesFocus, onEdit, onCorrect, onClose }) {
   const { fullName, phone, secondPhone, email, emailProven } = family;
-  // The keyboard carries on from here, not from the rest of the search results.
+  // Moves keyboard focus to this card, so that Tab skips the remaining search results.
   const card = useRef(null);
   useEffect(() => {
     if (takesFocus) card.current?.focus?.();
@@ -30,9 +30,9 @@ function Contact({ family, takesFocus, onEdit, onCorrect, onClose }) {
   return (
     <Card ref={card} tabIndex={-1} className="gap-1">
       <View className="flex-row items-center gap-3">
-        <Beside picture={<Avatar name={fullName} />} className="flex-1">
+        <MediaRow picture={<Avatar name={fullName} />} className="flex-1">
           <Text variant="heading">{fullName}</Text>
-        </Beside>
+        </MediaRow>
         {family.keptByDesk ? (
           <IconButton icon="edit" color="link" label="Correct name or phone" onPress={onEdit} />
         ) : null}
@@ -87,7 +87,7 @@ function Children({ family, onAdd, onWalkIn }) {
               aria-label={`Book for ${child.fullName}`}
               className="grow"
               onPress={() =>
-                navigation.navigate('BookVisit', { guardianId: family.id, childId: child.id })
+                navigation.navigate('BookAppointment', { guardianId: family.id, childId: child.id })
               }
             />
             <Button
@@ -135,14 +135,16 @@ export function FamilyPanel({ guardianId, isNew, onClose }) {
             <Text variant="heading" className="px-1 pt-1">
               Upcoming visits here
             </Text>
-            <VisitList
+            <AppointmentList
               query={upcoming}
               empty={
                 <Text variant="quiet" className="px-1">
                   None at this clinic.
                 </Text>
               }
-              renderVisit={visit => <DeskVisit key={visit.id} visit={visit} />}
+              renderAppointment={appointment => (
+                <DeskAppointment key={appointment.id} appointment={appointment} />
+              )}
             />
             {sheet?.name === 'contact' ? <ContactSheet family={family} onClose={close} /> : null}
             {sheet?.name === 'address' ? <AddressSheet family={family} onClose={close} /> : null}

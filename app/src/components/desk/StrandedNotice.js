@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useAppointments } from '../../hooks/booking/useAppointments';
+import { useAppointments } from '../../hooks/appointments/useAppointments';
 import { Button, Notice } from '../common';
 
 export function StrandedNotice() {
@@ -7,10 +7,10 @@ export function StrandedNotice() {
   const stranded = useAppointments({ view: 'stranded' });
   const count = stranded.data?.length;
   if (!count) return null;
-  const visits =
+  const countText =
     count === 1 ? '1 visit needs' : `${count}${stranded.hasNextPage ? '+' : ''} visits need`;
   return (
-    <Notice tone="caution" title={`${visits} a new time, because the doctor is not there.`}>
+    <Notice tone="caution" title={`${countText} a new time, because the doctor is not there.`}>
       <Button
         variant="link"
         label="Work through them"

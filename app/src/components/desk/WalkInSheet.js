@@ -5,15 +5,15 @@ import { toast } from '../../utils/toast';
 import { ChoiceField, EmptyState, FormSheet, QueryState, Sheet, Text, TextField } from '../common';
 
 function choiceOf({ doctor, dayOff, entries }) {
-  const standing = dayOff ? 'away today' : `${entries.length} in the queue`;
-  return { value: doctor.id, label: `${doctor.fullName} · ${standing}` };
+  const availability = dayOff ? 'away today' : `${entries.length} in the queue`;
+  return { value: doctor.id, label: `${doctor.fullName} · ${availability}` };
 }
 
 function WalkInForm({ title, child, replacing, queues, onClose }) {
   const doctors = queues.map(({ doctor }) => doctor);
   const form = useWalkInForm({ child, doctors, replacing }, ({ doctor, queue }) => {
-    const place = queue ? `number ${queue.position} ` : '';
-    toast(`${child.fullName} is ${place}in the queue for ${doctor.fullName}.`);
+    const position = queue ? `number ${queue.position} ` : '';
+    toast(`${child.fullName} is ${position}in the queue for ${doctor.fullName}.`);
     onClose();
   });
   const { control, submit } = form;
@@ -40,7 +40,7 @@ function WalkInForm({ title, child, replacing, queues, onClose }) {
   );
 }
 
-// `replacing` is the child's visit of today with a doctor who is away.
+// `replacing` is the child's appointment of today with a doctor who is away.
 export function WalkInSheet({ child, replacing, onClose }) {
   const desk = useDesk();
   const title = `Walk-in: ${child.fullName}`;

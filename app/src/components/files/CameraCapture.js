@@ -1,7 +1,7 @@
 import { Camera, CameraView } from 'expo-camera';
 import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { onErrand } from '../../utils/errand';
+import { withSystemDialog } from '../../utils/systemDialog';
 import { toast } from '../../utils/toast';
 import { Button, IconButton } from '../common';
 import { FullScreen } from './FullScreen';
@@ -15,7 +15,7 @@ export default function CameraCapture({ onPhoto, onClose, onUnavailable }) {
   const [facing, setFacing] = useState('back');
 
   useEffect(() => {
-    onErrand(Camera.requestCameraPermissionsAsync).then(({ granted }) =>
+    withSystemDialog(Camera.requestCameraPermissionsAsync).then(({ granted }) =>
       setStage(granted ? 'starting' : 'denied'),
     );
   }, []);

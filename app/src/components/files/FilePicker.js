@@ -1,7 +1,7 @@
 import { Sheet } from '../common';
 import { FileSources } from './FileSources';
 
-// The sheet stays open behind the system's picker, and closes once a file has passed the checks.
+// The sheet stays open behind the system's picker, and closes once the chosen file is accepted.
 export function FilePicker({ visible, title, imagesOnly, onPicked, onClose }) {
   async function accept(file) {
     await onPicked(file);

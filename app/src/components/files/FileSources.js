@@ -14,7 +14,7 @@ export function FileSources({ imagesOnly, onPicked }) {
   const choice = useFileChoice({ imagesOnly, onPicked });
   const [camera, setCamera] = useState('closed');
   const kinds = imagesOnly ? 'JPEG or PNG' : 'PDF, JPEG or PNG';
-  const obstacle = choice.photosDenied ? NO_PHOTOS : camera === 'unavailable' && NO_CAMERA;
+  const accessProblem = choice.photosDenied ? NO_PHOTOS : camera === 'unavailable' && NO_CAMERA;
 
   function onPhoto(photo) {
     setCamera('closed');
@@ -25,9 +25,9 @@ export function FileSources({ imagesOnly, onPicked }) {
   return (
     <View className="gap-3">
       <ErrorNotice error={choice.error} />
-      {obstacle ? <Notice role="status" message={obstacle} /> : null}
+      {accessProblem ? <Notice role="status" message={accessProblem} /> : null}
       <RowGroup>
-        {obstacle ? null : (
+        {accessProblem ? null : (
           <ListRow icon="photo-camera" title="Take a photo" onPress={() => setCamera('open')} />
         )}
         {choice.photosDenied ? null : (

@@ -2,8 +2,8 @@ import { Image, View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { Icon } from '../common';
 
-// The caller sizes it. Without a `label` it is decoration, as inside a button that has a name.
-// It lets touches through: a browser drops a tap that began on the placeholder if the picture comes.
+// The caller sets the size. Without a `label` it is hidden from screen readers. It ignores pointer
+// events, because a browser drops a tap when the image replaces the placeholder under the finger.
 export function Picture({ content: { uri, query }, label, fit = 'cover', className, style }) {
   const isMissing = query.isError || query.isPaused;
   return (

@@ -1,29 +1,30 @@
 import { useEffect, useRef, useState } from 'react';
 import { Image, View } from 'react-native';
-import { fitInside, MAX_SCALE, moved, stepBetween, WHOLE } from '../../utils/zoom';
+import { fitInside, MAX_SCALE, applyGesture, gestureBetween, INITIAL_VIEW } from '../../utils/zoom';
 import { IconButton, Text } from '../common';
 
-const fingersOf = ({ nativeEvent }) =>
+const touchesOf = ({ nativeEvent }) =>
   Array.from(nativeEvent.touches, ({ pageX, pageY }) => ({ x: pageX, y: pageY }));
 
 // Pinch and drag, with buttons for one hand, a mouse or a keyboard.
 export function ZoomableImage({ uri, label }) {
   const [frame, setFrame] = useState(null);
   const [size, setSize] = useState(null);
-  const [view, setView] = useState(WHOLE);
-  const fingers = useRef([]);
+  const [view, setView] = useState(INITIAL_VIEW);
+  const touches = useRef([]);
   const picture = frame && size && fitInside(frame, size);
 
   useEffect(() => {
     Image.getSize(uri, (width, height) => setSize({ width, height }));
   }, [uri]);
 
-  const move = step => picture && setView(before => moved(before, step, frame, picture));
+  const move = gesture =>
+    picture && setView(before => applyGesture(before, gesture, frame, picture));
 
   function follow(event) {
-    const now = fingersOf(event);
-    move(stepBetween(fingers.current, now));
-    fingers.current = now;
+    const now = touchesOf(event);
+    move(gestureBetween(touches.current, now));
+    touches.current = now;
   }
 
   const transform = [{ translateX: view.x }, { translateY: view.y }, { scale: view.scale }];
@@ -35,7 +36,7 @@ export function ZoomableImage({ uri, label }) {
         aria-label={label}
         onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
         onStartShouldSetResponder={() => true}
-        onResponderGrant={event => void (fingers.current = fingersOf(event))}
+        onResponderGrant={event => void (touches.current = touchesOf(event))}
         onResponderMove={follow}
         className="flex-1 items-center justify-center overflow-hidden bg-black web:touch-none web:select-none">
         {picture ? (

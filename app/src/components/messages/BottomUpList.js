@@ -1,8 +1,9 @@
 import { useImperativeHandle, useRef } from 'react';
 import { FlatList } from 'react-native';
 
-// Rows, given newest first and drawn from the bottom up, so the list opens at its end with no
-// scrolling. `top` stands above the oldest. Within `nearEnd` points it counts as at its end.
+// Takes `rows` newest first and draws them from the bottom up, so the list opens at its end. `top`
+// is drawn above the oldest row. `nearEnd` is the distance, in points, that still counts as the
+// end.
 export function BottomUpList({ ref, rows, renderRow, top, nearEnd, onAtEnd, onNearTop }) {
   const list = useRef(null);
   useImperativeHandle(ref, () => ({

@@ -16,7 +16,7 @@ export function BottomUpList({ ref, rows, renderRow, top, nearEnd, onAtEnd, onNe
   const box = useRef(null);
   useImperativeHandle(ref, () => ({ toEnd: () => box.current.scrollTo(0, 0) }));
 
-  // The browser holds its place in the list, which close to the end would hide a new row.
+  // Scroll anchoring would leave a new row below the fold, so a list at its end is scrolled to it.
   const atEnd = useRef(true);
   const newestKey = rows[0]?.key;
   useLayoutEffect(() => {

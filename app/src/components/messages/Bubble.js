@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Icon, Text } from '../common';
 
-const looks = {
+const variants = {
   theirs: {
     box: 'self-start rounded-bl-md bg-card',
     text: 'text-ink',
@@ -31,8 +31,8 @@ const looks = {
 export const PICTURE = 'h-48 w-56 max-w-full overflow-hidden rounded-xl bg-inset';
 
 // `note` is the small print under the text, such as the time. `mark` is { label, icon }.
-export function Bubble({ look, picture, body, note, mark }) {
-  const { box, text, note: noteText, icon } = looks[look];
+export function Bubble({ variant, picture, body, note, mark }) {
+  const { box, text, note: noteText, icon } = variants[variant];
   return (
     <View className={`max-w-[85%] shrink rounded-2xl p-1 ${box}`}>
       {picture}

@@ -9,7 +9,7 @@ import { Avatar, EmptyState, ListRow, QueryState, RowGroup, SearchField } from '
 
 function Family({ family: { fullName, phone, email, children }, onPick }) {
   const { clinicId } = useSession().user;
-  // Without an address nobody can sign in, so a message would wait unread.
+  // A family with no e-mail address cannot sign in, so it would never read the message.
   const caveat = !email && 'This family has no e-mail address and cannot read messages. Call them.';
   return (
     <RowGroup

@@ -16,8 +16,8 @@ import { UnsentMessage } from './UnsentMessage';
 const NEAR_END = 80;
 const NONE = [];
 
-function OlderMessages({ load, busy, failed, waitsForSignal }) {
-  const waiting = waitsForSignal && 'Older messages will load when you reconnect';
+function OlderMessages({ load, busy, failed, isPaused }) {
+  const waiting = isPaused && 'Older messages will load when you reconnect';
   const label = waiting || (failed ? "Couldn't load older messages. Try again" : 'Older messages');
   return <Button variant="link" label={label} busy={busy} onPress={load} />;
 }
@@ -49,12 +49,12 @@ export function MessageList({ conversation, history, older, waiting }) {
     if (lastWritten) toEnd();
   }, [lastWritten]);
 
-  const renderRow = ({ entry, message, day, startsBurst }) =>
+  const renderRow = ({ entry, message, day, startsGroup }) =>
     entry ? (
       <UnsentMessage entry={entry} />
     ) : (
       <StoredMessage
-        {...{ message, day, today, timezone, startsBurst }}
+        {...{ message, day, today, timezone, startsGroup }}
         isOurs={isOurs(message)}
         isRead={message.seq <= history.theyReadUpTo}
         isFirstNew={message.seq === firstNewSeq}

@@ -1,12 +1,12 @@
 import { memo } from 'react';
 import { View } from 'react-native';
+import { dateIn } from '../../../../rules/calendar.js';
 import {
   foreignZoneName,
   formatDay,
   formatTime,
   formatWhen,
 } from '../../../../rules/clinic-time.js';
-import { dateIn } from '../../../../rules/calendar.js';
 import { now } from '../../utils/clock';
 import { Text, Touchable } from '../common';
 import { StoredImage } from '../files/StoredImage';
@@ -29,7 +29,7 @@ function Divider({ label, isNew }) {
 }
 
 export const StoredMessage = memo(function StoredMessage(props) {
-  const { message, day, today, timezone, startsBurst, isOurs, isRead, isFirstNew } = props;
+  const { message, day, today, timezone, startsGroup, isOurs, isRead, isFirstNew } = props;
   const { senderName, body, attachmentKey, writtenAt, sentAt } = message;
   const zone = day && foreignZoneName(timezone, sentAt);
   const wasDelayed = writtenAt && !isOurs;
@@ -60,14 +60,14 @@ export const StoredMessage = memo(function StoredMessage(props) {
       <View
         role="article"
         aria-label={`From ${senderName}`}
-        className={startsBurst ? 'pt-3' : 'pt-1'}>
-        {startsBurst && props.showsName ? (
+        className={startsGroup ? 'pt-3' : 'pt-1'}>
+        {startsGroup && props.showsName ? (
           <Text variant="caption" className={`px-3 pb-1 ${isOurs ? 'self-end' : ''}`}>
             {senderName}
           </Text>
         ) : null}
         <Bubble
-          look={isOurs ? 'ours' : 'theirs'}
+          variant={isOurs ? 'ours' : 'theirs'}
           picture={picture}
           body={body}
           note={written ? `${written} · arrived ${time}` : time}

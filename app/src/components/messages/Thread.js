@@ -27,7 +27,7 @@ function DoctorHasLeft({ conversation: { childId, clinic } }) {
   );
 }
 
-function invitation({ doctor, guardian }, isFamily) {
+function emptyMessage({ doctor, guardian }, isFamily) {
   if (!isFamily) return `No messages yet. Write to ${guardian.fullName} below.`;
   return doctor
     ? 'No messages yet. Ask a question or send a photo. The front desk does not see this.'
@@ -43,7 +43,7 @@ export function Thread({ conversation }) {
   const waiting = useMemo(() => entries.filter(entry => entry.thread === key), [entries, key]);
   const hasRows = waiting.length > 0 || query.data?.newestFirst.length > 0;
   const isLate = waiting.some(entry => entry.isLate);
-  const empty = <EmptyState icon="chat" message={invitation(conversation, isFamily)} />;
+  const empty = <EmptyState icon="chat" message={emptyMessage(conversation, isFamily)} />;
 
   const footer = (
     <>

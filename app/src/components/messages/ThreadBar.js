@@ -23,7 +23,7 @@ function DoctorActions({ conversation }) {
   );
 }
 
-// What each role needs at hand, above the messages.
+// The shortcuts above a conversation's messages, which differ by role.
 export function ThreadBar({ conversation }) {
   const { role } = useSession().user;
   return (

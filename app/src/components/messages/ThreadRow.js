@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { dateIn } from '../../../../rules/calendar.js';
 import { formatDay, formatTime } from '../../../../rules/clinic-time.js';
 import { threadLabels, zoneOf } from '../../utils/threadLabels';
-import { Avatar, Beside, CountBadge, IconCircle, Text, Touchable } from '../common';
+import { Avatar, MediaRow, CountBadge, IconCircle, Text, Touchable } from '../common';
 
 function timeOf(thread, now) {
   const zone = zoneOf(thread);
@@ -44,7 +44,7 @@ export function ThreadRow({ thread, role, now, onPress }) {
       aria-label={spoken.filter(Boolean).join(', ')}
       onPress={onPress}
       className="rounded-2xl bg-card p-4">
-      <Beside picture={picture}>
+      <MediaRow picture={picture}>
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
           <Text variant="strong" className="shrink">
             {title}
@@ -61,7 +61,7 @@ export function ThreadRow({ thread, role, now, onPress }) {
           </Text>
           <CountBadge count={unread} />
         </View>
-      </Beside>
+      </MediaRow>
     </Touchable>
   );
 }

@@ -34,7 +34,7 @@ export function UnsentMessage({ entry: { clientId, body, image, state, isLate, r
           />
         ) : null}
         <Bubble
-          look={isStuck ? 'stuck' : 'waiting'}
+          variant={isStuck ? 'stuck' : 'waiting'}
           picture={image && <LocalImage file={image} label="Your photo" className={PICTURE} />}
           body={body}
           mark={isStuck ? NOT_SENT : SENDING}

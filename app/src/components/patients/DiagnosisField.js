@@ -1,7 +1,7 @@
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { useDiagnoses } from '../../hooks/records/useRecords';
-import { diagnosisInWords } from '../../utils/recordLooks';
+import { formatDiagnosis } from '../../utils/recordDisplay';
 import { Field, IconButton, ListRow, QueryState, RowGroup, SearchField, Text } from '../common';
 
 const SHOWN = 8;
@@ -51,7 +51,7 @@ export function DiagnosisField({ form: { control, setValue, formState } }) {
         {diagnosisCode ? (
           <View className="flex-row items-center gap-2 rounded-lg bg-brand-tint py-1 pl-3.5 pr-1">
             <Text variant="label" className="flex-1 text-link">
-              {diagnosisInWords({ diagnosisCode, diagnosisTitle })}
+              {formatDiagnosis({ diagnosisCode, diagnosisTitle })}
             </Text>
             <IconButton
               icon="close"

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { MAX_TITLE_LENGTH, RECORD_KINDS, VITALS } from '../../../../rules/schemas/records.js';
-import { KIND_LOOKS } from '../../utils/recordLooks';
+import { KIND_DISPLAY } from '../../utils/recordDisplay';
 import { Button, ChoiceField, TextField } from '../common';
 import { FilePicker } from '../files/FilePicker';
 import { ChosenFile } from '../records/ChosenFile';
 import { DiagnosisField } from './DiagnosisField';
 
-const KINDS = RECORD_KINDS.map(value => ({ value, label: KIND_LOOKS[value].label }));
+const KINDS = RECORD_KINDS.map(value => ({ value, label: KIND_DISPLAY[value].label }));
 
 function Attachment({ form: { file, setFile, busy } }) {
   const [picking, setPicking] = useState(false);

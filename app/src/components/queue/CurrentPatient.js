@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { ActionButton } from '../appointments/ActionButton';
+import { JoinButton } from '../appointments/JoinButton';
 import { Avatar, Button, Card } from '../common';
-import { JoinButton } from '../visits/JoinButton';
-import { StepButton } from '../visits/StepButton';
-import { VisitSummary } from './VisitSummary';
+import { AppointmentSummary } from './AppointmentSummary';
 
 export function CurrentPatient({ entry }) {
   const navigation = useNavigation();
-  const visit = entry.appointment;
-  const { id: appointmentId, childId } = visit;
+  const appointment = entry.appointment;
+  const { id: appointmentId, childId } = appointment;
   const pill = { pill: true, variant: 'secondary', className: 'grow' };
 
   return (
@@ -18,11 +18,11 @@ export function CurrentPatient({ entry }) {
       aria-label="With you now"
       className="border-2 border-brand">
       <View className="flex-row items-center gap-3">
-        <Avatar name={visit.child.fullName} size={52} />
-        <VisitSummary visit={visit} entry={entry} note={visit.reason} />
+        <Avatar name={appointment.child.fullName} size={52} />
+        <AppointmentSummary appointment={appointment} entry={entry} note={appointment.reason} />
       </View>
       <View className="flex-row flex-wrap gap-2">
-        {visit.roomOpen ? <JoinButton visit={visit} {...pill} /> : null}
+        {appointment.roomOpen ? <JoinButton appointment={appointment} {...pill} /> : null}
         <Button
           label="Chart"
           icon="folder-shared"
@@ -35,9 +35,9 @@ export function CurrentPatient({ entry }) {
           onPress={() => navigation.navigate('NoteEditor', { childId, appointmentId })}
           {...pill}
         />
-        <StepButton visit={visit} action="return" {...pill} />
+        <ActionButton appointment={appointment} action="return" {...pill} />
       </View>
-      <StepButton visit={visit} action="complete" variant="main" />
+      <ActionButton appointment={appointment} action="complete" variant="main" />
     </Card>
   );
 }

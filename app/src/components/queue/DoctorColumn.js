@@ -1,14 +1,14 @@
 import { View } from 'react-native';
 import { Avatar, Card, StatusPill, Text } from '../common';
+import { PositionBadge, RowSection, AppointmentRow } from './AppointmentRow';
 import { LatePill } from './LatePill';
-import { PlaceNumber, RowSection, VisitRow } from './VisitRow';
 import { WaitingList } from './WaitingList';
 
-function ToCheckIn({ title, visits }) {
+function ToCheckIn({ title, appointments }) {
   return (
-    <RowSection title={title} count={visits.length} level={3}>
-      {visits.map(visit => (
-        <VisitRow key={visit.id} visit={visit} steps={['check-in']} />
+    <RowSection title={title} count={appointments.length} level={3}>
+      {appointments.map(appointment => (
+        <AppointmentRow key={appointment.id} appointment={appointment} actions={['check-in']} />
       ))}
     </RowSection>
   );
@@ -18,7 +18,7 @@ function ToCheckIn({ title, visits }) {
 export function DoctorColumn({ queue }) {
   const { doctor, entries, expected, noShows, lateMinutes } = queue;
   const current = entries.find(entry => entry.status === 'in_consult');
-  const emptyWords =
+  const emptyMessage =
     expected.length > 0 ? 'Nobody is waiting yet.' : 'Nobody else is booked today.';
 
   return (
@@ -33,21 +33,21 @@ export function DoctorColumn({ queue }) {
         <LatePill minutes={lateMinutes} />
       </View>
       {current ? (
-        <VisitRow
-          left={<PlaceNumber position={1} />}
-          visit={current.appointment}
+        <AppointmentRow
+          left={<PositionBadge position={1} />}
+          appointment={current.appointment}
           entry={current}
           className="rounded-lg border-2 border-brand px-2"
         />
       ) : null}
       {entries.length === 0 ? (
         <Text variant="quiet" className="rounded-lg bg-inset p-3 text-center">
-          {emptyWords}
+          {emptyMessage}
         </Text>
       ) : null}
       <WaitingList queue={queue} />
-      <ToCheckIn title="Expected" visits={expected} />
-      <ToCheckIn title="No-shows" visits={noShows} />
+      <ToCheckIn title="Expected" appointments={expected} />
+      <ToCheckIn title="No-shows" appointments={noShows} />
     </Card>
   );
 }

@@ -8,11 +8,11 @@ import { Icon } from '../common';
 const idOf = entry => entry.appointmentId;
 
 export default function DragList({ entries, renderRow, onDrop }) {
-  const grip = place => (
+  const withHandle = badge => (
     <Sortable.Handle>
       <View testID="grip" className="-ml-2 min-h-11 flex-row items-center web:cursor-grab">
         <Icon name="drag-indicator" />
-        {place}
+        {badge}
       </View>
     </Sortable.Handle>
   );
@@ -22,11 +22,11 @@ export default function DragList({ entries, renderRow, onDrop }) {
       <Sortable.Grid
         data={entries}
         keyExtractor={idOf}
-        renderItem={({ item, index }) => renderRow(item, index, grip)}
+        renderItem={({ item, index }) => renderRow(item, index, withHandle)}
         customHandle
         sortEnabled={useOnline()}
         dragActivationDelay={0}
-        // A quick hand is well on its way before the first frame.
+        // A fast drag moves far before the first frame, which must not cancel it.
         dragActivationFailOffset={Infinity}
         activeItemScale={1.02}
         enableActiveItemSnap={false}

@@ -3,23 +3,23 @@ import { View } from 'react-native';
 import { useFreshness } from '../../hooks/queue/useFreshness';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useNow } from '../../hooks/useNow';
-import { TYPE_LOOKS } from '../../utils/visitLooks';
+import { TYPE_DISPLAY } from '../../utils/appointmentDisplay';
 import { Icon, Notice, Text } from '../common';
-import { cardWords } from './cardWords';
+import { queueCardText } from './queueCardText';
 import { QueueLine } from './QueueLine';
 
-const IN_QUEUE = { ground: 'bg-brand', text: 'text-on-brand', color: 'on-brand' };
-const LOOKS = {
-  expected: { ground: 'bg-brand-tint', text: 'text-link', color: 'link' },
+const IN_QUEUE = { background: 'bg-brand', text: 'text-on-brand', color: 'on-brand' };
+const STAGE_STYLES = {
+  expected: { background: 'bg-brand-tint', text: 'text-link', color: 'link' },
   stranded: {
-    ground: 'bg-caution-tint',
+    background: 'bg-caution-tint',
     text: 'text-caution',
     color: 'caution',
     icon: 'event-busy',
   },
   waiting: IN_QUEUE,
   next: IN_QUEUE,
-  called: { ground: 'bg-good', text: 'text-on-brand', color: 'on-brand' },
+  called: { background: 'bg-good', text: 'text-on-brand', color: 'on-brand' },
 };
 
 function Position({ position }) {
@@ -35,27 +35,31 @@ function Position({ position }) {
   );
 }
 
-// A family's view of a visit that is at hand. `query` is where the visit came from, for its age.
-export function QueueCard({ visit, query }) {
-  const { stage, headline, detail } = cardWords(visit, useNow());
-  const { isLive, words: freshness } = useFreshness(query);
-  const { ground, text, color, icon = 'schedule' } = LOOKS[stage];
-  const position = LOOKS[stage] === IN_QUEUE ? visit.queue.position : null;
-  const isLate = visit.status === 'booked' && !visit.stranded && visit.lateMinutes > 0;
-  const lateness = isLate ? `The doctor is running about ${visit.lateMinutes} min late.` : null;
-  const { fullName } = visit.child;
+// A family's live status card for today's appointment. `query` is the query that loaded it, which
+// tells how old the data is.
+export function QueueCard({ appointment, query }) {
+  const { stage, headline, detail } = queueCardText(appointment, useNow());
+  const { isLive, label: freshness } = useFreshness(query);
+  const { background, text, color, icon = 'schedule' } = STAGE_STYLES[stage];
+  const position = STAGE_STYLES[stage] === IN_QUEUE ? appointment.queue.position : null;
+  const isLate =
+    appointment.status === 'booked' && !appointment.stranded && appointment.lateMinutes > 0;
+  const lateness = isLate
+    ? `The doctor is running about ${appointment.lateMinutes} min late.`
+    : null;
+  const { fullName } = appointment.child;
   const spoken = [fullName, position && `position ${position}`, headline, lateness];
   useAnnouncement(useIsFocused() && spoken.filter(Boolean).join(', '));
 
   return (
     <View role="status" aria-live="polite" aria-label={`Queue for ${fullName}`} className="gap-2">
-      <View className={`gap-4 rounded-2xl p-5 ${ground}`}>
+      <View className={`gap-4 rounded-2xl p-5 ${background}`}>
         <View className="flex-row flex-wrap items-center gap-x-5 gap-y-2">
           {position ? (
             <Position position={position} />
           ) : (
             <Icon
-              name={stage === 'called' ? TYPE_LOOKS[visit.type].icon : icon}
+              name={stage === 'called' ? TYPE_DISPLAY[appointment.type].icon : icon}
               size={44}
               color={color}
             />
@@ -65,7 +69,7 @@ export function QueueCard({ visit, query }) {
               <Text className={`font-semibold text-xs ${text}`}>Estimated wait</Text>
             ) : null}
             <Text className={`font-bold text-2xl ${text}`}>{headline}</Text>
-            {/* The range drifts by the minute, which is not worth interrupting anyone for. */}
+            {/* The range changes every minute, so screen readers do not announce it. */}
             {detail ? (
               <Text aria-live="off" className={`text-sm ${text}`}>
                 {detail}

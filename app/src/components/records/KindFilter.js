@@ -1,7 +1,7 @@
 import { ScrollView, View } from 'react-native';
 import { RECORD_KINDS } from '../../../../rules/schemas/records.js';
 import { useDeskWidth } from '../../hooks/useDeskWidth';
-import { KIND_LOOKS } from '../../utils/recordLooks';
+import { KIND_DISPLAY } from '../../utils/recordDisplay';
 import { Chip } from '../common';
 
 // No `value` means every kind. The chips run off the side of a phone, and wrap for a mouse.
@@ -16,7 +16,7 @@ export function KindFilter({ value, onChange }) {
       {RECORD_KINDS.map(kind => (
         <Chip
           key={kind}
-          label={KIND_LOOKS[kind].plural}
+          label={KIND_DISPLAY[kind].plural}
           selected={kind === value}
           onPress={() => onChange(kind)}
         />

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { isImage, PDF } from '../../../../rules/files.js';
 import { tones } from '../../theme/tones';
-import { dateOfRecord, diagnosisInWords, KIND_LOOKS } from '../../utils/recordLooks';
-import { Beside, Card, Icon, Text } from '../common';
+import { formatRecordDate, formatDiagnosis, KIND_DISPLAY } from '../../utils/recordDisplay';
+import { MediaRow, Card, Icon, Text } from '../common';
 import { StoredImage } from '../files/StoredImage';
 
 const TILE = { width: 60, height: 60 };
@@ -11,26 +11,28 @@ function Tile({ record: { kind, fileKey, fileMime } }) {
   if (isImage(fileMime)) {
     return <StoredImage thumb fileKey={fileKey} style={TILE} className="rounded-xl" />;
   }
-  const { icon, tone } = KIND_LOOKS[kind];
+  const { icon, tone } = KIND_DISPLAY[kind];
   return (
-    <View style={TILE} className={`items-center justify-center rounded-xl ${tones[tone].ground}`}>
+    <View
+      style={TILE}
+      className={`items-center justify-center rounded-xl ${tones[tone].background}`}>
       <Icon name={fileMime === PDF ? 'picture-as-pdf' : icon} size={28} color={tones[tone].color} />
     </View>
   );
 }
 
 export function RecordCard({ record, onPress }) {
-  const diagnosis = diagnosisInWords(record);
-  const { label } = KIND_LOOKS[record.kind];
-  const facts = [label !== record.title && label, dateOfRecord(record)].filter(Boolean);
+  const diagnosis = formatDiagnosis(record);
+  const { label } = KIND_DISPLAY[record.kind];
+  const facts = [label !== record.title && label, formatRecordDate(record)].filter(Boolean);
   return (
     <Card onPress={onPress}>
       <View className="flex-row items-center gap-3">
-        <Beside picture={<Tile record={record} />} className="flex-1">
+        <MediaRow picture={<Tile record={record} />} className="flex-1">
           <Text variant="strong">{record.title}</Text>
           <Text variant="quiet">{facts.join(' · ')}</Text>
           <Text variant="quiet">{record.authorName}</Text>
-        </Beside>
+        </MediaRow>
         <Icon name="chevron-right" size={24} />
       </View>
       {diagnosis ? (

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { formatBytes, isImage } from '../../../../rules/files.js';
 import { VITALS } from '../../../../rules/schemas/records.js';
-import { diagnosisInWords } from '../../utils/recordLooks';
+import { formatDiagnosis } from '../../utils/recordDisplay';
 import { Card, ListRow, RowGroup, Text, Touchable } from '../common';
 import { FileViewer } from '../files/FileViewer';
 import { StoredImage } from '../files/StoredImage';
@@ -53,7 +53,7 @@ function Attachment({ record: { fileKey, fileMime, fileSize, title } }) {
 }
 
 export function RecordContent({ record }) {
-  const diagnosis = diagnosisInWords(record);
+  const diagnosis = formatDiagnosis(record);
   return (
     <>
       {diagnosis ? (

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { RECORD_KINDS } from '../../../../rules/schemas/records.js';
 import { useRecords } from '../../hooks/records/useRecords';
-import { useKeptChoice } from '../../hooks/useKeptChoice';
-import { KIND_LOOKS } from '../../utils/recordLooks';
+import { useParamState } from '../../hooks/useParamState';
+import { KIND_DISPLAY } from '../../utils/recordDisplay';
 import { EmptyState, PagedList } from '../common';
 import { KindFilter } from './KindFilter';
 import { RecordCard } from './RecordCard';
@@ -10,7 +10,7 @@ import { RecordCard } from './RecordCard';
 // A child's records under a filter by kind. `empty` shows when there are none of any kind.
 export function RecordList({ childId, header, empty }) {
   const navigation = useNavigation();
-  const [kind, setKind] = useKeptChoice('kindId', [undefined, ...RECORD_KINDS]);
+  const [kind, setKind] = useParamState('kindId', [undefined, ...RECORD_KINDS]);
   const query = useRecords(childId, kind);
   const hasNone = !kind && query.data?.length === 0;
 
@@ -26,8 +26,8 @@ export function RecordList({ childId, header, empty }) {
       empty={
         kind ? (
           <EmptyState
-            icon={KIND_LOOKS[kind].icon}
-            message={`No ${KIND_LOOKS[kind].plural.toLowerCase()} yet.`}
+            icon={KIND_DISPLAY[kind].icon}
+            message={`No ${KIND_DISPLAY[kind].plural.toLowerCase()} yet.`}
             action={{ label: 'Show all records', onPress: () => setKind() }}
           />
         ) : (

@@ -2,7 +2,7 @@ import { useRemoveRecord } from '../../hooks/records/useRecords';
 import { toast } from '../../utils/toast';
 import { Button, confirm } from '../common';
 
-const WORDS = {
+const TEXTS = {
   guardian: {
     confirmLabel: 'Delete',
     title: 'Delete this document?',
@@ -18,7 +18,7 @@ const WORDS = {
 };
 
 export function RemoveRecord({ record, onRemoved }) {
-  const { done, ...question } = WORDS[record.authorRole];
+  const { done, ...question } = TEXTS[record.authorRole];
   const removal = useRemoveRecord(record, () => {
     toast(done);
     onRemoved();

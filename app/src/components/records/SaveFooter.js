@@ -26,11 +26,11 @@ function UploadProgress({ progress, onCancel }) {
 // The footer of a useRecordForm: its button, or the upload that the button started.
 export function SaveFooter({ form: { progress, cancel, error, busy, submit }, label, icon }) {
   if (progress !== null) return <UploadProgress progress={progress} onCancel={cancel} />;
-  const look = error ? { label: 'Try again', icon: 'refresh' } : { label, icon };
+  const buttonProps = error ? { label: 'Try again', icon: 'refresh' } : { label, icon };
   return (
     <>
       <ErrorNotice error={error} />
-      <Button {...look} busy={busy} onPress={submit} />
+      <Button {...buttonProps} busy={busy} onPress={submit} />
     </>
   );
 }

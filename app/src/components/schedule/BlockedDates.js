@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { dateIn } from '../../../../rules/calendar.js';
 import { formatDay } from '../../../../rules/clinic-time.js';
-import { useBlockedRuns, useBlockForm, useUnblock } from '../../hooks/schedule/useSchedule';
+import { useBlockedRanges, useBlockForm, useUnblock } from '../../hooks/schedule/useSchedule';
 import { useNow } from '../../hooks/useNow';
 import { Button, Card, DateField, FormSheet, QueryState, Text, TextField } from '../common';
 
@@ -34,20 +34,22 @@ function BlockSheet({ doctor, today, onClose }) {
   );
 }
 
-function Run({ run, today, unblock }) {
-  const days = [...new Set([run.date, run.until])].map(date => formatDay(date, today)).join(' to ');
+function BlockedRange({ range, today, unblock }) {
+  const days = [...new Set([range.date, range.until])]
+    .map(date => formatDay(date, today))
+    .join(' to ');
   return (
     <View className="flex-row flex-wrap items-center gap-x-3 border-t border-line pt-3">
       <View className="grow basis-32">
         <Text variant="strong">{days}</Text>
-        {run.reason ? <Text variant="quiet">{run.reason}</Text> : null}
+        {range.reason ? <Text variant="quiet">{range.reason}</Text> : null}
       </View>
       <Button
         variant="link"
         label="Unblock"
         aria-label={`Unblock ${days}`}
-        busy={unblock.busy && unblock.input.date === run.date}
-        onPress={() => unblock.run(run)}
+        busy={unblock.busy && unblock.input.date === range.date}
+        onPress={() => unblock.run(range)}
       />
     </View>
   );
@@ -69,9 +71,11 @@ export function BlockedDates({ doctor, timezone }) {
   return (
     <Card title="Blocked dates" action={block}>
       <QueryState
-        query={useBlockedRuns(doctor.id)}
+        query={useBlockedRanges(doctor.id)}
         empty={<Text variant="quiet">No dates are blocked.</Text>}>
-        {runs => runs.map(run => <Run key={run.date} {...{ run, today, unblock }} />)}
+        {ranges =>
+          ranges.map(range => <BlockedRange key={range.date} {...{ range, today, unblock }} />)
+        }
       </QueryState>
       {isBlocking ? <BlockSheet {...{ doctor, today }} onClose={() => setBlocking(false)} /> : null}
     </Card>

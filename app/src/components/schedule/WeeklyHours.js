@@ -7,7 +7,8 @@ import { counted } from '../../../../rules/words.js';
 import { IconButton, Notice, RowGroup, Text, Touchable } from '../common';
 import { HoursSheet, WEEKDAYS } from './HoursSheet';
 
-// A day's first hours copy the week's others. Further ones start where the day now ends.
+// The default for new hours: a day's first block copies another day's, and a further one starts
+// where the last ends.
 function suggestion(weekday, blocks) {
   const last = blocks.findLast(block => block.weekday === weekday);
   if (last) return { ...last, start: last.end === '24:00' ? '' : last.end, end: '' };

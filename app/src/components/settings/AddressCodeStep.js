@@ -3,7 +3,7 @@ import { toast } from '../../utils/toast';
 import { CodeField } from '../auth/CodeField';
 import { Button, Card, ErrorNotice, Screen, Text } from '../common';
 
-// `request` is what asked for the code, and can ask again.
+// `request` is the body that asked for the code. It is sent again for a new code.
 export function AddressCodeStep({ request, onConfirmed, onBack }) {
   const form = useAddressProofForm(request.email, onConfirmed);
   const anotherCode = useAddressCodeRequest(() => {

@@ -4,7 +4,7 @@ import { FullWindowOverlay } from 'react-native-screens';
 import { useSignOut } from '../../hooks/account/useSignOut';
 import { Button, IconCircle, Text } from '../common';
 
-// It has to lie over an open sheet too, and iOS will not present a second modal beside a first.
+// The cover must also hide an open sheet, and iOS cannot present two sibling modals at once.
 function OnTop({ children }) {
   if (Platform.OS === 'ios') return <FullWindowOverlay>{children}</FullWindowOverlay>;
   return (

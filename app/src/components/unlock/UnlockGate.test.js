@@ -3,7 +3,7 @@ import device from 'expo-local-authentication/build/ExpoLocalAuthentication';
 import { AppState, Platform } from 'react-native';
 import { renderScreen } from '../../../testing/render';
 import { session } from '../../services/session';
-import { onErrand } from '../../utils/errand';
+import { withSystemDialog } from '../../utils/systemDialog';
 import { UnlockGate } from './UnlockGate';
 import { UnlockRow } from './UnlockRow';
 
@@ -99,11 +99,11 @@ test('a device whose screen lock was removed gets in', async () => {
 test('our own picker does not lock it, but being left in one does', async () => {
   const underPicker = Platform.OS === 'android' ? 'background' : 'inactive';
   await startWithGate();
-  await onErrand(() => become(underPicker));
+  await withSystemDialog(() => become(underPicker));
   await become('active');
   expect(isLocked()).toBe(false);
 
-  await onErrand(() => become('background'));
+  await withSystemDialog(() => become('background'));
   await settle(6 * 60_000);
   await become('active');
   expect(isLocked()).toBe(true);

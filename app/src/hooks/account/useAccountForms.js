@@ -2,16 +2,17 @@ import { formatPhone } from '../../../../rules/phone.js';
 import * as schemas from '../../../../rules/schemas/accounts.js';
 import { useSession } from '../../context/SessionContext';
 import * as account from '../../services/account';
+import { queryKeys } from '../../services/queryKeys';
 import { changedFields } from '../../utils/changedFields';
 import { toast } from '../../utils/toast';
 import { useAction } from '../useAction';
 import { useSchemaForm } from '../useSchemaForm';
 
-// The options of a change that answers with the account.
+// Options for a mutation that returns the updated account.
 function useNewAccount(onDone) {
   const { updateUser } = useSession();
   return {
-    invalidates: [['account']],
+    invalidates: [queryKeys.account.all],
     async onSuccess(user) {
       await updateUser(user);
       onDone?.();
@@ -64,7 +65,7 @@ export const useAddressProofForm = (email, onDone) =>
   });
 
 export const useDismissCorrection = () =>
-  useAction(account.dismissCorrection, { invalidates: [['account']] });
+  useAction(account.dismissCorrection, { invalidates: [queryKeys.account.all] });
 
 // The switch moves at once, and moves back if the change is not saved.
 export function useNotification(kind) {

@@ -1,20 +1,20 @@
 import { useQuery } from '@tanstack/react-query';
 import { fetchDevices, signOutDevice, signOutOtherDevices } from '../../services/account';
+import { queryKeys } from '../../services/queryKeys';
 import { toast } from '../../utils/toast';
 import { useAction } from '../useAction';
 
-const queryKey = ['account', 'devices'];
-
-export const useDevices = () => useQuery({ queryKey, queryFn: fetchDevices });
+export const useDevices = () =>
+  useQuery({ queryKey: queryKeys.account.devices, queryFn: fetchDevices });
 
 export const useSignOutDevice = () =>
   useAction(signOutDevice, {
-    invalidates: [queryKey],
+    invalidates: [queryKeys.account.devices],
     onSuccess: (_reply, { name }) => toast(`${name} is signed out.`),
   });
 
 export const useSignOutOtherDevices = () =>
   useAction(signOutOtherDevices, {
-    invalidates: [queryKey],
+    invalidates: [queryKeys.account.devices],
     onSuccess: () => toast('Your other devices are signed out.'),
   });

@@ -2,9 +2,10 @@ import { useQuery } from '@tanstack/react-query';
 import { formatPhone } from '../../../../rules/phone.js';
 import { newClinic } from '../../../../rules/schemas/admin.js';
 import { fetchClinics, saveClinic } from '../../services/admin';
+import { queryKeys } from '../../services/queryKeys';
 import { useSchemaForm } from '../useSchemaForm';
 
-export const useClinics = () => useQuery({ queryKey: ['clinics'], queryFn: fetchClinics });
+export const useClinics = () => useQuery({ queryKey: queryKeys.clinics, queryFn: fetchClinics });
 
 export const useClinicForm = (clinic, onSuccess) =>
   useSchemaForm({
@@ -16,6 +17,6 @@ export const useClinicForm = (clinic, onSuccess) =>
       address: clinic.address ?? '',
     },
     send: fields => saveClinic(clinic.id, fields),
-    invalidates: [['clinics']],
+    invalidates: [queryKeys.clinics],
     onSuccess,
   });

@@ -2,15 +2,17 @@ import { useQuery } from '@tanstack/react-query';
 import { newUser, userChanges } from '../../../../rules/schemas/admin.js';
 import { email, APPOINTMENT_TYPES } from '../../../../rules/schemas/common.js';
 import { fetchUsers, saveUser } from '../../services/admin';
+import { queryKeys } from '../../services/queryKeys';
 import { useSchemaForm } from '../useSchemaForm';
 
-export const useStaff = () => useQuery({ queryKey: ['staff'], queryFn: () => fetchUsers() });
+export const useStaff = () =>
+  useQuery({ queryKey: queryKeys.staff.all, queryFn: () => fetchUsers() });
 
-// Finds any account, a family's too, once a whole address is typed.
+// Finds any account, including a guardian's, once a complete e-mail address is typed.
 export function useAccountByEmail(typed) {
   const { data: address } = email.safeParse(typed);
   return useQuery({
-    queryKey: ['staff', address],
+    queryKey: queryKeys.staff.byEmail(address),
     queryFn: () => fetchUsers(address),
     enabled: Boolean(address),
     meta: { persist: false },
@@ -31,6 +33,6 @@ export const useStaffForm = (person, clinics, onSuccess) =>
       active: person.active ?? true,
     },
     send: fields => saveUser(person.id, fields),
-    invalidates: [['staff']],
+    invalidates: [queryKeys.staff.all],
     onSuccess,
   });

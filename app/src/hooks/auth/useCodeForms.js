@@ -34,7 +34,7 @@ export function useCodeForm({ email, resetsPassword, onSuccess }) {
   return { ...form, needsBirthDate };
 }
 
-// Runs before the session starts, so it brings its own token.
+// The session has not started yet, so these requests pass the new token explicitly.
 export function useWelcomeForm({ token, user, arrival }) {
   const options = { headers: authHeaders(token) };
   const contact = contactValuesOf(user);

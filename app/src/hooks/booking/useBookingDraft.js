@@ -14,9 +14,9 @@ const draftFrom = ({ draftId, childId, doctorId, type, startsAt }) => ({
   clientIds: {},
 });
 
-// All that was entered in the booking on screen, starting from the screen's params. It is kept on
-// the device until the screen is left, and the address names it, so a reload carries on with it.
-// Gives `[draft, change(fields)]`; the draft is undefined while it is read.
+// The booking form's state, started from the screen's params. It is saved on the device until the
+// screen is left, and its id is in the URL, so it survives a reload. Returns `[draft,
+// change(fields)]`; the draft is undefined while it loads.
 export function useBookingDraft(params) {
   const { store } = useSession();
   const navigation = useNavigation();

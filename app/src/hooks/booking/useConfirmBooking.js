@@ -1,32 +1,36 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { dateIn } from '../../../../rules/calendar.js';
-import { bookVisit, rescheduleVisit } from '../../services/booking';
+import { bookAppointment, rescheduleAppointment } from '../../services/appointments';
+import { queryKeys } from '../../services/queryKeys';
 import { useAction } from '../useAction';
 
-// These are about the time alone: everything else that was chosen still stands.
-export const needsAnotherTime = error =>
+// After these errors only the time must be chosen again.
+export const isSlotUnavailable = error =>
   ['slot_taken', 'not_a_slot', 'child_busy'].includes(error?.code);
 
-export function useConfirmBooking({ moving, onDone, onTimeLost }) {
+export function useConfirmBooking({ rescheduling, onDone, onSlotLost }) {
   const queryClient = useQueryClient();
 
   function send({ child, doctor, type, startsAt, reason, clientId }) {
     const time = { doctorId: doctor.id, startsAt };
-    if (moving) return rescheduleVisit(moving.id, time);
-    return bookVisit({ ...time, childId: child.id, type, reason, clientId });
+    if (rescheduling) return rescheduleAppointment(rescheduling.id, time);
+    return bookAppointment({ ...time, childId: child.id, type, reason, clientId });
   }
 
   return useAction(send, {
-    invalidates: [['appointments'], ['slots'], ['doctors']],
-    onSuccess(visit, wanted) {
-      queryClient.setQueryData(['appointments', visit.id], visit);
-      onDone(visit, wanted);
+    invalidates: [queryKeys.appointments.all, queryKeys.slots.all, queryKeys.doctors.all],
+    onSuccess(appointment, request) {
+      queryClient.setQueryData(queryKeys.appointments.detail(appointment.id), appointment);
+      onDone(appointment, request);
     },
     onError(error, { doctor, startsAt }) {
-      if (!needsAnotherTime(error)) return;
+      if (!isSlotUnavailable(error)) return;
       // The list that offered the lost slot must not be shown again.
-      queryClient.removeQueries({ queryKey: ['slots', doctor.id], type: 'inactive' });
-      onTimeLost({ doctorId: doctor.id, date: dateIn(doctor.clinic.timezone, startsAt) });
+      queryClient.removeQueries({
+        queryKey: queryKeys.slots.ofDoctor(doctor.id),
+        type: 'inactive',
+      });
+      onSlotLost({ doctorId: doctor.id, date: dateIn(doctor.clinic.timezone, startsAt) });
     },
   });
 }

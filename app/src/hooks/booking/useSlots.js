@@ -1,13 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { fetchDays, fetchSlots } from '../../services/booking';
+import { queryKeys } from '../../services/queryKeys';
 
-// Other families' bookings are not announced, so a list on screen asks again now and then.
+// The server sends no event when another family books, so slots on screen are polled.
 const SLOTS_REFRESH_MS = 5000;
 const DAYS_REFRESH_MS = 30_000;
 
-// Yesterday's free times would only mislead, so none are saved on the device.
-function useFresh(queryKey, queryFn, everyMs, options) {
+// Free slots go out of date quickly, so they are never saved on the device.
+function usePolledQuery(queryKey, queryFn, everyMs, options) {
   const isFocused = useIsFocused();
   return useQuery({
     queryKey,
@@ -20,7 +21,12 @@ function useFresh(queryKey, queryFn, everyMs, options) {
 }
 
 export const useDays = doctorId =>
-  useFresh(['slots', doctorId, 'days'], () => fetchDays(doctorId), DAYS_REFRESH_MS);
+  usePolledQuery(queryKeys.slots.days(doctorId), () => fetchDays(doctorId), DAYS_REFRESH_MS);
 
 export const useSlots = (doctorId, date, options) =>
-  useFresh(['slots', doctorId, date], () => fetchSlots(doctorId, date), SLOTS_REFRESH_MS, options);
+  usePolledQuery(
+    queryKeys.slots.onDate(doctorId, date),
+    () => fetchSlots(doctorId, date),
+    SLOTS_REFRESH_MS,
+    options,
+  );

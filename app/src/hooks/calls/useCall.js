@@ -4,7 +4,7 @@ import { useSession } from '../../context/SessionContext';
 import { createCallMedia, requestCallToken } from '../../services/calls/calls';
 import { useAction } from '../useAction';
 
-// Joins the visit's call when the component appears, and leaves it when the component goes.
+// Joins the appointment's call when the component appears, and leaves it when the component goes.
 export function useCall({ id, type }) {
   const { role } = useSession().user;
   const [media] = useState(() => createCallMedia({ role, video: type === 'video' }));

@@ -3,11 +3,11 @@ import { useEffect, useRef, useState } from 'react';
 import { childForm } from '../../../../rules/schemas/children.js';
 import { addChild, changeChild, deleteChild } from '../../services/children';
 import { uploadFile } from '../../services/files';
+import { queryKeys } from '../../services/queryKeys';
 import { changedFields } from '../../utils/changedFields';
 import { newId } from '../../utils/newId';
 import { useAction } from '../useAction';
 import { useSchemaForm } from '../useSchemaForm';
-import { childrenKey } from './useChildren';
 
 const valuesOf = child => ({
   fullName: child?.fullName ?? '',
@@ -28,7 +28,7 @@ export function useChildForm({ child, guardianId, onSuccess }) {
   const [clientId, setClientId] = useState(newId);
   const uploaded = useRef(null);
 
-  // A save that is refused for another field does not cost a second upload.
+  // Reuses the uploaded photo when the form is submitted again after an error.
   async function keyOf(photo) {
     if (uploaded.current?.uri !== photo.uri) {
       uploaded.current = { ...(await uploadFile(photo)), uri: photo.uri };
@@ -46,14 +46,17 @@ export function useChildForm({ child, guardianId, onSuccess }) {
     schema: childForm,
     defaultValues: valuesOf(child),
     send,
-    invalidates: [['children'], ['guardians']],
+    invalidates: [queryKeys.children.all, queryKeys.guardians.all],
     onSuccess(saved) {
       const withSaved = list =>
         child
           ? list.map(one => (one.id === saved.id ? saved : one))
           : [...list.filter(one => one.id !== saved.id), saved];
-      queryClient.setQueryData(childrenKey(guardianId), list => list && withSaved(list));
-      queryClient.setQueryData(['children', saved.id], saved);
+      queryClient.setQueryData(
+        queryKeys.children.ofGuardian(guardianId),
+        list => list && withSaved(list),
+      );
+      queryClient.setQueryData(queryKeys.children.detail(saved.id), saved);
       setClientId(newId());
       onSuccess?.(saved);
     },
@@ -72,9 +75,15 @@ export function useDeleteChild(childId, options) {
   const queryClient = useQueryClient();
   return useAction(() => deleteChild(childId), {
     ...options,
-    invalidates: [childrenKey(), ['appointments'], ['conversations']],
+    invalidates: [
+      queryKeys.children.ofGuardian(),
+      queryKeys.appointments.all,
+      queryKeys.conversations.all,
+    ],
     onSuccess() {
-      queryClient.setQueryData(childrenKey(), list => list?.filter(({ id }) => id !== childId));
+      queryClient.setQueryData(queryKeys.children.ofGuardian(), list =>
+        list?.filter(({ id }) => id !== childId),
+      );
       options.onSuccess();
     },
   });

@@ -1,22 +1,21 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { fetchChartOpenings, fetchChild, fetchChildren } from '../../services/children';
+import { queryKeys } from '../../services/queryKeys';
 import { usePagedQuery } from '../usePagedQuery';
 
-export const childrenKey = guardianId => ['children', 'of', guardianId ?? 'me'];
-
-// `data` is an array, eldest first. The desk names the family.
+// `data` is an array, eldest first. Only the desk passes `guardianId`.
 export const useChildren = (guardianId, options) =>
   useQuery({
-    queryKey: childrenKey(guardianId),
+    queryKey: queryKeys.children.ofGuardian(guardianId),
     queryFn: () => fetchChildren(guardianId),
     ...options,
   });
 
-// Starts from the family's list, so a profile opens at once, and offline.
+// Uses the cached family list as initial data, so a profile opens at once, even offline.
 export function useChild(childId) {
-  const list = useQueryClient().getQueryState(childrenKey());
+  const list = useQueryClient().getQueryState(queryKeys.children.ofGuardian());
   return useQuery({
-    queryKey: ['children', childId],
+    queryKey: queryKeys.children.detail(childId),
     queryFn: () => fetchChild(childId),
     initialData: list?.data?.find(child => child.id === childId),
     initialDataUpdatedAt: list?.dataUpdatedAt,
@@ -26,6 +25,6 @@ export function useChild(childId) {
 
 export const useChartOpenings = childId =>
   usePagedQuery({
-    queryKey: ['children', childId, 'chart-openings'],
+    queryKey: queryKeys.children.chartOpenings(childId),
     fetchPage: cursor => fetchChartOpenings(childId, cursor),
   });

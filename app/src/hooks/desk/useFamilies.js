@@ -1,12 +1,12 @@
 import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
 import { formatPhone } from '../../../../rules/phone.js';
+import { walkIn } from '../../../../rules/schemas/booking.js';
 import {
   addressCorrection,
   guardianContact,
   newGuardian,
 } from '../../../../rules/schemas/guardians.js';
-import { walkIn } from '../../../../rules/schemas/booking.js';
-import { addWalkIn } from '../../services/booking';
+import { addWalkIn, changeStatus } from '../../services/appointments';
 import {
   correctAddress,
   correctContact,
@@ -14,12 +14,12 @@ import {
   registerFamily,
   searchFamilies,
 } from '../../services/guardians';
-import { takeStep } from '../../services/visits';
+import { queryKeys } from '../../services/queryKeys';
 import { useSchemaForm } from '../useSchemaForm';
 
 export const useFamilySearch = search =>
   useQuery({
-    queryKey: ['guardians', 'search', search],
+    queryKey: queryKeys.guardians.search(search),
     queryFn: () => searchFamilies(search),
     placeholderData: keepPreviousData,
     gcTime: 60_000,
@@ -27,9 +27,12 @@ export const useFamilySearch = search =>
   });
 
 export const useFamily = guardianId =>
-  useQuery({ queryKey: ['guardians', guardianId], queryFn: () => fetchFamily(guardianId) });
+  useQuery({
+    queryKey: queryKeys.guardians.detail(guardianId),
+    queryFn: () => fetchFamily(guardianId),
+  });
 
-// What was searched for in vain is the first thing known about the new family.
+// Prefills the registration form with the search text that found nobody.
 function fieldsFrom(search) {
   const field = search.includes('@') ? 'email' : /\p{L}/u.test(search) ? 'fullName' : 'phone';
   return { fullName: '', phone: '', email: '', [field]: search };
@@ -41,9 +44,9 @@ export function useRegisterForm(search, onDone) {
     schema: newGuardian,
     defaultValues: fieldsFrom(search),
     send: registerFamily,
-    invalidates: [['guardians']],
+    invalidates: [queryKeys.guardians.all],
     onSuccess(family) {
-      queryClient.setQueryData(['guardians', family.id], family);
+      queryClient.setQueryData(queryKeys.guardians.detail(family.id), family);
       onDone(family);
     },
   });
@@ -54,7 +57,7 @@ export const useAddressForm = (family, onSuccess) =>
     schema: addressCorrection,
     defaultValues: { email: family.email ?? '' },
     send: fields => correctAddress(family.id, fields),
-    invalidates: [['guardians']],
+    invalidates: [queryKeys.guardians.all],
     onSuccess,
   });
 
@@ -63,11 +66,11 @@ export const useContactForm = ({ id, fullName, phone }, onSuccess) =>
     schema: guardianContact,
     defaultValues: { fullName, phone: formatPhone(phone) },
     send: fields => correctContact(id, fields),
-    invalidates: [['guardians'], ['appointments']],
+    invalidates: [queryKeys.guardians.all, queryKeys.appointments.all],
     onSuccess,
   });
 
-// The visit that it is `replacing` is cancelled only once the child has the new place.
+// The appointment in `replacing` is cancelled only after the walk-in has been added.
 export const useWalkInForm = ({ child, doctors, replacing }, onSuccess) =>
   useSchemaForm({
     schema: walkIn,
@@ -76,10 +79,10 @@ export const useWalkInForm = ({ child, doctors, replacing }, onSuccess) =>
       reason: replacing?.reason ?? '',
     },
     async send(fields) {
-      const visit = await addWalkIn({ ...fields, childId: child.id });
-      if (replacing) await takeStep(replacing.id, 'cancel');
-      return visit;
+      const appointment = await addWalkIn({ ...fields, childId: child.id });
+      if (replacing) await changeStatus(replacing.id, 'cancel');
+      return appointment;
     },
-    invalidates: [['appointments'], ['queue']],
+    invalidates: [queryKeys.appointments.all, queryKeys.queue.all],
     onSuccess,
   });

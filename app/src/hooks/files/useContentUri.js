@@ -1,2 +1,2 @@
-// On a phone a file's content is already an address.
+// On a phone the content is already a file URI.
 export const useContentUri = content => content;

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-// An address for a Blob, which stops working when the component goes.
+// An object URL for a Blob, revoked when the component unmounts.
 export function useContentUri(blob) {
   const [shown, setShown] = useState({});
   useEffect(() => {

@@ -7,7 +7,8 @@ import {
 } from '../../services/pickers';
 import { prepareFile } from '../../services/prepareFile';
 
-// The ways to choose a file. Each ends in `onPicked(file)` with one that fits, or in `error`.
+// Picks from the camera, the gallery or the files. A valid file goes to `onPicked(file)`; any other
+// sets `error`.
 export function useFileChoice({ imagesOnly, onPicked }) {
   const [photosDenied, setPhotosDenied] = useState(false);
   const [{ busy, error }, setState] = useState({});

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { MINUTE } from '../../../../rules/calendar.js';
 import { fetchFile } from '../../services/files';
 import { contentOf } from '../../services/localFiles';
+import { queryKeys } from '../../services/queryKeys';
 import { useContentUri } from './useContentUri';
 
 function useContent(options) {
@@ -20,13 +21,16 @@ function useContent(options) {
 // Each gives { query, uri }. A stored file is fetched with the token, and shown from the device.
 export const useStoredFile = (fileKey, { thumb = false } = {}) =>
   useContent({
-    queryKey: ['files', fileKey, thumb],
+    queryKey: queryKeys.files.stored(fileKey, thumb),
     queryFn: () => fetchFile(fileKey, { thumb }),
     enabled: Boolean(fileKey),
   });
 
 export const useLocalFile = file =>
-  useContent({ queryKey: ['files', file.keptAs ?? file.uri], queryFn: () => contentOf(file) });
+  useContent({
+    queryKey: queryKeys.files.local(file.keptAs ?? file.uri),
+    queryFn: () => contentOf(file),
+  });
 
 // For an Image's or an Avatar's `source`; undefined until it is there.
 export function useImageSource(fileKey, options) {

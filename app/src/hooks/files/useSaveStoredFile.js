@@ -2,11 +2,11 @@ import { EXTENSIONS } from '../../../../rules/files.js';
 import { filePath } from '../../services/files';
 import { useSaveFile } from '../useSaveFile';
 
-const UNFIT_FOR_A_FILE_NAME = /[\s"#%*./:<>?\\|]+/g;
+const UNSAFE_IN_FILE_NAME = /[\s"#%*./:<>?\\|]+/g;
 
 export function useSaveStoredFile({ fileKey, mime }, title) {
   const { run, busy } = useSaveFile();
-  const name = title.replace(UNFIT_FOR_A_FILE_NAME, ' ').trim() || 'File';
+  const name = title.replace(UNSAFE_IN_FILE_NAME, ' ').trim() || 'File';
   const fileName = `${name}${EXTENSIONS[mime]}`;
   return { busy, save: () => run({ path: filePath(fileKey), fileName, mimeType: mime }) };
 }

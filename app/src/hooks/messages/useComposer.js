@@ -25,7 +25,7 @@ export function useComposer(conversation) {
     excess > 0 && `Too long by ${excess}. A message holds ${MAX_MESSAGE_LENGTH} characters.`;
   const canSend = Boolean(body || image) && !tooLong;
 
-  // The box empties at once, for the next message, and fills again if this one cannot be saved.
+  // Clears the input at once, and restores the text if the message cannot be saved.
   async function send() {
     if (!canSend) return;
     setText('');

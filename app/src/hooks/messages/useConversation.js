@@ -5,18 +5,18 @@ import {
   openThread,
   startRemoteConsult,
 } from '../../services/messages/conversations';
-import { partiesKey } from '../../services/messages/threadCache';
+import { queryKeys } from '../../services/queryKeys';
 import { useAction } from '../useAction';
 import { useRecipients } from './useInbox';
 
 function knownThreads(queryClient) {
   return queryClient
-    .getQueriesData({ queryKey: ['conversations'] })
+    .getQueriesData({ queryKey: queryKeys.conversations.all })
     .flatMap(([, data]) => data?.pages?.flatMap(page => page.items) ?? (data?.child ? [data] : []));
 }
 
-// Who is in a thread, named by `conversationId` or by its child and its doctor or clinic. What the
-// lists know stands in until the server answers; a thread that it has yet to start has no `id`.
+// A conversation, by `conversationId` or by its child and its doctor or clinic. Cached list data is
+// used until the server answers. A conversation that the server has not created yet has no `id`.
 export function useConversation({ conversationId, ...pair }) {
   const queryClient = useQueryClient();
   const recipients = useRecipients().data ?? [];
@@ -24,11 +24,14 @@ export function useConversation({ conversationId, ...pair }) {
     conversationId ? thread.id === conversationId : threadKey(thread) === threadKey(pair);
 
   const query = useQuery({
-    queryKey: partiesKey(conversationId ?? threadKey(pair)),
+    queryKey: queryKeys.conversations.detail(conversationId ?? threadKey(pair)),
     queryFn: () => (conversationId ? fetchConversation(conversationId) : openThread(pair)),
   });
   return { ...query, data: query.data ?? [...knownThreads(queryClient), ...recipients].find(isIt) };
 }
 
 export const useRemoteConsult = onStarted =>
-  useAction(startRemoteConsult, { invalidates: [['appointments']], onSuccess: onStarted });
+  useAction(startRemoteConsult, {
+    invalidates: [queryKeys.appointments.all],
+    onSuccess: onStarted,
+  });

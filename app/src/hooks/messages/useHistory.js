@@ -21,7 +21,7 @@ export function useHistory(conversationId) {
     older: hasOlder && {
       load: () => older.isPending || older.mutate(),
       busy: older.isPending && !older.isPaused,
-      waitsForSignal: older.isPaused,
+      isPaused: older.isPaused,
       failed: older.isError,
     },
   };

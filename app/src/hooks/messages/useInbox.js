@@ -5,25 +5,27 @@ import {
   fetchRecipients,
   fetchUnread,
 } from '../../services/messages/conversations';
+import { queryKeys } from '../../services/queryKeys';
 import { usePagedQuery } from '../usePagedQuery';
 
 export const useInbox = ({ unread = false, enabled = true } = {}) =>
   usePagedQuery({
-    queryKey: ['conversations', 'inbox', { unread }],
+    queryKey: queryKeys.conversations.list({ unread }),
     fetchPage: cursor => fetchConversations({ cursor, unread }),
     enabled,
   });
 
 export const useUnreadCount = () =>
-  useQuery({ queryKey: ['conversations', 'inbox', 'unread'], queryFn: fetchUnread }).data?.total ??
+  useQuery({ queryKey: queryKeys.conversations.unreadCount, queryFn: fetchUnread }).data?.total ??
   0;
 
 const itemsOf = ({ items }) => items;
 
-// They follow from a family's children, so they are fetched again whenever those change.
+// Recipients depend on the family's children, so their key lies under the children's and is
+// invalidated with it.
 export const useRecipients = () =>
   useQuery({
-    queryKey: ['children', 'recipients'],
+    queryKey: queryKeys.children.recipients,
     queryFn: fetchRecipients,
     select: itemsOf,
     enabled: useSession().user.role === 'guardian',

@@ -7,8 +7,7 @@ import { useSocketStatus } from '../useConnection';
 
 const watchForeground = onChange => focusManager.subscribe(onChange);
 
-// Tells the server how far the reader has got. Only a thread that is in front of them, and
-// scrolled to its end, counts as seen.
+// Marks messages as read, but only while the thread is visible and scrolled to its end.
 export function useReadMarks(conversationId, newestUnreadSeq, atEnd) {
   const inForeground = useSyncExternalStore(watchForeground, () => focusManager.isFocused());
   const inView = useIsFocused() && inForeground;

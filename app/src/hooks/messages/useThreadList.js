@@ -2,8 +2,8 @@ import { threadKey } from '../../../../rules/messages.js';
 import { useInbox, useRecipients } from './useInbox';
 import { useDrafts, useUnsent } from './useUnsent';
 
-// The inbox with what has not left this device: unsent messages come first, and a thread that
-// nobody has written in is left out.
+// The inbox merged with this device's drafts and unsent messages. Threads with unsent messages come
+// first, and empty threads are left out.
 export function useThreadList({ unread }) {
   const inbox = useInbox({ unread });
   const recipients = useRecipients().data ?? [];
@@ -20,11 +20,11 @@ export function useThreadList({ unread }) {
     if (hasContent && !threads.has(key)) threads.set(key, { ...thread, key, waiting, draft });
   }
   const all = [...threads.values()];
-  const isStray = entry => !unread && entry.state !== 'sending' && !threads.has(entry.thread);
+  const isOrphan = entry => !unread && entry.state !== 'sending' && !threads.has(entry.thread);
   const isWaiting = thread => thread.waiting.length > 0;
   return {
     ...inbox,
-    strays: entries.filter(isStray),
+    orphans: entries.filter(isOrphan),
     data: [...all.filter(isWaiting), ...all.filter(thread => !isWaiting(thread))],
   };
 }

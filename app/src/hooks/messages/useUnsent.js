@@ -14,7 +14,8 @@ export const useOutbox = () => useStore(unsent, ({ outbox }) => outbox);
 
 export const useDrafts = () => useStore(unsent, ({ drafts }) => drafts);
 
-// The waiting messages, each with its `state`, and `isLate` once it takes longer than a send does.
+// The outbox's messages, each with its `state`, and `isLate` once it has waited longer than a
+// normal send takes.
 export function useUnsent() {
   const entries = useStore(unsent, state => state.entries);
   const connected = useSocketStatus() === 'ready';

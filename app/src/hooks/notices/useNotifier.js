@@ -5,16 +5,19 @@ import { createLocalNotifier } from '../../services/notices/localNotifier';
 import { registerDevice } from '../../services/notices/notices';
 import { conversationInView } from '../../utils/conversationInView';
 import { toast } from '../../utils/toast';
-import { useFrame } from '../useConnection';
+import { useSocketEvent } from '../useConnection';
 
-// Home has the queue cards and the clinic's changes, so it needs no notice of either.
+// Whether the open screen already shows what a notice says. Home shows all queue and appointment
+// changes.
 function isOnScreen({ conversationId, appointmentId }, route) {
   if (conversationId) return conversationInView.getState().id === conversationId;
-  const showsVisit = ['AppointmentDetail', 'Call'].includes(route?.name);
-  return route?.name === 'Home' || (showsVisit && route.params.appointmentId === appointmentId);
+  const showsAppointment = ['AppointmentDetail', 'Call'].includes(route?.name);
+  return (
+    route?.name === 'Home' || (showsAppointment && route.params.appointmentId === appointmentId)
+  );
 }
 
-const placeOf = ({ conversationId, appointmentId }) =>
+const routeFor = ({ conversationId, appointmentId }) =>
   conversationId ? ['Conversation', { conversationId }] : ['AppointmentDetail', { appointmentId }];
 
 export function useNotifier() {
@@ -28,8 +31,9 @@ export function useNotifier() {
     toggles.current = notifications;
   }, [notifications]);
 
-  // Notices work without it, and the next connection tries again.
-  useFrame('ready', () =>
+  // Notices also work on an unregistered device, and registration is retried on the next
+  // connection.
+  useSocketEvent('ready', () =>
     notifier
       .register()
       .then(registerDevice)
@@ -41,7 +45,7 @@ export function useNotifier() {
       notifier.onReceive(notice => {
         if (toggles.current?.[notice.topic] === false) return;
         if (isOnScreen(notice, navigation.getCurrentRoute())) return;
-        const onPress = () => navigation.dispatch(StackActions.push(...placeOf(notice)));
+        const onPress = () => navigation.dispatch(StackActions.push(...routeFor(notice)));
         toast(notice.text, { tone: 'note', action: { label: 'Open', onPress } });
       }),
     [notifier, navigation],

@@ -3,12 +3,13 @@ import { useEffect } from 'react';
 import { dateIn } from '../../../../rules/calendar.js';
 import { movedTo } from '../../../../rules/queue.js';
 import { refetch } from '../../services/queryCache';
-import { DESK_KEY, fetchDesk, fetchQueue, moveEntry } from '../../services/queue';
+import { queryKeys } from '../../services/queryKeys';
+import { fetchDesk, fetchQueue, moveEntry } from '../../services/queue';
 import { useAction } from '../useAction';
 import { useNow } from '../useNow';
 
-// A screen that stays open overnight turns to the new day.
-function useTodays(queryKey, queryFn) {
+// Refetches after midnight, so that a screen left open overnight shows the new day.
+function useTodayQuery(queryKey, queryFn) {
   const query = useQuery({ queryKey, queryFn });
   const now = useNow();
   const { data, refetch: fetchAgain } = query;
@@ -20,15 +21,15 @@ function useTodays(queryKey, queryFn) {
 }
 
 export const useDoctorQueue = doctorId =>
-  useTodays(['queue', doctorId], () => fetchQueue(doctorId));
+  useTodayQuery(queryKeys.queue.ofDoctor(doctorId), () => fetchQueue(doctorId));
 
-export const useDesk = () => useTodays(DESK_KEY, fetchDesk);
+export const useDesk = () => useTodayQuery(queryKeys.queue.desk, fetchDesk);
 
-// `entries` shows a move at once, and holds it until the server's own order has arrived.
+// `entries` is updated optimistically until the server's order has been fetched.
 export function useReorder({ doctorId, entries }) {
   const queryClient = useQueryClient();
   const { run, busy, input } = useAction(entry =>
-    moveEntry(doctorId, entry).finally(() => refetch(queryClient, DESK_KEY)),
+    moveEntry(doctorId, entry).finally(() => refetch(queryClient, queryKeys.queue.desk)),
   );
   const moving = busy && entries.find(entry => entry.appointmentId === input.appointmentId);
   return {

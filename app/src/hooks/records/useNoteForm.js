@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 import { noteForm } from '../../../../rules/schemas/records.js';
-import { KIND_LOOKS } from '../../utils/recordLooks';
+import { KIND_DISPLAY } from '../../utils/recordDisplay';
 import { useRecordForm } from './useRecordForm';
 
 const BLANK = {
   kind: 'visit_note',
-  title: KIND_LOOKS.visit_note.label,
+  title: KIND_DISPLAY.visit_note.label,
   body: '',
   diagnosisSearch: '',
   diagnosisCode: '',
@@ -14,10 +14,10 @@ const BLANK = {
 };
 
 // Until the doctor writes a title, it is the name of the kind.
-const isKindsName = title => Object.values(KIND_LOOKS).some(({ label }) => label === title);
+const isDefaultTitle = title => Object.values(KIND_DISPLAY).some(({ label }) => label === title);
 
-const saysNothing = ({ title, body, diagnosisSearch, diagnosisCode, vitals }) =>
-  isKindsName(title) &&
+const isEmptyNote = ({ title, body, diagnosisSearch, diagnosisCode, vitals }) =>
+  isDefaultTitle(title) &&
   [body, diagnosisSearch, diagnosisCode, ...Object.values(vitals)].join('').trim() === '';
 
 // `draft` is a loaded useNoteDraft: the form starts from it, and every change goes to it.
@@ -37,8 +37,8 @@ export function useNoteForm({ childId, appointmentId, draft, onSuccess }) {
     const changes = watch((values, { name }) => {
       if (!name) return;
       draft.keep(values);
-      if (name === 'kind' && isKindsName(values.title)) {
-        setValue('title', KIND_LOOKS[values.kind].label);
+      if (name === 'kind' && isDefaultTitle(values.title)) {
+        setValue('title', KIND_DISPLAY[values.kind].label);
       }
       if (name === 'body') clearErrors('body');
     });
@@ -46,7 +46,7 @@ export function useNoteForm({ childId, appointmentId, draft, onSuccess }) {
   }, [watch, setValue, clearErrors, draft]);
 
   function submit() {
-    if (form.file || !saysNothing(form.getValues())) return form.submit();
+    if (form.file || !isEmptyNote(form.getValues())) return form.submit();
     const message = 'Write the note, or add a diagnosis, vitals or a file.';
     return form.setError('body', { message }, { shouldFocus: true });
   }

@@ -1,13 +1,14 @@
 import { useEffect, useRef, useState } from 'react';
 import { newRecord } from '../../../../rules/schemas/records.js';
 import { uploadFile } from '../../services/files';
+import { queryKeys } from '../../services/queryKeys';
 import { addRecord } from '../../services/records';
 import { newId } from '../../utils/newId';
 import { useSchemaForm } from '../useSchemaForm';
 
-// The form of a new record, with its `file`, the upload's `progress` and a way to `cancel` it.
-// A retry does not send the file again, and the same words are saved once however often it is sent.
-// To hold that across a restart, keep what `onTry` is given and pass it back as `lastTry`.
+// The form of a new record, with its `file`, the upload's `progress` and a way to `cancel` it. A
+// retry reuses the uploaded file and the clientId, so the same content is saved only once. To keep
+// that true across a restart, store what `onTry` receives and pass it back as `lastTry`.
 export function useRecordForm(options) {
   const { childId, schema = newRecord, defaultValues, lastTry, onTry, onSuccess } = options;
   const [file, setFile] = useState(null);
@@ -43,7 +44,7 @@ export function useRecordForm(options) {
     schema,
     defaultValues,
     send,
-    invalidates: [['records', childId]],
+    invalidates: [queryKeys.records.ofChild(childId)],
     onSuccess,
   });
 

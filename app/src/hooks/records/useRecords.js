@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
+import { queryKeys } from '../../services/queryKeys';
 import {
   fetchDiagnoses,
   fetchPatients,
@@ -13,22 +14,22 @@ import { usePagedQuery } from '../usePagedQuery';
 
 export const useRecords = (childId, kind) =>
   usePagedQuery({
-    queryKey: ['records', childId, kind ?? 'all'],
+    queryKey: queryKeys.records.list(childId, kind),
     fetchPage: cursor => fetchRecords(childId, kind, cursor),
   });
 
 const listedRecord = (queryClient, recordId) =>
   queryClient
-    .getQueriesData({ queryKey: ['records'] })
+    .getQueriesData({ queryKey: queryKeys.records.all })
     .flatMap(([, data]) => data?.pages ?? [])
     .flatMap(page => page.items)
     .find(record => record.id === recordId);
 
-// Starts from the list, so a record opens at once, and offline.
+// Uses the cached list as initial data, so a record opens at once, even offline.
 export function useRecord(recordId) {
   const queryClient = useQueryClient();
   return useQuery({
-    queryKey: ['records', recordId],
+    queryKey: queryKeys.records.detail(recordId),
     queryFn: () => fetchRecord(recordId),
     initialData: () => listedRecord(queryClient, recordId),
     meta: { persist: false },
@@ -37,14 +38,14 @@ export function useRecord(recordId) {
 
 export const useRemoveRecord = (record, onSuccess) =>
   useAction(() => removeRecord(record.id), {
-    invalidates: [['records', record.childId]],
+    invalidates: [queryKeys.records.ofChild(record.childId)],
     onSuccess,
   });
 
 export function usePatients(typed) {
   const q = useDebounced(typed.trim());
   return usePagedQuery({
-    queryKey: ['children', 'patients', q],
+    queryKey: queryKeys.children.patients(q),
     fetchPage: cursor => fetchPatients(q, cursor),
     placeholderData: keepPreviousData,
     // The tab stays mounted, and a new booking may have added a patient since it was last in view.
@@ -56,7 +57,7 @@ export function usePatients(typed) {
 export function useDiagnoses(typed) {
   const q = useDebounced(typed.trim(), 150);
   return useQuery({
-    queryKey: ['diagnoses', q],
+    queryKey: queryKeys.diagnoses(q),
     queryFn: () => fetchDiagnoses(q),
     enabled: q !== '',
     placeholderData: keepPreviousData,

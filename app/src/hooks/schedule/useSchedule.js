@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { addDays } from '../../../../rules/calendar.js';
 import { daysOff, hoursForm } from '../../../../rules/schemas/schedule.js';
+import { queryKeys } from '../../services/queryKeys';
 import {
   blockDates,
   fetchBlockedDates,
@@ -12,13 +13,13 @@ import { toast } from '../../utils/toast';
 import { useAction } from '../useAction';
 import { useSchemaForm } from '../useSchemaForm';
 
-const invalidates = [['doctors'], ['slots'], ['appointments']];
+const invalidates = [queryKeys.doctors.all, queryKeys.slots.all, queryKeys.appointments.all];
 
 const saved = (what, onDone) => ({
   invalidates,
   onSuccess({ strandedCount: count }) {
-    const visits = count === 1 ? '1 booked visit needs' : `${count} booked visits need`;
-    toast(count > 0 ? `${what} ${visits} a new time.` : what, {
+    const countText = count === 1 ? '1 booked visit needs' : `${count} booked visits need`;
+    toast(count > 0 ? `${what} ${countText} a new time.` : what, {
       tone: count > 0 ? 'caution' : 'good',
     });
     onDone();
@@ -26,9 +27,9 @@ const saved = (what, onDone) => ({
 });
 
 export const useHours = doctorId =>
-  useQuery({ queryKey: ['doctors', doctorId, 'hours'], queryFn: () => fetchHours(doctorId) });
+  useQuery({ queryKey: queryKeys.doctors.hours(doctorId), queryFn: () => fetchHours(doctorId) });
 
-// Saves `block` on the chosen days, beside the week's `others`.
+// Saves `block` on the chosen weekdays. `others` are the week's remaining blocks, which are kept.
 export const useHoursForm = (doctorId, { block, others, onDone }) =>
   useSchemaForm({
     schema: hoursForm(others),
@@ -45,22 +46,22 @@ export const useHoursForm = (doctorId, { block, others, onDone }) =>
 export const useRemoveHours = (doctorId, { others, onDone }) =>
   useAction(() => saveHours(doctorId, { blocks: others }), saved('Hours removed.', onDone));
 
-// Days that follow each other for the same reason read as one `{ date, until, reason }`.
-function inRuns(blockedDates) {
-  const runs = [];
+// Merges consecutive dates with the same reason into one `{ date, until, reason }`.
+function toDateRanges(blockedDates) {
+  const ranges = [];
   for (const { date, reason } of blockedDates) {
-    const last = runs.at(-1);
+    const last = ranges.at(-1);
     if (last?.reason === reason && addDays(last.until, 1) === date) last.until = date;
-    else runs.push({ date, until: date, reason });
+    else ranges.push({ date, until: date, reason });
   }
-  return runs;
+  return ranges;
 }
 
-export const useBlockedRuns = doctorId =>
+export const useBlockedRanges = doctorId =>
   useQuery({
-    queryKey: ['doctors', doctorId, 'blocked-dates'],
+    queryKey: queryKeys.doctors.blockedDates(doctorId),
     queryFn: () => fetchBlockedDates(doctorId),
-    select: inRuns,
+    select: toDateRanges,
   });
 
 export const useBlockForm = (doctorId, { today, onDone }) =>
@@ -72,7 +73,7 @@ export const useBlockForm = (doctorId, { today, onDone }) =>
   });
 
 export const useUnblock = doctorId =>
-  useAction(run => unblockDates(doctorId, run), {
+  useAction(range => unblockDates(doctorId, range), {
     invalidates,
     onSuccess: () => toast('Open for booking again.'),
   });

@@ -1,18 +1,19 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useSession } from '../../context/SessionContext';
-import { askToUnlock, watchLeaving } from '../../services/deviceUnlock';
+import { askToUnlock, watchBackgrounding } from '../../services/deviceUnlock';
 import { toast } from '../../utils/toast';
 
 const KEY = 'unlock';
 
-// The choice belongs to this person on this device, and ends when they sign out: so a password
-// always gets them back in. `enabled` is null until it has been read.
+// The setting is stored for this user on this device and erased at sign-out, so signing in again
+// always gets past the lock. `enabled` is null until it has been read.
 export function useUnlockGate() {
   const { store } = useSession();
   const [enabled, setEnabled] = useState(store ? null : false);
   const [locked, setLocked] = useState(false);
 
-  // Removing a device's passcode takes that passcode, so having none is no way round the gate.
+  // A device with no passcode unlocks at once. That is safe, because removing a passcode requires
+  // entering it.
   const unlock = useCallback(async () => {
     if ((await askToUnlock()) !== 'failed') setLocked(false);
   }, []);
@@ -29,7 +30,7 @@ export function useUnlockGate() {
   }, [store, unlock]);
 
   useEffect(() => {
-    if (enabled) return watchLeaving({ onLeave: () => setLocked(true), onReturn: unlock });
+    if (enabled) return watchBackgrounding({ onLeave: () => setLocked(true), onReturn: unlock });
   }, [enabled, unlock]);
 
   async function choose(on) {

@@ -5,38 +5,43 @@ import {
   isToday,
   OPEN_STATUSES,
 } from '../../../../rules/appointment-status.js';
+import { ActionButton } from '../../components/appointments/ActionButton';
+import { AppointmentFacts } from '../../components/appointments/AppointmentFacts';
+import { AppointmentLinks } from '../../components/appointments/AppointmentLinks';
+import { FamilyAction } from '../../components/appointments/FamilyAction';
+import { JoinButton } from '../../components/appointments/JoinButton';
 import { SiblingOffer } from '../../components/booking/SiblingOffer';
 import { Button, EmergencyLine, Notice, QueryState, Screen } from '../../components/common';
 import { usableData } from '../../components/common/QueryState';
-import { strandedWords } from '../../components/queue/cardWords';
 import { QueueCard } from '../../components/queue/QueueCard';
-import { FamilyAction } from '../../components/visits/FamilyAction';
-import { JoinButton } from '../../components/visits/JoinButton';
-import { StepButton } from '../../components/visits/StepButton';
-import { VisitFacts } from '../../components/visits/VisitFacts';
-import { VisitLinks } from '../../components/visits/VisitLinks';
+import { strandedMessage } from '../../components/queue/queueCardText';
 import { useSession } from '../../context/SessionContext';
+import { useAppointment } from '../../hooks/appointments/useAppointment';
 import { useNow } from '../../hooks/useNow';
-import { useVisit } from '../../hooks/visits/useVisit';
-import { STRANDED_LOOK } from '../../utils/visitLooks';
+import { STRANDED_DISPLAY } from '../../utils/appointmentDisplay';
 
-const MAIN_STEPS = ['check-in', 'start', 'complete'];
-const OTHER_STEPS = ['return', 'undo-check-in', 'no-show', 'reschedule', 'cancel'];
+const MAIN_ACTIONS = ['check-in', 'start', 'complete'];
+const OTHER_ACTIONS = ['return', 'undo-check-in', 'no-show', 'reschedule', 'cancel'];
 
-function mainAction(visit, role, now, navigation) {
-  const isOpen = OPEN_STATUSES.includes(visit.status);
-  const action = MAIN_STEPS.find(step => step in actionsFor(visit, role, now));
-  if (role === 'doctor' && visit.status === 'completed' && isToday(visit, now)) {
+function mainAction(appointment, role, now, navigation) {
+  const isOpen = OPEN_STATUSES.includes(appointment.status);
+  const action = MAIN_ACTIONS.find(name => name in actionsFor(appointment, role, now));
+  if (role === 'doctor' && appointment.status === 'completed' && isToday(appointment, now)) {
     const openQueue = () => navigation.popTo('Tabs', { screen: 'Queue' });
     return <Button label="Next patient" icon="arrow-forward" onPress={openQueue} />;
   }
   if (role !== 'guardian') {
-    return action && <StepButton key={action} visit={visit} action={action} variant="main" />;
+    return (
+      action && (
+        <ActionButton key={action} appointment={appointment} action={action} variant="main" />
+      )
+    );
   }
-  if (visit.stranded) return null;
-  if (isOpen) return (action || visit.type !== 'clinic') && <FamilyAction visit={visit} />;
-  const { childId, doctorId } = visit;
-  const bookAgain = () => navigation.navigate('BookVisit', { childId, doctorId });
+  if (appointment.stranded) return null;
+  if (isOpen)
+    return (action || appointment.type !== 'clinic') && <FamilyAction appointment={appointment} />;
+  const { childId, doctorId } = appointment;
+  const bookAgain = () => navigation.navigate('BookAppointment', { childId, doctorId });
   return <Button label="Book again" icon="add" onPress={bookAgain} />;
 }
 
@@ -44,31 +49,33 @@ export default function AppointmentDetail({ route, navigation }) {
   const { appointmentId, justBooked } = route.params;
   const { role } = useSession().user;
   const now = useNow();
-  const query = useVisit(appointmentId);
+  const query = useAppointment(appointmentId);
   const shown = usableData(query);
   const isFamily = role === 'guardian';
 
   return (
     <Screen title="Appointment" footer={shown && mainAction(shown, role, now, navigation)}>
       <QueryState query={query}>
-        {visit => (
+        {appointment => (
           <>
-            {justBooked && visit.status === 'booked' ? (
+            {justBooked && appointment.status === 'booked' ? (
               <>
                 <Notice role="status" tone="good" title="The visit is booked." />
-                <SiblingOffer appointment={visit} />
+                <SiblingOffer appointment={appointment} />
               </>
             ) : null}
-            {isFamily && hasQueueCard(visit, now) ? (
-              <QueueCard visit={visit} query={query} />
+            {isFamily && hasQueueCard(appointment, now) ? (
+              <QueueCard appointment={appointment} query={query} />
             ) : (
-              <StrandedVisitNotice visit={visit} isFamily={isFamily} />
+              <StrandedAppointmentNotice appointment={appointment} isFamily={isFamily} />
             )}
-            {role === 'doctor' && visit.roomOpen ? <JoinButton visit={visit} /> : null}
-            <VisitFacts visit={visit} />
-            <OtherSteps visit={visit} actions={actionsFor(visit, role, now)} />
-            <VisitLinks visit={visit} />
-            {isFamily ? <EmergencyLine phone={visit.clinic.phone} /> : null}
+            {role === 'doctor' && appointment.roomOpen ? (
+              <JoinButton appointment={appointment} />
+            ) : null}
+            <AppointmentFacts appointment={appointment} />
+            <OtherActions appointment={appointment} actions={actionsFor(appointment, role, now)} />
+            <AppointmentLinks appointment={appointment} />
+            {isFamily ? <EmergencyLine phone={appointment.clinic.phone} /> : null}
           </>
         )}
       </QueryState>
@@ -76,20 +83,24 @@ export default function AppointmentDetail({ route, navigation }) {
   );
 }
 
-function StrandedVisitNotice({ visit, isFamily }) {
-  if (!visit.stranded) return null;
+function StrandedAppointmentNotice({ appointment, isFamily }) {
+  if (!appointment.stranded) return null;
   return (
-    <Notice tone="caution" title={STRANDED_LOOK.label} message={isFamily && strandedWords(visit)} />
+    <Notice
+      tone="caution"
+      title={STRANDED_DISPLAY.label}
+      message={isFamily && strandedMessage(appointment)}
+    />
   );
 }
 
-function OtherSteps({ visit, actions }) {
-  const offered = OTHER_STEPS.filter(action => action in actions);
+function OtherActions({ appointment, actions }) {
+  const offered = OTHER_ACTIONS.filter(action => action in actions);
   if (offered.length === 0) return null;
   return (
     <View className="flex-row flex-wrap gap-2">
       {offered.map(action => (
-        <StepButton key={action} visit={visit} action={action} className="grow" />
+        <ActionButton key={action} appointment={appointment} action={action} className="grow" />
       ))}
     </View>
   );

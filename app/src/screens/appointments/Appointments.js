@@ -1,8 +1,8 @@
 import { AppointmentCard } from '../../components/appointments/AppointmentCard';
 import { Button, EmptyState, PagedList, Screen, Segments } from '../../components/common';
-import { useAppointments } from '../../hooks/booking/useAppointments';
+import { useAppointments } from '../../hooks/appointments/useAppointments';
 import { useDeskWidth } from '../../hooks/useDeskWidth';
-import { useKeptChoice } from '../../hooks/useKeptChoice';
+import { useParamState } from '../../hooks/useParamState';
 
 const VIEWS = [
   { value: 'upcoming', label: 'Upcoming', empty: 'No upcoming visits.' },
@@ -11,16 +11,16 @@ const VIEWS = [
 ];
 
 export default function Appointments({ navigation }) {
-  const [view, setView] = useKeptChoice(
+  const [view, setView] = useParamState(
     'viewId',
     VIEWS.map(({ value }) => value),
   );
   const { empty } = VIEWS.find(({ value }) => value === view);
-  const visits = useAppointments({ view });
+  const appointments = useAppointments({ view });
   const book = {
     label: 'Book a visit',
     icon: 'add',
-    onPress: () => navigation.navigate('BookVisit'),
+    onPress: () => navigation.navigate('BookAppointment'),
   };
 
   return (
@@ -30,15 +30,17 @@ export default function Appointments({ navigation }) {
       scroll={false}
       footer={<Button {...book} />}>
       <PagedList
-        query={visits}
+        query={appointments}
         columns={useDeskWidth() ? 2 : 1}
         header={<Segments label="Visits to show" options={VIEWS} value={view} onChange={setView} />}
         empty={<EmptyState icon="event" message={empty} />}
-        renderItem={visit => (
+        renderItem={appointment => (
           <AppointmentCard
-            appointment={visit}
+            appointment={appointment}
             className="grow"
-            onPress={() => navigation.navigate('AppointmentDetail', { appointmentId: visit.id })}
+            onPress={() =>
+              navigation.navigate('AppointmentDetail', { appointmentId: appointment.id })
+            }
           />
         )}
       />

@@ -3,20 +3,20 @@ import { useCallback, useEffect, useReducer, useRef } from 'react';
 import { OpenCall } from '../../components/calls/OpenCall';
 import { EmergencyLine, EmptyState, Loading, QueryState, Screen } from '../../components/common';
 import { usableData } from '../../components/common/QueryState';
+import { useAppointment } from '../../hooks/appointments/useAppointment';
 import { useOpenConversation } from '../../hooks/messages/useOpenConversation';
-import { useVisit } from '../../hooks/visits/useVisit';
 import { toast } from '../../utils/toast';
 
 const NOT_OPEN = 'This call is not open. It opens when the doctor starts the consult.';
 
 export default function Call({ route, navigation }) {
   const { appointmentId } = route.params;
-  const query = useVisit(appointmentId);
-  const visit = usableData(query);
+  const query = useAppointment(appointmentId);
+  const appointment = usableData(query);
   const openConversation = useOpenConversation();
-  const [joinings, rejoin] = useReducer(count => count + 1, 0);
+  const [joinCount, rejoin] = useReducer(count => count + 1, 0);
   const focused = useIsFocused();
-  const isOpen = Boolean(visit?.roomOpen);
+  const isOpen = Boolean(appointment?.roomOpen);
   const wasOpen = useRef(false);
 
   const end = useCallback(
@@ -31,12 +31,12 @@ export default function Call({ route, navigation }) {
     end();
   }, [isOpen, focused, end]);
 
-  const message = () => openConversation(visit);
+  const message = () => openConversation(appointment);
   if (isOpen) {
     return (
       <OpenCall
-        key={`${visit.roomName}:${joinings}`}
-        appointment={visit}
+        key={`${appointment.roomName}:${joinCount}`}
+        appointment={appointment}
         onEnd={end}
         onRejoin={rejoin}
         onMessage={message}
@@ -48,8 +48,8 @@ export default function Call({ route, navigation }) {
   return (
     <Screen
       title="Call"
-      subtitle={visit?.child.fullName}
-      footer={visit ? <EmergencyLine phone={visit.clinic.phone} /> : null}>
+      subtitle={appointment?.child.fullName}
+      footer={appointment ? <EmergencyLine phone={appointment.clinic.phone} /> : null}>
       <QueryState query={query}>
         {() =>
           query.isFetchedAfterMount || !query.isFetching ? (

@@ -8,7 +8,7 @@ import Call from './Call';
 // The library logs each step.
 jest.mock('react-native-webrtc/lib/commonjs/Logger');
 
-const visit = {
+const appointment = {
   id: 'v',
   type: 'video',
   date: '2027-03-01',
@@ -36,7 +36,7 @@ async function join(role, tokenReply = grant) {
   await renderScreen(Call, {
     user: personWithRole(role),
     params: { appointmentId: 'v' },
-    replies: { 'GET /appointments/v': visit, 'POST /appointments/v/call-token': tokenReply },
+    replies: { 'GET /appointments/v': appointment, 'POST /appointments/v/call-token': tokenReply },
   });
   await settle();
   await settle();

@@ -24,7 +24,7 @@ function ProfileForm({ child, navigation }) {
   const footer = (
     <>
       <ErrorNotice error={error} />
-      {/* The field at fault may have scrolled out of sight. */}
+      {/* The invalid field may have scrolled out of sight. */}
       {Object.keys(formState.errors).length > 0 ? (
         <Text variant="quiet" className="text-center text-bad">
           Not saved yet. A field above needs a look.

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { Screen, Segments } from '../../components/common';
+import { DayAppointments } from '../../components/desk/DayAppointments';
 import { DaysOff } from '../../components/desk/DaysOff';
-import { DayVisits } from '../../components/desk/DayVisits';
 import { Families } from '../../components/desk/Families';
 import { StrandedNotice } from '../../components/desk/StrandedNotice';
-import { useKeptChoice } from '../../hooks/useKeptChoice';
+import { useParamState } from '../../hooks/useParamState';
 
 const VIEWS = [
   { value: 'families', label: 'Families' },
@@ -14,7 +14,7 @@ const VIEWS = [
 
 // The view and the open family are in the address, so a reload keeps them.
 export default function DeskBook({ route, navigation }) {
-  const [view, setView] = useKeptChoice(
+  const [view, setView] = useParamState(
     'viewId',
     VIEWS.map(({ value }) => value),
   );
@@ -31,7 +31,7 @@ export default function DeskBook({ route, navigation }) {
           onOpen={guardianId => navigation.setParams({ guardianId })}
         />
       ) : null}
-      {view === 'visits' ? <DayVisits /> : null}
+      {view === 'visits' ? <DayAppointments /> : null}
     </Screen>
   );
 }

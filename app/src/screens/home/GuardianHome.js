@@ -1,9 +1,9 @@
 import { AddressPrompt } from '../../components/account/AddressPrompt';
 import { Button, EmptyState, QueryState, Screen } from '../../components/common';
 import { Children } from '../../components/home/Children';
-import { MissedVisits } from '../../components/home/MissedVisits';
-import { Visits } from '../../components/home/Visits';
-import { VisitChanges } from '../../components/notices/VisitChanges';
+import { MissedAppointments } from '../../components/home/MissedAppointments';
+import { UpcomingAppointments } from '../../components/home/UpcomingAppointments';
+import { AppointmentChanges } from '../../components/notices/AppointmentChanges';
 import { useSession } from '../../context/SessionContext';
 import { useChildren } from '../../hooks/children/useChildren';
 import { useNow } from '../../hooks/useNow';
@@ -18,7 +18,11 @@ export default function GuardianHome({ navigation }) {
   const { user } = useSession();
   const children = useChildren();
   const footers = {
-    book: { label: 'Book a visit', icon: 'add', onPress: () => navigation.navigate('BookVisit') },
+    book: {
+      label: 'Book a visit',
+      icon: 'add',
+      onPress: () => navigation.navigate('BookAppointment'),
+    },
     add: { label: 'Add a child', icon: 'add', onPress: () => navigation.navigate('ChildProfile') },
   };
   const mainAction = children.data && footers[children.data.length > 0 ? 'book' : 'add'];
@@ -28,7 +32,7 @@ export default function GuardianHome({ navigation }) {
       title={greetingAt(useNow(60_000))}
       subtitle={user.fullName}
       footer={mainAction && <Button {...mainAction} />}>
-      <VisitChanges />
+      <AppointmentChanges />
       <QueryState
         query={children}
         empty={
@@ -39,8 +43,8 @@ export default function GuardianHome({ navigation }) {
         }>
         {family => (
           <>
-            <MissedVisits />
-            <Visits family={family} />
+            <MissedAppointments />
+            <UpcomingAppointments family={family} />
             <Children family={family} />
           </>
         )}

@@ -1,14 +1,14 @@
 import { Button, EmptyState, PagedList, Screen, Segments } from '../../components/common';
-import { StrayMessages } from '../../components/messages/StrayMessages';
+import { OrphanedMessages } from '../../components/messages/OrphanedMessages';
 import { ThreadRow } from '../../components/messages/ThreadRow';
 import { useSession } from '../../context/SessionContext';
 import { useUnreadCount } from '../../hooks/messages/useInbox';
 import { useOpenConversation } from '../../hooks/messages/useOpenConversation';
 import { useThreadList } from '../../hooks/messages/useThreadList';
-import { useKeptChoice } from '../../hooks/useKeptChoice';
 import { useNow } from '../../hooks/useNow';
+import { useParamState } from '../../hooks/useParamState';
 
-const WORDS = {
+const TEXTS = {
   guardian: {
     subtitle: 'Doctors and the front desk',
     empty: "No messages yet. Write to your child's doctor or the front desk.",
@@ -22,7 +22,7 @@ const WORDS = {
 
 export default function Messages({ navigation }) {
   const { role } = useSession().user;
-  const [view, setView] = useKeptChoice('viewId', ['all', 'unread']);
+  const [view, setView] = useParamState('viewId', ['all', 'unread']);
   const unread = view === 'unread';
   const threads = useThreadList({ unread });
   const openPair = useOpenConversation();
@@ -35,7 +35,7 @@ export default function Messages({ navigation }) {
   const filter = role !== 'guardian' && (
     <Segments label="Show" options={filters} value={view} onChange={setView} />
   );
-  const strays = threads.strays?.length > 0 && <StrayMessages entries={threads.strays} />;
+  const orphans = threads.orphans?.length > 0 && <OrphanedMessages entries={threads.orphans} />;
 
   const open = thread =>
     thread.id
@@ -45,7 +45,7 @@ export default function Messages({ navigation }) {
   return (
     <Screen
       title="Messages"
-      subtitle={WORDS[role].subtitle}
+      subtitle={TEXTS[role].subtitle}
       scroll={false}
       footer={
         <Button icon="edit" label="New message" onPress={() => navigation.navigate('NewMessage')} />
@@ -54,16 +54,16 @@ export default function Messages({ navigation }) {
         query={threads}
         keyExtractor={thread => thread.key}
         header={
-          (filter || strays) && (
+          (filter || orphans) && (
             <>
               {filter}
-              {strays}
+              {orphans}
             </>
           )
         }
         renderItem={thread => <ThreadRow {...{ thread, role, now }} onPress={() => open(thread)} />}
         empty={
-          <EmptyState icon="chat" message={unread ? 'Everything is read.' : WORDS[role].empty} />
+          <EmptyState icon="chat" message={unread ? 'Everything is read.' : TEXTS[role].empty} />
         }
       />
     </Screen>

@@ -19,7 +19,7 @@ function NoteForm({ childId, appointmentId, draft, navigation }) {
       leaveWithoutDraft();
     },
   });
-  // The text is kept as a draft, so only a chosen file is worth a question.
+  // The text is saved as a draft, so leaving asks for confirmation only if a file was chosen.
   const allowLeaving = useLeaveGuard(Boolean(form.file));
 
   function leaveWithoutDraft() {

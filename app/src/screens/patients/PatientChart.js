@@ -1,11 +1,11 @@
 import { Button, EmptyState, Screen, Segments } from '../../components/common';
-import { ChartVisits } from '../../components/patients/ChartVisits';
+import { ChartAppointments } from '../../components/patients/ChartAppointments';
 import { ChildCard } from '../../components/records/ChildCard';
 import { RecordList } from '../../components/records/RecordList';
 import { useSession } from '../../context/SessionContext';
 import { useChild } from '../../hooks/children/useChildren';
 import { useOpenConversation } from '../../hooks/messages/useOpenConversation';
-import { useKeptChoice } from '../../hooks/useKeptChoice';
+import { useParamState } from '../../hooks/useParamState';
 
 const SECTIONS = [
   { value: 'records', label: 'Records' },
@@ -17,7 +17,7 @@ export default function PatientChart({ route, navigation }) {
   const { user } = useSession();
   const child = useChild(childId).data;
   const openConversation = useOpenConversation();
-  const [section, setSection] = useKeptChoice('viewId', ['records', 'visits']);
+  const [section, setSection] = useParamState('viewId', ['records', 'visits']);
   const addNote = () => navigation.navigate('NoteEditor', { childId });
 
   const header = (
@@ -53,7 +53,7 @@ export default function PatientChart({ route, navigation }) {
           empty={<EmptyState icon="folder-open" message="No records yet. Add the first note." />}
         />
       ) : (
-        <ChartVisits childId={childId} header={header} />
+        <ChartAppointments childId={childId} header={header} />
       )}
     </Screen>
   );

@@ -2,11 +2,12 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Button, EmptyState, QueryState, Screen, SearchField } from '../../components/common';
 import { StrandedNotice } from '../../components/desk/StrandedNotice';
-import { Arrivals } from '../../components/queue/Arrivals';
-import { dayInWords } from '../../components/queue/dayInWords';
 import { DoctorColumn } from '../../components/queue/DoctorColumn';
-import { Unfinished } from '../../components/queue/Unfinished';
+import { formatQueueDay } from '../../components/queue/formatQueueDay';
+import { QueueSearchResults } from '../../components/queue/QueueSearchResults';
+import { UnfinishedAppointments } from '../../components/queue/UnfinishedAppointments';
 import { useDesk } from '../../hooks/queue/useQueues';
+import { useSearchKey } from '../../hooks/useSearchKey';
 
 const COLUMN_WIDTH = 340;
 
@@ -33,11 +34,12 @@ function Columns({ queues }) {
 export default function DeskQueue({ navigation }) {
   const query = useDesk();
   const [search, setSearch] = useState('');
+  const fold = useSearchKey();
   const desk = query.data;
   const openBook = () => navigation.navigate('Book', { viewId: 'families' });
 
   return (
-    <Screen wide title="Queue" subtitle={desk && `${desk.clinicName} · ${dayInWords(desk)}`}>
+    <Screen wide title="Queue" subtitle={desk && `${desk.clinicName} · ${formatQueueDay(desk)}`}>
       <QueryState
         query={query}
         empty={
@@ -52,11 +54,11 @@ export default function DeskQueue({ navigation }) {
               <Button label="Walk-in" icon="add" variant="secondary" onPress={openBook} />
             </View>
             {search.trim() ? (
-              <Arrivals queues={items} search={search} onBook={openBook} />
+              <QueueSearchResults queues={items} search={search} fold={fold} onBook={openBook} />
             ) : (
               <>
                 <StrandedNotice />
-                <Unfinished visits={unfinished} />
+                <UnfinishedAppointments appointments={unfinished} />
                 <Columns queues={items} />
               </>
             )}

@@ -1,19 +1,24 @@
 import { Button, Card, EmptyState, QueryState, Screen } from '../../components/common';
+import { PositionBadge, RowSection, AppointmentRow } from '../../components/queue/AppointmentRow';
 import { CurrentPatient } from '../../components/queue/CurrentPatient';
-import { dayInWords } from '../../components/queue/dayInWords';
+import { formatQueueDay } from '../../components/queue/formatQueueDay';
 import { LatePill } from '../../components/queue/LatePill';
-import { PlaceNumber, RowSection, VisitRow } from '../../components/queue/VisitRow';
 import { useSession } from '../../context/SessionContext';
+import { useCallNext } from '../../hooks/appointments/useStatusChange';
 import { useDoctorQueue } from '../../hooks/queue/useQueues';
-import { useCallNext } from '../../hooks/visits/useVisitStep';
 
-function VisitList({ title, visits, steps }) {
-  if (visits.length === 0) return null;
+function AppointmentList({ title, appointments, actions }) {
+  if (appointments.length === 0) return null;
   return (
     <Card className="pb-2">
-      <RowSection title={title} count={visits.length}>
-        {visits.map(visit => (
-          <VisitRow key={visit.id} visit={visit} note={visit.reason} steps={steps} />
+      <RowSection title={title} count={appointments.length}>
+        {appointments.map(appointment => (
+          <AppointmentRow
+            key={appointment.id}
+            appointment={appointment}
+            note={appointment.reason}
+            actions={actions}
+          />
         ))}
       </RowSection>
     </Card>
@@ -27,9 +32,10 @@ export default function DoctorQueue({ navigation }) {
   const current = entries.find(entry => entry.status === 'in_consult');
   const waiting = entries.filter(entry => entry !== current);
   const start = current ? [] : ['start'];
-  const steps = ['no-show', ...start];
+  const actions = ['no-show', ...start];
 
-  // Complete is on the patient's card and never here, so a double tap cannot finish a consult.
+  // Complete is on the patient's card and never in this spot, so a double tap on Call next cannot
+  // finish a consult.
   const footer = (
     <Button
       label="Call next"
@@ -45,7 +51,7 @@ export default function DoctorQueue({ navigation }) {
   };
 
   return (
-    <Screen title="Queue" subtitle={query.data && dayInWords(query.data)} footer={footer}>
+    <Screen title="Queue" subtitle={query.data && formatQueueDay(query.data)} footer={footer}>
       <QueryState query={query}>
         {({ expected, noShows, lateMinutes }) => (
           <>
@@ -62,21 +68,21 @@ export default function DoctorQueue({ navigation }) {
               <Card className="pb-2">
                 <RowSection title="Waiting" count={waiting.length}>
                   {waiting.map(entry => (
-                    <VisitRow
+                    <AppointmentRow
                       key={entry.appointmentId}
-                      left={<PlaceNumber position={entry.position} />}
-                      visit={entry.appointment}
+                      left={<PositionBadge position={entry.position} />}
+                      appointment={entry.appointment}
                       entry={entry}
                       note={entry.appointment.reason}
-                      // A family that is online has shown up, however late the doctor is.
-                      steps={entry.online ? start : steps}
+                      // A family that is online cannot be marked as a no-show.
+                      actions={entry.online ? start : actions}
                     />
                   ))}
                 </RowSection>
               </Card>
             ) : null}
-            <VisitList title="Expected" visits={expected} steps={steps} />
-            <VisitList title="No-shows" visits={noShows} />
+            <AppointmentList title="Expected" appointments={expected} actions={actions} />
+            <AppointmentList title="No-shows" appointments={noShows} />
           </>
         )}
       </QueryState>

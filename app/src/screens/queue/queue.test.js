@@ -10,7 +10,7 @@ const day = { date: '2027-03-01', timezone: 'America/New_York' };
 const child = { id: 'mia', fullName: 'Mia Rivera', dateOfBirth: '2020-04-05' };
 const doctor = { id: 'doctor-id', fullName: 'Dr. Amara Okafor' };
 const place = { position: 4, waitMinutes: 45, range: { lowMinutes: 33, highMinutes: 52 } };
-const visit = {
+const appointment = {
   id: 'visit',
   childId: child.id,
   doctorId: doctor.id,
@@ -32,9 +32,10 @@ const entryOf = appointment => ({
   ...place,
   appointment,
 });
-const entries = [visit, { ...visit, id: 'other', child: { ...child, fullName: 'Leo' } }].map(
-  entryOf,
-);
+const entries = [
+  appointment,
+  { ...appointment, id: 'other', child: { ...child, fullName: 'Leo' } },
+].map(entryOf);
 const queue = { ...day, doctorId: doctor.id, doctor, entries, expected: [], noShows: [] };
 
 const button = name => screen.findByRole('button', { name });
@@ -42,7 +43,10 @@ const button = name => screen.findByRole('button', { name });
 beforeEach(() => jest.setSystemTime(new Date(NOW)));
 
 test('Home shows the place in the queue, and has the screen reader say it', async () => {
-  const replies = { 'GET /children': { items: [child] }, 'GET /appointments': { items: [visit] } };
+  const replies = {
+    'GET /children': { items: [child] },
+    'GET /appointments': { items: [appointment] },
+  };
   await renderScreen(GuardianHome, { replies });
   expect(await screen.findByText('Usually 33–52 min')).toBeOnTheScreen();
   expect(screen.getByText(/^Not live/)).toBeOnTheScreen();
@@ -52,7 +56,9 @@ test('Home shows the place in the queue, and has the screen reader say it', asyn
 });
 
 test('Join stays off while the room is closed', async () => {
-  const replies = { 'GET /appointments/visit': { ...visit, type: 'video', status: 'waiting' } };
+  const replies = {
+    'GET /appointments/visit': { ...appointment, type: 'video', status: 'waiting' },
+  };
   await renderScreen(AppointmentDetail, { params: { appointmentId: 'visit' }, replies });
   expect(await button('Join call')).toBeDisabled();
 });

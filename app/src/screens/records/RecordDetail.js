@@ -5,10 +5,10 @@ import { RecordContent } from '../../components/records/RecordContent';
 import { RemoveRecord } from '../../components/records/RemoveRecord';
 import { useSession } from '../../context/SessionContext';
 import { useRecord } from '../../hooks/records/useRecords';
-import { dateOfRecord, KIND_LOOKS } from '../../utils/recordLooks';
+import { formatRecordDate, KIND_DISPLAY } from '../../utils/recordDisplay';
 
 function Heading({ record }) {
-  const { label, icon, tone } = KIND_LOOKS[record.kind];
+  const { label, icon, tone } = KIND_DISPLAY[record.kind];
   const verb = record.authorRole === 'guardian' ? 'Uploaded' : 'Written';
   return (
     <Card>
@@ -17,7 +17,7 @@ function Heading({ record }) {
         <Text variant="heading" className="font-bold text-lg">
           {record.title}
         </Text>
-        <Text variant="quiet">{`${verb} by ${record.authorName} on ${dateOfRecord(record)}`}</Text>
+        <Text variant="quiet">{`${verb} by ${record.authorName} on ${formatRecordDate(record)}`}</Text>
       </View>
     </Card>
   );

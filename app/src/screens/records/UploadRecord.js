@@ -27,7 +27,7 @@ export default function UploadRecord({ route, navigation }) {
   const { control, file, busy } = form;
   const allowLeaving = useLeaveGuard(Boolean(file) || form.formState.isDirty);
 
-  // The file's name stands in for a title, but never in place of one that was typed.
+  // The file's name is the default title, unless a title was already typed.
   function choose(picked) {
     form.setFile(picked);
     if (form.getValues('title') !== suggested.current) return;

@@ -1,13 +1,13 @@
 import { AppointmentCard } from '../../components/appointments/AppointmentCard';
-import { VisitList } from '../../components/appointments/VisitList';
+import { AppointmentList } from '../../components/appointments/AppointmentList';
 import { Columns, Notice, QueryState, Screen } from '../../components/common';
 import { BlockedDates } from '../../components/schedule/BlockedDates';
 import { WeeklyHours } from '../../components/schedule/WeeklyHours';
 import { useSession } from '../../context/SessionContext';
-import { useAppointments } from '../../hooks/booking/useAppointments';
+import { useAppointments } from '../../hooks/appointments/useAppointments';
 import { useHours } from '../../hooks/schedule/useSchedule';
 
-function StrandedVisits({ navigation }) {
+function StrandedAppointments({ navigation }) {
   const stranded = useAppointments({ view: 'stranded' });
   if (!stranded.data?.length) return null;
   return (
@@ -17,13 +17,15 @@ function StrandedVisits({ navigation }) {
         title="Booked outside your schedule"
         message="These visits are kept. The front desk has them listed, to move or cancel."
       />
-      <VisitList
+      <AppointmentList
         query={stranded}
-        renderVisit={visit => (
+        renderAppointment={appointment => (
           <AppointmentCard
-            key={visit.id}
-            appointment={visit}
-            onPress={() => navigation.navigate('AppointmentDetail', { appointmentId: visit.id })}
+            key={appointment.id}
+            appointment={appointment}
+            onPress={() =>
+              navigation.navigate('AppointmentDetail', { appointmentId: appointment.id })
+            }
           />
         )}
       />
@@ -42,7 +44,7 @@ export default function Schedule({ navigation }) {
             second={
               <>
                 <BlockedDates doctor={user} timezone={hours.timezone} />
-                <StrandedVisits navigation={navigation} />
+                <StrandedAppointments navigation={navigation} />
               </>
             }
           />

@@ -14,7 +14,7 @@ export const createCallState = () =>
     muted: false,
     cameraOn: false,
     // 'denied', 'insecure' or 'unavailable'
-    cameraFault: null,
+    cameraError: null,
     facing: 'user',
     audioOnly: false,
     // The other side's muted, cameraOn and audioOnly, while they are in the room.

@@ -1,26 +1,27 @@
 import { createCallState, flipped, watchQuality } from './callState';
 import { enterRoom } from './room';
-import { capture, holdCallAudio, release } from './webRtc';
+import { capture, startAudioSession, release } from './webRtc';
 
-const PICTURE = { width: 1280, height: 720, frameRate: 30 };
+const VIDEO_CONSTRAINTS = { width: 1280, height: 720, frameRate: 30 };
 
 // A browser says NotAllowedError; react-native-webrtc says SecurityError.
-const FAULTS = {
+const ERROR_KINDS = {
   NotAllowedError: 'denied',
   SecurityError: 'denied',
   InsecurePageError: 'insecure',
 };
-const faultOf = error => FAULTS[error.name] ?? 'unavailable';
+const errorKindOf = error => ERROR_KINDS[error.name] ?? 'unavailable';
 
-// The device was unplugged or its permission withdrawn. Our own release does not count.
-const whenLost = (stream, handler) => stream.getTracks()[0].addEventListener('ended', handler);
+// 'ended' fires when the device is unplugged or its permission is revoked, but not when we stop the
+// track.
+const onTrackEnded = (stream, handler) => stream.getTracks()[0].addEventListener('ended', handler);
 
 // A real call, straight between the two devices.
 export function createPeerMedia({ role, video }) {
   const state = createCallState();
   let inRoom = null;
-  let releaseAudio = null;
-  let cameraSteps = Promise.resolve();
+  let stopAudioSession = null;
+  let pendingCameraChange = Promise.resolve();
   let wantsCamera = video;
 
   const hasStopped = () => state.getState().phase === 'stopped';
@@ -37,27 +38,29 @@ export function createPeerMedia({ role, video }) {
     inRoom = null;
     change({ phase: 'stopped', stoppedBy, microphone: null, camera: null, cameraOn: false });
     [microphone, camera].filter(Boolean).forEach(release);
-    releaseAudio?.();
+    stopAudioSession?.();
   }
 
-  // A phone runs one camera at a time, so the old one is given back first.
+  // A phone runs one camera at a time, so the old one is released first.
   async function reopenCamera() {
     const { camera: old, facing } = state.getState();
     const needed = () => wantsCamera && !hasStopped();
-    change({ camera: null, cameraOn: Boolean(old) && needed(), cameraFault: null });
+    change({ camera: null, cameraOn: Boolean(old) && needed(), cameraError: null });
     if (old) release(old);
     if (!needed()) return;
     try {
-      const camera = await capture({ video: { ...PICTURE, facingMode: facing } });
+      const camera = await capture({ video: { ...VIDEO_CONSTRAINTS, facingMode: facing } });
       if (!needed()) return release(camera);
-      whenLost(camera, () => setCamera(false).then(() => change({ cameraFault: 'unavailable' })));
+      onTrackEnded(camera, () =>
+        setCamera(false).then(() => change({ cameraError: 'unavailable' })),
+      );
       change({ camera, cameraOn: true });
     } catch (error) {
-      change({ cameraOn: false, cameraFault: faultOf(error) });
+      change({ cameraOn: false, cameraError: errorKindOf(error) });
     }
   }
 
-  const applyCamera = () => (cameraSteps = cameraSteps.then(reopenCamera));
+  const applyCamera = () => (pendingCameraChange = pendingCameraChange.then(reopenCamera));
 
   function setCamera(on) {
     wantsCamera = on;
@@ -79,19 +82,19 @@ export function createPeerMedia({ role, video }) {
     async join(token, room) {
       if (hasStopped()) return;
       const microphone = await capture({ audio: true }).catch(error =>
-        stop({ cause: 'microphone', detail: faultOf(error) }),
+        stop({ cause: 'microphone', detail: errorKindOf(error) }),
       );
       if (!microphone) return;
       if (hasStopped()) return release(microphone);
-      whenLost(microphone, () => stop({ cause: 'microphone', detail: 'unavailable' }));
-      releaseAudio = holdCallAudio();
+      onTrackEnded(microphone, () => stop({ cause: 'microphone', detail: 'unavailable' }));
+      stopAudioSession = startAudioSession();
       change({ microphone });
       setMuted(state.getState().muted);
       inRoom = enterRoom({ token, room, role, state, onLost: stop });
       await applyCamera();
     },
 
-    // Stops the picture both ways, until this side turns its camera on again.
+    // Stops video in both directions, until this side turns its camera on again.
     setAudioOnly() {
       change({ audioOnly: true });
       return setCamera(false);

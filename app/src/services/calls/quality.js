@@ -19,7 +19,8 @@ export function sampleOf(stats) {
   };
 }
 
-// The worse direction counts. A muted microphone still sends, so silence on the wire is a fault.
+// Grades the worse direction. A muted microphone still sends packets, so receiving none means a
+// poor connection.
 export function qualityBetween(before, after) {
   const received = after.received - before.received;
   if (received <= 0) return 'poor';

@@ -2,25 +2,26 @@ import { newId } from '../../utils/newId';
 import { socket } from '../socket';
 import { NO_LINK } from './callState';
 import { openLink } from './link';
-import { takeSeat } from './seat';
+import { openSignaling } from './signaling';
 
 const TICK_MS = 3000;
 const GONE_AFTER_MS = 4 * TICK_MS;
 const STALLED_AFTER_MS = 20_000;
 
-// Keeps a link to the other participant for as long as both are in the room. Each side repeats
-// "here", so a lost signal heals itself. Only the doctor offers, so offers never cross.
+// Keeps a peer connection to the other participant while both are in the room. Each side repeats a
+// "here" heartbeat, which makes up for a lost signal. Only the doctor sends offers, so offers never
+// collide.
 export function enterRoom({ token, room, role, state, onLost }) {
-  const seat = takeSeat({ token, room, role, onSignal, onLost });
+  const signaling = openSignaling({ token, room, role, onSignal, onLost });
   let peer = null;
   let link = null;
-  let heardAt = 0;
+  let lastSignalAt = 0;
   let tryingSince = null;
   let wasLive = false;
 
   function announce() {
     const { muted, cameraOn, audioOnly } = state.getState();
-    seat.send({ kind: 'here', muted, cameraOn, audioOnly });
+    signaling.send({ kind: 'here', muted, cameraOn, audioOnly });
   }
 
   function tracks() {
@@ -51,7 +52,7 @@ export function enterRoom({ token, room, role, state, onLost }) {
     const { iceServers } = room;
     link =
       linkId &&
-      openLink({ linkId, iceServers, send: seat.send, tracks, onStream, onChange: showPhase });
+      openLink({ linkId, iceServers, send: signaling.send, tracks, onStream, onChange: showPhase });
   }
 
   function setPeer(from) {
@@ -73,7 +74,7 @@ export function enterRoom({ token, room, role, state, onLost }) {
       if (signal.kind !== 'here' || from.issuedAt < peer?.issuedAt) return;
       setPeer(from);
     }
-    heardAt = Date.now();
+    lastSignalAt = Date.now();
     if (signal.kind === 'bye') setPeer(null);
     if (signal.kind === 'here') onHere(signal);
     if (signal.kind === 'offer') replaceLink(signal.linkId);
@@ -88,10 +89,10 @@ export function enterRoom({ token, room, role, state, onLost }) {
   }
 
   function tick() {
-    // With our own socket down, their silence says nothing.
-    if (socket.status() !== 'ready') heardAt = Date.now();
+    // While our own socket is down no heartbeat can arrive, so the peer is not timed out.
+    if (socket.status() !== 'ready') lastSignalAt = Date.now();
     if (link?.isConnected()) measure(link);
-    else if (peer && Date.now() - heardAt > GONE_AFTER_MS) setPeer(null);
+    else if (peer && Date.now() - lastSignalAt > GONE_AFTER_MS) setPeer(null);
     announce();
     showPhase();
   }
@@ -109,7 +110,7 @@ export function enterRoom({ token, room, role, state, onLost }) {
     leave() {
       clearInterval(timer);
       stopWatching();
-      seat.leave();
+      signaling.leave();
       replaceLink(null);
     },
   };

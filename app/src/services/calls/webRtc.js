@@ -1,7 +1,7 @@
 import { NativeModules } from 'react-native';
-import { onErrand } from '../../utils/errand';
+import { withSystemDialog } from '../../utils/systemDialog';
 
-// Importing the library throws in a build without its native half, such as Expo Go.
+// Importing the library throws in a build without its native module, such as Expo Go.
 const library = () => require('react-native-webrtc');
 const audioRouter = () => require('react-native-incall-manager').default;
 
@@ -14,17 +14,17 @@ export const createConnection = config => new (library().RTCPeerConnection)(conf
 export const streamOf = track => new (library().MediaStream)([track]);
 
 export const capture = constraints =>
-  onErrand(() => library().mediaDevices.getUserMedia(constraints));
+  withSystemDialog(() => library().mediaDevices.getUserMedia(constraints));
 
-// Stopping a track only silences it here. Releasing gives the camera or microphone back.
+// In react-native-webrtc, only `release` frees the camera or microphone; stopping a track does not.
 export function release(stream) {
   stream.getTracks().forEach(track => track.stop());
   stream.release();
 }
 
-// Sound goes to the loudspeaker or a headset, since parent and child both listen, and the screen
-// stays on. The library calls that "video". Gives the step that undoes it.
-export function holdCallAudio() {
+// The library's 'video' mode routes sound to the loudspeaker or a headset, so that parent and child
+// can both listen, and keeps the screen on. Returns the function that ends the session.
+export function startAudioSession() {
   if (openCalls++ === 0) audioRouter().start({ media: 'video' });
   return () => {
     if (--openCalls === 0) audioRouter().stop();

@@ -12,7 +12,7 @@ export async function capture(constraints) {
 export const release = stream => stream.getTracks().forEach(track => track.stop());
 
 // A browser routes the sound itself. This keeps its screen on, where it allows that.
-export function holdCallAudio() {
+export function startAudioSession() {
   const lock = navigator.wakeLock?.request().catch(() => null);
   return () => lock?.then(held => held?.release());
 }

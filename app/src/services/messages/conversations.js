@@ -15,6 +15,6 @@ export const fetchMessages = (id, params) => api.get(`/conversations/${id}/messa
 
 export const markRead = (id, upToSeq) => api.post(`/conversations/${id}/read`, { upToSeq });
 
-// Starts today's open call with this child, or a new one that takes no slot.
+// Starts today's open call appointment with this child, or creates one that takes no slot.
 export const startRemoteConsult = ({ childId, doctorId }) =>
   api.post('/appointments/unscheduled', { childId, doctorId, type: 'remote' });

@@ -11,6 +11,7 @@ export async function readDrafts(store) {
 export function saveDraft(store, thread, text) {
   unsent.setState(({ drafts }) => ({ drafts: { ...drafts, [thread]: text } }));
   const saving = text ? store.setItem(PREFIX + thread, text) : store.removeItem(PREFIX + thread);
-  // A full disk must not stop the typing. Sending says so, if it is still full then.
+  // A failed draft save is ignored so that typing goes on. Sending reports a disk that is still
+  // full.
   saving.catch(() => {});
 }

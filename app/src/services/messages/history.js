@@ -1,5 +1,5 @@
-// What the device holds of a thread: { newestFirst, theyReadUpTo }. The messages are one unbroken
-// run of places, so nothing can be missing between two that are shown.
+// A thread's cached history: { newestFirst, theyReadUpTo }. Its `seq` numbers are contiguous, so no
+// message can be missing between two that are shown.
 
 const PAGE_LENGTH = 50;
 
@@ -12,9 +12,9 @@ export const newestPageOf = history => ({
   newestFirst: history.newestFirst.slice(0, PAGE_LENGTH),
 });
 
-// Joins a page from the server to what is held. Past a gap only the newer part is kept: the rest
-// comes back on scrolling.
-export function withPage(history, { items, theyReadUpTo = 0 }) {
+// Merges a page from the server into the cached history. If that leaves a gap, the older part is
+// dropped and fetched again on scrolling.
+export function mergePage(history, { items, theyReadUpTo = 0 }) {
   const known = [...(history?.newestFirst ?? []), ...items];
   const bySeq = new Map(known.map(message => [message.seq, message]));
   const newestFirst = [];
@@ -24,7 +24,7 @@ export function withPage(history, { items, theyReadUpTo = 0 }) {
   return { newestFirst, theyReadUpTo: Math.max(history?.theyReadUpTo ?? 0, theyReadUpTo) };
 }
 
-export function withReadMark(history, { byFamily, upToSeq, readAt }, isFamily) {
+export function applyReadMark(history, { byFamily, upToSeq, readAt }, isFamily) {
   const isMarked = ({ seq, fromFamily }) => seq <= upToSeq && fromFamily !== byFamily;
   return {
     newestFirst: history.newestFirst.map(message =>
@@ -34,8 +34,8 @@ export function withReadMark(history, { byFamily, upToSeq, readAt }, isFamily) {
   };
 }
 
-// False after the server was restored from a backup, which hands out the same places again.
-export function agreesWith(history, { items }) {
+// False if the server was restored from a backup, after which it reuses `seq` numbers.
+export function isConsistentWith(history, { items }) {
   const newest = history?.newestFirst[0];
   if (!newest) return true;
   if (newest.seq > (items[0]?.seq ?? 0)) return false;

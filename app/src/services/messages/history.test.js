@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { agreesWith, withPage, withReadMark } from './history';
+import { isConsistentWith, mergePage, applyReadMark } from './history';
 
 const message = seq => ({ id: `m${seq}`, seq, fromFamily: seq % 2 === 0, readAt: null });
 const page = (newest, size) => ({
@@ -15,7 +15,7 @@ test('whatever pages come in whatever order, the newest message is held and none
   );
   fc.assert(
     fc.property(pages, ranges => {
-      const { newestFirst } = ranges.map(range => page(...range)).reduce(withPage, undefined);
+      const { newestFirst } = ranges.map(range => page(...range)).reduce(mergePage, undefined);
       const newest = Math.max(...ranges.map(([seq]) => seq));
       expect(newestFirst).toEqual(page(newest, newestFirst.length).items);
       expect(newestFirst.length).toBeGreaterThan(0);
@@ -26,7 +26,7 @@ test('whatever pages come in whatever order, the newest message is held and none
 
 test('a page that was under way does not take back a read mark', () => {
   const mark = { byFamily: false, upToSeq: 4, readAt: 'noon' };
-  const marked = withReadMark(withPage(undefined, page(5, 5)), mark, true);
+  const marked = applyReadMark(mergePage(undefined, page(5, 5)), mark, true);
   expect(marked.newestFirst.map(({ readAt }) => readAt)).toEqual([
     null,
     'noon',
@@ -34,12 +34,12 @@ test('a page that was under way does not take back a read mark', () => {
     'noon',
     null,
   ]);
-  expect(withPage(marked, { ...page(5, 5), theyReadUpTo: 1 }).theyReadUpTo).toBe(4);
+  expect(mergePage(marked, { ...page(5, 5), theyReadUpTo: 1 }).theyReadUpTo).toBe(4);
 });
 
 test('what is held is given up when the server has gone back to a backup', () => {
-  const held = withPage(undefined, page(5, 5));
-  expect(agreesWith(held, page(7, 5))).toBe(true);
-  expect(agreesWith(held, page(3, 5))).toBe(false);
-  expect(agreesWith(held, { items: [{ ...message(5), id: 'another' }] })).toBe(false);
+  const held = mergePage(undefined, page(5, 5));
+  expect(isConsistentWith(held, page(7, 5))).toBe(true);
+  expect(isConsistentWith(held, page(3, 5))).toBe(false);
+  expect(isConsistentWith(held, { items: [{ ...message(5), id: 'another' }] })).toBe(false);
 });

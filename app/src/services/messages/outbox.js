@@ -7,8 +7,8 @@ const TRY_FOR_MS = DAY;
 const FIRST_RETRY_MS = 1000;
 const LAST_RETRY_MS = MINUTE;
 
-// Asking again would bring the same answer. Anything else may pass.
-const REFUSALS = [
+// Retrying these would bring the same answer. Any other error is retried.
+const PERMANENT_ERRORS = [
   'invalid',
   'forbidden',
   'not_found',
@@ -31,7 +31,7 @@ export function stateOf(entry, now) {
 export function createOutbox(parts) {
   const { storage, socket, images, openThread, clock, newId, onChange } = parts;
   const busyThreads = new Set();
-  const pauses = new Set();
+  const backOffs = new Set();
   let stopped = false;
 
   const entries = createEntries(storage, all => {
@@ -45,12 +45,13 @@ export function createOutbox(parts) {
   const entriesOf = thread => entries.all().filter(entry => entry.thread === thread);
 
   function nextOf(thread) {
-    const inLine = entriesOf(thread).filter(entry => !entry.refusal);
-    return inLine.some(isIn('sending')) ? inLine[0] : undefined;
+    const queued = entriesOf(thread).filter(entry => !entry.refusal);
+    return queued.some(isIn('sending')) ? queued[0] : undefined;
   }
 
-  // The image is uploaded again: the server clears those that no message holds.
-  const renew = ({ clientId }) =>
+  // Clearing `attachmentKey` uploads the image again, since the server deletes uploads that no
+  // message uses.
+  const resetForRetry = ({ clientId }) =>
     entries.update(clientId, {
       tryUntil: clock.now() + TRY_FOR_MS,
       refusal: undefined,
@@ -63,9 +64,9 @@ export function createOutbox(parts) {
     if (writtenOffline || age >= MINUTE) return new Date(clock.serverNow() - age).toISOString();
   }
 
-  async function takeStep(entry) {
+  async function sendNextPart(entry) {
     const { clientId, conversationId, to, body, image, attachmentKey } = entry;
-    if (isIn('failed')(entry)) return renew(entry);
+    if (isIn('failed')(entry)) return resetForRetry(entry);
     if (!conversationId) {
       return entries.update(clientId, { conversationId: (await openThread(to)).id });
     }
@@ -80,32 +81,32 @@ export function createOutbox(parts) {
       attachmentKey,
       writtenAt,
     });
-    return forget(clientId);
+    return remove(clientId);
   }
 
   function attempt(entry) {
-    return takeStep(entry).catch(error => {
-      if (!REFUSALS.includes(error.code)) throw error;
+    return sendNextPart(entry).catch(error => {
+      if (!PERMANENT_ERRORS.includes(error.code)) throw error;
       return entries.update(entry.clientId, { refusal: error.message });
     });
   }
 
-  const pause = failures =>
+  const backOff = failures =>
     new Promise(resolve => {
       const end = () => {
         clock.clearTimeout(timer);
-        pauses.delete(end);
+        backOffs.delete(end);
         resolve();
       };
       const timer = clock.setTimeout(end, Math.min(LAST_RETRY_MS, FIRST_RETRY_MS * 2 ** failures));
-      pauses.add(end);
+      backOffs.add(end);
     });
 
-  const endPauses = () => [...pauses].forEach(end => end());
+  const endBackOffs = () => [...backOffs].forEach(end => end());
 
   async function sendThread(thread) {
     busyThreads.add(thread);
-    // The socket's other listeners go first: one of them sets the server's time.
+    // Yields so that the socket's other listeners run first: one of them sets the server's time.
     await undefined;
     let failures = 0;
     while (canSend() && nextOf(thread)) {
@@ -113,7 +114,7 @@ export function createOutbox(parts) {
         await attempt(nextOf(thread));
         failures = 0;
       } catch {
-        if (canSend()) await pause(failures++);
+        if (canSend()) await backOff(failures++);
       }
     }
     busyThreads.delete(thread);
@@ -123,27 +124,28 @@ export function createOutbox(parts) {
     for (const { thread } of entries.all()) if (!busyThreads.has(thread)) sendThread(thread);
   }
 
-  async function forget(clientId) {
+  async function remove(clientId) {
     const entry = entries.find(clientId);
     if (!entry) return;
     await entries.remove(clientId);
     if (entry.image) await images.drop(entry.image);
   }
 
-  // Takes messages that the server has. If this fails, the next send is answered as a repeat.
-  const confirm = messages => messages.forEach(({ clientId }) => forget(clientId).catch(() => {}));
+  // Removes the entries that the server has stored. If that fails they are sent again, and the
+  // server ignores the duplicates.
+  const confirm = messages => messages.forEach(({ clientId }) => remove(clientId).catch(() => {}));
 
   const subscriptions = [
     socket.on('message.new', ({ message }) => confirm([message])),
     socket.on('status', () => {
-      endPauses();
+      endBackOffs();
       sendAll();
     }),
   ];
 
   return {
     confirm,
-    discard: forget,
+    discard: remove,
     load: entries.load,
 
     // Resolves once the message is safe on disk. `to.id` is missing until the thread is started.
@@ -160,17 +162,19 @@ export function createOutbox(parts) {
         image: image ? await images.keep(image) : undefined,
       })),
 
-    // One tap sends all that ran out of time in that thread.
+    // Also retries every other timed-out message of the same thread.
     async retry(clientId) {
       const isWanted = entry => entry.clientId === clientId || isIn('failed')(entry);
-      await Promise.all(entriesOf(entries.find(clientId)?.thread).filter(isWanted).map(renew));
-      endPauses();
+      await Promise.all(
+        entriesOf(entries.find(clientId)?.thread).filter(isWanted).map(resetForRetry),
+      );
+      endBackOffs();
     },
 
     stop() {
       stopped = true;
       subscriptions.forEach(unsubscribe => unsubscribe());
-      endPauses();
+      endBackOffs();
     },
   };
 }

@@ -1,14 +1,14 @@
-// The waiting messages, on disk first and in memory after. Changes take turns.
+// The outbox's entries. Changes run one at a time, and each is written to storage before memory.
 export function createEntries(storage, onChange) {
   let entries = [];
-  let turn = Promise.resolve();
+  let pending = Promise.resolve();
 
-  function inTurn(change) {
-    const done = turn.then(async () => {
+  function enqueue(change) {
+    const done = pending.then(async () => {
       entries = await change();
       onChange(entries);
     });
-    turn = done.catch(() => {});
+    pending = done.catch(() => {});
     return done;
   }
 
@@ -17,11 +17,11 @@ export function createEntries(storage, onChange) {
   return {
     all: () => entries,
     find: clientId => entries.find(entry => entry.clientId === clientId),
-    load: () => inTurn(storage.readAll),
+    load: () => enqueue(storage.readAll),
 
-    // `prepare` runs in the turn, so a quick text cannot pass a photo that is still being saved.
+    // `prepare` runs inside the queue, so a text cannot overtake a photo that is still being saved.
     add: prepare =>
-      inTurn(async () => {
+      enqueue(async () => {
         const fields = await prepare();
         // The order holds even if the device's clock is set back.
         const order = Math.max(fields.writtenAt, (entries.at(-1)?.order ?? 0) + 1);
@@ -31,7 +31,7 @@ export function createEntries(storage, onChange) {
       }),
 
     update: (clientId, changes) =>
-      inTurn(async () => {
+      enqueue(async () => {
         const saved = await storage.read(clientId);
         // Another tab has delivered or discarded it.
         if (!saved) return without(clientId);
@@ -41,7 +41,7 @@ export function createEntries(storage, onChange) {
       }),
 
     remove: clientId =>
-      inTurn(async () => {
+      enqueue(async () => {
         await storage.remove(clientId);
         return without(clientId);
       }),

@@ -5,7 +5,7 @@ const VERSION = 1;
 
 const inOrderWritten = (a, b) => a.order - b.order || (a.clientId < b.clientId ? -1 : 1);
 
-// What a later version wrote, or what is damaged, is left as it is.
+// An entry that is damaged, or written by a later version, is skipped but not deleted.
 function parse(text) {
   try {
     const { version, entry } = JSON.parse(text);

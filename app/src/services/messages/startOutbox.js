@@ -2,7 +2,7 @@ import { now } from '../../utils/clock';
 import { newId } from '../../utils/newId';
 import { watchOtherTabs } from '../deviceStorage';
 import { uploadFile } from '../files';
-import { dropFile, keepFile } from '../localFiles';
+import { deleteLocalFile, persistFile } from '../localFiles';
 import { socket } from '../socket';
 import { openThread } from './conversations';
 import { readDrafts } from './drafts';
@@ -22,7 +22,7 @@ export function startOutbox(store) {
   const outbox = createOutbox({
     storage: outboxStorage(store),
     socket,
-    images: { keep: keepFile, upload: uploadFile, drop: dropFile },
+    images: { keep: persistFile, upload: uploadFile, drop: deleteLocalFile },
     openThread,
     clock,
     newId,

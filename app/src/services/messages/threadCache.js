@@ -1,21 +1,25 @@
-import { isWithdrawn } from '../../utils/errors';
+import { isGoneOrForbidden } from '../../utils/errors';
 import { refetch } from '../queryCache';
+import { queryKeys } from '../queryKeys';
 import { socket } from '../socket';
 import { fetchMessages } from './conversations';
-import { agreesWith, newestPageOf, newestSeq, oldestSeq, withPage, withReadMark } from './history';
+import {
+  isConsistentWith,
+  newestPageOf,
+  newestSeq,
+  oldestSeq,
+  mergePage,
+  applyReadMark,
+} from './history';
 import { unsent } from './unsent';
 
 const KEPT_THREADS = 20;
 const PREFETCHED_THREADS = 10;
 const LIST_REFRESH_MS = 250;
 
-const historyKey = id => ['messages', id];
-
-export const partiesKey = idOrPair => ['conversations', 'parties', idOrPair];
-
 function dropOldThreads(queryClient) {
   const cache = queryClient.getQueryCache();
-  for (const queryKey of [['messages'], ['conversations', 'parties']]) {
+  for (const queryKey of [queryKeys.messages.all, queryKeys.conversations.details]) {
     cache
       .findAll({ queryKey, type: 'inactive', fetchStatus: 'idle' })
       .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
@@ -24,66 +28,69 @@ function dropOldThreads(queryClient) {
   }
 }
 
-// On leaving a thread, so that it opens as fast the next time however far it was scrolled.
+// Trims the history to its newest page on leaving a thread, so that it opens quickly next time.
 export function dropOlder(queryClient, id) {
-  const { data, error } = queryClient.getQueryState(historyKey(id)) ?? {};
-  // Setting data would also clear a refusal, and so save a withdrawn thread again.
-  if (data && !isWithdrawn(error)) queryClient.setQueryData(historyKey(id), newestPageOf(data));
+  const { data, error } = queryClient.getQueryState(queryKeys.messages.history(id)) ?? {};
+  // Setting data would clear a 403 or 404 error, and the thread would be saved on the device again.
+  if (data && !isGoneOrForbidden(error))
+    queryClient.setQueryData(queryKeys.messages.history(id), newestPageOf(data));
 }
 
 // Fetches the newest page alone, however much was missed or has been scrolled through.
 export const historyQuery = (queryClient, id) => ({
-  queryKey: historyKey(id),
+  queryKey: queryKeys.messages.history(id),
   structuralSharing: false,
   async queryFn() {
-    const before = queryClient.getQueryData(historyKey(id));
+    const before = queryClient.getQueryData(queryKeys.messages.history(id));
     const page = await fetchMessages(id);
     unsent.getState().outbox?.confirm(page.items);
     dropOldThreads(queryClient);
-    const held = queryClient.getQueryData(historyKey(id));
-    return withPage(agreesWith(before, page) ? held : undefined, page);
+    const held = queryClient.getQueryData(queryKeys.messages.history(id));
+    return mergePage(isConsistentWith(before, page) ? held : undefined, page);
   },
 });
 
 export function prefetchThreads(queryClient, threads) {
   for (const { id, lastSeq } of threads.slice(0, PREFETCHED_THREADS)) {
-    const isBehind = newestSeq(queryClient.getQueryData(historyKey(id))) < lastSeq;
+    const isBehind = newestSeq(queryClient.getQueryData(queryKeys.messages.history(id))) < lastSeq;
     if (isBehind) queryClient.prefetchQuery(historyQuery(queryClient, id));
   }
 }
 
 export async function fetchOlder(queryClient, id) {
-  const before = oldestSeq(queryClient.getQueryData(historyKey(id)));
+  const before = oldestSeq(queryClient.getQueryData(queryKeys.messages.history(id)));
   const page = await fetchMessages(id, { before });
-  queryClient.setQueryData(historyKey(id), history => withPage(history, page));
+  queryClient.setQueryData(queryKeys.messages.history(id), history => mergePage(history, page));
 }
 
 // Keeps threads, lists and the badge in step with the socket, until the result is called.
-export function followThreads(queryClient, isFamily) {
+export function subscribeToThreads(queryClient, isFamily) {
   let refreshing = null;
 
   function refreshLists() {
     refreshing ??= setTimeout(() => {
       refreshing = null;
-      refetch(queryClient, ['conversations', 'inbox']);
+      refetch(queryClient, queryKeys.conversations.inbox);
     }, LIST_REFRESH_MS);
   }
 
   function onMessage({ message }) {
-    const key = historyKey(message.conversationId);
+    const key = queryKeys.messages.history(message.conversationId);
     const history = queryClient.getQueryData(key);
     const follows = message.seq <= newestSeq(history) + 1;
-    const isFromHere = unsent.getState().entries.some(entry => entry.clientId === message.clientId);
-    const isWanted = isFromHere || queryClient.getQueryState(key);
+    const isFromThisDevice = unsent
+      .getState()
+      .entries.some(entry => entry.clientId === message.clientId);
+    const isWanted = isFromThisDevice || queryClient.getQueryState(key);
     if (!follows) refetch(queryClient, key);
-    else if (isWanted) queryClient.setQueryData(key, withPage(history, { items: [message] }));
+    else if (isWanted) queryClient.setQueryData(key, mergePage(history, { items: [message] }));
     refreshLists();
   }
 
   function onRead(mark) {
-    const key = historyKey(mark.conversationId);
+    const key = queryKeys.messages.history(mark.conversationId);
     const history = queryClient.getQueryData(key);
-    if (history) queryClient.setQueryData(key, withReadMark(history, mark, isFamily));
+    if (history) queryClient.setQueryData(key, applyReadMark(history, mark, isFamily));
     else refetch(queryClient, key);
     if (mark.byFamily === isFamily) refreshLists();
   }

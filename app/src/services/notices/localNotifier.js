@@ -15,9 +15,9 @@ function stageOf({ status, position, stranded }) {
   return position === 1 && !stranded ? 'next' : null;
 }
 
-// The Notifier that needs no push service: it makes its notices from the socket's frames.
-// A notice is { topic, text } with a conversationId or an appointmentId, and holds nothing clinical.
-// A topic is the name of its toggle in Settings.
+// The Notifier that needs no push service: it makes its notices from the socket's frames. A notice
+// is { topic, text } with a conversationId or an appointmentId, and holds nothing clinical. A topic
+// is the name of its toggle in Settings.
 export function createLocalNotifier({ role, store }) {
   const isFamily = role === 'guardian';
 
@@ -30,7 +30,7 @@ export function createLocalNotifier({ role, store }) {
   function onReceive(handler) {
     const stagesByDoctor = new Map();
 
-    // A queue is sent again and again, so only a new stage is news.
+    // Queue frames repeat, so only a change of stage makes a notice.
     function onQueue({ doctorId, entries }) {
       const known = stagesByDoctor.get(doctorId);
       const stages = new Map(entries.map(entry => [entry.appointmentId, stageOf(entry)]));

@@ -1,0 +1,75 @@
+import { View } from 'react-native';
+import { ageInWords } from '../../../../rules/age.js';
+import { dateIn } from '../../../../rules/calendar.js';
+import { formatWhen } from '../../../../rules/clinic-time.js';
+import { clinicPlace } from '../../../../rules/words.js';
+import { useSession } from '../../context/SessionContext';
+import { useChildren } from '../../hooks/children/useChildren';
+import { useNow } from '../../hooks/useNow';
+import { STATUS_DISPLAY, TYPE_DISPLAY } from '../../utils/appointmentDisplay';
+import { ChildAvatar } from '../children/ChildAvatar';
+import { MediaRow, Card, IconCircle, PhoneLink, StatusPill, Text } from '../common';
+
+const TYPE_HINTS = {
+  remote: 'Audio and text, here in the app',
+  video: 'A video call, here in the app',
+};
+
+function Fact({ icon, title, detail, children }) {
+  return (
+    <MediaRow top picture={<IconCircle name={icon} size={40} />}>
+      <View className="min-h-10 justify-center">
+        <Text variant="strong">{title}</Text>
+        {detail ? <Text variant="quiet">{detail}</Text> : null}
+        {children}
+      </View>
+    </MediaRow>
+  );
+}
+
+export function AppointmentFacts({ appointment }) {
+  const { user } = useSession();
+  const now = useNow();
+  const { child, clinic, doctor, guardian, queue, type } = appointment;
+  const isFamily = user.role === 'guardian';
+  const { data: family } = useChildren(undefined, { enabled: isFamily });
+  const place = clinicPlace(clinic.name, clinic.address);
+
+  return (
+    <Card className="gap-4">
+      <View className="flex-row flex-wrap items-center gap-3 border-b border-line pb-4">
+        <ChildAvatar child={family?.find(({ id }) => id === child.id) ?? child} size={40} />
+        <View className="shrink grow basis-[11rem]">
+          <Text variant="heading">{child.fullName}</Text>
+          <Text variant="quiet">{ageInWords(child.dateOfBirth, dateIn(clinic.timezone, now))}</Text>
+        </View>
+        <StatusPill {...STATUS_DISPLAY[appointment.status]} className="self-center" />
+      </View>
+      <Fact
+        icon="schedule"
+        title={formatWhen(appointment.startsAt, clinic.timezone, now)}
+        detail={appointment.scheduled ? null : 'Without a booking'}
+      />
+      {queue && !isFamily ? (
+        <Fact
+          icon="format-list-numbered"
+          title={`Position ${queue.position}`}
+          detail={queue.position > 1 ? `about ${queue.waitMinutes} min` : null}
+        />
+      ) : null}
+      <Fact
+        icon={TYPE_DISPLAY[type].icon}
+        title={TYPE_DISPLAY[type].label}
+        detail={TYPE_HINTS[type] ?? place}
+      />
+      <Fact icon="medical-services" title={doctor.fullName} detail={doctor.specialty} />
+      {appointment.reason ? <Fact icon="notes" title="Reason" detail={appointment.reason} /> : null}
+      {isFamily ? null : (
+        <Fact icon="person" title={guardian.fullName} detail="Guardian">
+          <PhoneLink phone={guardian.phone} />
+          <PhoneLink phone={guardian.secondPhone} />
+        </Fact>
+      )}
+    </Card>
+  );
+}

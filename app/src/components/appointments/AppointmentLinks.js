@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { useSession } from '../../context/SessionContext';
+import { useOpenConversation } from '../../hooks/messages/useOpenConversation';
+import { useSaveFile } from '../../hooks/useSaveFile';
+import { ListRow, RowGroup } from '../common';
+
+export function AppointmentLinks({ appointment }) {
+  const { id, childId, doctorId, clinic, status } = appointment;
+  const { role } = useSession().user;
+  const navigation = useNavigation();
+  const openConversation = useOpenConversation();
+  const saveFile = useSaveFile();
+  const calendarFile = {
+    path: `/appointments/${id}/calendar.ics`,
+    fileName: `visit-${appointment.date}.ics`,
+    mimeType: 'text/calendar',
+  };
+  const thread = role === 'staff' ? { childId, clinicId: clinic.id } : { childId, doctorId };
+
+  return (
+    <RowGroup>
+      {role === 'guardian' && status === 'booked' ? (
+        <ListRow icon="event" title="Add to calendar" onPress={() => saveFile.run(calendarFile)} />
+      ) : null}
+      {role === 'doctor' ? (
+        <ListRow
+          icon="folder-shared"
+          title="Open chart"
+          onPress={() => navigation.navigate('PatientChart', { childId })}
+        />
+      ) : null}
+      {role === 'doctor' && (status === 'in_consult' || status === 'completed') ? (
+        <ListRow
+          icon="note-add"
+          title="Add note"
+          onPress={() => navigation.navigate('NoteEditor', { childId, appointmentId: id })}
+        />
+      ) : null}
+      <ListRow
+        icon="chat"
+        title={role === 'guardian' ? 'Message the doctor' : 'Message the family'}
+        onPress={() => openConversation(thread)}
+      />
+    </RowGroup>
+  );
+}

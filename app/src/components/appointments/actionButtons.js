@@ -1,0 +1,41 @@
+const START = {
+  clinic: { label: 'Call in', icon: 'campaign' },
+  remote: { label: 'Start call', icon: 'call' },
+  video: { label: 'Start video', icon: 'videocam' },
+};
+
+// Each action's button: its label and icon, the `question` to confirm first, and the toast once it
+// is `done`.
+export const ACTION_BUTTONS = {
+  'check-in': ({ status, child }) =>
+    status === 'no_show'
+      ? { label: 'Back to queue', icon: 'low-priority', done: `${child.fullName} is in the queue.` }
+      : { label: 'Check in', icon: 'how-to-reg', done: `${child.fullName} is checked in.` },
+  start: ({ type }) => START[type],
+  complete: () => ({ label: 'Complete', icon: 'check' }),
+  return: () => ({ label: 'Return to queue', icon: 'undo' }),
+  'undo-check-in': ({ child }) => ({
+    label: 'Undo check-in',
+    icon: 'undo',
+    done: `${child.fullName} is expected again.`,
+  }),
+  'no-show': ({ child }) => ({
+    label: 'Mark no-show',
+    icon: 'person-off',
+    done: `${child.fullName} is marked as a no-show.`,
+  }),
+  reschedule: () => ({ label: 'Reschedule', icon: 'edit-calendar' }),
+  cancel: ({ child, doctor }) => ({
+    label: 'Cancel visit',
+    icon: 'event-busy',
+    variant: 'danger',
+    done: 'The visit is cancelled.',
+    question: {
+      title: 'Cancel this visit?',
+      message: `${child.fullName} will not be seen by ${doctor.fullName}. This cannot be undone.`,
+      confirmLabel: 'Yes, cancel it',
+      cancelLabel: 'Keep the visit',
+      danger: true,
+    },
+  }),
+};

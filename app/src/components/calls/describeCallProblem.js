@@ -1,0 +1,51 @@
+import { permissionInstructions } from './permissionHelp';
+
+function deviceProblem(device, errorKind) {
+  if (errorKind === 'denied') {
+    return {
+      title: `The ${device} is not allowed`,
+      message: permissionInstructions(device),
+      denied: true,
+    };
+  }
+  const message =
+    errorKind === 'insecure'
+      ? 'A browser shares it only with an https:// address. Ask the clinic for that address.'
+      : `Check that this device has a ${device} and that no other app is using it.`;
+  return { title: `The ${device} could not be used`, message };
+}
+
+const STOP_CAUSES = {
+  microphone: errorKind => deviceProblem('microphone', errorKind),
+  refused: message => ({ title: 'You are not in the call', message }),
+  elsewhere: () => ({
+    title: 'You joined somewhere else',
+    message: 'The call goes on there. Join again to bring it back here.',
+  }),
+};
+
+// The call's most urgent problem, or null. `actions` names the buttons that may fix it.
+export function describeCallProblem(call) {
+  const { phase, stoppedBy, cameraError } = call;
+  if (stoppedBy) {
+    return { ...STOP_CAUSES[stoppedBy.cause](stoppedBy.detail), tone: 'bad', actions: ['rejoin'] };
+  }
+  if (phase === 'placeholder') {
+    const message = 'This version of the app cannot make calls. Nobody can see or hear you.';
+    return { title: 'This is not a live call', message, actions: [] };
+  }
+  const hasVideo = !call.audioOnly && (call.cameraOn || call.other?.cameraOn);
+  const audioOnlyAction = hasVideo ? ['audioOnly'] : [];
+  if (call.stalled) {
+    const message = 'The two devices cannot reach each other. Another network may help.';
+    return { title: 'The call is not connecting', message, tone: 'bad', actions: audioOnlyAction };
+  }
+  if (cameraError) {
+    return { ...deviceProblem('camera', cameraError), actions: ['withoutCamera', 'camera'] };
+  }
+  if (phase === 'live' && call.slow) {
+    const message = hasVideo ? 'Sound is clearer without video.' : 'Sound may break up.';
+    return { title: 'The connection is slow', message, actions: audioOnlyAction };
+  }
+  return null;
+}

@@ -1,0 +1,27 @@
+import { isToday } from '../../../../rules/appointment-status.js';
+import { formatClinicTime } from '../../../../rules/clinic-time.js';
+import { useAppointments } from '../../hooks/appointments/useAppointments';
+import { useNow } from '../../hooks/useNow';
+import { Notice, PhoneLink } from '../common';
+
+const LATEST = 10;
+
+// Tells a family that today's appointment was marked as a no-show. Its queue card would otherwise
+// vanish with no explanation.
+export function MissedAppointments() {
+  const past = useAppointments({ view: 'past', limit: LATEST }).data ?? [];
+  const now = useNow();
+  return past
+    .filter(appointment => appointment.status === 'no_show' && isToday(appointment, now))
+    .map(({ id, child, clinic, startsAt }) => (
+      <Notice
+        key={id}
+        role="status"
+        tone="caution"
+        title={`${child.fullName} missed the visit at ${formatClinicTime(startsAt, clinic.timezone)}`}
+        message="The front desk can put you back in today's queue, or you can book again."
+        className="rounded-2xl p-4">
+        <PhoneLink phone={clinic.phone} />
+      </Notice>
+    ));
+}

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { ageInWords } from '../../../../rules/age.js';
+import { dateIn, MINUTE } from '../../../../rules/calendar.js';
+import { formatDay, formatTime } from '../../../../rules/clinic-time.js';
+import { useNow } from '../../hooks/useNow';
+import { STRANDED_DISPLAY, TYPE_DISPLAY } from '../../utils/appointmentDisplay';
+import { StatusPill, Text, Touchable } from '../common';
+
+function timeSpent({ status, calledAt, enteredAt }, now) {
+  const isCalled = status === 'in_consult';
+  const minutes = Math.max(
+    0,
+    Math.floor((now - new Date(isCalled ? calledAt : enteredAt)) / MINUTE),
+  );
+  return `${isCalled ? 'In consult' : 'Waiting'} ${minutes} min`;
+}
+
+// An appointment's summary in the staff's queue lists. `entry` is its queue entry, if it has one.
+export function AppointmentSummary({ appointment, entry, note }) {
+  const navigation = useNavigation();
+  const now = useNow();
+  const { child, clinic, type } = appointment;
+  const today = dateIn(clinic.timezone, now);
+  const facts = [
+    appointment.date !== today && formatDay(appointment.date, today),
+    !appointment.scheduled && type === 'clinic'
+      ? 'Walk-in'
+      : formatTime(appointment.startsAt, clinic.timezone),
+    ageInWords(child.dateOfBirth, today),
+  ];
+
+  return (
+    <Touchable
+      role="link"
+      onPress={() => navigation.navigate('AppointmentDetail', { appointmentId: appointment.id })}
+      className="shrink grow basis-32 justify-center">
+      <Text variant="strong">{child.fullName}</Text>
+      <Text variant="quiet">{facts.filter(Boolean).join(' · ')}</Text>
+      {note ? (
+        <Text variant="quiet" numberOfLines={2}>
+          {note}
+        </Text>
+      ) : null}
+      {entry || type !== 'clinic' || appointment.stranded ? (
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 pt-0.5">
+          {entry ? <Text variant="quiet">{timeSpent(entry, now)}</Text> : null}
+          {type === 'clinic' ? null : <StatusPill {...TYPE_DISPLAY[type]} tone="note" />}
+          {appointment.stranded ? <StatusPill {...STRANDED_DISPLAY} /> : null}
+          {entry?.online === true ? <StatusPill label="Family online" tone="good" /> : null}
+          {entry?.online === false ? <StatusPill label="Family not online" tone="caution" /> : null}
+        </View>
+      ) : null}
+    </Touchable>
+  );
+}

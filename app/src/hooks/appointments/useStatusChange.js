@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import { useSession } from '../../context/SessionContext';
+import { changeStatus } from '../../services/appointments';
+import { queryKeys } from '../../services/queryKeys';
+import { callNext } from '../../services/queue';
+import { useAction } from '../useAction';
+
+// When a status change opens a call room, this navigates to the call.
+function useStatusMutation(perform, onDone) {
+  const navigation = useNavigation();
+  return useAction(perform, {
+    invalidates: [queryKeys.appointments.all, queryKeys.queue.all],
+    onSuccess(appointment) {
+      if (appointment.roomOpen) navigation.navigate('Call', { appointmentId: appointment.id });
+      onDone?.(appointment);
+    },
+  });
+}
+
+export const useStatusChange = (id, action, onDone) =>
+  useStatusMutation(() => changeStatus(id, action), onDone);
+
+export function useCallNext() {
+  const { user } = useSession();
+  return useStatusMutation(() => callNext(user.id));
+}

@@ -1,0 +1,51 @@
+import { getStateFromPath } from '@react-navigation/native';
+import { useState } from 'react';
+import { identityOf } from '../utils/identityOf';
+
+const KEY = 'place';
+
+// The URL to open after sign-in, and the user who was last signed in.
+let redirectUrl = null;
+let lastIdentity = null;
+
+const currentUrl = () => location.pathname + location.search;
+
+const withOnlyIds = ({ index, routes }) => ({
+  index,
+  routes: routes.map(({ name, params = {}, state }) => ({
+    name,
+    params: Object.fromEntries(Object.entries(params).filter(([key]) => key.endsWith('Id'))),
+    state: state && withOnlyIds(state),
+  })),
+});
+
+function rememberRedirect() {
+  sessionStorage.removeItem(KEY);
+  // A sign-out from Settings is deliberate, so the next sign-in does not return there.
+  const hasSignedOut = lastIdentity && currentUrl().startsWith('/app/settings');
+  redirectUrl = hasSignedOut ? null : currentUrl();
+}
+
+function initialStateFor(person, { config, getPathFromState }) {
+  const link = (lastIdentity ?? person) === person && redirectUrl;
+  [redirectUrl, lastIdentity] = [null, person];
+  if (link) return getStateFromPath(link, config);
+
+  const saved = JSON.parse(sessionStorage.getItem(KEY));
+  const requested = getStateFromPath(currentUrl(), config);
+  if (!requested || saved?.person !== person) return undefined;
+  const isReload = getPathFromState(saved.state, config) === getPathFromState(requested, config);
+  return isReload ? saved.state : undefined;
+}
+
+// Props for the navigation container. A link opened while signed out leads there after sign-in,
+// and a reload also keeps the screens under the open one, so that Back leads where it did.
+export function useNavigationRestore(user, linking) {
+  const person = identityOf(user);
+  const [initialState] = useState(() =>
+    user ? initialStateFor(person, linking) : rememberRedirect(),
+  );
+  const onStateChange = state =>
+    sessionStorage.setItem(KEY, JSON.stringify({ person, state: withOnlyIds(state) }));
+  return user ? { initialState, onStateChange } : null;
+}

@@ -1,0 +1,42 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { refusal, renderScreen } from '../../../testing/render';
+import BookAppointment from './BookAppointment';
+
+const clinic = { id: 'clinic', name: 'Riverside', timezone: 'America/New_York', phone: null };
+const doctor = { id: 'doctor', fullName: 'Dr. Okafor', consultTypes: ['video'], clinic };
+const child = { id: 'child', fullName: 'Mia Rivera', dateOfBirth: '2020-04-05' };
+const slots = [
+  { startsAt: '2027-03-08T14:00:00.000Z', endsAt: '2027-03-08T14:15:00.000Z' },
+  { startsAt: '2027-03-08T19:00:00.000Z', endsAt: '2027-03-08T19:15:00.000Z' },
+];
+const practice = {
+  'GET /children': { items: [child] },
+  'GET /doctors': { items: [doctor] },
+  'GET /appointments': { items: [] },
+  'GET /doctors/doctor/days': { items: [{ date: '2027-03-08', freeSlots: 2 }] },
+  'GET /doctors/doctor/slots': { items: slots },
+};
+
+const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
+
+test('steps with one answer are skipped, and a lost slot keeps the reason', async () => {
+  const taken = refusal(409, { code: 'slot_taken', message: 'Slot just taken.' });
+  const { requests } = await renderScreen(BookAppointment, {
+    replies: { ...practice, 'POST /appointments': taken },
+  });
+  for (const time of ['9:00 AM', '2:00 PM']) {
+    await press('radio', time);
+    if (time === '9:00 AM') await press('checkbox', 'Fever');
+    await press('button', 'Confirm booking');
+    await screen.findByText('Slot just taken.');
+  }
+  const sent = requests.filter(({ route }) => route === 'POST /appointments');
+  expect(sent.map(({ body }) => body)).toMatchObject(
+    slots.map(({ startsAt }) => ({ childId: 'child', type: 'video', startsAt, reason: 'Fever' })),
+  );
+});
+
+test('a parent without a child is led to add one', async () => {
+  await renderScreen(BookAppointment, { replies: { ...practice, 'GET /children': { items: [] } } });
+  expect(await screen.findByRole('button', { name: 'Add a child' })).toBeTruthy();
+});

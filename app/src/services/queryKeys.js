@@ -1,0 +1,78 @@
+import { TOPICS } from '../../../rules/topics.js';
+
+const { account, appointments, children, conversations, doctors, notices, queue, records, slots } =
+  TOPICS;
+
+// Every React Query key. Invalidating a key also invalidates the keys that start with it, and a
+// `stale` frame names keys by their root from TOPICS. The cache is saved on devices under these
+// values, so changing one discards what users have offline.
+export const queryKeys = {
+  account: {
+    all: [account],
+    devices: [account, 'devices'],
+  },
+  appointments: {
+    all: [appointments],
+    list: filters => [appointments, 'list', filters],
+    detail: appointmentId => [appointments, appointmentId],
+  },
+  children: {
+    all: [children],
+    ofGuardian: guardianId => [children, 'of', guardianId ?? 'me'],
+    detail: childId => [children, childId],
+    chartOpenings: childId => [children, childId, 'chart-openings'],
+    patients: search => [children, 'patients', search],
+    recipients: [children, 'recipients'],
+  },
+  clinics: ['clinics'],
+  conversations: {
+    all: [conversations],
+    inbox: [conversations, 'inbox'],
+    list: filters => [conversations, 'inbox', filters],
+    unreadCount: [conversations, 'inbox', 'unread'],
+    details: [conversations, 'parties'],
+    detail: idOrThreadKey => [conversations, 'parties', idOrThreadKey],
+  },
+  diagnoses: search => ['diagnoses', search],
+  doctors: {
+    all: [doctors],
+    hours: doctorId => [doctors, doctorId, 'hours'],
+    blockedDates: doctorId => [doctors, doctorId, 'blocked-dates'],
+  },
+  files: {
+    stored: (fileKey, thumb) => ['files', fileKey, thumb],
+    local: location => ['files', location],
+  },
+  guardians: {
+    all: ['guardians'],
+    search: search => ['guardians', 'search', search],
+    detail: guardianId => ['guardians', guardianId],
+  },
+  messages: {
+    all: ['messages'],
+    history: conversationId => ['messages', conversationId],
+  },
+  notices: [notices],
+  practice: ['practice'],
+  queue: {
+    all: [queue],
+    desk: [queue, 'desk'],
+    ofDoctor: doctorId => [queue, doctorId],
+  },
+  records: {
+    all: [records],
+    ofChild: childId => [records, childId],
+    list: (childId, kind) => [records, childId, kind ?? 'all'],
+    detail: recordId => [records, recordId],
+  },
+  slots: {
+    all: [slots],
+    ofDoctor: doctorId => [slots, doctorId],
+    days: doctorId => [slots, doctorId, 'days'],
+    onDate: (doctorId, date) => [slots, doctorId, date],
+  },
+  staff: {
+    all: ['staff'],
+    byEmail: email => ['staff', email],
+  },
+};

@@ -1,0 +1,19 @@
+import { formatLocalDate } from '../../../rules/clinic-time.js';
+
+export const KIND_DISPLAY = {
+  visit_note: { label: 'Visit note', plural: 'Visit notes', icon: 'assignment', tone: 'brand' },
+  lab_result: { label: 'Lab result', plural: 'Lab results', icon: 'science', tone: 'note' },
+  vaccination: { label: 'Vaccination', plural: 'Vaccinations', icon: 'vaccines', tone: 'good' },
+  prescription: {
+    label: 'Prescription',
+    plural: 'Prescriptions',
+    icon: 'medication',
+    tone: 'caution',
+  },
+  document: { label: 'Document', plural: 'Documents', icon: 'description', tone: 'quiet' },
+};
+
+export const formatRecordDate = record => formatLocalDate(record.createdAt);
+
+export const formatDiagnosis = ({ diagnosisCode, diagnosisTitle }) =>
+  [diagnosisCode, diagnosisTitle].filter(Boolean).join(' · ');
