@@ -1,3 +1,4 @@
+import { withContactsHidden } from './access/contacts.js';
 import { accounts } from './accounts/index.js';
 import { admin } from './admin/index.js';
 import { appointments } from './appointments/index.js';
@@ -41,7 +42,7 @@ export const subjects = [
 ];
 
 export const routes = [
-  ...subjects.flatMap(subject => subject.routes ?? []),
+  ...subjects.flatMap(subject => subject.routes ?? []).map(withContactsHidden),
   openApiRoute(() => routes, version),
 ];
 export const frames = subjects.flatMap(subject => subject.frames ?? []);

@@ -76,7 +76,7 @@ export function checkParty(actor, thing) {
 // The same rule as a condition on a query of visits, as `a`.
 export const isAppointmentOf = actor =>
   ({
-    guardian: sql`a.guardian_id = ${actor.id}`,
+    guardian: sql`a.child_id = any(${childIdsOf(actor.id)})`,
     doctor: sql`a.doctor_id = ${actor.id}`,
     staff: sql`a.clinic_id = ${actor.clinicId}`,
   })[actor.role];

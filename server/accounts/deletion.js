@@ -1,13 +1,15 @@
 import { audit } from '../access/audit.js';
 import { cancelFamilyAppointments } from '../appointments/steps.js';
 import { hasUpcomingAppointment } from '../appointments/upcoming.js';
+import { childrenOf } from '../children/children.js';
 import { hideChild } from '../children/deletion.js';
 import { Refusal } from '../http/refusal.js';
 import { endSessions, lockOwnAccount } from './sessions.js';
 import { updateUser } from '../users/users.js';
 
 async function removeFamily(trx, actor) {
-  await cancelFamilyAppointments(trx, actor);
+  const childIds = (await childrenOf(trx, actor.id)).map(child => child.id);
+  await cancelFamilyAppointments(trx, actor, childIds);
   const children = await trx
     .selectFrom('children')
     .selectAll()

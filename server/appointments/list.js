@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { DAY } from '../../rules/calendar.js';
 import { NOT_YET_SEEN } from '../../rules/appointment-status.js';
 import { isAppointmentOf } from '../access/access.js';
+import { registeredChildIdsOf } from '../access/guardians.js';
 import { doctorIsAway, hasStatus } from './statuses.js';
 import { upcomingCondition } from './upcoming.js';
 import { selectAppointments } from './view.js';
@@ -37,8 +38,12 @@ export async function listAppointments(context, actor, query) {
     .where(sql`(select deleted_at is null from children where id = a.child_id)`)
     .where(isAppointmentOf(actor))
     .where(await conditionOf(context.db, view));
-  for (const name of ['childId', 'guardianId', 'doctorId']) {
+  for (const name of ['childId', 'doctorId']) {
     if (query[name]) appointments = appointments.where(`a.${name}`, '=', query[name]);
+  }
+  if (query.guardianId) {
+    const childIds = registeredChildIdsOf(query.guardianId);
+    appointments = appointments.where(sql`a.child_id = any(${childIds})`);
   }
   if (date) appointments = appointments.where(isOn(date));
   if (cursor) {

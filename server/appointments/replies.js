@@ -3,7 +3,7 @@ import { OPEN_STATUSES } from '../../rules/appointment-status.js';
 import { appointmentType } from '../../rules/schemas/common.js';
 import { clinicReply, doctorSummary } from '../clinics/replies.js';
 import { count, date, id, instant, text, textOrNull } from '../http/replies.js';
-import { childSummary } from '../users/replies.js';
+import { childSummary, guardianContacts } from '../users/replies.js';
 
 export const appointmentStatus = z.enum([...OPEN_STATUSES, 'completed', 'cancelled', 'no_show']);
 
@@ -33,7 +33,7 @@ export const appointmentReply = z
     queue: queuePosition.nullable(),
     lateMinutes: count,
     child: childSummary,
-    guardian: z.strictObject({ id, fullName: text, phone: textOrNull, secondPhone: textOrNull }),
+    ...guardianContacts,
     doctor: doctorSummary,
     clinic: clinicReply,
   })

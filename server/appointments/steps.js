@@ -107,11 +107,11 @@ export async function takeStep(context, actor, action, appointmentId) {
   return changed ?? takeStep(context, actor, action, appointmentId);
 }
 
-// For a guardian who is leaving the practice. It locks doctors, so call it before locking or deleting
-// their children.
-export async function cancelFamilyAppointments(trx, actor) {
+// For children whose only guardian is leaving the practice. It locks doctors, so call it before
+// locking or deleting the children.
+export async function cancelFamilyAppointments(trx, actor, childIds) {
   const openAppointments = selectAppointments(trx)
-    .where('a.guardianId', '=', actor.id)
+    .where(sql`a.child_id = any(${childIds})`)
     .where(hasStatus(OPEN_STATUSES));
   await lockUsers(
     trx,

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { isRoomOpen, NOT_YET_SEEN } from '../../rules/appointment-status.js';
 import { checkParty } from '../access/access.js';
+import { contactsView, mainGuardianColumns, otherGuardiansColumn } from '../access/contacts.js';
 import { guardianIdsColumn } from '../access/guardians.js';
 import { batchedOn, byId } from '../database/batching.js';
 import { precompiled } from '../database/precompiled.js';
@@ -21,9 +22,8 @@ export const selectAppointments = db =>
       guardianIdsColumn('a.childId'),
       'child.fullName as childName',
       'child.dateOfBirth',
-      'guardian.fullName as guardianName',
-      'guardian.phone as guardianPhone',
-      'guardian.secondPhone as guardianSecondPhone',
+      ...mainGuardianColumns,
+      otherGuardiansColumn,
       'doctor.fullName as doctorName',
       'doctor.specialty',
       doctorIsAway.as('doctorAway'),
@@ -53,12 +53,7 @@ export const appointmentView = row => ({
   queue: null,
   lateMinutes: 0,
   child: { id: row.childId, fullName: row.childName, dateOfBirth: row.dateOfBirth },
-  guardian: {
-    id: row.guardianId,
-    fullName: row.guardianName,
-    phone: row.guardianPhone,
-    secondPhone: row.guardianSecondPhone,
-  },
+  ...contactsView(row),
   doctor: { id: row.doctorId, fullName: row.doctorName, specialty: row.specialty },
   clinic: {
     id: row.clinicId,

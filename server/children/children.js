@@ -4,7 +4,7 @@ import { dateIn } from '../../rules/calendar.js';
 import { MAX_CHILDREN } from '../../rules/limits.js';
 import { guardianIdFor, requireChild, seesProfile } from '../access/access.js';
 import { audit } from '../access/audit.js';
-import { childIdsOf, guardianIdsColumn } from '../access/guardians.js';
+import { addGuardianships, childIdsOf, guardianIdsColumn } from '../access/guardians.js';
 import { lockUser } from '../users/users.js';
 import { findDoctor } from '../clinics/doctors.js';
 import { batchedOn, byId } from '../database/batching.js';
@@ -106,6 +106,7 @@ export const addChild = (context, actor, { guardianId: givenGuardianId, clientId
       .values({ ...columns, guardianId, clientId, createdAt: new Date(Date.now()) })
       .returningAll()
       .executeTakeFirstOrThrow();
+    await addGuardianships(trx, [{ childId: child.id, guardianId, addedBy: actor.id }]);
     await audit(trx, actor, 'child.added', { childId: child.id });
     await trx.publish('child.changed', { childId: child.id });
     return child;

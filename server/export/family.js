@@ -2,6 +2,7 @@
 import { createReadStream } from 'node:fs';
 import { Readable } from 'node:stream';
 import { EXTENSIONS } from '../../rules/files.js';
+import { hideOthersContacts } from '../access/contacts.js';
 import { accountView, findUser } from '../users/users.js';
 import { appointmentView, selectAppointments } from '../appointments/view.js';
 import { openingView, selectChartOpenings } from '../children/chart-openings.js';
@@ -70,7 +71,9 @@ async function* childEntries(db, actor, child, { nameIn, listFile }) {
   const appointments = selectAppointments(db)
     .where('a.childId', '=', child.id)
     .orderBy('a.startsAt');
-  yield listEntry('visits.json', await appointments.execute(), appointmentView);
+  yield listEntry('visits.json', await appointments.execute(), row =>
+    hideOthersContacts(actor, appointmentView(row)),
+  );
 
   const records = selectRecords(db).where('records.childId', '=', child.id).orderBy('records.seq');
   yield listEntry('records.json', await records.execute(), row => ({

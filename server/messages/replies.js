@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { doctorSummary } from '../clinics/replies.js';
 import { count, id, instant, pagedListOf, text, textOrNull } from '../http/replies.js';
-import { childSummary } from '../users/replies.js';
+import { childSummary, guardianContacts } from '../users/replies.js';
 
 const parties = z.strictObject({
   childId: id,
@@ -17,7 +17,7 @@ export const recipientReply = parties.extend({ isPrimary: z.boolean() });
 export const conversationReply = parties
   .extend({
     id,
-    guardian: z.strictObject({ id, fullName: text, phone: textOrNull }),
+    ...guardianContacts,
     open: z.boolean().describe('False once its doctor has left the practice.'),
     unread: count,
     lastSeq: count,

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { lastMessageOf } from '../../rules/messages.js';
+import { contactsView, mainGuardianColumns, otherGuardiansColumn } from '../access/contacts.js';
 import { guardianIdsColumn } from '../access/guardians.js';
 
 // With `c` and `doctor`: whether anyone is there to read what the family writes.
@@ -27,8 +28,8 @@ export const selectConversations = db =>
       'child.guardianId',
       'child.fullName as childName',
       'child.dateOfBirth',
-      'guardian.fullName as guardianName',
-      'guardian.phone as guardianPhone',
+      ...mainGuardianColumns,
+      otherGuardiansColumn,
       'doctor.fullName as doctorName',
       'doctor.specialty',
       'clinic.id as placeId',
@@ -59,7 +60,7 @@ export const partiesView = row => ({
 export const conversationView = (actor, row) => ({
   id: row.id,
   ...partiesView(row),
-  guardian: { id: row.guardianId, fullName: row.guardianName, phone: row.guardianPhone },
+  ...contactsView(row),
   open: row.open,
   unread: row[`${sideOf(actor)}Unread`],
   lastSeq: row.lastSeq,

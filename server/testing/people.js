@@ -1,5 +1,6 @@
 import { dateIn, MINUTE } from '../../rules/calendar.js';
 import { APPOINTMENT_TYPES } from '../../rules/schemas/common.js';
+import { addGuardianships } from '../access/guardians.js';
 import { hash } from '../accounts/password-worker.js';
 import { insertUser, userView } from '../users/users.js';
 import { nameColumns } from '../database/search.js';
@@ -63,8 +64,13 @@ export function peopleOf(practice) {
   const addGuardian = columns =>
     addPerson('guardian', { fullName: 'Pat Rivera', phone: '+12125550142', ...columns });
 
-  const addChild = (guardian, { fullName = 'Mia Rivera', ...columns } = {}) =>
-    insert('children', {
+  const link = (child, guardian) =>
+    addGuardianships(practice.context.db, [
+      { childId: child.id, guardianId: guardian.id, addedBy: child.guardianId },
+    ]);
+
+  async function addChild(guardian, { fullName = 'Mia Rivera', ...columns } = {}) {
+    const child = await insert('children', {
       guardianId: guardian.id,
       ...nameColumns(fullName),
       dateOfBirth: '2020-04-05',
@@ -72,6 +78,20 @@ export function peopleOf(practice) {
       createdAt: new Date(Date.now()),
       ...columns,
     });
+    await link(child, guardian);
+    return child;
+  }
+
+  // Another guardian of `child`, as if the main one's invitation had been accepted.
+  async function addSecondGuardian(child, columns) {
+    const guardian = await addGuardian({
+      fullName: 'Robin Rivera',
+      phone: '+12125550143',
+      ...columns,
+    });
+    await link(child, guardian);
+    return { ...guardian, child };
+  }
 
   // A guardian with one `child`.
   async function addFamily({ child, ...columns } = {}) {
@@ -104,6 +124,7 @@ export function peopleOf(practice) {
     addDoctor,
     addGuardian,
     addChild,
+    addSecondGuardian,
     addFamily,
     addAppointment,
     addDesk: columns => addWorker('staff', { fullName: 'Sam Lindqvist', ...columns }),

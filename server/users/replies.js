@@ -1,7 +1,16 @@
 import * as z from 'zod';
-import { date, id, text } from '../http/replies.js';
+import { date, id, text, textOrNull } from '../http/replies.js';
 
 // Here rather than in `children`, because appointments show it and lie below that folder.
 export const childSummary = z
   .strictObject({ id, fullName: text, dateOfBirth: date })
   .meta({ id: 'ChildSummary' });
+
+const guardianContact = z
+  .strictObject({ id, fullName: text, phone: textOrNull, secondPhone: textOrNull })
+  .meta({ id: 'GuardianContact', description: "A guardian gets null for another's numbers." });
+
+export const guardianContacts = {
+  guardian: guardianContact,
+  guardians: z.array(guardianContact).describe('Every guardian of the child, the main one first.'),
+};
