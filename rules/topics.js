@@ -3,6 +3,7 @@
 export const TOPICS = {
   account: 'account',
   appointments: 'appointments',
+  callsToMake: 'calls-to-make',
   children: 'children',
   conversations: 'conversations',
   doctors: 'doctors',

@@ -15,6 +15,7 @@ export const commands = {
       if (!isWebAppBuilt()) {
         server.context.log.warn('serving only the API: `npm run build` makes the web app');
       }
+      if (!settings.PUBLIC_URL) console.log('PUBLIC_URL is not set, so mail has no links.');
       const { needsFirstAdmin, setupCodeOf } = await import('./admin/first-admin.js');
       if (await needsFirstAdmin(server.context.db)) {
         console.log(`There is no admin yet. Make the first one at ${server.url}/app/set-up`);

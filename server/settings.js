@@ -24,10 +24,16 @@ const origin = z
   .url({ protocol: /^https?$/, error: 'Give addresses such as http://localhost:8081.' })
   .transform(address => new URL(address).origin);
 
+const publicUrl = z
+  .url({ protocol: /^https?$/, error: 'Give an address such as https://clinic.example.org.' })
+  .refine(address => /^https?:\/\/[^/?#@]+\/?$/.test(address.trim()), 'Give it without a path.')
+  .transform(address => new URL(address).origin);
+
 const environment = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('Give a number from 0 to 65535.').int().min(0).max(65535).default(3000),
   TRUST_PROXY: commaList(proxy).prefault('loopback'),
+  PUBLIC_URL: publicUrl.optional(),
   WEB_ORIGINS: commaList(origin).optional(),
   DATA_DIR: folder.prefault('./data'),
   DATABASE_URL: z

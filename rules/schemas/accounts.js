@@ -49,6 +49,6 @@ export const welcome = profile.extend({ newPassword: optional(newPassword) });
 
 export const accountChanges = profile.partial().extend({
   notifications: z
-    .object({ messages: toggle, queue: toggle, visits: toggle, reminders: toggle })
+    .object({ messages: toggle, queue: toggle, visits: toggle, reminders: toggle, records: toggle })
     .optional(),
 });

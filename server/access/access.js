@@ -113,6 +113,12 @@ export function checkWorksWith(actor, doctor) {
   return doctor;
 }
 
+// A condition on a query of notices, as `n`. One about a child goes with the access to that child.
+export const isNoticeOf = actor =>
+  actor.role === 'guardian'
+    ? sql`n.user_id = ${actor.id} and (n.child_id is null or n.child_id = any(${childIdsOf(actor.id)}))`
+    : sql`n.user_id = ${actor.id}`;
+
 export function checkOwner(actor, { userId }) {
   if (userId !== actor.id) throw forbidden();
 }

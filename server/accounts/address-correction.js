@@ -15,6 +15,7 @@ export async function correctAddress(context, actor, guardianId, email) {
     const detail = { from: before.email, to: email };
     await audit(trx, actor, 'account.address_corrected', { subjectId: guardianId, detail });
     const emailCorrection = JSON.stringify({ ...detail, at: new Date(Date.now()) });
+    await trx.publish('account.address_changed', { before });
     await trx.publish('account.changed', { userId: guardianId });
     return updateUser(trx, guardianId, { email, emailCorrection });
   });

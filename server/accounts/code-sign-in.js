@@ -51,6 +51,8 @@ export async function enterByCode(context, { email, code, childDateOfBirth, newP
     const action = arrival === 'first' ? 'account.taken_over' : 'account.password_reset';
     await audit(trx, user, action, { subjectId: user.id });
     await endSessions(trx, user.id);
+    if (passwordHash)
+      await trx.publish('account.password_changed', { before: user, isReset: true });
     return {
       user: await updateUser(trx, user.id, { emailProvenAt, passwordHash }),
       arrival,

@@ -46,7 +46,7 @@ async function checkAnAdminRemains(trx) {
 export async function deleteAccount(context, actor) {
   await context.transaction(async trx => {
     if (actor.role === 'admin') await checkAnAdminRemains(trx);
-    await lockOwnAccount(trx, actor);
+    const before = await lockOwnAccount(trx, actor);
     if (actor.role === 'doctor') await checkNoPatientIsLeftWaiting(trx, actor);
     if (actor.role === 'guardian') await removeFamily(trx, actor);
     await updateUser(trx, actor.id, {
@@ -56,5 +56,6 @@ export async function deleteAccount(context, actor) {
     });
     await audit(trx, actor, 'account.deleted', { subjectId: actor.id });
     await endSessions(trx, actor.id);
+    await trx.publish('account.deleted', { before });
   });
 }

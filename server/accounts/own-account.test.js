@@ -29,7 +29,13 @@ test('phones are read as typed, and a field that is not sent stays', async () =>
   await change({ notifications: { queue: false } });
   const { phone, secondPhone, notifications } = await change({ notifications: { visits: false } });
   assert.deepEqual([phone, secondPhone], ['+12125550142', '+442079460958']);
-  assert.deepEqual(notifications, { messages: true, queue: false, visits: false, reminders: true });
+  assert.deepEqual(notifications, {
+    messages: true,
+    queue: false,
+    visits: false,
+    reminders: true,
+    records: true,
+  });
   assert.equal((await change({ secondPhone: ' ' })).secondPhone, null);
   const cutShort = await guardian.patch('/account', { secondPhone: '555' });
   assert.ok(assertRefused(cutShort, 400, 'invalid').fields.secondPhone);

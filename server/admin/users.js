@@ -93,6 +93,7 @@ export async function changeUser(context, actor, userId, { password, ...fields }
     const detail = { role: post.role, active, passwordReset: Boolean(password) };
     await audit(trx, actor, 'user.changed', { subjectId: userId, detail });
     if (losesAccess || password) await endSessions(trx, userId, { except: actor.sessionId });
+    if (password) await trx.publish('account.password_changed', { before, isReset: true });
     await trx.publish('user.changed', { before, user: changed });
     return changed;
   });

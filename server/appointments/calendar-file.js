@@ -4,28 +4,42 @@ import { clinicPlace } from '../../rules/words.js';
 const TITLES = { clinic: 'Clinic visit', remote: 'Remote consult', video: 'Video consult' };
 const REMINDER_SECONDS = 60 * 60;
 
-// Calendars are shared and synced to other companies, so the file holds no reason or specialty.
-// The id and a rising sequence make a second import update the first.
-export function calendarFileOf(appointment) {
+// Rises with every move and with the cancellation, so that a calendar takes the latest version.
+export const revisionOf = ({ timesMoved, status }) => timesMoved + (status === 'cancelled' ? 1 : 0);
+
+// Calendars are shared and synced to other companies, so the event holds no reason or specialty.
+function calendarOf(appointment, method, { named = true, ...people } = {}) {
+  const { type, childName, doctorName, clinicName, clinicPhone } = appointment;
   const isCancelled = appointment.status === 'cancelled';
-  const isAtClinic = appointment.type === 'clinic';
-  const calendar = ical({ prodId: '//Pediatric Telemedicine//Visits//EN', method: 'PUBLISH' });
+  const isAtClinic = type === 'clinic';
+  const calendar = ical({ prodId: '//Pediatric Telemedicine//Visits//EN', method });
   calendar.createEvent({
     id: appointment.id,
-    sequence: appointment.timesMoved + (isCancelled ? 1 : 0),
+    sequence: revisionOf(appointment),
     stamp: new Date(Date.now()),
     start: appointment.startsAt,
     end: appointment.endsAt,
     status: isCancelled ? 'CANCELLED' : 'CONFIRMED',
-    summary: `${TITLES[appointment.type]}: ${appointment.childName} with ${appointment.doctorName}`,
-    location: isAtClinic ? clinicPlace(appointment.clinicName, appointment.clinicAddress) : null,
+    summary: named ? `${TITLES[type]}: ${childName} with ${doctorName}` : TITLES[type],
+    location: isAtClinic ? clinicPlace(clinicName, appointment.clinicAddress) : null,
     description: [
       isAtClinic ? 'Check in from the app or at the front desk.' : 'Join from the app.',
-      appointment.clinicPhone && `${appointment.clinicName}: ${appointment.clinicPhone}`,
+      clinicPhone && `${clinicName}: ${clinicPhone}`,
     ]
       .filter(Boolean)
       .join('\n'),
     alarms: isCancelled ? [] : [{ type: 'display', trigger: REMINDER_SECONDS }],
+    ...people,
   });
   return `${calendar.toString()}\r\n`;
+}
+
+export const calendarFileOf = appointment => calendarOf(appointment, 'PUBLISH');
+
+// The calendar part of a mail (RFC 5546), as nodemailer takes it. `from` and `to` are addresses.
+export function calendarInvitationOf(appointment, { from, to, named }) {
+  const method = appointment.status === 'cancelled' ? 'CANCEL' : 'REQUEST';
+  const organizer = { name: appointment.clinicName, email: from };
+  const attendees = [{ email: to, status: 'ACCEPTED', rsvp: false }];
+  return { method, content: calendarOf(appointment, method, { named, organizer, attendees }) };
 }

@@ -3,7 +3,7 @@ import { HOUR } from '../../rules/calendar.js';
 import { createSender } from './sender.js';
 import { forgetOldMails, storeMail } from './outbox.js';
 import { createSeal } from './seal.js';
-import { createTransport } from './transport.js';
+import { createTransport, senderAddressOf } from './transport.js';
 
 // A retry keeps its Message-ID, so a mailbox can drop a copy whose first delivery went unconfirmed.
 const messageIdOf = sealed =>
@@ -18,14 +18,15 @@ function createMail(context) {
   );
   return {
     available: true,
+    senderAddress: senderAddressOf(context.settings),
     sendDue,
     // Call it in the transaction that makes the change. A `key` is mailed once, however often it is
     // queued, and waits for the key that it `follows`.
-    async queue(trx, { key = randomUUID(), follows, expiresAt, to, ...content }) {
+    async queue(trx, { key = randomUUID(), follows, delayMs, expiresAt, to, ...content }) {
       if (!to) return;
       const sealed = seal.close({ ...content, to: { address: to } });
-      await storeMail(trx, { key, sealed, follows, expiresAt });
-      trx.afterCommit(sendDue);
+      await storeMail(trx, { key, sealed, follows, delayMs, expiresAt });
+      if (!delayMs) trx.afterCommit(sendDue);
     },
   };
 }

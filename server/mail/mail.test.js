@@ -13,11 +13,15 @@ import { createTransport } from './transport.js';
 
 const refusals = {
   'nobody@example.org': { responseCode: 550, message: '5.1.1 No such user' },
+  'gone@example.org': { responseCode: 550, message: 'No such user here' },
+  'nomx@example.org': { responseCode: 550, message: '5.1.10 RESOLVER.ADR.RecipientNotFound' },
   'busy@example.org': { responseCode: 451, message: '4.3.0 Try later' },
   'relayed@example.org': { responseCode: 550, message: '5.7.1 Relaying denied' },
 };
+let senderRefusal;
 const hanging = new EventEmitter();
 const mailbox = await startMailbox({
+  onMailFrom: (_address, _session, done) => done(senderRefusal),
   onRcptTo({ address }, _session, done) {
     if (address === 'slow@example.org') return void hanging.emit('held', done);
     done(refusals[address] && Object.assign(new Error(), refusals[address]));
@@ -88,12 +92,23 @@ test('mail waits unreadable through an outage and a restart, unless it expires',
 test('an unknown recipient is given up, and any other refusal is tried again', async () => {
   await Promise.all(Object.keys(refusals).map(address => queue(address)));
   await sendDue();
-  assert.equal((await rowOf('nobody@example.org')).sealed, null);
+  for (const name of ['nobody', 'gone', 'nomx']) {
+    assert.equal((await rowOf(`${name}@example.org`)).sealed, null, name);
+  }
   delete refusals['busy@example.org'];
   delete refusals['relayed@example.org'];
   practice.clock.advance(15 * MINUTE);
   await mailbox.next('busy@example.org');
   await mailbox.next('relayed@example.org');
+});
+
+test('mail waits while the mail server does not know its sender', async () => {
+  senderRefusal = Object.assign(new Error('5.1.1 No such user'), { responseCode: 550 });
+  await queue('kept@example.org');
+  await sendDue();
+  senderRefusal = null;
+  practice.clock.advance(MINUTE);
+  await mailbox.next('kept@example.org');
 });
 
 test('a mail server that hangs holds up no request', async () => {

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { DAY, MINUTE } from '../../rules/calendar.js';
-import { batchedInsert } from '../database/batching.js';
+import { batchedInsert, batchedOn } from '../database/batching.js';
 
 const USUAL_LIFE = 14 * DAY;
 // Longer than a booking's horizon, so a visit's mail cannot be queued a second time.
@@ -14,8 +14,17 @@ const inMs = ms => new Date(Date.now() + ms);
 
 const insertMail = batchedInsert('mails', 'on conflict do nothing');
 
-export const storeMail = (trx, { key, sealed, follows = null, expiresAt = inMs(USUAL_LIFE) }) =>
-  insertMail(trx, { key, sealed, follows, nextTryAt: inMs(0), expiresAt });
+export function storeMail(trx, { key, sealed, follows = null, delayMs = 0, expiresAt }) {
+  const times = { nextTryAt: inMs(delayMs), expiresAt: expiresAt ?? inMs(USUAL_LIFE) };
+  return insertMail(trx, { key, sealed, follows, ...times });
+}
+
+// Keeps a mail from going out, if it has not yet. Gives whether its recipient may have it anyway.
+export const withdrawMail = batchedOn(async (trx, keys) => {
+  const { rows } = await sql`
+    update mails set sealed = null where key = any(${keys}) returning key, tries`.execute(trx);
+  return new Map(rows.map(({ key, tries }) => [key, tries > 0]));
+});
 
 // Newest first: after an outage, a code that somebody is waiting for goes ahead of the backlog.
 export async function claimDueMails(db, limit) {
@@ -40,7 +49,10 @@ export const giveUp = (db, mail) => update(db, mail, { sealed: null });
 
 export function tryLater(db, mail) {
   const wait = Math.min(FIRST_WAIT * 2 ** (mail.tries - 1), LONGEST_WAIT);
-  return update(db, mail, { nextTryAt: new Date(Math.min(inMs(wait), mail.expiresAt)) });
+  return update(db, mail, {
+    hasFailed: true,
+    nextTryAt: new Date(Math.min(inMs(wait), mail.expiresAt)),
+  });
 }
 
 export const forgetOldMails = db =>

@@ -1,10 +1,7 @@
+import { isUnknownRecipient } from './bounces.js';
 import { claimDueMails, giveUp, markSent, tryLater } from './outbox.js';
 
 const CONCURRENCY = 4;
-
-// RFC 3463's "no such mailbox, host or address". Any other failure, such as a wrong SMTP password or
-// a refusal to relay, is the practice's to mend, and the mail waits for that.
-const isUnknownRecipient = ({ response }) => /^5\d\d[ -]5\.1\.[123]\b/.test(response);
 
 // Empties the outbox in the background, so that no request waits for the mail server.
 export function createSender({ db, log, onStop }, deliver) {

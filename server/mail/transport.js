@@ -3,6 +3,7 @@ import { mkdir, rename, writeFile } from 'node:fs/promises';
 import { hostname } from 'node:os';
 import path from 'node:path';
 import nodemailer from 'nodemailer';
+import parseAddresses from 'nodemailer/lib/addressparser';
 
 const SMTP_TIMEOUTS = { connectionTimeout: 10_000, greetingTimeout: 10_000, socketTimeout: 20_000 };
 
@@ -27,12 +28,14 @@ function toFolder(folder, defaults) {
   };
 }
 
+const fromOf = ({ MAIL_FROM }) => MAIL_FROM ?? `Pediatric Telemedicine <no-reply@${hostname()}>`;
+
+export const senderAddressOf = settings => parseAddresses(fromOf(settings))[0].address;
+
 // Gives `await deliver(message)`, or null where mail is not set up.
-export function createTransport({ SMTP_URL, MAIL_DIR, MAIL_FROM }) {
-  const defaults = {
-    from: MAIL_FROM ?? `Pediatric Telemedicine <no-reply@${hostname()}>`,
-    headers: { 'Auto-Submitted': 'auto-generated' },
-  };
+export function createTransport(settings) {
+  const { SMTP_URL, MAIL_DIR } = settings;
+  const defaults = { from: fromOf(settings), headers: { 'Auto-Submitted': 'auto-generated' } };
   if (MAIL_DIR) return toFolder(MAIL_DIR, defaults);
   return SMTP_URL ? toServer(SMTP_URL, defaults) : null;
 }

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
+import ICAL from 'ical.js';
 import { startMailbox } from '../testing/mailbox.js';
 import { MONDAY_MORNING, startPractice } from '../testing/practice.js';
 import { booked, cancel, move } from '../testing/appointment-changes.js';
@@ -19,6 +20,8 @@ const WEDNESDAY = '2027-03-03T14:00:00Z';
 const LATER_MONDAY = '2027-03-15T13:00:00Z';
 const BOOKED = 'Your visit is booked';
 const REMINDER = 'A reminder of your visit';
+const CANCELLED = 'Your visit was cancelled';
+const STRANDED = 'Your visit needs a new time';
 const MOVED = 'Your visit was moved';
 
 async function addBooking(startsAt = WEDNESDAY, columns) {
@@ -31,6 +34,8 @@ async function addBooking(startsAt = WEDNESDAY, columns) {
 // Two rounds at once stand for two servers.
 async function mailsAt(instant, { email }) {
   const { context } = practice;
+  // A jump of the clock would time out a mail that is on its way.
+  await context.mail.sendDue();
   practice.clock.set(instant);
   await Promise.all([queueReminders(context), queueReminders(context)]);
   await context.mail.sendDue();
@@ -51,10 +56,51 @@ test('mail to an unproven address names nobody', async () => {
   const { family, appointment } = await addBooking(WEDNESDAY, { emailProvenAt: null });
   await cancel(desk, await move(desk, appointment, LATER_MONDAY));
   for (let count = 0; count < 3; count++) {
-    const { subject, text } = await mailbox.next(family.email);
+    const { subject, text, attachments } = await mailbox.next(family.email);
     assert.match(text, /9:00 AM/);
-    assert.doesNotMatch(subject + text, /Mia|Rivera|Okafor|Fever/);
+    assert.doesNotMatch(subject + text + attachments[0].content, /Mia|Rivera|Okafor|Fever/);
   }
+});
+
+test('a calendar reads a booking, a move and a cancellation as one event that ends cancelled', async () => {
+  const { family, appointment } = await addBooking();
+  await cancel(family, await move(desk, appointment, LATER_MONDAY));
+  const versions = [];
+  while (versions.length < 3) {
+    const [part] = (await mailbox.next(family.email)).attachments;
+    const calendar = new ICAL.Component(ICAL.parse(part.content.toString()));
+    const vevent = calendar.getFirstSubcomponent('vevent');
+    const { uid, sequence, startDate, organizer, attendees } = new ICAL.Event(vevent);
+    const method = calendar.getFirstPropertyValue('method');
+    assert.equal(part.headers.get('content-type').params.method, method);
+    assert.deepEqual(
+      [uid, organizer, attendees[0].getFirstValue().toLowerCase()],
+      [appointment.id, 'mailto:clinic@example.org', `mailto:${family.email}`],
+    );
+    const alarms = vevent.getAllSubcomponents('valarm').length;
+    const status = vevent.getFirstPropertyValue('status');
+    versions.push([method, sequence, startDate.toString(), status, alarms]);
+  }
+  assert.deepEqual(versions, [
+    ['REQUEST', 0, WEDNESDAY, 'CONFIRMED', 1],
+    ['REQUEST', 1, LATER_MONDAY, 'CONFIRMED', 1],
+    ['CANCEL', 2, LATER_MONDAY, 'CANCELLED', 0],
+  ]);
+});
+
+test('a move to a colleague at the same time says so', async () => {
+  const { family, appointment } = await addBooking();
+  const colleague = await practice.addDoctor({ fullName: 'Dr. Daniel Haddad' });
+  const slot = { doctorId: colleague.id, startsAt: WEDNESDAY };
+  await desk.ok.post(`/appointments/${appointment.id}/reschedule`, slot);
+  const { subject, text } = await mailbox.next(family.email, mail => mail.subject !== BOOKED);
+  assert.equal(subject, 'Your visit is with another doctor');
+  assert.match(text, /With: Dr. Daniel Haddad\nInstead of: Dr. Amara Okafor\nWhen: .*\nWhere/);
+});
+
+test('without PUBLIC_URL a mail has no link', async () => {
+  const { family } = await addBooking();
+  assert.doesNotMatch((await mailbox.next(family.email)).text, /http|\/app\//);
 });
 
 test('one reminder goes a day ahead, also across a restart', async () => {
@@ -81,7 +127,8 @@ test('no reminder follows a cancellation, a late booking or the toggle', async (
   const quiet = await addBooking(WEDNESDAY, { notifications: { reminders: false } });
   practice.clock.set('2027-03-02T15:00:00Z');
   const late = await addBooking();
-  for (const { family } of [cancelled, quiet, late]) {
+  assert.deepEqual(await mailsAt('2027-03-02T16:00:00Z', cancelled.family), [BOOKED, CANCELLED]);
+  for (const { family } of [quiet, late]) {
     assert.deepEqual(await mailsAt('2027-03-02T16:00:00Z', family), [BOOKED]);
   }
 });
@@ -90,9 +137,10 @@ test("a visit on its doctor's day off is reminded of only once the day is open a
   const { family, appointment } = await addBooking();
   const daysOff = `/doctors/${appointment.doctorId}/blocked-dates`;
   await desk.ok.post(daysOff, { date: appointment.date });
-  assert.deepEqual(await mailsAt('2027-03-02T15:00:00Z', family), [BOOKED]);
+  assert.deepEqual(await mailsAt('2027-03-02T15:00:00Z', family), [BOOKED, STRANDED]);
   await desk.ok.delete(`${daysOff}/${appointment.date}`);
-  assert.deepEqual(await mailsAt('2027-03-02T16:00:00Z', family), [BOOKED, REMINDER]);
+  const all = await mailsAt('2027-03-02T16:00:00Z', family);
+  assert.deepEqual(all.slice(2).sort(), [REMINDER, 'Your visit stands after all']);
 });
 
 test('a reminder that waits for the mail server is withdrawn with its visit', async () => {
@@ -103,7 +151,7 @@ test('a reminder that waits for the mail server is withdrawn with its visit', as
   await practice.context.mail.sendDue();
   await mailbox.resume();
   const all = await mailsAt('2027-03-02T16:00:00Z', family);
-  assert.deepEqual(all, [BOOKED, 'Your visit was cancelled']);
+  assert.deepEqual(all, [BOOKED, CANCELLED]);
 });
 
 test("after an outage a visit's mails arrive in the order of its changes", async () => {
@@ -115,7 +163,7 @@ test("after an outage a visit's mails arrive in the order of its changes", async
   await cancel(desk, moved);
   await practice.context.mail.sendDue();
   const all = await mailsAt('2027-03-01T19:00:00Z', family);
-  assert.deepEqual(all, [BOOKED, MOVED, 'Your visit was cancelled']);
+  assert.deepEqual(all, [BOOKED, MOVED, CANCELLED]);
 });
 
 test('with visit changes turned off, only the reminder is mailed', async () => {

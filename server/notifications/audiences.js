@@ -7,9 +7,19 @@ export const audiencesOfThread = ({ guardianIds, doctorId, clinicId }) => [
   doctorId ? toUser(doctorId) : toDesk(clinicId),
 ];
 
-export async function guardiansOf(db, childId) {
-  const { rows } = await sql`select ${guardianIdsOf(childId)} as ids`.execute(db);
-  return rows[0].ids;
+export async function findChildToTell(db, childId) {
+  const { rows } = await sql`
+    select full_name as child_name, ${guardianIdsOf(childId)} as guardian_ids
+    from children where id = ${childId}`.execute(db);
+  return rows[0];
+}
+
+// The ids of those who read a thread for the practice.
+export async function practiceSideOf(db, { doctorId, clinicId }) {
+  if (doctorId) return [doctorId];
+  const { rows } = await sql`
+    select id from users where role = 'staff' and clinic_id = ${clinicId}`.execute(db);
+  return rows.map(({ id }) => id);
 }
 
 // Everyone whose screens may show the child's chart.

@@ -1,34 +1,64 @@
 import { HOUR, MINUTE } from '../../rules/calendar.js';
+import { CARE_ROLES } from '../../rules/roles.js';
 import { idParams } from '../../rules/schemas/common.js';
 import { listOf } from '../http/replies.js';
+import { listCallsToMake, tickOffCall } from './calls-to-make.js';
 import { deviceRoute } from './devices.js';
 import { listeners } from './listeners/index.js';
-import { dismissNotice, forgetOldNotices, noticesOf } from './notices.js';
+import { forgetOldNotices, listNotices, markSeen } from './notices.js';
 import { createOnline } from './online.js';
 import { createQueuePusher } from './queue-frames.js';
 import { queueJobs } from './queue-jobs.js';
 import { queueReminders } from './reminders.js';
-import { noticeReply } from './replies.js';
+import { callToMakeReply, noticeReply } from './replies.js';
 
 const routes = [
   deviceRoute,
   {
     method: 'GET',
     path: '/notices',
-    summary: 'List the visits that the clinic moved or cancelled, until each is dismissed',
-    roles: ['guardian'],
+    summary: 'List your notices, newest first, until each is dismissed or outdated',
+    roles: CARE_ROLES,
     reply: listOf(noticeReply),
-    handle: async ({ db }, { actor }) => ({ items: await noticesOf(db, actor.id) }),
+    handle: async ({ db }, { actor }) => ({ items: await listNotices(db, actor) }),
+  },
+  {
+    method: 'POST',
+    path: '/notices/:id/seen',
+    summary: 'Say that an app in view has shown a notice; it stays listed',
+    roles: CARE_ROLES,
+    params: idParams,
+    status: 204,
+    handle: (context, { actor, params }) =>
+      context.transaction(trx => markSeen(context, trx, actor, params.id)),
   },
   {
     method: 'DELETE',
     path: '/notices/:id',
     summary: 'Dismiss a notice',
-    roles: ['guardian'],
+    roles: CARE_ROLES,
     params: idParams,
     status: 204,
     handle: (context, { actor, params }) =>
-      context.transaction(trx => dismissNotice(context, trx, actor, params.id)),
+      context.transaction(trx => markSeen(context, trx, actor, params.id, { dismiss: true })),
+  },
+  {
+    method: 'GET',
+    path: '/calls-to-make',
+    summary: 'List the families to phone about a visit, soonest visit first',
+    roles: ['staff'],
+    reply: listOf(callToMakeReply),
+    handle: async ({ db }, { actor }) => ({ items: await listCallsToMake(db, actor.clinicId) }),
+  },
+  {
+    method: 'DELETE',
+    path: '/calls-to-make/:id',
+    summary: 'Tick off a family that has been phoned',
+    roles: ['staff'],
+    params: idParams,
+    status: 204,
+    handle: (context, { actor, params }) =>
+      context.transaction(trx => tickOffCall(context, trx, actor, params.id)),
   },
 ];
 

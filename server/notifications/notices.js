@@ -1,62 +1,47 @@
-import { randomUUID } from 'node:crypto';
-import { DAY } from '../../rules/calendar.js';
-import { TOPICS } from '../../rules/topics.js';
-import { checkOwner } from '../access/access.js';
-import { selectAppointments } from '../appointments/view.js';
-import { toUser } from '../realtime/audiences.js';
-import { markStale } from './frames.js';
+// A person's own notices.
+import { sql } from 'kysely';
+import { checkOwner, isNoticeOf } from '../access/access.js';
+import { withdrawMail } from '../mail/outbox.js';
+import { KINDS } from './kinds/index.js';
+import { noticeView } from './notice-view.js';
+import { refreshNoticeLists } from './notify.js';
 
-// Longer than a booking's horizon: an unseen notice outlives the date that the family remembers.
-const NOTICE_LIFE = 90 * DAY;
-const MAX_LISTED = 50;
+const MAX_LISTED = 100;
 
-export const refreshNotices = (context, trx, guardianId) =>
-  markStale(context, trx, [toUser(guardianId)], [TOPICS.notices]);
+// Notices that still hold, as `n`.
+export const selectNotices = db =>
+  db
+    .selectFrom('notices as n')
+    .leftJoin('children as child', 'child.id', 'n.childId')
+    .selectAll('n')
+    .select('child.fullName as childName')
+    .where('child.deletedAt', 'is', null)
+    .where('n.expiresAt', '>', new Date(Date.now()));
 
-// After a second change the family still remembers the first time, so that one is kept.
-export function storeNotice(trx, kind, appointment, before = appointment) {
-  const news = { id: randomUUID(), kind, createdAt: new Date(Date.now()) };
-  return trx
-    .insertInto('notices')
-    .values({
-      ...news,
-      appointmentId: appointment.id,
-      guardianId: appointment.guardianId,
-      previousStartsAt: before.startsAt,
-    })
-    .onConflict(earlier => earlier.column('appointmentId').doUpdateSet(news))
-    .execute();
-}
-
-export const dropNoticeOf = (trx, appointment) =>
-  trx.deleteFrom('notices').where('appointmentId', '=', appointment.id).execute();
-
-export const noticesOf = (db, guardianId) =>
-  selectAppointments(db)
-    .innerJoin('notices as n', 'n.appointmentId', 'a.id')
-    .clearSelect()
-    .select(['n.id', 'n.kind', 'n.appointmentId', 'n.previousStartsAt', 'n.createdAt'])
-    .select(['a.startsAt', 'clinic.timezone'])
-    .select(['child.fullName as childName', 'doctor.fullName as doctorName'])
-    .where('n.guardianId', '=', guardianId)
+export async function listNotices(db, actor) {
+  const rows = await selectNotices(db)
+    .where(isNoticeOf(actor))
+    .where('n.dismissedAt', 'is', null)
     .orderBy('n.createdAt', 'desc')
     .limit(MAX_LISTED)
     .execute();
+  return rows.map(noticeView);
+}
 
-// One that is gone already was seen on another device, which is no error.
-export async function dismissNotice(context, trx, actor, id) {
+// One that is gone already was outdated meanwhile, which is no error.
+export async function markSeen(context, trx, actor, id, { dismiss = false } = {}) {
+  const now = new Date(Date.now());
   const notice = await trx
-    .selectFrom('notices')
-    .selectAll()
+    .updateTable('notices')
+    .set({ seenAt: sql`coalesce(seen_at, ${now})`, ...(dismiss && { dismissedAt: now }) })
     .where('id', '=', id)
+    .returningAll()
     .executeTakeFirst();
-  if (notice) checkOwner(actor, { userId: notice.guardianId });
-  await trx.deleteFrom('notices').where('id', '=', id).execute();
-  refreshNotices(context, trx, actor.id);
+  if (!notice) return;
+  checkOwner(actor, notice);
+  if (notice.mailKey && KINDS[notice.kind].mail.unlessSeen) await withdrawMail(trx, notice.mailKey);
+  refreshNoticeLists(context, trx, notice);
 }
 
 export const forgetOldNotices = db =>
-  db
-    .deleteFrom('notices')
-    .where('createdAt', '<', new Date(Date.now() - NOTICE_LIFE))
-    .execute();
+  db.deleteFrom('notices').where('expiresAt', '<', new Date(Date.now())).execute();

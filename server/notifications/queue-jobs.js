@@ -2,6 +2,7 @@ import { QUEUED_STATUSES } from '../../rules/appointment-status.js';
 import { earliestToday } from '../../rules/calendar.js';
 import { guardianIdsColumn } from '../access/guardians.js';
 import { hasStatus, isCall } from '../appointments/statuses.js';
+import { catchUpOnTurns } from './turn-news.js';
 
 const selectQueued = db =>
   db
@@ -26,7 +27,21 @@ export async function refreshQueues({ db, pushQueue }) {
   for (const row of await selectQueued(db).distinct().execute()) await pushQueue(doctorOf(row));
 }
 
+export async function refreshTurnNotices(context) {
+  const { db } = context;
+  const withNotices = db
+    .selectFrom('notices')
+    .innerJoin('appointments as a', 'a.id', 'notices.appointmentId')
+    .innerJoin('clinics', 'clinics.id', 'a.clinicId')
+    .select(['queueDoctorId as doctorId', 'a.clinicId', 'timezone'])
+    .where('queueDoctorId', 'is not', null);
+  for (const row of await selectQueued(db).union(withNotices).execute()) {
+    await catchUpOnTurns(context, doctorOf(row));
+  }
+}
+
 export const queueJobs = [
+  { name: 'refresh turn notices', everyMs: 5000, run: refreshTurnNotices },
   { name: 'report who is online', everyMs: 2000, run: reportOnline },
   { name: 'refresh queues', everyMs: 30_000, run: refreshQueues },
 ];

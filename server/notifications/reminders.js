@@ -1,25 +1,37 @@
 import { sql } from 'kysely';
 import { addDays, DAY, dateIn, HOUR } from '../../rules/calendar.js';
 import { doctorIsAway } from '../appointments/statuses.js';
-import { giveUp, storeMail } from '../mail/outbox.js';
-import { selectAppointmentsToMail, appointmentMail } from './appointment-mail.js';
+import { selectAppointments } from '../appointments/view.js';
+import { storeMail, withdrawMail } from '../mail/outbox.js';
+import { aboutAppointment } from './kinds/appointment-facts.js';
+import { mailOnly } from './mailing.js';
 
 const LEAD = DAY;
 // After an outage, a reminder this close to its visit is no longer worth sending.
 const LAST_CALL = 2 * HOUR;
 const BATCH = 100;
 
-// The outbox mails a key once, whichever server queues it. A new time is a new key.
+// A row in the outbox under this key says that the reminder is dealt with. A new time is a new key.
 const keyOf = ({ id, startsAt }) => `reminder:${id}:${Math.floor(new Date(startsAt) / 1000)}`;
 const KEY_IN_SQL = sql`'reminder:' || a.id || ':' || floor(extract(epoch from a.starts_at))::bigint`;
 
-// A reminder that still waits for the mail server would give a time that no longer holds.
-export const withdrawReminder = (trx, appointment) => giveUp(trx, { key: keyOf(appointment) });
+const mailKeyOf = (appointment, guardianId) => `${keyOf(appointment)}:${guardianId}`;
+
+const markReminded = (trx, appointment) =>
+  storeMail(trx, { key: keyOf(appointment), sealed: null });
+
+// A reminder that still waits for the mail server would say what no longer holds.
+export async function withdrawReminder({ mail }, trx, appointment) {
+  if (!mail.available) return;
+  const keys = appointment.guardianIds.map(id => mailKeyOf(appointment, id));
+  await Promise.all(keys.map(key => withdrawMail(trx, key)));
+}
 
 // A family that is told of a visit within its last day needs no reminder on top.
-export async function skipNeedlessReminder(trx, appointment) {
-  if (appointment.startsAt - Date.now() > LEAD) return;
-  await storeMail(trx, { key: keyOf(appointment), sealed: null });
+export async function skipNeedlessReminder({ mail }, trx, appointment) {
+  if (mail.available && appointment.startsAt - Date.now() <= LEAD) {
+    await markReminded(trx, appointment);
+  }
 }
 
 function dueAppointments(db) {
@@ -27,7 +39,7 @@ function dueAppointments(db) {
   const dates = [-1, 0, 1, 2].map(days => addDays(dateIn('UTC', now), days));
   const doctors = sql`array(select id from users where role = 'doctor')`;
   return (
-    selectAppointmentsToMail(db, 'reminders')
+    selectAppointments(db)
       // These two lead to the index of each doctor's days.
       .where(sql`a.doctor_id = any(${doctors}) and a.date = any(${dates})`)
       .where('a.status', '=', 'booked')
@@ -44,19 +56,21 @@ function dueAppointments(db) {
 }
 
 export async function queueReminders(context) {
-  const { mail } = context;
-  if (!mail.available) return;
+  if (!context.mail.available) return;
   let appointments;
   do {
     await context.transaction(async trx => {
       appointments = await dueAppointments(trx);
       // One order on every server, so that two never wait for each other's keys.
       for (const appointment of appointments.sort((a, b) => a.id.localeCompare(b.id))) {
-        const content = appointmentMail('reminder', appointment);
-        await mail.queue(trx, {
-          ...content,
-          key: keyOf(appointment),
-          expiresAt: appointment.startsAt,
+        await markReminded(trx, appointment);
+        await mailOnly(context, trx, {
+          kind: 'reminder',
+          ...aboutAppointment(appointment),
+          mailOptions: ({ id }) => ({
+            key: mailKeyOf(appointment, id),
+            expiresAt: appointment.startsAt,
+          }),
         });
       }
     });

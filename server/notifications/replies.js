@@ -1,18 +1,40 @@
 import * as z from 'zod';
-import { id, instant, text } from '../http/replies.js';
+import { appointmentReply } from '../appointments/replies.js';
+import { id, instant, text, textOrNull } from '../http/replies.js';
+import { KINDS } from './kinds/index.js';
+
+const kindsWith = part => z.enum(Object.keys(KINDS).filter(name => KINDS[name][part]));
 
 export const noticeReply = z
   .strictObject({
     id,
-    kind: z.enum(['moved', 'cancelled']),
-    appointmentId: id,
-    previousStartsAt: instant,
-    startsAt: instant,
-    timezone: text,
-    childName: text,
-    doctorName: text,
+    kind: kindsWith('series'),
     createdAt: instant,
+    childId: id.optional(),
+    appointmentId: id.optional(),
+    conversationId: id.optional(),
+    recordId: id.optional(),
+    childName: textOrNull,
+    title: text,
+    text,
+    path: text.describe('The address of its screen in the web app.'),
+    toggle: textOrNull.describe("The key of the account's `notifications` that its alerts follow."),
+    seen: z.boolean(),
+    doctorName: text.optional(),
+    startsAt: instant.optional(),
+    previousStartsAt: instant.optional(),
+    timezone: text.optional(),
   })
   .meta({ id: 'Notice' });
+
+export const callToMakeReply = z.strictObject({
+  id,
+  appointmentId: id,
+  kind: kindsWith('say'),
+  createdAt: instant,
+  say: text.describe('What to tell the family.'),
+  guardian: appointmentReply.shape.guardian,
+  appointment: appointmentReply,
+});
 
 export const deviceReply = z.strictObject({ id, userId: id, pushToken: text, platform: text });

@@ -35,6 +35,12 @@ const inQueue =
     params: { id: doctor.id },
     body: { appointmentId: (await appointmentIn(10, { status: 'checked_in' })).id, ...fields },
   });
+const afterCancelling = (person, list) =>
+  on(async world => {
+    await world.guardian.ok.patch('/account', { notifications: { visits: false } });
+    await world.desk.ok.post(`/appointments/${world.appointment.id}/cancel`);
+    return (await world[person].ok.get(list)).items[0];
+  });
 const note = world => world.addRecord(world.doctor, { kind: 'visit_note', body: 'Well' });
 const ownUpload = async (world, fileKey) =>
   world.addRecord(world.guardian, {
@@ -120,15 +126,11 @@ const accountRows = [
   ],
   ['GET /account/export', GUARDIANS],
   ['POST /devices', SIGNED_IN, body(() => ({ pushToken: randomUUID(), platform: 'web' }))],
-  ['GET /notices', GUARDIANS],
-  [
-    'DELETE /notices/:id',
-    FAMILY,
-    on(async ({ desk, guardian, appointment }) => {
-      await desk.ok.post(`/appointments/${appointment.id}/cancel`);
-      return (await guardian.ok.get('/notices')).items[0];
-    }),
-  ],
+  ['GET /notices', NOT_ADMIN],
+  ['POST /notices/:id/seen', ['guardian'], afterCancelling('guardian', '/notices')],
+  ['DELETE /notices/:id', ['guardian'], afterCancelling('guardian', '/notices')],
+  ['GET /calls-to-make', DESKS],
+  ['DELETE /calls-to-make/:id', ['desk'], afterCancelling('desk', '/calls-to-make')],
 ];
 
 const adminRows = [

@@ -6,6 +6,11 @@ export const clock = {
     const shift = new Date(instant).getTime() - realNow();
     Date.now = () => realNow() + shift;
   },
+  // Until it is next set or advanced.
+  freeze() {
+    const instant = Date.now();
+    Date.now = () => instant;
+  },
   advance(ms) {
     clock.set(Date.now() + ms);
   },

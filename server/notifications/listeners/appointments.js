@@ -1,13 +1,28 @@
 import { dateIn } from '../../../rules/calendar.js';
 import { TOPICS } from '../../../rules/topics.js';
 import { toDesk, toUser } from '../../realtime/audiences.js';
+import { tellOfBooking, tellOfChange } from '../appointment-news.js';
 import { markStale } from '../frames.js';
+import { withdrawSeries } from '../notify.js';
 import { pushQueueAfterCommit } from '../queue-frames.js';
-import { tellFamily } from '../tell-family.js';
+import { tellOfStranding } from '../stranded-news.js';
+import { tellOfTurns } from '../turn-news.js';
+
+const CHANGE_KINDS = { rescheduled: 'moved', cancelled: 'cancelled' };
+
+async function tellFamily(context, trx, change) {
+  const { action, appointment } = change;
+  if (action === 'booked') return tellOfBooking(context, trx, change);
+  if (CHANGE_KINDS[action]) {
+    await withdrawSeries(context, trx, 'stranded', appointment.id);
+    return tellOfChange(context, trx, CHANGE_KINDS[action], change);
+  }
+  if (appointment.doctorAway) await tellOfStranding(context, trx, appointment);
+}
 
 async function appointmentChanged(context, trx, change) {
   await tellFamily(context, trx, change);
-  const { appointment, before } = change;
+  const { action, appointment, before } = change;
   const { guardianIds } = appointment;
   const versions = before ? [before, appointment] : [appointment];
   const staff = versions.flatMap(({ doctorId, clinicId }) => [toUser(doctorId), toDesk(clinicId)]);
@@ -15,6 +30,8 @@ async function appointmentChanged(context, trx, change) {
   for (const { doctorId, clinicId, timezone, date } of versions) {
     const today = dateIn(timezone, Date.now());
     const doctor = { id: doctorId, clinicId, timezone };
+    // A new booking takes nobody's turn.
+    if (date === today && action !== 'booked') await tellOfTurns(context, trx, doctor);
     if (date === today) pushQueueAfterCommit(context, trx, doctor, guardianIds);
     // The desk's queue screen lists earlier days' unfinished visits.
     if (date < today) markStale(context, trx, [toDesk(clinicId)], [TOPICS.queue]);

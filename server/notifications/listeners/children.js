@@ -1,6 +1,7 @@
 import { TOPICS } from '../../../rules/topics.js';
 import { audiencesOfChild } from '../audiences.js';
 import { markStale } from '../frames.js';
+import { withdrawNotices } from '../notify.js';
 
 // Visits and threads show the child's name too.
 const PROFILE = [TOPICS.children, TOPICS.appointments, TOPICS.conversations];
@@ -14,5 +15,7 @@ export const childListeners = {
   async 'child.deleted'(context, trx, { childId }) {
     const keys = [...PROFILE, [TOPICS.records, childId]];
     markStale(context, trx, await audiencesOfChild(trx, childId), keys);
+    const notices = trx.selectFrom('notices').selectAll().where('childId', '=', childId);
+    await withdrawNotices(context, trx, await notices.execute());
   },
 };

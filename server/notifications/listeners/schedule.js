@@ -6,21 +6,29 @@ import { findDoctor } from '../../clinics/doctors.js';
 import { toDesk, toUser } from '../../realtime/audiences.js';
 import { markStale } from '../frames.js';
 import { pushQueueAfterCommit } from '../queue-frames.js';
+import { withdrawReminder } from '../reminders.js';
+import { tellOfStranding } from '../stranded-news.js';
+import { tellOfTurns } from '../turn-news.js';
 
 // `appointments` are those that the change stranded or gave back their doctor.
-function tellOfSchedule(context, trx, doctor, appointments) {
+async function tellOfSchedule(context, trx, doctor, appointments) {
   const families = appointments.flatMap(({ guardianIds }) => guardianIds.map(toUser));
   if (families.length > 0) markStale(context, trx, families, [TOPICS.appointments]);
   const staff = [toUser(doctor.id), toDesk(doctor.clinicId)];
   markStale(context, trx, staff, [TOPICS.doctors, TOPICS.slots, TOPICS.appointments]);
   // The wait in today's queue depends on the hours.
   pushQueueAfterCommit(context, trx, doctor);
+
+  const stranded = appointments.filter(({ doctorAway }) => doctorAway);
+  await Promise.all(stranded.map(row => withdrawReminder(context, trx, row)));
+  await Promise.all(appointments.map(row => tellOfStranding(context, trx, row)));
+  await tellOfTurns(context, trx, doctor);
 }
 
 export const scheduleListeners = {
   async 'schedule.changed'(context, trx, { doctor, appointmentIds }) {
     const changed = selectAppointments(trx).where(sql`a.id = any(${appointmentIds})`);
-    tellOfSchedule(context, trx, doctor, await changed.execute());
+    await tellOfSchedule(context, trx, doctor, await changed.execute());
   },
 
   // Switching a doctor off strands every upcoming visit, and switching them on undoes that.
@@ -30,6 +38,6 @@ export const scheduleListeners = {
     const upcoming = selectAppointments(trx)
       .where('a.doctorId', '=', doctor.id)
       .where(await upcomingCondition(trx));
-    tellOfSchedule(context, trx, doctor, await upcoming.execute());
+    await tellOfSchedule(context, trx, doctor, await upcoming.execute());
   },
 };

@@ -1,4 +1,4 @@
-import { CODE_MINUTES } from '../../rules/limits.js';
+import { CODE_MINUTES } from '../../../rules/limits.js';
 
 // These name nobody: an address may be mistyped, and a name is text that a stranger can choose.
 const mail = (subject, ...paragraphs) => ({ subject, text: `${paragraphs.join('\n\n')}\n` });
@@ -21,5 +21,11 @@ export const passwordChangedMail = mail(
 export const addressChangedMail = mail(
   'Your e-mail address was changed',
   'Your Pediatric Telemedicine account now uses another e-mail address. This one no longer signs in.',
+  'If that was not you, call your clinic now.',
+);
+
+export const accountDeletedMail = mail(
+  'Your account was deleted',
+  'Your Pediatric Telemedicine account was deleted, and all of its devices were signed out.',
   'If that was not you, call your clinic now.',
 );

@@ -1,0 +1,60 @@
+// What a family is told when its appointment is booked, moved or cancelled.
+import { dateIn } from '../../rules/calendar.js';
+import { calendarInvitationOf, revisionOf } from '../appointments/calendar-file.js';
+import { aboutAppointment, slotFactsOf } from './kinds/appointment-facts.js';
+import { differsFromPrevious } from './kinds/appointments.js';
+import { isToldNames, mailOnly } from './mailing.js';
+import { noticesAbout, notify, withdrawNotices } from './notify.js';
+import { skipNeedlessReminder, withdrawReminder } from './reminders.js';
+
+// Gives `notify`'s `mailOptions`: the calendar part, and a place behind the appointment's last mail,
+// so that after an outage "booked" does not arrive behind "cancelled".
+export const calendarMailOptions =
+  ({ mail }, appointment) =>
+  person => {
+    const keyOf = revision => `visit:${appointment.id}:${revision}:${person.id}`;
+    const revision = revisionOf(appointment);
+    const parties = { from: mail.senderAddress, to: person.email, named: isToldNames(person) };
+    const icalEvent = calendarInvitationOf(appointment, parties);
+    return { key: keyOf(revision), follows: keyOf(revision - 1), icalEvent };
+  };
+
+export async function tellOfBooking(context, trx, { appointment }) {
+  await skipNeedlessReminder(context, trx, appointment);
+  const mailOptions = calendarMailOptions(context, appointment);
+  await mailOnly(context, trx, { kind: 'booked', ...aboutAppointment(appointment), mailOptions });
+}
+
+// A family that missed the last change still remembers the time before it.
+function rememberedSlot(kind, facts, earlier) {
+  const missed = earlier.every(notice => !notice.seenAt && !notice.phonedAt) && earlier[0];
+  const previous = missed?.facts?.previous;
+  const isNews = previous && (kind === 'cancelled' || differsFromPrevious({ ...facts, previous }));
+  return isNews ? previous : facts.previous;
+}
+
+// `kind` is "moved" or "cancelled". The guardian who made the change gets only its mail.
+export async function tellOfChange(context, trx, kind, change) {
+  const { actor, appointment, before = appointment } = change;
+  await withdrawReminder(context, trx, before);
+  if (kind === 'moved') await skipNeedlessReminder(context, trx, appointment);
+
+  const byClinic = actor?.role !== 'guardian';
+  const isAhead = appointment.date >= dateIn(appointment.timezone, Date.now());
+  const news = {
+    kind,
+    ...aboutAppointment(appointment, { byClinic, previous: slotFactsOf(before) }),
+    // A walk-in is at the desk, and is in nobody's calendar.
+    mail: appointment.scheduled,
+    mailOptions: calendarMailOptions(context, appointment),
+    deskClinicId: byClinic && appointment.scheduled && isAhead ? appointment.clinicId : null,
+  };
+  const earlier = await noticesAbout(trx, 'change', appointment.id);
+  await withdrawNotices(context, trx, earlier);
+  await notify(context, trx, {
+    ...news,
+    to: news.to.filter(id => id !== actor?.id),
+    noticeFacts: { previous: rememberedSlot(kind, news.facts, earlier) },
+  });
+  if (!byClinic && news.mail) await mailOnly(context, trx, { ...news, to: [actor.id] });
+}

@@ -1,0 +1,76 @@
+// The desk's "To phone" list: changes to a visit that nothing else has brought to its family.
+import { sql } from 'kysely';
+import { earliestToday, MINUTE } from '../../rules/calendar.js';
+import { checkParty } from '../access/access.js';
+import { appointmentView, selectAppointments } from '../appointments/view.js';
+import { STRANDED_MAIL_DELAY } from './kinds/appointments.js';
+import { KINDS } from './kinds/index.js';
+import { factsOf } from './notice-view.js';
+import { selectNotices } from './notices.js';
+import { refreshNoticeLists } from './notify.js';
+
+// A mail that has not gone by then is stuck behind another.
+const MAIL_GOES_WITHIN = STRANDED_MAIL_DELAY + MINUTE;
+
+// One guardian is enough. Mail counts while it is about to go and once it has, but not to an
+// address that only the desk has typed.
+const hasReachedFamily = () => sql`exists (
+  select from notices sibling
+  join users person on person.id = sibling.user_id
+  left join mails on mails.key = sibling.mail_key
+  where sibling.key = n.key and (
+    sibling.seen_at is not null or sibling.phoned_at is not null
+    or ((person.email_proven_at is not null or person.password_hash is not null) and (
+      mails.sent_at is not null
+      or (mails.sealed is not null and not mails.has_failed
+        and sibling.created_at > ${new Date(Date.now() - MAIL_GOES_WITHIN)})))))`;
+
+// A family may come at either time of a moved visit.
+const timesOf = ({ startsAt, previous }) =>
+  [startsAt, previous?.startsAt ?? startsAt].map(time => +new Date(time));
+
+export async function listCallsToMake(db, clinicId) {
+  const found = await selectNotices(db)
+    .distinctOn('n.key')
+    .where('n.deskClinicId', '=', clinicId)
+    .where(sql`not ${hasReachedFamily()}`)
+    .orderBy('n.key')
+    .orderBy('n.id')
+    .execute();
+  const since = Date.parse(earliestToday(Date.now()));
+  const notices = found.filter(({ facts }) => Math.max(...timesOf(facts)) >= since);
+  const rows = await selectAppointments(db)
+    .where(sql`a.id = any(${notices.map(notice => notice.appointmentId)})`)
+    .execute();
+  const appointments = new Map(rows.map(row => [row.id, appointmentView(row)]));
+  return notices
+    .sort((one, other) => Math.min(...timesOf(one.facts)) - Math.min(...timesOf(other.facts)))
+    .map(notice => {
+      const { id, appointmentId, kind, createdAt } = notice;
+      const appointment = appointments.get(appointmentId);
+      const say = KINDS[kind].say(factsOf(notice));
+      return {
+        id,
+        appointmentId,
+        kind,
+        createdAt,
+        say,
+        guardian: appointment.guardian,
+        appointment,
+      };
+    });
+}
+
+// One that is gone already was outdated meanwhile, which is no error.
+export async function tickOffCall(context, trx, actor, id) {
+  const notice = await trx
+    .selectFrom('notices')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (!notice) return;
+  checkParty(actor, { clinicId: notice.deskClinicId });
+  const phonedAt = new Date(Date.now());
+  await trx.updateTable('notices').set({ phonedAt }).where('key', '=', notice.key).execute();
+  refreshNoticeLists(context, trx, notice);
+}

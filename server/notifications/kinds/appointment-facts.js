@@ -1,0 +1,44 @@
+// What the kinds about an appointment share.
+import { dateIn } from '../../../rules/calendar.js';
+import { formatDay, formatTime, zoneName } from '../../../rules/clinic-time.js';
+import { links } from '../../../rules/links.js';
+import { clinicPlace } from '../../../rules/words.js';
+
+// From a row of `selectAppointments`: where, when and with whom.
+export function slotFactsOf(row) {
+  const { startsAt, timezone, type, doctorName, clinicName, clinicAddress, clinicPhone } = row;
+  return { startsAt, timezone, type, doctorName, clinicName, clinicAddress, clinicPhone };
+}
+
+// The part of `notify`'s argument that comes from a row of `selectAppointments`.
+export const aboutAppointment = (row, facts) => ({
+  to: row.guardianIds,
+  childId: row.childId,
+  appointmentId: row.id,
+  facts: { childName: row.childName, ...slotFactsOf(row), ...facts },
+});
+
+// Never "today": it is read later, and perhaps in another zone.
+export const when = ({ startsAt, timezone }) =>
+  `${formatDay(dateIn(timezone, startsAt))} at ${formatTime(startsAt, timezone)} (${zoneName(timezone)})`;
+
+export const where = ({ type, clinicName, clinicAddress }) =>
+  type === 'clinic' ? clinicPlace(clinicName, clinicAddress) : 'a call in the app';
+
+export const peopleLines = ({ childName, doctorName }, named) =>
+  named ? [`For: ${childName}`, `With: ${doctorName}`] : [];
+
+export const appointmentLines = (facts, named) => [
+  ...peopleLines(facts, named),
+  `When: ${when(facts)}`,
+];
+
+export const appointmentKind = {
+  path: ({ appointmentId }) => links.appointment(appointmentId),
+  fields: ({ doctorName, startsAt, timezone, previous }) => ({
+    doctorName,
+    startsAt: new Date(startsAt),
+    timezone,
+    ...(previous && { previousStartsAt: new Date(previous.startsAt) }),
+  }),
+};

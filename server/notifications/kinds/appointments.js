@@ -1,0 +1,140 @@
+import { MINUTE } from '../../../rules/calendar.js';
+import { appointmentKind, appointmentLines, when, where } from './appointment-facts.js';
+
+// Long enough to undo a day that was blocked by a slip.
+export const STRANDED_MAIL_DELAY = 2 * MINUTE;
+
+const base = { ...appointmentKind, toggle: 'visits' };
+
+const withPlace = (facts, named) => [...appointmentLines(facts, named), `Where: ${where(facts)}`];
+
+const hasNewTime = ({ startsAt, previous }) => +new Date(startsAt) !== +new Date(previous.startsAt);
+const hasNewDoctor = ({ doctorName, previous }) => doctorName !== previous.doctorName;
+const hasNewPlace = ({ type, clinicName, previous }) =>
+  type === 'clinic' && clinicName !== previous.clinicName;
+
+export const differsFromPrevious = facts =>
+  hasNewTime(facts) || hasNewDoctor(facts) || hasNewPlace(facts);
+
+const sentences = (...all) => all.filter(Boolean).join(' ');
+
+const whatChanged = facts =>
+  sentences(
+    hasNewTime(facts)
+      ? `It is now on ${when(facts)}, instead of ${when(facts.previous)}.`
+      : `It is still on ${when(facts)}.`,
+    hasNewDoctor(facts) && `${facts.doctorName} takes the place of ${facts.previous.doctorName}.`,
+    hasNewPlace(facts) && `It is now at ${where(facts)}.`,
+  );
+
+// Only what changed gets an "Instead of".
+function movedLines(facts, named) {
+  const { childName, doctorName, previous } = facts;
+  return [
+    named && `For: ${childName}`,
+    named && `With: ${doctorName}`,
+    hasNewDoctor(facts) && (named ? `Instead of: ${previous.doctorName}` : 'With: another doctor'),
+    `When: ${when(facts)}`,
+    hasNewTime(facts) && `Instead of: ${when(previous)}`,
+    `Where: ${where(facts)}`,
+    hasNewPlace(facts) && `Instead of: ${where(previous)}`,
+  ];
+}
+
+function movedOpening(facts) {
+  if (!hasNewTime(facts)) return 'Your visit keeps its time, and is now with another doctor.';
+  return facts.byClinic ? 'The clinic has moved your visit.' : 'Your visit has a new time.';
+}
+
+export const appointmentKinds = {
+  booked: {
+    ...base,
+    mail: {
+      subject: () => 'Your visit is booked',
+      opening: () => 'Your visit is booked.',
+      details: withPlace,
+    },
+  },
+
+  reminder: {
+    ...base,
+    toggle: 'reminders',
+    mail: {
+      subject: () => 'A reminder of your visit',
+      opening: () => 'Your visit is coming up.',
+      details: withPlace,
+    },
+  },
+
+  moved: {
+    ...base,
+    series: 'change',
+    title: ({ byClinic, childName }) =>
+      byClinic
+        ? `The clinic moved the visit for ${childName}`
+        : `Another guardian moved the visit for ${childName}`,
+    text: whatChanged,
+    say: facts => `We have moved the visit for ${facts.childName}. ${whatChanged(facts)}`,
+    mail: {
+      subject: facts =>
+        hasNewTime(facts) ? 'Your visit was moved' : 'Your visit is with another doctor',
+      opening: movedOpening,
+      details: movedLines,
+      outlivesNotice: true,
+    },
+  },
+
+  cancelled: {
+    ...base,
+    series: 'change',
+    title: ({ byClinic, childName }) =>
+      byClinic
+        ? `The clinic cancelled the visit for ${childName}`
+        : `Another guardian cancelled the visit for ${childName}`,
+    text: ({ previous }) => `It was on ${when(previous)}.`,
+    say: ({ childName, previous }) =>
+      `We have cancelled the visit for ${childName} on ${when(previous)}. Would you like another time?`,
+    mail: {
+      subject: () => 'Your visit was cancelled',
+      opening: ({ byClinic }) =>
+        byClinic
+          ? 'The clinic has cancelled this visit. You can book another in the app.'
+          : 'This visit is cancelled, as your family asked.',
+      details: appointmentLines,
+      outlivesNotice: true,
+    },
+  },
+
+  stranded: {
+    ...base,
+    series: 'stranded',
+    title: ({ childName }) => `The visit for ${childName} needs a new time`,
+    text: facts =>
+      `${facts.doctorName} is not available on ${when(facts)}. Reschedule it, or call the clinic.`,
+    say: facts =>
+      `${facts.doctorName} cannot see ${facts.childName} on ${when(facts)}. Can we find another time?`,
+    mail: {
+      subject: () => 'Your visit needs a new time',
+      opening: () =>
+        'The doctor is not available for this visit. Please choose a new time in the app, or call the clinic, before you set off.',
+      details: appointmentLines,
+      delayMs: STRANDED_MAIL_DELAY,
+    },
+  },
+
+  // Only for a family that had learned that the visit was stranded.
+  restored: {
+    ...base,
+    series: 'stranded',
+    title: ({ childName }) => `The visit for ${childName} stands after all`,
+    text: facts => `${facts.doctorName} will see you on ${when(facts)}, as booked.`,
+    say: facts =>
+      `${facts.doctorName} can see ${facts.childName} on ${when(facts)} after all, as booked.`,
+    mail: {
+      subject: () => 'Your visit stands after all',
+      opening: () => 'The doctor is available again, so your visit goes ahead as booked.',
+      details: withPlace,
+      outlivesNotice: true,
+    },
+  },
+};

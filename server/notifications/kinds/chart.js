@@ -1,0 +1,35 @@
+import { MINUTE } from '../../../rules/calendar.js';
+import { links } from '../../../rules/links.js';
+
+const fromLines = ({ childName, senderName }, named) =>
+  named ? [`About: ${childName}`, `From: ${senderName}`] : [];
+
+export const chartKinds = {
+  message: {
+    series: 'thread',
+    toggle: 'messages',
+    title: ({ childName }) => `A new message about ${childName}`,
+    text: ({ senderName }) => `${senderName} has written to you.`,
+    path: ({ conversationId }) => links.conversation(conversationId),
+    mail: {
+      subject: () => 'You have a new message',
+      opening: () => 'A message is waiting for you in the app.',
+      details: fromLines,
+      delayMs: 5 * MINUTE,
+      oncePerSeries: true,
+    },
+  },
+
+  record: {
+    series: 'record',
+    toggle: 'records',
+    title: ({ childName }) => `A new record for ${childName}`,
+    text: ({ senderName }) => `${senderName} has added it to the chart.`,
+    path: ({ recordId }) => links.record(recordId),
+    mail: {
+      subject: () => 'There is a new record',
+      opening: () => "The doctor has added a record to your child's chart.",
+      details: fromLines,
+    },
+  },
+};

@@ -1,0 +1,62 @@
+import { appointmentKind, appointmentLines, peopleLines } from './appointment-facts.js';
+
+// Time for an app in view to say that it has shown the notice. Asking the app, not the socket,
+// also catches a phone that has lost its signal without a word.
+const SHOWN_WITHIN_MS = 2000;
+
+const base = { ...appointmentKind, toggle: 'queue' };
+const unlessInView = { details: peopleLines, delayMs: SHOWN_WITHIN_MS, unlessSeen: true };
+
+const isCall = ({ type }) => type !== 'clinic';
+
+export const queueKinds = {
+  next: {
+    ...base,
+    series: 'turn',
+    title: () => "You're next",
+    text: facts =>
+      isCall(facts)
+        ? `${facts.doctorName} will call ${facts.childName} next. Please keep the app open.`
+        : `${facts.doctorName} will see ${facts.childName} next. Please stay close by.`,
+    mail: {
+      ...unlessInView,
+      subject: () => "You're next",
+      opening: facts =>
+        isCall(facts)
+          ? 'You are next in the queue. Please open the app, so that you can join the call.'
+          : 'You are next in the queue. Please stay close by.',
+    },
+  },
+
+  ready: {
+    ...base,
+    series: 'turn',
+    title: facts => (isCall(facts) ? 'The doctor is ready' : "It's your turn"),
+    text: facts =>
+      isCall(facts)
+        ? `${facts.doctorName} has started the call for ${facts.childName}. Join it now.`
+        : `${facts.doctorName} will see ${facts.childName} now.`,
+    mail: {
+      ...unlessInView,
+      subject: () => 'The doctor is ready',
+      opening: facts =>
+        isCall(facts)
+          ? 'The doctor has started your call. Please join it in the app now.'
+          : "It's your turn. The doctor will see you now.",
+    },
+  },
+
+  late: {
+    ...base,
+    series: 'late',
+    title: ({ doctorName }) => `${doctorName} is running late`,
+    text: ({ childName, minutes }) =>
+      `The doctor is at least ${minutes} minutes behind, so the visit for ${childName} may start late.`,
+    mail: {
+      subject: ({ minutes }) => `The doctor is running ${minutes} minutes late or more`,
+      opening: ({ minutes }) =>
+        `The doctor is at least ${minutes} minutes behind today. The app shows the latest estimate.`,
+      details: appointmentLines,
+    },
+  },
+};

@@ -1,0 +1,50 @@
+import { randomUUID } from 'node:crypto';
+import { formatPhone } from '../../rules/phone.js';
+import { KINDS } from './kinds/index.js';
+import { recipientsOf, takesMail } from './recipients.js';
+
+const paragraph = lines => lines.filter(Boolean).join('\n');
+
+// Links start with the setting, never with a request's Host, which its sender chooses.
+export const linkTo = ({ PUBLIC_URL }, path) => PUBLIC_URL && PUBLIC_URL + path;
+
+// An address that is not confirmed may be a stranger's, so its mail names no person.
+export const isToldNames = person => Boolean(person.emailProvenAt);
+
+function compose(settings, { mail, path }, facts, named) {
+  const link = linkTo(settings, path(facts));
+  const paragraphs = [
+    [mail.opening(facts)],
+    mail.details?.(facts, named) ?? [],
+    [
+      link ? `Open it in the app: ${link}` : 'The details are in the app.',
+      !named && 'If this is not meant for you, please tell the clinic.',
+    ],
+    [facts.clinicName, formatPhone(facts.clinicPhone)],
+  ];
+  const text = paragraphs.map(paragraph).filter(Boolean).join('\n\n');
+  return { subject: mail.subject(facts), text: `${text}\n` };
+}
+
+// Queues the mail of `news`, which is `notify`'s argument. Gives its key, or null if none is due.
+export async function mailPerson({ mail, settings }, trx, person, news) {
+  const { kind: name, facts, mailOptions, ...ids } = news;
+  const kind = KINDS[name];
+  if (!mail.available || !kind.mail || !takesMail(person, kind)) return null;
+  const message = {
+    key: randomUUID(),
+    to: person.email,
+    delayMs: kind.mail.delayMs,
+    ...compose(settings, kind, { ...ids, ...facts }, isToldNames(person)),
+    ...mailOptions?.(person),
+  };
+  await mail.queue(trx, message);
+  return message.key;
+}
+
+// For news that needs no notice in the app.
+export async function mailOnly(context, trx, news) {
+  if (!context.mail.available) return;
+  const people = await recipientsOf(trx, news.to);
+  await Promise.all(people.map(person => mailPerson(context, trx, person, news)));
+}
