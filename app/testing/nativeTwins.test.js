@@ -23,6 +23,7 @@ const testedIn = {
   'components/calls/StreamView': 'screens/calls/Call',
   'components/common/DateTimeInput': 'components/common/DateTimeFields',
   'components/common/FormScroll': 'components/common/FormScroll',
+  'components/common/doubleTap': 'components/common/Touchable',
   'components/files/PdfDocument': 'components/files/FileViewer',
   'components/unlock/UnlockGate': 'components/unlock/UnlockGate',
   'services/calls/webRtc': 'screens/calls/Call',

@@ -17,3 +17,16 @@ test('offline, an action is refused and does not happen when the connection retu
   await act(() => jest.advanceTimersByTimeAsync(60_000));
   expect(book).not.toHaveBeenCalled();
 });
+
+test('a run that repeats the one under way is ignored, and no other', async () => {
+  const save = jest.fn(() => new Promise(resolve => setTimeout(resolve, 1000)));
+  await renderScreen(function Rows() {
+    const { run } = useAction(save);
+    return ['A', 'B'].map(id => <Button key={id} label={id} onPress={() => run({ id })} />);
+  });
+  for (const id of 'AAB') fireEvent.press(screen.getByRole('button', { name: id }));
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  fireEvent.press(screen.getByRole('button', { name: 'B' }));
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  expect(save.mock.calls.map(([{ id }]) => id)).toEqual(['A', 'B', 'B']);
+});

@@ -54,11 +54,13 @@ export function DayStrip({ days, date, onChoose }) {
         </Text>
         <IconButton
           icon="chevron-left"
+          repeatable
           label="Earlier day"
           {...arrow(days.slice(0, index).findLast(hasRoom))}
         />
         <IconButton
           icon="chevron-right"
+          repeatable
           label="Later day"
           className="-mr-2"
           {...arrow(days.slice(index + 1).find(hasRoom))}

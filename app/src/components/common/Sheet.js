@@ -2,6 +2,7 @@ import { KeyboardAvoidingView, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFocusReturn } from '../../hooks/keyboardFocus';
 import { useDeskWidth } from '../../hooks/useDeskWidth';
+import { acceptTap } from './doubleTap';
 import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
@@ -41,7 +42,12 @@ export function Sheet({ visible = true, title, onClose, footer, children }) {
             </FormScroll>
             {footer ? <View className="gap-2 px-5 pt-4">{footer}</View> : null}
           </View>
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={event => acceptTap(event) && onClose()}
+            className="absolute inset-0"
+          />
         </View>
       </KeyboardAvoidingView>
       <ToastHost />

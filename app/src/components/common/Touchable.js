@@ -1,12 +1,20 @@
 import { Pressable } from 'react-native';
 import { twMerge } from 'tailwind-merge';
+import { acceptTap } from './doubleTap';
 
 // The activation key of each role that react-native-web does not handle itself.
 const keys = { checkbox: ' ', radio: ' ', switch: ' ', tab: ' ', link: 'Enter' };
 
 // The base of everything that can be tapped: thumb-sized, with feedback, and usable by keyboard.
-export function Touchable({ role = 'button', onPress, disabled, className, ...props }) {
+// A double tap counts once, unless the control is `repeatable`, as an arrow that steps through days.
+export function Touchable({ role = 'button', onPress, disabled, repeatable, className, ...props }) {
+  function press(event) {
+    if (repeatable || acceptTap(event)) onPress?.();
+  }
+
   function onKeyDown(event) {
+    // A browser clicks again and again while Enter is held.
+    if (event.repeat && event.key === 'Enter' && !repeatable) event.preventDefault();
     if (!keys[role] || event.key !== keys[role] || disabled || !onPress) return;
     event.preventDefault();
     if (!event.repeat) onPress();
@@ -16,7 +24,7 @@ export function Touchable({ role = 'button', onPress, disabled, className, ...pr
     <Pressable
       role={role}
       disabled={disabled}
-      onPress={() => onPress?.()}
+      onPress={press}
       onKeyDown={onKeyDown}
       className={twMerge(
         'min-h-11 min-w-11 active:opacity-70',

@@ -51,11 +51,13 @@ function AppointmentsOfDay({ today }) {
         />
         <IconButton
           icon="chevron-left"
+          repeatable
           label="Day before"
           onPress={() => enter(addDays(date, -1))}
         />
         <IconButton
           icon="chevron-right"
+          repeatable
           label="Day after"
           onPress={() => enter(addDays(date, 1))}
         />
