@@ -1,27 +1,21 @@
-// A doctor's calendar is `{ timezone, blocks, blockedDates, busy }`: the weekly hours, the days off,
-// and the periods that visits have taken. A period is `[start, end]` in milliseconds.
+// A doctor's calendar is a schedule (see hours.js) with `busy`, the periods that visits have taken.
+// A period is `[start, end]` in milliseconds. A slot is `{ period, date, block }`.
 import { bookingWindow } from './booking.js';
-import {
-  addDays,
-  dateIn,
-  DAY,
-  HOUR,
-  MINUTE,
-  minutesOf,
-  offsetAt,
-  utcDate,
-  weekdayOf,
-} from './calendar.js';
+import { addDays, DAY, HOUR, MINUTE, minutesOf, offsetAt, utcDate } from './calendar.js';
+import { blocksOn, overlaps, partsOffOn } from './hours.js';
 
 // No zone's clocks are further than this from UTC.
 const MAX_UTC_OFFSET = 14 * HOUR;
 
 export const periodOf = ({ startsAt, endsAt }) => [+new Date(startsAt), +new Date(endsAt)];
 
-export const overlaps = (one, other) => one[0] < other[1] && other[0] < one[1];
-
 export const slotsInBlock = ({ start, end, slotMinutes }) =>
   Math.floor((minutesOf(end) - minutesOf(start)) / slotMinutes);
+
+export const soonestFirst = (one, other) => one.period[0] - other.period[0];
+
+// In no zone does a date begin before this instant.
+export const earliestStartOf = date => Date.parse(date) - MAX_UTC_OFFSET;
 
 // Returns a function that converts a wall-clock start and length on `date` to a period. Offset
 // lookups are slow, so an ordinary day makes only two. On a daylight-saving change, a repeated time
@@ -40,37 +34,52 @@ function periodsOn(timezone, date) {
   };
 }
 
-function blocksOn({ blocks, blockedDates }, date) {
-  const weekday = weekdayOf(date);
-  return blockedDates.includes(date) ? [] : blocks.filter(block => block.weekday === weekday);
-}
-
-// A day's slots inside the booking window, taken or not, earliest first.
-export function offeredSlots(calendar, date, now) {
-  const blocks = blocksOn(calendar, date);
-  if (blocks.length === 0) return [];
-  const { earliest, latest } = bookingWindow(now);
-  const periodAt = periodsOn(calendar.timezone, date);
+// All of a day's slots, taken or not, earliest first.
+export function slotsOn(schedule, date) {
+  const partsOff = partsOffOn(schedule, date);
+  const clocks = {};
   const slots = [];
-  for (const block of blocks) {
+  for (const block of blocksOn(schedule, date)) {
+    const periodAt = (clocks[block.timezone] ??= periodsOn(block.timezone, date));
     const opens = minutesOf(block.start);
     for (let index = 0, count = slotsInBlock(block); index < count; index++) {
-      const slot = periodAt(opens + index * block.slotMinutes, block.slotMinutes);
-      if (slot && slot[0] >= earliest && slot[0] <= latest) slots.push(slot);
+      const minute = opens + index * block.slotMinutes;
+      if (partsOff.some(off => overlaps(off, [minute, minute + block.slotMinutes]))) continue;
+      const period = periodAt(minute, block.slotMinutes);
+      if (period) slots.push({ period, date, block });
     }
   }
-  return slots.sort((one, other) => one[0] - other[0]);
+  return slots.sort(soonestFirst);
 }
 
-export const isTaken = ({ busy }, slot) => busy.some(period => overlaps(period, slot));
+// Those of them that are inside the booking window.
+export function offeredSlots(schedule, date, now) {
+  const { earliest, latest } = bookingWindow(now);
+  return slotsOn(schedule, date).filter(
+    ({ period }) => period[0] >= earliest && period[0] <= latest,
+  );
+}
 
-// `{ date, slots }` for each day from `from` to `to`, with the slots that can be booked now.
+export const isTaken = ({ busy }, period) => busy.some(taken => overlaps(taken, period));
+
+// A request that names no purpose fits every block.
+export const servesPurpose = (block, purpose) =>
+  !purpose || purpose === 'any' || block.purpose === 'any' || block.purpose === purpose;
+
+// When a slot that is still held opens to families, else null.
+export function heldUntil({ period, block }, now) {
+  const opensAt = block.opensHoursBefore && period[0] - block.opensHoursBefore * HOUR;
+  return opensAt && opensAt > now ? opensAt : null;
+}
+
+// `{ date, slots }` for each day from `from` to `to`, with the slots that no visit has taken.
+// Held ones are among them.
 export function* freeDays(calendar, from, to, now) {
   for (let date = from; date <= to; date = addDays(date, 1)) {
-    const midnight = Date.parse(date);
-    const around = [midnight - MAX_UTC_OFFSET, midnight + DAY + MAX_UTC_OFFSET];
+    const around = [earliestStartOf(date), Date.parse(date) + DAY + MAX_UTC_OFFSET];
     const day = { busy: calendar.busy.filter(period => overlaps(period, around)) };
-    yield { date, slots: offeredSlots(calendar, date, now).filter(slot => !isTaken(day, slot)) };
+    const slots = offeredSlots(calendar, date, now).filter(slot => !isTaken(day, slot.period));
+    yield { date, slots };
   }
 }
 
@@ -79,14 +88,4 @@ export function datesInWindow(now, { from, to } = {}) {
   const { earliest, latest } = bookingWindow(now);
   const [first, last] = [earliest - MAX_UTC_OFFSET, latest + MAX_UTC_OFFSET].map(utcDate);
   return { from: from > first ? from : first, to: to < last ? to : last };
-}
-
-// Whether the doctor still works throughout a visit. It need not be on today's grid of slots.
-export function isWithinHours(calendar, [start, end]) {
-  const date = dateIn(calendar.timezone, start);
-  const from = (start + offsetAt(calendar.timezone, start) - Date.parse(date)) / MINUTE;
-  const to = from + (end - start) / MINUTE;
-  return blocksOn(calendar, date).some(
-    block => minutesOf(block.start) <= from && to <= minutesOf(block.end),
-  );
 }

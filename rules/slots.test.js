@@ -2,29 +2,25 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { addDays, DAY, HOUR, MINUTE, minutesOf } from './calendar.js';
-import {
-  datesInWindow,
-  freeDays,
-  isWithinHours,
-  offeredSlots,
-  overlaps,
-  slotsInBlock,
-} from './slots.js';
+import { isWithinHours, overlaps } from './hours.js';
+import { datesInWindow, freeDays, offeredSlots, slotsInBlock } from './slots.js';
 
 const iso = instant => new Date(instant).toISOString();
 const weekBefore = date => Date.parse(date) - 7 * DAY;
 const everyDay = block => [0, 1, 2, 3, 4, 5, 6].map(weekday => ({ ...block, weekday }));
 const calendarOf = (timezone, blocks, rest) => ({
-  timezone,
-  blocks: blocks.flatMap(everyDay),
-  blockedDates: [],
+  blocks: blocks.flatMap(block => everyDay({ ...block, timezone, clinicId: 'main' })),
+  timeOff: [],
+  closures: [],
   busy: [],
   ...rest,
 });
 
 function newYorkStarts(date, start, end, slotMinutes = 15) {
   const calendar = calendarOf('America/New_York', [{ start, end, slotMinutes }]);
-  return offeredSlots(calendar, date, weekBefore(date)).map(slot => iso(slot[0]).slice(11, 16));
+  return offeredSlots(calendar, date, weekBefore(date)).map(slot =>
+    iso(slot.period[0]).slice(11, 16),
+  );
 }
 
 test('09:00 stays 09:00 on the wall when the clocks go back', () => {
@@ -86,19 +82,19 @@ test("every slot is on its block's grid by the wall clock, and no two overlap", 
     });
     const calendar = calendarOf(timezone, blocks);
     const slots = offeredSlots(calendar, date, weekBefore(date));
-    for (const [start, end] of slots) {
+    for (const [start, end] of slots.map(slot => slot.period)) {
       const [day, time] = wall.format(start).split(' ');
       const block = blocks.find(one => one.start <= time && time < one.end);
       const [lastDay, lastTime] = wall.format(end - MINUTE).split(' ');
       assert.deepEqual([day, lastDay, end - start], [date, date, block.slotMinutes * MINUTE]);
       assert.equal((minutesOf(time) - minutesOf(block.start)) % block.slotMinutes, 0);
       assert.ok(time < lastTime && lastTime < block.end);
-      assert.ok(isWithinHours(calendar, [start, end]));
+      assert.ok(isWithinHours(calendar, 'main', [start, end]));
     }
     const around = [-1, 0, 1].flatMap(shift =>
       offeredSlots(calendar, addDays(date, shift), weekBefore(date)),
     );
-    assert.ok(around.slice(1).every((slot, index) => slot[0] >= around[index][1]));
+    assert.ok(around.slice(1).every((slot, index) => slot.period[0] >= around[index].period[1]));
 
     const lost = blocks.reduce((sum, block) => sum + slotsInBlock(block), 0) - slots.length;
     assert.ok(lost >= 0 && lost <= 60 / blocks[0].slotMinutes + 2, `${lost} slots lost`);
@@ -112,13 +108,13 @@ test('the free slots are exactly the offered ones that no visit touches', () => 
   check(somePlace, someBlocks, someAppointments, ({ timezone, date }, blocks, appointments) => {
     const minute = offset => Date.parse(date) + offset * MINUTE;
     const busy = appointments.map(([start, length]) => [minute(start), minute(start + length)]);
-    const blockedDates = [addDays(date, 1)];
-    const calendar = calendarOf(timezone, blocks, { busy, blockedDates });
-    const [day, dayOff] = freeDays(calendar, date, blockedDates[0], weekBefore(date));
+    const timeOff = [{ date: addDays(date, 1) }];
+    const calendar = calendarOf(timezone, blocks, { busy, timeOff });
+    const [day, dayOff] = freeDays(calendar, date, timeOff[0].date, weekBefore(date));
     const offered = offeredSlots(calendar, date, weekBefore(date));
     assert.deepEqual(
       day.slots,
-      offered.filter(slot => !busy.some(appointment => overlaps(appointment, slot))),
+      offered.filter(slot => !busy.some(appointment => overlaps(appointment, slot.period))),
     );
     assert.deepEqual(dayOff.slots, []);
   });
@@ -130,7 +126,7 @@ test('in every zone the window runs from an hour ahead to 60 days ahead', () => 
     const now = Date.parse(date) + elapsed;
     const { from, to } = datesInWindow(now);
     const days = [...freeDays(calendarOf(timezone, roundTheClock), from, to, now)];
-    const starts = days.flatMap(day => day.slots.map(slot => slot[0] - now));
+    const starts = days.flatMap(day => day.slots.map(slot => slot.period[0] - now));
     assert.ok(starts[0] >= HOUR && starts[0] < 3.5 * HOUR);
     assert.ok(starts.at(-1) <= 60 * DAY && starts.at(-1) > 60 * DAY - 2.5 * HOUR);
   });

@@ -1,10 +1,12 @@
 import * as z from 'zod';
-import { MAX_REASON_LENGTH } from '../booking.js';
-import { id, instant, text, appointmentType } from './common.js';
+import { MAX_REASON_LENGTH, PURPOSES } from '../booking.js';
+import { id, instant, text, appointmentType, yesOrNo } from './common.js';
 
-export const appointmentReason = text('the reason for the visit', MAX_REASON_LENGTH)
-  .nullish()
-  .transform(reason => reason ?? '');
+export const purpose = z.enum(PURPOSES, 'Choose sick, checkup or any.');
+
+const reason = text('the reason for the visit', MAX_REASON_LENGTH);
+
+export const appointmentReason = reason.nullish().transform(typed => typed ?? '');
 
 export const newBooking = z.object({
   childId: id,
@@ -12,9 +14,21 @@ export const newBooking = z.object({
   type: appointmentType,
   startsAt: instant,
   reason: appointmentReason,
+  purpose: purpose.nullish(),
+  wantsEarlier: yesOrNo.optional(),
   clientId: id.nullish(),
+  replace: yesOrNo.optional().describe('Correct the booking that has this clientId, if any.'),
 });
 
-export const newTime = z.object({ startsAt: instant, doctorId: id.nullish() });
+export const newTime = z.object({
+  startsAt: instant,
+  doctorId: id.nullish(),
+  purpose: purpose.nullish(),
+});
+
+export const appointmentChanges = z.object({
+  reason: reason.optional(),
+  wantsEarlier: yesOrNo.optional(),
+});
 
 export const walkIn = z.object({ doctorId: z.guid('Choose a doctor.'), reason: appointmentReason });

@@ -1,20 +1,37 @@
 import * as z from 'zod';
-import { daysBetween, minutesOf } from '../calendar.js';
-import { overlaps, slotsInBlock } from '../slots.js';
-import { date, optional, text, time } from './common.js';
+import { DAYS_AHEAD, LEAD_HOURS } from '../booking.js';
+import { daysBetween } from '../calendar.js';
+import { formatDate } from '../clinic-time.js';
+import { findOverlap } from '../hours.js';
+import { slotsInBlock } from '../slots.js';
+import { purpose } from './booking.js';
+import { date, id, optional, text, time } from './common.js';
 
 const MAX_BLOCKS = 70;
 const MAX_DAYS_BLOCKED_AT_ONCE = 366;
 const MAX_BLOCK_REASON_LENGTH = 120;
+// A slot that opened any later could never be booked.
+const [MIN_HOLD_HOURS, MAX_HOLD_HOURS] = [LEAD_HOURS + 1, DAYS_AHEAD * 24];
 
 const wholeNumber = (min, max, message) => z.int(message).min(min, message).max(max, message);
+
+const endTime = z.union([time, z.literal('24:00')], 'Enter a time, such as 17:00.');
 
 const hoursBlock = z
   .object({
     weekday: wholeNumber(0, 6, 'Choose a day, from 0 (Sunday) to 6.'),
     start: time,
-    end: z.union([time, z.literal('24:00')], 'Enter a time, such as 17:00.'),
+    end: endTime,
     slotMinutes: wholeNumber(10, 60, 'A slot lasts 10 to 60 minutes.'),
+    purpose: purpose.nullish().transform(given => given ?? 'any'),
+    opensHoursBefore: optional(
+      wholeNumber(
+        MIN_HOLD_HOURS,
+        MAX_HOLD_HOURS,
+        `Enter a whole number of hours, from ${MIN_HOLD_HOURS} to ${MAX_HOLD_HOURS}.`,
+      ),
+    ),
+    clinicId: optional(id),
   })
   .superRefine((block, context) => {
     if (context.issues.length > 0 || slotsInBlock(block) >= 1) return;
@@ -23,26 +40,30 @@ const hoursBlock = z
     context.addIssue({ code: 'custom', path: ['end'], message });
   });
 
-const minutesIn = block => [minutesOf(block.start), minutesOf(block.end)];
-
-const blocksOverlap = (one, other) =>
-  one.weekday === other.weekday && overlaps(minutesIn(one), minutesIn(other));
-
-const OVERLAP_MESSAGE = 'These hours overlap others on the same day.';
-
+// Whether blocks overlap depends on their clinics' zones: see `overlapProblem`.
 export const weeklyHours = z.object({
   blocks: z
     .array(hoursBlock, 'List the hours.')
-    .max(MAX_BLOCKS, `A week holds at most ${MAX_BLOCKS} blocks of hours.`)
-    .superRefine((blocks, context) => {
-      if (context.issues.length > 0) return;
-      const index = blocks.findIndex((block, at) =>
-        blocks.slice(0, at).some(earlier => blocksOverlap(earlier, block)),
-      );
-      if (index < 0) return;
-      context.addIssue({ code: 'custom', path: [index, 'start'], message: OVERLAP_MESSAGE });
-    }),
+    .max(MAX_BLOCKS, `A week holds at most ${MAX_BLOCKS} blocks of hours.`),
 });
+
+// Takes blocks that have their `timezone`. Gives `{ index, message }` for one that overlaps, or null.
+export function overlapProblem(blocks, now) {
+  const overlap = findOverlap(blocks, now);
+  if (!overlap) return null;
+  const { index, other, date } = overlap;
+  if (date) {
+    const message = `These hours overlap those at a clinic in another time zone, first on ${formatDate(date)}.`;
+    return { index, message };
+  }
+  return {
+    index,
+    message:
+      blocks[index].clinicId === blocks[other].clinicId
+        ? 'These hours overlap others on the same day.'
+        : 'These hours overlap those at another clinic on the same day.',
+  };
+}
 
 // The editor's form: one stretch of hours on one or more days. Gives the whole week, with `others`.
 export const hoursForm = others =>
@@ -62,18 +83,32 @@ export const hoursForm = others =>
       return data;
     });
 
+const reason = optional(text('a reason', MAX_BLOCK_REASON_LENGTH));
+
 // `until` makes it a run of days, both ends included.
-export const daysOff = z
-  .object({
-    date,
-    until: optional(date),
-    reason: optional(text('a reason', MAX_BLOCK_REASON_LENGTH)),
-  })
-  .refine(({ date, until }) => !until || until >= date, {
-    path: ['until'],
-    error: 'The last day cannot be before the first.',
-  })
-  .refine(({ date, until }) => !until || daysBetween(date, until) < MAX_DAYS_BLOCKED_AT_ONCE, {
-    path: ['until'],
-    error: 'Block at most a year at once.',
+const runOfDays = fields =>
+  z
+    .object({ date, until: optional(date), reason, ...fields })
+    .refine(({ date, until }) => !until || until >= date, {
+      path: ['until'],
+      error: 'The last day cannot be before the first.',
+    })
+    .refine(({ date, until }) => !until || daysBetween(date, until) < MAX_DAYS_BLOCKED_AT_ONCE, {
+      path: ['until'],
+      error: 'Block at most a year at once.',
+    });
+
+export const closure = runOfDays();
+
+// `start` and `end` make it the same part of each day.
+export const daysOff = runOfDays({
+  start: optional(time),
+  end: optional(endTime),
+  coverDoctorId: optional(id),
+})
+  .refine(({ start, end }) => start || !end, { path: ['start'], error: 'Enter the start too.' })
+  .refine(({ start, end }) => end || !start, { path: ['end'], error: 'Enter the end too.' })
+  .refine(({ start, end }) => !start || !end || start < end, {
+    path: ['end'],
+    error: 'End after the start.',
   });

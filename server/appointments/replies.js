@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { OPEN_STATUSES } from '../../rules/appointment-status.js';
+import { purpose } from '../../rules/schemas/booking.js';
 import { appointmentType } from '../../rules/schemas/common.js';
 import { clinicReply, doctorSummary } from '../clinics/replies.js';
 import { count, date, id, instant, text, textOrNull } from '../http/replies.js';
@@ -25,6 +26,8 @@ export const appointmentReply = z
     startsAt: instant,
     endsAt: instant,
     reason: text,
+    purpose,
+    wantsEarlier: z.boolean().describe('The family is told when an earlier time opens.'),
     status: appointmentStatus,
     stranded: z.boolean().describe('Its doctor no longer works at this time.'),
     roomName: textOrNull,

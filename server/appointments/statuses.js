@@ -4,9 +4,12 @@ import { sql } from 'kysely';
 export const hasStatus = statuses =>
   sql`a.status in (${sql.join(statuses.map(status => sql.lit(status)))})`;
 
-// Its doctor has dropped the hours, or has left the clinic.
+// Its doctor has dropped the hours, has left the clinic, or no longer offers its type.
 export const doctorIsAway = sql`(a.stranded or not exists (
   select from users
-  where id = a.doctor_id and role = 'doctor' and active and clinic_id = a.clinic_id))`;
+  where id = a.doctor_id and role = 'doctor' and active
+    and (a.type = any(consult_types) or not a.scheduled)
+    and (clinic_id = a.clinic_id or a.clinic_id = any(array(
+      select clinic_id from availability where doctor_id = a.doctor_id)))))`;
 
 export const isCall = sql`a.type <> 'clinic'`;

@@ -45,6 +45,8 @@ export const appointmentView = row => ({
   startsAt: row.startsAt,
   endsAt: row.endsAt,
   reason: row.reason,
+  purpose: row.purpose,
+  wantsEarlier: row.status === 'booked' && Boolean(row.wantsEarlierSince),
   status: row.status,
   stranded: row.doctorAway && NOT_YET_SEEN.includes(row.status),
   roomName: row.roomName,

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { checkBooksWith, checkChild, checkParty } from '../access/access.js';
+import { checkChild, checkParty } from '../access/access.js';
 import { recordChange } from '../appointments/changes.js';
 import { findAppointment, selectAppointments } from '../appointments/view.js';
 import { lockChild } from '../children/children.js';
@@ -10,10 +10,11 @@ import { claimSlot, explainOverlap } from './claim-slot.js';
 
 const insertAppointment = batchedInsert('appointments');
 
-async function book(trx, actor, { doctorId, childId, type, startsAt, reason, clientId }) {
-  const doctor = checkBooksWith(actor, await lockDoctor(trx, doctorId));
+async function book(trx, actor, request) {
+  const { doctorId, childId, type, startsAt, purpose, reason, clientId } = request;
+  const doctor = await lockDoctor(trx, doctorId);
   const child = checkChild(actor, await lockChild(trx, childId), 'book');
-  const slot = await claimSlot(trx, { doctor, child, type, startsAt });
+  const slot = await claimSlot(trx, { actor, doctor, child, type, startsAt, purpose });
   const id = randomUUID();
   await insertAppointment(trx, {
     id,

@@ -6,8 +6,11 @@ import {
   MAX_UPCOMING_APPOINTMENTS,
 } from '../../rules/booking.js';
 import { dateIn } from '../../rules/calendar.js';
-import { isTaken, offeredSlots, overlaps, periodOf } from '../../rules/slots.js';
+import { overlaps } from '../../rules/hours.js';
+import { heldUntil, isTaken, periodOf, servesPurpose, slotsOn } from '../../rules/slots.js';
+import { usesAnySlot } from '../access/sites.js';
 import { upcomingCondition } from '../appointments/upcoming.js';
+import { sitesOf } from '../clinics/doctors.js';
 import { batchedOn } from '../database/batching.js';
 import { filterOnly } from '../database/planner-hints.js';
 import { Refusal } from '../http/refusal.js';
@@ -46,17 +49,39 @@ function checkOffer(doctor, type, start, now) {
   }
 }
 
+const KEPT_FOR = {
+  sick: 'This time is kept for sick children. Choose another for a check-up.',
+  checkup: 'This time is kept for check-ups. Choose another for a sick child.',
+};
+
+function checkOpenToFamilies(slot, purpose, now) {
+  if (!servesPurpose(slot.block, purpose)) throw notASlot(KEPT_FOR[slot.block.purpose]);
+  if (!heldUntil(slot, now)) return;
+  throw notASlot(
+    `This time can be booked only from ${slot.block.opensHoursBefore} hours before it starts. Choose another.`,
+  );
+}
+
+// The dates that the doctor's sites show at an instant.
+function datesAt(doctor, instant) {
+  const dates = sitesOf(doctor).map(({ timezone }) => dateIn(timezone, instant));
+  return [...new Set(dates)].sort();
+}
+
 // Derives the slot afresh. A visit that is `moving` does not stand in its own way.
-function findSlot({ doctor, moving }, calendar, date, start, now) {
-  const slot = offeredSlots(calendar, date, now).find(offered => offered[0] === start);
+function findSlot({ actor, doctor, purpose, moving }, calendar, dates, start, now) {
+  const slot = dates
+    .flatMap(date => slotsOn(calendar, date))
+    .find(({ period }) => period[0] === start);
   if (!slot) throw notASlot(`${doctor.fullName} has no slot at this time. Choose another.`);
   const vacated = moving?.scheduled && moving.doctorId === doctor.id ? +moving.startsAt : null;
-  if (isTaken({ busy: calendar.busy.filter(([from]) => from !== vacated) }, slot))
-    throw slotTaken();
+  if (!usesAnySlot(actor) && start !== vacated) checkOpenToFamilies(slot, purpose, now);
+  const busy = calendar.busy.filter(([from]) => from !== vacated);
+  if (isTaken({ busy }, slot.period)) throw slotTaken();
   return slot;
 }
 
-function checkChildIsFree({ child, moving }, upcoming, slot) {
+function checkChildIsFree({ child, moving }, upcoming, period) {
   const others = upcoming.filter(({ id }) => !(moving && id === moving.id));
   if (!moving && others.length >= MAX_UPCOMING_APPOINTMENTS) {
     throw new Refusal(
@@ -64,28 +89,37 @@ function checkChildIsFree({ child, moving }, upcoming, slot) {
       `${child.fullName} already has ${MAX_UPCOMING_APPOINTMENTS} upcoming visits, the most at one time. Move or cancel one of them first.`,
     );
   }
-  if (others.some(appointment => overlaps(periodOf(appointment), slot))) {
+  if (others.some(appointment => overlaps(periodOf(appointment), period))) {
     const message = `${child.fullName} has another visit at this time. Choose a different time.`;
     throw new Refusal('child_busy', message);
   }
 }
 
 // Applies every booking rule, and gives the columns that put an appointment in the slot. `request` is
-// `{ doctor, child, type, startsAt, moving? }`, and the caller holds the doctor's and child's locks.
+// `{ actor, doctor, child, type, startsAt, purpose?, moving? }`, and the caller holds the doctor's
+// and the child's locks.
 export async function claimSlot(trx, request) {
-  const { doctor, child, type } = request;
+  const { doctor, child, type, purpose } = request;
   const now = Date.now();
   const start = Date.parse(request.startsAt);
   checkOffer(doctor, type, start, now);
-  const date = dateIn(doctor.timezone, start);
-  const calendar = await calendarOf(trx, calendarKey(doctor.id, { from: date, to: date }));
+  const dates = datesAt(doctor, start);
+  const range = { from: dates[0], to: dates.at(-1) };
+  const calendar = await calendarOf(trx, calendarKey(doctor.id, range));
   const upcoming = await upcomingOf(trx, child.id);
-  const slot = findSlot(request, calendar, date, start, now);
-  checkChildIsFree(request, upcoming, slot);
-  const [startsAt, endsAt] = slot.map(instant => new Date(instant));
-  calendar.busy.push(slot);
+  const { period, date, block } = findSlot(request, calendar, dates, start, now);
+  checkChildIsFree(request, upcoming, period);
+  const [startsAt, endsAt] = period.map(instant => new Date(instant));
+  calendar.busy.push(period);
   upcoming.push({ startsAt, endsAt });
-  return { doctorId: doctor.id, clinicId: doctor.clinicId, date, startsAt, endsAt };
+  return {
+    doctorId: doctor.id,
+    clinicId: block.clinicId,
+    purpose: purpose && purpose !== 'any' ? purpose : block.purpose,
+    date,
+    startsAt,
+    endsAt,
+  };
 }
 
 // The database has the last word on overlaps, as after a clinic changes its time zone.

@@ -1,43 +1,70 @@
-import { checkBooksWith, requireChild } from '../access/access.js';
+import { requireChild } from '../access/access.js';
 import { recordChange } from '../appointments/changes.js';
 import { checkStep } from '../appointments/steps.js';
-import { requireAppointment } from '../appointments/view.js';
+import { findAppointment, requireAppointment } from '../appointments/view.js';
 import { lockDoctors, requireDoctor } from '../clinics/doctors.js';
 import { claimSlot, explainOverlap } from './claim-slot.js';
 
-async function move(trx, actor, before, { doctorId, startsAt }) {
-  const isThere = before.doctorId === doctorId && +before.startsAt === Date.parse(startsAt);
-  // A repeat after a lost reply.
-  if (isThere && before.status === 'booked' && before.timesMoved > 0) return before;
-
-  const status = checkStep(actor, 'reschedule', before);
-  const doctor = checkBooksWith(actor, await requireDoctor(trx, doctorId));
+// Puts a visit in another slot, or gives it as it is if it has that slot already. The caller holds
+// both doctors' locks and has decided that the visit may move. `changes` are other columns to set.
+export async function moveAppointment(trx, actor, before, wanted, changes = {}) {
+  const doctor = await requireDoctor(trx, wanted.doctorId);
   const child = await requireChild(trx, actor, before.childId, 'book', { lock: true });
-  const { id, type } = before;
-  const slot = await claimSlot(trx, { doctor, child, type, startsAt, moving: before });
-  if (isThere && before.status === 'booked') return before;
+  const slot = await claimSlot(trx, {
+    actor,
+    doctor,
+    child,
+    type: changes.type ?? before.type,
+    startsAt: wanted.startsAt,
+    purpose: wanted.purpose ?? before.purpose,
+    moving: before,
+  });
+  const isSameSlot = isAt(before, wanted) && before.clinicId === slot.clinicId && !before.stranded;
+  if (isSameSlot && before.status === 'booked' && !changes.type) return before;
 
   await trx
     .updateTable('appointments')
-    .set({ ...slot, status, scheduled: true, stranded: false, timesMoved: before.timesMoved + 1 })
-    .where('id', '=', id)
+    .set({
+      ...slot,
+      status: 'booked',
+      scheduled: true,
+      stranded: false,
+      timesMoved: before.timesMoved + 1,
+      // A family that got an earlier time gives up its turn for one.
+      ...(slot.startsAt < before.startsAt && { wantsEarlierSince: null }),
+      ...changes,
+    })
+    .where('id', '=', before.id)
     .execute()
     .catch(explainOverlap);
-  const row = await requireAppointment(trx, actor, id);
+  // The desk that moved it to another site is no longer a party to it.
+  const row = await findAppointment(trx, before.id);
   await recordChange(trx, { actor, action: 'rescheduled', appointment: row, before });
   return row;
 }
 
-// One step: if the new slot is lost, the visit stays where it was.
-export async function rescheduleAppointment(context, actor, appointmentId, wanted) {
-  const seen = await requireAppointment(context.db, actor, appointmentId);
-  const doctorId = wanted.doctorId ?? seen.doctorId;
+export const isAt = (appointment, { doctorId, startsAt }) =>
+  appointment.doctorId === doctorId && +appointment.startsAt === Date.parse(startsAt);
+
+// Runs `work(trx, appointment)` with the visit's doctor locked, and `otherDoctorId` too.
+export async function withAppointmentLocked(context, actor, { id, otherDoctorId }, work) {
+  const seen = await requireAppointment(context.db, actor, id);
   const row = await context.transaction(async trx => {
-    await lockDoctors(trx, [seen.doctorId, doctorId]);
-    const before = await requireAppointment(trx, actor, appointmentId);
-    if (before.doctorId !== seen.doctorId) return null;
-    return move(trx, actor, before, { doctorId, startsAt: wanted.startsAt });
+    await lockDoctors(trx, [seen.doctorId, otherDoctorId ?? seen.doctorId]);
+    const appointment = await requireAppointment(trx, actor, id);
+    return appointment.doctorId === seen.doctorId ? work(trx, appointment) : null;
   });
   // Without a row, it went to another doctor while this waited for the lock.
-  return row ?? rescheduleAppointment(context, actor, appointmentId, wanted);
+  return row ?? withAppointmentLocked(context, actor, { id, otherDoctorId }, work);
 }
+
+// One step: if the new slot is lost, the visit stays where it was.
+export const rescheduleAppointment = (context, actor, id, request) =>
+  withAppointmentLocked(context, actor, { id, otherDoctorId: request.doctorId }, (trx, before) => {
+    const wanted = { ...request, doctorId: request.doctorId ?? before.doctorId };
+    const hasMoved = before.status === 'booked' && before.timesMoved > 0 && !before.stranded;
+    // A repeat after a lost reply.
+    if (hasMoved && isAt(before, wanted)) return before;
+    checkStep(actor, 'reschedule', before);
+    return moveAppointment(trx, actor, before, wanted);
+  });

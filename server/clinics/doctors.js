@@ -3,12 +3,30 @@ import { batchedOn, byId } from '../database/batching.js';
 import { precompiled } from '../database/precompiled.js';
 import { notFound } from '../http/refusal.js';
 
+// The clinics other than their own at which a doctor has hours, as `[{ id, timezone }]`.
+const otherSites = sql`(
+  select coalesce(json_agg(json_build_object('id', site.id, 'timezone', site.timezone)), '[]')
+  from clinics site
+  where site.id <> users.clinic_id and site.id = any(array(
+    select clinic_id from availability where doctor_id = users.id and clinic_id is not null)))`;
+
+// Every clinic at which a row of `selectDoctors` works, their own first.
+export const sitesOf = doctor => [
+  { id: doctor.clinicId, timezone: doctor.timezone },
+  ...doctor.otherSites,
+];
+
+// A condition on `selectDoctors`.
+export const worksAt = clinicId => sql`(users.clinic_id = ${clinicId} or exists (
+  select from availability where doctor_id = users.id and clinic_id = ${clinicId}))`;
+
 // Doctors with their clinic's time zone. A deactivated one is kept: their visits still need moving.
 export const selectDoctors = db =>
   db
     .selectFrom('users')
     .innerJoin('clinics', 'clinics.id', 'users.clinicId')
     .select(['users.id', 'fullName', 'specialty', 'consultTypes', 'active', 'clinicId', 'timezone'])
+    .select(otherSites.as('otherSites'))
     .where('role', '=', 'doctor')
     .where('deletedAt', 'is', null);
 

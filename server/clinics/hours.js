@@ -1,17 +1,62 @@
-// Reading a doctor's weekly hours and blocked dates.
+// Reading weekly hours, time off and closures. The SQL expressions give the JSON lists of a
+// schedule, as rules/hours.js describes it.
 import { sql } from 'kysely';
 import { dateIn } from '../../rules/calendar.js';
+import { sitesOf } from './doctors.js';
 
-// A SQL expression: the blocks that meet `condition`, in order, as a JSON list.
-export const weeklyBlocks = (doctorId, condition = sql`true`) => sql`(
+// Blocks of hours with their `site`, whose id may be stored or be the doctor's own clinic's.
+const blocksWhere = condition => sql`(
   select coalesce(json_agg(json_build_object(
-    'weekday', weekday, 'start', start, 'end', "end", 'slotMinutes', slot_minutes
+    'weekday', weekday, 'start', start, 'end', "end", 'slotMinutes', slot_minutes,
+    'purpose', purpose, 'opensHoursBefore', opens_hours_before,
+    'clinicId', site.id, 'timezone', site.timezone
   ) order by weekday, start), '[]')
-  from availability where doctor_id = ${doctorId} and ${condition})`;
+  from availability
+  join users owner on owner.id = availability.doctor_id
+  join clinics site on site.id = coalesce(availability.clinic_id, owner.clinic_id)
+  where ${condition})`;
+
+// A doctor's blocks that meet `condition`, at every site, in order.
+export const weeklyBlocks = (doctorId, condition = sql`true`) =>
+  blocksWhere(sql`doctor_id = ${doctorId} and ${condition}`);
+
+// The blocks of every working doctor at one clinic.
+export const clinicBlocks = clinicId =>
+  blocksWhere(sql`site.id = ${clinicId} and owner.role = 'doctor' and owner.active`);
+
+export const timeOffBetween = (doctorId, from, to) => sql`(
+  select coalesce(json_agg(json_build_object('date', date, 'start', start, 'end', "end")), '[]')
+  from blocked_dates where doctor_id = ${doctorId} and date between ${from} and ${to})`;
+
+// Of every clinic.
+export const closuresBetween = (from, to) => sql`(
+  select coalesce(json_agg(json_build_object('clinicId', clinic_id, 'date', date)), '[]')
+  from closures where date between ${from} and ${to})`;
+
+// The doctor has the whole day off.
+export const isDayOff = (doctorId, date) => sql`exists (
+  select from blocked_dates where doctor_id = ${doctorId} and date = ${date} and start is null)`;
+
+export const isClosed = (clinicId, date) =>
+  sql`exists (select from closures where clinic_id = ${clinicId} and date = ${date})`;
 
 export async function weeklyBlocksOf(db, doctorId) {
   const { rows } = await sql`select ${weeklyBlocks(doctorId)} as blocks`.execute(db);
   return rows[0].blocks;
+}
+
+// The date at whichever of the doctor's sites is furthest behind.
+export const todayOfDoctor = doctor =>
+  sitesOf(doctor)
+    .map(({ timezone }) => dateIn(timezone, Date.now()))
+    .sort()[0];
+
+// A doctor's schedule between two dates, both included.
+export async function scheduleOf(db, doctorId, from, to) {
+  const { rows } = await sql`
+    select ${weeklyBlocks(doctorId)} as blocks, ${timeOffBetween(doctorId, from, to)} as time_off,
+      ${closuresBetween(from, to)} as closures`.execute(db);
+  return rows[0];
 }
 
 export const comingBlockedDatesOf = (db, doctor) =>
@@ -19,9 +64,16 @@ export const comingBlockedDatesOf = (db, doctor) =>
     .selectFrom('blockedDates')
     .selectAll()
     .where('doctorId', '=', doctor.id)
-    .where('date', '>=', dateIn(doctor.timezone, Date.now()))
+    .where('date', '>=', todayOfDoctor(doctor))
     .orderBy('date')
+    .orderBy(sql`start nulls first`)
     .execute();
 
-export const isDayOff = (doctorId, date) =>
-  sql`exists (select from blocked_dates where doctor_id = ${doctorId} and date = ${date})`;
+export const comingClosuresOf = (db, clinic) =>
+  db
+    .selectFrom('closures')
+    .selectAll()
+    .where('clinicId', '=', clinic.id)
+    .where('date', '>=', dateIn(clinic.timezone, Date.now()))
+    .orderBy('date')
+    .execute();

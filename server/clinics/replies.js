@@ -13,4 +13,7 @@ export const doctorSummary = z
 export const doctorProfile = doctorSummary.extend({
   consultTypes: z.array(appointmentType),
   clinicId: id,
+  otherSites: z
+    .array(z.strictObject({ id, timezone: text }))
+    .describe('The other clinics at which the doctor has hours.'),
 });

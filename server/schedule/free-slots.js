@@ -1,66 +1,68 @@
-import { addDays, dateIn } from '../../rules/calendar.js';
+// A doctor's free slots, for a `search` of `{ purpose?, clinicId?, withHeld }`.
 import { bookingWindow } from '../../rules/booking.js';
-import { datesInWindow, freeDays } from '../../rules/slots.js';
-import { selectDoctors } from '../clinics/doctors.js';
+import { addDays, dateIn } from '../../rules/calendar.js';
+import {
+  datesInWindow,
+  freeDays,
+  heldUntil,
+  servesPurpose,
+  soonestFirst,
+} from '../../rules/slots.js';
 import { notFound } from '../http/refusal.js';
 
-// Most doctors have room soon, so the search for it reads a few days first and then widens.
-const SEARCH_SPANS = [4, 12, 60];
+export const iso = instant => new Date(instant).toISOString();
 
-const iso = instant => new Date(instant).toISOString();
-
-async function readFreeDays({ calendarOf }, doctorId, range) {
-  const now = Date.now();
-  const dates = datesInWindow(now, range);
-  const calendar = await calendarOf(doctorId, dates);
-  if (!calendar) throw notFound('doctor');
-  return { timezone: calendar.timezone, days: freeDays(calendar, dates.from, dates.to, now) };
+export function slotView(slot, now) {
+  const { period, block } = slot;
+  const { purpose, clinicId } = block;
+  const view = { startsAt: iso(period[0]), endsAt: iso(period[1]), purpose, clinicId };
+  const opensAt = heldUntil(slot, now);
+  return opensAt ? { ...view, opensAt: iso(opensAt) } : view;
 }
 
-export async function listSlots(context, doctorId, range) {
-  const { timezone, days } = await readFreeDays(context, doctorId, range);
-  const items = [];
-  for (const { slots } of days) {
-    for (const [start, end] of slots) items.push({ startsAt: iso(start), endsAt: iso(end) });
-  }
-  return { timezone, items };
+// Gives the `calendar`, and its `days` with the free slots that fit, held or not.
+export async function readFreeDays({ calendarOf }, doctorId, search, now) {
+  const { purpose, clinicId } = search;
+  const dates = datesInWindow(now, search);
+  const calendar = await calendarOf(doctorId, dates);
+  if (!calendar) throw notFound('doctor');
+  const blocks = calendar.blocks.filter(
+    block => servesPurpose(block, purpose) && (!clinicId || block.clinicId === clinicId),
+  );
+  return { calendar, days: freeDays({ ...calendar, blocks }, dates.from, dates.to, now) };
+}
+
+export const bookable = (slots, { withHeld }, now) =>
+  withHeld ? slots : slots.filter(slot => !heldUntil(slot, now));
+
+export async function listSlots(context, doctorId, search) {
+  const now = Date.now();
+  const { calendar, days } = await readFreeDays(context, doctorId, search, now);
+  const slots = [];
+  for (const day of days) slots.push(...bookable(day.slots, search, now));
+  // A day in one zone can reach into the next day of another.
+  slots.sort(soonestFirst);
+  return { timezone: calendar.timezone, items: slots.map(slot => slotView(slot, now)) };
+}
+
+function dayView(date, slots, search, now) {
+  const day = { date, freeSlots: bookable(slots, search, now).length };
+  const openings = slots.map(slot => heldUntil(slot, now)).filter(Boolean);
+  if (openings.length === 0) return day;
+  return { ...day, heldSlots: openings.length, opensAt: iso(Math.min(...openings)) };
 }
 
 // Every day of the booking window, from the clinic's today, with how much room it has.
-export async function listDays(context, doctorId) {
-  const { timezone, days } = await readFreeDays(context, doctorId);
+export async function listDays(context, doctorId, search) {
   const now = Date.now();
-  const [today, lastDay] = [now, bookingWindow(now).latest].map(at => dateIn(timezone, at));
-  const free = new Map([...days].map(({ date, slots }) => [date, slots.length]));
+  const { calendar, days } = await readFreeDays(context, doctorId, search, now);
+  const zones = [...new Set([calendar, ...calendar.blocks].map(({ timezone }) => timezone))];
+  const datesAt = instant => zones.map(zone => dateIn(zone, instant)).sort();
+  const [today, lastDay] = [datesAt(now)[0], datesAt(bookingWindow(now).latest).at(-1)];
+  const slotsOn = new Map([...days].map(({ date, slots }) => [date, slots]));
   const items = [];
   for (let date = today; date <= lastDay; date = addDays(date, 1)) {
-    items.push({ date, freeSlots: free.get(date) ?? 0 });
+    items.push(dayView(date, slotsOn.get(date) ?? [], search, now));
   }
-  return { timezone, items };
-}
-
-async function nextFreeAt(context, doctorId) {
-  let { from } = datesInWindow(Date.now());
-  for (const span of SEARCH_SPANS) {
-    const { days } = await readFreeDays(context, doctorId, { from, to: addDays(from, span - 1) });
-    for (const { slots } of days) if (slots.length > 0) return iso(slots[0][0]);
-    from = addDays(from, span);
-  }
-  return null;
-}
-
-export async function listDoctors(context) {
-  const doctors = await selectDoctors(context.db)
-    .select(['clinics.name', 'clinics.phone', 'clinics.address'])
-    .where('active', '=', true)
-    .orderBy('searchName')
-    .orderBy('users.id')
-    .execute();
-  return Promise.all(
-    doctors.map(async ({ active, name, timezone, phone, address, ...doctor }) => ({
-      ...doctor,
-      clinic: { id: doctor.clinicId, name, timezone, phone, address },
-      nextFreeAt: await nextFreeAt(context, doctor.id),
-    })),
-  );
+  return { timezone: calendar.timezone, items };
 }

@@ -1,19 +1,41 @@
 import * as z from 'zod';
+import { purpose } from '../../rules/schemas/booking.js';
 import { appointmentReply } from '../appointments/replies.js';
 import { clinicReply, doctorProfile } from '../clinics/replies.js';
 import { count, date, id, instant, listOf, text, textOrNull } from '../http/replies.js';
 
 export const doctorReply = doctorProfile
-  .extend({ clinic: clinicReply, nextFreeAt: instant.nullable() })
+  .extend({
+    clinic: clinicReply,
+    otherSites: z.array(clinicReply).describe('The other clinics at which the doctor has hours.'),
+    hasPurposes: z.boolean().describe('Some hours are kept for sick visits or for check-ups.'),
+    nextFreeAt: instant.nullable(),
+    nextFreeClinicId: id.nullable(),
+  })
   .meta({ id: 'Doctor' });
 
-const slot = z.strictObject({ startsAt: instant, endsAt: instant });
+const slot = z.strictObject({
+  startsAt: instant,
+  endsAt: instant,
+  purpose,
+  clinicId: id,
+  opensAt: instant
+    .optional()
+    .describe('When a held slot opens. Only the desk is given held slots.'),
+});
+
+export const firstSlotsReply = listOf(slot.extend({ doctorId: id }));
 
 export const slotsReply = listOf(slot).extend({ timezone: text });
 
-export const daysReply = listOf(z.strictObject({ date, freeSlots: count })).extend({
-  timezone: text,
+const day = z.strictObject({
+  date,
+  freeSlots: count,
+  heldSlots: count.optional(),
+  opensAt: instant.optional().describe('When the first of the held slots opens.'),
 });
+
+export const daysReply = listOf(day).extend({ timezone: text });
 
 const clockTime = text.regex(/^\d\d:\d\d$/);
 
@@ -24,6 +46,9 @@ const blocks = z.array(
       start: clockTime,
       end: clockTime,
       slotMinutes: count,
+      purpose,
+      opensHoursBefore: count.nullable(),
+      clinicId: id,
     })
     .meta({ id: 'HoursBlock' }),
 );
@@ -37,6 +62,18 @@ export const hoursReply = z.strictObject({ timezone: text, blocks });
 
 export const savedHoursReply = z.strictObject({ blocks, ...strandedFields });
 
-export const blockedDateReply = z.strictObject({ id, doctorId: id, date, reason: textOrNull });
+export const blockedDateReply = z.strictObject({
+  id,
+  doctorId: id,
+  date,
+  start: clockTime.nullable(),
+  end: clockTime.nullable(),
+  reason: textOrNull,
+  coverDoctorId: id.nullable(),
+});
 
 export const savedBlockedDateReply = blockedDateReply.extend(strandedFields);
+
+export const closureReply = z.strictObject({ id, clinicId: id, date, reason: textOrNull });
+
+export const savedClosureReply = closureReply.extend(strandedFields);

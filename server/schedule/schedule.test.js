@@ -23,12 +23,16 @@ async function withAppointment(startsAt, hours) {
 
 test('an admin sets Monday 09:00 to 12:00, which gives 12 slots', async () => {
   const doctor = await practice.addDoctor({ hours: [] });
+  const plain = { purpose: 'any', clinicId: doctor.clinicId };
   const { body } = await setHours(admin, doctor, monday('09:00', '12:00'));
-  assert.deepEqual([body.blocks, body.stranded], [[monday('09:00', '12:00')], []]);
+  assert.deepEqual(
+    [body.blocks, body.stranded],
+    [[{ ...monday('09:00', '12:00'), ...plain, opensHoursBefore: null }], []],
+  );
   const slots = await admin.ok.get(`/doctors/${doctor.id}/slots?from=2027-03-08&to=2027-03-09`);
   assert.deepEqual(
     [slots.timezone, slots.items.length, slots.items[0]],
-    ['America/New_York', 12, { startsAt: at('09:00'), endsAt: at('09:15') }],
+    ['America/New_York', 12, { startsAt: at('09:00'), endsAt: at('09:15'), ...plain }],
   );
 });
 

@@ -1,33 +1,36 @@
-// A visit is stranded when its doctor no longer works at its time. It is kept, and marked, until
-// the desk moves or cancels it or the hours come back.
+// A visit is stranded when its doctor no longer works at its time and place. It is kept, and marked,
+// until the desk moves or cancels it or the hours come back.
 import { sql } from 'kysely';
-import { dateIn } from '../../rules/calendar.js';
-import { isWithinHours, periodOf } from '../../rules/slots.js';
 import { NOT_YET_SEEN, OPEN_STATUSES } from '../../rules/appointment-status.js';
+import { DAYS_AHEAD } from '../../rules/booking.js';
+import { addDays, dateIn, earliestToday } from '../../rules/calendar.js';
+import { isDayOffOrClosed, isWithinHours } from '../../rules/hours.js';
+import { periodOf } from '../../rules/slots.js';
 import { hasStatus } from '../appointments/statuses.js';
-import { comingBlockedDatesOf, weeklyBlocksOf } from '../clinics/hours.js';
+import { scheduleOf } from '../clinics/hours.js';
 
 // Call it under the doctor's lock after any change of their schedule. Gives the stranded visits, and
 // those whose mark `changed`.
 export async function markStranded(trx, doctor) {
-  const calendar = {
-    timezone: doctor.timezone,
-    blocks: await weeklyBlocksOf(trx, doctor.id),
-    blockedDates: (await comingBlockedDatesOf(trx, doctor)).map(({ date }) => date),
-  };
-  const appointments = await trx
+  const now = Date.now();
+  const from = earliestToday(now);
+  const schedule = await scheduleOf(trx, doctor.id, from, addDays(from, DAYS_AHEAD + 3));
+  const recent = await trx
     .selectFrom('appointments as a')
-    .select(['id', 'status', 'scheduled', 'date', 'startsAt', 'endsAt', 'stranded'])
+    .innerJoin('clinics', 'clinics.id', 'a.clinicId')
+    .select(['a.id', 'status', 'scheduled', 'date', 'startsAt', 'endsAt', 'stranded'])
+    .select(['clinicId', 'timezone'])
     .where('doctorId', '=', doctor.id)
-    .where('date', '>=', dateIn(doctor.timezone, Date.now()))
+    .where('date', '>=', from)
     // One in consult, or a no-show, may yet return to the queue.
     .where(hasStatus([...OPEN_STATUSES, 'no_show']))
     .execute();
+  const appointments = recent.filter(({ date, timezone }) => date >= dateIn(timezone, now));
   // A walk-in is seen outside the hours too, but not on a day off.
   const isStranded = appointment =>
     appointment.scheduled
-      ? !isWithinHours(calendar, periodOf(appointment))
-      : calendar.blockedDates.includes(appointment.date);
+      ? !isWithinHours(schedule, appointment.clinicId, periodOf(appointment))
+      : isDayOffOrClosed(schedule, appointment.date, appointment.clinicId);
   const changed = appointments.filter(
     appointment => appointment.stranded !== isStranded(appointment),
   );

@@ -1,0 +1,72 @@
+import * as z from 'zod';
+import { purpose } from '../../rules/schemas/booking.js';
+import { appointmentType, date, id, idParams, optional } from '../../rules/schemas/common.js';
+import { usesAnySlot } from '../access/sites.js';
+import { listOf } from '../http/replies.js';
+import { SIGNED_IN } from '../http/roles.js';
+import { listDoctors, listFirstSlots } from './first-available.js';
+import { listDays, listSlots } from './free-slots.js';
+import { daysReply, doctorReply, firstSlotsReply, slotsReply } from './replies.js';
+
+const MAX_FIRST_SLOTS = 100;
+const LIMIT = `Ask for 1 to ${MAX_FIRST_SLOTS} slots.`;
+
+const slotFilter = z.object({ purpose: optional(purpose), clinicId: optional(id) });
+
+const dateRange = slotFilter.extend({ from: date, to: date }).refine(({ from, to }) => from <= to, {
+  path: ['to'],
+  error: 'The last day cannot be before the first.',
+});
+
+const searchOf = ({ actor, query }) => ({ ...query, withHeld: usesAnySlot(actor) });
+
+export const slotRoutes = [
+  {
+    method: 'GET',
+    path: '/doctors',
+    summary: 'List the doctors, each with their clinics and next free time',
+    roles: SIGNED_IN,
+    query: slotFilter,
+    reply: listOf(doctorReply),
+    handle: async (context, request) => ({ items: await listDoctors(context, searchOf(request)) }),
+  },
+  {
+    method: 'GET',
+    path: '/slots/first',
+    summary: 'List the soonest free slots across doctors and clinics',
+    roles: SIGNED_IN,
+    query: slotFilter.extend({
+      type: optional(appointmentType),
+      limit: z.coerce
+        .number(LIMIT)
+        .int(LIMIT)
+        .min(1, LIMIT)
+        .max(MAX_FIRST_SLOTS, LIMIT)
+        .default(20),
+    }),
+    reply: firstSlotsReply,
+    handle: async (context, request) => ({
+      items: await listFirstSlots(context, searchOf(request)),
+    }),
+  },
+  {
+    method: 'GET',
+    path: '/doctors/:id/slots',
+    summary: "List a doctor's free slots between two dates, both included",
+    roles: SIGNED_IN,
+    params: idParams,
+    query: dateRange,
+    reply: slotsReply,
+    handle: (context, request) => listSlots(context, request.params.id, searchOf(request)),
+  },
+  {
+    method: 'GET',
+    path: '/doctors/:id/days',
+    summary: "Count a doctor's free and held slots on each day that can be booked",
+    roles: SIGNED_IN,
+    params: idParams,
+    query: slotFilter,
+    reply: daysReply,
+    handle: (context, request) => listDays(context, request.params.id, searchOf(request)),
+  },
+];

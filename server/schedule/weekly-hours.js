@@ -1,0 +1,45 @@
+import { overlapProblem } from '../../rules/schemas/schedule.js';
+import { audit } from '../access/audit.js';
+import { weeklyBlocksOf } from '../clinics/hours.js';
+import { byId } from '../database/batching.js';
+import { invalid } from '../http/refusal.js';
+import { changeSchedule, strandedReply } from './changes.js';
+
+export const readBlocks = async (db, doctorId) =>
+  (await weeklyBlocksOf(db, doctorId)).map(({ timezone, ...block }) => block);
+
+// Gives the blocks with their clinic's id and zone, or refuses them.
+async function placeBlocks(trx, doctor, blocks) {
+  const clinics = byId(await trx.selectFrom('clinics').select(['id', 'timezone']).execute());
+  const placed = blocks.map((block, index) => {
+    const clinic = clinics.get(block.clinicId ?? doctor.clinicId);
+    if (!clinic) throw invalid({ [`blocks.${index}.clinicId`]: 'Choose one of the clinics.' });
+    return { ...block, clinicId: clinic.id, timezone: clinic.timezone };
+  });
+  const problem = overlapProblem(placed, Date.now());
+  if (problem) throw invalid({ [`blocks.${problem.index}.start`]: problem.message });
+  return placed;
+}
+
+export async function setWeeklyHours(context, actor, doctorId, blocks) {
+  const { result, stranded } = await changeSchedule(
+    context,
+    actor,
+    doctorId,
+    async (trx, doctor) => {
+      const placed = await placeBlocks(trx, doctor, blocks);
+      // Such hours name no clinic, so that they follow a doctor whom an admin moves to another.
+      const isAllAtOwnClinic = placed.every(block => block.clinicId === doctor.clinicId);
+      const rows = placed.map(({ timezone, clinicId, ...block }) => ({
+        ...block,
+        doctorId,
+        clinicId: isAllAtOwnClinic ? null : clinicId,
+      }));
+      await trx.deleteFrom('availability').where('doctorId', '=', doctorId).execute();
+      if (rows.length > 0) await trx.insertInto('availability').values(rows).execute();
+      await audit(trx, actor, 'hours.changed', { subjectId: doctorId });
+      return readBlocks(trx, doctorId);
+    },
+  );
+  return { blocks: result, ...(await strandedReply(context, actor, stranded)) };
+}
