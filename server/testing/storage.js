@@ -4,8 +4,9 @@ import { cp, mkdtemp, readdir, readFile, rename, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import pg from 'pg';
-import { MIGRATIONS_FOLDER } from '../database/migrate.js';
-import { openDatabase } from '../database/open.js';
+import { prepareDataFolder } from '../data-folder.js';
+import { migrate, MIGRATIONS_FOLDER } from '../database/migrate.js';
+import { openDatabase, queryBuilderWithin, withConnection } from '../database/open.js';
 import { createLog } from '../log.js';
 
 const newFolder = () => mkdtemp(path.join(tmpdir(), 'pediatric-test-'));
@@ -35,10 +36,13 @@ async function embeddedTemplate() {
 }
 
 // An empty data folder and database: on the PostgreSQL that is named, else embedded.
-export async function newStorage(serverUrl = process.env.TEST_DATABASE_URL) {
+export async function newStorage(
+  serverUrl = process.env.TEST_DATABASE_URL,
+  { migrated = true } = {},
+) {
   const DATA_DIR = await newFolder();
   if (!serverUrl) {
-    await cp(await embeddedTemplate(), DATA_DIR, { recursive: true });
+    if (migrated) await cp(await embeddedTemplate(), DATA_DIR, { recursive: true });
     return { variables: { DATA_DIR }, remove: () => removeFolder(DATA_DIR) };
   }
   const name = `test_${randomUUID().replaceAll('-', '')}`;
@@ -50,4 +54,21 @@ export async function newStorage(serverUrl = process.env.TEST_DATABASE_URL) {
       await removeFolder(DATA_DIR);
     },
   };
+}
+
+const LAST_RELEASED_MIGRATION = '010';
+
+// Storage with 1.0.0's tables, which `fill(db)` fills as that version would have.
+export async function newReleasedStorage(fill) {
+  const storage = await newStorage(undefined, { migrated: false });
+  await prepareDataFolder(storage.variables.DATA_DIR);
+  const only = (await readdir(MIGRATIONS_FOLDER))
+    .filter(name => name.slice(0, 3) <= LAST_RELEASED_MIGRATION)
+    .map(name => name.replace('.sql', ''));
+  await withConnection(storage.variables, async connection => {
+    const db = queryBuilderWithin(connection);
+    await migrate(db, { only });
+    await fill(db);
+  });
+  return storage;
 }
