@@ -1,4 +1,4 @@
-// Draws the app's icons into app/src/assets. Run it after changing the mark or the brand colour.
+// Draws the app's icons. Run it after changing the mark or the brand colour.
 import path from 'node:path';
 import sharp from 'sharp';
 import { palettes } from '../app/src/theme/palettes.js';
@@ -23,12 +23,20 @@ const mark = scale => `
 
 const ground = radius => `<rect width="100" height="100" rx="${radius}" fill="${brand}" />`;
 
+const fullBleed = { drawing: ground(0) + mark(0.66), opaque: true };
+
 const pictures = {
-  'icon.png': { size: 1024, drawing: ground(0) + mark(0.66), opaque: true },
+  'src/assets/icon.png': { size: 1024, ...fullBleed },
   // A launcher may crop all but the middle 61%.
-  'adaptive-icon.png': { size: 1024, drawing: mark(0.46) },
+  'src/assets/adaptive-icon.png': { size: 1024, drawing: mark(0.46) },
   // The splash screen and the browser's tab.
-  'badge.png': { size: 512, drawing: ground(22) + mark(0.72) },
+  'src/assets/badge.png': { size: 512, drawing: ground(22) + mark(0.72) },
+  // Android's status bar draws only the outline.
+  'src/assets/notification-icon.png': { size: 96, drawing: mark(0.9) },
+  // The web app on a home screen, which may crop all but the middle 80%.
+  'public/apple-touch-icon.png': { size: 180, ...fullBleed },
+  'public/icon-192.png': { size: 192, drawing: ground(22) + mark(0.72) },
+  'public/icon-512.png': { size: 512, ...fullBleed },
 };
 
 for (const [name, { size, drawing, opaque }] of Object.entries(pictures)) {
@@ -36,5 +44,5 @@ for (const [name, { size, drawing, opaque }] of Object.entries(pictures)) {
   await sharp(Buffer.from(svg))
     .flatten(opaque ? { background: brand } : false)
     .png({ compressionLevel: 9 })
-    .toFile(path.join(root, 'app/src/assets', name));
+    .toFile(path.join(root, 'app', name));
 }

@@ -39,6 +39,7 @@ test('Android asks only for the permissions that are used', () => {
     'MODIFY_AUDIO_SETTINGS',
     'READ_EXTERNAL_STORAGE until 12',
     'RECORD_AUDIO',
+    'SCHEDULE_EXACT_ALARM',
     'USE_BIOMETRIC',
     'USE_FINGERPRINT',
     'WAKE_LOCK',
@@ -49,8 +50,23 @@ test('Android asks only for the permissions that are used', () => {
 test('iOS explains each permission in our own words', () => {
   const texts = [...plist.matchAll(/<key>NS(\w+)UsageDescription<\/key>\s*<string>(.*)</g)];
   const names = texts.map(([, name]) => name);
-  assert.deepEqual(names, ['Camera', 'FaceID', 'LocalNetwork', 'Microphone', 'PhotoLibrary']);
+  const used = ['Calendars', 'Camera', 'FaceID', 'LocalNetwork', 'Microphone', 'PhotoLibrary'];
+  assert.deepEqual(names, used);
   for (const [, , text] of texts) assert.doesNotMatch(text, /PRODUCT_NAME/);
+});
+
+test('iOS starts through a scene, as the SDK of Xcode 27 demands', async () => {
+  assert.match(plist, /UIApplicationSceneManifest<\/key>[^]*<string>EXExpoAppSceneDelegate</);
+  const delegate = await read('ios/PediatricTelemedicine/AppDelegate.swift');
+  assert.match(delegate, /class AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider/);
+  assert.doesNotMatch(delegate, /UIWindow\(frame:/);
+});
+
+test('neither platform is set up for a push service', async () => {
+  const entitlements = await read('ios/PediatricTelemedicine/PediatricTelemedicine.entitlements');
+  assert.doesNotMatch(entitlements, /aps-environment/);
+  assert.match(manifest, /c2dm\.permission\.RECEIVE" tools:node="remove"/);
+  assert.doesNotMatch(await read('android/app/build.gradle'), /google-services/);
 });
 
 test('neither platform backs the data up', async () => {
