@@ -1,5 +1,8 @@
 import * as z from 'zod';
-import { id, optional, requiredText, text } from './common.js';
+import { readVital, VITALS } from '../vitals.js';
+import { date, id, optional, requiredText, text, yesOrNo } from './common.js';
+
+export { VITALS };
 
 export const MAX_TITLE_LENGTH = 80;
 const MAX_NOTE_LENGTH = 10_000;
@@ -8,25 +11,15 @@ export const RECORD_KINDS = ['visit_note', 'lab_result', 'vaccination', 'prescri
 
 export const recordKind = z.enum(RECORD_KINDS, 'Choose a kind of record.');
 
-// From an extremely premature baby to a very large teenager.
-export const VITALS = {
-  weightKg: { label: 'Weight', unit: 'kg', min: 0.2, max: 300 },
-  heightCm: { label: 'Height', unit: 'cm', min: 20, max: 230 },
-  tempC: { label: 'Temperature', unit: '°C', min: 25, max: 45 },
-};
-
-function measurement({ label, unit, min, max }) {
-  const problem = `Enter the ${label.toLowerCase()} in ${unit}, from ${min} to ${max}.`;
-  const asTyped = new RegExp(`^(\\d+[.,]?\\d*|[.,]\\d+) *(${unit.replace('°', '°?')})?$`, 'i');
-  function read(value) {
-    const digits = typeof value === 'string' && asTyped.exec(value.trim())?.[1];
-    return digits ? Number(digits.replace(',', '.')) : value;
-  }
+function measurement(name) {
+  const { label, unit, min, max, example } = VITALS[name];
+  const problem = `Enter the ${label.toLowerCase()} in ${unit}, from ${min} to ${max}, or with its unit, as ${example}.`;
+  const read = value => (typeof value === 'string' ? (readVital(name, value) ?? value) : value);
   return optional(z.preprocess(read, z.number(problem).min(min, problem).max(max, problem)));
 }
 
 const vitals = z.object(
-  Object.fromEntries(Object.entries(VITALS).map(([name, vital]) => [name, measurement(vital)])),
+  Object.fromEntries(Object.keys(VITALS).map(name => [name, measurement(name)])),
   'Give the vitals as weightKg, heightCm and tempC.',
 );
 
@@ -39,8 +32,16 @@ export const newRecord = z.object({
   vitals: optional(vitals),
   fileKey: optional(id),
   appointmentId: optional(id),
+  occurredOn: optional(date),
+  keptFromFamily: yesOrNo.optional(),
   clientId: optional(id),
+  // Counts a form's tries, so that a delayed request cannot undo the correction that overtook it.
+  attempt: z.int().min(1).max(1_000_000).optional(),
 });
+
+export const recordChanges = z
+  .object({ title: newRecord.shape.title, occurredOn: date, keptFromFamily: yesOrNo })
+  .partial();
 
 // A diagnosis that was typed and never chosen must not be left out unnoticed.
 export const noteForm = newRecord.extend({

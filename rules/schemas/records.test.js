@@ -22,11 +22,11 @@ test('a blank vital is not taken', () => {
   });
 });
 
-test('an impossible vital, or one in another unit, is refused with the unit', () => {
+test('an impossible vital, or one in an unknown unit, is refused with the unit', () => {
   const wrong = [
     [{ tempC: 98.6 }, /°C/],
     [{ weightKg: 3500 }, /kg/],
-    [{ weightKg: '22 lb' }, /kg/],
+    [{ weightKg: '2 stone' }, /kg/],
     [{ weightKg: '1,2,3' }, /kg/],
     [{ weightKg: -4 }, /kg/],
     [{ heightCm: '1,10' }, /cm/],

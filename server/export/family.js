@@ -9,7 +9,7 @@ import { openingView, selectChartOpenings } from '../children/chart-openings.js'
 import { childrenOf, childView } from '../children/children.js';
 import { pathOfFile } from '../files/disk.js';
 import { selectConversations } from '../messages/view.js';
-import { recordView, selectRecords } from '../records/view.js';
+import { recordView, selectChart } from '../records/view.js';
 import { createNamer } from './names.js';
 
 const MESSAGES_AT_ONCE = 500;
@@ -75,7 +75,7 @@ async function* childEntries(db, actor, child, { nameIn, listFile }) {
     hideOthersContacts(actor, appointmentView(row)),
   );
 
-  const records = selectRecords(db).where('records.childId', '=', child.id).orderBy('records.seq');
+  const records = selectChart(db, actor, child.id).orderBy('records.seq');
   yield listEntry('records.json', await records.execute(), row => ({
     ...recordView(row),
     file: listFile(`${folder}/records`, row.title, { key: row.fileKey, mime: row.fileMime }),

@@ -4,6 +4,7 @@ import { DAY } from '../../rules/calendar.js';
 import { isImage } from '../../rules/files.js';
 import { checkFile, checkUploader, hasThreadWith, hasAppointmentWith } from '../access/access.js';
 import { guardianIdsOf } from '../access/guardians.js';
+import { checkNotKeptFrom } from '../access/records.js';
 import { invalid } from '../http/refusal.js';
 
 // Longer than the outbox keeps trying, and than a backup that began before a deletion runs.
@@ -39,18 +40,21 @@ const visibleHolders = (actor, key) => sql`
   select holder.*, ${guardianIdsOf(sql.ref('children.id'))} as guardian_ids,
     ${hasAppointmentWith(actor.id)} as has_appointment, ${hasThreadWith(actor.id)} as has_thread
   from (
-    select 'records' as need, child_id, null::uuid as doctor_id, null::uuid as clinic_id
+    select 'records' as need, child_id, null::uuid as doctor_id, null::uuid as clinic_id,
+      kept_from_family
       from records where file_key = ${key} and withdrawn_at is null
-    union select 'profile', id, null, null from children where photo_key = ${key}
-    union select 'thread', conversations.child_id, conversations.doctor_id, conversations.clinic_id
+    union select 'profile', id, null, null, false from children where photo_key = ${key}
+    union select 'thread', conversations.child_id, conversations.doctor_id, conversations.clinic_id,
+      false
       from messages join conversations on conversations.id = messages.conversation_id
       where attachment_key = ${key}
   ) holder
-  join children on children.id = holder.child_id and children.deleted_at is null`;
+  join children on children.id = holder.child_id and children.deleted_at is null
+  order by kept_from_family`;
 
 // Gives the file, and the holder through which this person may see it.
 export async function requireFile(db, actor, key) {
   const file = await db.selectFrom('files').selectAll().where('key', '=', key).executeTakeFirst();
   const holders = file?.wasAttached ? (await visibleHolders(actor, key).execute(db)).rows : [];
-  return { file, holder: checkFile(actor, file, holders) };
+  return { file, holder: checkNotKeptFrom(actor, checkFile(actor, file, holders)) };
 }

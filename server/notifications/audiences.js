@@ -9,7 +9,7 @@ export const audiencesOfThread = ({ guardianIds, doctorId, clinicId }) => [
 
 export async function findChildToTell(db, childId) {
   const { rows } = await sql`
-    select full_name as child_name, ${guardianIdsOf(childId)} as guardian_ids
+    select full_name as child_name, deleted_at, ${guardianIdsOf(childId)} as guardian_ids
     from children where id = ${childId}`.execute(db);
   return rows[0];
 }
@@ -23,9 +23,9 @@ export async function practiceSideOf(db, { doctorId, clinicId }) {
 }
 
 // Everyone whose screens may show the child's chart.
-export async function audiencesOfChart(db, childId) {
+export async function audiencesOfChart(db, childId, { withFamily = true } = {}) {
   const { rows } = await sql`
-    select unnest(${guardianIdsOf(childId)}) as id
+    select unnest(${guardianIdsOf(childId)}) as id where ${sql.lit(withFamily)}
     union select doctor_id from appointments where child_id = ${childId}`.execute(db);
   return rows.map(({ id }) => toUser(id));
 }

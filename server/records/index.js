@@ -1,31 +1,30 @@
 import * as z from 'zod';
-import { id, idParams, instant, searchQuery } from '../../rules/schemas/common.js';
-import { newRecord, recordKind } from '../../rules/schemas/records.js';
+import { date, id, idParams, searchQuery } from '../../rules/schemas/common.js';
+import { newRecord, recordChanges, recordKind } from '../../rules/schemas/records.js';
 import { pageQuery } from '../http/paging.js';
 import { pagedListOf } from '../http/replies.js';
+import { addRecord } from './add.js';
 import { findPatients } from './patients.js';
-import { addRecord, listRecords, readRecord, removeRecord } from './records.js';
+import { changeRecord, listRecords, readRecord, removeRecord } from './records.js';
 import { patientReply, recordReply } from './replies.js';
 
 const roles = ['guardian', 'doctor'];
-
-const moment = instant.transform(value => new Date(value));
 
 const routes = [
   {
     method: 'GET',
     path: '/children/:id/records',
-    summary: "List a child's records, newest first",
+    summary: "List a child's records by their own dates, latest first",
     roles,
     params: idParams,
-    query: pageQuery(moment, z.int()).extend({ kind: recordKind.optional() }),
+    query: pageQuery(date, z.int()).extend({ kind: recordKind.optional() }),
     reply: pagedListOf(recordReply),
     handle: ({ db }, { actor, params, query }) => listRecords(db, actor, params.id, query),
   },
   {
     method: 'POST',
     path: '/children/:id/records',
-    summary: 'Add a record; a repeated clientId gives the first one again, with 200',
+    summary: 'Add a record; a repeated clientId corrects the first one to this content, with 200',
     roles,
     params: idParams,
     body: newRecord,
@@ -46,6 +45,16 @@ const routes = [
     params: idParams,
     reply: recordReply,
     handle: ({ db }, { actor, params }) => readRecord(db, actor, params.id),
+  },
+  {
+    method: 'PATCH',
+    path: '/records/:id',
+    summary: "Correct the title or date of one's own record, or change who sees one's own entry",
+    roles,
+    params: idParams,
+    body: recordChanges,
+    reply: recordReply,
+    handle: (context, { actor, params, body }) => changeRecord(context, actor, params.id, body),
   },
   {
     method: 'DELETE',

@@ -1,7 +1,8 @@
 import * as z from 'zod';
-import { recordKind, VITALS } from '../../rules/schemas/records.js';
+import { recordKind } from '../../rules/schemas/records.js';
+import { VITALS } from '../../rules/vitals.js';
 import { childProfile } from '../children/replies.js';
-import { count, id, instant, text, textOrNull } from '../http/replies.js';
+import { count, date, id, instant, text, textOrNull } from '../http/replies.js';
 
 const vitals = z.strictObject(
   Object.fromEntries(Object.keys(VITALS).map(name => [name, z.number().nullish()])),
@@ -24,6 +25,9 @@ export const recordReply = z
     fileMime: textOrNull,
     fileSize: count.nullable(),
     appointmentId: id.nullable(),
+    clinic: z.strictObject({ id, name: text, phone: textOrNull, address: textOrNull }).nullable(),
+    occurredOn: date,
+    keptFromFamily: z.boolean(),
     createdAt: instant,
   })
   .meta({ id: 'Record' });

@@ -1,7 +1,7 @@
 // Who may use each route and frame. A row is `[name, allowed, prepare]`. `prepare` readies a world
 // and gives the `params`, `query` and `body` of a call that succeeds for whoever is allowed.
 import { randomUUID } from 'node:crypto';
-import { DESKS, DOCTORS, EVERYONE, FAMILY, GUARDIANS, SIGNED_IN } from './access-world.js';
+import { DESKS, DOCTORS, EVERYONE, FAMILY, GUARDIANS, SECRETS, SIGNED_IN } from './access-world.js';
 import { formWith, pdfOf } from './files.js';
 import { PASSWORD } from './people.js';
 
@@ -42,6 +42,13 @@ const afterCancelling = (person, list) =>
     return (await world[person].ok.get(list)).items[0];
   });
 const note = world => world.addRecord(world.doctor, { kind: 'visit_note', body: 'Well' });
+const keptNote = (world, fileKey) =>
+  world.addRecord(world.doctor, {
+    kind: 'visit_note',
+    body: SECRETS.keptRecord.text,
+    keptFromFamily: true,
+    fileKey,
+  });
 const ownUpload = async (world, fileKey) =>
   world.addRecord(world.guardian, {
     kind: 'document',
@@ -276,6 +283,22 @@ const recordRows = [
     }),
   ],
   ['GET /records/:id', CARERS, on(note)],
+  ['GET /records/:id', ['doctor'], on(world => keptNote(world))],
+  ['GET /children/:id/records', CARERS, on(async world => (await keptNote(world)) && world.child)],
+  [
+    'GET /files/:fileKey',
+    ['doctor'],
+    async world => ({
+      params: { fileKey: (await keptNote(world, await world.newFile(world.doctor))).fileKey },
+    }),
+  ],
+  [
+    'POST /children/:id/records',
+    ['doctor'],
+    onChild({ body: { kind: 'document', title: SECRETS.keptRecord.text, keptFromFamily: true } }),
+  ],
+  ['PATCH /records/:id', ['doctor'], on(note, { body: { keptFromFamily: true } })],
+  ['PATCH /records/:id', FAMILY, on(world => ownUpload(world), { body: { title: 'Scan' } })],
   ['DELETE /records/:id', ['doctor'], on(note)],
   ['DELETE /records/:id', FAMILY, on(world => ownUpload(world))],
 ];

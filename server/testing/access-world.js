@@ -18,6 +18,7 @@ export const SECRETS = {
   allergy: { text: 'Kiwifruit', seenBy: ['guardian', 'doctor'] },
   reason: { text: 'Wheezing at night', seenBy: ['guardian', 'doctor', 'desk'] },
   record: { text: 'Ferritin is low', seenBy: ['guardian', 'doctor'] },
+  keptRecord: { text: 'Asked in confidence', seenBy: ['doctor'] },
   toDoctor: { text: 'It itches', seenBy: ['guardian', 'doctor'] },
   toDesk: { text: 'Where do we park', seenBy: ['guardian', 'desk'] },
 };

@@ -25,6 +25,7 @@ async function checkFamily({ stranger, as, context }) {
   assert.equal(appointments.length, 5);
   assert.equal(appointments.find(({ status }) => status === 'checked_in').queue.position, 2);
   const [record] = await itemsAt(`/children/${child.id}/records`);
+  assert.deepEqual([record.occurredOn, record.keptFromFamily], ['2027-03-01', false]);
   assert.equal((await parent.ok.get(`/files/${record.fileKey}`)).toString('hex', 0, 2), 'ffd8');
   const [thread] = await itemsAt('/conversations');
   assert.equal((await wholeThread(parent, thread))[0].body, 'Hello');

@@ -1,0 +1,33 @@
+// Who sees and writes the entries of a chart, among those who may open it.
+import { sql } from 'kysely';
+import { forbidden, notFound } from '../http/refusal.js';
+import { hasAppointmentWith, requireChild } from './access.js';
+
+const seesKeptEntries = actor => actor.role === 'doctor';
+
+export const isSharedWithFamily = record => !record.keptFromFamily;
+
+// A SQL condition on a query of `records`.
+export const isRecordShownTo = actor =>
+  seesKeptEntries(actor) ? sql`true` : sql`not records.kept_from_family`;
+
+// For a record, or the holder of a file.
+export function checkNotKeptFrom(actor, thing) {
+  if (thing?.keptFromFamily && !seesKeptEntries(actor)) throw forbidden();
+  return thing;
+}
+
+// Locks the child. A doctor who saw the child still files the note after the family has deleted
+// the profile: it joins what the clinic retains, and is as hidden as the rest.
+export async function requireChartToWriteIn(trx, actor, childId) {
+  if (actor.role !== 'doctor') return requireChild(trx, actor, childId, 'records', { lock: true });
+  const child = await trx
+    .selectFrom('children')
+    .selectAll()
+    .select(hasAppointmentWith(actor.id).as('hasAppointment'))
+    .where('id', '=', childId)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  if (child?.hasAppointment) return child;
+  throw !child || child.deletedAt ? notFound('child') : forbidden();
+}

@@ -1,0 +1,101 @@
+import { isAdult } from '../../rules/age.js';
+import { checkMayWrite } from '../access/access.js';
+import { audit } from '../access/audit.js';
+import { checkNotKeptFrom, requireChartToWriteIn } from '../access/records.js';
+import { diagnosisColumns } from '../diagnoses/catalogue.js';
+import { attachFile } from '../files/attachments.js';
+import { invalid, Refusal } from '../http/refusal.js';
+import { correctRecord, fieldsThatDiffer, storedRecord, vitalsColumn } from './correct.js';
+import { checkRecordDate, todayFor } from './dates.js';
+import { findRecord, recordView } from './view.js';
+
+const usedForAnotherChild = () => invalid({ clientId: 'This id was used for another child.' });
+
+async function checkAppointment(trx, childId, appointmentId) {
+  const appointment = await trx
+    .selectFrom('appointments')
+    .select('id')
+    .where(eb => eb.and({ id: appointmentId, childId }))
+    .executeTakeFirst();
+  if (!appointment) throw invalid({ appointmentId: "Choose one of this child's visits." });
+}
+
+function takenVitals(vitals) {
+  const taken = Object.entries(vitals ?? {}).filter(([, value]) => value != null);
+  return taken.length > 0 ? Object.fromEntries(taken) : null;
+}
+
+// All that the author says, with null for what is left out, so that a correction can clear it.
+async function contentOf(context, fields) {
+  const { kind, title, body = null, fileKey = null, appointmentId = null } = fields;
+  const { diagnosisCode = null, diagnosisTitle = null } = {
+    ...fields,
+    ...(await diagnosisColumns(context, fields)),
+  };
+  const vitals = takenVitals(fields.vitals);
+  return { kind, title, body, diagnosisCode, diagnosisTitle, vitals, fileKey, appointmentId };
+}
+
+async function insertRecord(trx, actor, row) {
+  const { id } = await trx
+    .insertInto('records')
+    .values({
+      ...row,
+      vitals: vitalsColumn(row.vitals),
+      authorId: actor.id,
+      authorRole: actor.role,
+      clinicId: actor.clinicId,
+      createdAt: new Date(Date.now()),
+    })
+    .onConflict(conflict => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirstOrThrow(usedForAnotherChild);
+  await audit(trx, actor, 'record.added', { childId: row.childId, subjectId: id });
+  const record = await findRecord(trx, id);
+  await trx.publish('record.added', { actor, record });
+  return record;
+}
+
+const updateRecord = (trx, { id }, columns) =>
+  trx.updateTable('records').set(columns).where('id', '=', id).execute();
+
+async function repeatSave(trx, actor, earlier, content, attempt) {
+  if (attempt < earlier.attempt) return findRecord(trx, earlier.id);
+  if (attempt) await updateRecord(trx, earlier, { attempt });
+  return correctRecord(trx, actor, earlier, content);
+}
+
+// A withdrawn entry is not brought back by its repeat. Corrected, it is a new entry.
+async function releaseClientId(trx, withdrawn, content, attempt) {
+  if (attempt < withdrawn.attempt || fieldsThatDiffer(withdrawn, content).length === 0) {
+    throw new Refusal('not_found', 'This entry was saved, and has since been withdrawn.');
+  }
+  await updateRecord(trx, withdrawn, { clientId: null });
+}
+
+// One `clientId` makes one record. A repeat with other content is its author's correction after a
+// lost reply, and replaces the first.
+export async function addRecord(context, actor, childId, { clientId, attempt, ...fields }) {
+  checkMayWrite(actor, { ...fields, vitals: takenVitals(fields.vitals) });
+  checkNotKeptFrom(actor, fields);
+  const content = await contentOf(context, fields);
+  const { record, isRepeat = false } = await context.transaction(async trx => {
+    const child = await requireChartToWriteIn(trx, actor, childId);
+    const earlier = clientId && (await storedRecord(trx, { authorId: actor.id, clientId }));
+    if (earlier && earlier.childId !== child.id) throw usedForAnotherChild();
+    const today = await todayFor(trx, actor);
+    const isKeptByDefault = actor.role === 'doctor' && isAdult(child.dateOfBirth, today);
+    content.keptFromFamily = fields.keptFromFamily ?? earlier?.keptFromFamily ?? isKeptByDefault;
+    content.occurredOn = fields.occurredOn ?? earlier?.occurredOn ?? today;
+    if (fields.occurredOn) checkRecordDate(content, child, today);
+    if (content.appointmentId) await checkAppointment(trx, child.id, content.appointmentId);
+    if (content.fileKey) await attachFile(trx, actor, content.fileKey);
+    if (earlier && !earlier.withdrawnAt) {
+      return { record: await repeatSave(trx, actor, earlier, content, attempt), isRepeat: true };
+    }
+    if (earlier) await releaseClientId(trx, earlier, content, attempt);
+    const row = { ...content, childId: child.id, clientId, attempt };
+    return { record: await insertRecord(trx, actor, row) };
+  });
+  return { record: recordView(record), isRepeat };
+}
