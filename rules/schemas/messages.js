@@ -1,6 +1,9 @@
 import * as z from 'zod';
 import { MAX_MESSAGE_LENGTH } from '../limits.js';
+import { isBlank } from '../messages.js';
 import { id, instant, optional, text } from './common.js';
+
+export const MAX_FILE_NAME_LENGTH = 120;
 
 export const seq = z.int32().min(0);
 
@@ -15,11 +18,14 @@ export const newMessage = z
   .object({
     clientId: id,
     conversationId: id,
-    body: text('a message', MAX_MESSAGE_LENGTH).nullish(),
+    body: text('a message', MAX_MESSAGE_LENGTH)
+      .overwrite(typed => (isBlank(typed) ? '' : typed))
+      .nullish(),
     attachmentKey: optional(id),
+    attachmentName: optional(text("the file's name", MAX_FILE_NAME_LENGTH)),
     writtenAt: optional(instant),
   })
   .refine(({ body, attachmentKey }) => Boolean(body || attachmentKey), {
     path: ['body'],
-    error: 'Write a message or add an image.',
+    error: 'Write a message or add an image or a PDF.',
   });

@@ -3,7 +3,16 @@ import { appointmentType } from '../../rules/schemas/common.js';
 import { id, text, textOrNull } from '../http/replies.js';
 
 export const clinicReply = z
-  .strictObject({ id, name: text, timezone: text, phone: textOrNull, address: textOrNull })
+  .strictObject({
+    id,
+    name: text,
+    timezone: text,
+    phone: textOrNull,
+    address: textOrNull,
+    afterHoursPhone: textOrNull,
+    afterHoursNote: textOrNull,
+    emergencyNumber: textOrNull,
+  })
   .meta({ id: 'Clinic' });
 
 export const doctorSummary = z

@@ -4,12 +4,13 @@ import { audit } from '../access/audit.js';
 import { guardianIdsOf } from '../access/guardians.js';
 import { requireDoctor } from '../clinics/doctors.js';
 import { notFound, Refusal } from '../http/refusal.js';
-import { conversationView, isOpen, selectConversations } from './view.js';
+import { readSeqOf } from './read-marks.js';
+import { conversationView, isOpen, selectConversationsFor } from './view.js';
 
 export const doctorHasLeft = () =>
   new Refusal(
     'wrong_status',
-    'This doctor is no longer at the practice. Write to the front desk instead.',
+    'This doctor is no longer at the practice. Write to another doctor or the front desk.',
   );
 
 function checkThread(actor, thread) {
@@ -21,7 +22,8 @@ function checkThread(actor, thread) {
 export async function requireThread(db, actor, conversationId) {
   const { rows } = await sql`
     select c.id, c.child_id, c.doctor_id, c.clinic_id, c.last_seq, c.family_read_seq,
-      c.practice_read_seq, ${guardianIdsOf(sql.ref('c.childId'))} as guardian_ids, ${isOpen} as open
+      c.practice_read_seq, ${readSeqOf(actor)} as own_read_seq,
+      ${guardianIdsOf(sql.ref('c.childId'))} as guardian_ids, ${isOpen} as open
     from conversations c
     join children child on child.id = c.child_id and child.deleted_at is null
     left join users doctor on doctor.id = c.doctor_id
@@ -30,8 +32,10 @@ export async function requireThread(db, actor, conversationId) {
 }
 
 export async function readConversation(db, actor, conversationId) {
-  const row = await selectConversations(db).where('c.id', '=', conversationId).executeTakeFirst();
-  return conversationView(actor, checkThread(actor, row));
+  const row = await selectConversationsFor(db, actor)
+    .where('c.id', '=', conversationId)
+    .executeTakeFirst();
+  return conversationView(checkThread(actor, row));
 }
 
 const findThread = (db, { childId, doctorId, clinicId }) =>

@@ -1,12 +1,13 @@
 import { sql } from 'kysely';
 import { pageOf } from '../http/paging.js';
 import { requireThread } from './conversations.js';
+import { saveGuardianMark } from './read-marks.js';
 import { sideOf } from './view.js';
 
 // The API's fields of a message `m`.
 export const messageColumns = sql`
   m.id, m.conversation_id, m.seq, m.sender_id, m.from_family, m.client_id, m.body,
-  m.attachment_key, m.written_at, m.sent_at, m.read_at,
+  m.attachment_key, m.attachment_name, m.written_at, m.sent_at, m.read_at,
   (select mime from files where key = m.attachment_key) as attachment_mime,
   (select full_name from users where id = m.sender_id) as sender_name`;
 
@@ -19,30 +20,34 @@ export async function listMessages(db, actor, conversationId, { cursor, before, 
     where conversation_id = ${conversationId} and seq >= ${below - limit - 1} and seq < ${below}
     order by seq desc`.execute(db);
   const otherSide = sideOf(actor) === 'family' ? 'practice' : 'family';
-  return { ...pageOf(rows, limit, row => [row.seq]), theyReadUpTo: thread[`${otherSide}ReadSeq`] };
+  return {
+    ...pageOf(rows, limit, row => [row.seq]),
+    readUpTo: thread.ownReadSeq,
+    theyReadUpTo: thread[`${otherSide}ReadSeq`],
+  };
 }
 
-// A desk reads as one: whoever opens a message has read it for their colleagues too.
+// A message's `readAt` is when the first person on the other side read it. A desk reads as one:
+// whoever opens a message has read it for their colleagues too.
 export async function markRead(trx, actor, conversationId, seenSeq) {
   const thread = await requireThread(trx, actor, conversationId);
-  const side = sideOf(actor);
-  const readSoFar = thread[`${side}ReadSeq`];
   const upToSeq = Math.min(seenSeq ?? Infinity, thread.lastSeq);
-  if (upToSeq <= readSoFar) return;
+  if (upToSeq <= thread.ownReadSeq) return;
 
+  const isFamily = sideOf(actor) === 'family';
+  if (isFamily) await saveGuardianMark(trx, actor.id, thread, upToSeq);
   const readAt = new Date(Date.now());
-  const [unread, readSeq] = [sql.ref(`${side}Unread`), sql.ref(`${side}ReadSeq`)];
-  const { rows } = await sql`
+  const counters = isFamily
+    ? sql`family_read_seq = greatest(family_read_seq, ${upToSeq})`
+    : sql`practice_read_seq = greatest(practice_read_seq, ${upToSeq}),
+        practice_unread = practice_unread - (select count(*) from marked)`;
+  await sql`
     with marked as (
       update messages set read_at = ${readAt}
-      where conversation_id = ${conversationId} and seq > ${readSoFar} and seq <= ${upToSeq}
-        and from_family = ${side !== 'family'} and read_at is null
+      where conversation_id = ${conversationId} and seq > ${thread.ownReadSeq} and seq <= ${upToSeq}
+        and from_family = ${!isFamily} and read_at is null
       returning seq
     )
-    update conversations
-    set ${unread} = ${unread} - (select count(*) from marked),
-      ${readSeq} = greatest(${readSeq}, ${upToSeq})
-    where id = ${conversationId}
-    returning exists (select from marked) as changed`.execute(trx);
-  if (rows[0].changed) await trx.publish('conversation.read', { actor, thread, readAt, upToSeq });
+    update conversations set ${counters} where id = ${conversationId}`.execute(trx);
+  await trx.publish('conversation.read', { actor, thread, readAt, upToSeq });
 }

@@ -63,3 +63,31 @@ test('a desk reads and answers as one', async () => {
   assert.deepEqual(await sam.ok.get('/conversations/unread'), { total: 0 });
   assert.deepEqual(await family.ok.get('/conversations/unread'), { total: 1 });
 });
+
+test("each guardian reads for themselves, and a co-guardian's message is unread too", async () => {
+  const { doctor, family, thread } = await addThread(practice);
+  const path = `/conversations/${thread.id}`;
+  await write(doctor, thread, 'Read before Robin came');
+  await family.ok.post(`${path}/read`);
+  const robin = await practice.addSecondGuardian(family.child);
+  const unread = () =>
+    Promise.all([family, robin].map(async who => (await who.ok.get(path)).unread));
+  assert.deepEqual(await unread(), [0, 0]);
+
+  await write(family, thread, 'A fever');
+  await write(doctor, thread, 'How high?');
+  assert.deepEqual(await unread(), [1, 2]);
+  await family.ok.post(`${path}/read`);
+  assert.deepEqual(await unread(), [0, 2]);
+  assert.deepEqual(await robin.ok.get('/conversations/unread'), { total: 2 });
+  assert.equal((await robin.ok.get(`${path}/messages`)).readUpTo, 1);
+  assert.equal((await doctor.ok.get(`${path}/messages`)).theyReadUpTo, 3);
+  const notices = who => who.ok.get('/notices').then(({ items }) => items.map(({ kind }) => kind));
+  assert.deepEqual([await notices(family), await notices(robin)], [[], ['message']]);
+
+  await robin.ok.post(`${path}/read`, { upToSeq: 2 });
+  assert.deepEqual(await unread(), [0, 1]);
+  await robin.ok.post(`${path}/read`);
+  assert.deepEqual([await unread(), await notices(robin)], [[0, 0], []]);
+  assert.equal((await doctor.ok.get(path)).unread, 1);
+});

@@ -1,16 +1,20 @@
 import * as z from 'zod';
 import { CARE_ROLES } from '../../rules/roles.js';
-import { id, idParams, instant } from '../../rules/schemas/common.js';
+import { id, idParams, instant, searchQuery } from '../../rules/schemas/common.js';
 import { conversationPair, newMessage, seq } from '../../rules/schemas/messages.js';
 import { pageQuery } from '../http/paging.js';
 import { listOf, pagedListOf } from '../http/replies.js';
 import { openConversation, readConversation } from './conversations.js';
+import { setDone } from './done.js';
 import { listMessages, markRead } from './history.js';
-import { countUnread, listConversations, listRecipients } from './inbox.js';
-import { conversationReply, messagesReply, recipientReply, unreadReply } from './replies.js';
+import { countNeedingReply, countUnread, listConversations, listRecipients } from './inbox.js';
+import { conversationReply, messagesReply, recipientReply, totalReply } from './replies.js';
 import { sendMessage } from './send.js';
 
 const roles = CARE_ROLES;
+const PRACTICE_ROLES = ['doctor', 'staff'];
+
+const seenUpTo = z.object({ upToSeq: seq.optional() });
 
 const routes = [
   {
@@ -25,9 +29,14 @@ const routes = [
   {
     method: 'GET',
     path: '/conversations',
-    summary: 'List your conversations, latest first',
+    summary:
+      'List or search your conversations, latest first; with `needsReply`, longest waiting first',
     roles,
-    query: pageQuery(instant, id).extend({ unread: z.stringbool().optional() }),
+    query: pageQuery(instant, id).extend({
+      ...searchQuery.shape,
+      unread: z.stringbool().optional(),
+      needsReply: z.stringbool().optional(),
+    }),
     reply: pagedListOf(conversationReply),
     handle: ({ db }, { actor, query }) => listConversations(db, actor, query),
   },
@@ -36,8 +45,16 @@ const routes = [
     path: '/conversations/unread',
     summary: 'Count your unread messages, up to 100',
     roles,
-    reply: unreadReply,
+    reply: totalReply,
     handle: ({ db }, { actor }) => countUnread(db, actor),
+  },
+  {
+    method: 'GET',
+    path: '/conversations/needs-reply',
+    summary: 'Count your conversations that need a reply, up to 100',
+    roles: PRACTICE_ROLES,
+    reply: totalReply,
+    handle: ({ db }, { actor }) => countNeedingReply(db, actor),
   },
   {
     method: 'GET',
@@ -69,13 +86,34 @@ const routes = [
   {
     method: 'POST',
     path: '/conversations/:id/read',
-    summary: "Mark the other side's messages as read: all, or those up to `upToSeq`",
+    summary: "Mark others' messages as read: all, or those up to `upToSeq`",
     roles,
     params: idParams,
-    body: z.object({ upToSeq: seq.optional() }),
+    body: seenUpTo,
     status: 204,
     handle: (context, { actor, params, body }) =>
       context.transaction(trx => markRead(trx, actor, params.id, body.upToSeq)),
+  },
+  {
+    method: 'POST',
+    path: '/conversations/:id/done',
+    summary: 'Say that a conversation needs no reply; refused if it has a message after `upToSeq`',
+    roles: PRACTICE_ROLES,
+    params: idParams,
+    body: seenUpTo,
+    status: 204,
+    handle: (context, { actor, params, body }) =>
+      context.transaction(trx => setDone(trx, actor, params.id, { ...body, isDone: true })),
+  },
+  {
+    method: 'DELETE',
+    path: '/conversations/:id/done',
+    summary: 'Take back a Done',
+    roles: PRACTICE_ROLES,
+    params: idParams,
+    status: 204,
+    handle: (context, { actor, params }) =>
+      context.transaction(trx => setDone(trx, actor, params.id, { isDone: false })),
   },
 ];
 

@@ -20,10 +20,18 @@ export const conversationReply = parties
     ...guardianContacts,
     open: z.boolean().describe('False once its doctor has left the practice.'),
     unread: count,
+    waitingSince: instant.nullable().describe('Set while it needs a reply.'),
     lastSeq: count,
     lastMessageAt: instant.nullable(),
     lastMessage: z
-      .strictObject({ preview: text, hasImage: z.boolean(), fromFamily: z.boolean() })
+      .strictObject({
+        preview: text,
+        hasImage: z.boolean(),
+        hasPdf: z.boolean(),
+        fromFamily: z.boolean(),
+        senderId: id,
+        senderName: text,
+      })
       .nullable(),
   })
   .meta({ id: 'Conversation' });
@@ -40,6 +48,7 @@ const message = z
     body: text,
     attachmentKey: id.nullable(),
     attachmentMime: textOrNull,
+    attachmentName: textOrNull,
     writtenAt: instant.nullable(),
     sentAt: instant,
     readAt: instant.nullable(),
@@ -47,7 +56,8 @@ const message = z
   .meta({ id: 'Message' });
 
 export const messagesReply = pagedListOf(message).extend({
+  readUpTo: count.describe('The last `seq` that you have read.'),
   theyReadUpTo: count.describe('The last `seq` that the other side has read.'),
 });
 
-export const unreadReply = z.strictObject({ total: count });
+export const totalReply = z.strictObject({ total: count });

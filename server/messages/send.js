@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { attachFile } from '../files/attachments.js';
+import { Refusal } from '../http/refusal.js';
 import { doctorHasLeft, requireThread } from './conversations.js';
 import { messageColumns } from './history.js';
 import { sideOf } from './view.js';
@@ -13,24 +14,29 @@ async function findSent(db, actor, clientId) {
 
 // One statement. The thread's row lock hands out each `seq`, so every server agrees on the order,
 // and a message never commits before the one ahead of it. Gives nothing for a repeated clientId.
-async function append(db, actor, { conversationId, clientId, body, attachmentKey, writtenAt }) {
+async function append(db, actor, draft) {
+  const { conversationId, clientId, body, attachmentKey, attachmentName, writtenAt } = draft;
   const fromFamily = sideOf(actor) === 'family';
-  const unread = sql.ref(fromFamily ? 'practiceUnread' : 'familyUnread');
   const now = Date.now();
   const written = writtenAt ? new Date(Math.min(Date.parse(writtenAt), now)) : null;
+  const sentAt = sql`greatest(last_message_at, ${new Date(now)})`;
+  const waiting = fromFamily
+    ? sql`practice_unread = practice_unread + 1,
+        waiting_since = coalesce(case when not is_done then waiting_since end, ${sentAt})`
+    : sql`waiting_since = null`;
   const { rows } = await sql`
     with thread as (
       update conversations
-      set last_seq = last_seq + 1, ${unread} = ${unread} + 1,
-        last_message_at = greatest(last_message_at, ${new Date(now)})
+      set last_seq = last_seq + 1, last_message_at = ${sentAt}, is_done = false, ${waiting}
       where id = ${conversationId}
         and not exists (select from messages where sender_id = ${actor.id} and client_id = ${clientId})
       returning id, last_seq, last_message_at
     )
     insert into messages as m (conversation_id, seq, sent_at, sender_id, from_family, client_id,
-      body, attachment_key, written_at)
+      body, attachment_key, attachment_name, written_at)
     select id, last_seq, last_message_at, ${actor.id}, ${fromFamily}, ${clientId},
-      ${body ?? ''}, ${attachmentKey ?? null}, ${written}
+      ${body ?? ''}, ${attachmentKey ?? null}, ${(attachmentKey && attachmentName) ?? null},
+      ${written}
     from thread
     returning ${messageColumns}`.execute(db);
   return rows[0];
@@ -38,7 +44,7 @@ async function append(db, actor, { conversationId, clientId, body, attachmentKey
 
 async function store(trx, actor, thread, draft) {
   if (draft.attachmentKey) {
-    await attachFile(trx, actor, draft.attachmentKey, { field: 'attachmentKey', imageOnly: true });
+    await attachFile(trx, actor, draft.attachmentKey, { field: 'attachmentKey' });
   }
   const message = await append(trx, actor, draft);
   if (message) await trx.publish('message.sent', { actor, thread, message });
@@ -49,6 +55,11 @@ function unlessRepeated(error) {
   if (error.constraint !== 'messages_once') throw error;
 }
 
+const isRepeatOf = (message, draft) =>
+  message.conversationId === draft.conversationId &&
+  message.body === (draft.body ?? '') &&
+  message.attachmentKey === (draft.attachmentKey ?? null);
+
 // Gives the stored message, and whether this call stored it and told both sides.
 export async function sendMessage({ db, transaction }, actor, draft) {
   const thread = await requireThread(db, actor, draft.conversationId);
@@ -58,5 +69,11 @@ export async function sendMessage({ db, transaction }, actor, draft) {
   if (message) return { message, isNew: true };
   const earlier = await findSent(db, actor, draft.clientId);
   if (!earlier) throw doctorHasLeft();
+  if (!isRepeatOf(earlier, draft)) {
+    throw new Refusal(
+      'already_sent',
+      'The first version of this message was delivered. Send the change as a new message.',
+    );
+  }
   return { message: earlier, isNew: false };
 }

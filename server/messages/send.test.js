@@ -29,8 +29,10 @@ test('a send that is repeated after a lost reply is one message, told again to i
   const frame = sendFrame(thread, 'Once');
   const sockets = await Promise.all(Array.from({ length: 8 }, family.connect));
   const copies = await Promise.all(sockets.map(socket => deliver(socket, frame)));
-  copies.push(await deliver(await family.connect(), { ...frame, body: 'Changed' }));
   for (const copy of copies) assert.deepEqual(copy, copies[0]);
+
+  const changed = await refusalOf(await family.connect(), { ...frame, body: 'Changed' });
+  assert.equal(changed.code, 'already_sent');
 
   await write(family, thread, 'Next');
   await atDoctor.next('message.new', ({ message }) => message.body === 'Next');
@@ -86,7 +88,9 @@ test('both sides writing and reading at once leave one gapless order and true co
 test('a message needs text or an image, and at most 2,000 characters', async () => {
   const { family, thread } = await addThread(practice);
   const socket = await family.connect();
-  assert.match((await refusalOf(socket, sendFrame(thread, ' \n '))).message, /or add an image/);
+  for (const blank of [' \n ', '\u200B', ' \u2060\uFE0F\u3164 ']) {
+    assert.match((await refusalOf(socket, sendFrame(thread, blank))).message, /or add an image/);
+  }
   assert.match((await refusalOf(socket, sendFrame(thread, 'a'.repeat(2001)))).message, /2000/);
   assert.equal((await deliver(socket, sendFrame(thread, 'a'.repeat(2000)))).seq, 1);
 });
@@ -134,12 +138,17 @@ test('an image is seen by the two sides of its thread alone', async () => {
   assert.deepEqual(await Promise.all([family, doctor, desk].map(statusFor)), [200, 200, 403]);
 });
 
-test("only the sender's own image can be attached", async () => {
+test("only the sender's own file can be attached, and it may be a PDF", async () => {
   const { doctor, family, thread } = await addThread(practice);
   const socket = await family.connect();
   const attach = ({ fileKey }) =>
     refusalOf(socket, sendFrame(thread, '', { attachmentKey: fileKey }));
   assert.equal((await attach(await upload(doctor))).code, 'forbidden');
-  assert.match((await attach(await upload(family, pdfOf()))).message, /JPEG or PNG/);
   assert.deepEqual(await wholeThread(family, thread), []);
+
+  const { fileKey: attachmentKey } = await upload(family, pdfOf());
+  await deliver(socket, sendFrame(thread, '', { attachmentKey, attachmentName: 'School.pdf' }));
+  const [{ attachmentMime, attachmentName }] = await wholeThread(doctor, thread);
+  assert.deepEqual([attachmentMime, attachmentName], ['application/pdf', 'School.pdf']);
+  assert.equal((await doctor.ok.get(`/files/${attachmentKey}`)).toString('latin1', 0, 4), '%PDF');
 });

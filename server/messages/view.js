@@ -2,13 +2,17 @@ import { sql } from 'kysely';
 import { lastMessageOf } from '../../rules/messages.js';
 import { contactsView, mainGuardianColumns, otherGuardiansColumn } from '../access/contacts.js';
 import { guardianIdsColumn } from '../access/guardians.js';
+import { unreadOf } from './read-marks.js';
 
 // With `c` and `doctor`: whether anyone is there to read what the family writes.
 export const isOpen = sql`(c.doctor_id is null or (doctor.active and doctor.role = 'doctor'))`;
 
+// On a query of conversations, as `c`. It is the condition of an index.
+export const needsReply = sql`(c.waiting_since is not null and not c.is_done)`;
+
 export const sideOf = actor => (actor.role === 'guardian' ? 'family' : 'practice');
 
-// Threads, as `c`, with their people, their place and their last message.
+// Threads, as `c`, with their people and their place.
 export const selectConversations = db =>
   db
     .selectFrom('conversations as c')
@@ -17,9 +21,6 @@ export const selectConversations = db =>
     .leftJoin('users as doctor', 'doctor.id', 'c.doctorId')
     .leftJoin('clinics as clinic', join =>
       join.on(sql`clinic.id = coalesce(c.clinic_id, doctor.clinic_id)`),
-    )
-    .leftJoin('messages as last', join =>
-      join.onRef('last.conversationId', '=', 'c.id').onRef('last.seq', '=', 'c.lastSeq'),
     )
     .selectAll('c')
     .select([
@@ -36,11 +37,32 @@ export const selectConversations = db =>
       'clinic.name as clinicName',
       'clinic.phone as clinicPhone',
       'clinic.timezone',
-      'last.body',
-      'last.attachmentKey',
-      'last.fromFamily',
     ])
     .where('child.deletedAt', 'is', null);
+
+const PREVIEW_LOOKS_BACK = 20;
+
+// The last message. Files without words take the words that their side wrote just before them.
+const lastMessageColumn = sql`(
+  select json_build_object(
+    'body', coalesce(words.body, ''), 'attachmentMime', files.mime, 'fromFamily', last.from_family,
+    'senderId', sender.id, 'senderName', sender.full_name)
+  from messages last
+  left join lateral (
+    select * from (
+      select body, sender_id, from_family from messages
+      where conversation_id = c.id and seq > c.last_seq - ${sql.lit(PREVIEW_LOOKS_BACK)}
+        and (body <> '' or from_family <> last.from_family)
+      order by seq desc limit 1
+    ) latest where from_family = last.from_family
+  ) words on true
+  join users sender on sender.id = coalesce(words.sender_id, last.sender_id)
+  left join files on files.key = last.attachment_key
+  where last.conversation_id = c.id and last.seq = c.last_seq)`.as('lastMessage');
+
+// The same, with all that `conversationView` shows to this person.
+export const selectConversationsFor = (db, actor) =>
+  selectConversations(db).select([lastMessageColumn, unreadOf(actor).as('unread')]);
 
 // What a thread and a possible recipient have in common.
 export const partiesView = row => ({
@@ -57,13 +79,14 @@ export const partiesView = row => ({
   },
 });
 
-export const conversationView = (actor, row) => ({
+export const conversationView = row => ({
   id: row.id,
   ...partiesView(row),
   ...contactsView(row),
   open: row.open,
-  unread: row[`${sideOf(actor)}Unread`],
+  unread: row.unread,
+  waitingSince: row.isDone ? null : row.waitingSince,
   lastSeq: row.lastSeq,
   lastMessageAt: row.lastSeq > 0 ? row.lastMessageAt : null,
-  lastMessage: row.lastSeq > 0 ? lastMessageOf(row) : null,
+  lastMessage: row.lastMessage && lastMessageOf(row.lastMessage),
 });

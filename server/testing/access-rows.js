@@ -303,6 +303,8 @@ const recordRows = [
   ['DELETE /records/:id', FAMILY, on(world => ownUpload(world))],
 ];
 
+const withoutGuardians = people => people.filter(who => !GUARDIANS.includes(who));
+
 const threadRows = (allowed, threadOf, otherSide) => [
   [
     'POST /conversations',
@@ -313,6 +315,8 @@ const threadRows = (allowed, threadOf, otherSide) => [
   ['GET /conversations/:id', allowed, on(threadOf)],
   ['GET /conversations/:id/messages', allowed, on(threadOf)],
   ['POST /conversations/:id/read', allowed, on(threadOf)],
+  ['POST /conversations/:id/done', withoutGuardians(allowed), on(threadOf)],
+  ['DELETE /conversations/:id/done', withoutGuardians(allowed), on(threadOf)],
   [
     'message.send',
     allowed,
@@ -338,5 +342,6 @@ export const ACCESS_ROWS = [
     ({ desk }) => ({ clinicId: desk.clinicId }),
   ),
   ['GET /conversations/unread', NOT_ADMIN],
+  ['GET /conversations/needs-reply', [...DOCTORS, ...DESKS]],
   ['GET /conversations/recipients', GUARDIANS],
 ];

@@ -28,7 +28,7 @@ const BY_NAME = [
   [/^diagnosisCode$/, () => 'H66.90'],
   [/^(weightKg|heightCm|tempC)$/, () => 37],
   [/^(limit|before)$/, () => 2],
-  [/^unread$/, () => 'true'],
+  [/^(unread|needsReply)$/, () => 'true'],
   [/^cursor$/, () => undefined],
   [/^q$/, () => 'riv'],
 ];

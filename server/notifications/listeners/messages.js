@@ -1,5 +1,6 @@
+import { TOPICS } from '../../../rules/topics.js';
 import { audiencesOfThread, findChildToTell, practiceSideOf } from '../audiences.js';
-import { sendFrame } from '../frames.js';
+import { markStale, sendFrame } from '../frames.js';
 import { noticesAbout, notify, withdrawNotices } from '../notify.js';
 
 export const messageListeners = {
@@ -14,6 +15,10 @@ export const messageListeners = {
       conversationId: thread.id,
       facts: { childName, senderName, fromFamily, seq },
     });
+  },
+
+  'conversation.changed'(context, trx, { thread }) {
+    markStale(context, trx, audiencesOfThread(thread), [TOPICS.conversations]);
   },
 
   async 'conversation.read'(context, trx, { actor, thread, readAt, upToSeq }) {
