@@ -30,6 +30,13 @@ function tidyZone(typed) {
   return resolved?.toLowerCase() === name.toLowerCase() ? resolved : name;
 }
 
+export const MAX_AFTER_HOURS_NOTE = 200;
+
+// Short numbers such as 911 belong to no numbering plan, so only the digits are checked.
+const emergencyNumber = phone
+  .overwrite(typed => typed.replace(/[\s().-]/g, ''))
+  .regex(/^\+?\d{2,15}$/, 'Enter one number in digits, such as 911.');
+
 export const newClinic = z.object({
   name: requiredText("the clinic's name", 120),
   timezone: text('a time zone', 64)
@@ -37,6 +44,9 @@ export const newClinic = z.object({
     .refine(isTimeZone, 'Enter a time zone by its city, such as America/New_York.'),
   phone: optional(phone),
   address: optional(text('an address', 300)),
+  afterHoursPhone: optional(phone),
+  afterHoursNote: optional(text('a note', MAX_AFTER_HOURS_NOTE)),
+  emergencyNumber: optional(emergencyNumber),
 });
 
 export const clinicChanges = newClinic.partial();

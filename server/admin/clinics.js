@@ -1,20 +1,29 @@
 import { audit } from '../access/audit.js';
 import { readPhone } from '../users/phone.js';
 import { hasUpcomingAppointment } from '../appointments/upcoming.js';
+import { withOpening } from '../clinics/opening.js';
 import { notFound, Refusal } from '../http/refusal.js';
 
 const findClinic = (db, id) =>
   db.selectFrom('clinics').selectAll().where('id', '=', id).executeTakeFirst();
 
+const clinicColumns = (fields, settings) => ({
+  ...fields,
+  phone: readPhone(fields.phone, settings),
+  afterHoursPhone: readPhone(fields.afterHoursPhone, settings, 'afterHoursPhone'),
+});
+
+const clinicView = async (db, clinic) => (await withOpening(db, [clinic]))[0];
+
 export const addClinic = (context, actor, fields) =>
   context.transaction(async trx => {
     const clinic = await trx
       .insertInto('clinics')
-      .values({ ...fields, phone: readPhone(fields.phone, context.settings) })
+      .values(clinicColumns(fields, context.settings))
       .returningAll()
       .executeTakeFirstOrThrow();
     await audit(trx, actor, 'clinic.added', { subjectId: clinic.id });
-    return clinic;
+    return clinicView(trx, clinic);
   });
 
 export const changeClinic = (context, actor, id, fields) =>
@@ -29,10 +38,11 @@ export const changeClinic = (context, actor, id, fields) =>
     }
     const detail = { fields: Object.keys(fields) };
     await audit(trx, actor, 'clinic.changed', { subjectId: id, detail });
-    return trx
+    const clinic = await trx
       .updateTable('clinics')
-      .set({ ...fields, id, phone: readPhone(fields.phone, context.settings) })
+      .set({ ...clinicColumns(fields, context.settings), id })
       .where('id', '=', id)
       .returningAll()
       .executeTakeFirstOrThrow();
+    return clinicView(trx, clinic);
   });

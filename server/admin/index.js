@@ -9,7 +9,7 @@ import {
 import { email, idParams } from '../../rules/schemas/common.js';
 import { signInReply } from '../accounts/replies.js';
 import { signedIn } from '../accounts/sign-in-routes.js';
-import { clinicReply } from '../clinics/replies.js';
+import { clinicDetails } from '../clinics/replies.js';
 import { listOf } from '../http/replies.js';
 import { userView } from '../users/users.js';
 import { PUBLIC } from '../http/roles.js';
@@ -47,7 +47,7 @@ const routes = [
     roles,
     body: newClinic,
     status: 201,
-    reply: clinicReply,
+    reply: clinicDetails,
     handle: (context, { actor, body }) => addClinic(context, actor, body),
   },
   {
@@ -57,7 +57,7 @@ const routes = [
     roles,
     params: idParams,
     body: clinicChanges,
-    reply: clinicReply,
+    reply: clinicDetails,
     handle: (context, { actor, params, body }) => changeClinic(context, actor, params.id, body),
   },
   {

@@ -1,6 +1,7 @@
 import { listOf } from '../http/replies.js';
 import { SIGNED_IN } from '../http/roles.js';
-import { clinicReply } from './replies.js';
+import { withOpening } from './opening.js';
+import { clinicDetails } from './replies.js';
 
 export const clinics = {
   routes: [
@@ -9,9 +10,12 @@ export const clinics = {
       path: '/clinics',
       summary: "List the practice's clinics",
       roles: SIGNED_IN,
-      reply: listOf(clinicReply),
+      reply: listOf(clinicDetails),
       handle: async ({ db }) => ({
-        items: await db.selectFrom('clinics').selectAll().orderBy('name').execute(),
+        items: await withOpening(
+          db,
+          await db.selectFrom('clinics').selectAll().orderBy('name').execute(),
+        ),
       }),
     },
   ],

@@ -1,19 +1,23 @@
 import * as z from 'zod';
 import { appointmentType } from '../../rules/schemas/common.js';
-import { id, text, textOrNull } from '../http/replies.js';
+import { id, instant, text, textOrNull } from '../http/replies.js';
 
 export const clinicReply = z
-  .strictObject({
-    id,
-    name: text,
-    timezone: text,
-    phone: textOrNull,
-    address: textOrNull,
+  .strictObject({ id, name: text, timezone: text, phone: textOrNull, address: textOrNull })
+  .meta({ id: 'Clinic' });
+
+export const clinicDetails = clinicReply
+  .extend({
     afterHoursPhone: textOrNull,
     afterHoursNote: textOrNull,
     emergencyNumber: textOrNull,
+    isOpen: z.boolean(),
+    opensAt: instant.nullable().describe('Null while it is open, or if it has no hours ahead.'),
+    openPeriods: z
+      .array(z.strictObject({ opensAt: instant, closesAt: instant }))
+      .describe('The next 20, so that an app can tell offline whether it is open.'),
   })
-  .meta({ id: 'Clinic' });
+  .meta({ id: 'ClinicDetails' });
 
 export const doctorSummary = z
   .strictObject({ id, fullName: text, specialty: textOrNull })

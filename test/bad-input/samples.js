@@ -19,6 +19,7 @@ const BY_NAME = [
   [/^email$/, ({ people }, pick) => pick([people.guardian.email, `${randomUUID()}@example.org`])],
   [/password$/i, () => PASSWORD],
   [/phone$/i, () => '(212) 555-0142'],
+  [/^emergencyNumber$/, () => '911'],
   [/^code$/, () => '123456'],
   [/^timezone$/, () => 'Asia/Tokyo'],
   [/dateOfBirth$/i, () => '2020-04-05'],
