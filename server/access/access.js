@@ -107,9 +107,10 @@ export async function checkNewThread(db, childId, doctorId) {
   );
 }
 
-// A doctor's queue and hours are theirs and their desk's.
+// A doctor's queue and hours are theirs, and the desk's at each of their sites.
 export function checkWorksWith(actor, doctor) {
-  checkParty(actor, { doctorId: doctor.id, clinicId: doctor.clinicId });
+  const site = doctor.otherSites.find(({ id }) => id === actor.clinicId);
+  checkParty(actor, { doctorId: doctor.id, clinicId: site?.id ?? doctor.clinicId });
   return doctor;
 }
 
@@ -154,7 +155,3 @@ export function checkAuthor(actor, record) {
 // An admin sets up any doctor's hours.
 export const checkSetsHours = (actor, doctor) =>
   actor.role === 'admin' ? doctor : checkWorksWith(actor, doctor);
-
-// A family books with any doctor of the practice, and a desk with its own clinic's.
-export const checkBooksWith = (actor, doctor) =>
-  actor.role === 'guardian' ? doctor : checkWorksWith(actor, doctor);

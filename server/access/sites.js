@@ -10,3 +10,17 @@ export function checkRunsClinic(actor, clinic) {
 
 // The desk can use a slot that is held, or one that is kept for the other purpose.
 export const usesAnySlot = actor => actor.role === 'staff';
+
+// A desk sees the part of a doctor's queue that is at its clinic.
+export function queueAtDesk(queue, clinicId) {
+  const isHere = appointment => appointment.clinic.id === clinicId;
+  return {
+    ...queue,
+    entries: queue.entries.filter(entry => isHere(entry.appointment)),
+    expected: queue.expected.filter(isHere),
+    noShows: queue.noShows.filter(isHere),
+  };
+}
+
+export const queueSeenBy = (actor, queue) =>
+  actor.role === 'staff' ? queueAtDesk(queue, actor.clinicId) : queue;

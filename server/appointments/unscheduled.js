@@ -1,9 +1,11 @@
 // Visits that take no slot: the desk's walk-in, and the doctor's consult from a conversation.
+import { sql } from 'kysely';
 import { dateIn, MINUTE } from '../../rules/calendar.js';
 import { USUAL_SLOT_MINUTES } from '../../rules/queue.js';
 import { OPEN_STATUSES, QUEUED_STATUSES } from '../../rules/appointment-status.js';
 import { checkWorksWith, requireChild } from '../access/access.js';
-import { isDayOff } from '../clinics/hours.js';
+import { isClosed, isDayOff } from '../clinics/hours.js';
+import { atSiteFor } from '../clinics/sites.js';
 import { invalid, Refusal } from '../http/refusal.js';
 import { hasStatus } from './statuses.js';
 import { applyStep, enterStatus, withDoctorLocked } from './steps.js';
@@ -33,7 +35,7 @@ async function insertAppointment(trx, actor, { child, doctor, type, reason }) {
       reason: reason ?? '',
       scheduled: false,
       status: 'booked',
-      stranded: isDayOff(doctor.id, date),
+      stranded: sql`${isDayOff(doctor.id, date)} or ${isClosed(doctor.clinicId, date)}`,
       date,
       startsAt: now,
       endsAt: new Date(now.getTime() + USUAL_SLOT_MINUTES * MINUTE),
@@ -77,8 +79,8 @@ async function startConsult(trx, actor, { childId, doctor, type, reason }) {
 
 // Gives `{ appointment, reused }`.
 export const addUnscheduledAppointment = (context, actor, { doctorId, ...fields }) =>
-  withDoctorLocked(context, doctorId, (trx, doctor) => {
-    checkWorksWith(actor, doctor);
+  withDoctorLocked(context, doctorId, async (trx, locked) => {
+    const doctor = await atSiteFor(trx, actor, checkWorksWith(actor, locked));
     const add = actor.role === 'staff' ? addWalkIn : startConsult;
     return add(trx, actor, { ...fields, doctor });
   });

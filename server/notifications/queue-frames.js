@@ -1,5 +1,6 @@
 // Each server reads a changed queue for its own sockets, one read of a doctor's at a time. So no
 // socket gets an older queue after a newer one, and a burst of changes costs two reads.
+import { queueAtDesk } from '../access/sites.js';
 import { readDay } from '../appointments/queue-view.js';
 import { toDesk, toUser } from '../realtime/audiences.js';
 
@@ -40,14 +41,19 @@ export function createQueuePusher(context) {
     }
   }
 
+  function sendToStaff(queue, clinicIds) {
+    const frame = { type: 'queue.updated', ...queue };
+    const doctor = toUser(queue.doctorId);
+    if (clinicIds.size === 1) return sockets.sendHere([doctor, toDesk(...clinicIds)], frame);
+    sockets.sendHere([doctor], frame);
+    for (const id of clinicIds) sockets.sendHere([toDesk(id)], queueAtDesk(frame, id));
+  }
+
   async function pushPending(stream) {
-    const { doctor, guardianIds, toEveryone } = stream.pending;
+    const { doctor, clinicIds, guardianIds, toEveryone } = stream.pending;
     stream.pending = null;
     const { queue, appointments } = await readDay(context, doctor);
-    sockets.sendHere([toUser(doctor.id), toDesk(doctor.clinicId)], {
-      type: 'queue.updated',
-      ...queue,
-    });
+    sendToStaff(queue, new Set([...clinicIds, ...appointments.map(row => row.clinicId)]));
     const guardiansOf = new Map(appointments.map(row => [row.id, row.guardianIds]));
     if (toEveryone) stream.sent = null;
     for (const guardianId of guardianIds) stream.sent?.delete(guardianId);
@@ -59,14 +65,17 @@ export function createQueuePusher(context) {
   }
 
   function pushQueue(doctor, guardianIds) {
-    if (!streams.has(doctor.id)) streams.set(doctor.id, { last: Promise.resolve() });
-    const stream = streams.get(doctor.id);
+    // Sites in different zones can be on different days.
+    const key = `${doctor.id} ${doctor.timezone}`;
+    if (!streams.has(key)) streams.set(key, { last: Promise.resolve() });
+    const stream = streams.get(key);
     if (!stream.pending) {
-      stream.pending = { doctor, guardianIds: new Set() };
+      stream.pending = { doctor, clinicIds: new Set(), guardianIds: new Set() };
       stream.last = stream.last
         .then(() => pushPending(stream))
         .catch(error => log.error({ err: error }, 'queue push failed'));
     }
+    stream.pending.clinicIds.add(doctor.clinicId);
     for (const guardianId of guardianIds ?? []) stream.pending.guardianIds.add(guardianId);
     stream.pending.toEveryone ||= !guardianIds;
     return stream.last;

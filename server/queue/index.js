@@ -2,7 +2,9 @@ import * as z from 'zod';
 import { id, idParams } from '../../rules/schemas/common.js';
 import { checkWorksWith } from '../access/access.js';
 import { appointmentReply } from '../appointments/replies.js';
+import { queueSeenBy } from '../access/sites.js';
 import { requireDoctor } from '../clinics/doctors.js';
+import { atSiteFor } from '../clinics/sites.js';
 import { readDesk } from './desk.js';
 import { jobs } from './jobs.js';
 import { callNext, moveEntry } from './order.js';
@@ -18,7 +20,7 @@ const moving = {
   reply: queueReply,
   async handle(context, { actor, params, body }) {
     const doctor = await moveEntry(context, actor, params.id, body);
-    return readQueue(context, doctor);
+    return queueSeenBy(actor, await readQueue(context, doctor));
   },
 };
 
@@ -38,8 +40,11 @@ const routes = [
     roles: ['doctor', 'staff'],
     params: idParams,
     reply: queueReply,
-    handle: async (context, { actor, params }) =>
-      readQueue(context, checkWorksWith(actor, await requireDoctor(context.db, params.id))),
+    async handle(context, { actor, params }) {
+      const doctor = checkWorksWith(actor, await requireDoctor(context.db, params.id));
+      const queue = await readQueue(context, await atSiteFor(context.db, actor, doctor));
+      return queueSeenBy(actor, queue);
+    },
   },
   {
     method: 'POST',

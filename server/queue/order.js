@@ -5,12 +5,13 @@ import { checkWorksWith } from '../access/access.js';
 import { recordChange } from '../appointments/changes.js';
 import { applyStep, withDoctorLocked } from '../appointments/steps.js';
 import { requireAppointment } from '../appointments/view.js';
+import { atSiteFor } from '../clinics/sites.js';
 import { Refusal } from '../http/refusal.js';
 import { appointmentsOfDay } from '../appointments/queue-view.js';
 
 const withQueueLocked = (context, actor, doctorId, work) =>
-  withDoctorLocked(context, doctorId, async (trx, doctor) => {
-    checkWorksWith(actor, doctor);
+  withDoctorLocked(context, doctorId, async (trx, locked) => {
+    const doctor = await atSiteFor(trx, actor, checkWorksWith(actor, locked));
     const appointments = await appointmentsOfDay(
       trx,
       doctorId,

@@ -4,7 +4,7 @@ import { addDays, daysBetween } from '../../rules/calendar.js';
 import { checkSetsHours, isParty } from '../access/access.js';
 import { viewsWithQueue } from '../appointments/queue-view.js';
 import { selectAppointments } from '../appointments/view.js';
-import { lockDoctor } from '../clinics/doctors.js';
+import { findDoctor, lockDoctor } from '../clinics/doctors.js';
 import { invalid } from '../http/refusal.js';
 import { markStranded } from './stranded.js';
 
@@ -41,5 +41,7 @@ export const changeSchedule = (context, actor, doctorId, change) =>
   context.transaction(async trx => {
     const doctor = checkSetsHours(actor, await lockDoctor(trx, doctorId));
     const result = await change(trx, doctor);
-    return { result, stranded: await applyToAppointments(trx, doctor) };
+    // A site that the doctor has just joined or left is told too.
+    const otherSites = [...doctor.otherSites, ...(await findDoctor(trx, doctorId)).otherSites];
+    return { result, stranded: await applyToAppointments(trx, { ...doctor, otherSites }) };
   });

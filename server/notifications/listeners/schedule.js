@@ -2,7 +2,8 @@ import { sql } from 'kysely';
 import { TOPICS } from '../../../rules/topics.js';
 import { upcomingCondition } from '../../appointments/upcoming.js';
 import { selectAppointments } from '../../appointments/view.js';
-import { findDoctor } from '../../clinics/doctors.js';
+import { findDoctor, sitesOf } from '../../clinics/doctors.js';
+import { atSite } from '../../clinics/sites.js';
 import { toDesk, toUser } from '../../realtime/audiences.js';
 import { markStale } from '../frames.js';
 import { pushQueueAfterCommit } from '../queue-frames.js';
@@ -10,14 +11,15 @@ import { withdrawReminder } from '../reminders.js';
 import { tellOfStranding } from '../stranded-news.js';
 import { tellOfTurns } from '../turn-news.js';
 
-// `appointments` are those that the change stranded or gave back their doctor.
+// `appointments` are those that the change may have stranded or given back their doctor.
 async function tellOfSchedule(context, trx, doctor, appointments) {
   const families = appointments.flatMap(({ guardianIds }) => guardianIds.map(toUser));
   if (families.length > 0) markStale(context, trx, families, [TOPICS.appointments]);
-  const staff = [toUser(doctor.id), toDesk(doctor.clinicId)];
+  const clinicIds = new Set(sitesOf(doctor).map(({ id }) => id));
+  const staff = [toUser(doctor.id), ...[...clinicIds].map(toDesk)];
   markStale(context, trx, staff, [TOPICS.doctors, TOPICS.slots, TOPICS.appointments]);
   // The wait in today's queue depends on the hours.
-  pushQueueAfterCommit(context, trx, doctor);
+  for (const id of clinicIds) pushQueueAfterCommit(context, trx, atSite(doctor, id));
 
   const stranded = appointments.filter(({ doctorAway }) => doctorAway);
   await Promise.all(stranded.map(row => withdrawReminder(context, trx, row)));
@@ -26,14 +28,17 @@ async function tellOfSchedule(context, trx, doctor, appointments) {
 }
 
 export const scheduleListeners = {
+  // `doctor` has the sites of both before and after the change.
   async 'schedule.changed'(context, trx, { doctor, appointmentIds }) {
     const changed = selectAppointments(trx).where(sql`a.id = any(${appointmentIds})`);
     await tellOfSchedule(context, trx, doctor, await changed.execute());
   },
 
-  // Switching a doctor off strands every upcoming visit, and switching them on undoes that.
+  // Switching a doctor off strands every upcoming visit, and taking a type from them those of that type.
   async 'user.changed'(context, trx, { before, user }) {
-    const doctor = before.active !== user.active && (await findDoctor(trx, user.id));
+    const affectsVisits =
+      before.active !== user.active || String(before.consultTypes) !== String(user.consultTypes);
+    const doctor = affectsVisits && (await findDoctor(trx, user.id));
     if (!doctor) return;
     const upcoming = selectAppointments(trx)
       .where('a.doctorId', '=', doctor.id)
