@@ -1,4 +1,4 @@
 import { createContext } from 'react';
 
-// { enabled, setEnabled }, or null where there is no gate.
+// { enabled, setEnabled, locked }, or null where there is no gate.
 export const UnlockContext = createContext(null);

@@ -9,7 +9,7 @@ export function UnlockGate({ children }) {
   if (enabled === null) return null;
 
   return (
-    <UnlockContext.Provider value={{ enabled, setEnabled }}>
+    <UnlockContext.Provider value={{ enabled, setEnabled, locked }}>
       <View aria-hidden={locked} collapsable={false} style={{ flex: 1, opacity: locked ? 0 : 1 }}>
         {children}
       </View>
