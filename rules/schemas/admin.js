@@ -47,9 +47,10 @@ export const newClinic = z.object({
   afterHoursPhone: optional(phone),
   afterHoursNote: optional(text('a note', MAX_AFTER_HOURS_NOTE)),
   emergencyNumber: optional(emergencyNumber),
+  clientId: id.optional(),
 });
 
-export const clinicChanges = newClinic.partial();
+export const clinicChanges = newClinic.omit({ clientId: true }).partial();
 
 export const newUser = z.object({
   role: z.enum(['doctor', 'staff', 'admin', 'guardian'], 'Choose a role.'),
@@ -63,10 +64,11 @@ export const newUser = z.object({
     .min(1, 'Choose at least one kind of visit.')
     .max(10)
     .optional(),
+  clientId: id.optional(),
 });
 
 export const userChanges = newUser
-  .omit({ email: true })
+  .omit({ email: true, clientId: true })
   .extend({
     active: yesOrNo,
     // Left empty, the password stays as it is.

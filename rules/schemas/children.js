@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { withTypedAllergies } from '../allergies.js';
-import { MAX_ALLERGIES } from '../limits.js';
+import { MAX_ALLERGIES, MAX_MEDICINES } from '../limits.js';
 import { date, fullName, id, optional, requiredText, text, yesOrNo } from './common.js';
 
 const childFields = z.object({
@@ -13,16 +13,34 @@ const childFields = z.object({
     .max(MAX_ALLERGIES, `List at most ${MAX_ALLERGIES} allergies.`)
     .optional(),
   noKnownAllergies: yesOrNo.optional(),
+  medicines: z
+    .array(requiredText('a medicine', 120), 'List the medicines.')
+    .max(MAX_MEDICINES, `List at most ${MAX_MEDICINES} medicines.`)
+    .optional(),
+  interpreterLanguage: optional(text('a language', 40)),
   primaryDoctorId: optional(id),
   photoKey: optional(id),
 });
 
 export const newChild = childFields.extend({ guardianId: id.optional(), clientId: id.optional() });
 
-export const childChanges = childFields.partial();
+const editsOf = list => z.object({ add: list, remove: list }).optional();
 
-export const allergiesProblem = allergies =>
-  childFields.shape.allergies.safeParse(allergies).error?.issues[0].message;
+export const childChanges = childFields.partial().extend({
+  edits: z
+    .object({
+      allergies: editsOf(childFields.shape.allergies),
+      medicines: editsOf(childFields.shape.medicines),
+    })
+    .describe('Changes a list by item, which keeps what another device added meanwhile.')
+    .optional(),
+});
+
+// `name` is "allergies" or "medicines".
+export const listProblem = (name, list) =>
+  childFields.shape[name].safeParse(list).error?.issues[0].message;
+
+export const allergiesProblem = allergies => listProblem('allergies', allergies);
 
 // The app's form. An allergy that is still in its text box counts as entered.
 export const childForm = childFields

@@ -1,10 +1,13 @@
 import * as z from 'zod';
-import { email, fullName, optional, phone } from './common.js';
+import { email, fullName, id, optional, phone } from './common.js';
 
 export const MIN_SEARCH_LENGTH = 2;
 
 export const guardianContact = z.object({ fullName, phone: optional(phone) });
 
-export const newGuardian = guardianContact.extend({ email: optional(email) });
+export const newGuardian = guardianContact.extend({
+  email: optional(email),
+  clientId: id.optional(),
+});
 
 export const addressCorrection = z.object({ email });

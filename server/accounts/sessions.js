@@ -4,8 +4,8 @@ import { DAY, HOUR } from '../../rules/calendar.js';
 import { batched } from '../database/batching.js';
 import { precompiled } from '../database/precompiled.js';
 import { filterOnly } from '../database/planner-hints.js';
-import { signedOut } from '../http/refusal.js';
-import { lockUser } from '../users/users.js';
+import { Refusal, signedOut } from '../http/refusal.js';
+import { findUser, lockUser } from '../users/users.js';
 
 const UNUSED_SESSION_LIFE = 30 * DAY;
 const AUDIENCE = 'session';
@@ -71,17 +71,27 @@ export function createSessions({ db }, signingKey) {
     return { id: session.id, role: session.role, clinicId: session.clinicId, sessionId };
   }
 
-  function sessionIdOf(token) {
+  function claimsOf(token) {
     try {
-      return jwt.verify(token, signingKey, { algorithms: ['HS256'], audience: AUDIENCE }).sid;
+      return jwt.verify(token, signingKey, { algorithms: ['HS256'], audience: AUDIENCE });
     } catch {
       throw signedOut();
     }
   }
 
+  // A device whose deletion lost its reply learns here that it worked.
+  async function actorOf(token) {
+    const { sid, sub } = claimsOf(token);
+    return actorOfSession(sid).catch(async error => {
+      if (error.code !== 'unauthorized' || (await findUser(db, sub))) throw error;
+      const message = 'Your account is deleted.';
+      throw new Refusal('unauthorized', message, { fields: { deletedAccount: message } });
+    });
+  }
+
   return {
     actorOfSession,
-    actorOf: async token => actorOfSession(sessionIdOf(token)),
+    actorOf,
 
     async begin(user, userAgent, trx = db) {
       const now = new Date(Date.now());

@@ -1,4 +1,5 @@
 import { audit } from '../access/audit.js';
+import { idOfNewRow } from '../database/ids.js';
 import { readPhone } from '../users/phone.js';
 import { hasUpcomingAppointment } from '../appointments/upcoming.js';
 import { withOpening } from '../clinics/opening.js';
@@ -15,16 +16,22 @@ const clinicColumns = (fields, settings) => ({
 
 const clinicView = async (db, clinic) => (await withOpening(db, [clinic]))[0];
 
-export const addClinic = (context, actor, fields) =>
-  context.transaction(async trx => {
+// A repeated `clientId` corrects the clinic that it added.
+export async function addClinic(context, actor, { clientId, ...fields }) {
+  const id = idOfNewRow('clinic', actor, clientId);
+  const added = await context.transaction(async trx => {
     const clinic = await trx
       .insertInto('clinics')
-      .values(clinicColumns(fields, context.settings))
+      .values({ ...clinicColumns(fields, context.settings), id })
+      .onConflict(conflict => conflict.column('id').doNothing())
       .returningAll()
-      .executeTakeFirstOrThrow();
-    await audit(trx, actor, 'clinic.added', { subjectId: clinic.id });
+      .executeTakeFirst();
+    if (!clinic) return null;
+    await audit(trx, actor, 'clinic.added', { subjectId: id });
     return clinicView(trx, clinic);
   });
+  return added ?? changeClinic(context, actor, id, fields);
+}
 
 export const changeClinic = (context, actor, id, fields) =>
   context.transaction(async trx => {

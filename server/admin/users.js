@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import { APPOINTMENT_TYPES } from '../../rules/schemas/common.js';
 import { audit } from '../access/audit.js';
-import { insertUser, updateUser } from '../users/users.js';
+import { idOfNewRow } from '../database/ids.js';
+import { findUser, insertUser, updateUser } from '../users/users.js';
 import { endSessions } from '../accounts/sessions.js';
 import { hasUpcomingAppointment } from '../appointments/upcoming.js';
 import { childrenOf } from '../children/children.js';
@@ -32,8 +33,9 @@ async function roleColumns(trx, { role, clinicId, specialty, consultTypes }) {
   };
 }
 
-export async function insertByAdmin(trx, actor, { fullName, email, passwordHash, ...fields }) {
+export async function insertByAdmin(trx, actor, { id, fullName, email, passwordHash, ...fields }) {
   const user = await insertUser(trx, {
+    id,
     ...(await roleColumns(trx, fields)),
     fullName,
     email,
@@ -44,9 +46,18 @@ export async function insertByAdmin(trx, actor, { fullName, email, passwordHash,
   return user;
 }
 
-export async function addUser(context, actor, { password, ...fields }) {
+// A repeated `clientId` corrects the account that it added. An admin changes nobody's address.
+export async function addUser(context, actor, { clientId, password, ...fields }) {
+  const id = idOfNewRow('user', actor, clientId);
+  const earlier = await findUser(context.db, id);
+  if (earlier?.email === fields.email)
+    return changeUser(context, actor, id, { ...fields, password });
+  if (earlier) {
+    const email = `This person was already added, as ${earlier.email}. Switch that account off, and add them again.`;
+    throw invalid({ email });
+  }
   const passwordHash = await context.passwords.hash(password);
-  return context.transaction(trx => insertByAdmin(trx, actor, { ...fields, passwordHash }));
+  return context.transaction(trx => insertByAdmin(trx, actor, { ...fields, id, passwordHash }));
 }
 
 async function checkMayLeavePost(trx, user) {

@@ -36,6 +36,7 @@ export const appointmentReply = z
     queue: queuePosition.nullable(),
     lateMinutes: count,
     child: childSummary,
+    interpreterLanguage: textOrNull,
     ...guardianContacts,
     doctor: doctorSummary,
     clinic: clinicReply,

@@ -22,6 +22,7 @@ export const selectAppointments = db =>
       guardianIdsColumn('a.childId'),
       'child.fullName as childName',
       'child.dateOfBirth',
+      'child.interpreterLanguage',
       ...mainGuardianColumns,
       otherGuardiansColumn,
       'doctor.fullName as doctorName',
@@ -55,6 +56,7 @@ export const appointmentView = row => ({
   queue: null,
   lateMinutes: 0,
   child: { id: row.childId, fullName: row.childName, dateOfBirth: row.dateOfBirth },
+  interpreterLanguage: row.interpreterLanguage,
   ...contactsView(row),
   doctor: { id: row.doctorId, fullName: row.doctorName, specialty: row.specialty },
   clinic: {

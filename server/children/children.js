@@ -12,13 +12,24 @@ import { precompiled } from '../database/precompiled.js';
 import { nameColumns } from '../database/search.js';
 import { attachFile, releaseFile } from '../files/attachments.js';
 import { invalid, notFound, Refusal } from '../http/refusal.js';
+import { withEditedLists } from './profile-lists.js';
 
 export function childView(actor, child) {
   const { id, guardianId, fullName, dateOfBirth, primaryDoctorId } = child;
   const forDesk = { id, guardianId, fullName, dateOfBirth };
   if (!seesProfile(actor)) return forDesk;
-  const { sex, bloodGroup, allergies, noKnownAllergies, photoKey } = child;
-  return { ...forDesk, sex, bloodGroup, allergies, noKnownAllergies, primaryDoctorId, photoKey };
+  const { sex, bloodGroup, allergies, noKnownAllergies, medicines, interpreterLanguage } = child;
+  return {
+    ...forDesk,
+    sex,
+    bloodGroup,
+    allergies,
+    noKnownAllergies,
+    medicines,
+    interpreterLanguage,
+    primaryDoctorId,
+    photoKey: child.photoKey,
+  };
 }
 
 async function checkBirthDate(db, dateOfBirth) {
@@ -115,5 +126,5 @@ export const addChild = (context, actor, { guardianId: givenGuardianId, clientId
 export const changeChild = (context, actor, childId, fields) =>
   context.transaction(async trx => {
     const before = await requireChild(trx, actor, childId, 'edit', { lock: true });
-    return saveChanges(trx, actor, before, fields);
+    return saveChanges(trx, actor, before, withEditedLists(before, fields));
   });

@@ -132,3 +132,17 @@ test("a change or a deletion refreshes the screens of the child's doctor, and of
     ['ready', 'pong'],
   );
 });
+
+test("the desk and the doctor see the interpreter's language on the visit, and only the doctor the medicines", async () => {
+  const [desk, doctor] = [await practice.addDesk(), await practice.addDoctor()];
+  const family = await practice.addFamily();
+  const path = `/children/${family.child.id}`;
+  await family.ok.patch(path, { interpreterLanguage: ' Somali ', medicines: ['Albuterol'] });
+  const visit = { child: family.child, doctor, startsAt: '2027-03-09T15:00Z' };
+  const { id } = await practice.addAppointment(visit);
+  for (const worker of [desk, doctor]) {
+    assert.equal((await worker.ok.get(`/appointments/${id}`)).interpreterLanguage, 'Somali');
+  }
+  assert.deepEqual((await doctor.ok.get(path)).medicines, ['Albuterol']);
+  assert.equal((await desk.ok.get(path)).medicines, undefined);
+});

@@ -10,6 +10,8 @@ export const childProfile = childForDesk
     bloodGroup: textOrNull,
     allergies: z.array(text),
     noKnownAllergies: z.boolean(),
+    medicines: z.array(text),
+    interpreterLanguage: textOrNull,
     primaryDoctorId: id.nullable(),
     photoKey: id.nullable(),
   })

@@ -3,11 +3,15 @@ import { audit } from '../access/audit.js';
 import { readPhone } from '../users/phone.js';
 import { insertUser, lockUser, updateUser } from '../users/users.js';
 import { childView, selectChildren } from '../children/children.js';
+import { idOfNewRow } from '../database/ids.js';
 import { notFound, Refusal } from '../http/refusal.js';
 import { selectGuardians } from './search.js';
 
 // Until a family signs in, nobody but the desk can keep its details right.
 const isKeptByDesk = user => !user.passwordHash && !user.emailProvenAt;
+
+const usesTheApp = () =>
+  new Refusal('forbidden', 'This family uses the app, and changes this in its Settings.');
 
 const familyView = (actor, user, children) => ({
   id: user.id,
@@ -45,7 +49,8 @@ export async function requireFamily(db, actor, guardianId) {
   return family;
 }
 
-export const registerFamily = (context, actor, { fullName, email, phone }) =>
+// A repeated `clientId` corrects the family that it registered, while the desk still keeps it.
+export const registerFamily = (context, actor, { clientId, fullName, email, phone }) =>
   context.transaction(async trx => {
     const columns = {
       role: 'guardian',
@@ -53,7 +58,17 @@ export const registerFamily = (context, actor, { fullName, email, phone }) =>
       email,
       phone: readPhone(phone, context.settings),
     };
-    const user = await insertUser(trx, columns);
+    const id = idOfNewRow('family', actor, clientId);
+    // Two tries that overlap take turns.
+    await lockUser(trx, actor.id);
+    const earlier = await lockUser(trx, id);
+    if (earlier && !isKeptByDesk(earlier)) throw usesTheApp();
+    if (earlier) {
+      await updateUser(trx, id, columns);
+      await audit(trx, actor, 'guardian.contact_corrected', { subjectId: id });
+      return requireFamily(trx, actor, id);
+    }
+    const user = await insertUser(trx, { ...columns, id });
     await audit(trx, actor, 'guardian.registered', { subjectId: user.id });
     return familyView(actor, user, []);
   });
@@ -62,9 +77,7 @@ export const correctContact = (context, actor, guardianId, { fullName, phone }) 
   context.transaction(async trx => {
     const user = await lockUser(trx, guardianId);
     if (user?.role !== 'guardian') throw notFound('family');
-    if (!isKeptByDesk(user)) {
-      throw new Refusal('forbidden', 'This family uses the app, and changes this in its Settings.');
-    }
+    if (!isKeptByDesk(user)) throw usesTheApp();
     await updateUser(trx, guardianId, { fullName, phone: readPhone(phone, context.settings) });
     await audit(trx, actor, 'guardian.contact_corrected', { subjectId: guardianId });
   });
