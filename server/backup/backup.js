@@ -1,15 +1,15 @@
-import { existsSync, readdirSync, statSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import { open, rename } from 'node:fs/promises';
 import path from 'node:path';
 import { requirePractice } from '../data-folder.js';
 import { copyFolder } from '../database/embedded/copy-folder.js';
 import { ignoreMissing } from '../database/ignore-missing.js';
-import { embeddedFolder, withConnection } from '../database/open.js';
+import { embeddedFolder, queryBuilderWithin, withConnection } from '../database/open.js';
 import { syncToDisk } from '../database/sync-to-disk.js';
-import { filesFolder } from '../files/disk.js';
 import { writeArchive } from './archive.js';
 import { dumpTables } from './dump-tables.js';
 import { backedUpFiles } from './kept-files.js';
+import { listUploads, withoutSweptUploads } from './missing-uploads.js';
 import { createProgress } from './progress.js';
 import { withScratchFolder } from './scratch-folder.js';
 
@@ -24,27 +24,42 @@ function checkTarget(DATA_DIR, file) {
   }
 }
 
-// Uploads may be on a separate disk. If it is not mounted, the backup must fail.
-function checkUploadsExist(dataFolder) {
-  const folder = filesFolder(dataFolder);
-  if (existsSync(folder) && readdirSync(folder).length > 0) return;
-  throw new Error(`The database lists uploads, but ${folder} holds none. Is its disk mounted?`);
-}
-
-async function addFiles(dataFolder, archive, progress) {
+// Adds every file that can be opened. Each upload that is there whole is taken out of `awaited`.
+async function addFiles(dataFolder, archive, progress, awaited) {
   for await (const name of backedUpFiles(dataFolder)) {
-    const handle = await open(path.join(dataFolder, name)).catch(ignoreMissing);
+    const handle = await open(path.join(dataFolder, name)).catch(error =>
+      awaited.has(name) ? null : ignoreMissing(error),
+    );
     if (!handle) continue;
     try {
       const { size } = await handle.stat();
       const bytes = size === 0 ? [] : handle.createReadStream({ end: size - 1 });
       await archive.addStream(`files/${name}`, size, bytes);
       progress.countFile(size);
+      if (size === (awaited.get(name)?.size ?? size)) awaited.delete(name);
     } finally {
       await handle.close();
     }
   }
 }
+
+// Gives the names of the uploads that the rows need and the archive lacks.
+async function addPractice(connection, dataFolder, archive, progress) {
+  const db = queryBuilderWithin(connection);
+  const { tables } = await dumpTables(connection, archive, progress);
+  const awaited = tables.files ? await listUploads(db) : new Map();
+  await addFiles(dataFolder, archive, progress, awaited);
+  return withoutSweptUploads(db, awaited);
+}
+
+const incompleteBackup = (dataFolder, missing) =>
+  new Error(
+    [
+      `The backup was written, but these uploads in ${dataFolder} are missing, cut short or unreadable:`,
+      ...missing.map(name => `  ${name}`),
+      'Check that their disk is mounted, or copy them back from an earlier backup.',
+    ].join('\n'),
+  );
 
 // Rows are dumped before files. A file is written before any row refers to it and is deleted days
 // after that row, so the later file pass finds every file that the rows need.
@@ -56,19 +71,19 @@ export async function backUp(settings, givenFile, print) {
   print(`Backing up ${DATABASE_URL ? 'PostgreSQL' : 'the embedded database'} and ${DATA_DIR}`);
   const progress = createProgress(print);
 
-  await withScratchFolder(`${file}.unfinished-`, async scratch => {
+  let missing;
+  await withScratchFolder(file, async scratch => {
     // A running server holds the embedded database, so its rows are read from a copy.
     if (!DATABASE_URL) await copyFolder(embeddedFolder(DATA_DIR), embeddedFolder(scratch));
     const draft = path.join(scratch, 'archive');
     await writeArchive(draft, async archive => {
-      const { tables } = await withConnection({ DATABASE_URL, DATA_DIR: scratch }, connection =>
-        dumpTables(connection, archive, progress),
+      missing = await withConnection({ DATABASE_URL, DATA_DIR: scratch }, connection =>
+        addPractice(connection, DATA_DIR, archive, progress),
       );
-      if (tables.files?.rows > 0) checkUploadsExist(DATA_DIR);
-      await addFiles(DATA_DIR, archive, progress);
     });
     await rename(draft, file);
     syncToDisk(path.dirname(file));
   });
   print(`Wrote ${progress.summary()} to ${file}`);
+  if (missing.length > 0) throw incompleteBackup(DATA_DIR, missing);
 }

@@ -87,7 +87,7 @@ export async function restore(settings, file, print) {
     }
     await beginLongTransaction(connection, 'read write');
     const loader = await startLoading(connection, manifest);
-    await withScratchFolder(path.join(DATA_DIR, 'incoming', 'restore-'), async scratch => {
+    await withScratchFolder(path.join(DATA_DIR, 'incoming', 'restore'), async scratch => {
       await unpack(file, loader, scratch, progress);
       await loader.finish();
       for (const name of await backedUpNames(scratch)) {

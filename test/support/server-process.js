@@ -11,7 +11,7 @@ const SET_CLOCK = import.meta.resolve('./set-clock.js');
 const running = new Set();
 process.once('exit', () => running.forEach(child => child.kill('SIGKILL')));
 
-function launch(args, variables) {
+export function launch(args, variables) {
   const TEST_CLOCK_SHIFT = Date.now() - new Date().getTime();
   const child = spawn(process.execPath, ['--import', SET_CLOCK, CLI, ...args], {
     env: { PORT: '0', RATE_LIMIT_FACTOR: '1000', TEST_CLOCK_SHIFT, ...variables },

@@ -4,7 +4,7 @@ import { tryLock } from 'fs-native-extensions';
 
 // The system frees these locks when their holder dies, so a kill leaves nothing to clean up.
 // Gives the function that unlocks, or null if the lock is taken.
-function lockFile(file, options) {
+export function lockFile(file, options) {
   fs.mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
   const descriptor = fs.openSync(file, 'a+', 0o600);
   if (tryLock(descriptor, options)) return () => fs.closeSync(descriptor);
