@@ -92,6 +92,14 @@ export async function startCluster(settings = {}) {
     await exited;
   }
 
+  // As on a host that hangs: connections stay open, and nothing answers. Gives the way back.
+  function freeze() {
+    server.kill('SIGSTOP');
+    const children = execFileSync('pgrep', ['-P', server.pid], { encoding: 'utf8' }).match(/\d+/g);
+    for (const pid of children) process.kill(pid, 'SIGSTOP');
+    return () => [...children, server.pid].forEach(pid => process.kill(pid, 'SIGCONT'));
+  }
+
   const removeFiles = () => fs.rmSync(root, { recursive: true, force: true, maxRetries: 5 });
   function abandon() {
     server.kill('SIGQUIT');
@@ -106,5 +114,5 @@ export async function startCluster(settings = {}) {
 
   process.once('exit', abandon);
   await resume();
-  return { url, halt, resume, stop };
+  return { url, halt, resume, freeze, stop };
 }

@@ -47,3 +47,14 @@ test(
     await backstage(storage, practice => checkLedger(practice, ledger), Date.now());
   },
 );
+
+test('with PostgreSQL frozen, /health answers 503, and 200 after', needsPostgres, async t => {
+  const storage = await storageOn(t, 'PostgreSQL');
+  const server = await startProcess(storage.variables);
+  closeAfter(t, server.stop);
+  const health = () => fetch(`${server.url}/health`, { signal: AbortSignal.timeout(20_000) });
+  assert.equal((await health()).status, 200);
+  const thaw = storage.cluster.freeze();
+  assert.equal((await health().finally(thaw)).status, 503);
+  await until('it is well again', async () => (await health()).ok);
+});
