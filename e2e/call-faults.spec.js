@@ -95,6 +95,7 @@ test('a denied microphone and an expired token each say why, and joining again w
   await button(notice, 'Join again').click();
   await expect(notice).toContainText("You're offline");
   await parent.context().setOffline(false);
+  await expect(notice).toContainText('Your connection is back');
   await button(notice, 'Join again').click();
   await expect(parent.getByText('Waiting for them to join')).toBeVisible();
 });

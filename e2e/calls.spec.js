@@ -36,6 +36,8 @@ test('Join turns on when the doctor starts the video, and each sees the other', 
   await doctor.ok.post(`/appointments/${appointment.id}/complete`);
   await expect(parent).toHaveURL(`/app/appointments/${appointment.id}`);
   await expect.poll(() => devicesInUse(parent)).toEqual([]);
+  await parent.goto(`/app/call/${appointment.id}`);
+  await expect(parent.getByText('This call has ended, and the visit is complete.')).toBeVisible();
 });
 
 test('with the camera denied, the call says how to allow it and audio works', async ({
@@ -82,18 +84,26 @@ test('mute, camera and flip reach the other side, and both can rejoin', async ({
   await expectAccessible(doctors);
   await snap(doctors, 'call-dark');
 
+  await parent.reload();
+  await expectHearing(parent);
+  await expect(doctors.getByText('They are muted')).toBeVisible();
+  const captured = () => window.captured.map(({ kind, enabled }) => [kind, enabled]);
+  expect(await parent.evaluate(captured)).toEqual([['audio', false]]);
+
   await button(parent, 'End call').click();
   await expect(parent).toHaveURL(`/app/appointments/${appointment.id}`);
-  await expect(doctors.getByText('Waiting for them to join')).toBeVisible();
+  await expect(doctors.getByText('Pat Rivera has left the call')).toBeVisible();
   await expect.poll(() => devicesInUse(parent)).toEqual([]);
   await button(parent, 'Join call').click();
   await expectSeeing(doctors);
   await doctors.reload();
   await expectSeeing(doctors);
   await expectSeeing(parent);
+  await button(doctors, 'End call').click();
+  await expect(parent.getByText(`${doctor.fullName} has left the call`)).toBeVisible();
 });
 
-test('a remote consult uses no camera, and moves to the device that joins last', async ({
+test("a remote consult uses no camera, moves to one's newest device, and has one guardian at a time", async ({
   practice,
   openAs,
 }) => {
@@ -109,4 +119,19 @@ test('a remote consult uses no camera, and moves to the device that joins last',
   expect(await devicesInUse(first)).toEqual([]);
   await expectHearing(second);
   await expectHearing(doctors);
+
+  const other = await practice.addSecondGuardian(family.child, { fullName: 'Sam Rivera' });
+  const sams = await openAs(other, caller({ path }));
+  await expect(sams.getByRole('alert')).toContainText('Pat Rivera is in this call');
+  expect(await devicesInUse(sams)).toEqual([]);
+  await expectAccessible(sams);
+  await snap(sams, 'call-occupied');
+  await expectHearing(second);
+  expect(await second.evaluate(() => window.connections.length)).toBe(1);
+
+  await button(sams, 'Take over the call').click();
+  await expect(second.getByRole('alert')).toContainText('Sam Rivera is in this call');
+  expect(await devicesInUse(second)).toEqual([]);
+  await expectHearing(sams);
+  await expect(doctors.getByText(/· with Sam Rivera$/)).toBeVisible();
 });

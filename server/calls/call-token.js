@@ -5,10 +5,16 @@ import { forbidden, Refusal } from '../http/refusal.js';
 const TOKEN_LIFE = 2 * HOUR;
 const AUDIENCE = 'call';
 
-export function issueCallToken(signingKey, actor, { id, roomName }) {
+export function issueCallToken(signingKey, actor, { id, roomName }, fullName) {
   const issuedAt = Date.now();
   const expiresAt = issuedAt + TOKEN_LIFE;
-  const claims = { appointmentId: id, roomName, issuedAt, exp: Math.floor(expiresAt / 1000) };
+  const claims = {
+    appointmentId: id,
+    roomName,
+    fullName,
+    issuedAt,
+    exp: Math.floor(expiresAt / 1000),
+  };
   const token = jwt.sign(claims, signingKey, { subject: actor.id, audience: AUDIENCE });
   return { token, issuedAt: new Date(issuedAt), expiresAt: new Date(expiresAt) };
 }

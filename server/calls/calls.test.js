@@ -64,6 +64,21 @@ test('the two participants get two-hour tokens and hear each other', async () =>
   await parent.next('call.signal', ({ signal }) => signal.kind === 'bye');
 });
 
+test('a second guardian can join, and hears who is there but not their network address', async () => {
+  const { family, doctor, path } = await addCall();
+  const other = await practice.addSecondGuardian(family.child, { fullName: 'Sam Rivera' });
+  const [first, second] = [await family.connect(), await other.connect()];
+  const doctors = await doctor.connect();
+  const { token } = await other.ok.post(path);
+  await send(second, token, { ...HERE, takesOver: true });
+  await send(second, token, { kind: 'answer', linkId: randomUUID(), sdp: 'c=IN IP4 192.0.2.7' });
+  const kindsHeardBy = async socket => (await signalsHeardBy(socket)).map(one => one.signal.kind);
+  assert.deepEqual(await kindsHeardBy(doctors), ['here', 'answer']);
+  assert.deepEqual(await kindsHeardBy(first), ['here']);
+  const [{ from, signal }] = await signalsHeardBy(first);
+  assert.deepEqual([from.userId, from.fullName, signal.takesOver], [other.id, 'Sam Rivera', true]);
+});
+
 test('there is no token until the doctor opens the room, nor for a clinic visit', async () => {
   for (const columns of [{ status: 'waiting' }, { status: 'completed' }, { type: 'clinic' }]) {
     const { family, doctor, path } = await addCall(columns);

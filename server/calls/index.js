@@ -4,6 +4,7 @@ import { audit } from '../access/audit.js';
 import { requireAppointment } from '../appointments/view.js';
 import { Refusal } from '../http/refusal.js';
 import { toUser } from '../realtime/audiences.js';
+import { findUser } from '../users/users.js';
 import { issueCallToken, readCallToken } from './call-token.js';
 import { iceServersUntil } from './ice-servers.js';
 import { callTokenReply } from './replies.js';
@@ -20,6 +21,12 @@ async function requireOpenRoom(db, actor, appointmentId) {
   return appointment;
 }
 
+// A guardian's answer and candidates hold their network address, which another guardian must not get.
+function recipientsOf(signal, actor, { guardianIds, doctorId }) {
+  const isForEveryone = actor.role === 'doctor' || ['here', 'bye'].includes(signal.kind);
+  return [...(isForEveryone ? guardianIds : [actor.id]), doctorId];
+}
+
 const routes = [
   {
     method: 'POST',
@@ -32,7 +39,8 @@ const routes = [
       const appointment = await requireOpenRoom(db, actor, params.id);
       const { id, childId, roomName } = appointment;
       await audit(db, actor, 'call.joined', { childId, subjectId: id });
-      const grant = issueCallToken(signingKey, actor, appointment);
+      const { fullName } = await findUser(db, actor.id);
+      const grant = issueCallToken(signingKey, actor, appointment, fullName);
       const iceServers = iceServersUntil(settings.ICE_SERVERS, grant.expiresAt, roomName);
       return { ...grant, roomName, iceServers };
     },
@@ -47,14 +55,25 @@ const frames = [
     roles: PARTICIPANTS,
     schema: signalFrame,
     async handle({ db, signingKey, sockets }, { actor, frame }) {
-      const { appointmentId, roomName, issuedAt } = readCallToken(signingKey, actor, frame.token);
+      const { clientId, token, signal } = frame;
+      const { appointmentId, roomName, fullName, issuedAt } = readCallToken(
+        signingKey,
+        actor,
+        token,
+      );
       const appointment = await requireOpenRoom(db, actor, appointmentId);
       if (appointment.roomName !== roomName) throw roomClosed();
-      sockets.send([...appointment.guardianIds, appointment.doctorId].map(toUser), {
+      sockets.send(recipientsOf(signal, actor, appointment).map(toUser), {
         type: 'call.signal',
         roomName,
-        from: { clientId: frame.clientId, role: actor.role, issuedAt: new Date(issuedAt) },
-        signal: frame.signal,
+        from: {
+          clientId,
+          userId: actor.id,
+          role: actor.role,
+          fullName,
+          issuedAt: new Date(issuedAt),
+        },
+        signal,
       });
     },
   },

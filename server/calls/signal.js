@@ -12,6 +12,7 @@ const signal = z.discriminatedUnion('kind', [
     muted: z.boolean(),
     cameraOn: z.boolean(),
     audioOnly: z.boolean(),
+    takesOver: z.boolean().optional(),
   }),
   z.object({ kind: z.literal('offer'), to: id, ...description }),
   z.object({ kind: z.literal('answer'), ...description }),

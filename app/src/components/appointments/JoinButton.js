@@ -1,15 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
+import { useOpenCall } from '../../hooks/calls/useOpenCall';
 import { TYPE_DISPLAY } from '../../utils/appointmentDisplay';
 import { Button } from '../common';
 
 export function JoinButton({ appointment, ...props }) {
-  const navigation = useNavigation();
+  const openCall = useOpenCall();
   return (
     <Button
       label="Join call"
       icon={TYPE_DISPLAY[appointment.type].icon}
       disabled={!appointment.roomOpen}
-      onPress={() => navigation.navigate('Call', { appointmentId: appointment.id })}
+      onPress={() => openCall(appointment.id)}
       {...props}
     />
   );

@@ -11,7 +11,8 @@ export function CallProblemNotice({ call, media, onRejoin, onMessage }) {
 
   const { title, message, tone = 'caution', denied } = problem;
   const actions = {
-    rejoin: { label: 'Join again', onPress: onRejoin },
+    rejoin: { label: 'Join again', onPress: () => onRejoin() },
+    takeOver: { label: 'Take over the call', onPress: () => onRejoin({ takesOver: true }) },
     audioOnly: { label: 'Switch to audio only', onPress: media.setAudioOnly },
     withoutCamera: { label: 'Continue with audio only', onPress: () => media.setCamera(false) },
     camera: { label: 'Try again', onPress: () => media.setCamera(true) },

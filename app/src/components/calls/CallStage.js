@@ -34,10 +34,11 @@ function SelfView({ call: { camera, facing } }) {
 }
 
 export function CallStage({ call, name }) {
-  const { phase, other, remoteAudio, remoteVideo } = call;
+  const { phase, other, leftBy, remoteAudio, remoteVideo } = call;
   const live = phase === 'live';
   const showsRemoteVideo = live && remoteVideo && other?.cameraOn && !call.audioOnly;
-  useAnnouncement(STATUS[phase]);
+  const status = phase === 'waiting' && leftBy ? `${leftBy} has left the call` : STATUS[phase];
+  useAnnouncement(status);
 
   return (
     <View
@@ -65,7 +66,7 @@ export function CallStage({ call, name }) {
             {name}
           </Text>
           <Text role="status" variant="quiet" className="text-center">
-            {STATUS[phase]}
+            {status}
           </Text>
         </View>
       )}

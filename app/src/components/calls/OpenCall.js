@@ -8,20 +8,26 @@ import { CallProblemNotice } from './CallProblemNotice';
 import { CallStage } from './CallStage';
 
 // The call keeps running while a chart or conversation is opened on top of this screen.
-export function OpenCall({ appointment, onEnd, onRejoin, onMessage }) {
+export function OpenCall({ appointment, takesOver, onEnd, onRejoin, onMessage }) {
   const { child, clinic, doctor, guardian, date, type } = appointment;
-  const { call, media } = useCall(appointment);
+  const { call, media, forgetChoices } = useCall(appointment, { takesOver });
   const navigation = useNavigation();
   const isDoctor = useSession().user.role === 'doctor';
-  const other = isDoctor ? guardian : doctor;
+  // Any of the child's guardians may be the one who joins.
+  const name = call.other?.fullName ?? call.leftBy ?? (isDoctor ? guardian : doctor).fullName;
   const openChart = () => navigation.navigate('PatientChart', { childId: child.id });
+
+  function end() {
+    forgetChoices();
+    onEnd();
+  }
 
   return (
     <Screen
       wide
       title={child.fullName}
-      subtitle={`${ageInWords(child.dateOfBirth, date)} · with ${other.fullName}`}
-      onBack={onEnd}
+      subtitle={`${ageInWords(child.dateOfBirth, date)} · with ${name}`}
+      onBack={end}
       right={
         <>
           {isDoctor ? (
@@ -30,9 +36,9 @@ export function OpenCall({ appointment, onEnd, onRejoin, onMessage }) {
           <IconButton icon="chat" label="Messages" variant="secondary" onPress={onMessage} />
         </>
       }
-      footer={<CallControls call={call} media={media} video={type === 'video'} onEnd={onEnd} />}>
+      footer={<CallControls call={call} media={media} video={type === 'video'} onEnd={end} />}>
       <CallProblemNotice call={call} media={media} onRejoin={onRejoin} onMessage={onMessage} />
-      <CallStage call={call} name={other.fullName} />
+      <CallStage call={call} name={name} />
       <EmergencyLine phone={clinic.phone} className="-my-3" />
     </Screen>
   );

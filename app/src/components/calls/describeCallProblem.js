@@ -22,13 +22,19 @@ const STOP_CAUSES = {
     title: 'You joined somewhere else',
     message: 'The call goes on there. Join again to bring it back here.',
   }),
+  occupied: name => ({
+    title: `${name} is in this call`,
+    message: 'One guardian can be in a call at a time. If you take over, it ends for them.',
+    tone: 'note',
+    actions: ['takeOver'],
+  }),
 };
 
 // The call's most urgent problem, or null. `actions` names the buttons that may fix it.
 export function describeCallProblem(call) {
   const { phase, stoppedBy, cameraError } = call;
   if (stoppedBy) {
-    return { ...STOP_CAUSES[stoppedBy.cause](stoppedBy.detail), tone: 'bad', actions: ['rejoin'] };
+    return { tone: 'bad', actions: ['rejoin'], ...STOP_CAUSES[stoppedBy.cause](stoppedBy.detail) };
   }
   if (phase === 'placeholder') {
     const message = 'This version of the app cannot make calls. Nobody can see or hear you.';

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { twMerge } from 'tailwind-merge';
 import { useDeskWidth } from '../../hooks/useDeskWidth';
+import { CallBanner } from './CallBanner';
 import { FormScroll } from './FormScroll';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader } from './ScreenHeader';
@@ -25,6 +26,7 @@ export function Screen({ wide, scroll = true, scrollRef, footer, className, chil
         {header.title ? <ScreenHeader {...header} isTab={isTab} className={column} /> : null}
       </View>
       <OfflineBanner />
+      <CallBanner />
       {/* The keyboard covers the bottom inset, so the offset cancels that padding. */}
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={{ flex: 1 }}>
         {scroll ? (

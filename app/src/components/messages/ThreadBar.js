@@ -1,23 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useSession } from '../../context/SessionContext';
-import { useRemoteConsult } from '../../hooks/messages/useConversation';
+import { StartConsultButton } from '../calls/StartConsultButton';
 import { Button, EmergencyLine, PhoneLink } from '../common';
 
 function DoctorActions({ conversation }) {
   const navigation = useNavigation();
-  const consult = useRemoteConsult(({ id }) => navigation.navigate('Call', { appointmentId: id }));
   const openChart = () => navigation.navigate('PatientChart', { childId: conversation.childId });
   return (
     <View className="flex-row flex-wrap gap-2 py-2">
-      <Button
-        pill
-        variant="secondary"
-        icon="call"
-        label="Start remote consult"
-        busy={consult.busy}
-        onPress={() => consult.run(conversation)}
-      />
+      <StartConsultButton conversation={conversation} />
       <Button pill variant="secondary" icon="description" label="Chart" onPress={openChart} />
     </View>
   );

@@ -1,17 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
 import { useSession } from '../../context/SessionContext';
 import { changeStatus } from '../../services/appointments';
 import { queryKeys } from '../../services/queryKeys';
 import { callNext } from '../../services/queue';
+import { useOpenCall } from '../calls/useOpenCall';
 import { useAction } from '../useAction';
 
 // When a status change opens a call room, this navigates to the call.
 function useStatusMutation(perform, onDone) {
-  const navigation = useNavigation();
+  const openCall = useOpenCall();
   return useAction(perform, {
     invalidates: [queryKeys.appointments.all, queryKeys.queue.all],
     onSuccess(appointment) {
-      if (appointment.roomOpen) navigation.navigate('Call', { appointmentId: appointment.id });
+      if (appointment.roomOpen) openCall(appointment.id);
       onDone?.(appointment);
     },
   });

@@ -1,29 +1,60 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useSession } from '../../context/SessionContext';
+import { forgetChoices, restoreChoices } from '../../services/calls/callChoices';
 import { createCallMedia, requestCallToken } from '../../services/calls/calls';
 import { useAction } from '../useAction';
+import { useOnline } from '../useConnection';
+import { useCoveredCall } from './useCoveredCall';
+
+// It does not join by itself: the connection may come back when the phone is in a pocket.
+const BACK_ONLINE = 'Your connection is back. Join again when you are ready.';
+
+// Tells the screens that open over the call what is live under them.
+function useShareWhenCovered(appointmentId, { microphone, muted, cameraOn }) {
+  const isCovered = !useIsFocused() && Boolean(microphone);
+  useEffect(() => {
+    if (!isCovered) return undefined;
+    useCoveredCall.setState({ appointmentId, muted, cameraOn }, true);
+    return () => useCoveredCall.setState(null, true);
+  }, [isCovered, appointmentId, muted, cameraOn]);
+}
 
 // Joins the appointment's call when the component appears, and leaves it when the component goes.
-export function useCall({ id, type }) {
-  const { role } = useSession().user;
-  const [media] = useState(() => createCallMedia({ role, video: type === 'video' }));
+// With `takesOver` it replaces another guardian who is in the call.
+export function useCall({ id, type, roomName }, { takesOver }) {
+  const { user, store } = useSession();
+  const [media] = useState(() => createCallMedia({ user, takesOver, video: type === 'video' }));
+  const online = useOnline();
   const call = useStore(media.state);
   const [quality, setQuality] = useState(null);
-  const { run: join, error } = useAction(requestCallToken, {
-    onSuccess: ({ token, ...room }) => void media.join(token, room),
-    onError: null,
-  });
+  const { run: join, error } = useAction(
+    async () => {
+      const { token, ...room } = await requestCallToken(id);
+      await restoreChoices(store, roomName, media.state);
+      media.join(token, room);
+    },
+    { onError: null },
+  );
 
   useEffect(() => media.onQuality(setQuality), [media]);
   useEffect(() => {
-    join(id);
+    join();
     return media.leave;
-  }, [id, join, media]);
+  }, [join, media]);
+  useShareWhenCovered(id, call);
 
   const refusal = error && {
     phase: 'stopped',
-    stoppedBy: { cause: 'refused', detail: error.message },
+    stoppedBy: {
+      cause: 'refused',
+      detail: error.code === 'offline' && online ? BACK_ONLINE : error.message,
+    },
   };
-  return { call: { ...call, quality, ...refusal }, media };
+  return {
+    call: { ...call, quality, ...refusal },
+    media,
+    forgetChoices: () => forgetChoices(store),
+  };
 }

@@ -1,12 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { threadKey } from '../../../../rules/messages.js';
-import {
-  fetchConversation,
-  openThread,
-  startRemoteConsult,
-} from '../../services/messages/conversations';
+import { fetchConversation, openThread } from '../../services/messages/conversations';
 import { queryKeys } from '../../services/queryKeys';
-import { useAction } from '../useAction';
 import { useRecipients } from './useInbox';
 
 function knownThreads(queryClient) {
@@ -29,9 +24,3 @@ export function useConversation({ conversationId, ...pair }) {
   });
   return { ...query, data: query.data ?? [...knownThreads(queryClient), ...recipients].find(isIt) };
 }
-
-export const useRemoteConsult = onStarted =>
-  useAction(startRemoteConsult, {
-    invalidates: [queryKeys.appointments.all],
-    onSuccess: onStarted,
-  });

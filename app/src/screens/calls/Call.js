@@ -4,17 +4,30 @@ import { OpenCall } from '../../components/calls/OpenCall';
 import { EmergencyLine, EmptyState, Loading, QueryState, Screen } from '../../components/common';
 import { usableData } from '../../components/common/QueryState';
 import { useAppointment } from '../../hooks/appointments/useAppointment';
+import { useKeepScreenOn } from '../../hooks/calls/useKeepScreenOn';
 import { useOpenConversation } from '../../hooks/messages/useOpenConversation';
 import { toast } from '../../utils/toast';
 
-const NOT_OPEN = 'This call is not open. It opens when the doctor starts the consult.';
+const NOT_OPEN_YET = 'This call is not open. It opens when the doctor starts the consult.';
+const OVER = {
+  completed: 'This call has ended, and the visit is complete.',
+  cancelled: 'This visit was cancelled, so there is no call.',
+  no_show: 'This visit was marked as missed, so there is no call.',
+};
 
-export default function Call({ route, navigation }) {
-  const { appointmentId } = route.params;
+const whyClosed = ({ type, status }) =>
+  type === 'clinic'
+    ? 'This visit is at the clinic. It has no call.'
+    : (OVER[status] ?? NOT_OPEN_YET);
+
+const nextAttempt = ({ count }, options) => ({ count: count + 1, ...options });
+
+function AppointmentCall({ appointmentId, navigation }) {
+  useKeepScreenOn();
   const query = useAppointment(appointmentId);
   const appointment = usableData(query);
   const openConversation = useOpenConversation();
-  const [joinCount, rejoin] = useReducer(count => count + 1, 0);
+  const [attempt, rejoin] = useReducer(nextAttempt, { count: 0 });
   const focused = useIsFocused();
   const isOpen = Boolean(appointment?.roomOpen);
   const wasOpen = useRef(false);
@@ -35,7 +48,8 @@ export default function Call({ route, navigation }) {
   if (isOpen) {
     return (
       <OpenCall
-        key={`${appointment.roomName}:${joinCount}`}
+        key={`${appointment.roomName}:${attempt.count}`}
+        takesOver={attempt.takesOver}
         appointment={appointment}
         onEnd={end}
         onRejoin={rejoin}
@@ -53,12 +67,19 @@ export default function Call({ route, navigation }) {
       <QueryState query={query}>
         {() =>
           query.isFetchedAfterMount || !query.isFetching ? (
-            <EmptyState icon="videocam-off" message={NOT_OPEN} action={action} />
+            <EmptyState icon="videocam-off" message={whyClosed(appointment)} action={action} />
           ) : (
             <Loading />
           )
         }
       </QueryState>
     </Screen>
+  );
+}
+
+export default function Call({ route, navigation }) {
+  const { appointmentId } = route.params;
+  return (
+    <AppointmentCall key={appointmentId} appointmentId={appointmentId} navigation={navigation} />
   );
 }

@@ -3,22 +3,25 @@ import { createStore } from 'zustand/vanilla';
 export const NO_LINK = { remoteAudio: null, remoteVideo: null, quality: null, slow: false };
 
 // What the Call screen draws.
-export const createCallState = () =>
+export const createCallState = ({ video }) =>
   createStore(() => ({
     // 'starting', 'waiting', 'connecting', 'live', 'reconnecting', 'placeholder' or 'stopped'
     phase: 'starting',
-    // Why it stopped: { cause: 'microphone' | 'refused' | 'elsewhere', detail }
+    // Why it stopped: { cause: 'microphone' | 'refused' | 'elsewhere' | 'occupied', detail }
     stoppedBy: null,
     // It has been trying to connect for too long.
     stalled: false,
     muted: false,
+    wantsCamera: video,
     cameraOn: false,
     // 'denied', 'insecure' or 'unavailable'
     cameraError: null,
     facing: 'user',
     audioOnly: false,
-    // The other side's muted, cameraOn and audioOnly, while they are in the room.
+    // The other side's fullName, muted, cameraOn and audioOnly, while they are in the room.
     other: null,
+    // The name of the one who hung up, until someone joins.
+    leftBy: null,
     microphone: null,
     camera: null,
     ...NO_LINK,

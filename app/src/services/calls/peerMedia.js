@@ -17,12 +17,11 @@ const errorKindOf = error => ERROR_KINDS[error.name] ?? 'unavailable';
 const onTrackEnded = (stream, handler) => stream.getTracks()[0].addEventListener('ended', handler);
 
 // A real call, straight between the two devices.
-export function createPeerMedia({ role, video }) {
-  const state = createCallState();
+export function createPeerMedia({ user, video, takesOver }) {
+  const state = createCallState({ video });
   let inRoom = null;
   let stopAudioSession = null;
   let pendingCameraChange = Promise.resolve();
-  let wantsCamera = video;
 
   const hasStopped = () => state.getState().phase === 'stopped';
 
@@ -44,7 +43,7 @@ export function createPeerMedia({ role, video }) {
   // A phone runs one camera at a time, so the old one is released first.
   async function reopenCamera() {
     const { camera: old, facing } = state.getState();
-    const needed = () => wantsCamera && !hasStopped();
+    const needed = () => state.getState().wantsCamera && !hasStopped();
     change({ camera: null, cameraOn: Boolean(old) && needed(), cameraError: null });
     if (old) release(old);
     if (!needed()) return;
@@ -63,7 +62,7 @@ export function createPeerMedia({ role, video }) {
   const applyCamera = () => (pendingCameraChange = pendingCameraChange.then(reopenCamera));
 
   function setCamera(on) {
-    wantsCamera = on;
+    state.setState({ wantsCamera: on });
     if (on) change({ audioOnly: false });
     return applyCamera();
   }
@@ -90,7 +89,7 @@ export function createPeerMedia({ role, video }) {
       stopAudioSession = startAudioSession();
       change({ microphone });
       setMuted(state.getState().muted);
-      inRoom = enterRoom({ token, room, role, state, onLost: stop });
+      inRoom = enterRoom({ token, room, user, takesOver, state, onLost: stop });
       await applyCamera();
     },
 

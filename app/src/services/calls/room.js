@@ -2,6 +2,7 @@ import { newId } from '../../utils/newId';
 import { socket } from '../socket';
 import { NO_LINK } from './callState';
 import { openLink } from './link';
+import { winsSeat } from './seat';
 import { openSignaling } from './signaling';
 
 const TICK_MS = 3000;
@@ -11,8 +12,9 @@ const STALLED_AFTER_MS = 20_000;
 // Keeps a peer connection to the other participant while both are in the room. Each side repeats a
 // "here" heartbeat, which makes up for a lost signal. Only the doctor sends offers, so offers never
 // collide.
-export function enterRoom({ token, room, role, state, onLost }) {
-  const signaling = openSignaling({ token, room, role, onSignal, onLost });
+export function enterRoom({ state, ...seat }) {
+  const { room, user } = seat;
+  const signaling = openSignaling({ ...seat, onSignal, onRival: announce });
   let peer = null;
   let link = null;
   let lastSignalAt = 0;
@@ -21,7 +23,7 @@ export function enterRoom({ token, room, role, state, onLost }) {
 
   function announce() {
     const { muted, cameraOn, audioOnly } = state.getState();
-    signaling.send({ kind: 'here', muted, cameraOn, audioOnly });
+    signaling.sendHere({ muted, cameraOn, audioOnly });
   }
 
   function tracks() {
@@ -38,6 +40,7 @@ export function enterRoom({ token, room, role, state, onLost }) {
 
   function showPhase() {
     const phase = phaseNow();
+    if (phase === 'live') signaling.holdSeat();
     wasLive = phase === 'live' || phase === 'reconnecting';
     tryingSince = phase === 'live' || phase === 'waiting' ? null : (tryingSince ?? Date.now());
     const stalled = tryingSince !== null && Date.now() - tryingSince > STALLED_AFTER_MS;
@@ -55,28 +58,29 @@ export function enterRoom({ token, room, role, state, onLost }) {
       openLink({ linkId, iceServers, send: signaling.send, tracks, onStream, onChange: showPhase });
   }
 
-  function setPeer(from) {
+  function setPeer(from, leftBy = null) {
     peer = from;
     replaceLink(null);
-    state.setState({ other: null });
+    state.setState({ other: null, leftBy });
     if (peer) announce();
   }
 
-  function onHere({ kind: _, ...other }) {
-    state.setState({ other });
-    if (role !== 'doctor' || (link && !link.isBroken())) return link?.updateTracks();
+  function onHere({ muted, cameraOn, audioOnly }, from) {
+    peer = from;
+    state.setState({ other: { fullName: from.fullName, muted, cameraOn, audioOnly } });
+    if (user.role !== 'doctor' || (link && !link.isBroken())) return link?.updateTracks();
     replaceLink(newId());
     link.offer(peer.clientId);
   }
 
   function onSignal(signal, from) {
     if (from.clientId !== peer?.clientId) {
-      if (signal.kind !== 'here' || from.issuedAt < peer?.issuedAt) return;
+      if (signal.kind !== 'here' || (peer && !winsSeat(from, peer))) return;
       setPeer(from);
     }
     lastSignalAt = Date.now();
-    if (signal.kind === 'bye') setPeer(null);
-    if (signal.kind === 'here') onHere(signal);
+    if (signal.kind === 'bye') setPeer(null, from.fullName);
+    if (signal.kind === 'here') onHere(signal, from);
     if (signal.kind === 'offer') replaceLink(signal.linkId);
     if (link && signal.linkId === link.linkId) link.receive(signal);
     showPhase();

@@ -11,8 +11,5 @@ export async function capture(constraints) {
 
 export const release = stream => stream.getTracks().forEach(track => track.stop());
 
-// A browser routes the sound itself. This keeps its screen on, where it allows that.
-export function startAudioSession() {
-  const lock = navigator.wakeLock?.request().catch(() => null);
-  return () => lock?.then(held => held?.release());
-}
+// A browser routes the sound itself.
+export const startAudioSession = () => () => {};

@@ -1,0 +1,66 @@
+import { formatTime } from '../../../../rules/clinic-time.js';
+import { useCoveredCall } from '../../hooks/calls/useCoveredCall';
+import { useStartConsult } from '../../hooks/calls/useStartConsult';
+import { TYPE_DISPLAY } from '../../utils/appointmentDisplay';
+import { Button, ListRow, RowGroup, Sheet } from '../common';
+
+const BOOKED_CALL = {
+  video: {
+    title: time => `The ${time} video visit`,
+    subtitle: 'Starts it now, with your camera on. Completing it uses up that booking.',
+  },
+  remote: {
+    title: time => `The ${time} remote visit`,
+    subtitle: 'Starts it now. Completing it uses up that booking.',
+  },
+};
+
+function WhichCallSheet({ consult: { candidates, start, cancel } }) {
+  // A child who is in the queue already cannot get a second place in it.
+  const canBeSeparate = candidates.every(({ status }) => status === 'booked');
+  return (
+    <Sheet title="Which call do you mean?" onClose={cancel}>
+      <RowGroup>
+        {canBeSeparate ? (
+          <ListRow
+            icon="call"
+            title="A separate audio call"
+            subtitle="What is booked for today stays booked."
+            onPress={() => start()}
+          />
+        ) : null}
+        {candidates.map(appointment => {
+          const { id, type, startsAt, clinic } = appointment;
+          return (
+            <ListRow
+              key={id}
+              icon={TYPE_DISPLAY[type].icon}
+              title={BOOKED_CALL[type].title(formatTime(startsAt, clinic.timezone))}
+              subtitle={BOOKED_CALL[type].subtitle}
+              onPress={() => start(appointment)}
+            />
+          );
+        })}
+      </RowGroup>
+    </Sheet>
+  );
+}
+
+// Over a call it is not offered: the bar above leads back to that one.
+export function StartConsultButton({ conversation }) {
+  const consult = useStartConsult(conversation);
+  if (useCoveredCall()) return null;
+  return (
+    <>
+      <Button
+        pill
+        variant="secondary"
+        icon="call"
+        label="Start remote consult"
+        busy={consult.busy}
+        onPress={consult.begin}
+      />
+      {consult.candidates ? <WhichCallSheet consult={consult} /> : null}
+    </>
+  );
+}
