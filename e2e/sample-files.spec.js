@@ -67,17 +67,16 @@ for (const kind of ['jpeg', 'png']) {
   });
 }
 
-test("every sample PDF is stored byte for byte and opens in the browser's viewer", async ({
-  practice,
-  openAs,
-}) => {
+test('every sample PDF is stored byte for byte and is drawn', async ({ practice, openAs }) => {
   for await (const { page, file, title, stored } of uploadEach(practice, openAs, 'pdf')) {
     expect((await stored()).equals(readFileSync(file)), title).toBe(true);
-    await expect(page.getByTitle(title)).toHaveAttribute('src', /^blob:/);
-    await expect
-      .poll(() => page.frames().some(frame => frame.url().startsWith('chrome-extension:')))
-      .toBe(true);
-    if (process.env.SCREENSHOT_DIR) await page.waitForTimeout(3000);
+    if (title.includes('password')) {
+      await page.getByLabel("This PDF's password", { exact: true }).fill('openpassword');
+      await page.getByRole('button', { name: 'Open', exact: true }).click();
+    }
+    const canvas = page.getByRole('document', { name: title }).locator('canvas').first();
+    const darkest = async () => (await sharp(await canvas.screenshot()).stats()).channels[0].min;
+    await expect.poll(darkest, title).toBeLessThan(128);
   }
 });
 

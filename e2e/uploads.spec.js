@@ -33,12 +33,17 @@ test('a 12 MB PDF is rejected with the size limit shown, before it is sent', asy
 test('a camera photo is previewed, uploaded, zoomed and deleted', async ({ practice, openAs }) => {
   const { page, button, stored } = await openUpload(practice, openAs, { permissions: ['camera'] });
   await expect(page.getByText('6 years · born Apr 5, 2020')).toBeVisible();
+  await page.waitForLoadState('networkidle');
+  await page.context().setOffline(true);
   await button('Take a photo').click();
   await expect(page.locator('video')).toHaveJSProperty('readyState', 4);
+  await page.context().setOffline(false);
   await expectAccessible(page);
   await snap(page, 'upload-camera');
   await button('Take photo').click();
   const taken = await decodedSize(page.getByRole('img', { name: 'Preview' }));
+  // Chromium's test camera is a 4K one, whose picture is then brought to the stored size.
+  expect(taken[0]).toBeGreaterThan(3000);
   await button('Upload').click();
   await expect(page.getByRole('alert')).toHaveText('Enter a title.');
   await page.getByLabel('Title').fill('Rash on the left arm');

@@ -1,6 +1,7 @@
 export const MEGABYTE = 1024 * 1024;
 export const MAX_FILE_BYTES = 10 * MEGABYTE;
 export const MAX_IMAGE_PIXELS = 120_000_000;
+export const MAX_IMAGE_SIDE = 30_000;
 
 export const JPEG = 'image/jpeg';
 export const PNG = 'image/png';
@@ -24,12 +25,31 @@ export const wrongTypeMessage = format =>
   `${format ? `This file is in ${format.toUpperCase()} format` : 'This kind of file is not accepted'}. ` +
   'Choose a JPEG, PNG or PDF.';
 
-// About 7 megapixels: small print on a photographed page stays sharp. Limiting the area rather
-// than the longer side keeps a long screenshot readable too.
-const STORED_PIXELS = 3072 * 2304;
+// Why a picture of this size is refused, or null.
+export function pictureSizeProblem({ width, height }) {
+  if (Math.max(width, height) > MAX_IMAGE_SIDE) {
+    return `This picture is longer than ${MAX_IMAGE_SIDE.toLocaleString('en-US')} pixels. Send it in parts.`;
+  }
+  if (width * height > MAX_IMAGE_PIXELS) {
+    return `This picture has more than ${MAX_IMAGE_PIXELS / 1e6} megapixels.`;
+  }
+  return null;
+}
+
+// A scrolling screenshot or a till receipt: read from the top down, not seen at a glance.
+export const isTallPicture = ({ width, height }) => height > 3 * width;
+
+// About 7 megapixels: small print on a photographed page stays sharp.
+const USUAL_STORED_PIXELS = 3072 * 2304;
+// A long picture keeps the width of a phone's screen, or its text could not be read.
+const READABLE_SIDE = 1080;
+// Android refuses to draw a bitmap of more than 100 MB.
+const MAX_STORED_PIXELS = 24_000_000;
 
 export function storedSize({ width, height }) {
-  const scale = Math.min(1, Math.sqrt(STORED_PIXELS / (width * height)));
+  const scaleFor = pixels => Math.sqrt(pixels / (width * height));
+  const wanted = Math.max(scaleFor(USUAL_STORED_PIXELS), READABLE_SIDE / Math.min(width, height));
+  const scale = Math.min(1, wanted, scaleFor(MAX_STORED_PIXELS));
   const scaled = side => Math.max(1, Math.round(side * scale));
   return { width: scaled(width), height: scaled(height) };
 }

@@ -6,6 +6,7 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { root } from './run.js';
 import { compressFolder } from './web/compress.js';
+import { copyPdfViewer } from './web/pdf-viewer.js';
 import { appDir, digestOf, sourceFiles } from './web/sources.js';
 
 const { quick } = parseArgs({ options: { quick: { type: 'boolean' } } }).values;
@@ -49,6 +50,7 @@ if (built === digest || built === stamp) {
   console.log('Building the web app. The first build takes about a minute.');
   const { subsetFonts } = await import('./web/fonts.js');
   exportApp(await subsetFonts(sources));
+  copyPdfViewer(exportDir);
   if (!quick) await compressFolder(exportDir);
   fs.rmSync(webDir, { recursive: true, force: true });
   fs.renameSync(exportDir, webDir);

@@ -32,6 +32,12 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
+// The library's own stand-in for a download task writes no file.
+require('expo-file-system').File.createDownloadTask = (_url, file) => ({
+  downloadAsync: async () => file.write('downloaded'),
+  release() {},
+});
+
 // No test reaches a network: the socket never opens unless a test puts its own in place.
 global.WebSocket = class {
   close() {}

@@ -15,6 +15,6 @@ async function compress(file) {
 export const compressFolder = folder =>
   Promise.all(
     filesIn(folder)
-      .filter(file => /\.(js|css|html|ico|svg)$/.test(file))
+      .filter(file => /\.(m?js|css|html|ico|svg)$/.test(file))
       .map(compress),
   );

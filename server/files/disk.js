@@ -3,8 +3,6 @@
 import { mkdir, open, readdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 
-const OWNER_ONLY = { recursive: true, mode: 0o700 };
-
 export const filesFolder = dataDir => path.join(dataDir, 'files');
 const incomingFolder = dataDir => path.join(dataDir, 'incoming');
 
@@ -16,14 +14,26 @@ async function sync(fileOrFolder) {
   await handle.sync().finally(() => handle.close());
 }
 
+// Gives whether it is new. Node's recursive mkdir would report a full disk as ENOENT.
+async function makeFolder(folder) {
+  try {
+    await mkdir(folder, { mode: 0o700 });
+    return true;
+  } catch (error) {
+    if (error.code === 'EEXIST') return false;
+    throw error;
+  }
+}
+
 export async function newUploadFolder(dataDir, key) {
   const folder = path.join(incomingFolder(dataDir), `${Date.now()}_${key}`);
-  await mkdir(folder, OWNER_ONLY);
+  await makeFolder(incomingFolder(dataDir));
+  await makeFolder(folder);
   return folder;
 }
 
 export async function uploadFolders(dataDir) {
-  await mkdir(incomingFolder(dataDir), OWNER_ONLY);
+  await makeFolder(incomingFolder(dataDir));
   const names = await readdir(incomingFolder(dataDir));
   return names.map(name => {
     const [startedAt, key] = name.split('_');
@@ -36,7 +46,8 @@ export const removeUploadFolder = folder => rm(folder, { recursive: true, force:
 // Once this returns, the file and its name survive a power cut.
 export async function moveIntoStore(dataDir, key, { contentPath, thumbnailPath }) {
   const shardFolder = path.dirname(pathOfFile(dataDir, key));
-  const isNewShard = await mkdir(shardFolder, OWNER_ONLY);
+  await makeFolder(filesFolder(dataDir));
+  const isNewShard = await makeFolder(shardFolder);
   const move = (from, to) => sync(from).then(() => rename(from, to));
   await move(contentPath, pathOfFile(dataDir, key));
   if (thumbnailPath) await move(thumbnailPath, pathOfThumbnail(dataDir, key));

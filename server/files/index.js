@@ -5,7 +5,7 @@ import { isImage, JPEG } from '../../rules/files.js';
 import { CARE_ROLES } from '../../rules/roles.js';
 import { id } from '../../rules/schemas/common.js';
 import { auditChartRead } from '../access/audit.js';
-import { notFound } from '../http/refusal.js';
+import { notFound, Refusal } from '../http/refusal.js';
 import { requireFile } from './attachments.js';
 import { pathOfFile, pathOfThumbnail } from './disk.js';
 import { receiveFile } from './multipart.js';
@@ -15,7 +15,16 @@ import { sweepFiles } from './sweep.js';
 
 const roles = CARE_ROLES;
 
-function send(response, filePath, mime) {
+// After a restore from a backup that lacked it, say.
+function reportMissing(log, filePath) {
+  log.error({ file: path.basename(filePath) }, 'a stored file is missing');
+  return new Refusal(
+    'not_found',
+    "This file is missing from the clinic's server. Tell the clinic.",
+  );
+}
+
+function send({ response, log }, filePath, mime) {
   const options = {
     root: path.dirname(filePath),
     headers: { 'Content-Type': mime },
@@ -27,6 +36,7 @@ function send(response, filePath, mime) {
     response.sendFile(path.basename(filePath), options, error => {
       const clientDisconnected = error?.code === 'ECONNABORTED' || error?.syscall === 'write';
       if (!error || clientDisconnected) resolve();
+      else if (error.code === 'ENOENT') reject(reportMissing(log, filePath));
       else reject(new Error('A stored file could not be read.', { cause: error }));
     });
   });
@@ -54,14 +64,14 @@ const routes = [
     params: z.object({ fileKey: id }),
     query: z.object({ size: z.literal('thumb', 'Ask for "thumb", or for no size.').optional() }),
     produces: 'application/octet-stream',
-    async handle({ db, settings: { DATA_DIR } }, { actor, params, query, response }) {
+    async handle({ db, log, settings: { DATA_DIR } }, { actor, params, query, response }) {
       const { file, holder } = await requireFile(db, actor, params.fileKey);
       if (query.size) {
         if (!isImage(file.mime)) throw notFound('thumbnail');
-        return send(response, pathOfThumbnail(DATA_DIR, file.key), JPEG);
+        return send({ response, log }, pathOfThumbnail(DATA_DIR, file.key), JPEG);
       }
       if (holder?.need === 'records') await auditChartRead(db, actor, holder.childId, file.key);
-      return send(response, pathOfFile(DATA_DIR, file.key), file.mime);
+      return send({ response, log }, pathOfFile(DATA_DIR, file.key), file.mime);
     },
   },
 ];

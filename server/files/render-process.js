@@ -2,5 +2,7 @@
 import { render } from './render.js';
 
 const job = JSON.parse(process.argv[2]);
-const outcome = await render(job).catch(({ message }) => ({ failure: message }));
+const outcome = await render(job).catch(({ message, code, errno }) => ({
+  failure: { message, code, errno },
+}));
 process.stdout.write(JSON.stringify(outcome));

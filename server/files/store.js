@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import path from 'node:path';
+import { buffer } from 'node:stream/consumers';
 import { fileTypeFromFile } from 'file-type';
 import { sql } from 'kysely';
+import { fileFormatOf, SIGNATURE_BYTES } from '../../rules/file-format.js';
 import { JPEG, MEGABYTE, PDF, PNG, wrongTypeMessage } from '../../rules/files.js';
 import { invalid, Refusal } from '../http/refusal.js';
 import { reviewTime } from './attachments.js';
@@ -18,10 +21,16 @@ export const MAX_STORED_BYTES = {
 
 const MIME_OF_FORMAT = { jpg: JPEG, png: PNG, apng: PNG, pdf: PDF };
 
+async function formatOf(source) {
+  const head = await buffer(createReadStream(source, { end: SIGNATURE_BYTES }));
+  const detected = await fileTypeFromFile(source).catch(() => undefined);
+  return fileFormatOf(head, { mime: detected?.mime, extension: detected?.ext }).extension;
+}
+
 async function prepare(source) {
   const { size } = await stat(source);
   if (size === 0) throw invalid({ file: 'This file is empty.' });
-  const format = (await fileTypeFromFile(source).catch(() => undefined))?.ext;
+  const format = await formatOf(source);
   const mime = MIME_OF_FORMAT[format];
   if (!mime) throw new Refusal('unsupported_type', wrongTypeMessage(format));
   if (mime === PDF) return { mime, size, contentPath: source };

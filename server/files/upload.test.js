@@ -5,6 +5,7 @@ import { request } from 'node:http';
 import path from 'node:path';
 import { after, test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { crc32 } from 'node:zlib';
 import sharp from 'sharp';
 import { MAX_FILE_BYTES, MEGABYTE } from '../../rules/files.js';
 import { assertRefused } from '../testing/client.js';
@@ -62,9 +63,39 @@ test('a photo and its thumbnail are upright and carry no metadata', async () => 
 test('a large photo is scaled down, and a long screenshot keeps its width', async () => {
   const photo = await pictureOf({ width: 4000, height: 3000 }).jpeg().toBuffer();
   assert.equal((await upload(guardian, photo)).width, 3072);
-  const screenshot = await pictureOf({ width: 800, height: 8000 }).png().toBuffer();
-  const { mime, width } = await upload(guardian, screenshot);
-  assert.deepEqual([mime, width], ['image/png', 800]);
+  const screenshot = await pictureOf({ width: 1080, height: 20_000 }).png().toBuffer();
+  const { fileKey, mime, width, height } = await upload(guardian, screenshot);
+  assert.deepEqual([mime, width, height], ['image/png', 1080, 20_000]);
+  const thumbnail = await sharp(await download(fileKey, '?size=thumb')).metadata();
+  assert.deepEqual([thumbnail.width, thumbnail.height], [480, 480]);
+});
+
+test('a PDF with bytes before its header is stored as it came', async () => {
+  for (const lead of ['\n', '\ufeff', ' '.repeat(1023)]) {
+    const pdf = Buffer.concat([Buffer.from(lead), pdfOf()]);
+    const { fileKey, mime } = await upload(guardian, pdf);
+    assert.equal(mime, 'application/pdf');
+    assert.ok((await download(fileKey)).equals(pdf));
+  }
+});
+
+test('a picture that would take too much memory is refused by its header alone', async () => {
+  async function pngClaiming(width, height, options) {
+    const png = await pictureOf().toColourspace('rgb16').png(options).toBuffer();
+    png.writeUInt32BE(width, 16);
+    png.writeUInt32BE(height, 20);
+    png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
+    return png;
+  }
+  for (const [png, words] of [
+    [await pngClaiming(30_001, 4), /longer than 30,000 pixels/],
+    [await pngClaiming(4, 30_001), /longer than 30,000 pixels/],
+    [await pngClaiming(4_000_000, 4), /longer than 30,000 pixels/],
+    [await pngClaiming(30_000, 4000), /smaller size/],
+    [await pngClaiming(12_000, 10_000, { progressive: true }), /smaller size/],
+  ]) {
+    assert.match(assertRefused(await send(png), 413, 'too_large').message, words);
+  }
 });
 
 test('a large turned photo, which gets a process of its own, is treated alike', async () => {
@@ -82,6 +113,7 @@ test('the type comes from the bytes, and a refusal names it', async () => {
   const svg = '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>';
   for (const [bytes, words] of [
     [heic, /HEIC/],
+    [Buffer.from('\0\0\0\x18ftypheis\0\0\0\0mif1heis'), /HEIC/],
     [gif, /GIF/],
     [svg, /JPEG, PNG or PDF/],
   ]) {

@@ -1,8 +1,8 @@
 import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
-import { sql } from 'kysely';
 import { errorHandler, routePatternOf } from './failures.js';
+import { healthCheck } from './health.js';
 import { notFound } from './refusal.js';
 import { routeHandlers } from './route-handler.js';
 import { webApp } from './web-app.js';
@@ -12,11 +12,12 @@ const securityHeaders = helmet({
     directives: {
       // Photos and PDFs are fetched with the token, then shown from memory.
       imgSrc: ["'self'", 'data:', 'blob:'],
-      frameSrc: ['blob:'],
       mediaSrc: ['blob:'],
       connectSrc: ["'self'", 'data:', 'blob:'],
       fontSrc: ["'self'"],
       styleSrc: ["'self'", "'unsafe-inline'"],
+      // PDF.js decodes scans with WebAssembly. It draws on a canvas, so object-src stays 'none'.
+      scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
       upgradeInsecureRequests: null,
     },
   },
@@ -48,10 +49,7 @@ export function createApi(context, routes) {
   api.use(securityHeaders, limitBrowserFeatures);
   if (WEB_ORIGINS)
     api.use(cors({ origin: WEB_ORIGINS, exposedHeaders: ['Retry-After', 'Content-Disposition'] }));
-  api.get('/health', async (_request, response) => {
-    await sql`select 1`.execute(context.db);
-    response.set('Cache-Control', 'no-store').json({ status: 'ok' });
-  });
+  api.get('/health', healthCheck(context.db));
   const handlerOf = routeHandlers(context);
   for (const route of routes) api[route.method.toLowerCase()](route.path, handlerOf(route));
   api.use(webApp());

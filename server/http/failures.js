@@ -1,9 +1,14 @@
+import os from 'node:os';
 import { isOutage } from '../database/connection.js';
 import { invalid, Refusal } from './refusal.js';
 
 // The operating system's and PostgreSQL's codes for a full disk.
 const DISK_FULL_CODES = ['ENOSPC', 'EDQUOT', 'EFBIG', '53100'];
 const RETRY_AFTER_SECONDS = 5;
+
+// Node 20 has no name for a used-up quota, only its number.
+const isDiskFull = ({ code, errno }) =>
+  DISK_FULL_CODES.includes(code) || errno === -os.constants.errno.EDQUOT;
 
 let outageLoggedAt = -Infinity;
 
@@ -19,7 +24,7 @@ function unavailable(error, log, cause, message) {
 // Converts any thrown error to the Refusal that the client gets, and logs server faults.
 export function refusalFor(error, log, place) {
   if (error instanceof Refusal) return error;
-  if (DISK_FULL_CODES.includes(error.code)) {
+  if (isDiskFull(error)) {
     const message =
       "The clinic's server has run out of space. Try again later, or call the clinic.";
     return unavailable(error, log, 'the disk is full', message);

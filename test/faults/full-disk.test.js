@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import fs from 'node:fs';
 import os from 'node:os';
 import { test } from 'node:test';
+import sharp from 'sharp';
 import { assertRefused } from '../../server/testing/client.js';
 import { formWith, pdfOf } from '../../server/testing/files.js';
 import { checkLedger } from '../support/check-ledger.js';
@@ -17,7 +18,7 @@ const inPrivateMounts = (megabytes, then) => [
   '--mount',
   'sh',
   '-c',
-  `mount -t tmpfs -o size=${megabytes}m,mode=700 none "$0" && ${then}`,
+  `mount -t tmpfs -o size=${megabytes}m,nr_inodes=5000,mode=700 none "$0" && ${then}`,
 ];
 const canMount = spawnSync('unshare', [...inPrivateMounts(1, 'true'), os.tmpdir()]).status === 0;
 const needsMounts = { skip: !canMount && 'needs Linux with user namespaces, for a small disk' };
@@ -41,6 +42,13 @@ async function smallDisk(t, megabytes) {
         for (;;) fs.appendFileSync(filler, Buffer.alloc(2 ** 20));
       }, /ENOSPC/);
     },
+    // On ext4 a full disk has no room for a folder. Here that takes using up the inodes.
+    useUpInodes() {
+      assert.throws(() => {
+        for (let number = 0; ; number++) fs.mkdirSync(`${folder}/${number}`);
+      }, /ENOSPC/);
+    },
+    leave: bytes => fs.truncateSync(filler, fs.statSync(filler).size - bytes),
     free: () => fs.rmSync(filler),
   };
 }
@@ -74,6 +82,33 @@ for (const { database, options } of DATABASES) {
     await backstage(storage, practice => checkLedger(practice, ledger), Date.now());
   });
 }
+
+test('an upload is refused alike at whichever step the disk runs out', needsMounts, async t => {
+  const storage = await storageOn(t, 'the embedded database');
+  const family = await backstage(storage, practice => practice.addFamily());
+  const disk = await smallDisk(t, 8);
+  fs.rmSync(`${storage.variables.DATA_DIR}/incoming`, { recursive: true, force: true });
+  fs.symlinkSync(disk.folder, `${storage.variables.DATA_DIR}/incoming`);
+  const server = await startProcess(storage.variables);
+  closeAfter(t, server.stop);
+  async function assertNoSpaceFor(bytes) {
+    const reply = await server.as(family).post('/files', formWith(bytes));
+    assert.match(assertRefused(reply, 503, 'unavailable').message, /run out of space/);
+  }
+
+  // The upload fits and its stored form does not, in the server and in the child process.
+  for (const side of [600, 1200]) {
+    const noise = { type: 'gaussian', mean: 128, sigma: 30 };
+    const picture = () => sharp({ create: { width: side, height: side, channels: 3, noise } });
+    for (const bytes of [await picture().jpeg().toBuffer(), await picture().png().toBuffer()]) {
+      disk.fill();
+      disk.leave(bytes.length + 16_384);
+      await assertNoSpaceFor(bytes);
+    }
+  }
+  disk.useUpInodes();
+  await assertNoSpaceFor(pdfOf());
+});
 
 test('a backup that does not fit says so and leaves nothing behind', needsMounts, async t => {
   const storage = await storageOn(t, 'the embedded database');

@@ -1,4 +1,5 @@
 import { useNotifier } from '../hooks/notices/useNotifier';
+import { useOfflineThumbnails } from '../hooks/files/useOfflineThumbnails';
 import { useMessaging } from '../hooks/messages/useMessaging';
 import { useLiveSession } from '../hooks/useLiveSession';
 
@@ -7,5 +8,6 @@ export function WhileSignedIn() {
   useLiveSession();
   useNotifier();
   useMessaging();
+  useOfflineThumbnails();
   return null;
 }

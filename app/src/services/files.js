@@ -1,7 +1,9 @@
+import { MINUTE } from '../../../rules/calendar.js';
 import { api } from './api';
 import { unreachable } from './ApiError';
 import { download } from './download';
 import { toFormData } from './localFiles';
+import { queryKeys } from './queryKeys';
 
 // A slow upload may take as long as it needs; one that makes no progress for this long is lost.
 const STALLED_AFTER_MS = 90_000;
@@ -40,3 +42,17 @@ export const fetchFile = (fileKey, { thumb }) =>
   thumb
     ? download(`${filePath(fileKey)}?size=thumb`, `${fileKey}-thumb`)
     : download(filePath(fileKey), fileKey);
+
+export const CONTENT_QUERY = {
+  // Bytes never change, so a reconnect does not fetch them again.
+  staleTime: ({ state }) => (state.data ? 'static' : 0),
+  gcTime: 5 * MINUTE,
+  networkMode: 'offlineFirst',
+  meta: { persist: false },
+};
+
+export const storedFileQuery = (fileKey, thumb) => ({
+  ...CONTENT_QUERY,
+  queryKey: queryKeys.files.stored(fileKey, thumb),
+  queryFn: () => fetchFile(fileKey, { thumb }),
+});

@@ -69,7 +69,7 @@ test('an upload is given up only when it stops making progress', async () => {
 });
 
 test('a download has the token in a header, and is fetched once', async () => {
-  const download = jest.spyOn(File, 'downloadFileAsync');
+  const download = jest.spyOn(File, 'createDownloadTask');
   const uri = await fetchFile('key', { thumb: true });
   expect(await fetchFile('key', { thumb: true })).toBe(uri);
   expect(new File(uri).exists).toBe(true);
@@ -77,20 +77,23 @@ test('a download has the token in a header, and is fetched once', async () => {
     [
       expect.stringMatching(/\/files\/key\?size=thumb$/),
       expect.anything(),
-      { headers: { Authorization: 'Bearer token' } },
+      { headers: { Authorization: 'Bearer token' }, sessionType: 'foreground' },
     ],
   ]);
 });
 
 test.each([
   ['timeout', 'unreachable'],
-  ['response has status: 404', 'not_found'],
-  ['response has status 403', 'not_found'],
+  ['HTTP 404', 'not_found'],
+  ['server returned HTTP 403', 'not_found'],
 ])('a download that fails with "%s" leaves no part to be shown later', async (message, code) => {
-  jest.spyOn(File, 'downloadFileAsync').mockImplementationOnce(async (_url, part) => {
-    part.write('half');
-    throw new Error(message);
-  });
+  jest.spyOn(File, 'createDownloadTask').mockImplementationOnce((_url, part) => ({
+    async downloadAsync() {
+      part.write('half');
+      throw new Error(message);
+    },
+    release() {},
+  }));
   await expect(fetchFile('key', {})).rejects.toMatchObject({ code });
   expect(await new File(await fetchFile('key', {})).text()).not.toBe('half');
 });

@@ -2,6 +2,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import {
   getMediaLibraryPermissionsAsync,
+  launchCameraAsync,
   launchImageLibraryAsync,
   requestMediaLibraryPermissionsAsync,
 } from 'expo-image-picker';
@@ -28,7 +29,16 @@ export const askForPhotos = async () =>
   (await withSystemDialog(requestMediaLibraryPermissionsAsync)).granted;
 
 export async function pickFromGallery() {
-  const picked = await pickWith(() => launchImageLibraryAsync({ mediaTypes: ['images'] }));
+  // "Compatible" has iOS hand over a JPEG, whichever kind of HEIF the photo is kept in.
+  const options = { mediaTypes: ['images'], preferredAssetRepresentationMode: 'compatible' };
+  const picked = await pickWith(() => launchImageLibraryAsync(options));
+  return picked && { uri: picked.uri };
+}
+
+// In a browser this is an <input capture>, which must be opened within the tap.
+export async function pickFromCameraApp() {
+  const options = { mediaTypes: ['images'], cameraType: 'back' };
+  const picked = await pickWith(() => launchCameraAsync(options));
   return picked && { uri: picked.uri };
 }
 

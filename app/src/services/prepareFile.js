@@ -1,11 +1,13 @@
 import { filetypeinfo } from 'magic-bytes.js';
 import { Image } from 'react-native';
+import { fileFormatOf, SIGNATURE_BYTES } from '../../../rules/file-format.js';
 import {
   isImage,
+  isTallPicture,
   JPEG,
   MAX_FILE_BYTES,
-  MAX_IMAGE_PIXELS,
   PDF,
+  pictureSizeProblem,
   storedSize,
   tooLargeMessage,
   wrongTypeMessage,
@@ -13,7 +15,6 @@ import {
 import { inspectFile } from './localFiles';
 import { toJpeg } from './toJpeg';
 
-const SIGNATURE_BYTES = 100;
 const MAX_BYTES_TO_SHRINK = 10 * MAX_FILE_BYTES;
 
 const measure = uri =>
@@ -21,31 +22,43 @@ const measure = uri =>
     Image.getSize(uri, (width, height) => resolve({ width, height }), reject),
   );
 
-// A JPEG that the server would scale down is scaled here first, to save upload time.
-const needsNoConversion = ({ mime, size, width, height }) =>
-  size <= MAX_FILE_BYTES &&
-  (mime === JPEG
-    ? storedSize({ width, height }).width === width
-    : width * height <= MAX_IMAGE_PIXELS);
+// A JPEG that the server would scale down is scaled here first, to save upload time. A tall one is
+// left to the server, because it may not fit on a browser's canvas.
+const needsNoConversion = file =>
+  file.size <= MAX_FILE_BYTES &&
+  !pictureSizeProblem(file) &&
+  (file.mime !== JPEG || isTallPicture(file) || storedSize(file).width === file.width);
 
-async function prepareImage(file) {
-  const measured = isImage(file.mime) && { ...file, ...(await measure(file.uri)) };
-  if (measured && needsNoConversion(measured)) return measured;
-  const { uri, width, height } = await toJpeg(file.uri);
-  const { size } = await inspectFile(uri, 0);
-  return { uri, name: file.name, mime: JPEG, size, width, height };
+async function convert({ uri, name }) {
+  const jpeg = await toJpeg(uri);
+  const { size } = await inspectFile(jpeg.uri, 0);
+  return { uri: jpeg.uri, name, mime: JPEG, size, width: jpeg.width, height: jpeg.height };
+}
+
+async function prepareImage(file, extension) {
+  const refuse = () => {
+    const damaged = 'This picture cannot be read. Choose another.';
+    throw new Error(isImage(file.mime) ? damaged : wrongTypeMessage(extension));
+  };
+  if (!isImage(file.mime)) return convert(file).catch(refuse);
+  const measured = { ...file, ...(await measure(file.uri).catch(refuse)) };
+  if (needsNoConversion(measured)) return measured;
+  // Scaling down mends too many pixels, but not too long a side.
+  const problem = pictureSizeProblem(storedSize(measured));
+  if (problem) throw new Error(problem);
+  return convert(file).catch(refuse);
 }
 
 // Turns what a picker gave into a file that the server accepts, or throws the reason why not.
 export async function prepareFile({ uri, name }, { imagesOnly } = {}) {
   const { size, head } = await inspectFile(uri, SIGNATURE_BYTES);
-  const { mime, extension } = filetypeinfo(head).find(type => type.mime) ?? {};
+  const { mime, extension } = fileFormatOf(
+    head,
+    filetypeinfo(head).find(type => type.mime),
+  );
   let file = { uri, name, mime, size };
   if (mime?.startsWith('image/') && size <= MAX_BYTES_TO_SHRINK) {
-    file = await prepareImage(file).catch(() => {
-      const damaged = 'This picture cannot be read. Choose another.';
-      throw new Error(isImage(mime) ? damaged : wrongTypeMessage(extension));
-    });
+    file = await prepareImage(file, extension);
   }
   if (file.size > MAX_FILE_BYTES) throw new Error(tooLargeMessage(file.size));
   if (isImage(file.mime)) return file;

@@ -1,10 +1,9 @@
-import { lazy, Suspense, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { formatBytes, MAX_FILE_BYTES } from '../../../../rules/files.js';
 import { useFileChoice } from '../../hooks/files/useFileChoice';
 import { ErrorNotice, ListRow, Loading, Notice, RowGroup } from '../common';
-
-const CameraCapture = lazy(() => import('./CameraCapture'));
+import { CameraCapture, prefersCameraApp } from './CameraCapture';
 
 const NO_PHOTOS = 'Access to photos is off. Allow it in your settings, or choose a file.';
 const NO_CAMERA = 'The camera is not available. Allow it in your settings, or choose a file.';
@@ -15,6 +14,8 @@ export function FileSources({ imagesOnly, onPicked }) {
   const [camera, setCamera] = useState('closed');
   const kinds = imagesOnly ? 'JPEG or PNG' : 'PDF, JPEG or PNG';
   const accessProblem = choice.photosDenied ? NO_PHOTOS : camera === 'unavailable' && NO_CAMERA;
+
+  const openCamera = () => (prefersCameraApp() ? choice.fromCameraApp() : setCamera('open'));
 
   function onPhoto(photo) {
     setCamera('closed');
@@ -28,7 +29,7 @@ export function FileSources({ imagesOnly, onPicked }) {
       {accessProblem ? <Notice role="status" message={accessProblem} /> : null}
       <RowGroup>
         {accessProblem ? null : (
-          <ListRow icon="photo-camera" title="Take a photo" onPress={() => setCamera('open')} />
+          <ListRow icon="photo-camera" title="Take a photo" onPress={openCamera} />
         )}
         {choice.photosDenied ? null : (
           <ListRow icon="photo-library" title="Choose from gallery" onPress={choice.fromGallery} />
@@ -41,13 +42,11 @@ export function FileSources({ imagesOnly, onPicked }) {
         />
       </RowGroup>
       {camera === 'open' ? (
-        <Suspense>
-          <CameraCapture
-            onPhoto={onPhoto}
-            onClose={() => setCamera('closed')}
-            onUnavailable={() => setCamera('unavailable')}
-          />
-        </Suspense>
+        <CameraCapture
+          onPhoto={onPhoto}
+          onClose={() => setCamera('closed')}
+          onUnavailable={() => setCamera('unavailable')}
+        />
       ) : null}
     </View>
   );

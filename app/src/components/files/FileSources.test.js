@@ -28,7 +28,12 @@ jest.mock('expo-camera', () => {
   return { Camera, CameraView };
 });
 
-const HEADS = { jpg: '\xff\xd8\xff\xe0', heic: '\0\0\0\x18ftypheic', pdf: '%PDF-1.4' };
+const HEADS = {
+  jpg: '\xff\xd8\xff\xe0',
+  heic: '\0\0\0\x18ftypheic',
+  heix: '\0\0\0\x18ftypheix',
+  pdf: '\n%PDF-1.4',
+};
 
 function fileOf(format, size = 200) {
   const bytes = new Uint8Array(size);
@@ -64,6 +69,7 @@ beforeEach(() => {
 
 test.each([
   ['a HEIC', () => fileOf('heic')],
+  ['a 10-bit HEIF', () => fileOf('heix')],
   ['a JPEG over 10 MB', () => fileOf('jpg', 11 * MEGABYTE)],
 ])('%s from the gallery becomes a JPEG that fits', async (_name, make) => {
   launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets: [make()] });
@@ -71,6 +77,16 @@ test.each([
   await press('Choose from gallery');
   const fitted = { mime: 'image/jpeg', size: 900, width: 3072, height: 2304 };
   await waitFor(() => expect(onPicked).toHaveBeenCalledWith(expect.objectContaining(fitted)));
+  expect(launchImageLibraryAsync.mock.lastCall[0].preferredAssetRepresentationMode).toBe(
+    'compatible',
+  );
+});
+
+test('a PDF with a line feed before its header is taken', async () => {
+  getDocumentAsync.mockResolvedValue({ canceled: false, assets: [fileOf('pdf')] });
+  const onPicked = await show();
+  await press(/^Choose a file/);
+  await waitFor(() => expect(onPicked.mock.lastCall[0].mime).toBe('application/pdf'));
 });
 
 test("a camera's photo that fits goes as it is", async () => {

@@ -1,6 +1,7 @@
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Text, ToastHost } from '../common';
+import { CallBanner } from '../common/CallBanner';
 import { Overlay } from '../common/Overlay';
 
 // Covers the whole app, for the camera and the viewer.
@@ -24,6 +25,7 @@ export function FullScreen({ title, action, onClose, children }) {
             </Text>
             {action}
           </View>
+          <CallBanner />
           {children}
         </View>
       </KeyboardAvoidingView>

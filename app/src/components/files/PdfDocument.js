@@ -1,27 +1,10 @@
 import { useState } from 'react';
-import { TurboModuleRegistry, View } from 'react-native';
-import { Button, TextField } from '../common';
+import { TurboModuleRegistry } from 'react-native';
+import { PdfPasswordPrompt } from './PdfPasswordPrompt';
 
 // Importing react-native-pdf in a build without its native code is fatal, even inside a `try`.
 const loadPdf = () =>
   TurboModuleRegistry.get('ReactNativeBlobUtil') ? require('react-native-pdf').default : null;
-
-function PasswordPrompt({ wasWrong, onEnter }) {
-  const [typed, setTyped] = useState('');
-  return (
-    <View className="gap-4 p-5">
-      <TextField
-        kind="password"
-        label="This PDF's password"
-        autoComplete="off"
-        value={typed}
-        onChange={setTyped}
-        error={wasWrong ? 'That password does not open it.' : undefined}
-      />
-      <Button label="Open" onPress={() => onEnter(typed)} />
-    </View>
-  );
-}
 
 // `uri` is on the device: the library's own download trusts any certificate and leaves a copy.
 export function PdfDocument({ uri, fallback }) {
@@ -30,7 +13,7 @@ export function PdfDocument({ uri, fallback }) {
 
   if (problem?.message.includes('Password')) {
     return (
-      <PasswordPrompt
+      <PdfPasswordPrompt
         wasWrong={password !== ''}
         onEnter={typed => setAttempt({ password: typed })}
       />

@@ -1,6 +1,65 @@
-export function PdfDocument({ uri, label, fallback }) {
-  if (!navigator.pdfViewerEnabled) return fallback;
+import { useEffect, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { EmptyState, Loading, Text } from '../common';
+import { PdfPasswordPrompt } from './PdfPasswordPrompt';
+import { showPdf } from './pdfViewer';
+import { ZoomControls } from './ZoomControls';
+
+const SCROLLER = { position: 'absolute', inset: 0, overflow: 'auto' };
+
+function Pages({ uri, label, password, onProblem }) {
+  const container = useRef(null);
+  const [shown, setShown] = useState(null);
+  const [page, setPage] = useState(1);
+  const [scale, setScale] = useState(1);
+
+  useEffect(() => {
+    const closing = new AbortController();
+    const { signal } = closing;
+    showPdf(container.current, { uri, password, signal, onPage: setPage }).then(
+      setShown,
+      error => signal.aborted || onProblem(error),
+    );
+    return () => closing.abort();
+  }, [uri, password, onProblem]);
+
+  function zoom(factor) {
+    shown.setScale(scale * factor);
+    setScale(scale * factor);
+  }
+
   return (
-    <iframe src={`${uri}#view=FitH&navpanes=0`} title={label} style={{ flex: 1, border: 0 }} />
+    <>
+      <View className="flex-1 bg-inset">
+        <div ref={container} role="document" aria-label={label} tabIndex={0} style={SCROLLER}>
+          <div className="pdfViewer" />
+        </div>
+        {shown ? null : <Loading />}
+      </View>
+      {shown ? (
+        <ZoomControls scale={scale} onZoom={zoom}>
+          <Text variant="label">{`Page ${page} of ${shown.pageCount}`}</Text>
+        </ZoomControls>
+      ) : null}
+    </>
   );
+}
+
+export function PdfDocument({ uri, label, fallback }) {
+  const [password, setPassword] = useState('');
+  const [problem, setProblem] = useState(null);
+
+  function tryAgain(typed) {
+    setPassword(typed);
+    setProblem(null);
+  }
+
+  if (!problem) return <Pages uri={uri} label={label} password={password} onProblem={setProblem} />;
+  if (problem.name === 'PasswordException') {
+    return <PdfPasswordPrompt wasWrong={password !== ''} onEnter={tryAgain} />;
+  }
+  if (problem.name !== 'NetworkError') return fallback;
+  const retry = { label: 'Try again', icon: 'refresh', onPress: () => tryAgain(password) };
+  const message = 'Showing this PDF needs a connection.';
+  return <EmptyState icon="cloud-off" tone="caution" message={message} action={retry} />;
 }

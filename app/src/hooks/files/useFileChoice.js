@@ -3,6 +3,7 @@ import {
   arePhotosDenied,
   askForPhotos,
   pickDocument,
+  pickFromCameraApp,
   pickFromGallery,
 } from '../../services/pickers';
 import { prepareFile } from '../../services/prepareFile';
@@ -41,6 +42,7 @@ export function useFileChoice({ imagesOnly, onPicked }) {
     busy,
     error,
     fromCamera: photo => take(() => photo),
+    fromCameraApp: () => take(pickFromCameraApp),
     fromGallery: () => take(pickIfAllowed),
     fromFiles: () => take(() => pickDocument({ imagesOnly })),
   };

@@ -1,0 +1,24 @@
+import { View } from 'react-native';
+import { Button, IconButton } from '../common';
+import { FullScreen } from './FullScreen';
+
+// The frame around a viewfinder. `stage` is 'starting', 'ready' or 'taking'.
+export function CameraScreen({ stage, onFlip, onTake, onClose, children }) {
+  return (
+    <FullScreen
+      title="Take a photo"
+      action={<IconButton icon="flip-camera-android" label="Flip camera" onPress={onFlip} />}
+      onClose={onClose}>
+      <View className="flex-1 bg-black">{children}</View>
+      <View className="w-full max-w-lg self-center px-5 py-3">
+        <Button
+          icon="photo-camera"
+          label="Take photo"
+          disabled={stage === 'starting'}
+          busy={stage === 'taking'}
+          onPress={onTake}
+        />
+      </View>
+    </FullScreen>
+  );
+}

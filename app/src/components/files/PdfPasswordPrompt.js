@@ -1,0 +1,20 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button, TextField } from '../common';
+
+export function PdfPasswordPrompt({ wasWrong, onEnter }) {
+  const [typed, setTyped] = useState('');
+  return (
+    <View className="w-full max-w-lg gap-4 self-center p-5">
+      <TextField
+        kind="password"
+        label="This PDF's password"
+        autoComplete="off"
+        value={typed}
+        onChange={setTyped}
+        error={wasWrong ? 'That password does not open it.' : undefined}
+      />
+      <Button label="Open" onPress={() => onEnter(typed)} />
+    </View>
+  );
+}
