@@ -1,6 +1,6 @@
 import { api } from './api';
 import { signOut } from './auth';
-import { currentToken } from './session';
+import { currentToken, endSession } from './session';
 import { socket } from './socket';
 
 export const changeAccount = (changes, options) => api.patch('/account', changes, options);
@@ -26,10 +26,12 @@ export const signOutOtherDevices = () => api.delete('/account/sessions');
 export async function deleteAccount() {
   socket.close();
   await api.delete('/account').catch(error => {
+    // An earlier try worked, and only its reply was lost.
+    if (error.fields?.deletedAccount) return;
     if (currentToken()) socket.connect(currentToken());
     throw error;
   });
-  await signOut();
+  await (currentToken() ? signOut() : endSession());
 }
 
 export const familyZip = {

@@ -1,4 +1,5 @@
 import axios from 'axios';
+import { isUnanswered } from '../utils/errors';
 import { ApiError, unreachable } from './ApiError';
 import { serverUrl } from './serverUrl';
 import { currentToken, expireSession } from './session';
@@ -29,17 +30,32 @@ async function request({ keepSession, headers, ...options }) {
   } catch (failure) {
     if (axios.isCancel(failure)) throw new ApiError({ code: 'cancelled', message: 'Cancelled.' });
     const error = await toApiError(failure);
-    if (error.code === 'unauthorized' && !keepSession) expireSession(token);
+    if (error.code === 'unauthorized' && !keepSession) expireSession(token, error);
     throw error;
   }
 }
 
 const withBody = method => (url, data, options) => request({ method, url, data, ...options });
 
+const unansweredDeletes = new Set();
+
+// When a delete got no reply and its retry finds nothing to delete, the first one worked.
+async function remove(url, data, options) {
+  try {
+    const reply = await request({ method: 'delete', url, data, ...options });
+    unansweredDeletes.delete(url);
+    return reply;
+  } catch (error) {
+    if (isUnanswered(error)) unansweredDeletes.add(url);
+    if (error.code === 'not_found' && unansweredDeletes.delete(url)) return '';
+    throw error;
+  }
+}
+
 export const api = {
   get: (url, params, options) => request({ url, params, ...options }),
   post: withBody('post'),
   put: withBody('put'),
   patch: withBody('patch'),
-  delete: withBody('delete'),
+  delete: remove,
 };

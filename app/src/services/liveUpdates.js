@@ -1,9 +1,19 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { setServerTime } from '../utils/clock';
+import { api } from './api';
 import { refetch } from './queryCache';
 import { applyQueueFrame } from './queueUpdates';
 import { expireSession } from './session';
 import { socket } from './socket';
+
+const ASK_WHY_MS = 3000;
+
+// A socket is closed without a reason. A request's refusal says if the account is deleted.
+const endRefusedSession = token =>
+  api
+    .get('/account', undefined, { timeout: ASK_WHY_MS })
+    .catch(() => {})
+    .then(() => expireSession(token));
 
 // Keeps the socket open and the cache in step with the server, until the result is called.
 export function startLiveUpdates(token, queryClient) {
@@ -15,7 +25,7 @@ export function startLiveUpdates(token, queryClient) {
     socket.on('resync', () => refetch(queryClient)),
     socket.on('stale', ({ keys }) => keys.forEach(key => refetch(queryClient, key))),
     socket.on('queue.updated', frame => applyQueueFrame(queryClient, frame)),
-    socket.on('refused', expireSession),
+    socket.on('refused', endRefusedSession),
     onlineManager.subscribe(online => (online ? socket.wake() : socket.drop())),
     focusManager.subscribe(focused => focused && socket.wake()),
   ];

@@ -1,27 +1,26 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
 import { removeOldestQuery } from '@tanstack/react-query-persist-client';
-import { DAY } from '../../../rules/calendar.js';
-import { isGoneOrForbidden } from '../utils/errors';
+import { isGoneOrForbidden, isUnanswered } from '../utils/errors';
 import { newestPageOf } from './messages/history';
 
 // A saved cache with another value is discarded. It is not the app's version, so that an upgrade
 // keeps what a family has offline.
 const CACHE_FORMAT = '1.0.0';
 
-const KEEP_MS = 14 * DAY;
 const SAVED_PAGES = 2;
 
 // Android cannot read back a value of over 2 MB, and has 6 MB in all, the outbox included.
 // A character takes up to three bytes.
 const SAVED_CHARACTERS = 600_000;
 
-const isRetryable = error => !(error.status < 500);
-
 export const createQueryClient = () =>
   new QueryClient({
     defaultOptions: {
-      queries: { gcTime: KEEP_MS, retry: (failures, error) => failures < 2 && isRetryable(error) },
+      queries: {
+        gcTime: Infinity,
+        retry: (failures, error) => failures < 2 && isUnanswered(error),
+      },
       // React Query would otherwise queue an offline mutation and run it later, such as a booking
       // that nobody expects any more.
       mutations: { networkMode: 'always' },
@@ -62,16 +61,14 @@ export const persistOptionsFor = storage => ({
     serialize: serializeWithinLimit,
     retry: removeOldestQuery,
   }),
-  maxAge: KEEP_MS,
+  // It lasts until sign-out: a visit may be 60 days ahead, and the signal bad on that very day.
+  maxAge: Infinity,
   buster: CACHE_FORMAT,
   dehydrateOptions: {
     serializeData: firstPages,
     shouldDehydrateMutation: () => false,
     shouldDehydrateQuery: ({ state, meta }) =>
-      state.data !== undefined &&
-      meta?.persist !== false &&
-      !isGoneOrForbidden(state.error) &&
-      Date.now() - state.dataUpdatedAt < KEEP_MS,
+      state.data !== undefined && meta?.persist !== false && !isGoneOrForbidden(state.error),
   },
 });
 

@@ -1,6 +1,10 @@
 import { QueryClient } from '@tanstack/react-query';
-import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
-import { persistOptionsFor } from './queryCache';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+} from '@tanstack/react-query-persist-client';
+import { DAY } from '../../../rules/calendar.js';
+import { createQueryClient, persistOptionsFor } from './queryCache';
 
 test('the saved cache keeps the newest reads, within what Android can read back', async () => {
   jest.useFakeTimers();
@@ -16,4 +20,19 @@ test('the saved cache keeps the newest reads, within what Android can read back'
   expect(new TextEncoder().encode(saved).length).toBeLessThan(2_000_000);
   const charts = JSON.parse(saved).clientState.queries.map(({ queryKey }) => queryKey[1]);
   expect([charts[0], charts.at(-1)]).toEqual([100, 72]);
+});
+
+test('the saved cache is still there after 60 days, and is saved again', async () => {
+  jest.useFakeTimers();
+  let saved;
+  const storage = { getItem: () => saved, setItem: (_key, text) => (saved = text) };
+  let queryClient = createQueryClient();
+  queryClient.setQueryData(['appointments'], 'Monday at 9');
+  for (let start = 1; start <= 2; start++) {
+    await persistQueryClientSave({ queryClient, ...persistOptionsFor(storage) });
+    jest.advanceTimersByTime(60 * DAY);
+    queryClient = createQueryClient();
+    await persistQueryClientRestore({ queryClient, ...persistOptionsFor(storage) });
+    expect(queryClient.getQueryData(['appointments'])).toBe('Monday at 9');
+  }
 });

@@ -2,8 +2,9 @@ import { formatPhone } from '../../../../rules/phone.js';
 import * as schemas from '../../../../rules/schemas/accounts.js';
 import { useSession } from '../../context/SessionContext';
 import * as account from '../../services/account';
+import { ApiError } from '../../services/ApiError';
+import { fetchAccount } from '../../services/auth';
 import { queryKeys } from '../../services/queryKeys';
-import { changedFields } from '../../utils/changedFields';
 import { toast } from '../../utils/toast';
 import { useAction } from '../useAction';
 import { useSchemaForm } from '../useSchemaForm';
@@ -26,14 +27,31 @@ export const contactValuesOf = ({ fullName, phone, secondPhone }) => ({
   secondPhone: formatPhone(secondPhone),
 });
 
-export function useContactForm(onDone) {
-  const form = useSchemaForm({
+export const useContactForm = onDone =>
+  useSchemaForm({
     schema: schemas.profile,
     defaultValues: contactValuesOf(useSession().user),
-    send: fields => account.changeAccount(changedFields(form.formState.defaultValues, fields)),
+    saves: 'changes',
+    send: account.changeAccount,
     ...useNewAccount(onDone),
   });
-  return form;
+
+// One of the tries that got no reply may have made its new password the current one.
+async function changeFromTriedPassword({ newPassword }, unanswered) {
+  const tried = [...new Set(unanswered.map(values => values.newPassword))];
+  const from = ([currentPassword, ...others]) =>
+    account.changePassword({ currentPassword, newPassword }).catch(error => {
+      if (others.length === 0 || !error.fields?.currentPassword) throw error;
+      return from(others);
+    });
+  return from(tried);
+}
+
+// The code is spent if a try that got no reply worked.
+async function accountIfConfirmed({ email }) {
+  const user = await fetchAccount();
+  if (user.email === email && user.emailProven) return user;
+  throw new ApiError({ code: 'invalid', status: 400 });
 }
 
 export const usePasswordForm = onDone =>
@@ -41,6 +59,7 @@ export const usePasswordForm = onDone =>
     schema: schemas.passwordChange,
     defaultValues: { currentPassword: '', newPassword: '' },
     send: account.changePassword,
+    recover: changeFromTriedPassword,
     ...useNewAccount(onDone),
   });
 
@@ -60,6 +79,7 @@ export const useAddressProofForm = (email, onDone) =>
     schema: schemas.addressProof,
     defaultValues: { email, code: '' },
     send: account.confirmAddress,
+    recover: accountIfConfirmed,
     fieldOfCode: { email_taken: 'code' },
     ...useNewAccount(onDone),
   });

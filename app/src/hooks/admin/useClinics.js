@@ -16,6 +16,7 @@ export const useClinicForm = (clinic, onSuccess) =>
       phone: formatPhone(clinic.phone),
       address: clinic.address ?? '',
     },
+    saves: clinic.id ? 'changes' : 'new',
     send: fields => saveClinic(clinic.id, fields),
     invalidates: [queryKeys.clinics],
     onSuccess,

@@ -32,6 +32,7 @@ export const useStaffForm = (person, clinics, onSuccess) =>
       consultTypes: person.consultTypes ?? APPOINTMENT_TYPES,
       active: person.active ?? true,
     },
+    saves: person.id ? 'changes' : 'new',
     send: fields => saveUser(person.id, fields),
     invalidates: [queryKeys.staff.all],
     onSuccess,

@@ -27,6 +27,7 @@ export function useCodeForm({ email, resetsPassword, onSuccess }) {
     schema: resetsPassword ? schemas.passwordReset : schemas.codeSignIn,
     defaultValues: { email, code: '', childDateOfBirth: '', newPassword: '' },
     send: resetsPassword ? auth.resetPassword : auth.signInByCode,
+    recover: resetsPassword && (({ newPassword }) => auth.signIn({ email, password: newPassword })),
     onSuccess,
     onError: error => error.code === 'needs_birth_date' && setNeedsBirthDate(true),
     whenOffline: unreachable,

@@ -21,6 +21,7 @@ export function useSignUpForm() {
     schema: schemas.signUp,
     defaultValues: { fullName: '', email: '', phone: '', password: '' },
     send: auth.signUp,
+    recover: ({ email, password }) => auth.signIn({ email, password }),
     onSuccess: useSession().signIn,
     onError: error => setAddressIsTaken(error.code === 'email_taken'),
     whenOffline: unreachable,

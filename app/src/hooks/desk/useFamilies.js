@@ -43,6 +43,7 @@ export function useRegisterForm(search, onDone) {
   return useSchemaForm({
     schema: newGuardian,
     defaultValues: fieldsFrom(search),
+    saves: 'new',
     send: registerFamily,
     invalidates: [queryKeys.guardians.all],
     onSuccess(family) {
