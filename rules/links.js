@@ -2,6 +2,7 @@
 export const links = {
   home: () => '/app/home',
   signIn: () => '/app/sign-in',
+  access: childId => `/app/children/${childId}/access`,
   appointment: id => `/app/appointments/${id}`,
   conversation: id => `/app/conversation/${id}`,
   record: id => `/app/records/${id}`,

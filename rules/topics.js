@@ -3,10 +3,12 @@
 export const TOPICS = {
   account: 'account',
   appointments: 'appointments',
+  approvals: 'approvals',
   callsToMake: 'calls-to-make',
   children: 'children',
   conversations: 'conversations',
   doctors: 'doctors',
+  invitations: 'invitations',
   notices: 'notices',
   queue: 'queue',
   records: 'records',

@@ -2,15 +2,18 @@ import { withContactsHidden } from './access/contacts.js';
 import { accounts } from './accounts/index.js';
 import { admin } from './admin/index.js';
 import { appointments } from './appointments/index.js';
+import { approvals } from './approvals/index.js';
 import { booking } from './booking/index.js';
 import { calls } from './calls/index.js';
 import { children } from './children/index.js';
 import { clinics } from './clinics/index.js';
 import { diagnoses } from './diagnoses/index.js';
+import { duplicates } from './duplicates/index.js';
 import { familyExport } from './export/index.js';
 import { files } from './files/index.js';
 import { guardians } from './guardians/index.js';
 import { openApiRoute } from './http/openapi.js';
+import { invitations } from './invitations/index.js';
 import { mail } from './mail/index.js';
 import { messages } from './messages/index.js';
 import { notifications } from './notifications/index.js';
@@ -28,6 +31,9 @@ export const subjects = [
   clinics,
   children,
   guardians,
+  invitations,
+  duplicates,
+  approvals,
   schedule,
   booking,
   files,

@@ -1,7 +1,12 @@
 import { parseDigits } from 'libphonenumber-js/min';
 import * as z from 'zod';
-import { CODE_DIGITS, MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '../limits.js';
-import { date, email, fullName, optional, phone, yesOrNo } from './common.js';
+import {
+  CODE_DIGITS,
+  MAX_NAME_LENGTH,
+  MAX_PASSWORD_LENGTH,
+  MIN_PASSWORD_LENGTH,
+} from '../limits.js';
+import { date, email, fullName, optional, phone, text, yesOrNo } from './common.js';
 
 const password = z
   .string('Enter a password.')
@@ -32,7 +37,14 @@ export const signIn = z.object({ email, password: password.min(1, 'Enter your pa
 
 export const codeRequest = z.object({ email });
 
-export const codeSignIn = z.object({ email, code, childDateOfBirth: optional(date) });
+export const codeSignIn = z.object({
+  email,
+  code,
+  childName: optional(text("the child's name", MAX_NAME_LENGTH)),
+  childDateOfBirth: optional(date),
+  // Agrees to an empty account, where the address has none or its children are someone else's.
+  newAccount: yesOrNo.optional(),
+});
 
 export const passwordReset = codeSignIn.extend({ newPassword });
 
@@ -41,6 +53,9 @@ export const passwordChange = z.object({ currentPassword, newPassword });
 export const addressRequest = z.object({ email, currentPassword });
 
 export const addressProof = z.object({ email, code });
+
+// Neither is needed within ten minutes of signing in.
+export const accountDeletion = z.object({ currentPassword, code: optional(code) });
 
 export const profile = z.object({ fullName, phone: optional(phone), secondPhone: optional(phone) });
 

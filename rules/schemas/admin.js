@@ -57,6 +57,8 @@ export const newUser = z.object({
   fullName,
   email,
   password: newPassword,
+  // Left out for an account that a script uses.
+  mustChangePassword: yesOrNo.optional(),
   clinicId: optional(id),
   specialty: optional(text('a specialty', 80)),
   consultTypes: z
@@ -68,7 +70,7 @@ export const newUser = z.object({
 });
 
 export const userChanges = newUser
-  .omit({ email: true, clientId: true })
+  .omit({ mustChangePassword: true, clientId: true })
   .extend({
     active: yesOrNo,
     // Left empty, the password stays as it is.

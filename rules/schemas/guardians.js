@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { email, fullName, id, optional, phone } from './common.js';
+import { date, email, fullName, id, optional, phone } from './common.js';
 
 export const MIN_SEARCH_LENGTH = 2;
 
@@ -11,3 +11,13 @@ export const newGuardian = guardianContact.extend({
 });
 
 export const addressCorrection = z.object({ email });
+
+export const childToMatch = z.object({ fullName, dateOfBirth: date, guardianId: id.optional() });
+
+export const childPair = z.object({ childIds: z.array(id).length(2, 'Choose two children.') });
+
+export const childMerge = z.object({ intoChildId: id });
+
+export const childMove = z.object({ intoGuardianId: id });
+
+export const familyMerge = z.object({ intoGuardianId: id });

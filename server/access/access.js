@@ -4,6 +4,7 @@ import { forbidden, invalid, notFound, Refusal } from '../http/refusal.js';
 import { childIdsOf, guardianIdsColumn } from './guardians.js';
 
 const isOwn = (actor, thing) => actor.role === 'guardian' && thing.guardianIds?.includes(actor.id);
+const isMain = (actor, child) => isOwn(actor, child) && child.guardianId === actor.id;
 const isTheirDoctor = (actor, thing) => actor.role === 'doctor' && thing.doctorId === actor.id;
 const isTheirDesk = (actor, thing) => actor.role === 'staff' && thing.clinicId === actor.clinicId;
 
@@ -24,6 +25,9 @@ const CHILD_ACCESS = {
   book: (actor, child) => isOwn(actor, child) || actor.role === 'staff',
   consult: (actor, child) => actor.role === 'doctor' && child.hasThread,
   edit: isOwn,
+  // The desk corrects, moves and merges entries. `approvals.js` says when it needs an admin.
+  register: actor => actor.role === 'staff',
+  invite: (actor, child) => isMain(actor, child) || actor.role === 'staff',
 };
 
 export function checkChild(actor, child, need) {
@@ -52,6 +56,36 @@ export async function requireChild(db, actor, childId, need, { lock = false } = 
 
 // The desk sees who a child is, and nothing clinical.
 export const seesProfile = actor => actor.role !== 'staff';
+
+// The desk corrects a child's name and birth date, and nothing else.
+export const needToChange = (fields, actor) =>
+  actor.role === 'staff' && fields.every(field => ['fullName', 'dateOfBirth'].includes(field))
+    ? 'register'
+    : 'edit';
+
+export const seesOthersContacts = actor => actor.role !== 'guardian';
+
+export const seesInvitationAddress = (actor, { invitedBy }) =>
+  actor.role === 'staff' || invitedBy === actor.id;
+
+export function checkMayDelete(actor, child) {
+  if (isMain(actor, child)) return;
+  const message = 'Only the main guardian can delete a child. You can leave, under Who has access.';
+  throw new Refusal('forbidden', message);
+}
+
+// Anyone may leave. The main guardian removes the others, and the desk asks.
+export function checkMayRemove(actor, child, guardianId) {
+  if (actor.id !== guardianId && !CHILD_ACCESS.invite(actor, child)) throw forbidden();
+}
+
+// The desk and the main guardian withdraw an invitation, and its addressee declines it. `user` is
+// the actor's whole row.
+export function checkMayWithdraw(user, invitation, children) {
+  const isAddressee = Boolean(user.emailProvenAt) && user.email === invitation.email;
+  const isMainOfAll = children.length > 0 && children.every(child => isMain(user, child));
+  if (user.role !== 'staff' && !isAddressee && !isMainOfAll) throw forbidden();
+}
 
 // The family that a request is about: one's own, or the one that the desk names.
 export function guardianIdFor(actor, guardianId) {

@@ -1,5 +1,6 @@
 // Visits and threads carry every guardian's phone numbers, for the doctor and the desk.
 import { sql } from 'kysely';
+import { seesOthersContacts } from './access.js';
 
 // A column for a query of `children as child`: the guardians beside the main one, oldest first.
 export const otherGuardiansColumn = sql`(
@@ -27,7 +28,7 @@ export function contactsView(row) {
 
 // Guardians see each other's names and nothing more. Takes a view, or a list of them in `items`.
 export function hideOthersContacts(actor, reply) {
-  if (actor?.role !== 'guardian') return reply;
+  if (!actor || seesOthersContacts(actor)) return reply;
   if (reply?.items?.some(item => item.guardians)) {
     return { ...reply, items: reply.items.map(item => hideOthersContacts(actor, item)) };
   }

@@ -26,3 +26,21 @@ export async function addGuardianships(db, links) {
       ${column('childId')}, ${column('guardianId')}, ${column('addedBy')}, ${column('approvedBy')})
     on conflict do nothing`.execute(db);
 }
+
+// A SQL condition. A family that only the desk keeps is a contact, and cannot sign in.
+export const hasGuardianOnApp = childId => sql`exists (
+  select from guardianships guarded join users holder on holder.id = guarded.guardian_id
+  where guarded.child_id = ${childId} and not holder.kept_by_desk)`;
+
+// A child's guardians as users, with their link: those on the app first, and then the earliest.
+export const guardiansOfChild = (db, childId) =>
+  db
+    .selectFrom('guardianships as link')
+    .innerJoin('users', 'users.id', 'link.guardianId')
+    .selectAll('users')
+    .select(['link.addedBy', 'link.approvedBy', 'link.since'])
+    .where('link.childId', '=', childId)
+    .orderBy('users.keptByDesk')
+    .orderBy('link.since')
+    .orderBy('users.id')
+    .execute();

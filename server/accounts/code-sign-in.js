@@ -1,65 +1,170 @@
+// Signing in with a mailed code. An address may have been mistyped, so holding its mailbox is not
+// enough to be given a child: a first sign-in also asks a child's name and birth date.
+import { MAX_WRONG_ANSWERS } from '../../rules/invitations.js';
 import { MAX_NAME_LENGTH } from '../../rules/limits.js';
+import { lockAccessChanges } from '../access/approvals.js';
 import { audit } from '../access/audit.js';
 import { childrenOf } from '../children/children.js';
 import { Refusal } from '../http/refusal.js';
+import { grantOf, invitationsTo, useInvitation } from '../invitations/accept.js';
+import { childNamedBy, wrongAnswerMessage } from '../invitations/answers.js';
+import { handOverChildren, openPlace } from '../invitations/guardianships.js';
+import { countWrongAnswer } from '../invitations/store.js';
+import { endSessions } from '../users/end-sessions.js';
+import {
+  checkActive,
+  findUserByEmail,
+  insertUser,
+  lockUser,
+  lockUserByEmail,
+  updateUser,
+} from '../users/users.js';
 import { WrongTry } from './codes.js';
-import { endSessions } from './sessions.js';
-import { checkActive, insertUser, lockUserByEmail, updateUser } from '../users/users.js';
 
-// The address may have been mistyped, so holding its mailbox is not enough to be given a family.
-async function checkKnowsAChild(trx, user, childDateOfBirth) {
-  const children = await childrenOf(trx, user.id);
-  if (children.length === 0) return;
-  if (!childDateOfBirth) {
-    throw new Refusal('needs_birth_date', "To be sure it is you, enter one child's date of birth.");
-  }
-  if (!children.some(child => child.dateOfBirth === childDateOfBirth)) {
-    const message = 'This date does not match our records. Check it, or call the clinic.';
-    throw new WrongTry('needs_birth_date', message, { fields: { childDateOfBirth: message } });
-  }
-}
+const proven = passwordHash => ({ emailProvenAt: new Date(Date.now()), passwordHash });
 
 async function openAccount(trx, email, passwordHash) {
+  // The name stands until the app asks for it, in its next step.
+  const fullName = email.split('@')[0].slice(0, MAX_NAME_LENGTH);
   const user = await insertUser(trx, {
     role: 'guardian',
-    // Stands until the app asks for the name, in its next step.
-    fullName: email.split('@')[0].slice(0, MAX_NAME_LENGTH),
+    fullName,
     email,
-    emailProvenAt: new Date(Date.now()),
-    passwordHash,
+    ...proven(passwordHash),
   });
   await audit(trx, user, 'account.created', { subjectId: user.id });
-  return user;
+  return { user, arrival: 'new' };
+}
+
+// Whoever set the earlier password of an unproven address may not have been its owner.
+async function enterAccount(trx, before, passwordHash) {
+  const arrival = before.emailProvenAt ? 'known' : 'first';
+  if (arrival === 'known' && !passwordHash) return { user: before, arrival };
+  const action = arrival === 'first' ? 'account.taken_over' : 'account.password_reset';
+  await audit(trx, before, action, { subjectId: before.id });
+  await endSessions(trx, before.id);
+  if (passwordHash) await trx.publish('account.password_changed', { before, isReset: true });
+  const user = await updateUser(trx, before.id, {
+    passwordHash,
+    emailProvenAt: before.emailProvenAt ?? new Date(Date.now()),
+    mustChangePassword: false,
+  });
+  return { user, arrival };
+}
+
+// The address goes to its owner. The account that only claimed it keeps its children and devices,
+// and can give another address in Settings.
+async function releaseAddress(trx, claimant) {
+  await updateUser(trx, claimant.id, { email: null });
+  const detail = { from: claimant.email };
+  await audit(trx, null, 'account.address_released', { subjectId: claimant.id, detail });
+  await trx.publish('account.changed', { userId: claimant.id });
+}
+
+// The desk's entry for a family becomes its account.
+async function enterRegisteredFamily(trx, { invitation, place, claimant, passwordHash }) {
+  const grant = grantOf(invitation, place);
+  if (claimant?.children.length > 0) await releaseAddress(trx, claimant);
+  else if (claimant) await handOverChildren(trx, place, { ...claimant, email: null }, place, grant);
+  const columns = { email: invitation.email, imported: false, ...proven(passwordHash) };
+  const user = await updateUser(trx, place.id, columns);
+  await audit(trx, user, 'account.taken_over', { subjectId: user.id });
+  await openPlace(trx, user, grant);
+  return { user, arrival: 'first' };
+}
+
+async function refuseWrongAnswers(trx, claimant, invitations) {
+  const triesLeft = [0];
+  const byOffer = new Map(invitations.map(one => [one.guardianId ?? one.id, one]));
+  for (const invitation of byOffer.values())
+    triesLeft.push(await countWrongAnswer(trx, invitation));
+  if (claimant?.mayBeAsked) {
+    await updateUser(trx, claimant.id, { wrongAnswers: claimant.wrongAnswers + 1 });
+    triesLeft.push(MAX_WRONG_ANSWERS - claimant.wrongAnswers - 1);
+  }
+  const message = wrongAnswerMessage(Math.max(...triesLeft));
+  throw new WrongTry('needs_birth_date', message, { fields: { childDateOfBirth: message } });
+}
+
+// An account that has this address and never confirmed it.
+async function claimantOf(trx, user) {
+  if (!user || user.emailProvenAt) return null;
+  const children = await childrenOf(trx, user.id);
+  const mayBeAsked = children.length > 0 && user.wrongAnswers < MAX_WRONG_ANSWERS;
+  return { ...user, children, mayBeAsked };
+}
+
+async function enterWithAnswers(
+  trx,
+  { email, user, claimant, invitations, answers, passwordHash },
+) {
+  const ownsAccount = claimant?.mayBeAsked && childNamedBy(claimant.children, answers);
+  const invitation = invitations.find(({ children }) => childNamedBy(children, answers));
+  if (!ownsAccount && !invitation) await refuseWrongAnswers(trx, claimant, invitations);
+
+  const keepsAccount = user && (!claimant || ownsAccount);
+  const place = invitation?.guardianId && (await lockUser(trx, invitation.guardianId));
+  if (!keepsAccount && place?.keptByDesk) {
+    return enterRegisteredFamily(trx, { invitation, place, claimant, passwordHash });
+  }
+  const isAnothers = !keepsAccount && claimant?.children.length > 0;
+  if (isAnothers) await releaseAddress(trx, claimant);
+  const entry = await (user && !isAnothers
+    ? enterAccount(trx, user, passwordHash)
+    : openAccount(trx, email, passwordHash));
+  if (invitation) {
+    await useInvitation(trx, entry.user, invitation, childNamedBy(invitation.children, answers));
+  }
+  return { ...entry, user: await lockUser(trx, entry.user.id) };
+}
+
+async function enter(trx, { email, newAccount, childName, childDateOfBirth }, passwordHash) {
+  const hasAnswers = Boolean(childName && childDateOfBirth);
+  // Most sign-ins change nobody's access, and need not wait for those that do.
+  const isKnown = Boolean((await findUserByEmail(trx, email))?.emailProvenAt);
+  if (!isKnown || hasAnswers) await lockAccessChanges(trx);
+  const user = await lockUserByEmail(trx, email);
+  if (user) checkActive(user);
+  if (user && (user.role !== 'guardian' || (user.emailProvenAt && !hasAnswers))) {
+    return enterAccount(trx, user, passwordHash);
+  }
+
+  const claimant = await claimantOf(trx, user);
+  const invitations = (await invitationsTo(trx, email, user?.id)).filter(one => one.isUsable);
+  if (hasAnswers && (claimant?.mayBeAsked || invitations.length > 0)) {
+    const answers = { childName, childDateOfBirth };
+    return enterWithAnswers(trx, { email, user, claimant, invitations, answers, passwordHash });
+  }
+  const isClaimed = claimant?.children.length > 0;
+  if (!newAccount) {
+    if (claimant?.mayBeAsked || invitations.some(({ guardianId }) => guardianId)) {
+      const message = "To be sure it is you, enter one child's name and date of birth.";
+      throw new Refusal('needs_birth_date', message);
+    }
+    if (isClaimed) {
+      const message =
+        'A code no longer opens this account. Sign in with its password, or ask the front desk.';
+      throw new Refusal('forbidden', message);
+    }
+    if (!user && passwordHash) {
+      throw new Refusal(
+        'no_account',
+        'No account has this e-mail address. Do you want to make one?',
+      );
+    }
+  }
+  if (isClaimed) await releaseAddress(trx, claimant);
+  if (user && !isClaimed) return enterAccount(trx, user, passwordHash);
+  return openAccount(trx, email, passwordHash);
 }
 
 // Signs in whoever holds the address's mailbox; with a `newPassword`, sets that too. Gives the user,
 // and `arrival`: "new" for an account made now, "first" at an address's first proof, or "known".
-export async function enterByCode(context, { email, code, childDateOfBirth, newPassword }) {
+export async function enterByCode(context, { code, newPassword, ...input }) {
   const { codes, passwords } = context;
+  const { email } = input;
   const passwordHash = newPassword ? await passwords.hash(newPassword) : null;
-
-  const { replacedPassword, ...entry } = await codes.redeem({ email, code }, async trx => {
-    const user = await lockUserByEmail(trx, email);
-    if (!user) return { user: await openAccount(trx, email, passwordHash), arrival: 'new' };
-    checkActive(user);
-    const arrival = user.emailProvenAt ? 'known' : 'first';
-    if (arrival === 'known' && !passwordHash) return { user, arrival };
-    if (arrival === 'first') await checkKnowsAChild(trx, user, childDateOfBirth);
-
-    // Whoever set the earlier password of an unproven address may not have been its owner.
-    const emailProvenAt = user.emailProvenAt ?? new Date(Date.now());
-    const action = arrival === 'first' ? 'account.taken_over' : 'account.password_reset';
-    await audit(trx, user, action, { subjectId: user.id });
-    await endSessions(trx, user.id);
-    if (passwordHash)
-      await trx.publish('account.password_changed', { before: user, isReset: true });
-    return {
-      user: await updateUser(trx, user.id, { emailProvenAt, passwordHash }),
-      arrival,
-      replacedPassword: true,
-    };
-  });
-
-  if (replacedPassword) await passwords.forgetWrongTries(email);
+  const entry = await codes.redeem({ email, code }, trx => enter(trx, input, passwordHash));
+  if (passwordHash || entry.arrival !== 'known') await passwords.forgetWrongTries(email);
   return entry;
 }

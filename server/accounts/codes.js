@@ -52,12 +52,13 @@ export function createCodes(context, signingKey) {
 
   async function send({ email, userId = null, caller }) {
     if (!context.mail.available) return;
-    await limitCodes(caller);
     const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
     await context.transaction(async trx => {
       const codes = await lockCodesOf(trx, email);
       const recent = codes.filter(earlier => ageOf(earlier) < HOUR);
       if (recent.length >= CODES_PER_HOUR) throw rateLimited(HOUR - ageOf(recent[0]), 'codes');
+      // Only codes that are sent count, so that one person's retries block nobody on their Wi-Fi.
+      await limitCodes(caller);
       const replaced = latestFor(codes, userId);
       if (replaced) await update(trx, replaced, { digest: null });
       const now = Date.now();
@@ -68,8 +69,8 @@ export function createCodes(context, signingKey) {
     });
   }
 
-  // Runs `use(trx)` for the right code, and spends the code with it. `use` may throw a WrongTry
-  // before it changes anything; any other refusal leaves the code as it was.
+  // Runs `use(trx)` for the right code, and spends the code with it. `use` may throw a WrongTry,
+  // which keeps what it wrote until then; any other refusal leaves the code as it was.
   async function redeem({ email, code, userId = null }, use) {
     const outcome = await context.transaction(async trx => {
       const live = latestFor(await lockCodesOf(trx, email), userId);

@@ -10,6 +10,7 @@ export const credentialRoutes = [
     path: '/account/password',
     summary: 'Set or change your password, and end your other tokens',
     roles: SIGNED_IN,
+    beforeNewPassword: true,
     body: passwordChange,
     reply: accountReply,
     handle: async (context, { actor, body }) =>

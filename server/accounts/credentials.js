@@ -1,10 +1,11 @@
 import { audit } from '../access/audit.js';
 import { invalid } from '../http/refusal.js';
-import { endSessions, lockOwnAccount } from './sessions.js';
+import { endSessions } from '../users/end-sessions.js';
+import { lockOwnAccount } from './sessions.js';
 import { findUser, updateUser } from '../users/users.js';
 
 // A device that was left signed in is not enough to take the account away from its owner.
-async function checkCurrentPassword({ passwords }, { email, passwordHash }, password) {
+export async function checkCurrentPassword({ passwords }, { email, passwordHash }, password) {
   if (!passwordHash) return;
   if (!password) throw invalid({ currentPassword: 'Enter your current password.' });
   if (!(await passwords.matches({ email, password, passwordHash }))) {
@@ -14,14 +15,18 @@ async function checkCurrentPassword({ passwords }, { email, passwordHash }, pass
 
 export async function changePassword(context, actor, { currentPassword, newPassword }) {
   const { db, passwords } = context;
-  await checkCurrentPassword(context, await findUser(db, actor.id), currentPassword);
+  const user = await findUser(db, actor.id);
+  await checkCurrentPassword(context, user, currentPassword);
+  if (user.mustChangePassword && newPassword === currentPassword) {
+    throw invalid({ newPassword: 'Choose a password that the admin does not know.' });
+  }
   const passwordHash = await passwords.hash(newPassword);
   return context.transaction(async trx => {
     const before = await lockOwnAccount(trx, actor);
     await audit(trx, actor, 'account.password_changed', { subjectId: actor.id });
     await trx.publish('account.password_changed', { before });
     await endSessions(trx, actor.id, { except: actor.sessionId });
-    return updateUser(trx, actor.id, { passwordHash });
+    return updateUser(trx, actor.id, { passwordHash, mustChangePassword: false });
   });
 }
 

@@ -1,26 +1,15 @@
+import { MINUTE } from '../../rules/calendar.js';
+import { lockAccessChanges } from '../access/approvals.js';
 import { audit } from '../access/audit.js';
-import { cancelFamilyAppointments } from '../appointments/steps.js';
 import { hasUpcomingAppointment } from '../appointments/upcoming.js';
-import { childrenOf } from '../children/children.js';
-import { hideChild } from '../children/deletion.js';
-import { Refusal } from '../http/refusal.js';
-import { endSessions, lockOwnAccount } from './sessions.js';
-import { updateUser } from '../users/users.js';
+import { invalid, Refusal, signedOut } from '../http/refusal.js';
+import { closeAccount } from '../users/close-account.js';
+import { findUser } from '../users/users.js';
+import { checkCurrentPassword } from './credentials.js';
+import { leaveChildren } from './leave-children.js';
+import { lockOwnAccount } from './sessions.js';
 
-async function removeFamily(trx, actor) {
-  const childIds = (await childrenOf(trx, actor.id)).map(child => child.id);
-  await cancelFamilyAppointments(trx, actor, childIds);
-  const children = await trx
-    .selectFrom('children')
-    .selectAll()
-    .where('guardianId', '=', actor.id)
-    .where('deletedAt', 'is', null)
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
-  // A visit that is booked in this very moment makes it refuse, rather than be left behind.
-  for (const child of children) await hideChild(trx, actor, child);
-}
+const FRESH_SIGN_IN = 10 * MINUTE;
 
 async function checkNoPatientIsLeftWaiting(trx, doctor) {
   if (await hasUpcomingAppointment(trx, 'a.doctorId', doctor.id)) {
@@ -43,19 +32,36 @@ async function checkAnAdminRemains(trx) {
   }
 }
 
-export async function deleteAccount(context, actor) {
-  await context.transaction(async trx => {
-    if (actor.role === 'admin') await checkAnAdminRemains(trx);
-    const before = await lockOwnAccount(trx, actor);
-    if (actor.role === 'doctor') await checkNoPatientIsLeftWaiting(trx, actor);
-    if (actor.role === 'guardian') await removeFamily(trx, actor);
-    await updateUser(trx, actor.id, {
-      deletedAt: new Date(Date.now()),
-      active: false,
-      passwordHash: null,
-    });
-    await audit(trx, actor, 'account.deleted', { subjectId: actor.id });
-    await endSessions(trx, actor.id);
-    await trx.publish('account.deleted', { before });
-  });
+async function removeAccount(trx, actor) {
+  if (actor.role === 'guardian') await lockAccessChanges(trx);
+  if (actor.role === 'admin') await checkAnAdminRemains(trx);
+  const before = await lockOwnAccount(trx, actor);
+  if (actor.role === 'doctor') await checkNoPatientIsLeftWaiting(trx, actor);
+  if (actor.role === 'guardian') await leaveChildren(trx, before);
+  await closeAccount(trx, before);
+  await audit(trx, actor, 'account.deleted', { subjectId: actor.id });
+  await trx.publish('account.deleted', { before });
+}
+
+const hasJustSignedIn = (db, { sessionId }) =>
+  db
+    .selectFrom('sessions')
+    .select('id')
+    .where('id', '=', sessionId)
+    .where('createdAt', '>=', new Date(Date.now() - FRESH_SIGN_IN))
+    .executeTakeFirst();
+
+// A phone that was left signed in is not enough. It takes the password, a code from
+// `POST /account/email/request`, or a sign-in of the last ten minutes.
+export async function deleteAccount(context, actor, { currentPassword, code }) {
+  const remove = trx => removeAccount(trx, actor);
+  const user = await findUser(context.db, actor.id);
+  if (!user) throw signedOut();
+  if (code) return context.codes.redeem({ email: user.email, code, userId: actor.id }, remove);
+  const hasTypedPassword = currentPassword && user.passwordHash;
+  if (hasTypedPassword || !(await hasJustSignedIn(context.db, actor))) {
+    if (!user.passwordHash) throw invalid({ code: 'Ask for a code by e-mail, and enter it.' });
+    await checkCurrentPassword(context, user, currentPassword);
+  }
+  await context.transaction(remove);
 }

@@ -16,6 +16,7 @@ export function createPasswords({ rateLimits, onStop }) {
   });
   onStop(() => workers.destroy());
   const turns = new Semaphore(WORKERS + 1);
+  const lockOutChecks = new Semaphore(1);
   const wrongPasswords = rateLimits.exact(WRONG_PASSWORDS);
   const keyOf = email => createHash('sha256').update(email).digest('hex');
   const lockedOut = ({ msBeforeNext }) => rateLimited(msBeforeNext, 'wrong passwords');
@@ -28,7 +29,11 @@ export function createPasswords({ rateLimits, onStop }) {
   return {
     // Sign-ins wait for a worker anyway. Waiting before their queries leaves the database's
     // connections to everyone else.
-    inTurn: signIn => turns.runExclusive(signIn),
+    // An address that is locked out is refused first, by a line that waits for no hash.
+    async inTurn(email, signIn) {
+      await lockOutChecks.runExclusive(() => refuseIfLockedOut(keyOf(email)));
+      return turns.runExclusive(signIn);
+    },
 
     hash: password => workers.run(password, { name: 'hash' }),
 

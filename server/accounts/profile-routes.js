@@ -1,4 +1,4 @@
-import { accountChanges } from '../../rules/schemas/accounts.js';
+import { accountChanges, accountDeletion } from '../../rules/schemas/accounts.js';
 import { audit } from '../access/audit.js';
 import { SIGNED_IN } from '../http/roles.js';
 import { deleteAccount } from './deletion.js';
@@ -30,6 +30,7 @@ export const profileRoutes = [
     path: '/account',
     summary: 'Read your own profile',
     roles: SIGNED_IN,
+    beforeNewPassword: true,
     reply: accountReply,
     handle: async ({ db }, { actor }) => accountView(await findUser(db, actor.id)),
   },
@@ -46,9 +47,11 @@ export const profileRoutes = [
   {
     method: 'DELETE',
     path: '/account',
-    summary: 'Delete your account and your children, and cancel their upcoming visits',
+    summary:
+      'Delete your account and the children who have no other guardian, and cancel their visits',
     roles: SIGNED_IN,
+    body: accountDeletion,
     status: 204,
-    handle: (context, { actor }) => deleteAccount(context, actor),
+    handle: (context, { actor, body }) => deleteAccount(context, actor, body),
   },
 ];

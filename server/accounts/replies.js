@@ -21,6 +21,7 @@ export const userReply = z.strictObject({
 export const accountReply = userReply
   .extend({
     hasPassword: z.boolean(),
+    mustChangePassword: z.boolean().describe('An admin set it. Until it is changed, little works.'),
     notifications: z.record(text, z.boolean()),
     emailCorrection: z.strictObject({ from: textOrNull, to: textOrNull, at: instant }).nullable(),
   })

@@ -5,9 +5,10 @@ import { audit } from '../access/audit.js';
 import { notFound } from '../http/refusal.js';
 import { listOf } from '../http/replies.js';
 import { SIGNED_IN } from '../http/roles.js';
+import { endSessions } from '../users/end-sessions.js';
 import { deviceName } from './device-name.js';
 import { sessionReply } from './replies.js';
-import { endSessions, oldestLiveUse } from './sessions.js';
+import { oldestLiveUse } from './sessions.js';
 
 const signOutDevices = (context, actor, which) =>
   context.transaction(async trx => {

@@ -1,3 +1,4 @@
+import { createHash, randomBytes } from 'node:crypto';
 import jwt from 'jsonwebtoken';
 import { sql } from 'kysely';
 import { DAY, HOUR } from '../../rules/calendar.js';
@@ -5,33 +6,23 @@ import { batched } from '../database/batching.js';
 import { precompiled } from '../database/precompiled.js';
 import { filterOnly } from '../database/planner-hints.js';
 import { Refusal, signedOut } from '../http/refusal.js';
+import { deleteSessions } from '../users/end-sessions.js';
 import { findUser, lockUser } from '../users/users.js';
 
 const UNUSED_SESSION_LIFE = 30 * DAY;
 const AUDIENCE = 'session';
 
-export const signToken = (signingKey, user, sessionId) =>
-  jwt.sign({ sid: sessionId, role: user.role }, signingKey, {
+// A backup holds the signing key and every session's id. So a token also holds a secret, of which
+// the database has only this hash.
+const digestOf = secret => createHash('sha256').update(secret).digest('base64');
+
+export const signToken = (signingKey, user, sessionId, secret) =>
+  jwt.sign({ sid: sessionId, secret, role: user.role }, signingKey, {
     subject: user.id,
     audience: AUDIENCE,
   });
 
 export const oldestLiveUse = () => new Date(Date.now() - UNUSED_SESSION_LIFE);
-
-async function deleteSessions(trx, query) {
-  const ended = await query.returning('id').execute();
-  await trx.publish('sessions.ended', { sessionIds: ended.map(({ id }) => id) });
-}
-
-export const endSessions = (trx, userId, { only, except } = {}) =>
-  deleteSessions(
-    trx,
-    trx
-      .deleteFrom('sessions')
-      .where('userId', '=', userId)
-      .$if(Boolean(only), query => query.where('id', '=', only))
-      .$if(Boolean(except), query => query.where('id', '<>', except)),
-  );
 
 export const forgetUnusedSessions = ({ transaction }) =>
   transaction(trx =>
@@ -48,7 +39,8 @@ export async function lockOwnAccount(trx, actor) {
 
 const findLiveSessions = precompiled(
   (_db, ids) => sql`
-    select s.id as session_id, s.last_used_at, u.id, u.role, u.clinic_id
+    select s.id as session_id, s.last_used_at, s.secret_digest, u.id, u.role, u.clinic_id,
+      u.must_change_password
     from sessions s join users u on u.id = s.user_id
     where s.id = any(${ids}) and ${filterOnly(sql`u.active and u.deleted_at is null`)}`,
 );
@@ -59,10 +51,10 @@ export function createSessions({ db }, signingKey) {
     return new Map(rows.map(row => [row.sessionId, row]));
   });
 
-  async function actorOfSession(sessionId) {
-    const session = await liveSession(sessionId);
+  async function actorIn(session) {
     const now = Date.now();
     if (!session || session.lastUsedAt < oldestLiveUse()) throw signedOut();
+    const { sessionId } = session;
     if (now - session.lastUsedAt > HOUR) {
       session.lastUsedAt = new Date(now);
       const { lastUsedAt } = session;
@@ -80,32 +72,42 @@ export function createSessions({ db }, signingKey) {
   }
 
   // A device whose deletion lost its reply learns here that it worked.
-  async function actorOf(token) {
-    const { sid, sub } = claimsOf(token);
-    return actorOfSession(sid).catch(async error => {
-      if (error.code !== 'unauthorized' || (await findUser(db, sub))) throw error;
-      const message = 'Your account is deleted.';
-      throw new Refusal('unauthorized', message, { fields: { deletedAccount: message } });
-    });
+  async function whySignedOut(userId) {
+    if (await findUser(db, userId)) return signedOut();
+    const message = 'Your account is deleted.';
+    return new Refusal('unauthorized', message, { fields: { deletedAccount: message } });
   }
 
   return {
-    actorOfSession,
-    actorOf,
+    actorOfSession: async sessionId => actorIn(await liveSession(sessionId)),
+
+    // Whoever must choose a new password can use only the routes that are open `beforeNewPassword`.
+    async actorOf(token, { beforeNewPassword } = {}) {
+      const { sid, sub, secret } = claimsOf(token);
+      const session = typeof secret === 'string' && (await liveSession(sid));
+      if (!session || session.secretDigest !== digestOf(secret)) throw await whySignedOut(sub);
+      const actor = await actorIn(session);
+      if (session.mustChangePassword && !beforeNewPassword) {
+        throw new Refusal('must_change_password', 'An admin set your password. Choose a new one.');
+      }
+      return actor;
+    },
 
     async begin(user, userAgent, trx = db) {
       const now = new Date(Date.now());
+      const secret = randomBytes(24).toString('base64url');
       const { id } = await trx
         .insertInto('sessions')
         .values({
           userId: user.id,
+          secretDigest: digestOf(secret),
           userAgent: userAgent?.slice(0, 300),
           createdAt: now,
           lastUsedAt: now,
         })
         .returning('id')
         .executeTakeFirstOrThrow();
-      return signToken(signingKey, user, id);
+      return signToken(signingKey, user, id, secret);
     },
   };
 }

@@ -1,11 +1,13 @@
 import { signIn, signUp } from '../../rules/schemas/accounts.js';
+import { accountRecovery } from '../../rules/schemas/invitations.js';
 import { audit } from '../access/audit.js';
 import { Refusal } from '../http/refusal.js';
 import { PUBLIC, SIGNED_IN } from '../http/roles.js';
+import { endSessions } from '../users/end-sessions.js';
 import { readPhone } from '../users/phone.js';
 import { accountView, checkActive, findUserByEmail, insertUser, lockUser } from '../users/users.js';
+import { recoverAccount } from './recovery.js';
 import { signInReply } from './replies.js';
-import { endSessions } from './sessions.js';
 
 const wrongPassword = () =>
   new Refusal('unauthorized', 'The e-mail address or the password is wrong.');
@@ -53,7 +55,7 @@ export const signInRoutes = [
     body: signIn,
     reply: signInReply,
     async handle(context, { body, request }) {
-      const user = await context.passwords.inTurn(async () => {
+      const user = await context.passwords.inTurn(body.email, async () => {
         const found = await findUserByEmail(context.db, body.email);
         if (await context.passwords.matches({ ...body, passwordHash: found?.passwordHash }))
           return found;
@@ -64,9 +66,20 @@ export const signInRoutes = [
   },
   {
     method: 'POST',
+    path: '/auth/recover',
+    summary: "Set a locked-out family's address and password with the desk's code, and sign in",
+    roles: PUBLIC,
+    body: accountRecovery,
+    reply: signInReply,
+    handle: async (context, { body, request }) =>
+      signedIn(context, await recoverAccount(context, body), request),
+  },
+  {
+    method: 'POST',
     path: '/auth/logout',
     summary: 'End this token',
     roles: SIGNED_IN,
+    beforeNewPassword: true,
     status: 204,
     handle: (context, { actor }) =>
       context.transaction(trx => endSessions(trx, actor.id, { only: actor.sessionId })),

@@ -84,7 +84,8 @@ const routes = [
   {
     method: 'PATCH',
     path: '/admin/users/:id',
-    summary: 'Grant a role, switch an account off or on, or reset its password',
+    summary:
+      "Grant a role, switch an account off or on, or set a staff member's address or password",
     roles,
     params: idParams,
     body: userChanges,

@@ -24,7 +24,7 @@ export async function resetAdminPassword(settings, typedEmail) {
     const password = randomBytes(12).toString('base64url');
     const passwordHash = await passwords.hash(password);
     await db.transaction().execute(async trx => {
-      await updateUser(trx, user.id, { passwordHash });
+      await updateUser(trx, user.id, { passwordHash, mustChangePassword: false });
       await trx.deleteFrom('sessions').where('userId', '=', user.id).execute();
       await audit(trx, null, 'user.changed', {
         subjectId: user.id,

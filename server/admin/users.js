@@ -3,10 +3,10 @@ import { APPOINTMENT_TYPES } from '../../rules/schemas/common.js';
 import { audit } from '../access/audit.js';
 import { idOfNewRow } from '../database/ids.js';
 import { findUser, insertUser, updateUser } from '../users/users.js';
-import { endSessions } from '../accounts/sessions.js';
+import { endSessions } from '../users/end-sessions.js';
 import { hasUpcomingAppointment } from '../appointments/upcoming.js';
-import { childrenOf } from '../children/children.js';
 import { forbidden, invalid, notFound, Refusal } from '../http/refusal.js';
+import { childrenOffered } from '../invitations/store.js';
 
 const USUAL_SPECIALTY = 'Pediatrics';
 
@@ -33,7 +33,11 @@ async function roleColumns(trx, { role, clinicId, specialty, consultTypes }) {
   };
 }
 
-export async function insertByAdmin(trx, actor, { id, fullName, email, passwordHash, ...fields }) {
+export async function insertByAdmin(
+  trx,
+  actor,
+  { id, fullName, email, passwordHash, mustChangePassword, ...fields },
+) {
   const user = await insertUser(trx, {
     id,
     ...(await roleColumns(trx, fields)),
@@ -41,27 +45,63 @@ export async function insertByAdmin(trx, actor, { id, fullName, email, passwordH
     email,
     emailProvenAt: new Date(Date.now()),
     passwordHash,
+    mustChangePassword,
   });
   await audit(trx, actor, 'user.added', { subjectId: user.id, detail: { role: user.role } });
   return user;
 }
 
-// A repeated `clientId` corrects the account that it added. An admin changes nobody's address.
+// A repeated `clientId` corrects the account that it added.
 export async function addUser(context, actor, { clientId, password, ...fields }) {
-  const id = idOfNewRow('user', actor, clientId);
-  const earlier = await findUser(context.db, id);
-  if (earlier?.email === fields.email)
-    return changeUser(context, actor, id, { ...fields, password });
-  if (earlier) {
-    const email = `This person was already added, as ${earlier.email}. Switch that account off, and add them again.`;
-    throw invalid({ email });
+  if (fields.role === 'guardian') {
+    throw invalid({ role: 'A family signs up by itself, or the front desk registers it.' });
   }
+  const id = idOfNewRow('user', actor, clientId);
+  if (await findUser(context.db, id))
+    return changeUser(context, actor, id, { ...fields, password });
   const passwordHash = await context.passwords.hash(password);
-  return context.transaction(trx => insertByAdmin(trx, actor, { ...fields, id, passwordHash }));
+  return context.transaction(async trx => {
+    const user = await insertByAdmin(trx, actor, { ...fields, id, passwordHash });
+    await trx.publish('user.password_set', { user });
+    return user;
+  });
+}
+
+const hasChildren = async (trx, user) =>
+  user.role === 'guardian' && (await childrenOffered(trx, { guardianId: user.id })).length > 0;
+
+// An admin alone neither lets anyone in to a family's account nor shuts the family out.
+async function checkLeavesFamilyAlone(trx, before, { role, email, password, active }) {
+  const isMoved = email !== undefined && email !== before.email;
+  if (role === 'guardian' && (password || isMoved)) {
+    const message =
+      "An admin sets no family's password or address. A family that is locked out asks the front desk.";
+    throw new Refusal('forbidden', message, {
+      fields: { [password ? 'password' : 'email']: message },
+    });
+  }
+  if (active === false && before.active && (await hasChildren(trx, before))) {
+    const message =
+      'An admin cannot switch a family off. The front desk can ask to remove a guardian.';
+    throw new Refusal('forbidden', message);
+  }
+}
+
+// What the admin typed proves an address for staff only. So a password that an admin may know ends
+// when the mailbox's owner first signs in by code.
+function signInColumns(actor, before, { role, email, passwordHash }) {
+  if (role === 'guardian') {
+    const mayKnowPassword = before.role !== role && before.passwordHash;
+    return mayKnowPassword ? { emailProvenAt: null, mustChangePassword: false } : {};
+  }
+  return {
+    ...(email && email !== before.email && { email, emailProvenAt: new Date(Date.now()) }),
+    ...(passwordHash && { passwordHash, mustChangePassword: before.id !== actor.id }),
+  };
 }
 
 async function checkMayLeavePost(trx, user) {
-  if (user.role === 'guardian' && (await childrenOf(trx, user.id)).length > 0) {
+  if (await hasChildren(trx, user)) {
     throw invalid({ role: "This is a family's account. Add them with a work address instead." });
   }
   if (user.role !== 'doctor') return;
@@ -91,7 +131,7 @@ export async function changeUser(context, actor, userId, { password, ...fields }
   const passwordHash = password && (await passwords.hash(password));
   const user = await context.transaction(async trx => {
     const before = await lockBoth(trx, actor, userId);
-    if (!before) throw notFound('account');
+    if (!before || before.keptByDesk) throw notFound('account');
     const post = await roleColumns(trx, { ...before, ...fields });
     const changesPost = post.role !== before.role || post.clinicId !== before.clinicId;
     const losesAccess = changesPost || fields.active === false;
@@ -99,12 +139,22 @@ export async function changeUser(context, actor, userId, { password, ...fields }
       throw invalid({ role: 'Another admin must change your role or switch you off.' });
     }
     if (changesPost) await checkMayLeavePost(trx, before);
-    const { fullName, active } = fields;
-    const changed = await updateUser(trx, userId, { ...post, fullName, active, passwordHash });
-    const detail = { role: post.role, active, passwordReset: Boolean(password) };
+    const { fullName, active, email } = fields;
+    await checkLeavesFamilyAlone(trx, before, { role: post.role, email, password, active });
+    const signIn = signInColumns(actor, before, { role: post.role, email, passwordHash });
+    const changed = await updateUser(trx, userId, { ...post, fullName, active, ...signIn });
+    const isMoved = changed.email !== before.email;
+    const detail = {
+      role: post.role,
+      active,
+      passwordReset: Boolean(password),
+      email: signIn.email,
+    };
     await audit(trx, actor, 'user.changed', { subjectId: userId, detail });
-    if (losesAccess || password) await endSessions(trx, userId, { except: actor.sessionId });
-    if (password) await trx.publish('account.password_changed', { before, isReset: true });
+    if (losesAccess || password || isMoved)
+      await endSessions(trx, userId, { except: actor.sessionId });
+    if (isMoved) await trx.publish('account.address_changed', { before });
+    if (password) await trx.publish('user.password_set', { user: changed });
     await trx.publish('user.changed', { before, user: changed });
     return changed;
   });
@@ -119,5 +169,6 @@ export const listUsers = (db, email) =>
     .selectAll()
     .where(eb => (email ? eb('email', '=', email) : eb('role', '<>', sql.lit('guardian'))))
     .where('deletedAt', 'is', null)
+    .where(sql`not kept_by_desk`)
     .orderBy('searchName')
     .execute();

@@ -1,10 +1,15 @@
 import { appliedMigrations } from '../database/migrate.js';
 import { queryBuilderWithin } from '../database/open.js';
+import { SECRET_MAIL_PREFIX } from '../mail/outbox.js';
 import { version } from '../version.js';
 import { FORMAT, MANIFEST } from './archive.js';
 import { beginLongTransaction, quoted, readTables } from './catalog.js';
 
 const BATCH_ROWS = 2000;
+
+// A backup holds the signing key, with which these would give away codes that still sign in.
+const KEPT_ROWS = { codes: 'false', mails: `key not like '${SECRET_MAIL_PREFIX}%'` };
+const rowsOf = table => `${quoted(table)} where ${KEPT_ROWS[table] ?? 'true'}`;
 
 async function readManifest(connection) {
   const migrations = await appliedMigrations(queryBuilderWithin(connection));
@@ -12,7 +17,7 @@ async function readManifest(connection) {
     throw new Error('The database is empty: there is nothing to back up.');
   const tables = {};
   for (const [name, types] of Object.entries(await readTables(connection))) {
-    const { rows } = await connection.query(`select count(*) from ${quoted(name)}`);
+    const { rows } = await connection.query(`select count(*) from ${rowsOf(name)}`);
     tables[name] = { columns: Object.keys(types), rows: rows[0].count };
   }
   const { rows: sequences } = await connection.query(`
@@ -32,7 +37,7 @@ export async function dumpTables(connection, archive, progress) {
   for (const [name, { columns }] of Object.entries(manifest.tables)) {
     const values = columns.map(column => `${quoted(column)}::text`);
     await connection.query(
-      `declare dump cursor for select to_json(array[${values}])::text as json from ${quoted(name)}`,
+      `declare dump cursor for select to_json(array[${values}])::text as json from ${rowsOf(name)}`,
     );
     for (let batch = 1; ; batch += 1) {
       const { rows } = await connection.query(`fetch ${BATCH_ROWS} from dump`);

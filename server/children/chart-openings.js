@@ -2,6 +2,10 @@ import { sql } from 'kysely';
 
 const lastEventId = sql`max(event.id)`;
 
+// The trail cannot be rewritten, so it still names the entries that were merged into this child.
+const withMergedIds = childId =>
+  sql`array(select id from children where merged_into = ${childId}) || ${childId}::uuid`;
+
 // Every read is logged, down to a thumbnail, so a family is shown one line a doctor and day.
 export const selectChartOpenings = (db, childId, beforeId) =>
   db
@@ -16,7 +20,7 @@ export const selectChartOpenings = (db, childId, beforeId) =>
       'reader.id as doctorId',
       'reader.fullName as doctorName',
     ])
-    .where('event.childId', '=', childId)
+    .where(sql`event.child_id = any(${withMergedIds(childId)})`)
     .where('event.action', '=', 'chart.opened')
     .groupBy(['reader.id', 'clinic.id', 'day'])
     .$if(beforeId !== undefined, query => query.having(lastEventId, '<', beforeId))

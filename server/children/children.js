@@ -2,9 +2,14 @@ import { sql } from 'kysely';
 import { birthDateProblem } from '../../rules/age.js';
 import { dateIn } from '../../rules/calendar.js';
 import { MAX_CHILDREN } from '../../rules/limits.js';
-import { guardianIdFor, requireChild, seesProfile } from '../access/access.js';
+import { guardianIdFor, needToChange, requireChild, seesProfile } from '../access/access.js';
 import { audit } from '../access/audit.js';
-import { addGuardianships, childIdsOf, guardianIdsColumn } from '../access/guardians.js';
+import {
+  addGuardianships,
+  childIdsOf,
+  guardianIdsColumn,
+  registeredChildIdsOf,
+} from '../access/guardians.js';
 import { lockUser } from '../users/users.js';
 import { findDoctor } from '../clinics/doctors.js';
 import { batchedOn, byId } from '../database/batching.js';
@@ -17,7 +22,9 @@ import { withEditedLists } from './profile-lists.js';
 export function childView(actor, child) {
   const { id, guardianId, fullName, dateOfBirth, primaryDoctorId } = child;
   const forDesk = { id, guardianId, fullName, dateOfBirth };
-  if (!seesProfile(actor)) return forDesk;
+  if (!seesProfile(actor)) {
+    return child.guardianIds?.length === 0 ? { ...forDesk, awaitsInvitation: true } : forDesk;
+  }
   const { sex, bloodGroup, allergies, noKnownAllergies, medicines, interpreterLanguage } = child;
   return {
     ...forDesk,
@@ -86,6 +93,15 @@ export const childrenOf = (db, guardianId) =>
     .where(sql`id = any(${childIdsOf(guardianId)})`)
     .execute();
 
+// The desk also sees those whose invitation the family has yet to accept.
+export const childrenShownTo = (db, actor, guardianId) =>
+  actor.role === 'staff'
+    ? selectChildren(db)
+        .select(guardianIdsColumn('children.id'))
+        .where(sql`id = any(${registeredChildIdsOf(guardianId)})`)
+        .execute()
+    : childrenOf(db, guardianId);
+
 async function saveChanges(trx, actor, before, fields) {
   const childId = before.id;
   const columns = await checkedColumns(trx, fields, before);
@@ -103,10 +119,19 @@ async function saveChanges(trx, actor, before, fields) {
 export const addChild = (context, actor, { guardianId: givenGuardianId, clientId, ...fields }) =>
   context.transaction(async trx => {
     const guardianId = guardianIdFor(actor, givenGuardianId);
-    if ((await lockUser(trx, guardianId))?.role !== 'guardian') throw notFound('family');
-    const siblings = await childrenOf(trx, guardianId);
+    const family = await lockUser(trx, guardianId);
+    if (family?.role !== 'guardian') throw notFound('family');
+    const siblings = await childrenShownTo(trx, actor, guardianId);
     const addedBefore = clientId && siblings.find(sibling => sibling.clientId === clientId);
-    if (addedBefore) return saveChanges(trx, actor, addedBefore, fields);
+    if (addedBefore) {
+      // Once the family has accepted the child, the rest of the profile is theirs.
+      const isTheirs =
+        !seesProfile(actor) && !family.keptByDesk && addedBefore.guardianIds.length > 0;
+      const changes = isTheirs
+        ? { fullName: fields.fullName, dateOfBirth: fields.dateOfBirth }
+        : fields;
+      return { ...addedBefore, ...(await saveChanges(trx, actor, addedBefore, changes)) };
+    }
     if (siblings.length >= MAX_CHILDREN) {
       throw new Refusal('limit_reached', `An account holds at most ${MAX_CHILDREN} children.`);
     }
@@ -117,14 +142,24 @@ export const addChild = (context, actor, { guardianId: givenGuardianId, clientId
       .values({ ...columns, guardianId, clientId, createdAt: new Date(Date.now()) })
       .returningAll()
       .executeTakeFirstOrThrow();
-    await addGuardianships(trx, [{ childId: child.id, guardianId, addedBy: actor.id }]);
     await audit(trx, actor, 'child.added', { childId: child.id });
+    // The desk's typing alone links no child to someone who can sign in.
+    if (actor.role === 'staff' && !family.keptByDesk) {
+      await trx.publish('child.awaits_guardian', { actor, family, child });
+      return { ...child, guardianIds: [] };
+    }
+    await addGuardianships(trx, [{ childId: child.id, guardianId, addedBy: actor.id }]);
     await trx.publish('child.changed', { childId: child.id });
     return child;
   });
 
 export const changeChild = (context, actor, childId, fields) =>
   context.transaction(async trx => {
-    const before = await requireChild(trx, actor, childId, 'edit', { lock: true });
-    return saveChanges(trx, actor, before, withEditedLists(before, fields));
+    const need = needToChange(Object.keys(fields), actor);
+    const before = await requireChild(trx, actor, childId, need, { lock: true });
+    const child = await saveChanges(trx, actor, before, withEditedLists(before, fields));
+    const isCorrected =
+      child.fullName !== before.fullName || child.dateOfBirth !== before.dateOfBirth;
+    if (need === 'register' && isCorrected) await trx.publish('child.corrected', { childId });
+    return { ...before, ...child };
   });

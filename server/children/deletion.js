@@ -1,18 +1,22 @@
-import { requireChild } from '../access/access.js';
+import { checkMayDelete, requireChild } from '../access/access.js';
 import { audit } from '../access/audit.js';
 import { hasUpcomingAppointment } from '../appointments/upcoming.js';
 import { releaseFile } from '../files/attachments.js';
 import { Refusal } from '../http/refusal.js';
 
-// The caller holds the child's lock, which a booking takes too. The chart is retained; the photo,
-// which is not part of it, goes.
-export async function hideChild(trx, actor, child) {
-  if (await hasUpcomingAppointment(trx, 'a.childId', child.id)) {
+export async function checkNoUpcomingAppointment(db, child) {
+  if (await hasUpcomingAppointment(db, 'a.childId', child.id)) {
     throw new Refusal(
       'has_appointments',
       `${child.fullName} has an upcoming visit. Cancel it first, or wait until it is over.`,
     );
   }
+}
+
+// The caller holds the child's lock, which a booking takes too. The chart is retained; the photo,
+// which is not part of it, goes.
+export async function hideChild(trx, actor, child) {
+  await checkNoUpcomingAppointment(trx, child);
   await trx
     .updateTable('children')
     .set({ deletedAt: new Date(Date.now()), photoKey: null })
@@ -21,10 +25,12 @@ export async function hideChild(trx, actor, child) {
   if (child.photoKey) await releaseFile(trx, child.photoKey);
   await audit(trx, actor, 'child.deleted', { childId: child.id });
   await trx.publish('child.deleted', { childId: child.id });
+  await trx.publish('child.withdrawn', { actor, child });
 }
 
 export const deleteChild = (context, actor, childId) =>
   context.transaction(async trx => {
     const child = await requireChild(trx, actor, childId, 'edit', { lock: true });
+    checkMayDelete(actor, child);
     await hideChild(trx, actor, child);
   });

@@ -6,9 +6,8 @@ import { guardianIdFor, requireChild } from '../access/access.js';
 import { pageOf, pageQuery } from '../http/paging.js';
 import { listOf, pagedListOf } from '../http/replies.js';
 import { openingView, selectChartOpenings } from './chart-openings.js';
-import { addChild, changeChild, childrenOf, childView } from './children.js';
-import { deleteChild } from './deletion.js';
-import { chartOpeningReply, childProfile, childReply } from './replies.js';
+import { addChild, changeChild, childrenShownTo, childView } from './children.js';
+import { chartOpeningReply, childReply } from './replies.js';
 
 const routes = [
   {
@@ -19,7 +18,7 @@ const routes = [
     query: z.object({ guardianId: id.optional() }),
     reply: listOf(childReply),
     async handle({ db }, { actor, query }) {
-      const found = await childrenOf(db, guardianIdFor(actor, query.guardianId));
+      const found = await childrenShownTo(db, actor, guardianIdFor(actor, query.guardianId));
       return { items: found.map(child => childView(actor, child)) };
     },
   },
@@ -49,24 +48,15 @@ const routes = [
   {
     method: 'PATCH',
     path: '/children/:id',
-    summary: "Change a child's profile",
-    roles: ['guardian'],
+    summary: "Change a child's profile; the desk corrects the name and birth date",
+    roles: ['guardian', 'staff'],
     params: idParams,
     body: childChanges,
-    reply: childProfile,
+    reply: childReply,
     async handle(context, { actor, params, body }) {
       const child = await changeChild(context, actor, params.id, body);
       return childView(actor, child);
     },
-  },
-  {
-    method: 'DELETE',
-    path: '/children/:id',
-    summary: "Delete a child's profile, unless a visit is upcoming",
-    roles: ['guardian'],
-    params: idParams,
-    status: 204,
-    handle: (context, { actor, params }) => deleteChild(context, actor, params.id),
   },
   {
     method: 'GET',

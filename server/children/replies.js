@@ -2,10 +2,19 @@ import * as z from 'zod';
 import { id, instant, text, textOrNull } from '../http/replies.js';
 import { childSummary } from '../users/replies.js';
 
-export const childForDesk = childSummary.extend({ guardianId: id }).meta({ id: 'ChildForDesk' });
-
-export const childProfile = childForDesk
+export const childForDesk = childSummary
   .extend({
+    guardianId: id,
+    awaitsInvitation: z
+      .literal(true)
+      .optional()
+      .describe('The family has yet to accept the child.'),
+  })
+  .meta({ id: 'ChildForDesk' });
+
+export const childProfile = childSummary
+  .extend({
+    guardianId: id.describe('The main guardian.'),
     sex: z.enum(['f', 'm', 'other']),
     bloodGroup: textOrNull,
     allergies: z.array(text),

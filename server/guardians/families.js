@@ -1,17 +1,16 @@
 import { sql } from 'kysely';
+import { searchKey } from '../../rules/search-key.js';
+import { changeAccess } from '../access/approvals.js';
 import { audit } from '../access/audit.js';
+import { guardianIdsColumn, registeredChildIdsOf } from '../access/guardians.js';
 import { readPhone } from '../users/phone.js';
-import { insertUser, lockUser, updateUser } from '../users/users.js';
+import { emailTaken, findUserByEmail, insertUser, lockUser, updateUser } from '../users/users.js';
 import { childView, selectChildren } from '../children/children.js';
 import { idOfNewRow } from '../database/ids.js';
 import { notFound, Refusal } from '../http/refusal.js';
+import { standByAddress } from '../invitations/issue.js';
+import { correctAddress } from './address-correction.js';
 import { selectGuardians } from './search.js';
-
-// Until a family signs in, nobody but the desk can keep its details right.
-const isKeptByDesk = user => !user.passwordHash && !user.emailProvenAt;
-
-const usesTheApp = () =>
-  new Refusal('forbidden', 'This family uses the app, and changes this in its Settings.');
 
 const familyView = (actor, user, children) => ({
   id: user.id,
@@ -21,7 +20,8 @@ const familyView = (actor, user, children) => ({
   emailProven: Boolean(user.emailProvenAt),
   phone: user.phone,
   secondPhone: user.secondPhone,
-  keptByDesk: isKeptByDesk(user),
+  keptByDesk: user.keptByDesk,
+  imported: user.imported,
   createdAt: user.createdAt,
   children: children.map(child => childView(actor, child)),
 });
@@ -34,10 +34,16 @@ export async function readFamilies(db, actor, ids) {
       .where('id', '=', sql`any(${ids})`)
       .execute(),
     selectChildren(db)
-      .where('guardianId', '=', sql`any(${ids})`)
+      .select(guardianIdsColumn('children.id'))
+      .where(
+        sql`id = any(array(
+        select unnest(${registeredChildIdsOf(sql.ref('family.id'))})
+        from unnest(${ids}::uuid[]) family (id)))`,
+      )
       .execute(),
   ]);
-  const childrenOf = user => children.filter(child => child.guardianId === user.id);
+  const childrenOf = user =>
+    children.filter(child => [child.guardianId, ...child.guardianIds].includes(user.id));
   return users
     .sort((one, other) => ids.indexOf(one.id) - ids.indexOf(other.id))
     .map(user => familyView(actor, user, childrenOf(user)));
@@ -49,35 +55,43 @@ export async function requireFamily(db, actor, guardianId) {
   return family;
 }
 
-// A repeated `clientId` corrects the family that it registered, while the desk still keeps it.
-export const registerFamily = (context, actor, { clientId, fullName, email, phone }) =>
-  context.transaction(async trx => {
-    const columns = {
-      role: 'guardian',
-      fullName,
-      email,
-      phone: readPhone(phone, context.settings),
-    };
-    const id = idOfNewRow('family', actor, clientId);
-    // Two tries that overlap take turns.
-    await lockUser(trx, actor.id);
-    const earlier = await lockUser(trx, id);
-    if (earlier && !isKeptByDesk(earlier)) throw usesTheApp();
-    if (earlier) {
-      await updateUser(trx, id, columns);
-      await audit(trx, actor, 'guardian.contact_corrected', { subjectId: id });
-      return requireFamily(trx, actor, id);
-    }
-    const user = await insertUser(trx, { ...columns, id });
-    await audit(trx, actor, 'guardian.registered', { subjectId: user.id });
-    return familyView(actor, user, []);
+// An unconfirmed sign-up blocks nothing: anyone can make one with any address.
+async function checkAddressIsFree(trx, { fullName, email }) {
+  if ((await findUserByEmail(trx, email))?.emailProvenAt) throw emailTaken();
+  const twin = await selectGuardians(trx)
+    .select('id')
+    .where(sql`kept_by_desk and email = ${email} and search_name = ${searchKey(fullName)}`)
+    .executeTakeFirst();
+  if (twin) throw emailTaken('This family is already registered with this e-mail address.');
+}
+
+// A retry after a lost reply gives the first entry, with any correction. Gives the family's id.
+export async function registerFamily(context, actor, { fullName, email, phone, clientId }) {
+  const columns = { fullName, email, phone: readPhone(phone, context.settings) };
+  const id = idOfNewRow('family', actor, clientId);
+  const isRepeat = await changeAccess(context, async trx => {
+    if (await trx.selectFrom('users').select('id').where('id', '=', id).executeTakeFirst())
+      return true;
+    if (email) await checkAddressIsFree(trx, columns);
+    const family = await insertUser(trx, { id, role: 'guardian', ...columns });
+    await audit(trx, actor, 'guardian.registered', { subjectId: id });
+    await standByAddress(trx, actor, family);
+    return false;
   });
+  if (isRepeat) {
+    await correctContact(context, actor, id, { fullName, phone });
+    if (email) await correctAddress(context, actor, id, email);
+  }
+  return id;
+}
 
 export const correctContact = (context, actor, guardianId, { fullName, phone }) =>
   context.transaction(async trx => {
     const user = await lockUser(trx, guardianId);
     if (user?.role !== 'guardian') throw notFound('family');
-    if (!isKeptByDesk(user)) throw usesTheApp();
+    if (!user.keptByDesk) {
+      throw new Refusal('forbidden', 'This family uses the app, and changes this in its Settings.');
+    }
     await updateUser(trx, guardianId, { fullName, phone: readPhone(phone, context.settings) });
     await audit(trx, actor, 'guardian.contact_corrected', { subjectId: guardianId });
   });

@@ -1,7 +1,16 @@
 import { idParams, searchQuery } from '../../rules/schemas/common.js';
-import { addressCorrection, guardianContact, newGuardian } from '../../rules/schemas/guardians.js';
-import { correctAddress } from '../accounts/address-correction.js';
+import {
+  addressCorrection,
+  childMove,
+  guardianContact,
+  newGuardian,
+} from '../../rules/schemas/guardians.js';
+import { deleteChild } from '../children/deletion.js';
+import { doneOrAsked } from '../invitations/index.js';
+import { approvalId, approvalReply } from '../invitations/replies.js';
+import { correctAddress } from './address-correction.js';
 import { correctContact, readFamilies, registerFamily, requireFamily } from './families.js';
+import { moveChild, removeFromRegister } from './misplaced-children.js';
 import { familyReply, familySearchReply } from './replies.js';
 import { searchGuardians } from './search.js';
 
@@ -9,7 +18,8 @@ const routes = [
   {
     method: 'GET',
     path: '/guardians',
-    summary: "Find families by a guardian's name, phone or e-mail address, or by a child's name",
+    summary:
+      "Find families by a guardian's name, phone or e-mail address, or a child's name or birth date",
     roles: ['staff'],
     query: searchQuery,
     reply: familySearchReply,
@@ -26,7 +36,8 @@ const routes = [
     body: newGuardian,
     status: 201,
     reply: familyReply,
-    handle: (context, { actor, body }) => registerFamily(context, actor, body),
+    handle: async (context, { actor, body }) =>
+      requireFamily(context.db, actor, await registerFamily(context, actor, body)),
   },
   {
     method: 'GET',
@@ -53,14 +64,40 @@ const routes = [
   {
     method: 'PATCH',
     path: '/guardians/:id',
-    summary: 'Add or correct an e-mail address that the family has not proven',
+    summary:
+      'Add or correct the address of a family that has never signed in; it may need an admin',
     roles: ['staff'],
     params: idParams,
     body: addressCorrection,
-    reply: familyReply,
+    reply: familyReply.extend({ approvalId }),
     async handle(context, { actor, params, body }) {
-      await correctAddress(context, actor, params.id, body.email);
-      return requireFamily(context.db, actor, params.id);
+      const asked = await correctAddress(context, actor, params.id, body.email);
+      return { ...(await requireFamily(context.db, actor, params.id)), approvalId: asked };
+    },
+  },
+  {
+    method: 'POST',
+    path: '/children/:id/move',
+    summary: 'Move a child who was entered under the wrong family; it may need an admin',
+    roles: ['staff'],
+    params: idParams,
+    body: childMove,
+    reply: approvalReply,
+    handle: async (context, { actor, params, body }) => ({
+      approvalId: await moveChild(context, actor, { childId: params.id, ...body }),
+    }),
+  },
+  {
+    method: 'DELETE',
+    path: '/children/:id',
+    summary: 'Delete a child, unless a visit is upcoming; the desk may need an admin',
+    roles: ['guardian', 'staff'],
+    params: idParams,
+    status: 204,
+    otherReplies: { 202: approvalReply },
+    async handle(context, { actor, params, response }) {
+      const remove = actor.role === 'staff' ? removeFromRegister : deleteChild;
+      return doneOrAsked(response, await remove(context, actor, params.id));
     },
   },
 ];

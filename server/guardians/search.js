@@ -1,8 +1,10 @@
 import { sql } from 'kysely';
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { MIN_SEARCH_LENGTH } from '../../rules/schemas/guardians.js';
+import { guardianIdsOf } from '../access/guardians.js';
 import { skipPlanCache } from '../database/planner-hints.js';
 import { nameMatches, searchKey, SHORTEST_INDEXED } from '../database/search.js';
+import { datesMeantBy } from './typed-dates.js';
 
 const MAX_RESULTS = 20;
 const MAX_CANDIDATES = 300;
@@ -33,6 +35,28 @@ function guardiansHolding(db, column, text, rarePart) {
     .where(sql`strpos(${sql.ref(column)}, ${text}) > 0`);
 }
 
+// Those whose column is exactly this. Its index answers only to `like`.
+export const guardiansWith = (db, column, text) =>
+  selectGuardians(db)
+    .select('id')
+    .where(column, 'like', containing(text))
+    .where(sql`${sql.ref(column)} || '' = ${text}`);
+
+// Every guardian of the children that `fit`, and the family that one still awaits.
+const familiesOfChildren = (db, fit, rank) =>
+  db
+    .selectFrom('children')
+    .select([sql`unnest(guardian_id || ${guardianIdsOf(sql.ref('children.id'))})`.as('id'), rank])
+    .where('deletedAt', 'is', null)
+    .where(fit);
+
+function birthDateQueries(db, typed) {
+  const dates = datesMeantBy(typed);
+  if (dates.length === 0) return [];
+  const isBornThen = sql`date_of_birth = any(${dates}::date[])`;
+  return [familiesOfChildren(db, isBornThen, sql`1`.as('likeness'))];
+}
+
 function candidateQueries(db, typed, region) {
   if (!/[\p{L}@]/u.test(typed)) {
     const digits = phoneDigits(typed, region);
@@ -49,23 +73,19 @@ function candidateQueries(db, typed, region) {
   const mayBeAddress = address.length >= SHORTEST_INDEXED && !/\s/.test(address);
   return [
     selectGuardians(db).select(['id', byName]).where(hasName),
-    db
-      .selectFrom('children')
-      .select(['guardianId as id', byName])
-      .where('deletedAt', 'is', null)
-      .where(hasName),
+    familiesOfChildren(db, hasName, byName),
     ...(mayBeAddress ? [byAddress] : []),
   ];
 }
 
-// The ids of the families that best fit a name, a child's name, a phone number or an address.
+// The ids of the families that best fit a name, a child's name or birth date, a phone number or an address.
 export async function searchGuardians({ db, settings }, typed) {
   if (typed.length < MIN_SEARCH_LENGTH && searchKey(typed).length < MIN_SEARCH_LENGTH) {
     return { ids: [], hasMore: false };
   }
   const found = await Promise.all(
-    candidateQueries(db, typed, settings.PHONE_REGION).map(query =>
-      query.limit(MAX_CANDIDATES).modifyEnd(skipPlanCache).execute(),
+    [...birthDateQueries(db, typed), ...candidateQueries(db, typed, settings.PHONE_REGION)].map(
+      query => query.limit(MAX_CANDIDATES).modifyEnd(skipPlanCache).execute(),
     ),
   );
   const ranked = found.flat().sort((one, other) => other.likeness - one.likeness);

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { DAY, MINUTE } from '../../rules/calendar.js';
 import { batchedInsert, batchedOn } from '../database/batching.js';
@@ -9,6 +10,10 @@ const KEY_LIFE = 90 * DAY;
 const CLAIM_LIFE = 3 * MINUTE;
 const FIRST_WAIT = 5000;
 const LONGEST_WAIT = 15 * MINUTE;
+
+// For a mail that holds a code. Backups leave these out, since they hold the key that opens them.
+export const SECRET_MAIL_PREFIX = 'secret:';
+export const secretMailKey = () => SECRET_MAIL_PREFIX + randomUUID();
 
 const inMs = ms => new Date(Date.now() + ms);
 

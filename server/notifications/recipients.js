@@ -1,9 +1,11 @@
 import { sql } from 'kysely';
 import { batchedOn, byId } from '../database/batching.js';
 
+// An imported family gets no mail until the desk invites it.
 const loadPerson = batchedOn(async (db, ids) => {
   const { rows } = await sql`
-    select id, role, email, email_proven_at, notifications from users
+    select id, role, case when not imported then email end as email, email_proven_at, notifications
+    from users
     where id = any(${ids}) and active and deleted_at is null`.execute(db);
   return byId(rows);
 });

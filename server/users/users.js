@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { nameColumns } from '../database/search.js';
 import { Refusal } from '../http/refusal.js';
 
@@ -20,6 +21,7 @@ export const userView = user => ({
 export const accountView = user => ({
   ...userView(user),
   hasPassword: Boolean(user.passwordHash),
+  mustChangePassword: user.mustChangePassword,
   notifications: user.notifications,
   emailCorrection: user.emailCorrection,
 });
@@ -31,11 +33,16 @@ export const findUser = (db, id) => liveUsers(db).where('id', '=', id).executeTa
 export const lockUser = (trx, id) =>
   liveUsers(trx).where('id', '=', id).forNoKeyUpdate().executeTakeFirst();
 
-export const findUserByEmail = (db, email) =>
-  liveUsers(db).where('email', '=', email).executeTakeFirst();
+// An address that the desk typed is a contact detail, and belongs to no account.
+const accountAt = (db, email) =>
+  liveUsers(db)
+    .where('email', '=', email)
+    .where(sql`not kept_by_desk`);
+
+export const findUserByEmail = (db, email) => accountAt(db, email).executeTakeFirst();
 
 export const lockUserByEmail = (trx, email) =>
-  liveUsers(trx).where('email', '=', email).forNoKeyUpdate().executeTakeFirst();
+  accountAt(trx, email).forNoKeyUpdate().executeTakeFirst();
 
 export function checkActive(user) {
   if (!user.active) {
@@ -43,10 +50,11 @@ export function checkActive(user) {
   }
 }
 
+export const emailTaken = (message = 'This e-mail address already has an account.') =>
+  new Refusal('email_taken', message, { fields: { email: message } });
+
 function explainTakenEmail(error) {
-  if (error.constraint !== 'users_email') throw error;
-  const message = 'This e-mail address already has an account.';
-  throw new Refusal('email_taken', message, { fields: { email: message } });
+  throw error.constraint === 'users_email' ? emailTaken() : error;
 }
 
 export const insertUser = (db, { fullName, ...columns }) =>

@@ -13,8 +13,9 @@
 //           outlivesNotice     It goes out even if its notice is replaced or withdrawn first.
 //
 // Each function takes the notice's facts, with its ids. A kind with no `series` is only mailed.
+import { accessKinds } from './access.js';
 import { appointmentKinds } from './appointments.js';
 import { chartKinds } from './chart.js';
 import { queueKinds } from './queue.js';
 
-export const KINDS = { ...appointmentKinds, ...queueKinds, ...chartKinds };
+export const KINDS = { ...appointmentKinds, ...queueKinds, ...chartKinds, ...accessKinds };

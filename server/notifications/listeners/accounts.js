@@ -1,5 +1,6 @@
 import { links } from '../../../rules/links.js';
 import { TOPICS } from '../../../rules/topics.js';
+import { secretMailKey } from '../../mail/outbox.js';
 import { toSession, toUser } from '../../realtime/audiences.js';
 import { markStale } from '../frames.js';
 import {
@@ -47,7 +48,7 @@ export const accountListeners = {
 
   'code.issued'({ mail }, trx, { email, code, signsIn, expiresAt }) {
     const content = codeMail(code, signsIn ? 'sign in' : 'confirm your address');
-    return mail.queue(trx, { ...content, to: email, expiresAt });
+    return mail.queue(trx, { ...content, key: secretMailKey(), to: email, expiresAt });
   },
 
   'sessions.ended'({ sockets }, trx, { sessionIds }) {

@@ -1,3 +1,4 @@
+import { accessListeners } from './access.js';
 import { accountListeners } from './accounts.js';
 import { appointmentListeners } from './appointments.js';
 import { childListeners } from './children.js';
@@ -6,6 +7,7 @@ import { recordListeners } from './records.js';
 import { scheduleListeners } from './schedule.js';
 
 const tables = [
+  accessListeners,
   accountListeners,
   appointmentListeners,
   childListeners,

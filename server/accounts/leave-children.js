@@ -1,0 +1,52 @@
+// What becomes of the children when a guardian deletes their account.
+import { sql } from 'kysely';
+import { hasStatus } from '../appointments/statuses.js';
+import { cancelFamilyAppointments } from '../appointments/steps.js';
+import { upcomingCondition } from '../appointments/upcoming.js';
+import { lockChild } from '../children/children.js';
+import { hideChild } from '../children/deletion.js';
+import { lockUsers } from '../clinics/doctors.js';
+import { Refusal } from '../http/refusal.js';
+import { keepInRegister, unlinkGuardian } from '../invitations/guardianships.js';
+import { childrenOffered, endInvitations, offersPlaceOf } from '../invitations/store.js';
+
+// The doctors stay locked, so that no consult starts after this.
+async function checkNoConsultIsRunning(trx, childIds) {
+  const upcoming = trx
+    .selectFrom('appointments as a')
+    .select('a.doctorId')
+    .where(sql`a.child_id = any(${childIds})`)
+    .where(await upcomingCondition(trx));
+  await lockUsers(
+    trx,
+    (await upcoming.execute()).map(({ doctorId }) => doctorId),
+  );
+  if (await upcoming.where(hasStatus(['in_consult'])).executeTakeFirst()) {
+    const message = 'A consult is under way. You can delete your account once it is over.';
+    throw new Refusal('has_appointments', message);
+  }
+}
+
+// A child with another guardian stays with them, and one whom the desk added and this guardian never
+// accepted stays in the register. The rest are deleted, and their visits cancelled.
+export async function leaveChildren(trx, guardian) {
+  const children = await childrenOffered(trx, { guardianId: guardian.id });
+  const idsWhere = fits => children.filter(fits).map(child => child.id);
+  await checkNoConsultIsRunning(
+    trx,
+    idsWhere(child => child.guardianIds.length > 0),
+  );
+  await cancelFamilyAppointments(
+    trx,
+    guardian,
+    idsWhere(child => child.guardianIds.length === 1),
+  );
+  await endInvitations(trx, offersPlaceOf(guardian.id));
+  for (const child of children) {
+    await lockChild(trx, child.id);
+    if (child.guardianIds.length === 0) await keepInRegister(trx, guardian, child.id);
+    else if (child.guardianIds.length > 1) await unlinkGuardian(trx, guardian, child.id, guardian);
+    // A visit that is booked in this very moment makes it refuse, rather than be left behind.
+    else await hideChild(trx, guardian, child);
+  }
+}

@@ -1,0 +1,28 @@
+import { format, isValid, parse } from 'date-fns';
+import { searchKey } from '../../rules/search-key.js';
+
+// Each shape of a date, with its separators as spaces, and the ways in which it can be meant.
+const SHAPES = [
+  [/^\d{4} \d\d? \d\d?$/, ['yyyy M d']],
+  [/^\d\d? \d\d? \d{4}$/, ['M d yyyy', 'd M yyyy']],
+  [/^\d\d? \d\d? \d\d$/, ['M d yy', 'd M yy']],
+  [/^\d{8}$/, ['MMddyyyy', 'ddMMyyyy', 'yyyyMMdd']],
+  [/^\d{6}$/, ['MMddyy', 'ddMMyy']],
+  [/^\d\d? [a-z]{3,} \d{4}$/, ['d MMMM yyyy']],
+  [/^\d\d? [a-z]{3,} \d\d$/, ['d MMMM yy']],
+  [/^[a-z]{3,} \d\d? \d{4}$/, ['MMMM d yyyy']],
+  [/^[a-z]{3,} \d\d? \d\d$/, ['MMMM d yy']],
+];
+
+// Every date that the text can stand for, as year-month-day. "4/5/20" gives two.
+export function datesMeantBy(typed) {
+  const words = searchKey(typed)
+    .replace(/(\d)(st|nd|rd|th)\b( of\b)?/, '$1')
+    .replace(/\bsept\b/, 'sep')
+    .replace(/(?<=\d)(?=[a-z])|(?<=[a-z])(?=\d)/g, ' ');
+  const [, patterns = []] = SHAPES.find(([shape]) => shape.test(words)) ?? [];
+  return patterns
+    .map(pattern => parse(words, pattern, new Date(Date.now())))
+    .filter(isValid)
+    .map(date => format(date, 'yyyy-MM-dd'));
+}

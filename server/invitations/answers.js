@@ -1,0 +1,24 @@
+// The second half of every invitation: the child's name and birth date.
+import { searchKey } from '../../rules/search-key.js';
+
+const joined = name => searchKey(name).replaceAll(' ', '');
+const inAnyOrder = name => searchKey(name).split(' ').sort().join(' ');
+
+// "Mary-Jane Watson" is named by "Mary", by "Mary Jane", and by the whole name.
+function isNamedBy(fullName, typed) {
+  if (joined(typed) === '') return typed === fullName;
+  const forms = [fullName, fullName.split(/\s+/)[0], searchKey(fullName).split(' ')[0]];
+  return forms.map(joined).includes(joined(typed)) || inAnyOrder(typed) === inAnyOrder(fullName);
+}
+
+export const childNamedBy = (children, { childName, childDateOfBirth }) =>
+  children.find(
+    child => child.dateOfBirth === childDateOfBirth && isNamedBy(child.fullName, childName),
+  );
+
+// It never says which of the two was wrong.
+export function wrongAnswerMessage(triesLeft) {
+  const wrong = 'The name or the date of birth does not match.';
+  if (triesLeft <= 0) return `${wrong} That was the last try. Ask for a new invitation.`;
+  return `${wrong} ${triesLeft === 1 ? 'One try is left.' : `${triesLeft} tries are left.`}`;
+}

@@ -1,0 +1,102 @@
+// Linking guardians to children and unlinking them. The caller holds `lockAccessChanges` and has
+// decided that the change is allowed. A `grant` is `{ addedBy, approvedBy? }`, both user ids.
+import { sql } from 'kysely';
+import { MAX_GUARDIANS } from '../../rules/invitations.js';
+import { initialsOf } from '../access/approvals.js';
+import { audit } from '../access/audit.js';
+import { addGuardianships, guardiansOfChild } from '../access/guardians.js';
+import { lockChild } from '../children/children.js';
+import { Refusal } from '../http/refusal.js';
+import { closeAccount } from '../users/close-account.js';
+import { insertUser } from '../users/users.js';
+import { childrenOffered, endInvitations, namesAnyOf, offersPlaceOf } from './store.js';
+
+export async function setMainGuardian(trx, childId, guardianId) {
+  await sql`update children set guardian_id = ${guardianId} where id = ${childId}`.execute(trx);
+  await sql`update appointments set guardian_id = ${guardianId}
+    where child_id = ${childId} and guardian_id <> ${guardianId}`.execute(trx);
+}
+
+// The main guardian invites the others, so it is someone on the app wherever the child has one.
+export async function settleMainGuardian(trx, childId) {
+  const { guardianId } = await lockChild(trx, childId);
+  const guardians = await guardiansOfChild(trx, childId);
+  const main = guardians.find(guardian => guardian.id === guardianId);
+  if (guardians.length === 0 || main?.keptByDesk === guardians[0].keptByDesk) return;
+  await setMainGuardian(trx, childId, guardians[0].id);
+}
+
+async function recordChange(trx, actor, change, { childId, guardian, grant }) {
+  await audit(trx, actor, `guardian.${change}`, { childId, subjectId: guardian.id, detail: grant });
+  await trx.publish('access.changed', { actor, change, childId, guardian });
+}
+
+export async function linkGuardian(trx, actor, childId, guardian, grant) {
+  const { guardianIds } = await lockChild(trx, childId);
+  if (guardianIds.includes(guardian.id)) return;
+  if (guardianIds.length >= MAX_GUARDIANS) {
+    throw new Refusal('limit_reached', `A child has at most ${MAX_GUARDIANS} guardians.`);
+  }
+  await addGuardianships(trx, [{ childId, guardianId: guardian.id, ...grant }]);
+  await settleMainGuardian(trx, childId);
+  await recordChange(trx, actor, 'added', { childId, guardian, grant });
+}
+
+export const dropLink = (trx, childId, guardianId) =>
+  sql`delete from guardianships
+    where child_id = ${childId} and guardian_id = ${guardianId}`.execute(trx);
+
+// A child with nobody left stays in the register, for the desk to invite the right person.
+export async function keepInRegister(trx, actor, childId) {
+  const fullName = `Family of ${initialsOf(await lockChild(trx, childId))}`;
+  const family = await insertUser(trx, { role: 'guardian', fullName });
+  await addGuardianships(trx, [{ childId, guardianId: family.id, addedBy: actor.id }]);
+  await setMainGuardian(trx, childId, family.id);
+}
+
+// Every open invitation to the child ends too: the one who goes may hold its code.
+export async function unlinkGuardian(trx, actor, childId, guardian, grant) {
+  const { guardianIds } = await lockChild(trx, childId);
+  await dropLink(trx, childId, guardian.id);
+  await endInvitations(trx, namesAnyOf([childId]));
+  if (guardianIds.every(id => id === guardian.id)) await keepInRegister(trx, actor, childId);
+  await settleMainGuardian(trx, childId);
+  const change = actor.id === guardian.id ? 'left' : 'removed';
+  await recordChange(trx, actor, change, { childId, guardian, grant });
+}
+
+// `to` takes every child of `from`, whose entry in the register closes. A child who awaits an
+// invitation goes on waiting, now under `to`.
+export async function handOverChildren(trx, actor, from, to, grant) {
+  await endInvitations(trx, offersPlaceOf(from.id));
+  await trx.publish('family.handed_over', { from, to });
+  for (const { id: childId } of await childrenOffered(trx, { guardianId: from.id })) {
+    const { guardianId, guardianIds } = await lockChild(trx, childId);
+    if (guardianId === from.id) await setMainGuardian(trx, childId, to.id);
+    if (!guardianIds.includes(from.id)) continue;
+    await dropLink(trx, childId, from.id);
+    if (!from.keptByDesk) await endInvitations(trx, namesAnyOf([childId]));
+    await addGuardianships(trx, [{ childId, guardianId: to.id, ...grant }]);
+    await settleMainGuardian(trx, childId);
+    await recordChange(trx, actor, 'added', { childId, guardian: to, grant });
+  }
+  await closeAccount(trx, from);
+  if (!from.keptByDesk) await trx.publish('account.deleted', { before: from });
+  const detail = { into: to.id, ...grant };
+  await audit(trx, actor, 'guardian.merged', { subjectId: from.id, detail });
+}
+
+// Someone can now sign in as `family`, by an invitation to its place.
+export async function openPlace(trx, family, grant) {
+  await endInvitations(trx, offersPlaceOf(family.id));
+  const { rows: links } = await sql`
+    update guardianships set added_by = ${grant.addedBy}, approved_by = ${grant.approvedBy},
+      since = ${new Date(Date.now())}
+    where guardian_id = ${family.id}
+      and (select deleted_at is null from children where id = child_id)
+    returning child_id`.execute(trx);
+  for (const { childId } of links) {
+    await settleMainGuardian(trx, childId);
+    await recordChange(trx, family, 'added', { childId, guardian: family, grant });
+  }
+}

@@ -1,0 +1,50 @@
+import { sql } from 'kysely';
+import { MAX_WRONG_ANSWERS } from '../../rules/invitations.js';
+import { closeApprovals, isOpenInvitation } from '../access/approvals.js';
+import { guardianIdsColumn, registeredChildIdsOf } from '../access/guardians.js';
+import { selectChildren } from '../children/children.js';
+
+// Those that can still be used, now or once an admin approves. Oldest first.
+export const selectOpenInvitations = db =>
+  db
+    .selectFrom('invitations')
+    .leftJoin('approvals', 'approvals.id', 'invitations.approvalId')
+    .selectAll('invitations')
+    .select('approvals.approvedBy')
+    .where(isOpenInvitation())
+    .orderBy('invitations.createdAt')
+    .orderBy('invitations.id');
+
+// Conditions on a query of `invitations`.
+export const namesAnyOf = childIds => sql`invitations.child_ids && ${childIds}::uuid[]`;
+export const offersPlaceOf = guardianId => sql`invitations.guardian_id = ${guardianId}`;
+export const isInvitation = id => sql`invitations.id = ${id}`;
+
+// Their requests to an admin end with them.
+export async function endInvitations(trx, condition) {
+  const { rows } = await sql`
+    update invitations set ended_at = ${new Date(Date.now())}
+    where ended_at is null and ${condition} returning approval_id, email`.execute(trx);
+  if (rows.length === 0) return;
+  await trx.publish('invitations.changed', { emails: rows.map(row => row.email) });
+  const approvalIds = rows.map(row => row.approvalId).filter(Boolean);
+  if (approvalIds.length === 0) return;
+  await closeApprovals(trx, approvalIds);
+  await trx.publish('approvals.changed', {});
+}
+
+export const childrenOffered = (db, { childIds, guardianId }) =>
+  selectChildren(db)
+    .select(guardianIdsColumn('children.id'))
+    .where(sql`id = any(${childIds ?? registeredChildIdsOf(guardianId)})`)
+    .execute();
+
+// It counts against every invitation to the same place, or each would give five more tries.
+// Gives the tries that this one has left.
+export async function countWrongAnswer(trx, { id, guardianId, wrongAnswers }) {
+  const isAffected = guardianId ? offersPlaceOf(guardianId) : isInvitation(id);
+  await sql`update invitations set wrong_answers = wrong_answers + 1
+    where ended_at is null and ${isAffected}`.execute(trx);
+  await endInvitations(trx, sql`${isAffected} and wrong_answers >= ${MAX_WRONG_ANSWERS}`);
+  return MAX_WRONG_ANSWERS - wrongAnswers - 1;
+}

@@ -1,0 +1,85 @@
+import { INVITATION_DAYS } from '../../../rules/invitations.js';
+import { links } from '../../../rules/links.js';
+
+// For each change: the notice's title and text.
+const WORDS = {
+  added: ({ childName, personName }) => [
+    `${personName} now has access to ${childName}`,
+    'If you did not expect this, call the clinic.',
+  ],
+  removed: ({ childName, personName }) => [
+    `${personName} no longer has access to ${childName}`,
+    'The visits, records and messages stay as they are.',
+  ],
+  left: ({ childName, personName }) => [
+    `${personName} is no longer a guardian of ${childName}`,
+    'The visits, records and messages stay with you.',
+  ],
+  merged: ({ childName }) => [
+    `The clinic joined two entries for ${childName}`,
+    'Every visit, record and message is kept. Please check the allergies, and who has access.',
+  ],
+  corrected: ({ childName }) => [
+    `The clinic corrected the name or birth date of ${childName}`,
+    'If it is not right, change it in the profile.',
+  ],
+  // These two are for someone who has just lost the child, so they name nobody.
+  lost: () => ['You no longer have access to a child', 'If this is a mistake, call the clinic.'],
+  deleted: () => ["A child's profile was deleted", 'If this is a mistake, call the clinic.'],
+};
+
+const wordsOf = facts => WORDS[facts.change](facts);
+
+export const accessKinds = {
+  access: {
+    series: 'access',
+    title: facts => wordsOf(facts)[0],
+    text: facts => wordsOf(facts)[1],
+    path: ({ childId }) => (childId ? links.access(childId) : links.home()),
+    mail: {
+      subject: () => 'There is a change to your family in the app',
+      opening: () => "A child's profile, or who has access to it, has changed.",
+      details: (facts, named) => (named ? [`${wordsOf(facts)[0]}.`, wordsOf(facts)[1]] : []),
+      outlivesNotice: true,
+    },
+  },
+};
+
+// These name nobody: the address may be mistyped, and the child's name is half of the key.
+const mail = (subject, ...paragraphs) => ({
+  subject,
+  text: `${paragraphs.filter(Boolean).join('\n\n')}\n`,
+});
+
+const WILL_ASK = "The app will ask for the child's name and date of birth.";
+const NOT_FOR_YOU = 'If this is not meant for you, you can ignore this e-mail.';
+
+export const invitationMail = ({ code, needsApproval }, link) =>
+  mail(
+    'You are invited to follow a child at the clinic',
+    'Sign in or sign up in the Pediatric Telemedicine app, and enter this invitation code:',
+    code,
+    `${WILL_ASK} The code works once, for ${INVITATION_DAYS} days.`,
+    needsApproval && 'The practice must approve it first. You will get another e-mail when it has.',
+    link && `The app: ${link}`,
+    NOT_FOR_YOU,
+  );
+
+export const invitationApprovedMail = link =>
+  mail(
+    'Your invitation is ready',
+    'The practice has approved your invitation to the Pediatric Telemedicine app.',
+    `Enter its code in the app, or sign in with a code sent to this address. ${WILL_ASK}`,
+    link && `The app: ${link}`,
+    NOT_FOR_YOU,
+  );
+
+export const passwordSetMail = ({ mustChangePassword }) =>
+  mail(
+    'An admin set your password',
+    'An admin of your practice set the password of your Pediatric Telemedicine account.',
+    mustChangePassword
+      ? 'Sign in with it, and the app will ask you to choose a new one.'
+      : 'Sign in with it, and choose your own in Settings.',
+    'If you did not expect this, tell the practice now.',
+  );

@@ -1,0 +1,145 @@
+// Invitations, approvals, and changes to who has a child.
+import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
+import { links } from '../../../rules/links.js';
+import { TOPICS } from '../../../rules/topics.js';
+import { guardiansOfChild } from '../../access/guardians.js';
+import { batchedOn } from '../../database/batching.js';
+import { secretMailKey } from '../../mail/outbox.js';
+import { toUser } from '../../realtime/audiences.js';
+import { audiencesOfChild } from '../audiences.js';
+import { markStale } from '../frames.js';
+import { invitationApprovedMail, invitationMail, passwordSetMail } from '../kinds/access.js';
+import { linkTo } from '../mailing.js';
+import { notify, withdrawNotices } from '../notify.js';
+
+const { children, appointments, conversations, records, notices } = TOPICS;
+const ALL_OF_A_CHILD = [children, appointments, conversations, records, notices];
+
+// Each change is a notice of its own, so that a later one cannot hide it.
+const tell = (context, trx, people, { childId, ...facts }) =>
+  notify(context, trx, {
+    kind: 'access',
+    to: people.filter(person => !person.keptByDesk).map(person => person.id),
+    aboutId: randomUUID(),
+    childId,
+    facts,
+  });
+
+async function tellGuardians(context, trx, { childId, ...facts }, exceptIds = []) {
+  markStale(context, trx, await audiencesOfChild(trx, childId), ALL_OF_A_CHILD);
+  const guardians = (await guardiansOfChild(trx, childId)).filter(
+    ({ id }) => !exceptIds.includes(id),
+  );
+  const { rows } = await sql`select full_name from children where id = ${childId}`.execute(trx);
+  await tell(context, trx, guardians, { childId, childName: rows[0].fullName, ...facts });
+}
+
+async function accessChanged(context, trx, { actor, change, childId, guardian }) {
+  const facts = { childId, change, personName: guardian.fullName };
+  await tellGuardians(context, trx, facts, [actor.id, guardian.id]);
+  if (change === 'added') return;
+  markStale(context, trx, [toUser(guardian.id)], ALL_OF_A_CHILD);
+  const theirs = trx.selectFrom('notices').selectAll().where('userId', '=', guardian.id);
+  await withdrawNotices(context, trx, await theirs.where('childId', '=', childId).execute());
+  if (change === 'removed') await tell(context, trx, [guardian], { change: 'lost' });
+}
+
+async function childMerged(context, trx, { childId, mergedId, joinedThreads }) {
+  for (const { fromId, intoId } of joinedThreads) {
+    const key = sql`replace(notices.key, ${fromId}::text, ${intoId}::text)`;
+    await sql`
+      update notices set conversation_id = ${intoId}, key = ${key}
+      where child_id = ${mergedId} and conversation_id = ${fromId} and not exists (
+        select from notices twin where twin.key = ${key} and twin.user_id = notices.user_id)`.execute(
+      trx,
+    );
+    const twins = trx.selectFrom('notices').selectAll().where('childId', '=', mergedId);
+    await withdrawNotices(context, trx, await twins.where('conversationId', '=', fromId).execute());
+  }
+  await sql`update notices set child_id = ${childId} where child_id = ${mergedId}`.execute(trx);
+  await tellGuardians(context, trx, { childId, change: 'merged' });
+}
+
+// What the old entry was still to be told goes to whoever takes its place.
+async function familyHandedOver(context, trx, { from, to }) {
+  await sql`
+    update notices set user_id = ${to.id}
+    where user_id = ${from.id} and not exists (
+      select from notices twin where twin.key = notices.key and twin.user_id = ${to.id})`.execute(
+    trx,
+  );
+  markStale(context, trx, [toUser(to.id)], [notices]);
+}
+
+// Concurrent calls share one query.
+const accountIdAt = batchedOn(async (trx, emails) => {
+  const { rows } = await sql`
+    select id, email from users
+    where email = any(${emails}) and not kept_by_desk and deleted_at is null
+      and email_proven_at is not null`.execute(trx);
+  return new Map(rows.map(({ id, email }) => [email, id]));
+});
+
+async function refreshInvitees(context, trx, { emails }) {
+  const ids = await Promise.all(emails.filter(Boolean).map(email => accountIdAt(trx, email)));
+  for (const id of ids.filter(Boolean)) markStale(context, trx, [toUser(id)], [TOPICS.invitations]);
+}
+
+const refreshed = new WeakSet();
+
+// Once for a transaction, which may make hundreds of requests.
+async function refreshAdmins(context, trx) {
+  if (refreshed.has(trx)) return;
+  refreshed.add(trx);
+  const { rows } = await sql`select id from users where role = 'admin' and active`.execute(trx);
+  markStale(
+    context,
+    trx,
+    rows.map(({ id }) => toUser(id)),
+    [TOPICS.approvals],
+  );
+}
+
+async function refreshAccessLists(context, trx, childIds) {
+  for (const childId of childIds ?? []) {
+    markStale(context, trx, await audiencesOfChild(trx, childId), [children]);
+  }
+}
+
+const appLink = ({ settings }) => linkTo(settings, links.home());
+
+export const accessListeners = {
+  'access.changed': accessChanged,
+  'child.merged': childMerged,
+  'family.handed_over': familyHandedOver,
+  'invitations.changed': refreshInvitees,
+  'approvals.changed': refreshAdmins,
+
+  'child.corrected': (context, trx, { childId }) =>
+    tellGuardians(context, trx, { childId, change: 'corrected' }),
+
+  async 'child.withdrawn'(context, trx, { actor, child }) {
+    const others = (await guardiansOfChild(trx, child.id)).filter(({ id }) => id !== actor.id);
+    await tell(context, trx, others, { change: 'deleted' });
+  },
+
+  async 'invitation.made'(context, trx, invitation) {
+    const { code, email, expiresAt, childIds, needsApproval } = invitation;
+    await refreshInvitees(context, trx, { emails: [email] });
+    await refreshAccessLists(context, trx, childIds);
+    if (needsApproval) await refreshAdmins(context, trx);
+    if (!code) return;
+    const content = invitationMail(invitation, appLink(context));
+    await context.mail.queue(trx, { ...content, key: secretMailKey(), to: email, expiresAt });
+  },
+
+  async 'invitation.approved'(context, trx, { email, childIds }) {
+    await refreshInvitees(context, trx, { emails: [email] });
+    await refreshAccessLists(context, trx, childIds);
+    await context.mail.queue(trx, { ...invitationApprovedMail(appLink(context)), to: email });
+  },
+
+  'user.password_set': ({ mail }, trx, { user }) =>
+    mail.queue(trx, { ...passwordSetMail(user), to: user.email }),
+};
