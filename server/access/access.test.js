@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { frames, routes } from '../subjects.js';
 import { ACCESS_ROWS, NEEDS_A_CODE } from '../testing/access-rows.js';
-import { EVERYONE, newWorld, SECRETS, SIGNED_IN } from '../testing/access-world.js';
+import { EVERYONE, newWorld, peopleIn, SECRETS, SIGNED_IN } from '../testing/access-world.js';
 import { startMailbox } from '../testing/mailbox.js';
 import { MONDAY_MORNING, startPractice } from '../testing/practice.js';
 
@@ -11,6 +11,7 @@ const mailbox = await startMailbox();
 const practice = Object.assign(await startPractice({ variables: mailbox.variables }), { mailbox });
 after(() => practice.stop().then(mailbox.stop));
 
+const LISTENERS = peopleIn(SIGNED_IN);
 const STATUS_OF_CODE = { forbidden: 403, unauthorized: 401 };
 
 // A pong comes after the answer to every earlier frame.
@@ -43,7 +44,10 @@ function call(person, name, { params, query, body } = {}) {
 function assertKeepsSecrets(who, shown) {
   const text = Buffer.isBuffer(shown) ? shown.toString() : JSON.stringify(shown);
   for (const [name, secret] of Object.entries(SECRETS)) {
-    assert.ok(secret.seenBy.includes(who) || !text.includes(secret.text), `${who} saw ${name}`);
+    assert.ok(
+      peopleIn(secret.seenBy).includes(who) || !text.includes(secret.text),
+      `${who} saw ${name}`,
+    );
   }
 }
 
@@ -59,16 +63,16 @@ const auditCount = async () =>
 async function inWorld(act) {
   practice.clock.set(MONDAY_MORNING);
   const world = await newWorld(practice);
-  const sockets = await Promise.all(SIGNED_IN.map(who => world[who].connect()));
+  const sockets = await Promise.all(LISTENERS.map(who => world[who].connect()));
   await act(world);
   // Queue pushes read the database first, which this waits out.
   await world.doctor.get(`/doctors/${world.doctor.id}/queue`);
   for (const [index, socket] of sockets.entries()) {
-    const who = SIGNED_IN[index];
+    const who = LISTENERS[index];
     socket.close();
     await socket.closed;
     assertKeepsSecrets(who, socket.frames);
-    if (!who.startsWith('other') && who !== 'admin') continue;
+    if (!/^(other|removed|invited|admin)/.test(who)) continue;
     const heard = JSON.stringify(socket.frames);
     for (const { id } of [world.guardian, world.child])
       assert.ok(!heard.includes(id), `${who} heard of the family`);
@@ -89,7 +93,8 @@ test('every route and frame has a row, and every row a route or frame', () => {
   assert.deepEqual([...new Set(ACCESS_ROWS.map(([name]) => name))].sort(), defined.sort());
 });
 
-for (const [name, allowed, prepare] of ACCESS_ROWS) {
+for (const [name, allowedNames, prepare] of ACCESS_ROWS) {
+  const allowed = peopleIn(allowedNames);
   test(`${name} is for ${allowed.join(', ') || 'the holder of a code'}`, async () => {
     async function succeed(world, who, input) {
       const { status, body } = await call(world[who], name, input);
@@ -101,7 +106,7 @@ for (const [name, allowed, prepare] of ACCESS_ROWS) {
     await inWorld(async world => {
       const input = await prepare?.(world, practice);
       const logged = await auditCount();
-      for (const who of EVERYONE.filter(one => !allowed.includes(one))) {
+      for (const who of peopleIn(EVERYONE).filter(one => !allowed.includes(one))) {
         const { status, body } = await call(world[who], name, input);
         assert.equal(status, NEEDS_A_CODE[name] ?? (who === 'nobody' ? 401 : 403), who);
         assertKeepsSecrets('nobody', body);
@@ -109,7 +114,9 @@ for (const [name, allowed, prepare] of ACCESS_ROWS) {
       assert.equal(await auditCount(), logged, 'a refused call changed something');
       if (onlyReads) for (const who of allowed) await succeed(world, who, input);
     });
-    for (const who of onlyReads ? [] : allowed) {
+    // Those two stand with the other family, which has shown that the call succeeds.
+    const writers = allowed.filter(who => !/^(removed|invited)/.test(who));
+    for (const who of onlyReads ? [] : writers) {
       await inWorld(async world =>
         succeed(world, who, await prepare?.(world, practice, world[who])),
       );

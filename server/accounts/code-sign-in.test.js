@@ -4,7 +4,6 @@ import { assertRefused } from '../testing/client.js';
 import { startMailbox } from '../testing/mailbox.js';
 import { PASSWORD } from '../testing/people.js';
 import { startPractice } from '../testing/practice.js';
-import { correctAddress } from './address-correction.js';
 
 const mailbox = await startMailbox();
 const practice = await startPractice({ variables: mailbox.variables });
@@ -14,6 +13,7 @@ after(async () => {
 });
 
 const { stranger } = practice;
+const desk = await practice.addDesk();
 const proven = { emailProvenAt: new Date(Date.now()) };
 const signIn = (email, password = PASSWORD) => stranger.post('/auth/login', { email, password });
 const verify = body => stranger.post('/auth/otp/verify', body);
@@ -64,26 +64,73 @@ test("an address's owner puts a squatter out, with all that the squatter has und
   assert.equal((await signIn(email, 'really mine')).status, 200);
 });
 
-test("a family takes over the desk's account with one child's birth date", async () => {
-  const family = await practice.addFamily({ passwordHash: null });
-  await practice.addChild(family, { dateOfBirth: '2024-01-31' });
+async function register(email, ...children) {
+  const family = await desk.ok.post('/guardians', { fullName: 'Pat Rivera', email });
+  for (const child of children) {
+    await desk.ok.post('/children', { sex: 'f', guardianId: family.id, ...child });
+  }
+  return family;
+}
+const mia = { fullName: 'Mía Rivera', dateOfBirth: '2020-04-05' };
+const aboutMia = { childName: 'MIA', childDateOfBirth: '2020-04-05' };
+const childrenOf = async ({ token }) => (await practice.as(token).ok.get('/children')).items;
+
+test("a family takes over the desk's entry with one child's name and birth date", async () => {
+  const family = await register('first@example.org', mia, { ...mia, fullName: 'Leo' });
   const code = await codeFor(family.email);
-  for (let asked = 0; asked < 6; asked++)
-    assertRefused(await verify(code), 401, 'needs_birth_date');
-  const { token } = (await verify({ ...code, childDateOfBirth: '2024-01-31' })).body;
-  assert.equal((await practice.as(token).ok.get('/children')).items.length, 2);
-  assert.equal((await verify(await codeFor(family.email))).status, 200);
+  for (const half of [{}, {}, {}, {}, { childName: 'Mia' }, { childDateOfBirth: '2020-04-05' }]) {
+    assertRefused(await verify({ ...code, ...half }), 401, 'needs_birth_date');
+  }
+  const { body } = await verify({ ...code, ...aboutMia });
+  assert.deepEqual([body.user.id, body.arrival], [family.id, 'first']);
+  assert.equal((await childrenOf(body)).length, 2);
+  assert.equal((await verify(await codeFor(family.email))).body.arrival, 'known');
 });
 
-test('wrong birth dates use up the code, also for a reset, and harm nobody', async () => {
+test("the desk's address blocks no sign-up, and a squatter does not keep a parent out", async () => {
+  const family = await register('squatted@example.org', mia);
+  const form = { fullName: 'Pat Rivera', email: family.email, password: PASSWORD };
+  const squatter = await stranger.ok.post('/auth/signup', form);
+  const theirs = { fullName: 'Fake', dateOfBirth: '2019-01-01', sex: 'm' };
+  await practice.as(squatter.token).ok.post('/children', theirs);
+  const { body } = await verify({ ...(await codeFor(family.email)), ...aboutMia });
+  assert.equal(body.user.id, family.id);
+  const namesOf = async person => (await childrenOf(person)).map(child => child.fullName);
+  assert.deepEqual([await namesOf(body), await namesOf(squatter)], [['Mía Rivera'], ['Fake']]);
+  assertRefused(await signIn(family.email), 401, 'unauthorized');
+});
+
+test("a parent who signed up and was registered too ends with one account, and both entries' children", async () => {
+  const parent = await practice.addFamily();
+  await register(parent.email, mia);
+  const { body } = await verify({ ...(await codeFor(parent.email)), ...aboutMia });
+  assert.deepEqual([body.user.id, (await childrenOf(body)).length], [parent.id, 2]);
+});
+
+test("a mailbox's owner who is not that family can start an empty account", async () => {
+  const family = await register('not-mine@example.org', mia);
+  const { body } = await verify({ ...(await codeFor(family.email)), newAccount: true });
+  assert.deepEqual([body.arrival, await childrenOf(body)], ['new', []]);
+});
+
+test('a reset for an unknown address makes an account only once the person agrees', async () => {
+  const reset = { ...(await codeFor('unknown@example.org')), newPassword: PASSWORD };
+  assertRefused(await stranger.post('/auth/password-reset', reset), 404, 'no_account');
+  assertRefused(await signIn(reset.email), 401, 'unauthorized');
+  await stranger.ok.post('/auth/password-reset', { ...reset, newAccount: true });
+  assert.equal((await signIn(reset.email)).status, 200);
+});
+
+test('an unconfirmed account takes five wrong answers in all, also for a reset, and is unharmed', async () => {
   const family = await practice.addFamily();
   const reset = { ...(await codeFor(family.email)), newPassword: 'a stranger chose this' };
   const guess = childDateOfBirth =>
-    stranger.post('/auth/password-reset', { ...reset, childDateOfBirth });
+    stranger.post('/auth/password-reset', { ...reset, childName: 'Mia', childDateOfBirth });
   for (const day of [1, 2, 3, 4, 6]) {
     assertRefused(await guess(`2020-04-0${day}`), 401, 'needs_birth_date');
   }
   assertRefused(await guess('2020-04-05'), 401, 'unauthorized');
+  assertRefused(await verify({ ...(await codeFor(family.email)), ...aboutMia }), 403, 'forbidden');
   assert.equal((await family.ok.get('/account')).emailProven, false);
   assert.equal((await signIn(family.email)).status, 200);
 });
@@ -102,14 +149,15 @@ test('a reset sets the password, ends earlier tokens and lifts a lock-out', asyn
 });
 
 test("the desk's correction is shown to the family, and shuts out the old address", async () => {
-  const [desk, family] = [await practice.addDesk(), await practice.addFamily()];
-  const oldCode = await codeFor(family.email);
-  await correctAddress(practice.context, desk, family.id, 'right@example.org');
-  const intruder = await verify({ ...oldCode, childDateOfBirth: '2020-04-05' });
-  assert.notEqual(intruder.body.user.id, family.id);
+  const registered = await register('wrong@example.org', mia);
+  const oldCode = await codeFor(registered.email);
+  await desk.ok.patch(`/guardians/${registered.id}`, { email: 'right@example.org' });
+  assert.deepEqual(await childrenOf((await verify({ ...oldCode, ...aboutMia })).body), []);
 
-  const { from, to } = (await family.ok.get('/account')).emailCorrection;
-  assert.deepEqual([from, to], [family.email, 'right@example.org']);
-  await family.ok.delete('/account/email/correction');
-  assert.equal((await family.ok.get('/account')).emailCorrection, null);
+  const { token, user } = (await verify({ ...(await codeFor('right@example.org')), ...aboutMia }))
+    .body;
+  const { from, to } = user.emailCorrection;
+  assert.deepEqual([user.id, from, to], [registered.id, 'wrong@example.org', 'right@example.org']);
+  await practice.as(token).ok.delete('/account/email/correction');
+  assert.equal((await practice.as(token).ok.get('/account')).emailCorrection, null);
 });

@@ -1,7 +1,17 @@
 // Who may use each route and frame. A row is `[name, allowed, prepare]`. `prepare` readies a world
 // and gives the `params`, `query` and `body` of a call that succeeds for whoever is allowed.
 import { randomUUID } from 'node:crypto';
-import { DESKS, DOCTORS, EVERYONE, FAMILY, GUARDIANS, SECRETS, SIGNED_IN } from './access-world.js';
+import {
+  DESKS,
+  DOCTORS,
+  EVERYONE,
+  FAMILY,
+  GUARDIANS,
+  MAIN_GUARDIAN,
+  SECRETS,
+  SIGNED_IN,
+} from './access-world.js';
+import { FAMILY_ACCESS_ROWS } from './family-access-rows.js';
 import { formWith, pdfOf } from './files.js';
 import { PASSWORD } from './people.js';
 
@@ -37,7 +47,9 @@ const inQueue =
   });
 const afterCancelling = (person, list) =>
   on(async world => {
-    await world.guardian.ok.patch('/account', { notifications: { visits: false } });
+    for (const guardian of [world.guardian, world.secondGuardian]) {
+      await guardian.ok.patch('/account', { notifications: { visits: false } });
+    }
     await world.desk.ok.post(`/appointments/${world.appointment.id}/cancel`);
     return (await world[person].ok.get(list)).items[0];
   });
@@ -66,6 +78,7 @@ const openCall = world =>
 export const NEEDS_A_CODE = {
   'POST /auth/otp/verify': 401,
   'POST /auth/password-reset': 401,
+  'POST /auth/recover': 404,
   'POST /admin/setup': 403,
 };
 
@@ -128,14 +141,14 @@ const accountRows = [
   ['DELETE /account/sessions', SIGNED_IN],
   [
     'DELETE /account/sessions/:id',
-    FAMILY,
+    MAIN_GUARDIAN,
     on(async ({ guardian }) => (await guardian.ok.get('/account/sessions')).items[0]),
   ],
   ['GET /account/export', GUARDIANS],
   ['POST /devices', SIGNED_IN, body(() => ({ pushToken: randomUUID(), platform: 'web' }))],
   ['GET /notices', NOT_ADMIN],
-  ['POST /notices/:id/seen', ['guardian'], afterCancelling('guardian', '/notices')],
-  ['DELETE /notices/:id', ['guardian'], afterCancelling('guardian', '/notices')],
+  ['POST /notices/:id/seen', MAIN_GUARDIAN, afterCancelling('guardian', '/notices')],
+  ['DELETE /notices/:id', MAIN_GUARDIAN, afterCancelling('guardian', '/notices')],
   ['GET /calls-to-make', DESKS],
   ['DELETE /calls-to-make/:id', ['desk'], afterCancelling('desk', '/calls-to-make')],
 ];
@@ -146,24 +159,28 @@ const adminRows = [
   ['PATCH /admin/clinics/:id', ADMIN, on(world => world.doctor.clinic, { body: { name: 'Vale' } })],
   ['GET /admin/users', ADMIN, ({ guardian }) => ({ query: { email: guardian.email } })],
   ['POST /admin/users', ADMIN, body(() => ({ ...newPerson(), role: 'admin' }))],
-  ['PATCH /admin/users/:id', ADMIN, on(world => world.guardian, { body: { active: false } })],
+  ['PATCH /admin/users/:id', ADMIN, on(world => world.otherDesk, { body: { active: false } })],
   ['GET /clinics', SIGNED_IN],
 ];
 
 const familyRows = [
   [
     'GET /children',
-    [...FAMILY, ...DESKS],
+    [...MAIN_GUARDIAN, ...DESKS],
     ({ guardian }) => ({ query: { guardianId: guardian.id } }),
   ],
   [
     'POST /children',
-    [...FAMILY, ...DESKS],
+    [...MAIN_GUARDIAN, ...DESKS],
     ({ guardian }) => ({ body: { ...newChild, guardianId: guardian.id } }),
   ],
   ['GET /children/:id', [...CARERS, ...DESKS], onChild()],
   ['PATCH /children/:id', FAMILY, onChild({ body: { bloodGroup: 'A+' } })],
-  ['DELETE /children/:id', FAMILY, on(({ guardian }) => guardian.ok.post('/children', newChild))],
+  [
+    'DELETE /children/:id',
+    [...MAIN_GUARDIAN, ...DESKS],
+    on(({ guardian }) => guardian.ok.post('/children', newChild)),
+  ],
   ['GET /children/:id/chart-openings', FAMILY, onChild()],
   ['GET /guardians', DESKS, () => ({ query: { q: 'zephyr' } })],
   ['POST /guardians', DESKS, body({ fullName: 'Walk In' })],
@@ -178,7 +195,10 @@ const familyRows = [
   [
     'PATCH /guardians/:id',
     DESKS,
-    world => on(() => world.guardian, { body: { email: newEmail() } })(),
+    world =>
+      on(() => world.desk.ok.post('/guardians', { fullName: 'Walk In' }), {
+        body: { email: newEmail() },
+      })(),
   ],
   ['GET /patients', DOCTORS, () => ({ query: { q: 'zephyr' } })],
 ];
@@ -245,7 +265,7 @@ const appointmentRows = [
     'call.signal',
     CARERS,
     async (world, _practice, person) => {
-      const holder = person === world.doctor ? person : world.guardian;
+      const holder = person ?? world.guardian;
       const { token } = await holder.ok.post(
         `/appointments/${(await openCall(world)).id}/call-token`,
       );
@@ -256,7 +276,7 @@ const appointmentRows = [
 
 const recordRows = [
   ['POST /files', NOT_ADMIN, body(() => formWith(pdfOf()))],
-  ['GET /files/:fileKey', FAMILY, onFile(() => {})],
+  ['GET /files/:fileKey', MAIN_GUARDIAN, onFile(() => {})],
   ['GET /files/:fileKey', CARERS, onFile(ownUpload)],
   ['GET /files/:fileKey', CARERS, onFile((world, key) => world.doctorThread(key))],
   ['GET /files/:fileKey', ['guardian', 'desk'], onFile((world, key) => world.deskThread(key))],
@@ -277,9 +297,9 @@ const recordRows = [
   [
     'POST /children/:id/records',
     FAMILY,
-    async world => ({
+    async (world, _practice, person) => ({
       params: { id: world.child.id },
-      body: { kind: 'document', title: 'Lab', fileKey: await world.newFile() },
+      body: { kind: 'document', title: 'Lab', fileKey: await world.newFile(person) },
     }),
   ],
   ['GET /records/:id', CARERS, on(note)],
@@ -298,9 +318,9 @@ const recordRows = [
     onChild({ body: { kind: 'document', title: SECRETS.keptRecord.text, keptFromFamily: true } }),
   ],
   ['PATCH /records/:id', ['doctor'], on(note, { body: { keptFromFamily: true } })],
-  ['PATCH /records/:id', FAMILY, on(world => ownUpload(world), { body: { title: 'Scan' } })],
+  ['PATCH /records/:id', MAIN_GUARDIAN, on(world => ownUpload(world), { body: { title: 'Scan' } })],
   ['DELETE /records/:id', ['doctor'], on(note)],
-  ['DELETE /records/:id', FAMILY, on(world => ownUpload(world))],
+  ['DELETE /records/:id', MAIN_GUARDIAN, on(world => ownUpload(world))],
 ];
 
 const withoutGuardians = people => people.filter(who => !GUARDIANS.includes(who));
@@ -328,6 +348,7 @@ export const ACCESS_ROWS = [
   ...accountRows,
   ...adminRows,
   ...familyRows,
+  ...FAMILY_ACCESS_ROWS,
   ...scheduleRows,
   ...appointmentRows,
   ...recordRows,

@@ -10,11 +10,27 @@ export const DESKS = ['desk', 'otherDesk'];
 export const GUARDIANS = ['guardian', 'otherFamily'];
 export const SIGNED_IN = [...GUARDIANS, ...DOCTORS, ...DESKS, 'admin'];
 export const EVERYONE = [...SIGNED_IN, 'nobody'];
+export const MAIN_GUARDIAN = ['mainGuardian'];
+
+// In a list of who is allowed, some names stand for several people. A guardian who was removed, or
+// is invited and has not accepted, may do no more than any other family.
+const STANDS_FOR = {
+  guardian: ['guardian', 'secondGuardian'],
+  mainGuardian: ['guardian'],
+  otherFamily: ['otherFamily', 'removedGuardian', 'invitedGuardian'],
+};
+export const peopleIn = names => names.flatMap(name => STANDS_FOR[name] ?? name);
 
 // Each text stands in one place only, so a reply or a frame that holds it has shown that place.
 export const SECRETS = {
   childName: { text: 'Zephyrine', seenBy: ['guardian', 'doctor', ...DESKS] },
-  phone: { text: '+12125550177', seenBy: ['guardian', 'doctor', ...DESKS] },
+  phone: { text: '+12125550177', seenBy: ['mainGuardian', 'doctor', ...DESKS] },
+  secondGuardiansPhone: { text: '+12125550178', seenBy: ['secondGuardian', 'doctor', ...DESKS] },
+  address: { text: '@main.example', seenBy: ['mainGuardian', 'doctor', ...DESKS, 'admin'] },
+  secondGuardiansAddress: {
+    text: '@second.example',
+    seenBy: ['secondGuardian', 'doctor', ...DESKS],
+  },
   allergy: { text: 'Kiwifruit', seenBy: ['guardian', 'doctor'] },
   reason: { text: 'Wheezing at night', seenBy: ['guardian', 'doctor', 'desk'] },
   record: { text: 'Ferritin is low', seenBy: ['guardian', 'doctor'] },
@@ -26,8 +42,20 @@ export const SECRETS = {
 async function addPeople(practice) {
   const [clinic, otherClinic] = [await practice.addClinic(), await practice.addClinic()];
   const child = { fullName: SECRETS.childName.text, allergies: [SECRETS.allergy.text] };
+  const addressAt = ({ text }) => randomUUID() + text;
+  const guardian = await practice.addFamily({
+    child,
+    phone: SECRETS.phone.text,
+    email: addressAt(SECRETS.address),
+  });
   return {
-    guardian: await practice.addFamily({ child, phone: SECRETS.phone.text }),
+    guardian,
+    secondGuardian: await practice.addSecondGuardian(guardian.child, {
+      phone: SECRETS.secondGuardiansPhone.text,
+      email: addressAt(SECRETS.secondGuardiansAddress),
+    }),
+    removedGuardian: await practice.addSecondGuardian(guardian.child),
+    invitedGuardian: await practice.addGuardian({ emailProvenAt: new Date(Date.now()) }),
     otherFamily: await practice.addFamily(),
     doctor: await practice.addDoctor({ clinic }),
     otherDoctor: await practice.addDoctor({ clinic }),
@@ -40,7 +68,7 @@ async function addPeople(practice) {
 
 export async function newWorld(practice) {
   const people = await addPeople(practice);
-  const { guardian, otherFamily, doctor, desk } = people;
+  const { guardian, removedGuardian, invitedGuardian, otherFamily, doctor, desk } = people;
   const { child } = guardian;
   const today = Date.now();
   let appointments = 0;
@@ -50,6 +78,7 @@ export async function newWorld(practice) {
       doctor,
       startsAt: today + minutes * MINUTE,
       reason: SECRETS.reason.text,
+      bookedBy: removedGuardian.id,
       position: ++appointments,
       enteredAt: new Date(today),
       ...columns,
@@ -61,6 +90,9 @@ export async function newWorld(practice) {
     await sendMessage(practice.context, guardian, message);
     return thread;
   }
+
+  await guardian.ok.delete(`/children/${child.id}/guardians/${removedGuardian.id}`);
+  await guardian.ok.post('/invitations', { childIds: [child.id], email: invitedGuardian.email });
 
   const appointment = await appointmentIn(2 * 24 * 60);
   // The other family shares the queue, so it hears of every change to it.
@@ -80,6 +112,15 @@ export async function newWorld(practice) {
     appointment,
     appointmentIn,
     addRecord,
+    // Merges a double into the child, after `fill(double)` has given it something. Gives the result.
+    async fromDouble(fill) {
+      const double = await practice.addChild(guardian, { fullName: SECRETS.childName.text });
+      await appointmentIn(-7 * 24 * 60, { child: double, status: 'completed' });
+      const made = await fill(double);
+      const merge = desk.ok.post(`/children/${double.id}/merge`, { intoChildId: child.id });
+      await people.admin.ok.post(`/approvals/${(await merge).approvalId}/approve`);
+      return made;
+    },
     newFile: async (person = guardian) => (await upload(person)).fileKey,
     doctorThread: key => addThread({ doctorId: doctor.id }, SECRETS.toDoctor.text, key),
     deskThread: key => addThread({ clinicId: desk.clinicId }, SECRETS.toDesk.text, key),

@@ -1,12 +1,13 @@
 // The rows of the access matrix for guardians, invitations, the register and approvals.
 import { randomUUID } from 'node:crypto';
-import { CHILD_ANSWERS, DESKS, FAMILY, GUARDIANS } from './access-world.js';
+import { DESKS, FAMILY, GUARDIANS, MAIN_GUARDIAN as MAIN, SECRETS } from './access-world.js';
 import { PASSWORD } from './people.js';
 
 const ADMIN = ['admin'];
-const MAIN = ['guardian'];
+const CARERS = [...FAMILY, 'doctor'];
 
 const baby = { fullName: 'Baby', dateOfBirth: '2026-01-01', sex: 'f' };
+const answers = { childName: baby.fullName, childDateOfBirth: baby.dateOfBirth };
 const register = ({ desk }) => desk.ok.post('/guardians', { fullName: 'Walk In' });
 const registerBaby = async world =>
   world.desk.ok.post('/children', { ...baby, guardianId: (await register(world)).id });
@@ -20,7 +21,45 @@ const onGuardian =
   who =>
   ({ child, people }) => ({ params: { id: child.id, guardianId: people[who].id } });
 
+// What a double held is, after the merge, for exactly those who have the child.
+const fromDouble = fill => async world => ({
+  params: { id: (await world.fromDouble(double => fill(world, double))).id },
+});
+const noteIn = ({ doctor }, double, fields) =>
+  doctor.ok.post(`/children/${double.id}/records`, {
+    kind: 'visit_note',
+    title: SECRETS.record.text,
+    body: 'Well',
+    ...fields,
+  });
+
+const mergedChildRows = [
+  ['GET /records/:id', CARERS, fromDouble(noteIn)],
+  [
+    'GET /appointments/:id',
+    [...CARERS, 'desk'],
+    fromDouble((world, child) => world.appointmentIn(3 * 24 * 60, { child })),
+  ],
+  [
+    'GET /conversations/:id/messages',
+    CARERS,
+    fromDouble(({ guardian, doctor }, { id }) =>
+      guardian.ok.post('/conversations', { childId: id, doctorId: doctor.id }),
+    ),
+  ],
+  [
+    'GET /files/:fileKey',
+    CARERS,
+    async world => {
+      const fileKey = await world.newFile(world.doctor);
+      await world.fromDouble(double => noteIn(world, double, { fileKey }));
+      return { params: { fileKey } };
+    },
+  ],
+];
+
 export const FAMILY_ACCESS_ROWS = [
+  ...mergedChildRows,
   ['POST /invitations', [...MAIN, ...DESKS], ({ child }) => ({ body: { childIds: [child.id] } })],
   ['POST /invitations', DESKS, ({ guardian }) => ({ body: { guardianId: guardian.id } })],
   ['GET /invitations', GUARDIANS],
@@ -31,7 +70,7 @@ export const FAMILY_ACCESS_ROWS = [
       const { id: guardianId } = await register(world);
       await world.desk.ok.post('/children', { ...baby, guardianId });
       const { code } = await world.desk.ok.post('/invitations', { guardianId });
-      return { body: { code, childName: baby.fullName, childDateOfBirth: baby.dateOfBirth } };
+      return { body: { code, ...answers } };
     },
   ],
   [
@@ -44,7 +83,7 @@ export const FAMILY_ACCESS_ROWS = [
     [],
     () => {
       const email = `${randomUUID()}@example.org`;
-      return { body: { ...CHILD_ANSWERS, code: 'AAAA-AAAA-AAAA', email, newPassword: PASSWORD } };
+      return { body: { ...answers, code: 'AAAA-AAAA-AAAA', email, newPassword: PASSWORD } };
     },
   ],
   ['GET /children/:id/guardians', [...FAMILY, 'doctor', ...DESKS], world => onChild(world)],

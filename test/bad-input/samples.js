@@ -9,6 +9,9 @@ export const shapeOf = schema => z.toJSONSchema(schema, { io: 'input', unreprese
 
 const BY_NAME = [
   [/^childId$/, ({ ids }) => ids.children[0]],
+  [/^childIds$/, ({ ids }, pick) => pick([ids.children, [...ids.children, ...ids.doubles]])],
+  [/^intoChildId$/, ({ ids }) => ids.doubles[0]],
+  [/^intoGuardianId$/, ({ ids }) => ids.registered[0]],
   [/doctorId$/i, ({ ids }) => ids.doctors[0]],
   [/^guardianId$/, ({ ids }) => ids.guardians[0]],
   [/^clinicId$/, ({ ids }) => ids.clinics[0]],

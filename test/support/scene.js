@@ -27,6 +27,9 @@ export async function setScene(practice) {
   const document = { kind: 'document', title: 'Rash', fileKey };
   const record = await family.ok.post(`/children/${child.id}/records`, document);
   await write(family, thread, 'Hello');
+  const registered = await staff.ok.post('/guardians', { fullName: 'Walk In' });
+  const invitation = await staff.ok.post('/invitations', { childIds: [child.id] });
+  const double = await practice.addChild(family);
 
   return {
     people: {
@@ -38,13 +41,17 @@ export async function setScene(practice) {
     },
     ids: {
       appointments: appointments.map(({ id }) => id),
+      approvals: [invitation.approvalId],
       children: [child.id],
       clinics: [clinic.id],
       conversations: [thread.id],
       doctors: [doctor.id],
+      doubles: [double.id],
       files: [fileKey, (await upload(family)).fileKey],
       guardians: [family.id],
+      invitations: [invitation.id],
       records: [record.id],
+      registered: [registered.id],
       users: [staff.id],
     },
   };
