@@ -1,5 +1,5 @@
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { ConfirmHost, CrashBoundary, ToastHost } from './src/components/common';
+import { ConfirmHost, CrashBoundary } from './src/components/common';
 import { UnlockGate } from './src/components/unlock/UnlockGate';
 import { AppearanceProvider } from './src/context/AppearanceContext';
 import { SessionProvider } from './src/context/SessionContext';
@@ -13,7 +13,6 @@ export function App() {
           <SessionProvider>
             <UnlockGate>
               <Navigation />
-              <ToastHost />
             </UnlockGate>
             <ConfirmHost />
           </SessionProvider>

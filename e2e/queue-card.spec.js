@@ -216,6 +216,6 @@ test('a family that is marked no-show is told how to get back in the queue', asy
   await snap(page, 'home-missed');
   await expectAccessible(page);
   await act(desk, 'check-in', family.appointment);
-  await expect(page.getByText("You're next", { exact: true })).toBeVisible();
+  await expect(page.getByText("You're next", { exact: true }).first()).toBeVisible();
   await expect(notice).toHaveCount(0);
 });

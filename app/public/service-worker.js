@@ -12,3 +12,25 @@ self.addEventListener('fetch', event => {
     event.respondWith(saved(request).then(copy => copy ?? fetch(request)));
   }
 });
+
+// A page hands over its notification, so that a tap can lead back to that very tab: staff are
+// signed in for one tab only.
+self.addEventListener('message', event => {
+  const { title, options } = event.data;
+  const data = { ...options.data, tabId: event.source.id };
+  event.waitUntil(
+    self.registration.showNotification(title, { ...options, data, icon: '/icon-192.png' }),
+  );
+});
+
+async function openNotice({ tabId, path, noticeId }) {
+  const tab = await self.clients.get(tabId);
+  if (!tab) return self.clients.openWindow(path);
+  tab.postMessage({ path, noticeId });
+  return tab.focus();
+}
+
+self.addEventListener('notificationclick', event => {
+  event.notification.close();
+  event.waitUntil(openNotice(event.notification.data));
+});

@@ -30,6 +30,7 @@ const testedIn = {
   'services/calls/webRtc': 'screens/calls/Call',
   'services/download': 'services/files',
   'services/localFiles': 'services/files',
+  'services/notices/systemNotifications': 'hooks/notices/notices',
   'services/toJpeg': 'components/files/FileSources',
 };
 

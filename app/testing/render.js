@@ -58,7 +58,7 @@ export const renderScreen = (Screen, { params = {}, ...options } = {}) =>
             <Stack.Screen name="Screen" component={Screen} initialParams={params} />
           </Stack.Navigator>
         </NavigationContainer>
-        <ToastHost />
+        <ToastHost underOverlays />
       </SessionProvider>
     </AppearanceProvider>,
     options,

@@ -23,6 +23,7 @@ jest.mock('expo-font', () => ({
   useFonts: () => [true],
   isLoaded: () => true,
 }));
+jest.mock('expo-notifications', () => require('./nativeNotifications'));
 jest.mock('expo-secure-store', () => {
   const items = new Map();
   return {

@@ -1,6 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
-import { useEffect, useRef, useSyncExternalStore } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { socket } from '../services/socket';
+import { useStableCallback } from './useStableCallback';
 
 const watchNetwork = onChange => onlineManager.subscribe(onChange);
 const watchSocket = onChange => socket.on('status', onChange);
@@ -11,9 +12,6 @@ export const useOnline = () => useSyncExternalStore(watchNetwork, () => onlineMa
 export const useSocketStatus = () => useSyncExternalStore(watchSocket, socket.status);
 
 export function useSocketEvent(type, handler) {
-  const latest = useRef(handler);
-  useEffect(() => {
-    latest.current = handler;
-  });
-  useEffect(() => socket.on(type, frame => latest.current(frame)), [type]);
+  const handle = useStableCallback(handler);
+  useEffect(() => socket.on(type, handle), [type, handle]);
 }

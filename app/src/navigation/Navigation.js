@@ -4,6 +4,7 @@ import { useEffect, useMemo } from 'react';
 import { expo } from '../../app.json';
 import { useAppearance } from '../context/AppearanceContext';
 import { useSession } from '../context/SessionContext';
+import { useMissedCount } from '../hooks/notices/useNotifier';
 import { useOnline } from '../hooks/useConnection';
 import { linkingFor } from './linking';
 import { RoleTabs } from './RoleTabs';
@@ -14,10 +15,12 @@ import { WhileSignedIn } from './WhileSignedIn';
 
 const Stack = createNativeStackNavigator();
 
-const documentTitle = {
-  formatter: (options, route) =>
-    [options?.title ?? route?.name, expo.name].filter(Boolean).join(' · '),
-};
+const documentTitleWith = count => ({
+  formatter(options, route) {
+    const title = [options?.title ?? route?.name, expo.name].filter(Boolean).join(' · ');
+    return count > 0 ? `(${count}) ${title}` : title;
+  },
+});
 
 function useNavigationTheme() {
   const { scheme, colors } = useAppearance();
@@ -39,6 +42,7 @@ export function Navigation() {
   const restoreProps = useNavigationRestore(user, linking);
   const theme = useNavigationTheme();
   const online = useOnline();
+  const missedCount = useMissedCount();
 
   // Fetched ahead, so that every screen of this role still opens once the signal is gone.
   useEffect(() => {
@@ -49,7 +53,7 @@ export function Navigation() {
     <NavigationContainer
       linking={linking}
       theme={theme}
-      documentTitle={documentTitle}
+      documentTitle={documentTitleWith(missedCount)}
       {...restoreProps}>
       {user ? <WhileSignedIn /> : null}
       <Stack.Navigator screenLayout={screenLayout} screenOptions={{ headerShown: false }}>

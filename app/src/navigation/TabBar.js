@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import { CountBadge, Icon, Text, Touchable } from '../components/common';
 import { useUnreadCount } from '../hooks/messages/useInbox';
-import { useAppointmentChangeCount } from '../hooks/notices/useAppointmentChanges';
+import { useNoticeCount } from '../hooks/notices/useNotices';
 
-const badges = { Home: useAppointmentChangeCount, Messages: useUnreadCount };
+const badges = { Home: useNoticeCount, Queue: useNoticeCount, Messages: useUnreadCount };
 const useNoBadge = () => 0;
 
 // Along the bottom of a phone, and a rail at desk width.

@@ -1,5 +1,6 @@
 import { useNotifier } from '../hooks/notices/useNotifier';
 import { useOfflineThumbnails } from '../hooks/files/useOfflineThumbnails';
+import { useScheduledAlerts } from '../hooks/notices/useScheduledAlerts';
 import { useMessaging } from '../hooks/messages/useMessaging';
 import { useLiveSession } from '../hooks/useLiveSession';
 
@@ -7,6 +8,7 @@ import { useLiveSession } from '../hooks/useLiveSession';
 export function WhileSignedIn() {
   useLiveSession();
   useNotifier();
+  useScheduledAlerts();
   useMessaging();
   useOfflineThumbnails();
   return null;

@@ -4,8 +4,11 @@ import { identityOf } from '../utils/identityOf';
 
 const KEY = 'place';
 
-// The URL to open after sign-in, and the user who was last signed in.
-let redirectUrl = null;
+// The URL to open after sign-in. It is stored, since a phone may reload the page while its owner
+// fetches a code from the mail.
+const REDIRECT_KEY = 'redirect';
+
+// The user who was last signed in.
 let lastIdentity = null;
 
 const currentUrl = () => location.pathname + location.search;
@@ -19,17 +22,27 @@ const withOnlyIds = ({ index, routes }) => ({
   })),
 });
 
-function rememberRedirect() {
+function rememberRedirect({ config }) {
   sessionStorage.removeItem(KEY);
   // A sign-out from Settings is deliberate, so the next sign-in does not return there.
   const hasSignedOut = lastIdentity && currentUrl().startsWith('/app/settings');
-  redirectUrl = hasSignedOut ? null : currentUrl();
+  const isVisitorsScreen = Boolean(getStateFromPath(currentUrl(), config));
+  if (hasSignedOut) sessionStorage.removeItem(REDIRECT_KEY);
+  else if (!isVisitorsScreen) {
+    sessionStorage.setItem(
+      REDIRECT_KEY,
+      JSON.stringify({ url: currentUrl(), person: lastIdentity }),
+    );
+  }
 }
 
 function initialStateFor(person, { config, getPathFromState }) {
-  const link = (lastIdentity ?? person) === person && redirectUrl;
-  [redirectUrl, lastIdentity] = [null, person];
-  if (link) return getStateFromPath(link, config);
+  const redirect = JSON.parse(sessionStorage.getItem(REDIRECT_KEY));
+  sessionStorage.removeItem(REDIRECT_KEY);
+  lastIdentity = person;
+  if (redirect && (redirect.person ?? person) === person) {
+    return getStateFromPath(redirect.url, config);
+  }
 
   const saved = JSON.parse(sessionStorage.getItem(KEY));
   const requested = getStateFromPath(currentUrl(), config);
@@ -43,7 +56,7 @@ function initialStateFor(person, { config, getPathFromState }) {
 export function useNavigationRestore(user, linking) {
   const person = identityOf(user);
   const [initialState] = useState(() =>
-    user ? initialStateFor(person, linking) : rememberRedirect(),
+    user ? initialStateFor(person, linking) : rememberRedirect(linking),
   );
   const onStateChange = state =>
     sessionStorage.setItem(KEY, JSON.stringify({ person, state: withOnlyIds(state) }));

@@ -16,6 +16,7 @@ export const queryKeys = {
     list: filters => [appointments, 'list', filters],
     detail: appointmentId => [appointments, appointmentId],
   },
+  callsToMake: [TOPICS.callsToMake],
   children: {
     all: [children],
     ofGuardian: guardianId => [children, 'of', guardianId ?? 'me'],

@@ -11,6 +11,7 @@ import {
 } from './deviceStorage';
 import { deleteAllLocalFiles } from './localFiles';
 import { unsent } from './messages/unsent';
+import { clearNotifications } from './notices/systemNotifications';
 import { openPersonalStore, UNSENT } from './personalStore';
 
 const signedOut = { token: null, user: null, store: null };
@@ -53,6 +54,7 @@ async function clearSession({ keepUnsent } = {}) {
   dismissToast();
   if (!user) return;
   session.setState(signedOut);
+  clearNotifications();
   await Promise.all([wipeUserData({ user, store }, { keepUnsent }), eraseSession(user)]);
 }
 

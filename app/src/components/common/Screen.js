@@ -1,12 +1,23 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { twMerge } from 'tailwind-merge';
 import { useDeskWidth } from '../../hooks/useDeskWidth';
 import { CallBanner } from './CallBanner';
+import { TurnBanners } from '../notices/TurnBanners';
 import { FormScroll } from './FormScroll';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader } from './ScreenHeader';
+import { ToastHost } from './ToastHost';
+
+// Takes its room from the end of the body, so that it covers nothing and moves no button.
+const Dock = () =>
+  useIsFocused() ? (
+    <View className="w-full max-w-[720px] self-center">
+      <ToastHost underOverlays />
+      <TurnBanners />
+    </View>
+  ) : null;
 
 // The frame of every screen. The body scrolls and spaces its children, unless `scroll` is false:
 // then it is a bare box for a list that scrolls by itself. Without a title there is no header.
@@ -40,6 +51,7 @@ export function Screen({ wide, scroll = true, scrollRef, footer, className, chil
         ) : (
           <View className={twMerge('flex-1', column, className)}>{children}</View>
         )}
+        <Dock />
         <View
           className={footer ? 'border-t border-line bg-card' : ''}
           style={{ paddingBottom: bottom }}>

@@ -22,6 +22,7 @@ export function Sheet({ visible = true, title, onClose, footer, children }) {
         <View
           className={`flex-1 items-center bg-black/50 ${centred ? 'justify-center' : 'justify-end'}`}
           style={{ paddingTop: insets.top + 24, paddingBottom: centred ? 24 : 0 }}>
+          <ToastHost className="z-10 w-full max-w-lg" />
           <View
             className={`z-10 w-full max-w-lg shrink bg-card ${centred ? 'rounded-2xl' : 'rounded-t-2xl'}`}
             style={{ paddingBottom: insets.bottom + 16 }}>
@@ -50,7 +51,6 @@ export function Sheet({ visible = true, title, onClose, footer, children }) {
           />
         </View>
       </KeyboardAvoidingView>
-      <ToastHost />
     </Overlay>
   );
 }

@@ -26,6 +26,7 @@ export { SearchField } from './SearchField';
 export { Segments } from './Segments';
 export { Sheet } from './Sheet';
 export { StatusPill } from './StatusPill';
+export { Suggestion } from './Suggestion';
 export { Text } from './Text';
 export { TextField } from './TextField';
 export { ToastHost } from './ToastHost';

@@ -27,9 +27,9 @@ export function FullScreen({ title, action, onClose, children }) {
           </View>
           <CallBanner />
           {children}
+          <ToastHost />
         </View>
       </KeyboardAvoidingView>
-      <ToastHost />
     </Overlay>
   );
 }

@@ -1,6 +1,8 @@
 import { useSession } from '../../context/SessionContext';
 import { useNotification } from '../../hooks/account/useAccountForms';
+import { useAlertPermission } from '../../hooks/notices/useAlertPermission';
 import { RowGroup, ToggleRow } from '../common';
+import { AlertsRow } from './AlertsRow';
 
 const messages = { kind: 'messages', icon: 'chat', title: 'New messages' };
 
@@ -11,20 +13,21 @@ const ROWS_OF_ROLE = {
       kind: 'queue',
       icon: 'format-list-numbered',
       title: 'Your turn',
-      subtitle: "You're next, or the doctor is ready",
+      subtitle: "Time to come in, you're next, or the doctor is ready or late",
     },
     {
       kind: 'visits',
       icon: 'event',
       title: 'Visit changes',
-      subtitle: 'Booked, moved or cancelled',
+      subtitle: 'Booked, moved, cancelled or in need of a new time',
     },
     {
       kind: 'reminders',
       icon: 'alarm',
       title: 'Reminders',
-      subtitle: 'By e-mail, the day before a visit',
+      subtitle: 'Before a visit',
     },
+    { kind: 'records', icon: 'description', title: 'New records', subtitle: 'Added by a doctor' },
   ],
   doctor: [messages],
   staff: [messages],
@@ -34,9 +37,13 @@ const NotificationRow = ({ kind, ...row }) => <ToggleRow {...row} {...useNotific
 
 export function NotificationRows() {
   const rows = ROWS_OF_ROLE[useSession().user.role];
+  const permission = useAlertPermission();
   if (!rows) return null;
   return (
-    <RowGroup title="Notifications" footnote="Unread badges always show.">
+    <RowGroup
+      title="Notifications"
+      footnote="These switch e-mail and alerts. Badges and banners in the app always show.">
+      {permission === 'granted' || !permission ? null : <AlertsRow permission={permission} />}
       {rows.map(row => (
         <NotificationRow key={row.kind} {...row} />
       ))}

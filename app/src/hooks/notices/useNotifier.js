@@ -1,53 +1,83 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
-import { useEffect, useMemo, useRef } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { create } from 'zustand';
 import { useSession } from '../../context/SessionContext';
-import { createLocalNotifier } from '../../services/notices/localNotifier';
-import { registerDevice } from '../../services/notices/notices';
+import { reportShown, wasShown } from '../../services/notices/notices';
+import * as system from '../../services/notices/systemNotifications';
+import { currentToken } from '../../services/session';
 import { conversationInView } from '../../utils/conversationInView';
+import { displayOf } from '../../utils/noticeDisplay';
 import { toast } from '../../utils/toast';
-import { useSocketEvent } from '../useConnection';
+import { tagOf } from '../../utils/visitAlerts';
+import { isInForeground, useAppInView } from '../useInView';
+import { useStableCallback } from '../useStableCallback';
+import { useNoticeArrivals } from './useNoticeArrivals';
+import { useDismissNotice, useOpenNotice } from './useNotices';
 
-// Whether the open screen already shows what a notice says. Home shows all queue and appointment
-// changes.
-function isOnScreen({ conversationId, appointmentId }, route) {
-  if (conversationId) return conversationInView.getState().id === conversationId;
-  const showsAppointment = ['AppointmentDetail', 'Call'].includes(route?.name);
-  return (
-    route?.name === 'Home' || (showsAppointment && route.params.appointmentId === appointmentId)
-  );
-}
+// Time for a banner or a card to show a notice, which then needs no toast.
+const DRAWN_WITHIN_MS = 300;
 
-const routeFor = ({ conversationId, appointmentId }) =>
-  conversationId ? ['Conversation', { conversationId }] : ['AppointmentDetail', { appointmentId }];
+// How many unseen notices wait while the app is out of view, for the browser's title.
+export const useMissedCount = create(() => 0);
 
-export function useNotifier() {
+const isThreadInView = ({ conversationId }) =>
+  Boolean(conversationId) && conversationInView.getState().id === conversationId;
+
+// A record that is opened by any way needs its notice no more.
+function useDismissOpenedRecord(notices) {
   const navigation = useNavigation();
-  const { user, store } = useSession();
-  const { role, notifications } = user;
-  const notifier = useMemo(() => createLocalNotifier({ role, store }), [role, store]);
-  const toggles = useRef(notifications);
-
-  useEffect(() => {
-    toggles.current = notifications;
-  }, [notifications]);
-
-  // Notices also work on an unregistered device, and registration is retried on the next
-  // connection.
-  useSocketEvent('ready', () =>
-    notifier
-      .register()
-      .then(registerDevice)
-      .catch(() => {}),
-  );
+  const { run } = useDismissNotice({ onError: null });
+  const [recordId, setRecordId] = useState();
+  const noticeId = recordId && notices?.find(notice => notice.recordId === recordId)?.id;
 
   useEffect(
     () =>
-      notifier.onReceive(notice => {
-        if (toggles.current?.[notice.topic] === false) return;
-        if (isOnScreen(notice, navigation.getCurrentRoute())) return;
-        const onPress = () => navigation.dispatch(StackActions.push(...routeFor(notice)));
-        toast(notice.text, { tone: 'note', action: { label: 'Open', onPress } });
-      }),
-    [notifier, navigation],
+      navigation.addListener('state', () =>
+        setRecordId(navigation.getCurrentRoute()?.params?.recordId),
+      ),
+    [navigation],
   );
+  useEffect(() => {
+    if (noticeId) run(noticeId);
+  }, [noticeId, run]);
+}
+
+// Draws attention to each new notice: in the app while that is in view, else through the system.
+export function useNotifier() {
+  const toggles = useSession().user.notifications;
+  const isInView = useAppInView();
+  const open = useOpenNotice();
+  const isWanted = notice => toggles?.[notice.toggle] !== false;
+
+  function toastUnlessShown(notice) {
+    if (!currentToken() || wasShown(notice) || isThreadInView(notice)) return;
+    toast(`${notice.title}. ${notice.text}`, {
+      tone: displayOf(notice).tone,
+      action: { label: 'Open', onPress: () => open(notice) },
+      onShown: () => reportShown(notice),
+    });
+  }
+
+  const notices = useNoticeArrivals(notice => {
+    if (!isWanted(notice)) return;
+    // Android pauses timers in the background, so the last render may be from before it.
+    if (isInView && isInForeground()) setTimeout(toastUnlessShown, DRAWN_WITHIN_MS, notice);
+    else system.showNotification(notice, tagOf(notice));
+  });
+  useDismissOpenedRecord(notices);
+
+  const onTap = useStableCallback(({ noticeId, path }) =>
+    open(notices?.find(({ id }) => id === noticeId) ?? { path }),
+  );
+  useEffect(() => system.onNotificationTap(onTap), [onTap]);
+
+  useEffect(() => {
+    if (notices) system.keepNotificationsOf(notices.filter(one => !one.seen).map(one => one.id));
+  }, [notices]);
+
+  const missed = isInView ? 0 : (notices ?? []).filter(one => !one.seen && isWanted(one)).length;
+  useEffect(() => {
+    useMissedCount.setState(missed, true);
+    return () => useMissedCount.setState(0, true);
+  }, [missed]);
 }

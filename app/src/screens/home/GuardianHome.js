@@ -3,7 +3,8 @@ import { Button, EmptyState, QueryState, Screen } from '../../components/common'
 import { Children } from '../../components/home/Children';
 import { MissedAppointments } from '../../components/home/MissedAppointments';
 import { UpcomingAppointments } from '../../components/home/UpcomingAppointments';
-import { AppointmentChanges } from '../../components/notices/AppointmentChanges';
+import { AlertsOffer } from '../../components/notices/AlertsOffer';
+import { NoticeCards } from '../../components/notices/NoticeCards';
 import { useSession } from '../../context/SessionContext';
 import { useChildren } from '../../hooks/children/useChildren';
 import { useNow } from '../../hooks/useNow';
@@ -32,7 +33,7 @@ export default function GuardianHome({ navigation }) {
       title={greetingAt(useNow(60_000))}
       subtitle={user.fullName}
       footer={mainAction && <Button {...mainAction} />}>
-      <AppointmentChanges />
+      <NoticeCards />
       <QueryState
         query={children}
         empty={
@@ -45,6 +46,7 @@ export default function GuardianHome({ navigation }) {
           <>
             <MissedAppointments />
             <UpcomingAppointments family={family} />
+            <AlertsOffer />
             <Children family={family} />
           </>
         )}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Button, EmptyState, QueryState, Screen, SearchField } from '../../components/common';
 import { StrandedNotice } from '../../components/desk/StrandedNotice';
+import { StaffNotices } from '../../components/notices/StaffNotices';
 import { DoctorColumn } from '../../components/queue/DoctorColumn';
 import { formatQueueDay } from '../../components/queue/formatQueueDay';
 import { QueueSearchResults } from '../../components/queue/QueueSearchResults';
@@ -40,6 +41,7 @@ export default function DeskQueue({ navigation }) {
 
   return (
     <Screen wide title="Queue" subtitle={desk && `${desk.clinicName} · ${formatQueueDay(desk)}`}>
+      <StaffNotices />
       <QueryState
         query={query}
         empty={

@@ -1,4 +1,5 @@
 import { Button, Card, EmptyState, QueryState, Screen } from '../../components/common';
+import { StaffNotices } from '../../components/notices/StaffNotices';
 import { PositionBadge, RowSection, AppointmentRow } from '../../components/queue/AppointmentRow';
 import { CurrentPatient } from '../../components/queue/CurrentPatient';
 import { formatQueueDay } from '../../components/queue/formatQueueDay';
@@ -52,6 +53,7 @@ export default function DoctorQueue({ navigation }) {
 
   return (
     <Screen title="Queue" subtitle={query.data && formatQueueDay(query.data)} footer={footer}>
+      <StaffNotices />
       <QueryState query={query}>
         {({ expected, noShows, lateMinutes }) => (
           <>

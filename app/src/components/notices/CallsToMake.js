@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useCallsToMake, useTickOffCall } from '../../hooks/notices/useCallsToMake';
+import { Button, EmptyState, Notice, PhoneLink, Sheet, Text } from '../common';
+
+function Contact({ guardian: { fullName, phone, secondPhone } }) {
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-3">
+      <Text variant="quiet" className="shrink">
+        {phone || secondPhone ? fullName : `${fullName} has no phone number.`}
+      </Text>
+      <PhoneLink phone={phone} />
+      <PhoneLink phone={secondPhone} />
+    </View>
+  );
+}
+
+function CallToMake({ call: { id, say, appointment }, onOpen }) {
+  const tickOff = useTickOffCall();
+  const { fullName } = appointment.child;
+  return (
+    <View role="listitem" className="gap-1 border-t border-line py-3">
+      <Text variant="strong">{fullName}</Text>
+      {appointment.guardians.map(guardian => (
+        <Contact key={guardian.id} guardian={guardian} />
+      ))}
+      <Text className="rounded-lg bg-inset p-3">{say}</Text>
+      <View className="flex-row flex-wrap gap-2 pt-2">
+        <Button
+          pill
+          icon="check"
+          label="Told them"
+          aria-label={`Told them: ${fullName}`}
+          busy={tickOff.busy}
+          onPress={() => tickOff.run(id)}
+        />
+        <Button
+          pill
+          variant="secondary"
+          label="Open the visit"
+          aria-label={`Open the visit: ${fullName}`}
+          onPress={() => onOpen(appointment.id)}
+        />
+      </View>
+    </View>
+  );
+}
+
+// The desk's "To phone" list: a line that counts the calls, and opens them in a sheet.
+export function CallsToMake() {
+  const navigation = useNavigation();
+  const calls = useCallsToMake().data ?? [];
+  const [isOpen, setOpen] = useState(false);
+
+  function openVisit(appointmentId) {
+    setOpen(false);
+    navigation.navigate('AppointmentDetail', { appointmentId });
+  }
+
+  return (
+    <>
+      {calls.length > 0 ? (
+        <Notice
+          tone="caution"
+          icon="phone-in-talk"
+          title={
+            calls.length === 1
+              ? '1 change to a visit has not reached its family.'
+              : `${calls.length} changes to visits have not reached their families.`
+          }>
+          <Button
+            variant="link"
+            label="To phone"
+            className="self-start px-0"
+            onPress={() => setOpen(true)}
+          />
+        </Notice>
+      ) : null}
+      <Sheet visible={isOpen} title="To phone" onClose={() => setOpen(false)}>
+        {calls.length > 0 ? (
+          <View role="list">
+            {calls.map(call => (
+              <CallToMake key={call.id} call={call} onOpen={openVisit} />
+            ))}
+          </View>
+        ) : (
+          <EmptyState icon="check" tone="good" message="Every family has been told." />
+        )}
+      </Sheet>
+    </>
+  );
+}

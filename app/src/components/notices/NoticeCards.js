@@ -1,0 +1,66 @@
+import { useRef, useState } from 'react';
+import { View } from 'react-native';
+import { useDismissNotice, useListedNotices, useOpenNotice } from '../../hooks/notices/useNotices';
+import { useReportShown } from '../../hooks/notices/useReportShown';
+import { tones } from '../../theme/tones';
+import { displayOf } from '../../utils/noticeDisplay';
+import { Button, Icon, IconButton, Text, Touchable } from '../common';
+
+// More would push today's visit off a small screen.
+const SHOWN_AT_FIRST = 2;
+
+function NoticeCard({ notice }) {
+  const view = useRef(null);
+  const open = useOpenNotice();
+  const dismiss = useDismissNotice();
+  const { icon, tone } = displayOf(notice);
+  const { background, text, color } = tones[tone];
+  useReportShown(notice, view);
+
+  return (
+    <View ref={view} collapsable={false} role="status" className={`rounded-2xl ${background}`}>
+      <View className="flex-row items-start">
+        <Touchable onPress={() => open(notice)} className="flex-1 flex-row gap-2.5 py-3 pl-4">
+          <Icon name={icon} color={color} />
+          <View className="flex-1 gap-0.5">
+            <Text variant="label" className={text}>
+              {notice.title}
+            </Text>
+            {notice.text ? <Text className={`text-sm ${text}`}>{notice.text}</Text> : null}
+          </View>
+        </Touchable>
+        <IconButton
+          icon="close"
+          label={`Dismiss: ${notice.title}`}
+          color={color}
+          onPress={() => dismiss.run(notice.id)}
+        />
+      </View>
+    </View>
+  );
+}
+
+// Shown whatever the toggles say, so that no family comes to a cancelled appointment.
+export function NoticeCards() {
+  const notices = useListedNotices();
+  const [showsAll, setShowsAll] = useState(false);
+  if (notices.length === 0) return null;
+  const moreCount = notices.length - SHOWN_AT_FIRST;
+
+  return (
+    <View className="gap-2">
+      {(showsAll ? notices : notices.slice(0, SHOWN_AT_FIRST)).map(notice => (
+        <NoticeCard key={notice.id} notice={notice} />
+      ))}
+      {moreCount > 0 ? (
+        <Button
+          variant="link"
+          label={showsAll ? 'Show fewer' : `Show ${moreCount} more`}
+          aria-expanded={showsAll}
+          onPress={() => setShowsAll(!showsAll)}
+          className="-my-1 self-center"
+        />
+      ) : null}
+    </View>
+  );
+}

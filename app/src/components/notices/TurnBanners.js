@@ -1,0 +1,63 @@
+import { useNavigationState } from '@react-navigation/native';
+import { View } from 'react-native';
+import { useOpenNotice, useTurnHolds, useTurnNotices } from '../../hooks/notices/useNotices';
+import { useReportShown } from '../../hooks/notices/useReportShown';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useNow } from '../../hooks/useNow';
+import { tones } from '../../theme/tones';
+import { displayOf } from '../../utils/noticeDisplay';
+import { Icon } from '../common/Icon';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+
+// The dock does not scroll, so its text grows only so far.
+const cappedText = 'web:text-[length:min(0.875rem,5vw)] web:leading-snug';
+
+// The visit's own screen has its queue card, and someone in its call has answered already.
+function isSaidBy({ routes, index }, { appointmentId }) {
+  const isOf = (route, name) => route.name === name && route.params.appointmentId === appointmentId;
+  return isOf(routes[index], 'AppointmentDetail') || routes.some(route => isOf(route, 'Call'));
+}
+
+function Banner({ notice }) {
+  const open = useOpenNotice();
+  const isSaid = useNavigationState(state => isSaidBy(state, notice));
+  const { icon, tone } = displayOf(notice);
+  const { background, text, color } = tones[tone];
+  useReportShown(notice);
+  useAnnouncement(notice.seen ? null : `${notice.title}. ${notice.text}`);
+  if (isSaid) return null;
+
+  return (
+    <Touchable
+      onPress={() => open(notice)}
+      className={`flex-row items-center gap-3 border-t border-line px-5 py-2.5 ${background}`}>
+      <Icon name={icon} size={24} color={color} />
+      <View className="flex-1">
+        <Text variant="label" maxFontSizeMultiplier={1.4} className={`${cappedText} ${text}`}>
+          {notice.title}
+        </Text>
+        <Text maxFontSizeMultiplier={1.4} className={`text-sm ${cappedText} ${text}`}>
+          {notice.text}
+        </Text>
+      </View>
+      <Icon name="chevron-right" size={24} color={color} />
+    </Touchable>
+  );
+}
+
+const BannerWhileTrue = ({ notice }) =>
+  useTurnHolds(notice, useNow(60_000)) ? <Banner notice={notice} /> : null;
+
+// A family's turn, on every screen and whatever the toggles say.
+export function TurnBanners() {
+  const notices = useTurnNotices();
+  if (notices.length === 0) return null;
+  return (
+    <View role="alert">
+      {notices.map(notice => (
+        <BannerWhileTrue key={notice.id} notice={notice} />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,20 @@
+// How each kind of notice is shown. Its words come from the server, so a kind needs no entry here.
+//
+// banner   It is about the family's turn, and stands on every screen while it is true.
+// lasting  Opening it does not dismiss it: the server withdraws it.
+// first    It goes above the others, since a family that misses it comes in for nothing.
+const DISPLAY = {
+  ready: { icon: 'notifications-active', tone: 'good', banner: true, lasting: true },
+  next: { icon: 'notifications-active', tone: 'note', banner: true, lasting: true },
+  come_in: { icon: 'directions-walk', tone: 'caution', banner: true, lasting: true },
+  moved: { icon: 'update', tone: 'caution', first: true },
+  cancelled: { icon: 'event-busy', tone: 'caution', first: true },
+  stranded: { icon: 'event-busy', tone: 'caution', first: true },
+  restored: { icon: 'event-available', tone: 'good', first: true },
+  late: { icon: 'schedule', tone: 'caution' },
+  earlier_slot: { icon: 'event-available', tone: 'note', lasting: true },
+  message: { icon: 'chat', tone: 'note', lasting: true },
+  record: { icon: 'description', tone: 'note' },
+};
+
+export const displayOf = ({ kind }) => DISPLAY[kind] ?? { icon: 'notifications', tone: 'note' };
