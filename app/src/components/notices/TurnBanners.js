@@ -29,20 +29,22 @@ function Banner({ notice }) {
   if (isSaid) return null;
 
   return (
-    <Touchable
-      onPress={() => open(notice)}
-      className={`flex-row items-center gap-3 border-t border-line px-5 py-2.5 ${background}`}>
-      <Icon name={icon} size={24} color={color} />
-      <View className="flex-1">
-        <Text variant="label" maxFontSizeMultiplier={1.4} className={`${cappedText} ${text}`}>
-          {notice.title}
-        </Text>
-        <Text maxFontSizeMultiplier={1.4} className={`text-sm ${cappedText} ${text}`}>
-          {notice.text}
-        </Text>
-      </View>
-      <Icon name="chevron-right" size={24} color={color} />
-    </Touchable>
+    <View role="alert">
+      <Touchable
+        onPress={() => open(notice)}
+        className={`flex-row items-center gap-3 border-t border-line px-5 py-2.5 ${background}`}>
+        <Icon name={icon} size={24} color={color} />
+        <View className="flex-1">
+          <Text variant="label" maxFontSizeMultiplier={1.4} className={`${cappedText} ${text}`}>
+            {notice.title}
+          </Text>
+          <Text maxFontSizeMultiplier={1.4} className={`text-sm ${cappedText} ${text}`}>
+            {notice.text}
+          </Text>
+        </View>
+        <Icon name="chevron-right" size={24} color={color} />
+      </Touchable>
+    </View>
   );
 }
 
@@ -50,14 +52,5 @@ const BannerWhileTrue = ({ notice }) =>
   useTurnHolds(notice, useNow(60_000)) ? <Banner notice={notice} /> : null;
 
 // A family's turn, on every screen and whatever the toggles say.
-export function TurnBanners() {
-  const notices = useTurnNotices();
-  if (notices.length === 0) return null;
-  return (
-    <View role="alert">
-      {notices.map(notice => (
-        <BannerWhileTrue key={notice.id} notice={notice} />
-      ))}
-    </View>
-  );
-}
+export const TurnBanners = () =>
+  useTurnNotices().map(notice => <BannerWhileTrue key={notice.id} notice={notice} />);
