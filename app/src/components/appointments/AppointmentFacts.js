@@ -9,6 +9,7 @@ import { useNow } from '../../hooks/useNow';
 import { STATUS_DISPLAY, TYPE_DISPLAY } from '../../utils/appointmentDisplay';
 import { ChildAvatar } from '../children/ChildAvatar';
 import { MediaRow, Card, IconCircle, PhoneLink, StatusPill, Text } from '../common';
+import { VisitNeeds } from './VisitNeeds';
 
 const TYPE_HINTS = {
   remote: 'Audio and text, here in the app',
@@ -45,6 +46,7 @@ export function AppointmentFacts({ appointment }) {
         </View>
         <StatusPill {...STATUS_DISPLAY[appointment.status]} className="self-center" />
       </View>
+      <VisitNeeds appointment={appointment} />
       <Fact
         icon="schedule"
         title={formatWhen(appointment.startsAt, clinic.timezone, now)}

@@ -23,8 +23,8 @@ function Recipient({ recipient: { doctor, clinic, isPrimary }, onPress }) {
   );
 }
 
-// Whom a family can write to, child by child.
-export function RecipientList({ onPick }) {
+// Whom a family can write to, child by child, or only about the child `onlyChildId`.
+export function RecipientList({ onlyChildId, onPick }) {
   const navigation = useNavigation();
   const addChild = { label: 'Add a child', onPress: () => navigation.replace('ChildProfile') };
   const empty = (
@@ -37,7 +37,8 @@ export function RecipientList({ onPick }) {
 
   function groups(recipients) {
     const children = new Map(recipients.map(({ child }) => [child.id, child]));
-    return [...children.values()].map(child => {
+    const shown = children.has(onlyChildId) ? [children.get(onlyChildId)] : [...children.values()];
+    return shown.map(child => {
       const own = recipients.filter(({ childId }) => childId === child.id);
       return (
         <RowGroup

@@ -5,6 +5,7 @@ import { dateIn, MINUTE } from '../../../../rules/calendar.js';
 import { formatDay, formatTime } from '../../../../rules/clinic-time.js';
 import { useNow } from '../../hooks/useNow';
 import { STRANDED_DISPLAY, TYPE_DISPLAY } from '../../utils/appointmentDisplay';
+import { InterpreterPill } from '../children/InterpreterPill';
 import { StatusPill, Text, Touchable } from '../common';
 
 function timeSpent({ status, calledAt, enteredAt }, now) {
@@ -51,6 +52,7 @@ export function AppointmentSummary({ appointment, entry, note }) {
           {entry?.online === false ? <StatusPill label="Family not online" tone="caution" /> : null}
         </View>
       ) : null}
+      <InterpreterPill language={appointment.interpreterLanguage} className="mt-1" />
     </Touchable>
   );
 }

@@ -6,7 +6,7 @@ import { useSession } from '../../context/SessionContext';
 
 const CHOICES = { guardian: RecipientList, doctor: PatientChoice, staff: FamilyChoice };
 
-export default function NewMessage({ navigation }) {
+export default function NewMessage({ route, navigation }) {
   const { role } = useSession().user;
   const Choice = CHOICES[role];
   const open = ({ childId, doctorId, clinicId }) =>
@@ -17,7 +17,7 @@ export default function NewMessage({ navigation }) {
       title="New message"
       subtitle={role === 'guardian' ? 'Choose who to write to' : 'Choose the child'}
       scroll={role !== 'doctor'}>
-      <Choice onPick={open} />
+      <Choice onlyChildId={route.params?.childId} onPick={open} />
     </Screen>
   );
 }

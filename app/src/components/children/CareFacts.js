@@ -1,0 +1,22 @@
+import { View } from 'react-native';
+import { StatusPill, Text } from '../common';
+import { Allergies } from './Allergies';
+import { InterpreterPill } from './InterpreterPill';
+
+// What anyone who treats the child must know first.
+export function CareFacts({ child }) {
+  const { medicines = [], interpreterLanguage } = child;
+  return (
+    <>
+      <Allergies child={child} />
+      <View className="flex-row flex-wrap items-center gap-2">
+        <Text variant="label">Medicines</Text>
+        {medicines.map(medicine => (
+          <StatusPill key={medicine} label={medicine} tone="caution" icon="medication" />
+        ))}
+        {medicines.length === 0 ? <StatusPill label="None listed" tone="quiet" /> : null}
+      </View>
+      <InterpreterPill language={interpreterLanguage} />
+    </>
+  );
+}
