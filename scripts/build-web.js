@@ -7,6 +7,7 @@ import { parseArgs } from 'node:util';
 import { root } from './run.js';
 import { compressFolder } from './web/compress.js';
 import { copyPdfViewer } from './web/pdf-viewer.js';
+import { divideSharedChunk } from './web/shared-chunks.js';
 import { appDir, digestOf, sourceFiles } from './web/sources.js';
 
 const { quick } = parseArgs({ options: { quick: { type: 'boolean' } } }).values;
@@ -50,6 +51,7 @@ if (built === digest || built === stamp) {
   console.log('Building the web app. The first build takes about a minute.');
   const { subsetFonts } = await import('./web/fonts.js');
   exportApp(await subsetFonts(sources));
+  divideSharedChunk(exportDir);
   copyPdfViewer(exportDir);
   if (!quick) await compressFolder(exportDir);
   fs.rmSync(webDir, { recursive: true, force: true });

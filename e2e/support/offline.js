@@ -10,5 +10,7 @@ async function filesNotYetKept() {
 }
 
 // Waits until a page opened with { serviceWorkers: 'allow' } can be reloaded offline.
-export const offlineCopyReady = page =>
-  expect.poll(() => page.evaluate(filesNotYetKept)).toEqual([]);
+export async function offlineCopyReady(page) {
+  await page.waitForLoadState('networkidle');
+  await expect.poll(() => page.evaluate(filesNotYetKept)).toEqual([]);
+}

@@ -1,4 +1,5 @@
 // Each role's tabs, in order.
+import GuardianHome from '../screens/home/GuardianHome';
 
 const messages = {
   name: 'Messages',
@@ -15,7 +16,8 @@ export const tabsByRole = {
       name: 'Home',
       path: 'home',
       icon: 'home',
-      load: () => import('../screens/home/GuardianHome'),
+      // In the web's first file, since a parent on a bad signal opens it first.
+      Screen: GuardianHome,
     },
     {
       name: 'Appointments',
