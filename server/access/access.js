@@ -115,20 +115,33 @@ export const isAppointmentOf = actor =>
     staff: sql`a.clinic_id = ${actor.clinicId}`,
   })[actor.role];
 
-// The same rule as a condition on a query of conversations, as `c`. A doctor's id and a clinic's
-// never meet, so one index serves both kinds of inbox.
-export function isConversationOf(actor) {
-  if (actor.role === 'guardian') return sql`c.child_id = any(${childIdsOf(actor.id)})`;
+// A thread is also its doctor's cover's. `actor` has been through `withCover`.
+export const isThreadParty = (actor, thread) =>
+  isParty(actor, thread) || Boolean(actor.coveredDoctorIds?.includes(thread.doctorId));
+
+// The same rule as conditions on a query of conversations, as `c`: one for the actor's own inbox,
+// and one for each that they cover. A doctor's id and a clinic's never meet, so one index serves
+// both kinds of inbox.
+export function inboxesOf(actor) {
+  if (actor.role === 'guardian') return [sql`c.child_id = any(${childIdsOf(actor.id)})`];
   const ownerId = actor.role === 'doctor' ? actor.id : actor.clinicId;
-  return sql`coalesce(c.doctor_id, c.clinic_id) = ${ownerId}`;
+  return [ownerId, ...(actor.coveredDoctorIds ?? [])].map(
+    id => sql`coalesce(c.doctor_id, c.clinic_id) = ${id}`,
+  );
 }
 
-// A thread opens the child's profile to its doctor, so only these can be in one. It is a SQL array
-// on a query of children, as `child`.
+// A thread opens the child's profile to its doctor, so only these can be in one. A family whose
+// doctor has left may turn to any of that doctor's colleagues. It is a SQL array on a query of
+// children, as `child`.
 export const writableDoctorIds = sql`array(
   select child.primary_doctor_id
   union select doctor_id from appointments where child_id = child.id
-  union select doctor_id from conversations where child_id = child.id)`;
+  union select doctor_id from conversations where child_id = child.id
+  union select colleague.id from conversations thread
+    join users gone on gone.id = thread.doctor_id and not (gone.active and gone.role = 'doctor')
+    join users colleague on colleague.role = 'doctor'
+      and colleague.clinic_id = coalesce(gone.clinic_id, colleague.clinic_id)
+    where thread.child_id = child.id)`;
 
 export async function checkNewThread(db, childId, doctorId) {
   const { rows } = await sql`
@@ -169,7 +182,7 @@ export function checkFile(actor, file, holders) {
   if (!file?.wasAttached) return checkUploader(actor, file);
   if (holders.length === 0) throw notFound('file');
   const holder = holders.find(({ need, ...thing }) =>
-    need === 'thread' ? isParty(actor, thing) : CHILD_ACCESS[need](actor, thing),
+    need === 'thread' ? isThreadParty(actor, thing) : CHILD_ACCESS[need](actor, thing),
   );
   if (!holder) throw forbidden();
   return holder;

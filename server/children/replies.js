@@ -33,4 +33,5 @@ export const chartOpeningReply = z.strictObject({
   openedAt: instant,
   timezone: text,
   doctor: z.strictObject({ id, fullName: text }),
+  coveredFor: textOrNull.describe('The absent doctor whose conversation this one read as cover.'),
 });

@@ -21,8 +21,8 @@ account.json holds your own details. Each child has a folder under children/:
   profile.json         the profile, beside its photo
   visits.json          every visit
   records.json         every record; their files are in records/
-  messages/            one file a conversation; its pictures are beside it
-  chart-openings.json  which doctor opened the chart, and when
+  messages/            one file a conversation; its pictures and PDFs are beside it
+  chart-openings.json  which doctor opened the chart or covered a conversation, and when
 
 Any text editor opens the .json files. Times are in UTC.
 This is health information: keep it somewhere private.

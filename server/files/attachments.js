@@ -2,7 +2,14 @@
 import { sql } from 'kysely';
 import { DAY } from '../../rules/calendar.js';
 import { isImage } from '../../rules/files.js';
-import { checkFile, checkUploader, hasThreadWith, hasAppointmentWith } from '../access/access.js';
+import {
+  checkFile,
+  checkUploader,
+  isThreadParty,
+  hasThreadWith,
+  hasAppointmentWith,
+} from '../access/access.js';
+import { withCover } from '../access/cover.js';
 import { guardianIdsOf } from '../access/guardians.js';
 import { checkNotKeptFrom } from '../access/records.js';
 import { invalid } from '../http/refusal.js';
@@ -12,15 +19,28 @@ export const KEEP_LOOSE_FILES_MS = 3 * DAY;
 
 export const reviewTime = () => new Date(Date.now() + KEEP_LOOSE_FILES_MS);
 
-// Call it in the transaction that stores the key. `field` names the input in a refusal.
-export async function attachFile(trx, actor, key, { field = 'fileKey', imageOnly = false } = {}) {
+async function isInThreadAbout(db, actor, key, childId) {
+  const { rows } = await visibleHolders(actor, key).execute(db);
+  const reader = await withCover(db, actor);
+  return rows.some(
+    holder =>
+      holder.need === 'thread' && holder.childId === childId && isThreadParty(reader, holder),
+  );
+}
+
+// Call it in the transaction that stores the key. `field` names the input in a refusal. With
+// `childId`, a file from one of the actor's threads about that child counts as their own.
+export async function attachFile(trx, actor, key, options = {}) {
+  const { field = 'fileKey', imageOnly = false, childId } = options;
   const file = await trx
     .updateTable('files')
     .set({ wasAttached: true })
     .where('key', '=', key)
     .returning(['key', 'uploaderId', 'mime', 'size', 'width', 'height'])
     .executeTakeFirst();
-  checkUploader(actor, file);
+  const mayBeShared = childId && file?.uploaderId !== actor.id;
+  if (!(mayBeShared && (await isInThreadAbout(trx, actor, key, childId))))
+    checkUploader(actor, file);
   if (imageOnly && !isImage(file.mime)) throw invalid({ [field]: 'Choose a JPEG or PNG picture.' });
   return file;
 }
@@ -56,5 +76,6 @@ const visibleHolders = (actor, key) => sql`
 export async function requireFile(db, actor, key) {
   const file = await db.selectFrom('files').selectAll().where('key', '=', key).executeTakeFirst();
   const holders = file?.wasAttached ? (await visibleHolders(actor, key).execute(db)).rows : [];
-  return { file, holder: checkNotKeptFrom(actor, checkFile(actor, file, holders)) };
+  const reader = holders.some(({ need }) => need === 'thread') ? await withCover(db, actor) : actor;
+  return { file, holder: checkNotKeptFrom(actor, checkFile(reader, file, holders)) };
 }

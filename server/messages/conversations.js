@@ -1,9 +1,17 @@
 import { sql } from 'kysely';
-import { checkNewThread, checkParty, requireChild } from '../access/access.js';
+import {
+  checkNewThread,
+  checkParty,
+  isParty,
+  isThreadParty,
+  requireChild,
+} from '../access/access.js';
 import { audit } from '../access/audit.js';
+import { auditCover, withCover } from '../access/cover.js';
 import { guardianIdsOf } from '../access/guardians.js';
 import { requireDoctor } from '../clinics/doctors.js';
-import { notFound, Refusal } from '../http/refusal.js';
+import { forbidden, notFound, Refusal } from '../http/refusal.js';
+import { withLeave } from './leave.js';
 import { readSeqOf } from './read-marks.js';
 import { conversationView, isOpen, selectConversationsFor } from './view.js';
 
@@ -13,9 +21,13 @@ export const doctorHasLeft = () =>
     'This doctor is no longer at the practice. Write to another doctor or the front desk.',
   );
 
-function checkThread(actor, thread) {
+async function checkThread(db, actor, thread) {
   if (!thread) throw notFound('conversation');
-  return checkParty(actor, thread);
+  if (isParty(actor, thread)) return thread;
+  const cover = await withCover(db, actor);
+  if (!isThreadParty(cover, thread)) throw forbidden();
+  await auditCover(db, cover, [thread]);
+  return thread;
 }
 
 // Only what a send or a read needs. It is written out because every message runs it.
@@ -28,14 +40,15 @@ export async function requireThread(db, actor, conversationId) {
     join children child on child.id = c.child_id and child.deleted_at is null
     left join users doctor on doctor.id = c.doctor_id
     where c.id = ${conversationId}`.execute(db);
-  return checkThread(actor, rows[0]);
+  return checkThread(db, actor, rows[0]);
 }
 
 export async function readConversation(db, actor, conversationId) {
   const row = await selectConversationsFor(db, actor)
     .where('c.id', '=', conversationId)
     .executeTakeFirst();
-  return conversationView(checkThread(actor, row));
+  const [view] = await withLeave(db, actor, [conversationView(await checkThread(db, actor, row))]);
+  return view;
 }
 
 const findThread = (db, { childId, doctorId, clinicId }) =>

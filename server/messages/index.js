@@ -7,7 +7,8 @@ import { listOf, pagedListOf } from '../http/replies.js';
 import { openConversation, readConversation } from './conversations.js';
 import { setDone } from './done.js';
 import { listMessages, markRead } from './history.js';
-import { countNeedingReply, countUnread, listConversations, listRecipients } from './inbox.js';
+import { countNeedingReply, countUnread, listConversations } from './inbox.js';
+import { listRecipients } from './recipients.js';
 import { conversationReply, messagesReply, recipientReply, totalReply } from './replies.js';
 import { sendMessage } from './send.js';
 
@@ -62,7 +63,7 @@ const routes = [
     summary: 'List the doctors and desks to whom a family can write',
     roles: ['guardian'],
     reply: listOf(recipientReply),
-    handle: ({ db }, { actor }) => listRecipients(db, actor.id),
+    handle: ({ db }, { actor }) => listRecipients(db, actor),
   },
   {
     method: 'GET',

@@ -10,6 +10,11 @@ const parties = z.strictObject({
   child: childSummary,
   doctor: doctorSummary.nullable(),
   clinic: z.strictObject({ id, name: text, phone: textOrNull, timezone: text }).nullable(),
+  away: z
+    .strictObject({ until: z.iso.date(), cover: z.strictObject({ id, fullName: text }).nullable() })
+    .nullable()
+    .optional()
+    .describe("For a family: the last day of the doctor's leave, and who covers."),
 });
 
 export const recipientReply = parties.extend({ isPrimary: z.boolean() });

@@ -152,3 +152,31 @@ test("only the sender's own file can be attached, and it may be a PDF", async ()
   assert.deepEqual([attachmentMime, attachmentName], ['application/pdf', 'School.pdf']);
   assert.equal((await doctor.ok.get(`/files/${attachmentKey}`)).toString('latin1', 0, 4), '%PDF');
 });
+
+test("a message's file can be saved to that child's records by either side, and by nobody else", async () => {
+  const { doctor, family, thread } = await addThread(practice);
+  const colleague = await practice.addDoctor();
+  for (const who of [doctor, colleague]) {
+    await practice.addAppointment({
+      child: family.child,
+      doctor: who,
+      startsAt: 0,
+      status: 'cancelled',
+    });
+  }
+  async function fileFrom(sender) {
+    const { fileKey } = await upload(sender, pdfOf());
+    await deliver(await sender.connect(), sendFrame(thread, '', { attachmentKey: fileKey }));
+    return fileKey;
+  }
+  const save = (who, fileKey, child = family.child) =>
+    who.post(`/children/${child.id}/records`, { kind: 'document', title: 'Form', fileKey });
+  const [form, signed] = [await fileFrom(family), await fileFrom(doctor)];
+  assert.equal((await save(colleague, form)).status, 403);
+  assert.equal((await save(family, signed, await practice.addChild(family))).status, 403);
+  assert.equal((await save(doctor, form)).status, 201);
+  const { body: record } = await save(family, signed);
+  assert.equal(record.fileMime, 'application/pdf');
+  await family.ok.delete(`/records/${record.id}`);
+  assert.equal((await family.get(`/files/${signed}`)).status, 200);
+});

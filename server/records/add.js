@@ -89,7 +89,7 @@ export async function addRecord(context, actor, childId, { clientId, attempt, ..
     content.occurredOn = fields.occurredOn ?? earlier?.occurredOn ?? today;
     if (fields.occurredOn) checkRecordDate(content, child, today);
     if (content.appointmentId) await checkAppointment(trx, child.id, content.appointmentId);
-    if (content.fileKey) await attachFile(trx, actor, content.fileKey);
+    if (content.fileKey) await attachFile(trx, actor, content.fileKey, { childId });
     if (earlier && !earlier.withdrawnAt) {
       return { record: await repeatSave(trx, actor, earlier, content, attempt), isRepeat: true };
     }

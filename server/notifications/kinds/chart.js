@@ -20,6 +20,21 @@ export const chartKinds = {
     },
   },
 
+  unanswered: {
+    series: 'unanswered',
+    title: ({ childName }) => `Your message about ${childName} was not answered`,
+    text: ({ doctorName }) =>
+      `${doctorName} is no longer at the practice. Please write to another doctor.`,
+    path: ({ conversationId }) => links.conversation(conversationId),
+    mail: {
+      subject: () => 'Your message was not answered',
+      opening: () =>
+        'The doctor to whom you wrote is no longer at the practice. Please write to another doctor in the app.',
+      details: ({ childName, doctorName }, named) =>
+        named ? [`About: ${childName}`, `Written to: ${doctorName}`] : [],
+    },
+  },
+
   record: {
     series: 'record',
     toggle: 'records',

@@ -1,28 +1,49 @@
+import { sql } from 'kysely';
 import { TOPICS } from '../../../rules/topics.js';
+import { coversOf } from '../../access/cover.js';
+import { toUser } from '../../realtime/audiences.js';
 import { audiencesOfThread, findChildToTell, practiceSideOf } from '../audiences.js';
 import { markStale, sendFrame } from '../frames.js';
 import { noticesAbout, notify, withdrawNotices } from '../notify.js';
+import { tellOfUnanswered } from '../unanswered-news.js';
+
+const toEach = people => people.map(({ id }) => toUser(id));
+
+async function readersOf(trx, thread) {
+  const covers = await coversOf(trx, thread.doctorId);
+  return { covers, audiences: [...audiencesOfThread(thread), ...toEach(covers)] };
+}
+
+const takesMessages = ({ role, active }) => role === 'doctor' && active;
 
 export const messageListeners = {
   async 'message.sent'(context, trx, { thread, message }) {
-    sendFrame(context, trx, audiencesOfThread(thread), { type: 'message.new', message });
+    const { covers, audiences } = await readersOf(trx, thread);
+    sendFrame(context, trx, audiences, { type: 'message.new', message });
     const { fromFamily, senderName, seq } = message;
     const { childName } = await findChildToTell(trx, thread.childId);
-    await notify(context, trx, {
+    const news = {
       kind: 'message',
-      to: fromFamily ? await practiceSideOf(trx, thread) : thread.guardianIds,
       childId: thread.childId,
       conversationId: thread.id,
       facts: { childName, senderName, fromFamily, seq },
-    });
+    };
+    const to = fromFamily ? await practiceSideOf(trx, thread) : thread.guardianIds;
+    await notify(context, trx, { ...news, to });
+    for (const { id, endsAt } of fromFamily ? covers : []) {
+      const noticeFacts = { coveredDoctorId: thread.doctorId };
+      await notify(context, trx, { ...news, to: [id], noticeFacts, expiresAt: endsAt });
+    }
   },
 
-  'conversation.changed'(context, trx, { thread }) {
-    markStale(context, trx, audiencesOfThread(thread), [TOPICS.conversations]);
+  async 'conversation.changed'(context, trx, { thread }) {
+    const { audiences } = await readersOf(trx, thread);
+    markStale(context, trx, audiences, [TOPICS.conversations]);
   },
 
   async 'conversation.read'(context, trx, { actor, thread, readAt, upToSeq }) {
-    sendFrame(context, trx, audiencesOfThread(thread), {
+    const { audiences } = await readersOf(trx, thread);
+    sendFrame(context, trx, audiences, {
       type: 'message.read',
       conversationId: thread.id,
       readerId: actor.id,
@@ -36,5 +57,30 @@ export const messageListeners = {
     const notices = await noticesAbout(trx, 'thread', thread.id);
     const read = notices.filter(notice => isTheirs(notice) && notice.facts.seq <= upToSeq);
     await withdrawNotices(context, trx, read);
+  },
+
+  // A cover who was named or dropped gains or loses this doctor's threads at once.
+  async 'schedule.changed'(context, trx, { doctor }) {
+    const covers = await coversOf(trx, doctor.id);
+    const doctors = await trx
+      .selectFrom('users')
+      .select('id')
+      .where('role', '=', sql.lit('doctor'))
+      .execute();
+    const dropped = doctors.filter(({ id }) => !covers.some(cover => cover.id === id));
+    const { rows: notices } = await sql`
+      select * from notices
+      where user_id = any(${dropped.map(({ id }) => id)})
+        and facts ->> 'coveredDoctorId' = ${doctor.id}`.execute(trx);
+    await withdrawNotices(context, trx, notices);
+    markStale(context, trx, toEach(doctors), [TOPICS.conversations]);
+  },
+
+  async 'user.changed'(context, trx, { before, user }) {
+    if (takesMessages(before) === takesMessages(user)) return;
+    const told = await tellOfUnanswered(context, trx, user, { hasLeft: takesMessages(before) });
+    // A family's list of recipients is kept under its children.
+    const topics = [TOPICS.conversations, TOPICS.children];
+    if (told.length > 0) markStale(context, trx, told.map(toUser), topics);
   },
 };

@@ -1,0 +1,119 @@
+import assert from 'node:assert/strict';
+import { after, beforeEach, test } from 'node:test';
+import { MINUTE } from '../../rules/calendar.js';
+import { assertRefused } from '../testing/client.js';
+import { MONDAY_MORNING, startPractice } from '../testing/practice.js';
+import { addThread, write } from '../testing/threads.js';
+
+const practice = await startPractice();
+after(practice.stop);
+beforeEach(() => practice.clock.set(MONDAY_MORNING));
+
+const itemsAt = async (who, path) => (await who.ok.get(path)).items;
+const kindsFor = async who => (await itemsAt(who, '/notices')).map(({ kind }) => kind);
+
+async function addLeave(days) {
+  const made = await addThread(practice);
+  const cover = await practice.addDoctor({ fullName: 'Dr. Lee' });
+  const timeOff = { ...days, reason: 'Surgery', coverDoctorId: cover.id };
+  await made.doctor.ok.post(`/doctors/${made.doctor.id}/blocked-dates`, timeOff);
+  return { ...made, cover, path: `/conversations/${made.thread.id}` };
+}
+
+test("a cover answers under their own name from midnight to midnight, by the clinic's clock", async () => {
+  const { family, thread, cover, path } = await addLeave({
+    date: '2027-03-02',
+    until: '2027-03-03',
+  });
+  await write(family, thread, 'Left from before');
+  practice.clock.set('2027-03-02T04:59:00Z');
+  assertRefused(await cover.get(path), 403, 'forbidden');
+  assert.equal((await family.ok.get(path)).away, null);
+
+  practice.clock.set('2027-03-02T05:00:00Z');
+  const away = { until: '2027-03-03', cover: { id: cover.id, fullName: 'Dr. Lee' } };
+  assert.deepEqual((await family.ok.get(path)).away, away);
+  assert.deepEqual((await itemsAt(family, '/conversations/recipients'))[0].away, away);
+  const atCover = await cover.connect();
+  await write(family, thread, 'A fever');
+  assert.equal((await atCover.next('message.new')).message.body, 'A fever');
+  assert.equal((await write(cover, thread, 'How high?'))[0].senderName, 'Dr. Lee');
+  await write(family, thread, '39.5');
+
+  practice.clock.set('2027-03-04T04:59:00Z');
+  assert.deepEqual(await kindsFor(cover), ['message']);
+  practice.clock.set('2027-03-04T05:00:00Z');
+  assertRefused(await cover.get(`${path}/messages`), 403, 'forbidden');
+  assert.deepEqual([await itemsAt(cover, '/conversations'), await kindsFor(cover)], [[], []]);
+});
+
+test("a cover's lists merge both inboxes, and the family sees that its thread was shown", async () => {
+  const { doctor, family, thread, cover } = await addLeave({ date: '2027-03-01' });
+  const own = await addThread(practice, { doctor: cover });
+  const later = await addThread(practice, { doctor });
+  for (const made of [{ family, thread }, own, later]) {
+    await write(made.family, made.thread, 'Hello');
+    practice.clock.advance(MINUTE);
+  }
+  const inOrder = [thread.id, own.thread.id, later.thread.id];
+  for (const [filter, expected] of [
+    ['needsReply=true', inOrder],
+    ['', inOrder.toReversed()],
+  ]) {
+    const first = await cover.ok.get(`/conversations?${filter}&limit=2`);
+    const rest = await itemsAt(cover, `/conversations?${filter}&cursor=${first.next}`);
+    assert.deepEqual(
+      [...first.items, ...rest].map(({ id }) => id),
+      expected,
+    );
+  }
+  assert.deepEqual(await cover.ok.get('/conversations/needs-reply'), { total: 3 });
+
+  const openings = await itemsAt(family, `/children/${family.child.id}/chart-openings`);
+  assert.deepEqual(
+    openings.map(opening => [opening.doctor.fullName, opening.coveredFor]),
+    [['Dr. Lee', doctor.fullName]],
+  );
+});
+
+test('taking the leave back ends the cover at once', async () => {
+  const { doctor, family, thread, cover, path } = await addLeave({ date: '2027-03-01' });
+  await write(family, thread, 'A fever');
+  await doctor.ok.delete(`/doctors/${doctor.id}/blocked-dates/2027-03-01`);
+  assertRefused(await cover.get(path), 403, 'forbidden');
+  assert.deepEqual([await kindsFor(cover), await kindsFor(doctor)], [[], ['message']]);
+});
+
+test('a family whose doctor is switched off before answering is told, and can ask a colleague', async () => {
+  const clinic = await practice.addClinic();
+  const [doctor, colleague] = [
+    await practice.addDoctor({ clinic }),
+    await practice.addDoctor({ clinic }),
+  ];
+  const [waiting, thankful] = [
+    await addThread(practice, { doctor }),
+    await addThread(practice, { doctor }),
+  ];
+  for (const { family, thread } of [waiting, thankful]) await write(family, thread, 'Hello');
+  await doctor.ok.post(`/conversations/${thankful.thread.id}/done`);
+  const admin = await practice.addAdmin();
+  const pair = { childId: waiting.family.child.id, doctorId: colleague.id };
+  assertRefused(await waiting.family.post('/conversations', pair), 403, 'forbidden');
+
+  await admin.ok.patch(`/admin/users/${doctor.id}`, { active: false });
+  assert.deepEqual(
+    [await kindsFor(waiting.family), await kindsFor(thankful.family)],
+    [['unanswered'], []],
+  );
+  const [listed] = await itemsAt(waiting.family, '/conversations');
+  assert.deepEqual([listed.open, Boolean(listed.waitingSince)], [false, true]);
+  const offered = await itemsAt(waiting.family, '/conversations/recipients');
+  assert.deepEqual(
+    offered.flatMap(({ doctorId }) => doctorId ?? []),
+    [colleague.id],
+  );
+  await waiting.family.ok.post('/conversations', pair);
+
+  await admin.ok.patch(`/admin/users/${doctor.id}`, { active: true });
+  assert.deepEqual(await kindsFor(waiting.family), []);
+});
