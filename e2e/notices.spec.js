@@ -217,6 +217,23 @@ test('the desk phones whom nothing reaches, until the family sees it on Home', a
   await expect(notice(page, 'The clinic')).toHaveCount(0);
 });
 
+test('the desk is told wherever a family is not on the app', async ({ practice, openAs }) => {
+  const [doctor, desk] = [await practice.addDoctor(), await practice.addDesk()];
+  const family = await practice.addFamily({ email: null, passwordHash: null });
+  const appointment = await booked(family, doctor, TUESDAY);
+  const page = await openAs(desk, { path: `/app/appointments/${appointment.id}` });
+  await expect(page.getByText('This family is not on the app')).toBeVisible();
+  await row(page, 'Message the family').click();
+  await expect(page.getByText('They will not see a message.')).toBeVisible();
+  await expectAccessible(page);
+  await snap(page, 'not-on-the-app');
+
+  const onTheApp = await booked(await practice.addFamily(), doctor, '2027-03-03T14:00:00Z');
+  await page.goto(`/app/appointments/${onTheApp.id}`);
+  await expect(row(page, 'Message the family')).toBeVisible();
+  await expect(page.getByText('not on the app')).toHaveCount(0);
+});
+
 test('a link from a mail leads to its screen after signing in, by password or by code', async ({
   practice,
   openAs,

@@ -5,7 +5,8 @@ import { seesOthersContacts } from './access.js';
 // A column for a query of `children as child`: the guardians beside the main one, oldest first.
 export const otherGuardiansColumn = sql`(
   select json_agg(json_build_object('id', other.id, 'fullName', other.full_name,
-    'phone', other.phone, 'secondPhone', other.second_phone) order by link.since, other.id)
+    'phone', other.phone, 'secondPhone', other.second_phone,
+    'keptByDesk', other.kept_by_desk) order by link.since, other.id)
   from guardianships link join users other on other.id = link.guardian_id
   where link.child_id = child.id and link.guardian_id <> child.guardian_id)`.as('otherGuardians');
 
@@ -14,6 +15,7 @@ export const mainGuardianColumns = [
   'guardian.fullName as guardianName',
   'guardian.phone as guardianPhone',
   'guardian.secondPhone as guardianSecondPhone',
+  'guardian.keptByDesk as guardianKeptByDesk',
 ];
 
 export function contactsView(row) {
@@ -23,7 +25,12 @@ export function contactsView(row) {
     phone: row.guardianPhone,
     secondPhone: row.guardianSecondPhone,
   };
-  return { guardian, guardians: [guardian, ...(row.otherGuardians ?? [])] };
+  const others = row.otherGuardians ?? [];
+  return {
+    guardian,
+    guardians: [guardian, ...others.map(({ keptByDesk, ...contact }) => contact)],
+    familyOnApp: !row.guardianKeptByDesk || others.some(other => !other.keptByDesk),
+  };
 }
 
 // Guardians see each other's names and nothing more. Takes a view, or a list of them in `items`.

@@ -13,4 +13,5 @@ const guardianContact = z
 export const guardianContacts = {
   guardian: guardianContact,
   guardians: z.array(guardianContact).describe('Every guardian of the child, the main one first.'),
+  familyOnApp: z.boolean().describe('False while no guardian has ever signed in.'),
 };

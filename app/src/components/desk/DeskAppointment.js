@@ -5,7 +5,7 @@ import { isToday } from '../../../../rules/appointment-status.js';
 import { useNow } from '../../hooks/useNow';
 import { ActionButton } from '../appointments/ActionButton';
 import { AppointmentCard } from '../appointments/AppointmentCard';
-import { Button, PhoneLink, Text } from '../common';
+import { Button, PhoneLink, StatusPill, Text } from '../common';
 import { WalkInSheet } from './WalkInSheet';
 
 // Moves a checked-in child whose doctor is away into another doctor's queue. That is quicker than
@@ -44,6 +44,9 @@ export function DeskAppointment({ appointment, withContact }) {
     <AppointmentCard
       appointment={appointment}
       onPress={() => navigation.navigate('AppointmentDetail', { appointmentId: appointment.id })}>
+      {withContact && appointment.familyOnApp === false ? (
+        <StatusPill tone="caution" icon="phonelink-off" label="Not on the app" />
+      ) : null}
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         {withContact ? (
           <View className="shrink flex-row flex-wrap items-center gap-x-3">

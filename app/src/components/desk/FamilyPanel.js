@@ -16,6 +16,7 @@ import {
   StatusPill,
   Text,
 } from '../common';
+import { NotOnAppNotice } from '../notices/NotOnAppNotice';
 import { DeskAppointment } from './DeskAppointment';
 import { AddChildSheet, AddressSheet, ContactSheet } from './FamilySheets';
 import { WalkInSheet } from './WalkInSheet';
@@ -127,6 +128,12 @@ export function FamilyPanel({ guardianId, isNew, onClose }) {
               onEdit={() => setSheet({ name: 'contact' })}
               onCorrect={() => setSheet({ name: 'address' })}
             />
+            {family.keptByDesk ? (
+              <NotOnAppNotice
+                title={`${family.fullName} is not on the app`}
+                message="Tell them of each booking or change by phone or in person."
+              />
+            ) : null}
             <Children
               family={family}
               onAdd={() => setSheet({ name: 'child' })}

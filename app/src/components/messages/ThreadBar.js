@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSession } from '../../context/SessionContext';
 import { StartConsultButton } from '../calls/StartConsultButton';
 import { Button, EmergencyLine, PhoneLink } from '../common';
+import { NotOnAppNotice } from '../notices/NotOnAppNotice';
 
 function DoctorActions({ conversation }) {
   const navigation = useNavigation();
@@ -22,6 +23,12 @@ export function ThreadBar({ conversation }) {
     <View className="border-b border-line px-5">
       {role === 'guardian' ? (
         <EmergencyLine phone={conversation.clinic?.phone} className="min-h-8" />
+      ) : null}
+      {conversation.familyOnApp === false ? (
+        <NotOnAppNotice
+          message="They will not see a message. Please phone them."
+          className="mt-2"
+        />
       ) : null}
       {role === 'doctor' ? <DoctorActions conversation={conversation} /> : null}
       {role === 'staff' ? <PhoneLink phone={conversation.guardian.phone} /> : null}

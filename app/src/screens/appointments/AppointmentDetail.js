@@ -13,6 +13,7 @@ import { JoinButton } from '../../components/appointments/JoinButton';
 import { SiblingOffer } from '../../components/booking/SiblingOffer';
 import { Button, EmergencyLine, Notice, QueryState, Screen } from '../../components/common';
 import { usableData } from '../../components/common/QueryState';
+import { NotOnAppNotice } from '../../components/notices/NotOnAppNotice';
 import { QueueCard } from '../../components/queue/QueueCard';
 import { strandedMessage } from '../../components/queue/queueCardText';
 import { useSession } from '../../context/SessionContext';
@@ -71,6 +72,9 @@ export default function AppointmentDetail({ route, navigation }) {
             )}
             {role === 'doctor' && appointment.roomOpen ? (
               <JoinButton appointment={appointment} />
+            ) : null}
+            {appointment.familyOnApp === false ? (
+              <NotOnAppNotice message="Tell them of this visit, and of any change, by phone or in person." />
             ) : null}
             <AppointmentFacts appointment={appointment} />
             <OtherActions appointment={appointment} actions={actionsFor(appointment, role, now)} />

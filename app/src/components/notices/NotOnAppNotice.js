@@ -1,0 +1,6 @@
+import { Notice } from '../common';
+
+// For the desk and the doctor, wherever they write to or change something for such a family.
+export const NotOnAppNotice = props => (
+  <Notice tone="caution" icon="phonelink-off" title="This family is not on the app" {...props} />
+);
