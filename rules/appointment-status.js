@@ -8,13 +8,26 @@ export const OPEN_STATUSES = ['booked', ...QUEUED_STATUSES];
 export const CUTOFF_HOURS = 2;
 const CHECK_IN_MINUTES = 30;
 const NO_SHOW_MINUTES = 15;
+const CARRY_OVER_HOURS = 3;
 
 export const isInsideCutoff = (startsAt, now) => new Date(startsAt) - now < CUTOFF_HOURS * HOUR;
 
 const todayOf = (appointment, now) => dateIn(appointment.clinic.timezone, now);
 const minutesSinceStart = (appointment, now) => (now - new Date(appointment.startsAt)) / MINUTE;
 
-export const isToday = (appointment, now) => appointment.date === todayOf(appointment, now);
+// A visit that started after this, and is in the queue at midnight, stays in the new day's.
+export const carriedOverSince = now => new Date(now - CARRY_OVER_HOURS * HOUR);
+
+export function isToday(appointment, now) {
+  const today = todayOf(appointment, now);
+  if (appointment.date >= today) return appointment.date === today;
+  const isRecent = new Date(appointment.startsAt) > carriedOverSince(now);
+  return isRecent && QUEUED_STATUSES.includes(appointment.status);
+}
+
+// Its day has passed.
+export const isOver = (appointment, now) =>
+  appointment.date < todayOf(appointment, now) && !isToday(appointment, now);
 
 export const isRoomOpen = ({ status, type }) => status === 'in_consult' && type !== 'clinic';
 
@@ -87,16 +100,53 @@ const overdue = (appointment, now) =>
   );
 
 const fromEarlierDay = code => (appointment, now) =>
+  unless(isOver(appointment, now), code, 'Until the day is over, this is up to the doctor.');
+
+const completedToday = (appointment, now) =>
   unless(
-    appointment.date < todayOf(appointment, now),
-    code,
-    'Until the day is over, this is up to the doctor.',
+    isToday({ ...appointment, status: 'in_consult' }, now),
+    'wrong_status',
+    'A Complete can be taken back only on the day of the visit.',
   );
+
+const isWalkIn = ({ scheduled }) =>
+  unless(!scheduled, 'wrong_status', 'A booked call joins the queue itself.');
+
+const isAway = ({ queue }) => unless(queue?.away, 'wrong_status', 'This family is here.');
+
+const notYetCalledIn = ({ queue }, now) =>
+  unless(
+    !queue?.away || !queue.comeInAt || new Date(queue.comeInAt) > now,
+    'wrong_status',
+    'It is time to come in, so the wait cannot be changed.',
+  );
+
+const hadTimeToCome = ({ queue: { comeInAt, travelMinutes } }, now) =>
+  unless(
+    comeInAt && now - new Date(comeInAt) >= travelMinutes * MINUTE,
+    'too_early',
+    'This family waits elsewhere, and has not had time to come in yet.',
+  );
+
+const neverCame = (appointment, now) =>
+  isAway(appointment) ?? hadTimeToCome(appointment, now) ?? overdue(appointment, now);
+
+const leftOverOrNeverCame = (appointment, now) =>
+  isOver(appointment, now) ? null : neverCame(appointment, now);
+
+export const waitingStatusOf = ({ type }) => (type === 'clinic' ? 'checked_in' : 'waiting');
+
+// A walk-in has no booking to go back to.
+const unqueued = ({ scheduled }) => (scheduled ? 'booked' : 'cancelled');
+
+// The child who was in consult waits for the new doctor.
+const handedOver = appointment =>
+  appointment.status === 'booked' ? 'booked' : waitingStatusOf(appointment);
 
 // A call that was started ahead of its time goes back to waiting for that time.
 function queued(appointment, now) {
-  if (appointment.type === 'clinic') return 'checked_in';
-  return minutesSinceStart(appointment, now) < 0 ? 'booked' : 'waiting';
+  const isEarlyCall = appointment.type !== 'clinic' && minutesSinceStart(appointment, now) < 0;
+  return isEarlyCall ? 'booked' : waitingStatusOf(appointment);
 }
 
 export const NOT_YET_SEEN = ['booked', 'checked_in', 'waiting'];
@@ -107,14 +157,25 @@ const STEPS = [
   ['check-in',      'guardian', ['booked'],                'checked_in', [inClinic, inCheckInWindow, isCurrent, doctorIsAvailable]],
   ['check-in',      'staff',    ['booked'],                'checked_in', [inClinic, isCurrent]],
   ['check-in',      'staff',    ['no_show'],               queued,       [onAppointmentDay]],
-  ['undo-check-in', 'staff',    ['checked_in'],            'booked',     [isCurrent]],
+  ['undo-check-in', 'staff',    ['checked_in'],            unqueued,     [isCurrent]],
+  ['undo-check-in', 'staff',    ['waiting'],               unqueued,     [isWalkIn, isCurrent]],
+  ['wait-elsewhere','guardian', ['checked_in'],            'checked_in', [onAppointmentDay, notYetCalledIn]],
+  ['wait-elsewhere','staff',    ['checked_in'],            'checked_in', [onAppointmentDay, notYetCalledIn]],
+  ['arrive',        'guardian', ['checked_in'],            'checked_in', [isAway, isCurrent]],
+  ['arrive',        'staff',    ['checked_in'],            'checked_in', [isAway, isCurrent]],
   ['start',         'doctor',   ['checked_in', 'waiting'], 'in_consult', [onAppointmentDay]],
   ['start',         'doctor',   ['booked'],                'in_consult', [isCall, onAppointmentDay]],
   ['complete',      'doctor',   ['in_consult'],            'completed',  []],
   ['complete',      'staff',    ['in_consult'],            'completed',  [fromEarlierDay('forbidden')]],
+  ['complete',      'staff',    NOT_YET_SEEN,              'completed',  [fromEarlierDay('wrong_status')]],
+  ['reopen',        'doctor',   ['completed'],             'in_consult', [completedToday]],
+  ['reopen',        'staff',    ['completed'],             'in_consult', [completedToday]],
   ['return',        'doctor',   ['in_consult'],            queued,       [onAppointmentDay]],
   ['no-show',       'doctor',   ['booked', 'waiting'],     'no_show',    [overdue]],
   ['no-show',       'staff',    ['booked', 'waiting'],     'no_show',    [fromEarlierDay('forbidden')]],
+  ['no-show',       'doctor',   ['checked_in'],            'no_show',    [neverCame]],
+  ['no-show',       'staff',    ['checked_in'],            'no_show',    [leftOverOrNeverCame]],
+  ['hand-over',     'staff',    OPEN_STATUSES,             handedOver,   [onAppointmentDay]],
   ['reschedule',    'guardian', NOT_YET_SEEN,              'booked',     [beforeCutoff('move')]],
   ['reschedule',    'staff',    NOT_YET_SEEN,              'booked',     []],
   ['cancel',        'guardian', NOT_YET_SEEN,              'cancelled',  [beforeCutoff('cancel')]],

@@ -13,6 +13,7 @@ const appointment = (status, type = 'clinic') => ({
   status,
   type,
   clinic,
+  scheduled: true,
   date: '2027-03-01',
   startsAt: new Date(START).toISOString(),
 });
@@ -50,6 +51,15 @@ const CASES = [
   ['doctor',   'no-show',    'waiting',    'video',  15 * MINUTE,       'no_show'],
   ['doctor',   'no-show',    'checked_in', 'clinic', 60 * MINUTE,       'wrong_status'],
   ['staff',    'no-show',    'booked',     'clinic', 60 * MINUTE,       'forbidden'],
+  ['staff',    'complete',   'checked_in', 'clinic', 60 * MINUTE,       'wrong_status'],
+  ['staff',    'complete',   'checked_in', 'clinic', DAY,               'completed'],
+  ['staff',    'no-show',    'checked_in', 'clinic', 60 * MINUTE,       'wrong_status'],
+  ['staff',    'no-show',    'checked_in', 'clinic', DAY,               'no_show'],
+  ['doctor',   'reopen',     'completed',  'clinic', 720 * MINUTE - 1,  'in_consult'],
+  ['staff',    'reopen',     'completed',  'clinic', 720 * MINUTE,      'wrong_status'],
+  ['staff',    'hand-over',  'in_consult', 'video',  0,                 'waiting'],
+  ['staff',    'hand-over',  'booked',     'clinic', -DAY,              'too_early'],
+  ['guardian', 'arrive',     'checked_in', 'clinic', 0,                 'wrong_status'],
 ];
 
 test('each step has its people, its statuses and its times, to the millisecond', () => {
@@ -87,7 +97,7 @@ test('check-in opens 30 minutes ahead also when the visit is just after midnight
   assert.equal(outcome('undo-check-in', 'staff', 'checked_in', -25), 'booked');
 });
 
-test('someone can always close an open visit, and nobody can reopen a finished one', () => {
+test('someone can always close an open visit, and only a Complete of today is ever taken back', () => {
   const moment = fc.integer({ min: START - DAY / 2, max: START + 3 * DAY });
   const property = fc.property(fc.constantFrom(...APPOINTMENT_TYPES), moment, (type, now) => {
     const next = from =>
@@ -95,7 +105,8 @@ test('someone can always close an open visit, and nobody can reopen a finished o
         .map(outcome => outcome.status)
         .filter(Boolean);
     for (const from of OPEN_STATUSES) assert.ok(next(from).some(to => !OPEN_STATUSES.includes(to)));
-    assert.deepEqual([...next('completed'), ...next('cancelled')], []);
+    assert.deepEqual(next('cancelled'), []);
+    assert.deepEqual(next('completed'), now < START + DAY / 2 ? ['in_consult', 'in_consult'] : []);
   });
   fc.assert(property, { seed: 2027 });
 });

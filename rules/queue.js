@@ -1,13 +1,26 @@
-// The order of a doctor's queue for one day, and what it tells each family about their wait.
-import { DAY, MINUTE, minutesOf, offsetAt } from './calendar.js';
+// The order of a doctor's queue for one day, and how late it runs.
 import { QUEUED_STATUSES } from './appointment-status.js';
-import { waitRanges } from './wait-range.js';
+import { MINUTE } from './calendar.js';
 
 export const USUAL_SLOT_MINUTES = 15;
+export const QUEUE_ORDERS = ['arrival', 'booked'];
+export const MAX_TRAVEL_MINUTES = 120;
+
+// A family that joins the queue later than this after its time has lost that time.
+export const GRACE_MINUTES = 5;
 const LATE_FROM_MINUTES = 10;
 const LATE_STEP_MINUTES = 5;
 
-const isInConsult = appointment => appointment.status === 'in_consult';
+export const isInConsult = appointment => appointment.status === 'in_consult';
+
+// The family holds its place, and waits somewhere else.
+export const isAway = ({ status, travelMinutes, arrivedAt }) =>
+  status === 'checked_in' && travelMinutes > 0 && !arrivedAt;
+
+// One that was handed over keeps its booked time, even where the new doctor has no slot for it.
+export const hasBookedTime = ({ scheduled, overbooked }) => scheduled || Boolean(overbooked);
+
+export const slotMinutesOf = ({ startsAt, endsAt }) => Math.round((endsAt - startsAt) / MINUTE);
 
 // Whoever is in consult is ahead of everyone, wherever they were called from.
 export const inQueueOrder = appointments =>
@@ -23,36 +36,52 @@ export function movedTo(queue, entry, toPosition) {
   return [...others.slice(0, index), entry, ...others.slice(index)];
 }
 
-// `blocks` are the doctor's hours on the visit's weekday.
-export function slotMinutesAt(startsAt, blocks, timezone) {
-  const minute = ((startsAt.getTime() + offsetAt(timezone, startsAt)) % DAY) / MINUTE;
-  const distance = ({ start, end }) =>
-    Math.max(0, minutesOf(start) - minute, Math.floor(minute) + 1 - minutesOf(end));
-  const [nearest] = [...blocks].sort((one, other) => distance(one) - distance(other));
-  return nearest?.slotMinutes ?? USUAL_SLOT_MINUTES;
+const isPunctual = entry =>
+  hasBookedTime(entry) && entry.enteredAt - entry.startsAt <= GRACE_MINUTES * MINUTE;
+
+// The time that an entry counts as having when a queue goes by booked time.
+export const dueAt = entry => +(isPunctual(entry) ? entry.startsAt : entry.enteredAt);
+
+function joinedBefore(queue, entry, isBehind) {
+  const index = queue.findIndex(other => !isInConsult(other) && isBehind(other));
+  return movedTo(queue, entry, index < 0 ? Infinity : index + 1);
 }
 
-export function waitsOf(queue, { blocks, timezone, consultMinutes }, now) {
-  const [head] = queue;
-  const elapsed = head && isInConsult(head) ? (now - head.calledAt) / MINUTE : 0;
-  const ranges = waitRanges(consultMinutes, queue.length, elapsed);
-  return queue.map((appointment, ahead) => ({
-    position: ahead + 1,
-    waitMinutes: ahead * slotMinutesAt(appointment.startsAt, blocks, timezone),
-    range: ranges[ahead],
-  }));
+// A punctual family goes ahead of those due after it. A late one, or a walk-in, joins at the back.
+export const joinedByBookedTime = (queue, entry) =>
+  joinedBefore(queue, entry, other => isPunctual(entry) && dueAt(other) > dueAt(entry));
+
+// For a child from another doctor's queue: ahead of all who have waited less.
+export const joinedByTimeWaited = (queue, entry) =>
+  joinedBefore(queue, entry, other => other.enteredAt > entry.enteredAt);
+
+// The queue as it would stand if everyone had joined it by booked time.
+export const inBookedOrder = queue =>
+  queue
+    .filter(entry => !isInConsult(entry))
+    .sort((one, other) => one.enteredAt - other.enteredAt)
+    .reduce(joinedByBookedTime, queue.filter(isInConsult));
+
+// From when it is the doctor who keeps a family waiting: not while it is late or slow to come in.
+function keptWaitingSince(entry, now) {
+  const { startsAt, enteredAt, travelMinutes, comeInAt, arrivedAt } = entry;
+  const travel = (travelMinutes ?? 0) * MINUTE;
+  const hereAt = +(arrivedAt ?? entry.calledAt ?? now);
+  const dawdled = comeInAt ? Math.max(0, hereAt - comeInAt - travel) : 0;
+  return Math.max(startsAt, Math.min(+enteredAt + travel, hereAt)) + dawdled;
 }
 
-// A family that came late, or without a booking, is not the doctor running late.
-function delayOf(appointment, now) {
-  if (!appointment.scheduled) return 0;
-  const due = Math.max(appointment.startsAt, appointment.enteredAt);
-  if (!isInConsult(appointment)) return now - due;
-  return Math.max(appointment.calledAt, now - (appointment.endsAt - appointment.startsAt)) - due;
+function delayOf(entry, now) {
+  if (!hasBookedTime(entry) || entry.reopened) return 0;
+  const due = keptWaitingSince(entry, now);
+  if (!isInConsult(entry)) return now - due;
+  return Math.max(entry.calledAt, now - (entry.endsAt - entry.startsAt)) - due;
 }
 
 // How far behind the doctor is, in steps so that the card stays calm; 0 when not worth saying.
+// A doctor who is away is not late.
 export function lateMinutesOf(queue, now) {
-  const minutes = Math.max(0, ...queue.map(appointment => delayOf(appointment, now))) / MINUTE;
+  const delays = queue.filter(entry => !entry.doctorAway).map(entry => delayOf(entry, now));
+  const minutes = Math.max(0, ...delays) / MINUTE;
   return minutes < LATE_FROM_MINUTES ? 0 : minutes - (minutes % LATE_STEP_MINUTES);
 }

@@ -2,10 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { MINUTE } from './calendar.js';
-import { inQueueOrder, lateMinutesOf, movedTo, slotMinutesAt, waitsOf } from './queue.js';
+import { inBookedOrder, inQueueOrder, lateMinutesOf, movedTo } from './queue.js';
 import { QUEUED_STATUSES } from './appointment-status.js';
 
-const timezone = 'America/New_York';
 const at = time => new Date(`2027-03-01T${time}-05:00`);
 
 const appointment = (status, starts, entered, called) => ({
@@ -15,18 +14,6 @@ const appointment = (status, starts, entered, called) => ({
   endsAt: new Date(at(starts).getTime() + 15 * MINUTE),
   enteredAt: at(entered),
   calledAt: called && at(called),
-});
-
-test("the slot length is the holding block's, else the nearest block's, else 15", () => {
-  const blocks = [
-    { start: '09:00', end: '12:00', slotMinutes: 10 },
-    { start: '12:00', end: '13:00', slotMinutes: 20 },
-    { start: '18:00', end: '21:00', slotMinutes: 30 },
-  ];
-  const times = ['07:00', '11:59:30', '12:00', '14:00', '17:00', '23:30'];
-  const lengths = times.map(time => slotMinutesAt(at(time), blocks, timezone));
-  assert.deepEqual(lengths, [10, 10, 20, 20, 30, 30]);
-  assert.equal(slotMinutesAt(at('10:00'), [], timezone), 15);
 });
 
 test('the doctor is late from 10 minutes behind, counted in fives', () => {
@@ -54,6 +41,26 @@ test('a family that came late or walked in is not lateness', () => {
   );
 });
 
+test('a family that waits elsewhere is lateness only until it should have been here', () => {
+  const away = { ...appointment('checked_in', '10:00', '09:40'), travelMinutes: 15 };
+  assert.equal(lateMinutesOf([away], at('10:30')), 30);
+  assert.equal(lateMinutesOf([{ ...away, comeInAt: at('09:45') }], at('10:30')), 0);
+  const dawdled = { ...away, comeInAt: at('09:45'), arrivedAt: at('10:28') };
+  assert.equal(lateMinutesOf([dawdled], at('10:30')), 0);
+});
+
+test('by booked time, the punctual go in their order, and the late and walk-ins stay behind', () => {
+  const queue = [
+    appointment('checked_in', '14:30', '13:50'),
+    appointment('checked_in', '14:15', '13:52'),
+    { ...appointment('checked_in', '13:55', '13:55'), scheduled: false },
+    appointment('checked_in', '13:30', '13:58'),
+    appointment('waiting', '14:00', '14:00'),
+  ];
+  const order = inBookedOrder(queue).map(entry => queue.indexOf(entry));
+  assert.deepEqual(order, [4, 1, 0, 2, 3]);
+});
+
 test('random moves lose and double nobody, and keep the order of the rest', () => {
   const statuses = fc.array(fc.constantFrom('booked', 'checked_in', 'waiting', 'completed'), {
     maxLength: 12,
@@ -78,10 +85,6 @@ test('random moves lose and double nobody, and keep the order of the rest', () =
       assert.equal(
         after.indexOf(entry) + 1,
         Math.min(Math.max(toPosition, firstFree + 1), after.length),
-      );
-      assert.deepEqual(
-        waitsOf(after, { blocks: [], timezone, consultMinutes: [] }, at('10:00')),
-        after.map((_, ahead) => ({ position: ahead + 1, waitMinutes: 15 * ahead, range: null })),
       );
     }
   });

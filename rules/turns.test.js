@@ -7,7 +7,7 @@ import { lateStepOf } from './turns.js';
 const NOW = Date.parse('2027-03-01T15:00:00Z');
 const bookedIn = minutes => ({
   status: 'booked',
-  stranded: false,
+  doctorAway: false,
   startsAt: NOW + minutes * MINUTE,
 });
 
@@ -20,7 +20,7 @@ test('lateness is told in whole steps of 20 minutes, and never overstated', () =
 });
 
 test('a visit that is far off, long overdue or stranded is not told of lateness', () => {
-  const others = [bookedIn(181), bookedIn(-45), { ...bookedIn(30), stranded: true }];
+  const others = [bookedIn(181), bookedIn(-45), { ...bookedIn(30), doctorAway: true }];
   assert.deepEqual(
     others.map(appointment => lateStepOf(appointment, 45, NOW)),
     [0, 0, 0],

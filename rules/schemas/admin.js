@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { QUEUE_ORDERS } from '../queue.js';
 import { newPassword } from './accounts.js';
 import {
   email,
@@ -44,6 +45,7 @@ export const newClinic = z.object({
     .refine(isTimeZone, 'Enter a time zone by its city, such as America/New_York.'),
   phone: optional(phone),
   address: optional(text('an address', 300)),
+  queueOrder: z.enum(QUEUE_ORDERS, 'Choose "arrival" or "booked".').optional(),
   afterHoursPhone: optional(phone),
   afterHoursNote: optional(text('a note', MAX_AFTER_HOURS_NOTE)),
   emergencyNumber: optional(emergencyNumber),

@@ -21,6 +21,3 @@ export function queueAtDesk(queue, clinicId) {
     noShows: queue.noShows.filter(isHere),
   };
 }
-
-export const queueSeenBy = (actor, queue) =>
-  actor.role === 'staff' ? queueAtDesk(queue, actor.clinicId) : queue;

@@ -62,6 +62,7 @@ export async function addUser(context, actor, { clientId, password, ...fields })
   const passwordHash = await context.passwords.hash(password);
   return context.transaction(async trx => {
     const user = await insertByAdmin(trx, actor, { ...fields, id, passwordHash });
+    await trx.publish('user.added', { user });
     await trx.publish('user.password_set', { user });
     return user;
   });

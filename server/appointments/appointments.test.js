@@ -1,9 +1,17 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
 import { MINUTE } from '../../rules/calendar.js';
+import { queueDueCalls } from '../queue/jobs.js';
 import { assertRefused } from '../testing/client.js';
 import { startPractice } from '../testing/practice.js';
-import { act, bookedFamily, MID_MORNING, namesInQueue, queuedFamilies } from '../testing/queue.js';
+import {
+  act,
+  bookedFamily,
+  MID_MORNING,
+  namesInQueue,
+  noticeKindsOf,
+  queuedFamilies,
+} from '../testing/queue.js';
 import { cancelFamilyAppointments } from './steps.js';
 
 const practice = await startPractice({ now: MID_MORNING });
@@ -43,7 +51,7 @@ test('a guardian checks in once, near the start, and learns their place', async 
   assertRefused(await attempt(family, 'check-in', family.appointment), 409, 'too_early');
   practice.clock.advance(15 * MINUTE);
   const { queue } = await act(family, 'check-in', family.appointment);
-  assert.deepEqual(queue, { position: 1, waitMinutes: 0, range: null });
+  assert.deepEqual([queue.position, queue.waitMinutes, queue.away], [1, 0, false]);
   assertRefused(await attempt(family, 'check-in', family.appointment), 409, 'wrong_status');
 });
 
@@ -107,8 +115,53 @@ test('a walk-in joins the back once, even with three visits booked', async () =>
   const replies = await Promise.all([1, 2].map(() => unscheduled(desk, family, 'clinic')));
   const [added, repeat] = replies.sort((one, other) => one.status - other.status);
   assert.deepEqual([added.status, added.body.status], [201, 'checked_in']);
-  assert.deepEqual(added.body.queue, { position: 2, waitMinutes: 15, range: null });
+  assert.deepEqual([added.body.queue.position, added.body.queue.waitMinutes], [2, 15]);
   assertRefused(repeat, 409, 'child_busy');
+});
+
+test('a walk-in that is moved to a slot meets the limit of three, and one undone leaves nothing', async () => {
+  const family = await practice.addFamily();
+  for (const day of ['02', '03', '04']) {
+    const startsAt = `2027-03-${day}T15:00:00Z`;
+    await practice.addAppointment({ child: family.child, doctor, startsAt });
+  }
+  const { body: walkIn } = await unscheduled(desk, family, 'clinic');
+  const slot = { startsAt: '2027-03-05T15:00:00Z' };
+  assertRefused(
+    await desk.post(`/appointments/${walkIn.id}/reschedule`, slot),
+    409,
+    'limit_reached',
+  );
+
+  assert.equal((await act(desk, 'undo-check-in', walkIn)).status, 'cancelled');
+  assert.equal((await family.ok.get('/appointments?view=upcoming')).items.length, 3);
+  assert.deepEqual(await noticeKindsOf(family), []);
+});
+
+test('a child holds one place, also when two doctors are asked at once', async () => {
+  const colleague = await practice.addDoctor();
+  const family = await booked(120);
+  const walkIn = { childId: family.child.id, doctorId: colleague.id, type: 'clinic' };
+  const replies = await Promise.all([
+    desk.post('/appointments/unscheduled', walkIn),
+    attempt(desk, 'check-in', family.appointment),
+  ]);
+  const [queued, refused] = replies.sort((one, other) => one.status - other.status);
+  assertRefused(refused, 409, 'child_busy');
+
+  const call = await practice.addAppointment({
+    child: family.child,
+    doctor: await practice.addDoctor(),
+    type: 'video',
+    startsAt: Date.now(),
+  });
+  const statusOfCall = async () => {
+    await queueDueCalls(practice.context);
+    return (await desk.ok.get(`/appointments/${call.id}`)).status;
+  };
+  assert.equal(await statusOfCall(), 'booked');
+  await act(desk, 'cancel', queued.body);
+  assert.equal(await statusOfCall(), 'waiting');
 });
 
 test('a doctor starts a consult only from a conversation, and only one', async () => {
@@ -155,7 +208,7 @@ test("a family that leaves has its open visits cancelled, and nobody else's", as
     startsAt: '2027-03-08T15:00:00Z',
   });
   const { context } = practice;
-  await context.transaction(trx => cancelFamilyAppointments(trx, leaving));
+  await context.transaction(trx => cancelFamilyAppointments(trx, leaving, [leaving.child.id]));
   assert.deepEqual(await namesInQueue(desk, doctor), ['B']);
   assert.equal((await desk.ok.get(`/appointments/${later.id}`)).status, 'cancelled');
 });

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { MAX_REASON_LENGTH } from '../../rules/booking.js';
+import { MAX_TRAVEL_MINUTES } from '../../rules/queue.js';
 import { CARE_ROLES } from '../../rules/roles.js';
 import {
   date,
@@ -24,11 +25,24 @@ import { requireAppointment } from './view.js';
 const STEP_SUMMARIES = {
   cancel: 'Cancel a visit',
   'check-in': "Check in; the desk can also put today's no-show at the back of the queue",
-  'undo-check-in': 'Take a check-in back',
+  'undo-check-in': 'Take a check-in back; a walk-in is removed without a word to the family',
+  'wait-elsewhere': 'Keep the place in the queue, and wait this many minutes away',
+  arrive: 'Say that a family that waited elsewhere is here',
   start: 'Start the consult, which opens the room of a remote or video visit',
-  complete: "Complete the consult; the desk can do so for an earlier day's",
+  complete: "Complete the consult; the desk can do so for an earlier day's visit",
+  reopen: 'Take back a Complete of today',
   return: 'Return the patient in consult to their place in the queue',
-  'no-show': "Mark a no-show; the desk can do so for an earlier day's visit",
+  'no-show': "Mark a no-show; the desk can for an earlier day's visit, or an absent family's",
+};
+
+function travelMinutes(least) {
+  const message = `Enter the journey in whole minutes, from ${least} to ${MAX_TRAVEL_MINUTES}.`;
+  return z.int(message).min(least, message).max(MAX_TRAVEL_MINUTES, message);
+}
+
+const STEP_BODIES = {
+  'check-in': z.object({ travelMinutes: travelMinutes(0).optional() }),
+  'wait-elsewhere': z.object({ travelMinutes: travelMinutes(1) }),
 };
 
 const stepRoute = ([action, summary]) => ({
@@ -37,9 +51,10 @@ const stepRoute = ([action, summary]) => ({
   summary,
   roles: rolesFor(action),
   params: idParams,
+  body: STEP_BODIES[action],
   reply: appointmentReply,
-  handle: async (context, { actor, params }) =>
-    viewWithQueue(context, await takeStep(context, actor, action, params.id)),
+  handle: async (context, { actor, params, body }) =>
+    viewWithQueue(context, await takeStep(context, actor, action, params.id, body)),
 });
 
 const routes = [

@@ -1,68 +1,40 @@
-import { sql } from 'kysely';
-import { dateIn, weekdayOf } from '../../rules/calendar.js';
-import { inQueueOrder, lateMinutesOf, waitsOf } from '../../rules/queue.js';
 import { isToday, OPEN_STATUSES } from '../../rules/appointment-status.js';
-import { RECENT_CONSULTS } from '../../rules/wait-range.js';
-import { hasStatus } from './statuses.js';
-import { appointmentView, selectAppointments } from './view.js';
+import { worksToday } from '../../rules/breaks.js';
+import { inQueueOrder, lateMinutesOf } from '../../rules/queue.js';
+import { waitsOf } from '../../rules/waits.js';
+import { queueAtDesk } from '../access/sites.js';
 import { batched } from '../database/batching.js';
-import { precompiled } from '../database/precompiled.js';
-import { isDayOff, weeklyBlocks } from '../clinics/hours.js';
-
-// The visits of a doctor's day that someone may still act on.
-export const appointmentsOfDay = precompiled((db, doctorId, date) =>
-  selectAppointments(db)
-    .where('a.doctorId', '=', doctorId)
-    .where('a.date', '=', date)
-    .where(hasStatus([...OPEN_STATUSES, 'no_show']))
-    .orderBy('a.startsAt'),
-);
-
-const paceOf = precompiled(
-  (_db, doctorId, date, weekday) => sql`
-    select ${isDayOff(doctorId, date)} as day_off,
-      ${weeklyBlocks(doctorId, sql`weekday = ${weekday}`)} as blocks,
-      to_json(array(
-        select consult_minutes from appointments
-        where doctor_id = ${doctorId} and consult_minutes is not null
-        order by called_at desc limit ${sql.lit(RECENT_CONSULTS)})) as consult_minutes`,
-);
+import { loadDay } from './day.js';
+import { appointmentView } from './view.js';
 
 async function loadQueue({ db, online }, doctorId, timezone) {
+  const day = await loadDay(db, { id: doctorId, timezone });
   const now = Date.now();
-  const date = dateIn(timezone, now);
-  const [appointments, [pace]] = await Promise.all([
-    appointmentsOfDay(db, doctorId, date),
-    paceOf(db, doctorId, date, weekdayOf(date)),
-  ]);
-  const queue = inQueueOrder(appointments);
-  const waits = waitsOf(queue, { ...pace, timezone }, now);
-  // A doctor who is away is not late.
-  const lateMinutes = lateMinutesOf(
-    queue.filter(appointment => !appointment.doctorAway),
-    now,
-  );
-  const having = status =>
-    appointments.filter(appointment => appointment.status === status).map(appointmentView);
-  const view = {
+  const waits = waitsOf(day, now);
+  const rows = inQueueOrder(day.appointments);
+  const lateMinutes = lateMinutesOf(rows, now);
+  const withWait = row => Object.assign(appointmentView(row), waits.get(row.id), { lateMinutes });
+  const having = status => day.appointments.filter(row => row.status === status);
+  const queue = {
     doctorId,
-    date,
+    date: day.date,
     timezone,
-    dayOff: pace.dayOff,
+    dayOff: day.schedule.timeOff.some(off => !off.start),
+    worksToday: day.periods.some(({ clinicId }) => worksToday(day.periods, clinicId, now)),
     lateMinutes,
-    entries: queue.map((appointment, index) => ({
-      appointmentId: appointment.id,
-      status: appointment.status,
-      ...waits[index],
-      enteredAt: appointment.enteredAt,
-      calledAt: appointment.calledAt,
-      online: appointment.type === 'clinic' ? null : online.has(appointment),
-      appointment: { ...appointmentView(appointment), queue: waits[index] },
+    entries: rows.map(row => ({
+      appointmentId: row.id,
+      status: row.status,
+      ...waits.get(row.id).queue,
+      enteredAt: row.enteredAt,
+      calledAt: row.calledAt,
+      online: row.type === 'clinic' ? null : online.has(row),
+      appointment: withWait(row),
     })),
-    expected: having('booked').map(appointment => ({ ...appointment, lateMinutes })),
-    noShows: having('no_show'),
+    expected: having('booked').map(withWait),
+    noShows: having('no_show').map(appointmentView),
   };
-  return { queue: view, appointments };
+  return { ...day, queue };
 }
 
 // A change is followed by two reads, for its reply and for the sockets. They share one.
@@ -72,13 +44,16 @@ export const queueReader = context =>
     return new Map(keys.map((key, index) => [key, queues[index]]));
   });
 
-// Gives today's `queue`, and the rows of `appointments` that it was made from.
+// Gives today's whole `queue`, with the day that it was made from. Not for use in a transaction.
 export const readDay = ({ queueOf }, { id, timezone }) => queueOf(`${id} ${timezone}`);
 
-// Today's queue, whole, as the doctor and the desk see it. Not for use in a transaction.
-export const readQueue = async (context, doctor) => (await readDay(context, doctor)).queue;
+// The queue of `readDay` as one clinic's desk has it.
+export const queueAtClinic = ({ queue, periods }, clinicId) => ({
+  ...queueAtDesk(queue, clinicId),
+  worksToday: worksToday(periods, clinicId, Date.now()),
+});
 
-// Turns rows of `selectAppointments` into what the API gives, with today's places in the queue.
+// Turns rows of `selectAppointments` into what the API gives, with today's places and forecasts.
 // Visits of other days cost no query. Not for use in a transaction.
 export function viewsWithQueue(context, rows) {
   const now = Date.now();
@@ -86,10 +61,9 @@ export function viewsWithQueue(context, rows) {
     rows.map(async row => {
       const view = appointmentView(row);
       if (!OPEN_STATUSES.includes(row.status) || !isToday(view, now)) return view;
-      const { doctorId, timezone } = row;
-      const { entries, lateMinutes } = await readQueue(context, { id: doctorId, timezone });
-      const entry = entries.find(({ appointmentId }) => appointmentId === row.id);
-      return entry?.appointment ?? { ...view, lateMinutes };
+      const { queue } = await readDay(context, { id: row.doctorId, timezone: row.timezone });
+      const entry = queue.entries.find(({ appointmentId }) => appointmentId === row.id);
+      return entry?.appointment ?? queue.expected.find(({ id }) => id === row.id) ?? view;
     }),
   );
 }

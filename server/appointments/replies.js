@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { OPEN_STATUSES } from '../../rules/appointment-status.js';
 import { purpose } from '../../rules/schemas/booking.js';
 import { appointmentType } from '../../rules/schemas/common.js';
-import { clinicReply, doctorSummary } from '../clinics/replies.js';
+import { clinicReply, doctorSummary, queueOrder } from '../clinics/replies.js';
 import { count, date, id, instant, text, textOrNull } from '../http/replies.js';
 import { childSummary, guardianContacts } from '../users/replies.js';
 
@@ -10,9 +10,18 @@ export const appointmentStatus = z.enum([...OPEN_STATUSES, 'completed', 'cancell
 
 export const queuePosition = z.strictObject({
   position: z.int().min(1),
-  waitMinutes: count,
+  waitMinutes: count.describe('The slot lengths of the visits ahead, summed.'),
   range: z.strictObject({ lowMinutes: count, highMinutes: count }).nullable(),
+  likelyMinutes: count.describe('`waitMinutes` if that lies in the range, else its middle.'),
+  isNext: z.boolean().describe('The doctor is free, at work, and will call this child.'),
+  away: z.boolean().describe('The family holds its place and waits somewhere else.'),
+  travelMinutes: count.nullable(),
+  comeInAt: instant.nullable().describe('When a family that is away should set off.'),
 });
+
+const forecast = z
+  .strictObject({ likelyAt: instant, earliestAt: instant, latestAt: instant })
+  .describe('When the child will be called. Only for visits of today that are yet to be.');
 
 export const appointmentReply = z
   .strictObject({
@@ -34,11 +43,12 @@ export const appointmentReply = z
     roomOpen: z.boolean(),
     cancelledAt: instant.nullable(),
     queue: queuePosition.nullable(),
+    forecast: forecast.nullable(),
     lateMinutes: count,
     child: childSummary,
     interpreterLanguage: textOrNull,
     ...guardianContacts,
     doctor: doctorSummary,
-    clinic: clinicReply,
+    clinic: clinicReply.extend({ queueOrder }),
   })
   .meta({ id: 'Appointment' });

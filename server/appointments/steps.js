@@ -1,19 +1,32 @@
 // Takes a visit from one status to the next.
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import { MINUTE } from '../../rules/calendar.js';
-import { OPEN_STATUSES, outcomeOf, QUEUED_STATUSES } from '../../rules/appointment-status.js';
+import {
+  carriedOverSince,
+  OPEN_STATUSES,
+  outcomeOf,
+  QUEUED_STATUSES,
+  waitingStatusOf,
+} from '../../rules/appointment-status.js';
+import { dateIn, MINUTE } from '../../rules/calendar.js';
+import { isAway, joinedByBookedTime, movedTo } from '../../rules/queue.js';
 import { lockDoctor, lockDoctorByAppointmentId, lockUsers } from '../clinics/doctors.js';
+import { columnOf } from '../database/batching.js';
+import { precompiled } from '../database/precompiled.js';
 import { Refusal } from '../http/refusal.js';
 import { recordChange } from './changes.js';
-import { hasStatus } from './statuses.js';
+import { placeEntry } from './positions.js';
+import { belongsToDay, childIsQueued, hasStatus } from './statuses.js';
 import { appointmentView, requireAppointment, selectAppointments } from './view.js';
 
 const LOGGED_AS = {
   'check-in': 'checked_in',
   'undo-check-in': 'check_in_undone',
+  'wait-elsewhere': 'waiting_elsewhere',
+  arrive: 'arrived',
   start: 'started',
   complete: 'completed',
+  reopen: 'reopened',
   return: 'returned',
   'no-show': 'no_show',
   cancel: 'cancelled',
@@ -22,90 +35,131 @@ const LOGGED_AS = {
 export const withDoctorLocked = (context, doctorId, work) =>
   context.transaction(async trx => work(trx, await lockDoctor(trx, doctorId)));
 
-const queueOf = (db, { doctorId, date }) =>
-  db
-    .selectFrom('appointments as a')
-    .where('a.doctorId', '=', doctorId)
-    .where('a.date', '=', date)
-    .where(hasStatus(QUEUED_STATUSES));
+const selectInConsult = precompiled(
+  (_trx, doctorId, date, since) => sql`
+    select from appointments a
+    where a.doctor_id = ${doctorId} and ${belongsToDay(date, since)} and a.status = 'in_consult'`,
+);
 
-const backOfQueue = (db, appointment) =>
-  queueOf(db, appointment).select(sql`coalesce(max(a.position), 0) + 1`.as('position'));
-
-async function checkDoctorIsFree(trx, appointment) {
-  const current = await queueOf(trx, appointment)
-    .select('id')
-    .where('a.status', '=', 'in_consult')
-    .executeTakeFirst();
-  if (current) {
-    throw new Refusal(
-      'wrong_status',
-      'Complete your current patient first, or return them to the queue.',
-    );
-  }
+async function isDoctorBusy(trx, { doctorId, timezone }) {
+  const now = Date.now();
+  const found = await selectInConsult(trx, doctorId, dateIn(timezone, now), carriedOverSince(now));
+  return found.length > 0;
 }
 
-function columnsFor(trx, actor, appointment, status) {
+const lockChild = precompiled(
+  (_trx, id) => sql`select from children where id = ${id} for no key update`,
+);
+
+const STEP_COLUMNS = sql.raw(`status, entered_at, called_at, room_name, consult_minutes,
+  travel_minutes, come_in_at, arrived_at, reopened, cancelled_at, cancelled_by`);
+
+// One that `joins` goes to the back, unless its child is in a queue already: then no row is given.
+const storeStep = precompiled(
+  (_trx, id, columns, joins, since) => sql`
+    update appointments own
+    set (${STEP_COLUMNS}) = (select ${STEP_COLUMNS} from json_populate_record(own, ${columns})),
+      position = case when ${joins} then (
+        select coalesce(max(a.position), 0) + 1 from appointments a
+        where a.doctor_id = own.doctor_id and a.date between own.date - 1 and own.date + 1
+          and ${hasStatus(QUEUED_STATUSES)}) else position end
+    where id = ${id} and not (${joins} and ${childIsQueued('own', since)})
+    returning position`,
+);
+
+const toSnakeCase = columns =>
+  Object.fromEntries(Object.entries(columns).map(([name, value]) => [columnOf(name), value]));
+
+function columnsFor({ actor, action, appointment, status, travelMinutes = 0 }, joins) {
   const now = new Date(Date.now());
-  const joins = QUEUED_STATUSES.includes(status) && !QUEUED_STATUSES.includes(appointment.status);
-  const isTimed = status === 'completed' && actor.role === 'doctor' && appointment.calledAt;
+  const { calledAt, reopened, type } = appointment;
+  const isTimed = status === 'completed' && actor.role === 'doctor' && calledAt && !reopened;
+  const setsOut = action === 'waiting_elsewhere' || (joins && action !== 'reopened');
+  const turnsUp = isAway(appointment) && (action === 'arrived' || status === 'in_consult');
   return {
     status,
-    ...(joins && { position: backOfQueue(trx, appointment), enteredAt: now }),
+    ...(joins && action !== 'reopened' && { enteredAt: now }),
+    ...(setsOut && { travelMinutes, comeInAt: null, arrivedAt: null }),
+    ...(turnsUp && { arrivedAt: now }),
     ...(status !== 'completed' && { calledAt: null, roomName: null }),
     ...(status === 'in_consult' && {
       calledAt: now,
-      roomName: appointment.type === 'clinic' ? null : randomUUID(),
+      roomName: type === 'clinic' ? null : randomUUID(),
     }),
-    ...(isTimed && { consultMinutes: (now - appointment.calledAt) / MINUTE }),
+    ...(isTimed && { consultMinutes: (now - calledAt) / MINUTE }),
+    ...(action === 'reopened' && { reopened: true, consultMinutes: null }),
     ...(status === 'cancelled' && { cancelledAt: now, cancelledBy: actor.id }),
   };
 }
 
-// The caller holds the doctor's lock and has decided that the change is allowed.
-export async function enterStatus(trx, { actor, action, appointment: before, status }) {
-  if (status === 'in_consult') await checkDoctorIsFree(trx, before);
-  const columns = columnsFor(trx, actor, before, status);
-  const stored = await trx
-    .updateTable('appointments')
-    .set(columns)
-    .where('id', '=', before.id)
-    .returning(Object.keys(columns))
-    .executeTakeFirstOrThrow();
-  const appointment = { ...before, ...stored };
+async function placeNewEntry(trx, action, appointment) {
+  const date = dateIn(appointment.timezone, Date.now());
+  if (action === 'reopened') {
+    await placeEntry(trx, { ...appointment, date }, (queue, entry) => movedTo(queue, entry, 1));
+  } else if (appointment.queueOrder === 'booked') {
+    await placeEntry(trx, appointment, joinedByBookedTime);
+  }
+}
+
+// `change` is `{ actor, action, appointment, status, travelMinutes? }`. The caller holds the
+// doctor's lock and has decided that the change is allowed.
+export async function enterStatus(trx, change) {
+  const { actor, action, appointment: before, status } = change;
+  if (status === 'in_consult' && (await isDoctorBusy(trx, before))) {
+    const message = 'Complete your current patient first, or return them to the queue.';
+    throw new Refusal('wrong_status', message);
+  }
+  const joins = QUEUED_STATUSES.includes(status) && !QUEUED_STATUSES.includes(before.status);
+  if (joins) await lockChild(trx, before.childId);
+  const columns = columnsFor(change, joins);
+  const json = JSON.stringify(toSnakeCase(columns));
+  const [stored] = await storeStep(trx, before.id, json, joins, carriedOverSince(Date.now()));
+  if (!stored) {
+    const message = `${before.childName} is already in a queue, and can hold only one place at a time.`;
+    throw new Refusal('child_busy', message);
+  }
+  const appointment = { ...before, ...columns, ...stored };
+  if (joins) await placeNewEntry(trx, action, appointment);
   await recordChange(trx, { actor, action, appointment });
   return appointment;
 }
 
 // Gives the status that follows, or throws the table's refusal.
-export function checkStep(actor, action, appointment) {
-  const { status, refusal } = outcomeOf(
-    action,
-    appointmentView(appointment),
-    actor.role,
-    Date.now(),
-  );
+export function checkStep(actor, action, row) {
+  const { comeInAt, travelMinutes } = row;
+  const view = { ...appointmentView(row), queue: { away: isAway(row), comeInAt, travelMinutes } };
+  const { status, refusal } = outcomeOf(action, view, actor.role, Date.now());
   if (refusal) throw new Refusal(refusal.code, refusal.message);
   return status;
 }
 
-export const applyStep = (trx, actor, action, appointment) =>
-  enterStatus(trx, {
-    actor,
-    action: LOGGED_AS[action],
-    appointment,
-    status: checkStep(actor, action, appointment),
-  });
+export async function applyStep(trx, actor, action, appointment, fields) {
+  // The parent and the desk may both say so.
+  if (action === 'arrive' && appointment.status === 'checked_in' && !isAway(appointment)) {
+    return appointment;
+  }
+  let status = checkStep(actor, action, appointment);
+  // With the next patient already called, one who was completed by a slip waits at the front.
+  if (action === 'reopen' && (await isDoctorBusy(trx, appointment))) {
+    status = waitingStatusOf(appointment);
+  }
+  return enterStatus(trx, { actor, action: LOGGED_AS[action], appointment, status, ...fields });
+}
 
-export async function takeStep(context, actor, action, appointmentId) {
+export async function takeStep(context, actor, action, appointmentId, fields) {
   const changed = await context.transaction(async trx => {
     const [locked] = await lockDoctorByAppointmentId(trx, appointmentId);
     const appointment = await requireAppointment(trx, actor, appointmentId);
-    if (appointment.doctorId === locked?.id) return applyStep(trx, actor, action, appointment);
+    if (appointment.doctorId !== locked?.id) return null;
+    return applyStep(trx, actor, action, appointment, fields);
   });
   // Without a result, it was moved to another doctor while this waited for the lock.
-  return changed ?? takeStep(context, actor, action, appointmentId);
+  return changed ?? takeStep(context, actor, action, appointmentId, fields);
 }
+
+// The caller holds the doctor's lock.
+export const markToldToComeIn = (trx, ids, comeInAt) =>
+  trx.updateTable('appointments').set({ comeInAt }).where('id', 'in', ids).execute();
 
 // For children whose only guardian is leaving the practice. It locks doctors, so call it before
 // locking or deleting the children.

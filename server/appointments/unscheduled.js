@@ -1,26 +1,43 @@
 // Visits that take no slot: the desk's walk-in, and the doctor's consult from a conversation.
 import { sql } from 'kysely';
 import { dateIn, MINUTE } from '../../rules/calendar.js';
-import { USUAL_SLOT_MINUTES } from '../../rules/queue.js';
-import { OPEN_STATUSES, QUEUED_STATUSES } from '../../rules/appointment-status.js';
+import { slotMinutesAt, worksToday } from '../../rules/breaks.js';
+import {
+  carriedOverSince,
+  QUEUED_STATUSES,
+  waitingStatusOf,
+} from '../../rules/appointment-status.js';
 import { checkWorksWith, requireChild } from '../access/access.js';
 import { isClosed, isDayOff } from '../clinics/hours.js';
 import { atSiteFor } from '../clinics/sites.js';
-import { invalid, Refusal } from '../http/refusal.js';
-import { hasStatus } from './statuses.js';
+import { invalid } from '../http/refusal.js';
+import { workOf } from './day.js';
+import { belongsToDay, hasStatus, isCall } from './statuses.js';
 import { applyStep, enterStatus, withDoctorLocked } from './steps.js';
 import { requireAppointment, selectAppointments } from './view.js';
 
-const openAppointmentsToday = (trx, child, doctor) =>
+const queuedCalls = (trx, child, doctor) =>
   selectAppointments(trx)
     .where('a.childId', '=', child.id)
     .where('a.doctorId', '=', doctor.id)
-    .where('a.date', '=', dateIn(doctor.timezone, Date.now()))
-    .where(hasStatus(OPEN_STATUSES))
+    .where(belongsToDay(dateIn(doctor.timezone, Date.now()), carriedOverSince(Date.now())))
+    .where(hasStatus(QUEUED_STATUSES))
+    .where(isCall)
     .orderBy('a.startsAt')
     .execute();
 
-async function insertAppointment(trx, actor, { child, doctor, type, reason }) {
+// Why a doctor cannot take a child who has no booking with them, or null if they can.
+export function whyNotTaken(doctor, periods, { type, clinicId }) {
+  const { active, consultTypes, fullName } = doctor;
+  if (!active) return 'This doctor is no longer seeing patients.';
+  if (!worksToday(periods, clinicId, Date.now())) {
+    return `${fullName} is not working here today. Choose another doctor, or give them hours first.`;
+  }
+  if (consultTypes.includes(type)) return null;
+  return `${fullName} does not offer this type of visit. Choose another doctor.`;
+}
+
+async function insertAppointment(trx, actor, { child, doctor, periods, type, reason }) {
   const now = new Date(Date.now());
   const date = dateIn(doctor.timezone, now);
   const { id } = await trx
@@ -38,7 +55,7 @@ async function insertAppointment(trx, actor, { child, doctor, type, reason }) {
       stranded: sql`${isDayOff(doctor.id, date)} or ${isClosed(doctor.clinicId, date)}`,
       date,
       startsAt: now,
-      endsAt: new Date(now.getTime() + USUAL_SLOT_MINUTES * MINUTE),
+      endsAt: new Date(now.getTime() + slotMinutesAt(periods, now) * MINUTE),
       createdAt: now,
     })
     .returning('id')
@@ -46,41 +63,37 @@ async function insertAppointment(trx, actor, { child, doctor, type, reason }) {
   return requireAppointment(trx, actor, id);
 }
 
-async function addWalkIn(trx, actor, { childId, doctor, type, reason }) {
+async function addWalkIn(trx, actor, { childId, ...request }) {
+  const { doctor, periods, type } = request;
   const child = await requireChild(trx, actor, childId, 'book', { lock: true });
-  if (!doctor.active) throw invalid({ doctorId: 'This doctor is no longer seeing patients.' });
-  const open = await openAppointmentsToday(trx, child, doctor);
-  if (open.some(appointment => QUEUED_STATUSES.includes(appointment.status))) {
-    throw new Refusal('child_busy', "This child is already in this doctor's queue.");
-  }
-  const appointment = await insertAppointment(trx, actor, { child, doctor, type, reason });
-  const status = type === 'clinic' ? 'checked_in' : 'waiting';
+  const reason = whyNotTaken(doctor, periods, { type, clinicId: doctor.clinicId });
+  if (reason) throw invalid({ doctorId: reason });
+  const appointment = await insertAppointment(trx, actor, { ...request, child });
+  const status = waitingStatusOf(appointment);
   return {
     appointment: await enterStatus(trx, { actor, action: 'walked_in', appointment, status }),
   };
 }
 
-async function startConsult(trx, actor, { childId, doctor, type, reason }) {
+async function startConsult(trx, actor, { childId, ...request }) {
   const child = await requireChild(trx, actor, childId, 'consult', { lock: true });
-  if (type === 'clinic') throw invalid({ type: 'Choose a remote or video consult.' });
+  if (request.type === 'clinic') throw invalid({ type: 'Choose a remote or video consult.' });
   // A call that is booked for later is the family's to keep. Only one in the queue is taken up.
-  const calls = (await openAppointmentsToday(trx, child, doctor)).filter(
-    open => open.type !== 'clinic' && QUEUED_STATUSES.includes(open.status),
-  );
+  const calls = await queuedCalls(trx, child, request.doctor);
   const underWay = calls.find(call => call.status === 'in_consult');
   if (underWay) return { appointment: underWay, reused: true };
-  const appointment =
-    calls[0] ?? (await insertAppointment(trx, actor, { child, doctor, type, reason }));
+  const appointment = calls[0] ?? (await insertAppointment(trx, actor, { ...request, child }));
   return {
     appointment: await applyStep(trx, actor, 'start', appointment),
     reused: calls.length > 0,
   };
 }
 
-// Gives `{ appointment, reused }`.
+// Gives `{ appointment, reused }`. A walk-in is at the clinic of the desk that adds it.
 export const addUnscheduledAppointment = (context, actor, { doctorId, ...fields }) =>
   withDoctorLocked(context, doctorId, async (trx, locked) => {
     const doctor = await atSiteFor(trx, actor, checkWorksWith(actor, locked));
+    const { periods } = await workOf(trx, doctorId, dateIn(doctor.timezone, Date.now()));
     const add = actor.role === 'staff' ? addWalkIn : startConsult;
-    return add(trx, actor, { ...fields, doctor });
+    return add(trx, actor, { ...fields, doctor, periods });
   });

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { isRoomOpen, NOT_YET_SEEN } from '../../rules/appointment-status.js';
+import { hasBookedTime } from '../../rules/queue.js';
 import { checkParty } from '../access/access.js';
 import { contactsView, mainGuardianColumns, otherGuardiansColumn } from '../access/contacts.js';
 import { guardianIdsColumn } from '../access/guardians.js';
@@ -30,6 +31,7 @@ export const selectAppointments = db =>
       doctorIsAway.as('doctorAway'),
       'clinic.name as clinicName',
       'clinic.timezone',
+      'clinic.queueOrder',
       'clinic.phone as clinicPhone',
       'clinic.address as clinicAddress',
     ])
@@ -41,7 +43,7 @@ export const appointmentView = row => ({
   doctorId: row.doctorId,
   bookedBy: row.bookedBy,
   type: row.type,
-  scheduled: row.scheduled,
+  scheduled: hasBookedTime(row),
   date: row.date,
   startsAt: row.startsAt,
   endsAt: row.endsAt,
@@ -54,6 +56,7 @@ export const appointmentView = row => ({
   roomOpen: isRoomOpen(row),
   cancelledAt: row.cancelledAt,
   queue: null,
+  forecast: null,
   lateMinutes: 0,
   child: { id: row.childId, fullName: row.childName, dateOfBirth: row.dateOfBirth },
   interpreterLanguage: row.interpreterLanguage,
@@ -65,6 +68,7 @@ export const appointmentView = row => ({
     timezone: row.timezone,
     phone: row.clinicPhone,
     address: row.clinicAddress,
+    queueOrder: row.queueOrder,
   },
 });
 

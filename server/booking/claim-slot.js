@@ -7,6 +7,7 @@ import {
 } from '../../rules/booking.js';
 import { dateIn } from '../../rules/calendar.js';
 import { overlaps } from '../../rules/hours.js';
+import { hasBookedTime } from '../../rules/queue.js';
 import { heldUntil, isTaken, periodOf, servesPurpose, slotsOn } from '../../rules/slots.js';
 import { usesAnySlot } from '../access/sites.js';
 import { upcomingCondition } from '../appointments/upcoming.js';
@@ -83,7 +84,8 @@ function findSlot({ actor, doctor, purpose, moving }, calendar, dates, start, no
 
 function checkChildIsFree({ child, moving }, upcoming, period) {
   const others = upcoming.filter(({ id }) => !(moving && id === moving.id));
-  if (!moving && others.length >= MAX_UPCOMING_APPOINTMENTS) {
+  // A walk-in was never counted against the limit, so it is when it takes a slot.
+  if (!(moving && hasBookedTime(moving)) && others.length >= MAX_UPCOMING_APPOINTMENTS) {
     throw new Refusal(
       'limit_reached',
       `${child.fullName} already has ${MAX_UPCOMING_APPOINTMENTS} upcoming visits, the most at one time. Move or cancel one of them first.`,

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { QUEUE_ORDERS } from '../../rules/queue.js';
 import { appointmentType } from '../../rules/schemas/common.js';
 import { id, instant, text, textOrNull } from '../http/replies.js';
 
@@ -6,8 +7,11 @@ export const clinicReply = z
   .strictObject({ id, name: text, timezone: text, phone: textOrNull, address: textOrNull })
   .meta({ id: 'Clinic' });
 
+export const queueOrder = z.enum(QUEUE_ORDERS);
+
 export const clinicDetails = clinicReply
   .extend({
+    queueOrder,
     afterHoursPhone: textOrNull,
     afterHoursNote: textOrNull,
     emergencyNumber: textOrNull,

@@ -35,7 +35,7 @@ export function batchedOn(loadAll, { cache = false } = {}) {
   };
 }
 
-const columnOf = name => name.replace(/[A-Z]/g, capital => `_${capital.toLowerCase()}`);
+export const columnOf = name => name.replace(/[A-Z]/g, capital => `_${capital.toLowerCase()}`);
 
 // Gives `insert(db, row)`, whose calls share a statement in the same way. Every row has the same
 // fields. They travel as JSON, so that any number of them takes one prepared statement.

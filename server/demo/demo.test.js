@@ -31,9 +31,11 @@ test('in the middle of a Sunday night it has a queue and slots today, and leaves
   }
   assert.deepEqual(Object.keys(clients), ['guardian', 'doctor', 'staff', 'admin']);
 
-  const [{ queue, doctorId, date }] = (await clients.guardian.ok.get('/appointments?view=upcoming'))
-    .items;
-  assert.deepEqual([queue.position, queue.waitMinutes, Boolean(queue.range)], [4, 45, true]);
+  const [{ queue, forecast, doctorId, date }, elsewhere] = (
+    await clients.guardian.ok.get('/appointments?view=upcoming')
+  ).items;
+  assert.deepEqual([queue.position, queue.likelyMinutes, Boolean(forecast)], [4, 45, true]);
+  assert.ok(elsewhere.queue.away && Date.parse(elsewhere.queue.comeInAt) > Date.now());
   const slots = await clients.guardian.ok.get(`/doctors/${doctorId}/slots?from=${date}&to=${date}`);
   assert.ok(slots.items.length > 0);
 

@@ -1,11 +1,16 @@
 // What a family is told when its appointment is booked, moved or cancelled.
-import { dateIn } from '../../rules/calendar.js';
+import { QUEUED_STATUSES } from '../../rules/appointment-status.js';
+import { dateIn, HOUR } from '../../rules/calendar.js';
+import { hasBookedTime } from '../../rules/queue.js';
 import { calendarInvitationOf, revisionOf } from '../appointments/calendar-file.js';
 import { aboutAppointment, slotFactsOf } from './kinds/appointment-facts.js';
 import { differsFromPrevious } from './kinds/appointments.js';
 import { isToldNames, mailOnly } from './mailing.js';
 import { noticesAbout, notify, withdrawNotices } from './notify.js';
 import { skipNeedlessReminder, withdrawReminder } from './reminders.js';
+
+// A visit is handed over on its day.
+const HAND_OVER_NOTICE_LIFE = 16 * HOUR;
 
 // Gives `notify`'s `mailOptions`: the calendar part, and a place behind the appointment's last mail,
 // so that after an outage "booked" does not arrive behind "cancelled".
@@ -33,7 +38,7 @@ function rememberedSlot(kind, facts, earlier) {
   return isNews ? previous : facts.previous;
 }
 
-// `kind` is "moved" or "cancelled". The guardian who made the change gets only its mail.
+// `kind` is "moved", "handed_over" or "cancelled". The guardian who made the change gets only its mail.
 export async function tellOfChange(context, trx, kind, change) {
   const { actor, appointment, before = appointment } = change;
   await withdrawReminder(context, trx, before);
@@ -41,13 +46,16 @@ export async function tellOfChange(context, trx, kind, change) {
 
   const byClinic = actor?.role !== 'guardian';
   const isAhead = appointment.date >= dateIn(appointment.timezone, Date.now());
+  const isBooked = hasBookedTime(appointment);
+  const isQueued = QUEUED_STATUSES.includes(appointment.status);
   const news = {
     kind,
     ...aboutAppointment(appointment, { byClinic, previous: slotFactsOf(before) }),
     // A walk-in is at the desk, and is in nobody's calendar.
-    mail: appointment.scheduled,
+    mail: isBooked,
     mailOptions: calendarMailOptions(context, appointment),
-    deskClinicId: byClinic && appointment.scheduled && isAhead ? appointment.clinicId : null,
+    deskClinicId: byClinic && isBooked && isAhead && !isQueued ? appointment.clinicId : null,
+    ...(kind === 'handed_over' && { expiresAt: new Date(Date.now() + HAND_OVER_NOTICE_LIFE) }),
   };
   const earlier = await noticesAbout(trx, 'change', appointment.id);
   await withdrawNotices(context, trx, earlier);

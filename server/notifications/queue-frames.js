@@ -1,8 +1,11 @@
 // Each server reads a changed queue for its own sockets, one read of a doctor's at a time. So no
 // socket gets an older queue after a newer one, and a burst of changes costs two reads.
-import { queueAtDesk } from '../access/sites.js';
-import { readDay } from '../appointments/queue-view.js';
+import { HOUR } from '../../rules/calendar.js';
+import { queueAtClinic, readDay } from '../appointments/queue-view.js';
 import { toDesk, toUser } from '../realtime/audiences.js';
+
+// The forecast of a later visit hardly moves, so its family is sent only lateness.
+export const FORECAST_HORIZON = 3 * HOUR;
 
 // Has every server push the queue. With `guardianIds`, those get a frame even if they have no entry
 // left, and the others only if theirs changed. Without, every family in the queue gets one.
@@ -11,17 +14,29 @@ export const pushQueueAfterCommit = ({ events }, trx, { id, clinicId, timezone }
     events.emit('queue.changed', { doctor: { id, clinicId, timezone }, guardianIds }),
   );
 
-// A family learns its own children's places and nothing of anyone else.
-function entriesByGuardian(entries, guardiansOf, alsoTold) {
-  const byGuardian = new Map([...alsoTold].map(guardianId => [guardianId, []]));
-  for (const { appointment, appointmentId, status, position, waitMinutes, range } of entries) {
-    const { stranded } = appointment;
-    const entry = { appointmentId, status, position, waitMinutes, range, stranded };
+// A family learns its own children's places and times, and nothing of anyone else.
+function sharesByGuardian({ queue, appointments }, alsoTold, tellsAllExpected) {
+  const guardiansOf = new Map(appointments.map(row => [row.id, row.guardianIds]));
+  const shares = new Map();
+  function shareOf(guardianId) {
+    if (!shares.has(guardianId)) shares.set(guardianId, { entries: [], expected: [] });
+    return shares.get(guardianId);
+  }
+  for (const guardianId of alsoTold) shareOf(guardianId);
+  for (const { appointment } of queue.entries) {
+    const { id: appointmentId, status, stranded, forecast } = appointment;
+    const entry = { appointmentId, status, ...appointment.queue, stranded, forecast };
+    for (const guardianId of guardiansOf.get(appointmentId))
+      shareOf(guardianId).entries.push(entry);
+  }
+  const horizon = tellsAllExpected ? Infinity : Date.now() + FORECAST_HORIZON;
+  for (const { id: appointmentId, startsAt, forecast } of queue.expected) {
     for (const guardianId of guardiansOf.get(appointmentId)) {
-      byGuardian.set(guardianId, [...(byGuardian.get(guardianId) ?? []), entry]);
+      if (startsAt > horizon && !shares.has(guardianId)) continue;
+      shareOf(guardianId).expected.push({ appointmentId, forecast });
     }
   }
-  return byGuardian;
+  return shares;
 }
 
 // Gives `pushQueue(doctor, guardianIds?)`, for this server's sockets.
@@ -30,38 +45,39 @@ export function createQueuePusher(context) {
   const streams = new Map();
 
   // Most changes leave most places as they were, and those families are spared the frame.
-  function sendChanged(stream, { doctorId, date, lateMinutes }, byGuardian) {
+  function sendChanged(stream, { doctorId, date, lateMinutes }, shares) {
     const sentBefore = stream.sent;
     stream.sent = new Map();
-    for (const [guardianId, entries] of byGuardian) {
-      const frame = { type: 'queue.updated', doctorId, date, lateMinutes, entries };
+    for (const [guardianId, share] of shares) {
+      if (!sockets.isHere(toUser(guardianId))) continue;
+      const frame = { type: 'queue.updated', doctorId, date, lateMinutes, ...share };
       const text = JSON.stringify(frame);
       stream.sent.set(guardianId, text);
       if (text !== sentBefore?.get(guardianId)) sockets.sendHere([toUser(guardianId)], frame);
     }
   }
 
-  function sendToStaff(queue, clinicIds) {
-    const frame = { type: 'queue.updated', ...queue };
-    const doctor = toUser(queue.doctorId);
-    if (clinicIds.size === 1) return sockets.sendHere([doctor, toDesk(...clinicIds)], frame);
-    sockets.sendHere([doctor], frame);
-    for (const id of clinicIds) sockets.sendHere([toDesk(id)], queueAtDesk(frame, id));
+  function sendToStaff(day, clinicIds) {
+    const send = (audiences, queue) =>
+      sockets.sendHere(audiences, { type: 'queue.updated', ...queue });
+    const doctor = toUser(day.queue.doctorId);
+    for (const { clinicId } of [...day.periods, ...day.appointments]) clinicIds.add(clinicId);
+    // With one clinic, its desk sees all that the doctor does.
+    if (clinicIds.size === 1) return send([doctor, toDesk(...clinicIds)], day.queue);
+    send([doctor], day.queue);
+    for (const clinicId of clinicIds) send([toDesk(clinicId)], queueAtClinic(day, clinicId));
   }
 
   async function pushPending(stream) {
     const { doctor, clinicIds, guardianIds, toEveryone } = stream.pending;
     stream.pending = null;
-    const { queue, appointments } = await readDay(context, doctor);
-    sendToStaff(queue, new Set([...clinicIds, ...appointments.map(row => row.clinicId)]));
-    const guardiansOf = new Map(appointments.map(row => [row.id, row.guardianIds]));
+    const day = await readDay(context, doctor);
+    sendToStaff(day, clinicIds);
     if (toEveryone) stream.sent = null;
     for (const guardianId of guardianIds) stream.sent?.delete(guardianId);
-    if (queue.lateMinutes > 0 || stream.wasLate) {
-      for (const id of queue.expected.flatMap(({ id }) => guardiansOf.get(id))) guardianIds.add(id);
-    }
-    stream.wasLate = queue.lateMinutes > 0;
-    sendChanged(stream, queue, entriesByGuardian(queue.entries, guardiansOf, guardianIds));
+    const isLate = day.queue.lateMinutes > 0;
+    sendChanged(stream, day.queue, sharesByGuardian(day, guardianIds, isLate || stream.wasLate));
+    stream.wasLate = isLate;
   }
 
   function pushQueue(doctor, guardianIds) {

@@ -1,7 +1,8 @@
 import { QUEUED_STATUSES } from '../../rules/appointment-status.js';
-import { earliestToday } from '../../rules/calendar.js';
+import { earliestToday, HOUR } from '../../rules/calendar.js';
 import { guardianIdsColumn } from '../access/guardians.js';
 import { hasStatus, isCall } from '../appointments/statuses.js';
+import { FORECAST_HORIZON } from './queue-frames.js';
 import { catchUpOnTurns } from './turn-news.js';
 
 const selectQueued = db =>
@@ -22,9 +23,21 @@ async function reportOnline({ db, online }) {
   online.report(calls.map(call => ({ ...call, doctor: doctorOf(call) })));
 }
 
-// Lateness grows and a consult's remainder shrinks with nobody touching the queue.
+// Those whose forecast moves with the clock: due soon, or overdue.
+const selectExpected = db =>
+  db
+    .selectFrom('clinics')
+    .innerJoin('appointments as a', 'a.clinicId', 'clinics.id')
+    .select(['a.doctorId', 'a.clinicId', 'timezone'])
+    .where('a.status', '=', 'booked')
+    .where('a.startsAt', '>', new Date(Date.now() - HOUR))
+    .where('a.startsAt', '<', new Date(Date.now() + FORECAST_HORIZON));
+
+// Lateness grows and forecasts move with nobody touching the queue.
 export async function refreshQueues({ db, pushQueue }) {
-  for (const row of await selectQueued(db).distinct().execute()) await pushQueue(doctorOf(row));
+  for (const row of await selectQueued(db).union(selectExpected(db)).execute()) {
+    await pushQueue(doctorOf(row));
+  }
 }
 
 export async function refreshTurnNotices(context) {

@@ -2,14 +2,13 @@ import * as z from 'zod';
 import { id, idParams } from '../../rules/schemas/common.js';
 import { checkWorksWith } from '../access/access.js';
 import { appointmentReply } from '../appointments/replies.js';
-import { queueSeenBy } from '../access/sites.js';
 import { requireDoctor } from '../clinics/doctors.js';
-import { atSiteFor } from '../clinics/sites.js';
-import { readDesk } from './desk.js';
+import { readDesk, readQueue } from './desk.js';
+import { handOver, handOverAll } from './hand-over.js';
 import { jobs } from './jobs.js';
-import { callNext, moveEntry } from './order.js';
-import { readQueue, viewWithQueue } from '../appointments/queue-view.js';
-import { deskReply, queueReply } from './replies.js';
+import { callNext, moveEntry, orderByBookedTime } from './order.js';
+import { viewsWithQueue, viewWithQueue } from '../appointments/queue-view.js';
+import { deskReply, handOverReply, queueReply } from './replies.js';
 
 const PLACE = 'Enter a place in the queue, from 1.';
 
@@ -20,8 +19,15 @@ const moving = {
   reply: queueReply,
   async handle(context, { actor, params, body }) {
     const doctor = await moveEntry(context, actor, params.id, body);
-    return queueSeenBy(actor, await readQueue(context, doctor));
+    return readQueue(context, actor, doctor);
   },
+};
+
+const handingOver = {
+  method: 'POST',
+  roles: ['staff'],
+  params: idParams,
+  body: z.object({ doctorId: id }),
 };
 
 const routes = [
@@ -42,14 +48,13 @@ const routes = [
     reply: queueReply,
     async handle(context, { actor, params }) {
       const doctor = checkWorksWith(actor, await requireDoctor(context.db, params.id));
-      const queue = await readQueue(context, await atSiteFor(context.db, actor, doctor));
-      return queueSeenBy(actor, queue);
+      return readQueue(context, actor, doctor);
     },
   },
   {
     method: 'POST',
     path: '/doctors/:id/queue/call-next',
-    summary: 'Start the consult of whoever is first in the queue',
+    summary: 'Start the consult of the first in the queue who is here',
     roles: ['doctor'],
     params: idParams,
     reply: appointmentReply,
@@ -67,6 +72,34 @@ const routes = [
     path: '/doctors/:id/queue/skip',
     summary: 'Move an entry down one place',
     body: z.object({ appointmentId: id }),
+  },
+  {
+    ...moving,
+    path: '/doctors/:id/queue/order-by-booked-time',
+    summary: 'Put the families that came on time in the order of their booked times',
+    handle: async (context, { actor, params }) =>
+      readQueue(context, actor, await orderByBookedTime(context, actor, params.id)),
+  },
+  {
+    ...handingOver,
+    path: '/appointments/:id/hand-over',
+    summary: "Give one of today's visits to another doctor",
+    reply: appointmentReply,
+    handle: async (context, { actor, params, body }) =>
+      viewWithQueue(context, await handOver(context, actor, params.id, body.doctorId)),
+  },
+  {
+    ...handingOver,
+    path: '/doctors/:id/queue/hand-over',
+    summary: "Give all of a doctor's open visits of today to another doctor",
+    reply: handOverReply,
+    async handle(context, { actor, params, body }) {
+      const { moved, left } = await handOverAll(context, actor, params.id, body.doctorId);
+      const [items, stayed] = await Promise.all(
+        [moved, left].map(rows => viewsWithQueue(context, rows)),
+      );
+      return { items, left: stayed };
+    },
   },
 ];
 

@@ -1,15 +1,19 @@
 // What happens to a queue because time passes.
+import { sql } from 'kysely';
+import { carriedOverSince } from '../../rules/appointment-status.js';
 import { dateIn, DAY } from '../../rules/calendar.js';
-import { hasStatus, isCall } from '../appointments/statuses.js';
+import { childIsQueued, hasStatus, isCall } from '../appointments/statuses.js';
 import { enterStatus, withDoctorLocked } from '../appointments/steps.js';
 import { selectAppointments } from '../appointments/view.js';
 
+// One whose child is in another queue joins when that visit is over.
 const selectDueCalls = db =>
   selectAppointments(db)
     .where(hasStatus(['booked']))
     .where(isCall)
     .where('a.startsAt', '<=', new Date(Date.now()))
     .where('a.startsAt', '>', new Date(Date.now() - DAY))
+    .where(sql`not ${childIsQueued('a', carriedOverSince(Date.now()))}`)
     .where('doctor.role', '=', 'doctor')
     .orderBy('a.startsAt');
 

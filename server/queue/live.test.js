@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { EventEmitter } from 'node:events';
 import { after, beforeEach, test } from 'node:test';
+import { isDeepStrictEqual } from 'node:util';
 import { DAY, MINUTE } from '../../rules/calendar.js';
 import { toUser } from '../realtime/audiences.js';
+import { PASSWORD } from '../testing/people.js';
 import { startPractice } from '../testing/practice.js';
 import { act, bookedFamily, MID_MORNING, queuedFamilies } from '../testing/queue.js';
 import { createQueuePusher } from '../notifications/queue-frames.js';
@@ -41,10 +43,17 @@ test('a family hears of its own place, and of nobody else', async () => {
         status: 'checked_in',
         position: 1,
         waitMinutes: 0,
+        likelyMinutes: 0,
         range: null,
+        isNext: true,
+        away: false,
+        travelMinutes: null,
+        comeInAt: null,
         stranded: false,
+        forecast: (await second.ok.get(`/appointments/${second.appointment.id}`)).forecast,
       },
     ],
+    expected: [],
   });
   await queueWhere(leaving, ({ entries }) => entries.length === 0);
   assert.doesNotMatch(JSON.stringify(staying.frames), new RegExp(`Ada|${first.appointment.id}`));
@@ -63,7 +72,7 @@ test('a family whose place is unchanged hears only the periodic refresh', async 
   const push = createQueuePusher({
     ...practice.context,
     events: new EventEmitter(),
-    sockets: { sendHere: ([audience]) => heard.push(audience) },
+    sockets: { isHere: () => true, sendHere: ([audience]) => heard.push(audience) },
   });
   async function familiesTold(guardianId) {
     heard.length = 0;
@@ -106,6 +115,32 @@ test('a family still at home hears that the doctor is late, and that they caught
 
   await act(desk, 'cancel', waiting.appointment);
   await queueWhere(socket, frame => frame.lateMinutes === 0);
+});
+
+test('a family that has not checked in hears its forecast move', async () => {
+  const family = await bookedFamily(practice, doctor, 50);
+  const socket = await family.connect();
+  await queueUp('A', 'B', 'C');
+  const { forecast } = await family.ok.get(`/appointments/${family.appointment.id}`);
+  const isLatest = ({ expected }) => isDeepStrictEqual(expected[0].forecast, forecast);
+  assert.deepEqual((await queueWhere(socket, isLatest)).entries, []);
+});
+
+test('the desk hears of a new doctor, and of one who is switched off', async () => {
+  const [admin, socket] = [await practice.addAdmin(), await desk.connect()];
+  const columnsChange = () => socket.next('stale', ({ keys }) => keys.flat().includes('queue'));
+  const { id } = await admin.ok.post('/admin/users', {
+    role: 'doctor',
+    fullName: 'Dr. New',
+    email: 'new@example.org',
+    password: PASSWORD,
+    clinicId: desk.clinicId,
+  });
+  await columnsChange();
+  assert.equal((await desk.ok.get('/queues')).items.length, 2);
+  await admin.ok.patch(`/admin/users/${id}`, { active: false });
+  await columnsChange();
+  assert.equal((await desk.ok.get('/queues')).items.length, 1);
 });
 
 test('a call joins the queue at its start by itself, once', async () => {

@@ -1,47 +1,58 @@
-import { sql } from 'kysely';
-import { dateIn } from '../../rules/calendar.js';
-import { inQueueOrder, movedTo } from '../../rules/queue.js';
-import { checkWorksWith } from '../access/access.js';
+import { callableOf, nextInLine } from '../../rules/next-in-line.js';
+import { inBookedOrder, inQueueOrder, isInConsult, movedTo } from '../../rules/queue.js';
+import { checkParty, checkWorksWith, isParty } from '../access/access.js';
 import { recordChange } from '../appointments/changes.js';
+import { loadDay } from '../appointments/day.js';
+import { storeOrder } from '../appointments/positions.js';
 import { applyStep, withDoctorLocked } from '../appointments/steps.js';
 import { requireAppointment } from '../appointments/view.js';
 import { atSiteFor } from '../clinics/sites.js';
 import { Refusal } from '../http/refusal.js';
-import { appointmentsOfDay } from '../appointments/queue-view.js';
 
-const withQueueLocked = (context, actor, doctorId, work) =>
+const withDayLocked = (context, actor, doctorId, work) =>
   withDoctorLocked(context, doctorId, async (trx, locked) => {
     const doctor = await atSiteFor(trx, actor, checkWorksWith(actor, locked));
-    const appointments = await appointmentsOfDay(
-      trx,
-      doctorId,
-      dateIn(doctor.timezone, Date.now()),
-    );
-    return work(trx, inQueueOrder(appointments), doctor);
+    return work(trx, await loadDay(trx, doctor, { isForForecast: false }), doctor);
   });
 
+// Whoever was told "You're next" is called. A doctor who calls in a break gets the first who is here.
 export const callNext = (context, actor, doctorId) =>
-  withQueueLocked(context, actor, doctorId, (trx, queue) => {
-    const next = queue.find(entry => entry.status !== 'in_consult');
-    if (!next) throw new Refusal('wrong_status', 'Nobody is waiting.');
-    return applyStep(trx, actor, 'start', next);
+  withDayLocked(context, actor, doctorId, (trx, day) => {
+    const next = nextInLine(day, Date.now()) ?? callableOf(day, Date.now())[0];
+    if (next) return applyStep(trx, actor, 'start', next);
+    const isEmpty = inQueueOrder(day.appointments).every(isInConsult);
+    throw new Refusal(
+      'wrong_status',
+      isEmpty ? 'Nobody is waiting.' : 'Nobody in the queue is here yet.',
+    );
   });
 
 // Without `toPosition` it is a skip: one place down from wherever the entry is by now.
 export const moveEntry = (context, actor, doctorId, { appointmentId, toPosition }) =>
-  withQueueLocked(context, actor, doctorId, async (trx, queue, doctor) => {
+  withDayLocked(context, actor, doctorId, async (trx, day, doctor) => {
+    const queue = inQueueOrder(day.appointments);
     const index = queue.findIndex(entry => entry.id === appointmentId);
     const appointment = queue[index];
-    if (!appointment || appointment.status === 'in_consult') {
+    if (!appointment || isInConsult(appointment)) {
       await requireAppointment(trx, actor, appointmentId);
       throw new Refusal('wrong_status', 'This child is not waiting in this queue any more.');
     }
-    const order = movedTo(queue, appointment, toPosition ?? index + 2);
-    await sql`
-      update appointments set position = place
-      from unnest(${order.map(entry => entry.id)}::uuid[]) with ordinality as moved (id, place)
-      where appointments.id = moved.id and position is distinct from place`.execute(trx);
+    checkParty(actor, appointment);
+    await storeOrder(trx, movedTo(queue, appointment, toPosition ?? index + 2));
     const action = toPosition ? 'reordered' : 'skipped';
     await recordChange(trx, { actor, action, appointment });
+    return doctor;
+  });
+
+// Another clinic's entries keep their places.
+export const orderByBookedTime = (context, actor, doctorId) =>
+  withDayLocked(context, actor, doctorId, async (trx, day, doctor) => {
+    const queue = inQueueOrder(day.appointments);
+    const sorted = inBookedOrder(queue.filter(entry => isParty(actor, entry)));
+    const order = queue.map(entry => (isParty(actor, entry) ? sorted.shift() : entry));
+    await storeOrder(trx, order);
+    for (const appointment of order.filter((entry, index) => entry !== queue[index])) {
+      await recordChange(trx, { actor, action: 'reordered', appointment });
+    }
     return doctor;
   });

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
 import { DAY, MINUTE } from '../../rules/calendar.js';
+import { refreshTurnNotices } from '../notifications/queue-jobs.js';
+import { at } from '../testing/booking.js';
 import { assertRefused } from '../testing/client.js';
 import { startPractice } from '../testing/practice.js';
 import {
@@ -8,9 +10,13 @@ import {
   addTimedConsults,
   bookedFamily,
   MID_MORNING,
+  minutesFromNow,
   namesInQueue,
+  noticeKindsOf,
   queuedFamilies,
+  TODAY,
 } from '../testing/queue.js';
+import { queueDueCalls } from './jobs.js';
 
 const practice = await startPractice({ now: MID_MORNING });
 after(practice.stop);
@@ -26,40 +32,176 @@ beforeEach(async () => {
 const queueUp = (...names) => queuedFamilies(practice, { doctor, desk }, names);
 const cardOf = async family =>
   (await family.ok.get(`/appointments/${family.appointment.id}`)).queue;
+const waitOf = async family => {
+  const { position, waitMinutes, likelyMinutes, range } = await cardOf(family);
+  return { position, waitMinutes, likelyMinutes, range };
+};
 const names = () => namesInQueue(desk, doctor);
 
 test('three ahead is place 4 and 45 minutes, until the doctor completes one', async () => {
   const [first, , , ours] = await queueUp('A', 'B', 'C', 'D');
-  assert.deepEqual(await cardOf(ours), { position: 4, waitMinutes: 45, range: null });
+  assert.deepEqual(await waitOf(ours), {
+    position: 4,
+    waitMinutes: 45,
+    likelyMinutes: 45,
+    range: null,
+  });
   assert.equal((await doctor.ok.post(`${queuePath}/call-next`)).id, first.appointment.id);
   assert.equal((await cardOf(ours)).position, 4);
   await act(doctor, 'complete', first.appointment);
-  assert.deepEqual(await cardOf(ours), { position: 3, waitMinutes: 30, range: null });
+  assert.deepEqual(await waitOf(ours), {
+    position: 3,
+    waitMinutes: 30,
+    likelyMinutes: 30,
+    range: null,
+  });
   assert.equal(await cardOf(first), null);
 });
 
-test('the wait is in the slots of the block that holds the visit', async () => {
-  const hours = [
-    { weekday: 1, start: '09:00', end: '10:15', slotMinutes: 15 },
-    { weekday: 1, start: '10:15', end: '12:00', slotMinutes: 40 },
-  ];
+test('the wait is the slots of those ahead, whatever the length of their own', async () => {
+  const hours = [{ weekday: 1, start: '09:00', end: '17:00', slotMinutes: 20 }];
   doctor = await practice.addDoctor({ clinic: desk.clinic, hours });
-  const [, second] = await queueUp('A', 'B');
-  assert.equal((await cardOf(second)).waitMinutes, 40);
+  const families = [];
+  for (const [startsIn, minutes] of [
+    [0, 10],
+    [10, 40],
+    [50, 10],
+  ]) {
+    families.push(await bookedFamily(practice, doctor, startsIn, { minutes }));
+    await act(desk, 'check-in', families.at(-1).appointment);
+  }
+  for (const { child } of [await practice.addFamily(), await practice.addFamily()]) {
+    const walkIn = { childId: child.id, doctorId: doctor.id, type: 'clinic' };
+    await desk.ok.post('/appointments/unscheduled', walkIn);
+  }
+  const { entries } = await desk.ok.get(`/doctors/${doctor.id}/queue`);
+  assert.deepEqual(
+    entries.map(entry => entry.waitMinutes),
+    [0, 10, 50, 60, 80],
+  );
 });
 
-test("the range appears with the doctor's thirtieth timed consult", async () => {
-  await addTimedConsults(practice, doctor, Array(29).fill(20));
-  const [first, , , ours] = await queueUp('A', 'B', 'C', 'D');
-  await act(doctor, 'start', first.appointment);
-  assert.equal((await cardOf(ours)).range, null);
-  practice.clock.advance(19.5 * MINUTE);
-  await act(doctor, 'complete', first.appointment);
-  assert.deepEqual(await cardOf(ours), {
-    position: 3,
-    waitMinutes: 30,
-    range: { lowMinutes: 40, highMinutes: 40 },
+test("the card leads with the doctor's own pace where the slots' sum is out of range", async () => {
+  await addTimedConsults(practice, doctor, Array(40).fill(25));
+  const [, , ours] = await queueUp('A', 'B', 'C');
+  const { queue, forecast } = await ours.ok.get(`/appointments/${ours.appointment.id}`);
+  assert.deepEqual([queue.waitMinutes, queue.likelyMinutes], [30, 50]);
+  assert.deepEqual(queue.range, { lowMinutes: 45, highMinutes: 55 });
+  assert.deepEqual(forecast, {
+    likelyAt: at('10:50', TODAY),
+    earliestAt: at('10:45', TODAY),
+    latestAt: at('10:55', TODAY),
   });
+});
+
+test("nobody is next before the doctor's start, in a break or in time off", async () => {
+  const block = (start, end) => ({ weekday: 1, start, end, slotMinutes: 15 });
+  const hours = [block('10:30', '12:00'), block('13:00', '17:00')];
+  doctor = await practice.addDoctor({ clinic: desk.clinic, hours });
+  const timeOff = { date: TODAY, start: '14:00', end: '15:00' };
+  await desk.ok.post(`/doctors/${doctor.id}/blocked-dates`, timeOff);
+  for (const [checkIn, start] of [
+    ['10:01', '10:30'],
+    ['12:31', '13:00'],
+    ['14:31', '15:00'],
+  ]) {
+    practice.clock.set(at(checkIn, TODAY));
+    const family = await bookedFamily(practice, doctor, 29);
+    const { queue, forecast } = await act(family, 'check-in', family.appointment);
+    assert.deepEqual([queue.isNext, forecast.likelyAt], [false, at(start, TODAY)]);
+    assert.ok(queue.likelyMinutes >= 29, checkIn);
+    assert.deepEqual(await noticeKindsOf(family), []);
+
+    practice.clock.set(at(start, TODAY));
+    await refreshTurnNotices(practice.context);
+    assert.equal((await cardOf(family)).isNext, true);
+    assert.deepEqual(await noticeKindsOf(family), ['next']);
+    await act(doctor, 'start', family.appointment);
+    await act(doctor, 'complete', family.appointment);
+  }
+});
+
+test('a forecast and lateness are there before check-in, and move while a consult overruns', async () => {
+  const [first, waiting] = await queueUp('A', 'B');
+  const expected = await bookedFamily(practice, doctor, 31);
+  await act(doctor, 'start', first.appointment);
+  const read = family => family.ok.get(`/appointments/${family.appointment.id}`);
+  const before = await read(expected);
+  practice.clock.advance(69 * MINUTE);
+  const [queued, booked] = [await read(waiting), await read(expected)];
+  assert.deepEqual([queued.lateMinutes, booked.lateMinutes], [50, 50]);
+  assert.ok(before.forecast.likelyAt < at('10:45', TODAY));
+  assert.ok(queued.forecast.likelyAt > at('11:09', TODAY));
+  assert.ok(booked.forecast.likelyAt > queued.forecast.likelyAt);
+});
+
+test('a punctual call goes ahead of those who came early: by one tap, or by standing order', async () => {
+  async function arrive() {
+    const early = [
+      await bookedFamily(practice, doctor, 31, { name: 'Third' }),
+      await bookedFamily(practice, doctor, 15, { name: 'Second' }),
+      await bookedFamily(practice, doctor, -30, { name: 'Late' }),
+    ];
+    for (const { appointment } of early) await act(desk, 'check-in', appointment);
+    await bookedFamily(practice, doctor, -0.1, { name: 'First', type: 'video' });
+    await queueDueCalls(practice.context);
+  }
+  await arrive();
+  assert.deepEqual(await names(), ['Third', 'Second', 'Late', 'First']);
+  await desk.ok.post(`${queuePath}/order-by-booked-time`);
+  assert.deepEqual(await names(), ['First', 'Second', 'Third', 'Late']);
+
+  const admin = await practice.addAdmin();
+  const clinic = await admin.ok.patch(`/admin/clinics/${desk.clinic.id}`, { queueOrder: 'booked' });
+  assert.equal(clinic.queueOrder, 'booked');
+  doctor = await practice.addDoctor({ clinic: desk.clinic });
+  await arrive();
+  assert.deepEqual(await names(), ['First', 'Second', 'Third', 'Late']);
+});
+
+test('a Complete is taken back, to the consult or the front of the queue, and is never timed', async () => {
+  const [first, second] = await queueUp('A', 'B', 'C');
+  await act(doctor, 'start', first.appointment);
+  await act(doctor, 'complete', first.appointment);
+  assert.equal((await act(doctor, 'reopen', first.appointment)).status, 'in_consult');
+  await act(doctor, 'complete', first.appointment);
+  await act(doctor, 'start', second.appointment);
+  assert.equal((await act(desk, 'reopen', first.appointment)).status, 'checked_in');
+  assert.deepEqual(await names(), ['B', 'A', 'C']);
+
+  await act(doctor, 'complete', second.appointment);
+  await act(doctor, 'start', first.appointment);
+  await act(doctor, 'complete', first.appointment);
+  const timed = practice.context.db
+    .selectFrom('appointments')
+    .select('id')
+    .where('doctorId', '=', doctor.id)
+    .where('consultMinutes', 'is not', null);
+  assert.deepEqual(await timed.execute(), [{ id: second.appointment.id }]);
+});
+
+test('a call that waits at midnight stays in the queue and on Home, and can be started', async () => {
+  practice.clock.set(at('23:50', TODAY));
+  const family = await bookedFamily(practice, doctor, -5, { type: 'video', name: 'Owl' });
+  await queueDueCalls(practice.context);
+  practice.clock.advance(20 * MINUTE);
+  await queueUp('Lark');
+  assert.deepEqual(await names(), ['Owl', 'Lark']);
+  assert.deepEqual((await desk.ok.get('/queues')).unfinished, []);
+  const [upcoming] = (await family.ok.get('/appointments?view=upcoming')).items;
+  assert.equal(upcoming.queue.position, 1);
+  const called = await doctor.ok.post(`${queuePath}/call-next`);
+  assert.deepEqual([called.id, called.roomOpen], [family.appointment.id, true]);
+  await family.ok.post(`/appointments/${called.id}/call-token`);
+});
+
+test('the count of unfinished visits goes past those that are listed', async () => {
+  const { child } = await practice.addFamily();
+  for (let hours = 24; hours < 24 + 53; hours++) {
+    await practice.addAppointment({ child, doctor, startsAt: minutesFromNow(-60 * hours) });
+  }
+  const { unfinished, unfinishedCount } = await desk.ok.get('/queues');
+  assert.deepEqual([unfinished.length, unfinishedCount], [50, 53]);
 });
 
 test('a doctor has one patient at a time, who is ahead of everyone until returned', async () => {
@@ -119,7 +261,7 @@ test("a queue is its doctor's and their desk's alone", async () => {
 });
 
 test("yesterday's leftovers are in no queue, and the desk can close each", async () => {
-  const [seen, left] = await queueUp('A', 'B');
+  const [seen, left, alsoSeen] = await queueUp('A', 'B', 'D');
   const absent = await bookedFamily(practice, doctor, 120);
   await act(doctor, 'start', seen.appointment);
   assertRefused(await desk.post(`/appointments/${seen.appointment.id}/complete`), 403, 'forbidden');
@@ -132,11 +274,13 @@ test("yesterday's leftovers are in no queue, and the desk can close each", async
   assert.equal(items[0].entries.length, 1);
   assert.deepEqual(
     unfinished.map(appointment => appointment.status),
-    ['in_consult', 'checked_in', 'booked'],
+    ['in_consult', 'checked_in', 'checked_in', 'booked'],
   );
 
   await act(desk, 'complete', seen.appointment);
-  await act(desk, 'cancel', left.appointment);
+  await act(desk, 'no-show', left.appointment);
+  await act(desk, 'complete', alsoSeen.appointment);
+  assert.deepEqual([await noticeKindsOf(left), await noticeKindsOf(alsoSeen)], [[], []]);
   await act(desk, 'no-show', absent.appointment);
   assert.deepEqual((await desk.ok.get('/queues')).unfinished, []);
 });

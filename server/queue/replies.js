@@ -20,6 +20,7 @@ export const queueReply = z
     date,
     timezone: text,
     dayOff: z.boolean(),
+    worksToday: z.boolean().describe('The doctor can take a walk-in or a hand-over here.'),
     lateMinutes: count,
     entries: z.array(queueEntry),
     expected: z.array(appointmentReply),
@@ -34,5 +35,11 @@ export const deskReply = z.strictObject({
   items: z.array(
     queueReply.extend({ doctor: doctorProfile.extend({ active: z.boolean(), timezone: text }) }),
   ),
-  unfinished: z.array(appointmentReply),
+  unfinished: z.array(appointmentReply).describe('The latest 50.'),
+  unfinishedCount: count,
+});
+
+export const handOverReply = z.strictObject({
+  items: z.array(appointmentReply),
+  left: z.array(appointmentReply).describe('Those that the new doctor cannot take.'),
 });

@@ -45,6 +45,9 @@ const inQueue =
     params: { id: doctor.id },
     body: { appointmentId: (await appointmentIn(10, { status: 'checked_in' })).id, ...fields },
   });
+const toColleague = async ({ doctor }, practice) => ({
+  doctorId: (await practice.addDoctor({ clinic: doctor.clinic })).id,
+});
 const afterCancelling = (person, list) =>
   on(async world => {
     for (const guardian of [world.guardian, world.secondGuardian]) {
@@ -251,6 +254,25 @@ const appointmentRows = [
   ['POST /appointments/:id/cancel', ['guardian', 'desk'], onAppointment()],
   ['POST /appointments/:id/check-in', ['guardian', 'desk'], onToday('booked')],
   ['POST /appointments/:id/undo-check-in', ['desk'], onToday('checked_in')],
+  [
+    'POST /appointments/:id/wait-elsewhere',
+    ['guardian', 'desk'],
+    on(world => world.appointmentIn(10, { status: 'checked_in' }), { body: { travelMinutes: 15 } }),
+  ],
+  [
+    'POST /appointments/:id/arrive',
+    ['guardian', 'desk'],
+    on(world => world.appointmentIn(10, { status: 'checked_in', travelMinutes: 15 })),
+  ],
+  ['POST /appointments/:id/reopen', WORKERS, onToday('completed')],
+  [
+    'POST /appointments/:id/hand-over',
+    ['desk'],
+    async (world, practice) => ({
+      ...(await onToday('checked_in')(world)),
+      body: await toColleague(world, practice),
+    }),
+  ],
   ['POST /appointments/:id/start', ['doctor'], onToday('checked_in')],
   ['POST /appointments/:id/complete', ['doctor'], on(openCall)],
   ['POST /appointments/:id/return', ['doctor'], on(openCall)],
@@ -261,6 +283,12 @@ const appointmentRows = [
   ['POST /doctors/:id/queue/call-next', ['doctor'], inQueue()],
   ['POST /doctors/:id/queue/move', ['desk'], inQueue({ toPosition: 2 })],
   ['POST /doctors/:id/queue/skip', ['desk'], inQueue()],
+  ['POST /doctors/:id/queue/order-by-booked-time', ['desk'], inQueue()],
+  [
+    'POST /doctors/:id/queue/hand-over',
+    ['desk'],
+    async (world, practice) => inQueue(await toColleague(world, practice))(world),
+  ],
   [
     'call.signal',
     CARERS,

@@ -1,5 +1,7 @@
 import { MINUTE } from '../../rules/calendar.js';
 
+export const TODAY = '2027-03-01';
+
 // A Monday, 10:00 in New York.
 export const MID_MORNING = '2027-03-01T15:00:00Z';
 
@@ -39,6 +41,9 @@ export async function addTimedConsults(practice, doctor, lengths) {
     await practice.addAppointment({ child, doctor, startsAt, ...timed });
   }
 }
+
+export const noticeKindsOf = async person =>
+  (await person.ok.get('/notices')).items.map(notice => notice.kind).sort();
 
 export async function namesInQueue(person, doctor) {
   const { entries } = await person.ok.get(`/doctors/${doctor.id}/queue`);

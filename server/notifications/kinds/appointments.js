@@ -84,6 +84,21 @@ export const appointmentKinds = {
     },
   },
 
+  handed_over: {
+    ...base,
+    series: 'change',
+    title: ({ childName, doctorName }) => `${doctorName} will see ${childName}`,
+    text: ({ doctorName, previous }) =>
+      `${doctorName} takes the place of ${previous.doctorName}. The visit goes ahead, and any time that you have waited counts.`,
+    say: facts => `Another doctor will see ${facts.childName}. ${whatChanged(facts)}`,
+    mail: {
+      subject: () => 'Your visit is with another doctor',
+      opening: () => 'Your visit goes ahead, and another doctor will see your child.',
+      details: movedLines,
+      outlivesNotice: true,
+    },
+  },
+
   cancelled: {
     ...base,
     series: 'change',

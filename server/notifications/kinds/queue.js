@@ -46,6 +46,19 @@ export const queueKinds = {
     },
   },
 
+  come_in: {
+    ...base,
+    series: 'come_in',
+    title: () => 'Time to come in',
+    text: ({ childName, clinicName }) =>
+      `Please set off for ${clinicName} now. It will soon be the turn of ${childName}.`,
+    mail: {
+      ...unlessInView,
+      subject: () => 'Time to come in',
+      opening: () => 'Please set off for the clinic now, and say in the app when you are there.',
+    },
+  },
+
   late: {
     ...base,
     series: 'late',

@@ -1,4 +1,6 @@
+import { carriedOverSince } from '../../../rules/appointment-status.js';
 import { dateIn } from '../../../rules/calendar.js';
+import { isAway } from '../../../rules/queue.js';
 import { TOPICS } from '../../../rules/topics.js';
 import { toDesk, toUser } from '../../realtime/audiences.js';
 import { tellOfBooking, tellOfChange } from '../appointment-news.js';
@@ -8,11 +10,14 @@ import { pushQueueAfterCommit } from '../queue-frames.js';
 import { tellOfStranding } from '../stranded-news.js';
 import { tellOfTurns } from '../turn-news.js';
 
-const CHANGE_KINDS = { rescheduled: 'moved', cancelled: 'cancelled' };
+const CHANGE_KINDS = { rescheduled: 'moved', handed_over: 'handed_over', cancelled: 'cancelled' };
 
 async function tellFamily(context, trx, change) {
   const { action, appointment } = change;
   if (action === 'booked') return tellOfBooking(context, trx, change);
+  if (appointment.comeInAt && !isAway(appointment)) {
+    await withdrawSeries(context, trx, 'come_in', appointment.id);
+  }
   if (CHANGE_KINDS[action]) {
     await withdrawSeries(context, trx, 'stranded', appointment.id);
     return tellOfChange(context, trx, CHANGE_KINDS[action], change);
@@ -27,12 +32,13 @@ async function appointmentChanged(context, trx, change) {
   const versions = before ? [before, appointment] : [appointment];
   const staff = versions.flatMap(({ doctorId, clinicId }) => [toUser(doctorId), toDesk(clinicId)]);
   markStale(context, trx, [...guardianIds.map(toUser), ...staff], [TOPICS.appointments]);
-  for (const { doctorId, clinicId, timezone, date } of versions) {
+  for (const { doctorId, clinicId, timezone, date, startsAt } of versions) {
     const today = dateIn(timezone, Date.now());
     const doctor = { id: doctorId, clinicId, timezone };
+    const isCurrent = date === today || (date < today && startsAt > carriedOverSince(Date.now()));
     // A new booking takes nobody's turn.
-    if (date === today && action !== 'booked') await tellOfTurns(context, trx, doctor);
-    if (date === today) pushQueueAfterCommit(context, trx, doctor, guardianIds);
+    if (isCurrent && action !== 'booked') await tellOfTurns(context, trx, doctor);
+    if (isCurrent) pushQueueAfterCommit(context, trx, doctor, guardianIds);
     // The desk's queue screen lists earlier days' unfinished visits.
     if (date < today) markStale(context, trx, [toDesk(clinicId)], [TOPICS.queue]);
   }

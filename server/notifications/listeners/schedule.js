@@ -17,7 +17,7 @@ async function tellOfSchedule(context, trx, doctor, appointments) {
   if (families.length > 0) markStale(context, trx, families, [TOPICS.appointments]);
   const clinicIds = new Set(sitesOf(doctor).map(({ id }) => id));
   const staff = [toUser(doctor.id), ...[...clinicIds].map(toDesk)];
-  markStale(context, trx, staff, [TOPICS.doctors, TOPICS.slots, TOPICS.appointments]);
+  markStale(context, trx, staff, [TOPICS.doctors, TOPICS.slots, TOPICS.appointments, TOPICS.queue]);
   // The wait in today's queue depends on the hours.
   for (const id of clinicIds) pushQueueAfterCommit(context, trx, atSite(doctor, id));
 
@@ -27,7 +27,15 @@ async function tellOfSchedule(context, trx, doctor, appointments) {
   await tellOfTurns(context, trx, doctor);
 }
 
+// The desk's queue has a column for each doctor.
+function refreshColumns(context, trx, ...users) {
+  const desks = users.filter(({ role }) => role === 'doctor').map(user => toDesk(user.clinicId));
+  if (desks.length > 0) markStale(context, trx, desks, [TOPICS.queue, TOPICS.doctors]);
+}
+
 export const scheduleListeners = {
+  'user.added': (context, trx, { user }) => refreshColumns(context, trx, user),
+
   // `doctor` has the sites of both before and after the change.
   async 'schedule.changed'(context, trx, { doctor, appointmentIds }) {
     const changed = selectAppointments(trx).where(sql`a.id = any(${appointmentIds})`);
@@ -36,6 +44,7 @@ export const scheduleListeners = {
 
   // Switching a doctor off strands every upcoming visit, and taking a type from them those of that type.
   async 'user.changed'(context, trx, { before, user }) {
+    refreshColumns(context, trx, before, user);
     const affectsVisits =
       before.active !== user.active || String(before.consultTypes) !== String(user.consultTypes);
     const doctor = affectsVisits && (await findDoctor(trx, user.id));

@@ -1,0 +1,18 @@
+// Whom the doctor calls next. `day` is as in rules/breaks.js.
+import { breakAt, breaksOf, elsewhereUntil, isSeenDuring } from './breaks.js';
+import { inQueueOrder, isAway, isInConsult } from './queue.js';
+
+// Those whom Call next can call, in order. It passes over a family that is away, and one at a
+// clinic where the doctor has yet to go.
+export const callableOf = ({ appointments, periods }, now) =>
+  inQueueOrder(appointments).filter(
+    entry => !isInConsult(entry) && !isAway(entry) && elsewhereUntil(periods, entry) <= now,
+  );
+
+// The family that is told "You're next": there is one only while the doctor is free and at work.
+export function nextInLine(day, now) {
+  if (day.appointments.some(isInConsult)) return null;
+  const pause = breakAt(breaksOf(day, now), now);
+  const first = callableOf(day, now).find(entry => isSeenDuring(pause, entry));
+  return first && !first.doctorAway ? first : null;
+}

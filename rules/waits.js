@@ -1,0 +1,81 @@
+// What each family is told of its wait: one answer, whose parts agree with one another.
+import { MINUTE } from './calendar.js';
+import { forecastOf } from './forecast.js';
+import { paceOf } from './pace.js';
+import { inQueueOrder, isAway, slotMinutesOf } from './queue.js';
+import { nextInLine } from './next-in-line.js';
+
+// Times move in steps of this many minutes, so that the card stays calm.
+const STEP_MINUTES = 5;
+const STEP = STEP_MINUTES * MINUTE;
+
+const toStep = instant => Math.round(instant / STEP) * STEP;
+
+function clockTimesOf({ earliest, likely, latest }, now) {
+  const at = minutes => toStep(now + minutes * MINUTE);
+  const likelyAt = Math.max(at(likely), Math.ceil(now / STEP) * STEP);
+  const earliestAt = at(earliest);
+  const latestAt = Math.max(at(latest), likelyAt, earliestAt + STEP);
+  return {
+    likelyAt: new Date(likelyAt),
+    earliestAt: new Date(earliestAt),
+    latestAt: new Date(latestAt),
+  };
+}
+
+// The schedule's own sum leads unless the forecast rules it out. Until the doctor's pace is known,
+// a range is given only to say so.
+function minutesOf(waitMinutes, forecast, isPaceKnown, now) {
+  if (!forecast) return { range: null, likelyMinutes: waitMinutes };
+  const lowMinutes = Math.max(0, (forecast.earliestAt - now) / MINUTE);
+  const highMinutes = (forecast.latestAt - now) / MINUTE;
+  const range = { lowMinutes, highMinutes };
+  if (waitMinutes >= lowMinutes && waitMinutes <= highMinutes) {
+    return { range: isPaceKnown && waitMinutes > 0 ? range : null, likelyMinutes: waitMinutes };
+  }
+  const middle = Math.round((lowMinutes + highMinutes) / 2 / STEP_MINUTES) * STEP_MINUTES;
+  return { range, likelyMinutes: Math.min(Math.max(middle, lowMinutes), highMinutes) };
+}
+
+// A family sets off one journey before the earliest that its turn may come. Once told, it stays told.
+function comeInTimeOf(entry, forecast, now) {
+  if (!isAway(entry)) return null;
+  if (entry.comeInAt) return entry.comeInAt;
+  if (!forecast) return null;
+  return new Date(Math.max(now, toStep(now + (forecast.turn - entry.travelMinutes) * MINUTE)));
+}
+
+// Gives a Map from the id of each of a day's appointments to its `{ queue, forecast }`, as the API
+// has them. `day` is as in rules/breaks.js.
+export function waitsOf(day, instant) {
+  // Servers whose clocks differ by moments still agree.
+  const now = instant - (instant % MINUTE);
+  const pace = paceOf(day.history);
+  const forecasts = forecastOf(day, pace, now);
+  const forecastFor = ({ id, doctorAway }) => (doctorAway ? null : forecasts.get(id));
+
+  const waits = new Map();
+  for (const appointment of day.appointments) {
+    const minutes = forecastFor(appointment);
+    waits.set(appointment.id, {
+      queue: null,
+      forecast: minutes ? clockTimesOf(minutes, now) : null,
+    });
+  }
+  const next = nextInLine(day, instant);
+  let waitMinutes = 0;
+  for (const [index, entry] of inQueueOrder(day.appointments).entries()) {
+    const wait = waits.get(entry.id);
+    wait.queue = {
+      position: index + 1,
+      waitMinutes,
+      ...minutesOf(waitMinutes, wait.forecast, pace.isKnown, now),
+      isNext: entry === next,
+      away: isAway(entry),
+      travelMinutes: isAway(entry) ? entry.travelMinutes : null,
+      comeInAt: comeInTimeOf(entry, forecastFor(entry), now),
+    };
+    waitMinutes += slotMinutesOf(entry);
+  }
+  return waits;
+}
