@@ -12,8 +12,7 @@ function calendarOf(appointment, method, { named = true, ...people } = {}) {
   const { type, childName, doctorName, clinicName, clinicPhone } = appointment;
   const isCancelled = appointment.status === 'cancelled';
   const isAtClinic = type === 'clinic';
-  const calendar = ical({ prodId: '//Pediatric Telemedicine//Visits//EN', method });
-  calendar.createEvent({
+  const event = {
     id: appointment.id,
     sequence: revisionOf(appointment),
     stamp: new Date(Date.now()),
@@ -30,16 +29,16 @@ function calendarOf(appointment, method, { named = true, ...people } = {}) {
       .join('\n'),
     alarms: isCancelled ? [] : [{ type: 'display', trigger: REMINDER_SECONDS }],
     ...people,
-  });
-  return `${calendar.toString()}\r\n`;
+  };
+  return { prodId: '//Pediatric Telemedicine//Visits//EN', method, events: [event] };
 }
 
-export const calendarFileOf = appointment => calendarOf(appointment, 'PUBLISH');
+export const calendarFileOf = appointment => `${ical(calendarOf(appointment, 'PUBLISH'))}\r\n`;
 
-// The calendar part of a mail (RFC 5546), as nodemailer takes it. `from` and `to` are addresses.
+// The calendar part of a mail (RFC 5546), as ical-generator's data. `from` and `to` are addresses.
 export function calendarInvitationOf(appointment, { from, to, named }) {
   const method = appointment.status === 'cancelled' ? 'CANCEL' : 'REQUEST';
   const organizer = { name: appointment.clinicName, email: from };
   const attendees = [{ email: to, status: 'ACCEPTED', rsvp: false }];
-  return { method, content: calendarOf(appointment, method, { named, organizer, attendees }) };
+  return calendarOf(appointment, method, { named, organizer, attendees });
 }

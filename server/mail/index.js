@@ -1,24 +1,46 @@
 import { createHash, randomUUID } from 'node:crypto';
+import { hostname } from 'node:os';
+import parseAddresses from 'nodemailer/lib/addressparser';
+import { Piscina } from 'piscina';
 import { HOUR } from '../../rules/calendar.js';
-import { createSender } from './sender.js';
+import { CONCURRENCY, createSender } from './sender.js';
 import { forgetOldMails, storeMail } from './outbox.js';
 import { createSeal } from './seal.js';
-import { createTransport, senderAddressOf } from './transport.js';
 
 // A retry keeps its Message-ID, so a mailbox can drop a copy whose first delivery went unconfirmed.
 const messageIdOf = sealed =>
   `<${createHash('sha256').update(sealed).digest('hex').slice(0, 32)}@pediatric-telemedicine>`;
 
+function startDelivery({ settings: { SMTP_URL, MAIL_DIR }, onStop }, from) {
+  const worker = new Piscina({
+    filename: new URL('./delivery-worker.js', import.meta.url).href,
+    workerData: { SMTP_URL, MAIL_DIR, from },
+    minThreads: 0,
+    maxThreads: 1,
+    concurrentTasksPerWorker: CONCURRENCY,
+    idleTimeout: 30_000,
+    atomics: 'disabled',
+    execArgv: [],
+  });
+  onStop(() => worker.destroy());
+  return async message => {
+    const failure = await worker.run(message);
+    if (failure) throw Object.assign(new Error('The mail was not sent.'), failure);
+  };
+}
+
 function createMail(context) {
-  const transport = createTransport(context.settings);
-  if (!transport) return { available: false, queue: async () => {}, sendDue() {} };
+  const { SMTP_URL, MAIL_DIR, MAIL_FROM } = context.settings;
+  if (!SMTP_URL && !MAIL_DIR) return { available: false, queue: async () => {}, sendDue() {} };
+  const from = MAIL_FROM ?? `Pediatric Telemedicine <no-reply@${hostname()}>`;
+  const deliver = startDelivery(context, from);
   const seal = createSeal(context.signingKey);
   const sendDue = createSender(context, ({ sealed }) =>
-    transport({ ...seal.open(sealed), messageId: messageIdOf(sealed) }),
+    deliver({ ...seal.open(sealed), messageId: messageIdOf(sealed) }),
   );
   return {
     available: true,
-    senderAddress: senderAddressOf(context.settings),
+    senderAddress: parseAddresses(from)[0].address,
     sendDue,
     // Call it in the transaction that makes the change. A `key` is mailed once, however often it is
     // queued, and waits for the key that it `follows`.

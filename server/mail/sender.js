@@ -1,7 +1,7 @@
 import { isUnknownRecipient } from './bounces.js';
 import { claimDueMails, giveUp, markSent, tryLater } from './outbox.js';
 
-const CONCURRENCY = 4;
+export const CONCURRENCY = 4;
 
 // Empties the outbox in the background, so that no request waits for the mail server.
 export function createSender({ db, log, onStop }, deliver) {

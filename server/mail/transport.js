@@ -1,9 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, rename, writeFile } from 'node:fs/promises';
-import { hostname } from 'node:os';
 import path from 'node:path';
 import nodemailer from 'nodemailer';
-import parseAddresses from 'nodemailer/lib/addressparser';
 
 const SMTP_TIMEOUTS = { connectionTimeout: 10_000, greetingTimeout: 10_000, socketTimeout: 20_000 };
 
@@ -28,14 +26,8 @@ function toFolder(folder, defaults) {
   };
 }
 
-const fromOf = ({ MAIL_FROM }) => MAIL_FROM ?? `Pediatric Telemedicine <no-reply@${hostname()}>`;
-
-export const senderAddressOf = settings => parseAddresses(fromOf(settings))[0].address;
-
-// Gives `await deliver(message)`, or null where mail is not set up.
-export function createTransport(settings) {
-  const { SMTP_URL, MAIL_DIR } = settings;
-  const defaults = { from: fromOf(settings), headers: { 'Auto-Submitted': 'auto-generated' } };
-  if (MAIL_DIR) return toFolder(MAIL_DIR, defaults);
-  return SMTP_URL ? toServer(SMTP_URL, defaults) : null;
+// Gives `await send(message)`.
+export function createTransport({ SMTP_URL, MAIL_DIR, from }) {
+  const defaults = { from, headers: { 'Auto-Submitted': 'auto-generated' } };
+  return MAIL_DIR ? toFolder(MAIL_DIR, defaults) : toServer(SMTP_URL, defaults);
 }

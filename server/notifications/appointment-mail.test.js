@@ -34,7 +34,7 @@ async function addBooking(startsAt = WEDNESDAY, columns) {
 // Two rounds at once stand for two servers.
 async function mailsAt(instant, { email }) {
   const { context } = practice;
-  // A jump of the clock would time out a mail that is on its way.
+  // A jump of the clock would end the claim on a mail that is on its way.
   await context.mail.sendDue();
   practice.clock.set(instant);
   await Promise.all([queueReminders(context), queueReminders(context)]);

@@ -20,8 +20,8 @@ export const calendarMailOptions =
     const keyOf = revision => `visit:${appointment.id}:${revision}:${person.id}`;
     const revision = revisionOf(appointment);
     const parties = { from: mail.senderAddress, to: person.email, named: isToldNames(person) };
-    const icalEvent = calendarInvitationOf(appointment, parties);
-    return { key: keyOf(revision), follows: keyOf(revision - 1), icalEvent };
+    const calendar = calendarInvitationOf(appointment, parties);
+    return { key: keyOf(revision), follows: keyOf(revision - 1), calendar };
   };
 
 export async function tellOfBooking(context, trx, { appointment }) {

@@ -177,7 +177,7 @@ const counted = new Set();
 // Lets the time pass with every server's timed work, and gives the subjects that are new.
 async function settle(servers, ms, { email }) {
   const sendDue = () => Promise.all(servers.map(({ context }) => context.mail.sendDue()));
-  // A jump of the clock would time out a mail that is on its way.
+  // A jump of the clock would end the claim on a mail that is on its way.
   await sendDue();
   practice.clock.advance(ms);
   await Promise.all(servers.map(({ context }) => refreshTurnNotices(context)));
