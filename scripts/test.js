@@ -13,7 +13,8 @@ if (words.length > 0 && !given.some(isSuite)) {
   console.error(`Name a suite first: ${Object.keys(suites).join(', ')}.`);
   process.exit(2);
 }
-const chosen = given.length > 0 ? given.filter(isSuite) : Object.keys(suites);
+const usual = Object.keys(suites).filter(name => !suites[name].soakOnly);
+const chosen = given.length > 0 ? given.filter(isSuite) : usual;
 
 // Lets the exit handlers remove what was started.
 for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => process.exit(1));
@@ -26,9 +27,10 @@ const summary = [];
 const results = [];
 let failed = false;
 for (const name of chosen) {
-  const { run, needs } = suites[name];
-  if (needs && !needs.found()) {
-    results.push({ name: `the ${name} suite`, skip: `install ${needs.install}` });
+  const { run, needs = [] } = suites[name];
+  const lacking = needs.filter(({ found }) => !found()).map(({ install }) => install);
+  if (lacking.length > 0) {
+    results.push({ name: `the ${name} suite`, skip: `install ${lacking.join(', ')}` });
     continue;
   }
   console.log(`\n=== ${name} ===`);
