@@ -45,13 +45,14 @@ function estimateWorkingBytes(header, job) {
   return strips + (isProgressive ? decoded : 0) + (orientation > 1 ? scaled : 0);
 }
 
-// A child process returns its memory on exit, which a thread does not, and at the lowest priority
-// it gets only the CPU that requests leave. If it is killed, only this upload fails.
+// A child process returns its memory on exit, which a thread does not, and its lower priority lets
+// requests go first. (At the lowest, a busy machine would starve it.) If it is killed, only this
+// upload fails.
 async function renderInChildProcess(job) {
   const args = [RENDER_PROCESS, JSON.stringify(job)];
   const finished = promisify(execFile)(process.execPath, args, { timeout: RENDER_TIMEOUT_MS });
   const { pid } = finished.child;
-  if (pid) os.setPriority(pid, os.constants.priority.PRIORITY_LOW);
+  if (pid) os.setPriority(pid, os.constants.priority.PRIORITY_BELOW_NORMAL);
   const { failure, ...rendered } = JSON.parse((await finished).stdout);
   return failure ? throwImageError(failure) : rendered;
 }
