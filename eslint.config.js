@@ -44,6 +44,7 @@ const SERVER_LAYERS = [
   'guardians',
   'duplicates',
   'approvals',
+  'imports',
   'admin',
   'export',
   'notifications',

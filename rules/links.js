@@ -1,9 +1,13 @@
-// The web app's addresses that notices and mail lead to. They carry ids and nothing else.
+// The web app's addresses that notices and mail lead to. Their paths carry ids and nothing else.
 export const links = {
   home: () => '/app/home',
   signIn: () => '/app/sign-in',
   access: childId => `/app/children/${childId}/access`,
   appointment: id => `/app/appointments/${id}`,
   conversation: id => `/app/conversation/${id}`,
+  // A browser sends no fragment to any server, so the code is in no log.
+  invitation: code => `/app/invitation#${code}`,
   record: id => `/app/records/${id}`,
 };
+
+export const codeInLink = url => /app\/invitation#([\w-]{1,40})/.exec(url)?.[1];

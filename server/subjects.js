@@ -13,6 +13,7 @@ import { familyExport } from './export/index.js';
 import { files } from './files/index.js';
 import { guardians } from './guardians/index.js';
 import { openApiRoute } from './http/openapi.js';
+import { imports } from './imports/index.js';
 import { invitations } from './invitations/index.js';
 import { mail } from './mail/index.js';
 import { messages } from './messages/index.js';
@@ -33,6 +34,7 @@ export const subjects = [
   guardians,
   invitations,
   duplicates,
+  imports,
   approvals,
   schedule,
   booking,

@@ -39,11 +39,16 @@ export function childView(actor, child) {
   };
 }
 
-async function checkBirthDate(db, dateOfBirth) {
+// The latest date that any of the practice's clinics has reached.
+export async function latestClinicDate(db) {
   const clinics = await db.selectFrom('clinics').select('timezone').distinct().execute();
   const zones = clinics.length > 0 ? clinics.map(clinic => clinic.timezone) : ['UTC'];
   const dates = zones.map(zone => dateIn(zone, Date.now()));
-  const problem = birthDateProblem(dateOfBirth, dates.sort().at(-1));
+  return dates.sort().at(-1);
+}
+
+async function checkBirthDate(db, dateOfBirth) {
+  const problem = birthDateProblem(dateOfBirth, await latestClinicDate(db));
   if (problem) throw invalid({ dateOfBirth: problem });
 }
 

@@ -1,11 +1,11 @@
 import { sql } from 'kysely';
+import { looksLikeOneChild } from '../../rules/likeness.js';
 import { searchKey } from '../../rules/search-key.js';
 import { requireChild } from '../access/access.js';
 import { audit } from '../access/audit.js';
 import { selectChildren } from '../children/children.js';
 import { guardiansWith } from '../guardians/search.js';
 import { readPhone } from '../users/phone.js';
-import { looksLikeOneChild } from './likeness.js';
 
 const MAX_PAIRS = 100;
 const MAX_MATCHES = 10;

@@ -6,7 +6,7 @@ import { childView } from '../children/children.js';
 import { childProfile } from '../children/replies.js';
 import { listOf } from '../http/replies.js';
 import { acceptInvitation } from './accept.js';
-import { countUninvited, inviteImported } from './imported.js';
+import { countUninvited, inviteImported, inviteOnPaper } from './imported.js';
 import { invite, inviteFamilyToChild } from './issue.js';
 import { listAccess, listWaiting } from './lists.js';
 import { removeGuardian, withdrawInvitation } from './removal.js';
@@ -15,6 +15,7 @@ import {
   approvalReply,
   invitedReply,
   newInvitationReply,
+  printedInvitationReply,
   uninvitedReply,
   waitingInvitationReply,
 } from './replies.js';
@@ -105,6 +106,14 @@ const routes = [
     roles: ['staff'],
     reply: invitedReply,
     handle: (context, { actor }) => inviteImported(context, actor),
+  },
+  {
+    method: 'POST',
+    path: '/imports/invitations/printed',
+    summary: 'Invite the next imported families that no mail can reach, and get their codes',
+    roles: ['staff'],
+    reply: listOf(printedInvitationReply),
+    handle: async (context, { actor }) => ({ items: await inviteOnPaper(context, actor) }),
   },
 ];
 

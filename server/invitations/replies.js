@@ -12,6 +12,8 @@ export const newInvitationReply = z.strictObject({
   approvalId,
 });
 
+export const printedInvitationReply = newInvitationReply.extend({ fullName: text });
+
 export const waitingInvitationReply = z.strictObject({
   id,
   byDesk: z.boolean(),

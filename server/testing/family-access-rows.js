@@ -1,7 +1,9 @@
 // The rows of the access matrix for guardians, invitations, the register and approvals.
 import { randomUUID } from 'node:crypto';
 import { DESKS, FAMILY, GUARDIANS, MAIN_GUARDIAN as MAIN, SECRETS } from './access-world.js';
+import { formWith } from './files.js';
 import { PASSWORD } from './people.js';
+import { csvOf, HEADINGS } from './spreadsheets.js';
 
 const ADMIN = ['admin'];
 const CARERS = [...FAMILY, 'doctor'];
@@ -13,6 +15,9 @@ const registerBaby = async world =>
   world.desk.ok.post('/children', { ...baby, guardianId: (await register(world)).id });
 const inviteToChild = (inviter, { child }) =>
   inviter.ok.post('/invitations', { childIds: [child.id] });
+const withSpreadsheet = () => ({
+  body: formWith(csvOf([HEADINGS, ['Walk In', '', '', 'Baby', '2026-01-01', 'F']])),
+});
 const onChild = ({ child }, body) => ({ params: { id: child.id }, body });
 const onRequest = async world => ({
   params: { id: (await inviteToChild(world.desk, world)).approvalId },
@@ -134,6 +139,9 @@ export const FAMILY_ACCESS_ROWS = [
   ],
   ['GET /imports/uninvited', DESKS],
   ['POST /imports/invitations', DESKS],
+  ['POST /imports/invitations/printed', DESKS],
+  ['POST /imports/families', DESKS, withSpreadsheet],
+  ['POST /imports/families/columns', DESKS, withSpreadsheet],
   ['GET /approvals', ADMIN, async world => (await onRequest(world)) && {}],
   ['POST /approvals/:id/approve', ADMIN, onRequest],
   ['DELETE /approvals/:id', ADMIN, onRequest],

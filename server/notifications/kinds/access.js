@@ -61,7 +61,7 @@ export const invitationMail = ({ code, needsApproval }, link) =>
     code,
     `${WILL_ASK} The code works once, for ${INVITATION_DAYS} days.`,
     needsApproval && 'The practice must approve it first. You will get another e-mail when it has.',
-    link && `The app: ${link}`,
+    link && `This link opens the app with the code filled in: ${link}`,
     NOT_FOR_YOU,
   );
 

@@ -130,7 +130,7 @@ export const accessListeners = {
     await refreshAccessLists(context, trx, childIds);
     if (needsApproval) await refreshAdmins(context, trx);
     if (!code) return;
-    const content = invitationMail(invitation, appLink(context));
+    const content = invitationMail(invitation, linkTo(context.settings, links.invitation(code)));
     await context.mail.queue(trx, { ...content, key: secretMailKey(), to: email, expiresAt });
   },
 

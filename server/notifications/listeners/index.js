@@ -2,6 +2,7 @@ import { accessListeners } from './access.js';
 import { accountListeners } from './accounts.js';
 import { appointmentListeners } from './appointments.js';
 import { childListeners } from './children.js';
+import { importListeners } from './imports.js';
 import { messageListeners } from './messages.js';
 import { recordListeners } from './records.js';
 import { scheduleListeners } from './schedule.js';
@@ -11,6 +12,7 @@ const tables = [
   accountListeners,
   appointmentListeners,
   childListeners,
+  importListeners,
   messageListeners,
   recordListeners,
   scheduleListeners,

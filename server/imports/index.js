@@ -1,0 +1,40 @@
+import * as z from 'zod';
+import { IMPORT_FIELDS } from '../../rules/imports.js';
+import { importFamilies } from './import-families.js';
+import { createReader } from './reader.js';
+import { columnsReply, importReply } from './replies.js';
+
+const FIELDS = Object.keys(IMPORT_FIELDS);
+const nameFields = `Name each column's field in turn, or leave it empty: ${FIELDS.join(', ')}.`;
+
+const importQuery = z.object({
+  dryRun: z.stringbool('Answer true or false.').optional(),
+  dateOrder: z.enum(['mdy', 'dmy'], 'Choose "mdy" or "dmy".').optional(),
+  columns: z
+    .string(nameFields)
+    .refine(list => list.split(',').every(field => !field || FIELDS.includes(field)), nameFields)
+    .describe(`In place of the match by headings. ${nameFields}`)
+    .optional(),
+});
+
+const upload = { method: 'POST', roles: ['staff'], consumes: 'multipart/form-data' };
+
+const routes = [
+  {
+    ...upload,
+    path: '/imports/families',
+    summary: 'Import families from a CSV or xlsx file in the field "file"; a dry run saves nothing',
+    query: importQuery,
+    reply: importReply,
+    handle: importFamilies,
+  },
+  {
+    ...upload,
+    path: '/imports/families/columns',
+    summary: "List a spreadsheet's columns, each with the field that its heading stands for",
+    reply: columnsReply,
+    handle: async (context, input) => ({ items: await context.readSpreadsheet('columns', input) }),
+  },
+];
+
+export const imports = { routes, start: context => ({ readSpreadsheet: createReader(context) }) };
