@@ -40,6 +40,7 @@ const ROWS = {
   DeleteAccount: ['Delete account'],
   YourData: [CHILD],
   ChartOpenings: [DOCTOR],
+  ChildPage: [NOTE],
   ChildProfile: ['Penicillin'],
   Home: ['Position'],
   Appointments: ['Ear pain', [press('radio', 'Past'), 'No past visits']],

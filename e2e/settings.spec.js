@@ -89,9 +89,9 @@ test('one device signs another out', async ({ openAs, practice }) => {
   await expect(page.getByText('This device')).toBeVisible();
   await expectAccessible(page);
   await snap(page, 'devices');
-  await button(page, 'Sign out Firefox on Windows').click();
+  await button(page, /^Sign out Firefox on Windows · \w{4}$/).click();
   await expect(title(library, 'Sign in')).toBeVisible();
-  await expect(button(page, 'Sign out Firefox on Windows')).toBeHidden();
+  await expect(button(page, /^Sign out Firefox/)).toBeHidden();
   expect(await everythingStored(library)).not.toContain('Rivera');
 });
 

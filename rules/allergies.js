@@ -1,15 +1,21 @@
+import { applyListEdits } from './list-edits.js';
+
 // A comma inside brackets is part of one allergy: "Nuts (cashew, pistachio)".
 const SEPARATOR = /[;\n]|[,،，、](?![^(]*\))/;
 
+const withTyped = separator => (list, typed) =>
+  applyListEdits(list, {
+    add: typed
+      .split(separator)
+      .map(part => part.trim())
+      .filter(Boolean),
+  });
+
 // The list with what was typed added to it. People type several at once, and some twice.
-export function withTypedAllergies(allergies, typed) {
-  const all = [...allergies];
-  for (const allergy of typed.split(SEPARATOR).map(part => part.trim())) {
-    const isListed = all.some(listed => listed.toLowerCase() === allergy.toLowerCase());
-    if (allergy && !isListed) all.push(allergy);
-  }
-  return all;
-}
+export const withTypedAllergies = withTyped(SEPARATOR);
+
+// A comma is part of one medicine: "Amoxicillin 5 ml, twice a day".
+export const withTypedMedicines = withTyped(/[;\n]/);
 
 // An empty list means "not recorded" unless the guardian has ticked "no known allergies".
 export const withoutAllergiesInWords = child =>

@@ -33,6 +33,7 @@ const rows = {
   DeleteAccount: { shows: 'What the clinic keeps' },
   YourData: { shows: 'Leo Rivera' },
   ChartOpenings: { shows: 'Mia Rivera' },
+  ChildPage: { shows: 'Yearly check-up' },
   ChildProfile: { shows: 'Penicillin', opens: [/^Primary doctor/, /Haddad/] },
   BookAppointment: { query: ['childId'], shows: /Haddad/ },
   AppointmentDetail: { shows: 'Earache and fever' },

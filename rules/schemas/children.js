@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { withTypedAllergies } from '../allergies.js';
+import { withTypedAllergies, withTypedMedicines } from '../allergies.js';
 import { MAX_ALLERGIES, MAX_MEDICINES } from '../limits.js';
 import { date, fullName, id, optional, requiredText, text, yesOrNo } from './common.js';
 
@@ -40,18 +40,26 @@ export const childChanges = childFields.partial().extend({
 export const listProblem = (name, list) =>
   childFields.shape[name].safeParse(list).error?.issues[0].message;
 
-export const allergiesProblem = allergies => listProblem('allergies', allergies);
+// Each list of the app's form, with the text box that adds to it.
+export const TYPED_LISTS = {
+  allergies: { typedIn: 'typedAllergy', withTyped: withTypedAllergies },
+  medicines: { typedIn: 'typedMedicine', withTyped: withTypedMedicines },
+};
 
-// The app's form. An allergy that is still in its text box counts as entered.
+// The app's form. What is still in a list's text box counts as entered.
 export const childForm = childFields
   .extend({
     dateOfBirth: z.string().min(1, 'Enter the date of birth.').pipe(date),
     typedAllergy: z.string(),
+    typedMedicine: z.string().default(''),
     newPhoto: z.any().optional(),
   })
-  .transform(({ typedAllergy, ...fields }, context) => {
-    const allergies = withTypedAllergies(fields.allergies, typedAllergy);
-    const message = allergiesProblem(allergies);
-    if (message) context.issues.push({ code: 'custom', path: ['typedAllergy'], message });
-    return { ...fields, allergies };
+  .transform((fields, context) => {
+    for (const [name, { typedIn, withTyped }] of Object.entries(TYPED_LISTS)) {
+      fields[name] = withTyped(fields[name] ?? [], fields[typedIn]);
+      delete fields[typedIn];
+      const message = listProblem(name, fields[name]);
+      if (message) context.issues.push({ code: 'custom', path: [typedIn], message });
+    }
+    return fields;
   });

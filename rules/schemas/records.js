@@ -2,8 +2,6 @@ import * as z from 'zod';
 import { readVital, VITALS } from '../vitals.js';
 import { date, id, optional, requiredText, text, yesOrNo } from './common.js';
 
-export { VITALS };
-
 export const MAX_TITLE_LENGTH = 80;
 const MAX_NOTE_LENGTH = 10_000;
 

@@ -86,7 +86,8 @@ export async function addRecord(context, actor, childId, { clientId, attempt, ..
     const today = await todayFor(trx, actor);
     const isKeptByDefault = actor.role === 'doctor' && isAdult(child.dateOfBirth, today);
     content.keptFromFamily = fields.keptFromFamily ?? earlier?.keptFromFamily ?? isKeptByDefault;
-    content.occurredOn = fields.occurredOn ?? earlier?.occurredOn ?? today;
+    const { occurredOn = earlier?.occurredOn } = fields;
+    content.occurredOn = occurredOn ?? today;
     if (fields.occurredOn) checkRecordDate(content, child, today);
     if (content.appointmentId) await checkAppointment(trx, child.id, content.appointmentId);
     if (content.fileKey) await attachFile(trx, actor, content.fileKey, { childId });

@@ -100,6 +100,13 @@ export const stackScreens = [
     load: () => import('../screens/settings/ChartOpenings'),
   },
   {
+    name: 'ChildPage',
+    title: 'Your child',
+    path: 'children/:childId',
+    roles: ['guardian'],
+    load: () => import('../screens/children/ChildPage'),
+  },
+  {
     name: 'ChildProfile',
     title: 'Child profile',
     path: 'child/:childId?',

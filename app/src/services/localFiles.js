@@ -48,6 +48,10 @@ export async function toFormData(file) {
   return form;
 }
 
+// `content` is what `contentOf` or a download gives.
+export const toDataUri = async (content, mime) =>
+  `data:${mime};base64,${await new File(content).base64()}`;
+
 export async function persistFile({ uri, ...metadata }) {
   const keptAs = newId();
   await new File(uri).copy(new File(ensureFolder(keptFolder()), keptAs));

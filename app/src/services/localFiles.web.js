@@ -63,6 +63,14 @@ export async function toFormData(file) {
   return form;
 }
 
+export const toDataUri = content =>
+  new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(reader.result);
+    reader.onerror = () => reject(fileIsGone());
+    reader.readAsDataURL(content);
+  });
+
 export async function persistFile({ uri, ...metadata }) {
   const { user } = await readSession();
   const keptAs = [namespaceOf(user), Date.now(), newId()].join('/');

@@ -3,10 +3,17 @@ import { api } from './api';
 export const fetchRecords = (childId, kind, cursor) =>
   api.get(`/children/${childId}/records`, { kind, cursor, limit: 30 });
 
+export async function fetchAllRecords(childId, kind, cursor) {
+  const { items, next } = await fetchRecords(childId, kind, cursor);
+  return next ? [...items, ...(await fetchAllRecords(childId, kind, next))] : items;
+}
+
 export const fetchRecord = recordId => api.get(`/records/${recordId}`);
 
 export const addRecord = (childId, fields, options) =>
   api.post(`/children/${childId}/records`, fields, options);
+
+export const changeRecord = (recordId, changes) => api.patch(`/records/${recordId}`, changes);
 
 export const removeRecord = recordId => api.delete(`/records/${recordId}`);
 

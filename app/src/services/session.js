@@ -67,9 +67,14 @@ export async function endSession() {
 
 // Handles a session that the server ended. Unsent messages stay on the device until the same user
 // signs in again, and are erased if someone else does.
-export function expireSession(refusedToken) {
+export function expireSession(refusedToken, refusal) {
   // Ignores a late 401 for a token that has since been replaced.
   if (!refusedToken || refusedToken !== currentToken()) return;
+  if (refusal?.fields?.deletedAccount) {
+    endSession();
+    toast(refusal.message);
+    return;
+  }
   const hasUnsent = unsent.getState().entries.length > 0;
   expiredSession = session.getState();
   clearSession({ keepUnsent: true });

@@ -1,4 +1,4 @@
-import { formatLocalDate } from '../../../rules/clinic-time.js';
+import { formatDate, formatLocalDate, ownDate } from '../../../rules/clinic-time.js';
 
 export const KIND_DISPLAY = {
   visit_note: { label: 'Visit note', plural: 'Visit notes', icon: 'assignment', tone: 'brand' },
@@ -13,7 +13,17 @@ export const KIND_DISPLAY = {
   document: { label: 'Document', plural: 'Documents', icon: 'description', tone: 'quiet' },
 };
 
-export const formatRecordDate = record => formatLocalDate(record.createdAt);
+// A copy saved on the device by 1.0.0 has no date of its own.
+export const dateOfRecord = record => record.occurredOn ?? ownDate(record.createdAt);
+
+export const formatRecordDate = record => formatDate(dateOfRecord(record));
+
+export const formatAuthorship = ({ authorRole, authorName, createdAt }) =>
+  authorRole === 'guardian'
+    ? `Uploaded by ${authorName} on ${formatLocalDate(createdAt)}`
+    : `Written by ${authorName} on ${formatLocalDate(createdAt)}`;
+
+export const KEPT_DISPLAY = { label: 'Kept from the family', icon: 'lock', tone: 'caution' };
 
 export const formatDiagnosis = ({ diagnosisCode, diagnosisTitle }) =>
   [diagnosisCode, diagnosisTitle].filter(Boolean).join(' · ');

@@ -3,15 +3,12 @@ import { View } from 'react-native';
 import { ageInWords, birthDateProblem } from '../../../../rules/age.js';
 import { addDays } from '../../../../rules/calendar.js';
 import { useToday } from '../../hooks/useToday';
+import { SEX_LABELS } from '../../utils/childDisplay';
 import { ChoiceField, DateField, TextField } from '../common';
-import { AllergyField } from './AllergyField';
+import { AllergyField, MedicineField } from './ListFields';
 import { PrimaryDoctorField } from './PrimaryDoctorField';
 
-const SEXES = [
-  { value: 'f', label: 'Female' },
-  { value: 'm', label: 'Male' },
-  { value: 'other', label: 'Other' },
-];
+const SEXES = Object.entries(SEX_LABELS).map(([value, label]) => ({ value, label }));
 
 const BLOOD_GROUPS = ['A+', 'A-', 'B+', 'B-', 'AB+', 'AB-', 'O+', 'O-'];
 
@@ -55,7 +52,16 @@ export function ChildFields({ control }) {
       <BirthDateField control={control} />
       <ChoiceField control={control} name="sex" label="Sex" options={SEXES} />
       <AllergyField control={control} />
+      <MedicineField control={control} />
       <BloodGroupField control={control} />
+      <TextField
+        control={control}
+        name="interpreterLanguage"
+        label="Interpreter needed (optional)"
+        hint="The language, such as Spanish or sign language. The desk and the doctor see it on each visit."
+        kind="name"
+        autoComplete="off"
+      />
       <PrimaryDoctorField control={control} name="primaryDoctorId" />
     </View>
   );

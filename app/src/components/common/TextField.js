@@ -13,7 +13,8 @@ const keyboards = {
   phone: { inputMode: 'tel', autoComplete: 'tel' },
   password: { ...verbatim, autoComplete: 'current-password' },
   newPassword: { ...verbatim, autoComplete: 'new-password' },
-  decimal: { inputMode: 'decimal' },
+  // Digits first on an iPhone, with the letters of a unit within reach.
+  measurement: { ...verbatim, keyboardType: 'numbers-and-punctuation', autoComplete: 'off' },
 };
 
 // `kind` picks the keyboard and autofill. `limit` shows a counter, but cuts off nothing pasted.
@@ -38,7 +39,12 @@ export const TextField = bindToForm(function TextField(props) {
           secureTextEntry={secret && !revealed}
           placeholderTextColor={colors.quiet}
           textAlignVertical={input.multiline ? 'top' : 'center'}
-          className={twMerge(inputBox(error), secret && 'pr-12', input.multiline && 'min-h-28')}
+          className={twMerge(
+            inputBox(error),
+            'web:scroll-mb-8',
+            secret && 'pr-12',
+            input.multiline && 'min-h-28',
+          )}
           {...keyboards[kind]}
           {...input}
         />

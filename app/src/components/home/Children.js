@@ -17,7 +17,7 @@ function ChildRow({ child, onPress }) {
 
 export function Children({ family }) {
   const navigation = useNavigation();
-  const open = childId => navigation.navigate('ChildProfile', { childId });
+  const open = childId => navigation.navigate('ChildPage', { childId });
   return (
     <RowGroup title="Your children">
       {family.map(child => (
@@ -26,7 +26,7 @@ export function Children({ family }) {
       <ListRow
         left={<IconCircle name="add" tone="quiet" />}
         title="Add a child"
-        onPress={() => open()}
+        onPress={() => navigation.navigate('ChildProfile')}
       />
     </RowGroup>
   );

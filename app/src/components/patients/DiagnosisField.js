@@ -5,6 +5,7 @@ import { formatDiagnosis } from '../../utils/recordDisplay';
 import { Field, IconButton, ListRow, QueryState, RowGroup, SearchField, Text } from '../common';
 
 const SHOWN = 8;
+const ABOVE_FIELD = 8;
 
 function Matches({ query, onChoose }) {
   const none = <Text variant="quiet">No diagnosis matches. Try other words, or a code.</Text>;
@@ -28,7 +29,7 @@ function Matches({ query, onChoose }) {
   );
 }
 
-export function DiagnosisField({ form: { control, setValue, formState } }) {
+export function DiagnosisField({ form: { control, setValue, formState }, scrollRef }) {
   const [diagnosisCode, diagnosisTitle] = useWatch({
     control,
     name: ['diagnosisCode', 'diagnosisTitle'],
@@ -43,8 +44,13 @@ export function DiagnosisField({ form: { control, setValue, formState } }) {
     setTyped('');
   }
 
+  // The field grows as matches arrive. Moving it to the top brings them out from behind the footer.
+  function showMatches({ nativeEvent: { layout } }) {
+    if (typed.trim()) scrollRef.current?.scrollTo({ y: layout.y - ABOVE_FIELD, animated: false });
+  }
+
   return (
-    <View className="gap-1.5">
+    <View className="gap-1.5" onLayout={showMatches}>
       <Field
         label="Diagnosis"
         error={(fieldState.error ?? formState.errors.diagnosisCode)?.message}>

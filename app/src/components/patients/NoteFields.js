@@ -1,11 +1,12 @@
 import { useState } from 'react';
-import { View } from 'react-native';
-import { MAX_TITLE_LENGTH, RECORD_KINDS, VITALS } from '../../../../rules/schemas/records.js';
+import { RECORD_KINDS } from '../../../../rules/schemas/records.js';
 import { KIND_DISPLAY } from '../../utils/recordDisplay';
 import { Button, ChoiceField, TextField } from '../common';
 import { FilePicker } from '../files/FilePicker';
 import { ChosenFile } from '../records/ChosenFile';
+import { TitleAndDate } from '../records/RecordFields';
 import { DiagnosisField } from './DiagnosisField';
+import { VitalsFields } from './VitalsFields';
 
 const KINDS = RECORD_KINDS.map(value => ({ value, label: KIND_DISPLAY[value].label }));
 
@@ -29,26 +30,15 @@ function Attachment({ form: { file, setFile, busy } }) {
   );
 }
 
-export function NoteFields({ form }) {
+export function NoteFields({ form, scrollRef }) {
   const text = { control: form.control, readOnly: form.busy };
   return (
     <>
       <ChoiceField control={form.control} name="kind" label="Kind" options={KINDS} />
-      <TextField {...text} name="title" label="Title" limit={MAX_TITLE_LENGTH} />
+      <TitleAndDate form={form} />
       <TextField {...text} name="body" label="Note" multiline />
-      <DiagnosisField form={form} />
-      <View className="flex-row flex-wrap gap-3">
-        {Object.entries(VITALS).map(([name, { label, unit }]) => (
-          <TextField
-            {...text}
-            key={name}
-            name={`vitals.${name}`}
-            label={`${label} (${unit})`}
-            kind="decimal"
-            className="grow basis-36"
-          />
-        ))}
-      </View>
+      <DiagnosisField form={form} scrollRef={scrollRef} />
+      <VitalsFields {...text} />
       <Attachment form={form} />
     </>
   );

@@ -6,13 +6,18 @@ import { Card, EmptyState, Icon, PagedList, SearchField, Text } from '../common'
 const NO_MATCH = 'None of your patients has this name. Check the spelling.';
 
 // A doctor's patients under a search by name. `empty` is what to say when they have none.
-export function PatientList({ empty, columns, onPick }) {
+export function PatientList({ above, empty, columns, onPick }) {
   const [typed, setTyped] = useState('');
   return (
     <PagedList
       query={usePatients(typed)}
       columns={columns}
-      header={<SearchField label="Search by child's name" value={typed} onChange={setTyped} />}
+      header={
+        <>
+          {above}
+          <SearchField label="Search by child's name" value={typed} onChange={setTyped} />
+        </>
+      }
       empty={<EmptyState icon="person-search" message={typed.trim() ? NO_MATCH : empty} />}
       renderItem={child => (
         <Card className="grow flex-row items-center" onPress={() => onPick(child)}>

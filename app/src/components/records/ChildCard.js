@@ -1,17 +1,20 @@
 import { useChild } from '../../hooks/children/useChildren';
-import { Allergies } from '../children/Allergies';
+import { formatSexAndBloodGroup } from '../../utils/childDisplay';
+import { CareFacts } from '../children/CareFacts';
 import { ChildIdentity } from '../children/ChildIdentity';
-import { Card } from '../common';
+import { Card, Text } from '../common';
 import { usableData } from '../common/QueryState';
 
 // Whose chart this is, so that twins are not mixed up.
-export function ChildCard({ childId, withAllergies, children }) {
+export function ChildCard({ childId, withCareFacts, children }) {
   const child = usableData(useChild(childId));
   if (!child) return null;
   return (
     <Card>
-      <ChildIdentity child={child} />
-      {withAllergies ? <Allergies child={child} /> : null}
+      <ChildIdentity child={child}>
+        {withCareFacts ? <Text variant="quiet">{formatSexAndBloodGroup(child)}</Text> : null}
+      </ChildIdentity>
+      {withCareFacts ? <CareFacts child={child} /> : null}
       {children}
     </Card>
   );

@@ -1,8 +1,13 @@
 import { View } from 'react-native';
 import { isImage, PDF } from '../../../../rules/files.js';
 import { tones } from '../../theme/tones';
-import { formatRecordDate, formatDiagnosis, KIND_DISPLAY } from '../../utils/recordDisplay';
-import { MediaRow, Card, Icon, Text } from '../common';
+import {
+  formatRecordDate,
+  formatDiagnosis,
+  KEPT_DISPLAY,
+  KIND_DISPLAY,
+} from '../../utils/recordDisplay';
+import { MediaRow, Card, Icon, StatusPill, Text } from '../common';
 import { StoredImage } from '../files/StoredImage';
 
 const TILE = { width: 60, height: 60 };
@@ -31,7 +36,12 @@ export function RecordCard({ record, onPress }) {
         <MediaRow picture={<Tile record={record} />} className="flex-1">
           <Text variant="strong">{record.title}</Text>
           <Text variant="quiet">{facts.join(' · ')}</Text>
-          <Text variant="quiet">{record.authorName}</Text>
+          <Text variant="quiet">
+            {record.authorRole === 'guardian'
+              ? `Uploaded by ${record.authorName}`
+              : record.authorName}
+          </Text>
+          {record.keptFromFamily ? <StatusPill {...KEPT_DISPLAY} className="mt-1" /> : null}
         </MediaRow>
         <Icon name="chevron-right" size={24} />
       </View>

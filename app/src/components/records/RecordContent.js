@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { formatBytes, isImage } from '../../../../rules/files.js';
-import { VITALS } from '../../../../rules/schemas/records.js';
+import { formatVital, formatVitalInUsUnits, VITALS } from '../../../../rules/vitals.js';
 import { formatDiagnosis } from '../../utils/recordDisplay';
 import { Card, ListRow, RowGroup, Text, Touchable } from '../common';
 import { FileViewer } from '../files/FileViewer';
@@ -12,10 +12,11 @@ function Vitals({ vitals }) {
   return (
     <Card title="Vitals">
       <View className="flex-row flex-wrap gap-2">
-        {taken.map(([name, { label, unit }]) => (
+        {taken.map(([name, { label }]) => (
           <View key={name} accessible className="grow rounded-lg bg-inset px-3 py-2">
-            <Text variant="strong">{`${vitals[name]} ${unit}`}</Text>
             <Text variant="quiet">{label}</Text>
+            <Text variant="strong">{formatVital(name, vitals[name])}</Text>
+            <Text>{formatVitalInUsUnits(name, vitals[name])}</Text>
           </View>
         ))}
       </View>

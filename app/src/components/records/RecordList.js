@@ -5,6 +5,7 @@ import { useParamState } from '../../hooks/useParamState';
 import { KIND_DISPLAY } from '../../utils/recordDisplay';
 import { EmptyState, PagedList } from '../common';
 import { KindFilter } from './KindFilter';
+import { PrintVaccinations } from './PrintButtons';
 import { RecordCard } from './RecordCard';
 
 // A child's records under a filter by kind. `empty` shows when there are none of any kind.
@@ -21,6 +22,9 @@ export function RecordList({ childId, header, empty }) {
         <>
           {header}
           {hasNone ? null : <KindFilter value={kind} onChange={setKind} />}
+          {kind === 'vaccination' && query.data?.length > 0 ? (
+            <PrintVaccinations childId={childId} />
+          ) : null}
         </>
       }
       empty={

@@ -1,11 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
-import { childForm } from '../../../../rules/schemas/children.js';
+import { useEffect, useRef } from 'react';
+import { listEdits } from '../../../../rules/list-edits.js';
+import { childForm, TYPED_LISTS } from '../../../../rules/schemas/children.js';
 import { addChild, changeChild, deleteChild } from '../../services/children';
 import { uploadFile } from '../../services/files';
 import { queryKeys } from '../../services/queryKeys';
-import { changedFields } from '../../utils/changedFields';
-import { newId } from '../../utils/newId';
 import { useAction } from '../useAction';
 import { useSchemaForm } from '../useSchemaForm';
 
@@ -17,6 +16,9 @@ const valuesOf = child => ({
   allergies: child?.allergies ?? [],
   typedAllergy: '',
   noKnownAllergies: child?.noKnownAllergies ?? false,
+  medicines: child?.medicines ?? [],
+  typedMedicine: '',
+  interpreterLanguage: child?.interpreterLanguage ?? '',
   primaryDoctorId: child?.primaryDoctorId ?? null,
   photoKey: child?.photoKey ?? null,
   newPhoto: null,
@@ -25,7 +27,6 @@ const valuesOf = child => ({
 // Edits `child`, or adds one: to the family `guardianId` when the desk does.
 export function useChildForm({ child, guardianId, onSuccess }) {
   const queryClient = useQueryClient();
-  const [clientId, setClientId] = useState(newId);
   const uploaded = useRef(null);
 
   // Reuses the uploaded photo when the form is submitted again after an error.
@@ -36,15 +37,27 @@ export function useChildForm({ child, guardianId, onSuccess }) {
     return uploaded.current.fileKey;
   }
 
+  // A list goes as what was added and removed, so an allergy that another device added stays.
+  function withListEdits(changes) {
+    const [fields, edits] = [{ ...changes }, {}];
+    for (const name of Object.keys(TYPED_LISTS).filter(list => list in changes)) {
+      const tried = form.unanswered().map(values => values[name]);
+      edits[name] = listEdits(form.formState.defaultValues[name], changes[name], tried);
+      delete fields[name];
+    }
+    return { ...fields, edits };
+  }
+
   async function send({ newPhoto, ...fields }) {
     if (newPhoto) fields.photoKey = await keyOf(newPhoto);
-    if (!child) return addChild({ ...fields, guardianId, clientId });
-    return changeChild(child.id, changedFields(form.formState.defaultValues, fields));
+    if (!child) return addChild({ ...fields, guardianId });
+    return changeChild(child.id, withListEdits(fields));
   }
 
   const form = useSchemaForm({
     schema: childForm,
     defaultValues: valuesOf(child),
+    saves: child ? 'changes' : 'new',
     send,
     invalidates: [queryKeys.children.all, queryKeys.guardians.all],
     onSuccess(saved) {
@@ -57,16 +70,21 @@ export function useChildForm({ child, guardianId, onSuccess }) {
         list => list && withSaved(list),
       );
       queryClient.setQueryData(queryKeys.children.detail(saved.id), saved);
-      setClientId(newId());
       onSuccess?.(saved);
     },
   });
 
-  const { reset } = form;
+  const { reset, watch, clearError } = form;
   const { isDirty } = form.formState;
   useEffect(() => {
     if (child && !isDirty) reset(valuesOf(child));
   }, [child, isDirty, reset]);
+
+  // An error may have been about the photo before.
+  useEffect(
+    () => watch((_values, { name }) => name === 'newPhoto' && clearError()).unsubscribe,
+    [watch, clearError],
+  );
 
   return form;
 }

@@ -1,24 +1,41 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useSession } from '../../context/SessionContext';
-import { UNSENT } from '../../services/personalStore';
+import {
+  readNoteDraft,
+  readNoteDrafts,
+  removeNoteDraft,
+  writeNoteDraft,
+} from '../../services/noteDrafts';
 
-// A child's unsaved note, kept on the device. `saved` is undefined while it loads, then the values
+// A child's unsaved note, kept on the device. `saved` is undefined while it loads, then the draft
 // or null.
 export function useNoteDraft(childId) {
   const { store } = useSession();
-  const key = `${UNSENT}note:${childId}`;
   const [saved, setSaved] = useState();
 
   useEffect(() => {
-    store.getItem(key).then(text => setSaved(JSON.parse(text)));
-  }, [store, key]);
+    readNoteDraft(store, childId).then(setSaved);
+  }, [store, childId]);
 
   return useMemo(
     () => ({
       saved,
-      keep: values => store.setItem(key, JSON.stringify(values)),
-      drop: () => store.removeItem(key),
+      keep: draft => writeNoteDraft(store, childId, draft),
+      drop: file => removeNoteDraft(store, childId, file),
     }),
-    [saved, store, key],
+    [saved, store, childId],
   );
+}
+
+// All of the doctor's unsaved notes, read again whenever the screen comes into view.
+export function useNoteDrafts() {
+  const { store } = useSession();
+  const [drafts, setDrafts] = useState([]);
+  useFocusEffect(
+    useCallback(() => {
+      readNoteDrafts(store).then(setDrafts);
+    }, [store]),
+  );
+  return drafts;
 }

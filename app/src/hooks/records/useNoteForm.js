@@ -1,6 +1,11 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { isAdult } from '../../../../rules/age.js';
 import { noteForm } from '../../../../rules/schemas/records.js';
+import { confirmVitals } from '../../components/patients/confirmVitals';
+import { deleteLocalFile, persistFile } from '../../services/localFiles';
 import { KIND_DISPLAY } from '../../utils/recordDisplay';
+import { toast } from '../../utils/toast';
+import { useToday } from '../useToday';
 import { useRecordForm } from './useRecordForm';
 
 const BLANK = {
@@ -13,6 +18,8 @@ const BLANK = {
   vitals: { weightKg: '', heightCm: '', tempC: '' },
 };
 
+const NOT_KEPT = 'This device could not keep the file with the draft. Save before you leave.';
+
 // Until the doctor writes a title, it is the name of the kind.
 const isDefaultTitle = title => Object.values(KIND_DISPLAY).some(({ label }) => label === title);
 
@@ -20,30 +27,55 @@ const isEmptyNote = ({ title, body, diagnosisSearch, diagnosisCode, vitals }) =>
   isDefaultTitle(title) &&
   [body, diagnosisSearch, diagnosisCode, ...Object.values(vitals)].join('').trim() === '';
 
-// `draft` is a loaded useNoteDraft: the form starts from it, and every change goes to it.
-export function useNoteForm({ childId, appointmentId, draft, onSuccess }) {
-  const { lastTry, ...saved } = draft.saved ?? {};
+// `draft` is a loaded useNoteDraft: the form starts from it, and every change goes to it. `child`
+// is missing where the profile cannot be read, and then the age is unknown too.
+export function useNoteForm({ childId, child, appointmentId, draft, onSuccess }) {
+  const today = useToday();
+  const { lastTry, file, childName, ...saved } = draft.saved ?? {};
+  const besideValues = useRef({ lastTry, file, childName: child?.fullName ?? childName });
+  const keptFromFamily = !child || isAdult(child.dateOfBirth, today);
+
   const form = useRecordForm({
     childId,
     schema: noteForm,
-    defaultValues: { ...BLANK, ...saved, ...(appointmentId && { appointmentId }) },
+    defaultValues: { ...BLANK, keptFromFamily, ...saved, ...(appointmentId && { appointmentId }) },
+    firstFile: file,
     lastTry,
-    onTry: attempt => draft.keep({ ...form.getValues(), lastTry: attempt }),
-    onSuccess,
+    onTry: attempt => keepDraft({ lastTry: attempt }),
+    confirmFirst: values => !child || confirmVitals(values, child, today),
+    onSuccess() {
+      dropDraft();
+      onSuccess();
+    },
   });
-  const { watch, setValue, clearErrors } = form;
 
-  useEffect(() => {
-    const changes = watch((values, { name }) => {
-      if (!name) return;
-      draft.keep(values);
-      if (name === 'kind' && isDefaultTitle(values.title)) {
-        setValue('title', KIND_DISPLAY[values.kind].label);
-      }
-      if (name === 'body') clearErrors('body');
-    });
-    return changes.unsubscribe;
-  }, [watch, setValue, clearErrors, draft]);
+  const dropDraft = () => draft.drop(besideValues.current.file);
+
+  function keepDraft(changes) {
+    const beside = Object.assign(besideValues.current, changes);
+    const values = form.getValues();
+    const isWorthKeeping = beside.file || beside.lastTry || !isEmptyNote(values);
+    return isWorthKeeping ? draft.keep({ ...values, ...beside }) : draft.drop();
+  }
+
+  const onChange = useEffectEvent((values, name) => {
+    keepDraft();
+    if (name === 'kind' && isDefaultTitle(values.title)) {
+      form.setValue('title', KIND_DISPLAY[values.kind].label);
+    }
+    if (name === 'body') form.clearErrors('body');
+  });
+  const { watch } = form;
+  useEffect(() => watch((values, { name }) => name && onChange(values, name)).unsubscribe, [watch]);
+
+  async function setFile(picked) {
+    const before = besideValues.current.file;
+    const kept = picked && (await persistFile(picked).catch(() => null));
+    if (picked && !kept) toast(NOT_KEPT, { tone: 'caution' });
+    form.setFile(kept ?? picked);
+    await keepDraft({ file: kept });
+    if (before) await deleteLocalFile(before);
+  }
 
   function submit() {
     if (form.file || !isEmptyNote(form.getValues())) return form.submit();
@@ -51,5 +83,5 @@ export function useNoteForm({ childId, appointmentId, draft, onSuccess }) {
     return form.setError('body', { message }, { shouldFocus: true });
   }
 
-  return { ...form, submit };
+  return { ...form, setFile, submit, dropDraft };
 }

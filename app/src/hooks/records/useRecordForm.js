@@ -5,17 +5,27 @@ import { queryKeys } from '../../services/queryKeys';
 import { addRecord } from '../../services/records';
 import { newId } from '../../utils/newId';
 import { useSchemaForm } from '../useSchemaForm';
+import { useToday } from '../useToday';
 
-// The form of a new record, with its `file`, the upload's `progress` and a way to `cancel` it. A
-// retry reuses the uploaded file and the clientId, so the same content is saved only once. To keep
-// that true across a restart, store what `onTry` receives and pass it back as `lastTry`.
+// The form of a new record, with its `file`, the upload's `progress` and a way to `cancel` it.
+// Every try has one clientId, so a retry corrects what an earlier try saved. To keep that true
+// across a restart, store what `onTry` receives and pass it back as `lastTry`.
 export function useRecordForm(options) {
-  const { childId, schema = newRecord, defaultValues, lastTry, onTry, onSuccess } = options;
-  const [file, setFile] = useState(null);
+  const {
+    childId,
+    schema = newRecord,
+    defaultValues,
+    firstFile,
+    lastTry,
+    onTry,
+    ...rest
+  } = options;
+  const today = useToday();
+  const [file, setFile] = useState(firstFile ?? null);
   const [progress, setProgress] = useState(null);
   const sending = useRef(null);
   const fileKeys = useRef(new Map()).current;
-  const clientIds = useRef(new Map(lastTry && [[lastTry.words, lastTry.clientId]])).current;
+  const latestTry = useRef(lastTry);
 
   useEffect(() => () => sending.current?.abort(), []);
 
@@ -32,27 +42,32 @@ export function useRecordForm(options) {
 
   async function send(values) {
     if (file && !fileKeys.has(file)) await upload();
-    const fields = { ...values, fileKey: fileKeys.get(file) };
-    const content = JSON.stringify(fields);
-    if (!clientIds.has(content)) clientIds.set(content, newId());
-    const clientId = clientIds.get(content);
-    onTry?.({ words: JSON.stringify(values), clientId });
-    return addRecord(childId, { ...fields, clientId });
+    const { clientId = newId(), attempt = 0 } = latestTry.current ?? {};
+    latestTry.current = { clientId, attempt: attempt + 1 };
+    onTry?.(latestTry.current);
+    // The server fills in today, since this device's may be the clinic's tomorrow.
+    const occurredOn = values.occurredOn === today ? null : values.occurredOn;
+    const fileKey = fileKeys.get(file);
+    return addRecord(childId, { ...values, occurredOn, fileKey, ...latestTry.current });
   }
 
   const form = useSchemaForm({
     schema,
-    defaultValues,
+    defaultValues: { occurredOn: today, ...defaultValues },
     send,
     invalidates: [queryKeys.records.ofChild(childId)],
-    onSuccess,
+    ...rest,
   });
 
   return {
     ...form,
     error: form.error?.code === 'cancelled' ? null : form.error,
     file,
-    setFile,
+    // An error may have been about the file before.
+    setFile(chosen) {
+      form.clearError();
+      setFile(chosen);
+    },
     progress,
     cancel: () => sending.current?.abort(),
   };

@@ -1,16 +1,20 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
+import { recordChanges } from '../../../../rules/schemas/records.js';
 import { queryKeys } from '../../services/queryKeys';
 import {
+  changeRecord,
   fetchDiagnoses,
   fetchPatients,
   fetchRecord,
   fetchRecords,
   removeRecord,
 } from '../../services/records';
+import { dateOfRecord } from '../../utils/recordDisplay';
 import { useAction } from '../useAction';
 import { useDebounced } from '../useDebounced';
 import { usePagedQuery } from '../usePagedQuery';
+import { useSchemaForm } from '../useSchemaForm';
 
 export const useRecords = (childId, kind) =>
   usePagedQuery({
@@ -35,6 +39,20 @@ export function useRecord(recordId) {
     meta: { persist: false },
   });
 }
+
+export const useRecordChangeForm = (record, onSuccess) =>
+  useSchemaForm({
+    schema: recordChanges,
+    defaultValues: {
+      title: record.title,
+      occurredOn: dateOfRecord(record),
+      keptFromFamily: record.keptFromFamily ?? false,
+    },
+    saves: 'changes',
+    send: changes => changeRecord(record.id, changes),
+    invalidates: [queryKeys.records.ofChild(record.childId), queryKeys.records.detail(record.id)],
+    onSuccess,
+  });
 
 export const useRemoveRecord = (record, onSuccess) =>
   useAction(() => removeRecord(record.id), {

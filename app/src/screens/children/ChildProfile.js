@@ -15,9 +15,11 @@ function ProfileForm({ child, navigation }) {
   });
   const allowLeaving = useLeaveGuard(formState.isDirty);
 
-  function leave(message) {
+  function leave(message, { isGone } = {}) {
     allowLeaving();
-    navigation.goBack();
+    // The child's page may lie under this form.
+    if (isGone) navigation.popTo('Tabs');
+    else navigation.goBack();
     toast(message);
   }
 
@@ -34,7 +36,10 @@ function ProfileForm({ child, navigation }) {
     </>
   );
   const deleteButton = child && (
-    <DeleteChildButton child={child} onDeleted={() => leave(`${child.fullName} is deleted.`)} />
+    <DeleteChildButton
+      child={child}
+      onDeleted={() => leave(`${child.fullName} is deleted.`, { isGone: true })}
+    />
   );
   return (
     <Screen title={child?.fullName ?? 'Add a child'} right={deleteButton} footer={footer}>

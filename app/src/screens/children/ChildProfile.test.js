@@ -19,7 +19,7 @@ test('only what changed is sent, and a failed save keeps it on screen', async ()
   await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Save' })));
   expect(await screen.findByText('Try again soon.')).toBeOnTheScreen();
   const { body } = requests.find(({ route }) => route === 'PATCH /children/mia');
-  expect(body).toEqual({ allergies: ['Egg', 'Latex'] });
+  expect(body).toEqual({ edits: { allergies: { add: ['Latex'], remove: [] } } });
   expect(screen.getByLabelText('Allergies')).toHaveDisplayValue('Latex');
 });
 

@@ -1,6 +1,9 @@
-import { Button, confirmDiscard, Notice, Screen } from '../../components/common';
+import { useRef } from 'react';
+import { useWatch } from 'react-hook-form';
+import { Button, confirmDiscard, Notice, RowGroup, Screen, Text } from '../../components/common';
 import { NoteFields } from '../../components/patients/NoteFields';
 import { ChildCard } from '../../components/records/ChildCard';
+import { KeepFromFamily } from '../../components/records/RecordFields';
 import { SaveFooter } from '../../components/records/SaveFooter';
 import { useChild } from '../../hooks/children/useChildren';
 import { useNoteDraft } from '../../hooks/records/useNoteDraft';
@@ -8,40 +11,82 @@ import { useNoteForm } from '../../hooks/records/useNoteForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { toast } from '../../utils/toast';
 
-function NoteForm({ childId, appointmentId, draft, navigation }) {
-  const child = useChild(childId).data;
+const MAY_BE_SAVED =
+  'It was sent before, and may be in the chart. Saving corrects that entry. For another note, discard this one first.';
+
+function Readers({ control, isDeleted }) {
+  const isKept = useWatch({ control, name: 'keptFromFamily' });
+  const readers = isKept
+    ? 'Only doctors will see this entry.'
+    : 'The family will see this entry once you save it.';
+  return (
+    <Text variant="quiet" className="text-center">
+      {isDeleted ? 'Nobody will see this entry in the app.' : readers}
+    </Text>
+  );
+}
+
+function NoteForm({ childId, appointmentId, childQuery, draft, navigation }) {
+  const child = childQuery.data;
+  const isDeleted = childQuery.error?.status === 404;
+  const scrollRef = useRef(null);
   const form = useNoteForm({
     childId,
+    child,
     appointmentId,
     draft,
     onSuccess() {
-      toast('Saved to the chart');
-      leaveWithoutDraft();
+      toast(isDeleted ? 'Filed with the records that the clinic retains' : 'Saved to the chart');
+      leave();
     },
   });
-  // The text is saved as a draft, so leaving asks for confirmation only if a file was chosen.
-  const allowLeaving = useLeaveGuard(Boolean(form.file));
+  // All else is in the draft, so leaving asks only about a file that the device could not keep.
+  const allowLeaving = useLeaveGuard(Boolean(form.file) && !form.file.keptAs);
 
-  function leaveWithoutDraft() {
-    draft.drop();
+  function leave() {
     allowLeaving();
     if (navigation.isFocused()) navigation.goBack();
   }
 
-  const discard = async () => (await confirmDiscard('Discard this note?')) && leaveWithoutDraft();
+  async function discard() {
+    if (!(await confirmDiscard('Discard this note?'))) return;
+    form.dropDraft();
+    leave();
+  }
 
+  const footer = (
+    <>
+      <Readers control={form.control} isDeleted={isDeleted} />
+      <SaveFooter form={form} icon="check" label="Save" />
+    </>
+  );
   return (
     <Screen
       title="Add note"
-      subtitle={child?.fullName}
-      footer={<SaveFooter form={form} icon="check" label="Save" />}>
-      <ChildCard childId={childId} withAllergies />
-      <Notice
-        icon="visibility"
-        title={draft.saved && 'This is your unsaved draft.'}
-        message="The guardian will see this note once you save it."
-      />
-      <NoteFields form={form} />
+      subtitle={child?.fullName ?? draft.saved?.childName}
+      scrollRef={scrollRef}
+      footer={footer}>
+      <ChildCard childId={childId} withCareFacts />
+      {isDeleted ? (
+        <Notice
+          tone="caution"
+          title="The family has deleted this profile."
+          message="You can still save this note. It is filed with the records that the clinic retains."
+        />
+      ) : null}
+      {draft.saved ? (
+        <Notice
+          icon="edit-note"
+          title="This is your unsaved draft."
+          message={draft.saved.lastTry && MAY_BE_SAVED}
+        />
+      ) : null}
+      <NoteFields form={form} scrollRef={scrollRef} />
+      {isDeleted ? null : (
+        <RowGroup>
+          <KeepFromFamily control={form.control} />
+        </RowGroup>
+      )}
       <Button variant="link" label="Discard note" disabled={form.busy} onPress={discard} />
     </Screen>
   );
@@ -49,6 +94,11 @@ function NoteForm({ childId, appointmentId, draft, navigation }) {
 
 export default function NoteEditor({ route, navigation }) {
   const draft = useNoteDraft(route.params.childId);
-  if (draft.saved === undefined) return <Screen title="Add note" />;
-  return <NoteForm {...route.params} draft={draft} navigation={navigation} />;
+  const childQuery = useChild(route.params.childId);
+  // Who sees a new entry depends on the patient's age.
+  const awaitsChild = childQuery.isLoading && !childQuery.isFetched && !childQuery.failureCount;
+  const hasOpened = useRef(false);
+  hasOpened.current ||= draft.saved !== undefined && !awaitsChild;
+  if (!hasOpened.current) return <Screen title="Add note" />;
+  return <NoteForm {...route.params} {...{ childQuery, draft, navigation }} />;
 }

@@ -1,36 +1,63 @@
-import { Button, EmptyState, Screen, Segments } from '../../components/common';
+import { Button, EmptyState, Notice, Screen, Segments } from '../../components/common';
+import { usableData } from '../../components/common/QueryState';
 import { ChartAppointments } from '../../components/patients/ChartAppointments';
+import { UnsavedNotes } from '../../components/patients/UnsavedNotes';
 import { ChildCard } from '../../components/records/ChildCard';
 import { RecordList } from '../../components/records/RecordList';
 import { useSession } from '../../context/SessionContext';
 import { useChild } from '../../hooks/children/useChildren';
 import { useOpenConversation } from '../../hooks/messages/useOpenConversation';
+import { useNoteDrafts } from '../../hooks/records/useNoteDraft';
+import { useRecords } from '../../hooks/records/useRecords';
 import { useParamState } from '../../hooks/useParamState';
+import { isGoneOrForbidden } from '../../utils/errors';
 
 const SECTIONS = [
   { value: 'records', label: 'Records' },
   { value: 'visits', label: 'Visits' },
 ];
 
+function Profile({ childId }) {
+  const { user } = useSession();
+  const openConversation = useOpenConversation();
+  return (
+    <ChildCard childId={childId} withCareFacts>
+      <Button
+        pill
+        variant="secondary"
+        icon="chat"
+        label="Message the family"
+        onPress={() => openConversation({ childId, doctorId: user.id })}
+      />
+    </ChildCard>
+  );
+}
+
 export default function PatientChart({ route, navigation }) {
   const { childId } = route.params;
-  const { user } = useSession();
-  const child = useChild(childId).data;
-  const openConversation = useOpenConversation();
+  const child = usableData(useChild(childId));
+  const records = useRecords(childId);
+  const drafts = useNoteDrafts().filter(draft => draft.childId === childId);
   const [section, setSection] = useParamState('viewId', ['records', 'visits']);
-  const addNote = () => navigation.navigate('NoteEditor', { childId });
+  const frame = { title: 'Patient chart', subtitle: child?.fullName };
+
+  if (child && records.error?.status === 403) {
+    return (
+      <Screen {...frame}>
+        <Profile childId={childId} />
+        <Notice
+          icon="lock"
+          title="The records are not open to you yet."
+          message="They open as soon as this child has a visit with you, booked or started from your conversation."
+        />
+      </Screen>
+    );
+  }
 
   const header = (
     <>
-      <ChildCard childId={childId} withAllergies>
-        <Button
-          pill
-          variant="secondary"
-          icon="chat"
-          label="Message the family"
-          onPress={() => openConversation({ childId, doctorId: user.id })}
-        />
-      </ChildCard>
+      <Profile childId={childId} />
+      <UnsavedNotes drafts={drafts} />
       <Segments
         label="Part of the chart"
         options={SECTIONS}
@@ -39,13 +66,18 @@ export default function PatientChart({ route, navigation }) {
       />
     </>
   );
+  const mayWrite =
+    !isGoneOrForbidden(records.error) && (!records.isLoading || records.failureCount);
+  const addNote = (
+    <Button
+      icon="edit-note"
+      label="Add note"
+      onPress={() => navigation.navigate('NoteEditor', { childId })}
+    />
+  );
 
   return (
-    <Screen
-      title="Patient chart"
-      subtitle={child?.fullName}
-      scroll={false}
-      footer={<Button icon="edit-note" label="Add note" onPress={addNote} />}>
+    <Screen {...frame} scroll={false} footer={mayWrite ? addNote : null}>
       {section === 'records' ? (
         <RecordList
           childId={childId}

@@ -1,11 +1,14 @@
 import { Screen } from '../../components/common';
 import { PatientList } from '../../components/patients/PatientList';
+import { UnsavedNotes } from '../../components/patients/UnsavedNotes';
+import { useNoteDrafts } from '../../hooks/records/useNoteDraft';
 import { useDeskWidth } from '../../hooks/useDeskWidth';
 
 export default function Patients({ navigation }) {
   return (
     <Screen title="Patients" subtitle="Children with a visit to you" wide scroll={false}>
       <PatientList
+        above={<UnsavedNotes drafts={useNoteDrafts()} />}
         columns={useDeskWidth() ? 2 : 1}
         empty="No patients yet. A child shows here once a visit with you is booked."
         onPick={child => navigation.navigate('PatientChart', { childId: child.id })}

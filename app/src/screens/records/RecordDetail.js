@@ -1,23 +1,38 @@
 import { View } from 'react-native';
 import { Card, Notice, QueryState, Screen, StatusPill, Text } from '../../components/common';
 import { ChildCard } from '../../components/records/ChildCard';
+import { EditRecord } from '../../components/records/EditRecord';
+import { PrintRecord } from '../../components/records/PrintButtons';
 import { RecordContent } from '../../components/records/RecordContent';
 import { RemoveRecord } from '../../components/records/RemoveRecord';
 import { useSession } from '../../context/SessionContext';
 import { useRecord } from '../../hooks/records/useRecords';
-import { formatRecordDate, KIND_DISPLAY } from '../../utils/recordDisplay';
+import {
+  formatAuthorship,
+  formatRecordDate,
+  KEPT_DISPLAY,
+  KIND_DISPLAY,
+} from '../../utils/recordDisplay';
 
-function Heading({ record }) {
+function Heading({ record, isOwn }) {
   const { label, icon, tone } = KIND_DISPLAY[record.kind];
-  const verb = record.authorRole === 'guardian' ? 'Uploaded' : 'Written';
+  const pill = { pill: true, variant: 'secondary', className: 'grow' };
   return (
     <Card>
-      <StatusPill label={label} icon={icon} tone={tone} />
+      <View className="flex-row flex-wrap gap-2">
+        <StatusPill label={label} icon={icon} tone={tone} />
+        {record.keptFromFamily ? <StatusPill {...KEPT_DISPLAY} /> : null}
+      </View>
       <View>
         <Text variant="heading" className="font-bold text-lg">
           {record.title}
         </Text>
-        <Text variant="quiet">{`${verb} by ${record.authorName} on ${formatRecordDate(record)}`}</Text>
+        <Text>{[formatRecordDate(record), record.clinic?.name].filter(Boolean).join(' · ')}</Text>
+        <Text variant="quiet">{formatAuthorship(record)}</Text>
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        <PrintRecord record={record} {...pill} />
+        {isOwn ? <EditRecord record={record} {...pill} /> : null}
       </View>
     </Card>
   );
@@ -33,7 +48,7 @@ export default function RecordDetail({ route, navigation }) {
         {record => (
           <>
             <ChildCard childId={record.childId} />
-            <Heading record={record} />
+            <Heading record={record} isOwn={record.authorId === user.id} />
             <RecordContent record={record} />
             {record.authorId === user.id ? (
               <RemoveRecord
@@ -44,7 +59,7 @@ export default function RecordDetail({ route, navigation }) {
               <Notice
                 tone="quiet"
                 icon="lock"
-                message="Read-only. Only its author can remove this record."
+                message="Read-only. Only its author can change or remove this record."
               />
             )}
           </>

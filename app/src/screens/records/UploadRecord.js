@@ -1,9 +1,10 @@
 import { useRef } from 'react';
 import { MAX_TITLE_LENGTH } from '../../../../rules/schemas/records.js';
-import { Screen, Text, TextField } from '../../components/common';
+import { Screen, Text } from '../../components/common';
 import { FileSources } from '../../components/files/FileSources';
 import { ChildCard } from '../../components/records/ChildCard';
 import { ChosenFile } from '../../components/records/ChosenFile';
+import { TitleAndDate } from '../../components/records/RecordFields';
 import { SaveFooter } from '../../components/records/SaveFooter';
 import { useRecordForm } from '../../hooks/records/useRecordForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
@@ -24,7 +25,7 @@ export default function UploadRecord({ route, navigation }) {
       if (navigation.isFocused()) navigation.goBack();
     },
   });
-  const { control, file, busy } = form;
+  const { file, busy } = form;
   const allowLeaving = useLeaveGuard(Boolean(file) || form.formState.isDirty);
 
   // The file's name is the default title, unless a title was already typed.
@@ -43,15 +44,7 @@ export default function UploadRecord({ route, navigation }) {
       <ChildCard childId={childId} />
       {file ? (
         <>
-          <TextField
-            control={control}
-            name="title"
-            label="Title"
-            placeholder="Blood test, March"
-            limit={MAX_TITLE_LENGTH}
-            readOnly={busy}
-            onSubmitEditing={form.submit}
-          />
+          <TitleAndDate form={form} placeholder="Blood test, March" onSubmitEditing={form.submit} />
           <ChosenFile
             file={file}
             action="Change"
@@ -63,7 +56,7 @@ export default function UploadRecord({ route, navigation }) {
         <FileSources onPicked={choose} />
       )}
       <Text variant="quiet" className="px-1">
-        Only you and the doctors who see your child can open it. Photos are stored without their
+        Only your child's guardians and doctors can open it. Photos are stored without their
         location.
       </Text>
     </Screen>

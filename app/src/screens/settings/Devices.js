@@ -1,4 +1,4 @@
-import { formatLocalDate } from '../../../../rules/clinic-time.js';
+import { formatLocalDate, formatOwnTime } from '../../../../rules/clinic-time.js';
 import { Button, IconButton, ListRow, QueryState, RowGroup, Screen } from '../../components/common';
 import {
   useDevices,
@@ -6,22 +6,27 @@ import {
   useSignOutOtherDevices,
 } from '../../hooks/account/useDevices';
 
+const formatMoment = instant => `${formatLocalDate(instant)} at ${formatOwnTime(instant)}`;
+
+// Two phones of one make have one name. Each shows the same tag beside "This device".
+const tagOf = ({ id }) => id.slice(0, 4).toUpperCase();
+
 function DeviceRow({ device }) {
   const { run, busy } = useSignOutDevice();
   const { name, current, createdAt, lastUsedAt } = device;
-  const use = current ? 'This device' : `Last used ${formatLocalDate(lastUsedAt)}`;
+  const use = current ? 'This device' : `Last used around ${formatMoment(lastUsedAt)}`;
   return (
     <ListRow
       icon="devices"
       tone={current ? 'good' : 'brand'}
-      title={name}
-      subtitle={`${use}\nSigned in ${formatLocalDate(createdAt)}`}
+      title={`${name} · ${tagOf(device)}`}
+      subtitle={`${use}\nSigned in ${formatMoment(createdAt)}`}
       right={
         current ? null : (
           <IconButton
             icon="logout"
             variant="danger"
-            label={`Sign out ${name}`}
+            label={`Sign out ${name} · ${tagOf(device)}`}
             disabled={busy}
             onPress={() => run(device)}
           />
@@ -43,7 +48,7 @@ export default function Devices() {
     <Screen title="Signed-in devices" footer={footer}>
       <QueryState query={devices}>
         {all => (
-          <RowGroup footnote="If one is not yours, sign it out and change your password.">
+          <RowGroup footnote="To find a device's tag, open this list on it. If one is not yours, sign it out and change your password.">
             {all.map(device => (
               <DeviceRow key={device.id} device={device} />
             ))}

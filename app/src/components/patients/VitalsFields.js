@@ -1,0 +1,28 @@
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { formatVitalBothWays, readVital, VITALS } from '../../../../rules/vitals.js';
+import { TextField } from '../common';
+
+// Each field says back what it understood, so that a wrong unit shows before it is saved.
+export function VitalsFields({ control, readOnly }) {
+  const typed = useWatch({ control, name: 'vitals' });
+  return (
+    <View className="flex-row flex-wrap gap-3">
+      {Object.entries(VITALS).map(([name, { label, unit, example }]) => {
+        const value = readVital(name, typed[name]);
+        return (
+          <TextField
+            key={name}
+            control={control}
+            name={`vitals.${name}`}
+            label={`${label} (${unit})`}
+            hint={value ? formatVitalBothWays(name, value) : `Or as ${example}`}
+            kind="measurement"
+            readOnly={readOnly}
+            className="grow basis-36"
+          />
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,20 @@
+import { ageInWords, wholeMonths } from '../../../../rules/age.js';
+import { formatVitalBothWays, implausibleVitals, VITALS } from '../../../../rules/vitals.js';
+import { confirm } from '../common/confirm';
+
+// Asks before saving a value that is far from usual for the child's age on the entry's date.
+export function confirmVitals({ vitals, occurredOn }, { dateOfBirth }, today) {
+  const date = occurredOn ?? today;
+  const names = implausibleVitals(vitals, wholeMonths(dateOfBirth, date));
+  if (names.length === 0) return true;
+  const lines = names.map(
+    name => `${VITALS[name].label}: ${formatVitalBothWays(name, vitals[name])}`,
+  );
+  return confirm({
+    title: 'Is this right?',
+    message: `${lines.join('\n')}\nAge: ${ageInWords(dateOfBirth, date)}\n\nThis is far from usual. Check the number and its unit.`,
+    confirmLabel: 'Save as it is',
+    cancelLabel: 'Correct it',
+    danger: true,
+  });
+}

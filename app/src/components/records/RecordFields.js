@@ -1,0 +1,37 @@
+import { MAX_TITLE_LENGTH } from '../../../../rules/schemas/records.js';
+import { useToday } from '../../hooks/useToday';
+import { DateField, TextField, ToggleRow } from '../common';
+
+export function TitleAndDate({ form: { control, busy }, ...titleProps }) {
+  return (
+    <>
+      <TextField
+        control={control}
+        name="title"
+        label="Title"
+        limit={MAX_TITLE_LENGTH}
+        readOnly={busy}
+        {...titleProps}
+      />
+      <DateField
+        control={control}
+        name="occurredOn"
+        label="Date"
+        hint="The day it happened. Records are sorted by it."
+        max={useToday()}
+      />
+    </>
+  );
+}
+
+export function KeepFromFamily({ control, className }) {
+  return (
+    <ToggleRow
+      control={control}
+      name="keptFromFamily"
+      title="Keep from the family"
+      subtitle="Then only the child's doctors see this entry and its file."
+      className={className}
+    />
+  );
+}

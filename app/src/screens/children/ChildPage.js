@@ -1,0 +1,26 @@
+import { NextVisit, RecentRecords, Threads } from '../../components/childPage/ChildSections';
+import { QuickActions } from '../../components/childPage/QuickActions';
+import { QueryState, Screen } from '../../components/common';
+import { usableData } from '../../components/common/QueryState';
+import { ChildCard } from '../../components/records/ChildCard';
+import { useChild } from '../../hooks/children/useChildren';
+
+export default function ChildPage({ route }) {
+  const { childId } = route.params;
+  const query = useChild(childId);
+  return (
+    <Screen title={usableData(query)?.fullName ?? 'Your child'}>
+      <QueryState query={query}>
+        {() => (
+          <>
+            <ChildCard childId={childId} withCareFacts />
+            <QuickActions childId={childId} />
+            <NextVisit childId={childId} />
+            <RecentRecords childId={childId} />
+            <Threads childId={childId} />
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

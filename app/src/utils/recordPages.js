@@ -1,0 +1,91 @@
+// Records as pages to print. The `markup` tag escapes every value, so users' text stays text.
+import escapeHtml from 'escape-html';
+import { formatDate } from '../../../rules/clinic-time.js';
+import { PDF } from '../../../rules/files.js';
+import { formatPhone } from '../../../rules/phone.js';
+import { formatVitalBothWays, VITALS } from '../../../rules/vitals.js';
+import { formatAuthorship, formatDiagnosis, formatRecordDate, KIND_DISPLAY } from './recordDisplay';
+
+const textOf = value =>
+  Array.isArray(value) ? value.map(textOf).join('') : (value?.markup ?? escapeHtml(value || ''));
+
+const markup = (parts, ...values) => ({
+  markup: String.raw({ raw: parts }, ...values.map(textOf)),
+});
+
+const STYLE = markup`<style>
+  @page { margin: 18mm; }
+  body { font: 11pt/1.45 sans-serif; color: #000; overflow-wrap: break-word; }
+  header { border-bottom: 1px solid; padding-bottom: 6pt; }
+  h1 { font-size: 18pt; margin: 14pt 0 6pt; }
+  table { border-collapse: collapse; width: 100%; margin: 10pt 0; }
+  th, td { text-align: start; vertical-align: top; padding: 3pt 12pt 3pt 0; }
+  th[scope='row'] { width: 22%; }
+  .doses td, .doses th { border-bottom: 1px solid #999; }
+  .date { white-space: nowrap; }
+  .note { white-space: pre-wrap; }
+  tr, img { break-inside: avoid; }
+  img { max-width: 100%; max-height: 170mm; }
+</style>`;
+
+function letterhead(records) {
+  const clinics = records.map(({ clinic }) => clinic).filter(Boolean);
+  const lines = [...new Map(clinics.map(clinic => [clinic.id, clinic])).values()].map(
+    ({ name, address, phone }) =>
+      markup`<div><b>${name}</b> ${[address, formatPhone(phone)].filter(Boolean).join(' · ')}</div>`,
+  );
+  return lines.length > 0 && markup`<header>${lines}</header>`;
+}
+
+function factsTable(child, more = []) {
+  const facts = [
+    ['Child', child.fullName],
+    ['Date of birth', formatDate(child.dateOfBirth)],
+    ...more,
+  ];
+  const rows = facts
+    .filter(([, value]) => value)
+    .map(
+      ([label, value]) =>
+        markup`<tr><th scope="row">${label}</th><td dir="auto">${value}</td></tr>`,
+    );
+  return markup`<table>${rows}</table>`;
+}
+
+const page = (title, records, content) =>
+  markup`<!doctype html><html lang="en"><head><meta charset="utf-8" /><title>${title}</title>${STYLE}</head>
+<body>${letterhead(records)}<h1 dir="auto">${title}</h1>${content}</body></html>`.markup;
+
+const note = text => text && markup`<div class="note" dir="auto">${text}</div>`;
+
+// `picture` is the record's photo as a data URI.
+export function recordPage(record, child, picture) {
+  const vitals = Object.entries(VITALS).map(([name, { label }]) => [
+    label,
+    record.vitals?.[name] && formatVitalBothWays(name, record.vitals[name]),
+  ]);
+  const facts = factsTable(child, [
+    ['Kind', KIND_DISPLAY[record.kind].label],
+    ['Date', formatRecordDate(record)],
+    ['Diagnosis', formatDiagnosis(record)],
+    ...vitals,
+    ['Attached', record.fileMime === PDF && 'A PDF, which is not on this page'],
+    ['Confidential', record.keptFromFamily && 'This entry is kept from the family.'],
+  ]);
+  const photo = picture && markup`<p><img src="${picture}" alt="The attached photo" /></p>`;
+  const content = markup`${facts}${note(record.body)}${photo}<p>${formatAuthorship(record)}</p>`;
+  return page(record.title, [record], content);
+}
+
+// The page is for the family to hand on, so it leaves out kept entries even when a doctor prints.
+export function vaccinationsPage(records, child) {
+  const doses = records.filter(record => !record.keptFromFamily).reverse();
+  const rows = doses.map(
+    dose => markup`<tr><td class="date">${formatRecordDate(dose)}</td>
+<td dir="auto"><b>${dose.title}</b>${note(dose.body)}</td>
+<td>${dose.authorName}<br />${dose.clinic?.name}</td></tr>`,
+  );
+  const table = markup`<table class="doses">
+<thead><tr><th>Date</th><th>Vaccine</th><th>Recorded by</th></tr></thead><tbody>${rows}</tbody></table>`;
+  return page('Vaccinations', doses, markup`${factsTable(child)}${table}`);
+}
