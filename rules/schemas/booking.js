@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { MAX_REASON_LENGTH, PURPOSES } from '../booking.js';
-import { id, instant, text, appointmentType, yesOrNo } from './common.js';
+import { attempt, id, instant, text, appointmentType, yesOrNo } from './common.js';
 
 export const purpose = z.enum(PURPOSES, 'Choose sick, checkup or any.');
 
@@ -15,9 +15,8 @@ export const newBooking = z.object({
   startsAt: instant,
   reason: appointmentReason,
   purpose: purpose.nullish(),
-  wantsEarlier: yesOrNo.optional(),
   clientId: id.nullish(),
-  replace: yesOrNo.optional().describe('Correct the booking that has this clientId, if any.'),
+  attempt,
 });
 
 export const newTime = z.object({

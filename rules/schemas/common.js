@@ -34,6 +34,9 @@ export const yesOrNo = z.boolean('Answer yes or no.');
 
 export const id = z.guid('This is not a valid id.').toLowerCase();
 
+// Counts a form's tries, so that a delayed request cannot undo the correction that overtook it.
+export const attempt = z.int().min(1).max(1_000_000).optional();
+
 export const idParams = z.object({ id });
 
 const hasPlausibleYear = value => value >= '1900' && value < '3000';

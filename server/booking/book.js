@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { checkChild, checkParty } from '../access/access.js';
+import { checkChild } from '../access/access.js';
 import { recordChange } from '../appointments/changes.js';
 import { findAppointment, selectAppointments } from '../appointments/view.js';
 import { lockChild } from '../children/children.js';
@@ -7,11 +7,12 @@ import { lockDoctor } from '../clinics/doctors.js';
 import { batchedInsert } from '../database/batching.js';
 import { notFound, Refusal } from '../http/refusal.js';
 import { claimSlot, explainOverlap } from './claim-slot.js';
+import { digestOf, repeatBooking } from './retry.js';
 
 const insertAppointment = batchedInsert('appointments');
 
 async function book(trx, actor, request) {
-  const { doctorId, childId, type, startsAt, purpose, reason, clientId } = request;
+  const { doctorId, childId, type, startsAt, purpose, reason, clientId, attempt } = request;
   const doctor = await lockDoctor(trx, doctorId);
   const child = checkChild(actor, await lockChild(trx, childId), 'book');
   const slot = await claimSlot(trx, { actor, doctor, child, type, startsAt, purpose });
@@ -22,6 +23,8 @@ async function book(trx, actor, request) {
     guardianId: child.guardianId,
     bookedBy: actor.id,
     clientId,
+    attempt,
+    requestDigest: clientId && digestOf(request),
     type,
     reason,
     status: 'booked',
@@ -47,7 +50,7 @@ export async function bookAppointment(context, actor, request) {
       .where('a.bookedBy', '=', actor.id)
       .where('a.clientId', '=', request.clientId)
       .executeTakeFirst();
-    if (row) return { row: checkParty(actor, row), isRepeat: true };
+    if (row) return { row: await repeatBooking(context, actor, row, request), isRepeat: true };
     throw isRefusal ? error : notFound('visit');
   }
 }

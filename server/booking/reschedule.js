@@ -47,24 +47,31 @@ export const isAt = (appointment, { doctorId, startsAt }) =>
   appointment.doctorId === doctorId && +appointment.startsAt === Date.parse(startsAt);
 
 // Runs `work(trx, appointment)` with the visit's doctor locked, and `otherDoctorId` too.
-export async function withAppointmentLocked(context, actor, { id, otherDoctorId }, work) {
-  const seen = await requireAppointment(context.db, actor, id);
+// `read(db)` gives the visit's row, or refuses.
+export async function withAppointmentLocked(context, { read, otherDoctorId }, work) {
+  const seen = await read(context.db);
   const row = await context.transaction(async trx => {
     await lockDoctors(trx, [seen.doctorId, otherDoctorId ?? seen.doctorId]);
-    const appointment = await requireAppointment(trx, actor, id);
+    const appointment = await read(trx);
     return appointment.doctorId === seen.doctorId ? work(trx, appointment) : null;
   });
   // Without a row, it went to another doctor while this waited for the lock.
-  return row ?? withAppointmentLocked(context, actor, { id, otherDoctorId }, work);
+  return row ?? withAppointmentLocked(context, { read, otherDoctorId }, work);
 }
 
 // One step: if the new slot is lost, the visit stays where it was.
-export const rescheduleAppointment = (context, actor, id, request) =>
-  withAppointmentLocked(context, actor, { id, otherDoctorId: request.doctorId }, (trx, before) => {
-    const wanted = { ...request, doctorId: request.doctorId ?? before.doctorId };
-    const hasMoved = before.status === 'booked' && before.timesMoved > 0 && !before.stranded;
-    // A repeat after a lost reply.
-    if (hasMoved && isAt(before, wanted)) return before;
-    checkStep(actor, 'reschedule', before);
-    return moveAppointment(trx, actor, before, wanted);
-  });
+export function rescheduleAppointment(context, actor, id, request) {
+  const read = db => requireAppointment(db, actor, id);
+  return withAppointmentLocked(
+    context,
+    { read, otherDoctorId: request.doctorId },
+    (trx, before) => {
+      const wanted = { ...request, doctorId: request.doctorId ?? before.doctorId };
+      const hasMoved = before.status === 'booked' && before.timesMoved > 0 && !before.stranded;
+      // A repeat after a lost reply.
+      if (hasMoved && isAt(before, wanted)) return before;
+      checkStep(actor, 'reschedule', before);
+      return moveAppointment(trx, actor, before, wanted);
+    },
+  );
+}

@@ -1,7 +1,8 @@
 // Reading weekly hours, time off and closures. The SQL expressions give the JSON lists of a
 // schedule, as rules/hours.js describes it.
 import { sql } from 'kysely';
-import { dateIn } from '../../rules/calendar.js';
+import { DAYS_AHEAD } from '../../rules/booking.js';
+import { addDays, dateIn, earliestToday } from '../../rules/calendar.js';
 import { sitesOf } from './doctors.js';
 
 // Blocks of hours with their `site`, whose id may be stored or be the doctor's own clinic's.
@@ -57,6 +58,12 @@ export async function scheduleOf(db, doctorId, from, to) {
     select ${weeklyBlocks(doctorId)} as blocks, ${timeOffBetween(doctorId, from, to)} as time_off,
       ${closuresBetween(from, to)} as closures`.execute(db);
   return rows[0];
+}
+
+// Their schedule on every date that can hold a visit yet to come.
+export function bookableScheduleOf(db, doctorId) {
+  const from = earliestToday(Date.now());
+  return scheduleOf(db, doctorId, from, addDays(from, DAYS_AHEAD + 3));
 }
 
 export const comingBlockedDatesOf = (db, doctor) =>

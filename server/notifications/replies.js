@@ -24,6 +24,10 @@ export const noticeReply = z
     startsAt: instant.optional(),
     previousStartsAt: instant.optional(),
     timezone: text.optional(),
+    offer: z
+      .strictObject({ doctorId: id, startsAt: instant })
+      .optional()
+      .describe('An earlier slot, which `reschedule` takes.'),
   })
   .meta({ id: 'Notice' });
 

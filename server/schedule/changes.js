@@ -5,6 +5,7 @@ import { checkSetsHours, isParty } from '../access/access.js';
 import { viewsWithQueue } from '../appointments/queue-view.js';
 import { selectAppointments } from '../appointments/view.js';
 import { findDoctor, lockDoctor } from '../clinics/doctors.js';
+import { bookableScheduleOf } from '../clinics/hours.js';
 import { invalid } from '../http/refusal.js';
 import { markStranded } from './stranded.js';
 
@@ -20,9 +21,10 @@ export function datesOfRun({ date, until }, today) {
 }
 
 // Call it under the doctor's lock, after the change. Gives the doctor's stranded visits.
-export async function applyToAppointments(trx, doctor) {
+export async function applyToAppointments(trx, doctor, earlierSchedule) {
   const { stranded, changed } = await markStranded(trx, doctor);
-  await trx.publish('schedule.changed', { doctor, appointmentIds: changed.map(({ id }) => id) });
+  const appointmentIds = changed.map(({ id }) => id);
+  await trx.publish('schedule.changed', { doctor, appointmentIds, earlierSchedule });
   return stranded;
 }
 
@@ -40,8 +42,10 @@ export async function strandedReply(context, actor, stranded) {
 export const changeSchedule = (context, actor, doctorId, change) =>
   context.transaction(async trx => {
     const doctor = checkSetsHours(actor, await lockDoctor(trx, doctorId));
+    const earlierSchedule = await bookableScheduleOf(trx, doctorId);
     const result = await change(trx, doctor);
     // A site that the doctor has just joined or left is told too.
     const otherSites = [...doctor.otherSites, ...(await findDoctor(trx, doctorId)).otherSites];
-    return { result, stranded: await applyToAppointments(trx, { ...doctor, otherSites }) };
+    const stranded = await applyToAppointments(trx, { ...doctor, otherSites }, earlierSchedule);
+    return { result, stranded };
   });

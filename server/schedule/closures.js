@@ -4,11 +4,11 @@ import { dateIn } from '../../rules/calendar.js';
 import { audit } from '../access/audit.js';
 import { checkRunsClinic } from '../access/sites.js';
 import { lockDoctors, selectDoctors, worksAt } from '../clinics/doctors.js';
-import { comingClosuresOf } from '../clinics/hours.js';
+import { bookableScheduleOf, comingClosuresOf } from '../clinics/hours.js';
 import { notFound } from '../http/refusal.js';
 import { applyToAppointments, datesOfRun, strandedReply } from './changes.js';
 
-async function requireClinic(db, clinicId) {
+export async function requireClinic(db, clinicId) {
   const clinic = await db
     .selectFrom('clinics')
     .select(['id', 'timezone'])
@@ -30,10 +30,12 @@ const changeClosures = (context, actor, clinicId, change) =>
       trx,
       working.map(({ id }) => id),
     );
+    const earlier = new Map();
+    for (const id of doctors.keys()) earlier.set(id, await bookableScheduleOf(trx, id));
     const result = await change(trx, clinic);
     const stranded = [];
     for (const doctor of doctors.values())
-      stranded.push(...(await applyToAppointments(trx, doctor)));
+      stranded.push(...(await applyToAppointments(trx, doctor, earlier.get(doctor.id))));
     return { result, stranded };
   });
 

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { purpose } from '../../rules/schemas/booking.js';
 import { appointmentReply } from '../appointments/replies.js';
-import { clinicReply, doctorProfile } from '../clinics/replies.js';
+import { clinicReply, doctorProfile, doctorSummary } from '../clinics/replies.js';
 import { count, date, id, instant, listOf, text, textOrNull } from '../http/replies.js';
 
 export const doctorReply = doctorProfile
@@ -73,6 +73,15 @@ export const blockedDateReply = z.strictObject({
 });
 
 export const savedBlockedDateReply = blockedDateReply.extend(strandedFields);
+
+export const dayBookReply = listOf(
+  z.strictObject({
+    doctor: doctorSummary,
+    timeOff: z.array(blockedDateReply.pick({ start: true, end: true })),
+    freeSlots: z.array(slot),
+    appointments: z.array(appointmentReply),
+  }),
+).extend({ date, timezone: text, closure: z.strictObject({ reason: textOrNull }).nullable() });
 
 export const closureReply = z.strictObject({ id, clinicId: id, date, reason: textOrNull });
 

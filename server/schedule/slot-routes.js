@@ -4,9 +4,10 @@ import { appointmentType, date, id, idParams, optional } from '../../rules/schem
 import { usesAnySlot } from '../access/sites.js';
 import { listOf } from '../http/replies.js';
 import { SIGNED_IN } from '../http/roles.js';
+import { readDayBook } from './day-book.js';
 import { listDoctors, listFirstSlots } from './first-available.js';
 import { listDays, listSlots } from './free-slots.js';
-import { daysReply, doctorReply, firstSlotsReply, slotsReply } from './replies.js';
+import { dayBookReply, daysReply, doctorReply, firstSlotsReply, slotsReply } from './replies.js';
 
 const MAX_FIRST_SLOTS = 100;
 const LIMIT = `Ask for 1 to ${MAX_FIRST_SLOTS} slots.`;
@@ -68,5 +69,16 @@ export const slotRoutes = [
     query: slotFilter,
     reply: daysReply,
     handle: (context, request) => listDays(context, request.params.id, searchOf(request)),
+  },
+  {
+    method: 'GET',
+    path: '/clinics/:id/day-book',
+    summary: "Read a clinic's day: each doctor's visits, free slots and time off",
+    roles: ['staff'],
+    params: idParams,
+    query: z.object({ date }),
+    reply: dayBookReply,
+    handle: (context, { actor, params, query }) =>
+      readDayBook(context, actor, params.id, query.date),
   },
 ];

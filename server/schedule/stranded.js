@@ -2,26 +2,24 @@
 // until the desk moves or cancels it or the hours come back.
 import { sql } from 'kysely';
 import { NOT_YET_SEEN, OPEN_STATUSES } from '../../rules/appointment-status.js';
-import { DAYS_AHEAD } from '../../rules/booking.js';
-import { addDays, dateIn, earliestToday } from '../../rules/calendar.js';
+import { dateIn, earliestToday } from '../../rules/calendar.js';
 import { isDayOffOrClosed, isWithinHours } from '../../rules/hours.js';
 import { periodOf } from '../../rules/slots.js';
 import { hasStatus } from '../appointments/statuses.js';
-import { scheduleOf } from '../clinics/hours.js';
+import { bookableScheduleOf } from '../clinics/hours.js';
 
 // Call it under the doctor's lock after any change of their schedule. Gives the stranded visits, and
 // those whose mark `changed`.
 export async function markStranded(trx, doctor) {
   const now = Date.now();
-  const from = earliestToday(now);
-  const schedule = await scheduleOf(trx, doctor.id, from, addDays(from, DAYS_AHEAD + 3));
+  const schedule = await bookableScheduleOf(trx, doctor.id);
   const recent = await trx
     .selectFrom('appointments as a')
     .innerJoin('clinics', 'clinics.id', 'a.clinicId')
     .select(['a.id', 'status', 'scheduled', 'date', 'startsAt', 'endsAt', 'stranded'])
     .select(['clinicId', 'timezone'])
     .where('doctorId', '=', doctor.id)
-    .where('date', '>=', from)
+    .where('date', '>=', earliestToday(now))
     // One in consult, or a no-show, may yet return to the queue.
     .where(hasStatus([...OPEN_STATUSES, 'no_show']))
     .execute();

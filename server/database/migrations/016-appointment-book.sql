@@ -27,6 +27,10 @@ create table closures (
 alter table appointments
   add purpose text not null default 'any' check (purpose in ('any', 'sick', 'checkup')),
   -- When the family asked to be told of an earlier time, which is also its turn.
-  add wants_earlier_since timestamptz;
+  add wants_earlier_since timestamptz,
+  -- Of the last request with its `client_id`: they tell a repeat from a correction.
+  add attempt integer,
+  add request_digest text;
 create index appointments_want_earlier on appointments (doctor_id, starts_at)
   where wants_earlier_since is not null and status = 'booked';
+create index notices_offers on notices ((facts #>> '{offer,doctorId}')) where kind = 'earlier_slot';

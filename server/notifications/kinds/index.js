@@ -16,6 +16,13 @@
 import { accessKinds } from './access.js';
 import { appointmentKinds } from './appointments.js';
 import { chartKinds } from './chart.js';
+import { offerKinds } from './offers.js';
 import { queueKinds } from './queue.js';
 
-export const KINDS = { ...appointmentKinds, ...queueKinds, ...chartKinds, ...accessKinds };
+export const KINDS = {
+  ...appointmentKinds,
+  ...queueKinds,
+  ...chartKinds,
+  ...accessKinds,
+  ...offerKinds,
+};

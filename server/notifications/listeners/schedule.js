@@ -5,6 +5,7 @@ import { selectAppointments } from '../../appointments/view.js';
 import { findDoctor, sitesOf } from '../../clinics/doctors.js';
 import { atSite } from '../../clinics/sites.js';
 import { toDesk, toUser } from '../../realtime/audiences.js';
+import { updateOffersForAppointment, updateOffersForSchedule } from '../earlier-offers.js';
 import { markStale } from '../frames.js';
 import { pushQueueAfterCommit } from '../queue-frames.js';
 import { withdrawReminder } from '../reminders.js';
@@ -35,11 +36,13 @@ function refreshColumns(context, trx, ...users) {
 
 export const scheduleListeners = {
   'user.added': (context, trx, { user }) => refreshColumns(context, trx, user),
+  'appointment.changed': updateOffersForAppointment,
 
   // `doctor` has the sites of both before and after the change.
-  async 'schedule.changed'(context, trx, { doctor, appointmentIds }) {
+  async 'schedule.changed'(context, trx, { doctor, appointmentIds, earlierSchedule }) {
     const changed = selectAppointments(trx).where(sql`a.id = any(${appointmentIds})`);
     await tellOfSchedule(context, trx, doctor, await changed.execute());
+    await updateOffersForSchedule(context, trx, doctor.id, earlierSchedule);
   },
 
   // Switching a doctor off strands every upcoming visit, and taking a type from them those of that type.
@@ -53,5 +56,6 @@ export const scheduleListeners = {
       .where('a.doctorId', '=', doctor.id)
       .where(await upcomingCondition(trx));
     await tellOfSchedule(context, trx, doctor, await upcoming.execute());
+    await updateOffersForSchedule(context, trx, doctor.id);
   },
 };

@@ -1,0 +1,26 @@
+import { appointmentKind, peopleLines, when } from './appointment-facts.js';
+
+export const offerKinds = {
+  earlier_slot: {
+    ...appointmentKind,
+    series: 'earlier',
+    toggle: 'visits',
+    title: ({ childName }) => `An earlier time is free for ${childName}`,
+    text: facts =>
+      `${facts.doctorName} is free on ${when(facts.offer)}. Unless you take it, the visit stays on ${when(facts)}.`,
+    fields: facts => ({
+      ...appointmentKind.fields(facts),
+      offer: { doctorId: facts.offer.doctorId, startsAt: new Date(facts.offer.startsAt) },
+    }),
+    mail: {
+      subject: () => 'An earlier time is free',
+      opening: () =>
+        'An earlier time is free, as you asked. The first family to take it in the app has it. Until then your visit stays as it is.',
+      details: (facts, named) => [
+        ...peopleLines(facts, named),
+        `Free: ${when(facts.offer)}`,
+        `Booked: ${when(facts)}`,
+      ],
+    },
+  },
+};
