@@ -102,11 +102,11 @@ test('a draft shows, keeps its file, warns at sign-out and is filed after the ch
   await family.ok.delete(`/children/${family.child.id}`);
   await page.goto('/app/patients');
   await row(page, 'Unsaved note about José Núñez').click();
-  await expect(page.getByText('The family has deleted this profile.')).toBeVisible();
+  await expect(page.getByText(/^This profile was deleted/)).toBeVisible();
   await expect(page.getByText('lab.pdf')).toBeVisible();
   await snap(page, 'note-deleted-child');
   await button(page, 'Save').click();
-  await expect(page.getByText(/^Filed with the records/)).toBeVisible();
+  await expect(page.getByText(/^Filed with/)).toBeVisible();
   await expect(page.getByText(/^No patients yet/)).toBeVisible();
   await expect(row(page, 'Unsaved note')).toBeHidden();
   const retained = practice.context.db.selectFrom('records').select(['body', 'fileKey']);

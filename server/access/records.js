@@ -18,7 +18,8 @@ export function checkNotKeptFrom(actor, thing) {
 }
 
 // Locks the child. A doctor who saw the child still files the note after the family has deleted
-// the profile: it joins what the clinic retains, and is as hidden as the rest.
+// the profile: it joins what the clinic retains, and is as hidden as the rest. A note begun for
+// a profile that has since been merged goes to the one that remains.
 export async function requireChartToWriteIn(trx, actor, childId) {
   if (actor.role !== 'doctor') return requireChild(trx, actor, childId, 'records', { lock: true });
   const child = await trx
@@ -28,6 +29,7 @@ export async function requireChartToWriteIn(trx, actor, childId) {
     .where('id', '=', childId)
     .forNoKeyUpdate()
     .executeTakeFirst();
+  if (child?.mergedInto) return requireChartToWriteIn(trx, actor, child.mergedInto);
   if (child?.hasAppointment) return child;
   throw !child || child.deletedAt ? notFound('child') : forbidden();
 }

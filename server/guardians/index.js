@@ -54,7 +54,7 @@ const routes = [
     summary: 'Correct the name or phone number of a family that has never signed in',
     roles: ['staff'],
     params: idParams,
-    body: guardianContact,
+    body: guardianContact.partial(),
     reply: familyReply,
     async handle(context, { actor, params, body }) {
       await correctContact(context, actor, params.id, body);

@@ -158,3 +158,13 @@ for (const what of ['child', 'account']) {
     assertRefused(await (await practice.addDoctor()).post(chart, note), 404, 'not_found');
   });
 }
+
+test('a note begun for a profile that was then merged goes to the one that remains', async () => {
+  const { family, doctor, listed } = await newChart();
+  const { fullName, dateOfBirth } = family.child;
+  const double = await practice.addChild(family, { fullName, dateOfBirth });
+  const desk = await practice.addDesk();
+  await desk.ok.post(`/children/${double.id}/merge`, { intoChildId: family.child.id });
+  await doctor.ok.post(`/children/${double.id}/records`, prescription());
+  assert.deepEqual(await listed(family, 'title'), ['Syrup']);
+});

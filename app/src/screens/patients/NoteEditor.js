@@ -14,21 +14,21 @@ import { toast } from '../../utils/toast';
 const MAY_BE_SAVED =
   'It was sent before, and may be in the chart. Saving corrects that entry. For another note, discard this one first.';
 
-function Readers({ control, isDeleted }) {
+function Readers({ control, isGone }) {
   const isKept = useWatch({ control, name: 'keptFromFamily' });
-  const readers = isKept
-    ? 'Only doctors will see this entry.'
+  const shared = isGone
+    ? 'The family will see this entry, unless it deleted the profile.'
     : 'The family will see this entry once you save it.';
   return (
     <Text variant="quiet" className="text-center">
-      {isDeleted ? 'Nobody will see this entry in the app.' : readers}
+      {isKept ? 'Only doctors will see this entry.' : shared}
     </Text>
   );
 }
 
 function NoteForm({ childId, appointmentId, childQuery, draft, navigation }) {
   const child = childQuery.data;
-  const isDeleted = childQuery.error?.status === 404;
+  const isGone = childQuery.error?.status === 404;
   const scrollRef = useRef(null);
   const form = useNoteForm({
     childId,
@@ -36,7 +36,7 @@ function NoteForm({ childId, appointmentId, childQuery, draft, navigation }) {
     appointmentId,
     draft,
     onSuccess() {
-      toast(isDeleted ? 'Filed with the records that the clinic retains' : 'Saved to the chart');
+      toast(isGone ? "Filed with the child's other records" : 'Saved to the chart');
       leave();
     },
   });
@@ -56,7 +56,7 @@ function NoteForm({ childId, appointmentId, childQuery, draft, navigation }) {
 
   const footer = (
     <>
-      <Readers control={form.control} isDeleted={isDeleted} />
+      <Readers control={form.control} isGone={isGone} />
       <SaveFooter form={form} icon="check" label="Save" />
     </>
   );
@@ -67,11 +67,11 @@ function NoteForm({ childId, appointmentId, childQuery, draft, navigation }) {
       scrollRef={scrollRef}
       footer={footer}>
       <ChildCard childId={childId} withCareFacts />
-      {isDeleted ? (
+      {isGone ? (
         <Notice
           tone="caution"
-          title="The family has deleted this profile."
-          message="You can still save this note. It is filed with the records that the clinic retains."
+          title="This profile was deleted, or merged with another."
+          message="You can still save this note. It is filed with the child's other records, which the clinic retains."
         />
       ) : null}
       {draft.saved ? (
@@ -82,11 +82,9 @@ function NoteForm({ childId, appointmentId, childQuery, draft, navigation }) {
         />
       ) : null}
       <NoteFields form={form} scrollRef={scrollRef} />
-      {isDeleted ? null : (
-        <RowGroup>
-          <KeepFromFamily control={form.control} />
-        </RowGroup>
-      )}
+      <RowGroup>
+        <KeepFromFamily control={form.control} />
+      </RowGroup>
       <Button variant="link" label="Discard note" disabled={form.busy} onPress={discard} />
     </Screen>
   );
