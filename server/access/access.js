@@ -82,7 +82,8 @@ export function checkMayRemove(actor, child, guardianId) {
 // The desk and the main guardian withdraw an invitation, and its addressee declines it. `user` is
 // the actor's whole row.
 export function checkMayWithdraw(user, invitation, children) {
-  const isAddressee = Boolean(user.emailProvenAt) && user.email === invitation.email;
+  const isAddressee =
+    user.id === invitation.inviteeId || (user.emailProvenAt && user.email === invitation.email);
   const isMainOfAll = children.length > 0 && children.every(child => isMain(user, child));
   if (user.role !== 'staff' && !isAddressee && !isMainOfAll) throw forbidden();
 }

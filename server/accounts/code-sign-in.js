@@ -6,9 +6,10 @@ import { lockAccessChanges } from '../access/approvals.js';
 import { audit } from '../access/audit.js';
 import { childrenOf } from '../children/children.js';
 import { Refusal } from '../http/refusal.js';
-import { grantOf, invitationsTo, useInvitation } from '../invitations/accept.js';
+import { grantOf, invitationsTo, matchAnswers, useInvitation } from '../invitations/accept.js';
 import { childNamedBy, wrongAnswerMessage } from '../invitations/answers.js';
 import { handOverChildren, openPlace } from '../invitations/guardianships.js';
+import { holdBackLateEntries } from '../invitations/late-entries.js';
 import { countWrongAnswer } from '../invitations/store.js';
 import { endSessions } from '../users/end-sessions.js';
 import {
@@ -62,8 +63,12 @@ async function releaseAddress(trx, claimant) {
 }
 
 // The desk's entry for a family becomes its account.
-async function enterRegisteredFamily(trx, { invitation, place, claimant, passwordHash }) {
+async function enterRegisteredFamily(
+  trx,
+  { invitation, namedChild, place, claimant, passwordHash },
+) {
   const grant = grantOf(invitation, place);
+  await holdBackLateEntries(trx, { invitation, place, inviteeId: place.id, namedChild });
   if (claimant?.children.length > 0) await releaseAddress(trx, claimant);
   else if (claimant) await handOverChildren(trx, place, { ...claimant, email: null }, place, grant);
   const columns = { email: invitation.email, imported: false, ...proven(passwordHash) };
@@ -74,10 +79,7 @@ async function enterRegisteredFamily(trx, { invitation, place, claimant, passwor
 }
 
 async function refuseWrongAnswers(trx, claimant, invitations) {
-  const triesLeft = [0];
-  const byOffer = new Map(invitations.map(one => [one.guardianId ?? one.id, one]));
-  for (const invitation of byOffer.values())
-    triesLeft.push(await countWrongAnswer(trx, invitation));
+  const triesLeft = [await countWrongAnswer(trx, invitations)];
   if (claimant?.mayBeAsked) {
     await updateUser(trx, claimant.id, { wrongAnswers: claimant.wrongAnswers + 1 });
     triesLeft.push(MAX_WRONG_ANSWERS - claimant.wrongAnswers - 1);
@@ -99,22 +101,20 @@ async function enterWithAnswers(
   { email, user, claimant, invitations, answers, passwordHash },
 ) {
   const ownsAccount = claimant?.mayBeAsked && childNamedBy(claimant.children, answers);
-  const invitation = invitations.find(({ children }) => childNamedBy(children, answers));
+  const { invitation, namedChild } = matchAnswers(invitations, answers);
   if (!ownsAccount && !invitation) await refuseWrongAnswers(trx, claimant, invitations);
 
   const keepsAccount = user && (!claimant || ownsAccount);
   const place = invitation?.guardianId && (await lockUser(trx, invitation.guardianId));
   if (!keepsAccount && place?.keptByDesk) {
-    return enterRegisteredFamily(trx, { invitation, place, claimant, passwordHash });
+    return enterRegisteredFamily(trx, { invitation, namedChild, place, claimant, passwordHash });
   }
   const isAnothers = !keepsAccount && claimant?.children.length > 0;
   if (isAnothers) await releaseAddress(trx, claimant);
   const entry = await (user && !isAnothers
     ? enterAccount(trx, user, passwordHash)
     : openAccount(trx, email, passwordHash));
-  if (invitation) {
-    await useInvitation(trx, entry.user, invitation, childNamedBy(invitation.children, answers));
-  }
+  if (invitation) await useInvitation(trx, entry.user, invitation, namedChild);
   return { ...entry, user: await lockUser(trx, entry.user.id) };
 }
 

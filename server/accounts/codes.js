@@ -71,9 +71,12 @@ export function createCodes(context, signingKey) {
 
   // Runs `use(trx)` for the right code, and spends the code with it. `use` may throw a WrongTry,
   // which keeps what it wrote until then; any other refusal leaves the code as it was.
-  async function redeem({ email, code, userId = null }, use) {
+  // With `orSignIn`, a later code that signs in serves too.
+  async function redeem({ email, code, userId = null, orSignIn = false }, use) {
     const outcome = await context.transaction(async trx => {
-      const live = latestFor(await lockCodesOf(trx, email), userId);
+      const codes = await lockCodesOf(trx, email);
+      const usable = [latestFor(codes, userId), orSignIn && latestFor(codes, null)];
+      const live = codes.findLast(one => usable.includes(one));
       if (!live || ageOf(live) > CODE_LIFE || live.wrongTries >= TRIES_PER_CODE) throw wrongCode();
       try {
         if (live.digest !== digestOf(email, code)) throw wrongCode();

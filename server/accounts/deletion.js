@@ -51,13 +51,14 @@ const hasJustSignedIn = (db, { sessionId }) =>
     .where('createdAt', '>=', new Date(Date.now() - FRESH_SIGN_IN))
     .executeTakeFirst();
 
-// A phone that was left signed in is not enough. It takes the password, a code from
-// `POST /account/email/request`, or a sign-in of the last ten minutes.
+// A phone that was left signed in is not enough. It takes the password, a code mailed to the
+// account's address, or a sign-in of the last ten minutes.
 export async function deleteAccount(context, actor, { currentPassword, code }) {
   const remove = trx => removeAccount(trx, actor);
   const user = await findUser(context.db, actor.id);
   if (!user) throw signedOut();
-  if (code) return context.codes.redeem({ email: user.email, code, userId: actor.id }, remove);
+  const proof = { email: user.email, code, userId: actor.id, orSignIn: true };
+  if (code) return context.codes.redeem(proof, remove);
   const hasTypedPassword = currentPassword && user.passwordHash;
   if (hasTypedPassword || !(await hasJustSignedIn(context.db, actor))) {
     if (!user.passwordHash) throw invalid({ code: 'Ask for a code by e-mail, and enter it.' });

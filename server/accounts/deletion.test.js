@@ -1,11 +1,14 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { MINUTE } from '../../rules/calendar.js';
 import { assertRefused } from '../testing/client.js';
+import { startMailbox } from '../testing/mailbox.js';
 import { PASSWORD } from '../testing/people.js';
 import { startPractice } from '../testing/practice.js';
 
-const practice = await startPractice();
-after(practice.stop);
+const mailbox = await startMailbox();
+const practice = await startPractice({ variables: mailbox.variables });
+after(() => practice.stop().then(mailbox.stop));
 const { stranger } = practice;
 const rowsOf = (table, childId) =>
   practice.context.db.selectFrom(table).selectAll().where('childId', '=', childId).execute();
@@ -65,4 +68,39 @@ test('of two admins who leave at once, one stays', async () => {
   const admins = [await practice.addAdmin(), await practice.addAdmin()];
   const replies = await Promise.all(admins.map(admin => admin.delete('/account')));
   assert.deepEqual(replies.map(reply => reply.status).sort(), [204, 403]);
+});
+
+test('a deletion waits for a running consult', async () => {
+  const [doctor, family] = [await practice.addDoctor(), await practice.addFamily()];
+  const running = { status: 'in_consult', position: 1, calledAt: new Date(Date.now()) };
+  const { id } = await practice.addAppointment({
+    child: family.child,
+    doctor,
+    startsAt: Date.now(),
+    ...running,
+  });
+  assertRefused(await family.delete('/account'), 409, 'has_appointments');
+  await doctor.ok.post(`/appointments/${id}/complete`);
+  await family.ok.delete('/account');
+});
+
+test('ten minutes after signing in, a deletion takes the password or a code', async () => {
+  const byCode = { passwordHash: null, emailProvenAt: new Date(Date.now()) };
+  const people = [
+    await practice.addFamily(),
+    await practice.addFamily(byCode),
+    await practice.addFamily(byCode),
+  ];
+  practice.clock.advance(11 * MINUTE);
+  for (const person of people) {
+    assertRefused(await person.delete('/account'), 400, 'invalid');
+    assertRefused(await person.delete('/account', { currentPassword: 'a guess' }), 400, 'invalid');
+    assertRefused(await person.delete('/account', { code: '123456' }), 401, 'unauthorized');
+  }
+  await people[0].ok.delete('/account', { currentPassword: PASSWORD });
+  for (const [index, path] of ['/account/email/request', '/auth/otp/request'].entries()) {
+    const { email, ok } = people[index + 1];
+    await ok.post(path, { email });
+    await ok.delete('/account', { code: await mailbox.nextCode(email) });
+  }
 });

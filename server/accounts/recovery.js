@@ -1,9 +1,12 @@
 // For a family that cannot sign in: the desk's code for its place gives it a new password.
+import { sql } from 'kysely';
 import { audit } from '../access/audit.js';
 import { invalid } from '../http/refusal.js';
-import { findByDigest, grantOf, withRightAnswers } from '../invitations/accept.js';
+import { grantOf, invitationsWithCode, withRightAnswers } from '../invitations/accept.js';
 import { digestOf } from '../invitations/codes.js';
 import { linkGuardian, openPlace } from '../invitations/guardianships.js';
+import { holdBackLateEntries } from '../invitations/late-entries.js';
+import { endInvitations } from '../invitations/store.js';
 import { endSessions } from '../users/end-sessions.js';
 import { lockUser, updateUser } from '../users/users.js';
 
@@ -14,18 +17,24 @@ export async function recoverAccount(context, { code, email, newPassword, ...ans
     passwords.hash(newPassword),
   ]);
   async function find(trx) {
-    const row = await findByDigest(trx, codeDigest);
-    if (row && !row.guardianId) {
-      throw invalid({
-        code: 'This invitation is for a child. Sign in or sign up, and enter it there.',
-      });
-    }
-    return { row };
+    const found = await invitationsWithCode(trx, codeDigest);
+    if (!found[0]?.childIds) return found;
+    throw invalid({
+      code: 'This invitation is for a child. Sign in or sign up, and enter it there.',
+    });
   }
   const user = await withRightAnswers(context, answers, find, async (trx, invitation, child) => {
     const before = await lockUser(trx, invitation.guardianId);
     const isMoved = before.email !== email;
+    // Whoever had the account meanwhile keeps no way in.
     await endSessions(trx, before.id);
+    await endInvitations(trx, sql`invited_by = ${before.id}`);
+    await holdBackLateEntries(trx, {
+      invitation,
+      place: before,
+      inviteeId: before.id,
+      namedChild: child,
+    });
     const recovered = await updateUser(trx, before.id, {
       email,
       passwordHash,

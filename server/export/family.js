@@ -8,6 +8,7 @@ import { appointmentView, selectAppointments } from '../appointments/view.js';
 import { openingView, selectChartOpenings } from '../children/chart-openings.js';
 import { childrenOf, childView } from '../children/children.js';
 import { pathOfFile } from '../files/disk.js';
+import { listAccess } from '../invitations/lists.js';
 import { selectConversations } from '../messages/view.js';
 import { recordView, selectChart } from '../records/view.js';
 import { createNamer } from './names.js';
@@ -19,6 +20,7 @@ const README = `Your family's data
 account.json holds your own details. Each child has a folder under children/:
 
   profile.json         the profile, beside its photo
+  guardians.json       who has access, who let them in, and when
   visits.json          every visit
   records.json         every record; their files are in records/
   messages/            one file a conversation; its pictures and PDFs are beside it
@@ -67,6 +69,8 @@ async function* childEntries(db, actor, child, { nameIn, listFile }) {
   const photoFile = db.selectFrom('files').selectAll().where('key', '=', child.photoKey);
   const photo = listFile(folder, 'photo', await photoFile.executeTakeFirst());
   yield textEntry(`${folder}/profile.json`, asJson({ ...childView(actor, child), photo }));
+
+  yield textEntry(`${folder}/guardians.json`, asJson(await listAccess(db, actor, child)));
 
   const appointments = selectAppointments(db)
     .where('a.childId', '=', child.id)

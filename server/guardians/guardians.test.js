@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { formatPhone } from '../../rules/phone.js';
 import { assertRefused } from '../testing/client.js';
 import { startPractice } from '../testing/practice.js';
 
@@ -114,4 +115,34 @@ test('the desk corrects a mistyped phone only until the family uses the app', as
   assert.deepEqual(await namesFor('novak'), ['Tomáš Novák']);
   const signedUp = await practice.addGuardian();
   assertRefused(await desk.put(`/guardians/${signedUp.id}/contact`, contact), 403, 'forbidden');
+});
+
+test("a family is found by a child's birth date, as people type it", async () => {
+  await practice.addFamily({ fullName: 'Ola Berg', child: { dateOfBirth: '2017-09-03' } });
+  const typed = [
+    '2017-09-03',
+    '9/3/2017',
+    '3.9.17',
+    '09032017',
+    '030917',
+    'Sept 3rd, 2017',
+    '3 september 17',
+    '03SEP2017',
+  ];
+  for (const q of typed) assert.deepEqual(await namesFor(q), ['Ola Berg'], q);
+  for (const q of ['9/4/2017', '31/31/2017', '0000-00-00', '1/1/0000'])
+    assert.deepEqual(await namesFor(q), [], q);
+});
+
+test('an extension is kept, and survives being shown and saved again', async () => {
+  const { id, phone } = await desk.ok.post('/guardians', {
+    fullName: 'Ext',
+    phone: '212-555-0198 ext 12',
+  });
+  assert.deepEqual([phone, formatPhone(phone)], ['+12125550198;ext=12', '+1 212 555 0198 ext. 12']);
+  for (const typed of [phone, formatPhone(phone), '212 555 0198 x12']) {
+    const contact = { fullName: 'Ext', phone: typed };
+    assert.equal((await desk.ok.put(`/guardians/${id}/contact`, contact)).phone, phone);
+    assert.deepEqual(await namesFor(typed.replace(/ ?[;ex].*/, '')), ['Ext']);
+  }
 });

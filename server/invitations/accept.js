@@ -8,6 +8,7 @@ import { childNamedBy, wrongAnswerMessage } from './answers.js';
 import { digestOf } from './codes.js';
 import { handOverChildren, linkGuardian } from './guardianships.js';
 import { invitationSummary } from './issue.js';
+import { holdBackLateEntries } from './late-entries.js';
 import {
   childrenOffered,
   countWrongAnswer,
@@ -16,7 +17,7 @@ import {
   selectOpenInvitations,
 } from './store.js';
 
-export function deadInvitation() {
+function deadInvitation() {
   const message =
     'This invitation is unknown, used or has run out. Check the code, or ask for a new one.';
   return new Refusal('not_found', message, { fields: { code: message } });
@@ -39,7 +40,7 @@ async function wasOvertaken(db, { byDesk, approvalId, children }, inviteeId) {
 }
 
 // Adds its `children`, and `isUsable`: whether it needs nothing more of an admin.
-export async function withOffer(db, row, inviteeId) {
+async function withOffer(db, row, inviteeId) {
   const invitation = { ...row, children: await childrenOffered(db, row) };
   const isWaiting = row.approvalId
     ? !row.approvedBy
@@ -47,14 +48,23 @@ export async function withOffer(db, row, inviteeId) {
   return { ...invitation, isUsable: !isWaiting };
 }
 
-// The invitations to an address that offer at least one child.
-export async function invitationsTo(db, email, inviteeId) {
+async function offersWhere(db, condition, inviteeId) {
   const found = [];
-  for (const row of await selectOpenInvitations(db).where('email', '=', email).execute()) {
+  for (const row of await selectOpenInvitations(db).where(condition).execute()) {
     found.push(await withOffer(db, row, inviteeId));
   }
   return found.filter(({ children }) => children.length > 0);
 }
+
+// These three give open invitations that offer at least one child.
+export const invitationsTo = (db, email, inviteeId) =>
+  offersWhere(db, sql`invitations.email = ${email}`, inviteeId);
+
+export const invitationsWithCode = (db, codeDigest, inviteeId) =>
+  offersWhere(db, sql`code_digest = ${codeDigest}`, inviteeId);
+
+export const invitationsWaitingFor = (db, { id, email, emailProvenAt }) =>
+  offersWhere(db, sql`(invitee_id = ${id} or invitations.email = ${emailProvenAt && email})`, id);
 
 // A standing invitation's request runs out after 14 days, so a later try asks again.
 async function askAdmin(trx, invitation) {
@@ -78,9 +88,10 @@ export const grantOf = ({ invitedBy, approvedBy }, invitee) => ({
 });
 
 // The desk's phone number is kept for someone who gave none.
-async function takePlace(trx, invitee, invitation) {
+async function takePlace(trx, invitee, invitation, namedChild) {
   const place = await lockUser(trx, invitation.guardianId);
   if (place.id === invitee.id) return;
+  await holdBackLateEntries(trx, { invitation, place, inviteeId: invitee.id, namedChild });
   if (place.phone && !invitee.phone) await updateUser(trx, invitee.id, { phone: place.phone });
   await handOverChildren(trx, invitee, place, invitee, grantOf(invitation, invitee));
   await trx.publish('account.changed', { userId: invitee.id });
@@ -90,23 +101,29 @@ async function takePlace(trx, invitee, invitation) {
 export async function useInvitation(trx, invitee, invitation, namedChild) {
   await endInvitations(trx, isInvitation(invitation.id));
   await audit(trx, invitee, 'invitation.accepted', { subjectId: invitation.id });
-  if (invitation.guardianId) await takePlace(trx, invitee, invitation);
+  if (invitation.guardianId) await takePlace(trx, invitee, invitation, namedChild);
   for (const child of invitation.guardianId ? [namedChild] : invitation.children) {
     await linkGuardian(trx, invitee, child.id, invitee, grantOf(invitation, invitee));
   }
 }
 
-// Runs `use(trx, invitation, namedChild)` once the answers are right and no admin is awaited.
-// `find(trx)` gives `{ row, inviteeId }`.
+// The invitation that these answers fit, a usable one first, and the child whom they name.
+export function matchAnswers(invitations, answers) {
+  const fitting = invitations.filter(({ children }) => childNamedBy(children, answers));
+  const invitation = fitting.find(({ isUsable }) => isUsable) ?? fitting[0];
+  return { invitation, namedChild: invitation && childNamedBy(invitation.children, answers) };
+}
+
+// Runs `use(trx, invitation, namedChild)` once the answers fit one of the invitations that
+// `find(trx)` gives, and no admin is awaited.
 export async function withRightAnswers(context, answers, find, use) {
   const outcome = await changeAccess(context, async trx => {
-    const { row, inviteeId } = await find(trx);
-    const invitation = row && (await withOffer(trx, row, inviteeId));
-    if (!invitation?.children.length) throw deadInvitation();
-    const namedChild = childNamedBy(invitation.children, answers);
+    const invitations = await find(trx);
+    if (invitations.length === 0) throw deadInvitation();
+    const { invitation, namedChild } = matchAnswers(invitations, answers);
     // These two refusals are returned, not thrown, so that what they write is committed.
-    if (!namedChild) {
-      return invalid({ childName: wrongAnswerMessage(await countWrongAnswer(trx, invitation)) });
+    if (!invitation) {
+      return invalid({ childName: wrongAnswerMessage(await countWrongAnswer(trx, invitations)) });
     }
     if (invitation.isUsable) return use(trx, invitation, namedChild);
     await askAdmin(trx, invitation);
@@ -116,12 +133,11 @@ export async function withRightAnswers(context, answers, find, use) {
   return outcome;
 }
 
-export const findByDigest = (db, codeDigest) =>
-  selectOpenInvitations(db).where('codeDigest', '=', codeDigest).executeTakeFirst();
-
-const findForAddress = (db, id, { email, emailProvenAt }) =>
-  emailProvenAt &&
-  selectOpenInvitations(db).where(isInvitation(id)).where('email', '=', email).executeTakeFirst();
+// Waiting invitations name no child, so nobody can tell them apart: the answers choose among them.
+async function waitingWith(trx, invitee, invitationId) {
+  const waiting = await invitationsWaitingFor(trx, invitee);
+  return waiting.some(({ id }) => id === invitationId) ? waiting : [];
+}
 
 // Gives the children that the invitation opened.
 export async function acceptInvitation(context, actor, { code, invitationId, ...answers }) {
@@ -130,15 +146,12 @@ export async function acceptInvitation(context, actor, { code, invitationId, ...
   async function find(trx) {
     invitee = await lockUser(trx, actor.id);
     if (invitee?.role !== 'guardian') throw signedOut();
-    const row = await (code
-      ? findByDigest(trx, codeDigest)
-      : findForAddress(trx, invitationId, invitee));
-    if (row?.invitedBy === actor.id) {
-      throw invalid({
-        code: 'This is your own invitation. The other person enters it in their app.',
-      });
-    }
-    return { row, inviteeId: actor.id };
+    if (!code) return waitingWith(trx, invitee, invitationId);
+    const found = await invitationsWithCode(trx, codeDigest, actor.id);
+    if (found[0]?.invitedBy !== actor.id) return found;
+    throw invalid({
+      code: 'This is your own invitation. The other person enters it in their app.',
+    });
   }
   return withRightAnswers(context, answers, find, async (trx, invitation, namedChild) => {
     await useInvitation(trx, invitee, invitation, namedChild);

@@ -69,6 +69,8 @@ export async function unlinkGuardian(trx, actor, childId, guardian, grant) {
 // invitation goes on waiting, now under `to`.
 export async function handOverChildren(trx, actor, from, to, grant) {
   await endInvitations(trx, offersPlaceOf(from.id));
+  await sql`update invitations set invitee_id = ${to.id}
+    where invitee_id = ${from.id} and ended_at is null`.execute(trx);
   await trx.publish('family.handed_over', { from, to });
   for (const { id: childId } of await childrenOffered(trx, { guardianId: from.id })) {
     const { guardianId, guardianIds } = await lockChild(trx, childId);

@@ -49,6 +49,7 @@ export async function insertInvitation(trx, actor, offer) {
     childIds,
     guardianId: children ? null : family.id,
     email,
+    inviteeId: offer.inviteeId,
     codeDigest,
     expiresAt,
     invitedBy: actor.id,

@@ -4,13 +4,12 @@ import { selectOpenApprovals } from '../access/approvals.js';
 import { guardiansOfChild } from '../access/guardians.js';
 import { byId } from '../database/batching.js';
 import { findUser } from '../users/users.js';
-import { invitationsTo } from './accept.js';
+import { invitationsWaitingFor } from './accept.js';
 import { namesAnyOf, selectOpenInvitations } from './store.js';
 
 // What waits for the actor's confirmed address. It names nobody: the address may be mistyped.
 export async function listWaiting(db, actor) {
-  const { email, emailProvenAt } = await findUser(db, actor.id);
-  const waiting = emailProvenAt ? await invitationsTo(db, email, actor.id) : [];
+  const waiting = await invitationsWaitingFor(db, await findUser(db, actor.id));
   // Of several to one place, a usable one stands for them all.
   const byOffer = new Map();
   for (const invitation of waiting) {

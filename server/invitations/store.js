@@ -39,12 +39,16 @@ export const childrenOffered = (db, { childIds, guardianId }) =>
     .where(sql`id = any(${childIds ?? registeredChildIdsOf(guardianId)})`)
     .execute();
 
-// It counts against every invitation to the same place, or each would give five more tries.
-// Gives the tries that this one has left.
-export async function countWrongAnswer(trx, { id, guardianId, wrongAnswers }) {
-  const isAffected = guardianId ? offersPlaceOf(guardianId) : isInvitation(id);
+// Counts against these, and against every other invitation to the same place, or each would give
+// five more tries. Gives the most tries that any of these has left.
+export async function countWrongAnswer(trx, invitations) {
+  const isAffected = sql`(id = any(${invitations.map(({ id }) => id)})
+    or guardian_id = any(${invitations.map(({ guardianId }) => guardianId)}))`;
   await sql`update invitations set wrong_answers = wrong_answers + 1
     where ended_at is null and ${isAffected}`.execute(trx);
   await endInvitations(trx, sql`${isAffected} and wrong_answers >= ${MAX_WRONG_ANSWERS}`);
-  return MAX_WRONG_ANSWERS - wrongAnswers - 1;
+  return Math.max(
+    0,
+    ...invitations.map(({ wrongAnswers }) => MAX_WRONG_ANSWERS - wrongAnswers - 1),
+  );
 }

@@ -27,7 +27,8 @@ function compose(settings, { mail, path }, facts, named) {
 }
 
 // Queues the mail of `news`, which is `notify`'s argument. Gives its key, or null if none is due.
-export async function mailPerson({ mail, settings }, trx, person, news) {
+export async function mailPerson({ mail, settings }, trx, recipient, news) {
+  const person = news.nameless ? { ...recipient, emailProvenAt: null } : recipient;
   const { kind: name, facts, mailOptions, ...ids } = news;
   const kind = KINDS[name];
   if (!mail.available || !kind.mail || !takesMail(person, kind)) return null;

@@ -77,7 +77,8 @@ async function notifyPerson(context, trx, person, news, { key, earlier }) {
       keptMailKey || (news.mail === false ? null : await mailPerson(context, trx, person, news)),
   };
   await insertNotice(trx, notice);
-  sendFrame(context, trx, [toUser(person.id)], { type: 'notice.new', ...noticeView(notice) });
+  const frame = { type: 'notice.new', ...noticeView(notice) };
+  if (!news.nameless) sendFrame(context, trx, [toUser(person.id)], frame);
   refreshNoticeLists(context, trx, notice);
 }
 
@@ -85,6 +86,7 @@ async function notifyPerson(context, trx, person, news, { key, earlier }) {
 // - `kind`, `to` and `facts`, and the `childId`, `appointmentId`, `conversationId` or `recordId`;
 // - `aboutId`, where it is about something else than the last of those;
 // - `noticeFacts`, where the notice says more than its mail; `mail: false` to send none;
+// - `nameless`, for someone without access to the child: no frame, and a mail that names nobody;
 // - `mailOptions(person)`, which gives more for `mail.queue`;
 // - `expiresAt`, `queueDoctorId` and `deskClinicId`, as in the table.
 export async function notify(context, trx, news) {

@@ -3,7 +3,7 @@ import { addDays, DAY, dateIn, HOUR } from '../../rules/calendar.js';
 import { doctorIsAway } from '../appointments/statuses.js';
 import { selectAppointments } from '../appointments/view.js';
 import { storeMail, withdrawMail } from '../mail/outbox.js';
-import { aboutAppointment } from './kinds/appointment-facts.js';
+import { aboutAppointment, recipientsOfAppointment } from './kinds/appointment-facts.js';
 import { mailOnly } from './mailing.js';
 
 const LEAD = DAY;
@@ -23,7 +23,7 @@ const markReminded = (trx, appointment) =>
 // A reminder that still waits for the mail server would say what no longer holds.
 export async function withdrawReminder({ mail }, trx, appointment) {
   if (!mail.available) return;
-  const keys = appointment.guardianIds.map(id => mailKeyOf(appointment, id));
+  const keys = recipientsOfAppointment(appointment).to.map(id => mailKeyOf(appointment, id));
   await Promise.all(keys.map(key => withdrawMail(trx, key)));
 }
 

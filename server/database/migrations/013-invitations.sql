@@ -60,6 +60,8 @@ create table invitations (
   child_ids uuid[],
   guardian_id uuid references users,
   email text,
+  -- An account that finds it without an address or a code.
+  invitee_id uuid references users,
   -- Both are null for the address given at registration, which stands until it is used.
   code_digest text unique,
   expires_at timestamptz,
@@ -72,6 +74,7 @@ create table invitations (
   check ((child_ids is null) <> (guardian_id is null))
 );
 create index invitations_email on invitations (email) where ended_at is null;
+create index invitations_invitee on invitations (invitee_id) where ended_at is null;
 create index invitations_guardian on invitations (guardian_id) where ended_at is null;
 create index invitations_children on invitations using gin (child_ids) where ended_at is null;
 create index invitations_approval on invitations (approval_id) where approval_id is not null;

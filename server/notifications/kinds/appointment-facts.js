@@ -12,7 +12,7 @@ export function slotFactsOf(row) {
 
 // The part of `notify`'s argument that comes from a row of `selectAppointments`.
 export const aboutAppointment = (row, facts) => ({
-  to: row.guardianIds,
+  ...recipientsOfAppointment(row),
   childId: row.childId,
   appointmentId: row.id,
   facts: { childName: row.childName, ...slotFactsOf(row), ...facts },
@@ -42,3 +42,8 @@ export const appointmentKind = {
     ...(previous && { previousStartsAt: new Date(previous.startsAt) }),
   }),
 };
+
+// A family that has yet to accept the child must still hear when to come, but of no name.
+export function recipientsOfAppointment({ guardianIds, guardianId }) {
+  return guardianIds.length > 0 ? { to: guardianIds } : { to: [guardianId], nameless: true };
+}

@@ -1,0 +1,45 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+import { sql } from 'kysely';
+import { hash } from '../accounts/password-worker.js';
+import { assertRefused } from '../testing/client.js';
+import { addStaff, answersFor, childIdsOf, MIA } from '../testing/guardians.js';
+import { startMailbox } from '../testing/mailbox.js';
+import { PASSWORD } from '../testing/people.js';
+import { startPractice } from '../testing/practice.js';
+import { newReleasedStorage } from '../testing/storage.js';
+
+test("1.0.0's families keep their children, and an address that the desk changed opens nothing", async t => {
+  const [registered, tampered, clerk] = [randomUUID(), randomUUID(), randomUUID()];
+  const storage = await newReleasedStorage(db =>
+    sql
+      .raw(
+        `insert into users (id, role, full_name, search_name, email, password_hash, created_at) values
+          ('${clerk}', 'admin', 'Sam', 'sam', 'sam@example.org', null, now()),
+          ('${registered}', 'guardian', 'Pat', 'pat', 'pat@example.org', null, now()),
+          ('${tampered}', 'guardian', 'Kim', 'kim', 'desk@example.org', '${hash(PASSWORD)}', now());
+        insert into children (id, guardian_id, full_name, search_name, date_of_birth, sex, created_at)
+          select id, id, 'Mia Rivera', 'mia rivera', '2020-04-05', 'f', now() from users where role = 'guardian';
+        insert into sessions (user_id, created_at, last_used_at) values ('${tampered}', now(), now());
+        insert into audit_events (at, actor_id, action, child_id, subject_id) values
+          (now(), '${clerk}', 'child.added', '${tampered}', null),
+          (now(), '${clerk}', 'account.address_corrected', null, '${tampered}')`,
+      )
+      .execute(db),
+  );
+  const mailbox = await startMailbox();
+  const practice = await startPractice({ storage, variables: mailbox.variables });
+  t.after(() => practice.stop().then(storage.remove).then(mailbox.stop));
+  const { signInByCode } = await addStaff(practice, mailbox);
+
+  const parent = await signInByCode('pat@example.org', answersFor(MIA));
+  assert.deepEqual([parent.id, await childIdsOf(parent)], [registered, [registered]]);
+
+  assertRefused(await signInByCode('desk@example.org', answersFor(MIA)), 403, 'forbidden');
+  const signIn = { email: 'desk@example.org', password: PASSWORD };
+  const { ok } = practice.as((await practice.stranger.ok.post('/auth/login', signIn)).token);
+  const [guardian] = (await ok.get(`/children/${tampered}/guardians`)).items;
+  assert.deepEqual([guardian.id, guardian.isMain, guardian.addedByName], [tampered, true, 'Sam']);
+  assert.equal((await ok.get('/account/sessions')).items.length, 1);
+});
