@@ -285,7 +285,11 @@ test('imported families get no mail and no access until the desk invites them al
   await book(desk, plain.child);
   const early = await signInByCode(plain.email, answersFor(plain.child));
   await assertReadsNothing(early, plain.child);
-  assert.ok(mailbox.mails.every(({ to }) => to !== plain.email && to !== seen.email));
+  const theirs = mailbox.mails.filter(({ to }) => [plain.email, seen.email].includes(to));
+  assert.deepEqual(
+    theirs.map(({ subject }) => subject),
+    ['Your code to sign in'],
+  );
 
   assert.deepEqual(await desk.ok.get('/imports/uninvited'), { withAddress: 2, withoutAddress: 1 });
   const outcome = { invited: 2, needApproval: 1, withoutAddress: 1 };
