@@ -1,9 +1,13 @@
 import { registerRootComponent } from 'expo';
 import './global.css';
 import { App } from './App';
+import { watchInstallation } from './src/services/installation';
+import { fitAppAboveKeyboard } from './src/services/keyboardViewport';
 import { cacheAppForOffline } from './src/services/offlineCopy';
 import { loadSharedChunksOnDemand } from './src/services/sharedChunks';
 
 loadSharedChunksOnDemand();
 registerRootComponent(App);
 cacheAppForOffline();
+watchInstallation();
+fitAppAboveKeyboard();

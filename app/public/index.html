@@ -6,6 +6,10 @@
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
     <meta name="color-scheme" content="light dark" />
+    <meta name="theme-color" content="#FFFFFF" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#1A1D27" media="(prefers-color-scheme: dark)" />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
     <title>%WEB_TITLE%</title>
     <style>
       html,
@@ -18,6 +22,11 @@
       }
       #root {
         display: flex;
+      }
+      .keyboard-open :is(#root, [aria-modal='true']) {
+        position: fixed;
+        inset: var(--visible-top) 0 auto;
+        height: var(--visible-height);
       }
       :root :placeholder-shown,
       :root ::placeholder {

@@ -3,14 +3,19 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import * as calendar from 'expo-calendar/legacy';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { Alert, Appearance, AppState, Linking } from 'react-native';
+import { Alert, Appearance, AppState, Linking, Platform } from 'react-native';
 import { Text } from '../src/components/common';
 import { renderScreen } from './render';
 
+jest.mock('expo-calendar/legacy', () => ({
+  createEventInCalendarAsync: jest.fn(async () => ({ action: 'saved' })),
+  requestCalendarPermissionsAsync: async () => ({ granted: false }),
+}));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const source = path.join(__dirname, '../src');
@@ -42,6 +47,8 @@ const stubs = [
   'hooks/messages/useClosingWarning',
   'navigation/useNavigationRestore',
   'services/calls/wakeLock',
+  'services/installation',
+  'services/keyboardViewport',
   'services/offlineCopy',
   'utils/newId',
   'utils/restartApp',
@@ -76,6 +83,34 @@ const checks = {
       fireEvent.scroll(screen.getByText('newest'), { nativeEvent });
     }
     expect(onAtEnd.mock.calls).toEqual([[false], [true]]);
+  },
+
+  async 'services/addToCalendar'({ addToCalendar }) {
+    const version = jest.spyOn(Platform, 'Version', 'get').mockReturnValue('17.0');
+    const appointment = {
+      type: 'clinic',
+      reason: 'A rash',
+      startsAt: '2027-03-02T14:00:00.000Z',
+      endsAt: '2027-03-02T14:15:00.000Z',
+      child: { fullName: 'Mia' },
+      doctor: { fullName: 'Dr. Okafor' },
+      clinic: { name: 'Riverside', address: '12 River Road', timezone: 'America/New_York' },
+    };
+    await addToCalendar(appointment);
+    expect(calendar.createEventInCalendarAsync).toHaveBeenCalledWith({
+      title: 'Clinic visit: Mia with Dr. Okafor',
+      location: 'Riverside, 12 River Road',
+      notes: 'Check in from the app or at the front desk.',
+      startDate: new Date(appointment.startsAt),
+      endDate: new Date(appointment.endsAt),
+      timeZone: 'America/New_York',
+      alarms: [{ relativeOffset: -60 }],
+    });
+
+    version.mockReturnValue('16.7');
+    const refusal = await addToCalendar(appointment).catch(({ message }) => message);
+    expect(/Allow the calendar/.test(refusal)).toBe(Platform.OS === 'ios');
+    version.mockRestore();
   },
 
   'services/connectivity'({ watchConnectivity }) {

@@ -24,6 +24,12 @@ jest.mock('expo-font', () => ({
   isLoaded: () => true,
 }));
 jest.mock('expo-notifications', () => require('./nativeNotifications'));
+jest.mock('expo-screen-capture/build/ExpoScreenCapture', () => ({
+  preventScreenCapture: jest.fn(),
+  allowScreenCapture: jest.fn(),
+  enableAppSwitcherProtection: jest.fn(),
+  disableAppSwitcherProtection: jest.fn(),
+}));
 jest.mock('expo-secure-store', () => {
   const items = new Map();
   return {

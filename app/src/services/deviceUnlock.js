@@ -1,4 +1,5 @@
 import * as LocalAuthentication from 'expo-local-authentication';
+import * as ScreenCapture from 'expo-screen-capture';
 import { AppState, Platform } from 'react-native';
 import { isSystemDialogOpen, withSystemDialog } from '../utils/systemDialog';
 
@@ -43,4 +44,24 @@ export function watchBackgrounding({ onLeave, onReturn }) {
     left = false;
   });
   return () => watching.remove();
+}
+
+const FULL_BLUR = 1;
+
+// Android hides an app from the switcher only together with blocking its screenshots.
+const appSwitcher = Platform.select({
+  ios: {
+    hide: () => ScreenCapture.enableAppSwitcherProtectionAsync(FULL_BLUR),
+    show: () => ScreenCapture.disableAppSwitcherProtectionAsync(),
+  },
+  default: {
+    hide: () => ScreenCapture.preventScreenCaptureAsync(),
+    show: () => ScreenCapture.allowScreenCaptureAsync(),
+  },
+});
+
+// Returns the function that undoes it, which Android refuses once the app's window is gone.
+export function hideFromAppSwitcher() {
+  appSwitcher.hide();
+  return () => appSwitcher.show().catch(() => {});
 }

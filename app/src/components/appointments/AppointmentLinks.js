@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSession } from '../../context/SessionContext';
+import { useAddToCalendar } from '../../hooks/appointments/useAddToCalendar';
 import { useOpenConversation } from '../../hooks/messages/useOpenConversation';
-import { useSaveFile } from '../../hooks/useSaveFile';
 import { ListRow, RowGroup } from '../common';
 
 export function AppointmentLinks({ appointment }) {
@@ -9,18 +9,17 @@ export function AppointmentLinks({ appointment }) {
   const { role } = useSession().user;
   const navigation = useNavigation();
   const openConversation = useOpenConversation();
-  const saveFile = useSaveFile();
-  const calendarFile = {
-    path: `/appointments/${id}/calendar.ics`,
-    fileName: `visit-${appointment.date}.ics`,
-    mimeType: 'text/calendar',
-  };
+  const addToCalendar = useAddToCalendar();
   const thread = role === 'staff' ? { childId, clinicId: clinic.id } : { childId, doctorId };
 
   return (
     <RowGroup>
       {role === 'guardian' && status === 'booked' ? (
-        <ListRow icon="event" title="Add to calendar" onPress={() => saveFile.run(calendarFile)} />
+        <ListRow
+          icon="event"
+          title="Add to calendar"
+          onPress={() => addToCalendar.run(appointment)}
+        />
       ) : null}
       {role === 'doctor' ? (
         <ListRow

@@ -14,6 +14,14 @@ function OnTop({ children }) {
   );
 }
 
+export const BlankCover = () => (
+  <OnTop>
+    <View aria-label="Hidden" className="absolute inset-0 items-center justify-center bg-page">
+      <IconCircle name="lock" size={72} />
+    </View>
+  </OnTop>
+);
+
 export function LockCover({ onUnlock }) {
   const signOut = useSignOut();
   useEffect(() => Keyboard.dismiss(), []);

@@ -1,11 +1,13 @@
 import { View } from 'react-native';
 import { UnlockContext } from '../../context/UnlockContext';
+import { useAppSwitcherCover } from '../../hooks/unlock/useAppSwitcherCover';
 import { useUnlockGate } from '../../hooks/unlock/useUnlockGate';
-import { LockCover } from './LockCover';
+import { BlankCover, LockCover } from './LockCover';
 
 // The app stays mounted under the cover, so a draft or a call survives the lock.
 export function UnlockGate({ children }) {
   const { enabled, setEnabled, locked, unlock } = useUnlockGate();
+  const needsCover = useAppSwitcherCover(enabled);
   if (enabled === null) return null;
 
   return (
@@ -14,6 +16,7 @@ export function UnlockGate({ children }) {
         {children}
       </View>
       {locked ? <LockCover onUnlock={unlock} /> : null}
+      {needsCover && !locked ? <BlankCover /> : null}
     </UnlockContext.Provider>
   );
 }

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import device from 'expo-local-authentication/build/ExpoLocalAuthentication';
+import capture from 'expo-screen-capture/build/ExpoScreenCapture';
 import { AppState, Platform } from 'react-native';
 import { renderScreen } from '../../../testing/render';
 import { session } from '../../services/session';
@@ -107,4 +108,19 @@ test('our own picker does not lock it, but being left in one does', async () => 
   await settle(6 * 60_000);
   await become('active');
   expect(isLocked()).toBe(true);
+});
+
+test('the app switcher shows nothing of the app while the gate is on', async () => {
+  const isIos = Platform.OS === 'ios';
+  const hide = isIos ? capture.enableAppSwitcherProtection : capture.preventScreenCapture;
+  const show = isIos ? capture.disableAppSwitcherProtection : capture.allowScreenCapture;
+  [hide, show].forEach(mock => mock.mockClear());
+  await startWithGate();
+  expect([hide.mock.calls.length, show.mock.calls.length]).toEqual([1, 0]);
+  await become('inactive');
+  expect(screen.queryByLabelText('Hidden') !== null).toBe(isIos);
+  await become('active');
+  expect([screen.queryByLabelText('Hidden'), isLocked()]).toEqual([null, false]);
+  await press(row());
+  expect(show).toHaveBeenCalledTimes(1);
 });

@@ -1,12 +1,18 @@
 import { useContext } from 'react';
+import { Platform } from 'react-native';
 import { UnlockContext } from '../../context/UnlockContext';
 import { RowGroup, ToggleRow } from '../common';
+
+const FOOTNOTE = Platform.select({
+  ios: 'This also hides the app in the app switcher.',
+  default: 'This also hides the app in the app switcher, and blocks screenshots.',
+});
 
 export function UnlockRow() {
   const gate = useContext(UnlockContext);
   if (!gate) return null;
   return (
-    <RowGroup title="This device">
+    <RowGroup title="This device" footnote={FOOTNOTE}>
       <ToggleRow
         icon="fingerprint"
         title="Ask to unlock"

@@ -1,6 +1,7 @@
 import { AddressPrompt } from '../../components/account/AddressPrompt';
 import { Button, EmptyState, QueryState, Screen } from '../../components/common';
 import { Children } from '../../components/home/Children';
+import { InstallOffer } from '../../components/home/InstallOffer';
 import { MissedAppointments } from '../../components/home/MissedAppointments';
 import { UpcomingAppointments } from '../../components/home/UpcomingAppointments';
 import { AlertsOffer } from '../../components/notices/AlertsOffer';
@@ -48,6 +49,7 @@ export default function GuardianHome({ navigation }) {
             <UpcomingAppointments family={family} />
             <AlertsOffer />
             <Children family={family} />
+            <InstallOffer />
           </>
         )}
       </QueryState>

@@ -1,0 +1,25 @@
+import { useInstallation } from '../../hooks/useInstallation';
+import { useSuggestion } from '../../hooks/useSuggestion';
+import { Suggestion } from '../common';
+
+const MESSAGES = {
+  prompt: 'It then opens with one tap, also without a signal.',
+  share:
+    'Tap Share, then Add to Home Screen, and sign in there. Otherwise this browser signs you out after a week without use.',
+};
+
+export function InstallOffer() {
+  const { way, install } = useInstallation();
+  const [isOpen, close] = useSuggestion('install');
+  if (!way || !isOpen) return null;
+
+  return (
+    <Suggestion
+      icon="add-to-home-screen"
+      title="Put the app on your home screen"
+      message={MESSAGES[way]}
+      action={install && { label: 'Install', onPress: install }}
+      onClose={close}
+    />
+  );
+}

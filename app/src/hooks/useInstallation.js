@@ -1,0 +1,4 @@
+import { useStore } from 'zustand';
+import { installation } from '../services/installation';
+
+export const useInstallation = () => useStore(installation);
