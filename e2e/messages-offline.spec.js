@@ -1,3 +1,4 @@
+import { HOUR } from '../rules/calendar.js';
 import { addThread, write } from '../server/testing/threads.js';
 import { expect, expectAccessible, offlineCopyReady, snap, test } from './support/index.js';
 import {
@@ -68,7 +69,7 @@ test('a text, a photo and a text outlive a reload while offline, and arrive in t
   await atDoctor.getByRole('button', { name: /Open the photo/ }).click();
   await expectPicture(atDoctor.getByRole('dialog'));
   const saving = atDoctor.waitForEvent('download');
-  await atDoctor.getByRole('button', { name: 'Save' }).click();
+  await atDoctor.getByRole('button', { name: 'Save', exact: true }).click();
   expect((await saving).suggestedFilename()).toBe('Mia Rivera.jpg');
 });
 
@@ -164,4 +165,36 @@ test('a message whose thread is gone is still shown, with its text', async ({
   await expect(bubble(page, 'A long account of the night')).toContainText('could not be found');
   await expectAccessible(page);
   await snap(page, 'inbox-stray');
+});
+
+test('a message that ran out of its 24 hours shows on Home and on the tab', async ({
+  practice,
+  openAs,
+}) => {
+  const { family, thread } = await addThread(practice);
+  const page = await offlineIn(openAs, family, thread);
+  await send(page, 'She has a rash');
+  await page.clock.setFixedTime((await page.evaluate(() => Date.now())) + 25 * HOUR);
+  await page.goto('/app/home');
+  await expect(page.getByRole('tab', { name: 'Messages, 1 not sent' })).toBeVisible();
+  await expect(page.getByText('1 message was not sent')).toBeVisible();
+  await snap(page, 'home-not-sent');
+  await page.getByRole('button', { name: 'Show the message' }).click();
+  await expect(bubble(page, 'She has a rash')).toContainText('failed – tap to retry');
+});
+
+test('Discard after a lost reply says that the message may have arrived', async ({
+  practice,
+  openAs,
+}) => {
+  const { doctor, family, thread } = await addThread(practice);
+  const losesReplies = page =>
+    page.routeWebSocket('**/ws', socket =>
+      socket.connectToServer().onMessage(text => text.includes('message.new') || socket.send(text)),
+    );
+  const page = await openAs(family, { path: addressOf(thread), before: losesReplies });
+  await send(page, 'Meant for my sister');
+  await page.getByRole('button', { name: 'Discard message' }).click();
+  await expect(page.getByText('This message may have arrived')).toBeVisible();
+  expect(await bodiesOf(doctor, thread)).toEqual(['Meant for my sister']);
 });

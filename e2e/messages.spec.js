@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { sendMessage } from '../server/messages/send.js';
+import { pdfOf } from '../server/testing/files.js';
 import { MONDAY_MORNING } from '../server/testing/practice.js';
 import { addThread, wholeThread, write } from '../server/testing/threads.js';
 import { DESK, expect, expectAccessible, snap, test } from './support/index.js';
-import { addressOf, bubble, expectThread, messageBox, send } from './support/threads.js';
+import { addressOf, attach, bubble, expectThread, messageBox, send } from './support/threads.js';
 
 test('a parent starts a thread, and sees it sent, read and answered', async ({
   practice,
@@ -49,7 +50,7 @@ test('the desk has a thread of its own, and reads nothing that goes to the docto
   const { doctor, family, thread } = await addThread(practice);
   await write(family, thread, 'A private worry');
   const page = await openAs(await practice.addDesk(), { path: '/app/messages', viewport: DESK });
-  await expect(page.getByText('No messages yet.')).toBeVisible();
+  await expect(page.getByText('Nothing needs a reply.')).toBeVisible();
 
   await page.getByRole('button', { name: 'New message' }).click();
   await page.getByRole('searchbox').fill('mia');
@@ -108,7 +109,42 @@ test('a draft outlives Back and a reload', async ({ practice, openAs }) => {
   await expect(messageBox(page)).toHaveValue('Half a thought');
 });
 
-test('a long thread opens at its end, loads older messages on scroll, and reads only what is in view', async ({
+test('a school form goes to the desk and back, and from there into the records', async ({
+  practice,
+  openAs,
+}) => {
+  const [desk, family] = [await practice.addDesk(), await practice.addFamily()];
+  const pair = { childId: family.child.id, clinicId: desk.clinicId };
+  const thread = await family.ok.post('/conversations', pair);
+  const pdfNamed = name => ({ name, mimeType: 'application/pdf', buffer: pdfOf() });
+  const page = await openAs(family, { path: addressOf(thread) });
+  await attach(page, pdfNamed('School form.pdf'));
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Remove PDF' })).toBeVisible();
+  await send(page, 'Could you sign this?');
+
+  const atDesk = await openAs(desk, { path: '/app/messages', viewport: DESK });
+  await atDesk.getByRole('button', { name: /Could you sign this/ }).click();
+  await atDesk.getByRole('button', { name: 'Open School form.pdf from Pat Rivera' }).click();
+  await expect(atDesk.getByRole('dialog', { name: 'School form' })).toBeVisible();
+  await atDesk.getByRole('button', { name: 'Close', exact: true }).click();
+  await attach(atDesk, pdfNamed('Signed form.pdf'));
+  await send(atDesk, 'Here it is');
+
+  const colleague = await openAs(await practice.addDesk({ fullName: 'Kim Osei' }), {
+    path: '/app/messages?viewId=all',
+  });
+  await expect(colleague.getByText('Sam Lindqvist: Here it is')).toBeVisible();
+
+  await bubble(page, 'Here it is').getByRole('button', { name: 'Save to records' }).click();
+  await expect(page.getByRole('button', { name: 'Saved. Open the record' })).toBeVisible();
+  await expectAccessible(page);
+  await snap(page, 'conversation-pdf');
+  const { items } = await family.ok.get(`/children/${family.child.id}/records`);
+  expect(items).toMatchObject([{ title: 'Signed form', fileMime: 'application/pdf' }]);
+});
+
+test('a long thread that is read opens at its end, loads older messages on scroll, and reads only what is in view', async ({
   practice,
   openAs,
 }) => {
@@ -117,6 +153,7 @@ test('a long thread opens at its end, loads older messages on scroll, and reads 
     const draft = { conversationId: thread.id, clientId: randomUUID(), body: `Note ${count}.` };
     await sendMessage(practice.context, count % 3 ? family : doctor, draft);
   }
+  await family.ok.post(`/conversations/${thread.id}/read`, { upToSeq: 128 });
   const page = await openAs(family, { path: addressOf(thread) });
   await expect(bubble(page, 'Note 130.')).toBeInViewport();
   await expect(bubble(page, 'Note 80.')).toHaveCount(0);

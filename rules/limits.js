@@ -7,5 +7,6 @@ export const CODE_MINUTES = 10;
 export const MAX_CHILDREN = 100;
 export const MAX_MEDICINES = 30;
 export const MAX_ALLERGIES = 50;
+export const MAX_FILE_NAME_LENGTH = 120;
 export const MAX_MESSAGE_LENGTH = 2000;
 export const MAX_PAGE_SIZE = 200;

@@ -40,13 +40,17 @@ export async function offlineIn(openAs, family, thread, whileOnline) {
   return page;
 }
 
-export async function attachPhoto(page) {
-  await page.getByRole('button', { name: 'Add a photo' }).click();
+export async function attach(page, file) {
+  await page.getByRole('button', { name: 'Add a photo or PDF' }).click();
   const choosing = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: /file/i }).click();
+  await (await choosing).setFiles(file);
+  await expect(page.getByRole('button', { name: /^Remove (photo|PDF)/ })).toBeVisible();
+}
+
+export async function attachPhoto(page) {
   const buffer = await pictureOf({ width: 900, height: 600 }).jpeg().toBuffer();
-  await (await choosing).setFiles({ name: 'rash.jpg', mimeType: 'image/jpeg', buffer });
-  await expect(page.getByRole('button', { name: 'Remove photo' })).toBeVisible();
+  await attach(page, { name: 'rash.jpg', mimeType: 'image/jpeg', buffer });
 }
 
 export const expectPicture = place =>

@@ -1,9 +1,7 @@
 import * as z from 'zod';
-import { MAX_MESSAGE_LENGTH } from '../limits.js';
+import { MAX_FILE_NAME_LENGTH, MAX_MESSAGE_LENGTH } from '../limits.js';
 import { isBlank } from '../messages.js';
 import { id, instant, optional, text } from './common.js';
-
-export const MAX_FILE_NAME_LENGTH = 120;
 
 export const seq = z.int32().min(0);
 

@@ -18,7 +18,10 @@ export async function setDone(trx, actor, conversationId, { isDone, upToSeq = In
   const before = await lockThread(trx, thread.id);
   if (!before.isWaiting || before.isDone === isDone) return;
   if (upToSeq < before.lastSeq) {
-    throw new Refusal('wrong_status', 'The family has written more. Read it first.');
+    throw new Refusal(
+      'wrong_status',
+      'There is a message here that you have not seen. Read it first.',
+    );
   }
   await trx.updateTable('conversations').set({ isDone }).where('id', '=', thread.id).execute();
   const action = isDone ? 'conversation.done' : 'conversation.reopened';

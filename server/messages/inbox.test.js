@@ -34,7 +34,7 @@ test('Needs reply is longest waiting first, and only a reply or Done clears a th
   );
 
   await write(doctor, rash.thread, 'Send a photo');
-  for (const _again of [false, true]) {
+  for (let tap = 0; tap < 2; tap++) {
     assert.equal((await doctor.post(`/conversations/${thanks.thread.id}/done`)).status, 204);
   }
   assert.deepEqual(await waiting(doctor), ['And breathing fast']);

@@ -1,10 +1,14 @@
 import { View } from 'react-native';
 import { CountBadge, Icon, Text, Touchable } from '../components/common';
 import { useUnreadCount } from '../hooks/messages/useInbox';
+import { useStuckMessages } from '../hooks/messages/useUnsent';
 import { useNoticeCount } from '../hooks/notices/useNotices';
 
-const badges = { Home: useNoticeCount, Queue: useNoticeCount, Messages: useUnreadCount };
-const useNoBadge = () => 0;
+const useNoticeBadge = () => ({ unread: useNoticeCount() });
+const useMessagesBadge = () => ({ unread: useUnreadCount(), notSent: useStuckMessages().length });
+
+const badges = { Home: useNoticeBadge, Queue: useNoticeBadge, Messages: useMessagesBadge };
+const useNoBadge = () => ({});
 
 // Along the bottom of a phone, and a rail at desk width.
 export function TabBar({ tabs, rail, state, navigation, insets }) {
@@ -34,7 +38,8 @@ export function TabBar({ tabs, rail, state, navigation, insets }) {
 
 function Tab({ name, icon, rail, chosen, onPress }) {
   const useBadge = badges[name] ?? useNoBadge;
-  const count = useBadge();
+  const { unread = 0, notSent = 0 } = useBadge();
+  const spoken = [name, unread && `${unread} unread`, notSent && `${notSent} not sent`];
   const box = rail
     ? `min-h-12 flex-row gap-3 rounded-lg px-3 ${chosen ? 'bg-brand-tint' : ''}`
     : 'min-h-14 shrink grow justify-center gap-0.5 px-1 py-1.5';
@@ -43,7 +48,7 @@ function Tab({ name, icon, rail, chosen, onPress }) {
     <Touchable
       role="tab"
       aria-selected={chosen}
-      aria-label={count ? `${name}, ${count} unread` : name}
+      aria-label={spoken.filter(Boolean).join(', ')}
       onPress={onPress}
       className={`items-center ${box}`}>
       <Icon name={icon} size={24} color={chosen ? 'link' : 'quiet'} />
@@ -53,7 +58,10 @@ function Tab({ name, icon, rail, chosen, onPress }) {
         className={`font-semibold ${rail ? 'flex-1 text-sm' : 'text-xs web:text-[length:min(0.75rem,3.75vw)] web:leading-snug'} ${chosen ? 'text-link' : 'text-quiet'}`}>
         {name}
       </Text>
-      <CountBadge count={count} className={rail ? '' : 'absolute left-1/2 top-0.5 ml-1'} />
+      <CountBadge
+        count={notSent ? '!' : unread}
+        className={rail ? '' : 'absolute left-1/2 top-0.5 ml-1'}
+      />
     </Touchable>
   );
 }

@@ -31,6 +31,7 @@ export const queryKeys = {
     inbox: [conversations, 'inbox'],
     list: filters => [conversations, 'inbox', filters],
     unreadCount: [conversations, 'inbox', 'unread'],
+    needsReplyCount: [conversations, 'inbox', 'needs-reply'],
     details: [conversations, 'parties'],
     detail: idOrThreadKey => [conversations, 'parties', idOrThreadKey],
   },

@@ -1,3 +1,4 @@
+import { MAX_AFTER_HOURS_NOTE } from '../../../../rules/schemas/admin.js';
 import { useClinicForm } from '../../hooks/admin/useClinics';
 import { FormSheet, TextField } from '../common';
 
@@ -24,6 +25,29 @@ export function ClinicSheet({ clinic, onClose }) {
         autoComplete="off"
       />
       <TextField control={control} name="address" label="Address" onSubmitEditing={form.submit} />
+      <TextField
+        control={control}
+        name="afterHoursPhone"
+        label="After-hours phone"
+        hint="Families see this and the next two while the clinic is closed."
+        kind="phone"
+        autoComplete="off"
+      />
+      <TextField
+        control={control}
+        name="emergencyNumber"
+        label="Emergency number"
+        hint="Such as 911 or 112."
+        kind="phone"
+        autoComplete="off"
+      />
+      <TextField
+        control={control}
+        name="afterHoursNote"
+        label="After-hours note"
+        limit={MAX_AFTER_HOURS_NOTE}
+        multiline
+      />
     </FormSheet>
   );
 }

@@ -8,6 +8,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { newId } from '../../utils/newId';
 import { toast } from '../../utils/toast';
+import { NoticeIfClosed } from '../clinics/ClosedNotice';
 import { Button, EmergencyLine, ErrorNotice, Screen } from '../common';
 import { BookingRefusal, CutoffNotice, LimitNotice } from './BookingNotices';
 import { bookingSteps } from './bookingSteps';
@@ -136,6 +137,7 @@ export function BookingFlow({ family, doctors, rescheduling, draft, changeDraft 
       scrollRef={scrollRef}
       footer={action || emergencyLine}>
       <StepBar {...steps.progress} />
+      {isGuardian && step !== 'slot' ? <NoticeIfClosed clinicId={nearest?.clinic.id} /> : null}
       {isSlotLost ? <ErrorNotice error={confirming.error} /> : null}
       {rescheduling || confirming.error || confirming.busy || confirming.result ? null : (
         <LimitNotice child={child} appointments={otherAppointments} />

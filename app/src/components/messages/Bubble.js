@@ -31,14 +31,14 @@ const variants = {
 export const PICTURE = 'h-48 w-56 max-w-full overflow-hidden rounded-xl bg-inset';
 
 // `note` is the small print under the text, such as the time. `mark` is { label, icon }.
-export function Bubble({ variant, picture, body, note, mark }) {
+export function Bubble({ variant, attachment, body, note, mark }) {
   const { box, text, note: noteText, icon } = variants[variant];
   return (
     <View className={`max-w-[85%] shrink rounded-2xl p-1 ${box}`}>
-      {picture}
+      {attachment}
       <View className="gap-0.5 px-2.5 py-1">
         {body ? (
-          <Text selectable className={`${text} ${picture ? 'max-w-52' : ''}`}>
+          <Text selectable className={`${text} ${attachment ? 'max-w-52' : ''}`}>
             {body}
           </Text>
         ) : null}

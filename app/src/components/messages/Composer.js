@@ -1,15 +1,56 @@
 import { useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
+import { PDF } from '../../../../rules/files.js';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useComposer } from '../../hooks/messages/useComposer';
-import { ErrorNotice, IconButton, Text } from '../common';
+import { useReplyStep } from '../../hooks/messages/useReplyStep';
+import { Button, ErrorNotice, IconButton, IconCircle, Text } from '../common';
 import { FilePicker } from '../files/FilePicker';
 import { LocalImage } from '../files/LocalImage';
-import { composerInput } from './composerInput';
+import { composerInput, stepShortcut } from './composerInput';
 
-export function Composer({ conversation }) {
+function ChosenAttachment({ file, childName, onRemove }) {
+  const isPdf = file.mime === PDF;
+  return (
+    <View className="flex-row items-center gap-3">
+      {isPdf ? (
+        <IconCircle name="picture-as-pdf" />
+      ) : (
+        <LocalImage
+          file={file}
+          label="Chosen photo"
+          className="h-16 w-16 overflow-hidden rounded-lg"
+        />
+      )}
+      <Text variant="quiet" numberOfLines={2} className="flex-1">
+        {isPdf ? (file.name ?? 'PDF') : `Photo for ${childName}`}
+      </Text>
+      <IconButton
+        icon="close"
+        label={isPdf ? 'Remove PDF' : 'Remove photo'}
+        color="quiet"
+        onPress={onRemove}
+      />
+    </View>
+  );
+}
+
+function ReplyStep({ step: { hint, run, ...button } }) {
+  return (
+    <View className="flex-row flex-wrap items-center justify-end gap-x-3">
+      <Text variant="caption" className="shrink">
+        {[hint, stepShortcut()].filter(Boolean).join(' ')}
+      </Text>
+      <Button pill variant="secondary" onPress={run} {...button} />
+    </View>
+  );
+}
+
+export function Composer({ conversation, onMoveOn }) {
   const { colors } = useAppearance();
-  const { text, setText, image, setImage, canSend, send, problem } = useComposer(conversation);
+  const composer = useComposer(conversation);
+  const { text, file, send, problem } = composer;
+  const step = useReplyStep(conversation, composer, onMoveOn);
   const [picking, setPicking] = useState(false);
   const input = useRef(null);
 
@@ -21,28 +62,18 @@ export function Composer({ conversation }) {
   return (
     <>
       <ErrorNotice error={problem ? { message: problem } : null} />
-      {image ? (
-        <View className="flex-row items-center gap-3">
-          <LocalImage
-            file={image}
-            label="Chosen photo"
-            className="h-16 w-16 overflow-hidden rounded-lg"
-          />
-          <Text variant="quiet" className="flex-1">
-            Photo for {conversation.child.fullName}
-          </Text>
-          <IconButton
-            icon="close"
-            label="Remove photo"
-            color="quiet"
-            onPress={() => setImage(null)}
-          />
-        </View>
+      {step ? <ReplyStep step={step} /> : null}
+      {file ? (
+        <ChosenAttachment
+          file={file}
+          childName={conversation.child.fullName}
+          onRemove={composer.removeFile}
+        />
       ) : null}
       <View className="-mx-2 flex-row items-end gap-1.5">
         <IconButton
           icon="add-a-photo"
-          label="Add a photo"
+          label="Add a photo or PDF"
           color="link"
           onPress={() => setPicking(true)}
         />
@@ -53,23 +84,23 @@ export function Composer({ conversation }) {
           placeholder="Message"
           placeholderTextColor={colors.quiet}
           value={text}
-          onChangeText={setText}
+          onChangeText={composer.setText}
           className="max-h-36 min-h-11 min-w-0 flex-1 rounded-3xl border border-edge bg-card px-4 py-[9px] font-normal text-base text-ink"
-          {...composerInput(text, send)}
+          {...composerInput(text, send, step?.run)}
         />
         <IconButton
           icon="send"
           label="Send"
           variant="main"
-          disabled={!canSend}
+          disabled={!composer.canSend}
           onPress={sendAndGoOn}
         />
       </View>
       <FilePicker
-        imagesOnly
+        title="Add a photo or PDF"
         visible={picking}
         onClose={() => setPicking(false)}
-        onPicked={setImage}
+        onPicked={composer.chooseFile}
       />
     </>
   );

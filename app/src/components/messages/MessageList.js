@@ -1,11 +1,11 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { dateIn } from '../../../../rules/calendar.js';
 import { useSession } from '../../context/SessionContext';
 import { useReadMarks } from '../../hooks/messages/useReadMarks';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useNow } from '../../hooks/useNow';
-import { zoneOf } from '../../utils/threadLabels';
+import { needsName, zoneOf } from '../../utils/threadLabels';
 import { timelineOf } from '../../utils/timeline';
 import { Button } from '../common';
 import { FileViewer } from '../files/FileViewer';
@@ -36,18 +36,44 @@ export function MessageList({ conversation, history, older, waiting }) {
   );
 
   const isOurs = message => message.fromFamily === (user.role === 'guardian');
-  const unread = messages.filter(message => !isOurs(message) && !message.readAt);
+  const { unread, unseen, startsEarlier, inView, onSeen } = useReadMarks(conversation.id, history);
+  useAnnouncement(unread.length > 0 && `New message from ${unread.at(-1).senderName}`);
+
+  // The thread opens at its first unread message, which may lie before the newest page.
+  const isCatchingUp = startsEarlier && Boolean(older) && !older.failed && !older.isPaused;
+  useEffect(() => {
+    if (isCatchingUp) older.load();
+  });
   const [firstNewSeq, setFirstNewSeq] = useState(null);
-  if (!firstNewSeq && conversation.unread > 0 && unread.length > 0)
-    setFirstNewSeq(unread.at(-1).seq);
-  useReadMarks(conversation.id, unread[0]?.seq, atEnd);
-  useAnnouncement(unread[0] && `New message from ${unread[0].senderName}`);
+  if (!firstNewSeq && !isCatchingUp && conversation.unread > 0 && unread.length > 0) {
+    setFirstNewSeq(unread[0].seq);
+  }
+
+  const toFirstUnseen = () => list.current.showRow(unseen[0].id);
+  const revealedSeq = useRef(0);
+  useLayoutEffect(() => {
+    if (isCatchingUp || !(unseen.at(-1)?.seq > revealedSeq.current)) return;
+    revealedSeq.current = unseen.at(-1).seq;
+    if (atEnd) toFirstUnseen();
+  });
 
   const toEnd = () => list.current?.toEnd();
   const lastWritten = waiting.at(-1)?.clientId;
   useEffect(() => {
     if (lastWritten) toEnd();
   }, [lastWritten]);
+
+  // At the end, a new message is unseen only for a moment. Older ones there were scrolled past.
+  const hasSkipped = unseen.length > 0 && unseen.at(-1) !== unread.at(-1);
+  const toUnseen = unseen.length > 0 &&
+    (!atEnd || hasSkipped) && {
+      label: `${unseen.length} new`,
+      icon: hasSkipped ? 'arrow-upward' : 'arrow-downward',
+      onPress: toFirstUnseen,
+    };
+  const jump =
+    toUnseen ||
+    (!atEnd && { variant: 'secondary', label: 'Latest', icon: 'arrow-downward', onPress: toEnd });
 
   const renderRow = ({ entry, message, day, startsGroup }) =>
     entry ? (
@@ -58,8 +84,9 @@ export function MessageList({ conversation, history, older, waiting }) {
         isOurs={isOurs(message)}
         isRead={message.seq <= history.theyReadUpTo}
         isFirstNew={message.seq === firstNewSeq}
-        showsName={Boolean(conversation.clinicId) && !message.fromFamily}
-        onOpenImage={setViewed}
+        showsName={needsName(message, conversation, user)}
+        recordsChildId={user.role === 'staff' ? null : conversation.childId}
+        onOpenFile={setViewed}
       />
     );
 
@@ -71,23 +98,16 @@ export function MessageList({ conversation, history, older, waiting }) {
         renderRow={renderRow}
         top={older ? <OlderMessages {...older} /> : null}
         nearEnd={NEAR_END}
+        watchedKeys={inView ? unseen.map(({ id }) => id) : NONE}
+        onSeen={onSeen}
         onAtEnd={setAtEnd}
         onNearTop={() => older && !older.failed && older.load()}
       />
-      {atEnd ? null : (
-        <Button
-          pill
-          variant={unread.length > 0 ? 'main' : 'secondary'}
-          icon="arrow-downward"
-          label={unread.length > 0 ? `${unread.length} new` : 'Latest'}
-          onPress={toEnd}
-          className="absolute bottom-3 self-center"
-        />
-      )}
+      {jump ? <Button pill {...jump} className="absolute bottom-3 self-center" /> : null}
       {viewed ? (
         <FileViewer
           file={{ fileKey: viewed.attachmentKey, mime: viewed.attachmentMime }}
-          title={conversation.child.fullName}
+          title={viewed.attachmentName?.replace(/\.pdf$/i, '') ?? conversation.child.fullName}
           onClose={() => setViewed(null)}
         />
       ) : null}

@@ -1,16 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { threadKey } from '../../../../rules/messages.js';
 import { useRecipients } from '../../hooks/messages/useInbox';
+import { now } from '../../utils/clock';
+import { lastDayOfLeave, leaveOf } from '../../utils/threadLabels';
 import { Avatar, EmptyState, IconCircle, ListRow, QueryState, RowGroup } from '../common';
 
 const NO_DOCTOR = 'To write to a doctor, choose a primary doctor in the profile or book a visit.';
 
-function Recipient({ recipient: { doctor, clinic, isPrimary }, onPress }) {
+export function Recipient({ recipient, onPress }) {
+  const { doctor, clinic, isPrimary } = recipient;
+  const leave = leaveOf(recipient, now());
+  const role = isPrimary ? 'Primary doctor' : doctor?.specialty;
   return doctor ? (
     <ListRow
       left={<Avatar name={doctor.fullName} />}
       title={doctor.fullName}
-      subtitle={isPrimary ? 'Primary doctor' : doctor.specialty}
+      subtitle={leave ? `${role} · Away through ${lastDayOfLeave(leave)}` : role}
       onPress={onPress}
     />
   ) : (

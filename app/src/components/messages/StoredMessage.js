@@ -7,10 +7,13 @@ import {
   formatTime,
   formatWhen,
 } from '../../../../rules/clinic-time.js';
+import { PDF } from '../../../../rules/files.js';
 import { now } from '../../utils/clock';
 import { Text, Touchable } from '../common';
 import { StoredImage } from '../files/StoredImage';
 import { Bubble, PICTURE } from './Bubble';
+import { PdfTile } from './PdfTile';
+import { SaveToRecords } from './SaveToRecords';
 
 const SENT = { label: 'sent', icon: 'done' };
 const READ = { label: 'read', icon: 'done-all' };
@@ -28,6 +31,26 @@ function Divider({ label, isNew }) {
   );
 }
 
+function Attachment({ message, onOpen }) {
+  const { senderName, attachmentKey, attachmentMime, attachmentName } = message;
+  const isPdf = attachmentMime === PDF;
+  const label = isPdf ? `Open ${attachmentName ?? 'the PDF'}` : 'Open the photo';
+  return (
+    <Touchable aria-label={`${label} from ${senderName}`} onPress={() => onOpen(message)}>
+      {isPdf ? (
+        <PdfTile name={attachmentName} />
+      ) : (
+        <StoredImage
+          thumb
+          fileKey={attachmentKey}
+          label={`Photo from ${senderName}`}
+          className={PICTURE}
+        />
+      )}
+    </Touchable>
+  );
+}
+
 export const StoredMessage = memo(function StoredMessage(props) {
   const { message, day, today, timezone, startsGroup, isOurs, isRead, isFirstNew } = props;
   const { senderName, body, attachmentKey, writtenAt, sentAt } = message;
@@ -39,19 +62,6 @@ export const StoredMessage = memo(function StoredMessage(props) {
       ? `Written at ${formatTime(writtenAt, timezone)}`
       : `Written ${formatWhen(writtenAt, timezone, now())}`);
   const time = formatTime(sentAt, timezone);
-
-  const picture = attachmentKey && (
-    <Touchable
-      aria-label={`Open the photo from ${senderName}`}
-      onPress={() => props.onOpenImage(message)}>
-      <StoredImage
-        thumb
-        fileKey={attachmentKey}
-        label={`Photo from ${senderName}`}
-        className={PICTURE}
-      />
-    </Touchable>
-  );
 
   return (
     <View>
@@ -68,11 +78,18 @@ export const StoredMessage = memo(function StoredMessage(props) {
         ) : null}
         <Bubble
           variant={isOurs ? 'ours' : 'theirs'}
-          picture={picture}
+          attachment={attachmentKey && <Attachment message={message} onOpen={props.onOpenFile} />}
           body={body}
           note={written ? `${written} · arrived ${time}` : time}
           mark={isOurs && (isRead ? READ : SENT)}
         />
+        {attachmentKey && props.recordsChildId ? (
+          <SaveToRecords
+            message={message}
+            childId={props.recordsChildId}
+            className={isOurs ? 'self-end' : 'self-start'}
+          />
+        ) : null}
       </View>
     </View>
   );

@@ -2,7 +2,17 @@ import { View } from 'react-native';
 import { dateIn } from '../../../../rules/calendar.js';
 import { formatDay, formatTime } from '../../../../rules/clinic-time.js';
 import { threadLabels, zoneOf } from '../../utils/threadLabels';
-import { Avatar, MediaRow, CountBadge, IconCircle, Text, Touchable } from '../common';
+import {
+  Avatar,
+  CountBadge,
+  Icon,
+  IconCircle,
+  MediaRow,
+  StatusPill,
+  Text,
+  Touchable,
+} from '../common';
+import { previewOf, statusesOf } from './threadRowText';
 
 function timeOf(thread, now) {
   const zone = zoneOf(thread);
@@ -10,30 +20,16 @@ function timeOf(thread, now) {
   return day === today ? formatTime(thread.lastMessageAt, zone) : formatDay(day, today);
 }
 
-function previewOf({ waiting, draft, lastMessage }, isFamily) {
-  if (waiting.length > 0) {
-    const stuck = waiting.find(entry => entry.state !== 'sending');
-    const text = (stuck ?? waiting.at(-1)).body || 'Photo';
-    return stuck
-      ? { prefix: 'Not sent', color: 'text-bad', text }
-      : { prefix: 'Sending', color: 'text-caution', text };
-  }
-  if (draft) return { prefix: 'Draft', color: 'text-link', text: draft };
-  const { preview, hasImage, fromFamily } = lastMessage;
-  const text = [hasImage && 'Photo', preview].filter(Boolean).join(' · ');
-  return { prefix: fromFamily === isFamily && 'You', color: 'text-quiet', text };
-}
-
 // Names are never cut short: twins' threads may differ only at the end of one.
-export function ThreadRow({ thread, role, now, onPress }) {
-  const isFamily = role === 'guardian';
-  const { title, subtitle } = threadLabels(thread, role, now);
-  const { prefix, color, text } = previewOf(thread, isFamily);
+export function ThreadRow({ thread, user, now, isOpen, onPress }) {
+  const { title, subtitle } = threadLabels(thread, user.role, now);
+  const { prefix, color, text, file } = previewOf(thread, user);
+  const statuses = statusesOf(thread, user, now);
   const { unread, lastMessageAt } = thread;
   const time = lastMessageAt && timeOf(thread, now);
-  const spoken = [title, subtitle, unread && `${unread} unread`, prefix, text, time];
+  const spoken = [title, subtitle, unread && `${unread} unread`, prefix, text, file?.name, time];
   const picture =
-    isFamily && !thread.doctor ? (
+    user.role === 'guardian' && !thread.doctor ? (
       <IconCircle name="support-agent" tone="good" size={48} />
     ) : (
       <Avatar name={title} size={48} />
@@ -41,9 +37,10 @@ export function ThreadRow({ thread, role, now, onPress }) {
 
   return (
     <Touchable
-      aria-label={spoken.filter(Boolean).join(', ')}
+      aria-label={[...spoken, ...statuses.map(({ label }) => label)].filter(Boolean).join(', ')}
+      aria-current={isOpen || undefined}
       onPress={onPress}
-      className="rounded-2xl bg-card p-4">
+      className={`rounded-2xl border-2 bg-card p-3.5 ${isOpen ? 'border-brand' : 'border-card'}`}>
       <MediaRow picture={picture}>
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
           <Text variant="strong" className="shrink">
@@ -54,13 +51,21 @@ export function ThreadRow({ thread, role, now, onPress }) {
           </Text>
         </View>
         <Text variant="caption">{subtitle}</Text>
-        <View className="flex-row items-center gap-2">
-          <Text variant={unread ? 'label' : 'quiet'} numberOfLines={1} className="flex-1">
+        <View className="flex-row items-center gap-1.5">
+          {file ? <Icon name={file.icon} size={16} /> : null}
+          <Text variant={unread ? 'label' : 'quiet'} numberOfLines={2} className="flex-1">
             {prefix ? <Text className={`text-sm ${color}`}>{prefix}: </Text> : null}
-            {text}
+            {text || file?.name}
           </Text>
           <CountBadge count={unread} />
         </View>
+        {statuses.length > 0 ? (
+          <View className="flex-row flex-wrap gap-1.5 pt-1.5">
+            {statuses.map(status => (
+              <StatusPill key={status.label} {...status} />
+            ))}
+          </View>
+        ) : null}
       </MediaRow>
     </Touchable>
   );

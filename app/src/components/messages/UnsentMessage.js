@@ -1,25 +1,48 @@
 import { View } from 'react-native';
+import { PDF } from '../../../../rules/files.js';
 import { useOutbox } from '../../hooks/messages/useUnsent';
+import { toast } from '../../utils/toast';
 import { Button, confirm, IconButton, Text } from '../common';
 import { LocalImage } from '../files/LocalImage';
 import { Bubble, PICTURE } from './Bubble';
+import { PdfTile } from './PdfTile';
 
 const SENDING = { label: 'sending', icon: 'schedule' };
 const NOT_SENT = { label: 'not sent', icon: 'error' };
 
-export function UnsentMessage({ entry: { clientId, body, image, state, isLate, refusal } }) {
+const NEVER_SENT = {
+  title: 'Discard this message?',
+  message: 'It has not been delivered. It will be removed from this device and not tried again.',
+};
+const IN_DOUBT = {
+  title: 'This message may have arrived',
+  message:
+    'Discarding it stops further tries, but cannot take it back. If it did arrive, it will show here as sent.',
+};
+const SENT_MEANWHILE = 'The message went out before you discarded it, and cannot be taken back.';
+
+const UnsentFile = ({ file }) =>
+  file.mime === PDF ? (
+    <PdfTile name={file.name} />
+  ) : (
+    <LocalImage file={file} label="Your photo" className={PICTURE} />
+  );
+
+export function UnsentMessage({ entry }) {
+  const { clientId, body, file, state, isLate, isInDoubt, refusal } = entry;
   const outbox = useOutbox();
   const isStuck = state !== 'sending';
 
   async function discard() {
     const sure = await confirm({
-      title: 'Discard this message?',
-      message: 'It will be removed from this device and not tried again.',
+      ...(isInDoubt ? IN_DOUBT : NEVER_SENT),
       confirmLabel: 'Discard',
       cancelLabel: 'Keep',
       danger: true,
     });
-    if (sure) await outbox.discard(clientId);
+    if (!sure) return;
+    const isGone = await outbox.discard(clientId);
+    if (!isGone && !isInDoubt) toast(SENT_MEANWHILE, { tone: 'caution' });
   }
 
   return (
@@ -35,7 +58,7 @@ export function UnsentMessage({ entry: { clientId, body, image, state, isLate, r
         ) : null}
         <Bubble
           variant={isStuck ? 'stuck' : 'waiting'}
-          picture={image && <LocalImage file={image} label="Your photo" className={PICTURE} />}
+          attachment={file && <UnsentFile file={file} />}
           body={body}
           mark={isStuck ? NOT_SENT : SENDING}
         />

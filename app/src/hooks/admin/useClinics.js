@@ -1,11 +1,10 @@
-import { useQuery } from '@tanstack/react-query';
 import { formatPhone } from '../../../../rules/phone.js';
 import { newClinic } from '../../../../rules/schemas/admin.js';
-import { fetchClinics, saveClinic } from '../../services/admin';
+import { saveClinic } from '../../services/admin';
 import { queryKeys } from '../../services/queryKeys';
 import { useSchemaForm } from '../useSchemaForm';
 
-export const useClinics = () => useQuery({ queryKey: queryKeys.clinics, queryFn: fetchClinics });
+export { useClinics } from '../clinics/useClinics';
 
 export const useClinicForm = (clinic, onSuccess) =>
   useSchemaForm({
@@ -15,6 +14,9 @@ export const useClinicForm = (clinic, onSuccess) =>
       timezone: clinic.timezone ?? Intl.DateTimeFormat().resolvedOptions().timeZone,
       phone: formatPhone(clinic.phone),
       address: clinic.address ?? '',
+      afterHoursPhone: formatPhone(clinic.afterHoursPhone),
+      emergencyNumber: clinic.emergencyNumber ?? '',
+      afterHoursNote: clinic.afterHoursNote ?? '',
     },
     saves: clinic.id ? 'changes' : 'new',
     send: fields => saveClinic(clinic.id, fields),

@@ -2,6 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { threadKey } from '../../../../rules/messages.js';
 import { fetchConversation, openThread } from '../../services/messages/conversations';
 import { queryKeys } from '../../services/queryKeys';
+import { isGoneOrForbidden } from '../../utils/errors';
 import { useRecipients } from './useInbox';
 
 function knownThreads(queryClient) {
@@ -15,12 +16,15 @@ function knownThreads(queryClient) {
 export function useConversation({ conversationId, ...pair }) {
   const queryClient = useQueryClient();
   const recipients = useRecipients().data ?? [];
+  const enabled = Boolean(conversationId ?? pair.childId);
   const isIt = thread =>
     conversationId ? thread.id === conversationId : threadKey(thread) === threadKey(pair);
 
   const query = useQuery({
     queryKey: queryKeys.conversations.detail(conversationId ?? threadKey(pair)),
     queryFn: () => (conversationId ? fetchConversation(conversationId) : openThread(pair)),
+    enabled,
   });
+  if (!enabled || isGoneOrForbidden(query.error)) return { ...query, data: undefined };
   return { ...query, data: query.data ?? [...knownThreads(queryClient), ...recipients].find(isIt) };
 }

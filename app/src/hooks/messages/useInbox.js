@@ -1,23 +1,32 @@
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useSession } from '../../context/SessionContext';
 import {
   fetchConversations,
+  fetchNeedsReplyCount,
   fetchRecipients,
   fetchUnread,
 } from '../../services/messages/conversations';
 import { queryKeys } from '../../services/queryKeys';
 import { usePagedQuery } from '../usePagedQuery';
 
-export const useInbox = ({ unread = false, enabled = true } = {}) =>
+// A search's results stay on screen until the next one's have come, and are not saved.
+const AS_SEARCH = { placeholderData: keepPreviousData, gcTime: 0, meta: { persist: false } };
+
+export const useInbox = ({ unread = false, needsReply, q, enabled = true } = {}) =>
   usePagedQuery({
-    queryKey: queryKeys.conversations.list({ unread }),
-    fetchPage: cursor => fetchConversations({ cursor, unread }),
+    queryKey: queryKeys.conversations.list({ unread, needsReply, q }),
+    fetchPage: cursor => fetchConversations({ cursor, unread, needsReply, q }),
     enabled,
+    ...(q && AS_SEARCH),
   });
 
 export const useUnreadCount = () =>
   useQuery({ queryKey: queryKeys.conversations.unreadCount, queryFn: fetchUnread }).data?.total ??
   0;
+
+export const useNeedsReplyCount = () =>
+  useQuery({ queryKey: queryKeys.conversations.needsReplyCount, queryFn: fetchNeedsReplyCount })
+    .data?.total ?? 0;
 
 const itemsOf = ({ items }) => items;
 

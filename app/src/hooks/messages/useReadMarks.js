@@ -1,26 +1,45 @@
-import { useIsFocused } from '@react-navigation/native';
-import { focusManager, useMutation } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { useSession } from '../../context/SessionContext';
 import { markRead } from '../../services/messages/conversations';
+import { hasUnsentMark, oldestSeq, readSeqOf, unreadIn } from '../../services/messages/history';
+import { noteSeen } from '../../services/messages/threadCache';
 import { conversationInView } from '../../utils/conversationInView';
 import { useSocketStatus } from '../useConnection';
+import { useScreenInView } from '../useInView';
 
-const watchForeground = onChange => focusManager.subscribe(onChange);
-
-// Marks messages as read, but only while the thread is visible and scrolled to its end.
-export function useReadMarks(conversationId, newestUnreadSeq, atEnd) {
-  const inForeground = useSyncExternalStore(watchForeground, () => focusManager.isFocused());
-  const inView = useIsFocused() && inForeground;
+// Marks a message as read once it, and every unread one before it, has been on screen. The list
+// reports those through `onSeen(ids)`, while `inView`.
+export function useReadMarks(conversationId, history) {
+  const { user } = useSession();
+  const queryClient = useQueryClient();
+  const inView = useScreenInView();
   const connected = useSocketStatus() === 'ready';
+  const [seenIds, setSeenIds] = useState(new Set());
   const { mutate } = useMutation({ mutationFn: seq => markRead(conversationId, seq), retry: 3 });
 
+  const unread = unreadIn(history, user);
+  const startsEarlier = oldestSeq(history) > readSeqOf(history, user) + 1;
+  const unseen = unread.filter(({ id }) => !seenIds.has(id));
+  const firstUnseenSeq = unseen[0]?.seq ?? Infinity;
+  const seenUpTo = startsEarlier ? null : unread.findLast(({ seq }) => seq < firstUnseenSeq)?.seq;
+  const markToSend = connected && hasUnsentMark(history) && history.seenUpTo;
+
   useEffect(() => {
-    if (inView && atEnd && connected && newestUnreadSeq) mutate(newestUnreadSeq);
-  }, [inView, atEnd, connected, newestUnreadSeq, mutate]);
+    if (seenUpTo) noteSeen(queryClient, conversationId, seenUpTo);
+  }, [queryClient, conversationId, seenUpTo]);
+
+  useEffect(() => {
+    if (markToSend) mutate(markToSend);
+  }, [markToSend, mutate]);
 
   useEffect(() => {
     if (!inView) return;
     conversationInView.setState({ id: conversationId });
     return () => conversationInView.setState({ id: null });
   }, [inView, conversationId]);
+
+  const onSeen = ids =>
+    setSeenIds(seen => (ids.every(id => seen.has(id)) ? seen : new Set([...seen, ...ids])));
+  return { unread, unseen, startsEarlier, inView, onSeen };
 }

@@ -2,26 +2,28 @@ import { threadKey } from '../../../../rules/messages.js';
 import { useInbox, useRecipients } from './useInbox';
 import { useDrafts, useUnsent } from './useUnsent';
 
-// The inbox merged with this device's drafts and unsent messages. Threads with unsent messages come
-// first, and empty threads are left out.
-export function useThreadList({ unread }) {
-  const inbox = useInbox({ unread });
+// The inbox merged with this device's drafts and unsent messages. Empty threads are left out, and
+// in the whole list those with unsent messages come first.
+export function useThreadList(filters) {
+  const inbox = useInbox(filters);
+  const isFiltered = Object.values(filters).some(Boolean);
   const recipients = useRecipients().data ?? [];
   const entries = useUnsent();
   const drafts = useDrafts();
   if (!inbox.data) return inbox;
 
   const threads = new Map();
-  for (const thread of [...inbox.data, ...(unread ? [] : recipients)]) {
+  for (const thread of [...inbox.data, ...(isFiltered ? [] : recipients)]) {
     const key = threadKey(thread);
     const waiting = entries.filter(entry => entry.thread === key);
-    const draft = drafts[key]?.trim();
-    const hasContent = thread.lastMessage || waiting.length > 0 || draft;
+    const draft = drafts[key];
+    const hasContent =
+      thread.lastMessage || waiting.length > 0 || draft?.file || draft?.text.trim();
     if (hasContent && !threads.has(key)) threads.set(key, { ...thread, key, waiting, draft });
   }
   const all = [...threads.values()];
-  const isOrphan = entry => !unread && entry.state !== 'sending' && !threads.has(entry.thread);
-  const isWaiting = thread => thread.waiting.length > 0;
+  const isOrphan = entry => !isFiltered && entry.state !== 'sending' && !threads.has(entry.thread);
+  const isWaiting = thread => !isFiltered && thread.waiting.length > 0;
   return {
     ...inbox,
     orphans: entries.filter(isOrphan),

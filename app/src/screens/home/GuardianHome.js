@@ -1,9 +1,11 @@
 import { AddressPrompt } from '../../components/account/AddressPrompt';
 import { Button, EmptyState, QueryState, Screen } from '../../components/common';
 import { Children } from '../../components/home/Children';
+import { ClinicPhones, ClosedClinics } from '../../components/home/FamilyClinics';
 import { InstallOffer } from '../../components/home/InstallOffer';
 import { MissedAppointments } from '../../components/home/MissedAppointments';
 import { UpcomingAppointments } from '../../components/home/UpcomingAppointments';
+import { StuckMessagesNotice } from '../../components/messages/StuckMessagesNotice';
 import { AlertsOffer } from '../../components/notices/AlertsOffer';
 import { NoticeCards } from '../../components/notices/NoticeCards';
 import { useSession } from '../../context/SessionContext';
@@ -34,7 +36,9 @@ export default function GuardianHome({ navigation }) {
       title={greetingAt(useNow(60_000))}
       subtitle={user.fullName}
       footer={mainAction && <Button {...mainAction} />}>
+      <StuckMessagesNotice />
       <NoticeCards />
+      <ClosedClinics />
       <QueryState
         query={children}
         empty={
@@ -53,6 +57,7 @@ export default function GuardianHome({ navigation }) {
           </>
         )}
       </QueryState>
+      <ClinicPhones />
       <AddressPrompt />
     </Screen>
   );

@@ -1,17 +1,37 @@
 import { threadKey } from '../../../../rules/messages.js';
 import { QueryState, Screen } from '../../components/common';
-import { Thread } from '../../components/messages/Thread';
+import { ThreadBody } from '../../components/messages/ThreadBody';
+import { ThreadFooter } from '../../components/messages/ThreadFooter';
+import { useSession } from '../../context/SessionContext';
 import { useConversation } from '../../hooks/messages/useConversation';
-import { isGoneOrForbidden } from '../../utils/errors';
+import { now } from '../../utils/clock';
+import { NEEDS_REPLY, threadLabels } from '../../utils/threadLabels';
 
-export default function Conversation({ route }) {
-  const query = useConversation(route.params);
-  if (query.data && !isGoneOrForbidden(query.error)) {
-    return <Thread key={threadKey(query.data)} conversation={query.data} />;
+export default function Conversation({ navigation, route }) {
+  const { viewId, ...which } = route.params;
+  const { role } = useSession().user;
+  const query = useConversation(which);
+  const conversation = query.data;
+  if (!conversation) {
+    return (
+      <Screen title="Conversation">
+        <QueryState query={query} />
+      </Screen>
+    );
   }
+
+  const moveOn = conversationId =>
+    conversationId ? navigation.setParams({ conversationId }) : navigation.goBack();
+  const footer = (
+    <ThreadFooter conversation={conversation} onMoveOn={viewId === NEEDS_REPLY ? moveOn : null} />
+  );
   return (
-    <Screen title="Conversation">
-      <QueryState query={query} />
+    <Screen
+      key={threadKey(conversation)}
+      scroll={false}
+      footer={footer}
+      {...threadLabels(conversation, role, now())}>
+      <ThreadBody conversation={conversation} />
     </Screen>
   );
 }

@@ -1,71 +1,48 @@
-import { Button, EmptyState, PagedList, Screen, Segments } from '../../components/common';
-import { OrphanedMessages } from '../../components/messages/OrphanedMessages';
-import { ThreadRow } from '../../components/messages/ThreadRow';
+import { Button, Screen } from '../../components/common';
+import { SideBySide } from '../../components/messages/SideBySide';
+import { ThreadList, viewIdsOf } from '../../components/messages/ThreadList';
 import { useSession } from '../../context/SessionContext';
-import { useUnreadCount } from '../../hooks/messages/useInbox';
 import { useOpenConversation } from '../../hooks/messages/useOpenConversation';
-import { useThreadList } from '../../hooks/messages/useThreadList';
-import { useNow } from '../../hooks/useNow';
+import { useDeskWidth } from '../../hooks/useDeskWidth';
 import { useParamState } from '../../hooks/useParamState';
+import { NEEDS_REPLY } from '../../utils/threadLabels';
 
-const TEXTS = {
-  guardian: {
-    subtitle: 'Doctors and the front desk',
-    empty: "No messages yet. Write to your child's doctor or the front desk.",
-  },
-  doctor: {
-    subtitle: "With your patients' families",
-    empty: 'No messages yet. Write to a family.',
-  },
-  staff: { subtitle: 'Shared by the front desk', empty: 'No messages yet. Write to a family.' },
+const SUBTITLES = {
+  guardian: 'Doctors and the front desk',
+  doctor: "With your patients' families",
+  staff: 'Shared by the front desk',
 };
 
-export default function Messages({ navigation }) {
+export default function Messages({ navigation, route }) {
   const { role } = useSession().user;
-  const [view, setView] = useParamState('viewId', ['all', 'unread']);
-  const unread = view === 'unread';
-  const threads = useThreadList({ unread });
+  const isWide = useDeskWidth();
+  const [viewId, setViewId] = useParamState('viewId', viewIdsOf(role));
   const openPair = useOpenConversation();
-  const now = useNow(60_000);
-  const filters = [
-    { value: 'all', label: 'All' },
-    { value: 'unread', label: 'Unread', count: useUnreadCount() },
-  ];
+  const openId = isWide ? route.params?.conversationId : undefined;
+  const showBeside = conversationId => navigation.setParams({ conversationId });
 
-  const filter = role !== 'guardian' && (
-    <Segments label="Show" options={filters} value={view} onChange={setView} />
+  function open(thread) {
+    if (!thread.id) return openPair(thread);
+    if (isWide) return showBeside(thread.id);
+    const params = viewId === NEEDS_REPLY && thread.waitingSince ? { viewId } : {};
+    navigation.navigate('Conversation', { conversationId: thread.id, ...params });
+  }
+
+  const header = { title: 'Messages', subtitle: SUBTITLES[role] };
+  const list = <ThreadList {...{ viewId, openId }} onChooseView={setViewId} onOpen={open} />;
+  const action = (
+    <Button icon="edit" label="New message" onPress={() => navigation.navigate('NewMessage')} />
   );
-  const orphans = threads.orphans?.length > 0 && <OrphanedMessages entries={threads.orphans} />;
 
-  const open = thread =>
-    thread.id
-      ? navigation.navigate('Conversation', { conversationId: thread.id })
-      : openPair(thread);
-
-  return (
-    <Screen
-      title="Messages"
-      subtitle={TEXTS[role].subtitle}
-      scroll={false}
-      footer={
-        <Button icon="edit" label="New message" onPress={() => navigation.navigate('NewMessage')} />
-      }>
-      <PagedList
-        query={threads}
-        keyExtractor={thread => thread.key}
-        header={
-          (filter || orphans) && (
-            <>
-              {filter}
-              {orphans}
-            </>
-          )
-        }
-        renderItem={thread => <ThreadRow {...{ thread, role, now }} onPress={() => open(thread)} />}
-        empty={
-          <EmptyState icon="chat" message={unread ? 'Everything is read.' : TEXTS[role].empty} />
-        }
-      />
+  return isWide ? (
+    <SideBySide
+      {...{ ...header, list, action }}
+      conversationId={openId}
+      onMoveOn={viewId === NEEDS_REPLY ? showBeside : null}
+    />
+  ) : (
+    <Screen scroll={false} footer={action} {...header}>
+      {list}
     </Screen>
   );
 }

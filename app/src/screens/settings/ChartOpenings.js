@@ -14,11 +14,16 @@ export default function ChartOpenings({ route }) {
       <PagedList
         query={openings}
         empty={<EmptyState icon="visibility-off" message="No doctor has opened this chart yet." />}
-        renderItem={({ doctor, openedAt, timezone }) => (
+        renderItem={({ doctor, openedAt, timezone, coveredFor }) => (
           <ListRow
             left={<Avatar name={doctor.fullName} />}
             title={doctor.fullName}
-            subtitle={formatWhen(openedAt, timezone, now)}
+            subtitle={[
+              coveredFor && `Saw your messages as cover for ${coveredFor}`,
+              formatWhen(openedAt, timezone, now),
+            ]
+              .filter(Boolean)
+              .join('\n')}
             className="rounded-2xl bg-card"
           />
         )}

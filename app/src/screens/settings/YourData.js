@@ -8,7 +8,7 @@ const VIEWERS = [
     icon: 'medical-services',
     title: "Your child's doctors",
     subtitle:
-      'A doctor sees the profile and your contact details once you book or write, and the records once you book. Each sees only their own conversation.',
+      'A doctor sees the profile and your contact details once you book or write, and the records once you book. Each sees only their own conversation, which a covering doctor shares while they are away.',
   },
   {
     icon: 'support-agent',

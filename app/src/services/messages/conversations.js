@@ -11,9 +11,15 @@ export const fetchRecipients = () => api.get('/conversations/recipients');
 
 export const fetchUnread = () => api.get('/conversations/unread');
 
+export const fetchNeedsReplyCount = () => api.get('/conversations/needs-reply');
+
 export const fetchMessages = (id, params) => api.get(`/conversations/${id}/messages`, params);
 
 export const markRead = (id, upToSeq) => api.post(`/conversations/${id}/read`, { upToSeq });
+
+export const markDone = (id, upToSeq) => api.post(`/conversations/${id}/done`, { upToSeq });
+
+export const undoDone = id => api.delete(`/conversations/${id}/done`);
 
 // Starts today's open call appointment with this child, or creates one that takes no slot.
 export const startRemoteConsult = ({ childId, doctorId }) =>

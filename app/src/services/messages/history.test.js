@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { isConsistentWith, mergePage, applyReadMark } from './history';
+import { isConsistentWith, mergePage, applyReadMark, unreadIn } from './history';
 
 const message = seq => ({ id: `m${seq}`, seq, fromFamily: seq % 2 === 0, readAt: null });
 const page = (newest, size) => ({
@@ -24,17 +24,31 @@ test('whatever pages come in whatever order, the newest message is held and none
   );
 });
 
+const pat = { id: 'pat', role: 'guardian' };
+const unreadSeqs = history => unreadIn(history, pat).map(({ seq }) => seq);
+
 test('a page that was under way does not take back a read mark', () => {
-  const mark = { byFamily: false, upToSeq: 4, readAt: 'noon' };
-  const marked = applyReadMark(mergePage(undefined, page(5, 5)), mark, true);
-  expect(marked.newestFirst.map(({ readAt }) => readAt)).toEqual([
-    null,
-    'noon',
-    null,
-    'noon',
-    null,
-  ]);
-  expect(mergePage(marked, { ...page(5, 5), theyReadUpTo: 1 }).theyReadUpTo).toBe(4);
+  const marked = [
+    { byFamily: false, upToSeq: 4 },
+    { byFamily: true, readerId: 'pat', upToSeq: 3 },
+  ].reduce((history, mark) => applyReadMark(history, mark, pat), mergePage(undefined, page(5, 5)));
+  const merged = mergePage(marked, { ...page(5, 5), theyReadUpTo: 1, readUpTo: 0 });
+  expect([merged.theyReadUpTo, merged.readUpTo]).toEqual([4, 3]);
+});
+
+test("another guardian's reading leaves a message unread", () => {
+  const history = mergePage(undefined, { ...page(3, 3), readUpTo: 1 });
+  const mark = { byFamily: true, readerId: 'robin', upToSeq: 3 };
+  expect(unreadSeqs(applyReadMark(history, mark, pat))).toEqual([2, 3]);
+});
+
+test('a history that 1.0.0 saved has the same unread messages', () => {
+  const newestFirst = [
+    { seq: 3, senderId: 'doctor', fromFamily: false, readAt: null },
+    { seq: 2, senderId: 'pat', fromFamily: true, readAt: null },
+    { seq: 1, senderId: 'doctor', fromFamily: false, readAt: 'noon' },
+  ];
+  expect(unreadSeqs({ newestFirst, theyReadUpTo: 0 })).toEqual([3]);
 });
 
 test('what is held is given up when the server has gone back to a backup', () => {

@@ -1,5 +1,8 @@
 import { DAY, MINUTE } from '../../../../rules/calendar.js';
+import { PDF } from '../../../../rules/files.js';
+import { MAX_FILE_NAME_LENGTH } from '../../../../rules/limits.js';
 import { threadKey } from '../../../../rules/messages.js';
+import { cutTo } from '../../utils/cutTo.js';
 import { createEntries } from './outboxEntries.js';
 import { sendOverSocket } from './sendOverSocket.js';
 
@@ -18,18 +21,25 @@ const PERMANENT_ERRORS = [
   'unsupported_type',
 ];
 
+// A photo's file name says nothing, and a PDF's is all that its reader sees of it.
+const shownNameOf = file =>
+  file?.mime === PDF && file.name ? cutTo(MAX_FILE_NAME_LENGTH, file.name) : undefined;
+
 // 'sending', 'failed' (out of time) or 'refused'. `now` is the device's time.
 export function stateOf(entry, now) {
   if (entry.refusal) return 'refused';
   return now < entry.tryUntil ? 'sending' : 'failed';
 }
 
+// It has left the device, and no answer has come.
+export const isInDoubt = entry => Boolean(entry.mayHaveArrived) && !entry.refusal;
+
 // Keeps each message until the server has it. A thread's messages go one at a time, in the order
 // written. A failed one holds up nothing and is never overtaken: it goes when a later one does.
-//   images: keep(file), upload(kept), drop(kept)
+//   files: upload(file), drop(file), for a file that is kept on the device
 //   clock: now() of the device, serverNow(), setTimeout, clearTimeout
 export function createOutbox(parts) {
-  const { storage, socket, images, openThread, clock, newId, onChange } = parts;
+  const { storage, socket, files, openThread, clock, newId, onChange } = parts;
   const busyThreads = new Set();
   const backOffs = new Set();
   let stopped = false;
@@ -49,7 +59,7 @@ export function createOutbox(parts) {
     return queued.some(isIn('sending')) ? queued[0] : undefined;
   }
 
-  // Clearing `attachmentKey` uploads the image again, since the server deletes uploads that no
+  // Clearing `attachmentKey` uploads the file again, since the server deletes uploads that no
   // message uses.
   const resetForRetry = ({ clientId }) =>
     entries.update(clientId, {
@@ -65,20 +75,23 @@ export function createOutbox(parts) {
   }
 
   async function sendNextPart(entry) {
-    const { clientId, conversationId, to, body, image, attachmentKey } = entry;
+    const { clientId, conversationId, to, body, file, attachmentKey, mayHaveArrived } = entry;
     if (isIn('failed')(entry)) return resetForRetry(entry);
     if (!conversationId) {
       return entries.update(clientId, { conversationId: (await openThread(to)).id });
     }
-    if (image && !attachmentKey) {
-      return entries.update(clientId, { attachmentKey: (await images.upload(image)).fileKey });
+    if (file && !attachmentKey) {
+      return entries.update(clientId, { attachmentKey: (await files.upload(file)).fileKey });
     }
+    // Saved first, so that Discard knows it after a lost reply or a restart.
+    if (!mayHaveArrived) return entries.update(clientId, { mayHaveArrived: true });
     const writtenAt = writtenAtOf(entry);
     await sendOverSocket(socket, clock, {
       clientId,
       conversationId,
       body,
       attachmentKey,
+      attachmentName: shownNameOf(file),
       writtenAt,
     });
     return remove(clientId);
@@ -125,10 +138,9 @@ export function createOutbox(parts) {
   }
 
   async function remove(clientId) {
-    const entry = entries.find(clientId);
-    if (!entry) return;
-    await entries.remove(clientId);
-    if (entry.image) await images.drop(entry.image);
+    const entry = entries.find(clientId) && (await entries.remove(clientId));
+    if (entry?.file) await files.drop(entry.file);
+    return entry;
   }
 
   // Removes the entries that the server has stored. If that fails they are sent again, and the
@@ -145,12 +157,17 @@ export function createOutbox(parts) {
 
   return {
     confirm,
-    discard: remove,
     load: entries.load,
 
+    // Gives whether the message is certain not to arrive.
+    async discard(clientId) {
+      const entry = await remove(clientId);
+      return Boolean(entry) && !isInDoubt(entry);
+    },
+
     // Resolves once the message is safe on disk. `to.id` is missing until the thread is started.
-    add: ({ to: { id, childId, doctorId, clinicId }, body, image }) =>
-      entries.add(async () => ({
+    add: ({ to: { id, childId, doctorId, clinicId }, body, file }) =>
+      entries.add({
         clientId: newId(),
         thread: threadKey({ childId, doctorId, clinicId }),
         to: { childId, doctorId, clinicId },
@@ -159,8 +176,8 @@ export function createOutbox(parts) {
         writtenAt: clock.now(),
         writtenOffline: !canSend(),
         tryUntil: clock.now() + TRY_FOR_MS,
-        image: image ? await images.keep(image) : undefined,
-      })),
+        file,
+      }),
 
     // Also retries every other timed-out message of the same thread.
     async retry(clientId) {

@@ -6,7 +6,7 @@ import { outboxStorage } from './outboxStorage';
 
 const to = { id: 'thread', childId: 'mia', doctorId: 'okafor' };
 const sibling = { id: 'other', childId: 'leo', doctorId: 'okafor' };
-let disk, socket, images, openThread, serverAheadMs;
+let disk, socket, files, openThread, serverAheadMs;
 
 const storage = {
   getItem: async key => disk.get(key) ?? null,
@@ -20,7 +20,7 @@ async function start() {
   const outbox = createOutbox({
     storage: outboxStorage(openPersonalStore(storage, 'pat')),
     socket,
-    images,
+    files,
     openThread,
     clock: { now: Date.now, serverNow: () => Date.now() + serverAheadMs, setTimeout, clearTimeout },
     newId: require('node:crypto').randomUUID,
@@ -48,8 +48,7 @@ beforeEach(() => {
   serverAheadMs = 0;
   socket = createEchoSocket();
   openThread = jest.fn(async () => ({ id: 'started' }));
-  images = {
-    keep: async file => ({ kept: file }),
+  files = {
     upload: jest.fn(async ({ kept }) => ({ fileKey: `key-of-${kept}` })),
     drop: jest.fn(),
   };
@@ -90,9 +89,9 @@ test('a message is not shown as sending unless it is on disk', async () => {
   expect(outbox.entries().map(entry => entry.body)).toEqual(['B']);
 });
 
-test('a restart keeps text, images and order, also if the clock was set back', async () => {
+test('a restart keeps text, files and order, also if the clock was set back', async () => {
   const before = await start();
-  await before.add({ to, body: 'A', image: 'rash' });
+  await before.add({ to, body: 'A', file: { kept: 'rash' } });
   jest.setSystemTime(Date.now() - HOUR);
   await before.write('B');
   before.stop();
@@ -103,15 +102,14 @@ test('a restart keeps text, images and order, also if the clock was set back', a
     { body: 'A', attachmentKey: 'key-of-rash' },
     { body: 'B' },
   ]);
-  expect(images.drop).toHaveBeenCalledWith({ kept: 'rash' });
+  expect(files.drop).toHaveBeenCalledWith({ kept: 'rash' });
 });
 
-test('a text does not pass a photo that is slow to save, and a slow upload holds up only its thread', async () => {
-  images.keep = file => new Promise(resolve => setTimeout(resolve, 500, { kept: file }));
-  images.upload = () => new Promise(resolve => setTimeout(resolve, 60_000, { fileKey: 'key' }));
+test('a slow upload holds up its own thread, and no other', async () => {
+  files.upload = () => new Promise(resolve => setTimeout(resolve, 60_000, { fileKey: 'key' }));
   const outbox = await start();
   socket.connect();
-  outbox.add({ to, body: 'Photo', image: 'rash' });
+  outbox.add({ to, body: 'Photo', file: { kept: 'rash' } });
   outbox.add({ to, body: 'Text' });
   outbox.add({ to: sibling, body: 'Sibling' });
   await pass(1000);
@@ -155,7 +153,7 @@ test('a later message takes a failed one along, ahead of it, and with its photo 
   const outbox = await start();
   socket.connect();
   refuseNext('unavailable');
-  await outbox.add({ to, body: 'Old', image: 'rash' });
+  await outbox.add({ to, body: 'Old', file: { kept: 'rash' } });
   await pass();
   jest.setSystemTime(Date.now() + 4 * DAY);
   await pass(HOUR);
@@ -163,7 +161,7 @@ test('a later message takes a failed one along, ahead of it, and with its photo 
   await outbox.write('New');
   await pass();
   expect(delivered()).toEqual(['Old', 'New']);
-  expect(images.upload).toHaveBeenCalledTimes(2);
+  expect(files.upload).toHaveBeenCalledTimes(2);
 });
 
 test('a refused message keeps its text and its cause, holds up nothing, and can be discarded', async () => {
@@ -200,11 +198,58 @@ test('a first message, written offline, starts its thread', async () => {
 });
 
 test("a later version's entry is left alone, and does not stop the rest", async () => {
-  disk.set('person:pat:unsent:message:new', JSON.stringify({ version: 2 }));
+  disk.set('person:pat:unsent:message:new', JSON.stringify({ version: 3 }));
   disk.set('person:pat:unsent:message:damaged', '{"vers');
   const outbox = await start();
   socket.connect();
   await outbox.write('A');
   await pass();
   expect([delivered(), disk.size]).toEqual([['A'], 2]);
+});
+
+test('an outbox that 1.0.0 saved is sent whole, with its photo', async () => {
+  const entry = {
+    clientId: 'old',
+    thread: 'mia:okafor',
+    to: { childId: 'mia', doctorId: 'okafor' },
+    conversationId: 'thread',
+    body: 'A rash',
+    writtenAt: Date.now() - HOUR,
+    writtenOffline: true,
+    tryUntil: Date.now() + 23 * HOUR,
+    image: { kept: 'rash' },
+    order: Date.now() - HOUR,
+  };
+  disk.set('person:pat:unsent:message:old', JSON.stringify({ version: 1, entry }));
+  await (await start()).write('And a fever');
+  socket.connect();
+  await pass();
+  expect(socket.stored()).toMatchObject([
+    { clientId: 'old', body: 'A rash', attachmentKey: 'key-of-rash' },
+    { body: 'And a fever' },
+  ]);
+  expect(disk.size).toBe(0);
+});
+
+test('Discard is sure only of a message that never left the device, also after a restart', async () => {
+  const before = await start();
+  await before.write('Reply lost', 'Still behind it');
+  jest.spyOn(socket, 'send').mockReturnValue(true);
+  socket.connect();
+  await pass();
+  before.stop();
+  socket.drop();
+  const outbox = await start();
+  const [lost, behind] = outbox.entries().map(({ clientId }) => clientId);
+  expect([await outbox.discard(lost), await outbox.discard(behind)]).toEqual([false, true]);
+  expect(disk.size).toBe(0);
+});
+
+test('a message that the server already has with its first upload counts as delivered', async () => {
+  const outbox = await start();
+  await outbox.add({ to, body: 'A', file: { kept: 'rash' } });
+  refuseNext('already_sent');
+  socket.connect();
+  await pass();
+  expect([delivered(), outbox.entries()]).toEqual([[], []]);
 });

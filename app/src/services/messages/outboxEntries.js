@@ -19,10 +19,8 @@ export function createEntries(storage, onChange) {
     find: clientId => entries.find(entry => entry.clientId === clientId),
     load: () => enqueue(storage.readAll),
 
-    // `prepare` runs inside the queue, so a text cannot overtake a photo that is still being saved.
-    add: prepare =>
+    add: fields =>
       enqueue(async () => {
-        const fields = await prepare();
         // The order holds even if the device's clock is set back.
         const order = Math.max(fields.writtenAt, (entries.at(-1)?.order ?? 0) + 1);
         const entry = { ...fields, order };
@@ -40,10 +38,15 @@ export function createEntries(storage, onChange) {
         return entries.map(entry => (entry.clientId === clientId ? changed : entry));
       }),
 
-    remove: clientId =>
-      enqueue(async () => {
+    // Gives the entry as it was last saved, or nothing if it was gone already.
+    async remove(clientId) {
+      let saved;
+      await enqueue(async () => {
+        saved = await storage.read(clientId);
         await storage.remove(clientId);
         return without(clientId);
-      }),
+      });
+      return saved;
+    },
   };
 }

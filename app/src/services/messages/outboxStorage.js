@@ -1,14 +1,18 @@
 import { UNSENT } from '../personalStore.js';
 
 const PREFIX = `${UNSENT}message:`;
-const VERSION = 1;
+const VERSION = 2;
 
 const inOrderWritten = (a, b) => a.order - b.order || (a.clientId < b.clientId ? -1 : 1);
+
+// Version 1 carried only pictures, and did not record whether a message had left the device.
+const fromVersion1 = ({ image, ...entry }) => ({ ...entry, file: image, mayHaveArrived: true });
 
 // An entry that is damaged, or written by a later version, is skipped but not deleted.
 function parse(text) {
   try {
     const { version, entry } = JSON.parse(text);
+    if (version === 1) return [fromVersion1(entry)];
     return version === VERSION ? [entry] : [];
   } catch {
     return [];

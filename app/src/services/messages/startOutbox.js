@@ -2,7 +2,7 @@ import { now } from '../../utils/clock';
 import { newId } from '../../utils/newId';
 import { watchOtherTabs } from '../deviceStorage';
 import { uploadFile } from '../files';
-import { deleteLocalFile, persistFile } from '../localFiles';
+import { deleteLocalFile } from '../localFiles';
 import { socket } from '../socket';
 import { openThread } from './conversations';
 import { readDrafts } from './drafts';
@@ -22,7 +22,7 @@ export function startOutbox(store) {
   const outbox = createOutbox({
     storage: outboxStorage(store),
     socket,
-    images: { keep: persistFile, upload: uploadFile, drop: deleteLocalFile },
+    files: { upload: uploadFile, drop: deleteLocalFile },
     openThread,
     clock,
     newId,

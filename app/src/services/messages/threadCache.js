@@ -2,9 +2,11 @@ import { isGoneOrForbidden } from '../../utils/errors';
 import { refetch } from '../queryCache';
 import { queryKeys } from '../queryKeys';
 import { socket } from '../socket';
-import { fetchMessages } from './conversations';
+import { fetchMessages, markRead } from './conversations';
 import {
+  hasUnsentMark,
   isConsistentWith,
+  isOwnMark,
   newestPageOf,
   newestSeq,
   oldestSeq,
@@ -24,6 +26,7 @@ function dropOldThreads(queryClient) {
       .findAll({ queryKey, type: 'inactive', fetchStatus: 'idle' })
       .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
       .slice(KEPT_THREADS - 1)
+      .filter(query => !hasUnsentMark(query.state.data))
       .forEach(query => cache.remove(query));
   }
 }
@@ -63,8 +66,31 @@ export async function fetchOlder(queryClient, id) {
   queryClient.setQueryData(queryKeys.messages.history(id), history => mergePage(history, page));
 }
 
+// The mark is saved with the history, so that one made offline is sent after a restart too.
+export const noteSeen = (queryClient, id, seenUpTo) =>
+  queryClient.setQueryData(
+    queryKeys.messages.history(id),
+    history => history && { ...history, seenUpTo },
+  );
+
+// A mark that fails stays in the cache for the next connection.
+export function sendReadMarks(queryClient) {
+  for (const [key, history] of queryClient.getQueriesData({ queryKey: queryKeys.messages.all })) {
+    if (hasUnsentMark(history)) markRead(key.at(-1), history.seenUpTo).catch(() => {});
+  }
+}
+
+// Takes a thread off Needs reply at once, so that Next cannot lead back to it.
+export function dropFromNeedsReply(queryClient, id) {
+  const without = page => ({ ...page, items: page.items.filter(thread => thread.id !== id) });
+  queryClient.setQueriesData(
+    { queryKey: queryKeys.conversations.list({ needsReply: true }) },
+    list => list && { ...list, pages: list.pages.map(without) },
+  );
+}
+
 // Keeps threads, lists and the badge in step with the socket, until the result is called.
-export function subscribeToThreads(queryClient, isFamily) {
+export function subscribeToThreads(queryClient, user) {
   let refreshing = null;
 
   function refreshLists() {
@@ -84,15 +110,16 @@ export function subscribeToThreads(queryClient, isFamily) {
     const isWanted = isFromThisDevice || queryClient.getQueryState(key);
     if (!follows) refetch(queryClient, key);
     else if (isWanted) queryClient.setQueryData(key, mergePage(history, { items: [message] }));
+    if (!message.fromFamily) dropFromNeedsReply(queryClient, message.conversationId);
     refreshLists();
   }
 
   function onRead(mark) {
     const key = queryKeys.messages.history(mark.conversationId);
     const history = queryClient.getQueryData(key);
-    if (history) queryClient.setQueryData(key, applyReadMark(history, mark, isFamily));
+    if (history) queryClient.setQueryData(key, applyReadMark(history, mark, user));
     else refetch(queryClient, key);
-    if (mark.byFamily === isFamily) refreshLists();
+    if (isOwnMark(mark, user)) refreshLists();
   }
 
   const subscriptions = [socket.on('message.new', onMessage), socket.on('message.read', onRead)];

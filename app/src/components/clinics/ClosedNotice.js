@@ -1,0 +1,48 @@
+import { View } from 'react-native';
+import { formatWhen } from '../../../../rules/clinic-time.js';
+import { useClosedClinic } from '../../hooks/clinics/useClosedClinics';
+import { now } from '../../utils/clock';
+import { Notice, PhoneLink, Text } from '../common';
+
+function wordsFor({ name, opening, timezone }) {
+  if (!opening) {
+    return { title: `${name} may be closed`, message: 'Its hours will load when you reconnect.' };
+  }
+  const message = opening.opensAt && `Opens: ${formatWhen(opening.opensAt, timezone, now())}`;
+  return { title: `${name} is closed`, message };
+}
+
+function NumberToCall({ label, phone }) {
+  return (
+    <View className="max-w-full flex-row flex-wrap items-center gap-x-1.5">
+      <Text className="text-sm text-note">{label}</Text>
+      <PhoneLink phone={phone} />
+    </View>
+  );
+}
+
+// `clinic` comes from `useClosedClinics`. The only advice in it is the practice's own note.
+export function ClosedNotice({ clinic }) {
+  const { afterHoursNote, afterHoursPhone, emergencyNumber } = clinic;
+  return (
+    <Notice icon="nightlight" {...wordsFor(clinic)}>
+      {afterHoursNote ? <Text className="text-sm text-note">{afterHoursNote}</Text> : null}
+      {emergencyNumber ? null : (
+        <Text className="text-sm text-note">
+          In an emergency, call your local emergency number.
+        </Text>
+      )}
+      {afterHoursPhone || emergencyNumber ? (
+        <View className="-my-2 flex-row flex-wrap gap-x-4">
+          {afterHoursPhone ? <NumberToCall label="After hours" phone={afterHoursPhone} /> : null}
+          {emergencyNumber ? <NumberToCall label="Emergency" phone={emergencyNumber} /> : null}
+        </View>
+      ) : null}
+    </Notice>
+  );
+}
+
+export function NoticeIfClosed({ clinicId }) {
+  const closed = useClosedClinic(clinicId);
+  return closed ? <ClosedNotice clinic={closed} /> : null;
+}

@@ -1,0 +1,37 @@
+import { ScrollView } from 'react-native';
+import { useClosedClinic } from '../../hooks/clinics/useClosedClinics';
+import { useNow } from '../../hooks/useNow';
+import { lastDayOfLeave, leaveOf } from '../../utils/threadLabels';
+import { ClosedNotice } from '../clinics/ClosedNotice';
+import { Notice } from '../common';
+
+function LeaveNotice({ doctor, leave }) {
+  return (
+    <Notice
+      icon="event-busy"
+      title={`${doctor.fullName} is away through ${lastDayOfLeave(leave)}`}
+      message={
+        leave.cover
+          ? `${leave.cover.fullName} is covering, and reads this conversation meanwhile.`
+          : 'Nobody is covering these messages. For an earlier answer, call the clinic.'
+      }
+    />
+  );
+}
+
+// What a family should know before it writes. It scrolls, so that large text or an open keyboard
+// leaves room for the messages.
+export function FamilyNotices({ conversation }) {
+  const closed = useClosedClinic(conversation.clinic?.id);
+  const leave = leaveOf(conversation, useNow(60_000));
+  if (!closed && !leave) return null;
+  return (
+    <ScrollView
+      tabIndex={0}
+      className="max-h-[45%] shrink-0 grow-0"
+      contentContainerClassName="gap-2 px-4 pt-2">
+      {closed ? <ClosedNotice clinic={closed} /> : null}
+      {leave ? <LeaveNotice doctor={conversation.doctor} leave={leave} /> : null}
+    </ScrollView>
+  );
+}

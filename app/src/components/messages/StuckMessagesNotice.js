@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import { useOpenConversation } from '../../hooks/messages/useOpenConversation';
+import { useStuckMessages } from '../../hooks/messages/useUnsent';
+import { Button, Notice } from '../common';
+
+// Messages that are no longer tried. Their writer may well think that they have arrived.
+export function StuckMessagesNotice() {
+  const navigation = useNavigation();
+  const openConversation = useOpenConversation();
+  const stuck = useStuckMessages();
+  if (stuck.length === 0) return null;
+
+  // A refused message's thread may be gone, and then only the list shows it.
+  const [first] = stuck;
+  const isOneThread = stuck.every(({ thread, refusal }) => thread === first.thread && !refusal);
+  const show = () =>
+    isOneThread ? openConversation(first.to) : navigation.navigate('Messages', { viewId: 'all' });
+  const isOne = stuck.length === 1;
+  return (
+    <Notice
+      tone="bad"
+      title={isOne ? '1 message was not sent' : `${stuck.length} messages were not sent`}>
+      <Button
+        variant="link"
+        label={isOne ? 'Show the message' : 'Show the messages'}
+        onPress={show}
+        className="-ml-2 self-start"
+      />
+    </Notice>
+  );
+}

@@ -1,0 +1,27 @@
+import { useSession } from '../../context/SessionContext';
+import { useUnsentIn } from '../../hooks/messages/useUnsent';
+import { Notice } from '../common';
+import { Composer } from './Composer';
+import { DoctorHasLeft } from './DoctorHasLeft';
+
+export function ThreadFooter({ conversation, onMoveOn }) {
+  const isFamily = useSession().user.role === 'guardian';
+  const isLate = useUnsentIn(conversation).some(entry => entry.isLate);
+  return (
+    <>
+      {isLate ? (
+        <Notice
+          role="alert"
+          tone="caution"
+          message={isFamily ? 'Not delivered yet. Call if urgent.' : 'Not delivered yet.'}
+          className="py-2"
+        />
+      ) : null}
+      {conversation.open === false ? (
+        <DoctorHasLeft conversation={conversation} />
+      ) : (
+        <Composer {...{ conversation, onMoveOn }} />
+      )}
+    </>
+  );
+}

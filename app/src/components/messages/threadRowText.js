@@ -1,0 +1,68 @@
+import { DAY, HOUR, MINUTE } from '../../../../rules/calendar.js';
+import { PDF } from '../../../../rules/files.js';
+import { counted } from '../../../../rules/words.js';
+import { isCovering, lastDayOfLeave, leaveOf, needsName } from '../../utils/threadLabels';
+
+const A_PHOTO = { name: 'Photo', icon: 'photo-camera' };
+const A_PDF = { name: 'PDF', icon: 'picture-as-pdf' };
+
+const kindOf = file => file && (file.mime === PDF ? A_PDF : A_PHOTO);
+
+// A list that was saved by 1.0.0 does not say who wrote.
+function senderOf(thread, user) {
+  const { senderId, senderName } = thread.lastMessage;
+  if (senderId === user.id) return 'You';
+  return senderId && needsName({ senderId }, thread, user) ? senderName : null;
+}
+
+// The second line of a thread in the list: what is unsent, else the draft, else the latest words.
+export function previewOf(thread, user) {
+  const { waiting, draft, lastMessage } = thread;
+  if (waiting.length > 0) {
+    const stuck = waiting.find(entry => entry.state !== 'sending');
+    const { body, file } = stuck ?? waiting.at(-1);
+    const state = stuck
+      ? { prefix: 'Not sent', color: 'text-bad' }
+      : { prefix: 'Sending', color: 'text-caution' };
+    return { ...state, text: body, file: kindOf(file) };
+  }
+  if (draft?.file || draft?.text.trim()) {
+    return {
+      prefix: 'Draft',
+      color: 'text-link',
+      text: draft.text.trim(),
+      file: kindOf(draft.file),
+    };
+  }
+  const { preview, hasImage, hasPdf } = lastMessage;
+  const file = (hasImage && A_PHOTO) || (hasPdf && A_PDF) || null;
+  return { prefix: senderOf(thread, user), color: 'text-quiet', text: preview, file };
+}
+
+function formatWait(ms) {
+  if (ms < HOUR) return `${Math.max(1, Math.floor(ms / MINUTE))} min`;
+  return ms < 2 * DAY ? `${Math.floor(ms / HOUR)} h` : counted(Math.floor(ms / DAY), 'day');
+}
+
+function statusesForFamily(thread, now) {
+  if (thread.open === false) {
+    return thread.waitingSince
+      ? [{ label: 'Not answered: this doctor has left', tone: 'bad' }]
+      : [{ label: 'This doctor has left', tone: 'quiet' }];
+  }
+  const leave = leaveOf(thread, now);
+  return leave ? [{ label: `Away through ${lastDayOfLeave(leave)}`, tone: 'note' }] : [];
+}
+
+// The pills under a thread in the list.
+export function statusesOf(thread, user, now) {
+  if (user.role === 'guardian') return statusesForFamily(thread, now);
+  const { waitingSince, doctor } = thread;
+  return [
+    waitingSince && {
+      label: `Waiting ${formatWait(now - Date.parse(waitingSince))}`,
+      tone: 'caution',
+    },
+    isCovering(thread, user) && { label: `For ${doctor.fullName}`, tone: 'note' },
+  ].filter(Boolean);
+}

@@ -1,0 +1,16 @@
+import { useQuery } from '@tanstack/react-query';
+import { fetchClinics } from '../../services/admin';
+import { queryKeys } from '../../services/queryKeys';
+import { useRecipients } from '../messages/useInbox';
+
+export const useClinics = () => useQuery({ queryKey: queryKeys.clinics, queryFn: fetchClinics });
+
+// The clinics of a family's doctors. A family that has no doctor yet gets them all.
+export function useFamilyClinics() {
+  const clinics = useClinics().data ?? [];
+  const recipients = useRecipients();
+  if (recipients.isLoading) return [];
+  const doctors = (recipients.data ?? []).filter(({ doctorId }) => doctorId);
+  const own = clinics.filter(({ id }) => doctors.some(({ clinic }) => clinic.id === id));
+  return own.length > 0 ? own : clinics;
+}
