@@ -2,6 +2,7 @@ import { pdfWithPages, pictureOf, upload } from '../server/testing/files.js';
 import { addThread, deliver, sendFrame } from '../server/testing/threads.js';
 import { expect, expectAccessible, snap, test } from './support/index.js';
 import { button, field } from './support/locators.js';
+import { offlineCopyReady } from './support/offline.js';
 import { chooseFile, decodedSize } from './support/uploads.js';
 
 const PHONE = { hasTouch: true, isMobile: true };
@@ -82,4 +83,26 @@ test('a photo that the doctor sent earlier shows offline, in a thread that was n
   await snap(page, 'viewer-small-copy');
   await page.context().setOffline(false);
   await expect(page.getByText(/^This is a small copy/)).toBeHidden();
+});
+
+test('a PDF that was read once opens again after a reload with no connection', async ({
+  practice,
+  openAs,
+}) => {
+  const family = await practice.addFamily();
+  const { fileKey } = await upload(family, pdfWithPages(2));
+  const letter = { kind: 'document', title: 'Letter', fileKey };
+  await family.ok.post(`/children/${family.child.id}/records`, letter);
+  const page = await openAs(family, { path: '/app/records', serviceWorkers: 'allow' });
+  await page.getByRole('button', { name: /^Letter/ }).click();
+  async function read() {
+    await page.getByRole('button', { name: /^Open PDF/ }).click();
+    await expect(page.getByText('This is page 1')).toBeVisible();
+  }
+  await read();
+  await offlineCopyReady(page);
+  await practice.restart(async () => {
+    await page.reload();
+    await read();
+  });
 });

@@ -17,9 +17,10 @@ function lastPdfPageHasInk() {
   const pages = document.querySelector('[role=document]');
   pages.scrollTo(0, pages.scrollHeight);
   const canvas = [...pages.querySelectorAll('[role=region]')].at(-1).querySelector('canvas');
-  if (!canvas?.width) return false;
+  if (!canvas?.width || pages.querySelector('.loadingIcon')) return false;
   const { data } = canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height);
-  return data.includes(0) && data.includes(255);
+  const isPaperWhite = data[0] === 255;
+  return isPaperWhite && data.includes(0);
 }
 
 async function walk(page, practice, folder) {
@@ -61,6 +62,9 @@ async function walk(page, practice, folder) {
     (await wholeThread(doctor, thread)).at(-1),
   );
   assert.deepEqual([message.body, Boolean(message.attachmentKey)], ['The rash has spread', true]);
+  await until('its thumbnail shows', () =>
+    page.run(() => [...document.images].some(image => image.naturalWidth === 480)),
+  );
 }
 
 for (const [name, start] of Object.entries({ WebKit: startWebKit, Firefox: startFirefox })) {

@@ -19,7 +19,7 @@ function Banner({ call }) {
   return (
     <Touchable
       onPress={() => openCall(call.appointmentId)}
-      className="flex-row flex-wrap items-center justify-center gap-x-2 bg-good-tint px-5 py-2">
+      className="flex-row flex-wrap content-center items-center justify-center gap-x-2 bg-good-tint px-5 py-2">
       <Icon name={icon} size={18} color="good" />
       <Text className="shrink text-sm text-good">{text}</Text>
       <Text variant="label" className="text-good underline">
