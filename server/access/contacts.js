@@ -12,6 +12,7 @@ export const otherGuardiansColumn = sql`(
 
 // The main guardian's columns, for a query that has joined them as `guardian`.
 export const mainGuardianColumns = [
+  'guardian.id as guardianId',
   'guardian.fullName as guardianName',
   'guardian.phone as guardianPhone',
   'guardian.secondPhone as guardianSecondPhone',

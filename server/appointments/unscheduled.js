@@ -44,7 +44,6 @@ async function insertAppointment(trx, actor, { child, doctor, periods, type, rea
     .insertInto('appointments')
     .values({
       childId: child.id,
-      guardianId: child.guardianId,
       doctorId: doctor.id,
       clinicId: doctor.clinicId,
       bookedBy: actor.id,

@@ -15,7 +15,7 @@ export const selectAppointments = db =>
   db
     .selectFrom('appointments as a')
     .leftJoin('children as child', 'child.id', 'a.childId')
-    .leftJoin('users as guardian', 'guardian.id', 'a.guardianId')
+    .leftJoin('users as guardian', 'guardian.id', 'child.guardianId')
     .leftJoin('users as doctor', 'doctor.id', 'a.doctorId')
     .leftJoin('clinics as clinic', 'clinic.id', 'a.clinicId')
     .selectAll('a')

@@ -20,7 +20,6 @@ async function book(trx, actor, request) {
   await insertAppointment(trx, {
     id,
     childId,
-    guardianId: child.guardianId,
     bookedBy: actor.id,
     clientId,
     attempt,

@@ -4,6 +4,7 @@ import { searchKey } from '../../rules/search-key.js';
 import { requireChild } from '../access/access.js';
 import { audit } from '../access/audit.js';
 import { selectChildren } from '../children/children.js';
+import { byId } from '../database/batching.js';
 import { guardiansWith } from '../guardians/search.js';
 import { readPhone } from '../users/phone.js';
 
@@ -12,36 +13,46 @@ const MAX_MATCHES = 10;
 
 // Only children who share a key are compared, so the work grows with the register and not with its
 // square. Doubles share their birth date and a word of the name, or their family and whole name.
-const candidatePairs = sql`
-  with keyed as (
-    select id, unnest(array(
-      select date_of_birth || ' ' || word from unnest(string_to_array(search_name, ' ')) word
-    ) || (guardian_id || search_name)) as key
-    from children where deleted_at is null
-  ), groups as (
-    select array_agg(id) as ids from keyed group by key having count(*) > 1
+const candidateGroups = sql`
+  with groups as (
+    select array_agg(id) as ids
+    from children, unnest(string_to_array(search_name, ' ')) word
+    where deleted_at is null group by date_of_birth, word having count(*) > 1
+    union all
+    select array_agg(id) from children
+    where deleted_at is null group by guardian_id, search_name having count(*) > 1
   )
-  select distinct one.id as one, other.id as other
-  from groups, unnest(ids) one (id), unnest(ids) other (id)
-  where one.id < other.id
-    and not exists (select from distinct_children where child_id = one.id and other_id = other.id)`;
+  select (
+    select json_agg(json_build_object('id', id, 'guardianId', guardian_id,
+      'searchName', search_name, 'dateOfBirth', date_of_birth, 'createdAt', created_at)
+      order by created_at, id)
+    from children where id = any(ids)) as members
+  from groups`;
+
+const pairKey = ids => ids.toSorted().join();
 
 // Pairs of children, the earlier entry first, and the latest pair first.
 export async function findLikelyDoubles(db) {
-  const { rows: pairs } = await candidatePairs.execute(db);
-  const ids = [...new Set(pairs.flatMap(({ one, other }) => [one, other]))];
-  const rows = await selectChildren(db)
-    .where(sql`id = any(${ids})`)
-    .execute();
-  const children = new Map(rows.map(child => [child.id, child]));
-  const doubles = pairs
-    .map(({ one, other }) => [children.get(one), children.get(other)])
-    .filter(([one, other]) => one && other && looksLikeOneChild(one, other))
-    .map(pair => pair.sort((one, other) => one.createdAt - other.createdAt))
-    .sort(
-      (one, other) => other[1].createdAt - one[1].createdAt || one[1].id.localeCompare(other[1].id),
-    );
-  return { pairs: doubles.slice(0, MAX_PAIRS), hasMore: doubles.length > MAX_PAIRS };
+  const { rows: groups } = await candidateGroups.execute(db);
+  const toldApart = await db.selectFrom('distinctChildren').selectAll().execute();
+  const seen = new Set(toldApart.map(({ childId, otherId }) => pairKey([childId, otherId])));
+  const doubles = [];
+  for (const { members } of groups) {
+    for (const [index, later] of members.entries()) {
+      const alike = members.slice(0, index).filter(earlier => looksLikeOneChild(earlier, later));
+      for (const ids of alike.map(earlier => [earlier.id, later.id])) {
+        if (!seen.has(pairKey(ids))) doubles.push({ ids, at: Date.parse(later.createdAt) });
+        seen.add(pairKey(ids));
+      }
+    }
+  }
+  const shown = doubles.sort((one, other) => other.at - one.at).slice(0, MAX_PAIRS);
+  const children = await selectChildren(db)
+    .where(sql`id = any(${shown.flatMap(({ ids }) => ids)})`)
+    .execute()
+    .then(byId);
+  const pairs = shown.map(({ ids }) => ids.map(id => children.get(id)));
+  return { pairs: pairs.filter(pair => pair.every(Boolean)), hasMore: doubles.length > MAX_PAIRS };
 }
 
 export const markDistinct = (context, actor, childIds) =>

@@ -75,8 +75,7 @@ async function merge(trx, actor, from, into, grant) {
     trx,
     newcomers.map(({ id }) => ({ childId: into.id, guardianId: id, ...grant })),
   );
-  await sql`update appointments set child_id = ${into.id}, guardian_id = ${into.guardianId}
-    where child_id = ${from.id}`.execute(trx);
+  await sql`update appointments set child_id = ${into.id} where child_id = ${from.id}`.execute(trx);
   await sql`update records set child_id = ${into.id} where child_id = ${from.id}`.execute(trx);
   const joinedThreads = await mergeThreads(trx, from.id, into.id);
 

@@ -11,11 +11,8 @@ import { closeAccount } from '../users/close-account.js';
 import { insertUser } from '../users/users.js';
 import { childrenOffered, endInvitations, namesAnyOf, offersPlaceOf } from './store.js';
 
-export async function setMainGuardian(trx, childId, guardianId) {
-  await sql`update children set guardian_id = ${guardianId} where id = ${childId}`.execute(trx);
-  await sql`update appointments set guardian_id = ${guardianId}
-    where child_id = ${childId} and guardian_id <> ${guardianId}`.execute(trx);
-}
+export const setMainGuardian = (trx, childId, guardianId) =>
+  sql`update children set guardian_id = ${guardianId} where id = ${childId}`.execute(trx);
 
 // The main guardian invites the others, so it is someone on the app wherever the child has one.
 export async function settleMainGuardian(trx, childId) {

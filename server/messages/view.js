@@ -26,7 +26,6 @@ export const selectConversations = db =>
     .select([
       isOpen.as('open'),
       guardianIdsColumn('c.childId'),
-      'child.guardianId',
       'child.fullName as childName',
       'child.dateOfBirth',
       ...mainGuardianColumns,

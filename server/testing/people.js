@@ -104,7 +104,6 @@ export function peopleOf(practice) {
     const start = new Date(startsAt);
     return insert('appointments', {
       childId: child.id,
-      guardianId: child.guardianId,
       bookedBy: child.guardianId,
       doctorId: doctor.id,
       clinicId: doctor.clinic.id,

@@ -16,3 +16,6 @@ select id, guardian_id, coalesce(
     guardian_id),
   created_at
 from children;
+
+-- A visit is its child's, whoever the guardians come to be.
+alter table appointments drop guardian_id;

@@ -70,7 +70,7 @@ export const invitationApprovedMail = link =>
     'Your invitation is ready',
     'The practice has approved your invitation to the Pediatric Telemedicine app.',
     `Enter its code in the app, or sign in with a code sent to this address. ${WILL_ASK}`,
-    link && `The app: ${link}`,
+    link && `Open it in the app: ${link}`,
     NOT_FOR_YOU,
   );
 

@@ -107,8 +107,6 @@ async function refreshAccessLists(context, trx, childIds) {
   }
 }
 
-const appLink = ({ settings }) => linkTo(settings, links.home());
-
 export const accessListeners = {
   'access.changed': accessChanged,
   'child.merged': childMerged,
@@ -137,7 +135,8 @@ export const accessListeners = {
   async 'invitation.approved'(context, trx, { email, childIds }) {
     await refreshInvitees(context, trx, { emails: [email] });
     await refreshAccessLists(context, trx, childIds);
-    await context.mail.queue(trx, { ...invitationApprovedMail(appLink(context)), to: email });
+    const content = invitationApprovedMail(linkTo(context.settings, links.home()));
+    await context.mail.queue(trx, { ...content, to: email });
   },
 
   'user.password_set': ({ mail }, trx, { user }) =>
