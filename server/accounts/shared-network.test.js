@@ -7,7 +7,7 @@ import { PASSWORD } from '../testing/people.js';
 import { startPractice } from '../testing/practice.js';
 
 const mailbox = await startMailbox();
-// A fifth of the usual limits: 20 codes, 12 tries for an address, 120 for the network.
+// A fifth of the usual limits: 20 codes, 40 tries for an address, 120 for the network.
 const variables = { ...mailbox.variables, RATE_LIMIT_FACTOR: '0.2' };
 const practice = await startPractice({ variables });
 after(() => practice.stop().then(mailbox.stop));

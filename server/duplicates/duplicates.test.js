@@ -2,13 +2,13 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { sql } from 'kysely';
 import { MINUTE } from '../../rules/calendar.js';
+import { looksLikeOneChild } from '../../rules/likeness.js';
 import { searchKey } from '../../rules/search-key.js';
 import { assertRefused } from '../testing/client.js';
 import { upload } from '../testing/files.js';
 import { addStaff, assertReadsChart, childIdsOf, MIA } from '../testing/guardians.js';
 import { startPractice } from '../testing/practice.js';
 import { wholeThread, write } from '../testing/threads.js';
-import { looksLikeOneChild } from './likeness.js';
 
 const practice = await startPractice();
 after(practice.stop);

@@ -7,10 +7,10 @@ import { PUBLIC } from './roles.js';
 const perMinute = (name, points) => ({ name, points, seconds: 60 });
 
 // A whole waiting room shares one network address. So malformed requests have a limit of their own,
-// and one e-mail address can use only a small part of what the others share.
+// and one e-mail address can use only a third of what the others share.
 function publicLimits(rateLimits) {
   const limitMalformed = rateLimits.approximate(perMinute('malformed requests', 600));
-  const limitAddress = rateLimits.approximate(perMinute('tries', 60));
+  const limitAddress = rateLimits.approximate(perMinute('tries', 200));
   const limitNetwork = rateLimits.approximate(perMinute('attempts', 600));
   return async (route, request) => {
     const input = await readInput(route, request).catch(async error => {

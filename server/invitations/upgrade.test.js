@@ -10,8 +10,8 @@ import { PASSWORD } from '../testing/people.js';
 import { startPractice } from '../testing/practice.js';
 import { newReleasedStorage } from '../testing/storage.js';
 
-test("1.0.0's families keep their children, and an address that the desk changed opens nothing", async t => {
-  const [registered, tampered, clerk] = [randomUUID(), randomUUID(), randomUUID()];
+test("1.0.0's families keep their children, and what staff set for them opens nothing", async t => {
+  const [registered, tampered, reset, clerk] = Array.from({ length: 4 }, () => randomUUID());
   const storage = await newReleasedStorage(db =>
     sql
       .raw(
@@ -19,6 +19,10 @@ test("1.0.0's families keep their children, and an address that the desk changed
           ('${clerk}', 'admin', 'Sam', 'sam', 'sam@example.org', null, now()),
           ('${registered}', 'guardian', 'Pat', 'pat', 'pat@example.org', null, now()),
           ('${tampered}', 'guardian', 'Kim', 'kim', 'desk@example.org', '${hash(PASSWORD)}', now());
+        insert into users (id, role, full_name, search_name, email, email_proven_at, password_hash, created_at)
+          values ('${reset}', 'guardian', 'Lee', 'lee', 'lee@example.org', now(), '${hash(PASSWORD)}', now());
+        insert into audit_events (at, action, subject_id, detail)
+          values (now(), 'user.changed', '${reset}', '{"passwordReset": true}');
         insert into children (id, guardian_id, full_name, search_name, date_of_birth, sex, created_at)
           select id, id, 'Mia Rivera', 'mia rivera', '2020-04-05', 'f', now() from users where role = 'guardian';
         insert into sessions (user_id, created_at, last_used_at) values ('${tampered}', now(), now());
@@ -35,6 +39,10 @@ test("1.0.0's families keep their children, and an address that the desk changed
 
   const parent = await signInByCode('pat@example.org', answersFor(MIA));
   assert.deepEqual([parent.id, await childIdsOf(parent)], [registered, [registered]]);
+
+  assert.equal((await signInByCode('lee@example.org', answersFor(MIA))).id, reset);
+  const adminsTry = { email: 'lee@example.org', password: PASSWORD };
+  assertRefused(await practice.stranger.post('/auth/login', adminsTry), 401, 'unauthorized');
 
   assertRefused(await signInByCode('desk@example.org', answersFor(MIA)), 403, 'forbidden');
   const signIn = { email: 'desk@example.org', password: PASSWORD };

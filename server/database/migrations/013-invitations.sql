@@ -20,6 +20,16 @@ update users set wrong_answers = 5
 where password_hash is not null and email_proven_at is null
   and id in (select subject_id from audit_events where action = 'account.address_corrected');
 
+-- An admin could set a family's password. With the address unconfirmed, a password that the family
+-- has not replaced since ends at its next sign-in by code.
+update users set email_proven_at = null
+where role = 'guardian' and password_hash is not null and id in (
+  select subject_id from audit_events
+  where action in ('user.added', 'account.password_changed', 'account.password_reset',
+    'account.taken_over') or (action = 'user.changed' and detail ->> 'passwordReset' = 'true')
+  group by subject_id
+  having (array_agg(action order by id desc))[1] like 'user.%');
+
 -- A token now holds a secret of which only this hash is stored. Earlier tokens could be made from
 -- any backup, so they end.
 delete from sessions;
