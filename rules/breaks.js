@@ -62,8 +62,12 @@ export const isSeenDuring = (pause, { startsAt }) =>
   !pause || (!pause.isFirm && startsAt < pause.from);
 
 // When the doctor's hours at other clinics before this appointment end; 0 if there are none.
-export const elsewhereUntil = (periods, { clinicId, startsAt }) =>
-  periods.findLast(period => period.clinicId !== clinicId && period.end <= startsAt)?.end ?? 0;
+export function elsewhereUntil(periods, { clinicId, startsAt }) {
+  // A walk-in may come before the doctor's hours at its clinic begin.
+  const own = periods.find(period => period.clinicId === clinicId && period.end > startsAt);
+  const due = Math.max(startsAt, own?.start ?? 0);
+  return periods.findLast(period => period.clinicId !== clinicId && period.end <= due)?.end ?? 0;
+}
 
 // Whether a doctor can take a child who has no booking with them. One who stays after their hours can.
 export function worksToday(periods, clinicId, now) {

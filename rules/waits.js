@@ -63,11 +63,13 @@ export function waitsOf(day, instant) {
     });
   }
   const next = nextInLine(day, instant);
-  let waitMinutes = 0;
-  for (const [index, entry] of inQueueOrder(day.appointments).entries()) {
+  // Each of a doctor's sites counts its own places.
+  const aheadAt = new Map();
+  for (const entry of inQueueOrder(day.appointments)) {
+    const { count = 0, waitMinutes = 0 } = aheadAt.get(entry.clinicId) ?? {};
     const wait = waits.get(entry.id);
     wait.queue = {
-      position: index + 1,
+      position: count + 1,
       waitMinutes,
       ...minutesOf(waitMinutes, wait.forecast, pace.isKnown, now),
       isNext: entry === next,
@@ -75,7 +77,10 @@ export function waitsOf(day, instant) {
       travelMinutes: isAway(entry) ? entry.travelMinutes : null,
       comeInAt: comeInTimeOf(entry, forecastFor(entry), now),
     };
-    waitMinutes += slotMinutesOf(entry);
+    aheadAt.set(entry.clinicId, {
+      count: count + 1,
+      waitMinutes: waitMinutes + slotMinutesOf(entry),
+    });
   }
   return waits;
 }

@@ -42,7 +42,7 @@ test('a guardian cancels until two hours before; after that only the desk does',
     403,
     'staff_only',
   );
-  assert.match(message, /staff.*\+12125550100/);
+  assert.match(message, /staff.*\+1 212 555 0100/);
   assert.equal((await act(desk, 'cancel', late.appointment)).status, 'cancelled');
 });
 

@@ -10,6 +10,7 @@ import {
 } from '../../rules/appointment-status.js';
 import { dateIn, MINUTE } from '../../rules/calendar.js';
 import { isAway, joinedByBookedTime, movedTo } from '../../rules/queue.js';
+import { formatPhone } from '../../rules/phone.js';
 import { lockDoctor, lockDoctorByAppointmentId, lockUsers } from '../clinics/doctors.js';
 import { columnOf } from '../database/batching.js';
 import { precompiled } from '../database/precompiled.js';
@@ -129,8 +130,13 @@ export function checkStep(actor, action, row) {
   const { comeInAt, travelMinutes } = row;
   const view = { ...appointmentView(row), queue: { away: isAway(row), comeInAt, travelMinutes } };
   const { status, refusal } = outcomeOf(action, view, actor.role, Date.now());
-  if (refusal) throw new Refusal(refusal.code, refusal.message);
-  return status;
+  if (!refusal) return status;
+  // Left to the server, so that the app's first load needs no phone library for the status table.
+  const { clinicPhone } = row;
+  const message = clinicPhone
+    ? refusal.message.replace(clinicPhone, formatPhone(clinicPhone))
+    : refusal.message;
+  throw new Refusal(refusal.code, message);
 }
 
 export async function applyStep(trx, actor, action, appointment, fields) {

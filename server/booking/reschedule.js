@@ -28,6 +28,7 @@ export async function moveAppointment(trx, actor, before, wanted, changes = {}) 
       ...slot,
       status: 'booked',
       scheduled: true,
+      overbooked: false,
       stranded: false,
       timesMoved: before.timesMoved + 1,
       // A family that got an earlier time gives up its turn for one.

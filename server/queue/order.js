@@ -1,6 +1,6 @@
 import { callableOf, nextInLine } from '../../rules/next-in-line.js';
 import { inBookedOrder, inQueueOrder, isInConsult, movedTo } from '../../rules/queue.js';
-import { checkParty, checkWorksWith, isParty } from '../access/access.js';
+import { checkWorksWith, isParty } from '../access/access.js';
 import { recordChange } from '../appointments/changes.js';
 import { loadDay } from '../appointments/day.js';
 import { storeOrder } from '../appointments/positions.js';
@@ -14,6 +14,12 @@ const withDayLocked = (context, actor, doctorId, work) =>
     const doctor = await atSiteFor(trx, actor, checkWorksWith(actor, locked));
     return work(trx, await loadDay(trx, doctor, { isForForecast: false }), doctor);
   });
+
+// The queue with the desk's own entries in a new order. Another clinic's keep their places.
+function withOwnOrder(actor, queue, own) {
+  const rest = [...own];
+  return queue.map(entry => (isParty(actor, entry) ? rest.shift() : entry));
+}
 
 // Whoever was told "You're next" is called. A doctor who calls in a break gets the first who is here.
 export const callNext = (context, actor, doctorId) =>
@@ -30,26 +36,26 @@ export const callNext = (context, actor, doctorId) =>
 // Without `toPosition` it is a skip: one place down from wherever the entry is by now.
 export const moveEntry = (context, actor, doctorId, { appointmentId, toPosition }) =>
   withDayLocked(context, actor, doctorId, async (trx, day, doctor) => {
-    const queue = inQueueOrder(day.appointments);
+    const whole = inQueueOrder(day.appointments);
+    const queue = whole.filter(entry => isParty(actor, entry));
     const index = queue.findIndex(entry => entry.id === appointmentId);
     const appointment = queue[index];
     if (!appointment || isInConsult(appointment)) {
       await requireAppointment(trx, actor, appointmentId);
       throw new Refusal('wrong_status', 'This child is not waiting in this queue any more.');
     }
-    checkParty(actor, appointment);
-    await storeOrder(trx, movedTo(queue, appointment, toPosition ?? index + 2));
+    const moved = movedTo(queue, appointment, toPosition ?? index + 2);
+    await storeOrder(trx, withOwnOrder(actor, whole, moved));
     const action = toPosition ? 'reordered' : 'skipped';
     await recordChange(trx, { actor, action, appointment });
     return doctor;
   });
 
-// Another clinic's entries keep their places.
 export const orderByBookedTime = (context, actor, doctorId) =>
   withDayLocked(context, actor, doctorId, async (trx, day, doctor) => {
     const queue = inQueueOrder(day.appointments);
     const sorted = inBookedOrder(queue.filter(entry => isParty(actor, entry)));
-    const order = queue.map(entry => (isParty(actor, entry) ? sorted.shift() : entry));
+    const order = withOwnOrder(actor, queue, sorted);
     await storeOrder(trx, order);
     for (const appointment of order.filter((entry, index) => entry !== queue[index])) {
       await recordChange(trx, { actor, action: 'reordered', appointment });

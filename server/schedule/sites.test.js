@@ -137,6 +137,19 @@ test('each desk sees, hears of and adds to only its own part of the queue', asyn
   assert.deepEqual(idsIn(await frameWith(farSocket, 2)), [afternoon.id, walkIn.id]);
   assert.deepEqual(idsIn(await frameWith(ownSocket, 1)), [morning.id]);
   assert.equal(idsIn(await doctor.ok.get(`/doctors/${doctor.id}/queue`)).length, 3);
+
+  const skipped = await farDesk.ok.post(`/doctors/${doctor.id}/queue/skip`, {
+    appointmentId: afternoon.id,
+  });
+  assert.deepEqual(
+    skipped.entries.map(entry => [entry.appointmentId, entry.position]),
+    [
+      [walkIn.id, 1],
+      [afternoon.id, 2],
+    ],
+  );
+  assert.equal((await morning.family.ok.get(`/appointments/${morning.id}`)).queue.position, 1);
+  assert.equal((await doctor.ok.post(`/doctors/${doctor.id}/queue/call-next`)).id, morning.id);
 });
 
 test('hours that move to another site strand their visits, which can then follow them', async () => {

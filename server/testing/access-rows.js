@@ -11,6 +11,7 @@ import {
   SECRETS,
   SIGNED_IN,
 } from './access-world.js';
+import { APPOINTMENT_BOOK_ROWS } from './appointment-book-rows.js';
 import { FAMILY_ACCESS_ROWS } from './family-access-rows.js';
 import { formWith, pdfOf } from './files.js';
 import { PASSWORD } from './people.js';
@@ -231,7 +232,7 @@ const withDoctor = ({ child, doctor }, fields) => ({
 const appointmentRows = [
   [
     'POST /appointments',
-    ['guardian', 'desk'],
+    ['guardian', ...DESKS],
     world => withDoctor(world, { type: 'clinic', startsAt: FREE_SLOT, reason: 'Rash' }),
   ],
   [
@@ -378,6 +379,7 @@ export const ACCESS_ROWS = [
   ...familyRows,
   ...FAMILY_ACCESS_ROWS,
   ...scheduleRows,
+  ...APPOINTMENT_BOOK_ROWS,
   ...appointmentRows,
   ...recordRows,
   ...threadRows(

@@ -1,0 +1,28 @@
+// The access rows (see access-rows.js) of closures, the day book and first available.
+import { DESKS, DOCTORS, SIGNED_IN } from './access-world.js';
+
+const DATE = '2027-03-03';
+
+const onClinic =
+  rest =>
+  ({ desk }) => ({ params: { id: desk.clinicId }, ...rest });
+
+export const APPOINTMENT_BOOK_ROWS = [
+  ['GET /slots/first', SIGNED_IN],
+  ['GET /clinics/:id/day-book', ['desk'], onClinic({ query: { date: DATE } })],
+  ['GET /clinics/:id/closures', [...DOCTORS, ...DESKS, 'admin'], onClinic()],
+  ['POST /clinics/:id/closures', ['desk', 'admin'], onClinic({ body: { date: DATE } })],
+  [
+    'DELETE /clinics/:id/closures/:date',
+    ['desk', 'admin'],
+    async ({ desk }) => {
+      await desk.ok.post(`/clinics/${desk.clinicId}/closures`, { date: DATE });
+      return { params: { id: desk.clinicId, date: DATE } };
+    },
+  ],
+  [
+    'PATCH /appointments/:id',
+    ['guardian', 'desk'],
+    ({ appointment }) => ({ params: { id: appointment.id }, body: { wantsEarlier: true } }),
+  ],
+];
