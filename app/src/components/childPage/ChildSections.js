@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatAppointmentWhen } from '../../../../rules/clinic-time.js';
+import { useSession } from '../../context/SessionContext';
 import { useAppointments } from '../../hooks/appointments/useAppointments';
-import { useInbox } from '../../hooks/messages/useInbox';
+import { useOpenConversation } from '../../hooks/messages/useOpenConversation';
+import { useThreadList } from '../../hooks/messages/useThreadList';
 import { useRecords } from '../../hooks/records/useRecords';
 import { useNow } from '../../hooks/useNow';
 import { STRANDED_DISPLAY, TYPE_DISPLAY } from '../../utils/appointmentDisplay';
@@ -71,21 +73,22 @@ export function RecentRecords({ childId }) {
 }
 
 export function Threads({ childId }) {
-  const navigation = useNavigation();
+  const { user } = useSession();
+  const openConversation = useOpenConversation();
   const now = useNow(60_000);
   return (
     <Section
       title="Messages"
-      query={useInbox()}
-      pick={all => about(childId)(all).filter(thread => thread.lastMessage)}
+      query={useThreadList({})}
+      pick={about(childId)}
       empty="No messages yet.">
       {thread => (
         <ThreadRow
-          key={thread.id}
-          thread={{ ...thread, waiting: [] }}
-          role="guardian"
+          key={thread.key}
+          thread={thread}
+          user={user}
           now={now}
-          onPress={() => navigation.navigate('Conversation', { conversationId: thread.id })}
+          onPress={() => openConversation(thread)}
         />
       )}
     </Section>

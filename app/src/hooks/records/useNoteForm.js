@@ -1,11 +1,12 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { isAdult } from '../../../../rules/age.js';
 import { noteForm } from '../../../../rules/schemas/records.js';
-import { confirmVitals } from '../../components/patients/confirmVitals';
 import { deleteLocalFile, persistFile } from '../../services/localFiles';
 import { KIND_DISPLAY } from '../../utils/recordDisplay';
 import { toast } from '../../utils/toast';
+import { useStableCallback } from '../useStableCallback';
 import { useToday } from '../useToday';
+import { confirmVitals } from './confirmVitals';
 import { useRecordForm } from './useRecordForm';
 
 const BLANK = {
@@ -58,7 +59,7 @@ export function useNoteForm({ childId, child, appointmentId, draft, onSuccess })
     return isWorthKeeping ? draft.keep({ ...values, ...beside }) : draft.drop();
   }
 
-  const onChange = useEffectEvent((values, name) => {
+  const onChange = useStableCallback((values, name) => {
     keepDraft();
     if (name === 'kind' && isDefaultTitle(values.title)) {
       form.setValue('title', KIND_DISPLAY[values.kind].label);
@@ -66,7 +67,10 @@ export function useNoteForm({ childId, child, appointmentId, draft, onSuccess })
     if (name === 'body') form.clearErrors('body');
   });
   const { watch } = form;
-  useEffect(() => watch((values, { name }) => name && onChange(values, name)).unsubscribe, [watch]);
+  useEffect(
+    () => watch((values, { name }) => name && onChange(values, name)).unsubscribe,
+    [watch, onChange],
+  );
 
   async function setFile(picked) {
     const before = besideValues.current.file;

@@ -1,6 +1,6 @@
 import { ageInWords, wholeMonths } from '../../../../rules/age.js';
 import { formatVitalBothWays, implausibleVitals, VITALS } from '../../../../rules/vitals.js';
-import { confirm } from '../common/confirm';
+import { confirm } from '../../components/common/confirm';
 
 // Asks before saving a value that is far from usual for the child's age on the entry's date.
 export function confirmVitals({ vitals, occurredOn }, { dateOfBirth }, today) {
