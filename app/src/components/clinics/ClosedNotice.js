@@ -14,9 +14,9 @@ function wordsFor({ name, opening, timezone }) {
 
 function NumberToCall({ label, phone }) {
   return (
-    <View className="max-w-full flex-row flex-wrap items-center gap-x-1.5">
-      <Text className="text-sm text-note">{label}</Text>
-      <PhoneLink phone={phone} />
+    <View className="max-w-full">
+      <Text className="font-semibold text-xs text-note">{label}</Text>
+      <PhoneLink phone={phone} className="-my-2.5" />
     </View>
   );
 }
@@ -33,7 +33,7 @@ export function ClosedNotice({ clinic }) {
         </Text>
       )}
       {afterHoursPhone || emergencyNumber ? (
-        <View className="-my-2 flex-row flex-wrap gap-x-4">
+        <View className="flex-row flex-wrap gap-x-6 gap-y-2 pt-1">
           {afterHoursPhone ? <NumberToCall label="After hours" phone={afterHoursPhone} /> : null}
           {emergencyNumber ? <NumberToCall label="Emergency" phone={emergencyNumber} /> : null}
         </View>

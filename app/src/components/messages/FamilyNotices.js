@@ -29,7 +29,7 @@ export function FamilyNotices({ conversation }) {
     <ScrollView
       tabIndex={0}
       className="max-h-[45%] shrink-0 grow-0"
-      contentContainerClassName="gap-2 px-4 pt-2">
+      contentContainerClassName="gap-2 px-4 py-2">
       {closed ? <ClosedNotice clinic={closed} /> : null}
       {leave ? <LeaveNotice doctor={conversation.doctor} leave={leave} /> : null}
     </ScrollView>

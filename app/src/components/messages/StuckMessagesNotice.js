@@ -24,7 +24,7 @@ export function StuckMessagesNotice() {
         variant="link"
         label={isOne ? 'Show the message' : 'Show the messages'}
         onPress={show}
-        className="-ml-2 self-start"
+        className="-my-2.5 -ml-2 self-start"
       />
     </Notice>
   );
