@@ -1,0 +1,129 @@
+// releases/1.0.0-storage.json is what the released web app wrote to a browser, for each role, with
+// made-up people. Never edit it.
+import { readFileSync } from 'node:fs';
+import { addThread } from '../server/testing/threads.js';
+import { expect, offlineCopyReady, test } from './support/index.js';
+import { row, tab, title } from './support/locators.js';
+import { signIn } from './support/sign-in.js';
+import { addressOf, bodiesOf, bubble, messageBox } from './support/threads.js';
+
+const releasedText = readFileSync(new URL('releases/1.0.0-storage.json', import.meta.url), 'utf8');
+const released = JSON.parse(releasedText);
+const { ids } = released;
+
+test.use({ now: '2027-03-01T15:00:00Z' });
+
+// The released storage, about the people who now have `newIds`.
+const storageWith = newIds =>
+  JSON.parse(
+    Object.entries(newIds).reduce(
+      (text, [name, id]) => text.replaceAll(ids[name], id),
+      releasedText,
+    ),
+  );
+
+const restore = (storage, role) => async page => {
+  await page.clock.setSystemTime(storage.savedAt);
+  await page.goto('/health');
+  await page.evaluate(
+    ([area, items]) => Object.assign(window[area], items),
+    [role === 'guardian' ? 'localStorage' : 'sessionStorage', storage[role]],
+  );
+};
+
+async function cutOffServer(page) {
+  await page.routeWebSocket(/./, socket => socket.close());
+  await page.route('**', route =>
+    route.request().resourceType() === 'xhr' ? route.abort() : route.continue(),
+  );
+}
+
+// What each screen shows from the saved copy alone.
+const SAVED_SCREENS = {
+  guardian: {
+    home: /The clinic moved the visit for Mia Rivera/,
+    appointments: 'Earache',
+    [`appointments/${ids.appointment}`]: 'Earache',
+    records: 'Ear check',
+    [`child/${ids.child}`]: 'Mia Rivera',
+    book: 'Choose',
+    messages: 'Dr. Amara Okafor',
+    [`conversation/${ids.thread}`]: 'Send me a photo',
+    settings: 'Pat Rivera',
+  },
+  doctor: {
+    queue: 'Mia Rivera',
+    schedule: '9:00 AM',
+    patients: 'Mia Rivera',
+    [`patients/${ids.child}`]: 'Ear check',
+    messages: 'Mia Rivera',
+  },
+  staff: { queue: 'Queue', desk: 'Find a family', messages: 'Messages' },
+};
+
+for (const [role, screens] of Object.entries(SAVED_SCREENS)) {
+  test(`what 1.0.0 saved for a ${role} opens without the server`, async ({ openAs }) => {
+    async function before(page) {
+      await restore(released, role)(page);
+      await cutOffServer(page);
+    }
+    const page = await openAs(null, { before });
+    for (const [path, text] of Object.entries(screens)) {
+      await page.goto(`/app/${path}`);
+      await expect(page.getByText(text).filter({ visible: true }).first(), path).toBeVisible();
+    }
+  });
+}
+
+test("1.0.0's outbox and drafts outlast the sign-in that the upgrade asks for", async ({
+  openAs,
+  practice,
+}) => {
+  const { doctor, family, thread } = await addThread(practice);
+  const child = family.child.id;
+  const storage = storageWith({ family: family.id, child, doctor: doctor.id, thread: thread.id });
+
+  const page = await openAs(null, {
+    path: addressOf(thread),
+    before: restore(storage, 'guardian'),
+  });
+  await expect(title(page, 'Sign in')).toBeVisible();
+  await signIn(page, family.user.email);
+  await expect(messageBox(page)).toHaveValue('Half a sentence');
+  await expect(bubble(page, 'Written offline')).toContainText('sent');
+  expect(await bodiesOf(doctor, thread)).toEqual(['Written offline']);
+
+  const path = `/app/patients/${child}/note`;
+  const atDoctor = await openAs(null, { path, before: restore(storage, 'doctor') });
+  await signIn(atDoctor, doctor.user.email);
+  await expect(atDoctor.getByRole('textbox', { name: /^Note/ })).toHaveValue(
+    'Recheck the left ear',
+  );
+});
+
+test('a browser that keeps an older app gets this one, also for use offline', async ({
+  openAs,
+  practice,
+}) => {
+  const olderCopy = `${practice.url}/_expo/static/js/web/index-older.js`;
+  const keepOlderApp = page =>
+    page.evaluate(async name => {
+      const headers = { 'Content-Type': 'text/html' };
+      await (await caches.open(name)).put('/', new Response('The older app', { headers }));
+      await navigator.serviceWorker.register('/service-worker.js');
+      await navigator.serviceWorker.ready;
+    }, olderCopy);
+  const page = await openAs(await practice.addFamily(), {
+    serviceWorkers: 'allow',
+    before: keepOlderApp,
+  });
+  await expect(row(page, 'Mia Rivera')).toBeVisible();
+  await offlineCopyReady(page);
+  await expect.poll(() => page.evaluate(() => caches.keys())).not.toContain(olderCopy);
+
+  await page.context().setOffline(true);
+  await practice.restart(async () => {
+    await page.reload();
+    await expect(tab(page, 'Home')).toBeVisible();
+  });
+});
