@@ -22,12 +22,14 @@ const storageWith = newIds =>
     ),
   );
 
+// Times by the device's clock move along, as if it had been saved just now.
 const restore = (storage, role) => async page => {
-  await page.clock.setSystemTime(storage.savedAt);
   await page.goto('/health');
+  const shift = (await page.evaluate(() => Date.now())) - storage.savedAt;
+  const moved = JSON.stringify(storage[role]).replace(/(?<=:)\d{13}\b/g, time => +time + shift);
   await page.evaluate(
-    ([area, items]) => Object.assign(window[area], items),
-    [role === 'guardian' ? 'localStorage' : 'sessionStorage', storage[role]],
+    ([area, items]) => void Object.assign(window[area], items),
+    [role === 'guardian' ? 'localStorage' : 'sessionStorage', JSON.parse(moved)],
   );
 };
 
