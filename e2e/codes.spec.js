@@ -1,12 +1,22 @@
 import { otherThan } from '../server/testing/mailbox.js';
 import { PASSWORD } from '../server/testing/people.js';
 import { expect, expectAccessible, snap, test as testWithoutMail } from './support/index.js';
+import { answerForChild } from './support/invitations.js';
 import { button, field, row, tab, title } from './support/locators.js';
 import { testWithMail as test } from './support/with-mail.js';
 
 const proven = { emailProvenAt: new Date() };
 const signInStatus = async (practice, email, password) =>
   (await practice.stranger.post('/auth/login', { email, password })).status;
+
+async function registerAtDesk(practice) {
+  const desk = await practice.addDesk();
+  const email = 'pat@example.org';
+  const { id: guardianId } = await desk.ok.post('/guardians', { fullName: 'Pat Rivera', email });
+  const child = { fullName: 'Mia Rivera', dateOfBirth: '2020-04-05', sex: 'f' };
+  await desk.ok.post('/children', { ...child, guardianId });
+  return email;
+}
 
 async function askForCode(page, email, way = 'E-mail me a code') {
   await field(page, 'E-mail').fill(email);
@@ -15,12 +25,20 @@ async function askForCode(page, email, way = 'E-mail me a code') {
   await expect(title(page, 'Enter your code')).toBeVisible();
 }
 
-testWithoutMail('with no mail set up, no code is offered', async ({ openAs }) => {
-  const page = await openAs(null);
-  await Promise.all([page.waitForResponse('**/practice'), page.reload()]);
-  await expect(page.getByText('Set up the practice')).toBeVisible();
-  await expect(page.getByRole('button', { name: /code|Forgot/ })).toHaveCount(0);
-});
+testWithoutMail(
+  'with no mail set up, no code is offered, and the way back says whom to ask',
+  async ({ openAs }) => {
+    const page = await openAs(null);
+    await Promise.all([page.waitForResponse('**/practice'), page.reload()]);
+    await expect(page.getByText('Set up the practice')).toBeVisible();
+    await expect(page.getByRole('button', { name: /code/ })).toHaveCount(0);
+    for (const path of ['/app/reset-password', '/app/code']) {
+      await page.goto(path);
+      await expect(page.getByText("your clinic's front desk")).toBeVisible();
+      await expect(button(page, 'Send code')).toBeHidden();
+    }
+  },
+);
 
 test('a newcomer signs in by code, after a slip, and gives a name', async ({
   openAs,
@@ -58,26 +76,24 @@ test('a family that the desk registered takes its account over', async ({
   practice,
   mailbox,
 }) => {
-  const { email } = await practice.addFamily({ passwordHash: null });
-  const page = await openAs(null, { path: '/app/sign-up', colorScheme: 'dark' });
-  await field(page, 'Your name').fill('Pat');
+  const email = await registerAtDesk(practice);
+  const page = await openAs(null, { colorScheme: 'dark' });
   await field(page, 'E-mail').fill(email);
-  await field(page, 'Password').fill(PASSWORD);
-  await button(page, 'Create account').click();
-  await button(page, 'Open that account with a code').click();
-  await expect(title(page, 'Sign in by code')).toBeVisible();
+  await button(page, 'E-mail me a code').click();
+  await expect(page.getByText('your old password stops working')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Send code').click();
   await field(page, 'Code').fill(await mailbox.nextCode(email));
   await button(page, 'Sign in').click();
 
-  const birthDate = page.getByLabel("Child's date of birth");
-  await birthDate.fill('2020-05-04');
+  await answerForChild(page, 'Mia', '2020-05-04');
   await snap(page, 'code-birth-date-dark');
   await button(page, 'Sign in').click();
-  await expect(birthDate).toHaveAccessibleDescription(/does not match/);
+  await expect(page.getByLabel("Child's date of birth")).toHaveAccessibleDescription(
+    /does not match/,
+  );
   await expectAccessible(page);
-  await birthDate.fill('2020-04-05');
+  await answerForChild(page, 'Mia');
   await button(page, 'Sign in').click();
 
   await expect(title(page, 'Welcome')).toBeVisible();
@@ -147,12 +163,86 @@ test('an address is changed by a code sent to the new one', async ({
   await expect(page.getByText('new@example.org')).toBeVisible();
 });
 
-test("the desk's correction of an address is shown to the family", async ({ openAs, practice }) => {
-  const [desk, family] = [await practice.addDesk(), await practice.addFamily()];
-  const page = await openAs(family, { path: '/app/settings' });
-  await expect(title(page, 'Settings')).toBeVisible();
-  await desk.ok.patch(`/guardians/${family.id}`, { email: 'right@example.org' });
-  await expect(page.getByText(`from ${family.email} to right@example.org`).last()).toBeVisible();
+test('the owner of a mistyped address starts an empty account', async ({
+  openAs,
+  practice,
+  mailbox,
+}) => {
+  const email = await registerAtDesk(practice);
+  const page = await openAs(null);
+  await askForCode(page, email);
+  await field(page, 'Code').fill(await mailbox.nextCode(email));
+  await button(page, 'Sign in').click();
+  await button(page, 'I have no child at this practice yet').click();
+  await button(page, 'Start empty').click();
+  await field(page, 'Your name').fill('A Stranger');
+  await button(page, 'Continue').click();
+  await expect(button(page, 'Add a child')).toBeVisible();
+  expect(await page.content()).not.toContain('Rivera');
+});
+
+test('a reset for an unknown address asks before it makes an account', async ({
+  openAs,
+  practice,
+  mailbox,
+}) => {
+  const page = await openAs(null);
+  await askForCode(page, 'new@example.org', 'Forgot password?');
+  await field(page, 'Code').fill(await mailbox.nextCode('new@example.org'));
+  await field(page, 'New password').fill(PASSWORD);
+  await button(page, 'Save and sign in').click();
+  await expect(page.getByText('No account has this e-mail address')).toBeVisible();
+  expect(await signInStatus(practice, 'new@example.org', PASSWORD)).toBe(401);
+  await button(page, 'Make a new account').click();
+  await expect(title(page, 'Welcome')).toBeVisible();
+  expect(await signInStatus(practice, 'new@example.org', PASSWORD)).toBe(200);
+});
+
+test('an account that signed in long ago is deleted with a code', async ({
+  openAs,
+  practice,
+  mailbox,
+}) => {
+  const family = await practice.addFamily(proven);
+  practice.clock.set('2027-03-01T13:00:00Z');
+  const page = await openAs(family, { path: '/app/settings/delete' });
+  async function tryDeleting() {
+    await button(page, 'Delete my account').click();
+    await button(page, 'Delete for good').click();
+  }
+  await tryDeleting();
+  await expect(field(page, 'Current password')).toHaveAccessibleDescription(/Enter your current/);
+  await expect(field(page, 'Current password')).toBeInViewport();
+  await button(page, 'E-mail me a code').click();
+  const code = await mailbox.nextCode(family.email);
+  await field(page, 'Code').fill(otherThan(code));
+  await tryDeleting();
+  await expect(field(page, 'Code')).toHaveAttribute('aria-invalid', 'true');
+  await snap(page, 'delete-by-code');
+  await field(page, 'Code').fill(code);
+  await tryDeleting();
+  await expect(page.getByText('Your account is deleted.')).toBeVisible();
+});
+
+test("the desk's correction of an address is shown to the family", async ({
+  openAs,
+  practice,
+  mailbox,
+}) => {
+  const [desk, email] = [await practice.addDesk(), 'right@example.org'];
+  const { id } = await desk.ok.post('/guardians', { fullName: 'Pat', email: 'wrong@example.org' });
+  const child = { fullName: 'Mia', dateOfBirth: '2020-04-05' };
+  await desk.ok.post('/children', { ...child, sex: 'f', guardianId: id });
+  await desk.ok.patch(`/guardians/${id}`, { email });
+  await practice.stranger.ok.post('/auth/otp/request', { email });
+  const session = await practice.stranger.ok.post('/auth/otp/verify', {
+    email,
+    code: await mailbox.nextCode(email),
+    childName: child.fullName,
+    childDateOfBirth: child.dateOfBirth,
+  });
+  const page = await openAs(session, { path: '/app/settings' });
+  await expect(page.getByText(`from wrong@example.org to ${email}`).last()).toBeVisible();
   await expectAccessible(page);
   await snap(page, 'correction');
   await button(page, 'Got it').click();

@@ -44,6 +44,16 @@ const ROWS = {
   ChildProfile: ['Penicillin'],
   Home: ['Position'],
   Appointments: ['Ear pain', [press('radio', 'Past'), 'No past visits']],
+  WhoHasAccess: [
+    'Main guardian',
+    [press('button', 'Invite a guardian'), 'Children to share'],
+    [press('button', 'Make the invitation'), 'It works once'],
+  ],
+  'staff:WhoHasAccess': ['Main guardian'],
+  AcceptInvitation: ['Invitation code'],
+  Duplicates: ['Likely doubles'],
+  ImportFamilies: ['one row for each child'],
+  Approvals: ['Nothing waits'],
   BookAppointment: [
     'Leo Núñez',
     [press('radio', CHILD), 'Next free'],
@@ -78,7 +88,11 @@ const ROWS = {
 };
 
 // A screen that several roles share is opened as the first of them, and as those named here.
-const DIFFERS_FOR = { AppointmentDetail: ['doctor', 'staff'], NewMessage: ['doctor', 'staff'] };
+const DIFFERS_FOR = {
+  WhoHasAccess: ['staff'],
+  AppointmentDetail: ['doctor', 'staff'],
+  NewMessage: ['doctor', 'staff'],
+};
 
 const screensOf = role => [
   ...(tabsByRole[role] ?? []),

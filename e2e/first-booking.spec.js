@@ -37,7 +37,11 @@ test('a practice gets from an empty server to its first booking by its screens a
 
   await tab(admin, 'Staff').click();
   await button(admin, 'Add a person').click();
-  await fill(admin, { Name: 'Dr. Li Wei', 'E-mail': 'li@example.org', 'First password': PASSWORD });
+  await fill(admin, {
+    Name: 'Dr. Li Wei',
+    'E-mail': 'li@example.org',
+    'First password': 'a first one',
+  });
   await snap(admin, 'admin-new-person');
   await expectAccessible(admin);
   await button(admin, 'Save').click();
@@ -45,7 +49,10 @@ test('a practice gets from an empty server to its first booking by its screens a
   await expectAccessible(admin);
 
   const doctor = await openAs(null);
-  await signIn(doctor, 'li@example.org', PASSWORD);
+  await signIn(doctor, 'li@example.org', 'a first one');
+  await field(doctor, 'Current password').fill('a first one');
+  await field(doctor, 'New password').fill(PASSWORD);
+  await button(doctor, 'Save password').click();
   await tab(doctor, 'Schedule').click();
   await button(doctor, 'Add hours on Monday').click();
   await button(doctor, 'Save hours').click();

@@ -25,6 +25,7 @@ const rows = {
   CodeSignIn: { shows: 'Sign in by code' },
   PasswordReset: { shows: 'Reset your password' },
   SetUp: { shows: 'Set up the practice' },
+  ChoosePassword: { shows: 'Choose your own password' },
   Settings: { shows: /@example\.org/ },
   ContactDetails: { shows: 'Name and phone' },
   EmailAddress: { shows: /@example\.org/ },
@@ -35,6 +36,11 @@ const rows = {
   ChartOpenings: { shows: 'Mia Rivera' },
   ChildPage: { shows: 'Yearly check-up' },
   ChildProfile: { shows: 'Penicillin', opens: [/^Primary doctor/, /Haddad/] },
+  WhoHasAccess: { shows: 'Main guardian' },
+  AcceptInvitation: { shows: 'Invitation code' },
+  Duplicates: { shows: /there twice/ },
+  ImportFamilies: { shows: 'Choose a file' },
+  Approvals: { shows: /Nothing waits/ },
   BookAppointment: { query: ['childId'], shows: /Haddad/ },
   AppointmentDetail: { shows: 'Earache and fever' },
   RecordDetail: { shows: 'Yearly check-up' },
@@ -91,6 +97,8 @@ beforeAll(async () => {
   applyNativeStyles();
   practice = await startDemoPractice();
   idsFor = await findIds();
+  const { token, user } = practice.sessions.staff;
+  practice.sessions.newPassword = { token, user: { ...user, mustChangePassword: true } };
 });
 afterAll(() => practice.stop());
 

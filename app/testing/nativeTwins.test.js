@@ -5,10 +5,11 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import * as calendar from 'expo-calendar/legacy';
 import { File, Paths } from 'expo-file-system';
+import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { Alert, Appearance, AppState, Linking, Platform } from 'react-native';
+import { Alert, Appearance, AppState, Linking, Platform, Share } from 'react-native';
 import { Text } from '../src/components/common';
 import { renderScreen } from './render';
 
@@ -16,6 +17,7 @@ jest.mock('expo-calendar/legacy', () => ({
   createEventInCalendarAsync: jest.fn(async () => ({ action: 'saved' })),
   requestCalendarPermissionsAsync: async () => ({ granted: false }),
 }));
+jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => {}) }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const source = path.join(__dirname, '../src');
@@ -55,6 +57,26 @@ const stubs = [
 ];
 
 const checks = {
+  async 'services/invitationLinks'({ watchLinks }) {
+    jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce('first');
+    const listen = jest.spyOn(Linking, 'addEventListener');
+    const onLink = jest.fn();
+    await watchLinks(onLink);
+    listen.mock.lastCall[1]({ url: 'later' });
+    expect(onLink.mock.calls).toEqual([['first'], ['later']]);
+  },
+
+  async 'services/print'({ printHtml }) {
+    await printHtml('<p>A code</p>');
+    expect(printAsync).toHaveBeenCalledWith({ html: '<p>A code</p>' });
+  },
+
+  async 'services/shareText'({ shareText }) {
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({});
+    await shareText('A code');
+    expect(share).toHaveBeenCalledWith({ message: 'A code' });
+  },
+
   'components/calls/permissionHelp'({ permissionInstructions, openSettings }) {
     expect(permissionInstructions('camera')).toMatch(/phone's Settings, allow the camera/);
     openSettings();

@@ -34,9 +34,8 @@ function useNavigationTheme() {
   );
 }
 
-export function Navigation() {
-  const { user } = useSession();
-  const role = user?.role ?? 'visitor';
+// `user` is null for a role that has no tabs.
+function RoleNavigation({ role, user }) {
   const routes = useMemo(() => routesFor(role), [role]);
   const linking = useMemo(() => linkingFor(routes), [routes]);
   const restoreProps = useNavigationRestore(user, linking);
@@ -72,4 +71,10 @@ export function Navigation() {
       </Stack.Navigator>
     </NavigationContainer>
   );
+}
+
+export function Navigation() {
+  const { user } = useSession();
+  if (user?.mustChangePassword) return <RoleNavigation key="held" role="newPassword" user={null} />;
+  return <RoleNavigation role={user?.role ?? 'visitor'} user={user} />;
 }

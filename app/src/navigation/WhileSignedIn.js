@@ -2,6 +2,7 @@ import { useNotifier } from '../hooks/notices/useNotifier';
 import { useOfflineThumbnails } from '../hooks/files/useOfflineThumbnails';
 import { useScheduledAlerts } from '../hooks/notices/useScheduledAlerts';
 import { useMessaging } from '../hooks/messages/useMessaging';
+import { useLostChildren } from '../hooks/guardians/useLostChildren';
 import { useLiveSession } from '../hooks/useLiveSession';
 
 // The hooks that run for as long as someone is signed in, whatever screen is open.
@@ -11,5 +12,6 @@ export function WhileSignedIn() {
   useScheduledAlerts();
   useMessaging();
   useOfflineThumbnails();
+  useLostChildren();
   return null;
 }

@@ -1,6 +1,7 @@
 import { CARE_ROLES, ROLES } from '../../../rules/roles.js';
 
-// The screens that open over the tabs. A visitor is someone who has not signed in.
+// The screens that open over the tabs. A visitor is someone who has not signed in, and
+// `newPassword` someone who must first replace the password that an admin set.
 // Only parameters whose names end in "Id" reach the address bar and survive a reload.
 // A browser keeps `title` in its history, so it is fixed and never names a child.
 
@@ -40,6 +41,13 @@ export const stackScreens = [
     path: 'set-up',
     roles: ['visitor'],
     load: () => import('../screens/admin/SetUp'),
+  },
+  {
+    name: 'ChoosePassword',
+    title: 'Choose your own password',
+    path: 'choose-password',
+    roles: ['newPassword'],
+    load: () => import('../screens/auth/ChoosePassword'),
   },
 
   // Account and children
@@ -112,6 +120,43 @@ export const stackScreens = [
     path: 'child/:childId?',
     roles: ['guardian'],
     load: () => import('../screens/children/ChildProfile'),
+  },
+
+  // Guardians and the register
+  {
+    name: 'WhoHasAccess',
+    title: 'Who has access',
+    path: 'children/:childId/access',
+    roles: CARE_ROLES,
+    load: () => import('../screens/guardians/WhoHasAccess'),
+  },
+  {
+    name: 'AcceptInvitation',
+    title: 'Accept an invitation',
+    path: 'invitation',
+    roles: ['guardian'],
+    load: () => import('../screens/guardians/AcceptInvitation'),
+  },
+  {
+    name: 'Duplicates',
+    title: 'Likely doubles',
+    path: 'doubles',
+    roles: ['staff'],
+    load: () => import('../screens/desk/Duplicates'),
+  },
+  {
+    name: 'ImportFamilies',
+    title: 'Import families',
+    path: 'import',
+    roles: ['staff'],
+    load: () => import('../screens/desk/ImportFamilies'),
+  },
+  {
+    name: 'Approvals',
+    title: 'Approvals',
+    path: 'approvals',
+    roles: ['admin'],
+    load: () => import('../screens/admin/Approvals'),
   },
 
   // Appointments

@@ -23,9 +23,9 @@ export const signOutOtherDevices = () => api.delete('/account/sessions');
 
 // The socket is closed first. Otherwise the server closes it before replying, and the app reports
 // an expired session.
-export async function deleteAccount() {
+export async function deleteAccount(proof) {
   socket.close();
-  await api.delete('/account').catch(error => {
+  await api.delete('/account', proof, { keepSession: true }).catch(error => {
     // An earlier try worked, and only its reply was lost.
     if (error.fields?.deletedAccount) return;
     if (currentToken()) socket.connect(currentToken());

@@ -11,6 +11,8 @@ export const signInByCode = proof => api.post('/auth/otp/verify', proof);
 
 export const resetPassword = proof => api.post('/auth/password-reset', proof);
 
+export const recoverAccount = proof => api.post('/auth/recover', proof);
+
 export const fetchPractice = () => api.get('/practice');
 
 export const fetchAccount = () => api.get('/account');

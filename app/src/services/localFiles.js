@@ -63,3 +63,5 @@ export const deleteLocalFile = async file => remove(locate(file));
 export async function deleteAllLocalFiles() {
   [keptFolder(), ...CACHE_FOLDERS.map(name => new Directory(Paths.cache, name))].forEach(remove);
 }
+
+export const deleteDownloads = async () => remove(new Directory(Paths.cache, DOWNLOADS));

@@ -90,3 +90,5 @@ export async function deleteAllLocalFiles(user) {
     forgetDownloads(user),
   ]);
 }
+
+export const deleteDownloads = () => forgetDownloads({ role: 'guardian' });

@@ -11,6 +11,7 @@ export const queryKeys = {
     all: [account],
     devices: [account, 'devices'],
   },
+  approvals: [TOPICS.approvals],
   appointments: {
     all: [appointments],
     list: filters => [appointments, 'list', filters],
@@ -21,6 +22,7 @@ export const queryKeys = {
     all: [children],
     ofGuardian: guardianId => [children, 'of', guardianId ?? 'me'],
     detail: childId => [children, childId],
+    access: childId => [children, childId, 'access'],
     chartOpenings: childId => [children, childId, 'chart-openings'],
     patients: search => [children, 'patients', search],
     recipients: [children, 'recipients'],
@@ -42,6 +44,7 @@ export const queryKeys = {
     blockedDates: doctorId => [doctors, doctorId, 'blocked-dates'],
   },
   files: {
+    all: ['files'],
     stored: (fileKey, thumb) => ['files', fileKey, thumb],
     local: location => ['files', location],
   },
@@ -49,7 +52,11 @@ export const queryKeys = {
     all: ['guardians'],
     search: search => ['guardians', 'search', search],
     detail: guardianId => ['guardians', guardianId],
+    duplicates: ['guardians', 'duplicates'],
+    uninvited: ['guardians', 'uninvited'],
   },
+  importPreview: request => ['import-preview', request],
+  invitations: [TOPICS.invitations],
   messages: {
     all: ['messages'],
     history: conversationId => ['messages', conversationId],

@@ -24,7 +24,7 @@ function CorrectionNotice({ correction: { from, to } }) {
   );
 }
 
-// Prompts about the user's e-mail address when it is unconfirmed or the desk has changed it.
+// Prompts about the user's e-mail address when it is missing or unconfirmed, or the desk has changed it.
 export function AddressPrompt() {
   const navigation = useNavigation();
   const { user } = useSession();
@@ -32,12 +32,22 @@ export function AddressPrompt() {
   return (
     <>
       {user.emailCorrection ? <CorrectionNotice correction={user.emailCorrection} /> : null}
-      {signInByCode && !user.emailProven ? (
+      {signInByCode && user.email && !user.emailProven ? (
         <ListRow
           icon="mark-email-unread"
           tone="note"
           title="Confirm your e-mail"
-          subtitle="So that you can always get back in."
+          subtitle="So that you can always get back in, and invitations find you."
+          onPress={() => navigation.navigate('EmailAddress')}
+          className="rounded-2xl bg-card"
+        />
+      ) : null}
+      {user.email === null ? (
+        <ListRow
+          icon="mark-email-unread"
+          tone="caution"
+          title="Add an e-mail address"
+          subtitle="The one you gave is someone else's. Without one you cannot sign in again."
           onPress={() => navigation.navigate('EmailAddress')}
           className="rounded-2xl bg-card"
         />

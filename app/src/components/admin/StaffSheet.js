@@ -11,6 +11,8 @@ export const ROLE_LABELS = {
   guardian: 'Guardian',
 };
 
+const REPLACED_HINT = 'They must replace one that you set when they next sign in.';
+
 const toOptions = labels => Object.entries(labels).map(([value, label]) => ({ value, label }));
 
 const TYPE_OPTIONS = Object.entries(TYPE_DISPLAY).map(([value, { label }]) => ({ value, label }));
@@ -32,9 +34,16 @@ export function StaffSheet({ person, clinics, onClose }) {
         />
       ) : null}
       <TextField control={control} name="fullName" label="Name" kind="name" />
-      {isNew ? (
-        <TextField control={control} name="email" label="E-mail" kind="email" autoComplete="off" />
-      ) : null}
+      {role === 'guardian' ? null : (
+        <TextField
+          control={control}
+          name="email"
+          label="E-mail"
+          hint={isNew ? undefined : 'They sign in with it. A change signs them out.'}
+          kind="email"
+          autoComplete="off"
+        />
+      )}
       {role === 'doctor' || role === 'staff' ? (
         <ChoiceField
           control={control}
@@ -56,13 +65,17 @@ export function StaffSheet({ person, clinics, onClose }) {
           />
         </>
       ) : null}
-      <TextField
-        control={control}
-        name="password"
-        label={isNew ? 'First password' : 'New password'}
-        hint={isNew ? PASSWORD_HINT : 'Leave it empty to keep their password.'}
-        kind="newPassword"
-      />
+      {role === 'guardian' ? (
+        <Notice message="An admin sets no family's password or address. A family that is locked out asks the front desk." />
+      ) : (
+        <TextField
+          control={control}
+          name="password"
+          label={isNew ? 'First password' : 'New password'}
+          hint={`${isNew ? PASSWORD_HINT : 'Leave it empty to keep their password.'} ${REPLACED_HINT}`}
+          kind="newPassword"
+        />
+      )}
       {isNew ? null : (
         <ToggleRow control={control} name="active" title="Can sign in" className="px-0" />
       )}

@@ -1,18 +1,31 @@
 import { useAnotherCode, useCodeForm } from '../../hooks/auth/useCodeForms';
 import { toast } from '../../utils/toast';
-import { Button, DateField, ErrorNotice } from '../common';
+import { Button, confirm, ErrorNotice } from '../common';
+import { ChildAnswerFields } from '../guardians/ChildAnswerFields';
 import { AuthFrame } from './AuthFrame';
 import { CodeField } from './CodeField';
 import { NewPasswordField } from './NewPasswordField';
 
+const QUESTIONS = ['needs_birth_date', 'no_account'];
+
+const START_EMPTY = {
+  title: 'Start an empty account?',
+  message:
+    'Do this only if someone else gave your address by mistake. You will not see the children who are registered under it.',
+  confirmLabel: 'Start empty',
+};
+
 export function CodeEntryStep({ email, resetsPassword, onEntered, onBack }) {
   const form = useCodeForm({ email, resetsPassword, onSuccess: onEntered });
-  const { control, submit, busy, error, needsBirthDate } = form;
+  const { control, submit, submitAsNew, busy, error, needsAnswers } = form;
   const anotherCode = useAnotherCode(() => {
     form.resetField('code');
     toast('A new code is on its way. Use the newest one.');
   });
-  const isQuestion = error?.code === 'needs_birth_date';
+  const mainAction =
+    error?.code === 'no_account'
+      ? { label: 'Make a new account', onPress: submitAsNew }
+      : { label: resetsPassword ? 'Save and sign in' : 'Sign in', onPress: submit };
 
   return (
     <AuthFrame
@@ -21,16 +34,16 @@ export function CodeEntryStep({ email, resetsPassword, onEntered, onBack }) {
       subtitle={`We sent it to ${email}.`}>
       <CodeField control={control} name="code" onSubmitEditing={submit} />
       {resetsPassword ? <NewPasswordField control={control} onSubmitEditing={submit} /> : null}
-      <ErrorNotice error={error} tone={isQuestion ? 'note' : 'bad'} />
-      {needsBirthDate ? (
-        <DateField control={control} name="childDateOfBirth" label="Child's date of birth" />
+      <ErrorNotice error={error} tone={QUESTIONS.includes(error?.code) ? 'note' : 'bad'} />
+      {needsAnswers ? <ChildAnswerFields control={control} /> : null}
+      <Button {...mainAction} busy={busy} className="mt-2" />
+      {needsAnswers || error?.code === 'forbidden' ? (
+        <Button
+          variant="link"
+          label="I have no child at this practice yet"
+          onPress={async () => (await confirm(START_EMPTY)) && submitAsNew()}
+        />
       ) : null}
-      <Button
-        label={resetsPassword ? 'Save and sign in' : 'Sign in'}
-        busy={busy}
-        onPress={submit}
-        className="mt-2"
-      />
       <Button
         variant="link"
         label="Send a new code"

@@ -3,7 +3,10 @@ import { useCodeRequestForm } from '../../hooks/auth/useCodeForms';
 import { Button, ErrorNotice, TextField } from '../common';
 import { AuthFrame } from './AuthFrame';
 
-export function CodeRequestStep({ title, email, onSent }) {
+const FIRST_CODE_HINT =
+  'If you never confirmed this address, your old password stops working. You can then set a new one.';
+
+export function CodeRequestStep({ title, email, resetsPassword, onSent, onNoMailbox }) {
   const navigation = useNavigation();
   const { control, submit, handleSubmit, busy, error } = useCodeRequestForm(email, onSent);
   return (
@@ -12,6 +15,7 @@ export function CodeRequestStep({ title, email, onSent }) {
         control={control}
         name="email"
         label="E-mail"
+        hint={resetsPassword ? undefined : FIRST_CODE_HINT}
         kind="email"
         enterKeyHint="send"
         onSubmitEditing={submit}
@@ -24,6 +28,9 @@ export function CodeRequestStep({ title, email, onSent }) {
         label="I already have a code"
         onPress={handleSubmit(request => onSent(request.email))}
       />
+      {resetsPassword ? (
+        <Button variant="link" label="I can't get to my e-mail" onPress={onNoMailbox} />
+      ) : null}
       <Button variant="link" label="Back to sign in" onPress={() => navigation.popTo('SignIn')} />
     </AuthFrame>
   );

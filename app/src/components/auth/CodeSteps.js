@@ -1,20 +1,30 @@
 import { useState } from 'react';
 import { useSession } from '../../context/SessionContext';
+import { usePractice } from '../../hooks/account/usePractice';
 import { CodeEntryStep } from './CodeEntryStep';
 import { CodeRequestStep } from './CodeRequestStep';
+import { RecoveryStep } from './RecoveryStep';
 import { WelcomeStep } from './WelcomeStep';
 
 // Three steps: the e-mail address, its code, and a welcome form the first time that address is
-// verified.
+// verified. Where no mail can arrive, the front desk's code takes their place.
 export function CodeSteps({ title, typedEmail = '', resetsPassword }) {
   const { signIn } = useSession();
   const [{ email, sent }, setAddress] = useState({ email: typedEmail, sent: false });
   const [firstEntry, setFirstEntry] = useState(null);
+  const [hasNoMailbox, setNoMailbox] = useState(false);
+  const { signInByCode } = usePractice();
 
   if (firstEntry) return <WelcomeStep entry={firstEntry} />;
+  if (signInByCode === false || hasNoMailbox) return <RecoveryStep email={email} />;
   if (!sent) {
     const onSent = address => setAddress({ email: address, sent: true });
-    return <CodeRequestStep title={title} email={email} onSent={onSent} />;
+    return (
+      <CodeRequestStep
+        {...{ title, email, resetsPassword, onSent }}
+        onNoMailbox={() => setNoMailbox(true)}
+      />
+    );
   }
   return (
     <CodeEntryStep

@@ -20,6 +20,7 @@ export { ListRow, RowGroup } from './ListRow';
 export { ErrorNotice, Notice } from './Notice';
 export { PagedList } from './PagedList';
 export { PhoneLink } from './PhoneLink';
+export { ProgressBar } from './ProgressBar';
 export { Loading, QueryState } from './QueryState';
 export { Screen } from './Screen';
 export { SearchField } from './SearchField';

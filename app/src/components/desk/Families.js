@@ -1,53 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { formatPhone } from '../../../../rules/phone.js';
-import { MIN_SEARCH_LENGTH } from '../../../../rules/schemas/guardians.js';
-import { useFamilySearch } from '../../hooks/desk/useFamilies';
+import { View } from 'react-native';
 import { useDebounced } from '../../hooks/useDebounced';
 import { useDeskWidth } from '../../hooks/useDeskWidth';
-import {
-  Avatar,
-  Button,
-  Columns,
-  EmptyState,
-  ListRow,
-  QueryState,
-  RowGroup,
-  SearchField,
-  Text,
-} from '../common';
+import { Avatar, Button, Columns, EmptyState, ListRow, SearchField, Text } from '../common';
 import { FamilyPanel } from './FamilyPanel';
+import { FamilyResults, SEARCH_LABEL } from './FamilyResults';
 import { RegisterSheet } from './FamilySheets';
-
-const describe = ({ children, phone, email }) =>
-  [children.map(child => child.fullName).join(', '), phone ? formatPhone(phone) : email]
-    .filter(Boolean)
-    .join('\n');
+import { describeFamily } from './RegisterEntries';
 
 function Results({ search, guardianId, onOpen }) {
-  const message =
-    search.length < MIN_SEARCH_LENGTH
-      ? 'Type a little more.'
-      : 'No family matches. Try less, or register them.';
+  const renderRow = family => (
+    <ListRow
+      key={family.id}
+      left={<Avatar name={family.fullName} />}
+      title={family.fullName}
+      subtitle={describeFamily(family)}
+      aria-current={family.id === guardianId}
+      className={family.id === guardianId ? 'rounded-2xl bg-inset' : ''}
+      onPress={() => onOpen(family.id)}
+    />
+  );
   return (
-    <QueryState
-      query={useFamilySearch(search)}
-      empty={<EmptyState icon="search" message={message} />}>
-      {({ items, hasMore }) => (
-        <RowGroup footnote={hasMore && 'There are more matches. Type more to narrow them.'}>
-          {items.map(family => (
-            <ListRow
-              key={family.id}
-              left={<Avatar name={family.fullName} />}
-              title={family.fullName}
-              subtitle={describe(family)}
-              aria-current={family.id === guardianId}
-              className={family.id === guardianId ? 'rounded-2xl bg-inset' : ''}
-              onPress={() => onOpen(family.id)}
-            />
-          ))}
-        </RowGroup>
-      )}
-    </QueryState>
+    <FamilyResults
+      search={search}
+      whenNone="No family matches. Try less, or register them."
+      renderRows={families => families.map(renderRow)}
+    />
+  );
+}
+
+function RegisterTools() {
+  const navigation = useNavigation();
+  const open = screen => () => navigation.navigate(screen);
+  return (
+    <View className="flex-row flex-wrap justify-center gap-x-4">
+      <Button variant="link" label="Likely doubles" onPress={open('Duplicates')} />
+      <Button variant="link" label="Import families" onPress={open('ImportFamilies')} />
+    </View>
   );
 }
 
@@ -65,12 +55,7 @@ export function Families({ search, onSearch, guardianId, onOpen }) {
 
   const finder = (
     <>
-      <SearchField
-        label="Name, phone, e-mail or child"
-        value={search}
-        onChange={onSearch}
-        autoFocus={isWide}
-      />
+      <SearchField label={SEARCH_LABEL} value={search} onChange={onSearch} autoFocus={isWide} />
       {settled ? <Results search={settled} {...{ guardianId, onOpen }} /> : null}
       <Button
         variant="secondary"
@@ -83,6 +68,7 @@ export function Families({ search, onSearch, guardianId, onOpen }) {
           Find a family to book a visit or add a walk-in.
         </Text>
       )}
+      <RegisterTools />
     </>
   );
   const panel = guardianId ? (
@@ -90,7 +76,7 @@ export function Families({ search, onSearch, guardianId, onOpen }) {
       key={guardianId}
       guardianId={guardianId}
       isNew={guardianId === justRegistered}
-      onClose={() => onOpen(undefined)}
+      onOpen={onOpen}
     />
   ) : (
     isWide && <EmptyState icon="people" message="Find a family to book a visit or add a walk-in." />

@@ -1,8 +1,11 @@
+import { useEffect, useRef } from 'react';
+import { View } from 'react-native';
 import { useChildForm } from '../../hooks/children/useChildForm';
 import { useAddressForm, useContactForm, useRegisterForm } from '../../hooks/desk/useFamilies';
-import { toast } from '../../utils/toast';
+import { toastDoneOrAsked } from '../../utils/approvalWords';
 import { ChildFields } from '../children/ChildFields';
-import { FormSheet, TextField } from '../common';
+import { FormSheet, Text, TextField } from '../common';
+import { ChildEntry, FamilyEntry } from './RegisterEntries';
 
 // The browser's autofill would offer the clerk's own details.
 const fieldOf = ({ control, submit }) => ({
@@ -10,6 +13,22 @@ const fieldOf = ({ control, submit }) => ({
   onSubmitEditing: submit,
   autoComplete: 'off',
 });
+
+// The focus scrolls them into view, and keeps a second Enter from saving past them.
+function Matches({ entries }) {
+  const list = useRef(null);
+  const ids = entries.map(({ key }) => key).join();
+  useEffect(() => void list.current?.focus?.(), [ids]);
+  if (entries.length === 0) return null;
+  return (
+    <View ref={list} tabIndex={-1} className="gap-2">
+      <Text variant="label">
+        Already in the register. Open one, or go on if this is someone else.
+      </Text>
+      {entries}
+    </View>
+  );
+}
 
 function ContactFields({ form }) {
   return (
@@ -28,15 +47,22 @@ function ContactFields({ form }) {
 
 export function RegisterSheet({ search, onDone, onClose }) {
   const form = useRegisterForm(search, onDone);
+  const matches = form.matches.map(family => (
+    <FamilyEntry key={family.id} family={family} onPress={() => onDone(family)} />
+  ));
   return (
-    <FormSheet title="Register a family" submitLabel="Register" {...{ form, onClose }}>
+    <FormSheet
+      title="Register a family"
+      submitLabel={form.matches.length > 0 ? 'Register anyway' : 'Register'}
+      {...{ form, onClose }}>
+      <Matches entries={matches} />
       <ContactFields form={form} />
       <TextField
         {...fieldOf(form)}
         name="email"
         label="E-mail (optional)"
         kind="email"
-        hint="With it, the family can take over this account in the app, by a code."
+        hint="The family can then sign in with a code sent there, and a child's name and birth date."
       />
     </FormSheet>
   );
@@ -52,8 +78,8 @@ export function ContactSheet({ family, onClose }) {
 }
 
 export function AddressSheet({ family, onClose }) {
-  const form = useAddressForm(family, () => {
-    toast('Address saved.');
+  const form = useAddressForm(family, reply => {
+    toastDoneOrAsked(reply, 'Address saved.');
     onClose();
   });
   return (
@@ -63,20 +89,24 @@ export function AddressSheet({ family, onClose }) {
         name="email"
         label="E-mail"
         kind="email"
-        hint="Be sure who is asking: this address opens the account. The change is logged and shown to the family."
+        hint="Be sure who is asking: this address stands as their invitation, and the old one stops working."
         autoFocus
       />
     </FormSheet>
   );
 }
 
-export function AddChildSheet({ family, onClose }) {
+export function AddChildSheet({ family, onOpenFamily, onClose }) {
   const form = useChildForm({ guardianId: family.id, onSuccess: onClose });
+  const matches = form.matches.map(child => (
+    <ChildEntry key={child.id} child={child} onPress={() => onOpenFamily(child.family.id)} />
+  ));
   return (
     <FormSheet
       title={`Add a child for ${family.fullName}`}
-      submitLabel="Add child"
+      submitLabel={form.matches.length > 0 ? 'Add anyway' : 'Add child'}
       {...{ form, onClose }}>
+      <Matches entries={matches} />
       <ChildFields control={form.control} />
     </FormSheet>
   );

@@ -2,19 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useCallsToMake, useTickOffCall } from '../../hooks/notices/useCallsToMake';
-import { Button, EmptyState, Notice, PhoneLink, Sheet, Text } from '../common';
-
-function Contact({ guardian: { fullName, phone, secondPhone } }) {
-  return (
-    <View className="flex-row flex-wrap items-center gap-x-3">
-      <Text variant="quiet" className="shrink">
-        {phone || secondPhone ? fullName : `${fullName} has no phone number.`}
-      </Text>
-      <PhoneLink phone={phone} />
-      <PhoneLink phone={secondPhone} />
-    </View>
-  );
-}
+import { Button, EmptyState, Notice, Sheet, Text } from '../common';
+import { GuardianContacts } from '../guardians/GuardianContacts';
 
 function CallToMake({ call: { id, say, appointment }, onOpen }) {
   const tickOff = useTickOffCall();
@@ -22,9 +11,7 @@ function CallToMake({ call: { id, say, appointment }, onOpen }) {
   return (
     <View role="listitem" className="gap-1 border-t border-line py-3">
       <Text variant="strong">{fullName}</Text>
-      {appointment.guardians.map(guardian => (
-        <Contact key={guardian.id} guardian={guardian} />
-      ))}
+      <GuardianContacts of={appointment} />
       <Text className="rounded-lg bg-inset p-3">{say}</Text>
       <View className="flex-row flex-wrap gap-2 pt-2">
         <Button

@@ -1,23 +1,16 @@
 import { View } from 'react-native';
-import { Button, ErrorNotice, Text } from '../common';
+import { Button, ErrorNotice, ProgressBar } from '../common';
 
 function UploadProgress({ progress, onCancel }) {
   const percent = Math.round(progress * 100);
   return (
     <View className="flex-row items-center gap-4">
-      <View className="flex-1 gap-2">
-        <Text variant="label">{percent < 100 ? `Uploading… ${percent}%` : 'Finishing…'}</Text>
-        <View
-          accessible
-          role="progressbar"
-          aria-label="Upload"
-          aria-valuemin={0}
-          aria-valuemax={100}
-          aria-valuenow={percent}
-          className="h-2 overflow-hidden rounded-full bg-inset">
-          <View className="h-2 bg-brand" style={{ width: `${percent}%` }} />
-        </View>
-      </View>
+      <ProgressBar
+        name="Upload"
+        label={percent < 100 ? `Uploading… ${percent}%` : 'Finishing…'}
+        share={progress}
+        className="flex-1"
+      />
       <Button variant="secondary" label="Cancel" onPress={onCancel} />
     </View>
   );

@@ -12,8 +12,8 @@ export function CurrentAddressCard({ canConfirm, onSent }) {
 
   return (
     <Card title="Your address" action={<StatusPill {...status} />}>
-      <Text>{email}</Text>
-      {canConfirm && !emailProven ? (
+      <Text>{email ?? 'None yet'}</Text>
+      {canConfirm && email && !emailProven ? (
         <Button label="Confirm it by code" busy={busy} onPress={() => run({ email })} />
       ) : null}
     </Card>

@@ -95,8 +95,11 @@ export function useNotification(kind) {
   return { value: busy ? input : (user.notifications?.[kind] ?? true), onChange: run };
 }
 
-export const useDeleteAccount = () =>
-  useAction(account.deleteAccount, {
+export const useDeletionForm = confirmFirst =>
+  useSchemaForm({
+    schema: schemas.accountDeletion,
+    defaultValues: { currentPassword: '', code: '' },
+    confirmFirst,
+    send: account.deleteAccount,
     onSuccess: () => toast('Your account is deleted.'),
-    onError: null,
   });

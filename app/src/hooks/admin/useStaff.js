@@ -33,7 +33,8 @@ export const useStaffForm = (person, clinics, onSuccess) =>
       active: person.active ?? true,
     },
     saves: person.id ? 'changes' : 'new',
-    send: fields => saveUser(person.id, fields),
+    send: fields =>
+      saveUser(person.id, person.id ? fields : { ...fields, mustChangePassword: true }),
     invalidates: [queryKeys.staff.all],
     onSuccess,
   });

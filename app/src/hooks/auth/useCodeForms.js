@@ -22,17 +22,27 @@ export const useAnotherCode = onSuccess =>
   useAction(auth.requestCode, { onSuccess, whenOffline: unreachable });
 
 export function useCodeForm({ email, resetsPassword, onSuccess }) {
-  const [needsBirthDate, setNeedsBirthDate] = useState(false);
+  const [needsAnswers, setNeedsAnswers] = useState(false);
   const form = useSchemaForm({
     schema: resetsPassword ? schemas.passwordReset : schemas.codeSignIn,
-    defaultValues: { email, code: '', childDateOfBirth: '', newPassword: '' },
+    defaultValues: { email, code: '', childName: '', childDateOfBirth: '', newPassword: '' },
     send: resetsPassword ? auth.resetPassword : auth.signInByCode,
     recover: resetsPassword && (({ newPassword }) => auth.signIn({ email, password: newPassword })),
     onSuccess,
-    onError: error => error.code === 'needs_birth_date' && setNeedsBirthDate(true),
+    onError: error => error.code === 'needs_birth_date' && setNeedsAnswers(true),
     whenOffline: unreachable,
   });
-  return { ...form, needsBirthDate };
+
+  // Agreeing to an empty account holds for that one try, and answers nothing about a child.
+  async function submitAsNew() {
+    form.resetField('childName');
+    form.resetField('childDateOfBirth');
+    form.setValue('newAccount', true);
+    await form.submit();
+    form.setValue('newAccount', undefined);
+  }
+
+  return { ...form, needsAnswers, submitAsNew };
 }
 
 // The session has not started yet, so these requests pass the new token explicitly.

@@ -7,6 +7,7 @@ import { uploadFile } from '../../services/files';
 import { queryKeys } from '../../services/queryKeys';
 import { useAction } from '../useAction';
 import { useSchemaForm } from '../useSchemaForm';
+import { useDoubleCheck } from './useDoubleCheck';
 
 const valuesOf = child => ({
   fullName: child?.fullName ?? '',
@@ -28,6 +29,7 @@ const valuesOf = child => ({
 export function useChildForm({ child, guardianId, onSuccess }) {
   const queryClient = useQueryClient();
   const uploaded = useRef(null);
+  const { matches, checkDouble } = useDoubleCheck(guardianId);
 
   // Reuses the uploaded photo when the form is submitted again after an error.
   async function keyOf(photo) {
@@ -49,6 +51,8 @@ export function useChildForm({ child, guardianId, onSuccess }) {
   }
 
   async function send({ newPhoto, ...fields }) {
+    // After a lost reply the match would be this very child.
+    if (!child && form.unanswered().length === 0) await checkDouble(fields);
     if (newPhoto) fields.photoKey = await keyOf(newPhoto);
     if (!child) return addChild({ ...fields, guardianId });
     return changeChild(child.id, withListEdits(fields));
@@ -86,7 +90,7 @@ export function useChildForm({ child, guardianId, onSuccess }) {
     [watch, clearError],
   );
 
-  return form;
+  return { ...form, matches };
 }
 
 export function useDeleteChild(childId, options) {

@@ -15,6 +15,8 @@ import {
   searchFamilies,
 } from '../../services/guardians';
 import { queryKeys } from '../../services/queryKeys';
+import { findFamiliesLike } from '../../services/register';
+import { useMatchCheck } from '../useMatchCheck';
 import { useSchemaForm } from '../useSchemaForm';
 
 export const useFamilySearch = search =>
@@ -32,25 +34,39 @@ export const useFamily = guardianId =>
     queryFn: () => fetchFamily(guardianId),
   });
 
-// Prefills the registration form with the search text that found nobody.
-function fieldsFrom(search) {
+const DATE_LIKE = /^\d{1,4}([/.-])\d\d?\1\d{1,4}$|^(?=.*\p{L})(?!.*@).*\d/u;
+
+// Prefills the registration form with the search text that found nobody, unless it is a birth date.
+function fieldsFrom(typed) {
+  const search = DATE_LIKE.test(typed) ? '' : typed;
   const field = search.includes('@') ? 'email' : /\p{L}/u.test(search) ? 'fullName' : 'phone';
   return { fullName: '', phone: '', email: '', [field]: search };
 }
 
 export function useRegisterForm(search, onDone) {
   const queryClient = useQueryClient();
-  return useSchemaForm({
+  const { matches, check } = useMatchCheck();
+  const form = useSchemaForm({
     schema: newGuardian,
     defaultValues: fieldsFrom(search),
     saves: 'new',
-    send: registerFamily,
+    async send(fields) {
+      // After a lost reply the match would be this very family.
+      if (form.unanswered().length === 0) {
+        check(
+          await findFamiliesLike(fields),
+          'Not saved yet. This family may be registered already.',
+        );
+      }
+      return registerFamily(fields);
+    },
     invalidates: [queryKeys.guardians.all],
     onSuccess(family) {
       queryClient.setQueryData(queryKeys.guardians.detail(family.id), family);
       onDone(family);
     },
   });
+  return { ...form, matches };
 }
 
 export const useAddressForm = (family, onSuccess) =>

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { ApprovalsPrompt } from '../../components/admin/ApprovalsPrompt';
 import { ClinicSheet } from '../../components/admin/ClinicSheet';
 import { Button, EmptyState, ListRow, QueryState, RowGroup, Screen } from '../../components/common';
 import { useClinics } from '../../hooks/admin/useClinics';
@@ -11,6 +12,7 @@ export default function Clinics() {
       title="Clinics"
       subtitle="Where the practice sees its patients"
       footer={<Button label="Add a clinic" icon="add" onPress={() => setEdited({})} />}>
+      <ApprovalsPrompt />
       <QueryState
         query={clinics}
         empty={<EmptyState icon="local-hospital" message="Start by adding your first clinic." />}>

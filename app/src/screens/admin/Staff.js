@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { ApprovalsPrompt } from '../../components/admin/ApprovalsPrompt';
 import { ROLE_LABELS, StaffSheet } from '../../components/admin/StaffSheet';
 import {
   Avatar,
@@ -28,6 +29,7 @@ export default function Staff() {
       title="Staff"
       subtitle="Doctors, front desk and admins"
       footer={<Button label="Add a person" icon="add" onPress={() => setEdited({})} />}>
+      <ApprovalsPrompt />
       <SearchField
         label="Find any account by its whole e-mail"
         value={search}

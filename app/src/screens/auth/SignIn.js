@@ -1,5 +1,6 @@
 import { AuthFrame } from '../../components/auth/AuthFrame';
 import { AuthSwitch } from '../../components/auth/AuthSwitch';
+import { InvitedNotice } from '../../components/auth/InvitedNotice';
 import { Button, ErrorNotice, Notice, TextField } from '../../components/common';
 import { usePractice } from '../../hooks/account/usePractice';
 import { useSignInForm } from '../../hooks/auth/usePasswordForms';
@@ -11,6 +12,7 @@ export default function SignIn({ navigation }) {
 
   return (
     <AuthFrame title="Sign in" subtitle="Your child's clinic, wherever you are.">
+      <InvitedNotice />
       {needsFirstAdmin ? (
         <Notice message="This practice has no admin yet.">
           <Button
@@ -37,14 +39,12 @@ export default function SignIn({ navigation }) {
         enterKeyHint="go"
         onSubmitEditing={submit}
       />
-      {signInByCode ? (
-        <Button
-          variant="link"
-          label="Forgot password?"
-          onPress={open('PasswordReset')}
-          className="-my-3 -mr-2 self-end"
-        />
-      ) : null}
+      <Button
+        variant="link"
+        label="Forgot password?"
+        onPress={open('PasswordReset')}
+        className="-my-3 -mr-2 self-end"
+      />
       <ErrorNotice error={error} />
       <Button label="Sign in" busy={busy} onPress={submit} className="mt-2" />
       {signInByCode ? (

@@ -27,10 +27,10 @@ export default function SignUp({ navigation }) {
         {...thenFocus('phone')}
       />
       {signInByCode && addressIsTaken ? (
-        <Notice message="The front desk may have registered you already.">
+        <Notice message="If this address is yours, a code sent there lets you in.">
           <Button
             variant="link"
-            label="Open that account with a code"
+            label="Sign in with a code"
             onPress={() => navigation.navigate('CodeSignIn', { email: getValues('email') })}
             className="-ml-2 self-start"
           />

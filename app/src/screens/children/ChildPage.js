@@ -2,6 +2,7 @@ import { NextVisit, RecentRecords, Threads } from '../../components/childPage/Ch
 import { QuickActions } from '../../components/childPage/QuickActions';
 import { QueryState, Screen } from '../../components/common';
 import { usableData } from '../../components/common/QueryState';
+import { GuardiansRow } from '../../components/guardians/GuardiansRow';
 import { ChildCard } from '../../components/records/ChildCard';
 import { useChild } from '../../hooks/children/useChildren';
 
@@ -18,6 +19,7 @@ export default function ChildPage({ route }) {
             <NextVisit childId={childId} />
             <RecentRecords childId={childId} />
             <Threads childId={childId} />
+            <GuardiansRow childId={childId} />
           </>
         )}
       </QueryState>

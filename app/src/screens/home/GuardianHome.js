@@ -1,5 +1,6 @@
 import { AddressPrompt } from '../../components/account/AddressPrompt';
 import { Button, EmptyState, QueryState, Screen } from '../../components/common';
+import { InvitationPrompt } from '../../components/guardians/InvitationPrompt';
 import { Children } from '../../components/home/Children';
 import { ClinicPhones, ClosedClinics } from '../../components/home/FamilyClinics';
 import { InstallOffer } from '../../components/home/InstallOffer';
@@ -38,6 +39,7 @@ export default function GuardianHome({ navigation }) {
       footer={mainAction && <Button {...mainAction} />}>
       <StuckMessagesNotice />
       <NoticeCards />
+      <InvitationPrompt />
       <ClosedClinics />
       <QueryState
         query={children}
@@ -45,6 +47,11 @@ export default function GuardianHome({ navigation }) {
           <EmptyState
             icon="child-care"
             message="Start with your child's name and birthday. Then you can book visits."
+            action={{
+              variant: 'link',
+              label: 'Enter an invitation code',
+              onPress: () => navigation.navigate('AcceptInvitation'),
+            }}
           />
         }>
         {family => (

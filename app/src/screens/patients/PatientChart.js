@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 import { Button, EmptyState, Notice, Screen, Segments } from '../../components/common';
 import { usableData } from '../../components/common/QueryState';
 import { ChartAppointments } from '../../components/patients/ChartAppointments';
@@ -18,17 +20,29 @@ const SECTIONS = [
 ];
 
 function Profile({ childId }) {
+  const navigation = useNavigation();
   const { user } = useSession();
   const openConversation = useOpenConversation();
   return (
     <ChildCard childId={childId} withCareFacts>
-      <Button
-        pill
-        variant="secondary"
-        icon="chat"
-        label="Message the family"
-        onPress={() => openConversation({ childId, doctorId: user.id })}
-      />
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          pill
+          variant="secondary"
+          icon="chat"
+          label="Message the family"
+          onPress={() => openConversation({ childId, doctorId: user.id })}
+          className="grow"
+        />
+        <Button
+          pill
+          variant="secondary"
+          icon="people"
+          label="Guardians"
+          onPress={() => navigation.navigate('WhoHasAccess', { childId })}
+          className="grow"
+        />
+      </View>
     </ChildCard>
   );
 }

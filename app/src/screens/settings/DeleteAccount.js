@@ -1,7 +1,8 @@
 import { Button, confirm, ErrorNotice, ListRow, RowGroup, Screen } from '../../components/common';
+import { DeletionProof } from '../../components/settings/DeletionProof';
 import { DownloadButton } from '../../components/settings/DownloadButton';
 import { useSession } from '../../context/SessionContext';
-import { useDeleteAccount } from '../../hooks/account/useAccountForms';
+import { useDeletionForm } from '../../hooks/account/useAccountForms';
 
 const signedOut = {
   icon: 'logout',
@@ -13,13 +14,18 @@ const FOR_A_FAMILY = {
   retained: {
     title: "Your children's medical history",
     subtitle:
-      'Profiles, visits, records, uploads and messages, with your name and contact details, for as long as its policy requires. They no longer show in the app, to anyone.',
+      'Profiles, visits, records, uploads and messages, with your name and contact details, for as long as its policy requires.',
   },
   effects: [
     {
       icon: 'event-busy',
-      title: 'Upcoming visits are cancelled',
-      subtitle: 'For all of your children.',
+      title: 'Children who have only you leave the app',
+      subtitle: 'Their upcoming visits are cancelled.',
+    },
+    {
+      icon: 'people',
+      title: 'Children whom you share stay',
+      subtitle: 'Their other guardians keep the visits, records and messages.',
     },
     signedOut,
   ],
@@ -44,16 +50,11 @@ const LAST_QUESTION = {
 export default function DeleteAccount() {
   const isFamily = useSession().user.role === 'guardian';
   const { retained, effects } = isFamily ? FOR_A_FAMILY : FOR_STAFF;
-  const { run, busy, error } = useDeleteAccount();
+  const form = useDeletionForm(() => confirm(LAST_QUESTION));
   const footer = (
     <>
-      <ErrorNotice error={error} />
-      <Button
-        variant="danger"
-        label="Delete my account"
-        busy={busy}
-        onPress={async () => (await confirm(LAST_QUESTION)) && run()}
-      />
+      <ErrorNotice error={form.error} />
+      <Button variant="danger" label="Delete my account" busy={form.busy} onPress={form.submit} />
     </>
   );
 
@@ -68,6 +69,7 @@ export default function DeleteAccount() {
         ))}
       </RowGroup>
       {isFamily ? <DownloadButton variant="secondary" /> : null}
+      <DeletionProof form={form} />
     </Screen>
   );
 }

@@ -2,11 +2,9 @@ import { NewPasswordField } from '../../components/auth/NewPasswordField';
 import { Button, Card, ErrorNotice, Screen, Text } from '../../components/common';
 import { CurrentPasswordField } from '../../components/settings/CurrentPasswordField';
 import { usePasswordForm } from '../../hooks/account/useAccountForms';
-import { usePractice } from '../../hooks/account/usePractice';
 import { toast } from '../../utils/toast';
 
 export default function Password({ navigation }) {
-  const { signInByCode } = usePractice();
   const { control, setFocus, submit, busy, error } = usePasswordForm(() => {
     navigation.goBack();
     toast('Your new password is saved.');
@@ -17,7 +15,7 @@ export default function Password({ navigation }) {
       <Card className="gap-4">
         <CurrentPasswordField
           control={control}
-          hint={signInByCode ? 'Forgotten it? Sign out, then choose "Forgot password?".' : null}
+          hint='Forgotten it? Sign out, then choose "Forgot password?".'
           enterKeyHint="next"
           onSubmitEditing={() => setFocus('newPassword')}
         />

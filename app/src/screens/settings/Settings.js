@@ -34,6 +34,13 @@ export default function Settings({ navigation }) {
         <ListRow icon="devices" title="Signed-in devices" onPress={open('Devices')} />
         {user.role === 'guardian' ? (
           <ListRow
+            icon="group-add"
+            title="Enter an invitation code"
+            onPress={open('AcceptInvitation')}
+          />
+        ) : null}
+        {user.role === 'guardian' ? (
+          <ListRow
             icon="privacy-tip"
             title="Your data"
             subtitle="Who sees it, and a copy to keep"

@@ -1,0 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
+import { useApprovals } from '../../hooks/admin/useApprovals';
+import { ListRow } from '../common';
+
+// Shows only while the desk waits for an admin.
+export function ApprovalsPrompt() {
+  const navigation = useNavigation();
+  const { data = [], hasNextPage } = useApprovals();
+  if (data.length === 0) return null;
+  const count = hasNextPage ? `Over ${data.length}` : data.length;
+  return (
+    <ListRow
+      icon="verified-user"
+      tone="caution"
+      title={count === 1 ? '1 request waits for approval' : `${count} requests wait for approval`}
+      subtitle="From the front desk"
+      onPress={() => navigation.navigate('Approvals')}
+      className="rounded-2xl bg-card"
+    />
+  );
+}

@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRecoveryForm } from '../../hooks/auth/useRecoveryForm';
+import { Button, ErrorNotice, Notice, TextField } from '../common';
+import { ChildAnswerFields } from '../guardians/ChildAnswerFields';
+import { InvitationCodeField } from '../guardians/InvitationCodeField';
+import { AuthFrame } from './AuthFrame';
+import { NewPasswordField } from './NewPasswordField';
+
+// The way back in where no code can be mailed: the practice sends no mail, or the mailbox is lost.
+export function RecoveryStep({ email }) {
+  const navigation = useNavigation();
+  const { control, submit, busy, error } = useRecoveryForm(email);
+  return (
+    <AuthFrame
+      icon="support-agent"
+      title="Get back in"
+      subtitle="Call or visit your clinic's front desk, and ask for an invitation code.">
+      <Notice message="If you work at the practice, ask an admin to set a new password." />
+      <InvitationCodeField control={control} />
+      <ChildAnswerFields control={control} />
+      <TextField control={control} name="email" label="Your e-mail" kind="email" />
+      <NewPasswordField control={control} onSubmitEditing={submit} />
+      <ErrorNotice error={error} tone={error?.code === 'needs_approval' ? 'note' : 'bad'} />
+      <Button label="Save and sign in" busy={busy} onPress={submit} className="mt-2" />
+      <Button variant="link" label="Back to sign in" onPress={() => navigation.popTo('SignIn')} />
+    </AuthFrame>
+  );
+}

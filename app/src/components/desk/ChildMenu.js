@@ -1,0 +1,108 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useChildCorrectionForm, useMoveChild, useRemoveChild } from '../../hooks/desk/useRegister';
+import { confirm, DateField, FormSheet, ListRow, Sheet, TextField } from '../common';
+import { MergeChildrenSheet } from './MergeSheets';
+import { ChildPicker, FamilyPicker } from './RegisterPickers';
+
+function CorrectionSheet({ child, onClose }) {
+  const form = useChildCorrectionForm(child, onClose);
+  return (
+    <FormSheet title="Correct name or birth date" {...{ form, onClose }}>
+      <TextField
+        control={form.control}
+        name="fullName"
+        label="Child's full name"
+        kind="name"
+        autoComplete="off"
+        autoFocus
+        onSubmitEditing={form.submit}
+      />
+      <DateField
+        control={form.control}
+        name="dateOfBirth"
+        label="Date of birth"
+        hint="Guardians on the app are told of the change."
+      />
+    </FormSheet>
+  );
+}
+
+function MoveSheet({ child, onClose }) {
+  const { run } = useMoveChild(onClose);
+  async function ask(family) {
+    const isSure = await confirm({
+      title: `Move ${child.fullName} to ${family.fullName}?`,
+      message: 'The visits and the chart go along. Every other guardian loses the child.',
+      confirmLabel: 'Move',
+    });
+    if (isSure) run({ childId: child.id, intoGuardianId: family.id });
+  }
+  return (
+    <FamilyPicker
+      title="Move to which family?"
+      exceptId={child.guardianId}
+      onPick={ask}
+      onClose={onClose}
+    />
+  );
+}
+
+function DoubleSheet({ child, onClose }) {
+  const [double, setDouble] = useState(null);
+  if (double) return <MergeChildrenSheet pair={[child, double]} onClose={onClose} />;
+  return (
+    <ChildPicker
+      title="Which entry is the same child?"
+      firstSearch={child.dateOfBirth}
+      exceptId={child.id}
+      onPick={setDouble}
+      onClose={onClose}
+    />
+  );
+}
+
+const SHEETS = { correct: CorrectionSheet, move: MoveSheet, merge: DoubleSheet };
+
+// What the desk does to keep a child's entry right. `child.family` is the open family.
+export function ChildMenu({ child, onClose }) {
+  const navigation = useNavigation();
+  const [chosen, choose] = useState(null);
+  const remove = useRemoveChild(onClose);
+  const Chosen = SHEETS[chosen];
+  if (Chosen) return <Chosen {...{ child, onClose }} />;
+
+  function openAccess() {
+    onClose();
+    navigation.navigate('WhoHasAccess', { childId: child.id });
+  }
+
+  async function askToRemove() {
+    const isSure = await confirm({
+      title: `Remove ${child.fullName} from the register?`,
+      message: 'This is for a child who was entered by mistake. It cannot be undone.',
+      confirmLabel: 'Remove',
+      danger: true,
+    });
+    if (isSure) remove.run(child.id);
+  }
+
+  return (
+    <Sheet title={child.fullName} onClose={onClose}>
+      <View className="-mx-4">
+        <ListRow icon="people" title="Who has access" onPress={openAccess} />
+        <ListRow icon="edit" title="Correct name or birth date" onPress={() => choose('correct')} />
+        <ListRow icon="swap-horiz" title="Move to another family" onPress={() => choose('move')} />
+        <ListRow icon="call-merge" title="Merge with a double" onPress={() => choose('merge')} />
+        <ListRow
+          icon="delete"
+          tone="bad"
+          title="Remove from the register"
+          right={null}
+          onPress={askToRemove}
+        />
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,58 @@
+import { useEffect, useRef } from 'react';
+import { View } from 'react-native';
+import { Avatar, Button, Card, IconButton, MediaRow, PhoneLink, StatusPill, Text } from '../common';
+
+// `onOpen(name)` opens one of the family's sheets.
+export function FamilyContact({ family, takesFocus, onOpen, onClose }) {
+  const { fullName, phone, secondPhone, email, emailProven, keptByDesk } = family;
+  // Moves keyboard focus to this card, so that Tab skips the remaining search results.
+  const card = useRef(null);
+  useEffect(() => {
+    if (takesFocus) card.current?.focus?.();
+  }, [takesFocus]);
+  const link = (label, sheet) => (
+    <Button variant="link" label={label} onPress={() => onOpen(sheet)} />
+  );
+  return (
+    <Card ref={card} tabIndex={-1} className="gap-1">
+      <View className="flex-row items-center gap-3">
+        <MediaRow picture={<Avatar name={fullName} />} className="flex-1">
+          <Text variant="heading">{fullName}</Text>
+        </MediaRow>
+        {keptByDesk ? (
+          <IconButton
+            icon="edit"
+            color="link"
+            label="Correct name or phone"
+            onPress={() => onOpen('contact')}
+          />
+        ) : null}
+        <IconButton icon="close" color="quiet" label="Close this family" onPress={onClose} />
+      </View>
+      <View className="flex-row flex-wrap items-center gap-x-4">
+        <PhoneLink phone={phone} className="self-center" />
+        <PhoneLink phone={secondPhone} className="self-center" />
+        <View className="min-h-11 max-w-full flex-row flex-wrap items-center gap-x-2">
+          <Text variant="quiet" className="shrink">
+            {email ?? 'No e-mail address'}
+          </Text>
+          {email ? (
+            <StatusPill
+              className="self-center"
+              {...(emailProven
+                ? { label: 'Confirmed', tone: 'good' }
+                : { label: 'Not confirmed', tone: 'caution' })}
+            />
+          ) : null}
+        </View>
+      </View>
+      <View className="-mx-2 -mb-2 flex-row flex-wrap gap-x-2">
+        {keptByDesk ? link(email ? 'Correct address' : 'Add address', 'address') : null}
+        {family.children.length > 0
+          ? link(keptByDesk ? 'Invite to the app' : 'Locked out?', 'invite')
+          : null}
+        {link('Merge with a double', 'merge')}
+      </View>
+    </Card>
+  );
+}

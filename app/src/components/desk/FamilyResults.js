@@ -1,0 +1,21 @@
+import { MIN_SEARCH_LENGTH } from '../../../../rules/schemas/guardians.js';
+import { useFamilySearch } from '../../hooks/desk/useFamilies';
+import { EmptyState, QueryState, RowGroup } from '../common';
+
+export const SEARCH_LABEL = 'Name, phone, e-mail or birth date';
+
+// `renderRows(families)` gives the rows of what `search` finds.
+export function FamilyResults({ search, whenNone, renderRows }) {
+  const message = search.length < MIN_SEARCH_LENGTH ? 'Type a little more.' : whenNone;
+  return (
+    <QueryState
+      query={useFamilySearch(search)}
+      empty={<EmptyState icon="search" message={message} />}>
+      {({ items, hasMore }) => (
+        <RowGroup footnote={hasMore && 'There are more matches. Type more to narrow them.'}>
+          {renderRows(items)}
+        </RowGroup>
+      )}
+    </QueryState>
+  );
+}

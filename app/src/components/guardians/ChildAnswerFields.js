@@ -1,0 +1,18 @@
+import { DateField, TextField } from '../common';
+
+// The two facts that go with an invitation, or with a first sign-in by code.
+export function ChildAnswerFields({ control }) {
+  return (
+    <>
+      <TextField
+        control={control}
+        name="childName"
+        label="Child's first name"
+        hint="If there are several children, any one of them."
+        kind="name"
+        autoComplete="off"
+      />
+      <DateField control={control} name="childDateOfBirth" label="Child's date of birth" />
+    </>
+  );
+}

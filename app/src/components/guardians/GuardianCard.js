@@ -1,0 +1,40 @@
+import { View } from 'react-native';
+import { formatLocalDate } from '../../../../rules/clinic-time.js';
+import { Avatar, Card, MediaRow, PhoneLink, StatusPill, Text } from '../common';
+
+function originOf({ id, addedBy, addedByName, addedByDesk, approvedByName, since }) {
+  const date = formatLocalDate(since);
+  if (addedBy === id) return `Has had access since ${date}.`;
+  if (!addedByDesk) return `Let in by ${addedByName} on ${date}.`;
+  return approvedByName
+    ? `Let in by ${addedByName} at the front desk on ${date}, approved by ${approvedByName}.`
+    : `Added by ${addedByName} at the front desk on ${date}.`;
+}
+
+// The server sends contact details only to the doctor and the desk.
+export function GuardianCard({ guardian, isMe, action }) {
+  const { fullName, isMain, usesApp, removalAsked, phone, secondPhone, email } = guardian;
+  return (
+    <Card className="flex-row flex-wrap items-center">
+      <MediaRow top picture={<Avatar name={fullName} />} className="shrink grow basis-60">
+        <View className="gap-1">
+          <Text variant="strong">{isMe ? `${fullName} (you)` : fullName}</Text>
+          {isMain || !usesApp || removalAsked ? (
+            <View className="flex-row flex-wrap gap-1.5">
+              {isMain ? <StatusPill label="Main guardian" /> : null}
+              {usesApp ? null : <StatusPill label="Not on the app" tone="quiet" />}
+              {removalAsked ? (
+                <StatusPill label="Removal waits for an admin" tone="caution" />
+              ) : null}
+            </View>
+          ) : null}
+          <Text variant="quiet">{originOf(guardian)}</Text>
+          {email ? <Text variant="quiet">{email}</Text> : null}
+        </View>
+        <PhoneLink phone={phone} />
+        <PhoneLink phone={secondPhone} />
+      </MediaRow>
+      {action}
+    </Card>
+  );
+}

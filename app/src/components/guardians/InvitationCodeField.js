@@ -1,0 +1,12 @@
+import { TextField } from '../common';
+
+export const InvitationCodeField = props => (
+  <TextField
+    name="code"
+    label="Invitation code"
+    autoCapitalize="characters"
+    autoComplete="off"
+    autoCorrect={false}
+    {...props}
+  />
+);

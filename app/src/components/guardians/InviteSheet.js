@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { formatLocalDate } from '../../../../rules/clinic-time.js';
+import { usePractice } from '../../hooks/account/usePractice';
+import { useInviteForm } from '../../hooks/guardians/useAccess';
+import { useHandOver } from '../../hooks/guardians/useHandOver';
+import { Button, ChoiceField, FormSheet, Notice, Sheet, Text, TextField } from '../common';
+
+const SHARE_BUTTONS = {
+  share: { icon: 'share', label: 'Share' },
+  copy: { icon: 'content-copy', label: 'Copy' },
+};
+
+function CodeSheet({ invitation, wasMailed, advice, onClose }) {
+  const { code, expiresAt, approvalId, email } = invitation;
+  const { method, share, print } = useHandOver(invitation);
+  const footer = <Button label="Done" onPress={onClose} />;
+  return (
+    <Sheet title="Invitation code" onClose={onClose} footer={footer}>
+      <View className="items-center gap-1 rounded-xl bg-inset px-3 py-5">
+        <Text selectable variant="title" className="text-center text-2xl tracking-wider">
+          {code}
+        </Text>
+        <Text variant="quiet" className="text-center">
+          {`It works once, until ${formatLocalDate(expiresAt)}, and is not shown again.`}
+        </Text>
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        {method ? (
+          <Button variant="secondary" {...SHARE_BUTTONS[method]} onPress={share} className="grow" />
+        ) : null}
+        <Button variant="secondary" icon="print" label="Print" onPress={print} className="grow" />
+      </View>
+      {wasMailed ? <Notice tone="good" message={`It is on its way to ${email}.`} /> : null}
+      {approvalId ? (
+        <Notice tone="caution" message="An admin has been asked. It works once they approve." />
+      ) : null}
+      <Text>
+        {advice ??
+          "They sign up or sign in, and enter this code with the child's name and date of birth."}
+      </Text>
+    </Sheet>
+  );
+}
+
+// Makes an invitation, then shows its code. `offer` is that of useInviteForm, and `choices` are the
+// children to choose among. `advice` says how the code is used, where that is not the usual way.
+export function InviteSheet({ title, intro, offer, choices = [], advice, onClose }) {
+  const { signInByCode: sendsMail } = usePractice();
+  const [invitation, setInvitation] = useState(null);
+  const form = useInviteForm(offer, setInvitation);
+  if (invitation) {
+    const wasMailed = sendsMail && invitation.email;
+    return <CodeSheet {...{ invitation, wasMailed, advice, onClose }} />;
+  }
+  return (
+    <FormSheet title={title} submitLabel="Make the invitation" {...{ form, onClose }}>
+      <Text>{intro}</Text>
+      {choices.length > 1 ? (
+        <ChoiceField
+          control={form.control}
+          name="childIds"
+          label="Children to share"
+          options={choices.map(({ id, fullName }) => ({ value: id, label: fullName }))}
+          multiple
+        />
+      ) : null}
+      {sendsMail ? (
+        <TextField
+          control={form.control}
+          name="email"
+          label="Their e-mail (optional)"
+          hint="We mail the code there. You also get it here, to read out, share or print."
+          kind="email"
+          autoComplete="off"
+          onSubmitEditing={form.submit}
+        />
+      ) : null}
+    </FormSheet>
+  );
+}

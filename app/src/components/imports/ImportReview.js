@@ -1,0 +1,88 @@
+import { useImport } from '../../hooks/imports/useImport';
+import {
+  Button,
+  Card,
+  ChoiceField,
+  Columns,
+  ErrorNotice,
+  Notice,
+  ProgressBar,
+  QueryState,
+  Screen,
+} from '../common';
+import { ColumnMatch } from './ColumnMatch';
+import { ImportReport } from './ImportReport';
+import { InviteAll } from './InviteAll';
+
+const DATE_ORDERS = [
+  { value: 'mdy', label: 'Month first' },
+  { value: 'dmy', label: 'Day first' },
+];
+
+function Preview({ preview, dateOrder, setDateOrder }) {
+  const refusal = preview.error?.code === 'invalid' ? preview.error : null;
+  return (
+    <>
+      {refusal ? <Notice role="alert" tone="caution" message={refusal.message} /> : null}
+      {dateOrder || refusal?.fields?.dateOrder ? (
+        <Card>
+          <ChoiceField
+            label="Order of dates"
+            options={DATE_ORDERS}
+            value={dateOrder}
+            onChange={setDateOrder}
+          />
+        </Card>
+      ) : null}
+      {refusal ? null : (
+        <QueryState query={preview}>{report => <ImportReport report={report} />}</QueryState>
+      )}
+    </>
+  );
+}
+
+function ImportFooter({ preview, start, share, busy, error }) {
+  if (busy) {
+    return (
+      <ProgressBar name="Import" label={`Importing… ${Math.round(share * 100)}%`} share={share} />
+    );
+  }
+  return (
+    <>
+      <ErrorNotice error={error} />
+      <Button
+        label={error ? 'Go on with the import' : 'Import'}
+        disabled={!preview.data?.children}
+        onPress={start}
+      />
+    </>
+  );
+}
+
+// `chooser` is the control that picks another file.
+export function ImportReview({ spreadsheet, chooser }) {
+  const job = useImport(spreadsheet);
+  const header = { title: 'Import families', subtitle: spreadsheet.file.name };
+  if (job.result) {
+    return (
+      <Screen {...header}>
+        <InviteAll />
+        <ImportReport report={job.result} isDone />
+        {chooser}
+      </Screen>
+    );
+  }
+  return (
+    <Screen {...header} wide footer={<ImportFooter {...job} />}>
+      <Columns
+        first={
+          <>
+            <ColumnMatch columns={job.columns} onMatch={job.match} />
+            {job.busy ? null : chooser}
+          </>
+        }
+        second={<Preview {...job} />}
+      />
+    </Screen>
+  );
+}

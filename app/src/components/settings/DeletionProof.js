@@ -1,0 +1,36 @@
+import { useState } from 'react';
+import { useSession } from '../../context/SessionContext';
+import { useAddressCodeRequest } from '../../hooks/account/useAccountForms';
+import { usePractice } from '../../hooks/account/usePractice';
+import { CodeField } from '../auth/CodeField';
+import { Button, Card, Text } from '../common';
+import { CurrentPasswordField } from './CurrentPasswordField';
+
+// The password or a mailed code. The server waives both just after a sign-in.
+export function DeletionProof({ form: { control, formState, submit } }) {
+  const { email } = useSession().user;
+  const canMail = usePractice().signInByCode && email;
+  const [isSent, setSent] = useState(false);
+  const request = useAddressCodeRequest(() => setSent(true));
+  return (
+    <Card title="Confirm that it is you">
+      {isSent ? (
+        <Text>{`We sent a code to ${email}.`}</Text>
+      ) : (
+        <CurrentPasswordField control={control} onSubmitEditing={submit} />
+      )}
+      {isSent || formState.errors.code ? (
+        <CodeField control={control} name="code" onSubmitEditing={submit} />
+      ) : null}
+      {canMail ? (
+        <Button
+          variant="link"
+          label={isSent ? 'Send a new code' : 'E-mail me a code'}
+          busy={request.busy}
+          onPress={() => request.run({ email })}
+          className="-ml-2 self-start"
+        />
+      ) : null}
+    </Card>
+  );
+}

@@ -1,0 +1,21 @@
+import { approveAll, decline, fetchApprovals } from '../../services/approvals';
+import { queryKeys } from '../../services/queryKeys';
+import { toast } from '../../utils/toast';
+import { useAction } from '../useAction';
+import { usePagedQuery } from '../usePagedQuery';
+
+const invalidates = [queryKeys.approvals];
+
+export const useApprovals = () =>
+  usePagedQuery({ queryKey: queryKeys.approvals, fetchPage: fetchApprovals });
+
+function report({ approved, refused }) {
+  if (refused.length > 0) toast('Some could not be approved. Each says why.', { tone: 'caution' });
+  else toast(approved === 1 ? 'The request is approved.' : `${approved} requests are approved.`);
+}
+
+// run(ids). `result.refused` holds those that could not be carried out, with why.
+export const useApprove = () => useAction(approveAll, { invalidates, onSuccess: report });
+
+export const useDecline = () =>
+  useAction(decline, { invalidates, onSuccess: () => toast('The request is declined.') });

@@ -1,0 +1,57 @@
+import { useQuery } from '@tanstack/react-query';
+import { childToMatch } from '../../../../rules/schemas/guardians.js';
+import { changeChild, deleteChild } from '../../services/children';
+import { queryKeys } from '../../services/queryKeys';
+import * as register from '../../services/register';
+import { toastDoneOrAsked } from '../../utils/approvalWords';
+import { useAction } from '../useAction';
+import { useSchemaForm } from '../useSchemaForm';
+
+const invalidates = [
+  queryKeys.guardians.all,
+  queryKeys.children.all,
+  queryKeys.appointments.all,
+  queryKeys.conversations.all,
+];
+
+// `onDone(input, isDone)` also runs when the change waits for an admin.
+const useRegisterChange = (perform, doneMessage, onDone) =>
+  useAction(perform, {
+    invalidates,
+    onSuccess(reply, input) {
+      toastDoneOrAsked(reply, doneMessage);
+      onDone?.(input, !reply?.approvalId);
+    },
+  });
+
+export const useMoveChild = onDone =>
+  useRegisterChange(register.moveChild, 'The child is moved.', onDone);
+
+export const useRemoveChild = onDone =>
+  useRegisterChange(deleteChild, 'The child is removed from the register.', onDone);
+
+export const useMergeChild = onDone =>
+  useRegisterChange(register.mergeChild, 'The two entries are now one child.', onDone);
+
+export const useMergeFamily = onDone =>
+  useRegisterChange(register.mergeFamily, 'The two entries are now one family.', onDone);
+
+export const useDismissDuplicates = () =>
+  useRegisterChange(register.dismissDuplicates, 'They stay two children.');
+
+export const useDuplicates = () =>
+  useQuery({
+    queryKey: queryKeys.guardians.duplicates,
+    queryFn: register.fetchDuplicates,
+    meta: { persist: false },
+  });
+
+export const useChildCorrectionForm = ({ id, fullName, dateOfBirth }, onSuccess) =>
+  useSchemaForm({
+    schema: childToMatch,
+    defaultValues: { fullName, dateOfBirth },
+    saves: 'changes',
+    send: changes => changeChild(id, changes),
+    invalidates,
+    onSuccess,
+  });

@@ -1,0 +1,22 @@
+import { printHtml } from '../../services/print';
+import { serverUrl } from '../../services/serverUrl';
+import { shareText, sharingMethod } from '../../services/shareText';
+import { invitationMessage, invitationSlips } from '../../utils/invitationText';
+import { toast } from '../../utils/toast';
+
+const reportFailure = () =>
+  toast('That did not work on this device. Read the code out instead.', { tone: 'bad' });
+
+export const printInvitations = invitations =>
+  printHtml(invitationSlips(invitations, serverUrl)).catch(reportFailure);
+
+// The ways to pass an invitation on. `method` is 'share', 'copy' or null.
+export function useHandOver(invitation) {
+  const method = sharingMethod();
+  const share = () =>
+    shareText(invitationMessage(invitation, serverUrl)).then(
+      () => method === 'copy' && toast('The invitation is copied. Paste it into a message.'),
+      reportFailure,
+    );
+  return { method, share, print: () => printInvitations([invitation]) };
+}

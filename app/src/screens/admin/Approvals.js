@@ -1,0 +1,80 @@
+import { View } from 'react-native';
+import { formatLocalDate } from '../../../../rules/clinic-time.js';
+import { MAX_APPROVALS_AT_ONCE } from '../../../../rules/schemas/invitations.js';
+import {
+  Button,
+  Card,
+  confirm,
+  EmptyState,
+  Notice,
+  PagedList,
+  Screen,
+  Text,
+} from '../../components/common';
+import { useApprovals, useApprove, useDecline } from '../../hooks/admin/useApprovals';
+
+function RequestCard({ request, approve }) {
+  const { id, summary, requestedByName, createdAt } = request;
+  const decline = useDecline();
+  const refusal = approve.result?.refused.find(refused => refused.id === id);
+  return (
+    <Card>
+      <Text variant="strong">{summary}</Text>
+      {refusal ? <Notice tone="bad" message={refusal.message} /> : null}
+      <View className="flex-row flex-wrap items-center gap-2">
+        <Text variant="quiet" className="shrink grow basis-48">
+          {`Asked by ${requestedByName ?? 'the front desk'} on ${formatLocalDate(createdAt)}.`}
+        </Text>
+        <Button
+          pill
+          variant="danger"
+          label="Decline"
+          aria-label={`Decline: ${summary}`}
+          busy={decline.busy}
+          onPress={() => decline.run(id)}
+        />
+        <Button
+          pill
+          variant="secondary"
+          label="Approve"
+          aria-label={`Approve: ${summary}`}
+          busy={approve.busy && approve.input.includes(id)}
+          onPress={() => approve.run([id])}
+        />
+      </View>
+    </Card>
+  );
+}
+
+export default function Approvals() {
+  const requests = useApprovals();
+  const approve = useApprove();
+  // Only those listed: one that arrives while the question is open has not been read.
+  const ids = (requests.data ?? []).slice(0, MAX_APPROVALS_AT_ONCE).map(({ id }) => id);
+
+  async function approveListed() {
+    const isSure = await confirm({
+      title: `Approve these ${ids.length} requests?`,
+      message: "Each changes who can read a child's chart, and is logged under your name.",
+      confirmLabel: 'Approve them',
+    });
+    if (isSure) approve.run(ids);
+  }
+
+  const approveAll = (
+    <Button label={`Approve all ${ids.length}`} busy={approve.busy} onPress={approveListed} />
+  );
+  return (
+    <Screen
+      title="Approvals"
+      subtitle="What the front desk may not do alone"
+      scroll={false}
+      footer={ids.length > 1 && approveAll}>
+      <PagedList
+        query={requests}
+        renderItem={request => <RequestCard {...{ request, approve }} />}
+        empty={<EmptyState icon="verified-user" message="Nothing waits for your approval." />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import { Button, Card, confirm, ErrorNotice, Screen, Text } from '../../components/common';
+import { ChildAnswerFields } from '../../components/guardians/ChildAnswerFields';
+import { InvitationCodeField } from '../../components/guardians/InvitationCodeField';
+import { useAcceptForm } from '../../hooks/guardians/useAcceptForm';
+import { useEndInvitation } from '../../hooks/guardians/useAccess';
+import { forgetLinkedCode, useLinkedCode } from '../../hooks/guardians/useInvitations';
+import { toast } from '../../utils/toast';
+
+const DECLINE_QUESTION = {
+  title: 'Decline this invitation?',
+  message: 'It will stop working.',
+  confirmLabel: 'Decline',
+  danger: true,
+};
+
+function AcceptForm({ code, invitationId, goHome }) {
+  const { control, submit, busy, error } = useAcceptForm({ code, invitationId }, children => {
+    goHome();
+    toast(`You now have access to ${children.map(child => child.fullName).join(', ')}.`);
+  });
+  const decline = useEndInvitation(goHome);
+
+  async function putAway() {
+    if (invitationId) return (await confirm(DECLINE_QUESTION)) && decline.run(invitationId);
+    goHome();
+    forgetLinkedCode();
+  }
+
+  const footer = (
+    <>
+      <ErrorNotice error={error} tone={error?.code === 'needs_approval' ? 'note' : 'bad'} />
+      <Button label="Accept" busy={busy} onPress={submit} />
+    </>
+  );
+  return (
+    <Screen title="Accept an invitation" footer={footer}>
+      <Card className="gap-4">
+        <Text>To be sure that it reached the right person, we ask two things about the child.</Text>
+        {invitationId ? null : <InvitationCodeField control={control} />}
+        <ChildAnswerFields control={control} />
+      </Card>
+      {invitationId || code ? (
+        <Button variant="link" label="This is not for me" busy={decline.busy} onPress={putAway} />
+      ) : null}
+    </Screen>
+  );
+}
+
+export default function AcceptInvitation({ route, navigation }) {
+  const code = useLinkedCode();
+  const goHome = () => navigation.popTo('Tabs', { screen: 'Home' });
+  return <AcceptForm key={code} invitationId={route.params.invitationId} {...{ code, goHome }} />;
+}

@@ -1,0 +1,83 @@
+import { useState } from 'react';
+import { Button, Notice, QueryState, Screen, Text } from '../../components/common';
+import { usableData } from '../../components/common/QueryState';
+import { GuardianCard } from '../../components/guardians/GuardianCard';
+import { InviteSheet } from '../../components/guardians/InviteSheet';
+import { OpenInvitations } from '../../components/guardians/OpenInvitations';
+import { RemoveGuardianButton } from '../../components/guardians/RemoveGuardianButton';
+import { useSession } from '../../context/SessionContext';
+import { useChild, useChildren } from '../../hooks/children/useChildren';
+import { useAccess } from '../../hooks/guardians/useAccess';
+
+const FOOTNOTES = {
+  guardian:
+    "Guardians see each other's names, never each other's phone or e-mail. The main guardian invites and removes the others.",
+  staff:
+    'Once a child has a guardian on the app or an entry by a doctor, an admin approves what you change here.',
+};
+
+function InviteGuardian({ child, onClose }) {
+  const { user } = useSession();
+  const family = useChildren(user.role === 'staff' ? child.guardianId : undefined).data ?? [];
+  return (
+    <InviteSheet
+      title="Invite a guardian"
+      intro="They get their own sign-in, see all visits, records and messages, and can book and write."
+      offer={{ childIds: [child.id] }}
+      choices={family.filter(({ guardianId }) => guardianId === child.guardianId)}
+      onClose={onClose}
+    />
+  );
+}
+
+export default function WhoHasAccess({ route }) {
+  const { childId } = route.params;
+  const { user } = useSession();
+  const child = usableData(useChild(childId));
+  const access = useAccess(childId);
+  const [isInviting, setInviting] = useState(false);
+  const manages = Boolean(child) && (user.role === 'staff' || child.guardianId === user.id);
+
+  function canRemove(guardian, all) {
+    if (guardian.id === user.id) return all.length > 1;
+    return manages && !guardian.removalAsked;
+  }
+
+  const inviteButton = (
+    <Button icon="person-add" label="Invite a guardian" onPress={() => setInviting(true)} />
+  );
+  return (
+    <Screen title="Who has access" subtitle={child?.fullName} footer={manages && inviteButton}>
+      <QueryState query={access}>
+        {({ items, invitations }) => (
+          <>
+            {items.length === 0 ? (
+              <Notice message="Nobody yet. The family has to accept an invitation first." />
+            ) : null}
+            {items.map(guardian => (
+              <GuardianCard
+                key={guardian.id}
+                guardian={guardian}
+                isMe={guardian.id === user.id}
+                action={
+                  child && canRemove(guardian, items) ? (
+                    <RemoveGuardianButton {...{ child, guardian }} />
+                  ) : null
+                }
+              />
+            ))}
+            <OpenInvitations invitations={invitations} canWithdraw={manages} />
+            {FOOTNOTES[user.role] ? (
+              <Text variant="quiet" className="px-1">
+                {FOOTNOTES[user.role]}
+              </Text>
+            ) : null}
+          </>
+        )}
+      </QueryState>
+      {isInviting && child ? (
+        <InviteGuardian child={child} onClose={() => setInviting(false)} />
+      ) : null}
+    </Screen>
+  );
+}

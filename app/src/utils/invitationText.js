@@ -1,0 +1,34 @@
+// What is handed to an invited person. It never names the child: that is the other half of the key.
+import escapeHtml from 'escape-html';
+import { formatLocalDate } from '../../../rules/clinic-time.js';
+import { links } from '../../../rules/links.js';
+
+const OPENING = "You are invited to a child's visits, records and messages at the clinic.";
+
+const terms = ({ expiresAt }) =>
+  `The app will ask for the child's name and date of birth. The code works once, until ${formatLocalDate(expiresAt)}.`;
+
+export const invitationMessage = (invitation, appUrl) =>
+  [
+    OPENING,
+    `Open ${appUrl}${links.invitation(invitation.code)}`,
+    `Or enter this code in the app: ${invitation.code}`,
+    terms(invitation),
+  ].join('\n\n');
+
+const STYLE = `body { font: 12pt/1.4 sans-serif }
+  section { break-inside: avoid; border-bottom: 1px dashed; padding: 8mm 0 }
+  h1 { font-size: 14pt } code { font-size: 24pt }`;
+
+const slip = appUrl => invitation =>
+  `<section>
+    <h1>${escapeHtml(invitation.fullName ? `Invitation for ${invitation.fullName}` : 'Invitation')}</h1>
+    <p>${OPENING}</p>
+    <p>Open ${escapeHtml(appUrl)}, sign up or sign in, and choose "Enter an invitation code".</p>
+    <code>${escapeHtml(invitation.code)}</code>
+    <p>${terms(invitation)}</p>
+  </section>`;
+
+// Slips to cut apart. An invitation may have the `fullName` of whom it is for.
+export const invitationSlips = (invitations, appUrl) =>
+  `<meta charset="utf-8"><title>Invitation</title><style>${STYLE}</style>${invitations.map(slip(appUrl)).join('')}`;

@@ -1,0 +1,71 @@
+import { csvOf, HEADINGS, xlsxOf } from '../server/testing/spreadsheets.js';
+import { DESK, expect, expectAccessible, snap } from './support/index.js';
+import { watchPrinting } from './support/invitations.js';
+import { button, radio, row } from './support/locators.js';
+import { testWithMail as test } from './support/with-mail.js';
+
+const ROWS = [
+  ['José Peña', 'jose@example.org', '(212) 555-0151', 'Zoë Peña', '04/03/2018', 'F', 'Latex'],
+  ['José Peña', 'jose@example.org', '(212) 555-0151', 'Iñigo Peña', '12/03/2022', 'M', ''],
+  ["Una <b>O'Hara", '', '212-555-0152', "Cian O'Hara", '08/07/2015', 'M', 'None known'],
+  ['Min Park', 'min@example', '', 'Ara Park', '01/09/2024', 'F', 'Egg'],
+];
+
+async function choose(page, label, name, buffer) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, label).click();
+  await (await chooser).setFiles({ name, mimeType: 'application/octet-stream', buffer });
+}
+
+const count = (page, label) => page.getByText(label, { exact: true }).locator('..');
+
+test('the desk matches columns, previews, imports and invites everyone', async ({
+  practice,
+  openAs,
+  mailbox,
+}) => {
+  const desk = await practice.addDesk();
+  const page = await openAs(desk, { path: '/app/desk', viewport: DESK });
+  await button(page, 'Import families').click();
+  await choose(page, 'Choose a file', 'empty.csv', Buffer.from('\n'));
+  await expect(page.getByRole('alert')).toContainText('This file is empty.');
+
+  await choose(page, 'Choose a file', 'families.csv', csvOf([HEADINGS.with(3, 'Minor'), ...ROWS]));
+  await expect(page.getByRole('alert')).toContainText("No column is matched to: Child's name");
+  await expect(button(page, 'Import')).toBeDisabled();
+  await row(page, 'Minor').click();
+  await radio(page, "Child's name").click();
+  await expect(page.getByRole('alert')).toContainText('the month or the day');
+  await radio(page, 'Day first').click();
+  await expect(page.getByText('Row 2 · born Mar 4, 2018 · José Peña')).toBeVisible();
+  await expect(page.getByText('"min@example" is not an e-mail address.')).toBeVisible();
+  await expect(count(page, 'New children')).toContainText('3');
+  expect((await desk.ok.get('/guardians?q=pena')).items).toEqual([]);
+  await expectAccessible(page);
+  await snap(page, 'import-preview');
+
+  await button(page, 'Import').click();
+  await expect(page.getByText('Not invited yet: 2.')).toBeVisible();
+  expect(mailbox.mails).toEqual([]);
+  await snap(page, 'import-done');
+  await button(page, 'Mail 1 invitation').click();
+  await button(page, 'Mail them').click();
+  expect((await mailbox.next('jose@example.org')).text).toMatch(/\w{4}-\w{4}-\w{4}/);
+  const printed = await watchPrinting(page);
+  await button(page, 'Print 1 invitation').click();
+  await expect.poll(printed).toEqual([expect.stringMatching(/Una <b>O'Hara.*\w{4}-\w{4}-/s)]);
+
+  const corrected = ROWS.with(3, ROWS[3].with(1, 'min@example.org'));
+  await page.setViewportSize({ width: 390, height: 844 });
+  await choose(
+    page,
+    'Choose another file',
+    'families.xlsx',
+    await xlsxOf([HEADINGS, ...corrected]),
+  );
+  await radio(page, 'Day first').click();
+  await expect(count(page, 'Already there')).toContainText('3');
+  await expect(count(page, 'New families')).toContainText('1');
+  await expectAccessible(page);
+  await snap(page, 'import-phone');
+});
