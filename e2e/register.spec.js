@@ -122,14 +122,6 @@ test('with no mail, the desk lets a family back in and removes a guardian, once 
   await expect(button(page, 'Locked out?')).toBeVisible();
   await expect(button(page, 'Correct address')).toBeHidden();
 
-  await fromMenu(page, 'Mia Rivera', 'Who has access');
-  await expect(page.getByRole('link', { name: /555.*0143/ })).toBeVisible();
-  await button(page, 'Remove Robin Rivera').click();
-  await button(page, 'Remove access').click();
-  await expect(page.getByText('Removal waits for an admin')).toBeVisible();
-  await snap(page, 'desk-access');
-  await button(page, 'Back').click();
-
   await button(page, 'Locked out?').click();
   await button(page, 'Make the invitation').click();
   const code = await readInvitationCode(page);
@@ -137,6 +129,14 @@ test('with no mail, the desk lets a family back in and removes a guardian, once 
   await button(page, 'Print').click();
   await expect.poll(printed).toEqual([expect.stringContaining(code)]);
   await snap(page, 'desk-code');
+  await button(page, 'Done').click();
+
+  await fromMenu(page, 'Mia Rivera', 'Who has access');
+  await expect(page.getByRole('link', { name: /555.*0143/ })).toBeVisible();
+  await button(page, 'Remove Robin Rivera').click();
+  await button(page, 'Remove access').click();
+  await expect(page.getByText('Removal waits for an admin')).toBeVisible();
+  await snap(page, 'desk-access');
 
   const phone = await openAs(null);
   await field(phone, 'E-mail').fill(family.email);

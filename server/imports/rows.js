@@ -1,7 +1,7 @@
 // From one row's cells to a guardian and a child, by the rules of the desk's own forms.
 import { birthDateProblem } from '../../rules/age.js';
 import { withTypedAllergies } from '../../rules/allergies.js';
-import { allergiesProblem } from '../../rules/schemas/children.js';
+import { listProblem } from '../../rules/schemas/children.js';
 import { email, fullName } from '../../rules/schemas/common.js';
 import { searchKey } from '../../rules/search-key.js';
 import { Refusal } from '../http/refusal.js';
@@ -66,7 +66,7 @@ function readAllergies(cell = '') {
   const lines = cell.split('\n').map(cleanCell).join('\n');
   const noted = withTypedAllergies([], lines).filter(unlessBlank);
   const allergies = noted.filter(allergy => !NO_ALLERGIES.test(searchKey(allergy)));
-  const problem = allergiesProblem(allergies);
+  const problem = listProblem('allergies', allergies);
   if (problem) refuse(`The allergies cannot be saved. ${problem}`);
   return { allergies, noKnownAllergies: noted.length > 0 && allergies.length === 0 };
 }

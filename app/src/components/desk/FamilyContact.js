@@ -32,7 +32,7 @@ export function FamilyContact({ family, takesFocus, onOpen, onClose }) {
       <View className="flex-row flex-wrap items-center gap-x-4">
         <PhoneLink phone={phone} className="self-center" />
         <PhoneLink phone={secondPhone} className="self-center" />
-        <View className="min-h-11 max-w-full flex-row flex-wrap items-center gap-x-2">
+        <View className="min-h-11 max-w-full flex-row flex-wrap content-center items-center gap-x-2">
           <Text variant="quiet" className="shrink">
             {email ?? 'No e-mail address'}
           </Text>

@@ -43,6 +43,7 @@ export function RemoveGuardianButton({ child, guardian }) {
       aria-label={isMe ? 'Leave' : `Remove ${guardian.fullName}`}
       busy={busy}
       onPress={ask}
+      className="ml-auto"
     />
   );
 }

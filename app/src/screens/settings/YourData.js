@@ -5,6 +5,12 @@ import { useChildren } from '../../hooks/children/useChildren';
 
 const VIEWERS = [
   {
+    icon: 'people',
+    title: "Your child's other guardians",
+    subtitle:
+      'Everything about the children you share, including what you write and upload. Of you, only your name.',
+  },
+  {
     icon: 'medical-services',
     title: "Your child's doctors",
     subtitle:
@@ -20,7 +26,7 @@ const VIEWERS = [
     icon: 'admin-panel-settings',
     title: 'Admins and other families',
     subtitle:
-      'Nothing about your children. In a queue, other families see only how many are ahead.',
+      "An admin who is asked to approve a change sees the guardians and a child's initials. In a queue, other families see only how many are ahead.",
   },
 ];
 
