@@ -12,12 +12,14 @@ export async function setScene(practice) {
   ];
   const { family, thread } = await addThread(practice, { doctor });
   const { child } = family;
+  // A child holds one place in a queue, so the call is a sibling's.
+  const sibling = await practice.addChild(family, { fullName: 'Leo Rivera' });
   const addAppointment = (minutes, columns) =>
     practice.addAppointment({ child, doctor, startsAt: minutesFromNow(minutes), ...columns });
   const appointments = [
     await addAppointment(3 * 24 * 60),
     await addAppointment(5),
-    await addAppointment(25, { type: 'video' }),
+    await addAppointment(25, { type: 'video', child: sibling }),
     await addAppointment(-40),
     await addAppointment(-7 * 24 * 60, { status: 'completed' }),
   ];
