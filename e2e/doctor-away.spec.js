@@ -39,17 +39,43 @@ test("the desk hands a sick doctor's waiting patient to a colleague", async ({
   await bookedFamily(practice, doctor, 120, { name: 'Ben Moss' });
   await blockToday(desk, doctor);
   const page = await openAs(desk, { viewport: DESK });
+  const parent = await openAs(family);
   await expect(page.getByText('Away today')).toBeVisible();
   await button(page, 'Work through them').click();
-  await button(page, 'Another queue: Ada Stone').click();
+  await button(page, 'Hand over: Ada Stone').click();
+  await expect(page.getByRole('dialog').getByRole('radio')).toHaveCount(2);
   await choice(page, 'Dr. Li Wei · 0 in the queue').click();
-  await snap(page, 'desk-another-queue');
+  await snap(page, 'desk-hand-over');
   await expectAccessible(page);
-  await button(page, 'Add to the queue').click();
-  await expect(page.getByText('Ada Stone is number 1 in the queue for Dr. Li Wei.')).toBeVisible();
-  // Ben is still at home, so no queue is offered for him.
-  await expect(page.getByRole('button', { name: 'Another queue' })).toHaveCount(0);
-  await expect(button(page, 'Reschedule: Ben Moss')).toBeVisible();
+  await button(page, 'Hand over').click();
+  await expect(page.getByText('Dr. Li Wei will see Ada Stone.')).toBeVisible();
   expect(await namesInQueue(desk, colleague)).toEqual(['Ada Stone']);
-  expect((await family.ok.get(`/appointments/${family.appointment.id}`)).status).toBe('cancelled');
+  await expect(parent.getByText('Dr. Li Wei will see Ada Stone').first()).toBeVisible();
+  await snap(parent, 'home-handed-over');
+
+  await page.getByRole('tab', { name: 'Queue' }).click();
+  await snap(page, 'desk-doctor-away');
+  await button(page, 'Hand over all visits: Dr. Amara Okafor').click();
+  await choice(page, 'Dr. Abe First · 0 in the queue').click();
+  await button(page, 'Hand over').click();
+  await expect(page.getByRole('region', { name: 'Dr. Abe First' })).toContainText('Ben Moss');
+});
+
+test('a walk-in who is booked for later today is offered that booking', async ({
+  practice,
+  openAs,
+}) => {
+  const [doctor, desk] = [await practice.addDoctor(), await practice.addDesk()];
+  const { appointment } = await bookedFamily(practice, doctor, 240);
+  const page = await openAs(desk, { viewport: DESK });
+  await button(page, 'Walk-in').click();
+  await page.getByRole('searchbox').fill('Pat');
+  await page.getByRole('button', { name: /Pat Rivera/ }).click();
+  await button(page, 'Walk-in for Mia Rivera').click();
+  await expect(page.getByText('is booked today at 2:00 PM')).toBeVisible();
+  await snap(page, 'desk-walk-in-offer');
+  await button(page, 'Check in for this visit').click();
+  await expect(page.getByText('Mia Rivera is number 1 in the queue')).toBeVisible();
+  const { entries, expected } = await desk.ok.get(`/doctors/${doctor.id}/queue`);
+  expect([entries.map(entry => entry.appointmentId), expected]).toEqual([[appointment.id], []]);
 });

@@ -43,6 +43,8 @@ test('a double tap checks in once and saves once', async ({ practice, openAs }) 
   const sent = changesSentBy(page);
   await doubleTap(button(page, 'Check in'), 120);
   await settled(page);
+  await doubleTap(button(page, "I'm here"), 120);
+  await settled(page);
   expect(sent).toEqual([`POST /appointments/${family.appointment.id}/check-in`]);
 
   const admin = await practice.addAdmin();

@@ -103,8 +103,10 @@ test('the card goes from 4, about 45 min to 3, about 30 min as the doctor comple
   await button(desk, 'Check in: Cleo Diaz').click();
   await expect(button(desk, 'Undo check-in: Cleo Diaz')).toBeVisible();
   await button(parent, 'Check in').click();
+  await button(parent, "I'm here").click();
   await expect(cardOf(parent, 'Mia Rivera')).toContainText(/Position\s*4\D*about 45 min/);
-  await expect(cardOf(parent, 'Mia Rivera')).toContainText(/Usually \d+–\d+ min/);
+  await expect(cardOf(parent, 'Mia Rivera')).toContainText(/Likely seen .*1[01]:\d[05]/);
+  await expect(cardOf(parent, 'Mia Rivera')).toContainText('running about 15 min late');
   await snap(parent, 'home-queue');
   await expectAccessible(parent);
   await parent.getByRole('button', { name: /^Mia Rivera Today/ }).click();
@@ -125,6 +127,61 @@ test('the card goes from 4, about 45 min to 3, about 30 min as the doctor comple
   await button(doctor, 'Call next').click();
   await expect(cardOf(second, 'Ben Cole')).toContainText("It's your turn");
   await snap(second, 'home-called-dark');
+});
+
+test('a parent waits at home, is told when to set off, and is passed over until they arrive', async ({
+  practice,
+  openAs,
+}) => {
+  const staff = await staffOf(practice);
+  const lengths = Array.from({ length: 40 }, (_, index) => 9 + (index % 12));
+  await addTimedConsults(practice, staff.doctor, lengths);
+  const ahead = await queuedFamilies(practice, staff, ['Ada Brook', 'Ben Cole', 'Cleo Diaz']);
+  const family = await bookedFamily(practice, staff.doctor, -14.5);
+  const [parent, doctor, desk] = [
+    await openAs(family, { timezoneId: 'America/New_York' }),
+    await openAs(staff.doctor),
+    await openAs(staff.desk, { viewport: DESK }),
+  ];
+  const card = cardOf(parent, 'Mia Rivera');
+  await expect(card).toContainText(/Likely seen around 10:\d[05]\s\(10:\d[05]–1[01]:\d[05]\)/);
+  await snap(parent, 'home-forecast');
+  await button(parent, 'Check in').click();
+  await snap(parent, 'home-where-are-you');
+  await expectAccessible(parent);
+  await button(parent, '15 min away').click();
+  await expect(card).toContainText(/Position\s*4.*Set off around 10:[12][05] AM/);
+  await expect(card).toContainText('in the order in which they check in');
+  await snap(parent, 'home-away');
+  await expectAccessible(parent);
+  await expect(desk.getByRole('link', { name: /^Mia Rivera/ })).toContainText('Away');
+  await expect(doctor.getByRole('link', { name: /^Mia Rivera/ })).toContainText('15 min away');
+
+  for (const { appointment } of ahead) await act(staff.desk, 'undo-check-in', appointment);
+  await expect(card).toContainText('Time to come in');
+  await expect(button(doctor, 'Call next')).toBeDisabled();
+  await snap(parent, 'home-come-in');
+  await act(staff.desk, 'check-in', ahead[0].appointment);
+  await button(doctor, 'Call next').click();
+  await expect(doctor.getByRole('group', { name: 'With you now' })).toContainText('Ada Brook');
+  await snap(doctor, 'doctor-away-family');
+  await button(parent, "I'm here").click();
+  await expect(card).not.toContainText('Time to come in');
+  await expect(button(desk, 'Arrived: Mia Rivera')).toHaveCount(0);
+
+  await button(doctor, 'Complete').click();
+  await expect(card).toContainText("You're next");
+  await button(doctor, 'Take back Complete: Ada Brook').click();
+  await expect(doctor.getByRole('group', { name: 'With you now' })).toContainText('Ada Brook');
+  await expect(card).toContainText(/Position\s*2/);
+});
+
+test("a call is told by the parent's own day and time", async ({ practice, openAs }) => {
+  const family = await bookedFamily(practice, await practice.addDoctor(), 300, { type: 'video' });
+  const page = await openAs(family, { timezoneId: 'Asia/Tokyo', colorScheme: 'dark' });
+  await expect(page.getByText('Today at 5:00 AM (3:00 PM New York time)')).toBeVisible();
+  await expect(cardOf(page, 'Mia Rivera')).toContainText('Likely seen around 5:0');
+  await snap(page, 'home-call-abroad-dark');
 });
 
 test('a card that lost its socket says how old it is, and catches up', async ({
@@ -209,7 +266,7 @@ test('a family that is marked no-show is told how to get back in the queue', asy
   const [doctor, desk] = [await practice.addDoctor(), await practice.addDesk()];
   const family = await bookedFamily(practice, doctor, -20);
   const page = await openAs(family);
-  await expect(page.getByText('Check in when you arrive')).toBeVisible();
+  await expect(page.getByText('Check in to hold your place')).toBeVisible();
   await act(doctor, 'no-show', family.appointment);
   const notice = page.getByRole('status').filter({ hasText: 'Mia Rivera missed the visit' });
   await expect(notice).toContainText("put you back in today's queue");

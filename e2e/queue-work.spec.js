@@ -3,6 +3,7 @@ import {
   act,
   bookedFamily,
   MID_MORNING,
+  minutesFromNow,
   namesInQueue,
   queuedFamilies,
 } from '../server/testing/queue.js';
@@ -199,14 +200,74 @@ test("the desk sees its doctors side by side, and closes yesterday's visits", as
   await button(page, 'Back to queue: Noor Haddad').click();
   await expect(button(page, 'Undo check-in: Noor Haddad')).toBeVisible();
   await button(page, 'Review').click();
-  await button(page, 'Cancel visit: Lena Ortiz').click();
-  await button(page, 'Yes, cancel it').click();
+  await button(page, 'Mark as seen: Lena Ortiz').click();
   for (const screen of [page, phone]) await expect(screen.getByText(/^Unfinished/)).toHaveCount(0);
 
   await page.getByRole('link', { name: new RegExp(BEN) }).click();
   await expect(page.getByText('Position 2')).toBeVisible();
   await snap(page, 'desk-detail');
   await expectAccessible(page);
+});
+
+test('six doctors with a full day are all in view, and one tap orders a queue by time', async ({
+  practice,
+  openAs,
+}) => {
+  const desk = await practice.addDesk();
+  const reasons = ['Earache and fever', 'Cough for three days', 'Check-up', 'Rash on both arms'];
+  const names = [
+    'Amara Okafor',
+    'Beatrix Yoon',
+    'Daniel Haddad',
+    'Li Wei',
+    'Priya Raman',
+    'Tomás Lindgren',
+  ];
+  const guardian = await practice.addGuardian();
+  const doctors = [];
+  for (const [number, name] of names.entries()) {
+    const doctor = await practice.addDoctor({ fullName: `Dr. ${name}` });
+    const day = [];
+    for (let slot = 0; slot < 21; slot++) {
+      const fullName = `${['Ada', 'Mateo', 'Noor', 'Theo', 'Lily', 'Omar', 'Iris'][slot % 7]} ${['Brook', 'Núñez', 'Adeyemi'][Math.floor(slot / 7)]}`;
+      const child = await practice.addChild(guardian, { fullName });
+      const startsAt = minutesFromNow(15 * slot - 15);
+      day.push(
+        await practice.addAppointment({ child, doctor, startsAt, reason: reasons[slot % 4] }),
+      );
+    }
+    for (const slot of [0, 2, 1, 3, 4, 5].slice(0, 6 - number)) {
+      const travelMinutes = slot === 3 ? 15 : 0;
+      await desk.ok.post(`/appointments/${day[slot].id}/check-in`, { travelMinutes });
+    }
+    await act(doctor, 'start', day[0]);
+    doctors.push(doctor);
+  }
+
+  const page = await openDesk(openAs, desk);
+  const columns = doctors.map(({ fullName }) => page.getByRole('region', { name: fullName }));
+  for (const column of columns) await expect(column).toBeInViewport({ ratio: 1 });
+  await expect(waiting(columns[0]).last()).toBeInViewport();
+  await expect(group(columns[5], 'Expected').getByRole('link')).toHaveCount(3);
+  await expect(waiting(columns[0]).first()).toContainText(/Noor Brook\s*Check-up/);
+  await waiting(columns[1]).first().hover();
+  await snap(page, 'desk-six-doctors');
+  await expectAccessible(page);
+  await snap(await openDesk(openAs, desk, { colorScheme: 'dark' }), 'desk-six-doctors-dark');
+
+  await button(page, 'Order by time booked: Dr. Amara Okafor').click();
+  await expect(waiting(columns[0]).first()).toContainText('Mateo Brook');
+  await button(columns[5], 'All 20 expected').click();
+  await expect(group(columns[5], 'Expected').getByRole('link')).toHaveCount(20);
+  await (
+    await practice.addAdmin()
+  ).ok.post('/admin/users', {
+    role: 'doctor',
+    fullName: 'Dr. Zed Locum',
+    email: 'locum@example.org',
+    password: 'a long password',
+  });
+  await expect(page.getByRole('region', { name: 'Dr. Zed Locum' })).toBeVisible();
 });
 
 test('a late doctor is not offered no-show for a family that is online', async ({

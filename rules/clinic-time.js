@@ -57,6 +57,10 @@ export function formatClinicTime(instant, timezone) {
 export const ownDate = instant => format(new Date(instant), 'yyyy-MM-dd');
 export const formatOwnTime = instant => format(new Date(instant), 'h:mm a');
 
+// "10:40", by a zone's clock, or by this device's without one.
+export const formatHourAndMinute = (instant, timezone) =>
+  timezone ? formatIn(instant, timezone, 'h:mm') : format(new Date(instant), 'h:mm');
+
 // The clinic's day of an instant. It reads "Today" or "Tomorrow" only where it is that for the reader too.
 function formatClinicDay(instant, timezone, now) {
   const [date, today] = [dateIn(timezone, instant), dateIn(timezone, now)];

@@ -2,7 +2,8 @@ import { api } from './api';
 
 export const fetchAppointment = id => api.get(`/appointments/${id}`);
 
-export const changeStatus = (id, action) => api.post(`/appointments/${id}/${action}`);
+export const changeStatus = (id, action, fields) =>
+  api.post(`/appointments/${id}/${action}`, fields);
 
 export const fetchAppointments = (filters, cursor) =>
   api.get('/appointments', { ...filters, cursor });

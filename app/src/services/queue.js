@@ -9,3 +9,11 @@ export const callNext = doctorId => api.post(`/doctors/${doctorId}/queue/call-ne
 // Without `toPosition` it is a skip.
 export const moveEntry = (doctorId, entry) =>
   api.post(`/doctors/${doctorId}/queue/${entry.toPosition ? 'move' : 'skip'}`, entry);
+
+export const orderByBookedTime = doctorId =>
+  api.post(`/doctors/${doctorId}/queue/order-by-booked-time`);
+
+export const handOver = (appointmentId, to) =>
+  api.post(`/appointments/${appointmentId}/hand-over`, to);
+
+export const handOverAll = (doctorId, to) => api.post(`/doctors/${doctorId}/queue/hand-over`, to);

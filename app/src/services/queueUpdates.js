@@ -3,22 +3,24 @@ import { isRoomOpen, OPEN_STATUSES } from '../../../rules/appointment-status.js'
 import { refetch } from './queryCache';
 import { queryKeys } from './queryKeys';
 
-function applyToAppointment(appointment, { doctorId, date, entries, lateMinutes }) {
-  const isInThisQueue = appointment.doctorId === doctorId && appointment.date === date;
-  if (!isInThisQueue || !OPEN_STATUSES.includes(appointment.status)) return appointment;
-  const entry = entries.find(({ appointmentId }) => appointmentId === appointment.id);
+// The staff's frame has whole appointments. A family's has only what changes.
+function applyToAppointment(appointment, { doctorId, date, entries, expected = [], lateMinutes }) {
+  if (appointment.doctorId !== doctorId || !OPEN_STATUSES.includes(appointment.status)) {
+    return appointment;
+  }
+  const isThis = ({ id, appointmentId = id }) => appointmentId === appointment.id;
+  const entry = entries.find(isThis);
+  if (entry?.appointment) return entry.appointment;
+  if (entry) {
+    const { appointmentId: id, status, stranded, forecast, ...queue } = entry;
+    const roomOpen = isRoomOpen({ ...appointment, status });
+    return { ...appointment, id, status, stranded, roomOpen, queue, forecast, lateMinutes };
+  }
+  if (appointment.date !== date) return appointment;
   // The frame does not say why it left the queue. The `stale` frame that follows refetches its
   // status.
-  if (!entry) return { ...appointment, queue: null, roomOpen: false, lateMinutes };
-  const { status, position, waitMinutes, range } = entry;
-  const roomOpen = isRoomOpen({ ...appointment, status });
-  return {
-    ...appointment,
-    status,
-    roomOpen,
-    queue: { position, waitMinutes, range },
-    lateMinutes: 0,
-  };
+  const { forecast } = expected.find(isThis) ?? appointment;
+  return { ...appointment, queue: null, roomOpen: false, forecast, lateMinutes };
 }
 
 // The cache holds an appointment alone, or in the pages of a list.

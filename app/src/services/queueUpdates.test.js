@@ -6,11 +6,13 @@ import { applyQueueFrame } from './queueUpdates';
 const day = { doctorId: 'doctor', date: '2027-03-01' };
 const at = position => ({ position, waitMinutes: 15 * (position - 1), range: null });
 const appointment = { id: 'ours', ...day, type: 'video', status: 'waiting', queue: at(4) };
+const forecast = { likelyAt: '2027-03-01T16:00:00Z' };
 const frameWith = (status, position) => ({
   type: 'queue.updated',
   ...day,
   lateMinutes: 20,
   entries: [{ appointmentId: 'ours', status, ...at(position) }],
+  expected: [{ appointmentId: 'sibling', forecast }],
 });
 
 let client;
@@ -43,9 +45,14 @@ test("a frame reaches its doctor's visits of that day, alone or in a list, with 
   applyQueueFrame(client, frameWith('in_consult', 1));
 
   const [ours, later, ...rest] = list.data().pages[0].items;
-  expect(alone.data()).toMatchObject({ status: 'in_consult', roomOpen: true, queue: at(1) });
+  expect(alone.data()).toMatchObject({
+    status: 'in_consult',
+    roomOpen: true,
+    queue: at(1),
+    lateMinutes: 20,
+  });
   expect(ours).toEqual(alone.data());
-  expect(later).toMatchObject({ status: 'booked', lateMinutes: 20 });
+  expect(later).toMatchObject({ status: 'booked', lateMinutes: 20, forecast });
   expect(rest).toEqual(others);
   expect(alone.queryFn).not.toHaveBeenCalled();
 });

@@ -1,4 +1,6 @@
 // How an appointment's type and status are shown.
+import { isOver, OPEN_STATUSES } from '../../../rules/appointment-status.js';
+
 export const TYPE_DISPLAY = {
   clinic: { label: 'In clinic', icon: 'local-hospital' },
   remote: { label: 'Remote', icon: 'call' },
@@ -16,3 +18,17 @@ export const STATUS_DISPLAY = {
   cancelled: { label: 'Cancelled', tone: 'bad' },
   no_show: { label: 'No-show', tone: 'bad' },
 };
+
+// One that is still open after its day says so, until the desk records what became of it.
+export const statusDisplay = (appointment, now) =>
+  OPEN_STATUSES.includes(appointment.status) && isOver(appointment, now)
+    ? { label: 'Not recorded as seen', tone: 'caution' }
+    : STATUS_DISPLAY[appointment.status];
+
+// How the staff see a family that waits elsewhere.
+export const awayDisplay = ({ comeInAt, travelMinutes }, now) => ({
+  label:
+    comeInAt && new Date(comeInAt) <= now ? 'Away, told to come in' : `${travelMinutes} min away`,
+  tone: 'caution',
+  icon: 'directions-walk',
+});

@@ -1,6 +1,11 @@
 import { MAX_AFTER_HOURS_NOTE } from '../../../../rules/schemas/admin.js';
 import { useClinicForm } from '../../hooks/admin/useClinics';
-import { FormSheet, TextField } from '../common';
+import { ChoiceField, FormSheet, TextField } from '../common';
+
+const QUEUE_ORDERS = [
+  { value: 'arrival', label: 'By arrival' },
+  { value: 'booked', label: 'By booked time' },
+];
 
 export function ClinicSheet({ clinic, onClose }) {
   const form = useClinicForm(clinic, onClose);
@@ -25,6 +30,13 @@ export function ClinicSheet({ clinic, onClose }) {
         autoComplete="off"
       />
       <TextField control={control} name="address" label="Address" onSubmitEditing={form.submit} />
+      <ChoiceField
+        control={control}
+        name="queueOrder"
+        label="Order of the queue"
+        hint="By booked time, late families and walk-ins join at the back."
+        options={QUEUE_ORDERS}
+      />
       <TextField
         control={control}
         name="afterHoursPhone"

@@ -3,14 +3,21 @@ import { useState } from 'react';
 import { useAvailableActions } from '../../hooks/appointments/useAvailableActions';
 import { useStatusChange } from '../../hooks/appointments/useStatusChange';
 import { toast } from '../../utils/toast';
-import { Button, confirm } from '../common';
+import { Button, confirm, IconButton } from '../common';
 import { ACTION_BUTTONS } from './actionButtons';
 import { RefusalSheet } from './RefusalSheet';
 
 // The button for one status action. It renders nothing if this role does not have the action. If
 // the action is refused for now, pressing it says why. `inList` hides refused actions, and adds the
-// child's name to the accessibility label.
-export function ActionButton({ appointment, action, inList, variant = 'secondary', ...props }) {
+// child's name to the accessibility label. `iconOnly` is for a row of one line.
+export function ActionButton({
+  appointment,
+  action,
+  inList,
+  iconOnly,
+  variant = 'secondary',
+  ...props
+}) {
   const navigation = useNavigation();
   const outcome = useAvailableActions(appointment)[action];
   const [refusal, setRefusal] = useState(null);
@@ -26,13 +33,25 @@ export function ActionButton({ appointment, action, inList, variant = 'secondary
     else if (!busy && (!question || (await confirm(question)))) run();
   }
 
+  const labelInList = `${defaults.label}: ${appointment.child.fullName}`;
+  if (iconOnly) {
+    return (
+      <IconButton
+        icon={defaults.icon}
+        label={labelInList}
+        color={busy ? 'quiet' : 'link'}
+        aria-busy={busy}
+        onPress={press}
+      />
+    );
+  }
   return (
     <>
       <Button
         pill={inList}
         {...buttonProps}
         busy={busy}
-        aria-label={inList ? `${defaults.label}: ${appointment.child.fullName}` : undefined}
+        aria-label={inList ? labelInList : undefined}
         onPress={press}
       />
       {refusal ? (

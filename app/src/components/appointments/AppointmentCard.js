@@ -1,8 +1,7 @@
 import { View } from 'react-native';
-import { dateIn } from '../../../../rules/calendar.js';
-import { formatClinicTime, formatDay } from '../../../../rules/clinic-time.js';
+import { formatAppointmentDay, formatAppointmentTime } from '../../../../rules/clinic-time.js';
 import { useNow } from '../../hooks/useNow';
-import { STATUS_DISPLAY, STRANDED_DISPLAY, TYPE_DISPLAY } from '../../utils/appointmentDisplay';
+import { statusDisplay, STRANDED_DISPLAY, TYPE_DISPLAY } from '../../utils/appointmentDisplay';
 import { Avatar, Card, Icon, StatusPill, Text, Touchable } from '../common';
 
 function Fact({ icon, label }) {
@@ -16,8 +15,8 @@ function Fact({ icon, label }) {
 
 // `children` are rendered outside the pressable area, so they may be buttons.
 export function AppointmentCard({ appointment, onPress, children, className }) {
-  const { child, doctor, clinic, date, startsAt, type, status, reason, queue } = appointment;
-  const today = dateIn(clinic.timezone, useNow(60_000));
+  const { child, doctor, type, status, reason, queue } = appointment;
+  const now = useNow(60_000);
   const Summary = onPress ? Touchable : View;
   return (
     <Card className={className}>
@@ -29,14 +28,14 @@ export function AppointmentCard({ appointment, onPress, children, className }) {
               <Text variant="strong" className="shrink">
                 {child.fullName}
               </Text>
-              <StatusPill {...STATUS_DISPLAY[status]} />
+              <StatusPill {...statusDisplay(appointment, now)} />
             </View>
             <Text variant="quiet">{doctor.fullName}</Text>
           </View>
         </View>
         <View className="flex-row flex-wrap items-center gap-x-4 gap-y-1">
-          <Fact icon="event" label={formatDay(date, today)} />
-          <Fact icon="schedule" label={formatClinicTime(startsAt, clinic.timezone)} />
+          <Fact icon="event" label={formatAppointmentDay(appointment, now)} />
+          <Fact icon="schedule" label={formatAppointmentTime(appointment)} />
           <Fact {...TYPE_DISPLAY[type]} />
           {appointment.stranded ? <StatusPill {...STRANDED_DISPLAY} /> : null}
           {queue && status !== 'in_consult' ? (

@@ -1,14 +1,15 @@
 import { View } from 'react-native';
 import { ageInWords } from '../../../../rules/age.js';
 import { dateIn } from '../../../../rules/calendar.js';
-import { formatWhen } from '../../../../rules/clinic-time.js';
+import { formatAppointmentWhen } from '../../../../rules/clinic-time.js';
 import { clinicPlace } from '../../../../rules/words.js';
 import { useSession } from '../../context/SessionContext';
 import { useChildren } from '../../hooks/children/useChildren';
 import { useNow } from '../../hooks/useNow';
-import { STATUS_DISPLAY, TYPE_DISPLAY } from '../../utils/appointmentDisplay';
+import { awayDisplay, statusDisplay, TYPE_DISPLAY } from '../../utils/appointmentDisplay';
 import { ChildAvatar } from '../children/ChildAvatar';
 import { MediaRow, Card, IconCircle, PhoneLink, StatusPill, Text } from '../common';
+import { forecastText, waitText } from '../queue/queueCardText';
 import { VisitNeeds } from './VisitNeeds';
 
 const TYPE_HINTS = {
@@ -44,20 +45,25 @@ export function AppointmentFacts({ appointment }) {
           <Text variant="heading">{child.fullName}</Text>
           <Text variant="quiet">{ageInWords(child.dateOfBirth, dateIn(clinic.timezone, now))}</Text>
         </View>
-        <StatusPill {...STATUS_DISPLAY[appointment.status]} className="self-center" />
+        <StatusPill {...statusDisplay(appointment, now)} className="self-center" />
       </View>
       <VisitNeeds appointment={appointment} />
       <Fact
         icon="schedule"
-        title={formatWhen(appointment.startsAt, clinic.timezone, now)}
+        title={formatAppointmentWhen(appointment, now)}
         detail={appointment.scheduled ? null : 'Without a booking'}
       />
       {queue && !isFamily ? (
         <Fact
           icon="format-list-numbered"
           title={`Position ${queue.position}`}
-          detail={queue.position > 1 ? `about ${queue.waitMinutes} min` : null}
-        />
+          detail={
+            appointment.forecast && !queue.isNext
+              ? `${waitText(queue)}\n${forecastText(appointment, now)}`
+              : null
+          }>
+          {queue.away ? <StatusPill {...awayDisplay(queue, now)} className="mt-1" /> : null}
+        </Fact>
       ) : null}
       <Fact
         icon={TYPE_DISPLAY[type].icon}

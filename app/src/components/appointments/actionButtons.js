@@ -12,13 +12,37 @@ export const ACTION_BUTTONS = {
       ? { label: 'Back to queue', icon: 'low-priority', done: `${child.fullName} is in the queue.` }
       : { label: 'Check in', icon: 'how-to-reg', done: `${child.fullName} is checked in.` },
   start: ({ type }) => START[type],
-  complete: () => ({ label: 'Complete', icon: 'check' }),
-  return: () => ({ label: 'Return to queue', icon: 'undo' }),
-  'undo-check-in': ({ child }) => ({
-    label: 'Undo check-in',
-    icon: 'undo',
-    done: `${child.fullName} is expected again.`,
+  'wait-elsewhere': () => ({ label: 'Wait somewhere else', icon: 'directions-walk' }),
+  arrive: ({ child }) => ({
+    label: 'Arrived',
+    icon: 'how-to-reg',
+    done: `${child.fullName} is here.`,
   }),
+  complete: ({ status }) => ({
+    label: status === 'in_consult' ? 'Complete' : 'Mark as seen',
+    icon: 'check',
+  }),
+  reopen: ({ child }) => ({
+    label: 'Take back Complete',
+    icon: 'undo',
+    done: `The visit for ${child.fullName} is open again.`,
+  }),
+  return: () => ({ label: 'Return to queue', icon: 'undo' }),
+  'undo-check-in': ({ child, scheduled }) =>
+    scheduled
+      ? { label: 'Undo check-in', icon: 'undo', done: `${child.fullName} is expected again.` }
+      : {
+          label: 'Undo walk-in',
+          icon: 'undo',
+          done: `${child.fullName} is out of the queue.`,
+          question: {
+            title: 'Undo this walk-in?',
+            message: `${child.fullName} leaves the queue, and has no visit left to go back to.`,
+            confirmLabel: 'Yes, undo it',
+            cancelLabel: 'Keep the place',
+            danger: true,
+          },
+        },
   'no-show': ({ child }) => ({
     label: 'Mark no-show',
     icon: 'person-off',

@@ -1,40 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { View } from 'react-native';
-import { isToday } from '../../../../rules/appointment-status.js';
-import { useNow } from '../../hooks/useNow';
 import { ActionButton } from '../appointments/ActionButton';
 import { AppointmentCard } from '../appointments/AppointmentCard';
-import { Button, PhoneLink, StatusPill, Text } from '../common';
-import { WalkInSheet } from './WalkInSheet';
-
-// Moves a checked-in child whose doctor is away into another doctor's queue. That is quicker than
-// rescheduling, since slots can only be booked an hour or more ahead.
-function ChangeQueueButton({ appointment }) {
-  const [isOpen, setOpen] = useState(false);
-  const now = useNow();
-  if (!appointment.stranded || appointment.status !== 'checked_in' || !isToday(appointment, now))
-    return null;
-  return (
-    <>
-      <Button
-        pill
-        variant="secondary"
-        icon="swap-horiz"
-        label="Another queue"
-        aria-label={`Another queue: ${appointment.child.fullName}`}
-        onPress={() => setOpen(true)}
-      />
-      {isOpen ? (
-        <WalkInSheet
-          child={appointment.child}
-          replacing={appointment}
-          onClose={() => setOpen(false)}
-        />
-      ) : null}
-    </>
-  );
-}
+import { PhoneLink, StatusPill, Text } from '../common';
+import { HandOverButton } from '../queue/HandOver';
 
 // An appointment with what the desk needs to move or cancel it while on the phone to the family.
 export function DeskAppointment({ appointment, withContact }) {
@@ -56,7 +25,7 @@ export function DeskAppointment({ appointment, withContact }) {
           </View>
         ) : null}
         <View className="shrink flex-row flex-wrap gap-2">
-          <ChangeQueueButton appointment={appointment} />
+          <HandOverButton appointment={appointment} pill />
           <ActionButton appointment={appointment} action="reschedule" inList />
           <ActionButton appointment={appointment} action="cancel" inList />
         </View>

@@ -1,30 +1,30 @@
+import { useState } from 'react';
 import { MAX_REASON_LENGTH } from '../../../../rules/booking.js';
+import { formatTime } from '../../../../rules/clinic-time.js';
+import { useStatusChange } from '../../hooks/appointments/useStatusChange';
 import { useWalkInForm } from '../../hooks/desk/useFamilies';
 import { useDesk } from '../../hooks/queue/useQueues';
 import { toast } from '../../utils/toast';
-import { ChoiceField, EmptyState, FormSheet, QueryState, Sheet, Text, TextField } from '../common';
+import { Button, FormSheet, Sheet, Text, TextField } from '../common';
+import { DoctorChoice, NoDoctorSheet, queuesTaking } from '../queue/DoctorChoice';
 
-function choiceOf({ doctor, dayOff, entries }) {
-  const availability = dayOff ? 'away today' : `${entries.length} in the queue`;
-  return { value: doctor.id, label: `${doctor.fullName} · ${availability}` };
-}
+const toastPlace = onClose => appointment => {
+  const { child, doctor, queue } = appointment;
+  toast(
+    queue
+      ? `${child.fullName} is number ${queue.position} in the queue for ${doctor.fullName}.`
+      : `${child.fullName} is in the queue for ${doctor.fullName}.`,
+  );
+  onClose();
+};
 
-function WalkInForm({ title, child, replacing, queues, onClose }) {
+function WalkInForm({ title, child, queues, onClose }) {
   const doctors = queues.map(({ doctor }) => doctor);
-  const form = useWalkInForm({ child, doctors, replacing }, ({ doctor, queue }) => {
-    const position = queue ? `number ${queue.position} ` : '';
-    toast(`${child.fullName} is ${position}in the queue for ${doctor.fullName}.`);
-    onClose();
-  });
+  const form = useWalkInForm({ child, doctors }, toastPlace(onClose));
   const { control, submit } = form;
   return (
     <FormSheet submitLabel="Add to the queue" {...{ title, form, onClose }}>
-      <ChoiceField
-        control={control}
-        name="doctorId"
-        label="Doctor"
-        options={queues.map(choiceOf)}
-      />
+      <DoctorChoice control={control} queues={queues} />
       <TextField
         control={control}
         name="reason"
@@ -33,28 +33,43 @@ function WalkInForm({ title, child, replacing, queues, onClose }) {
         autoComplete="off"
         onSubmitEditing={submit}
       />
-      {replacing ? (
-        <Text variant="quiet">This cancels the visit with {replacing.doctor.fullName}.</Text>
-      ) : null}
     </FormSheet>
   );
 }
 
-// `replacing` is the child's appointment of today with a doctor who is away.
-export function WalkInSheet({ child, replacing, onClose }) {
-  const desk = useDesk();
-  const title = `Walk-in: ${child.fullName}`;
-  const queues = desk.data?.items.filter(
-    ({ doctor }) => doctor.active && doctor.id !== replacing?.doctorId,
+function BookingOffer({ title, booking, onDecline, onClose }) {
+  const { child, doctor, startsAt, clinic } = booking;
+  const { run, busy } = useStatusChange(booking.id, 'check-in', toastPlace(onClose));
+  const footer = (
+    <>
+      <Button label="Check in for this visit" icon="how-to-reg" busy={busy} onPress={() => run()} />
+      <Button variant="link" label="Add a separate walk-in" onPress={onDecline} />
+    </>
   );
-  if (queues?.length) return <WalkInForm {...{ title, child, replacing, queues, onClose }} />;
   return (
-    <Sheet {...{ title, onClose }}>
-      <QueryState query={desk}>
-        {() => (
-          <EmptyState icon="medical-services" message="No doctor here can take this child today." />
-        )}
-      </QueryState>
+    <Sheet {...{ title, footer, onClose }}>
+      <Text>
+        {child.fullName} is booked today at {formatTime(startsAt, clinic.timezone)} with{' '}
+        {doctor.fullName}.
+      </Text>
     </Sheet>
   );
+}
+
+const todaysBookingOf = (desk, child) =>
+  desk?.items
+    .flatMap(({ expected }) => expected)
+    .find(({ childId, type, stranded }) => childId === child.id && type === 'clinic' && !stranded);
+
+export function WalkInSheet({ child, onClose }) {
+  const desk = useDesk();
+  const [isDeclined, setDeclined] = useState(false);
+  const title = `Walk-in: ${child.fullName}`;
+  const booking = !isDeclined && todaysBookingOf(desk.data, child);
+  const queues = queuesTaking(desk.data, 'clinic');
+  if (booking) {
+    return <BookingOffer {...{ title, booking, onClose }} onDecline={() => setDeclined(true)} />;
+  }
+  if (queues.length === 0) return <NoDoctorSheet {...{ title, desk, onClose }} />;
+  return <WalkInForm {...{ title, child, queues, onClose }} />;
 }

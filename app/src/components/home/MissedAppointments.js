@@ -1,5 +1,5 @@
 import { isToday } from '../../../../rules/appointment-status.js';
-import { formatClinicTime } from '../../../../rules/clinic-time.js';
+import { formatAppointmentTime } from '../../../../rules/clinic-time.js';
 import { useAppointments } from '../../hooks/appointments/useAppointments';
 import { useNow } from '../../hooks/useNow';
 import { Notice, PhoneLink } from '../common';
@@ -13,12 +13,12 @@ export function MissedAppointments() {
   const now = useNow();
   return past
     .filter(appointment => appointment.status === 'no_show' && isToday(appointment, now))
-    .map(({ id, child, clinic, startsAt }) => (
+    .map(({ id, child, clinic, startsAt, type }) => (
       <Notice
         key={id}
         role="status"
         tone="caution"
-        title={`${child.fullName} missed the visit at ${formatClinicTime(startsAt, clinic.timezone)}`}
+        title={`${child.fullName} missed the visit at ${formatAppointmentTime({ type, startsAt, clinic })}`}
         message="The front desk can put you back in today's queue, or you can book again."
         className="rounded-2xl p-4">
         <PhoneLink phone={clinic.phone} />

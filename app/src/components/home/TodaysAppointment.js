@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatWhen } from '../../../../rules/clinic-time.js';
+import { formatAppointmentWhen } from '../../../../rules/clinic-time.js';
 import { useNow } from '../../hooks/useNow';
 import { TYPE_DISPLAY } from '../../utils/appointmentDisplay';
 import { FamilyAction } from '../appointments/FamilyAction';
@@ -10,7 +10,7 @@ import { QueueCard } from '../queue/QueueCard';
 export function TodaysAppointment({ appointment, child = appointment.child, query }) {
   const navigation = useNavigation();
   const { clinic, doctor, type } = appointment;
-  const time = formatWhen(appointment.startsAt, clinic.timezone, useNow());
+  const time = formatAppointmentWhen(appointment, useNow());
   return (
     <Card className="pb-1">
       <ListRow

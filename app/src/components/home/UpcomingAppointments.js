@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { hasQueueCard } from '../../../../rules/appointment-status.js';
-import { formatWhen } from '../../../../rules/clinic-time.js';
+import { formatAppointmentWhen } from '../../../../rules/clinic-time.js';
 import { useAppointments } from '../../hooks/appointments/useAppointments';
 import { useNow } from '../../hooks/useNow';
 import { STRANDED_DISPLAY, TYPE_DISPLAY } from '../../utils/appointmentDisplay';
@@ -47,7 +47,7 @@ export function UpcomingAppointments({ family }) {
                 {...(appointment.stranded
                   ? { icon: 'event-busy', tone: STRANDED_DISPLAY.tone }
                   : { icon: TYPE_DISPLAY[appointment.type].icon })}
-                title={formatWhen(appointment.startsAt, appointment.clinic.timezone, now)}
+                title={formatAppointmentWhen(appointment, now)}
                 subtitle={describe(appointment)}
                 onPress={() =>
                   navigation.navigate('AppointmentDetail', { appointmentId: appointment.id })

@@ -4,18 +4,17 @@ import { ageInWords } from '../../../../rules/age.js';
 import { dateIn, MINUTE } from '../../../../rules/calendar.js';
 import { formatDay, formatTime } from '../../../../rules/clinic-time.js';
 import { useNow } from '../../hooks/useNow';
-import { STRANDED_DISPLAY, TYPE_DISPLAY } from '../../utils/appointmentDisplay';
+import { awayDisplay, STRANDED_DISPLAY, TYPE_DISPLAY } from '../../utils/appointmentDisplay';
 import { InterpreterPill } from '../children/InterpreterPill';
 import { StatusPill, Text, Touchable } from '../common';
 
-function timeSpent({ status, calledAt, enteredAt }, now) {
-  const isCalled = status === 'in_consult';
-  const minutes = Math.max(
-    0,
-    Math.floor((now - new Date(isCalled ? calledAt : enteredAt)) / MINUTE),
-  );
-  return `${isCalled ? 'In consult' : 'Waiting'} ${minutes} min`;
-}
+export const minutesSince = (instant, now) =>
+  Math.max(0, Math.floor((now - new Date(instant)) / MINUTE));
+
+const timeSpent = ({ status, calledAt, enteredAt }, now) =>
+  status === 'in_consult'
+    ? `In consult ${minutesSince(calledAt, now)} min`
+    : `Waiting ${minutesSince(enteredAt, now)} min`;
 
 // An appointment's summary in the staff's queue lists. `entry` is its queue entry, if it has one.
 export function AppointmentSummary({ appointment, entry, note }) {
@@ -43,11 +42,12 @@ export function AppointmentSummary({ appointment, entry, note }) {
           {note}
         </Text>
       ) : null}
-      {entry || type !== 'clinic' || appointment.stranded ? (
+      {entry || appointment.queue?.away || type !== 'clinic' || appointment.stranded ? (
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 pt-0.5">
           {entry ? <Text variant="quiet">{timeSpent(entry, now)}</Text> : null}
           {type === 'clinic' ? null : <StatusPill {...TYPE_DISPLAY[type]} tone="note" />}
           {appointment.stranded ? <StatusPill {...STRANDED_DISPLAY} /> : null}
+          {appointment.queue?.away ? <StatusPill {...awayDisplay(appointment.queue, now)} /> : null}
           {entry?.online === true ? <StatusPill label="Family online" tone="good" /> : null}
           {entry?.online === false ? <StatusPill label="Family not online" tone="caution" /> : null}
         </View>

@@ -10,7 +10,7 @@ const idOf = entry => entry.appointmentId;
 export default function DragList({ entries, renderRow, onDrop }) {
   const withHandle = badge => (
     <Sortable.Handle>
-      <View testID="grip" className="-ml-2 min-h-11 flex-row items-center web:cursor-grab">
+      <View testID="grip" className="min-h-11 flex-row items-center web:cursor-grab">
         <Icon name="drag-indicator" />
         {badge}
       </View>

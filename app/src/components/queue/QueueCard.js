@@ -5,7 +5,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useNow } from '../../hooks/useNow';
 import { TYPE_DISPLAY } from '../../utils/appointmentDisplay';
 import { Icon, Notice, Text } from '../common';
-import { queueCardText } from './queueCardText';
+import { journeyText, ORDER_SENTENCES, queueCardText } from './queueCardText';
 import { QueueLine } from './QueueLine';
 
 const IN_QUEUE = { background: 'bg-brand', text: 'text-on-brand', color: 'on-brand' };
@@ -35,20 +35,39 @@ function Position({ position }) {
   );
 }
 
+function Journey({ title, message }) {
+  return (
+    <View className="flex-row items-center gap-3 rounded-lg bg-card p-3">
+      <Icon name="directions-walk" size={28} color="link" />
+      <View className="flex-1">
+        <Text className="font-bold">{title}</Text>
+        <Text variant="quiet">{message}</Text>
+      </View>
+    </View>
+  );
+}
+
+function aheadText(position, stage) {
+  if (position === 1) return 'Nobody ahead of you';
+  return stage === 'next' ? 'Those ahead of you are not here' : `${position - 1} ahead of you`;
+}
+
 // A family's live status card for today's appointment. `query` is the query that loaded it, which
 // tells how old the data is.
 export function QueueCard({ appointment, query }) {
-  const { stage, headline, detail } = queueCardText(appointment, useNow());
+  const now = useNow();
+  const { stage, headline, forecast, detail } = queueCardText(appointment, now);
   const { isLive, label: freshness } = useFreshness(query);
   const { background, text, color, icon = 'schedule' } = STAGE_STYLES[stage];
   const position = STAGE_STYLES[stage] === IN_QUEUE ? appointment.queue.position : null;
-  const isLate =
-    appointment.status === 'booked' && !appointment.stranded && appointment.lateMinutes > 0;
+  const isLate = (stage === 'expected' || stage === 'waiting') && appointment.lateMinutes > 0;
+  const journey = position && appointment.queue.away ? journeyText(appointment.queue, now) : null;
+  const order = stage === 'waiting' && ORDER_SENTENCES[appointment.clinic.queueOrder];
   const lateness = isLate
     ? `The doctor is running about ${appointment.lateMinutes} min late.`
     : null;
   const { fullName } = appointment.child;
-  const spoken = [fullName, position && `position ${position}`, headline, lateness];
+  const spoken = [fullName, position && `position ${position}`, headline, journey?.title, lateness];
   useAnnouncement(useIsFocused() && spoken.filter(Boolean).join(', '));
 
   return (
@@ -69,20 +88,20 @@ export function QueueCard({ appointment, query }) {
               <Text className={`font-semibold text-xs ${text}`}>Estimated wait</Text>
             ) : null}
             <Text className={`font-bold text-2xl ${text}`}>{headline}</Text>
-            {/* The range changes every minute, so screen readers do not announce it. */}
-            {detail ? (
-              <Text aria-live="off" className={`text-sm ${text}`}>
-                {detail}
+            {/* Screen readers announce the headline, and leave its times to be read. */}
+            {forecast ? (
+              <Text aria-live="off" className={`font-semibold text-sm ${text}`}>
+                {forecast}
               </Text>
             ) : null}
+            {detail ? <Text className={`text-sm ${text}`}>{detail}</Text> : null}
           </View>
         </View>
+        {journey ? <Journey {...journey} /> : null}
         {position ? <QueueLine ahead={position - 1} /> : null}
         {position ? (
           <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-            <Text className={`text-sm ${text}`}>
-              {position === 1 ? 'Nobody' : position - 1} ahead of you
-            </Text>
+            <Text className={`text-sm ${text}`}>{aheadText(position, stage)}</Text>
             {isLive ? (
               <View className="flex-row items-center gap-1.5">
                 <View className="h-2 w-2 rounded-full bg-on-brand" />
@@ -93,6 +112,11 @@ export function QueueCard({ appointment, query }) {
         ) : null}
       </View>
       {lateness ? <Notice tone="caution" icon="hourglass-top" message={lateness} /> : null}
+      {order ? (
+        <Text variant="caption" className="px-1">
+          {order}
+        </Text>
+      ) : null}
       {isLive ? null : <Notice tone="caution" icon="sync-problem" message={freshness} />}
     </View>
   );

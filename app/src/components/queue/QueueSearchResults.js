@@ -29,7 +29,7 @@ export function QueueSearchResults({ queues, search, fold, onBook }) {
             key={appointment.id}
             appointment={appointment}
             note={`${appointment.doctor.fullName} · ${statusLabel(appointment)}`}
-            actions={['check-in', 'undo-check-in']}
+            actions={['check-in', 'arrive', 'undo-check-in']}
           />
         ))}
       </RowSection>

@@ -4,7 +4,7 @@ import { Button, Card, Text } from '../common';
 import { AppointmentRow } from './AppointmentRow';
 
 // Collapsed at first, so that it never pushes today's queues off the screen.
-export function UnfinishedAppointments({ appointments }) {
+export function UnfinishedAppointments({ appointments, count = appointments.length }) {
   const [isOpen, setOpen] = useState(false);
   if (appointments.length === 0) return null;
 
@@ -17,10 +17,7 @@ export function UnfinishedAppointments({ appointments }) {
     />
   );
   return (
-    <Card
-      title={`Unfinished from earlier days · ${appointments.length}`}
-      action={toggle}
-      className="gap-0 py-2">
+    <Card title={`Unfinished from earlier days · ${count}`} action={toggle} className="gap-0 py-0">
       {isOpen ? (
         <>
           <Text variant="quiet" className="pb-2">

@@ -1,11 +1,10 @@
 import { Fragment, lazy, Suspense } from 'react';
 import { View } from 'react-native';
-import { useReorder } from '../../hooks/queue/useQueues';
+import { useNow } from '../../hooks/useNow';
 import { ActionButton } from '../appointments/ActionButton';
-import { Button, Loading } from '../common';
-import { PositionBadge, RowSection, AppointmentRow } from './AppointmentRow';
-
-const SMALL = { pill: true, variant: 'link', className: 'gap-1' };
+import { IconButton, Loading, Text } from '../common';
+import { minutesSince } from './AppointmentSummary';
+import { DeskRow } from './DeskRow';
 
 const PlainList = ({ entries, renderRow }) =>
   entries.map((entry, index) => (
@@ -17,58 +16,63 @@ const PlainList = ({ entries, renderRow }) =>
 // click.
 const DragList = lazy(() => import('./DragList').catch(() => ({ default: PlainList })));
 
-// Those waiting for one doctor, as the desk reorders them.
-export function WaitingList({ queue }) {
-  const { entries, move, skip } = useReorder(queue);
-  const waiting = entries.filter(entry => entry.status !== 'in_consult');
-  const firstPosition = entries.length - waiting.length + 1;
+function noteOf({ away, online, enteredAt }, now) {
+  if (away) return { note: 'Away', isNoteUrgent: true };
+  if (online === false) return { note: 'Not online', isNoteUrgent: true };
+  return { note: `${minutesSince(enteredAt, now)} min` };
+}
+
+function WaitingRow({ entry, left, onUp, onSkip }) {
+  const { appointment } = entry;
+  const name = appointment.child.fullName;
+  const tool = (icon, label, onPress) => (
+    <IconButton color="link" disabled={!onPress} {...{ icon, label, onPress }} />
+  );
+  const tools = (
+    <>
+      <ActionButton appointment={appointment} action="undo-check-in" inList iconOnly />
+      {tool('arrow-upward', `Move up: ${name}`, onUp)}
+      {tool('arrow-downward', `Skip: ${name}`, onSkip)}
+    </>
+  );
+  const arrive = entry.away && (
+    <ActionButton appointment={appointment} action="arrive" inList iconOnly />
+  );
+  return (
+    <DeskRow
+      {...{ appointment, left, tools }}
+      {...noteOf(entry, useNow())}
+      action={arrive || null}
+    />
+  );
+}
+
+// Those waiting for one doctor, as the desk reorders them. `order` is from `useReorder`.
+export function WaitingList({ order: { waiting, positions, move, skip } }) {
+  if (waiting.length === 0) return null;
 
   function renderRow(entry, index, withHandle) {
-    const { appointmentId, appointment } = entry;
-    const position = firstPosition + index;
+    const id = entry.appointmentId;
+    const position = (
+      <Text variant="label" className="min-w-4 text-center">
+        {positions[index]}
+      </Text>
+    );
     return (
-      <AppointmentRow
-        left={withHandle(<PositionBadge position={position} />)}
-        appointment={appointment}
-        entry={entry}>
-        <View className="-my-1 -mr-2 shrink flex-row flex-wrap justify-end">
-          <ActionButton
-            appointment={appointment}
-            action="undo-check-in"
-            inList
-            label="Undo"
-            {...SMALL}
-          />
-          <Button
-            label="Up"
-            icon="arrow-upward"
-            aria-label={`Move up: ${appointment.child.fullName}`}
-            disabled={index === 0}
-            onPress={() => move(appointmentId, position - 1)}
-            {...SMALL}
-          />
-          <Button
-            label="Skip"
-            icon="arrow-downward"
-            aria-label={`Skip: ${appointment.child.fullName}`}
-            disabled={index === waiting.length - 1}
-            onPress={() => skip(appointmentId)}
-            {...SMALL}
-          />
-        </View>
-      </AppointmentRow>
+      <WaitingRow
+        entry={entry}
+        left={withHandle(position)}
+        onUp={index > 0 ? () => move(id, index - 1) : null}
+        onSkip={index < waiting.length - 1 ? () => skip(id) : null}
+      />
     );
   }
 
   return (
-    <RowSection title="Waiting" count={waiting.length} level={3}>
+    <View role="group" aria-label="Waiting">
       <Suspense fallback={<Loading />}>
-        <DragList
-          entries={waiting}
-          renderRow={renderRow}
-          onDrop={(id, index) => move(id, firstPosition + index)}
-        />
+        <DragList entries={waiting} renderRow={renderRow} onDrop={move} />
       </Suspense>
-    </RowSection>
+    </View>
   );
 }

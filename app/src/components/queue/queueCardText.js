@@ -1,24 +1,69 @@
 import { checkInOpensAt, isToday, outcomeOf } from '../../../../rules/appointment-status.js';
-import { formatClinicTime, formatTime } from '../../../../rules/clinic-time.js';
+import { MINUTE } from '../../../../rules/calendar.js';
+import {
+  foreignZoneName,
+  formatAppointmentTime,
+  formatHourAndMinute,
+  formatOwnTime,
+  formatTime,
+} from '../../../../rules/clinic-time.js';
 import { STRANDED_DISPLAY } from '../../utils/appointmentDisplay';
 
+const STEP_MINUTES = 5;
+
+export const ORDER_SENTENCES = {
+  arrival: 'Children are seen in the order in which they check in.',
+  booked: 'Children are seen by booked time. Late arrivals and walk-ins join at the back.',
+};
+
 function beforeCheckIn(appointment, now) {
-  if (appointment.type !== 'clinic') return 'You join the queue then. Keep the app open.';
+  if (appointment.type !== 'clinic') return 'You join the queue at your time. Keep the app open.';
   const { refusal } = outcomeOf('check-in', appointment, 'guardian', now);
-  if (!refusal) return 'Check in when you arrive, to join the queue.';
+  if (!refusal) return 'Check in to hold your place. You can wait somewhere else.';
   if (refusal.code !== 'too_early') return 'Please check in at the front desk.';
-  return `Check-in opens at ${formatTime(checkInOpensAt(appointment), appointment.clinic.timezone)}.`;
+  const opensAt = formatTime(checkInOpensAt(appointment), appointment.clinic.timezone);
+  return `Check-in opens at ${opensAt}, also from home.`;
 }
 
-const usualWait = ({ lowMinutes, highMinutes }) =>
-  `Usually ${lowMinutes === highMinutes ? highMinutes : `${lowMinutes}–${highMinutes}`} min`;
+// The likely time is left out where the minutes above it would seem to say another.
+export function forecastText({ forecast, queue, type, clinic }, now) {
+  if (!forecast) return null;
+  const { likelyAt, earliestAt, latestAt } = forecast;
+  const timezone = type === 'clinic' ? clinic.timezone : null;
+  const [likely, earliest, latest] = [likelyAt, earliestAt, latestAt].map(instant =>
+    formatHourAndMinute(instant, timezone),
+  );
+  const zone = timezone && foreignZoneName(timezone, likelyAt);
+  const minutesLeft = (new Date(likelyAt) - now) / MINUTE;
+  const sentence =
+    queue && Math.abs(minutesLeft - queue.likelyMinutes) > STEP_MINUTES
+      ? `Likely seen between ${earliest} and ${latest}`
+      : `Likely seen around ${likely}\n(${earliest}–${latest})`;
+  return zone ? `${sentence}, ${zone}` : sentence;
+}
+
+// A copy that 1.0.0 saved has only `waitMinutes`.
+export function waitText({ waitMinutes, likelyMinutes = waitMinutes }) {
+  return likelyMinutes < STEP_MINUTES ? `under ${STEP_MINUTES} min` : `about ${likelyMinutes} min`;
+}
+
+// What a family that waits elsewhere is told. It sets off by its own clock.
+export function journeyText({ comeInAt, travelMinutes }, now) {
+  if (comeInAt && new Date(comeInAt) <= now) {
+    return { title: 'Time to come in', message: 'Please set off now. You keep your place.' };
+  }
+  return {
+    title: comeInAt ? `Set off around ${formatOwnTime(comeInAt)}` : 'No need to set off yet',
+    message: `You are ${travelMinutes} min away. We will tell you when it is time.`,
+  };
+}
 
 export const strandedMessage = ({ doctor }) =>
   `${doctor.fullName} is not available for this visit. Reschedule it, or ask the front desk.`;
 
 // The text of a family's QueueCard. `stage` picks the card's style.
 export function queueCardText(appointment, now) {
-  const { queue, status, startsAt, clinic } = appointment;
+  const { queue, status } = appointment;
   const isCall = appointment.type !== 'clinic';
   if (appointment.stranded) {
     return {
@@ -27,9 +72,12 @@ export function queueCardText(appointment, now) {
       detail: strandedMessage(appointment),
     };
   }
+  const forecast = forecastText(appointment, now);
   if (status === 'booked') {
-    const headline = formatClinicTime(startsAt, clinic.timezone);
-    return { stage: 'expected', headline, detail: beforeCheckIn(appointment, now) };
+    const headline = isCall
+      ? formatOwnTime(appointment.startsAt)
+      : formatAppointmentTime(appointment);
+    return { stage: 'expected', headline, forecast, detail: beforeCheckIn(appointment, now) };
   }
   if (!isToday(appointment, now)) {
     return { stage: 'expected', headline: 'Checked in', detail: 'Your place shows from midnight.' };
@@ -40,10 +88,13 @@ export function queueCardText(appointment, now) {
       ? { stage: 'called', headline: 'The doctor is ready', detail: 'Join the call now.' }
       : { stage: 'called', headline: "It's your turn", detail: 'The doctor will see you now.' };
   }
-  if (queue.position === 1) {
+  if (queue.isNext) {
     const detail = isCall ? 'Join turns on when the doctor starts.' : 'Please stay close by.';
     return { stage: 'next', headline: "You're next", detail };
   }
-  const detail = queue.range && usualWait(queue.range);
-  return { stage: 'waiting', headline: `about ${queue.waitMinutes} min`, detail };
+  if (appointment.forecast === null) {
+    const detail = 'The doctor has had to leave. Please ask the front desk.';
+    return { stage: 'waiting', headline: 'Not known', detail };
+  }
+  return { stage: 'waiting', headline: waitText(queue), forecast };
 }

@@ -14,6 +14,7 @@ export const useClinicForm = (clinic, onSuccess) =>
       timezone: clinic.timezone ?? Intl.DateTimeFormat().resolvedOptions().timeZone,
       phone: formatPhone(clinic.phone),
       address: clinic.address ?? '',
+      queueOrder: clinic.queueOrder ?? 'arrival',
       afterHoursPhone: formatPhone(clinic.afterHoursPhone),
       emergencyNumber: clinic.emergencyNumber ?? '',
       afterHoursNote: clinic.afterHoursNote ?? '',

@@ -5,20 +5,21 @@ import { callNext } from '../../services/queue';
 import { useOpenCall } from '../calls/useOpenCall';
 import { useAction } from '../useAction';
 
-// When a status change opens a call room, this navigates to the call.
+// When a status change opens a call room, this takes the doctor to the call.
 function useStatusMutation(perform, onDone) {
   const openCall = useOpenCall();
+  const isDoctor = useSession().user.role === 'doctor';
   return useAction(perform, {
     invalidates: [queryKeys.appointments.all, queryKeys.queue.all],
     onSuccess(appointment) {
-      if (appointment.roomOpen) openCall(appointment.id);
+      if (appointment.roomOpen && isDoctor) openCall(appointment.id);
       onDone?.(appointment);
     },
   });
 }
 
 export const useStatusChange = (id, action, onDone) =>
-  useStatusMutation(() => changeStatus(id, action), onDone);
+  useStatusMutation(fields => changeStatus(id, action, fields), onDone);
 
 export function useCallNext() {
   const { user } = useSession();

@@ -6,7 +6,7 @@ import {
   guardianContact,
   newGuardian,
 } from '../../../../rules/schemas/guardians.js';
-import { addWalkIn, changeStatus } from '../../services/appointments';
+import { addWalkIn } from '../../services/appointments';
 import {
   correctAddress,
   correctContact,
@@ -87,19 +87,11 @@ export const useContactForm = ({ id, fullName, phone }, onSuccess) =>
     onSuccess,
   });
 
-// The appointment in `replacing` is cancelled only after the walk-in has been added.
-export const useWalkInForm = ({ child, doctors, replacing }, onSuccess) =>
+export const useWalkInForm = ({ child, doctors }, onSuccess) =>
   useSchemaForm({
     schema: walkIn,
-    defaultValues: {
-      doctorId: doctors.length === 1 ? doctors[0].id : '',
-      reason: replacing?.reason ?? '',
-    },
-    async send(fields) {
-      const appointment = await addWalkIn({ ...fields, childId: child.id });
-      if (replacing) await changeStatus(replacing.id, 'cancel');
-      return appointment;
-    },
+    defaultValues: { doctorId: doctors.length === 1 ? doctors[0].id : '', reason: '' },
+    send: fields => addWalkIn({ ...fields, childId: child.id }),
     invalidates: [queryKeys.appointments.all, queryKeys.queue.all],
     onSuccess,
   });

@@ -1,10 +1,12 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { isToday } from '../../../../rules/appointment-status.js';
 import { dateIn } from '../../../../rules/calendar.js';
-import { movedTo } from '../../../../rules/queue.js';
+import { inBookedOrder, movedTo } from '../../../../rules/queue.js';
 import { refetch } from '../../services/queryCache';
 import { queryKeys } from '../../services/queryKeys';
-import { fetchDesk, fetchQueue, moveEntry } from '../../services/queue';
+import { fetchDesk, fetchQueue, moveEntry, orderByBookedTime } from '../../services/queue';
+import { useAppointments } from '../appointments/useAppointments';
 import { useAction } from '../useAction';
 import { useNow } from '../useNow';
 
@@ -23,18 +25,53 @@ function useTodayQuery(queryKey, queryFn) {
 export const useDoctorQueue = doctorId =>
   useTodayQuery(queryKeys.queue.ofDoctor(doctorId), () => fetchQueue(doctorId));
 
+const JUST_SEEN = 2;
+
+// A doctor's latest completed visits of today, so that a slip can be taken back.
+export function useJustSeen() {
+  const past = useAppointments({ view: 'past', limit: 10 }).data ?? [];
+  const now = useNow();
+  return past.filter(one => one.status === 'completed' && isToday(one, now)).slice(0, JUST_SEEN);
+}
+
 export const useDesk = () => useTodayQuery(queryKeys.queue.desk, fetchDesk);
 
-// `entries` is updated optimistically until the server's order has been fetched.
+function byBookedTime(waiting) {
+  const timesOf = entry => ({
+    entry,
+    scheduled: entry.appointment.scheduled,
+    startsAt: Date.parse(entry.appointment.startsAt),
+    enteredAt: Date.parse(entry.enteredAt),
+  });
+  return inBookedOrder(waiting.map(timesOf)).map(({ entry }) => entry);
+}
+
+// The order of those `waiting`, updated optimistically until the server's has been fetched, and
+// the `positions` that they hold. `byBookedTime` is there only while it would change the order.
 export function useReorder({ doctorId, entries }) {
   const queryClient = useQueryClient();
-  const { run, busy, input } = useAction(entry =>
-    moveEntry(doctorId, entry).finally(() => refetch(queryClient, queryKeys.queue.desk)),
+  const { run, busy, input } = useAction(({ send }) =>
+    send().finally(() => refetch(queryClient, queryKeys.queue.desk)),
   );
-  const moving = busy && entries.find(entry => entry.appointmentId === input.appointmentId);
+  const stored = entries.filter(entry => entry.status !== 'in_consult');
+  const positions = stored.map(entry => entry.position);
+  const waiting = busy && input.reorder ? input.reorder(stored) : stored;
+  const isSorted = byBookedTime(waiting).every((entry, index) => entry === waiting[index]);
+
+  const move = (appointmentId, index) =>
+    run({
+      send: () => moveEntry(doctorId, { appointmentId, toPosition: positions[index] }),
+      reorder(queue) {
+        const moving = queue.find(entry => entry.appointmentId === appointmentId);
+        return moving ? movedTo(queue, moving, index + 1) : queue;
+      },
+    });
+  const sort = () => run({ send: () => orderByBookedTime(doctorId), reorder: byBookedTime });
   return {
-    entries: moving && input.toPosition ? movedTo(entries, moving, input.toPosition) : entries,
-    move: (appointmentId, toPosition) => run({ appointmentId, toPosition }),
-    skip: appointmentId => run({ appointmentId }),
+    waiting,
+    positions,
+    move,
+    skip: appointmentId => run({ send: () => moveEntry(doctorId, { appointmentId }) }),
+    byBookedTime: isSorted ? null : sort,
   };
 }

@@ -2,18 +2,22 @@ import { View } from 'react-native';
 import {
   actionsFor,
   hasQueueCard,
+  isOver,
   isToday,
   OPEN_STATUSES,
 } from '../../../../rules/appointment-status.js';
 import { ActionButton } from '../../components/appointments/ActionButton';
 import { AppointmentFacts } from '../../components/appointments/AppointmentFacts';
 import { AppointmentLinks } from '../../components/appointments/AppointmentLinks';
+import { BookAgainButton } from '../../components/appointments/BookAgainButton';
 import { FamilyAction } from '../../components/appointments/FamilyAction';
 import { JoinButton } from '../../components/appointments/JoinButton';
+import { WhereaboutsButton } from '../../components/appointments/WhereaboutsButton';
 import { SiblingOffer } from '../../components/booking/SiblingOffer';
 import { Button, EmergencyLine, Notice, QueryState, Screen } from '../../components/common';
 import { usableData } from '../../components/common/QueryState';
 import { NotOnAppNotice } from '../../components/notices/NotOnAppNotice';
+import { HandOverButton } from '../../components/queue/HandOver';
 import { QueueCard } from '../../components/queue/QueueCard';
 import { strandedMessage } from '../../components/queue/queueCardText';
 import { useSession } from '../../context/SessionContext';
@@ -21,11 +25,11 @@ import { useAppointment } from '../../hooks/appointments/useAppointment';
 import { useNow } from '../../hooks/useNow';
 import { STRANDED_DISPLAY } from '../../utils/appointmentDisplay';
 
-const MAIN_ACTIONS = ['check-in', 'start', 'complete'];
-const OTHER_ACTIONS = ['return', 'undo-check-in', 'no-show', 'reschedule', 'cancel'];
+const MAIN_ACTIONS = ['check-in', 'arrive', 'start', 'complete'];
+const OTHER_ACTIONS = ['return', 'reopen', 'undo-check-in', 'no-show', 'reschedule', 'cancel'];
 
 function mainAction(appointment, role, now, navigation) {
-  const isOpen = OPEN_STATUSES.includes(appointment.status);
+  const isOpen = OPEN_STATUSES.includes(appointment.status) && !isOver(appointment, now);
   const action = MAIN_ACTIONS.find(name => name in actionsFor(appointment, role, now));
   if (role === 'doctor' && appointment.status === 'completed' && isToday(appointment, now)) {
     const openQueue = () => navigation.popTo('Tabs', { screen: 'Queue' });
@@ -38,12 +42,9 @@ function mainAction(appointment, role, now, navigation) {
       )
     );
   }
+  if (!isOpen) return <BookAgainButton appointment={appointment} />;
   if (appointment.stranded) return null;
-  if (isOpen)
-    return (action || appointment.type !== 'clinic') && <FamilyAction appointment={appointment} />;
-  const { childId, doctorId } = appointment;
-  const bookAgain = () => navigation.navigate('BookAppointment', { childId, doctorId });
-  return <Button label="Book again" icon="add" onPress={bookAgain} />;
+  return (action || appointment.type !== 'clinic') && <FamilyAction appointment={appointment} />;
 }
 
 export default function AppointmentDetail({ route, navigation }) {
@@ -77,7 +78,12 @@ export default function AppointmentDetail({ route, navigation }) {
               <NotOnAppNotice message="Tell them of this visit, and of any change, by phone or in person." />
             ) : null}
             <AppointmentFacts appointment={appointment} />
-            <OtherActions appointment={appointment} actions={actionsFor(appointment, role, now)} />
+            {isFamily && isOver(appointment, now) ? null : (
+              <OtherActions
+                appointment={appointment}
+                actions={actionsFor(appointment, role, now)}
+              />
+            )}
             <AppointmentLinks appointment={appointment} />
             {isFamily ? <EmergencyLine phone={appointment.clinic.phone} /> : null}
           </>
@@ -100,9 +106,16 @@ function StrandedAppointmentNotice({ appointment, isFamily }) {
 
 function OtherActions({ appointment, actions }) {
   const offered = OTHER_ACTIONS.filter(action => action in actions);
-  if (offered.length === 0) return null;
+  if (offered.length === 0 && !actions['hand-over']) return null;
   return (
     <View className="flex-row flex-wrap gap-2">
+      <WhereaboutsButton
+        appointment={appointment}
+        action="wait-elsewhere"
+        variant="secondary"
+        className="grow"
+      />
+      <HandOverButton appointment={appointment} className="grow" />
       {offered.map(action => (
         <ActionButton key={action} appointment={appointment} action={action} className="grow" />
       ))}

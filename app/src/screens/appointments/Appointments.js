@@ -1,4 +1,5 @@
 import { AppointmentCard } from '../../components/appointments/AppointmentCard';
+import { BookAgainButton } from '../../components/appointments/BookAgainButton';
 import { Button, EmptyState, PagedList, Screen, Segments } from '../../components/common';
 import { useAppointments } from '../../hooks/appointments/useAppointments';
 import { useDeskWidth } from '../../hooks/useDeskWidth';
@@ -40,8 +41,9 @@ export default function Appointments({ navigation }) {
             className="grow"
             onPress={() =>
               navigation.navigate('AppointmentDetail', { appointmentId: appointment.id })
-            }
-          />
+            }>
+            {view === 'past' ? <BookAgainButton appointment={appointment} inList /> : null}
+          </AppointmentCard>
         )}
       />
     </Screen>

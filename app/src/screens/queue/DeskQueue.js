@@ -3,34 +3,12 @@ import { View } from 'react-native';
 import { Button, EmptyState, QueryState, Screen, SearchField } from '../../components/common';
 import { StrandedNotice } from '../../components/desk/StrandedNotice';
 import { StaffNotices } from '../../components/notices/StaffNotices';
-import { DoctorColumn } from '../../components/queue/DoctorColumn';
+import { DoctorColumns } from '../../components/queue/DoctorColumns';
 import { formatQueueDay } from '../../components/queue/formatQueueDay';
 import { QueueSearchResults } from '../../components/queue/QueueSearchResults';
 import { UnfinishedAppointments } from '../../components/queue/UnfinishedAppointments';
 import { useDesk } from '../../hooks/queue/useQueues';
 import { useSearchKey } from '../../hooks/useSearchKey';
-
-const COLUMN_WIDTH = 340;
-
-const isIdle = ({ entries, expected }) => entries.length + expected.length === 0;
-
-function Columns({ queues }) {
-  const [width, setWidth] = useState(0);
-  const count = Math.max(1, Math.min(Math.floor(width / COLUMN_WIDTH), Math.max(2, queues.length)));
-  return (
-    <View
-      className="-m-2 flex-row flex-wrap"
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-      {[...queues]
-        .sort((one, other) => isIdle(one) - isIdle(other))
-        .map(queue => (
-          <View key={queue.doctorId} className="p-2" style={{ width: `${100 / count}%` }}>
-            <DoctorColumn queue={queue} />
-          </View>
-        ))}
-    </View>
-  );
-}
 
 export default function DeskQueue({ navigation }) {
   const query = useDesk();
@@ -40,14 +18,18 @@ export default function DeskQueue({ navigation }) {
   const openBook = () => navigation.navigate('Book', { viewId: 'families' });
 
   return (
-    <Screen wide title="Queue" subtitle={desk && `${desk.clinicName} · ${formatQueueDay(desk)}`}>
+    <Screen
+      wide
+      className="gap-3 py-3"
+      title="Queue"
+      subtitle={desk && `${desk.clinicName} · ${formatQueueDay(desk)}`}>
       <StaffNotices />
       <QueryState
         query={query}
         empty={
           <EmptyState icon="badge" message="This clinic has no doctors yet. An admin adds them." />
         }>
-        {({ items, unfinished }) => (
+        {({ items, unfinished, unfinishedCount }) => (
           <>
             <View className="flex-row flex-wrap items-center gap-2">
               <View className="max-w-md shrink grow basis-48">
@@ -60,8 +42,8 @@ export default function DeskQueue({ navigation }) {
             ) : (
               <>
                 <StrandedNotice />
-                <UnfinishedAppointments appointments={unfinished} />
-                <Columns queues={items} />
+                <UnfinishedAppointments appointments={unfinished} count={unfinishedCount} />
+                <DoctorColumns queues={items} />
               </>
             )}
           </>

@@ -6,7 +6,7 @@ import { formatQueueDay } from '../../components/queue/formatQueueDay';
 import { LatePill } from '../../components/queue/LatePill';
 import { useSession } from '../../context/SessionContext';
 import { useCallNext } from '../../hooks/appointments/useStatusChange';
-import { useDoctorQueue } from '../../hooks/queue/useQueues';
+import { useDoctorQueue, useJustSeen } from '../../hooks/queue/useQueues';
 
 function AppointmentList({ title, appointments, actions }) {
   if (appointments.length === 0) return null;
@@ -34,6 +34,7 @@ export default function DoctorQueue({ navigation }) {
   const waiting = entries.filter(entry => entry !== current);
   const start = current ? [] : ['start'];
   const actions = ['no-show', ...start];
+  const justSeen = useJustSeen();
 
   // Complete is on the patient's card and never in this spot, so a double tap on Call next cannot
   // finish a consult.
@@ -41,7 +42,7 @@ export default function DoctorQueue({ navigation }) {
     <Button
       label="Call next"
       icon="campaign"
-      disabled={Boolean(current) || waiting.length === 0}
+      disabled={Boolean(current) || waiting.every(entry => entry.away)}
       busy={callNext.busy}
       onPress={callNext.run}
     />
@@ -85,6 +86,7 @@ export default function DoctorQueue({ navigation }) {
             ) : null}
             <AppointmentList title="Expected" appointments={expected} actions={actions} />
             <AppointmentList title="No-shows" appointments={noShows} />
+            <AppointmentList title="Just seen" appointments={justSeen} actions={['reopen']} />
           </>
         )}
       </QueryState>

@@ -9,7 +9,12 @@ const NOW = '2027-03-01T15:00:00Z';
 const day = { date: '2027-03-01', timezone: 'America/New_York' };
 const child = { id: 'mia', fullName: 'Mia Rivera', dateOfBirth: '2020-04-05' };
 const doctor = { id: 'doctor-id', fullName: 'Dr. Amara Okafor' };
-const place = { position: 4, waitMinutes: 45, range: { lowMinutes: 33, highMinutes: 52 } };
+const place = { position: 4, waitMinutes: 45, likelyMinutes: 45, range: null };
+const forecast = {
+  earliestAt: '2027-03-01T15:25:00Z',
+  likelyAt: '2027-03-01T15:45:00Z',
+  latestAt: '2027-03-01T16:00:00Z',
+};
 const appointment = {
   id: 'visit',
   childId: child.id,
@@ -20,6 +25,7 @@ const appointment = {
   type: 'clinic',
   status: 'checked_in',
   queue: place,
+  forecast,
   child,
   doctor,
   guardian: { fullName: 'Pat Rivera' },
@@ -48,11 +54,33 @@ test('Home shows the place in the queue, and has the screen reader say it', asyn
     'GET /appointments': { items: [appointment] },
   };
   await renderScreen(GuardianHome, { replies });
-  expect(await screen.findByText('Usually 33–52 min')).toBeOnTheScreen();
+  expect(await screen.findByText(/^Likely seen around 10:45 \(10:25–11:00\)/)).toBeOnTheScreen();
   expect(screen.getByText(/^Not live/)).toBeOnTheScreen();
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
     'Mia Rivera, position 4, about 45 min',
   );
+});
+
+test.each([
+  [
+    'a copy that 1.0.0 saved',
+    { queue: { position: 4, waitMinutes: 45, range: null }, forecast: undefined },
+    'about 45 min',
+  ],
+  [
+    'a likely time that is far from the minutes',
+    { queue: { ...place, likelyMinutes: 30 } },
+    /^Likely seen between 10:25 and 11:00/,
+  ],
+  [
+    'the first in line for a doctor who has not started',
+    { queue: { position: 1, waitMinutes: 0, likelyMinutes: 40, isNext: false } },
+    'about 40 min',
+  ],
+])('the card has one answer for %s', async (_name, changes, text) => {
+  const replies = { 'GET /appointments/visit': { ...appointment, ...changes } };
+  await renderScreen(AppointmentDetail, { params: { appointmentId: 'visit' }, replies });
+  expect(await screen.findByText(text)).toBeOnTheScreen();
 });
 
 test('Join stays off while the room is closed', async () => {
@@ -66,6 +94,7 @@ test('Join stays off while the room is closed', async () => {
 test('the doctor is told why Call next was refused', async () => {
   const replies = {
     'GET /doctors/doctor-id/queue': queue,
+    'GET /appointments': { items: [] },
     'POST /doctors/doctor-id/queue/call-next': refusal(409, {
       code: 'wrong_status',
       message: 'Nobody is waiting.',

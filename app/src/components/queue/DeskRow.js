@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { twMerge } from 'tailwind-merge';
+import { useDeskWidth } from '../../hooks/useDeskWidth';
+import { STRANDED_DISPLAY, TYPE_DISPLAY } from '../../utils/appointmentDisplay';
+import { Icon, Text, Touchable } from '../common';
+
+// With a mouse, a row's tools lie over its end and show only while it is pointed at or has the focus.
+const ON_HOVER =
+  'right-0 bg-card web:[@media(hover:hover)]:absolute web:[@media(hover:hover)]:[:not(:hover)>&:not(:focus-within)]:opacity-0';
+
+function iconsOf({ type, stranded, interpreterLanguage }) {
+  return [
+    type !== 'clinic' && { ...TYPE_DISPLAY[type], color: 'note' },
+    interpreterLanguage && { icon: 'translate', label: 'Needs an interpreter', color: 'note' },
+    stranded && { icon: 'event-busy', label: STRANDED_DISPLAY.label, color: 'caution' },
+  ].filter(Boolean);
+}
+
+// One visit in a doctor's column: on one line at desk width. `note` is a word or two at its end.
+export function DeskRow({ appointment, left, note, isNoteUrgent, tools, action, className }) {
+  const navigation = useNavigation();
+  const isWide = useDeskWidth();
+  const { id: appointmentId, child, reason } = appointment;
+  return (
+    <View className={twMerge('flex-row items-center border-t border-line bg-card', className)}>
+      {left}
+      <View className="flex-1 flex-row flex-wrap items-center justify-end">
+        <Touchable
+          role="link"
+          onPress={() => navigation.navigate('AppointmentDetail', { appointmentId })}
+          className="shrink grow basis-[7rem] flex-row items-center gap-1.5 px-1.5">
+          <View className={`flex-1 overflow-hidden ${isWide ? 'flex-row gap-1.5' : 'py-1'}`}>
+            <Text
+              variant="label"
+              numberOfLines={isWide ? 1 : undefined}
+              className="max-w-full shrink-0">
+              {child.fullName}
+            </Text>
+            {reason ? (
+              <Text variant="quiet" numberOfLines={1} className="shrink">
+                {reason}
+              </Text>
+            ) : null}
+          </View>
+          {iconsOf(appointment).map(({ icon, label, color }) => (
+            <View key={icon} role="img" aria-label={label}>
+              <Icon name={icon} size={16} color={color} />
+            </View>
+          ))}
+          {note ? (
+            <Text
+              variant="caption"
+              className={`shrink ${isNoteUrgent ? 'font-semibold text-caution' : ''}`}>
+              {note}
+            </Text>
+          ) : null}
+        </Touchable>
+        {tools ? <View className={`flex-row ${isWide ? ON_HOVER : ''}`}>{tools}</View> : null}
+      </View>
+      {action}
+    </View>
+  );
+}

@@ -1,0 +1,29 @@
+import { ChoiceField, EmptyState, QueryState, Sheet } from '../common';
+
+// The desk's queues whose doctor works today and, if a type is given, offers it.
+export const queuesTaking = (desk, type) =>
+  (desk?.items ?? []).filter(
+    ({ doctor, worksToday }) =>
+      doctor.active && worksToday && (!type || doctor.consultTypes.includes(type)),
+  );
+
+const choiceOf = ({ doctor, entries }) => ({
+  value: doctor.id,
+  label: `${doctor.fullName} · ${entries.length} in the queue`,
+});
+
+export const DoctorChoice = ({ control, queues }) => (
+  <ChoiceField control={control} name="doctorId" label="Doctor" options={queues.map(choiceOf)} />
+);
+
+export function NoDoctorSheet({ title, desk, onClose }) {
+  const message =
+    'No doctor who works here today can take this. Give one hours, or book another day.';
+  return (
+    <Sheet {...{ title, onClose }}>
+      <QueryState query={desk}>
+        {() => <EmptyState icon="medical-services" message={message} />}
+      </QueryState>
+    </Sheet>
+  );
+}

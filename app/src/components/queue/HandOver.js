@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { useAvailableActions } from '../../hooks/appointments/useAvailableActions';
+import { useHandOverForm } from '../../hooks/queue/useHandOverForm';
+import { useDesk } from '../../hooks/queue/useQueues';
+import { toast } from '../../utils/toast';
+import { Button, FormSheet, IconButton, Text } from '../common';
+import { DoctorChoice, NoDoctorSheet, queuesTaking } from './DoctorChoice';
+
+function handedOverMessage({ items, left }) {
+  const { doctor, child } = items[0];
+  if (left.length > 0) {
+    return `${doctor.fullName} takes ${items.length} of the ${items.length + left.length} visits. The rest need another doctor or a new time.`;
+  }
+  return items.length === 1
+    ? `${doctor.fullName} will see ${child.fullName}.`
+    : `${doctor.fullName} takes all ${items.length} visits.`;
+}
+
+function HandOverForm({ title, source, queues, onClose }) {
+  const form = useHandOverForm(source, queues, result => {
+    if (result.items.length > 0) toast(handedOverMessage(result));
+    onClose();
+  });
+  return (
+    <FormSheet submitLabel="Hand over" {...{ title, form, onClose }}>
+      <DoctorChoice control={form.control} queues={queues} />
+      <Text variant="quiet">
+        A visit keeps its time, and a child who is waiting keeps the time waited. The family is
+        told.
+      </Text>
+    </FormSheet>
+  );
+}
+
+// `source` is `{ doctorId }` for a doctor's whole day, with `appointment` for one visit of it.
+function HandOverSheet({ title, source, onClose }) {
+  const desk = useDesk();
+  const queues = queuesTaking(desk.data, source.appointment?.type).filter(
+    ({ doctorId }) => doctorId !== source.doctorId,
+  );
+  if (queues.length === 0) return <NoDoctorSheet {...{ title, desk, onClose }} />;
+  return <HandOverForm {...{ title, source, queues, onClose }} />;
+}
+
+export function HandOverButton({ appointment, ...props }) {
+  const outcome = useAvailableActions(appointment)['hand-over'];
+  const [isOpen, setOpen] = useState(false);
+  if (!outcome?.status) return null;
+  const title = `Hand over: ${appointment.child.fullName}`;
+  return (
+    <>
+      <Button
+        variant="secondary"
+        icon="swap-horiz"
+        label="Hand over"
+        aria-label={title}
+        onPress={() => setOpen(true)}
+        {...props}
+      />
+      {isOpen ? (
+        <HandOverSheet
+          title={title}
+          source={{ doctorId: appointment.doctorId, appointment }}
+          onClose={() => setOpen(false)}
+        />
+      ) : null}
+    </>
+  );
+}
+
+// It stands out for a doctor who is not there.
+export function HandOverAllButton({ doctor, isUrgent }) {
+  const [isOpen, setOpen] = useState(false);
+  const title = `Hand over all visits: ${doctor.fullName}`;
+  const button = { icon: 'swap-horiz', onPress: () => setOpen(true) };
+  return (
+    <>
+      {isUrgent ? (
+        <Button pill label="Hand over" aria-label={title} className="gap-1 px-3" {...button} />
+      ) : (
+        <IconButton label={title} color="link" {...button} />
+      )}
+      {isOpen ? (
+        <HandOverSheet
+          title={title}
+          source={{ doctorId: doctor.id }}
+          onClose={() => setOpen(false)}
+        />
+      ) : null}
+    </>
+  );
+}
