@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
+import { addDays, dateIn } from '../../rules/calendar.js';
 import { frames, routes } from '../subjects.js';
 import { ACCESS_ROWS, NEEDS_A_CODE } from '../testing/access-rows.js';
 import { EVERYONE, newWorld, peopleIn, SECRETS, SIGNED_IN } from '../testing/access-world.js';
@@ -85,6 +86,36 @@ async function inWorld(act) {
   }
 }
 
+// The doctor's day off, as days from today.
+const LEAVE_DAYS = { before: 1, during: 0, after: -1 };
+
+// `check(when)` runs before, during and after a leave for which `cover` covers.
+async function aroundLeave(doctor, cover, check) {
+  const { db } = practice.context;
+  for (const [when, days] of Object.entries(LEAVE_DAYS)) {
+    const date = addDays(dateIn(doctor.clinic.timezone, Date.now()), days);
+    const leave = { doctorId: doctor.id, coverDoctorId: cover.id, date };
+    await db.insertInto('blockedDates').values(leave).execute();
+    await check(when);
+    await db.deleteFrom('blockedDates').where('coverDoctorId', '=', cover.id).execute();
+  }
+}
+
+// Whatever another doctor is refused, a cover is refused too, except the absent doctor's threads
+// during the leave.
+async function checkCover(world, name, input, isForCover) {
+  const cover = await practice.addDoctor({ clinic: world.doctor.clinic });
+  await aroundLeave(world.doctor, cover, async when => {
+    const { status, body } = await call(cover, name, input);
+    const succeeds = isForCover && when === 'during';
+    assert.ok(
+      succeeds ? status < 300 : status === 403,
+      `the cover got ${status} ${when} the leave`,
+    );
+    assertKeepsSecrets(succeeds ? 'cover' : 'nobody', body);
+  });
+}
+
 test('every route and frame has a row, and every row a route or frame', () => {
   const defined = [
     ...routes.map(({ method, path }) => `${method} ${path}`),
@@ -93,7 +124,7 @@ test('every route and frame has a row, and every row a route or frame', () => {
   assert.deepEqual([...new Set(ACCESS_ROWS.map(([name]) => name))].sort(), defined.sort());
 });
 
-for (const [name, allowedNames, prepare] of ACCESS_ROWS) {
+for (const [name, allowedNames, prepare, { isForCover } = {}] of ACCESS_ROWS) {
   const allowed = peopleIn(allowedNames);
   test(`${name} is for ${allowed.join(', ') || 'the holder of a code'}`, async () => {
     async function succeed(world, who, input) {
@@ -113,6 +144,8 @@ for (const [name, allowedNames, prepare] of ACCESS_ROWS) {
       }
       assert.equal(await auditCount(), logged, 'a refused call changed something');
       if (onlyReads) for (const who of allowed) await succeed(world, who, input);
+      const isForAnyDoctor = allowed.includes('otherDoctor') || NEEDS_A_CODE[name];
+      if (!isForAnyDoctor) await checkCover(world, name, input, isForCover);
     });
     // Those two stand with the other family, which has shown that the call succeeds.
     const writers = allowed.filter(who => !/^(removed|invited)/.test(who));

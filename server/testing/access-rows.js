@@ -6,6 +6,7 @@ import {
   DOCTORS,
   EVERYONE,
   FAMILY,
+  FOR_COVER,
   GUARDIANS,
   MAIN_GUARDIAN,
   SECRETS,
@@ -307,7 +308,7 @@ const recordRows = [
   ['POST /files', NOT_ADMIN, body(() => formWith(pdfOf()))],
   ['GET /files/:fileKey', MAIN_GUARDIAN, onFile(() => {})],
   ['GET /files/:fileKey', CARERS, onFile(ownUpload)],
-  ['GET /files/:fileKey', CARERS, onFile((world, key) => world.doctorThread(key))],
+  ['GET /files/:fileKey', CARERS, onFile((world, key) => world.doctorThread(key)), FOR_COVER],
   ['GET /files/:fileKey', ['guardian', 'desk'], onFile((world, key) => world.deskThread(key))],
   [
     'GET /files/:fileKey',
@@ -354,22 +355,23 @@ const recordRows = [
 
 const withoutGuardians = people => people.filter(who => !GUARDIANS.includes(who));
 
-const threadRows = (allowed, threadOf, otherSide) => [
+const threadRows = (allowed, threadOf, otherSide, cover) => [
   [
     'POST /conversations',
     allowed,
     world => ({ body: { childId: world.child.id, ...otherSide(world) } }),
   ],
   ['GET /conversations', NOT_ADMIN, on(threadOf)],
-  ['GET /conversations/:id', allowed, on(threadOf)],
-  ['GET /conversations/:id/messages', allowed, on(threadOf)],
-  ['POST /conversations/:id/read', allowed, on(threadOf)],
-  ['POST /conversations/:id/done', withoutGuardians(allowed), on(threadOf)],
-  ['DELETE /conversations/:id/done', withoutGuardians(allowed), on(threadOf)],
+  ['GET /conversations/:id', allowed, on(threadOf), cover],
+  ['GET /conversations/:id/messages', allowed, on(threadOf), cover],
+  ['POST /conversations/:id/read', allowed, on(threadOf), cover],
+  ['POST /conversations/:id/done', withoutGuardians(allowed), on(threadOf), cover],
+  ['DELETE /conversations/:id/done', withoutGuardians(allowed), on(threadOf), cover],
   [
     'message.send',
     allowed,
     async world => ({ body: { conversationId: (await threadOf(world)).id, body: 'Hello' } }),
+    cover,
   ],
 ];
 
@@ -386,6 +388,7 @@ export const ACCESS_ROWS = [
     CARERS,
     world => world.doctorThread(),
     ({ doctor }) => ({ doctorId: doctor.id }),
+    FOR_COVER,
   ),
   ...threadRows(
     ['guardian', 'desk'],

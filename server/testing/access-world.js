@@ -12,6 +12,9 @@ export const SIGNED_IN = [...GUARDIANS, ...DOCTORS, ...DESKS, 'admin'];
 export const EVERYONE = [...SIGNED_IN, 'nobody'];
 export const MAIN_GUARDIAN = ['mainGuardian'];
 
+// A row that ends in this is also for whoever covers the doctor's leave.
+export const FOR_COVER = { isForCover: true };
+
 // In a list of who is allowed, some names stand for several people. A guardian who was removed, or
 // is invited and has not accepted, may do no more than any other family.
 const STANDS_FOR = {
@@ -23,9 +26,12 @@ export const peopleIn = names => names.flatMap(name => STANDS_FOR[name] ?? name)
 
 // Each text stands in one place only, so a reply or a frame that holds it has shown that place.
 export const SECRETS = {
-  childName: { text: 'Zephyrine', seenBy: ['guardian', 'doctor', ...DESKS] },
-  phone: { text: '+12125550177', seenBy: ['mainGuardian', 'doctor', ...DESKS] },
-  secondGuardiansPhone: { text: '+12125550178', seenBy: ['secondGuardian', 'doctor', ...DESKS] },
+  childName: { text: 'Zephyrine', seenBy: ['guardian', 'doctor', 'cover', ...DESKS] },
+  phone: { text: '+12125550177', seenBy: ['mainGuardian', 'doctor', 'cover', ...DESKS] },
+  secondGuardiansPhone: {
+    text: '+12125550178',
+    seenBy: ['secondGuardian', 'doctor', 'cover', ...DESKS],
+  },
   address: { text: '@main.example', seenBy: ['mainGuardian', 'doctor', ...DESKS, 'admin'] },
   secondGuardiansAddress: {
     text: '@second.example',
@@ -35,7 +41,7 @@ export const SECRETS = {
   reason: { text: 'Wheezing at night', seenBy: ['guardian', 'doctor', 'desk'] },
   record: { text: 'Ferritin is low', seenBy: ['guardian', 'doctor'] },
   keptRecord: { text: 'Asked in confidence', seenBy: ['doctor'] },
-  toDoctor: { text: 'It itches', seenBy: ['guardian', 'doctor'] },
+  toDoctor: { text: 'It itches', seenBy: ['guardian', 'doctor', 'cover'] },
   toDesk: { text: 'Where do we park', seenBy: ['guardian', 'desk'] },
 };
 

@@ -1,6 +1,13 @@
 // The rows of the access matrix for guardians, invitations, the register and approvals.
 import { randomUUID } from 'node:crypto';
-import { DESKS, FAMILY, GUARDIANS, MAIN_GUARDIAN as MAIN, SECRETS } from './access-world.js';
+import {
+  DESKS,
+  FAMILY,
+  FOR_COVER,
+  GUARDIANS,
+  MAIN_GUARDIAN as MAIN,
+  SECRETS,
+} from './access-world.js';
 import { formWith } from './files.js';
 import { PASSWORD } from './people.js';
 import { csvOf, HEADINGS } from './spreadsheets.js';
@@ -51,6 +58,7 @@ const mergedChildRows = [
     fromDouble(({ guardian, doctor }, { id }) =>
       guardian.ok.post('/conversations', { childId: id, doctorId: doctor.id }),
     ),
+    FOR_COVER,
   ],
   [
     'GET /files/:fileKey',
