@@ -2,6 +2,7 @@
 // folder under `incoming`, named by its start time and its key.
 import { mkdir, open, readdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
+import { Mutex } from 'async-mutex';
 
 export const filesFolder = dataDir => path.join(dataDir, 'files');
 const incomingFolder = dataDir => path.join(dataDir, 'incoming');
@@ -43,12 +44,15 @@ export async function uploadFolders(dataDir) {
 
 export const removeUploadFolder = folder => rm(folder, { recursive: true, force: true });
 
+// The database's commits wait behind whatever the disk is flushing, so files take turns.
+const flushing = new Mutex();
+
 // Once this returns, the file and its name survive a power cut.
 export async function moveIntoStore(dataDir, key, { contentPath, thumbnailPath }) {
   const shardFolder = path.dirname(pathOfFile(dataDir, key));
   await makeFolder(filesFolder(dataDir));
   const isNewShard = await makeFolder(shardFolder);
-  const move = (from, to) => sync(from).then(() => rename(from, to));
+  const move = (from, to) => flushing.runExclusive(() => sync(from)).then(() => rename(from, to));
   await move(contentPath, pathOfFile(dataDir, key));
   if (thumbnailPath) await move(thumbnailPath, pathOfThumbnail(dataDir, key));
   await sync(shardFolder);
