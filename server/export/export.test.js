@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomBytes } from 'node:crypto';
-import { rm } from 'node:fs/promises';
+import { mkdir, rm } from 'node:fs/promises';
 import { Readable, Writable } from 'node:stream';
 import { after, test } from 'node:test';
 import { strFromU8, unzipSync } from 'fflate';
@@ -78,10 +78,13 @@ test('the zip holds nothing that the guardian cannot see in the app', async () =
   assert.doesNotMatch(allText, /Hidden|passwordHash|\$2[aby]\$/);
 });
 
-test('a file that is missing from the disk fails the download', async t => {
+test('a file that is missing is named as such, and one that cannot be read fails the download', async t => {
   const family = await practice.addFamily();
   const { fileKey } = await addDocument(family, 'Lost', pdfOf());
-  await rm(pathOfFile(practice.context.settings.DATA_DIR, fileKey));
+  const stored = pathOfFile(practice.context.settings.DATA_DIR, fileKey);
+  await rm(stored);
+  assert.match((await exportOf(family)).allText, /Lost\.pdf\.missing\.txtThis file is missing/);
+  await mkdir(stored);
   const logged = t.mock.method(practice.context.log, 'error', () => {});
   await assert.rejects(family.get('/account/export'));
   assert.equal(logged.mock.callCount(), 1);

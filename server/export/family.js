@@ -1,5 +1,5 @@
 // What a family's zip holds: all that its guardian can see in the app, and nothing else.
-import { createReadStream } from 'node:fs';
+import { createReadStream, existsSync } from 'node:fs';
 import { Readable } from 'node:stream';
 import { EXTENSIONS } from '../../rules/files.js';
 import { hideOthersContacts } from '../access/contacts.js';
@@ -29,6 +29,9 @@ account.json holds your own details. Each child has a folder under children/:
 Any text editor opens the .json files. Times are in UTC.
 This is health information: keep it somewhere private.
 `;
+
+// One lost file must not keep a family from all the rest.
+const MISSING_FILE = "This file is missing from the clinic's server. Please tell the clinic.\n";
 
 const asJson = value => JSON.stringify(value, null, 2);
 const textEntry = (name, text) => ({
@@ -119,6 +122,8 @@ export async function* familyEntries({ db, settings }, actor) {
     yield* childEntries(db, actor, child, { nameIn, listFile });
   }
   for (const { name, key } of files) {
-    yield { name, stream: createReadStream(pathOfFile(settings.DATA_DIR, key)), compress: false };
+    const stored = pathOfFile(settings.DATA_DIR, key);
+    if (existsSync(stored)) yield { name, stream: createReadStream(stored), compress: false };
+    else yield textEntry(`${name}.missing.txt`, MISSING_FILE);
   }
 }
