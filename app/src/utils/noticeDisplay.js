@@ -2,7 +2,7 @@
 //
 // banner   It is about the family's turn, and stands on every screen while it is true.
 // lasting  Opening it does not dismiss it: the server withdraws it.
-// first    It goes above the others, since a family that misses it comes in for nothing.
+// first    It goes above the others, since a family that misses it comes or waits for nothing.
 const DISPLAY = {
   ready: { icon: 'notifications-active', tone: 'good', banner: true, lasting: true },
   next: { icon: 'notifications-active', tone: 'note', banner: true, lasting: true },
@@ -11,6 +11,9 @@ const DISPLAY = {
   cancelled: { icon: 'event-busy', tone: 'caution', first: true },
   stranded: { icon: 'event-busy', tone: 'caution', first: true },
   restored: { icon: 'event-available', tone: 'good', first: true },
+  handed_over: { icon: 'swap-horiz', tone: 'caution', first: true },
+  unanswered: { icon: 'chat', tone: 'caution', first: true },
+  access: { icon: 'people', tone: 'caution' },
   late: { icon: 'schedule', tone: 'caution' },
   earlier_slot: { icon: 'event-available', tone: 'note', lasting: true },
   message: { icon: 'chat', tone: 'note', lasting: true },

@@ -2,6 +2,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import unlock from 'expo-local-authentication/build/ExpoLocalAuthentication';
+import { Linking } from 'react-native';
 import { HOUR, MINUTE } from '../../../../rules/calendar.js';
 import { device, resetDevice, tap } from '../../../testing/nativeNotifications';
 import { personWithRole, renderApp } from '../../../testing/render';
@@ -150,6 +151,28 @@ test('a kind that this version does not know is shown by its words', async () =>
   const app = await start();
   await app.send({ ...ready(), kind: 'novel', title: 'Something new', toggle: null });
   expect(screen.getByRole('button', { name: /^Something new/ })).toBeOnTheScreen();
+});
+
+test('a notice about the family as a whole leads back to Home', async () => {
+  const app = await start();
+  fireEvent.press(screen.getByRole('button', { name: 'Settings' }));
+  await settle();
+  await app.send({ ...ready(), kind: 'access', path: '/app/home', toggle: null });
+  expect(app.reported()).toBe(1);
+  fireEvent.press(screen.getByRole('button', { name: 'Open' }));
+  await settle();
+  expect(screen.getByRole('tab', { name: /^Home/ })).toBeSelected();
+});
+
+test("opening a record by any way dismisses that record's notice", async () => {
+  const app = await start();
+  const notice = { ...ready(), kind: 'record', recordId: 'lab', path: '/app/records/lab' };
+  await setForeground(false);
+  await app.send(notice);
+  const [, onLink] = Linking.addEventListener.mock.lastCall;
+  act(() => onLink({ url: 'pediatric-telemedicine://app/records/lab' }));
+  await setForeground(true);
+  expect(app.requests.map(({ route }) => route)).toContain(`DELETE /notices/${notice.id}`);
 });
 
 test('reminders follow a move, a cancellation and a sign-out', async () => {

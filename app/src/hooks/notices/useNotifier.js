@@ -49,15 +49,6 @@ export function useNotifier() {
   const open = useOpenNotice();
   const isWanted = notice => toggles?.[notice.toggle] !== false;
 
-  function toastUnlessShown(notice) {
-    if (!currentToken() || wasShown(notice) || isThreadInView(notice)) return;
-    toast(`${notice.title}. ${notice.text}`, {
-      tone: displayOf(notice).tone,
-      action: { label: 'Open', onPress: () => open(notice) },
-      onShown: () => reportShown(notice),
-    });
-  }
-
   const notices = useNoticeArrivals(notice => {
     if (!isWanted(notice)) return;
     // Android pauses timers in the background, so the last render may be from before it.
@@ -65,6 +56,16 @@ export function useNotifier() {
     else system.showNotification(notice, tagOf(notice));
   });
   useDismissOpenedRecord(notices);
+
+  const toastUnlessShown = useStableCallback(notice => {
+    const isOutdated = !currentToken() || notices?.every(({ id }) => id !== notice.id);
+    if (isOutdated || wasShown(notice) || isThreadInView(notice)) return;
+    toast(`${notice.title}. ${notice.text}`, {
+      tone: displayOf(notice).tone,
+      action: { label: 'Open', onPress: () => open(notice) },
+      onShown: () => reportShown(notice),
+    });
+  });
 
   const onTap = useStableCallback(({ noticeId, path }) =>
     open(notices?.find(({ id }) => id === noticeId) ?? { path }),
