@@ -153,7 +153,9 @@ function replayDay(replay, freeAt, { waiting, expected, breaks, pace, isByBooked
   let joined = 0;
   let time = freeAt;
   while (time < Infinity) {
-    while (expected[joined]?.joinsAt <= time) join(queue, expected[joined++], isByBookedTime);
+    while (joined < expected.length && expected[joined].joinsAt <= time) {
+      join(queue, expected[joined++], isByBookedTime);
+    }
     const pause = breakAt(breaks, time);
     const child = takeNext(queue, time, pause, replay);
     if (child) {

@@ -4,10 +4,11 @@ import { HOUR } from '../../rules/calendar.js';
 import { inQueueOrder, isAway, lateMinutesOf } from '../../rules/queue.js';
 import { lateStepOf, turnsOf } from '../../rules/turns.js';
 import { waitsOf } from '../../rules/waits.js';
-import { loadDay } from '../appointments/day.js';
+import { dayOutlineLoader } from '../appointments/day.js';
 import { markToldToComeIn } from '../appointments/steps.js';
+import { findAppointment } from '../appointments/view.js';
 import { lockUsers } from '../clinics/doctors.js';
-import { precompiled } from '../database/precompiled.js';
+import { fromJsonRows, jsonRows } from '../database/json-rows.js';
 import { aboutAppointment } from './kinds/appointment-facts.js';
 import { notify, withdrawNotices } from './notify.js';
 import { pushQueueAfterCommit } from './queue-frames.js';
@@ -19,15 +20,13 @@ const lateMailOptions = (row, minutes) => person => ({
   key: `late:${row.id}:${row.timesMoved}:${minutes}:${person.id}`,
 });
 
-// Gives `notify`'s argument for each notice that is true now.
+// Each notice that is true now, as `{ kind, appointmentId, minutes? }`.
 function trueNews(day, now) {
   const lateMinutes = lateMinutesOf(inQueueOrder(day.appointments), now);
-  const turns = turnsOf(day, now).map(([kind, row]) => ({ kind, ...aboutAppointment(row) }));
+  const turns = turnsOf(day, now).map(([kind, { id }]) => ({ kind, appointmentId: id }));
   const delays = day.appointments.flatMap(row => {
     const minutes = lateStepOf(row, lateMinutes, now);
-    if (minutes === 0) return [];
-    const mailOptions = lateMailOptions(row, minutes);
-    return { kind: 'late', ...aboutAppointment(row, { minutes }), mailOptions };
+    return minutes > 0 ? { kind: 'late', appointmentId: row.id, minutes } : [];
   });
   return [...turns, ...delays];
 }
@@ -35,57 +34,66 @@ function trueNews(day, now) {
 const isSameNews = (notice, news) =>
   notice.appointmentId === news.appointmentId &&
   notice.kind === news.kind &&
-  notice.facts.minutes === news.facts.minutes;
+  notice.facts.minutes === news.minutes;
 
-const queueNoticesOf = precompiled(
-  (_db, doctorId) => sql`select * from notices where queue_doctor_id = ${doctorId}`,
-);
-
-const awaitsWord = row => isAway(row) && !row.comeInAt;
-
-// The families that should set off now. Only a queue with one that waits to hear needs a forecast.
-async function dueToComeIn(db, doctor, { appointments }, now) {
-  if (!appointments.some(awaitsWord)) return [];
-  const day = await loadDay(db, doctor);
+// The ids of the appointments whose families should set off now.
+function dueToComeIn(day, now) {
+  const untold = day.appointments.filter(row => isAway(row) && !row.comeInAt);
+  if (untold.length === 0) return [];
   const waits = waitsOf(day, now);
-  return day.appointments.filter(awaitsWord).filter(({ id }) => {
-    const { comeInAt } = waits.get(id).queue;
-    return comeInAt && comeInAt <= now;
-  });
+  return untold.map(({ id }) => id).filter(id => (waits.get(id).queue.comeInAt ?? Infinity) <= now);
 }
 
+const loadDayAndNotices = dayOutlineLoader(
+  doctorId =>
+    sql`${jsonRows(sql`(
+    select id, kind, appointment_id, user_id, desk_clinic_id, mail_key, seen_at, phoned_at,
+      json_strip_nulls(json_build_object('minutes', facts -> 'minutes')) as facts
+    from notices where queue_doctor_id = ${doctorId})`)} as notices`,
+);
+
 async function differences(db, doctor) {
+  const day = await loadDayAndNotices(db, doctor);
   const now = Date.now();
-  const day = await loadDay(db, doctor, { isForForecast: false });
   const wanted = trueNews(day, now);
-  const notices = await queueNoticesOf(db, doctor.id);
+  const notices = fromJsonRows(day.notices);
   return {
     outdated: notices.filter(notice => !wanted.some(news => isSameNews(notice, news))),
     missing: wanted.filter(news => !notices.some(notice => isSameNews(notice, news))),
-    due: await dueToComeIn(db, doctor, day, now),
+    due: dueToComeIn(day, now),
   };
 }
 
+async function tellOfQueue(context, trx, row, { kind, minutes }) {
+  if (!row) return;
+  await notify(context, trx, {
+    kind,
+    ...aboutAppointment(row, { minutes }),
+    ...(minutes && { mailOptions: lateMailOptions(row, minutes) }),
+    queueDoctorId: row.doctorId,
+  });
+}
+
 // It is stored, so that it is never taken back when the queue slows down.
-async function tellToComeIn(context, trx, rows) {
+async function tellToComeIn(context, trx, ids) {
   const now = Date.now();
-  await markToldToComeIn(
-    trx,
-    rows.map(({ id }) => id),
-    new Date(now),
-  );
+  await markToldToComeIn(trx, ids, new Date(now));
   const expiresAt = new Date(now + COME_IN_NOTICE_LIFE);
+  const rows = await Promise.all(ids.map(id => findAppointment(trx, id)));
   await Promise.all(
-    rows.map(row => notify(context, trx, { kind: 'come_in', ...aboutAppointment(row), expiresAt })),
+    rows
+      .filter(Boolean)
+      .map(row => notify(context, trx, { kind: 'come_in', ...aboutAppointment(row), expiresAt })),
   );
 }
 
-// The caller holds the doctor's lock.
-export async function tellOfTurns(context, trx, doctor) {
+// The caller holds the doctor's lock. An appointment that it has `atHand` is not read again.
+export async function tellOfTurns(context, trx, doctor, atHand) {
   const { outdated, missing, due } = await differences(trx, doctor);
   await withdrawNotices(context, trx, outdated);
+  const rowOf = id => (id === atHand?.id ? atHand : findAppointment(trx, id));
   await Promise.all(
-    missing.map(news => notify(context, trx, { ...news, queueDoctorId: doctor.id })),
+    missing.map(async news => tellOfQueue(context, trx, await rowOf(news.appointmentId), news)),
   );
   if (due.length > 0) await tellToComeIn(context, trx, due);
 }

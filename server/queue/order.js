@@ -12,7 +12,7 @@ import { Refusal } from '../http/refusal.js';
 const withDayLocked = (context, actor, doctorId, work) =>
   withDoctorLocked(context, doctorId, async (trx, locked) => {
     const doctor = await atSiteFor(trx, actor, checkWorksWith(actor, locked));
-    return work(trx, await loadDay(trx, doctor, { isForForecast: false }), doctor);
+    return work(trx, await loadDay(trx, doctor), doctor);
   });
 
 // The queue with the desk's own entries in a new order. Another clinic's keep their places.
