@@ -1,8 +1,12 @@
+import { MINUTE } from '../../rules/calendar.js';
 import { changeAccess } from '../access/approvals.js';
 import { latestClinicDate } from '../children/children.js';
 import { planImport } from './plan.js';
 import { createReport } from './report.js';
 import { writePlan } from './write.js';
+
+// The largest file can take longer than a connection may usually stay silent.
+const MAX_SILENCE_MS = 10 * MINUTE;
 
 // Each chunk is a short transaction, so that other requests get their turn. An import that is cut
 // off keeps its finished chunks, and running it again adds the rest.
@@ -14,6 +18,8 @@ export async function importFamilies(context, { actor, query, ...upload }) {
     today: await latestClinicDate(db),
     settings: { PHONE_REGION: settings.PHONE_REGION },
   });
+
+  upload.response.setTimeout(MAX_SILENCE_MS);
 
   // The lock keeps two imports, or an import and the desk, from adding one family twice.
   const save = (families, progress) =>

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { after, test } from 'node:test';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { MAX_FILE_BYTES } from '../../rules/files.js';
 import { assertRefused } from '../testing/client.js';
 import { formWith } from '../testing/files.js';
@@ -139,4 +140,14 @@ test('the order of dates and the columns can be given', async () => {
 
 test('a file past the limit of bytes is refused', async () => {
   assertRefused(await send(Buffer.alloc(MAX_FILE_BYTES + 1, 'a')), 413, 'too_large');
+});
+
+test('a small workbook with a cell in the far corner is refused, and the next is read', async () => {
+  const parts = unzipSync(await xlsxOf([HEADINGS]));
+  const corner = '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row></sheetData>';
+  const sheet = strFromU8(parts['xl/worksheets/sheet1.xml']).replace('</sheetData>', corner);
+  const bytes = zipSync({ ...parts, 'xl/worksheets/sheet1.xml': strToU8(sheet) });
+  assertRefused(await send(bytes), 413, 'too_large');
+  const next = await importRows([['Al Dahl', '', '', 'Bo Dahl', '2020-01-31', 'M']]);
+  assert.equal(next.children, 1);
 });

@@ -32,7 +32,7 @@ function Fact({ icon, title, detail, children }) {
 export function AppointmentFacts({ appointment }) {
   const { user } = useSession();
   const now = useNow();
-  const { child, clinic, doctor, guardian, queue, type } = appointment;
+  const { child, clinic, doctor, guardian, guardians = [guardian], queue, type } = appointment;
   const isFamily = user.role === 'guardian';
   const { data: family } = useChildren(undefined, { enabled: isFamily });
   const place = clinicPlace(clinic.name, clinic.address);
@@ -72,12 +72,14 @@ export function AppointmentFacts({ appointment }) {
       />
       <Fact icon="medical-services" title={doctor.fullName} detail={doctor.specialty} />
       {appointment.reason ? <Fact icon="notes" title="Reason" detail={appointment.reason} /> : null}
-      {isFamily ? null : (
-        <Fact icon="person" title={guardian.fullName} detail="Guardian">
-          <PhoneLink phone={guardian.phone} />
-          <PhoneLink phone={guardian.secondPhone} />
-        </Fact>
-      )}
+      {isFamily
+        ? null
+        : guardians.map(({ id, fullName, phone, secondPhone }) => (
+            <Fact key={id} icon="person" title={fullName} detail="Guardian">
+              <PhoneLink phone={phone} />
+              <PhoneLink phone={secondPhone} />
+            </Fact>
+          ))}
     </Card>
   );
 }

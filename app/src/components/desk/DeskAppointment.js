@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { ActionButton } from '../appointments/ActionButton';
 import { AppointmentCard } from '../appointments/AppointmentCard';
-import { PhoneLink, StatusPill, Text } from '../common';
+import { StatusPill } from '../common';
+import { GuardianContacts } from '../guardians/GuardianContacts';
 import { HandOverButton } from '../queue/HandOver';
 
 // An appointment with what the desk needs to move or cancel it while on the phone to the family.
 export function DeskAppointment({ appointment, withContact }) {
   const navigation = useNavigation();
-  const { fullName, phone, secondPhone } = appointment.guardian;
   return (
     <AppointmentCard
       appointment={appointment}
@@ -18,10 +18,8 @@ export function DeskAppointment({ appointment, withContact }) {
       ) : null}
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         {withContact ? (
-          <View className="shrink flex-row flex-wrap items-center gap-x-3">
-            <Text variant="quiet">{phone || secondPhone ? fullName : `${fullName}, no phone`}</Text>
-            <PhoneLink phone={phone} />
-            <PhoneLink phone={secondPhone} />
+          <View className="shrink">
+            <GuardianContacts of={appointment} />
           </View>
         ) : null}
         <View className="shrink flex-row flex-wrap gap-2">

@@ -5,8 +5,12 @@ import { RowSection, AppointmentRow } from './AppointmentRow';
 
 // Today's appointments, across the doctors, whose child or guardian has each word in their name.
 export function QueueSearchResults({ queues, search, fold, onBook }) {
-  const matches = ({ child, guardian }) =>
-    matchesEveryWord([child.fullName, guardian.fullName], search, fold);
+  const matches = ({ child, guardian, guardians = [guardian] }) =>
+    matchesEveryWord(
+      [child, ...guardians].map(({ fullName }) => fullName),
+      search,
+      fold,
+    );
   const appointments = queues
     .flatMap(({ entries, expected, noShows }) => [
       ...expected,

@@ -30,7 +30,7 @@ export function useAcceptForm({ code, invitationId }, onAccepted) {
     recover: childrenGained,
     invalidates: [queryKeys.invitations],
     onSuccess(children) {
-      forgetLinkedCode();
+      if (!invitationId) forgetLinkedCode();
       // A child comes with visits, threads and notices.
       queryClient.invalidateQueries();
       onAccepted(children);

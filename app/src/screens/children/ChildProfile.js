@@ -3,12 +3,14 @@ import { DeleteChildButton } from '../../components/children/DeleteChildButton';
 import { PhotoField } from '../../components/children/PhotoField';
 import { Button, Card, ErrorNotice, QueryState, Screen, Text } from '../../components/common';
 import { usableData } from '../../components/common/QueryState';
+import { useSession } from '../../context/SessionContext';
 import { useChildForm } from '../../hooks/children/useChildForm';
 import { useChild } from '../../hooks/children/useChildren';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { toast } from '../../utils/toast';
 
 function ProfileForm({ child, navigation }) {
+  const { user } = useSession();
   const { control, submit, busy, error, formState } = useChildForm({
     child,
     onSuccess: saved => leave(`${saved.fullName} is ${child ? 'saved' : 'added'}.`),
@@ -35,7 +37,8 @@ function ProfileForm({ child, navigation }) {
       <Button label="Save" busy={busy} onPress={submit} />
     </>
   );
-  const deleteButton = child && (
+  // Any other guardian leaves instead, under Who has access.
+  const deleteButton = child?.guardianId === user.id && (
     <DeleteChildButton
       child={child}
       onDeleted={() => leave(`${child.fullName} is deleted.`, { isGone: true })}
