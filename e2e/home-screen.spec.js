@@ -74,7 +74,7 @@ test('footers and sheets stay above a keyboard that lies over the page', async (
 
   await setVisualViewport(page, { height: 500, offsetTop: 40 });
   expect(await bottomOf(button(page, 'Send'))).toBe(atRest - 844 + 540);
-  await button(page, 'Add a photo').click();
+  await button(page, 'Add a photo or PDF').click();
   await expect(page.getByRole('dialog')).toBeVisible();
   expect(await bottomOf(page.getByRole('dialog'))).toBe(540);
   await snap(page, 'above-keyboard');

@@ -5,10 +5,12 @@ import { useRecipients } from '../messages/useInbox';
 
 export const useClinics = () => useQuery({ queryKey: queryKeys.clinics, queryFn: fetchClinics });
 
-// The clinics of a family's doctors. A family that has no doctor yet gets them all.
+// The clinics of a family's doctors. A family that has no doctor yet gets them all. A
+// practice's only clinic needs no name.
 export function useFamilyClinics() {
   const clinics = useClinics().data ?? [];
   const recipients = useRecipients();
+  if (clinics.length === 1) return [{ ...clinics[0], name: 'The clinic' }];
   if (recipients.isLoading) return [];
   const doctors = (recipients.data ?? []).filter(({ doctorId }) => doctorId);
   const own = clinics.filter(({ id }) => doctors.some(({ clinic }) => clinic.id === id));
