@@ -44,6 +44,7 @@ test('removing hours or blocking dates shows the visits that it strands', async 
   await book(family, doctor, at('09:00', '2027-03-10'), { reason: 'Wednesday visit' });
   const page = await openAs(doctor, SCHEDULE);
   await row(page, 'Monday, 9:00 AM').click();
+  for (const name of ['Tue', 'Wed']) await page.getByRole('checkbox', { name }).click();
   await button(page, 'Remove these hours').click();
   await page.getByRole('button', { name: 'Remove', exact: true }).click();
   await expect(row(page, 'Monday visit')).toBeVisible();

@@ -56,6 +56,7 @@ const rows = {
   Messages: { shows: /Keep her drinking|behind the building|^Waiting|Nothing needs a reply/ },
   Queue: { shows: /Maeve O'Hara/ },
   Schedule: { shows: /7:00 AM/, opens: [/^Block/, 'Date'] },
+  Hours: { shows: 'Dr. Amara Okafor' },
   Patients: { shows: 'Mia Rivera' },
   Book: { shows: /Find a family/, opens: ['Register a family', 'Register'] },
   Clinics: { shows: 'Riverside Pediatrics', opens: [/^Riverside/, 'Time zone'] },

@@ -65,24 +65,6 @@ export function overlapProblem(blocks, now) {
   };
 }
 
-// The editor's form: one stretch of hours on one or more days. Gives the whole week, with `others`.
-export const hoursForm = others =>
-  z
-    .object({
-      weekdays: z.array(z.int()).min(1, 'Choose at least one day.'),
-      start: z.string(),
-      end: z.string().transform(end => (end === '00:00' ? '24:00' : end)),
-      slotMinutes: z.string().transform(Number),
-    })
-    .transform(({ weekdays, ...hours }, context) => {
-      const added = weekdays.map(weekday => ({ weekday, ...hours }));
-      const { data, error } = weeklyHours.safeParse({ blocks: [...others, ...added] });
-      for (const { path, message } of error?.issues ?? []) {
-        context.addIssue({ code: 'custom', path: [path[2] ?? 'weekdays'], message });
-      }
-      return data;
-    });
-
 const reason = optional(text('a reason', MAX_BLOCK_REASON_LENGTH));
 
 // `until` makes it a run of days, both ends included.

@@ -67,5 +67,11 @@ export const tabsByRole = {
       load: () => import('../screens/admin/Clinics'),
     },
     { name: 'Staff', path: 'staff', icon: 'badge', load: () => import('../screens/admin/Staff') },
+    {
+      name: 'Hours',
+      path: 'hours',
+      icon: 'date-range',
+      load: () => import('../screens/admin/Hours'),
+    },
   ],
 };

@@ -15,6 +15,7 @@ export const queryKeys = {
   appointments: {
     all: [appointments],
     list: filters => [appointments, 'list', filters],
+    dayBook: date => [appointments, 'day book', date],
     detail: appointmentId => [appointments, appointmentId],
   },
   callsToMake: [TOPICS.callsToMake],
@@ -40,6 +41,8 @@ export const queryKeys = {
   diagnoses: search => ['diagnoses', search],
   doctors: {
     all: [doctors],
+    matching: filters => [doctors, 'matching', filters],
+    closures: clinicId => [doctors, 'closures', clinicId],
     hours: doctorId => [doctors, doctorId, 'hours'],
     blockedDates: doctorId => [doctors, doctorId, 'blocked-dates'],
   },
@@ -76,9 +79,10 @@ export const queryKeys = {
   },
   slots: {
     all: [slots],
-    ofDoctor: doctorId => [slots, doctorId],
-    days: doctorId => [slots, doctorId, 'days'],
-    onDate: (doctorId, date) => [slots, doctorId, date],
+    first: search => [slots, 'first', search],
+    days: (doctorId, purpose) => [slots, doctorId, 'days', { purpose }],
+    onDate: (doctorId, date, purpose) => [slots, doctorId, date, { purpose }],
+    everyDay: (doctorId, purpose) => [slots, doctorId, 'every day', { purpose }],
   },
   staff: {
     all: ['staff'],

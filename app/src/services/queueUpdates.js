@@ -56,6 +56,11 @@ function update(queryClient, key, change) {
 
 export function applyQueueFrame(queryClient, { type, ...queue }) {
   update(queryClient, queryKeys.appointments.all, data => applyToCachedData(data, queue));
-  update(queryClient, queryKeys.queue.ofDoctor(queue.doctorId), () => queue);
+  // A doctor's sites can be on different days. The server knows which one to show.
+  update(
+    queryClient,
+    queryKeys.queue.ofDoctor(queue.doctorId),
+    shown => shown.date === queue.date && queue,
+  );
   update(queryClient, queryKeys.queue.desk, desk => applyToDesk(desk, queue));
 }

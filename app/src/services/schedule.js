@@ -9,5 +9,13 @@ export const fetchBlockedDates = async doctorId =>
 
 export const blockDates = (doctorId, days) => api.post(`/doctors/${doctorId}/blocked-dates`, days);
 
-export const unblockDates = (doctorId, { date, until }) =>
-  api.delete(`/doctors/${doctorId}/blocked-dates/${date}?until=${until}`);
+export const unblockDates = (doctorId, { date, until, start }) =>
+  api.delete(`/doctors/${doctorId}/blocked-dates/${date}`, undefined, { params: { until, start } });
+
+export const fetchClosures = async clinicId =>
+  (await api.get(`/clinics/${clinicId}/closures`)).items;
+
+export const closeClinic = (clinicId, days) => api.post(`/clinics/${clinicId}/closures`, days);
+
+export const reopenClinic = (clinicId, { date, until }) =>
+  api.delete(`/clinics/${clinicId}/closures/${date}?until=${until}`);

@@ -23,7 +23,15 @@ export function ActionButton({
   const [refusal, setRefusal] = useState(null);
   const defaults = ACTION_BUTTONS[action](appointment);
   const { question, done, ...buttonProps } = { variant, ...defaults, ...props };
-  const { run, busy } = useStatusChange(appointment.id, action, () => done && toast(done));
+  // The sheet has the desk's number to tap, which a toast has not.
+  const showFailure = error =>
+    error.code === 'staff_only' ? setRefusal(error) : toast(error.message, { tone: 'bad' });
+  const { run, busy } = useStatusChange(
+    appointment.id,
+    action,
+    () => done && toast(done),
+    showFailure,
+  );
   if (!outcome || (inList && outcome.refusal)) return null;
 
   async function press() {

@@ -1,6 +1,9 @@
 import { useOpenConversation } from '../../hooks/messages/useOpenConversation';
 import { Button, PhoneLink, Sheet, Text } from '../common';
 
+// As stored, or as the server formats it. It is shown below the message, as a link.
+const PHONE_NUMBER = /\+\d[\d ]+\d/;
+
 export function RefusalSheet({ appointment, refusal, onClose }) {
   const openConversation = useOpenConversation();
   const { id: clinicId, phone } = appointment.clinic;
@@ -20,7 +23,7 @@ export function RefusalSheet({ appointment, refusal, onClose }) {
           <Button label="Message the front desk" icon="chat" onPress={messageDesk} />
         ) : null
       }>
-      <Text>{phone ? refusal.message.replace(phone, 'the clinic') : refusal.message}</Text>
+      <Text>{refusal.message.replace(PHONE_NUMBER, 'the clinic')}</Text>
       {isForTheDesk ? <PhoneLink phone={phone} /> : null}
     </Sheet>
   );

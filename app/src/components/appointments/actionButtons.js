@@ -1,3 +1,6 @@
+import { formatAppointmentWhen } from '../../../../rules/clinic-time.js';
+import { now } from '../../utils/clock';
+
 const START = {
   clinic: { label: 'Call in', icon: 'campaign' },
   remote: { label: 'Start call', icon: 'call' },
@@ -49,14 +52,19 @@ export const ACTION_BUTTONS = {
     done: `${child.fullName} is marked as a no-show.`,
   }),
   reschedule: () => ({ label: 'Reschedule', icon: 'edit-calendar' }),
-  cancel: ({ child, doctor }) => ({
+  cancel: appointment => ({
     label: 'Cancel visit',
     icon: 'event-busy',
     variant: 'danger',
     done: 'The visit is cancelled.',
     question: {
       title: 'Cancel this visit?',
-      message: `${child.fullName} will not be seen by ${doctor.fullName}. This cannot be undone.`,
+      // Worked out only when it is asked: every row of a list has this button.
+      get message() {
+        const { child, doctor } = appointment;
+        const when = formatAppointmentWhen(appointment, now());
+        return `${when}. ${child.fullName} will not be seen by ${doctor.fullName}. This cannot be undone.`;
+      },
       confirmLabel: 'Yes, cancel it',
       cancelLabel: 'Keep the visit',
       danger: true,

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
+import { formatAppointmentWhen } from '../../../../rules/clinic-time.js';
 import { appointmentReason } from '../../../../rules/schemas/booking.js';
 import { useSession } from '../../context/SessionContext';
 import { useAppointments } from '../../hooks/appointments/useAppointments';
 import { isSlotUnavailable, useConfirmBooking } from '../../hooks/booking/useConfirmBooking';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { now } from '../../utils/clock';
 import { newId } from '../../utils/newId';
 import { toast } from '../../utils/toast';
 import { NoticeIfClosed } from '../clinics/ClosedNotice';
@@ -13,14 +15,13 @@ import { Button, EmergencyLine, ErrorNotice, Screen } from '../common';
 import { BookingRefusal, CutoffNotice, LimitNotice } from './BookingNotices';
 import { bookingSteps } from './bookingSteps';
 import { BookingSummary, ChoicesSoFar } from './BookingSummary';
-import { ChildPicker, TypePicker } from './ChoicePickers';
-import { DoctorPicker } from './DoctorPicker';
 import { ReasonField } from './ReasonField';
-import { SlotPicker } from './SlotPicker';
 import { StepBar } from './StepBar';
+import { StepBody } from './StepBody';
 
 const QUESTIONS = {
   child: 'Who is the visit for?',
+  purpose: 'Sick, or a check-up?',
   doctor: 'Choose a doctor',
   type: 'Choose the type of visit',
   slot: 'Choose a time',
@@ -30,10 +31,18 @@ const QUESTIONS = {
 // `family` is the children to choose from. `rescheduling` is the appointment to move, if any.
 export function BookingFlow({ family, doctors, rescheduling, draft, changeDraft }) {
   const navigation = useNavigation();
-  const isGuardian = useSession().user.role === 'guardian';
-  const steps = bookingSteps({ children: family, doctors, rescheduling, draft, changeDraft });
-  const { step, chosen, options } = steps;
-  const { child, doctor } = chosen;
+  const { user } = useSession();
+  const isGuardian = user.role === 'guardian';
+  const steps = bookingSteps({
+    children: family,
+    doctors,
+    rescheduling,
+    usesAnySlot: !isGuardian,
+    draft,
+    changeDraft,
+  });
+  const { step, chosen } = steps;
+  const { child } = chosen;
   const { reason, day, clientIds } = draft;
   const setReason = text => changeDraft({ reason: text });
   const setDay = shown => changeDraft({ day: shown });
@@ -48,17 +57,17 @@ export function BookingFlow({ family, doctors, rescheduling, draft, changeDraft 
       setDay(itsDay);
       steps.answer({ slot: null });
     },
-    onDone(appointment, request) {
+    onDone(appointment) {
       allowLeaving();
+      // The visit now belongs to another desk, so this one cannot open it.
+      if (!isGuardian && appointment.clinic.id !== user.clinicId) {
+        const when = formatAppointmentWhen(appointment, now());
+        toast(`Booked at ${appointment.clinic.name}: ${when}. Its desk looks after the visit.`);
+        return navigation.popToTop();
+      }
       if (rescheduling) {
         toast('Visit moved.');
         return navigation.goBack();
-      }
-      const matchesRequest = ['startsAt', 'type'].every(
-        field => appointment[field] === request[field],
-      );
-      if (!matchesRequest || appointment.doctorId !== request.doctor.id) {
-        toast('Your earlier try had gone through, so that is the visit.', { tone: 'note' });
       }
       navigation.replace('AppointmentDetail', { appointmentId: appointment.id, justBooked: true });
     },
@@ -75,50 +84,25 @@ export function BookingFlow({ family, doctors, rescheduling, draft, changeDraft 
     steps.answer(changes);
   }
 
-  // All attempts for one child share a clientId, so a retry after a lost reply cannot book twice.
+  // All attempts for one child share a clientId, so a retry after a lost reply cannot book twice,
+  // and one with other answers corrects the visit.
   function confirm() {
     const clientId = clientIds[child.id] ?? newId();
-    changeDraft({ clientIds: { ...clientIds, [child.id]: clientId } });
-    confirming.run({ ...chosen, reason, clientId });
+    const attempt = (draft.attempt ?? 0) + 1;
+    changeDraft({ clientIds: { ...clientIds, [child.id]: clientId }, attempt });
+    confirming.run({ ...chosen, reason, clientId, attempt });
   }
 
-  const bodies = {
-    child: <ChildPicker family={family} chosen={child} onChoose={childId => answer({ childId })} />,
-    doctor: (
-      <DoctorPicker
-        doctors={options.doctors}
-        primaryId={child?.primaryDoctorId}
-        chosen={doctor}
-        onChoose={doctorId => answer({ doctorId })}
-      />
-    ),
-    type: <TypePicker {...chosen} types={options.types} onChoose={type => answer({ type })} />,
-    slot: (
-      <SlotPicker
-        {...{ doctor, day, otherAppointments }}
-        startsAt={chosen.startsAt}
-        onChooseDay={setDay}
-        onChoose={startsAt => answer({ slot: { doctorId: doctor.id, startsAt } })}
-      />
-    ),
-    confirm: (
-      <>
-        {isGuardian ? <CutoffNotice startsAt={chosen.startsAt} /> : null}
-        <BookingSummary steps={steps} rescheduling={rescheduling} />
-        {rescheduling ? null : (
-          <ReasonField value={reason} onChange={setReason} error={reasonError} />
-        )}
-      </>
-    ),
-  };
-
-  const nearest = doctor ?? doctors.find(({ id }) => id === child?.primaryDoctorId) ?? doctors[0];
+  const usualDoctor = doctors.find(({ id }) => id === child?.primaryDoctorId) ?? doctors[0];
+  const nearestClinic = chosen.clinic ?? usualDoctor?.clinic;
   const isSlotLost = isSlotUnavailable(confirming.error);
-  const emergencyLine = isGuardian && <EmergencyLine phone={nearest?.clinic.phone} />;
+  const emergencyLine = isGuardian && <EmergencyLine phone={nearestClinic?.phone} />;
   const action =
     step === 'confirm' ? (
       <>
-        {confirming.error && !isSlotLost ? <BookingRefusal error={confirming.error} /> : null}
+        {confirming.error && !isSlotLost ? (
+          <BookingRefusal error={confirming.error} phone={rescheduling?.clinic.phone} />
+        ) : null}
         <Button
           label={rescheduling ? 'Confirm new time' : 'Confirm booking'}
           busy={confirming.busy}
@@ -137,13 +121,28 @@ export function BookingFlow({ family, doctors, rescheduling, draft, changeDraft 
       scrollRef={scrollRef}
       footer={action || emergencyLine}>
       <StepBar {...steps.progress} />
-      {isGuardian && step !== 'slot' ? <NoticeIfClosed clinicId={nearest?.clinic.id} /> : null}
+      {isGuardian && step !== 'slot' ? <NoticeIfClosed clinicId={nearestClinic?.id} /> : null}
       {isSlotLost ? <ErrorNotice error={confirming.error} /> : null}
       {rescheduling || confirming.error || confirming.busy || confirming.result ? null : (
         <LimitNotice child={child} appointments={otherAppointments} />
       )}
       <ChoicesSoFar steps={steps} />
-      {bodies[step]}
+      {step === 'confirm' ? (
+        <>
+          {isGuardian ? <CutoffNotice startsAt={chosen.startsAt} /> : null}
+          <BookingSummary steps={steps} rescheduling={rescheduling} />
+          {rescheduling ? null : (
+            <ReasonField value={reason} onChange={setReason} error={reasonError} />
+          )}
+        </>
+      ) : (
+        <StepBody
+          {...{ steps, rescheduling, otherAppointments, day }}
+          isDesk={!isGuardian}
+          onChooseDay={setDay}
+          onAnswer={answer}
+        />
+      )}
       {action && emergencyLine}
     </Screen>
   );

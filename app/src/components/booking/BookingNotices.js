@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { CUTOFF_HOURS, isInsideCutoff } from '../../../../rules/appointment-status.js';
 import { MAX_UPCOMING_APPOINTMENTS } from '../../../../rules/booking.js';
-import { formatWhen } from '../../../../rules/clinic-time.js';
+import { formatAppointmentWhen } from '../../../../rules/clinic-time.js';
 import { useNow } from '../../hooks/useNow';
-import { Button, ErrorNotice, Notice, Text } from '../common';
+import { Button, ErrorNotice, Notice, PhoneLink, Text } from '../common';
 
 export function CutoffNotice({ startsAt }) {
   if (!isInsideCutoff(startsAt, useNow())) return null;
@@ -25,25 +25,28 @@ export function LimitNotice({ child, appointments }) {
       tone="caution"
       title={`${child.fullName} already has ${appointments.length} upcoming visits`}
       message="That is the most at one time. Open one to move or cancel it.">
-      {appointments.map(({ id, startsAt, clinic }) => (
+      {appointments.map(appointment => (
         <Button
-          key={id}
+          key={appointment.id}
           variant="link"
           className="justify-start px-0"
-          label={formatWhen(startsAt, clinic.timezone, now)}
-          onPress={() => navigation.push('AppointmentDetail', { appointmentId: id })}
+          label={formatAppointmentWhen(appointment, now)}
+          onPress={() => navigation.push('AppointmentDetail', { appointmentId: appointment.id })}
         />
       ))}
     </Notice>
   );
 }
 
-export function BookingRefusal({ error }) {
+export function BookingRefusal({ error, phone }) {
   return (
     <ErrorNotice error={error}>
       {error.code === 'unreachable' ? (
-        <Text className="text-sm text-bad">Confirming again is safe: it never books twice.</Text>
+        <Text className="text-sm text-bad">
+          Confirming again is safe: it never books twice, and keeps your changes.
+        </Text>
       ) : null}
+      {error.code === 'staff_only' ? <PhoneLink phone={phone} /> : null}
     </ErrorNotice>
   );
 }

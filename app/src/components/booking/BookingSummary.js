@@ -1,19 +1,21 @@
 import { View } from 'react-native';
 import { ageInWords } from '../../../../rules/age.js';
 import { dateIn } from '../../../../rules/calendar.js';
-import { formatWhen } from '../../../../rules/clinic-time.js';
+import { formatAppointmentWhen } from '../../../../rules/clinic-time.js';
 import { useNow } from '../../hooks/useNow';
 import { TYPE_DISPLAY } from '../../utils/appointmentDisplay';
+import { PURPOSE_DISPLAY } from '../../utils/slotDisplay';
 import { Chip, Icon, ListRow, RowGroup, StatusPill } from '../common';
 
 // The answers before the step on screen. One that has alternatives can be tapped to change it.
 export function ChoicesSoFar({ steps }) {
-  const { child, doctor, type } = steps.chosen;
+  const { child, purpose, doctor, type } = steps.chosen;
   const answers = [
     { step: 'child', icon: 'child-care', label: child?.fullName },
+    { step: 'purpose', ...PURPOSE_DISPLAY[purpose] },
     { step: 'doctor', icon: 'medical-services', label: doctor?.fullName },
     { step: 'type', ...TYPE_DISPLAY[type] },
-  ].slice(0, steps.progress.done - 1);
+  ].filter(({ step }) => steps.isBehind(step));
   if (answers.length === 0 || steps.step === 'confirm') return null;
   return (
     <View className="flex-row flex-wrap items-center gap-2">
@@ -36,23 +38,25 @@ export function ChoicesSoFar({ steps }) {
 }
 
 export function BookingSummary({ steps, rescheduling }) {
-  const { child, doctor, type, startsAt } = steps.chosen;
-  const { clinic } = doctor;
+  const { child, purpose, doctor, type, clinic } = steps.chosen;
   const now = useNow();
   const rows = [
     {
       step: 'slot',
       icon: 'event',
-      title: formatWhen(startsAt, clinic.timezone, now),
-      subtitle:
-        rescheduling &&
-        `Was ${formatWhen(rescheduling.startsAt, rescheduling.clinic.timezone, now)}`,
+      title: formatAppointmentWhen(steps.chosen, now),
+      subtitle: rescheduling && `Was ${formatAppointmentWhen(rescheduling, now)}`,
     },
     {
       step: 'child',
       icon: 'child-care',
       title: child.fullName,
       subtitle: ageInWords(child.dateOfBirth, dateIn(clinic.timezone, now)),
+    },
+    steps.canChange('purpose') && {
+      step: 'purpose',
+      icon: PURPOSE_DISPLAY[purpose].icon,
+      title: PURPOSE_DISPLAY[purpose].label,
     },
     {
       step: 'doctor',
@@ -66,7 +70,7 @@ export function BookingSummary({ steps, rescheduling }) {
       title: TYPE_DISPLAY[type].label,
       subtitle: type === 'clinic' ? clinic.name : 'In this app',
     },
-  ];
+  ].filter(Boolean);
   return (
     <RowGroup>
       {rows.map(({ step, ...row }) => (

@@ -1,6 +1,8 @@
 import { formatDate } from '../../../../rules/clinic-time.js';
 import { clinicPlace } from '../../../../rules/words.js';
 import { TYPE_DISPLAY } from '../../utils/appointmentDisplay';
+import { sitesOf } from '../../utils/sites';
+import { PURPOSE_DISPLAY } from '../../utils/slotDisplay';
 import { ChildAvatar } from '../children/ChildAvatar';
 import { IconCircle } from '../common';
 import { ChoiceCard, ChoiceList } from './ChoiceCard';
@@ -22,9 +24,33 @@ export function ChildPicker({ family, chosen, onChoose }) {
   );
 }
 
-export function TypePicker({ types, type: chosen, doctor: { clinic }, onChoose }) {
+const PURPOSE_MEANINGS = {
+  sick: 'A fever, pain, an injury or another new worry',
+  checkup: 'A routine visit, a vaccination or a form',
+};
+
+export function PurposePicker({ chosen, onChoose }) {
+  return (
+    <ChoiceList label="Purpose">
+      {Object.entries(PURPOSE_DISPLAY).map(([purpose, { icon, label }]) => (
+        <ChoiceCard
+          key={purpose}
+          left={<IconCircle name={icon} />}
+          title={label}
+          subtitle={PURPOSE_MEANINGS[purpose]}
+          selected={purpose === chosen}
+          onPress={() => onChoose(purpose)}
+        />
+      ))}
+    </ChoiceList>
+  );
+}
+
+export function TypePicker({ types, type: chosen, doctor, clinic, startsAt, onChoose }) {
+  // The time decides the site.
+  const sites = startsAt ? [clinic] : sitesOf(doctor);
   const meanings = {
-    clinic: clinicPlace(clinic.name, clinic.address),
+    clinic: sites.map(site => clinicPlace(site.name, site.address)).join('\n'),
     remote: 'Talk by audio and text, in this app',
     video: 'A live video call, in this app',
   };

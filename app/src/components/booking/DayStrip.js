@@ -3,16 +3,17 @@ import { ScrollView, View } from 'react-native';
 import { formatDate, formatFullDay } from '../../../../rules/clinic-time.js';
 import { IconButton, Text, Touchable } from '../common';
 
-function Day({ date, freeSlots, isToday, selected, onPress }) {
+function Day({ date, freeSlots, heldSlots, isToday, selected, onPress }) {
   const hasRoom = freeSlots > 0;
   const ink = usual => (selected ? 'text-on-brand' : hasRoom ? usual : 'text-quiet');
-  const room = hasRoom ? `${freeSlots} free` : 'None';
+  const room = hasRoom ? `${freeSlots} free` : heldSlots ? 'Later' : 'None';
+  const roomInWords = hasRoom ? room : heldSlots ? 'times open later' : 'no free times';
   return (
     <Touchable
       role="radio"
       aria-checked={selected}
-      aria-label={`${formatFullDay(date)}, ${hasRoom ? room : 'no free times'}`}
-      disabled={!hasRoom && !selected}
+      aria-label={`${formatFullDay(date)}, ${roomInWords}`}
+      disabled={!hasRoom && !heldSlots && !selected}
       // Only the selected day is a tab stop. Keyboard users change the day with the arrow buttons.
       tabIndex={selected ? 0 : -1}
       onPress={onPress}
@@ -30,8 +31,7 @@ function Day({ date, freeSlots, isToday, selected, onPress }) {
   );
 }
 
-// `days` start at the clinic's today.
-export function DayStrip({ days, date, onChoose }) {
+export function DayStrip({ days, date, today, onChoose }) {
   const strip = useRef(null);
   const [contentWidth, setContentWidth] = useState(0);
   const [width, setWidth] = useState(0);
@@ -44,7 +44,7 @@ export function DayStrip({ days, date, onChoose }) {
     isPlaced.current = true;
   }, [centre, width]);
 
-  const hasRoom = day => day.freeSlots > 0;
+  const hasRoom = day => day.freeSlots > 0 || day.heldSlots > 0;
   const arrow = day => ({ disabled: !day, onPress: () => onChoose(day.date) });
   return (
     <View className="gap-1">
@@ -78,7 +78,7 @@ export function DayStrip({ days, date, onChoose }) {
             <Day
               key={day.date}
               {...day}
-              isToday={at === 0}
+              isToday={day.date === today}
               selected={at === index}
               onPress={() => onChoose(day.date)}
             />

@@ -3,15 +3,21 @@ import { View } from 'react-native';
 import { DAYS_AHEAD } from '../../../../rules/booking.js';
 import { formatWhen } from '../../../../rules/clinic-time.js';
 import { matchesEveryWord } from '../../../../rules/search.js';
+import { useSession } from '../../context/SessionContext';
+import { useDoctorsFor } from '../../hooks/booking/useDoctors';
 import { useNow } from '../../hooks/useNow';
 import { TYPE_DISPLAY } from '../../utils/appointmentDisplay';
+import { siteOf, sitesOf, worksAt } from '../../utils/sites';
 import { Avatar, Chip, EmptyState, Icon, SearchField, StatusPill, Text } from '../common';
 import { ChoiceCard, ChoiceList } from './ChoiceCard';
+import { FirstAvailable } from './FirstAvailable';
 
 const FEW_DOCTORS = 5;
 
-const matches = ({ fullName, specialty, clinic }, search) =>
-  matchesEveryWord([fullName, specialty, clinic.name], search);
+const siteNames = doctor => sitesOf(doctor).map(({ name }) => name);
+
+const matches = (doctor, search) =>
+  matchesEveryWord([doctor.fullName, doctor.specialty, ...siteNames(doctor)], search);
 
 // Not sorted by next free time, which changes live and would move a card as it is tapped.
 const inOrder = (doctors, primaryId) =>
@@ -20,14 +26,23 @@ const inOrder = (doctors, primaryId) =>
       (other.id === primaryId) - (one.id === primaryId) || !one.nextFreeAt - !other.nextFreeAt,
   );
 
-function DoctorChoice({ doctor, isPrimary, ...props }) {
-  const { fullName, specialty, clinic, consultTypes, nextFreeAt } = doctor;
+function nextFreeText(doctor, now) {
+  if (!doctor) return 'Looking for the next free time';
+  if (!doctor.nextFreeAt) return `No free times in the next ${DAYS_AHEAD} days`;
+  const { timezone } = siteOf(doctor, doctor.nextFreeClinicId);
+  return `Next free: ${formatWhen(doctor.nextFreeAt, timezone, now)}`;
+}
+
+// `fitting` is the doctor with the next free time that fits the search, once that is known.
+function DoctorChoice({ doctor, fitting, isPrimary, ...props }) {
+  const { fullName, specialty, consultTypes } = doctor;
+  const nextFreeAt = fitting?.nextFreeAt;
   const now = useNow();
   return (
     <ChoiceCard
       left={<Avatar name={fullName} size={48} />}
       title={fullName}
-      subtitle={[specialty, clinic.name].filter(Boolean).join('\n')}
+      subtitle={[specialty, siteNames(doctor).join(' · ')].filter(Boolean).join('\n')}
       {...props}>
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
         {isPrimary ? <StatusPill label="Primary doctor" icon="favorite" /> : null}
@@ -39,33 +54,37 @@ function DoctorChoice({ doctor, isPrimary, ...props }) {
         className={`flex-row items-center gap-1.5 rounded-lg px-3 py-2 ${nextFreeAt ? 'bg-good-tint' : 'bg-inset'}`}>
         <Icon name="schedule" size={16} color={nextFreeAt ? 'good' : 'quiet'} />
         <Text variant="label" className={`flex-1 ${nextFreeAt ? 'text-good' : 'text-quiet'}`}>
-          {nextFreeAt
-            ? `Next free: ${formatWhen(nextFreeAt, clinic.timezone, now)}`
-            : `No free times in the next ${DAYS_AHEAD} days`}
+          {nextFreeText(fitting, now)}
         </Text>
       </View>
     </ChoiceCard>
   );
 }
 
-export function DoctorPicker({ doctors, primaryId, chosen, onChoose }) {
+// `firstAvailable` are that card's props.
+export function DoctorPicker({ doctors, chosen, onChoose, firstAvailable }) {
+  const { user } = useSession();
+  const { primaryId, purpose } = firstAvailable;
+  const clinics = new Map(doctors.flatMap(sitesOf).map(({ id, name }) => [id, name]));
+  const choosesClinic = clinics.size > 1 && (doctors.length > FEW_DOCTORS || user.role === 'staff');
   const [search, setSearch] = useState('');
-  const [clinicId, setClinicId] = useState(null);
+  // A desk books at its own clinic unless it says otherwise.
+  const [clinicId, setClinicId] = useState(
+    choosesClinic && clinics.has(user.clinicId) ? user.clinicId : null,
+  );
+  const filtered = useDoctorsFor({ purpose, clinicId });
+  const fitting = filtered.isEnabled ? filtered.data : doctors;
   if (doctors.length === 0) {
     const message = 'No doctor takes these bookings yet. Please contact the clinic.';
     return <EmptyState icon="medical-services" message={message} />;
   }
 
-  const clinics = new Map(doctors.map(({ clinic }) => [clinic.id, clinic.name]));
   const shown = inOrder(doctors, primaryId).filter(
-    doctor => (!clinicId || doctor.clinicId === clinicId) && matches(doctor, search),
+    doctor => (!clinicId || worksAt(doctor, clinicId)) && matches(doctor, search),
   );
   return (
     <>
-      {doctors.length > FEW_DOCTORS ? (
-        <SearchField label="Search by name or specialty" value={search} onChange={setSearch} />
-      ) : null}
-      {doctors.length > FEW_DOCTORS && clinics.size > 1 ? (
+      {choosesClinic ? (
         <View role="radiogroup" aria-label="Clinic" className="flex-row flex-wrap gap-2">
           {[[null, 'All clinics'], ...clinics].map(([id, name]) => (
             <Chip
@@ -77,6 +96,13 @@ export function DoctorPicker({ doctors, primaryId, chosen, onChoose }) {
           ))}
         </View>
       ) : null}
+      <FirstAvailable {...firstAvailable} {...{ doctors, clinicId }} />
+      <Text variant="heading" className="px-1">
+        Or choose a doctor
+      </Text>
+      {doctors.length > FEW_DOCTORS ? (
+        <SearchField label="Search by name or specialty" value={search} onChange={setSearch} />
+      ) : null}
       {shown.length === 0 ? (
         <EmptyState icon="search" message="No doctor matches. Try fewer words." />
       ) : (
@@ -85,6 +111,7 @@ export function DoctorPicker({ doctors, primaryId, chosen, onChoose }) {
             <DoctorChoice
               key={doctor.id}
               doctor={doctor}
+              fitting={fitting?.find(({ id }) => id === doctor.id)}
               isPrimary={doctor.id === primaryId}
               selected={doctor.id === chosen?.id}
               onPress={() => onChoose(doctor.id)}

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { MAX_REASON_LENGTH } from '../../../../rules/booking.js';
-import { Chip, Text, TextField } from '../common';
+import { bindToForm, Chip, Text, TextField } from '../common';
 
 const COMMON_REASONS = [
   'Fever',
@@ -25,7 +25,7 @@ function toggled(text, reason) {
   return changed.join(',').trim();
 }
 
-export function ReasonField({ value, onChange, error }) {
+export const ReasonField = bindToForm(function ReasonField({ value, onChange, error }) {
   return (
     <View className="gap-3">
       <Text variant="heading">What is the visit about?</Text>
@@ -49,4 +49,4 @@ export function ReasonField({ value, onChange, error }) {
       />
     </View>
   );
-}
+});

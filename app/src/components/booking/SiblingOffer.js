@@ -1,18 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { formatTime } from '../../../../rules/clinic-time.js';
+import { formatAppointmentTime } from '../../../../rules/clinic-time.js';
 import { useSiblingOffer } from '../../hooks/booking/useSiblingOffer';
 import { Button, Card, Text } from '../common';
 
 // Opens the last step of a booking, with everything but the reason filled in.
 export function SiblingOffer({ appointment }) {
   const navigation = useNavigation();
-  const { siblings, slot } = useSiblingOffer(appointment);
+  const { siblings, slot, purpose } = useSiblingOffer(appointment);
   if (!slot || siblings.length === 0) return null;
 
   const { doctor, guardian, clinic, type } = appointment;
-  const time = formatTime(slot.startsAt, clinic.timezone);
-  const choices = { guardianId: guardian.id, doctorId: doctor.id, type, startsAt: slot.startsAt };
+  const time = formatAppointmentTime({ ...appointment, startsAt: slot.startsAt });
+  const choices = {
+    guardianId: guardian.id,
+    doctorId: doctor.id,
+    clinicId: clinic.id,
+    type,
+    purpose,
+    startsAt: slot.startsAt,
+  };
   return (
     <Card title="A visit for a sibling too?">
       <Text variant="quiet">

@@ -1,87 +1,151 @@
-import { View } from 'react-native';
+import { useMemo } from 'react';
 import { DAYS_AHEAD } from '../../../../rules/booking.js';
-import { dateIn } from '../../../../rules/calendar.js';
-import { foreignZoneName, formatTime, partOfDay } from '../../../../rules/clinic-time.js';
-import { overlaps } from '../../../../rules/hours.js';
-import { periodOf } from '../../../../rules/slots.js';
-import { useDays, useSlots } from '../../hooks/booking/useSlots';
-import { useDeskWidth } from '../../hooks/useDeskWidth';
-import { Chip, EmptyState, Icon, Notice, QueryState, Text } from '../common';
+import { addDays, dateIn } from '../../../../rules/calendar.js';
+import { foreignZoneName, formatAppointmentWhen, ownDate } from '../../../../rules/clinic-time.js';
+import { useAllSlots, useDays, useSlots } from '../../hooks/booking/useSlots';
+import { useNow } from '../../hooks/useNow';
+import { siteOf, sitesOf } from '../../utils/sites';
+import { EmptyState, Notice, PhoneLink, QueryState } from '../common';
 import { DayStrip } from './DayStrip';
+import { SlotGroups } from './SlotGroups';
 
-const PART_ICONS = { Morning: 'wb-twilight', Afternoon: 'wb-sunny', Evening: 'nights-stay' };
+function HeldNotice({ day: { heldSlots, opensAt }, doctor, type }) {
+  const when = formatAppointmentWhen({ startsAt: opensAt, type, clinic: doctor.clinic }, useNow());
+  return (
+    <Notice
+      icon="lock-clock"
+      title={
+        heldSlots === 1 ? '1 time on this day is held' : `${heldSlots} times on this day are held`
+      }
+      message={`Booking starts: ${when}`}
+    />
+  );
+}
 
-function SlotGroups({ slots, timezone, startsAt, otherAppointments, onChoose }) {
-  const column = useDeskWidth() ? 'w-1/6' : 'w-1/3';
-  const zone = foreignZoneName(timezone, slots[0].startsAt);
-  const clashes = slot =>
-    otherAppointments.some(appointment => overlaps(periodOf(appointment), periodOf(slot)));
-  const parts = Object.keys(PART_ICONS)
-    .map(part => [part, slots.filter(slot => partOfDay(slot.startsAt, timezone) === part)])
-    .filter(([, inPart]) => inPart.length > 0);
+// The day last looked at, else that of the chosen time or of the visit, else the first with room.
+function dayToShow(days, { day, doctor, clinic, startsAt, rescheduling, dateOf }) {
+  const firstWithRoom = (from = '') => days.find(one => one.date >= from && one.freeSlots > 0);
+  const on = date => days.find(one => one.date === date);
+  const ownDay = rescheduling && dateOf({ ...rescheduling, clinicId: rescheduling.clinic.id });
+  const keepsItsDay = rescheduling?.doctorId === doctor.id && !rescheduling.stranded;
+  return (
+    (day?.doctorId === doctor.id && on(day.date ?? dateOf(day))) ||
+    (startsAt && on(dateOf({ startsAt, clinicId: clinic.id }))) ||
+    (ownDay && (keepsItsDay ? on(ownDay) : firstWithRoom(ownDay))) ||
+    firstWithRoom() ||
+    days.find(one => one.heldSlots > 0)
+  );
+}
+
+// The day's free slots, with the present time of the visit that is being moved among them.
+function DaySlots({ slots, shown, rescheduling, dateOf, ...props }) {
+  const booked = rescheduling && {
+    ...rescheduling,
+    clinicId: rescheduling.clinic.id,
+    isBooked: true,
+  };
+  const isAmongThem =
+    booked?.scheduled &&
+    !booked.stranded &&
+    booked.doctorId === props.doctor.id &&
+    dateOf(booked) === shown.date;
+  const all = isAmongThem
+    ? [...slots, booked].sort((one, other) => Date.parse(one.startsAt) - Date.parse(other.startsAt))
+    : slots;
+  if (all.length > 0) return <SlotGroups slots={all} {...props} />;
+  return shown.heldSlots ? null : (
+    <EmptyState icon="event-busy" message="This day is full. Choose another." />
+  );
+}
+
+function Days({ days, today, onChooseDay, renderSlots, ...props }) {
+  const { doctor, type, showsRestrictions } = props;
+  const shown = dayToShow(days, props);
+  if (!shown) {
+    const message = `${doctor.fullName} has no free times in the next ${DAYS_AHEAD} days. Choose another doctor, or call the clinic.`;
+    return (
+      <>
+        <EmptyState icon="event-busy" message={message} />
+        <PhoneLink phone={doctor.clinic.phone} className="self-center" />
+      </>
+    );
+  }
+  const chooseDay = date => onChooseDay({ doctorId: doctor.id, date });
   return (
     <>
-      {zone ? <Notice icon="public" message={`Times are the clinic's, in ${zone}.`} /> : null}
-      {parts.map(([part, inPart]) => (
-        <View key={part} className="gap-1">
-          <View className="flex-row items-center gap-1.5">
-            <Icon name={PART_ICONS[part]} size={18} />
-            <Text variant="label" className="text-quiet">
-              {part}
-            </Text>
-          </View>
-          <View role="radiogroup" aria-label={part} className="-mx-1 flex-row flex-wrap">
-            {inPart.map(slot => (
-              <View key={slot.startsAt} className={`p-1 ${column}`}>
-                <Chip
-                  label={formatTime(slot.startsAt, timezone)}
-                  selected={slot.startsAt === startsAt}
-                  disabled={clashes(slot)}
-                  onPress={() => onChoose(slot.startsAt)}
-                  className="rounded-lg px-1"
-                />
-              </View>
-            ))}
-          </View>
-        </View>
-      ))}
-      {slots.some(clashes) ? (
-        <Text variant="quiet">Dimmed times overlap another of this child's visits.</Text>
+      <DayStrip {...{ days, today }} date={shown.date} onChoose={chooseDay} />
+      {shown.heldSlots && !showsRestrictions ? (
+        <HeldNotice day={shown} {...{ doctor, type }} />
       ) : null}
+      {renderSlots({ ...props, shown })}
     </>
   );
 }
 
-function DaySlots({ doctor, date, ...props }) {
-  const empty = <EmptyState icon="event-busy" message="This day is full. Choose another." />;
+function FetchedDaySlots(props) {
+  const query = useSlots(props.doctor.id, props.shown.date, { purpose: props.purpose });
+  return <QueryState query={query}>{slots => <DaySlots slots={slots} {...props} />}</QueryState>;
+}
+
+function ClinicDays({ days, ...props }) {
+  const { doctor } = props;
+  const today = dateIn(doctor.clinic.timezone, useNow(60_000));
+  const isTodayHereToo = today === ownDate(useNow(60_000));
   return (
-    <QueryState query={useSlots(doctor.id, date)} empty={empty}>
-      {slots => <SlotGroups slots={slots} timezone={doctor.clinic.timezone} {...props} />}
+    <Days
+      {...props}
+      days={days}
+      today={isTodayHereToo ? today : null}
+      dateOf={({ startsAt, clinicId }) => dateIn(siteOf(doctor, clinicId).timezone, startsAt)}
+      renderSlots={slotProps => <FetchedDaySlots {...slotProps} />}
+    />
+  );
+}
+
+function byOwnDate(slots = []) {
+  const byDate = {};
+  for (const slot of slots) (byDate[ownDate(slot.startsAt)] ??= []).push(slot);
+  return byDate;
+}
+
+// The reader's days are not the clinic's, so all slots are fetched and sorted into them here.
+function OwnDays({ days: clinicDays, ...props }) {
+  const query = useAllSlots(props.doctor.id, props.purpose);
+  const slotsOn = useMemo(() => byOwnDate(query.data), [query.data]);
+  const today = ownDate(useNow(60_000));
+  const days = Array.from({ length: DAYS_AHEAD + 1 }, (_, index) => addDays(today, index)).map(
+    date => ({
+      ...clinicDays.find(day => day.date === date),
+      date,
+      freeSlots: slotsOn[date]?.length ?? 0,
+    }),
+  );
+  return (
+    <QueryState query={query}>
+      {() => (
+        <Days
+          {...props}
+          {...{ days, today }}
+          dateOf={({ startsAt }) => ownDate(startsAt)}
+          renderSlots={slotProps => (
+            <DaySlots {...slotProps} slots={slotsOn[slotProps.shown.date] ?? []} byOwnClock />
+          )}
+        />
+      )}
     </QueryState>
   );
 }
 
-// `day` is the `{ doctorId, date }` last looked at. Without one, the first day with room is shown.
-export function SlotPicker({ day, onChooseDay, ...props }) {
-  const { doctor, startsAt } = props;
-  const wanted =
-    day?.doctorId === doctor.id ? day.date : startsAt && dateIn(doctor.clinic.timezone, startsAt);
+// `day` is the `{ doctorId, date }` last looked at, or a slot whose day to show. A call with a
+// clinic in another zone is chosen by the reader's own days and times.
+export function SlotPicker(props) {
+  const { doctor, type, purpose } = props;
+  const now = useNow(60_000);
+  const isElsewhere = sitesOf(doctor).some(({ timezone }) => foreignZoneName(timezone, now));
+  const Calendar = type !== 'clinic' && isElsewhere ? OwnDays : ClinicDays;
   return (
-    <QueryState query={useDays(doctor.id)}>
-      {days => {
-        const shown = days.find(one => one.date === wanted) ?? days.find(one => one.freeSlots > 0);
-        if (!shown) {
-          const message = `${doctor.fullName} has no free times in the next ${DAYS_AHEAD} days. Choose another doctor, or call the clinic.`;
-          return <EmptyState icon="event-busy" message={message} />;
-        }
-        const chooseDay = date => onChooseDay({ doctorId: doctor.id, date });
-        return (
-          <>
-            <DayStrip days={days} date={shown.date} onChoose={chooseDay} />
-            <DaySlots date={shown.date} {...props} />
-          </>
-        );
-      }}
+    <QueryState query={useDays(doctor.id, purpose)}>
+      {days => <Calendar days={days} {...props} />}
     </QueryState>
   );
 }

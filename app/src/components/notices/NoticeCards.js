@@ -5,6 +5,7 @@ import { useReportShown } from '../../hooks/notices/useReportShown';
 import { tones } from '../../theme/tones';
 import { displayOf } from '../../utils/noticeDisplay';
 import { Button, Icon, IconButton, Text, Touchable } from '../common';
+import { TakeOfferButton } from './TakeOfferButton';
 
 // More would push today's visit off a small screen.
 const SHOWN_AT_FIRST = 2;
@@ -36,6 +37,7 @@ function NoticeCard({ notice }) {
           onPress={() => dismiss.run(notice.id)}
         />
       </View>
+      {notice.offer ? <TakeOfferButton notice={notice} className="mb-3 ml-11 self-start" /> : null}
     </View>
   );
 }

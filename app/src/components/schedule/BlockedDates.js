@@ -1,64 +1,73 @@
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { dateIn } from '../../../../rules/calendar.js';
-import { formatDay } from '../../../../rules/clinic-time.js';
+import { useDoctors } from '../../hooks/booking/useDoctors';
 import { useBlockedRanges, useBlockForm, useUnblock } from '../../hooks/schedule/useSchedule';
 import { useNow } from '../../hooks/useNow';
-import { Button, Card, DateField, FormSheet, QueryState, Text, TextField } from '../common';
+import {
+  Button,
+  Card,
+  ChoiceField,
+  FormSheet,
+  QueryState,
+  Text,
+  TimeField,
+  ToggleRow,
+} from '../common';
+import { DateRange, DateRangeFields, keyOfRange, ReasonAndNote } from './DateRanges';
 
-function BlockSheet({ doctor, today, onClose }) {
+function BlockSheet({ doctor, colleagues, today, onClose }) {
   const form = useBlockForm(doctor.id, { today, onDone: onClose });
   const { control } = form;
+  const isPartOfDay = useWatch({ control, name: 'isPartOfDay' });
+  const covers = colleagues.map(({ id, fullName }) => ({ value: id, label: fullName }));
   return (
     <FormSheet
       title={`Block dates for ${doctor.fullName}`}
       submitLabel="Block"
       {...{ form, onClose }}>
-      <DateField control={control} name="date" label="Date" min={today} />
-      <DateField
+      <DateRangeFields {...{ form, today }} />
+      <ToggleRow
         control={control}
-        name="until"
-        label="Last day (optional)"
-        hint="For several days in a row."
-        min={today}
+        name="isPartOfDay"
+        title="Only part of the day"
+        className="min-h-11 p-0"
       />
-      <TextField
-        control={control}
-        name="reason"
-        label="Reason (optional)"
-        hint="Families do not see it."
-        onSubmitEditing={form.submit}
-      />
-      <Text variant="quiet">Visits that are already booked are kept, and listed to be moved.</Text>
+      {isPartOfDay ? (
+        <View className="flex-row flex-wrap gap-3">
+          <TimeField
+            control={control}
+            name="start"
+            label="From"
+            className="shrink grow basis-[9rem]"
+          />
+          <TimeField control={control} name="end" label="To" className="shrink grow basis-[9rem]" />
+        </View>
+      ) : null}
+      {covers.length > 0 ? (
+        <ChoiceField
+          control={control}
+          name="coverDoctorId"
+          label="Who covers? (optional)"
+          hint="They can read and answer this doctor's messages meanwhile."
+          options={[{ value: '', label: 'Nobody' }, ...covers]}
+        />
+      ) : null}
+      <ReasonAndNote form={form} />
     </FormSheet>
-  );
-}
-
-function BlockedRange({ range, today, unblock }) {
-  const days = [...new Set([range.date, range.until])]
-    .map(date => formatDay(date, today))
-    .join(' to ');
-  return (
-    <View className="flex-row flex-wrap items-center gap-x-3 border-t border-line pt-3">
-      <View className="grow basis-32">
-        <Text variant="strong">{days}</Text>
-        {range.reason ? <Text variant="quiet">{range.reason}</Text> : null}
-      </View>
-      <Button
-        variant="link"
-        label="Unblock"
-        aria-label={`Unblock ${days}`}
-        busy={unblock.busy && unblock.input.date === range.date}
-        onPress={() => unblock.run(range)}
-      />
-    </View>
   );
 }
 
 export function BlockedDates({ doctor, timezone }) {
   const [isBlocking, setBlocking] = useState(false);
   const today = dateIn(timezone, useNow(60_000));
-  const unblock = useUnblock(doctor.id);
+  const removal = useUnblock(doctor.id);
+  const colleagues = (useDoctors().data ?? []).filter(({ id }) => id !== doctor.id);
+  function coverOf({ coverDoctorId }) {
+    const cover = colleagues.find(({ id }) => id === coverDoctorId);
+    return cover && `Covered by ${cover.fullName}`;
+  }
   const block = (
     <Button
       pill
@@ -74,10 +83,19 @@ export function BlockedDates({ doctor, timezone }) {
         query={useBlockedRanges(doctor.id)}
         empty={<Text variant="quiet">No dates are blocked.</Text>}>
         {ranges =>
-          ranges.map(range => <BlockedRange key={range.date} {...{ range, today, unblock }} />)
+          ranges.map(range => (
+            <DateRange
+              key={keyOfRange(range)}
+              {...{ range, today, removal }}
+              notes={coverOf(range)}
+              removeLabel="Unblock"
+            />
+          ))
         }
       </QueryState>
-      {isBlocking ? <BlockSheet {...{ doctor, today }} onClose={() => setBlocking(false)} /> : null}
+      {isBlocking ? (
+        <BlockSheet {...{ doctor, colleagues, today }} onClose={() => setBlocking(false)} />
+      ) : null}
     </Card>
   );
 }

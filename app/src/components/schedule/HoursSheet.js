@@ -1,4 +1,6 @@
+import { useState } from 'react';
 import { View } from 'react-native';
+import { isSameHours } from '../../../../rules/schemas/hours-form.js';
 import { useHoursForm, useRemoveHours } from '../../hooks/schedule/useSchedule';
 import { Button, ChoiceField, confirm, FormSheet, TextField, TimeField } from '../common';
 
@@ -10,22 +12,75 @@ export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0].map(value => ({
   label: DAY_NAMES[value].slice(0, 3),
 }));
 
-export function HoursSheet({ doctorId, blocks, block, isNew, onClose }) {
-  const isEdited = ({ weekday, start }) =>
-    !isNew && weekday === block.weekday && start === block.start;
-  const change = { block, others: blocks.filter(one => !isEdited(one)), onDone: onClose };
-  const form = useHoursForm(doctorId, change);
-  const removal = useRemoveHours(doctorId, change);
+const PURPOSE_OPTIONS = [
+  { value: 'any', label: 'Any visit' },
+  { value: 'sick', label: 'Sick visits' },
+  { value: 'checkup', label: 'Check-ups' },
+];
+
+const isReserved = ({ purpose = 'any', opensHoursBefore }) =>
+  purpose !== 'any' || Boolean(opensHoursBefore);
+
+// A practice that reserves no hours sees only a link to these fields.
+function ReservationFields({ control, blocks }) {
+  const [isShown, setShown] = useState(blocks.some(isReserved));
+  if (!isShown) {
+    return (
+      <Button
+        variant="link"
+        label="Keep these hours for sick visits or check-ups"
+        className="self-start px-0"
+        onPress={() => setShown(true)}
+      />
+    );
+  }
+  return (
+    <>
+      <ChoiceField
+        control={control}
+        name="purpose"
+        label="These hours are for"
+        options={PURPOSE_OPTIONS}
+      />
+      <TextField
+        control={control}
+        name="opensHoursBefore"
+        label="Open how many hours ahead? (optional)"
+        hint="With 18, families can book a 9 AM slot from 3 PM the day before. The desk always can."
+        inputMode="numeric"
+      />
+    </>
+  );
+}
+
+// Changing a block starts with every day that has the same hours chosen.
+export function HoursSheet({ doctor, blocks, block, clinics, isNew, onClose }) {
+  const twins = isNew ? [block] : blocks.filter(one => isSameHours(one, block));
+  const weekdays = twins.map(({ weekday }) => weekday);
+  const change = {
+    blocks,
+    block,
+    weekdays,
+    clinics,
+    original: isNew ? null : block,
+    onDone: onClose,
+  };
+  const form = useHoursForm(doctor, change);
+  const removal = useRemoveHours(doctor.id, change);
   const { control } = form;
 
   async function remove() {
+    const chosen = form.getValues('weekdays').filter(weekday => weekdays.includes(weekday));
+    const days = WEEKDAYS.filter(({ value }) =>
+      (chosen.length > 0 ? chosen : [block.weekday]).includes(value),
+    );
     const agreed = await confirm({
-      title: `Remove these ${DAY_NAMES[block.weekday]} hours?`,
+      title: `Remove these hours on ${days.map(({ name }) => name).join(', ')}?`,
       message: 'Visits that are already booked are kept, and listed for the front desk to move.',
       confirmLabel: 'Remove',
       danger: true,
     });
-    if (agreed) removal.run();
+    if (agreed) removal.run(days.map(({ value }) => value));
   }
 
   return (
@@ -33,7 +88,14 @@ export function HoursSheet({ doctorId, blocks, block, isNew, onClose }) {
       title={isNew ? 'Add hours' : 'Change hours'}
       submitLabel="Save hours"
       {...{ form, onClose }}>
-      <ChoiceField control={control} name="weekdays" label="Days" multiple options={WEEKDAYS} />
+      <ChoiceField
+        control={control}
+        name="weekdays"
+        label="Days"
+        hint={isNew ? undefined : 'A day that is not chosen keeps its hours.'}
+        multiple
+        options={WEEKDAYS}
+      />
       <View className="flex-row flex-wrap gap-3">
         <TimeField
           control={control}
@@ -50,6 +112,15 @@ export function HoursSheet({ doctorId, blocks, block, isNew, onClose }) {
         inputMode="numeric"
         onSubmitEditing={form.submit}
       />
+      {clinics.length > 1 ? (
+        <ChoiceField
+          control={control}
+          name="clinicId"
+          label="Clinic"
+          options={clinics.map(({ id, name }) => ({ value: id, label: name }))}
+        />
+      ) : null}
+      <ReservationFields {...{ control, blocks }} />
       {isNew ? null : (
         <Button
           pill

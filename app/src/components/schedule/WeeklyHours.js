@@ -4,6 +4,8 @@ import { formatClock, zoneName } from '../../../../rules/clinic-time.js';
 import { USUAL_SLOT_MINUTES } from '../../../../rules/queue.js';
 import { slotsInBlock } from '../../../../rules/slots.js';
 import { counted } from '../../../../rules/words.js';
+import { useClinics } from '../../hooks/admin/useClinics';
+import { PURPOSE_DISPLAY } from '../../utils/slotDisplay';
 import { IconButton, Notice, RowGroup, Text, Touchable } from '../common';
 import { HoursSheet, WEEKDAYS } from './HoursSheet';
 
@@ -15,12 +17,21 @@ function suggestion(weekday, blocks) {
   return { start: '09:00', end: '17:00', slotMinutes: USUAL_SLOT_MINUTES, ...blocks[0], weekday };
 }
 
-function Block({ day, block, onPress }) {
+// Only what sets these hours apart from ordinary ones.
+const detailsOf = ({ purpose, opensHoursBefore }, clinic) =>
+  [
+    clinic?.name,
+    PURPOSE_DISPLAY[purpose]?.label,
+    opensHoursBefore && `Opens ${opensHoursBefore} h ahead`,
+  ].filter(Boolean);
+
+function Block({ day, block, clinic, onPress }) {
+  const details = detailsOf(block, clinic);
   const hours = `${formatClock(block.start)} – ${formatClock(block.end)}`;
   const slots = `${counted(slotsInBlock(block), 'slot')} of ${block.slotMinutes} min`;
   return (
     <Touchable
-      aria-label={`${day}, ${hours}, ${slots}`}
+      aria-label={[day, hours, slots, ...details].join(', ')}
       onPress={onPress}
       className="max-w-full rounded-lg bg-brand-tint px-3 py-1.5">
       <Text variant="label" className="text-link">
@@ -29,20 +40,35 @@ function Block({ day, block, onPress }) {
       <Text variant="caption" className="text-link">
         {slots}
       </Text>
+      {details.length > 0 ? (
+        <Text variant="caption" className="font-semibold text-link">
+          {details.join(' · ')}
+        </Text>
+      ) : null}
     </Touchable>
   );
 }
 
-export function WeeklyHours({ doctorId, hours: { blocks, timezone } }) {
+export function WeeklyHours({ doctor, isOwn, hours: { blocks, timezone } }) {
+  const clinics = useClinics().data ?? [];
+  const namesSites = blocks.some(({ clinicId }) => clinicId && clinicId !== doctor.clinicId);
+  const siteOf = block => clinics.find(({ id }) => id === block.clinicId);
+  const hasOneZone = blocks.every(block => (siteOf(block)?.timezone ?? timezone) === timezone);
   const [editing, setEditing] = useState(null);
   return (
     <>
       {blocks.length === 0 ? (
-        <Notice message="Families cannot book you yet. Add your hours for a day." />
+        <Notice
+          message={
+            isOwn
+              ? 'Families cannot book you yet. Add your hours for a day.'
+              : `Families cannot book ${doctor.fullName} yet. Add hours for a day.`
+          }
+        />
       ) : null}
       <RowGroup
         title="Weekly hours"
-        footnote={`In ${zoneName(timezone)}. Tap hours to change them.`}>
+        footnote={`In ${hasOneZone ? zoneName(timezone) : "each clinic's own time"}. Tap hours to change them.`}>
         {WEEKDAYS.map(({ value: weekday, label, name }) => {
           const ofDay = blocks.filter(block => block.weekday === weekday);
           return (
@@ -51,13 +77,14 @@ export function WeeklyHours({ doctorId, hours: { blocks, timezone } }) {
                 <Text variant="strong" className="min-w-12">
                   {label}
                 </Text>
-                <View className="shrink gap-2">
+                <View className="shrink grow basis-40 flex-row flex-wrap gap-2">
                   {ofDay.length === 0 ? <Text variant="quiet">No hours</Text> : null}
                   {ofDay.map(block => (
                     <Block
-                      key={block.start}
+                      key={block.start + block.clinicId}
                       day={name}
                       block={block}
+                      clinic={namesSites ? siteOf(block) : null}
                       onPress={() => setEditing({ block })}
                     />
                   ))}
@@ -74,7 +101,11 @@ export function WeeklyHours({ doctorId, hours: { blocks, timezone } }) {
         })}
       </RowGroup>
       {editing ? (
-        <HoursSheet {...{ doctorId, blocks }} {...editing} onClose={() => setEditing(null)} />
+        <HoursSheet
+          {...{ doctor, blocks, clinics }}
+          {...editing}
+          onClose={() => setEditing(null)}
+        />
       ) : null}
     </>
   );

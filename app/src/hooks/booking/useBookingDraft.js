@@ -5,9 +5,9 @@ import { newId } from '../../utils/newId';
 
 const KEY = 'booking-draft';
 
-const draftFrom = ({ draftId, childId, doctorId, type, startsAt }) => ({
+const draftFrom = ({ draftId, childId, doctorId, type, purpose, startsAt, clinicId }) => ({
   id: draftId ?? newId(),
-  answers: { childId, doctorId, type, slot: startsAt && { doctorId, startsAt } },
+  answers: { childId, doctorId, type, purpose, slot: startsAt && { doctorId, startsAt, clinicId } },
   revisited: null,
   day: null,
   reason: '',

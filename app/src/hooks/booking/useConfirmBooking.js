@@ -1,5 +1,4 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { dateIn } from '../../../../rules/calendar.js';
 import { bookAppointment, rescheduleAppointment } from '../../services/appointments';
 import { queryKeys } from '../../services/queryKeys';
 import { useAction } from '../useAction';
@@ -11,26 +10,23 @@ export const isSlotUnavailable = error =>
 export function useConfirmBooking({ rescheduling, onDone, onSlotLost }) {
   const queryClient = useQueryClient();
 
-  function send({ child, doctor, type, startsAt, reason, clientId }) {
-    const time = { doctorId: doctor.id, startsAt };
+  function send({ child, doctor, type, purpose, startsAt, reason, clientId, attempt }) {
+    const time = { doctorId: doctor.id, startsAt, purpose };
     if (rescheduling) return rescheduleAppointment(rescheduling.id, time);
-    return bookAppointment({ ...time, childId: child.id, type, reason, clientId });
+    return bookAppointment({ ...time, childId: child.id, type, reason, clientId, attempt });
   }
 
   return useAction(send, {
     invalidates: [queryKeys.appointments.all, queryKeys.slots.all, queryKeys.doctors.all],
-    onSuccess(appointment, request) {
+    onSuccess(appointment) {
       queryClient.setQueryData(queryKeys.appointments.detail(appointment.id), appointment);
-      onDone(appointment, request);
+      onDone(appointment);
     },
-    onError(error, { doctor, startsAt }) {
+    onError(error, { doctor, clinic, startsAt }) {
       if (!isSlotUnavailable(error)) return;
-      // The list that offered the lost slot must not be shown again.
-      queryClient.removeQueries({
-        queryKey: queryKeys.slots.ofDoctor(doctor.id),
-        type: 'inactive',
-      });
-      onSlotLost({ doctorId: doctor.id, date: dateIn(doctor.clinic.timezone, startsAt) });
+      // No list that offered the lost slot may be shown again.
+      queryClient.removeQueries({ queryKey: queryKeys.slots.all, type: 'inactive' });
+      onSlotLost({ doctorId: doctor.id, startsAt, clinicId: clinic.id });
     },
   });
 }

@@ -3,13 +3,26 @@ import { useCallback } from 'react';
 import { useSession } from '../../context/SessionContext';
 import { fetchDoctors } from '../../services/booking';
 import { queryKeys } from '../../services/queryKeys';
+import { worksAt } from '../../utils/sites';
 
-// The doctors that this person can book with: the practice's, or at a desk its own clinic's.
-export function useDoctors() {
+export const useDoctors = options =>
+  useQuery({ queryKey: queryKeys.doctors.all, queryFn: () => fetchDoctors(), ...options });
+
+// The doctors whose hours this person sets: a desk's own clinic's, and an admin's all.
+export function useManagedDoctors() {
   const { role, clinicId } = useSession().user;
   const select = useCallback(
-    doctors => doctors.filter(doctor => role !== 'staff' || doctor.clinicId === clinicId),
+    doctors => doctors.filter(doctor => role === 'admin' || worksAt(doctor, clinicId)),
     [role, clinicId],
   );
-  return useQuery({ queryKey: queryKeys.doctors.all, queryFn: fetchDoctors, select });
+  return useDoctors({ select });
 }
+
+// The same doctors, with the next free time that fits `{ purpose?, clinicId? }`.
+export const useDoctorsFor = filters =>
+  useQuery({
+    queryKey: queryKeys.doctors.matching(filters),
+    queryFn: () => fetchDoctors(filters),
+    enabled: Boolean(filters.purpose || filters.clinicId),
+    meta: { persist: false },
+  });

@@ -3,9 +3,11 @@ import { useAppointments } from '../appointments/useAppointments';
 import { useChildren } from '../children/useChildren';
 import { useSlots } from './useSlots';
 
-// The doctor's next free slot after an appointment, and the family's children with no appointment
+// The doctor's next free slot after an appointment, at its site and for its purpose, and the family's children with no appointment
 // that day.
-export function useSiblingOffer({ guardian, childId, doctorId, date, endsAt, status }) {
+export function useSiblingOffer(booked) {
+  const { guardian, childId, doctorId, clinic, date, endsAt, status } = booked;
+  const purpose = booked.purpose === 'any' ? undefined : booked.purpose;
   const children = useChildren(guardian.id).data ?? [];
   const upcoming = useAppointments({ view: 'upcoming', guardianId: guardian.id }).data;
 
@@ -15,6 +17,7 @@ export function useSiblingOffer({ guardian, childId, doctorId, date, endsAt, sta
     return id !== childId && isFree && appointments.length < MAX_UPCOMING_APPOINTMENTS;
   }
   const siblings = upcoming && status === 'booked' ? children.filter(couldCome) : [];
-  const slots = useSlots(doctorId, date, { enabled: siblings.length > 0 }).data;
-  return { siblings, slot: slots?.find(slot => slot.startsAt >= endsAt) };
+  const slots = useSlots(doctorId, date, { purpose, enabled: siblings.length > 0 }).data;
+  const slot = slots?.find(one => one.startsAt >= endsAt && one.clinicId === clinic.id);
+  return { siblings, slot, purpose };
 }

@@ -1,14 +1,24 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { addDays } from '../../../../rules/calendar.js';
-import { daysOff, hoursForm } from '../../../../rules/schemas/schedule.js';
+import {
+  daysOffForm,
+  hoursForm,
+  withHours,
+  withoutHours,
+} from '../../../../rules/schemas/hours-form.js';
+import { closure } from '../../../../rules/schemas/schedule.js';
 import { queryKeys } from '../../services/queryKeys';
 import {
   blockDates,
+  closeClinic,
   fetchBlockedDates,
+  fetchClosures,
   fetchHours,
+  reopenClinic,
   saveHours,
   unblockDates,
 } from '../../services/schedule';
+import { now } from '../../utils/clock';
 import { toast } from '../../utils/toast';
 import { useAction } from '../useAction';
 import { useSchemaForm } from '../useSchemaForm';
@@ -26,33 +36,66 @@ const saved = (what, onDone) => ({
   },
 });
 
+const reopened = { invalidates, onSuccess: () => toast('Open for booking again.') };
+
 export const useHours = doctorId =>
   useQuery({ queryKey: queryKeys.doctors.hours(doctorId), queryFn: () => fetchHours(doctorId) });
 
-// Saves `block` on the chosen weekdays. `others` are the week's remaining blocks, which are kept.
-export const useHoursForm = (doctorId, { block, others, onDone }) =>
-  useSchemaForm({
-    schema: hoursForm(others),
+// The week is saved whole, so it is read again first: someone else may have changed another part.
+function useHoursChange(doctorId) {
+  const queryClient = useQueryClient();
+  return async change => {
+    const latest = await fetchHours(doctorId);
+    const reply = await saveHours(doctorId, { blocks: change(latest.blocks) });
+    queryClient.setQueryData(queryKeys.doctors.hours(doctorId), {
+      ...latest,
+      blocks: reply.blocks,
+    });
+    return reply;
+  };
+}
+
+// The form starts as `block` on `weekdays`. `original` is the block that it replaces there, if any.
+export function useHoursForm(doctor, { blocks, block, weekdays, original, clinics, onDone }) {
+  const changeHours = useHoursChange(doctor.id);
+  const zoneOf = clinicId =>
+    clinics.find(({ id }) => id === (clinicId ?? doctor.clinicId))?.timezone;
+  return useSchemaForm({
+    schema: hoursForm({ blocks, original, zoneOf, now: now() }),
     defaultValues: {
-      weekdays: [block.weekday],
+      weekdays,
       start: block.start,
       end: block.end === '24:00' ? '00:00' : block.end,
       slotMinutes: String(block.slotMinutes),
+      purpose: block.purpose ?? 'any',
+      opensHoursBefore: String(block.opensHoursBefore ?? ''),
+      clinicId: block.clinicId ?? doctor.clinicId,
     },
-    send: hours => saveHours(doctorId, hours),
+    send: edit => changeHours(latest => withHours(latest, edit, original)),
     ...saved('Hours saved.', onDone),
   });
+}
 
-export const useRemoveHours = (doctorId, { others, onDone }) =>
-  useAction(() => saveHours(doctorId, { blocks: others }), saved('Hours removed.', onDone));
+export function useRemoveHours(doctorId, { original, onDone }) {
+  const changeHours = useHoursChange(doctorId);
+  return useAction(
+    weekdays => changeHours(latest => withoutHours(latest, original, weekdays)),
+    saved('Hours removed.', onDone),
+  );
+}
 
-// Merges consecutive dates with the same reason into one `{ date, until, reason }`.
-function toDateRanges(blockedDates) {
+// Merges consecutive dates that are otherwise alike into one range, from `date` to `until`.
+function toDateRanges(rows) {
   const ranges = [];
-  for (const { date, reason } of blockedDates) {
-    const last = ranges.at(-1);
-    if (last?.reason === reason && addDays(last.until, 1) === date) last.until = date;
-    else ranges.push({ date, until: date, reason });
+  for (const { date, start, end, reason, coverDoctorId } of rows) {
+    const details = { start, end, reason, coverDoctorId };
+    const continued = ranges.find(
+      range =>
+        addDays(range.until, 1) === date &&
+        Object.keys(details).every(name => range[name] === details[name]),
+    );
+    if (continued) continued.until = date;
+    else ranges.push({ date, until: date, ...details });
   }
   return ranges;
 }
@@ -66,14 +109,35 @@ export const useBlockedRanges = doctorId =>
 
 export const useBlockForm = (doctorId, { today, onDone }) =>
   useSchemaForm({
-    schema: daysOff,
-    defaultValues: { date: today, until: '', reason: '' },
+    schema: daysOffForm,
+    defaultValues: {
+      date: today,
+      until: '',
+      reason: '',
+      isPartOfDay: false,
+      start: '',
+      end: '',
+      coverDoctorId: '',
+    },
     send: days => blockDates(doctorId, days),
     ...saved('Blocked.', onDone),
   });
 
-export const useUnblock = doctorId =>
-  useAction(range => unblockDates(doctorId, range), {
-    invalidates,
-    onSuccess: () => toast('Open for booking again.'),
+export const useUnblock = doctorId => useAction(range => unblockDates(doctorId, range), reopened);
+
+export const useClosedRanges = clinicId =>
+  useQuery({
+    queryKey: queryKeys.doctors.closures(clinicId),
+    queryFn: () => fetchClosures(clinicId),
+    select: toDateRanges,
   });
+
+export const useClosureForm = (clinicId, onDone) =>
+  useSchemaForm({
+    schema: closure,
+    defaultValues: { date: '', until: '', reason: '' },
+    send: days => closeClinic(clinicId, days),
+    ...saved('The clinic is closed then.', onDone),
+  });
+
+export const useReopen = clinicId => useAction(range => reopenClinic(clinicId, range), reopened);

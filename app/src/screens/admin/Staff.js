@@ -39,7 +39,7 @@ export default function Staff() {
         query={found.isEnabled ? found : everyone}
         empty={<EmptyState icon="search" message="No account has this address." />}>
         {people => (
-          <RowGroup footnote="A new doctor signs in and sets their hours under Schedule. Families can then book.">
+          <RowGroup footnote="Families can book a doctor once the doctor has hours. Set them under Hours.">
             {people.map(person => (
               <ListRow
                 key={person.id}

@@ -13,6 +13,7 @@ import { BookAgainButton } from '../../components/appointments/BookAgainButton';
 import { FamilyAction } from '../../components/appointments/FamilyAction';
 import { JoinButton } from '../../components/appointments/JoinButton';
 import { WhereaboutsButton } from '../../components/appointments/WhereaboutsButton';
+import { AppointmentOptions, EarlierOffers } from '../../components/booking/AppointmentOptions';
 import { SiblingOffer } from '../../components/booking/SiblingOffer';
 import { Button, EmergencyLine, Notice, QueryState, Screen } from '../../components/common';
 import { usableData } from '../../components/common/QueryState';
@@ -66,6 +67,7 @@ export default function AppointmentDetail({ route, navigation }) {
                 <SiblingOffer appointment={appointment} />
               </>
             ) : null}
+            <EarlierOffers appointment={appointment} />
             {isFamily && hasQueueCard(appointment, now) ? (
               <QueueCard appointment={appointment} query={query} />
             ) : (
@@ -79,10 +81,13 @@ export default function AppointmentDetail({ route, navigation }) {
             ) : null}
             <AppointmentFacts appointment={appointment} />
             {isFamily && isOver(appointment, now) ? null : (
-              <OtherActions
-                appointment={appointment}
-                actions={actionsFor(appointment, role, now)}
-              />
+              <>
+                <OtherActions
+                  appointment={appointment}
+                  actions={actionsFor(appointment, role, now)}
+                />
+                <AppointmentOptions appointment={appointment} />
+              </>
             )}
             <AppointmentLinks appointment={appointment} />
             {isFamily ? <EmergencyLine phone={appointment.clinic.phone} /> : null}

@@ -48,8 +48,8 @@ function Reschedule({ params, draft, changeDraft }) {
   );
 }
 
-// params: `appointmentId` to reschedule; else any of childId, doctorId, type and startsAt, and at
-// the desk guardianId.
+// params: `appointmentId` to reschedule; else any of childId, doctorId, type, purpose, and startsAt
+// with its clinicId, and at the desk guardianId.
 export default function BookAppointment({ route: { params = {} }, navigation }) {
   const Flow = params.appointmentId ? Reschedule : NewBooking;
   const [draft, changeDraft] = useBookingDraft(params);

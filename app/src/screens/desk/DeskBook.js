@@ -1,14 +1,16 @@
 import { useState } from 'react';
 import { Screen, Segments } from '../../components/common';
-import { DayAppointments } from '../../components/desk/DayAppointments';
+import { DayBook } from '../../components/dayBook/DayBook';
 import { DaysOff } from '../../components/desk/DaysOff';
 import { Families } from '../../components/desk/Families';
 import { StrandedNotice } from '../../components/desk/StrandedNotice';
+import { HoursEditor } from '../../components/schedule/HoursEditor';
 import { useParamState } from '../../hooks/useParamState';
 
 const VIEWS = [
   { value: 'families', label: 'Families' },
-  { value: 'visits', label: 'Visits' },
+  { value: 'visits', label: 'Day book' },
+  { value: 'hours', label: 'Hours' },
   { value: 'daysOff', label: 'Days off' },
 ];
 
@@ -20,7 +22,7 @@ export default function DeskBook({ route, navigation }) {
   );
   const [search, setSearch] = useState('');
   return (
-    <Screen title="Book" subtitle="Families, visits and days off" wide>
+    <Screen title="Book" subtitle="Families, visits and hours" wide>
       <Segments label="Desk task" options={VIEWS} value={view} onChange={setView} />
       {view === 'daysOff' ? <DaysOff /> : <StrandedNotice />}
       {view === 'families' ? (
@@ -31,7 +33,8 @@ export default function DeskBook({ route, navigation }) {
           onOpen={guardianId => navigation.setParams({ guardianId })}
         />
       ) : null}
-      {view === 'visits' ? <DayAppointments /> : null}
+      {view === 'visits' ? <DayBook /> : null}
+      {view === 'hours' ? <HoursEditor /> : null}
     </Screen>
   );
 }

@@ -8,7 +8,14 @@ import { useSession } from '../../context/SessionContext';
 import { useCallNext } from '../../hooks/appointments/useStatusChange';
 import { useDoctorQueue, useJustSeen } from '../../hooks/queue/useQueues';
 
-function AppointmentList({ title, appointments, actions }) {
+// On a day at several sites, each row names its own.
+function noteWriter({ entries = [], expected = [] } = {}) {
+  const all = [...entries.map(entry => entry.appointment), ...expected];
+  const namesSites = new Set(all.map(({ clinic }) => clinic.id)).size > 1;
+  return ({ clinic, reason }) => [namesSites && clinic.name, reason].filter(Boolean).join(' · ');
+}
+
+function AppointmentList({ title, appointments, actions, noteOf }) {
   if (appointments.length === 0) return null;
   return (
     <Card className="pb-2">
@@ -17,7 +24,7 @@ function AppointmentList({ title, appointments, actions }) {
           <AppointmentRow
             key={appointment.id}
             appointment={appointment}
-            note={appointment.reason}
+            note={noteOf(appointment)}
             actions={actions}
           />
         ))}
@@ -34,6 +41,7 @@ export default function DoctorQueue({ navigation }) {
   const waiting = entries.filter(entry => entry !== current);
   const start = current ? [] : ['start'];
   const actions = ['no-show', ...start];
+  const noteOf = noteWriter(query.data);
   const justSeen = useJustSeen();
 
   // Complete is on the patient's card and never in this spot, so a double tap on Call next cannot
@@ -76,7 +84,7 @@ export default function DoctorQueue({ navigation }) {
                       left={<PositionBadge position={entry.position} />}
                       appointment={entry.appointment}
                       entry={entry}
-                      note={entry.appointment.reason}
+                      note={noteOf(entry.appointment)}
                       // A family that is online cannot be marked as a no-show.
                       actions={entry.online ? start : actions}
                     />
@@ -84,9 +92,14 @@ export default function DoctorQueue({ navigation }) {
                 </RowSection>
               </Card>
             ) : null}
-            <AppointmentList title="Expected" appointments={expected} actions={actions} />
-            <AppointmentList title="No-shows" appointments={noShows} />
-            <AppointmentList title="Just seen" appointments={justSeen} actions={['reopen']} />
+            <AppointmentList title="Expected" appointments={expected} {...{ actions, noteOf }} />
+            <AppointmentList title="No-shows" appointments={noShows} noteOf={noteOf} />
+            <AppointmentList
+              title="Just seen"
+              appointments={justSeen}
+              actions={['reopen']}
+              noteOf={noteOf}
+            />
           </>
         )}
       </QueryState>

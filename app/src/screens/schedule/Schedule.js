@@ -1,11 +1,21 @@
 import { AppointmentCard } from '../../components/appointments/AppointmentCard';
 import { AppointmentList } from '../../components/appointments/AppointmentList';
-import { Columns, Notice, QueryState, Screen } from '../../components/common';
+import { Columns, Notice, QueryState, Screen, Segments } from '../../components/common';
 import { BlockedDates } from '../../components/schedule/BlockedDates';
+import { Closures } from '../../components/schedule/Closures';
+import { ComingDays } from '../../components/schedule/ComingDays';
 import { WeeklyHours } from '../../components/schedule/WeeklyHours';
 import { useSession } from '../../context/SessionContext';
 import { useAppointments } from '../../hooks/appointments/useAppointments';
+import { useDoctors } from '../../hooks/booking/useDoctors';
 import { useHours } from '../../hooks/schedule/useSchedule';
+import { useParamState } from '../../hooks/useParamState';
+import { sitesOf } from '../../utils/sites';
+
+const VIEWS = [
+  { value: 'hours', label: 'Hours' },
+  { value: 'days', label: 'Coming days' },
+];
 
 function StrandedAppointments({ navigation }) {
   const stranded = useAppointments({ view: 'stranded' });
@@ -33,23 +43,43 @@ function StrandedAppointments({ navigation }) {
   );
 }
 
+function OwnHours({ doctor, sites, navigation }) {
+  return (
+    <QueryState query={useHours(doctor.id)}>
+      {hours => (
+        <Columns
+          first={<WeeklyHours isOwn {...{ doctor, hours }} />}
+          second={
+            <>
+              <BlockedDates doctor={doctor} timezone={hours.timezone} />
+              {sites.map(clinic => (
+                <Closures key={clinic.id} clinic={clinic} isReadOnly />
+              ))}
+              <StrandedAppointments navigation={navigation} />
+            </>
+          }
+        />
+      )}
+    </QueryState>
+  );
+}
+
 export default function Schedule({ navigation }) {
   const { user } = useSession();
+  const [view, setView] = useParamState(
+    'viewId',
+    VIEWS.map(({ value }) => value),
+  );
+  const listed = useDoctors().data?.find(({ id }) => id === user.id);
+  const sites = listed ? sitesOf(listed) : [];
   return (
     <Screen title="Schedule" subtitle="When families can book you" wide>
-      <QueryState query={useHours(user.id)}>
-        {hours => (
-          <Columns
-            first={<WeeklyHours doctorId={user.id} hours={hours} />}
-            second={
-              <>
-                <BlockedDates doctor={user} timezone={hours.timezone} />
-                <StrandedAppointments navigation={navigation} />
-              </>
-            }
-          />
-        )}
-      </QueryState>
+      <Segments label="Part of the schedule" options={VIEWS} value={view} onChange={setView} />
+      {view === 'hours' ? (
+        <OwnHours doctor={user} {...{ sites, navigation }} />
+      ) : (
+        <ComingDays namesSites={sites.length > 1} />
+      )}
     </Screen>
   );
 }

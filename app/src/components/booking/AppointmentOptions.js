@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { isInsideCutoff, NOT_YET_SEEN } from '../../../../rules/appointment-status.js';
+import { useSession } from '../../context/SessionContext';
+import { useReasonForm, useWantsEarlier } from '../../hooks/booking/useAppointmentEdits';
+import { useNoticeQuery } from '../../hooks/notices/useNotices';
+import { useNow } from '../../hooks/useNow';
+import { toast } from '../../utils/toast';
+import { FormSheet, ListRow, Notice, RowGroup, ToggleRow } from '../common';
+import { TakeOfferButton } from '../notices/TakeOfferButton';
+import { ReasonField } from './ReasonField';
+
+function ReasonSheet({ appointment, onClose }) {
+  const form = useReasonForm(appointment, () => {
+    toast('The reason is saved.');
+    onClose();
+  });
+  return (
+    <FormSheet title="Edit the reason" {...{ form, onClose }}>
+      <ReasonField control={form.control} name="reason" />
+    </FormSheet>
+  );
+}
+
+function EarlierTimeRow({ appointment, isFamily }) {
+  const [wantsEarlier, setWantsEarlier] = useWantsEarlier(appointment);
+  return (
+    <ToggleRow
+      icon="update"
+      title={
+        isFamily ? 'Tell me if an earlier time opens' : 'Tell the family if an earlier time opens'
+      }
+      subtitle="The visit stays as it is until an earlier time is taken."
+      value={wantsEarlier}
+      onChange={setWantsEarlier}
+    />
+  );
+}
+
+// A mail about an earlier time leads to the visit, so the offer is repeated there.
+export function EarlierOffers({ appointment }) {
+  const notices = useNoticeQuery().data ?? [];
+  return notices
+    .filter(notice => notice.offer && notice.appointmentId === appointment.id)
+    .map(notice => (
+      <Notice key={notice.id} icon="event-available" title={notice.title} message={notice.text}>
+        <TakeOfferButton notice={notice} className="mt-1 self-start" />
+      </Notice>
+    ));
+}
+
+export function AppointmentOptions({ appointment }) {
+  const { role } = useSession().user;
+  const now = useNow();
+  const [isEditing, setEditing] = useState(false);
+  const { status, scheduled, startsAt, reason, familyOnApp } = appointment;
+  const isEditable = role !== 'doctor' && NOT_YET_SEEN.includes(status);
+  const canBeEarlier =
+    status === 'booked' && scheduled && familyOnApp !== false && !isInsideCutoff(startsAt, now);
+  return (
+    <>
+      {isEditable ? (
+        <RowGroup>
+          {canBeEarlier ? (
+            <EarlierTimeRow appointment={appointment} isFamily={role === 'guardian'} />
+          ) : null}
+          <ListRow
+            icon="edit-note"
+            title={reason ? 'Edit the reason' : 'Add a reason'}
+            onPress={() => setEditing(true)}
+          />
+        </RowGroup>
+      ) : null}
+      {/* It stays open if the consult starts meanwhile, so that what was typed is not lost. */}
+      {isEditing ? (
+        <ReasonSheet appointment={appointment} onClose={() => setEditing(false)} />
+      ) : null}
+    </>
+  );
+}

@@ -1,0 +1,127 @@
+import { View } from 'react-native';
+import { dateIn } from '../../../../rules/calendar.js';
+import {
+  foreignZoneName,
+  formatDate,
+  formatOwnTime,
+  formatTime,
+  ownDate,
+  partOfDay,
+} from '../../../../rules/clinic-time.js';
+import { useDeskWidth } from '../../hooks/useDeskWidth';
+import { siteOf, sitesOf } from '../../utils/sites';
+import { minutesOfSlot, restrictionsOf } from '../../utils/slotDisplay';
+import { Icon, Notice, Text, Touchable } from '../common';
+
+const PART_ICONS = { Morning: 'wb-twilight', Afternoon: 'wb-sunny', Evening: 'nights-stay' };
+
+function SlotButton({ time, notes, selected, ...props }) {
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={selected}
+      aria-label={[time, ...notes].join(', ')}
+      className={`grow items-center justify-center rounded-lg border px-1 py-1 ${selected ? 'border-brand bg-brand' : 'border-line bg-card'}`}
+      {...props}>
+      <Text variant="label" className={`text-center ${selected ? 'text-on-brand' : ''}`}>
+        {time}
+      </Text>
+      {notes.length > 0 ? (
+        <Text variant="caption" className={`text-center ${selected ? 'text-on-brand' : ''}`}>
+          {notes.join(' · ')}
+        </Text>
+      ) : null}
+    </Touchable>
+  );
+}
+
+// "9:00 AM", or "Mon 9:00 AM" where the clinic is on another day.
+function clinicTimeOf({ startsAt }, timezone) {
+  const date = dateIn(timezone, startsAt);
+  const time = formatTime(startsAt, timezone);
+  return date === ownDate(startsAt) ? time : `${formatDate(date, 'EEE')} ${time}`;
+}
+
+// Neighbouring slots of one part of the day and one site.
+function groupsOf(slots, doctor, byOwnClock) {
+  const groups = [];
+  for (const slot of slots) {
+    const site = siteOf(doctor, slot.clinicId);
+    const part = partOfDay(slot.startsAt, byOwnClock ? undefined : site.timezone);
+    const last = groups.at(-1);
+    if (last?.part === part && last.site === site) last.slots.push(slot);
+    else groups.push({ part, site, slots: [slot] });
+  }
+  return groups;
+}
+
+function ZoneNotice({ groups, byOwnClock }) {
+  const names = groups.map(({ site, slots }) => foreignZoneName(site.timezone, slots[0].startsAt));
+  const zones = [...new Set(names)];
+  if (!zones.some(Boolean)) return null;
+  const messages = byOwnClock
+    ? [
+        `Times are yours. Under each is the clinic's, in ${zones[0]}.`,
+        "Times are yours. Under each is the clinic's.",
+      ]
+    : [`Times are the clinic's, in ${zones[0]}.`, "Times are each clinic's own."];
+  return <Notice icon="public" message={messages[zones.length === 1 ? 0 : 1]} />;
+}
+
+// One day's slots. One that `isBooked` is the present time of a visit that is being moved.
+// `byOwnClock` puts the reader's time first. `showsRestrictions` is for the desk.
+export function SlotGroups(props) {
+  const { slots, doctor, type, startsAt, byOwnClock, showsRestrictions, clashes, onChoose } = props;
+  const column = useDeskWidth() ? 'w-1/6' : 'w-1/3';
+  const groups = groupsOf(slots, doctor, byOwnClock);
+  const namesSite = type === 'clinic' && sitesOf(doctor).length > 1;
+  const lengthsDiffer = new Set(slots.map(minutesOfSlot)).size > 1;
+
+  function notesOf(slot, { timezone }) {
+    if (slot.isBooked) return ['Booked now'];
+    return [
+      byOwnClock && foreignZoneName(timezone, slot.startsAt) && clinicTimeOf(slot, timezone),
+      lengthsDiffer && `${minutesOfSlot(slot)} min`,
+      ...(showsRestrictions ? restrictionsOf(slot) : []),
+    ].filter(Boolean);
+  }
+
+  return (
+    <>
+      <ZoneNotice {...{ groups, byOwnClock }} />
+      {groups.map(({ part, site, slots: inGroup }) => {
+        const title = namesSite ? `${part} · ${site.name}` : part;
+        return (
+          <View key={inGroup[0].startsAt} className="gap-1">
+            <View className="flex-row items-center gap-1.5">
+              <Icon name={PART_ICONS[part]} size={18} />
+              <Text variant="label" className="shrink text-quiet">
+                {title}
+              </Text>
+            </View>
+            <View role="radiogroup" aria-label={title} className="-mx-1 flex-row flex-wrap">
+              {inGroup.map(slot => (
+                <View key={slot.startsAt} className={`p-1 ${column}`}>
+                  <SlotButton
+                    time={
+                      byOwnClock
+                        ? formatOwnTime(slot.startsAt)
+                        : formatTime(slot.startsAt, site.timezone)
+                    }
+                    notes={notesOf(slot, site)}
+                    selected={slot.startsAt === startsAt}
+                    disabled={slot.isBooked || clashes(slot)}
+                    onPress={() => onChoose(slot)}
+                  />
+                </View>
+              ))}
+            </View>
+          </View>
+        );
+      })}
+      {slots.some(clashes) ? (
+        <Text variant="quiet">Dimmed times overlap another of this child's visits.</Text>
+      ) : null}
+    </>
+  );
+}

@@ -1,0 +1,82 @@
+import { formatAppointmentWhen } from '../../../../rules/clinic-time.js';
+import { overlaps } from '../../../../rules/hours.js';
+import { periodOf } from '../../../../rules/slots.js';
+import { useNow } from '../../hooks/useNow';
+import { Notice } from '../common';
+import { ChildPicker, PurposePicker, TypePicker } from './ChoicePickers';
+import { DoctorPicker } from './DoctorPicker';
+import { FirstAvailable } from './FirstAvailable';
+import { SlotPicker } from './SlotPicker';
+
+function PresentTime({ appointment }) {
+  const when = formatAppointmentWhen(appointment, useNow());
+  return <Notice icon="event" title={`Booked now: ${when}`} />;
+}
+
+// The question of every step but the last. `otherAppointments` are the child's.
+export function StepBody(props) {
+  const { steps, rescheduling, otherAppointments, isDesk, day, onChooseDay, onAnswer } = props;
+  const { step, chosen, options } = steps;
+  const { child, purpose, doctor } = chosen;
+  const clashes = slot =>
+    otherAppointments.some(other => overlaps(periodOf(other), periodOf(slot)));
+  const firstAvailable = {
+    purpose,
+    clashes,
+    primaryId: child?.primaryDoctorId,
+    type: chosen.type,
+    types: rescheduling && options.types,
+    onChoose: (slot, type) => onAnswer({ doctorId: slot.doctorId, type, slot }),
+  };
+
+  if (step === 'child') {
+    return (
+      <ChildPicker
+        family={options.children}
+        chosen={child}
+        onChoose={childId => onAnswer({ childId })}
+      />
+    );
+  }
+  if (step === 'purpose') {
+    return <PurposePicker chosen={purpose} onChoose={answer => onAnswer({ purpose: answer })} />;
+  }
+  if (step === 'doctor') {
+    return (
+      <DoctorPicker
+        doctors={options.doctors}
+        chosen={doctor}
+        firstAvailable={firstAvailable}
+        onChoose={doctorId => onAnswer({ doctorId })}
+      />
+    );
+  }
+  if (step === 'type') {
+    // A practice with one doctor has no doctor step to offer it in.
+    const offersFirstSlot = purpose === 'sick' && !steps.canChange('doctor') && !chosen.startsAt;
+    return (
+      <>
+        {offersFirstSlot ? (
+          <FirstAvailable
+            {...firstAvailable}
+            doctors={options.doctors}
+            types={options.types.slice(0, 1)}
+          />
+        ) : null}
+        <TypePicker {...chosen} types={options.types} onChoose={type => onAnswer({ type })} />
+      </>
+    );
+  }
+  return (
+    <>
+      {rescheduling?.scheduled ? <PresentTime appointment={rescheduling} /> : null}
+      <SlotPicker
+        {...chosen}
+        {...{ rescheduling, clashes, day, onChooseDay }}
+        purpose={isDesk ? undefined : purpose}
+        showsRestrictions={isDesk}
+        onChoose={slot => onAnswer({ slot: { ...slot, doctorId: doctor.id } })}
+      />
+    </>
+  );
+}

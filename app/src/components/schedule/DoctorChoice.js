@@ -1,0 +1,37 @@
+import { useManagedDoctors } from '../../hooks/booking/useDoctors';
+import { useParamState } from '../../hooks/useParamState';
+import { Card, ChoiceField, EmptyState, QueryState } from '../common';
+
+function Choice({ doctors, label, children }) {
+  const ids = doctors.map(({ id }) => id);
+  const [doctorId, setDoctorId] = useParamState('whoseId', ids.length === 1 ? ids : [null, ...ids]);
+  const doctor = doctors.find(({ id }) => id === doctorId);
+  return (
+    <>
+      <Card>
+        <ChoiceField
+          label={label}
+          options={doctors.map(({ id, fullName }) => ({ value: id, label: fullName }))}
+          value={doctorId}
+          onChange={setDoctorId}
+        />
+      </Card>
+      {doctor ? children(doctor) : null}
+    </>
+  );
+}
+
+// Lets the desk or an admin pick a doctor, and renders `children(doctor)` below.
+export function DoctorChoice(props) {
+  const empty = (
+    <EmptyState
+      icon="medical-services"
+      message="There are no doctors yet. An admin adds them under Staff."
+    />
+  );
+  return (
+    <QueryState query={useManagedDoctors()} empty={empty}>
+      {doctors => <Choice doctors={doctors} {...props} />}
+    </QueryState>
+  );
+}

@@ -1,0 +1,21 @@
+import { useHours } from '../../hooks/schedule/useSchedule';
+import { QueryState } from '../common';
+import { DoctorChoice } from './DoctorChoice';
+import { WeeklyHours } from './WeeklyHours';
+
+function DoctorsHours({ doctor }) {
+  return (
+    <QueryState query={useHours(doctor.id)}>
+      {hours => <WeeklyHours {...{ doctor, hours }} />}
+    </QueryState>
+  );
+}
+
+// Any doctor's weekly hours, for the desk and an admin.
+export function HoursEditor() {
+  return (
+    <DoctorChoice label="Whose hours?">
+      {doctor => <DoctorsHours key={doctor.id} doctor={doctor} />}
+    </DoctorChoice>
+  );
+}

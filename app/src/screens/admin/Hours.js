@@ -1,0 +1,22 @@
+import { Screen, Segments } from '../../components/common';
+import { HoursEditor } from '../../components/schedule/HoursEditor';
+import { TimeOffEditor } from '../../components/schedule/TimeOffEditor';
+import { useParamState } from '../../hooks/useParamState';
+
+const VIEWS = [
+  { value: 'hours', label: 'Weekly hours' },
+  { value: 'daysOff', label: 'Days off' },
+];
+
+export default function Hours() {
+  const [view, setView] = useParamState(
+    'viewId',
+    VIEWS.map(({ value }) => value),
+  );
+  return (
+    <Screen title="Hours" subtitle="When families can book each doctor">
+      <Segments label="Kind of hours" options={VIEWS} value={view} onChange={setView} />
+      {view === 'hours' ? <HoursEditor /> : <TimeOffEditor />}
+    </Screen>
+  );
+}

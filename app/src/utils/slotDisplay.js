@@ -1,0 +1,13 @@
+import { MINUTE } from '../../../rules/calendar.js';
+
+export const PURPOSE_DISPLAY = {
+  sick: { label: 'Sick', icon: 'sick' },
+  checkup: { label: 'Check-up', icon: 'health-and-safety' },
+};
+
+export const minutesOfSlot = ({ startsAt, endsAt }) =>
+  (Date.parse(endsAt) - Date.parse(startsAt)) / MINUTE;
+
+// What the desk should know before it uses a slot: "Held", "Sick", both or neither.
+export const restrictionsOf = ({ opensAt, purpose }) =>
+  [opensAt && 'Held', PURPOSE_DISPLAY[purpose]?.label].filter(Boolean);
