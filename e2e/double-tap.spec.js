@@ -1,7 +1,9 @@
 import { bookedFamily, MID_MORNING, queuedFamilies } from '../server/testing/queue.js';
-import { DESK, expect, test } from './support/index.js';
+import { openDay, slot } from './support/booking.js';
+import { DESK, expect } from './support/index.js';
 import { button, field } from './support/locators.js';
 import { changesSentBy, doubleTap } from './support/slips.js';
+import { testWithMail as test } from './support/with-mail.js';
 
 test.use({ now: MID_MORNING });
 
@@ -55,4 +57,38 @@ test('a double tap checks in once and saves once', async ({ practice, openAs }) 
   await expect(clinics.getByRole('dialog')).toBeHidden();
   const { items } = await admin.ok.get('/clinics');
   expect(items.filter(({ name }) => name === 'Hillside')).toHaveLength(1);
+});
+
+test('a double tap confirms no booking unread, unblocks one day and mails one code', async ({
+  practice,
+  openAs,
+}) => {
+  const hours = [{ weekday: 1, start: '09:00', end: '12:00', slotMinutes: 15 }];
+  const [doctor, family] = [await practice.addDoctor({ hours }), await practice.addFamily()];
+  const page = await openAs(family, { path: '/app/book' });
+  const bookings = changesSentBy(page);
+  await openDay(page);
+  await slot(page, '9:00 AM').click();
+  await page.getByRole('checkbox', { name: 'Ear pain' }).click();
+  await button(page, 'Back').click();
+  await doubleTap(button(page, 'Continue'));
+  await settled(page);
+  await expect(button(page, 'Confirm booking')).toBeVisible();
+  expect(bookings).toEqual([]);
+
+  for (const date of ['2027-03-09', '2027-03-11']) {
+    await doctor.ok.post(`/doctors/${doctor.id}/blocked-dates`, { date });
+  }
+  const schedule = await openAs(doctor, { path: '/app/schedule', viewport: DESK });
+  const unblocked = changesSentBy(schedule, '/doctors');
+  await doubleTap(button(schedule, 'Unblock Tue, Mar 9'), 300);
+  await settled(schedule);
+  expect(unblocked).toHaveLength(1);
+
+  const visitor = await openAs(null, { path: '/app/code' });
+  const requests = changesSentBy(visitor, '/auth');
+  await field(visitor, 'E-mail').fill(family.email);
+  await doubleTap(button(visitor, 'Send code'), 120);
+  await settled(visitor);
+  expect(requests).toEqual(['POST /auth/otp/request']);
 });

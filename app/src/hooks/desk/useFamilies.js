@@ -82,6 +82,7 @@ export const useContactForm = ({ id, fullName, phone }, onSuccess) =>
   useSchemaForm({
     schema: guardianContact,
     defaultValues: { fullName, phone: formatPhone(phone) },
+    saves: 'changes',
     send: fields => correctContact(id, fields),
     invalidates: [queryKeys.guardians.all, queryKeys.appointments.all],
     onSuccess,
