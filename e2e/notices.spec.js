@@ -79,6 +79,10 @@ test("a family's turn stays on every tab, beside a message, and needs no mail", 
   await expect(banner(page, "It's your turn")).toBeInViewport();
   expect(await coveredButtons(page)).toEqual([]);
   await snap(page, 'notice');
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expect(button(page, 'Book a visit')).toBeInViewport({ ratio: 1 });
+  await snap(page, 'notice-small');
   await message.getByRole('button', { name: 'Open' }).click();
   await expect(page.getByText('It is an ear infection.').last()).toBeVisible();
   await write(doctor, family, doctor, 'Rest today.');

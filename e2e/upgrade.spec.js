@@ -58,7 +58,7 @@ const SAVED_SCREENS = {
     schedule: '9:00 AM',
     patients: 'Mia Rivera',
     [`patients/${ids.child}`]: 'Ear check',
-    messages: 'Mia Rivera',
+    'messages?viewId=all': 'Mia Rivera',
   },
   staff: { queue: 'Queue', desk: 'Find a family', messages: 'Messages' },
 };
