@@ -52,6 +52,7 @@ const stubs = [
   'services/installation',
   'services/keyboardViewport',
   'services/offlineCopy',
+  'services/sharedChunks',
   'utils/newId',
   'utils/restartApp',
 ];
