@@ -156,7 +156,7 @@ test('the merge knows every table that names a child, and every column of a prof
     names(row => row.tableName === 'children', 'columnName').join(' '),
     'allergies blood_group client_id created_at date_of_birth deleted_at full_name guardian_id id ' +
       'interpreter_language medicines merged_into no_known_allergies photo_key primary_doctor_id ' +
-      'search_name sex',
+      'search_name sex uninvited',
   );
 });
 

@@ -25,10 +25,9 @@ export async function writePlan(trx, actor, plan) {
     for (const { fullName, dateOfBirth, sex, allergies, noKnownAllergies } of added) {
       const childId = randomUUID();
       const profile = { ...nameColumns(fullName), dateOfBirth, sex, allergies, noKnownAllergies };
-      children.push({ id: childId, guardianId, ...profile, createdAt });
-      if (!registered || registered.keptByDesk) {
-        links.push({ childId, guardianId, addedBy: actor.id });
-      }
+      const isOnApp = Boolean(registered && !registered.keptByDesk);
+      children.push({ id: childId, guardianId, ...profile, uninvited: isOnApp, createdAt });
+      if (!isOnApp) links.push({ childId, guardianId, addedBy: actor.id });
     }
   }
 

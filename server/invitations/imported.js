@@ -2,7 +2,7 @@
 import { sql } from 'kysely';
 import { PRINTED_INVITATIONS } from '../../rules/imports.js';
 import { changeAccess, isProtected } from '../access/approvals.js';
-import { childIdsOf } from '../access/guardians.js';
+import { childIdsOf, guardianIdsOf } from '../access/guardians.js';
 import { Refusal } from '../http/refusal.js';
 import { newInvitationCode } from './codes.js';
 import { insertInvitation } from './issue.js';
@@ -10,16 +10,20 @@ import { insertInvitation } from './issue.js';
 // Each batch is a short transaction, so that other requests get their turn.
 const BATCH = 200;
 
-const selectImported = db =>
-  db.selectFrom('users').where('imported', '=', sql.lit(true)).where('deletedAt', 'is', null);
+// The families that wait: an imported one for its place, and one on the app for imported children.
+const waiting = sql`(
+  select id, email, null::uuid[] as child_ids from users where imported and deleted_at is null
+  union all
+  select guardian_id, (select email from users where id = guardian_id), array_agg(id) from children
+  where uninvited and deleted_at is null and cardinality(${guardianIdsOf(sql.ref('children.id'))}) = 0
+  group by guardian_id)`;
 
-export const countUninvited = db =>
-  selectImported(db)
-    .select([
-      sql`count(email)::int`.as('withAddress'),
-      sql`(count(*) - count(email))::int`.as('withoutAddress'),
-    ])
-    .executeTakeFirstOrThrow();
+export async function countUninvited(db) {
+  const { rows } = await sql`
+    select count(email)::int as with_address, (count(*) - count(email))::int as without_address
+    from ${waiting} waiting`.execute(db);
+  return rows[0];
+}
 
 // One at a time: uploads and downloads share the threads that hash.
 async function newCodes(count) {
@@ -28,18 +32,26 @@ async function newCodes(count) {
   return secrets;
 }
 
-// `selected` is a query of imported families.
-async function inviteBatch(trx, actor, selected, secrets) {
-  const { rows: families } = await sql`
-    update users set imported = false
-    where id = any(array${selected.select('id').limit(secrets.length)})
-    returning id, full_name, email, kept_by_desk, exists (
-      select from unnest(${childIdsOf(sql.ref('users.id'))}) own (id)
-      where ${isProtected(sql.ref('own.id'))}) as needs_approval`.execute(trx);
+// `condition` chooses among the families that wait.
+async function inviteBatch(trx, actor, condition, secrets) {
+  const { rows } = await sql`
+    select users.id, full_name, users.email, kept_by_desk,
+      (select json_agg(json_build_object('id', id, 'fullName', full_name))
+        from children where id = any(child_ids)) as children,
+      exists (
+        select from unnest(coalesce(child_ids, ${childIdsOf(sql.ref('users.id'))})) own (id)
+        where ${isProtected(sql.ref('own.id'))}) as needs_approval
+    from (select * from ${waiting} waiting where ${condition} limit ${secrets.length}) batch
+    join users using (id)`.execute(trx);
+  const placeIds = rows.filter(({ children }) => !children).map(({ id }) => id);
+  const childIds = rows.flatMap(({ children }) => children ?? []).map(({ id }) => id);
+  await sql`update users set imported = false where id = any(${placeIds})`.execute(trx);
+  await sql`update children set uninvited = false where id = any(${childIds})`.execute(trx);
   return Promise.all(
-    families.map(async ({ needsApproval, ...family }, index) => {
-      const offer = { family, email: family.email, needsApproval, ...secrets[index] };
-      return { ...(await insertInvitation(trx, actor, offer)), fullName: family.fullName };
+    rows.map(async ({ needsApproval, children, ...family }, index) => {
+      const offer = { family, children, email: family.email, needsApproval };
+      const invitation = await insertInvitation(trx, actor, { ...offer, ...secrets[index] });
+      return { ...invitation, fullName: family.fullName };
     }),
   );
 }
@@ -54,7 +66,7 @@ export async function inviteImported(context, actor) {
   for (let left = (await countUninvited(context.db)).withAddress; left > 0; left -= BATCH) {
     const secrets = await newCodes(Math.min(left, BATCH));
     const made = await changeAccess(context, trx =>
-      inviteBatch(trx, actor, selectImported(trx).where('email', 'is not', null), secrets),
+      inviteBatch(trx, actor, sql`email is not null`, secrets),
     );
     outcome.invited += made.length;
     outcome.needApproval += made.filter(({ approvalId }) => approvalId).length;
@@ -68,9 +80,7 @@ export async function inviteOnPaper(context, actor) {
   const sendsMail = context.mail.available;
   const left = sendsMail ? withoutAddress : withAddress + withoutAddress;
   const secrets = await newCodes(Math.min(left, PRINTED_INVITATIONS));
-  const made = await changeAccess(context, trx => {
-    const selected = selectImported(trx).$if(sendsMail, query => query.where('email', 'is', null));
-    return inviteBatch(trx, actor, selected, secrets);
-  });
+  const condition = sendsMail ? sql`email is null` : sql`true`;
+  const made = await changeAccess(context, trx => inviteBatch(trx, actor, condition, secrets));
   return made.sort((one, other) => one.fullName.localeCompare(other.fullName));
 }

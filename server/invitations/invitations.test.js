@@ -3,7 +3,7 @@ import { after, test } from 'node:test';
 import { sql } from 'kysely';
 import { DAY } from '../../rules/calendar.js';
 import { assertRefused } from '../testing/client.js';
-import { upload } from '../testing/files.js';
+import { formWith, upload } from '../testing/files.js';
 import {
   accept,
   addStaff,
@@ -300,6 +300,20 @@ test('imported families get no mail and no access until the desk invites them al
   });
   assert.equal((await accept(early, await codeFor(plain), plain.child)).status, 200);
   assertRefused(await accept(early, await codeFor(seen), seen.child), 409, 'needs_approval');
+});
+
+test('inviting all covers children whom an import put under a family on the app', async () => {
+  const parent = await practice.addGuardian(confirmed());
+  const rows = ['Ivy', 'Max'].map(name => `Pat Rivera,${parent.email},${name} Rivera,2021-03-14,f`);
+  const file = ['Guardian,Email,Child,Date of birth,Sex', ...rows].join('\n');
+  await desk.ok.post('/imports/families', formWith(Buffer.from(file)));
+  assert.deepEqual((await parent.ok.get('/invitations')).items, []);
+  assert.equal((await desk.ok.post('/imports/invitations')).invited, 1);
+  const [{ id: invitationId }] = (await parent.ok.get('/invitations')).items;
+  const answers = { childName: 'Max', childDateOfBirth: '2021-03-14' };
+  await parent.ok.post('/invitations/accept', { invitationId, ...answers });
+  assert.equal((await childIdsOf(parent)).length, 2);
+  assert.equal((await desk.ok.get('/imports/uninvited')).withAddress, 0);
 });
 
 test('a code lasts 14 days, and the address given at registration longer', async () => {

@@ -35,7 +35,11 @@ where role = 'guardian' and password_hash is not null and id in (
 delete from sessions;
 alter table sessions add secret_digest text not null;
 
-alter table children add merged_into uuid references children;
+alter table children
+  add merged_into uuid references children,
+  -- A spreadsheet put it under a family on the app, which the desk has yet to invite to it.
+  add uninvited boolean not null default false;
+create index children_uninvited on children (guardian_id) where uninvited;
 create index children_merged on children (merged_into) where merged_into is not null;
 create index children_birth on children (date_of_birth);
 
