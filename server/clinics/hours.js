@@ -21,10 +21,6 @@ const blocksWhere = condition => sql`(
 export const weeklyBlocks = (doctorId, condition = sql`true`) =>
   blocksWhere(sql`doctor_id = ${doctorId} and ${condition}`);
 
-// The blocks of every working doctor at one clinic.
-export const clinicBlocks = clinicId =>
-  blocksWhere(sql`site.id = ${clinicId} and owner.role = 'doctor' and owner.active`);
-
 export const timeOffBetween = (doctorId, from, to) => sql`(
   select coalesce(json_agg(json_build_object('date', date, 'start', start, 'end', "end")), '[]')
   from blocked_dates where doctor_id = ${doctorId} and date between ${from} and ${to})`;
