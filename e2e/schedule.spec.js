@@ -13,6 +13,8 @@ test('a new doctor sets hours for several days, and overlapping ones are refused
   const page = await openAs(doctor, SCHEDULE);
   await expect(page.getByText('Families cannot book you yet')).toBeVisible();
   await button(page, 'Add hours on Monday').click();
+  // A simple practice is asked for no clinic and no purpose.
+  await expect(page.getByRole('dialog').getByRole('radio')).toHaveCount(0);
   await page.getByRole('checkbox', { name: 'Wed' }).click();
   await field(page, 'End').fill('12:00');
   await field(page, 'Slot length in minutes').fill('5');

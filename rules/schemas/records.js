@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { readVital, VITALS } from '../vitals.js';
-import { date, id, optional, requiredText, text, yesOrNo } from './common.js';
+import { attempt, date, id, optional, requiredText, text, yesOrNo } from './common.js';
 
 export const MAX_TITLE_LENGTH = 80;
 const MAX_NOTE_LENGTH = 10_000;
@@ -33,8 +33,7 @@ export const newRecord = z.object({
   occurredOn: optional(date),
   keptFromFamily: yesOrNo.optional(),
   clientId: optional(id),
-  // Counts a form's tries, so that a delayed request cannot undo the correction that overtook it.
-  attempt: z.int().min(1).max(1_000_000).optional(),
+  attempt,
 });
 
 export const recordChanges = z

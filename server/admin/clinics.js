@@ -4,6 +4,7 @@ import { readPhone } from '../users/phone.js';
 import { hasUpcomingAppointment } from '../appointments/upcoming.js';
 import { withOpening } from '../clinics/opening.js';
 import { notFound, Refusal } from '../http/refusal.js';
+import { checkHoursInNewZone } from '../schedule/weekly-hours.js';
 
 const findClinic = (db, id) =>
   db.selectFrom('clinics').selectAll().where('id', '=', id).executeTakeFirst();
@@ -51,5 +52,6 @@ export const changeClinic = (context, actor, id, fields) =>
       .where('id', '=', id)
       .returningAll()
       .executeTakeFirstOrThrow();
+    if (movesZone) await checkHoursInNewZone(trx, id);
     return clinicView(trx, clinic);
   });

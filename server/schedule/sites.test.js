@@ -88,6 +88,8 @@ test('hours that overlap in real time are refused, also for only a few weeks a y
   );
   assert.ok((await refusal(block(1, '09:00', '10:00', doctor)))['blocks.0.clinicId']);
   assert.equal((await setHours(doctor, morning, block(1, '11:00', '12:00', far))).status, 200);
+  const shifted = await admin.patch(`/admin/clinics/${far.id}`, { timezone: own.timezone });
+  assert.match(assertRefused(shifted, 400, 'invalid').fields.timezone, /would overlap/);
 });
 
 test("a slot whose date is not its doctor's own is listed, booked once and queued by its own day", async () => {

@@ -1,5 +1,6 @@
 import { overlapProblem } from '../../rules/schemas/schedule.js';
 import { audit } from '../access/audit.js';
+import { selectDoctors, worksAt } from '../clinics/doctors.js';
 import { weeklyBlocksOf } from '../clinics/hours.js';
 import { byId } from '../database/batching.js';
 import { invalid } from '../http/refusal.js';
@@ -19,6 +20,16 @@ async function placeBlocks(trx, doctor, blocks) {
   const problem = overlapProblem(placed, Date.now());
   if (problem) throw invalid({ [`blocks.${problem.index}.start`]: problem.message });
   return placed;
+}
+
+// Call it after changing a clinic's time zone, which shifts its hours against other sites'.
+export async function checkHoursInNewZone(trx, clinicId) {
+  for (const doctor of await selectDoctors(trx).where(worksAt(clinicId)).execute()) {
+    if (!overlapProblem(await weeklyBlocksOf(trx, doctor.id), Date.now())) continue;
+    throw invalid({
+      timezone: `In this zone, the hours of ${doctor.fullName} would overlap those at another clinic. Change the hours first.`,
+    });
+  }
 }
 
 export async function setWeeklyHours(context, actor, doctorId, blocks) {

@@ -41,9 +41,18 @@ function movedLines(facts, named) {
   ];
 }
 
+function movedSubject(facts) {
+  if (hasNewTime(facts)) return 'Your visit was moved';
+  return hasNewDoctor(facts) ? 'Your visit is with another doctor' : 'Your visit has changed';
+}
+
 function movedOpening(facts) {
-  if (!hasNewTime(facts)) return 'Your visit keeps its time, and is now with another doctor.';
-  return facts.byClinic ? 'The clinic has moved your visit.' : 'Your visit has a new time.';
+  if (hasNewTime(facts)) {
+    return facts.byClinic ? 'The clinic has moved your visit.' : 'Your visit has a new time.';
+  }
+  return hasNewDoctor(facts)
+    ? 'Your visit keeps its time, and is now with another doctor.'
+    : 'Your visit keeps its time and its doctor. Please check where it is.';
 }
 
 export const appointmentKinds = {
@@ -76,8 +85,7 @@ export const appointmentKinds = {
     text: whatChanged,
     say: facts => `We have moved the visit for ${facts.childName}. ${whatChanged(facts)}`,
     mail: {
-      subject: facts =>
-        hasNewTime(facts) ? 'Your visit was moved' : 'Your visit is with another doctor',
+      subject: movedSubject,
       opening: movedOpening,
       details: movedLines,
       outlivesNotice: true,

@@ -40,13 +40,31 @@ function useMoving(timezone) {
   return { moving, setMoving, moveTo };
 }
 
+function MovingNotice({ appointment, onStop }) {
+  return (
+    <Notice
+      role="status"
+      icon="open-with"
+      title={`Choose a free slot for ${appointment.child.fullName}, on any day.`}
+      className="z-20 border border-brand web:sticky web:bottom-2">
+      <Button
+        variant="link"
+        label="Keep the visit where it is"
+        className="self-start px-0"
+        onPress={onStop}
+      />
+    </Notice>
+  );
+}
+
 function ClinicDay({ clinic }) {
   const navigation = useNavigation();
   const { timezone } = clinic;
   const today = dateIn(timezone, useNow(60_000));
   const date = dateSchema.safeParse(useRoute().params?.dayId).data ?? today;
   const query = useDayBook(clinic.id, date, { persist: date === today });
-  const Day = useDeskWidth() ? DayGrid : DayList;
+  const isWide = useDeskWidth();
+  const Day = isWide ? DayGrid : DayList;
 
   const { moving, setMoving, moveTo } = useMoving(timezone);
   const [opened, setOpened] = useState(null);
@@ -63,6 +81,11 @@ function ClinicDay({ clinic }) {
     setMoving(visit);
     close();
   }
+
+  // Below the grid, it appears without moving a slot under the pointer.
+  const movingNotice = moving && (
+    <MovingNotice appointment={moving} onStop={() => setMoving(null)} />
+  );
 
   return (
     <>
@@ -83,6 +106,7 @@ function ClinicDay({ clinic }) {
           message={query.data.closure.reason}
         />
       ) : null}
+      {isWide ? null : movingNotice}
       <QueryState
         query={query}
         empty={<EmptyState icon="event" message="No doctor has hours here on this day." />}>
@@ -90,20 +114,7 @@ function ClinicDay({ clinic }) {
           <Day columns={items} timezone={timezone} movingId={moving?.id} onPress={press} />
         )}
       </QueryState>
-      {moving ? (
-        <Notice
-          role="status"
-          icon="open-with"
-          title={`Choose a free slot for ${moving.child.fullName}, on any day.`}
-          className="z-20 border border-brand web:sticky web:bottom-2">
-          <Button
-            variant="link"
-            label="Keep the visit where it is"
-            className="self-start px-0"
-            onPress={() => setMoving(null)}
-          />
-        </Notice>
-      ) : null}
+      {isWide ? movingNotice : null}
       {opened?.slot ? <FreeSlotSheet entry={opened} timezone={timezone} onClose={close} /> : null}
       {visit ? <VisitSheet appointment={visit} onMove={startMoving} onClose={close} /> : null}
     </>

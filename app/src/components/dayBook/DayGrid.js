@@ -53,7 +53,7 @@ const Cell = memo(function Cell({
       style={
         top === undefined ? undefined : { position: 'absolute', top, height, left: 0, right: 0 }
       }
-      className={`justify-center overflow-hidden rounded-md border px-2 web:scroll-mt-20 ${box}`}>
+      className={`justify-center overflow-hidden rounded-md border px-2 web:scroll-mb-28 web:scroll-mt-20 ${box}`}>
       <Text variant={tone ? 'label' : 'quiet'} numberOfLines={1} className={tone?.text}>
         {title}
       </Text>

@@ -13,8 +13,10 @@ export const topicOf = ({ type, reason }) =>
 // One line of a day's list: the clinic's time, then `children`.
 export function TimedRow({ startsAt, timezone, children, ...props }) {
   return (
-    <Touchable className="flex-row flex-wrap items-center gap-x-3 px-4 py-2" {...props}>
-      <Text variant="label" className="min-w-[4.25rem] text-quiet">
+    <Touchable
+      className="flex-row flex-wrap content-center items-center gap-x-3 px-4 py-2"
+      {...props}>
+      <Text variant="label" className="min-w-[4.5rem] text-quiet">
         {formatTime(startsAt, timezone)}
       </Text>
       <View className="shrink grow basis-40">{children}</View>

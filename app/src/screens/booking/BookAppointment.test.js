@@ -3,7 +3,7 @@ import { refusal, renderScreen } from '../../../testing/render';
 import BookAppointment from './BookAppointment';
 
 const clinic = { id: 'clinic', name: 'Riverside', timezone: 'America/New_York', phone: null };
-const doctor = { id: 'doctor', fullName: 'Dr. Okafor', consultTypes: ['video'], clinic };
+const doctor = { id: 'doctor', fullName: 'Dr. Okafor', consultTypes: ['clinic'], clinic };
 const child = { id: 'child', fullName: 'Mia Rivera', dateOfBirth: '2020-04-05' };
 const slots = [
   { startsAt: '2027-03-08T14:00:00.000Z', endsAt: '2027-03-08T14:15:00.000Z' },
@@ -32,7 +32,7 @@ test('steps with one answer are skipped, and a lost slot keeps the reason', asyn
   }
   const sent = requests.filter(({ route }) => route === 'POST /appointments');
   expect(sent.map(({ body }) => body)).toMatchObject(
-    slots.map(({ startsAt }) => ({ childId: 'child', type: 'video', startsAt, reason: 'Fever' })),
+    slots.map(({ startsAt }) => ({ childId: 'child', type: 'clinic', startsAt, reason: 'Fever' })),
   );
 });
 
