@@ -40,7 +40,8 @@ test('the fullest log is JSON lines with no patient data, token or code', async 
   await server.stop();
 
   const lines = server.logLines();
-  assert.equal(lines.length, server.output.trim().split('\n').length - 1, server.output);
+  assert.equal(lines.length, server.output.trim().split('\n').length - 2, server.output);
+  assert.match(server.output, /^PUBLIC_URL is not set, so mail has no links\.$/m);
   const fault = lines.find(({ msg }) => msg === 'request failed');
   assert.deepEqual([fault.place, fault.err.code], ['POST /children', '23514']);
   assert.ok(lines.some(({ place, status }) => place === 'GET /patients' && status === 200));

@@ -111,7 +111,7 @@ test('behind nginx with TLS, at the default limits', needsNginx, async t => {
   await t.test("replies carry the security headers, and nginx's log no searched name", async () => {
     const { headers } = await waitingRoom('GET', '/guardians?q=Rivera', { token: desk.token });
     assert.match(headers['strict-transport-security'], /max-age=31536000/);
-    assert.match(headers['content-security-policy'], /script-src 'self';/);
+    assert.match(headers['content-security-policy'], /script-src 'self' 'wasm-unsafe-eval';/);
     assert.match(headers['permissions-policy'], /geolocation=\(\)/);
     assert.equal(headers['x-content-type-options'], 'nosniff');
     assert.equal(headers['referrer-policy'], 'no-referrer');

@@ -1,13 +1,25 @@
 // Serves the copy of the app that services/offlineCopy.web.js keeps. API calls pass it by.
 self.addEventListener('install', () => self.skipWaiting());
 
+// On a good signal the page is the server's latest. On a bad one the saved page does not wait for it.
+const FRESH_PAGE_MS = 200;
+
+const saved = key => caches.match(key, { ignoreVary: true });
+
+async function pageFor(request) {
+  const fresh = fetch(request);
+  const copy = await saved('/');
+  if (!copy) return fresh;
+  const late = new Promise(resolve => setTimeout(resolve, FRESH_PAGE_MS, copy));
+  return Promise.race([fresh.catch(() => copy), late]);
+}
+
 self.addEventListener('fetch', event => {
   const { request } = event;
   const { pathname } = new URL(request.url);
-  const saved = key => caches.match(key, { ignoreVary: true });
 
   if (request.mode === 'navigate' && /^\/($|app\/)/.test(pathname)) {
-    event.respondWith(fetch(request).catch(() => saved('/')));
+    event.respondWith(pageFor(request));
   } else if (/^\/(_expo\/static|assets)\//.test(pathname)) {
     event.respondWith(saved(request).then(copy => copy ?? fetch(request)));
   }

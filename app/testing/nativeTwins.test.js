@@ -28,7 +28,7 @@ const twins = readdirSync(source, { recursive: true })
 // These have a test file of their own, which runs them against their native modules' stand-ins.
 const testedIn = {
   'components/calls/StreamView': 'screens/calls/Call',
-  'components/common/DateTimeInput': 'components/common/DateTimeFields',
+  'components/inputs/DateTimeInput': 'components/inputs/DateTimeFields',
   'components/common/FormScroll': 'components/common/FormScroll',
   'components/common/doubleTap': 'components/common/Touchable',
   'components/files/CameraCapture': 'components/files/FileSources',
@@ -47,6 +47,7 @@ const stubs = [
   'hooks/files/useContentUri',
   'hooks/keyboardFocus',
   'hooks/messages/useClosingWarning',
+  'hooks/useFormattedPhone',
   'navigation/useNavigationRestore',
   'services/calls/wakeLock',
   'services/installation',

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as z from 'zod';
 import { renderScreen } from '../../testing/render';
-import { Button, TextField } from '../components/common';
+import { Button } from '../components/common';
+import { TextField } from '../components/inputs';
 import { unreachable } from '../services/ApiError';
 import { useSchemaForm } from './useSchemaForm';
 

@@ -1,12 +1,12 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { expo } from '../../app.json';
 import { useAppearance } from '../context/AppearanceContext';
 import { useSession } from '../context/SessionContext';
 import { useMissedCount } from '../hooks/notices/useNotifier';
-import { useOnline } from '../hooks/useConnection';
 import { linkingFor } from './linking';
+import { PreloadScreens } from './PreloadScreens';
 import { RoleTabs } from './RoleTabs';
 import { routesFor } from './routes';
 import { screenLayout } from './screenLayout';
@@ -40,13 +40,7 @@ function RoleNavigation({ role, user }) {
   const linking = useMemo(() => linkingFor(routes), [routes]);
   const restoreProps = useNavigationRestore(user, linking);
   const theme = useNavigationTheme();
-  const online = useOnline();
   const missedCount = useMissedCount();
-
-  // Fetched ahead, so that every screen of this role still opens once the signal is gone.
-  useEffect(() => {
-    if (online) Promise.allSettled([...routes.tabs, ...routes.stack].map(route => route.preload()));
-  }, [routes, online]);
 
   return (
     <NavigationContainer
@@ -55,6 +49,7 @@ function RoleNavigation({ role, user }) {
       documentTitle={documentTitleWith(missedCount)}
       {...restoreProps}>
       {user ? <WhileSignedIn /> : null}
+      <PreloadScreens routes={routes} />
       <Stack.Navigator screenLayout={screenLayout} screenOptions={{ headerShown: false }}>
         {user ? (
           <Stack.Screen name="Tabs">{() => <RoleTabs tabs={routes.tabs} />}</Stack.Screen>

@@ -1,11 +1,12 @@
 import { lazy } from 'react';
+import GuardianHome from '../screens/home/GuardianHome';
 import { stackScreens } from './stack';
 import { tabsByRole } from './tabs';
 
-// Each screen is a separate chunk on the web. A preloaded one is handed to `lazy` as a synchronous
-// thenable, so it renders without suspending.
+// Each screen is a separate chunk on the web, except Home, which a parent on a bad signal opens first.
+// A preloaded one is handed to `lazy` as a synchronous thenable, so it renders without suspending.
 function withComponent(route) {
-  if (route.Screen) return { ...route, preload() {} };
+  if (route.name === 'Home') return { ...route, Screen: GuardianHome, preload() {} };
   let loaded;
   const preload = () => route.load().then(module => (loaded = module));
   const Screen = lazy(() => (loaded ? { then: resolve => resolve(loaded) } : preload()));

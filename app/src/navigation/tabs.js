@@ -1,5 +1,4 @@
 // Each role's tabs, in order.
-import GuardianHome from '../screens/home/GuardianHome';
 
 const messages = {
   name: 'Messages',
@@ -16,8 +15,6 @@ export const tabsByRole = {
       name: 'Home',
       path: 'home',
       icon: 'home',
-      // In the web's first file, since a parent on a bad signal opens it first.
-      Screen: GuardianHome,
     },
     {
       name: 'Appointments',

@@ -1,7 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { setServerTime } from '../utils/clock';
 import { api } from './api';
-import { refetch } from './queryCache';
+import { refetch, whenIdle } from './queryCache';
 import { applyQueueFrame } from './queueUpdates';
 import { expireSession } from './session';
 import { socket } from './socket';
@@ -17,9 +17,15 @@ const endRefusedSession = token =>
 
 // Keeps the socket open and the cache in step with the server, until the result is called.
 export function startLiveUpdates(token, queryClient) {
+  let isFirstConnection = true;
   const subscriptions = [
-    socket.on('ready', frame => {
+    socket.on('ready', async frame => {
       setServerTime(frame.now);
+      // Cancelling the first screen's requests would make it wait for them twice.
+      if (isFirstConnection) {
+        isFirstConnection = false;
+        await whenIdle(queryClient);
+      }
       refetch(queryClient);
     }),
     socket.on('resync', () => refetch(queryClient)),

@@ -78,3 +78,9 @@ export async function refetch(queryClient, queryKey) {
   await queryClient.cancelQueries({ queryKey });
   await queryClient.invalidateQueries({ queryKey });
 }
+
+// Settles when the queries that are fetching now have ended.
+export function whenIdle(queryClient) {
+  const queries = queryClient.getQueryCache().findAll({ fetchStatus: 'fetching' });
+  return Promise.allSettled(queries.map(query => query.promise));
+}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSession } from '../../context/SessionContext';
-import { useDismissCorrection } from '../../hooks/account/useAccountForms';
+import { useDismissCorrection } from '../../hooks/account/useDismissCorrection';
 import { usePractice } from '../../hooks/account/usePractice';
 import { Button, ListRow, Notice } from '../common';
 

@@ -1,4 +1,4 @@
-import { TextField } from '../common';
+import { TextField } from '../inputs';
 
 export function ContactFields({ control, setFocus }) {
   return (

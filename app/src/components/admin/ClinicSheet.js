@@ -1,6 +1,6 @@
 import { MAX_AFTER_HOURS_NOTE } from '../../../../rules/schemas/admin.js';
 import { useClinicForm } from '../../hooks/admin/useClinics';
-import { ChoiceField, FormSheet, TextField } from '../common';
+import { ChoiceField, FormSheet, TextField } from '../inputs';
 
 const QUEUE_ORDERS = [
   { value: 'arrival', label: 'By arrival' },

@@ -2,7 +2,8 @@ import { useWatch } from 'react-hook-form';
 import { useStaffForm } from '../../hooks/admin/useStaff';
 import { TYPE_DISPLAY } from '../../utils/appointmentDisplay';
 import { PASSWORD_HINT } from '../auth/NewPasswordField';
-import { ChoiceField, FormSheet, Notice, TextField, ToggleRow } from '../common';
+import { Notice } from '../common';
+import { ChoiceField, FormSheet, TextField, ToggleRow } from '../inputs';
 
 export const ROLE_LABELS = {
   doctor: 'Doctor',

@@ -2,7 +2,8 @@ import { useId, useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { CODE_DIGITS, CODE_MINUTES } from '../../../../rules/limits.js';
 import { digitsIn } from '../../../../rules/schemas/accounts.js';
-import { bindToForm, Field, Text } from '../common';
+import { Text } from '../common';
+import { bindToForm, Field } from '../inputs';
 
 const DIGIT_INDEXES = [...Array(CODE_DIGITS).keys()];
 

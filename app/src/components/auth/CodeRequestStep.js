@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCodeRequestForm } from '../../hooks/auth/useCodeForms';
-import { Button, ErrorNotice, TextField } from '../common';
+import { Button, ErrorNotice } from '../common';
+import { TextField } from '../inputs';
 import { AuthFrame } from './AuthFrame';
 
 const FIRST_CODE_HINT =

@@ -1,5 +1,5 @@
 import { MIN_PASSWORD_LENGTH } from '../../../../rules/limits.js';
-import { TextField } from '../common';
+import { TextField } from '../inputs';
 
 export const PASSWORD_HINT = `At least ${MIN_PASSWORD_LENGTH} characters.`;
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRecoveryForm } from '../../hooks/auth/useRecoveryForm';
-import { Button, ErrorNotice, Notice, TextField } from '../common';
+import { Button, ErrorNotice, Notice } from '../common';
+import { TextField } from '../inputs';
 import { ChildAnswerFields } from '../guardians/ChildAnswerFields';
 import { InvitationCodeField } from '../guardians/InvitationCodeField';
 import { AuthFrame } from './AuthFrame';

@@ -5,7 +5,8 @@ import { useReasonForm, useWantsEarlier } from '../../hooks/booking/useAppointme
 import { useNoticeQuery } from '../../hooks/notices/useNotices';
 import { useNow } from '../../hooks/useNow';
 import { toast } from '../../utils/toast';
-import { FormSheet, ListRow, Notice, RowGroup, ToggleRow } from '../common';
+import { ListRow, Notice, RowGroup } from '../common';
+import { FormSheet, ToggleRow } from '../inputs';
 import { TakeOfferButton } from '../notices/TakeOfferButton';
 import { ReasonField } from './ReasonField';
 

@@ -8,7 +8,8 @@ import { useDoctorsFor } from '../../hooks/booking/useDoctors';
 import { useNow } from '../../hooks/useNow';
 import { TYPE_DISPLAY } from '../../utils/appointmentDisplay';
 import { siteOf, sitesOf, worksAt } from '../../utils/sites';
-import { Avatar, Chip, EmptyState, Icon, SearchField, StatusPill, Text } from '../common';
+import { Avatar, Chip, EmptyState, Icon, StatusPill, Text } from '../common';
+import { SearchField } from '../inputs';
 import { ChoiceCard, ChoiceList } from './ChoiceCard';
 import { FirstAvailable } from './FirstAvailable';
 

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { MAX_REASON_LENGTH } from '../../../../rules/booking.js';
-import { bindToForm, Chip, Text, TextField } from '../common';
+import { Chip, Text } from '../common';
+import { bindToForm, TextField } from '../inputs';
 
 const COMMON_REASONS = [
   'Fever',

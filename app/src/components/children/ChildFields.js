@@ -4,7 +4,7 @@ import { ageInWords, birthDateProblem } from '../../../../rules/age.js';
 import { addDays } from '../../../../rules/calendar.js';
 import { useToday } from '../../hooks/useToday';
 import { SEX_LABELS } from '../../utils/childDisplay';
-import { ChoiceField, DateField, TextField } from '../common';
+import { ChoiceField, DateField, TextField } from '../inputs';
 import { AllergyField, MedicineField } from './ListFields';
 import { PrimaryDoctorField } from './PrimaryDoctorField';
 

@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import { withoutAllergiesInWords } from '../../../../rules/allergies.js';
 import { listProblem, TYPED_LISTS } from '../../../../rules/schemas/children.js';
 import { tones } from '../../theme/tones';
-import { Button, Chip, Icon, Text, TextField, Touchable } from '../common';
+import { Button, Chip, Icon, Text, Touchable } from '../common';
+import { TextField } from '../inputs';
 
 function ItemChip({ item, tone, onRemove }) {
   const { background, text, color } = tones[tone];

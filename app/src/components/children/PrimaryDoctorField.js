@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useDoctors } from '../../hooks/booking/useDoctors';
 import { DoctorPicker } from '../booking/DoctorPicker';
-import { bindToForm, Button, Field, Icon, QueryState, Sheet, Text, Touchable } from '../common';
-import { inputBox } from '../common/Field';
+import { Button, Icon, QueryState, Sheet, Text, Touchable } from '../common';
+import { bindToForm, Field } from '../inputs';
+import { inputBox } from '../inputs/Field';
 
 function nameOf(doctorId, doctors) {
   if (!doctorId) return 'None chosen';

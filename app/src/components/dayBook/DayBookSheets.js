@@ -10,16 +10,8 @@ import { useDebounced } from '../../hooks/useDebounced';
 import { useNow } from '../../hooks/useNow';
 import { ActionButton } from '../appointments/ActionButton';
 import { AppointmentCard } from '../appointments/AppointmentCard';
-import {
-  Avatar,
-  Button,
-  ListRow,
-  PhoneLink,
-  QueryState,
-  SearchField,
-  Sheet,
-  Text,
-} from '../common';
+import { Avatar, Button, ListRow, PhoneLink, QueryState, Sheet, Text } from '../common';
+import { SearchField } from '../inputs';
 
 function Matches({ search, onPick }) {
   const empty = <Text variant="quiet">No family matches. Register a new one under Families.</Text>;

@@ -4,7 +4,7 @@ import { addDays } from '../../../../rules/calendar.js';
 import { formatFullDay } from '../../../../rules/clinic-time.js';
 import { date as dateSchema } from '../../../../rules/schemas/common.js';
 import { Button, IconButton, Text } from '../common';
-import { DateTimeInput } from '../common/DateTimeInput';
+import { DateTimeInput } from '../inputs/DateTimeInput';
 
 // `children` are more buttons for the end of the row.
 export function DayChooser({ date, today, onChoose, children }) {

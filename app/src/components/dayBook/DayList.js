@@ -1,6 +1,7 @@
 import { useParamState } from '../../hooks/useParamState';
 import { restrictionsOf } from '../../utils/slotDisplay';
-import { ChoiceField, EmptyState, Notice, RowGroup, Text } from '../common';
+import { EmptyState, Notice, RowGroup, Text } from '../common';
+import { ChoiceField } from '../inputs';
 import { entriesOf, timeOffText } from './entries';
 import { TimedRow, VisitRow } from './VisitRow';
 

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useChildCorrectionForm, useMoveChild, useRemoveChild } from '../../hooks/desk/useRegister';
-import { confirm, DateField, FormSheet, ListRow, Sheet, TextField } from '../common';
+import { confirm, ListRow, Sheet } from '../common';
+import { DateField, FormSheet, TextField } from '../inputs';
 import { MergeChildrenSheet } from './MergeSheets';
 import { ChildPicker, FamilyPicker } from './RegisterPickers';
 

@@ -4,7 +4,8 @@ import { useChildForm } from '../../hooks/children/useChildForm';
 import { useAddressForm, useContactForm, useRegisterForm } from '../../hooks/desk/useFamilies';
 import { toastDoneOrAsked } from '../../utils/approvalWords';
 import { ChildFields } from '../children/ChildFields';
-import { FormSheet, Text, TextField } from '../common';
+import { Text } from '../common';
+import { FormSheet, TextField } from '../inputs';
 import { ChildEntry, FamilyEntry } from './RegisterEntries';
 
 // The browser's autofill would offer the clerk's own details.

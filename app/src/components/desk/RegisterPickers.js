@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useDebounced } from '../../hooks/useDebounced';
-import { SearchField, Sheet } from '../common';
+import { Sheet } from '../common';
+import { SearchField } from '../inputs';
 import { FamilyResults, SEARCH_LABEL } from './FamilyResults';
 import { ChildEntry, FamilyEntry } from './RegisterEntries';
 

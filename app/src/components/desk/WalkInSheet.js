@@ -5,7 +5,8 @@ import { useStatusChange } from '../../hooks/appointments/useStatusChange';
 import { useWalkInForm } from '../../hooks/desk/useFamilies';
 import { useDesk } from '../../hooks/queue/useQueues';
 import { toast } from '../../utils/toast';
-import { Button, FormSheet, Sheet, Text, TextField } from '../common';
+import { Button, Sheet, Text } from '../common';
+import { FormSheet, TextField } from '../inputs';
 import { DoctorChoice, NoDoctorSheet, queuesTaking } from '../queue/DoctorChoice';
 
 const toastPlace = onClose => appointment => {

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button, TextField } from '../common';
+import { Button } from '../common';
+import { TextField } from '../inputs';
 
 export function PdfPasswordPrompt({ wasWrong, onEnter }) {
   const [typed, setTyped] = useState('');

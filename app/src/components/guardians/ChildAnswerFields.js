@@ -1,4 +1,4 @@
-import { DateField, TextField } from '../common';
+import { DateField, TextField } from '../inputs';
 
 // The two facts that go with an invitation, or with a first sign-in by code.
 export function ChildAnswerFields({ control }) {

@@ -1,4 +1,4 @@
-import { TextField } from '../common';
+import { TextField } from '../inputs';
 
 export const InvitationCodeField = props => (
   <TextField

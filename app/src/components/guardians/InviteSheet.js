@@ -4,7 +4,8 @@ import { formatLocalDate } from '../../../../rules/clinic-time.js';
 import { usePractice } from '../../hooks/account/usePractice';
 import { useInviteForm } from '../../hooks/guardians/useAccess';
 import { useHandOver } from '../../hooks/guardians/useHandOver';
-import { Button, ChoiceField, FormSheet, Notice, Sheet, Text, TextField } from '../common';
+import { Button, Notice, Sheet, Text } from '../common';
+import { ChoiceField, FormSheet, TextField } from '../inputs';
 
 const SHARE_BUTTONS = {
   share: { icon: 'share', label: 'Share' },

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { IMPORT_FIELDS } from '../../../../rules/imports.js';
-import { ChoiceField, ListRow, RowGroup, Sheet, StatusPill } from '../common';
+import { ListRow, RowGroup, Sheet, StatusPill } from '../common';
+import { ChoiceField } from '../inputs';
 
 const LEFT_OUT = 'Left out';
 

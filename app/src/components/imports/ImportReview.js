@@ -2,7 +2,6 @@ import { useImport } from '../../hooks/imports/useImport';
 import {
   Button,
   Card,
-  ChoiceField,
   Columns,
   ErrorNotice,
   Notice,
@@ -10,6 +9,7 @@ import {
   QueryState,
   Screen,
 } from '../common';
+import { ChoiceField } from '../inputs';
 import { ColumnMatch } from './ColumnMatch';
 import { ImportReport } from './ImportReport';
 import { InviteAll } from './InviteAll';

@@ -5,7 +5,8 @@ import { MIN_SEARCH_LENGTH } from '../../../../rules/schemas/guardians.js';
 import { useSession } from '../../context/SessionContext';
 import { useFamilySearch } from '../../hooks/desk/useFamilies';
 import { useDebounced } from '../../hooks/useDebounced';
-import { Avatar, EmptyState, ListRow, QueryState, RowGroup, SearchField } from '../common';
+import { Avatar, EmptyState, ListRow, QueryState, RowGroup } from '../common';
+import { SearchField } from '../inputs';
 
 function Family({ family: { fullName, phone, email, children }, onPick }) {
   const { clinicId } = useSession().user;

@@ -2,7 +2,8 @@ import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { useDiagnoses } from '../../hooks/records/useRecords';
 import { formatDiagnosis } from '../../utils/recordDisplay';
-import { Field, IconButton, ListRow, QueryState, RowGroup, SearchField, Text } from '../common';
+import { IconButton, ListRow, QueryState, RowGroup, Text } from '../common';
+import { Field, SearchField } from '../inputs';
 
 const SHOWN = 8;
 const ABOVE_FIELD = 8;

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { RECORD_KINDS } from '../../../../rules/schemas/records.js';
 import { KIND_DISPLAY } from '../../utils/recordDisplay';
-import { Button, ChoiceField, TextField } from '../common';
+import { Button } from '../common';
+import { ChoiceField, TextField } from '../inputs';
 import { FilePicker } from '../files/FilePicker';
 import { ChosenFile } from '../records/ChosenFile';
 import { TitleAndDate } from '../records/RecordFields';

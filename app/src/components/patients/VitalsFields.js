@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { formatVitalBothWays, readVital, VITALS } from '../../../../rules/vitals.js';
-import { TextField } from '../common';
+import { TextField } from '../inputs';
 
 // Each field says back what it understood, so that a wrong unit shows before it is saved.
 export function VitalsFields({ control, readOnly }) {

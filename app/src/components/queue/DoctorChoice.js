@@ -1,4 +1,5 @@
-import { ChoiceField, EmptyState, QueryState, Sheet } from '../common';
+import { EmptyState, QueryState, Sheet } from '../common';
+import { ChoiceField } from '../inputs';
 
 // The desk's queues whose doctor works today and, if a type is given, offers it.
 export const queuesTaking = (desk, type) =>

@@ -3,7 +3,8 @@ import { useAvailableActions } from '../../hooks/appointments/useAvailableAction
 import { useHandOverForm } from '../../hooks/queue/useHandOverForm';
 import { useDesk } from '../../hooks/queue/useQueues';
 import { toast } from '../../utils/toast';
-import { Button, FormSheet, IconButton, Text } from '../common';
+import { Button, IconButton, Text } from '../common';
+import { FormSheet } from '../inputs';
 import { DoctorChoice, NoDoctorSheet, queuesTaking } from './DoctorChoice';
 
 function handedOverMessage({ items, left }) {

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useRecordChangeForm } from '../../hooks/records/useRecords';
 import { toast } from '../../utils/toast';
-import { Button, FormSheet } from '../common';
+import { Button } from '../common';
+import { FormSheet } from '../inputs';
 import { KeepFromFamily, TitleAndDate } from './RecordFields';
 
 function EditSheet({ record, onClose }) {

@@ -1,6 +1,6 @@
 import { MAX_TITLE_LENGTH } from '../../../../rules/schemas/records.js';
 import { useToday } from '../../hooks/useToday';
-import { DateField, TextField, ToggleRow } from '../common';
+import { DateField, TextField, ToggleRow } from '../inputs';
 
 export function TitleAndDate({ form: { control, busy }, ...titleProps }) {
   return (

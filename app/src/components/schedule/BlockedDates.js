@@ -5,16 +5,8 @@ import { dateIn } from '../../../../rules/calendar.js';
 import { useDoctors } from '../../hooks/booking/useDoctors';
 import { useBlockedRanges, useBlockForm, useUnblock } from '../../hooks/schedule/useSchedule';
 import { useNow } from '../../hooks/useNow';
-import {
-  Button,
-  Card,
-  ChoiceField,
-  FormSheet,
-  QueryState,
-  Text,
-  TimeField,
-  ToggleRow,
-} from '../common';
+import { Button, Card, QueryState, Text } from '../common';
+import { ChoiceField, FormSheet, TimeField, ToggleRow } from '../inputs';
 import { DateRange, DateRangeFields, keyOfRange, ReasonAndNote } from './DateRanges';
 
 function BlockSheet({ doctor, colleagues, today, onClose }) {

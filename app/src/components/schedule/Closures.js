@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { dateIn } from '../../../../rules/calendar.js';
 import { useClosedRanges, useClosureForm, useReopen } from '../../hooks/schedule/useSchedule';
 import { useNow } from '../../hooks/useNow';
-import { Button, Card, FormSheet, QueryState, Text } from '../common';
+import { Button, Card, QueryState, Text } from '../common';
+import { FormSheet } from '../inputs';
 import { DateRange, DateRangeFields, keyOfRange, ReasonAndNote } from './DateRanges';
 
 function ClosureSheet({ clinic, today, onClose }) {

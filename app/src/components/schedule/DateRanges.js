@@ -1,7 +1,8 @@
 // What a doctor's blocked dates and a clinic's closures share.
 import { View } from 'react-native';
 import { formatClock, formatDay } from '../../../../rules/clinic-time.js';
-import { Button, DateField, Text, TextField } from '../common';
+import { Button, Text } from '../common';
+import { DateField, TextField } from '../inputs';
 
 export function DateRangeFields({ form: { control }, today }) {
   return (

@@ -1,6 +1,7 @@
 import { useManagedDoctors } from '../../hooks/booking/useDoctors';
 import { useParamState } from '../../hooks/useParamState';
-import { Card, ChoiceField, EmptyState, QueryState } from '../common';
+import { Card, EmptyState, QueryState } from '../common';
+import { ChoiceField } from '../inputs';
 
 function Choice({ doctors, label, children }) {
   const ids = doctors.map(({ id }) => id);

@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { isSameHours } from '../../../../rules/schemas/hours-form.js';
 import { useHoursForm, useRemoveHours } from '../../hooks/schedule/useSchedule';
-import { Button, ChoiceField, confirm, FormSheet, TextField, TimeField } from '../common';
+import { Button, confirm } from '../common';
+import { ChoiceField, FormSheet, TextField, TimeField } from '../inputs';
 
 const DAY_NAMES = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
 

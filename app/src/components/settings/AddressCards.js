@@ -1,6 +1,7 @@
 import { useSession } from '../../context/SessionContext';
 import { useAddressCodeRequest, useNewAddressForm } from '../../hooks/account/useAccountForms';
-import { Button, Card, ErrorNotice, StatusPill, Text, TextField } from '../common';
+import { Button, Card, ErrorNotice, StatusPill, Text } from '../common';
+import { TextField } from '../inputs';
 import { CurrentPasswordField } from './CurrentPasswordField';
 
 export function CurrentAddressCard({ canConfirm, onSent }) {

@@ -1,5 +1,5 @@
 import { useSession } from '../../context/SessionContext';
-import { TextField } from '../common';
+import { TextField } from '../inputs';
 
 export function CurrentPasswordField(props) {
   if (useSession().user.hasPassword === false) return null;

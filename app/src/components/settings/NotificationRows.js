@@ -1,7 +1,8 @@
 import { useSession } from '../../context/SessionContext';
 import { useNotification } from '../../hooks/account/useAccountForms';
 import { useAlertPermission } from '../../hooks/notices/useAlertPermission';
-import { RowGroup, ToggleRow } from '../common';
+import { RowGroup } from '../common';
+import { ToggleRow } from '../inputs';
 import { AlertsRow } from './AlertsRow';
 
 const messages = { kind: 'messages', icon: 'chat', title: 'New messages' };

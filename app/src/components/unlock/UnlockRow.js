@@ -1,7 +1,8 @@
 import { useContext } from 'react';
 import { Platform } from 'react-native';
 import { UnlockContext } from '../../context/UnlockContext';
-import { RowGroup, ToggleRow } from '../common';
+import { RowGroup } from '../common';
+import { ToggleRow } from '../inputs';
 
 const FOOTNOTE = Platform.select({
   ios: 'This also hides the app in the app switcher.',

@@ -84,9 +84,6 @@ export const useAddressProofForm = (email, onDone) =>
     ...useNewAccount(onDone),
   });
 
-export const useDismissCorrection = () =>
-  useAction(account.dismissCorrection, { invalidates: [queryKeys.account.all] });
-
 // The switch moves at once, and moves back if the change is not saved.
 export function useNotification(kind) {
   const { user } = useSession();

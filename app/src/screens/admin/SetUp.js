@@ -1,7 +1,8 @@
 import { AuthFrame } from '../../components/auth/AuthFrame';
 import { AuthSwitch } from '../../components/auth/AuthSwitch';
 import { PASSWORD_HINT } from '../../components/auth/NewPasswordField';
-import { Button, ErrorNotice, TextField } from '../../components/common';
+import { Button, ErrorNotice } from '../../components/common';
+import { TextField } from '../../components/inputs';
 import { useSetUpForm } from '../../hooks/admin/useSetUpForm';
 
 export default function SetUp({ navigation }) {

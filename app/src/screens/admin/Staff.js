@@ -9,9 +9,9 @@ import {
   QueryState,
   RowGroup,
   Screen,
-  SearchField,
   StatusPill,
 } from '../../components/common';
+import { SearchField } from '../../components/inputs';
 import { useClinics } from '../../hooks/admin/useClinics';
 import { useAccountByEmail, useStaff } from '../../hooks/admin/useStaff';
 import { useDebounced } from '../../hooks/useDebounced';

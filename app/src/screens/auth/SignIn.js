@@ -1,7 +1,8 @@
 import { AuthFrame } from '../../components/auth/AuthFrame';
 import { AuthSwitch } from '../../components/auth/AuthSwitch';
 import { InvitedNotice } from '../../components/auth/InvitedNotice';
-import { Button, ErrorNotice, Notice, TextField } from '../../components/common';
+import { Button, ErrorNotice, Notice } from '../../components/common';
+import { TextField } from '../../components/inputs';
 import { usePractice } from '../../hooks/account/usePractice';
 import { useSignInForm } from '../../hooks/auth/usePasswordForms';
 

@@ -1,7 +1,8 @@
 import { AuthFrame } from '../../components/auth/AuthFrame';
 import { AuthSwitch } from '../../components/auth/AuthSwitch';
 import { NewPasswordField } from '../../components/auth/NewPasswordField';
-import { Button, ErrorNotice, Notice, TextField } from '../../components/common';
+import { Button, ErrorNotice, Notice } from '../../components/common';
+import { TextField } from '../../components/inputs';
 import { usePractice } from '../../hooks/account/usePractice';
 import { useSignUpForm } from '../../hooks/auth/usePasswordForms';
 

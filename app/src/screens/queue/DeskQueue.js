@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button, EmptyState, QueryState, Screen, SearchField } from '../../components/common';
+import { Button, EmptyState, QueryState, Screen } from '../../components/common';
+import { SearchField } from '../../components/inputs';
 import { StrandedNotice } from '../../components/desk/StrandedNotice';
 import { StaffNotices } from '../../components/notices/StaffNotices';
 import { DoctorColumns } from '../../components/queue/DoctorColumns';

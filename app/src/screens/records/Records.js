@@ -1,4 +1,5 @@
-import { Button, ChoiceField, EmptyState, QueryState, Screen } from '../../components/common';
+import { Button, EmptyState, QueryState, Screen } from '../../components/common';
+import { ChoiceField } from '../../components/inputs';
 import { RecordList } from '../../components/records/RecordList';
 import { useAge } from '../../hooks/children/useAge';
 import { useChildren } from '../../hooks/children/useChildren';

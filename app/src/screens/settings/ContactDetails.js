@@ -1,5 +1,6 @@
 import { ContactFields } from '../../components/account/ContactFields';
-import { Button, Card, ErrorNotice, Screen, TextField } from '../../components/common';
+import { Button, Card, ErrorNotice, Screen } from '../../components/common';
+import { TextField } from '../../components/inputs';
 import { useContactForm } from '../../hooks/account/useAccountForms';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { toast } from '../../utils/toast';

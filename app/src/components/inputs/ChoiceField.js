@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Chip } from './Chip';
+import { Chip } from '../common/Chip';
 import { bindToForm, Field } from './Field';
 
 // options: [{ value, label, icon? }]. With `multiple` the value is an array.

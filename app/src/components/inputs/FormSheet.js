@@ -1,7 +1,7 @@
-import { Button } from './Button';
-import { ErrorNotice } from './Notice';
-import { Sheet } from './Sheet';
-import { confirmDiscard } from './confirmDiscard';
+import { Button } from '../common/Button';
+import { ErrorNotice } from '../common/Notice';
+import { Sheet } from '../common/Sheet';
+import { confirmDiscard } from '../common/confirmDiscard';
 
 // A sheet around a useSchemaForm. It asks before closing on what was typed.
 export function FormSheet({ title, submitLabel = 'Save', form, onClose, children }) {

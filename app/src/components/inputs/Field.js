@@ -2,7 +2,7 @@ import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { Text } from './Text';
+import { Text } from '../common/Text';
 
 // Lets an input that takes `value`, `onChange` and `error` take a form's `control` and `name`.
 export function bindToForm(Input) {

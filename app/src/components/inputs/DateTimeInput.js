@@ -6,9 +6,9 @@ import { Keyboard, Platform } from 'react-native';
 import { formatClock, formatDate } from '../../../../rules/clinic-time.js';
 import { useAppearance } from '../../context/AppearanceContext';
 import { inputBox } from './Field';
-import { Icon } from './Icon';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Icon } from '../common/Icon';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
 
 // Hermes applies a zone's current UTC offset to past dates, while the native picker applies the
 // historical one. To keep the two from disagreeing, dates are passed as local noon and times in

@@ -2,8 +2,8 @@ import { TextInput, View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { useAppearance } from '../../context/AppearanceContext';
 import { inputBox } from './Field';
-import { Icon } from './Icon';
-import { IconButton } from './IconButton';
+import { Icon } from '../common/Icon';
+import { IconButton } from '../common/IconButton';
 
 export function SearchField({ label, value, onChange, ...input }) {
   const { colors } = useAppearance();

@@ -3,7 +3,7 @@ import { TextInput, View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { useAppearance } from '../../context/AppearanceContext';
 import { bindToForm, Field, inputBox } from './Field';
-import { IconButton } from './IconButton';
+import { IconButton } from '../common/IconButton';
 
 const verbatim = { autoCapitalize: 'none', autoCorrect: false };
 

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { bindToForm } from './Field';
-import { ListRow } from './ListRow';
+import { ListRow } from '../common/ListRow';
 
 // The whole row is the switch, so the target is the row and not a 30-point knob.
 export const ToggleRow = bindToForm(function ToggleRow({ value, onChange, error, ...row }) {

@@ -1,0 +1,1 @@
+export { formatPhone as useFormattedPhone } from '../../../rules/phone.js';
