@@ -1,5 +1,5 @@
 import { MAX_AFTER_HOURS_NOTE } from '../../../../rules/schemas/admin.js';
-import { useClinicForm } from '../../hooks/admin/useClinics';
+import { useClinicForm } from '../../hooks/admin/useClinicForm';
 import { ChoiceField, FormSheet, TextField } from '../inputs';
 
 const QUEUE_ORDERS = [

@@ -4,7 +4,7 @@ import { dateIn } from '../../../../rules/calendar.js';
 import { formatWhen } from '../../../../rules/clinic-time.js';
 import { date as dateSchema } from '../../../../rules/schemas/common.js';
 import { useSession } from '../../context/SessionContext';
-import { useClinics } from '../../hooks/admin/useClinics';
+import { useClinics } from '../../hooks/clinics/useClinics';
 import { printDay, useDayBook, useMoveAppointment } from '../../hooks/booking/useDayBook';
 import { useDeskWidth } from '../../hooks/useDeskWidth';
 import { useNow } from '../../hooks/useNow';

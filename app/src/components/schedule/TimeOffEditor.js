@@ -1,5 +1,5 @@
 import { useSession } from '../../context/SessionContext';
-import { useClinics } from '../../hooks/admin/useClinics';
+import { useClinics } from '../../hooks/clinics/useClinics';
 import { BlockedDates } from './BlockedDates';
 import { Closures } from './Closures';
 import { DoctorChoice } from './DoctorChoice';

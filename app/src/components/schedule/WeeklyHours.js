@@ -4,7 +4,7 @@ import { formatClock, zoneName } from '../../../../rules/clinic-time.js';
 import { USUAL_SLOT_MINUTES } from '../../../../rules/queue.js';
 import { slotsInBlock } from '../../../../rules/slots.js';
 import { counted } from '../../../../rules/words.js';
-import { useClinics } from '../../hooks/admin/useClinics';
+import { useClinics } from '../../hooks/clinics/useClinics';
 import { PURPOSE_DISPLAY } from '../../utils/slotDisplay';
 import { IconButton, Notice, RowGroup, Text, Touchable } from '../common';
 import { HoursSheet, WEEKDAYS } from './HoursSheet';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { ApprovalsPrompt } from '../../components/admin/ApprovalsPrompt';
 import { ClinicSheet } from '../../components/admin/ClinicSheet';
 import { Button, EmptyState, ListRow, QueryState, RowGroup, Screen } from '../../components/common';
-import { useClinics } from '../../hooks/admin/useClinics';
+import { useClinics } from '../../hooks/clinics/useClinics';
 
 export default function Clinics() {
   const clinics = useClinics();

@@ -12,7 +12,7 @@ import {
   StatusPill,
 } from '../../components/common';
 import { SearchField } from '../../components/inputs';
-import { useClinics } from '../../hooks/admin/useClinics';
+import { useClinics } from '../../hooks/clinics/useClinics';
 import { useAccountByEmail, useStaff } from '../../hooks/admin/useStaff';
 import { useDebounced } from '../../hooks/useDebounced';
 

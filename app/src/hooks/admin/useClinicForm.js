@@ -4,8 +4,6 @@ import { saveClinic } from '../../services/admin';
 import { queryKeys } from '../../services/queryKeys';
 import { useSchemaForm } from '../useSchemaForm';
 
-export { useClinics } from '../clinics/useClinics';
-
 export const useClinicForm = (clinic, onSuccess) =>
   useSchemaForm({
     schema: newClinic,
