@@ -89,7 +89,7 @@ test('the desk registers a family with no e-mail, and adds its child as a walk-i
   await field(page, 'E-mail').fill('Maeve@Example.org');
   await page.keyboard.press('Enter');
   await expect(page.getByText('Not confirmed')).toBeVisible();
-  await expect(page.getByText('maeve@example.org')).toBeVisible();
+  await expect(page.getByText('maeve@example.org', { exact: true })).toBeVisible();
 });
 
 test("the desk blocks a sick doctor's day and works through its visits", async ({

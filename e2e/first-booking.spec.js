@@ -95,6 +95,9 @@ test('an admin grants a role, resets a password and switches an account off', as
 
   const desk = await openAs(null);
   await signIn(desk, newcomer.email, 'handed over');
+  await field(desk, 'Current password').fill('handed over');
+  await field(desk, 'New password').fill(PASSWORD);
+  await button(desk, 'Save password').click();
   await expect(tab(desk, 'Book')).toBeVisible();
 
   await row(admin, 'Robin Vega').click();

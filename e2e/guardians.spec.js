@@ -58,7 +58,7 @@ test('with no mail, one parent reads a code out to the other, who later leaves',
   await snap(robin, 'accept-dark');
   await answerForChild(robin, 'mia');
   await button(robin, 'Accept').click();
-  await expect(row(robin, 'Mia Rivera')).toBeVisible();
+  await expect(row(robin, /^Mia Rivera/)).toBeVisible();
   await expect(row(robin, 'Leo Rivera')).toBeHidden();
 
   await expect(button(pat, 'Remove Robin Rivera')).toBeVisible();
@@ -106,7 +106,7 @@ testWithMail.describe(() => {
       await expect(field(robin, 'Invitation code')).toHaveValue(code);
       await answerForChild(robin, 'Mia Rivera');
       await button(robin, 'Accept').click();
-      await expect(row(robin, 'Mia Rivera')).toBeVisible();
+      await expect(row(robin, /^Mia Rivera/)).toBeVisible();
       await expect(row(robin, 'You have an invitation')).toBeHidden();
       expect(addresses.filter(url => url.split('#')[0].includes(code))).toEqual([]);
 
@@ -120,7 +120,7 @@ testWithMail.describe(() => {
       await expect(field(granPage, 'Invitation code')).toBeHidden();
       await answerForChild(granPage, 'MIA');
       await button(granPage, 'Accept').click();
-      await expect(row(granPage, 'Mia Rivera')).toBeVisible();
+      await expect(row(granPage, /^Mia Rivera/)).toBeVisible();
 
       await invite('typo@example.org');
       await button(pat, 'Withdraw: typo@example.org').click();

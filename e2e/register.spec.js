@@ -160,7 +160,7 @@ test('with no mail, the desk lets a family back in and removes a guardian, once 
   expect((await second.ok.get('/children')).items).toEqual([]);
 
   await button(phone, 'Save and sign in').click();
-  await expect(row(phone, 'Mia Rivera')).toBeVisible();
+  await expect(row(phone, /^Mia Rivera/)).toBeVisible();
 });
 
 test('a member of staff replaces the password that an admin set', async ({ practice, openAs }) => {

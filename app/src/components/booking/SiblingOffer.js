@@ -10,10 +10,10 @@ export function SiblingOffer({ appointment }) {
   const { siblings, slot, purpose } = useSiblingOffer(appointment);
   if (!slot || siblings.length === 0) return null;
 
-  const { doctor, guardian, clinic, type } = appointment;
+  const { doctor, clinic, type } = appointment;
   const time = formatAppointmentTime({ ...appointment, startsAt: slot.startsAt });
   const choices = {
-    guardianId: guardian.id,
+    guardianId,
     doctorId: doctor.id,
     clinicId: clinic.id,
     type,

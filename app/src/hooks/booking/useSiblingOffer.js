@@ -1,4 +1,5 @@
 import { MAX_UPCOMING_APPOINTMENTS } from '../../../../rules/booking.js';
+import { useSession } from '../../context/SessionContext';
 import { useAppointments } from '../appointments/useAppointments';
 import { useChildren } from '../children/useChildren';
 import { useSlots } from './useSlots';
@@ -8,8 +9,10 @@ import { useSlots } from './useSlots';
 export function useSiblingOffer(booked) {
   const { guardian, childId, doctorId, clinic, date, endsAt, status } = booked;
   const purpose = booked.purpose === 'any' ? undefined : booked.purpose;
-  const children = useChildren(guardian.id).data ?? [];
-  const upcoming = useAppointments({ view: 'upcoming', guardianId: guardian.id }).data;
+  // A second guardian books from their own list, and may not read the main one's.
+  const guardianId = useSession().user.role === 'staff' ? guardian.id : undefined;
+  const children = useChildren(guardianId).data ?? [];
+  const upcoming = useAppointments({ view: 'upcoming', guardianId }).data;
 
   function couldCome({ id }) {
     const appointments = upcoming.filter(appointment => appointment.childId === id);
@@ -19,5 +22,5 @@ export function useSiblingOffer(booked) {
   const siblings = upcoming && status === 'booked' ? children.filter(couldCome) : [];
   const slots = useSlots(doctorId, date, { purpose, enabled: siblings.length > 0 }).data;
   const slot = slots?.find(one => one.startsAt >= endsAt && one.clinicId === clinic.id);
-  return { siblings, slot, purpose };
+  return { guardianId, siblings, slot, purpose };
 }

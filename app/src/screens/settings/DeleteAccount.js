@@ -19,7 +19,7 @@ const FOR_A_FAMILY = {
   effects: [
     {
       icon: 'event-busy',
-      title: 'Children who have only you leave the app',
+      title: 'Children with no other guardian leave the app',
       subtitle: 'Their upcoming visits are cancelled.',
     },
     {
