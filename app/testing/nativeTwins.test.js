@@ -99,7 +99,7 @@ const checks = {
 
   async 'components/messages/BottomUpList'({ BottomUpList }) {
     const onAtEnd = jest.fn();
-    const list = { rows: [{ key: 'newest' }], nearEnd: 80, onAtEnd };
+    const list = { rows: [{ key: 'newest' }], nearEnd: 80, watchedKeys: [], onAtEnd };
     await renderScreen(() => <BottomUpList {...list} renderRow={row => <Text>{row.key}</Text>} />);
     const size = { height: 600, width: 300 };
     for (const y of [200, 20]) {

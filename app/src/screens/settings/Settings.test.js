@@ -45,7 +45,8 @@ test('signing out asks first while messages are unsent', async () => {
   await renderApp();
   fireEvent.press(await screen.findByRole('button', { name: 'Settings' }));
   await screen.findByRole('button', { name: 'Sign out' });
-  await act(async () => unsent.setState({ entries: [{}, {}] }));
+  const entry = { thread: 'child:doctor' };
+  await act(async () => unsent.setState({ entries: [entry, entry] }));
   const alert = answerWith('Stay signed in');
   await press('Sign out');
   expect(alert.mock.lastCall[0]).toBe('2 messages are not sent yet');
