@@ -1,11 +1,13 @@
 // Each server reads a changed queue for its own sockets, one read of a doctor's at a time. So no
 // socket gets an older queue after a newer one, and a burst of changes costs two reads.
-import { HOUR } from '../../rules/calendar.js';
+import { HOUR, MINUTE } from '../../rules/calendar.js';
 import { queueAtClinic, readDay } from '../appointments/queue-view.js';
 import { toDesk, toUser } from '../realtime/audiences.js';
 
 // The forecast of a later visit hardly moves, so its family is sent only lateness.
 export const FORECAST_HORIZON = 3 * HOUR;
+// Before check-in, a smaller move of the forecast waits for the periodic refresh.
+const NOTABLE_MOVE = 10 * MINUTE;
 
 // Has every server push the queue. With `guardianIds`, those get a frame even if they have no entry
 // left, and the others only if theirs changed. Without, every family in the queue gets one.
@@ -15,7 +17,7 @@ export const pushQueueAfterCommit = ({ events }, trx, { id, clinicId, timezone }
   );
 
 // A family learns its own children's places and times, and nothing of anyone else.
-function sharesByGuardian({ queue, appointments }, alsoTold, tellsAllExpected) {
+function sharesByGuardian({ queue, appointments }, alsoTold, hasNews) {
   const guardiansOf = new Map(appointments.map(row => [row.id, row.guardianIds]));
   const shares = new Map();
   function shareOf(guardianId) {
@@ -29,14 +31,29 @@ function sharesByGuardian({ queue, appointments }, alsoTold, tellsAllExpected) {
     for (const guardianId of guardiansOf.get(appointmentId))
       shareOf(guardianId).entries.push(entry);
   }
-  const horizon = tellsAllExpected ? Infinity : Date.now() + FORECAST_HORIZON;
-  for (const { id: appointmentId, startsAt, forecast } of queue.expected) {
+  for (const { id } of queue.expected.filter(hasNews)) guardiansOf.get(id).forEach(shareOf);
+  for (const { id: appointmentId, forecast } of queue.expected) {
     for (const guardianId of guardiansOf.get(appointmentId)) {
-      if (startsAt > horizon && !shares.has(guardianId)) continue;
-      shareOf(guardianId).expected.push({ appointmentId, forecast });
+      shares.get(guardianId)?.expected.push({ appointmentId, forecast });
     }
   }
   return shares;
+}
+
+// Gives whether a family that has not checked in gets a frame, and notes on the stream what it was told.
+function newsFilter(stream, { lateMinutes }, toEveryone) {
+  const toldBefore = stream.likelyTimes;
+  const tellsLateness =
+    lateMinutes !== (stream.lateMinutes ?? 0) || (toEveryone && lateMinutes > 0);
+  const horizon = Date.now() + FORECAST_HORIZON;
+  Object.assign(stream, { lateMinutes, likelyTimes: new Map() });
+  return ({ id, startsAt, forecast }) => {
+    const [told, likelyAt] = [toldBefore?.get(id) ?? 0, forecast?.likelyAt ?? 0];
+    const hasMoved = toEveryone || Math.abs(likelyAt - told) >= NOTABLE_MOVE;
+    const hasNews = tellsLateness || (hasMoved && startsAt <= horizon);
+    stream.likelyTimes.set(id, hasNews ? likelyAt : told);
+    return hasNews;
+  };
 }
 
 // Gives `pushQueue(doctor, guardianIds?)`, for this server's sockets.
@@ -75,9 +92,8 @@ export function createQueuePusher(context) {
     sendToStaff(day, clinicIds);
     if (toEveryone) stream.sent = null;
     for (const guardianId of guardianIds) stream.sent?.delete(guardianId);
-    const isLate = day.queue.lateMinutes > 0;
-    sendChanged(stream, day.queue, sharesByGuardian(day, guardianIds, isLate || stream.wasLate));
-    stream.wasLate = isLate;
+    const hasNews = newsFilter(stream, day.queue, toEveryone);
+    sendChanged(stream, day.queue, sharesByGuardian(day, guardianIds, hasNews));
   }
 
   function pushQueue(doctor, guardianIds) {

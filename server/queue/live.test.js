@@ -118,7 +118,7 @@ test('a family still at home hears that the doctor is late, and that they caught
 });
 
 test('a family that has not checked in hears its forecast move', async () => {
-  const family = await bookedFamily(practice, doctor, 50);
+  const family = await bookedFamily(practice, doctor, -14.5);
   const socket = await family.connect();
   await queueUp('A', 'B', 'C');
   const { forecast } = await family.ok.get(`/appointments/${family.appointment.id}`);

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { View } from 'react-native';
+import { Text as NativeText, View } from 'react-native';
 import { useFreshness } from '../../hooks/queue/useFreshness';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useNow } from '../../hooks/useNow';
@@ -47,6 +47,14 @@ function Journey({ title, message }) {
   );
 }
 
+// A browser would otherwise end a line at the dash.
+const withRangeUnbroken = sentence =>
+  sentence.split(/(\(.*\))/).map((part, index) => (
+    <NativeText key={part} className={index === 1 ? 'web:whitespace-nowrap' : ''}>
+      {part}
+    </NativeText>
+  ));
+
 function aheadText(position, stage) {
   if (position === 1) return 'Nobody ahead of you';
   return stage === 'next' ? 'Those ahead of you are not here' : `${position - 1} ahead of you`;
@@ -91,7 +99,7 @@ export function QueueCard({ appointment, query }) {
             {/* Screen readers announce the headline, and leave its times to be read. */}
             {forecast ? (
               <Text aria-live="off" className={`font-semibold text-sm ${text}`}>
-                {forecast}
+                {withRangeUnbroken(forecast)}
               </Text>
             ) : null}
             {detail ? <Text className={`text-sm ${text}`}>{detail}</Text> : null}

@@ -38,7 +38,7 @@ export function forecastText({ forecast, queue, type, clinic }, now) {
   const sentence =
     queue && Math.abs(minutesLeft - queue.likelyMinutes) > STEP_MINUTES
       ? `Likely seen between ${earliest} and ${latest}`
-      : `Likely seen around ${likely}\n(${earliest}–${latest})`;
+      : `Likely seen around ${likely} (${earliest}–${latest})`;
   return zone ? `${sentence}, ${zone}` : sentence;
 }
 
