@@ -7,7 +7,7 @@ import { Button, Card, Text } from '../common';
 // Opens the last step of a booking, with everything but the reason filled in.
 export function SiblingOffer({ appointment }) {
   const navigation = useNavigation();
-  const { siblings, slot, purpose } = useSiblingOffer(appointment);
+  const { guardianId, siblings, slot, purpose } = useSiblingOffer(appointment);
   if (!slot || siblings.length === 0) return null;
 
   const { doctor, clinic, type } = appointment;
