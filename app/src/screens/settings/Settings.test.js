@@ -85,7 +85,7 @@ test.each([
   ['Second phone (optional)', ContactDetails],
   ['Confirm it by code', EmailAddress],
   ['Current password', Password],
-  ['Android app', Devices],
+  ['Android app · ONE', Devices],
   ['Mia Rivera', YourData],
   ['Dr. Okafor', ChartOpenings],
 ])('"%s" is on its screen', async (text, Screen) => {
