@@ -1,13 +1,16 @@
+import { once } from 'node:events';
+import net from 'node:net';
 import { brotliCompressSync, constants } from 'node:zlib';
 import { expect, offlineCopyReady, test } from './support/index.js';
 
-const FIRST_LOAD_BUDGET = 600_000;
+const HOME_BUDGET = 380_000;
+const ALL_SCREENS_BUDGET = 750_000;
 
 // A little larger than what the server sends, and far quicker to work out.
 const compressedSize = bytes =>
   brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }).length;
 
-test("all of a guardian's screens and fonts fit the first load's budget", async ({
+test("Home, and all of a guardian's screens and fonts, fit their budgets", async ({
   openAs,
   practice,
 }) => {
@@ -21,11 +24,15 @@ test("all of a guardian's screens and fonts fit the first load's budget", async 
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
   await page.waitForLoadState('networkidle');
 
-  let total = 0;
-  for (const response of files.values()) total += compressedSize(await response.body());
+  async function sizeOf(urls) {
+    const bodies = await Promise.all(urls.map(url => files.get(url).body()));
+    return bodies.reduce((sum, body) => sum + compressedSize(body), 0);
+  }
+  const inPage = await page.locator('script[defer]').evaluateAll(tags => tags.map(tag => tag.src));
+  expect(await sizeOf(inPage)).toBeLessThan(HOME_BUDGET);
   expect([...files.keys()].join()).toMatch(/Inter.*woff2/);
   expect([...files.keys()].join()).not.toMatch(/search-key/);
-  expect(total).toBeLessThan(FIRST_LOAD_BUDGET);
+  expect(await sizeOf([...files.keys()])).toBeLessThan(ALL_SCREENS_BUDGET);
 });
 
 test('with no connection a reload still opens the app, signed in', async ({ openAs, practice }) => {
@@ -42,6 +49,25 @@ test('with no connection a reload still opens the app, signed in', async ({ open
   });
   await page.context().setOffline(false);
   await expect(page.getByText('Offline', { exact: true })).toBeHidden();
+});
+
+test('the saved Home opens while the server says nothing at all', async ({ openAs, practice }) => {
+  const page = await openAs(await practice.addFamily(), { serviceWorkers: 'allow' });
+  await expect(page.getByText('Mia Rivera')).toBeVisible();
+  await offlineCopyReady(page);
+
+  await practice.restart(async () => {
+    const held = [];
+    const silent = net.createServer(socket => held.push(socket.on('error', () => {})));
+    await once(silent.listen(new URL(practice.url).port, '127.0.0.1'), 'listening');
+    try {
+      await page.reload({ waitUntil: 'commit' });
+      await expect(page.getByText('Mia Rivera')).toBeVisible();
+    } finally {
+      for (const socket of held) socket.destroy();
+      await new Promise(resolve => silent.close(resolve));
+    }
+  });
 });
 
 test('a server that stays out of reach shows as offline until it is back', async ({

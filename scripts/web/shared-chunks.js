@@ -65,19 +65,24 @@ export function divideSharedChunk(folder) {
   const [, entryAddress] = /<script src="([^"]*\/index-\w+\.js)"/.exec(page);
   const shared = modulesIn(fileOf(commonAddress));
 
-  // From each address that Metro may ask for to the ids that must be defined first.
+  const modules = modulesIn(fileOf(entryAddress));
+  const sharedIds = new Set(shared.map(({ id }) => id));
+  if (modules.some(({ imports }) => imports.some(id => sharedIds.has(id)))) {
+    throw new Error('A lazy import names a module that screens share. Give it a file of its own.');
+  }
+
+  // From each chunk's address to the ids that it imports.
   const chunks = new Map();
-  const modules = [...modulesIn(fileOf(entryAddress)), ...shared];
+  modules.push(...shared);
   for (const { paths } of modules) {
-    for (const [id, address] of Object.entries(paths)) {
-      if (address === commonAddress) {
-        chunks.set(address, [...(chunks.get(address) ?? []), Number(id)]);
-      } else if (address !== entryAddress && !chunks.has(address)) {
-        const own = modulesIn(fileOf(address));
-        const imports = own.flatMap(module => module.imports);
-        chunks.set(address, imports);
-        modules.push(...own);
-      }
+    for (const address of Object.values(paths)) {
+      if (address === entryAddress || chunks.has(address)) continue;
+      const own = modulesIn(fileOf(address));
+      chunks.set(
+        address,
+        own.flatMap(module => module.imports),
+      );
+      modules.push(...own);
     }
   }
 
@@ -90,8 +95,7 @@ export function divideSharedChunk(folder) {
     manifest.parts.push(address);
     for (const user of users) (manifest.needs[user] ??= []).push(index);
   }
-  // Metro still asks for it when a shared module is itself imported lazily.
-  fs.writeFileSync(fileOf(commonAddress), '');
+  fs.rmSync(fileOf(commonAddress));
   const list = `<script type="application/json" id="shared-chunks">${JSON.stringify(manifest)}</script>`;
   fs.writeFileSync(fileOf('index.html'), page.replace(tag, list));
 }

@@ -6,7 +6,7 @@ let loaded;
 export function useFormattedPhone(phone) {
   const [library, setLibrary] = useState(loaded);
   useEffect(() => {
-    import('../../../rules/phone.js').then(
+    import('../utils/lazyPhone').then(
       module => setLibrary((loaded = module)),
       () => {},
     );
