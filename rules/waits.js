@@ -76,6 +76,7 @@ export function waitsOf(day, instant) {
       away: isAway(entry),
       travelMinutes: isAway(entry) ? entry.travelMinutes : null,
       comeInAt: comeInTimeOf(entry, forecastFor(entry), now),
+      toldToComeIn: isAway(entry) && Boolean(entry.comeInAt),
     };
     aheadAt.set(entry.clinicId, {
       count: count + 1,

@@ -17,6 +17,7 @@ export const queuePosition = z.strictObject({
   away: z.boolean().describe('The family holds its place and waits somewhere else.'),
   travelMinutes: count.nullable(),
   comeInAt: instant.nullable().describe('When a family that is away should set off.'),
+  toldToComeIn: z.boolean().describe('From then on, `comeInAt` stays as it is.'),
 });
 
 const forecast = z

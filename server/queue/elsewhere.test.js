@@ -47,7 +47,8 @@ test('a family that waits elsewhere is told once when to set off, and that stand
   for (const { appointment } of ahead.slice(0, 2)) await act(desk, 'undo-check-in', appointment);
   assert.deepEqual(await noticeKindsOf(family), ['come_in']);
   await mailbox.next(family.email, ({ subject }) => subject === 'Time to come in');
-  const { comeInAt } = await cardOf(family);
+  const { comeInAt, toldToComeIn } = await cardOf(family);
+  assert.deepEqual([first.toldToComeIn, toldToComeIn], [false, true]);
   const [notice] = (await family.ok.get('/notices')).items;
 
   for (const { appointment } of ahead.slice(0, 2)) {

@@ -49,6 +49,7 @@ test('a family hears of its own place, and of nobody else', async () => {
         away: false,
         travelMinutes: null,
         comeInAt: null,
+        toldToComeIn: false,
         stranded: false,
         forecast: (await second.ok.get(`/appointments/${second.appointment.id}`)).forecast,
       },

@@ -26,9 +26,8 @@ export const statusDisplay = (appointment, now) =>
     : STATUS_DISPLAY[appointment.status];
 
 // How the staff see a family that waits elsewhere.
-export const awayDisplay = ({ comeInAt, travelMinutes }, now) => ({
-  label:
-    comeInAt && new Date(comeInAt) <= now ? 'Away, told to come in' : `${travelMinutes} min away`,
+export const awayDisplay = ({ toldToComeIn, travelMinutes }) => ({
+  label: toldToComeIn ? 'Away, told to come in' : `${travelMinutes} min away`,
   tone: 'caution',
   icon: 'directions-walk',
 });

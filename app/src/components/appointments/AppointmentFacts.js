@@ -62,7 +62,7 @@ export function AppointmentFacts({ appointment }) {
               ? `${waitText(queue)}\n${forecastText(appointment, now)}`
               : null
           }>
-          {queue.away ? <StatusPill {...awayDisplay(queue, now)} className="mt-1" /> : null}
+          {queue.away ? <StatusPill {...awayDisplay(queue)} className="mt-1" /> : null}
         </Fact>
       ) : null}
       <Fact

@@ -47,7 +47,7 @@ export function AppointmentSummary({ appointment, entry, note }) {
           {entry ? <Text variant="quiet">{timeSpent(entry, now)}</Text> : null}
           {type === 'clinic' ? null : <StatusPill {...TYPE_DISPLAY[type]} tone="note" />}
           {appointment.stranded ? <StatusPill {...STRANDED_DISPLAY} /> : null}
-          {appointment.queue?.away ? <StatusPill {...awayDisplay(appointment.queue, now)} /> : null}
+          {appointment.queue?.away ? <StatusPill {...awayDisplay(appointment.queue)} /> : null}
           {entry?.online === true ? <StatusPill label="Family online" tone="good" /> : null}
           {entry?.online === false ? <StatusPill label="Family not online" tone="caution" /> : null}
         </View>

@@ -47,9 +47,10 @@ export function waitText({ waitMinutes, likelyMinutes = waitMinutes }) {
   return likelyMinutes < STEP_MINUTES ? `under ${STEP_MINUTES} min` : `about ${likelyMinutes} min`;
 }
 
-// What a family that waits elsewhere is told. It sets off by its own clock.
-export function journeyText({ comeInAt, travelMinutes }, now) {
-  if (comeInAt && new Date(comeInAt) <= now) {
+// What a family that waits elsewhere is told. It sets off by its own clock. An estimate that has
+// just run out may yet move, so it counts only if the server then stays silent.
+export function journeyText({ comeInAt, toldToComeIn, travelMinutes }, now) {
+  if (toldToComeIn || (comeInAt && now - new Date(comeInAt) > MINUTE)) {
     return { title: 'Time to come in', message: 'Please set off now. You keep your place.' };
   }
   return {
