@@ -5,6 +5,7 @@ import { Piscina } from 'piscina';
 import { HOUR } from '../../rules/calendar.js';
 import { CONCURRENCY, createSender } from './sender.js';
 import { forgetOldMails, storeMail } from './outbox.js';
+import { readdress } from './readdress.js';
 import { createSeal } from './seal.js';
 
 // A retry keeps its Message-ID, so a mailbox can drop a copy whose first delivery went unconfirmed.
@@ -35,19 +36,21 @@ function createMail(context) {
   const from = MAIL_FROM ?? `Pediatric Telemedicine <no-reply@${hostname()}>`;
   const deliver = startDelivery(context, from);
   const seal = createSeal(context.signingKey);
-  const sendDue = createSender(context, ({ sealed }) =>
-    deliver({ ...seal.open(sealed), messageId: messageIdOf(sealed) }),
+  const sendDue = createSender(context, deliver, ({ sealed, account }) =>
+    readdress({ ...seal.open(sealed), messageId: messageIdOf(sealed) }, account),
   );
   return {
     available: true,
     senderAddress: parseAddresses(from)[0].address,
     sendDue,
     // Call it in the transaction that makes the change. A `key` is mailed once, however often it is
-    // queued, and waits for the key that it `follows`.
-    async queue(trx, { key = randomUUID(), follows, delayMs, expiresAt, to, ...content }) {
+    // queued, and waits for the key that it `follows`. With a `userId` it follows that account to a
+    // new address, but only to a confirmed one if it `namesPeople`.
+    async queue(trx, message) {
+      const { key = randomUUID(), userId, follows, delayMs, expiresAt, to, ...content } = message;
       if (!to) return;
       const sealed = seal.close({ ...content, to: { address: to } });
-      await storeMail(trx, { key, sealed, follows, delayMs, expiresAt });
+      await storeMail(trx, { key, sealed, userId, follows, delayMs, expiresAt });
       if (!delayMs) trx.afterCommit(sendDue);
     },
   };

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { DAY, MINUTE } from '../../rules/calendar.js';
 import { batchedInsert, batchedOn } from '../database/batching.js';
 
-const USUAL_LIFE = 14 * DAY;
+const LONGEST_LIFE = 14 * DAY;
 // Longer than a booking's horizon, so a visit's mail cannot be queued a second time.
 const KEY_LIFE = 90 * DAY;
 // A mail whose server died while sending it is taken up again after this long.
@@ -19,9 +19,12 @@ const inMs = ms => new Date(Date.now() + ms);
 
 const insertMail = batchedInsert('mails', 'on conflict do nothing');
 
-export function storeMail(trx, { key, sealed, follows = null, delayMs = 0, expiresAt }) {
-  const times = { nextTryAt: inMs(delayMs), expiresAt: expiresAt ?? inMs(USUAL_LIFE) };
-  return insertMail(trx, { key, sealed, follows, ...times });
+export function storeMail(trx, { key, sealed, userId, follows, delayMs = 0, expiresAt }) {
+  const times = {
+    nextTryAt: inMs(delayMs),
+    expiresAt: new Date(Math.min(expiresAt ?? Infinity, inMs(LONGEST_LIFE))),
+  };
+  return insertMail(trx, { key, sealed, userId, follows, ...times });
 }
 
 // Keeps a mail from going out, if it has not yet. Gives whether its recipient may have it anyway.
@@ -30,6 +33,12 @@ export const withdrawMail = batchedOn(async (trx, keys) => {
     update mails set sealed = null where key = any(${keys}) returning key, tries`.execute(trx);
   return new Map(rows.map(({ key, tries }) => [key, tries > 0]));
 });
+
+export async function sentAmong(db, keys) {
+  const { rows } = await sql`
+    select key from mails where key = any(${keys}) and sent_at is not null`.execute(db);
+  return rows.map(({ key }) => key);
+}
 
 // Newest first: after an outage, a code that somebody is waiting for goes ahead of the backlog.
 export async function claimDueMails(db, limit) {
@@ -41,7 +50,9 @@ export async function claimDueMails(db, limit) {
     )
     update mails set tries = tries + 1, next_try_at = ${inMs(CLAIM_LIFE)}
     from due where mails.key = due.key
-    returning mails.key, sealed, tries, expires_at`.execute(db);
+    returning mails.key, sealed, tries, expires_at, (
+      select json_build_object('email', email, 'proven', email_proven_at is not null)
+      from users where id = mails.user_id) as account`.execute(db);
   return rows;
 }
 

@@ -4,7 +4,8 @@ import { claimDueMails, giveUp, markSent, tryLater } from './outbox.js';
 export const CONCURRENCY = 4;
 
 // Empties the outbox in the background, so that no request waits for the mail server.
-export function createSender({ db, log, onStop }, deliver) {
+// `open(mail)` gives the message to `deliver`, or null if there is nobody to send it to.
+export function createSender({ db, log, onStop }, deliver, open) {
   let rounds = Promise.resolve();
   let roundIsWaiting = false;
   let stopping = false;
@@ -15,7 +16,9 @@ export function createSender({ db, log, onStop }, deliver) {
       return giveUp(db, mail);
     }
     try {
-      await deliver(mail);
+      const message = open(mail);
+      if (!message) return giveUp(db, mail);
+      await deliver(message);
     } catch (error) {
       log.warn({ err: error, smtpCode: error.responseCode, tries: mail.tries }, 'mail not sent');
       return isUnknownRecipient(error) ? giveUp(db, mail) : tryLater(db, mail);

@@ -29,6 +29,10 @@ const hasReachedFamily = () => sql`exists (
 const timesOf = ({ startsAt, previous }) =>
   [startsAt, previous?.startsAt ?? startsAt].map(time => +new Date(time));
 
+// A family that has turned up knows when to come, but not that its doctor is gone.
+const HAS_COME = ['checked_in', 'in_consult', 'completed'];
+const isStillNews = ({ kind }, { status }) => kind === 'stranded' || !HAS_COME.includes(status);
+
 export async function listCallsToMake(db, clinicId) {
   const found = await selectNotices(db)
     .distinctOn('n.key')
@@ -44,6 +48,7 @@ export async function listCallsToMake(db, clinicId) {
     .execute();
   const appointments = new Map(rows.map(row => [row.id, appointmentView(row)]));
   return notices
+    .filter(notice => isStillNews(notice, appointments.get(notice.appointmentId)))
     .sort((one, other) => Math.min(...timesOf(one.facts)) - Math.min(...timesOf(other.facts)))
     .map(notice => {
       const { id, appointmentId, kind, createdAt } = notice;

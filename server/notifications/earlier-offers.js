@@ -73,7 +73,7 @@ function tellOfOffer(context, trx, { slot, appointment }) {
     ...aboutAppointment(appointment, { offer }),
     aboutId: `${appointment.id}:${start}`,
     expiresAt,
-    mailOptions: () => ({ delayMs, expiresAt }),
+    mailOptions: () => ({ delayMs }),
   });
 }
 

@@ -29,12 +29,15 @@ function compose(settings, { mail, path }, facts, named) {
 // Queues the mail of `news`, which is `notify`'s argument. Gives its key, or null if none is due.
 export async function mailPerson({ mail, settings }, trx, recipient, news) {
   const person = news.nameless ? { ...recipient, emailProvenAt: null } : recipient;
-  const { kind: name, facts, mailOptions, ...ids } = news;
+  const { kind: name, facts, mailOptions, expiresAt, ...ids } = news;
   const kind = KINDS[name];
   if (!mail.available || !kind.mail || !takesMail(person, kind)) return null;
   const message = {
     key: randomUUID(),
     to: person.email,
+    userId: person.id,
+    namesPeople: isToldNames(person),
+    expiresAt,
     delayMs: kind.mail.delayMs,
     ...compose(settings, kind, { ...ids, ...facts }, isToldNames(person)),
     ...mailOptions?.(person),

@@ -88,7 +88,7 @@ async function notifyPerson(context, trx, person, news, { key, earlier }) {
 // - `noticeFacts`, where the notice says more than its mail; `mail: false` to send none;
 // - `nameless`, for someone without access to the child: no frame, and a mail that names nobody;
 // - `mailOptions(person)`, which gives more for `mail.queue`;
-// - `expiresAt`, `queueDoctorId` and `deskClinicId`, as in the table.
+// - `expiresAt`, for its mail too, and `queueDoctorId` and `deskClinicId`, as in the table.
 export async function notify(context, trx, news) {
   const { aboutId, recordId, conversationId, appointmentId, childId } = news;
   const about = aboutId ?? recordId ?? conversationId ?? appointmentId ?? childId;

@@ -1,24 +1,42 @@
+// What a family is told when its appointment loses its doctor, or gets them back.
 import { NOT_YET_SEEN } from '../../rules/appointment-status.js';
 import { DAY } from '../../rules/calendar.js';
+import { hasBookedTime } from '../../rules/queue.js';
 import { appointmentView } from '../appointments/view.js';
 import { aboutAppointment } from './kinds/appointment-facts.js';
-import { noticesAbout, notify, withdrawNotices } from './notify.js';
+import { noticesAbout, notify, withdrawNotices, withdrawSeries } from './notify.js';
 
-// Call it when an appointment may have lost its doctor or got them back. A family that never
-// learned of the loss hears nothing of the return.
+const tell = (context, trx, kind, appointment, noticeFacts) =>
+  notify(context, trx, {
+    kind,
+    ...aboutAppointment(appointment),
+    noticeFacts,
+    deskClinicId: hasBookedTime(appointment) ? appointment.clinicId : null,
+    expiresAt: new Date(+appointment.endsAt + DAY),
+  });
+
+// `notices` say that it stood after an earlier loss. A family that missed those still believes in
+// that loss.
+async function tellOfLoss(context, trx, appointment, notices) {
+  const isKnown = notices.some(notice => !notice.seenAt && !notice.phonedAt);
+  if (appointment.comeInAt) await withdrawSeries(context, trx, 'come_in', appointment.id);
+  await tell(context, trx, 'stranded', appointment, { isKnown });
+}
+
+// A family that never learned of the loss hears nothing of the return.
+async function tellOfReturn(context, trx, appointment, notices) {
+  const wasReached = await withdrawNotices(context, trx, notices);
+  const isKnown = wasReached || notices.some(notice => notice.facts.isKnown);
+  if (isKnown && NOT_YET_SEEN.includes(appointment.status)) {
+    await tell(context, trx, 'restored', appointment);
+  }
+}
+
+// Call it whenever either may have happened.
 export async function tellOfStranding(context, trx, appointment) {
   const notices = await noticesAbout(trx, 'stranded', appointment.id);
   const wasStranded = notices.some(notice => notice.kind === 'stranded');
   const { stranded } = appointmentView(appointment);
   if (stranded === wasStranded) return;
-
-  const isKnown = !stranded && (await withdrawNotices(context, trx, notices));
-  const standsAgain = isKnown && NOT_YET_SEEN.includes(appointment.status);
-  if (!stranded && !standsAgain) return;
-  await notify(context, trx, {
-    kind: stranded ? 'stranded' : 'restored',
-    ...aboutAppointment(appointment),
-    deskClinicId: appointment.scheduled ? appointment.clinicId : null,
-    expiresAt: new Date(+appointment.endsAt + DAY),
-  });
+  await (stranded ? tellOfLoss : tellOfReturn)(context, trx, appointment, notices);
 }

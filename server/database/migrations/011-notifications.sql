@@ -50,7 +50,10 @@ create index notices_child on notices (child_id);
 create index notices_queue on notices (queue_doctor_id) where queue_doctor_id is not null;
 create index notices_desk on notices (desk_clinic_id) where desk_clinic_id is not null;
 
-alter table mails add has_failed boolean not null default false;
+alter table mails
+  add has_failed boolean not null default false,
+  -- Set for a mail that goes to whatever address this account has when it is sent.
+  add user_id uuid;
 
 -- A visit's mails are keyed by their recipient too. Those that still wait keep their order, and a
 -- reminder's old key stays taken.

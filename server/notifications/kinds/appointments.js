@@ -1,4 +1,5 @@
 import { MINUTE } from '../../../rules/calendar.js';
+import { links } from '../../../rules/links.js';
 import { appointmentKind, appointmentLines, when, where } from './appointment-facts.js';
 
 // Long enough to undo a day that was blocked by a slip.
@@ -96,8 +97,11 @@ export const appointmentKinds = {
     ...base,
     series: 'change',
     title: ({ childName, doctorName }) => `${doctorName} will see ${childName}`,
-    text: ({ doctorName, previous }) =>
-      `${doctorName} takes the place of ${previous.doctorName}. The visit goes ahead, and any time that you have waited counts.`,
+    // It takes the place of an unseen notice of a move, so it must then tell of that too.
+    text: facts =>
+      hasNewTime(facts) || hasNewPlace(facts)
+        ? whatChanged(facts)
+        : `${facts.doctorName} takes the place of ${facts.previous.doctorName}. The visit goes ahead, and any time that you have waited counts.`,
     say: facts => `Another doctor will see ${facts.childName}. ${whatChanged(facts)}`,
     mail: {
       subject: () => 'Your visit is with another doctor',
@@ -157,7 +161,17 @@ export const appointmentKinds = {
       subject: () => 'Your visit stands after all',
       opening: () => 'The doctor is available again, so your visit goes ahead as booked.',
       details: withPlace,
-      outlivesNotice: true,
+    },
+  },
+
+  // For someone who has lost the child. It carries the CANCEL that silences their calendar's alarm.
+  off_calendar: {
+    toggle: 'visits',
+    path: links.home,
+    mail: {
+      subject: () => 'A visit was taken off your calendar',
+      opening: () =>
+        'You no longer have access to this child, so their visit is taken off your calendar. This does not cancel the visit.',
     },
   },
 };

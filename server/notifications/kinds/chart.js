@@ -22,6 +22,7 @@ export const chartKinds = {
 
   unanswered: {
     series: 'unanswered',
+    toggle: 'messages',
     title: ({ childName }) => `Your message about ${childName} was not answered`,
     text: ({ doctorName }) =>
       `${doctorName} is no longer at the practice. Please write to another doctor.`,

@@ -4,6 +4,7 @@ import { isAway } from '../../../rules/queue.js';
 import { TOPICS } from '../../../rules/topics.js';
 import { toDesk, toUser } from '../../realtime/audiences.js';
 import { tellOfBooking, tellOfChange } from '../appointment-news.js';
+import { clearCalendarOf } from '../calendar-mail.js';
 import { markStale } from '../frames.js';
 import { withdrawSeries } from '../notify.js';
 import { pushQueueAfterCommit } from '../queue-frames.js';
@@ -21,6 +22,9 @@ async function tellFamily(context, trx, change) {
   if (CHANGE_KINDS[action]) {
     await withdrawSeries(context, trx, 'stranded', appointment.id);
     return tellOfChange(context, trx, CHANGE_KINDS[action], change);
+  }
+  if (action === 'completed' && appointment.timesMoved > 0) {
+    await withdrawSeries(context, trx, 'change', appointment.id);
   }
   if (appointment.doctorAway) await tellOfStranding(context, trx, appointment);
 }
@@ -44,4 +48,10 @@ async function appointmentChanged(context, trx, change) {
   }
 }
 
-export const appointmentListeners = { 'appointment.changed': appointmentChanged };
+export const appointmentListeners = {
+  'appointment.changed': appointmentChanged,
+
+  async 'access.changed'(context, trx, { change, childId, guardian }) {
+    if (change !== 'added') await clearCalendarOf(context, trx, guardian, childId);
+  },
+};

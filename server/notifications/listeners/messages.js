@@ -16,19 +16,27 @@ async function readersOf(trx, thread) {
 
 const takesMessages = ({ role, active }) => role === 'doctor' && active;
 
+async function doctorCameOrLeft(context, trx, { before, user }) {
+  if (takesMessages(before) === takesMessages(user)) return;
+  const told = await tellOfUnanswered(context, trx, user, { hasLeft: takesMessages(before) });
+  // A family's list of recipients is kept under its children.
+  const topics = [TOPICS.conversations, TOPICS.children];
+  if (told.length > 0) markStale(context, trx, told.map(toUser), topics);
+}
+
 export const messageListeners = {
   async 'message.sent'(context, trx, { thread, message }) {
     const { covers, audiences } = await readersOf(trx, thread);
     sendFrame(context, trx, audiences, { type: 'message.new', message });
     const { fromFamily, senderName, seq } = message;
-    const { childName } = await findChildToTell(trx, thread.childId);
+    const { childName, guardianIds } = await findChildToTell(trx, thread.childId);
     const news = {
       kind: 'message',
       childId: thread.childId,
       conversationId: thread.id,
       facts: { childName, senderName, fromFamily, seq },
     };
-    const to = fromFamily ? await practiceSideOf(trx, thread) : thread.guardianIds;
+    const to = fromFamily ? await practiceSideOf(trx, thread) : guardianIds;
     await notify(context, trx, { ...news, to });
     for (const { id, endsAt } of fromFamily ? covers : []) {
       const noticeFacts = { coveredDoctorId: thread.doctorId };
@@ -76,11 +84,7 @@ export const messageListeners = {
     markStale(context, trx, toEach(doctors), [TOPICS.conversations]);
   },
 
-  async 'user.changed'(context, trx, { before, user }) {
-    if (takesMessages(before) === takesMessages(user)) return;
-    const told = await tellOfUnanswered(context, trx, user, { hasLeft: takesMessages(before) });
-    // A family's list of recipients is kept under its children.
-    const topics = [TOPICS.conversations, TOPICS.children];
-    if (told.length > 0) markStale(context, trx, told.map(toUser), topics);
-  },
+  'user.changed': doctorCameOrLeft,
+  'account.deleted': (context, trx, { before }) =>
+    doctorCameOrLeft(context, trx, { before, user: { ...before, active: false } }),
 };

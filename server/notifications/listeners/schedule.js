@@ -36,6 +36,7 @@ function refreshColumns(context, trx, ...users) {
 
 export const scheduleListeners = {
   'user.added': (context, trx, { user }) => refreshColumns(context, trx, user),
+  'account.deleted': (context, trx, { before }) => refreshColumns(context, trx, before),
   'appointment.changed': updateOffersForAppointment,
 
   // `doctor` has the sites of both before and after the change.

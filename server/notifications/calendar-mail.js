@@ -1,0 +1,46 @@
+// The calendar part of an appointment's mails.
+import { calendarInvitationOf, revisionOf } from '../appointments/calendar-file.js';
+import { selectAppointments } from '../appointments/view.js';
+import { sentAmong } from '../mail/outbox.js';
+import { isToldNames, mailOnly } from './mailing.js';
+
+const keyOf = (appointment, revision, person) => `visit:${appointment.id}:${revision}:${person.id}`;
+
+const calendarFor = ({ mail }, appointment, person) =>
+  calendarInvitationOf(appointment, {
+    from: mail.senderAddress,
+    to: person.email,
+    named: isToldNames(person),
+  });
+
+// Gives `notify`'s `mailOptions`: the calendar part, and a place behind the appointment's last mail,
+// so that after an outage "booked" does not arrive behind "cancelled".
+export const calendarMailOptions = (context, appointment) => person => {
+  const revision = revisionOf(appointment);
+  return {
+    key: keyOf(appointment, revision, person),
+    follows: keyOf(appointment, revision - 1, person),
+    calendar: calendarFor(context, appointment, person),
+  };
+};
+
+// A guardian who loses a child hears of no later move or cancellation, so the entries go now. Only
+// those whose present time they were mailed: the CANCEL must tell them nothing new.
+export async function clearCalendarOf(context, trx, guardian, childId) {
+  const coming = await selectAppointments(trx)
+    .where('a.childId', '=', childId)
+    .where('a.endsAt', '>', new Date(Date.now()))
+    .execute();
+  for (const row of coming) {
+    const [request, cancel] = [0, 1].map(step => keyOf(row, row.timesMoved + step, guardian));
+    const sent = await sentAmong(trx, [request, cancel]);
+    if (!sent.includes(request) || sent.includes(cancel)) continue;
+    const cancelled = { ...row, status: 'cancelled' };
+    await mailOnly(context, trx, {
+      kind: 'off_calendar',
+      to: [guardian.id],
+      nameless: true,
+      mailOptions: person => ({ calendar: calendarFor(context, cancelled, person) }),
+    });
+  }
+}
