@@ -18,7 +18,7 @@ export const offerEndsAt = (appointment, slotStart) =>
 
 // Whether a slot of the same doctor would do for a visit. Nobody is sent to another site, and a
 // visit with no stated purpose is given no slot that is kept for one.
-export function fitsVisit(slot, appointment, now) {
+export function fitsAppointment(slot, appointment, now) {
   const { period, block } = slot;
   return (
     period[0] < appointment.startsAt &&

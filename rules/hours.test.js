@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { addDays, DAY, HOUR, MINUTE } from './calendar.js';
-import { chooseOffers, fitsVisit, offerMailDelay } from './earlier.js';
+import { chooseOffers, fitsAppointment, offerMailDelay } from './earlier.js';
 import { findOverlap, isWithinHours, overlaps } from './hours.js';
 import { heldUntil, servesPurpose, slotsOn, soonestFirst } from './slots.js';
 
@@ -142,7 +142,7 @@ test('each offer is earlier and fits, and nobody is passed over for someone who 
       startsAt: now + visit.hours * HOUR,
       offers: 0,
     }));
-    const fits = (slot, visit) => fitsVisit(slot, visit, now);
+    const fits = (slot, visit) => fitsAppointment(slot, visit, now);
     const offers = chooseOffers(slotsOf(schedule).slice(0, 4), waiting, fits);
     const served = new Set(offers.map(({ appointment }) => appointment));
     assert.equal(served.size, offers.length);

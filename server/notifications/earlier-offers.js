@@ -2,7 +2,7 @@
 // no longer hold. The caller holds the doctor's lock.
 import { sql } from 'kysely';
 import { OPEN_STATUSES } from '../../rules/appointment-status.js';
-import { chooseOffers, fitsVisit, offerEndsAt, offerMailDelay } from '../../rules/earlier.js';
+import { chooseOffers, fitsAppointment, offerEndsAt, offerMailDelay } from '../../rules/earlier.js';
 import { isWithinHours, overlaps } from '../../rules/hours.js';
 import { datesInWindow, freeDays, periodOf } from '../../rules/slots.js';
 import { hasStatus } from '../appointments/statuses.js';
@@ -31,7 +31,7 @@ async function withdrawOffers(context, trx, doctorId, isOutdated) {
   await withdrawNotices(context, trx, (await offersOf(trx, doctorId)).filter(isOutdated));
 }
 
-const childsOtherVisits = sql`(
+const childsOtherAppointments = sql`(
   select coalesce(json_agg(json_build_object('startsAt', starts_at, 'endsAt', ends_at)), '[]')
   from appointments other
   where other.child_id = a.child_id and other.id <> a.id and other.status = any(${OPEN_STATUSES}))`;
@@ -39,7 +39,7 @@ const childsOtherVisits = sql`(
 // In the order of asking.
 const waitingFor = (trx, doctorId) =>
   selectAppointments(trx)
-    .select(childsOtherVisits.as('otherVisits'))
+    .select(childsOtherAppointments.as('otherAppointments'))
     .where('a.doctorId', '=', doctorId)
     .where('a.wantsEarlierSince', 'is not', null)
     .where(hasStatus(['booked']))
@@ -87,8 +87,8 @@ async function offerSlots(context, trx, doctorId, slots, waiting) {
     return { ...row, offers: new Set(keys).size };
   });
   const fits = (slot, row) =>
-    fitsVisit(slot, row, now) &&
-    !row.otherVisits.some(other => overlaps(periodOf(other), slot.period));
+    fitsAppointment(slot, row, now) &&
+    !row.otherAppointments.some(other => overlaps(periodOf(other), slot.period));
   await Promise.all(
     chooseOffers(slots, counted, fits).map(offer => tellOfOffer(context, trx, offer)),
   );
@@ -139,7 +139,7 @@ export async function updateOffersForSchedule(context, trx, doctorId, earlierSch
   const holds = notice => {
     const slot = free.find(({ period }) => period[0] === offeredPeriod(notice)[0]);
     const row = waiting.find(({ id }) => id === notice.appointmentId);
-    return slot && row && fitsVisit(slot, row, Date.now());
+    return slot && row && fitsAppointment(slot, row, Date.now());
   };
   await withdrawOffers(context, trx, doctorId, notice => !holds(notice));
   if (!earlierSchedule) return;

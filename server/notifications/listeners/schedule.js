@@ -49,9 +49,9 @@ export const scheduleListeners = {
   // Switching a doctor off strands every upcoming visit, and taking a type from them those of that type.
   async 'user.changed'(context, trx, { before, user }) {
     refreshColumns(context, trx, before, user);
-    const affectsVisits =
+    const affectsAppointments =
       before.active !== user.active || String(before.consultTypes) !== String(user.consultTypes);
-    const doctor = affectsVisits && (await findDoctor(trx, user.id));
+    const doctor = affectsAppointments && (await findDoctor(trx, user.id));
     if (!doctor) return;
     const upcoming = selectAppointments(trx)
       .where('a.doctorId', '=', doctor.id)

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useAvailableActions } from '../../hooks/appointments/useAvailableActions';
 import { useStatusChange } from '../../hooks/appointments/useStatusChange';
 import { toast } from '../../utils/toast';
+import { toastChange } from '../../utils/toastChange';
 import { Button, confirm, IconButton } from '../common';
 import { ACTION_BUTTONS } from './actionButtons';
 import { RefusalSheet } from './RefusalSheet';
@@ -26,12 +27,9 @@ export function ActionButton({
   // The sheet has the desk's number to tap, which a toast has not.
   const showFailure = error =>
     error.code === 'staff_only' ? setRefusal(error) : toast(error.message, { tone: 'bad' });
-  const { run, busy } = useStatusChange(
-    appointment.id,
-    action,
-    () => done && toast(done),
-    showFailure,
-  );
+  const showDone = () =>
+    action === 'cancel' ? toastChange(done, appointment) : done && toast(done);
+  const { run, busy } = useStatusChange(appointment.id, action, showDone, showFailure);
   if (!outcome || (inList && outcome.refusal)) return null;
 
   async function press() {

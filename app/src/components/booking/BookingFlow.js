@@ -9,7 +9,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { now } from '../../utils/clock';
 import { newId } from '../../utils/newId';
-import { toast } from '../../utils/toast';
+import { toastChange } from '../../utils/toastChange';
 import { NoticeIfClosed } from '../clinics/ClosedNotice';
 import { Button, EmergencyLine, ErrorNotice, Screen } from '../common';
 import { BookingRefusal, CutoffNotice, LimitNotice } from './BookingNotices';
@@ -62,11 +62,12 @@ export function BookingFlow({ family, doctors, rescheduling, draft, changeDraft 
       // The visit now belongs to another desk, so this one cannot open it.
       if (!isGuardian && appointment.clinic.id !== user.clinicId) {
         const when = formatAppointmentWhen(appointment, now());
-        toast(`Booked at ${appointment.clinic.name}: ${when}. Its desk looks after the visit.`);
+        const message = `Booked at ${appointment.clinic.name}: ${when}. Its desk looks after the visit.`;
+        toastChange(message, appointment);
         return navigation.popToTop();
       }
       if (rescheduling) {
-        toast('Visit moved.');
+        toastChange('Visit moved.', appointment);
         return navigation.goBack();
       }
       navigation.replace('AppointmentDetail', { appointmentId: appointment.id, justBooked: true });

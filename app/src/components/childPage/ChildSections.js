@@ -17,7 +17,7 @@ const SHOWN = 3;
 // Visits and threads come from the family's own lists, which the device keeps for offline use.
 const about = childId => items => items.filter(item => item.childId === childId);
 
-export function NextVisit({ childId }) {
+export function NextAppointment({ childId }) {
   const navigation = useNavigation();
   const now = useNow(60_000);
   return (

@@ -9,9 +9,9 @@ import { printDay, useDayBook, useMoveAppointment } from '../../hooks/booking/us
 import { useDeskWidth } from '../../hooks/useDeskWidth';
 import { useNow } from '../../hooks/useNow';
 import { now } from '../../utils/clock';
-import { toast } from '../../utils/toast';
+import { toastChange } from '../../utils/toastChange';
 import { Button, confirm, EmptyState, Notice, QueryState } from '../common';
-import { FreeSlotSheet, VisitSheet } from './DayBookSheets';
+import { FreeSlotSheet, AppointmentSheet } from './DayBookSheets';
 import { DayChooser } from './DayChooser';
 import { DayGrid } from './DayGrid';
 import { DayList } from './DayList';
@@ -20,8 +20,8 @@ import { printedDay } from './printedDay';
 // While a visit is being moved, a free slot of any day or doctor takes it.
 function useMoving(timezone) {
   const [moving, setMoving] = useState(null);
-  const { run } = useMoveAppointment(() => {
-    toast('Visit moved.');
+  const { run } = useMoveAppointment(appointment => {
+    toastChange('Visit moved.', appointment);
     setMoving(null);
   });
   const moveTo = useCallback(
@@ -74,11 +74,11 @@ function ClinicDay({ clinic }) {
     [moving, moveTo],
   );
   // The sheet follows the visit, and closes when it is cancelled.
-  const visit = query.data?.items
+  const appointment = query.data?.items
     .flatMap(column => column.appointments)
     .find(({ id }) => id === opened?.key);
   function startMoving() {
-    setMoving(visit);
+    setMoving(appointment);
     close();
   }
 
@@ -116,7 +116,9 @@ function ClinicDay({ clinic }) {
       </QueryState>
       {isWide ? movingNotice : null}
       {opened?.slot ? <FreeSlotSheet entry={opened} timezone={timezone} onClose={close} /> : null}
-      {visit ? <VisitSheet appointment={visit} onMove={startMoving} onClose={close} /> : null}
+      {appointment ? (
+        <AppointmentSheet appointment={appointment} onMove={startMoving} onClose={close} />
+      ) : null}
     </>
   );
 }

@@ -10,7 +10,8 @@ import { useDebounced } from '../../hooks/useDebounced';
 import { useNow } from '../../hooks/useNow';
 import { ActionButton } from '../appointments/ActionButton';
 import { AppointmentCard } from '../appointments/AppointmentCard';
-import { Avatar, Button, ListRow, PhoneLink, QueryState, Sheet, Text } from '../common';
+import { Avatar, Button, ListRow, QueryState, Sheet, Text } from '../common';
+import { GuardianContacts } from '../guardians/GuardianContacts';
 import { SearchField } from '../inputs';
 
 function Matches({ search, onPick }) {
@@ -72,10 +73,9 @@ export function FreeSlotSheet({ entry: { doctor, slot }, timezone, onClose }) {
   );
 }
 
-export function VisitSheet({ appointment, onMove, onClose }) {
+export function AppointmentSheet({ appointment, onMove, onClose }) {
   const navigation = useNavigation();
   const { reschedule } = useAvailableActions(appointment);
-  const { fullName, phone, secondPhone } = appointment.guardian;
   function openDetails() {
     onClose();
     navigation.navigate('AppointmentDetail', { appointmentId: appointment.id });
@@ -92,11 +92,7 @@ export function VisitSheet({ appointment, onMove, onClose }) {
   return (
     <Sheet title="Visit" footer={actions} onClose={onClose}>
       <AppointmentCard appointment={appointment} className="p-0" />
-      <View className="flex-row flex-wrap items-center gap-x-3">
-        <Text variant="quiet">{fullName}</Text>
-        <PhoneLink phone={phone} />
-        <PhoneLink phone={secondPhone} />
-      </View>
+      <GuardianContacts of={appointment} />
     </Sheet>
   );
 }

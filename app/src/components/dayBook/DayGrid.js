@@ -6,7 +6,7 @@ import { tones } from '../../theme/tones';
 import { restrictionsOf } from '../../utils/slotDisplay';
 import { Text, Touchable } from '../common';
 import { entriesOf, neighbourOf, takesSlot, timeOffText } from './entries';
-import { standingOf, topicOf } from './VisitRow';
+import { standingOf, topicOf } from './DayBookRow';
 
 // The day's shortest slot is this high, and the others are in proportion.
 const SHORTEST_HEIGHT = 44;

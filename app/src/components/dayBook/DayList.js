@@ -3,7 +3,7 @@ import { restrictionsOf } from '../../utils/slotDisplay';
 import { EmptyState, Notice, RowGroup, Text } from '../common';
 import { ChoiceField } from '../inputs';
 import { entriesOf, timeOffText } from './entries';
-import { TimedRow, VisitRow } from './VisitRow';
+import { TimedRow, DayBookRow } from './DayBookRow';
 
 // The day book on a phone: everyone's visits, or one doctor's with their free slots.
 export function DayList({ columns, timezone, onPress }) {
@@ -33,7 +33,7 @@ export function DayList({ columns, timezone, onPress }) {
         </Text>
       </TimedRow>
     ) : (
-      <VisitRow
+      <DayBookRow
         key={entry.key}
         appointment={entry.appointment}
         note={!chosen && entry.doctor.fullName}

@@ -3,7 +3,7 @@ import { formatDate, formatTime } from '../../../../rules/clinic-time.js';
 import { formatPhone } from '../../../../rules/phone.js';
 import { restrictionsOf } from '../../utils/slotDisplay';
 import { entriesOf, timeOffText } from './entries';
-import { standingOf, topicOf } from './VisitRow';
+import { standingOf, topicOf } from './DayBookRow';
 
 const COLUMNS_PER_PAGE = 6;
 

@@ -8,11 +8,11 @@ import { Suggestion } from '../common';
 // Asks for the system's permission once it helps: when a visit is booked or a notice has come.
 export function AlertsOffer() {
   const isFamily = useSession().user.role === 'guardian';
-  const visits = useAppointments({ view: 'upcoming' }, { enabled: false }).data;
+  const appointments = useAppointments({ view: 'upcoming' }, { enabled: false }).data;
   const notices = useNoticeQuery().data;
   const canAsk = useAlertPermission() === 'default';
   const [isOpen, close] = useSuggestion('alerts');
-  if (!isOpen || !canAsk || !(visits?.length || notices?.length)) return null;
+  if (!isOpen || !canAsk || !(appointments?.length || notices?.length)) return null;
 
   return (
     <Suggestion

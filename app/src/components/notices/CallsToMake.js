@@ -40,7 +40,7 @@ export function CallsToMake() {
   const calls = useCallsToMake().data ?? [];
   const [isOpen, setOpen] = useState(false);
 
-  function openVisit(appointmentId) {
+  function openAppointment(appointmentId) {
     setOpen(false);
     navigation.navigate('AppointmentDetail', { appointmentId });
   }
@@ -68,7 +68,7 @@ export function CallsToMake() {
         {calls.length > 0 ? (
           <View role="list">
             {calls.map(call => (
-              <CallToMake key={call.id} call={call} onOpen={openVisit} />
+              <CallToMake key={call.id} call={call} onOpen={openAppointment} />
             ))}
           </View>
         ) : (

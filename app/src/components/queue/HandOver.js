@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useAvailableActions } from '../../hooks/appointments/useAvailableActions';
 import { useHandOverForm } from '../../hooks/queue/useHandOverForm';
 import { useDesk } from '../../hooks/queue/useQueues';
-import { toast } from '../../utils/toast';
+import { toastChange } from '../../utils/toastChange';
 import { Button, IconButton, Text } from '../common';
 import { FormSheet } from '../inputs';
 import { DoctorChoice, NoDoctorSheet, queuesTaking } from './DoctorChoice';
@@ -19,15 +19,14 @@ function handedOverMessage({ items, left }) {
 
 function HandOverForm({ title, source, queues, onClose }) {
   const form = useHandOverForm(source, queues, result => {
-    if (result.items.length > 0) toast(handedOverMessage(result));
+    if (result.items.length > 0) toastChange(handedOverMessage(result), ...result.items);
     onClose();
   });
   return (
     <FormSheet submitLabel="Hand over" {...{ title, form, onClose }}>
       <DoctorChoice control={form.control} queues={queues} />
       <Text variant="quiet">
-        A visit keeps its time, and a child who is waiting keeps the time waited. The family is
-        told.
+        A visit keeps its time, and a child who is waiting keeps the time waited.
       </Text>
     </FormSheet>
   );

@@ -5,7 +5,7 @@ import { useAppointments } from '../../hooks/appointments/useAppointments';
 import { useNow } from '../../hooks/useNow';
 import { AppointmentList } from '../appointments/AppointmentList';
 import { EmptyState, RowGroup } from '../common';
-import { VisitRow } from '../dayBook/VisitRow';
+import { DayBookRow } from '../dayBook/DayBookRow';
 
 function groupedByDay(appointments) {
   const days = new Map();
@@ -25,7 +25,7 @@ export function ComingDays({ namesSites }) {
     return (
       <RowGroup key={date} title={formatDay(date, dateIn(clinic.timezone, now))}>
         {appointments.map(appointment => (
-          <VisitRow
+          <DayBookRow
             key={appointment.id}
             appointment={appointment}
             note={namesSites && appointment.clinic.name}

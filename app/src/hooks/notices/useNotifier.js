@@ -8,7 +8,7 @@ import { currentToken } from '../../services/session';
 import { conversationInView } from '../../utils/conversationInView';
 import { displayOf } from '../../utils/noticeDisplay';
 import { toast } from '../../utils/toast';
-import { tagOf } from '../../utils/visitAlerts';
+import { tagOf } from '../../utils/appointmentAlerts';
 import { isInForeground, useAppInView } from '../useInView';
 import { useStableCallback } from '../useStableCallback';
 import { useNoticeArrivals } from './useNoticeArrivals';

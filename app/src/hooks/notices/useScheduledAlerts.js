@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useSession } from '../../context/SessionContext';
 import { canSchedule, scheduleNotifications } from '../../services/notices/systemNotifications';
 import { now } from '../../utils/clock';
-import { visitAlerts } from '../../utils/visitAlerts';
+import { appointmentAlerts } from '../../utils/appointmentAlerts';
 import { useAppointments } from '../appointments/useAppointments';
 import { useAlertPermission } from './useAlertPermission';
 
@@ -14,6 +14,7 @@ export function useScheduledAlerts() {
   const { data: appointments } = useAppointments({ view: 'upcoming' }, { enabled });
 
   useEffect(() => {
-    if (enabled && appointments) scheduleNotifications(visitAlerts(appointments, toggles, now()));
+    if (enabled && appointments)
+      scheduleNotifications(appointmentAlerts(appointments, toggles, now()));
   }, [enabled, appointments, toggles]);
 }

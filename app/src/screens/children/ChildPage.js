@@ -1,4 +1,4 @@
-import { NextVisit, RecentRecords, Threads } from '../../components/childPage/ChildSections';
+import { NextAppointment, RecentRecords, Threads } from '../../components/childPage/ChildSections';
 import { QuickActions } from '../../components/childPage/QuickActions';
 import { QueryState, Screen } from '../../components/common';
 import { usableData } from '../../components/common/QueryState';
@@ -16,7 +16,7 @@ export default function ChildPage({ route }) {
           <>
             <ChildCard childId={childId} withCareFacts />
             <QuickActions childId={childId} />
-            <NextVisit childId={childId} />
+            <NextAppointment childId={childId} />
             <RecentRecords childId={childId} />
             <Threads childId={childId} />
             <GuardiansRow childId={childId} />

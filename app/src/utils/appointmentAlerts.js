@@ -34,7 +34,7 @@ function comeInOf({ queue, stranded, child }) {
 }
 
 // `toggles` are the account's `notifications`.
-export const visitAlerts = (appointments, toggles, now) =>
+export const appointmentAlerts = (appointments, toggles, now) =>
   appointments
     .flatMap(appointment =>
       [

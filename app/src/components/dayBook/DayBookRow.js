@@ -24,7 +24,7 @@ export function TimedRow({ startsAt, timezone, children, ...props }) {
   );
 }
 
-export function VisitRow({ appointment, note, onPress }) {
+export function DayBookRow({ appointment, note, onPress }) {
   const { child, startsAt, clinic } = appointment;
   const standing = standingOf(appointment);
   const details = [note, topicOf(appointment)].filter(Boolean).join(' · ');
