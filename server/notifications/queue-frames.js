@@ -70,7 +70,7 @@ export function createQueuePusher(context) {
       const frame = { type: 'queue.updated', doctorId, date, lateMinutes, ...share };
       const text = JSON.stringify(frame);
       stream.sent.set(guardianId, text);
-      if (text !== sentBefore?.get(guardianId)) sockets.sendHere([toUser(guardianId)], frame);
+      if (text !== sentBefore?.get(guardianId)) sockets.sendHere([toUser(guardianId)], frame, text);
     }
   }
 

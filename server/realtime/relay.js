@@ -4,6 +4,7 @@ import pg from 'pg';
 const CHANNEL = 'clinic_events';
 const CHUNK_LENGTH = 7900;
 const MAX_UNSENT = 10_000;
+const ANNOUNCED_WITHIN_MS = 1000;
 const RETRY_MS = 500;
 const PEER_CHECK_INTERVAL_MS = 2000;
 const TIMEOUT_MS = 10_000;
@@ -52,6 +53,7 @@ export async function openRelay(connectionString, log, deliver) {
   let closed = false;
   const peers = new Set();
   let peerCheckDue = false;
+  let skippedAt = -Infinity;
   const hasWork = () => client && (unsent.length > 0 || peerCheckDue);
 
   async function connect() {
@@ -65,6 +67,9 @@ export async function openRelay(connectionString, log, deliver) {
     fresh.on('notification', ({ processId, payload }) => {
       if (processId === fresh.processID) return;
       peers.add(processId);
+      // It was listening before this word of it arrived.
+      if (performance.now() - skippedAt < ANNOUNCED_WITHIN_MS) send('missed');
+      skippedAt = -Infinity;
       read(payload);
     });
     await fresh.connect();
@@ -123,20 +128,25 @@ export async function openRelay(connectionString, log, deliver) {
     });
   }
 
+  // A server that is alone tells nobody. The events of one commit share a statement.
+  function send(name, payload) {
+    if (client && peers.size === 0) return void (skippedAt = performance.now());
+    if (unsent.length >= MAX_UNSENT) unsent = [['missed']];
+    unsent.push([name, payload]);
+    queueMicrotask(flush);
+  }
+
   await connect();
   const peerCheckTimer = setInterval(() => {
     peerCheckDue = true;
     flush();
   }, PEER_CHECK_INTERVAL_MS).unref();
   return {
-    send(name, payload) {
-      if (unsent.length >= MAX_UNSENT) unsent = [['missed']];
-      unsent.push([name, payload]);
-      flush();
-    },
+    send,
     async close() {
       closed = true;
       clearInterval(peerCheckTimer);
+      flush();
       await sending;
       await client?.end();
     },

@@ -8,9 +8,10 @@ export function dropIfBehind(socket) {
   if (socket.bufferedAmount > MAX_UNREAD_BYTES) socket.terminate();
 }
 
-export function writeFrame(socket, text) {
+// `json` is a string, or its bytes.
+export function writeFrame(socket, json) {
   dropIfBehind(socket);
-  socket.send(text);
+  socket.send(json, { binary: false });
 }
 
 // The signed-in sockets of this server, by audience.
@@ -32,11 +33,12 @@ export function createSockets(events) {
     });
   }
 
-  function sendHere(audiences, frame) {
+  // A caller that has the frame's `json` already can pass it.
+  function sendHere(audiences, frame, json) {
     const sockets = socketsOf(audiences);
     if (sockets.size === 0) return;
-    const text = JSON.stringify(frame);
-    for (const socket of sockets) writeFrame(socket, text);
+    const bytes = Buffer.from(json ?? JSON.stringify(frame));
+    for (const socket of sockets) writeFrame(socket, bytes);
   }
 
   events.on('frame', ({ audiences, frame }) => sendHere(audiences, frame));
