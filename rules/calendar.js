@@ -6,8 +6,21 @@ export const DAY = 24 * HOUR;
 
 export const utcDate = instant => new Date(instant).toISOString().slice(0, 10);
 
+// Asking Intl is slow, and clocks change only on a quarter hour.
+const QUARTER_HOUR = 15 * MINUTE;
+const MAX_KNOWN_OFFSETS = 10_000;
+const knownOffsets = new Map();
+
 // How far a zone's clocks are ahead of UTC at an instant, in milliseconds.
-export const offsetAt = (timezone, instant) => tzOffset(timezone, new Date(instant)) * MINUTE;
+export function offsetAt(timezone, instant) {
+  const moment = new Date(instant);
+  const key = `${timezone} ${Math.floor(moment / QUARTER_HOUR)}`;
+  if (!knownOffsets.has(key)) {
+    if (knownOffsets.size >= MAX_KNOWN_OFFSETS) knownOffsets.clear();
+    knownOffsets.set(key, tzOffset(timezone, moment) * MINUTE);
+  }
+  return knownOffsets.get(key);
+}
 
 // The calendar date, as YYYY-MM-DD, that a zone's clocks show at an instant.
 export const dateIn = (timezone, instant) =>
