@@ -1,6 +1,6 @@
-// When a doctor calls nobody. A `day` is `{ appointments, periods, history, queueOrder }`: the open
-// appointments, the history of rules/pace.js, and the hours that the doctor works today, in order,
-// as `periodsOn` gives them.
+// When a doctor calls nobody. A `day` is `{ appointments, periods, history, queueOrder, midnight }`:
+// the open appointments, the history of rules/pace.js, the hours that the doctor works today, in
+// order, as `periodsOn` gives them, and the instant at which the day began.
 import { MINUTE, minutesOf } from './calendar.js';
 import { instantAt, workingBlocksOn } from './hours.js';
 import { USUAL_SLOT_MINUTES } from './queue.js';
@@ -36,36 +36,47 @@ function appointmentAtHand({ appointments, history }, now) {
   );
 }
 
-// The rest of today's breaks, with the time before the start as one, each `{ from, to, isFirm }`.
-// A doctor first sees the families that were due before a break, unless it is firm: time off, or
-// a break that they have begun. One who has started on the visits after it has no break.
+// The rest of today's breaks, with the time before the start as one, each `{ from, to, dueBefore }`.
+// The doctor first sees the families that were due before `dueBefore`. In time off, or a break that
+// they have begun, those are only the ones that were waiting at midnight. One who has started on
+// the visits after a break has none.
 export function breaksOf(day, now) {
-  const { periods } = day;
-  const breaks = periods.map(({ start }, index) => ({
-    from: periods[index - 1]?.end ?? -Infinity,
-    to: start,
-    isFirm: periods[index - 1]?.endsInTimeOff ?? true,
-  }));
+  const { periods, midnight = -Infinity } = day;
+  const breaks = periods.map(({ start }, index) => {
+    const before = periods[index - 1];
+    const dueBefore = before && !before.endsInTimeOff ? before.end : midnight;
+    return { from: before?.end ?? -Infinity, to: start, dueBefore };
+  });
   const last = periods.at(-1);
-  if (last?.endsInTimeOff) breaks.push({ from: last.end, to: Infinity, isFirm: false });
+  if (last?.precedesTimeOff) breaks.push({ from: last.end, to: Infinity, dueBefore: last.end });
 
   const atHand = appointmentAtHand(day, now);
   return breaks
     .filter(({ from, to }) => from < to && to > now && !(from <= now && atHand?.startsAt >= to))
-    .map(pause => (pause.from <= now && !atHand ? { ...pause, isFirm: true } : pause));
+    .map(pause => (pause.from <= now && !atHand ? { ...pause, dueBefore: midnight } : pause));
 }
 
 export const breakAt = (breaks, instant) =>
   breaks.find(({ from, to }) => from <= instant && instant < to);
 
-export const isSeenDuring = (pause, { startsAt }) =>
-  !pause || (!pause.isFirm && startsAt < pause.from);
+export const isSeenDuring = (pause, { startsAt }) => !pause || startsAt < pause.dueBefore;
 
-// When the doctor's hours at other clinics before this appointment end; 0 if there are none.
-export function elsewhereUntil(periods, { clinicId, startsAt }) {
+// The minutes of the breaks that are not over yet and end by an instant. A doctor catches up in them.
+export const breakMinutesUntil = (periods, instant, now) =>
+  periods
+    .slice(1)
+    .map(({ start }, index) => (start > now && start <= instant ? start - periods[index].end : 0))
+    .reduce((total, length) => total + length / MINUTE, 0);
+
+// When the doctor's hours at other clinics before this appointment end; 0 if there are none, and
+// Infinity for a family that came after the doctor had moved on for the day.
+export function elsewhereUntil(periods, { clinicId, type, startsAt, enteredAt, arrivedAt }) {
+  const hereAt = Math.max(startsAt, type === 'clinic' ? (arrivedAt ?? enteredAt ?? 0) : 0);
   // A walk-in may come before the doctor's hours at its clinic begin.
-  const own = periods.find(period => period.clinicId === clinicId && period.end > startsAt);
-  const due = Math.max(startsAt, own?.start ?? 0);
+  const own = periods.find(period => period.clinicId === clinicId && period.end > hereAt);
+  const latest = periods.findLast(period => period.start <= hereAt);
+  if (!own && latest && latest.clinicId !== clinicId) return Infinity;
+  const due = Math.max(hereAt, own?.start ?? 0);
   return periods.findLast(period => period.clinicId !== clinicId && period.end <= due)?.end ?? 0;
 }
 

@@ -190,10 +190,10 @@ export function forecastOf(day, pace, now) {
   const start = {
     waiting: others.filter(child => !child.arrivalAt),
     expected: others.filter(child => child.arrivalAt),
-    breaks: breaksOf(day, now).map(({ from, to, isFirm }) => ({
+    breaks: breaksOf(day, now).map(({ from, to, dueBefore }) => ({
       from: minutesTo(from),
       to: minutesTo(to),
-      isFirm,
+      dueBefore: minutesTo(dueBefore),
     })),
     pace,
     isByBookedTime: day.queueOrder === 'booked',

@@ -81,6 +81,25 @@ test("a child at the doctor's other clinic is not called until the doctor is the
   assert.deepEqual(likelyTimes(day, '11:30'), ['13:00']);
 });
 
+test('a family that comes after the doctor has moved to another clinic is not next, and holds up nobody', () => {
+  const periods = [
+    period('09:00', '12:00', { clinicId: 'a' }),
+    period('13:00', '17:00', { clinicId: 'b' }),
+  ];
+  const dayWith = arrivedAt =>
+    dayOf(
+      [
+        appointment(1, 'checked_in', '11:45', { clinicId: 'a', arrivedAt: at(arrivedAt) }),
+        appointment(2, 'checked_in', '13:15', { clinicId: 'b' }),
+      ],
+      { periods },
+    );
+  assert.equal(waitsOf(dayWith('13:10'), at('13:15')).get(2).queue.isNext, true);
+  assert.deepEqual(likelyTimes(dayWith('13:10'), '13:15'), [null, '13:15']);
+  // One who came in time is still seen by a doctor who overruns.
+  assert.equal(waitsOf(dayWith('11:50'), at('13:15')).get(1).queue.isNext, true);
+});
+
 test('on any day the parts of a card agree, and two servers give the same', () => {
   const visit = fc.record({
     status: fc.constantFrom('booked', 'checked_in', 'checked_in', 'no_show'),

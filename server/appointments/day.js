@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { carriedOverSince, OPEN_STATUSES } from '../../rules/appointment-status.js';
 import { periodsOn } from '../../rules/breaks.js';
 import { dateIn, weekdayOf } from '../../rules/calendar.js';
+import { instantAt } from '../../rules/hours.js';
 import { RECENT_APPOINTMENTS } from '../../rules/pace.js';
 import { closuresBetween, timeOffBetween, weeklyBlocks } from '../clinics/hours.js';
 import { fromJsonRows, jsonRows } from '../database/json-rows.js';
@@ -19,7 +20,8 @@ const wholeRows = (db, doctorId, date, since) =>
     .where('a.doctorId', '=', doctorId)
     .where(belongsToDay(date, since))
     .where(hasStatus([...OPEN_STATUSES, 'no_show']))
-    .orderBy('a.startsAt');
+    .orderBy('a.startsAt')
+    .orderBy('a.id');
 
 const selectRows = precompiled(wholeRows);
 
@@ -61,7 +63,9 @@ function dayLoader(build) {
     const { blocks, timeOff, closures, ...rest } = found;
     const appointments = fromJsonRows(found.appointments);
     const work = workFrom({ blocks, timeOff, closures }, date);
-    return { ...rest, ...work, date, appointments, queueOrder: appointments[0]?.queueOrder };
+    const midnight = instantAt(timezone, date, 0);
+    const queueOrder = appointments[0]?.queueOrder;
+    return { ...rest, ...work, date, midnight, appointments, queueOrder };
   };
 }
 
@@ -86,7 +90,7 @@ export const dayOutlineLoader = more =>
         from appointments a
         where a.doctor_id = ${doctorId} and ${belongsToDay(date, since)}
           and ${hasStatus(OPEN_STATUSES)}
-        order by starts_at),
+        order by starts_at, a.id),
       needed as (
         select case when exists (
           select from outline where status = 'checked_in' and travel_minutes > 0

@@ -9,7 +9,7 @@ export const hasStatus = statuses =>
 export const doctorIsAway = sql`(a.stranded or not exists (
   select from users
   where id = a.doctor_id and role = 'doctor' and active
-    and (a.type = any(consult_types) or not a.scheduled)
+    and (a.type = any(consult_types) or not (a.scheduled or a.overbooked))
     and (clinic_id = a.clinic_id or a.clinic_id = any(array(
       select clinic_id from availability where doctor_id = a.doctor_id)))))`;
 

@@ -1,6 +1,7 @@
 // Changes to a visit that leave its time as it is.
 import { sql } from 'kysely';
 import { NOT_YET_SEEN } from '../../rules/appointment-status.js';
+import { hasBookedTime } from '../../rules/queue.js';
 import { recordChange } from '../appointments/changes.js';
 import { findAppointment, requireAppointment } from '../appointments/view.js';
 import { Refusal } from '../http/refusal.js';
@@ -24,7 +25,7 @@ function columnsFor(before, { reason, wantsEarlier }) {
     columns.reason = reason;
   }
   if (wantsEarlier !== undefined && wantsEarlier !== Boolean(before.wantsEarlierSince)) {
-    if (wantsEarlier && (before.status !== 'booked' || !before.scheduled)) {
+    if (wantsEarlier && (before.status !== 'booked' || !hasBookedTime(before))) {
       throw new Refusal(
         'wrong_status',
         'Only a visit that is still booked can get an earlier time.',

@@ -1,5 +1,6 @@
 // Keeps the notices that follow from a doctor's queue in step with it.
 import { sql } from 'kysely';
+import { breakMinutesUntil } from '../../rules/breaks.js';
 import { HOUR } from '../../rules/calendar.js';
 import { inQueueOrder, isAway, lateMinutesOf } from '../../rules/queue.js';
 import { lateStepOf, turnsOf } from '../../rules/turns.js';
@@ -25,7 +26,8 @@ function trueNews(day, now) {
   const lateMinutes = lateMinutesOf(inQueueOrder(day.appointments), now);
   const turns = turnsOf(day, now).map(([kind, { id }]) => ({ kind, appointmentId: id }));
   const delays = day.appointments.flatMap(row => {
-    const minutes = lateStepOf(row, lateMinutes, now);
+    const caughtUp = breakMinutesUntil(day.periods, row.startsAt, now);
+    const minutes = lateStepOf(row, lateMinutes - caughtUp, now);
     return minutes > 0 ? { kind: 'late', appointmentId: row.id, minutes } : [];
   });
   return [...turns, ...delays];

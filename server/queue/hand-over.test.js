@@ -81,6 +81,22 @@ test("a booked visit takes the new doctor's slot if it is free, and keeps its ti
   assert.deepEqual([await isFree(doctor), await isFree(colleague)], [true, false]);
 });
 
+test('one that got no slot is still a booking: it can ask for an earlier time, and lose its doctor', async () => {
+  await bookedFamily(practice, colleague, 240);
+  const family = await bookedFamily(practice, doctor, 240);
+  const path = `/appointments/${family.appointment.id}`;
+  await handOver(family, colleague);
+  assert.equal((await family.ok.patch(path, { wantsEarlier: true })).wantsEarlier, true);
+
+  const takeOff = (start, end) =>
+    desk.ok.post(`/doctors/${colleague.id}/blocked-dates`, { date: TODAY, start, end });
+  await takeOff('11:00', '12:00');
+  assert.equal((await family.ok.get(path)).stranded, false);
+  await takeOff('13:30', '17:00');
+  assert.equal((await family.ok.get(path)).stranded, true);
+  assert.ok((await noticeKindsOf(family)).includes('stranded'));
+});
+
 test("a sick doctor's whole day goes at once, but for what the colleague does not offer", async () => {
   const taker = await practice.addDoctor({ clinic, consultTypes: ['clinic', 'video'] });
   const call = await bookedFamily(practice, doctor, -20, { name: 'Call', type: 'video' });

@@ -121,6 +121,25 @@ test("nobody is next before the doctor's start, in a break or in time off", asyn
   }
 });
 
+test("a doctor who has gone home at lunch calls nobody, and the afternoon is spared the morning's lateness", async () => {
+  const block = (start, end) => ({ weekday: 1, start, end, slotMinutes: 15 });
+  const hours = [block('09:00', '12:00'), block('13:00', '17:00')];
+  doctor = await practice.addDoctor({ clinic: desk.clinic, hours });
+  practice.clock.set(at('11:15', TODAY));
+  const [waiting] = await queueUp('A');
+  const morning = await bookedFamily(practice, doctor, 30);
+  const afternoon = await bookedFamily(practice, doctor, 105);
+  practice.clock.set(at('11:44', TODAY));
+  await refreshTurnNotices(practice.context);
+  assert.deepEqual([await noticeKindsOf(morning), await noticeKindsOf(afternoon)], [['late'], []]);
+
+  const timeOff = { date: TODAY, start: '12:30', end: '17:00' };
+  await desk.ok.post(`/doctors/${doctor.id}/blocked-dates`, timeOff);
+  practice.clock.set(at('13:00', TODAY));
+  const { queue, forecast } = await waiting.ok.get(`/appointments/${waiting.appointment.id}`);
+  assert.deepEqual([queue.isNext, forecast], [false, null]);
+});
+
 test('a forecast and lateness are there before check-in, and move while a consult overruns', async () => {
   const [first, waiting] = await queueUp('A', 'B');
   const expected = await bookedFamily(practice, doctor, 31);
@@ -189,7 +208,9 @@ test('a call that waits at midnight stays in the queue and on Home, and can be s
   assert.deepEqual(await names(), ['Owl', 'Lark']);
   assert.deepEqual((await desk.ok.get('/queues')).unfinished, []);
   const [upcoming] = (await family.ok.get('/appointments?view=upcoming')).items;
-  assert.equal(upcoming.queue.position, 1);
+  const { position, isNext } = upcoming.queue;
+  assert.deepEqual([position, isNext], [1, true]);
+  assert.ok(Date.parse(upcoming.forecast.likelyAt) <= Date.now() + 5 * MINUTE);
   const called = await doctor.ok.post(`${queuePath}/call-next`);
   assert.deepEqual([called.id, called.roomOpen], [family.appointment.id, true]);
   await family.ok.post(`/appointments/${called.id}/call-token`);
