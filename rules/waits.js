@@ -23,6 +23,20 @@ function clockTimesOf({ earliest, likely, latest }, now) {
   };
 }
 
+// Rounding moves the range's ends back and forth as the clock runs. A sum that it would take in and
+// leave out by turns is always taken in, so that the card does not flip between two answers.
+function steadied(forecast, { earliest, latest }, waitMinutes, now) {
+  const slack = STEP_MINUTES / 2;
+  const highest = Math.max(latest, earliest + STEP_MINUTES) + slack;
+  if (waitMinutes < earliest - slack || waitMinutes > highest) return forecast;
+  const steps = (now + waitMinutes * MINUTE) / STEP;
+  return {
+    ...forecast,
+    earliestAt: new Date(Math.min(forecast.earliestAt, Math.floor(steps) * STEP)),
+    latestAt: new Date(Math.max(forecast.latestAt, Math.ceil(steps) * STEP)),
+  };
+}
+
 // The schedule's own sum leads unless the forecast rules it out. Until the doctor's pace is known,
 // a range is given only to say so.
 function minutesOf(waitMinutes, forecast, isPaceKnown, now) {
@@ -68,6 +82,7 @@ export function waitsOf(day, instant) {
   for (const entry of inQueueOrder(day.appointments)) {
     const { count = 0, waitMinutes = 0 } = aheadAt.get(entry.clinicId) ?? {};
     const wait = waits.get(entry.id);
+    wait.forecast &&= steadied(wait.forecast, forecastFor(entry), waitMinutes, now);
     wait.queue = {
       position: count + 1,
       waitMinutes,

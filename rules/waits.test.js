@@ -100,6 +100,20 @@ test('a family that comes after the doctor has moved to another clinic is not ne
   assert.equal(waitsOf(dayWith('11:50'), at('13:15')).get(1).queue.isNext, true);
 });
 
+test('while a queue stands still, no card flips between the sum of the slots and the forecast', () => {
+  const queue = Array.from({ length: 8 }, (_, index) => appointment(index, 'checked_in', '10:00'));
+  for (let minutes = 8; minutes <= 22; minutes++) {
+    const day = dayOf(queue, { history: consults(60, 15, minutes) });
+    const leadsWithSum = time =>
+      [...waitsOf(day, at(time)).values()].map(
+        ({ queue }) => queue.likelyMinutes === queue.waitMinutes,
+      );
+    for (const time of ['10:01', '10:02', '10:03', '10:04']) {
+      assert.deepEqual(leadsWithSum(time), leadsWithSum('10:00'), `${minutes} min, at ${time}`);
+    }
+  }
+});
+
 test('on any day the parts of a card agree, and two servers give the same', () => {
   const visit = fc.record({
     status: fc.constantFrom('booked', 'checked_in', 'checked_in', 'no_show'),

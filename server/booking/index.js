@@ -3,7 +3,6 @@ import { appointmentChanges, newBooking, newTime } from '../../rules/schemas/boo
 import { idParams } from '../../rules/schemas/common.js';
 import { viewWithQueue } from '../appointments/queue-view.js';
 import { appointmentReply } from '../appointments/replies.js';
-import { appointmentView } from '../appointments/view.js';
 import { bookAppointment } from './book.js';
 import { editAppointment } from './edit.js';
 import { rescheduleAppointment } from './reschedule.js';
@@ -21,8 +20,7 @@ const routes = [
     otherReplies: { 200: appointmentReply },
     async handle(context, { actor, body, response }) {
       const { row, isRepeat } = await bookAppointment(context, actor, body);
-      if (!isRepeat) return appointmentView(row);
-      response.status(200);
+      if (isRepeat) response.status(200);
       return viewWithQueue(context, row);
     },
   },

@@ -140,6 +140,16 @@ test("a doctor who has gone home at lunch calls nobody, and the afternoon is spa
   assert.deepEqual([queue.isNext, forecast], [false, null]);
 });
 
+test('a booking for today has its forecast at once', async () => {
+  const family = await practice.addFamily();
+  const booking = { childId: family.child.id, doctorId: doctor.id, type: 'clinic' };
+  const { forecast } = await family.ok.post('/appointments', {
+    ...booking,
+    startsAt: at('14:00', TODAY),
+  });
+  assert.ok(forecast.earliestAt <= at('14:00', TODAY) && at('14:00', TODAY) <= forecast.latestAt);
+});
+
 test('a forecast and lateness are there before check-in, and move while a consult overruns', async () => {
   const [first, waiting] = await queueUp('A', 'B');
   const expected = await bookedFamily(practice, doctor, 31);
