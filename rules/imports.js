@@ -14,7 +14,7 @@ export const IMPORT_FIELDS = {
   childLastName: { label: "Child's last name" },
   dateOfBirth: { label: 'Date of birth', required: true },
   sex: { label: 'Sex', required: true },
-  allergies: { label: 'Allergies' },
+  allergies: { label: 'Allergies', manyColumns: true },
 };
 
 // Invitations on paper are made this many at a time.

@@ -8,6 +8,8 @@ const CHILD = '(?:child|patient|kid)s?';
 const OWNER = `(?:(?:${GUARDIAN} )+(?:1 )?|contact |primary |home )?`;
 const NAME = '(?: (?:(?:full|first|given) ?)?name)?';
 const LAST_NAME = '(?:last ?name|surname|family name)';
+const ABOUT_ALLERGIES =
+  '(?:allergist.*|allerg\\w+ (?:reactions?|severity|date|reviewed.*|updated.*))';
 
 // For each field, the headings that stand for it, likeliest first.
 const HEADINGS = Object.entries({
@@ -22,32 +24,34 @@ const HEADINGS = Object.entries({
   childLastName: [`${CHILD} ${LAST_NAME}`, LAST_NAME],
   dateOfBirth: [`(?:${CHILD} )?(?:date of birth|birth ?date|birthday|dob|d o b|born)(?: [dmy ]+)?`],
   sex: [`(?:${CHILD} )?(?:sex|gender)(?: m f| f m| at birth)?`],
-  allergies: ['(?!no ).*allerg.*'],
+  allergies: [`(?!no |${ABOUT_ALLERGIES}$).*allerg.*`],
 }).map(([field, forms]) => [field, forms.map(form => new RegExp(`^${form}$`))]);
 
 const headingKey = heading =>
   searchKey(heading.slice(0, 80).replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2'));
 
+// Gives each column's field, or null.
 function matchHeadings(cells) {
   const keys = cells.map(headingKey);
-  const columns = {};
+  const fields = cells.map(() => null);
   for (const [field, forms] of HEADINGS) {
-    const found = forms.map(form => keys.findIndex(key => form.test(key))).find(at => at >= 0);
-    if (found !== undefined) columns[field] = found;
+    const found = forms.flatMap(form => [...keys.keys()].filter(at => form.test(keys[at])));
+    const taken = IMPORT_FIELDS[field].manyColumns ? found : found.slice(0, 1);
+    for (const at of taken) fields[at] ??= field;
   }
-  return columns;
+  return fields;
 }
 
 const filledCells = cells => cells.filter(cell => cell.trim()).length;
 
 // The table is where the most headings are known or, failing that, the first of the fullest rows.
-// Gives { rows, headingIndex, columns }, or undefined for a file with nothing in it.
+// Gives { rows, headingIndex, fields }, or undefined for a file with nothing in it.
 export function findTable(sheets) {
   const candidates = sheets.flatMap(rows =>
     rows.slice(0, MAX_HEADING_ROW).map((cells, headingIndex) => {
-      const columns = matchHeadings(cells);
-      const known = Object.keys(columns).length;
-      return { rows, headingIndex, columns, known, filled: filledCells(cells) };
+      const fields = matchHeadings(cells);
+      const known = new Set(fields.filter(Boolean)).size;
+      return { rows, headingIndex, fields, known, filled: filledCells(cells) };
     }),
   );
   // One known word may be chance, as in a title.
@@ -57,7 +61,7 @@ export function findTable(sheets) {
     .sort((one, other) => weight(other) - weight(one) || other.filled - one.filled)[0];
 }
 
-export const missingFields = columns =>
+export const missingFields = fields =>
   Object.keys(IMPORT_FIELDS).filter(
-    field => IMPORT_FIELDS[field].required && columns[field] === undefined,
+    field => IMPORT_FIELDS[field].required && !fields.includes(field),
   );

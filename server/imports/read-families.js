@@ -16,7 +16,7 @@ const byRow = (one, other) => one.row - other.row;
 async function readTable(bytes) {
   const table = findTable(await readSheets(bytes));
   if (!table) throw invalid({ file: 'This file is empty.' });
-  const { rows, headingIndex, columns } = table;
+  const { rows, headingIndex, fields } = table;
   const records = rows
     .map((cells, index) => ({ cells, row: index + 1 }))
     .filter(({ cells, row }) => row > headingIndex + 1 && cells.some(cell => cell.trim()));
@@ -26,22 +26,22 @@ async function readTable(bytes) {
     const message = `This file has more than ${MAX_COLUMNS} columns. Delete those not needed.`;
     throw new Refusal('too_large', message);
   }
-  return { headings, records, columns };
+  return { headings, records, fields };
 }
 
 // Gives [{ heading, example, field }]: what the desk needs to check how columns were matched.
 export async function readColumns(bytes) {
-  const { headings, records, columns } = await readTable(bytes);
+  const { headings, records, fields } = await readTable(bytes);
   const shown = cell => cleanCell(cell).slice(0, SHOWN_LENGTH).toWellFormed();
   return headings.cells.slice(0, MAX_COLUMNS).map((heading, index) => ({
     heading: shown(heading),
     example: shown(records.find(({ cells }) => cells[index]?.trim())?.cells[index]),
-    field: Object.keys(columns).find(field => columns[field] === index) ?? null,
+    field: fields[index],
   }));
 }
 
-function checkColumns(columns) {
-  const labels = missingFields(columns).map(field => IMPORT_FIELDS[field].label);
+function checkColumns(fields) {
+  const labels = missingFields(fields).map(field => IMPORT_FIELDS[field].label);
   if (labels.length === 0) return;
   throw invalid({ columns: `No column is matched to: ${labels.join(', ')}.` });
 }
@@ -57,25 +57,24 @@ function dateReader(texts, givenOrder, today) {
   });
 }
 
-// `fields` names each column's field in turn, in place of the match by headings.
-export async function readFamilies(bytes, { fields, dateOrder, today, settings }) {
+// `options.fields` names each column's field in turn, in place of the match by headings.
+export async function readFamilies(bytes, options) {
+  const { dateOrder, today, settings } = options;
   const { headings, records, ...table } = await readTable(bytes);
-  const columns = fields
-    ? Object.fromEntries(fields.map((field, index) => [field, index]))
-    : table.columns;
-  checkColumns(columns);
-  const birthDateIn = ({ cells }) => cleanCell(cells[columns.dateOfBirth]);
+  const fields = options.fields ?? table.fields;
+  checkColumns(fields);
+  const birthDateIn = ({ cells }) => cleanCell(cells[fields.indexOf('dateOfBirth')]);
   const { mdy, dmy } = dateReadings(birthDateIn(headings), today);
   const hasHeadings = !mdy && !dmy;
   if (!hasHeadings) records.unshift(headings);
   if (records.length === 0) throw invalid({ file: 'This file has no rows under its headings.' });
 
   const dateOf = dateReader(records.map(birthDateIn), dateOrder, today);
-  const options = { columns, width: headings.cells.length, settings, dateOf, today };
+  const rowOptions = { fields, width: headings.cells.length, settings, dateOf, today };
   const [accepted, rejected] = [[], []];
   for (const { row, cells } of records) {
     try {
-      accepted.push({ row, ...readRow(cells, options) });
+      accepted.push({ row, ...readRow(cells, rowOptions) });
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       rejected.push({ row, message: error.message });

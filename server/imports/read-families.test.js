@@ -82,6 +82,7 @@ const SAVED_AS = {
   'old Mac line ends': TEXT.replaceAll('\n', '\r'),
   'mixed line ends': TEXT.replace('\n', '\r\n'),
   'blank lines and bare separators': `${TEXT.replace('\n', '\n\n  \n')}\n,,,,,,\n\n`,
+  'more empty rows than the limit': TEXT + '\n,'.repeat(MAX_IMPORT_ROWS + 100),
   semicolons: csvOf(TABLE, { delimiter: ';' }),
   'a line that names the separator': `sep=;\n${csvOf(TABLE, { delimiter: ';' })}\n`,
   'quotation marks around every cell': csvOf(TABLE, { quotes: true }),
@@ -98,6 +99,9 @@ const SAVED_AS = {
   ),
   'sexes in words': csvOf(withColumn('Sex', sex => ({ F: 'female', M: 'Male' })[sex])),
   'stand-ins for empty cells': csvOf(TABLE.map(row => row.map(cell => cell || 'N/A'))),
+  '"None" for no address or number': csvOf(
+    TABLE.map(row => row.map((cell, at) => cell || (at < 3 ? 'None' : ''))),
+  ),
   'dates as serial numbers': csvOf(withColumn('Date of birth', serialOf)),
   ...Object.fromEntries(
     ['M/d/yyyy', 'dd/MM/yyyy', 'dd.MM.yy', 'M/d/yy h:mm a', 'yyyy/MM/dd', 'yyyyMMdd']
@@ -123,6 +127,29 @@ test('first and last names are joined, and a whole name is not doubled', async (
   );
   const [{ guardian, children }] = families;
   assert.deepEqual([guardian.fullName, children[0].fullName], ['Ana Cruz', 'Leo Cruz']);
+});
+
+test('every column of allergies is read, and a yes or no is no allergy', async () => {
+  const headings = ['Has allergies?', 'Drug allergies', 'Food allergies', 'Allergy severity'];
+  const cases = [
+    [['', 'None', 'Peanuts', 'Severe'], ['Peanuts'], false],
+    [['Y', 'Penicillin', 'Egg; Soy', ''], ['Penicillin', 'Egg', 'Soy'], false],
+    [['Yes', '', '', ''], ['Unnamed allergy'], false],
+    [['', '', 'None', ''], [], false],
+    [['N', 'N.K.D.A.', 'None reported', ''], [], true],
+    [['', 'Unk', '', ''], [], false],
+  ];
+  const bytes = csvOf([
+    ['Parent', 'Child', 'DOB', 'Sex', ...headings],
+    ...cases.map(([cells], at) => [`Parent ${at}`, 'Leo', '2020-01-31', 'M', ...cells]),
+  ]);
+  const { families } = await read(bytes);
+  assert.deepEqual(
+    families.map(({ children: [leo] }) => [leo.allergies, leo.noKnownAllergies]),
+    cases.map(([, ...expected]) => expected),
+  );
+  const fields = (await readColumns(bytes)).map(({ field }) => field);
+  assert.deepEqual((await read(bytes, { fields })).families, families, 'as the screen sends them');
 });
 
 test('unknown headings are shown with an example, and can be matched', async () => {
@@ -201,6 +228,7 @@ test('a file that cannot be read is refused with its cause', async () => {
     [csvOf([HEADINGS]), 'invalid', /no rows/],
     [TEXT.replace('Ara', '"Ara'), 'invalid', /Row 5 has a quotation mark/],
     [workbook.subarray(0, -200), 'invalid', /damaged/],
+    ['\x1b$)C\x0eabc\x0f'.repeat(30), 'invalid', /damaged/],
     [pdfOf(), 'unsupported_type', /CSV or xlsx/],
     [TEXT + '\na,b'.repeat(MAX_IMPORT_ROWS), 'too_large', /100,000 rows/],
     [zipSync({ ...unzipSync(workbook), 'xl/big.xml': padding }), 'too_large', /80 MB/],

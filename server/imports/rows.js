@@ -12,8 +12,11 @@ const SEXES = [
   ['m', /^(m|male|boy)$/],
   ['other', /^(o|x|other|intersex|non ?binary)$/],
 ];
-const NOT_FILLED_IN = /^(|n ?a|unknown|not recorded|null)$/;
-const NO_ALLERGIES = /^(no|none|nil|nkd?a|none known|no (known )?(drug )?allergies( known)?)$/;
+const NOT_FILLED_IN = /^(|n ?a|unk|unknown|not recorded|null)$/;
+const NO_CONTACT = /^(no|none|nil|no (e ?mail|phone))$/;
+const NO_ALLERGIES =
+  /^(n|no|false|n ?k ?d? ?a|(none|nil)( known| reported)?|no (known )?(drug )?allerg(y|ies)( known| reported)?)$/;
+const SOME_ALLERGY = /^(y|yes|true)$/;
 
 export const cleanCell = (cell = '') =>
   cell
@@ -29,6 +32,8 @@ const refuse = message => {
 const quoted = text => `"${text.length > 40 ? `${text.slice(0, 40).toWellFormed()}…` : text}"`;
 
 const unlessBlank = text => (NOT_FILLED_IN.test(searchKey(text)) ? null : text);
+
+const unlessNoContact = text => (NO_CONTACT.test(searchKey(text)) ? null : unlessBlank(text));
 
 // A column of last names may stand beside one of whole names.
 function readName(name, lastName, whenMissing) {
@@ -62,34 +67,41 @@ function readSex(text) {
   return sex ?? refuse(`The sex ${quoted(text)} is not understood. Write F, M or Other.`);
 }
 
-function readAllergies(cell = '') {
-  const lines = cell.split('\n').map(cleanCell).join('\n');
+function readAllergies(cells) {
+  const lines = cells.flatMap(cell => cell.split('\n').map(cleanCell)).join('\n');
   const noted = withTypedAllergies([], lines).filter(unlessBlank);
-  const allergies = noted.filter(allergy => !NO_ALLERGIES.test(searchKey(allergy)));
+  const present = noted.filter(allergy => !NO_ALLERGIES.test(searchKey(allergy)));
+  const named = present.filter(allergy => !SOME_ALLERGY.test(searchKey(allergy)));
+  // A bare "Yes" must still warn the doctor.
+  const allergies = present.length > 0 && named.length === 0 ? ['Unnamed allergy'] : named;
   const problem = listProblem('allergies', allergies);
   if (problem) refuse(`The allergies cannot be saved. ${problem}`);
-  return { allergies, noKnownAllergies: noted.length > 0 && allergies.length === 0 };
+  // "None" under food says nothing about an empty cell under drugs.
+  const isRecorded = noted.length > 0 && cells.every(unlessBlank);
+  return { allergies, noKnownAllergies: isRecorded && allergies.length === 0 };
 }
 
 // Throws a Refusal that names the row's first fault.
-export function readRow(cells, { columns, width, settings, ...dates }) {
+export function readRow(cells, { fields, width, settings, ...dates }) {
   // A comma in a cell without quotation marks shifts the cells, or cuts a list of allergies short.
   if (cells.slice(width).some(cleanCell))
     refuse('This row has more cells than there are headings.');
-  const text = field => cleanCell(cells[columns[field]]);
+  const text = field => cleanCell(cells[fields.indexOf(field)]);
   const nameOf = (person, whenMissing) =>
     readName(text(`${person}Name`), text(`${person}LastName`), whenMissing);
   return {
     guardian: {
       fullName: nameOf('guardian', "The guardian's name is missing."),
-      email: readEmail(unlessBlank(text('email'))),
-      phone: readPhoneCell(unlessBlank(text('phone')), settings),
+      email: readEmail(unlessNoContact(text('email'))),
+      phone: readPhoneCell(unlessNoContact(text('phone')), settings),
     },
     child: {
       fullName: nameOf('child', "The child's name is missing."),
       dateOfBirth: readBirthDate(text('dateOfBirth'), dates),
       sex: readSex(text('sex')),
-      ...readAllergies(cells[columns.allergies]),
+      ...readAllergies(
+        fields.flatMap((field, at) => (field === 'allergies' ? (cells[at] ?? '') : [])),
+      ),
     },
   };
 }

@@ -43,8 +43,18 @@ async function readWorkbook(bytes) {
   }
 }
 
+// Excel saves a line of bare separators for every formatted row, often down to the sheet's end.
+function withoutEmptyTail(text) {
+  let end = text.length;
+  while (end > 0 && '\n\t ,;'.includes(text[end - 1])) end--;
+  const lineEnd = text.indexOf('\n', end);
+  return lineEnd < 0 ? text : text.slice(0, lineEnd);
+}
+
 function readDelimited(bytes) {
-  const text = iconv.decode(bytes, chardet.detect(bytes)).replace(/\r\n?/g, '\n');
+  const encoding = chardet.detect(bytes);
+  if (!iconv.encodingExists(encoding)) throw unreadable();
+  const text = withoutEmptyTail(iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n'));
   const preview = MAX_HEADING_ROW + MAX_IMPORT_ROWS + 1;
   const { data, errors, meta } = Papa.parse(text, { preview });
   if (meta.truncated) throw tooManyRows();

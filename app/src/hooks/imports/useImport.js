@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+import { IMPORT_FIELDS } from '../../../../rules/imports.js';
 import { importFamilies, pickSpreadsheet, readColumns } from '../../services/imports';
 import { deleteLocalFile } from '../../services/localFiles';
 import { queryKeys } from '../../services/queryKeys';
@@ -43,9 +44,10 @@ export function useImport({ file, columns: matched }) {
   });
   useEffect(() => socket.on('import.progress', ({ done, total }) => setShare(done / total)), []);
 
-  // A field has one column, so the column that had it is left out.
+  // Most fields have one column, so the column that had it is left out.
   function match(index, field) {
-    const withoutField = column => (column.field === field ? { ...column, field: null } : column);
+    const losesField = column => column.field === field && !IMPORT_FIELDS[field]?.manyColumns;
+    const withoutField = column => (losesField(column) ? { ...column, field: null } : column);
     setColumns(
       columns.map((column, at) => (at === index ? { ...column, field } : withoutField(column))),
     );
