@@ -65,7 +65,7 @@ function DoctorChoice({ doctor, fitting, isPrimary, ...props }) {
 // `firstAvailable` are that card's props.
 export function DoctorPicker({ doctors, chosen, onChoose, firstAvailable }) {
   const { user } = useSession();
-  const { primaryId, purpose } = firstAvailable;
+  const { primaryId, purpose } = firstAvailable ?? {};
   const clinics = new Map(doctors.flatMap(sitesOf).map(({ id, name }) => [id, name]));
   const choosesClinic = clinics.size > 1 && (doctors.length > FEW_DOCTORS || user.role === 'staff');
   const [search, setSearch] = useState('');
@@ -97,10 +97,14 @@ export function DoctorPicker({ doctors, chosen, onChoose, firstAvailable }) {
           ))}
         </View>
       ) : null}
-      <FirstAvailable {...firstAvailable} {...{ doctors, clinicId }} />
-      <Text variant="heading" className="px-1">
-        Or choose a doctor
-      </Text>
+      {firstAvailable ? (
+        <>
+          <FirstAvailable {...firstAvailable} {...{ doctors, clinicId }} />
+          <Text variant="heading" className="px-1">
+            Or choose a doctor
+          </Text>
+        </>
+      ) : null}
       {doctors.length > FEW_DOCTORS ? (
         <SearchField label="Search by name or specialty" value={search} onChange={setSearch} />
       ) : null}
