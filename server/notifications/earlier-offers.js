@@ -127,7 +127,9 @@ export async function updateOffersForAppointment(context, trx, change) {
       notice => notice.appointmentId === before.id,
     );
   }
-  if ((action === 'cancelled' || hasMoved) && before.scheduled && before.startsAt > Date.now()) {
+  // A visit is handed over because its doctor cannot see anyone then.
+  const freesSlot = action === 'cancelled' || (hasMoved && action !== 'handed_over');
+  if (freesSlot && before.scheduled && before.startsAt > Date.now()) {
     await offerVacatedSlot(context, trx, before);
   }
 }

@@ -97,6 +97,19 @@ test('one that got no slot is still a booking: it can ask for an earlier time, a
   assert.ok((await noticeKindsOf(family)).includes('stranded'));
 });
 
+test('the slot that a sick doctor gives up is offered to nobody', async () => {
+  const keen = await bookedFamily(practice, doctor, 24 * 60);
+  await keen.ok.patch(`/appointments/${keen.appointment.id}`, { wantsEarlier: true });
+  const bookAt = async time => {
+    const { child } = await practice.addFamily();
+    return practice.addAppointment({ child, doctor, startsAt: at(time, TODAY) });
+  };
+  await handOver({ appointment: await bookAt('15:00') }, colleague);
+  assert.deepEqual(await noticeKindsOf(keen), []);
+  await act(desk, 'cancel', await bookAt('16:00'));
+  assert.deepEqual(await noticeKindsOf(keen), ['earlier_slot']);
+});
+
 test("a sick doctor's whole day goes at once, but for what the colleague does not offer", async () => {
   const taker = await practice.addDoctor({ clinic, consultTypes: ['clinic', 'video'] });
   const call = await bookedFamily(practice, doctor, -20, { name: 'Call', type: 'video' });

@@ -28,6 +28,11 @@ function HandOverForm({ title, source, queues, onClose }) {
       <Text variant="quiet">
         A visit keeps its time, and a child who is waiting keeps the time waited.
       </Text>
+      {source.staysBookable ? (
+        <Text variant="quiet">
+          If the doctor is leaving, give them time off too, or families can book the freed slots.
+        </Text>
+      ) : null}
     </FormSheet>
   );
 }
@@ -83,7 +88,7 @@ export function HandOverAllButton({ doctor, isUrgent }) {
       {isOpen ? (
         <HandOverSheet
           title={title}
-          source={{ doctorId: doctor.id }}
+          source={{ doctorId: doctor.id, staysBookable: !isUrgent }}
           onClose={() => setOpen(false)}
         />
       ) : null}
