@@ -2,6 +2,7 @@ import { csvOf, HEADINGS, xlsxOf } from '../server/testing/spreadsheets.js';
 import { DESK, expect, expectAccessible, snap } from './support/index.js';
 import { watchPrinting } from './support/invitations.js';
 import { button, radio, row } from './support/locators.js';
+import { loseNextReply } from './support/slips.js';
 import { testWithMail as test } from './support/with-mail.js';
 
 const ROWS = [
@@ -52,7 +53,10 @@ test('the desk matches columns, previews, imports and invites everyone', async (
   await button(page, 'Mail them').click();
   expect((await mailbox.next('jose@example.org')).text).toMatch(/\w{4}-\w{4}-\w{4}/);
   const printed = await watchPrinting(page);
+  await loseNextReply(page, '**/invitations/printed');
   await button(page, 'Print 1 invitation').click();
+  await expect(page.getByText('Not invited yet: 0.')).toBeVisible();
+  await button(page, 'Try printing again').click();
   await expect.poll(printed).toEqual([expect.stringMatching(/Una <b>O'Hara.*\w{4}-\w{4}-/s)]);
 
   const corrected = ROWS.with(3, ROWS[3].with(1, 'min@example.org'));

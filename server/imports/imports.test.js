@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { after, test } from 'node:test';
@@ -64,7 +65,11 @@ test('an imported family has no access and no mail until it is invited', async (
 
 test('families with no address are invited on paper, each once', async () => {
   await importRows([['Oda Vik', '', '2125550170', 'Tor Vik', '2020-01-31', 'M']]);
-  const { items } = await desk.ok.post('/imports/invitations/printed');
+  const request = { clientId: randomUUID() };
+  const lost = await desk.ok.post('/imports/invitations/printed', request);
+  const { items } = await desk.ok.post('/imports/invitations/printed', request);
+  const familiesOn = slips => slips.map(({ code, ...slip }) => slip);
+  assert.deepEqual(familiesOn(items), familiesOn(lost.items));
   assert.deepEqual((await desk.ok.post('/imports/invitations/printed')).items, []);
   const { code } = items.find(({ fullName }) => fullName === 'Oda Vik');
   const parent = await practice.addGuardian();

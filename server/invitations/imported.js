@@ -1,4 +1,5 @@
 // Families from a spreadsheet get no access and no mail until the desk invites them.
+import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { PRINTED_INVITATIONS } from '../../rules/imports.js';
 import { changeAccess, isProtected } from '../access/approvals.js';
@@ -6,6 +7,7 @@ import { childIdsOf, guardianIdsOf } from '../access/guardians.js';
 import { Refusal } from '../http/refusal.js';
 import { newInvitationCode } from './codes.js';
 import { insertInvitation } from './issue.js';
+import { selectOpenInvitations } from './store.js';
 
 // Each batch is a short transaction, so that other requests get their turn.
 const BATCH = 200;
@@ -74,13 +76,34 @@ export async function inviteImported(context, actor) {
   return { ...outcome, withoutAddress: (await countUninvited(context.db)).withoutAddress };
 }
 
+// Only hashes are stored, so a batch whose reply was lost gets new codes.
+async function renewCodes(trx, actor, printId, secrets) {
+  const familyName = sql`(select full_name from users where id = coalesce(invitations.guardian_id,
+    (select guardian_id from children where id = invitations.child_ids[1])))`;
+  const lost = await selectOpenInvitations(trx)
+    .select(familyName.as('fullName'))
+    .where(eb => eb.and({ printId, invitedBy: actor.id }))
+    .execute();
+  return Promise.all(
+    lost.map(async ({ id, expiresAt, approvalId, fullName }, index) => {
+      const { code, codeDigest } = secrets[index];
+      await trx.updateTable('invitations').set({ codeDigest }).where('id', '=', id).execute();
+      return { id, code, expiresAt, approvalId, fullName };
+    }),
+  );
+}
+
 // Gives the codes of the next families that no mail can reach, for the desk to print.
-export async function inviteOnPaper(context, actor) {
-  const { withAddress, withoutAddress } = await countUninvited(context.db);
-  const sendsMail = context.mail.available;
-  const left = sendsMail ? withoutAddress : withAddress + withoutAddress;
-  const secrets = await newCodes(Math.min(left, PRINTED_INVITATIONS));
-  const condition = sendsMail ? sql`email is null` : sql`true`;
-  const made = await changeAccess(context, trx => inviteBatch(trx, actor, condition, secrets));
-  return made.sort((one, other) => one.fullName.localeCompare(other.fullName));
+export async function inviteOnPaper(context, actor, { clientId = randomUUID() }) {
+  const secrets = await newCodes(PRINTED_INVITATIONS);
+  const condition = context.mail.available ? sql`email is null` : sql`true`;
+  const slips = await changeAccess(context, async trx => {
+    const renewed = await renewCodes(trx, actor, clientId, secrets);
+    if (renewed.length > 0) return renewed;
+    const made = await inviteBatch(trx, actor, condition, secrets);
+    const ids = made.map(({ id }) => id);
+    await sql`update invitations set print_id = ${clientId} where id = any(${ids})`.execute(trx);
+    return made;
+  });
+  return slips.sort((one, other) => one.fullName.localeCompare(other.fullName));
 }

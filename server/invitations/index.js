@@ -1,3 +1,4 @@
+import * as z from 'zod';
 import { CARE_ROLES } from '../../rules/roles.js';
 import { id, idParams } from '../../rules/schemas/common.js';
 import { invitationAcceptance, newInvitation } from '../../rules/schemas/invitations.js';
@@ -110,10 +111,14 @@ const routes = [
   {
     method: 'POST',
     path: '/imports/invitations/printed',
-    summary: 'Invite the next imported families that no mail can reach, and get their codes',
+    summary:
+      'Invite the next imported families that no mail can reach, and get their codes; a repeated clientId gives the same families new codes',
     roles: ['staff'],
+    body: z.object({ clientId: id.optional() }),
     reply: listOf(printedInvitationReply),
-    handle: async (context, { actor }) => ({ items: await inviteOnPaper(context, actor) }),
+    handle: async (context, { actor, body }) => ({
+      items: await inviteOnPaper(context, actor, body),
+    }),
   },
 ];
 

@@ -36,5 +36,5 @@ export const fetchUninvited = () => api.get('/imports/uninvited');
 
 export const mailInvitations = () => api.post('/imports/invitations', undefined, { timeout: 0 });
 
-export const takePrintedInvitations = async () =>
-  (await api.post('/imports/invitations/printed')).items;
+export const takePrintedInvitations = async request =>
+  (await api.post('/imports/invitations/printed', request)).items;

@@ -38,7 +38,8 @@ export function InviteAll() {
   const [toMail, toPrint] = sendsMail
     ? [withAddress, withoutAddress]
     : [0, withAddress + withoutAddress];
-  if (toMail + toPrint === 0 && !mail.result && !print.result) return null;
+  if (toMail + toPrint === 0 && !mail.result && !print.result && !print.isBatchLost) return null;
+  const printLabel = `Print ${counted(Math.min(toPrint, PRINTED_INVITATIONS), 'invitation')}`;
 
   return (
     <Card title="Invite the imported families">
@@ -54,11 +55,11 @@ export function InviteAll() {
           onPress={async () => (await askToMail(toMail)) && mail.run()}
         />
       ) : null}
-      {toPrint > 0 ? (
+      {toPrint > 0 || print.isBatchLost ? (
         <Button
           variant="secondary"
           icon="print"
-          label={`Print ${counted(Math.min(toPrint, PRINTED_INVITATIONS), 'invitation')}`}
+          label={print.isBatchLost ? 'Try printing again' : printLabel}
           busy={print.busy}
           onPress={() => print.run()}
         />

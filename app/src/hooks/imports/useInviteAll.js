@@ -3,6 +3,7 @@ import { fetchUninvited, mailInvitations, takePrintedInvitations } from '../../s
 import { queryKeys } from '../../services/queryKeys';
 import { printInvitations } from '../guardians/useHandOver';
 import { useAction } from '../useAction';
+import { useSaveAttempts } from '../useSaveAttempts';
 
 const invalidates = [queryKeys.guardians.all];
 
@@ -13,9 +14,11 @@ export const useMailInvitations = () => useAction(mailInvitations, { invalidates
 
 // The server shows a code only once, so the last batch stays here for a printer that jams.
 export function usePrintedInvitations() {
-  const action = useAction(takePrintedInvitations, {
+  const attempts = useSaveAttempts({ send: takePrintedInvitations, saves: 'new' });
+  const action = useAction(() => attempts.save({}), {
     invalidates,
     onSuccess: slips => void printInvitations(slips),
   });
-  return { ...action, printAgain: () => printInvitations(action.result) };
+  const isBatchLost = attempts.unanswered().length > 0;
+  return { ...action, isBatchLost, printAgain: () => printInvitations(action.result) };
 }
