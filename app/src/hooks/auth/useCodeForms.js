@@ -5,6 +5,7 @@ import { changeAccount, changePassword } from '../../services/account';
 import { authHeaders } from '../../services/api';
 import { unreachable } from '../../services/ApiError';
 import * as auth from '../../services/auth';
+import { signInAsTried } from '../../services/signInAsTried';
 import { contactValuesOf } from '../account/useAccountForms';
 import { useAction } from '../useAction';
 import { useSchemaForm } from '../useSchemaForm';
@@ -21,13 +22,18 @@ export const useCodeRequestForm = (email, onSent) =>
 export const useAnotherCode = onSuccess =>
   useAction(auth.requestCode, { onSuccess, whenOffline: unreachable });
 
+const recoverReset = async (values, unanswered) => ({
+  ...(await signInAsTried(values, unanswered)),
+  arrival: unanswered.some(({ newAccount }) => newAccount) ? 'new' : 'known',
+});
+
 export function useCodeForm({ email, resetsPassword, onSuccess }) {
   const [needsAnswers, setNeedsAnswers] = useState(false);
   const form = useSchemaForm({
     schema: resetsPassword ? schemas.passwordReset : schemas.codeSignIn,
     defaultValues: { email, code: '', childName: '', childDateOfBirth: '', newPassword: '' },
     send: resetsPassword ? auth.resetPassword : auth.signInByCode,
-    recover: resetsPassword && (({ newPassword }) => auth.signIn({ email, password: newPassword })),
+    recover: resetsPassword && recoverReset,
     onSuccess,
     onError: error => error.code === 'needs_birth_date' && setNeedsAnswers(true),
     whenOffline: unreachable,

@@ -2,6 +2,7 @@ import { accountRecovery } from '../../../../rules/schemas/invitations.js';
 import { useSession } from '../../context/SessionContext';
 import { unreachable } from '../../services/ApiError';
 import * as auth from '../../services/auth';
+import { signInAsTried } from '../../services/signInAsTried';
 import { forgetLinkedCode, useLinkedCode } from '../guardians/useInvitations';
 import { useSchemaForm } from '../useSchemaForm';
 
@@ -12,8 +13,7 @@ export function useRecoveryForm(email) {
     schema: accountRecovery,
     defaultValues: { code, childName: '', childDateOfBirth: '', email, newPassword: '' },
     send: auth.recoverAccount,
-    // The code is spent if a try that got no reply worked, and then its password signs in.
-    recover: (_values, [first]) => auth.signIn({ email: first.email, password: first.newPassword }),
+    recover: signInAsTried,
     onSuccess(session) {
       forgetLinkedCode();
       return signIn(session);

@@ -6,7 +6,9 @@ import {
   guardianContact,
   newGuardian,
 } from '../../../../rules/schemas/guardians.js';
-import { addWalkIn } from '../../services/appointments';
+import { ApiError } from '../../services/ApiError';
+import { addWalkIn, fetchAppointments } from '../../services/appointments';
+import { editAppointment } from '../../services/booking';
 import {
   correctAddress,
   correctContact,
@@ -15,6 +17,7 @@ import {
   searchFamilies,
 } from '../../services/guardians';
 import { queryKeys } from '../../services/queryKeys';
+import { handOver } from '../../services/queue';
 import { findFamiliesLike } from '../../services/register';
 import { useMatchCheck } from '../useMatchCheck';
 import { useSchemaForm } from '../useSchemaForm';
@@ -88,11 +91,22 @@ export const useContactForm = ({ id, fullName, phone }, onSuccess) =>
     onSuccess,
   });
 
+// A try that got no reply may have put the child in a queue. That walk-in gets the corrections.
+async function correctWalkIn(childId, { doctorId, reason }, unanswered) {
+  const { items } = await fetchAppointments({ view: 'upcoming', childId });
+  const wasTried = visit => unanswered.some(tried => tried.doctorId === visit.doctorId);
+  const added = items.find(visit => !visit.scheduled && visit.queue && wasTried(visit));
+  if (!added) throw new ApiError({ code: 'not_found', status: 404 });
+  const corrected = await editAppointment(added.id, { reason: reason ?? '' });
+  return doctorId === added.doctorId ? corrected : handOver(added.id, { doctorId });
+}
+
 export const useWalkInForm = ({ child, doctors }, onSuccess) =>
   useSchemaForm({
     schema: walkIn,
     defaultValues: { doctorId: doctors.length === 1 ? doctors[0].id : '', reason: '' },
     send: fields => addWalkIn({ ...fields, childId: child.id }),
+    recover: (fields, unanswered) => correctWalkIn(child.id, fields, unanswered),
     invalidates: [queryKeys.appointments.all, queryKeys.queue.all],
     onSuccess,
   });
