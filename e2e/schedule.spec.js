@@ -70,3 +70,23 @@ test('removing hours or blocking dates shows the visits that it strands', async 
   await expect(page.getByText('No dates are blocked.')).toBeVisible();
   await expect(row(page, 'Wednesday visit')).toHaveCount(0);
 });
+
+test("an older copy of the week undoes none of another device's changes", async ({
+  practice,
+  openAs,
+}) => {
+  const hoursOn = (weekday, end = '12:00') => ({ weekday, start: '09:00', end, slotMinutes: 15 });
+  const doctor = await practice.addDoctor({ hours: [hoursOn(1), hoursOn(2)] });
+  const path = `/doctors/${doctor.id}/availability`;
+  const page = await openAs(doctor, SCHEDULE);
+  await row(page, 'Monday, 9:00 AM').click();
+  await field(page, 'End').fill('13:00');
+  await doctor.ok.put(path, { blocks: [hoursOn(1), hoursOn(5)] });
+  await button(page, 'Save hours').click();
+  await expect(page.getByRole('alert')).toContainText('changed since you opened them');
+
+  await page.getByRole('checkbox', { name: 'Tue' }).click();
+  await button(page, 'Save hours').click();
+  await expect(page.getByText('Hours saved.')).toBeVisible();
+  expect((await doctor.ok.get(path)).blocks).toMatchObject([hoursOn(1, '13:00'), hoursOn(5)]);
+});

@@ -18,6 +18,12 @@ export function withHours(blocks, { weekdays, ...hours }, original) {
   return [...others, ...weekdays.map(weekday => ({ weekday, ...hours }))];
 }
 
+// Whether each of these weekdays has one of these hours.
+export const hasHoursOn = (blocks, weekdays, ...hours) =>
+  weekdays.every(weekday =>
+    blocks.some(block => block.weekday === weekday && hours.some(one => isSameHours(block, one))),
+  );
+
 // A clock field cannot show 24:00.
 const endOfDay = end => (end === '00:00' ? '24:00' : end);
 

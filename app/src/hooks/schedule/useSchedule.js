@@ -1,12 +1,15 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
 import { addDays } from '../../../../rules/calendar.js';
 import {
   daysOffForm,
+  hasHoursOn,
   hoursForm,
   withHours,
   withoutHours,
 } from '../../../../rules/schemas/hours-form.js';
 import { closure } from '../../../../rules/schemas/schedule.js';
+import { ApiError } from '../../services/ApiError';
 import { queryKeys } from '../../services/queryKeys';
 import {
   blockDates,
@@ -55,11 +58,27 @@ function useHoursChange(doctorId) {
   };
 }
 
+const changedMeanwhile = () =>
+  new ApiError({
+    code: 'changed',
+    status: 409,
+    message: 'These hours have changed since you opened them. Close this to see them as they are.',
+  });
+
 // The form starts as `block` on `weekdays`. `original` is the block that it replaces there, if any.
 export function useHoursForm(doctor, { blocks, block, weekdays, original, clinics, onDone }) {
   const changeHours = useHoursChange(doctor.id);
+  const [shownWeekdays] = useState(weekdays);
   const zoneOf = clinicId =>
     clinics.find(({ id }) => id === (clinicId ?? doctor.clinicId))?.timezone;
+
+  // Hours that someone else has changed or removed must not come back from this older copy.
+  function applyTo(latest, edit) {
+    const replaced = shownWeekdays.filter(weekday => edit.weekdays.includes(weekday));
+    if (original && !hasHoursOn(latest, replaced, original, edit)) throw changedMeanwhile();
+    return withHours(latest, edit, original);
+  }
+
   return useSchemaForm({
     schema: hoursForm({ blocks, original, zoneOf, now: now() }),
     defaultValues: {
@@ -71,7 +90,7 @@ export function useHoursForm(doctor, { blocks, block, weekdays, original, clinic
       opensHoursBefore: String(block.opensHoursBefore ?? ''),
       clinicId: block.clinicId ?? doctor.clinicId,
     },
-    send: edit => changeHours(latest => withHours(latest, edit, original)),
+    send: edit => changeHours(latest => applyTo(latest, edit)),
     ...saved('Hours saved.', onDone),
   });
 }
