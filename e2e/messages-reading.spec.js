@@ -62,11 +62,15 @@ test("a reply that is read offline is read on both sides later, and not for the 
   await expect(bubble(page, 'She is hot again')).toContainText('Robin Rivera');
   await savedOnDevice(page, '"seenUpTo":2');
   await snap(page, 'conversation-two-guardians');
+  await button(page, 'Back').click();
+  await expect(row(page, /Give 5 ml.*AM/)).not.toHaveAccessibleName(/unread/);
+  await expect(page.getByRole('tab', { name: 'Messages', exact: true })).toBeVisible();
   await page.goto('/app/home');
 
   await page.context().setOffline(false);
+  const asDoctor = () => doctor.ok.get(`/conversations/${thread.id}/messages`);
+  await expect.poll(asDoctor).toMatchObject({ theyReadUpTo: 2 });
   await expect(page.getByRole('tab', { name: 'Messages', exact: true })).toBeVisible();
-  expect((await doctor.ok.get(`/conversations/${thread.id}/messages`)).theyReadUpTo).toBe(2);
   expect(await unreadFor(robin, thread)()).toBe(1);
 });
 

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useSession } from '../../context/SessionContext';
 import { markRead } from '../../services/messages/conversations';
 import { hasUnsentMark, oldestSeq, readSeqOf, unreadIn } from '../../services/messages/history';
-import { noteSeen } from '../../services/messages/threadCache';
+import { lowerUnread, noteSeen } from '../../services/messages/threadCache';
 import { conversationInView } from '../../utils/conversationInView';
 import { useSocketStatus } from '../useConnection';
 import { useScreenInView } from '../useInView';
@@ -22,12 +22,15 @@ export function useReadMarks(conversationId, history) {
   const startsEarlier = oldestSeq(history) > readSeqOf(history, user) + 1;
   const unseen = unread.filter(({ id }) => !seenIds.has(id));
   const firstUnseenSeq = unseen[0]?.seq ?? Infinity;
-  const seenUpTo = startsEarlier ? null : unread.findLast(({ seq }) => seq < firstUnseenSeq)?.seq;
+  const newlyRead = startsEarlier ? [] : unread.filter(({ seq }) => seq < firstUnseenSeq);
+  const seenUpTo = newlyRead.at(-1)?.seq;
+  const readOffline = connected ? 0 : newlyRead.length;
   const markToSend = connected && hasUnsentMark(history) && history.seenUpTo;
 
   useEffect(() => {
     if (seenUpTo) noteSeen(queryClient, conversationId, seenUpTo);
-  }, [queryClient, conversationId, seenUpTo]);
+    if (readOffline) lowerUnread(queryClient, conversationId, readOffline);
+  }, [queryClient, conversationId, seenUpTo, readOffline]);
 
   useEffect(() => {
     if (markToSend) mutate(markToSend);

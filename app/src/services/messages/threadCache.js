@@ -73,6 +73,26 @@ export const noteSeen = (queryClient, id, seenUpTo) =>
     history => history && { ...history, seenUpTo },
   );
 
+function changeLists(queryClient, filters, change) {
+  const changePage = page => ({ ...page, items: change(page.items) });
+  queryClient.setQueriesData(
+    { queryKey: queryKeys.conversations.list(filters) },
+    list => list && { ...list, pages: list.pages.map(changePage) },
+  );
+}
+
+// With no connection the server cannot count again, so the saved lists and the badge are lowered.
+export function lowerUnread(queryClient, id, count) {
+  const lowered = unread => Math.max(0, unread - count);
+  const inThread = thread =>
+    thread.id === id ? { ...thread, unread: lowered(thread.unread) } : thread;
+  changeLists(queryClient, {}, threads => threads.map(inThread));
+  queryClient.setQueryData(
+    queryKeys.conversations.unreadCount,
+    badge => badge && { total: lowered(badge.total) },
+  );
+}
+
 // A mark that fails stays in the cache for the next connection.
 export function sendReadMarks(queryClient) {
   for (const [key, history] of queryClient.getQueriesData({ queryKey: queryKeys.messages.all })) {
@@ -81,13 +101,8 @@ export function sendReadMarks(queryClient) {
 }
 
 // Takes a thread off Needs reply at once, so that Next cannot lead back to it.
-export function dropFromNeedsReply(queryClient, id) {
-  const without = page => ({ ...page, items: page.items.filter(thread => thread.id !== id) });
-  queryClient.setQueriesData(
-    { queryKey: queryKeys.conversations.list({ needsReply: true }) },
-    list => list && { ...list, pages: list.pages.map(without) },
-  );
-}
+export const dropFromNeedsReply = (queryClient, id) =>
+  changeLists(queryClient, { needsReply: true }, threads => threads.filter(one => one.id !== id));
 
 // Keeps threads, lists and the badge in step with the socket, until the result is called.
 export function subscribeToThreads(queryClient, user) {
