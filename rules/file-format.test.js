@@ -26,5 +26,7 @@ test('every HEIF brand is a picture, and a film stays a film', () => {
   for (const brand of 'heic heix heim heis hevc hevx hevm hevs mif1 mif2 msf1'.split(' ')) {
     assert.equal(mimeOf(`\0\0\0\nftyp${brand}`, detected), 'image/heic', brand);
   }
-  assert.equal(mimeOf('\0\0\0\x18ftypisom', detected), 'video/mp4');
+  assert.equal(mimeOf('\0\0\0\x18ftypavci\0\0\0\0avcimif1', detected), 'image/heic');
+  assert.equal(mimeOf('\0\0\0\x14ftypavif\0\0\0\0mif1', { mime: 'image/avif' }), 'image/avif');
+  assert.equal(mimeOf('\0\0\0\x14ftypisom\0\0\0\0mp41mif1', detected), 'video/mp4');
 });
