@@ -124,6 +124,17 @@ test('nobody is offered a slot that is held, for the other purpose, or while the
   assert.deepEqual(await offerCounts(families), [0, 0, 0, 1]);
 });
 
+test('an offer goes when the child gets a visit with another doctor at its time', async () => {
+  const doctor = await practice.addDoctor();
+  const holder = await bookedFamily(doctor, FREED);
+  const families = await waitingFamilies(doctor, 2);
+  await holder.cancel();
+  assert.deepEqual(await offerCounts(families), [1, 1]);
+  await book(families[0], await practice.addDoctor(), FREED);
+  await book(families[1], await practice.addDoctor(), at('09:15'));
+  assert.deepEqual(await offerCounts(families), [0, 1]);
+});
+
 test('a day that opens again is offered once to each, and one that is blocked takes its offers back', async () => {
   const doctor = await practice.addDoctor();
   const path = `/doctors/${doctor.id}/blocked-dates`;

@@ -14,21 +14,26 @@ import { aboutAppointment } from './kinds/appointment-facts.js';
 import { notify, withdrawNotices } from './notify.js';
 
 const selectOffers = precompiled(
-  (_trx, doctorIds) => sql`
+  (_trx, doctorIds, childIds) => sql`
     select * from notices
-    where kind = 'earlier_slot' and facts #>> '{offer,doctorId}' = any(${doctorIds})`,
+    where kind = 'earlier_slot'
+      and (facts #>> '{offer,doctorId}' = any(${doctorIds}) or child_id = any(${childIds}))`,
 );
 
-// The notices that offer a doctor's slots. Bookings that share a commit share this statement.
-const offersOf = batchedOn(async (trx, doctorIds) => {
-  const rows = await selectOffers(trx, doctorIds);
-  return new Map(doctorIds.map(id => [id, rows.filter(row => row.facts.offer.doctorId === id)]));
+// The notices that offer a slot of `doctorId`, or any slot for `childId`. Bookings that share a
+// commit share this statement.
+const offersOf = batchedOn(async (trx, keys) => {
+  const idsOf = name => keys.flatMap(key => key[name] ?? []);
+  const rows = await selectOffers(trx, idsOf('doctorId'), idsOf('childId'));
+  const rowsFor = ({ doctorId, childId }) =>
+    rows.filter(row => row.facts.offer.doctorId === doctorId || row.childId === childId);
+  return new Map(keys.map(key => [key, rowsFor(key)]));
 });
 
 const offeredPeriod = notice => periodOf(notice.facts.offer);
 
-async function withdrawOffers(context, trx, doctorId, isOutdated) {
-  await withdrawNotices(context, trx, (await offersOf(trx, doctorId)).filter(isOutdated));
+async function withdrawOffers(context, trx, whose, isOutdated) {
+  await withdrawNotices(context, trx, (await offersOf(trx, whose)).filter(isOutdated));
 }
 
 const childsOtherAppointments = sql`(
@@ -79,7 +84,7 @@ function tellOfOffer(context, trx, { slot, appointment }) {
 
 async function offerSlots(context, trx, doctorId, slots, waiting) {
   const now = Date.now();
-  const open = (await offersOf(trx, doctorId)).filter(
+  const open = (await offersOf(trx, { doctorId })).filter(
     ({ expiresAt, dismissedAt }) => expiresAt > now && !dismissedAt,
   );
   const counted = waiting.map(row => {
@@ -116,14 +121,15 @@ export async function updateOffersForAppointment(context, trx, change) {
   const hasMoved = !isSameSlot(before, appointment);
   if ((action === 'booked' || hasMoved) && holdsSlot(appointment)) {
     const isTaken = notice => overlaps(offeredPeriod(notice), periodOf(appointment));
-    await withdrawOffers(context, trx, appointment.doctorId, isTaken);
+    const { doctorId, childId } = appointment;
+    await withdrawOffers(context, trx, { doctorId, childId }, isTaken);
   }
   const stillWaits = appointment.wantsEarlierSince && appointment.status === 'booked' && !hasMoved;
   if (before.wantsEarlierSince && !stillWaits) {
     await withdrawOffers(
       context,
       trx,
-      before.doctorId,
+      { doctorId: before.doctorId },
       notice => notice.appointmentId === before.id,
     );
   }
@@ -143,7 +149,7 @@ export async function updateOffersForSchedule(context, trx, doctorId, earlierSch
     const row = waiting.find(({ id }) => id === notice.appointmentId);
     return slot && row && fitsAppointment(slot, row, Date.now());
   };
-  await withdrawOffers(context, trx, doctorId, notice => !holds(notice));
+  await withdrawOffers(context, trx, { doctorId }, notice => !holds(notice));
   if (!earlierSchedule) return;
   const opened = free.filter(
     ({ block, period }) => !isWithinHours(earlierSchedule, block.clinicId, period),

@@ -72,7 +72,11 @@ export const hoursRoutes = [
     summary: 'Open a blocked date, or a run of them, again',
     roles: SCHEDULERS,
     params: z.object({ id, date }),
-    query: z.object({ until: date.optional(), start: time.optional() }),
+    query: z.object({
+      until: date.optional(),
+      start: time.optional(),
+      keepParts: z.stringbool('Answer true or false.').optional(),
+    }),
     status: 204,
     handle: (context, { actor, params, query }) =>
       unblockDates(context, actor, params.id, { date: params.date, ...query }),

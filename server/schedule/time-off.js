@@ -41,14 +41,17 @@ export async function blockDates(context, actor, doctorId, timeOff) {
   };
 }
 
-// With `start` it opens only the part of each day that begins then.
-export async function unblockDates(context, actor, doctorId, { date, until = date, start }) {
+// With `start` it opens only the part of each day that begins then. With `keepParts` it
+// opens only what was blocked as a whole day.
+export async function unblockDates(context, actor, doctorId, range) {
+  const { date, until = date, start, keepParts } = range;
   await changeSchedule(context, actor, doctorId, async trx => {
     const { numDeletedRows } = await trx
       .deleteFrom('blockedDates')
       .where('doctorId', '=', doctorId)
       .where(eb => eb.between('date', date, until))
       .$if(Boolean(start), query => query.where('start', '=', start))
+      .$if(Boolean(keepParts), query => query.where('start', 'is', null))
       .executeTakeFirst();
     if (!numDeletedRows) throw notFound('blocked date');
     const detail = { date, until, start };

@@ -45,6 +45,17 @@ test('part of a day takes the slots that it touches, and strands only their visi
   }
 });
 
+test('a whole day can be opened again without the part that was off before', async () => {
+  const { desk, path } = await addSite();
+  const starts = async () => (await desk.ok.get(path)).items.map(({ start }) => start);
+  await desk.ok.post(path, { date, start: '12:00', end: '13:00' });
+  await desk.ok.post(path, { date });
+  await desk.ok.delete(`${path}/${date}?keepParts=true`);
+  assert.deepEqual(await starts(), ['12:00']);
+  await desk.ok.delete(`${path}/${date}?start=12:00&keepParts=false`);
+  assert.deepEqual(await starts(), []);
+});
+
 test('a cover is another working doctor, is logged, and stays until it is changed', async () => {
   const { desk, doctor, path } = await addSite();
   const [cover, gone] = [await practice.addDoctor(), await practice.addDoctor({ active: false })];

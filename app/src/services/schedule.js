@@ -10,7 +10,9 @@ export const fetchBlockedDates = async doctorId =>
 export const blockDates = (doctorId, days) => api.post(`/doctors/${doctorId}/blocked-dates`, days);
 
 export const unblockDates = (doctorId, { date, until, start }) =>
-  api.delete(`/doctors/${doctorId}/blocked-dates/${date}`, undefined, { params: { until, start } });
+  api.delete(`/doctors/${doctorId}/blocked-dates/${date}`, undefined, {
+    params: { until, start, keepParts: !start },
+  });
 
 export const fetchClosures = async clinicId =>
   (await api.get(`/clinics/${clinicId}/closures`)).items;

@@ -2,7 +2,7 @@ import { useOpenConversation } from '../../hooks/messages/useOpenConversation';
 import { Button, PhoneLink, Sheet, Text } from '../common';
 
 // As stored, or as the server formats it. It is shown below the message, as a link.
-const PHONE_NUMBER = /\+\d[\d ]+\d/;
+const PHONE_NUMBER = /\+\d[\d ]+\d(;ext=\d+| ext\. \d+)?/;
 
 export function RefusalSheet({ appointment, refusal, onClose }) {
   const openConversation = useOpenConversation();
