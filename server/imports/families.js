@@ -3,6 +3,7 @@
 import { createHash } from 'node:crypto';
 import { withTypedAllergies } from '../../rules/allergies.js';
 import { MAX_CHILDREN } from '../../rules/limits.js';
+import { listProblem } from '../../rules/schemas/children.js';
 import { searchKey } from '../../rules/search-key.js';
 
 // "Chen, Mei" and "Mei Chen" are one name.
@@ -26,9 +27,12 @@ export function identityKeys(child, guardian) {
 // Names a row for good, so that it is known again after the desk or the family corrected it.
 const fingerprintOf = key => createHash('sha256').update(key).digest('base64url');
 
-// Some exports have a row for each allergy.
+// Some exports have a row for each allergy. Gives the cause if the row cannot be added.
 function joinAllergies(child, repeat) {
-  child.allergies = withTypedAllergies(child.allergies, repeat.allergies.join(';'));
+  const allergies = withTypedAllergies(child.allergies, repeat.allergies.join(';'));
+  const problem = listProblem('allergies', allergies);
+  if (problem) return `This child is on an earlier row too. ${problem}`;
+  child.allergies = allergies;
   child.noKnownAllergies =
     child.allergies.length === 0 && (child.noKnownAllergies || repeat.noKnownAllergies);
 }
@@ -48,8 +52,9 @@ export function groupFamilies(rows) {
     const keys = identityKeys(child, guardian);
     const earlier = findByKeys(childByKey, keys);
     if (earlier) {
-      joinAllergies(earlier, child);
-      repeats++;
+      const message = joinAllergies(earlier, child);
+      if (message) rejected.push({ row, message });
+      else repeats++;
       continue;
     }
     const familyKeys = guardianKeys(guardian);

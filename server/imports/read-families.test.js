@@ -5,6 +5,7 @@ import fc from 'fast-check';
 import { unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import { MAX_IMPORT_ROWS, MAX_UNPACKED_BYTES } from '../../rules/imports.js';
+import { listProblem } from '../../rules/schemas/children.js';
 import { pdfOf } from '../testing/files.js';
 import { csvOf, HEADINGS, xlsxOf } from '../testing/spreadsheets.js';
 import { dateReadings } from './birth-dates.js';
@@ -195,6 +196,7 @@ test('a refused row has its number and its cause, and the others are read', asyn
     [4, '2027-03-02', /future/],
     [4, '2009-03-01', /under 18/],
     [5, 'W?', /"W\?" is not understood/],
+    [6, 'a,'.repeat(50_000), /allergies are too long/],
     [7, 'Peanuts', /more cells than/],
   ];
   const rows = faults.map(([at, cell]) => Object.assign([...good], { [at]: cell }));
@@ -218,6 +220,15 @@ test('a shared name or address alone makes no family, and a repeated child is on
     [['Leo'], ['Liv'], ['Eva']],
   );
   assert.deepEqual(families[0].children, [child('Leo', '2020-01-31', 'm', ['Egg', 'Soy'])]);
+});
+
+test("a child's rows add up to no more allergies than a profile holds", async () => {
+  const rowWith = (_, at) => ['Ana', '', '', 'Leo', '2020-01-31', 'M', `Food ${at}`];
+  const { families, rejected } = await readRows(Array.from({ length: 100 }, rowWith));
+  const [{ allergies }] = families[0].children;
+  assert.equal(listProblem('allergies', allergies), undefined);
+  assert.equal(allergies.length + rejected.length, 100);
+  assert.match(rejected[0].message, /on an earlier row too/);
 });
 
 test('a file that cannot be read is refused with its cause', async () => {

@@ -7,6 +7,9 @@ import { searchKey } from '../../rules/search-key.js';
 import { Refusal } from '../http/refusal.js';
 import { readPhone } from '../users/phone.js';
 
+// Parting a list takes time that grows with the square of its length.
+const MAX_ALLERGIES_LENGTH = 5000;
+
 const SEXES = [
   ['f', /^(f|female|girl)$/],
   ['m', /^(m|male|boy)$/],
@@ -69,6 +72,7 @@ function readSex(text) {
 
 function readAllergies(cells) {
   const lines = cells.flatMap(cell => cell.split('\n').map(cleanCell)).join('\n');
+  if (lines.length > MAX_ALLERGIES_LENGTH) refuse('The allergies are too long to be saved.');
   const noted = withTypedAllergies([], lines).filter(unlessBlank);
   const present = noted.filter(allergy => !NO_ALLERGIES.test(searchKey(allergy)));
   const named = present.filter(allergy => !SOME_ALLERGY.test(searchKey(allergy)));
