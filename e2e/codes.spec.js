@@ -224,6 +224,32 @@ test('an account that signed in long ago is deleted with a code', async ({
   await expect(page.getByText('Your account is deleted.')).toBeVisible();
 });
 
+test('an account without a password brings a code for a new address or a first password', async ({
+  openAs,
+  practice,
+  mailbox,
+}) => {
+  const family = await practice.addFamily({ ...proven, passwordHash: null });
+  practice.clock.set('2027-03-01T13:00:00Z');
+  const page = await openAs(family, { path: '/app/settings/email' });
+  await field(page, 'New e-mail').fill('moved@example.org');
+  await button(page, 'Send code').click();
+  await expect(field(page, 'Code')).toHaveAccessibleDescription(/Ask for a code/);
+  await snap(page, 'address-needs-code');
+
+  await page.goto('/app/settings/password');
+  await field(page, 'New password').fill(PASSWORD);
+  await button(page, 'E-mail me a code').click();
+  const code = await mailbox.nextCode(family.email);
+  await field(page, 'Code').fill(otherThan(code));
+  await button(page, 'Save password').click();
+  await expect(field(page, 'Code')).toHaveAttribute('aria-invalid', 'true');
+  await snap(page, 'first-password');
+  await field(page, 'Code').fill(code);
+  await button(page, 'Save password').click();
+  await expect(page.getByText('Your new password is saved.')).toBeVisible();
+});
+
 test("the desk's correction of an address is shown to the family", async ({
   openAs,
   practice,

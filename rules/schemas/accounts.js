@@ -48,14 +48,17 @@ export const codeSignIn = z.object({
 
 export const passwordReset = codeSignIn.extend({ newPassword });
 
-export const passwordChange = z.object({ currentPassword, newPassword });
+// Within ten minutes of signing in, no `code` is needed.
+const ownerProof = z.object({ currentPassword, code: optional(code) });
 
-export const addressRequest = z.object({ email, currentPassword });
+export const passwordChange = ownerProof.extend({ newPassword });
+
+export const addressRequest = ownerProof.extend({ email });
 
 export const addressProof = z.object({ email, code });
 
 // Neither is needed within ten minutes of signing in.
-export const accountDeletion = z.object({ currentPassword, code: optional(code) });
+export const accountDeletion = ownerProof;
 
 export const profile = z.object({ fullName, phone: optional(phone), secondPhone: optional(phone) });
 

@@ -1,23 +1,15 @@
 import { audit } from '../access/audit.js';
 import { invalid } from '../http/refusal.js';
 import { endSessions } from '../users/end-sessions.js';
+import { checkMayChangeSignIn } from './ownership.js';
 import { lockOwnAccount } from './sessions.js';
 import { findUser, updateUser } from '../users/users.js';
 
-// A device that was left signed in is not enough to take the account away from its owner.
-export async function checkCurrentPassword({ passwords }, { email, passwordHash }, password) {
-  if (!passwordHash) return;
-  if (!password) throw invalid({ currentPassword: 'Enter your current password.' });
-  if (!(await passwords.matches({ email, password, passwordHash }))) {
-    throw invalid({ currentPassword: 'This is not your current password.' });
-  }
-}
-
-export async function changePassword(context, actor, { currentPassword, newPassword }) {
+export async function changePassword(context, actor, { newPassword, ...proof }) {
   const { db, passwords } = context;
   const user = await findUser(db, actor.id);
-  await checkCurrentPassword(context, user, currentPassword);
-  if (user.mustChangePassword && newPassword === currentPassword) {
+  await checkMayChangeSignIn(context, actor, user, proof);
+  if (user.mustChangePassword && newPassword === proof.currentPassword) {
     throw invalid({ newPassword: 'Choose a password that the admin does not know.' });
   }
   const passwordHash = await passwords.hash(newPassword);
@@ -32,9 +24,9 @@ export async function changePassword(context, actor, { currentPassword, newPassw
 
 // For the account's own address, to prove it, or for a new one. Whether a new one is taken is told
 // only to someone who brings its code.
-export async function sendAddressCode(context, actor, { email, currentPassword }) {
+export async function sendAddressCode(context, actor, { email, ...proof }) {
   const user = await findUser(context.db, actor.id);
-  if (email !== user.email) await checkCurrentPassword(context, user, currentPassword);
+  if (email !== user.email) await checkMayChangeSignIn(context, actor, user, proof);
   await context.codes.send({ email, userId: actor.id, caller: actor.id });
 }
 

@@ -1,15 +1,12 @@
-import { MINUTE } from '../../rules/calendar.js';
 import { lockAccessChanges } from '../access/approvals.js';
 import { audit } from '../access/audit.js';
 import { hasUpcomingAppointment } from '../appointments/upcoming.js';
-import { invalid, Refusal, signedOut } from '../http/refusal.js';
+import { Refusal, signedOut } from '../http/refusal.js';
 import { closeAccount } from '../users/close-account.js';
 import { findUser } from '../users/users.js';
-import { checkCurrentPassword } from './credentials.js';
 import { leaveChildren } from './leave-children.js';
+import { checkCurrentPassword, hasJustSignedIn, withOwnCode } from './ownership.js';
 import { lockOwnAccount } from './sessions.js';
-
-const FRESH_SIGN_IN = 10 * MINUTE;
 
 async function checkNoPatientIsLeftWaiting(trx, doctor) {
   if (await hasUpcomingAppointment(trx, 'a.doctorId', doctor.id)) {
@@ -43,25 +40,14 @@ async function removeAccount(trx, actor) {
   await trx.publish('account.deleted', { before });
 }
 
-const hasJustSignedIn = (db, { sessionId }) =>
-  db
-    .selectFrom('sessions')
-    .select('id')
-    .where('id', '=', sessionId)
-    .where('createdAt', '>=', new Date(Date.now() - FRESH_SIGN_IN))
-    .executeTakeFirst();
-
-// A phone that was left signed in is not enough. It takes the password, a code mailed to the
-// account's address, or a sign-in of the last ten minutes.
+// It takes the password, a code mailed to the account's address, or a sign-in of the last ten minutes.
 export async function deleteAccount(context, actor, { currentPassword, code }) {
   const remove = trx => removeAccount(trx, actor);
   const user = await findUser(context.db, actor.id);
   if (!user) throw signedOut();
-  const proof = { email: user.email, code, userId: actor.id, orSignIn: true };
-  if (code) return context.codes.redeem(proof, remove);
+  if (code) return withOwnCode(context, user, code, remove);
   const hasTypedPassword = currentPassword && user.passwordHash;
   if (hasTypedPassword || !(await hasJustSignedIn(context.db, actor))) {
-    if (!user.passwordHash) throw invalid({ code: 'Ask for a code by e-mail, and enter it.' });
     await checkCurrentPassword(context, user, currentPassword);
   }
   await context.transaction(remove);

@@ -104,3 +104,25 @@ test('ten minutes after signing in, a deletion takes the password or a code', as
     await ok.delete('/account', { code: await mailbox.nextCode(email) });
   }
 });
+
+test('a phone left signed in to an account without a password cannot give it one, or an address', async () => {
+  const person = await practice.addFamily({
+    passwordHash: null,
+    emailProvenAt: new Date(Date.now()),
+  });
+  const changes = [
+    ['/account/email/request', { email: 'finder@example.org' }],
+    ['/account/password', { newPassword: 'a first password' }],
+  ];
+  for (const [path, change] of changes) {
+    practice.clock.advance(11 * MINUTE);
+    assert.ok((await person.post(path, change)).body.error.fields.code);
+    assertRefused(await person.post(path, { ...change, code: '123456' }), 401, 'unauthorized');
+    await person.ok.post('/account/email/request', { email: person.email });
+    const proven = { ...change, code: await mailbox.nextCode(person.email) };
+    await person.ok.post(path, proven);
+    // "Send a new code" repeats the request, whose own code is spent.
+    if (change.email) await person.ok.post(path, proven);
+  }
+  assert.equal((await person.ok.get('/account')).hasPassword, true);
+});

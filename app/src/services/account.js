@@ -6,9 +6,10 @@ import { socket } from './socket';
 export const changeAccount = (changes, options) => api.patch('/account', changes, options);
 
 export const changePassword = (passwords, options) =>
-  api.post('/account/password', passwords, options);
+  api.post('/account/password', passwords, { ...options, keepSession: true });
 
-export const requestAddressCode = request => api.post('/account/email/request', request);
+export const requestAddressCode = request =>
+  api.post('/account/email/request', request, { keepSession: true });
 
 export const confirmAddress = proof =>
   api.post('/account/email/verify', proof, { keepSession: true });

@@ -3,6 +3,7 @@ import { useAddressCodeRequest, useNewAddressForm } from '../../hooks/account/us
 import { Button, Card, ErrorNotice, StatusPill, Text } from '../common';
 import { TextField } from '../inputs';
 import { CurrentPasswordField } from './CurrentPasswordField';
+import { OwnerProof } from './OwnerProof';
 
 export function CurrentAddressCard({ canConfirm, onSent }) {
   const { email, emailProven } = useSession().user;
@@ -22,7 +23,9 @@ export function CurrentAddressCard({ canConfirm, onSent }) {
 }
 
 export function NewAddressCard({ onSent }) {
-  const { control, submit, busy, error } = useNewAddressForm(onSent);
+  const { hasPassword } = useSession().user;
+  const form = useNewAddressForm(onSent);
+  const { control, submit, busy, error } = form;
   return (
     <Card title="Change it" className="gap-4">
       <TextField
@@ -34,6 +37,7 @@ export function NewAddressCard({ onSent }) {
         onSubmitEditing={submit}
       />
       <CurrentPasswordField control={control} enterKeyHint="send" onSubmitEditing={submit} />
+      {hasPassword === false ? <OwnerProof form={form} /> : null}
       <ErrorNotice error={error} />
       <Button variant="secondary" label="Send code" busy={busy} onPress={submit} />
     </Card>

@@ -57,7 +57,7 @@ async function accountIfConfirmed({ email }) {
 export const usePasswordForm = onDone =>
   useSchemaForm({
     schema: schemas.passwordChange,
-    defaultValues: { currentPassword: '', newPassword: '' },
+    defaultValues: { currentPassword: '', code: '', newPassword: '' },
     send: account.changePassword,
     recover: changeFromTriedPassword,
     ...useNewAccount(onDone),
@@ -66,7 +66,7 @@ export const usePasswordForm = onDone =>
 export const useNewAddressForm = onSent =>
   useSchemaForm({
     schema: schemas.addressRequest,
-    defaultValues: { email: '', currentPassword: '' },
+    defaultValues: { email: '', currentPassword: '', code: '' },
     send: account.requestAddressCode,
     onSuccess: (_reply, request) => onSent(request),
   });

@@ -1,6 +1,14 @@
-import { Button, confirm, ErrorNotice, ListRow, RowGroup, Screen } from '../../components/common';
-import { DeletionProof } from '../../components/settings/DeletionProof';
+import {
+  Button,
+  Card,
+  confirm,
+  ErrorNotice,
+  ListRow,
+  RowGroup,
+  Screen,
+} from '../../components/common';
 import { DownloadButton } from '../../components/settings/DownloadButton';
+import { OwnerProof } from '../../components/settings/OwnerProof';
 import { useSession } from '../../context/SessionContext';
 import { useDeletionForm } from '../../hooks/account/useAccountForms';
 
@@ -69,7 +77,9 @@ export default function DeleteAccount() {
         ))}
       </RowGroup>
       {isFamily ? <DownloadButton variant="secondary" /> : null}
-      <DeletionProof form={form} />
+      <Card title="Confirm that it is you">
+        <OwnerProof form={form} />
+      </Card>
     </Screen>
   );
 }

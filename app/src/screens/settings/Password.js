@@ -1,14 +1,18 @@
 import { NewPasswordField } from '../../components/auth/NewPasswordField';
 import { Button, Card, ErrorNotice, Screen, Text } from '../../components/common';
 import { CurrentPasswordField } from '../../components/settings/CurrentPasswordField';
+import { OwnerProof } from '../../components/settings/OwnerProof';
+import { useSession } from '../../context/SessionContext';
 import { usePasswordForm } from '../../hooks/account/useAccountForms';
 import { toast } from '../../utils/toast';
 
 export default function Password({ navigation }) {
-  const { control, setFocus, submit, busy, error } = usePasswordForm(() => {
+  const { hasPassword } = useSession().user;
+  const form = usePasswordForm(() => {
     navigation.goBack();
     toast('Your new password is saved.');
   });
+  const { control, setFocus, submit, busy, error } = form;
 
   return (
     <Screen title="Password" footer={<Button label="Save password" busy={busy} onPress={submit} />}>
@@ -20,6 +24,7 @@ export default function Password({ navigation }) {
           onSubmitEditing={() => setFocus('newPassword')}
         />
         <NewPasswordField control={control} onSubmitEditing={submit} />
+        {hasPassword === false ? <OwnerProof form={form} /> : null}
       </Card>
       <ErrorNotice error={error} />
       <Text variant="quiet" className="px-1">

@@ -3,17 +3,20 @@ import { useSession } from '../../context/SessionContext';
 import { useAddressCodeRequest } from '../../hooks/account/useAccountForms';
 import { usePractice } from '../../hooks/account/usePractice';
 import { CodeField } from '../auth/CodeField';
-import { Button, Card, Text } from '../common';
+import { Button, Text } from '../common';
 import { CurrentPasswordField } from './CurrentPasswordField';
 
 // The password or a mailed code. The server waives both just after a sign-in.
-export function DeletionProof({ form: { control, formState, submit } }) {
-  const { email } = useSession().user;
+export function OwnerProof({ form: { control, formState, submit } }) {
+  const { email, hasPassword } = useSession().user;
   const canMail = usePractice().signInByCode && email;
   const [isSent, setSent] = useState(false);
   const request = useAddressCodeRequest(() => setSent(true));
   return (
-    <Card title="Confirm that it is you">
+    <>
+      {canMail && hasPassword === false && !isSent ? (
+        <Text>Unless you have just signed in, this takes a code sent to {email}.</Text>
+      ) : null}
       {isSent ? (
         <Text>{`We sent a code to ${email}.`}</Text>
       ) : (
@@ -31,6 +34,6 @@ export function DeletionProof({ form: { control, formState, submit } }) {
           className="-ml-2 self-start"
         />
       ) : null}
-    </Card>
+    </>
   );
 }
