@@ -6,7 +6,7 @@ import { looksLikeOneChild } from '../../rules/likeness.js';
 import { searchKey } from '../../rules/search-key.js';
 import { assertRefused } from '../testing/client.js';
 import { upload } from '../testing/files.js';
-import { addStaff, assertReadsChart, childIdsOf, MIA } from '../testing/guardians.js';
+import { addStaff, answersFor, assertReadsChart, childIdsOf, MIA } from '../testing/guardians.js';
 import { startPractice } from '../testing/practice.js';
 import { wholeThread, write } from '../testing/threads.js';
 
@@ -136,7 +136,7 @@ test("a merge of two parents' entries waits for an admin, and then keeps everyth
     db,
   );
   assert.deepEqual(rows, [{ subjectId: other.child.id }]);
-  assertRefused(await merge(other.child, one.child), 404, 'not_found');
+  assertRefused(await merge(one.child, other.child), 404, 'not_found');
 });
 
 test('the merge knows every table that names a child, and every column of a profile', async () => {
@@ -172,8 +172,25 @@ test("one family's own double merges at once, but not while both are in a queue"
   assertRefused(await merge(double, family.child), 409, 'child_busy');
   assertRefused(await merge(double, double), 400, 'invalid');
   await desk.ok.post(`/appointments/${visits[1].id}/cancel`);
+  const sockets = [await desk.connect(), await doctor.connect()];
   assert.deepEqual((await merge(double, family.child)).body, { approvalId: null });
   assert.deepEqual(await childIdsOf(family), [family.child.id]);
+  for (const socket of sockets) {
+    await socket.next('stale', ({ keys }) =>
+      ['queue', 'children'].every(key => keys.flat().includes(key)),
+    );
+  }
+  assert.deepEqual((await merge(double, family.child)).body, { approvalId: null }, 'a repeat');
+});
+
+test('a child who was added twice to a family on the app is still offered to it after the merge', async () => {
+  const parent = await practice.addGuardian({ emailProvenAt: new Date(Date.now()) });
+  const [child, double] = [await enterChild(parent), await enterChild(parent)];
+  await merge(double, child);
+  const { items } = await parent.ok.get('/invitations');
+  assert.equal(items.length, 1);
+  await parent.ok.post('/invitations/accept', { invitationId: items[0].id, ...answersFor(MIA) });
+  assert.deepEqual(await childIdsOf(parent), [child.id]);
 });
 
 test("families merge: the desk's entries at once, and into an account with an admin", async () => {
@@ -185,6 +202,11 @@ test("families merge: the desk's entries at once, and into an account with an ad
   assert.deepEqual(
     [joined.children.length, joined.phone, joined.email],
     [2, '+16465550191', other.email],
+  );
+  const { invitations } = await desk.ok.get(`/children/${one.child.id}/guardians`);
+  assert.deepEqual(
+    invitations.map(({ email, needsApproval }) => [email, needsApproval]),
+    [[other.email, false]],
   );
 
   const parent = await practice.addGuardian();

@@ -10,8 +10,9 @@ import { upcomingCondition } from '../appointments/upcoming.js';
 import { releaseFile } from '../files/attachments.js';
 import { invalid, Refusal } from '../http/refusal.js';
 import { settleMainGuardian } from '../invitations/guardianships.js';
-import { isReachable } from '../invitations/issue.js';
+import { inviteFamilyToChild, isReachable } from '../invitations/issue.js';
 import { endInvitations, namesAnyOf } from '../invitations/store.js';
+import { findUser } from '../users/users.js';
 import { mergeThreads } from './merge-threads.js';
 
 function joinedList(first, second) {
@@ -67,6 +68,13 @@ async function givesAccess(trx, from, into) {
   return false;
 }
 
+// The earlier codes ended, since they were given for another chart.
+async function inviteAgain(trx, actor, child) {
+  const family = await findUser(trx, child.guardianId);
+  const needsApproval = await anyIsProtected(trx, [child.id]);
+  await inviteFamilyToChild(trx, actor, { family, child, needsApproval });
+}
+
 async function merge(trx, actor, from, into, grant) {
   await checkNotBothQueued(trx, [from.id, into.id]);
   await endInvitations(trx, namesAnyOf([from.id, into.id]));
@@ -88,6 +96,8 @@ async function merge(trx, actor, from, into, grant) {
     trx,
   );
   await settleMainGuardian(trx, into.id);
+  const awaitsFamily = from.guardians.length + into.guardians.length === 0;
+  if (awaitsFamily && !into.uninvited) await inviteAgain(trx, actor, into);
 
   const detail = { ...grant, newGuardianIds: newcomers.map(({ id }) => id) };
   await audit(trx, actor, 'child.merged', { childId: into.id, subjectId: from.id, detail });
@@ -97,9 +107,18 @@ async function merge(trx, actor, from, into, grant) {
 const described = child =>
   `${initialsOf(child)} (${child.guardians.map(({ fullName }) => fullName).join(', ') || 'no guardian yet'})`;
 
+const wasMerged = (trx, { childId, intoChildId }) =>
+  trx
+    .selectFrom('children')
+    .select('id')
+    .where('id', '=', childId)
+    .where('mergedInto', '=', intoChildId)
+    .executeTakeFirst();
+
 // Gives the id of the approval that the merge waits for, or null if it is done.
 export const mergeChildren = (context, actor, details) =>
   changeAccess(context, async trx => {
+    if (await wasMerged(trx, details)) return null;
     const [from, into] = await lockBoth(trx, actor, details);
     if (await givesAccess(trx, from, into)) {
       const summary = `Merge ${described(from)} into ${described(into)}. Every guardian named will read the whole chart.`;

@@ -2,7 +2,7 @@
 import { anyIsProtected, changeAccess, requestApproval } from '../access/approvals.js';
 import { invalid, notFound } from '../http/refusal.js';
 import { handOverChildren } from '../invitations/guardianships.js';
-import { isReachable } from '../invitations/issue.js';
+import { isReachable, standByAddress } from '../invitations/issue.js';
 import { childrenOffered } from '../invitations/store.js';
 import { lockUser, updateUser } from '../users/users.js';
 
@@ -29,12 +29,11 @@ async function needsAdmin(trx, from, into) {
 async function merge(trx, actor, from, into, grant) {
   await handOverChildren(trx, actor, from, into, grant);
   if (!into.keptByDesk) return;
-  const [phone, secondPhone] = new Set([into.phone, into.secondPhone, from.phone].filter(Boolean));
-  await updateUser(trx, into.id, {
-    phone,
-    secondPhone,
-    ...(!into.email && { email: from.email, imported: from.imported }),
-  });
+  const phones = [into.phone, into.secondPhone, from.phone, from.secondPhone];
+  const [phone, secondPhone] = new Set(phones.filter(Boolean));
+  const address = into.email ? {} : { email: from.email, imported: from.imported };
+  const joined = await updateUser(trx, into.id, { phone, secondPhone, ...address });
+  if (address.email) await standByAddress(trx, actor, joined);
 }
 
 const described = ({ fullName, email }) => `${fullName} (${email ?? 'no address'})`;

@@ -2,7 +2,7 @@ import { changeAccess } from '../access/approvals.js';
 import { audit } from '../access/audit.js';
 import { notFound, Refusal } from '../http/refusal.js';
 import { standByAddress } from '../invitations/issue.js';
-import { offersPlaceOf, selectOpenInvitations } from '../invitations/store.js';
+import { endInvitations, offersPlaceOf, selectOpenInvitations } from '../invitations/store.js';
 import { lockUser, updateUser } from '../users/users.js';
 
 // The desk mends the address of a family that has never signed in. The old one stops working at
@@ -24,6 +24,7 @@ export const correctAddress = (context, actor, guardianId, email) =>
     const detail = { from: before.email, to: email };
     await audit(trx, actor, 'account.address_corrected', { subjectId: guardianId, detail });
     const emailCorrection = JSON.stringify({ ...detail, at: new Date(Date.now()) });
+    await endInvitations(trx, offersPlaceOf(guardianId));
     return standByAddress(
       trx,
       actor,

@@ -111,10 +111,9 @@ export async function invite(context, actor, input) {
   });
 }
 
-// The address that the desk typed for a family stands as an invitation, in place of every earlier
-// one. Gives the id of the approval that it waits for, or null.
+// The address that the desk typed for a family stands as an invitation. Gives the id of the
+// approval that it waits for, or null.
 export async function standByAddress(trx, actor, family) {
-  await endInvitations(trx, offersPlaceOf(family.id));
   if (!family.email || family.imported) return null;
   const needsApproval = await placeIsProtected(trx, family);
   const offer = { family, email: family.email, needsApproval };
@@ -122,8 +121,12 @@ export async function standByAddress(trx, actor, family) {
 }
 
 // For a child whom the desk has put under a family on the app.
-export async function inviteFamilyToChild(trx, actor, { family, child, approvalId }) {
-  const offer = { family, children: [child], email: family.email, approvalId };
+export async function inviteFamilyToChild(
+  trx,
+  actor,
+  { family, child, approvalId, needsApproval },
+) {
+  const offer = { family, children: [child], email: family.email, approvalId, needsApproval };
   await insertInvitation(trx, actor, { ...offer, ...(await newInvitationCode()) });
 }
 
