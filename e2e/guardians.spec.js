@@ -1,3 +1,5 @@
+import { DAY } from '../rules/calendar.js';
+import { accept, addStaff } from '../server/testing/guardians.js';
 import { PASSWORD } from '../server/testing/people.js';
 import { addThread, deliver, sendFrame } from '../server/testing/threads.js';
 import { upload } from '../server/testing/files.js';
@@ -186,4 +188,22 @@ test("a removed guardian's app and saved copy lose the child, files and outbox t
   await expect(title(robin, /Good/)).toBeVisible();
   await expect(row(robin, 'Own Child')).toBeVisible();
   await snap(robin, 'removed');
+});
+
+test('with no mail, a sibling whom the desk entered on another day waits on Home', async ({
+  practice,
+  openAs,
+}) => {
+  const { desk, register, enterChild } = await addStaff(practice);
+  const family = await register();
+  practice.clock.advance(DAY);
+  await enterChild(family, { fullName: 'Leo Rivera', dateOfBirth: '2023-01-02' });
+  const parent = await practice.addGuardian();
+  await accept(parent, await desk.ok.post('/invitations', { guardianId: family.id }), family.child);
+
+  const page = await openAs(parent);
+  await row(page, 'You have an invitation').click();
+  await answerForChild(page, 'Leo', '2023-01-02');
+  await button(page, 'Accept').click();
+  await expect(row(page, /^Leo Rivera/)).toBeVisible();
 });

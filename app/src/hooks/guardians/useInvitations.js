@@ -1,18 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
-import { useSession } from '../../context/SessionContext';
 import { fetchInvitations } from '../../services/invitations';
 import { linkedInvitation, setLinkedCode } from '../../services/linkedInvitation';
 import { queryKeys } from '../../services/queryKeys';
 
-// Those that wait for this account's address, which must be confirmed.
+// Those to this account's confirmed address, and those for siblings whom its code did not open.
 export function useWaitingInvitations() {
-  const { emailProven } = useSession().user;
-  const { data } = useQuery({
-    queryKey: queryKeys.invitations,
-    queryFn: fetchInvitations,
-    enabled: Boolean(emailProven),
-  });
+  const { data } = useQuery({ queryKey: queryKeys.invitations, queryFn: fetchInvitations });
   return data ?? [];
 }
 
