@@ -116,3 +116,21 @@ test('a closed room stays closed, and a browser with no WebRTC says it is no liv
   await expectAccessible(parent);
   await snap(parent, 'call-placeholder');
 });
+
+test('the doctor hangs up on a removed guardian whose app has not heard of it', async ({
+  practice,
+  openAs,
+}) => {
+  const { family, doctor, path } = await addOpenCall(practice, 'remote');
+  const other = await practice.addSecondGuardian(family.child, { fullName: 'Sam Rivera' });
+  const doctors = await openAs(doctor, caller({ path }));
+  const sams = await openAs(other, caller({ path }));
+  await expectHearing(sams);
+  await sams.route('**', route => route.abort());
+  await sams.evaluate(() => void (WebSocket.prototype.send = () => {}));
+
+  await family.ok.delete(`/children/${family.child.id}/guardians/${other.id}`);
+  await expect(doctors.getByText('Sam Rivera has left the call')).toBeVisible();
+  expect(await doctors.evaluate(() => window.connections.at(-1).signalingState)).toBe('closed');
+  await expectHearing(await openAs(family, caller({ path })));
+});

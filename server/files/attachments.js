@@ -28,7 +28,13 @@ async function isInThreadAbout(db, actor, key, childId) {
   );
 }
 
-// Call it in the transaction that stores the key. `field` names the input in a refusal. With
+// A guardian who lost a child does not get an upload back by attaching it to another.
+async function checkStillSees(db, actor, key) {
+  const { rows } = await visibleHolders(actor, key).execute(db);
+  if (rows.length > 0) checkFile(actor, { wasAttached: true }, rows);
+}
+
+// Call it in the transaction that stores the key, before it does. `field` names the input in a refusal. With
 // `childId`, a file from one of the actor's threads about that child counts as their own.
 export async function attachFile(trx, actor, key, options = {}) {
   const { field = 'fileKey', imageOnly = false, childId } = options;
@@ -41,6 +47,7 @@ export async function attachFile(trx, actor, key, options = {}) {
   const mayBeShared = childId && file?.uploaderId !== actor.id;
   if (!(mayBeShared && (await isInThreadAbout(trx, actor, key, childId))))
     checkUploader(actor, file);
+  if (actor.role === 'guardian') await checkStillSees(trx, actor, key);
   if (imageOnly && !isImage(file.mime)) throw invalid({ [field]: 'Choose a JPEG or PNG picture.' });
   return file;
 }

@@ -150,11 +150,29 @@ test('a removed guardian loses what they sent, their notices and their spare cod
   await write(doctor, thread, 'For the family only');
   await assertReadsNothing(second, child);
   assertRefused(await second.get(`/files/${fileKey}`), 403, 'forbidden');
+  const own = await practice.addChild(second, { fullName: 'Noor Haddad' });
+  assertRefused(await second.post(`/children/${own.id}/records`, document), 403, 'forbidden');
   assertRefused(await second.delete(`/records/${record.id}`), 403, 'forbidden');
   assertRefused(await accept(second, spare, child), 404, 'not_found');
   assert.equal((await noticesOf(second))[0].title, 'You no longer have access to a child');
   assert.doesNotMatch(JSON.stringify(socket.frames), /For the family only/);
   await main.ok.get(`/files/${fileKey}`);
+});
+
+test('mail that still waits for a removed guardian does not go out', async () => {
+  const [main, second, child] = await twoParents();
+  await mailbox.stop();
+  const { id } = (await book(main, child)).body;
+  await desk.ok.post(`/appointments/${id}/cancel`);
+  await book(main, child);
+  await main.ok.delete(`/children/${child.id}/guardians/${second.id}`);
+  await mailbox.resume();
+  const { rows } = await sql`
+    select key from mails where (sealed is not null or sent_at is not null) and key like 'visit:%'`.execute(
+    practice.context.db,
+  );
+  const goesTo = person => rows.some(({ key }) => key.endsWith(person.id));
+  assert.deepEqual([goesTo(main), goesTo(second)], [true, false]);
 });
 
 test('when the main guardian leaves or deletes the account, the child and visits stay with the rest', async () => {

@@ -1,4 +1,5 @@
 // What a family is told when its appointment is booked, moved or cancelled.
+import { sql } from 'kysely';
 import { QUEUED_STATUSES } from '../../rules/appointment-status.js';
 import { dateIn, HOUR } from '../../rules/calendar.js';
 import { hasBookedTime } from '../../rules/queue.js';
@@ -23,6 +24,14 @@ export const calendarMailOptions =
     const calendar = calendarInvitationOf(appointment, parties);
     return { key: keyOf(revision), follows: keyOf(revision - 1), calendar };
   };
+
+// All that still waits for one guardian about a child's visits. Reminders' keys have this shape too.
+export const withdrawAppointmentMails = (trx, childId, guardianId) =>
+  sql`update mails set sealed = null
+    where sealed is not null and split_part(key, ':', 4) = ${guardianId}
+      and split_part(key, ':', 2) in (select id::text from appointments where child_id = ${childId})`.execute(
+    trx,
+  );
 
 export async function tellOfBooking(context, trx, { appointment }) {
   await skipNeedlessReminder(context, trx, appointment);

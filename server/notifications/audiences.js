@@ -33,7 +33,8 @@ export async function audiencesOfChart(db, childId, { withFamily = true } = {}) 
 // Everyone whose screens may show the child.
 export async function audiencesOfChild(db, childId) {
   const { rows } = await sql`
-    select doctor_id, clinic_id from conversations where child_id = ${childId}`.execute(db);
-  const threads = rows.flatMap(row => audiencesOfThread({ ...row, guardianIds: [] }));
-  return [...(await audiencesOfChart(db, childId)), ...threads];
+    select doctor_id, clinic_id from conversations where child_id = ${childId}
+    union select null, clinic_id from appointments where child_id = ${childId}`.execute(db);
+  const staff = rows.flatMap(row => audiencesOfThread({ ...row, guardianIds: [] }));
+  return [...(await audiencesOfChart(db, childId)), ...staff];
 }

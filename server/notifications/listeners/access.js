@@ -5,16 +5,17 @@ import { links } from '../../../rules/links.js';
 import { TOPICS } from '../../../rules/topics.js';
 import { guardiansOfChild } from '../../access/guardians.js';
 import { batchedOn } from '../../database/batching.js';
-import { secretMailKey } from '../../mail/outbox.js';
+import { secretMailKey, withdrawMail } from '../../mail/outbox.js';
 import { toUser } from '../../realtime/audiences.js';
+import { withdrawAppointmentMails } from '../appointment-news.js';
 import { audiencesOfChild } from '../audiences.js';
 import { markStale } from '../frames.js';
 import { invitationApprovedMail, invitationMail, passwordSetMail } from '../kinds/access.js';
 import { linkTo } from '../mailing.js';
 import { notify, withdrawNotices } from '../notify.js';
 
-const { children, appointments, conversations, records, notices } = TOPICS;
-const ALL_OF_A_CHILD = [children, appointments, conversations, records, notices];
+const { children, appointments, conversations, queue, records, notices } = TOPICS;
+const ALL_OF_A_CHILD = [children, appointments, conversations, queue, records, notices];
 
 // Each change is a notice of its own, so that a later one cannot hide it.
 const tell = (context, trx, people, { childId, ...facts }) =>
@@ -35,13 +36,25 @@ async function tellGuardians(context, trx, { childId, ...facts }, exceptIds = []
   await tell(context, trx, guardians, { childId, childName: rows[0].fullName, ...facts });
 }
 
+// Even the mail that would outlive its notice stays unsent.
+async function withdrawNewsOfChild(context, trx, childId, guardianId) {
+  const theirs = await trx
+    .selectFrom('notices')
+    .selectAll()
+    .where('userId', '=', guardianId)
+    .where('childId', '=', childId)
+    .execute();
+  await withdrawNotices(context, trx, theirs);
+  await Promise.all(theirs.map(({ mailKey }) => mailKey && withdrawMail(trx, mailKey)));
+  await withdrawAppointmentMails(trx, childId, guardianId);
+}
+
 async function accessChanged(context, trx, { actor, change, childId, guardian }) {
   const facts = { childId, change, personName: guardian.fullName };
   await tellGuardians(context, trx, facts, [actor.id, guardian.id]);
   if (change === 'added') return;
   markStale(context, trx, [toUser(guardian.id)], ALL_OF_A_CHILD);
-  const theirs = trx.selectFrom('notices').selectAll().where('userId', '=', guardian.id);
-  await withdrawNotices(context, trx, await theirs.where('childId', '=', childId).execute());
+  await withdrawNewsOfChild(context, trx, childId, guardian.id);
   if (change === 'removed') await tell(context, trx, [guardian], { change: 'lost' });
 }
 

@@ -21,9 +21,18 @@ function useShareWhenCovered(appointmentId, { microphone, muted, cameraOn }) {
   }, [isCovered, appointmentId, muted, cameraOn]);
 }
 
+// Sound and picture pass the server by, so the doctor's device hangs up on a removed guardian.
+function useDropRemovedGuardian(media, other, guardians) {
+  const isDoctor = useSession().user.role === 'doctor';
+  const isRemoved = isDoctor && other && guardians?.every(({ id }) => id !== other.userId);
+  useEffect(() => {
+    if (isRemoved) media.dropOther();
+  }, [isRemoved, media]);
+}
+
 // Joins the appointment's call when the component appears, and leaves it when the component goes.
 // With `takesOver` it replaces another guardian who is in the call.
-export function useCall({ id, type, roomName }, { takesOver }) {
+export function useCall({ id, type, roomName, guardians }, { takesOver }) {
   const { user, store } = useSession();
   const [media] = useState(() => createCallMedia({ user, takesOver, video: type === 'video' }));
   const online = useOnline();
@@ -44,6 +53,7 @@ export function useCall({ id, type, roomName }, { takesOver }) {
     return media.leave;
   }, [join, media]);
   useShareWhenCovered(id, call);
+  useDropRemovedGuardian(media, call.other, guardians);
 
   const refusal = error && {
     phase: 'stopped',

@@ -18,7 +18,7 @@ export const createCallState = ({ video }) =>
     cameraError: null,
     facing: 'user',
     audioOnly: false,
-    // The other side's fullName, muted, cameraOn and audioOnly, while they are in the room.
+    // The other side's userId, fullName, muted, cameraOn and audioOnly, while they are in the room.
     other: null,
     // The name of the one who hung up, until someone joins.
     leftBy: null,

@@ -104,6 +104,7 @@ export function createPeerMedia({ user, video, takesOver }) {
       return applyCamera();
     },
 
+    dropOther: () => inRoom?.dropOther(),
     leave: () => stop(null),
     onQuality: handler => watchQuality(state, handler),
   };

@@ -67,7 +67,8 @@ export function enterRoom({ state, ...seat }) {
 
   function onHere({ muted, cameraOn, audioOnly }, from) {
     peer = from;
-    state.setState({ other: { fullName: from.fullName, muted, cameraOn, audioOnly } });
+    const { userId, fullName } = from;
+    state.setState({ other: { userId, fullName, muted, cameraOn, audioOnly } });
     if (user.role !== 'doctor' || (link && !link.isBroken())) return link?.updateTracks();
     replaceLink(newId());
     link.offer(peer.clientId);
@@ -110,6 +111,10 @@ export function enterRoom({ state, ...seat }) {
     update() {
       announce();
       link?.updateTracks();
+    },
+    dropOther() {
+      setPeer(null, peer?.fullName);
+      showPhase();
     },
     leave() {
       clearInterval(timer);
