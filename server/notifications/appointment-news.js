@@ -3,27 +3,15 @@ import { sql } from 'kysely';
 import { QUEUED_STATUSES } from '../../rules/appointment-status.js';
 import { dateIn, HOUR } from '../../rules/calendar.js';
 import { hasBookedTime } from '../../rules/queue.js';
-import { calendarInvitationOf, revisionOf } from '../appointments/calendar-file.js';
+import { calendarMailOptions } from './calendar-mail.js';
 import { aboutAppointment, slotFactsOf } from './kinds/appointment-facts.js';
 import { differsFromPrevious } from './kinds/appointments.js';
-import { isToldNames, mailOnly } from './mailing.js';
+import { mailOnly } from './mailing.js';
 import { noticesAbout, notify, withdrawNotices } from './notify.js';
 import { skipNeedlessReminder, withdrawReminder } from './reminders.js';
 
 // A visit is handed over on its day.
 const HAND_OVER_NOTICE_LIFE = 16 * HOUR;
-
-// Gives `notify`'s `mailOptions`: the calendar part, and a place behind the appointment's last mail,
-// so that after an outage "booked" does not arrive behind "cancelled".
-export const calendarMailOptions =
-  ({ mail }, appointment) =>
-  person => {
-    const keyOf = revision => `visit:${appointment.id}:${revision}:${person.id}`;
-    const revision = revisionOf(appointment);
-    const parties = { from: mail.senderAddress, to: person.email, named: isToldNames(person) };
-    const calendar = calendarInvitationOf(appointment, parties);
-    return { key: keyOf(revision), follows: keyOf(revision - 1), calendar };
-  };
 
 // All that still waits for one guardian about a child's visits. Reminders' keys have this shape too.
 export const withdrawAppointmentMails = (trx, childId, guardianId) =>

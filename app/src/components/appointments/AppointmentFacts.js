@@ -10,7 +10,7 @@ import { awayDisplay, statusDisplay, TYPE_DISPLAY } from '../../utils/appointmen
 import { ChildAvatar } from '../children/ChildAvatar';
 import { MediaRow, Card, IconCircle, PhoneLink, StatusPill, Text } from '../common';
 import { forecastText, waitText } from '../queue/queueCardText';
-import { VisitNeeds } from './VisitNeeds';
+import { AppointmentNeeds } from './AppointmentNeeds';
 
 const TYPE_HINTS = {
   remote: 'Audio and text, here in the app',
@@ -47,7 +47,7 @@ export function AppointmentFacts({ appointment }) {
         </View>
         <StatusPill {...statusDisplay(appointment, now)} className="self-center" />
       </View>
-      <VisitNeeds appointment={appointment} />
+      <AppointmentNeeds appointment={appointment} />
       <Fact
         icon="schedule"
         title={formatAppointmentWhen(appointment, now)}

@@ -4,7 +4,7 @@ import { CareFacts } from '../children/CareFacts';
 import { InterpreterPill } from '../children/InterpreterPill';
 
 // Everyone sees that an interpreter is needed. The doctor also sees allergies and medicines.
-export function VisitNeeds({ appointment }) {
+export function AppointmentNeeds({ appointment }) {
   const isDoctor = useSession().user.role === 'doctor';
   const child = useChild(isDoctor ? appointment.childId : undefined).data;
   if (child) return <CareFacts child={child} />;
