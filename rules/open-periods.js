@@ -1,5 +1,5 @@
 import { addDays, dateIn } from './calendar.js';
-import { blocksOn, instantAt, minutesIn } from './hours.js';
+import { instantAt, minutesIn, workingBlocksOn } from './hours.js';
 
 export const OPENING_DAYS_AHEAD = 90;
 const MAX_PERIODS = 20;
@@ -14,14 +14,14 @@ function joinOverlaps(spans) {
   return joined;
 }
 
-// A clinic is open while any doctor has hours there. A closure or a whole day off counts, and an
-// hour off does not. `schedules` has one schedule for each doctor, as in hours.js.
+// A clinic is open while any doctor is at work there. `schedules` has one schedule for each doctor,
+// as in hours.js.
 export function openPeriodsOf({ id, timezone }, schedules, now) {
   const today = dateIn(timezone, now);
   const periods = [];
   for (let day = 0; day < OPENING_DAYS_AHEAD && periods.length < MAX_PERIODS; day++) {
     const date = addDays(today, day);
-    const blocks = schedules.flatMap(schedule => blocksOn(schedule, date));
+    const blocks = schedules.flatMap(schedule => workingBlocksOn(schedule, date));
     for (const span of joinOverlaps(blocks.filter(block => block.clinicId === id).map(minutesIn))) {
       const [opensAt, closesAt] = span.map(minute => new Date(instantAt(timezone, date, minute)));
       if (closesAt > now) periods.push({ opensAt, closesAt });

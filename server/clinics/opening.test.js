@@ -43,3 +43,17 @@ test('an admin sets the after-hours numbers as people type them', async () => {
   const renamed = await admin.ok.patch(path, { name: 'Hill' });
   assert.deepEqual([renamed.afterHoursPhone, renamed.emergencyNumber], ['+12125550199', '911']);
 });
+
+test('an afternoon off closes a clinic, unless another doctor is in', async () => {
+  practice.clock.set('2027-03-01T20:00:00Z');
+  const clinic = await practice.addClinic();
+  const doctor = await practice.addDoctor({ clinic });
+  const afternoon = { date: '2027-03-01', start: '13:00', end: '17:00' };
+  await doctor.ok.post(`/doctors/${doctor.id}/blocked-dates`, afternoon);
+  const read = async () =>
+    (await doctor.ok.get('/clinics')).items.find(({ id }) => id === clinic.id);
+  const { isOpen, opensAt } = await read();
+  assert.deepEqual([isOpen, opensAt], [false, '2027-03-02T14:00:00.000Z']);
+  await practice.addDoctor({ clinic });
+  assert.equal((await read()).isOpen, true);
+});
