@@ -5,7 +5,13 @@ import { checkNotKeptFrom, requireChartToWriteIn } from '../access/records.js';
 import { diagnosisColumns } from '../diagnoses/catalogue.js';
 import { attachFile } from '../files/attachments.js';
 import { invalid, Refusal } from '../http/refusal.js';
-import { correctRecord, fieldsThatDiffer, storedRecord, vitalsColumn } from './correct.js';
+import {
+  correctRecord,
+  fieldsThatDiffer,
+  storedRecord,
+  updateRecord,
+  vitalsColumn,
+} from './correct.js';
 import { checkRecordDate, todayFor } from './dates.js';
 import { findRecord, recordView } from './view.js';
 
@@ -56,11 +62,8 @@ async function insertRecord(trx, actor, row) {
   return record;
 }
 
-const updateRecord = (trx, { id }, columns) =>
-  trx.updateTable('records').set(columns).where('id', '=', id).execute();
-
 async function repeatSave(trx, actor, earlier, content, attempt) {
-  if (attempt < earlier.attempt) return findRecord(trx, earlier.id);
+  if ((attempt ?? 0) < earlier.attempt) return findRecord(trx, earlier.id);
   if (attempt) await updateRecord(trx, earlier, { attempt });
   return correctRecord(trx, actor, earlier, content);
 }

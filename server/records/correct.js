@@ -13,6 +13,9 @@ export const storedRecord = (trx, columns) =>
     .where(eb => eb.and(columns))
     .executeTakeFirst();
 
+export const updateRecord = (trx, { id }, columns) =>
+  trx.updateTable('records').set(columns).where('id', '=', id).execute();
+
 export const vitalsColumn = vitals => vitals && JSON.stringify(vitals);
 
 // The family may have read what a doctor first wrote, so that is retained as a withdrawn entry.
@@ -26,11 +29,7 @@ export async function correctRecord(trx, actor, before, fields) {
   const changed = fieldsThatDiffer(before, fields);
   if (changed.length === 0) return findRecord(trx, before.id);
   if (before.authorRole === 'doctor') await retainEarlierVersion(trx, before);
-  await trx
-    .updateTable('records')
-    .set({ ...fields, vitals: vitalsColumn(fields.vitals) })
-    .where('id', '=', before.id)
-    .execute();
+  await updateRecord(trx, before, { ...fields, vitals: vitalsColumn(fields.vitals) });
   if (before.fileKey && changed.includes('fileKey')) await releaseFile(trx, before.fileKey);
   const subject = { childId: before.childId, subjectId: before.id };
   await audit(trx, actor, 'record.corrected', { ...subject, detail: { fields: changed } });

@@ -43,6 +43,15 @@ test('a delayed first try does not undo the correction that overtook it', async 
   assert.deepEqual(await listed(family, 'body'), ['5 ml']);
 });
 
+test("saving a message's file again keeps the title that it has since been given", async () => {
+  const { family, chart, listed } = await newChart();
+  const save = { kind: 'document', title: 'scan0042', clientId: randomUUID() };
+  const { id } = await family.ok.post(chart, save);
+  await family.ok.patch(`/records/${id}`, { title: 'School form' });
+  assert.equal((await family.ok.post(chart, save)).id, id);
+  assert.deepEqual(await listed(family, 'title'), ['School form']);
+});
+
 test('a withdrawn entry comes back only corrected', async () => {
   const { family, doctor, chart, listed } = await newChart();
   const save = { ...prescription(), body: '50 ml' };

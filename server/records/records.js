@@ -5,7 +5,7 @@ import { checkNotKeptFrom } from '../access/records.js';
 import { releaseFile } from '../files/attachments.js';
 import { pageOf } from '../http/paging.js';
 import { notFound } from '../http/refusal.js';
-import { correctRecord, storedRecord } from './correct.js';
+import { correctRecord, storedRecord, updateRecord } from './correct.js';
 import { checkRecordDate, todayFor } from './dates.js';
 import { findRecord, recordView, selectChart } from './view.js';
 
@@ -44,6 +44,8 @@ export const changeRecord = (context, actor, recordId, changes) =>
     if (changes.occurredOn) {
       checkRecordDate({ ...before, ...changes }, child, await todayFor(trx, actor));
     }
+    // An edit counts as a try, so a repeat of the first save that counts none cannot undo it.
+    if (!before.attempt) await updateRecord(trx, before, { attempt: 1 });
     return recordView(await correctRecord(trx, actor, before, changes));
   });
 
