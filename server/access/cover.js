@@ -10,7 +10,7 @@ async function coveredTimeOff(db, condition) {
   const { rows } = await sql`
     select off.doctor_id, off.cover_doctor_id, off.date, off.start, off."end", clinic.timezone
     from blocked_dates off
-    join users absent on absent.id = off.doctor_id
+    join users absent on absent.id = off.doctor_id and absent.role = 'doctor' and absent.active
     join clinics clinic on clinic.id = absent.clinic_id
     join users cover on cover.id = off.cover_doctor_id and cover.role = 'doctor'
     where ${condition} and off.date >= ${earliestToday(Date.now())}`.execute(db);

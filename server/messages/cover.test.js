@@ -84,6 +84,33 @@ test('taking the leave back ends the cover at once', async () => {
   assert.deepEqual([await kindsFor(cover), await kindsFor(doctor)], [[], ['message']]);
 });
 
+test("a leave that is cut short takes the cover's notices with it", async () => {
+  const leave = { date: '2027-03-01', until: '2027-03-02' };
+  const { doctor, family, thread, cover } = await addLeave(leave);
+  await write(family, thread, 'A fever');
+  await doctor.ok.delete(`/doctors/${doctor.id}/blocked-dates/2027-03-02`);
+  assert.deepEqual(await kindsFor(cover), ['message']);
+  practice.clock.set('2027-03-02T05:00:00Z');
+  assert.deepEqual(await kindsFor(cover), []);
+});
+
+test('switching the absent doctor off ends the cover, who could answer nothing more', async () => {
+  const { doctor, family, thread, cover, path } = await addLeave({ date: '2027-03-01' });
+  await write(family, thread, 'A fever');
+  await (await practice.addAdmin()).ok.patch(`/admin/users/${doctor.id}`, { active: false });
+  assertRefused(await cover.get(path), 403, 'forbidden');
+  assert.deepEqual(await cover.ok.get('/conversations/needs-reply'), { total: 0 });
+  assert.deepEqual([await kindsFor(cover), await kindsFor(family)], [[], ['unanswered']]);
+});
+
+test('a family is not promised a cover who is away too', async () => {
+  const { family, cover, path } = await addLeave({ date: '2027-03-01', until: '2027-03-02' });
+  await cover.ok.post(`/doctors/${cover.id}/blocked-dates`, { date: '2027-03-01' });
+  assert.deepEqual((await family.ok.get(path)).away, { until: '2027-03-02', cover: null });
+  practice.clock.set('2027-03-02T15:00:00Z');
+  assert.equal((await family.ok.get(path)).away.cover.id, cover.id);
+});
+
 test('a family whose doctor is switched off before answering is told, and can ask a colleague', async () => {
   const clinic = await practice.addClinic();
   const [doctor, colleague] = [

@@ -2,6 +2,7 @@ import { accessListeners } from './access.js';
 import { accountListeners } from './accounts.js';
 import { appointmentListeners } from './appointments.js';
 import { childListeners } from './children.js';
+import { coverListeners } from './cover.js';
 import { importListeners } from './imports.js';
 import { messageListeners } from './messages.js';
 import { recordListeners } from './records.js';
@@ -12,6 +13,7 @@ const tables = [
   accountListeners,
   appointmentListeners,
   childListeners,
+  coverListeners,
   importListeners,
   messageListeners,
   recordListeners,
