@@ -80,6 +80,7 @@ test('reading leaves a thread waiting, a Done can be undone, and a search finds 
   await row(page, /104F/).click();
   await expect(radio(page, 'Unread 39')).toBeVisible();
   await expect(radio(page, 'Needs reply 40')).toBeChecked();
+  await expect(page.getByRole('tab', { name: '39 unread, 40 to answer' })).toContainText('40');
 
   await button(page, 'Done').click();
   await expect(bubble(page, threads[1].body)).toBeVisible();

@@ -1,11 +1,16 @@
 import { View } from 'react-native';
 import { CountBadge, Icon, Text, Touchable } from '../components/common';
-import { useUnreadCount } from '../hooks/messages/useInbox';
+import { useNeedsReplyCount, useUnreadCount } from '../hooks/messages/useInbox';
 import { useStuckMessages } from '../hooks/messages/useUnsent';
 import { useNoticeCount } from '../hooks/notices/useNotices';
 
 const useNoticeBadge = () => ({ unread: useNoticeCount() });
-const useMessagesBadge = () => ({ unread: useUnreadCount(), notSent: useStuckMessages().length });
+// For a doctor or the desk, a thread that was read and not answered keeps its place on the badge.
+const useMessagesBadge = () => ({
+  unread: useUnreadCount(),
+  toAnswer: useNeedsReplyCount(),
+  notSent: useStuckMessages().length,
+});
 
 const badges = { Home: useNoticeBadge, Queue: useNoticeBadge, Messages: useMessagesBadge };
 const useNoBadge = () => ({});
@@ -38,8 +43,13 @@ export function TabBar({ tabs, rail, state, navigation, insets }) {
 
 function Tab({ name, icon, rail, chosen, onPress }) {
   const useBadge = badges[name] ?? useNoBadge;
-  const { unread = 0, notSent = 0 } = useBadge();
-  const spoken = [name, unread && `${unread} unread`, notSent && `${notSent} not sent`];
+  const { unread = 0, toAnswer = 0, notSent = 0 } = useBadge();
+  const spoken = [
+    name,
+    unread && `${unread} unread`,
+    toAnswer && `${toAnswer} to answer`,
+    notSent && `${notSent} not sent`,
+  ];
   const box = rail
     ? `min-h-12 flex-row gap-3 rounded-lg px-3 ${chosen ? 'bg-brand-tint' : ''}`
     : 'min-h-14 shrink grow justify-center gap-0.5 px-1 py-1.5';
@@ -59,7 +69,7 @@ function Tab({ name, icon, rail, chosen, onPress }) {
         {name}
       </Text>
       <CountBadge
-        count={notSent ? '!' : unread}
+        count={notSent ? '!' : toAnswer || unread}
         className={rail ? '' : 'absolute left-1/2 top-0.5 ml-1'}
       />
     </Touchable>

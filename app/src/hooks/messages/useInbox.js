@@ -25,8 +25,11 @@ export const useUnreadCount = () =>
   0;
 
 export const useNeedsReplyCount = () =>
-  useQuery({ queryKey: queryKeys.conversations.needsReplyCount, queryFn: fetchNeedsReplyCount })
-    .data?.total ?? 0;
+  useQuery({
+    queryKey: queryKeys.conversations.needsReplyCount,
+    queryFn: fetchNeedsReplyCount,
+    enabled: useSession().user.role !== 'guardian',
+  }).data?.total ?? 0;
 
 const itemsOf = ({ items }) => items;
 
