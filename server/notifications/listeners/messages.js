@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import { TOPICS } from '../../../rules/topics.js';
 import { coversOf } from '../../access/cover.js';
 import { toUser } from '../../realtime/audiences.js';
@@ -65,23 +64,6 @@ export const messageListeners = {
     const notices = await noticesAbout(trx, 'thread', thread.id);
     const read = notices.filter(notice => isTheirs(notice) && notice.facts.seq <= upToSeq);
     await withdrawNotices(context, trx, read);
-  },
-
-  // A cover who was named or dropped gains or loses this doctor's threads at once.
-  async 'schedule.changed'(context, trx, { doctor }) {
-    const covers = await coversOf(trx, doctor.id);
-    const doctors = await trx
-      .selectFrom('users')
-      .select('id')
-      .where('role', '=', sql.lit('doctor'))
-      .execute();
-    const dropped = doctors.filter(({ id }) => !covers.some(cover => cover.id === id));
-    const { rows: notices } = await sql`
-      select * from notices
-      where user_id = any(${dropped.map(({ id }) => id)})
-        and facts ->> 'coveredDoctorId' = ${doctor.id}`.execute(trx);
-    await withdrawNotices(context, trx, notices);
-    markStale(context, trx, toEach(doctors), [TOPICS.conversations]);
   },
 
   'user.changed': doctorCameOrLeft,
