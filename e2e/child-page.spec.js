@@ -56,6 +56,7 @@ test("a child's page leads with allergies, and the clinic sees medicines and the
   await expect(doctorPage.getByRole('main').getByText('Interpreter: Spanish')).toBeVisible();
   await snap(doctorPage, 'visit-doctor');
   const deskPage = await openAs(await practice.addDesk(), { viewport: DESK });
+  await deskPage.getByRole('link', { name: 'Needs an interpreter' }).click();
   await expect(deskPage.getByText('Interpreter: Spanish')).toBeVisible();
 });
 
