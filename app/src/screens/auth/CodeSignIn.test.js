@@ -28,7 +28,7 @@ test('a first code leads to a welcome, which saves with the new token', async ()
   await type('Your name', 'Wulan');
   await press('Continue');
 
-  const [verify, save] = requests.slice(1);
+  const [, verify, save] = requests.filter(({ route }) => !route.startsWith('GET'));
   expect(verify.body.code).toBe('123456');
   expect([save.body.fullName, save.headers.Authorization]).toEqual(['Wulan', 'Bearer fresh']);
   expect(currentToken()).toBe('fresh');
