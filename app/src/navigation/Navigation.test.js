@@ -5,7 +5,7 @@ test.each([
   ['guardian', ['Home', 'Appointments', 'Records', 'Messages']],
   ['doctor', ['Queue', 'Schedule', 'Patients', 'Messages']],
   ['staff', ['Queue', 'Book', 'Messages']],
-  ['admin', ['Clinics', 'Staff']],
+  ['admin', ['Clinics', 'Staff', 'Hours']],
 ])('every tab of the role %s opens', async (role, names) => {
   await renderApp({ user: personWithRole(role) });
   expect(await screen.findAllByRole('tab')).toHaveLength(names.length);
