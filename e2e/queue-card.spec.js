@@ -28,7 +28,11 @@ test('a new account shows "Add a child" and no other data', async ({ practice, o
   await button(page, 'Create account').click();
 
   await expect(button(page, 'Add a child')).toBeVisible();
-  await expect(page.getByRole('main').getByRole('button')).toHaveText(['DW', /Add a child/]);
+  await expect(page.getByRole('main').getByRole('button')).toHaveText([
+    'DW',
+    'Enter an invitation code',
+    /Add a child/,
+  ]);
   await expect(page.getByText(/Another Child|Okafor|Riverside/)).toHaveCount(0);
   await snap(page, 'home-empty');
   await expectAccessible(page);
