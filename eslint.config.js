@@ -78,8 +78,10 @@ const keyLiterals = [
 const oneWayImports = [
   ...serverLayers,
   {
-    // `calls` relays the signals of a call, which are no news to anyone.
-    target: serverFolders(allLayersBut('realtime', 'mail', 'notifications', 'calls', 'testing')),
+    // `calls` relays the signals of a call, which are no news to anyone, and `backup` tells nobody.
+    target: serverFolders(
+      allLayersBut('realtime', 'mail', 'notifications', 'calls', 'backup', 'testing'),
+    ),
     from: serverFolders(['realtime', 'mail']),
     message: 'Publish what happened: notifications decides who is told.',
   },
