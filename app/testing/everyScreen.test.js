@@ -49,7 +49,7 @@ const rows = {
   PatientChart: { shows: 'Influenza vaccine' },
   Conversation: { shows: /parking|earache/, opens: ['Add a photo or PDF', 'Take a photo'] },
   NewMessage: { shows: 'New message' },
-  Call: { shows: /This call is not open/ },
+  Call: { shows: /It has no call/ },
   Home: { shows: /about \d+ min/ },
   Appointments: { shows: /Leo Rivera/ },
   Records: { shows: /Rivera/ },

@@ -4,8 +4,7 @@ import { processColor, StyleSheet } from 'react-native';
 const ICON_FONT = 'material';
 
 // What a browser forgives and a phone does not.
-function faultsOf({ type, props, children }) {
-  const style = StyleSheet.flatten(props.style) ?? {};
+function faultsOf({ type, props, children }, style) {
   const words = (children ?? []).filter(child => typeof child === 'string').join('');
   const isText = type === 'TextInput' || (type === 'Text' && style.fontFamily !== ICON_FONT);
   const name = `${type} "${words || (props['aria-label'] ?? '')}"`;
@@ -21,9 +20,13 @@ function faultsOf({ type, props, children }) {
   ].filter(Boolean);
 }
 
-function faultsUnder(node) {
+// Only a Text inside a Text inherits a style.
+function faultsUnder(node, inherited) {
   if (typeof node === 'string') return [];
-  return [...faultsOf(node), ...(node.children ?? []).flatMap(faultsUnder)];
+  const style = { ...inherited, ...StyleSheet.flatten(node.props.style) };
+  const passedOn = node.type === 'Text' ? style : {};
+  const below = (node.children ?? []).flatMap(child => faultsUnder(child, passedOn));
+  return [...faultsOf(node, style), ...below];
 }
 
-export const phoneFaults = () => [screen.toJSON()].flat().flatMap(faultsUnder);
+export const phoneFaults = () => [screen.toJSON()].flat().flatMap(node => faultsUnder(node, {}));
