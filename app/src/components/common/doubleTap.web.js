@@ -4,6 +4,7 @@ import { DOUBLE_TAP_MS, DOUBLE_TAP_RADIUS } from './doubleTapLimits';
 // guards fields and links too, and a browser test's next click waits for it as for any cover.
 function coverSpot(x, y) {
   const cover = document.createElement('div');
+  cover.setAttribute('aria-hidden', 'true');
   Object.assign(cover.style, {
     position: 'fixed',
     left: `${x - DOUBLE_TAP_RADIUS}px`,
