@@ -238,3 +238,18 @@ test('the desk corrects, moves and removes a fresh entry alone, and a used one w
   assert.deepEqual(await childIdsOf(parent), []);
   assert.match((await parent.ok.get('/notices')).items[0].title, /was deleted/);
 });
+
+test('every reference to a child has an index, so a merge reads no whole table', async () => {
+  const { rows } = await sql`
+    select conname as name, exists (
+      select from pg_index where indrelid = conrelid and indkey[0] = conkey[1]
+        and (indpred is null or pg_get_expr(indpred, indrelid) = '(' || attname || ' IS NOT NULL)')
+    ) as is_indexed
+    from pg_constraint join pg_attribute on attrelid = conrelid and attnum = conkey[1]
+    where confrelid = 'children'::regclass`.execute(db);
+  assert.ok(rows.some(({ name }) => name === 'records_child_id_fkey'));
+  assert.deepEqual(
+    rows.filter(row => !row.isIndexed),
+    [],
+  );
+});
