@@ -1,13 +1,14 @@
 // Times and days in words. A visit at the clinic is told by the clinic's clock, and a call by the
 // reader's own.
-import { TZDate, tzOffset } from '@date-fns/tz';
+import { tzOffset } from '@date-fns/tz';
+import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { format } from 'date-fns/format';
-import { dateIn, daysBetween } from './calendar.js';
+import { dateIn, daysBetween, offsetAt } from './calendar.js';
 
 const NEAR_DAYS = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
 const formatIn = (instant, timezone, pattern) =>
-  format(new TZDate(new Date(instant).getTime(), timezone), pattern);
+  format(new UTCDateMini(+new Date(instant) + offsetAt(timezone, instant)), pattern);
 
 // "9:00 AM"
 export const formatTime = (instant, timezone) => formatIn(instant, timezone, 'h:mm a');
