@@ -14,14 +14,15 @@ const marginDays = sql`2 * (exists (
   where doctor_id = u.id and site.timezone <> c.timezone))::int`;
 
 // The bound on `starts_at` is redundant: it keeps the scan short whichever index is chosen.
+// `offset 0` has a subquery's values worked out once, and not again for each row that they filter.
 const findCalendars = precompiled(
   (_db, keys) => sql`
     select wanted.key, u.active, c.timezone,
       ${weeklyBlocks(sql`u.id`, isWantedWeekday)} as blocks,
       ${timeOffBetween(sql`u.id`, sql`first`, sql`last`)} as time_off,
       ${closuresBetween(sql`first`, sql`last`)} as closures,
-      (select coalesce(json_agg(array[
-          date_part('epoch', starts_at) * 1000, date_part('epoch', ends_at) * 1000]::bigint[]), '[]')
+      (select coalesce(to_json(array_agg(array[
+          date_part('epoch', starts_at) * 1000, date_part('epoch', ends_at) * 1000]::bigint[])), '[]')
         from appointments
         where doctor_id = u.id and date between first - margin and last + margin
           and starts_at between first - margin - 1 and last + margin + 2
@@ -30,7 +31,7 @@ const findCalendars = precompiled(
     from (
       select key, split_part(key, ' ', 1)::uuid as id,
         split_part(key, ' ', 2)::date as first, split_part(key, ' ', 3)::date as last
-      from unnest(${keys}::text[]) key
+      from unnest(${keys}::text[]) key offset 0
     ) wanted
     join users u on u.id = wanted.id and u.role = 'doctor' and ${filterOnly(sql`u.deleted_at is null`)}
     join clinics c on c.id = u.clinic_id
