@@ -45,12 +45,12 @@ function createMail(context) {
     sendDue,
     // Call it in the transaction that makes the change. A `key` is mailed once, however often it is
     // queued, and waits for the key that it `follows`. With a `userId` it follows that account to a
-    // new address, but only to a confirmed one if it `namesPeople`.
-    async queue(trx, message) {
-      const { key = randomUUID(), userId, follows, delayMs, expiresAt, to, ...content } = message;
+    // new address, but only to a confirmed one if it `namesPeople`. One that `isUrgent` goes first.
+    async queue(trx, { key = randomUUID(), to, ...message }) {
+      const { userId, follows, isUrgent, delayMs, expiresAt, ...content } = message;
       if (!to) return;
       const sealed = seal.close({ ...content, to: { address: to } });
-      await storeMail(trx, { key, sealed, userId, follows, delayMs, expiresAt });
+      await storeMail(trx, { key, sealed, userId, follows, isUrgent, delayMs, expiresAt });
       if (!delayMs) trx.afterCommit(sendDue);
     },
   };

@@ -9,6 +9,7 @@ import { MINUTE } from '../../rules/calendar.js';
 import { startMailbox } from '../testing/mailbox.js';
 import { startPractice } from '../testing/practice.js';
 import { mail as mailSubject } from './index.js';
+import { CONCURRENCY } from './sender.js';
 import { createTransport } from './transport.js';
 
 const refusals = {
@@ -119,6 +120,23 @@ test('a mail server that hangs holds up no request', async () => {
   letGo();
   await mailbox.next('slow@example.org');
   await mailbox.next('behind@example.org');
+});
+
+test('a sign-in code goes ahead of older and of newer mail', async () => {
+  const held = once(hanging, 'held');
+  await queue('slow@example.org', { key: 'holds the sender' });
+  const [letGo] = await held;
+  const backlog = name =>
+    Promise.all(Array.from({ length: 8 }, (_, n) => queue('pile@example.org', { key: name + n })));
+  await backlog('older');
+  await practice.stranger.ok.post('/auth/otp/request', { email: 'waits@example.org' });
+  await backlog('newer');
+  const before = mailbox.mails.length;
+  letGo();
+  await sendDue();
+  const order = mailbox.mails.slice(before).map(mail => mail.to);
+  assert.equal(order.length, 18);
+  assert.ok(order.indexOf('waits@example.org') <= CONCURRENCY, order.join());
 });
 
 test('with a mail folder, each mail is an .eml file', async t => {

@@ -19,12 +19,13 @@ const inMs = ms => new Date(Date.now() + ms);
 
 const insertMail = batchedInsert('mails', 'on conflict do nothing');
 
-export function storeMail(trx, { key, sealed, userId, follows, delayMs = 0, expiresAt }) {
+export function storeMail(trx, mail) {
+  const { key, sealed, userId, follows, isUrgent = false, delayMs = 0, expiresAt } = mail;
   const times = {
     nextTryAt: inMs(delayMs),
     expiresAt: new Date(Math.min(expiresAt ?? Infinity, inMs(LONGEST_LIFE))),
   };
-  return insertMail(trx, { key, sealed, userId, follows, ...times });
+  return insertMail(trx, { key, sealed, userId, follows, isUrgent, ...times });
 }
 
 // Keeps a mail from going out, if it has not yet. Gives whether its recipient may have it anyway.
@@ -40,13 +41,13 @@ export async function sentAmong(db, keys) {
   return rows.map(({ key }) => key);
 }
 
-// Newest first: after an outage, a code that somebody is waiting for goes ahead of the backlog.
+// The urgent first, and then the newest: after an outage, today's news goes ahead of the backlog.
 export async function claimDueMails(db, limit) {
   const { rows } = await sql`
     with due as materialized (
       select key from mails where sealed is not null and next_try_at <= ${inMs(0)}
         and (select sealed from mails earlier where earlier.key = mails.follows) is null
-      order by next_try_at desc limit ${limit} for update skip locked
+      order by is_urgent desc, next_try_at desc limit ${limit} for update skip locked
     )
     update mails set tries = tries + 1, next_try_at = ${inMs(CLAIM_LIFE)}
     from due where mails.key = due.key
@@ -59,7 +60,11 @@ export async function claimDueMails(db, limit) {
 const update = (db, { key }, columns) =>
   db.updateTable('mails').set(columns).where('key', '=', key).execute();
 
-export const markSent = (db, mail) => update(db, mail, { sealed: null, sentAt: inMs(0) });
+export async function markAllSent(db, keys) {
+  await sql`update mails set sealed = null, sent_at = ${inMs(0)} where key = any(${keys})`.execute(
+    db,
+  );
+}
 
 export const giveUp = (db, mail) => update(db, mail, { sealed: null });
 

@@ -1,7 +1,14 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { batched } from '../database/batching.js';
 import { isUnknownRecipient } from './bounces.js';
-import { claimDueMails, giveUp, markSent, tryLater } from './outbox.js';
+import { claimDueMails, giveUp, markAllSent, tryLater } from './outbox.js';
 
+// Also the most mails that a crash can leave delivered but unmarked, to be sent again.
 export const CONCURRENCY = 4;
+
+// Requests go first: while they keep the event loop this busy, the sender rests between its claims.
+const BUSY_UTILIZATION = 0.6;
+const REST_MS = 100;
 
 // Empties the outbox in the background, so that no request waits for the mail server.
 // `open(mail)` gives the message to `deliver`, or null if there is nobody to send it to.
@@ -9,6 +16,7 @@ export function createSender({ db, log, onStop }, deliver, open) {
   let rounds = Promise.resolve();
   let roundIsWaiting = false;
   let stopping = false;
+  const markSent = batched(keys => markAllSent(db, keys));
 
   async function send(mail) {
     if (mail.expiresAt <= Date.now()) {
@@ -23,15 +31,18 @@ export function createSender({ db, log, onStop }, deliver, open) {
       log.warn({ err: error, smtpCode: error.responseCode, tries: mail.tries }, 'mail not sent');
       return isUnknownRecipient(error) ? giveUp(db, mail) : tryLater(db, mail);
     }
-    return markSent(db, mail);
+    return markSent(mail.key);
   }
 
   async function round() {
     roundIsWaiting = false;
     while (!stopping) {
+      const before = performance.eventLoopUtilization();
       const mails = await claimDueMails(db, CONCURRENCY);
       if (mails.length === 0) return;
       await Promise.all(mails.map(send));
+      const { utilization } = performance.eventLoopUtilization(before);
+      if (utilization > BUSY_UTILIZATION) await sleep(REST_MS);
     }
   }
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, rename, writeFile } from 'node:fs/promises';
+import { mkdirSync, renameSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import nodemailer from 'nodemailer';
 
@@ -14,15 +14,16 @@ function toServer(url, defaults) {
   return message => transport.sendMail(message);
 }
 
+// It has a thread of its own, where a blocking write is the cheapest kind.
 function toFolder(folder, defaults) {
   const composer = nodemailer.createTransport({ streamTransport: true, buffer: true }, defaults);
   return async message => {
     const { message: bytes } = await composer.sendMail(message);
     const file = path.join(folder, `${Date.now()}-${randomUUID()}`);
-    await mkdir(folder, { recursive: true, mode: 0o700 });
+    mkdirSync(folder, { recursive: true, mode: 0o700 });
     // Whoever watches the folder sees only whole mails.
-    await writeFile(`${file}.part`, bytes, { mode: 0o600 });
-    await rename(`${file}.part`, `${file}.eml`);
+    writeFileSync(`${file}.part`, bytes, { mode: 0o600 });
+    renameSync(`${file}.part`, `${file}.eml`);
   };
 }
 

@@ -2,25 +2,21 @@
 import { calendarInvitationOf, revisionOf } from '../appointments/calendar-file.js';
 import { selectAppointments } from '../appointments/view.js';
 import { sentAmong } from '../mail/outbox.js';
-import { isToldNames, mailOnly } from './mailing.js';
+import { mailOnly } from './mailing.js';
 
 const keyOf = (appointment, revision, person) => `visit:${appointment.id}:${revision}:${person.id}`;
 
-const calendarFor = ({ mail }, appointment, person) =>
-  calendarInvitationOf(appointment, {
-    from: mail.senderAddress,
-    to: person.email,
-    named: isToldNames(person),
-  });
+const calendarFor = ({ mail }, appointment, person, named) =>
+  calendarInvitationOf(appointment, { from: mail.senderAddress, to: person.email, named });
 
 // Gives `notify`'s `mailOptions`: the calendar part, and a place behind the appointment's last mail,
 // so that after an outage "booked" does not arrive behind "cancelled".
-export const calendarMailOptions = (context, appointment) => person => {
+export const calendarMailOptions = (context, appointment) => (person, named) => {
   const revision = revisionOf(appointment);
   return {
     key: keyOf(appointment, revision, person),
     follows: keyOf(appointment, revision - 1, person),
-    calendar: calendarFor(context, appointment, person),
+    calendar: calendarFor(context, appointment, person, named),
   };
 };
 
@@ -40,7 +36,9 @@ export async function clearCalendarOf(context, trx, guardian, childId) {
       kind: 'off_calendar',
       to: [guardian.id],
       nameless: true,
-      mailOptions: person => ({ calendar: calendarFor(context, cancelled, person) }),
+      mailOptions: (person, named) => ({
+        calendar: calendarFor(context, cancelled, person, named),
+      }),
     });
   }
 }

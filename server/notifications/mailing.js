@@ -5,11 +5,15 @@ import { recipientsOf, takesMail } from './recipients.js';
 
 const paragraph = lines => lines.filter(Boolean).join('\n');
 
+// Formatting a number costs as much as the rest of a mail's words, and a practice has few.
+const clinicPhones = new Map();
+function formatClinicPhone(e164) {
+  if (!clinicPhones.has(e164)) clinicPhones.set(e164, formatPhone(e164));
+  return clinicPhones.get(e164);
+}
+
 // Links start with the setting, never with a request's Host, which its sender chooses.
 export const linkTo = ({ PUBLIC_URL }, path) => PUBLIC_URL && PUBLIC_URL + path;
-
-// An address that is not confirmed may be a stranger's, so its mail names no person.
-export const isToldNames = person => Boolean(person.emailProvenAt);
 
 function compose(settings, { mail, path }, facts, named) {
   const link = linkTo(settings, path(facts));
@@ -20,27 +24,28 @@ function compose(settings, { mail, path }, facts, named) {
       link ? `Open it in the app: ${link}` : 'The details are in the app.',
       !named && 'If this is not meant for you, please tell the clinic.',
     ],
-    [facts.clinicName, formatPhone(facts.clinicPhone)],
+    [facts.clinicName, formatClinicPhone(facts.clinicPhone)],
   ];
   const text = paragraphs.map(paragraph).filter(Boolean).join('\n\n');
   return { subject: mail.subject(facts), text: `${text}\n` };
 }
 
 // Queues the mail of `news`, which is `notify`'s argument. Gives its key, or null if none is due.
-export async function mailPerson({ mail, settings }, trx, recipient, news) {
-  const person = news.nameless ? { ...recipient, emailProvenAt: null } : recipient;
+export async function mailPerson({ mail, settings }, trx, person, news) {
   const { kind: name, facts, mailOptions, expiresAt, ...ids } = news;
   const kind = KINDS[name];
   if (!mail.available || !kind.mail || !takesMail(person, kind)) return null;
+  // An address that is not confirmed may be a stranger's, so its mail names no person.
+  const named = Boolean(person.emailProvenAt) && !news.nameless;
   const message = {
     key: randomUUID(),
     to: person.email,
     userId: person.id,
-    namesPeople: isToldNames(person),
+    namesPeople: named,
     expiresAt,
     delayMs: kind.mail.delayMs,
-    ...compose(settings, kind, { ...ids, ...facts }, isToldNames(person)),
-    ...mailOptions?.(person),
+    ...compose(settings, kind, { ...ids, ...facts }, named),
+    ...mailOptions?.(person, named),
   };
   await mail.queue(trx, message);
   return message.key;

@@ -87,7 +87,7 @@ async function notifyPerson(context, trx, person, news, { key, earlier }) {
 // - `aboutId`, where it is about something else than the last of those;
 // - `noticeFacts`, where the notice says more than its mail; `mail: false` to send none;
 // - `nameless`, for someone without access to the child: no frame, and a mail that names nobody;
-// - `mailOptions(person)`, which gives more for `mail.queue`;
+// - `mailOptions(person, named)`, which gives more for `mail.queue`;
 // - `expiresAt`, for its mail too, and `queueDoctorId` and `deskClinicId`, as in the table.
 export async function notify(context, trx, news) {
   const { aboutId, recordId, conversationId, appointmentId, childId } = news;

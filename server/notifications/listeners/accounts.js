@@ -48,7 +48,13 @@ export const accountListeners = {
 
   'code.issued'({ mail }, trx, { email, code, signsIn, expiresAt }) {
     const content = codeMail(code, signsIn ? 'sign in' : 'confirm your address');
-    return mail.queue(trx, { ...content, key: secretMailKey(), to: email, expiresAt });
+    return mail.queue(trx, {
+      ...content,
+      key: secretMailKey(),
+      to: email,
+      expiresAt,
+      isUrgent: true,
+    });
   },
 
   'sessions.ended'({ sockets }, trx, { sessionIds }) {
