@@ -118,4 +118,4 @@ const routes = [
   ...Object.entries(STEP_SUMMARIES).map(stepRoute),
 ];
 
-export const appointments = { routes, start: context => ({ queueOf: queueReader(context) }) };
+export const appointments = { routes, start: context => ({ days: queueReader(context) }) };

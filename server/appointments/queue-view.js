@@ -3,12 +3,10 @@ import { worksToday } from '../../rules/breaks.js';
 import { inQueueOrder, lateMinutesOf } from '../../rules/queue.js';
 import { waitsOf } from '../../rules/waits.js';
 import { queueAtDesk } from '../access/sites.js';
-import { batched } from '../database/batching.js';
-import { loadDay } from './day.js';
+import { createDayReader } from './day-reader.js';
 import { appointmentView } from './view.js';
 
-async function loadQueue({ db, online }, doctorId, timezone) {
-  const day = await loadDay(db, { id: doctorId, timezone });
+function withQueue({ online }, day, { id: doctorId, timezone }) {
   const now = Date.now();
   const waits = waitsOf(day, now);
   const rows = inQueueOrder(day.appointments);
@@ -37,15 +35,11 @@ async function loadQueue({ db, online }, doctorId, timezone) {
   return { ...day, queue };
 }
 
-// A change is followed by two reads, for its reply and for the sockets. They share one.
 export const queueReader = context =>
-  batched(async keys => {
-    const queues = await Promise.all(keys.map(key => loadQueue(context, ...key.split(' '))));
-    return new Map(keys.map((key, index) => [key, queues[index]]));
-  });
+  createDayReader(context, (day, doctor) => withQueue(context, day, doctor));
 
 // Gives today's whole `queue`, with the day that it was made from. Not for use in a transaction.
-export const readDay = ({ queueOf }, { id, timezone }) => queueOf(`${id} ${timezone}`);
+export const readDay = ({ days }, doctor) => days.read(doctor);
 
 // The queue of `readDay` as one clinic's desk has it.
 export const queueAtClinic = ({ queue, periods }, clinicId) => ({

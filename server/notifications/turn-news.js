@@ -5,9 +5,8 @@ import { HOUR } from '../../rules/calendar.js';
 import { inQueueOrder, isAway, lateMinutesOf } from '../../rules/queue.js';
 import { lateStepOf, turnsOf } from '../../rules/turns.js';
 import { waitsOf } from '../../rules/waits.js';
-import { dayOutlineLoader } from '../appointments/day.js';
+import { dayLoader } from '../appointments/day.js';
 import { markToldToComeIn } from '../appointments/steps.js';
-import { findAppointment } from '../appointments/view.js';
 import { lockUsers } from '../clinics/doctors.js';
 import { fromJsonRows, jsonRows } from '../database/json-rows.js';
 import { aboutAppointment } from './kinds/appointment-facts.js';
@@ -21,41 +20,39 @@ const lateMailOptions = (row, minutes) => person => ({
   key: `late:${row.id}:${row.timesMoved}:${minutes}:${person.id}`,
 });
 
-// Each notice that is true now, as `{ kind, appointmentId, minutes? }`.
+// Each notice that is true now, as `{ kind, row, minutes? }`.
 function trueNews(day, now) {
   const lateMinutes = lateMinutesOf(inQueueOrder(day.appointments), now);
-  const turns = turnsOf(day, now).map(([kind, { id }]) => ({ kind, appointmentId: id }));
+  const turns = turnsOf(day, now).map(([kind, row]) => ({ kind, row }));
   const delays = day.appointments.flatMap(row => {
     const caughtUp = breakMinutesUntil(day.periods, row.startsAt, now);
     const minutes = lateStepOf(row, lateMinutes - caughtUp, now);
-    return minutes > 0 ? { kind: 'late', appointmentId: row.id, minutes } : [];
+    return minutes > 0 ? { kind: 'late', row, minutes } : [];
   });
   return [...turns, ...delays];
 }
 
 const isSameNews = (notice, news) =>
-  notice.appointmentId === news.appointmentId &&
+  notice.appointmentId === news.row.id &&
   notice.kind === news.kind &&
   notice.facts.minutes === news.minutes;
 
-// The ids of the appointments whose families should set off now.
+// The appointments whose families should set off now.
 function dueToComeIn(day, now) {
   const untold = day.appointments.filter(row => isAway(row) && !row.comeInAt);
   if (untold.length === 0) return [];
   const waits = waitsOf(day, now);
-  return untold.map(({ id }) => id).filter(id => (waits.get(id).queue.comeInAt ?? Infinity) <= now);
+  return untold.filter(({ id }) => (waits.get(id).queue.comeInAt ?? Infinity) <= now);
 }
 
-const loadDayAndNotices = dayOutlineLoader(
-  doctorId =>
-    sql`${jsonRows(sql`(
+const loadDayAndNotices = dayLoader(doctorId => [
+  sql`${jsonRows(sql`(
     select id, kind, appointment_id, user_id, desk_clinic_id, mail_key, seen_at, phoned_at,
       json_strip_nulls(json_build_object('minutes', facts -> 'minutes')) as facts
     from notices where queue_doctor_id = ${doctorId})`)} as notices`,
-);
+]);
 
-async function differences(db, doctor) {
-  const day = await loadDayAndNotices(db, doctor);
+function differencesOf(day) {
   const now = Date.now();
   const wanted = trueNews(day, now);
   const notices = fromJsonRows(day.notices);
@@ -66,43 +63,43 @@ async function differences(db, doctor) {
   };
 }
 
-async function tellOfQueue(context, trx, row, { kind, minutes }) {
-  if (!row) return;
-  await notify(context, trx, {
+const tellOfQueue = (context, trx, { kind, row, minutes }) =>
+  notify(context, trx, {
     kind,
     ...aboutAppointment(row, { minutes }),
     ...(minutes && { mailOptions: lateMailOptions(row, minutes) }),
     queueDoctorId: row.doctorId,
   });
-}
 
 // It is stored, so that it is never taken back when the queue slows down.
-async function tellToComeIn(context, trx, ids) {
+async function tellToComeIn(context, trx, rows) {
   const now = Date.now();
-  await markToldToComeIn(trx, ids, new Date(now));
+  await markToldToComeIn(
+    trx,
+    rows.map(({ id }) => id),
+    new Date(now),
+  );
   const expiresAt = new Date(now + COME_IN_NOTICE_LIFE);
-  const rows = await Promise.all(ids.map(id => findAppointment(trx, id)));
   await Promise.all(
-    rows
-      .filter(Boolean)
-      .map(row => notify(context, trx, { kind: 'come_in', ...aboutAppointment(row), expiresAt })),
+    rows.map(row => notify(context, trx, { kind: 'come_in', ...aboutAppointment(row), expiresAt })),
   );
 }
 
-// The caller holds the doctor's lock. An appointment that it has `atHand` is not read again.
-export async function tellOfTurns(context, trx, doctor, atHand) {
-  const { outdated, missing, due } = await differences(trx, doctor);
+// The caller holds the doctor's lock, and pushes the queue after the commit.
+export async function tellOfTurns(context, trx, doctor) {
+  const share = context.days.prepareToShare(trx, doctor);
+  const day = await loadDayAndNotices(trx, doctor);
+  const { outdated, missing, due } = differencesOf(day);
   await withdrawNotices(context, trx, outdated);
-  const rowOf = id => (id === atHand?.id ? atHand : findAppointment(trx, id));
-  await Promise.all(
-    missing.map(async news => tellOfQueue(context, trx, await rowOf(news.appointmentId), news)),
-  );
+  await Promise.all(missing.map(news => tellOfQueue(context, trx, news)));
+  // Telling a family to come in changes the day.
   if (due.length > 0) await tellToComeIn(context, trx, due);
+  else share(day);
 }
 
 // For what the passing of time changes. Most rounds find nothing, and take no lock.
 export async function catchUpOnTurns(context, doctor) {
-  const found = await differences(context.db, doctor);
+  const found = differencesOf(await loadDayAndNotices(context.db, doctor));
   if (Object.values(found).every(list => list.length === 0)) return;
   await context.transaction(async trx => {
     await lockUsers(trx, [doctor.id]);

@@ -12,7 +12,8 @@ const TIMEOUT_MS = 10_000;
 const NOTIFY = `select pg_notify('${CHANNEL}', chunk) from unnest($1::text[]) chunk`;
 const LIST_PEERS = `
   select pid from pg_stat_activity
-  where datname = current_database() and application_name = '${CHANNEL}'`;
+  where datname = current_database() and application_name = '${CHANNEL}'
+    and pid <> pg_backend_pid()`;
 
 // A NOTIFY payload is limited to 8,000 bytes, so a batch is split into chunks numbered down to 0.
 // The notifications of one statement arrive together and in order.

@@ -41,7 +41,7 @@ async function appointmentChanged(context, trx, change) {
     const doctor = { id: doctorId, clinicId, timezone };
     const isCurrent = date === today || (date < today && startsAt > carriedOverSince(Date.now()));
     // A new booking takes nobody's turn.
-    if (isCurrent && action !== 'booked') await tellOfTurns(context, trx, doctor, appointment);
+    if (isCurrent && action !== 'booked') await tellOfTurns(context, trx, doctor);
     if (isCurrent) pushQueueAfterCommit(context, trx, doctor, guardianIds);
     // The desk's queue screen lists earlier days' unfinished visits.
     if (date < today) markStale(context, trx, [toDesk(clinicId)], [TOPICS.queue]);
