@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { memoized } from '../../rules/memoized.js';
 import { formatPhone } from '../../rules/phone.js';
 import { KINDS } from './kinds/index.js';
 import { recipientsOf, takesMail } from './recipients.js';
@@ -6,11 +7,7 @@ import { recipientsOf, takesMail } from './recipients.js';
 const paragraph = lines => lines.filter(Boolean).join('\n');
 
 // Formatting a number costs as much as the rest of a mail's words, and a practice has few.
-const clinicPhones = new Map();
-function formatClinicPhone(e164) {
-  if (!clinicPhones.has(e164)) clinicPhones.set(e164, formatPhone(e164));
-  return clinicPhones.get(e164);
-}
+const formatClinicPhone = memoized(formatPhone);
 
 // Links start with the setting, never with a request's Host, which its sender chooses.
 export const linkTo = ({ PUBLIC_URL }, path) => PUBLIC_URL && PUBLIC_URL + path;

@@ -1,6 +1,7 @@
 // A doctor's free slots, for a `search` of `{ purpose?, clinicId?, withHeld }`.
 import { bookingWindow } from '../../rules/booking.js';
 import { addDays, dateIn } from '../../rules/calendar.js';
+import { memoized } from '../../rules/memoized.js';
 import {
   datesInWindow,
   freeDays,
@@ -10,7 +11,8 @@ import {
 } from '../../rules/slots.js';
 import { notFound } from '../http/refusal.js';
 
-export const iso = instant => new Date(instant).toISOString();
+// Doctors' slots begin and end at the same instants.
+export const iso = memoized(instant => new Date(instant).toISOString());
 
 export function slotView(slot, now) {
   const { period, block } = slot;
