@@ -7,7 +7,7 @@ import { claimDueMails, giveUp, markAllSent, tryLater } from './outbox.js';
 export const CONCURRENCY = 4;
 
 // Requests go first: while they keep the event loop this busy, the sender rests between its claims.
-const BUSY_UTILIZATION = 0.6;
+const BUSY_UTILIZATION = 0.5;
 const REST_MS = 100;
 
 // Empties the outbox in the background, so that no request waits for the mail server.
@@ -36,12 +36,13 @@ export function createSender({ db, log, onStop }, deliver, open) {
 
   async function round() {
     roundIsWaiting = false;
+    let since = performance.eventLoopUtilization();
     while (!stopping) {
-      const before = performance.eventLoopUtilization();
       const mails = await claimDueMails(db, CONCURRENCY);
       if (mails.length === 0) return;
       await Promise.all(mails.map(send));
-      const { utilization } = performance.eventLoopUtilization(before);
+      const { utilization } = performance.eventLoopUtilization(since);
+      since = performance.eventLoopUtilization();
       if (utilization > BUSY_UTILIZATION) await sleep(REST_MS);
     }
   }
