@@ -1,15 +1,9 @@
-import { useEffect, useState } from 'react';
+import { useLazyModule } from './useLazyModule';
 
-let loaded;
+const loadLibrary = () => import('../utils/lazyPhone');
 
-// The library is an eighth of the first load, so a number shows as stored until it has arrived.
+// The library is large, so a number shows as stored until it has arrived.
 export function useFormattedPhone(phone) {
-  const [library, setLibrary] = useState(loaded);
-  useEffect(() => {
-    import('../utils/lazyPhone').then(
-      module => setLibrary((loaded = module)),
-      () => {},
-    );
-  }, []);
+  const library = useLazyModule(loadLibrary);
   return library ? library.formatPhone(phone) : phone;
 }
