@@ -23,6 +23,8 @@ async function request({ keepSession, headers, ...options }) {
     const response = await axios.request({
       baseURL: serverUrl,
       timeout: TIMEOUT_MS,
+      // There are no cookies, and looking for one would hold the request until the page is idle.
+      withXSRFToken: false,
       headers: { ...authHeaders(token), ...headers },
       ...options,
     });
