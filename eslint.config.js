@@ -4,6 +4,7 @@ import importPlugin from 'eslint-plugin-import';
 import react from 'eslint-plugin-react';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
+import { unstyledComponents, unusedParts } from './app/metro-web.js';
 
 const tests = ['**/*.test.js'];
 
@@ -121,6 +122,8 @@ const oneWayImports = [
   },
 ];
 
+const NOT_ON_THE_WEB = 'The web build leaves this out. See app/metro-web.js.';
+
 export default [
   { ignores: ['web/', 'data/', 'demo-data/', 'test-results/', 'app/{android,ios,dist,.expo}/'] },
   js.configs.recommended,
@@ -182,10 +185,19 @@ export default [
       'no-restricted-imports': [
         'error',
         {
-          name: 'date-fns',
-          message: "Import from 'date-fns/format' and so on: Metro bundles all of an index.",
+          paths: [
+            {
+              name: 'date-fns',
+              message: "Import from 'date-fns/format' and so on: Metro bundles all of an index.",
+            },
+            { name: '@expo/vector-icons', message: 'Use Icon: the index holds every icon font.' },
+          ],
+          patterns: Object.entries(unusedParts).map(([name, { names }]) => ({
+            group: [name],
+            importNamePattern: names,
+            message: NOT_ON_THE_WEB,
+          })),
         },
-        { name: '@expo/vector-icons', message: 'Use Icon: the index holds every icon font.' },
       ],
     },
   },
@@ -206,6 +218,18 @@ export default [
       ...react.configs.recommended.rules,
       ...react.configs['jsx-runtime'].rules,
       ...reactHooks.configs.recommended.rules,
+      'react/forbid-component-props': [
+        'error',
+        {
+          forbid: [
+            {
+              propNamePattern: '*lassName',
+              disallowedFor: unstyledComponents,
+              message: NOT_ON_THE_WEB,
+            },
+          ],
+        },
+      ],
       'react/prop-types': 'off',
       'react/no-unescaped-entities': 'off',
       'react-hooks/exhaustive-deps': 'error',

@@ -3,6 +3,7 @@ import { ConfirmHost, CrashBoundary } from './src/components/common';
 import { UnlockGate } from './src/components/unlock/UnlockGate';
 import { AppearanceProvider } from './src/context/AppearanceContext';
 import { SessionProvider } from './src/context/SessionContext';
+import { prepareFirstScreen } from './src/navigation/firstScreen';
 import { Navigation } from './src/navigation/Navigation';
 
 export function App() {
@@ -10,7 +11,7 @@ export function App() {
     <SafeAreaProvider>
       <AppearanceProvider>
         <CrashBoundary>
-          <SessionProvider>
+          <SessionProvider onCacheRestored={prepareFirstScreen}>
             <UnlockGate>
               <Navigation />
             </UnlockGate>

@@ -1,4 +1,5 @@
-import { registerRootComponent } from 'expo';
+// As in Expo's own entry file. The package's index would bring all its modules into the first load.
+import registerRootComponent from 'expo/src/launch/registerRootComponent';
 import './global.css';
 import { App } from './App';
 import { watchInstallation } from './src/services/installation';

@@ -34,6 +34,7 @@ const testedIn = {
   'components/files/CameraCapture': 'components/files/FileSources',
   'components/files/PdfDocument': 'components/files/FileViewer',
   'components/unlock/UnlockGate': 'components/unlock/UnlockGate',
+  'navigation/navigators': 'navigation/Navigation',
   'services/calls/webRtc': 'screens/calls/Call',
   'services/download': 'services/files',
   'services/localFiles': 'services/files',
@@ -54,6 +55,7 @@ const stubs = [
   'services/keyboardViewport',
   'services/offlineCopy',
   'services/sharedChunks',
+  'theme/fonts',
   'utils/newId',
   'utils/restartApp',
 ];

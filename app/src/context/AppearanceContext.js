@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import {
   createContext,
@@ -9,9 +8,9 @@ import {
   useState,
   useSyncExternalStore,
 } from 'react';
-import { Appearance, Platform } from 'react-native';
+import { Appearance } from 'react-native';
 import { ColorRoot } from '../theme/ColorRoot';
-import { fonts } from '../theme/fonts';
+import { useCanDrawText } from '../theme/fonts';
 import { palettes } from '../theme/palettes';
 
 const STORAGE_KEY = 'appearance';
@@ -32,7 +31,7 @@ export function AppearanceProvider({ children }) {
   const [choice, setChoice] = useState(null);
   const deviceScheme = useSyncExternalStore(watchScheme, schemeOfDevice);
   const scheme = choice in palettes ? choice : deviceScheme;
-  const [fontsLoaded, fontError] = useFonts(fonts);
+  const canDrawText = useCanDrawText();
 
   useEffect(() => {
     AsyncStorage.getItem(STORAGE_KEY)
@@ -48,8 +47,6 @@ export function AppearanceProvider({ children }) {
     return { choice, choose, scheme, colors: palettes[scheme] };
   }, [choice, scheme]);
 
-  // A browser redraws text when a font arrives. A phone does not, so it waits for the fonts.
-  const canDrawText = fontsLoaded || fontError || Platform.OS === 'web';
   if (!choice || !canDrawText) return null;
 
   return (

@@ -14,7 +14,8 @@ const SessionContext = createContext(null);
 export const useSession = () => useContext(SessionContext);
 
 // The `key` remounts the whole app for each user, so nothing of the previous one stays in memory.
-export function SessionProvider({ children }) {
+// Queries wait for `onCacheRestored(queryClient, user)`.
+export function SessionProvider({ onCacheRestored, children }) {
   const { restored, user, token, store } = useStore(session);
 
   useEffect(() => {
@@ -30,19 +31,24 @@ export function SessionProvider({ children }) {
 
   return (
     <SessionContext.Provider key={identityOf(user)} value={value}>
-      <PersonalCache store={store}>{children}</PersonalCache>
+      <PersonalCache store={store} onRestored={client => onCacheRestored?.(client, user)}>
+        {children}
+      </PersonalCache>
     </SessionContext.Provider>
   );
 }
 
-function PersonalCache({ store, children }) {
+function PersonalCache({ store, onRestored, children }) {
   const [client] = useState(createQueryClient);
   const persistence = useMemo(() => store && persistOptionsFor(store), [store]);
   useEffect(() => () => client.clear(), [client]);
 
   if (!store) return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
   return (
-    <PersistQueryClientProvider client={client} persistOptions={persistence}>
+    <PersistQueryClientProvider
+      client={client}
+      persistOptions={persistence}
+      onSuccess={() => onRestored(client)}>
       {children}
     </PersistQueryClientProvider>
   );

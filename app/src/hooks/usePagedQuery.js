@@ -3,12 +3,12 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 const allItems = ({ pages }) => pages.flatMap(page => page.items);
 
 // For a route that answers { items, next }. `data` is the items of all pages fetched so far.
-export function usePagedQuery({ fetchPage, ...options }) {
-  return useInfiniteQuery({
-    queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
-    initialPageParam: null,
-    getNextPageParam: page => page.next,
-    select: allItems,
-    ...options,
-  });
-}
+export const pagedQuery = ({ fetchPage, ...options }) => ({
+  queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
+  initialPageParam: null,
+  getNextPageParam: page => page.next,
+  select: allItems,
+  ...options,
+});
+
+export const usePagedQuery = options => useInfiniteQuery(pagedQuery(options));

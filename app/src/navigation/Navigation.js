@@ -1,19 +1,18 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useIsRestoring } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { expo } from '../../app.json';
 import { useAppearance } from '../context/AppearanceContext';
 import { useSession } from '../context/SessionContext';
 import { useMissedCount } from '../hooks/notices/useNotifier';
 import { linkingFor } from './linking';
+import { Stack } from './navigators';
 import { PreloadScreens } from './PreloadScreens';
 import { RoleTabs } from './RoleTabs';
 import { routesFor } from './routes';
 import { screenLayout } from './screenLayout';
 import { useNavigationRestore } from './useNavigationRestore';
 import { WhileSignedIn } from './WhileSignedIn';
-
-const Stack = createNativeStackNavigator();
 
 const documentTitleWith = count => ({
   formatter(options, route) {
@@ -41,6 +40,8 @@ function RoleNavigation({ role, user }) {
   const restoreProps = useNavigationRestore(user, linking);
   const theme = useNavigationTheme();
   const missedCount = useMissedCount();
+  // The saved copy is a moment away, and screens drawn without it would be drawn twice.
+  if (useIsRestoring()) return null;
 
   return (
     <NavigationContainer

@@ -1,9 +1,7 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useDeskWidth } from '../hooks/useDeskWidth';
+import { Tabs } from './navigators';
 import { screenLayout } from './screenLayout';
 import { TabBar } from './TabBar';
-
-const Tabs = createBottomTabNavigator();
 
 export function RoleTabs({ tabs }) {
   const rail = useDeskWidth();

@@ -3,13 +3,21 @@ import GuardianHome from '../screens/home/GuardianHome';
 import { stackScreens } from './stack';
 import { tabsByRole } from './tabs';
 
-// Each screen is a separate chunk on the web, except Home, which a parent on a bad signal opens first.
-// A preloaded one is handed to `lazy` as a synchronous thenable, so it renders without suspending.
+// The screens that the tables mark as `eager`.
+const eagerScreens = { GuardianHome };
+
+// By each route's `load`.
+const loadedModules = new Map();
+
+// Every other screen is a separate chunk on the web. A preloaded one is handed to `lazy` as a
+// synchronous thenable, so it renders without suspending.
 function withComponent(route) {
-  if (route.name === 'Home') return { ...route, Screen: GuardianHome, preload() {} };
-  let loaded;
-  const preload = () => route.load().then(module => (loaded = module));
-  const Screen = lazy(() => (loaded ? { then: resolve => resolve(loaded) } : preload()));
+  const { eager, load } = route;
+  if (eager) return { ...route, Screen: eagerScreens[eager], preload: async () => {} };
+  const preload = () => load().then(module => loadedModules.set(load, module).get(load));
+  const Screen = lazy(() =>
+    loadedModules.has(load) ? { then: resolve => resolve(loadedModules.get(load)) } : preload(),
+  );
   return { ...route, preload, Screen };
 }
 

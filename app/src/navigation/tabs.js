@@ -15,6 +15,8 @@ export const tabsByRole = {
       name: 'Home',
       path: 'home',
       icon: 'home',
+      // In the web app's first file, since a parent on a bad signal opens it first.
+      eager: 'GuardianHome',
     },
     {
       name: 'Appointments',

@@ -1,8 +1,10 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
+import { useFonts } from 'expo-font';
+import { textFonts } from './textFonts';
 
-export const fonts = {
-  InterRegular: require('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf'),
-  InterSemiBold: require('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf'),
-  InterBold: require('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf'),
-  ...MaterialIcons.font,
-};
+const fonts = { ...textFonts, ...MaterialIcons.font };
+
+// A phone does not redraw text when a font arrives, so it waits for the fonts.
+export const useCanDrawText = () => useFonts(fonts).some(Boolean);
+
+export const Glyph = MaterialIcons;

@@ -1,6 +1,6 @@
-import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import { View } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
+import { Glyph } from '../../theme/fonts';
 import { tones } from '../../theme/tones';
 
 // Write `name` out in full somewhere in the source: the web build keeps only the icons it finds.
@@ -8,12 +8,7 @@ export function Icon({ name, size = 20, color = 'quiet' }) {
   const { colors } = useAppearance();
   return (
     <View aria-hidden style={{ width: size, height: size }}>
-      <MaterialIcons
-        name={name}
-        size={size}
-        color={colors[color] ?? color}
-        style={{ lineHeight: size }}
-      />
+      <Glyph name={name} size={size} color={colors[color] ?? color} style={{ lineHeight: size }} />
     </View>
   );
 }

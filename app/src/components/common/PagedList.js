@@ -1,7 +1,10 @@
+// Not in this folder's index: Home has no such list, and FlatList is large.
 import { useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { Button } from './Button';
 import { QueryState, usableData } from './QueryState';
+
+const SPACING = { gap: 12, paddingHorizontal: 14, paddingVertical: 16 };
 
 const byId = item => item.id;
 
@@ -43,7 +46,7 @@ export function PagedList({ query, renderItem, header, empty, columns = 1, ...li
       onRefresh={refresh}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      contentContainerClassName="gap-3 px-3.5 py-4"
+      contentContainerStyle={SPACING}
       {...list}
     />
   );

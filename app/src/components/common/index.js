@@ -14,7 +14,6 @@ export { Icon, IconCircle } from './Icon';
 export { IconButton } from './IconButton';
 export { ListRow, RowGroup } from './ListRow';
 export { ErrorNotice, Notice } from './Notice';
-export { PagedList } from './PagedList';
 export { PhoneLink } from './PhoneLink';
 export { ProgressBar } from './ProgressBar';
 export { Loading, QueryState } from './QueryState';

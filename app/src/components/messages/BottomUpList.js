@@ -69,7 +69,7 @@ export function BottomUpList(props) {
       ListFooterComponent={top}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerClassName="px-4 py-3"
+      contentContainerStyle={{ paddingHorizontal: 16, paddingVertical: 12 }}
     />
   );
 }

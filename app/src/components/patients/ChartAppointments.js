@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAppointments } from '../../hooks/appointments/useAppointments';
 import { AppointmentCard } from '../appointments/AppointmentCard';
-import { EmptyState, PagedList } from '../common';
+import { EmptyState } from '../common';
+import { PagedList } from '../common/PagedList';
 
 // A child's appointments with the doctor who is signed in, newest first.
 export function ChartAppointments({ childId, header }) {

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { usePatients } from '../../hooks/records/useRecords';
 import { ChildIdentity } from '../children/ChildIdentity';
-import { Card, EmptyState, Icon, PagedList, Text } from '../common';
+import { Card, EmptyState, Icon, Text } from '../common';
+import { PagedList } from '../common/PagedList';
 import { SearchField } from '../inputs';
 
 const NO_MATCH = 'None of your patients has this name. Check the spelling.';

@@ -1,11 +1,14 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
 import { fetchAppointments } from '../../services/appointments';
 import { queryKeys } from '../../services/queryKeys';
-import { usePagedQuery } from '../usePagedQuery';
+import { pagedQuery } from '../usePagedQuery';
 
 // filters: { view, childId, guardianId, doctorId, date }
-export const useAppointments = (filters, options) =>
-  usePagedQuery({
+export const appointmentsQuery = filters =>
+  pagedQuery({
     queryKey: queryKeys.appointments.list(filters),
     fetchPage: cursor => fetchAppointments(filters, cursor),
-    ...options,
   });
+
+export const useAppointments = (filters, options) =>
+  useInfiniteQuery({ ...appointmentsQuery(filters), ...options });

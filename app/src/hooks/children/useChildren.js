@@ -3,13 +3,14 @@ import { fetchChartOpenings, fetchChild, fetchChildren } from '../../services/ch
 import { queryKeys } from '../../services/queryKeys';
 import { usePagedQuery } from '../usePagedQuery';
 
+export const childrenQuery = guardianId => ({
+  queryKey: queryKeys.children.ofGuardian(guardianId),
+  queryFn: () => fetchChildren(guardianId),
+});
+
 // `data` is an array, eldest first. Only the desk passes `guardianId`.
 export const useChildren = (guardianId, options) =>
-  useQuery({
-    queryKey: queryKeys.children.ofGuardian(guardianId),
-    queryFn: () => fetchChildren(guardianId),
-    ...options,
-  });
+  useQuery({ ...childrenQuery(guardianId), ...options });
 
 // Uses the cached family list as initial data, so a profile opens at once, even offline.
 export function useChild(childId) {

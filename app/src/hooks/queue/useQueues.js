@@ -5,14 +5,15 @@ import { dateIn } from '../../../../rules/calendar.js';
 import { inBookedOrder, movedTo } from '../../../../rules/queue.js';
 import { refetch } from '../../services/queryCache';
 import { queryKeys } from '../../services/queryKeys';
-import { fetchDesk, fetchQueue, moveEntry, orderByBookedTime } from '../../services/queue';
+import { fetchQueue, moveEntry, orderByBookedTime } from '../../services/queue';
 import { useAppointments } from '../appointments/useAppointments';
 import { useAction } from '../useAction';
 import { useNow } from '../useNow';
+import { deskQuery } from './deskQuery';
 
 // Refetches after midnight, so that a screen left open overnight shows the new day.
-function useTodayQuery(queryKey, queryFn) {
-  const query = useQuery({ queryKey, queryFn });
+function useTodayQuery(options) {
+  const query = useQuery(options);
   const now = useNow();
   const { data, refetch: fetchAgain } = query;
   const isOver = Boolean(data) && data.date < dateIn(data.timezone, now);
@@ -23,7 +24,10 @@ function useTodayQuery(queryKey, queryFn) {
 }
 
 export const useDoctorQueue = doctorId =>
-  useTodayQuery(queryKeys.queue.ofDoctor(doctorId), () => fetchQueue(doctorId));
+  useTodayQuery({
+    queryKey: queryKeys.queue.ofDoctor(doctorId),
+    queryFn: () => fetchQueue(doctorId),
+  });
 
 const JUST_SEEN = 2;
 
@@ -34,7 +38,7 @@ export function useJustSeen() {
   return past.filter(one => one.status === 'completed' && isToday(one, now)).slice(0, JUST_SEEN);
 }
 
-export const useDesk = () => useTodayQuery(queryKeys.queue.desk, fetchDesk);
+export const useDesk = () => useTodayQuery(deskQuery);
 
 function byBookedTime(waiting) {
   const timesOf = entry => ({

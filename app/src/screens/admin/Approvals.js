@@ -1,16 +1,8 @@
 import { View } from 'react-native';
 import { formatLocalDate } from '../../../../rules/clinic-time.js';
 import { MAX_APPROVALS_AT_ONCE } from '../../../../rules/schemas/invitations.js';
-import {
-  Button,
-  Card,
-  confirm,
-  EmptyState,
-  Notice,
-  PagedList,
-  Screen,
-  Text,
-} from '../../components/common';
+import { Button, Card, confirm, EmptyState, Notice, Screen, Text } from '../../components/common';
+import { PagedList } from '../../components/common/PagedList';
 import { useApprovals, useApprove, useDecline } from '../../hooks/admin/useApprovals';
 
 function RequestCard({ request, approve }) {

@@ -1,6 +1,7 @@
 import { AppointmentCard } from '../../components/appointments/AppointmentCard';
 import { BookAgainButton } from '../../components/appointments/BookAgainButton';
-import { Button, EmptyState, PagedList, Screen, Segments } from '../../components/common';
+import { Button, EmptyState, Screen, Segments } from '../../components/common';
+import { PagedList } from '../../components/common/PagedList';
 import { useAppointments } from '../../hooks/appointments/useAppointments';
 import { useDeskWidth } from '../../hooks/useDeskWidth';
 import { useParamState } from '../../hooks/useParamState';

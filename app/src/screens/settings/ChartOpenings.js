@@ -1,5 +1,6 @@
 import { formatWhen } from '../../../../rules/clinic-time.js';
-import { Avatar, EmptyState, ListRow, PagedList, Screen } from '../../components/common';
+import { Avatar, EmptyState, ListRow, Screen } from '../../components/common';
+import { PagedList } from '../../components/common/PagedList';
 import { useChartOpenings, useChild } from '../../hooks/children/useChildren';
 import { useNow } from '../../hooks/useNow';
 
