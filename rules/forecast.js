@@ -83,7 +83,9 @@ function journeyOf(appointment, minutesTo) {
 // The appointments as a replay needs them.
 function childrenOf(appointments, { periods }, pace, minutesTo) {
   const taken = new Set();
-  return appointments.map(appointment => {
+  // One allocation, since each typed array of its own costs as much as several replays.
+  const allCalls = new Float32Array(appointments.length * REPLAYS).fill(Infinity);
+  return appointments.map((appointment, index) => {
     let key = Math.floor(appointment.startsAt / MINUTE) % SHUFFLES;
     while (taken.has(key) && taken.size < SHUFFLES) key = (key + 1) % SHUFFLES;
     taken.add(key);
@@ -106,7 +108,7 @@ function childrenOf(appointments, { periods }, pace, minutesTo) {
       absences: ABSENCES[key],
       walkIns: WALK_INS[key],
       joinsAt: 0,
-      calls: new Float32Array(REPLAYS).fill(Infinity),
+      calls: allCalls.subarray(index * REPLAYS, (index + 1) * REPLAYS),
       turns: isAway(appointment) ? new Float32Array(REPLAYS).fill(Infinity) : null,
     };
   });
@@ -146,9 +148,23 @@ function takeNext(queue, time, pause, replay) {
   return null;
 }
 
+// An insertion sort: families come in nearly the same order in every replay.
+function sortByArrival(expected) {
+  const isAfter = (one, other) =>
+    (one.joinsAt - other.joinsAt || one.startsAt - other.startsAt) > 0;
+  for (let next = 1; next < expected.length; next++) {
+    const child = expected[next];
+    let index = next;
+    for (; index > 0 && isAfter(expected[index - 1], child); index--) {
+      expected[index] = expected[index - 1];
+    }
+    expected[index] = child;
+  }
+}
+
 function replayDay(replay, freeAt, { waiting, expected, breaks, pace, isByBookedTime }) {
   for (const child of expected) child.joinsAt = child.arrivalAt(child.arrivals[replay]);
-  expected.sort((one, other) => one.joinsAt - other.joinsAt || one.startsAt - other.startsAt);
+  sortByArrival(expected);
   const queue = [...waiting];
   let joined = 0;
   let time = freeAt;

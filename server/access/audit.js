@@ -1,6 +1,7 @@
 import { batchedInsert } from '../database/batching.js';
+import { DEFERRED } from '../database/connection.js';
 
-const insertEvent = batchedInsert('audit_events');
+const insertEvent = batchedInsert('audit_events', DEFERRED);
 
 // Call it in the transaction that makes the change. `action` reads like "child.changed".
 export const audit = (db, actor, action, { childId, subjectId, detail } = {}) =>

@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import { isToday, OPEN_STATUSES } from '../../rules/appointment-status.js';
 import { worksToday } from '../../rules/breaks.js';
 import { inQueueOrder, lateMinutesOf } from '../../rules/queue.js';
@@ -6,12 +7,29 @@ import { queueAtDesk } from '../access/sites.js';
 import { createDayReader } from './day-reader.js';
 import { appointmentView } from './view.js';
 
+// Writing out dates is a third of the cost of a queue's JSON, and every queue has the same few.
+const texts = new LRUCache({ max: 2000, memoMethod: time => new Date(time).toISOString() });
+const textOf = instant => texts.memo(+instant);
+
 function withQueue({ online }, day, { id: doctorId, timezone }) {
   const now = Date.now();
   const waits = waitsOf(day, now);
   const rows = inQueueOrder(day.appointments);
   const lateMinutes = lateMinutesOf(rows, now);
-  const withWait = row => Object.assign(appointmentView(row), waits.get(row.id), { lateMinutes });
+  function withWait(row) {
+    const { queue, forecast } = waits.get(row.id);
+    return Object.assign(appointmentView(row), {
+      startsAt: textOf(row.startsAt),
+      endsAt: textOf(row.endsAt),
+      queue,
+      forecast: forecast && {
+        likelyAt: textOf(forecast.likelyAt),
+        earliestAt: textOf(forecast.earliestAt),
+        latestAt: textOf(forecast.latestAt),
+      },
+      lateMinutes,
+    });
+  }
   const having = status => day.appointments.filter(row => row.status === status);
   const queue = {
     doctorId,

@@ -13,6 +13,7 @@ import { isAway, joinedByBookedTime, movedTo } from '../../rules/queue.js';
 import { formatPhone } from '../../rules/phone.js';
 import { lockDoctor, lockDoctorByAppointmentId, lockUsers } from '../clinics/doctors.js';
 import { columnOf } from '../database/batching.js';
+import { DEFERRED } from '../database/connection.js';
 import { precompiled } from '../database/precompiled.js';
 import { Refusal } from '../http/refusal.js';
 import { recordChange } from './changes.js';
@@ -48,8 +49,8 @@ async function isDoctorBusy(trx, { doctorId, timezone }) {
   return found.length > 0;
 }
 
-const lockChild = precompiled(
-  (_trx, id) => sql`select from children where id = ${id} for no key update`,
+const lockChildRow = precompiled(
+  (_trx, id) => sql`select from children where id = ${id} for no key update ${sql.raw(DEFERRED)}`,
 );
 
 const STEP_COLUMNS = sql.raw(`status, entered_at, called_at, room_name, consult_minutes,
@@ -111,7 +112,7 @@ export async function enterStatus(trx, change) {
     throw new Refusal('wrong_status', message);
   }
   const joins = QUEUED_STATUSES.includes(status) && !QUEUED_STATUSES.includes(before.status);
-  if (joins) await lockChild(trx, before.childId);
+  if (joins) await lockChildRow(trx, before.childId);
   const columns = columnsFor(change, joins);
   const json = JSON.stringify(toSnakeCase(columns));
   const [stored] = await storeStep(trx, before.id, json, joins, carriedOverSince(Date.now()));

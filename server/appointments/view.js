@@ -5,6 +5,7 @@ import { checkParty } from '../access/access.js';
 import { contactsView, mainGuardianColumns, otherGuardiansColumn } from '../access/contacts.js';
 import { guardianIdsColumn } from '../access/guardians.js';
 import { batchedOn, byId } from '../database/batching.js';
+import { fromJsonRows, jsonRows } from '../database/json-rows.js';
 import { precompiled } from '../database/precompiled.js';
 import { notFound } from '../http/refusal.js';
 import { doctorIsAway } from './statuses.js';
@@ -72,9 +73,15 @@ export const appointmentView = row => ({
   },
 });
 
-const selectByIds = precompiled((db, ids) => selectAppointments(db).where(sql`a.id = any(${ids})`));
+const selectByIds = precompiled(
+  (db, ids) =>
+    sql`select ${jsonRows(selectAppointments(db).where(sql`a.id = any(${ids})`))} as found`,
+);
 
-export const findAppointment = batchedOn(async (db, ids) => byId(await selectByIds(db, ids)));
+export const findAppointment = batchedOn(async (db, ids) => {
+  const [{ found }] = await selectByIds(db, ids);
+  return byId(fromJsonRows(found));
+});
 
 export async function requireAppointment(db, actor, appointmentId) {
   const row = await findAppointment(db, appointmentId);

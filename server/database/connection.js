@@ -3,6 +3,10 @@ import { UNPREPARED } from './planner-hints.js';
 
 const MAX_PREPARED_STATEMENTS = 500;
 
+// Ends a statement whose result nobody reads. In a transaction it is sent with the next statement,
+// which saves a round trip, and it is that one which throws its error.
+export const DEFERRED = '/* sent with the next statement */';
+
 // PostgreSQL's codes for a lost connection, a lack of resources, a shutdown, a disk fault, and a
 // standby that has taken the primary's address.
 const OUTAGE_CODES = /^(08|53|57|58|25006|25P03)/;
@@ -35,19 +39,40 @@ function statementName(text) {
 const isQueryError = error =>
   error instanceof pg.DatabaseError && !/^(FATAL|PANIC)$/.test(error.severity);
 
-// Wraps a pooled pg client so that every kind of connection failure throws DatabaseDown.
-// `timeoutMs` applies only to statements with parameters, so migrations can run for longer.
+// pg may refuse a value that is not text, and would then send the commit without that statement.
+const canWait = (text, values = []) =>
+  text === 'begin' ||
+  (text.endsWith(DEFERRED) && values.flat().every(value => typeof value === 'string'));
+
+// Wraps a pooled pg client, in pipeline mode, so that every kind of connection failure throws
+// DatabaseDown. `timeoutMs` applies only to statements with parameters, so migrations can run longer.
 export function wrapClient(client, { release, onLost, timeoutMs }) {
+  let unsent = [];
+  let isInTransaction = false;
+
+  function sendTogether(statements) {
+    const { stream } = client.connection;
+    stream.cork();
+    const replies = statements.map(statement => client.query(statement));
+    stream.uncork();
+    return Promise.allSettled(replies);
+  }
+
   async function query(text, values) {
+    if (text === 'begin') isInTransaction = true;
+    if (text === 'commit' || text === 'rollback') isInTransaction = false;
+    if (text === 'rollback') unsent = unsent.filter(statement => statement.text === 'begin');
     const options = values?.length && { name: statementName(text), query_timeout: timeoutMs };
-    try {
-      return await client.query({ text, values, ...options });
-    } catch (error) {
-      // A TypeError is pg refusing a value that it cannot send.
-      if (error instanceof TypeError || isQueryError(error)) throw error;
-      onLost();
-      throw new DatabaseDown(error.message, error);
-    }
+    unsent.push({ text, values, ...options });
+    if (isInTransaction && canWait(text, values)) return { rows: [] };
+    const outcomes = await sendTogether(unsent.splice(0));
+    const errors = outcomes.flatMap(({ reason }) => reason ?? []);
+    if (errors.length === 0) return outcomes.at(-1).value;
+    // A TypeError is pg refusing a value that it cannot send.
+    const loss = errors.find(error => !(error instanceof TypeError || isQueryError(error)));
+    if (!loss) throw errors[0];
+    onLost();
+    throw new DatabaseDown(loss.message, loss);
   }
   return { query, release };
 }

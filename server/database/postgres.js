@@ -23,6 +23,7 @@ export async function openPostgres(connectionString, log) {
   const clients = new pg.Pool({
     connectionString,
     types: valueParsers,
+    pipeline: true,
     max: POOL_SIZE,
     connectionTimeoutMillis: 5000,
     keepAlive: true,

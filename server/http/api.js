@@ -39,6 +39,22 @@ const logRequests = log => (request, response, next) => {
   next();
 };
 
+const firstSegmentOf = path => path.split('/', 2)[1]?.toLowerCase();
+
+// Express tries its routes one by one, so a request meets only those that start as it does.
+function routerOf(routes, handlerOf) {
+  const routers = new Map();
+  for (const route of routes) {
+    const segment = firstSegmentOf(route.path);
+    if (!routers.has(segment)) routers.set(segment, express.Router());
+    routers.get(segment)[route.method.toLowerCase()](route.path, handlerOf(route));
+  }
+  return (request, response, next) => {
+    const router = routers.get(firstSegmentOf(request.path));
+    return router ? router(request, response, next) : next();
+  };
+}
+
 export function createApi(context, routes) {
   const api = express();
   api.set('etag', false);
@@ -50,8 +66,7 @@ export function createApi(context, routes) {
   if (WEB_ORIGINS)
     api.use(cors({ origin: WEB_ORIGINS, exposedHeaders: ['Retry-After', 'Content-Disposition'] }));
   api.get('/health', healthCheck(context.db));
-  const handlerOf = routeHandlers(context);
-  for (const route of routes) api[route.method.toLowerCase()](route.path, handlerOf(route));
+  api.use(routerOf(routes, routeHandlers(context)));
   api.use(webApp());
   api.use(() => {
     throw notFound('address');

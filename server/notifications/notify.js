@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import { DAY } from '../../rules/calendar.js';
 import { TOPICS } from '../../rules/topics.js';
 import { batchedInsert, batchedOn } from '../database/batching.js';
+import { DEFERRED } from '../database/connection.js';
 import { withdrawMail } from '../mail/outbox.js';
 import { toDesk, toUser } from '../realtime/audiences.js';
 import { markStale, sendFrame } from './frames.js';
@@ -25,10 +26,10 @@ const loadByKey = batchedOn(async (trx, keys) => {
   return found;
 });
 
-const insertNotice = batchedInsert('notices');
+const insertNotice = batchedInsert('notices', DEFERRED);
 
 const deleteNotice = batchedOn(async (trx, ids) => {
-  await sql`delete from notices where id = any(${ids})`.execute(trx);
+  await sql`delete from notices where id = any(${ids}) ${sql.raw(DEFERRED)}`.execute(trx);
 });
 
 // Everyone's notices of a series about an appointment, conversation, record or child.

@@ -48,9 +48,10 @@ function newsFilter(stream, { lateMinutes }, toEveryone) {
   const horizon = Date.now() + FORECAST_HORIZON;
   Object.assign(stream, { lateMinutes, likelyTimes: new Map() });
   return ({ id, startsAt, forecast }) => {
-    const [told, likelyAt] = [toldBefore?.get(id) ?? 0, forecast?.likelyAt ?? 0];
+    const told = toldBefore?.get(id) ?? 0;
+    const likelyAt = forecast ? Date.parse(forecast.likelyAt) : 0;
     const hasMoved = toEveryone || Math.abs(likelyAt - told) >= NOTABLE_MOVE;
-    const hasNews = tellsLateness || (hasMoved && startsAt <= horizon);
+    const hasNews = tellsLateness || (hasMoved && Date.parse(startsAt) <= horizon);
     stream.likelyTimes.set(id, hasNews ? likelyAt : told);
     return hasNews;
   };

@@ -3,11 +3,13 @@ import { EventEmitter } from 'node:events';
 import { after, beforeEach, test } from 'node:test';
 import { isDeepStrictEqual } from 'node:util';
 import { DAY, MINUTE } from '../../rules/calendar.js';
+import { loadDay } from '../appointments/day.js';
+import { readDay } from '../appointments/queue-view.js';
 import { toUser } from '../realtime/audiences.js';
 import { PASSWORD } from '../testing/people.js';
 import { startPractice } from '../testing/practice.js';
 import { act, bookedFamily, MID_MORNING, queuedFamilies } from '../testing/queue.js';
-import { createQueuePusher } from '../notifications/queue-frames.js';
+import { createQueuePusher, pushQueueAfterCommit } from '../notifications/queue-frames.js';
 import { refreshQueues } from '../notifications/queue-jobs.js';
 import { queueDueCalls } from './jobs.js';
 
@@ -94,6 +96,30 @@ test('the doctor and the desk get the queue as they would fetch it', async () =>
     const frame = await queueWhere(socket, ({ entries }) => entries.length === 2);
     assert.deepEqual(frame, { type: 'queue.updated', ...queue });
   }
+});
+
+test('a change reads the day once, unless another change may have overtaken it', async () => {
+  const [first, second] = await queueUp('Ada', 'Ben');
+  const { context } = practice;
+  const site = { id: doctor.id, clinicId: doctor.clinic.id, timezone: doctor.clinic.timezone };
+  // Marks the day that a transaction has read, to see whether that one is given after its commit.
+  async function isSharedAfter(meanwhile) {
+    await context.transaction(async trx => {
+      const share = context.days.prepareToShare(trx, site);
+      share({ ...(await loadDay(trx, site)), isShared: true });
+      meanwhile();
+      pushQueueAfterCommit(context, trx, site, []);
+    });
+    return Boolean((await readDay(context, site)).isShared);
+  }
+  assert.equal(await isSharedAfter(() => {}), true);
+  assert.equal((await readDay(context, site)).isShared, undefined);
+  const hearOfAnother = () => context.events.emit('queue.changed', { doctor: site });
+  assert.equal(await isSharedAfter(hearOfAnother), false);
+
+  const socket = await second.connect();
+  await act(desk, 'cancel', first.appointment);
+  await queueWhere(socket, ({ entries }) => entries[0].position === 1);
 });
 
 test("a change to another day's visit reads no queue", async t => {

@@ -18,6 +18,7 @@ async function startSession(folder) {
     database: 'postgres',
     ssl: false,
     types: valueParsers,
+    pipeline: true,
   });
   const session = { client, broken: false };
   session.abandon = () => {
