@@ -1,4 +1,6 @@
-import { format, isValid, parse } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isValid } from 'date-fns/isValid';
+import { parse } from 'date-fns/parse';
 import { searchKey } from '../../rules/search-key.js';
 
 // Each shape of a date, with its separators as spaces, and the ways in which it can be meant.

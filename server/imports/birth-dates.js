@@ -1,5 +1,8 @@
 // Dates as spreadsheets write them.
-import { addDays, format, isValid, parse } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { format } from 'date-fns/format';
+import { isValid } from 'date-fns/isValid';
+import { parse } from 'date-fns/parse';
 import { searchKey } from '../../rules/search-key.js';
 
 const SERIAL = /^\d{5}(\.\d+)?$/;
