@@ -1,5 +1,18 @@
-import { AxeBuilder } from '@axe-core/playwright';
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { expect } from '@playwright/test';
+
+const AXE = readFileSync(createRequire(import.meta.url).resolve('axe-core/axe.min.js'), 'utf8');
+
+async function axeViolations(page) {
+  // Loading axe takes longer than running it, so a page keeps it.
+  for (const frame of page.frames()) {
+    if (await frame.evaluate(() => !window.axe)) await frame.evaluate(AXE);
+  }
+  return page.evaluate(
+    async () => (await window.axe.run({ resultTypes: ['violations'] })).violations,
+  );
+}
 
 function layoutFaults() {
   const roles = ['button', 'link', 'tab', 'radio', 'checkbox', 'switch', 'option'];
@@ -27,10 +40,7 @@ function layoutFaults() {
 
 // No axe-core violation, no target under 44 points, and nothing off the side of the screen.
 export async function expectAccessible(page, { soft = false } = {}) {
-  const { violations } = await new AxeBuilder({ page })
-    .options({ resultTypes: ['violations'] })
-    .setLegacyMode()
-    .analyze();
+  const violations = await axeViolations(page);
   const broken = violations.flatMap(({ id, nodes }) =>
     nodes.map(node => `${id}: ${node.failureSummary} ${node.html.slice(0, 240)}`),
   );
