@@ -9,7 +9,11 @@ export const shapeOf = schema => z.toJSONSchema(schema, { io: 'input', unreprese
 
 const BY_NAME = [
   [/^childId$/, ({ ids }) => ids.children[0]],
-  [/^childIds$/, ({ ids }, pick) => pick([ids.children, [...ids.children, ...ids.doubles]])],
+  [
+    /^childIds$/,
+    ({ ids }, pick, { minItems = 1 }) =>
+      [...ids.children, ...ids.doubles].slice(0, pick([minItems, 2])),
+  ],
   [/^intoChildId$/, ({ ids }) => ids.doubles[0]],
   [/^intoGuardianId$/, ({ ids }) => ids.registered[0]],
   [/doctorId$/i, ({ ids }) => ids.doctors[0]],
@@ -46,7 +50,7 @@ const BY_FORMAT = {
 // `pick` chooses from a list, by the seed. About half of the optional fields are filled in.
 export function sampleOf(shape, scene, pick, name = '') {
   const named = BY_NAME.find(([pattern]) => pattern.test(name));
-  if (named) return named[1](scene, pick);
+  if (named) return named[1](scene, pick, shape);
   const choices = (shape.anyOf ?? shape.oneOf)?.filter(({ type }) => type !== 'null');
   if (choices) return sampleOf(pick(choices), scene, pick, name);
   if (shape.enum) return pick(shape.enum);
