@@ -2,10 +2,14 @@ import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { launchOptions } from './e2e/support/chromium.js';
 
+const cores = availableParallelism();
+
 export default defineConfig({
   testDir: 'e2e',
-  // Each test runs a server, a database and a browser or three.
-  workers: Math.max(1, Math.floor(availableParallelism() / 2)),
+  // Each test runs a server and a browser or three: about a core, and two during a call.
+  workers: cores < 4 ? 1 : Math.min(cores, 8),
+  // Node runs these as they are.
+  build: { external: ['**/server/**', '**/rules/**'] },
   fullyParallel: true,
   timeout: 120_000,
   expect: { timeout: 15_000 },

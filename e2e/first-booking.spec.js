@@ -4,6 +4,9 @@ import { DESK, expect, expectAccessible, snap, test } from './support/index.js';
 import { button, field, radio, row, tab } from './support/locators.js';
 import { signIn } from './support/sign-in.js';
 
+// As a clinic starts: with no PostgreSQL.
+test.use({ embedded: true });
+
 async function fill(page, values) {
   for (const [name, value] of Object.entries(values)) {
     await page.getByLabel(name, { exact: true }).filter({ visible: true }).last().fill(value);

@@ -6,6 +6,8 @@ import { addThread, wholeThread, write } from '../server/testing/threads.js';
 import { DESK, expect, expectAccessible, snap, test } from './support/index.js';
 import { addressOf, attach, bubble, expectThread, messageBox, send } from './support/threads.js';
 
+test.use({ embedded: true });
+
 test('a parent starts a thread, and sees it sent, read and answered', async ({
   practice,
   openAs,

@@ -108,13 +108,15 @@ test('a browser that keeps an older app gets this one, also for use offline', as
   practice,
 }) => {
   const olderCopy = `${practice.url}/_expo/static/js/web/index-older.js`;
-  const keepOlderApp = page =>
-    page.evaluate(async name => {
+  const keepOlderApp = async page => {
+    await page.goto('/health');
+    await page.evaluate(async name => {
       const headers = { 'Content-Type': 'text/html' };
       await (await caches.open(name)).put('/', new Response('The older app', { headers }));
       await navigator.serviceWorker.register('/service-worker.js');
       await navigator.serviceWorker.ready;
     }, olderCopy);
+  };
   const page = await openAs(await practice.addFamily(), {
     serviceWorkers: 'allow',
     before: keepOlderApp,

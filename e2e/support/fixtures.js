@@ -3,25 +3,21 @@ import { MONDAY_MORNING, startPractice } from '../../server/testing/practice.js'
 
 export const DESK = { width: 1280, height: 800 };
 
-// Writes the session where the app keeps it, from a page of the server's that is not the app.
-async function signInto(page, url, { token, user }) {
-  await page.goto(`${url}/health`);
-  await page.evaluate(
-    session => {
-      const area = session.user.role === 'guardian' ? localStorage : sessionStorage;
-      area.setItem('session', JSON.stringify(session));
-    },
-    { token, user },
-  );
+// Runs in the page, ahead of the app: writes the session where the app keeps it.
+function keepSession(session) {
+  const area = session.user.role === 'guardian' ? localStorage : sessionStorage;
+  area.setItem('session', JSON.stringify(session));
 }
 
 export const test = base.extend({
-  // For test.use: the server's time at the start, and its settings.
+  // For test.use: the server's time at the start, its settings, and whether it keeps to the embedded
+  // database when the run has a PostgreSQL, on which a test starts seconds sooner.
   now: [MONDAY_MORNING, { option: true }],
   variables: [{}, { option: true }],
+  embedded: [false, { option: true }],
 
-  practice: async ({ now, variables }, use) => {
-    const practice = await startPractice({ now, variables });
+  practice: async ({ now, variables, embedded }, use) => {
+    const practice = await startPractice({ now, variables, embedded });
     await use(practice);
     await practice.stop();
   },
@@ -41,9 +37,13 @@ export const test = base.extend({
       page.on('console', message => {
         if (/^\w*Error\b/.test(message.text())) pageErrors.push(message.text());
       });
-      if (person) await signInto(page, practice.url, person);
       await before?.(page);
+      const signIn =
+        person &&
+        (await page.addInitScript(keepSession, { token: person.token, user: person.user }));
       await page.goto(path);
+      // A reload finds only what the app has kept.
+      await signIn?.dispose();
       return page;
     });
 

@@ -4,6 +4,7 @@ import os from 'node:os';
 import path from 'node:path';
 import { findPostgres, startCluster } from '../postgres-cluster.js';
 import { findProgram, root, run } from '../run.js';
+import { NODE_FLAGS } from './node-flags.js';
 
 // Each suite's `run` takes a file for its runner's report and the words that narrow it to some
 // test files. It gives `{ passed, results }`, where a result is `{ name, skip }`.
@@ -25,6 +26,7 @@ function testFiles(folder, words) {
 async function runNodeTests(files, report, env, prefix = []) {
   if (files.length === 0) return { passed: true, results: [] };
   const flags = [
+    ...NODE_FLAGS,
     '--test',
     `--test-timeout=${(process.env.SOAK ? 60 : 15) * 60_000}`,
     `--test-concurrency=${Math.min(os.availableParallelism(), 4)}`,
@@ -41,10 +43,16 @@ async function runNodeTests(files, report, env, prefix = []) {
 const onEmbedded = folder => (report, words) =>
   runNodeTests(testFiles(folder, words), report, { TEST_DATABASE_URL: undefined });
 
-async function serverOnPostgres(report, words) {
-  const files = testFiles('server', words).filter(file => !file.includes('embedded'));
+// Gives `work` the variables that point tests at a throwaway PostgreSQL, where one is installed.
+async function withPostgres(work) {
+  if (!findPostgres()) return work({});
   const cluster = await startCluster({ fsync: 'off' });
-  return runNodeTests(files, report, { TEST_DATABASE_URL: cluster.url }).finally(cluster.stop);
+  return work({ TEST_DATABASE_URL: cluster.url }).finally(cluster.stop);
+}
+
+function serverOnPostgres(report, words) {
+  const files = testFiles('server', words).filter(file => !file.includes('embedded'));
+  return withPostgres(env => runNodeTests(files, report, env));
 }
 
 async function app(report, words) {
@@ -63,9 +71,12 @@ const specsIn = suite => [...(suite.specs ?? []), ...(suite.suites ?? []).flatMa
 async function browser(report, words) {
   const passed =
     (await build()).passed &&
-    (await run('npx', ['playwright', 'test', '--reporter=list,json', ...words], {
-      PLAYWRIGHT_JSON_OUTPUT_NAME: report,
-    }));
+    (await withPostgres(env =>
+      run('npx', ['playwright', 'test', '--reporter=list,json', ...words], {
+        ...env,
+        PLAYWRIGHT_JSON_OUTPUT_NAME: report,
+      }),
+    ));
   const results = specsIn(readReport(report) ?? {}).flatMap(({ title, tests }) =>
     tests.map(({ status, annotations }) => ({
       name: title,

@@ -10,9 +10,15 @@ import { newStorage } from './storage.js';
 export const MONDAY_MORNING = '2027-03-01T12:00:00Z';
 
 // A real server on empty storage, in this process. Faults are printed whole.
-export async function startPractice({ now = MONDAY_MORNING, variables, storage: given } = {}) {
+// It is on the test run's PostgreSQL, if there is one, unless it is to be `embedded`.
+export async function startPractice({
+  now = MONDAY_MORNING,
+  variables,
+  embedded,
+  storage: given,
+} = {}) {
   clock.set(now);
-  const storage = given ?? (await newStorage());
+  const storage = given ?? (await newStorage(embedded ? null : undefined));
   const start = PORT =>
     startServer(
       readSettings({ PORT, RATE_LIMIT_FACTOR: '100', ...storage.variables, ...variables }),

@@ -1,6 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { existsSync } from 'node:fs';
-import { cp, mkdtemp, readdir, readFile, rename, rm } from 'node:fs/promises';
+import { cpSync, existsSync } from 'node:fs';
+import { mkdtemp, readdir, readFile, rename, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import pg from 'pg';
@@ -11,27 +11,58 @@ import { createLog } from '../log.js';
 
 const newFolder = () => mkdtemp(path.join(tmpdir(), 'pediatric-test-'));
 const removeFolder = folder => rm(folder, { recursive: true, force: true });
+const newDatabaseName = () => `test_${randomUUID().replaceAll('-', '')}`;
+const databaseUrl = (serverUrl, name) => new URL(`/${name}`, serverUrl).href;
 
 async function administer(serverUrl, statement) {
   const client = new pg.Client(serverUrl);
   await client.connect();
-  await client.query(statement).finally(() => client.end());
+  return client.query(statement).finally(() => client.end());
 }
 
-// Initialising an embedded database takes seconds, so tests copy one that is made once.
-async function embeddedTemplate() {
+// Initialising and migrating a database is slow, so tests copy a template that is made once.
+async function templateName(migrated) {
   const hash = createHash('sha256').update(String(process.getuid?.()));
-  for (const name of await readdir(MIGRATIONS_FOLDER)) {
+  for (const name of migrated ? await readdir(MIGRATIONS_FOLDER) : []) {
     hash.update(await readFile(new URL(name, MIGRATIONS_FOLDER)));
   }
-  const template = path.join(tmpdir(), `pediatric-template-${hash.digest('hex').slice(0, 16)}`);
-  if (!existsSync(template)) {
-    const folder = await newFolder();
-    const { db } = await openDatabase({ DATA_DIR: folder }, createLog('silent'));
-    await db.destroy();
-    // Another test process may have been quicker.
-    await rename(folder, template).catch(() => removeFolder(folder));
+  return `pediatric_template_${hash.digest('hex').slice(0, 16)}`;
+}
+
+async function migrateStorage(variables) {
+  const { db } = await openDatabase(variables, createLog('silent'));
+  await db.destroy();
+}
+
+export async function embeddedTemplate(migrated = true) {
+  const template = path.join(tmpdir(), await templateName(migrated));
+  if (existsSync(template)) return template;
+  const DATA_DIR = await newFolder();
+  if (migrated) {
+    cpSync(await embeddedTemplate(false), DATA_DIR, { recursive: true });
+    await migrateStorage({ DATA_DIR });
+  } else {
+    await withConnection({ DATA_DIR }, async () => {});
   }
+  // Another test process may have been quicker.
+  await rename(DATA_DIR, template).catch(() => removeFolder(DATA_DIR));
+  return template;
+}
+
+async function postgresTemplate(serverUrl) {
+  const template = await templateName(true);
+  const found = await administer(
+    serverUrl,
+    `select from pg_database where datname = '${template}'`,
+  );
+  if (found.rowCount > 0) return template;
+  const name = newDatabaseName();
+  await administer(serverUrl, `create database ${name}`);
+  await migrateStorage({ DATABASE_URL: databaseUrl(serverUrl, name) });
+  // Another test process may have been quicker.
+  await administer(serverUrl, `alter database ${name} rename to ${template}`).catch(() =>
+    administer(serverUrl, `drop database ${name} with (force)`),
+  );
   return template;
 }
 
@@ -42,13 +73,16 @@ export async function newStorage(
 ) {
   const DATA_DIR = await newFolder();
   if (!serverUrl) {
-    if (migrated) await cp(await embeddedTemplate(), DATA_DIR, { recursive: true });
+    cpSync(await embeddedTemplate(migrated), DATA_DIR, { recursive: true });
     return { variables: { DATA_DIR }, remove: () => removeFolder(DATA_DIR) };
   }
-  const name = `test_${randomUUID().replaceAll('-', '')}`;
-  await administer(serverUrl, `create database ${name}`);
+  const name = newDatabaseName();
+  // A template pays only on the cluster that many tests share. Elsewhere the server migrates.
+  const isShared = serverUrl === process.env.TEST_DATABASE_URL;
+  const template = migrated && isShared ? await postgresTemplate(serverUrl) : 'template1';
+  await administer(serverUrl, `create database ${name} template ${template}`);
   return {
-    variables: { DATA_DIR, DATABASE_URL: new URL(`/${name}`, serverUrl).href },
+    variables: { DATA_DIR, DATABASE_URL: databaseUrl(serverUrl, name) },
     async remove() {
       await administer(serverUrl, `drop database ${name} with (force)`);
       await removeFolder(DATA_DIR);

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
+import { NODE_FLAGS } from '../../scripts/testing/node-flags.js';
 import { clientFor } from '../../server/testing/client.js';
 import { until } from './until.js';
 
@@ -13,7 +14,7 @@ process.once('exit', () => running.forEach(child => child.kill('SIGKILL')));
 
 export function launch(args, variables) {
   const TEST_CLOCK_SHIFT = Date.now() - new Date().getTime();
-  const child = spawn(process.execPath, ['--import', SET_CLOCK, CLI, ...args], {
+  const child = spawn(process.execPath, [...NODE_FLAGS, '--import', SET_CLOCK, CLI, ...args], {
     env: { PORT: '0', RATE_LIMIT_FACTOR: '1000', TEST_CLOCK_SHIFT, ...variables },
   });
   running.add(child);
