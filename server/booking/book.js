@@ -5,11 +5,12 @@ import { findAppointment, selectAppointments } from '../appointments/view.js';
 import { lockChild } from '../children/children.js';
 import { lockDoctor } from '../clinics/doctors.js';
 import { batchedInsert } from '../database/batching.js';
+import { DEFERRED } from '../database/connection.js';
 import { notFound, Refusal } from '../http/refusal.js';
 import { claimSlot, explainOverlap } from './claim-slot.js';
 import { digestOf, repeatBooking } from './retry.js';
 
-const insertAppointment = batchedInsert('appointments');
+const insertAppointment = batchedInsert('appointments', DEFERRED);
 
 async function book(trx, actor, request) {
   const { doctorId, childId, type, startsAt, purpose, reason, clientId, attempt } = request;
