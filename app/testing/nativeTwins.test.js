@@ -30,6 +30,7 @@ const testedIn = {
   'components/calls/StreamView': 'screens/calls/Call',
   'components/inputs/DateTimeInput': 'components/inputs/DateTimeFields',
   'components/common/FormScroll': 'components/common/FormScroll',
+  'components/common/afterPressShows': 'components/common/Touchable',
   'components/common/doubleTap': 'components/common/Touchable',
   'components/files/CameraCapture': 'components/files/FileSources',
   'components/files/PdfDocument': 'components/files/FileViewer',

@@ -1,11 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 // Two taps on one spot, whatever is there by the second. Unlike `click`, it waits for nothing.
-export async function doubleTap(locator, apartMs = 200) {
+export async function doubleTap(locator, apartMs = 200, { byTouch } = {}) {
   const page = locator.page();
   await locator.click({ trial: true });
   const { x, y, width, height } = await locator.boundingBox();
-  const tap = () => page.mouse.click(x + width / 2, y + height / 2);
+  const centre = [x + width / 2, y + height / 2];
+  const tap = () => (byTouch ? page.touchscreen.tap(...centre) : page.mouse.click(...centre));
   await Promise.all([tap(), sleep(apartMs).then(tap)]);
 }
 
