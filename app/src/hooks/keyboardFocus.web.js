@@ -1,6 +1,10 @@
 import { useEffect, useMemo, useRef } from 'react';
 
-const isShown = element => element !== document.body && element?.getClientRects().length > 0;
+// A covered screen may keep its layout.
+const isShown = element =>
+  element !== document.body &&
+  !element?.closest('[aria-hidden=true]') &&
+  element?.getClientRects().length > 0;
 
 // If the focused element was hidden or removed, focuses the first visible one of `elements`.
 function restoreFocus(...elements) {

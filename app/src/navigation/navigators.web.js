@@ -10,9 +10,15 @@ import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+// A covered screen is out of sight and out of the Tab key's reach. Where the browser can, it keeps
+// its layout, so that coming back to it costs only the painting.
+const COVERED = CSS.supports('content-visibility', 'hidden')
+  ? { contentVisibility: 'hidden', zIndex: -1 }
+  : { display: 'none' };
+
 const Scene = memo(function Scene({ descriptor, isFocused }) {
   return (
-    <View aria-hidden={!isFocused} className={isFocused ? 'absolute inset-0' : 'hidden'}>
+    <View aria-hidden={!isFocused} className="absolute inset-0" style={isFocused ? null : COVERED}>
       {descriptor.render()}
     </View>
   );
