@@ -22,7 +22,6 @@ async function morning(practice, names) {
   return { ...staff, families: await queuedFamilies(practice, staff, names) };
 }
 
-// The rows are replaced once, when the code for dragging has loaded.
 async function openDesk(openAs, desk, options) {
   const page = await openAs(desk, { viewport: DESK, ...options });
   await expect(page.getByTestId('grip').first()).toBeVisible();

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { useDeskWidth } from '../../hooks/useDeskWidth';
@@ -21,6 +22,8 @@ function iconsOf({ type, stranded, interpreterLanguage }) {
 export function DeskRow({ appointment, left, note, isNoteUrgent, tools, action, className }) {
   const navigation = useNavigation();
   const isWide = useDeskWidth();
+  // The tools are half of a row's cost and mostly unseen, so the rows show first.
+  const hasTools = useDeferredValue(true, !isWide) && Boolean(tools);
   const { id: appointmentId, child, reason } = appointment;
   return (
     <View className={twMerge('flex-row items-center border-t border-line bg-card', className)}>
@@ -56,7 +59,7 @@ export function DeskRow({ appointment, left, note, isNoteUrgent, tools, action, 
             </Text>
           ) : null}
         </Touchable>
-        {tools ? <View className={`flex-row ${isWide ? ON_HOVER : ''}`}>{tools}</View> : null}
+        {hasTools ? <View className={`flex-row ${isWide ? ON_HOVER : ''}`}>{tools}</View> : null}
       </View>
       {action}
     </View>

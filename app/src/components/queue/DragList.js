@@ -1,28 +1,17 @@
 // Its libraries are large, so it is loaded only by the desk, on demand.
-import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Sortable from 'react-native-sortables';
 import { useOnline } from '../../hooks/useConnection';
-import { Icon } from '../common';
 
 const idOf = entry => entry.appointmentId;
 
 export default function DragList({ entries, renderRow, onDrop }) {
-  const withHandle = badge => (
-    <Sortable.Handle>
-      <View testID="grip" className="min-h-11 flex-row items-center web:cursor-grab">
-        <Icon name="drag-indicator" />
-        {badge}
-      </View>
-    </Sortable.Handle>
-  );
-
   return (
     <GestureHandlerRootView style={{ flexGrow: 0 }}>
       <Sortable.Grid
         data={entries}
         keyExtractor={idOf}
-        renderItem={({ item, index }) => renderRow(item, index, withHandle)}
+        renderItem={({ item, index }) => renderRow(item, index, Sortable.Handle)}
         customHandle
         sortEnabled={useOnline()}
         dragActivationDelay={0}

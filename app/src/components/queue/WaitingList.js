@@ -1,20 +1,10 @@
-import { Fragment, lazy, Suspense } from 'react';
 import { View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { ActionButton } from '../appointments/ActionButton';
-import { IconButton, Loading, Text } from '../common';
+import { IconButton, Text } from '../common';
 import { minutesSince } from './AppointmentSummary';
 import { DeskRow } from './DeskRow';
-
-const PlainList = ({ entries, renderRow }) =>
-  entries.map((entry, index) => (
-    <Fragment key={entry.appointmentId}>{renderRow(entry, index, badge => badge)}</Fragment>
-  ));
-
-// If the drag library fails to load, PlainList takes over: the buttons can do all that dragging
-// does. PlainList is not the loading fallback, because swapping the rows would lose the focus or a
-// click.
-const DragList = lazy(() => import('./DragList').catch(() => ({ default: PlainList })));
+import { ReorderList } from './ReorderList';
 
 function noteOf({ away, online, enteredAt }, now) {
   if (away) return { note: 'Away', isNoteUrgent: true };
@@ -51,7 +41,7 @@ function WaitingRow({ entry, left, onUp, onSkip }) {
 export function WaitingList({ order: { waiting, positions, move, skip } }) {
   if (waiting.length === 0) return null;
 
-  function renderRow(entry, index, withHandle) {
+  function renderRow(entry, index, withGrip) {
     const id = entry.appointmentId;
     const position = (
       <Text variant="label" className="min-w-4 text-center">
@@ -61,7 +51,7 @@ export function WaitingList({ order: { waiting, positions, move, skip } }) {
     return (
       <WaitingRow
         entry={entry}
-        left={withHandle(position)}
+        left={withGrip(position)}
         onUp={index > 0 ? () => move(id, index - 1) : null}
         onSkip={index < waiting.length - 1 ? () => skip(id) : null}
       />
@@ -70,9 +60,7 @@ export function WaitingList({ order: { waiting, positions, move, skip } }) {
 
   return (
     <View role="group" aria-label="Waiting">
-      <Suspense fallback={<Loading />}>
-        <DragList entries={waiting} renderRow={renderRow} onDrop={move} />
-      </Suspense>
+      <ReorderList entries={waiting} renderRow={renderRow} onDrop={move} />
     </View>
   );
 }

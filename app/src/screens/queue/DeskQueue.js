@@ -11,10 +11,32 @@ import { UnfinishedAppointments } from '../../components/queue/UnfinishedAppoint
 import { useDesk } from '../../hooks/queue/useQueues';
 import { useSearchKey } from '../../hooks/useSearchKey';
 
-export default function DeskQueue({ navigation }) {
-  const query = useDesk();
+function Day({ desk: { items, unfinished, unfinishedCount }, openBook }) {
   const [search, setSearch] = useState('');
   const fold = useSearchKey();
+  return (
+    <>
+      <View className="flex-row flex-wrap items-center gap-2">
+        <View className="max-w-md shrink grow basis-48">
+          <SearchField label="Find a name" value={search} onChange={setSearch} />
+        </View>
+        <Button label="Walk-in" icon="add" variant="secondary" onPress={openBook} />
+      </View>
+      {search.trim() ? (
+        <QueueSearchResults queues={items} search={search} fold={fold} onBook={openBook} />
+      ) : (
+        <>
+          <StrandedNotice />
+          <UnfinishedAppointments appointments={unfinished} count={unfinishedCount} />
+          <DoctorColumns queues={items} />
+        </>
+      )}
+    </>
+  );
+}
+
+export default function DeskQueue({ navigation }) {
+  const query = useDesk();
   const desk = query.data;
   const openBook = () => navigation.navigate('Book', { viewId: 'families' });
 
@@ -30,25 +52,7 @@ export default function DeskQueue({ navigation }) {
         empty={
           <EmptyState icon="badge" message="This clinic has no doctors yet. An admin adds them." />
         }>
-        {({ items, unfinished, unfinishedCount }) => (
-          <>
-            <View className="flex-row flex-wrap items-center gap-2">
-              <View className="max-w-md shrink grow basis-48">
-                <SearchField label="Find a name" value={search} onChange={setSearch} />
-              </View>
-              <Button label="Walk-in" icon="add" variant="secondary" onPress={openBook} />
-            </View>
-            {search.trim() ? (
-              <QueueSearchResults queues={items} search={search} fold={fold} onBook={openBook} />
-            ) : (
-              <>
-                <StrandedNotice />
-                <UnfinishedAppointments appointments={unfinished} count={unfinishedCount} />
-                <DoctorColumns queues={items} />
-              </>
-            )}
-          </>
-        )}
+        {() => <Day desk={desk} openBook={openBook} />}
       </QueryState>
     </Screen>
   );
