@@ -1,9 +1,10 @@
-import { useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { formatDate, formatFullDay } from '../../../../rules/clinic-time.js';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { IconButton, Text, Touchable } from '../common';
 
-function Day({ date, freeSlots, heldSlots, isToday, selected, onPress }) {
+const Day = memo(function Day({ date, freeSlots, heldSlots, isToday, selected, onChoose }) {
   const hasRoom = freeSlots > 0;
   const ink = usual => (selected ? 'text-on-brand' : hasRoom ? usual : 'text-quiet');
   const room = hasRoom ? `${freeSlots} free` : heldSlots ? 'Later' : 'None';
@@ -16,7 +17,7 @@ function Day({ date, freeSlots, heldSlots, isToday, selected, onPress }) {
       disabled={!hasRoom && !heldSlots && !selected}
       // Only the selected day is a tab stop. Keyboard users change the day with the arrow buttons.
       tabIndex={selected ? 0 : -1}
-      onPress={onPress}
+      onPress={() => onChoose(date)}
       className={`mr-2 w-[4rem] items-center rounded-xl py-2 ${selected ? 'bg-brand' : hasRoom ? 'bg-card' : 'bg-inset'}`}>
       <Text variant="caption" maxFontSizeMultiplier={1.5} className={ink('text-quiet')}>
         {isToday ? 'Today' : formatDate(date, 'EEE')}
@@ -29,9 +30,10 @@ function Day({ date, freeSlots, heldSlots, isToday, selected, onPress }) {
       </Text>
     </Touchable>
   );
-}
+});
 
 export function DayStrip({ days, date, today, onChoose }) {
+  const choose = useStableCallback(onChoose);
   const strip = useRef(null);
   const [contentWidth, setContentWidth] = useState(0);
   const [width, setWidth] = useState(0);
@@ -80,7 +82,7 @@ export function DayStrip({ days, date, today, onChoose }) {
               {...day}
               isToday={day.date === today}
               selected={at === index}
-              onPress={() => onChoose(day.date)}
+              onChoose={choose}
             />
           ))}
         </View>

@@ -33,9 +33,14 @@ function AppointmentList({ title, appointments, actions, noteOf }) {
   );
 }
 
+// On its own, so that showing it busy does not draw the whole day again.
+function CallNextButton({ disabled }) {
+  const { run, busy } = useCallNext();
+  return <Button label="Call next" icon="campaign" onPress={run} {...{ disabled, busy }} />;
+}
+
 export default function DoctorQueue({ navigation }) {
   const query = useDoctorQueue(useSession().user.id);
-  const callNext = useCallNext();
   const entries = query.data?.entries ?? [];
   const current = entries.find(entry => entry.status === 'in_consult');
   const waiting = entries.filter(entry => entry !== current);
@@ -47,13 +52,7 @@ export default function DoctorQueue({ navigation }) {
   // Complete is on the patient's card and never in this spot, so a double tap on Call next cannot
   // finish a consult.
   const footer = (
-    <Button
-      label="Call next"
-      icon="campaign"
-      disabled={Boolean(current) || waiting.every(entry => entry.away)}
-      busy={callNext.busy}
-      onPress={callNext.run}
-    />
+    <CallNextButton disabled={Boolean(current) || waiting.every(entry => entry.away)} />
   );
   const seeSchedule = {
     label: 'See your schedule',
