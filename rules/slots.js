@@ -20,7 +20,7 @@ export const earliestStartOf = date => Date.parse(date) - MAX_UTC_OFFSET;
 // Returns a function that converts a wall-clock start and length on `date` to a period. Offset
 // lookups are slow, so an ordinary day makes only two. On a daylight-saving change, a repeated time
 // means its first occurrence, and a period that is skipped or spans the change gives null.
-function periodsOn(timezone, date) {
+function wallClockOn(timezone, date) {
   const midnight = Date.parse(date);
   const before = offsetAt(timezone, midnight - MAX_UTC_OFFSET);
   const after = offsetAt(timezone, midnight + DAY + MAX_UTC_OFFSET);
@@ -40,7 +40,7 @@ export function slotsOn(schedule, date) {
   const clocks = {};
   const slots = [];
   for (const block of blocksOn(schedule, date)) {
-    const periodAt = (clocks[block.timezone] ??= periodsOn(block.timezone, date));
+    const periodAt = (clocks[block.timezone] ??= wallClockOn(block.timezone, date));
     const opens = minutesOf(block.start);
     for (let index = 0, count = slotsInBlock(block); index < count; index++) {
       const minute = opens + index * block.slotMinutes;

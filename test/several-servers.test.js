@@ -1,10 +1,14 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { setImmediate } from 'node:timers/promises';
+import pg from 'pg';
 import { SIGNED_OUT } from '../rules/socket.js';
 import { withConnection } from '../server/database/open.js';
 import { assertRefused } from '../server/testing/client.js';
 import { formWith, pdfOf } from '../server/testing/files.js';
+import { createLog } from '../server/log.js';
+import { openRelay } from '../server/realtime/relay.js';
 import { startMailbox } from '../server/testing/mailbox.js';
 import { PASSWORD } from '../server/testing/people.js';
 import { act, bookedFamily, MID_MORNING } from '../server/testing/queue.js';
@@ -30,6 +34,28 @@ test('two servers that start at once on an empty database agree', needsPostgres,
   });
   const signedIn = await one.as().ok.post('/auth/login', admin);
   assert.equal((await two.as(signedIn).ok.get('/admin/users')).items.length, 1);
+});
+
+test('a lone server relays nothing, and one that joins misses nothing', needsPostgres, async t => {
+  const { DATABASE_URL } = (await storageOn(t, 'PostgreSQL')).variables;
+  async function join() {
+    const heard = [];
+    const relay = await openRelay(DATABASE_URL, createLog('silent'), name => heard.push(name));
+    closeAfter(t, relay.close);
+    return { ...relay, heard };
+  }
+  const first = await join();
+  const query = t.mock.method(pg.Client.prototype, 'query');
+  first.send('unheard');
+  await setImmediate();
+  assert.ok(query.mock.calls.every(call => !call.arguments[0].includes('pg_notify')));
+
+  // The first may not know of the second yet. Then it says that something was missed.
+  const second = await join();
+  first.send('early');
+  await until('the second hears', () => second.heard.some(name => /early|missed/.test(name)));
+  first.send('later');
+  await until('the second hears again', () => second.heard.includes('later'));
 });
 
 async function addCast(practice) {

@@ -1,15 +1,15 @@
-import { LRUCache } from 'lru-cache';
 import { isToday, OPEN_STATUSES } from '../../rules/appointment-status.js';
 import { worksToday } from '../../rules/breaks.js';
+import { memoized } from '../../rules/memoized.js';
 import { inQueueOrder, lateMinutesOf } from '../../rules/queue.js';
 import { waitsOf } from '../../rules/waits.js';
 import { queueAtDesk } from '../access/sites.js';
 import { createDayReader } from './day-reader.js';
 import { appointmentView } from './view.js';
 
-// Writing out dates is a third of the cost of a queue's JSON, and every queue has the same few.
-const texts = new LRUCache({ max: 2000, memoMethod: time => new Date(time).toISOString() });
-const textOf = instant => texts.memo(+instant);
+// Writing out dates is much of the cost of a queue's JSON, and every queue has the same few.
+const textOfTime = memoized(time => new Date(time).toISOString());
+const textOf = instant => textOfTime(+instant);
 
 function withQueue({ online }, day, { id: doctorId, timezone }) {
   const now = Date.now();
