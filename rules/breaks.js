@@ -56,8 +56,10 @@ export function breaksOf(day, now) {
     .map(pause => (pause.from <= now && !atHand ? { ...pause, dueBefore: midnight } : pause));
 }
 
-export const breakAt = (breaks, instant) =>
-  breaks.find(({ from, to }) => from <= instant && instant < to);
+export function breakAt(breaks, instant) {
+  for (const pause of breaks) if (pause.from <= instant && instant < pause.to) return pause;
+  return undefined;
+}
 
 export const isSeenDuring = (pause, { startsAt }) => !pause || startsAt < pause.dueBefore;
 

@@ -25,14 +25,10 @@ export const batched = loadAll => loaderOf(loadAll, { batchScheduleFn: setImmedi
 // Gives `load(db, key)`, for a transaction too: concurrent calls on one `db` share a query.
 // With `cache`, which is only for a transaction, a key gives the same object until it ends.
 export function batchedOn(loadAll, { cache = false } = {}) {
-  const loaders = new WeakMap();
-  return (db, key) => {
-    if (!loaders.has(db)) {
-      const loadHere = keys => loadAll(db, keys);
-      loaders.set(db, loaderOf(loadHere, { cache }));
-    }
-    return loaders.get(db)(key);
-  };
+  // Not a WeakMap: its values outlive the quick garbage collections, and with them all that a
+  // transaction has read.
+  const own = Symbol('loader');
+  return (db, key) => (db[own] ??= loaderOf(keys => loadAll(db, keys), { cache }))(key);
 }
 
 export const columnOf = name => name.replace(/[A-Z]/g, capital => `_${capital.toLowerCase()}`);
