@@ -1,6 +1,6 @@
 // What one member of staff, or a stranger with a mistyped address, tries in order to read a chart.
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { DAY } from '../../rules/calendar.js';
 import { assertRefused } from '../testing/client.js';
 import {
@@ -13,13 +13,10 @@ import {
   MIA,
   newAddress,
 } from '../testing/guardians.js';
-import { startMailbox } from '../testing/mailbox.js';
 import { PASSWORD } from '../testing/people.js';
-import { startPractice } from '../testing/practice.js';
+import { startPracticeWithMail } from '../testing/practice-with-mail.js';
 
-const mailbox = await startMailbox();
-const practice = await startPractice({ variables: mailbox.variables });
-after(() => practice.stop().then(mailbox.stop));
+const { practice, mailbox } = await startPracticeWithMail();
 
 const { stranger } = practice;
 const { desk, admin, enterChild, register, writeNote, signInByCode, approve } = await addStaff(

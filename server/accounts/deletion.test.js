@@ -1,14 +1,11 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { MINUTE } from '../../rules/calendar.js';
 import { assertRefused } from '../testing/client.js';
-import { startMailbox } from '../testing/mailbox.js';
 import { PASSWORD } from '../testing/people.js';
-import { startPractice } from '../testing/practice.js';
+import { startPracticeWithMail } from '../testing/practice-with-mail.js';
 
-const mailbox = await startMailbox();
-const practice = await startPractice({ variables: mailbox.variables });
-after(() => practice.stop().then(mailbox.stop));
+const { practice, mailbox } = await startPracticeWithMail();
 const { stranger } = practice;
 const rowsOf = (table, childId) =>
   practice.context.db.selectFrom(table).selectAll().where('childId', '=', childId).execute();

@@ -1,13 +1,10 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { assertRefused } from '../testing/client.js';
-import { startMailbox } from '../testing/mailbox.js';
 import { PASSWORD } from '../testing/people.js';
-import { startPractice } from '../testing/practice.js';
+import { startPracticeWithMail } from '../testing/practice-with-mail.js';
 
-const mailbox = await startMailbox();
-const practice = await startPractice({ variables: mailbox.variables });
-after(() => practice.stop().then(mailbox.stop));
+const { practice, mailbox } = await startPracticeWithMail();
 const admin = await practice.addAdmin();
 const signIn = (email, password) => practice.stranger.post('/auth/login', { email, password });
 

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { sql } from 'kysely';
 import { DAY } from '../../rules/calendar.js';
 import { assertRefused } from '../testing/client.js';
@@ -14,14 +14,11 @@ import {
   MIA,
   newAddress,
 } from '../testing/guardians.js';
-import { startMailbox } from '../testing/mailbox.js';
 import { PASSWORD } from '../testing/people.js';
-import { startPractice } from '../testing/practice.js';
+import { startPracticeWithMail } from '../testing/practice-with-mail.js';
 import { write } from '../testing/threads.js';
 
-const mailbox = await startMailbox();
-const practice = await startPractice({ variables: mailbox.variables });
-after(() => practice.stop().then(mailbox.stop));
+const { practice, mailbox } = await startPracticeWithMail();
 
 const { doctor, desk, admin, enterChild, register, writeNote, signInByCode, approve } =
   await addStaff(practice, mailbox);

@@ -1,10 +1,9 @@
 import assert from 'node:assert/strict';
-import { after, beforeEach, test } from 'node:test';
+import { beforeEach, test } from 'node:test';
 import { MINUTE } from '../../rules/calendar.js';
 import { at, slotStarts } from '../testing/booking.js';
 import { assertRefused } from '../testing/client.js';
-import { startMailbox } from '../testing/mailbox.js';
-import { startPractice } from '../testing/practice.js';
+import { startPracticeWithMail } from '../testing/practice-with-mail.js';
 import {
   act,
   bookedFamily,
@@ -15,9 +14,7 @@ import {
   TODAY,
 } from '../testing/queue.js';
 
-const mailbox = await startMailbox();
-const practice = await startPractice({ now: MID_MORNING, variables: mailbox.variables });
-after(() => practice.stop().then(mailbox.stop));
+const { practice, mailbox } = await startPracticeWithMail({ now: MID_MORNING });
 
 let clinic, doctor, colleague, desk;
 beforeEach(async () => {
