@@ -2,7 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import { installIfNeeded } from './install.js';
-import { suites } from './testing/suites.js';
+import { buildInBackground, suites } from './testing/suites.js';
 
 // npm test [SUITE...] [PART OF A TEST FILE'S PATH...]
 
@@ -13,7 +13,7 @@ if (words.length > 0 && !given.some(isSuite)) {
   console.error(`Name a suite first: ${Object.keys(suites).join(', ')}.`);
   process.exit(2);
 }
-const usual = Object.keys(suites).filter(name => !suites[name].soakOnly);
+const usual = Object.keys(suites).filter(name => !suites[name].onlyWhenNamed);
 const chosen = given.length > 0 ? given.filter(isSuite) : usual;
 
 // Lets the exit handlers remove what was started.
@@ -22,6 +22,8 @@ for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => process.e
 await installIfNeeded();
 const reports = mkdtempSync(path.join(os.tmpdir(), 'test-reports-'));
 process.once('exit', () => rmSync(reports, { recursive: true }));
+
+if (given.length === 0) buildInBackground();
 
 const summary = [];
 const results = [];

@@ -9,6 +9,7 @@ import { NODE_FLAGS } from './node-flags.js';
 // Each suite's `run` takes a file for its runner's report and the words that narrow it to some
 // test files. It gives `{ passed, results }`, where a result is `{ name, skip }`.
 
+const CORES = os.availableParallelism();
 const SOAK_FOLDER = path.join('test', 'soak');
 const IN_PRIVATE_NETWORK = ['unshare', '--map-root-user', '--net'];
 
@@ -29,7 +30,7 @@ async function runNodeTests(files, report, env, prefix = []) {
     ...NODE_FLAGS,
     '--test',
     `--test-timeout=${(process.env.SOAK ? 60 : 15) * 60_000}`,
-    `--test-concurrency=${Math.min(os.availableParallelism(), 4)}`,
+    `--test-concurrency=${Math.min(CORES, 4)}`,
     '--test-reporter=spec',
     '--test-reporter-destination=stdout',
     '--test-reporter=./scripts/testing/results-reporter.js',
@@ -56,7 +57,7 @@ function serverOnPostgres(report, words) {
 }
 
 async function app(report, words) {
-  const flags = ['--json', `--outputFile=${report}`];
+  const flags = ['--json', `--outputFile=${report}`, `--maxWorkers=${CORES < 4 ? 1 : 4}`];
   const passed = await run('npm', ['test', '-w', 'app', '--', ...flags, ...words]);
   const results = (readReport(report)?.testResults ?? [])
     .flatMap(file => file.assertionResults)
@@ -64,7 +65,52 @@ async function app(report, words) {
   return { passed, results };
 }
 
-const build = async () => ({ passed: await run('npm', ['run', 'build']), results: [] });
+// Made once in a run, however many suites need it.
+let building;
+async function build(prefix = []) {
+  const [command, ...args] = [...prefix, 'npm', 'run', 'build'];
+  building ??= run(command, args);
+  return { passed: await building, results: [] };
+}
+
+// A first build can use the CPU that the other suites leave. A later one would remove web/ from
+// under their servers.
+export function buildInBackground() {
+  const isFirst = !existsSync(path.join(root, 'web'));
+  if (isFirst && CORES >= 4 && findProgram('nice')) build(['nice', '-n', '19']);
+}
+
+// The rules, the server's core, and the app's logic on one platform.
+const QUICK_SERVER = [
+  'access/',
+  'appointments/',
+  'booking/',
+  'children/',
+  'files/',
+  'messages/',
+  'queue/',
+  'records/',
+];
+const QUICK_APP = [
+  'src/services',
+  'src/utils',
+  'src/hooks/use',
+  'src/components/common',
+  '--selectProjects',
+  'android',
+];
+
+async function quick(report) {
+  const files = [...testFiles('rules', []), ...testFiles('server', QUICK_SERVER)];
+  const outcomes = [
+    await withPostgres(env => runNodeTests(files, report, env)),
+    await app(`${report}.app`, QUICK_APP),
+  ];
+  return {
+    passed: outcomes.every(({ passed }) => passed),
+    results: outcomes.flatMap(({ results }) => results),
+  };
+}
 
 const specsIn = suite => [...(suite.specs ?? []), ...(suite.suites ?? []).flatMap(specsIn)];
 
@@ -114,18 +160,18 @@ const namespaces = {
   install: 'Linux with user and network namespaces',
 };
 
-// A plain `npm test` leaves out those that are `soakOnly`.
 export const suites = {
   rules: { run: onEmbedded('rules') },
   embedded: { run: onEmbedded('server') },
   postgres: { run: serverOnPostgres, needs: [postgres] },
   system: { run: onEmbedded('test') },
   app: { run: app },
-  build: { run: build },
+  build: { run: () => build() },
   browser: { run: browser, needs: [chromium] },
+  quick: { run: quick, onlyWhenNamed: true },
   'other-browsers': {
     run: soakTest('other-browsers'),
-    soakOnly: true,
+    onlyWhenNamed: true,
     needs: [
       program('firefox-esr', 'firefox-esr'),
       program('WebKitWebDriver', 'webkit2gtk-driver'),
@@ -134,7 +180,7 @@ export const suites = {
   },
   relay: {
     run: soakTest('relay', IN_PRIVATE_NETWORK),
-    soakOnly: true,
+    onlyWhenNamed: true,
     needs: [
       chromium,
       namespaces,
