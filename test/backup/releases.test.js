@@ -2,13 +2,14 @@ import assert from 'node:assert/strict';
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
+import { sql } from 'kysely';
 import { startCluster } from '../../scripts/postgres-cluster.js';
 import { PASSWORD } from '../../server/testing/people.js';
 import { MID_MORNING } from '../../server/testing/queue.js';
 import { wholeThread } from '../../server/testing/threads.js';
 import { backstage, closeAfter, DATABASES } from '../support/databases.js';
 import { mustRun } from '../support/server-process.js';
-import { emptyRestoreTarget } from './places.js';
+import { emptyRestoreTarget, releasedDataFolder } from './places.js';
 
 // keep-release.js makes these.
 const RELEASES = path.join(import.meta.dirname, 'releases');
@@ -31,7 +32,23 @@ async function checkFamily({ stranger, as, context }) {
   assert.equal((await wholeThread(parent, thread))[0].body, 'Hello');
 }
 
+// PostgreSQL opens only a folder with its own version's layout. This is that of 1.0.0's PGlite.
+const RELEASED_LAYOUT = { pgControlVersion: 1905, catalogVersionNo: 202610061 };
+
 for (const release of readdirSync(RELEASES)) {
+  test(`the data folder behind ${release} opens`, async t => {
+    const place = await releasedDataFolder(t, path.join(RELEASES, release));
+    await backstage(
+      place,
+      async practice => {
+        await checkFamily(practice);
+        const layout = sql`select pg_control_version, catalog_version_no from pg_control_system()`;
+        assert.deepEqual((await layout.execute(practice.context.db)).rows, [RELEASED_LAYOUT]);
+      },
+      MID_MORNING,
+    );
+  });
+
   for (const { database, options } of DATABASES) {
     test(`the backup ${release} opens on ${database}`, options, async t => {
       const cluster = database === 'PostgreSQL' && (await startCluster());
