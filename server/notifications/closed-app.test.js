@@ -144,6 +144,26 @@ const STORIES = {
     return `/app/records/${id}`;
   },
 
+  async 'a record is new once, and corrected after that'({ doctor, family, bookIn }, mailsAfter) {
+    await bookIn(240);
+    const note = { kind: 'prescription', title: '50 mL', body: 'Daily', keptFromFamily: true };
+    const { id } = await doctor.ok.post(`/children/${family.child.id}/records`, note);
+    await doctor.ok.patch(`/records/${id}`, { keptFromFamily: false });
+    assert.deepEqual(await mailsAfter(0, family), ['There is a new record']);
+    await doctor.ok.patch(`/records/${id}`, { title: '5 mL' });
+    assert.deepEqual(await mailsAfter(0, family), ['A record was corrected']);
+    const titles = (await family.ok.get('/notices')).items.map(({ title }) => title);
+    assert.deepEqual(titles, ['A record for Mia Rivera was corrected']);
+    return `/app/records/${id}`;
+  },
+
+  async 'a password that an admin set is mailed with the way in'({ desk }, mailsAfter) {
+    const admin = await practice.addAdmin();
+    await admin.ok.patch(`/admin/users/${desk.id}`, { password: 'a first password' });
+    assert.deepEqual(await mailsAfter(0, desk), ['An admin set your password']);
+    return '/app/sign-in';
+  },
+
   async 'a reset, a new address and a deletion are mailed whatever the toggles say'(
     { family },
     mailsAfter,

@@ -29,7 +29,7 @@ test("the clinic's move waits for the family until it is dismissed", async () =>
     appointmentId: appointment.id,
     childId: family.child.id,
     title: 'The clinic moved the visit for Mia Rivera',
-    text: 'It is now on Wed, Mar 3, 2027 at 10:00 AM (New York time), instead of Tue, Mar 2, 2027 at 9:00 AM (New York time).',
+    text: 'It is now on Wed, Mar 3, 2027 at 10:00 AM (New York time), instead of Tue, Mar 2, 2027 at 9:00 AM.',
     path: `/app/appointments/${appointment.id}`,
     toggle: 'visits',
     seen: false,

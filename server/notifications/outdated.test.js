@@ -149,7 +149,7 @@ test('a hand-over repeats an unseen move, and is phoned about if the new doctor 
   const { id } = await move(desk, await booked(family, doctor, NOON), AFTERNOON);
   await desk.ok.post(`/appointments/${id}/hand-over`, { doctorId: colleague.id });
   const [{ text }] = (await family.ok.get('/notices')).items;
-  assert.match(text, /now on .* 2:00 PM.* instead of .* 12:00 PM.* Dr. Daniel Haddad takes/);
+  assert.match(text, /now on .* 2:00 PM.* instead of 12:00 PM. Dr. Daniel Haddad takes/);
   await block(TODAY, colleague);
   assert.deepEqual((await kindsToPhone()).sort(), ['handed_over', 'stranded']);
 });

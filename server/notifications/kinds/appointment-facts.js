@@ -22,6 +22,14 @@ export const aboutAppointment = (row, facts) => ({
 export const when = ({ startsAt, timezone }) =>
   `${formatDay(dateIn(timezone, startsAt))} at ${formatTime(startsAt, timezone)} (${zoneName(timezone)})`;
 
+// The time before a move, without the day or the zone where `when(facts)` has just said the same.
+export function whenBefore({ startsAt, timezone, previous }) {
+  if (previous.timezone !== timezone) return when(previous);
+  const date = dateIn(timezone, previous.startsAt);
+  const time = formatTime(previous.startsAt, timezone);
+  return date === dateIn(timezone, startsAt) ? time : `${formatDay(date)} at ${time}`;
+}
+
 export const where = ({ type, clinicName, clinicAddress }) =>
   type === 'clinic' ? clinicPlace(clinicName, clinicAddress) : 'a call in the app';
 

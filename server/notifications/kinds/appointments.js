@@ -1,6 +1,6 @@
 import { MINUTE } from '../../../rules/calendar.js';
 import { links } from '../../../rules/links.js';
-import { appointmentKind, appointmentLines, when, where } from './appointment-facts.js';
+import { appointmentKind, appointmentLines, when, whenBefore, where } from './appointment-facts.js';
 
 // Long enough to undo a day that was blocked by a slip.
 export const STRANDED_MAIL_DELAY = 2 * MINUTE;
@@ -22,7 +22,7 @@ const sentences = (...all) => all.filter(Boolean).join(' ');
 const whatChanged = facts =>
   sentences(
     hasNewTime(facts)
-      ? `It is now on ${when(facts)}, instead of ${when(facts.previous)}.`
+      ? `It is now on ${when(facts)}, instead of ${whenBefore(facts)}.`
       : `It is still on ${when(facts)}.`,
     hasNewDoctor(facts) && `${facts.doctorName} takes the place of ${facts.previous.doctorName}.`,
     hasNewPlace(facts) && `It is now at ${where(facts)}.`,

@@ -39,12 +39,20 @@ export const chartKinds = {
   record: {
     series: 'record',
     toggle: 'records',
-    title: ({ childName }) => `A new record for ${childName}`,
-    text: ({ senderName }) => `${senderName} has added it to the chart.`,
+    title: ({ childName, isCorrected }) =>
+      isCorrected ? `A record for ${childName} was corrected` : `A new record for ${childName}`,
+    text: ({ senderName, isCorrected }) =>
+      isCorrected
+        ? `${senderName} has changed it. Please read it again.`
+        : `${senderName} has added it to the chart.`,
     path: ({ recordId }) => links.record(recordId),
     mail: {
-      subject: () => 'There is a new record',
-      opening: () => "The doctor has added a record to your child's chart.",
+      subject: ({ isCorrected }) =>
+        isCorrected ? 'A record was corrected' : 'There is a new record',
+      opening: ({ isCorrected }) =>
+        isCorrected
+          ? "The doctor has changed a record in your child's chart. Please read it again."
+          : "The doctor has added a record to your child's chart.",
       details: fromLines,
     },
   },

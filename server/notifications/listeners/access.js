@@ -152,6 +152,6 @@ export const accessListeners = {
     await context.mail.queue(trx, { ...content, to: email });
   },
 
-  'user.password_set': ({ mail }, trx, { user }) =>
-    mail.queue(trx, { ...passwordSetMail(user), to: user.email }),
+  'user.password_set': ({ mail, settings }, trx, { user }) =>
+    mail.queue(trx, { ...passwordSetMail(user, linkTo(settings, links.signIn())), to: user.email }),
 };

@@ -11,7 +11,7 @@ async function refreshChart(context, trx, record, before = record) {
   markStale(context, trx, await audiencesOfChart(trx, record.childId, { withFamily }), keys);
 }
 
-async function tellFamily(context, trx, record) {
+async function tellFamily(context, trx, record, { isCorrected } = {}) {
   if (record.authorRole !== 'doctor' || !isSharedWithFamily(record)) return;
   const { childName, guardianIds, deletedAt } = await findChildToTell(trx, record.childId);
   if (deletedAt) return;
@@ -20,7 +20,7 @@ async function tellFamily(context, trx, record) {
     to: guardianIds,
     childId: record.childId,
     recordId: record.id,
-    facts: { childName, senderName: record.authorName },
+    facts: { childName, senderName: record.authorName, isCorrected },
   });
 }
 
@@ -33,7 +33,8 @@ export const recordListeners = {
   // The family is told again, since it may have read a dose that no longer stands.
   async 'record.corrected'(context, trx, { record, before }) {
     await refreshChart(context, trx, record, before);
-    if (isSharedWithFamily(record)) await tellFamily(context, trx, record);
+    const isCorrected = isSharedWithFamily(before);
+    if (isSharedWithFamily(record)) await tellFamily(context, trx, record, { isCorrected });
     else await withdrawSeries(context, trx, 'record', record.id);
   },
 
