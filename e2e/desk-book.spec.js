@@ -1,7 +1,7 @@
 import { at, book } from '../server/testing/booking.js';
 import { choice, openDay, slot, upcomingOf } from './support/booking.js';
 import { DESK, expect, expectAccessible, snap, test } from './support/index.js';
-import { button, row } from './support/locators.js';
+import { button, row, tab } from './support/locators.js';
 
 const AT_DESK = { path: '/app/desk', viewport: DESK };
 const field = (page, name) => page.getByRole('dialog').getByLabel(name, { exact: true });
@@ -85,11 +85,18 @@ test('the desk registers a family with no e-mail, and adds its child as a walk-i
   await field(page, 'Phone').fill('646.555.0112');
   await page.keyboard.press('Enter');
   await expect(page.getByRole('link', { name: /646.*555.*0112/ })).toBeVisible();
-  await button(page, 'Add address').click();
+  await button(page, 'Add e-mail').click();
   await field(page, 'E-mail').fill('Maeve@Example.org');
   await page.keyboard.press('Enter');
   await expect(page.getByText('Not confirmed')).toBeVisible();
   await expect(page.getByText('maeve@example.org', { exact: true })).toBeVisible();
+
+  // A clinic's only doctor has nobody to hand over to.
+  await expect(button(page, 'Reschedule: Wulan')).toBeVisible();
+  await expect(row(page, /^Hand over/)).toBeHidden();
+  await tab(page, 'Queue').click();
+  await expect(page.getByRole('link', { name: /^Wulan/ })).toBeVisible();
+  await expect(row(page, /^Hand over/)).toBeHidden();
 });
 
 test("the desk blocks a sick doctor's day and works through its visits", async ({

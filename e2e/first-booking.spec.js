@@ -45,11 +45,15 @@ test('a practice gets from an empty server to its first booking by its screens a
     'E-mail': 'li@example.org',
     'First password': 'a first one',
   });
+  await expect(radio(admin, 'Hill Clinic')).toBeHidden();
   await snap(admin, 'admin-new-person');
   await expectAccessible(admin);
   await button(admin, 'Save').click();
   await expect(row(admin, 'Dr. Li Wei')).toContainText('Doctor · Hill Clinic');
   await expectAccessible(admin);
+  await tab(admin, 'Hours').click();
+  await expect(admin.getByRole('heading', { name: 'Dr. Li Wei' })).toBeVisible();
+  await expect(radio(admin, 'Dr. Li Wei')).toBeHidden();
 
   const doctor = await openAs(null);
   await signIn(doctor, 'li@example.org', 'a first one');

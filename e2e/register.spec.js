@@ -120,7 +120,7 @@ test('with no mail, the desk lets a family back in and removes a guardian, once 
   const adminPage = await openAs(admin, { viewport: DESK });
   const page = await openAs(desk, atDesk(family));
   await expect(button(page, 'Locked out?')).toBeVisible();
-  await expect(button(page, 'Correct address')).toBeHidden();
+  await expect(button(page, 'Correct e-mail')).toBeHidden();
 
   await button(page, 'Locked out?').click();
   await button(page, 'Make the invitation').click();

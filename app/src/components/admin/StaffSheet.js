@@ -21,7 +21,8 @@ const TYPE_OPTIONS = Object.entries(TYPE_DISPLAY).map(([value, { label }]) => ({
 export function StaffSheet({ person, clinics, onClose }) {
   const form = useStaffForm(person, clinics, onClose);
   const { control } = form;
-  const role = useWatch({ control, name: 'role' });
+  const [role, clinicId] = useWatch({ control, name: ['role', 'clinicId'] });
+  const isAtOnlyClinic = clinics.length === 1 && clinicId === clinics[0].id;
   const isNew = !person.id;
   const roles = toOptions(ROLE_LABELS).filter(({ value }) => !isNew || value !== 'guardian');
 
@@ -45,7 +46,7 @@ export function StaffSheet({ person, clinics, onClose }) {
           autoComplete="off"
         />
       )}
-      {role === 'doctor' || role === 'staff' ? (
+      {(role === 'doctor' || role === 'staff') && !isAtOnlyClinic ? (
         <ChoiceField
           control={control}
           name="clinicId"

@@ -14,8 +14,13 @@ export function Suggestion({ icon, title, message, action, onClose }) {
     <Card>
       <ListRow top icon={icon} title={title} subtitle={message} className="p-0" />
       <View className="flex-row flex-wrap gap-2">
-        {action ? <Button pill label={action.label} onPress={accept} /> : null}
-        <Button pill variant="secondary" label={action ? 'No thanks' : 'OK'} onPress={onClose} />
+        {action ? <Button pill variant="secondary" label={action.label} onPress={accept} /> : null}
+        <Button
+          pill
+          variant={action ? 'link' : 'secondary'}
+          label={action ? 'No thanks' : 'OK'}
+          onPress={onClose}
+        />
       </View>
     </Card>
   );

@@ -47,7 +47,7 @@ export function FamilyContact({ family, takesFocus, onOpen, onClose }) {
         </View>
       </View>
       <View className="-mx-2 -mb-2 flex-row flex-wrap gap-x-2">
-        {keptByDesk ? link(email ? 'Correct address' : 'Add address', 'address') : null}
+        {keptByDesk ? link(email ? 'Correct e-mail' : 'Add e-mail', 'address') : null}
         {family.children.length > 0
           ? link(keptByDesk ? 'Invite to the app' : 'Locked out?', 'invite')
           : null}

@@ -16,7 +16,7 @@ export function OpenInvitations({ invitations, canWithdraw }) {
   const withdraw = useEndInvitation(() => toast('The invitation no longer works.'));
   if (invitations.length === 0) return null;
   return (
-    <RowGroup title="Invited, and not yet accepted" footnote="Until then they see nothing.">
+    <RowGroup title="Invited, and not yet accepted" footnote="They see nothing until they accept.">
       {invitations.map(invitation => {
         const title = invitation.email ?? 'Whoever has the code';
         return (

@@ -7,9 +7,6 @@ import { displayOf } from '../../utils/noticeDisplay';
 import { Button, Icon, IconButton, Text, Touchable } from '../common';
 import { TakeOfferButton } from './TakeOfferButton';
 
-// More would push today's visit off a small screen.
-const SHOWN_AT_FIRST = 2;
-
 function NoticeCard({ notice }) {
   const view = useRef(null);
   const open = useOpenNotice();
@@ -43,15 +40,15 @@ function NoticeCard({ notice }) {
 }
 
 // Shown whatever the toggles say, so that no family comes to a cancelled appointment.
-export function NoticeCards() {
+export function NoticeCards({ shownAtFirst = 2 }) {
   const notices = useListedNotices();
   const [showsAll, setShowsAll] = useState(false);
   if (notices.length === 0) return null;
-  const moreCount = notices.length - SHOWN_AT_FIRST;
+  const moreCount = notices.length - shownAtFirst;
 
   return (
     <View className="gap-2">
-      {(showsAll ? notices : notices.slice(0, SHOWN_AT_FIRST)).map(notice => (
+      {(showsAll ? notices : notices.slice(0, shownAtFirst)).map(notice => (
         <NoticeCard key={notice.id} notice={notice} />
       ))}
       {moreCount > 0 ? (

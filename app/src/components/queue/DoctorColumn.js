@@ -56,7 +56,7 @@ function ToCheckIn({ title, appointments, note }) {
   );
 }
 
-function Header({ queue, order }) {
+function Header({ queue, order, hasColleagues }) {
   const { doctor, entries, expected, lateMinutes, dayOff } = queue;
   const isAbsent = dayOff || !doctor.active || queue.worksToday === false;
   const warning = isAbsent ? 'Away today' : lateMinutes > 0 && `${lateMinutes} min behind`;
@@ -88,7 +88,7 @@ function Header({ queue, order }) {
           onPress={order.byBookedTime}
         />
       ) : null}
-      {entries.length + expected.length > 0 ? (
+      {hasColleagues && entries.length + expected.length > 0 ? (
         <HandOverAllButton doctor={doctor} isUrgent={isAbsent} />
       ) : null}
     </View>
@@ -97,7 +97,7 @@ function Header({ queue, order }) {
 
 // One doctor's day, on the desk's screen. With `fills` it takes the height that it is given, and
 // scrolls inside. It is drawn again only when its own queue changes.
-export const DoctorColumn = memo(function DoctorColumn({ queue, fills }) {
+export const DoctorColumn = memo(function DoctorColumn({ queue, fills, hasColleagues }) {
   const { doctor, entries, expected, noShows } = queue;
   const order = useReorder(queue);
   const current = entries.find(entry => entry.status === 'in_consult');
@@ -128,7 +128,7 @@ export const DoctorColumn = memo(function DoctorColumn({ queue, fills }) {
 
   return (
     <Card role="region" aria-label={doctor.fullName} className="grow gap-0 px-2 pb-2 pt-1">
-      <Header queue={queue} order={order} />
+      <Header {...{ queue, order, hasColleagues }} />
       {fills ? <ScrollView className="h-0 grow">{rows}</ScrollView> : rows}
     </Card>
   );

@@ -24,7 +24,7 @@ export function DoctorColumns({ queues }) {
         .sort((one, other) => isIdle(one) - isIdle(other))
         .map(queue => (
           <View key={queue.doctorId} className="p-1.5" style={cell}>
-            <DoctorColumn queue={queue} fills={isWide} />
+            <DoctorColumn queue={queue} fills={isWide} hasColleagues={queues.length > 1} />
           </View>
         ))}
     </View>

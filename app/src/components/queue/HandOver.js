@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useAvailableActions } from '../../hooks/appointments/useAvailableActions';
 import { useHandOverForm } from '../../hooks/queue/useHandOverForm';
-import { useDesk } from '../../hooks/queue/useQueues';
+import { useDesk, useHasColleagues } from '../../hooks/queue/useQueues';
 import { toastChange } from '../../utils/toastChange';
 import { Button, IconButton, Text } from '../common';
 import { FormSheet } from '../inputs';
@@ -48,9 +48,10 @@ function HandOverSheet({ title, source, onClose }) {
 }
 
 export function HandOverButton({ appointment, ...props }) {
-  const outcome = useAvailableActions(appointment)['hand-over'];
+  const isAllowed = Boolean(useAvailableActions(appointment)['hand-over']?.status);
+  const hasColleagues = useHasColleagues({ enabled: isAllowed });
   const [isOpen, setOpen] = useState(false);
-  if (!outcome?.status) return null;
+  if (!isAllowed || !hasColleagues) return null;
   const title = `Hand over: ${appointment.child.fullName}`;
   return (
     <>

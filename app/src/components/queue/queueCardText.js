@@ -25,9 +25,16 @@ function beforeCheckIn(appointment, now) {
   return `Check-in opens at ${opensAt}, also from home.`;
 }
 
+// The forecast supposes that a family comes early. One that has yet to check in would read a time
+// before its own as a reason to hurry.
+const isOnTime = ({ status, type, startsAt, forecast }) =>
+  status === 'booked' && type === 'clinic' && Date.parse(forecast.likelyAt) < Date.parse(startsAt);
+
 // The likely time is left out where the minutes above it would seem to say another.
-export function forecastText({ forecast, queue, type, clinic }, now) {
+export function forecastText(appointment, now) {
+  const { forecast, queue, type, clinic } = appointment;
   if (!forecast) return null;
+  if (isOnTime(appointment)) return 'Likely seen on time';
   const { likelyAt, earliestAt, latestAt } = forecast;
   const timezone = type === 'clinic' ? clinic.timezone : null;
   const [likely, earliest, latest] = [likelyAt, earliestAt, latestAt].map(instant =>

@@ -1,6 +1,6 @@
 import { useManagedDoctors } from '../../hooks/booking/useDoctors';
 import { useParamState } from '../../hooks/useParamState';
-import { Card, EmptyState, QueryState } from '../common';
+import { Card, EmptyState, QueryState, Text } from '../common';
 import { ChoiceField } from '../inputs';
 
 function Choice({ doctors, label, children }) {
@@ -9,20 +9,26 @@ function Choice({ doctors, label, children }) {
   const doctor = doctors.find(({ id }) => id === doctorId);
   return (
     <>
-      <Card>
-        <ChoiceField
-          label={label}
-          options={doctors.map(({ id, fullName }) => ({ value: id, label: fullName }))}
-          value={doctorId}
-          onChange={setDoctorId}
-        />
-      </Card>
+      {doctors.length === 1 ? (
+        <Text variant="heading" className="px-1">
+          {doctor.fullName}
+        </Text>
+      ) : (
+        <Card>
+          <ChoiceField
+            label={label}
+            options={doctors.map(({ id, fullName }) => ({ value: id, label: fullName }))}
+            value={doctorId}
+            onChange={setDoctorId}
+          />
+        </Card>
+      )}
       {doctor ? children(doctor) : null}
     </>
   );
 }
 
-// Lets the desk or an admin pick a doctor, and renders `children(doctor)` below.
+// Lets the desk or an admin pick among several doctors, and renders `children(doctor)` below.
 export function DoctorChoice(props) {
   const empty = (
     <EmptyState

@@ -238,3 +238,25 @@ test('a device keeps its token, which is its own', async () => {
   expect(tokens.at(-1).body.pushToken).toMatch(/^local:.{36}$/);
   expect(await session.getState().store.getItem('pushToken')).toBe(tokens.at(-1).body.pushToken);
 });
+
+test('a toast goes when its notice is outdated', async () => {
+  const app = await start();
+  fireEvent.press(screen.getByRole('tab', { name: /^Records/ }));
+  await settle();
+  const title = 'A new message about Mia Rivera';
+  await app.send({ ...ready(), kind: 'message', title, text: 'Read it.', toggle: 'messages' });
+  await settle();
+  expect(screen.getByText(`${title}. Read it.`)).toBeOnTheScreen();
+  await app.change('notices', []);
+  expect(screen.queryByText(`${title}. Read it.`)).toBeNull();
+});
+
+test('Home shows two notices, and one on the day of a visit', async () => {
+  const app = await start();
+  const records = [ready(), ready()].map(notice => ({ ...notice, kind: 'record', title: 'News' }));
+  await app.change('notices', records);
+  expect(screen.getAllByText('News')).toHaveLength(2);
+  await app.change('appointments', [appointmentAt(NOW + HOUR)]);
+  expect(screen.getAllByText('News')).toHaveLength(1);
+  expect(screen.getByText('Show 1 more')).toBeOnTheScreen();
+});

@@ -7,7 +7,7 @@ import * as system from '../../services/notices/systemNotifications';
 import { currentToken } from '../../services/session';
 import { conversationInView } from '../../utils/conversationInView';
 import { displayOf } from '../../utils/noticeDisplay';
-import { toast } from '../../utils/toast';
+import { dismissToast, toast, toasts } from '../../utils/toast';
 import { tagOf } from '../../utils/appointmentAlerts';
 import { isInForeground, useAppInView } from '../useInView';
 import { useStableCallback } from '../useStableCallback';
@@ -64,8 +64,15 @@ export function useNotifier() {
       tone: displayOf(notice).tone,
       action: { label: 'Open', onPress: () => open(notice) },
       onShown: () => reportShown(notice),
+      noticeId: notice.id,
     });
   });
+
+  // A toast goes with its notice, as when its message has been read.
+  useEffect(() => {
+    const noticeId = toasts.getState().current?.noticeId;
+    if (noticeId && notices?.every(({ id }) => id !== noticeId)) dismissToast();
+  }, [notices]);
 
   const onTap = useStableCallback(({ noticeId, path }) =>
     open(notices?.find(({ id }) => id === noticeId) ?? { path }),

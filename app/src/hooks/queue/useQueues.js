@@ -40,6 +40,12 @@ export function useJustSeen() {
 
 export const useDesk = () => useTodayQuery(deskQuery);
 
+const hasSeveralDoctors = desk => desk.items.length > 1;
+
+// False at a clinic with one doctor, who has nobody to hand over to.
+export const useHasColleagues = ({ enabled }) =>
+  useQuery({ ...deskQuery, select: hasSeveralDoctors, enabled }).data;
+
 function byBookedTime(waiting) {
   const timesOf = entry => ({
     entry,

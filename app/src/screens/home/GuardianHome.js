@@ -3,12 +3,12 @@ import { Button, EmptyState, QueryState, Screen } from '../../components/common'
 import { InvitationPrompt } from '../../components/guardians/InvitationPrompt';
 import { Children } from '../../components/home/Children';
 import { ClinicPhones, ClosedClinics } from '../../components/home/FamilyClinics';
+import { FamilyNoticeCards } from '../../components/home/FamilyNoticeCards';
 import { InstallOffer } from '../../components/home/InstallOffer';
 import { MissedAppointments } from '../../components/home/MissedAppointments';
 import { UpcomingAppointments } from '../../components/home/UpcomingAppointments';
 import { StuckMessagesNotice } from '../../components/messages/StuckMessagesNotice';
 import { AlertsOffer } from '../../components/notices/AlertsOffer';
-import { NoticeCards } from '../../components/notices/NoticeCards';
 import { useSession } from '../../context/SessionContext';
 import { useChildren } from '../../hooks/children/useChildren';
 import { useNow } from '../../hooks/useNow';
@@ -38,7 +38,7 @@ export default function GuardianHome({ navigation }) {
       subtitle={user.fullName}
       footer={mainAction && <Button {...mainAction} />}>
       <StuckMessagesNotice />
-      <NoticeCards />
+      <FamilyNoticeCards />
       <InvitationPrompt />
       <ClosedClinics />
       <QueryState

@@ -73,6 +73,11 @@ test.each([
     /^Likely seen between 10:25 and 11:00/,
   ],
   [
+    'a forecast before the booked time of a family that has yet to check in',
+    { status: 'booked', queue: null, startsAt: '2027-03-01T15:55:00Z' },
+    'Likely seen on time',
+  ],
+  [
     'the first in line for a doctor who has not started',
     { queue: { position: 1, waitMinutes: 0, likelyMinutes: 40, isNext: false } },
     'about 40 min',
