@@ -1,3 +1,5 @@
+// This import stays first: the web build makes a script of it.
+import './headStart';
 // As in Expo's own entry file. The package's index would bring all its modules into the first load.
 import registerRootComponent from 'expo/src/launch/registerRootComponent';
 import './global.css';

@@ -3,8 +3,8 @@ import net from 'node:net';
 import { brotliCompressSync, constants } from 'node:zlib';
 import { expect, offlineCopyReady, test } from './support/index.js';
 
-const HOME_BUDGET = 380_000;
-const ALL_SCREENS_BUDGET = 750_000;
+const HOME_BUDGET = 255_000;
+const ALL_SCREENS_BUDGET = 690_000;
 
 // A little larger than what the server sends, and far quicker to work out.
 const compressedSize = bytes =>
@@ -29,10 +29,30 @@ test("Home, and all of a guardian's screens and fonts, fit their budgets", async
     return bodies.reduce((sum, body) => sum + compressedSize(body), 0);
   }
   const inPage = await page.locator('script[defer]').evaluateAll(tags => tags.map(tag => tag.src));
+  console.log(await sizeOf(inPage), await sizeOf([...files.keys()]));
   expect(await sizeOf(inPage)).toBeLessThan(HOME_BUDGET);
   expect([...files.keys()].join()).toMatch(/Inter.*woff2/);
   expect([...files.keys()].join()).not.toMatch(/search-key/);
   expect(await sizeOf([...files.keys()])).toBeLessThan(ALL_SCREENS_BUDGET);
+});
+
+test("Home's data is asked for while the app is still downloading", async ({
+  openAs,
+  practice,
+}) => {
+  const homeData = [/\/children$/, /\/appointments\?view=upcoming$/];
+  async function holdAppUntilAsked(page) {
+    const asked = Promise.all(homeData.map(url => page.waitForResponse(url)));
+    await page.route(/\/index-\w+\.js$/, async route => {
+      await asked;
+      // From here on, only those early replies can fill Home.
+      for (const url of homeData) await page.route(url, () => {});
+      await route.continue();
+    });
+  }
+  const page = await openAs(await practice.addFamily(), { before: holdAppUntilAsked });
+  await expect(page.getByText('Mia Rivera')).toBeVisible();
+  await expect(page.getByText('No visits are booked')).toBeVisible();
 });
 
 test('with no connection a reload still opens the app, signed in', async ({ openAs, practice }) => {

@@ -6,6 +6,7 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { root } from './run.js';
 import { compressFolder } from './web/compress.js';
+import { splitOffHeadStart } from './web/head-start.js';
 import { copyPdfViewer } from './web/pdf-viewer.js';
 import { divideSharedChunk } from './web/shared-chunks.js';
 import { appDir, digestOf, sourceFiles } from './web/sources.js';
@@ -52,6 +53,7 @@ if (built === digest || built === stamp) {
   const { subsetFonts } = await import('./web/fonts.js');
   exportApp(await subsetFonts(sources));
   divideSharedChunk(exportDir);
+  splitOffHeadStart(exportDir);
   copyPdfViewer(exportDir);
   if (!quick) await compressFolder(exportDir);
   fs.rmSync(webDir, { recursive: true, force: true });

@@ -1,38 +1,19 @@
 // Metro puts whatever two screens share into one file, which every first load then waits for. This
 // divides that file by who needs what, and lists in the page which parts each screen must load.
-import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
-import vm from 'node:vm';
+import { addScript, importedBy, readScript } from './modules.js';
 
-const SCRIPTS = '/_expo/static/js/web';
 // More parts spare a screen more bytes, and cost it more requests.
 const MAX_PARTS = 16;
 
-// A chunk is a list of `__d(factory, id, dependencies)` calls. Running it defines, and runs nothing.
-function modulesIn(file) {
-  const modules = [];
-  function define(factory, id, dependencies) {
-    const { paths = {}, ...byIndex } = dependencies;
-    const imports = Object.values(byIndex);
-    for (const lazyId of Object.keys(paths)) imports.splice(imports.indexOf(Number(lazyId)), 1);
-    const code = `__d(${factory},${id},${JSON.stringify(dependencies)});`;
-    modules.push({ id, imports, paths, code });
-  }
-  vm.runInNewContext(fs.readFileSync(file, 'utf8'), { __d: define, __r() {} });
-  return modules;
-}
+const modulesIn = file => readScript(file).modules;
 
 // Gives a part for each set of chunks that need the same shared modules.
 function partsByUsers(shared, chunks) {
   const usersOf = new Map(shared.map(({ id }) => [id, new Set()]));
-  const importsOf = new Map(shared.map(({ id, imports }) => [id, imports]));
   for (const [address, neededIds] of chunks) {
-    const pending = new Set(neededIds);
-    for (const id of pending) {
-      usersOf.get(id)?.add(address);
-      for (const imported of importsOf.get(id) ?? []) pending.add(imported);
-    }
+    for (const id of importedBy(neededIds, shared)) usersOf.get(id)?.add(address);
   }
   const parts = new Map();
   for (const { id, code } of shared) {
@@ -90,9 +71,7 @@ export function divideSharedChunk(folder) {
   while (parts.length > MAX_PARTS) parts = mergeCheapestPair(parts);
   const manifest = { parts: [], needs: {} };
   for (const [index, { users, code }] of parts.entries()) {
-    const address = `${SCRIPTS}/shared-${createHash('md5').update(code).digest('hex')}.js`;
-    fs.writeFileSync(fileOf(address), code);
-    manifest.parts.push(address);
+    manifest.parts.push(addScript(folder, 'shared', code));
     for (const user of users) (manifest.needs[user] ??= []).push(index);
   }
   fs.rmSync(fileOf(commonAddress));

@@ -70,6 +70,8 @@ export async function endSession() {
 export function expireSession(refusedToken, refusal) {
   // Ignores a late 401 for a token that has since been replaced.
   if (!refusedToken || refusedToken !== currentToken()) return;
+  // A request from before the session was restored is made again after it.
+  if (!session.getState().user) return;
   if (refusal?.fields?.deletedAccount) {
     endSession();
     toast(refusal.message);
@@ -80,6 +82,14 @@ export function expireSession(refusedToken, refusal) {
   clearSession({ keepUnsent: true });
   const aim = hasUnsent ? 'send your unsent messages' : 'continue';
   toast(`You were signed out. Sign in again to ${aim}.`, { tone: hasUnsent ? 'caution' : 'note' });
+}
+
+// The saved session's user. Requests carry its token from now on, though nobody is signed in yet.
+export async function peekAtSession() {
+  const saved = await readSession().catch(() => null);
+  if (!saved || session.getState().restored) return null;
+  session.setState({ token: saved.token });
+  return saved.user;
 }
 
 export async function restoreSession() {
