@@ -4,7 +4,7 @@ import { brotliCompressSync, constants } from 'node:zlib';
 import { expect, offlineCopyReady, test } from './support/index.js';
 
 const HOME_BUDGET = 255_000;
-const ALL_SCREENS_BUDGET = 690_000;
+const ALL_SCREENS_BUDGET = 600_000;
 
 // A little larger than what the server sends, and far quicker to work out.
 const compressedSize = bytes =>
@@ -14,26 +14,28 @@ test("Home, and all of a guardian's screens and fonts, fit their budgets", async
   openAs,
   practice,
 }) => {
-  const files = new Map();
+  const files = new Set();
   const page = await openAs(await practice.addFamily(), {
     before: opening =>
       opening.on('response', response => {
-        if (/\.(js|css|woff2|ttf|png)$/.test(response.url())) files.set(response.url(), response);
+        if (/\.(js|css|woff2|ttf|png)$/.test(response.url())) files.add(response.url());
       }),
   });
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
   await page.waitForLoadState('networkidle');
 
   async function sizeOf(urls) {
-    const bodies = await Promise.all(urls.map(url => files.get(url).body()));
+    // Fetched anew: Playwright gives empty bodies for the page's own replies.
+    const bodyOf = async url => (await page.request.get(url)).body();
+    const bodies = await Promise.all(urls.map(bodyOf));
     return bodies.reduce((sum, body) => sum + compressedSize(body), 0);
   }
   const inPage = await page.locator('script[defer]').evaluateAll(tags => tags.map(tag => tag.src));
-  console.log(await sizeOf(inPage), await sizeOf([...files.keys()]));
+  console.log(await sizeOf(inPage), await sizeOf([...files]));
   expect(await sizeOf(inPage)).toBeLessThan(HOME_BUDGET);
-  expect([...files.keys()].join()).toMatch(/Inter.*woff2/);
-  expect([...files.keys()].join()).not.toMatch(/search-key/);
-  expect(await sizeOf([...files.keys()])).toBeLessThan(ALL_SCREENS_BUDGET);
+  expect([...files].join()).toMatch(/Inter.*woff2/);
+  expect([...files].join()).not.toMatch(/search-key/);
+  expect(await sizeOf([...files])).toBeLessThan(ALL_SCREENS_BUDGET);
 });
 
 test("Home's data is asked for while the app is still downloading", async ({
