@@ -82,7 +82,7 @@ export function buildInBackground() {
 
 // The rules, the server's core, and the app's logic on one platform.
 const QUICK_SERVER = [
-  'access/',
+  'access/leaks',
   'appointments/',
   'booking/',
   'children/',
