@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
 import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -6,10 +7,10 @@ import path from 'node:path';
 import { after, test } from 'node:test';
 import { simpleParser } from 'mailparser';
 import { MINUTE } from '../../rules/calendar.js';
+import { mailOnly } from '../notifications/mailing.js';
 import { startMailbox } from '../testing/mailbox.js';
 import { startPractice } from '../testing/practice.js';
 import { mail as mailSubject } from './index.js';
-import { CONCURRENCY } from './sender.js';
 import { createTransport } from './transport.js';
 
 const refusals = {
@@ -122,7 +123,10 @@ test('a mail server that hangs holds up no request', async () => {
   await mailbox.next('behind@example.org');
 });
 
-test('a sign-in code goes ahead of older and of newer mail', async () => {
+test("a sign-in code and a family's turn go ahead of older and of newer mail", async () => {
+  const { context } = practice;
+  const family = await practice.addFamily({ emailProvenAt: new Date(Date.now()) });
+  const facts = { type: 'clinic', childName: 'Mia', doctorName: 'Dr. Rao', clinicPhone: null };
   const held = once(hanging, 'held');
   await queue('slow@example.org', { key: 'holds the sender' });
   const [letGo] = await held;
@@ -130,13 +134,19 @@ test('a sign-in code goes ahead of older and of newer mail', async () => {
     Promise.all(Array.from({ length: 8 }, (_, n) => queue('pile@example.org', { key: name + n })));
   await backlog('older');
   await practice.stranger.ok.post('/auth/otp/request', { email: 'waits@example.org' });
+  for (const kind of ['next', 'ready', 'come_in']) {
+    const news = { kind, to: [family.id], appointmentId: randomUUID(), facts };
+    await context.transaction(trx => mailOnly(context, trx, news));
+  }
+  practice.clock.advance(5000);
   await backlog('newer');
   const before = mailbox.mails.length;
   letGo();
   await sendDue();
   const order = mailbox.mails.slice(before).map(mail => mail.to);
-  assert.equal(order.length, 18);
-  assert.ok(order.indexOf('waits@example.org') <= CONCURRENCY, order.join());
+  assert.equal(order.length, 21);
+  // The one that held the sender, and the four that are urgent.
+  assert.equal(order.indexOf('pile@example.org'), 5, order.join());
 });
 
 test('with a mail folder, each mail is an .eml file', async t => {

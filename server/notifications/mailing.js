@@ -41,6 +41,7 @@ export async function mailPerson({ mail, settings }, trx, person, news) {
     namesPeople: named,
     expiresAt,
     delayMs: kind.mail.delayMs,
+    isUrgent: kind.mail.isUrgent,
     ...compose(settings, kind, { ...ids, ...facts }, named),
     ...mailOptions?.(person, named),
   };

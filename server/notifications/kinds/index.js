@@ -8,6 +8,7 @@
 // mail      subject, opening   These name nobody.
 //           details            Lines below. `named` is false for an unconfirmed address.
 //           delayMs            How long it waits, so that it can still be withdrawn.
+//           isUrgent           It goes ahead of other mail.
 //           unlessSeen         It is dropped when an app in view has shown the notice.
 //           oncePerSeries      A notice that replaces another sends none.
 //           outlivesNotice     It goes out even if its notice is replaced or withdrawn first.

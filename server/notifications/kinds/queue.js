@@ -5,7 +5,12 @@ import { appointmentKind, appointmentLines, peopleLines } from './appointment-fa
 const SHOWN_WITHIN_MS = 2000;
 
 const base = { ...appointmentKind, toggle: 'queue' };
-const unlessInView = { details: peopleLines, delayMs: SHOWN_WITHIN_MS, unlessSeen: true };
+const turnMail = {
+  details: peopleLines,
+  delayMs: SHOWN_WITHIN_MS,
+  unlessSeen: true,
+  isUrgent: true,
+};
 
 const isCall = ({ type }) => type !== 'clinic';
 
@@ -19,7 +24,7 @@ export const queueKinds = {
         ? `${facts.doctorName} will call ${facts.childName} next. Please keep the app open.`
         : `${facts.doctorName} will see ${facts.childName} next. Please stay close by.`,
     mail: {
-      ...unlessInView,
+      ...turnMail,
       subject: () => "You're next",
       opening: facts =>
         isCall(facts)
@@ -37,7 +42,7 @@ export const queueKinds = {
         ? `${facts.doctorName} has started the call for ${facts.childName}. Join it now.`
         : `${facts.doctorName} will see ${facts.childName} now.`,
     mail: {
-      ...unlessInView,
+      ...turnMail,
       subject: () => 'The doctor is ready',
       opening: facts =>
         isCall(facts)
@@ -53,7 +58,7 @@ export const queueKinds = {
     text: ({ childName, clinicName }) =>
       `Please set off for ${clinicName} now. It will soon be the turn of ${childName}.`,
     mail: {
-      ...unlessInView,
+      ...turnMail,
       subject: () => 'Time to come in',
       opening: () => 'Please set off for the clinic now, and say in the app when you are there.',
     },
