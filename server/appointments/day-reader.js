@@ -31,11 +31,14 @@ export function createDayReader({ db, events }, present) {
     read: doctor => load(keyOf(doctor)),
 
     // Call it before a transaction reads the day under the doctor's lock. It gives `share(day)`,
-    // for a day that the transaction will commit as it is, and announce with `queue.changed`.
+    // for a day that the transaction will announce with `queue.changed`.
     prepareToShare(trx, doctor) {
       const changes = changesOf(doctor);
+      const { eventCount } = trx;
       return day =>
         trx.afterCommit(() => {
+          // What it did afterwards, such as deleting a child, may have changed the day.
+          if (trx.eventCount !== eventCount) return;
           justCommitted.set(keyOf(doctor), { day, changes });
           // This uses it up even if nobody asks. Whoever does ask gets any error.
           load(keyOf(doctor)).catch(() => {});

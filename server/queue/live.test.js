@@ -8,7 +8,13 @@ import { readDay } from '../appointments/queue-view.js';
 import { toUser } from '../realtime/audiences.js';
 import { PASSWORD } from '../testing/people.js';
 import { startPractice } from '../testing/practice.js';
-import { act, bookedFamily, MID_MORNING, queuedFamilies } from '../testing/queue.js';
+import {
+  act,
+  bookedFamily,
+  MID_MORNING,
+  minutesFromNow,
+  queuedFamilies,
+} from '../testing/queue.js';
 import { createQueuePusher, pushQueueAfterCommit } from '../notifications/queue-frames.js';
 import { refreshQueues } from '../notifications/queue-jobs.js';
 import { queueDueCalls } from './jobs.js';
@@ -120,6 +126,15 @@ test('a change reads the day once, unless another change may have overtaken it',
   const socket = await second.connect();
   await act(desk, 'cancel', first.appointment);
   await queueWhere(socket, ({ entries }) => entries[0].position === 1);
+});
+
+test('the queue that follows a deleted account holds nothing of its family', async () => {
+  const leaving = await bookedFamily(practice, doctor, 120);
+  const missed = { child: leaving.child, doctor, startsAt: minutesFromNow(-60), status: 'no_show' };
+  await practice.addAppointment(missed);
+  const socket = await desk.connect();
+  await leaving.ok.delete('/account');
+  assert.doesNotMatch(JSON.stringify(await queueWhere(socket)), new RegExp(leaving.child.id));
 });
 
 test("a change to another day's visit reads no queue", async t => {
