@@ -34,7 +34,7 @@ async function migrateStorage(variables) {
   await db.destroy();
 }
 
-export async function embeddedTemplate(migrated = true) {
+async function embeddedTemplate(migrated) {
   const template = path.join(tmpdir(), await templateName(migrated));
   if (existsSync(template)) return template;
   const DATA_DIR = await newFolder();
