@@ -22,8 +22,11 @@ function findByName(selector, pattern) {
     // Icons are letters from the private use area.
     return name.replace(/[\s\p{Co}]+/gu, ' ').trim();
   };
+  // A covered screen keeps its layout, so only its `aria-hidden` gives it away.
   const isUsable = element =>
-    element.getClientRects().length > 0 && !element.matches('[aria-disabled=true], :disabled');
+    element.getClientRects().length > 0 &&
+    !element.closest('[aria-hidden=true]') &&
+    !element.matches('[aria-disabled=true], :disabled');
   return [...document.querySelectorAll(selector)].findLast(
     element => isUsable(element) && new RegExp(pattern).test(nameOf(element)),
   );
