@@ -31,7 +31,6 @@ test("Home, and all of a guardian's screens and fonts, fit their budgets", async
     return bodies.reduce((sum, body) => sum + compressedSize(body), 0);
   }
   const inPage = await page.locator('script[defer]').evaluateAll(tags => tags.map(tag => tag.src));
-  console.log(await sizeOf(inPage), await sizeOf([...files]));
   expect(await sizeOf(inPage)).toBeLessThan(HOME_BUDGET);
   expect([...files].join()).toMatch(/Inter.*woff2/);
   expect([...files].join()).not.toMatch(/search-key/);

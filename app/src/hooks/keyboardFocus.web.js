@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useRef } from 'react';
 
-// A covered screen may keep its layout.
+// A covered screen may keep its layout, so only its `aria-hidden` gives it away.
 const isShown = element =>
   element !== document.body &&
   !element?.closest('[aria-hidden=true]') &&

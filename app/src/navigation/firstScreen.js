@@ -1,7 +1,7 @@
 import { prefetchFirstQueries } from '../hooks/firstQueries';
 import { routesFor } from './routes';
 
-// Once React has shown a spinner for a screen, it keeps it up for about this long.
+// React keeps a screen's spinner up for about this long, so a shorter wait for the code is quicker.
 const SPINNER_MS = 300;
 
 // Asks for the first tab's data and code before anything is drawn, so that they travel meanwhile.

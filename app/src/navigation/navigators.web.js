@@ -1,5 +1,6 @@
 // React Navigation's routers under plain views. Its own views bring headers and animations that the
-// web app never shows, and are a sixth of the first load.
+// web app never shows, and are a sixth of the first load. Of a screen's options, the views here read
+// only `tabBarPosition`, and `navigation.preload` draws nothing.
 import {
   createNavigatorFactory,
   StackRouter,
@@ -41,12 +42,12 @@ function StackNavigator(options) {
   return render(<Scenes routes={state.routes} {...{ state, descriptors }} />);
 }
 
-// A tab is drawn from when it is first opened or preloaded, and then stays.
-function useOpenedTabs({ routes, index, preloadedRouteKeys }) {
+// A tab is drawn from when it is first opened, and then stays.
+function useOpenedTabs({ routes, index }) {
   const { key: focused } = routes[index];
   const [opened, setOpened] = useState([focused]);
   if (!opened.includes(focused)) setOpened([...opened, focused]);
-  return routes.filter(({ key }) => opened.includes(key) || preloadedRouteKeys.includes(key));
+  return routes.filter(({ key }) => opened.includes(key));
 }
 
 function TabNavigator({ tabBar, ...options }) {

@@ -6,7 +6,7 @@ import { tabsByRole } from './tabs';
 // The screens that the tables mark as `eager`.
 const eagerScreens = { GuardianHome };
 
-// By each route's `load`.
+// From a route's `load` function to the module that it has fetched.
 const loadedModules = new Map();
 
 // Every other screen is a separate chunk on the web. A preloaded one is handed to `lazy` as a
@@ -14,7 +14,11 @@ const loadedModules = new Map();
 function withComponent(route) {
   const { eager, load } = route;
   if (eager) return { ...route, Screen: eagerScreens[eager], preload: async () => {} };
-  const preload = () => load().then(module => loadedModules.set(load, module).get(load));
+  async function preload() {
+    const loaded = await load();
+    loadedModules.set(load, loaded);
+    return loaded;
+  }
   const Screen = lazy(() =>
     loadedModules.has(load) ? { then: resolve => resolve(loadedModules.get(load)) } : preload(),
   );

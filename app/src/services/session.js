@@ -70,7 +70,7 @@ export async function endSession() {
 export function expireSession(refusedToken, refusal) {
   // Ignores a late 401 for a token that has since been replaced.
   if (!refusedToken || refusedToken !== currentToken()) return;
-  // A request from before the session was restored is made again after it.
+  // Nobody is signed in yet after `peekAtSession`. The request is made again once someone is.
   if (!session.getState().user) return;
   if (refusal?.fields?.deletedAccount) {
     endSession();
