@@ -42,9 +42,10 @@ export const useDesk = () => useTodayQuery(deskQuery);
 
 const hasSeveralDoctors = desk => desk.items.length > 1;
 
-// False at a clinic with one doctor, who has nobody to hand over to.
+// False at a clinic with one doctor, who has nobody to hand over to. The whole desk is too much to
+// fetch again for each visit that is opened.
 export const useHasColleagues = ({ enabled }) =>
-  useQuery({ ...deskQuery, select: hasSeveralDoctors, enabled }).data;
+  useQuery({ ...deskQuery, select: hasSeveralDoctors, staleTime: Infinity, enabled }).data;
 
 function byBookedTime(waiting) {
   const timesOf = entry => ({
