@@ -147,7 +147,10 @@ test('two desks that act at once end with the same queue', async ({ practice, op
       await Promise.all(both.map(request => request.continue()));
     });
   }
-  const answered = page => page.waitForResponse(reply => reply.request().method() === 'POST');
+  const answered = page =>
+    page.waitForResponse(
+      reply => reply.request().method() === 'POST' && /check-in|queue/.test(reply.url()),
+    );
   async function together(...names) {
     const replies = pages.map(answered);
     await Promise.all(pages.map((page, index) => button(page, names[index]).click()));

@@ -2,6 +2,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import jwt from 'jsonwebtoken';
 import { sql } from 'kysely';
 import { DAY, HOUR } from '../../rules/calendar.js';
+import { memoized } from '../../rules/memoized.js';
 import { batched } from '../database/batching.js';
 import { precompiled } from '../database/precompiled.js';
 import { filterOnly } from '../database/planner-hints.js';
@@ -63,13 +64,14 @@ export function createSessions({ db }, signingKey) {
     return { id: session.id, role: session.role, clinicId: session.clinicId, sessionId };
   }
 
-  function claimsOf(token) {
+  // A token has no expiry of its own: its session is looked up on every request.
+  const claimsOf = memoized(token => {
     try {
       return jwt.verify(token, signingKey, { algorithms: ['HS256'], audience: AUDIENCE });
     } catch {
       throw signedOut();
     }
-  }
+  });
 
   // A device whose deletion lost its reply learns here that it worked.
   async function whySignedOut(userId) {

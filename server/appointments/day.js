@@ -7,6 +7,7 @@ import { instantAt } from '../../rules/hours.js';
 import { RECENT_APPOINTMENTS } from '../../rules/pace.js';
 import { closuresBetween, timeOffBetween, weeklyBlocks } from '../clinics/hours.js';
 import { fromJsonRows, jsonRows } from '../database/json-rows.js';
+import { digestsOf, unknownRows, withKnownRows } from '../database/known-rows.js';
 import { precompiled } from '../database/precompiled.js';
 import { belongsToDay, hasStatus } from './statuses.js';
 import { selectAppointments } from './view.js';
@@ -41,22 +42,26 @@ export const workOf = async (db, doctorId, date) =>
 
 const milliseconds = column => sql`(1000 * date_part('epoch', ${sql.ref(column)}))::bigint`;
 
+// One row, since the history changes as a whole.
 const historyOf = doctorId =>
-  jsonRows(sql`(
+  sql`(select ${jsonRows(sql`(
     select type, scheduled or overbooked as scheduled, status = 'no_show' as missed,
       ${milliseconds('starts_at')} as "startsAt", ${milliseconds('entered_at')} as "enteredAt",
       ${milliseconds('called_at')} as "calledAt", consult_minutes as "consultMinutes",
       date_part('epoch', ends_at - starts_at) / 60 as "slotMinutes"
     from appointments a where doctor_id = ${doctorId} and ${hasStatus(['completed', 'no_show'])}
-    order by starts_at desc limit ${sql.lit(RECENT_APPOINTMENTS)})`);
+    order by starts_at desc limit ${sql.lit(RECENT_APPOINTMENTS)})`)} as rows)`;
+
+// What this server last read of each doctor's day.
+const lastRead = new Map();
 
 // Gives `load(db, doctor)`, whose appointments are rows of `selectAppointments`. `more(doctorId)`
 // lists further columns to read with the day.
 export function dayLoader(more = () => []) {
-  const select = precompiled((db, doctorId, date, weekday, since) => {
+  const select = precompiled((db, doctorId, date, weekday, since, digests) => {
     const columns = [
-      sql`${jsonRows(wholeRows(db, doctorId, date, since))} as appointments`,
-      sql`${historyOf(doctorId)} as history`,
+      sql`${unknownRows(wholeRows(db, doctorId, date, since), digests)} as appointments`,
+      sql`${unknownRows(historyOf(doctorId), digests)} as history`,
       scheduleColumns(doctorId, date, weekday),
       ...more(doctorId),
     ];
@@ -65,13 +70,20 @@ export function dayLoader(more = () => []) {
   return async (db, { id, timezone }) => {
     const now = Date.now();
     const date = dateIn(timezone, now);
-    const [found] = await select(db, id, date, weekdayOf(date), carriedOverSince(now));
+    const known = lastRead.get(id);
+    const since = carriedOverSince(now);
+    const [found] = await select(db, id, date, weekdayOf(date), since, digestsOf(known));
+    const rows = withKnownRows(known, found.appointments, row => fromJsonRows([row])[0]);
+    const histories = withKnownRows(known, found.history);
+    lastRead.set(id, new Map([...rows, ...histories]));
+
     const { blocks, timeOff, closures, ...rest } = found;
-    const appointments = fromJsonRows(found.appointments);
+    const appointments = [...rows.values()];
+    const [{ rows: history }] = histories.values();
     const work = workFrom({ blocks, timeOff, closures }, date);
     const midnight = instantAt(timezone, date, 0);
     const queueOrder = appointments[0]?.queueOrder;
-    return { ...rest, ...work, date, midnight, appointments, queueOrder };
+    return { ...rest, ...work, date, midnight, appointments, history, queueOrder };
   };
 }
 

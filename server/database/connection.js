@@ -50,10 +50,17 @@ export function wrapClient(client, { release, onLost, timeoutMs }) {
   let unsent = [];
   let isInTransaction = false;
 
+  // pg would copy a statement given as an object, at some cost.
+  const send = ({ text, values, options }) =>
+    new Promise((resolve, reject) => {
+      const settle = (error, result) => (error ? reject(error) : resolve(result));
+      client.query(Object.assign(new pg.Query(text, values, settle), options));
+    });
+
   function sendTogether(statements) {
     const { stream } = client.connection;
     stream.cork();
-    const replies = statements.map(statement => client.query(statement));
+    const replies = statements.map(send);
     stream.uncork();
     return Promise.allSettled(replies);
   }
@@ -63,7 +70,7 @@ export function wrapClient(client, { release, onLost, timeoutMs }) {
     if (text === 'commit' || text === 'rollback') isInTransaction = false;
     if (text === 'rollback') unsent = unsent.filter(statement => statement.text === 'begin');
     const options = values?.length && { name: statementName(text), query_timeout: timeoutMs };
-    unsent.push({ text, values, ...options });
+    unsent.push({ text, values, options });
     if (isInTransaction && canWait(text, values)) return { rows: [] };
     const outcomes = await sendTogether(unsent.splice(0));
     const errors = outcomes.flatMap(({ reason }) => reason ?? []);

@@ -21,6 +21,7 @@ export function acceptSockets(httpServer, context, frames) {
 
   httpServer.on('upgrade', (request, stream, head) =>
     server.handleUpgrade(request, stream, head, socket => {
+      socket.stream = stream;
       heartbeat.watch(socket);
       socket.on('ping', () => dropIfBehind(socket));
       drainFunctions.set(socket, handleConnection(socket));

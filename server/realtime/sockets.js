@@ -8,9 +8,21 @@ export function dropIfBehind(socket) {
   if (socket.bufferedAmount > MAX_UNREAD_BYTES) socket.terminate();
 }
 
+const corked = [];
+const uncorkAll = () => corked.splice(0).forEach(stream => stream.uncork());
+
+// A change sends a socket several frames, some in this turn of the event loop and some in its
+// immediates. They go out in one write.
+function corkForThisTurn(stream) {
+  if (stream.writableCorked) return;
+  stream.cork();
+  if (corked.push(stream) === 1) setImmediate(setImmediate, uncorkAll);
+}
+
 // `json` is a string, or its bytes.
 export function writeFrame(socket, json) {
   dropIfBehind(socket);
+  corkForThisTurn(socket.stream);
   socket.send(json, { binary: false });
 }
 
