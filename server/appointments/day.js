@@ -6,7 +6,7 @@ import { dateIn, weekdayOf } from '../../rules/calendar.js';
 import { instantAt } from '../../rules/hours.js';
 import { RECENT_APPOINTMENTS } from '../../rules/pace.js';
 import { closuresBetween, timeOffBetween, weeklyBlocks } from '../clinics/hours.js';
-import { fromJsonRows, jsonRows } from '../database/json-rows.js';
+import { fromJsonRow, jsonRows } from '../database/json-rows.js';
 import { digestsOf, unknownRows, withKnownRows } from '../database/known-rows.js';
 import { precompiled } from '../database/precompiled.js';
 import { belongsToDay, hasStatus } from './statuses.js';
@@ -73,7 +73,7 @@ export function dayLoader(more = () => []) {
     const known = lastRead.get(id);
     const since = carriedOverSince(now);
     const [found] = await select(db, id, date, weekdayOf(date), since, digestsOf(known));
-    const rows = withKnownRows(known, found.appointments, row => fromJsonRows([row])[0]);
+    const rows = withKnownRows(known, found.appointments, fromJsonRow);
     const histories = withKnownRows(known, found.history);
     lastRead.set(id, new Map([...rows, ...histories]));
 

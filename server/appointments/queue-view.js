@@ -42,7 +42,7 @@ function withQueue({ online }, day, { id: doctorId, timezone }) {
       appointmentId: row.id,
       status: row.status,
       ...waits.get(row.id).queue,
-      enteredAt: row.enteredAt,
+      enteredAt: row.enteredAt && textOf(row.enteredAt),
       calledAt: row.calledAt,
       online: row.type === 'clinic' ? null : online.has(row),
       appointment: withWait(row),

@@ -5,7 +5,7 @@ import { checkParty } from '../access/access.js';
 import { contactsView, mainGuardianColumns, otherGuardiansColumn } from '../access/contacts.js';
 import { guardianIdsColumn } from '../access/guardians.js';
 import { batchedOn, byId } from '../database/batching.js';
-import { fromJsonRows, jsonRows } from '../database/json-rows.js';
+import { fromJsonRow, jsonRows } from '../database/json-rows.js';
 import { precompiled } from '../database/precompiled.js';
 import { notFound } from '../http/refusal.js';
 import { doctorIsAway } from './statuses.js';
@@ -80,7 +80,7 @@ const selectByIds = precompiled(
 
 export const findAppointment = batchedOn(async (db, ids) => {
   const [{ found }] = await selectByIds(db, ids);
-  return byId(fromJsonRows(found));
+  return byId(found.map(fromJsonRow));
 });
 
 export async function requireAppointment(db, actor, appointmentId) {

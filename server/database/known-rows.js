@@ -13,8 +13,6 @@ export const unknownRows = (query, digests) => sql`(
 export const digestsOf = known => [...(known?.keys() ?? [])].join();
 
 // Gives the next `known`: a Map from each digest to its row, in the query's order. The rows must
-// differ from one another. They are frozen, because later reads share them.
+// differ from one another. Later reads share them, so nobody may change one.
 export const withKnownRows = (known, sent, convert = row => row) =>
-  new Map(
-    sent.map(([digest, row]) => [digest, row ? Object.freeze(convert(row)) : known.get(digest)]),
-  );
+  new Map(sent.map(([digest, row]) => [digest, row ? convert(row) : known.get(digest)]));

@@ -8,7 +8,7 @@ import { waitsOf } from '../../rules/waits.js';
 import { dayLoader } from '../appointments/day.js';
 import { markToldToComeIn } from '../appointments/steps.js';
 import { lockUsers } from '../clinics/doctors.js';
-import { fromJsonRows, jsonRows } from '../database/json-rows.js';
+import { fromJsonRow, jsonRows } from '../database/json-rows.js';
 import { aboutAppointment } from './kinds/appointment-facts.js';
 import { notify, withdrawNotices } from './notify.js';
 import { pushQueueAfterCommit } from './queue-frames.js';
@@ -55,7 +55,7 @@ const loadDayAndNotices = dayLoader(doctorId => [
 function differencesOf(day) {
   const now = Date.now();
   const wanted = trueNews(day, now);
-  const notices = fromJsonRows(day.notices);
+  const notices = day.notices.map(fromJsonRow);
   return {
     outdated: notices.filter(notice => !wanted.some(news => isSameNews(notice, news))),
     missing: wanted.filter(news => !notices.some(notice => isSameNews(notice, news))),

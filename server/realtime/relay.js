@@ -100,6 +100,8 @@ export async function openRelay(connectionString, log, deliver) {
     if (closed) return client?.end();
     log.info('event connection restored');
     deliver('missed');
+    // Until it noticed the loss, this server may have wrongly thought itself alone.
+    send('missed');
     flush();
   }
 
