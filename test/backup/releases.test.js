@@ -20,11 +20,12 @@ async function checkFamily({ stranger, as, context }) {
   const parent = as((await stranger.ok.post('/auth/login', { email, password: PASSWORD })).token);
   const itemsAt = async address => (await parent.ok.get(address)).items;
 
-  const [child] = await itemsAt('/children');
-  assert.deepEqual([child.fullName, child.dateOfBirth], ['Mia Rivera', '2020-04-05']);
   const appointments = await itemsAt('/appointments');
   assert.equal(appointments.length, 5);
-  assert.equal(appointments.find(({ status }) => status === 'checked_in').queue.position, 2);
+  const checkedIn = appointments.find(({ status }) => status === 'checked_in');
+  assert.equal(checkedIn.queue.position, 2);
+  const child = (await itemsAt('/children')).find(({ id }) => id === checkedIn.childId);
+  assert.deepEqual([child.fullName, child.dateOfBirth], ['Mia Rivera', '2020-04-05']);
   const [record] = await itemsAt(`/children/${child.id}/records`);
   assert.deepEqual([record.occurredOn, record.keptFromFamily], ['2027-03-01', false]);
   assert.equal((await parent.ok.get(`/files/${record.fileKey}`)).toString('hex', 0, 2), 'ffd8');
@@ -32,7 +33,7 @@ async function checkFamily({ stranger, as, context }) {
   assert.equal((await wholeThread(parent, thread))[0].body, 'Hello');
 }
 
-// PostgreSQL opens only a folder with its own version's layout. This is that of 1.0.0's PGlite.
+// PostgreSQL opens only a folder with its own version's layout. This is that of every release so far.
 const RELEASED_LAYOUT = { pgControlVersion: 1905, catalogVersionNo: 202610061 };
 
 for (const release of readdirSync(RELEASES)) {
