@@ -42,10 +42,12 @@ test('at night, Home, booking and a thread say that the clinic is closed and who
   await savedOnDevice(page, 'openPeriods');
   await page.context().setOffline(true);
   await page.emulateMedia({ colorScheme: 'dark' });
-  await page.clock.setFixedTime('2027-03-02T07:00:00Z');
+  // Playwright's own clock replaces Date with one that cannot be subclassed, as time zones need.
+  const setClock = time => page.addInitScript(ms => (Date.now = () => ms), Date.parse(time));
+  await setClock('2027-03-02T07:00:00Z');
   await page.goto('/app/home');
   await expectClosed('home-closed-offline');
-  await page.clock.setFixedTime('2027-03-02T15:00:00Z');
+  await setClock('2027-03-02T15:00:00Z');
   await page.reload();
   await expect(page.getByRole('link', { name: /555.0100/ })).toBeVisible();
   await expect(page.getByText('is closed')).toHaveCount(0);

@@ -10,17 +10,12 @@ import { queryKeys } from './queryKeys';
 const UNMARKED_ROOTS = [queryKeys.messages.all[0], queryKeys.files.all[0]];
 
 export async function forgetCopies(queryClient, childId) {
-  const isAboutChild = ({ queryKey, state }) =>
+  const predicate = ({ queryKey, state }) =>
+    UNMARKED_ROOTS.includes(queryKey[0]) ||
     JSON.stringify([queryKey, state.data]).includes(childId);
-  queryClient.removeQueries({
-    type: 'inactive',
-    predicate: query => UNMARKED_ROOTS.includes(query.queryKey[0]) || isAboutChild(query),
-  });
-  await Promise.all([
-    deleteDownloads(),
-    queryClient.resetQueries({ predicate: isAboutChild }),
-    queryClient.invalidateQueries({ queryKey: queryKeys.messages.all }),
-  ]);
+  queryClient.removeQueries({ type: 'inactive', predicate });
+  // Those on screen are emptied, not just refetched: the screen may close before the refusal comes.
+  await Promise.all([deleteDownloads(), queryClient.resetQueries({ predicate })]);
 }
 
 // What was written about a child who was deleted or merged stays, to be sent elsewhere or
