@@ -1,14 +1,9 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { batched } from '../database/batching.js';
 import { isUnknownRecipient } from './bounces.js';
 import { claimDueMails, giveUp, markAllSent, tryLater } from './outbox.js';
 
 // Also the most mails that a crash can leave delivered but unmarked, to be sent again.
 export const CONCURRENCY = 4;
-
-// Requests go first: while they keep the event loop this busy, the sender rests between its claims.
-const BUSY_UTILIZATION = 0.5;
-const REST_MS = 100;
 
 // Empties the outbox in the background, so that no request waits for the mail server.
 // `open(mail)` gives the message to `deliver`, or null if there is nobody to send it to.
@@ -36,14 +31,10 @@ export function createSender({ db, log, onStop }, deliver, open) {
 
   async function round() {
     roundIsWaiting = false;
-    let since = performance.eventLoopUtilization();
     while (!stopping) {
       const mails = await claimDueMails(db, CONCURRENCY);
       if (mails.length === 0) return;
       await Promise.all(mails.map(send));
-      const { utilization } = performance.eventLoopUtilization(since);
-      since = performance.eventLoopUtilization();
-      if (utilization > BUSY_UTILIZATION) await sleep(REST_MS);
     }
   }
 
