@@ -5,7 +5,7 @@ import { DAY, HOUR } from '../../rules/calendar.js';
 import { memoized } from '../../rules/memoized.js';
 import { batched } from '../database/batching.js';
 import { precompiled } from '../database/precompiled.js';
-import { filterOnly } from '../database/planner-hints.js';
+import { anyId, filterOnly } from '../database/planner-hints.js';
 import { Refusal, signedOut } from '../http/refusal.js';
 import { deleteSessions } from '../users/end-sessions.js';
 import { findUser, lockUser } from '../users/users.js';
@@ -43,7 +43,7 @@ const findLiveSessions = precompiled(
     select s.id as session_id, s.last_used_at, s.secret_digest, u.id, u.role, u.clinic_id,
       u.must_change_password
     from sessions s join users u on u.id = s.user_id
-    where s.id = any(${ids}) and ${filterOnly(sql`u.active and u.deleted_at is null`)}`,
+    where s.id = ${anyId(ids)} and ${filterOnly(sql`u.active and u.deleted_at is null`)}`,
 );
 
 export function createSessions({ db }, signingKey) {

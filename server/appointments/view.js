@@ -6,6 +6,7 @@ import { contactsView, mainGuardianColumns, otherGuardiansColumn } from '../acce
 import { guardianIdsColumn } from '../access/guardians.js';
 import { batchedOn, byId } from '../database/batching.js';
 import { fromJsonRow, jsonRows } from '../database/json-rows.js';
+import { anyId } from '../database/planner-hints.js';
 import { precompiled } from '../database/precompiled.js';
 import { notFound } from '../http/refusal.js';
 import { doctorIsAway } from './statuses.js';
@@ -75,7 +76,7 @@ export const appointmentView = row => ({
 
 const selectByIds = precompiled(
   (db, ids) =>
-    sql`select ${jsonRows(selectAppointments(db).where(sql`a.id = any(${ids})`))} as found`,
+    sql`select ${jsonRows(selectAppointments(db).where(sql`a.id = ${anyId(ids)}`))} as found`,
 );
 
 export const findAppointment = batchedOn(async (db, ids) => {

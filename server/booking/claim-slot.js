@@ -13,7 +13,7 @@ import { usesAnySlot } from '../access/sites.js';
 import { upcomingCondition } from '../appointments/upcoming.js';
 import { sitesOf } from '../clinics/doctors.js';
 import { batchedOn } from '../database/batching.js';
-import { filterOnly } from '../database/planner-hints.js';
+import { anyId, filterOnly } from '../database/planner-hints.js';
 import { Refusal } from '../http/refusal.js';
 import { calendarKey, readCalendars } from '../schedule/calendars.js';
 
@@ -27,7 +27,7 @@ const upcomingOf = batchedOn(
   async (trx, childIds) => {
     const { rows } = await sql`
       select a.id, a.child_id, a.starts_at, a.ends_at from appointments a
-      where a.child_id = any(${childIds}) and ${filterOnly(await upcomingCondition(trx))}`.execute(
+      where a.child_id = ${anyId(childIds)} and ${filterOnly(await upcomingCondition(trx))}`.execute(
       trx,
     );
     return new Map(childIds.map(id => [id, rows.filter(row => row.childId === id)]));

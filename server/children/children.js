@@ -13,6 +13,7 @@ import {
 import { lockUser } from '../users/users.js';
 import { findDoctor } from '../clinics/doctors.js';
 import { batchedOn, byId } from '../database/batching.js';
+import { anyId } from '../database/planner-hints.js';
 import { precompiled } from '../database/precompiled.js';
 import { nameColumns } from '../database/search.js';
 import { attachFile, releaseFile } from '../files/attachments.js';
@@ -76,7 +77,7 @@ const lockRows = precompiled((trx, ids) =>
   trx
     .selectFrom('children')
     .select(['id', 'guardianId', 'fullName', 'deletedAt', guardianIdsColumn('children.id')])
-    .where(sql`id = any(${ids})`)
+    .where(sql`id = ${anyId(ids)}`)
     .orderBy('id')
     .forNoKeyUpdate(),
 );

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { batchedOn, byId } from '../database/batching.js';
+import { anyId } from '../database/planner-hints.js';
 import { precompiled } from '../database/precompiled.js';
 import { notFound } from '../http/refusal.js';
 
@@ -42,7 +43,7 @@ export const requireDoctor = async (db, doctorId) => checkDoctor(await findDocto
 
 const lockRows = precompiled((trx, ids) =>
   selectDoctors(trx)
-    .where(sql`users.id = any(${ids})`)
+    .where(sql`users.id = ${anyId(ids)}`)
     .orderBy('users.id')
     .forNoKeyUpdate('users'),
 );
@@ -62,7 +63,7 @@ export const lockUsers = precompiled((trx, ids) =>
   trx
     .selectFrom('users')
     .select('id')
-    .where(sql`id = any(${ids})`)
+    .where(sql`id = ${anyId(ids)}`)
     .orderBy('id')
     .forNoKeyUpdate(),
 );

@@ -1,12 +1,13 @@
 import { sql } from 'kysely';
 import { batchedOn, byId } from '../database/batching.js';
+import { anyId } from '../database/planner-hints.js';
 
 // An imported family gets no mail until the desk invites it.
 const loadPerson = batchedOn(async (db, ids) => {
   const { rows } = await sql`
     select id, role, case when not imported then email end as email, email_proven_at, notifications
     from users
-    where id = any(${ids}) and active and deleted_at is null`.execute(db);
+    where id = ${anyId(ids)} and active and deleted_at is null`.execute(db);
   return byId(rows);
 });
 
