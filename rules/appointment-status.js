@@ -1,6 +1,7 @@
 // The state machine of an appointment: which role may change which status, and when. The server
 // enforces it, and the app draws its buttons from it. `appointment` is the API reply.
 import { dateIn, HOUR, MINUTE } from './calendar.js';
+import { isCall, isInClinic } from './visit-type.js';
 
 export const QUEUED_STATUSES = ['checked_in', 'waiting', 'in_consult'];
 export const OPEN_STATUSES = ['booked', ...QUEUED_STATUSES];
@@ -29,7 +30,7 @@ export function isToday(appointment, now) {
 export const isOver = (appointment, now) =>
   appointment.date < todayOf(appointment, now) && !isToday(appointment, now);
 
-export const isRoomOpen = ({ status, type }) => status === 'in_consult' && type !== 'clinic';
+export const isRoomOpen = ({ status, type }) => status === 'in_consult' && isCall(type);
 
 export const checkInOpensAt = appointment =>
   new Date(appointment.startsAt) - CHECK_IN_MINUTES * MINUTE;
@@ -57,11 +58,11 @@ const beforeCutoff = verb => (appointment, now) =>
     }. ${contactSentence(appointment)}`,
   );
 
-const inClinic = ({ type }) =>
-  unless(type === 'clinic', 'wrong_status', 'A call needs no check-in. It joins the queue itself.');
+const onlyInClinic = ({ type }) =>
+  unless(isInClinic(type), 'wrong_status', 'A call needs no check-in. It joins the queue itself.');
 
-const isCall = ({ type }) =>
-  unless(type !== 'clinic', 'wrong_status', 'This child has not been checked in yet.');
+const onlyCalls = ({ type }) =>
+  unless(isCall(type), 'wrong_status', 'This child has not been checked in yet.');
 
 const onAppointmentDay = (appointment, now) =>
   unless(
@@ -134,7 +135,7 @@ const neverCame = (appointment, now) =>
 const leftOverOrNeverCame = (appointment, now) =>
   isOver(appointment, now) ? null : neverCame(appointment, now);
 
-export const waitingStatusOf = ({ type }) => (type === 'clinic' ? 'checked_in' : 'waiting');
+export const waitingStatusOf = ({ type }) => (isInClinic(type) ? 'checked_in' : 'waiting');
 
 // A walk-in has no booking to go back to.
 const unqueued = ({ scheduled }) => (scheduled ? 'booked' : 'cancelled');
@@ -145,7 +146,7 @@ const handedOver = appointment =>
 
 // A call that was started ahead of its time goes back to waiting for that time.
 function queued(appointment, now) {
-  const isEarlyCall = appointment.type !== 'clinic' && minutesSinceStart(appointment, now) < 0;
+  const isEarlyCall = isCall(appointment.type) && minutesSinceStart(appointment, now) < 0;
   return isEarlyCall ? 'booked' : waitingStatusOf(appointment);
 }
 
@@ -154,8 +155,8 @@ export const NOT_YET_SEEN = ['booked', 'checked_in', 'waiting'];
 // prettier-ignore
 const STEPS = [
   // action         who         from                       to            when
-  ['check-in',      'guardian', ['booked'],                'checked_in', [inClinic, inCheckInWindow, isCurrent, doctorIsAvailable]],
-  ['check-in',      'staff',    ['booked'],                'checked_in', [inClinic, isCurrent]],
+  ['check-in',      'guardian', ['booked'],                'checked_in', [onlyInClinic, inCheckInWindow, isCurrent, doctorIsAvailable]],
+  ['check-in',      'staff',    ['booked'],                'checked_in', [onlyInClinic, isCurrent]],
   ['check-in',      'staff',    ['no_show'],               queued,       [onAppointmentDay]],
   ['undo-check-in', 'staff',    ['checked_in'],            unqueued,     [isCurrent]],
   ['undo-check-in', 'staff',    ['waiting'],               unqueued,     [isWalkIn, isCurrent]],
@@ -164,7 +165,7 @@ const STEPS = [
   ['arrive',        'guardian', ['checked_in'],            'checked_in', [isAway, isCurrent]],
   ['arrive',        'staff',    ['checked_in'],            'checked_in', [isAway, isCurrent]],
   ['start',         'doctor',   ['checked_in', 'waiting'], 'in_consult', [onAppointmentDay]],
-  ['start',         'doctor',   ['booked'],                'in_consult', [isCall, onAppointmentDay]],
+  ['start',         'doctor',   ['booked'],                'in_consult', [onlyCalls, onAppointmentDay]],
   ['complete',      'doctor',   ['in_consult'],            'completed',  []],
   ['complete',      'staff',    ['in_consult'],            'completed',  [fromEarlierDay('forbidden')]],
   ['complete',      'staff',    NOT_YET_SEEN,              'completed',  [fromEarlierDay('wrong_status')]],

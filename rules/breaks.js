@@ -4,6 +4,7 @@
 import { MINUTE, minutesOf } from './calendar.js';
 import { instantAt, workingBlocksOn } from './hours.js';
 import { USUAL_SLOT_MINUTES } from './queue.js';
+import { isInClinic } from './visit-type.js';
 
 // A doctor who has seen nobody for this long has begun their break.
 const STILL_AT_WORK_MINUTES = 10;
@@ -73,7 +74,7 @@ export const breakMinutesUntil = (periods, instant, now) =>
 // When the doctor's hours at other clinics before this appointment end; 0 if there are none, and
 // Infinity for a family that came after the doctor had moved on for the day.
 export function elsewhereUntil(periods, { clinicId, type, startsAt, enteredAt, arrivedAt }) {
-  const hereAt = Math.max(startsAt, type === 'clinic' ? (arrivedAt ?? enteredAt ?? 0) : 0);
+  const hereAt = Math.max(startsAt, isInClinic(type) ? (arrivedAt ?? enteredAt ?? 0) : 0);
   // A walk-in may come before the doctor's hours at its clinic begin.
   const own = periods.find(period => period.clinicId === clinicId && period.end > hereAt);
   const latest = periods.findLast(period => period.start <= hereAt);

@@ -1,4 +1,5 @@
 import { clinicPlace } from './words.js';
+import { isInClinic } from './visit-type.js';
 
 const TITLES = { clinic: 'Clinic visit', remote: 'Remote consult', video: 'Video consult' };
 
@@ -8,7 +9,7 @@ export const ALARM_MINUTES = 60;
 // no reason or specialty, and no names unless `named`.
 export function calendarEventOf(facts, { named = true } = {}) {
   const { type, childName, doctorName, clinicName, clinicAddress, clinicPhone } = facts;
-  const isAtClinic = type === 'clinic';
+  const isAtClinic = isInClinic(type);
   return {
     summary: named ? `${TITLES[type]}: ${childName} with ${doctorName}` : TITLES[type],
     location: isAtClinic ? clinicPlace(clinicName, clinicAddress) : null,

@@ -4,6 +4,7 @@ import { tzOffset } from '@date-fns/tz';
 import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { format } from 'date-fns/format';
 import { dateIn, daysBetween, offsetAt } from './calendar.js';
+import { isInClinic } from './visit-type.js';
 
 const NEAR_DAYS = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
@@ -81,12 +82,12 @@ export function formatCallTime(instant, timezone) {
 
 // The next three take an appointment, or any `{ type, startsAt, clinic: { timezone } }`.
 export const formatAppointmentDay = ({ type, startsAt, clinic }, now) =>
-  type === 'clinic'
+  isInClinic(type)
     ? formatClinicDay(startsAt, clinic.timezone, now)
     : formatDay(ownDate(startsAt), ownDate(now));
 
 export const formatAppointmentTime = ({ type, startsAt, clinic }) =>
-  (type === 'clinic' ? formatClinicTime : formatCallTime)(startsAt, clinic.timezone);
+  (isInClinic(type) ? formatClinicTime : formatCallTime)(startsAt, clinic.timezone);
 
 // "Today at 11:00 PM (9:00 AM New York time)"
 export const formatAppointmentWhen = (appointment, now) =>

@@ -4,6 +4,7 @@ import { LEAD_HOURS } from './booking.js';
 import { addDays, dateIn, DAY, HOUR } from './calendar.js';
 import { instantAt } from './hours.js';
 import { heldUntil } from './slots.js';
+import { isCall } from './visit-type.js';
 
 // A few, so that the slot is likely to be used and most who are told do not lose it.
 export const FAMILIES_PER_OFFER = 3;
@@ -25,7 +26,7 @@ export function fitsAppointment(slot, appointment, now) {
     now < offerEndsAt(appointment, period[0]) &&
     !heldUntil(slot, now) &&
     (block.purpose === 'any' || block.purpose === appointment.purpose) &&
-    (appointment.type !== 'clinic' || block.clinicId === appointment.clinicId)
+    (isCall(appointment.type) || block.clinicId === appointment.clinicId)
   );
 }
 

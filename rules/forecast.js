@@ -4,6 +4,7 @@ import { breakAt, breaksOf, elsewhereUntil, isSeenDuring } from './breaks.js';
 import { MINUTE } from './calendar.js';
 import { normalQuantile } from './pace.js';
 import { dueAt, GRACE_MINUTES, inQueueOrder, isAway, isInConsult, slotMinutesOf } from './queue.js';
+import { isCall } from './visit-type.js';
 
 const REPLAYS = 80;
 // A replay knows nothing of phone calls and other surprises, so its spread is too narrow.
@@ -57,7 +58,7 @@ function remainderOf(child, { shape }) {
 
 // Those who have not come yet are those who come later than now, and those who never do.
 function expectationOf(appointment, startsAt, { arrivals, noShowRate }) {
-  if (appointment.type !== 'clinic') {
+  if (isCall(appointment.type)) {
     return { absence: noShowRate, arrivalAt: () => Math.max(0, startsAt) };
   }
   const from = indexAbove(arrivals, -startsAt);

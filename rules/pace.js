@@ -2,6 +2,7 @@
 // `{ type, scheduled, missed, startsAt, slotMinutes, enteredAt, calledAt, consultMinutes }`, with
 // its times in milliseconds.
 import { MINUTE } from './calendar.js';
+import { isInClinic } from './visit-type.js';
 
 export const RECENT_APPOINTMENTS = 100;
 export const MIN_TIMED_CONSULTS = 30;
@@ -89,7 +90,7 @@ export function paceOf(history) {
   const missed = booked.filter(one => one.missed).length;
   const walkIns = history.filter(one => !one.scheduled && !one.missed).length;
   const arrivals = booked
-    .filter(one => one.type === 'clinic' && one.enteredAt)
+    .filter(one => isInClinic(one.type) && one.enteredAt)
     .map(one => (one.enteredAt - one.startsAt) / MINUTE);
   return {
     ...consultsOf(history),

@@ -9,7 +9,7 @@ import { compressFolder } from './web/compress.js';
 import { splitOffHeadStart } from './web/head-start.js';
 import { copyPdfViewer } from './web/pdf-viewer.js';
 import { divideSharedChunk } from './web/shared-chunks.js';
-import { appDir, digestOf, sourceFiles } from './web/sources.js';
+import { appDir, digestOfSources, sourceFiles } from './web/sources.js';
 
 const { quick } = parseArgs({ options: { quick: { type: 'boolean' } } }).values;
 
@@ -42,7 +42,7 @@ function exportApp(replacements) {
 }
 
 const sources = sourceFiles();
-const digest = digestOf(sources);
+const digest = digestOfSources(sources);
 const stamp = quick ? `${digest} quick` : digest;
 const built = fs.existsSync(stampFile) && fs.readFileSync(stampFile, 'utf8');
 

@@ -23,7 +23,7 @@ export const sourceFiles = () =>
     .filter(file => !file.endsWith('.test.js') && fs.existsSync(file))
     .sort();
 
-export function digestOf(files) {
+export function digestOfSources(files) {
   const hash = createHash('sha256');
   for (const file of files) hash.update(path.relative(root, file)).update(fs.readFileSync(file));
   return hash.digest('hex');

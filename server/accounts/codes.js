@@ -46,7 +46,7 @@ const update = (trx, { id }, columns) =>
 // without, it signs in. Neither kind serves as the other.
 export function createCodes(context, signingKey) {
   const limitCodes = context.rateLimits.approximate(CODES_PER_CALLER);
-  const digestOf = (email, code) =>
+  const digestOfSignInCode = (email, code) =>
     createHmac('sha256', signingKey).update(`code ${email} ${code}`).digest('base64');
   const latestFor = (codes, userId) => codes.find(code => code.digest && code.userId === userId);
 
@@ -62,7 +62,12 @@ export function createCodes(context, signingKey) {
       const replaced = latestFor(codes, userId);
       if (replaced) await update(trx, replaced, { digest: null });
       const now = Date.now();
-      const row = { email, userId, digest: digestOf(email, code), createdAt: new Date(now) };
+      const row = {
+        email,
+        userId,
+        digest: digestOfSignInCode(email, code),
+        createdAt: new Date(now),
+      };
       await trx.insertInto('codes').values(row).execute();
       const expiresAt = new Date(now + CODE_LIFE);
       await trx.publish('code.issued', { email, code, signsIn: !userId, expiresAt });
@@ -79,7 +84,7 @@ export function createCodes(context, signingKey) {
       const live = codes.findLast(one => usable.includes(one));
       if (!live || ageOf(live) > CODE_LIFE || live.wrongTries >= TRIES_PER_CODE) throw wrongCode();
       try {
-        if (live.digest !== digestOf(email, code)) throw wrongCode();
+        if (live.digest !== digestOfSignInCode(email, code)) throw wrongCode();
         const result = await use(trx);
         await update(trx, live, { digest: null });
         return result;

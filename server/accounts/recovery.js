@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { audit } from '../access/audit.js';
 import { invalid } from '../http/refusal.js';
 import { grantOf, invitationsWithCode, withRightAnswers } from '../invitations/accept.js';
-import { digestOf } from '../invitations/codes.js';
+import { digestOfInvitationCode } from '../invitations/codes.js';
 import { linkGuardian, openPlace } from '../invitations/guardianships.js';
 import { holdBackLateEntries } from '../invitations/late-entries.js';
 import { endInvitations } from '../invitations/store.js';
@@ -13,7 +13,7 @@ import { lockUser, updateUser } from '../users/users.js';
 export async function recoverAccount(context, { code, email, newPassword, ...answers }) {
   const { passwords } = context;
   const [codeDigest, passwordHash] = await Promise.all([
-    digestOf(code),
+    digestOfInvitationCode(code),
     passwords.hash(newPassword),
   ]);
   async function find(trx) {

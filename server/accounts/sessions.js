@@ -15,7 +15,7 @@ const AUDIENCE = 'session';
 
 // A backup holds the signing key and every session's id. So a token also holds a secret, of which
 // the database has only this hash.
-const digestOf = secret => createHash('sha256').update(secret).digest('base64');
+const digestOfSecret = secret => createHash('sha256').update(secret).digest('base64');
 
 export const signToken = (signingKey, user, sessionId, secret) =>
   jwt.sign({ sid: sessionId, secret, role: user.role }, signingKey, {
@@ -87,7 +87,8 @@ export function createSessions({ db }, signingKey) {
     async actorOf(token, { beforeNewPassword } = {}) {
       const { sid, sub, secret } = claimsOf(token);
       const session = typeof secret === 'string' && (await liveSession(sid));
-      if (!session || session.secretDigest !== digestOf(secret)) throw await whySignedOut(sub);
+      if (!session || session.secretDigest !== digestOfSecret(secret))
+        throw await whySignedOut(sub);
       const actor = await actorIn(session);
       if (session.mustChangePassword && !beforeNewPassword) {
         throw new Refusal('must_change_password', 'An admin set your password. Choose a new one.');
@@ -102,7 +103,7 @@ export function createSessions({ db }, signingKey) {
         .insertInto('sessions')
         .values({
           userId: user.id,
-          secretDigest: digestOf(secret),
+          secretDigest: digestOfSecret(secret),
           userAgent: userAgent?.slice(0, 300),
           createdAt: now,
           lastUsedAt: now,

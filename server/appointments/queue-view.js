@@ -3,6 +3,7 @@ import { worksToday } from '../../rules/breaks.js';
 import { memoized } from '../../rules/memoized.js';
 import { inQueueOrder, lateMinutesOf } from '../../rules/queue.js';
 import { waitsOf } from '../../rules/waits.js';
+import { isInClinic } from '../../rules/visit-type.js';
 import { queueAtDesk } from '../access/sites.js';
 import { createDayReader } from './day-reader.js';
 import { appointmentView } from './view.js';
@@ -44,7 +45,7 @@ function withQueue({ online }, day, { id: doctorId, timezone }) {
       ...waits.get(row.id).queue,
       enteredAt: row.enteredAt && textOf(row.enteredAt),
       calledAt: row.calledAt,
-      online: row.type === 'clinic' ? null : online.has(row),
+      online: isInClinic(row.type) ? null : online.has(row),
       appointment: withWait(row),
     })),
     expected: having('booked').map(withWait),

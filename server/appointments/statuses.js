@@ -27,4 +27,4 @@ export const childIsQueued = (alias, since) => sql`exists (
     and queued.status in ('checked_in', 'waiting', 'in_consult')
     and (queued.date = ${sql.ref(`${alias}.date`)} or queued.starts_at > ${since}))`;
 
-export const isCall = sql`a.type <> 'clinic'`;
+export const hasCallType = sql`a.type <> 'clinic'`;

@@ -11,6 +11,7 @@ import {
 import { dateIn, MINUTE } from '../../rules/calendar.js';
 import { isAway, joinedByBookedTime, movedTo } from '../../rules/queue.js';
 import { formatPhone } from '../../rules/phone.js';
+import { isInClinic } from '../../rules/visit-type.js';
 import { lockDoctor, lockDoctorByAppointmentId, lockUsers } from '../clinics/doctors.js';
 import { columnOf } from '../database/batching.js';
 import { DEFERRED } from '../database/connection.js';
@@ -86,7 +87,7 @@ function columnsFor({ actor, action, appointment, status, travelMinutes = 0 }, j
     ...(status !== 'completed' && { calledAt: null, roomName: null }),
     ...(status === 'in_consult' && {
       calledAt: now,
-      roomName: type === 'clinic' ? null : randomUUID(),
+      roomName: isInClinic(type) ? null : randomUUID(),
     }),
     ...(isTimed && { consultMinutes: (now - calledAt) / MINUTE }),
     ...(action === 'reopened' && { reopened: true, consultMinutes: null }),

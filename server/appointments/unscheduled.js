@@ -7,12 +7,13 @@ import {
   QUEUED_STATUSES,
   waitingStatusOf,
 } from '../../rules/appointment-status.js';
+import { isInClinic } from '../../rules/visit-type.js';
 import { checkWorksWith, requireChild } from '../access/access.js';
 import { isClosed, isDayOff } from '../clinics/hours.js';
 import { atSiteFor } from '../clinics/sites.js';
 import { invalid } from '../http/refusal.js';
 import { workOf } from './day.js';
-import { belongsToDay, hasStatus, isCall } from './statuses.js';
+import { belongsToDay, hasStatus, hasCallType } from './statuses.js';
 import { applyStep, enterStatus, withDoctorLocked } from './steps.js';
 import { requireAppointment, selectAppointments } from './view.js';
 
@@ -22,7 +23,7 @@ const queuedCalls = (trx, child, doctor) =>
     .where('a.doctorId', '=', doctor.id)
     .where(belongsToDay(dateIn(doctor.timezone, Date.now()), carriedOverSince(Date.now())))
     .where(hasStatus(QUEUED_STATUSES))
-    .where(isCall)
+    .where(hasCallType)
     .orderBy('a.startsAt')
     .execute();
 
@@ -76,7 +77,7 @@ async function addWalkIn(trx, actor, { childId, ...request }) {
 
 async function startConsult(trx, actor, { childId, ...request }) {
   const child = await requireChild(trx, actor, childId, 'consult', { lock: true });
-  if (request.type === 'clinic') throw invalid({ type: 'Choose a remote or video consult.' });
+  if (isInClinic(request.type)) throw invalid({ type: 'Choose a remote or video consult.' });
   // A call that is booked for later is the family's to keep. Only one in the queue is taken up.
   const calls = await queuedCalls(trx, child, request.doctor);
   const underWay = calls.find(call => call.status === 'in_consult');

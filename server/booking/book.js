@@ -8,7 +8,7 @@ import { batchedInsert } from '../database/batching.js';
 import { DEFERRED } from '../database/connection.js';
 import { notFound, Refusal } from '../http/refusal.js';
 import { claimSlot, explainOverlap } from './claim-slot.js';
-import { digestOf, repeatBooking } from './retry.js';
+import { digestOfRequest, repeatBooking } from './retry.js';
 
 const insertAppointment = batchedInsert('appointments', DEFERRED);
 
@@ -24,7 +24,7 @@ async function book(trx, actor, request) {
     bookedBy: actor.id,
     clientId,
     attempt,
-    requestDigest: clientId && digestOf(request),
+    requestDigest: clientId && digestOfRequest(request),
     type,
     reason,
     status: 'booked',

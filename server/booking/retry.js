@@ -14,14 +14,14 @@ import { isAt, moveAppointment, withAppointmentLocked } from './reschedule.js';
 // learned that it was booked.
 const CORRECTION_MINUTES = 15;
 
-export function digestOf({ doctorId, type, startsAt, purpose, reason }) {
+export function digestOfRequest({ doctorId, type, startsAt, purpose, reason }) {
   const content = [doctorId, type, Date.parse(startsAt), purpose, reason];
   return createHash('sha256').update(JSON.stringify(content)).digest('base64url');
 }
 
 // A delayed request must not undo the correction that overtook it.
 const isCorrection = (row, request) =>
-  !(request.attempt < row.attempt) && digestOf(request) !== row.requestDigest;
+  !(request.attempt < row.attempt) && digestOfRequest(request) !== row.requestDigest;
 
 const rememberRequest = (trx, { id }, columns) =>
   trx.updateTable('appointments').set(columns).where('id', '=', id).execute();
@@ -70,7 +70,7 @@ export async function repeatBooking(context, actor, first, request) {
 
   return locked(async (trx, row) => {
     if (!isCorrection(row, request)) return row;
-    await rememberRequest(trx, row, { requestDigest: digestOf(request) });
+    await rememberRequest(trx, row, { requestDigest: digestOfRequest(request) });
     return correctSlot(trx, actor, row, request);
   }).catch(error => Promise.reject(withFirstBooking(error, edited)));
 }

@@ -5,7 +5,7 @@ import { childrenOf } from '../children/children.js';
 import { invalid, Refusal, signedOut } from '../http/refusal.js';
 import { findUser, lockUser, updateUser } from '../users/users.js';
 import { childNamedBy, wrongAnswerMessage } from './answers.js';
-import { digestOf } from './codes.js';
+import { digestOfInvitationCode } from './codes.js';
 import { handOverChildren, linkGuardian } from './guardianships.js';
 import { invitationSummary } from './issue.js';
 import { holdBackLateEntries } from './late-entries.js';
@@ -141,7 +141,7 @@ async function waitingWith(trx, invitee, invitationId) {
 
 // Gives the children that the invitation opened.
 export async function acceptInvitation(context, actor, { code, invitationId, ...answers }) {
-  const codeDigest = code && (await digestOf(code));
+  const codeDigest = code && (await digestOfInvitationCode(code));
   let invitee;
   async function find(trx) {
     invitee = await lockUser(trx, actor.id);

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { plainInvitationCode } from '../../rules/invitations.js';
 import { childNamedBy } from './answers.js';
-import { digestOf, newInvitationCode } from './codes.js';
+import { digestOfInvitationCode, newInvitationCode } from './codes.js';
 
 const dateOfBirth = '2020-04-05';
 const fits = (fullName, childName, childDateOfBirth = dateOfBirth) =>
@@ -30,6 +30,6 @@ test('any name fits itself', () => {
 
 test('a code is the same however it is typed', async () => {
   const { code, codeDigest } = await newInvitationCode();
-  assert.equal(await digestOf(plainInvitationCode(code.toLowerCase())), codeDigest);
+  assert.equal(await digestOfInvitationCode(plainInvitationCode(code.toLowerCase())), codeDigest);
   assert.equal(plainInvitationCode(' oO0 iIl1–ａb\u200b'), '0001111AB');
 });

@@ -10,11 +10,11 @@ import {
 // keep it from being found within its 14 days.
 const ROUNDS = 1000;
 
-export const digestOf = async plainCode =>
+export const digestOfInvitationCode = async plainCode =>
   (await promisify(pbkdf2)(plainCode, 'invitation', ROUNDS, 32, 'sha256')).toString('base64');
 
 export async function newInvitationCode() {
   const randomSign = () => INVITATION_ALPHABET[randomInt(INVITATION_ALPHABET.length)];
   const plain = Array.from({ length: INVITATION_CODE_LENGTH }, randomSign).join('');
-  return { code: formatInvitationCode(plain), codeDigest: await digestOf(plain) };
+  return { code: formatInvitationCode(plain), codeDigest: await digestOfInvitationCode(plain) };
 }

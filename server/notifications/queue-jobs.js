@@ -1,7 +1,7 @@
 import { QUEUED_STATUSES } from '../../rules/appointment-status.js';
 import { earliestToday, HOUR } from '../../rules/calendar.js';
 import { guardianIdsColumn } from '../access/guardians.js';
-import { hasStatus, isCall } from '../appointments/statuses.js';
+import { hasStatus, hasCallType } from '../appointments/statuses.js';
 import { FORECAST_HORIZON } from './queue-frames.js';
 import { catchUpOnTurns } from './turn-news.js';
 
@@ -18,7 +18,7 @@ const doctorOf = ({ doctorId, clinicId, timezone }) => ({ id: doctorId, clinicId
 async function reportOnline({ db, online }) {
   const calls = await selectQueued(db)
     .select(['a.id', guardianIdsColumn('a.childId')])
-    .where(isCall)
+    .where(hasCallType)
     .execute();
   online.report(calls.map(call => ({ ...call, doctor: doctorOf(call) })));
 }

@@ -2,7 +2,7 @@
 import { sql } from 'kysely';
 import { carriedOverSince } from '../../rules/appointment-status.js';
 import { dateIn, DAY } from '../../rules/calendar.js';
-import { childIsQueued, hasStatus, isCall } from '../appointments/statuses.js';
+import { childIsQueued, hasStatus, hasCallType } from '../appointments/statuses.js';
 import { enterStatus, withDoctorLocked } from '../appointments/steps.js';
 import { selectAppointments } from '../appointments/view.js';
 
@@ -10,7 +10,7 @@ import { selectAppointments } from '../appointments/view.js';
 const selectDueCalls = db =>
   selectAppointments(db)
     .where(hasStatus(['booked']))
-    .where(isCall)
+    .where(hasCallType)
     .where('a.startsAt', '<=', new Date(Date.now()))
     .where('a.startsAt', '>', new Date(Date.now() - DAY))
     .where(sql`not ${childIsQueued('a', carriedOverSince(Date.now()))}`)

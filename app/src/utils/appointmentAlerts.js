@@ -3,6 +3,7 @@
 import { DAY, HOUR, MINUTE } from '../../../rules/calendar.js';
 import { formatAppointmentTime } from '../../../rules/clinic-time.js';
 import { links } from '../../../rules/links.js';
+import { isInClinic } from '../../../rules/visit-type.js';
 
 // iOS keeps 64 scheduled notifications of an app.
 const MAX_ALERTS = 60;
@@ -21,7 +22,7 @@ function remindersOf(appointment) {
   const reminder = (kind, lead, title) => ({ kind, at: startsAt - lead, title, text });
   return [
     reminder('tomorrow', DAY, `${child.fullName} has a visit tomorrow`),
-    type === 'clinic'
+    isInClinic(type)
       ? reminder('soon', HOUR, `${child.fullName} has a visit in an hour`)
       : reminder('soon', CALL_LEAD, `${child.fullName} has a call in 10 minutes`),
   ];

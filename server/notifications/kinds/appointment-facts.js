@@ -3,6 +3,7 @@ import { dateIn } from '../../../rules/calendar.js';
 import { formatDay, formatTime, zoneName } from '../../../rules/clinic-time.js';
 import { links } from '../../../rules/links.js';
 import { clinicPlace } from '../../../rules/words.js';
+import { isInClinic } from '../../../rules/visit-type.js';
 
 // From a row of `selectAppointments`: where, when and with whom.
 export function slotFactsOf(row) {
@@ -31,7 +32,7 @@ export function whenBefore({ startsAt, timezone, previous }) {
 }
 
 export const where = ({ type, clinicName, clinicAddress }) =>
-  type === 'clinic' ? clinicPlace(clinicName, clinicAddress) : 'a call in the app';
+  isInClinic(type) ? clinicPlace(clinicName, clinicAddress) : 'a call in the app';
 
 export const peopleLines = ({ childName, doctorName }, named) =>
   named ? [`For: ${childName}`, `With: ${doctorName}`] : [];

@@ -1,5 +1,6 @@
 import { MINUTE } from '../../../rules/calendar.js';
 import { links } from '../../../rules/links.js';
+import { isInClinic } from '../../../rules/visit-type.js';
 import { appointmentKind, appointmentLines, when, whenBefore, where } from './appointment-facts.js';
 
 // Long enough to undo a day that was blocked by a slip.
@@ -12,7 +13,7 @@ const withPlace = (facts, named) => [...appointmentLines(facts, named), `Where: 
 const hasNewTime = ({ startsAt, previous }) => +new Date(startsAt) !== +new Date(previous.startsAt);
 const hasNewDoctor = ({ doctorName, previous }) => doctorName !== previous.doctorName;
 const hasNewPlace = ({ type, clinicName, previous }) =>
-  type === 'clinic' && clinicName !== previous.clinicName;
+  isInClinic(type) && clinicName !== previous.clinicName;
 
 export const differsFromPrevious = facts =>
   hasNewTime(facts) || hasNewDoctor(facts) || hasNewPlace(facts);

@@ -1,3 +1,4 @@
+import { isCall } from '../../../rules/visit-type.js';
 import { appointmentKind, appointmentLines, peopleLines } from './appointment-facts.js';
 
 // Time for an app in view to say that it has shown the notice. Asking the app, not the socket,
@@ -12,22 +13,20 @@ const turnMail = {
   isUrgent: true,
 };
 
-const isCall = ({ type }) => type !== 'clinic';
-
 export const queueKinds = {
   next: {
     ...base,
     series: 'turn',
     title: () => "You're next",
     text: facts =>
-      isCall(facts)
+      isCall(facts.type)
         ? `${facts.doctorName} will call ${facts.childName} next. Please keep the app open.`
         : `${facts.doctorName} will see ${facts.childName} next. Please stay close by.`,
     mail: {
       ...turnMail,
       subject: () => "You're next",
       opening: facts =>
-        isCall(facts)
+        isCall(facts.type)
           ? 'You are next in the queue. Please open the app, so that you can join the call.'
           : 'You are next in the queue. Please stay close by.',
     },
@@ -36,16 +35,16 @@ export const queueKinds = {
   ready: {
     ...base,
     series: 'turn',
-    title: facts => (isCall(facts) ? 'The doctor is ready' : "It's your turn"),
+    title: facts => (isCall(facts.type) ? 'The doctor is ready' : "It's your turn"),
     text: facts =>
-      isCall(facts)
+      isCall(facts.type)
         ? `${facts.doctorName} has started the call for ${facts.childName}. Join it now.`
         : `${facts.doctorName} will see ${facts.childName} now.`,
     mail: {
       ...turnMail,
       subject: () => 'The doctor is ready',
       opening: facts =>
-        isCall(facts)
+        isCall(facts.type)
           ? 'The doctor has started your call. Please join it in the app now.'
           : "It's your turn. The doctor will see you now.",
     },

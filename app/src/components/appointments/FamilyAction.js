@@ -1,4 +1,5 @@
 import { OPEN_STATUSES } from '../../../../rules/appointment-status.js';
+import { isCall } from '../../../../rules/visit-type.js';
 import { useAvailableActions } from '../../hooks/appointments/useAvailableActions';
 import { ActionButton } from './ActionButton';
 import { JoinButton } from './JoinButton';
@@ -13,7 +14,7 @@ export function FamilyAction({ appointment, pill }) {
   const actions = useAvailableActions(appointment);
   const main = { appointment, pill, variant: 'main' };
   if (appointment.stranded) return <ActionButton action="reschedule" {...main} />;
-  if (appointment.type !== 'clinic') {
+  if (isCall(appointment.type)) {
     return OPEN_STATUSES.includes(appointment.status) ? (
       <JoinButton appointment={appointment} pill={pill} />
     ) : null;

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { ageInWords } from '../../../../rules/age.js';
 import { dateIn } from '../../../../rules/calendar.js';
 import { formatAppointmentWhen } from '../../../../rules/clinic-time.js';
+import { isInClinic } from '../../../../rules/visit-type.js';
 import { useNow } from '../../hooks/useNow';
 import { TYPE_DISPLAY } from '../../utils/appointmentDisplay';
 import { PURPOSE_DISPLAY } from '../../utils/slotDisplay';
@@ -68,7 +69,7 @@ export function BookingSummary({ steps, rescheduling }) {
       step: 'type',
       icon: TYPE_DISPLAY[type].icon,
       title: TYPE_DISPLAY[type].label,
-      subtitle: type === 'clinic' ? clinic.name : 'In this app',
+      subtitle: isInClinic(type) ? clinic.name : 'In this app',
     },
   ].filter(Boolean);
   return (

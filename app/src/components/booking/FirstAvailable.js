@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { DAYS_AHEAD } from '../../../../rules/booking.js';
 import { formatAppointmentWhen } from '../../../../rules/clinic-time.js';
+import { isInClinic } from '../../../../rules/visit-type.js';
 import { useFirstSlots } from '../../hooks/booking/useSlots';
 import { useNow } from '../../hooks/useNow';
 import { TYPE_DISPLAY } from '../../utils/appointmentDisplay';
@@ -16,7 +17,7 @@ function SlotRow({ slot, doctor, type, details, isPrimary, onPress }) {
   const when = formatAppointmentWhen({ ...slot, type, clinic }, useNow());
   const facts = [
     doctor.fullName,
-    details.site && type === 'clinic' && clinic.name,
+    details.site && isInClinic(type) && clinic.name,
     details.length && `${minutesOfSlot(slot)} min`,
     slot.opensAt && 'Held',
   ];

@@ -8,6 +8,7 @@ import {
   ownDate,
   partOfDay,
 } from '../../../../rules/clinic-time.js';
+import { isInClinic } from '../../../../rules/visit-type.js';
 import { useDeskWidth } from '../../hooks/useDeskWidth';
 import { siteOf, sitesOf } from '../../utils/sites';
 import { minutesOfSlot, restrictionsOf } from '../../utils/slotDisplay';
@@ -74,7 +75,7 @@ export function SlotGroups(props) {
   const { slots, doctor, type, startsAt, byOwnClock, showsRestrictions, clashes, onChoose } = props;
   const column = useDeskWidth() ? 'w-1/6' : 'w-1/3';
   const groups = groupsOf(slots, doctor, byOwnClock);
-  const namesSite = type === 'clinic' && sitesOf(doctor).length > 1;
+  const namesSite = isInClinic(type) && sitesOf(doctor).length > 1;
   const lengthsDiffer = new Set(slots.map(minutesOfSlot)).size > 1;
 
   function notesOf(slot, { timezone }) {

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { DAYS_AHEAD } from '../../../../rules/booking.js';
 import { addDays, dateIn } from '../../../../rules/calendar.js';
 import { foreignZoneName, formatAppointmentWhen, ownDate } from '../../../../rules/clinic-time.js';
+import { isCall } from '../../../../rules/visit-type.js';
 import { useAllSlots, useDays, useSlots } from '../../hooks/booking/useSlots';
 import { useNow } from '../../hooks/useNow';
 import { siteOf, sitesOf } from '../../utils/sites';
@@ -142,7 +143,7 @@ export function SlotPicker(props) {
   const { doctor, type, purpose } = props;
   const now = useNow(60_000);
   const isElsewhere = sitesOf(doctor).some(({ timezone }) => foreignZoneName(timezone, now));
-  const Calendar = type !== 'clinic' && isElsewhere ? OwnDays : ClinicDays;
+  const Calendar = isCall(type) && isElsewhere ? OwnDays : ClinicDays;
   return (
     <QueryState query={useDays(doctor.id, purpose)}>
       {days => <Calendar days={days} {...props} />}

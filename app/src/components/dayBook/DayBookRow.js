@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { formatTime } from '../../../../rules/clinic-time.js';
+import { isCall } from '../../../../rules/visit-type.js';
 import { STATUS_DISPLAY, STRANDED_DISPLAY, TYPE_DISPLAY } from '../../utils/appointmentDisplay';
 import { StatusPill, Text, Touchable } from '../common';
 
@@ -8,7 +9,7 @@ export const standingOf = ({ stranded, status }) =>
   stranded ? STRANDED_DISPLAY : status === 'booked' ? null : STATUS_DISPLAY[status];
 
 export const topicOf = ({ type, reason }) =>
-  [type !== 'clinic' && TYPE_DISPLAY[type].label, reason].filter(Boolean).join(' · ');
+  [isCall(type) && TYPE_DISPLAY[type].label, reason].filter(Boolean).join(' · ');
 
 // One line of a day's list: the clinic's time, then `children`.
 export function TimedRow({ startsAt, timezone, children, ...props }) {

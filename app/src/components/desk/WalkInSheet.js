@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { MAX_REASON_LENGTH } from '../../../../rules/booking.js';
 import { formatTime } from '../../../../rules/clinic-time.js';
+import { isInClinic } from '../../../../rules/visit-type.js';
 import { useStatusChange } from '../../hooks/appointments/useStatusChange';
 import { useWalkInForm } from '../../hooks/desk/useFamilies';
 import { useDesk } from '../../hooks/queue/useQueues';
@@ -60,7 +61,7 @@ function BookingOffer({ title, booking, onDecline, onClose }) {
 const todaysBookingOf = (desk, child) =>
   desk?.items
     .flatMap(({ expected }) => expected)
-    .find(({ childId, type, stranded }) => childId === child.id && type === 'clinic' && !stranded);
+    .find(({ childId, type, stranded }) => childId === child.id && isInClinic(type) && !stranded);
 
 export function WalkInSheet({ child, onClose }) {
   const desk = useDesk();

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { ageInWords } from '../../../../rules/age.js';
 import { dateIn, MINUTE } from '../../../../rules/calendar.js';
 import { formatDay, formatTime } from '../../../../rules/clinic-time.js';
+import { isCall, isInClinic } from '../../../../rules/visit-type.js';
 import { useNow } from '../../hooks/useNow';
 import { awayDisplay, STRANDED_DISPLAY, TYPE_DISPLAY } from '../../utils/appointmentDisplay';
 import { InterpreterPill } from '../children/InterpreterPill';
@@ -24,7 +25,7 @@ export function AppointmentSummary({ appointment, entry, note }) {
   const today = dateIn(clinic.timezone, now);
   const facts = [
     appointment.date !== today && formatDay(appointment.date, today),
-    !appointment.scheduled && type === 'clinic'
+    !appointment.scheduled && isInClinic(type)
       ? 'Walk-in'
       : formatTime(appointment.startsAt, clinic.timezone),
     ageInWords(child.dateOfBirth, today),
@@ -42,10 +43,10 @@ export function AppointmentSummary({ appointment, entry, note }) {
           {note}
         </Text>
       ) : null}
-      {entry || appointment.queue?.away || type !== 'clinic' || appointment.stranded ? (
+      {entry || appointment.queue?.away || isCall(type) || appointment.stranded ? (
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 pt-0.5">
           {entry ? <Text variant="quiet">{timeSpent(entry, now)}</Text> : null}
-          {type === 'clinic' ? null : <StatusPill {...TYPE_DISPLAY[type]} tone="note" />}
+          {isInClinic(type) ? null : <StatusPill {...TYPE_DISPLAY[type]} tone="note" />}
           {appointment.stranded ? <StatusPill {...STRANDED_DISPLAY} /> : null}
           {appointment.queue?.away ? <StatusPill {...awayDisplay(appointment.queue)} /> : null}
           {entry?.online === true ? <StatusPill label="Family online" tone="good" /> : null}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
+import { isCall } from '../../../../rules/visit-type.js';
 import { useDeskWidth } from '../../hooks/useDeskWidth';
 import { STRANDED_DISPLAY, TYPE_DISPLAY } from '../../utils/appointmentDisplay';
 import { Icon, Text, Touchable } from '../common';
@@ -12,7 +13,7 @@ const ON_HOVER =
 
 function iconsOf({ type, stranded, interpreterLanguage }) {
   return [
-    type !== 'clinic' && { ...TYPE_DISPLAY[type], color: 'note' },
+    isCall(type) && { ...TYPE_DISPLAY[type], color: 'note' },
     interpreterLanguage && { icon: 'translate', label: 'Needs an interpreter', color: 'note' },
     stranded && { icon: 'event-busy', label: STRANDED_DISPLAY.label, color: 'caution' },
   ].filter(Boolean);

@@ -7,6 +7,7 @@ import {
   formatOwnTime,
   formatTime,
 } from '../../../../rules/clinic-time.js';
+import { isCall, isInClinic } from '../../../../rules/visit-type.js';
 import { STRANDED_DISPLAY } from '../../utils/appointmentDisplay';
 
 const STEP_MINUTES = 5;
@@ -17,7 +18,7 @@ export const ORDER_SENTENCES = {
 };
 
 function beforeCheckIn(appointment, now) {
-  if (appointment.type !== 'clinic') return 'You join the queue at your time. Keep the app open.';
+  if (isCall(appointment.type)) return 'You join the queue at your time. Keep the app open.';
   const { refusal } = outcomeOf('check-in', appointment, 'guardian', now);
   if (!refusal) return 'Check in to hold your place. You can wait somewhere else.';
   if (refusal.code !== 'too_early') return 'Please check in at the front desk.';
@@ -28,7 +29,7 @@ function beforeCheckIn(appointment, now) {
 // The forecast supposes that a family comes early. One that has yet to check in would read a time
 // before its own as a reason to hurry.
 const isOnTime = ({ status, type, startsAt, forecast }) =>
-  status === 'booked' && type === 'clinic' && Date.parse(forecast.likelyAt) < Date.parse(startsAt);
+  status === 'booked' && isInClinic(type) && Date.parse(forecast.likelyAt) < Date.parse(startsAt);
 
 // The likely time is left out where the minutes above it would seem to say another.
 export function forecastText(appointment, now) {
@@ -36,7 +37,7 @@ export function forecastText(appointment, now) {
   if (!forecast) return null;
   if (isOnTime(appointment)) return 'Likely seen on time';
   const { likelyAt, earliestAt, latestAt } = forecast;
-  const timezone = type === 'clinic' ? clinic.timezone : null;
+  const timezone = isInClinic(type) ? clinic.timezone : null;
   const [likely, earliest, latest] = [likelyAt, earliestAt, latestAt].map(instant =>
     formatHourAndMinute(instant, timezone),
   );
@@ -72,7 +73,6 @@ export const strandedMessage = ({ doctor }) =>
 // The text of a family's QueueCard. `stage` picks the card's style.
 export function queueCardText(appointment, now) {
   const { queue, status } = appointment;
-  const isCall = appointment.type !== 'clinic';
   if (appointment.stranded) {
     return {
       stage: 'stranded',
@@ -82,7 +82,7 @@ export function queueCardText(appointment, now) {
   }
   const forecast = forecastText(appointment, now);
   if (status === 'booked') {
-    const headline = isCall
+    const headline = isCall(appointment.type)
       ? formatOwnTime(appointment.startsAt)
       : formatAppointmentTime(appointment);
     return { stage: 'expected', headline, forecast, detail: beforeCheckIn(appointment, now) };
@@ -92,12 +92,14 @@ export function queueCardText(appointment, now) {
   }
   if (!queue) return { stage: 'expected', headline: 'Updating…' };
   if (status === 'in_consult') {
-    return isCall
+    return isCall(appointment.type)
       ? { stage: 'called', headline: 'The doctor is ready', detail: 'Join the call now.' }
       : { stage: 'called', headline: "It's your turn", detail: 'The doctor will see you now.' };
   }
   if (queue.isNext) {
-    const detail = isCall ? 'Join turns on when the doctor starts.' : 'Please stay close by.';
+    const detail = isCall(appointment.type)
+      ? 'Join turns on when the doctor starts.'
+      : 'Please stay close by.';
     return { stage: 'next', headline: "You're next", detail };
   }
   if (appointment.forecast === null) {

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { isToday } from '../../../../rules/appointment-status.js';
+import { isCall } from '../../../../rules/visit-type.js';
 import { changeStatus, fetchAppointments } from '../../services/appointments';
 import { startRemoteConsult } from '../../services/messages/conversations';
 import { queryKeys } from '../../services/queryKeys';
@@ -10,7 +11,7 @@ import { useOpenCall } from './useOpenCall';
 // The child's calls with this doctor today that the doctor may mean. None if one is under way.
 async function fetchCandidates({ childId, doctorId }) {
   const { items } = await fetchAppointments({ view: 'upcoming', childId, doctorId });
-  const calls = items.filter(item => item.type !== 'clinic' && isToday(item, now()));
+  const calls = items.filter(item => isCall(item.type) && isToday(item, now()));
   return calls.some(call => call.roomOpen) ? [] : calls;
 }
 

@@ -6,6 +6,7 @@ import {
   isToday,
   OPEN_STATUSES,
 } from '../../../../rules/appointment-status.js';
+import { isCall } from '../../../../rules/visit-type.js';
 import { ActionButton } from '../../components/appointments/ActionButton';
 import { AppointmentFacts } from '../../components/appointments/AppointmentFacts';
 import { AppointmentLinks } from '../../components/appointments/AppointmentLinks';
@@ -45,7 +46,7 @@ function mainAction(appointment, role, now, navigation) {
   }
   if (!isOpen) return <BookAgainButton appointment={appointment} />;
   if (appointment.stranded) return null;
-  return (action || appointment.type !== 'clinic') && <FamilyAction appointment={appointment} />;
+  return (action || isCall(appointment.type)) && <FamilyAction appointment={appointment} />;
 }
 
 export default function AppointmentDetail({ route, navigation }) {

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useReducer, useRef } from 'react';
+import { isInClinic } from '../../../../rules/visit-type.js';
 import { OpenCall } from '../../components/calls/OpenCall';
 import { EmergencyLine, EmptyState, Loading, QueryState, Screen } from '../../components/common';
 import { usableData } from '../../components/common/QueryState';
@@ -16,7 +17,7 @@ const OVER = {
 };
 
 const whyClosed = ({ type, status }) =>
-  type === 'clinic'
+  isInClinic(type)
     ? 'This visit is at the clinic. It has no call.'
     : (OVER[status] ?? NOT_OPEN_YET);
 
