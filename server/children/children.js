@@ -21,8 +21,8 @@ import { invalid, notFound, Refusal } from '../http/refusal.js';
 import { withEditedLists } from './profile-lists.js';
 
 export function childView(actor, child) {
-  const { id, guardianId, fullName, dateOfBirth, primaryDoctorId } = child;
-  const forDesk = { id, guardianId, fullName, dateOfBirth };
+  const { id, guardianId, fullName, dateOfBirth, chartNumber, primaryDoctorId } = child;
+  const forDesk = { id, guardianId, fullName, dateOfBirth, chartNumber };
   if (!seesProfile(actor)) {
     return child.guardianIds?.length === 0 ? { ...forDesk, awaitsInvitation: true } : forDesk;
   }

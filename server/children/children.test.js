@@ -45,7 +45,8 @@ test("an 18-year-old's allergies stay editable", async () => {
 test('the desk sees a name and a birth date, and nothing clinical', async () => {
   const [desk, family] = [await practice.addDesk(), await practice.addFamily()];
   const child = await desk.ok.get(`/children/${family.child.id}`);
-  assert.deepEqual(Object.keys(child), ['id', 'guardianId', 'fullName', 'dateOfBirth']);
+  const shown = ['id', 'guardianId', 'fullName', 'dateOfBirth', 'chartNumber'];
+  assert.deepEqual(Object.keys(child), shown);
 });
 
 test('saving again after a lost reply adds the child once, as last typed', async () => {

@@ -2,9 +2,12 @@ import * as z from 'zod';
 import { id, instant, text, textOrNull } from '../http/replies.js';
 import { childSummary } from '../users/replies.js';
 
+const chartNumber = textOrNull.describe("The child's number in the practice's own records.");
+
 export const childForDesk = childSummary
   .extend({
     guardianId: id,
+    chartNumber,
     awaitsInvitation: z
       .literal(true)
       .optional()
@@ -15,7 +18,8 @@ export const childForDesk = childSummary
 export const childProfile = childSummary
   .extend({
     guardianId: id.describe('The main guardian.'),
-    sex: z.enum(['f', 'm', 'other']),
+    chartNumber,
+    sex: z.enum(['f', 'm', 'other']).nullable().describe('Null where an import did not give it.'),
     bloodGroup: textOrNull,
     allergies: z.array(text),
     noKnownAllergies: z.boolean(),

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { MIN_SEARCH_LENGTH } from '../../rules/schemas/guardians.js';
 import { guardianIdsOf } from '../access/guardians.js';
+import { hasTypedChartNumber } from '../children/chart-numbers.js';
 import { skipPlanCache } from '../database/planner-hints.js';
 import { nameMatches, searchKey, SHORTEST_INDEXED } from '../database/search.js';
 import { datesMeantBy } from './typed-dates.js';
@@ -78,15 +79,19 @@ function candidateQueries(db, typed, region) {
   ];
 }
 
-// The ids of the families that best fit a name, a child's name or birth date, a phone number or an address.
+// The ids of the families that best fit a name, a phone number, an address, or a child's name,
+// birth date or chart number.
 export async function searchGuardians({ db, settings }, typed) {
-  if (typed.length < MIN_SEARCH_LENGTH && searchKey(typed).length < MIN_SEARCH_LENGTH) {
-    return { ids: [], hasMore: false };
+  // A chart number is exact, so it ranks above any likeness and may be of any length.
+  const queries = [familiesOfChildren(db, hasTypedChartNumber(typed), sql`9`.as('likeness'))];
+  if (typed.length >= MIN_SEARCH_LENGTH || searchKey(typed).length >= MIN_SEARCH_LENGTH) {
+    queries.push(
+      ...birthDateQueries(db, typed),
+      ...candidateQueries(db, typed, settings.PHONE_REGION),
+    );
   }
   const found = await Promise.all(
-    [...birthDateQueries(db, typed), ...candidateQueries(db, typed, settings.PHONE_REGION)].map(
-      query => query.limit(MAX_CANDIDATES).modifyEnd(skipPlanCache).execute(),
-    ),
+    queries.map(query => query.limit(MAX_CANDIDATES).modifyEnd(skipPlanCache).execute()),
   );
   const ranked = found.flat().sort((one, other) => other.likeness - one.likeness);
   const ids = [...new Set(ranked.map(({ id }) => id))];

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { hasAppointmentWith } from '../access/access.js';
+import { hasTypedChartNumber } from '../children/chart-numbers.js';
 import { childView } from '../children/children.js';
 import { skipPlanCache } from '../database/planner-hints.js';
 import { nameMatches, searchKey } from '../database/search.js';
@@ -25,8 +26,13 @@ function patientsWhere(db, doctor, condition, after, limit) {
 }
 
 // The children whose charts this doctor may open: first the names that start as typed, then those
-// that hold its words elsewhere, each by the alphabet.
+// that hold its words elsewhere, each by the alphabet. A chart number finds its child alone.
 export async function findPatients(db, doctor, { q, cursor, limit }) {
+  const view = row => ({ ...childView(doctor, row), guardianName: row.guardianName });
+  if (/\d/.test(q) && !cursor) {
+    const numbered = await patientsWhere(db, doctor, hasTypedChartNumber(q), null, limit);
+    if (numbered.length > 0) return { items: numbered.map(view) };
+  }
   const start = searchKey(q);
   if (q !== '' && start === '') return { items: [] };
   const startsAsTyped = sql`search_name like ${`${start}%`}`;
@@ -38,6 +44,5 @@ export async function findPatients(db, doctor, { q, cursor, limit }) {
     rows.push(...(await patientsWhere(db, doctor, holdsWords, isPastThose && cursor, wanted)));
   }
   const page = pageOf(rows, limit, row => [row.searchName, row.id]);
-  const view = row => ({ ...childView(doctor, row), guardianName: row.guardianName });
   return { ...page, items: page.items.map(view) };
 }
