@@ -1,5 +1,6 @@
 import { accountChanges, accountDeletion } from '../../rules/schemas/accounts.js';
 import { audit } from '../access/audit.js';
+import { withLanguage } from '../http/language.js';
 import { SIGNED_IN } from '../http/roles.js';
 import { deleteAccount } from './deletion.js';
 import { readPhone } from '../users/phone.js';
@@ -10,6 +11,7 @@ import { accountView, findUser, updateUser } from '../users/users.js';
 async function changeProfile(context, actor, changes) {
   const { settings } = context;
   const columns = {
+    language: changes.language,
     fullName: changes.fullName,
     phone: readPhone(changes.phone, settings),
     secondPhone: readPhone(changes.secondPhone, settings, 'secondPhone'),
@@ -39,7 +41,7 @@ export const profileRoutes = [
     path: '/account',
     summary: 'Change your name, phone numbers or notifications',
     roles: SIGNED_IN,
-    body: accountChanges,
+    body: withLanguage(accountChanges),
     reply: accountReply,
     handle: async (context, { actor, body }) =>
       accountView(await changeProfile(context, actor, body)),

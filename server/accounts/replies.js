@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { ROLES } from '../../rules/roles.js';
 import { appointmentType } from '../../rules/schemas/common.js';
 import { id, instant, text, textOrNull } from '../http/replies.js';
+import { languageFields } from '../users/replies.js';
 
 export const userReply = z.strictObject({
   id,
@@ -20,6 +21,7 @@ export const userReply = z.strictObject({
 
 export const accountReply = userReply
   .extend({
+    ...languageFields,
     hasPassword: z.boolean(),
     mustChangePassword: z.boolean().describe('An admin set it. Until it is changed, little works.'),
     notifications: z.record(text, z.boolean()),

@@ -41,7 +41,7 @@ export async function lockOwnAccount(trx, actor) {
 const findLiveSessions = precompiled(
   (_db, ids) => sql`
     select s.id as session_id, s.last_used_at, s.secret_digest, u.id, u.role, u.clinic_id,
-      u.must_change_password
+      u.must_change_password, u.language
     from sessions s join users u on u.id = s.user_id
     where s.id = ${anyId(ids)} and ${filterOnly(sql`u.active and u.deleted_at is null`)}`,
 );
@@ -61,7 +61,8 @@ export function createSessions({ db }, signingKey) {
       const { lastUsedAt } = session;
       await db.updateTable('sessions').set({ lastUsedAt }).where('id', '=', sessionId).execute();
     }
-    return { id: session.id, role: session.role, clinicId: session.clinicId, sessionId };
+    const { id, role, clinicId, language } = session;
+    return { id, role, clinicId, language, sessionId };
   }
 
   // A token has no expiry of its own: its session is looked up on every request.

@@ -1,11 +1,19 @@
 import { signIn, signUp } from '../../rules/schemas/accounts.js';
 import { accountRecovery } from '../../rules/schemas/invitations.js';
 import { audit } from '../access/audit.js';
+import { askedLanguage, withLanguage } from '../http/language.js';
 import { Refusal } from '../http/refusal.js';
 import { PUBLIC, SIGNED_IN } from '../http/roles.js';
 import { endSessions } from '../users/end-sessions.js';
 import { readPhone } from '../users/phone.js';
-import { accountView, checkActive, findUserByEmail, insertUser, lockUser } from '../users/users.js';
+import {
+  accountView,
+  checkActive,
+  findUserByEmail,
+  insertUser,
+  lockUser,
+  updateUser,
+} from '../users/users.js';
 import { recoverAccount } from './recovery.js';
 import { signInReply } from './replies.js';
 
@@ -15,9 +23,12 @@ const wrongPassword = () =>
 // A password takes a while to check. One that was replaced in that while must not yield a token.
 export const signedIn = (context, checked, request) =>
   context.transaction(async trx => {
-    const user = await lockUser(trx, checked.id);
+    let user = await lockUser(trx, checked.id);
     if (!user || user.passwordHash !== checked.passwordHash) throw wrongPassword();
     checkActive(user);
+    // A language follows the device until the person or the desk has set one.
+    const language = askedLanguage(request);
+    if (language && !user.language) user = await updateUser(trx, user.id, { language });
     const token = await context.sessions.begin(user, request.headers['user-agent'], trx);
     return { token, user: accountView(user) };
   });
@@ -28,12 +39,13 @@ export const signInRoutes = [
     path: '/auth/signup',
     summary: 'Make a guardian account and sign in',
     roles: PUBLIC,
-    body: signUp,
+    body: withLanguage(signUp),
     status: 201,
     reply: signInReply,
-    async handle(context, { body: { fullName, email, password, phone }, request }) {
+    async handle(context, { body: { fullName, email, password, phone, language }, request }) {
       const columns = {
         role: 'guardian',
+        language,
         fullName,
         email,
         phone: readPhone(phone, context.settings),

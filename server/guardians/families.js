@@ -4,7 +4,14 @@ import { changeAccess } from '../access/approvals.js';
 import { audit } from '../access/audit.js';
 import { guardianIdsColumn, registeredChildIdsOf } from '../access/guardians.js';
 import { readPhone } from '../users/phone.js';
-import { emailTaken, findUserByEmail, insertUser, lockUser, updateUser } from '../users/users.js';
+import {
+  emailTaken,
+  findUserByEmail,
+  insertUser,
+  languageView,
+  lockUser,
+  updateUser,
+} from '../users/users.js';
 import { childView, selectChildren } from '../children/children.js';
 import { idOfNewRow } from '../database/ids.js';
 import { notFound, Refusal } from '../http/refusal.js';
@@ -23,6 +30,7 @@ const familyView = (actor, user, children) => ({
   keptByDesk: user.keptByDesk,
   imported: user.imported,
   createdAt: user.createdAt,
+  ...languageView(user),
   children: children.map(child => childView(actor, child)),
 });
 
@@ -66,8 +74,12 @@ async function checkAddressIsFree(trx, { fullName, email }) {
 }
 
 // A retry after a lost reply gives the first entry, with any correction. Gives the family's id.
-export async function registerFamily(context, actor, { fullName, email, phone, clientId }) {
-  const columns = { fullName, email, phone: readPhone(phone, context.settings) };
+export async function registerFamily(
+  context,
+  actor,
+  { fullName, email, phone, language, clientId },
+) {
+  const columns = { fullName, email, language, phone: readPhone(phone, context.settings) };
   const id = idOfNewRow('family', actor, clientId);
   const isRepeat = await changeAccess(context, async trx => {
     if (await trx.selectFrom('users').select('id').where('id', '=', id).executeTakeFirst())
@@ -79,19 +91,23 @@ export async function registerFamily(context, actor, { fullName, email, phone, c
     return false;
   });
   if (isRepeat) {
-    await correctContact(context, actor, id, { fullName, phone });
+    await correctContact(context, actor, id, { fullName, phone, language });
     if (email) await correctAddress(context, actor, id, email);
   }
   return id;
 }
 
-export const correctContact = (context, actor, guardianId, { fullName, phone }) =>
+export const correctContact = (context, actor, guardianId, { fullName, phone, language }) =>
   context.transaction(async trx => {
     const user = await lockUser(trx, guardianId);
     if (user?.role !== 'guardian') throw notFound('family');
     if (!user.keptByDesk) {
       throw new Refusal('forbidden', 'This family uses the app, and changes this in its Settings.');
     }
-    await updateUser(trx, guardianId, { fullName, phone: readPhone(phone, context.settings) });
+    await updateUser(trx, guardianId, {
+      fullName,
+      language,
+      phone: readPhone(phone, context.settings),
+    });
     await audit(trx, actor, 'guardian.contact_corrected', { subjectId: guardianId });
   });

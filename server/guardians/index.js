@@ -6,6 +6,7 @@ import {
   newGuardian,
 } from '../../rules/schemas/guardians.js';
 import { deleteChild } from '../children/deletion.js';
+import { withLanguage } from '../http/language.js';
 import { doneOrAsked } from '../invitations/index.js';
 import { approvalId, approvalReply } from '../invitations/replies.js';
 import { correctAddress } from './address-correction.js';
@@ -33,7 +34,7 @@ const routes = [
     path: '/guardians',
     summary: 'Register a family that has no account',
     roles: ['staff'],
-    body: newGuardian,
+    body: withLanguage(newGuardian),
     status: 201,
     reply: familyReply,
     handle: async (context, { actor, body }) =>
@@ -54,7 +55,7 @@ const routes = [
     summary: 'Correct the name or phone number of a family that has never signed in',
     roles: ['staff'],
     params: idParams,
-    body: guardianContact.partial(),
+    body: withLanguage(guardianContact.partial()),
     reply: familyReply,
     async handle(context, { actor, params, body }) {
       await correctContact(context, actor, params.id, body);

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { childForDesk } from '../children/replies.js';
 import { id, instant, listOf, text, textOrNull } from '../http/replies.js';
+import { languageFields } from '../users/replies.js';
 
 export const familyReply = z
   .strictObject({
@@ -14,6 +15,7 @@ export const familyReply = z
     keptByDesk: z.boolean().describe('The family has never signed in, so the desk can edit it.'),
     imported: z.boolean().describe('It came from a spreadsheet and has not been invited.'),
     createdAt: instant,
+    ...languageFields,
     children: z.array(childForDesk),
   })
   .meta({ id: 'Family' });

@@ -1,5 +1,6 @@
 import os from 'node:os';
 import { isOutage } from '../database/connection.js';
+import { readerLanguage, translateAll } from './language.js';
 import { invalid, Refusal } from './refusal.js';
 
 // The operating system's and PostgreSQL's codes for a full disk.
@@ -45,9 +46,10 @@ export const routePatternOf = request => request.route && `${request.method} ${r
 
 export const errorHandler = log => (error, request, response, _next) => {
   const place = routePatternOf(request);
-  const { status, code, message, fields, retryAfterSeconds } = refusalFor(error, log, place);
+  const { status, code, text, fields, retryAfterSeconds } = refusalFor(error, log, place);
   if (response.headersSent) return response.destroy();
   if (retryAfterSeconds) response.set('Retry-After', String(retryAfterSeconds));
   response.removeHeader('Content-Disposition');
-  response.status(status).type('json').json({ error: { code, message, fields } });
+  const refusal = translateAll(readerLanguage(request), { code, message: text, fields });
+  response.status(status).type('json').json({ error: refusal });
 };

@@ -1,3 +1,4 @@
+import { fromSchema } from '../../rules/text.js';
 import { invalid } from './refusal.js';
 
 const MAX_DEPTH = 16;
@@ -16,6 +17,6 @@ export function parseInput(schema, input) {
   if (!error) return data;
   const fields = {};
   for (const { path, message } of error.issues.slice(0, 20))
-    fields[path.join('.') || 'body'] ??= message;
+    fields[path.join('.') || 'body'] ??= fromSchema(message);
   throw invalid(fields);
 }

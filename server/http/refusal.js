@@ -1,3 +1,5 @@
+import { translate } from './language.js';
+
 const STATUS_OF_CODE = {
   invalid: 400,
   not_a_slot: 400,
@@ -25,11 +27,11 @@ const STATUS_OF_CODE = {
   unavailable: 503,
 };
 
-// An expected error with an HTTP status, whose message is fit to show a parent.
+// An expected error with an HTTP status, whose `text` is a message fit to show a parent.
 export class Refusal extends Error {
-  constructor(code, message, { fields, retryAfterSeconds } = {}) {
-    super(message);
-    Object.assign(this, { code, fields, retryAfterSeconds, status: STATUS_OF_CODE[code] });
+  constructor(code, text, { fields, retryAfterSeconds } = {}) {
+    super(translate('en', text));
+    Object.assign(this, { code, text, fields, retryAfterSeconds, status: STATUS_OF_CODE[code] });
   }
 }
 

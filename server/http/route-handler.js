@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { parseInput } from './input.js';
 import { readJsonBody } from './json-body.js';
+import { readerLanguage, translateAll } from './language.js';
 import { forbidden } from './refusal.js';
 import { PUBLIC } from './roles.js';
 
@@ -43,6 +44,7 @@ export function routeHandlers(context) {
   async function admitSignedIn(route, request) {
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization)?.[1];
     const actor = await sessions.actorOf(token, route);
+    request.actor = actor;
     await limitSignedIn(actor.id);
     if (!route.roles.includes(actor.role)) throw forbidden();
     return { actor, ...(await readInput(route, request)) };
@@ -56,6 +58,6 @@ export function routeHandlers(context) {
     // A route that `produces` another type has written its own reply.
     if (route.produces) return;
     if (reply === undefined) response.end();
-    else response.json(reply);
+    else response.json(translateAll(readerLanguage(request), reply));
   };
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { memoized } from '../../rules/memoized.js';
 import { formatPhone } from '../../rules/phone.js';
+import { translateAll } from '../http/language.js';
 import { KINDS } from './kinds/index.js';
 import { recipientsOf, takesMail } from './recipients.js';
 
@@ -12,7 +13,7 @@ const formatClinicPhone = memoized(formatPhone);
 // Links start with the setting, never with a request's Host, which its sender chooses.
 export const linkTo = ({ PUBLIC_URL }, path) => PUBLIC_URL && PUBLIC_URL + path;
 
-function compose(settings, { mail, path }, facts, named) {
+function compose(settings, { mail, path }, facts, named, language) {
   const link = linkTo(settings, path(facts));
   const paragraphs = [
     [mail.opening(facts)],
@@ -23,8 +24,8 @@ function compose(settings, { mail, path }, facts, named) {
     ],
     [facts.clinicName, formatClinicPhone(facts.clinicPhone)],
   ];
-  const text = paragraphs.map(paragraph).filter(Boolean).join('\n\n');
-  return { subject: mail.subject(facts), text: `${text}\n` };
+  const text = translateAll(language, paragraphs).map(paragraph).filter(Boolean).join('\n\n');
+  return { subject: translateAll(language, mail.subject(facts)), text: `${text}\n` };
 }
 
 // Queues the mail of `news`, which is `notify`'s argument. Gives its key, or null if none is due.
@@ -42,7 +43,7 @@ export async function mailPerson({ mail, settings }, trx, person, news) {
     expiresAt,
     delayMs: kind.mail.delayMs,
     isUrgent: kind.mail.isUrgent,
-    ...compose(settings, kind, { ...ids, ...facts }, named),
+    ...compose(settings, kind, { ...ids, ...facts }, named, person.language),
     ...mailOptions?.(person, named),
   };
   await mail.queue(trx, message);

@@ -6,6 +6,7 @@ import { DAY } from '../../rules/calendar.js';
 import { TOPICS } from '../../rules/topics.js';
 import { batchedInsert, batchedOn } from '../database/batching.js';
 import { DEFERRED } from '../database/connection.js';
+import { translateAll } from '../http/language.js';
 import { withdrawMail } from '../mail/outbox.js';
 import { toDesk, toUser } from '../realtime/audiences.js';
 import { markStale, sendFrame } from './frames.js';
@@ -78,7 +79,7 @@ async function notifyPerson(context, trx, person, news, { key, earlier }) {
       keptMailKey || (news.mail === false ? null : await mailPerson(context, trx, person, news)),
   };
   await insertNotice(trx, notice);
-  const frame = { type: 'notice.new', ...noticeView(notice) };
+  const frame = { type: 'notice.new', ...translateAll(person.language, noticeView(notice)) };
   if (!news.nameless) sendFrame(context, trx, [toUser(person.id)], frame);
   refreshNoticeLists(context, trx, notice);
 }

@@ -5,7 +5,8 @@ import { anyId } from '../database/planner-hints.js';
 // An imported family gets no mail until the desk invites it.
 const loadPerson = batchedOn(async (db, ids) => {
   const { rows } = await sql`
-    select id, role, case when not imported then email end as email, email_proven_at, notifications
+    select id, role, case when not imported then email end as email, email_proven_at, notifications,
+      language
     from users
     where id = ${anyId(ids)} and active and deleted_at is null`.execute(db);
   return byId(rows);

@@ -1,6 +1,7 @@
 import { SIGNED_OUT } from '../../rules/socket.js';
 import { refusalFor } from '../http/failures.js';
 import { parseInput } from '../http/input.js';
+import { translate } from '../http/language.js';
 import { forbidden, invalid, signedOut } from '../http/refusal.js';
 import { writeFrame } from './sockets.js';
 
@@ -53,6 +54,7 @@ export function connectionHandler(context, frames) {
       const definition = definitions.get(frame.type);
       if (!definition) throw invalid({ type: 'Send a JSON object with a known type.' });
       const actor = await sessions.actorOfSession(socket.actor.sessionId);
+      socket.actor.language = actor.language;
       if (!definition.roles.includes(actor.role)) throw forbidden();
       await definition.handle(context, {
         actor,
@@ -67,11 +69,11 @@ export function connectionHandler(context, frames) {
       try {
         await (isFirst ? signIn(frame) : dispatch(frame));
       } catch (error) {
-        const { code, message } = refusalFor(error, log, 'socket');
+        const { code, text } = refusalFor(error, log, 'socket');
         if (code === 'unauthorized') return socket.close(SIGNED_OUT);
         if (isFirst) return socket.close(TRY_AGAIN_LATER);
         const clientId = typeof frame.clientId === 'string' ? frame.clientId : undefined;
-        reply({ type: 'error', clientId, code, message });
+        reply({ type: 'error', clientId, code, message: translate(socket.actor.language, text) });
       }
     }
 

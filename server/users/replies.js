@@ -6,6 +6,11 @@ export const childSummary = z
   .strictObject({ id, fullName: text, dateOfBirth: date })
   .meta({ id: 'ChildSummary' });
 
+export const languageFields = {
+  language: text,
+  languageKnown: z.boolean().describe('False while English is only assumed.'),
+};
+
 const guardianContact = z
   .strictObject({ id, fullName: text, phone: textOrNull, secondPhone: textOrNull })
   .meta({ id: 'GuardianContact', description: "A guardian gets null for another's numbers." });

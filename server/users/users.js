@@ -17,9 +17,15 @@ export const userView = user => ({
   createdAt: user.createdAt,
 });
 
+export const languageView = ({ language }) => ({
+  language: language ?? 'en',
+  languageKnown: Boolean(language),
+});
+
 // What a person sees of their own account.
 export const accountView = user => ({
   ...userView(user),
+  ...languageView(user),
   hasPassword: Boolean(user.passwordHash),
   mustChangePassword: user.mustChangePassword,
   notifications: user.notifications,

@@ -1,7 +1,24 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { get, useForm } from 'react-hook-form';
+import { fromSchema, isMessage } from '../../../rules/text.js';
+import { t } from '../utils/i18n';
 import { useAction } from './useAction';
 import { useSaveAttempts } from './useSaveAttempts';
+
+// The errors nest as the form's values do.
+function wordErrors(errors) {
+  if (typeof errors?.message !== 'string') return Object.values(errors ?? {}).forEach(wordErrors);
+  const message = fromSchema(errors.message);
+  if (isMessage(message)) errors.message = t(message);
+}
+
+const resolverOf =
+  schema =>
+  async (...input) => {
+    const result = await zodResolver(schema)(...input);
+    wordErrors(result.errors);
+    return result;
+  };
 
 // react-hook-form over a schema from rules/, plus `submit`, `busy` and `error`. `send` gets the
 // parsed values, shaped by `saves` (see useSaveAttempts). The server's refusal shows at its fields,
@@ -10,7 +27,7 @@ import { useSaveAttempts } from './useSaveAttempts';
 export function useSchemaForm(settings) {
   const { schema, defaultValues, send, saves, recover, confirmFirst, ...rest } = settings;
   const { fieldOfCode, onError, ...options } = rest;
-  const form = useForm({ defaultValues, resolver: zodResolver(schema) });
+  const form = useForm({ defaultValues, resolver: resolverOf(schema) });
   const attempts = useSaveAttempts({ send, saves, recover });
 
   function fieldErrors(error) {

@@ -1,0 +1,44 @@
+// Words messages in a reader's language. The server and the app each make one translator.
+import { createInstance } from 'i18next';
+import { isMessage } from './text.js';
+
+export const SOURCE_LANGUAGE = 'en';
+
+// i18next would look for its own syntax inside a value. So it gets each "{" and "$" as a character
+// that Unicode reserves for a program's internal use, and they are put back afterwards.
+const hideSyntax = text => text.replaceAll('{', '\uFDD0').replaceAll('$', '\uFDD1');
+const restoreSyntax = text => text.replaceAll('\uFDD0', '{').replaceAll('\uFDD1', '$');
+
+export function createTranslator() {
+  const i18n = createInstance();
+  i18n.init({
+    lng: SOURCE_LANGUAGE,
+    // English needs no catalog: a key that is not found is shown as it is.
+    fallbackLng: false,
+    resources: {},
+    keySeparator: false,
+    nsSeparator: false,
+    initAsync: false,
+    returnEmptyString: false,
+    interpolation: { escapeValue: false },
+  });
+
+  function prepareValue(language, value) {
+    if (Array.isArray(value)) return value.map(item => prepareValue(language, item));
+    const worded = translate(language, value);
+    return typeof worded === 'string' ? hideSyntax(worded) : worded;
+  }
+
+  // Anything that is not a message, such as what a user wrote, is given back as it is.
+  function translate(language, message) {
+    if (!isMessage(message)) return message;
+    const lng = language ?? SOURCE_LANGUAGE;
+    const { defaultValue_one, context, ...values } = message.values;
+    const replace = {};
+    for (const name in values) replace[name] = prepareValue(lng, values[name]);
+    const options = { lng, context, count: values.count, defaultValue_one, replace };
+    return restoreSyntax(i18n.t(message.key, options));
+  }
+
+  return { i18n, translate };
+}
