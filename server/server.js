@@ -12,9 +12,9 @@ import { createRateLimits } from './http/rate-limits.js';
 import { Refusal } from './http/refusal.js';
 import { runJobs } from './jobs.js';
 import { createLog } from './log.js';
-import { openEvents } from './realtime/events.js';
-import { createSockets } from './realtime/sockets.js';
 import { acceptSockets } from './realtime/accept.js';
+import { openBroadcast } from './realtime/broadcast.js';
+import { createSockets } from './realtime/sockets.js';
 import { dispatch, frames, jobs, routes, subjects } from './subjects.js';
 
 async function openContext(settings, log, onStop) {
@@ -23,8 +23,8 @@ async function openContext(settings, log, onStop) {
   const { db, pool } = await openDatabase(settings, log);
   onStop(() => db.destroy());
   await checkFolderMatchesDatabase(settings, db);
-  const events = await openEvents(settings.DATABASE_URL, log);
-  onStop(events.close);
+  const broadcast = await openBroadcast(settings.DATABASE_URL, log);
+  onStop(broadcast.close);
   const transaction = createTransactions(db, (...event) => dispatch(context, ...event));
   const context = {
     settings,
@@ -32,9 +32,9 @@ async function openContext(settings, log, onStop) {
     db,
     transaction,
     groupCommit: createGroupCommit(transaction, error => error instanceof Refusal),
-    events,
+    broadcast,
     onStop,
-    sockets: createSockets(events),
+    sockets: createSockets(broadcast),
     rateLimits: createRateLimits(pool, settings.RATE_LIMIT_FACTOR, log),
   };
   for (const subject of subjects) Object.assign(context, await subject.start?.(context));

@@ -1,7 +1,6 @@
 import { batchedInsert } from '../database/batching.js';
-import { DEFERRED } from '../database/connection.js';
 
-const insertEvent = batchedInsert('audit_events', DEFERRED);
+const insertEvent = batchedInsert('audit_events');
 
 // Call it in the transaction that makes the change. `action` reads like "child.changed".
 export const audit = (db, actor, action, { childId, subjectId, detail } = {}) =>

@@ -1,7 +1,6 @@
 // What becomes of the children when a guardian deletes their account.
 import { sql } from 'kysely';
 import { hasStatus } from '../appointments/statuses.js';
-import { cancelFamilyAppointments } from '../appointments/steps.js';
 import { upcomingCondition } from '../appointments/upcoming.js';
 import { lockChild } from '../children/children.js';
 import { hideChild } from '../children/deletion.js';
@@ -9,6 +8,7 @@ import { lockUsers } from '../clinics/doctors.js';
 import { Refusal } from '../http/refusal.js';
 import { keepInRegister, unlinkGuardian } from '../invitations/guardianships.js';
 import { childrenOffered, endInvitations, offersPlaceOf } from '../invitations/store.js';
+import { cancelFamilyAppointments } from '../queue/steps.js';
 
 // The doctors stay locked, so that no consult starts after this.
 async function checkNoConsultIsRunning(trx, childIds) {

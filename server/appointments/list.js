@@ -3,12 +3,11 @@ import { DAY } from '../../rules/calendar.js';
 import { NOT_YET_SEEN } from '../../rules/appointment-status.js';
 import { isAppointmentOf } from '../access/access.js';
 import { registeredChildIdsOf } from '../access/guardians.js';
+import { filterOnly } from '../database/planner-hints.js';
+import { pageOf } from '../http/paging.js';
 import { doctorIsAway, hasStatus } from './statuses.js';
 import { upcomingCondition } from './upcoming.js';
 import { selectAppointments } from './view.js';
-import { filterOnly } from '../database/planner-hints.js';
-import { pageOf } from '../http/paging.js';
-import { viewsWithQueue } from './queue-view.js';
 
 export const VIEWS = ['upcoming', 'past', 'cancelled', 'stranded'];
 
@@ -55,6 +54,5 @@ export async function listAppointments(context, actor, query) {
   const rows = await inOrder(selectAppointments(context.db))
     .where(sql`a.id = any(array${inOrder(appointments).limit(limit + 1)})`)
     .execute();
-  const page = pageOf(rows, limit, row => [row.startsAt, row.id]);
-  return { ...page, items: await viewsWithQueue(context, page.items) };
+  return pageOf(rows, limit, row => [row.startsAt, row.id]);
 }

@@ -1,16 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { checkChild } from '../access/access.js';
-import { recordChange } from '../appointments/changes.js';
 import { findAppointment, selectAppointments } from '../appointments/view.js';
 import { lockChild } from '../children/children.js';
 import { lockDoctor } from '../clinics/doctors.js';
 import { batchedInsert } from '../database/batching.js';
-import { DEFERRED } from '../database/connection.js';
 import { notFound, Refusal } from '../http/refusal.js';
+import { recordChange } from '../queue/changes.js';
 import { claimSlot, explainOverlap } from './claim-slot.js';
 import { digestOfRequest, repeatBooking } from './retry.js';
 
-const insertAppointment = batchedInsert('appointments', DEFERRED);
+const insertAppointment = batchedInsert('appointments');
 
 async function book(trx, actor, request) {
   const { doctorId, childId, type, startsAt, purpose, reason, clientId, attempt } = request;

@@ -2,9 +2,9 @@
 import { sql } from 'kysely';
 import { NOT_YET_SEEN } from '../../rules/appointment-status.js';
 import { hasBookedTime } from '../../rules/queue.js';
-import { recordChange } from '../appointments/changes.js';
 import { findAppointment, requireAppointment } from '../appointments/view.js';
 import { Refusal } from '../http/refusal.js';
+import { recordChange } from '../queue/changes.js';
 import { withAppointmentLocked } from './reschedule.js';
 
 // Now, and in any case behind everyone who waits for this doctor.

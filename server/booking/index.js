@@ -1,8 +1,8 @@
 import { rolesFor } from '../../rules/appointment-status.js';
 import { appointmentChanges, newBooking, newTime } from '../../rules/schemas/booking.js';
 import { idParams } from '../../rules/schemas/common.js';
-import { viewWithQueue } from '../appointments/queue-view.js';
 import { appointmentReply } from '../appointments/replies.js';
+import { viewWithQueue } from '../queue/view.js';
 import { bookAppointment } from './book.js';
 import { editAppointment } from './edit.js';
 import { rescheduleAppointment } from './reschedule.js';

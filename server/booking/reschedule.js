@@ -1,8 +1,8 @@
 import { requireChild } from '../access/access.js';
-import { recordChange } from '../appointments/changes.js';
-import { checkStep } from '../appointments/steps.js';
 import { findAppointment, requireAppointment } from '../appointments/view.js';
 import { lockDoctors, requireDoctor } from '../clinics/doctors.js';
+import { recordChange } from '../queue/changes.js';
+import { checkStep } from '../queue/steps.js';
 import { claimSlot, explainOverlap } from './claim-slot.js';
 
 // Puts a visit in another slot, or gives it as it is if it has that slot already. The caller holds

@@ -4,9 +4,9 @@ import { createHash } from 'node:crypto';
 import { dateIn, MINUTE } from '../../rules/calendar.js';
 import { formatDay, formatTime } from '../../rules/clinic-time.js';
 import { requireChild } from '../access/access.js';
-import { checkStep } from '../appointments/steps.js';
 import { findAppointment } from '../appointments/view.js';
 import { invalid, notFound, Refusal } from '../http/refusal.js';
+import { checkStep } from '../queue/steps.js';
 import { applyEdit } from './edit.js';
 import { isAt, moveAppointment, withAppointmentLocked } from './reschedule.js';
 

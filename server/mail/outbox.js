@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { DAY, MINUTE } from '../../rules/calendar.js';
 import { batchedInsert, batchedOn } from '../database/batching.js';
-import { DEFERRED } from '../database/connection.js';
 
 const LONGEST_LIFE = 14 * DAY;
 // Longer than a booking's horizon, so a visit's mail cannot be queued a second time.
@@ -18,7 +17,7 @@ export const secretMailKey = () => SECRET_MAIL_PREFIX + randomUUID();
 
 const inMs = ms => new Date(Date.now() + ms);
 
-const insertMail = batchedInsert('mails', `on conflict do nothing ${DEFERRED}`);
+const insertMail = batchedInsert('mails', 'on conflict do nothing');
 
 export function storeMail(trx, mail) {
   const { key, sealed, userId, follows, isUrgent = false, delayMs = 0, expiresAt } = mail;

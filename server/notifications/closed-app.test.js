@@ -6,9 +6,8 @@ import { MINUTE } from '../../rules/calendar.js';
 import { startMailbox } from '../testing/mailbox.js';
 import { PASSWORD } from '../testing/people.js';
 import { startPractice } from '../testing/practice.js';
-import { act, MID_MORNING, minutesFromNow } from '../testing/queue.js';
+import { act, MID_MORNING, minutesFromNow, runTurnJobs } from '../testing/queue.js';
 import { write } from '../testing/threads.js';
-import { refreshTurnNotices } from './queue-jobs.js';
 
 const PUBLIC_URL = 'https://clinic.example.org';
 const mailbox = await startMailbox();
@@ -200,7 +199,7 @@ async function settle(servers, ms, { email }) {
   // A jump of the clock would end the claim on a mail that is on its way.
   await sendDue();
   practice.clock.advance(ms);
-  await Promise.all(servers.map(({ context }) => refreshTurnNotices(context)));
+  await Promise.all(servers.map(({ context }) => runTurnJobs(context)));
   await sendDue();
   // The second round waits for a mail that the other server claimed in the first.
   await sendDue();

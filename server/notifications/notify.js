@@ -5,7 +5,6 @@ import { sql } from 'kysely';
 import { DAY } from '../../rules/calendar.js';
 import { TOPICS } from '../../rules/topics.js';
 import { batchedInsert, batchedOn } from '../database/batching.js';
-import { DEFERRED } from '../database/connection.js';
 import { translateAll } from '../http/language.js';
 import { withdrawMail } from '../mail/outbox.js';
 import { toDesk, toUser } from '../realtime/audiences.js';
@@ -27,10 +26,10 @@ const loadByKey = batchedOn(async (trx, keys) => {
   return found;
 });
 
-const insertNotice = batchedInsert('notices', DEFERRED);
+const insertNotice = batchedInsert('notices');
 
 const deleteNotice = batchedOn(async (trx, ids) => {
-  await sql`delete from notices where id = any(${ids}) ${sql.raw(DEFERRED)}`.execute(trx);
+  await sql`delete from notices where id = any(${ids})`.execute(trx);
 });
 
 // Everyone's notices of a series about an appointment, conversation, record or child.

@@ -6,7 +6,7 @@ import { toUser } from '../realtime/audiences.js';
 
 const LAPSES_AFTER_MS = 10_000;
 
-export function createOnline({ events, sockets }, pushQueue) {
+export function createOnline({ broadcast, sockets }, pushQueue) {
   const serverId = randomUUID();
   const reports = new Map();
   const isHere = appointment => appointment.guardianIds.some(id => sockets.isHere(toUser(id)));
@@ -20,7 +20,7 @@ export function createOnline({ events, sockets }, pushQueue) {
       if (appointmentId in before !== appointmentId in doctors) pushQueue(doctor);
     }
   }
-  events.on('queue.online', ({ from, doctors }) => receive(from, doctors));
+  broadcast.on('who-is-online', ({ from, doctors }) => receive(from, doctors));
 
   return {
     has: appointment =>
@@ -30,7 +30,7 @@ export function createOnline({ events, sockets }, pushQueue) {
     report(calls) {
       const here = calls.filter(isHere).map(({ id, doctor }) => [id, doctor]);
       if (here.length > 0 || reports.has(serverId)) {
-        events.emit('queue.online', { from: serverId, doctors: Object.fromEntries(here) });
+        broadcast.emit('who-is-online', { from: serverId, doctors: Object.fromEntries(here) });
       }
       for (const [from, { receivedAt }] of reports) {
         if (Date.now() - receivedAt > LAPSES_AFTER_MS) receive(from, {});

@@ -1,7 +1,6 @@
-// Each server reads a changed queue for its own sockets, one read of a doctor's at a time. So no
-// socket gets an older queue after a newer one, and a burst of changes costs two reads.
+// Sends `queue.updated` frames. Each server reads a changed queue for its own sockets.
 import { HOUR, MINUTE } from '../../rules/calendar.js';
-import { queueAtClinic, readDay } from '../appointments/queue-view.js';
+import { queueAtClinic, readDay } from '../queue/view.js';
 import { toDesk, toUser } from '../realtime/audiences.js';
 
 // The forecast of a later visit hardly moves, so its family is sent only lateness.
@@ -11,9 +10,9 @@ const NOTABLE_MOVE = 10 * MINUTE;
 
 // Has every server push the queue. With `guardianIds`, those get a frame even if they have no entry
 // left, and the others only if theirs changed. Without, every family in the queue gets one.
-export const pushQueueAfterCommit = ({ events }, trx, { id, clinicId, timezone }, guardianIds) =>
+export const pushQueueAfterCommit = ({ broadcast }, trx, { id, clinicId, timezone }, guardianIds) =>
   trx.afterCommit(() =>
-    events.emit('queue.changed', { doctor: { id, clinicId, timezone }, guardianIds }),
+    broadcast.emit('push-queue', { doctor: { id, clinicId, timezone }, guardianIds }),
   );
 
 // A family learns its own children's places and times, and nothing of anyone else.
@@ -49,9 +48,9 @@ function newsFilter(stream, { lateMinutes }, toEveryone) {
   Object.assign(stream, { lateMinutes, likelyTimes: new Map() });
   return ({ id, startsAt, forecast }) => {
     const told = toldBefore?.get(id) ?? 0;
-    const likelyAt = forecast ? Date.parse(forecast.likelyAt) : 0;
+    const likelyAt = forecast ? +forecast.likelyAt : 0;
     const hasMoved = toEveryone || Math.abs(likelyAt - told) >= NOTABLE_MOVE;
-    const hasNews = tellsLateness || (hasMoved && Date.parse(startsAt) <= horizon);
+    const hasNews = tellsLateness || (hasMoved && startsAt <= horizon);
     stream.likelyTimes.set(id, hasNews ? likelyAt : told);
     return hasNews;
   };
@@ -86,10 +85,8 @@ export function createQueuePusher(context) {
     for (const clinicId of clinicIds) send([toDesk(clinicId)], queueAtClinic(day, clinicId));
   }
 
-  async function pushPending(stream) {
-    const { doctor, clinicIds, guardianIds, toEveryone } = stream.pending;
-    stream.pending = null;
-    const day = await readDay(context, doctor);
+  function sendDay(stream, day) {
+    const { clinicIds, guardianIds, toEveryone } = stream.pending;
     sendToStaff(day, clinicIds);
     if (toEveryone) stream.sent = null;
     for (const guardianId of guardianIds) stream.sent?.delete(guardianId);
@@ -97,24 +94,42 @@ export function createQueuePusher(context) {
     sendChanged(stream, day.queue, sharesByGuardian(day, guardianIds, hasNews));
   }
 
+  // A read that a change overtakes is thrown away, so no socket gets an older queue after it has
+  // heard of a newer change.
+  async function pushPending(stream) {
+    const { pending } = stream;
+    try {
+      let day;
+      while (pending.hasChanged) {
+        pending.hasChanged = false;
+        day = await readDay(context, pending.doctor);
+      }
+      sendDay(stream, day);
+    } catch (error) {
+      log.error({ err: error }, 'queue push failed');
+    } finally {
+      stream.pending = null;
+    }
+  }
+
   function pushQueue(doctor, guardianIds) {
     // Sites in different zones can be on different days.
     const key = `${doctor.id} ${doctor.timezone}`;
-    if (!streams.has(key)) streams.set(key, { last: Promise.resolve() });
+    if (!streams.has(key)) streams.set(key, {});
     const stream = streams.get(key);
     if (!stream.pending) {
       stream.pending = { doctor, clinicIds: new Set(), guardianIds: new Set() };
-      stream.last = stream.last
-        .then(() => pushPending(stream))
-        .catch(error => log.error({ err: error }, 'queue push failed'));
+      // It starts after this commit's other changes have been added.
+      stream.last = Promise.resolve(stream).then(pushPending);
     }
+    stream.pending.hasChanged = true;
     stream.pending.clinicIds.add(doctor.clinicId);
     for (const guardianId of guardianIds ?? []) stream.pending.guardianIds.add(guardianId);
     stream.pending.toEveryone ||= !guardianIds;
     return stream.last;
   }
 
-  context.events.on('queue.changed', ({ doctor, guardianIds }) => pushQueue(doctor, guardianIds));
+  context.broadcast.on('push-queue', ({ doctor, guardianIds }) => pushQueue(doctor, guardianIds));
   context.onStop(() => Promise.all([...streams.values()].map(stream => stream.last)));
   return pushQueue;
 }

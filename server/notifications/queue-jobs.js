@@ -1,19 +1,9 @@
-import { QUEUED_STATUSES } from '../../rules/appointment-status.js';
-import { earliestToday, HOUR } from '../../rules/calendar.js';
+import { HOUR } from '../../rules/calendar.js';
 import { guardianIdsColumn } from '../access/guardians.js';
-import { hasStatus, hasCallType } from '../appointments/statuses.js';
+import { hasCallType } from '../appointments/statuses.js';
+import { doctorOf, selectQueued } from '../queue/day.js';
 import { FORECAST_HORIZON } from './queue-frames.js';
 import { catchUpOnTurns } from './turn-news.js';
-
-const selectQueued = db =>
-  db
-    .selectFrom('appointments as a')
-    .innerJoin('clinics', 'clinics.id', 'a.clinicId')
-    .select(['a.doctorId', 'a.clinicId', 'timezone'])
-    .where(hasStatus(QUEUED_STATUSES))
-    .where('a.date', '>=', earliestToday(Date.now()));
-
-const doctorOf = ({ doctorId, clinicId, timezone }) => ({ id: doctorId, clinicId, timezone });
 
 async function reportOnline({ db, online }) {
   const calls = await selectQueued(db)

@@ -1,11 +1,11 @@
 import { sql } from 'kysely';
 import { carriedOverSince, OPEN_STATUSES } from '../../rules/appointment-status.js';
 import { dateIn } from '../../rules/calendar.js';
-import { queueAtClinic, readDay } from '../appointments/queue-view.js';
 import { hasStatus, isCarriedOver } from '../appointments/statuses.js';
 import { appointmentView, selectAppointments } from '../appointments/view.js';
 import { selectDoctors, worksAt } from '../clinics/doctors.js';
 import { atSiteFor } from '../clinics/sites.js';
+import { queueAtClinic, readDay } from './view.js';
 
 // Older ones take their place as these are closed.
 const MAX_UNFINISHED = 50;

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { MINUTE } from '../../rules/calendar.js';
-import { refreshTurnNotices } from '../notifications/queue-jobs.js';
 import { assertRefused } from '../testing/client.js';
 import { startPracticeWithMail } from '../testing/practice-with-mail.js';
 import {
@@ -11,6 +10,7 @@ import {
   namesInQueue,
   noticeKindsOf,
   queuedFamilies,
+  runTurnJobs,
 } from '../testing/queue.js';
 
 const { practice, mailbox } = await startPracticeWithMail({ now: MID_MORNING });
@@ -68,7 +68,7 @@ test('time alone brings word of lateness, and the time to come in', async () => 
   const family = await awayFamily(5);
   await act(doctor, 'start', first.appointment);
   practice.clock.advance(40 * MINUTE);
-  await refreshTurnNotices(practice.context);
+  await runTurnJobs(practice.context);
   assert.deepEqual(await noticeKindsOf(family), ['late']);
   await mailbox.next(family.email, ({ subject }) => /late/.test(subject));
 
@@ -78,7 +78,7 @@ test('time alone brings word of lateness, and the time to come in', async () => 
   const { queue } = await early.ok.post(pathOf(early, 'check-in'), { travelMinutes: 10 });
   assert.equal(queue.comeInAt, '2027-03-01T16:00:00.000Z');
   practice.clock.set(queue.comeInAt);
-  await refreshTurnNotices(practice.context);
+  await runTurnJobs(practice.context);
   assert.deepEqual(await noticeKindsOf(early), ['come_in']);
 });
 

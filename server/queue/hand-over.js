@@ -5,15 +5,15 @@ import { isWithinHours, overlaps } from '../../rules/hours.js';
 import { hasBookedTime, inQueueOrder, joinedByTimeWaited } from '../../rules/queue.js';
 import { periodOf } from '../../rules/slots.js';
 import { checkWorksWith, isParty } from '../access/access.js';
-import { recordChange } from '../appointments/changes.js';
-import { appointmentsOfDay, workOf } from '../appointments/day.js';
-import { loadQueueRows, storeOrder } from '../appointments/positions.js';
-import { checkStep } from '../appointments/steps.js';
-import { whyNotTaken } from '../appointments/unscheduled.js';
 import { findAppointment, requireAppointment } from '../appointments/view.js';
 import { lockUsers, requireDoctor } from '../clinics/doctors.js';
 import { atSite } from '../clinics/sites.js';
 import { invalid, Refusal } from '../http/refusal.js';
+import { recordChange } from './changes.js';
+import { appointmentsOfDay, workOf } from './day.js';
+import { loadQueueRows, storeOrder } from './positions.js';
+import { checkStep } from './steps.js';
+import { whyNotTaken } from './unscheduled.js';
 
 async function loadTaker(trx, actor, doctorId) {
   const doctor = checkWorksWith(actor, await requireDoctor(trx, doctorId));

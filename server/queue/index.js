@@ -2,13 +2,16 @@ import * as z from 'zod';
 import { id, idParams } from '../../rules/schemas/common.js';
 import { checkWorksWith } from '../access/access.js';
 import { appointmentReply } from '../appointments/replies.js';
-import { requireDoctor } from '../clinics/doctors.js';
+import { findDoctor, requireDoctor } from '../clinics/doctors.js';
 import { readDesk, readQueue } from './desk.js';
 import { handOver, handOverAll } from './hand-over.js';
 import { jobs } from './jobs.js';
 import { callNext, moveEntry, orderByBookedTime } from './order.js';
-import { viewsWithQueue, viewWithQueue } from '../appointments/queue-view.js';
 import { deskReply, handOverReply, queueReply } from './replies.js';
+import { stepRoutes } from './step-routes.js';
+import { updateTurns } from './turns.js';
+import { viewsWithQueue, viewWithQueue } from './view.js';
+import { visitRoutes } from './visit-routes.js';
 
 const PLACE = 'Enter a place in the queue, from 1.';
 
@@ -103,4 +106,12 @@ const routes = [
   },
 ];
 
-export const queue = { routes, jobs };
+const listeners = {
+  // Nobody is next for a doctor who was switched off, or who no longer offers that type of visit.
+  async 'user.changed'(_context, trx, { user }) {
+    const doctor = await findDoctor(trx, user.id);
+    if (doctor) await updateTurns(trx, doctor);
+  },
+};
+
+export const queue = { routes: [...visitRoutes, ...stepRoutes, ...routes], jobs, listeners };

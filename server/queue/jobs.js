@@ -3,8 +3,9 @@ import { sql } from 'kysely';
 import { carriedOverSince } from '../../rules/appointment-status.js';
 import { dateIn, DAY } from '../../rules/calendar.js';
 import { childIsQueued, hasStatus, hasCallType } from '../appointments/statuses.js';
-import { enterStatus, withDoctorLocked } from '../appointments/steps.js';
 import { selectAppointments } from '../appointments/view.js';
+import { enterStatus, withDoctorLocked } from './steps.js';
+import { callFamiliesIn } from './turns.js';
 
 // One whose child is in another queue joins when that visit is over.
 const selectDueCalls = db =>
@@ -35,4 +36,7 @@ export async function queueDueCalls(context) {
   }
 }
 
-export const jobs = [{ name: 'queue due calls', everyMs: 1000, run: queueDueCalls }];
+export const jobs = [
+  { name: 'queue due calls', everyMs: 1000, run: queueDueCalls },
+  { name: 'call families in', everyMs: 5000, run: callFamiliesIn },
+];

@@ -1,13 +1,13 @@
 import { callableOf, nextInLine } from '../../rules/next-in-line.js';
 import { inBookedOrder, inQueueOrder, isInConsult, movedTo } from '../../rules/queue.js';
 import { checkWorksWith, isParty } from '../access/access.js';
-import { recordChange } from '../appointments/changes.js';
-import { loadDay } from '../appointments/day.js';
-import { storeOrder } from '../appointments/positions.js';
-import { applyStep, withDoctorLocked } from '../appointments/steps.js';
 import { requireAppointment } from '../appointments/view.js';
 import { atSiteFor } from '../clinics/sites.js';
 import { Refusal } from '../http/refusal.js';
+import { recordChange } from './changes.js';
+import { loadDay } from './day.js';
+import { storeOrder } from './positions.js';
+import { applyStep, withDoctorLocked } from './steps.js';
 
 const withDayLocked = (context, actor, doctorId, work) =>
   withDoctorLocked(context, doctorId, async (trx, locked) => {

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
 import { DAY, MINUTE } from '../../rules/calendar.js';
-import { refreshTurnNotices } from '../notifications/queue-jobs.js';
 import { at } from '../testing/booking.js';
 import { assertRefused } from '../testing/client.js';
 import { startPractice } from '../testing/practice.js';
@@ -15,6 +14,7 @@ import {
   noticeKindsOf,
   queuedFamilies,
   TODAY,
+  runTurnJobs,
 } from '../testing/queue.js';
 import { queueDueCalls } from './jobs.js';
 
@@ -113,7 +113,7 @@ test("nobody is next before the doctor's start, in a break or in time off", asyn
     assert.deepEqual(await noticeKindsOf(family), []);
 
     practice.clock.set(at(start, TODAY));
-    await refreshTurnNotices(practice.context);
+    await runTurnJobs(practice.context);
     assert.equal((await cardOf(family)).isNext, true);
     assert.deepEqual(await noticeKindsOf(family), ['next']);
     await act(doctor, 'start', family.appointment);
@@ -130,7 +130,7 @@ test("a doctor who has gone home at lunch calls nobody, and the afternoon is spa
   const morning = await bookedFamily(practice, doctor, 30);
   const afternoon = await bookedFamily(practice, doctor, 105);
   practice.clock.set(at('11:44', TODAY));
-  await refreshTurnNotices(practice.context);
+  await runTurnJobs(practice.context);
   assert.deepEqual([await noticeKindsOf(morning), await noticeKindsOf(afternoon)], [['late'], []]);
 
   const timeOff = { date: TODAY, start: '12:30', end: '17:00' };

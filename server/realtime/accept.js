@@ -21,7 +21,6 @@ export function acceptSockets(httpServer, context, frames) {
 
   httpServer.on('upgrade', (request, stream, head) =>
     server.handleUpgrade(request, stream, head, socket => {
-      socket.stream = stream;
       heartbeat.watch(socket);
       socket.on('ping', () => dropIfBehind(socket));
       drainFunctions.set(socket, handleConnection(socket));
@@ -29,7 +28,7 @@ export function acceptSockets(httpServer, context, frames) {
   );
 
   // This server may have missed a sign-out, so check each session before telling it to refetch.
-  context.events.on('missed', () => {
+  context.broadcast.on('missed', () => {
     for (const socket of server.clients) {
       if (!socket.actor) continue;
       context.sessions.actorOfSession(socket.actor.sessionId).then(

@@ -17,13 +17,13 @@ const LIST_PEERS = `
 
 // A NOTIFY payload is limited to 8,000 bytes, so a batch is split into chunks numbered down to 0.
 // The notifications of one statement arrive together and in order.
-function toChunks(events) {
-  const text = Buffer.from(JSON.stringify(events)).toString('base64');
+function toChunks(broadcasts) {
+  const text = Buffer.from(JSON.stringify(broadcasts)).toString('base64');
   const chunks = text.match(new RegExp(`.{1,${CHUNK_LENGTH}}`, 'g'));
   return chunks.map((chunk, index) => `${chunks.length - 1 - index}:${chunk}`);
 }
 
-function chunkReader(onEvents) {
+function chunkReader(onBroadcasts) {
   let text = '';
   return payload => {
     const [left, chunk] = payload.split(':');
@@ -31,7 +31,7 @@ function chunkReader(onEvents) {
     if (left !== '0') return;
     const whole = text;
     text = '';
-    onEvents(JSON.parse(Buffer.from(whole, 'base64').toString()));
+    onBroadcasts(JSON.parse(Buffer.from(whole, 'base64').toString()));
   };
 }
 
@@ -45,8 +45,8 @@ const queryOrDisconnect = (client, text, values) =>
 const listPeers = async client =>
   (await queryOrDisconnect(client, LIST_PEERS)).rows.map(({ pid }) => pid);
 
-// Carries events between servers by LISTEN and NOTIFY. It notifies outside the transaction that
-// caused the event, because NOTIFY takes a global lock that would serialize commits.
+// Carries broadcasts between servers by LISTEN and NOTIFY. It notifies outside the transaction that
+// caused them, because NOTIFY takes a global lock that would serialize commits.
 export async function openRelay(connectionString, log, deliver) {
   let client;
   let unsent = [];
@@ -63,7 +63,9 @@ export async function openRelay(connectionString, log, deliver) {
       connectionTimeoutMillis: TIMEOUT_MS,
       query_timeout: TIMEOUT_MS,
     });
-    const read = chunkReader(events => events.forEach(([name, payload]) => deliver(name, payload)));
+    const read = chunkReader(broadcasts =>
+      broadcasts.forEach(([name, payload]) => deliver(name, payload)),
+    );
     fresh.on('error', () => {});
     fresh.on('notification', ({ processId, payload }) => {
       if (processId === fresh.processID) return;
@@ -131,7 +133,7 @@ export async function openRelay(connectionString, log, deliver) {
     });
   }
 
-  // A server that is alone tells nobody. The events of one commit share a statement.
+  // A server that is alone tells nobody. The broadcasts of one commit share a statement.
   function send(name, payload) {
     if (client && peers.size === 0) return void (skippedAt = performance.now());
     if (unsent.length >= MAX_UNSENT) unsent = [['missed']];

@@ -2,32 +2,23 @@ import { SIGNED_OUT } from '../../rules/socket.js';
 import { audiencesOf } from './audiences.js';
 
 const MAX_UNREAD_BYTES = 1024 * 1024;
+// Closing a clinic sends its desk every doctor's queue at once.
+const MAX_UNREAD_BYTES_AT_DESK = 16 * MAX_UNREAD_BYTES;
 
 // A client that does not read is dropped; it refetches when it comes back.
 export function dropIfBehind(socket) {
-  if (socket.bufferedAmount > MAX_UNREAD_BYTES) socket.terminate();
-}
-
-const corked = [];
-const uncorkAll = () => corked.splice(0).forEach(stream => stream.uncork());
-
-// A change sends a socket several frames, some in this turn of the event loop and some in its
-// immediates. They go out in one write.
-function corkForThisTurn(stream) {
-  if (stream.writableCorked) return;
-  stream.cork();
-  if (corked.push(stream) === 1) setImmediate(setImmediate, uncorkAll);
+  const limit = socket.actor?.role === 'staff' ? MAX_UNREAD_BYTES_AT_DESK : MAX_UNREAD_BYTES;
+  if (socket.bufferedAmount > limit) socket.terminate();
 }
 
 // `json` is a string, or its bytes.
 export function writeFrame(socket, json) {
   dropIfBehind(socket);
-  corkForThisTurn(socket.stream);
   socket.send(json, { binary: false });
 }
 
 // The signed-in sockets of this server, by audience.
-export function createSockets(events) {
+export function createSockets(broadcast) {
   const members = new Map();
   const socketsOf = audiences =>
     new Set(audiences.flatMap(audience => [...(members.get(audience) ?? [])]));
@@ -53,15 +44,15 @@ export function createSockets(events) {
     for (const socket of sockets) writeFrame(socket, bytes);
   }
 
-  events.on('frame', ({ audiences, frame }) => sendHere(audiences, frame));
-  events.on('sign-out', audiences => socketsOf(audiences).forEach(s => s.close(SIGNED_OUT)));
+  broadcast.on('frame', ({ audiences, frame }) => sendHere(audiences, frame));
+  broadcast.on('sign-out', audiences => socketsOf(audiences).forEach(s => s.close(SIGNED_OUT)));
 
   return {
     add,
     sendHere,
     isHere: audience => members.has(audience),
     // These reach the sockets of every server.
-    send: (audiences, frame) => events.emit('frame', { audiences, frame }),
-    signOut: audiences => events.emit('sign-out', audiences),
+    send: (audiences, frame) => broadcast.emit('frame', { audiences, frame }),
+    signOut: audiences => broadcast.emit('sign-out', audiences),
   };
 }

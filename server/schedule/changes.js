@@ -2,11 +2,12 @@
 import { sql } from 'kysely';
 import { addDays, daysBetween } from '../../rules/calendar.js';
 import { checkSetsHours, isParty } from '../access/access.js';
-import { viewsWithQueue } from '../appointments/queue-view.js';
 import { selectAppointments } from '../appointments/view.js';
 import { findDoctor, lockDoctor } from '../clinics/doctors.js';
 import { bookableScheduleOf } from '../clinics/hours.js';
 import { invalid } from '../http/refusal.js';
+import { updateTurns } from '../queue/turns.js';
+import { viewsWithQueue } from '../queue/view.js';
 import { markStranded } from './stranded.js';
 
 const MAX_DAYS_AHEAD = 2 * 366;
@@ -25,6 +26,7 @@ export async function applyToAppointments(trx, doctor, earlierSchedule) {
   const { stranded, changed } = await markStranded(trx, doctor);
   const appointmentIds = changed.map(({ id }) => id);
   await trx.publish('schedule.changed', { doctor, appointmentIds, earlierSchedule });
+  await updateTurns(trx, doctor);
   return stranded;
 }
 

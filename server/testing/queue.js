@@ -1,4 +1,6 @@
 import { MINUTE } from '../../rules/calendar.js';
+import { refreshTurnNotices } from '../notifications/queue-jobs.js';
+import { callFamiliesIn } from '../queue/turns.js';
 
 export const TODAY = '2027-03-01';
 
@@ -9,6 +11,12 @@ export const minutesFromNow = minutes => new Date(Date.now() + minutes * MINUTE)
 
 export const act = (person, action, appointment) =>
   person.ok.post(`/appointments/${appointment.id}/${action}`);
+
+// Does now what the timed jobs do within seconds of the clock moving.
+export async function runTurnJobs(context) {
+  await callFamiliesIn(context);
+  await refreshTurnNotices(context);
+}
 
 // A family whose `visit` is booked this many minutes from now.
 export async function bookedFamily(practice, doctor, minutes, { name, ...columns } = {}) {

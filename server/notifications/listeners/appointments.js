@@ -1,4 +1,3 @@
-import { carriedOverSince } from '../../../rules/appointment-status.js';
 import { dateIn } from '../../../rules/calendar.js';
 import { isAway } from '../../../rules/queue.js';
 import { TOPICS } from '../../../rules/topics.js';
@@ -7,9 +6,7 @@ import { tellOfBooking, tellOfChange } from '../appointment-news.js';
 import { clearCalendarOf } from '../calendar-mail.js';
 import { markStale } from '../frames.js';
 import { withdrawSeries } from '../notify.js';
-import { pushQueueAfterCommit } from '../queue-frames.js';
 import { tellOfStranding } from '../stranded-news.js';
-import { tellOfTurns } from '../turn-news.js';
 
 const CHANGE_KINDS = { rescheduled: 'moved', handed_over: 'handed_over', cancelled: 'cancelled' };
 
@@ -31,18 +28,13 @@ async function tellFamily(context, trx, change) {
 
 async function appointmentChanged(context, trx, change) {
   await tellFamily(context, trx, change);
-  const { action, appointment, before } = change;
+  const { appointment, before } = change;
   const { guardianIds } = appointment;
   const versions = before ? [before, appointment] : [appointment];
   const staff = versions.flatMap(({ doctorId, clinicId }) => [toUser(doctorId), toDesk(clinicId)]);
   markStale(context, trx, [...guardianIds.map(toUser), ...staff], [TOPICS.appointments]);
-  for (const { doctorId, clinicId, timezone, date, startsAt } of versions) {
+  for (const { clinicId, timezone, date } of versions) {
     const today = dateIn(timezone, Date.now());
-    const doctor = { id: doctorId, clinicId, timezone };
-    const isCurrent = date === today || (date < today && startsAt > carriedOverSince(Date.now()));
-    // A new booking takes nobody's turn.
-    if (isCurrent && action !== 'booked') await tellOfTurns(context, trx, doctor);
-    if (isCurrent) pushQueueAfterCommit(context, trx, doctor, guardianIds);
     // The desk's queue screen lists earlier days' unfinished visits.
     if (date < today) markStale(context, trx, [toDesk(clinicId)], [TOPICS.queue]);
   }

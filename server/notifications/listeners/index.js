@@ -5,6 +5,7 @@ import { childListeners } from './children.js';
 import { coverListeners } from './cover.js';
 import { importListeners } from './imports.js';
 import { messageListeners } from './messages.js';
+import { queueListeners } from './queue.js';
 import { recordListeners } from './records.js';
 import { scheduleListeners } from './schedule.js';
 
@@ -16,6 +17,7 @@ const tables = [
   coverListeners,
   importListeners,
   messageListeners,
+  queueListeners,
   recordListeners,
   scheduleListeners,
 ];

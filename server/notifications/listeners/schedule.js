@@ -10,7 +10,6 @@ import { markStale } from '../frames.js';
 import { pushQueueAfterCommit } from '../queue-frames.js';
 import { withdrawReminder } from '../reminders.js';
 import { tellOfStranding } from '../stranded-news.js';
-import { tellOfTurns } from '../turn-news.js';
 
 // `appointments` are those that the change may have stranded or given back their doctor.
 async function tellOfSchedule(context, trx, doctor, appointments) {
@@ -25,7 +24,6 @@ async function tellOfSchedule(context, trx, doctor, appointments) {
   const stranded = appointments.filter(({ doctorAway }) => doctorAway);
   await Promise.all(stranded.map(row => withdrawReminder(context, trx, row)));
   await Promise.all(appointments.map(row => tellOfStranding(context, trx, row)));
-  await tellOfTurns(context, trx, doctor);
 }
 
 // The desk's queue has a column for each doctor.

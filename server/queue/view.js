@@ -1,36 +1,18 @@
 import { isToday, OPEN_STATUSES } from '../../rules/appointment-status.js';
 import { worksToday } from '../../rules/breaks.js';
-import { memoized } from '../../rules/memoized.js';
 import { inQueueOrder, lateMinutesOf } from '../../rules/queue.js';
 import { waitsOf } from '../../rules/waits.js';
 import { isInClinic } from '../../rules/visit-type.js';
 import { queueAtDesk } from '../access/sites.js';
-import { createDayReader } from './day-reader.js';
-import { appointmentView } from './view.js';
-
-// Writing out dates is much of the cost of a queue's JSON, and every queue has the same few.
-const textOfTime = memoized(time => new Date(time).toISOString());
-const textOf = instant => textOfTime(+instant);
+import { appointmentView } from '../appointments/view.js';
+import { loadDay } from './day.js';
 
 function withQueue({ online }, day, { id: doctorId, timezone }) {
   const now = Date.now();
   const waits = waitsOf(day, now);
   const rows = inQueueOrder(day.appointments);
   const lateMinutes = lateMinutesOf(rows, now);
-  function withWait(row) {
-    const { queue, forecast } = waits.get(row.id);
-    return Object.assign(appointmentView(row), {
-      startsAt: textOf(row.startsAt),
-      endsAt: textOf(row.endsAt),
-      queue,
-      forecast: forecast && {
-        likelyAt: textOf(forecast.likelyAt),
-        earliestAt: textOf(forecast.earliestAt),
-        latestAt: textOf(forecast.latestAt),
-      },
-      lateMinutes,
-    });
-  }
+  const withWait = row => ({ ...appointmentView(row), ...waits.get(row.id), lateMinutes });
   const having = status => day.appointments.filter(row => row.status === status);
   const queue = {
     doctorId,
@@ -43,7 +25,7 @@ function withQueue({ online }, day, { id: doctorId, timezone }) {
       appointmentId: row.id,
       status: row.status,
       ...waits.get(row.id).queue,
-      enteredAt: row.enteredAt && textOf(row.enteredAt),
+      enteredAt: row.enteredAt,
       calledAt: row.calledAt,
       online: isInClinic(row.type) ? null : online.has(row),
       appointment: withWait(row),
@@ -54,11 +36,9 @@ function withQueue({ online }, day, { id: doctorId, timezone }) {
   return { ...day, queue };
 }
 
-export const queueReader = context =>
-  createDayReader(context, (day, doctor) => withQueue(context, day, doctor));
-
 // Gives today's whole `queue`, with the day that it was made from. Not for use in a transaction.
-export const readDay = ({ days }, doctor) => days.read(doctor);
+export const readDay = async (context, doctor) =>
+  withQueue(context, await loadDay(context.db, doctor), doctor);
 
 // The queue of `readDay` as one clinic's desk has it.
 export const queueAtClinic = ({ queue, periods }, clinicId) => ({
@@ -70,11 +50,18 @@ export const queueAtClinic = ({ queue, periods }, clinicId) => ({
 // Visits of other days cost no query. Not for use in a transaction.
 export function viewsWithQueue(context, rows) {
   const now = Date.now();
+  const days = new Map();
+  function dayOf({ doctorId: id, timezone }) {
+    // Sites in different zones can be on different days.
+    const key = `${id} ${timezone}`;
+    if (!days.has(key)) days.set(key, readDay(context, { id, timezone }));
+    return days.get(key);
+  }
   return Promise.all(
     rows.map(async row => {
       const view = appointmentView(row);
       if (!OPEN_STATUSES.includes(row.status) || !isToday(view, now)) return view;
-      const { queue } = await readDay(context, { id: row.doctorId, timezone: row.timezone });
+      const { queue } = await dayOf(row);
       const entry = queue.entries.find(({ appointmentId }) => appointmentId === row.id);
       return entry?.appointment ?? queue.expected.find(({ id }) => id === row.id) ?? view;
     }),

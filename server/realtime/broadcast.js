@@ -1,9 +1,10 @@
 import { EventEmitter } from 'node:events';
 import { openRelay } from './relay.js';
 
-// Emit after the commit. Listeners hear it at once on this server, and through PostgreSQL on every
-// other. `missed` says that this server was cut off for a while and should read the state afresh.
-export async function openEvents(databaseUrl, log) {
+// A broadcast is a word to every server, such as "send this frame". Emit it after the commit. This
+// server hears it at once, and the others through PostgreSQL. `missed` says that this server was
+// cut off for a while and should read the state again.
+export async function openBroadcast(databaseUrl, log) {
   const emitter = new EventEmitter().setMaxListeners(0);
   const relay =
     databaseUrl &&
@@ -18,7 +19,7 @@ export async function openEvents(databaseUrl, log) {
         try {
           await listener(payload);
         } catch (error) {
-          log.error({ err: error, event: name }, 'listener failed');
+          log.error({ err: error, broadcast: name }, 'listener failed');
         }
       });
     },

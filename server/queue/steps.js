@@ -12,15 +12,13 @@ import { dateIn, MINUTE } from '../../rules/calendar.js';
 import { isAway, joinedByBookedTime, movedTo } from '../../rules/queue.js';
 import { formatPhone } from '../../rules/phone.js';
 import { isInClinic } from '../../rules/visit-type.js';
+import { belongsToDay, childIsQueued, hasStatus } from '../appointments/statuses.js';
+import { appointmentView, requireAppointment, selectAppointments } from '../appointments/view.js';
+import { lockChild } from '../children/children.js';
 import { lockDoctor, lockDoctorByAppointmentId, lockUsers } from '../clinics/doctors.js';
-import { columnOf } from '../database/batching.js';
-import { DEFERRED } from '../database/connection.js';
-import { precompiled } from '../database/precompiled.js';
 import { Refusal } from '../http/refusal.js';
 import { recordChange } from './changes.js';
 import { placeEntry } from './positions.js';
-import { belongsToDay, childIsQueued, hasStatus } from './statuses.js';
-import { appointmentView, requireAppointment, selectAppointments } from './view.js';
 
 const LOGGED_AS = {
   'check-in': 'checked_in',
@@ -38,40 +36,38 @@ const LOGGED_AS = {
 export const withDoctorLocked = (context, doctorId, work) =>
   context.transaction(async trx => work(trx, await lockDoctor(trx, doctorId)));
 
-const selectInConsult = precompiled(
-  (_trx, doctorId, date, since) => sql`
-    select from appointments a
-    where a.doctor_id = ${doctorId} and ${belongsToDay(date, since)} and a.status = 'in_consult'`,
-);
-
 async function isDoctorBusy(trx, { doctorId, timezone }) {
   const now = Date.now();
-  const found = await selectInConsult(trx, doctorId, dateIn(timezone, now), carriedOverSince(now));
-  return found.length > 0;
+  const { rows } = await sql`
+    select from appointments a
+    where a.doctor_id = ${doctorId} and a.status = 'in_consult'
+      and ${belongsToDay(dateIn(timezone, now), carriedOverSince(now))}`.execute(trx);
+  return rows.length > 0;
 }
 
-const lockChildRow = precompiled(
-  (_trx, id) => sql`select from children where id = ${id} for no key update ${sql.raw(DEFERRED)}`,
-);
+const backOfQueue = sql`(
+  select coalesce(max(a.position), 0) + 1 from appointments a
+  where a.doctor_id = own.doctor_id and a.date between own.date - 1 and own.date + 1
+    and ${hasStatus(QUEUED_STATUSES)})`;
 
-const STEP_COLUMNS = sql.raw(`status, entered_at, called_at, room_name, consult_minutes,
-  travel_minutes, come_in_at, arrived_at, reopened, cancelled_at, cancelled_by`);
+// A visit that `joins` the queue goes to its back. Gives the visit's `{ position }`.
+async function storeStep(trx, { id, childId, childName }, columns, joins) {
+  const update = trx
+    .updateTable('appointments as own')
+    .set(columns)
+    .where('id', '=', id)
+    .returning('position');
+  if (!joins) return update.executeTakeFirstOrThrow();
 
-// One that `joins` goes to the back, unless its child is in a queue already: then no row is given.
-const storeStep = precompiled(
-  (_trx, id, columns, joins, since) => sql`
-    update appointments own
-    set (${STEP_COLUMNS}) = (select ${STEP_COLUMNS} from json_populate_record(own, ${columns})),
-      position = case when ${joins} then (
-        select coalesce(max(a.position), 0) + 1 from appointments a
-        where a.doctor_id = own.doctor_id and a.date between own.date - 1 and own.date + 1
-          and ${hasStatus(QUEUED_STATUSES)}) else position end
-    where id = ${id} and not (${joins} and ${childIsQueued('own', since)})
-    returning position`,
-);
-
-const toSnakeCase = columns =>
-  Object.fromEntries(Object.entries(columns).map(([name, value]) => [columnOf(name), value]));
+  await lockChild(trx, childId);
+  const stored = await update
+    .set({ position: backOfQueue })
+    .where(sql`not ${childIsQueued('own', carriedOverSince(Date.now()))}`)
+    .executeTakeFirst();
+  if (stored) return stored;
+  const message = `${childName} is already in a queue, and can hold only one place at a time.`;
+  throw new Refusal('child_busy', message);
+}
 
 function columnsFor({ actor, action, appointment, status, travelMinutes = 0 }, joins) {
   const now = new Date(Date.now());
@@ -113,14 +109,8 @@ export async function enterStatus(trx, change) {
     throw new Refusal('wrong_status', message);
   }
   const joins = QUEUED_STATUSES.includes(status) && !QUEUED_STATUSES.includes(before.status);
-  if (joins) await lockChildRow(trx, before.childId);
   const columns = columnsFor(change, joins);
-  const json = JSON.stringify(toSnakeCase(columns));
-  const [stored] = await storeStep(trx, before.id, json, joins, carriedOverSince(Date.now()));
-  if (!stored) {
-    const message = `${before.childName} is already in a queue, and can hold only one place at a time.`;
-    throw new Refusal('child_busy', message);
-  }
+  const stored = await storeStep(trx, before, columns, joins);
   const appointment = { ...before, ...columns, ...stored };
   if (joins) await placeNewEntry(trx, action, appointment);
   await recordChange(trx, { actor, action, appointment });
@@ -164,10 +154,6 @@ export async function takeStep(context, actor, action, appointmentId, fields) {
   // Without a result, it was moved to another doctor while this waited for the lock.
   return changed ?? takeStep(context, actor, action, appointmentId, fields);
 }
-
-// The caller holds the doctor's lock.
-export const markToldToComeIn = (trx, ids, comeInAt) =>
-  trx.updateTable('appointments').set({ comeInAt }).where('id', 'in', ids).execute();
 
 // For children whose only guardian is leaving the practice. It locks doctors, so call it before
 // locking or deleting the children.

@@ -9,13 +9,13 @@ import {
 } from '../../rules/appointment-status.js';
 import { isInClinic } from '../../rules/visit-type.js';
 import { checkWorksWith, requireChild } from '../access/access.js';
+import { belongsToDay, hasStatus, hasCallType } from '../appointments/statuses.js';
+import { requireAppointment, selectAppointments } from '../appointments/view.js';
 import { isClosed, isDayOff } from '../clinics/hours.js';
 import { atSiteFor } from '../clinics/sites.js';
 import { invalid } from '../http/refusal.js';
 import { workOf } from './day.js';
-import { belongsToDay, hasStatus, hasCallType } from './statuses.js';
 import { applyStep, enterStatus, withDoctorLocked } from './steps.js';
-import { requireAppointment, selectAppointments } from './view.js';
 
 const queuedCalls = (trx, child, doctor) =>
   selectAppointments(trx)

@@ -1,0 +1,26 @@
+import { carriedOverSince } from '../../rules/appointment-status.js';
+import { dateIn } from '../../rules/calendar.js';
+import { audit } from '../access/audit.js';
+import { doctorOf } from './day.js';
+import { updateTurns } from './turns.js';
+
+function isOfToday({ date, startsAt, timezone }) {
+  const today = dateIn(timezone, Date.now());
+  return date === today || (date < today && startsAt > carriedOverSince(Date.now()));
+}
+
+// Every change to an appointment passes through here. `action` reads like "booked" or "cancelled";
+// `actor` is null when the clock made the change. `appointment` is a row of `selectAppointments`,
+// and so is `before`, which a move gives too. The caller holds the lock of each one's doctor.
+export async function recordChange(trx, change) {
+  const { actor, action, appointment, before } = change;
+  const { id, childId, guardianIds } = appointment;
+  await audit(trx, actor, `appointment.${action}`, { childId, subjectId: id });
+  await trx.publish('appointment.changed', change);
+  const versions = before ? [before, appointment] : [appointment];
+  for (const doctor of versions.filter(isOfToday).map(doctorOf)) {
+    // A new booking takes nobody's turn.
+    if (action !== 'booked') await updateTurns(trx, doctor);
+    await trx.publish('queue.changed', { doctor, guardianIds });
+  }
+}
