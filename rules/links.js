@@ -4,6 +4,7 @@ export const links = {
   signIn: () => '/app/sign-in',
   access: childId => `/app/children/${childId}/access`,
   appointment: id => `/app/appointments/${id}`,
+  child: id => `/app/children/${id}`,
   conversation: id => `/app/conversation/${id}`,
   // A browser sends no fragment to any server, so the code is in no log.
   invitation: code => `/app/invitation#${code}`,

@@ -6,7 +6,7 @@ import {
   MAX_PASSWORD_LENGTH,
   MIN_PASSWORD_LENGTH,
 } from '../limits.js';
-import { date, email, fullName, optional, phone, text, yesOrNo } from './common.js';
+import { date, email, fullName, homeAddress, optional, phone, text, yesOrNo } from './common.js';
 
 const password = z
   .string('Enter a password.')
@@ -60,7 +60,12 @@ export const addressProof = z.object({ email, code });
 // Neither is needed within ten minutes of signing in.
 export const accountDeletion = ownerProof;
 
-export const profile = z.object({ fullName, phone: optional(phone), secondPhone: optional(phone) });
+export const profile = z.object({
+  fullName,
+  phone: optional(phone),
+  secondPhone: optional(phone),
+  homeAddress,
+});
 
 // The app's last step for someone who came in by code.
 export const welcome = profile.extend({ newPassword: optional(newPassword) });

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { withTypedAllergies, withTypedMedicines } from '../allergies.js';
-import { MAX_ALLERGIES, MAX_MEDICINES } from '../limits.js';
+import { CARD_SIDES, MAX_ADDRESS_LENGTH, MAX_ALLERGIES, MAX_MEDICINES } from '../limits.js';
+import { schemaMsg } from '../text.js';
 import { date, fullName, id, optional, requiredText, text, yesOrNo } from './common.js';
 
 const childFields = z.object({
@@ -20,6 +21,11 @@ const childFields = z.object({
   interpreterLanguage: optional(text('a language', 40)),
   primaryDoctorId: optional(id),
   photoKey: optional(id),
+  pharmacy: optional(text('a pharmacy', MAX_ADDRESS_LENGTH)),
+  insuranceCardKeys: z
+    .array(id, schemaMsg('Add the front and the back of the card.'))
+    .max(CARD_SIDES, schemaMsg('Add only the front and the back of the card.'))
+    .optional(),
 });
 
 export const newChild = childFields.extend({ guardianId: id.optional(), clientId: id.optional() });

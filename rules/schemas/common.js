@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { MAX_NAME_LENGTH } from '../limits.js';
+import { MAX_ADDRESS_LENGTH, MAX_NAME_LENGTH } from '../limits.js';
 
 // PostgreSQL cannot store NUL, and half of a surrogate pair has no UTF-8 form.
 const isStorable = value => !/[\0\p{Surrogate}]/u.test(value);
@@ -63,6 +63,8 @@ export const email = text('an e-mail address', 254)
 
 // The server reads the number in the practice's region and stores it as E.164.
 export const phone = text('a phone number', 40).overwrite(normalizeText);
+
+export const homeAddress = optional(text('a home address', MAX_ADDRESS_LENGTH));
 
 export const searchQuery = z.object({ q: text('something to search for', 120).default('') });
 

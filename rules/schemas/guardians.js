@@ -1,9 +1,9 @@
 import * as z from 'zod';
-import { date, email, fullName, id, optional, phone } from './common.js';
+import { date, email, fullName, homeAddress, id, optional, phone } from './common.js';
 
 export const MIN_SEARCH_LENGTH = 2;
 
-export const guardianContact = z.object({ fullName, phone: optional(phone) });
+export const guardianContact = z.object({ fullName, phone: optional(phone), homeAddress });
 
 export const newGuardian = guardianContact.extend({
   email: optional(email),

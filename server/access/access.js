@@ -24,6 +24,9 @@ const CHILD_ACCESS = {
     isOwn(actor, child) || (actor.role === 'doctor' && child.hasAppointment),
   book: (actor, child) => isOwn(actor, child) || actor.role === 'staff',
   consult: (actor, child) => actor.role === 'doctor' && child.hasThread,
+  // A pharmacy or an insurance card: of the guardians, only the one who entered it.
+  paperwork: (actor, held) =>
+    CHILD_ACCESS.contact(actor, held) && (actor.role !== 'guardian' || held.enteredBy === actor.id),
   edit: isOwn,
   // The desk corrects, moves and merges entries. `approvals.js` says when it needs an admin.
   register: actor => actor.role === 'staff',
@@ -57,11 +60,16 @@ export async function requireChild(db, actor, childId, need, { lock = false } = 
 // The desk sees who a child is, and nothing clinical.
 export const seesProfile = actor => actor.role !== 'staff';
 
-// The desk corrects a child's name and birth date, and nothing else.
-export const needToChange = (fields, actor) =>
-  actor.role === 'staff' && fields.every(field => ['fullName', 'dateOfBirth'].includes(field))
-    ? 'register'
-    : 'edit';
+// What the practice may change in a profile. Everything else is the family's.
+const PRACTICE_EDITS = {
+  staff: { need: 'register', fields: ['fullName', 'dateOfBirth', 'pharmacy', 'insuranceCardKeys'] },
+  doctor: { need: 'records', fields: ['edits', 'noKnownAllergies'] },
+};
+
+export function needToChange(fields, actor) {
+  const allowed = PRACTICE_EDITS[actor.role];
+  return allowed && fields.every(field => allowed.fields.includes(field)) ? allowed.need : 'edit';
+}
 
 export const seesOthersContacts = actor => actor.role !== 'guardian';
 

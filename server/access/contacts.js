@@ -34,7 +34,18 @@ export function contactsView(row) {
   };
 }
 
-// Guardians see each other's names and nothing more. Takes a view, or a list of them in `items`.
+// All that one guardian may see of another. Any other field, a new one too, is given as null.
+const SHARED_BETWEEN_GUARDIANS = ['id', 'fullName'];
+
+const asSeenByAnother = guardian =>
+  Object.fromEntries(
+    Object.entries(guardian).map(([field, value]) => [
+      field,
+      SHARED_BETWEEN_GUARDIANS.includes(field) ? value : null,
+    ]),
+  );
+
+// Takes a view, or a list of them in `items`.
 export function hideOthersContacts(actor, reply) {
   if (!actor || seesOthersContacts(actor)) return reply;
   if (reply?.items?.some(item => item.guardians)) {
@@ -42,7 +53,7 @@ export function hideOthersContacts(actor, reply) {
   }
   if (!reply?.guardians) return reply;
   const guardians = reply.guardians.map(guardian =>
-    guardian.id === actor.id ? guardian : { ...guardian, phone: null, secondPhone: null },
+    guardian.id === actor.id ? guardian : asSeenByAnother(guardian),
   );
   return { ...reply, guardian: guardians[0], guardians };
 }

@@ -13,6 +13,7 @@ async function changeProfile(context, actor, changes) {
   const columns = {
     language: changes.language,
     fullName: changes.fullName,
+    homeAddress: changes.homeAddress,
     phone: readPhone(changes.phone, settings),
     secondPhone: readPhone(changes.secondPhone, settings, 'secondPhone'),
   };

@@ -22,6 +22,7 @@ export const userReply = z.strictObject({
 export const accountReply = userReply
   .extend({
     ...languageFields,
+    homeAddress: textOrNull,
     hasPassword: z.boolean(),
     mustChangePassword: z.boolean().describe('An admin set it. Until it is changed, little works.'),
     notifications: z.record(text, z.boolean()),

@@ -18,6 +18,8 @@ import { precompiled } from '../database/precompiled.js';
 import { nameColumns } from '../database/search.js';
 import { attachFile, releaseFile } from '../files/attachments.js';
 import { invalid, notFound, Refusal } from '../http/refusal.js';
+import { recordListChanges } from './list-changes.js';
+import { savePaperwork, withPaperwork } from './paperwork.js';
 import { withEditedLists } from './profile-lists.js';
 
 export function childView(actor, child) {
@@ -39,6 +41,16 @@ export function childView(actor, child) {
     photoKey: child.photoKey,
   };
 }
+
+// Children as their own pages show them.
+export const profileViews = (db, actor, children) =>
+  withPaperwork(
+    db,
+    actor,
+    children.map(child => childView(actor, child)),
+  );
+
+export const profileView = async (db, actor, child) => (await profileViews(db, actor, [child]))[0];
 
 // The latest date that any of the practice's clinics has reached.
 export async function latestClinicDate(db) {
@@ -65,7 +77,8 @@ async function swapPhoto(trx, actor, oldKey, newKey) {
 }
 
 // Only what changes is checked, so an 18-year-old's allergies stay editable.
-async function checkedColumns(db, { fullName, ...fields }, before = {}) {
+async function checkedColumns(db, given, before = {}) {
+  const { fullName, pharmacy, insuranceCardKeys, ...fields } = given;
   const changes = name => fields[name] && fields[name] !== before[name];
   if (changes('dateOfBirth')) await checkBirthDate(db, fields.dateOfBirth);
   if (changes('primaryDoctorId')) await checkPrimaryDoctor(db, fields.primaryDoctorId);
@@ -112,14 +125,20 @@ async function saveChanges(trx, actor, before, fields) {
   const childId = before.id;
   const columns = await checkedColumns(trx, fields, before);
   await swapPhoto(trx, actor, before.photoKey, fields.photoKey);
+  await savePaperwork(trx, actor, childId, fields);
   await audit(trx, actor, 'child.changed', { childId, detail: { fields: Object.keys(fields) } });
   await trx.publish('child.changed', { childId });
-  return trx
+  const child = await trx
     .updateTable('children')
     .set({ id: childId, ...columns })
     .where('id', '=', childId)
     .returningAll()
     .executeTakeFirstOrThrow();
+  const listsChanged = await recordListChanges(trx, actor, [{ before, after: child }]);
+  if (listsChanged || child.noKnownAllergies !== before.noKnownAllergies) {
+    await trx.publish('child.lists_changed', { actor, child });
+  }
+  return child;
 }
 
 export const addChild = (context, actor, { guardianId: givenGuardianId, clientId, ...fields }) =>
@@ -148,6 +167,8 @@ export const addChild = (context, actor, { guardianId: givenGuardianId, clientId
       .values({ ...columns, guardianId, clientId, createdAt: new Date(Date.now()) })
       .returningAll()
       .executeTakeFirstOrThrow();
+    await savePaperwork(trx, actor, child.id, fields);
+    await recordListChanges(trx, actor, [{ after: child }]);
     await audit(trx, actor, 'child.added', { childId: child.id });
     // The desk's typing alone links no child to someone who can sign in.
     if (actor.role === 'staff' && !family.keptByDesk) {

@@ -3,6 +3,7 @@ import { audit } from '../access/audit.js';
 import { hasUpcomingAppointment } from '../appointments/upcoming.js';
 import { releaseFile } from '../files/attachments.js';
 import { Refusal } from '../http/refusal.js';
+import { deletePaperwork } from './paperwork.js';
 
 export async function checkNoUpcomingAppointment(db, child) {
   if (await hasUpcomingAppointment(db, 'a.childId', child.id)) {
@@ -13,8 +14,8 @@ export async function checkNoUpcomingAppointment(db, child) {
   }
 }
 
-// The caller holds the child's lock, which a booking takes too. The chart is retained; the photo,
-// which is not part of it, goes.
+// The caller holds the child's lock, which a booking takes too. The chart is retained. The photo,
+// the pharmacy and the insurance card are not part of it, and go.
 export async function hideChild(trx, actor, child) {
   await checkNoUpcomingAppointment(trx, child);
   await trx
@@ -23,6 +24,7 @@ export async function hideChild(trx, actor, child) {
     .where('id', '=', child.id)
     .execute();
   if (child.photoKey) await releaseFile(trx, child.photoKey);
+  await deletePaperwork(trx, { childId: child.id });
   await audit(trx, actor, 'child.deleted', { childId: child.id });
   await trx.publish('child.deleted', { childId: child.id });
   await trx.publish('child.withdrawn', { actor, child });

@@ -6,8 +6,9 @@ import { guardianIdFor, requireChild } from '../access/access.js';
 import { pageOf, pageQuery } from '../http/paging.js';
 import { listOf, pagedListOf } from '../http/replies.js';
 import { openingView, selectChartOpenings } from './chart-openings.js';
-import { addChild, changeChild, childrenShownTo, childView } from './children.js';
-import { chartOpeningReply, childReply } from './replies.js';
+import { addChild, changeChild, childrenShownTo, profileView, profileViews } from './children.js';
+import { listHistoryOf } from './list-changes.js';
+import { chartOpeningReply, childReply, listItemReply } from './replies.js';
 
 const routes = [
   {
@@ -19,7 +20,7 @@ const routes = [
     reply: listOf(childReply),
     async handle({ db }, { actor, query }) {
       const found = await childrenShownTo(db, actor, guardianIdFor(actor, query.guardianId));
-      return { items: found.map(child => childView(actor, child)) };
+      return { items: await profileViews(db, actor, found) };
     },
   },
   {
@@ -32,7 +33,7 @@ const routes = [
     reply: childReply,
     async handle(context, { actor, body }) {
       const child = await addChild(context, actor, body);
-      return childView(actor, child);
+      return profileView(context.db, actor, child);
     },
   },
   {
@@ -43,19 +44,32 @@ const routes = [
     params: idParams,
     reply: childReply,
     handle: async ({ db }, { actor, params }) =>
-      childView(actor, await requireChild(db, actor, params.id, 'contact')),
+      profileView(db, actor, await requireChild(db, actor, params.id, 'contact')),
   },
   {
     method: 'PATCH',
     path: '/children/:id',
-    summary: "Change a child's profile; the desk corrects the name and birth date",
-    roles: ['guardian', 'staff'],
+    summary:
+      "Change a child's profile; the desk changes nothing clinical, and a doctor only allergies and medicines",
+    roles: CARE_ROLES,
     params: idParams,
     body: childChanges,
     reply: childReply,
     async handle(context, { actor, params, body }) {
       const child = await changeChild(context, actor, params.id, body);
-      return childView(actor, child);
+      return profileView(context.db, actor, child);
+    },
+  },
+  {
+    method: 'GET',
+    path: '/children/:id/list-history',
+    summary: "List who added or removed each of a child's allergies and medicines, latest first",
+    roles: ['guardian', 'doctor'],
+    params: idParams,
+    reply: listOf(listItemReply),
+    async handle({ db }, { actor, params }) {
+      await requireChild(db, actor, params.id, 'profile');
+      return { items: await listHistoryOf(db, params.id) };
     },
   },
   {

@@ -7,6 +7,8 @@ import { audit } from '../access/audit.js';
 import { addGuardianships, guardiansOfChild } from '../access/guardians.js';
 import { hasStatus } from '../appointments/statuses.js';
 import { upcomingCondition } from '../appointments/upcoming.js';
+import { moveListChanges } from '../children/list-changes.js';
+import { movePaperwork } from '../children/paperwork.js';
 import { releaseFile } from '../files/attachments.js';
 import { invalid, Refusal } from '../http/refusal.js';
 import { settleMainGuardian } from '../invitations/guardianships.js';
@@ -85,6 +87,8 @@ async function merge(trx, actor, from, into, grant) {
   );
   await sql`update appointments set child_id = ${into.id} where child_id = ${from.id}`.execute(trx);
   await sql`update records set child_id = ${into.id} where child_id = ${from.id}`.execute(trx);
+  await moveListChanges(trx, from.id, into.id);
+  await movePaperwork(trx, 'childId', from.id, into.id);
   const joinedThreads = await mergeThreads(trx, from.id, into.id);
 
   const update = (id, columns) => trx.updateTable('children').set(columns).where('id', '=', id);

@@ -1,5 +1,6 @@
 // Makes one guardian of two entries. Children who are then there twice are merged one by one.
 import { anyIsProtected, changeAccess, requestApproval } from '../access/approvals.js';
+import { movePaperwork } from '../children/paperwork.js';
 import { invalid, notFound } from '../http/refusal.js';
 import { handOverChildren } from '../invitations/guardianships.js';
 import { isReachable, standByAddress } from '../invitations/issue.js';
@@ -27,12 +28,18 @@ async function needsAdmin(trx, from, into) {
 
 // Only the desk's own entries are filled in: a person on the app keeps their details themselves.
 async function merge(trx, actor, from, into, grant) {
+  await movePaperwork(trx, 'guardianId', from.id, into.id);
   await handOverChildren(trx, actor, from, into, grant);
   if (!into.keptByDesk) return;
   const phones = [into.phone, into.secondPhone, from.phone, from.secondPhone];
   const [phone, secondPhone] = new Set(phones.filter(Boolean));
   const address = into.email ? {} : { email: from.email, imported: from.imported };
-  const joined = await updateUser(trx, into.id, { phone, secondPhone, ...address });
+  const joined = await updateUser(trx, into.id, {
+    phone,
+    secondPhone,
+    homeAddress: into.homeAddress ?? from.homeAddress,
+    ...address,
+  });
   if (address.email) await standByAddress(trx, actor, joined);
 }
 

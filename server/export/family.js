@@ -3,10 +3,11 @@ import { createReadStream, existsSync } from 'node:fs';
 import { Readable } from 'node:stream';
 import { EXTENSIONS } from '../../rules/files.js';
 import { hideOthersContacts } from '../access/contacts.js';
+import { listHistoryOf } from '../children/list-changes.js';
 import { accountView, findUser } from '../users/users.js';
 import { appointmentView, selectAppointments } from '../appointments/view.js';
 import { openingView, selectChartOpenings } from '../children/chart-openings.js';
-import { childrenOf, childView } from '../children/children.js';
+import { childrenOf, profileView } from '../children/children.js';
 import { pathOfFile } from '../files/disk.js';
 import { listAccess } from '../invitations/lists.js';
 import { selectConversations } from '../messages/view.js';
@@ -19,7 +20,8 @@ const README = `Your family's data
 
 account.json holds your own details. Each child has a folder under children/:
 
-  profile.json         the profile, beside its photo
+  profile.json         the profile, beside its photo and your insurance card
+  list-history.json    who added or removed each allergy and medication
   guardians.json       who has access, who let them in, and when
   visits.json          every visit
   records.json         every record; their files are in records/
@@ -71,7 +73,12 @@ async function* childEntries(db, actor, child, { nameIn, listFile }) {
 
   const photoFile = db.selectFrom('files').selectAll().where('key', '=', child.photoKey);
   const photo = listFile(folder, 'photo', await photoFile.executeTakeFirst());
-  yield textEntry(`${folder}/profile.json`, asJson({ ...childView(actor, child), photo }));
+  const profile = await profileView(db, actor, child);
+  const insuranceCard = profile.paperwork
+    .flatMap(entry => entry.insuranceCard ?? [])
+    .map(({ fileKey, mime }) => listFile(folder, 'insurance card', { key: fileKey, mime }));
+  yield textEntry(`${folder}/profile.json`, asJson({ ...profile, photo, insuranceCard }));
+  yield textEntry(`${folder}/list-history.json`, asJson(await listHistoryOf(db, child.id)));
 
   yield textEntry(`${folder}/guardians.json`, asJson(await listAccess(db, actor, child)));
 

@@ -60,6 +60,7 @@ export const releaseFile = (trx, key) =>
 export const isHeld = sql`(
   exists (select from records where file_key = files.key)
   or exists (select from children where photo_key = files.key)
+  or exists (select from paperwork where insurance_card_keys @> array[files.key])
   or exists (select from messages where attachment_key = files.key)
 )`;
 
@@ -68,11 +69,13 @@ const visibleHolders = (actor, key) => sql`
     ${hasAppointmentWith(actor.id)} as has_appointment, ${hasThreadWith(actor.id)} as has_thread
   from (
     select 'records' as need, child_id, null::uuid as doctor_id, null::uuid as clinic_id,
-      kept_from_family
+      kept_from_family, null::uuid as entered_by
       from records where file_key = ${key} and withdrawn_at is null
-    union select 'profile', id, null, null, false from children where photo_key = ${key}
+    union select 'profile', id, null, null, false, null from children where photo_key = ${key}
+    union select 'paperwork', child_id, null, null, false, guardian_id
+      from paperwork where insurance_card_keys @> array[${key}::uuid]
     union select 'thread', conversations.child_id, conversations.doctor_id, conversations.clinic_id,
-      false
+      false, null
       from messages join conversations on conversations.id = messages.conversation_id
       where attachment_key = ${key}
   ) holder

@@ -3,6 +3,7 @@ import { searchKey } from '../../rules/search-key.js';
 import { changeAccess } from '../access/approvals.js';
 import { audit } from '../access/audit.js';
 import { guardianIdsColumn, registeredChildIdsOf } from '../access/guardians.js';
+import { byId } from '../database/batching.js';
 import { readPhone } from '../users/phone.js';
 import {
   emailTaken,
@@ -12,14 +13,14 @@ import {
   lockUser,
   updateUser,
 } from '../users/users.js';
-import { childView, selectChildren } from '../children/children.js';
+import { profileViews, selectChildren } from '../children/children.js';
 import { idOfNewRow } from '../database/ids.js';
 import { notFound, Refusal } from '../http/refusal.js';
 import { standByAddress } from '../invitations/issue.js';
 import { correctAddress } from './address-correction.js';
 import { selectGuardians } from './search.js';
 
-const familyView = (actor, user, children) => ({
+const familyView = (user, children) => ({
   id: user.id,
   role: user.role,
   fullName: user.fullName,
@@ -27,11 +28,12 @@ const familyView = (actor, user, children) => ({
   emailProven: Boolean(user.emailProvenAt),
   phone: user.phone,
   secondPhone: user.secondPhone,
+  homeAddress: user.homeAddress,
   keptByDesk: user.keptByDesk,
   imported: user.imported,
   createdAt: user.createdAt,
   ...languageView(user),
-  children: children.map(child => childView(actor, child)),
+  children,
 });
 
 // Guardians with their children, in the order of `ids`.
@@ -50,11 +52,14 @@ export async function readFamilies(db, actor, ids) {
       )
       .execute(),
   ]);
+  const views = byId(await profileViews(db, actor, children));
   const childrenOf = user =>
-    children.filter(child => [child.guardianId, ...child.guardianIds].includes(user.id));
+    children
+      .filter(child => [child.guardianId, ...child.guardianIds].includes(user.id))
+      .map(child => views.get(child.id));
   return users
     .sort((one, other) => ids.indexOf(one.id) - ids.indexOf(other.id))
-    .map(user => familyView(actor, user, childrenOf(user)));
+    .map(user => familyView(user, childrenOf(user)));
 }
 
 export async function requireFamily(db, actor, guardianId) {
@@ -77,9 +82,15 @@ async function checkAddressIsFree(trx, { fullName, email }) {
 export async function registerFamily(
   context,
   actor,
-  { fullName, email, phone, language, clientId },
+  { fullName, email, phone, homeAddress, language, clientId },
 ) {
-  const columns = { fullName, email, language, phone: readPhone(phone, context.settings) };
+  const columns = {
+    fullName,
+    email,
+    homeAddress,
+    language,
+    phone: readPhone(phone, context.settings),
+  };
   const id = idOfNewRow('family', actor, clientId);
   const isRepeat = await changeAccess(context, async trx => {
     if (await trx.selectFrom('users').select('id').where('id', '=', id).executeTakeFirst())
@@ -91,13 +102,13 @@ export async function registerFamily(
     return false;
   });
   if (isRepeat) {
-    await correctContact(context, actor, id, { fullName, phone, language });
+    await correctContact(context, actor, id, { fullName, phone, homeAddress, language });
     if (email) await correctAddress(context, actor, id, email);
   }
   return id;
 }
 
-export const correctContact = (context, actor, guardianId, { fullName, phone, language }) =>
+export const correctContact = (context, actor, guardianId, { phone, ...fields }) =>
   context.transaction(async trx => {
     const user = await lockUser(trx, guardianId);
     if (user?.role !== 'guardian') throw notFound('family');
@@ -105,8 +116,7 @@ export const correctContact = (context, actor, guardianId, { fullName, phone, la
       throw new Refusal('forbidden', 'This family uses the app, and changes this in its Settings.');
     }
     await updateUser(trx, guardianId, {
-      fullName,
-      language,
+      ...fields,
       phone: readPhone(phone, context.settings),
     });
     await audit(trx, actor, 'guardian.contact_corrected', { subjectId: guardianId });

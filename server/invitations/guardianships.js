@@ -6,6 +6,7 @@ import { initialsOf } from '../access/approvals.js';
 import { audit } from '../access/audit.js';
 import { addGuardianships, guardiansOfChild } from '../access/guardians.js';
 import { lockChild } from '../children/children.js';
+import { deletePaperwork } from '../children/paperwork.js';
 import { Refusal } from '../http/refusal.js';
 import { closeAccount } from '../users/close-account.js';
 import { insertUser } from '../users/users.js';
@@ -39,9 +40,11 @@ export async function linkGuardian(trx, actor, childId, guardian, grant) {
   await recordChange(trx, actor, 'added', { childId, guardian, grant });
 }
 
-export const dropLink = (trx, childId, guardianId) =>
-  sql`delete from guardianships
+export async function dropLink(trx, childId, guardianId) {
+  await sql`delete from guardianships
     where child_id = ${childId} and guardian_id = ${guardianId}`.execute(trx);
+  await deletePaperwork(trx, { childId, guardianId });
+}
 
 // A child with nobody left stays in the register, for the desk to invite the right person.
 export async function keepInRegister(trx, actor, childId) {

@@ -61,6 +61,7 @@ export async function listAccess(db, actor, child) {
       email: guardian.email,
       phone: guardian.phone,
       secondPhone: guardian.secondPhone,
+      homeAddress: guardian.homeAddress,
       removalAsked: asked.some(({ details }) => details.guardianId === guardian.id),
     }),
   });

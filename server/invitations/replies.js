@@ -35,6 +35,7 @@ const childGuardian = z.strictObject({
   email: textOrNull.optional().describe('This and the rest are for the doctor and the desk.'),
   phone: textOrNull.optional(),
   secondPhone: textOrNull.optional(),
+  homeAddress: textOrNull.optional(),
   removalAsked: z.boolean().optional(),
 });
 

@@ -16,6 +16,7 @@ import { APPOINTMENT_BOOK_ROWS } from './appointment-book-rows.js';
 import { FAMILY_ACCESS_ROWS } from './family-access-rows.js';
 import { formWith, pdfOf } from './files.js';
 import { PASSWORD } from './people.js';
+import { PROFILE_ACCESS_ROWS } from './profile-access-rows.js';
 
 const ADMIN = ['admin'];
 const PARTIES = ['guardian', 'doctor', 'desk'];
@@ -380,6 +381,7 @@ export const ACCESS_ROWS = [
   ...adminRows,
   ...familyRows,
   ...FAMILY_ACCESS_ROWS,
+  ...PROFILE_ACCESS_ROWS,
   ...scheduleRows,
   ...APPOINTMENT_BOOK_ROWS,
   ...appointmentRows,

@@ -37,6 +37,8 @@ export const SECRETS = {
     text: '@second.example',
     seenBy: ['secondGuardian', 'doctor', ...DESKS],
   },
+  homeAddress: { text: '9 Larkspur Lane', seenBy: ['mainGuardian', 'doctor', ...DESKS] },
+  pharmacy: { text: 'Juniper Drugs', seenBy: ['mainGuardian', 'doctor', ...DESKS] },
   allergy: { text: 'Kiwifruit', seenBy: ['guardian', 'doctor'] },
   reason: { text: 'Wheezing at night', seenBy: ['guardian', 'doctor', 'desk'] },
   record: { text: 'Ferritin is low', seenBy: ['guardian', 'doctor'] },
@@ -53,6 +55,7 @@ async function addPeople(practice) {
     child,
     phone: SECRETS.phone.text,
     email: addressAt(SECRETS.address),
+    homeAddress: SECRETS.homeAddress.text,
   });
   return {
     guardian,
@@ -97,6 +100,7 @@ export async function newWorld(practice) {
     return thread;
   }
 
+  await guardian.ok.patch(`/children/${child.id}`, { pharmacy: SECRETS.pharmacy.text });
   await guardian.ok.delete(`/children/${child.id}/guardians/${removedGuardian.id}`);
   await guardian.ok.post('/invitations', { childIds: [child.id], email: invitedGuardian.email });
 

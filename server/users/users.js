@@ -26,6 +26,7 @@ export const languageView = ({ language }) => ({
 export const accountView = user => ({
   ...userView(user),
   ...languageView(user),
+  homeAddress: user.homeAddress,
   hasPassword: Boolean(user.passwordHash),
   mustChangePassword: user.mustChangePassword,
   notifications: user.notifications,

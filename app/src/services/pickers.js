@@ -1,4 +1,5 @@
-// Each picker gives { uri, name }, or null when the person backs out.
+// Each picker gives a list of { uri, name }, which is empty when the person backs out. `limit` is how
+// many are wanted. Only a phone's gallery holds the person to it.
 import { getDocumentAsync } from 'expo-document-picker';
 import {
   getMediaLibraryPermissionsAsync,
@@ -17,7 +18,7 @@ const SLIDE_AWAY_MS = 600;
 async function pickWith(picker) {
   const { assets } = await withSystemDialog(picker);
   if (Platform.OS === 'ios') await new Promise(resolve => setTimeout(resolve, SLIDE_AWAY_MS));
-  return assets?.[0] ?? null;
+  return assets ?? [];
 }
 
 export async function arePhotosDenied() {
@@ -28,22 +29,30 @@ export async function arePhotosDenied() {
 export const askForPhotos = async () =>
   (await withSystemDialog(requestMediaLibraryPermissionsAsync)).granted;
 
-export async function pickFromGallery() {
-  // "Compatible" has iOS hand over a JPEG, whichever kind of HEIF the photo is kept in.
-  const options = { mediaTypes: ['images'], preferredAssetRepresentationMode: 'compatible' };
+export async function pickFromGallery({ limit = 1 }) {
+  const options = {
+    mediaTypes: ['images'],
+    // "Compatible" has iOS hand over a JPEG, whichever kind of HEIF the photo is kept in.
+    preferredAssetRepresentationMode: 'compatible',
+    allowsMultipleSelection: limit > 1,
+    selectionLimit: limit,
+    orderedSelection: true,
+  };
   const picked = await pickWith(() => launchImageLibraryAsync(options));
-  return picked && { uri: picked.uri };
+  return picked.map(({ uri }) => ({ uri }));
 }
 
 // In a browser this is an <input capture>, which must be opened within the tap.
 export async function pickFromCameraApp() {
   const options = { mediaTypes: ['images'], cameraType: 'back' };
   const picked = await pickWith(() => launchCameraAsync(options));
-  return picked && { uri: picked.uri };
+  return picked.map(({ uri }) => ({ uri }));
 }
 
-export async function pickDocument({ imagesOnly }) {
+export async function pickDocument({ imagesOnly, limit = 1 }) {
   const type = imagesOnly ? ['image/*'] : ['image/*', PDF];
-  const picked = await pickWith(() => getDocumentAsync({ type, base64: false }));
-  return picked && { uri: picked.uri, name: picked.name };
+  const picked = await pickWith(() =>
+    getDocumentAsync({ type, multiple: limit > 1, base64: false }),
+  );
+  return picked.map(({ uri, name }) => ({ uri, name }));
 }

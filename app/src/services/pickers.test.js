@@ -12,5 +12,5 @@ test.each([pickFromGallery, pickDocument])('%p answers once the picker has gone'
   await jest.advanceTimersByTimeAsync(500);
   expect(picked).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 0 : 1);
   await jest.advanceTimersByTimeAsync(100);
-  expect(picked.mock.lastCall[0].uri).toBe('file:///a.jpg');
+  expect(picked.mock.lastCall[0][0].uri).toBe('file:///a.jpg');
 });

@@ -1,5 +1,6 @@
 import { MINUTE } from '../../../rules/calendar.js';
 import { links } from '../../../rules/links.js';
+import { msg } from '../../../rules/text.js';
 
 const fromLines = ({ childName, senderName }, named) =>
   named ? [`About: ${childName}`, `From: ${senderName}`] : [];
@@ -33,6 +34,21 @@ export const chartKinds = {
         'The doctor to whom you wrote is no longer at the practice. Please write to another doctor in the app.',
       details: ({ childName, doctorName }, named) =>
         named ? [`About: ${childName}`, `Written to: ${doctorName}`] : [],
+    },
+  },
+
+  lists_changed: {
+    series: 'lists',
+    toggle: 'records',
+    title: ({ childName }) =>
+      msg("{{child}}'s allergies or medications changed", { child: childName }),
+    text: ({ senderName }) =>
+      msg('{{doctor}} updated them. Please take a look.', { doctor: senderName }),
+    path: ({ childId }) => links.child(childId),
+    mail: {
+      subject: () => msg("Your child's profile was updated"),
+      opening: () => msg("The doctor updated your child's profile. Please take a look in the app."),
+      details: fromLines,
     },
   },
 

@@ -1,7 +1,8 @@
 import { TOPICS } from '../../../rules/topics.js';
-import { audiencesOfChild } from '../audiences.js';
+import { findUser } from '../../users/users.js';
+import { audiencesOfChild, findChildToTell } from '../audiences.js';
 import { markStale } from '../frames.js';
-import { withdrawNotices } from '../notify.js';
+import { notify, withdrawNotices } from '../notify.js';
 
 // Visits and threads show the child's name too.
 const PROFILE = [TOPICS.children, TOPICS.appointments, TOPICS.conversations];
@@ -10,6 +11,18 @@ const PROFILE = [TOPICS.children, TOPICS.appointments, TOPICS.conversations];
 export const childListeners = {
   async 'child.changed'(context, trx, { childId }) {
     markStale(context, trx, await audiencesOfChild(trx, childId), PROFILE);
+  },
+
+  async 'child.lists_changed'(context, trx, { actor, child }) {
+    if (actor.role !== 'doctor') return;
+    const { childName, guardianIds } = await findChildToTell(trx, child.id);
+    const { fullName: senderName } = await findUser(trx, actor.id);
+    await notify(context, trx, {
+      kind: 'lists_changed',
+      to: guardianIds,
+      childId: child.id,
+      facts: { childName, senderName },
+    });
   },
 
   async 'child.deleted'(context, trx, { childId }) {

@@ -1,10 +1,11 @@
 import { Sheet } from '../common';
 import { FileSources } from './FileSources';
 
-// The sheet stays open behind the system's picker, and closes once the chosen file is accepted.
-export function FilePicker({ visible, title, imagesOnly, onPicked, onClose }) {
-  async function accept(file) {
-    await onPicked(file);
+// Gives up to `limit` files, by default one, to `onPicked(...files)`. The sheet stays open behind the
+// system's picker, and closes once they are accepted.
+export function FilePicker({ visible, title, imagesOnly, limit, onPicked, onClose }) {
+  async function accept(...files) {
+    await onPicked(...files);
     onClose();
   }
 
@@ -13,7 +14,7 @@ export function FilePicker({ visible, title, imagesOnly, onPicked, onClose }) {
       visible={visible}
       title={title ?? (imagesOnly ? 'Add a photo' : 'Add a file')}
       onClose={onClose}>
-      <FileSources imagesOnly={imagesOnly} onPicked={accept} />
+      <FileSources imagesOnly={imagesOnly} limit={limit} onPicked={accept} />
     </Sheet>
   );
 }

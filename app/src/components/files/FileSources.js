@@ -9,8 +9,8 @@ const NO_PHOTOS = 'Access to photos is off. Allow it in your settings, or choose
 const NO_CAMERA = 'The camera is not available. Allow it in your settings, or choose a file.';
 
 // The camera, the gallery and the device's files, as rows.
-export function FileSources({ imagesOnly, onPicked }) {
-  const choice = useFileChoice({ imagesOnly, onPicked });
+export function FileSources({ imagesOnly, limit, onPicked }) {
+  const choice = useFileChoice({ imagesOnly, limit, onPicked });
   const [camera, setCamera] = useState('closed');
   const kinds = imagesOnly ? 'JPEG or PNG' : 'PDF, JPEG or PNG';
   const accessProblem = choice.photosDenied ? NO_PHOTOS : camera === 'unavailable' && NO_CAMERA;

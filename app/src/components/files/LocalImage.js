@@ -1,6 +1,6 @@
-import { useLocalFile } from '../../hooks/files/useFileContent';
+import { useFile } from '../../hooks/files/useFileContent';
 import { Picture } from './Picture';
 
 export function LocalImage({ file, ...picture }) {
-  return <Picture content={useLocalFile(file)} {...picture} />;
+  return <Picture content={useFile(file)} {...picture} />;
 }

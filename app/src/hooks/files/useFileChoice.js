@@ -7,10 +7,28 @@ import {
   pickFromGallery,
 } from '../../services/pickers';
 import { prepareFile } from '../../services/prepareFile';
+import { t } from '../../utils/i18n';
+import { toast } from '../../utils/toast';
 
-// Picks from the camera, the gallery or the files. A valid file goes to `onPicked(file)`; any other
-// sets `error`.
-export function useFileChoice({ imagesOnly, onPicked }) {
+// One at a time, since a large photo takes much memory to scale. Gives the usable `files`, and the
+// `problem` of the first that is left out.
+async function prepareFiles(picked, { imagesOnly, limit }) {
+  const files = [];
+  let problem;
+  for (const one of picked) {
+    try {
+      if (files.length === limit) throw new Error(t('There is no room for more.'));
+      files.push(await prepareFile(one, { imagesOnly }));
+    } catch (error) {
+      problem ??= error;
+    }
+  }
+  return { files, problem };
+}
+
+// Picks up to `limit` files from the camera, the gallery or the device. Those that can be used go to
+// `onPicked(...files)`, and a toast tells of the rest. If none can be used, `error` says why.
+export function useFileChoice({ imagesOnly, limit = 1, onPicked }) {
   const [photosDenied, setPhotosDenied] = useState(false);
   const [{ busy, error }, setState] = useState({});
 
@@ -22,9 +40,17 @@ export function useFileChoice({ imagesOnly, onPicked }) {
     setState({});
     try {
       const picked = await pick();
-      if (!picked) return;
+      if (picked.length === 0) return;
       setState({ busy: true });
-      await onPicked(await prepareFile(picked, { imagesOnly }));
+      const { files, problem } = await prepareFiles(picked, { imagesOnly, limit });
+      if (files.length === 0) throw problem;
+      await onPicked(...files);
+      if (problem) {
+        const counts = { added: files.length, chosen: picked.length };
+        toast(`${t('Added {{added}} of {{chosen}} files.', counts)} ${problem.message}`, {
+          tone: 'bad',
+        });
+      }
       setState({});
     } catch (problem) {
       setState({ error: problem });
@@ -32,18 +58,18 @@ export function useFileChoice({ imagesOnly, onPicked }) {
   }
 
   async function pickIfAllowed() {
-    if (await askForPhotos()) return pickFromGallery();
+    if (await askForPhotos()) return pickFromGallery({ limit });
     setPhotosDenied(true);
-    return null;
+    return [];
   }
 
   return {
     photosDenied,
     busy,
     error,
-    fromCamera: photo => take(() => photo),
+    fromCamera: photo => take(() => [photo]),
     fromCameraApp: () => take(pickFromCameraApp),
     fromGallery: () => take(pickIfAllowed),
-    fromFiles: () => take(() => pickDocument({ imagesOnly })),
+    fromFiles: () => take(() => pickDocument({ imagesOnly, limit })),
   };
 }

@@ -14,12 +14,17 @@ function useContent(options) {
 export const useStoredFile = (fileKey, { thumb = false } = {}) =>
   useContent({ ...storedFileQuery(fileKey, thumb), enabled: Boolean(fileKey) });
 
-export const useLocalFile = file =>
-  useContent({
-    ...CONTENT_QUERY,
-    queryKey: queryKeys.files.local(file.keptAs ?? file.uri),
-    queryFn: () => contentOf(file),
-  });
+const localFileQuery = file => ({
+  ...CONTENT_QUERY,
+  queryKey: queryKeys.files.local(file.keptAs ?? file.uri),
+  queryFn: () => contentOf(file),
+});
+
+// `file` is on the server if it has a `fileKey`, and otherwise on this device.
+export const useFile = (file, { thumb = false } = {}) =>
+  useContent(file.fileKey ? storedFileQuery(file.fileKey, thumb) : localFileQuery(file));
+
+export const idOfFile = file => file.fileKey ?? file.keptAs ?? file.uri;
 
 // For an Image's or an Avatar's `source`; undefined until it is there.
 export function useImageSource(fileKey, options) {

@@ -1,0 +1,17 @@
+import { useState } from 'react';
+import { uploadFile } from '../../services/files';
+
+// Gives `keysOf(files, { onProgress, signal })`, which uploads picked files in order and resolves to
+// their keys. A form that is sent again after an error does not upload the same file twice.
+export function useUploads() {
+  const [uploaded] = useState(() => new Map());
+
+  return async function keysOf(files, { onProgress, signal } = {}) {
+    for (const [index, file] of files.entries()) {
+      if (file.fileKey || uploaded.has(file.uri)) continue;
+      const report = share => onProgress?.((index + share) / files.length);
+      uploaded.set(file.uri, (await uploadFile(file, { onProgress: report, signal })).fileKey);
+    }
+    return files.map(file => file.fileKey ?? uploaded.get(file.uri));
+  };
+}
