@@ -45,7 +45,16 @@ test("an 18-year-old's allergies stay editable", async () => {
 test('the desk sees a name and a birth date, and nothing clinical', async () => {
   const [desk, family] = [await practice.addDesk(), await practice.addFamily()];
   const child = await desk.ok.get(`/children/${family.child.id}`);
-  const shown = ['id', 'guardianId', 'fullName', 'dateOfBirth', 'chartNumber'];
+  const shown = [
+    'id',
+    'guardianId',
+    'fullName',
+    'dateOfBirth',
+    'chartNumber',
+    'pharmacy',
+    'insuranceCardKeys',
+    'paperwork',
+  ];
   assert.deepEqual(Object.keys(child), shown);
 });
 

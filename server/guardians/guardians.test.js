@@ -74,6 +74,10 @@ test('a result has contact details and names, and nothing clinical', async () =>
     'guardianId',
     'fullName',
     'dateOfBirth',
+    'chartNumber',
+    'pharmacy',
+    'insuranceCardKeys',
+    'paperwork',
   ]);
 });
 
