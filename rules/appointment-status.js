@@ -7,7 +7,7 @@ export const QUEUED_STATUSES = ['checked_in', 'waiting', 'in_consult'];
 export const OPEN_STATUSES = ['booked', ...QUEUED_STATUSES];
 
 export const CUTOFF_HOURS = 2;
-const CHECK_IN_MINUTES = 30;
+export const CHECK_IN_MINUTES = 30;
 const NO_SHOW_MINUTES = 15;
 const CARRY_OVER_HOURS = 3;
 
@@ -34,6 +34,27 @@ export const isRoomOpen = ({ status, type }) => status === 'in_consult' && isCal
 
 export const checkInOpensAt = appointment =>
   new Date(appointment.startsAt) - CHECK_IN_MINUTES * MINUTE;
+
+// Check-in stays open past the later of the booked and the likely time. Once the family's turn has
+// come, the server fixes the time (rules/missed.js).
+export function checkInClosesAt({ checkInClosesAt: fixed, startsAt, forecast }) {
+  if (fixed) return +new Date(fixed);
+  const dueAt = Math.max(new Date(startsAt), new Date(forecast?.likelyAt ?? startsAt));
+  return dueAt + CHECK_IN_MINUTES * MINUTE;
+}
+
+// It was checked in with a sibling, and joins the queue by itself at `joinsAt`.
+export const joinsLater = ({ status, joinsAt }) => status === 'booked' && Boolean(joinsAt);
+
+export const isCheckedIn = appointment =>
+  appointment.status === 'checked_in' || joinsLater(appointment);
+
+// Nobody has marked it as a no-show yet, but only the desk can still check it in.
+export const isMissed = (appointment, now) =>
+  appointment.status === 'booked' &&
+  isInClinic(appointment.type) &&
+  !joinsLater(appointment) &&
+  now > checkInClosesAt(appointment);
 
 // Whether Home shows the queue card. Check-in for a visit just after midnight opens the day before.
 export const hasQueueCard = (appointment, now) =>
@@ -88,7 +109,7 @@ const inCheckInWindow = (appointment, now) =>
     `Check-in opens ${CHECK_IN_MINUTES} minutes before the visit.`,
   ) ??
   unless(
-    minutesSinceStart(appointment, now) <= CHECK_IN_MINUTES,
+    !isMissed(appointment, now),
     'staff_only',
     `The visit was due over ${CHECK_IN_MINUTES} minutes ago, so only the front desk can check you in. ${contactSentence(appointment)}`,
   );
@@ -115,12 +136,8 @@ const isWalkIn = ({ scheduled }) =>
 
 const isAway = ({ queue }) => unless(queue?.away, 'wrong_status', 'This family is here.');
 
-const notYetCalledIn = ({ queue }, now) =>
-  unless(
-    !queue?.away || !queue.comeInAt || new Date(queue.comeInAt) > now,
-    'wrong_status',
-    'It is time to come in, so the wait cannot be changed.',
-  );
+const awaitsJoining = appointment =>
+  unless(joinsLater(appointment), 'wrong_status', STATUS_MESSAGES.booked);
 
 const hadTimeToCome = ({ queue: { comeInAt, travelMinutes } }, now) =>
   unless(
@@ -160,8 +177,9 @@ const STEPS = [
   ['check-in',      'staff',    ['no_show'],               queued,       [onAppointmentDay]],
   ['undo-check-in', 'staff',    ['checked_in'],            unqueued,     [isCurrent]],
   ['undo-check-in', 'staff',    ['waiting'],               unqueued,     [isWalkIn, isCurrent]],
-  ['wait-elsewhere','guardian', ['checked_in'],            'checked_in', [onAppointmentDay, notYetCalledIn]],
-  ['wait-elsewhere','staff',    ['checked_in'],            'checked_in', [onAppointmentDay, notYetCalledIn]],
+  ['undo-check-in', 'staff',    ['booked'],                'booked',     [awaitsJoining]],
+  ['wait-elsewhere','guardian', ['checked_in'],            'checked_in', [onAppointmentDay]],
+  ['wait-elsewhere','staff',    ['checked_in'],            'checked_in', [onAppointmentDay]],
   ['arrive',        'guardian', ['checked_in'],            'checked_in', [isAway, isCurrent]],
   ['arrive',        'staff',    ['checked_in'],            'checked_in', [isAway, isCurrent]],
   ['start',         'doctor',   ['checked_in', 'waiting'], 'in_consult', [onAppointmentDay]],

@@ -57,7 +57,11 @@ function remainderOf(child, { shape }) {
 }
 
 // Those who have not come yet are those who come later than now, and those who never do.
-function expectationOf(appointment, startsAt, { arrivals, noShowRate }) {
+function expectationOf(appointment, minutesTo, { arrivals, noShowRate }) {
+  const startsAt = minutesTo(appointment.startsAt);
+  if (appointment.joinsAt) {
+    return { absence: 0, arrivalAt: () => Math.max(0, minutesTo(appointment.joinsAt)) };
+  }
   if (isCall(appointment.type)) {
     return { absence: noShowRate, arrivalAt: () => Math.max(0, startsAt) };
   }
@@ -92,7 +96,7 @@ function childrenOf(appointments, { periods }, pace, minutesTo) {
     taken.add(key);
     const startsAt = minutesTo(appointment.startsAt);
     const isExpected = appointment.status === 'booked';
-    const expectation = isExpected ? expectationOf(appointment, startsAt, pace) : null;
+    const expectation = isExpected ? expectationOf(appointment, minutesTo, pace) : null;
     const journey = journeyOf(appointment, minutesTo);
     return {
       id: appointment.id,

@@ -1,6 +1,7 @@
 // What each family is told of its wait: one answer, whose parts agree with one another.
 import { MINUTE } from './calendar.js';
 import { forecastOf } from './forecast.js';
+import { checkInDeadlineOf } from './missed.js';
 import { paceOf } from './pace.js';
 import { inQueueOrder, isAway, slotMinutesOf } from './queue.js';
 import { nextInLine } from './next-in-line.js';
@@ -59,13 +60,15 @@ function comeInTimeOf(entry, forecast, now) {
   return new Date(Math.max(now, toStep(now + (forecast.turn - entry.travelMinutes) * MINUTE)));
 }
 
-// Gives a Map from the id of each of a day's appointments to its `{ queue, forecast }`, as the API
-// has them. `day` is as in rules/breaks.js.
+// Gives a Map from the id of each of a day's appointments to its `{ queue, forecast,
+// checkInClosesAt }`, as the API has them. `day` is as in rules/breaks.js.
 export function waitsOf(day, instant) {
   // Servers whose clocks differ by moments still agree.
   const now = instant - (instant % MINUTE);
   const pace = paceOf(day.history);
-  const forecasts = forecastOf(day, pace, now);
+  const deadlines = new Map(day.appointments.map(one => [one, checkInDeadlineOf(one, day, now)]));
+  const stillDue = day.appointments.filter(one => now <= (deadlines.get(one) ?? Infinity));
+  const forecasts = forecastOf({ ...day, appointments: stillDue }, pace, now);
   const forecastFor = ({ id, doctorAway }) => (doctorAway ? null : forecasts.get(id));
 
   const waits = new Map();
@@ -74,6 +77,7 @@ export function waitsOf(day, instant) {
     waits.set(appointment.id, {
       queue: null,
       forecast: minutes ? clockTimesOf(minutes, now) : null,
+      checkInClosesAt: deadlines.get(appointment),
     });
   }
   const next = nextInLine(day, instant);

@@ -114,6 +114,21 @@ test('while a queue stands still, no card flips between the sum of the slots and
   }
 });
 
+test('a visit is missed 30 minutes after its turn came, however late the doctor was', () => {
+  const overdue = appointment(2, 'booked', '09:15', { enteredAt: null });
+  const waitAt = (time, day) => waitsOf(day, at(time)).get(2);
+  assert.deepEqual(waitAt('09:20', dayOf([overdue])).checkInClosesAt, new Date(at('09:45')));
+  assert.ok(waitAt('09:45', dayOf([overdue])).forecast);
+  assert.equal(waitAt('09:46', dayOf([overdue])).forecast, null);
+
+  const long = appointment(1, 'in_consult', '09:00', { calledAt: at('09:00') });
+  const meanwhile = waitAt('10:10', dayOf([long, overdue]));
+  assert.ok(meanwhile.forecast && meanwhile.checkInClosesAt === null);
+  const after = dayOf([overdue], { history: [{ ...long, slotMinutes: 15, consultMinutes: 75 }] });
+  assert.deepEqual(waitAt('10:20', after).checkInClosesAt, new Date(at('10:45')));
+  assert.equal(waitAt('14:00', after).forecast, null);
+});
+
 test('on any day the parts of a card agree, and two servers give the same', () => {
   const visit = fc.record({
     status: fc.constantFrom('booked', 'checked_in', 'checked_in', 'no_show'),
@@ -137,8 +152,9 @@ test('on any day the parts of a card agree, and two servers give the same', () =
     assert.deepEqual(waitsOf({ ...day }, now + 900), waits);
 
     for (const { id, status } of appointments) {
-      const { queue, forecast } = waits.get(id);
-      assert.equal(Boolean(forecast), status === 'booked' || status === 'checked_in');
+      const { queue, forecast, checkInClosesAt } = waits.get(id);
+      const isExpected = status === 'booked' && now <= (checkInClosesAt ?? Infinity);
+      assert.equal(Boolean(forecast), isExpected || status === 'checked_in');
       if (!forecast) continue;
       const { earliestAt, likelyAt, latestAt } = forecast;
       assert.ok(earliestAt <= likelyAt && likelyAt <= latestAt && likelyAt >= now);

@@ -1,5 +1,7 @@
 import * as z from 'zod';
 import { MAX_REASON_LENGTH, PURPOSES } from '../booking.js';
+import { schemaMsg } from '../text.js';
+import { MAX_ALONG_WITH } from '../trips.js';
 import { attempt, id, instant, text, appointmentType, yesOrNo } from './common.js';
 
 export const purpose = z.enum(PURPOSES, 'Choose sick, checkup or any.');
@@ -7,6 +9,13 @@ export const purpose = z.enum(PURPOSES, 'Choose sick, checkup or any.');
 const reason = text('the reason for the visit', MAX_REASON_LENGTH);
 
 export const appointmentReason = reason.nullish().transform(typed => typed ?? '');
+
+// The ids of the trip's other visits, as its user saw them.
+export const alongWith = z
+  .array(id, schemaMsg('List the other visits by their ids.'))
+  .max(MAX_ALONG_WITH, schemaMsg('Choose at most {{most}} other visits.', { most: MAX_ALONG_WITH }))
+  .nullish()
+  .transform(ids => ids ?? []);
 
 export const newBooking = z.object({
   childId: id,

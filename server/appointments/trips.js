@@ -1,0 +1,49 @@
+// The visits that a family makes together (rules/trips.js), as rows of `selectAppointments`.
+import { sql } from 'kysely';
+import { msg } from '../../rules/text.js';
+import { tripOf } from '../../rules/trips.js';
+import { registeredChildIdsOf } from '../access/guardians.js';
+import { invalid } from '../http/refusal.js';
+import { requireAppointment, selectAppointments } from './view.js';
+
+// Whose trips a visit is part of. A child who awaits an invitation has only the desk's contact.
+export const travelersOf = ({ guardianIds, guardianId }) =>
+  guardianIds.length > 0 ? guardianIds : [guardianId];
+
+export async function visitsOfGuardian(db, guardianId, date) {
+  const rows = await selectAppointments(db)
+    .where(sql`a.child_id = any(${registeredChildIdsOf(guardianId)})`)
+    .where('a.date', '=', date)
+    .execute();
+  return rows.filter(row => travelersOf(row).includes(guardianId));
+}
+
+async function isOneTrip(db, actor, rows) {
+  // A visit that was canceled meanwhile is the action's to refuse, in words that say so.
+  const named = rows.map(row => ({ ...row, status: 'booked' }));
+  const isNamed = ({ id }) => named.some(row => row.id === id);
+  const links = others =>
+    tripOf(named[0], [...named, ...others]).filter(isNamed).length === named.length;
+  const guardianIds = travelersOf(rows[0])
+    .filter(id => rows.every(row => travelersOf(row).includes(id)))
+    .filter(id => actor.role !== 'guardian' || id === actor.id);
+  if (guardianIds.length > 0 && links([])) return true;
+  // The visit of a child who was unticked may be what links the others.
+  for (const guardianId of guardianIds) {
+    const visits = await visitsOfGuardian(db, guardianId, rows[0].date);
+    if (links(visits.filter(visit => !isNamed(visit)))) return true;
+  }
+  return false;
+}
+
+// Gives the rows of the visits that a request names `alongWith` this one, or refuses.
+export async function requireAlong(db, actor, appointment, alongWith = []) {
+  const ids = [...new Set(alongWith.map(id => id.toLowerCase()))];
+  const others = await Promise.all(
+    ids.filter(id => id !== appointment.id).map(id => requireAppointment(db, actor, id)),
+  );
+  if (others.length === 0 || (await isOneTrip(db, actor, [appointment, ...others]))) return others;
+  throw invalid({
+    alongWith: msg('These visits are not on the same trip. Check their times, and try again.'),
+  });
+}
