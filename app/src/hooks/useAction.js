@@ -4,9 +4,13 @@ import {
   useMutation,
   useQueryClient,
 } from '@tanstack/react-query';
-import { useCallback, useRef } from 'react';
-import { offline } from '../services/ApiError';
+import { useCallback, useEffect, useRef } from 'react';
+import { notDone, offline, outcomeUnknown, perhapsSaved } from '../services/ApiError';
+import { lookOnce, lookWhenReachable } from '../services/lostReply';
 import { refetch } from '../services/queryCache';
+import { socket } from '../services/socket';
+import { t } from '../utils/i18n';
+import { noteOwnChange } from '../utils/ownChanges';
 import { toast } from '../utils/toast';
 
 const isSame = (one, other) => replaceEqualDeep(one, other) === one;
@@ -14,33 +18,81 @@ const isSame = (one, other) => replaceEqualDeep(one, other) === one;
 const toastError = error => toast(error.message, { tone: 'bad' });
 
 // A change on the server. With no connection it is refused at once, never queued.
-// `run(input)` never throws: a failure goes to `error` and `onError`, by default a toast.
-// The `invalidates` query keys are fetched again after a failure too, which often means that
-// the screen was out of date. A run that repeats the one under way is ignored.
+// `run(input)` never throws: a failure goes to `error` and `onError`, by default a toast. A run
+// that repeats the one under way is ignored.
+// - `invalidates` are query keys to fetch again. That happens after a failure too, which often
+//   means that the screen was out of date.
+// - `pushed` are keys that the socket updates. They are fetched only if it cannot have done so.
+// - `findResult(input)` asks the server whether a change whose reply was lost has been made. It
+//   resolves to the result if so, and otherwise to false.
 export function useAction(perform, options = {}) {
-  const { invalidates = [], onSuccess, onError = toastError, whenOffline = offline } = options;
+  const { invalidates = [], pushed = [], findResult, onSuccess } = options;
+  const { onError = toastError, whenOffline = offline } = options;
   const queryClient = useQueryClient();
-  const underWay = useRef(null);
+  const lastRun = useRef(null);
+  const isMounted = useRef(true);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => void (isMounted.current = false);
+  }, []);
+
+  // A form keeps its error beside its button, and is settled by sending it again.
+  const reportsOutcome = Boolean(findResult) || onError === toastError;
+  const lookFor = input => findResult && (async () => ({ result: await findResult(input) }));
+  const fetchAgain = keys => Promise.all(keys.map(key => refetch(queryClient, key)));
+
+  async function send(input) {
+    if (!onlineManager.isOnline()) throw whenOffline();
+    try {
+      return await perform(input);
+    } catch (error) {
+      if (!error.details?.mayHaveActed) throw error;
+      const found = findResult && (await lookOnce(lookFor(input)));
+      if (!found) throw reportsOutcome ? outcomeUnknown() : perhapsSaved();
+      if (!found.result) throw notDone();
+      return found.result;
+    }
+  }
+
+  async function settleLostReply(input) {
+    const thisRun = lastRun.current;
+    const found = await lookWhenReachable(queryClient, lookFor(input));
+    await fetchAgain([...invalidates, ...pushed]);
+    if (!found || !reportsOutcome || lastRun.current !== thisRun) return;
+    mutation.reset();
+    if (!findResult) {
+      const message = t('The answer was lost. This screen is up to date now, so check it.');
+      return toast(message, { tone: 'note' });
+    }
+    if (!found.result) return toastError(notDone());
+    toast(t('Your last change went through.'));
+    // Someone who has moved on must not be taken to another screen.
+    if (isMounted.current) onSuccess?.(found.result, input);
+  }
 
   const mutation = useMutation({
-    mutationFn: async input => {
-      try {
-        if (!onlineManager.isOnline()) throw whenOffline();
-        return await perform(input);
-      } finally {
-        if (underWay.current?.input === input) underWay.current = null;
-      }
-    },
+    mutationFn: input =>
+      send(input).finally(() => {
+        if (lastRun.current.input === input) lastRun.current.isOver = true;
+      }),
     onSuccess: (result, input) => onSuccess?.(result, input),
-    onError: (error, input) => onError?.(error, input),
-    onSettled: () => invalidates.forEach(key => refetch(queryClient, key)),
+    onError(error, input) {
+      if (error.details?.mayHaveActed) settleLostReply(input);
+      return onError?.(error, input);
+    },
+    onSettled(_result, error) {
+      const isPushed = !error && socket.status() === 'ready';
+      noteOwnChange();
+      fetchAgain(isPushed ? invalidates : [...invalidates, ...pushed]).then(noteOwnChange);
+    },
   });
 
   const { mutate } = mutation;
   const run = useCallback(
     input => {
-      if (underWay.current && isSame(underWay.current.input, input)) return;
-      underWay.current = { input };
+      const last = lastRun.current;
+      if (last && !last.isOver && isSame(last.input, input)) return;
+      lastRun.current = { input };
       mutate(input);
     },
     [mutate],

@@ -6,8 +6,8 @@ import { useDebounced } from '../../hooks/useDebounced';
 import { useNow } from '../../hooks/useNow';
 import { NEEDS_REPLY } from '../../utils/threadLabels';
 import { EmptyState, Segments } from '../common';
-import { PagedList } from '../common/PagedList';
 import { SearchField } from '../inputs';
+import { HeldPagedList } from '../lists/HeldPagedList';
 import { OrphanedMessages } from './OrphanedMessages';
 import { StuckMessagesNotice } from './StuckMessagesNotice';
 import { ThreadRow } from './ThreadRow';
@@ -60,8 +60,9 @@ export function ThreadList({ viewId, onChooseView, openId, onOpen }) {
   );
 
   return (
-    <PagedList
+    <HeldPagedList
       query={threads}
+      scope={`${viewId} ${q}`}
       keyExtractor={thread => thread.key}
       header={header}
       renderItem={thread => (

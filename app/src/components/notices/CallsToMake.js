@@ -1,15 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useHeldList } from '../../hooks/lists/useHeldList';
 import { useCallsToMake, useTickOffCall } from '../../hooks/notices/useCallsToMake';
 import { Button, EmptyState, Notice, Sheet, Text } from '../common';
 import { GuardianContacts } from '../guardians/GuardianContacts';
+import { HeldRow } from '../lists/HeldRow';
 
 function CallToMake({ call: { id, say, appointment }, onOpen }) {
   const tickOff = useTickOffCall();
   const { fullName } = appointment.child;
   return (
-    <View role="listitem" className="gap-1 border-t border-line py-3">
+    <View className="gap-1 border-t border-line py-3">
       <Text variant="strong">{fullName}</Text>
       <GuardianContacts of={appointment} />
       <Text className="rounded-lg bg-inset p-3">{say}</Text>
@@ -38,6 +40,7 @@ function CallToMake({ call: { id, say, appointment }, onOpen }) {
 export function CallsToMake() {
   const navigation = useNavigation();
   const calls = useCallsToMake().data ?? [];
+  const { rows, hold } = useHeldList(calls);
   const [isOpen, setOpen] = useState(false);
 
   function openAppointment(appointmentId) {
@@ -65,10 +68,12 @@ export function CallsToMake() {
         </Notice>
       ) : null}
       <Sheet visible={isOpen} title="To phone" onClose={() => setOpen(false)}>
-        {calls.length > 0 ? (
-          <View role="list">
-            {calls.map(call => (
-              <CallToMake key={call.id} call={call} onOpen={openAppointment} />
+        {rows.length > 0 ? (
+          <View role="list" {...hold.props}>
+            {rows.map(({ key, item, isGone }, place) => (
+              <HeldRow key={key} id={key} role="listitem" {...{ place, isGone }}>
+                <CallToMake call={item} onOpen={openAppointment} />
+              </HeldRow>
             ))}
           </View>
         ) : (

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { formatLocalDate } from '../../../../rules/clinic-time.js';
 import { MAX_APPROVALS_AT_ONCE } from '../../../../rules/schemas/invitations.js';
 import { Button, Card, confirm, EmptyState, Notice, Screen, Text } from '../../components/common';
-import { PagedList } from '../../components/common/PagedList';
+import { HeldPagedList } from '../../components/lists/HeldPagedList';
 import { useApprovals, useApprove, useDecline } from '../../hooks/admin/useApprovals';
 
 function RequestCard({ request, approve }) {
@@ -62,7 +62,7 @@ export default function Approvals() {
       subtitle="What the front desk may not do alone"
       scroll={false}
       footer={ids.length > 1 && approveAll}>
-      <PagedList
+      <HeldPagedList
         query={requests}
         renderItem={request => <RequestCard {...{ request, approve }} />}
         empty={<EmptyState icon="verified-user" message="Nothing waits for your approval." />}
