@@ -5,8 +5,14 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import { useCallback, useEffect, useRef } from 'react';
-import { notDone, offline, outcomeUnknown, perhapsSaved } from '../services/ApiError';
-import { lookOnce, lookWhenReachable } from '../services/lostReply';
+import { offline } from '../services/ApiError';
+import {
+  lookOnce,
+  lookWhenReachable,
+  notDone,
+  outcomeUnknown,
+  perhapsSaved,
+} from '../services/lostReply';
 import { refetch } from '../services/queryCache';
 import { socket } from '../services/socket';
 import { t } from '../utils/i18n';

@@ -13,5 +13,12 @@ export const bookAppointment = booking => api.post('/appointments', booking);
 export const rescheduleAppointment = (appointmentId, time) =>
   api.post(`/appointments/${appointmentId}/reschedule`, time);
 
+// The visit if it is at this time now, and otherwise false.
+export async function findMoved(appointmentId, { startsAt, doctorId }) {
+  const appointment = await fetchAppointment(appointmentId);
+  const hasTime = Date.parse(appointment.startsAt) === Date.parse(startsAt);
+  return hasTime && (!doctorId || appointment.doctorId === doctorId) && appointment;
+}
+
 export const addWalkIn = appointment =>
   api.post('/appointments/unscheduled', { ...appointment, type: 'clinic' });

@@ -2,11 +2,24 @@
 // again unless the person asks.
 import { MutationObserver } from '@tanstack/react-query';
 import { isUnanswered } from '../utils/errors';
+import { t } from '../utils/i18n';
 import { api } from './api';
+import { ApiError } from './ApiError';
 import { currentToken } from './session';
 
 const FIRST_LOOK_MS = 2000;
 const LOOK_AGAIN_MS = 3000;
+
+const unknown = message => new ApiError({ code: 'unreachable', message, mayHaveActed: true });
+
+export const outcomeUnknown = () =>
+  unknown(t("No answer came, so we don't know if that worked. We will check as soon as we can."));
+
+export const perhapsSaved = () =>
+  unknown(t("Can't connect, so we don't know if this went through. Try again to make sure."));
+
+export const notDone = () =>
+  new ApiError({ code: 'not_done', message: t('That did not go through. Try again.') });
 
 // Gives what `look` finds, or null if the server does not answer at once.
 export function lookOnce(look) {

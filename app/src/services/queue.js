@@ -4,7 +4,8 @@ export const fetchDesk = () => api.get('/queues');
 
 export const fetchQueue = doctorId => api.get(`/doctors/${doctorId}/queue`);
 
-export const callNext = doctorId => api.post(`/doctors/${doctorId}/queue/call-next`);
+export const callNext = (doctorId, appointmentId) =>
+  api.post(`/doctors/${doctorId}/queue/call-next`, { appointmentId });
 
 // Without `toPosition` it is a skip.
 export const moveEntry = (doctorId, entry) =>

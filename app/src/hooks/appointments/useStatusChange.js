@@ -2,15 +2,18 @@ import { useSession } from '../../context/SessionContext';
 import { changeStatus } from '../../services/appointments';
 import { queryKeys } from '../../services/queryKeys';
 import { callNext } from '../../services/queue';
+import { findStepTaken } from '../../services/stepTaken';
 import { useOpenCall } from '../calls/useOpenCall';
 import { useAction } from '../useAction';
 
 // When a status change opens a call room, this takes the doctor to the call.
-function useStatusMutation(perform, onDone, onError) {
+function useStatusMutation(perform, findResult, onDone, onError) {
   const openCall = useOpenCall();
   const isDoctor = useSession().user.role === 'doctor';
   return useAction(perform, {
-    invalidates: [queryKeys.appointments.all, queryKeys.queue.all],
+    invalidates: [queryKeys.appointments.all],
+    pushed: [queryKeys.queue.all],
+    findResult,
     onError,
     onSuccess(appointment) {
       if (appointment.roomOpen && isDoctor) openCall(appointment.id);
@@ -20,9 +23,18 @@ function useStatusMutation(perform, onDone, onError) {
 }
 
 export const useStatusChange = (id, action, onDone, onError) =>
-  useStatusMutation(fields => changeStatus(id, action, fields), onDone, onError);
+  useStatusMutation(
+    fields => changeStatus(id, action, fields),
+    fields => findStepTaken(id, action, fields),
+    onDone,
+    onError,
+  );
 
+// `run` takes the id of the visit that the doctor saw was next.
 export function useCallNext() {
   const { user } = useSession();
-  return useStatusMutation(() => callNext(user.id));
+  return useStatusMutation(
+    id => callNext(user.id, id),
+    id => findStepTaken(id, 'start'),
+  );
 }

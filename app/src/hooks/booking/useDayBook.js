@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { MINUTE } from '../../../../rules/calendar.js';
-import { rescheduleAppointment } from '../../services/appointments';
+import { findMoved, rescheduleAppointment } from '../../services/appointments';
 import { fetchDayBook } from '../../services/booking';
 import { printHtml } from '../../services/print';
 import { queryKeys } from '../../services/queryKeys';
@@ -22,6 +22,7 @@ export const printDay = html =>
 
 export const useMoveAppointment = onSuccess =>
   useAction(({ id, ...time }) => rescheduleAppointment(id, time), {
+    findResult: ({ id, ...time }) => findMoved(id, time),
     invalidates: [queryKeys.appointments.all, queryKeys.slots.all],
     onSuccess,
   });

@@ -1,4 +1,4 @@
-import { rescheduleAppointment } from '../../services/appointments';
+import { findMoved, rescheduleAppointment } from '../../services/appointments';
 import { queryKeys } from '../../services/queryKeys';
 import { toast } from '../../utils/toast';
 import { useAction } from '../useAction';
@@ -8,6 +8,7 @@ const LOST = 'Another family has just taken that time. You keep your visit, and 
 // Moves a visit to the earlier time that a notice offers.
 export const useTakeOffer = ({ appointmentId, offer }) =>
   useAction(() => rescheduleAppointment(appointmentId, offer), {
+    findResult: () => findMoved(appointmentId, offer),
     invalidates: [queryKeys.appointments.all, queryKeys.notices, queryKeys.slots.all],
     onSuccess: () => toast('Visit moved to the earlier time.'),
     onError: ({ code, message }) =>

@@ -4,6 +4,7 @@ import { isCall } from '../../../../rules/visit-type.js';
 import { changeStatus, fetchAppointments } from '../../services/appointments';
 import { startRemoteConsult } from '../../services/messages/conversations';
 import { queryKeys } from '../../services/queryKeys';
+import { findStepTaken } from '../../services/stepTaken';
 import { now } from '../../utils/clock';
 import { useAction } from '../useAction';
 import { useOpenCall } from './useOpenCall';
@@ -15,6 +16,11 @@ async function fetchCandidates({ childId, doctorId }) {
   return calls.some(call => call.roomOpen) ? [] : calls;
 }
 
+async function findOpenCall({ childId, doctorId }) {
+  const { items } = await fetchAppointments({ view: 'upcoming', childId, doctorId });
+  return items.find(item => item.roomOpen);
+}
+
 // `begin` starts a consult of its own, unless the child has calls today: then they are `candidates`,
 // and `start(appointment)` starts one of them, or with no argument a consult of its own.
 export function useStartConsult(conversation) {
@@ -23,6 +29,8 @@ export function useStartConsult(conversation) {
   const starting = useAction(
     booked => (booked ? changeStatus(booked.id, 'start') : startRemoteConsult(conversation)),
     {
+      findResult: booked =>
+        booked ? findStepTaken(booked.id, 'start') : findOpenCall(conversation),
       invalidates: [queryKeys.appointments.all, queryKeys.queue.all],
       onSuccess({ id }) {
         setCandidates(null);

@@ -2,8 +2,9 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { listEdits } from '../../../../rules/list-edits.js';
 import { childForm, TYPED_LISTS } from '../../../../rules/schemas/children.js';
-import { addChild, changeChild, deleteChild } from '../../services/children';
+import { addChild, changeChild, deleteChild, fetchChild } from '../../services/children';
 import { uploadFile } from '../../services/files';
+import { isGone } from '../../services/lostReply';
 import { queryKeys } from '../../services/queryKeys';
 import { useAction } from '../useAction';
 import { useSchemaForm } from '../useSchemaForm';
@@ -97,6 +98,7 @@ export function useDeleteChild(childId, options) {
   const queryClient = useQueryClient();
   return useAction(() => deleteChild(childId), {
     ...options,
+    findResult: () => isGone(() => fetchChild(childId)),
     invalidates: [
       queryKeys.children.ofGuardian(),
       queryKeys.appointments.all,

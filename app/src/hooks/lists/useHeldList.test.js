@@ -5,6 +5,8 @@ import { useHeldList } from './useHeldList';
 
 const MOUSE = { nativeEvent: { pointerType: 'mouse' } };
 
+beforeEach(() => jest.useFakeTimers());
+
 // A list is written as words. A word's first letter is its id, and brackets mark one that is gone.
 function show(words, options) {
   const itemsOf = text => text.split(' ').map(word => ({ id: word[0], word }));

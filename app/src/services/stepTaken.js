@@ -1,0 +1,29 @@
+import { OPEN_STATUSES, QUEUED_STATUSES } from '../../../rules/appointment-status.js';
+import { fetchAppointment } from './appointments';
+
+const hasStatus =
+  (...statuses) =>
+  ({ status }) =>
+    statuses.includes(status);
+
+const hasCome = hasStatus(...QUEUED_STATUSES, 'completed');
+
+// How a visit looks once each step has been taken, even if a colleague has since taken the next.
+const SHOWS_STEP = {
+  'check-in': hasCome,
+  'undo-check-in': hasStatus('booked', 'cancelled'),
+  'wait-elsewhere': ({ queue }, fields) => queue?.travelMinutes === fields.travelMinutes,
+  arrive: appointment => hasCome(appointment) && !appointment.queue?.away,
+  start: hasStatus('in_consult', 'completed'),
+  complete: hasStatus('completed'),
+  reopen: hasStatus(...OPEN_STATUSES),
+  return: hasStatus('booked', 'checked_in', 'waiting'),
+  'no-show': hasStatus('no_show'),
+  cancel: hasStatus('cancelled'),
+};
+
+// After a lost reply: the visit if the step was taken, and otherwise false.
+export async function findStepTaken(id, action, fields) {
+  const appointment = await fetchAppointment(id);
+  return SHOWS_STEP[action](appointment, fields) && appointment;
+}
