@@ -37,6 +37,8 @@ const SERVER_LAYERS = [
   'queue',
   'schedule',
   'booking',
+  'follow-ups',
+  'numbers',
   'messages',
   'records',
   'calls',

@@ -83,6 +83,24 @@ export function* freeDays(calendar, from, to, now) {
   }
 }
 
+// Whether one slot starts as the other ends, on the same day and at the same clinic.
+export const isNextSlot = (slot, next) =>
+  slot.period[1] === next.period[0] &&
+  slot.date === next.date &&
+  slot.block.clinicId === next.block.clinicId;
+
+// Those of a day's slots that begin a run of `count` back to back, each `followedBy` the rest of it.
+export function runStarts(slots, count = 1) {
+  if (count === 1) return slots;
+  return slots.flatMap((slot, first) => {
+    const followedBy = slots.slice(first + 1, first + count);
+    const isRun =
+      followedBy.length === count - 1 &&
+      followedBy.every((next, index) => isNextSlot(slots[first + index], next));
+    return isRun ? { ...slot, followedBy } : [];
+  });
+}
+
 // The part of a range of dates that can touch the booking window, in whatever zone.
 export function datesInWindow(now, { from, to } = {}) {
   const { earliest, latest } = bookingWindow(now);

@@ -8,6 +8,7 @@ export const TOPICS = {
   children: 'children',
   conversations: 'conversations',
   doctors: 'doctors',
+  followUps: 'follow-ups',
   invitations: 'invitations',
   notices: 'notices',
   queue: 'queue',

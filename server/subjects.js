@@ -11,6 +11,7 @@ import { diagnoses } from './diagnoses/index.js';
 import { duplicates } from './duplicates/index.js';
 import { familyExport } from './export/index.js';
 import { files } from './files/index.js';
+import { followUps } from './follow-ups/index.js';
 import { guardians } from './guardians/index.js';
 import { openApiRoute } from './http/openapi.js';
 import { imports } from './imports/index.js';
@@ -18,6 +19,7 @@ import { invitations } from './invitations/index.js';
 import { mail } from './mail/index.js';
 import { messages } from './messages/index.js';
 import { notifications } from './notifications/index.js';
+import { numbers } from './numbers/index.js';
 import { queue } from './queue/index.js';
 import { records } from './records/index.js';
 import { schedule } from './schedule/index.js';
@@ -47,6 +49,8 @@ export const subjects = [
   queue,
   calls,
   notifications,
+  followUps,
+  numbers,
 ];
 
 export const routes = [

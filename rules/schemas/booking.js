@@ -1,10 +1,14 @@
 import * as z from 'zod';
-import { MAX_REASON_LENGTH, PURPOSES } from '../booking.js';
+import { MAX_BOOKED_TOGETHER, MAX_REASON_LENGTH, PURPOSES } from '../booking.js';
 import { schemaMsg } from '../text.js';
 import { MAX_ALONG_WITH } from '../trips.js';
-import { attempt, id, instant, text, appointmentType, yesOrNo } from './common.js';
+import { attempt, date, id, instant, text, appointmentType, yesOrNo } from './common.js';
 
 export const purpose = z.enum(PURPOSES, 'Choose sick, checkup or any.');
+
+export const HOW_MANY_CHILDREN = schemaMsg('Choose 1 to {{most}} children.', {
+  most: MAX_BOOKED_TOGETHER,
+});
 
 const reason = text('the reason for the visit', MAX_REASON_LENGTH);
 
@@ -40,3 +44,9 @@ export const appointmentChanges = z.object({
 });
 
 export const walkIn = z.object({ doctorId: z.guid('Choose a doctor.'), reason: appointmentReason });
+
+export const newFollowUp = z.object({
+  dueOn: date,
+  purpose: purpose.nullish(),
+  doctorId: id.nullish(),
+});

@@ -5,6 +5,9 @@ import { attempt, date, id, optional, requiredText, text, yesOrNo } from './comm
 export const MAX_TITLE_LENGTH = 80;
 const MAX_NOTE_LENGTH = 10_000;
 
+// For so long a completed visit is listed as needing its note.
+export const NOTE_DUE_DAYS = 30;
+
 export const RECORD_KINDS = ['visit_note', 'lab_result', 'vaccination', 'prescription', 'document'];
 
 export const recordKind = z.enum(RECORD_KINDS, 'Choose a kind of record.');
@@ -36,8 +39,9 @@ export const newRecord = z.object({
   attempt,
 });
 
-export const recordChanges = z
-  .object({ title: newRecord.shape.title, occurredOn: date, keptFromFamily: yesOrNo })
+export const recordChanges = newRecord
+  .pick({ title: true, body: true, diagnosisCode: true, diagnosisTitle: true, vitals: true })
+  .extend({ occurredOn: date, keptFromFamily: yesOrNo })
   .partial();
 
 // A diagnosis that was typed and never chosen must not be left out unnoticed.

@@ -9,6 +9,7 @@ import { appointmentView, selectAppointments } from '../appointments/view.js';
 import { openingView, selectChartOpenings } from '../children/chart-openings.js';
 import { childrenOf, profileView } from '../children/children.js';
 import { pathOfFile } from '../files/disk.js';
+import { followUpView, openFollowUpsOf } from '../follow-ups/view.js';
 import { listAccess } from '../invitations/lists.js';
 import { selectConversations } from '../messages/view.js';
 import { recordView, selectChart } from '../records/view.js';
@@ -24,6 +25,7 @@ account.json holds your own details. Each child has a folder under children/:
   list-history.json    who added or removed each allergy and medication
   guardians.json       who has access, who let them in, and when
   visits.json          every visit
+  follow-ups.json      when the clinic has asked you to come back
   records.json         every record; their files are in records/
   messages/            one file a conversation; its pictures and PDFs are beside it
   chart-openings.json  which doctor opened the chart or covered a conversation, and when
@@ -88,6 +90,8 @@ async function* childEntries(db, actor, child, { nameIn, listFile }) {
   yield listEntry('visits.json', await appointments.execute(), row =>
     hideOthersContacts(actor, appointmentView(row)),
   );
+
+  yield listEntry('follow-ups.json', await openFollowUpsOf(db, child.id), followUpView);
 
   const records = selectChart(db, actor, child.id).orderBy('records.seq');
   yield listEntry('records.json', await records.execute(), row => ({

@@ -17,7 +17,7 @@ import { recipientsOf } from './recipients.js';
 // Longer than a booking's horizon: an unseen notice outlives the date that the family remembers.
 const NOTICE_LIFE = 90 * DAY;
 
-const keyOf = (series, aboutId) => `${series}:${aboutId}`;
+export const keyOf = (series, aboutId) => `${series}:${aboutId}`;
 
 const loadByKey = batchedOn(async (trx, keys) => {
   const { rows } = await sql`select * from notices where key = any(${keys})`.execute(trx);

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { appointmentReply } from '../appointments/replies.js';
-import { id, instant, text, textOrNull } from '../http/replies.js';
+import { date, id, instant, text, textOrNull } from '../http/replies.js';
 import { KINDS } from './kinds/index.js';
 
 const kindsWith = part => z.enum(Object.keys(KINDS).filter(name => KINDS[name][part]));
@@ -24,6 +24,7 @@ export const noticeReply = z
     startsAt: instant.optional(),
     previousStartsAt: instant.optional(),
     timezone: text.optional(),
+    dueOn: date.optional().describe('The day around which a follow-up should be booked.'),
     offer: z
       .strictObject({ doctorId: id, startsAt: instant })
       .optional()

@@ -9,6 +9,7 @@ import {
   correctRecord,
   fieldsThatDiffer,
   storedRecord,
+  takenVitals,
   updateRecord,
   vitalsColumn,
 } from './correct.js';
@@ -24,11 +25,6 @@ async function checkAppointment(trx, childId, appointmentId) {
     .where(eb => eb.and({ id: appointmentId, childId }))
     .executeTakeFirst();
   if (!appointment) throw invalid({ appointmentId: "Choose one of this child's visits." });
-}
-
-function takenVitals(vitals) {
-  const taken = Object.entries(vitals ?? {}).filter(([, value]) => value != null);
-  return taken.length > 0 ? Object.fromEntries(taken) : null;
 }
 
 // All that the author says, with null for what is left out, so that a correction can clear it.

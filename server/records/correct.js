@@ -16,20 +16,39 @@ export const storedRecord = (trx, columns) =>
 export const updateRecord = (trx, { id }, columns) =>
   trx.updateTable('records').set(columns).where('id', '=', id).execute();
 
+export function takenVitals(vitals) {
+  const taken = Object.entries(vitals ?? {}).filter(([, value]) => value != null);
+  return taken.length > 0 ? Object.fromEntries(taken) : null;
+}
+
 export const vitalsColumn = vitals => vitals && JSON.stringify(vitals);
 
 // The family may have read what a doctor first wrote, so that is retained as a withdrawn entry.
 function retainEarlierVersion(trx, { id, seq, clientId, attempt, vitals, ...version }) {
-  const copy = { ...version, vitals: vitalsColumn(vitals), withdrawnAt: new Date(Date.now()) };
+  const copy = {
+    ...version,
+    versionOf: id,
+    vitals: vitalsColumn(vitals),
+    withdrawnAt: new Date(Date.now()),
+  };
   return trx.insertInto('records').values(copy).execute();
 }
+
+// Who sees an entry, and which visit it is filed under, are not part of what it says.
+const isAmendment = changed =>
+  changed.some(name => !['keptFromFamily', 'appointmentId'].includes(name));
 
 // Changes the stored row `before` to `fields`. The caller holds the child's lock.
 export async function correctRecord(trx, actor, before, fields) {
   const changed = fieldsThatDiffer(before, fields);
   if (changed.length === 0) return findRecord(trx, before.id);
-  if (before.authorRole === 'doctor') await retainEarlierVersion(trx, before);
-  await updateRecord(trx, before, { ...fields, vitals: vitalsColumn(fields.vitals) });
+  const isDoctors = before.authorRole === 'doctor';
+  if (isDoctors) await retainEarlierVersion(trx, before);
+  await updateRecord(trx, before, {
+    ...fields,
+    vitals: vitalsColumn(fields.vitals),
+    ...(isDoctors && isAmendment(changed) && { amendedAt: new Date(Date.now()) }),
+  });
   if (before.fileKey && changed.includes('fileKey')) await releaseFile(trx, before.fileKey);
   const subject = { childId: before.childId, subjectId: before.id };
   await audit(trx, actor, 'record.corrected', { ...subject, detail: { fields: changed } });

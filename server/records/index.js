@@ -1,11 +1,13 @@
 import * as z from 'zod';
-import { date, id, idParams, searchQuery } from '../../rules/schemas/common.js';
+import { date, id, idParams, instant, searchQuery } from '../../rules/schemas/common.js';
 import { newRecord, recordChanges, recordKind } from '../../rules/schemas/records.js';
+import { appointmentReply } from '../appointments/replies.js';
 import { pageQuery } from '../http/paging.js';
-import { pagedListOf } from '../http/replies.js';
+import { listOf, pagedListOf } from '../http/replies.js';
 import { addRecord } from './add.js';
+import { listNotesDue } from './notes-due.js';
 import { findPatients } from './patients.js';
-import { changeRecord, listRecords, readRecord, removeRecord } from './records.js';
+import { changeRecord, listRecords, listVersions, readRecord, removeRecord } from './records.js';
 import { patientReply, recordReply } from './replies.js';
 
 const roles = ['guardian', 'doctor'];
@@ -47,9 +49,21 @@ const routes = [
     handle: ({ db }, { actor, params }) => readRecord(db, actor, params.id),
   },
   {
+    method: 'GET',
+    path: '/records/:id/versions',
+    summary: 'List what an amended entry said before, latest first',
+    roles: ['doctor'],
+    params: idParams,
+    reply: listOf(recordReply),
+    handle: async ({ db }, { actor, params }) => ({
+      items: await listVersions(db, actor, params.id),
+    }),
+  },
+  {
     method: 'PATCH',
     path: '/records/:id',
-    summary: "Correct the title or date of one's own record, or change who sees one's own entry",
+    summary:
+      "Change one's own record; a doctor's entry shows as amended, and keeps its earlier version",
     roles,
     params: idParams,
     body: recordChanges,
@@ -73,6 +87,15 @@ const routes = [
     query: pageQuery(z.string().regex(/^[a-z0-9 ]*$/), id).extend(searchQuery.shape),
     reply: pagedListOf(patientReply),
     handle: ({ db }, { actor, query }) => findPatients(db, actor, query),
+  },
+  {
+    method: 'GET',
+    path: '/notes-due',
+    summary: "List a doctor's recent completed visits that have no note yet, latest first",
+    roles: ['doctor'],
+    query: pageQuery(instant, id),
+    reply: pagedListOf(appointmentReply),
+    handle: ({ db }, { actor, query }) => listNotesDue(db, actor, query),
   },
 ];
 

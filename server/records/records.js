@@ -1,13 +1,14 @@
 import { sql } from 'kysely';
-import { checkAuthor, requireChild } from '../access/access.js';
+import { checkAuthor, checkMayWrite, requireChild } from '../access/access.js';
 import { audit, auditChartRead } from '../access/audit.js';
 import { checkNotKeptFrom } from '../access/records.js';
+import { diagnosisColumns } from '../diagnoses/catalogue.js';
 import { releaseFile } from '../files/attachments.js';
 import { pageOf } from '../http/paging.js';
 import { notFound } from '../http/refusal.js';
-import { correctRecord, storedRecord, updateRecord } from './correct.js';
+import { correctRecord, storedRecord, takenVitals, updateRecord } from './correct.js';
 import { checkRecordDate, todayFor } from './dates.js';
-import { findRecord, recordView, selectChart } from './view.js';
+import { earlierVersionsOf, findRecord, recordView, selectChart } from './view.js';
 
 export async function listRecords(db, actor, childId, { kind, cursor, limit }) {
   await requireChild(db, actor, childId, 'records');
@@ -33,14 +34,33 @@ export async function readRecord(db, actor, recordId) {
   return recordView(record);
 }
 
-export const changeRecord = (context, actor, recordId, changes) =>
-  context.transaction(async trx => {
+export async function listVersions(db, actor, recordId) {
+  const record = await readRecord(db, actor, recordId);
+  return (await earlierVersionsOf(db, record)).map(recordView);
+}
+
+// A code brings its own title, and takes it along when it is cleared. Vitals are replaced whole.
+async function columnsOf(context, fields) {
+  return {
+    ...(fields.diagnosisCode === null && { diagnosisTitle: null }),
+    ...fields,
+    ...(await diagnosisColumns(context, fields)),
+    ...(fields.vitals !== undefined && { vitals: takenVitals(fields.vitals) }),
+  };
+}
+
+export async function changeRecord(context, actor, recordId, fields) {
+  const changes = await columnsOf(context, fields);
+  return context.transaction(async trx => {
     const { childId } = await findRecord(trx, recordId);
     const child = await requireChild(trx, actor, childId, 'records', { lock: true });
     const before = await storedRecord(trx, { id: recordId });
     if (!before || before.withdrawnAt) throw notFound('record');
     checkAuthor(actor, before);
+    checkMayWrite(actor, { ...changes, kind: before.kind });
     checkNotKeptFrom(actor, changes);
+    // A title that comes without a code must not rename the code that the entry has.
+    if (before.diagnosisCode && changes.diagnosisCode === undefined) delete changes.diagnosisTitle;
     if (changes.occurredOn) {
       checkRecordDate({ ...before, ...changes }, child, await todayFor(trx, actor));
     }
@@ -48,6 +68,7 @@ export const changeRecord = (context, actor, recordId, changes) =>
     if (!before.attempt) await updateRecord(trx, before, { attempt: 1 });
     return recordView(await correctRecord(trx, actor, before, changes));
   });
+}
 
 // A family's upload is erased. A doctor's entry is hidden, and retained.
 export async function removeRecord(context, actor, recordId) {

@@ -29,6 +29,7 @@ export const recordReply = z
     occurredOn: date,
     keptFromFamily: z.boolean(),
     createdAt: instant,
+    amendedAt: instant.nullable().describe('When its doctor last changed what it says.'),
   })
   .meta({ id: 'Record' });
 

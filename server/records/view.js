@@ -1,8 +1,7 @@
 import { isRecordShownTo } from '../access/records.js';
 import { notFound } from '../http/refusal.js';
 
-// Withdrawn entries are retained, and nothing reads them.
-const selectRecords = db =>
+const selectWithWithdrawn = db =>
   db
     .selectFrom('records')
     .innerJoin('users', 'users.id', 'records.authorId')
@@ -16,8 +15,20 @@ const selectRecords = db =>
       'clinics.name as clinicName',
       'clinics.phone as clinicPhone',
       'clinics.address as clinicAddress',
-    ])
-    .where('records.withdrawnAt', 'is', null);
+    ]);
+
+// Withdrawn entries are retained, and no chart shows them.
+const selectRecords = db => selectWithWithdrawn(db).where('records.withdrawnAt', 'is', null);
+
+// What an entry said before each amendment, latest first. A change of who sees it leaves a copy
+// too, which says nothing new and has the same `amendedAt` as the next.
+export const earlierVersionsOf = (db, { id, amendedAt }) =>
+  selectWithWithdrawn(db)
+    .distinctOn('records.amendedAt')
+    .where('records.versionOf', '=', id)
+    .where('records.amendedAt', 'is distinct from', amendedAt)
+    .orderBy('records.amendedAt', order => order.desc().nullsLast())
+    .execute();
 
 // The records of a child that this person is shown. Every list starts here.
 export const selectChart = (db, actor, childId) =>
@@ -28,7 +39,7 @@ export const findRecord = (db, recordId) =>
     .where('records.id', '=', recordId)
     .executeTakeFirstOrThrow(() => notFound('record'));
 
-export function recordView({ seq, clientId, attempt, withdrawnAt, ...row }) {
+export function recordView({ seq, clientId, attempt, withdrawnAt, versionOf, ...row }) {
   const {
     clinicId: id,
     clinicName: name,

@@ -1,4 +1,4 @@
-// A doctor's free slots, for a `search` of `{ purpose?, clinicId?, withHeld }`.
+// A doctor's free slots, for a `search` of `{ purpose?, clinicId?, count?, withHeld }`.
 import { bookingWindow } from '../../rules/booking.js';
 import { addDays, dateIn } from '../../rules/calendar.js';
 import { memoized } from '../../rules/memoized.js';
@@ -6,6 +6,7 @@ import {
   datesInWindow,
   freeDays,
   heldUntil,
+  runStarts,
   servesPurpose,
   soonestFirst,
 } from '../../rules/slots.js';
@@ -14,10 +15,13 @@ import { notFound } from '../http/refusal.js';
 // Doctors' slots begin and end at the same instants.
 export const iso = memoized(instant => new Date(instant).toISOString());
 
+const periodView = ({ period }) => ({ startsAt: iso(period[0]), endsAt: iso(period[1]) });
+
 export function slotView(slot, now) {
-  const { period, block } = slot;
+  const { period, block, followedBy } = slot;
   const { purpose, clinicId } = block;
   const view = { startsAt: iso(period[0]), endsAt: iso(period[1]), purpose, clinicId };
+  if (followedBy) view.followedBy = followedBy.map(periodView);
   const opensAt = heldUntil(slot, now);
   return opensAt ? { ...view, opensAt: iso(opensAt) } : view;
 }
@@ -34,8 +38,8 @@ export async function readFreeDays({ calendarOf }, doctorId, search, now) {
   return { calendar, days: freeDays({ ...calendar, blocks }, dates.from, dates.to, now) };
 }
 
-export const bookable = (slots, { withHeld }, now) =>
-  withHeld ? slots : slots.filter(slot => !heldUntil(slot, now));
+export const bookable = (slots, { withHeld, count }, now) =>
+  runStarts(withHeld ? slots : slots.filter(slot => !heldUntil(slot, now)), count);
 
 export async function listSlots(context, doctorId, search) {
   const now = Date.now();

@@ -22,6 +22,10 @@ const slot = z.strictObject({
   opensAt: instant
     .optional()
     .describe('When a held slot opens. Only the desk is given held slots.'),
+  followedBy: z
+    .array(z.strictObject({ startsAt: instant, endsAt: instant }))
+    .optional()
+    .describe('The rest of its run, when a `count` above 1 is asked for.'),
 });
 
 export const firstSlotsReply = listOf(slot.extend({ doctorId: id }));

@@ -1,5 +1,6 @@
 import * as z from 'zod';
-import { purpose } from '../../rules/schemas/booking.js';
+import { MAX_BOOKED_TOGETHER } from '../../rules/booking.js';
+import { purpose, HOW_MANY_CHILDREN } from '../../rules/schemas/booking.js';
 import { appointmentType, date, id, idParams, optional } from '../../rules/schemas/common.js';
 import { usesAnySlot } from '../access/sites.js';
 import { listOf } from '../http/replies.js';
@@ -12,7 +13,17 @@ import { dayBookReply, daysReply, doctorReply, firstSlotsReply, slotsReply } fro
 const MAX_FIRST_SLOTS = 100;
 const LIMIT = `Ask for 1 to ${MAX_FIRST_SLOTS} slots.`;
 
-const slotFilter = z.object({ purpose: optional(purpose), clinicId: optional(id) });
+const slotFilter = z.object({
+  purpose: optional(purpose),
+  clinicId: optional(id),
+  count: z.coerce
+    .number(HOW_MANY_CHILDREN)
+    .int(HOW_MANY_CHILDREN)
+    .min(1, HOW_MANY_CHILDREN)
+    .max(MAX_BOOKED_TOGETHER, HOW_MANY_CHILDREN)
+    .default(1)
+    .describe('Only slots that begin a free run of so many, back to back.'),
+});
 
 const dateRange = slotFilter.extend({ from: date, to: date }).refine(({ from, to }) => from <= to, {
   path: ['to'],

@@ -334,6 +334,7 @@ const recordRows = [
     }),
   ],
   ['GET /records/:id', CARERS, on(note)],
+  ['GET /records/:id/versions', ['doctor'], on(note)],
   ['GET /records/:id', ['doctor'], on(world => keptNote(world))],
   ['GET /children/:id/records', CARERS, on(async world => (await keptNote(world)) && world.child)],
   [

@@ -1,4 +1,5 @@
-// The access rows (see access-rows.js) of closures, the day book and first available.
+// The access rows (see access-rows.js) of closures, the day book, first available, follow-ups
+// and the clinic's numbers.
 import { DESKS, DOCTORS, SIGNED_IN } from './access-world.js';
 
 const DATE = '2027-03-03';
@@ -7,9 +8,28 @@ const onClinic =
   rest =>
   ({ desk }) => ({ params: { id: desk.clinicId }, ...rest });
 
+const followUpsOf = ({ child }) => ({ params: { id: child.id } });
+
 export const APPOINTMENT_BOOK_ROWS = [
   ['GET /slots/first', SIGNED_IN],
   ['GET /clinics/:id/day-book', ['desk'], onClinic({ query: { date: DATE } })],
+  ['GET /clinics/:id/numbers', ['desk', 'admin'], onClinic({ query: { from: DATE, to: DATE } })],
+  ['GET /notes-due', DOCTORS],
+  ['GET /follow-ups/overdue', DESKS],
+  ['GET /children/:id/follow-ups', ['guardian', 'doctor', ...DESKS], followUpsOf],
+  [
+    'POST /children/:id/follow-ups',
+    ['doctor', ...DESKS],
+    world => ({ ...followUpsOf(world), body: { dueOn: DATE } }),
+  ],
+  [
+    'DELETE /follow-ups/:id',
+    ['doctor', ...DESKS],
+    async ({ doctor, child }) => {
+      const { id } = await doctor.ok.post(`/children/${child.id}/follow-ups`, { dueOn: DATE });
+      return { params: { id } };
+    },
+  ],
   ['GET /clinics/:id/closures', [...DOCTORS, ...DESKS, 'admin'], onClinic()],
   ['POST /clinics/:id/closures', ['desk', 'admin'], onClinic({ body: { date: DATE } })],
   [

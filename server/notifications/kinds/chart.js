@@ -55,13 +55,24 @@ export const chartKinds = {
   record: {
     series: 'record',
     toggle: 'records',
-    title: ({ childName, isCorrected }) =>
-      isCorrected ? `A record for ${childName} was corrected` : `A new record for ${childName}`,
-    text: ({ senderName, isCorrected }) =>
-      isCorrected
-        ? `${senderName} has changed it. Please read it again.`
-        : `${senderName} has added it to the chart.`,
-    path: ({ recordId }) => links.record(recordId),
+    title({ childName: child, isCorrected, recordIds }) {
+      if (isCorrected) return msg('A record for {{child}} was corrected', { child });
+      return msg('{{count}} new records for {{child}}', {
+        child,
+        count: recordIds?.length ?? 1,
+        defaultValue_one: 'A new record for {{child}}',
+      });
+    },
+    text({ senderName: doctor, isCorrected, recordIds }) {
+      if (isCorrected) return msg('{{doctor}} has changed it. Please read it again.', { doctor });
+      return msg('{{doctor}} has added them to the chart.', {
+        doctor,
+        count: recordIds?.length ?? 1,
+        defaultValue_one: '{{doctor}} has added it to the chart.',
+      });
+    },
+    path: ({ childId, recordId, recordIds }) =>
+      recordIds?.length > 1 ? links.records(childId) : links.record(recordId),
     mail: {
       subject: ({ isCorrected }) =>
         isCorrected ? 'A record was corrected' : 'There is a new record',

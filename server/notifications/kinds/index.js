@@ -17,6 +17,7 @@
 import { accessKinds } from './access.js';
 import { appointmentKinds } from './appointments.js';
 import { chartKinds } from './chart.js';
+import { followUpKinds } from './follow-ups.js';
 import { offerKinds } from './offers.js';
 import { queueKinds } from './queue.js';
 
@@ -26,4 +27,5 @@ export const KINDS = {
   ...chartKinds,
   ...accessKinds,
   ...offerKinds,
+  ...followUpKinds,
 };

@@ -3,6 +3,7 @@ import { accountListeners } from './accounts.js';
 import { appointmentListeners } from './appointments.js';
 import { childListeners } from './children.js';
 import { coverListeners } from './cover.js';
+import { followUpListeners } from './follow-ups.js';
 import { importListeners } from './imports.js';
 import { messageListeners } from './messages.js';
 import { queueListeners } from './queue.js';
@@ -15,6 +16,7 @@ const tables = [
   appointmentListeners,
   childListeners,
   coverListeners,
+  followUpListeners,
   importListeners,
   messageListeners,
   queueListeners,
