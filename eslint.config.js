@@ -35,6 +35,7 @@ const SERVER_LAYERS = [
   'appointments',
   'children',
   'queue',
+  'follow',
   'schedule',
   'booking',
   'follow-ups',

@@ -4,6 +4,7 @@ import { breakAt, breaksOf, elsewhereUntil, isSeenDuring } from './breaks.js';
 import { MINUTE } from './calendar.js';
 import { normalQuantile } from './pace.js';
 import { dueAt, GRACE_MINUTES, inQueueOrder, isAway, isInConsult, slotMinutesOf } from './queue.js';
+import { isBackToBack } from './trips.js';
 import { isCall } from './visit-type.js';
 
 const REPLAYS = 80;
@@ -83,6 +84,20 @@ function journeyOf(appointment, minutesTo) {
     hereAt: Math.max(hereAt, SOONEST_ARRIVAL_MINUTES),
     absence: hereAt < 0 ? hereAt / (hereAt - GIVEN_UP_MINUTES) : 0,
   };
+}
+
+// Siblings who are booked back to back come together, or not at all.
+function withSiblingsTogether(children, appointments) {
+  const isExpected = ({ status, type, joinsAt }) =>
+    status === 'booked' && !isCall(type) && !joinsAt;
+  for (let index = 1; index < appointments.length; index++) {
+    const [before, own] = [appointments[index - 1], appointments[index]];
+    if (!own.guardianId || own.guardianId !== before.guardianId) continue;
+    if (!isExpected(before) || !isExpected(own) || !isBackToBack(before, own)) continue;
+    const { arrivalAt, arrivals, absence, absences } = children[index - 1];
+    Object.assign(children[index], { arrivalAt, arrivals, absence, absences });
+  }
+  return children;
 }
 
 // The appointments as a replay needs them.
@@ -205,7 +220,8 @@ function spreadOf(times) {
 export function forecastOf(day, pace, now) {
   const minutesTo = instant => (instant - now) / MINUTE;
   const booked = day.appointments.filter(one => one.status === 'booked' && !one.doctorAway);
-  const children = childrenOf([...inQueueOrder(day.appointments), ...booked], day, pace, minutesTo);
+  const open = [...inQueueOrder(day.appointments), ...booked];
+  const children = withSiblingsTogether(childrenOf(open, day, pace, minutesTo), open);
   const current = children.find(child => child.calledAt !== null);
   const others = children.filter(child => child.calledAt === null);
   const start = {

@@ -10,6 +10,7 @@ export const links = {
   conversation: id => `/app/conversation/${id}`,
   // A browser sends no fragment to any server, so the code is in no log.
   invitation: code => `/app/invitation#${code}`,
+  follow: token => `/app/follow#${token}`,
   record: id => `/app/records/${id}`,
   records: childId => `/app/records?childId=${childId}`,
 };

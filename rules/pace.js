@@ -12,6 +12,7 @@ const SHORTEST_CONSULT_MINUTES = 1;
 const LONGEST_CONSULT_MINUTES = 120;
 // A longer time between two consults is a break.
 const LONGEST_GAP_MINUTES = 10;
+const SAME_CHECK_IN_MS = 1000;
 
 // A usual figure counts as this many of the doctor's own appointments.
 const PRIOR_WEIGHT = 8;
@@ -79,6 +80,9 @@ function consultsOf(history) {
   };
 }
 
+// A child who was checked in with the one before says nothing of how early families come.
+const cameWith = (one, before) => Math.abs(one.enteredAt - before?.enteredAt) < SAME_CHECK_IN_MS;
+
 // Gives:
 // - `meanMinutes(slotMinutes)`, and `shape`: consults' lengths over their mean, in order;
 // - `isKnown`: whether enough consults were timed, and `doubt`: how far off the mean may be;
@@ -90,7 +94,9 @@ export function paceOf(history) {
   const missed = booked.filter(one => one.missed).length;
   const walkIns = history.filter(one => !one.scheduled && !one.missed).length;
   const arrivals = booked
-    .filter(one => isInClinic(one.type) && one.enteredAt)
+    .filter(
+      (one, index) => isInClinic(one.type) && one.enteredAt && !cameWith(one, booked[index + 1]),
+    )
     .map(one => (one.enteredAt - one.startsAt) / MINUTE);
   return {
     ...consultsOf(history),

@@ -12,6 +12,7 @@ import { duplicates } from './duplicates/index.js';
 import { familyExport } from './export/index.js';
 import { files } from './files/index.js';
 import { followUps } from './follow-ups/index.js';
+import { follow } from './follow/index.js';
 import { guardians } from './guardians/index.js';
 import { openApiRoute } from './http/openapi.js';
 import { imports } from './imports/index.js';
@@ -47,6 +48,7 @@ export const subjects = [
   messages,
   appointments,
   queue,
+  follow,
   calls,
   notifications,
   followUps,

@@ -45,6 +45,12 @@ export const appointmentReply = z
     cancelledAt: instant.nullable(),
     queue: queuePosition.nullable(),
     forecast: forecast.nullable(),
+    joinsAt: instant
+      .nullable()
+      .describe('It was checked in with a sibling, and joins the queue by itself then.'),
+    checkInClosesAt: instant
+      .nullable()
+      .describe("When a family's own check-in closes. Null until its turn has come."),
     lateMinutes: count,
     child: childSummary,
     interpreterLanguage: textOrNull,

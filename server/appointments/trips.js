@@ -38,7 +38,7 @@ async function isOneTrip(db, actor, rows) {
 
 // Gives the rows of the visits that a request names `alongWith` this one, or refuses.
 export async function requireAlong(db, actor, appointment, alongWith = []) {
-  const ids = [...new Set(alongWith.map(id => id.toLowerCase()))];
+  const ids = [...new Set(alongWith)];
   const others = await Promise.all(
     ids.filter(id => id !== appointment.id).map(id => requireAppointment(db, actor, id)),
   );

@@ -59,6 +59,8 @@ export const appointmentView = row => ({
   cancelledAt: row.cancelledAt,
   queue: null,
   forecast: null,
+  joinsAt: row.joinsAt ?? null,
+  checkInClosesAt: null,
   lateMinutes: 0,
   child: { id: row.childId, fullName: row.childName, dateOfBirth: row.dateOfBirth },
   interpreterLanguage: row.interpreterLanguage,

@@ -30,6 +30,8 @@ export async function moveAppointment(trx, actor, before, wanted, changes = {}) 
       scheduled: true,
       overbooked: false,
       stranded: false,
+      joinsAt: null,
+      checkInKey: null,
       timesMoved: before.timesMoved + 1,
       // A family that got an earlier time gives up its turn for one.
       ...(slot.startsAt < before.startsAt && { wantsEarlierSince: null }),

@@ -31,13 +31,19 @@ test('in the middle of a Sunday night it has a queue and slots today, and leaves
   }
   assert.deepEqual(Object.keys(clients), ['guardian', 'doctor', 'staff', 'admin']);
 
-  const [{ queue, forecast, doctorId, date }, elsewhere] = (
+  const [{ queue, forecast, doctorId, date }, sibling] = (
     await clients.guardian.ok.get('/appointments?view=upcoming')
   ).items;
   assert.deepEqual([queue.position, queue.likelyMinutes, Boolean(forecast)], [4, 45, true]);
-  assert.ok(elsewhere.queue.away && Date.parse(elsewhere.queue.comeInAt) > Date.now());
+  assert.ok(queue.away && Date.parse(queue.comeInAt) > Date.now());
+  assert.deepEqual([sibling.queue.position, sibling.queue.comeInAt], [5, queue.comeInAt]);
   const slots = await clients.guardian.ok.get(`/doctors/${doctorId}/slots?from=${date}&to=${date}`);
   assert.ok(slots.items.length > 0);
+
+  const { entries } = await clients.doctor.ok.get(`/doctors/${doctorId}/queue`);
+  await clients.doctor.ok.post(`/appointments/${entries[0].appointmentId}/complete`);
+  const [after] = (await clients.guardian.ok.get('/appointments?view=upcoming')).items;
+  assert.deepEqual([after.queue.position, after.queue.likelyMinutes], [3, 30]);
 
   await demo.stop();
   assert.equal(existsSync(demo.context.settings.DATA_DIR), false);

@@ -34,9 +34,9 @@ function operation(route) {
     method: route.method.toLowerCase(),
     path: route.path.replace(/:(\w+)/g, '{$1}'),
     summary: route.summary,
-    description: isPublic ? 'Needs no token.' : `Roles: ${route.roles.join(', ')}.`,
+    description: isPublic ? 'Needs no account.' : `Roles: ${route.roles.join(', ')}.`,
     tags: [route.path.split('/')[1]],
-    security: isPublic ? [] : [{ token: [] }],
+    security: isPublic && !route.hasOwnToken ? [] : [{ token: [] }],
     request: { params: route.params, query: route.query, body: requestBody(route) },
     responses: responses(route),
   };

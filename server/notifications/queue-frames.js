@@ -31,9 +31,9 @@ function sharesByGuardian({ queue, appointments }, alsoTold, hasNews) {
       shareOf(guardianId).entries.push(entry);
   }
   for (const { id } of queue.expected.filter(hasNews)) guardiansOf.get(id).forEach(shareOf);
-  for (const { id: appointmentId, forecast } of queue.expected) {
+  for (const { id: appointmentId, forecast, checkInClosesAt } of queue.expected) {
     for (const guardianId of guardiansOf.get(appointmentId)) {
-      shares.get(guardianId)?.expected.push({ appointmentId, forecast });
+      shares.get(guardianId)?.expected.push({ appointmentId, forecast, checkInClosesAt });
     }
   }
   return shares;

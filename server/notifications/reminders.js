@@ -1,6 +1,8 @@
 import { sql } from 'kysely';
 import { addDays, DAY, dateIn, HOUR } from '../../rules/calendar.js';
+import { tripOf } from '../../rules/trips.js';
 import { doctorIsAway } from '../appointments/statuses.js';
+import { travelersOf, visitsOfGuardian } from '../appointments/trips.js';
 import { selectAppointments } from '../appointments/view.js';
 import { storeMail, withdrawMail } from '../mail/outbox.js';
 import { aboutAppointment, recipientsOfAppointment } from './kinds/appointment-facts.js';
@@ -55,6 +57,21 @@ function dueAppointments(db) {
   );
 }
 
+// The mail has the key of the trip's first visit, so a later visit's reminder adds no second one.
+async function remindOfTrip(context, trx, appointment, guardianId) {
+  const visits = await visitsOfGuardian(trx, guardianId, appointment.date);
+  const [first, ...others] = tripOf(
+    appointment,
+    visits.filter(row => row.status === 'booked' && !row.doctorAway),
+  );
+  await mailOnly(context, trx, {
+    kind: 'reminder',
+    ...aboutAppointment(first, { alongWith: others.map(row => aboutAppointment(row).facts) }),
+    to: [guardianId],
+    mailOptions: () => ({ key: mailKeyOf(first, guardianId), expiresAt: first.startsAt }),
+  });
+}
+
 export async function queueReminders(context) {
   if (!context.mail.available) return;
   let appointments;
@@ -64,14 +81,8 @@ export async function queueReminders(context) {
       // One order on every server, so that two never wait for each other's keys.
       for (const appointment of appointments.sort((a, b) => a.id.localeCompare(b.id))) {
         await markReminded(trx, appointment);
-        await mailOnly(context, trx, {
-          kind: 'reminder',
-          ...aboutAppointment(appointment),
-          mailOptions: ({ id }) => ({
-            key: mailKeyOf(appointment, id),
-            expiresAt: appointment.startsAt,
-          }),
-        });
+        for (const id of travelersOf(appointment))
+          await remindOfTrip(context, trx, appointment, id);
       }
     });
   } while (appointments.length === BATCH);

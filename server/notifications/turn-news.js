@@ -2,7 +2,9 @@
 import { breakMinutesUntil } from '../../rules/breaks.js';
 import { HOUR } from '../../rules/calendar.js';
 import { inQueueOrder, lateMinutesOf } from '../../rules/queue.js';
+import { tripOf } from '../../rules/trips.js';
 import { lateStepOf, turnsOf } from '../../rules/turns.js';
+import { travelersOf } from '../appointments/trips.js';
 import { lockUsers } from '../clinics/doctors.js';
 import { loadDay } from '../queue/day.js';
 import { aboutAppointment } from './kinds/appointment-facts.js';
@@ -16,6 +18,15 @@ const lateMailOptions = (row, minutes) => person => ({
   key: `late:${row.id}:${row.timesMoved}:${minutes}:${person.id}`,
 });
 
+// A trip's lateness is told once, where the same guardians would hear it for each child.
+const isToldForSibling = ({ row }, delays) =>
+  delays.some(
+    ({ row: earlier }) =>
+      earlier.startsAt < row.startsAt &&
+      travelersOf(row).every(id => travelersOf(earlier).includes(id)) &&
+      tripOf(row, [earlier]).length > 1,
+  );
+
 // Each notice that is true now, as `{ kind, row, minutes? }`.
 function trueNews(day, now) {
   const lateMinutes = lateMinutesOf(inQueueOrder(day.appointments), now);
@@ -25,7 +36,7 @@ function trueNews(day, now) {
     const minutes = lateStepOf(row, lateMinutes - caughtUp, now);
     return minutes > 0 ? { kind: 'late', row, minutes } : [];
   });
-  return [...turns, ...delays];
+  return [...turns, ...delays.filter(delay => !isToldForSibling(delay, delays))];
 }
 
 const isSameNews = (notice, news) =>
@@ -54,10 +65,15 @@ const tellOfQueue = (context, trx, { kind, row, minutes }) =>
     queueDoctorId: row.doctorId,
   });
 
+// Each guardian is told once, about the first of these visits that is for a child of theirs.
 export async function tellToComeIn(context, trx, { appointments }) {
   const expiresAt = new Date(Date.now() + COME_IN_NOTICE_LIFE);
+  const told = new Set();
   for (const row of appointments) {
-    await notify(context, trx, { kind: 'come_in', ...aboutAppointment(row), expiresAt });
+    const news = aboutAppointment(row);
+    const to = news.to.filter(id => !told.has(id));
+    for (const id of to) told.add(id);
+    if (to.length > 0) await notify(context, trx, { kind: 'come_in', ...news, to, expiresAt });
   }
 }
 

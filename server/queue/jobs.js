@@ -5,6 +5,7 @@ import { dateIn, DAY } from '../../rules/calendar.js';
 import { childIsQueued, hasStatus, hasCallType } from '../appointments/statuses.js';
 import { selectAppointments } from '../appointments/view.js';
 import { enterStatus, withDoctorLocked } from './steps.js';
+import { queueDueSiblings } from './trip-steps.js';
 import { callFamiliesIn } from './turns.js';
 
 // One whose child is in another queue joins when that visit is over.
@@ -38,5 +39,6 @@ export async function queueDueCalls(context) {
 
 export const jobs = [
   { name: 'queue due calls', everyMs: 1000, run: queueDueCalls },
+  { name: 'queue due siblings', everyMs: 1000, run: queueDueSiblings },
   { name: 'call families in', everyMs: 5000, run: callFamiliesIn },
 ];

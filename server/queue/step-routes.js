@@ -2,9 +2,11 @@ import * as z from 'zod';
 import { rolesFor } from '../../rules/appointment-status.js';
 import { MAX_REASON_LENGTH } from '../../rules/booking.js';
 import { MAX_TRAVEL_MINUTES } from '../../rules/queue.js';
+import { alongWith } from '../../rules/schemas/booking.js';
 import { appointmentType, id, idParams, optional, text } from '../../rules/schemas/common.js';
 import { appointmentReply } from '../appointments/replies.js';
 import { takeStep } from './steps.js';
+import { takeTripStep } from './trip-steps.js';
 import { addUnscheduledAppointment } from './unscheduled.js';
 import { viewWithQueue } from './view.js';
 
@@ -21,14 +23,16 @@ const STEP_SUMMARIES = {
   'no-show': "Mark a no-show; the desk can for an earlier day's visit, or an absent family's",
 };
 
-function travelMinutes(least) {
+export function travelMinutes(least) {
   const message = `Enter the journey in whole minutes, from ${least} to ${MAX_TRAVEL_MINUTES}.`;
   return z.int(message).min(least, message).max(MAX_TRAVEL_MINUTES, message);
 }
 
 const STEP_BODIES = {
-  'check-in': z.object({ travelMinutes: travelMinutes(0).optional() }),
-  'wait-elsewhere': z.object({ travelMinutes: travelMinutes(1) }),
+  'check-in': z.object({ travelMinutes: travelMinutes(0).optional(), alongWith }),
+  'wait-elsewhere': z.object({ travelMinutes: travelMinutes(1), alongWith }),
+  arrive: z.object({ alongWith }),
+  cancel: z.object({ alongWith }),
 };
 
 const stepRoute = ([action, summary]) => ({
@@ -39,8 +43,10 @@ const stepRoute = ([action, summary]) => ({
   params: idParams,
   body: STEP_BODIES[action],
   reply: appointmentReply,
-  handle: async (context, { actor, params, body }) =>
-    viewWithQueue(context, await takeStep(context, actor, action, params.id, body)),
+  async handle(context, { actor, params, body }) {
+    const take = body?.alongWith?.length > 0 ? takeTripStep : takeStep;
+    return viewWithQueue(context, await take(context, actor, action, params.id, body));
+  },
 });
 
 export const stepRoutes = [

@@ -12,12 +12,14 @@ import { dateIn, MINUTE } from '../../rules/calendar.js';
 import { isAway, joinedByBookedTime, movedTo } from '../../rules/queue.js';
 import { formatPhone } from '../../rules/phone.js';
 import { isInClinic } from '../../rules/visit-type.js';
+import { waitsOf } from '../../rules/waits.js';
 import { belongsToDay, childIsQueued, hasStatus } from '../appointments/statuses.js';
 import { appointmentView, requireAppointment, selectAppointments } from '../appointments/view.js';
 import { lockChild } from '../children/children.js';
 import { lockDoctor, lockDoctorByAppointmentId, lockUsers } from '../clinics/doctors.js';
 import { Refusal } from '../http/refusal.js';
 import { recordChange } from './changes.js';
+import { doctorOf, loadDay } from './day.js';
 import { placeEntry } from './positions.js';
 
 const LOGGED_AS = {
@@ -69,16 +71,25 @@ async function storeStep(trx, { id, childId, childName }, columns, joins) {
   throw new Refusal('child_busy', message);
 }
 
+// A family that was told to come in stays told, unless it turns out to be closer than it said.
+export function travelColumns(rows, travelMinutes) {
+  const told = rows.find(row => isAway(row) && row.comeInAt && row.travelMinutes <= travelMinutes);
+  return { travelMinutes, comeInAt: told?.comeInAt ?? null, arrivedAt: null };
+}
+
 function columnsFor({ actor, action, appointment, status, travelMinutes = 0 }, joins) {
   const now = new Date(Date.now());
   const { calledAt, reopened, type } = appointment;
   const isTimed = status === 'completed' && actor.role === 'doctor' && calledAt && !reopened;
   const setsOut = action === 'waiting_elsewhere' || (joins && action !== 'reopened');
+  const staysAhead = status === 'booked' && action !== 'check_in_undone';
   const turnsUp = isAway(appointment) && (action === 'arrived' || status === 'in_consult');
   return {
     status,
+    ...(!staysAhead && { joinsAt: null }),
+    ...(action === 'check_in_undone' && { checkInKey: null }),
     ...(joins && action !== 'reopened' && { enteredAt: now }),
-    ...(setsOut && { travelMinutes, comeInAt: null, arrivedAt: null }),
+    ...(setsOut && travelColumns([appointment], travelMinutes)),
     ...(turnsUp && { arrivedAt: now }),
     ...(status !== 'completed' && { calledAt: null, roomName: null }),
     ...(status === 'in_consult' && {
@@ -91,37 +102,59 @@ function columnsFor({ actor, action, appointment, status, travelMinutes = 0 }, j
   };
 }
 
-async function placeNewEntry(trx, action, appointment) {
+async function placeNewEntry(trx, { action, behindId }, appointment) {
   const date = dateIn(appointment.timezone, Date.now());
   if (action === 'reopened') {
     await placeEntry(trx, { ...appointment, date }, (queue, entry) => movedTo(queue, entry, 1));
+  } else if (behindId) {
+    await placeEntry(trx, appointment, (queue, entry) =>
+      movedTo(queue, entry, queue.findIndex(({ id }) => id === behindId) + 2),
+    );
   } else if (appointment.queueOrder === 'booked') {
     await placeEntry(trx, appointment, joinedByBookedTime);
   }
 }
 
-// `change` is `{ actor, action, appointment, status, travelMinutes? }`. The caller holds the
-// doctor's lock and has decided that the change is allowed.
-export async function enterStatus(trx, change) {
-  const { actor, action, appointment: before, status } = change;
+// `change` is `{ actor, action, appointment, status, travelMinutes? }`, with any further `columns`
+// to set, and the `behindId` of a sibling to join behind. The caller holds the doctor's lock, has
+// decided that the change is allowed, and records it.
+export async function storeStatus(trx, change) {
+  const { appointment: before, status } = change;
   if (status === 'in_consult' && (await isDoctorBusy(trx, before))) {
     const message = 'Complete your current patient first, or return them to the queue.';
     throw new Refusal('wrong_status', message);
   }
   const joins = QUEUED_STATUSES.includes(status) && !QUEUED_STATUSES.includes(before.status);
-  const columns = columnsFor(change, joins);
+  const columns = { ...columnsFor(change, joins), ...change.columns };
   const stored = await storeStep(trx, before, columns, joins);
   const appointment = { ...before, ...columns, ...stored };
-  if (joins) await placeNewEntry(trx, action, appointment);
+  if (joins) await placeNewEntry(trx, change, appointment);
+  return appointment;
+}
+
+export async function enterStatus(trx, change) {
+  const { actor, action } = change;
+  const appointment = await storeStatus(trx, change);
   await recordChange(trx, { actor, action, appointment });
   return appointment;
 }
 
+// Whether an overdue family may still check in depends on how far the doctor has got.
+export async function withCheckInTimes(trx, actor, row) {
+  if (actor.role !== 'guardian' || row.startsAt > Date.now()) return row;
+  const wait = waitsOf(await loadDay(trx, doctorOf(row)), Date.now()).get(row.id);
+  return { ...row, wait };
+}
+
 // Gives the status that follows, or throws the table's refusal.
-export function checkStep(actor, action, row) {
+export function checkStep(actor, action, row, now = Date.now()) {
   const { comeInAt, travelMinutes } = row;
-  const view = { ...appointmentView(row), queue: { away: isAway(row), comeInAt, travelMinutes } };
-  const { status, refusal } = outcomeOf(action, view, actor.role, Date.now());
+  const view = {
+    ...appointmentView(row),
+    ...row.wait,
+    queue: { away: isAway(row), comeInAt, travelMinutes },
+  };
+  const { status, refusal } = outcomeOf(action, view, actor.role, now);
   if (!refusal) return status;
   // Left to the server, so that the app's first load needs no phone library for the status table.
   const { clinicPhone } = row;
@@ -136,7 +169,8 @@ export async function applyStep(trx, actor, action, appointment, fields) {
   if (action === 'arrive' && appointment.status === 'checked_in' && !isAway(appointment)) {
     return appointment;
   }
-  let status = checkStep(actor, action, appointment);
+  const row = action === 'check-in' ? await withCheckInTimes(trx, actor, appointment) : appointment;
+  let status = checkStep(actor, action, row);
   // With the next patient already called, one who was completed by a slip waits at the front.
   if (action === 'reopen' && (await isDoctorBusy(trx, appointment))) {
     status = waitingStatusOf(appointment);

@@ -1,6 +1,8 @@
 // What follows when a queue moves: families that wait elsewhere are called in as their turn nears.
+import { sql } from 'kysely';
 import { isAway } from '../../rules/queue.js';
 import { waitsOf } from '../../rules/waits.js';
+import { findAppointment } from '../appointments/view.js';
 import { lockUsers } from '../clinics/doctors.js';
 import { doctorOf, loadDay, selectQueued } from './day.js';
 
@@ -12,22 +14,34 @@ function dueToComeIn(day, now) {
   return untold.filter(({ id }) => (waits.get(id).queue.comeInAt ?? Infinity) <= now);
 }
 
-// The time is stored, so that the call is never taken back when the queue slows down.
-async function callIn(trx, rows) {
+// The time is stored, so that the call is never taken back when the queue slows down. Siblings who
+// were checked in together are called in together, whichever their doctors.
+async function callIn(trx, day, due) {
   const comeInAt = new Date(Date.now());
-  const ids = rows.map(({ id }) => id);
-  await trx.updateTable('appointments').set({ comeInAt }).where('id', 'in', ids).execute();
-  for (const row of rows) row.comeInAt = comeInAt;
+  const [ids, keys] = ['id', 'checkInKey'].map(name => due.map(row => row[name]));
+  const { rows } = await sql`
+    update appointments set come_in_at = ${comeInAt}
+    where (id = any(${ids}) or check_in_key = any(${keys}))
+      and (status = 'checked_in' or joins_at is not null)
+      and travel_minutes > 0 and come_in_at is null and arrived_at is null
+    returning id`.execute(trx);
+  const calledIds = rows.map(({ id }) => id);
+  for (const row of day.appointments) if (calledIds.includes(row.id)) row.comeInAt = comeInAt;
+  const siblings = await Promise.all(
+    calledIds.filter(id => !ids.includes(id)).map(id => findAppointment(trx, id)),
+  );
+  const appointments = [...due.filter(({ id }) => calledIds.includes(id)), ...siblings];
+  await trx.publish('queue.called_in', { appointments });
+  for (const row of siblings) {
+    await trx.publish('queue.changed', { doctor: doctorOf(row), guardianIds: row.guardianIds });
+  }
 }
 
 // Call it under the doctor's lock, after any change to their day.
 export async function updateTurns(trx, doctor) {
   const day = await loadDay(trx, doctor);
-  const appointments = dueToComeIn(day, Date.now());
-  if (appointments.length > 0) {
-    await callIn(trx, appointments);
-    await trx.publish('queue.called_in', { appointments });
-  }
+  const due = dueToComeIn(day, Date.now());
+  if (due.length > 0) await callIn(trx, day, due);
   await trx.publish('queue.turns_updated', { doctor, day });
 }
 

@@ -1,10 +1,11 @@
 import { isToday, OPEN_STATUSES } from '../../rules/appointment-status.js';
 import { worksToday } from '../../rules/breaks.js';
 import { inQueueOrder, lateMinutesOf } from '../../rules/queue.js';
+import { firstToLeaveFor } from '../../rules/trips.js';
 import { waitsOf } from '../../rules/waits.js';
 import { isInClinic } from '../../rules/visit-type.js';
 import { queueAtDesk } from '../access/sites.js';
-import { appointmentView } from '../appointments/view.js';
+import { appointmentView, selectAppointments } from '../appointments/view.js';
 import { loadDay } from './day.js';
 
 function withQueue({ online }, day, { id: doctorId, timezone }) {
@@ -46,6 +47,16 @@ export const queueAtClinic = ({ queue, periods }, clinicId) => ({
   worksToday: worksToday(periods, clinicId, Date.now()),
 });
 
+// Siblings who were checked in together have one time to leave, the earliest.
+async function withTripsTimeToLeave(db, row, view, viewOf) {
+  if (!row.checkInKey || !view.queue?.away || view.queue.toldToComeIn || view.stranded) return view;
+  const siblings = await selectAppointments(db)
+    .where('a.checkInKey', '=', row.checkInKey)
+    .execute();
+  const { comeInAt } = firstToLeaveFor([view, ...(await Promise.all(siblings.map(viewOf)))]);
+  return { ...view, queue: { ...view.queue, comeInAt } };
+}
+
 // Turns rows of `selectAppointments` into what the API gives, with today's places and forecasts.
 // Visits of other days cost no query. Not for use in a transaction.
 export function viewsWithQueue(context, rows) {
@@ -57,14 +68,15 @@ export function viewsWithQueue(context, rows) {
     if (!days.has(key)) days.set(key, readDay(context, { id, timezone }));
     return days.get(key);
   }
+  async function viewOf(row) {
+    const view = appointmentView(row);
+    if (!OPEN_STATUSES.includes(row.status) || !isToday(view, now)) return view;
+    const { queue } = await dayOf(row);
+    const entry = queue.entries.find(({ appointmentId }) => appointmentId === row.id);
+    return entry?.appointment ?? queue.expected.find(({ id }) => id === row.id) ?? view;
+  }
   return Promise.all(
-    rows.map(async row => {
-      const view = appointmentView(row);
-      if (!OPEN_STATUSES.includes(row.status) || !isToday(view, now)) return view;
-      const { queue } = await dayOf(row);
-      const entry = queue.entries.find(({ appointmentId }) => appointmentId === row.id);
-      return entry?.appointment ?? queue.expected.find(({ id }) => id === row.id) ?? view;
-    }),
+    rows.map(async row => withTripsTimeToLeave(context.db, row, await viewOf(row), viewOf)),
   );
 }
 

@@ -86,6 +86,9 @@ export const NEEDS_A_CODE = {
   'POST /auth/password-reset': 401,
   'POST /auth/recover': 404,
   'POST /admin/setup': 403,
+  'GET /follow': 401,
+  'POST /follow/arrive': 401,
+  'POST /follow/wait-elsewhere': 401,
 };
 
 const accountRows = [
@@ -267,6 +270,11 @@ const appointmentRows = [
     ['guardian', 'desk'],
     on(world => world.appointmentIn(10, { status: 'checked_in', travelMinutes: 15 })),
   ],
+  ['POST /appointments/:id/follow-link', ['guardian', 'desk'], onToday('booked')],
+  ['DELETE /appointments/:id/follow-link', ['guardian', 'desk'], onToday('booked')],
+  ['GET /follow', []],
+  ['POST /follow/arrive', []],
+  ['POST /follow/wait-elsewhere', [], body({ travelMinutes: 5 })],
   ['POST /appointments/:id/reopen', WORKERS, onToday('completed')],
   [
     'POST /appointments/:id/hand-over',

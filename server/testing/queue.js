@@ -29,6 +29,25 @@ export async function bookedFamily(practice, doctor, minutes, { name, ...columns
   };
 }
 
+// A family with a child for each of `visits`, given as `[name, doctor, minutes from now]`.
+export async function familyOnTrip(practice, visits, columns) {
+  const family = await practice.addGuardian(columns);
+  const now = Date.now();
+  const appointments = [];
+  for (const [fullName, doctor, minutes] of visits) {
+    const child = await practice.addChild(family, { fullName });
+    const startsAt = now - (now % MINUTE) + minutes * MINUTE;
+    appointments.push({ ...(await practice.addAppointment({ child, doctor, startsAt })), child });
+  }
+  return { ...family, appointments };
+}
+
+export const actTogether = (person, action, [first, ...others], fields) =>
+  person.post(`/appointments/${first.id}/${action}`, {
+    alongWith: others.map(({ id }) => id),
+    ...fields,
+  });
+
 // A family for each name, in slots that follow one another, checked in by the desk in that order.
 export async function queuedFamilies(practice, { doctor, desk }, names) {
   const families = [];

@@ -21,6 +21,7 @@ const BY_NAME = [
   [/^clinicId$/, ({ ids }) => ids.clinics[0]],
   [/^conversationId$/, ({ ids }) => ids.conversations[0]],
   [/^appointmentId$/, ({ ids }) => ids.appointments[1]],
+  [/^alongWith$/, ({ ids }, pick) => ids.appointments.slice(0, pick([0, 1, 2]))],
   [/Key$/, ({ ids }, pick) => pick(ids.files)],
   [/^token$/, ({ callToken }) => callToken],
   [/^email$/, ({ people }, pick) => pick([people.guardian.email, `${randomUUID()}@example.org`])],

@@ -19,8 +19,8 @@ function applyToAppointment(appointment, { doctorId, date, entries, expected = [
   if (appointment.date !== date) return appointment;
   // The frame does not say why it left the queue. The `stale` frame that follows refetches its
   // status.
-  const { forecast } = expected.find(isThis) ?? appointment;
-  return { ...appointment, queue: null, roomOpen: false, forecast, lateMinutes };
+  const { forecast, checkInClosesAt } = expected.find(isThis) ?? appointment;
+  return { ...appointment, queue: null, roomOpen: false, forecast, checkInClosesAt, lateMinutes };
 }
 
 // The cache holds an appointment alone, or in the pages of a list.

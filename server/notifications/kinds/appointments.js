@@ -73,7 +73,10 @@ export const appointmentKinds = {
     mail: {
       subject: () => 'A reminder of your visit',
       opening: () => 'Your visit is coming up.',
-      details: withPlace,
+      details: (facts, named) =>
+        [facts, ...facts.alongWith].flatMap((visit, index) =>
+          (index === facts.alongWith.length ? withPlace : appointmentLines)(visit, named),
+        ),
     },
   },
 

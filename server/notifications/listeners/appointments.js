@@ -13,7 +13,8 @@ const CHANGE_KINDS = { rescheduled: 'moved', handed_over: 'handed_over', cancell
 async function tellFamily(context, trx, change) {
   const { action, appointment } = change;
   if (action === 'booked') return tellOfBooking(context, trx, change);
-  if (appointment.comeInAt && !isAway(appointment)) {
+  const isCloserThanItSaid = action === 'waiting_elsewhere' && !appointment.comeInAt;
+  if (isCloserThanItSaid || (appointment.comeInAt && !isAway(appointment))) {
     await withdrawSeries(context, trx, 'come_in', appointment.id);
   }
   if (CHANGE_KINDS[action]) {
