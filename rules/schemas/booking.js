@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { MAX_BOOKED_TOGETHER, MAX_REASON_LENGTH, PURPOSES } from '../booking.js';
+import { MAX_ATTACHMENTS } from '../limits.js';
 import { schemaMsg } from '../text.js';
 import { MAX_ALONG_WITH } from '../trips.js';
 import { attempt, date, id, instant, text, appointmentType, yesOrNo } from './common.js';
@@ -21,25 +22,53 @@ export const alongWith = z
   .nullish()
   .transform(ids => ids ?? []);
 
-export const newBooking = z.object({
+const photoKeys = z
+  .array(id, schemaMsg('Give the photos as a list of file keys.'))
+  .max(MAX_ATTACHMENTS, schemaMsg('Add at most {{most}} photos.', { most: MAX_ATTACHMENTS }))
+  .overwrite(keys => [...new Set(keys)]);
+
+const overLimit = yesOrNo.optional().describe('The desk books past the limit of upcoming visits.');
+
+const visit = z.object({
   childId: id,
+  reason: appointmentReason,
+  photoKeys: photoKeys.default([]),
+});
+
+const booking = z.object({
   doctorId: id,
   type: appointmentType,
   startsAt: instant,
-  reason: appointmentReason,
   purpose: purpose.nullish(),
+  overLimit,
   clientId: id.nullish(),
   attempt,
+});
+
+export const newBooking = visit.extend(booking.shape);
+
+export const bookingTogether = booking.extend({
+  visits: z
+    .array(visit, HOW_MANY_CHILDREN)
+    .min(1, HOW_MANY_CHILDREN)
+    .max(MAX_BOOKED_TOGETHER, HOW_MANY_CHILDREN)
+    .refine(
+      visits => new Set(visits.map(({ childId }) => childId)).size === visits.length,
+      schemaMsg('Choose each child only once.'),
+    ),
 });
 
 export const newTime = z.object({
   startsAt: instant,
   doctorId: id.nullish(),
   purpose: purpose.nullish(),
+  alongWith,
+  overLimit,
 });
 
 export const appointmentChanges = z.object({
   reason: reason.optional(),
+  photoKeys: photoKeys.optional(),
   wantsEarlier: yesOrNo.optional(),
 });
 

@@ -28,6 +28,8 @@ const CHILD_ACCESS = {
   paperwork: (actor, held) =>
     CHILD_ACCESS.contact(actor, held) && (actor.role !== 'guardian' || held.enteredBy === actor.id),
   edit: isOwn,
+  // The photos of a visit go with it from one doctor to the next.
+  visit: (actor, visit) => isOwn(actor, visit) || isTheirDoctor(actor, visit),
   // The desk corrects, moves and merges entries. `approvals.js` says when it needs an admin.
   register: actor => actor.role === 'staff',
   invite: (actor, child) => isMain(actor, child) || actor.role === 'staff',

@@ -11,6 +11,9 @@ export function checkRunsClinic(actor, clinic) {
 // The desk can use a slot that is held, or one that is kept for the other purpose.
 export const usesAnySlot = actor => actor.role === 'staff';
 
+// The limit of upcoming visits is for families.
+export const mayBookOverLimit = actor => actor.role === 'staff';
+
 // A desk sees the part of a doctor's queue that is at its clinic.
 export function queueAtDesk(queue, clinicId) {
   const isHere = appointment => appointment.clinic.id === clinicId;

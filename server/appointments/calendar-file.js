@@ -20,7 +20,8 @@ function calendarOf(appointment, method, { named = true, ...people } = {}) {
   return { prodId: '//Pediatric Telemedicine//Visits//EN', method, events: [event] };
 }
 
-export const calendarFileOf = appointment => `${ical(calendarOf(appointment, 'PUBLISH'))}\r\n`;
+export const calendarFileOf = (appointment, options) =>
+  `${ical(calendarOf(appointment, 'PUBLISH', options))}\r\n`;
 
 // The calendar part of a mail (RFC 5546), as ical-generator's data. `from` and `to` are addresses.
 export function calendarInvitationOf(appointment, { from, to, named }) {

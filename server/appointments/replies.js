@@ -36,6 +36,7 @@ export const appointmentReply = z
     startsAt: instant,
     endsAt: instant,
     reason: text,
+    photoKeys: z.array(id).describe("Files that only the family and the visit's doctor can open."),
     purpose,
     wantsEarlier: z.boolean().describe('The family is told when an earlier time opens.'),
     status: appointmentStatus,

@@ -50,6 +50,7 @@ export const appointmentView = row => ({
   startsAt: row.startsAt,
   endsAt: row.endsAt,
   reason: row.reason,
+  photoKeys: row.photoKeys,
   purpose: row.purpose,
   wantsEarlier: row.status === 'booked' && Boolean(row.wantsEarlierSince),
   status: row.status,

@@ -1,55 +1,71 @@
 import { randomUUID } from 'node:crypto';
 import { checkChild } from '../access/access.js';
-import { findAppointment, selectAppointments } from '../appointments/view.js';
+import { findAppointment } from '../appointments/view.js';
 import { lockChild } from '../children/children.js';
 import { lockDoctor } from '../clinics/doctors.js';
 import { batchedInsert } from '../database/batching.js';
 import { notFound, Refusal } from '../http/refusal.js';
 import { recordChange } from '../queue/changes.js';
-import { claimSlot, explainOverlap } from './claim-slot.js';
-import { digestOfRequest, repeatBooking } from './retry.js';
+import { claimSlots, explainOverlap } from './claim-slot.js';
+import { attachPhotos } from './photos.js';
+import { digestOfRequest, findFirstTry, repeatBooking } from './retry.js';
 
 const insertAppointment = batchedInsert('appointments');
 
 async function book(trx, actor, request) {
-  const { doctorId, childId, type, startsAt, purpose, reason, clientId, attempt } = request;
-  const doctor = await lockDoctor(trx, doctorId);
-  const child = checkChild(actor, await lockChild(trx, childId), 'book');
-  const slot = await claimSlot(trx, { actor, doctor, child, type, startsAt, purpose });
-  const id = randomUUID();
-  await insertAppointment(trx, {
-    id,
+  const { visits, type, startsAt, purpose, overLimit, clientId, attempt } = request;
+  const doctor = await lockDoctor(trx, request.doctorId);
+  // Locks that are asked for together are taken by one statement, in the order of their ids.
+  const children = await Promise.all(visits.map(({ childId }) => lockChild(trx, childId)));
+  const wanted = children.map(child => ({
+    child: checkChild(actor, child, 'book'),
+    type,
+    purpose,
+  }));
+  const slots = await claimSlots(trx, { actor, doctor, startsAt, overLimit }, wanted);
+  for (const { photoKeys } of visits) await attachPhotos(trx, actor, photoKeys);
+
+  const ids = visits.map(() => randomUUID());
+  const newRows = visits.map(({ childId, reason, photoKeys }, index) => ({
+    id: ids[index],
     childId,
     bookedBy: actor.id,
-    clientId,
+    bookedWith: index === 0 ? null : ids[0],
+    clientId: index === 0 ? clientId : null,
     attempt,
     requestDigest: clientId && digestOfRequest(request),
     type,
     reason,
+    photoKeys,
     status: 'booked',
     createdAt: new Date(Date.now()),
-    ...slot,
-  });
-  const appointment = await findAppointment(trx, id);
-  await recordChange(trx, { actor, action: 'booked', appointment });
-  return appointment;
+    ...slots[index],
+  }));
+  await Promise.all(newRows.map(row => insertAppointment(trx, row)));
+
+  const together = await Promise.all(ids.map(id => findAppointment(trx, id)));
+  for (const appointment of together) {
+    await recordChange(trx, { actor, action: 'booked', appointment, together });
+  }
+  return together;
 }
 
-// A retry always fails, on its own slot or on its `clientId`, so only a failure looks for the
-// first try. Gives the appointment's row, and whether it was there already.
-export async function bookAppointment(context, actor, request) {
+// Books `request.visits` back to back, all or none. Gives their rows, and whether they were there
+// already. A retry always fails, on its own slot or on its `clientId`, so only a failure looks for
+// the first try.
+export async function bookVisits(context, actor, request) {
+  // A photo is refused only after a write, which a shared commit could not take back.
+  const hasPhotos = request.visits.some(({ photoKeys }) => photoKeys.length > 0);
+  const commit = hasPhotos ? context.transaction : context.groupCommit;
   try {
-    const row = await context.groupCommit(trx => book(trx, actor, request)).catch(explainOverlap);
-    return { row, isRepeat: false };
+    const rows = await commit(trx => book(trx, actor, request)).catch(explainOverlap);
+    return { rows, isRepeat: false };
   } catch (error) {
     const isRefusal = error instanceof Refusal;
     const mayBeRepeat = isRefusal || error.constraint === 'appointments_once';
     if (!request.clientId || !mayBeRepeat) throw error;
-    const row = await selectAppointments(context.db)
-      .where('a.bookedBy', '=', actor.id)
-      .where('a.clientId', '=', request.clientId)
-      .executeTakeFirst();
-    if (row) return { row: await repeatBooking(context, actor, row, request), isRepeat: true };
-    throw isRefusal ? error : notFound('visit');
+    const firstTry = await findFirstTry(context.db, actor, request.clientId);
+    if (firstTry.length === 0) throw isRefusal ? error : notFound('visit');
+    return { rows: await repeatBooking(context, actor, firstTry, request), isRepeat: true };
   }
 }

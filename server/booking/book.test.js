@@ -5,7 +5,7 @@ import { at, book, slotStarts } from '../testing/booking.js';
 import { assertRefused } from '../testing/client.js';
 import { startPractice } from '../testing/practice.js';
 import { times } from '../testing/times.js';
-import { bookAppointment } from './book.js';
+import { bookVisits } from './book.js';
 
 const practice = await startPractice();
 after(practice.stop);
@@ -164,13 +164,12 @@ test('a booking that the database turns down costs those in its transaction noth
   const [family, doctor] = await cast();
   const [unstorable, neighbour] = await times(2, () => practice.addFamily());
   const clientId = randomUUID();
-  const request = (person, time, fields) =>
-    bookAppointment(practice.context, person.user, {
-      childId: person.child.id,
+  const request = (person, time, { reason = '', ...fields } = {}) =>
+    bookVisits(practice.context, person.user, {
+      visits: [{ childId: person.child.id, reason, photoKeys: [] }],
       doctorId: doctor.id,
       type: 'clinic',
       startsAt: at(time),
-      reason: '',
       ...fields,
     });
   // The neighbour wants the slots that the repeat and the unstorable one claim before they fail.
@@ -189,6 +188,6 @@ test('a booking that the database turns down costs those in its transaction noth
   const { items } = await doctor.ok.get('/appointments?view=upcoming');
   assert.deepEqual(
     items.map(appointment => appointment.id),
-    [0, 3, 4].map(index => outcomes[index].value.row.id),
+    [0, 3, 4].map(index => outcomes[index].value.rows[0].id),
   );
 });

@@ -8,8 +8,16 @@ import {
 import { dateIn } from '../../rules/calendar.js';
 import { overlaps } from '../../rules/hours.js';
 import { hasBookedTime } from '../../rules/queue.js';
-import { heldUntil, isTaken, periodOf, servesPurpose, slotsOn } from '../../rules/slots.js';
-import { usesAnySlot } from '../access/sites.js';
+import {
+  heldUntil,
+  isNextSlot,
+  isTaken,
+  periodOf,
+  servesPurpose,
+  slotsOn,
+} from '../../rules/slots.js';
+import { msg } from '../../rules/text.js';
+import { mayBookOverLimit, usesAnySlot } from '../access/sites.js';
 import { upcomingCondition } from '../appointments/upcoming.js';
 import { sitesOf } from '../clinics/doctors.js';
 import { batchedOn } from '../database/batching.js';
@@ -69,27 +77,56 @@ function datesAt(doctor, instant) {
   return [...new Set(dates)].sort();
 }
 
-// Derives the slot afresh. A visit that is `moving` does not stand in its own way.
-function findSlot({ actor, doctor, purpose, moving }, calendar, dates, start, now) {
-  const slot = dates
-    .flatMap(date => slotsOn(calendar, date))
-    .find(({ period }) => period[0] === start);
-  if (!slot) throw notASlot(`${doctor.fullName} has no slot at this time. Choose another.`);
-  const vacated = moving?.scheduled && moving.doctorId === doctor.id ? +moving.startsAt : null;
-  if (!usesAnySlot(actor) && start !== vacated) checkOpenToFamilies(slot, purpose, now);
-  const busy = calendar.busy.filter(([from]) => from !== vacated);
-  if (isTaken({ busy }, slot.period)) throw slotTaken();
-  return slot;
+function nextSlot(doctor, slots, previous) {
+  const slot = slots.find(one => isNextSlot(previous, one));
+  if (slot) return slot;
+  throw notASlot(
+    msg('{{doctor}} cannot see all of the children in a row at this time. Choose another.', {
+      doctor: doctor.fullName,
+    }),
+  );
 }
 
-function checkChildIsFree({ child, moving }, upcoming, period) {
-  const others = upcoming.filter(({ id }) => !(moving && id === moving.id));
+// One of `slots` for each visit, back to back from `start`. Visits that are `moving` do not stand in
+// their own way.
+function findRun({ actor, doctor }, visits, { slots, busy }, start, now) {
+  const vacated = visits
+    .filter(({ moving }) => moving?.scheduled && moving.doctorId === doctor.id)
+    .map(({ moving }) => +moving.startsAt);
+  const others = { busy: busy.filter(([from]) => !vacated.includes(from)) };
+
+  const run = slots.filter(({ period }) => period[0] === start).slice(0, 1);
+  if (run.length === 0)
+    throw notASlot(`${doctor.fullName} has no slot at this time. Choose another.`);
+  while (run.length < visits.length) run.push(nextSlot(doctor, slots, run.at(-1)));
+  for (const [index, slot] of run.entries()) {
+    const [from] = slot.period;
+    checkOffer(doctor, visits[index].type, from, now);
+    if (!usesAnySlot(actor) && !vacated.includes(from))
+      checkOpenToFamilies(slot, visits[index].purpose, now);
+  }
+  if (run.some(({ period }) => isTaken(others, period))) throw slotTaken();
+  return run;
+}
+
+function limitReached(actor, { fullName }) {
+  const values = { child: fullName, most: MAX_UPCOMING_APPOINTMENTS };
+  const message = mayBookOverLimit(actor)
+    ? msg('{{child}} already has {{most}} or more upcoming visits.', values)
+    : msg(
+        '{{child}} already has {{most}} upcoming visits, the most at one time. Move or cancel one of them first. If your child is sick, call the clinic.',
+        values,
+      );
+  return new Refusal('limit_reached', message);
+}
+
+// `others` are the child's upcoming visits that stay where they are.
+function checkChildIsFree({ actor, overLimit }, { child, moving }, others, period) {
   // A walk-in was never counted against the limit, so it is when it takes a slot.
-  if (!(moving && hasBookedTime(moving)) && others.length >= MAX_UPCOMING_APPOINTMENTS) {
-    throw new Refusal(
-      'limit_reached',
-      `${child.fullName} already has ${MAX_UPCOMING_APPOINTMENTS} upcoming visits, the most at one time. Move or cancel one of them first.`,
-    );
+  const addsVisit = !(moving && hasBookedTime(moving));
+  const isLimited = !(overLimit && mayBookOverLimit(actor));
+  if (addsVisit && isLimited && others.length >= MAX_UPCOMING_APPOINTMENTS) {
+    throw limitReached(actor, child);
   }
   if (others.some(appointment => overlaps(periodOf(appointment), period))) {
     const message = `${child.fullName} has another visit at this time. Choose a different time.`;
@@ -97,31 +134,41 @@ function checkChildIsFree({ child, moving }, upcoming, period) {
   }
 }
 
-// Applies every booking rule, and gives the columns that put an appointment in the slot. `request` is
-// `{ actor, doctor, child, type, startsAt, purpose?, moving? }`, and the caller holds the doctor's
-// and the child's locks.
-export async function claimSlot(trx, request) {
-  const { doctor, child, type, purpose } = request;
+// Applies every booking rule, and gives for each visit the columns that put it in its slot.
+// `request` is `{ actor, doctor, startsAt, overLimit? }`, and a visit `{ child, type, purpose?,
+// moving? }`. The caller holds the doctor's and the children's locks.
+export async function claimSlots(trx, request, visits) {
+  const { doctor } = request;
   const now = Date.now();
   const start = Date.parse(request.startsAt);
-  checkOffer(doctor, type, start, now);
+  checkOffer(doctor, visits[0].type, start, now);
   const dates = datesAt(doctor, start);
   const range = { from: dates[0], to: dates.at(-1) };
   const calendar = await calendarOf(trx, calendarKey(doctor.id, range));
-  const upcoming = await upcomingOf(trx, child.id);
-  const { period, date, block } = findSlot(request, calendar, dates, start, now);
-  checkChildIsFree(request, upcoming, period);
-  const [startsAt, endsAt] = period.map(instant => new Date(instant));
-  calendar.busy.push(period);
-  upcoming.push({ startsAt, endsAt });
-  return {
-    doctorId: doctor.id,
-    clinicId: block.clinicId,
-    purpose: purpose && purpose !== 'any' ? purpose : block.purpose,
-    date,
-    startsAt,
-    endsAt,
-  };
+  const upcoming = await Promise.all(visits.map(({ child }) => upcomingOf(trx, child.id)));
+
+  // Nothing is awaited from here on, so no other booking of this commit comes in between.
+  const slots = dates.flatMap(date => slotsOn(calendar, date));
+  const run = findRun(request, visits, { slots, busy: calendar.busy }, start, now);
+  const movingIds = visits.flatMap(({ moving }) => moving?.id ?? []);
+  for (const [index, visit] of visits.entries()) {
+    const others = upcoming[index].filter(({ id }) => !movingIds.includes(id));
+    checkChildIsFree(request, visit, others, run[index].period);
+  }
+  return run.map(({ period, date, block }, index) => {
+    const { purpose } = visits[index];
+    const [startsAt, endsAt] = period.map(instant => new Date(instant));
+    calendar.busy.push(period);
+    upcoming[index].push({ startsAt, endsAt });
+    return {
+      doctorId: doctor.id,
+      clinicId: block.clinicId,
+      purpose: purpose && purpose !== 'any' ? purpose : block.purpose,
+      date,
+      startsAt,
+      endsAt,
+    };
+  });
 }
 
 // The database has the last word on overlaps, as after a clinic changes its time zone.

@@ -1,11 +1,13 @@
 // Changes to a visit that leave its time as it is.
+import { isDeepStrictEqual } from 'node:util';
 import { sql } from 'kysely';
 import { NOT_YET_SEEN } from '../../rules/appointment-status.js';
 import { hasBookedTime } from '../../rules/queue.js';
 import { findAppointment, requireAppointment } from '../appointments/view.js';
 import { Refusal } from '../http/refusal.js';
 import { recordChange } from '../queue/changes.js';
-import { withAppointmentLocked } from './reschedule.js';
+import { attachPhotos } from './photos.js';
+import { withAppointmentsLocked } from './reschedule.js';
 
 // Now, and in any case behind everyone who waits for this doctor.
 const nextTurn = doctorId => sql`(
@@ -13,16 +15,15 @@ const nextTurn = doctorId => sql`(
   from appointments
   where doctor_id = ${doctorId} and wants_earlier_since is not null and status = 'booked')`;
 
-function columnsFor(before, { reason, wantsEarlier }) {
+function columnsFor(before, { reason, photoKeys, wantsEarlier }) {
   const columns = {};
-  if (reason !== undefined && reason !== before.reason) {
-    if (!NOT_YET_SEEN.includes(before.status)) {
-      throw new Refusal(
-        'wrong_status',
-        'The reason can be changed only until the consult starts. Please send a message instead.',
-      );
-    }
-    columns.reason = reason;
+  if (reason !== undefined && reason !== before.reason) columns.reason = reason;
+  if (photoKeys && !isDeepStrictEqual(photoKeys, before.photoKeys)) columns.photoKeys = photoKeys;
+  if (Object.keys(columns).length > 0 && !NOT_YET_SEEN.includes(before.status)) {
+    throw new Refusal(
+      'wrong_status',
+      'The reason can be changed only until the consult starts. Please send a message instead.',
+    );
   }
   if (wantsEarlier !== undefined && wantsEarlier !== Boolean(before.wantsEarlierSince)) {
     if (wantsEarlier && (before.status !== 'booked' || !hasBookedTime(before))) {
@@ -40,13 +41,16 @@ function columnsFor(before, { reason, wantsEarlier }) {
 export async function applyEdit(trx, actor, before, changes) {
   const columns = columnsFor(before, changes);
   if (Object.keys(columns).length === 0) return before;
+  if (columns.photoKeys) await attachPhotos(trx, actor, columns.photoKeys, before.photoKeys);
   await trx.updateTable('appointments').set(columns).where('id', '=', before.id).execute();
   const appointment = await findAppointment(trx, before.id);
   await recordChange(trx, { actor, action: 'edited', appointment, before });
   return appointment;
 }
 
-export const editAppointment = (context, actor, id, changes) =>
-  withAppointmentLocked(context, { read: db => requireAppointment(db, actor, id) }, (trx, before) =>
+export function editAppointment(context, actor, id, changes) {
+  const read = async db => [await requireAppointment(db, actor, id)];
+  return withAppointmentsLocked(context, { read }, (trx, [before]) =>
     applyEdit(trx, actor, before, changes),
   );
+}

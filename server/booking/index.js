@@ -1,9 +1,15 @@
 import { rolesFor } from '../../rules/appointment-status.js';
-import { appointmentChanges, newBooking, newTime } from '../../rules/schemas/booking.js';
+import {
+  appointmentChanges,
+  bookingTogether,
+  newBooking,
+  newTime,
+} from '../../rules/schemas/booking.js';
 import { idParams } from '../../rules/schemas/common.js';
 import { appointmentReply } from '../appointments/replies.js';
-import { viewWithQueue } from '../queue/view.js';
-import { bookAppointment } from './book.js';
+import { listOf } from '../http/replies.js';
+import { viewsWithQueue, viewWithQueue } from '../queue/view.js';
+import { bookVisits } from './book.js';
 import { editAppointment } from './edit.js';
 import { rescheduleAppointment } from './reschedule.js';
 
@@ -19,15 +25,34 @@ const routes = [
     reply: appointmentReply,
     otherReplies: { 200: appointmentReply },
     async handle(context, { actor, body, response }) {
-      const { row, isRepeat } = await bookAppointment(context, actor, body);
+      const { childId, reason, photoKeys, ...request } = body;
+      const visits = [{ childId, reason, photoKeys }];
+      const { rows, isRepeat } = await bookVisits(context, actor, { ...request, visits });
       if (isRepeat) response.status(200);
-      return viewWithQueue(context, row);
+      return viewWithQueue(context, rows[0]);
+    },
+  },
+  {
+    method: 'POST',
+    path: '/appointments/together',
+    summary:
+      'Book up to four children back to back with one doctor, all or none; a repeat with the same clientId gives those visits with 200',
+    roles: ['guardian', 'staff'],
+    body: bookingTogether,
+    status: 201,
+    reply: listOf(appointmentReply),
+    otherReplies: { 200: listOf(appointmentReply) },
+    async handle(context, { actor, body, response }) {
+      const { rows, isRepeat } = await bookVisits(context, actor, body);
+      if (isRepeat) response.status(200);
+      return { items: await viewsWithQueue(context, rows) };
     },
   },
   {
     method: 'POST',
     path: '/appointments/:id/reschedule',
-    summary: 'Move a visit to another slot; it keeps its old one if the new one is lost',
+    summary:
+      'Move a visit to another slot, and those alongWith it right after; if a slot is lost, none moves',
     roles: rolesFor('reschedule'),
     params: idParams,
     body: newTime,
@@ -38,7 +63,7 @@ const routes = [
   {
     method: 'PATCH',
     path: '/appointments/:id',
-    summary: "Change a visit's reason, or whether the family is told of an earlier time",
+    summary: "Change a visit's reason or photos, or whether the family is told of an earlier time",
     roles: ['guardian', 'staff'],
     params: idParams,
     body: appointmentChanges,

@@ -1,30 +1,51 @@
-import { requireChild } from '../access/access.js';
+import { checkChild } from '../access/access.js';
+import { requireAlong } from '../appointments/trips.js';
 import { findAppointment, requireAppointment } from '../appointments/view.js';
+import { lockChild } from '../children/children.js';
 import { lockDoctors, requireDoctor } from '../clinics/doctors.js';
 import { recordChange } from '../queue/changes.js';
 import { checkStep } from '../queue/steps.js';
-import { claimSlot, explainOverlap } from './claim-slot.js';
+import { claimSlots, explainOverlap } from './claim-slot.js';
 
-// Puts a visit in another slot, or gives it as it is if it has that slot already. The caller holds
-// both doctors' locks and has decided that the visit may move. `changes` are other columns to set.
-export async function moveAppointment(trx, actor, before, wanted, changes = {}) {
+// Whether these visits are with that doctor, back to back from that time.
+export const areAt = (rows, { doctorId, startsAt }) =>
+  rows.every(
+    (row, index) =>
+      row.doctorId === doctorId &&
+      +row.startsAt === (index === 0 ? Date.parse(startsAt) : +rows[index - 1].endsAt),
+  );
+
+const staysAsItIs = (before, slot) =>
+  before.doctorId === slot.doctorId &&
+  +before.startsAt === +slot.startsAt &&
+  before.clinicId === slot.clinicId &&
+  before.status === 'booked' &&
+  !before.stranded;
+
+const update = (trx, { id }, columns) =>
+  trx.updateTable('appointments').set(columns).where('id', '=', id).execute().catch(explainOverlap);
+
+// Puts visits in slots that follow one another from `wanted.startsAt`, and gives their new rows. The
+// caller holds the doctors' locks and has decided that they may move. `changes` are other columns to set.
+export async function moveAppointments(trx, actor, rows, wanted, changes = {}) {
+  const { startsAt, overLimit } = wanted;
   const doctor = await requireDoctor(trx, wanted.doctorId);
-  const child = await requireChild(trx, actor, before.childId, 'book', { lock: true });
-  const slot = await claimSlot(trx, {
-    actor,
-    doctor,
-    child,
-    type: changes.type ?? before.type,
-    startsAt: wanted.startsAt,
-    purpose: wanted.purpose ?? before.purpose,
-    moving: before,
-  });
-  const isSameSlot = isAt(before, wanted) && before.clinicId === slot.clinicId && !before.stranded;
-  if (isSameSlot && before.status === 'booked' && !changes.type) return before;
+  const children = await Promise.all(rows.map(({ childId }) => lockChild(trx, childId)));
+  const visits = rows.map((moving, index) => ({
+    moving,
+    child: checkChild(actor, children[index], 'book'),
+    type: changes.type ?? moving.type,
+    purpose: wanted.purpose ?? moving.purpose,
+  }));
+  const slots = await claimSlots(trx, { actor, doctor, startsAt, overLimit }, visits);
+  const moves = rows
+    .map((before, index) => ({ before, slot: slots[index] }))
+    .filter(({ before, slot }) => changes.type || !staysAsItIs(before, slot));
 
-  await trx
-    .updateTable('appointments')
-    .set({
+  // One may be given the slot that the next is leaving, and the database checks overlaps row by row.
+  for (const { before } of moves.slice(1)) await update(trx, before, { scheduled: false });
+  for (const { before, slot } of moves) {
+    await update(trx, before, {
       ...slot,
       status: 'booked',
       scheduled: true,
@@ -36,45 +57,51 @@ export async function moveAppointment(trx, actor, before, wanted, changes = {}) 
       // A family that got an earlier time gives up its turn for one.
       ...(slot.startsAt < before.startsAt && { wantsEarlierSince: null }),
       ...changes,
-    })
-    .where('id', '=', before.id)
-    .execute()
-    .catch(explainOverlap);
-  // The desk that moved it to another site is no longer a party to it.
-  const row = await findAppointment(trx, before.id);
-  await recordChange(trx, { actor, action: 'rescheduled', appointment: row, before });
-  return row;
+    });
+  }
+
+  // The desk that moved them to another site is no longer a party to them.
+  const moved = await Promise.all(rows.map(({ id }) => findAppointment(trx, id)));
+  for (const { before } of moves) {
+    const appointment = moved.find(({ id }) => id === before.id);
+    await recordChange(trx, { actor, action: 'rescheduled', appointment, before });
+  }
+  return moved;
 }
 
-export const isAt = (appointment, { doctorId, startsAt }) =>
-  appointment.doctorId === doctorId && +appointment.startsAt === Date.parse(startsAt);
-
-// Runs `work(trx, appointment)` with the visit's doctor locked, and `otherDoctorId` too.
-// `read(db)` gives the visit's row, or refuses.
-export async function withAppointmentLocked(context, { read, otherDoctorId }, work) {
-  const seen = await read(context.db);
-  const row = await context.transaction(async trx => {
-    await lockDoctors(trx, [seen.doctorId, otherDoctorId ?? seen.doctorId]);
-    const appointment = await read(trx);
-    return appointment.doctorId === seen.doctorId ? work(trx, appointment) : null;
+// Runs `work(trx, rows)` with the visits' doctors locked, and `otherDoctorId` too.
+// `read(db)` gives the visits' rows, or refuses.
+export async function withAppointmentsLocked(context, { read, otherDoctorId }, work) {
+  const doctorIds = (await read(context.db)).map(row => row.doctorId).concat(otherDoctorId ?? []);
+  const result = await context.transaction(async trx => {
+    await lockDoctors(trx, doctorIds);
+    const rows = await read(trx);
+    return rows.every(row => doctorIds.includes(row.doctorId)) ? work(trx, rows) : null;
   });
-  // Without a row, it went to another doctor while this waited for the lock.
-  return row ?? withAppointmentLocked(context, { read, otherDoctorId }, work);
+  // Without a result, one went to another doctor while this waited for the lock.
+  return result ?? withAppointmentsLocked(context, { read, otherDoctorId }, work);
 }
 
-// One step: if the new slot is lost, the visit stays where it was.
-export function rescheduleAppointment(context, actor, id, request) {
-  const read = db => requireAppointment(db, actor, id);
-  return withAppointmentLocked(
+const hasMoved = row => row.timesMoved > 0;
+const stands = row => row.status === 'booked' && !row.stranded;
+
+// This visit takes the new time, and those `alongWith` it follow. If a slot is lost, all stay where
+// they were.
+export async function rescheduleAppointment(context, actor, id, request) {
+  async function read(db) {
+    const row = await requireAppointment(db, actor, id);
+    return [row, ...(await requireAlong(db, actor, row, request.alongWith))];
+  }
+  const [moved] = await withAppointmentsLocked(
     context,
     { read, otherDoctorId: request.doctorId },
-    (trx, before) => {
-      const wanted = { ...request, doctorId: request.doctorId ?? before.doctorId };
-      const hasMoved = before.status === 'booked' && before.timesMoved > 0 && !before.stranded;
+    (trx, rows) => {
+      const wanted = { ...request, doctorId: request.doctorId ?? rows[0].doctorId };
       // A repeat after a lost reply.
-      if (hasMoved && isAt(before, wanted)) return before;
-      checkStep(actor, 'reschedule', before);
-      return moveAppointment(trx, actor, before, wanted);
+      if (rows.some(hasMoved) && rows.every(stands) && areAt(rows, wanted)) return rows;
+      for (const row of rows) checkStep(actor, 'reschedule', row);
+      return moveAppointments(trx, actor, rows, wanted);
     },
   );
+  return moved;
 }

@@ -1,76 +1,107 @@
 // A booking that is sent again with the same `clientId`, after its reply was lost. The same request
-// gives the visit as it is now. A changed one is a correction, and the visit follows it.
+// gives the visits as they are now. A changed one is a correction, and the visits follow it.
 import { createHash } from 'node:crypto';
 import { dateIn, MINUTE } from '../../rules/calendar.js';
 import { formatDay, formatTime } from '../../rules/clinic-time.js';
+import { msg } from '../../rules/text.js';
 import { requireChild } from '../access/access.js';
-import { findAppointment } from '../appointments/view.js';
+import { findAppointment, selectAppointments } from '../appointments/view.js';
 import { invalid, notFound, Refusal } from '../http/refusal.js';
 import { checkStep } from '../queue/steps.js';
 import { applyEdit } from './edit.js';
-import { isAt, moveAppointment, withAppointmentLocked } from './reschedule.js';
+import { areAt, moveAppointments, withAppointmentsLocked } from './reschedule.js';
 
 // For so long a correction may move a visit that is inside the cutoff: its family has not yet
 // learned that it was booked.
 const CORRECTION_MINUTES = 15;
 
-export function digestOfRequest({ doctorId, type, startsAt, purpose, reason }) {
-  const content = [doctorId, type, Date.parse(startsAt), purpose, reason];
+export function digestOfRequest({ doctorId, type, startsAt, purpose, visits }) {
+  const reasons = visits.flatMap(({ reason, photoKeys }) => [reason, ...photoKeys]);
+  const content = [doctorId, type, Date.parse(startsAt), purpose, ...reasons];
   return createHash('sha256').update(JSON.stringify(content)).digest('base64url');
 }
 
+// The visits that this person has booked under `clientId`.
+export async function findFirstTry(db, actor, clientId) {
+  const first = await selectAppointments(db)
+    .where('a.bookedBy', '=', actor.id)
+    .where('a.clientId', '=', clientId)
+    .executeTakeFirst();
+  if (!first) return [];
+  return [first, ...(await selectAppointments(db).where('a.bookedWith', '=', first.id).execute())];
+}
+
+// The id of each requested child's visit. A correction cannot change who comes.
+function visitIdsFor({ visits }, firstTry) {
+  const ids = visits.map(({ childId }) => firstTry.find(row => row.childId === childId)?.id);
+  if (ids.every(Boolean) && ids.length === firstTry.length) return ids;
+  throw invalid({
+    clientId: msg(
+      'Your earlier try was booked, but not for the same children. Check the upcoming visits before you book again.',
+    ),
+  });
+}
+
 // A delayed request must not undo the correction that overtook it.
-const isCorrection = (row, request) =>
+const isCorrection = ([row], request) =>
   !(request.attempt < row.attempt) && digestOfRequest(request) !== row.requestDigest;
 
-const rememberRequest = (trx, { id }, columns) =>
-  trx.updateTable('appointments').set(columns).where('id', '=', id).execute();
-
-async function correctSlot(trx, actor, before, request) {
+async function correctSlots(trx, actor, rows, request) {
   const { type, purpose } = request;
-  const hasOtherPurpose = purpose && purpose !== 'any' && purpose !== before.purpose;
-  if (isAt(before, request) && type === before.type && !hasOtherPurpose) return before;
-  const isRecent = Date.now() - before.createdAt < CORRECTION_MINUTES * MINUTE;
-  if (!isRecent || before.status !== 'booked') checkStep(actor, 'reschedule', before);
-  return moveAppointment(trx, actor, before, { ...request, purpose: purpose ?? 'any' }, { type });
+  const hasOtherPurpose = row => purpose && purpose !== 'any' && purpose !== row.purpose;
+  if (areAt(rows, request) && rows.every(row => row.type === type && !hasOtherPurpose(row))) {
+    return rows;
+  }
+  for (const row of rows) {
+    const isRecent = Date.now() - row.createdAt < CORRECTION_MINUTES * MINUTE;
+    if (!isRecent || row.status !== 'booked') checkStep(actor, 'reschedule', row);
+  }
+  return moveAppointments(trx, actor, rows, { ...request, purpose: purpose ?? 'any' }, { type });
 }
 
 function withFirstBooking(error, { status, startsAt, timezone }) {
   if (!(error instanceof Refusal) || status === 'cancelled') return error;
-  const when = `${formatDay(dateIn(timezone, startsAt))} at ${formatTime(startsAt, timezone)}`;
   return new Refusal(
     error.code,
-    `${error.message} Your earlier try was booked, for ${when}, and still stands.`,
+    msg('{{refusal}} Your earlier try was booked, for {{day}} at {{time}}, and still stands.', {
+      refusal: error.text,
+      day: formatDay(dateIn(timezone, startsAt)),
+      time: formatTime(startsAt, timezone),
+    }),
   );
 }
 
-// Gives the appointment's row.
-export async function repeatBooking(context, actor, first, request) {
-  if (first.childId !== request.childId)
-    throw invalid({ clientId: 'This id was used for another child.' });
-  const { id } = first;
-  const { attempt, reason, doctorId: otherDoctorId } = request;
-  // Whoever booked it may correct it, also a desk that booked it at another site.
+// Gives the visits' rows, in the order of the request.
+export async function repeatBooking(context, actor, firstTry, request) {
+  const { attempt, visits, doctorId: otherDoctorId } = request;
+  const ids = visitIdsFor(request, firstTry);
+  // Whoever booked them may correct them, also a desk that booked them at another site.
   async function read(db) {
-    const row = await findAppointment(db, id);
-    if (!row) throw notFound('visit');
-    return row;
+    const rows = await Promise.all(ids.map(id => findAppointment(db, id)));
+    if (!rows.every(Boolean)) throw notFound('visit');
+    return rows;
   }
-  const locked = work => withAppointmentLocked(context, { read, otherDoctorId }, work);
+  const locked = work => withAppointmentsLocked(context, { read, otherDoctorId }, work);
+  const remember = (trx, columns) =>
+    trx.updateTable('appointments').set(columns).where('id', 'in', ids).execute();
 
-  // The reason is saved first, so that it is kept even if the new time is refused.
-  const edited = await locked(async (trx, row) => {
-    await requireChild(trx, actor, row.childId, 'book');
-    if (attempt > row.attempt) await rememberRequest(trx, row, { attempt });
-    if (!isCorrection(row, request)) return row;
-    await rememberRequest(trx, row, { requestDigest: null });
-    return { ...(await applyEdit(trx, actor, row, { reason })), requestDigest: null };
+  // The reasons are saved first, so that they are kept even if the new time is refused.
+  const edited = await locked(async (trx, rows) => {
+    for (const { childId } of rows) await requireChild(trx, actor, childId, 'book');
+    if (attempt > rows[0].attempt) await remember(trx, { attempt });
+    if (!isCorrection(rows, request)) return rows;
+    await remember(trx, { requestDigest: null });
+    for (const [index, row] of rows.entries()) {
+      const { reason, photoKeys } = visits[index];
+      await applyEdit(trx, actor, row, { reason, ...(actor.role === 'guardian' && { photoKeys }) });
+    }
+    return read(trx);
   });
   if (!isCorrection(edited, request)) return edited;
 
-  return locked(async (trx, row) => {
-    if (!isCorrection(row, request)) return row;
-    await rememberRequest(trx, row, { requestDigest: digestOfRequest(request) });
-    return correctSlot(trx, actor, row, request);
-  }).catch(error => Promise.reject(withFirstBooking(error, edited)));
+  return locked(async (trx, rows) => {
+    if (!isCorrection(rows, request)) return rows;
+    await remember(trx, { requestDigest: digestOfRequest(request) });
+    return correctSlots(trx, actor, rows, request);
+  }).catch(error => Promise.reject(withFirstBooking(error, edited[0])));
 }

@@ -1,6 +1,7 @@
 // What a family's zip holds: all that its guardian can see in the app, and nothing else.
 import { createReadStream, existsSync } from 'node:fs';
 import { Readable } from 'node:stream';
+import { sql } from 'kysely';
 import { EXTENSIONS } from '../../rules/files.js';
 import { hideOthersContacts } from '../access/contacts.js';
 import { listHistoryOf } from '../children/list-changes.js';
@@ -24,7 +25,7 @@ account.json holds your own details. Each child has a folder under children/:
   profile.json         the profile, beside its photo and your insurance card
   list-history.json    who added or removed each allergy and medication
   guardians.json       who has access, who let them in, and when
-  visits.json          every visit
+  visits.json          every visit; their photos are in visits/
   follow-ups.json      when the clinic has asked you to come back
   records.json         every record; their files are in records/
   messages/            one file a conversation; its pictures and PDFs are beside it
@@ -36,6 +37,10 @@ This is health information: keep it somewhere private.
 
 // One lost file must not keep a family from all the rest.
 const MISSING_FILE = "This file is missing from the clinic's server. Please tell the clinic.\n";
+
+const photosOfVisit = sql`(
+  select coalesce(json_agg(json_build_object('key', key, 'mime', mime)), '[]')
+  from files where key = any(a.photo_keys))`;
 
 const asJson = value => JSON.stringify(value, null, 2);
 const textEntry = (name, text) => ({
@@ -85,11 +90,13 @@ async function* childEntries(db, actor, child, { nameIn, listFile }) {
   yield textEntry(`${folder}/guardians.json`, asJson(await listAccess(db, actor, child)));
 
   const appointments = selectAppointments(db)
+    .select(photosOfVisit.as('photos'))
     .where('a.childId', '=', child.id)
     .orderBy('a.startsAt');
-  yield listEntry('visits.json', await appointments.execute(), row =>
-    hideOthersContacts(actor, appointmentView(row)),
-  );
+  yield listEntry('visits.json', await appointments.execute(), row => ({
+    ...hideOthersContacts(actor, appointmentView(row)),
+    photos: row.photos.map(file => listFile(`${folder}/visits`, row.date, file)),
+  }));
 
   yield listEntry('follow-ups.json', await openFollowUpsOf(db, child.id), followUpView);
 

@@ -1,4 +1,4 @@
-// A file is held by the records, messages and profiles whose columns name it.
+// A file is held by the records, visits, messages and profiles whose columns name it.
 import { sql } from 'kysely';
 import { DAY } from '../../rules/calendar.js';
 import { isImage } from '../../rules/files.js';
@@ -61,6 +61,7 @@ export const isHeld = sql`(
   exists (select from records where file_key = files.key)
   or exists (select from children where photo_key = files.key)
   or exists (select from paperwork where insurance_card_keys @> array[files.key])
+  or exists (select from appointments where photo_keys <> '{}' and photo_keys @> array[files.key])
   or exists (select from messages where attachment_key = files.key)
 )`;
 
@@ -74,6 +75,8 @@ const visibleHolders = (actor, key) => sql`
     union select 'profile', id, null, null, false, null from children where photo_key = ${key}
     union select 'paperwork', child_id, null, null, false, guardian_id
       from paperwork where insurance_card_keys @> array[${key}::uuid]
+    union select 'visit', child_id, doctor_id, null, false, null
+      from appointments where photo_keys <> '{}' and photo_keys @> array[${key}::uuid]
     union select 'thread', conversations.child_id, conversations.doctor_id, conversations.clinic_id,
       false, null
       from messages join conversations on conversations.id = messages.conversation_id

@@ -34,7 +34,7 @@ async function checkThread(db, actor, thread) {
 export async function requireThread(db, actor, conversationId) {
   const { rows } = await sql`
     select c.id, c.child_id, c.doctor_id, c.clinic_id, c.last_seq, c.family_read_seq,
-      c.practice_read_seq, ${readSeqOf(actor)} as own_read_seq,
+      c.waiting_since, c.is_done, c.practice_read_seq, ${readSeqOf(actor)} as own_read_seq,
       ${guardianIdsOf(sql.ref('c.childId'))} as guardian_ids, ${isOpen} as open
     from conversations c
     join children child on child.id = c.child_id and child.deleted_at is null

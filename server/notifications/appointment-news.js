@@ -3,8 +3,12 @@ import { sql } from 'kysely';
 import { QUEUED_STATUSES } from '../../rules/appointment-status.js';
 import { dateIn, HOUR } from '../../rules/calendar.js';
 import { hasBookedTime } from '../../rules/queue.js';
-import { calendarMailOptions } from './calendar-mail.js';
-import { aboutAppointment, slotFactsOf } from './kinds/appointment-facts.js';
+import { bookingMailOptions, calendarMailOptions } from './calendar-mail.js';
+import {
+  aboutAppointment,
+  recipientsOfAppointment,
+  slotFactsOf,
+} from './kinds/appointment-facts.js';
 import { differsFromPrevious } from './kinds/appointments.js';
 import { mailOnly } from './mailing.js';
 import { noticesAbout, notify, withdrawNotices } from './notify.js';
@@ -17,14 +21,27 @@ const HAND_OVER_NOTICE_LIFE = 16 * HOUR;
 export const withdrawAppointmentMails = (trx, childId, guardianId) =>
   sql`update mails set sealed = null
     where sealed is not null and split_part(key, ':', 4) = ${guardianId}
-      and split_part(key, ':', 2) in (select id::text from appointments where child_id = ${childId})`.execute(
+      and exists (select from appointments a where child_id = ${childId} and (
+        split_part(key, ':', 2) = a.id::text or starts_with(key, 'visit:' || booked_with || ':0:')))`.execute(
     trx,
   );
 
-export async function tellOfBooking(context, trx, { appointment }) {
+// Visits that were booked `together` give each guardian one mail, about their own children only.
+export async function tellOfBooking(context, trx, { appointment, together = [appointment] }) {
   await skipNeedlessReminder(context, trx, appointment);
-  const mailOptions = calendarMailOptions(context, appointment);
-  await mailOnly(context, trx, { kind: 'booked', ...aboutAppointment(appointment), mailOptions });
+  const mails = recipientsOfAppointment(appointment).to.map(guardianId => {
+    const own = together.filter(row => recipientsOfAppointment(row).to.includes(guardianId));
+    if (own[0] !== appointment) return null;
+    const siblings = own.slice(1).map(({ childName, startsAt }) => ({ childName, startsAt }));
+    return mailOnly(context, trx, {
+      kind: 'booked',
+      ...aboutAppointment(appointment, { siblings }),
+      to: [guardianId],
+      nameless: own.some(row => recipientsOfAppointment(row).nameless),
+      mailOptions: bookingMailOptions(context, own),
+    });
+  });
+  await Promise.all(mails);
 }
 
 // A family that missed the last change still remembers the time before it.

@@ -1,10 +1,12 @@
 // The calendar part of an appointment's mails.
-import { calendarInvitationOf, revisionOf } from '../appointments/calendar-file.js';
+import { calendarFileOf, calendarInvitationOf, revisionOf } from '../appointments/calendar-file.js';
 import { selectAppointments } from '../appointments/view.js';
 import { sentAmong } from '../mail/outbox.js';
 import { mailOnly } from './mailing.js';
 
-const keyOf = (appointment, revision, person) => `visit:${appointment.id}:${revision}:${person.id}`;
+// Visits that were booked together share their first mail.
+const keyOf = ({ id, bookedWith }, revision, person) =>
+  `visit:${(revision === 0 && bookedWith) || id}:${revision}:${person.id}`;
 
 const calendarFor = ({ mail }, appointment, person, named) =>
   calendarInvitationOf(appointment, { from: mail.senderAddress, to: person.email, named });
@@ -19,6 +21,17 @@ export const calendarMailOptions = (context, appointment) => (person, named) => 
     calendar: calendarFor(context, appointment, person, named),
   };
 };
+
+// An invitation can hold only one event (RFC 5546), so the siblings' visits go as calendar files.
+export const bookingMailOptions =
+  (context, [first, ...siblings]) =>
+  (person, named) => ({
+    ...calendarMailOptions(context, first)(person, named),
+    attachments: siblings.map((row, index) => ({
+      filename: `visit-${index + 2}.ics`,
+      content: calendarFileOf(row, { named }),
+    })),
+  });
 
 // A guardian who loses a child hears of no later move or cancellation, so the entries go now. Only
 // those whose present time they were mailed: the CANCEL must tell them nothing new.

@@ -14,6 +14,27 @@ export const APPOINTMENT_BOOK_ROWS = [
   ['GET /slots/first', SIGNED_IN],
   ['GET /clinics/:id/day-book', ['desk'], onClinic({ query: { date: DATE } })],
   ['GET /clinics/:id/numbers', ['desk', 'admin'], onClinic({ query: { from: DATE, to: DATE } })],
+  [
+    'POST /appointments/together',
+    ['guardian', ...DESKS],
+    ({ child, doctor }) => ({
+      body: {
+        visits: [{ childId: child.id }],
+        doctorId: doctor.id,
+        type: 'clinic',
+        startsAt: '2027-03-09T15:00:00Z',
+      },
+    }),
+  ],
+  [
+    'GET /files/:fileKey',
+    ['guardian', 'doctor'],
+    async ({ guardian, appointment, newFile }) => {
+      const fileKey = await newFile();
+      await guardian.ok.patch(`/appointments/${appointment.id}`, { photoKeys: [fileKey] });
+      return { params: { fileKey } };
+    },
+  ],
   ['GET /notes-due', DOCTORS],
   ['GET /follow-ups/overdue', DESKS],
   ['GET /children/:id/follow-ups', ['guardian', 'doctor', ...DESKS], followUpsOf],

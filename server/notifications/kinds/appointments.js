@@ -1,5 +1,7 @@
 import { MINUTE } from '../../../rules/calendar.js';
+import { formatTime } from '../../../rules/clinic-time.js';
 import { links } from '../../../rules/links.js';
+import { msg } from '../../../rules/text.js';
 import { isInClinic } from '../../../rules/visit-type.js';
 import { appointmentKind, appointmentLines, when, whenBefore, where } from './appointment-facts.js';
 
@@ -9,6 +11,14 @@ export const STRANDED_MAIL_DELAY = 2 * MINUTE;
 const base = { ...appointmentKind, toggle: 'visits' };
 
 const withPlace = (facts, named) => [...appointmentLines(facts, named), `Where: ${where(facts)}`];
+
+const siblingLines = ({ siblings, timezone }, named) =>
+  siblings.map(({ childName: child, startsAt }) => {
+    const time = formatTime(startsAt, timezone);
+    return named
+      ? msg('Then: {{child}} at {{time}}', { child, time })
+      : msg('Then: the next child at {{time}}', { time });
+  });
 
 const hasNewTime = ({ startsAt, previous }) => +new Date(startsAt) !== +new Date(previous.startsAt);
 const hasNewDoctor = ({ doctorName, previous }) => doctorName !== previous.doctorName;
@@ -61,9 +71,13 @@ export const appointmentKinds = {
   booked: {
     ...base,
     mail: {
-      subject: () => 'Your visit is booked',
-      opening: () => 'Your visit is booked.',
-      details: withPlace,
+      subject: ({ siblings }) =>
+        siblings.length > 0 ? msg('Your visits are booked') : msg('Your visit is booked'),
+      opening: ({ siblings }) =>
+        siblings.length > 0
+          ? msg('Your visits are booked, one after the other.')
+          : msg('Your visit is booked.'),
+      details: (facts, named) => [...withPlace(facts, named), ...siblingLines(facts, named)],
     },
   },
 
