@@ -8,6 +8,7 @@ import { root } from './run.js';
 import { compressFolder } from './web/compress.js';
 import { splitOffHeadStart } from './web/head-start.js';
 import { copyPdfViewer } from './web/pdf-viewer.js';
+import { buildServiceWorker } from './web/service-worker.js';
 import { divideSharedChunk } from './web/shared-chunks.js';
 import { appDir, digestOfSources, sourceFiles } from './web/sources.js';
 
@@ -55,6 +56,7 @@ if (built === digest || built === stamp) {
   divideSharedChunk(exportDir);
   splitOffHeadStart(exportDir);
   copyPdfViewer(exportDir);
+  await buildServiceWorker(exportDir);
   if (!quick) await compressFolder(exportDir);
   fs.rmSync(webDir, { recursive: true, force: true });
   fs.renameSync(exportDir, webDir);

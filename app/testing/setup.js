@@ -17,6 +17,11 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
 
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+
+jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),
@@ -46,6 +51,6 @@ require('expo-file-system').File.createDownloadTask = (_url, file) => ({
 });
 
 // No test reaches a network: the socket never opens unless a test puts its own in place.
-global.WebSocket = class {
+global.WebSocket = class extends EventTarget {
   close() {}
 };

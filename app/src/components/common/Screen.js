@@ -1,11 +1,11 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { twMerge } from 'tailwind-merge';
 import { useDeskWidth } from '../../hooks/useDeskWidth';
 import { TurnBanners } from '../notices/TurnBanners';
 import { CallBanner } from './CallBanner';
-import { FormScroll } from './FormScroll';
+import { FormScroll, KeyboardAvoidingView } from './keyboard';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader } from './ScreenHeader';
 import { ToastHost } from './ToastHost';
@@ -45,7 +45,7 @@ export function Screen({ wide, scroll = true, scrollRef, footer, className, chil
             ref={scrollRef}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
-            contentContainerClassName="grow">
+            contentContainerStyle={{ flexGrow: 1 }}>
             <View className={twMerge('grow gap-4 px-5 py-4', column, className)}>{children}</View>
           </FormScroll>
         ) : (

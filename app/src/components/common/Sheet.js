@@ -1,10 +1,10 @@
-import { KeyboardAvoidingView, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFocusReturn } from '../../hooks/keyboardFocus';
 import { useDeskWidth } from '../../hooks/useDeskWidth';
 import { acceptTap } from './doubleTap';
-import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';
+import { FormScroll, KeyboardAvoidingView } from './keyboard';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
@@ -35,11 +35,8 @@ export function Sheet({ visible = true, title, onClose, footer, children }) {
               </Text>
               <IconButton icon="close" label="Close" color="quiet" onPress={onClose} />
             </View>
-            <FormScroll
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              contentContainerClassName="gap-4 px-5 py-1">
-              {children}
+            <FormScroll tabIndex={0} keyboardShouldPersistTaps="handled">
+              <View className="gap-4 px-5 py-1">{children}</View>
             </FormScroll>
             {footer ? <View className="gap-2 px-5 pt-4">{footer}</View> : null}
           </View>

@@ -1,6 +1,5 @@
 import { Pressable } from 'react-native';
 import { twMerge } from 'tailwind-merge';
-import { afterPressShows } from './afterPressShows';
 import { acceptTap } from './doubleTap';
 
 // The activation key of each role that react-native-web does not handle itself.
@@ -10,7 +9,7 @@ const keys = { checkbox: ' ', radio: ' ', switch: ' ', tab: ' ', link: 'Enter' }
 // A double tap counts once, unless the control is `repeatable`, as an arrow that steps through days.
 export function Touchable({ role = 'button', onPress, disabled, repeatable, className, ...props }) {
   function press(event) {
-    if (repeatable || acceptTap(event)) afterPressShows(event, () => onPress?.());
+    if (repeatable || acceptTap(event)) onPress?.();
   }
 
   function onKeyDown(event) {

@@ -1,4 +1,3 @@
-import { afterPressShows } from './afterPressShows';
 import { DOUBLE_TAP_MS, DOUBLE_TAP_RADIUS } from './doubleTapLimits';
 
 // An unseen disc lies under the finger for a moment and takes the second tap of a double tap. So it
@@ -24,9 +23,7 @@ function coverSpot(event) {
   cover.onwheel = () => cover.remove();
   document.body.append(cover);
   // Unlike a timer, an animation starts counting once the first tap's result is drawn.
-  afterPressShows(event, () => {
-    cover.animate(null, DOUBLE_TAP_MS).onfinish = () => cover.remove();
-  });
+  cover.animate(null, DOUBLE_TAP_MS).onfinish = () => cover.remove();
 }
 
 // Every press that gets past the cover counts. One by keyboard has no click count.

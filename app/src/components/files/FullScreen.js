@@ -1,7 +1,8 @@
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Text, ToastHost } from '../common';
 import { CallBanner } from '../common/CallBanner';
+import { KeyboardAvoidingView } from '../common/keyboard';
 import { Overlay } from '../common/Overlay';
 
 // Covers the whole app, for the camera and the viewer.

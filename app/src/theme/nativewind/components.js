@@ -4,7 +4,6 @@ import { cssInterop } from 'nativewind';
 import {
   ActivityIndicator,
   Image,
-  KeyboardAvoidingView,
   Pressable,
   ScrollView,
   Text,
@@ -15,6 +14,4 @@ import {
 for (const component of [ActivityIndicator, Image, Pressable, Text, TextInput, View]) {
   cssInterop(component, { className: 'style' });
 }
-for (const component of [KeyboardAvoidingView, ScrollView]) {
-  cssInterop(component, { className: 'style', contentContainerClassName: 'contentContainerStyle' });
-}
+cssInterop(ScrollView, { className: 'style', contentContainerClassName: 'contentContainerStyle' });

@@ -1,2 +1,0 @@
-// A browser keeps the focused field in view by itself.
-export { ScrollView as FormScroll } from 'react-native';
