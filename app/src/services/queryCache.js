@@ -4,9 +4,9 @@ import { removeOldestQuery } from '@tanstack/react-query-persist-client';
 import { isGoneOrForbidden, isUnanswered } from '../utils/errors';
 import { newestPageOf } from './messages/history';
 
-// A saved cache with another value is discarded. It is not the app's version, so that an upgrade
-// keeps what a family has offline.
-const CACHE_FORMAT = '1.0.0';
+// A saved cache with another value is discarded. Raise it whenever a reply's shape changes, so
+// that no screen meets an older shape. Drafts and unsent messages are kept apart, and stay.
+const CACHE_FORMAT = '3';
 
 const SAVED_PAGES = 2;
 

@@ -1,4 +1,4 @@
-import { formatDate, formatLocalDate, ownDate } from '../../../rules/clinic-time.js';
+import { formatDate, formatLocalDate } from '../../../rules/clinic-time.js';
 
 export const KIND_DISPLAY = {
   visit_note: { label: 'Visit note', plural: 'Visit notes', icon: 'assignment', tone: 'brand' },
@@ -13,10 +13,7 @@ export const KIND_DISPLAY = {
   document: { label: 'Document', plural: 'Documents', icon: 'description', tone: 'quiet' },
 };
 
-// A copy saved on the device by 1.0.0 has no date of its own.
-export const dateOfRecord = record => record.occurredOn ?? ownDate(record.createdAt);
-
-export const formatRecordDate = record => formatDate(dateOfRecord(record));
+export const formatRecordDate = record => formatDate(record.occurredOn);
 
 export const formatAuthorship = ({ authorRole, authorName, createdAt }) =>
   authorRole === 'guardian'

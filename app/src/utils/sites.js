@@ -1,5 +1,4 @@
-// A copy that 1.0.0 saved has no `otherSites`.
-export const sitesOf = doctor => [doctor.clinic, ...(doctor.otherSites ?? [])];
+export const sitesOf = doctor => [doctor.clinic, ...doctor.otherSites];
 
 export const siteOf = (doctor, clinicId) =>
   sitesOf(doctor).find(({ id }) => id === clinicId) ?? doctor.clinic;

@@ -8,11 +8,10 @@ const A_PDF = { name: 'PDF', icon: 'picture-as-pdf' };
 
 const kindOf = file => file && (file.mime === PDF ? A_PDF : A_PHOTO);
 
-// A list that was saved by 1.0.0 does not say who wrote.
 function senderOf(thread, user) {
   const { senderId, senderName } = thread.lastMessage;
   if (senderId === user.id) return 'You';
-  return senderId && needsName({ senderId }, thread, user) ? senderName : null;
+  return needsName({ senderId }, thread, user) ? senderName : null;
 }
 
 // The second line of a thread in the list: what is unsent, else the draft, else the latest words.

@@ -3,11 +3,10 @@ import { useNow } from '../useNow';
 import { useClinics } from './useClinics';
 
 // Those of `clinics` that are not known to be open, each with its `opening` now. That is worked out
-// on the device, so it stays true offline. A clinic that was saved by 1.0.0 has no periods.
+// on the device, so it stays true offline.
 export function useClosedClinics(clinics) {
   const now = useNow(30_000);
   return clinics
-    .filter(({ openPeriods }) => openPeriods)
     .map(clinic => ({ ...clinic, opening: openingAt(clinic.openPeriods, now) }))
     .filter(({ opening }) => !opening?.isOpen);
 }

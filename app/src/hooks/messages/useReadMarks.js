@@ -19,7 +19,7 @@ export function useReadMarks(conversationId, history) {
   const { mutate } = useMutation({ mutationFn: seq => markRead(conversationId, seq), retry: 3 });
 
   const unread = unreadIn(history, user);
-  const startsEarlier = oldestSeq(history) > readSeqOf(history, user) + 1;
+  const startsEarlier = oldestSeq(history) > readSeqOf(history) + 1;
   const unseen = unread.filter(({ id }) => !seenIds.has(id));
   const firstUnseenSeq = unseen[0]?.seq ?? Infinity;
   const newlyRead = startsEarlier ? [] : unread.filter(({ seq }) => seq < firstUnseenSeq);

@@ -70,7 +70,7 @@ export function useReplyStep(conversation, composer, onMoveOn) {
   const isWaiting =
     newest?.seq > conversation.lastSeq ? newest.fromFamily : conversation.waitingSince;
   if (isWaiting && !isAnswered(conversation)) {
-    const run = () => done.run(readSeqOf(history, user));
+    const run = () => done.run(readSeqOf(history));
     return { label: 'Done', icon: 'check', hint: 'No reply needed?', busy: done.busy, run };
   }
   return next ? { label: 'Next', icon: 'skip-next', run: moveOn } : null;

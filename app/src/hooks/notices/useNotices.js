@@ -1,7 +1,6 @@
 import { StackActions, useLinkBuilder, useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { HOUR, MINUTE } from '../../../../rules/calendar.js';
-import { links } from '../../../../rules/links.js';
 import { useSession } from '../../context/SessionContext';
 import { dismissNotice, fetchNotices } from '../../services/notices/notices';
 import { queryKeys } from '../../services/queryKeys';
@@ -13,21 +12,9 @@ import { useSocketStatus } from '../useConnection';
 // the turn is over.
 const TURN_HOLDS = { live: 6 * HOUR, offline: 15 * MINUTE };
 
-// A copy that 1.0.0 saved has moved and cancelled visits, without their words.
-const withWords = notices =>
-  notices.map(notice =>
-    notice.title
-      ? notice
-      : {
-          ...notice,
-          title: `The clinic ${notice.kind} the visit for ${notice.childName}`,
-          path: links.appointment(notice.appointmentId),
-        },
-  );
-
 // `useNotifier` fetches them, and every other user only reads.
 export const useNoticeQuery = ({ enabled = false } = {}) =>
-  useQuery({ queryKey: queryKeys.notices, queryFn: fetchNotices, select: withWords, enabled });
+  useQuery({ queryKey: queryKeys.notices, queryFn: fetchNotices, enabled });
 
 const useNotices = () => useNoticeQuery().data ?? [];
 

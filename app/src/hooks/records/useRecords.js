@@ -10,7 +10,6 @@ import {
   fetchRecords,
   removeRecord,
 } from '../../services/records';
-import { dateOfRecord } from '../../utils/recordDisplay';
 import { useAction } from '../useAction';
 import { useDebounced } from '../useDebounced';
 import { usePagedQuery } from '../usePagedQuery';
@@ -45,7 +44,7 @@ export const useRecordChangeForm = (record, onSuccess) =>
     schema: recordChanges,
     defaultValues: {
       title: record.title,
-      occurredOn: dateOfRecord(record),
+      occurredOn: record.occurredOn,
       keptFromFamily: record.keptFromFamily ?? false,
     },
     saves: 'changes',

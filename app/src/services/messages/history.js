@@ -45,18 +45,12 @@ export function applyReadMark(history, mark, user) {
   return { ...history, theyReadUpTo: later(history.theyReadUpTo, mark.upToSeq) };
 }
 
-// How far this person has read. A history without a mark, such as one saved by 1.0.0, goes by
-// `readAt`.
-export function readSeqOf(history, user) {
-  if (!history) return 0;
-  const isUnread = ({ fromFamily, readAt }) => fromFamily !== isFamily(user) && !readAt;
-  const firstUnreadSeq = history.newestFirst.findLast(isUnread)?.seq ?? newestSeq(history) + 1;
-  return later(history.seenUpTo, history.readUpTo ?? firstUnreadSeq - 1);
-}
+// How far this person has read.
+export const readSeqOf = history => later(history?.seenUpTo, history?.readUpTo) ?? 0;
 
 // Oldest first. For a guardian, another guardian's messages count too.
 export function unreadIn(history, user) {
-  const readSeq = readSeqOf(history, user);
+  const readSeq = readSeqOf(history);
   const isToRead = message => (isFamily(user) ? message.senderId !== user.id : message.fromFamily);
   return (history?.newestFirst ?? []).filter(one => one.seq > readSeq && isToRead(one)).reverse();
 }
