@@ -1,7 +1,9 @@
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmHost, CrashBoundary } from './src/components/common';
+import { KeyboardProvider } from './src/components/common/keyboard';
 import { UnlockGate } from './src/components/unlock/UnlockGate';
 import { AppearanceProvider } from './src/context/AppearanceContext';
+import { LanguageGate } from './src/context/LanguageGate';
 import { SessionProvider } from './src/context/SessionContext';
 import { prepareFirstScreen } from './src/navigation/firstScreen';
 import { Navigation } from './src/navigation/Navigation';
@@ -9,16 +11,20 @@ import { Navigation } from './src/navigation/Navigation';
 export function App() {
   return (
     <SafeAreaProvider>
-      <AppearanceProvider>
-        <CrashBoundary>
-          <SessionProvider onCacheRestored={prepareFirstScreen}>
-            <UnlockGate>
-              <Navigation />
-            </UnlockGate>
-            <ConfirmHost />
-          </SessionProvider>
-        </CrashBoundary>
-      </AppearanceProvider>
+      <KeyboardProvider>
+        <AppearanceProvider>
+          <CrashBoundary>
+            <SessionProvider onCacheRestored={prepareFirstScreen}>
+              <LanguageGate>
+                <UnlockGate>
+                  <Navigation />
+                </UnlockGate>
+                <ConfirmHost />
+              </LanguageGate>
+            </SessionProvider>
+          </CrashBoundary>
+        </AppearanceProvider>
+      </KeyboardProvider>
     </SafeAreaProvider>
   );
 }

@@ -2,6 +2,7 @@ import { HOUR } from '../../rules/calendar.js';
 import { codeRoutes } from './code-routes.js';
 import { createCodes, forgetOldCodes } from './codes.js';
 import { credentialRoutes } from './credential-routes.js';
+import { languageRoutes } from './language-routes.js';
 import { createPasswords } from './passwords.js';
 import { profileRoutes } from './profile-routes.js';
 import { sessionRoutes } from './session-routes.js';
@@ -10,7 +11,14 @@ import { signInRoutes } from './sign-in-routes.js';
 import { loadSigningKey } from './signing-key.js';
 
 export const accounts = {
-  routes: [...signInRoutes, ...codeRoutes, ...profileRoutes, ...credentialRoutes, ...sessionRoutes],
+  routes: [
+    ...signInRoutes,
+    ...codeRoutes,
+    ...profileRoutes,
+    ...credentialRoutes,
+    ...sessionRoutes,
+    ...languageRoutes,
+  ],
   jobs: [
     { name: 'forget old codes', everyMs: HOUR, run: ({ db }) => forgetOldCodes(db) },
     { name: 'forget unused tokens', everyMs: HOUR, run: forgetUnusedSessions },

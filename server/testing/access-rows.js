@@ -93,6 +93,8 @@ export const NEEDS_A_CODE = {
 
 const accountRows = [
   ['GET /practice', EVERYONE],
+  ['GET /languages', EVERYONE],
+  ['GET /languages/:code', EVERYONE, () => ({ params: { code: 'es' } })],
   ['GET /openapi.json', EVERYONE],
   ['POST /auth/signup', EVERYONE, body(newPerson)],
   [

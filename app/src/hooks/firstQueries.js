@@ -1,3 +1,4 @@
+import { showLanguageOf } from '../services/language';
 import { peekAtSession } from '../services/session';
 import { identityOf } from '../utils/identityOf';
 import { appointmentsQuery } from './appointments/useAppointments';
@@ -23,6 +24,7 @@ function withHeadStart(query) {
 // For a time when there is no query client yet.
 export async function askAhead() {
   const user = await peekAtSession();
+  if (user) showLanguageOf(user);
   if (user) askedAhead = { person: identityOf(user), queries: queriesOf(user).map(withHeadStart) };
 }
 

@@ -1,19 +1,12 @@
 import { useEffect, useState } from 'react';
-
-const loaded = new Map();
+import { loadedModule, loadModule } from '../utils/lazyModules';
 
 // The module that `load` imports, or undefined while it is on its way or cannot be fetched.
 // Define `load` outside the component.
 export function useLazyModule(load) {
-  const [module, setModule] = useState(loaded.get(load));
+  const [module, setModule] = useState(loadedModule(load));
   useEffect(() => {
-    load().then(
-      arrived => {
-        loaded.set(load, arrived);
-        setModule(arrived);
-      },
-      () => {},
-    );
+    loadModule(load).then(setModule, () => {});
   }, [load]);
   return module;
 }

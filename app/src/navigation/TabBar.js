@@ -3,6 +3,7 @@ import { CountBadge, Icon, Text, Touchable } from '../components/common';
 import { useNeedsReplyCount, useUnreadCount } from '../hooks/messages/useInbox';
 import { useStuckMessages } from '../hooks/messages/useUnsent';
 import { useNoticeCount } from '../hooks/notices/useNotices';
+import { useLanguage } from '../hooks/useLanguage';
 
 const useNoticeBadge = () => ({ unread: useNoticeCount() });
 // For a doctor or the desk, a thread that was read and not answered keeps its place on the badge.
@@ -17,6 +18,7 @@ const useNoBadge = () => ({});
 
 // Along the bottom of a phone, and a rail at desk width.
 export function TabBar({ tabs, rail, state, navigation, insets }) {
+  useLanguage();
   return (
     <View
       role="navigation"

@@ -1,28 +1,28 @@
 import { lazy } from 'react';
+import { useLanguage } from '../hooks/useLanguage';
 import GuardianHome from '../screens/home/GuardianHome';
+import { loadedModule, loadModule } from '../utils/lazyModules';
 import { stackScreens } from './stack';
 import { tabsByRole } from './tabs';
 
 // The screens that the tables mark as `eager`.
 const eagerScreens = { GuardianHome };
 
-// From a route's `load` function to the module that it has fetched.
-const loadedModules = new Map();
-
 // Every other screen is a separate chunk on the web. A preloaded one is handed to `lazy` as a
 // synchronous thenable, so it renders without suspending.
+const lazyScreen = load =>
+  lazy(() =>
+    loadedModule(load) ? { then: resolve => resolve(loadedModule(load)) } : loadModule(load),
+  );
+
 function withComponent(route) {
   const { eager, load } = route;
-  if (eager) return { ...route, Screen: eagerScreens[eager], preload: async () => {} };
-  async function preload() {
-    const loaded = await load();
-    loadedModules.set(load, loaded);
-    return loaded;
+  const Content = eager ? eagerScreens[eager] : lazyScreen(load);
+  function Screen(props) {
+    useLanguage();
+    return <Content {...props} />;
   }
-  const Screen = lazy(() =>
-    loadedModules.has(load) ? { then: resolve => resolve(loadedModules.get(load)) } : preload(),
-  );
-  return { ...route, preload, Screen };
+  return { ...route, Screen, preload: async () => load && loadModule(load) };
 }
 
 export const routesFor = role => ({

@@ -1,5 +1,6 @@
 import axios from 'axios';
 import { isUnanswered } from '../utils/errors';
+import { i18n } from '../utils/i18n';
 import { ApiError, unreachable } from './ApiError';
 import { serverUrl } from './serverUrl';
 import { currentToken, expireSession } from './session';
@@ -25,7 +26,7 @@ async function request({ keepSession, headers, ...options }) {
       timeout: TIMEOUT_MS,
       // There are no cookies, and looking for one would hold the request until the page is idle.
       withXSRFToken: false,
-      headers: { ...authHeaders(token), ...headers },
+      headers: { 'Accept-Language': i18n.language, ...authHeaders(token), ...headers },
       ...options,
     });
     return response.data;

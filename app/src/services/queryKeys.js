@@ -60,6 +60,7 @@ export const queryKeys = {
   },
   importPreview: request => ['import-preview', request],
   invitations: [TOPICS.invitations],
+  languages: ['languages'],
   messages: {
     all: ['messages'],
     history: conversationId => ['messages', conversationId],

@@ -1,3 +1,4 @@
+import './intl';
 import { msg } from '../../../rules/text.js';
 import { createTranslator } from '../../../rules/translator.js';
 

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { IconCircle, Screen, Text } from '../common';
+import { LanguageChoice } from '../settings/LanguageChoice';
 
 export function AuthFrame({ icon = 'child-care', title, subtitle, children }) {
   return (
@@ -12,6 +13,9 @@ export function AuthFrame({ icon = 'child-care', title, subtitle, children }) {
         <Text className="text-center text-quiet">{subtitle}</Text>
       </View>
       {children}
+      <View className="w-60 self-center">
+        <LanguageChoice />
+      </View>
     </Screen>
   );
 }

@@ -2,11 +2,13 @@ import { formatPhone } from '../../../../rules/phone.js';
 import { AddressPrompt } from '../../components/account/AddressPrompt';
 import { ListRow, RowGroup, Screen } from '../../components/common';
 import { AppearanceChoice } from '../../components/settings/AppearanceChoice';
+import { LanguageChoice } from '../../components/settings/LanguageChoice';
 import { NotificationRows } from '../../components/settings/NotificationRows';
 import { ProfileCard } from '../../components/settings/ProfileCard';
 import { SignOutRow } from '../../components/settings/SignOutRow';
 import { UnlockRow } from '../../components/unlock/UnlockRow';
 import { useSession } from '../../context/SessionContext';
+import { t } from '../../utils/i18n';
 
 export default function Settings({ navigation }) {
   const { user } = useSession();
@@ -49,6 +51,9 @@ export default function Settings({ navigation }) {
         ) : null}
       </RowGroup>
       <NotificationRows />
+      <RowGroup title={t('Language')}>
+        <LanguageChoice />
+      </RowGroup>
       <AppearanceChoice />
       <UnlockRow />
       <RowGroup>

@@ -1,0 +1,1 @@
+export const deviceLanguage = () => navigator.language.split('-')[0];

@@ -1,0 +1,1 @@
+// Browsers have all of Intl.
