@@ -33,7 +33,7 @@ export const commands = {
   },
   'reset-admin': {
     takes: 'EMAIL',
-    summary: 'Give an admin who is locked out a new password',
+    summary: 'Give an admin who is locked out a new password, and clear their authenticator app',
     async run(email) {
       const { resetAdminPassword } = await import('./admin/rescue.js');
       console.log(`New password: ${await resetAdminPassword(readSettings(process.env), email)}`);
@@ -45,6 +45,14 @@ export const commands = {
     async run(file) {
       const { backUp } = await import('./backup/backup.js');
       await backUp(readSettings(process.env), file, console.log);
+    },
+  },
+  'nightly-backup': {
+    takes: 'FOLDER',
+    summary: 'Write an encrypted backup to a folder, and remove the oldest there',
+    async run(folder) {
+      const { backUpNightly } = await import('./backup/nightly.js');
+      await backUpNightly(readSettings(process.env), folder, console.log);
     },
   },
   restore: {

@@ -17,7 +17,13 @@ export const test = base.extend({
   embedded: [false, { option: true }],
 
   practice: async ({ now, variables, embedded }, use) => {
-    const practice = await startPractice({ now, variables, embedded });
+    // Tests move the clock by hours, which would sign the staff out.
+    const neverIdle = { STAFF_IDLE_MINUTES: '1000000' };
+    const practice = await startPractice({
+      now,
+      variables: { ...neverIdle, ...variables },
+      embedded,
+    });
     await use(practice);
     await practice.stop();
   },

@@ -7,6 +7,7 @@ import {
   MIN_PASSWORD_LENGTH,
 } from '../limits.js';
 import { date, email, fullName, homeAddress, optional, phone, text, yesOrNo } from './common.js';
+import { schemaMsg } from '../text.js';
 
 const password = z
   .string('Enter a password.')
@@ -29,17 +30,33 @@ const code = z
   .overwrite(digitsIn)
   .regex(new RegExp(`^\\d{${CODE_DIGITS}}$`), enterCode);
 
+const enterAppCode = schemaMsg('Enter the 6 digits from your authenticator app.');
+const authenticatorCode = z
+  .string(enterAppCode)
+  .overwrite(digitsIn)
+  .regex(/^\d{6}$/, enterAppCode);
+
+// Within ten minutes of signing in, no password is needed.
+export const authenticatorRequest = z.object({ currentPassword });
+
+export const authenticatorProof = z.object({ authenticatorCode });
+
 const toggle = yesOrNo.optional();
 
 export const signUp = z.object({ fullName, email, password: newPassword, phone: optional(phone) });
 
-export const signIn = z.object({ email, password: password.min(1, 'Enter your password.') });
+export const signIn = z.object({
+  email,
+  password: password.min(1, 'Enter your password.'),
+  authenticatorCode: optional(authenticatorCode),
+});
 
 export const codeRequest = z.object({ email });
 
 export const codeSignIn = z.object({
   email,
   code,
+  authenticatorCode: optional(authenticatorCode),
   childName: optional(text("the child's name", MAX_NAME_LENGTH)),
   childDateOfBirth: optional(date),
   // Agrees to an empty account, where the address has none or its children are someone else's.

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { QUEUE_ORDERS } from '../queue.js';
+import { schemaMsg } from '../text.js';
 import { newPassword } from './accounts.js';
 import {
   email,
@@ -53,6 +54,18 @@ export const newClinic = z.object({
 });
 
 export const clinicChanges = newClinic.omit({ clientId: true }).partial();
+
+// People copy an address without its https://.
+const webAddress = text('a web address', 500)
+  .overwrite(typed => (/^[a-z][a-z+-]*:/i.test(typed) ? typed : `https://${typed}`))
+  .pipe(z.httpUrl(schemaMsg('Enter a web address, such as https://example.org/privacy.')));
+
+export const practiceChanges = z.object({
+  name: optional(text("the practice's name", 120)),
+  phone: optional(phone),
+  privacyUrl: optional(webAddress),
+  requiresAuthenticator: yesOrNo.optional(),
+});
 
 export const newUser = z.object({
   role: z.enum(['doctor', 'staff', 'admin', 'guardian'], 'Choose a role.'),

@@ -20,6 +20,7 @@ import {
   lockUserByEmail,
   updateUser,
 } from '../users/users.js';
+import { checkAuthenticator } from './authenticator.js';
 import { WrongTry } from './codes.js';
 
 const proven = passwordHash => ({ emailProvenAt: new Date(Date.now()), passwordHash });
@@ -118,13 +119,15 @@ async function enterWithAnswers(
   return { ...entry, user: await lockUser(trx, entry.user.id) };
 }
 
-async function enter(trx, { email, newAccount, childName, childDateOfBirth }, passwordHash) {
+async function enter(context, trx, input, passwordHash) {
+  const { email, newAccount, childName, childDateOfBirth, authenticatorCode } = input;
   const hasAnswers = Boolean(childName && childDateOfBirth);
   // Most sign-ins change nobody's access, and need not wait for those that do.
   const isKnown = Boolean((await findUserByEmail(trx, email))?.emailProvenAt);
   if (!isKnown || hasAnswers) await lockAccessChanges(trx);
   const user = await lockUserByEmail(trx, email);
   if (user) checkActive(user);
+  await checkAuthenticator(context, trx, user, authenticatorCode);
   if (user && (user.role !== 'guardian' || (user.emailProvenAt && !hasAnswers))) {
     return enterAccount(trx, user, passwordHash);
   }
@@ -164,7 +167,9 @@ export async function enterByCode(context, { code, newPassword, ...input }) {
   const { codes, passwords } = context;
   const { email } = input;
   const passwordHash = newPassword ? await passwords.hash(newPassword) : null;
-  const entry = await codes.redeem({ email, code }, trx => enter(trx, input, passwordHash));
+  const entry = await codes.redeem({ email, code }, trx =>
+    enter(context, trx, input, passwordHash),
+  );
   if (passwordHash || entry.arrival !== 'known') await passwords.forgetWrongTries(email);
   return entry;
 }

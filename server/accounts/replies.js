@@ -16,6 +16,7 @@ export const userReply = z.strictObject({
   specialty: textOrNull,
   consultTypes: z.array(appointmentType).nullable(),
   active: z.boolean(),
+  hasAuthenticator: z.boolean(),
   createdAt: instant,
 });
 
@@ -25,6 +26,8 @@ export const accountReply = userReply
     homeAddress: textOrNull,
     hasPassword: z.boolean(),
     mustChangePassword: z.boolean().describe('An admin set it. Until it is changed, little works.'),
+    mustAddAuthenticator: z.boolean().describe('An admin requires one. Until then, little works.'),
+    offerAuthenticator: z.boolean().describe('True for staff, until they add one or decline.'),
     notifications: z.record(text, z.boolean()),
     emailCorrection: z.strictObject({ from: textOrNull, to: textOrNull, at: instant }).nullable(),
   })
@@ -49,6 +52,9 @@ export const sessionReply = z.strictObject({
 });
 
 export const practiceReply = z.strictObject({
+  name: textOrNull.describe("This and the phone are the first clinic's until an admin sets them."),
+  phone: textOrNull,
+  privacyUrl: textOrNull,
   signInByCode: z.boolean(),
   needsFirstAdmin: z.boolean(),
 });

@@ -1,14 +1,16 @@
 import { createHash, randomBytes } from 'node:crypto';
 import jwt from 'jsonwebtoken';
 import { sql } from 'kysely';
-import { DAY, HOUR } from '../../rules/calendar.js';
+import { DAY, HOUR, MINUTE } from '../../rules/calendar.js';
+import { ACTIVITY_REPORT_MS } from '../../rules/idle.js';
 import { memoized } from '../../rules/memoized.js';
+import { msg } from '../../rules/text.js';
 import { batched } from '../database/batching.js';
 import { precompiled } from '../database/precompiled.js';
 import { anyId, filterOnly } from '../database/planner-hints.js';
 import { Refusal, signedOut } from '../http/refusal.js';
 import { deleteSessions } from '../users/end-sessions.js';
-import { findUser, lockUser } from '../users/users.js';
+import { findUser, lockUser, mustAddAuthenticator } from '../users/users.js';
 
 const UNUSED_SESSION_LIFE = 30 * DAY;
 const AUDIENCE = 'session';
@@ -30,6 +32,21 @@ export const forgetUnusedSessions = ({ transaction }) =>
     deleteSessions(trx, trx.deleteFrom('sessions').where('lastUsedAt', '<', oldestLiveUse())),
   );
 
+// The browser signs itself out on time. This ends the session of one that was closed or asleep, and
+// allows for input that a browser has yet to report.
+export function postponeIdleEnd({ db, settings }, { sessionId }) {
+  const idleEndsAt = new Date(
+    Date.now() + settings.STAFF_IDLE_MINUTES * MINUTE + ACTIVITY_REPORT_MS,
+  );
+  return db.updateTable('sessions').set({ idleEndsAt }).where('id', '=', sessionId).execute();
+}
+
+// Their tokens are refused already. This closes their sockets too.
+export const endIdleSessions = ({ transaction }) =>
+  transaction(trx =>
+    deleteSessions(trx, trx.deleteFrom('sessions').where('idleEndsAt', '<', new Date(Date.now()))),
+  );
+
 // For a change that must not land once the actor's token has been ended, as by a takeover.
 export async function lockOwnAccount(trx, actor) {
   const user = await lockUser(trx, actor.id);
@@ -41,7 +58,7 @@ export async function lockOwnAccount(trx, actor) {
 const findLiveSessions = precompiled(
   (_db, ids) => sql`
     select s.id as session_id, s.last_used_at, s.secret_digest, u.id, u.role, u.clinic_id,
-      u.must_change_password, u.language
+      s.idle_ends_at, ${mustAddAuthenticator}, u.must_change_password, u.language
     from sessions s join users u on u.id = s.user_id
     where s.id = ${anyId(ids)} and ${filterOnly(sql`u.active and u.deleted_at is null`)}`,
 );
@@ -55,6 +72,7 @@ export function createSessions({ db }, signingKey) {
   async function actorIn(session) {
     const now = Date.now();
     if (!session || session.lastUsedAt < oldestLiveUse()) throw signedOut();
+    if (session.idleEndsAt && session.idleEndsAt < now) throw signedOut();
     const { sessionId } = session;
     if (now - session.lastUsedAt > HOUR) {
       session.lastUsedAt = new Date(now);
@@ -84,7 +102,8 @@ export function createSessions({ db }, signingKey) {
   return {
     actorOfSession: async sessionId => actorIn(await liveSession(sessionId)),
 
-    // Whoever must choose a new password can use only the routes that are open `beforeNewPassword`.
+    // Whoever must choose a new password, or add an authenticator app, can use only the routes that
+    // are open `beforeNewPassword`.
     async actorOf(token, { beforeNewPassword } = {}) {
       const { sid, sub, secret } = claimsOf(token);
       const session = typeof secret === 'string' && (await liveSession(sid));
@@ -93,6 +112,10 @@ export function createSessions({ db }, signingKey) {
       const actor = await actorIn(session);
       if (session.mustChangePassword && !beforeNewPassword) {
         throw new Refusal('must_change_password', 'An admin set your password. Choose a new one.');
+      }
+      if (session.mustAddAuthenticator && !beforeNewPassword) {
+        const message = msg('Your practice requires an authenticator app. Add one to go on.');
+        throw new Refusal('must_add_authenticator', message);
       }
       return actor;
     },

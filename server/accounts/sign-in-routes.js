@@ -14,6 +14,7 @@ import {
   lockUser,
   updateUser,
 } from '../users/users.js';
+import { checkAuthenticatorOf } from './authenticator.js';
 import { recoverAccount } from './recovery.js';
 import { signInReply } from './replies.js';
 
@@ -73,6 +74,8 @@ export const signInRoutes = [
           return found;
         throw wrongPassword();
       });
+      if (user.role !== 'guardian')
+        await checkAuthenticatorOf(context, user.id, body.authenticatorCode);
       return signedIn(context, user, request);
     },
   },

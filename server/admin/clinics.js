@@ -28,6 +28,11 @@ export async function addClinic(context, actor, { clientId, ...fields }) {
       .returningAll()
       .executeTakeFirst();
     if (!clinic) return null;
+    await trx
+      .updateTable('practice')
+      .set({ firstClinicId: id })
+      .where('firstClinicId', 'is', null)
+      .execute();
     await audit(trx, actor, 'clinic.added', { subjectId: id });
     return clinicView(trx, clinic);
   });

@@ -16,8 +16,11 @@ import { PUBLIC } from '../http/roles.js';
 import { addClinic, changeClinic } from './clinics.js';
 import { setUpByCode, setUpFromSettings } from './first-admin.js';
 import { practiceRoute } from './practice-route.js';
+import { practiceRoutes } from './practice.js';
 import { managedUserReply } from './replies.js';
-import { addUser, changeUser, listUsers } from './users.js';
+import { statusRoutes } from './status-routes.js';
+import { findProblems } from './status.js';
+import { addUser, changeUser, clearColleaguesAuthenticator, listUsers } from './users.js';
 
 const roles = ['admin'];
 
@@ -29,6 +32,8 @@ function adminsView(user) {
 
 const routes = [
   practiceRoute,
+  ...practiceRoutes,
+  ...statusRoutes,
   {
     method: 'POST',
     path: '/admin/setup',
@@ -93,6 +98,20 @@ const routes = [
     handle: async (context, { actor, params, body }) =>
       adminsView(await changeUser(context, actor, params.id, body)),
   },
+  {
+    method: 'DELETE',
+    path: '/admin/users/:id/authenticator',
+    summary: "Clear a colleague's authenticator app, sign them out, and tell them by mail",
+    roles,
+    params: idParams,
+    status: 204,
+    handle: (context, { actor, params }) => clearColleaguesAuthenticator(context, actor, params.id),
+  },
 ];
 
-export const admin = { routes, start: setUpFromSettings };
+async function start(context) {
+  await setUpFromSettings(context);
+  return { findProblems: () => findProblems(context) };
+}
+
+export const admin = { routes, start };

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { email as emailSchema } from '../../rules/schemas/common.js';
 import { audit } from '../access/audit.js';
+import { NO_AUTHENTICATOR } from '../accounts/authenticator.js';
 import { createPasswords } from '../accounts/passwords.js';
 import { findUserByEmail, updateUser } from '../users/users.js';
 import { requirePractice } from '../data-folder.js';
@@ -8,7 +9,7 @@ import { openDatabase } from '../database/open.js';
 import { createRateLimits } from '../http/rate-limits.js';
 import { createLog } from '../log.js';
 
-// For a practice whose only admin has forgotten the password and has no mail to reset it by.
+// For a practice whose only admin has lost the password or the authenticator app.
 export async function resetAdminPassword(settings, typedEmail) {
   requirePractice(settings);
   const log = createLog('silent');
@@ -24,11 +25,15 @@ export async function resetAdminPassword(settings, typedEmail) {
     const password = randomBytes(12).toString('base64url');
     const passwordHash = await passwords.hash(password);
     await db.transaction().execute(async trx => {
-      await updateUser(trx, user.id, { passwordHash, mustChangePassword: false });
+      await updateUser(trx, user.id, {
+        passwordHash,
+        mustChangePassword: false,
+        ...NO_AUTHENTICATOR,
+      });
       await trx.deleteFrom('sessions').where('userId', '=', user.id).execute();
       await audit(trx, null, 'user.changed', {
         subjectId: user.id,
-        detail: { passwordReset: true },
+        detail: { passwordReset: true, authenticatorCleared: Boolean(user.authenticatorAddedAt) },
       });
     });
     await passwords.forgetWrongTries(user.email);

@@ -1,6 +1,8 @@
 import { sql } from 'kysely';
 import { APPOINTMENT_TYPES } from '../../rules/schemas/common.js';
+import { msg } from '../../rules/text.js';
 import { audit } from '../access/audit.js';
+import { clearAuthenticator } from '../accounts/authenticator.js';
 import { idOfNewRow } from '../database/ids.js';
 import { findUser, insertUser, updateUser } from '../users/users.js';
 import { endSessions } from '../users/end-sessions.js';
@@ -143,6 +145,7 @@ export async function changeUser(context, actor, userId, { password, ...fields }
     const { fullName, active, email } = fields;
     await checkLeavesFamilyAlone(trx, before, { role: post.role, email, password, active });
     const signIn = signInColumns(actor, before, { role: post.role, email, passwordHash });
+    if (post.role === 'guardian') await clearAuthenticator(trx, actor, before);
     const changed = await updateUser(trx, userId, { ...post, fullName, active, ...signIn });
     const isMoved = changed.email !== before.email;
     const detail = {
@@ -162,6 +165,17 @@ export async function changeUser(context, actor, userId, { password, ...fields }
   if (password && user.email) await passwords.forgetWrongTries(user.email);
   return user;
 }
+
+// Not one's own: that takes a code, or a screen left open would be enough.
+export const clearColleaguesAuthenticator = (context, actor, userId) =>
+  context.transaction(async trx => {
+    const user = await lockBoth(trx, actor, userId);
+    if (!user || user.keptByDesk) throw notFound('account');
+    if (user.id === actor.id) {
+      throw new Refusal('forbidden', msg('Remove your own authenticator app in Settings.'));
+    }
+    await clearAuthenticator(trx, actor, user);
+  });
 
 // Families are not listed: an admin finds one only by its whole address.
 export const listUsers = (db, email) =>

@@ -6,6 +6,7 @@ import { copyFolder } from '../database/embedded/copy-folder.js';
 import { ignoreMissing } from '../database/ignore-missing.js';
 import { embeddedFolder, queryBuilderWithin, withConnection } from '../database/open.js';
 import { syncToDisk } from '../database/sync-to-disk.js';
+import { recordBackup } from '../files/last-backup.js';
 import { writeArchive } from './archive.js';
 import { dumpTables } from './dump-tables.js';
 import { backedUpFiles } from './kept-files.js';
@@ -63,7 +64,8 @@ const incompleteBackup = (dataFolder, missing) =>
 
 // Rows are dumped before files. A file is written before any row refers to it and is deleted days
 // after that row, so the later file pass finds every file that the rows need.
-export async function backUp(settings, givenFile, print) {
+// `encrypt(archive)` gives the file to keep in the archive's place.
+export async function backUp(settings, givenFile, print, encrypt = archive => archive) {
   const file = path.resolve(givenFile);
   const { DATA_DIR, DATABASE_URL } = settings;
   requirePractice(settings);
@@ -81,9 +83,11 @@ export async function backUp(settings, givenFile, print) {
         addPractice(connection, DATA_DIR, archive, progress),
       );
     });
-    await rename(draft, file);
+    await rename(await encrypt(draft), file);
     syncToDisk(path.dirname(file));
   });
   print(`Wrote ${progress.summary()} to ${file}`);
   if (missing.length > 0) throw incompleteBackup(DATA_DIR, missing);
+  // A backup from a full or read-only data folder is still a good one.
+  await recordBackup(DATA_DIR).catch(({ code }) => print(`Its time was not recorded (${code}).`));
 }

@@ -1,11 +1,13 @@
 import { opendir, readdir, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { ignoreMissing } from '../database/ignore-missing.js';
+import { LAST_BACKUP_FILE } from '../files/last-backup.js';
 
 // The database is backed up as rows, and the other two folders hold only temporary files.
 const EXCLUDED = /^(database(\..*)?|incoming|lost\+found)$/;
 
-export const isBackedUp = relativePath => !EXCLUDED.test(relativePath.split('/')[0]);
+export const isBackedUp = relativePath =>
+  relativePath !== LAST_BACKUP_FILE && !EXCLUDED.test(relativePath.split('/')[0]);
 
 export async function backedUpNames(dataFolder) {
   return ((await readdir(dataFolder).catch(ignoreMissing)) ?? []).filter(isBackedUp);

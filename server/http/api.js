@@ -65,7 +65,7 @@ export function createApi(context, routes) {
   api.use(securityHeaders, limitBrowserFeatures);
   if (WEB_ORIGINS)
     api.use(cors({ origin: WEB_ORIGINS, exposedHeaders: ['Retry-After', 'Content-Disposition'] }));
-  api.get('/health', healthCheck(context.db));
+  api.get('/health', healthCheck(context));
   api.use(routerOf(routes, routeHandlers(context)));
   api.use(webApp());
   api.use(() => {

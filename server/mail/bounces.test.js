@@ -29,6 +29,8 @@ test("a fault in the practice's own set-up, or a passing one, waits", () => {
     refusal('550 5.1.1 <clinic@example.org>: Sender address rejected: User unknown'),
     refusal('550 5.1.8 Domain not found'),
     refusal('550 Sender verify failed'),
+    refusal('550 5.4.1 Relay Access Denied'),
+    refusal('550 5.4.1 No answer from host'),
     refusal('550 relay not permitted'),
     refusal('550 Relaying denied: unknown host'),
     refusal('554 5.7.1 Client host rejected'),

@@ -11,7 +11,9 @@ export default async function deliver({ calendar, ...message }) {
   const icalEvent = calendar && { method: calendar.method, content: `${ical(calendar)}\r\n` };
   try {
     await send({ ...message, icalEvent });
-  } catch ({ name, code, command, response, responseCode }) {
-    return { name, code, command, response, responseCode };
+  } catch ({ name, code, command, response, responseCode, message }) {
+    // The token server's refusal comes as the error's message.
+    const tokenRefusal = command === 'AUTH XOAUTH2' ? message : undefined;
+    return { name, code, command, response: response ?? tokenRefusal, responseCode };
   }
 }

@@ -3,22 +3,24 @@ import { hostname } from 'node:os';
 import parseAddresses from 'nodemailer/lib/addressparser';
 import { Piscina } from 'piscina';
 import { HOUR } from '../../rules/calendar.js';
-import { CONCURRENCY, createSender } from './sender.js';
+import { bulkEnd } from './allowance.js';
 import { forgetOldMails, storeMail } from './outbox.js';
 import { readdress } from './readdress.js';
 import { createSeal } from './seal.js';
+import { createSender, FOLDER_BATCH } from './sender.js';
+import { forgetOldAttempts, readServerState } from './server-state.js';
 
 // A retry keeps its Message-ID, so a mailbox can drop a copy whose first delivery went unconfirmed.
 const messageIdOf = sealed =>
   `<${createHash('sha256').update(sealed).digest('hex').slice(0, 32)}@pediatric-telemedicine>`;
 
-function startDelivery({ settings: { SMTP_URL, MAIL_DIR }, onStop }, from) {
+function startDelivery({ settings, onStop }, from) {
   const worker = new Piscina({
     filename: new URL('./delivery-worker.js', import.meta.url).href,
-    workerData: { SMTP_URL, MAIL_DIR, from },
+    workerData: { ...settings, from },
     minThreads: 0,
     maxThreads: 1,
-    concurrentTasksPerWorker: CONCURRENCY,
+    concurrentTasksPerWorker: FOLDER_BATCH,
     idleTimeout: 30_000,
     atomics: 'disabled',
     execArgv: [],
@@ -43,14 +45,20 @@ function createMail(context) {
     available: true,
     senderAddress: parseAddresses(from)[0].address,
     sendDue,
+    // About when so many bulk mails will have gone out. A folder has no allowance.
+    bulkEnd: async count =>
+      MAIL_DIR
+        ? new Date(Date.now())
+        : bulkEnd(await readServerState(context.db, context.settings), count),
     // Call it in the transaction that makes the change. A `key` is mailed once, however often it is
     // queued, and waits for the key that it `follows`. With a `userId` it follows that account to a
-    // new address, but only to a confirmed one if it `namesPeople`. One that `isUrgent` goes first.
+    // new address, but only to a confirmed one if it `namesPeople`. One that `isUrgent` goes first,
+    // and one that `isBulk` last. One that `reportsSent` publishes `mail.sent` once it is accepted.
     async queue(trx, { key = randomUUID(), to, ...message }) {
-      const { userId, follows, isUrgent, delayMs, expiresAt, ...content } = message;
+      const { userId, follows, isUrgent, isBulk, delayMs, expiresAt, ...content } = message;
       if (!to) return;
       const sealed = seal.close({ ...content, to: { address: to } });
-      await storeMail(trx, { key, sealed, userId, follows, isUrgent, delayMs, expiresAt });
+      await storeMail(trx, { key, sealed, userId, follows, isUrgent, isBulk, delayMs, expiresAt });
       if (!delayMs) trx.afterCommit(sendDue);
     },
   };
@@ -61,5 +69,6 @@ export const mail = {
   jobs: [
     { name: 'send mail', everyMs: 1000, run: context => void context.mail.sendDue() },
     { name: 'forget old mail', everyMs: HOUR, run: ({ db }) => forgetOldMails(db) },
+    { name: 'forget old mail attempts', everyMs: HOUR, run: ({ db }) => forgetOldAttempts(db) },
   ],
 };

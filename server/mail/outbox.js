@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { DAY, MINUTE } from '../../rules/calendar.js';
 import { batchedInsert, batchedOn } from '../database/batching.js';
+import { PRIORITY } from './allowance.js';
 
 const LONGEST_LIFE = 14 * DAY;
 // Longer than a booking's horizon, so a visit's mail cannot be queued a second time.
@@ -10,6 +11,7 @@ const KEY_LIFE = 90 * DAY;
 const CLAIM_LIFE = 3 * MINUTE;
 const FIRST_WAIT = 5000;
 const LONGEST_WAIT = 15 * MINUTE;
+const URGENT_WAIT = 8000;
 
 // For a mail that holds a code. Backups leave these out, since they hold the key that opens them.
 export const SECRET_MAIL_PREFIX = 'secret:';
@@ -19,13 +21,19 @@ const inMs = ms => new Date(Date.now() + ms);
 
 const insertMail = batchedInsert('mails', 'on conflict do nothing');
 
+function priorityOf({ isUrgent, isBulk }) {
+  if (isUrgent) return PRIORITY.urgent;
+  return isBulk ? PRIORITY.bulk : PRIORITY.ordinary;
+}
+
 export function storeMail(trx, mail) {
-  const { key, sealed, userId, follows, isUrgent = false, delayMs = 0, expiresAt } = mail;
+  const { key, sealed, userId, follows, isBulk, delayMs = 0, expiresAt } = mail;
   const times = {
     nextTryAt: inMs(delayMs),
-    expiresAt: new Date(Math.min(expiresAt ?? Infinity, inMs(LONGEST_LIFE))),
+    // Bulk mail may have weeks to wait for its turn.
+    expiresAt: isBulk ? expiresAt : new Date(Math.min(expiresAt ?? Infinity, inMs(LONGEST_LIFE))),
   };
-  return insertMail(trx, { key, sealed, userId, follows, isUrgent, ...times });
+  return insertMail(trx, { key, sealed, userId, follows, priority: priorityOf(mail), ...times });
 }
 
 // Keeps a mail from going out, if it has not yet. Gives whether its recipient may have it anyway.
@@ -41,17 +49,48 @@ export async function sentAmong(db, keys) {
   return rows.map(({ key }) => key);
 }
 
+// 'sent', 'failed' or 'waiting'. A failed one may yet be tried again.
+export async function stateOfMail(db, key) {
+  const { rows } = await sql`
+    select case when sent_at is not null then 'sent'
+      when has_failed or sealed is null then 'failed' else 'waiting' end as state
+    from mails where key = ${key}`.execute(db);
+  return rows[0].state;
+}
+
+// A run of bulk mail shares one expiry, so this counts from the oldest run that is not over.
+export async function countBulkMail(db) {
+  const isBulk = sql`priority = ${sql.lit(PRIORITY.bulk)}`;
+  const { rows } = await sql`
+    select count(sent_at)::int as sent, count(sealed)::int as waiting from mails
+    where ${isBulk} and expires_at >= (
+      select min(expires_at) from mails
+      where ${isBulk} and sealed is not null and expires_at > ${inMs(0)})`.execute(db);
+  return rows[0];
+}
+
+const isDueBy = time => sql`sealed is not null and next_try_at <= ${time}
+  and (select sealed from mails earlier where earlier.key = mails.follows) is null`;
+
+// Bulk mail is meant to wait, so it is never overdue.
+export async function hasOverdueMail(db, byMs) {
+  const { rows } = await sql`
+    select key from mails where priority > ${sql.lit(PRIORITY.bulk)} and ${isDueBy(inMs(-byMs))}
+    order by priority, next_try_at limit 1`.execute(db);
+  return rows.length > 0;
+}
+
 // The urgent first, and then the newest: after an outage, today's news goes ahead of the backlog.
-export async function claimDueMails(db, limit) {
+export async function claimDueMails(db, { limit, lowestPriority = PRIORITY.bulk, except = [] }) {
   const { rows } = await sql`
     with due as materialized (
-      select key from mails where sealed is not null and next_try_at <= ${inMs(0)}
-        and (select sealed from mails earlier where earlier.key = mails.follows) is null
-      order by is_urgent desc, next_try_at desc limit ${limit} for update skip locked
+      select key from mails
+      where priority >= ${sql.lit(lowestPriority)} and ${isDueBy(inMs(0))} and key <> all(${except})
+      order by priority desc, next_try_at desc limit ${limit} for update skip locked
     )
     update mails set tries = tries + 1, next_try_at = ${inMs(CLAIM_LIFE)}
     from due where mails.key = due.key
-    returning mails.key, sealed, tries, expires_at, (
+    returning mails.key, sealed, tries, priority, has_failed, expires_at, (
       select json_build_object('email', email, 'proven', email_proven_at is not null)
       from users where id = mails.user_id) as account`.execute(db);
   return rows;
@@ -68,8 +107,16 @@ export async function markAllSent(db, keys) {
 
 export const giveUp = (db, mail) => update(db, mail, { sealed: null });
 
+export const renewClaim = (db, mail) => update(db, mail, { nextTryAt: inMs(CLAIM_LIFE) });
+
+// The mail server failed, not this mail, so it is due as soon as the server is tried again.
+export const release = (db, mail) => update(db, mail, { hasFailed: true, nextTryAt: inMs(0) });
+
 export function tryLater(db, mail) {
-  const wait = Math.min(FIRST_WAIT * 2 ** (mail.tries - 1), LONGEST_WAIT);
+  const wait =
+    mail.priority === PRIORITY.urgent
+      ? URGENT_WAIT
+      : Math.min(FIRST_WAIT * 2 ** (mail.tries - 1), LONGEST_WAIT);
   return update(db, mail, {
     hasFailed: true,
     nextTryAt: new Date(Math.min(inMs(wait), mail.expiresAt)),

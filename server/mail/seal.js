@@ -2,9 +2,10 @@ import { createCipheriv, createDecipheriv, hkdfSync, randomBytes } from 'node:cr
 
 const CIPHER = 'aes-256-gcm';
 
-// A waiting mail may hold a code, which a reader of the database must not learn.
-export function createSeal(signingKey) {
-  const key = Buffer.from(hkdfSync('sha256', signingKey, '', 'mail', 32));
+// For what a reader of the database must not learn, such as the code in a waiting mail.
+// Each `purpose` has a key of its own.
+export function createSeal(signingKey, purpose = 'mail') {
+  const key = Buffer.from(hkdfSync('sha256', signingKey, '', purpose, 32));
   return {
     close(message) {
       const iv = randomBytes(12);

@@ -1,54 +1,164 @@
-import { batched } from '../database/batching.js';
-import { isUnknownRecipient } from './bounces.js';
-import { claimDueMails, giveUp, markAllSent, tryLater } from './outbox.js';
-
-// Also the most mails that a crash can leave delivered but unmarked, to be sent again.
-export const CONCURRENCY = 4;
-
 // Empties the outbox in the background, so that no request waits for the mail server.
-// `open(mail)` gives the message to `deliver`, or null if there is nobody to send it to.
-export function createSender({ db, log, onStop }, deliver, open) {
-  let rounds = Promise.resolve();
-  let roundIsWaiting = false;
-  let stopping = false;
-  const markSent = batched(keys => markAllSent(db, keys));
+import { batched } from '../database/batching.js';
+import { CONNECTIONS, lowestPriorityAllowed, PRIORITY } from './allowance.js';
+import {
+  describeFailure,
+  isAboutRecipient,
+  isUnknownRecipient,
+  mayBeAboutMail,
+} from './bounces.js';
+import { claimDueMails, giveUp, markAllSent, release, renewClaim, tryLater } from './outbox.js';
+import {
+  endOutage,
+  lockServerState,
+  openAttempt,
+  readOutage,
+  readServerState,
+  recordFailure,
+  updateAttempt,
+} from './server-state.js';
 
-  async function send(mail) {
-    if (mail.expiresAt <= Date.now()) {
-      log.warn({ tries: mail.tries - 1 }, 'mail expired unsent');
-      return giveUp(db, mail);
-    }
+// Also the most mails that a crash can leave written but unmarked, to be written again.
+export const FOLDER_BATCH = 4;
+const RENEW_EVERY_MS = 5000;
+// A stop has 30 seconds in all, and a mail server may take 10 minutes to accept a mail.
+const STOP_PATIENCE_MS = 25_000;
+
+// Gives `await send(mail)`, which gives the error of a delivery that failed.
+function createSend({ db, transaction, log }, deliver) {
+  const markSent = batched(keys => markAllSent(db, keys));
+  const markSentAndReport = batched(keys =>
+    transaction(async trx => {
+      await trx.publish('mail.sent', { keys });
+      await markAllSent(trx, keys);
+    }),
+  );
+  return async ({ key, tries, message: { reportsSent, ...message } }) => {
     try {
-      const message = open(mail);
-      if (!message) return giveUp(db, mail);
       await deliver(message);
     } catch (error) {
-      log.warn({ err: error, smtpCode: error.responseCode, tries: mail.tries }, 'mail not sent');
-      return isUnknownRecipient(error) ? giveUp(db, mail) : tryLater(db, mail);
+      log.warn({ err: error, smtpCode: error.responseCode, tries }, 'mail not sent');
+      return error;
     }
-    return markSent(mail.key);
+    await (reportsSent ? markSentAndReport : markSent)(key);
+  };
+}
+
+// Adds the `message` to a claimed mail. Gives nothing if the mail is not to be sent.
+async function prepare(db, log, open, mail) {
+  if (mail.expiresAt <= Date.now()) {
+    log.warn({ tries: mail.tries - 1 }, 'mail expired unsent');
+    return void (await giveUp(db, mail));
+  }
+  let message;
+  try {
+    message = open(mail);
+  } catch (error) {
+    log.error({ err: error }, 'mail not readable with this signing key');
+    return void (await tryLater(db, mail));
+  }
+  return message ? { ...mail, message } : void (await giveUp(db, mail));
+}
+
+// A lane is a function that sends the next mail, and gives whether there was any.
+function folderLanes({ db, log }, send, open) {
+  async function write(claimed) {
+    const mail = await prepare(db, log, open, claimed);
+    if (mail && (await send(mail))) await tryLater(db, mail);
+  }
+  async function writeNext() {
+    const mails = await claimDueMails(db, { limit: FOLDER_BATCH });
+    await Promise.all(mails.map(write));
+    return mails.length > 0;
+  }
+  return [writeNext];
+}
+
+async function settleFailure(trx, mail, error) {
+  await lockServerState(trx);
+  await updateAttempt(trx, mail.attemptId, 'refused');
+  if (isUnknownRecipient(error)) return giveUp(trx, mail);
+  if (isAboutRecipient(error)) return tryLater(trx, mail);
+  const outage = await readOutage(trx);
+  // If others were accepted since this mail last failed, the fault is the mail's own.
+  const failsAlone = mayBeAboutMail(error) && mail.hasFailed && !outage;
+  if (!failsAlone) await recordFailure(trx, outage, describeFailure(error));
+  // A mail that may be the cause steps aside, so that it cannot hold up the others.
+  return mayBeAboutMail(error) ? tryLater(trx, mail) : release(trx, mail);
+}
+
+// One lane for each connection, so that a slow mail holds up no other.
+function serverLanes({ db, log, settings, transaction }, send, open) {
+  const keysUnderWay = Array(CONNECTIONS).fill(null);
+
+  async function claimNext(trx, lane) {
+    await lockServerState(trx);
+    const lowestPriority = lowestPriorityAllowed(await readServerState(trx, settings));
+    if (lowestPriority === null) return {};
+    const except = keysUnderWay.filter(Boolean);
+    const [claimed] = await claimDueMails(trx, { limit: 1, lowestPriority, except });
+    const mail = claimed && (await prepare(trx, log, open, claimed));
+    if (!mail) return { claimed };
+    keysUnderWay[lane] = mail.key;
+    const attemptId = await openAttempt(trx, mail.priority === PRIORITY.bulk);
+    return { claimed, mail: { ...mail, attemptId } };
   }
 
-  async function round() {
-    roundIsWaiting = false;
-    while (!stopping) {
-      const mails = await claimDueMails(db, CONCURRENCY);
-      if (mails.length === 0) return;
-      await Promise.all(mails.map(send));
-    }
+  async function attempt(mail) {
+    const renew = () =>
+      Promise.allSettled([renewClaim(db, mail), updateAttempt(db, mail.attemptId, 'open')]);
+    let renewal;
+    const timer = setInterval(() => (renewal = renew()), RENEW_EVERY_MS);
+    const error = await send(mail).finally(() => clearInterval(timer));
+    await renewal;
+    if (error) return transaction(trx => settleFailure(trx, mail, error));
+    await updateAttempt(db, mail.attemptId, 'accepted');
+    await endOutage(db);
   }
+
+  return keysUnderWay.map((_, lane) => async () => {
+    try {
+      const { claimed, mail } = await transaction(trx => claimNext(trx, lane));
+      if (mail) await attempt(mail);
+      return Boolean(claimed);
+    } finally {
+      keysUnderWay[lane] = null;
+    }
+  });
+}
+
+// `open(mail)` gives the message to `deliver`, or null if there is nobody to send it to.
+// Gives `sendDue()`, which settles when all that may go now has been tried.
+export function createSender(context, deliver, open) {
+  const { log, onStop, settings } = context;
+  let stopping = false;
+
+  function inRounds(sendNext) {
+    let rounds = Promise.resolve();
+    let roundIsWaiting = false;
+    async function round() {
+      roundIsWaiting = false;
+      while (!stopping && (await sendNext()));
+    }
+    return () => {
+      if (!roundIsWaiting) {
+        roundIsWaiting = true;
+        rounds = rounds.then(round).catch(error => log.error({ err: error }, 'outbox not read'));
+      }
+      return rounds;
+    };
+  }
+
+  const lanesOf = settings.MAIL_DIR ? folderLanes : serverLanes;
+  const lanes = lanesOf(context, createSend(context, deliver), open).map(inRounds);
+  const sendDue = () => Promise.all(lanes.map(startRound => startRound()));
 
   onStop(() => {
     stopping = true;
-    return rounds;
+    return new Promise(resolve => {
+      const limit = setTimeout(resolve, STOP_PATIENCE_MS);
+      sendDue().then(() => resolve(clearTimeout(limit)));
+    });
   });
-
-  // Settles when what is due now has been tried.
-  return function sendDue() {
-    if (!roundIsWaiting) {
-      roundIsWaiting = true;
-      rounds = rounds.then(round).catch(error => log.error({ err: error }, 'outbox not read'));
-    }
-    return rounds;
-  };
+  return sendDue;
 }

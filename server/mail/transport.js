@@ -2,14 +2,31 @@ import { randomUUID } from 'node:crypto';
 import { mkdirSync, renameSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import nodemailer from 'nodemailer';
+import { MINUTE } from '../../rules/calendar.js';
+import { oauthFor } from './oauth.js';
 
-const SMTP_TIMEOUTS = { connectionTimeout: 10_000, greetingTimeout: 10_000, socketTimeout: 20_000 };
+// RFC 5321 gives a server 10 minutes to accept a mail. To hang up sooner would deliver it twice.
+const SMTP_TIMEOUTS = {
+  connectionTimeout: 30_000,
+  greetingTimeout: 30_000,
+  socketTimeout: 10 * MINUTE,
+};
 
-function toServer(url, defaults) {
-  // Left to itself, nodemailer sends the password in the clear to a server that offers no STARTTLS.
-  const { password, searchParams } = new URL(url);
-  const requireTLS = Boolean(password) && searchParams.get('requireTLS') !== 'false';
-  const options = { url, ...(requireTLS && { requireTLS }), ...SMTP_TIMEOUTS };
+function toServer(settings, defaults) {
+  const url = new URL(settings.SMTP_URL);
+  const auth =
+    settings.SMTP_OAUTH_TOKEN_URL && oauthFor(decodeURIComponent(url.username), settings);
+  // A user in the address would take the place of `auth`.
+  if (auth) Object.assign(url, { username: '', password: '' });
+  // Left to itself, nodemailer sends its secret in the clear to a server that offers no STARTTLS.
+  const requireTLS =
+    Boolean(auth || url.password) && url.searchParams.get('requireTLS') !== 'false';
+  const options = {
+    url: auth ? url.href : settings.SMTP_URL,
+    ...(auth && { auth }),
+    ...(requireTLS && { requireTLS }),
+    ...SMTP_TIMEOUTS,
+  };
   const transport = nodemailer.createTransport(options, defaults);
   return message => transport.sendMail(message);
 }
@@ -28,7 +45,7 @@ function toFolder(folder, defaults) {
 }
 
 // Gives `await send(message)`.
-export function createTransport({ SMTP_URL, MAIL_DIR, from }) {
-  const defaults = { from, headers: { 'Auto-Submitted': 'auto-generated' } };
-  return MAIL_DIR ? toFolder(MAIL_DIR, defaults) : toServer(SMTP_URL, defaults);
+export function createTransport({ MAIL_DIR, MAIL_REPLY_TO: replyTo, from, ...settings }) {
+  const defaults = { from, replyTo, headers: { 'Auto-Submitted': 'auto-generated' } };
+  return MAIL_DIR ? toFolder(MAIL_DIR, defaults) : toServer(settings, defaults);
 }

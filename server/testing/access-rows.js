@@ -17,6 +17,7 @@ import { FAMILY_ACCESS_ROWS } from './family-access-rows.js';
 import { formWith, pdfOf } from './files.js';
 import { PASSWORD } from './people.js';
 import { PROFILE_ACCESS_ROWS } from './profile-access-rows.js';
+import { STAFF_ROWS } from './staff-rows.js';
 
 const ADMIN = ['admin'];
 const PARTIES = ['guardian', 'doctor', 'desk'];
@@ -390,6 +391,7 @@ const threadRows = (allowed, threadOf, otherSide, cover) => [
 export const ACCESS_ROWS = [
   ...accountRows,
   ...adminRows,
+  ...STAFF_ROWS,
   ...familyRows,
   ...FAMILY_ACCESS_ROWS,
   ...PROFILE_ACCESS_ROWS,

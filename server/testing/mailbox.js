@@ -15,9 +15,17 @@ export async function startMailbox(smtpOptions) {
       disableReverseLookup: true,
       closeTimeout: 100,
       async onData(stream, { envelope }, done) {
-        const { subject, text, from, messageId, attachments } = await simpleParser(stream);
+        const { subject, text, from, replyTo, messageId, attachments } = await simpleParser(stream);
         const to = envelope.rcptTo.map(({ address }) => address).join();
-        mails.push({ to, from: from.text, subject, text, messageId, attachments });
+        mails.push({
+          to,
+          from: from.text,
+          replyTo: replyTo?.text,
+          subject,
+          text,
+          messageId,
+          attachments,
+        });
         arrivals.emit('mail');
         done();
       },
@@ -38,7 +46,12 @@ export async function startMailbox(smtpOptions) {
   const codeIn = mail => /\b\d{6}\b/.exec(mail.text)?.[0];
   const port = await listen(0);
   return {
-    variables: { SMTP_URL: `smtp://127.0.0.1:${port}`, MAIL_FROM: 'clinic@example.org' },
+    variables: {
+      SMTP_URL: `smtp://127.0.0.1:${port}`,
+      MAIL_FROM: 'clinic@example.org',
+      MAIL_PER_MINUTE: '100000',
+      MAIL_PER_DAY: '100000',
+    },
     mails,
     next,
     nextCode: async to => codeIn(await next(to, codeIn)),

@@ -35,7 +35,13 @@ export function peopleOf(practice) {
   async function addPerson(role, columns) {
     passwordHash ??= hash(PASSWORD);
     const email = `${role}${++made}@example.org`;
-    const row = await insertUser(practice.context.db, { role, email, passwordHash, ...columns });
+    const row = await insertUser(practice.context.db, {
+      role,
+      email,
+      passwordHash,
+      authenticatorOffered: true,
+      ...columns,
+    });
     const user = userView(row);
     return { ...user, user, ...practice.as(await practice.context.sessions.begin(row)) };
   }

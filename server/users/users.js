@@ -14,6 +14,7 @@ export const userView = user => ({
   specialty: user.specialty,
   consultTypes: user.consultTypes,
   active: user.active,
+  hasAuthenticator: Boolean(user.authenticatorAddedAt),
   createdAt: user.createdAt,
 });
 
@@ -29,11 +30,18 @@ export const accountView = user => ({
   homeAddress: user.homeAddress,
   hasPassword: Boolean(user.passwordHash),
   mustChangePassword: user.mustChangePassword,
+  mustAddAuthenticator: user.mustAddAuthenticator,
+  offerAuthenticator: user.role !== 'guardian' && !user.authenticatorOffered,
   notifications: user.notifications,
   emailCorrection: user.emailCorrection,
 });
 
-const liveUsers = db => db.selectFrom('users').selectAll().where('deletedAt', 'is', null);
+// A column for a query of `users`.
+export const mustAddAuthenticator = sql`(role <> 'guardian' and authenticator_added_at is null
+  and (select requires_authenticator from practice))`.as('mustAddAuthenticator');
+
+const liveUsers = db =>
+  db.selectFrom('users').selectAll().select(mustAddAuthenticator).where('deletedAt', 'is', null);
 
 export const findUser = (db, id) => liveUsers(db).where('id', '=', id).executeTakeFirst();
 
@@ -79,5 +87,6 @@ export const updateUser = (db, id, { fullName, ...columns }) =>
     .set({ id, ...columns, ...nameColumns(fullName) })
     .where('id', '=', id)
     .returningAll()
+    .returning(mustAddAuthenticator)
     .executeTakeFirstOrThrow()
     .catch(explainTakenEmail);

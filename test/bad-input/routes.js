@@ -45,6 +45,13 @@ async function send(practice, person, route, input, body = JSON.stringify(input.
   });
   const answer = await response.text();
   const { status } = response;
+  // Left on, this would shut the staff out of every later route.
+  if (route.path === '/admin/practice') {
+    await practice.context.db
+      .updateTable('practice')
+      .set({ requiresAuthenticator: false })
+      .execute();
+  }
   const story = `${route.method} ${address.slice(0, 200)} ${String(body).slice(0, 600)} gave ${status} ${answer.slice(0, 200)}`;
   assert.ok(status < 500, story);
   if (status >= 400) {

@@ -9,6 +9,7 @@ import { messageListeners } from './messages.js';
 import { queueListeners } from './queue.js';
 import { recordListeners } from './records.js';
 import { scheduleListeners } from './schedule.js';
+import { staffAccountListeners } from './staff-accounts.js';
 
 const tables = [
   accessListeners,
@@ -22,6 +23,7 @@ const tables = [
   queueListeners,
   recordListeners,
   scheduleListeners,
+  staffAccountListeners,
 ];
 
 // For each event's name, its listeners. Each is `(context, trx, event) => …`.
