@@ -36,6 +36,7 @@ const ROWS = {
   ContactDetails: ['Phone'],
   EmailAddress: ['example.org'],
   Password: ['New password'],
+  Authenticator: ['Set it up', [press('button', 'Set it up'), 'Authenticator code']],
   Devices: ['This device'],
   DeleteAccount: ['Delete account'],
   YourData: [CHILD],

@@ -42,6 +42,7 @@ test('Android asks only for the permissions that are used', () => {
     'SCHEDULE_EXACT_ALARM',
     'USE_BIOMETRIC',
     'USE_FINGERPRINT',
+    'VIBRATE',
     'WAKE_LOCK',
     'WRITE_EXTERNAL_STORAGE until 12',
   ]);

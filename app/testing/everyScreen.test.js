@@ -30,6 +30,8 @@ const rows = {
   ContactDetails: { shows: 'Name and phone' },
   EmailAddress: { shows: /@example\.org/ },
   Password: { shows: 'Save password' },
+  Authenticator: { shows: 'Set it up' },
+  AddAuthenticator: { shows: /requires one/ },
   Devices: { shows: /Signed in / },
   DeleteAccount: { shows: 'What the clinic keeps' },
   YourData: { shows: 'Leo Rivera' },
@@ -100,6 +102,7 @@ beforeAll(async () => {
   idsFor = await findIds();
   const { token, user } = practice.sessions.staff;
   practice.sessions.newPassword = { token, user: { ...user, mustChangePassword: true } };
+  practice.sessions.newAuthenticator = { token, user: { ...user, mustAddAuthenticator: true } };
 });
 afterAll(() => practice.stop());
 

@@ -7,6 +7,7 @@ export function resetDevice() {
   Object.assign(device, {
     permission: { granted: false, canAskAgain: true },
     answer: { granted: true, canAskAgain: true },
+    channels: new Map(),
     presented: new Map(),
     scheduled: new Map(),
     lastResponse: null,
@@ -27,7 +28,7 @@ export const AndroidNotificationVisibility = { PRIVATE: 2 };
 export const SchedulableTriggerInputTypes = { DATE: 'date' };
 
 export const setNotificationHandler = () => {};
-export const setNotificationChannelAsync = async () => null;
+export const setNotificationChannelAsync = async (id, channel) => device.channels.set(id, channel);
 
 export const getPermissionsAsync = async () => device.permission;
 export const requestPermissionsAsync = async () => (device.permission = device.answer);

@@ -28,6 +28,7 @@ jest.mock('expo-font', () => ({
   useFonts: () => [true],
   isLoaded: () => true,
 }));
+jest.mock('expo-intent-launcher/build/ExpoIntentLauncher', () => ({ startActivity: jest.fn() }));
 jest.mock('expo-notifications', () => require('./nativeNotifications'));
 jest.mock('expo-screen-capture/build/ExpoScreenCapture', () => ({
   preventScreenCapture: jest.fn(),

@@ -11,7 +11,9 @@ const queriesByRole = {
   staff: [deskQuery],
 };
 
-const queriesOf = user => (!user.mustChangePassword && queriesByRole[user.role]) || [];
+const isHeld = user => user.mustChangePassword || user.mustAddAuthenticator;
+
+const queriesOf = user => (!isHeld(user) && queriesByRole[user.role]) || [];
 
 let askedAhead = null;
 

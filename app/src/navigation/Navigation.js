@@ -72,5 +72,8 @@ function RoleNavigation({ role, user }) {
 export function Navigation() {
   const { user } = useSession();
   if (user?.mustChangePassword) return <RoleNavigation key="held" role="newPassword" user={null} />;
+  if (user?.mustAddAuthenticator) {
+    return <RoleNavigation key="authenticator" role="newAuthenticator" user={null} />;
+  }
   return <RoleNavigation role={user?.role ?? 'visitor'} user={user} />;
 }

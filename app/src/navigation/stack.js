@@ -1,7 +1,8 @@
-import { CARE_ROLES, ROLES } from '../../../rules/roles.js';
+import { CARE_ROLES, ROLES, STAFF_ROLES } from '../../../rules/roles.js';
 
 // The screens that open over the tabs. A visitor is someone who has not signed in, and
 // `newPassword` someone who must first replace the password that an admin set.
+// `newAuthenticator` is a member of staff who must first add an authenticator app.
 // Only parameters whose names end in "Id" reach the address bar and survive a reload.
 // A browser keeps `title` in its history, so it is fixed and never names a child.
 
@@ -49,6 +50,13 @@ export const stackScreens = [
     roles: ['newPassword'],
     load: () => import('../screens/auth/ChoosePassword'),
   },
+  {
+    name: 'AddAuthenticator',
+    title: 'Authenticator app',
+    path: 'add-authenticator',
+    roles: ['newAuthenticator'],
+    load: () => import('../screens/settings/Authenticator'),
+  },
 
   // Account and children
   {
@@ -78,6 +86,13 @@ export const stackScreens = [
     path: 'settings/password',
     roles: ROLES,
     load: () => import('../screens/settings/Password'),
+  },
+  {
+    name: 'Authenticator',
+    title: 'Authenticator app',
+    path: 'settings/authenticator',
+    roles: STAFF_ROLES,
+    load: () => import('../screens/settings/Authenticator'),
   },
   {
     name: 'Devices',

@@ -1,5 +1,6 @@
 import { getStateFromPath } from '@react-navigation/native';
 import { useState } from 'react';
+import { hasSessionExpired } from '../services/session';
 import { identityOf } from '../utils/identityOf';
 
 const KEY = 'place';
@@ -25,7 +26,8 @@ const withOnlyIds = ({ index, routes }) => ({
 function rememberRedirect({ config }) {
   sessionStorage.removeItem(KEY);
   // A sign-out from Settings is deliberate, so the next sign-in does not return there.
-  const hasSignedOut = lastIdentity && currentUrl().startsWith('/app/settings');
+  const hasSignedOut =
+    lastIdentity && !hasSessionExpired() && currentUrl().startsWith('/app/settings');
   const isVisitorsScreen = Boolean(getStateFromPath(currentUrl(), config));
   if (hasSignedOut) sessionStorage.removeItem(REDIRECT_KEY);
   else if (!isVisitorsScreen) {

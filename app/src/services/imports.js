@@ -38,3 +38,5 @@ export const mailInvitations = () => api.post('/imports/invitations', undefined,
 
 export const takePrintedInvitations = async request =>
   (await api.post('/imports/invitations/printed', request)).items;
+
+export const fetchMailing = () => api.get('/imports/invitations');

@@ -1,10 +1,19 @@
+import { session } from './session';
+
+let frame;
+
+// A phone's browser fires `afterprint` before it has read the page. So the frame stays until the
+// next print, or until its user signs out.
+session.subscribe(({ token }, before) => token !== before.token && frame?.remove());
+
 // expo-print would print the open screen, so the document gets an unseen frame of its own.
 export async function printHtml(html) {
-  const frame = Object.assign(document.createElement('iframe'), { title: 'Print', tabIndex: -1 });
+  frame?.remove();
+  frame = Object.assign(document.createElement('iframe'), { title: 'Print', tabIndex: -1 });
   frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0; visibility: hidden';
   document.body.append(frame);
-  frame.contentDocument.documentElement.innerHTML = html;
-  await Promise.allSettled([...frame.contentDocument.images].map(image => image.decode()));
-  frame.contentWindow.addEventListener('afterprint', () => setTimeout(() => frame.remove()));
-  frame.contentWindow.print();
+  const { contentDocument, contentWindow } = frame;
+  contentDocument.documentElement.innerHTML = html;
+  await Promise.allSettled([...contentDocument.images].map(image => image.decode()));
+  contentWindow.print();
 }

@@ -23,6 +23,8 @@ export const session = createStore(() => ({ restored: false, ...signedOut }));
 
 export const currentToken = () => session.getState().token;
 
+export const hasSessionExpired = () => Boolean(expiredSession);
+
 const isCurrent = user => identityOf(user) === identityOf(session.getState().user);
 
 async function activateSession({ token, user }) {

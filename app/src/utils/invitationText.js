@@ -2,26 +2,33 @@
 import escapeHtml from 'escape-html';
 import { formatLocalDate } from '../../../rules/clinic-time.js';
 import { links } from '../../../rules/links.js';
+import { formatPhone } from '../../../rules/phone.js';
 
 const OPENING = "You are invited to a child's visits, records and messages at the clinic.";
 
 const terms = ({ expiresAt }) =>
   `The app will ask for the child's name and date of birth. The code works once, until ${formatLocalDate(expiresAt)}.`;
 
-export const invitationMessage = (invitation, appUrl) =>
+const senderOf = ({ name, phone }) => [name, formatPhone(phone)].filter(Boolean).join(' · ');
+
+export const invitationMessage = (invitation, appUrl, practice) =>
   [
     OPENING,
     `Open ${appUrl}${links.invitation(invitation.code)}`,
     `Or enter this code in the app: ${invitation.code}`,
     terms(invitation),
-  ].join('\n\n');
+    senderOf(practice),
+  ]
+    .filter(Boolean)
+    .join('\n\n');
 
 const STYLE = `body { font: 12pt/1.4 sans-serif }
   section { break-inside: avoid; border-bottom: 1px dashed; padding: 8mm 0 }
   h1 { font-size: 14pt } code { font-size: 24pt }`;
 
-const slip = appUrl => invitation =>
+const slip = (appUrl, practice) => invitation =>
   `<section>
+    <strong>${escapeHtml(senderOf(practice))}</strong>
     <h1>${escapeHtml(invitation.fullName ? `Invitation for ${invitation.fullName}` : 'Invitation')}</h1>
     <p>${OPENING}</p>
     <p>Open ${escapeHtml(appUrl)}, sign up or sign in, and choose "Enter an invitation code".</p>
@@ -30,5 +37,5 @@ const slip = appUrl => invitation =>
   </section>`;
 
 // Slips to cut apart. An invitation may have the `fullName` of whom it is for.
-export const invitationSlips = (invitations, appUrl) =>
-  `<meta charset="utf-8"><title>Invitation</title><style>${STYLE}</style>${invitations.map(slip(appUrl)).join('')}`;
+export const invitationSlips = (invitations, appUrl, practice) =>
+  `<meta charset="utf-8"><title>Invitation</title><style>${STYLE}</style>${invitations.map(slip(appUrl, practice)).join('')}`;

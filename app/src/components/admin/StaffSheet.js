@@ -1,9 +1,11 @@
 import { useWatch } from 'react-hook-form';
+import { useSession } from '../../context/SessionContext';
 import { useStaffForm } from '../../hooks/admin/useStaff';
 import { TYPE_DISPLAY } from '../../utils/appointmentDisplay';
 import { PASSWORD_HINT } from '../auth/NewPasswordField';
 import { Notice } from '../common';
 import { ChoiceField, FormSheet, TextField, ToggleRow } from '../inputs';
+import { ClearAuthenticatorButton } from './AuthenticatorControls';
 
 export const ROLE_LABELS = {
   doctor: 'Doctor',
@@ -23,6 +25,7 @@ export function StaffSheet({ person, clinics, onClose }) {
   const { control } = form;
   const [role, clinicId] = useWatch({ control, name: ['role', 'clinicId'] });
   const isAtOnlyClinic = clinics.length === 1 && clinicId === clinics[0].id;
+  const isMe = useSession().user.id === person.id;
   const isNew = !person.id;
   const roles = toOptions(ROLE_LABELS).filter(({ value }) => !isNew || value !== 'guardian');
 
@@ -81,6 +84,7 @@ export function StaffSheet({ person, clinics, onClose }) {
       {isNew ? null : (
         <ToggleRow control={control} name="active" title="Can sign in" className="px-0" />
       )}
+      {person.hasAuthenticator && !isMe ? <ClearAuthenticatorButton person={person} /> : null}
     </FormSheet>
   );
 }

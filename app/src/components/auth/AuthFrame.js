@@ -1,12 +1,20 @@
 import { View } from 'react-native';
+import { usePractice } from '../../hooks/account/usePractice';
 import { IconCircle, Screen, Text } from '../common';
 import { LanguageChoice } from '../settings/LanguageChoice';
+import { PracticeLinks } from './PracticeLinks';
 
 export function AuthFrame({ icon = 'child-care', title, subtitle, children }) {
+  const { name } = usePractice();
   return (
     <Screen className="max-w-md justify-center py-8">
       <View className="mb-3 items-center gap-2">
         <IconCircle name={icon} size={72} />
+        {name ? (
+          <Text variant="strong" className="text-center">
+            {name}
+          </Text>
+        ) : null}
         <Text variant="display" role="heading" aria-level={1} className="mt-2 text-center">
           {title}
         </Text>
@@ -16,6 +24,7 @@ export function AuthFrame({ icon = 'child-care', title, subtitle, children }) {
       <View className="w-60 self-center">
         <LanguageChoice />
       </View>
+      <PracticeLinks />
     </Screen>
   );
 }

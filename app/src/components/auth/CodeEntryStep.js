@@ -2,11 +2,12 @@ import { useAnotherCode, useCodeForm } from '../../hooks/auth/useCodeForms';
 import { toast } from '../../utils/toast';
 import { Button, confirm, ErrorNotice } from '../common';
 import { ChildAnswerFields } from '../guardians/ChildAnswerFields';
+import { AuthenticatorQuestion } from './AuthenticatorField';
 import { AuthFrame } from './AuthFrame';
 import { CodeField } from './CodeField';
 import { NewPasswordField } from './NewPasswordField';
 
-const QUESTIONS = ['needs_birth_date', 'no_account'];
+const QUESTIONS = ['needs_authenticator', 'needs_birth_date', 'no_account'];
 
 const START_EMPTY = {
   title: 'Start an empty account?',
@@ -36,6 +37,7 @@ export function CodeEntryStep({ email, resetsPassword, onEntered, onBack }) {
       {resetsPassword ? <NewPasswordField control={control} onSubmitEditing={submit} /> : null}
       <ErrorNotice error={error} tone={QUESTIONS.includes(error?.code) ? 'note' : 'bad'} />
       {needsAnswers ? <ChildAnswerFields control={control} /> : null}
+      <AuthenticatorQuestion form={form} />
       <Button {...mainAction} busy={busy} className="mt-2" />
       {needsAnswers || error?.code === 'forbidden' ? (
         <Button

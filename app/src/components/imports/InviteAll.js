@@ -1,17 +1,23 @@
+import { formatLocalDate, formatOwnTime } from '../../../../rules/clinic-time.js';
 import { PRINTED_INVITATIONS } from '../../../../rules/imports.js';
 import { counted } from '../../../../rules/words.js';
 import { usePractice } from '../../hooks/account/usePractice';
 import {
+  useMailing,
   useMailInvitations,
   usePrintedInvitations,
   useUninvited,
 } from '../../hooks/imports/useInviteAll';
-import { Button, Card, confirm, Notice, Text } from '../common';
+import { t } from '../../utils/i18n';
+import { Button, Card, confirm, Notice, ProgressBar, Text } from '../common';
+import { MailWarning } from '../notices/MailWarning';
 
 const askToMail = count =>
   confirm({
     title: `Mail ${counted(count, 'invitation')}?`,
-    message: 'Each imported family with an e-mail address gets a code now.',
+    message: t(
+      'Each imported family with an email gets a code. A long list goes out a few at a time.',
+    ),
     confirmLabel: 'Mail them',
   });
 
@@ -29,16 +35,42 @@ function Mailed({ result: { invited, needApproval } }) {
   );
 }
 
+function Progress({ sent, waiting, endsAt }) {
+  const total = sent + waiting;
+  return (
+    <>
+      <ProgressBar
+        name={t('Invitations sent')}
+        label={t('Sent {{sent, number}} of {{total, number}}', { sent, total })}
+        share={sent / total}
+      />
+      {endsAt ? (
+        <Text variant="quiet">
+          {t('The rest should be sent by {{date}} at {{time}}. You can leave this screen.', {
+            date: formatLocalDate(endsAt),
+            time: formatOwnTime(endsAt),
+          })}
+        </Text>
+      ) : (
+        <MailWarning />
+      )}
+    </>
+  );
+}
+
 // Shows only while there are imported families to invite, or an outcome to report.
 export function InviteAll() {
   const { signInByCode: sendsMail } = usePractice();
   const { withAddress = 0, withoutAddress = 0 } = useUninvited().data ?? {};
   const mail = useMailInvitations();
+  const mailing = useMailing();
+  const isMailing = mailing?.waiting > 0;
   const print = usePrintedInvitations();
   const [toMail, toPrint] = sendsMail
     ? [withAddress, withoutAddress]
     : [0, withAddress + withoutAddress];
-  if (toMail + toPrint === 0 && !mail.result && !print.result && !print.isBatchLost) return null;
+  const hasNews = isMailing || mail.result || print.result || print.isBatchLost;
+  if (toMail + toPrint === 0 && !hasNews) return null;
   const printLabel = `Print ${counted(Math.min(toPrint, PRINTED_INVITATIONS), 'invitation')}`;
 
   return (
@@ -47,6 +79,7 @@ export function InviteAll() {
         {`Not invited yet: ${(toMail + toPrint).toLocaleString('en-US')}. You can already book for them.`}
       </Text>
       {mail.result ? <Mailed result={mail.result} /> : null}
+      {isMailing ? <Progress {...mailing} /> : null}
       {toMail > 0 ? (
         <Button
           icon="mail"

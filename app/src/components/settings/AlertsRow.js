@@ -1,4 +1,5 @@
 import { askForAlerts, openPermissionSettings } from '../../hooks/notices/useAlertPermission';
+import { t } from '../../utils/i18n';
 import { ListRow } from '../common';
 
 const ROWS = {
@@ -14,12 +15,13 @@ const ROWS = {
       : "Allow notifications in the browser's settings for this site.",
     onPress: openPermissionSettings,
   },
-  unsupported: {
-    title: 'This browser has no alerts',
-    subtitle: 'On an iPhone or iPad, add the app to the Home Screen first.',
-  },
 };
 
+const unsupportedRow = () => ({
+  title: t('This browser has no alerts'),
+  subtitle: t('Keep the app open while you wait for your turn or a reply.'),
+});
+
 export const AlertsRow = ({ permission }) => (
-  <ListRow icon="notifications-off" tone="caution" {...ROWS[permission]} />
+  <ListRow icon="notifications-off" tone="caution" {...(ROWS[permission] ?? unsupportedRow())} />
 );

@@ -1,7 +1,13 @@
 import { useSession } from '../../context/SessionContext';
 import { useNotification } from '../../hooks/account/useAccountForms';
 import { useAlertPermission } from '../../hooks/notices/useAlertPermission';
-import { RowGroup } from '../common';
+import {
+  canSchedule,
+  mayDelayAlarms,
+  openAlarmSettings,
+} from '../../services/notices/systemNotifications';
+import { t } from '../../utils/i18n';
+import { ListRow, RowGroup } from '../common';
 import { ToggleRow } from '../inputs';
 import { AlertsRow } from './AlertsRow';
 
@@ -36,15 +42,30 @@ const ROWS_OF_ROLE = {
 
 const NotificationRow = ({ kind, ...row }) => <ToggleRow {...row} {...useNotification(kind)} />;
 
+// What this device cannot do, although its alerts are on.
+function limitOfAlerts(role) {
+  if (!canSchedule) return { icon: 'info', title: t('Alerts come only while this page is open') };
+  if (role !== 'guardian' || !mayDelayAlarms()) return null;
+  return {
+    icon: 'alarm',
+    title: t('Get alerts on time'),
+    subtitle: t('They can be late unless "Alarms & reminders" is allowed.'),
+    onPress: openAlarmSettings,
+  };
+}
+
 export function NotificationRows() {
-  const rows = ROWS_OF_ROLE[useSession().user.role];
+  const { role } = useSession().user;
+  const rows = ROWS_OF_ROLE[role];
   const permission = useAlertPermission();
   if (!rows) return null;
+  const limit = permission === 'granted' && limitOfAlerts(role);
   return (
     <RowGroup
       title="Notifications"
       footnote="These switch e-mail and alerts. Badges and banners in the app always show.">
       {permission === 'granted' || !permission ? null : <AlertsRow permission={permission} />}
+      {limit ? <ListRow {...limit} /> : null}
       {rows.map(row => (
         <NotificationRow key={row.kind} {...row} />
       ))}

@@ -1,8 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { newUser, userChanges } from '../../../../rules/schemas/admin.js';
 import { email, APPOINTMENT_TYPES } from '../../../../rules/schemas/common.js';
-import { fetchUsers, saveUser } from '../../services/admin';
+import { clearAuthenticator, fetchUsers, saveUser } from '../../services/admin';
 import { queryKeys } from '../../services/queryKeys';
+import { useAction } from '../useAction';
 import { useSchemaForm } from '../useSchemaForm';
 
 export const useStaff = () =>
@@ -38,3 +39,6 @@ export const useStaffForm = (person, clinics, onSuccess) =>
     invalidates: [queryKeys.staff.all],
     onSuccess,
   });
+
+export const useClearAuthenticator = () =>
+  useAction(clearAuthenticator, { invalidates: [queryKeys.staff.all] });

@@ -31,7 +31,14 @@ export function useCodeForm({ email, resetsPassword, onSuccess }) {
   const [needsAnswers, setNeedsAnswers] = useState(false);
   const form = useSchemaForm({
     schema: resetsPassword ? schemas.passwordReset : schemas.codeSignIn,
-    defaultValues: { email, code: '', childName: '', childDateOfBirth: '', newPassword: '' },
+    defaultValues: {
+      email,
+      code: '',
+      authenticatorCode: '',
+      childName: '',
+      childDateOfBirth: '',
+      newPassword: '',
+    },
     send: resetsPassword ? auth.resetPassword : auth.signInByCode,
     recover: resetsPassword && recoverReset,
     onSuccess,

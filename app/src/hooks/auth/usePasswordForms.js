@@ -12,7 +12,7 @@ import { useSchemaForm } from '../useSchemaForm';
 export function useSignInForm() {
   return useSchemaForm({
     schema: schemas.signIn,
-    defaultValues: { email: '', password: '' },
+    defaultValues: { email: '', password: '', authenticatorCode: '' },
     send: auth.signIn,
     onSuccess: useSession().signIn,
     whenOffline: unreachable,

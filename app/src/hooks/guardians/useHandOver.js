@@ -3,20 +3,22 @@ import { serverUrl } from '../../services/serverUrl';
 import { shareText, sharingMethod } from '../../services/shareText';
 import { invitationMessage, invitationSlips } from '../../utils/invitationText';
 import { toast } from '../../utils/toast';
+import { usePractice } from '../account/usePractice';
 
 const reportFailure = () =>
   toast('That did not work on this device. Read the code out instead.', { tone: 'bad' });
 
-export const printInvitations = invitations =>
-  printHtml(invitationSlips(invitations, serverUrl)).catch(reportFailure);
+export const printInvitations = (invitations, practice) =>
+  printHtml(invitationSlips(invitations, serverUrl, practice)).catch(reportFailure);
 
 // The ways to pass an invitation on. `method` is 'share', 'copy' or null.
 export function useHandOver(invitation) {
+  const practice = usePractice();
   const method = sharingMethod();
   const share = () =>
-    shareText(invitationMessage(invitation, serverUrl)).then(
+    shareText(invitationMessage(invitation, serverUrl, practice)).then(
       () => method === 'copy' && toast('The invitation is copied. Paste it into a message.'),
       reportFailure,
     );
-  return { method, share, print: () => printInvitations([invitation]) };
+  return { method, share, print: () => printInvitations([invitation], practice) };
 }

@@ -1,8 +1,9 @@
 // The whole app on a phone, over stand-ins for the socket and for the phone's notifications.
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import launcher from 'expo-intent-launcher/build/ExpoIntentLauncher';
 import unlock from 'expo-local-authentication/build/ExpoLocalAuthentication';
-import { Linking } from 'react-native';
+import { Alert, Linking, Platform } from 'react-native';
 import { HOUR, MINUTE } from '../../../../rules/calendar.js';
 import { device, resetDevice, tap } from '../../../testing/nativeNotifications';
 import { personWithRole, renderApp } from '../../../testing/render';
@@ -259,4 +260,27 @@ test('Home shows two notices, and one on the day of a visit', async () => {
   await app.change('appointments', [appointmentAt(NOW + HOUR)]);
   expect(screen.getAllByText('News')).toHaveLength(1);
   expect(screen.getByText('Show 1 more')).toBeOnTheScreen();
+});
+
+test('"Time to come in" vibrates, and Android 14 is asked once to let it be on time', async () => {
+  const version = jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
+  const ask = jest.spyOn(Alert, 'alert').mockImplementation(() => {});
+  const queue = { position: 4, away: true, comeInAt: new Date(NOW + HOUR).toISOString() };
+  await start({ appointments: [appointmentAt(NOW + HOUR, { status: 'checked_in', queue })] });
+  const { channelId } = device.scheduled.get('come_in:visit').trigger;
+  expect(device.channels.get(channelId).enableVibrate).toBe(true);
+
+  await ask.mock.lastCall?.[2].at(-1).onPress();
+  await setForeground(false);
+  device.scheduled.clear();
+  await setForeground(true);
+  expect([...device.scheduled.keys()]).toEqual(['come_in:visit']);
+  const opened = [
+    'android.settings.REQUEST_SCHEDULE_EXACT_ALARM',
+    { data: 'package:org.pediatrictelemedicine.app' },
+  ];
+  const expected = Platform.OS === 'android' ? [opened] : [];
+  expect(launcher.startActivity.mock.calls).toEqual(expected);
+  expect(ask).toHaveBeenCalledTimes(expected.length);
+  version.mockRestore();
 });

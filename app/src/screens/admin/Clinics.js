@@ -1,6 +1,9 @@
 import { useState } from 'react';
+import { AuthenticatorOffer } from '../../components/account/AuthenticatorOffer';
 import { ApprovalsPrompt } from '../../components/admin/ApprovalsPrompt';
 import { ClinicSheet } from '../../components/admin/ClinicSheet';
+import { PracticeRows } from '../../components/admin/PracticeRows';
+import { Problems } from '../../components/admin/Problems';
 import { Button, EmptyState, ListRow, QueryState, RowGroup, Screen } from '../../components/common';
 import { useClinics } from '../../hooks/clinics/useClinics';
 
@@ -12,7 +15,9 @@ export default function Clinics() {
       title="Clinics"
       subtitle="Where the practice sees its patients"
       footer={<Button label="Add a clinic" icon="add" onPress={() => setEdited({})} />}>
+      <Problems />
       <ApprovalsPrompt />
+      <AuthenticatorOffer />
       <QueryState
         query={clinics}
         empty={<EmptyState icon="local-hospital" message="Start by adding your first clinic." />}>
@@ -30,6 +35,7 @@ export default function Clinics() {
           </RowGroup>
         )}
       </QueryState>
+      <PracticeRows />
       {edited ? <ClinicSheet clinic={edited} onClose={() => setEdited(null)} /> : null}
     </Screen>
   );

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { ApprovalsPrompt } from '../../components/admin/ApprovalsPrompt';
+import { RequireAuthenticatorRow } from '../../components/admin/AuthenticatorControls';
 import { ROLE_LABELS, StaffSheet } from '../../components/admin/StaffSheet';
 import {
   Avatar,
@@ -55,6 +56,7 @@ export default function Staff() {
           </RowGroup>
         )}
       </QueryState>
+      <RequireAuthenticatorRow />
       {edited ? (
         <StaffSheet person={edited} clinics={clinics} onClose={() => setEdited(null)} />
       ) : null}

@@ -1,3 +1,4 @@
+import { AuthenticatorQuestion } from '../../components/auth/AuthenticatorField';
 import { AuthFrame } from '../../components/auth/AuthFrame';
 import { AuthSwitch } from '../../components/auth/AuthSwitch';
 import { InvitedNotice } from '../../components/auth/InvitedNotice';
@@ -7,7 +8,8 @@ import { usePractice } from '../../hooks/account/usePractice';
 import { useSignInForm } from '../../hooks/auth/usePasswordForms';
 
 export default function SignIn({ navigation }) {
-  const { control, submit, busy, error, setFocus, getValues } = useSignInForm();
+  const form = useSignInForm();
+  const { control, submit, busy, error, setFocus, getValues } = form;
   const { signInByCode, needsFirstAdmin } = usePractice();
   const open = screen => () => navigation.navigate(screen, { email: getValues('email') });
 
@@ -46,7 +48,8 @@ export default function SignIn({ navigation }) {
         onPress={open('PasswordReset')}
         className="-my-3 -mr-2 self-end"
       />
-      <ErrorNotice error={error} />
+      <ErrorNotice error={error} tone={error?.code === 'needs_authenticator' ? 'note' : 'bad'} />
+      <AuthenticatorQuestion form={form} />
       <Button label="Sign in" busy={busy} onPress={submit} className="mt-2" />
       {signInByCode ? (
         <Button

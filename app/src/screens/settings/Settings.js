@@ -1,5 +1,6 @@
 import { formatPhone } from '../../../../rules/phone.js';
 import { AddressPrompt } from '../../components/account/AddressPrompt';
+import { PrivacyLink } from '../../components/auth/PracticeLinks';
 import { ListRow, RowGroup, Screen } from '../../components/common';
 import { AppearanceChoice } from '../../components/settings/AppearanceChoice';
 import { LanguageChoice } from '../../components/settings/LanguageChoice';
@@ -33,6 +34,14 @@ export default function Settings({ navigation }) {
           subtitle={user.hasPassword === false ? 'Not set: you sign in by code' : null}
           onPress={open('Password')}
         />
+        {user.role === 'guardian' ? null : (
+          <ListRow
+            icon="phonelink-lock"
+            title={t('Authenticator app')}
+            subtitle={user.hasAuthenticator ? null : t('Not set up')}
+            onPress={open('Authenticator')}
+          />
+        )}
         <ListRow icon="devices" title="Signed-in devices" onPress={open('Devices')} />
         {user.role === 'guardian' ? (
           <ListRow
@@ -60,6 +69,7 @@ export default function Settings({ navigation }) {
         <SignOutRow />
         <ListRow icon="delete" tone="bad" title="Delete account" onPress={open('DeleteAccount')} />
       </RowGroup>
+      <PrivacyLink />
     </Screen>
   );
 }

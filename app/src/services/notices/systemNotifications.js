@@ -1,14 +1,42 @@
 // The phone's own notifications. All are local: nothing here asks for a push token.
+import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import * as Notifications from 'expo-notifications';
-import { Linking } from 'react-native';
+import { Alert, Linking, Platform } from 'react-native';
+import { expo } from '../../../app.json';
 import { now } from '../../utils/clock';
+import { t } from '../../utils/i18n';
 import { withSystemDialog } from '../../utils/systemDialog';
+import { vibrates, VIBRATION } from './vibration';
 
-const CHANNEL = 'notices';
+// Android fixes a channel's vibration when it is first made, so what vibrates has its own.
+const channelOf = tag => (vibrates(tag) ? 'turn' : 'notices');
 
 export const canSchedule = true;
 
 export const openPermissionSettings = () => Linking.openSettings();
+
+// From Android 14 on, a scheduled notification can be an hour late until the user allows exact
+// alarms. expo-notifications cannot say whether they have.
+export const mayDelayAlarms = () => Platform.OS === 'android' && Platform.Version >= 34;
+
+export const openAlarmSettings = () =>
+  withSystemDialog(() =>
+    startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {
+      data: `package:${expo.android.package}`,
+    }),
+  ).catch(openPermissionSettings);
+
+export const askForExactAlarms = () =>
+  Alert.alert(
+    t('Get alerts on time'),
+    t(
+      'Allow "Alarms & reminders" on the next screen. Without it, "Time to come in" can be an hour late.',
+    ),
+    [
+      { text: t('Not now'), style: 'cancel' },
+      { text: t('Open settings'), onPress: openAlarmSettings },
+    ],
+  );
 
 // Without a handler nothing shows while the app is open, not even over the unlock cover.
 Notifications.setNotificationHandler({
@@ -21,12 +49,22 @@ Notifications.setNotificationHandler({
 });
 
 // Android asks for the permission only once a channel exists. On iOS this does nothing.
-const ensureChannel = () =>
-  Notifications.setNotificationChannelAsync(CHANNEL, {
-    name: 'Visits and messages',
+async function ensureChannels() {
+  const shared = {
     importance: Notifications.AndroidImportance.HIGH,
     lockscreenVisibility: Notifications.AndroidNotificationVisibility.PRIVATE,
+  };
+  await Notifications.setNotificationChannelAsync('notices', {
+    ...shared,
+    name: t('Visits and messages'),
   });
+  await Notifications.setNotificationChannelAsync('turn', {
+    ...shared,
+    name: t('Your turn'),
+    enableVibrate: true,
+    vibrationPattern: VIBRATION,
+  });
+}
 
 // Changes run one after another, so that an earlier one cannot undo a sign-out. One that fails is
 // dropped, since the app shows every notice itself too.
@@ -42,7 +80,7 @@ function permissionOf({ granted, canAskAgain }) {
 export const readPermission = async () => permissionOf(await Notifications.getPermissionsAsync());
 
 export async function requestPermission() {
-  await ensureChannel();
+  await ensureChannels();
   return permissionOf(await withSystemDialog(() => Notifications.requestPermissionsAsync()));
 }
 
@@ -56,11 +94,11 @@ const contentOf = ({ id, title, text, path }) => ({
 // It replaces an earlier notification with the same `tag`, shown or scheduled.
 export const showNotification = (notice, tag) =>
   inOrder(async () => {
-    await ensureChannel();
+    await ensureChannels();
     await Notifications.scheduleNotificationAsync({
       identifier: tag,
       content: contentOf(notice),
-      trigger: { channelId: CHANNEL },
+      trigger: { channelId: channelOf(tag) },
     });
   });
 
@@ -78,7 +116,7 @@ export const keepNotificationsOf = noticeIds =>
 // Replaces all that is scheduled. Each alert is { tag, at, title, text, path }, at the server's time.
 export const scheduleNotifications = alerts =>
   inOrder(async () => {
-    await ensureChannel();
+    await ensureChannels();
     const scheduled = await Notifications.getAllScheduledNotificationsAsync();
     for (const alert of alerts) {
       await Notifications.scheduleNotificationAsync({
@@ -87,7 +125,7 @@ export const scheduleNotifications = alerts =>
         trigger: {
           type: Notifications.SchedulableTriggerInputTypes.DATE,
           date: Date.now() + Math.max(1000, alert.at - now()),
-          channelId: CHANNEL,
+          channelId: channelOf(alert.tag),
         },
       });
     }

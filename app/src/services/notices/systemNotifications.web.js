@@ -1,5 +1,6 @@
 // The browser's notifications, raised by the open page. There is no Web Push.
 import { chime } from './chime';
+import { vibrates, VIBRATION } from './vibration';
 
 // A closed page cannot raise one.
 export const canSchedule = false;
@@ -7,8 +8,13 @@ export const scheduleNotifications = () => {};
 
 export const openPermissionSettings = null;
 
-// There are none over plain HTTP, nor on an iPhone unless the app is on its home screen.
-const isSupported = window.isSecureContext && 'Notification' in window;
+export const mayDelayAlarms = () => false;
+export const openAlarmSettings = null;
+export const askForExactAlarms = null;
+
+// An iPhone or iPad stops a page as soon as it is out of view, so only push could raise one there.
+const isAppleMobile = 'standalone' in navigator && navigator.maxTouchPoints > 0;
+const isSupported = window.isSecureContext && 'Notification' in window && !isAppleMobile;
 
 export const readPermission = async () => (isSupported ? Notification.permission : 'unsupported');
 
@@ -25,6 +31,8 @@ export async function showNotification({ id, title, text, path }, tag) {
   raisedIds.add(id);
   if ((await readPermission()) !== 'granted') return;
   const options = { body: text, tag, renotify: true, data: { path, noticeId: id } };
+  // A browser's pattern starts with a buzz.
+  if (vibrates(tag)) options.vibrate = VIBRATION.slice(1);
   (await worker())?.active?.postMessage({ title, options });
 }
 
