@@ -39,6 +39,9 @@ const installed = JSON.parse(fs.readFileSync(path.join(place, 'package-lock.json
 const phoneParts = Object.keys(installed).filter(name => /\/@?(react|expo|metro)\b/.test(name));
 assert.deepEqual(phoneParts, [], "The server's install holds the phone app's packages.");
 
+const timer = path.join(place, 'node_modules/pediatric-telemedicine/deploy/clinic-backup.timer');
+assert.ok(fs.existsSync(timer), 'The package lacks its systemd files.');
+
 const demo = spawn(path.join(place, 'node_modules/.bin/pediatric-telemedicine'), ['demo'], {
   cwd: place,
   env: { PATH: process.env.PATH, PORT: '0' },

@@ -92,12 +92,13 @@ export async function newStorage(
 
 const LAST_RELEASED_MIGRATION = '010';
 
-// Storage with 1.0.0's tables, which `fill(db)` fills as that version would have.
-export async function newReleasedStorage(fill) {
+// Storage with 1.0.0's tables, which `fill(db)` fills as that version would have. For 2.0.0's,
+// `lastMigration` is '022'.
+export async function newReleasedStorage(fill, lastMigration = LAST_RELEASED_MIGRATION) {
   const storage = await newStorage(undefined, { migrated: false });
   await prepareDataFolder(storage.variables.DATA_DIR);
   const only = (await readdir(MIGRATIONS_FOLDER))
-    .filter(name => name.slice(0, 3) <= LAST_RELEASED_MIGRATION)
+    .filter(name => name.slice(0, 3) <= lastMigration)
     .map(name => name.replace('.sql', ''));
   await withConnection(storage.variables, async connection => {
     const db = queryBuilderWithin(connection);

@@ -63,6 +63,7 @@ for (const { database, options } of DATABASES) {
     spawnSync('cp', ['-a', first.variables.DATA_DIR, storage.variables.DATA_DIR]);
     const server = await startProcess(storage.variables);
     closeAfter(t, server.stop);
+    assert.ok((await server.as().ok.get('/health')).problems.includes('disk'));
     const ledger = newLedger();
     const workload = startWorkload(server.url, families, ledger);
     closeAfter(t, workload.stop);
