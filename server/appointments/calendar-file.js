@@ -4,7 +4,7 @@ import { ALARM_MINUTES, calendarEventOf } from '../../rules/calendar-event.js';
 // Rises with every move and with the cancellation, so that a calendar takes the latest version.
 export const revisionOf = ({ timesMoved, status }) => timesMoved + (status === 'cancelled' ? 1 : 0);
 
-function calendarOf(appointment, method, { named = true, ...people } = {}) {
+function calendarOf(appointment, method, { named = true, howToCancel, ...people } = {}) {
   const isCancelled = appointment.status === 'cancelled';
   const event = {
     id: appointment.id,
@@ -17,6 +17,7 @@ function calendarOf(appointment, method, { named = true, ...people } = {}) {
     alarms: isCancelled ? [] : [{ type: 'display', trigger: ALARM_MINUTES * 60 }],
     ...people,
   };
+  if (howToCancel && !isCancelled) event.description += `\n${howToCancel}`;
   return { prodId: '//Pediatric Telemedicine//Visits//EN', method, events: [event] };
 }
 
@@ -24,9 +25,9 @@ export const calendarFileOf = (appointment, options) =>
   `${ical(calendarOf(appointment, 'PUBLISH', options))}\r\n`;
 
 // The calendar part of a mail (RFC 5546), as ical-generator's data. `from` and `to` are addresses.
-export function calendarInvitationOf(appointment, { from, to, named }) {
+export function calendarInvitationOf(appointment, { from, to, ...wording }) {
   const method = appointment.status === 'cancelled' ? 'CANCEL' : 'REQUEST';
   const organizer = { name: appointment.clinicName, email: from };
   const attendees = [{ email: to, status: 'ACCEPTED', rsvp: false }];
-  return calendarOf(appointment, method, { named, organizer, attendees });
+  return calendarOf(appointment, method, { ...wording, organizer, attendees });
 }

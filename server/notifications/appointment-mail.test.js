@@ -52,6 +52,20 @@ test('a confirmation gives clinic time and no clinical text', async () => {
   assert.doesNotMatch(text, /Fever|General pediatrics/);
 });
 
+test('the mail and its invitation both say how to cancel, until the visit is canceled', async () => {
+  const { family, appointment } = await addBooking();
+  await cancel(family, appointment);
+  for (const isComing of [true, false]) {
+    const { text, attachments } = await mailbox.next(family.email);
+    const description = new ICAL.Component(ICAL.parse(attachments[0].content.toString()))
+      .getFirstSubcomponent('vevent')
+      .getFirstPropertyValue('description');
+    for (const words of [text, description]) {
+      assert.equal(/To cancel, use the app .* does not cancel/.test(words), isComing);
+    }
+  }
+});
+
 test('mail to an unproven address names nobody', async () => {
   const { family, appointment } = await addBooking(WEDNESDAY, { emailProvenAt: null });
   await cancel(desk, await move(desk, appointment, LATER_MONDAY));

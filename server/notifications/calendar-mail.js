@@ -2,14 +2,19 @@
 import { calendarFileOf, calendarInvitationOf, revisionOf } from '../appointments/calendar-file.js';
 import { selectAppointments } from '../appointments/view.js';
 import { sentAmong } from '../mail/outbox.js';
-import { mailOnly } from './mailing.js';
+import { howToCancel, mailOnly } from './mailing.js';
 
 // Visits that were booked together share their first mail.
 const keyOf = ({ id, bookedWith }, revision, person) =>
   `visit:${(revision === 0 && bookedWith) || id}:${revision}:${person.id}`;
 
 const calendarFor = ({ mail }, appointment, person, named) =>
-  calendarInvitationOf(appointment, { from: mail.senderAddress, to: person.email, named });
+  calendarInvitationOf(appointment, {
+    from: mail.senderAddress,
+    to: person.email,
+    named,
+    howToCancel: howToCancel(person.language),
+  });
 
 // Gives `notify`'s `mailOptions`: the calendar part, and a place behind the appointment's last mail,
 // so that after an outage "booked" does not arrive behind "cancelled".

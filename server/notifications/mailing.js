@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { memoized } from '../../rules/memoized.js';
 import { formatPhone } from '../../rules/phone.js';
-import { translateAll } from '../http/language.js';
+import { msg } from '../../rules/text.js';
+import { translate, translateAll } from '../http/language.js';
 import { KINDS } from './kinds/index.js';
 import { recipientsOf, takesMail } from './recipients.js';
 
@@ -10,10 +11,29 @@ const paragraph = lines => lines.filter(Boolean).join('\n');
 // Formatting a number costs as much as the rest of a mail's words, and a practice has few.
 const formatClinicPhone = memoized(formatPhone);
 
+// The app reads no replies, so a parent who declines the invitation would still be expected.
+export const howToCancel = memoized(language =>
+  translate(
+    language,
+    msg(
+      'To cancel, use the app or call the clinic. Replying by email or declining in your calendar does not cancel the visit.',
+    ),
+  ),
+);
+
+const CONFIRMATIONS = [
+  KINDS.booked,
+  KINDS.reminder,
+  KINDS.moved,
+  KINDS.handed_over,
+  KINDS.restored,
+];
+
 // Links start with the setting, never with a request's Host, which its sender chooses.
 export const linkTo = ({ PUBLIC_URL }, path) => PUBLIC_URL && PUBLIC_URL + path;
 
-function compose(settings, { mail, path }, facts, named, language) {
+function compose(settings, kind, facts, named, language) {
+  const { mail, path } = kind;
   const link = linkTo(settings, path(facts));
   const paragraphs = [
     [mail.opening(facts)],
@@ -22,6 +42,7 @@ function compose(settings, { mail, path }, facts, named, language) {
       link ? `Open it in the app: ${link}` : 'The details are in the app.',
       !named && 'If this is not meant for you, please tell the clinic.',
     ],
+    [CONFIRMATIONS.includes(kind) && howToCancel(language)],
     [facts.clinicName, formatClinicPhone(facts.clinicPhone)],
   ];
   const text = translateAll(language, paragraphs).map(paragraph).filter(Boolean).join('\n\n');
