@@ -6,7 +6,7 @@ import { audit } from '../access/audit.js';
 import { readPractice } from '../clinics/practice.js';
 import { rateLimited } from '../http/rate-limits.js';
 import { Refusal } from '../http/refusal.js';
-import { createSeal } from '../mail/seal.js';
+import { createSeal } from '../database/seal.js';
 import { endSessions } from '../users/end-sessions.js';
 import { findUser, lockUser, updateUser } from '../users/users.js';
 import { WrongTry } from './codes.js';

@@ -1,6 +1,5 @@
 import * as z from 'zod';
 import { text } from '../http/replies.js';
-import { findMailProblem } from '../mail/problem.js';
 import { findProblems, PROBLEM_KINDS } from './status.js';
 import { sendTestMail } from './test-mail.js';
 
@@ -29,6 +28,6 @@ export const statusRoutes = [
     summary: 'Learn whether mail is failing to go out',
     roles: ['staff'],
     reply: z.strictObject({ isFailing: z.boolean() }),
-    handle: async context => ({ isFailing: Boolean(await findMailProblem(context)) }),
+    handle: async ({ mail }) => ({ isFailing: Boolean(await mail.findProblem()) }),
   },
 ];

@@ -4,7 +4,6 @@ import { sql } from 'kysely';
 import { DAY } from '../../rules/calendar.js';
 import { msg } from '../../rules/text.js';
 import { readLastBackup } from '../files/last-backup.js';
-import { findMailProblem } from '../mail/problem.js';
 
 const GIGABYTE = 1e9;
 const BACKUP_DAYS = 2;
@@ -39,7 +38,11 @@ async function findBackupProblem({ db, settings }) {
   return isOld(rows[0].setUpAt ?? Date.now()) ? message : null;
 }
 
-const CHECKS = { mail: findMailProblem, disk: findDiskProblem, backup: findBackupProblem };
+const CHECKS = {
+  mail: ({ mail }) => mail.findProblem(),
+  disk: findDiskProblem,
+  backup: findBackupProblem,
+};
 
 export const PROBLEM_KINDS = Object.keys(CHECKS);
 

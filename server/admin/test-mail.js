@@ -2,9 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { msg } from '../../rules/text.js';
 import { Refusal } from '../http/refusal.js';
-import { stateOfMail } from '../mail/outbox.js';
-import { explainFailure } from '../mail/problem.js';
-import { readOutage } from '../mail/server-state.js';
 import { findUser } from '../users/users.js';
 
 // Together, less than the 20 seconds for which the app waits.
@@ -23,7 +20,7 @@ export async function sendTestMail({ db, mail, transaction }, actor) {
 
   for (let look = 0; look < LOOKS; look++) {
     await sleep(LOOK_EVERY_MS);
-    const outcome = await stateOfMail(db, key);
+    const { outcome, failure } = await mail.trace(key);
     if (outcome === 'sent') {
       return {
         outcome,
@@ -31,9 +28,8 @@ export async function sendTestMail({ db, mail, transaction }, actor) {
       };
     }
     if (outcome === 'failed') {
-      const outage = await readOutage(db);
       const refused = msg('The mail server takes no email for {{email}}.', { email });
-      return { outcome, message: outage ? explainFailure(outage.failure) : refused };
+      return { outcome, message: failure ?? refused };
     }
   }
   const message = msg('The mail server has not taken it yet. Check your inbox in a few minutes.');

@@ -3,10 +3,11 @@ import { hostname } from 'node:os';
 import parseAddresses from 'nodemailer/lib/addressparser';
 import { Piscina } from 'piscina';
 import { HOUR } from '../../rules/calendar.js';
+import { createSeal } from '../database/seal.js';
 import { bulkEnd } from './allowance.js';
-import { forgetOldMails, storeMail } from './outbox.js';
+import { countBulkMail, forgetOldMails, storeMail } from './outbox.js';
+import { findMailProblem, traceMail } from './problem.js';
 import { readdress } from './readdress.js';
-import { createSeal } from './seal.js';
 import { createSender, FOLDER_BATCH } from './sender.js';
 import { forgetOldAttempts, readServerState } from './server-state.js';
 
@@ -32,9 +33,26 @@ function startDelivery({ settings, onStop }, from) {
   };
 }
 
+// How much bulk mail is `sent` and `waiting`, and about when that, and `added` more, will have gone.
+async function bulkProgress({ db, settings }, added = 0) {
+  const { sent, waiting } = await countBulkMail(db);
+  const endsAt = settings.MAIL_DIR
+    ? new Date(Date.now())
+    : bulkEnd(await readServerState(db, settings), waiting + added);
+  return { sent, waiting, endsAt };
+}
+
+const NO_MAIL = {
+  available: false,
+  queue: async () => {},
+  sendDue() {},
+  findProblem: async () => null,
+  bulkProgress: async () => ({ sent: 0, waiting: 0 }),
+};
+
 function createMail(context) {
   const { SMTP_URL, MAIL_DIR, MAIL_FROM } = context.settings;
-  if (!SMTP_URL && !MAIL_DIR) return { available: false, queue: async () => {}, sendDue() {} };
+  if (!SMTP_URL && !MAIL_DIR) return NO_MAIL;
   const from = MAIL_FROM ?? `Pediatric Telemedicine <no-reply@${hostname()}>`;
   const deliver = startDelivery(context, from);
   const seal = createSeal(context.signingKey);
@@ -45,11 +63,9 @@ function createMail(context) {
     available: true,
     senderAddress: parseAddresses(from)[0].address,
     sendDue,
-    // About when so many bulk mails will have gone out. A folder has no allowance.
-    bulkEnd: async count =>
-      MAIL_DIR
-        ? new Date(Date.now())
-        : bulkEnd(await readServerState(context.db, context.settings), count),
+    findProblem: () => findMailProblem(context),
+    trace: key => traceMail(context.db, key),
+    bulkProgress: added => bulkProgress(context, added),
     // Call it in the transaction that makes the change. A `key` is mailed once, however often it is
     // queued, and waits for the key that it `follows`. With a `userId` it follows that account to a
     // new address, but only to a confirmed one if it `namesPeople`. One that `isUrgent` goes first,

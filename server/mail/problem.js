@@ -1,7 +1,7 @@
 // Whether mail is going out, and if not, why, in words for an admin.
 import { MINUTE } from '../../rules/calendar.js';
 import { msg } from '../../rules/text.js';
-import { hasOverdueMail } from './outbox.js';
+import { hasOverdueMail, stateOfMail } from './outbox.js';
 import { readOutage, readServerState } from './server-state.js';
 
 // A mail server that asks for a moment's patience is not failing yet.
@@ -15,12 +15,11 @@ const CAUSES = {
   refusal: msg("The mail server refuses the practice's email."),
 };
 
-export const explainFailure = ({ cause, answer }) =>
+const explainFailure = ({ cause, answer }) =>
   answer ? msg('{{cause}} It says: {{answer}}', { cause: CAUSES[cause], answer }) : CAUSES[cause];
 
 // Gives a message, or null while all is well.
-export async function findMailProblem({ db, settings, mail }) {
-  if (!mail.available) return null;
+export async function findMailProblem({ db, settings }) {
   const outage = !settings.MAIL_DIR && (await readOutage(db));
   if (outage && (outage.failure.isPermanent || Date.now() - outage.beganAt > BRIEF_OUTAGE)) {
     return explainFailure(outage.failure);
@@ -33,4 +32,11 @@ export async function findMailProblem({ db, settings, mail }) {
   return msg('Some email has waited over {{minutes}} minutes for the mail server.', {
     minutes: OVERDUE_MINUTES,
   });
+}
+
+// One mail's `outcome`, and the mail server's `failure` if that is failing as a whole.
+export async function traceMail(db, key) {
+  const outcome = await stateOfMail(db, key);
+  const outage = await readOutage(db);
+  return { outcome, failure: outage && explainFailure(outage.failure) };
 }

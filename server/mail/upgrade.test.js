@@ -5,7 +5,7 @@ import { startMailbox } from '../testing/mailbox.js';
 import { MONDAY_MORNING, startPractice } from '../testing/practice.js';
 import { newReleasedStorage } from '../testing/storage.js';
 import { queryBuilderWithin, withConnection } from '../database/open.js';
-import { createSeal } from './seal.js';
+import { createSeal } from '../database/seal.js';
 
 test('mail that waits in a 2.0.0 outbox goes out once, and sent mail not again', async t => {
   const storage = await newReleasedStorage(() => {}, '022');

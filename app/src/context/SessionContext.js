@@ -5,12 +5,19 @@ import { useStore } from 'zustand';
 import { signOut } from '../services/auth';
 import { watchConnectivity } from '../services/connectivity';
 import { createQueryClient, persistOptionsFor } from '../services/queryCache';
-import { restoreSession, session, startSession, updateUser } from '../services/session';
+import {
+  hasSessionExpired,
+  restoreSession,
+  session,
+  startSession,
+  updateUser,
+} from '../services/session';
 import { identityOf } from '../utils/identityOf';
 
 const SessionContext = createContext(null);
 
 // { user, token, store, signIn({ token, user }), updateUser(user), signOut() }
+// `hasExpired` says that the last user was signed out without choosing to be.
 export const useSession = () => useContext(SessionContext);
 
 // The `key` remounts the whole app for each user, so nothing of the previous one stays in memory.
@@ -24,7 +31,15 @@ export function SessionProvider({ onCacheRestored, children }) {
   }, []);
 
   const value = useMemo(
-    () => ({ user, token, store, signIn: startSession, updateUser, signOut }),
+    () => ({
+      user,
+      token,
+      store,
+      hasExpired: hasSessionExpired(),
+      signIn: startSession,
+      updateUser,
+      signOut,
+    }),
     [user, token, store],
   );
   if (!restored) return null;

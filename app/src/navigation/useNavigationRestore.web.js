@@ -1,6 +1,6 @@
 import { getStateFromPath } from '@react-navigation/native';
 import { useState } from 'react';
-import { hasSessionExpired } from '../services/session';
+import { useSession } from '../context/SessionContext';
 import { identityOf } from '../utils/identityOf';
 
 const KEY = 'place';
@@ -23,11 +23,10 @@ const withOnlyIds = ({ index, routes }) => ({
   })),
 });
 
-function rememberRedirect({ config }) {
+function rememberRedirect({ config }, hasExpired) {
   sessionStorage.removeItem(KEY);
   // A sign-out from Settings is deliberate, so the next sign-in does not return there.
-  const hasSignedOut =
-    lastIdentity && !hasSessionExpired() && currentUrl().startsWith('/app/settings');
+  const hasSignedOut = lastIdentity && !hasExpired && currentUrl().startsWith('/app/settings');
   const isVisitorsScreen = Boolean(getStateFromPath(currentUrl(), config));
   if (hasSignedOut) sessionStorage.removeItem(REDIRECT_KEY);
   else if (!isVisitorsScreen) {
@@ -56,9 +55,10 @@ function initialStateFor(person, { config, getPathFromState }) {
 // Props for the navigation container. A link opened while signed out leads there after sign-in,
 // and a reload also keeps the screens under the open one, so that Back leads where it did.
 export function useNavigationRestore(user, linking) {
+  const { hasExpired } = useSession();
   const person = identityOf(user);
   const [initialState] = useState(() =>
-    user ? initialStateFor(person, linking) : rememberRedirect(linking),
+    user ? initialStateFor(person, linking) : rememberRedirect(linking, hasExpired),
   );
   const onStateChange = state =>
     sessionStorage.setItem(KEY, JSON.stringify({ person, state: withOnlyIds(state) }));

@@ -1,25 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
-import { useSession } from '../../context/SessionContext';
-import { watchIdleness } from '../../services/idleWatch';
+import { useIdleWarning } from '../../hooks/account/useIdleWarning';
 import { t } from '../../utils/i18n';
 import { Button, Sheet, Text } from '../common';
 
-// Signs out a staff screen that was left open in a browser, after a warning.
+// It stays until it is closed, so that a tap meant for it cannot land on the screen below.
 export function IdleWarning() {
-  const { token, store } = useSession();
-  const navigation = useNavigation();
-  const [isShown, setShown] = useState(false);
-
-  useEffect(() => {
-    // A call goes on under a chart that is opened over it.
-    const isInCall = () => navigation.getState()?.routes.some(({ name }) => name === 'Call');
-    return watchIdleness({ token, store, isInCall, onWarn: () => setShown(true) });
-  }, [token, store, navigation]);
-
+  const [isShown, close] = useIdleWarning();
   if (!isShown) return null;
-  // It stays until it is closed, so that a tap meant for it cannot land on the screen below.
-  const close = () => setShown(false);
   return (
     <Sheet
       title={t('Are you still there?')}

@@ -1,11 +1,11 @@
 import { useSession } from '../../context/SessionContext';
 import { useNotification } from '../../hooks/account/useAccountForms';
-import { useAlertPermission } from '../../hooks/notices/useAlertPermission';
 import {
   canSchedule,
   mayDelayAlarms,
   openAlarmSettings,
-} from '../../services/notices/systemNotifications';
+  useAlertPermission,
+} from '../../hooks/notices/useAlertPermission';
 import { t } from '../../utils/i18n';
 import { ListRow, RowGroup } from '../common';
 import { ToggleRow } from '../inputs';

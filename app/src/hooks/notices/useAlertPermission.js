@@ -19,4 +19,4 @@ export function useAlertPermission() {
 // Call it from a tap: browsers ask only then.
 export const askForAlerts = () => system.requestPermission().then(remember);
 
-export const { openPermissionSettings } = system;
+export const { canSchedule, mayDelayAlarms, openAlarmSettings, openPermissionSettings } = system;
