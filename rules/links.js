@@ -1,6 +1,7 @@
 // The web app's addresses that notices and mail lead to. Their paths carry ids and nothing else.
 export const links = {
   home: () => '/app/home',
+  desk: () => '/app/desk',
   signIn: () => '/app/sign-in',
   access: childId => `/app/children/${childId}/access`,
   appointment: id => `/app/appointments/${id}`,

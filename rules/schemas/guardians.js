@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { schemaMsg } from '../text.js';
 import { date, email, fullName, homeAddress, id, optional, phone } from './common.js';
 
 export const MIN_SEARCH_LENGTH = 2;
@@ -15,6 +16,10 @@ export const addressCorrection = z.object({ email });
 export const childToMatch = z.object({ fullName, dateOfBirth: date, guardianId: id.optional() });
 
 export const childPair = z.object({ childIds: z.array(id).length(2, 'Choose two children.') });
+
+export const familyPair = z.object({
+  guardianIds: z.array(id).length(2, schemaMsg('Choose two families.')),
+});
 
 export const childMerge = z.object({ intoChildId: id });
 

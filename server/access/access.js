@@ -8,9 +8,18 @@ const isMain = (actor, child) => isOwn(actor, child) && child.guardianId === act
 const isTheirDoctor = (actor, thing) => actor.role === 'doctor' && thing.doctorId === actor.id;
 const isTheirDesk = (actor, thing) => actor.role === 'staff' && thing.clinicId === actor.clinicId;
 
+// The doctors who treat a child: by any visit that was not cancelled, or by an entry of their own in
+// the chart. The conditions stand outside the union, where PostgreSQL can use an index for them.
+const doctorsOf = childId => sql`
+  select doctor_id from (
+    select child_id, doctor_id, status <> 'cancelled' as counts from appointments
+    union all
+    select child_id, author_id, author_role = 'doctor' and withdrawn_at is null from records
+  ) ties where counts and ties.child_id = ${sql.ref(childId)}`;
+
 // SQL conditions on a query of `children`.
 export const hasAppointmentWith = doctorId =>
-  sql`exists (select from appointments where child_id = children.id and doctor_id = ${doctorId})`;
+  sql`exists (${doctorsOf('children.id')} and ties.doctor_id = ${doctorId})`;
 export const hasThreadWith = doctorId =>
   sql`exists (select from conversations where child_id = children.id and doctor_id = ${doctorId})`;
 
@@ -146,7 +155,7 @@ export function inboxesOf(actor) {
 // children, as `child`.
 export const writableDoctorIds = sql`array(
   select child.primary_doctor_id
-  union select doctor_id from appointments where child_id = child.id
+  union ${doctorsOf('child.id')}
   union select doctor_id from conversations where child_id = child.id
   union select colleague.id from conversations thread
     join users gone on gone.id = thread.doctor_id and not (gone.active and gone.role = 'doctor')

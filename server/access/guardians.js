@@ -1,5 +1,6 @@
 // Who a child's guardians are. Access and the recipients of every notice both start here.
 import { sql } from 'kysely';
+import { isAccount } from './families.js';
 
 // A SQL array. `childId` is a value, or a `sql.ref` to a column of the outer query.
 export const guardianIdsOf = childId =>
@@ -30,7 +31,7 @@ export async function addGuardianships(db, links) {
 // A SQL condition. A family that only the desk keeps is a contact, and cannot sign in.
 export const hasGuardianOnApp = childId => sql`exists (
   select from guardianships guarded join users holder on holder.id = guarded.guardian_id
-  where guarded.child_id = ${childId} and not holder.kept_by_desk)`;
+  where guarded.child_id = ${childId} and ${isAccount('holder')})`;
 
 // A child's guardians as users, with their link: those on the app first, and then the earliest.
 export const guardiansOfChild = (db, childId) =>
@@ -40,7 +41,7 @@ export const guardiansOfChild = (db, childId) =>
     .selectAll('users')
     .select(['link.addedBy', 'link.approvedBy', 'link.since'])
     .where('link.childId', '=', childId)
-    .orderBy('users.keptByDesk')
+    .orderBy(isAccount(), 'desc')
     .orderBy('link.since')
     .orderBy('users.id')
     .execute();

@@ -2,11 +2,17 @@
 // enough to be given a child: a first sign-in also asks a child's name and birth date.
 import { MAX_WRONG_ANSWERS } from '../../rules/invitations.js';
 import { MAX_NAME_LENGTH } from '../../rules/limits.js';
-import { lockAccessChanges } from '../access/approvals.js';
 import { audit } from '../access/audit.js';
+import { lockAccessChanges } from '../access/gate.js';
 import { childrenOf } from '../children/children.js';
 import { Refusal } from '../http/refusal.js';
-import { grantOf, invitationsTo, matchAnswers, useInvitation } from '../invitations/accept.js';
+import {
+  grantOf,
+  invitationsTo,
+  matchAnswers,
+  useInvitation,
+  whileAccepting,
+} from '../invitations/accept.js';
 import { childNamedBy, wrongAnswerMessage } from '../invitations/answers.js';
 import { handOverChildren, openPlace } from '../invitations/guardianships.js';
 import { holdBackLateEntries } from '../invitations/late-entries.js';
@@ -76,7 +82,6 @@ async function enterRegisteredFamily(
   const user = await updateUser(trx, place.id, columns);
   await audit(trx, user, 'account.taken_over', { subjectId: user.id });
   await openPlace(trx, user, grant);
-  return { user, arrival: 'first' };
 }
 
 async function refuseWrongAnswers(trx, claimant, invitations) {
@@ -106,9 +111,12 @@ async function enterWithAnswers(
   if (!ownsAccount && !invitation) await refuseWrongAnswers(trx, claimant, invitations);
 
   const keepsAccount = user && (!claimant || ownsAccount);
-  const place = invitation?.guardianId && (await lockUser(trx, invitation.guardianId));
-  if (!keepsAccount && place?.keptByDesk) {
-    return enterRegisteredFamily(trx, { invitation, namedChild, place, claimant, passwordHash });
+  if (!keepsAccount && invitation?.kind === 'family') {
+    const place = await lockUser(trx, invitation.guardianId);
+    await whileAccepting(trx, place, invitation, () =>
+      enterRegisteredFamily(trx, { invitation, namedChild, place, claimant, passwordHash }),
+    );
+    return { user: await lockUser(trx, place.id), arrival: 'first' };
   }
   const isAnothers = !keepsAccount && claimant?.children.length > 0;
   if (isAnothers) await releaseAddress(trx, claimant);

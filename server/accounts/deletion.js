@@ -1,5 +1,5 @@
-import { lockAccessChanges } from '../access/approvals.js';
 import { audit } from '../access/audit.js';
+import { lockAccessChanges } from '../access/gate.js';
 import { hasUpcomingAppointment } from '../appointments/upcoming.js';
 import { Refusal, signedOut } from '../http/refusal.js';
 import { closeAccount } from '../users/close-account.js';

@@ -1,12 +1,14 @@
 // What becomes of the children when a guardian deletes their account.
 import { sql } from 'kysely';
+import { passGate } from '../access/gate.js';
 import { hasStatus } from '../appointments/statuses.js';
 import { upcomingCondition } from '../appointments/upcoming.js';
 import { lockChild } from '../children/children.js';
 import { hideChild } from '../children/deletion.js';
 import { lockUsers } from '../clinics/doctors.js';
 import { Refusal } from '../http/refusal.js';
-import { keepInRegister, unlinkGuardian } from '../invitations/guardianships.js';
+import { keepInRegister } from '../invitations/guardianships.js';
+import { takeGuardianOff } from '../invitations/removal.js';
 import { childrenOffered, endInvitations, offersPlaceOf } from '../invitations/store.js';
 import { cancelFamilyAppointments } from '../queue/steps.js';
 
@@ -44,8 +46,10 @@ export async function leaveChildren(trx, guardian) {
   await endInvitations(trx, offersPlaceOf(guardian.id));
   for (const child of children) {
     await lockChild(trx, child.id);
+    const details = { childId: child.id, guardianId: guardian.id };
+    const leaving = { kind: 'removal', details, work: takeGuardianOff };
     if (child.guardianIds.length === 0) await keepInRegister(trx, guardian, child.id);
-    else if (child.guardianIds.length > 1) await unlinkGuardian(trx, guardian, child.id, guardian);
+    else if (child.guardianIds.length > 1) await passGate(trx, guardian, leaving);
     // A visit that is booked in this very moment makes it refuse, rather than be left behind.
     else await hideChild(trx, guardian, child);
   }

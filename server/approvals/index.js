@@ -3,14 +3,17 @@ import * as z from 'zod';
 import { id as idInput, idParams, instant as instantInput } from '../../rules/schemas/common.js';
 import { approvalChoice } from '../../rules/schemas/invitations.js';
 import { selectOpenApprovals } from '../access/approvals.js';
+import { wordsOfRequest } from '../access/effects.js';
 import { pageOf, pageQuery } from '../http/paging.js';
 import { count, id, instant, pagedListOf, text, textOrNull } from '../http/replies.js';
-import { approve, approveMany, CARRY_OUT, decline } from './decide.js';
+import { approve, approveMany, decline, measureEarlierRequests, WORK } from './decide.js';
 
 const requestReply = z.strictObject({
   id,
-  kind: z.enum(Object.keys(CARRY_OUT)),
+  kind: z.enum(Object.keys(WORK)),
   summary: text.describe("What is asked, in words. It gives only a child's initials."),
+  lines: z.array(text).describe('The start of `summary`: the change, and who gains and loses.'),
+  warnings: z.array(text).describe('The rest of it: doubts about a merge, and who was removed.'),
   requestedBy: id.nullable(),
   requestedByName: textOrNull,
   createdAt: instant,
@@ -27,7 +30,10 @@ async function listApprovals(db, { cursor, limit }) {
     .orderBy('id')
     .limit(limit + 1)
     .execute();
-  const views = rows.map(({ details, basis, approvedBy, closedAt, ...view }) => view);
+  const views = rows.map(({ details, effect, approvedBy, closedAt, ...view }) => ({
+    ...view,
+    ...wordsOfRequest({ ...view, effect }),
+  }));
   return pageOf(views, limit, row => [row.createdAt, row.id]);
 }
 
@@ -75,4 +81,4 @@ const routes = [
   },
 ];
 
-export const approvals = { routes };
+export const approvals = { routes, start: measureEarlierRequests };

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
+import { chartKey } from '../../rules/likeness.js';
 
-// Letter case does not count, and neither do the leading zeros that spreadsheets drop.
-export const chartKey = chartNumber => chartNumber.toUpperCase().replace(/^0+/, '');
+export { chartKey };
 
 // A condition on `children`, written as its index is.
 export const hasChartNumber = (...chartNumbers) =>

@@ -4,6 +4,7 @@ import { dateIn } from '../../rules/calendar.js';
 import { MAX_CHILDREN } from '../../rules/limits.js';
 import { guardianIdFor, needToChange, requireChild, seesProfile } from '../access/access.js';
 import { audit } from '../access/audit.js';
+import { mustAcceptChildren } from '../access/families.js';
 import {
   addGuardianships,
   childIdsOf,
@@ -151,7 +152,7 @@ export const addChild = (context, actor, { guardianId: givenGuardianId, clientId
     if (addedBefore) {
       // Once the family has accepted the child, the rest of the profile is theirs.
       const isTheirs =
-        !seesProfile(actor) && !family.keptByDesk && addedBefore.guardianIds.length > 0;
+        !seesProfile(actor) && mustAcceptChildren(family) && addedBefore.guardianIds.length > 0;
       const changes = isTheirs
         ? { fullName: fields.fullName, dateOfBirth: fields.dateOfBirth }
         : fields;
@@ -171,7 +172,7 @@ export const addChild = (context, actor, { guardianId: givenGuardianId, clientId
     await recordListChanges(trx, actor, [{ after: child }]);
     await audit(trx, actor, 'child.added', { childId: child.id });
     // The desk's typing alone links no child to someone who can sign in.
-    if (actor.role === 'staff' && !family.keptByDesk) {
+    if (actor.role === 'staff' && mustAcceptChildren(family)) {
       await trx.publish('child.awaits_guardian', { actor, family, child });
       return { ...child, guardianIds: [] };
     }

@@ -36,7 +36,8 @@ test('a slip or a short form looks like the same child, and a twin does not', ()
     assert.ok(isDouble(name), name);
   }
   for (const name of ['Leo Rivera', 'Mia Chen']) assert.ok(!isDouble(name), name);
-  assert.ok(!isDouble('Mia Rivera', { dateOfBirth: '2020-05-04' }));
+  assert.ok(isDouble('Mia Rivera', { dateOfBirth: '2020-05-04' }));
+  assert.ok(!isDouble('Mia Rivera', { dateOfBirth: '2020-05-05' }));
 });
 
 test('the desk lists likely doubles, is shown a match before it saves, and tells two apart', async () => {

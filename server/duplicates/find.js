@@ -1,74 +1,83 @@
 import { sql } from 'kysely';
-import { looksLikeOneChild } from '../../rules/likeness.js';
+import { looksLikeOneChild, withDayAndMonthSwapped } from '../../rules/likeness.js';
 import { searchKey } from '../../rules/search-key.js';
 import { requireChild } from '../access/access.js';
 import { audit } from '../access/audit.js';
+import { changeAccess } from '../access/gate.js';
+import { peopleAmong } from '../access/ways-in.js';
 import { selectChildren } from '../children/children.js';
-import { byId } from '../database/batching.js';
+import { isRestorable } from '../guardians/misplaced-children.js';
 import { guardiansWith } from '../guardians/search.js';
 import { readPhone } from '../users/phone.js';
+import { compareChangedEntries } from './compare.js';
 
 const MAX_PAIRS = 100;
 const MAX_MATCHES = 10;
 
-// Only children who share a key are compared, so the work grows with the register and not with its
-// square. Doubles share their birth date and a word of the name, or their family and whole name.
-const candidateGroups = sql`
-  with groups as (
-    select array_agg(id) as ids
-    from children, unnest(string_to_array(search_name, ' ')) word
-    where deleted_at is null group by date_of_birth, word having count(*) > 1
-    union all
-    select array_agg(id) from children
-    where deleted_at is null group by guardian_id, search_name having count(*) > 1
-  )
-  select (
-    select json_agg(json_build_object('id', id, 'guardianId', guardian_id,
-      'searchName', search_name, 'dateOfBirth', date_of_birth, 'createdAt', created_at)
-      order by created_at, id)
-    from children where id = any(ids)) as members
-  from groups`;
-
-const pairKey = ids => ids.toSorted().join();
-
-// Pairs of children, the earlier entry first, and the latest pair first.
-export async function findLikelyDoubles(db) {
-  const { rows: groups } = await candidateGroups.execute(db);
-  const toldApart = await db.selectFrom('distinctChildren').selectAll().execute();
-  const seen = new Set(toldApart.map(({ childId, otherId }) => pairKey([childId, otherId])));
-  const doubles = [];
-  for (const { members } of groups) {
-    for (const [index, later] of members.entries()) {
-      const alike = members.slice(0, index).filter(earlier => looksLikeOneChild(earlier, later));
-      for (const ids of alike.map(earlier => [earlier.id, later.id])) {
-        if (!seen.has(pairKey(ids))) doubles.push({ ids, at: Date.parse(later.createdAt) });
-        seen.add(pairKey(ids));
-      }
-    }
-  }
-  const shown = doubles.sort((one, other) => other.at - one.at).slice(0, MAX_PAIRS);
-  const children = await selectChildren(db)
-    .where(sql`id = any(${shown.flatMap(({ ids }) => ids)})`)
-    .execute()
-    .then(byId);
-  const pairs = shown.map(({ ids }) => ids.map(id => children.get(id)));
-  return { pairs: pairs.filter(pair => pair.every(Boolean)), hasMore: doubles.length > MAX_PAIRS };
-}
-
-export const markDistinct = (context, actor, childIds) =>
+// The ids of the latest pairs of `children` and of `families`, the earlier entry first.
+export const findPossibleDuplicates = context =>
   context.transaction(async trx => {
+    await compareChangedEntries(trx);
+    const found = { hasMore: false };
+    for (const kind of ['children', 'families']) {
+      const { rows } = await sql`
+        select id, other_id from possible_duplicates where kind = ${kind} and not is_dismissed
+        order by since desc limit ${sql.lit(MAX_PAIRS + 1)}`.execute(trx);
+      found[kind] = rows.slice(0, MAX_PAIRS).map(({ id, otherId }) => [id, otherId]);
+      found.hasMore ||= rows.length > MAX_PAIRS;
+    }
+    return found;
+  });
+
+const isPair = ids => sql`id = any(${ids}) and other_id = any(${ids})`;
+
+// `areTwo` is false to take that back. It takes turns with merges, which must see it.
+export const tellChildrenApart = (context, actor, childIds, { areTwo }) =>
+  changeAccess(context, async trx => {
     const [childId, otherId] = childIds.toSorted();
     for (const id of childIds) await requireChild(trx, actor, id, 'register');
-    await sql`insert into distinct_children values (${childId}, ${otherId})
-      on conflict do nothing`.execute(trx);
-    await audit(trx, actor, 'child.told_apart', { childId, subjectId: otherId });
+    if (areTwo) {
+      await sql`insert into distinct_children values (${childId}, ${otherId})
+        on conflict do nothing`.execute(trx);
+      await sql`delete from possible_duplicates where ${isPair(childIds)}`.execute(trx);
+    } else {
+      await sql`delete from distinct_children
+        where child_id = ${childId} and other_id = ${otherId}`.execute(trx);
+      await sql`insert into uncompared_entries values (${childId})`.execute(trx);
+    }
+    const action = areTwo ? 'child.told_apart' : 'child.no_longer_told_apart';
+    await audit(trx, actor, action, { childId, subjectId: otherId });
   });
+
+export async function tellFamiliesApart(db, guardianIds) {
+  await sql`update possible_duplicates set is_dismissed = true
+    where kind = 'families' and ${isPair(guardianIds)}`.execute(db);
+}
+
+// The children with this birth date and a name like this one whose family deleted its account.
+export async function restorableChildrenLike(db, { fullName, dateOfBirth }) {
+  const { rows } = await sql`
+    select * from children where date_of_birth = ${dateOfBirth} and ${isRestorable}`.execute(db);
+  const entry = { searchName: searchKey(fullName), dateOfBirth };
+  const found = rows.filter(child => looksLikeOneChild(entry, child));
+  const families = await peopleAmong(
+    db,
+    found.map(child => child.guardianId),
+  );
+  return found.map(child => ({
+    id: child.id,
+    fullName: child.fullName,
+    dateOfBirth,
+    guardianName: families.get(child.guardianId).fullName,
+  }));
+}
 
 // The children that one who is about to be entered looks like.
 export async function childrenLike(db, { fullName, dateOfBirth, guardianId }) {
   const entry = { searchName: searchKey(fullName), dateOfBirth, guardianId };
+  const dates = [dateOfBirth, withDayAndMonthSwapped(dateOfBirth)];
   const candidates = await selectChildren(db)
-    .where(sql`(date_of_birth = ${dateOfBirth} or guardian_id = ${guardianId ?? null})`)
+    .where(sql`(date_of_birth = any(${dates}) or guardian_id = ${guardianId ?? null})`)
     .execute();
   return candidates.filter(child => looksLikeOneChild(entry, child)).slice(0, MAX_MATCHES);
 }

@@ -1,34 +1,28 @@
-import * as z from 'zod';
 import { idParams } from '../../rules/schemas/common.js';
 import {
   childMerge,
   childPair,
   childToMatch,
   familyMerge,
+  familyPair,
   newGuardian,
 } from '../../rules/schemas/guardians.js';
-import { childView } from '../children/children.js';
-import { childForDesk } from '../children/replies.js';
 import { readFamilies } from '../guardians/families.js';
 import { familyReply } from '../guardians/replies.js';
 import { listOf } from '../http/replies.js';
 import { approvalReply } from '../invitations/replies.js';
-import { childrenLike, familiesLike, findLikelyDoubles, markDistinct } from './find.js';
+import {
+  childrenLike,
+  familiesLike,
+  findPossibleDuplicates,
+  restorableChildrenLike,
+  tellChildrenApart,
+  tellFamiliesApart,
+} from './find.js';
 import { mergeChildren } from './merge-children.js';
 import { mergeFamilies } from './merge-families.js';
-
-const childInFamily = childForDesk
-  .extend({ family: familyReply.omit({ children: true }).describe("The main guardian's entry.") })
-  .meta({ id: 'ChildInFamily' });
-
-// Gives `view(child)` for these children.
-async function viewWithFamily(db, actor, children) {
-  const found = await readFamilies(db, actor, [
-    ...new Set(children.map(child => child.guardianId)),
-  ]);
-  const families = new Map(found.map(({ children, ...family }) => [family.id, family]));
-  return child => ({ ...childView(actor, child), family: families.get(child.guardianId) });
-}
+import { childInFamily, comparisonReply, duplicatesReply, restorableChild } from './replies.js';
+import { childrenInFamilies, comparisonOf, viewOfPairs } from './views.js';
 
 const roles = ['staff'];
 
@@ -36,16 +30,20 @@ const routes = [
   {
     method: 'GET',
     path: '/duplicates',
-    summary: 'List pairs of children who look like one, the earlier entry first',
+    summary: 'List pairs of children, and of families, that look like one; the earlier entry first',
     roles,
-    reply: listOf(z.strictObject({ children: z.array(childInFamily) })).extend({
-      hasMore: z.boolean(),
-    }),
-    async handle({ db }, { actor }) {
-      const { pairs, hasMore } = await findLikelyDoubles(db);
-      const view = await viewWithFamily(db, actor, pairs.flat());
-      return { items: pairs.map(pair => ({ children: pair.map(view) })), hasMore };
-    },
+    reply: duplicatesReply,
+    handle: async (context, { actor }) =>
+      viewOfPairs(context.db, actor, await findPossibleDuplicates(context)),
+  },
+  {
+    method: 'POST',
+    path: '/duplicates/compare',
+    summary: 'Set two children side by side before a merge; nothing is saved',
+    roles,
+    body: childPair,
+    reply: comparisonReply,
+    handle: ({ db }, { actor, body }) => comparisonOf(db, actor, body.childIds),
   },
   {
     method: 'POST',
@@ -54,7 +52,27 @@ const routes = [
     roles,
     body: childPair,
     status: 204,
-    handle: (context, { actor, body }) => markDistinct(context, actor, body.childIds),
+    handle: (context, { actor, body }) =>
+      tellChildrenApart(context, actor, body.childIds, { areTwo: true }),
+  },
+  {
+    method: 'POST',
+    path: '/duplicates/undismiss',
+    summary: 'Take back that two children are two, so that they can be merged',
+    roles,
+    body: childPair,
+    status: 204,
+    handle: (context, { actor, body }) =>
+      tellChildrenApart(context, actor, body.childIds, { areTwo: false }),
+  },
+  {
+    method: 'POST',
+    path: '/duplicates/families/dismiss',
+    summary: 'Say that two families that look like one are two',
+    roles,
+    body: familyPair,
+    status: 204,
+    handle: ({ db }, { body }) => tellFamiliesApart(db, body.guardianIds),
   },
   {
     method: 'POST',
@@ -62,11 +80,11 @@ const routes = [
     summary: 'Before adding a child, list those that it looks like; nothing is saved',
     roles,
     body: childToMatch,
-    reply: listOf(childInFamily),
-    async handle({ db }, { actor, body }) {
-      const children = await childrenLike(db, body);
-      return { items: children.map(await viewWithFamily(db, actor, children)) };
-    },
+    reply: listOf(childInFamily).extend({ restorable: restorableChild.array() }),
+    handle: async ({ db }, { actor, body }) => ({
+      items: await childrenInFamilies(db, actor, await childrenLike(db, body)),
+      restorable: await restorableChildrenLike(db, body),
+    }),
   },
   {
     method: 'POST',
@@ -87,9 +105,8 @@ const routes = [
     params: idParams,
     body: childMerge,
     reply: approvalReply,
-    handle: async (context, { actor, params, body }) => ({
-      approvalId: await mergeChildren(context, actor, { childId: params.id, ...body }),
-    }),
+    handle: (context, { actor, params, body }) =>
+      mergeChildren(context, actor, { childId: params.id, ...body }),
   },
   {
     method: 'POST',
@@ -99,9 +116,8 @@ const routes = [
     params: idParams,
     body: familyMerge,
     reply: approvalReply,
-    handle: async (context, { actor, params, body }) => ({
-      approvalId: await mergeFamilies(context, actor, { guardianId: params.id, ...body }),
-    }),
+    handle: (context, { actor, params, body }) =>
+      mergeFamilies(context, actor, { guardianId: params.id, ...body }),
   },
 ];
 

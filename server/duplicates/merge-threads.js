@@ -55,7 +55,10 @@ async function joinThreads(trx, fromId, intoId) {
   await moveReadMarks(trx, fromId, intoId);
   await moveMessages(trx, fromId, intoId);
   await recount(trx, fromId, intoId);
-  await sql`delete from conversations where id = ${fromId}`.execute(trx);
+  await sql`
+    with gone as (delete from conversations where id = ${fromId} returning former_ids || id as ids)
+    update conversations set former_ids = former_ids || gone.ids from gone
+    where id = ${intoId}`.execute(trx);
 }
 
 // Gives the ids of the threads that were joined, as [{ fromId, intoId }].

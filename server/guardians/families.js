@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import { searchKey } from '../../rules/search-key.js';
-import { changeAccess } from '../access/approvals.js';
 import { audit } from '../access/audit.js';
+import { deskMayEdit, isAccount } from '../access/families.js';
+import { changeAccess } from '../access/gate.js';
 import { guardianIdsColumn, registeredChildIdsOf } from '../access/guardians.js';
 import { byId } from '../database/batching.js';
 import { readPhone } from '../users/phone.js';
@@ -28,8 +29,9 @@ const familyView = (user, children) => ({
   emailProven: Boolean(user.emailProvenAt),
   phone: user.phone,
   secondPhone: user.secondPhone,
+  otherPhones: user.otherPhones,
   homeAddress: user.homeAddress,
-  keptByDesk: user.keptByDesk,
+  keptByDesk: deskMayEdit(user),
   imported: user.imported,
   createdAt: user.createdAt,
   ...languageView(user),
@@ -73,7 +75,7 @@ async function checkAddressIsFree(trx, { fullName, email }) {
   if ((await findUserByEmail(trx, email))?.emailProvenAt) throw emailTaken();
   const twin = await selectGuardians(trx)
     .select('id')
-    .where(sql`kept_by_desk and email = ${email} and search_name = ${searchKey(fullName)}`)
+    .where(sql`not ${isAccount()} and email = ${email} and search_name = ${searchKey(fullName)}`)
     .executeTakeFirst();
   if (twin) throw emailTaken('This family is already registered with this e-mail address.');
 }
@@ -112,7 +114,7 @@ export const correctContact = (context, actor, guardianId, { phone, ...fields })
   context.transaction(async trx => {
     const user = await lockUser(trx, guardianId);
     if (user?.role !== 'guardian') throw notFound('family');
-    if (!user.keptByDesk) {
+    if (!deskMayEdit(user)) {
       throw new Refusal('forbidden', 'This family uses the app, and changes this in its Settings.');
     }
     await updateUser(trx, guardianId, {

@@ -8,10 +8,10 @@ import {
 import { deleteChild } from '../children/deletion.js';
 import { withLanguage } from '../http/language.js';
 import { doneOrAsked } from '../invitations/index.js';
-import { approvalId, approvalReply } from '../invitations/replies.js';
+import { approvalReply } from '../invitations/replies.js';
 import { correctAddress } from './address-correction.js';
 import { correctContact, readFamilies, registerFamily, requireFamily } from './families.js';
-import { moveChild, removeFromRegister } from './misplaced-children.js';
+import { moveChild, removeFromRegister, restoreChild } from './misplaced-children.js';
 import { familyReply, familySearchReply } from './replies.js';
 import { searchGuardians } from './search.js';
 
@@ -70,10 +70,10 @@ const routes = [
     roles: ['staff'],
     params: idParams,
     body: addressCorrection,
-    reply: familyReply.extend({ approvalId }),
+    reply: familyReply.extend(approvalReply.shape),
     async handle(context, { actor, params, body }) {
       const asked = await correctAddress(context, actor, params.id, body.email);
-      return { ...(await requireFamily(context.db, actor, params.id)), approvalId: asked };
+      return { ...(await requireFamily(context.db, actor, params.id)), ...asked };
     },
   },
   {
@@ -84,9 +84,19 @@ const routes = [
     params: idParams,
     body: childMove,
     reply: approvalReply,
-    handle: async (context, { actor, params, body }) => ({
-      approvalId: await moveChild(context, actor, { childId: params.id, ...body }),
-    }),
+    handle: (context, { actor, params, body }) =>
+      moveChild(context, actor, { childId: params.id, ...body }),
+  },
+  {
+    method: 'POST',
+    path: '/children/:id/restore',
+    summary: 'Ask an admin to restore a child whose family deleted its account',
+    roles: ['staff'],
+    params: idParams,
+    body: childMove,
+    reply: approvalReply,
+    handle: (context, { actor, params, body }) =>
+      restoreChild(context, actor, { childId: params.id, ...body }),
   },
   {
     method: 'DELETE',
@@ -97,8 +107,11 @@ const routes = [
     status: 204,
     otherReplies: { 202: approvalReply },
     async handle(context, { actor, params, response }) {
-      const remove = actor.role === 'staff' ? removeFromRegister : deleteChild;
-      return doneOrAsked(response, await remove(context, actor, params.id));
+      if (actor.role !== 'staff') return deleteChild(context, actor, params.id);
+      return doneOrAsked(
+        response,
+        await removeFromRegister(context, actor, { childId: params.id }),
+      );
     },
   },
 ];

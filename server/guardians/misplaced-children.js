@@ -1,34 +1,37 @@
-// A child whom the desk entered under the wrong family, or should not have entered at all.
+// A child who is under the wrong family, should not have been entered, or has lost their family.
+import { sql } from 'kysely';
 import { requireChild } from '../access/access.js';
-import { anyIsProtected, changeAccess, initialsOf, requestApproval } from '../access/approvals.js';
 import { audit } from '../access/audit.js';
-import { addGuardianships, guardiansOfChild } from '../access/guardians.js';
-import { checkNoUpcomingAppointment, hideChild } from '../children/deletion.js';
+import { mustAcceptChildren } from '../access/families.js';
+import { changeAccess, gated, passGate } from '../access/gate.js';
+import { addGuardianships } from '../access/guardians.js';
+import { hideChild } from '../children/deletion.js';
 import { notFound } from '../http/refusal.js';
 import { dropLink, setMainGuardian } from '../invitations/guardianships.js';
 import { inviteFamilyToChild } from '../invitations/issue.js';
 import { endInvitations, namesAnyOf } from '../invitations/store.js';
-import { findUser, lockUser } from '../users/users.js';
+import { lockUser } from '../users/users.js';
 
-async function lockForMove(trx, actor, { childId, intoGuardianId }) {
-  const family = await lockUser(trx, intoGuardianId);
-  if (family?.role !== 'guardian') throw notFound('family');
-  return { family, child: await requireChild(trx, actor, childId, 'register', { lock: true }) };
-}
+const lockEntry = (trx, actor, childId) =>
+  requireChild(trx, actor, childId, 'register', { lock: true });
 
 // Every other guardian loses the child. A family on the app gets an invitation.
-async function move(trx, actor, { child, family }, { approvalId, ...grant }) {
-  const childId = child.id;
-  for (const guardian of await guardiansOfChild(trx, childId)) {
-    if (guardian.id === family.id) continue;
-    await dropLink(trx, childId, guardian.id);
-    await trx.publish('access.changed', { actor, change: 'removed', childId, guardian });
-  }
+export async function putUnderFamily(
+  trx,
+  actor,
+  { childId, intoGuardianId },
+  { approvalId, ...grant },
+) {
+  const family = await lockUser(trx, intoGuardianId);
+  if (family?.role !== 'guardian') throw notFound('family');
+  const child = await lockEntry(trx, actor, childId);
+  if (child.guardianId === family.id) return;
+  for (const id of child.guardianIds) if (id !== family.id) await dropLink(trx, childId, id);
   await endInvitations(trx, namesAnyOf([childId]));
   await setMainGuardian(trx, childId, family.id);
-  if (family.keptByDesk)
+  if (!mustAcceptChildren(family)) {
     await addGuardianships(trx, [{ childId, guardianId: family.id, ...grant }]);
-  else if (!child.guardianIds.includes(family.id)) {
+  } else if (!child.guardianIds.includes(family.id)) {
     await inviteFamilyToChild(trx, actor, { family, child, approvalId });
   }
   const detail = { from: child.guardianId, ...grant };
@@ -36,40 +39,34 @@ async function move(trx, actor, { child, family }, { approvalId, ...grant }) {
   await trx.publish('child.changed', { childId });
 }
 
-// These two give the id of the approval that they wait for, or null if they are done.
 export const moveChild = (context, actor, details) =>
   changeAccess(context, async trx => {
-    const { child, family } = await lockForMove(trx, actor, details);
-    if (child.guardianId === family.id) return null;
-    if (!(await anyIsProtected(trx, [child.id]))) {
-      await move(trx, actor, { child, family }, { addedBy: actor.id });
-      return null;
-    }
+    const outcome = await passGate(trx, actor, { kind: 'move', details, work: putUnderFamily });
+    const child = await lockEntry(trx, actor, details.childId);
     // The wrong family's invitation must not wait for the admin to end it.
-    if (child.guardianIds.length === 0) await endInvitations(trx, namesAnyOf([child.id]));
-    const { fullName } = await findUser(trx, child.guardianId);
-    const summary = `Move ${initialsOf(child)} from the family of ${fullName} to that of ${family.fullName} (${family.email ?? 'no address'}).`;
-    return requestApproval(trx, actor, { kind: 'move', details, summary });
+    if (outcome.approvalId && child.guardianIds.length === 0)
+      await endInvitations(trx, namesAnyOf([child.id]));
+    return outcome;
   });
 
-export const removeFromRegister = (context, actor, childId) =>
-  changeAccess(context, async trx => {
-    const child = await requireChild(trx, actor, childId, 'register', { lock: true });
-    if (!(await anyIsProtected(trx, [childId]))) {
-      await hideChild(trx, actor, child);
-      return null;
-    }
-    await checkNoUpcomingAppointment(trx, child);
-    const { fullName } = await findUser(trx, child.guardianId);
-    const summary = `Delete ${initialsOf(child)}, in the family of ${fullName}, who was entered by mistake.`;
-    return requestApproval(trx, actor, { kind: 'deletion', details: { childId }, summary });
-  });
+export const hideEntry = async (trx, actor, { childId }) =>
+  hideChild(trx, actor, await lockEntry(trx, actor, childId));
 
-export async function carryOutMove(trx, requester, details, grant, approvalId) {
-  await move(trx, requester, await lockForMove(trx, requester, details), { ...grant, approvalId });
+export const removeFromRegister = gated('deletion', hideEntry);
+
+// A condition on `children`: the child is hidden, and their family has deleted its account.
+export const isRestorable = sql`(children.deleted_at is not null and children.merged_into is null
+  and exists (select from users family where family.id = children.guardian_id
+    and family.deleted_at is not null and family.merged_into is null))`;
+
+export async function reopenEntry(trx, actor, details, grant) {
+  const { childId } = details;
+  const { rows } = await sql`
+    update children set deleted_at = null where id = ${childId} and ${isRestorable}
+    returning id`.execute(trx);
+  if (rows.length === 0) throw notFound('child');
+  await audit(trx, actor, 'child.restored', { childId });
+  await putUnderFamily(trx, actor, details, grant);
 }
 
-export async function carryOutDeletion(trx, requester, { childId }) {
-  const child = await requireChild(trx, requester, childId, 'register', { lock: true });
-  await hideChild(trx, requester, child);
-}
+export const restoreChild = gated('restore', reopenEntry);

@@ -12,6 +12,7 @@ export const familyReply = z
     emailProven: z.boolean(),
     phone: textOrNull,
     secondPhone: textOrNull,
+    otherPhones: z.array(text).describe('Further numbers, from entries merged into this one.'),
     homeAddress: textOrNull,
     keptByDesk: z.boolean().describe('The family has never signed in, so the desk can edit it.'),
     imported: z.boolean().describe('It came from a spreadsheet and has not been invited.'),

@@ -1,5 +1,5 @@
 import { MINUTE } from '../../rules/calendar.js';
-import { changeAccess } from '../access/approvals.js';
+import { changeAccess } from '../access/gate.js';
 import { latestClinicDate } from '../children/children.js';
 import { planImport } from './plan.js';
 import { createReport } from './report.js';

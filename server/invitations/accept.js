@@ -1,13 +1,15 @@
 import { sql } from 'kysely';
-import { approvalExpiry, changeAccess, insertApproval } from '../access/approvals.js';
+import { selectOpenApprovals } from '../access/approvals.js';
 import { audit } from '../access/audit.js';
+import { isAccount } from '../access/families.js';
+import { askAboutInvitation, changeAccess, passGate } from '../access/gate.js';
+import { forgetRemoval } from '../access/removals.js';
 import { childrenOf } from '../children/children.js';
 import { invalid, Refusal, signedOut } from '../http/refusal.js';
-import { findUser, lockUser, updateUser } from '../users/users.js';
+import { lockUser } from '../users/users.js';
 import { childNamedBy, wrongAnswerMessage } from './answers.js';
 import { digestOfInvitationCode } from './codes.js';
 import { handOverChildren, linkGuardian } from './guardianships.js';
-import { invitationSummary } from './issue.js';
 import { holdBackLateEntries } from './late-entries.js';
 import {
   childrenOffered,
@@ -29,13 +31,18 @@ const awaitsApproval = () =>
     'The practice has yet to approve this invitation. Try again later.',
   );
 
-// The desk's word was enough when it invited. It no longer is once another guardian uses the app.
-async function wasOvertaken(db, { byDesk, approvalId, children }, inviteeId) {
-  if (!byDesk || approvalId) return false;
+// The desk's word was enough when it invited. It no longer is once another guardian uses the app,
+// unless both came from the practice's own list, or an admin has since given this family the child.
+async function wasOvertaken(db, invitation, inviteeId) {
+  const { byDesk, fromImport, approvalId, guardianId, children } = invitation;
+  if (!byDesk || fromImport || approvalId) return false;
   const { rows } = await sql`
-    select from guardianships join users on users.id = guardian_id
-    where child_id = any(${children.map(child => child.id)}) and not kept_by_desk
-      and guardian_id is distinct from ${inviteeId ?? null} limit 1`.execute(db);
+    select from guardianships other join users on users.id = other.guardian_id
+    where other.child_id = any(${children.map(child => child.id)}) and ${isAccount()}
+      and other.guardian_id is distinct from ${inviteeId ?? null}
+      and not exists (select from guardianships
+        where child_id = other.child_id and guardian_id = ${guardianId} and approved_by is not null)
+    limit 1`.execute(db);
   return rows.length > 0;
 }
 
@@ -68,18 +75,8 @@ export const invitationsWaitingFor = (db, { id, email, emailProvenAt }) =>
 
 // A standing invitation's request runs out after 14 days, so a later try asks again.
 async function askAdmin(trx, invitation) {
-  const { id, approvalId, guardianId, children, email, expiresAt, invitedBy } = invitation;
-  if (approvalId) {
-    const renewed = sql`greatest(expires_at, ${expiresAt ?? approvalExpiry()})`;
-    await sql`update approvals set expires_at = ${renewed} where id = ${approvalId}`.execute(trx);
-  } else {
-    const family = await findUser(trx, guardianId ?? children[0].guardianId);
-    const summary = invitationSummary({ family, children: guardianId ? null : children, email });
-    const request = { kind: 'invitation', details: { invitationId: id }, summary, expiresAt };
-    const asked = await insertApproval(trx, invitedBy && { id: invitedBy }, request);
-    await sql`update invitations set approval_id = ${asked} where id = ${id}`.execute(trx);
-  }
-  await trx.publish('approvals.changed', {});
+  const waiting = selectOpenApprovals(trx).where('id', '=', invitation.approvalId);
+  if (!(await waiting.executeTakeFirst())) await askAboutInvitation(trx, invitation);
 }
 
 export const grantOf = ({ invitedBy, approvedBy }, invitee) => ({
@@ -87,25 +84,34 @@ export const grantOf = ({ invitedBy, approvedBy }, invitee) => ({
   approvedBy,
 });
 
-// The desk's phone number is kept for someone who gave none.
+// Takes `work`, by which `invitee` gets what the invitation offers, through the gate.
+export const whileAccepting = (trx, invitee, { childIds, guardianId }, work) =>
+  passGate(trx, invitee, { kind: 'acceptance', details: { childIds, guardianId }, work });
+
 async function takePlace(trx, invitee, invitation, namedChild) {
   const place = await lockUser(trx, invitation.guardianId);
   if (place.id === invitee.id) return;
   await holdBackLateEntries(trx, { invitation, place, inviteeId: invitee.id, namedChild });
-  if (place.phone && !invitee.phone) await updateUser(trx, invitee.id, { phone: place.phone });
   await handOverChildren(trx, invitee, place, invitee, grantOf(invitation, invitee));
-  await trx.publish('account.changed', { userId: invitee.id });
 }
 
+// A removal ends every invitation to the child, so this one was made after it. A code that was
+// sent to someone else was not made to bring this person back.
+const invitesBack = ({ kind, codeDigest, email }, invitee) =>
+  kind === 'guardian' && codeDigest && (!email || email === invitee.email);
+
 // Gives `invitee` what a usable invitation offers. `namedChild` is the one whom they answered for.
-export async function useInvitation(trx, invitee, invitation, namedChild) {
-  await endInvitations(trx, isInvitation(invitation.id));
-  await audit(trx, invitee, 'invitation.accepted', { subjectId: invitation.id });
-  if (invitation.guardianId) await takePlace(trx, invitee, invitation, namedChild);
-  for (const child of invitation.guardianId ? [namedChild] : invitation.children) {
-    await linkGuardian(trx, invitee, child.id, invitee, grantOf(invitation, invitee));
-  }
-}
+export const useInvitation = (trx, invitee, invitation, namedChild) =>
+  whileAccepting(trx, invitee, invitation, async () => {
+    await endInvitations(trx, isInvitation(invitation.id));
+    await audit(trx, invitee, 'invitation.accepted', { subjectId: invitation.id });
+    if (invitesBack(invitation, invitee)) await forgetRemoval(trx, invitation.childIds, invitee);
+    const isForChildren = invitation.kind === 'guardian';
+    if (!isForChildren) await takePlace(trx, invitee, invitation, namedChild);
+    for (const child of isForChildren ? invitation.children : [namedChild]) {
+      await linkGuardian(trx, child.id, invitee, grantOf(invitation, invitee));
+    }
+  });
 
 // The invitation that these answers fit, a usable one first, and the child whom they name.
 export function matchAnswers(invitations, answers) {

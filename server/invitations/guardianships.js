@@ -1,35 +1,33 @@
-// Linking guardians to children and unlinking them. The caller holds `lockAccessChanges` and has
-// decided that the change is allowed. A `grant` is `{ addedBy, approvedBy? }`, both user ids.
+// Linking guardians to children and unlinking them. Call these inside `passGate`, which records what
+// they change. A `grant` is `{ addedBy, approvedBy? }`, both user ids.
 import { sql } from 'kysely';
 import { MAX_GUARDIANS } from '../../rules/invitations.js';
-import { initialsOf } from '../access/approvals.js';
 import { audit } from '../access/audit.js';
-import { addGuardianships, guardiansOfChild } from '../access/guardians.js';
+import { initialsOf } from '../access/effects.js';
+import { usesApp } from '../access/families.js';
+import { addGuardianships, childIdsOf, guardiansOfChild } from '../access/guardians.js';
 import { lockChild } from '../children/children.js';
-import { deletePaperwork } from '../children/paperwork.js';
+import { deletePaperwork, movePaperwork } from '../children/paperwork.js';
 import { Refusal } from '../http/refusal.js';
 import { closeAccount } from '../users/close-account.js';
-import { insertUser } from '../users/users.js';
+import { insertUser, updateUser } from '../users/users.js';
 import { childrenOffered, endInvitations, namesAnyOf, offersPlaceOf } from './store.js';
 
 export const setMainGuardian = (trx, childId, guardianId) =>
-  sql`update children set guardian_id = ${guardianId} where id = ${childId}`.execute(trx);
+  sql`update children
+    set guardian_id = ${guardianId}, first_guardian_id = coalesce(first_guardian_id, guardian_id)
+    where id = ${childId}`.execute(trx);
 
 // The main guardian invites the others, so it is someone on the app wherever the child has one.
 export async function settleMainGuardian(trx, childId) {
   const { guardianId } = await lockChild(trx, childId);
   const guardians = await guardiansOfChild(trx, childId);
   const main = guardians.find(guardian => guardian.id === guardianId);
-  if (guardians.length === 0 || main?.keptByDesk === guardians[0].keptByDesk) return;
+  if (guardians.length === 0 || (main && usesApp(main) === usesApp(guardians[0]))) return;
   await setMainGuardian(trx, childId, guardians[0].id);
 }
 
-async function recordChange(trx, actor, change, { childId, guardian, grant }) {
-  await audit(trx, actor, `guardian.${change}`, { childId, subjectId: guardian.id, detail: grant });
-  await trx.publish('access.changed', { actor, change, childId, guardian });
-}
-
-export async function linkGuardian(trx, actor, childId, guardian, grant) {
+export async function linkGuardian(trx, childId, guardian, grant) {
   const { guardianIds } = await lockChild(trx, childId);
   if (guardianIds.includes(guardian.id)) return;
   if (guardianIds.length >= MAX_GUARDIANS) {
@@ -37,7 +35,6 @@ export async function linkGuardian(trx, actor, childId, guardian, grant) {
   }
   await addGuardianships(trx, [{ childId, guardianId: guardian.id, ...grant }]);
   await settleMainGuardian(trx, childId);
-  await recordChange(trx, actor, 'added', { childId, guardian, grant });
 }
 
 export async function dropLink(trx, childId, guardianId) {
@@ -48,22 +45,39 @@ export async function dropLink(trx, childId, guardianId) {
 
 // A child with nobody left stays in the register, for the desk to invite the right person.
 export async function keepInRegister(trx, actor, childId) {
-  const fullName = `Family of ${initialsOf(await lockChild(trx, childId))}`;
+  const fullName = `Family of ${initialsOf((await lockChild(trx, childId)).fullName)}`;
   const family = await insertUser(trx, { role: 'guardian', fullName });
   await addGuardianships(trx, [{ childId, guardianId: family.id, addedBy: actor.id }]);
   await setMainGuardian(trx, childId, family.id);
 }
 
 // Every open invitation to the child ends too: the one who goes may hold its code.
-export async function unlinkGuardian(trx, actor, childId, guardian, grant) {
+export async function unlinkGuardian(trx, actor, childId, guardian) {
   const { guardianIds } = await lockChild(trx, childId);
   await dropLink(trx, childId, guardian.id);
   await endInvitations(trx, namesAnyOf([childId]));
   if (guardianIds.every(id => id === guardian.id)) await keepInRegister(trx, actor, childId);
   await settleMainGuardian(trx, childId);
-  const change = actor.id === guardian.id ? 'left' : 'removed';
-  await recordChange(trx, actor, change, { childId, guardian, grant });
 }
+
+// What `to` lacks comes from `from`, and no phone number is lost.
+function joinedDetails(from, to) {
+  const numbers = [to, from].flatMap(one => [one.phone, one.secondPhone, ...one.otherPhones]);
+  const [phone, secondPhone = null, ...otherPhones] = new Set(numbers.filter(Boolean));
+  return {
+    phone,
+    secondPhone,
+    otherPhones,
+    homeAddress: to.homeAddress ?? from.homeAddress,
+    language: to.language ?? from.language,
+  };
+}
+
+// Whoever was removed from a child as `from` stays removed as `to`.
+const carryRemovals = (trx, from, to) =>
+  sql`update removals set guardian_id = ${to.id}
+    where guardian_id = ${from.id} and child_id <> all(${childIdsOf(to.id)}
+      || array(select child_id from removals where guardian_id = ${to.id}))`.execute(trx);
 
 // `to` takes every child of `from`, whose entry in the register closes. A child who awaits an
 // invitation goes on waiting, now under `to`.
@@ -72,18 +86,22 @@ export async function handOverChildren(trx, actor, from, to, grant) {
   await sql`update invitations set invitee_id = ${to.id}
     where invitee_id = ${from.id} and ended_at is null`.execute(trx);
   await trx.publish('family.handed_over', { from, to });
+  await carryRemovals(trx, from, to);
+  await movePaperwork(trx, 'guardianId', from.id, to.id);
   for (const { id: childId } of await childrenOffered(trx, { guardianId: from.id })) {
     const { guardianId, guardianIds } = await lockChild(trx, childId);
     if (guardianId === from.id) await setMainGuardian(trx, childId, to.id);
     if (!guardianIds.includes(from.id)) continue;
     await dropLink(trx, childId, from.id);
-    if (!from.keptByDesk) await endInvitations(trx, namesAnyOf([childId]));
+    if (usesApp(from)) await endInvitations(trx, namesAnyOf([childId]));
     await addGuardianships(trx, [{ childId, guardianId: to.id, ...grant }]);
     await settleMainGuardian(trx, childId);
-    await recordChange(trx, actor, 'added', { childId, guardian: to, grant });
   }
+  await updateUser(trx, to.id, joinedDetails(from, to));
+  await trx.publish('account.changed', { userId: to.id });
+  await updateUser(trx, from.id, { mergedInto: to.id });
   await closeAccount(trx, from);
-  if (!from.keptByDesk) await trx.publish('account.deleted', { before: from });
+  if (usesApp(from)) await trx.publish('account.deleted', { before: from });
   const detail = { into: to.id, ...grant };
   await audit(trx, actor, 'guardian.merged', { subjectId: from.id, detail });
 }
@@ -97,8 +115,5 @@ export async function openPlace(trx, family, grant) {
     where guardian_id = ${family.id}
       and (select deleted_at is null from children where id = child_id)
     returning child_id`.execute(trx);
-  for (const { childId } of links) {
-    await settleMainGuardian(trx, childId);
-    await recordChange(trx, family, 'added', { childId, guardian: family, grant });
-  }
+  for (const { childId } of links) await settleMainGuardian(trx, childId);
 }

@@ -2,11 +2,12 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { PRINTED_INVITATIONS } from '../../rules/imports.js';
-import { changeAccess, isProtected } from '../access/approvals.js';
-import { childIdsOf, guardianIdsOf } from '../access/guardians.js';
+import { changeAccess, passGate } from '../access/gate.js';
+import { guardianIdsOf } from '../access/guardians.js';
+import { byId } from '../database/batching.js';
 import { Refusal } from '../http/refusal.js';
 import { newInvitationCode } from './codes.js';
-import { insertInvitation } from './issue.js';
+import { storeInvitation } from './issue.js';
 import { selectOpenInvitations } from './store.js';
 
 // Each batch is a short transaction, so that other requests get their turn.
@@ -17,7 +18,7 @@ const waiting = sql`(
   select id, email, null::uuid[] as child_ids from users where imported and deleted_at is null
   union all
   select guardian_id, (select email from users where id = guardian_id), array_agg(id) from children
-  where uninvited and deleted_at is null and cardinality(${guardianIdsOf(sql.ref('children.id'))}) = 0
+  where uninvited and deleted_at is null and guardian_id <> all(${guardianIdsOf(sql.ref('children.id'))})
   group by guardian_id)`;
 
 export async function countUninvited(db) {
@@ -39,21 +40,35 @@ async function inviteBatch(trx, actor, condition, secrets) {
   const { rows } = await sql`
     select users.id, full_name, users.email, kept_by_desk,
       (select json_agg(json_build_object('id', id, 'fullName', full_name))
-        from children where id = any(child_ids)) as children,
-      exists (
-        select from unnest(coalesce(child_ids, ${childIdsOf(sql.ref('users.id'))})) own (id)
-        where ${isProtected(sql.ref('own.id'))}) as needs_approval
+        from children where id = any(child_ids)) as children
     from (select * from ${waiting} waiting where ${condition} limit ${secrets.length}) batch
     join users using (id)`.execute(trx);
   const placeIds = rows.filter(({ children }) => !children).map(({ id }) => id);
   const childIds = rows.flatMap(({ children }) => children ?? []).map(({ id }) => id);
-  await sql`update users set imported = false where id = any(${placeIds})`.execute(trx);
-  await sql`update children set uninvited = false where id = any(${childIds})`.execute(trx);
+  let stored;
+  async function work() {
+    await sql`update users set imported = false where id = any(${placeIds})`.execute(trx);
+    await sql`update children set uninvited = false where id = any(${childIds})`.execute(trx);
+    stored = await Promise.all(
+      rows.map(({ children, ...family }, index) => {
+        const offer = { family, children, email: family.email, fromImport: true };
+        return storeInvitation(trx, actor, { ...offer, ...secrets[index] });
+      }),
+    );
+  }
+  const details = { guardianIds: placeIds, childIds };
+  await passGate(trx, actor, { kind: 'invitation', details, work });
+  const ids = stored.map(({ invitation }) => invitation.id);
+  const saved = byId(
+    await selectOpenInvitations(trx)
+      .where(sql`invitations.id = any(${ids})`)
+      .execute(),
+  );
   return Promise.all(
-    rows.map(async ({ needsApproval, children, ...family }, index) => {
-      const offer = { family, children, email: family.email, needsApproval };
-      const invitation = await insertInvitation(trx, actor, { ...offer, ...secrets[index] });
-      return { ...invitation, fullName: family.fullName };
+    stored.map(async ({ invitation, announce }, index) => {
+      const { approvalId } = saved.get(invitation.id);
+      await announce(Boolean(approvalId));
+      return { ...invitation, approvalId, fullName: rows[index].fullName };
     }),
   );
 }

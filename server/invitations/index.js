@@ -25,10 +25,10 @@ import {
 const INVITATIONS_PER_GUARDIAN = { name: 'invitations', points: 20, seconds: 60 * 60 };
 
 // For a route that answers 204, or 202 where an admin is needed.
-export function doneOrAsked(response, approvalId) {
-  if (!approvalId) return undefined;
+export function doneOrAsked(response, outcome) {
+  if (!outcome?.approvalId) return undefined;
   response.status(202);
-  return { approvalId };
+  return outcome;
 }
 
 const routes = [
@@ -90,7 +90,10 @@ const routes = [
     status: 204,
     otherReplies: { 202: approvalReply },
     handle: async (context, { actor, params, response }) =>
-      doneOrAsked(response, await removeGuardian(context, actor, params.id, params.guardianId)),
+      doneOrAsked(
+        response,
+        await removeGuardian(context, actor, { childId: params.id, guardianId: params.guardianId }),
+      ),
   },
   {
     method: 'GET',

@@ -9,7 +9,7 @@ const SAME_OCCASION = HOUR;
 
 // Call it before `inviteeId` takes `place`, the desk's entry that `invitation` offers.
 export async function holdBackLateEntries(trx, { invitation, place, inviteeId, namedChild }) {
-  if (!place.keptByDesk) return;
+  if (invitation.kind !== 'family') return;
   const { rows: links } = await sql`
     select child_id, since, approved_by from guardianships
     where guardian_id = ${place.id}`.execute(trx);
@@ -21,12 +21,13 @@ export async function holdBackLateEntries(trx, { invitation, place, inviteeId, n
     if (!link || link.approvedBy || Math.abs(link.since - occasion) <= SAME_OCCASION) continue;
     await dropLink(trx, child.id, place.id);
     await settleMainGuardian(trx, child.id);
-    const { approvalId } = invitation;
+    const { approvalId, fromImport } = invitation;
     await insertInvitation(trx, inviter, {
       family: place,
       children: [child],
       inviteeId,
       approvalId,
+      fromImport,
     });
   }
 }

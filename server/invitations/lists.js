@@ -1,7 +1,9 @@
 import { sql } from 'kysely';
 import { seesInvitationAddress, seesOthersContacts } from '../access/access.js';
 import { selectOpenApprovals } from '../access/approvals.js';
+import { usesApp } from '../access/families.js';
 import { guardiansOfChild } from '../access/guardians.js';
+import { removalsFrom, removalView } from '../access/removals.js';
 import { byId } from '../database/batching.js';
 import { findUser } from '../users/users.js';
 import { invitationsWaitingFor } from './accept.js';
@@ -51,7 +53,7 @@ export async function listAccess(db, actor, child) {
     id: guardian.id,
     fullName: guardian.fullName,
     isMain: guardian.id === child.guardianId,
-    usesApp: !guardian.keptByDesk,
+    usesApp: usesApp(guardian),
     addedBy: guardian.addedBy,
     addedByName: people.get(guardian.addedBy).fullName,
     addedByDesk: people.get(guardian.addedBy).role !== 'guardian',
@@ -67,6 +69,7 @@ export async function listAccess(db, actor, child) {
   });
   const invitationView = invitation => ({
     id: invitation.id,
+    kind: invitation.kind,
     email: seesInvitationAddress(actor, invitation) ? invitation.email : null,
     guardianId: invitation.guardianId,
     invitedBy: invitation.invitedBy,
@@ -79,5 +82,8 @@ export async function listAccess(db, actor, child) {
   return {
     items: guardians.map(guardianView).sort((one, other) => other.isMain - one.isMain),
     invitations: invitations.map(invitationView),
+    ...(actor.role === 'staff' && {
+      removed: (await removalsFrom(db, [child.id])).map(removalView),
+    }),
   };
 }

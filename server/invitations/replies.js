@@ -1,15 +1,20 @@
 import * as z from 'zod';
-import { count, id, instant, listOf, text, textOrNull } from '../http/replies.js';
+import { count, date, id, instant, listOf, text, textOrNull } from '../http/replies.js';
 
-export const approvalId = id.nullable().describe('What an admin must approve first, or null.');
+export const approvalReply = z.strictObject({
+  approvalId: id.nullable().describe('What an admin must approve first, or null.'),
+  summary: text.optional().describe('What the admin is asked.'),
+  warnings: z.array(text).optional().describe('The end of `summary`: doubts, and who was removed.'),
+});
 
-export const approvalReply = z.strictObject({ approvalId });
+export const removedGuardians = z
+  .array(z.strictObject({ fullName: text, removedOn: date }))
+  .describe('For the desk: the guardians who were taken off this child.');
 
-export const newInvitationReply = z.strictObject({
+export const newInvitationReply = approvalReply.extend({
   id,
   code: text.describe('It is shown only this once.'),
   expiresAt: instant,
-  approvalId,
 });
 
 export const printedInvitationReply = newInvitationReply.extend({ fullName: text });
@@ -40,13 +45,19 @@ const childGuardian = z.strictObject({
 });
 
 const openInvitation = waitingInvitationReply.extend({
+  kind: z
+    .enum(['guardian', 'family', 'recovery'])
+    .describe("It adds a guardian, hands over the desk's entry, or restores an account."),
   email: textOrNull.describe('A guardian gets it only for their own invitation.'),
   guardianId: id.nullable().describe('Set where it offers the place of this guardian.'),
   invitedBy: id.nullable(),
   invitedByName: textOrNull,
 });
 
-export const accessReply = listOf(childGuardian).extend({ invitations: z.array(openInvitation) });
+export const accessReply = listOf(childGuardian).extend({
+  invitations: z.array(openInvitation),
+  removed: removedGuardians.optional(),
+});
 
 export const uninvitedReply = z.strictObject({ withAddress: count, withoutAddress: count });
 

@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import { MAX_WRONG_ANSWERS } from '../../rules/invitations.js';
-import { closeApprovals, isOpenInvitation } from '../access/approvals.js';
+import { closeApprovals } from '../access/approvals.js';
 import { guardianIdsColumn, registeredChildIdsOf } from '../access/guardians.js';
+import { isOpenInvitation } from '../access/ways-in.js';
 import { selectChildren } from '../children/children.js';
 
 // Those that can still be used, now or once an admin approves. Oldest first.

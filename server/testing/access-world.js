@@ -122,6 +122,7 @@ export async function newWorld(practice) {
     appointment,
     appointmentIn,
     addRecord,
+    addFamily: practice.addFamily,
     // Merges a double into the child, after `fill(double)` has given it something. Gives the result.
     async fromDouble(fill) {
       const double = await practice.addChild(guardian, { fullName: SECRETS.childName.text });

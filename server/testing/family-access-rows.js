@@ -129,7 +129,26 @@ export const FAMILY_ACCESS_ROWS = [
       body: { intoGuardianId: otherFamily.id },
     }),
   ],
+  [
+    'POST /children/:id/restore',
+    DESKS,
+    async world => {
+      const { child, ...gone } = await world.addFamily();
+      await gone.ok.delete('/account');
+      return onChild({ child }, { intoGuardianId: world.otherFamily.id });
+    },
+  ],
   ['GET /duplicates', DESKS],
+  ...['compare', 'undismiss'].map(step => [
+    `POST /duplicates/${step}`,
+    DESKS,
+    ({ child, otherFamily }) => ({ body: { childIds: [child.id, otherFamily.child.id] } }),
+  ]),
+  [
+    'POST /duplicates/families/dismiss',
+    DESKS,
+    ({ guardian, otherFamily }) => ({ body: { guardianIds: [guardian.id, otherFamily.id] } }),
+  ],
   [
     'POST /duplicates/dismiss',
     DESKS,

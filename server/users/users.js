@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { isAccount } from '../access/families.js';
 import { nameColumns } from '../database/search.js';
 import { Refusal } from '../http/refusal.js';
 
@@ -49,10 +49,7 @@ export const lockUser = (trx, id) =>
   liveUsers(trx).where('id', '=', id).forNoKeyUpdate().executeTakeFirst();
 
 // An address that the desk typed is a contact detail, and belongs to no account.
-const accountAt = (db, email) =>
-  liveUsers(db)
-    .where('email', '=', email)
-    .where(sql`not kept_by_desk`);
+const accountAt = (db, email) => liveUsers(db).where('email', '=', email).where(isAccount());
 
 export const findUserByEmail = (db, email) => accountAt(db, email).executeTakeFirst();
 

@@ -18,6 +18,7 @@ const BY_NAME = [
   [/^intoGuardianId$/, ({ ids }) => ids.registered[0]],
   [/doctorId$/i, ({ ids }) => ids.doctors[0]],
   [/^guardianId$/, ({ ids }) => ids.guardians[0]],
+  [/^guardianIds$/, ({ ids }) => [ids.guardians[0], ids.registered[0]]],
   [/^clinicId$/, ({ ids }) => ids.clinics[0]],
   [/^conversationId$/, ({ ids }) => ids.conversations[0]],
   [/^appointmentId$/, ({ ids }) => ids.appointments[1]],

@@ -1,5 +1,7 @@
 import { INVITATION_DAYS } from '../../../rules/invitations.js';
 import { links } from '../../../rules/links.js';
+import { msg } from '../../../rules/text.js';
+import { wordsOfRequest } from '../../access/effects.js';
 
 // For each change: the notice's title and text.
 const WORDS = {
@@ -42,6 +44,14 @@ export const accessKinds = {
       details: (facts, named) => (named ? [`${wordsOf(facts)[0]}.`, wordsOf(facts)[1]] : []),
       outlivesNotice: true,
     },
+  },
+  // For the member of the desk who asked.
+  decision: {
+    series: 'decision',
+    title: ({ isApproved }) =>
+      isApproved ? msg('An admin approved your request') : msg('An admin declined your request'),
+    text: ({ request }) => wordsOfRequest(request).summary,
+    path: () => links.desk(),
   },
 };
 

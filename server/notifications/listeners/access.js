@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { links } from '../../../rules/links.js';
 import { TOPICS } from '../../../rules/topics.js';
+import { isAccount, usesApp } from '../../access/families.js';
 import { guardiansOfChild } from '../../access/guardians.js';
 import { batchedOn } from '../../database/batching.js';
 import { secretMailKey, withdrawMail } from '../../mail/outbox.js';
@@ -21,7 +22,7 @@ const ALL_OF_A_CHILD = [children, appointments, conversations, queue, records, n
 const tell = (context, trx, people, { childId, ...facts }) =>
   notify(context, trx, {
     kind: 'access',
-    to: people.filter(person => !person.keptByDesk).map(person => person.id),
+    to: people.filter(usesApp).map(person => person.id),
     aboutId: randomUUID(),
     childId,
     facts,
@@ -49,9 +50,9 @@ async function withdrawNewsOfChild(context, trx, childId, guardianId) {
   await withdrawAppointmentMails(trx, childId, guardianId);
 }
 
-async function accessChanged(context, trx, { actor, change, childId, guardian }) {
+async function accessChanged(context, trx, { actor, change, childId, guardian, isNews = true }) {
   const facts = { childId, change, personName: guardian.fullName };
-  await tellGuardians(context, trx, facts, [actor.id, guardian.id]);
+  if (isNews) await tellGuardians(context, trx, facts, [actor.id, guardian.id]);
   if (change === 'added') return;
   markStale(context, trx, [toUser(guardian.id)], ALL_OF_A_CHILD);
   await withdrawNewsOfChild(context, trx, childId, guardian.id);
@@ -89,7 +90,7 @@ async function familyHandedOver(context, trx, { from, to }) {
 const accountIdAt = batchedOn(async (trx, emails) => {
   const { rows } = await sql`
     select id, email from users
-    where email = any(${emails}) and not kept_by_desk and deleted_at is null
+    where email = any(${emails}) and ${isAccount()} and deleted_at is null
       and email_proven_at is not null`.execute(trx);
   return new Map(rows.map(({ id, email }) => [email, id]));
 });
@@ -99,12 +100,7 @@ async function refreshInvitees(context, trx, { emails }) {
   for (const id of ids.filter(Boolean)) markStale(context, trx, [toUser(id)], [TOPICS.invitations]);
 }
 
-const refreshed = new WeakSet();
-
-// Once for a transaction, which may make hundreds of requests.
 async function refreshAdmins(context, trx) {
-  if (refreshed.has(trx)) return;
-  refreshed.add(trx);
   const { rows } = await sql`select id from users where role = 'admin' and active`.execute(trx);
   markStale(
     context,
@@ -112,6 +108,23 @@ async function refreshAdmins(context, trx) {
     rows.map(({ id }) => toUser(id)),
     [TOPICS.approvals],
   );
+}
+
+// Invite all can ask for hundreds of approvals. Those that are granted share one notice.
+async function approvalDecided(context, trx, { request, isApproved }) {
+  const { id, requestedBy, kind, effect, summary } = request;
+  await refreshAdmins(context, trx);
+  if (!requestedBy) return;
+  const { rows: imported } = await sql`
+    select from invitations where approval_id = ${id} and from_import and kind = 'family'`.execute(
+    trx,
+  );
+  await notify(context, trx, {
+    kind: 'decision',
+    to: [requestedBy],
+    aboutId: isApproved && imported.length > 0 ? requestedBy : id,
+    facts: { isApproved, request: { kind, effect, summary } },
+  });
 }
 
 async function refreshAccessLists(context, trx, childIds) {
@@ -126,6 +139,7 @@ export const accessListeners = {
   'family.handed_over': familyHandedOver,
   'invitations.changed': refreshInvitees,
   'approvals.changed': refreshAdmins,
+  'approval.decided': approvalDecided,
 
   'child.corrected': (context, trx, { childId }) =>
     tellGuardians(context, trx, { childId, change: 'corrected' }),
@@ -136,10 +150,9 @@ export const accessListeners = {
   },
 
   async 'invitation.made'(context, trx, invitation) {
-    const { code, email, expiresAt, childIds, needsApproval } = invitation;
+    const { code, email, expiresAt, childIds } = invitation;
     await refreshInvitees(context, trx, { emails: [email] });
     await refreshAccessLists(context, trx, childIds);
-    if (needsApproval) await refreshAdmins(context, trx);
     if (!code) return;
     const content = invitationMail(invitation, linkTo(context.settings, links.invitation(code)));
     await context.mail.queue(trx, { ...content, key: secretMailKey(), to: email, expiresAt });

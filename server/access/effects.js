@@ -1,0 +1,146 @@
+// The effect of a change as a request stores it, and the same in words. An admin reads it, so it
+// holds only a child's initials.
+import { isDeepStrictEqual } from 'node:util';
+import { msg } from '../../rules/text.js';
+import { usesApp } from './families.js';
+import { removalView } from './removals.js';
+
+export const initialsOf = fullName =>
+  fullName
+    .split(/\s+/)
+    .map(word => `${[...word][0]}.`)
+    .join(' ');
+
+// Ids of people are left out: a change that makes an entry gives it a new id each time it is tried.
+const factsOf = ({ childId, childName, via, person, email, invitation }) => ({
+  childId,
+  child: childId && initialsOf(childName),
+  via,
+  name: person?.fullName ?? null,
+  email,
+  hasCode: Boolean(invitation?.hasCode),
+});
+
+const inFixedOrder = facts =>
+  facts
+    .map(fact => JSON.stringify(fact))
+    .sort()
+    .map(text => JSON.parse(text));
+
+export function effectOf({ details, before, after, gained, lost, doubts, removals }) {
+  const childNamed = id => (id ? initialsOf(before.charts.get(id).childName) : null);
+  const [family, intoFamily] = [details.guardianId, details.intoGuardianId].map(id =>
+    before.people.get(id),
+  );
+  const childIds = [details.childId, ...[...gained, ...lost].map(way => way.childId)];
+  const chartIds = childIds.map(id => after.charts.get(id)?.chartId);
+  return {
+    child: childNamed(details.childId),
+    intoChild: childNamed(details.intoChildId),
+    family: family?.fullName ?? null,
+    familyUsesApp: Boolean(family && usesApp(family)),
+    intoFamily: intoFamily?.fullName ?? null,
+    gained: inFixedOrder(gained.map(factsOf)),
+    lost: inFixedOrder(lost.map(factsOf)),
+    doubts,
+    removed: removals
+      .filter(({ childId }) => chartIds.includes(childId))
+      .map(removal => ({ ...removalView(removal), child: childNamed(removal.childId) })),
+  };
+}
+
+export const isSameEffect = isDeepStrictEqual;
+
+function whoOf({ name, email, hasCode }) {
+  if (name) return email ? `${name} (${email})` : name;
+  if (!hasCode) return email;
+  return email
+    ? msg('{{email}}, or anyone with the code,', { email })
+    : msg('Anyone with the code');
+}
+
+function invitationHeadline({ family, familyUsesApp, gained }) {
+  if (!family) return msg('Invite another guardian.');
+  if (!familyUsesApp) return msg('Invite {{family}} to the app.', { family });
+  return msg('{{family}} is locked out. {{who}} can take over the account.', {
+    family,
+    who: whoOf(gained[0]),
+  });
+}
+
+const HEADLINES = {
+  invitation: invitationHeadline,
+  address: ({ family }) => msg('Change the email of {{family}}.', { family }),
+  added_parent: () => msg('Add a guardian from an imported list.'),
+  removal: ({ family, child }) =>
+    msg('Remove {{family}} as a guardian of {{child}}', { family, child }),
+  child_merge: ({ child, intoChild }) =>
+    msg('Merge the chart of {{child}} into the chart of {{intoChild}}', { child, intoChild }),
+  family_merge: ({ family, intoFamily }) =>
+    msg('Close the entry of {{family}}, and merge it into {{intoFamily}}.', { family, intoFamily }),
+  move: ({ child, intoFamily }) =>
+    msg('Move {{child}} to the family of {{intoFamily}}.', { child, intoFamily }),
+  restore: ({ child, intoFamily }) =>
+    msg('Restore {{child}}, whose family deleted its account, to the family of {{intoFamily}}.', {
+      child,
+      intoFamily,
+    }),
+  deletion: ({ child }) => msg('Delete {{child}}, who was entered by mistake.', { child }),
+};
+
+const DOUBTS = {
+  first_names: msg('The first names differ, so these may be two children.'),
+  sexes: msg('The sexes differ, so these may be two children.'),
+  both_charts: msg('A doctor has written in both charts.'),
+};
+
+// One sentence for each person or invitation. Initials end with a period, which also ends it.
+function sentencesAbout(ways, sentence) {
+  const holders = new Map();
+  for (const way of ways.filter(({ childId }) => childId)) {
+    const key = JSON.stringify([way.via === 'contact', whoOf(way)]);
+    holders.set(key, { ...way, children: [...(holders.get(key)?.children ?? []), way.child] });
+  }
+  return [...holders.values()].map(holder =>
+    sentence({ who: whoOf(holder), children: holder.children }, holder.via),
+  );
+}
+
+const gainSentence = (values, via) =>
+  via === 'contact'
+    ? msg('{{who}} will be listed as a guardian of {{children, list}}', values)
+    : msg('{{who}} will get access to {{children, list}}', values);
+
+const lossSentence = values =>
+  msg('{{who}} will no longer be a guardian of {{children, list}}', values);
+
+const removalSentence = ({ fullName, child, removedOn }) =>
+  msg(
+    '{{fullName}} was removed as a guardian of {{child}} on {{day, datetime(dateStyle: medium; timeZone: UTC)}}.',
+    {
+      fullName,
+      child,
+      day: Date.parse(removedOn),
+    },
+  );
+
+function linesOf(kind, effect) {
+  if (kind === 'removal') return [];
+  return [
+    ...sentencesAbout(effect.gained, gainSentence),
+    ...sentencesAbout(effect.lost, lossSentence),
+  ];
+}
+
+// `lines` say what is asked and what it does, and `warnings` what should give pause. `summary` is
+// all of them. A request made by 2.0.0 opens with the text that it stored.
+export function wordsOfRequest({ kind, effect, summary }) {
+  const lines = [summary ?? HEADLINES[kind](effect), ...(effect ? linesOf(kind, effect) : [])];
+  const warnings = effect
+    ? [...effect.doubts.map(doubt => DOUBTS[doubt]), ...effect.removed.map(removalSentence)]
+    : [];
+  const joined = [...lines, ...warnings].reduce((first, second) =>
+    msg('{{first}} {{second}}', { first, second }),
+  );
+  return { summary: joined, lines, warnings };
+}
