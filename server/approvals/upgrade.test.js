@@ -31,7 +31,7 @@ test("2.0.0's removals are remembered through its merges, and its requests can s
       (now(), 'guardian.merged', null, '${father}', '{"into": "${heir}"}');
     insert into approvals (id, kind, details, summary, requested_by, created_at, expires_at)
       values ${[removalOf(request, aunt), removalOf(stale, father)]}`;
-  const storage = await newReleasedStorage(db => sql.raw(rows).execute(db), '2.0.0');
+  const storage = await newReleasedStorage(db => sql.raw(rows).execute(db), '022');
   const practice = await startPractice({ storage });
   t.after(() => practice.stop().then(storage.remove));
   const { desk, admin, approve } = await addStaff(practice);

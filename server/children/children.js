@@ -26,6 +26,7 @@ import { withEditedLists } from './profile-lists.js';
 export function childView(actor, child) {
   const { id, guardianId, fullName, dateOfBirth, chartNumber, primaryDoctorId } = child;
   const forDesk = { id, guardianId, fullName, dateOfBirth, chartNumber };
+  if (child.formerIds) forDesk.formerIds = child.formerIds;
   if (!seesProfile(actor)) {
     return child.guardianIds?.length === 0 ? { ...forDesk, awaitsInvitation: true } : forDesk;
   }

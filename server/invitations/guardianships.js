@@ -87,6 +87,7 @@ export async function handOverChildren(trx, actor, from, to, grant) {
     where invitee_id = ${from.id} and ended_at is null`.execute(trx);
   await trx.publish('family.handed_over', { from, to });
   await carryRemovals(trx, from, to);
+  await sql`update follow_links set made_by = ${to.id} where made_by = ${from.id}`.execute(trx);
   await movePaperwork(trx, 'guardianId', from.id, to.id);
   for (const { id: childId } of await childrenOffered(trx, { guardianId: from.id })) {
     const { guardianId, guardianIds } = await lockChild(trx, childId);

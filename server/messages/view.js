@@ -28,6 +28,7 @@ export const selectConversations = db =>
       guardianIdsColumn('c.childId'),
       'child.fullName as childName',
       'child.dateOfBirth',
+      'child.formerIds as childFormerIds',
       ...mainGuardianColumns,
       otherGuardiansColumn,
       'doctor.fullName as doctorName',
@@ -68,7 +69,12 @@ export const partiesView = row => ({
   childId: row.childId,
   doctorId: row.doctorId,
   clinicId: row.clinicId,
-  child: { id: row.childId, fullName: row.childName, dateOfBirth: row.dateOfBirth },
+  child: {
+    id: row.childId,
+    fullName: row.childName,
+    dateOfBirth: row.dateOfBirth,
+    formerIds: row.childFormerIds ?? undefined,
+  },
   doctor: row.doctorId && { id: row.doctorId, fullName: row.doctorName, specialty: row.specialty },
   clinic: row.placeId && {
     id: row.placeId,

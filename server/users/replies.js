@@ -3,7 +3,12 @@ import { date, id, text, textOrNull } from '../http/replies.js';
 
 // Here rather than in `children`, because appointments show it and lie below that folder.
 export const childSummary = z
-  .strictObject({ id, fullName: text, dateOfBirth: date })
+  .strictObject({
+    id,
+    fullName: text,
+    dateOfBirth: date,
+    formerIds: z.array(id).optional().describe('The entries that were merged into this one.'),
+  })
   .meta({ id: 'ChildSummary' });
 
 export const languageFields = {
