@@ -116,11 +116,11 @@ const lossSentence = values =>
 
 const removalSentence = ({ fullName, child, removedOn }) =>
   msg(
-    '{{fullName}} was removed as a guardian of {{child}} on {{day, datetime(dateStyle: medium; timeZone: UTC)}}.',
+    '{{fullName}} was removed as a guardian of {{child}} on {{date, datetime(dateStyle: medium; timeZone: UTC)}}.',
     {
       fullName,
       child,
-      day: Date.parse(removedOn),
+      date: Date.parse(removedOn),
     },
   );
 

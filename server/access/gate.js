@@ -188,16 +188,20 @@ export const foreseeEffect = async (trx, requester, asked, grant) =>
     ),
   );
 
+const voidRequest = () =>
+  new Refusal(
+    'wrong_status',
+    msg(
+      'These families have changed since the desk asked. Decline it, and have the desk ask again.',
+    ),
+  );
+
 // Carries out what an admin approved, if its effect is still the one that they read.
 export async function passWithApproval(trx, requester, asked, grant) {
-  const change = await measure(trx, requester, asked, grant);
-  if (!isSameEffect(asked.effect, effectOf(change))) {
-    throw new Refusal(
-      'wrong_status',
-      msg(
-        'These families have changed since the desk asked. Decline it, and have the desk ask again.',
-      ),
-    );
-  }
+  const change = await measure(trx, requester, asked, grant).catch(error => {
+    // These two would tell the admin to mend what the desk typed.
+    throw ['invalid', 'not_found'].includes(error.code) ? voidRequest() : error;
+  });
+  if (!isSameEffect(asked.effect, effectOf(change))) throw voidRequest();
   await record(trx, requester, change, grant);
 }

@@ -146,6 +146,17 @@ test("a request for a family's place names each child, and is void once there is
   assertRefused(await admin.post(`/approvals/${asked.approvalId}/approve`), 409, 'wrong_status');
 });
 
+test('an approved recovery code does not open a child who came later, until an admin is asked again', async () => {
+  const [parent, holder] = [await practice.addFamily(), await practice.addGuardian()];
+  const invitation = await desk.ok.post('/invitations', { guardianId: parent.id });
+  await approve(invitation);
+  await parent.ok.post('/children', { ...MIA, fullName: 'Zed Young' });
+  assertRefused(await accept(holder, invitation, MIA), 409, 'needs_approval');
+  const { items } = await admin.ok.get('/approvals');
+  await approve({ approvalId: items.find(({ summary }) => summary.includes('Z. Y.')).id });
+  assert.equal((await accept(holder, invitation, MIA)).body.items.length, 2);
+});
+
 test('a change that waits for an admin leaves nothing behind, and tells the family nothing', async () => {
   const [parent, other] = [await practice.addFamily(confirmed()), await practice.addGuardian()];
   const socket = await parent.connect();

@@ -62,7 +62,7 @@ test('a merge of families knows everything that names a user', async () => {
       blocked_dates.cover_doctor_id children.primary_doctor_id conversations.doctor_id
       follow_ups.doctor_id approvals.requested_by approvals.approved_by guardianships.approved_by
       messages.passed_to_doctor_id messages.passed_by announced_covers.doctor_id
-      announced_covers.cover_id`,
+      announced_covers.cover_id reply_times.doctor_id`,
   });
   const columns = (await columnsOf('users')).filter(name => !name.startsWith('authenticator_'));
   assertAllDecided(columns, {

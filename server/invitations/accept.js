@@ -46,11 +46,21 @@ async function wasOvertaken(db, invitation, inviteeId) {
   return rows.length > 0;
 }
 
+// An approval to recover an account covers the children whom it named, and none who came later.
+async function hasGrownSince(db, { kind, guardianId, decidedAt }) {
+  if (kind !== 'recovery') return false;
+  const { rows } = await sql`
+    select from guardianships where guardian_id = ${guardianId} and since > ${decidedAt}`.execute(
+    db,
+  );
+  return rows.length > 0;
+}
+
 // Adds its `children`, and `isUsable`: whether it needs nothing more of an admin.
 async function withOffer(db, row, inviteeId) {
   const invitation = { ...row, children: await childrenOffered(db, row) };
   const isWaiting = row.approvalId
-    ? !row.approvedBy
+    ? !row.approvedBy || (await hasGrownSince(db, row))
     : await wasOvertaken(db, invitation, inviteeId);
   return { ...invitation, isUsable: !isWaiting };
 }

@@ -11,7 +11,7 @@ export const selectOpenInvitations = db =>
     .selectFrom('invitations')
     .leftJoin('approvals', 'approvals.id', 'invitations.approvalId')
     .selectAll('invitations')
-    .select('approvals.approvedBy')
+    .select(['approvals.approvedBy', 'approvals.closedAt as decidedAt'])
     .where(isOpenInvitation())
     .orderBy('invitations.createdAt')
     .orderBy('invitations.id');

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { isAccount } from '../access/families.js';
 import { nameColumns } from '../database/search.js';
 import { Refusal } from '../http/refusal.js';
