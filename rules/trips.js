@@ -41,6 +41,17 @@ export function tripOf(visit, visits) {
   return tripsOf(all).find(trip => trip.includes(visit)) ?? [visit];
 }
 
+// The guardian's other visits that can be moved or canceled with this one: those of its trip. Calls
+// make no trip, but siblings' calls with one doctor belong together in the same way.
+export function visitsAlongWith(visit, visits) {
+  const isAlike = other =>
+    other.type === visit.type && (isInClinic(visit.type) || other.doctorId === visit.doctorId);
+  const inClinic = one => ({ ...one, type: 'clinic' });
+  return tripOf(inClinic(visit), visits.filter(isAlike).map(inClinic))
+    .filter(({ id }) => id !== visit.id)
+    .map(one => ({ ...one, type: visit.type }));
+}
+
 // `later` has the slot right after that of `earlier`, with the same doctor.
 export const isBackToBack = (earlier, later) =>
   earlier.doctorId === later.doctorId && endOf(earlier) === startOf(later);

@@ -72,6 +72,8 @@ export const appointmentChanges = z.object({
   wantsEarlier: yesOrNo.optional(),
 });
 
+export const reasonForm = z.object({ reason, photos: z.array(z.unknown()) });
+
 export const walkIn = z.object({ doctorId: z.guid('Choose a doctor.'), reason: appointmentReason });
 
 export const newFollowUp = z.object({

@@ -48,3 +48,7 @@ export const recordChanges = newRecord
 export const noteForm = newRecord.extend({
   diagnosisSearch: z.string().trim().max(0, 'Choose a diagnosis, or clear the search.'),
 });
+
+export const amendmentForm = recordChanges.extend({
+  diagnosisSearch: noteForm.shape.diagnosisSearch,
+});

@@ -1,7 +1,7 @@
 // The visits that a family makes together (rules/trips.js), as rows of `selectAppointments`.
 import { sql } from 'kysely';
 import { msg } from '../../rules/text.js';
-import { tripOf } from '../../rules/trips.js';
+import { visitsAlongWith } from '../../rules/trips.js';
 import { registeredChildIdsOf } from '../access/guardians.js';
 import { invalid } from '../http/refusal.js';
 import { requireAppointment, selectAppointments } from './view.js';
@@ -23,7 +23,7 @@ async function isOneTrip(db, actor, rows) {
   const named = rows.map(row => ({ ...row, status: 'booked' }));
   const isNamed = ({ id }) => named.some(row => row.id === id);
   const links = others =>
-    tripOf(named[0], [...named, ...others]).filter(isNamed).length === named.length;
+    visitsAlongWith(named[0], [...named, ...others]).filter(isNamed).length === named.length - 1;
   const guardianIds = travelersOf(rows[0])
     .filter(id => rows.every(row => travelersOf(row).includes(id)))
     .filter(id => actor.role !== 'guardian' || id === actor.id);

@@ -189,6 +189,13 @@ export const stackScreens = [
     roles: CARE_ROLES,
     load: () => import('../screens/appointments/AppointmentDetail'),
   },
+  {
+    name: 'ClinicNumbers',
+    title: 'Clinic numbers',
+    path: 'numbers',
+    roles: ['staff', 'admin'],
+    load: () => import('../screens/numbers/ClinicNumbers'),
+  },
 
   // Records
   {

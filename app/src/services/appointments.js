@@ -8,7 +8,11 @@ export const changeStatus = (id, action, fields) =>
 export const fetchAppointments = (filters, cursor) =>
   api.get('/appointments', { ...filters, cursor });
 
-export const bookAppointment = booking => api.post('/appointments', booking);
+// Gives the first of the visits.
+export async function bookVisits({ visits, ...booking }) {
+  if (visits.length === 1) return api.post('/appointments', { ...booking, ...visits[0] });
+  return (await api.post('/appointments/together', { ...booking, visits })).items[0];
+}
 
 export const rescheduleAppointment = (appointmentId, time) =>
   api.post(`/appointments/${appointmentId}/reschedule`, time);

@@ -15,6 +15,7 @@ export const queryKeys = {
   appointments: {
     all: [appointments],
     list: filters => [appointments, 'list', filters],
+    notesDue: [appointments, 'notes due'],
     dayBook: date => [appointments, 'day book', date],
     detail: appointmentId => [appointments, appointmentId],
   },
@@ -51,6 +52,11 @@ export const queryKeys = {
     stored: (fileKey, thumb) => ['files', fileKey, thumb],
     local: location => ['files', location],
   },
+  followUps: {
+    all: [TOPICS.followUps],
+    ofChild: childId => [TOPICS.followUps, childId],
+    overdue: [TOPICS.followUps, 'overdue'],
+  },
   guardians: {
     all: ['guardians'],
     search: search => ['guardians', 'search', search],
@@ -68,6 +74,7 @@ export const queryKeys = {
     history: conversationId => ['messages', conversationId],
   },
   notices: [notices],
+  numbers: (clinicId, range) => ['numbers', clinicId, range],
   practice: ['practice'],
   practiceSettings: ['practice', 'settings'],
   problems: ['problems'],
@@ -81,13 +88,14 @@ export const queryKeys = {
     ofChild: childId => [records, childId],
     list: (childId, kind) => [records, childId, kind ?? 'all'],
     detail: recordId => [records, recordId],
+    versions: recordId => [records, recordId, 'versions'],
   },
   slots: {
     all: [slots],
     first: search => [slots, 'first', search],
-    days: (doctorId, purpose) => [slots, doctorId, 'days', { purpose }],
-    onDate: (doctorId, date, purpose) => [slots, doctorId, date, { purpose }],
-    everyDay: (doctorId, purpose) => [slots, doctorId, 'every day', { purpose }],
+    days: (doctorId, search) => [slots, doctorId, 'days', search],
+    onDate: (doctorId, date, search) => [slots, doctorId, date, search],
+    everyDay: (doctorId, search) => [slots, doctorId, 'every day', search],
   },
   staff: {
     all: ['staff'],

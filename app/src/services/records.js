@@ -10,6 +10,11 @@ export async function fetchAllRecords(childId, kind, cursor) {
 
 export const fetchRecord = recordId => api.get(`/records/${recordId}`);
 
+export const fetchVersions = async recordId =>
+  (await api.get(`/records/${recordId}/versions`)).items;
+
+export const fetchNotesDue = cursor => api.get('/notes-due', { cursor });
+
 export const addRecord = (childId, fields, options) =>
   api.post(`/children/${childId}/records`, fields, options);
 

@@ -1,4 +1,5 @@
 import { formatDate, formatLocalDate } from '../../../rules/clinic-time.js';
+import { t } from './i18n';
 
 export const KIND_DISPLAY = {
   visit_note: { label: 'Visit note', plural: 'Visit notes', icon: 'assignment', tone: 'brand' },
@@ -19,6 +20,9 @@ export const formatAuthorship = ({ authorRole, authorName, createdAt }) =>
   authorRole === 'guardian'
     ? `Uploaded by ${authorName} on ${formatLocalDate(createdAt)}`
     : `Written by ${authorName} on ${formatLocalDate(createdAt)}`;
+
+export const formatAmendment = ({ amendedAt }) =>
+  amendedAt ? t('Amended on {{date}}', { date: formatLocalDate(amendedAt) }) : '';
 
 export const KEPT_DISPLAY = { label: 'Kept from the family', icon: 'lock', tone: 'caution' };
 

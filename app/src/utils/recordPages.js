@@ -4,7 +4,13 @@ import { formatDate } from '../../../rules/clinic-time.js';
 import { PDF } from '../../../rules/files.js';
 import { formatPhone } from '../../../rules/phone.js';
 import { formatVitalBothWays, VITALS } from '../../../rules/vitals.js';
-import { formatAuthorship, formatDiagnosis, formatRecordDate, KIND_DISPLAY } from './recordDisplay';
+import {
+  formatAmendment,
+  formatAuthorship,
+  formatDiagnosis,
+  formatRecordDate,
+  KIND_DISPLAY,
+} from './recordDisplay';
 
 const textOf = value =>
   Array.isArray(value) ? value.map(textOf).join('') : (value?.markup ?? escapeHtml(value || ''));
@@ -73,7 +79,7 @@ export function recordPage(record, child, picture) {
     ['Confidential', record.keptFromFamily && 'This entry is kept from the family.'],
   ]);
   const photo = picture && markup`<p><img src="${picture}" alt="The attached photo" /></p>`;
-  const content = markup`${facts}${note(record.body)}${photo}<p>${formatAuthorship(record)}</p>`;
+  const content = markup`${facts}${note(record.body)}${photo}<p>${[formatAuthorship(record), formatAmendment(record)].filter(Boolean).join(' · ')}</p>`;
   return page(record.title, [record], content);
 }
 

@@ -11,3 +11,6 @@ export const minutesOfSlot = ({ startsAt, endsAt }) =>
 // What the desk should know before it uses a slot: "Held", "Sick", both or neither.
 export const restrictionsOf = ({ opensAt, purpose }) =>
   [opensAt && 'Held', PURPOSE_DISPLAY[purpose]?.label].filter(Boolean);
+
+// A slot, and those that follow it when siblings are booked together.
+export const runOf = slot => [slot, ...(slot.followedBy ?? [])];

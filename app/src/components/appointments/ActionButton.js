@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useAvailableActions } from '../../hooks/appointments/useAvailableActions';
 import { useStatusChange } from '../../hooks/appointments/useStatusChange';
+import { useAlongWith } from '../../hooks/booking/useAlongWith';
+import { t } from '../../utils/i18n';
 import { toast } from '../../utils/toast';
 import { toastChange } from '../../utils/toastChange';
 import { Button, confirm, IconButton } from '../common';
@@ -27,16 +29,22 @@ export function ActionButton({
   // The sheet has the desk's number to tap, which a toast has not.
   const showFailure = error =>
     error.code === 'staff_only' ? setRefusal(error) : toast(error.message, { tone: 'bad' });
-  const showDone = () =>
-    action === 'cancel' ? toastChange(done, appointment) : done && toast(done);
+  function showDone(_changed, { alongWith } = {}) {
+    if (action !== 'cancel') return done && toast(done);
+    toastChange(alongWith.length > 0 ? t('The visits are canceled.') : done, appointment);
+  }
   const { run, busy } = useStatusChange(appointment.id, action, showDone, showFailure);
+  const { ask, isLooking } = useAlongWith();
   if (!outcome || (inList && outcome.refusal)) return null;
 
   async function press() {
-    if (outcome.refusal) setRefusal(outcome.refusal);
-    else if (action === 'reschedule')
-      navigation.navigate('BookAppointment', { appointmentId: appointment.id });
-    else if (!busy && (!question || (await confirm(question)))) run();
+    if (outcome.refusal) return setRefusal(outcome.refusal);
+    if (busy || (question && !(await confirm(question)))) return;
+    if (action !== 'cancel' && action !== 'reschedule') return run();
+    const alongWith = (await ask(appointment, action)).map(({ id }) => id);
+    if (action === 'cancel') return run({ alongWith });
+    const alongWithId = alongWith.join('_') || undefined;
+    navigation.navigate('BookAppointment', { appointmentId: appointment.id, alongWithId });
   }
 
   const labelInList = `${defaults.label}: ${appointment.child.fullName}`;
@@ -56,7 +64,7 @@ export function ActionButton({
       <Button
         pill={inList}
         {...buttonProps}
-        busy={busy}
+        busy={busy || isLooking}
         aria-label={inList ? labelInList : undefined}
         onPress={press}
       />

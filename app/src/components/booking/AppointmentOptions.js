@@ -1,39 +1,79 @@
 import { useState } from 'react';
 import { isInsideCutoff, NOT_YET_SEEN } from '../../../../rules/appointment-status.js';
+import { formatAppointmentWhen } from '../../../../rules/clinic-time.js';
 import { useSession } from '../../context/SessionContext';
 import { useReasonForm, useWantsEarlier } from '../../hooks/booking/useAppointmentEdits';
+import { useEarlierSlot } from '../../hooks/booking/useEarlierSlot';
 import { useNoticeQuery } from '../../hooks/notices/useNotices';
 import { useNow } from '../../hooks/useNow';
+import { t } from '../../utils/i18n';
 import { toast } from '../../utils/toast';
 import { ListRow, Notice, RowGroup } from '../common';
 import { FormSheet, ToggleRow } from '../inputs';
 import { TakeOfferButton } from '../notices/TakeOfferButton';
 import { ReasonField } from './ReasonField';
+import { usePhotosOf } from './VisitPhotos';
+import { PhotosField } from './VisitReasons';
 
 function ReasonSheet({ appointment, onClose }) {
-  const form = useReasonForm(appointment, () => {
+  const isFamily = useSession().user.role === 'guardian';
+  const form = useReasonForm(appointment, usePhotosOf(appointment), () => {
     toast('The reason is saved.');
     onClose();
   });
   return (
     <FormSheet title="Edit the reason" {...{ form, onClose }}>
       <ReasonField control={form.control} name="reason" />
+      {isFamily ? (
+        <PhotosField
+          files={form.watch('photos')}
+          onChange={files => form.setValue('photos', files, { shouldDirty: true })}
+        />
+      ) : null}
     </FormSheet>
+  );
+}
+
+// Notices tell only of times that open later, so one that is free already is shown here.
+function FreeAlready({ appointment }) {
+  const now = useNow();
+  const slot = useEarlierSlot(appointment);
+  const notices = useNoticeQuery().data ?? [];
+  const { id: appointmentId, doctorId } = appointment;
+  const offersSlot = notice =>
+    notice.appointmentId === appointmentId && notice.offer?.startsAt === slot.startsAt;
+  if (!slot || notices.some(offersSlot)) return null;
+  const { startsAt } = slot;
+  return (
+    <Notice
+      role="status"
+      icon="event-available"
+      title={t('An earlier time is free now')}
+      message={formatAppointmentWhen({ ...appointment, startsAt }, now)}
+      className="mx-4 mb-3">
+      <TakeOfferButton
+        notice={{ appointmentId, offer: { doctorId, startsAt } }}
+        className="mt-1 self-start"
+      />
+    </Notice>
   );
 }
 
 function EarlierTimeRow({ appointment, isFamily }) {
   const [wantsEarlier, setWantsEarlier] = useWantsEarlier(appointment);
   return (
-    <ToggleRow
-      icon="update"
-      title={
-        isFamily ? 'Tell me if an earlier time opens' : 'Tell the family if an earlier time opens'
-      }
-      subtitle="The visit stays as it is until an earlier time is taken."
-      value={wantsEarlier}
-      onChange={setWantsEarlier}
-    />
+    <>
+      <ToggleRow
+        icon="update"
+        title={
+          isFamily ? 'Tell me if an earlier time opens' : 'Tell the family if an earlier time opens'
+        }
+        subtitle="The visit stays as it is until an earlier time is taken."
+        value={wantsEarlier}
+        onChange={setWantsEarlier}
+      />
+      {wantsEarlier ? <FreeAlready appointment={appointment} /> : null}
+    </>
   );
 }
 

@@ -1,23 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { formatAppointmentWhen } from '../../../../rules/clinic-time.js';
-import { appointmentReason } from '../../../../rules/schemas/booking.js';
 import { useSession } from '../../context/SessionContext';
 import { useAppointments } from '../../hooks/appointments/useAppointments';
 import { isSlotUnavailable, useConfirmBooking } from '../../hooks/booking/useConfirmBooking';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { now } from '../../utils/clock';
-import { newId } from '../../utils/newId';
+import { t } from '../../utils/i18n';
 import { toastChange } from '../../utils/toastChange';
 import { NoticeIfClosed } from '../clinics/ClosedNotice';
 import { Button, EmergencyLine, ErrorNotice, Screen } from '../common';
 import { BookingRefusal, CutoffNotice, LimitNotice } from './BookingNotices';
 import { bookingSteps } from './bookingSteps';
 import { BookingSummary, ChoicesSoFar } from './BookingSummary';
-import { ReasonField } from './ReasonField';
 import { StepBar } from './StepBar';
 import { StepBody } from './StepBody';
+import { reasonErrorOf, VisitReasons } from './VisitReasons';
 
 const QUESTIONS = {
   child: 'Who is the visit for?',
@@ -28,49 +27,76 @@ const QUESTIONS = {
   confirm: 'Check and confirm',
 };
 
-// `family` is the children to choose from. `rescheduling` is the appointment to move, if any.
-export function BookingFlow({ family, doctors, rescheduling, draft, changeDraft }) {
+// Gives a function that leaves the flow, once these visits are booked or moved.
+function useFinish(isMove) {
   const navigation = useNavigation();
   const { user } = useSession();
-  const isGuardian = user.role === 'guardian';
+  return (appointment, count) => {
+    // The visit now belongs to another desk, so this one cannot open it.
+    if (user.role === 'staff' && appointment.clinic.id !== user.clinicId) {
+      const when = formatAppointmentWhen(appointment, now());
+      const message = `Booked at ${appointment.clinic.name}: ${when}. Its desk looks after the visit.`;
+      toastChange(message, appointment);
+      return navigation.popToTop();
+    }
+    if (isMove) {
+      toastChange(
+        t('{{count}} visits moved.', { count, defaultValue_one: 'Visit moved.' }),
+        appointment,
+      );
+      return navigation.goBack();
+    }
+    navigation.replace('AppointmentDetail', { appointmentId: appointment.id, justBooked: count });
+  };
+}
+
+// `family` is the children to choose from, and `guardianId` their guardian, at the desk. `moving` are
+// the visits to move, if any. `dueOn` is the day that a follow-up asks for.
+export function BookingFlow(props) {
+  const { family, guardianId, doctors, moving = [], dueOn, draft, changeDraft } = props;
+  const [rescheduling] = moving;
+  const isGuardian = useSession().user.role === 'guardian';
   const steps = bookingSteps({
-    children: family,
+    family,
     doctors,
-    rescheduling,
+    moving,
     usesAnySlot: !isGuardian,
     draft,
     changeDraft,
   });
   const { step, chosen } = steps;
-  const { child } = chosen;
-  const { reason, day, clientIds } = draft;
-  const setReason = text => changeDraft({ reason: text });
-  const setDay = shown => changeDraft({ day: shown });
-  const reasonError = appointmentReason.safeParse(reason).error?.issues[0].message;
-  const allowLeaving = useLeaveGuard(reason.trim() !== '', steps.back);
-  const upcoming = useAppointments({ view: 'upcoming', childId: child?.id }, { enabled: !!child });
-  const otherAppointments = (upcoming.data ?? []).filter(({ id }) => id !== rescheduling?.id);
+  const { children } = chosen;
+  const setDay = day => changeDraft({ day });
 
+  const [photos, setPhotos] = useState({});
+  const visits = children.map(child => ({
+    child,
+    reason: draft.reasons[child.id] ?? draft.reasons.onlyChild ?? '',
+    photos: photos[child.id] ?? [],
+  }));
+  const hasInput =
+    Object.values(draft.reasons).some(reason => reason.trim()) ||
+    Object.values(photos).flat().length > 0;
+  const allowLeaving = useLeaveGuard(hasInput, steps.back);
+
+  const upcoming = useAppointments({ view: 'upcoming', guardianId }).data ?? [];
+  const otherAppointments = upcoming.filter(
+    other =>
+      children.some(({ id }) => id === other.childId) && !moving.some(({ id }) => id === other.id),
+  );
+
+  const finish = useFinish(Boolean(rescheduling));
   const confirming = useConfirmBooking({
-    rescheduling,
+    moving,
+    draft,
+    changeDraft,
     onSlotLost(itsDay) {
       setDay(itsDay);
       steps.answer({ slot: null });
     },
     onDone(appointment) {
       allowLeaving();
-      // The visit now belongs to another desk, so this one cannot open it.
-      if (!isGuardian && appointment.clinic.id !== user.clinicId) {
-        const when = formatAppointmentWhen(appointment, now());
-        const message = `Booked at ${appointment.clinic.name}: ${when}. Its desk looks after the visit.`;
-        toastChange(message, appointment);
-        return navigation.popToTop();
-      }
-      if (rescheduling) {
-        toastChange('Visit moved.', appointment);
-        return navigation.goBack();
-      }
-      navigation.replace('AppointmentDetail', { appointmentId: appointment.id, justBooked: true });
+      finish(appointment, children.length);
     },
   });
 
@@ -85,30 +111,25 @@ export function BookingFlow({ family, doctors, rescheduling, draft, changeDraft 
     steps.answer(changes);
   }
 
-  // All attempts for one child share a clientId, so a retry after a lost reply cannot book twice,
-  // and one with other answers corrects the visit.
-  function confirm() {
-    const clientId = clientIds[child.id] ?? newId();
-    const attempt = (draft.attempt ?? 0) + 1;
-    changeDraft({ clientIds: { ...clientIds, [child.id]: clientId }, attempt });
-    confirming.run({ ...chosen, reason, clientId, attempt });
-  }
-
-  const usualDoctor = doctors.find(({ id }) => id === child?.primaryDoctorId) ?? doctors[0];
+  const usualDoctor = doctors.find(({ id }) => id === children[0]?.primaryDoctorId) ?? doctors[0];
   const nearestClinic = chosen.clinic ?? usualDoctor?.clinic;
   const isSlotLost = isSlotUnavailable(confirming.error);
+  const showsLimit = !(rescheduling || confirming.error || confirming.busy || confirming.result);
   const emergencyLine = isGuardian && <EmergencyLine phone={nearestClinic?.phone} />;
   const action =
     step === 'confirm' ? (
       <>
         {confirming.error && !isSlotLost ? (
-          <BookingRefusal error={confirming.error} phone={rescheduling?.clinic.phone} />
+          <BookingRefusal
+            error={confirming.error}
+            phone={(rescheduling?.clinic ?? nearestClinic).phone}
+          />
         ) : null}
         <Button
           label={rescheduling ? 'Confirm new time' : 'Confirm booking'}
           busy={confirming.busy}
-          disabled={Boolean(reasonError)}
-          onPress={confirm}
+          disabled={visits.some(reasonErrorOf)}
+          onPress={() => confirming.run({ ...chosen, visits })}
         />
       </>
     ) : (
@@ -124,21 +145,35 @@ export function BookingFlow({ family, doctors, rescheduling, draft, changeDraft 
       <StepBar {...steps.progress} />
       {isGuardian && step !== 'slot' ? <NoticeIfClosed clinicId={nearestClinic?.id} /> : null}
       {isSlotLost ? <ErrorNotice error={confirming.error} /> : null}
-      {rescheduling || confirming.error || confirming.busy || confirming.result ? null : (
-        <LimitNotice child={child} appointments={otherAppointments} />
-      )}
+      {showsLimit
+        ? children.map(child => (
+            <LimitNotice
+              key={child.id}
+              child={child}
+              appointments={otherAppointments.filter(({ childId }) => childId === child.id)}
+              phone={nearestClinic?.phone}
+              isDesk={!isGuardian}
+            />
+          ))
+        : null}
       <ChoicesSoFar steps={steps} />
       {step === 'confirm' ? (
         <>
           {isGuardian ? <CutoffNotice startsAt={chosen.startsAt} /> : null}
           <BookingSummary steps={steps} rescheduling={rescheduling} />
           {rescheduling ? null : (
-            <ReasonField value={reason} onChange={setReason} error={reasonError} />
+            <VisitReasons
+              visits={visits}
+              takesPhotos={isGuardian}
+              onReason={(id, text) => changeDraft({ reasons: { ...draft.reasons, [id]: text } })}
+              onPhotos={(id, files) => setPhotos(before => ({ ...before, [id]: files }))}
+            />
           )}
         </>
       ) : (
         <StepBody
-          {...{ steps, rescheduling, otherAppointments, day }}
+          {...{ steps, rescheduling, otherAppointments, dueOn }}
+          day={draft.day}
           isDesk={!isGuardian}
           onChooseDay={setDay}
           onAnswer={answer}

@@ -3,6 +3,7 @@ import { CUTOFF_HOURS, isInsideCutoff } from '../../../../rules/appointment-stat
 import { MAX_UPCOMING_APPOINTMENTS } from '../../../../rules/booking.js';
 import { formatAppointmentWhen } from '../../../../rules/clinic-time.js';
 import { useNow } from '../../hooks/useNow';
+import { t } from '../../utils/i18n';
 import { Button, ErrorNotice, Notice, PhoneLink, Text } from '../common';
 
 export function CutoffNotice({ startsAt }) {
@@ -16,7 +17,7 @@ export function CutoffNotice({ startsAt }) {
 }
 
 // Shown from the first step, so that nobody picks a time only to be refused at the end.
-export function LimitNotice({ child, appointments }) {
+export function LimitNotice({ child, appointments, phone, isDesk }) {
   const navigation = useNavigation();
   const now = useNow();
   if (!child || appointments.length < MAX_UPCOMING_APPOINTMENTS) return null;
@@ -24,7 +25,11 @@ export function LimitNotice({ child, appointments }) {
     <Notice
       tone="caution"
       title={`${child.fullName} already has ${appointments.length} upcoming visits`}
-      message="That is the most at one time. Open one to move or cancel it.">
+      message={
+        isDesk
+          ? t('A family can book no more than this. You can still add one.')
+          : t('That is the most at one time. Open one to move or cancel it.')
+      }>
       {appointments.map(appointment => (
         <Button
           key={appointment.id}
@@ -34,6 +39,14 @@ export function LimitNotice({ child, appointments }) {
           onPress={() => navigation.push('AppointmentDetail', { appointmentId: appointment.id })}
         />
       ))}
+      {isDesk ? null : (
+        <>
+          <Text className="text-sm text-caution">
+            {t('If your child is sick, call the clinic.')}
+          </Text>
+          <PhoneLink phone={phone} />
+        </>
+      )}
     </Notice>
   );
 }
@@ -46,7 +59,7 @@ export function BookingRefusal({ error, phone }) {
           Confirming again is safe: it never books twice, and keeps your changes.
         </Text>
       ) : null}
-      {error.code === 'staff_only' ? <PhoneLink phone={phone} /> : null}
+      {['staff_only', 'limit_reached'].includes(error.code) ? <PhoneLink phone={phone} /> : null}
     </ErrorNotice>
   );
 }

@@ -1,23 +1,30 @@
 import { View } from 'react-native';
 import { ageInWords } from '../../../../rules/age.js';
 import { dateIn } from '../../../../rules/calendar.js';
-import { formatAppointmentWhen } from '../../../../rules/clinic-time.js';
+import { formatAppointmentTime, formatAppointmentWhen } from '../../../../rules/clinic-time.js';
 import { isInClinic } from '../../../../rules/visit-type.js';
 import { useNow } from '../../hooks/useNow';
 import { TYPE_DISPLAY } from '../../utils/appointmentDisplay';
+import { t } from '../../utils/i18n';
 import { PURPOSE_DISPLAY } from '../../utils/slotDisplay';
 import { Chip, Icon, ListRow, RowGroup, StatusPill } from '../common';
 
 // The answers before the step on screen. One that has alternatives can be tapped to change it.
 export function ChoicesSoFar({ steps }) {
-  const { child, purpose, doctor, type } = steps.chosen;
+  const { children, purpose, doctor, type } = steps.chosen;
   const answers = [
-    { step: 'child', icon: 'child-care', label: child?.fullName },
+    {
+      step: 'child',
+      icon: 'child-care',
+      label: t('{{names, list}}', { names: children.map(({ fullName }) => fullName) }),
+    },
     { step: 'purpose', ...PURPOSE_DISPLAY[purpose] },
     { step: 'doctor', icon: 'medical-services', label: doctor?.fullName },
     { step: 'type', ...TYPE_DISPLAY[type] },
   ].filter(({ step }) => steps.isBehind(step));
   if (answers.length === 0 || steps.step === 'confirm') return null;
+  // A booking that starts from a child's page, or at the desk, opens past the step that offers this.
+  const offersSibling = steps.isAfterChildStep && children.length === 1;
   return (
     <View className="flex-row flex-wrap items-center gap-2">
       {answers.map(({ step, icon, label }) =>
@@ -34,12 +41,20 @@ export function ChoicesSoFar({ steps }) {
           <StatusPill key={step} {...{ icon, label }} className="self-center" />
         ),
       )}
+      {offersSibling ? (
+        <Chip
+          icon="group-add"
+          label={t('Add a sibling')}
+          className="px-3"
+          onPress={() => steps.tickChildren([children[0].id])}
+        />
+      ) : null}
     </View>
   );
 }
 
 export function BookingSummary({ steps, rescheduling }) {
-  const { child, purpose, doctor, type, clinic } = steps.chosen;
+  const { children, purpose, doctor, type, clinic } = steps.chosen;
   const now = useNow();
   const rows = [
     {
@@ -48,12 +63,17 @@ export function BookingSummary({ steps, rescheduling }) {
       title: formatAppointmentWhen(steps.chosen, now),
       subtitle: rescheduling && `Was ${formatAppointmentWhen(rescheduling, now)}`,
     },
-    {
+    ...children.map((child, index) => ({
       step: 'child',
       icon: 'child-care',
       title: child.fullName,
-      subtitle: ageInWords(child.dateOfBirth, dateIn(clinic.timezone, now)),
-    },
+      subtitle: [
+        ageInWords(child.dateOfBirth, dateIn(clinic.timezone, now)),
+        children.length > 1 && formatAppointmentTime({ type, clinic, ...steps.slots[index] }),
+      ]
+        .filter(Boolean)
+        .join(' · '),
+    })),
     steps.canChange('purpose') && {
       step: 'purpose',
       icon: PURPOSE_DISPLAY[purpose].icon,
@@ -74,9 +94,9 @@ export function BookingSummary({ steps, rescheduling }) {
   ].filter(Boolean);
   return (
     <RowGroup>
-      {rows.map(({ step, ...row }) => (
+      {rows.map(({ step, ...row }, index) => (
         <ListRow
-          key={step}
+          key={index}
           {...row}
           className="py-2"
           {...(steps.canChange(step) && {

@@ -2,10 +2,14 @@ import { View } from 'react-native';
 import { MediaRow, Card, Icon, Text } from '../common';
 
 // One answer to a step. `children` go under the name and must hold no button.
-export function ChoiceCard({ left, title, subtitle, selected, children, ...props }) {
+// With `multiple` it is one of several that can be checked.
+export function ChoiceCard({ left, title, subtitle, selected, multiple, children, ...props }) {
+  const [on, off] = multiple
+    ? ['check-box', 'check-box-outline-blank']
+    : ['check-circle', 'chevron-right'];
   return (
     <Card
-      role="radio"
+      role={multiple ? 'checkbox' : 'radio'}
       aria-checked={selected}
       className={`border-2 p-3.5 ${selected ? 'border-brand' : 'border-card'}`}
       {...props}>
@@ -14,20 +18,16 @@ export function ChoiceCard({ left, title, subtitle, selected, children, ...props
           <Text variant="strong">{title}</Text>
           {subtitle ? <Text variant="quiet">{subtitle}</Text> : null}
         </MediaRow>
-        <Icon
-          name={selected ? 'check-circle' : 'chevron-right'}
-          size={24}
-          color={selected ? 'brand' : 'quiet'}
-        />
+        <Icon name={selected ? on : off} size={24} color={selected ? 'brand' : 'quiet'} />
       </View>
       {children}
     </Card>
   );
 }
 
-export function ChoiceList({ label, children }) {
+export function ChoiceList({ label, multiple, children }) {
   return (
-    <View role="radiogroup" aria-label={label} className="gap-3">
+    <View role={multiple ? 'group' : 'radiogroup'} aria-label={label} className="gap-3">
       {children}
     </View>
   );

@@ -1,28 +1,9 @@
-import { formatDate } from '../../../../rules/clinic-time.js';
 import { clinicPlace } from '../../../../rules/words.js';
 import { TYPE_DISPLAY } from '../../utils/appointmentDisplay';
 import { sitesOf } from '../../utils/sites';
 import { PURPOSE_DISPLAY } from '../../utils/slotDisplay';
-import { ChildAvatar } from '../children/ChildAvatar';
 import { IconCircle } from '../common';
 import { ChoiceCard, ChoiceList } from './ChoiceCard';
-
-export function ChildPicker({ family, chosen, onChoose }) {
-  return (
-    <ChoiceList label="Child">
-      {family.map(child => (
-        <ChoiceCard
-          key={child.id}
-          left={<ChildAvatar child={child} />}
-          title={child.fullName}
-          subtitle={`Born ${formatDate(child.dateOfBirth)}`}
-          selected={child.id === chosen?.id}
-          onPress={() => onChoose(child.id)}
-        />
-      ))}
-    </ChoiceList>
-  );
-}
 
 const PURPOSE_MEANINGS = {
   sick: 'A fever, pain, an injury or another new worry',

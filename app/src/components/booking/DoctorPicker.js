@@ -65,7 +65,7 @@ function DoctorChoice({ doctor, fitting, isPrimary, ...props }) {
 // `firstAvailable` are that card's props.
 export function DoctorPicker({ doctors, chosen, onChoose, firstAvailable }) {
   const { user } = useSession();
-  const { primaryId, purpose } = firstAvailable ?? {};
+  const { primaryId, purpose, count } = firstAvailable ?? {};
   const clinics = new Map(doctors.flatMap(sitesOf).map(({ id, name }) => [id, name]));
   const choosesClinic = clinics.size > 1 && (doctors.length > FEW_DOCTORS || user.role === 'staff');
   const [search, setSearch] = useState('');
@@ -73,7 +73,7 @@ export function DoctorPicker({ doctors, chosen, onChoose, firstAvailable }) {
   const [clinicId, setClinicId] = useState(
     choosesClinic && clinics.has(user.clinicId) ? user.clinicId : null,
   );
-  const filtered = useDoctorsFor({ purpose, clinicId });
+  const filtered = useDoctorsFor({ purpose, clinicId, count });
   const fitting = filtered.isEnabled ? filtered.data : doctors;
   if (doctors.length === 0) {
     const message = 'No doctor takes these bookings yet. Please contact the clinic.';

@@ -75,12 +75,12 @@ function SlotRows({ slots, doctors, primaryId, type, onChoose }) {
 // The soonest times across doctors. One tap answers the doctor, the type and the time.
 // `types` are those to choose from, if not all that the doctors offer.
 export function FirstAvailable(props) {
-  const { doctors, purpose, clinicId, primaryId, clashes, onChoose } = props;
+  const { doctors, purpose, clinicId, count, primaryId, clashes, onChoose } = props;
   const types = (props.types ?? Object.keys(TYPE_DISPLAY)).filter(type =>
     doctors.some(({ consultTypes }) => consultTypes.includes(type)),
   );
   const [type, setType] = useState(types.includes(props.type) ? props.type : types[0]);
-  const query = useFirstSlots({ type, purpose, clinicId });
+  const query = useFirstSlots({ type, purpose, clinicId, count });
   const isPrimary = slot => slot.doctorId === primaryId;
   const usable = slots =>
     slots

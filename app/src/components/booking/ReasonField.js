@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { MAX_REASON_LENGTH } from '../../../../rules/booking.js';
+import { t } from '../../utils/i18n';
 import { Chip, Text } from '../common';
 import { bindToForm, TextField } from '../inputs';
 
@@ -26,10 +27,10 @@ function toggled(text, reason) {
   return changed.join(',').trim();
 }
 
-export const ReasonField = bindToForm(function ReasonField({ value, onChange, error }) {
+export const ReasonField = bindToForm(function ReasonField({ title, value, onChange, error }) {
   return (
     <View className="gap-3">
-      <Text variant="heading">What is the visit about?</Text>
+      <Text variant="heading">{title || t('What is the visit about?')}</Text>
       <View role="group" aria-label="Common reasons" className="flex-row flex-wrap gap-2">
         {COMMON_REASONS.map(reason => (
           <Chip

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { DAYS_AHEAD } from '../../../../rules/booking.js';
-import { addDays, dateIn } from '../../../../rules/calendar.js';
+import { addDays, dateIn, daysBetween } from '../../../../rules/calendar.js';
 import { foreignZoneName, formatAppointmentWhen, ownDate } from '../../../../rules/clinic-time.js';
 import { isCall } from '../../../../rules/visit-type.js';
 import { useAllSlots, useDays, useSlots } from '../../hooks/booking/useSlots';
@@ -9,6 +9,8 @@ import { siteOf, sitesOf } from '../../utils/sites';
 import { EmptyState, Notice, PhoneLink, QueryState } from '../common';
 import { DayStrip } from './DayStrip';
 import { SlotGroups } from './SlotGroups';
+
+const searchOf = ({ purpose, count }) => ({ purpose, count });
 
 function HeldNotice({ day: { heldSlots, opensAt }, doctor, type }) {
   const when = formatAppointmentWhen({ startsAt: opensAt, type, clinic: doctor.clinic }, useNow());
@@ -23,9 +25,15 @@ function HeldNotice({ day: { heldSlots, opensAt }, doctor, type }) {
   );
 }
 
-// The day last looked at, else that of the chosen time or of the visit, else the first with room.
-function dayToShow(days, { day, doctor, clinic, startsAt, rescheduling, dateOf }) {
+// The day last looked at, else that of the chosen time or of the visit, else the nearest with room
+// to a follow-up's date, else the first with room.
+function dayToShow(days, { day, dueOn, doctor, clinic, startsAt, rescheduling, dateOf }) {
   const firstWithRoom = (from = '') => days.find(one => one.date >= from && one.freeSlots > 0);
+  const daysFromDue = ({ date }) => Math.abs(daysBetween(date, dueOn));
+  const nearestToDue = () =>
+    days
+      .filter(one => one.freeSlots > 0)
+      .sort((one, other) => daysFromDue(one) - daysFromDue(other))[0];
   const on = date => days.find(one => one.date === date);
   const ownDay = rescheduling && dateOf({ ...rescheduling, clinicId: rescheduling.clinic.id });
   const keepsItsDay = rescheduling?.doctorId === doctor.id && !rescheduling.stranded;
@@ -33,6 +41,7 @@ function dayToShow(days, { day, doctor, clinic, startsAt, rescheduling, dateOf }
     (day?.doctorId === doctor.id && on(day.date ?? dateOf(day))) ||
     (startsAt && on(dateOf({ startsAt, clinicId: clinic.id }))) ||
     (ownDay && (keepsItsDay ? on(ownDay) : firstWithRoom(ownDay))) ||
+    (dueOn && nearestToDue()) ||
     firstWithRoom() ||
     days.find(one => one.heldSlots > 0)
   );
@@ -84,7 +93,7 @@ function Days({ days, today, onChooseDay, renderSlots, ...props }) {
 }
 
 function FetchedDaySlots(props) {
-  const query = useSlots(props.doctor.id, props.shown.date, { purpose: props.purpose });
+  const query = useSlots(props.doctor.id, props.shown.date, searchOf(props));
   return <QueryState query={query}>{slots => <DaySlots slots={slots} {...props} />}</QueryState>;
 }
 
@@ -111,7 +120,7 @@ function byOwnDate(slots = []) {
 
 // The reader's days are not the clinic's, so all slots are fetched and sorted into them here.
 function OwnDays({ days: clinicDays, ...props }) {
-  const query = useAllSlots(props.doctor.id, props.purpose);
+  const query = useAllSlots(props.doctor.id, searchOf(props));
   const slotsOn = useMemo(() => byOwnDate(query.data), [query.data]);
   const today = ownDate(useNow(60_000));
   const days = Array.from({ length: DAYS_AHEAD + 1 }, (_, index) => addDays(today, index)).map(
@@ -140,12 +149,12 @@ function OwnDays({ days: clinicDays, ...props }) {
 // `day` is the `{ doctorId, date }` last looked at, or a slot whose day to show. A call with a
 // clinic in another zone is chosen by the reader's own days and times.
 export function SlotPicker(props) {
-  const { doctor, type, purpose } = props;
+  const { doctor, type } = props;
   const now = useNow(60_000);
   const isElsewhere = sitesOf(doctor).some(({ timezone }) => foreignZoneName(timezone, now));
   const Calendar = isCall(type) && isElsewhere ? OwnDays : ClinicDays;
   return (
-    <QueryState query={useDays(doctor.id, purpose)}>
+    <QueryState query={useDays(doctor.id, searchOf(props))}>
       {days => <Calendar days={days} {...props} />}
     </QueryState>
   );

@@ -1,9 +1,12 @@
-import { formatAppointmentWhen } from '../../../../rules/clinic-time.js';
+import { formatAppointmentWhen, formatDay } from '../../../../rules/clinic-time.js';
 import { overlaps } from '../../../../rules/hours.js';
 import { periodOf } from '../../../../rules/slots.js';
 import { useNow } from '../../hooks/useNow';
+import { t } from '../../utils/i18n';
+import { runOf } from '../../utils/slotDisplay';
 import { Notice } from '../common';
-import { ChildPicker, PurposePicker, TypePicker } from './ChoicePickers';
+import { ChildPicker } from './ChildPicker';
+import { PurposePicker, TypePicker } from './ChoicePickers';
 import { DoctorPicker } from './DoctorPicker';
 import { FirstAvailable } from './FirstAvailable';
 import { SlotPicker } from './SlotPicker';
@@ -13,31 +16,31 @@ function PresentTime({ appointment }) {
   return <Notice icon="event" title={`Booked now: ${when}`} />;
 }
 
-// The question of every step but the last. `otherAppointments` are the child's.
+// The question of every step but the last. `otherAppointments` are the children's.
 export function StepBody(props) {
-  const { steps, rescheduling, otherAppointments, isDesk, day, onChooseDay, onAnswer } = props;
+  const { steps, rescheduling, otherAppointments, isDesk, day, dueOn, onChooseDay, onAnswer } =
+    props;
   const { step, chosen, options } = steps;
-  const { child, purpose, doctor } = chosen;
+  const { children, purpose, doctor } = chosen;
+  const count = children.length > 1 ? children.length : undefined;
   const clashes = slot =>
-    otherAppointments.some(other => overlaps(periodOf(other), periodOf(slot)));
+    otherAppointments.some(other =>
+      runOf(slot).some(
+        (own, index) =>
+          other.childId === children[index].id && overlaps(periodOf(other), periodOf(own)),
+      ),
+    );
   const firstAvailable = {
     purpose,
+    count,
     clashes,
-    primaryId: child?.primaryDoctorId,
+    primaryId: children[0]?.primaryDoctorId,
     type: chosen.type,
     types: rescheduling && options.types,
     onChoose: (slot, type) => onAnswer({ doctorId: slot.doctorId, type, slot }),
   };
 
-  if (step === 'child') {
-    return (
-      <ChildPicker
-        family={options.children}
-        chosen={child}
-        onChoose={childId => onAnswer({ childId })}
-      />
-    );
-  }
+  if (step === 'child') return <ChildPicker steps={steps} onAnswer={onAnswer} />;
   if (step === 'purpose') {
     return <PurposePicker chosen={purpose} onChoose={answer => onAnswer({ purpose: answer })} />;
   }
@@ -70,9 +73,12 @@ export function StepBody(props) {
   return (
     <>
       {rescheduling?.scheduled ? <PresentTime appointment={rescheduling} /> : null}
+      {dueOn ? (
+        <Notice icon="event-repeat" title={t('Due back: {{day}}', { day: formatDay(dueOn) })} />
+      ) : null}
       <SlotPicker
         {...chosen}
-        {...{ rescheduling, clashes, day, onChooseDay }}
+        {...{ rescheduling, count, clashes, day, dueOn, onChooseDay }}
         purpose={isDesk ? undefined : purpose}
         showsRestrictions={isDesk}
         onChoose={slot => onAnswer({ slot: { ...slot, doctorId: doctor.id } })}

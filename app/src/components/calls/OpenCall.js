@@ -1,14 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 import { ageInWords } from '../../../../rules/age.js';
 import { useSession } from '../../context/SessionContext';
 import { useCall } from '../../hooks/calls/useCall';
-import { EmergencyLine, IconButton, Screen } from '../common';
+import { t } from '../../utils/i18n';
+import { VisitPhotosButton } from '../booking/VisitPhotos';
+import { Button, EmergencyLine, IconButton, Screen } from '../common';
 import { CallControls } from './CallControls';
 import { CallProblemNotice } from './CallProblemNotice';
 import { CallStage } from './CallStage';
 
 // The call keeps running while a chart or conversation is opened on top of this screen.
-export function OpenCall({ appointment, takesOver, onEnd, onRejoin, onMessage }) {
+export function OpenCall({ appointment, takesOver, onEnd, onRejoin, onMessage, onAddNote }) {
   const { child, clinic, doctor, guardian, date, type } = appointment;
   const { call, media, forgetChoices } = useCall(appointment, { takesOver });
   const navigation = useNavigation();
@@ -39,6 +42,20 @@ export function OpenCall({ appointment, takesOver, onEnd, onRejoin, onMessage })
       footer={<CallControls call={call} media={media} video={type === 'video'} onEnd={end} />}>
       <CallProblemNotice call={call} media={media} onRejoin={onRejoin} onMessage={onMessage} />
       <CallStage call={call} name={name} />
+      {isDoctor ? (
+        <View className="flex-row flex-wrap justify-center gap-2">
+          <VisitPhotosButton appointment={appointment} />
+          {onAddNote ? (
+            <Button
+              pill
+              variant="secondary"
+              icon="note-add"
+              label={t('Add note')}
+              onPress={onAddNote}
+            />
+          ) : null}
+        </View>
+      ) : null}
       <EmergencyLine phone={clinic.phone} className="-my-3" />
     </Screen>
   );

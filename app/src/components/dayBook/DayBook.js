@@ -5,10 +5,13 @@ import { formatWhen } from '../../../../rules/clinic-time.js';
 import { date as dateSchema } from '../../../../rules/schemas/common.js';
 import { useSession } from '../../context/SessionContext';
 import { useClinics } from '../../hooks/clinics/useClinics';
+import { useAlongWith } from '../../hooks/booking/useAlongWith';
 import { printDay, useDayBook, useMoveAppointment } from '../../hooks/booking/useDayBook';
 import { useDeskWidth } from '../../hooks/useDeskWidth';
 import { useNow } from '../../hooks/useNow';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { now } from '../../utils/clock';
+import { t } from '../../utils/i18n';
 import { toastChange } from '../../utils/toastChange';
 import { Button, confirm, EmptyState, Notice, QueryState } from '../common';
 import { FreeSlotSheet, AppointmentSheet } from './DayBookSheets';
@@ -20,8 +23,13 @@ import { printedDay } from './printedDay';
 // While a visit is being moved, a free slot of any day or doctor takes it.
 function useMoving(timezone) {
   const [moving, setMoving] = useState(null);
-  const { run } = useMoveAppointment(appointment => {
-    toastChange('Visit moved.', appointment);
+  const ask = useStableCallback(useAlongWith().ask);
+  const { run } = useMoveAppointment((appointment, { alongWith }) => {
+    const count = alongWith.length + 1;
+    toastChange(
+      t('{{count}} visits moved.', { count, defaultValue_one: 'Visit moved.' }),
+      appointment,
+    );
     setMoving(null);
   });
   const moveTo = useCallback(
@@ -33,9 +41,11 @@ function useMoving(timezone) {
         confirmLabel: 'Yes, move it',
         cancelLabel: 'Not there',
       });
-      if (agreed) run({ id: moving.id, doctorId: doctor.id, startsAt });
+      if (!agreed) return;
+      const alongWith = (await ask(moving, 'reschedule')).map(({ id }) => id);
+      run({ id: moving.id, doctorId: doctor.id, startsAt, alongWith });
     },
-    [moving, run, timezone],
+    [ask, moving, run, timezone],
   );
   return { moving, setMoving, moveTo };
 }

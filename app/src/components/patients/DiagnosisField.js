@@ -47,7 +47,7 @@ export function DiagnosisField({ form: { control, setValue, formState }, scrollR
 
   // The field grows as matches arrive. Moving it to the top brings them out from behind the footer.
   function showMatches({ nativeEvent: { layout } }) {
-    if (typed.trim()) scrollRef.current?.scrollTo({ y: layout.y - ABOVE_FIELD, animated: false });
+    if (typed.trim()) scrollRef?.current?.scrollTo({ y: layout.y - ABOVE_FIELD, animated: false });
   }
 
   return (

@@ -31,15 +31,24 @@ function Attachment({ form: { file, setFile, busy } }) {
   );
 }
 
-export function NoteFields({ form, scrollRef }) {
+// What an entry says, which its doctor can amend later.
+export function NoteContentFields({ form, scrollRef }) {
   const text = { control: form.control, readOnly: form.busy };
   return (
     <>
-      <ChoiceField control={form.control} name="kind" label="Kind" options={KINDS} />
       <TitleAndDate form={form} />
       <TextField {...text} name="body" label="Note" multiline />
       <DiagnosisField form={form} scrollRef={scrollRef} />
       <VitalsFields {...text} />
+    </>
+  );
+}
+
+export function NoteFields({ form, scrollRef }) {
+  return (
+    <>
+      <ChoiceField control={form.control} name="kind" label="Kind" options={KINDS} />
+      <NoteContentFields form={form} scrollRef={scrollRef} />
       <Attachment form={form} />
     </>
   );

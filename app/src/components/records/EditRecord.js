@@ -3,7 +3,8 @@ import { useRecordChangeForm } from '../../hooks/records/useRecords';
 import { toast } from '../../utils/toast';
 import { Button } from '../common';
 import { FormSheet } from '../inputs';
-import { KeepFromFamily, TitleAndDate } from './RecordFields';
+import { AmendSheet } from '../patients/AmendSheet';
+import { TitleAndDate } from './RecordFields';
 
 function EditSheet({ record, onClose }) {
   const form = useRecordChangeForm(record, () => {
@@ -13,19 +14,17 @@ function EditSheet({ record, onClose }) {
   return (
     <FormSheet title="Edit record" form={form} onClose={onClose}>
       <TitleAndDate form={form} />
-      {record.authorRole === 'doctor' ? (
-        <KeepFromFamily control={form.control} className="px-0" />
-      ) : null}
     </FormSheet>
   );
 }
 
 export function EditRecord({ record, ...button }) {
   const [isOpen, setIsOpen] = useState(false);
+  const RecordSheet = record.authorRole === 'doctor' ? AmendSheet : EditSheet;
   return (
     <>
       <Button {...button} icon="edit" label="Edit" onPress={() => setIsOpen(true)} />
-      {isOpen ? <EditSheet record={record} onClose={() => setIsOpen(false)} /> : null}
+      {isOpen ? <RecordSheet record={record} onClose={() => setIsOpen(false)} /> : null}
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { isImage, PDF } from '../../../../rules/files.js';
 import { tones } from '../../theme/tones';
+import { t } from '../../utils/i18n';
 import {
   formatRecordDate,
   formatDiagnosis,
@@ -29,7 +30,11 @@ function Tile({ record: { kind, fileKey, fileMime } }) {
 export function RecordCard({ record, onPress }) {
   const diagnosis = formatDiagnosis(record);
   const { label } = KIND_DISPLAY[record.kind];
-  const facts = [label !== record.title && label, formatRecordDate(record)].filter(Boolean);
+  const facts = [
+    label !== record.title && label,
+    formatRecordDate(record),
+    record.amendedAt && t('Amended'),
+  ].filter(Boolean);
   return (
     <Card onPress={onPress}>
       <View className="flex-row items-center gap-3">

@@ -15,9 +15,9 @@ function useStatusMutation(perform, findResult, onDone, onError) {
     pushed: [queryKeys.queue.all],
     findResult,
     onError,
-    onSuccess(appointment) {
+    onSuccess(appointment, fields) {
       if (appointment.roomOpen && isDoctor) openCall(appointment.id);
-      onDone?.(appointment);
+      onDone?.(appointment, fields);
     },
   });
 }

@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { appointmentChanges } from '../../../../rules/schemas/booking.js';
+import { reasonForm } from '../../../../rules/schemas/booking.js';
 import { editAppointment } from '../../services/booking';
 import { queryKeys } from '../../services/queryKeys';
 import { useAction } from '../useAction';
@@ -7,14 +7,22 @@ import { useSchemaForm } from '../useSchemaForm';
 
 const invalidates = [queryKeys.appointments.all];
 
-export const useReasonForm = ({ id, reason }, onSuccess) =>
-  useSchemaForm({
-    schema: appointmentChanges,
-    defaultValues: { reason },
-    send: changes => editAppointment(id, changes),
+// `photos` are those that the visit has now. The form's own may also be files picked on this device.
+export function useReasonForm({ id, reason }, photos, onSuccess) {
+  const keysOf = useUploads();
+  return useSchemaForm({
+    schema: reasonForm,
+    defaultValues: { reason, photos },
+    saves: 'changes',
+    send: async changes =>
+      editAppointment(id, {
+        reason: changes.reason,
+        photoKeys: changes.photos && (await keysOf(changes.photos)),
+      }),
     invalidates,
     onSuccess,
   });
+}
 
 // The switch shows the new state while it is being saved.
 export function useWantsEarlier({ id, wantsEarlier }) {

@@ -7,12 +7,25 @@ const KEY = 'booking-draft';
 
 const draftFrom = ({ draftId, childId, doctorId, type, purpose, startsAt, clinicId }) => ({
   id: draftId ?? newId(),
-  answers: { childId, doctorId, type, purpose, slot: startsAt && { doctorId, startsAt, clinicId } },
+  answers: {
+    childIds: childId ? [childId] : [],
+    doctorId,
+    type,
+    purpose,
+    slot: startsAt && { doctorId, startsAt, clinicId },
+  },
   revisited: null,
   day: null,
-  reason: '',
+  reasons: {},
   clientIds: {},
 });
+
+// A draft that 2.0.0 or 1.0.0 saved has one child and one reason.
+function upgraded({ reason, answers: { childId, ...answers }, ...draft }) {
+  if (draft.reasons) return { ...draft, answers };
+  const reasons = { [childId ?? 'onlyChild']: reason };
+  return { ...draft, answers: { ...answers, childIds: childId ? [childId] : [] }, reasons };
+}
 
 // The booking form's state, started from the screen's params. It is saved on the device until the
 // screen is left, and its id is in the URL, so it survives a reload. Returns `[draft,
@@ -28,7 +41,7 @@ export function useBookingDraft(params) {
     if (draft) return;
     store.getItem(KEY).then(text => {
       const saved = JSON.parse(text);
-      setDraft(saved?.id === blank.id ? saved : blank);
+      setDraft(saved?.id === blank.id ? upgraded(saved) : blank);
     });
   }, [store, draft, blank]);
 

@@ -18,11 +18,11 @@ export function useManagedDoctors() {
   return useDoctors({ select });
 }
 
-// The same doctors, with the next free time that fits `{ purpose?, clinicId? }`.
+// The same doctors, with the next free time that fits `{ purpose?, clinicId?, count? }`.
 export const useDoctorsFor = filters =>
   useQuery({
     queryKey: queryKeys.doctors.matching(filters),
     queryFn: () => fetchDoctors(filters),
-    enabled: Boolean(filters.purpose || filters.clinicId),
+    enabled: Boolean(filters.purpose || filters.clinicId || filters.count),
     meta: { persist: false },
   });

@@ -11,7 +11,7 @@ const FIRST_SLOTS_REFRESH_MS = 15_000;
 const DAYS_REFRESH_MS = 30_000;
 
 // Free slots go out of date quickly, so they are never saved on the device.
-function usePolledQuery(queryKey, queryFn, everyMs, options) {
+function usePolledQuery(queryKey, queryFn, everyMs) {
   const isFocused = useIsFocused();
   return useQuery({
     queryKey,
@@ -19,29 +19,29 @@ function usePolledQuery(queryKey, queryFn, everyMs, options) {
     refetchInterval: isFocused && everyMs,
     gcTime: 60_000,
     meta: { persist: false },
-    ...options,
   });
 }
 
-export const useDays = (doctorId, purpose) =>
+// A `search` is `{ purpose?, count? }`.
+export const useDays = (doctorId, search) =>
   usePolledQuery(
-    queryKeys.slots.days(doctorId, purpose),
-    () => fetchDays(doctorId, purpose),
+    queryKeys.slots.days(doctorId, search),
+    () => fetchDays(doctorId, search),
     DAYS_REFRESH_MS,
   );
 
-export const useSlots = (doctorId, date, { purpose, ...options } = {}) =>
+export const useSlots = (doctorId, date, search) =>
   usePolledQuery(
-    queryKeys.slots.onDate(doctorId, date, purpose),
-    () => fetchSlots(doctorId, { from: date, to: date, purpose }),
+    queryKeys.slots.onDate(doctorId, date, search),
+    () => fetchSlots(doctorId, { from: date, to: date, ...search }),
     SLOTS_REFRESH_MS,
-    options,
   );
 
-export const useAllSlots = (doctorId, purpose) =>
+// Those of every day that can be booked, or up to `search.to`.
+export const useAllSlots = (doctorId, search) =>
   usePolledQuery(
-    queryKeys.slots.everyDay(doctorId, purpose),
-    () => fetchSlots(doctorId, { ...datesInWindow(now()), purpose }),
+    queryKeys.slots.everyDay(doctorId, search),
+    () => fetchSlots(doctorId, { ...datesInWindow(now()), ...search }),
     DAYS_REFRESH_MS,
   );
 

@@ -12,13 +12,13 @@ import { useCoveredCall } from './useCoveredCall';
 const BACK_ONLINE = 'Your connection is back. Join again when you are ready.';
 
 // Tells the screens that open over the call what is live under them.
-function useShareWhenCovered(appointmentId, { microphone, muted, cameraOn }) {
+function useShareWhenCovered(appointmentId, childId, { microphone, muted, cameraOn }) {
   const isCovered = !useIsFocused() && Boolean(microphone);
   useEffect(() => {
     if (!isCovered) return undefined;
-    useCoveredCall.setState({ appointmentId, muted, cameraOn }, true);
+    useCoveredCall.setState({ appointmentId, childId, muted, cameraOn }, true);
     return () => useCoveredCall.setState(null, true);
-  }, [isCovered, appointmentId, muted, cameraOn]);
+  }, [isCovered, appointmentId, childId, muted, cameraOn]);
 }
 
 // Sound and picture pass the server by, so the doctor's device hangs up on a removed guardian.
@@ -32,7 +32,7 @@ function useDropRemovedGuardian(media, other, guardians) {
 
 // Joins the appointment's call when the component appears, and leaves it when the component goes.
 // With `takesOver` it replaces another guardian who is in the call.
-export function useCall({ id, type, roomName, guardians }, { takesOver }) {
+export function useCall({ id, childId, type, roomName, guardians }, { takesOver }) {
   const { user, store } = useSession();
   const [media] = useState(() => createCallMedia({ user, takesOver, video: type === 'video' }));
   const online = useOnline();
@@ -52,7 +52,7 @@ export function useCall({ id, type, roomName, guardians }, { takesOver }) {
     join();
     return media.leave;
   }, [join, media]);
-  useShareWhenCovered(id, call);
+  useShareWhenCovered(id, childId, call);
   useDropRemovedGuardian(media, call.other, guardians);
 
   const refusal = error && {

@@ -1,4 +1,4 @@
 import { create } from 'zustand';
 
-// { appointmentId, muted, cameraOn } of the call that goes on under the open screen, or null.
+// { appointmentId, childId, muted, cameraOn } of the call that goes on under the open screen, or null.
 export const useCoveredCall = create(() => null);

@@ -39,3 +39,9 @@ export function useNoteDrafts() {
   );
   return drafts;
 }
+
+// Gives a function that resolves to whether a child has an unsaved note.
+export function useHasNoteDraft() {
+  const { store } = useSession();
+  return async childId => Boolean(await readNoteDraft(store, childId));
+}

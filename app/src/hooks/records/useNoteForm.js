@@ -30,7 +30,7 @@ const isEmptyNote = ({ title, body, diagnosisSearch, diagnosisCode, vitals }) =>
 
 // `draft` is a loaded useNoteDraft: the form starts from it, and every change goes to it. `child`
 // is missing where the profile cannot be read, and then the age is unknown too.
-export function useNoteForm({ childId, child, appointmentId, draft, onSuccess }) {
+export function useNoteForm({ childId, child, appointmentId, date, draft, onSuccess }) {
   const today = useToday();
   const { lastTry, file, childName, ...saved } = draft.saved ?? {};
   const besideValues = useRef({ lastTry, file, childName: child?.fullName ?? childName });
@@ -39,7 +39,13 @@ export function useNoteForm({ childId, child, appointmentId, draft, onSuccess })
   const form = useRecordForm({
     childId,
     schema: noteForm,
-    defaultValues: { ...BLANK, keptFromFamily, ...saved, ...(appointmentId && { appointmentId }) },
+    defaultValues: {
+      ...BLANK,
+      keptFromFamily,
+      ...(date < today && { occurredOn: date }),
+      ...saved,
+      ...(appointmentId && { appointmentId }),
+    },
     firstFile: file,
     lastTry,
     onTry: attempt => keepDraft({ lastTry: attempt }),

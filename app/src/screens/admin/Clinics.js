@@ -5,6 +5,7 @@ import { ClinicSheet } from '../../components/admin/ClinicSheet';
 import { PracticeRows } from '../../components/admin/PracticeRows';
 import { Problems } from '../../components/admin/Problems';
 import { Button, EmptyState, ListRow, QueryState, RowGroup, Screen } from '../../components/common';
+import { NumbersButton } from '../../components/numbers/NumbersButton';
 import { useClinics } from '../../hooks/clinics/useClinics';
 
 export default function Clinics() {
@@ -14,6 +15,7 @@ export default function Clinics() {
     <Screen
       title="Clinics"
       subtitle="Where the practice sees its patients"
+      right={<NumbersButton />}
       footer={<Button label="Add a clinic" icon="add" onPress={() => setEdited({})} />}>
       <Problems />
       <ApprovalsPrompt />

@@ -15,7 +15,6 @@ import { FamilyAction } from '../../components/appointments/FamilyAction';
 import { JoinButton } from '../../components/appointments/JoinButton';
 import { WhereaboutsButton } from '../../components/appointments/WhereaboutsButton';
 import { AppointmentOptions, EarlierOffers } from '../../components/booking/AppointmentOptions';
-import { SiblingOffer } from '../../components/booking/SiblingOffer';
 import { Button, EmergencyLine, Notice, QueryState, Screen } from '../../components/common';
 import { usableData } from '../../components/common/QueryState';
 import { NotOnAppNotice } from '../../components/notices/NotOnAppNotice';
@@ -26,6 +25,7 @@ import { useSession } from '../../context/SessionContext';
 import { useAppointment } from '../../hooks/appointments/useAppointment';
 import { useNow } from '../../hooks/useNow';
 import { STRANDED_DISPLAY } from '../../utils/appointmentDisplay';
+import { t } from '../../utils/i18n';
 
 const MAIN_ACTIONS = ['check-in', 'arrive', 'start', 'complete'];
 const OTHER_ACTIONS = ['return', 'reopen', 'undo-check-in', 'no-show', 'reschedule', 'cancel'];
@@ -63,10 +63,14 @@ export default function AppointmentDetail({ route, navigation }) {
         {appointment => (
           <>
             {justBooked && appointment.status === 'booked' ? (
-              <>
-                <Notice role="status" tone="good" title="The visit is booked." />
-                <SiblingOffer appointment={appointment} />
-              </>
+              <Notice
+                role="status"
+                tone="good"
+                title={t('{{count}} visits are booked, one after the other.', {
+                  count: justBooked,
+                  defaultValue_one: 'The visit is booked.',
+                })}
+              />
             ) : null}
             <EarlierOffers appointment={appointment} />
             {isFamily && hasQueueCard(appointment, now) ? (

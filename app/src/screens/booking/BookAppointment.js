@@ -2,10 +2,11 @@ import { BookingFlow } from '../../components/booking/BookingFlow';
 import { EmptyState, QueryState, Screen } from '../../components/common';
 import { usableData } from '../../components/common/QueryState';
 import { useSession } from '../../context/SessionContext';
-import { useAppointment } from '../../hooks/appointments/useAppointment';
+import { useAppointment, useEachAppointment } from '../../hooks/appointments/useAppointment';
 import { useBookingDraft } from '../../hooks/booking/useBookingDraft';
 import { useDoctors } from '../../hooks/booking/useDoctors';
 import { useChildren } from '../../hooks/children/useChildren';
+import { useFollowUps } from '../../hooks/followUps/useFollowUps';
 
 // Shows the loading or error state until the flow's queries have data.
 function Pending({ title, queries }) {
@@ -19,13 +20,27 @@ function Pending({ title, queries }) {
 
 const areLoaded = queries => queries.every(query => usableData(query) !== undefined);
 
-function NewBooking({ params, navigation, ...flow }) {
+function NewBooking({ params, navigation, draft, changeDraft }) {
+  const { guardianId, childId, followUpId } = params;
   const isGuardian = useSession().user.role === 'guardian';
-  const queries = [useChildren(params.guardianId), useDoctors()];
+  const queries = [useChildren(guardianId), useDoctors()];
+  const followUps = useFollowUps(childId, { enabled: Boolean(childId && followUpId) });
+  if (followUps.isLoading) queries.push(followUps);
   if (!areLoaded(queries)) return <Pending title="Book a visit" queries={queries} />;
 
   const [children, doctors] = queries.map(query => query.data);
-  if (children.length > 0) return <BookingFlow {...flow} doctors={doctors} family={children} />;
+  if (children.length > 0) {
+    const { dueOn, purpose: dueFor = 'any' } =
+      followUps.data?.find(({ id }) => id === followUpId) ?? {};
+    const purpose = draft.answers.purpose ?? (dueFor === 'any' ? undefined : dueFor);
+    return (
+      <BookingFlow
+        {...{ guardianId, doctors, dueOn, changeDraft }}
+        family={children}
+        draft={{ ...draft, answers: { ...draft.answers, purpose } }}
+      />
+    );
+  }
 
   const add = {
     label: 'Add a child',
@@ -40,16 +55,23 @@ function NewBooking({ params, navigation, ...flow }) {
 }
 
 function Reschedule({ params, draft, changeDraft }) {
-  const queries = [useAppointment(params.appointmentId), useDoctors()];
+  const isDesk = useSession().user.role === 'staff';
+  const alongWith = useEachAppointment(params.alongWithId?.split('_') ?? []);
+  const queries = [useDoctors(), useAppointment(params.appointmentId), ...alongWith];
   if (!areLoaded(queries)) return <Pending title="Reschedule" queries={queries} />;
-  const [rescheduling, doctors] = queries.map(query => query.data);
+  const [doctors, ...moving] = queries.map(query => query.data);
   return (
-    <BookingFlow {...{ doctors, rescheduling, draft, changeDraft }} family={[rescheduling.child]} />
+    <BookingFlow
+      {...{ doctors, moving, draft, changeDraft }}
+      family={moving.map(({ child }) => child)}
+      guardianId={isDesk ? moving[0].guardian.id : undefined}
+    />
   );
 }
 
-// params: `appointmentId` to reschedule; else any of childId, doctorId, type, purpose, and startsAt
-// with its clinicId, and at the desk guardianId.
+// params: `appointmentId` to reschedule, and in `alongWithId` the visits that move too, joined by "_".
+// Else any of childId, doctorId, type, purpose, followUpId, and startsAt with its clinicId, and at
+// the desk guardianId.
 export default function BookAppointment({ route: { params = {} }, navigation }) {
   const Flow = params.appointmentId ? Reschedule : NewBooking;
   const [draft, changeDraft] = useBookingDraft(params);

@@ -1,12 +1,19 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useReducer, useRef } from 'react';
+import { useEffect, useReducer, useRef } from 'react';
 import { isInClinic } from '../../../../rules/visit-type.js';
+import { View } from 'react-native';
+import { NoteBesideCall } from '../../components/calls/NoteBesideCall';
 import { OpenCall } from '../../components/calls/OpenCall';
 import { EmergencyLine, EmptyState, Loading, QueryState, Screen } from '../../components/common';
 import { usableData } from '../../components/common/QueryState';
+import { useSession } from '../../context/SessionContext';
 import { useAppointment } from '../../hooks/appointments/useAppointment';
 import { useKeepScreenOn } from '../../hooks/calls/useKeepScreenOn';
 import { useOpenConversation } from '../../hooks/messages/useOpenConversation';
+import { useHasNoteDraft } from '../../hooks/records/useNoteDraft';
+import { useDeskWidth } from '../../hooks/useDeskWidth';
+import { useParamState } from '../../hooks/useParamState';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { toast } from '../../utils/toast';
 
 const NOT_OPEN_YET = 'This call is not open. It opens when the doctor starts the consult.';
@@ -33,10 +40,20 @@ function AppointmentCall({ appointmentId, navigation }) {
   const isOpen = Boolean(appointment?.roomOpen);
   const wasOpen = useRef(false);
 
-  const end = useCallback(
-    () => navigation.popTo('AppointmentDetail', { appointmentId }),
-    [navigation, appointmentId],
-  );
+  const isDoctor = useSession().user.role === 'doctor';
+  const isWide = useDeskWidth();
+  const hasNoteDraft = useHasNoteDraft();
+  const [panel, setPanel] = useParamState('panelId', [undefined, 'note']);
+  const hasNoteBeside = isDoctor && isWide && panel === 'note';
+  const openNoteEditor = () =>
+    navigation.navigate('NoteEditor', { childId: appointment.childId, appointmentId });
+
+  // A note that is being written beside the call stays open when the call ends.
+  const end = useStableCallback(async () => {
+    const isWriting = hasNoteBeside && (await hasNoteDraft(appointment.childId));
+    navigation.popTo('AppointmentDetail', { appointmentId });
+    if (isWriting) openNoteEditor();
+  });
 
   useEffect(() => {
     if (isOpen) wasOpen.current = true;
@@ -48,14 +65,20 @@ function AppointmentCall({ appointmentId, navigation }) {
   const message = () => openConversation(appointment);
   if (isOpen) {
     return (
-      <OpenCall
-        key={`${appointment.roomName}:${attempt.count}`}
-        takesOver={attempt.takesOver}
-        appointment={appointment}
-        onEnd={end}
-        onRejoin={rejoin}
-        onMessage={message}
-      />
+      <View className="flex-1 flex-row">
+        <OpenCall
+          key={`${appointment.roomName}:${attempt.count}`}
+          takesOver={attempt.takesOver}
+          appointment={appointment}
+          onEnd={end}
+          onRejoin={rejoin}
+          onMessage={message}
+          onAddNote={hasNoteBeside ? null : () => (isWide ? setPanel('note') : openNoteEditor())}
+        />
+        {hasNoteBeside ? (
+          <NoteBesideCall appointment={appointment} onClose={() => setPanel(undefined)} />
+        ) : null}
+      </View>
     );
   }
 

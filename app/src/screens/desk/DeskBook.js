@@ -4,8 +4,12 @@ import { DayBook } from '../../components/dayBook/DayBook';
 import { DaysOff } from '../../components/desk/DaysOff';
 import { Families } from '../../components/desk/Families';
 import { StrandedNotice } from '../../components/desk/StrandedNotice';
+import { OverdueFollowUps } from '../../components/followUps/OverdueFollowUps';
+import { NumbersButton } from '../../components/numbers/NumbersButton';
 import { HoursEditor } from '../../components/schedule/HoursEditor';
+import { useOverdueFollowUps } from '../../hooks/followUps/useFollowUps';
 import { useParamState } from '../../hooks/useParamState';
+import { t } from '../../utils/i18n';
 
 const VIEWS = [
   { value: 'families', label: 'Families' },
@@ -16,14 +20,16 @@ const VIEWS = [
 
 // The view and the open family are in the address, so a reload keeps them.
 export default function DeskBook({ route, navigation }) {
+  const overdue = useOverdueFollowUps();
+  const views = [...VIEWS, { value: 'overdue', label: t('Overdue'), count: overdue.data?.length }];
   const [view, setView] = useParamState(
     'viewId',
-    VIEWS.map(({ value }) => value),
+    views.map(({ value }) => value),
   );
   const [search, setSearch] = useState('');
   return (
-    <Screen title="Book" subtitle="Families, visits and hours" wide>
-      <Segments label="Desk task" options={VIEWS} value={view} onChange={setView} />
+    <Screen title="Book" subtitle="Families, visits and hours" right={<NumbersButton />} wide>
+      <Segments label="Desk task" options={views} value={view} onChange={setView} />
       {view === 'daysOff' ? <DaysOff /> : <StrandedNotice />}
       {view === 'families' ? (
         <Families
@@ -35,6 +41,7 @@ export default function DeskBook({ route, navigation }) {
       ) : null}
       {view === 'visits' ? <DayBook /> : null}
       {view === 'hours' ? <HoursEditor /> : null}
+      {view === 'overdue' ? <OverdueFollowUps query={overdue} /> : null}
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Button, EmptyState, Notice, Screen, Segments } from '../../components/common';
 import { usableData } from '../../components/common/QueryState';
+import { FollowUpButton, OpenFollowUps } from '../../components/followUps/FollowUpSheet';
 import { ChartAppointments } from '../../components/patients/ChartAppointments';
 import { UnsavedNotes } from '../../components/patients/UnsavedNotes';
 import { ChildCard } from '../../components/records/ChildCard';
@@ -19,7 +20,8 @@ const SECTIONS = [
   { value: 'visits', label: 'Visits' },
 ];
 
-function Profile({ childId }) {
+// `patient` is the child, if this doctor may write in the chart.
+function Profile({ childId, patient }) {
   const navigation = useNavigation();
   const { user } = useSession();
   const openConversation = useOpenConversation();
@@ -42,7 +44,9 @@ function Profile({ childId }) {
           onPress={() => navigation.navigate('WhoHasAccess', { childId })}
           className="grow"
         />
+        {patient ? <FollowUpButton child={patient} className="grow" /> : null}
       </View>
+      {patient ? <OpenFollowUps child={patient} /> : null}
     </ChildCard>
   );
 }
@@ -70,7 +74,7 @@ export default function PatientChart({ route, navigation }) {
 
   const header = (
     <>
-      <Profile childId={childId} />
+      <Profile childId={childId} patient={child} />
       <UnsavedNotes drafts={drafts} />
       <Segments
         label="Part of the chart"

@@ -1,4 +1,5 @@
 import { Screen } from '../../components/common';
+import { NotesDue } from '../../components/patients/NotesDue';
 import { PatientList } from '../../components/patients/PatientList';
 import { UnsavedNotes } from '../../components/patients/UnsavedNotes';
 import { useNoteDrafts } from '../../hooks/records/useNoteDraft';
@@ -8,7 +9,12 @@ export default function Patients({ navigation }) {
   return (
     <Screen title="Patients" subtitle="Children with a visit to you" wide scroll={false}>
       <PatientList
-        above={<UnsavedNotes drafts={useNoteDrafts()} />}
+        above={
+          <>
+            <UnsavedNotes drafts={useNoteDrafts()} />
+            <NotesDue />
+          </>
+        }
         columns={useDeskWidth() ? 2 : 1}
         empty="No patients yet. A child shows here once a visit with you is booked."
         onPick={child => navigation.navigate('PatientChart', { childId: child.id })}

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { Card, Notice, QueryState, Screen, StatusPill, Text } from '../../components/common';
+import { EarlierVersions } from '../../components/patients/EarlierVersions';
 import { ChildCard } from '../../components/records/ChildCard';
 import { EditRecord } from '../../components/records/EditRecord';
 import { PrintRecord } from '../../components/records/PrintButtons';
@@ -8,6 +9,7 @@ import { RemoveRecord } from '../../components/records/RemoveRecord';
 import { useSession } from '../../context/SessionContext';
 import { useRecord } from '../../hooks/records/useRecords';
 import {
+  formatAmendment,
   formatAuthorship,
   formatRecordDate,
   KEPT_DISPLAY,
@@ -22,6 +24,9 @@ function Heading({ record, isOwn }) {
       <View className="flex-row flex-wrap gap-2">
         <StatusPill label={label} icon={icon} tone={tone} />
         {record.keptFromFamily ? <StatusPill {...KEPT_DISPLAY} /> : null}
+        {record.amendedAt ? (
+          <StatusPill label={formatAmendment(record)} icon="history" tone="note" />
+        ) : null}
       </View>
       <View>
         <Text variant="heading" className="font-bold text-lg">
@@ -50,6 +55,9 @@ export default function RecordDetail({ route, navigation }) {
             <ChildCard childId={record.childId} />
             <Heading record={record} isOwn={record.authorId === user.id} />
             <RecordContent record={record} />
+            {record.amendedAt && user.role === 'doctor' ? (
+              <EarlierVersions record={record} />
+            ) : null}
             {record.authorId === user.id ? (
               <RemoveRecord
                 record={record}

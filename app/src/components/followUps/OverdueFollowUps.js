@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { formatDate, formatDay } from '../../../../rules/clinic-time.js';
+import { useToday } from '../../hooks/useToday';
+import { t } from '../../utils/i18n';
+import { Button, Card, EmptyState, QueryState, Text } from '../common';
+import { GuardianContacts } from '../guardians/GuardianContacts';
+import { RemoveFollowUp } from './RemoveFollowUp';
+
+function OverdueCard({ followUp }) {
+  const navigation = useNavigation();
+  const { id, child, guardian, doctorId, doctorName, dueOn } = followUp;
+  const due = t('Due back: {{day}}', { day: formatDay(dueOn, useToday()) });
+  const book = () =>
+    navigation.navigate('BookAppointment', {
+      guardianId: guardian.id,
+      childId: child.id,
+      doctorId,
+      followUpId: id,
+    });
+  return (
+    <Card className="flex-row flex-wrap items-center">
+      <View className="shrink grow basis-56">
+        <Text variant="strong">{child.fullName}</Text>
+        <Text variant="quiet">{t('Born {{date}}', { date: formatDate(child.dateOfBirth) })}</Text>
+        <Text variant="quiet">{[due, doctorName].filter(Boolean).join(' · ')}</Text>
+      </View>
+      <View className="shrink grow basis-56">
+        <GuardianContacts of={followUp} />
+      </View>
+      <Button
+        pill
+        label={t('Book')}
+        aria-label={t('Book for {{child}}', { child: child.fullName })}
+        onPress={book}
+      />
+      <RemoveFollowUp {...{ followUp, child }} />
+    </Card>
+  );
+}
+
+// `query` is a useOverdueFollowUps.
+export function OverdueFollowUps({ query }) {
+  const message = t('No child is overdue for a follow-up.');
+  return (
+    <QueryState query={query} empty={<EmptyState icon="event-repeat" message={message} />}>
+      {followUps => (
+        <>
+          {followUps.map(followUp => (
+            <OverdueCard key={followUp.id} followUp={followUp} />
+          ))}
+          {query.hasNextPage ? (
+            <Button
+              variant="link"
+              label={t('Show more')}
+              busy={query.isFetchingNextPage}
+              onPress={query.fetchNextPage}
+            />
+          ) : null}
+        </>
+      )}
+    </QueryState>
+  );
+}

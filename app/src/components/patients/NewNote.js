@@ -1,0 +1,107 @@
+import { useRef } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useChild } from '../../hooks/children/useChildren';
+import { useNoteDraft } from '../../hooks/records/useNoteDraft';
+import { useNoteForm } from '../../hooks/records/useNoteForm';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { toast } from '../../utils/toast';
+import { Button, confirmDiscard, Notice, RowGroup, Screen, Text } from '../common';
+import { ChildCard } from '../records/ChildCard';
+import { KeepFromFamily } from '../records/RecordFields';
+import { SaveFooter } from '../records/SaveFooter';
+import { NoteFields } from './NoteFields';
+
+const MAY_BE_SAVED =
+  'It was sent before, and may be in the chart. Saving corrects that entry. For another note, discard this one first.';
+
+function Readers({ control, isGone }) {
+  const isKept = useWatch({ control, name: 'keptFromFamily' });
+  const shared = isGone
+    ? 'The family will see this entry, unless it deleted the profile.'
+    : 'The family will see this entry once you save it.';
+  return (
+    <Text variant="quiet" className="text-center">
+      {isKept ? 'Only doctors will see this entry.' : shared}
+    </Text>
+  );
+}
+
+function NoteForm({ Frame, childId, appointmentId, date, childQuery, draft, onClose }) {
+  const child = childQuery.data;
+  const isGone = childQuery.error?.status === 404;
+  const scrollRef = useRef(null);
+  const form = useNoteForm({
+    childId,
+    child,
+    appointmentId,
+    date,
+    draft,
+    onSuccess() {
+      toast(isGone ? "Filed with the child's other records" : 'Saved to the chart');
+      leave();
+    },
+  });
+  // All else is in the draft, so leaving asks only about a file that the device could not keep.
+  const allowLeaving = useLeaveGuard(Boolean(form.file) && !form.file.keptAs);
+
+  function leave() {
+    allowLeaving();
+    onClose();
+  }
+
+  async function discard() {
+    if (!(await confirmDiscard('Discard this note?'))) return;
+    form.dropDraft();
+    leave();
+  }
+
+  const footer = (
+    <>
+      <Readers control={form.control} isGone={isGone} />
+      <SaveFooter form={form} icon="check" label="Save" />
+    </>
+  );
+  return (
+    <Frame
+      onClose={onClose}
+      title="Add note"
+      subtitle={child?.fullName ?? draft.saved?.childName}
+      scrollRef={scrollRef}
+      footer={footer}>
+      <ChildCard childId={childId} withCareFacts />
+      {isGone ? (
+        <Notice
+          tone="caution"
+          title="This profile was deleted, or merged with another."
+          message="You can still save this note. It is filed with the child's other records, which the clinic retains."
+        />
+      ) : null}
+      {draft.saved ? (
+        <Notice
+          icon="edit-note"
+          title="This is your unsaved draft."
+          message={draft.saved.lastTry && MAY_BE_SAVED}
+        />
+      ) : null}
+      <NoteFields form={form} scrollRef={scrollRef} />
+      <RowGroup>
+        <KeepFromFamily control={form.control} />
+      </RowGroup>
+      <Button variant="link" label="Discard note" disabled={form.busy} onPress={discard} />
+    </Frame>
+  );
+}
+
+// The editor of a new note. `Frame` is a Screen, or a panel that takes the same props and `onClose`.
+// A note about a visit has its `appointmentId`, and may have its `date`.
+export function NewNote(props) {
+  const { Frame, childId, onClose } = props;
+  const draft = useNoteDraft(childId);
+  const childQuery = useChild(childId);
+  // Who sees a new entry depends on the patient's age.
+  const awaitsChild = childQuery.isLoading && !childQuery.isFetched && !childQuery.failureCount;
+  const hasOpened = useRef(false);
+  hasOpened.current ||= draft.saved !== undefined && !awaitsChild;
+  if (!hasOpened.current) return <Frame title="Add note" onClose={onClose} />;
+  return <NoteForm {...props} {...{ childQuery, draft }} />;
+}
