@@ -169,7 +169,8 @@ test('a family edits the reason, asks for an earlier time, and takes it in one t
   await button(page, 'Keep the visit').click();
 
   await other.ok.post(`/appointments/${holder.id}/cancel`);
-  await expect(button(page, 'Take this time')).toBeVisible();
+  // One time was free already, and the other has just opened.
+  await expect(button(page, 'Take this time')).toHaveCount(2);
   await button(page, 'Back').click();
   await check(page, 'earlier-offer');
   await button(page, 'Take this time').click();

@@ -63,6 +63,7 @@ const ROWS = {
     [press('radio', '3:00 PM'), 'Confirm booking'],
   ],
   AppointmentDetail: ['Ear pain'],
+  ClinicNumbers: ['Median wait by hour'],
   Records: [NOTE, [press('radio', 'Leo Núñez'), 'No records yet']],
   RecordDetail: ['Open PDF'],
   UploadRecord: [CHILD],

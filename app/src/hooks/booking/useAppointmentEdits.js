@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { reasonForm } from '../../../../rules/schemas/booking.js';
 import { editAppointment } from '../../services/booking';
 import { queryKeys } from '../../services/queryKeys';
+import { useUploads } from '../files/useUploads';
 import { useAction } from '../useAction';
 import { useSchemaForm } from '../useSchemaForm';
 
