@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../utils/i18n';
 import { IconButton, Text } from '../common';
-import { FormScroll } from '../common/FormScroll';
+import { FormScroll } from '../common/keyboard';
 import { NewNote } from '../patients/NewNote';
 
 function Panel({ title, scrollRef, footer, onClose, children }) {

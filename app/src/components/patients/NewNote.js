@@ -5,7 +5,7 @@ import { useNoteDraft } from '../../hooks/records/useNoteDraft';
 import { useNoteForm } from '../../hooks/records/useNoteForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { toast } from '../../utils/toast';
-import { Button, confirmDiscard, Notice, RowGroup, Screen, Text } from '../common';
+import { Button, confirmDiscard, Notice, RowGroup, Text } from '../common';
 import { ChildCard } from '../records/ChildCard';
 import { KeepFromFamily } from '../records/RecordFields';
 import { SaveFooter } from '../records/SaveFooter';

@@ -2,7 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { ActionButton } from '../appointments/ActionButton';
 import { JoinButton } from '../appointments/JoinButton';
+import { VisitPhotosButton } from '../booking/VisitPhotos';
 import { Avatar, Button, Card } from '../common';
+import { CompleteWithFollowUp } from '../followUps/CompleteWithFollowUp';
 import { AppointmentSummary } from './AppointmentSummary';
 
 export function CurrentPatient({ entry }) {
@@ -23,6 +25,7 @@ export function CurrentPatient({ entry }) {
       </View>
       <View className="flex-row flex-wrap gap-2">
         {appointment.roomOpen ? <JoinButton appointment={appointment} {...pill} /> : null}
+        <VisitPhotosButton appointment={appointment} className="grow" />
         <Button
           label="Chart"
           icon="folder-shared"
@@ -36,6 +39,7 @@ export function CurrentPatient({ entry }) {
           {...pill}
         />
         <ActionButton appointment={appointment} action="return" {...pill} />
+        <CompleteWithFollowUp appointment={appointment} {...pill} />
       </View>
       <ActionButton appointment={appointment} action="complete" variant="main" />
     </Card>

@@ -1,4 +1,4 @@
-import { useQueries, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { fetchAppointment } from '../../services/appointments';
 import { queryKeys } from '../../services/queryKeys';
 
@@ -16,17 +16,11 @@ function newestListedCopy(queryClient, id) {
     .sort((one, other) => other.updatedAt - one.updatedAt)[0];
 }
 
-const appointmentQuery = id => ({
-  queryKey: queryKeys.appointments.detail(id),
-  queryFn: () => fetchAppointment(id),
-});
-
-export const useEachAppointment = ids => useQueries({ queries: ids.map(appointmentQuery) });
-
 export function useAppointment(id) {
   const queryClient = useQueryClient();
   return useQuery({
-    ...appointmentQuery(id),
+    queryKey: queryKeys.appointments.detail(id),
+    queryFn: () => fetchAppointment(id),
     initialData: () => newestListedCopy(queryClient, id)?.appointment,
     initialDataUpdatedAt: () => newestListedCopy(queryClient, id)?.updatedAt,
   });

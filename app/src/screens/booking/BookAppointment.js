@@ -2,7 +2,8 @@ import { BookingFlow } from '../../components/booking/BookingFlow';
 import { EmptyState, QueryState, Screen } from '../../components/common';
 import { usableData } from '../../components/common/QueryState';
 import { useSession } from '../../context/SessionContext';
-import { useAppointment, useEachAppointment } from '../../hooks/appointments/useAppointment';
+import { useAppointment } from '../../hooks/appointments/useAppointment';
+import { useAppointments } from '../../hooks/appointments/useAppointments';
 import { useBookingDraft } from '../../hooks/booking/useBookingDraft';
 import { useDoctors } from '../../hooks/booking/useDoctors';
 import { useChildren } from '../../hooks/children/useChildren';
@@ -56,15 +57,22 @@ function NewBooking({ params, navigation, draft, changeDraft }) {
 
 function Reschedule({ params, draft, changeDraft }) {
   const isDesk = useSession().user.role === 'staff';
-  const alongWith = useEachAppointment(params.alongWithId?.split('_') ?? []);
-  const queries = [useDoctors(), useAppointment(params.appointmentId), ...alongWith];
+  const visit = useAppointment(params.appointmentId);
+  const guardianId = isDesk ? visit.data?.guardian.id : undefined;
+  const upcoming = useAppointments(
+    { view: 'upcoming', guardianId },
+    { enabled: Boolean(visit.data) },
+  );
+  const alongWith = params.alongWithId?.split('_') ?? [];
+  const queries = [useDoctors(), visit, ...(alongWith.length > 0 ? [upcoming] : [])];
   if (!areLoaded(queries)) return <Pending title="Reschedule" queries={queries} />;
-  const [doctors, ...moving] = queries.map(query => query.data);
+
+  const [doctors, first, others = []] = queries.map(query => query.data);
+  const moving = [first, ...others.filter(({ id }) => alongWith.includes(id))];
   return (
     <BookingFlow
-      {...{ doctors, moving, draft, changeDraft }}
+      {...{ guardianId, doctors, moving, draft, changeDraft }}
       family={moving.map(({ child }) => child)}
-      guardianId={isDesk ? moving[0].guardian.id : undefined}
     />
   );
 }
