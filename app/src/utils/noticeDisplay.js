@@ -16,6 +16,7 @@ const DISPLAY = {
   access: { icon: 'people', tone: 'caution' },
   late: { icon: 'schedule', tone: 'caution' },
   earlier_slot: { icon: 'event-available', tone: 'note', lasting: true },
+  follow_up: { icon: 'event-repeat', tone: 'note', lasting: true },
   message: { icon: 'chat', tone: 'note', lasting: true },
   record: { icon: 'description', tone: 'note' },
 };
