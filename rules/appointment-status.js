@@ -149,8 +149,12 @@ const hadTimeToCome = ({ queue: { comeInAt, travelMinutes } }, now) =>
 const neverCame = (appointment, now) =>
   isAway(appointment) ?? hadTimeToCome(appointment, now) ?? overdue(appointment, now);
 
+// A visit whose doctor has left is the desk's to settle.
+const leftOver = (appointment, now) =>
+  appointment.doctorLeft ? null : fromEarlierDay('forbidden')(appointment, now);
+
 const leftOverOrNeverCame = (appointment, now) =>
-  isOver(appointment, now) ? null : neverCame(appointment, now);
+  appointment.doctorLeft || isOver(appointment, now) ? null : neverCame(appointment, now);
 
 export const waitingStatusOf = ({ type }) => (isInClinic(type) ? 'checked_in' : 'waiting');
 
@@ -191,7 +195,7 @@ const STEPS = [
   ['reopen',        'staff',    ['completed'],             'in_consult', [completedToday]],
   ['return',        'doctor',   ['in_consult'],            queued,       [onAppointmentDay]],
   ['no-show',       'doctor',   ['booked', 'waiting'],     'no_show',    [overdue]],
-  ['no-show',       'staff',    ['booked', 'waiting'],     'no_show',    [fromEarlierDay('forbidden')]],
+  ['no-show',       'staff',    ['booked', 'waiting'],     'no_show',    [leftOver]],
   ['no-show',       'doctor',   ['checked_in'],            'no_show',    [neverCame]],
   ['no-show',       'staff',    ['checked_in'],            'no_show',    [leftOverOrNeverCame]],
   ['hand-over',     'staff',    OPEN_STATUSES,             handedOver,   [onAppointmentDay]],

@@ -4,10 +4,9 @@
 import { MINUTE, minutesOf } from './calendar.js';
 import { instantAt, workingBlocksOn } from './hours.js';
 import { USUAL_SLOT_MINUTES } from './queue.js';
-import { isInClinic } from './visit-type.js';
 
 // A doctor who has seen nobody for this long has begun their break.
-const STILL_AT_WORK_MINUTES = 10;
+export const STILL_AT_WORK_MINUTES = 10;
 
 // The hours of a date, from a schedule of rules/hours.js, with their times in milliseconds.
 export const periodsOn = (schedule, date) =>
@@ -29,7 +28,7 @@ export const slotMinutesAt = (periods, instant) =>
   (periods.find(({ end }) => end > instant) ?? periods.at(-1))?.slotMinutes ?? USUAL_SLOT_MINUTES;
 
 // The appointment that the doctor is seeing or has only just finished, if any.
-function appointmentAtHand({ appointments, history }, now) {
+export function appointmentAtHand({ appointments, history }, now) {
   const since = now - STILL_AT_WORK_MINUTES * MINUTE;
   return (
     appointments.find(({ status }) => status === 'in_consult') ??
@@ -70,18 +69,6 @@ export const breakMinutesUntil = (periods, instant, now) =>
     .slice(1)
     .map(({ start }, index) => (start > now && start <= instant ? start - periods[index].end : 0))
     .reduce((total, length) => total + length / MINUTE, 0);
-
-// When the doctor's hours at other clinics before this appointment end; 0 if there are none, and
-// Infinity for a family that came after the doctor had moved on for the day.
-export function elsewhereUntil(periods, { clinicId, type, startsAt, enteredAt, arrivedAt }) {
-  const hereAt = Math.max(startsAt, isInClinic(type) ? (arrivedAt ?? enteredAt ?? 0) : 0);
-  // A walk-in may come before the doctor's hours at its clinic begin.
-  const own = periods.find(period => period.clinicId === clinicId && period.end > hereAt);
-  const latest = periods.findLast(period => period.start <= hereAt);
-  if (!own && latest && latest.clinicId !== clinicId) return Infinity;
-  const due = Math.max(hereAt, own?.start ?? 0);
-  return periods.findLast(period => period.clinicId !== clinicId && period.end <= due)?.end ?? 0;
-}
 
 // Whether a doctor can take a child who has no booking with them. One who stays after their hours can.
 export function worksToday(periods, clinicId, now) {

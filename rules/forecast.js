@@ -1,11 +1,12 @@
 // When each child of a doctor's day will be called. It replays the rest of the day many times, with
 // consults, arrivals and no-shows like the doctor's own. Inside, times are minutes from now.
-import { breakAt, breaksOf, elsewhereUntil, isSeenDuring } from './breaks.js';
+import { breakAt, breaksOf, isSeenDuring } from './breaks.js';
 import { MINUTE } from './calendar.js';
 import { normalQuantile } from './pace.js';
 import { dueAt, GRACE_MINUTES, inQueueOrder, isAway, isInConsult, slotMinutesOf } from './queue.js';
 import { isBackToBack } from './trips.js';
 import { isCall } from './visit-type.js';
+import { elsewhereUntil } from './whereabouts.js';
 
 const REPLAYS = 80;
 // A replay knows nothing of phone calls and other surprises, so its spread is too narrow.
@@ -101,7 +102,8 @@ function withSiblingsTogether(children, appointments) {
 }
 
 // The appointments as a replay needs them.
-function childrenOf(appointments, { periods }, pace, minutesTo) {
+function childrenOf(appointments, day, pace, now) {
+  const minutesTo = instant => (instant - now) / MINUTE;
   const taken = new Set();
   // One allocation, since each typed array of its own costs as much as several replays.
   const allCalls = new Float32Array(appointments.length * REPLAYS).fill(Infinity);
@@ -117,7 +119,7 @@ function childrenOf(appointments, { periods }, pace, minutesTo) {
       id: appointment.id,
       startsAt,
       calledAt: isInConsult(appointment) ? minutesTo(appointment.calledAt) : null,
-      readyAt: Math.max(journey.hereAt, minutesTo(elsewhereUntil(periods, appointment))),
+      readyAt: Math.max(journey.hereAt, minutesTo(elsewhereUntil(day, appointment, now))),
       dueAt: isExpected ? startsAt : minutesTo(dueAt(appointment)),
       arrivalAt: expectation?.arrivalAt,
       absence: (expectation ?? journey).absence,
@@ -221,7 +223,7 @@ export function forecastOf(day, pace, now) {
   const minutesTo = instant => (instant - now) / MINUTE;
   const booked = day.appointments.filter(one => one.status === 'booked' && !one.doctorAway);
   const open = [...inQueueOrder(day.appointments), ...booked];
-  const children = withSiblingsTogether(childrenOf(open, day, pace, minutesTo), open);
+  const children = withSiblingsTogether(childrenOf(open, day, pace, now), open);
   const current = children.find(child => child.calledAt !== null);
   const others = children.filter(child => child.calledAt === null);
   const start = {

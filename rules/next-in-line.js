@@ -1,12 +1,13 @@
 // Whom the doctor calls next. `day` is as in rules/breaks.js.
-import { breakAt, breaksOf, elsewhereUntil, isSeenDuring } from './breaks.js';
+import { breakAt, breaksOf, isSeenDuring } from './breaks.js';
 import { inQueueOrder, isAway, isInConsult } from './queue.js';
+import { elsewhereUntil } from './whereabouts.js';
 
 // Those whom Call next can call, in order. It passes over a family that is away, and one at a
-// clinic where the doctor has yet to go.
-export const callableOf = ({ appointments, periods }, now) =>
-  inQueueOrder(appointments).filter(
-    entry => !isInConsult(entry) && !isAway(entry) && elsewhereUntil(periods, entry) <= now,
+// site where the doctor is not.
+export const callableOf = (day, now) =>
+  inQueueOrder(day.appointments).filter(
+    entry => !isInConsult(entry) && !isAway(entry) && elsewhereUntil(day, entry, now) <= now,
   );
 
 // The family that is told "You're next": there is one only while the doctor is free and at work.

@@ -1,6 +1,7 @@
 // The order of a doctor's queue for one day, and how late it runs.
 import { QUEUED_STATUSES } from './appointment-status.js';
 import { MINUTE } from './calendar.js';
+import { isInClinic } from './visit-type.js';
 
 export const USUAL_SLOT_MINUTES = 15;
 export const QUEUE_ORDERS = ['arrival', 'booked'];
@@ -16,6 +17,13 @@ export const isInConsult = appointment => appointment.status === 'in_consult';
 // The family holds its place, and waits somewhere else.
 export const isAway = ({ status, travelMinutes, arrivedAt }) =>
   status === 'checked_in' && travelMinutes > 0 && !arrivedAt;
+
+// Whether the desk can tell the family in person. One whose doctor has gone may have gone too.
+export function isInBuilding(visit) {
+  if (!isInClinic(visit.type)) return false;
+  const isInWaitingRoom = visit.status === 'checked_in' && !isAway(visit) && !visit.doctorAway;
+  return isInWaitingRoom || isInConsult(visit);
+}
 
 // One that was handed over keeps its booked time, even where the new doctor has no slot for it.
 export const hasBookedTime = ({ scheduled, overbooked }) => scheduled || Boolean(overbooked);

@@ -1,9 +1,11 @@
 // What a family is told when its appointment is booked, moved or cancelled.
 import { sql } from 'kysely';
-import { QUEUED_STATUSES } from '../../rules/appointment-status.js';
-import { dateIn, HOUR } from '../../rules/calendar.js';
+import { isOver } from '../../rules/appointment-status.js';
+import { HOUR } from '../../rules/calendar.js';
 import { hasBookedTime } from '../../rules/queue.js';
+import { appointmentView } from '../appointments/view.js';
 import { bookingMailOptions, calendarMailOptions } from './calendar-mail.js';
+import { deskToCall } from './calls-to-make.js';
 import {
   aboutAppointment,
   recipientsOfAppointment,
@@ -14,8 +16,11 @@ import { mailOnly } from './mailing.js';
 import { noticesAbout, notify, withdrawNotices } from './notify.js';
 import { skipNeedlessReminder, withdrawReminder } from './reminders.js';
 
-// A visit is handed over on its day.
-const HAND_OVER_NOTICE_LIFE = 16 * HOUR;
+// For news that matters only on the day of the visit.
+const SAME_DAY_NOTICE_LIFE = 16 * HOUR;
+
+// Tidying up an earlier day's visit is nothing to phone about.
+const isStillOfUse = row => !isOver(appointmentView(row), Date.now());
 
 // All that still waits for one guardian about a child's visits. Reminders' keys have this shape too.
 export const withdrawAppointmentMails = (trx, childId, guardianId) =>
@@ -54,22 +59,22 @@ function rememberedSlot(kind, facts, earlier) {
 
 // `kind` is "moved", "handed_over" or "cancelled". The guardian who made the change gets only its mail.
 export async function tellOfChange(context, trx, kind, change) {
-  const { actor, appointment, before = appointment } = change;
+  const { actor, appointment, before } = change;
   await withdrawReminder(context, trx, before);
   if (kind === 'moved') await skipNeedlessReminder(context, trx, appointment);
 
   const byClinic = actor?.role !== 'guardian';
-  const isAhead = appointment.date >= dateIn(appointment.timezone, Date.now());
+  const isCurrent = [before, appointment].some(isStillOfUse);
+  const deskClinicId = byClinic && isCurrent ? deskToCall(change) : null;
   const isBooked = hasBookedTime(appointment);
-  const isQueued = QUEUED_STATUSES.includes(appointment.status);
   const news = {
     kind,
     ...aboutAppointment(appointment, { byClinic, previous: slotFactsOf(before) }),
-    // A walk-in is at the desk, and is in nobody's calendar.
-    mail: isBooked,
-    mailOptions: calendarMailOptions(context, appointment),
-    deskClinicId: byClinic && isBooked && isAhead && !isQueued ? appointment.clinicId : null,
-    ...(kind === 'handed_over' && { expiresAt: new Date(Date.now() + HAND_OVER_NOTICE_LIFE) }),
+    deskClinicId,
+    // A walk-in is in nobody's calendar, so one in the building needs no mail.
+    mail: isBooked || Boolean(deskClinicId),
+    ...(isBooked && { mailOptions: calendarMailOptions(context, appointment) }),
+    ...(kind === 'handed_over' && { expiresAt: new Date(Date.now() + SAME_DAY_NOTICE_LIFE) }),
   };
   const earlier = await noticesAbout(trx, 'change', appointment.id);
   await withdrawNotices(context, trx, earlier);
@@ -79,4 +84,16 @@ export async function tellOfChange(context, trx, kind, change) {
     noticeFacts: { previous: rememberedSlot(kind, news.facts, earlier) },
   });
   if (!byClinic && news.mail) await mailOnly(context, trx, { ...news, to: [actor.id] });
+}
+
+// A family that waits outside the building would otherwise go on waiting to be called.
+export async function tellOfLostPlace(context, trx, change) {
+  const deskClinicId = deskToCall(change);
+  if (!deskClinicId || !isStillOfUse(change.before)) return;
+  await notify(context, trx, {
+    kind: 'lost_place',
+    ...aboutAppointment(change.appointment),
+    deskClinicId,
+    expiresAt: new Date(Date.now() + SAME_DAY_NOTICE_LIFE),
+  });
 }

@@ -1,9 +1,11 @@
-// The desk's "To phone" list: changes to a visit that nothing else has brought to its family.
+// The desk's "To phone" list. One rule decides it: a family that is not in the building stays listed
+// until it has had the latest news of its visit.
 import { sql } from 'kysely';
 import { earliestToday, MINUTE } from '../../rules/calendar.js';
+import { isInBuilding } from '../../rules/queue.js';
 import { checkParty } from '../access/access.js';
 import { appointmentView, selectAppointments } from '../appointments/view.js';
-import { STRANDED_MAIL_DELAY } from './kinds/appointments.js';
+import { STRANDED_MAIL_DELAY } from './kinds/disruptions.js';
 import { KINDS } from './kinds/index.js';
 import { factsOf } from './notice-view.js';
 import { selectNotices } from './notices.js';
@@ -12,15 +14,19 @@ import { refreshNoticeLists } from './notify.js';
 // A mail that has not gone by then is stuck behind another.
 const MAIL_GOES_WITHIN = STRANDED_MAIL_DELAY + MINUTE;
 
+// Gives `notify`'s `deskClinicId` for a change by the clinic: the desk that lists it, if any.
+export const deskToCall = ({ appointment, before }) =>
+  isInBuilding(before) ? null : appointment.clinicId;
+
 // One guardian is enough. Mail counts while it is about to go and once it has, but not to an
-// address that only the desk has typed.
+// address that was never confirmed.
 const hasReachedFamily = () => sql`exists (
   select from notices sibling
   join users person on person.id = sibling.user_id
   left join mails on mails.key = sibling.mail_key
   where sibling.key = n.key and (
     sibling.seen_at is not null or sibling.phoned_at is not null
-    or ((person.email_proven_at is not null or person.password_hash is not null) and (
+    or (person.email_proven_at is not null and (
       mails.sent_at is not null
       or (mails.sealed is not null and not mails.has_failed
         and sibling.created_at > ${new Date(Date.now() - MAIL_GOES_WITHIN)})))))`;
@@ -29,9 +35,11 @@ const hasReachedFamily = () => sql`exists (
 const timesOf = ({ startsAt, previous }) =>
   [startsAt, previous?.startsAt ?? startsAt].map(time => +new Date(time));
 
-// A family that has turned up knows when to come, but not that its doctor is gone.
-const HAS_COME = ['checked_in', 'in_consult', 'completed'];
-const isStillNews = ({ kind }, { status }) => kind === 'stranded' || !HAS_COME.includes(status);
+// A family that comes in afterwards hears the news there.
+function hasComeSince({ createdAt }, row) {
+  if (['in_consult', 'completed'].includes(row.status)) return true;
+  return isInBuilding(row) && (row.arrivedAt ?? row.enteredAt) >= createdAt;
+}
 
 export async function listCallsToMake(db, clinicId) {
   const found = await selectNotices(db)
@@ -46,13 +54,13 @@ export async function listCallsToMake(db, clinicId) {
   const rows = await selectAppointments(db)
     .where(sql`a.id = any(${notices.map(notice => notice.appointmentId)})`)
     .execute();
-  const appointments = new Map(rows.map(row => [row.id, appointmentView(row)]));
+  const appointments = new Map(rows.map(row => [row.id, row]));
   return notices
-    .filter(notice => isStillNews(notice, appointments.get(notice.appointmentId)))
+    .filter(notice => !hasComeSince(notice, appointments.get(notice.appointmentId)))
     .sort((one, other) => Math.min(...timesOf(one.facts)) - Math.min(...timesOf(other.facts)))
     .map(notice => {
       const { id, appointmentId, kind, createdAt } = notice;
-      const appointment = appointments.get(appointmentId);
+      const appointment = appointmentView(appointments.get(appointmentId));
       const say = KINDS[kind].say(factsOf(notice));
       return {
         id,

@@ -1,19 +1,23 @@
 // What a family is told when its appointment loses its doctor, or gets them back.
-import { NOT_YET_SEEN } from '../../rules/appointment-status.js';
+import { NOT_YET_SEEN, QUEUED_STATUSES } from '../../rules/appointment-status.js';
 import { DAY } from '../../rules/calendar.js';
-import { hasBookedTime } from '../../rules/queue.js';
 import { appointmentView } from '../appointments/view.js';
 import { aboutAppointment } from './kinds/appointment-facts.js';
 import { noticesAbout, notify, withdrawNotices, withdrawSeries } from './notify.js';
 
-const tell = (context, trx, kind, appointment, noticeFacts) =>
-  notify(context, trx, {
+// With its doctor gone, no family is counted on to be in the building, so the desk lists each.
+function tell(context, trx, kind, appointment, noticeFacts) {
+  const { doctorLeft } = appointmentView(appointment);
+  const isQueued = QUEUED_STATUSES.includes(appointment.status);
+  return notify(context, trx, {
     kind,
-    ...aboutAppointment(appointment),
+    ...aboutAppointment(appointment, { doctorLeft, isQueued }),
     noticeFacts,
-    deskClinicId: hasBookedTime(appointment) ? appointment.clinicId : null,
+    mailOptions: () => ({ isUrgent: doctorLeft || isQueued }),
+    deskClinicId: appointment.clinicId,
     expiresAt: new Date(+appointment.endsAt + DAY),
   });
+}
 
 // `notices` say that it stood after an earlier loss. A family that missed those still believes in
 // that loss.

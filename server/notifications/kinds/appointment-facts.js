@@ -42,6 +42,8 @@ export const appointmentLines = (facts, named) => [
   `When: ${when(facts)}`,
 ];
 
+export const withPlace = (facts, named) => [...appointmentLines(facts, named), `Where: ${where(facts)}`];
+
 export const appointmentKind = {
   path: ({ appointmentId }) => links.appointment(appointmentId),
   fields: ({ doctorName, startsAt, timezone, previous }) => ({

@@ -3,14 +3,10 @@ import { formatTime } from '../../../rules/clinic-time.js';
 import { links } from '../../../rules/links.js';
 import { msg } from '../../../rules/text.js';
 import { isInClinic } from '../../../rules/visit-type.js';
-import { appointmentKind, appointmentLines, when, whenBefore, where } from './appointment-facts.js';
-
-// Long enough to undo a day that was blocked by a slip.
-export const STRANDED_MAIL_DELAY = 2 * MINUTE;
+import { appointmentKind, appointmentLines, when, whenBefore, where, withPlace } from './appointment-facts.js';
+import { disruptionKinds } from './disruptions.js';
 
 const base = { ...appointmentKind, toggle: 'visits' };
-
-const withPlace = (facts, named) => [...appointmentLines(facts, named), `Where: ${where(facts)}`];
 
 const siblingLines = ({ siblings, timezone }, named) =>
   siblings.map(({ childName: child, startsAt }) => {
@@ -150,37 +146,7 @@ export const appointmentKinds = {
     },
   },
 
-  stranded: {
-    ...base,
-    series: 'stranded',
-    title: ({ childName }) => `The visit for ${childName} needs a new time`,
-    text: facts =>
-      `${facts.doctorName} is not available on ${when(facts)}. Reschedule it, or call the clinic.`,
-    say: facts =>
-      `${facts.doctorName} cannot see ${facts.childName} on ${when(facts)}. Can we find another time?`,
-    mail: {
-      subject: () => 'Your visit needs a new time',
-      opening: () =>
-        'The doctor is not available for this visit. Please choose a new time in the app, or call the clinic, before you set off.',
-      details: appointmentLines,
-      delayMs: STRANDED_MAIL_DELAY,
-    },
-  },
-
-  // Only for a family that had learned that the visit was stranded.
-  restored: {
-    ...base,
-    series: 'stranded',
-    title: ({ childName }) => `The visit for ${childName} stands after all`,
-    text: facts => `${facts.doctorName} will see you on ${when(facts)}, as booked.`,
-    say: facts =>
-      `${facts.doctorName} can see ${facts.childName} on ${when(facts)} after all, as booked.`,
-    mail: {
-      subject: () => 'Your visit stands after all',
-      opening: () => 'The doctor is available again, so your visit goes ahead as booked.',
-      details: withPlace,
-    },
-  },
+  ...disruptionKinds,
 
   // For someone who has lost the child. It carries the CANCEL that silences their calendar's alarm.
   off_calendar: {
