@@ -97,7 +97,12 @@ test('a family that comes after the doctor has moved to another clinic is not ne
   assert.equal(waitsOf(dayWith('13:10'), at('13:15')).get(2).queue.isNext, true);
   assert.deepEqual(likelyTimes(dayWith('13:10'), '13:15'), [null, '13:15']);
   // One who came in time is still seen by a doctor who overruns.
-  const lastSeen = { clinicId: 'a', type: 'clinic', calledAt: at('12:58'), ...consults(1, 15, 15)[0] };
+  const lastSeen = {
+    clinicId: 'a',
+    type: 'clinic',
+    calledAt: at('12:58'),
+    ...consults(1, 15, 15)[0],
+  };
   const overrun = { ...dayWith('11:50'), history: [lastSeen] };
   assert.equal(waitsOf(overrun, at('13:15')).get(1).queue.isNext, true);
   assert.deepEqual(likelyTimes(dayWith('11:50'), '13:15'), [null, '13:15']);

@@ -6,14 +6,33 @@ import { callableOf } from './next-in-line.js';
 import { elsewhereUntil, hasDoctorLeft, latenessOf } from './whereabouts.js';
 
 const at = time => Date.parse(`2027-03-01T${time}:00Z`);
-const hours = (clinicId, start, end, rest) => ({ clinicId, start: at(start), end: at(end), ...rest });
+const hours = (clinicId, start, end, rest) => ({
+  clinicId,
+  start: at(start),
+  end: at(end),
+  ...rest,
+});
 
 function visitAt(clinicId, startsAt, rest) {
   const times = { startsAt, endsAt: startsAt + 15 * MINUTE, enteredAt: startsAt };
-  return { clinicId, status: 'checked_in', type: 'clinic', scheduled: true, position: 1, ...times, ...rest };
+  return {
+    clinicId,
+    status: 'checked_in',
+    type: 'clinic',
+    scheduled: true,
+    position: 1,
+    ...times,
+    ...rest,
+  };
 }
 
-const seen = (clinicId, time, rest) => ({ clinicId, type: 'clinic', calledAt: at(time), consultMinutes: 15, ...rest });
+const seen = (clinicId, time, rest) => ({
+  clinicId,
+  type: 'clinic',
+  calledAt: at(time),
+  consultMinutes: 15,
+  ...rest,
+});
 const TWO_SITES = [hours('a', '09:00', '12:00'), hours('b', '13:00', '17:00')];
 const SICK = [hours('a', '09:00', '12:00', { precedesTimeOff: true, endsInTimeOff: true })];
 const away = { travelMinutes: 20 };
@@ -44,20 +63,30 @@ for (const [what, periods, time, visit, history, expected] of [
 
 test('a child at a site that the doctor returns to waits for that', () => {
   const waiting = visitAt('a', at('11:30'));
-  const day = { periods: [...TWO_SITES, hours('a', '18:00', '19:00')], history: [], appointments: [waiting] };
+  const day = {
+    periods: [...TWO_SITES, hours('a', '18:00', '19:00')],
+    history: [],
+    appointments: [waiting],
+  };
   assert.equal(hasDoctorLeft(day, waiting, at('14:00')), false);
   assert.equal(elsewhereUntil(day, waiting, at('14:00')), at('17:00'));
 });
 
 test('children left at the morning site change neither the calls nor the lateness of the afternoon', () => {
   const minuteOf = (from, length) => fc.nat(length).map(minutes => at(from) + minutes * MINUTE);
-  const visits = (clinicId, from) => fc.array(minuteOf(from, 165).map(time => visitAt(clinicId, time)));
-  const property = fc.property(visits('a', '09:00'), visits('b', '13:00'), minuteOf('13:00', 240), (morning, afternoon, now) => {
-    const outcomeWith = appointments => {
-      const day = { periods: TWO_SITES, history: [], appointments };
-      return [callableOf(day, now), latenessOf(day, now)];
-    };
-    assert.deepEqual(outcomeWith([...morning, ...afternoon]), outcomeWith(afternoon));
-  });
+  const visits = (clinicId, from) =>
+    fc.array(minuteOf(from, 165).map(time => visitAt(clinicId, time)));
+  const property = fc.property(
+    visits('a', '09:00'),
+    visits('b', '13:00'),
+    minuteOf('13:00', 240),
+    (morning, afternoon, now) => {
+      const outcomeWith = appointments => {
+        const day = { periods: TWO_SITES, history: [], appointments };
+        return [callableOf(day, now), latenessOf(day, now)];
+      };
+      assert.deepEqual(outcomeWith([...morning, ...afternoon]), outcomeWith(afternoon));
+    },
+  );
   fc.assert(property, { seed: 21 });
 });

@@ -37,8 +37,8 @@ async function prepare(source) {
   return { mime, ...(await prepareImage(source, mime)) };
 }
 
-const register = (db, actor, file) =>
-  db.transaction().execute(async trx => {
+const register = (transaction, actor, file) =>
+  transaction(async trx => {
     const { bytes } = await trx
       .insertInto('fileUsage')
       .values({ uploaderId: actor.id, bytes: file.size })
@@ -63,7 +63,7 @@ const register = (db, actor, file) =>
 
 // `write(target)` puts the uploaded bytes at that path. After a crash the upload's folder remains,
 // which lets the sweep find a stored file that never got its row.
-export async function storeFile({ db, settings }, actor, write) {
+export async function storeFile({ transaction, settings }, actor, write) {
   const key = randomUUID();
   const folder = await newUploadFolder(settings.DATA_DIR, key);
   try {
@@ -71,7 +71,7 @@ export async function storeFile({ db, settings }, actor, write) {
     await write(source);
     const { contentPath, thumbnailPath, ...file } = await prepare(source);
     await moveIntoStore(settings.DATA_DIR, key, { contentPath, thumbnailPath });
-    await register(db, actor, { key, ...file });
+    await register(transaction, actor, { key, ...file });
     return { fileKey: key, ...file };
   } catch (error) {
     await removeFromStore(settings.DATA_DIR, key);

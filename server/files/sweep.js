@@ -5,8 +5,8 @@ import { isHeld } from './attachments.js';
 import { removeFromStore, removeUploadFolder, uploadFolders } from './disk.js';
 
 // One file a transaction, so that no request waits long behind the sweep.
-const reviewNextFile = ({ db, settings }) =>
-  db.transaction().execute(async trx => {
+const reviewNextFile = ({ transaction, settings }) =>
+  transaction(async trx => {
     const file = await trx
       .selectFrom('files')
       .select(['key', 'uploaderId', 'size'])

@@ -122,4 +122,5 @@ export const correctContact = (context, actor, guardianId, { phone, ...fields })
       phone: readPhone(phone, context.settings),
     });
     await audit(trx, actor, 'guardian.contact_corrected', { subjectId: guardianId });
+    await trx.publish('account.changed', { userId: guardianId });
   });

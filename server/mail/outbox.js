@@ -39,7 +39,9 @@ export function storeMail(trx, mail) {
 // Keeps a mail from going out, if it has not yet. Gives whether its recipient may have it anyway.
 export const withdrawMail = batchedOn(async (trx, keys) => {
   const { rows } = await sql`
-    update mails set sealed = null where key = any(${keys}) returning key, tries`.execute(trx);
+    update mails set sealed = null
+    where key = any(array(select key from mails where key = any(${keys}) order by key for update))
+    returning key, tries`.execute(trx);
   return new Map(rows.map(({ key, tries }) => [key, tries > 0]));
 });
 
@@ -99,10 +101,16 @@ export async function claimDueMails(db, { limit, lowestPriority = PRIORITY.bulk,
 const update = (db, { key }, columns) =>
   db.updateTable('mails').set(columns).where('key', '=', key).execute();
 
+// A mail that a transaction holds is marked by itself afterwards. So this never waits for one row
+// while it holds another, and cannot deadlock.
 export async function markAllSent(db, keys) {
-  await sql`update mails set sealed = null, sent_at = ${inMs(0)} where key = any(${keys})`.execute(
-    db,
-  );
+  const sentAt = inMs(0);
+  const { rows } = await sql`
+    update mails set sealed = null, sent_at = ${sentAt}
+    where key = any(array(select key from mails where key = any(${keys}) for update skip locked))
+    returning key`.execute(db);
+  const held = keys.filter(key => !rows.some(row => row.key === key));
+  for (const key of held) await update(db, { key }, { sealed: null, sentAt });
 }
 
 export const giveUp = (db, mail) => update(db, mail, { sealed: null });

@@ -4,6 +4,7 @@ import { isOver } from '../../rules/appointment-status.js';
 import { HOUR } from '../../rules/calendar.js';
 import { hasBookedTime } from '../../rules/queue.js';
 import { appointmentView } from '../appointments/view.js';
+import { withdrawMail } from '../mail/outbox.js';
 import { bookingMailOptions, calendarMailOptions } from './calendar-mail.js';
 import { deskToCall } from './calls-to-make.js';
 import {
@@ -23,13 +24,16 @@ const SAME_DAY_NOTICE_LIFE = 16 * HOUR;
 const isStillOfUse = row => !isOver(appointmentView(row), Date.now());
 
 // All that still waits for one guardian about a child's visits. Reminders' keys have this shape too.
-export const withdrawAppointmentMails = (trx, childId, guardianId) =>
-  sql`update mails set sealed = null
+export async function withdrawAppointmentMails(trx, childId, guardianId) {
+  const { rows } = await sql`
+    select key from mails
     where sealed is not null and split_part(key, ':', 4) = ${guardianId}
       and exists (select from appointments a where child_id = ${childId} and (
         split_part(key, ':', 2) = a.id::text or starts_with(key, 'visit:' || booked_with || ':0:')))`.execute(
     trx,
   );
+  await Promise.all(rows.map(({ key }) => withdrawMail(trx, key)));
+}
 
 // Visits that were booked `together` give each guardian one mail, about their own children only.
 export async function tellOfBooking(context, trx, { appointment, together = [appointment] }) {

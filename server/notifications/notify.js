@@ -28,8 +28,11 @@ const loadByKey = batchedOn(async (trx, keys) => {
 
 const insertNotice = batchedInsert('notices');
 
+// Rows are locked in one order everywhere, so that two withdrawals do not wait for each other.
 const deleteNotice = batchedOn(async (trx, ids) => {
-  await sql`delete from notices where id = any(${ids})`.execute(trx);
+  await sql`
+    delete from notices where id = any(array(
+      select id from notices where id = any(${ids}) order by id for update))`.execute(trx);
 });
 
 // Everyone's notices of a series about an appointment, conversation, record or child.

@@ -3,6 +3,7 @@ import { after, beforeEach, test } from 'node:test';
 import { at, book, slotStarts } from '../testing/booking.js';
 import { assertRefused } from '../testing/client.js';
 import { MONDAY_MORNING, startPractice } from '../testing/practice.js';
+import { act, noticeKindsOf, runTurnJobs } from '../testing/queue.js';
 
 const practice = await startPractice();
 after(practice.stop);
@@ -152,6 +153,42 @@ test('each desk sees, hears of and adds to only its own part of the queue', asyn
   );
   assert.equal((await morning.family.ok.get(`/appointments/${morning.id}`)).queue.position, 1);
   assert.equal((await doctor.ok.post(`/doctors/${doctor.id}/queue/call-next`)).id, morning.id);
+});
+
+test("children left waiting at the morning site are that desk's, and no part of the afternoon", async () => {
+  const { own, doctor, ownDesk, farDesk } = await twoSites('America/New_York');
+  const [handed, moved, missed, afternoon] = await Promise.all(
+    ['10:30', '11:00', '11:30', '13:00'].map(time => booked(doctor, at(time, TODAY))),
+  );
+  practice.clock.set(at('11:00', TODAY));
+  for (const visit of [handed, moved, missed]) await act(ownDesk, 'check-in', visit);
+  practice.clock.set(at('13:00', TODAY));
+  await runTurnJobs(practice.context);
+  assert.deepEqual(await noticeKindsOf(afternoon.family), []);
+  const { lateMinutes, queue } = await act(farDesk, 'check-in', afternoon);
+  assert.deepEqual([lateMinutes, queue.isNext], [0, true]);
+  assert.equal((await doctor.ok.post(`/doctors/${doctor.id}/queue/call-next`)).id, afternoon.id);
+
+  const toPhone = async desk => (await desk.ok.get('/calls-to-make')).items;
+  assert.deepEqual(
+    (await toPhone(ownDesk)).map(({ appointment }) => [appointment.id, appointment.doctorLeft]),
+    [handed, moved, missed].map(({ id }) => [id, true]),
+  );
+  assert.deepEqual(await toPhone(farDesk), []);
+  const { id: doctorId } = await practice.addDoctor({ clinic: own });
+  const settled = [
+    await ownDesk.ok.post(`/appointments/${handed.id}/hand-over`, { doctorId }),
+    await ownDesk.ok.post(`/appointments/${moved.id}/reschedule`, { startsAt: at('09:00') }),
+    await act(ownDesk, 'no-show', missed),
+  ];
+  assert.deepEqual(
+    settled.map(({ status, stranded }) => [status, stranded]),
+    [
+      ['checked_in', false],
+      ['booked', false],
+      ['no_show', false],
+    ],
+  );
 });
 
 test('hours that move to another site strand their visits, which can then follow them', async () => {

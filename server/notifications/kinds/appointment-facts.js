@@ -42,7 +42,10 @@ export const appointmentLines = (facts, named) => [
   `When: ${when(facts)}`,
 ];
 
-export const withPlace = (facts, named) => [...appointmentLines(facts, named), `Where: ${where(facts)}`];
+export const withPlace = (facts, named) => [
+  ...appointmentLines(facts, named),
+  `Where: ${where(facts)}`,
+];
 
 export const appointmentKind = {
   path: ({ appointmentId }) => links.appointment(appointmentId),

@@ -3,7 +3,14 @@ import { formatTime } from '../../../rules/clinic-time.js';
 import { links } from '../../../rules/links.js';
 import { msg } from '../../../rules/text.js';
 import { isInClinic } from '../../../rules/visit-type.js';
-import { appointmentKind, appointmentLines, when, whenBefore, where, withPlace } from './appointment-facts.js';
+import {
+  appointmentKind,
+  appointmentLines,
+  when,
+  whenBefore,
+  where,
+  withPlace,
+} from './appointment-facts.js';
 import { disruptionKinds } from './disruptions.js';
 
 const base = { ...appointmentKind, toggle: 'visits' };

@@ -1,7 +1,13 @@
 // News that a visit cannot go ahead as the family thinks, or can again.
 import { MINUTE } from '../../../rules/calendar.js';
 import { msg } from '../../../rules/text.js';
-import { appointmentKind, appointmentLines, peopleLines, when, withPlace } from './appointment-facts.js';
+import {
+  appointmentKind,
+  appointmentLines,
+  peopleLines,
+  when,
+  withPlace,
+} from './appointment-facts.js';
 
 // Long enough to undo a slip, such as a day that was blocked by mistake.
 export const STRANDED_MAIL_DELAY = 2 * MINUTE;
@@ -23,17 +29,26 @@ export const disruptionKinds = {
         : `The visit for ${facts.childName} needs a new time`,
     text: facts =>
       facts.doctorLeft
-        ? msg('Please call the clinic or ask at the front desk. They will find {{child}} another doctor or a new time.', namesIn(facts))
+        ? msg(
+            'Please call the clinic or ask at the front desk. They will find {{child}} another doctor or a new time.',
+            namesIn(facts),
+          )
         : `${facts.doctorName} is not available on ${when(facts)}. Reschedule it, or call the clinic.`,
     say: facts =>
       facts.doctorLeft
-        ? msg('{{doctor}} has left and cannot see {{child}}. Can we find you another doctor or a new time?', namesIn(facts))
+        ? msg(
+            '{{doctor}} has left and cannot see {{child}}. Can we find you another doctor or a new time?',
+            namesIn(facts),
+          )
         : `${facts.doctorName} cannot see ${facts.childName} on ${when(facts)}. Can we find another time?`,
     mail: {
-      subject: ({ doctorLeft }) => (doctorLeft ? msg('The doctor has left') : 'Your visit needs a new time'),
+      subject: ({ doctorLeft }) =>
+        doctorLeft ? msg('The doctor has left') : 'Your visit needs a new time',
       opening: ({ doctorLeft }) =>
         doctorLeft
-          ? msg('The doctor has left and cannot see your child. Please call the clinic or ask at the front desk for another doctor or a new time.')
+          ? msg(
+              'The doctor has left and cannot see your child. Please call the clinic or ask at the front desk for another doctor or a new time.',
+            )
           : 'The doctor is not available for this visit. Please choose a new time in the app, or call the clinic, before you set off.',
       details: appointmentLines,
       delayMs: STRANDED_MAIL_DELAY,
@@ -45,9 +60,14 @@ export const disruptionKinds = {
     ...base,
     series: 'stranded',
     title: ({ childName }) => `The visit for ${childName} stands after all`,
-    text: facts => facts.isQueued ? stillInLine(facts) : `${facts.doctorName} will see you on ${when(facts)}, as booked.`,
-    say: facts => facts.isQueued ? stillInLine(facts) :
-      `${facts.doctorName} can see ${facts.childName} on ${when(facts)} after all, as booked.`,
+    text: facts =>
+      facts.isQueued
+        ? stillInLine(facts)
+        : `${facts.doctorName} will see you on ${when(facts)}, as booked.`,
+    say: facts =>
+      facts.isQueued
+        ? stillInLine(facts)
+        : `${facts.doctorName} can see ${facts.childName} on ${when(facts)} after all, as booked.`,
     mail: {
       subject: () => 'Your visit stands after all',
       opening: () => 'The doctor is available again, so your visit goes ahead as booked.',
@@ -61,10 +81,17 @@ export const disruptionKinds = {
     series: 'place',
     title: facts => msg('{{child}} is no longer in line', namesIn(facts)),
     text: () => msg('If you still need this visit, please call the clinic.'),
-    say: facts => msg('{{child}} is no longer in line for {{doctor}}. Do you still need this visit?', namesIn(facts)),
+    say: facts =>
+      msg(
+        '{{child}} is no longer in line for {{doctor}}. Do you still need this visit?',
+        namesIn(facts),
+      ),
     mail: {
       subject: () => msg('You are no longer in line'),
-      opening: () => msg('Your child is no longer in line. If you still need this visit, please call the clinic.'),
+      opening: () =>
+        msg(
+          'Your child is no longer in line. If you still need this visit, please call the clinic.',
+        ),
       details: peopleLines,
       delayMs: STRANDED_MAIL_DELAY,
     },
