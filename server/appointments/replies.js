@@ -41,6 +41,7 @@ export const appointmentReply = z
     wantsEarlier: z.boolean().describe('The family is told when an earlier time opens.'),
     status: appointmentStatus,
     stranded: z.boolean().describe('Its doctor no longer works at this time.'),
+    doctorLeft: z.boolean().describe('It was stranded while its family was waiting or due.'),
     roomName: textOrNull,
     roomOpen: z.boolean(),
     cancelledAt: instant.nullable(),

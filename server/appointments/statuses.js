@@ -5,8 +5,8 @@ import { QUEUED_STATUSES } from '../../rules/appointment-status.js';
 export const hasStatus = statuses =>
   sql`a.status in (${sql.join(statuses.map(status => sql.lit(status)))})`;
 
-// Its doctor has dropped the hours, has left the clinic, or no longer offers its type.
-export const doctorIsAway = sql`(a.stranded or not exists (
+// Its doctor has dropped the hours, has gone for the day or for good, or no longer offers its type.
+export const doctorIsAway = sql`(a.stranded or a.doctor_left or not exists (
   select from users
   where id = a.doctor_id and role = 'doctor' and active
     and (a.type = any(consult_types) or not (a.scheduled or a.overbooked))

@@ -39,6 +39,8 @@ export const selectAppointments = db =>
     ])
     .where('child.deletedAt', 'is', null);
 
+const isStranded = row => row.doctorAway && NOT_YET_SEEN.includes(row.status);
+
 export const appointmentView = row => ({
   id: row.id,
   childId: row.childId,
@@ -54,7 +56,8 @@ export const appointmentView = row => ({
   purpose: row.purpose,
   wantsEarlier: row.status === 'booked' && Boolean(row.wantsEarlierSince),
   status: row.status,
-  stranded: row.doctorAway && NOT_YET_SEEN.includes(row.status),
+  stranded: isStranded(row),
+  doctorLeft: isStranded(row) && (row.doctorLeft || row.status !== 'booked'),
   roomName: row.roomName,
   roomOpen: isRoomOpen(row),
   cancelledAt: row.cancelledAt,

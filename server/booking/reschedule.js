@@ -51,6 +51,7 @@ export async function moveAppointments(trx, actor, rows, wanted, changes = {}) {
       scheduled: true,
       overbooked: false,
       stranded: false,
+      doctorLeft: false,
       joinsAt: null,
       checkInKey: null,
       timesMoved: before.timesMoved + 1,

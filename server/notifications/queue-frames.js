@@ -25,8 +25,8 @@ function sharesByGuardian({ queue, appointments }, alsoTold, hasNews) {
   }
   for (const guardianId of alsoTold) shareOf(guardianId);
   for (const { appointment } of queue.entries) {
-    const { id: appointmentId, status, stranded, forecast } = appointment;
-    const entry = { appointmentId, status, ...appointment.queue, stranded, forecast };
+    const { id: appointmentId, status, stranded, doctorLeft, forecast } = appointment;
+    const entry = { appointmentId, status, ...appointment.queue, stranded, doctorLeft, forecast };
     for (const guardianId of guardiansOf.get(appointmentId))
       shareOf(guardianId).entries.push(entry);
   }

@@ -1,7 +1,6 @@
-import { HOUR } from '../../rules/calendar.js';
 import { guardianIdsColumn } from '../access/guardians.js';
 import { hasCallType } from '../appointments/statuses.js';
-import { doctorOf, selectQueued } from '../queue/day.js';
+import { doctorOf, selectExpected, selectQueued } from '../queue/day.js';
 import { FORECAST_HORIZON } from './queue-frames.js';
 import { catchUpOnTurns } from './turn-news.js';
 
@@ -13,19 +12,9 @@ async function reportOnline({ db, online }) {
   online.report(calls.map(call => ({ ...call, doctor: doctorOf(call) })));
 }
 
-// Those whose forecast moves with the clock: due soon, or overdue.
-const selectExpected = db =>
-  db
-    .selectFrom('clinics')
-    .innerJoin('appointments as a', 'a.clinicId', 'clinics.id')
-    .select(['a.doctorId', 'a.clinicId', 'timezone'])
-    .where('a.status', '=', 'booked')
-    .where('a.startsAt', '>', new Date(Date.now() - HOUR))
-    .where('a.startsAt', '<', new Date(Date.now() + FORECAST_HORIZON));
-
 // Lateness grows and forecasts move with nobody touching the queue.
 export async function refreshQueues({ db, pushQueue }) {
-  for (const row of await selectQueued(db).union(selectExpected(db)).execute()) {
+  for (const row of await selectQueued(db).union(selectExpected(db, FORECAST_HORIZON)).execute()) {
     await pushQueue(doctorOf(row));
   }
 }

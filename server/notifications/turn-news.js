@@ -1,9 +1,9 @@
 // Keeps the notices that follow from a doctor's queue in step with it.
 import { breakMinutesUntil } from '../../rules/breaks.js';
 import { HOUR } from '../../rules/calendar.js';
-import { inQueueOrder, lateMinutesOf } from '../../rules/queue.js';
 import { tripOf } from '../../rules/trips.js';
 import { lateStepOf, turnsOf } from '../../rules/turns.js';
+import { hasDoctorLeft, latenessOf } from '../../rules/whereabouts.js';
 import { travelersOf } from '../appointments/trips.js';
 import { lockUsers } from '../clinics/doctors.js';
 import { loadDay } from '../queue/day.js';
@@ -29,12 +29,12 @@ const isToldForSibling = ({ row }, delays) =>
 
 // Each notice that is true now, as `{ kind, row, minutes? }`.
 function trueNews(day, now) {
-  const lateMinutes = lateMinutesOf(inQueueOrder(day.appointments), now);
+  const lateMinutes = latenessOf(day, now);
   const turns = turnsOf(day, now).map(([kind, row]) => ({ kind, row }));
   const delays = day.appointments.flatMap(row => {
     const caughtUp = breakMinutesUntil(day.periods, row.startsAt, now);
     const minutes = lateStepOf(row, lateMinutes - caughtUp, now);
-    return minutes > 0 ? { kind: 'late', row, minutes } : [];
+    return minutes > 0 && !hasDoctorLeft(day, row, now) ? { kind: 'late', row, minutes } : [];
   });
   return [...turns, ...delays.filter(delay => !isToldForSibling(delay, delays))];
 }

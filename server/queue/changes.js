@@ -9,9 +9,24 @@ function isOfToday({ date, startsAt, timezone }) {
   return date === today || (date < today && startsAt > carriedOverSince(Date.now()));
 }
 
+// Each of today's queues that these changes touch, once, with the guardians concerned.
+function queuesOf(changes) {
+  const versions = changes.flatMap(({ before, appointment }) => [
+    before ?? appointment,
+    appointment,
+  ]);
+  const queues = new Map();
+  for (const row of versions.filter(isOfToday)) {
+    const key = `${row.doctorId} ${row.clinicId}`;
+    const guardianIds = new Set([...(queues.get(key)?.guardianIds ?? []), ...row.guardianIds]);
+    queues.set(key, { doctor: doctorOf(row), guardianIds: [...guardianIds] });
+  }
+  return queues.values();
+}
+
 // Every change to an appointment passes through here. `action` reads like "booked" or "cancelled";
 // `actor` is null when the clock made the change. `appointment` is a row of `selectAppointments`,
-// and so is `before`, which a move gives too. The caller holds the lock of each one's doctor.
+// and so is `before`, which a step or a move gives too. The caller holds the lock of each one's doctor.
 // Changes that were made together are all announced before any turn is worked out.
 export async function recordChange(trx, ...changes) {
   for (const change of changes) {
@@ -19,12 +34,9 @@ export async function recordChange(trx, ...changes) {
     await audit(trx, change.actor, `appointment.${change.action}`, { childId, subjectId: id });
     await trx.publish('appointment.changed', change);
   }
-  for (const { action, appointment, before } of changes) {
-    const versions = before ? [before, appointment] : [appointment];
-    for (const doctor of versions.filter(isOfToday).map(doctorOf)) {
-      // A new booking takes nobody's turn.
-      if (action !== 'booked') await updateTurns(trx, doctor);
-      await trx.publish('queue.changed', { doctor, guardianIds: appointment.guardianIds });
-    }
+  for (const { doctor, guardianIds } of queuesOf(changes)) {
+    // A new booking takes nobody's turn.
+    if (changes.some(({ action }) => action !== 'booked')) await updateTurns(trx, doctor);
+    await trx.publish('queue.changed', { doctor, guardianIds });
   }
 }

@@ -6,7 +6,7 @@ import {
   QUEUED_STATUSES,
 } from '../../rules/appointment-status.js';
 import { periodsOn } from '../../rules/breaks.js';
-import { dateIn, earliestToday, weekdayOf } from '../../rules/calendar.js';
+import { dateIn, earliestToday, HOUR, weekdayOf } from '../../rules/calendar.js';
 import { instantAt } from '../../rules/hours.js';
 import { RECENT_APPOINTMENTS } from '../../rules/pace.js';
 import { belongsToDay, hasStatus } from '../appointments/statuses.js';
@@ -29,6 +29,16 @@ export const selectQueued = db =>
     .select(['a.doctorId', 'a.clinicId', 'timezone'])
     .where(hasStatus(QUEUED_STATUSES))
     .where('a.date', '>=', earliestToday(Date.now()));
+
+// Likewise, the booked visits that are overdue or start within this many milliseconds.
+export const selectExpected = (db, within) =>
+  db
+    .selectFrom('clinics')
+    .innerJoin('appointments as a', 'a.clinicId', 'clinics.id')
+    .select(['a.doctorId', 'a.clinicId', 'timezone'])
+    .where('a.status', '=', 'booked')
+    .where('a.startsAt', '>', new Date(Date.now() - 2 * HOUR))
+    .where('a.startsAt', '<', new Date(Date.now() + within));
 
 // The visits of a doctor's day that someone may still act on.
 const selectVisitsOfDay = (db, doctorId, date) =>
@@ -57,6 +67,7 @@ const milliseconds = column => sql`(1000 * date_part('epoch', ${sql.ref(column)}
 const historyOf = doctorId =>
   sql`(
     select type, scheduled or overbooked as scheduled, status = 'no_show' as missed,
+      clinic_id as "clinicId",
       ${milliseconds('starts_at')} as "startsAt", ${milliseconds('entered_at')} as "enteredAt",
       ${milliseconds('called_at')} as "calledAt", consult_minutes as "consultMinutes",
       date_part('epoch', ends_at - starts_at) / 60 as "slotMinutes"

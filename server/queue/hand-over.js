@@ -59,6 +59,7 @@ function storeHandOver(trx, appointment, status, { doctor, date, schedule, busy 
       scheduled,
       overbooked: hasBookedTime(appointment) && !scheduled,
       stranded: false,
+      doctorLeft: false,
       calledAt: null,
       roomName: null,
       timesMoved: appointment.timesMoved + 1,

@@ -6,7 +6,7 @@ import { childIsQueued, hasStatus, hasCallType } from '../appointments/statuses.
 import { selectAppointments } from '../appointments/view.js';
 import { enterStatus, withDoctorLocked } from './steps.js';
 import { queueDueSiblings } from './trip-steps.js';
-import { callFamiliesIn } from './turns.js';
+import { updateDueTurns } from './turns.js';
 
 // One whose child is in another queue joins when that visit is over.
 const selectDueCalls = db =>
@@ -40,5 +40,5 @@ export async function queueDueCalls(context) {
 export const jobs = [
   { name: 'queue due calls', everyMs: 1000, run: queueDueCalls },
   { name: 'queue due siblings', everyMs: 1000, run: queueDueSiblings },
-  { name: 'call families in', everyMs: 5000, run: callFamiliesIn },
+  { name: 'update turns', everyMs: 5000, run: updateDueTurns },
 ];

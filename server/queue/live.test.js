@@ -57,6 +57,7 @@ test('a family hears of its own place, and of nobody else', async () => {
         comeInAt: null,
         toldToComeIn: false,
         stranded: false,
+        doctorLeft: false,
         forecast: (await second.ok.get(`/appointments/${second.appointment.id}`)).forecast,
       },
     ],

@@ -135,7 +135,7 @@ export async function storeStatus(trx, change) {
 export async function enterStatus(trx, change) {
   const { actor, action } = change;
   const appointment = await storeStatus(trx, change);
-  await recordChange(trx, { actor, action, appointment });
+  await recordChange(trx, { actor, action, appointment, before: change.appointment });
   return appointment;
 }
 

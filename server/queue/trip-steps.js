@@ -125,7 +125,7 @@ export async function applyTripStep(trx, actor, action, rows, { travelMinutes = 
       status: change.appointment.status,
       ...change,
     });
-    stored.push({ actor, action: change.action, appointment });
+    stored.push({ actor, action: change.action, appointment, before: change.appointment });
   }
   await markAsTogether(trx, rows);
   await recordChange(trx, ...stored);

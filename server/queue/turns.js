@@ -4,7 +4,8 @@ import { isAway } from '../../rules/queue.js';
 import { waitsOf } from '../../rules/waits.js';
 import { findAppointment } from '../appointments/view.js';
 import { lockUsers } from '../clinics/doctors.js';
-import { doctorOf, loadDay, selectQueued } from './day.js';
+import { doctorOf, loadDay, selectExpected, selectQueued } from './day.js';
+import { forgetCallsIn, markDoctorLeft, wronglyMarked } from './doctor-left.js';
 
 // The visits whose families should leave for the clinic now.
 function dueToComeIn(day, now) {
@@ -37,24 +38,23 @@ async function callIn(trx, day, due) {
   }
 }
 
-// Call it under the doctor's lock, after any change to their day.
+// Call it under the doctor's lock, after any change to their day. Gives the day.
 export async function updateTurns(trx, doctor) {
-  const day = await loadDay(trx, doctor);
+  const day = await markDoctorLeft(trx, doctor, await loadDay(trx, doctor));
+  await forgetCallsIn(trx, day);
   const due = dueToComeIn(day, Date.now());
   if (due.length > 0) await callIn(trx, day, due);
   await trx.publish('queue.turns_updated', { doctor, day });
+  return day;
 }
 
-// For turns that come near as time passes. Most rounds find none, and take no lock.
-export async function callFamiliesIn(context) {
-  const queues = await selectQueued(context.db)
-    .distinct()
-    .where('a.travelMinutes', '>', 0)
-    .where('a.comeInAt', 'is', null)
-    .where('a.arrivedAt', 'is', null)
-    .execute();
+// For what the passing of time changes. Most rounds find nothing, and take no lock.
+export async function updateDueTurns(context) {
+  const { db } = context;
+  const queues = await selectQueued(db).union(selectExpected(db, 0)).execute();
   for (const doctor of queues.map(doctorOf)) {
-    if (dueToComeIn(await loadDay(context.db, doctor), Date.now()).length === 0) continue;
+    const day = await loadDay(db, doctor);
+    if (dueToComeIn(day, Date.now()).length + wronglyMarked(day, Date.now()).length === 0) continue;
     await context.transaction(async trx => {
       await lockUsers(trx, [doctor.id]);
       await updateTurns(trx, doctor);

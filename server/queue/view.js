@@ -1,9 +1,10 @@
 import { isToday, OPEN_STATUSES } from '../../rules/appointment-status.js';
 import { worksToday } from '../../rules/breaks.js';
-import { inQueueOrder, lateMinutesOf } from '../../rules/queue.js';
+import { inQueueOrder } from '../../rules/queue.js';
 import { firstToLeaveFor } from '../../rules/trips.js';
 import { waitsOf } from '../../rules/waits.js';
 import { isInClinic } from '../../rules/visit-type.js';
+import { latenessOf } from '../../rules/whereabouts.js';
 import { queueAtDesk } from '../access/sites.js';
 import { appointmentView, selectAppointments } from '../appointments/view.js';
 import { loadDay } from './day.js';
@@ -12,8 +13,12 @@ function withQueue({ online }, day, { id: doctorId, timezone }) {
   const now = Date.now();
   const waits = waitsOf(day, now);
   const rows = inQueueOrder(day.appointments);
-  const lateMinutes = lateMinutesOf(rows, now);
-  const withWait = row => ({ ...appointmentView(row), ...waits.get(row.id), lateMinutes });
+  const lateMinutes = latenessOf(day, now);
+  const withWait = row => ({
+    ...appointmentView(row),
+    ...waits.get(row.id),
+    lateMinutes: row.doctorAway ? 0 : lateMinutes,
+  });
   const having = status => day.appointments.filter(row => row.status === status);
   const queue = {
     doctorId,

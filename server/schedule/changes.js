@@ -26,8 +26,8 @@ export async function applyToAppointments(trx, doctor, earlierSchedule) {
   const { stranded, changed } = await markStranded(trx, doctor);
   const appointmentIds = changed.map(({ id }) => id);
   await trx.publish('schedule.changed', { doctor, appointmentIds, earlierSchedule });
-  await updateTurns(trx, doctor);
-  return stranded;
+  const today = await updateTurns(trx, doctor);
+  return [...stranded, ...today.appointments.filter(row => row.doctorLeft && !row.stranded)];
 }
 
 // An admin, who sees no visits, learns only how many there are.

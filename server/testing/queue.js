@@ -1,6 +1,6 @@
 import { MINUTE } from '../../rules/calendar.js';
 import { refreshTurnNotices } from '../notifications/queue-jobs.js';
-import { callFamiliesIn } from '../queue/turns.js';
+import { updateDueTurns } from '../queue/turns.js';
 
 export const TODAY = '2027-03-01';
 
@@ -14,7 +14,7 @@ export const act = (person, action, appointment) =>
 
 // Does now what the timed jobs do within seconds of the clock moving.
 export async function runTurnJobs(context) {
-  await callFamiliesIn(context);
+  await updateDueTurns(context);
   await refreshTurnNotices(context);
 }
 

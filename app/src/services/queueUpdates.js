@@ -12,11 +12,21 @@ function applyToAppointment(appointment, { doctorId, date, entries, expected = [
   const entry = entries.find(isThis);
   if (entry?.appointment) return entry.appointment;
   if (entry) {
-    const { appointmentId: id, status, stranded, forecast, ...queue } = entry;
+    const { appointmentId: id, status, stranded, doctorLeft, forecast, ...queue } = entry;
     const roomOpen = isRoomOpen({ ...appointment, status });
-    return { ...appointment, id, status, stranded, roomOpen, queue, forecast, lateMinutes };
+    return {
+      ...appointment,
+      id,
+      status,
+      stranded,
+      doctorLeft,
+      roomOpen,
+      queue,
+      forecast,
+      lateMinutes: stranded ? 0 : lateMinutes,
+    };
   }
-  if (appointment.date !== date) return appointment;
+  if (appointment.date !== date || appointment.stranded) return appointment;
   // The frame does not say why it left the queue. The `stale` frame that follows refetches its
   // status.
   const { forecast, checkInClosesAt } = expected.find(isThis) ?? appointment;

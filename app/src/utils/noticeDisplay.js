@@ -10,6 +10,7 @@ const DISPLAY = {
   moved: { icon: 'update', tone: 'caution', first: true },
   cancelled: { icon: 'event-busy', tone: 'caution', first: true },
   stranded: { icon: 'event-busy', tone: 'caution', first: true },
+  lost_place: { icon: 'event-busy', tone: 'caution', first: true },
   restored: { icon: 'event-available', tone: 'good', first: true },
   handed_over: { icon: 'swap-horiz', tone: 'caution', first: true },
   unanswered: { icon: 'chat', tone: 'caution', first: true },

@@ -2,24 +2,35 @@ import { dateIn } from '../../../rules/calendar.js';
 import { isAway } from '../../../rules/queue.js';
 import { TOPICS } from '../../../rules/topics.js';
 import { toDesk, toUser } from '../../realtime/audiences.js';
-import { tellOfBooking, tellOfChange } from '../appointment-news.js';
+import { tellOfBooking, tellOfChange, tellOfLostPlace } from '../appointment-news.js';
 import { clearCalendarOf } from '../calendar-mail.js';
 import { markStale } from '../frames.js';
 import { withdrawSeries } from '../notify.js';
 import { tellOfStranding } from '../stranded-news.js';
 
-const CHANGE_KINDS = { rescheduled: 'moved', handed_over: 'handed_over', cancelled: 'cancelled' };
+const MOVE_KINDS = { rescheduled: 'moved', handed_over: 'handed_over' };
+
+// Taking back a walk-in's check-in cancels it too.
+const kindOfChange = ({ action, appointment }) =>
+  appointment.status === 'cancelled' ? 'cancelled' : MOVE_KINDS[action];
 
 async function tellFamily(context, trx, change) {
-  const { action, appointment } = change;
+  const { action, appointment, before } = change;
   if (action === 'booked') return tellOfBooking(context, trx, change);
   const isCloserThanItSaid = action === 'waiting_elsewhere' && !appointment.comeInAt;
   if (isCloserThanItSaid || (appointment.comeInAt && !isAway(appointment))) {
     await withdrawSeries(context, trx, 'come_in', appointment.id);
   }
-  if (CHANGE_KINDS[action]) {
+  const hadLostPlace = before?.enteredAt && ['booked', 'no_show'].includes(before.status);
+  if (hadLostPlace && action !== 'edited')
+    await withdrawSeries(context, trx, 'place', appointment.id);
+  const kind = kindOfChange(change);
+  if (kind) {
     await withdrawSeries(context, trx, 'stranded', appointment.id);
-    return tellOfChange(context, trx, CHANGE_KINDS[action], change);
+    return tellOfChange(context, trx, kind, change);
+  }
+  if (['check_in_undone', 'no_show'].includes(action) && before.status !== 'booked') {
+    await tellOfLostPlace(context, trx, change);
   }
   if (action === 'completed' && appointment.timesMoved > 0) {
     await withdrawSeries(context, trx, 'change', appointment.id);
