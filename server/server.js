@@ -9,7 +9,6 @@ import { createTransactions } from './database/transaction.js';
 import { createApi } from './http/api.js';
 import { closeGracefully, createHttpServer, listenOn } from './http/listener.js';
 import { createRateLimits } from './http/rate-limits.js';
-import { Refusal } from './http/refusal.js';
 import { runJobs } from './jobs.js';
 import { createLog } from './log.js';
 import { acceptSockets } from './realtime/accept.js';
@@ -31,7 +30,7 @@ async function openContext(settings, log, onStop) {
     log,
     db,
     transaction,
-    groupCommit: createGroupCommit(transaction, error => error instanceof Refusal),
+    groupCommit: createGroupCommit(transaction),
     broadcast,
     onStop,
     sockets: createSockets(broadcast),

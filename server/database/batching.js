@@ -31,48 +31,65 @@ export function batchedOn(loadAll, { cache = false } = {}) {
   return (db, key) => (db[own] ??= loaderOf(keys => loadAll(db, keys), { cache }))(key);
 }
 
-export const columnOf = name => name.replace(/[A-Z]/g, capital => `_${capital.toLowerCase()}`);
+const columnOf = name => name.replace(/[A-Z]/g, capital => `_${capital.toLowerCase()}`);
 
-// Gives `insert(db, row)`, whose calls share a statement in the same way. Every row has the same
-// fields. They travel as JSON, so that any number of them takes one prepared statement.
+// The rows travel as JSON, so that any number of them takes one prepared statement.
+function insertAlike(db, table, rows, ending) {
+  const fields = Object.keys(rows[0]);
+  const columns = fields.map(columnOf);
+  const stored = rows.map(row =>
+    Object.fromEntries(fields.map((field, index) => [columns[index], row[field]])),
+  );
+  const head = `insert into ${table} (${columns}) select ${columns}
+    from json_populate_recordset(null::${table},`;
+  return sql`${sql.raw(head)} ${JSON.stringify(stored)}) ${sql.raw(ending)}`.execute(db);
+}
+
+// Gives `insert(db, row)`. Concurrent calls whose rows have the same fields share a statement.
 export const batchedInsert = (table, ending = '') =>
   batchedOn(async (db, rows) => {
-    const fields = Object.keys(rows[0]);
-    const columns = fields.map(columnOf);
-    const stored = rows.map(row =>
-      Object.fromEntries(fields.map((field, index) => [columns[index], row[field]])),
-    );
-    const head = `insert into ${table} (${columns}) select ${columns}
-      from json_populate_recordset(null::${table},`;
-    await sql`${sql.raw(head)} ${JSON.stringify(stored)}) ${sql.raw(ending)}`.execute(db);
+    const groups = new Map();
+    for (const row of rows) {
+      const fields = Object.keys(row).join();
+      if (!groups.has(fields)) groups.set(fields, []);
+      groups.get(fields).push(row);
+    }
+    for (const alike of groups.values()) await insertAlike(db, table, alike, ending);
   });
 
 export const byId = rows => new Map(rows.map(row => [row.id, row]));
 
 // Gives `groupCommit(work)`, which is used like `transaction(work)`. Work that arrives while a group
 // is being written forms the next group: it runs concurrently in one transaction, with one flush to
-// disk. An error for which `isRefusal` holds fails only its own work, so throw it before any write.
-export function createGroupCommit(transaction, isRefusal) {
+// disk. If any of it fails, nothing is stored: the rest runs again, and then each that failed runs
+// alone. So, as in any transaction, what `work` does outside the database belongs in `afterCommit`.
+export function createGroupCommit(transaction) {
   let current = Promise.resolve();
 
-  // Every work settles before a failure is thrown, so that none outlives the transaction.
-  async function runTogether(trx, works) {
-    const outcomes = await Promise.allSettled(works.map(async work => work(trx)));
-    const failure = outcomes.find(({ reason }) => reason && !isRefusal(reason));
-    if (failure) throw failure.reason;
-    return outcomes.map(({ value, reason }) => reason ?? value);
-  }
-
+  // Gives each work's result, or its error.
   async function commit(works) {
+    let failed = [];
     try {
-      return await transaction(trx => runTogether(trx, works));
+      return await transaction(async trx => {
+        // Every work settles before a failure is thrown, so that none outlives the transaction.
+        const outcomes = await Promise.allSettled(works.map(async work => work(trx)));
+        failed = works.filter((_, index) => outcomes[index].reason);
+        if (failed.length > 0) throw outcomes.find(({ reason }) => reason).reason;
+        return outcomes.map(({ value }) => value);
+      });
     } catch (error) {
       // After an outage nobody knows whether it committed, so it must not run again.
       if (works.length === 1 || isOutage(error)) return works.map(() => error);
-      const results = [];
-      for (const work of works) results.push(...(await commit([work])));
-      return results;
+      return commitApart(works, failed.length > 0 ? failed : works);
     }
+  }
+
+  async function commitApart(works, suspects) {
+    const others = works.filter(work => !suspects.includes(work));
+    const results = others.length > 0 ? await commit(others) : [];
+    for (const work of suspects) results.push(...(await commit([work])));
+    const order = [...others, ...suspects];
+    return works.map(work => results[order.indexOf(work)]);
   }
 
   function commitNext(works) {

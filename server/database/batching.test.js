@@ -16,15 +16,15 @@ await sql`create table notes (note_text text check (note_text <> 'bad'), batch b
 
 const insertNote = batchedInsert('notes');
 
-const groupCommit = createGroupCommit(createTransactions(db), error => error instanceof RangeError);
+const groupCommit = createGroupCommit(createTransactions(db));
 const committed = [];
 
 const writeNote = noteText =>
   groupCommit(async trx => {
-    if (noteText === 'refused') throw new RangeError('No.');
     const { rows } = await sql`select txid_current() as batch`.execute(trx);
     trx.afterCommit(() => committed.push(noteText));
     await insertNote(trx, { noteText, ...rows[0] });
+    if (noteText === 'refused') throw new RangeError('No.');
     return noteText.length;
   });
 
@@ -56,13 +56,32 @@ test('a write that the database refuses fails alone, and the others are stored o
   assert.deepEqual(committed, ['a', 'c']);
 });
 
-test('a refusal fails alone, and its group still shares a transaction', async () => {
+test('work that is refused after it wrote stores nothing, and the rest share a transaction', async () => {
+  committed.length = 0;
   const outcomes = await Promise.allSettled(['a', 'refused', 'c'].map(writeNote));
   assert.deepEqual(
     outcomes.map(({ value, reason }) => value ?? reason.message),
     [1, 'No.', 1],
   );
-  assert.equal(new Set((await takeNotes()).map(note => note.batch)).size, 1);
+  const notes = await takeNotes();
+  assert.deepEqual(
+    [notes.map(note => note.noteText), committed],
+    [
+      ['a', 'c'],
+      ['a', 'c'],
+    ],
+  );
+  assert.equal(new Set(notes.map(note => note.batch)).size, 1);
+});
+
+test('rows with different fields each keep their own', async () => {
+  await Promise.all(
+    [{ noteText: 'a' }, { noteText: 'b', batch: 7 }].map(row => insertNote(db, row)),
+  );
+  assert.deepEqual(await takeNotes(), [
+    { noteText: 'a', batch: null },
+    { noteText: 'b', batch: 7 },
+  ]);
 });
 
 test('a group that met an outage is not run again, since it may have committed', async () => {

@@ -24,7 +24,7 @@ const WEDNESDAY = '2027-03-03T15:00:00Z';
 async function addScene(columns) {
   const clinic = await practice.addClinic();
   const [doctor, desk] = [await practice.addDoctor({ clinic }), await practice.addDesk({ clinic })];
-  const family = await practice.addFamily(columns);
+  const family = await practice.addFamily({ emailProvenAt: new Date(Date.now()), ...columns });
   async function toPhone() {
     await practice.context.mail.sendDue();
     return (await desk.ok.get('/calls-to-make')).items;
@@ -82,6 +82,13 @@ test('mail counts once it has gone, and not while the mail server is down or aft
   const bounced = await addScene({ email: 'gone@example.org' });
   await cancel(bounced.desk, bounced.appointment);
   assert.deepEqual(await bounced.kinds(), ['cancelled']);
+});
+
+test('mail to an address that was never confirmed does not count', async () => {
+  const { desk, family, appointment, kinds } = await addScene({ emailProvenAt: null });
+  await cancel(desk, appointment);
+  await mailbox.next(family.email, ({ subject }) => /cancel/.test(subject));
+  assert.deepEqual(await kinds(), ['cancelled']);
 });
 
 test('a family that was phoned about a stranded visit is listed again if it stands', async () => {

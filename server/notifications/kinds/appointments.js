@@ -1,4 +1,3 @@
-import { MINUTE } from '../../../rules/calendar.js';
 import { formatTime } from '../../../rules/clinic-time.js';
 import { links } from '../../../rules/links.js';
 import { msg } from '../../../rules/text.js';

@@ -8,11 +8,21 @@ import { markStale } from '../frames.js';
 import { withdrawSeries } from '../notify.js';
 import { tellOfStranding } from '../stranded-news.js';
 
-const MOVE_KINDS = { rescheduled: 'moved', handed_over: 'handed_over' };
+const CHANGE_KINDS = { rescheduled: 'moved', handed_over: 'handed_over', cancelled: 'cancelled' };
 
-// Taking back a walk-in's check-in cancels it too.
-const kindOfChange = ({ action, appointment }) =>
-  appointment.status === 'cancelled' ? 'cancelled' : MOVE_KINDS[action];
+// Taking back a walk-in cancels it. That mends a slip, and is news only to a family that went to
+// wait elsewhere or was told that its doctor has gone.
+function kindOfChange({ action, appointment, before }) {
+  const removesWalkIn = action === 'check_in_undone' && appointment.status === 'cancelled';
+  return removesWalkIn && (isAway(before) || before.doctorAway)
+    ? 'cancelled'
+    : CHANGE_KINDS[action];
+}
+
+const losesPlace = ({ action, appointment, before }) =>
+  ['check_in_undone', 'no_show'].includes(action) &&
+  before.status !== 'booked' &&
+  appointment.status !== 'cancelled';
 
 async function tellFamily(context, trx, change) {
   const { action, appointment, before } = change;
@@ -29,9 +39,7 @@ async function tellFamily(context, trx, change) {
     await withdrawSeries(context, trx, 'stranded', appointment.id);
     return tellOfChange(context, trx, kind, change);
   }
-  if (['check_in_undone', 'no_show'].includes(action) && before.status !== 'booked') {
-    await tellOfLostPlace(context, trx, change);
-  }
+  if (losesPlace(change)) await tellOfLostPlace(context, trx, change);
   if (action === 'completed' && appointment.timesMoved > 0) {
     await withdrawSeries(context, trx, 'change', appointment.id);
   }
