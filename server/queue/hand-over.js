@@ -77,10 +77,13 @@ async function moveAll(trx, actor, appointments, taker) {
   const moved = await Promise.all(appointments.map(({ id }) => findAppointment(trx, id)));
   const joining = moved.filter(({ status }) => QUEUED_STATUSES.includes(status));
   await storeOrder(trx, joining.reduce(joinedByTimeWaited, ownQueue));
-  for (const [index, appointment] of moved.entries()) {
-    const before = appointments[index];
-    await recordChange(trx, { actor, action: 'handed_over', appointment, before });
-  }
+  const changes = moved.map((appointment, index) => ({
+    actor,
+    action: 'handed_over',
+    appointment,
+    before: appointments[index],
+  }));
+  await recordChange(trx, ...changes);
   return moved;
 }
 
