@@ -10,6 +10,7 @@ export const TOPICS = {
   doctors: 'doctors',
   followUps: 'follow-ups',
   invitations: 'invitations',
+  messages: 'messages',
   notices: 'notices',
   queue: 'queue',
   records: 'records',

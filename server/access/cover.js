@@ -1,37 +1,46 @@
-// A covering doctor shares an absent doctor's threads, and their files, while that time off lasts.
-// Nothing else opens: no profile, record or call.
+// A covering doctor shares an absent doctor's threads, with their files and the care facts at their
+// head, whenever families are told of that cover. Nothing else opens: no profile, record or call.
 import { sql } from 'kysely';
-import { earliestToday, HOUR } from '../../rules/calendar.js';
-import { endOfCover, isUnderWay } from '../../rules/leave.js';
+import { addDays, earliestToday, HOUR } from '../../rules/calendar.js';
+import { coversAt } from '../../rules/leave.js';
 
 export const COVER_READ = 'conversation.covered';
 
-async function coveredTimeOff(db, condition) {
-  const { rows } = await sql`
-    select off.doctor_id, off.cover_doctor_id, off.date, off.start, off."end", clinic.timezone
-    from blocked_dates off
-    join users absent on absent.id = off.doctor_id and absent.role = 'doctor' and absent.active
-    join clinics clinic on clinic.id = absent.clinic_id
-    join users cover on cover.id = off.cover_doctor_id and cover.role = 'doctor'
-    where ${condition} and off.date >= ${earliestToday(Date.now())}`.execute(db);
-  return rows;
-}
+// Cover can begin six days before a day off, for a doctor who works one day a week. Time zones
+// add two more.
+const LOOK_AHEAD_DAYS = 8;
 
-const underWay = timeOff => timeOff.filter(off => isUnderWay(off, Date.now()));
+// The covers under way, as `{ doctorId, id, endsAt }`, of the doctors who have covered time off
+// soon that meets `condition`.
+export async function currentCovers(db, condition = sql`true`) {
+  const now = Date.now();
+  const today = earliestToday(now);
+  const { rows: absent } = await sql`
+    select doctor.id, clinic.timezone,
+      array(select weekday from availability where doctor_id = doctor.id) as weekdays, (
+        select json_agg(json_build_object('date', date, 'start', start, 'end', "end", 'cover', (
+          select id from users where id = cover_doctor_id and role = 'doctor' and active)))
+        from blocked_dates where doctor_id = doctor.id and date >= ${today}) as time_off
+    from users doctor join clinics clinic on clinic.id = doctor.clinic_id
+    where doctor.role = 'doctor' and doctor.active and doctor.id = any(array(
+      select doctor_id from blocked_dates
+      where ${condition} and cover_doctor_id is not null
+        and date between ${today} and ${addDays(today, LOOK_AHEAD_DAYS)}))`.execute(db);
+  return absent.flatMap(doctor =>
+    coversAt(now, doctor).map(cover => ({ ...cover, doctorId: doctor.id })),
+  );
+}
 
 // The actor, with the `coveredDoctorIds` that the checks on threads read.
 export async function withCover(db, actor) {
   if (actor.role !== 'doctor') return actor;
-  const timeOff = await coveredTimeOff(db, sql`off.cover_doctor_id = ${actor.id}`);
-  return { ...actor, coveredDoctorIds: [...new Set(underWay(timeOff).map(off => off.doctorId))] };
+  const covers = await currentCovers(db, sql`cover_doctor_id = ${actor.id}`);
+  const own = covers.filter(({ id }) => id === actor.id);
+  return { ...actor, coveredDoctorIds: own.map(({ doctorId }) => doctorId) };
 }
 
-// Who covers for a doctor now, as a list of `{ id, endsAt }`.
-export async function coversOf(db, doctorId) {
-  const timeOff = doctorId ? await coveredTimeOff(db, sql`off.doctor_id = ${doctorId}`) : [];
-  const covers = underWay(timeOff).map(off => [off.coverDoctorId, endOfCover(off, timeOff)]);
-  return [...new Map(covers)].map(([id, endsAt]) => ({ id, endsAt }));
-}
+export const coversOf = async (db, doctorId) =>
+  doctorId ? currentCovers(db, sql`doctor_id = ${doctorId}`) : [];
 
 // Logs that a cover was shown these threads, if only their previews. A list is fetched again and
 // again, so each thread is logged once an hour.

@@ -7,10 +7,12 @@ import { fileTypeFromFile } from 'file-type';
 import { sql } from 'kysely';
 import { fileFormatOf, SIGNATURE_BYTES } from '../../rules/file-format.js';
 import { JPEG, MEGABYTE, PDF, PNG, wrongTypeMessage } from '../../rules/files.js';
+import { msg } from '../../rules/text.js';
 import { invalid, Refusal } from '../http/refusal.js';
 import { reviewTime } from './attachments.js';
 import { moveIntoStore, newUploadFolder, removeFromStore, removeUploadFolder } from './disk.js';
 import { prepareImage } from './images.js';
+import { isWholePdf } from './pdf.js';
 
 const GIGABYTE = 1024 * MEGABYTE;
 export const MAX_STORED_BYTES = {
@@ -33,8 +35,11 @@ async function prepare(source) {
   const format = await formatOf(source);
   const mime = MIME_OF_FORMAT[format];
   if (!mime) throw new Refusal('unsupported_type', wrongTypeMessage(format));
-  if (mime === PDF) return { mime, size, contentPath: source };
-  return { mime, ...(await prepareImage(source, mime)) };
+  if (mime !== PDF) return { mime, ...(await prepareImage(source, mime)) };
+  if (!(await isWholePdf(source))) {
+    throw invalid({ file: msg('This PDF is cut off. Download or scan it again.') });
+  }
+  return { mime, size, contentPath: source };
 }
 
 const register = (transaction, actor, file) =>

@@ -70,6 +70,14 @@ test('a large photo is scaled down, and a long screenshot keeps its width', asyn
   assert.deepEqual([thumbnail.width, thumbnail.height], [480, 480]);
 });
 
+test('a PDF that was cut off is refused, also inside a later update', async () => {
+  const updated = Buffer.concat([pdfOf(100_000), pdfOf().subarray('%PDF-1.4\n'.length)]);
+  assert.equal((await send(updated)).status, 201);
+  for (const cut of [pdfOf().subarray(0, 9), pdfOf().subarray(0, -3), updated.subarray(0, -40)]) {
+    assert.match(assertRefused(await send(cut), 400, 'invalid').message, /cut off/);
+  }
+});
+
 test('a PDF with bytes before its header is stored as it came', async () => {
   for (const lead of ['\n', '\ufeff', ' '.repeat(1023)]) {
     const pdf = Buffer.concat([Buffer.from(lead), pdfOf()]);

@@ -11,6 +11,7 @@ import { auditCover, withCover } from '../access/cover.js';
 import { guardianIdsOf } from '../access/guardians.js';
 import { requireDoctor } from '../clinics/doctors.js';
 import { forbidden, notFound, Refusal } from '../http/refusal.js';
+import { careFactsOf } from './care-facts.js';
 import { withLeave } from './leave.js';
 import { readSeqOf } from './read-marks.js';
 import { conversationView, isOpen, selectConversationsFor } from './view.js';
@@ -47,7 +48,9 @@ export async function readConversation(db, actor, conversationId) {
   const row = await selectConversationsFor(db, actor)
     .where('c.id', '=', conversationId)
     .executeTakeFirst();
-  const [view] = await withLeave(db, actor, [conversationView(await checkThread(db, actor, row))]);
+  const view = conversationView(await checkThread(db, actor, row));
+  if (actor.role === 'guardian') return (await withLeave(db, [view]))[0];
+  if (actor.role === 'doctor') return { ...view, careFacts: await careFactsOf(db, view.childId) };
   return view;
 }
 
@@ -58,9 +61,9 @@ const findThread = (db, { childId, doctorId, clinicId }) =>
     .where(eb => eb.and(doctorId ? { childId, doctorId } : { childId, clinicId }))
     .executeTakeFirst();
 
-async function checkDoctorThread(trx, child, doctorId) {
+async function checkDoctorThread(trx, childId, doctorId) {
   const doctor = await requireDoctor(trx, doctorId);
-  await checkNewThread(trx, child.id, doctorId);
+  await checkNewThread(trx, childId, doctorId);
   if (!doctor.active) throw doctorHasLeft();
 }
 
@@ -71,6 +74,21 @@ const checkClinic = (trx, clinicId) =>
     .where('id', '=', clinicId)
     .executeTakeFirstOrThrow(() => notFound('clinic'));
 
+// The caller holds the child's lock.
+export async function findOrStartThread(trx, actor, pair) {
+  const { childId, doctorId, clinicId } = pair;
+  const found = await findThread(trx, pair);
+  if (found) return found;
+  await (doctorId ? checkDoctorThread(trx, childId, doctorId) : checkClinic(trx, clinicId));
+  const thread = await trx
+    .insertInto('conversations')
+    .values(pair)
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await audit(trx, actor, 'conversation.started', { childId, subjectId: thread.id });
+  return thread;
+}
+
 // Gives the one conversation of a child with a doctor or with a desk, and starts it if need be.
 export const openConversation = (context, actor, { childId, doctorId, clinicId }) =>
   context.transaction(async trx => {
@@ -78,15 +96,6 @@ export const openConversation = (context, actor, { childId, doctorId, clinicId }
     // A doctor has no contact with a stranger's child, so cannot gain any by starting a thread.
     const child = await requireChild(trx, actor, childId, 'contact', { lock: true });
     checkParty(actor, { ...pair, guardianIds: child.guardianIds });
-    let thread = await findThread(trx, pair);
-    if (!thread) {
-      await (doctorId ? checkDoctorThread(trx, child, doctorId) : checkClinic(trx, clinicId));
-      thread = await trx
-        .insertInto('conversations')
-        .values(pair)
-        .returning('id')
-        .executeTakeFirstOrThrow();
-      await audit(trx, actor, 'conversation.started', { childId, subjectId: thread.id });
-    }
+    const thread = await findOrStartThread(trx, actor, pair);
     return readConversation(trx, actor, thread.id);
   });

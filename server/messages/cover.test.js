@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
 import { MINUTE } from '../../rules/calendar.js';
+import { coverJob } from '../notifications/cover-news.js';
 import { assertRefused } from '../testing/client.js';
 import { MONDAY_MORNING, startPractice } from '../testing/practice.js';
 import { addThread, write } from '../testing/threads.js';
@@ -74,6 +75,58 @@ test("a cover's lists merge both inboxes, and the family sees that its thread wa
     openings.map(opening => [opening.doctor.fullName, opening.coveredFor]),
     [['Dr. Lee', doctor.fullName]],
   );
+});
+
+test('cover holds from the weekend before a leave, with news of what waits, until it ends', async () => {
+  const { family, thread, cover, path } = await addLeave({ date: '2027-03-08' });
+  await write(family, thread, 'Left from Monday');
+  assert.deepEqual(await kindsFor(cover), []);
+
+  practice.clock.set('2027-03-06T05:00:00Z');
+  await coverJob.run(practice.context);
+  assert.equal((await family.ok.get(path)).away.cover.id, cover.id);
+  assert.equal((await cover.ok.get(path)).id, thread.id);
+  const [notice] = await itemsAt(cover, '/notices');
+  assert.equal(notice.conversationId, thread.id);
+  await cover.ok.delete(`/notices/${notice.id}`);
+  await coverJob.run(practice.context);
+  assert.deepEqual(await kindsFor(cover), []);
+  await write(family, thread, 'A fever');
+  assert.deepEqual(await kindsFor(cover), ['message']);
+
+  const atCover = await cover.connect();
+  practice.clock.set('2027-03-09T05:00:00Z');
+  await coverJob.run(practice.context);
+  await atCover.next('stale', ({ keys }) => keys.join() === 'conversations,messages');
+  assertRefused(await cover.get(path), 403, 'forbidden');
+});
+
+test("a doctor and their cover see the child's allergies, medicines and last shared weight", async () => {
+  const { doctor, family, cover, path } = await addLeave({ date: '2027-03-01' });
+  const { child } = family;
+  await practice.addAppointment({ child, doctor, startsAt: '2027-02-01T15:00Z' });
+  await family.ok.patch(`/children/${child.id}`, { allergies: ['Egg'], medicines: ['Iron'] });
+  const note = (occurredOn, vitals, more) =>
+    doctor.ok.post(`/children/${child.id}/records`, {
+      kind: 'visit_note',
+      title: 'Visit',
+      occurredOn,
+      vitals,
+      ...more,
+    });
+  await note('2027-02-02', { weightKg: 20.5 });
+  await note('2027-02-01', { weightKg: 19 });
+  await note('2027-02-03', { tempC: 38 });
+  await note('2027-02-04', { weightKg: 17 }, { keptFromFamily: true });
+  await doctor.ok.delete(`/records/${(await note('2027-02-05', { weightKg: 40 })).id}`);
+  for (const reader of [doctor, cover]) {
+    assert.deepEqual((await reader.ok.get(path)).careFacts, {
+      allergies: ['Egg'],
+      noKnownAllergies: false,
+      medicines: ['Iron'],
+      lastWeight: { kg: 20.5, date: '2027-02-02' },
+    });
+  }
 });
 
 test('taking the leave back ends the cover at once', async () => {

@@ -9,7 +9,11 @@ export const messageColumns = sql`
   m.id, m.conversation_id, m.seq, m.sender_id, m.from_family, m.client_id, m.body,
   m.attachment_key, m.attachment_name, m.written_at, m.sent_at, m.read_at,
   (select mime from files where key = m.attachment_key) as attachment_mime,
-  (select full_name from users where id = m.sender_id) as sender_name`;
+  (select full_name from users where id = m.sender_id) as sender_name,
+  (select full_name from users where id = m.passed_by) as passed_by_name,
+  case when coalesce(m.passed_to_doctor_id, m.passed_to_clinic_id) is not null then json_build_object(
+    'doctorId', m.passed_to_doctor_id, 'clinicId', m.passed_to_clinic_id,
+    'doctorName', (select full_name from users where id = m.passed_to_doctor_id)) end as passed_to`;
 
 // A thread's `seq` has no gaps, so a page is a range of it however long the thread is.
 export async function listMessages(db, actor, conversationId, { cursor, before, limit }) {

@@ -57,7 +57,8 @@ export async function listConversations(db, actor, query) {
   if (order.direction === 'desc') rows.reverse();
   const page = pageOf(rows, query.limit, row => [row[order.column], row.id]);
   await auditCover(db, reader, page.items);
-  return { ...page, items: await withLeave(db, actor, page.items.map(conversationView)) };
+  const views = page.items.map(conversationView);
+  return { ...page, items: actor.role === 'guardian' ? await withLeave(db, views) : views };
 }
 
 async function sumOverThreads(db, actor, amount, condition) {

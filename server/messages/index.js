@@ -1,16 +1,28 @@
 import * as z from 'zod';
 import { CARE_ROLES } from '../../rules/roles.js';
 import { id, idParams, instant, searchQuery } from '../../rules/schemas/common.js';
-import { conversationPair, newMessage, seq } from '../../rules/schemas/messages.js';
+import {
+  conversationPair,
+  messagesToPassOn,
+  newMessage,
+  seq,
+} from '../../rules/schemas/messages.js';
 import { pageQuery } from '../http/paging.js';
 import { listOf, pagedListOf } from '../http/replies.js';
 import { openConversation, readConversation } from './conversations.js';
-import { setDone } from './done.js';
 import { listMessages, markRead } from './history.js';
 import { countNeedingReply, countUnread, listConversations } from './inbox.js';
+import { listDestinations, passOn } from './pass-on.js';
 import { listRecipients } from './recipients.js';
-import { conversationReply, messagesReply, recipientReply, totalReply } from './replies.js';
+import {
+  conversationReply,
+  messagesReply,
+  passedOnReply,
+  recipientReply,
+  totalReply,
+} from './replies.js';
 import { sendMessage } from './send.js';
+import { setDone } from './waiting.js';
 
 const roles = CARE_ROLES;
 const PRACTICE_ROLES = ['doctor', 'staff'];
@@ -115,6 +127,25 @@ const routes = [
     status: 204,
     handle: (context, { actor, params }) =>
       context.transaction(trx => setDone(trx, actor, params.id, { isDone: false })),
+  },
+  {
+    method: 'GET',
+    path: '/conversations/:id/pass-on',
+    summary: "List the doctors or desks to whom a conversation's messages can be passed",
+    roles: PRACTICE_ROLES,
+    params: idParams,
+    reply: listOf(recipientReply),
+    handle: ({ db }, { actor, params }) => listDestinations(db, actor, params.id),
+  },
+  {
+    method: 'POST',
+    path: '/conversations/:id/pass-on',
+    summary: "Copy a family's messages, once, from the desk to a doctor or from a doctor to a desk",
+    roles: PRACTICE_ROLES,
+    params: idParams,
+    body: messagesToPassOn,
+    reply: passedOnReply,
+    handle: (context, { actor, params, body }) => passOn(context, actor, params.id, body),
   },
 ];
 

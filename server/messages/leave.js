@@ -19,10 +19,8 @@ async function timeOffOf(db, doctorIds) {
   return byId(rows);
 }
 
-// For a family, adds to each thread or recipient whether its doctor is `away`. The reason for the
-// leave is never shown.
-export async function withLeave(db, actor, views) {
-  if (actor.role !== 'guardian') return views;
+// Adds to each thread or recipient whether its doctor is `away`. The reason is never shown.
+export async function withLeave(db, views) {
   const timeOff = await timeOffOf(db, views.map(view => view.doctorId).filter(Boolean));
   const leaveOf = ({ doctorId, clinic }) =>
     timeOff.has(doctorId)

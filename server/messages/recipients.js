@@ -5,7 +5,7 @@ import { withLeave } from './leave.js';
 import { partiesView } from './view.js';
 
 // For each child: the primary doctor, the other doctors whom they know, then every front desk.
-export async function listRecipients(db, actor) {
+export async function recipientsFor(db, childIds) {
   const { rows } = await sql`
     select child.id as child_id, child.full_name as child_name, child.date_of_birth, party.*,
       clinic.name as clinic_name, clinic.phone as clinic_phone, clinic.timezone,
@@ -20,9 +20,13 @@ export async function listRecipients(db, actor) {
       select null, id, id, null, null from clinics
     ) party
     join clinics clinic on clinic.id = party.place_id
-    where child.id = any(${childIdsOf(actor.id)}) and child.deleted_at is null
+    where child.id = any(${childIds}) and child.deleted_at is null
     order by child.date_of_birth, child.full_name, child.id, is_primary desc, doctor_name,
       clinic_name`.execute(db);
   const recipients = rows.map(row => ({ ...partiesView(row), isPrimary: row.isPrimary }));
-  return { items: await withLeave(db, actor, recipients) };
+  return withLeave(db, recipients);
 }
+
+export const listRecipients = async (db, actor) => ({
+  items: await recipientsFor(db, childIdsOf(actor.id)),
+});

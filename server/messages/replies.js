@@ -24,6 +24,15 @@ export const conversationReply = parties
     id,
     ...guardianContacts,
     open: z.boolean().describe('False once its doctor has left the practice.'),
+    careFacts: z
+      .strictObject({
+        allergies: z.array(text),
+        noKnownAllergies: z.boolean(),
+        medicines: z.array(text),
+        lastWeight: z.strictObject({ kg: z.number(), date: z.iso.date() }).nullable(),
+      })
+      .optional()
+      .describe('For its doctor or their cover. Lists leave it out.'),
     unread: count,
     waitingSince: instant.nullable().describe('Set while it needs a reply.'),
     lastSeq: count,
@@ -54,6 +63,11 @@ const message = z
     attachmentKey: id.nullable(),
     attachmentMime: textOrNull,
     attachmentName: textOrNull,
+    passedTo: z
+      .strictObject({ doctorId: id.nullable(), clinicId: id.nullable(), doctorName: textOrNull })
+      .nullable()
+      .describe('The doctor or the front desk that got a copy of it.'),
+    passedByName: textOrNull.describe('On such a copy: who passed it on.'),
     writtenAt: instant.nullable(),
     sentAt: instant,
     readAt: instant.nullable(),
@@ -64,5 +78,7 @@ export const messagesReply = pagedListOf(message).extend({
   readUpTo: count.describe('The last `seq` that you have read.'),
   theyReadUpTo: count.describe('The last `seq` that the other side has read.'),
 });
+
+export const passedOnReply = z.strictObject({ id: id.describe('The other conversation.') });
 
 export const totalReply = z.strictObject({ total: count });

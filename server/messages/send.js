@@ -4,6 +4,7 @@ import { Refusal } from '../http/refusal.js';
 import { doctorHasLeft, requireThread } from './conversations.js';
 import { messageColumns } from './history.js';
 import { sideOf } from './view.js';
+import { settleMessages } from './waiting.js';
 
 async function findSent(db, actor, clientId) {
   const { rows } = await sql`
@@ -21,22 +22,22 @@ async function append(db, actor, draft) {
   const written = writtenAt ? new Date(Math.min(Date.parse(writtenAt), now)) : null;
   const sentAt = sql`greatest(last_message_at, ${new Date(now)})`;
   const waiting = fromFamily
-    ? sql`practice_unread = practice_unread + 1,
+    ? sql`, practice_unread = practice_unread + 1, is_done = false,
         waiting_since = coalesce(case when not is_done then waiting_since end, ${sentAt})`
-    : sql`waiting_since = null`;
+    : sql``;
   const { rows } = await sql`
     with thread as (
       update conversations
-      set last_seq = last_seq + 1, last_message_at = ${sentAt}, is_done = false, ${waiting}
+      set last_seq = last_seq + 1, last_message_at = ${sentAt} ${waiting}
       where id = ${conversationId}
         and not exists (select from messages where sender_id = ${actor.id} and client_id = ${clientId})
       returning id, last_seq, last_message_at
     )
     insert into messages as m (conversation_id, seq, sent_at, sender_id, from_family, client_id,
-      body, attachment_key, attachment_name, written_at)
+      body, attachment_key, attachment_name, written_at, waiting_since)
     select id, last_seq, last_message_at, ${actor.id}, ${fromFamily}, ${clientId},
       ${body ?? ''}, ${attachmentKey ?? null}, ${(attachmentKey && attachmentName) ?? null},
-      ${written}
+      ${written}, case when ${fromFamily} then last_message_at end
     from thread
     returning ${messageColumns}`.execute(db);
   return rows[0];
@@ -47,7 +48,11 @@ async function store(trx, actor, thread, draft) {
     await attachFile(trx, actor, draft.attachmentKey, { field: 'attachmentKey' });
   }
   const message = await append(trx, actor, draft);
-  if (message) await trx.publish('message.sent', { actor, thread, message });
+  if (!message) return null;
+  // The practice's reply answers only the messages that its writer had seen.
+  const isAnswered = sql`seq <= ${draft.upToSeq ?? message.seq}`;
+  const needsReply = message.fromFamily || (await settleMessages(trx, thread.id, isAnswered));
+  await trx.publish('message.sent', { actor, thread, message, needsReply });
   return message;
 }
 

@@ -3,6 +3,7 @@ import { CARE_ROLES } from '../../rules/roles.js';
 import { idParams } from '../../rules/schemas/common.js';
 import { listOf } from '../http/replies.js';
 import { listCallsToMake, tickOffCall } from './calls-to-make.js';
+import { coverJob } from './cover-news.js';
 import { deviceRoute } from './devices.js';
 import { listeners } from './listeners/index.js';
 import { forgetOldNotices, listNotices, markSeen } from './notices.js';
@@ -64,6 +65,7 @@ const routes = [
 
 const jobs = [
   ...queueJobs,
+  coverJob,
   { name: 'queue reminders', everyMs: MINUTE, run: queueReminders },
   { name: 'forget old notices', everyMs: HOUR, run: ({ db }) => forgetOldNotices(db) },
 ];

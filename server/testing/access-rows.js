@@ -379,6 +379,7 @@ const threadRows = (allowed, threadOf, otherSide, cover) => [
   ['GET /conversations/:id/messages', allowed, on(threadOf), cover],
   ['POST /conversations/:id/read', allowed, on(threadOf), cover],
   ['POST /conversations/:id/done', withoutGuardians(allowed), on(threadOf), cover],
+  ['GET /conversations/:id/pass-on', withoutGuardians(allowed), on(threadOf), cover],
   ['DELETE /conversations/:id/done', withoutGuardians(allowed), on(threadOf), cover],
   [
     'message.send',
@@ -410,6 +411,19 @@ export const ACCESS_ROWS = [
     world => world.deskThread(),
     ({ desk }) => ({ clinicId: desk.clinicId }),
   ),
+  [
+    'POST /conversations/:id/pass-on',
+    ['desk'],
+    world =>
+      on(() => world.deskThread(), { body: { doctorId: world.doctor.id, seqs: [1] } })(world),
+  ],
+  [
+    'POST /conversations/:id/pass-on',
+    ['doctor'],
+    world =>
+      on(() => world.doctorThread(), { body: { clinicId: world.desk.clinicId, seqs: [1] } })(world),
+    FOR_COVER,
+  ],
   ['GET /conversations/unread', NOT_ADMIN],
   ['GET /conversations/needs-reply', [...DOCTORS, ...DESKS]],
   ['GET /conversations/recipients', GUARDIANS],

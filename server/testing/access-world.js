@@ -39,7 +39,7 @@ export const SECRETS = {
   },
   homeAddress: { text: '9 Larkspur Lane', seenBy: ['mainGuardian', 'doctor', ...DESKS] },
   pharmacy: { text: 'Juniper Drugs', seenBy: ['mainGuardian', 'doctor', ...DESKS] },
-  allergy: { text: 'Kiwifruit', seenBy: ['guardian', 'doctor'] },
+  allergy: { text: 'Kiwifruit', seenBy: ['guardian', 'doctor', 'cover'] },
   reason: { text: 'Wheezing at night', seenBy: ['guardian', 'doctor', 'desk'] },
   record: { text: 'Ferritin is low', seenBy: ['guardian', 'doctor'] },
   keptRecord: { text: 'Asked in confidence', seenBy: ['doctor'] },

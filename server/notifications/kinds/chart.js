@@ -21,6 +21,19 @@ export const chartKinds = {
     },
   },
 
+  // The answer's notice replaces it.
+  passed_on: {
+    series: 'thread',
+    toggle: 'messages',
+    title: ({ childName }) =>
+      msg('Your message about {{child}} was passed on', { child: childName }),
+    text: ({ doctorName }) =>
+      doctorName
+        ? msg('{{doctor}} has it now.', { doctor: doctorName })
+        : msg('The front desk has it now.'),
+    path: ({ conversationId }) => links.conversation(conversationId),
+  },
+
   unanswered: {
     series: 'unanswered',
     toggle: 'messages',

@@ -1,8 +1,10 @@
+import { sql } from 'kysely';
 import { TOPICS } from '../../../rules/topics.js';
 import { coversOf } from '../../access/cover.js';
 import { toUser } from '../../realtime/audiences.js';
-import { audiencesOfThread, findChildToTell, practiceSideOf } from '../audiences.js';
+import { audiencesOfThread, findChildToTell } from '../audiences.js';
 import { markStale, sendFrame } from '../frames.js';
+import { tellOfMessage } from '../message-news.js';
 import { noticesAbout, notify, withdrawNotices } from '../notify.js';
 import { tellOfUnanswered } from '../unanswered-news.js';
 
@@ -23,25 +25,51 @@ async function doctorCameOrLeft(context, trx, { before, user }) {
   if (told.length > 0) markStale(context, trx, told.map(toUser), topics);
 }
 
+// The head of a doctor's thread shows the child's allergies, medicines and weight, to a cover too.
+async function refreshCareFacts(context, trx, childId) {
+  const { rows } = await sql`
+    select doctor_id, cover_id from conversations left join announced_covers using (doctor_id)
+    where child_id = ${childId} and doctor_id is not null`.execute(trx);
+  const doctorIds = rows.flatMap(({ doctorId, coverId }) => [doctorId, coverId]).filter(Boolean);
+  if (rows.length > 0) markStale(context, trx, doctorIds.map(toUser), [TOPICS.conversations]);
+}
+
+const afterChangeOfChild = (context, trx, { childId }) => refreshCareFacts(context, trx, childId);
+
+const afterChangeOfRecord = (context, trx, { record, before }) =>
+  (record.vitals ?? before?.vitals) && refreshCareFacts(context, trx, record.childId);
+
+async function deliver(context, trx, thread, messages, needsReply) {
+  const { covers, audiences } = await readersOf(trx, thread);
+  for (const message of messages) {
+    sendFrame(context, trx, audiences, { type: 'message.new', message, needsReply });
+  }
+  await tellOfMessage(context, trx, { thread, message: messages.at(-1), covers });
+}
+
 export const messageListeners = {
-  async 'message.sent'(context, trx, { thread, message }) {
-    const { covers, audiences } = await readersOf(trx, thread);
-    sendFrame(context, trx, audiences, { type: 'message.new', message });
-    const { fromFamily, senderName, seq } = message;
-    const { childName, guardianIds } = await findChildToTell(trx, thread.childId);
-    const news = {
-      kind: 'message',
-      childId: thread.childId,
-      conversationId: thread.id,
-      facts: { childName, senderName, fromFamily, seq },
-    };
-    const to = fromFamily ? await practiceSideOf(trx, thread) : guardianIds;
-    await notify(context, trx, { ...news, to });
-    for (const { id, endsAt } of fromFamily ? covers : []) {
-      const noticeFacts = { coveredDoctorId: thread.doctorId };
-      await notify(context, trx, { ...news, to: [id], noticeFacts, expiresAt: endsAt });
-    }
+  'message.sent': (context, trx, { thread, message, needsReply }) =>
+    deliver(context, trx, thread, [message], needsReply),
+
+  async 'messages.passed_on'(context, trx, { from, into, messages, doctorName }) {
+    await deliver(context, trx, into, messages, true);
+    const { audiences } = await readersOf(trx, from);
+    markStale(context, trx, audiences, [TOPICS.conversations, [TOPICS.messages, from.id]]);
+    const { childName, guardianIds } = await findChildToTell(trx, from.childId);
+    await notify(context, trx, {
+      kind: 'passed_on',
+      to: guardianIds,
+      childId: from.childId,
+      conversationId: into.id,
+      facts: { childName, doctorName, seq: messages.at(-1).seq },
+    });
   },
+
+  'child.changed': afterChangeOfChild,
+  'child.deleted': afterChangeOfChild,
+  'record.added': afterChangeOfRecord,
+  'record.corrected': afterChangeOfRecord,
+  'record.removed': afterChangeOfRecord,
 
   async 'conversation.changed'(context, trx, { thread }) {
     const { audiences } = await readersOf(trx, thread);
