@@ -17,7 +17,8 @@ async function tellOfWaitingThreads(context, trx, cover) {
       from messages where conversation_id = c.id and from_family order by seq desc limit 1
     ) question
     where coalesce(c.doctor_id, c.clinic_id) = ${cover.doctorId}
-      and c.waiting_since is not null and not c.is_done`.execute(trx);
+      and c.waiting_since is not null and not c.is_done
+    order by c.id for no key update of c`.execute(trx);
   const tell = ({ id, childId, ...facts }) =>
     notify(context, trx, {
       kind: 'message',

@@ -15,6 +15,9 @@ export const fetchVersions = async recordId =>
 
 export const fetchNotesDue = cursor => api.get('/notes-due', { cursor });
 
+export const fetchSavedFiles = async childId =>
+  (await api.get(`/children/${childId}/saved-files`)).items;
+
 export const addRecord = (childId, fields, options) =>
   api.post(`/children/${childId}/records`, fields, options);
 

@@ -1,39 +1,16 @@
 import { useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
-import { PDF } from '../../../../rules/files.js';
+import { MAX_ATTACHMENTS } from '../../../../rules/limits.js';
 import { useAppearance } from '../../context/AppearanceContext';
+import { stepKey } from '../../hooks/messages/stepKey';
 import { useComposer } from '../../hooks/messages/useComposer';
 import { useReplyStep } from '../../hooks/messages/useReplyStep';
-import { Button, ErrorNotice, IconButton, IconCircle, Text } from '../common';
+import { t } from '../../utils/i18n';
+import { toast } from '../../utils/toast';
+import { Button, ErrorNotice, IconButton, Text } from '../common';
 import { FilePicker } from '../files/FilePicker';
-import { LocalImage } from '../files/LocalImage';
+import { FileStrip } from '../files/FileStrip';
 import { composerInput, stepShortcut } from './composerInput';
-
-function ChosenAttachment({ file, childName, onRemove }) {
-  const isPdf = file.mime === PDF;
-  return (
-    <View className="flex-row items-center gap-3">
-      {isPdf ? (
-        <IconCircle name="picture-as-pdf" />
-      ) : (
-        <LocalImage
-          file={file}
-          label="Chosen photo"
-          className="h-16 w-16 overflow-hidden rounded-lg"
-        />
-      )}
-      <Text variant="quiet" numberOfLines={2} className="flex-1">
-        {isPdf ? (file.name ?? 'PDF') : `Photo for ${childName}`}
-      </Text>
-      <IconButton
-        icon="close"
-        label={isPdf ? 'Remove PDF' : 'Remove photo'}
-        color="quiet"
-        onPress={onRemove}
-      />
-    </View>
-  );
-}
 
 function ReplyStep({ step: { hint, run, ...button } }) {
   return (
@@ -49,10 +26,26 @@ function ReplyStep({ step: { hint, run, ...button } }) {
 export function Composer({ conversation, onMoveOn }) {
   const { colors } = useAppearance();
   const composer = useComposer(conversation);
-  const { text, file, send, problem } = composer;
+  const { text, files, send, problem } = composer;
   const step = useReplyStep(conversation, composer, onMoveOn);
   const [picking, setPicking] = useState(false);
   const input = useRef(null);
+
+  function type(typed) {
+    stepKey.typed();
+    composer.setText(typed);
+  }
+
+  function pickFiles() {
+    if (files.length >= MAX_ATTACHMENTS) {
+      return toast(
+        t('You can send {{max}} files at a time. Send these first.', { max: MAX_ATTACHMENTS }),
+        { tone: 'caution' },
+      );
+    }
+    composer.beginPicking();
+    setPicking(true);
+  }
 
   function sendAndGoOn() {
     send();
@@ -63,19 +56,18 @@ export function Composer({ conversation, onMoveOn }) {
     <>
       <ErrorNotice error={problem ? { message: problem } : null} />
       {step ? <ReplyStep step={step} /> : null}
-      {file ? (
-        <ChosenAttachment
-          file={file}
-          childName={conversation.child.fullName}
-          onRemove={composer.removeFile}
-        />
-      ) : null}
+      <FileStrip
+        oneLine
+        files={files}
+        title={t('To send about {{child}}', { child: conversation.child.fullName })}
+        onRemove={composer.removeFile}
+      />
       <View className="-mx-2 flex-row items-end gap-1.5">
         <IconButton
           icon="add-a-photo"
           label="Add a photo or PDF"
           color="link"
-          onPress={() => setPicking(true)}
+          onPress={pickFiles}
         />
         <TextInput
           ref={input}
@@ -84,9 +76,9 @@ export function Composer({ conversation, onMoveOn }) {
           placeholder="Message"
           placeholderTextColor={colors.quiet}
           value={text}
-          onChangeText={composer.setText}
+          onChangeText={type}
           className="max-h-36 min-h-11 min-w-0 flex-1 rounded-3xl border border-edge bg-card px-4 py-[9px] font-normal text-base text-ink"
-          {...composerInput(text, send, step?.run)}
+          {...composerInput(text, send, () => stepKey.press(step?.run ?? send))}
         />
         <IconButton
           icon="send"
@@ -100,7 +92,8 @@ export function Composer({ conversation, onMoveOn }) {
         title="Add a photo or PDF"
         visible={picking}
         onClose={() => setPicking(false)}
-        onPicked={composer.chooseFile}
+        limit={MAX_ATTACHMENTS - files.length}
+        onPicked={composer.addFiles}
       />
     </>
   );

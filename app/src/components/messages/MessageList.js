@@ -3,10 +3,11 @@ import { View } from 'react-native';
 import { dateIn } from '../../../../rules/calendar.js';
 import { useSession } from '../../context/SessionContext';
 import { useReadMarks } from '../../hooks/messages/useReadMarks';
+import { useWaitingMessages } from '../../hooks/messages/useWaitingMessages';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useNow } from '../../hooks/useNow';
-import { needsName, zoneOf } from '../../utils/threadLabels';
-import { timelineOf } from '../../utils/timeline';
+import { isCovering, needsName, zoneOf } from '../../utils/threadLabels';
+import { fileOf, timelineOf } from '../../utils/timeline';
 import { Button } from '../common';
 import { FileViewer } from '../files/FileViewer';
 import { BottomUpList } from './BottomUpList';
@@ -36,7 +37,20 @@ export function MessageList({ conversation, history, older, waiting }) {
   );
 
   const isOurs = message => message.fromFamily === (user.role === 'guardian');
-  const { unread, unseen, startsEarlier, inView, onSeen } = useReadMarks(conversation.id, history);
+  const { unread, unseen, startsEarlier, inView, onSeen } = useReadMarks(
+    conversation.id,
+    history,
+    atEnd,
+  );
+  const unseenRows = rows.filter(({ group }) => unseen.includes(group?.at(-1)));
+  const onRowsSeen = keys =>
+    onSeen(
+      unseenRows
+        .filter(({ key }) => keys.includes(key))
+        .flatMap(({ group }) => group.map(({ id }) => id)),
+    );
+  const passedOver = useWaitingMessages(conversation).filter(one => one.wasPassedOver);
+  const savesToRecords = user.role !== 'staff' && !isCovering(conversation, user);
   useAnnouncement(unread.length > 0 && `New message from ${unread.at(-1).senderName}`);
 
   // The thread opens at its first unread message, which may lie before the newest page.
@@ -49,7 +63,7 @@ export function MessageList({ conversation, history, older, waiting }) {
     setFirstNewSeq(unread[0].seq);
   }
 
-  const toFirstUnseen = () => list.current.showRow(unseen[0].id);
+  const toFirstUnseen = () => list.current.showRow(unseenRows.at(-1).key);
   const revealedSeq = useRef(0);
   useLayoutEffect(() => {
     if (isCatchingUp || !(unseen.at(-1)?.seq > revealedSeq.current)) return;
@@ -75,17 +89,18 @@ export function MessageList({ conversation, history, older, waiting }) {
     toUnseen ||
     (!atEnd && { variant: 'secondary', label: 'Latest', icon: 'arrow-downward', onPress: toEnd });
 
-  const renderRow = ({ entry, message, day, startsGroup }) =>
+  const renderRow = ({ entry, group, day, startsTurn }) =>
     entry ? (
       <UnsentMessage entry={entry} />
     ) : (
       <StoredMessage
-        {...{ message, day, today, timezone, startsGroup }}
-        isOurs={isOurs(message)}
-        isRead={message.seq <= history.theyReadUpTo}
-        isFirstNew={message.seq === firstNewSeq}
-        showsName={needsName(message, conversation, user)}
-        recordsChildId={user.role === 'staff' ? null : conversation.childId}
+        {...{ group, day, today, timezone, startsTurn, savesToRecords }}
+        childId={conversation.childId}
+        isOurs={isOurs(group[0])}
+        isRead={group.at(-1).seq <= history.theyReadUpTo}
+        isFirstNew={group.some(({ seq }) => seq === firstNewSeq)}
+        stillWaits={passedOver.some(({ seq }) => seq === group.at(-1).seq)}
+        showsName={needsName(group[0], conversation, user)}
         onOpenFile={setViewed}
       />
     );
@@ -98,16 +113,19 @@ export function MessageList({ conversation, history, older, waiting }) {
         renderRow={renderRow}
         top={older ? <OlderMessages {...older} /> : null}
         nearEnd={NEAR_END}
-        watchedKeys={inView ? unseen.map(({ id }) => id) : NONE}
-        onSeen={onSeen}
+        watchedKeys={inView ? unseenRows.map(({ key }) => key) : NONE}
+        onSeen={onRowsSeen}
         onAtEnd={setAtEnd}
         onNearTop={() => older && !older.failed && older.load()}
       />
       {jump ? <Button pill {...jump} className="absolute bottom-3 self-center" /> : null}
       {viewed ? (
         <FileViewer
-          file={{ fileKey: viewed.attachmentKey, mime: viewed.attachmentMime }}
-          title={viewed.attachmentName?.replace(/\.pdf$/i, '') ?? conversation.child.fullName}
+          file={fileOf(viewed)}
+          files={rows
+            .find(({ group }) => group?.some(({ id }) => id === viewed.id))
+            ?.group.map(fileOf)}
+          title={conversation.child.fullName}
           onClose={() => setViewed(null)}
         />
       ) : null}

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
+import { shallow } from 'zustand/vanilla/shallow';
 import { dateIn } from '../../../../rules/calendar.js';
 import {
   foreignZoneName,
@@ -7,12 +8,12 @@ import {
   formatTime,
   formatWhen,
 } from '../../../../rules/clinic-time.js';
-import { PDF } from '../../../../rules/files.js';
 import { now } from '../../utils/clock';
-import { Text, Touchable } from '../common';
-import { StoredImage } from '../files/StoredImage';
-import { Bubble, PICTURE } from './Bubble';
-import { PdfTile } from './PdfTile';
+import { t } from '../../utils/i18n';
+import { StatusPill, Text } from '../common';
+import { Attachments } from './Attachments';
+import { Bubble } from './Bubble';
+import { PassedOnNote } from './PassedOnNote';
 import { SaveToRecords } from './SaveToRecords';
 
 const SENT = { label: 'sent', icon: 'done' };
@@ -31,29 +32,11 @@ function Divider({ label, isNew }) {
   );
 }
 
-function Attachment({ message, onOpen }) {
-  const { senderName, attachmentKey, attachmentMime, attachmentName } = message;
-  const isPdf = attachmentMime === PDF;
-  const label = isPdf ? `Open ${attachmentName ?? 'the PDF'}` : 'Open the photo';
-  return (
-    <Touchable aria-label={`${label} from ${senderName}`} onPress={() => onOpen(message)}>
-      {isPdf ? (
-        <PdfTile name={attachmentName} />
-      ) : (
-        <StoredImage
-          thumb
-          fileKey={attachmentKey}
-          label={`Photo from ${senderName}`}
-          className={PICTURE}
-        />
-      )}
-    </Touchable>
-  );
-}
-
-export const StoredMessage = memo(function StoredMessage(props) {
-  const { message, day, today, timezone, startsGroup, isOurs, isRead, isFirstNew } = props;
-  const { senderName, body, attachmentKey, writtenAt, sentAt } = message;
+// One bubble: a message, or a `group` of files that were sent together.
+function MessageGroup(props) {
+  const { group, childId, day, today, timezone, startsTurn, isOurs, isRead, isFirstNew } = props;
+  const { senderName, body, attachmentKey, writtenAt, sentAt, passedTo, passedByName } = group[0];
+  const side = isOurs ? 'self-end' : 'self-start';
   const zone = day && foreignZoneName(timezone, sentAt);
   const wasDelayed = writtenAt && !isOurs;
   const written =
@@ -62,6 +45,12 @@ export const StoredMessage = memo(function StoredMessage(props) {
       ? `Written at ${formatTime(writtenAt, timezone)}`
       : `Written ${formatWhen(writtenAt, timezone, now())}`);
   const time = formatTime(sentAt, timezone);
+  const caption = [
+    startsTurn && props.showsName && senderName,
+    passedByName && t('Passed on by {{name}}', { name: passedByName }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 
   return (
     <View>
@@ -70,27 +59,38 @@ export const StoredMessage = memo(function StoredMessage(props) {
       <View
         role="article"
         aria-label={`From ${senderName}`}
-        className={startsGroup ? 'pt-3' : 'pt-1'}>
-        {startsGroup && props.showsName ? (
-          <Text variant="caption" className={`px-3 pb-1 ${isOurs ? 'self-end' : ''}`}>
-            {senderName}
+        className={startsTurn ? 'pt-3' : 'pt-1'}>
+        {caption ? (
+          <Text variant="caption" className={`px-3 pb-1 ${side}`}>
+            {caption}
           </Text>
         ) : null}
         <Bubble
           variant={isOurs ? 'ours' : 'theirs'}
-          attachment={attachmentKey && <Attachment message={message} onOpen={props.onOpenFile} />}
+          attachment={attachmentKey && <Attachments group={group} onOpen={props.onOpenFile} />}
           body={body}
           note={written ? `${written} · arrived ${time}` : time}
           mark={isOurs && (isRead ? READ : SENT)}
         />
-        {attachmentKey && props.recordsChildId ? (
-          <SaveToRecords
-            message={message}
-            childId={props.recordsChildId}
-            className={isOurs ? 'self-end' : 'self-start'}
+        {passedTo ? <PassedOnNote {...{ passedTo, childId }} className={side} /> : null}
+        {props.stillWaits ? (
+          <StatusPill
+            tone="caution"
+            icon="priority-high"
+            label={t('Still needs a reply')}
+            className="mt-1"
           />
+        ) : null}
+        {attachmentKey && props.savesToRecords ? (
+          <SaveToRecords {...{ group, childId }} className={side} />
         ) : null}
       </View>
     </View>
   );
-});
+}
+
+// The groups are made anew whenever a message arrives.
+const isUnchanged = ({ group: one, ...before }, { group: other, ...after }) =>
+  shallow(one, other) && shallow(before, after);
+
+export const StoredMessage = memo(MessageGroup, isUnchanged);

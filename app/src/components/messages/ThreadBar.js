@@ -1,25 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useSession } from '../../context/SessionContext';
+import { useClinics } from '../../hooks/clinics/useClinics';
+import { useClosedClinic } from '../../hooks/clinics/useClosedClinics';
+import { t } from '../../utils/i18n';
 import { isCovering } from '../../utils/threadLabels';
 import { StartConsultButton } from '../calls/StartConsultButton';
 import { Button, EmergencyLine, PhoneLink, Text } from '../common';
 import { NotOnAppNotice } from '../notices/NotOnAppNotice';
+import { PassOn } from './PassOn';
+import { ThreadCareFacts } from './ThreadCareFacts';
 
 function DoctorActions({ conversation }) {
   const navigation = useNavigation();
   const openChart = () => navigation.navigate('PatientChart', { childId: conversation.childId });
   return (
-    <View className="flex-row flex-wrap gap-2 py-2">
+    <>
       <StartConsultButton conversation={conversation} />
       <Button pill variant="secondary" icon="description" label="Chart" onPress={openChart} />
-    </View>
+    </>
   );
 }
 
 function GuardianPhones({ conversation: { guardian, guardians = [guardian] } }) {
   return (
-    <View className="flex-row flex-wrap gap-x-5">
+    <View className="max-w-full grow flex-row flex-wrap gap-x-5">
       {guardians
         .filter(({ phone }) => phone)
         .map(({ id, fullName, phone }) => (
@@ -36,19 +41,39 @@ function GuardianPhones({ conversation: { guardian, guardians = [guardian] } }) 
   );
 }
 
-function Shortcuts({ conversation }) {
-  const { user } = useSession();
-  if (user.role === 'guardian') {
-    return <EmergencyLine phone={conversation.clinic?.phone} className="min-h-8" />;
-  }
-  if (user.role === 'staff') return <GuardianPhones conversation={conversation} />;
-  if (!isCovering(conversation, user)) return <DoctorActions conversation={conversation} />;
+// While the clinic is closed, the notice under this bar gives the after-hours number.
+function ClinicNumbers({ clinic }) {
+  const afterHoursPhone = useClinics().data?.find(({ id }) => id === clinic?.id)?.afterHoursPhone;
+  const isClosed = Boolean(useClosedClinic(clinic?.id));
   return (
     <>
-      <Text variant="caption" className="pt-2">
-        You are covering for {conversation.doctor.fullName}. Replies carry your own name.
-      </Text>
-      <GuardianPhones conversation={conversation} />
+      <EmergencyLine phone={clinic?.phone} className="min-h-8" />
+      {afterHoursPhone && !isClosed ? (
+        <View className="flex-row flex-wrap items-center justify-center gap-x-2">
+          <Text variant="caption">{t('After hours:')}</Text>
+          <PhoneLink phone={afterHoursPhone} />
+        </View>
+      ) : null}
+    </>
+  );
+}
+
+function Shortcuts({ conversation }) {
+  const { user } = useSession();
+  if (user.role === 'guardian') return <ClinicNumbers clinic={conversation.clinic} />;
+  const Actions = conversation.doctorId === user.id ? DoctorActions : GuardianPhones;
+  return (
+    <>
+      {user.role === 'doctor' ? <ThreadCareFacts facts={conversation.careFacts} /> : null}
+      {isCovering(conversation, user) ? (
+        <Text variant="caption" className="pt-2">
+          You are covering for {conversation.doctor.fullName}. Replies carry your own name.
+        </Text>
+      ) : null}
+      <View className="flex-row flex-wrap items-center gap-2 py-2">
+        <Actions conversation={conversation} />
+        <PassOn conversation={conversation} />
+      </View>
     </>
   );
 }

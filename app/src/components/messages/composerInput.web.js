@@ -1,7 +1,7 @@
 const hasKeyboard = () => matchMedia('(pointer: fine)').matches;
 
 // On a PC, Enter sends and Shift+Enter makes a new line. An Enter that picks a word in an input
-// method (keyCode 229 in Safari) does neither. Ctrl+Enter or Cmd+Enter calls `finish`, if given.
+// method (keyCode 229 in Safari) does neither. Ctrl+Enter or Cmd+Enter calls `finish`.
 export const composerInput = (text, send, finish) => ({
   // For browsers that cannot size a box to its text.
   rows: text.split('\n').length,
@@ -12,7 +12,7 @@ export const composerInput = (text, send, finish) => ({
     if (key !== 'Enter' || shiftKey || isComposing || keyCode === 229 || !hasKeyboard()) return;
     event.preventDefault();
     if (repeat) return;
-    if (finish && (ctrlKey || metaKey)) finish();
+    if (ctrlKey || metaKey) finish();
     else send();
   },
 });

@@ -25,12 +25,12 @@ export function previewOf(thread, user) {
       : { prefix: 'Sending', color: 'text-caution' };
     return { ...state, text: body, file: kindOf(file) };
   }
-  if (draft?.file || draft?.text.trim()) {
+  if (draft?.files.length > 0 || draft?.text.trim()) {
     return {
       prefix: 'Draft',
       color: 'text-link',
       text: draft.text.trim(),
-      file: kindOf(draft.file),
+      file: kindOf(draft.files[0]),
     };
   }
   const { preview, hasImage, hasPdf } = lastMessage;

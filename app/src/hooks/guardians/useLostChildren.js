@@ -10,7 +10,7 @@ import { useChildren } from '../children/useChildren';
 function childrenWrittenAbout({ entries, drafts }) {
   const threads = [
     ...entries.map(({ thread }) => thread),
-    ...Object.keys(drafts).filter(thread => drafts[thread].text || drafts[thread].file),
+    ...Object.keys(drafts).filter(thread => drafts[thread].text || drafts[thread].files.length > 0),
   ];
   return [...new Set(threads.map(thread => thread.split(':')[0]))].join(' ');
 }

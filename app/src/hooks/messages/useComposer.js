@@ -8,18 +8,19 @@ import {
   changeDraft,
   draftOf,
   EMPTY_DRAFT,
-  replaceDraft,
+  removeDraftFiles,
   saveDraft,
 } from '../../services/messages/drafts';
 import { unsent } from '../../services/messages/unsent';
+import { useSeenSeq } from './useSeenSeq';
 
 const NOT_SAVED = 'This device could not save the message. Free some space and send it again.';
 const FILE_NOT_SAVED = 'This device could not keep the file. Free some space and choose it again.';
 
-function contentOf({ text, file }) {
+function contentOf({ text, files }) {
   const body = isBlank(text) ? '' : text.trim();
   const excess = [...body].length - MAX_MESSAGE_LENGTH;
-  return { body, excess, canSend: Boolean(body || file) && excess <= 0 };
+  return { body, excess, canSend: (body !== '' || files.length > 0) && excess <= 0 };
 }
 
 export function useComposer(conversation) {
@@ -29,38 +30,59 @@ export function useComposer(conversation) {
   const [saveFailed, setSaveFailed] = useState(false);
   const { excess, canSend } = contentOf(draft);
 
-  async function chooseFile(picked) {
-    const file = await persistFile(picked).catch(() => {
-      throw new Error(FILE_NOT_SAVED);
-    });
-    replaceDraft(store, thread, { file });
+  const { seenSeq, answeredSeq, setTyping } = useSeenSeq(conversation);
+
+  async function addFiles(...picked) {
+    for (const one of picked) {
+      const file = await persistFile(one).catch(() => {
+        throw new Error(FILE_NOT_SAVED);
+      });
+      changeDraft(store, thread, { files: [...draftOf(thread).files, file] });
+    }
   }
 
-  // Clears the input at once, and restores it if the message cannot be saved. Gives whether the
-  // outbox has the message.
+  function setText(text) {
+    setTyping(text !== '');
+    saveDraft(store, thread, text);
+  }
+
+  // Each file goes as a message of its own, and the first carries the text. The input is cleared at
+  // once, and gets back whatever could not be saved. Gives `{ upToSeq }` once the outbox has it all.
   async function send() {
-    const { text, file } = draftOf(thread);
-    const content = contentOf({ text, file });
-    if (!content.canSend) return false;
+    const { text, files } = draftOf(thread);
+    const content = contentOf({ text, files });
+    if (!content.canSend) return null;
+    const upToSeq = answeredSeq();
+    setTyping(false);
     changeDraft(store, thread, EMPTY_DRAFT);
-    setSaveFailed(false);
-    try {
-      await unsent.getState().outbox.add({ to: conversation, body: content.body, file });
-      return true;
-    } catch {
-      changeDraft(store, thread, { text: text + draftOf(thread).text, file });
-      setSaveFailed(true);
-      return false;
-    }
+    const parts = [
+      { body: content.body, file: files[0] },
+      ...files.slice(1).map(file => ({ body: '', file })),
+    ];
+    const { outbox } = unsent.getState();
+    const outcomes = await Promise.allSettled(
+      parts.map(part => outbox.add({ to: conversation, upToSeq, ...part })),
+    );
+    const failed = outcomes.map(({ status }) => status === 'rejected');
+    setSaveFailed(failed.includes(true));
+    if (!failed.includes(true)) return { upToSeq };
+    changeDraft(store, thread, {
+      text: (failed[0] ? text : '') + draftOf(thread).text,
+      files: files.filter((_, index) => failed[index]),
+    });
+    return null;
   }
 
   const tooLong =
     excess > 0 && `Too long by ${excess}. A message holds ${MAX_MESSAGE_LENGTH} characters.`;
   return {
     ...draft,
-    setText: text => saveDraft(store, thread, text),
-    chooseFile,
-    removeFile: () => replaceDraft(store, thread, {}),
+    setText,
+    // The picker covers the thread, so what arrives behind it is not answered either.
+    beginPicking: () => setTyping(true),
+    addFiles,
+    removeFile: file => removeDraftFiles(store, thread, [file]),
+    seenSeq,
     canSend,
     send,
     problem: tooLong || (saveFailed && NOT_SAVED),

@@ -3,6 +3,10 @@ import { useEffect } from 'react';
 import { oldestSeq } from '../../services/messages/history';
 import { dropOlder, fetchOlder, historyQuery } from '../../services/messages/threadCache';
 
+// What the open thread has loaded. It fetches nothing itself.
+export const useCachedHistory = conversationId =>
+  useQuery({ ...historyQuery(useQueryClient(), conversationId), enabled: false }).data;
+
 export function useHistory(conversationId) {
   const queryClient = useQueryClient();
   const query = useQuery({

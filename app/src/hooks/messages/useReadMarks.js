@@ -2,7 +2,13 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useSession } from '../../context/SessionContext';
 import { markRead } from '../../services/messages/conversations';
-import { hasUnsentMark, oldestSeq, readSeqOf, unreadIn } from '../../services/messages/history';
+import {
+  hasUnsentMark,
+  newestSeq,
+  oldestSeq,
+  readSeqOf,
+  unreadIn,
+} from '../../services/messages/history';
 import { lowerUnread, noteSeen } from '../../services/messages/threadCache';
 import { conversationInView } from '../../utils/conversationInView';
 import { useSocketStatus } from '../useConnection';
@@ -10,7 +16,7 @@ import { useScreenInView } from '../useInView';
 
 // Marks a message as read once it, and every unread one before it, has been on screen. The list
 // reports those through `onSeen(ids)`, while `inView`.
-export function useReadMarks(conversationId, history) {
+export function useReadMarks(conversationId, history, atEnd) {
   const { user } = useSession();
   const queryClient = useQueryClient();
   const inView = useScreenInView();
@@ -39,8 +45,13 @@ export function useReadMarks(conversationId, history) {
   useEffect(() => {
     if (!inView) return;
     conversationInView.setState({ id: conversationId });
-    return () => conversationInView.setState({ id: null });
+    return () => conversationInView.setState(conversationInView.getInitialState());
   }, [inView, conversationId]);
+
+  const endSeq = inView && atEnd && newestSeq(history);
+  useEffect(() => {
+    if (endSeq) conversationInView.setState({ endSeq });
+  }, [endSeq, conversationId]);
 
   const onSeen = ids =>
     setSeenIds(seen => (ids.every(id => seen.has(id)) ? seen : new Set([...seen, ...ids])));

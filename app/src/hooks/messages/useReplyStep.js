@@ -1,16 +1,18 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useRef, useState } from 'react';
 import { threadKey } from '../../../../rules/messages.js';
 import { useSession } from '../../context/SessionContext';
 import { markDone, undoDone } from '../../services/messages/conversations';
-import { readSeqOf } from '../../services/messages/history';
 import { dropFromNeedsReply, historyQuery } from '../../services/messages/threadCache';
 import { refetch } from '../../services/queryCache';
 import { queryKeys } from '../../services/queryKeys';
+import { t } from '../../utils/i18n';
 import { toast } from '../../utils/toast';
 import { useAction } from '../useAction';
+import { stepKey } from './stepKey';
 import { useInbox } from './useInbox';
 import { useUnsent } from './useUnsent';
+import { useWaitingMessages } from './useWaitingMessages';
 
 // The thread that has waited next longest, or else the first that was skipped.
 function useNextThread(conversation, isAnswered, enabled) {
@@ -45,33 +47,46 @@ function useDone(conversation, onDone) {
   });
 }
 
+// A slow Done must not move someone away from another thread that they have opened meanwhile.
+function useWhileOpen(action) {
+  const isOpen = useRef(false);
+  useEffect(() => {
+    isOpen.current = true;
+    return () => void (isOpen.current = false);
+  }, []);
+  return () => isOpen.current && action();
+}
+
 // The one step that finishes a thread for a doctor or the desk, as `{ label, icon, run, busy }`, or
 // null. `onMoveOn(nextId)` is given while they work through Needs reply, and gets no id at its end.
 export function useReplyStep(conversation, composer, onMoveOn) {
   const { user } = useSession();
-  const queryClient = useQueryClient();
   const entries = useUnsent();
+  const waiting = useWaitingMessages(conversation);
   const isAnswered = thread =>
     entries.some(entry => entry.thread === threadKey(thread) && entry.state === 'sending');
   const isStaff = user.role !== 'guardian';
   const next = useNextThread(conversation, isAnswered, isStaff && Boolean(onMoveOn));
-  const history = useQuery({ ...historyQuery(queryClient, conversation.id), enabled: false }).data;
-  const moveOn = () => onMoveOn?.(next?.id);
+  const moveOn = useWhileOpen(() => {
+    stepKey.threadChanged();
+    onMoveOn?.(next?.id);
+  });
   const done = useDone(conversation, moveOn);
   if (!isStaff) return null;
 
   if (composer.canSend) {
-    const run = async () => (await composer.send()) && moveOn();
+    // The thread stays open while it holds a question that the reply did not answer.
+    async function run() {
+      const sent = await composer.send();
+      if (sent && waiting.every(({ seq }) => seq <= sent.upToSeq)) moveOn();
+    }
     return onMoveOn
       ? { label: next ? 'Send and next' : 'Send and close', icon: 'skip-next', run }
       : null;
   }
-  const newest = history?.newestFirst[0];
-  const isWaiting =
-    newest?.seq > conversation.lastSeq ? newest.fromFamily : conversation.waitingSince;
-  if (isWaiting && !isAnswered(conversation)) {
-    const run = () => done.run(readSeqOf(history));
-    return { label: 'Done', icon: 'check', hint: 'No reply needed?', busy: done.busy, run };
+  if (waiting.length > 0) {
+    const run = () => done.run(composer.seenSeq());
+    return { label: 'Done', icon: 'check', hint: t('No reply needed?'), busy: done.busy, run };
   }
   return next ? { label: 'Next', icon: 'skip-next', run: moveOn } : null;
 }

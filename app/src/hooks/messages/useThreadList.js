@@ -18,7 +18,7 @@ export function useThreadList(filters) {
     const waiting = entries.filter(entry => entry.thread === key);
     const draft = drafts[key];
     const hasContent =
-      thread.lastMessage || waiting.length > 0 || draft?.file || draft?.text.trim();
+      thread.lastMessage || waiting.length > 0 || draft?.files.length > 0 || draft?.text.trim();
     if (hasContent && !threads.has(key)) threads.set(key, { ...thread, key, waiting, draft });
   }
   const all = [...threads.values()];

@@ -21,6 +21,10 @@ export const markDone = (id, upToSeq) => api.post(`/conversations/${id}/done`, {
 
 export const undoDone = id => api.delete(`/conversations/${id}/done`);
 
+export const fetchDestinations = async id => (await api.get(`/conversations/${id}/pass-on`)).items;
+
+export const passOn = (id, fields) => api.post(`/conversations/${id}/pass-on`, fields);
+
 // Starts today's open call appointment with this child, or creates one that takes no slot.
 export const startRemoteConsult = ({ childId, doctorId }) =>
   api.post('/appointments/unscheduled', { childId, doctorId, type: 'remote' });

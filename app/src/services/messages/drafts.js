@@ -1,4 +1,4 @@
-// A thread's draft is { text, file }. The file is kept on the device from the moment it is chosen.
+// A thread's draft is { text, files }. A file is kept on the device from the moment it is chosen.
 import { deleteLocalFile } from '../localFiles';
 import { UNSENT } from '../personalStore';
 import { unsent } from './unsent';
@@ -6,7 +6,7 @@ import { unsent } from './unsent';
 const TEXT_PREFIX = `${UNSENT}draft:`;
 const FILE_PREFIX = `${UNSENT}draft-file:`;
 
-export const EMPTY_DRAFT = { text: '', file: null };
+export const EMPTY_DRAFT = { text: '', files: [] };
 
 export const draftOf = thread => unsent.getState().drafts[thread] ?? EMPTY_DRAFT;
 
@@ -20,7 +20,8 @@ export async function readDrafts(store) {
     }
   }
   await read(TEXT_PREFIX, text => ({ text }));
-  await read(FILE_PREFIX, json => ({ file: JSON.parse(json) }));
+  // 2.0.0 saved one file, not a list.
+  await read(FILE_PREFIX, json => ({ files: [JSON.parse(json)].flat() }));
   return drafts;
 }
 
@@ -28,22 +29,27 @@ export async function readDrafts(store) {
 const save = (store, key, text) =>
   (text ? store.setItem(key, text) : store.removeItem(key)).catch(() => {});
 
-// Changes the `text`, the `file` or both. A file that it lets go of stays on the device.
+// Changes the `text`, the `files` or both. A file that it lets go of stays on the device.
 export function changeDraft(store, thread, changes) {
   const draft = { ...draftOf(thread), ...changes };
   unsent.setState(({ drafts }) => ({ drafts: { ...drafts, [thread]: draft } }));
   if ('text' in changes) save(store, TEXT_PREFIX + thread, draft.text);
-  if ('file' in changes)
-    save(store, FILE_PREFIX + thread, draft.file && JSON.stringify(draft.file));
+  if ('files' in changes) {
+    save(store, FILE_PREFIX + thread, draft.files.length > 0 && JSON.stringify(draft.files));
+  }
 }
 
 export const saveDraft = (store, thread, text) => changeDraft(store, thread, { text });
 
-// Like `changeDraft`, but the draft's earlier file is deleted.
-export function replaceDraft(store, thread, changes) {
-  const { file } = draftOf(thread);
-  changeDraft(store, thread, { file: null, ...changes });
-  if (file) deleteLocalFile(file).catch(() => {});
+// Takes these files out of the draft, and off the device.
+export function removeDraftFiles(store, thread, files) {
+  changeDraft(store, thread, {
+    files: draftOf(thread).files.filter(file => !files.includes(file)),
+  });
+  for (const file of files) deleteLocalFile(file).catch(() => {});
 }
 
-export const discardDraft = (store, thread) => replaceDraft(store, thread, EMPTY_DRAFT);
+export function discardDraft(store, thread) {
+  saveDraft(store, thread, '');
+  removeDraftFiles(store, thread, draftOf(thread).files);
+}

@@ -93,6 +93,8 @@ export function createOutbox(parts) {
       attachmentKey,
       attachmentName: shownNameOf(file),
       writtenAt,
+      // Earlier versions did not record what the writer had seen, so their replies answer nothing.
+      upToSeq: entry.upToSeq ?? 0,
     });
     return remove(clientId);
   }
@@ -166,7 +168,7 @@ export function createOutbox(parts) {
     },
 
     // Resolves once the message is safe on disk. `to.id` is missing until the thread is started.
-    add: ({ to: { id, childId, doctorId, clinicId }, body, file }) =>
+    add: ({ to: { id, childId, doctorId, clinicId }, body, file, upToSeq }) =>
       entries.add({
         clientId: newId(),
         thread: threadKey({ childId, doctorId, clinicId }),
@@ -177,6 +179,7 @@ export function createOutbox(parts) {
         writtenOffline: !canSend(),
         tryUntil: clock.now() + TRY_FOR_MS,
         file,
+        upToSeq,
       }),
 
     // Also retries every other timed-out message of the same thread.

@@ -111,11 +111,12 @@ export function subscribeToThreads(queryClient, user) {
   function refreshLists() {
     refreshing ??= setTimeout(() => {
       refreshing = null;
-      refetch(queryClient, queryKeys.conversations.inbox);
+      // The practice's open thread shows whether it still needs a reply.
+      refetch(queryClient, queryKeys.conversations[user.role === 'guardian' ? 'inbox' : 'all']);
     }, LIST_REFRESH_MS);
   }
 
-  function onMessage({ message }) {
+  function onMessage({ message, needsReply }) {
     const key = queryKeys.messages.history(message.conversationId);
     const history = queryClient.getQueryData(key);
     const follows = message.seq <= newestSeq(history) + 1;
@@ -125,7 +126,7 @@ export function subscribeToThreads(queryClient, user) {
     const isWanted = isFromThisDevice || queryClient.getQueryState(key);
     if (!follows) refetch(queryClient, key);
     else if (isWanted) queryClient.setQueryData(key, mergePage(history, { items: [message] }));
-    if (!message.fromFamily) dropFromNeedsReply(queryClient, message.conversationId);
+    if (!needsReply) dropFromNeedsReply(queryClient, message.conversationId);
     refreshLists();
   }
 

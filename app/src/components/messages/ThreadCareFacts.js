@@ -1,0 +1,54 @@
+import { ScrollView } from 'react-native';
+import { withoutAllergiesInWords } from '../../../../rules/allergies.js';
+import { formatDate } from '../../../../rules/clinic-time.js';
+import { formatVitalBothWays } from '../../../../rules/vitals.js';
+import { t } from '../../utils/i18n';
+import { Text } from '../common';
+
+function Fact({ label, value, className = '' }) {
+  return (
+    <Text variant="quiet" className="max-w-full">
+      {label}:{' '}
+      <Text variant="label" className={className}>
+        {value}
+      </Text>
+    </Text>
+  );
+}
+
+const weightInWords = ({ kg, date }) =>
+  t('{{weight}} on {{date}}', {
+    weight: formatVitalBothWays('weightKg', kg),
+    date: formatDate(date),
+  });
+
+// What a doctor needs before advising on a dose. The child's age is in the title above. Long lists
+// scroll, so that they leave room for the messages.
+export function ThreadCareFacts({ facts }) {
+  if (!facts) {
+    return (
+      <Text variant="quiet" className="pt-2">
+        {t('Allergies, medications and weight have not loaded yet.')}
+      </Text>
+    );
+  }
+  const { allergies, medicines, lastWeight } = facts;
+  return (
+    <ScrollView
+      tabIndex={0}
+      persistentScrollbar
+      className="max-h-32 grow-0"
+      contentContainerClassName="flex-row flex-wrap gap-x-5 gap-y-0.5 pt-2">
+      <Fact
+        label={t('Allergies')}
+        value={allergies.join('; ') || t(withoutAllergiesInWords(facts))}
+        className={allergies.length > 0 ? 'text-bad' : ''}
+      />
+      <Fact
+        label={t('Last weight')}
+        value={lastWeight ? weightInWords(lastWeight) : t('Not recorded')}
+      />
+      <Fact label={t('Medications')} value={medicines.join('; ') || t('None listed')} />
+    </ScrollView>
+  );
+}
