@@ -81,7 +81,7 @@ test('the desk registers a family with no e-mail, and adds its child as a walk-i
   const { entries } = await desk.ok.get(`/doctors/${doctor.id}/queue`);
   expect(entries).toMatchObject([{ appointment: { reason: 'Fell off a swing' } }]);
 
-  await button(page, 'Correct name or phone').click();
+  await button(page, 'Correct contact details').click();
   await field(page, 'Phone').fill('646.555.0112');
   await page.keyboard.press('Enter');
   await expect(page.getByRole('link', { name: /646.*555.*0112/ })).toBeVisible();

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { STEP_PAUSE_MS } from '../app/src/hooks/messages/stepKey.js';
 import { MINUTE } from '../rules/calendar.js';
 import { sendMessage } from '../server/messages/send.js';
 import { addThread } from '../server/testing/threads.js';
@@ -59,6 +60,8 @@ for (const [size, { options, finish }] of Object.entries(SIZES)) {
       if (index === 2) await expectAccessible(page);
       if (size === 'desk') await expect(messageBox(page)).toBeFocused();
       if (!isThanks(index)) await messageBox(page).fill(`Answer ${index}`);
+      // Without typing, a press this soon after the last would count as its repeat.
+      else if (size === 'desk') await page.waitForTimeout(STEP_PAUSE_MS);
       await finish(page, isThanks(index) ? 'Done' : /^Send and/);
     }
 

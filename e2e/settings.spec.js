@@ -18,7 +18,7 @@ async function enterApp(page, email) {
 test('a name and two phones are saved as people type them', async ({ openAs, practice }) => {
   const family = await practice.addFamily();
   const page = await openAs(family, SETTINGS);
-  await row(page, 'Name and phone').click();
+  await row(page, 'Contact details').click();
   await field(page, 'Your name').fill("Maeve O'Hara");
   await field(page, 'Second phone (optional)').fill('7946');
   await button(page, 'Save').click();
@@ -27,7 +27,7 @@ test('a name and two phones are saved as people type them', async ({ openAs, pra
   await snap(page, 'contact');
   await field(page, 'Second phone (optional)').fill('+44 20 7946 0958');
   await button(page, 'Save').click();
-  await expect(row(page, 'Name and phone')).toContainText('+44 20 7946 0958');
+  await expect(row(page, 'Contact details')).toContainText('+44 20 7946 0958');
   expect(await family.ok.get('/account')).toMatchObject({
     fullName: "Maeve O'Hara",
     phone: '+12125550142',

@@ -27,7 +27,7 @@ const rows = {
   SetUp: { shows: 'Set up the practice' },
   ChoosePassword: { shows: 'Choose your own password' },
   Settings: { shows: /@example\.org/ },
-  ContactDetails: { shows: 'Name and phone' },
+  ContactDetails: { shows: 'Contact details' },
   EmailAddress: { shows: /@example\.org/ },
   Password: { shows: 'Save password' },
   Authenticator: { shows: 'Set it up' },

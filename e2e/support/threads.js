@@ -45,7 +45,8 @@ export async function attach(page, file) {
   const choosing = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: /file/i }).click();
   await (await choosing).setFiles(file);
-  await expect(page.getByRole('button', { name: /^Remove (photo|PDF)/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Remove (photo|PDF)/ }).first()).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 }
 
 export async function attachPhoto(page) {

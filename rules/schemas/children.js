@@ -52,6 +52,11 @@ export const TYPED_LISTS = {
   medicines: { typedIn: 'typedMedicine', withTyped: withTypedMedicines },
 };
 
+// In the app's forms a card is a list of files, stored or just picked.
+export const paperworkForm = childFields
+  .pick({ pharmacy: true })
+  .extend({ insuranceCard: z.array(z.any()).optional() });
+
 // The app's form. What is still in a list's text box counts as entered.
 export const childForm = childFields
   .extend({
@@ -59,6 +64,7 @@ export const childForm = childFields
     typedAllergy: z.string(),
     typedMedicine: z.string().default(''),
     newPhoto: z.any().optional(),
+    ...paperworkForm.shape,
   })
   .transform((fields, context) => {
     for (const [name, { typedIn, withTyped }] of Object.entries(TYPED_LISTS)) {

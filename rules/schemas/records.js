@@ -1,8 +1,10 @@
 import * as z from 'zod';
+import { schemaMsg } from '../text.js';
 import { readVital, VITALS } from '../vitals.js';
 import { attempt, date, id, optional, requiredText, text, yesOrNo } from './common.js';
 
 export const MAX_TITLE_LENGTH = 80;
+export const MAX_PAGES = 20;
 const MAX_NOTE_LENGTH = 10_000;
 
 // For so long a completed visit is listed as needing its note.
@@ -32,6 +34,10 @@ export const newRecord = z.object({
   diagnosisTitle: optional(text('the name of the diagnosis', 300)),
   vitals: optional(vitals),
   fileKey: optional(id),
+  moreFileKeys: z
+    .array(id)
+    .max(MAX_PAGES - 1, schemaMsg('A record holds at most {{max}} pages.', { max: MAX_PAGES }))
+    .optional(),
   appointmentId: optional(id),
   occurredOn: optional(date),
   keptFromFamily: yesOrNo.optional(),

@@ -1,7 +1,7 @@
 // Who sees and writes the entries of a chart, among those who may open it.
 import { sql } from 'kysely';
 import { forbidden, notFound } from '../http/refusal.js';
-import { hasAppointmentWith, requireChild } from './access.js';
+import { checkAuthor, hasAppointmentWith, requireChild } from './access.js';
 
 const seesKeptEntries = actor => actor.role === 'doctor';
 
@@ -15,6 +15,14 @@ export const isRecordShownTo = actor =>
 export function checkNotKeptFrom(actor, thing) {
   if (thing?.keptFromFamily && !seesKeptEntries(actor)) throw forbidden();
   return thing;
+}
+
+// Its author removes a record. The main guardian also deletes what a former guardian uploaded.
+export function checkMayRemoveRecord(actor, record, child) {
+  const isLeftBehind =
+    record.authorRole === 'guardian' && !child.guardianIds.includes(record.authorId);
+  if (!(isLeftBehind && actor.role === 'guardian' && actor.id === child.guardianId))
+    checkAuthor(actor, record);
 }
 
 // Locks the child. A doctor who saw the child still files the note after the family has deleted

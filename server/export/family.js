@@ -104,6 +104,9 @@ async function* childEntries(db, actor, child, { nameIn, listFile }) {
   yield listEntry('records.json', await records.execute(), row => ({
     ...recordView(row),
     file: listFile(`${folder}/records`, row.title, { key: row.fileKey, mime: row.fileMime }),
+    moreFiles: row.moreFiles.map(({ fileKey, mime }) =>
+      listFile(`${folder}/records`, row.title, { key: fileKey, mime }),
+    ),
   }));
 
   const openings = await selectChartOpenings(db, child.id).execute();

@@ -59,6 +59,7 @@ export const releaseFile = (trx, key) =>
 // A SQL condition on a query of `files`. Withdrawn records and deleted children's are retained.
 export const isHeld = sql`(
   exists (select from records where file_key = files.key)
+  or exists (select from records where more_file_keys @> array[files.key])
   or exists (select from children where photo_key = files.key)
   or exists (select from paperwork where insurance_card_keys @> array[files.key])
   or exists (select from appointments where photo_keys <> '{}' and photo_keys @> array[files.key])
@@ -71,7 +72,8 @@ const visibleHolders = (actor, key) => sql`
   from (
     select 'records' as need, child_id, null::uuid as doctor_id, null::uuid as clinic_id,
       kept_from_family, null::uuid as entered_by
-      from records where file_key = ${key} and withdrawn_at is null
+      from records
+      where (file_key = ${key} or more_file_keys @> array[${key}::uuid]) and withdrawn_at is null
     union select 'profile', id, null, null, false, null from children where photo_key = ${key}
     union select 'paperwork', child_id, null, null, false, guardian_id
       from paperwork where insurance_card_keys @> array[${key}::uuid]

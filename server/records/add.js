@@ -14,6 +14,7 @@ import {
   vitalsColumn,
 } from './correct.js';
 import { checkRecordDate, todayFor } from './dates.js';
+import { pageColumns, pagesOf, savedFilesOf } from './pages.js';
 import { findRecord, recordView } from './view.js';
 
 const usedForAnotherChild = () => invalid({ clientId: 'This id was used for another child.' });
@@ -29,13 +30,22 @@ async function checkAppointment(trx, childId, appointmentId) {
 
 // All that the author says, with null for what is left out, so that a correction can clear it.
 async function contentOf(context, fields) {
-  const { kind, title, body = null, fileKey = null, appointmentId = null } = fields;
+  const { kind, title, body = null, appointmentId = null } = fields;
   const { diagnosisCode = null, diagnosisTitle = null } = {
     ...fields,
     ...(await diagnosisColumns(context, fields)),
   };
   const vitals = takenVitals(fields.vitals);
-  return { kind, title, body, diagnosisCode, diagnosisTitle, vitals, fileKey, appointmentId };
+  return {
+    kind,
+    title,
+    body,
+    diagnosisCode,
+    diagnosisTitle,
+    vitals,
+    appointmentId,
+    ...pageColumns(pagesOf(fields)),
+  };
 }
 
 async function insertRecord(trx, actor, row) {
@@ -72,6 +82,18 @@ async function releaseClientId(trx, withdrawn, content, attempt) {
   await updateRecord(trx, withdrawn, { clientId: null });
 }
 
+// A file from a message is saved to the chart once, whoever tries again. Leaves the pages that are
+// there already out of `content`. If that is all of them, gives the id of their record.
+async function dropSavedPages(trx, actor, childId, content) {
+  const { kind, fileKey, body, vitals, diagnosisCode, diagnosisTitle } = content;
+  if (kind !== 'document' || !fileKey || body || vitals || diagnosisCode || diagnosisTitle) return;
+  const saved = await savedFilesOf(trx, actor, childId);
+  const recordIdOf = key => saved.find(file => file.fileKey === key)?.recordId;
+  const newPages = pagesOf(content).filter(key => !recordIdOf(key));
+  if (newPages.length === 0) return recordIdOf(fileKey);
+  Object.assign(content, pageColumns(newPages));
+}
+
 // One `clientId` makes one record. A repeat with other content is its author's correction after a
 // lost reply, and replaces the first.
 export async function addRecord(context, actor, childId, { clientId, attempt, ...fields }) {
@@ -89,10 +111,12 @@ export async function addRecord(context, actor, childId, { clientId, attempt, ..
     content.occurredOn = occurredOn ?? today;
     if (fields.occurredOn) checkRecordDate(content, child, today);
     if (content.appointmentId) await checkAppointment(trx, child.id, content.appointmentId);
-    if (content.fileKey) await attachFile(trx, actor, content.fileKey, { childId });
+    for (const key of pagesOf(content)) await attachFile(trx, actor, key, { childId });
     if (earlier && !earlier.withdrawnAt) {
       return { record: await repeatSave(trx, actor, earlier, content, attempt), isRepeat: true };
     }
+    const savedId = await dropSavedPages(trx, actor, child.id, content);
+    if (savedId) return { record: await findRecord(trx, savedId), isRepeat: true };
     if (earlier) await releaseClientId(trx, earlier, content, attempt);
     const row = { ...content, childId: child.id, clientId, attempt };
     return { record: await insertRecord(trx, actor, row) };

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { audit } from '../access/audit.js';
 import { releaseFile } from '../files/attachments.js';
+import { pagesOf } from './pages.js';
 import { findRecord } from './view.js';
 
 export const fieldsThatDiffer = (row, fields) =>
@@ -49,7 +50,8 @@ export async function correctRecord(trx, actor, before, fields) {
     vitals: vitalsColumn(fields.vitals),
     ...(isDoctors && isAmendment(changed) && { amendedAt: new Date(Date.now()) }),
   });
-  if (before.fileKey && changed.includes('fileKey')) await releaseFile(trx, before.fileKey);
+  const pages = pagesOf({ ...before, ...fields });
+  for (const key of pagesOf(before)) if (!pages.includes(key)) await releaseFile(trx, key);
   const subject = { childId: before.childId, subjectId: before.id };
   await audit(trx, actor, 'record.corrected', { ...subject, detail: { fields: changed } });
   const record = await findRecord(trx, before.id);

@@ -6,9 +6,10 @@ import { pageQuery } from '../http/paging.js';
 import { listOf, pagedListOf } from '../http/replies.js';
 import { addRecord } from './add.js';
 import { listNotesDue } from './notes-due.js';
+import { listSavedFiles } from './pages.js';
 import { findPatients } from './patients.js';
 import { changeRecord, listRecords, listVersions, readRecord, removeRecord } from './records.js';
-import { patientReply, recordReply } from './replies.js';
+import { patientReply, recordReply, savedFileReply } from './replies.js';
 
 const roles = ['guardian', 'doctor'];
 
@@ -38,6 +39,15 @@ const routes = [
       if (isRepeat) response.status(200);
       return record;
     },
+  },
+  {
+    method: 'GET',
+    path: '/children/:id/saved-files',
+    summary: "List the files from messages that have been saved to a child's records",
+    roles,
+    params: idParams,
+    reply: listOf(savedFileReply),
+    handle: ({ db }, { actor, params }) => listSavedFiles(db, actor, params.id),
   },
   {
     method: 'GET',

@@ -1,13 +1,14 @@
 import { sql } from 'kysely';
 import { checkAuthor, checkMayWrite, requireChild } from '../access/access.js';
 import { audit, auditChartRead } from '../access/audit.js';
-import { checkNotKeptFrom } from '../access/records.js';
+import { checkMayRemoveRecord, checkNotKeptFrom } from '../access/records.js';
 import { diagnosisColumns } from '../diagnoses/catalogue.js';
 import { releaseFile } from '../files/attachments.js';
 import { pageOf } from '../http/paging.js';
 import { notFound } from '../http/refusal.js';
 import { correctRecord, storedRecord, takenVitals, updateRecord } from './correct.js';
 import { checkRecordDate, todayFor } from './dates.js';
+import { pagesOf } from './pages.js';
 import { earlierVersionsOf, findRecord, recordView, selectChart } from './view.js';
 
 export async function listRecords(db, actor, childId, { kind, cursor, limit }) {
@@ -75,7 +76,7 @@ export async function removeRecord(context, actor, recordId) {
   await context.transaction(async trx => {
     const record = await findRecord(trx, recordId);
     const child = await requireChild(trx, actor, record.childId, 'records', { lock: true });
-    checkAuthor(actor, record);
+    checkMayRemoveRecord(actor, record, child);
     const erases = actor.role === 'guardian';
     const change = erases
       ? trx.deleteFrom('records')
@@ -85,7 +86,7 @@ export async function removeRecord(context, actor, recordId) {
       .where('withdrawnAt', 'is', null)
       .returning('id')
       .executeTakeFirstOrThrow(() => notFound('record'));
-    if (erases && record.fileKey) await releaseFile(trx, record.fileKey);
+    if (erases) for (const key of pagesOf(record)) await releaseFile(trx, key);
     const action = erases ? 'record.deleted' : 'record.withdrawn';
     await audit(trx, actor, action, { childId: child.id, subjectId: recordId });
     await trx.publish('record.removed', { actor, record });

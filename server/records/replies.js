@@ -24,6 +24,9 @@ export const recordReply = z
     fileKey: id.nullable(),
     fileMime: textOrNull,
     fileSize: count.nullable(),
+    moreFiles: z
+      .array(z.strictObject({ fileKey: id, mime: text }))
+      .describe('Its pages after the first.'),
     appointmentId: id.nullable(),
     clinic: z.strictObject({ id, name: text, phone: textOrNull, address: textOrNull }).nullable(),
     occurredOn: date,
@@ -32,5 +35,7 @@ export const recordReply = z
     amendedAt: instant.nullable().describe('When its doctor last changed what it says.'),
   })
   .meta({ id: 'Record' });
+
+export const savedFileReply = z.strictObject({ fileKey: id, recordId: id });
 
 export const patientReply = childProfile.extend({ guardianName: text });

@@ -1,5 +1,11 @@
+import { sql } from 'kysely';
 import { isRecordShownTo } from '../access/records.js';
 import { notFound } from '../http/refusal.js';
+
+const moreFilesColumn = sql`(
+  select coalesce(json_agg(json_build_object('fileKey', key, 'mime', mime) order by position), '[]')
+  from unnest(records.more_file_keys) with ordinality page (key, position)
+  join files page_file using (key))`.as('moreFiles');
 
 const selectWithWithdrawn = db =>
   db
@@ -12,6 +18,7 @@ const selectWithWithdrawn = db =>
       'users.fullName as authorName',
       'files.mime as fileMime',
       'files.size as fileSize',
+      moreFilesColumn,
       'clinics.name as clinicName',
       'clinics.phone as clinicPhone',
       'clinics.address as clinicAddress',
@@ -39,7 +46,15 @@ export const findRecord = (db, recordId) =>
     .where('records.id', '=', recordId)
     .executeTakeFirstOrThrow(() => notFound('record'));
 
-export function recordView({ seq, clientId, attempt, withdrawnAt, versionOf, ...row }) {
+export function recordView({
+  seq,
+  clientId,
+  attempt,
+  withdrawnAt,
+  versionOf,
+  moreFileKeys,
+  ...row
+}) {
   const {
     clinicId: id,
     clinicName: name,

@@ -1,4 +1,4 @@
-// The rows of the access matrix for a child's allergies, medicines, pharmacy and insurance card.
+// The rows of the access matrix for a child's allergies, medicines, pharmacy and uploads.
 import { DESKS, FAMILY, MAIN_GUARDIAN } from './access-world.js';
 
 const onChild =
@@ -11,6 +11,16 @@ export const PROFILE_ACCESS_ROWS = [
     'PATCH /children/:id',
     [...FAMILY, 'doctor'],
     onChild({ edits: { allergies: { add: ['Egg'] } } }),
+  ],
+  ['GET /children/:id/saved-files', [...FAMILY, 'doctor'], onChild()],
+  [
+    'GET /files/:fileKey',
+    [...FAMILY, 'doctor'],
+    async ({ guardian, newFile, addRecord }) => {
+      const [fileKey, secondPage] = [await newFile(), await newFile()];
+      await addRecord(guardian, { kind: 'document', fileKey, moreFileKeys: [secondPage] });
+      return { params: { fileKey: secondPage } };
+    },
   ],
   ['PATCH /children/:id', FAMILY, onChild({ medicines: [] })],
   ['PATCH /children/:id', [...FAMILY, ...DESKS], onChild({ pharmacy: 'Corner Drugs' })],

@@ -68,7 +68,7 @@ export const stackScreens = [
   },
   {
     name: 'ContactDetails',
-    title: 'Name and phone',
+    title: 'Contact details',
     path: 'settings/contact',
     roles: ROLES,
     load: () => import('../screens/settings/ContactDetails'),

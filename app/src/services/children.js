@@ -10,5 +10,8 @@ export const changeChild = (childId, changes) => api.patch(`/children/${childId}
 
 export const deleteChild = childId => api.delete(`/children/${childId}`);
 
+export const fetchListHistory = async childId =>
+  (await api.get(`/children/${childId}/list-history`)).items;
+
 export const fetchChartOpenings = (childId, cursor) =>
   api.get(`/children/${childId}/chart-openings`, { cursor });

@@ -1,3 +1,6 @@
+import { PDF } from '../../../rules/files.js';
+import { toDataUri } from './localFiles';
+import { picturesOfPdf } from './pdfViewer';
 import { session } from './session';
 
 let frame;
@@ -16,4 +19,13 @@ export async function printHtml(html) {
   contentDocument.documentElement.innerHTML = html;
   await Promise.allSettled([...contentDocument.images].map(image => image.decode()));
   contentWindow.print();
+}
+
+// Prints `htmlWith(pictures)`, with a picture for every page of `files`, each `{ content, mime }`.
+export async function printWithFiles(files, htmlWith) {
+  const pictures = [];
+  for (const { content, mime } of files) {
+    pictures.push(await (mime === PDF ? picturesOfPdf(content) : toDataUri(content)));
+  }
+  await printHtml(htmlWith(pictures.flat()));
 }

@@ -24,6 +24,9 @@ export const formatAuthorship = ({ authorRole, authorName, createdAt }) =>
 export const formatAmendment = ({ amendedAt }) =>
   amendedAt ? t('Amended on {{date}}', { date: formatLocalDate(amendedAt) }) : '';
 
+export const filesOfRecord = ({ fileKey, fileMime, moreFiles = [] }) =>
+  fileKey ? [{ fileKey, mime: fileMime }, ...moreFiles] : [];
+
 export const KEPT_DISPLAY = { label: 'Kept from the family', icon: 'lock', tone: 'caution' };
 
 export const formatDiagnosis = ({ diagnosisCode, diagnosisTitle }) =>

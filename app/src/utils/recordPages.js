@@ -1,9 +1,9 @@
 // Records as pages to print. The `markup` tag escapes every value, so users' text stays text.
 import escapeHtml from 'escape-html';
 import { formatDate } from '../../../rules/clinic-time.js';
-import { PDF } from '../../../rules/files.js';
 import { formatPhone } from '../../../rules/phone.js';
 import { formatVitalBothWays, VITALS } from '../../../rules/vitals.js';
+import { t } from './i18n';
 import {
   formatAmendment,
   formatAuthorship,
@@ -32,6 +32,7 @@ const STYLE = markup`<style>
   .note { white-space: pre-wrap; }
   tr, img { break-inside: avoid; }
   img { max-width: 100%; max-height: 170mm; }
+  img.sheet { display: block; break-before: page; margin: auto; max-height: 235mm; }
 </style>`;
 
 function letterhead(records) {
@@ -64,8 +65,8 @@ const page = (title, records, content) =>
 
 const note = text => text && markup`<div class="note" dir="auto">${text}</div>`;
 
-// `picture` is the record's photo as a data URI.
-export function recordPage(record, child, picture) {
+// `photo` goes under the facts, and each of `sheets` gets a page of its own. All are data URIs.
+export function recordPage(record, child, { photo, sheets = [] } = {}) {
   const vitals = Object.entries(VITALS).map(([name, { label }]) => [
     label,
     record.vitals?.[name] && formatVitalBothWays(name, record.vitals[name]),
@@ -75,12 +76,16 @@ export function recordPage(record, child, picture) {
     ['Date', formatRecordDate(record)],
     ['Diagnosis', formatDiagnosis(record)],
     ...vitals,
-    ['Attached', record.fileMime === PDF && 'A PDF, which is not on this page'],
     ['Confidential', record.keptFromFamily && 'This entry is kept from the family.'],
   ]);
-  const photo = picture && markup`<p><img src="${picture}" alt="The attached photo" /></p>`;
-  const content = markup`${facts}${note(record.body)}${photo}<p>${[formatAuthorship(record), formatAmendment(record)].filter(Boolean).join(' · ')}</p>`;
-  return page(record.title, [record], content);
+  const byline = [formatAuthorship(record), formatAmendment(record)].filter(Boolean).join(' · ');
+  const picture = photo && markup`<p><img src="${photo}" alt="The attached photo" /></p>`;
+  const cover = markup`${facts}${note(record.body)}${picture}<p>${byline}</p>`;
+  const attached = sheets.map(
+    (sheet, index) =>
+      markup`<img class="sheet" src="${sheet}" alt="${t('Page {{number}}', { number: index + 1 })}" />`,
+  );
+  return page(record.title, [record], markup`${cover}${attached}`);
 }
 
 // The page is for the family to hand on, so it leaves out kept entries even when a doctor prints.

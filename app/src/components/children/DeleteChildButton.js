@@ -1,9 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDeleteChild } from '../../hooks/children/useChildForm';
+import { useAccess } from '../../hooks/guardians/useAccess';
+import { t } from '../../utils/i18n';
 import { toast } from '../../utils/toast';
 import { confirm, IconButton } from '../common';
 
+// `guardians` is undefined until it has loaded.
+function whoElseLoses(child, guardians) {
+  if (!guardians)
+    return t('Any other parent or guardian will lose access to {{child}} too.', { child });
+  const names = guardians.filter(({ isMain }) => !isMain).map(({ fullName }) => fullName);
+  return (
+    names.length > 0 && t('{{names, list}} will lose access to {{child}} too.', { names, child })
+  );
+}
+
 export function DeleteChildButton({ child, onDeleted }) {
+  const guardians = useAccess(child.id).data?.items;
   const navigation = useNavigation();
   const seeAppointments = {
     label: 'See visits',
@@ -21,8 +34,14 @@ export function DeleteChildButton({ child, onDeleted }) {
   async function ask() {
     const isSure = await confirm({
       title: `Delete ${child.fullName}?`,
-      message:
-        'The profile, records and messages leave the app, and this cannot be undone. The clinic keeps the medical history as its policy requires.',
+      message: [
+        whoElseLoses(child.fullName, guardians),
+        t(
+          'The profile, records and messages leave the app, and this cannot be undone. The clinic keeps the medical history as its policy requires.',
+        ),
+      ]
+        .filter(Boolean)
+        .join(' '),
       confirmLabel: 'Delete profile',
       cancelLabel: 'Keep it',
       danger: true,

@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useChildCorrectionForm, useMoveChild, useRemoveChild } from '../../hooks/desk/useRegister';
+import { t } from '../../utils/i18n';
+import { DeskPaperworkSheet } from '../children/PaperworkSheets';
 import { confirm, ListRow, Sheet } from '../common';
 import { DateField, FormSheet, TextField } from '../inputs';
 import { MergeChildrenSheet } from './MergeSheets';
@@ -64,7 +66,12 @@ function DoubleSheet({ child, onClose }) {
   );
 }
 
-const SHEETS = { correct: CorrectionSheet, move: MoveSheet, merge: DoubleSheet };
+const SHEETS = {
+  correct: CorrectionSheet,
+  paperwork: DeskPaperworkSheet,
+  move: MoveSheet,
+  merge: DoubleSheet,
+};
 
 // What the desk does to keep a child's entry right. `child.family` is the open family.
 export function ChildMenu({ child, onClose }) {
@@ -92,6 +99,11 @@ export function ChildMenu({ child, onClose }) {
   return (
     <Sheet title={child.fullName} onClose={onClose}>
       <View className="-mx-4">
+        <ListRow
+          icon="local-pharmacy"
+          title={t('Pharmacy and insurance')}
+          onPress={() => choose('paperwork')}
+        />
         <ListRow icon="people" title="Who has access" onPress={openAccess} />
         <ListRow icon="edit" title="Correct name or birth date" onPress={() => choose('correct')} />
         <ListRow icon="swap-horiz" title="Move to another family" onPress={() => choose('move')} />

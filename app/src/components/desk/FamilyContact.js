@@ -1,5 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
+import { t } from '../../utils/i18n';
 import { Avatar, Button, Card, IconButton, MediaRow, PhoneLink, StatusPill, Text } from '../common';
 
 // `onOpen(name)` opens one of the family's sheets.
@@ -23,7 +24,7 @@ export function FamilyContact({ family, takesFocus, onOpen, onClose }) {
           <IconButton
             icon="edit"
             color="link"
-            label="Correct name or phone"
+            label={t('Correct contact details')}
             onPress={() => onOpen('contact')}
           />
         ) : null}
@@ -46,6 +47,11 @@ export function FamilyContact({ family, takesFocus, onOpen, onClose }) {
           ) : null}
         </View>
       </View>
+      {family.homeAddress ? (
+        <Text selectable variant="quiet">
+          {family.homeAddress}
+        </Text>
+      ) : null}
       <View className="-mx-2 -mb-2 flex-row flex-wrap gap-x-2">
         {keptByDesk ? link(email ? 'Correct e-mail' : 'Add e-mail', 'address') : null}
         {family.children.length > 0

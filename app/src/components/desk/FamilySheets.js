@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useChildForm } from '../../hooks/children/useChildForm';
 import { useAddressForm, useContactForm, useRegisterForm } from '../../hooks/desk/useFamilies';
 import { toastDoneOrAsked } from '../../utils/approvalWords';
+import { t } from '../../utils/i18n';
 import { ChildFields } from '../children/ChildFields';
 import { Text } from '../common';
 import { FormSheet, TextField } from '../inputs';
@@ -72,8 +73,14 @@ export function RegisterSheet({ search, onDone, onClose }) {
 export function ContactSheet({ family, onClose }) {
   const form = useContactForm(family, onClose);
   return (
-    <FormSheet title="Correct name or phone" {...{ form, onClose }}>
+    <FormSheet title={t('Correct contact details')} {...{ form, onClose }}>
       <ContactFields form={form} />
+      <TextField
+        {...fieldOf(form)}
+        name="homeAddress"
+        label={t('Home address (optional)')}
+        kind="name"
+      />
     </FormSheet>
   );
 }

@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
+import { showPdf } from '../../services/pdfViewer';
 import { EmptyState, Loading, Text } from '../common';
 import { PdfPasswordPrompt } from './PdfPasswordPrompt';
-import { showPdf } from './pdfViewer';
 import { ZoomControls } from './ZoomControls';
 
 const SCROLLER = { position: 'absolute', inset: 0, overflow: 'auto' };

@@ -1,13 +1,16 @@
+import { useSession } from '../../context/SessionContext';
 import { useChild } from '../../hooks/children/useChildren';
 import { formatSexAndBloodGroup } from '../../utils/childDisplay';
 import { CareFacts } from '../children/CareFacts';
 import { ChildIdentity } from '../children/ChildIdentity';
+import { DoctorsProfileTools } from '../children/DoctorsProfileTools';
 import { Card, Text } from '../common';
 import { usableData } from '../common/QueryState';
 
 // Whose chart this is, so that twins are not mixed up.
 export function ChildCard({ childId, withCareFacts, children }) {
   const child = usableData(useChild(childId));
+  const isDoctor = useSession().user.role === 'doctor';
   if (!child) return null;
   return (
     <Card>
@@ -15,6 +18,7 @@ export function ChildCard({ childId, withCareFacts, children }) {
         {withCareFacts ? <Text variant="quiet">{formatSexAndBloodGroup(child)}</Text> : null}
       </ChildIdentity>
       {withCareFacts ? <CareFacts child={child} /> : null}
+      {withCareFacts && isDoctor ? <DoctorsProfileTools child={child} /> : null}
       {children}
     </Card>
   );

@@ -2,8 +2,10 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { formatBytes, isImage } from '../../../../rules/files.js';
 import { formatVital, formatVitalInUsUnits, VITALS } from '../../../../rules/vitals.js';
-import { formatDiagnosis } from '../../utils/recordDisplay';
+import { t } from '../../utils/i18n';
+import { filesOfRecord, formatDiagnosis } from '../../utils/recordDisplay';
 import { Card, ListRow, RowGroup, Text, Touchable } from '../common';
+import { FileStrip } from '../files/FileStrip';
 import { FileViewer } from '../files/FileViewer';
 import { StoredImage } from '../files/StoredImage';
 
@@ -55,6 +57,7 @@ function Attachment({ record: { fileKey, fileMime, fileSize, title } }) {
 
 export function RecordContent({ record }) {
   const diagnosis = formatDiagnosis(record);
+  const files = filesOfRecord(record);
   return (
     <>
       {diagnosis ? (
@@ -68,7 +71,12 @@ export function RecordContent({ record }) {
         </Card>
       ) : null}
       {record.vitals ? <Vitals vitals={record.vitals} /> : null}
-      {record.fileKey ? <Attachment record={record} /> : null}
+      {files.length === 1 ? <Attachment record={record} /> : null}
+      {files.length > 1 ? (
+        <Card title={t('Pages')} className="gap-0">
+          <FileStrip files={files} title={record.title} />
+        </Card>
+      ) : null}
     </>
   );
 }

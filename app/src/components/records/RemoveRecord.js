@@ -1,6 +1,8 @@
+import { useSession } from '../../context/SessionContext';
+import { useAccess } from '../../hooks/guardians/useAccess';
 import { useRemoveRecord } from '../../hooks/records/useRecords';
 import { toast } from '../../utils/toast';
-import { Button, confirm } from '../common';
+import { Button, confirm, Notice } from '../common';
 
 const TEXTS = {
   guardian: {
@@ -17,7 +19,18 @@ const TEXTS = {
   },
 };
 
+// Its author removes a record. The main guardian also deletes what a former guardian uploaded.
+function useMayRemove({ childId, authorId, authorRole }) {
+  const { user } = useSession();
+  const isOthersUpload =
+    user.role === 'guardian' && authorRole === 'guardian' && authorId !== user.id;
+  const guardians = useAccess(childId, { enabled: isOthersUpload }).data?.items ?? [];
+  if (!isOthersUpload) return authorId === user.id;
+  return guardians[0]?.id === user.id && guardians.every(({ id }) => id !== authorId);
+}
+
 export function RemoveRecord({ record, onRemoved }) {
+  const mayRemove = useMayRemove(record);
   const { done, ...question } = TEXTS[record.authorRole];
   const removal = useRemoveRecord(record, () => {
     toast(done);
@@ -28,6 +41,15 @@ export function RemoveRecord({ record, onRemoved }) {
     if (await confirm({ ...question, cancelLabel: 'Keep', danger: true })) removal.run();
   }
 
+  if (!mayRemove) {
+    return (
+      <Notice
+        tone="quiet"
+        icon="lock"
+        message="Read-only. Only its author can change or remove this record."
+      />
+    );
+  }
   return (
     <Button
       variant="danger"

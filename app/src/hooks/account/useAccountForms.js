@@ -21,10 +21,11 @@ function useNewAccount(onDone) {
   };
 }
 
-export const contactValuesOf = ({ fullName, phone, secondPhone }) => ({
+export const contactValuesOf = ({ fullName, phone, secondPhone, homeAddress }) => ({
   fullName,
   phone: formatPhone(phone),
   secondPhone: formatPhone(secondPhone),
+  homeAddress: homeAddress ?? '',
 });
 
 export const useContactForm = onDone =>

@@ -1,14 +1,15 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { listEdits } from '../../../../rules/list-edits.js';
 import { childForm, TYPED_LISTS } from '../../../../rules/schemas/children.js';
 import { addChild, changeChild, deleteChild, fetchChild } from '../../services/children';
-import { uploadFile } from '../../services/files';
 import { isGone } from '../../services/lostReply';
 import { queryKeys } from '../../services/queryKeys';
+import { useUploads } from '../files/useUploads';
 import { useAction } from '../useAction';
 import { useSchemaForm } from '../useSchemaForm';
 import { useDoubleCheck } from './useDoubleCheck';
+import { paperworkValues } from './usePaperworkForm';
 
 const valuesOf = child => ({
   fullName: child?.fullName ?? '',
@@ -24,21 +25,14 @@ const valuesOf = child => ({
   primaryDoctorId: child?.primaryDoctorId ?? null,
   photoKey: child?.photoKey ?? null,
   newPhoto: null,
+  ...paperworkValues(child?.paperwork),
 });
 
 // Edits `child`, or adds one: to the family `guardianId` when the desk does.
 export function useChildForm({ child, guardianId, onSuccess }) {
   const queryClient = useQueryClient();
-  const uploaded = useRef(null);
+  const keysOf = useUploads();
   const { matches, checkDouble } = useDoubleCheck(guardianId);
-
-  // Reuses the uploaded photo when the form is submitted again after an error.
-  async function keyOf(photo) {
-    if (uploaded.current?.uri !== photo.uri) {
-      uploaded.current = { ...(await uploadFile(photo)), uri: photo.uri };
-    }
-    return uploaded.current.fileKey;
-  }
 
   // A list goes as what was added and removed, so an allergy that another device added stays.
   function withListEdits(changes) {
@@ -51,10 +45,11 @@ export function useChildForm({ child, guardianId, onSuccess }) {
     return { ...fields, edits };
   }
 
-  async function send({ newPhoto, ...fields }) {
+  async function send({ newPhoto, insuranceCard, ...fields }) {
     // After a lost reply the match would be this very child.
     if (!child && form.unanswered().length === 0) await checkDouble(fields);
-    if (newPhoto) fields.photoKey = await keyOf(newPhoto);
+    if (newPhoto) [fields.photoKey] = await keysOf([newPhoto]);
+    if (insuranceCard) fields.insuranceCardKeys = await keysOf(insuranceCard);
     if (!child) return addChild({ ...fields, guardianId });
     return changeChild(child.id, withListEdits(fields));
   }

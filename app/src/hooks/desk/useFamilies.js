@@ -81,10 +81,10 @@ export const useAddressForm = (family, onSuccess) =>
     onSuccess,
   });
 
-export const useContactForm = ({ id, fullName, phone }, onSuccess) =>
+export const useContactForm = ({ id, fullName, homeAddress, phone }, onSuccess) =>
   useSchemaForm({
     schema: guardianContact,
-    defaultValues: { fullName, phone: formatPhone(phone) },
+    defaultValues: { fullName, homeAddress: homeAddress ?? '', phone: formatPhone(phone) },
     saves: 'changes',
     send: fields => correctContact(id, fields),
     invalidates: [queryKeys.guardians.all, queryKeys.appointments.all],

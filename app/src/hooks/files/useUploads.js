@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { uploadFile } from '../../services/files';
+import { idOfFile } from './useFileContent';
 
 // Gives `keysOf(files, { onProgress, signal })`, which uploads picked files in order and resolves to
 // their keys. A form that is sent again after an error does not upload the same file twice.
@@ -8,10 +9,13 @@ export function useUploads() {
 
   return async function keysOf(files, { onProgress, signal } = {}) {
     for (const [index, file] of files.entries()) {
-      if (file.fileKey || uploaded.has(file.uri)) continue;
+      if (file.fileKey || uploaded.has(idOfFile(file))) continue;
       const report = share => onProgress?.((index + share) / files.length);
-      uploaded.set(file.uri, (await uploadFile(file, { onProgress: report, signal })).fileKey);
+      uploaded.set(
+        idOfFile(file),
+        (await uploadFile(file, { onProgress: report, signal })).fileKey,
+      );
     }
-    return files.map(file => file.fileKey ?? uploaded.get(file.uri));
+    return files.map(file => file.fileKey ?? uploaded.get(idOfFile(file)));
   };
 }

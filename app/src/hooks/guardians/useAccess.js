@@ -8,8 +8,12 @@ import { useSchemaForm } from '../useSchemaForm';
 const invalidates = [queryKeys.children.all, queryKeys.guardians.all];
 
 // { items, invitations }: the child's guardians, the main one first, and the open invitations.
-export const useAccess = childId =>
-  useQuery({ queryKey: queryKeys.children.access(childId), queryFn: () => fetchAccess(childId) });
+export const useAccess = (childId, options) =>
+  useQuery({
+    queryKey: queryKeys.children.access(childId),
+    queryFn: () => fetchAccess(childId),
+    ...options,
+  });
 
 export const useRemoveGuardian = onSuccess => useAction(removeGuardian, { invalidates, onSuccess });
 

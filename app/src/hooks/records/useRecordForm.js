@@ -1,13 +1,13 @@
 import { useEffect, useRef, useState } from 'react';
 import { newRecord } from '../../../../rules/schemas/records.js';
-import { uploadFile } from '../../services/files';
 import { queryKeys } from '../../services/queryKeys';
 import { addRecord } from '../../services/records';
 import { newId } from '../../utils/newId';
+import { useUploads } from '../files/useUploads';
 import { useSchemaForm } from '../useSchemaForm';
 import { useToday } from '../useToday';
 
-// The form of a new record, with its `file`, the upload's `progress` and a way to `cancel` it.
+// The form of a new record, with its `files`, the upload's `progress` and a way to `cancel` it.
 // Every try has one clientId, so a retry corrects what an earlier try saved. To keep that true
 // across a restart, store what `onTry` receives and pass it back as `lastTry`.
 export function useRecordForm(options) {
@@ -21,10 +21,10 @@ export function useRecordForm(options) {
     ...rest
   } = options;
   const today = useToday();
-  const [file, setFile] = useState(firstFile ?? null);
+  const [files, setFiles] = useState(firstFile ? [firstFile] : []);
   const [progress, setProgress] = useState(null);
   const sending = useRef(null);
-  const fileKeys = useRef(new Map()).current;
+  const keysOf = useUploads();
   const latestTry = useRef(lastTry);
 
   useEffect(() => () => sending.current?.abort(), []);
@@ -34,21 +34,26 @@ export function useRecordForm(options) {
     setProgress(0);
     try {
       const { signal } = sending.current;
-      fileKeys.set(file, (await uploadFile(file, { onProgress: setProgress, signal })).fileKey);
+      return await keysOf(files, { onProgress: setProgress, signal });
     } finally {
       setProgress(null);
     }
   }
 
   async function send(values) {
-    if (file && !fileKeys.has(file)) await upload();
+    const [fileKey, ...moreFileKeys] = files.length > 0 ? await upload() : [];
     const { clientId = newId(), attempt = 0 } = latestTry.current ?? {};
     latestTry.current = { clientId, attempt: attempt + 1 };
     onTry?.(latestTry.current);
     // The server fills in today, since this device's may be the clinic's tomorrow.
     const occurredOn = values.occurredOn === today ? null : values.occurredOn;
-    const fileKey = fileKeys.get(file);
-    return addRecord(childId, { ...values, occurredOn, fileKey, ...latestTry.current });
+    return addRecord(childId, {
+      ...values,
+      occurredOn,
+      fileKey,
+      moreFileKeys,
+      ...latestTry.current,
+    });
   }
 
   const form = useSchemaForm({
@@ -59,15 +64,19 @@ export function useRecordForm(options) {
     ...rest,
   });
 
+  // An error may have been about the files before.
+  function choose(chosen) {
+    form.clearError();
+    setFiles(chosen);
+  }
+
   return {
     ...form,
     error: form.error?.code === 'cancelled' ? null : form.error,
-    file,
-    // An error may have been about the file before.
-    setFile(chosen) {
-      form.clearError();
-      setFile(chosen);
-    },
+    files,
+    setFiles: choose,
+    file: files[0] ?? null,
+    setFile: file => choose(file ? [file] : []),
     progress,
     cancel: () => sending.current?.abort(),
   };

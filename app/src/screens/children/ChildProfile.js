@@ -1,12 +1,14 @@
 import { ChildFields } from '../../components/children/ChildFields';
 import { DeleteChildButton } from '../../components/children/DeleteChildButton';
+import { PaperworkFields } from '../../components/children/PaperworkFields';
 import { PhotoField } from '../../components/children/PhotoField';
 import { Button, Card, ErrorNotice, QueryState, Screen, Text } from '../../components/common';
 import { usableData } from '../../components/common/QueryState';
 import { useSession } from '../../context/SessionContext';
 import { useChildForm } from '../../hooks/children/useChildForm';
-import { useChild } from '../../hooks/children/useChildren';
+import { useChild, useChildren } from '../../hooks/children/useChildren';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { t } from '../../utils/i18n';
 import { toast } from '../../utils/toast';
 
 function ProfileForm({ child, navigation }) {
@@ -15,6 +17,7 @@ function ProfileForm({ child, navigation }) {
     child,
     onSuccess: saved => leave(`${saved.fullName} is ${child ? 'saved' : 'added'}.`),
   });
+  const siblings = useChildren().data?.filter(({ id }) => id !== child?.id) ?? [];
   const allowLeaving = useLeaveGuard(formState.isDirty);
 
   function leave(message, { isGone } = {}) {
@@ -49,6 +52,12 @@ function ProfileForm({ child, navigation }) {
       <Card className="gap-4">
         <PhotoField control={control} />
         <ChildFields control={control} />
+      </Card>
+      <Card title={t('Pharmacy and insurance')}>
+        <Text variant="quiet">
+          {t('The clinic sees what you add here. Other parents or guardians do not.')}
+        </Text>
+        <PaperworkFields control={control} siblings={siblings} />
       </Card>
     </Screen>
   );

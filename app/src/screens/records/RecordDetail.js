@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Card, Notice, QueryState, Screen, StatusPill, Text } from '../../components/common';
+import { Card, QueryState, Screen, StatusPill, Text } from '../../components/common';
 import { EarlierVersions } from '../../components/patients/EarlierVersions';
 import { ChildCard } from '../../components/records/ChildCard';
 import { EditRecord } from '../../components/records/EditRecord';
@@ -58,18 +58,10 @@ export default function RecordDetail({ route, navigation }) {
             {record.amendedAt && user.role === 'doctor' ? (
               <EarlierVersions record={record} />
             ) : null}
-            {record.authorId === user.id ? (
-              <RemoveRecord
-                record={record}
-                onRemoved={() => navigation.isFocused() && navigation.goBack()}
-              />
-            ) : (
-              <Notice
-                tone="quiet"
-                icon="lock"
-                message="Read-only. Only its author can change or remove this record."
-              />
-            )}
+            <RemoveRecord
+              record={record}
+              onRemoved={() => navigation.isFocused() && navigation.goBack()}
+            />
           </>
         )}
       </QueryState>

@@ -1,9 +1,9 @@
 import { useRef } from 'react';
-import { MAX_TITLE_LENGTH } from '../../../../rules/schemas/records.js';
+import { MAX_PAGES, MAX_TITLE_LENGTH } from '../../../../rules/schemas/records.js';
 import { Screen, Text } from '../../components/common';
 import { FileSources } from '../../components/files/FileSources';
 import { ChildCard } from '../../components/records/ChildCard';
-import { ChosenFile } from '../../components/records/ChosenFile';
+import { ChosenPages } from '../../components/records/ChosenPages';
 import { TitleAndDate } from '../../components/records/RecordFields';
 import { SaveFooter } from '../../components/records/SaveFooter';
 import { useRecordForm } from '../../hooks/records/useRecordForm';
@@ -25,14 +25,15 @@ export default function UploadRecord({ route, navigation }) {
       if (navigation.isFocused()) navigation.goBack();
     },
   });
-  const { file, busy } = form;
-  const allowLeaving = useLeaveGuard(Boolean(file) || form.formState.isDirty);
+  const { files, busy } = form;
+  const hasFiles = files.length > 0;
+  const allowLeaving = useLeaveGuard(hasFiles || form.formState.isDirty);
 
-  // The file's name is the default title, unless a title was already typed.
+  // The first file's name is the default title, unless a title was already typed.
   function choose(picked) {
-    form.setFile(picked);
+    form.setFiles(picked);
     if (form.getValues('title') !== suggested.current) return;
-    suggested.current = titleFrom(picked.name);
+    suggested.current = titleFrom(picked[0]?.name);
     form.setValue('title', suggested.current);
   }
 
@@ -40,20 +41,15 @@ export default function UploadRecord({ route, navigation }) {
     <Screen
       title="Upload"
       subtitle="A lab sheet, a letter or a photo"
-      footer={file && <SaveFooter form={form} icon="upload" label="Upload" />}>
+      footer={hasFiles && <SaveFooter form={form} icon="upload" label="Upload" />}>
       <ChildCard childId={childId} />
-      {file ? (
+      {hasFiles ? (
         <>
           <TitleAndDate form={form} placeholder="Blood test, March" onSubmitEditing={form.submit} />
-          <ChosenFile
-            file={file}
-            action="Change"
-            disabled={busy}
-            onAction={() => form.setFile(null)}
-          />
+          <ChosenPages files={files} disabled={busy} onChange={choose} />
         </>
       ) : (
-        <FileSources onPicked={choose} />
+        <FileSources limit={MAX_PAGES} onPicked={(...picked) => choose(picked)} />
       )}
       <Text variant="quiet" className="px-1">
         Only your child's guardians and doctors can open it. Photos are stored without their

@@ -1,8 +1,10 @@
 import { ContactFields } from '../../components/account/ContactFields';
 import { Button, Card, ErrorNotice, Screen } from '../../components/common';
 import { TextField } from '../../components/inputs';
+import { useSession } from '../../context/SessionContext';
 import { useContactForm } from '../../hooks/account/useAccountForms';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { t } from '../../utils/i18n';
 import { toast } from '../../utils/toast';
 
 export default function ContactDetails({ navigation }) {
@@ -11,10 +13,13 @@ export default function ContactDetails({ navigation }) {
     navigation.goBack();
     toast('Your details are saved.');
   });
+  const isFamily = useSession().user.role === 'guardian';
   const allowLeaving = useLeaveGuard(formState.isDirty);
 
   return (
-    <Screen title="Name and phone" footer={<Button label="Save" busy={busy} onPress={submit} />}>
+    <Screen
+      title={t('Contact details')}
+      footer={<Button label="Save" busy={busy} onPress={submit} />}>
       <Card className="gap-4">
         <ContactFields control={control} setFocus={setFocus} />
         <TextField
@@ -27,6 +32,17 @@ export default function ContactDetails({ navigation }) {
           enterKeyHint="done"
           onSubmitEditing={submit}
         />
+        {isFamily ? (
+          <TextField
+            control={control}
+            name="homeAddress"
+            label={t('Home address (optional)')}
+            hint={t('The clinic sees it. Other parents or guardians do not.')}
+            kind="name"
+            autoComplete="street-address"
+            multiline
+          />
+        ) : null}
       </Card>
       <ErrorNotice error={error} />
     </Screen>

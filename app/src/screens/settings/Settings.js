@@ -23,7 +23,7 @@ export default function Settings({ navigation }) {
       <RowGroup title="Account">
         <ListRow
           icon="person"
-          title="Name and phone"
+          title={t('Contact details')}
           subtitle={phones.join('\n') || 'No phone number yet'}
           onPress={open('ContactDetails')}
         />
