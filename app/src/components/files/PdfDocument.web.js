@@ -1,6 +1,6 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
-import { showPdf } from '../../services/pdfViewer';
+import { useShownPdf } from '../../hooks/files/useShownPdf';
 import { EmptyState, Loading, Text } from '../common';
 import { PdfPasswordPrompt } from './PdfPasswordPrompt';
 import { ZoomControls } from './ZoomControls';
@@ -9,19 +9,8 @@ const SCROLLER = { position: 'absolute', inset: 0, overflow: 'auto' };
 
 function Pages({ uri, label, password, onProblem }) {
   const container = useRef(null);
-  const [shown, setShown] = useState(null);
-  const [page, setPage] = useState(1);
+  const { shown, page } = useShownPdf(container, { uri, password, onProblem });
   const [scale, setScale] = useState(1);
-
-  useEffect(() => {
-    const closing = new AbortController();
-    const { signal } = closing;
-    showPdf(container.current, { uri, password, signal, onPage: setPage }).then(
-      setShown,
-      error => signal.aborted || onProblem(error),
-    );
-    return () => closing.abort();
-  }, [uri, password, onProblem]);
 
   function zoom(factor) {
     shown.setScale(scale * factor);
