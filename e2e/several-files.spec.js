@@ -69,8 +69,6 @@ test('an upload takes several files, and printing it prints every page', async (
   await button(page, 'Upload').click();
   await row(page, /^Lab Document/).click();
 
-  // Keeps the frame, which the end of printing would remove.
-  await page.evaluate(() => (HTMLIFrameElement.prototype.remove = () => {}));
   await button(page, 'Print or save as PDF').click();
   const sheets = page.frameLocator('iframe[title="Print"]').locator('img');
   await expect

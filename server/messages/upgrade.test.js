@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import { startPractice } from '../testing/practice.js';
 import { newReleasedStorage } from '../testing/storage.js';
 import { findUser } from '../users/users.js';
+import { sendMessage } from './send.js';
 
 test("1.0.0's unread counts stay, and its unanswered threads need a reply", async t => {
   const [clinic, doctor, parent, waiting, answered] = Array.from({ length: 5 }, () => randomUUID());
@@ -39,4 +40,9 @@ test("1.0.0's unread counts stay, and its unanswered threads need a reply", asyn
     items.map(({ id, waitingSince }) => [id, waitingSince]),
     [[waiting, '2027-02-01T04:00:00.000Z']],
   );
+
+  const reply = { conversationId: waiting, clientId: randomUUID(), body: 'Yes', upToSeq: 4 };
+  await sendMessage(practice.context, await findUser(db, doctor), reply);
+  const { waitingSince } = await ask(doctor, `/conversations/${waiting}`);
+  assert.equal(waitingSince, '2027-02-01T05:00:00.000Z');
 });

@@ -42,8 +42,18 @@ export const selectConversations = db =>
 
 const PREVIEW_LOOKS_BACK = 20;
 
-// The last message. Files without words take the words that their side wrote just before them.
-const lastMessageColumn = sql`(
+// A list previews a thread's last message. For the practice, a question that still waits is
+// previewed rather than a later reply that did not answer it.
+const previewedSeq = actor =>
+  sideOf(actor) === 'family'
+    ? sql`c.last_seq`
+    : sql`coalesce((
+        select max(seq) from messages
+        where conversation_id = c.id and waiting_since is not null and not is_done), c.last_seq)`;
+
+// Files without words take the words that their side wrote just before them.
+const lastMessageColumn = actor =>
+  sql`(
   select json_build_object(
     'body', coalesce(words.body, ''), 'attachmentMime', files.mime, 'fromFamily', last.from_family,
     'senderId', sender.id, 'senderName', sender.full_name)
@@ -51,18 +61,19 @@ const lastMessageColumn = sql`(
   left join lateral (
     select * from (
       select body, sender_id, from_family from messages
-      where conversation_id = c.id and seq > c.last_seq - ${sql.lit(PREVIEW_LOOKS_BACK)}
+      where conversation_id = c.id and seq <= last.seq
+        and seq > last.seq - ${sql.lit(PREVIEW_LOOKS_BACK)}
         and (body <> '' or from_family <> last.from_family)
       order by seq desc limit 1
     ) latest where from_family = last.from_family
   ) words on true
   join users sender on sender.id = coalesce(words.sender_id, last.sender_id)
   left join files on files.key = last.attachment_key
-  where last.conversation_id = c.id and last.seq = c.last_seq)`.as('lastMessage');
+  where last.conversation_id = c.id and last.seq = ${previewedSeq(actor)})`.as('lastMessage');
 
 // The same, with all that `conversationView` shows to this person.
 export const selectConversationsFor = (db, actor) =>
-  selectConversations(db).select([lastMessageColumn, unreadOf(actor).as('unread')]);
+  selectConversations(db).select([lastMessageColumn(actor), unreadOf(actor).as('unread')]);
 
 // What a thread and a possible recipient have in common.
 export const partiesView = row => ({

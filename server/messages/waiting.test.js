@@ -36,7 +36,11 @@ test('a reply answers only what its writer saw, and its repeat answers nothing m
   const { clientId } = await send(doctor, thread, 'Yes, that is fine', { upToSeq: 1 });
   assert.equal(await waitingSince(doctor, thread), urgent.sentAt);
   await send(doctor, thread, 'Yes, that is fine', { clientId });
-  assert.deepEqual(await doctor.ok.get('/conversations/needs-reply'), { total: 1 });
+  const { items } = await doctor.ok.get('/conversations?needsReply=true');
+  assert.deepEqual(
+    items.map(({ lastMessage }) => lastMessage.preview),
+    [urgent.body],
+  );
 
   await doctor.ok.post(`/conversations/${thread.id}/done`, { upToSeq: urgent.seq });
   await send(doctor, thread, 'Written hours ago', { upToSeq: 0 });

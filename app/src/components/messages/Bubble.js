@@ -36,9 +36,9 @@ export function Bubble({ variant, attachment, body, note, mark }) {
   return (
     <View className={`max-w-[85%] shrink rounded-2xl p-1 ${box}`}>
       {attachment}
-      <View className="gap-0.5 px-2.5 py-1">
+      <View className={`gap-0.5 px-2.5 py-1 ${attachment ? 'max-w-56' : ''}`}>
         {body ? (
-          <Text selectable className={`${text} ${attachment ? 'max-w-52' : ''}`}>
+          <Text selectable className={text}>
             {body}
           </Text>
         ) : null}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSession } from '../../context/SessionContext';
 import { useClinics } from '../../hooks/clinics/useClinics';
 import { useClosedClinic } from '../../hooks/clinics/useClosedClinics';
@@ -78,10 +78,15 @@ function Shortcuts({ conversation }) {
   );
 }
 
-// The shortcuts above a conversation's messages, which differ by role.
+// The shortcuts above a conversation's messages, which differ by role. They scroll, so that long
+// lists or large text leave room for the messages.
 export function ThreadBar({ conversation }) {
   return (
-    <View className="border-b border-line px-5">
+    <ScrollView
+      tabIndex={0}
+      persistentScrollbar
+      className="max-h-[45%] shrink-0 grow-0 border-b border-line"
+      contentContainerClassName="px-5">
       {conversation.familyOnApp === false ? (
         <NotOnAppNotice
           message="They will not see a message. Please phone them."
@@ -89,6 +94,6 @@ export function ThreadBar({ conversation }) {
         />
       ) : null}
       <Shortcuts conversation={conversation} />
-    </View>
+    </ScrollView>
   );
 }

@@ -2,6 +2,7 @@ import { ScrollView } from 'react-native';
 import { useSession } from '../../context/SessionContext';
 import { useHistory } from '../../hooks/messages/useHistory';
 import { useUnsentIn } from '../../hooks/messages/useUnsent';
+import { t } from '../../utils/i18n';
 import { EmptyState, QueryState } from '../common';
 import { FamilyNotices } from './FamilyNotices';
 import { MessageList } from './MessageList';
@@ -10,7 +11,9 @@ import { ThreadBar } from './ThreadBar';
 function emptyMessage({ doctor, guardian }, isFamily) {
   if (!isFamily) return `No messages yet. Write to ${guardian.fullName} below.`;
   return doctor
-    ? 'No messages yet. Ask a question or send a photo. The front desk does not see this.'
+    ? t(
+        'No messages yet. Ask a question or send a photo. The front desk sees only what the doctor passes on.',
+      )
     : 'No messages yet. Ask the front desk about visits or forms.';
 }
 

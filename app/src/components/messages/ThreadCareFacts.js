@@ -1,4 +1,4 @@
-import { ScrollView } from 'react-native';
+import { View } from 'react-native';
 import { withoutAllergiesInWords } from '../../../../rules/allergies.js';
 import { formatDate } from '../../../../rules/clinic-time.js';
 import { formatVitalBothWays } from '../../../../rules/vitals.js';
@@ -22,8 +22,7 @@ const weightInWords = ({ kg, date }) =>
     date: formatDate(date),
   });
 
-// What a doctor needs before advising on a dose. The child's age is in the title above. Long lists
-// scroll, so that they leave room for the messages.
+// What a doctor needs before advising on a dose. The child's age is in the title above.
 export function ThreadCareFacts({ facts }) {
   if (!facts) {
     return (
@@ -34,11 +33,7 @@ export function ThreadCareFacts({ facts }) {
   }
   const { allergies, medicines, lastWeight } = facts;
   return (
-    <ScrollView
-      tabIndex={0}
-      persistentScrollbar
-      className="max-h-32 grow-0"
-      contentContainerClassName="flex-row flex-wrap gap-x-5 gap-y-0.5 pt-2">
+    <View className="flex-row flex-wrap gap-x-5 gap-y-0.5 pt-2">
       <Fact
         label={t('Allergies')}
         value={allergies.join('; ') || t(withoutAllergiesInWords(facts))}
@@ -49,6 +44,6 @@ export function ThreadCareFacts({ facts }) {
         value={lastWeight ? weightInWords(lastWeight) : t('Not recorded')}
       />
       <Fact label={t('Medications')} value={medicines.join('; ') || t('None listed')} />
-    </ScrollView>
+    </View>
   );
 }
