@@ -4,6 +4,8 @@ export const fetchDesk = () => api.get('/queues');
 
 export const fetchQueue = doctorId => api.get(`/doctors/${doctorId}/queue`);
 
+export const fetchJustSeen = doctorId => api.get(`/doctors/${doctorId}/queue/just-seen`);
+
 export const callNext = (doctorId, appointmentId) =>
   api.post(`/doctors/${doctorId}/queue/call-next`, { appointmentId });
 

@@ -4,6 +4,9 @@ export const fetchHours = doctorId => api.get(`/doctors/${doctorId}/availability
 
 export const saveHours = (doctorId, hours) => api.put(`/doctors/${doctorId}/availability`, hours);
 
+export const countUpcomingVisits = async doctorId =>
+  (await api.get(`/doctors/${doctorId}/upcoming-count`)).count;
+
 export const fetchBlockedDates = async doctorId =>
   (await api.get(`/doctors/${doctorId}/blocked-dates`)).items;
 

@@ -17,6 +17,7 @@ const SHOWS_STEP = {
   start: hasStatus('in_consult', 'completed'),
   complete: hasStatus('completed'),
   reopen: hasStatus(...OPEN_STATUSES),
+  'undo-close': hasStatus(...OPEN_STATUSES),
   return: hasStatus('booked', 'checked_in', 'waiting'),
   'no-show': hasStatus('no_show'),
   cancel: hasStatus('cancelled'),

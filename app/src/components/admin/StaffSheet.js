@@ -6,6 +6,7 @@ import { PASSWORD_HINT } from '../auth/NewPasswordField';
 import { Notice } from '../common';
 import { ChoiceField, FormSheet, TextField, ToggleRow } from '../inputs';
 import { ClearAuthenticatorButton } from './AuthenticatorControls';
+import { confirmSwitchOff } from './confirmSwitchOff';
 
 export const ROLE_LABELS = {
   doctor: 'Doctor',
@@ -21,7 +22,7 @@ const toOptions = labels => Object.entries(labels).map(([value, label]) => ({ va
 const TYPE_OPTIONS = Object.entries(TYPE_DISPLAY).map(([value, { label }]) => ({ value, label }));
 
 export function StaffSheet({ person, clinics, onClose }) {
-  const form = useStaffForm(person, clinics, onClose);
+  const form = useStaffForm(person, clinics, onClose, count => confirmSwitchOff(person, count));
   const { control } = form;
   const [role, clinicId] = useWatch({ control, name: ['role', 'clinicId'] });
   const isAtOnlyClinic = clinics.length === 1 && clinicId === clinics[0].id;

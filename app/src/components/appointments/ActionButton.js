@@ -18,6 +18,7 @@ export function ActionButton({
   action,
   inList,
   iconOnly,
+  onDone,
   variant = 'secondary',
   ...props
 }) {
@@ -29,9 +30,11 @@ export function ActionButton({
   // The sheet has the desk's number to tap, which a toast has not.
   const showFailure = error =>
     error.code === 'staff_only' ? setRefusal(error) : toast(error.message, { tone: 'bad' });
-  function showDone(_changed, { alongWith } = {}) {
-    if (action !== 'cancel') return done && toast(done);
-    toastChange(alongWith.length > 0 ? t('The visits are canceled.') : done, appointment);
+  function showDone(changed, { alongWith } = {}) {
+    if (action === 'cancel') {
+      toastChange(alongWith.length > 0 ? t('The visits are canceled.') : done, appointment);
+    } else if (done) toast(done);
+    onDone?.(changed);
   }
   const { run, busy } = useStatusChange(appointment.id, action, showDone, showFailure);
   const { ask, isLooking } = useAlongWith();

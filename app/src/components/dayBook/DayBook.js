@@ -1,54 +1,23 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
-import { dateIn } from '../../../../rules/calendar.js';
-import { formatWhen } from '../../../../rules/clinic-time.js';
+import { useState } from 'react';
+import { bookingWindow, DAYS_AHEAD } from '../../../../rules/booking.js';
+import { addDays, dateIn } from '../../../../rules/calendar.js';
+import { formatDate } from '../../../../rules/clinic-time.js';
 import { date as dateSchema } from '../../../../rules/schemas/common.js';
 import { useSession } from '../../context/SessionContext';
 import { useClinics } from '../../hooks/clinics/useClinics';
-import { useAlongWith } from '../../hooks/booking/useAlongWith';
-import { printDay, useDayBook, useMoveAppointment } from '../../hooks/booking/useDayBook';
+import { printDay, useDayBook } from '../../hooks/booking/useDayBook';
 import { useDeskWidth } from '../../hooks/useDeskWidth';
 import { useNow } from '../../hooks/useNow';
 import { useStableCallback } from '../../hooks/useStableCallback';
-import { now } from '../../utils/clock';
 import { t } from '../../utils/i18n';
-import { toastChange } from '../../utils/toastChange';
-import { Button, confirm, EmptyState, Notice, QueryState } from '../common';
+import { Button, EmptyState, Notice, QueryState } from '../common';
 import { FreeSlotSheet, AppointmentSheet } from './DayBookSheets';
 import { DayChooser } from './DayChooser';
 import { DayGrid } from './DayGrid';
 import { DayList } from './DayList';
 import { printedDay } from './printedDay';
-
-// While a visit is being moved, a free slot of any day or doctor takes it.
-function useMoving(timezone) {
-  const [moving, setMoving] = useState(null);
-  const ask = useStableCallback(useAlongWith().ask);
-  const { run } = useMoveAppointment((appointment, { alongWith }) => {
-    const count = alongWith.length + 1;
-    toastChange(
-      t('{{count}} visits moved.', { count, defaultValue_one: 'Visit moved.' }),
-      appointment,
-    );
-    setMoving(null);
-  });
-  const moveTo = useCallback(
-    async ({ doctor, slot: { startsAt } }) => {
-      const when = instant => formatWhen(instant, timezone, now());
-      const agreed = await confirm({
-        title: `Move the visit for ${moving.child.fullName}?`,
-        message: `To: ${when(startsAt)}, with ${doctor.fullName}\nFrom: ${when(moving.startsAt)}, with ${moving.doctor.fullName}`,
-        confirmLabel: 'Yes, move it',
-        cancelLabel: 'Not there',
-      });
-      if (!agreed) return;
-      const alongWith = (await ask(moving, 'reschedule')).map(({ id }) => id);
-      run({ id: moving.id, doctorId: doctor.id, startsAt, alongWith });
-    },
-    [ask, moving, run, timezone],
-  );
-  return { moving, setMoving, moveTo };
-}
+import { useMoving } from './useMoving';
 
 function MovingNotice({ appointment, onStop }) {
   return (
@@ -70,7 +39,8 @@ function MovingNotice({ appointment, onStop }) {
 function ClinicDay({ clinic }) {
   const navigation = useNavigation();
   const { timezone } = clinic;
-  const today = dateIn(timezone, useNow(60_000));
+  const now = useNow(60_000);
+  const today = dateIn(timezone, now);
   const date = dateSchema.safeParse(useRoute().params?.dayId).data ?? today;
   const query = useDayBook(clinic.id, date, { persist: date === today });
   const isWide = useDeskWidth();
@@ -79,14 +49,13 @@ function ClinicDay({ clinic }) {
   const { moving, setMoving, moveTo } = useMoving(timezone);
   const [opened, setOpened] = useState(null);
   const close = () => setOpened(null);
-  const press = useCallback(
-    entry => (moving && entry.slot ? moveTo(entry) : setOpened(entry)),
-    [moving, moveTo],
+  const press = useStableCallback(entry =>
+    moving && entry.slot ? moveTo(entry) : setOpened(entry),
   );
   // The sheet follows the visit, and closes when it is cancelled.
   const appointment = query.data?.items
     .flatMap(column => column.appointments)
-    .find(({ id }) => id === opened?.key);
+    .find(({ id }) => id === opened?.appointment?.id);
   function startMoving() {
     setMoving(appointment);
     close();
@@ -116,12 +85,30 @@ function ClinicDay({ clinic }) {
           message={query.data.closure.reason}
         />
       ) : null}
+      {date > dateIn(timezone, bookingWindow(now).latest) ? (
+        <Notice
+          title={t('This day is not open for booking yet.')}
+          message={t(
+            'Visits can be booked up to {{days}} days ahead. This day opens on {{date}}.',
+            {
+              days: DAYS_AHEAD,
+              date: formatDate(addDays(date, -DAYS_AHEAD)),
+            },
+          )}
+        />
+      ) : null}
       {isWide ? null : movingNotice}
       <QueryState
         query={query}
         empty={<EmptyState icon="event" message="No doctor has hours here on this day." />}>
         {({ items }) => (
-          <Day columns={items} timezone={timezone} movingId={moving?.id} onPress={press} />
+          <Day
+            key={date}
+            columns={items}
+            timezone={timezone}
+            movingId={moving?.id}
+            onPress={press}
+          />
         )}
       </QueryState>
       {isWide ? movingNotice : null}

@@ -2,14 +2,17 @@ import { View } from 'react-native';
 import { formatTime } from '../../../../rules/clinic-time.js';
 import { isCall } from '../../../../rules/visit-type.js';
 import { STATUS_DISPLAY, STRANDED_DISPLAY, TYPE_DISPLAY } from '../../utils/appointmentDisplay';
+import { t } from '../../utils/i18n';
 import { StatusPill, Text, Touchable } from '../common';
 
 // Nothing for a visit that is simply booked.
 export const standingOf = ({ stranded, status }) =>
   stranded ? STRANDED_DISPLAY : status === 'booked' ? null : STATUS_DISPLAY[status];
 
-export const topicOf = ({ type, reason }) =>
-  [isCall(type) && TYPE_DISPLAY[type].label, reason].filter(Boolean).join(' · ');
+export const topicOf = ({ type, reason, scheduled }) =>
+  [!scheduled && !isCall(type) && t('Walk-in'), isCall(type) && TYPE_DISPLAY[type].label, reason]
+    .filter(Boolean)
+    .join(' · ');
 
 // One line of a day's list: the clinic's time, then `children`.
 export function TimedRow({ startsAt, timezone, children, ...props }) {

@@ -1,11 +1,14 @@
-import { memo, useCallback, useMemo, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { HOUR, MINUTE, offsetAt } from '../../../../rules/calendar.js';
 import { formatTime } from '../../../../rules/clinic-time.js';
+import { useHeldList } from '../../hooks/lists/useHeldList';
 import { tones } from '../../theme/tones';
 import { restrictionsOf } from '../../utils/slotDisplay';
 import { Text, Touchable } from '../common';
-import { entriesOf, neighbourOf, takesSlot, timeOffText } from './entries';
+import { HeldRow } from '../lists/HeldRow';
+import { memoRow } from '../lists/memoRow';
+import { entriesOf, idOfEntry, keyOfEntry, neighbourOf, timeOffText } from './entries';
 import { standingOf, topicOf } from './DayBookRow';
 
 // The day's shortest slot is this high, and the others are in proportion.
@@ -14,19 +17,16 @@ const MIN_COLUMN_WIDTH = 130;
 // The side rail, the gutters and the times.
 const WIDTH_BESIDE_COLUMNS = 340;
 
+const lacksSlot = entry => !entry.hasSlot;
+
 function linesOf({ slot, appointment, period }, timezone) {
   const time = formatTime(period[0], timezone);
   if (slot) return { time, title: time, detail: ['Free', ...restrictionsOf(slot)].join(' · ') };
-  const facts = [
-    time,
-    !appointment.scheduled && 'No slot',
-    standingOf(appointment)?.label,
-    topicOf(appointment),
-  ];
+  const facts = [time, standingOf(appointment)?.label, topicOf(appointment)];
   return { time, title: appointment.child.fullName, detail: facts.filter(Boolean).join(' · ') };
 }
 
-const Cell = memo(function Cell({
+const Cell = memoRow(function Cell({
   entry,
   timezone,
   top,
@@ -37,37 +37,39 @@ const Cell = memo(function Cell({
   onFocus,
   onPress,
 }) {
-  const { key, doctor, appointment } = entry;
+  const { key, doctor, appointment, isGone } = entry;
   const { title, detail } = linesOf(entry, timezone);
   const tone = appointment && tones[standingOf(appointment)?.tone ?? 'brand'];
   const box = tone
     ? `${tone.background} ${isMoving ? 'border-brand' : 'border-card'}`
     : 'border-dashed border-line';
   return (
-    <Touchable
-      ref={node => register(key, node)}
-      aria-label={`${title}, ${detail}, ${doctor.fullName}`}
-      tabIndex={isTabStop ? 0 : -1}
-      onFocus={() => onFocus(key)}
-      onPress={() => onPress(entry)}
-      style={
-        top === undefined ? undefined : { position: 'absolute', top, height, left: 0, right: 0 }
-      }
-      className={`justify-center overflow-hidden rounded-md border px-2 web:scroll-mb-28 web:scroll-mt-20 ${box}`}>
-      <Text variant={tone ? 'label' : 'quiet'} numberOfLines={1} className={tone?.text}>
-        {title}
-      </Text>
-      <Text variant="caption" numberOfLines={1} className={tone?.text}>
-        {detail}
-      </Text>
-    </Touchable>
+    <HeldRow
+      id={idOfEntry(entry)}
+      isGone={isGone}
+      style={entry.hasSlot ? { position: 'absolute', top, height, left: 0, right: 0 } : undefined}>
+      <Touchable
+        ref={node => register(key, node)}
+        aria-label={`${title}, ${detail}, ${doctor.fullName}`}
+        tabIndex={isTabStop ? 0 : -1}
+        onFocus={() => onFocus(key)}
+        onPress={() => onPress(entry)}
+        className={`grow justify-center overflow-hidden rounded-md border px-2 web:scroll-mb-28 web:scroll-mt-20 ${box}`}>
+        <Text variant={tone ? 'label' : 'quiet'} numberOfLines={1} className={tone?.text}>
+          {title}
+        </Text>
+        <Text variant="caption" numberOfLines={1} className={tone?.text}>
+          {detail}
+        </Text>
+      </Touchable>
+    </HeldRow>
   );
 });
 
 function scaleOf(lists, timezone) {
   const periods = lists
     .flat()
-    .filter(takesSlot)
+    .filter(entry => entry.hasSlot)
     .map(({ period }) => period);
   if (periods.length === 0) return { hours: [], heightOf: () => 0, start: 0, end: 0 };
   const start = Math.min(...periods.map(period => period[0]));
@@ -98,24 +100,28 @@ function useArrowKeys(lists) {
   return { tabStop, register, onFocus: setFocusedKey, onKeyDown };
 }
 
-function Grid({ columns, timezone, movingId, onPress }) {
-  const lists = useMemo(
-    () =>
-      columns
-        .map(entriesOf)
-        .map(list => [...list.filter(takesSlot), ...list.filter(entry => !takesSlot(entry))]),
-    [columns],
+function Grid({ columns, hold, timezone, movingId, onPress }) {
+  const { rows } = useHeldList(columns.flatMap(entriesOf), { keyOf: keyOfEntry, hold });
+  const entries = rows.map(({ item, isGone }) => ({ ...item, isGone }));
+  // Visits with no slot go above the day's hours, where they are in view.
+  const lists = columns.map(({ doctor }) =>
+    entries
+      .filter(entry => entry.doctor.id === doctor.id)
+      .sort((one, other) => one.hasSlot - other.hasSlot),
   );
-  const { start, end, hours, heightOf } = useMemo(
-    () => scaleOf(lists, timezone),
-    [lists, timezone],
-  );
+  const { start, end, hours, heightOf } = scaleOf(lists, timezone);
+  const aboveHours =
+    SHORTEST_HEIGHT * Math.max(...lists.map(list => list.filter(lacksSlot).length));
+  // The cells in view show first, and the rest follow.
+  const isWhole = useDeferredValue(true, false);
+  const { height } = useWindowDimensions();
+  const isDrawn = entry => entry.hasSlot && (isWhole || heightOf(entry.period[0] - start) < height);
   const { tabStop, onKeyDown, ...focus } = useArrowKeys(lists);
   const cellOf = entry => (
     <Cell
       key={entry.key}
       {...{ entry, timezone, onPress, ...focus }}
-      {...(takesSlot(entry) && {
+      {...(entry.hasSlot && {
         top: heightOf(entry.period[0] - start),
         height: heightOf(entry.period[1] - entry.period[0]),
       })}
@@ -125,7 +131,7 @@ function Grid({ columns, timezone, movingId, onPress }) {
   );
 
   return (
-    <View className="rounded-2xl bg-card px-3 pb-3" onKeyDown={onKeyDown}>
+    <View className="rounded-2xl bg-card px-3 pb-3" onKeyDown={onKeyDown} {...hold.props}>
       <View className="z-10 mb-2 flex-row gap-1 border-b border-line bg-card py-2 pl-[68px] web:sticky web:top-0">
         {columns.map(column => (
           <View key={column.doctor.id} className="flex-1 px-2">
@@ -146,7 +152,7 @@ function Grid({ columns, timezone, movingId, onPress }) {
             <View
               key={hour}
               className="absolute w-full border-t border-edge"
-              style={{ top: heightOf(hour - start) }}>
+              style={{ top: aboveHours + heightOf(hour - start) }}>
               <Text variant="caption">{formatTime(hour, timezone)}</Text>
             </View>
           ))}
@@ -157,10 +163,10 @@ function Grid({ columns, timezone, movingId, onPress }) {
             role="group"
             aria-label={columns[index].doctor.fullName}
             className="flex-1">
+            <View style={{ minHeight: aboveHours }}>{list.filter(lacksSlot).map(cellOf)}</View>
             <View style={{ height: heightOf(end - start) }}>
-              {list.filter(takesSlot).map(cellOf)}
+              {list.filter(isDrawn).map(cellOf)}
             </View>
-            {list.filter(entry => !takesSlot(entry)).map(cellOf)}
           </View>
         ))}
       </View>
@@ -170,15 +176,18 @@ function Grid({ columns, timezone, movingId, onPress }) {
 
 // Doctors as columns and times as rows. More doctors than fit go on in another grid below.
 export function DayGrid({ columns, ...props }) {
+  const { rows, hold } = useHeldList(columns, { keyOf: column => column.doctor.id });
   const fitting = Math.floor(
     (useWindowDimensions().width - WIDTH_BESIDE_COLUMNS) / MIN_COLUMN_WIDTH,
   );
-  const groups = useMemo(() => {
-    const count = Math.ceil(columns.length / fitting);
-    const size = Math.ceil(columns.length / count);
-    return Array.from({ length: count }, (_, index) =>
-      columns.slice(index * size, (index + 1) * size),
-    );
-  }, [columns, fitting]);
-  return groups.map((group, index) => <Grid key={index} columns={group} {...props} />);
+  const count = Math.ceil(rows.length / fitting);
+  const size = Math.ceil(rows.length / count);
+  return Array.from({ length: count }, (_, index) => (
+    <Grid
+      key={index}
+      columns={rows.slice(index * size, (index + 1) * size).map(row => row.item)}
+      hold={hold}
+      {...props}
+    />
+  ));
 }

@@ -1,9 +1,34 @@
+import { useDeferredValue } from 'react';
+import { View } from 'react-native';
+import { useHeldList } from '../../hooks/lists/useHeldList';
 import { useParamState } from '../../hooks/useParamState';
 import { restrictionsOf } from '../../utils/slotDisplay';
 import { EmptyState, Notice, RowGroup, Text } from '../common';
 import { ChoiceField } from '../inputs';
-import { entriesOf, timeOffText } from './entries';
+import { HeldRow } from '../lists/HeldRow';
+import { memoRow } from '../lists/memoRow';
+import { entriesOf, idOfEntry, keyOfEntry, timeOffText } from './entries';
 import { TimedRow, DayBookRow } from './DayBookRow';
+
+// More than fill a phone's screen. They show first, and the rest follow.
+const FIRST_ROWS = 12;
+
+const EntryRow = memoRow(function EntryRow({ entry, timezone, namesDoctor, onPress }) {
+  const { slot, appointment, doctor } = entry;
+  const press = () => onPress(entry);
+  if (appointment) {
+    return (
+      <DayBookRow appointment={appointment} note={namesDoctor && doctor.fullName} onPress={press} />
+    );
+  }
+  return (
+    <TimedRow startsAt={slot.startsAt} timezone={timezone} onPress={press}>
+      <Text variant="label" className="text-link">
+        {['Free', ...restrictionsOf(slot)].join(' · ')}
+      </Text>
+    </TimedRow>
+  );
+});
 
 // The day book on a phone: everyone's visits, or one doctor's with their free slots.
 export function DayList({ columns, timezone, onPress }) {
@@ -20,26 +45,8 @@ export function DayList({ columns, timezone, onPress }) {
         .flatMap(entriesOf)
         .filter(entry => entry.appointment)
         .sort((one, other) => one.period[0] - other.period[0]);
-
-  const rowOf = entry =>
-    entry.slot ? (
-      <TimedRow
-        key={entry.key}
-        startsAt={entry.slot.startsAt}
-        timezone={timezone}
-        onPress={() => onPress(entry)}>
-        <Text variant="label" className="text-link">
-          {['Free', ...restrictionsOf(entry.slot)].join(' · ')}
-        </Text>
-      </TimedRow>
-    ) : (
-      <DayBookRow
-        key={entry.key}
-        appointment={entry.appointment}
-        note={!chosen && entry.doctor.fullName}
-        onPress={() => onPress(entry)}
-      />
-    );
+  const { rows, hold } = useHeldList(entries, { keyOf: keyOfEntry, scope: doctorId });
+  const drawn = useDeferredValue(Infinity, FIRST_ROWS);
 
   return (
     <>
@@ -53,8 +60,16 @@ export function DayList({ columns, timezone, onPress }) {
         />
       ) : null}
       {chosen && timeOffText(chosen) ? <Notice tone="caution" title={timeOffText(chosen)} /> : null}
-      {entries.length > 0 ? (
-        <RowGroup>{entries.map(rowOf)}</RowGroup>
+      {rows.length > 0 ? (
+        <View {...hold.props}>
+          <RowGroup>
+            {rows.slice(0, drawn).map(({ key, item: entry, isGone }, place) => (
+              <HeldRow key={key} id={idOfEntry(entry)} {...{ place, isGone }}>
+                <EntryRow {...{ entry, timezone, onPress }} namesDoctor={!chosen} />
+              </HeldRow>
+            ))}
+          </RowGroup>
+        </View>
       ) : (
         <EmptyState icon="event" message="No visits on this day." />
       )}

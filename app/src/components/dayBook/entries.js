@@ -2,21 +2,27 @@
 import { formatClock } from '../../../../rules/clinic-time.js';
 import { periodOf } from '../../../../rules/slots.js';
 
-// A column's visits and free slots in order, each `{ key, doctor, period, appointment?, slot? }`.
-export function entriesOf({ doctor, appointments, freeSlots }) {
-  return [
-    ...appointments.map(appointment => ({
-      key: appointment.id,
-      period: periodOf(appointment),
-      appointment,
-    })),
-    ...freeSlots.map(slot => ({ key: doctor.id + slot.startsAt, period: periodOf(slot), slot })),
-  ]
-    .map(entry => ({ ...entry, doctor }))
-    .sort((one, other) => one.period[0] - other.period[0]);
+// A column's visits and free slots in order, each `{ key, doctor, period, hasSlot }` with its
+// `appointment` or `slot`. A slot keeps its key whether it is free or booked, so its cell and the
+// focus stay where they are. A walk-in has no slot, nor has a visit squeezed in beside another.
+export function entriesOf({ doctor, consultTypes, appointments, freeSlots }) {
+  const entries = [
+    ...freeSlots.map(slot => ({ period: periodOf(slot), slot, consultTypes })),
+    ...appointments.map(appointment => ({ period: periodOf(appointment), appointment })),
+  ].sort((one, other) => one.period[0] - other.period[0]);
+  let takenUntil = 0;
+  return entries.map(entry => {
+    const { slot, appointment, period } = entry;
+    const hasSlot = Boolean(slot) || (appointment.scheduled && period[0] >= takenUntil);
+    if (hasSlot) takenUntil = period[1];
+    return { ...entry, doctor, hasSlot, key: hasSlot ? doctor.id + period[0] : appointment.id };
+  });
 }
 
-export const takesSlot = ({ slot, appointment }) => Boolean(slot) || appointment.scheduled;
+export const keyOfEntry = entry => entry.key;
+
+// What a HeldRow takes an entry to be: when a slot is booked or freed, it becomes another thing.
+export const idOfEntry = entry => entry.appointment?.id ?? entry.key;
 
 export function timeOffText({ timeOff }) {
   if (timeOff.length === 0) return null;

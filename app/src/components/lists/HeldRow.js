@@ -15,3 +15,11 @@ export function HeldRow({ id, place, isGone, style, ...props }) {
     />
   );
 }
+
+// Draws each of the `rows` of `useHeldList` with `children(item, isGone)`.
+export const HeldRows = ({ rows, children, ...props }) =>
+  rows.map(({ key, item, isGone }, place) => (
+    <HeldRow key={key} id={key} {...{ place, isGone }} {...props}>
+      {children(item, isGone)}
+    </HeldRow>
+  ));

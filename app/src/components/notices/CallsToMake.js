@@ -5,7 +5,7 @@ import { useHeldList } from '../../hooks/lists/useHeldList';
 import { useCallsToMake, useTickOffCall } from '../../hooks/notices/useCallsToMake';
 import { Button, EmptyState, Notice, Sheet, Text } from '../common';
 import { GuardianContacts } from '../guardians/GuardianContacts';
-import { HeldRow } from '../lists/HeldRow';
+import { HeldRows } from '../lists/HeldRow';
 
 function CallToMake({ call: { id, say, appointment }, onOpen }) {
   const tickOff = useTickOffCall();
@@ -70,11 +70,9 @@ export function CallsToMake() {
       <Sheet visible={isOpen} title="To phone" onClose={() => setOpen(false)}>
         {rows.length > 0 ? (
           <View role="list" {...hold.props}>
-            {rows.map(({ key, item, isGone }, place) => (
-              <HeldRow key={key} id={key} role="listitem" {...{ place, isGone }}>
-                <CallToMake call={item} onOpen={openAppointment} />
-              </HeldRow>
-            ))}
+            <HeldRows rows={rows} role="listitem">
+              {call => <CallToMake call={call} onOpen={openAppointment} />}
+            </HeldRows>
           </View>
         ) : (
           <EmptyState icon="check" tone="good" message="Every family has been told." />

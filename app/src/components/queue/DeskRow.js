@@ -11,6 +11,9 @@ import { Icon, Text, Touchable } from '../common';
 const ON_HOVER =
   'right-0 bg-card web:[@media(hover:hover)]:absolute web:[@media(hover:hover)]:[:not(:hover)>&:not(:focus-within)]:opacity-0';
 
+// A long name wraps short of the three tools, so that they never cover it.
+const CLEAR_OF_TOOLS = 'web:[@media(hover:hover)]:max-w-[calc(100%-8rem)]';
+
 function iconsOf({ type, stranded, interpreterLanguage }) {
   return [
     isCall(type) && { ...TYPE_DISPLAY[type], color: 'note' },
@@ -19,13 +22,35 @@ function iconsOf({ type, stranded, interpreterLanguage }) {
   ].filter(Boolean);
 }
 
-// One visit in a doctor's column: on one line at desk width. `note` is a word or two at its end.
-export function DeskRow({ appointment, left, note, isNoteUrgent, tools, action, className }) {
+// One visit in a doctor's column. `note` is a word or two at its end, and `goneNote` takes its place
+// once the visit has left this list.
+export function DeskRow({
+  appointment,
+  left,
+  note,
+  goneNote,
+  isNoteUrgent,
+  tools,
+  action,
+  className,
+}) {
   const navigation = useNavigation();
   const isWide = useDeskWidth();
   // The tools are half of a row's cost and mostly unseen, so the rows show first.
-  const hasTools = useDeferredValue(true, !isWide) && Boolean(tools);
+  const hasTools = useDeferredValue(true, !isWide) && Boolean(tools) && !(isWide && goneNote);
   const { id: appointmentId, child, reason } = appointment;
+  const nameAndReason = (
+    <>
+      <Text variant="label" className={`shrink ${isWide && tools ? CLEAR_OF_TOOLS : ''}`}>
+        {child.fullName}
+      </Text>
+      {reason || isWide ? (
+        <Text variant="quiet" numberOfLines={1} className={isWide ? 'flex-1' : ''}>
+          {reason}
+        </Text>
+      ) : null}
+    </>
+  );
   return (
     <View className={twMerge('flex-row items-center border-t border-line bg-card', className)}>
       {left}
@@ -34,29 +59,17 @@ export function DeskRow({ appointment, left, note, isNoteUrgent, tools, action, 
           role="link"
           onPress={() => navigation.navigate('AppointmentDetail', { appointmentId })}
           className="shrink grow basis-[7rem] flex-row items-center gap-1.5 px-1.5">
-          <View className={`flex-1 overflow-hidden ${isWide ? 'flex-row gap-1.5' : 'py-1'}`}>
-            <Text
-              variant="label"
-              numberOfLines={isWide ? 1 : undefined}
-              className="max-w-full shrink-0">
-              {child.fullName}
-            </Text>
-            {reason ? (
-              <Text variant="quiet" numberOfLines={1} className="shrink">
-                {reason}
-              </Text>
-            ) : null}
-          </View>
+          {isWide ? nameAndReason : <View className="flex-1 py-1">{nameAndReason}</View>}
           {iconsOf(appointment).map(({ icon, label, color }) => (
             <View key={icon} role="img" aria-label={label}>
               <Icon name={icon} size={16} color={color} />
             </View>
           ))}
-          {note ? (
+          {goneNote || note ? (
             <Text
               variant="caption"
               className={`shrink ${isNoteUrgent ? 'font-semibold text-caution' : ''}`}>
-              {note}
+              {goneNote || note}
             </Text>
           ) : null}
         </Touchable>

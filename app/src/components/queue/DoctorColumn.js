@@ -1,60 +1,31 @@
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { ScrollView, View } from 'react-native';
-import { MINUTE } from '../../../../rules/calendar.js';
-import { formatHourAndMinute } from '../../../../rules/clinic-time.js';
-import { useReorder } from '../../hooks/queue/useQueues';
-import { useNow } from '../../hooks/useNow';
-import { ActionButton } from '../appointments/ActionButton';
+import { isInConsult } from '../../../../rules/queue.js';
+import { useHeldList } from '../../hooks/lists/useHeldList';
+import { useReorder } from '../../hooks/queue/useReorder';
 import { Button, Card, Icon, Text } from '../common';
+import { HeldRows } from '../lists/HeldRow';
+import { memoRow } from '../lists/memoRow';
 import { DeskRow } from './DeskRow';
+import { goneNoteIn } from './goneNote';
 import { HandOverAllButton } from './HandOver';
+import { ToCheckIn } from './ToCheckIn';
 import { WaitingList } from './WaitingList';
 
-const SHOWN_WHEN_FOLDED = 3;
-// One who is overdue by more is folded away, or the morning's would hide the next to come.
-const STILL_LIKELY = 30 * MINUTE;
-
-function nextFew(appointments, now) {
-  const from = appointments.findIndex(({ startsAt }) => now - new Date(startsAt) < STILL_LIKELY);
-  const first = Math.max(
-    0,
-    Math.min(from < 0 ? Infinity : from, appointments.length - SHOWN_WHEN_FOLDED),
-  );
-  return appointments.slice(first, first + SHOWN_WHEN_FOLDED);
-}
-
-function ToCheckIn({ title, appointments, note }) {
-  const [isOpen, setOpen] = useState(false);
-  const few = nextFew(appointments, useNow(MINUTE));
-  if (appointments.length === 0) return null;
+const CurrentRow = memoRow(function CurrentRow({ appointment, goneNote }) {
   return (
-    <View role="group" aria-label={title}>
-      {(isOpen ? appointments : few).map(appointment => (
-        <DeskRow
-          key={appointment.id}
-          appointment={appointment}
-          left={
-            <Text variant="caption" className="min-w-9 text-right">
-              {formatHourAndMinute(appointment.startsAt, appointment.clinic.timezone)}
-            </Text>
-          }
-          note={note}
-          isNoteUrgent
-          action={<ActionButton appointment={appointment} action="check-in" inList iconOnly />}
-        />
-      ))}
-      {few.length < appointments.length ? (
-        <Button
-          variant="link"
-          label={isOpen ? 'Show fewer' : `All ${appointments.length} ${title.toLowerCase()}`}
-          aria-expanded={isOpen}
-          className="rounded-none border-t border-line"
-          onPress={() => setOpen(!isOpen)}
-        />
-      ) : null}
-    </View>
+    <DeskRow
+      {...{ appointment, goneNote }}
+      left={
+        <View className="min-w-9 items-end pr-0.5">
+          <Icon name="medical-services" size={18} color="link" />
+        </View>
+      }
+      note="In consult"
+      className="rounded-lg border-t-0 bg-brand-tint"
+    />
   );
-}
+});
 
 function Header({ queue, order, hasColleagues }) {
   const { doctor, entries, expected, lateMinutes, dayOff } = queue;
@@ -67,7 +38,7 @@ function Header({ queue, order, hasColleagues }) {
           {doctor.fullName}
         </Text>
         <View className="flex-row flex-wrap gap-x-2">
-          <Text variant="caption">{order.waiting.length} waiting</Text>
+          <Text variant="caption">{order.count} waiting</Text>
           {warning ? (
             <Text variant="caption" className="font-semibold text-caution">
               {warning}
@@ -97,27 +68,23 @@ function Header({ queue, order, hasColleagues }) {
 
 // One doctor's day, on the desk's screen. With `fills` it takes the height that it is given, and
 // scrolls inside. It is drawn again only when its own queue changes.
-export const DoctorColumn = memo(function DoctorColumn({ queue, fills, hasColleagues }) {
+export const DoctorColumn = memo(function DoctorColumn({ queue, fills, hasColleagues, hold }) {
   const { doctor, entries, expected, noShows } = queue;
-  const order = useReorder(queue);
-  const current = entries.find(entry => entry.status === 'in_consult');
+  const order = useReorder(queue, hold);
+  const inConsult = entries.filter(isInConsult).map(entry => entry.appointment);
+  const current = useHeldList(inConsult, { hold });
+  const goneNoteOf = appointmentId => goneNoteIn(queue, appointmentId);
+  const held = { hold, goneNoteOf };
   const rows = (
     <>
-      {current ? (
-        <DeskRow
-          appointment={current.appointment}
-          left={
-            <View className="min-w-9 items-end pr-0.5">
-              <Icon name="medical-services" size={18} color="link" />
-            </View>
-          }
-          note="In consult"
-          className="rounded-lg border-t-0 bg-brand-tint"
-        />
-      ) : null}
-      <WaitingList order={order} />
-      <ToCheckIn title="Expected" appointments={expected} />
-      <ToCheckIn title="No-shows" appointments={noShows} note="No-show" />
+      <HeldRows rows={current.rows}>
+        {(appointment, isGone) => (
+          <CurrentRow appointment={appointment} goneNote={isGone && goneNoteOf(appointment.id)} />
+        )}
+      </HeldRows>
+      <WaitingList order={order} {...held} />
+      <ToCheckIn title="Expected" appointments={expected} {...held} />
+      <ToCheckIn title="No-shows" appointments={noShows} note="No-show" {...held} />
       {entries.length + expected.length === 0 ? (
         <Text variant="quiet" className="rounded-lg bg-inset p-3 text-center">
           Nobody else is booked today.

@@ -1,7 +1,10 @@
 import { matchesEveryWord } from '../../../../rules/search.js';
+import { useHeldList } from '../../hooks/lists/useHeldList';
 import { STATUS_DISPLAY } from '../../utils/appointmentDisplay';
 import { Card, EmptyState } from '../common';
+import { HeldRow } from '../lists/HeldRow';
 import { RowSection, AppointmentRow } from './AppointmentRow';
+import { appointmentsIn } from './goneNote';
 
 // Today's appointments, across the doctors, whose child or guardian has each word in their name.
 export function QueueSearchResults({ queues, search, fold, onBook }) {
@@ -11,30 +14,27 @@ export function QueueSearchResults({ queues, search, fold, onBook }) {
       search,
       fold,
     );
-  const appointments = queues
-    .flatMap(({ entries, expected, noShows }) => [
-      ...expected,
-      ...noShows,
-      ...entries.map(entry => entry.appointment),
-    ])
-    .filter(matches);
+  const appointments = queues.flatMap(appointmentsIn).filter(matches);
+  const { rows, hold } = useHeldList(appointments, { scope: search, growsAtEnd: true });
 
-  if (appointments.length === 0) {
+  if (rows.length === 0) {
     const action = { label: 'Book or add a walk-in', onPress: onBook };
     return <EmptyState icon="search" message="Nobody by that name is due today." action={action} />;
   }
   const statusLabel = ({ queue, status }) =>
     queue ? `Position ${queue.position}` : STATUS_DISPLAY[status].label;
   return (
-    <Card className="max-w-[720px] pb-2">
+    <Card className="max-w-[720px] pb-2" {...hold.props}>
       <RowSection title="Found" count={appointments.length}>
-        {appointments.map(appointment => (
-          <AppointmentRow
-            key={appointment.id}
-            appointment={appointment}
-            note={`${appointment.doctor.fullName} · ${statusLabel(appointment)}`}
-            actions={['check-in', 'arrive', 'undo-check-in']}
-          />
+        {rows.map(({ key, item: appointment, isGone }) => (
+          // A new status puts Undo where Check in was, so it counts as a move.
+          <HeldRow key={key} id={key} place={appointment.status} isGone={isGone}>
+            <AppointmentRow
+              appointment={appointment}
+              note={`${appointment.doctor.fullName} · ${statusLabel(appointment)}`}
+              actions={['check-in', 'arrive', 'undo-check-in']}
+            />
+          </HeldRow>
         ))}
       </RowSection>
     </Card>

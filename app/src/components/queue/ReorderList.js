@@ -1,43 +1,33 @@
-import { Fragment, lazy, startTransition, Suspense, useEffect, useState } from 'react';
-import { View } from 'react-native';
-import { Icon, Loading } from '../common';
+import { lazy, startTransition, Suspense, useEffect, useMemo, useState } from 'react';
+import { Loading } from '../common';
+import { GripContext } from './Grip';
 
 const matches = query => globalThis.matchMedia?.(query).matches;
 const isMouseOnly = () => matches('(hover: hover)') && !matches('(any-pointer: coarse)');
 
-const PlainList = ({ entries, renderRow }) =>
-  entries.map((entry, index) => (
-    <Fragment key={entry.appointmentId}>{renderRow(entry, index, Fragment)}</Fragment>
-  ));
+const PlainList = ({ rows, renderRow }) => rows.map(renderRow);
 
 // If the drag library fails to load, the rows' buttons can do all that dragging does.
 const loadDragList = () => import('./DragList').catch(() => ({ default: PlainList }));
 const DragList = lazy(loadDragList);
 
-// Rows that can be dragged by a grip. `renderRow(entry, index, withGrip)` says where the grip goes.
-// Draggable rows cost several times as much to draw, so with a mouse they stay plain until a grip
-// is pointed at. Swapping them at any other moment could lose a click or the focus.
-export function ReorderList({ entries, renderRow, onDrop }) {
+// Rows that can be dragged by their Grip. Draggable rows cost several times as much to draw, so
+// with a mouse they stay plain until a grip is pointed at. Swapping them at any other moment could
+// lose a click.
+export function ReorderList(props) {
   const [isDraggable, setDraggable] = useState(() => !isMouseOnly());
   useEffect(() => void loadDragList(), []);
-
-  const renderWithGrip = (entry, index, Handle) =>
-    renderRow(entry, index, badge => (
-      <Handle>
-        <View
-          testID="grip"
-          onPointerEnter={() => startTransition(() => setDraggable(true))}
-          className="min-h-11 flex-row items-center web:cursor-grab">
-          <Icon name="drag-indicator" />
-          {badge}
-        </View>
-      </Handle>
-    ));
+  const plainGrip = useMemo(
+    () => ({ onPointerEnter: () => startTransition(() => setDraggable(true)) }),
+    [],
+  );
 
   const List = isDraggable ? DragList : PlainList;
   return (
-    <Suspense fallback={<Loading />}>
-      <List entries={entries} renderRow={renderWithGrip} onDrop={onDrop} />
-    </Suspense>
+    <GripContext value={plainGrip}>
+      <Suspense fallback={<Loading />}>
+        <List {...props} />
+      </Suspense>
+    </GripContext>
   );
 }

@@ -2,8 +2,11 @@ import { View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { ActionButton } from '../appointments/ActionButton';
 import { IconButton, Text } from '../common';
+import { HeldRow } from '../lists/HeldRow';
+import { memoRow } from '../lists/memoRow';
 import { minutesSince } from './AppointmentSummary';
 import { DeskRow } from './DeskRow';
+import { Grip } from './Grip';
 import { ReorderList } from './ReorderList';
 
 function noteOf({ away, online, enteredAt }, now) {
@@ -12,11 +15,17 @@ function noteOf({ away, online, enteredAt }, now) {
   return { note: `${minutesSince(enteredAt, now)} min` };
 }
 
-function WaitingRow({ entry, left, onUp, onSkip }) {
+const WaitingRow = memoRow(function WaitingRow({ entry, goneNote, onUp, onSkip }) {
   const { appointment } = entry;
+  const now = useNow();
   const name = appointment.child.fullName;
-  const tool = (icon, label, onPress) => (
-    <IconButton color="link" disabled={!onPress} {...{ icon, label, onPress }} />
+  const tool = (icon, label, move) => (
+    <IconButton
+      color="link"
+      disabled={!move}
+      onPress={() => move(appointment.id)}
+      {...{ icon, label }}
+    />
   );
   const tools = (
     <>
@@ -30,37 +39,42 @@ function WaitingRow({ entry, left, onUp, onSkip }) {
   );
   return (
     <DeskRow
-      {...{ appointment, left, tools }}
-      {...noteOf(entry, useNow())}
+      {...{ appointment, tools, goneNote }}
+      {...noteOf(entry, now)}
       action={arrive || null}
+      className="flex-1 border-t-0"
     />
   );
-}
+});
 
 // Those waiting for one doctor, as the desk reorders them. `order` is from `useReorder`.
-export function WaitingList({ order: { waiting, positions, move, skip } }) {
-  if (waiting.length === 0) return null;
+export function WaitingList({ order: { rows, drop, moveUp, skip }, hold, goneNoteOf }) {
+  if (rows.length === 0) return null;
 
-  function renderRow(entry, index, withGrip) {
-    const id = entry.appointmentId;
-    const position = (
-      <Text variant="label" className="min-w-4 text-center">
-        {positions[index]}
-      </Text>
-    );
-    return (
+  // The position stands outside WaitingRow, which so need not be drawn again as the queue moves up.
+  const renderRow = ({ key, item: entry, isGone }, place) => (
+    <HeldRow
+      key={key}
+      id={key}
+      {...{ place, isGone }}
+      className="flex-row items-center border-t border-line bg-card">
+      <Grip>
+        <Text variant="label" className="min-w-4 text-center">
+          {isGone ? '' : entry.position}
+        </Text>
+      </Grip>
       <WaitingRow
         entry={entry}
-        left={withGrip(position)}
-        onUp={index > 0 ? () => move(id, index - 1) : null}
-        onSkip={index < waiting.length - 1 ? () => skip(id) : null}
+        goneNote={isGone && goneNoteOf(key)}
+        onUp={place > 0 ? moveUp : null}
+        onSkip={place < rows.length - 1 ? skip : null}
       />
-    );
-  }
+    </HeldRow>
+  );
 
   return (
-    <View role="group" aria-label="Waiting">
-      <ReorderList entries={waiting} renderRow={renderRow} onDrop={move} />
+    <View role="group" aria-label="Waiting" dataSet={{ slidingRows: true }}>
+      <ReorderList {...{ rows, renderRow, hold }} onDrop={drop} />
     </View>
   );
 }

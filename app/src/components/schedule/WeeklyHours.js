@@ -9,12 +9,18 @@ import { PURPOSE_DISPLAY } from '../../utils/slotDisplay';
 import { IconButton, Notice, RowGroup, Text, Touchable } from '../common';
 import { HoursSheet, WEEKDAYS } from './HoursSheet';
 
-// The default for new hours: a day's first block copies another day's, and a further one starts
-// where the last ends.
+// The default for new hours: a day's first block copies another day's times, and a further one starts
+// where the last ends. They are for any visit, and not held, until someone says otherwise.
 function suggestion(weekday, blocks) {
   const last = blocks.findLast(block => block.weekday === weekday);
-  if (last) return { ...last, start: last.end === '24:00' ? '' : last.end, end: '' };
-  return { start: '09:00', end: '17:00', slotMinutes: USUAL_SLOT_MINUTES, ...blocks[0], weekday };
+  const {
+    start = '09:00',
+    end = '17:00',
+    slotMinutes = USUAL_SLOT_MINUTES,
+    clinicId,
+  } = last ?? blocks[0] ?? {};
+  const times = last ? { start: end === '24:00' ? '' : end, end: '' } : { start, end };
+  return { weekday, ...times, slotMinutes, clinicId };
 }
 
 // Only what sets these hours apart from ordinary ones.

@@ -4,6 +4,7 @@ import { email, APPOINTMENT_TYPES } from '../../../../rules/schemas/common.js';
 import { clearAuthenticator, fetchUsers, saveUser } from '../../services/admin';
 import { queryKeys } from '../../services/queryKeys';
 import { useAction } from '../useAction';
+import { countUpcomingVisits } from '../../services/schedule';
 import { useSchemaForm } from '../useSchemaForm';
 
 export const useStaff = () =>
@@ -20,7 +21,9 @@ export function useAccountByEmail(typed) {
   });
 }
 
-export const useStaffForm = (person, clinics, onSuccess) =>
+// `confirmSwitchOff(count)` asks before a doctor who has visits is switched off. The count is null
+// if it could not be read.
+export const useStaffForm = (person, clinics, onSuccess, confirmSwitchOff) =>
   useSchemaForm({
     schema: person.id ? userChanges : newUser,
     defaultValues: {
@@ -32,6 +35,11 @@ export const useStaffForm = (person, clinics, onSuccess) =>
       specialty: person.specialty ?? '',
       consultTypes: person.consultTypes ?? APPOINTMENT_TYPES,
       active: person.active ?? true,
+    },
+    async confirmFirst({ active }) {
+      if (person.role !== 'doctor' || !person.active || active) return true;
+      const count = await countUpcomingVisits(person.id).catch(() => null);
+      return count === 0 || confirmSwitchOff(count);
     },
     saves: person.id ? 'changes' : 'new',
     send: fields =>

@@ -45,14 +45,19 @@ export const useHours = doctorId =>
   useQuery({ queryKey: queryKeys.doctors.hours(doctorId), queryFn: () => fetchHours(doctorId) });
 
 // The week is saved whole, so it is read again first: someone else may have changed another part.
+// Its `version` covers the moment between that read and the save.
 function useHoursChange(doctorId) {
   const queryClient = useQueryClient();
   return async change => {
     const latest = await fetchHours(doctorId);
-    const reply = await saveHours(doctorId, { blocks: change(latest.blocks) });
+    const reply = await saveHours(doctorId, {
+      blocks: change(latest.blocks),
+      version: latest.version,
+    });
     queryClient.setQueryData(queryKeys.doctors.hours(doctorId), {
       ...latest,
       blocks: reply.blocks,
+      version: reply.version,
     });
     return reply;
   };
@@ -97,10 +102,18 @@ export function useHoursForm(doctor, { blocks, block, weekdays, original, clinic
 
 export function useRemoveHours(doctorId, { original, onDone }) {
   const changeHours = useHoursChange(doctorId);
-  return useAction(
-    weekdays => changeHours(latest => withoutHours(latest, original, weekdays)),
-    saved('Hours removed.', onDone),
-  );
+  function removeFrom(latest, weekdays) {
+    if (!hasHoursOn(latest, weekdays, original)) throw changedMeanwhile();
+    return withoutHours(latest, original, weekdays);
+  }
+  async function findResult(weekdays) {
+    const hours = await fetchHours(doctorId);
+    return !weekdays.some(weekday => hasHoursOn(hours.blocks, [weekday], original)) && hours;
+  }
+  return useAction(weekdays => changeHours(latest => removeFrom(latest, weekdays)), {
+    ...saved('Hours removed.', onDone),
+    findResult,
+  });
 }
 
 // Merges consecutive dates that are otherwise alike into one range, from `date` to `until`.
