@@ -117,7 +117,7 @@ test('the card goes from 4, about 45 min to 3, about 30 min as the doctor comple
   await expect(parent.getByRole('heading', { name: 'Appointment' })).toBeVisible();
   await expect(cardOf(parent, 'Mia Rivera')).toContainText(/Position\s*4\D*about 45 min/);
 
-  await button(doctor, 'Call next').click();
+  await button(doctor, /^Call next: /).click();
   await expect(doctor.getByRole('group', { name: 'With you now' })).toContainText('Ada Brook');
   await button(doctor, 'Complete').click();
   await expect(cardOf(parent, 'Mia Rivera')).toContainText(/Position\s*3\D*about 30 min/);
@@ -128,7 +128,7 @@ test('the card goes from 4, about 45 min to 3, about 30 min as the doctor comple
   await expectAccessible(parent);
   await expectAccessible(second);
 
-  await button(doctor, 'Call next').click();
+  await button(doctor, /^Call next: /).click();
   await expect(cardOf(second, 'Ben Cole')).toContainText("It's your turn");
   await snap(second, 'home-called-dark');
 });
@@ -166,7 +166,7 @@ test('a parent waits at home, is told when to set off, and is passed over until 
   await expect(button(doctor, 'Call next')).toBeDisabled();
   await snap(parent, 'home-come-in');
   await act(staff.desk, 'check-in', ahead[0].appointment);
-  await button(doctor, 'Call next').click();
+  await button(doctor, /^Call next: /).click();
   await expect(doctor.getByRole('group', { name: 'With you now' })).toContainText('Ada Brook');
   await snap(doctor, 'doctor-away-family');
   await button(parent, "I'm here").click();

@@ -47,7 +47,7 @@ test('the doctor calls, returns, marks a no-show and starts a video', async ({
   await snap(page, 'doctor-queue');
   await expectAccessible(page);
 
-  await button(page, 'Call next').click();
+  await button(page, /^Call next: /).click();
   await expect(group(page, 'With you now')).toContainText(ADA);
   await expect(button(page, 'Call next')).toBeDisabled();
   await snap(page, 'doctor-in-consult');
@@ -204,6 +204,9 @@ test("the desk sees its doctors side by side, and closes yesterday's visits", as
   await button(page, 'Review').click();
   await button(page, 'Mark as seen: Lena Ortiz').click();
   for (const screen of [page, phone]) await expect(screen.getByText(/^Unfinished/)).toHaveCount(0);
+  await snap(page, 'desk-unfinished-closed');
+  await button(page, 'Undo: Lena Ortiz').click();
+  for (const screen of [page, phone]) await expect(screen.getByText(/^Unfinished/)).toHaveCount(1);
 
   await page.getByRole('link', { name: new RegExp(BEN) }).click();
   await expect(page.getByText('Position 2')).toBeVisible();

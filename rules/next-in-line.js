@@ -17,3 +17,6 @@ export function nextInLine(day, now) {
   const first = callableOf(day, now).find(entry => isSeenDuring(pause, entry));
   return first && !first.doctorAway ? first : null;
 }
+
+// Whom Call next calls: whoever was told "You're next", or in a break the first who is here.
+export const firstToCall = (day, now) => nextInLine(day, now) ?? callableOf(day, now)[0];

@@ -25,27 +25,27 @@ const dates = fc.array(
 );
 const schedule = fc.record({ blocks: fc.array(block), timeOff: dates, closures: dates });
 
-function isAnyoneIn(schedules, now) {
+function isInWorkingDay(schedules, now) {
   const date = dateIn(clinic.timezone, now);
   const minute = (now + offsetAt(clinic.timezone, now) - Date.parse(date)) / MINUTE;
-  return schedules
+  const here = schedules
     .flatMap(one => blocksOn(one, date))
-    .some(
-      at =>
-        at.clinicId === clinic.id && minutesOf(at.start) <= minute && minute < minutesOf(at.end),
-    );
+    .filter(at => at.clinicId === clinic.id);
+  return (
+    here.some(at => minutesOf(at.start) <= minute) && here.some(at => minute < minutesOf(at.end))
+  );
 }
 
-test('periods that were saved earlier tell whether any doctor is in, and when one will be', () => {
+test('periods that were saved earlier tell whether the working day is on, and when it will be', () => {
   fc.assert(
     fc.property(fc.array(schedule, { maxLength: 3 }), fc.nat(7 * 48), (schedules, halfHours) => {
       const now = SAVED_AT + halfHours * 30 * MINUTE;
       const opening = openingAt(openPeriodsOf(clinic, schedules, SAVED_AT), now);
       fc.pre(opening !== null);
-      assert.equal(opening.isOpen, isAnyoneIn(schedules, now));
+      assert.equal(opening.isOpen, isInWorkingDay(schedules, now));
       if (!opening.opensAt) return;
-      assert.ok(isAnyoneIn(schedules, +opening.opensAt));
-      assert.ok(!isAnyoneIn(schedules, opening.opensAt - MINUTE));
+      assert.ok(isInWorkingDay(schedules, +opening.opensAt));
+      assert.ok(!isInWorkingDay(schedules, opening.opensAt - MINUTE));
     }),
     { seed: 14, numRuns: 200 },
   );
@@ -55,4 +55,14 @@ test('past the last saved period, it is not known', () => {
   const periods = [{ opensAt: '2027-03-01T14:00:00Z', closesAt: '2027-03-01T22:00:00Z' }];
   assert.equal(openingAt(periods, SAVED_AT), null);
   assert.deepEqual(openingAt([], SAVED_AT), { isOpen: false, opensAt: null });
+});
+
+test('lunch is not after hours, but the day between two night shifts is', () => {
+  const isOpenAtHalfPastNoon = (...hours) => {
+    const blocks = hours.map(([start, end]) => ({ weekday: 3, start, end, clinicId: clinic.id }));
+    const periods = openPeriodsOf(clinic, [{ blocks, timeOff: [], closures: [] }], SAVED_AT);
+    return openingAt(periods, Date.parse('2027-03-10T17:30:00Z')).isOpen;
+  };
+  assert.equal(isOpenAtHalfPastNoon(['09:00', '12:00'], ['13:00', '17:00']), true);
+  assert.equal(isOpenAtHalfPastNoon(['00:00', '02:00'], ['18:00', '24:00']), false);
 });

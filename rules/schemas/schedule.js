@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { schemaMsg } from '../text.js';
 import { DAYS_AHEAD, LEAD_HOURS } from '../booking.js';
 import { daysBetween } from '../calendar.js';
 import { formatDate } from '../clinic-time.js';
@@ -45,6 +46,7 @@ export const weeklyHours = z.object({
   blocks: z
     .array(hoursBlock, 'List the hours.')
     .max(MAX_BLOCKS, `A week holds at most ${MAX_BLOCKS} blocks of hours.`),
+  version: z.string(schemaMsg('Send the version that came with the hours.')).optional(),
 });
 
 // Takes blocks that have their `timezone`. Gives `{ index, message }` for one that overlaps, or null.

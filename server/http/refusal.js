@@ -16,6 +16,7 @@ const STATUS_OF_CODE = {
   limit_reached: 409,
   child_busy: 409,
   wrong_status: 409,
+  changed: 409,
   already_sent: 409,
   too_early: 409,
   room_closed: 409,

@@ -1,9 +1,14 @@
 import { createHash } from 'node:crypto';
+import { promisify } from 'node:util';
+import compression from 'compression';
 import { parseInput } from './input.js';
 import { readJsonBody } from './json-body.js';
 import { readerLanguage, translateAll } from './language.js';
 import { forbidden } from './refusal.js';
 import { PUBLIC } from './roles.js';
+
+// Only for a route that is marked `compressed`: most replies are too small to repay the work.
+const compress = promisify(compression());
 
 const perMinute = (name, points) => ({ name, points, seconds: 60 });
 
@@ -57,6 +62,7 @@ export function routeHandlers(context) {
     const reply = await route.handle(context, { ...input, request, response });
     // A route that `produces` another type has written its own reply.
     if (route.produces) return;
+    if (route.compressed) await compress(request, response);
     if (reply === undefined) response.end();
     else response.json(translateAll(readerLanguage(request), reply));
   };

@@ -9,6 +9,7 @@ import { jobs } from './jobs.js';
 import { callNext, moveEntry, orderByBookedTime } from './order.js';
 import { deskReply, handOverReply, queueReply } from './replies.js';
 import { stepRoutes } from './step-routes.js';
+import { takingBackRoutes } from './taking-back.js';
 import { updateTurns } from './turns.js';
 import { viewsWithQueue, viewWithQueue } from './view.js';
 import { visitRoutes } from './visit-routes.js';
@@ -40,6 +41,7 @@ const routes = [
     summary: "Read today's queues of the desk's clinic, and earlier days' unfinished visits",
     roles: ['staff'],
     reply: deskReply,
+    compressed: true,
     handle: (context, { actor }) => readDesk(context, actor.clinicId),
   },
   {
@@ -60,9 +62,10 @@ const routes = [
     summary: 'Start the consult of the first in the queue who is here',
     roles: ['doctor'],
     params: idParams,
+    body: z.object({ appointmentId: id.optional() }),
     reply: appointmentReply,
-    handle: async (context, { actor, params }) =>
-      viewWithQueue(context, await callNext(context, actor, params.id)),
+    handle: async (context, { actor, params, body }) =>
+      viewWithQueue(context, await callNext(context, actor, params.id, body)),
   },
   {
     ...moving,
@@ -73,8 +76,8 @@ const routes = [
   {
     ...moving,
     path: '/doctors/:id/queue/skip',
-    summary: 'Move an entry down one place',
-    body: z.object({ appointmentId: id }),
+    summary: 'Move an entry down one place, or just behind another',
+    body: z.object({ appointmentId: id, behindId: id.optional() }),
   },
   {
     ...moving,
@@ -114,4 +117,8 @@ const listeners = {
   },
 };
 
-export const queue = { routes: [...visitRoutes, ...stepRoutes, ...routes], jobs, listeners };
+export const queue = {
+  routes: [...visitRoutes, ...stepRoutes, ...takingBackRoutes, ...routes],
+  jobs,
+  listeners,
+};

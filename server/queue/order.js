@@ -1,5 +1,6 @@
-import { callableOf, nextInLine } from '../../rules/next-in-line.js';
+import { firstToCall } from '../../rules/next-in-line.js';
 import { inBookedOrder, inQueueOrder, isInConsult, movedTo } from '../../rules/queue.js';
+import { msg } from '../../rules/text.js';
 import { checkWorksWith, isParty } from '../access/access.js';
 import { requireAppointment } from '../appointments/view.js';
 import { atSiteFor } from '../clinics/sites.js';
@@ -21,10 +22,16 @@ function withOwnOrder(actor, queue, own) {
   return queue.map(entry => (isParty(actor, entry) ? rest.shift() : entry));
 }
 
-// Whoever was told "You're next" is called. A doctor who calls in a break gets the first who is here.
-export const callNext = (context, actor, doctorId) =>
+// `appointmentId` is who the doctor saw was next. Nobody else is called in their place.
+export const callNext = (context, actor, doctorId, { appointmentId } = {}) =>
   withDayLocked(context, actor, doctorId, (trx, day) => {
-    const next = nextInLine(day, Date.now()) ?? callableOf(day, Date.now())[0];
+    const next = firstToCall(day, Date.now());
+    if (appointmentId && appointmentId !== next?.id) {
+      throw new Refusal(
+        'changed',
+        msg('The queue has just changed, so nobody was called. Check who is next.'),
+      );
+    }
     if (next) return applyStep(trx, actor, 'start', next);
     const isEmpty = inQueueOrder(day.appointments).every(isInConsult);
     throw new Refusal(
@@ -33,8 +40,19 @@ export const callNext = (context, actor, doctorId) =>
     );
   });
 
-// Without `toPosition` it is a skip: one place down from wherever the entry is by now.
-export const moveEntry = (context, actor, doctorId, { appointmentId, toPosition }) =>
+// A skip goes one place down, or just behind `behindId`. Sent again, that moves it no further.
+function positionAfterSkip(queue, index, behindId) {
+  if (!behindId) return index + 2;
+  const behind = queue.findIndex(entry => entry.id === behindId);
+  if (behind >= 0) return Math.max(index, behind) + 1;
+  throw new Refusal(
+    'changed',
+    msg('The queue has just changed, so nobody was moved. Check it and try again.'),
+  );
+}
+
+// Without `toPosition` it is a skip.
+export const moveEntry = (context, actor, doctorId, { appointmentId, toPosition, behindId }) =>
   withDayLocked(context, actor, doctorId, async (trx, day, doctor) => {
     const whole = inQueueOrder(day.appointments);
     const queue = whole.filter(entry => isParty(actor, entry));
@@ -44,7 +62,9 @@ export const moveEntry = (context, actor, doctorId, { appointmentId, toPosition 
       await requireAppointment(trx, actor, appointmentId);
       throw new Refusal('wrong_status', 'This child is not waiting in this queue any more.');
     }
-    const moved = movedTo(queue, appointment, toPosition ?? index + 2);
+    const position = toPosition ?? positionAfterSkip(queue, index, behindId);
+    if (behindId && position === index + 1) return doctor;
+    const moved = movedTo(queue, appointment, position);
     await storeOrder(trx, withOwnOrder(actor, whole, moved));
     const action = toPosition ? 'reordered' : 'skipped';
     await recordChange(trx, { actor, action, appointment });

@@ -10,6 +10,7 @@ const queueEntry = queuePosition
     enteredAt: instant.nullable(),
     calledAt: instant.nullable(),
     online: z.boolean().nullable().describe('Whether the family is connected. Null in clinic.'),
+    isFirstToCall: z.boolean().describe('Call next would call this child.'),
     appointment: appointmentReply,
   })
   .meta({ id: 'QueueEntry' });

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import {
   carriedOverSince,
+  isOver,
   OPEN_STATUSES,
   outcomeOf,
   QUEUED_STATUSES,
@@ -83,6 +84,8 @@ function columnsFor({ actor, action, appointment, status, travelMinutes = 0 }, j
   const isTimed = status === 'completed' && actor.role === 'doctor' && calledAt && !reopened;
   const setsOut = action === 'waiting_elsewhere' || (joins && action !== 'reopened');
   const staysAhead = status === 'booked' && action !== 'check_in_undone';
+  const closesLate =
+    ['completed', 'no_show'].includes(status) && isOver(appointmentView(appointment), +now);
   const turnsUp = isAway(appointment) && (action === 'arrived' || status === 'in_consult');
   return {
     status,
@@ -98,6 +101,7 @@ function columnsFor({ actor, action, appointment, status, travelMinutes = 0 }, j
     }),
     ...(isTimed && { consultMinutes: (now - calledAt) / MINUTE }),
     ...(action === 'reopened' && { reopened: true, consultMinutes: null }),
+    ...(closesLate && { unfinishedStatus: appointment.status }),
     ...(status === 'cancelled' && { cancelledAt: now, cancelledBy: actor.id }),
   };
 }

@@ -1,6 +1,7 @@
 import { isToday, OPEN_STATUSES } from '../../rules/appointment-status.js';
 import { worksToday } from '../../rules/breaks.js';
 import { inQueueOrder } from '../../rules/queue.js';
+import { firstToCall } from '../../rules/next-in-line.js';
 import { firstToLeaveFor } from '../../rules/trips.js';
 import { waitsOf } from '../../rules/waits.js';
 import { isInClinic } from '../../rules/visit-type.js';
@@ -19,6 +20,7 @@ function withQueue({ online }, day, { id: doctorId, timezone }) {
     ...waits.get(row.id),
     lateMinutes: row.doctorAway ? 0 : lateMinutes,
   });
+  const first = firstToCall(day, now);
   const having = status => day.appointments.filter(row => row.status === status);
   const queue = {
     doctorId,
@@ -33,6 +35,7 @@ function withQueue({ online }, day, { id: doctorId, timezone }) {
       ...waits.get(row.id).queue,
       enteredAt: row.enteredAt,
       calledAt: row.calledAt,
+      isFirstToCall: row === first,
       online: isInClinic(row.type) ? null : online.has(row),
       appointment: withWait(row),
     })),

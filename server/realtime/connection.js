@@ -43,7 +43,8 @@ export function connectionHandler(context, frames) {
       clearTimeout(deadline);
       socket.actor = actor;
       sockets.add(socket, actor);
-      reply({ type: 'ready', now: Date.now() });
+      const quietMs = actor.role === 'staff' ? sockets.quietMsAt(actor.clinicId) : undefined;
+      reply({ type: 'ready', now: Date.now(), quietMs });
       // Check again: a sign-out before `sockets.add` could not have closed this socket.
       await sessions.actorOfSession(actor.sessionId);
     }

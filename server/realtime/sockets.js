@@ -1,5 +1,5 @@
 import { SIGNED_OUT } from '../../rules/socket.js';
-import { audiencesOf } from './audiences.js';
+import { audiencesOf, isDesk, toDesk } from './audiences.js';
 
 const MAX_UNREAD_BYTES = 1024 * 1024;
 // Closing a clinic sends its desk every doctor's queue at once.
@@ -20,6 +20,8 @@ export function writeFrame(socket, json) {
 // The signed-in sockets of this server, by audience.
 export function createSockets(broadcast) {
   const members = new Map();
+  let listeningSince = performance.now();
+  const lastNewsAt = new Map();
   const socketsOf = audiences =>
     new Set(audiences.flatMap(audience => [...(members.get(audience) ?? [])]));
 
@@ -38,6 +40,7 @@ export function createSockets(broadcast) {
 
   // A caller that has the frame's `json` already can pass it.
   function sendHere(audiences, frame, json) {
+    for (const desk of audiences.filter(isDesk)) lastNewsAt.set(desk, performance.now());
     const sockets = socketsOf(audiences);
     if (sockets.size === 0) return;
     const bytes = Buffer.from(json ?? JSON.stringify(frame));
@@ -45,11 +48,17 @@ export function createSockets(broadcast) {
   }
 
   broadcast.on('frame', ({ audiences, frame }) => sendHere(audiences, frame));
+  broadcast.on('missed', () => (listeningSince = performance.now()));
   broadcast.on('sign-out', audiences => socketsOf(audiences).forEach(s => s.close(SIGNED_OUT)));
 
   return {
     add,
     sendHere,
+    // How long a desk has had no news. What it fetched within that time is still current.
+    quietMsAt: clinicId =>
+      Math.floor(
+        performance.now() - Math.max(listeningSince, lastNewsAt.get(toDesk(clinicId)) ?? 0),
+      ),
     isHere: audience => members.has(audience),
     // These reach the sockets of every server.
     send: (audiences, frame) => broadcast.emit('frame', { audiences, frame }),

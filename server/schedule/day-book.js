@@ -39,7 +39,7 @@ export async function readDayBook({ db, calendarOf }, actor, clinicId, date) {
     .execute();
 
   const now = Date.now();
-  async function columnOf({ id, fullName, specialty }) {
+  async function columnOf({ id, fullName, specialty, consultTypes }) {
     const calendar = await calendarOf(id, { from: date, to: date });
     const blocks = calendar.blocks.filter(
       block => block.clinicId === clinicId && block.weekday === weekdayOf(date),
@@ -49,6 +49,7 @@ export async function readDayBook({ db, calendarOf }, actor, clinicId, date) {
     const [{ slots }] = freeDays({ ...calendar, blocks }, date, date, now);
     return {
       doctor: { id, fullName, specialty },
+      consultTypes,
       timeOff: calendar.timeOff.map(({ start, end }) => ({ start, end })),
       freeSlots: slots.map(slot => slotView(slot, now)),
       appointments,

@@ -1,7 +1,9 @@
+import { sql } from 'kysely';
 import * as z from 'zod';
 import { date, id, idParams, time } from '../../rules/schemas/common.js';
 import { closure, daysOff, weeklyHours } from '../../rules/schemas/schedule.js';
 import { checkSetsHours } from '../access/access.js';
+import { upcomingCondition } from '../appointments/upcoming.js';
 import { requireDoctor } from '../clinics/doctors.js';
 import { comingBlockedDatesOf } from '../clinics/hours.js';
 import { listOf } from '../http/replies.js';
@@ -9,13 +11,14 @@ import { closeClinic, listClosures, reopenClinic } from './closures.js';
 import {
   blockedDateReply,
   closureReply,
+  countReply,
   hoursReply,
   savedBlockedDateReply,
   savedClosureReply,
   savedHoursReply,
 } from './replies.js';
 import { blockDates, unblockDates } from './time-off.js';
-import { readBlocks, setWeeklyHours } from './weekly-hours.js';
+import { readHours, setWeeklyHours } from './weekly-hours.js';
 
 const SCHEDULERS = ['doctor', 'staff', 'admin'];
 
@@ -29,7 +32,7 @@ export const hoursRoutes = [
     reply: hoursReply,
     async handle({ db }, { actor, params }) {
       const { timezone } = checkSetsHours(actor, await requireDoctor(db, params.id));
-      return { timezone, blocks: await readBlocks(db, params.id) };
+      return { timezone, ...(await readHours(db, params.id)) };
     },
   },
   {
@@ -40,8 +43,24 @@ export const hoursRoutes = [
     params: idParams,
     body: weeklyHours,
     reply: savedHoursReply,
-    handle: (context, { actor, params, body }) =>
-      setWeeklyHours(context, actor, params.id, body.blocks),
+    handle: (context, { actor, params, body }) => setWeeklyHours(context, actor, params.id, body),
+  },
+  {
+    method: 'GET',
+    path: '/doctors/:id/upcoming-count',
+    summary: "Count a doctor's upcoming visits",
+    roles: SCHEDULERS,
+    params: idParams,
+    reply: countReply,
+    async handle({ db }, { actor, params }) {
+      checkSetsHours(actor, await requireDoctor(db, params.id));
+      return db
+        .selectFrom('appointments as a')
+        .select(sql`count(*)::int`.as('count'))
+        .where('a.doctorId', '=', params.id)
+        .where(await upcomingCondition(db))
+        .executeTakeFirstOrThrow();
+    },
   },
   {
     method: 'GET',

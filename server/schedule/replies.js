@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { purpose } from '../../rules/schemas/booking.js';
+import { appointmentType } from '../../rules/schemas/common.js';
 import { appointmentReply } from '../appointments/replies.js';
 import { clinicReply, doctorProfile, doctorSummary } from '../clinics/replies.js';
 import { count, date, id, instant, listOf, text, textOrNull } from '../http/replies.js';
@@ -62,9 +63,15 @@ const strandedFields = {
   strandedCount: count,
 };
 
-export const hoursReply = z.strictObject({ timezone: text, blocks });
+const version = text.describe(
+  'Send it with a change, which is refused if the hours differ by then.',
+);
 
-export const savedHoursReply = z.strictObject({ blocks, ...strandedFields });
+export const hoursReply = z.strictObject({ timezone: text, blocks, version });
+
+export const savedHoursReply = z.strictObject({ blocks, version, ...strandedFields });
+
+export const countReply = z.strictObject({ count });
 
 export const blockedDateReply = z.strictObject({
   id,
@@ -81,6 +88,7 @@ export const savedBlockedDateReply = blockedDateReply.extend(strandedFields);
 export const dayBookReply = listOf(
   z.strictObject({
     doctor: doctorSummary,
+    consultTypes: z.array(appointmentType),
     timeOff: z.array(blockedDateReply.pick({ start: true, end: true })),
     freeSlots: z.array(slot),
     appointments: z.array(appointmentReply),

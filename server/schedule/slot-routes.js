@@ -89,6 +89,7 @@ export const slotRoutes = [
     params: idParams,
     query: z.object({ date }),
     reply: dayBookReply,
+    compressed: true,
     handle: (context, { actor, params, query }) =>
       readDayBook(context, actor, params.id, query.date),
   },

@@ -1,13 +1,22 @@
+import { createHash } from 'node:crypto';
 import { overlapProblem } from '../../rules/schemas/schedule.js';
+import { msg } from '../../rules/text.js';
 import { audit } from '../access/audit.js';
 import { selectDoctors, worksAt } from '../clinics/doctors.js';
 import { weeklyBlocksOf } from '../clinics/hours.js';
 import { byId } from '../database/batching.js';
-import { invalid } from '../http/refusal.js';
+import { invalid, Refusal } from '../http/refusal.js';
 import { changeSchedule, strandedReply } from './changes.js';
 
-export const readBlocks = async (db, doctorId) =>
-  (await weeklyBlocksOf(db, doctorId)).map(({ timezone, ...block }) => block);
+// Gives the `blocks`, and their `version`, which changes whenever they do.
+export async function readHours(db, doctorId) {
+  const blocks = (await weeklyBlocksOf(db, doctorId)).map(({ timezone, ...block }) => block);
+  const content = blocks
+    .map(block => JSON.stringify(block))
+    .sort()
+    .join();
+  return { blocks, version: createHash('sha256').update(content).digest('base64url').slice(0, 16) };
+}
 
 // Gives the blocks with their clinic's id and zone, or refuses them.
 async function placeBlocks(trx, doctor, blocks) {
@@ -32,12 +41,18 @@ export async function checkHoursInNewZone(trx, clinicId) {
   }
 }
 
-export async function setWeeklyHours(context, actor, doctorId, blocks) {
+export async function setWeeklyHours(context, actor, doctorId, { blocks, version }) {
   const { result, stranded } = await changeSchedule(
     context,
     actor,
     doctorId,
     async (trx, doctor) => {
+      if (version !== undefined && version !== (await readHours(trx, doctorId)).version) {
+        throw new Refusal(
+          'changed',
+          msg('Someone else has just changed these hours. Check them and try again.'),
+        );
+      }
       const placed = await placeBlocks(trx, doctor, blocks);
       // Such hours name no clinic, so that they follow a doctor whom an admin moves to another.
       const isAllAtOwnClinic = placed.every(block => block.clinicId === doctor.clinicId);
@@ -49,8 +64,8 @@ export async function setWeeklyHours(context, actor, doctorId, blocks) {
       await trx.deleteFrom('availability').where('doctorId', '=', doctorId).execute();
       if (rows.length > 0) await trx.insertInto('availability').values(rows).execute();
       await audit(trx, actor, 'hours.changed', { subjectId: doctorId });
-      return readBlocks(trx, doctorId);
+      return readHours(trx, doctorId);
     },
   );
-  return { blocks: result, ...(await strandedReply(context, actor, stranded)) };
+  return { ...result, ...(await strandedReply(context, actor, stranded)) };
 }

@@ -8,6 +8,8 @@ const onClinic =
   rest =>
   ({ desk }) => ({ params: { id: desk.clinicId }, ...rest });
 
+const onDoctor = ({ doctor }) => ({ params: { id: doctor.id } });
+
 const followUpsOf = ({ child }) => ({ params: { id: child.id } });
 
 export const APPOINTMENT_BOOK_ROWS = [
@@ -48,6 +50,19 @@ export const APPOINTMENT_BOOK_ROWS = [
     ['doctor', ...DESKS],
     async ({ doctor, child }) => {
       const { id } = await doctor.ok.post(`/children/${child.id}/follow-ups`, { dueOn: DATE });
+      return { params: { id } };
+    },
+  ],
+  ['GET /doctors/:id/upcoming-count', ['doctor', 'desk', 'admin'], onDoctor],
+  ['GET /doctors/:id/queue/just-seen', ['doctor'], onDoctor],
+  [
+    'POST /appointments/:id/undo-close',
+    ['desk'],
+    async ({ appointmentIn }) => {
+      const { id } = await appointmentIn(-2 * 24 * 60, {
+        status: 'no_show',
+        unfinishedStatus: 'booked',
+      });
       return { params: { id } };
     },
   ],

@@ -1,7 +1,9 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import { focusManager, hashKey, onlineManager } from '@tanstack/react-query';
 import { setServerTime } from '../utils/clock';
 import { api } from './api';
 import { refetch, whenIdle } from './queryCache';
+import { queryKeys } from './queryKeys';
+import { isDeskNewerThan } from './queue';
 import { applyQueueFrame } from './queueUpdates';
 import { expireSession } from './session';
 import { socket } from './socket';
@@ -21,12 +23,16 @@ export function startLiveUpdates(token, queryClient) {
   const subscriptions = [
     socket.on('ready', async frame => {
       setServerTime(frame.now);
+      if (!isFirstConnection) return refetch(queryClient);
+      isFirstConnection = false;
+      const readyAt = performance.now();
       // Cancelling the first screen's requests would make it wait for them twice.
-      if (isFirstConnection) {
-        isFirstConnection = false;
-        await whenIdle(queryClient);
-      }
-      refetch(queryClient);
+      await whenIdle(queryClient);
+      // The desk's queues are large. They are fetched again only if news came before the socket did.
+      const isCurrent = ({ queryKey }) =>
+        hashKey(queryKey) === hashKey(queryKeys.queue.desk) &&
+        isDeskNewerThan(readyAt - frame.quietMs);
+      refetch(queryClient, undefined, { predicate: query => !isCurrent(query) });
     }),
     socket.on('resync', () => refetch(queryClient)),
     socket.on('stale', ({ keys }) => keys.forEach(key => refetch(queryClient, key))),

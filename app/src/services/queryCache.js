@@ -74,9 +74,9 @@ export const persistOptionsFor = storage => ({
 
 // Cancels first, because invalidateQueries does not restart an initial fetch, which may predate the
 // change.
-export async function refetch(queryClient, queryKey) {
-  await queryClient.cancelQueries({ queryKey });
-  await queryClient.invalidateQueries({ queryKey });
+export async function refetch(queryClient, queryKey, filters) {
+  await queryClient.cancelQueries({ queryKey, ...filters });
+  await queryClient.invalidateQueries({ queryKey, ...filters });
 }
 
 // Settles when the queries that are fetching now have ended.

@@ -1,6 +1,16 @@
 import { api } from './api';
 
-export const fetchDesk = () => api.get('/queues');
+let deskAskedAt = -Infinity;
+
+export async function fetchDesk() {
+  const askedAt = performance.now();
+  const desk = await api.get('/queues');
+  deskAskedAt = askedAt;
+  return desk;
+}
+
+// `moment` is on the clock of `performance.now()`.
+export const isDeskNewerThan = moment => deskAskedAt > moment;
 
 export const fetchQueue = doctorId => api.get(`/doctors/${doctorId}/queue`);
 

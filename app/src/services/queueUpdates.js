@@ -73,4 +73,6 @@ export function applyQueueFrame(queryClient, { type, ...queue }) {
     shown => shown.date === queue.date && queue,
   );
   update(queryClient, queryKeys.queue.desk, desk => applyToDesk(desk, queue));
+  // A queue that no screen shows has missed this frame, so it is fetched when one does.
+  refetch(queryClient, queryKeys.queue.all, { type: 'inactive' });
 }

@@ -35,6 +35,7 @@ const entryOf = appointment => ({
   appointmentId: appointment.id,
   status: appointment.status,
   enteredAt: NOW,
+  isFirstToCall: appointment.id === 'visit',
   ...place,
   appointment,
 });
@@ -107,6 +108,6 @@ test('the doctor is told why Call next was refused', async () => {
   };
   await renderScreen(DoctorQueue, { user: personWithRole('doctor'), replies });
   await screen.findByText('Mia Rivera');
-  fireEvent.press(await button('Call next'));
+  fireEvent.press(await button('Call next: Mia Rivera'));
   expect(await screen.findByText('Nobody is waiting.')).toBeOnTheScreen();
 });
