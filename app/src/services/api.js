@@ -33,6 +33,8 @@ async function request({ keepSession, headers, ...options }) {
   } catch (failure) {
     if (axios.isCancel(failure)) throw new ApiError({ code: 'cancelled', message: 'Cancelled.' });
     const error = await toApiError(failure);
+    // A change that got no reply may still have been made.
+    if (error.code === 'unreachable' && token && options.method) error.details.mayHaveActed = true;
     if (error.code === 'unauthorized' && !keepSession) expireSession(token, error);
     throw error;
   }

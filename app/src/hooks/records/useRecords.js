@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
 import { recordChanges } from '../../../../rules/schemas/records.js';
+import { isGone } from '../../services/lostReply';
 import { queryKeys } from '../../services/queryKeys';
 import {
   changeRecord,
@@ -55,6 +56,7 @@ export const useRecordChangeForm = (record, onSuccess) =>
 
 export const useRemoveRecord = (record, onSuccess) =>
   useAction(() => removeRecord(record.id), {
+    findResult: () => isGone(() => fetchRecord(record.id)),
     invalidates: [queryKeys.records.ofChild(record.childId)],
     onSuccess,
   });
