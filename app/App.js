@@ -1,3 +1,4 @@
+import { lazy, Suspense } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmHost, CrashBoundary } from './src/components/common';
 import { KeyboardProvider } from './src/components/common/keyboard';
@@ -7,6 +8,9 @@ import { LanguageGate } from './src/context/LanguageGate';
 import { SessionProvider } from './src/context/SessionContext';
 import { prepareFirstScreen } from './src/navigation/firstScreen';
 import { Navigation } from './src/navigation/Navigation';
+import { followedToken } from './src/services/followedToken';
+
+const FollowWait = lazy(() => import('./src/screens/follow/FollowWait'));
 
 export function App() {
   return (
@@ -14,14 +18,20 @@ export function App() {
       <KeyboardProvider>
         <AppearanceProvider>
           <CrashBoundary>
-            <SessionProvider onCacheRestored={prepareFirstScreen}>
-              <LanguageGate>
-                <UnlockGate>
-                  <Navigation />
-                </UnlockGate>
-                <ConfirmHost />
-              </LanguageGate>
-            </SessionProvider>
+            {followedToken === null ? (
+              <SessionProvider onCacheRestored={prepareFirstScreen}>
+                <LanguageGate>
+                  <UnlockGate>
+                    <Navigation />
+                  </UnlockGate>
+                  <ConfirmHost />
+                </LanguageGate>
+              </SessionProvider>
+            ) : (
+              <Suspense>
+                <FollowWait token={followedToken} />
+              </Suspense>
+            )}
           </CrashBoundary>
         </AppearanceProvider>
       </KeyboardProvider>

@@ -68,7 +68,10 @@ test("a family's turn stays on every tab, beside a message, and needs no mail", 
   await act(doctor, 'start', family.appointment);
   await expect(banner(page, "You're next")).toHaveCount(0);
   await expect.poll(() => seenOf(family)).toEqual([true]);
-  for (const name of ['Home', 'Messages', 'Appointments']) {
+  await tab(page, 'Home').click();
+  await expect(page.getByRole('status', { name: 'Queue for Mia' })).toContainText("It's your turn");
+  await expect(banner(page, "It's your turn")).toHaveCount(0);
+  for (const name of ['Messages', 'Appointments']) {
     await tab(page, name).click();
     await expect(banner(page, "It's your turn")).toBeInViewport();
   }

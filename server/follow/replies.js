@@ -12,6 +12,7 @@ const VISIT_FIELDS = [
   'startsAt',
   'lateMinutes',
   'stranded',
+  'doctorLeft',
   'joinsAt',
   'checkInClosesAt',
 ];

@@ -1,8 +1,10 @@
+import { followedToken } from './followedToken';
+
 const KEY = 'invitation';
 
 export function watchLinks(onLink) {
   function read() {
-    if (!location.hash) return;
+    if (!location.hash || followedToken !== null) return;
     onLink(location.href);
     history.replaceState(history.state, '', location.pathname + location.search);
   }

@@ -25,14 +25,14 @@ function CorrectionNotice({ correction: { from, to } }) {
 }
 
 // Prompts about the user's e-mail address when it is missing or unconfirmed, or the desk has changed it.
-export function AddressPrompt() {
+export function AddressPrompt({ onlyUrgent }) {
   const navigation = useNavigation();
   const { user } = useSession();
   const { signInByCode } = usePractice();
   return (
     <>
       {user.emailCorrection ? <CorrectionNotice correction={user.emailCorrection} /> : null}
-      {signInByCode && user.email && !user.emailProven ? (
+      {!onlyUrgent && signInByCode && user.email && !user.emailProven ? (
         <ListRow
           icon="mark-email-unread"
           tone="note"

@@ -15,7 +15,7 @@ function Fact({ icon, label }) {
 
 // `children` are rendered outside the pressable area, so they may be buttons.
 export function AppointmentCard({ appointment, onPress, children, className }) {
-  const { child, doctor, type, status, reason, queue } = appointment;
+  const { child, doctor, type, reason } = appointment;
   const now = useNow(60_000);
   const Summary = onPress ? Touchable : View;
   return (
@@ -28,7 +28,9 @@ export function AppointmentCard({ appointment, onPress, children, className }) {
               <Text variant="strong" className="shrink">
                 {child.fullName}
               </Text>
-              <StatusPill {...statusDisplay(appointment, now)} />
+              <StatusPill
+                {...(appointment.stranded ? STRANDED_DISPLAY : statusDisplay(appointment, now))}
+              />
             </View>
             <Text variant="quiet">{doctor.fullName}</Text>
           </View>
@@ -37,10 +39,6 @@ export function AppointmentCard({ appointment, onPress, children, className }) {
           <Fact icon="event" label={formatAppointmentDay(appointment, now)} />
           <Fact icon="schedule" label={formatAppointmentTime(appointment)} />
           <Fact {...TYPE_DISPLAY[type]} />
-          {appointment.stranded ? <StatusPill {...STRANDED_DISPLAY} /> : null}
-          {queue && status !== 'in_consult' ? (
-            <Fact icon="format-list-numbered" label={`Position ${queue.position} in the queue`} />
-          ) : null}
         </View>
         {reason ? (
           <View className="rounded-lg bg-inset px-3 py-2">

@@ -2,12 +2,13 @@ import { View } from 'react-native';
 import { ageInWords } from '../../../../rules/age.js';
 import { dateIn } from '../../../../rules/calendar.js';
 import { formatAppointmentWhen } from '../../../../rules/clinic-time.js';
-import { clinicPlace } from '../../../../rules/words.js';
+import { isInClinic } from '../../../../rules/visit-type.js';
 import { useSession } from '../../context/SessionContext';
 import { useChildren } from '../../hooks/children/useChildren';
 import { useNow } from '../../hooks/useNow';
 import { awayDisplay, statusDisplay, TYPE_DISPLAY } from '../../utils/appointmentDisplay';
 import { ChildAvatar } from '../children/ChildAvatar';
+import { AddressLink } from '../clinics/AddressLink';
 import { MediaRow, Card, IconCircle, PhoneLink, StatusPill, Text } from '../common';
 import { forecastText, waitText } from '../queue/queueCardText';
 import { AppointmentNeeds } from './AppointmentNeeds';
@@ -35,13 +36,12 @@ export function AppointmentFacts({ appointment }) {
   const { child, clinic, doctor, guardian, guardians = [guardian], queue, type } = appointment;
   const isFamily = user.role === 'guardian';
   const { data: family } = useChildren(undefined, { enabled: isFamily });
-  const place = clinicPlace(clinic.name, clinic.address);
 
   return (
     <Card className="gap-4">
       <View className="flex-row flex-wrap items-center gap-3 border-b border-line pb-4">
         <ChildAvatar child={family?.find(({ id }) => id === child.id) ?? child} size={40} />
-        <View className="shrink grow basis-[11rem]">
+        <View className="shrink grow basis-[9rem]">
           <Text variant="heading">{child.fullName}</Text>
           <Text variant="quiet">{ageInWords(child.dateOfBirth, dateIn(clinic.timezone, now))}</Text>
         </View>
@@ -59,7 +59,7 @@ export function AppointmentFacts({ appointment }) {
           title={`Position ${queue.position}`}
           detail={
             appointment.forecast && !queue.isNext
-              ? `${waitText(queue)}\n${forecastText(appointment, now)}`
+              ? `${waitText(queue)}\n${forecastText(appointment)}`
               : null
           }>
           {queue.away ? <StatusPill {...awayDisplay(queue)} className="mt-1" /> : null}
@@ -68,8 +68,9 @@ export function AppointmentFacts({ appointment }) {
       <Fact
         icon={TYPE_DISPLAY[type].icon}
         title={TYPE_DISPLAY[type].label}
-        detail={TYPE_HINTS[type] ?? place}
-      />
+        detail={TYPE_HINTS[type] ?? clinic.name}>
+        {isInClinic(type) ? <AddressLink address={clinic.address} className="-my-2" /> : null}
+      </Fact>
       <Fact icon="medical-services" title={doctor.fullName} detail={doctor.specialty} />
       {appointment.reason ? <Fact icon="notes" title="Reason" detail={appointment.reason} /> : null}
       {isFamily

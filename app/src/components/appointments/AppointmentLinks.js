@@ -1,19 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
+import { isOver, NOT_YET_SEEN } from '../../../../rules/appointment-status.js';
+import { isInClinic } from '../../../../rules/visit-type.js';
 import { useSession } from '../../context/SessionContext';
 import { useAddToCalendar } from '../../hooks/appointments/useAddToCalendar';
 import { useOpenConversation } from '../../hooks/messages/useOpenConversation';
+import { now } from '../../utils/clock';
 import { ListRow, RowGroup } from '../common';
+import { ShareWaitRow } from '../trips/ShareWait';
 
-export function AppointmentLinks({ appointment }) {
+export function AppointmentLinks({ appointment, visits }) {
   const { id, childId, doctorId, clinic, status } = appointment;
   const { role } = useSession().user;
   const navigation = useNavigation();
   const openConversation = useOpenConversation();
   const addToCalendar = useAddToCalendar();
   const thread = role === 'staff' ? { childId, clinicId: clinic.id } : { childId, doctorId };
+  const hasWait =
+    isInClinic(appointment.type) && NOT_YET_SEEN.includes(status) && !isOver(appointment, now());
 
   return (
     <RowGroup>
+      {hasWait && role !== 'doctor' ? <ShareWaitRow visits={visits} /> : null}
       {role === 'guardian' && status === 'booked' ? (
         <ListRow
           icon="event"

@@ -52,12 +52,7 @@ export function RecentRecords({ childId }) {
     onPress: () => navigation.popTo('Tabs', { screen: 'Records', params: { childId } }),
   };
   return (
-    <Section
-      title="Recent records"
-      query={query}
-      pick={all => all.slice(0, SHOWN)}
-      link={query.data?.length > 0 && seeAll}
-      empty="No records yet.">
+    <Section title="Recent records" query={query} pick={all => all.slice(0, SHOWN)} link={seeAll}>
       {record => (
         <ListRow
           key={record.id}
@@ -77,11 +72,7 @@ export function Threads({ childId }) {
   const openConversation = useOpenConversation();
   const now = useNow(60_000);
   return (
-    <Section
-      title="Messages"
-      query={useThreadList({})}
-      pick={about(childId)}
-      empty="No messages yet.">
+    <Section title="Messages" query={useThreadList({})} pick={about(childId)}>
       {thread => (
         <ThreadRow
           key={thread.key}

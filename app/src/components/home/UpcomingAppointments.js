@@ -4,16 +4,15 @@ import { formatAppointmentWhen } from '../../../../rules/clinic-time.js';
 import { useAppointments } from '../../hooks/appointments/useAppointments';
 import { useNow } from '../../hooks/useNow';
 import { STRANDED_DISPLAY, TYPE_DISPLAY } from '../../utils/appointmentDisplay';
+import { cardsOf } from '../../utils/tripCards';
 import { ListRow, QueryState, RowGroup } from '../common';
-import { TodaysAppointment } from './TodaysAppointment';
-
-const queuePosition = appointment => appointment.queue?.position ?? Number.MAX_SAFE_INTEGER;
+import { TripCard } from './TripCard';
 
 const describe = ({ child, doctor, stranded }) =>
   `${child.fullName} with ${doctor.fullName}${stranded ? `\n${STRANDED_DISPLAY.label}` : ''}`;
 
-// Today's appointments by queue position. Below them, all those of the next booked day (siblings
-// often come together), and any that need a new time.
+// A card for each of today's trips, or else the visits of the next booked day. A later visit that
+// needs a new time is always listed.
 export function UpcomingAppointments({ family }) {
   const navigation = useNavigation();
   const query = useAppointments({ view: 'upcoming' });
@@ -25,20 +24,14 @@ export function UpcomingAppointments({ family }) {
       appointment => !todays.includes(appointment) && new Date(appointment.startsAt) > now,
     );
     const next = later.filter(
-      appointment => appointment.date === later[0].date || appointment.stranded,
+      appointment =>
+        (todays.length === 0 && appointment.date === later[0].date) || appointment.stranded,
     );
     return (
       <>
-        {todays
-          .sort((one, other) => queuePosition(one) - queuePosition(other))
-          .map(appointment => (
-            <TodaysAppointment
-              key={appointment.id}
-              appointment={appointment}
-              child={family.find(child => child.id === appointment.childId)}
-              query={query}
-            />
-          ))}
+        {cardsOf(todays, now).map(visits => (
+          <TripCard key={visits[0].id} {...{ visits, family, query, now }} />
+        ))}
         {next.length > 0 ? (
           <RowGroup title={next.length === 1 ? 'Next visit' : 'Next visits'}>
             {next.map(appointment => (

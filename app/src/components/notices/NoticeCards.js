@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useDismissNotice, useListedNotices, useOpenNotice } from '../../hooks/notices/useNotices';
 import { useReportShown } from '../../hooks/notices/useReportShown';
 import { tones } from '../../theme/tones';
+import { t } from '../../utils/i18n';
 import { displayOf } from '../../utils/noticeDisplay';
 import { Button, Icon, IconButton, Text, Touchable } from '../common';
 import { TakeOfferButton } from './TakeOfferButton';
@@ -40,11 +41,16 @@ function NoticeCard({ notice }) {
 }
 
 // Shown whatever the toggles say, so that no family comes to a cancelled appointment.
-export function NoticeCards({ shownAtFirst = 2 }) {
-  const notices = useListedNotices();
+export function NoticeCards({ notices: chosen, shownAtFirst = 2 }) {
+  const all = useListedNotices();
+  const notices = chosen ?? all;
   const [showsAll, setShowsAll] = useState(false);
   if (notices.length === 0) return null;
   const moreCount = notices.length - shownAtFirst;
+  const showMore =
+    shownAtFirst === 0
+      ? t('Show {{count}} notices', { count: moreCount, defaultValue_one: 'Show 1 notice' })
+      : t('Show {{count}} more', { count: moreCount, defaultValue_one: 'Show 1 more' });
 
   return (
     <View className="gap-2">
@@ -54,7 +60,7 @@ export function NoticeCards({ shownAtFirst = 2 }) {
       {moreCount > 0 ? (
         <Button
           variant="link"
-          label={showsAll ? 'Show fewer' : `Show ${moreCount} more`}
+          label={showsAll ? 'Show fewer' : showMore}
           aria-expanded={showsAll}
           onPress={() => setShowsAll(!showsAll)}
           className="-my-1 self-center"

@@ -1,5 +1,7 @@
-import { useNavigationState } from '@react-navigation/native';
+import { useNavigationState, useRoute } from '@react-navigation/native';
 import { View } from 'react-native';
+import { tripOf } from '../../../../rules/trips.js';
+import { useTodaysVisits } from '../../hooks/appointments/useTodaysVisits';
 import { useOpenNotice, useTurnHolds, useTurnNotices } from '../../hooks/notices/useNotices';
 import { useReportShown } from '../../hooks/notices/useReportShown';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -13,15 +15,25 @@ import { Touchable } from '../common/Touchable';
 // The dock does not scroll, so its text grows only so far.
 const cappedText = 'web:text-[length:min(0.875rem,5vw)] web:leading-snug';
 
-// The visit's own screen has its queue card, and someone in its call has answered already.
-function isSaidBy({ routes, index }, { appointmentId }) {
-  const isOf = (route, name) => route.name === name && route.params.appointmentId === appointmentId;
-  return isOf(routes[index], 'AppointmentDetail') || routes.some(route => isOf(route, 'Call'));
+// Whether the open screen has a card that says the same. "Time to come in" is on the page of each of
+// a trip's visits.
+function useIsOnCard({ kind, appointmentId }) {
+  const { name, params } = useRoute();
+  const todays = useTodaysVisits();
+  const visit = todays.find(({ id }) => id === appointmentId);
+  if (name === 'Home') return Boolean(visit);
+  const ids =
+    kind === 'come_in' && visit ? tripOf(visit, todays).map(({ id }) => id) : [appointmentId];
+  return name === 'AppointmentDetail' && ids.includes(params.appointmentId);
 }
+
+const isInItsCall = ({ routes }, { appointmentId }) =>
+  routes.some(({ name, params }) => name === 'Call' && params.appointmentId === appointmentId);
 
 function Banner({ notice }) {
   const open = useOpenNotice();
-  const isSaid = useNavigationState(state => isSaidBy(state, notice));
+  const isOnCard = useIsOnCard(notice);
+  const isSaid = useNavigationState(state => isInItsCall(state, notice)) || isOnCard;
   const { icon, tone } = displayOf(notice);
   const { background, text, color } = tones[tone];
   useReportShown(notice);

@@ -1,110 +1,135 @@
-import { checkInOpensAt, isToday, outcomeOf } from '../../../../rules/appointment-status.js';
+// The words of a family's card. A visit that is followed by a link has no `child` or `doctor`.
+import {
+  checkInOpensAt,
+  isMissed,
+  isToday,
+  joinsLater,
+} from '../../../../rules/appointment-status.js';
 import { MINUTE } from '../../../../rules/calendar.js';
 import {
   foreignZoneName,
-  formatAppointmentTime,
   formatHourAndMinute,
   formatOwnTime,
   formatTime,
 } from '../../../../rules/clinic-time.js';
-import { isCall, isInClinic } from '../../../../rules/visit-type.js';
-import { STRANDED_DISPLAY } from '../../utils/appointmentDisplay';
+import { isCall } from '../../../../rules/visit-type.js';
+import { t } from '../../utils/i18n';
 
 const STEP_MINUTES = 5;
 
-export const ORDER_SENTENCES = {
-  arrival: 'Children are seen in the order in which they check in.',
-  booked: 'Children are seen by booked time. Late arrivals and walk-ins join at the back.',
-};
+// All the times on a card are in one zone: the clinic's, or for a call the reader's own.
+const zoneOf = ({ type, clinic }) => (isCall(type) ? null : clinic.timezone);
 
-function beforeCheckIn(appointment, now) {
-  if (isCall(appointment.type)) return 'You join the queue at your time. Keep the app open.';
-  const { refusal } = outcomeOf('check-in', appointment, 'guardian', now);
-  if (!refusal) return 'Check in to hold your place. You can wait somewhere else.';
-  if (refusal.code !== 'too_early') return 'Please check in at the front desk.';
-  const opensAt = formatTime(checkInOpensAt(appointment), appointment.clinic.timezone);
-  return `Check-in opens at ${opensAt}, also from home.`;
-}
+const timeOn = (visit, instant) =>
+  zoneOf(visit) ? formatTime(instant, zoneOf(visit)) : formatOwnTime(instant);
+
+export const zoneText = (visit, now) => zoneOf(visit) && foreignZoneName(zoneOf(visit), now);
+
+export const orderText = ({ queueOrder }) =>
+  queueOrder === 'booked'
+    ? t('Children are seen by booked time. Late arrivals and walk-ins join at the back.')
+    : t('Children are seen in the order in which they check in.');
 
 // The forecast supposes that a family comes early. One that has yet to check in would read a time
 // before its own as a reason to hurry.
 const isOnTime = ({ status, type, startsAt, forecast }) =>
-  status === 'booked' && isInClinic(type) && Date.parse(forecast.likelyAt) < Date.parse(startsAt);
+  status === 'booked' && !isCall(type) && Date.parse(forecast.likelyAt) < Date.parse(startsAt);
 
-// The likely time is left out where the minutes above it would seem to say another.
-export function forecastText(appointment, now) {
-  const { forecast, queue, type, clinic } = appointment;
-  if (!forecast) return null;
-  if (isOnTime(appointment)) return 'Likely seen on time';
-  const { likelyAt, earliestAt, latestAt } = forecast;
-  const timezone = isInClinic(type) ? clinic.timezone : null;
-  const [likely, earliest, latest] = [likelyAt, earliestAt, latestAt].map(instant =>
-    formatHourAndMinute(instant, timezone),
-  );
-  const zone = timezone && foreignZoneName(timezone, likelyAt);
-  const minutesLeft = (new Date(likelyAt) - now) / MINUTE;
-  const sentence =
-    queue && Math.abs(minutesLeft - queue.likelyMinutes) > STEP_MINUTES
-      ? `Likely seen between ${earliest} and ${latest}`
-      : `Likely seen around ${likely} (${earliest}–${latest})`;
-  return zone ? `${sentence}, ${zone}` : sentence;
+export function forecastText(visit) {
+  if (!visit.forecast) return null;
+  if (isOnTime(visit)) return t('Likely seen on time');
+  const { earliestAt, latestAt } = visit.forecast;
+  return t('Likely seen {{from}}–{{to}}', {
+    from: formatHourAndMinute(earliestAt, zoneOf(visit)),
+    to: timeOn(visit, latestAt),
+  });
 }
 
-// A copy that 1.0.0 saved has only `waitMinutes`.
-export function waitText({ waitMinutes, likelyMinutes = waitMinutes }) {
-  return likelyMinutes < STEP_MINUTES ? `under ${STEP_MINUTES} min` : `about ${likelyMinutes} min`;
+export const waitText = ({ likelyMinutes }) =>
+  likelyMinutes < STEP_MINUTES
+    ? t('under {{minutes}} min', { minutes: STEP_MINUTES })
+    : t('about {{minutes}} min', { minutes: likelyMinutes });
+
+// An estimate that has just run out may yet move, so it counts only if the server then stays silent.
+export const isTimeToComeIn = ({ comeInAt, toldToComeIn }, now) =>
+  toldToComeIn || Boolean(comeInAt && now - new Date(comeInAt) > MINUTE);
+
+// `away` is the `queue` of the visit that the family must leave for first.
+export function leaveText(visit, away, now) {
+  if (isTimeToComeIn(away, now)) return t('Time to come in');
+  if (!away.comeInAt) return t('No need to leave yet');
+  return t('Leave around {{time}}', { time: timeOn(visit, away.comeInAt) });
 }
 
-// What a family that waits elsewhere is told. It sets off by its own clock. An estimate that has
-// just run out may yet move, so it counts only if the server then stays silent.
-export function journeyText({ comeInAt, toldToComeIn, travelMinutes }, now) {
-  if (toldToComeIn || (comeInAt && now - new Date(comeInAt) > MINUTE)) {
-    return { title: 'Time to come in', message: 'Please set off now. You keep your place.' };
-  }
-  return {
-    title: comeInAt ? `Set off around ${formatOwnTime(comeInAt)}` : 'No need to set off yet',
-    message: `You are ${travelMinutes} min away. We will tell you when it is time.`,
-  };
+export function stageOf(visit, now) {
+  const { status, doctorLeft, stranded, queue, forecast } = visit;
+  if (status === 'in_consult') return 'called';
+  if (doctorLeft) return 'left';
+  if (stranded) return 'stranded';
+  if (status === 'booked') return isMissed(visit, now) ? 'missed' : 'expected';
+  // The doctor leaves for the day before this family's turn.
+  if (queue && !queue.isNext && forecast === null) return 'stranded';
+  if (!queue || !isToday(visit, now)) return 'unplaced';
+  return queue.isNext ? 'next' : 'waiting';
 }
 
-export const strandedMessage = ({ doctor }) =>
-  `${doctor.fullName} is not available for this visit. Reschedule it, or ask the front desk.`;
+// In these stages nothing more will happen until the family and the desk have spoken.
+export const needsTheDesk = stage => ['left', 'stranded', 'missed'].includes(stage);
 
-// The text of a family's QueueCard. `stage` picks the card's style.
-export function queueCardText(appointment, now) {
-  const { queue, status } = appointment;
-  if (appointment.stranded) {
-    return {
-      stage: 'stranded',
-      headline: STRANDED_DISPLAY.label,
-      detail: strandedMessage(appointment),
-    };
-  }
-  const forecast = forecastText(appointment, now);
-  if (status === 'booked') {
-    const headline = isCall(appointment.type)
-      ? formatOwnTime(appointment.startsAt)
-      : formatAppointmentTime(appointment);
-    return { stage: 'expected', headline, forecast, detail: beforeCheckIn(appointment, now) };
-  }
-  if (!isToday(appointment, now)) {
-    return { stage: 'expected', headline: 'Checked in', detail: 'Your place shows from midnight.' };
-  }
-  if (!queue) return { stage: 'expected', headline: 'Updating…' };
-  if (status === 'in_consult') {
-    return isCall(appointment.type)
-      ? { stage: 'called', headline: 'The doctor is ready', detail: 'Join the call now.' }
-      : { stage: 'called', headline: "It's your turn", detail: 'The doctor will see you now.' };
-  }
-  if (queue.isNext) {
-    const detail = isCall(appointment.type)
-      ? 'Join turns on when the doctor starts.'
-      : 'Please stay close by.';
-    return { stage: 'next', headline: "You're next", detail };
-  }
-  if (appointment.forecast === null) {
-    const detail = 'The doctor has had to leave. Please ask the front desk.';
-    return { stage: 'waiting', headline: 'Not known', detail };
-  }
-  return { stage: 'waiting', headline: waitText(queue), forecast };
+function beforeJoining(visit, now) {
+  const at = instant => ({ time: timeOn(visit, instant) });
+  if (isCall(visit.type)) return t('You join the line at your time. Keep the app open.');
+  if (joinsLater(visit))
+    return t('You are checked in, and join the line at {{time}}.', at(visit.joinsAt));
+  if (now < checkInOpensAt(visit))
+    return t('Check-in opens at {{time}}.', at(checkInOpensAt(visit)));
+  if (visit.checkInClosesAt) return t('Check in by {{time}}.', at(visit.checkInClosesAt));
+  return t('You can check in from home.');
 }
+
+const STAGE_TEXTS = {
+  expected: (visit, now) => ({
+    headline: timeOn(visit, visit.startsAt),
+    forecast: forecastText(visit),
+    detail: beforeJoining(visit, now),
+  }),
+  unplaced: (visit, now) =>
+    isToday(visit, now)
+      ? { headline: t('Updating…') }
+      : { headline: t('Checked in'), detail: t('Your place shows from midnight.') },
+  waiting: visit => ({ headline: waitText(visit.queue), forecast: forecastText(visit) }),
+  next: ({ type }) => ({
+    headline: t("You're next"),
+    detail: isCall(type) ? t('Join turns on when the doctor starts.') : t('Please stay close by.'),
+  }),
+  called: ({ type }) =>
+    isCall(type)
+      ? { headline: t('The doctor is ready') }
+      : { headline: t("It's your turn"), detail: t('The doctor will see you now.') },
+  left: () => ({
+    headline: t('The doctor has left'),
+    detail: t('Ask the front desk for another doctor or a new time.'),
+  }),
+  stranded: () => ({
+    headline: t('Needs a new time'),
+    detail: t('The doctor is not available for this visit.'),
+  }),
+  missed: () => ({
+    headline: t('This visit was missed'),
+    detail: t('The front desk can still check you in, or book a new time.'),
+  }),
+};
+
+export const queueCardText = (visit, now) => STAGE_TEXTS[stageOf(visit, now)](visit, now);
+
+// With several children on a card, it must say whose turn it is.
+export const turnsText = (lead, visits) =>
+  [lead, ...visits.filter(visit => visit !== lead)]
+    .filter(({ child, status, queue }) => child && (status === 'in_consult' || queue?.isNext))
+    .map(({ id, status, child, doctor }) => {
+      const names = { child: child.fullName, doctor: doctor.fullName };
+      if (id === lead.id) return t('{{child}}, with {{doctor}}', names);
+      if (status === 'in_consult') return t('{{doctor}} will see {{child}} now.', names);
+      return t('{{doctor}} will see {{child}} next.', names);
+    })
+    .join('\n');

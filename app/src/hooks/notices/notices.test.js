@@ -199,6 +199,19 @@ test('reminders follow a move, a cancellation and a sign-out', async () => {
   expect([device.scheduled.size, device.presented.size]).toEqual([0, 0]);
 });
 
+test('siblings on one trip have each reminder once', async () => {
+  const endsAt = new Date(NOW + 48.25 * HOUR).toISOString();
+  const leo = { id: 'other', child: { id: 'leo', fullName: 'Leo' } };
+  await start({
+    appointments: [appointmentAt(NOW + 48 * HOUR, { endsAt }), appointmentAt(NOW + 49 * HOUR, leo)],
+  });
+  expect(scheduledTimes()).toEqual({
+    'tomorrow:visit': NOW + 24 * HOUR,
+    'soon:visit': NOW + 47 * HOUR,
+  });
+  expect(device.scheduled.get('soon:visit').content.title).toMatch(/Mia.* and Leo$/);
+});
+
 test('"Time to come in" is scheduled from the last estimate, and says that it is one', async () => {
   const away = (minutes, fields) =>
     appointmentAt(NOW + 30 * MINUTE, {
@@ -222,13 +235,13 @@ test('"Time to come in" is scheduled from the last estimate, and says that it is
 test('the permission is asked for once a visit is booked, and not at the start', async () => {
   resetDevice();
   const app = await start();
-  expect(screen.queryByText('Turn on alerts')).toBeNull();
+  expect(screen.queryByText('Turn on alerts for your visits')).toBeNull();
   await app.change('appointments', [appointmentAt(NOW + 48 * HOUR)]);
   expect([device.permission.granted, device.scheduled.size]).toEqual([false, 0]);
-  fireEvent.press(screen.getByRole('button', { name: 'Turn on alerts' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Turn on alerts for your visits' }));
   await settle();
   expect(device.scheduled.size).toBe(2);
-  expect(screen.queryByText('Turn on alerts')).toBeNull();
+  expect(screen.queryByText('Turn on alerts for your visits')).toBeNull();
 });
 
 test('a device keeps its token, which is its own', async () => {

@@ -5,6 +5,7 @@ import { useSession } from '../../context/SessionContext';
 import { dismissNotice, fetchNotices } from '../../services/notices/notices';
 import { queryKeys } from '../../services/queryKeys';
 import { displayOf } from '../../utils/noticeDisplay';
+import { useTodaysVisits } from '../appointments/useTodaysVisits';
 import { useAction } from '../useAction';
 import { useSocketStatus } from '../useConnection';
 
@@ -31,11 +32,23 @@ export function useTurnHolds({ createdAt }, now) {
   return now - Date.parse(createdAt) < (isLive ? TURN_HOLDS.live : TURN_HOLDS.offline);
 }
 
+// The notices that a card on Home says already.
+export function useNoticesOnCards() {
+  const ids = useTodaysVisits().map(({ id }) => id);
+  return useNotices().filter(
+    notice => displayOf(notice).onCard && ids.includes(notice.appointmentId),
+  );
+}
+
 // The notices for the first tab. Staff have too many messages for that, and an inbox for them.
 export function useListedNotices() {
   const isFamily = useSession().user.role === 'guardian';
+  const onCards = useNoticesOnCards();
   const listed = useNotices().filter(
-    notice => !displayOf(notice).banner && (isFamily || notice.kind !== 'message'),
+    notice =>
+      !displayOf(notice).banner &&
+      !onCards.includes(notice) &&
+      (isFamily || notice.kind !== 'message'),
   );
   const isFirst = notice => displayOf(notice).first;
   return [...listed.filter(isFirst), ...listed.filter(notice => !isFirst(notice))];

@@ -8,11 +8,14 @@ function howLongAgo(age) {
   return minutes < 120 ? `${minutes} min ago` : `${Math.floor(minutes / 60)} hours ago`;
 }
 
+export const stalenessText = ({ dataUpdatedAt }) =>
+  `Not live. Updated ${howLongAgo(Date.now() - dataUpdatedAt)}`;
+
 // Whether a query's data is being updated live and, if not, how old it is.
 export function useFreshness({ dataUpdatedAt, isFetching, isError }) {
   useNow();
   const age = Date.now() - dataUpdatedAt;
   const isCatchingUp = isError || (isFetching && age > MINUTE);
   const isLive = useSocketStatus() === 'ready' && !isCatchingUp;
-  return { isLive, label: isLive ? 'Live' : `Not live. Updated ${howLongAgo(age)}` };
+  return { isLive, label: isLive ? 'Live' : stalenessText({ dataUpdatedAt }) };
 }

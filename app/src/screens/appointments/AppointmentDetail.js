@@ -11,18 +11,20 @@ import { ActionButton } from '../../components/appointments/ActionButton';
 import { AppointmentFacts } from '../../components/appointments/AppointmentFacts';
 import { AppointmentLinks } from '../../components/appointments/AppointmentLinks';
 import { BookAgainButton } from '../../components/appointments/BookAgainButton';
-import { FamilyAction } from '../../components/appointments/FamilyAction';
+import { FamilyAction, nextStepOf } from '../../components/appointments/FamilyAction';
 import { JoinButton } from '../../components/appointments/JoinButton';
 import { WhereaboutsButton } from '../../components/appointments/WhereaboutsButton';
 import { AppointmentOptions, EarlierOffers } from '../../components/booking/AppointmentOptions';
-import { Button, EmergencyLine, Notice, QueryState, Screen } from '../../components/common';
+import { Button, EmergencyLine, Notice, QueryState, Screen, Text } from '../../components/common';
 import { usableData } from '../../components/common/QueryState';
 import { NotOnAppNotice } from '../../components/notices/NotOnAppNotice';
 import { HandOverButton } from '../../components/queue/HandOver';
-import { QueueCard } from '../../components/queue/QueueCard';
-import { strandedMessage } from '../../components/queue/queueCardText';
+import { orderText, stageOf } from '../../components/queue/queueCardText';
+import { SameTrip } from '../../components/trips/SameTrip';
+import { TripStatus } from '../../components/trips/TripStatus';
 import { useSession } from '../../context/SessionContext';
 import { useAppointment } from '../../hooks/appointments/useAppointment';
+import { useTrip } from '../../hooks/appointments/useTrip';
 import { useNow } from '../../hooks/useNow';
 import { STRANDED_DISPLAY } from '../../utils/appointmentDisplay';
 import { t } from '../../utils/i18n';
@@ -30,7 +32,11 @@ import { t } from '../../utils/i18n';
 const MAIN_ACTIONS = ['check-in', 'arrive', 'start', 'complete'];
 const OTHER_ACTIONS = ['return', 'reopen', 'undo-check-in', 'no-show', 'reschedule', 'cancel'];
 
-function mainAction(appointment, role, now, navigation) {
+// Once a child is in line, only the desk can move or cancel the visit.
+const canChange = (appointment, now) =>
+  appointment.status === 'booked' && !isOver(appointment, now);
+
+function mainAction(appointment, visits, role, now, navigation) {
   const isOpen = OPEN_STATUSES.includes(appointment.status) && !isOver(appointment, now);
   const action = MAIN_ACTIONS.find(name => name in actionsFor(appointment, role, now));
   if (role === 'doctor' && appointment.status === 'completed' && isToday(appointment, now)) {
@@ -45,8 +51,10 @@ function mainAction(appointment, role, now, navigation) {
     );
   }
   if (!isOpen) return <BookAgainButton appointment={appointment} />;
-  if (appointment.stranded) return null;
-  return (action || isCall(appointment.type)) && <FamilyAction appointment={appointment} />;
+  const isDue = hasQueueCard(appointment, now) || isCall(appointment.type);
+  const step = isDue ? nextStepOf(visits, now, { possible: true }) : null;
+  // Reschedule is on the page already.
+  return step && step !== 'reschedule' && <FamilyAction {...{ step, visits, now }} />;
 }
 
 export default function AppointmentDetail({ route, navigation }) {
@@ -55,10 +63,11 @@ export default function AppointmentDetail({ route, navigation }) {
   const now = useNow();
   const query = useAppointment(appointmentId);
   const shown = usableData(query);
+  const visits = useTrip(shown, now);
   const isFamily = role === 'guardian';
 
   return (
-    <Screen title="Appointment" footer={shown && mainAction(shown, role, now, navigation)}>
+    <Screen title="Appointment" footer={shown && mainAction(shown, visits, role, now, navigation)}>
       <QueryState query={query}>
         {appointment => (
           <>
@@ -74,7 +83,14 @@ export default function AppointmentDetail({ route, navigation }) {
             ) : null}
             <EarlierOffers appointment={appointment} />
             {isFamily && hasQueueCard(appointment, now) ? (
-              <QueueCard appointment={appointment} query={query} />
+              <View className="gap-2">
+                <TripStatus visits={visits} only={appointment} query={query} />
+                {stageOf(appointment, now) === 'waiting' ? (
+                  <Text variant="caption" className="px-1">
+                    {orderText(appointment.clinic)}
+                  </Text>
+                ) : null}
+              </View>
             ) : (
               <StrandedAppointmentNotice appointment={appointment} isFamily={isFamily} />
             )}
@@ -85,16 +101,17 @@ export default function AppointmentDetail({ route, navigation }) {
               <NotOnAppNotice message="Tell them of this visit, and of any change, by phone or in person." />
             ) : null}
             <AppointmentFacts appointment={appointment} />
-            {isFamily && isOver(appointment, now) ? null : (
-              <>
-                <OtherActions
-                  appointment={appointment}
-                  actions={actionsFor(appointment, role, now)}
-                />
-                <AppointmentOptions appointment={appointment} />
-              </>
+            <SameTrip appointment={appointment} visits={visits} />
+            {isFamily && !canChange(appointment, now) ? null : (
+              <OtherActions
+                {...{ appointment, visits, isFamily }}
+                actions={actionsFor(appointment, role, now)}
+              />
             )}
-            <AppointmentLinks appointment={appointment} />
+            <AppointmentLinks appointment={appointment} visits={visits} />
+            {isFamily && isOver(appointment, now) ? null : (
+              <AppointmentOptions appointment={appointment} />
+            )}
             {isFamily ? <EmergencyLine phone={appointment.clinic.phone} /> : null}
           </>
         )}
@@ -109,22 +126,19 @@ function StrandedAppointmentNotice({ appointment, isFamily }) {
     <Notice
       tone="caution"
       title={STRANDED_DISPLAY.label}
-      message={isFamily && strandedMessage(appointment)}
+      message={isFamily && t('The doctor is not available for this visit.')}
     />
   );
 }
 
-function OtherActions({ appointment, actions }) {
+function OtherActions({ appointment, visits, actions, isFamily }) {
   const offered = OTHER_ACTIONS.filter(action => action in actions);
   if (offered.length === 0 && !actions['hand-over']) return null;
   return (
     <View className="flex-row flex-wrap gap-2">
-      <WhereaboutsButton
-        appointment={appointment}
-        action="wait-elsewhere"
-        variant="secondary"
-        className="grow"
-      />
+      {!isFamily && actions['wait-elsewhere']?.status ? (
+        <WhereaboutsButton visits={visits} action="wait-elsewhere" className="grow" />
+      ) : null}
       <HandOverButton appointment={appointment} className="grow" />
       {offered.map(action => (
         <ActionButton key={action} appointment={appointment} action={action} className="grow" />

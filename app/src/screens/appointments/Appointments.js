@@ -1,5 +1,4 @@
 import { AppointmentCard } from '../../components/appointments/AppointmentCard';
-import { BookAgainButton } from '../../components/appointments/BookAgainButton';
 import { Button, EmptyState, Screen, Segments } from '../../components/common';
 import { PagedList } from '../../components/common/PagedList';
 import { useAppointments } from '../../hooks/appointments/useAppointments';
@@ -42,9 +41,8 @@ export default function Appointments({ navigation }) {
             className="grow"
             onPress={() =>
               navigation.navigate('AppointmentDetail', { appointmentId: appointment.id })
-            }>
-            {view === 'past' ? <BookAgainButton appointment={appointment} inList /> : null}
-          </AppointmentCard>
+            }
+          />
         )}
       />
     </Screen>

@@ -3,13 +3,14 @@ import { Button, EmptyState, QueryState, Screen } from '../../components/common'
 import { InvitationPrompt } from '../../components/guardians/InvitationPrompt';
 import { Children } from '../../components/home/Children';
 import { ClinicPhones, ClosedClinics } from '../../components/home/FamilyClinics';
-import { FamilyNoticeCards } from '../../components/home/FamilyNoticeCards';
+import { NoticesAbove, NoticesBelow } from '../../components/home/FamilyNoticeCards';
 import { InstallOffer } from '../../components/home/InstallOffer';
 import { MissedAppointments } from '../../components/home/MissedAppointments';
 import { UpcomingAppointments } from '../../components/home/UpcomingAppointments';
 import { StuckMessagesNotice } from '../../components/messages/StuckMessagesNotice';
 import { AlertsOffer } from '../../components/notices/AlertsOffer';
 import { useSession } from '../../context/SessionContext';
+import { useTodaysVisits } from '../../hooks/appointments/useTodaysVisits';
 import { useChildren } from '../../hooks/children/useChildren';
 import { useNow } from '../../hooks/useNow';
 
@@ -22,10 +23,13 @@ function greetingAt(now) {
 export default function GuardianHome({ navigation }) {
   const { user } = useSession();
   const children = useChildren();
+  // On the day of a visit its card has the main button, and whatever can wait does.
+  const isVisitDay = useTodaysVisits().length > 0;
   const footers = {
     book: {
       label: 'Book a visit',
       icon: 'add',
+      variant: isVisitDay ? 'secondary' : 'main',
       onPress: () => navigation.navigate('BookAppointment'),
     },
     add: { label: 'Add a child', icon: 'add', onPress: () => navigation.navigate('ChildProfile') },
@@ -38,7 +42,7 @@ export default function GuardianHome({ navigation }) {
       subtitle={user.fullName}
       footer={mainAction && <Button {...mainAction} />}>
       <StuckMessagesNotice />
-      <FamilyNoticeCards />
+      <NoticesAbove isVisitDay={isVisitDay} />
       <InvitationPrompt />
       <ClosedClinics />
       <QueryState
@@ -60,12 +64,12 @@ export default function GuardianHome({ navigation }) {
             <UpcomingAppointments family={family} />
             <AlertsOffer />
             <Children family={family} />
-            <InstallOffer />
+            {isVisitDay ? <NoticesBelow /> : <InstallOffer />}
           </>
         )}
       </QueryState>
       <ClinicPhones />
-      <AddressPrompt />
+      <AddressPrompt onlyUrgent={isVisitDay} />
     </Screen>
   );
 }

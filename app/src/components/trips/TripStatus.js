@@ -1,0 +1,34 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { useFreshness } from '../../hooks/queue/useFreshness';
+import { useNow } from '../../hooks/useNow';
+import { t } from '../../utils/i18n';
+import { namesOf } from '../../utils/tripCards';
+import { QueueCard } from '../queue/QueueCard';
+import { TripSheet } from './TripSheet';
+
+// A signed-in family's QueueCard. `query` loaded the visits, and tells how old they are.
+export function TripStatus({ visits, only, query }) {
+  const { isLive, label } = useFreshness(query);
+  const [isChangingTravel, setChangingTravel] = useState(false);
+  return (
+    <>
+      <QueueCard
+        visits={visits}
+        only={only}
+        now={useNow()}
+        label={t('Queue for {{names, list}}', { names: namesOf(only ? [only] : visits) })}
+        staleness={isLive ? null : label}
+        silent={!useIsFocused()}
+        onChangeTravel={() => setChangingTravel(true)}
+      />
+      {isChangingTravel ? (
+        <TripSheet
+          visits={visits}
+          action="wait-elsewhere"
+          onClose={() => setChangingTravel(false)}
+        />
+      ) : null}
+    </>
+  );
+}
