@@ -274,3 +274,25 @@ test("the desk's correction of an address is shown to the family", async ({
   await button(page, 'Got it').click();
   await expect(button(page, 'Got it')).toBeHidden();
 });
+
+test('a mailed invitation and a sign-in by code ask about the child once, and end on Home', async ({
+  openAs,
+  practice,
+  mailbox,
+}) => {
+  const email = await registerAtDesk(practice);
+  const desk = await practice.addDesk();
+  const [family] = (await desk.ok.get(`/guardians?q=${email}`)).items;
+  const { code } = await desk.ok.post('/invitations', { guardianId: family.id, email });
+  await mailbox.next(email);
+
+  const page = await openAs(null, { path: `/app/invitation#${code}` });
+  await askForCode(page, email);
+  await page.keyboard.type(await mailbox.nextCode(email));
+  await button(page, 'Sign in').click();
+  await answerForChild(page, 'Mia');
+  await button(page, 'Sign in').click();
+  await button(page, 'Continue').click();
+  await expect(row(page, 'Mia Rivera')).toBeVisible();
+  await expect(page).toHaveURL(/\/app\/home$/);
+});

@@ -28,10 +28,14 @@ export const latinSearchKey = text =>
     letter => PLAIN_LETTERS[letter] ?? letter,
   );
 
+// A regular expression for a folded word: anywhere as it is, or from the start of a word with spaces
+// inside it. So "delacruz" finds "de la cruz", but "mia" does not find "naomi adams".
+export const wordPattern = word => `${word}|(^| )${[...word].join(' ?')}`;
+
 // Whether each word of `search` occurs somewhere in `texts`, once both are folded.
 export function matchesEveryWord(texts, search, fold = latinSearchKey) {
   const folded = fold(texts.join(' '));
   return fold(search)
     .split(' ')
-    .every(word => folded.includes(word));
+    .every(word => new RegExp(wordPattern(word)).test(folded));
 }

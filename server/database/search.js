@@ -1,4 +1,6 @@
+import { sql } from 'kysely';
 import { searchKey } from '../../rules/search-key.js';
+import { wordPattern } from '../../rules/search.js';
 
 export { searchKey };
 
@@ -11,14 +13,39 @@ export const SHORTEST_INDEXED = 3;
 
 const isInLatinScript = text => /^[\p{Script=Latin}\P{L}]*$/u.test(text);
 
-// Matches a `searchName` column that holds every word of the query, in any order. One or two
-// letters stand for the start of a word, except in scripts where they can be a whole syllable.
+const wordsOf = query => searchKey(query).split(' ').filter(Boolean).slice(0, 6);
+
+const allOf = conditions =>
+  conditions.length > 0 ? sql`(${sql.join(conditions, sql` and `)})` : sql`false`;
+
+// Matches a `searchName` column that holds every word of the query, in any order, with or without
+// the spaces inside a name such as De La Cruz.
 export function nameMatches(column, query) {
-  const words = searchKey(query).split(' ').filter(Boolean).slice(0, 6);
-  const patternsOf = word =>
-    word.length < SHORTEST_INDEXED && isInLatinScript(query)
-      ? [`${word}%`, `% ${word}%`]
-      : [`%${word}%`];
-  const holds = (eb, word) => eb.or(patternsOf(word).map(pattern => eb(column, 'like', pattern)));
-  return eb => (words.length > 0 ? eb.and(words.map(word => holds(eb, word))) : eb.lit(false));
+  const name = sql.ref(column);
+  const joinedHolds = text => sql`replace(${name}, ' ', '') like ${`%${text}%`}`;
+
+  function holds(word, index, words) {
+    // In some scripts one or two letters are a whole syllable.
+    if (word.length >= SHORTEST_INDEXED || !isInLatinScript(query)) {
+      return sql`(${joinedHolds(word)}
+        and (strpos(${name}, ${word}) > 0 or ${name} ~ ${wordPattern(word)}))`;
+    }
+    // Otherwise they start a word, or carry on the word that was typed before them.
+    const carriesOn = index > 0 ? joinedHolds(words[index - 1] + word) : sql`false`;
+    return sql`(${name} like ${`${word}%`} or ${name} like ${`% ${word}%`} or ${carriesOn})`;
+  }
+  return allOf(wordsOf(query).map(holds));
+}
+
+// Ever looser matches: the name itself, its whole words, and parts of words. A search that reads
+// only so many rows asks for each, or a crowd of loose matches would hide the close one.
+export function nameMatchesByCloseness(column, query) {
+  const [name, words] = [sql.ref(column), wordsOf(query)];
+  const inParts = nameMatches(column, query);
+  const isWhole = word => sql`strpos(' ' || ${name} || ' ', ${` ${word} `}) > 0`;
+  return [
+    sql`${name} in (${words.join(' ') || null}, ${words.toReversed().join(' ') || null})`,
+    allOf([inParts, ...words.map(isWhole)]),
+    inParts,
+  ];
 }

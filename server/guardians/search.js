@@ -4,11 +4,11 @@ import { MIN_SEARCH_LENGTH } from '../../rules/schemas/guardians.js';
 import { guardianIdsOf } from '../access/guardians.js';
 import { hasTypedChartNumber } from '../children/chart-numbers.js';
 import { skipPlanCache } from '../database/planner-hints.js';
-import { nameMatches, searchKey, SHORTEST_INDEXED } from '../database/search.js';
+import { nameMatchesByCloseness, searchKey, SHORTEST_INDEXED } from '../database/search.js';
 import { datesMeantBy } from './typed-dates.js';
 
 const MAX_RESULTS = 20;
-const MAX_CANDIDATES = 300;
+const MAX_CANDIDATES = 100;
 const LINE_DIGITS = 6;
 
 const containing = text => `%${text.replace(/[\\%_]/g, '\\$&')}%`;
@@ -25,7 +25,8 @@ function phoneDigits(typed, region) {
   return digits.length > 6 ? digits.replace(/^0+/, '') : digits;
 }
 
-const likeness = (column, text) => sql`similarity(${sql.ref(column)}, ${text})`.as('likeness');
+const likeness = (column, text, bonus = 0) =>
+  sql`similarity(${sql.ref(column)}, ${text}) + ${sql.lit(bonus)}`.as('likeness');
 
 // The index is asked only for `rarePart`: an area code or a mail domain is in most of the rows.
 function guardiansHolding(db, column, text, rarePart) {
@@ -69,14 +70,15 @@ function candidateQueries(db, typed, region) {
   const address = typed.toLowerCase();
   const byAddress = guardiansHolding(db, 'email', address, address.split('@')[0]);
   if (typed.includes('@')) return [byAddress];
-  const byName = likeness('searchName', searchKey(typed));
-  const hasName = nameMatches('searchName', typed);
+  const byName = nameMatchesByCloseness('searchName', typed).flatMap((hasName, index, all) => {
+    const rank = likeness('searchName', searchKey(typed), all.length - 1 - index);
+    return [
+      selectGuardians(db).select(['id', rank]).where(hasName),
+      familiesOfChildren(db, hasName, rank),
+    ];
+  });
   const mayBeAddress = address.length >= SHORTEST_INDEXED && !/\s/.test(address);
-  return [
-    selectGuardians(db).select(['id', byName]).where(hasName),
-    familiesOfChildren(db, hasName, byName),
-    ...(mayBeAddress ? [byAddress] : []),
-  ];
+  return [...byName, ...(mayBeAddress ? [byAddress] : [])];
 }
 
 // The ids of the families that best fit a name, a phone number, an address, or a child's name,
@@ -90,10 +92,11 @@ export async function searchGuardians({ db, settings }, typed) {
       ...candidateQueries(db, typed, settings.PHONE_REGION),
     );
   }
-  const found = await Promise.all(
-    queries.map(query => query.limit(MAX_CANDIDATES).modifyEnd(skipPlanCache).execute()),
+  const candidates = queries.map(query => query.limit(MAX_CANDIDATES));
+  const { rows } = await sql`${sql.join(candidates, sql` union all `)} ${skipPlanCache}`.execute(
+    db,
   );
-  const ranked = found.flat().sort((one, other) => other.likeness - one.likeness);
+  const ranked = rows.sort((one, other) => other.likeness - one.likeness);
   const ids = [...new Set(ranked.map(({ id }) => id))];
   return { ids: ids.slice(0, MAX_RESULTS), hasMore: ids.length > MAX_RESULTS };
 }

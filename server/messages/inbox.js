@@ -17,7 +17,7 @@ const LONGEST_WAITING_FIRST = { column: 'waitingSince', direction: 'asc', follow
 // Staff find a thread by its child or any guardian, and a family by its child or its doctor.
 function namedBy(db, actor, q) {
   if (actor.role === 'guardian') {
-    return eb => eb.or(['child', 'doctor'].map(who => nameMatches(`${who}.searchName`, q)(eb)));
+    return eb => eb.or(['child', 'doctor'].map(who => nameMatches(`${who}.searchName`, q)));
   }
   const byChild = db.selectFrom('children').select('id').where(nameMatches('searchName', q));
   const byGuardian = db

@@ -39,7 +39,7 @@ export async function findPatients(db, doctor, { q, cursor, limit }) {
   const isPastThose = cursor && !cursor[0].startsWith(start);
   const rows = isPastThose ? [] : await patientsWhere(db, doctor, startsAsTyped, cursor, limit + 1);
   if (q !== '' && rows.length <= limit) {
-    const holdsWords = eb => eb.and([eb.not(startsAsTyped), nameMatches('searchName', q)(eb)]);
+    const holdsWords = eb => eb.and([eb.not(startsAsTyped), nameMatches('searchName', q)]);
     const wanted = limit + 1 - rows.length;
     rows.push(...(await patientsWhere(db, doctor, holdsWords, isPastThose && cursor, wanted)));
   }

@@ -1,4 +1,5 @@
-import { api } from './api';
+import { api, authHeaders } from './api';
+import { linkedInvitation, setLinkedCode } from './linkedInvitation';
 import { endSession } from './session';
 
 export const signUp = details => api.post('/auth/signup', details);
@@ -7,9 +8,27 @@ export const signIn = credentials => api.post('/auth/login', credentials);
 
 export const requestCode = ({ email }) => api.post('/auth/otp/request', { email });
 
-export const signInByCode = proof => api.post('/auth/otp/verify', proof);
+// A first sign-in by code asks about a child, and those answers accept the invitation that led here.
+// The server has used it already if it was mailed to the same address.
+async function acceptLinkedInvitation({ token }, { childName, childDateOfBirth }) {
+  const { code } = linkedInvitation.getState();
+  if (!code || !childName) return;
+  const answers = { code, childName, childDateOfBirth };
+  const isAccepted = await api
+    .post('/invitations/accept', answers, { headers: authHeaders(token) })
+    .then(Boolean, error => error.code === 'not_found');
+  if (isAccepted) setLinkedCode(null, { isAccepted });
+}
 
-export const resetPassword = proof => api.post('/auth/password-reset', proof);
+const enterByCode = path => async proof => {
+  const entry = await api.post(path, proof);
+  await acceptLinkedInvitation(entry, proof);
+  return entry;
+};
+
+export const signInByCode = enterByCode('/auth/otp/verify');
+
+export const resetPassword = enterByCode('/auth/password-reset');
 
 export const recoverAccount = proof => api.post('/auth/recover', proof);
 

@@ -3,11 +3,12 @@ import { createStore } from 'zustand/vanilla';
 import { codeInLink } from '../../../rules/links.js';
 import { keptCode, keepCode, watchLinks } from './invitationLinks';
 
-export const linkedInvitation = createStore(() => ({ code: keptCode() }));
+// `isAccepted` says that signing in has accepted it already.
+export const linkedInvitation = createStore(() => ({ code: keptCode(), isAccepted: false }));
 
-export function setLinkedCode(code) {
+export function setLinkedCode(code, { isAccepted = false } = {}) {
   keepCode(code);
-  linkedInvitation.setState({ code });
+  linkedInvitation.setState({ code, isAccepted });
 }
 
 watchLinks(url => {

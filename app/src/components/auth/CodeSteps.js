@@ -16,7 +16,9 @@ export function CodeSteps({ title, typedEmail = '', resetsPassword }) {
   const { signInByCode } = usePractice();
 
   if (firstEntry) return <WelcomeStep entry={firstEntry} />;
-  if (signInByCode === false || hasNoMailbox) return <RecoveryStep email={email} />;
+  // Someone who has lost a mailbox needs to give another one.
+  if (hasNoMailbox) return <RecoveryStep email="" />;
+  if (signInByCode === false) return <RecoveryStep email={email} />;
   if (!sent) {
     const onSent = address => setAddress({ email: address, sent: true });
     return (

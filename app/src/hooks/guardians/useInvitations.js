@@ -13,4 +13,6 @@ export function useWaitingInvitations() {
 // The code from an invitation's link, or null.
 export const useLinkedCode = () => useStore(linkedInvitation, ({ code }) => code);
 
+export const useIsLinkAccepted = () => useStore(linkedInvitation, ({ isAccepted }) => isAccepted);
+
 export const forgetLinkedCode = () => setLinkedCode(null);

@@ -1,9 +1,14 @@
+import { useCallback, useEffect } from 'react';
 import { Button, Card, confirm, ErrorNotice, Screen, Text } from '../../components/common';
 import { ChildAnswerFields } from '../../components/guardians/ChildAnswerFields';
 import { InvitationCodeField } from '../../components/guardians/InvitationCodeField';
 import { useAcceptForm } from '../../hooks/guardians/useAcceptForm';
 import { useEndInvitation } from '../../hooks/guardians/useAccess';
-import { forgetLinkedCode, useLinkedCode } from '../../hooks/guardians/useInvitations';
+import {
+  forgetLinkedCode,
+  useIsLinkAccepted,
+  useLinkedCode,
+} from '../../hooks/guardians/useInvitations';
 import { toast } from '../../utils/toast';
 
 const DECLINE_QUESTION = {
@@ -48,6 +53,10 @@ function AcceptForm({ code, invitationId, goHome }) {
 
 export default function AcceptInvitation({ route, navigation }) {
   const code = useLinkedCode();
-  const goHome = () => navigation.popTo('Tabs', { screen: 'Home' });
+  const goHome = useCallback(() => navigation.popTo('Tabs', { screen: 'Home' }), [navigation]);
+  // Only a screen that was opened by a link has a path.
+  const isDone = useIsLinkAccepted() && Boolean(route.path);
+  useEffect(() => void (isDone && goHome()), [isDone, goHome]);
+  if (isDone) return null;
   return <AcceptForm key={code} invitationId={route.params.invitationId} {...{ code, goHome }} />;
 }
