@@ -2,18 +2,27 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import { installIfNeeded } from './install.js';
+import { findPostgres } from './postgres-cluster.js';
 import { buildInBackground, suites } from './testing/suites.js';
 
-// npm test [SUITE...] [PART OF A TEST FILE'S PATH...]
+// npm test        every suite, on one database and one phone platform
+// npm test all    every suite, on both of each
+// npm test SUITE... [PART OF A TEST FILE'S PATH...]
 
 const isSuite = word => Object.hasOwn(suites, word);
-const given = process.argv.slice(2);
+const isAll = process.argv[2] === 'all';
+const given = process.argv.slice(isAll ? 3 : 2);
 const words = given.filter(word => !isSuite(word));
 if (words.length > 0 && !given.some(isSuite)) {
   console.error(`Name a suite first: ${Object.keys(suites).join(', ')}.`);
   process.exit(2);
 }
-const usual = Object.keys(suites).filter(name => !suites[name].onlyWhenNamed);
+const isOneOfEach = given.length === 0 && !isAll;
+if (isOneOfEach) process.env.TEST_ONE_OF_EACH = '1';
+const secondDatabase = isOneOfEach && (findPostgres() ? 'embedded' : 'postgres');
+const usual = Object.keys(suites).filter(
+  name => !suites[name].onlyWhenNamed && name !== secondDatabase,
+);
 const chosen = given.length > 0 ? given.filter(isSuite) : usual;
 
 // Lets the exit handlers remove what was started.

@@ -58,7 +58,8 @@ function serverOnPostgres(report, words) {
 
 async function app(report, words) {
   const flags = ['--json', `--outputFile=${report}`, `--maxWorkers=${CORES < 4 ? 1 : 4}`];
-  const passed = await run('npm', ['test', '-w', 'app', '--', ...flags, ...words]);
+  const platforms = process.env.TEST_ONE_OF_EACH ? ['--selectProjects', 'android'] : [];
+  const passed = await run('npm', ['test', '-w', 'app', '--', ...flags, ...words, ...platforms]);
   const results = (readReport(report)?.testResults ?? [])
     .flatMap(file => file.assertionResults)
     .map(({ fullName, status }) => ({ name: fullName, skip: status === 'pending' }));

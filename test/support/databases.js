@@ -4,10 +4,13 @@ import { newStorage } from '../../server/testing/storage.js';
 
 export const needsPostgres = { skip: !findPostgres() && 'install PostgreSQL 15 or newer' };
 
-export const DATABASES = [
-  { database: 'the embedded database', options: {} },
-  { database: 'PostgreSQL', options: needsPostgres },
-];
+const embedded = { database: 'the embedded database', options: {} };
+const postgres = { database: 'PostgreSQL', options: needsPostgres };
+
+// A plain `npm test` takes the quicker one, and leaves the other to `npm test all`.
+export const DATABASES = process.env.TEST_ONE_OF_EACH
+  ? [findPostgres() ? postgres : embedded]
+  : [embedded, postgres];
 
 // node:test runs a test's `after` hooks first to last, and things must close last to first.
 const closersOf = new WeakMap();
