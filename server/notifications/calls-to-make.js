@@ -5,6 +5,7 @@ import { earliestToday, MINUTE } from '../../rules/calendar.js';
 import { isInBuilding } from '../../rules/queue.js';
 import { checkParty } from '../access/access.js';
 import { appointmentView, selectAppointments } from '../appointments/view.js';
+import { mailIsFailing } from '../mail/server-state.js';
 import { STRANDED_MAIL_DELAY } from './kinds/disruptions.js';
 import { KINDS } from './kinds/index.js';
 import { factsOf } from './notice-view.js';
@@ -28,7 +29,7 @@ const hasReachedFamily = () => sql`exists (
     sibling.seen_at is not null or sibling.phoned_at is not null
     or (person.email_proven_at is not null and (
       mails.sent_at is not null
-      or (mails.sealed is not null and not mails.has_failed
+      or (mails.sealed is not null and not mails.has_failed and not ${mailIsFailing()}
         and sibling.created_at > ${new Date(Date.now() - MAIL_GOES_WITHIN)})))))`;
 
 // A family may come at either time of a moved visit.

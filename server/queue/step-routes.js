@@ -13,14 +13,15 @@ import { viewWithQueue } from './view.js';
 const STEP_SUMMARIES = {
   cancel: 'Cancel a visit',
   'check-in': "Check in; the desk can also put today's no-show at the back of the queue",
-  'undo-check-in': 'Take a check-in back; a walk-in is removed without a word to the family',
+  'undo-check-in': 'Take a check-in back; a walk-in is removed',
   'wait-elsewhere': 'Keep the place in the queue, and wait this many minutes away',
   arrive: 'Say that a family that waited elsewhere is here',
   start: 'Start the consult, which opens the room of a remote or video visit',
   complete: "Complete the consult; the desk can do so for an earlier day's visit",
   reopen: 'Take back a Complete of today',
   return: 'Return the patient in consult to their place in the queue',
-  'no-show': "Mark a no-show; the desk can for an earlier day's visit, or an absent family's",
+  'no-show':
+    'Mark a no-show; the desk can for an earlier day, an absent family or a doctor who has left',
 };
 
 export function travelMinutes(least) {
