@@ -1,18 +1,25 @@
 // Dates as spreadsheets write them.
-import { addDays } from 'date-fns/addDays';
+import { UTCDate } from '@date-fns/utc';
 import { format } from 'date-fns/format';
 import { isValid } from 'date-fns/isValid';
 import { parse } from 'date-fns/parse';
 import { searchKey } from '../../rules/search-key.js';
+import { msg } from '../../rules/text.js';
+import { invalid } from '../http/refusal.js';
+import { asDigits, shortened } from './cells.js';
 
-const SERIAL = /^\d{5}(\.\d+)?$/;
-const SERIAL_ZERO = new Date(1899, 11, 30);
-const TIME_OF_DAY = /[T ]\d{1,2}:\d\d.*$/;
+const SERIAL = /^\d{5}([.,]\d+)?$/;
+const TIME_OR_ZONE = /[T ]\d{1,2}:\d\d.*$|(?<=\d)T\d+.*$|(?<=^\d{4}-\d\d-\d\d)(Z|[+-]\d\d:\d\d)$/i;
+const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]* /;
+// A calculated midnight can fall a moment short of its day.
+const HALF_A_SECOND = 0.5 / 86_400;
 
 // Each shape of a date, with its separators as spaces, and how date-fns reads it.
 const SHAPES = [
   [/^\d{4} \d\d? \d\d?$/, { any: 'yyyy M d' }],
-  [/^(19|20)\d{6}$/, { any: 'yyyyMMdd' }],
+  [/^(19|20)\d\d(0\d|1[0-2])\d\d$/, { any: 'yyyyMMdd' }],
+  [/^\d{8}$/, { mdy: 'MMddyyyy', dmy: 'ddMMyyyy' }],
+  [/^\d{4} [a-z]{3,} \d\d?$/, { any: 'yyyy MMMM d' }],
   [/^\d\d? \d\d? \d{4}$/, { mdy: 'M d yyyy', dmy: 'd M yyyy' }],
   [/^\d\d? \d\d? \d\d$/, { mdy: 'M d yy', dmy: 'd M yy' }],
   [/^\d\d? [a-z]{3,} \d{4}$/, { any: 'd MMMM yyyy' }],
@@ -22,26 +29,56 @@ const SHAPES = [
 
 const isoDate = date => (isValid(date) ? format(date, 'yyyy-MM-dd') : null);
 
+// A workbook counts days from 1900 or, if it says so, from 1904.
+export function dateOfSerial(serial, is1904) {
+  const days = Math.floor(Number(serial) + HALF_A_SECOND);
+  return isoDate(is1904 ? new UTCDate(1904, 0, 1 + days) : new UTCDate(1899, 11, 30 + days));
+}
+
 // What the text means if months come first, and if days do: { mdy, dmy }, null where it is no date.
 // A year of two digits is the one nearest to `today`.
-export function dateReadings(text, today) {
+export function dateReadings(text, today, is1904) {
   if (SERIAL.test(text)) {
-    const date = isoDate(addDays(SERIAL_ZERO, Math.floor(text)));
+    const date = dateOfSerial(text.replace(',', '.'), is1904);
     return { mdy: date, dmy: date };
   }
-  const words = searchKey(text.replace(TIME_OF_DAY, ''))
+  const words = searchKey(asDigits(shortened(text)).replace(TIME_OR_ZONE, ''))
+    .replace(WEEKDAY, '')
     .replace(/(\d)(st|nd|rd|th)\b/, '$1')
+    .replace(/^(\d+)([a-z]{3})(\d+)$/, '$1 $2 $3')
     .replace(/\bsept\b/, 'sep');
   const [, patterns] = SHAPES.find(([shape]) => shape.test(words)) ?? [];
   if (!patterns) return { mdy: null, dmy: null };
-  const read = pattern => isoDate(parse(words, pattern, new Date(today)));
+  const read = pattern => isoDate(parse(words, pattern, new UTCDate(today)));
   return { mdy: read(patterns.mdy ?? patterns.any), dmy: read(patterns.dmy ?? patterns.any) };
 }
 
-// The order that the dates themselves show, or null where they could be read either way.
-export function dateOrderOf(readings) {
-  const showsMdy = readings.some(({ mdy, dmy }) => mdy && !dmy);
-  const showsDmy = readings.some(({ mdy, dmy }) => dmy && !mdy);
-  if (showsMdy !== showsDmy) return showsMdy ? 'mdy' : 'dmy';
-  return readings.every(({ mdy, dmy }) => mdy === dmy) ? 'mdy' : null;
+// In a real list, three dates in five can be read only one way. Far fewer may be slips.
+const isEnough = (showing, unclear) =>
+  unclear.length === 0 || showing.length >= Math.max(2, unclear.length / 4);
+
+// The order that the dates themselves show. If they do not, it asks.
+function dateOrderOf(dates) {
+  const monthFirst = dates.filter(({ mdy, dmy }) => mdy && !dmy);
+  const dayFirst = dates.filter(({ mdy, dmy }) => dmy && !mdy);
+  const unclear = dates.filter(({ mdy, dmy }) => mdy && dmy && mdy !== dmy);
+  const [fewer, more] = [dayFirst, monthFirst].sort((one, other) => one.length - other.length);
+  if (fewer.length === 0 && isEnough(more, unclear)) return more === dayFirst ? 'dmy' : 'mdy';
+  const { row, text } = fewer[0] ?? more[0] ?? unclear[0];
+  throw invalid({
+    dateOrder: msg(
+      'It is not clear whether the month or the day comes first, as in {{cell}} in row {{row}}. Choose the order.',
+      { cell: shortened(text), row },
+    ),
+  });
+}
+
+// Gives `dateOf(text)` for a column's `cells`, [{ row, text }]. Dates repeat, so each is read once.
+export function dateReader(cells, { dateOrder, today, is1904 }) {
+  const dates = new Map();
+  for (const { row, text } of cells) {
+    if (!dates.has(text)) dates.set(text, { row, text, ...dateReadings(text, today, is1904) });
+  }
+  const order = dateOrder ?? dateOrderOf([...dates.values()]);
+  return text => dates.get(text)[order];
 }

@@ -4,6 +4,8 @@ import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { after, test } from 'node:test';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { sql } from 'kysely';
+import Papa from 'papaparse';
 import { MAX_FILE_BYTES } from '../../rules/files.js';
 import { assertRefused } from '../testing/client.js';
 import { formWith } from '../testing/files.js';
@@ -97,7 +99,7 @@ test('a family on the app is left as it is, and gets a new child only by invitat
   ]);
   assert.deepEqual(countsOf(report), [1, 2, 1]);
   assert.match(report.warnings.find(({ row }) => row === 3).message, /already uses the app/);
-  assert.match(report.warnings.find(({ row }) => row === 4).message, /Likely doubles/);
+  assert.match(report.warnings.find(({ row }) => row === 4).message, /Possible duplicates/);
   const { items } = await family.ok.get('/children');
   assert.deepEqual(
     items.map(({ fullName, allergies }) => [fullName, allergies]),
@@ -147,12 +149,47 @@ test('a file past the limit of bytes is refused', async () => {
   assertRefused(await send(Buffer.alloc(MAX_FILE_BYTES + 1, 'a')), 413, 'too_large');
 });
 
-test('a small workbook with a cell in the far corner is refused, and the next is read', async () => {
+test('a small workbook with a cell in the far corner costs that one row, and the next is read', async () => {
   const parts = unzipSync(await xlsxOf([HEADINGS]));
   const corner = '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row></sheetData>';
   const sheet = strFromU8(parts['xl/worksheets/sheet1.xml']).replace('</sheetData>', corner);
   const bytes = zipSync({ ...parts, 'xl/worksheets/sheet1.xml': strToU8(sheet) });
-  assertRefused(await send(bytes), 413, 'too_large');
+  const { rejected } = (await send(bytes)).body;
+  assert.deepEqual(rejected, [{ row: 1048576, message: "The child's name is missing." }]);
   const next = await importRows([['Al Dahl', '', '', 'Bo Dahl', '2020-01-31', 'M']]);
   assert.equal(next.children, 1);
+});
+
+test('refused rows come back as a file with no formula, which can be mended', async () => {
+  const { rejectedCsv } = await importRows([
+    ['Ola Rud', '', '+1 212 555 0190', 'Siv Rud', 'soon', '=1+1\n2', ' @Egg'],
+  ]);
+  const [, cells] = Papa.parse(rejectedCsv).data;
+  assert.deepEqual(cells.slice(3), ["'+1 212 555 0190", 'Siv Rud', 'soon', "'=1+1\n2", "' @Egg"]);
+  const { examples } = (await send(Buffer.from(rejectedCsv.replace(',"soon"', ',2020-01-31'))))
+    .body;
+  assert.deepEqual(examples.added[0].guardians[0].phones, ['+12125550190']);
+});
+
+const manyRows = (length, name) =>
+  Array.from({ length }, (_, n) => [`${name} ${n}`, '', '', `${name} Jr ${n}`, '2020-01-31', 'F']);
+
+test('an import that is cut off says how many rows are in, and goes on', async () => {
+  await sql`create function fill_disk() returns trigger language plpgsql as
+    $$ begin raise exception 'full' using errcode = '53100'; end $$`.execute(db);
+  await sql`create trigger full_disk before insert on children for each row
+    when (new.full_name = 'Cut Jr 120') execute function fill_disk()`.execute(db);
+  const { error } = await importRows(manyRows(150, 'Cut'));
+  assert.match(error.message, /100 of 150 rows in.*out of space/);
+  await sql`drop function fill_disk cascade`.execute(db);
+  assert.deepEqual(countsOf(await importRows(manyRows(150, 'Cut'))), [50, 50, 100]);
+});
+
+test('the preview reaches every row', async () => {
+  const first = await importRows(manyRows(510, 'Long'), 'dryRun=true');
+  const rest = await importRows(manyRows(510, 'Long'), `dryRun=true&fromRow=${first.nextRow}`);
+  assert.deepEqual(
+    [first.examples.added.length, rest.examples.added.length, rest.nextRow],
+    [500, 10, null],
+  );
 });

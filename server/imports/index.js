@@ -10,6 +10,7 @@ const nameFields = `Name each column's field in turn, or leave it empty: ${FIELD
 const importQuery = z.object({
   dryRun: z.stringbool('Answer true or false.').optional(),
   dateOrder: z.enum(['mdy', 'dmy'], 'Choose "mdy" or "dmy".').optional(),
+  fromRow: z.coerce.number().int().min(1).describe('Where `examples` start.').optional(),
   columns: z
     .string(nameFields)
     .refine(list => list.split(',').every(field => !field || FIELDS.includes(field)), nameFields)

@@ -1,85 +1,86 @@
-// From a spreadsheet's bytes to families and refused rows. It reads no database.
-import { IMPORT_FIELDS, MAX_IMPORT_ROWS } from '../../rules/imports.js';
-import { invalid, Refusal } from '../http/refusal.js';
-import { dateOrderOf, dateReadings } from './birth-dates.js';
+// From a spreadsheet's bytes to families, refused rows and warnings. It reads no database.
+import { IMPORT_FIELDS } from '../../rules/imports.js';
+import { msg } from '../../rules/text.js';
+import { invalid } from '../http/refusal.js';
+import { dateReader, dateReadings } from './birth-dates.js';
+import { cleanCell, shortened } from './cells.js';
 import { groupFamilies } from './families.js';
-import { findTable, missingFields } from './headings.js';
-import { cleanCell, readRow } from './rows.js';
-import { readSheets, tooManyRows } from './sheets.js';
+import { RowProblem, rowReader } from './rows.js';
+import { readTable } from './table.js';
 
-const MAX_COLUMNS = 200;
-const SHOWN_LENGTH = 60;
-
-const byRow = (one, other) => one.row - other.row;
-
-// `records` are the rows under the headings that hold anything, numbered as a spreadsheet shows.
-async function readTable(bytes) {
-  const table = findTable(await readSheets(bytes));
-  if (!table) throw invalid({ file: 'This file is empty.' });
-  const { rows, headingIndex, fields } = table;
-  const records = rows
-    .map((cells, index) => ({ cells, row: index + 1 }))
-    .filter(({ cells, row }) => row > headingIndex + 1 && cells.some(cell => cell.trim()));
-  if (records.length > MAX_IMPORT_ROWS) throw tooManyRows();
-  const headings = { cells: rows[headingIndex], row: headingIndex + 1 };
-  if (headings.cells.findLastIndex(cell => cell.trim()) >= MAX_COLUMNS) {
-    const message = `This file has more than ${MAX_COLUMNS} columns. Delete those not needed.`;
-    throw new Refusal('too_large', message);
+// Each column with its first filled cell. In a workbook, a column may have no heading.
+function columnsOf({ headings, fields, records, isWorkbook }) {
+  const examples = headings.map(() => '');
+  for (const { cells } of records) {
+    const width = isWorkbook ? cells.length : headings.length;
+    for (let index = 0; index < width; index++) examples[index] ||= cells[index]?.trim();
   }
-  return { headings, records, fields };
-}
-
-// Gives [{ heading, example, field }]: what the desk needs to check how columns were matched.
-export async function readColumns(bytes) {
-  const { headings, records, fields } = await readTable(bytes);
-  const shown = cell => cleanCell(cell).slice(0, SHOWN_LENGTH).toWellFormed();
-  return headings.cells.slice(0, MAX_COLUMNS).map((heading, index) => ({
-    heading: shown(heading),
-    example: shown(records.find(({ cells }) => cells[index]?.trim())?.cells[index]),
-    field: fields[index],
+  return examples.map((example, index) => ({
+    heading: shortened(headings[index] ?? ''),
+    example: shortened(cleanCell(example)),
+    field: fields[index] || null,
   }));
 }
 
-function checkColumns(fields) {
-  const labels = missingFields(fields).map(field => IMPORT_FIELDS[field].label);
-  if (labels.length === 0) return;
-  throw invalid({ columns: `No column is matched to: ${labels.join(', ')}.` });
-}
+// Gives [{ heading, example, field }]: what the desk needs to check how columns were matched.
+export const readColumns = bytes => columnsOf(readTable(bytes));
 
-// Gives `dateOf(text)`. Birth dates repeat, so each is read once.
-function dateReader(texts, givenOrder, today) {
-  const readings = new Map([...new Set(texts)].map(text => [text, dateReadings(text, today)]));
-  const order = givenOrder ?? dateOrderOf([...readings.values()]);
-  if (order) return text => readings.get(text)[order];
-  const [example] = [...readings].find(([, { mdy, dmy }]) => mdy !== dmy);
-  throw invalid({
-    dateOrder: `The file does not show whether the month or the day comes first, as in ${example.slice(0, SHOWN_LENGTH)}. Choose the order.`,
-  });
+function checkColumns(fields) {
+  const labelsWhere = fits =>
+    Object.entries(IMPORT_FIELDS)
+      .filter(([field, rules]) => fits(rules, fields.filter(matched => matched === field).length))
+      .map(([, { label }]) => label);
+  const missing = labelsWhere(({ required }, count) => required && count === 0);
+  if (missing.length > 0) {
+    throw invalid({ columns: msg('No column is matched to: {{missing, list}}.', { missing }) });
+  }
+  const repeated = labelsWhere(({ manyColumns }, count) => !manyColumns && count > 1);
+  if (repeated.length > 0) {
+    throw invalid({ columns: msg('Match only one column to: {{repeated, list}}.', { repeated }) });
+  }
 }
 
 // `options.fields` names each column's field in turn, in place of the match by headings.
-export async function readFamilies(bytes, options) {
-  const { dateOrder, today, settings } = options;
-  const { headings, records, ...table } = await readTable(bytes);
+export function readFamilies(bytes, { dateOrder, today, settings, ...options }) {
+  const table = readTable(bytes);
   const fields = options.fields ?? table.fields;
   checkColumns(fields);
-  const birthDateIn = ({ cells }) => cleanCell(cells[fields.indexOf('dateOfBirth')]);
-  const { mdy, dmy } = dateReadings(birthDateIn(headings), today);
-  const hasHeadings = !mdy && !dmy;
-  if (!hasHeadings) records.unshift(headings);
-  if (records.length === 0) throw invalid({ file: 'This file has no rows under its headings.' });
 
-  const dateOf = dateReader(records.map(birthDateIn), dateOrder, today);
-  const rowOptions = { fields, width: headings.cells.length, settings, dateOf, today };
+  // Where a birth date stands in place of its heading, the file has no headings.
+  const birthDateIn = ({ row, cells }) => ({
+    row,
+    text: cleanCell(cells[fields.indexOf('dateOfBirth')]),
+  });
+  const hasBirthDate = record =>
+    Object.values(dateReadings(birthDateIn(record).text, today)).some(Boolean);
+  const hasHeadings = !hasBirthDate(table.above.at(-1));
+  const records = hasHeadings ? table.records : [...table.above, ...table.records];
+  if (records.length === 0)
+    throw invalid({ file: msg('This file has no rows under its headings.') });
+
+  const columns = columnsOf({ ...table, fields, records });
+  const headings = columns.map(({ heading }) => (hasHeadings ? heading : ''));
+  const dateOf = dateReader(records.map(birthDateIn), { dateOrder, today, is1904: table.is1904 });
+  const readRow = rowReader({ headings, fields }, { settings, dateOf, today });
   const [accepted, rejected] = [[], []];
-  for (const { row, cells } of records) {
+  for (const record of records) {
     try {
-      accepted.push({ row, ...readRow(cells, rowOptions) });
-    } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
-      rejected.push({ row, message: error.message });
+      accepted.push({ ...record, ...readRow(record.cells) });
+    } catch (problem) {
+      if (!(problem instanceof RowProblem)) throw problem;
+      rejected.push({ ...record, message: problem.message });
     }
   }
+
+  const unread = columns.flatMap(({ field, example }, index) =>
+    example && !field ? headings[index] || msg('Column {{number}}', { number: index + 1 }) : [],
+  );
   const grouped = groupFamilies(accepted);
-  return { ...grouped, rejected: rejected.concat(grouped.rejected).sort(byRow) };
+  return {
+    families: grouped.families,
+    rejected: rejected.concat(grouped.rejected),
+    headings,
+    leftOut: { columns: unread, sheets: table.otherSheets },
+    totalRows: records.length,
+  };
 }

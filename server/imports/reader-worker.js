@@ -10,21 +10,19 @@ const task =
   read =>
   async ({ path, ...options }) => {
     try {
-      return { result: await read(await readFile(path), options) };
+      return { result: read(await readFile(path), options) };
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
-      return { refusal: { code: error.code, message: error.message, fields: error.fields } };
+      return { refusal: { code: error.code, text: error.text, fields: error.fields } };
     }
   };
 
 export const columns = task(readColumns);
 
 // Each chunk travels as JSON, so that the main thread unpacks one at a time.
-export const families = task(async (bytes, options) => {
-  const { families: all, ...rest } = await readFamilies(bytes, options);
+export const families = task((bytes, options) => {
+  const { families: all, ...rest } = readFamilies(bytes, options);
   const chunks = [];
-  for (let start = 0; start < all.length; start += FAMILIES_PER_CHUNK) {
-    chunks.push(JSON.stringify(all.slice(start, start + FAMILIES_PER_CHUNK)));
-  }
+  while (all.length > 0) chunks.push(JSON.stringify(all.splice(0, FAMILIES_PER_CHUNK)));
   return { chunks, ...rest };
 });

@@ -1,111 +1,234 @@
-// From one row's cells to a guardian and a child, by the rules of the desk's own forms.
+// From one row's cells to a child and their guardians.
 import { birthDateProblem } from '../../rules/age.js';
-import { withTypedAllergies } from '../../rules/allergies.js';
+import { MAX_ADDRESS_LENGTH, MAX_NAME_LENGTH } from '../../rules/limits.js';
 import { listProblem } from '../../rules/schemas/children.js';
-import { email, fullName } from '../../rules/schemas/common.js';
 import { searchKey } from '../../rules/search-key.js';
-import { Refusal } from '../http/refusal.js';
-import { readPhone } from '../users/phone.js';
+import { fromSchema, msg } from '../../rules/text.js';
+import { catalogs } from '../http/language.js';
+import { readAllergies, saysEnded, wordsOnceStored } from './allergies.js';
+import { asDigits, cleanCell, isPlaceholder, shortened } from './cells.js';
+import { readEmail, readPhones } from './contacts.js';
+import { PARENT_FIELDS, traitsOf } from './headings.js';
+import { contactsOf } from './identity.js';
+import { isBlankName, isRealName, joinName } from './names.js';
 
 // Parting a list takes time that grows with the square of its length.
 const MAX_ALLERGIES_LENGTH = 5000;
+const MAX_CHART_NUMBER_LENGTH = 40;
+
+const PHONE_FIELDS = ['phone', 'guardian2Phone', 'familyPhone'];
+const CONTACT_FIELDS = [...PHONE_FIELDS, 'email', 'guardian2Email', 'familyEmail'];
 
 const SEXES = [
   ['f', /^(f|female|girl)$/],
   ['m', /^(m|male|boy)$/],
   ['other', /^(o|x|other|intersex|non ?binary)$/],
 ];
-const NOT_FILLED_IN = /^(|n ?a|unk|unknown|not recorded|null)$/;
-const NO_CONTACT = /^(no|none|nil|no (e ?mail|phone))$/;
-const NO_ALLERGIES =
-  /^(n|no|false|n ?k ?d? ?a|(none|nil)( known| reported)?|no (known )?(drug )?allerg(y|ies)( known| reported)?)$/;
-const SOME_ALLERGY = /^(y|yes|true)$/;
+const SEX_NOT_KNOWN = /^(u|un|unspecified|undetermined|undisclosed|prefer not to say)$/;
 
-export const cleanCell = (cell = '') =>
-  cell
-    .normalize('NFC')
-    .replace(/[‘’]/g, "'")
-    .replace(/[\s\p{Cc}]+/gu, ' ')
-    .trim();
+const LANGUAGE_OF_NAME = new Map(
+  Object.entries(catalogs).flatMap(([code, { name }]) => {
+    const inEnglish = new Intl.DisplayNames('en', { type: 'language' }).of(code);
+    return [code, name, inEnglish, inEnglish.slice(0, 3)].map(word => [searchKey(word), code]);
+  }),
+);
 
-const refuse = message => {
-  throw new Refusal('invalid', message);
-};
-
-const quoted = text => `"${text.length > 40 ? `${text.slice(0, 40).toWellFormed()}…` : text}"`;
-
-const unlessBlank = text => (NOT_FILLED_IN.test(searchKey(text)) ? null : text);
-
-const unlessNoContact = text => (NO_CONTACT.test(searchKey(text)) ? null : unlessBlank(text));
-
-// A column of last names may stand beside one of whole names.
-function readName(name, lastName, whenMissing) {
-  if (!/[\p{L}\p{N}]/u.test(name)) refuse(whenMissing);
-  const isWhole = name.endsWith(` ${lastName}`) || name.startsWith(`${lastName},`);
-  const { data, error } = fullName.safeParse(isWhole ? name : `${name} ${lastName}`);
-  return data ?? refuse(`The name ${quoted(name)} cannot be saved. ${error.issues[0].message}`);
-}
-
-const readEmail = text =>
-  text && (email.safeParse(text).data ?? refuse(`${quoted(text)} is not an e-mail address.`));
-
-function readPhoneCell(text, settings) {
-  try {
-    return readPhone(text, settings);
-  } catch {
-    return refuse(`${quoted(text)} is not a whole phone number. Start a foreign one with +.`);
+// Not an Error, whose stack trace would cost more than reading the row.
+export class RowProblem {
+  constructor(message) {
+    this.message = message;
   }
 }
 
+const refuse = message => {
+  throw new RowProblem(message);
+};
+
+function readName(...parts) {
+  const name = joinName(...parts.map(part => (isBlankName(part) ? '' : part)));
+  if (!isRealName(name)) return null;
+  if (name.length <= MAX_NAME_LENGTH) return name;
+  return refuse(
+    msg('The name "{{cell}}" is too long. Use at most {{limit}} characters.', {
+      cell: shortened(name),
+      limit: MAX_NAME_LENGTH,
+    }),
+  );
+}
+
 function readBirthDate(text, { dateOf, today }) {
-  if (!text) refuse('The date of birth is missing.');
-  const date = dateOf(text) ?? refuse(`${quoted(text)} is not a date of birth that can be read.`);
+  if (!text) refuse(msg('The date of birth is missing.'));
+  const date =
+    dateOf(text) ??
+    refuse(msg('"{{cell}}" is not a date of birth that can be read.', { cell: shortened(text) }));
   const problem = birthDateProblem(date, today);
-  return problem ? refuse(`The date of birth is ${date}. ${problem}`) : date;
+  return problem
+    ? refuse(msg('The date of birth is {{date}}. {{problem}}', { date, problem }))
+    : date;
 }
 
-function readSex(text) {
-  if (!text) refuse("The child's sex is missing. Write F, M or Other.");
-  const [sex] = SEXES.find(([, form]) => form.test(searchKey(text))) ?? [];
-  return sex ?? refuse(`The sex ${quoted(text)} is not understood. Write F, M or Other.`);
+function readSex(text, warn) {
+  const key = searchKey(text);
+  const [sex = null] = SEXES.find(([, form]) => form.test(key)) ?? [];
+  if (!sex && !isPlaceholder(text) && !SEX_NOT_KNOWN.test(key)) {
+    warn(msg('The sex "{{cell}}" is left out. Write F, M or Other.', { cell: shortened(text) }));
+  }
+  return sex;
 }
 
-function readAllergies(cells) {
-  const lines = cells.flatMap(cell => cell.split('\n').map(cleanCell)).join('\n');
-  if (lines.length > MAX_ALLERGIES_LENGTH) refuse('The allergies are too long to be saved.');
-  const noted = withTypedAllergies([], lines).filter(unlessBlank);
-  const present = noted.filter(allergy => !NO_ALLERGIES.test(searchKey(allergy)));
-  const named = present.filter(allergy => !SOME_ALLERGY.test(searchKey(allergy)));
-  // A bare "Yes" must still warn the doctor.
-  const allergies = present.length > 0 && named.length === 0 ? ['Unnamed allergy'] : named;
-  const problem = listProblem('allergies', allergies);
-  if (problem) refuse(`The allergies cannot be saved. ${problem}`);
-  // "None" under food says nothing about an empty cell under drugs.
-  const isRecorded = noted.length > 0 && cells.every(unlessBlank);
-  return { allergies, noKnownAllergies: isRecorded && allergies.length === 0 };
+function readChartNumber(cell, warn) {
+  const text = asDigits(cell.normalize('NFKC').replace(/^# ?(?=\d)/, ''));
+  if (isPlaceholder(text) || /^0+$/.test(text)) return null;
+  const isSpoiled = /^\d[.,]\d+e\+?\d+$|^#.*[!?]$/i.test(text);
+  if (!isSpoiled && text.length <= MAX_CHART_NUMBER_LENGTH)
+    return text.replace(/(?<=\d)[ ,](?=\d{3})/g, '');
+  warn(
+    msg('"{{cell}}" is not a whole chart number, so it is left out.', { cell: shortened(text) }),
+  );
+  return null;
 }
 
-// Throws a Refusal that names the row's first fault.
-export function readRow(cells, { fields, width, settings, ...dates }) {
-  // A comma in a cell without quotation marks shifts the cells, or cuts a list of allergies short.
-  if (cells.slice(width).some(cleanCell))
-    refuse('This row has more cells than there are headings.');
-  const text = field => cleanCell(cells[fields.indexOf(field)]);
-  const nameOf = (person, whenMissing) =>
-    readName(text(`${person}Name`), text(`${person}LastName`), whenMissing);
-  return {
-    guardian: {
-      fullName: nameOf('guardian', "The guardian's name is missing."),
-      email: readEmail(unlessNoContact(text('email'))),
-      phone: readPhoneCell(unlessNoContact(text('phone')), settings),
-    },
-    child: {
-      fullName: nameOf('child', "The child's name is missing."),
-      dateOfBirth: readBirthDate(text('dateOfBirth'), dates),
-      sex: readSex(text('sex')),
-      ...readAllergies(
-        fields.flatMap((field, at) => (field === 'allergies' ? (cells[at] ?? '') : [])),
+function readLanguage(text, warn) {
+  if (isPlaceholder(text)) return null;
+  // "es-MX" and "Spanish; Castilian" start with the language.
+  const language = LANGUAGE_OF_NAME.get(searchKey(text.split(/[-_;(]/)[0]));
+  if (!language)
+    warn(
+      msg('The app does not speak "{{cell}}", so the language is left out.', {
+        cell: shortened(text),
+      }),
+    );
+  return language ?? null;
+}
+
+// An address or a pharmacy, from the columns that hold its parts.
+function readPlace(cells, warn) {
+  const text = cells
+    .map(cleanCell)
+    .filter(part => !isPlaceholder(part))
+    .join(', ');
+  if (text.length <= MAX_ADDRESS_LENGTH) return text || null;
+  warn(msg('"{{cell}}" is too long, so it is left out.', { cell: shortened(text) }));
+  return null;
+}
+
+export function allergyProblem(allergies) {
+  const problem = fromSchema(listProblem('allergies', allergies));
+  return problem && msg('The allergies cannot be saved. {{problem}}', { problem });
+}
+
+function readAllergyCells({ columnsOf, cellsOf, besideAllergies }, warn) {
+  const cells = cellsOf('allergies');
+  if (cells.join('').length > MAX_ALLERGIES_LENGTH)
+    refuse(msg('The allergies are too long to be saved.'));
+  const kinds = columnsOf('allergies').map(({ allergyKind }) => allergyKind);
+  const read = readAllergies(
+    cells.map((cell, at) => ({ cell, kind: kinds[at] })),
+    warn,
+  );
+  const problem = allergyProblem(read.allergies);
+  if (problem) refuse(problem);
+  const status = read.allergies.length > 0 && besideAllergies.find(saysEnded);
+  if (status) {
+    warn(
+      msg(
+        'The status "{{cell}}" is left out, so this counts as an allergy: {{allergies, list}}. A doctor can remove it.',
+        { cell: status, allergies: read.allergies },
       ),
-    },
+    );
+  }
+  const words = wordsOnceStored(cells, besideAllergies);
+  return { ...read, otherWords: words.filter(word => !read.allergies.includes(word)) };
+}
+
+// The first is the main guardian: the first with an email, or else with a phone, or else a name.
+function readGuardians({ text, cellsOf }, settings, warn) {
+  const parents = PARENT_FIELDS.map(fields => ({
+    fields,
+    fullName: readName(text(fields.name), text(fields.lastName)),
+    email: readEmail(cellsOf(fields.email)[0], warn),
+    phones: readPhones(cellsOf(fields.phone), settings, warn),
+  }));
+  const reach = ({ email, phones }) => (email ? 2 : Math.min(phones.length, 1));
+  const listed = parents
+    .filter(parent => parent.fullName || reach(parent))
+    .sort((one, other) => reach(other) - reach(one));
+  const [main = parents[0], second] = listed;
+
+  // What the row does not give to either parent goes to the main one. An email opens the child's
+  // chart, so it is never paired with a name by guess.
+  if (cellsOf('familyPhone').length > 0) {
+    main.phones = readPhones(
+      [...cellsOf(main.fields.phone), ...cellsOf('familyPhone')],
+      settings,
+      warn,
+    );
+  }
+  const email = readEmail(cellsOf('familyEmail')[0], warn);
+  if (!second) main.email ??= email;
+  if (email && email !== main.email && email !== second?.email) {
+    warn(
+      msg(
+        'The file does not say whose email {{email}} is, so it is left out. Match its column to one parent.',
+        { email },
+      ),
+    );
+  }
+  const homeAddress = readPlace(cellsOf('homeAddress'), warn);
+  const language = readLanguage(text('language'), warn);
+  return [main, second].filter(Boolean).map(({ fields, ...parent }, index) => ({
+    ...parent,
+    homeAddress: index === 0 ? homeAddress : null,
+    language,
+  }));
+}
+
+// Gives `readRow(cells)`, which gives { child, guardians, warnings } or throws a RowProblem.
+export function rowReader({ headings, fields }, { settings, ...dates }) {
+  const columns = headings.map((heading, index) => ({
+    index,
+    field: fields[index],
+    ...traitsOf(heading),
+  }));
+  const columnsByField = new Map(
+    fields.map(field => [field, columns.filter(column => column.field === field)]),
+  );
+  for (const field of PHONE_FIELDS) {
+    columnsByField.get(field)?.sort((one, other) => one.phoneRank - other.phoneRank);
+  }
+  const columnsOf = field => columnsByField.get(field) ?? [];
+  const beside = columns.filter(({ field, isOnAllergies }) => isOnAllergies && !field);
+
+  return cells => {
+    // A comma in a cell without quotation marks shifts the cells, or cuts a list of allergies short.
+    if (cells.slice(headings.length).some(cleanCell)) {
+      refuse(msg('This row has more cells than there are headings.'));
+    }
+    const warnings = new Map();
+    const warn = message => warnings.set(JSON.stringify(message), message);
+    const cellsOf = field => columnsOf(field).map(({ index }) => cells[index] ?? '');
+    const text = field => cleanCell(cellsOf(field)[0]);
+    const besideAllergies = beside.map(({ index }) => shortened(cleanCell(cells[index])));
+
+    const fullName =
+      !isBlankName(text('childName')) && readName(text('childName'), text('childLastName'));
+    const child = {
+      fullName: fullName || refuse(msg("The child's name is missing.")),
+      dateOfBirth: readBirthDate(text('dateOfBirth'), dates),
+      sex: readSex(text('sex'), warn),
+      chartNumber: readChartNumber(text('chartNumber'), warn),
+      pharmacy: readPlace(cellsOf('pharmacy'), warn),
+      ...readAllergyCells({ columnsOf, cellsOf, besideAllergies }, warn),
+    };
+    const guardians = readGuardians({ text, cellsOf }, settings, warn);
+    const hasOnlyBadContacts =
+      guardians.flatMap(contactsOf).length === 0 &&
+      warnings.size > 0 &&
+      !CONTACT_FIELDS.flatMap(cellsOf).every(isPlaceholder);
+    // As typed, placeholders included: version 2.0.0 knew a row by one of them.
+    const parentNames = PARENT_FIELDS.map(({ name, lastName }) =>
+      joinName(text(name), text(lastName)),
+    ).filter(Boolean);
+    return { child, guardians, parentNames, hasOnlyBadContacts, warnings: [...warnings.values()] };
   };
 }

@@ -1,8 +1,16 @@
-import { randomUUID } from 'node:crypto';
+// Saves a plan in a few statements. A new family is only an entry in the register, and a parent on
+// the app is not linked to a new child, so nobody gains access.
+import { sql } from 'kysely';
 import { audit } from '../access/audit.js';
 import { addGuardianships } from '../access/guardians.js';
+import { recordListChanges } from '../children/list-changes.js';
+import { addPharmacies } from '../children/paperwork.js';
 import { batchedInsert } from '../database/batching.js';
 import { nameColumns } from '../database/search.js';
+import { addParents } from '../guardians/added-parents.js';
+import { endInvitations } from '../invitations/store.js';
+import { updateUser } from '../users/users.js';
+import { isOnApp } from './parents.js';
 
 const insertGuardian = batchedInsert('users');
 const insertChild = batchedInsert('children');
@@ -10,36 +18,143 @@ const insertFingerprint = batchedInsert('imported_rows', 'on conflict do nothing
 
 const detail = { imported: true };
 
-// Saves what a plan lacks, in a few statements. No invitation is made, so nobody gains access: a
-// new family is only an entry in the register, and a family on the app is not linked to its child.
-export async function writePlan(trx, actor, plan) {
-  const createdAt = new Date(Date.now());
-  const [guardians, children, links] = [[], [], []];
-  for (const { guardian, registered, children: listed } of plan) {
-    const added = listed.filter(child => !child.isPresent);
-    const guardianId = registered?.id ?? randomUUID();
-    if (!registered && added.length > 0) {
-      const columns = { ...guardian, ...nameColumns(guardian.fullName), imported: true };
-      guardians.push({ id: guardianId, role: 'guardian', ...columns, createdAt });
-    }
-    for (const { fullName, dateOfBirth, sex, allergies, noKnownAllergies } of added) {
-      const childId = randomUUID();
-      const profile = { ...nameColumns(fullName), dateOfBirth, sex, allergies, noKnownAllergies };
-      const isOnApp = Boolean(registered && !registered.keptByDesk);
-      children.push({ id: childId, guardianId, ...profile, uninvited: isOnApp, createdAt });
-      if (!isOnApp) links.push({ childId, guardianId, addedBy: actor.id });
-    }
-  }
+// A child whose one parent is on the app waits for the desk to invite that parent.
+const isUninvited = ({ parents }) => parents.length === 1 && isOnApp(parents[0]);
 
-  await Promise.all(guardians.map(guardian => insertGuardian(trx, guardian)));
-  await Promise.all(children.map(child => insertChild(trx, child)));
-  await addGuardianships(trx, links);
-  const rows = plan.flatMap(family => family.children);
-  await Promise.all(rows.map(({ fingerprint }) => insertFingerprint(trx, { fingerprint })));
-  await Promise.all([
-    ...guardians.map(({ id }) =>
-      audit(trx, actor, 'guardian.registered', { subjectId: id, detail }),
-    ),
-    ...children.map(({ id }) => audit(trx, actor, 'child.added', { childId: id, detail })),
+const contactColumns = ({
+  email,
+  phones: [phone = null, secondPhone = null],
+  homeAddress,
+  language,
+}) => ({
+  email,
+  phone,
+  secondPhone,
+  homeAddress,
+  language,
+});
+
+const profileColumns = ({ sex, chartNumber, allergies, noKnownAllergies }) => ({
+  sex,
+  chartNumber,
+  allergies,
+  noKnownAllergies,
+});
+
+async function addGuardians(trx, actor, guardians) {
+  const shared = { role: 'guardian', imported: true, createdAt: new Date(Date.now()) };
+  const rowOf = guardian => ({
+    id: guardian.id,
+    ...nameColumns(guardian.fullName),
+    ...contactColumns(guardian),
+    ...shared,
+  });
+  await Promise.all(guardians.map(guardian => insertGuardian(trx, rowOf(guardian))));
+  await Promise.all(
+    guardians.map(({ id }) => audit(trx, actor, 'guardian.registered', { subjectId: id, detail })),
+  );
+}
+
+// Only what changed is written. A new email gets no mail until the desk invites it.
+async function updateGuardian(trx, actor, entry) {
+  const { id, stored } = entry;
+  const wanted = { fullName: entry.fullName ?? stored.fullName, ...contactColumns(entry) };
+  const columns = Object.fromEntries(
+    Object.entries(wanted).filter(([name, value]) => value !== stored[name]),
+  );
+  if ('email' in columns) {
+    columns.imported = !entry.hasProtectedChild || undefined;
+    await endInvitations(trx, sql`guardian_id = ${id} and email = ${stored.email}`);
+  }
+  await updateUser(trx, id, columns);
+  await audit(trx, actor, 'guardian.filled_in', { subjectId: id, detail });
+}
+
+async function addChildren(trx, actor, outcomes, importId) {
+  const createdAt = new Date(Date.now());
+  const rows = outcomes.map(outcome => ({
+    id: outcome.id,
+    guardianId: outcome.parents[0].id,
+    ...nameColumns(outcome.child.fullName),
+    dateOfBirth: outcome.child.dateOfBirth,
+    ...profileColumns(outcome.child),
+    uninvited: isUninvited(outcome),
+    importId,
+    createdAt,
+  }));
+  await Promise.all(rows.map(row => insertChild(trx, row)));
+  await recordListChanges(
+    trx,
+    actor,
+    rows.map(after => ({ after })),
+  );
+  await Promise.all(
+    rows.map(({ id }) => audit(trx, actor, 'child.added', { childId: id, detail })),
+  );
+}
+
+async function updateChild(trx, actor, entry) {
+  const { id: childId, before, allergies } = entry;
+  await trx.updateTable('children').set(profileColumns(entry)).where('id', '=', childId).execute();
+  const isListChanged = await recordListChanges(trx, actor, [
+    { before, after: { id: childId, allergies } },
   ]);
+  await trx.publish('child.changed', { childId });
+  const isNews = isListChanged || (before.noKnownAllergies && !entry.noKnownAllergies);
+  const onAppIds = entry.guardians.filter(guardian => guardian.hasSignedIn).map(({ id }) => id);
+  if (isNews && onAppIds.length > 0) {
+    await trx.publish('import.changed_allergies', { childId, onAppIds });
+  }
+}
+
+const linksOf = (outcomes, fits = () => true) =>
+  outcomes.flatMap(({ id, parents }) =>
+    parents.filter(fits).map(parent => ({ childId: id, guardianId: parent.id })),
+  );
+
+function fingerprintsOf({ id: childId, child, parents, matched, status }) {
+  const rows = child.guardians.flatMap((guardian, index) => {
+    const guardianId = parents.includes(guardian) ? guardian.id : matched.get(guardian)?.id;
+    return guardianId ? { fingerprint: child.fingerprints[index], childId, guardianId } : [];
+  });
+  const awaitsMending = status === 'added' && child.hasOnlyBadContacts;
+  return awaitsMending
+    ? [...rows, { fingerprint: child.mendedFingerprint, childId, guardianId: null }]
+    : rows;
+}
+
+export async function writePlan(trx, actor, { guardians, outcomes }, importId) {
+  const added = outcomes.filter(({ status }) => status === 'added');
+  const onFile = outcomes.filter(({ entry }) => entry);
+  const changed = [
+    ...new Set(onFile.filter(outcome => outcome.changesProfile).map(({ entry }) => entry)),
+  ];
+
+  await addGuardians(
+    trx,
+    actor,
+    guardians.filter(guardian => guardian.isNew),
+  );
+  for (const { entry } of guardians.filter(guardian => guardian.isChanged))
+    await updateGuardian(trx, actor, entry);
+  await addChildren(trx, actor, added, importId);
+  for (const entry of changed) await updateChild(trx, actor, entry);
+  await Promise.all(
+    changed.map(({ id }) => audit(trx, actor, 'child.filled_in', { childId: id, detail })),
+  );
+  await addPharmacies(trx, [
+    ...added.map(({ id, child }) => ({ id, pharmacy: child.pharmacy })),
+    ...changed,
+  ]);
+
+  const links = linksOf(added, parent => !isOnApp(parent));
+  await addGuardianships(
+    trx,
+    links.map(link => ({ ...link, addedBy: actor.id })),
+  );
+  const invited = added.filter(outcome => !isUninvited(outcome));
+  await addParents(trx, actor, [...linksOf(invited, isOnApp), ...linksOf(onFile)]);
+  await Promise.all(
+    [...added, ...onFile].flatMap(fingerprintsOf).map(row => insertFingerprint(trx, row)),
+  );
 }

@@ -25,10 +25,11 @@ const postFile = async (path, file, params) =>
 
 export const readColumns = async file => (await postFile('/imports/families/columns', file)).items;
 
-export const importFamilies = ({ file, columns, dateOrder, dryRun }) =>
+export const importFamilies = ({ file, columns, dateOrder, dryRun, fromRow }) =>
   postFile('/imports/families', file, {
     dryRun,
     dateOrder,
+    fromRow,
     columns: columns.map(({ field }) => field ?? '').join(','),
   });
 

@@ -13,3 +13,10 @@ export async function saveFile({ path, fileName, mimeType }) {
   await downloadTo(file, path);
   await withSystemDialog(() => shareAsync(file.uri, { mimeType }));
 }
+
+export async function saveText({ text, fileName, mimeType }) {
+  const file = new File(downloadsFolder(), fileName);
+  file.create({ overwrite: true });
+  file.write(text);
+  await withSystemDialog(() => shareAsync(file.uri, { mimeType }));
+}

@@ -18,6 +18,7 @@ import { accessKinds } from './access.js';
 import { appointmentKinds } from './appointments.js';
 import { chartKinds } from './chart.js';
 import { followUpKinds } from './follow-ups.js';
+import { importKinds } from './imports.js';
 import { offerKinds } from './offers.js';
 import { queueKinds } from './queue.js';
 
@@ -25,6 +26,7 @@ export const KINDS = {
   ...appointmentKinds,
   ...queueKinds,
   ...chartKinds,
+  ...importKinds,
   ...accessKinds,
   ...offerKinds,
   ...followUpKinds,

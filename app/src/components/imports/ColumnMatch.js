@@ -1,16 +1,14 @@
 import { useState } from 'react';
 import { IMPORT_FIELDS } from '../../../../rules/imports.js';
+import { t } from '../../utils/i18n';
 import { ListRow, RowGroup, Sheet, StatusPill } from '../common';
 import { ChoiceField } from '../inputs';
 
-const LEFT_OUT = 'Left out';
+const CHOICES = [...Object.keys(IMPORT_FIELDS), null];
 
-const OPTIONS = [
-  ...Object.entries(IMPORT_FIELDS).map(([value, { label }]) => ({ value, label })),
-  { value: null, label: LEFT_OUT },
-];
+const labelOf = field => (field ? t(IMPORT_FIELDS[field].label) : t('Left out'));
 
-const headingOf = ({ heading }, index) => heading || `Column ${index + 1}`;
+const headingOf = ({ heading }, index) => heading || t('Column {{number}}', { number: index + 1 });
 
 export function ColumnMatch({ columns, onMatch }) {
   const [opened, setOpened] = useState(null);
@@ -25,7 +23,7 @@ export function ColumnMatch({ columns, onMatch }) {
               subtitle={column.example}
               right={
                 <StatusPill
-                  label={IMPORT_FIELDS[column.field]?.label ?? LEFT_OUT}
+                  label={labelOf(column.field)}
                   tone={column.field ? 'brand' : 'quiet'}
                   className="max-w-[50%] self-center"
                 />
@@ -39,7 +37,7 @@ export function ColumnMatch({ columns, onMatch }) {
         <Sheet title={headingOf(columns[opened], opened)} onClose={() => setOpened(null)}>
           <ChoiceField
             label="This column holds"
-            options={OPTIONS}
+            options={CHOICES.map(value => ({ value, label: labelOf(value) }))}
             value={columns[opened].field}
             onChange={field => {
               onMatch(opened, field);

@@ -1,33 +1,36 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { formatDate } from '../../../../rules/clinic-time.js';
-import { Button, Card, ListRow, RowGroup, Text } from '../common';
+import { useSaveRefusedRows } from '../../hooks/imports/useImport';
+import { i18n, t } from '../../utils/i18n';
+import { Button, Card, ListRow, Notice, RowGroup, Text } from '../common';
+import { ImportedChild } from './ImportedChild';
 
 const FIRST_ROWS = 5;
 const MORE_ROWS = 100;
 
 const Count = ({ count, label, className = '' }) => (
-  <View accessible className="grow basis-28">
+  <View accessible className="grow basis-24">
     <Text variant="title" className={className}>
-      {count.toLocaleString('en-US')}
+      {count.toLocaleString(i18n.language)}
     </Text>
     <Text variant="quiet">{label}</Text>
   </View>
 );
 
-const causeRow = ({ row, message }) => (
-  <ListRow key={row} title={`Row ${row}`} subtitle={message} />
-);
-
-const childRow = ({ row, childName, dateOfBirth, guardianName }) => (
+const remarkRow = ({ row, childName: child, message }, index) => (
   <ListRow
-    key={row}
-    title={childName}
-    subtitle={`Row ${row} · born ${formatDate(dateOfBirth)} · ${guardianName}`}
+    key={index}
+    title={child ? t('Row {{row}}: {{child}}', { row, child }) : t('Row {{row}}', { row })}
+    subtitle={message}
   />
 );
 
-function Rows({ title, footnote, rows, renderRow }) {
+const newChildRow = child => <ImportedChild key={child.row} child={child} isNew />;
+
+const knownChildRow = child => <ImportedChild key={child.row} child={child} />;
+
+// `children` go under the rows.
+function Rows({ title, footnote, rows, renderRow, children }) {
   const [shown, setShown] = useState(FIRST_ROWS);
   if (rows.length === 0) return null;
   return (
@@ -36,57 +39,101 @@ function Rows({ title, footnote, rows, renderRow }) {
       {rows.length > shown ? (
         <Button
           variant="link"
-          label="Show more"
-          aria-label={`Show more: ${title}`}
+          label={t('Show more')}
+          aria-label={t('Show more: {{title}}', { title })}
           onPress={() => setShown(shown + MORE_ROWS)}
         />
       ) : null}
+      {children}
     </RowGroup>
   );
 }
 
-// What an import would do or, once it `isDone`, what it did.
-export function ImportReport({ report, isDone }) {
-  const { families, children, unchanged, rejected, warnings, examples } = report;
-  const cutShort = (rows, total) =>
-    rows.length < total && `Only the first ${rows.length} are listed.`;
+function Summary({ report, isDone }) {
+  const { families, children, updated, unchanged, rejected } = report;
+  const { columns, sheets } = report.leftOut;
+  return (
+    <Card title={isDone ? t('Imported') : t('Preview: nothing is saved yet')}>
+      <View className="flex-row flex-wrap gap-3">
+        <Count count={families} label={t('New families')} />
+        <Count count={children} label={t('New children')} />
+        {updated > 0 ? <Count count={updated} label={t('Updated')} /> : null}
+        <Count count={unchanged} label={t('Already there')} />
+        <Count
+          count={rejected.length}
+          label={t('Refused rows')}
+          className={rejected.length > 0 ? 'text-bad' : ''}
+        />
+      </View>
+      {columns.length > 0 ? (
+        <Notice message={t('These columns are left out: {{columns, list}}.', { columns })} />
+      ) : null}
+      {sheets.length > 0 ? (
+        <Notice
+          tone="caution"
+          message={t('These sheets are left out: {{sheets, list}}. Import each as its own file.', {
+            sheets,
+          })}
+        />
+      ) : null}
+    </Card>
+  );
+}
+
+function RefusedRows({ report }) {
+  const download = useSaveRefusedRows();
+  return (
+    <Rows
+      title={t('Refused')}
+      footnote={t('Correct these rows and import them again. Nobody is added twice.')}
+      rows={report.rejected}
+      renderRow={remarkRow}>
+      <Button
+        variant="link"
+        icon="download"
+        label={t('Download the refused rows')}
+        busy={download.busy}
+        onPress={() => download.run(report.rejectedCsv)}
+      />
+    </Rows>
+  );
+}
+
+function Children({ report: { examples, nextRow }, onShowFrom }) {
   return (
     <>
-      <Card title={isDone ? 'Imported' : 'Preview: nothing is saved yet'}>
-        <View className="flex-row flex-wrap gap-3">
-          <Count count={families} label="New families" />
-          <Count count={children} label="New children" />
-          <Count count={unchanged} label="Already there" />
-          <Count
-            count={rejected.length}
-            label="Refused rows"
-            className={rejected.length > 0 ? 'text-bad' : ''}
-          />
-        </View>
-      </Card>
+      <Rows title={t('To be added')} rows={examples.added} renderRow={newChildRow} />
+      <Rows title={t('To be updated')} rows={examples.updated} renderRow={knownChildRow} />
       <Rows
-        title="Refused"
-        footnote="Correct these rows and import the file again. Nobody is added twice."
-        rows={rejected}
-        renderRow={causeRow}
+        title={t('On file, and left as they are')}
+        rows={examples.unchanged}
+        renderRow={knownChildRow}
       />
-      <Rows title="Worth a look" rows={warnings} renderRow={causeRow} />
-      {isDone ? null : (
-        <>
-          <Rows
-            title="To be added"
-            footnote={cutShort(examples.added, children)}
-            rows={examples.added}
-            renderRow={childRow}
-          />
-          <Rows
-            title="In the register, and left as they are"
-            footnote={cutShort(examples.unchanged, unchanged)}
-            rows={examples.unchanged}
-            renderRow={childRow}
-          />
-        </>
-      )}
+      {nextRow ? (
+        <Button
+          variant="link"
+          label={t('Show the children from row {{row}} on', { row: nextRow })}
+          onPress={() => onShowFrom(nextRow)}
+        />
+      ) : null}
+    </>
+  );
+}
+
+// What an import would do or, once it `isDone`, what it did.
+export function ImportReport({ report, isDone, onShowFrom }) {
+  const warningsOf = wanted => report.warnings.filter(({ kind }) => kind === wanted);
+  return (
+    <>
+      <Summary report={report} isDone={isDone} />
+      <RefusedRows report={report} />
+      <Rows title={t('Worth a look')} rows={warningsOf('check')} renderRow={remarkRow} />
+      <Rows
+        title={t('Changes to what is on file')}
+        rows={warningsOf('change')}
+        renderRow={remarkRow}
+      />
+      {isDone ? null : <Children report={report} onShowFrom={onShowFrom} />}
     </>
   );
 }

@@ -1,4 +1,5 @@
 import { useImport } from '../../hooks/imports/useImport';
+import { t } from '../../utils/i18n';
 import {
   Button,
   Card,
@@ -19,7 +20,7 @@ const DATE_ORDERS = [
   { value: 'dmy', label: 'Day first' },
 ];
 
-function Preview({ preview, dateOrder, setDateOrder }) {
+function Preview({ preview, dateOrder, setDateOrder, showFrom }) {
   const refusal = preview.error?.code === 'invalid' ? preview.error : null;
   return (
     <>
@@ -35,24 +36,39 @@ function Preview({ preview, dateOrder, setDateOrder }) {
         </Card>
       ) : null}
       {refusal ? null : (
-        <QueryState query={preview}>{report => <ImportReport report={report} />}</QueryState>
+        <QueryState query={preview}>
+          {report => <ImportReport report={report} onShowFrom={showFrom} />}
+        </QueryState>
       )}
     </>
   );
 }
 
-function ImportFooter({ preview, start, share, busy, error }) {
+// A server that answers says how many rows are in. If none does, its last progress is the best count.
+function withRowsIn(error, progress) {
+  if (!error || !progress || error.fields?.file) return error;
+  const { rows, totalRows } = progress;
+  return {
+    message: t(
+      'The import was cut off with at least {{rows, number}} of {{totalRows, number}} rows in. Go on to add the rest.',
+      { rows, totalRows },
+    ),
+  };
+}
+
+function ImportFooter({ preview, start, progress, busy, error }) {
   if (busy) {
+    const share = progress ? progress.done / progress.total : 0;
     return (
       <ProgressBar name="Import" label={`Importing… ${Math.round(share * 100)}%`} share={share} />
     );
   }
   return (
     <>
-      <ErrorNotice error={error} />
+      <ErrorNotice error={withRowsIn(error, progress)} />
       <Button
         label={error ? 'Go on with the import' : 'Import'}
-        disabled={!preview.data?.children}
+        disabled={!preview.data?.children && !preview.data?.updated}
         onPress={start}
       />
     </>

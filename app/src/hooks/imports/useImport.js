@@ -4,6 +4,7 @@ import { IMPORT_FIELDS } from '../../../../rules/imports.js';
 import { importFamilies, pickSpreadsheet, readColumns } from '../../services/imports';
 import { deleteLocalFile } from '../../services/localFiles';
 import { queryKeys } from '../../services/queryKeys';
+import { saveText } from '../../services/saveFile';
 import { socket } from '../../services/socket';
 import { useAction } from '../useAction';
 
@@ -24,16 +25,20 @@ export function useSpreadsheet() {
   return { spreadsheet, choose: () => run(), busy, error };
 }
 
+export const useSaveRefusedRows = () =>
+  useAction(text => saveText({ text, fileName: 'refused-rows.csv', mimeType: 'text/csv' }));
+
 // A dry run follows every change of the columns or of the order of dates.
 export function useImport({ file, columns: matched }) {
   const [columns, setColumns] = useState(matched);
   const [dateOrder, setDateOrder] = useState();
-  const [share, setShare] = useState(0);
+  const [fromRow, showFrom] = useState();
+  const [progress, setProgress] = useState(null);
   const request = { file, columns, dateOrder };
 
   const preview = useQuery({
-    queryKey: queryKeys.importPreview(request),
-    queryFn: () => importFamilies({ ...request, dryRun: true }),
+    queryKey: queryKeys.importPreview({ ...request, fromRow }),
+    queryFn: () => importFamilies({ ...request, fromRow, dryRun: true }),
     staleTime: 'static',
     gcTime: 0,
     meta: { persist: false },
@@ -42,7 +47,7 @@ export function useImport({ file, columns: matched }) {
     invalidates: [queryKeys.guardians.all],
     onError: null,
   });
-  useEffect(() => socket.on('import.progress', ({ done, total }) => setShare(done / total)), []);
+  useEffect(() => socket.on('import.progress', setProgress), []);
 
   // Most fields have one column, so the column that had it is left out.
   function match(index, field) {
@@ -54,10 +59,22 @@ export function useImport({ file, columns: matched }) {
   }
 
   function start() {
-    setShare(0);
+    setProgress(null);
     importing.run(request);
   }
 
   const { busy, error, result } = importing;
-  return { columns, match, dateOrder, setDateOrder, preview, start, share, busy, error, result };
+  return {
+    columns,
+    match,
+    dateOrder,
+    setDateOrder,
+    preview,
+    showFrom,
+    start,
+    progress,
+    busy,
+    error,
+    result,
+  };
 }

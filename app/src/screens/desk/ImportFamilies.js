@@ -4,6 +4,7 @@ import { Button, Card, ErrorNotice, Screen, Text } from '../../components/common
 import { ImportReview } from '../../components/imports/ImportReview';
 import { InviteAll } from '../../components/imports/InviteAll';
 import { useSpreadsheet } from '../../hooks/imports/useImport';
+import { t } from '../../utils/i18n';
 
 const LIMITS = `CSV or xlsx, up to ${formatBytes(MAX_FILE_BYTES)} and ${MAX_IMPORT_ROWS.toLocaleString('en-US')} rows.`;
 
@@ -27,8 +28,9 @@ export default function ImportFamilies() {
     <Screen title="Import families" footer={chooser}>
       <Card title="A spreadsheet with one row for each child">
         <Text>
-          It needs the guardian's name and the child's name, date of birth and sex. It may have an
-          e-mail address, a phone number and allergies.
+          {t(
+            "It needs each child's name and date of birth. It may also have the sex, chart number, allergies, and two parents with their email and phones.",
+          )}
         </Text>
         <Text>
           You see a preview before anything is saved. Nobody gets access or mail until you invite

@@ -6,6 +6,7 @@ import { ClinicPhones, ClosedClinics } from '../../components/home/FamilyClinics
 import { NoticesAbove, NoticesBelow } from '../../components/home/FamilyNoticeCards';
 import { InstallOffer } from '../../components/home/InstallOffer';
 import { MissedAppointments } from '../../components/home/MissedAppointments';
+import { MissingSexPrompt } from '../../components/home/MissingSexPrompt';
 import { UpcomingAppointments } from '../../components/home/UpcomingAppointments';
 import { StuckMessagesNotice } from '../../components/messages/StuckMessagesNotice';
 import { AlertsOffer } from '../../components/notices/AlertsOffer';
@@ -63,6 +64,7 @@ export default function GuardianHome({ navigation }) {
             <MissedAppointments />
             <UpcomingAppointments family={family} />
             <AlertsOffer />
+            <MissingSexPrompt family={family} />
             <Children family={family} />
             {isVisitDay ? <NoticesBelow /> : <InstallOffer />}
           </>
