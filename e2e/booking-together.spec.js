@@ -101,7 +101,7 @@ test('an earlier time that is free already is shown, with a warning if it is too
   const { body: visit } = await book(family, doctor, at('09:00'));
   const page = await openAs(family, { path: `/app/appointments/${visit.id}` });
   await page.getByRole('switch', { name: 'Tell me if an earlier time opens' }).click();
-  await expect(page.getByText('Today at 8:30 AM')).toBeVisible();
+  await expect(page.getByText('Today at 8:30 AM', { exact: true })).toBeVisible();
   await button(page, 'Take this time').click();
   await expect(page.getByRole('dialog')).toContainText('only clinic staff can cancel');
   await button(page, 'Keep my time').click();
