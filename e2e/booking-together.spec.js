@@ -1,5 +1,5 @@
 import { at, book } from '../server/testing/booking.js';
-import { pictureOf } from '../server/testing/files.js';
+import { pictureOf, upload } from '../server/testing/files.js';
 import { choice, openDay, slot, upcomingOf } from './support/booking.js';
 import { DESK, expect, expectAccessible, snap, test } from './support/index.js';
 import { button } from './support/locators.js';
@@ -16,6 +16,7 @@ test('two children are booked, moved and canceled together', async ({ practice, 
   const family = await practice.addFamily();
   const leo = await practice.addChild(family, { fullName: 'Leo Rivera' });
   const page = await openAs(family, { path: '/app/book' });
+  await expect(choice(page, 'Mia Rivera')).toBeVisible();
   await check(page, 'together-one');
   await button(page, 'Book for more than one child').click();
   for (const name of ['Mia Rivera', 'Leo Rivera'])
@@ -99,16 +100,58 @@ test('an earlier time that is free already is shown, with a warning if it is too
   const hours = [{ weekday: 1, start: '08:30', end: '12:00', slotMinutes: 15 }];
   const [doctor, family] = [await practice.addDoctor({ hours }), await practice.addFamily()];
   const { body: visit } = await book(family, doctor, at('09:00'));
+  const leo = await practice.addChild(family, { fullName: 'Leo Rivera' });
+  await book(family, doctor, at('09:15'), { childId: leo.id });
   const page = await openAs(family, { path: `/app/appointments/${visit.id}` });
   await page.getByRole('switch', { name: 'Tell me if an earlier time opens' }).click();
   await expect(page.getByText('Today at 8:30 AM', { exact: true })).toBeVisible();
   await button(page, 'Take this time').click();
   await expect(page.getByRole('dialog')).toContainText('only clinic staff can cancel');
+  await expect(page.getByRole('dialog')).toContainText('The time for Leo Rivera stays the same');
   await button(page, 'Keep my time').click();
   await check(page, 'earlier-free');
   await button(page, 'Take this time').click();
   await button(page, 'Yes, take it').click();
   await expect
     .poll(() => upcomingOf(family))
-    .toMatchObject([{ startsAt: at('08:30', '2027-03-01') }]);
+    .toMatchObject([{ startsAt: at('08:30', '2027-03-01') }, { childId: leo.id }]);
+});
+
+test('a family replaces the photo of a booked visit', async ({ practice, openAs }) => {
+  const [doctor, family] = [await practice.addDoctor(), await practice.addFamily()];
+  const { fileKey } = await upload(family);
+  const { body: visit } = await book(family, doctor, at('09:00'), { photoKeys: [fileKey] });
+  const page = await openAs(family, { path: `/app/appointments/${visit.id}`, colorScheme: 'dark' });
+  await expect(button(page, 'Open photo 1')).toBeVisible();
+  await check(page, 'visit-photos');
+  await button(page, 'Edit the reason').click();
+  await button(page, 'Remove photo 1').click();
+  await button(page, 'Add photos for the doctor').click();
+  await chooseFile(page, { name: 'rash.jpg', buffer: await pictureOf().jpeg().toBuffer() });
+  await expect(button(page, 'Remove photo 1')).toBeVisible();
+  await button(page, 'Save').click();
+  await expect(page.getByText('The reason is saved.')).toBeVisible();
+  expect(await upcomingOf(family)).toMatchObject([
+    { reason: 'Fever', photoKeys: [expect.not.stringContaining(fileKey)] },
+  ]);
+});
+
+test('a booking that was begun in 2.0.0 keeps its answers', async ({ practice, openAs }) => {
+  const [doctor, family] = [await practice.addDoctor(), await practice.addFamily()];
+  const answers = { type: 'clinic', slot: { doctorId: doctor.id, startsAt: at('09:00') } };
+  const draft = {
+    id: 'begun',
+    answers,
+    revisited: null,
+    day: null,
+    reason: 'Limping',
+    clientIds: {},
+  };
+  const entry = [`person:${family.id}:booking-draft`, JSON.stringify(draft)];
+  const page = await openAs(family, {
+    path: '/app/book?draftId=begun',
+    before: tab => tab.addInitScript(item => localStorage.setItem(...item), entry),
+  });
+  await button(page, 'Confirm booking').click();
+  await expect.poll(() => upcomingOf(family)).toMatchObject([{ reason: 'Limping' }]);
 });

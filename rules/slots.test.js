@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { addDays, DAY, HOUR, MINUTE, minutesOf } from './calendar.js';
 import { isWithinHours, overlaps } from './hours.js';
-import { datesInWindow, freeDays, offeredSlots, slotsInBlock } from './slots.js';
+import { datesInWindow, freeDays, offeredSlots, runStarts, slotsInBlock } from './slots.js';
 
 const iso = instant => new Date(instant).toISOString();
 const weekBefore = date => Date.parse(date) - 7 * DAY;
@@ -131,4 +131,23 @@ test('in every zone the window runs from an hour ahead to 60 days ahead', () => 
     assert.ok(starts.at(-1) <= 60 * DAY && starts.at(-1) > 60 * DAY - 2.5 * HOUR);
   });
   fc.assert(property, { seed: 2027, numRuns: 60 });
+});
+
+test('a slot begins a run exactly if it and the next ones are free, with no break between', () => {
+  const date = '2027-03-08';
+  const blocks = [
+    { start: '09:00', end: '11:00', slotMinutes: 15 },
+    { start: '11:15', end: '13:00', slotMinutes: 15 },
+  ];
+  const slots = offeredSlots(calendarOf('America/New_York', blocks), date, weekBefore(date));
+  const startsOf = some => some.map(({ period }) => period[0]);
+  fc.assert(
+    fc.property(fc.subarray(slots), fc.integer({ min: 1, max: 4 }), (free, count) => {
+      const starts = startsOf(free);
+      const beginsRun = start =>
+        [0, 1, 2, 3].slice(0, count).every(n => starts.includes(start + n * 15 * MINUTE));
+      assert.deepEqual(startsOf(runStarts(free, count)), starts.filter(beginsRun));
+    }),
+    { seed: 1 },
+  );
 });

@@ -44,9 +44,8 @@ async function book(trx, actor, request) {
   await Promise.all(newRows.map(row => insertAppointment(trx, row)));
 
   const together = await Promise.all(ids.map(id => findAppointment(trx, id)));
-  for (const appointment of together) {
-    await recordChange(trx, { actor, action: 'booked', appointment, together });
-  }
+  const changes = together.map(appointment => ({ actor, action: 'booked', appointment, together }));
+  await recordChange(trx, ...changes);
   return together;
 }
 
@@ -54,11 +53,8 @@ async function book(trx, actor, request) {
 // already. A retry always fails, on its own slot or on its `clientId`, so only a failure looks for
 // the first try.
 export async function bookVisits(context, actor, request) {
-  // A photo is refused only after a write, which a shared commit could not take back.
-  const hasPhotos = request.visits.some(({ photoKeys }) => photoKeys.length > 0);
-  const commit = hasPhotos ? context.transaction : context.groupCommit;
   try {
-    const rows = await commit(trx => book(trx, actor, request)).catch(explainOverlap);
+    const rows = await context.groupCommit(trx => book(trx, actor, request)).catch(explainOverlap);
     return { rows, isRepeat: false };
   } catch (error) {
     const isRefusal = error instanceof Refusal;

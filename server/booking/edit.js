@@ -6,8 +6,8 @@ import { hasBookedTime } from '../../rules/queue.js';
 import { findAppointment, requireAppointment } from '../appointments/view.js';
 import { Refusal } from '../http/refusal.js';
 import { recordChange } from '../queue/changes.js';
+import { withTripLocked } from '../queue/trip-steps.js';
 import { attachPhotos } from './photos.js';
-import { withAppointmentsLocked } from './reschedule.js';
 
 // Now, and in any case behind everyone who waits for this doctor.
 const nextTurn = doctorId => sql`(
@@ -50,7 +50,5 @@ export async function applyEdit(trx, actor, before, changes) {
 
 export function editAppointment(context, actor, id, changes) {
   const read = async db => [await requireAppointment(db, actor, id)];
-  return withAppointmentsLocked(context, { read }, (trx, [before]) =>
-    applyEdit(trx, actor, before, changes),
-  );
+  return withTripLocked(context, read, (trx, [before]) => applyEdit(trx, actor, before, changes));
 }

@@ -2,9 +2,10 @@ import { checkChild } from '../access/access.js';
 import { requireAlong } from '../appointments/trips.js';
 import { findAppointment, requireAppointment } from '../appointments/view.js';
 import { lockChild } from '../children/children.js';
-import { lockDoctors, requireDoctor } from '../clinics/doctors.js';
+import { requireDoctor } from '../clinics/doctors.js';
 import { recordChange } from '../queue/changes.js';
 import { checkStep } from '../queue/steps.js';
+import { withTripLocked } from '../queue/trip-steps.js';
 import { claimSlots, explainOverlap } from './claim-slot.js';
 
 // Whether these visits are with that doctor, back to back from that time.
@@ -70,19 +71,6 @@ export async function moveAppointments(trx, actor, rows, wanted, changes = {}) {
   return moved;
 }
 
-// Runs `work(trx, rows)` with the visits' doctors locked, and `otherDoctorId` too.
-// `read(db)` gives the visits' rows, or refuses.
-export async function withAppointmentsLocked(context, { read, otherDoctorId }, work) {
-  const doctorIds = (await read(context.db)).map(row => row.doctorId).concat(otherDoctorId ?? []);
-  const result = await context.transaction(async trx => {
-    await lockDoctors(trx, doctorIds);
-    const rows = await read(trx);
-    return rows.every(row => doctorIds.includes(row.doctorId)) ? work(trx, rows) : null;
-  });
-  // Without a result, one went to another doctor while this waited for the lock.
-  return result ?? withAppointmentsLocked(context, { read, otherDoctorId }, work);
-}
-
 const hasMoved = row => row.timesMoved > 0;
 const stands = row => row.status === 'booked' && !row.stranded;
 
@@ -93,16 +81,13 @@ export async function rescheduleAppointment(context, actor, id, request) {
     const row = await requireAppointment(db, actor, id);
     return [row, ...(await requireAlong(db, actor, row, request.alongWith))];
   }
-  const [moved] = await withAppointmentsLocked(
-    context,
-    { read, otherDoctorId: request.doctorId },
-    (trx, rows) => {
-      const wanted = { ...request, doctorId: request.doctorId ?? rows[0].doctorId };
-      // A repeat after a lost reply.
-      if (rows.some(hasMoved) && rows.every(stands) && areAt(rows, wanted)) return rows;
-      for (const row of rows) checkStep(actor, 'reschedule', row);
-      return moveAppointments(trx, actor, rows, wanted);
-    },
-  );
+  function move(trx, rows) {
+    const wanted = { ...request, doctorId: request.doctorId ?? rows[0].doctorId };
+    // A repeat after a lost reply.
+    if (rows.some(hasMoved) && rows.every(stands) && areAt(rows, wanted)) return rows;
+    for (const row of rows) checkStep(actor, 'reschedule', row);
+    return moveAppointments(trx, actor, rows, wanted);
+  }
+  const [moved] = await withTripLocked(context, read, move, request.doctorId);
   return moved;
 }

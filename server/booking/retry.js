@@ -8,8 +8,9 @@ import { requireChild } from '../access/access.js';
 import { findAppointment, selectAppointments } from '../appointments/view.js';
 import { invalid, notFound, Refusal } from '../http/refusal.js';
 import { checkStep } from '../queue/steps.js';
+import { withTripLocked } from '../queue/trip-steps.js';
 import { applyEdit } from './edit.js';
-import { areAt, moveAppointments, withAppointmentsLocked } from './reschedule.js';
+import { areAt, moveAppointments } from './reschedule.js';
 
 // For so long a correction may move a visit that is inside the cutoff: its family has not yet
 // learned that it was booked.
@@ -73,7 +74,7 @@ function withFirstBooking(error, { status, startsAt, timezone }) {
 
 // Gives the visits' rows, in the order of the request.
 export async function repeatBooking(context, actor, firstTry, request) {
-  const { attempt, visits, doctorId: otherDoctorId } = request;
+  const { attempt, visits, doctorId } = request;
   const ids = visitIdsFor(request, firstTry);
   // Whoever booked them may correct them, also a desk that booked them at another site.
   async function read(db) {
@@ -81,7 +82,7 @@ export async function repeatBooking(context, actor, firstTry, request) {
     if (!rows.every(Boolean)) throw notFound('visit');
     return rows;
   }
-  const locked = work => withAppointmentsLocked(context, { read, otherDoctorId }, work);
+  const locked = work => withTripLocked(context, read, work, doctorId);
   const remember = (trx, columns) =>
     trx.updateTable('appointments').set(columns).where('id', 'in', ids).execute();
 

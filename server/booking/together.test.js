@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { familyEntries } from '../export/family.js';
+import { sweepFiles } from '../files/sweep.js';
 import { at, book, slotStarts } from '../testing/booking.js';
 import { pdfOf, upload } from '../testing/files.js';
 import { startPracticeWithMail } from '../testing/practice-with-mail.js';
@@ -173,11 +175,35 @@ test("a visit's photos follow it to another doctor, and never open for the desk"
   const { body: visit } = await book(family, doctor, at('09:00'), { photoKeys: [fileKey] });
   const path = `/appointments/${visit.id}`;
   assert.deepEqual((await doctor.ok.get(path)).photoKeys, [fileKey]);
+  await practice.context.db
+    .updateTable('files')
+    .set({ reviewAt: new Date(0) })
+    .execute();
+  await sweepFiles(practice.context);
   assert.deepEqual(await statuses(), [200, 200, 403, 403]);
+  const exported = [];
+  for await (const { name, stream } of familyEntries(practice.context, family.user)) {
+    exported.push(name);
+    await stream.toArray();
+  }
+  assert.ok(exported.includes('children/Mia Rivera/visits/2027-03-08.jpg'), String(exported));
 
   await desk.ok.post(`${path}/reschedule`, { startsAt: at('09:00'), doctorId: colleague.id });
   assert.deepEqual(await statuses(), [200, 403, 200, 403]);
   assert.equal((await desk.patch(path, { photoKeys: [] })).status, 403);
   await family.ok.patch(path, { photoKeys: [] });
   assert.deepEqual(await statuses(), [404, 404, 404, 404]);
+});
+
+test("siblings' calls are moved and canceled together too", async () => {
+  const family = await familyOfTwo(await practice.addDoctor());
+  const [mia, leo] = (await family.bookBoth('09:00', { type: 'video' })).body.items;
+  const alongWith = [mia.id];
+  await family.ok.post(`/appointments/${leo.id}/reschedule`, { startsAt: at('09:00'), alongWith });
+  assert.deepEqual(await family.upcoming(), [
+    [at('09:00'), 'Rash'],
+    [at('09:15'), 'Fever'],
+  ]);
+  await family.ok.post(`/appointments/${leo.id}/cancel`, { alongWith });
+  assert.deepEqual(await family.upcoming(), []);
 });

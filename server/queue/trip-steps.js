@@ -24,18 +24,18 @@ import {
   withDoctorLocked,
 } from './steps.js';
 
-// Runs `work(trx, rows)` with each visit's doctor locked. `read(db)` gives the rows, or refuses.
-export async function withTripLocked(context, read, work) {
-  const doctorIds = (await read(context.db)).map(row => row.doctorId);
+// Runs `work(trx, rows)` with each visit's doctor locked, and `otherDoctorId` too, and gives its
+// result. `read(db)` gives the rows, or refuses.
+export async function withTripLocked(context, read, work, otherDoctorId) {
+  const doctorIds = (await read(context.db)).map(row => row.doctorId).concat(otherDoctorId ?? []);
   const done = await context.transaction(async trx => {
     await lockUsers(trx, doctorIds);
     const rows = await read(trx);
-    if (rows.some(row => !doctorIds.includes(row.doctorId))) return false;
-    await work(trx, rows);
-    return true;
+    if (rows.some(row => !doctorIds.includes(row.doctorId))) return null;
+    return { result: await work(trx, rows) };
   });
   // Otherwise a visit went to another doctor while this waited for the locks.
-  if (!done) await withTripLocked(context, read, work);
+  return done ? done.result : withTripLocked(context, read, work, otherDoctorId);
 }
 
 // A visit that joins its queue later travels with the family as if it were in the queue already.

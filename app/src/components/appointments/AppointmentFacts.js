@@ -7,9 +7,12 @@ import { useSession } from '../../context/SessionContext';
 import { useChildren } from '../../hooks/children/useChildren';
 import { useNow } from '../../hooks/useNow';
 import { awayDisplay, statusDisplay, TYPE_DISPLAY } from '../../utils/appointmentDisplay';
+import { t } from '../../utils/i18n';
+import { usePhotosOf } from '../booking/VisitPhotos';
 import { ChildAvatar } from '../children/ChildAvatar';
 import { AddressLink } from '../clinics/AddressLink';
 import { MediaRow, Card, IconCircle, PhoneLink, StatusPill, Text } from '../common';
+import { FileStrip } from '../files/FileStrip';
 import { forecastText, waitText } from '../queue/queueCardText';
 import { AppointmentNeeds } from './AppointmentNeeds';
 
@@ -33,6 +36,7 @@ function Fact({ icon, title, detail, children }) {
 export function AppointmentFacts({ appointment }) {
   const { user } = useSession();
   const now = useNow();
+  const photos = usePhotosOf(appointment);
   const { child, clinic, doctor, guardian, guardians = [guardian], queue, type } = appointment;
   const isFamily = user.role === 'guardian';
   const { data: family } = useChildren(undefined, { enabled: isFamily });
@@ -72,7 +76,11 @@ export function AppointmentFacts({ appointment }) {
         {isInClinic(type) ? <AddressLink address={clinic.address} className="-my-2" /> : null}
       </Fact>
       <Fact icon="medical-services" title={doctor.fullName} detail={doctor.specialty} />
-      {appointment.reason ? <Fact icon="notes" title="Reason" detail={appointment.reason} /> : null}
+      {appointment.reason || photos.length > 0 ? (
+        <Fact icon="notes" title="Reason" detail={appointment.reason}>
+          <FileStrip files={photos} title={t('Photos')} />
+        </Fact>
+      ) : null}
       {isFamily
         ? null
         : guardians.map(({ id, fullName, phone, secondPhone }) => (

@@ -3,17 +3,12 @@ import { JPEG } from '../../../../rules/files.js';
 import { useSession } from '../../context/SessionContext';
 import { t } from '../../utils/i18n';
 import { Button } from '../common';
-import { FileStrip } from '../files/FileStrip';
 import { FileViewer } from '../files/FileViewer';
 
 // The photos that the family added to a visit's reason. The desk cannot open them.
 export function usePhotosOf({ photoKeys = [] }) {
   const isDesk = useSession().user.role === 'staff';
   return isDesk ? [] : photoKeys.map(fileKey => ({ fileKey, mime: JPEG }));
-}
-
-export function VisitPhotos({ appointment }) {
-  return <FileStrip files={usePhotosOf(appointment)} title={t('Photos')} />;
 }
 
 // For a queue row or a call, which have no room for thumbnails.

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { ActionButton } from '../appointments/ActionButton';
+import { VisitPhotosButton } from '../booking/VisitPhotos';
 import { Text } from '../common';
 import { memoRow } from '../lists/memoRow';
 import { AppointmentSummary } from './AppointmentSummary';
@@ -19,6 +20,7 @@ export const AppointmentRow = memoRow(function AppointmentRow({ position, action
       {position ? <PositionBadge position={position} /> : null}
       <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-2 gap-y-1">
         <AppointmentSummary {...summary} />
+        <VisitPhotosButton appointment={summary.appointment} />
         {actions.map(action => (
           <ActionButton key={action} appointment={summary.appointment} action={action} inList />
         ))}

@@ -17,6 +17,7 @@ import { WhereaboutsButton } from '../../components/appointments/WhereaboutsButt
 import { AppointmentOptions, EarlierOffers } from '../../components/booking/AppointmentOptions';
 import { Button, EmergencyLine, Notice, QueryState, Screen, Text } from '../../components/common';
 import { usableData } from '../../components/common/QueryState';
+import { CompleteWithFollowUp } from '../../components/followUps/CompleteWithFollowUp';
 import { NotOnAppNotice } from '../../components/notices/NotOnAppNotice';
 import { HandOverButton } from '../../components/queue/HandOver';
 import { orderText, stageOf } from '../../components/queue/queueCardText';
@@ -101,6 +102,9 @@ export default function AppointmentDetail({ route, navigation }) {
               <NotOnAppNotice message="Tell them of this visit, and of any change, by phone or in person." />
             ) : null}
             <AppointmentFacts appointment={appointment} />
+            {role === 'doctor' && appointment.status === 'in_consult' ? (
+              <CompleteWithFollowUp appointment={appointment} pill={false} />
+            ) : null}
             <SameTrip appointment={appointment} visits={visits} />
             {isFamily && !canChange(appointment, now) ? null : (
               <OtherActions
