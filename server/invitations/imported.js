@@ -8,6 +8,7 @@ import { byId } from '../database/batching.js';
 import { Refusal } from '../http/refusal.js';
 import { newInvitationCode } from './codes.js';
 import { storeInvitation } from './issue.js';
+import { bulkDeadlineFor, extendApprovals } from './mailed.js';
 import { selectOpenInvitations } from './store.js';
 
 // Each batch is a short transaction, so that other requests get their turn.
@@ -36,7 +37,7 @@ async function newCodes(count) {
 }
 
 // `condition` chooses among the families that wait.
-async function inviteBatch(trx, actor, condition, secrets) {
+async function inviteBatch(trx, actor, condition, secrets, bulkDeadline) {
   const { rows } = await sql`
     select users.id, full_name, users.email, kept_by_desk,
       (select json_agg(json_build_object('id', id, 'fullName', full_name))
@@ -51,7 +52,7 @@ async function inviteBatch(trx, actor, condition, secrets) {
     await sql`update children set uninvited = false where id = any(${childIds})`.execute(trx);
     stored = await Promise.all(
       rows.map(({ children, ...family }, index) => {
-        const offer = { family, children, email: family.email, fromImport: true };
+        const offer = { family, children, email: family.email, fromImport: true, bulkDeadline };
         return storeInvitation(trx, actor, { ...offer, ...secrets[index] });
       }),
     );
@@ -59,6 +60,7 @@ async function inviteBatch(trx, actor, condition, secrets) {
   const details = { guardianIds: placeIds, childIds };
   await passGate(trx, actor, { kind: 'invitation', details, work });
   const ids = stored.map(({ invitation }) => invitation.id);
+  if (bulkDeadline) await extendApprovals(trx, ids);
   const saved = byId(
     await selectOpenInvitations(trx)
       .where(sql`invitations.id = any(${ids})`)
@@ -80,10 +82,13 @@ export async function inviteImported(context, actor) {
     throw new Refusal('wrong_status', message);
   }
   const outcome = { invited: 0, needApproval: 0 };
-  for (let left = (await countUninvited(context.db)).withAddress; left > 0; left -= BATCH) {
+  await context.takeBackUnsentInvitations();
+  const { withAddress } = await countUninvited(context.db);
+  const deadline = await bulkDeadlineFor(context, withAddress);
+  for (let left = withAddress; left > 0; left -= BATCH) {
     const secrets = await newCodes(Math.min(left, BATCH));
     const made = await changeAccess(context, trx =>
-      inviteBatch(trx, actor, sql`email is not null`, secrets),
+      inviteBatch(trx, actor, sql`email is not null`, secrets, deadline),
     );
     outcome.invited += made.length;
     outcome.needApproval += made.filter(({ approvalId }) => approvalId).length;

@@ -10,11 +10,13 @@ import { acceptInvitation } from './accept.js';
 import { countUninvited, inviteImported, inviteOnPaper } from './imported.js';
 import { invite, inviteFamilyToChild } from './issue.js';
 import { listAccess, listWaiting } from './lists.js';
+import { mailingProgress } from './mailed.js';
 import { removeGuardian, withdrawInvitation } from './removal.js';
 import {
   accessReply,
   approvalReply,
   invitedReply,
+  mailingReply,
   newInvitationReply,
   printedInvitationReply,
   uninvitedReply,
@@ -101,7 +103,18 @@ const routes = [
     summary: 'Count the imported families that have not been invited',
     roles: ['staff'],
     reply: uninvitedReply,
-    handle: ({ db }) => countUninvited(db),
+    async handle(context) {
+      await context.takeBackUnsentInvitations();
+      return countUninvited(context.db);
+    },
+  },
+  {
+    method: 'GET',
+    path: '/imports/invitations',
+    summary: 'Read how far the mailing of the invitations has got',
+    roles: ['staff'],
+    reply: mailingReply,
+    handle: context => mailingProgress(context),
   },
   {
     method: 'POST',

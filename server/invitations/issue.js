@@ -21,12 +21,14 @@ function kindOf({ family, children }) {
 }
 
 // It offers `children`, or else the place of `family`. Without a `code` it is a standing one.
+// With a `bulkDeadline`, its mail is bulk mail, and it stays open for that until then.
 // Calls that run concurrently share their statements.
 export async function storeInvitation(trx, actor, offer) {
   const { family, children, email = null, code, codeDigest, approvalId = null } = offer;
   const id = randomUUID();
   const now = Date.now();
-  const expiresAt = code ? new Date(now + INVITATION_DAYS * DAY) : null;
+  const isBulk = Boolean(offer.bulkDeadline);
+  const expiresAt = offer.bulkDeadline ?? (code ? new Date(now + INVITATION_DAYS * DAY) : null);
   const childIds = children?.map(child => child.id);
   await insertRow(trx, {
     id,
@@ -40,6 +42,7 @@ export async function storeInvitation(trx, actor, offer) {
     invitedBy: actor.id,
     byDesk: actor.role !== 'guardian',
     fromImport: Boolean(offer.fromImport),
+    awaitsMail: isBulk,
     approvalId,
     createdAt: new Date(now),
   });
@@ -47,9 +50,9 @@ export async function storeInvitation(trx, actor, offer) {
     subjectId: id,
     detail: { childIds, guardianId: family.id, email },
   });
+  const made = { id, code, expiresAt, email, childIds, isBulk, language: family.language };
   // Its mail says whether an admin must approve it, which is known only after the gate.
-  const announce = needsApproval =>
-    trx.publish('invitation.made', { id, code, expiresAt, email, childIds, needsApproval });
+  const announce = needsApproval => trx.publish('invitation.made', { ...made, needsApproval });
   return { invitation: { id, code, expiresAt }, announce };
 }
 

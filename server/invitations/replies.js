@@ -66,3 +66,9 @@ export const invitedReply = z.strictObject({
   needApproval: count.describe('Of those, the invitations that wait for an admin.'),
   withoutAddress: count,
 });
+
+export const mailingReply = z.strictObject({
+  sent: count,
+  waiting: count,
+  endsAt: instant.nullable().describe('An estimate. Null if none wait, or mail is failing.'),
+});

@@ -5,6 +5,7 @@ import { listOf } from '../http/replies.js';
 import { listCallsToMake, tickOffCall } from './calls-to-make.js';
 import { coverJob } from './cover-news.js';
 import { deviceRoute } from './devices.js';
+import { takeBackUnsentInvitations } from './invitation-mail.js';
 import { listeners } from './listeners/index.js';
 import { forgetOldNotices, listNotices, markSeen } from './notices.js';
 import { createOnline } from './online.js';
@@ -68,11 +69,16 @@ const jobs = [
   coverJob,
   { name: 'queue reminders', everyMs: MINUTE, run: queueReminders },
   { name: 'forget old notices', everyMs: HOUR, run: ({ db }) => forgetOldNotices(db) },
+  { name: 'take back unsent invitations', everyMs: MINUTE, run: takeBackUnsentInvitations },
 ];
 
 function start(context) {
   const pushQueue = createQueuePusher(context);
-  return { pushQueue, online: createOnline(context, pushQueue) };
+  return {
+    pushQueue,
+    online: createOnline(context, pushQueue),
+    takeBackUnsentInvitations: () => takeBackUnsentInvitations(context),
+  };
 }
 
 // Decides who is told of each event, in which words and by which way.

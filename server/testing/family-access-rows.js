@@ -164,6 +164,7 @@ export const FAMILY_ACCESS_ROWS = [
     DESKS,
     ({ guardian }) => ({ body: { fullName: guardian.fullName } }),
   ],
+  ['GET /imports/invitations', DESKS],
   ['GET /imports/uninvited', DESKS],
   ['POST /imports/invitations', DESKS],
   ['POST /imports/invitations/printed', DESKS],

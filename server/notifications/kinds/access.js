@@ -1,7 +1,9 @@
 import { INVITATION_DAYS } from '../../../rules/invitations.js';
 import { links } from '../../../rules/links.js';
+import { formatPhone } from '../../../rules/phone.js';
 import { msg } from '../../../rules/text.js';
 import { wordsOfRequest } from '../../access/effects.js';
+import { translate } from '../../http/language.js';
 
 // For each change: the notice's title and text.
 const WORDS = {
@@ -64,24 +66,33 @@ const mail = (subject, ...paragraphs) => ({
 const WILL_ASK = "The app will ask for the child's name and date of birth.";
 const NOT_FOR_YOU = 'If this is not meant for you, you can ignore this e-mail.';
 
-export const invitationMail = ({ code, needsApproval }, link) =>
+const signatureOf = ({ name, phone }) => [name, formatPhone(phone)].filter(Boolean).join('\n');
+
+export const invitationMail = ({ code, needsApproval, language }, link, practice) =>
   mail(
-    'You are invited to follow a child at the clinic',
+    translate(
+      language,
+      practice.name
+        ? msg('You are invited to follow a child at {{practice}}', { practice: practice.name })
+        : msg('You are invited to follow a child at the clinic'),
+    ),
     'Sign in or sign up in the Pediatric Telemedicine app, and enter this invitation code:',
     code,
     `${WILL_ASK} The code works once, for ${INVITATION_DAYS} days.`,
     needsApproval && 'The practice must approve it first. You will get another e-mail when it has.',
     link && `This link opens the app with the code filled in: ${link}`,
     NOT_FOR_YOU,
+    signatureOf(practice),
   );
 
-export const invitationApprovedMail = link =>
+export const invitationApprovedMail = (link, practice) =>
   mail(
     'Your invitation is ready',
     'The practice has approved your invitation to the Pediatric Telemedicine app.',
     `Enter its code in the app, or sign in with a code sent to this address. ${WILL_ASK}`,
     link && `Open it in the app: ${link}`,
     NOT_FOR_YOU,
+    signatureOf(practice),
   );
 
 export const passwordSetMail = ({ mustChangePassword }, link) =>

@@ -5,13 +5,15 @@ import { links } from '../../../rules/links.js';
 import { TOPICS } from '../../../rules/topics.js';
 import { isAccount, usesApp } from '../../access/families.js';
 import { guardiansOfChild } from '../../access/guardians.js';
+import { readPractice } from '../../clinics/practice.js';
 import { batchedOn } from '../../database/batching.js';
-import { secretMailKey, withdrawMail } from '../../mail/outbox.js';
+import { withdrawMail } from '../../mail/outbox.js';
 import { toUser } from '../../realtime/audiences.js';
 import { withdrawAppointmentMails } from '../appointment-news.js';
 import { audiencesOfChild } from '../audiences.js';
 import { markStale } from '../frames.js';
-import { invitationApprovedMail, invitationMail, passwordSetMail } from '../kinds/access.js';
+import { mailInvitation } from '../invitation-mail.js';
+import { invitationApprovedMail, passwordSetMail } from '../kinds/access.js';
 import { linkTo } from '../mailing.js';
 import { notify, withdrawNotices } from '../notify.js';
 
@@ -150,18 +152,17 @@ export const accessListeners = {
   },
 
   async 'invitation.made'(context, trx, invitation) {
-    const { code, email, expiresAt, childIds } = invitation;
+    const { code, email, childIds } = invitation;
     await refreshInvitees(context, trx, { emails: [email] });
     await refreshAccessLists(context, trx, childIds);
-    if (!code) return;
-    const content = invitationMail(invitation, linkTo(context.settings, links.invitation(code)));
-    await context.mail.queue(trx, { ...content, key: secretMailKey(), to: email, expiresAt });
+    if (code && email) await mailInvitation(context, trx, invitation);
   },
 
   async 'invitation.approved'(context, trx, { email, childIds }) {
     await refreshInvitees(context, trx, { emails: [email] });
     await refreshAccessLists(context, trx, childIds);
-    const content = invitationApprovedMail(linkTo(context.settings, links.home()));
+    const link = linkTo(context.settings, links.home());
+    const content = invitationApprovedMail(link, await readPractice(trx));
     await context.mail.queue(trx, { ...content, to: email });
   },
 

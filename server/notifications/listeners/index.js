@@ -1,3 +1,4 @@
+import { invitationMailListeners } from '../invitation-mail.js';
 import { accessListeners } from './access.js';
 import { accountListeners } from './accounts.js';
 import { appointmentListeners } from './appointments.js';
@@ -19,6 +20,7 @@ const tables = [
   coverListeners,
   followUpListeners,
   importListeners,
+  invitationMailListeners,
   messageListeners,
   queueListeners,
   recordListeners,
