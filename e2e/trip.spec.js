@@ -120,6 +120,20 @@ test('a child who is unticked is not checked in', async ({ practice, openAs }) =
   expect(await namesInQueue(desk, doctor)).toEqual(['Ada', 'Ben', 'Cleo', 'Leo Rivera']);
 });
 
+test('the desk sees who belongs together, and checks them in with one click', async ({
+  practice,
+  openAs,
+}) => {
+  const { doctor, desk } = await setScene(practice);
+  const page = await openAs(desk, { viewport: DESK });
+  await expect(page.getByRole('link', { name: /^Mia Rivera/ })).toContainText('With Leo Rivera');
+  await snap(page, 'trip-desk');
+  await expectAccessible(page);
+  await button(page, `Check in: ${BOTH}`).last().click();
+  await expect(page.getByText(`Checked in: ${BOTH}.`)).toBeVisible();
+  expect((await namesInQueue(desk, doctor)).slice(3)).toEqual(['Mia Rivera', 'Leo Rivera']);
+});
+
 test('a grandparent follows a link with no account, until the desk withdraws it', async ({
   practice,
   openAs,

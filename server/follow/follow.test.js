@@ -109,6 +109,11 @@ test('a family that follows by a link stays the desk’s to phone', async () => 
   });
   const link = await share(desk, visit);
   await link.ok.post('/follow/wait-elsewhere', { travelMinutes: 5 });
+  assert.ok((await link.ok.get('/follow')).visits[0].queue.toldToComeIn);
+  assert.deepEqual(
+    (await desk.ok.get('/calls-to-make')).items.map(({ kind }) => kind),
+    ['come_in'],
+  );
   await act(desk, 'cancel', visit);
   assert.equal((await link.ok.get('/follow')).visits[0].status, 'cancelled');
   const { items } = await desk.ok.get('/calls-to-make');

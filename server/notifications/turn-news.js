@@ -4,6 +4,7 @@ import { HOUR } from '../../rules/calendar.js';
 import { tripOf } from '../../rules/trips.js';
 import { lateStepOf, turnsOf } from '../../rules/turns.js';
 import { hasDoctorLeft, latenessOf } from '../../rules/whereabouts.js';
+import { contactsView } from '../access/contacts.js';
 import { travelersOf } from '../appointments/trips.js';
 import { lockUsers } from '../clinics/doctors.js';
 import { loadDay } from '../queue/day.js';
@@ -73,7 +74,10 @@ export async function tellToComeIn(context, trx, { appointments }) {
     const news = aboutAppointment(row);
     const to = news.to.filter(id => !told.has(id));
     for (const id of to) told.add(id);
-    if (to.length > 0) await notify(context, trx, { kind: 'come_in', ...news, to, expiresAt });
+    if (to.length === 0) continue;
+    // A family with no account may follow a link, but nothing reaches that page once it is closed.
+    const deskClinicId = contactsView(row).familyOnApp ? null : row.clinicId;
+    await notify(context, trx, { kind: 'come_in', ...news, to, expiresAt, deskClinicId });
   }
 }
 

@@ -1,3 +1,4 @@
+import { msg } from '../../../rules/text.js';
 import { isCall } from '../../../rules/visit-type.js';
 import { appointmentKind, appointmentLines, peopleLines } from './appointment-facts.js';
 
@@ -54,8 +55,9 @@ export const queueKinds = {
     ...base,
     series: 'come_in',
     title: () => 'Time to come in',
-    text: ({ childName, clinicName }) =>
-      `Please set off for ${clinicName} now. It will soon be the turn of ${childName}.`,
+    text: ({ clinicName: clinic }) =>
+      msg('Please leave for {{clinic}} now. It will soon be your turn.', { clinic }),
+    say: () => msg('Please come in now. It will soon be your turn.'),
     mail: {
       ...turnMail,
       subject: () => 'Time to come in',

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import { ActionButton } from '../appointments/ActionButton';
 import { VisitPhotosButton } from '../booking/VisitPhotos';
 import { Text } from '../common';
 import { memoRow } from '../lists/memoRow';
+import { RowStepButton } from '../trips/DeskTrips';
 import { AppointmentSummary } from './AppointmentSummary';
 
 function PositionBadge({ position }) {
@@ -22,7 +22,7 @@ export const AppointmentRow = memoRow(function AppointmentRow({ position, action
         <AppointmentSummary {...summary} />
         <VisitPhotosButton appointment={summary.appointment} />
         {actions.map(action => (
-          <ActionButton key={action} appointment={summary.appointment} action={action} inList />
+          <RowStepButton key={action} appointment={summary.appointment} action={action} />
         ))}
       </View>
     </View>

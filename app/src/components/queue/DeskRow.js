@@ -6,6 +6,7 @@ import { isCall } from '../../../../rules/visit-type.js';
 import { useDeskWidth } from '../../hooks/useDeskWidth';
 import { STRANDED_DISPLAY, TYPE_DISPLAY } from '../../utils/appointmentDisplay';
 import { Icon, Text, Touchable } from '../common';
+import { useSiblingsText } from '../trips/DeskTrips';
 
 // With a mouse, a row's tools lie over its end and show only while it is pointed at or has the focus.
 const ON_HOVER =
@@ -39,11 +40,17 @@ export function DeskRow({
   // The tools are half of a row's cost and mostly unseen, so the rows show first.
   const hasTools = useDeferredValue(true, !isWide) && Boolean(tools) && !(isWide && goneNote);
   const { id: appointmentId, child, reason } = appointment;
+  const siblings = useSiblingsText(appointment);
   const nameAndReason = (
     <>
-      <Text variant="label" className={`shrink ${isWide && tools ? CLEAR_OF_TOOLS : ''}`}>
-        {child.fullName}
-      </Text>
+      <View className={`shrink ${isWide && tools ? CLEAR_OF_TOOLS : ''}`}>
+        <Text variant="label">{child.fullName}</Text>
+        {siblings ? (
+          <Text variant="caption" className="text-link">
+            {siblings}
+          </Text>
+        ) : null}
+      </View>
       {reason || isWide ? (
         <Text variant="quiet" numberOfLines={1} className={isWide ? 'flex-1' : ''}>
           {reason}

@@ -1,13 +1,16 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { joinsLater } from '../../../../rules/appointment-status.js';
 import { MINUTE } from '../../../../rules/calendar.js';
 import { formatHourAndMinute } from '../../../../rules/clinic-time.js';
 import { useHeldList } from '../../hooks/lists/useHeldList';
 import { useNow } from '../../hooks/useNow';
+import { t } from '../../utils/i18n';
 import { ActionButton } from '../appointments/ActionButton';
 import { Button, Text } from '../common';
 import { HeldRows } from '../lists/HeldRow';
 import { memoRow } from '../lists/memoRow';
+import { RowStepButton, useDueTogether } from '../trips/DeskTrips';
 import { DeskRow } from './DeskRow';
 
 const SHOWN_WHEN_FOLDED = 3;
@@ -21,16 +24,24 @@ function nextFew(rows, now) {
 }
 
 const ExpectedRow = memoRow(function ExpectedRow({ appointment, note, goneNote }) {
+  const isCheckedIn = joinsLater(appointment);
+  // Where the row's button is for the whole trip, its tool is for this child alone.
+  const isWithSiblings = Boolean(useDueTogether(appointment, 'check-in'));
+  const tool = isCheckedIn ? 'undo-check-in' : isWithSiblings && 'check-in';
   return (
     <DeskRow
-      {...{ appointment, note, goneNote }}
+      {...{ appointment, goneNote }}
+      note={isCheckedIn ? t('Checked in') : note}
+      tools={tool && <ActionButton appointment={appointment} action={tool} inList iconOnly />}
       left={
         <Text variant="caption" className="min-w-9 text-right">
           {formatHourAndMinute(appointment.startsAt, appointment.clinic.timezone)}
         </Text>
       }
       isNoteUrgent
-      action={<ActionButton appointment={appointment} action="check-in" inList iconOnly />}
+      action={
+        isCheckedIn ? null : <RowStepButton appointment={appointment} action="check-in" iconOnly />
+      }
     />
   );
 });

@@ -4,6 +4,7 @@ import { ActionButton } from '../appointments/ActionButton';
 import { IconButton, Text } from '../common';
 import { HeldRow } from '../lists/HeldRow';
 import { memoRow } from '../lists/memoRow';
+import { RowStepButton } from '../trips/DeskTrips';
 import { minutesSince } from './AppointmentSummary';
 import { DeskRow } from './DeskRow';
 import { Grip } from './Grip';
@@ -34,9 +35,7 @@ const WaitingRow = memoRow(function WaitingRow({ entry, goneNote, onUp, onSkip }
       {tool('arrow-downward', `Skip: ${name}`, onSkip)}
     </>
   );
-  const arrive = entry.away && (
-    <ActionButton appointment={appointment} action="arrive" inList iconOnly />
-  );
+  const arrive = entry.away && <RowStepButton appointment={appointment} action="arrive" iconOnly />;
   return (
     <DeskRow
       {...{ appointment, tools, goneNote }}

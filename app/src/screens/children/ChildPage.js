@@ -14,7 +14,7 @@ export default function ChildPage({ route }) {
       <QueryState query={query}>
         {() => (
           <>
-            <ChildCard childId={childId} withCareFacts />
+            <ChildCard childId={childId} withCareFacts hidesName />
             <QuickActions childId={childId} />
             <NextAppointment childId={childId} />
             <RecentRecords childId={childId} />

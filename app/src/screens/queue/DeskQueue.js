@@ -8,6 +8,7 @@ import { DoctorColumns } from '../../components/queue/DoctorColumns';
 import { formatQueueDay } from '../../components/queue/formatQueueDay';
 import { QueueSearchResults } from '../../components/queue/QueueSearchResults';
 import { UnfinishedAppointments } from '../../components/queue/UnfinishedAppointments';
+import { DeskTrips } from '../../components/trips/DeskTrips';
 import { useDesk } from '../../hooks/queue/useQueues';
 import { useSearchKey } from '../../hooks/useSearchKey';
 
@@ -52,7 +53,11 @@ export default function DeskQueue({ navigation }) {
         empty={
           <EmptyState icon="badge" message="This clinic has no doctors yet. An admin adds them." />
         }>
-        {() => <Day desk={desk} openBook={openBook} />}
+        {() => (
+          <DeskTrips queues={desk.items}>
+            <Day desk={desk} openBook={openBook} />
+          </DeskTrips>
+        )}
       </QueryState>
     </Screen>
   );
