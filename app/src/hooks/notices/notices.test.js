@@ -265,14 +265,17 @@ test('a toast goes when its notice is outdated', async () => {
   expect(screen.queryByText(`${title}. Read it.`)).toBeNull();
 });
 
-test('Home shows two notices, and one on the day of a visit', async () => {
+test('Home shows two notices, and on the day of a visit only a change of plan', async () => {
   const app = await start();
   const records = [ready(), ready()].map(notice => ({ ...notice, kind: 'record', title: 'News' }));
   await app.change('notices', records);
   expect(screen.getAllByText('News')).toHaveLength(2);
   await app.change('appointments', [appointmentAt(NOW + HOUR)]);
-  expect(screen.getAllByText('News')).toHaveLength(1);
-  expect(screen.getByText('Show 1 more')).toBeOnTheScreen();
+  await app.change('notices', [...records, { ...ready(), kind: 'moved', title: 'Moved' }]);
+  expect(screen.getByText('Moved')).toBeOnTheScreen();
+  expect(screen.queryByText('News')).toBeNull();
+  fireEvent.press(screen.getByText('Show 2 notices'));
+  expect(screen.getAllByText('News')).toHaveLength(2);
 });
 
 test('"Time to come in" vibrates, and Android 14 is asked once to let it be on time', async () => {
