@@ -52,7 +52,7 @@ const ROWS = {
   ],
   'staff:WhoHasAccess': ['Main guardian'],
   AcceptInvitation: ['Invitation code'],
-  Duplicates: ['Likely doubles'],
+  Duplicates: ['Possible duplicates'],
   ImportFamilies: ['one row for each child'],
   Approvals: ['Nothing waits'],
   BookAppointment: [

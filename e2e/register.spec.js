@@ -54,7 +54,7 @@ test('the desk is shown matches, and corrects, moves, merges and removes entries
   await button(page, 'Add anyway').click();
   await expect(button(page, 'Book for Liv Lindh')).toBeVisible();
 
-  await button(page, 'Merge with a double').click();
+  await button(page, 'Merge with a duplicate').click();
   await sheet(page).getByRole('searchbox').fill('bo lind');
   await row(sheet(page), 'Bo Lind').click();
   await button(page, 'Keep the other one').click();
@@ -64,13 +64,13 @@ test('the desk is shown matches, and corrects, moves, merges and removes entries
   await expect(button(page, 'Book for Liv Lind')).toBeVisible();
   await snap(page, 'desk-family');
 
-  await button(page, 'Likely doubles').click();
+  await button(page, 'Possible duplicates').click();
   await expect(button(page, 'Merge: Liv Lind')).toBeVisible();
   await snap(page, 'doubles');
   await page.getByRole('button', { name: /^Merge: / }).click();
   await expectAccessible(page);
   await button(page, 'Merge').click();
-  await expect(page.getByText('No child seems to be there twice.')).toBeVisible();
+  await expect(page.getByText('Nobody seems to be there twice.')).toBeVisible();
   expect(await childrenOf(desk, lind)).toEqual(['Liv Lind']);
 
   await button(page, 'Back').click();

@@ -154,7 +154,7 @@ export const stackScreens = [
   },
   {
     name: 'Duplicates',
-    title: 'Likely doubles',
+    title: 'Possible duplicates',
     path: 'doubles',
     roles: ['staff'],
     load: () => import('../screens/desk/Duplicates'),

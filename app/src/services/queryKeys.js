@@ -67,6 +67,7 @@ export const queryKeys = {
     uninvited: ['guardians', 'uninvited'],
     mailing: ['guardians', 'mailing'],
   },
+  comparison: childIds => ['comparison', ...childIds],
   importPreview: request => ['import-preview', request],
   invitations: [TOPICS.invitations],
   languages: ['languages'],

@@ -15,6 +15,7 @@ const DISPLAY = {
   restored: { icon: 'event-available', tone: 'good', first: true },
   handed_over: { icon: 'swap-horiz', tone: 'caution', first: true },
   unanswered: { icon: 'chat', tone: 'caution', first: true },
+  decision: { icon: 'verified-user', tone: 'note' },
   access: { icon: 'people', tone: 'caution' },
   late: { icon: 'schedule', tone: 'caution', onCard: true },
   earlier_slot: { icon: 'event-available', tone: 'note', lasting: true },

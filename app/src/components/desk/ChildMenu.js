@@ -107,7 +107,11 @@ export function ChildMenu({ child, onClose }) {
         <ListRow icon="people" title="Who has access" onPress={openAccess} />
         <ListRow icon="edit" title="Correct name or birth date" onPress={() => choose('correct')} />
         <ListRow icon="swap-horiz" title="Move to another family" onPress={() => choose('move')} />
-        <ListRow icon="call-merge" title="Merge with a double" onPress={() => choose('merge')} />
+        <ListRow
+          icon="call-merge"
+          title={t('Merge with a duplicate')}
+          onPress={() => choose('merge')}
+        />
         <ListRow
           icon="delete"
           tone="bad"

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useDebounced } from '../../hooks/useDebounced';
 import { useDeskWidth } from '../../hooks/useDeskWidth';
+import { t } from '../../utils/i18n';
 import { Avatar, Button, Columns, EmptyState, ListRow, Text } from '../common';
 import { SearchField } from '../inputs';
 import { FamilyPanel } from './FamilyPanel';
@@ -36,7 +37,7 @@ function RegisterTools() {
   const open = screen => () => navigation.navigate(screen);
   return (
     <View className="flex-row flex-wrap justify-center gap-x-4">
-      <Button variant="link" label="Likely doubles" onPress={open('Duplicates')} />
+      <Button variant="link" label={t('Possible duplicates')} onPress={open('Duplicates')} />
       <Button variant="link" label="Import families" onPress={open('ImportFamilies')} />
     </View>
   );

@@ -33,6 +33,9 @@ export function FamilyContact({ family, takesFocus, onOpen, onClose }) {
       <View className="flex-row flex-wrap items-center gap-x-4">
         <PhoneLink phone={phone} className="self-center" />
         <PhoneLink phone={secondPhone} className="self-center" />
+        {family.otherPhones.map(other => (
+          <PhoneLink key={other} phone={other} className="self-center" />
+        ))}
         <View className="min-h-11 max-w-full flex-row flex-wrap content-center items-center gap-x-2">
           <Text variant="quiet" className="shrink">
             {email ?? 'No e-mail address'}
@@ -57,7 +60,8 @@ export function FamilyContact({ family, takesFocus, onOpen, onClose }) {
         {family.children.length > 0
           ? link(keptByDesk ? 'Invite to the app' : 'Locked out?', 'invite')
           : null}
-        {link('Merge with a double', 'merge')}
+        {link(t('Merge with a duplicate'), 'merge')}
+        {link(t('Restore a child'), 'restore')}
       </View>
     </Card>
   );

@@ -11,6 +11,7 @@ import { FamilyContact } from './FamilyContact';
 import { ChildInviteSheet, FamilyInviteSheet } from './FamilyInvitations';
 import { AddChildSheet, AddressSheet, ContactSheet } from './FamilySheets';
 import { FamilyDoubleSheet } from './MergeSheets';
+import { RestoreChildSheet } from './RestoreChildSheet';
 import { WalkInSheet } from './WalkInSheet';
 
 const SHEETS = {
@@ -19,6 +20,7 @@ const SHEETS = {
   invite: FamilyInviteSheet,
   merge: FamilyDoubleSheet,
   child: AddChildSheet,
+  restore: RestoreChildSheet,
   'walk-in': WalkInSheet,
   'invite-to-child': ChildInviteSheet,
   'child-menu': ChildMenu,

@@ -4,6 +4,7 @@ import { formatLocalDate } from '../../../../rules/clinic-time.js';
 import { usePractice } from '../../hooks/account/usePractice';
 import { useInviteForm } from '../../hooks/guardians/useAccess';
 import { useHandOver } from '../../hooks/guardians/useHandOver';
+import { t } from '../../utils/i18n';
 import { Button, Notice, Sheet, Text } from '../common';
 import { ChoiceField, FormSheet, TextField } from '../inputs';
 
@@ -13,7 +14,7 @@ const SHARE_BUTTONS = {
 };
 
 function CodeSheet({ invitation, wasMailed, advice, onClose }) {
-  const { code, expiresAt, approvalId, email } = invitation;
+  const { code, expiresAt, approvalId, warnings, email } = invitation;
   const { method, share, print } = useHandOver(invitation);
   const footer = <Button label="Done" onPress={onClose} />;
   return (
@@ -34,7 +35,12 @@ function CodeSheet({ invitation, wasMailed, advice, onClose }) {
       </View>
       {wasMailed ? <Notice tone="good" message={`It is on its way to ${email}.`} /> : null}
       {approvalId ? (
-        <Notice tone="caution" message="An admin has been asked. It works once they approve." />
+        <Notice
+          tone="caution"
+          message={[t('An admin has been asked. It works once they approve.'), ...warnings].join(
+            '\n',
+          )}
+        />
       ) : null}
       <Text>
         {advice ??

@@ -4,6 +4,7 @@ import { changeChild, deleteChild } from '../../services/children';
 import { queryKeys } from '../../services/queryKeys';
 import * as register from '../../services/register';
 import { toastDoneOrAsked } from '../../utils/approvalWords';
+import { t } from '../../utils/i18n';
 import { useAction } from '../useAction';
 import { useSchemaForm } from '../useSchemaForm';
 
@@ -38,6 +39,34 @@ export const useMergeFamily = onDone =>
 
 export const useDismissDuplicates = () =>
   useRegisterChange(register.dismissDuplicates, 'They stay two children.');
+
+export const useDismissFamilies = () =>
+  useRegisterChange(register.dismissFamilies, t('They stay two families.'));
+
+export const useUndoDismissal = () =>
+  useAction(register.undoDismissal, {
+    invalidates: [queryKeys.comparison([]), queryKeys.guardians.duplicates],
+  });
+
+export const useRestoreChild = onDone =>
+  useRegisterChange(register.restoreChild, t('The child is restored.'), onDone);
+
+export const useRestorableSearch = onSuccess =>
+  useSchemaForm({
+    schema: childToMatch,
+    defaultValues: { fullName: '', dateOfBirth: '' },
+    send: register.findRestorable,
+    onSuccess,
+  });
+
+// It is read anew each time that it is shown, since a merge is decided on it.
+export const useComparison = childIds =>
+  useQuery({
+    queryKey: queryKeys.comparison(childIds),
+    queryFn: () => register.compareChildren(childIds),
+    gcTime: 0,
+    meta: { persist: false },
+  });
 
 export const useDuplicates = () =>
   useQuery({

@@ -5,6 +5,7 @@ import { useSession } from '../../context/SessionContext';
 import { forgetCopies, forgetUnsent } from '../../services/forgetChild';
 import { unsent } from '../../services/messages/unsent';
 import { useChildren } from '../children/useChildren';
+import { useMergedDrafts } from '../messages/useMergedDrafts';
 
 // As one string, so that typing a draft changes nothing here.
 function childrenWrittenAbout({ entries, drafts }) {
@@ -23,6 +24,7 @@ export function useLostChildren() {
   const { data, dataUpdatedAt } = useChildren(undefined, { enabled: user.role === 'guardian' });
   const writtenAbout = useStore(unsent, childrenWrittenAbout);
   const listedBefore = useRef([]);
+  useMergedDrafts(data);
 
   useEffect(() => {
     if (!data) return;

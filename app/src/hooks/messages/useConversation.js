@@ -4,6 +4,7 @@ import { fetchConversation, openThread } from '../../services/messages/conversat
 import { queryKeys } from '../../services/queryKeys';
 import { isGoneOrForbidden } from '../../utils/errors';
 import { useRecipients } from './useInbox';
+import { useMergedDrafts } from './useMergedDrafts';
 
 function knownThreads(queryClient) {
   return queryClient
@@ -25,6 +26,7 @@ export function useConversation({ conversationId, ...pair }) {
     queryFn: () => (conversationId ? fetchConversation(conversationId) : openThread(pair)),
     enabled,
   });
+  useMergedDrafts([query.data?.child]);
   if (!enabled || isGoneOrForbidden(query.error)) return { ...query, data: undefined };
   return { ...query, data: query.data ?? [...knownThreads(queryClient), ...recipients].find(isIt) };
 }

@@ -1,5 +1,6 @@
 import { threadKey } from '../../../../rules/messages.js';
 import { useInbox, useRecipients } from './useInbox';
+import { useMergedDrafts } from './useMergedDrafts';
 import { useDrafts, useUnsent } from './useUnsent';
 
 // The inbox merged with this device's drafts and unsent messages. Empty threads are left out, and
@@ -10,6 +11,7 @@ export function useThreadList(filters) {
   const recipients = useRecipients().data ?? [];
   const entries = useUnsent();
   const drafts = useDrafts();
+  useMergedDrafts(inbox.data?.map(thread => thread.child));
   if (!inbox.data) return inbox;
 
   const threads = new Map();

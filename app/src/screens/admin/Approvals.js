@@ -6,12 +6,15 @@ import { HeldPagedList } from '../../components/lists/HeldPagedList';
 import { useApprovals, useApprove, useDecline } from '../../hooks/admin/useApprovals';
 
 function RequestCard({ request, approve }) {
-  const { id, summary, requestedByName, createdAt } = request;
+  const { id, summary, warnings, requestedByName, createdAt } = request;
+  const [headline, ...effects] = request.lines;
   const decline = useDecline();
   const refusal = approve.result?.refused.find(refused => refused.id === id);
   return (
     <Card>
-      <Text variant="strong">{summary}</Text>
+      <Text variant="strong">{headline}</Text>
+      {effects.length > 0 ? <Text>{effects.join('\n')}</Text> : null}
+      {warnings.length > 0 ? <Notice tone="caution" message={warnings.join('\n')} /> : null}
       {refusal ? <Notice tone="bad" message={refusal.message} /> : null}
       <View className="flex-row flex-wrap items-center gap-2">
         <Text variant="quiet" className="shrink grow basis-48">

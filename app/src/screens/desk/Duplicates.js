@@ -1,51 +1,104 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button, Card, EmptyState, QueryState, Screen, Text } from '../../components/common';
-import { ChildEntry } from '../../components/desk/RegisterEntries';
-import { MergeChildrenSheet } from '../../components/desk/MergeSheets';
-import { useDismissDuplicates, useDuplicates } from '../../hooks/desk/useRegister';
+import { ChildComparison } from '../../components/desk/ChildComparison';
+import { MergeChildrenSheet, MergeFamiliesSheet } from '../../components/desk/MergeSheets';
+import { FamilyEntry } from '../../components/desk/RegisterEntries';
+import { RemovedGuardians } from '../../components/guardians/RemovedGuardians';
+import {
+  useDismissDuplicates,
+  useDismissFamilies,
+  useDuplicates,
+} from '../../hooks/desk/useRegister';
+import { t } from '../../utils/i18n';
 
-function Pair({ pair, onMerge }) {
-  const dismiss = useDismissDuplicates();
+const idsOf = pair => pair.map(({ id }) => id);
+
+function PairCard({ pair, dismiss, dismissLabel, onMerge, children }) {
   const name = pair[0].fullName;
   return (
     <Card>
-      <View className="flex-row flex-wrap gap-2">
-        {pair.map(child => (
-          <ChildEntry key={child.id} child={child} className="shrink grow basis-64" />
-        ))}
-      </View>
+      {children}
       <View className="flex-row flex-wrap justify-end gap-2">
         <Button
           variant="link"
-          label="Two children"
-          aria-label={`Two children: ${name}`}
+          label={dismissLabel}
+          aria-label={`${dismissLabel}: ${name}`}
           busy={dismiss.busy}
-          onPress={() => dismiss.run(pair.map(({ id }) => id))}
+          onPress={() => dismiss.run(idsOf(pair))}
         />
-        <Button pill label="Merge" aria-label={`Merge: ${name}`} onPress={onMerge} />
+        <Button
+          pill
+          label={t('Merge')}
+          aria-label={t('Merge: {{name}}', { name })}
+          onPress={() => onMerge(pair)}
+        />
       </View>
     </Card>
   );
 }
 
-export default function Duplicates() {
-  const [merging, setMerging] = useState(null);
+function ChildPair({ item: { children: pair, differs, removed }, onMerge }) {
   return (
-    <Screen title="Likely doubles" subtitle="Children who may be in the register twice">
-      <QueryState
-        query={useDuplicates()}
-        empty={<EmptyState icon="done-all" message="No child seems to be there twice." />}>
-        {({ items, hasMore }) => (
+    <PairCard
+      {...{ pair, onMerge }}
+      dismiss={useDismissDuplicates()}
+      dismissLabel={t('Two children')}>
+      <ChildComparison {...{ pair, differs }} />
+      <RemovedGuardians removed={removed} />
+    </PairCard>
+  );
+}
+
+function FamilyPair({ pair, onMerge }) {
+  return (
+    <PairCard
+      {...{ pair, onMerge }}
+      dismiss={useDismissFamilies()}
+      dismissLabel={t('Two families')}>
+      <View className="flex-row flex-wrap gap-2">
+        {pair.map(family => (
+          <FamilyEntry key={family.id} family={family} className="shrink grow basis-64" />
+        ))}
+      </View>
+    </PairCard>
+  );
+}
+
+export default function Duplicates() {
+  const [childPair, setChildPair] = useState(null);
+  const [familyPair, setFamilyPair] = useState(null);
+  return (
+    <Screen title={t('Possible duplicates')}>
+      <QueryState query={useDuplicates()}>
+        {({ items, families, hasMore }) => (
           <>
-            {items.map(({ children: pair }) => (
-              <Pair key={pair[0].id + pair[1].id} pair={pair} onMerge={() => setMerging(pair)} />
+            {items.length + families.length === 0 ? (
+              <EmptyState icon="done-all" message={t('Nobody seems to be there twice.')} />
+            ) : null}
+            {items.map(item => (
+              <ChildPair key={idsOf(item.children).join()} item={item} onMerge={setChildPair} />
             ))}
-            {hasMore ? <Text variant="quiet">More will show as you settle these.</Text> : null}
+            {families.length > 0 ? (
+              <Text variant="heading" className="px-1 pt-1">
+                {t('Families with the same name and phone')}
+              </Text>
+            ) : null}
+            {families.map(pair => (
+              <FamilyPair key={idsOf(pair).join()} pair={pair} onMerge={setFamilyPair} />
+            ))}
+            {hasMore ? (
+              <Text variant="quiet">{t('More will show as you settle these.')}</Text>
+            ) : null}
           </>
         )}
       </QueryState>
-      {merging ? <MergeChildrenSheet pair={merging} onClose={() => setMerging(null)} /> : null}
+      {childPair ? (
+        <MergeChildrenSheet pair={childPair} onClose={() => setChildPair(null)} />
+      ) : null}
+      {familyPair ? (
+        <MergeFamiliesSheet pair={familyPair} onClose={() => setFamilyPair(null)} />
+      ) : null}
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { usableData } from '../../components/common/QueryState';
 import { GuardianCard } from '../../components/guardians/GuardianCard';
 import { InviteSheet } from '../../components/guardians/InviteSheet';
 import { OpenInvitations } from '../../components/guardians/OpenInvitations';
+import { RemovedGuardians } from '../../components/guardians/RemovedGuardians';
 import { RemoveGuardianButton } from '../../components/guardians/RemoveGuardianButton';
 import { useSession } from '../../context/SessionContext';
 import { useChild, useChildren } from '../../hooks/children/useChildren';
@@ -49,8 +50,9 @@ export default function WhoHasAccess({ route }) {
   return (
     <Screen title="Who has access" subtitle={child?.fullName} footer={manages && inviteButton}>
       <QueryState query={access}>
-        {({ items, invitations }) => (
+        {({ items, invitations, removed }) => (
           <>
+            <RemovedGuardians removed={removed} />
             {items.length === 0 ? (
               <Notice message="Nobody yet. The family has to accept an invitation first." />
             ) : null}

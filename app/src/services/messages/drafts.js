@@ -53,3 +53,11 @@ export function discardDraft(store, thread) {
   saveDraft(store, thread, '');
   removeDraftFiles(store, thread, draftOf(thread).files);
 }
+
+// What `into` already holds stays, and comes first.
+export function moveDraft(store, from, into) {
+  const [moved, kept] = [draftOf(from), draftOf(into)];
+  const text = [kept.text, moved.text].filter(Boolean).join('\n');
+  changeDraft(store, into, { text, files: [...kept.files, ...moved.files] });
+  changeDraft(store, from, EMPTY_DRAFT);
+}
