@@ -26,13 +26,16 @@ export const changeAccess = (context, work) =>
     return work(trx);
   });
 
-// The children and families that `details` name, and every child of those families.
+// The children and families that `details` name, and every child whom those families have or are
+// invited to.
 async function scopeOf(db, details) {
   const named = (...names) => names.flatMap(name => details[name] ?? []);
   const guardianIds = named('guardianId', 'guardianIds', 'intoGuardianId');
   const { rows } = await sql`
     select unnest(${registeredChildIdsOf(sql.ref('family.id'))}) as id
-    from unnest(${guardianIds}::uuid[]) family (id)`.execute(db);
+    from unnest(${guardianIds}::uuid[]) family (id)
+    union select unnest(child_ids) from invitations
+    where invitee_id = any(${guardianIds}) and ended_at is null`.execute(db);
   const childIds = [...named('childId', 'childIds', 'intoChildId'), ...rows.map(({ id }) => id)];
   return { childIds, guardianIds };
 }
@@ -110,16 +113,13 @@ const linksAmong = ways => [
   ).values(),
 ];
 
-async function recordGain(
-  trx,
-  actor,
-  { chartId: childId, person: guardian, link, hasGuardianOnApp },
-) {
+async function recordGain(trx, actor, way) {
+  const { chartId: childId, person: guardian, link } = way;
   const detail = { addedBy: link.addedBy, approvedBy: link.approvedBy };
   await audit(trx, actor, 'guardian.added', { childId, subjectId: guardian.id, detail });
   // An import adds thousands of parents to children who have nobody to tell.
-  if (hasGuardianOnApp)
-    await trx.publish('access.changed', { actor, change: 'added', childId, guardian });
+  if (!way.hasGuardianOnApp) return;
+  await trx.publish('access.changed', { actor, change: 'added', childId, guardian });
 }
 
 async function recordLoss(trx, actor, change, way, grant) {

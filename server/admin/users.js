@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { APPOINTMENT_TYPES } from '../../rules/schemas/common.js';
 import { msg } from '../../rules/text.js';
 import { audit } from '../access/audit.js';
+import { isAccount, usesApp } from '../access/families.js';
 import { clearAuthenticator } from '../accounts/authenticator.js';
 import { idOfNewRow } from '../database/ids.js';
 import { findUser, insertUser, updateUser } from '../users/users.js';
@@ -134,7 +135,7 @@ export async function changeUser(context, actor, userId, { password, ...fields }
   const passwordHash = password && (await passwords.hash(password));
   const user = await context.transaction(async trx => {
     const before = await lockBoth(trx, actor, userId);
-    if (!before || before.keptByDesk) throw notFound('account');
+    if (!before || !usesApp(before)) throw notFound('account');
     const post = await roleColumns(trx, { ...before, ...fields });
     const changesPost = post.role !== before.role || post.clinicId !== before.clinicId;
     const losesAccess = changesPost || fields.active === false;
@@ -170,7 +171,7 @@ export async function changeUser(context, actor, userId, { password, ...fields }
 export const clearColleaguesAuthenticator = (context, actor, userId) =>
   context.transaction(async trx => {
     const user = await lockBoth(trx, actor, userId);
-    if (!user || user.keptByDesk) throw notFound('account');
+    if (!user || !usesApp(user)) throw notFound('account');
     if (user.id === actor.id) {
       throw new Refusal('forbidden', msg('Remove your own authenticator app in Settings.'));
     }
@@ -184,6 +185,6 @@ export const listUsers = (db, email) =>
     .selectAll()
     .where(eb => (email ? eb('email', '=', email) : eb('role', '<>', sql.lit('guardian'))))
     .where('deletedAt', 'is', null)
-    .where(sql`not kept_by_desk`)
+    .where(isAccount())
     .orderBy('searchName')
     .execute();

@@ -44,10 +44,14 @@ test("2.0.0's removals are remembered through its merges, and its requests can s
       'As 2.0.0 put it.',
     ],
   );
+  const access = () => desk.ok.get(`/children/${child}/guardians`);
+  assert.equal((await access()).invitations[0].kind, 'guardian');
   await approve({ approvalId: request });
   await admin.ok.delete(`/approvals/${stale}`);
-  const access = await desk.ok.get(`/children/${child}/guardians`);
-  assert.deepEqual([access.items.length, access.invitations[0].kind], [1, 'guardian']);
+  assert.deepEqual(
+    (await access()).items.map(({ id }) => id),
+    [mother],
+  );
   assertRefused(
     await desk.post(`/children/${child}/move`, { intoGuardianId: heir }),
     409,

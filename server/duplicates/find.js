@@ -15,19 +15,18 @@ const MAX_PAIRS = 100;
 const MAX_MATCHES = 10;
 
 // The ids of the latest pairs of `children` and of `families`, the earlier entry first.
-export const findPossibleDuplicates = context =>
-  context.transaction(async trx => {
-    await compareChangedEntries(trx);
-    const found = { hasMore: false };
-    for (const kind of ['children', 'families']) {
-      const { rows } = await sql`
+export async function findPossibleDuplicates(context) {
+  await compareChangedEntries(context);
+  const found = { hasMore: false };
+  for (const kind of ['children', 'families']) {
+    const { rows } = await sql`
         select id, other_id from possible_duplicates where kind = ${kind} and not is_dismissed
-        order by since desc limit ${sql.lit(MAX_PAIRS + 1)}`.execute(trx);
-      found[kind] = rows.slice(0, MAX_PAIRS).map(({ id, otherId }) => [id, otherId]);
-      found.hasMore ||= rows.length > MAX_PAIRS;
-    }
-    return found;
-  });
+        order by since desc limit ${sql.lit(MAX_PAIRS + 1)}`.execute(context.db);
+    found[kind] = rows.slice(0, MAX_PAIRS).map(({ id, otherId }) => [id, otherId]);
+    found.hasMore ||= rows.length > MAX_PAIRS;
+  }
+  return found;
+}
 
 const isPair = ids => sql`id = any(${ids}) and other_id = any(${ids})`;
 

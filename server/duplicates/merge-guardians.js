@@ -4,11 +4,15 @@ import { looksLikeOneGuardian } from '../../rules/likeness.js';
 import { isAccount, usesApp } from '../access/families.js';
 import { addGuardianships, guardiansOfChild } from '../access/guardians.js';
 import { isRemovalOf, removalsFrom } from '../access/removals.js';
-import { dropLink, settleMainGuardian, unlinkGuardian } from '../invitations/guardianships.js';
+import {
+  dropLink,
+  handOverChildren,
+  settleMainGuardian,
+  unlinkGuardian,
+} from '../invitations/guardianships.js';
 import { inviteFamilyToChild } from '../invitations/issue.js';
 import { childrenOffered, endInvitations, namesAnyOf } from '../invitations/store.js';
 import { findUser } from '../users/users.js';
-import { joinFamilies } from './merge-families.js';
 
 async function dropRemoved(trx, actor, { from, into }) {
   await sql`
@@ -31,11 +35,10 @@ async function dropListedTwice(trx, actor, child, grant) {
     (a, b) => rank(a) - rank(b),
   )) {
     const twin = !usesApp(guardian) && kept.find(other => looksLikeOneGuardian(guardian, other));
-    const details = { guardianId: guardian.id, intoGuardianId: twin?.id };
+    const children = await childrenOffered(trx, { guardianId: guardian.id });
     if (!twin) kept.push(guardian);
-    else if ((await childrenOffered(trx, details)).length > 1)
-      await dropLink(trx, child.id, guardian.id);
-    else await joinFamilies(trx, actor, details, grant);
+    else if (children.length > 1) await dropLink(trx, child.id, guardian.id);
+    else await handOverChildren(trx, actor, guardian, await findUser(trx, twin.id), grant);
   }
 }
 

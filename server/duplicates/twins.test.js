@@ -5,6 +5,7 @@ import { DAY } from '../../rules/calendar.js';
 import { assertRefused } from '../testing/client.js';
 import { addStaff } from '../testing/guardians.js';
 import { startPractice } from '../testing/practice.js';
+import { wholeThread, write } from '../testing/threads.js';
 
 const practice = await startPractice();
 after(practice.stop);
@@ -148,6 +149,22 @@ test('a mother who was entered twice is listed once, and gains no other child by
     assert.deepEqual([children.length, secondPhone], [1, hasSibling ? null : '+16465550172']);
     assert.equal((await mother.ok.get('/notices')).items.length, 1);
   }
+});
+
+test('what was written offline about the merged entry arrives in the joined thread', async () => {
+  const [from, into, parent] = await twoEntries();
+  const threadOf = ({ id }) =>
+    parent.ok.post('/conversations', { childId: id, clinicId: desk.clinicId });
+  const [joined, kept] = [await threadOf(from), await threadOf(into)];
+  await merge(from, into);
+  await write(parent, joined, 'Written on the train');
+  assert.deepEqual(
+    (await wholeThread(parent, kept)).map(({ body }) => body),
+    ['Written on the train'],
+  );
+  const { id, child } = await threadOf(from);
+  assert.deepEqual([id, child.formerIds], [kept.id, [from.id]]);
+  assert.deepEqual((await parent.ok.get('/children')).items[0].formerIds, [from.id]);
 });
 
 test('a merge of families keeps every phone number, and fills in what is missing', async () => {

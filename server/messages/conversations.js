@@ -90,8 +90,11 @@ export async function findOrStartThread(trx, actor, pair) {
 }
 
 // Gives the one conversation of a child with a doctor or with a desk, and starts it if need be.
-export const openConversation = (context, actor, { childId, doctorId, clinicId }) =>
+export const openConversation = (context, actor, { childId: givenId, doctorId, clinicId }) =>
   context.transaction(async trx => {
+    // An app that was offline may name an entry that has since been merged into another.
+    const { rows } = await sql`select merged_into from children where id = ${givenId}`.execute(trx);
+    const childId = rows[0]?.mergedInto ?? givenId;
     const pair = { childId, doctorId, clinicId };
     // A doctor has no contact with a stranger's child, so cannot gain any by starting a thread.
     const child = await requireChild(trx, actor, childId, 'contact', { lock: true });

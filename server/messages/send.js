@@ -65,9 +65,20 @@ const isRepeatOf = (message, draft) =>
   message.body === (draft.body ?? '') &&
   message.attachmentKey === (draft.attachmentKey ?? null);
 
+// A message written offline may name a thread that a merge has since joined to another.
+const requireThreadOrHeir = (db, actor, conversationId) =>
+  requireThread(db, actor, conversationId).catch(async error => {
+    if (error.code !== 'not_found') throw error;
+    const { rows } = await sql`
+      select id from conversations where former_ids @> array[${conversationId}::uuid]`.execute(db);
+    if (rows.length === 0) throw error;
+    return requireThread(db, actor, rows[0].id);
+  });
+
 // Gives the stored message, and whether this call stored it and told both sides.
-export async function sendMessage({ db, transaction }, actor, draft) {
-  const thread = await requireThread(db, actor, draft.conversationId);
+export async function sendMessage({ db, transaction }, actor, written) {
+  const thread = await requireThreadOrHeir(db, actor, written.conversationId);
+  const draft = { ...written, conversationId: thread.id };
   const message =
     thread.open &&
     (await transaction(trx => store(trx, actor, thread, draft)).catch(unlessRepeated));

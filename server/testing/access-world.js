@@ -32,10 +32,11 @@ export const SECRETS = {
     text: '+12125550178',
     seenBy: ['secondGuardian', 'doctor', 'cover', ...DESKS],
   },
+  // A request to an admin gives the address of each guardian who would gain or lose the child.
   address: { text: '@main.example', seenBy: ['mainGuardian', 'doctor', ...DESKS, 'admin'] },
   secondGuardiansAddress: {
     text: '@second.example',
-    seenBy: ['secondGuardian', 'doctor', ...DESKS],
+    seenBy: ['secondGuardian', 'doctor', ...DESKS, 'admin'],
   },
   homeAddress: { text: '9 Larkspur Lane', seenBy: ['mainGuardian', 'doctor', ...DESKS] },
   pharmacy: { text: 'Juniper Drugs', seenBy: ['mainGuardian', 'doctor', ...DESKS] },

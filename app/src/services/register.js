@@ -7,7 +7,8 @@ export const findFamiliesLike = async fields =>
 export const findChildrenLike = async fields =>
   (await api.post('/duplicates/children', fields)).items;
 
-export const fetchDuplicates = () => api.get('/duplicates');
+// The first call after a large import compares every new entry, which takes a while.
+export const fetchDuplicates = () => api.get('/duplicates', {}, { timeout: 0 });
 
 export const dismissDuplicates = childIds => api.post('/duplicates/dismiss', { childIds });
 

@@ -9,7 +9,7 @@ import { t } from '../../utils/i18n';
 import { Button, Notice, QueryState, Sheet, Text } from '../common';
 import { RemovedGuardians } from '../guardians/RemovedGuardians';
 import { ChildComparison } from './ChildComparison';
-import { ChildEntry, FamilyEntry } from './RegisterEntries';
+import { FamilyEntry } from './RegisterEntries';
 import { FamilyPicker } from './RegisterPickers';
 
 const SwapButton = ({ onPress }) => (
