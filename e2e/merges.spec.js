@@ -49,7 +49,7 @@ test("a merge shows the desk and the admin a removed father, and keeps the mothe
   await tab(page, 'Queue').click();
   await expect(button(page, 'Dismiss: An admin approved your request')).toBeVisible();
   await snap(page, 'desk-decision');
-  await expect(phone.getByText(/Mya/).first()).toBeVisible();
+  await expect(phone.getByText('About Mya Rivera')).toBeVisible();
   await expect(phone.getByRole('textbox')).toHaveValue('She still has a cough');
   expect((await father.ok.get('/children')).items).toEqual([]);
 });

@@ -134,7 +134,9 @@ async function recordLoss(trx, actor, change, way, grant) {
   if (isShutOut) await rememberRemoval(trx, childId, guardian);
   const what = isOwnAct ? 'left' : 'removed';
   await audit(trx, actor, `guardian.${what}`, { childId, subjectId: guardian.id, detail: grant });
-  const isNews = hadAccount || !hasNamesake(change, way);
+  // The other guardians hear neither of an old removal again, nor of a second entry of one of them.
+  const wasOut = change.removals.some(one => one.childId === childId && isRemovalOf(one, guardian));
+  const isNews = !wasOut && (hadAccount || !hasNamesake(change, way));
   await trx.publish('access.changed', { actor, change: what, childId, guardian, isNews });
 }
 
