@@ -66,10 +66,10 @@ async function app(report, words) {
   return { passed, results };
 }
 
-// Made once in a run, however many suites need it.
+// Made once in a run, however many suites need it. The slow compression is left to the package's check.
 let building;
 async function build(prefix = []) {
-  const [command, ...args] = [...prefix, 'npm', 'run', 'build'];
+  const [command, ...args] = [...prefix, 'npm', 'run', 'build', '--', '--quick'];
   building ??= run(command, args);
   return { passed: await building, results: [] };
 }
