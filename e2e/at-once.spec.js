@@ -89,7 +89,7 @@ test('a row takes no press just after it has moved, and the focus follows its ch
   const long = 'Maximiliana Wolfeschlegelsteinhausen';
   const { doctor, desk } = await morning(practice, [long]);
   const ben = await bookedFamily(practice, doctor, 60, { name: BEN });
-  await bookedFamily(practice, doctor, 45, { name: CLEO });
+  await bookedFamily(practice, doctor, 40, { name: CLEO });
   const fetches = [];
   const page = await openAs(desk, {
     viewport: DESK,
@@ -163,7 +163,10 @@ test('after a lost reply the desk is told what is true, and Skip never acts twic
   // With no socket, only looking again can show what happened.
   const page = await openAs(desk, {
     viewport: DESK,
-    before: page => page.routeWebSocket('**/ws', () => {}),
+    async before(page) {
+      await page.clock.setSystemTime(MID_MORNING);
+      await page.routeWebSocket('**/ws', () => {});
+    },
   });
   await loseNextReply(page, '**/check-in');
   await button(page, `Check in: ${CLEO}`).click();
@@ -200,6 +203,8 @@ test('a hand-over ends a live call, and the family goes on with the new doctor',
 
   await button(desk, `Hand over all visits: ${doctor.fullName}`).click();
   await button(desk, 'Hand over').click();
+  await expect(first.getByText('The front desk gave this visit to another doctor.')).toBeVisible();
+  await expect(button(first, 'Call next')).toBeVisible();
   for (const page of [parent, first]) await expect.poll(() => devicesInUse(page)).toEqual([]);
   await expect(parent.getByText(colleague.fullName).filter({ visible: true }).last()).toBeVisible();
   await snap(parent, 'handed-over-parent');

@@ -13,7 +13,7 @@ import {
   outcomeUnknown,
   perhapsSaved,
 } from '../services/lostReply';
-import { refetch } from '../services/queryCache';
+import { refetch, whenIdle } from '../services/queryCache';
 import { socket } from '../services/socket';
 import { t } from '../utils/i18n';
 import { noteOwnChange } from '../utils/ownChanges';
@@ -89,7 +89,9 @@ export function useAction(perform, options = {}) {
     onSettled(_result, error) {
       const isPushed = !error && socket.status() === 'ready';
       noteOwnChange();
-      fetchAgain(isPushed ? invalidates : [...invalidates, ...pushed]).then(noteOwnChange);
+      fetchAgain(isPushed ? invalidates : [...invalidates, ...pushed])
+        .then(() => whenIdle(queryClient))
+        .then(noteOwnChange);
     },
   });
 

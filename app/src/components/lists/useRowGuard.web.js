@@ -46,7 +46,8 @@ function noteFocus({ target }) {
 // When the focused button goes, the focus goes to its row, or else to the nearest. It never goes to
 // another button, which a second Enter would press.
 function keepFocus(rows) {
-  if (!focused || (focused.target.isConnected && !focused.target.disabled)) return;
+  if (!focused) return;
+  if (focused.target.isConnected && !focused.target.disabled) return noteFocus(focused);
   const { id, screen, offset } = focused;
   const distanceTo = row =>
     row.dataset.row === id ? -1 : Math.hypot(...offsetOf(row).map((at, axis) => at - offset[axis]));

@@ -9,14 +9,15 @@ import { useAction } from '../useAction';
 // When a status change opens a call room, this takes the doctor to the call.
 function useStatusMutation(perform, findResult, onDone, onError) {
   const openCall = useOpenCall();
-  const isDoctor = useSession().user.role === 'doctor';
+  const { role } = useSession().user;
+  const keys = [queryKeys.appointments.all, queryKeys.queue.all];
   return useAction(perform, {
-    invalidates: [queryKeys.appointments.all],
-    pushed: [queryKeys.queue.all],
+    // On a family's weak signal, the socket may have died unnoticed.
+    ...(role === 'guardian' ? { invalidates: keys } : { pushed: keys }),
     findResult,
     onError,
     onSuccess(appointment, fields) {
-      if (appointment.roomOpen && isDoctor) openCall(appointment.id);
+      if (appointment.roomOpen && role === 'doctor') openCall(appointment.id);
       onDone?.(appointment, fields);
     },
   });

@@ -14,6 +14,7 @@ import { useHasNoteDraft } from '../../hooks/records/useNoteDraft';
 import { useDeskWidth } from '../../hooks/useDeskWidth';
 import { useParamState } from '../../hooks/useParamState';
 import { useStableCallback } from '../../hooks/useStableCallback';
+import { t } from '../../utils/i18n';
 import { toast } from '../../utils/toast';
 
 const NOT_OPEN_YET = 'This call is not open. It opens when the doctor starts the consult.';
@@ -38,6 +39,8 @@ function AppointmentCall({ appointmentId, navigation }) {
   const [attempt, rejoin] = useReducer(nextAttempt, { count: 0 });
   const focused = useIsFocused();
   const isOpen = Boolean(appointment?.roomOpen);
+  // A doctor loses access to a visit only when it goes to a colleague.
+  const isHandedOver = useSession().user.role === 'doctor' && query.error?.status === 403;
   const wasOpen = useRef(false);
 
   const isDoctor = useSession().user.role === 'doctor';
@@ -58,9 +61,14 @@ function AppointmentCall({ appointmentId, navigation }) {
   useEffect(() => {
     if (isOpen) wasOpen.current = true;
     if (isOpen || !wasOpen.current || !focused) return;
+    if (isHandedOver) {
+      toast(t('The front desk gave this visit to another doctor.'), { tone: 'note' });
+      navigation.popToTop();
+      return;
+    }
     toast('The call has ended.', { tone: 'note' });
     end();
-  }, [isOpen, focused, end]);
+  }, [isOpen, isHandedOver, focused, end, navigation]);
 
   const message = () => openConversation(appointment);
   if (isOpen) {
