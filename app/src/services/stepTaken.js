@@ -1,4 +1,4 @@
-import { OPEN_STATUSES, QUEUED_STATUSES } from '../../../rules/appointment-status.js';
+import { joinsLater, OPEN_STATUSES, QUEUED_STATUSES } from '../../../rules/appointment-status.js';
 import { fetchAppointment } from './appointments';
 
 const hasStatus =
@@ -6,14 +6,15 @@ const hasStatus =
   ({ status }) =>
     statuses.includes(status);
 
-const hasCome = hasStatus(...QUEUED_STATUSES, 'completed');
+const isCheckedIn = appointment =>
+  joinsLater(appointment) || hasStatus(...QUEUED_STATUSES, 'completed')(appointment);
 
 // How a visit looks once each step has been taken, even if a colleague has since taken the next.
 const SHOWS_STEP = {
-  'check-in': hasCome,
-  'undo-check-in': hasStatus('booked', 'cancelled'),
+  'check-in': isCheckedIn,
+  'undo-check-in': appointment => !isCheckedIn(appointment),
   'wait-elsewhere': ({ queue }, fields) => queue?.travelMinutes === fields.travelMinutes,
-  arrive: appointment => hasCome(appointment) && !appointment.queue?.away,
+  arrive: appointment => isCheckedIn(appointment) && !appointment.queue?.away,
   start: hasStatus('in_consult', 'completed'),
   complete: hasStatus('completed'),
   reopen: hasStatus(...OPEN_STATUSES),
