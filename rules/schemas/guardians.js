@@ -4,9 +4,14 @@ import { date, email, fullName, homeAddress, id, optional, phone } from './commo
 
 export const MIN_SEARCH_LENGTH = 2;
 
-export const guardianContact = z.object({ fullName, phone: optional(phone), homeAddress });
+export const guardianContact = z.object({
+  fullName,
+  phone: optional(phone),
+  secondPhone: optional(phone),
+  homeAddress,
+});
 
-export const newGuardian = guardianContact.extend({
+export const newGuardian = guardianContact.omit({ secondPhone: true }).extend({
   email: optional(email),
   clientId: id.optional(),
 });

@@ -120,6 +120,7 @@ export const correctContact = (context, actor, guardianId, { phone, ...fields })
     await updateUser(trx, guardianId, {
       ...fields,
       phone: readPhone(phone, context.settings),
+      secondPhone: readPhone(fields.secondPhone, context.settings, 'secondPhone'),
     });
     await audit(trx, actor, 'guardian.contact_corrected', { subjectId: guardianId });
     await trx.publish('account.changed', { userId: guardianId });

@@ -49,11 +49,17 @@ function byOldImport(child, namesakes, register) {
     entry.actions.length > 0 ||
     entry.guardians.some(({ corrections, hasSignedIn }) => hasSignedIn || corrections.length > 0);
   const isLost = register.namesakesOf(child).length === 0 || imported.some(hasChanged);
-  return oneOf(imported.filter(isUnderThatName), register) ?? (isLost ? { isLost } : null);
+  return (
+    oneOf(imported.filter(isUnderThatName), register) ?? {
+      isLost,
+      elsewhere: imported.find(isLive),
+    }
+  );
 }
 
 // Gives the child's `entry`, or a `problem` that refuses the row, or `isLost` for a row that was
-// imported once and fits nobody now. For a new child it gives none of these.
+// imported once and fits nobody now. For a new child it gives none of these. `elsewhere` is a
+// namesake whom version 2.0.0 may have made from this row, and filed under another family.
 export function findChild(child, register) {
   const importedBefore = child.fingerprints.map(register.childOf).filter(Boolean);
   const namesakes = register

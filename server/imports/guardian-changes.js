@@ -42,7 +42,7 @@ export function changeGuardian(guardian, notes) {
       added.push(shown);
     } else leftOut.push(shown);
   }
-  const name = entry.fullName ?? entry.stored.fullName;
+  const name = entry.stored.fullName;
   if (added.length > 0)
     notes.change(msg('This is added for {{name}}: {{added, list}}.', { name, added }));
   if (leftOut.length > 0) {

@@ -1,20 +1,15 @@
 import { searchKey } from '../../rules/search-key.js';
+import { isStandInName } from '../../rules/stand-in-name.js';
 
 // Narrower than other placeholders, since "Na", "No" and "Nil" are names.
 const NO_NAME = /^([^\p{L}\p{N}]*|#?n[/.] ?a\.?)$/iu;
 const NOBODY =
   /^(none|null|unk|unknown|deceased|self|same|tbd|not (listed|given|provided|known|applicable|on file))( \1)?$/;
 
-const STAND_IN = /^Family of( \S\.)+$/u;
-
-// For a guardian whose name is not known. It gives only initials, because an invitation shows it
-// and then asks for the child's name.
-export const standInName = child => `Family of ${child.fullName.replace(/(\S)\S*/gu, '$1.')}`;
-
 export const isBlankName = text => NO_NAME.test(text);
 
 export const isRealName = name =>
-  !isBlankName(name) && name !== 'NA' && !STAND_IN.test(name) && !NOBODY.test(searchKey(name));
+  !isBlankName(name) && name !== 'NA' && !isStandInName(name) && !NOBODY.test(searchKey(name));
 
 // A column of last names may stand beside one of whole names.
 export function joinName(name, lastName) {

@@ -53,6 +53,16 @@ function isMisfiled({ child, entry, isOldRow, matched }, register) {
   return isOldRow && matched.size === 0 && !entry.guardians.some(hadOwnRow);
 }
 
+export const filedElsewhere = (entry, guardian) =>
+  msg(
+    "{{child}} is filed under another family, {{guardians, list}}, and not under {{name}}. If that is wrong, move the child on the family's page.",
+    {
+      child: entry.fullName,
+      guardians: entry.guardians.map(withEmail),
+      name: withEmail(guardian),
+    },
+  );
+
 function reasonNotToAdd(guardian, outcome, register) {
   const { child, entry, matched } = outcome;
   const name = nameOf(guardian);
@@ -62,16 +72,7 @@ function reasonNotToAdd(guardian, outcome, register) {
       { name },
     );
   }
-  if (isMisfiled(outcome, register)) {
-    return msg(
-      "{{child}} is filed under another family, {{guardians, list}}, and not under {{name}}. If that is wrong, move the child on the family's page.",
-      {
-        child: entry.fullName,
-        guardians: entry.guardians.map(withEmail),
-        name: withEmail(guardian),
-      },
-    );
-  }
+  if (isMisfiled(outcome, register)) return filedElsewhere(entry, guardian);
   const unmatched = entry.guardians.filter(other => ![...matched.values()].includes(other));
   const holder = guardian.email && unmatched.find(({ email }) => email === guardian.email);
   if (holder) {

@@ -1,14 +1,21 @@
 // What importing some of a file's families would do. A preview and a real run make the same plan.
 import { randomUUID } from 'node:crypto';
 import { MAX_CHILDREN } from '../../rules/limits.js';
+import { standInName } from '../../rules/stand-in-name.js';
 import { msg } from '../../rules/text.js';
 import { changeChild } from './child-changes.js';
 import { tooManyChildren } from './families.js';
 import { findChild } from './find-child.js';
 import { changeGuardian } from './guardian-changes.js';
 import { isNobody, nameKey } from './identity.js';
-import { standInName } from './names.js';
-import { findByContact, isOnApp, matchParents, nameOf, planAddedParents } from './parents.js';
+import {
+  filedElsewhere,
+  findByContact,
+  isOnApp,
+  matchParents,
+  nameOf,
+  planAddedParents,
+} from './parents.js';
 import { readRegister } from './register.js';
 
 // What becomes of one child of the file. `status` is "added", "updated", "unchanged" or "rejected".
@@ -45,7 +52,8 @@ function planDeletedChild(outcome, entry) {
 
 function planChild(child, register) {
   const outcome = createOutcome(child);
-  const { entry, problem, isLost } = findChild(child, register);
+  const { entry, problem, isLost, elsewhere } = findChild(child, register);
+  if (elsewhere) outcome.warn(filedElsewhere(elsewhere, child.guardians[0]));
   if (problem) outcome.refuse(problem);
   else if (isLost) {
     outcome.warn(

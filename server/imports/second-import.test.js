@@ -94,6 +94,10 @@ test('what is empty is filled, and every other difference is listed', async () =
     ['lu@dunn.example', '+12125550105', '1 Elm St', 'es', '51', 'None known'],
   );
   assert.equal((await desk.ok.get(`/children/${gus.id}`)).pharmacy, 'Elm Drugs');
+
+  await desk.ok.put(`/guardians/${family.id}/contact`, { fullName: 'Lu Dunn', secondPhone: '' });
+  await importRows('Gus Dunn,Lu Dunn,lu@dunn.example,2125550105');
+  assert.equal((await named('users', 'Lu Dunn')).secondPhone, null);
 });
 
 test('a mended phone fills in the family that it was missing from', async () => {
@@ -236,6 +240,12 @@ test('a child whom 2.0.0 misfiled or misdated is listed, and nobody is added', a
   assert.deepEqual(counts, [0, 0, 0, 2, 1]);
   assert.match(said, /born 2020-05-04.*Half Moe is filed under another.*Other Moe is filed under/s);
   assert.deepEqual(await guardiansOf('Half Moe'), ['Zoe Moe']);
+
+  await importAsBefore(mother, 'Zoe Moe', { fullName: 'Far Moe' });
+  assert.match(
+    (await importRows('Far Moe,Zoe Moe,,2125550113')).said,
+    /Far Moe is filed under another/,
+  );
 });
 
 test("2.0.0's placeholders give way", async () => {

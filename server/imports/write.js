@@ -93,18 +93,35 @@ async function addChildren(trx, actor, outcomes, importId) {
   );
 }
 
-async function updateChild(trx, actor, entry) {
-  const { id: childId, before, allergies } = entry;
-  await trx.updateTable('children').set(profileColumns(entry)).where('id', '=', childId).execute();
-  const isListChanged = await recordListChanges(trx, actor, [
-    { before, after: { id: childId, allergies } },
-  ]);
-  await trx.publish('child.changed', { childId });
-  const isNews = isListChanged || (before.noKnownAllergies && !entry.noKnownAllergies);
-  const onAppIds = entry.guardians.filter(guardian => guardian.hasSignedIn).map(({ id }) => id);
-  if (isNews && onAppIds.length > 0) {
+async function updateChildren(trx, actor, entries) {
+  if (entries.length === 0) return;
+  const rows = entries.map(entry => ({ id: entry.id, ...profileColumns(entry) }));
+  await sql`
+    update children set sex = given.sex, chart_number = "chartNumber",
+      allergies = given.allergies, no_known_allergies = "noKnownAllergies"
+    from json_to_recordset(${JSON.stringify(rows)})
+      given (id uuid, sex text, "chartNumber" text, allergies text[], "noKnownAllergies" boolean)
+    where children.id = given.id and children.id = any(${rows.map(({ id }) => id)})`.execute(trx);
+  await recordListChanges(
+    trx,
+    actor,
+    entries.map(entry => ({ before: entry.before, after: entry })),
+  );
+  await Promise.all(
+    entries.map(({ id }) => audit(trx, actor, 'child.filled_in', { childId: id, detail })),
+  );
+}
+
+async function announceChange(
+  trx,
+  { id: childId, before, allergies, noKnownAllergies, guardians },
+) {
+  const isNews = before.allergies !== allergies || (before.noKnownAllergies && !noKnownAllergies);
+  const onAppIds = guardians.filter(guardian => guardian.hasSignedIn).map(({ id }) => id);
+  // A chart number for each of thousands of children need not refresh anyone's screen.
+  if (isNews || onAppIds.length > 0) await trx.publish('child.changed', { childId });
+  if (isNews && onAppIds.length > 0)
     await trx.publish('import.changed_allergies', { childId, onAppIds });
-  }
 }
 
 const linksOf = (outcomes, fits = () => true) =>
@@ -138,10 +155,8 @@ export async function writePlan(trx, actor, { guardians, outcomes }, importId) {
   for (const { entry } of guardians.filter(guardian => guardian.isChanged))
     await updateGuardian(trx, actor, entry);
   await addChildren(trx, actor, added, importId);
-  for (const entry of changed) await updateChild(trx, actor, entry);
-  await Promise.all(
-    changed.map(({ id }) => audit(trx, actor, 'child.filled_in', { childId: id, detail })),
-  );
+  await updateChildren(trx, actor, changed);
+  for (const entry of changed) await announceChange(trx, entry);
   await addPharmacies(trx, [
     ...added.map(({ id, child }) => ({ id, pharmacy: child.pharmacy })),
     ...changed,

@@ -2,8 +2,8 @@
 // they change. A `grant` is `{ addedBy, approvedBy? }`, both user ids.
 import { sql } from 'kysely';
 import { MAX_GUARDIANS } from '../../rules/invitations.js';
+import { standInName } from '../../rules/stand-in-name.js';
 import { audit } from '../access/audit.js';
-import { initialsOf } from '../access/effects.js';
 import { usesApp } from '../access/families.js';
 import { addGuardianships, childIdsOf, guardiansOfChild } from '../access/guardians.js';
 import { lockChild } from '../children/children.js';
@@ -45,7 +45,7 @@ export async function dropLink(trx, childId, guardianId) {
 
 // A child with nobody left stays in the register, for the desk to invite the right person.
 export async function keepInRegister(trx, actor, childId) {
-  const fullName = `Family of ${initialsOf((await lockChild(trx, childId)).fullName)}`;
+  const fullName = standInName(await lockChild(trx, childId));
   const family = await insertUser(trx, { role: 'guardian', fullName });
   await addGuardianships(trx, [{ childId, guardianId: family.id, addedBy: actor.id }]);
   await setMainGuardian(trx, childId, family.id);

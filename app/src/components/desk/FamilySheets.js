@@ -77,6 +77,12 @@ export function ContactSheet({ family, onClose }) {
       <ContactFields form={form} />
       <TextField
         {...fieldOf(form)}
+        name="secondPhone"
+        label={t('Second phone (optional)')}
+        kind="phone"
+      />
+      <TextField
+        {...fieldOf(form)}
         name="homeAddress"
         label={t('Home address (optional)')}
         kind="name"

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import * as schemas from '../../../../rules/schemas/accounts.js';
+import { isStandInName } from '../../../../rules/stand-in-name.js';
 import { useSession } from '../../context/SessionContext';
 import { changeAccount, changePassword } from '../../services/account';
 import { authHeaders } from '../../services/api';
@@ -62,9 +63,10 @@ export function useCodeForm({ email, resetsPassword, onSuccess }) {
 export function useWelcomeForm({ token, user, arrival }) {
   const options = { headers: authHeaders(token) };
   const contact = contactValuesOf(user);
+  const needsName = arrival === 'new' || isStandInName(user.fullName);
   return useSchemaForm({
     schema: schemas.welcome,
-    defaultValues: { ...contact, ...(arrival === 'new' && { fullName: '' }), newPassword: '' },
+    defaultValues: { ...contact, ...(needsName && { fullName: '' }), newPassword: '' },
     async send({ newPassword, ...details }) {
       const changed = await changeAccount(details, options);
       const setsPassword = newPassword && !changed.hasPassword;

@@ -81,10 +81,15 @@ export const useAddressForm = (family, onSuccess) =>
     onSuccess,
   });
 
-export const useContactForm = ({ id, fullName, homeAddress, phone }, onSuccess) =>
+export const useContactForm = ({ id, fullName, homeAddress, phone, secondPhone }, onSuccess) =>
   useSchemaForm({
     schema: guardianContact,
-    defaultValues: { fullName, homeAddress: homeAddress ?? '', phone: formatPhone(phone) },
+    defaultValues: {
+      fullName,
+      homeAddress: homeAddress ?? '',
+      phone: formatPhone(phone),
+      secondPhone: formatPhone(secondPhone),
+    },
     saves: 'changes',
     send: fields => correctContact(id, fields),
     invalidates: [queryKeys.guardians.all, queryKeys.appointments.all],
