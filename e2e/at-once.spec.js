@@ -203,8 +203,8 @@ test('a hand-over ends a live call, and the family goes on with the new doctor',
 
   await button(desk, `Hand over all visits: ${doctor.fullName}`).click();
   await button(desk, 'Hand over').click();
-  await expect(first.getByText('The front desk gave this visit to another doctor.')).toBeVisible();
-  await expect(button(first, 'Call next')).toBeVisible();
+  await expect(first.getByText('This visit is with another doctor now.')).toBeVisible();
+  await expect(button(first, 'Next patient')).toBeVisible();
   for (const page of [parent, first]) await expect.poll(() => devicesInUse(page)).toEqual([]);
   await expect(parent.getByText(colleague.fullName).filter({ visible: true }).last()).toBeVisible();
   await snap(parent, 'handed-over-parent');

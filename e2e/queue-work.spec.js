@@ -228,14 +228,13 @@ test('six doctors with a full day are all in view, and one tap orders a queue by
     'Priya Raman',
     'Tomás Lindgren',
   ];
-  const guardian = await practice.addGuardian();
   const doctors = [];
   for (const [number, name] of names.entries()) {
     const doctor = await practice.addDoctor({ fullName: `Dr. ${name}` });
     const day = [];
     for (let slot = 0; slot < 21; slot++) {
       const fullName = `${['Ada', 'Mateo', 'Noor', 'Theo', 'Lily', 'Omar', 'Iris'][slot % 7]} ${['Brook', 'Núñez', 'Adeyemi'][Math.floor(slot / 7)]}`;
-      const child = await practice.addChild(guardian, { fullName });
+      const { child } = await practice.addFamily({ child: { fullName } });
       const startsAt = minutesFromNow(15 * slot - 15);
       day.push(
         await practice.addAppointment({ child, doctor, startsAt, reason: reasons[slot % 4] }),

@@ -15,7 +15,15 @@ import { FamilyAction, nextStepOf } from '../../components/appointments/FamilyAc
 import { JoinButton } from '../../components/appointments/JoinButton';
 import { WhereaboutsButton } from '../../components/appointments/WhereaboutsButton';
 import { AppointmentOptions, EarlierOffers } from '../../components/booking/AppointmentOptions';
-import { Button, EmergencyLine, Notice, QueryState, Screen, Text } from '../../components/common';
+import {
+  Button,
+  EmergencyLine,
+  EmptyState,
+  Notice,
+  QueryState,
+  Screen,
+  Text,
+} from '../../components/common';
 import { usableData } from '../../components/common/QueryState';
 import { CompleteWithFollowUp } from '../../components/followUps/CompleteWithFollowUp';
 import { NotOnAppNotice } from '../../components/notices/NotOnAppNotice';
@@ -66,6 +74,20 @@ export default function AppointmentDetail({ route, navigation }) {
   const shown = usableData(query);
   const visits = useTrip(shown, now);
   const isFamily = role === 'guardian';
+
+  // A doctor loses a visit that they could read only when it goes to a colleague.
+  if (role === 'doctor' && query.data && query.error?.status === 403) {
+    const onPress = () => navigation.popTo('Tabs', { screen: 'Queue' });
+    return (
+      <Screen title="Appointment">
+        <EmptyState
+          icon="swap-horiz"
+          message={t('This visit is with another doctor now.')}
+          action={{ label: t('Next patient'), onPress }}
+        />
+      </Screen>
+    );
+  }
 
   return (
     <Screen title="Appointment" footer={shown && mainAction(shown, visits, role, now, navigation)}>

@@ -14,7 +14,6 @@ import { useHasNoteDraft } from '../../hooks/records/useNoteDraft';
 import { useDeskWidth } from '../../hooks/useDeskWidth';
 import { useParamState } from '../../hooks/useParamState';
 import { useStableCallback } from '../../hooks/useStableCallback';
-import { t } from '../../utils/i18n';
 import { toast } from '../../utils/toast';
 
 const NOT_OPEN_YET = 'This call is not open. It opens when the doctor starts the consult.';
@@ -39,8 +38,6 @@ function AppointmentCall({ appointmentId, navigation }) {
   const [attempt, rejoin] = useReducer(nextAttempt, { count: 0 });
   const focused = useIsFocused();
   const isOpen = Boolean(appointment?.roomOpen);
-  // A doctor loses access to a visit only when it goes to a colleague.
-  const isHandedOver = useSession().user.role === 'doctor' && query.error?.status === 403;
   const wasOpen = useRef(false);
 
   const isDoctor = useSession().user.role === 'doctor';
@@ -49,11 +46,11 @@ function AppointmentCall({ appointmentId, navigation }) {
   const [panel, setPanel] = useParamState('panelId', [undefined, 'note']);
   const hasNoteBeside = isDoctor && isWide && panel === 'note';
   const openNoteEditor = () =>
-    navigation.navigate('NoteEditor', { childId: appointment.childId, appointmentId });
+    navigation.navigate('NoteEditor', { childId: query.data.childId, appointmentId });
 
   // A note that is being written beside the call stays open when the call ends.
   const end = useStableCallback(async () => {
-    const isWriting = hasNoteBeside && (await hasNoteDraft(appointment.childId));
+    const isWriting = hasNoteBeside && (await hasNoteDraft(query.data.childId));
     navigation.popTo('AppointmentDetail', { appointmentId });
     if (isWriting) openNoteEditor();
   });
@@ -61,14 +58,9 @@ function AppointmentCall({ appointmentId, navigation }) {
   useEffect(() => {
     if (isOpen) wasOpen.current = true;
     if (isOpen || !wasOpen.current || !focused) return;
-    if (isHandedOver) {
-      toast(t('The front desk gave this visit to another doctor.'), { tone: 'note' });
-      navigation.popToTop();
-      return;
-    }
     toast('The call has ended.', { tone: 'note' });
     end();
-  }, [isOpen, isHandedOver, focused, end, navigation]);
+  }, [isOpen, focused, end]);
 
   const message = () => openConversation(appointment);
   if (isOpen) {
