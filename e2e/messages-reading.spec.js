@@ -1,3 +1,4 @@
+import { MINUTE } from '../rules/calendar.js';
 import { upload } from '../server/testing/files.js';
 import { addThread, deliver, sendFrame, write } from '../server/testing/threads.js';
 import { expect, offlineCopyReady, snap, test } from './support/index.js';
@@ -15,6 +16,8 @@ test('a thread opens at its first unread message, and only what was on screen is
   await write(family, thread, 'Her lips are swelling too');
   const socket = await family.connect();
   for (let count = 0; count < 3; count++) {
+    // Photos that are sent this far apart are not one group.
+    practice.clock.advance(6 * MINUTE);
     await deliver(socket, sendFrame(thread, '', { attachmentKey: (await upload(family)).fileKey }));
   }
   const unread = unreadFor(doctor, thread);

@@ -35,6 +35,9 @@ async function moveMessages(trx, fromId, intoId) {
 const recount = (trx, fromId, intoId) =>
   sql`
     update conversations set
+      renumbered_up_to = (
+        select max(case when last_seq < total then last_seq else renumbered_up_to end)
+        from conversations where id in (${fromId}, ${intoId})),
       last_seq = total, last_message_at = coalesce(latest, 'epoch'),
       family_read_seq = coalesce(family_first - 1, total),
       practice_read_seq = coalesce(practice_first - 1, total), practice_unread = practice_count,

@@ -4,7 +4,7 @@ import { Refusal } from '../http/refusal.js';
 import { doctorHasLeft, requireThread } from './conversations.js';
 import { messageColumns } from './history.js';
 import { sideOf } from './view.js';
-import { settleMessages } from './waiting.js';
+import { settleByReply } from './waiting.js';
 
 async function findSent(db, actor, clientId) {
   const { rows } = await sql`
@@ -49,9 +49,8 @@ async function store(trx, actor, thread, draft) {
   }
   const message = await append(trx, actor, draft);
   if (!message) return null;
-  // The practice's reply answers only the messages that its writer had seen.
-  const isAnswered = sql`seq <= ${draft.upToSeq ?? message.seq}`;
-  const needsReply = message.fromFamily || (await settleMessages(trx, thread.id, isAnswered));
+  const needsReply =
+    message.fromFamily || (await settleByReply(trx, thread.id, draft.upToSeq ?? message.seq));
   await trx.publish('message.sent', { actor, thread, message, needsReply });
   return message;
 }

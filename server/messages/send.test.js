@@ -160,8 +160,8 @@ test("a message's file can be saved to that child's records by either side, and 
     await practice.addAppointment({
       child: family.child,
       doctor: who,
-      startsAt: 0,
-      status: 'cancelled',
+      startsAt: who === doctor ? '2027-02-01T15:00Z' : '2027-02-02T15:00Z',
+      status: 'completed',
     });
   }
   async function fileFrom(sender) {

@@ -27,6 +27,16 @@ export async function settleMessages(trx, conversationId, isSettled) {
   return rows[0].waitingSince !== null;
 }
 
+// A reply answers the messages that its writer had seen. If a merge may have renumbered them since,
+// it answers none.
+export const settleByReply = (trx, conversationId, upToSeq) =>
+  settleMessages(
+    trx,
+    conversationId,
+    sql`seq <= ${upToSeq}
+      and ${upToSeq} > (select renumbered_up_to from conversations where id = ${conversationId})`,
+  );
+
 async function checkAllSeen(trx, conversationId, upToSeq) {
   const { rows: unseen } = await sql`
     select from messages

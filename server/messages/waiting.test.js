@@ -58,6 +58,22 @@ test('a question that races a reply still needs one', async () => {
   }
 });
 
+test("a reply written before a merge does not answer the other thread's question", async () => {
+  const { doctor, family, thread } = await addThread(practice);
+  const double = await practice.addChild(family, { primaryDoctorId: doctor.id });
+  const other = await family.ok.post('/conversations', { childId: double.id, doctorId: doctor.id });
+  const urgent = await send(family, other, 'Her lips are swelling');
+  await send(family, thread, 'May she swim?');
+  const { approvalId } = await desk.ok.post(`/children/${double.id}/merge`, {
+    intoChildId: family.child.id,
+  });
+  if (approvalId) await (await practice.addAdmin()).ok.post(`/approvals/${approvalId}/approve`);
+  await send(doctor, thread, 'Yes, that is fine', { upToSeq: 1 });
+  assert.equal(await waitingSince(doctor, thread), urgent.sentAt);
+  await send(doctor, thread, 'Call 911', { upToSeq: 2 });
+  assert.equal(await waitingSince(doctor, thread), null);
+});
+
 test('Undo brings back only what the last Done cleared', async () => {
   const { doctor, family, thread } = await addThread(practice);
   const done = `/conversations/${thread.id}/done`;

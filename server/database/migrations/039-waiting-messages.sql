@@ -16,6 +16,9 @@ where c.id = m.conversation_id and m.from_family and m.sent_at >= c.waiting_sinc
 
 create index messages_waiting on messages (conversation_id, seq) where waiting_since is not null;
 
+-- A merge numbers the messages anew. An `upToSeq` this low may have been read before it.
+alter table conversations add renumbered_up_to integer not null default 0;
+
 -- The covers under way, as last announced. Access never reads this: it goes by the clock.
 create table announced_covers (
   doctor_id uuid not null references users,
