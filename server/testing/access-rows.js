@@ -1,6 +1,7 @@
 // Who may use each route and frame. A row is `[name, allowed, prepare]`. `prepare` readies a world
 // and gives the `params`, `query` and `body` of a call that succeeds for whoever is allowed.
 import { randomUUID } from 'node:crypto';
+import { sendMessage } from '../messages/send.js';
 import {
   DESKS,
   DOCTORS,
@@ -366,6 +367,14 @@ const recordRows = [
   ['DELETE /records/:id', MAIN_GUARDIAN, on(world => ownUpload(world))],
 ];
 
+// Passes on a thread's second message. Its first is a secret, which must stay behind.
+const passingOn = (threadName, otherSide) => async (world, practice) => {
+  const { id } = await world[threadName]();
+  const message = { conversationId: id, clientId: randomUUID(), body: 'Please pass this on' };
+  await sendMessage(practice.context, world.guardian, message);
+  return { params: { id }, body: { ...otherSide(world), seqs: [2] } };
+};
+
 const withoutGuardians = people => people.filter(who => !GUARDIANS.includes(who));
 
 const threadRows = (allowed, threadOf, otherSide, cover) => [
@@ -414,14 +423,12 @@ export const ACCESS_ROWS = [
   [
     'POST /conversations/:id/pass-on',
     ['desk'],
-    world =>
-      on(() => world.deskThread(), { body: { doctorId: world.doctor.id, seqs: [1] } })(world),
+    passingOn('deskThread', ({ doctor }) => ({ doctorId: doctor.id })),
   ],
   [
     'POST /conversations/:id/pass-on',
     ['doctor'],
-    world =>
-      on(() => world.doctorThread(), { body: { clinicId: world.desk.clinicId, seqs: [1] } })(world),
+    passingOn('doctorThread', ({ desk }) => ({ clinicId: desk.clinicId })),
     FOR_COVER,
   ],
   ['GET /conversations/unread', NOT_ADMIN],
