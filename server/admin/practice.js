@@ -5,7 +5,7 @@ import { readPractice } from '../clinics/practice.js';
 import { readPhone } from '../users/phone.js';
 import { managedPracticeReply } from './replies.js';
 
-// Their apps show, or stop showing, the screen that asks for one.
+// Their open apps then show the screen that asks for one.
 async function refreshStaffWithoutAuthenticator(trx) {
   const { rows } = await sql`
     select id from users where role <> 'guardian' and authenticator_added_at is null`.execute(trx);

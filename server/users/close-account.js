@@ -7,6 +7,7 @@ export async function closeAccount(trx, user) {
     deletedAt: new Date(Date.now()),
     active: false,
     passwordHash: null,
+    authenticatorSecret: null,
     homeAddress: null,
     imported: false,
   });

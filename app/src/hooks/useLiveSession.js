@@ -5,9 +5,9 @@ import { fetchAccount } from '../services/auth';
 import { startLiveUpdates } from '../services/liveUpdates';
 import { queryKeys } from '../services/queryKeys';
 
-export function useLiveSession() {
-  const { token, updateUser } = useSession();
-  const queryClient = useQueryClient();
+// Keeps the session's user in step with the account on the server.
+export function useFreshAccount() {
+  const { updateUser } = useSession();
   const { data: account } = useQuery({
     queryKey: queryKeys.account.all,
     queryFn: fetchAccount,
@@ -15,8 +15,14 @@ export function useLiveSession() {
     structuralSharing: false,
   });
 
-  useEffect(() => startLiveUpdates(token, queryClient), [token, queryClient]);
   useEffect(() => {
     if (account) updateUser(account);
   }, [account, updateUser]);
+}
+
+export function useLiveSession() {
+  const { token } = useSession();
+  const queryClient = useQueryClient();
+  useEffect(() => startLiveUpdates(token, queryClient), [token, queryClient]);
+  useFreshAccount();
 }

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { authenticatorProof, authenticatorRequest } from '../../../../rules/schemas/accounts.js';
 import { useSession } from '../../context/SessionContext';
 import {
@@ -19,12 +20,14 @@ export const useAuthenticatorRequest = onSuccess =>
 
 function useProofForm(send, onDone) {
   const { updateUser } = useSession();
+  const queryClient = useQueryClient();
   return useSchemaForm({
     schema: authenticatorProof,
     defaultValues: { authenticatorCode: '' },
     send,
-    invalidates: [queryKeys.account.all],
     onSuccess(user) {
+      // Or the cached account, which may say that one must be added, would replace this one.
+      queryClient.setQueryData(queryKeys.account.all, user);
       onDone();
       return updateUser(user);
     },

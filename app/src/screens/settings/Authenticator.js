@@ -10,6 +10,7 @@ import {
   useAuthenticatorRequest,
 } from '../../hooks/account/useAuthenticator';
 import { useSignOut } from '../../hooks/account/useSignOut';
+import { useFreshAccount } from '../../hooks/useLiveSession';
 import { t } from '../../utils/i18n';
 import { toast } from '../../utils/toast';
 
@@ -89,6 +90,8 @@ function Remove({ onDone }) {
 export default function Authenticator({ navigation }) {
   const { hasAuthenticator } = useSession().user;
   const [started, setStarted] = useState(null);
+  // While this is the only screen, nothing else would learn that one is no longer required.
+  useFreshAccount();
 
   function finish(message) {
     setStarted(null);
