@@ -23,6 +23,8 @@ async function startScene(t, familyCount, limits) {
     async pass(ms) {
       practice.clock.advance(ms);
       await Promise.all(senders.map(sender => sender.sendDue()));
+      // The first one's timer may have woken it again meanwhile.
+      await senders[0].sendDue();
     },
   };
 }

@@ -74,10 +74,9 @@ export async function countBulkMail(db) {
 const isDueBy = time => sql`sealed is not null and next_try_at <= ${time}
   and (select sealed from mails earlier where earlier.key = mails.follows) is null`;
 
-// Bulk mail is meant to wait, so it is never overdue.
-export async function hasOverdueMail(db, byMs) {
+export async function hasDueMail(db, { lowestPriority = PRIORITY.bulk, forMs = 0 } = {}) {
   const { rows } = await sql`
-    select key from mails where priority > ${sql.lit(PRIORITY.bulk)} and ${isDueBy(inMs(-byMs))}
+    select key from mails where priority >= ${sql.lit(lowestPriority)} and ${isDueBy(inMs(-forMs))}
     order by priority, next_try_at limit 1`.execute(db);
   return rows.length > 0;
 }

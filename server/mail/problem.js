@@ -1,7 +1,8 @@
 // Whether mail is going out, and if not, why, in words for an admin.
 import { MINUTE } from '../../rules/calendar.js';
 import { msg } from '../../rules/text.js';
-import { hasOverdueMail, stateOfMail } from './outbox.js';
+import { PRIORITY } from './allowance.js';
+import { hasDueMail, stateOfMail } from './outbox.js';
 import { readOutage, readServerState } from './server-state.js';
 
 // A mail server that asks for a moment's patience is not failing yet.
@@ -24,7 +25,9 @@ export async function findMailProblem({ db, settings }) {
   if (outage && (outage.failure.isPermanent || Date.now() - outage.beganAt > BRIEF_OUTAGE)) {
     return explainFailure(outage.failure);
   }
-  if (!(await hasOverdueMail(db, OVERDUE_MINUTES * MINUTE))) return null;
+  // Bulk mail is meant to wait, so it is never overdue.
+  const overdue = { lowestPriority: PRIORITY.ordinary, forMs: OVERDUE_MINUTES * MINUTE };
+  if (!(await hasDueMail(db, overdue))) return null;
   const { usage, limits } = await readServerState(db, settings);
   if (usage.all.day >= limits.ordinary.day) {
     return msg('The daily limit is used up. Raise MAIL_PER_DAY if the mail server allows more.');

@@ -7,7 +7,15 @@ import {
   isUnknownRecipient,
   mayBeAboutMail,
 } from './bounces.js';
-import { claimDueMails, giveUp, markAllSent, release, renewClaim, tryLater } from './outbox.js';
+import {
+  claimDueMails,
+  giveUp,
+  hasDueMail,
+  markAllSent,
+  release,
+  renewClaim,
+  tryLater,
+} from './outbox.js';
 import {
   endOutage,
   lockServerState,
@@ -117,6 +125,8 @@ function serverLanes({ db, log, settings, transaction }, send, open) {
   }
 
   return keysUnderWay.map((_, lane) => async () => {
+    // One query, for the usual second in which there is nothing to send.
+    if (!(await hasDueMail(db))) return false;
     try {
       const { claimed, mail } = await transaction(trx => claimNext(trx, lane));
       if (mail) await attempt(mail);
@@ -128,37 +138,41 @@ function serverLanes({ db, log, settings, transaction }, send, open) {
 }
 
 // `open(mail)` gives the message to `deliver`, or null if there is nobody to send it to.
-// Gives `sendDue()`, which settles when all that may go now has been tried.
+// Gives `sendDue()`, which wakes every lane, and settles when all of them are at rest again.
 export function createSender(context, deliver, open) {
   const { log, onStop, settings } = context;
+  const lanesOf = settings.MAIL_DIR ? folderLanes : serverLanes;
+  const lanes = lanesOf(context, createSend(context, deliver), open);
+  const [running, woken] = [new Set(), new Set()];
+  let [atRest, comeToRest] = [Promise.resolve()];
   let stopping = false;
 
-  function inRounds(sendNext) {
-    let rounds = Promise.resolve();
-    let roundIsWaiting = false;
-    async function round() {
-      roundIsWaiting = false;
-      while (!stopping && (await sendNext()));
+  async function run(lane) {
+    running.add(lane);
+    try {
+      // A lane that was woken while it ran looks again, since it may have missed the new mail.
+      while (woken.delete(lane)) while (!stopping && (await lane()));
+    } catch (error) {
+      log.error({ err: error }, 'outbox not read');
     }
-    return () => {
-      if (!roundIsWaiting) {
-        roundIsWaiting = true;
-        rounds = rounds.then(round).catch(error => log.error({ err: error }, 'outbox not read'));
-      }
-      return rounds;
-    };
+    running.delete(lane);
+    if (running.size === 0) comeToRest();
   }
-
-  const lanesOf = settings.MAIL_DIR ? folderLanes : serverLanes;
-  const lanes = lanesOf(context, createSend(context, deliver), open).map(inRounds);
-  const sendDue = () => Promise.all(lanes.map(startRound => startRound()));
 
   onStop(() => {
     stopping = true;
     return new Promise(resolve => {
       const limit = setTimeout(resolve, STOP_PATIENCE_MS);
-      sendDue().then(() => resolve(clearTimeout(limit)));
+      atRest.then(() => resolve(clearTimeout(limit)));
     });
   });
-  return sendDue;
+
+  return function sendDue() {
+    if (running.size === 0) atRest = new Promise(resolve => (comeToRest = resolve));
+    for (const lane of lanes) {
+      woken.add(lane);
+      if (!running.has(lane)) run(lane);
+    }
+    return atRest;
+  };
 }
