@@ -4,7 +4,7 @@ async function filesNotYetKept() {
   await navigator.serviceWorker.ready;
   const urls = [...document.scripts].map(script => script.src);
   urls.push(...performance.getEntriesByType('resource').map(file => file.name));
-  const appFiles = urls.filter(url => url.includes('/_expo/'));
+  const appFiles = urls.filter(url => /\/(_expo|assets)\//.test(url));
   const copies = await Promise.all(appFiles.map(url => caches.match(url, { ignoreVary: true })));
   return appFiles.filter((_url, index) => !copies[index]);
 }
