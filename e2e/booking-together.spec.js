@@ -3,7 +3,7 @@ import { pictureOf, upload } from '../server/testing/files.js';
 import { choice, openDay, slot, upcomingOf } from './support/booking.js';
 import { DESK, expect, expectAccessible, snap, test } from './support/index.js';
 import { button } from './support/locators.js';
-import { chooseFile } from './support/uploads.js';
+import { chooseFile, decodedSize } from './support/uploads.js';
 
 async function check(page, name) {
   await snap(page, name);
@@ -122,7 +122,7 @@ test('a family replaces the photo of a booked visit', async ({ practice, openAs 
   const { fileKey } = await upload(family);
   const { body: visit } = await book(family, doctor, at('09:00'), { photoKeys: [fileKey] });
   const page = await openAs(family, { path: `/app/appointments/${visit.id}`, colorScheme: 'dark' });
-  await expect(button(page, 'Open photo 1')).toBeVisible();
+  expect(await decodedSize(button(page, 'Open photo 1'))).toEqual([120, 80]);
   await check(page, 'visit-photos');
   await button(page, 'Edit the reason').click();
   await button(page, 'Remove photo 1').click();

@@ -31,7 +31,7 @@ const QUESTIONS = {
   }),
 };
 
-// `ask(appointment, action)` asks whether the family's other visits of that trip are canceled or
+// `ask(appointment, action)` asks whether the siblings' visits on that trip are canceled or
 // moved too, and resolves to those that are.
 export function useAlongWith() {
   const queryClient = useQueryClient();
@@ -57,7 +57,8 @@ export function useAlongWith() {
 
   async function ask(appointment, action) {
     const others = visitsAlongWith(appointment, await visitsOfFamily(appointment)).filter(
-      visit => !outcomeOf(action, visit, role, now()).refusal,
+      visit =>
+        visit.childId !== appointment.childId && !outcomeOf(action, visit, role, now()).refusal,
     );
     if (others.length === 0) return [];
     const question = QUESTIONS[action](appointment.child.fullName, others.length);

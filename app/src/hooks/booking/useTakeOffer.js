@@ -15,7 +15,9 @@ const LOST = 'Another family has just taken that time. You keep your visit, and 
 // What a family should know first: that the move is final, or that it splits up siblings.
 function warningsOf({ appointmentId, offer }, upcoming) {
   const visit = upcoming.find(({ id }) => id === appointmentId);
-  const names = visit ? visitsAlongWith(visit, upcoming).map(({ child }) => child.fullName) : [];
+  const names = (visit ? visitsAlongWith(visit, upcoming) : [])
+    .filter(({ childId }) => childId !== visit.childId)
+    .map(({ child }) => child.fullName);
   return [
     isInsideCutoff(offer.startsAt, now()) &&
       t(
