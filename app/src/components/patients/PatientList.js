@@ -8,7 +8,8 @@ import { SearchField } from '../inputs';
 const NO_MATCH = 'None of your patients has this name. Check the spelling.';
 
 // A doctor's patients under a search by name. `empty` is what to say when they have none.
-export function PatientList({ above, empty, columns, onPick }) {
+// `untilSearch` stands above the patients, and makes way for a search's results.
+export function PatientList({ above, untilSearch, empty, columns, onPick }) {
   const [typed, setTyped] = useState('');
   return (
     <PagedList
@@ -18,6 +19,7 @@ export function PatientList({ above, empty, columns, onPick }) {
         <>
           {above}
           <SearchField label="Search by child's name" value={typed} onChange={setTyped} />
+          {typed.trim() ? null : untilSearch}
         </>
       }
       empty={<EmptyState icon="person-search" message={typed.trim() ? NO_MATCH : empty} />}

@@ -9,12 +9,8 @@ export default function Patients({ navigation }) {
   return (
     <Screen title="Patients" subtitle="Children with a visit to you" wide scroll={false}>
       <PatientList
-        above={
-          <>
-            <UnsavedNotes drafts={useNoteDrafts()} />
-            <NotesDue />
-          </>
-        }
+        above={<UnsavedNotes drafts={useNoteDrafts()} />}
+        untilSearch={<NotesDue />}
         columns={useDeskWidth() ? 2 : 1}
         empty="No patients yet. A child shows here once a visit with you is booked."
         onPick={child => navigation.navigate('PatientChart', { childId: child.id })}
