@@ -2,7 +2,7 @@ import { DESK, expect, expectAccessible, snap, test } from './support/index.js';
 import { button, field, row, tab } from './support/locators.js';
 
 const sheet = page => page.getByRole('dialog');
-const atFamily = ({ id }) => ({ path: `/app/desk?guardianId=${id}`, viewport: DESK });
+const atFamily = ({ id }) => ({ path: `/app/desk?guardianId=${id}`, colorScheme: 'dark' });
 
 test("a merge shows the desk and the admin a removed father, and keeps the mother's draft", async ({
   practice,

@@ -29,9 +29,10 @@ const inFixedOrder = facts =>
 
 export function effectOf({ details, before, after, gained, lost, doubts, removals }) {
   const childNamed = id => (id ? initialsOf(before.charts.get(id).childName) : null);
-  const [family, intoFamily] = [details.guardianId, details.intoGuardianId].map(id =>
-    before.people.get(id),
-  );
+  const familyOf = (guardianId, childId) =>
+    before.people.get(guardianId ?? before.charts.get(childId)?.guardianId);
+  const family = familyOf(details.guardianId, details.childId);
+  const intoFamily = familyOf(details.intoGuardianId, details.intoChildId);
   const childIds = [details.childId, ...[...gained, ...lost].map(way => way.childId)];
   const chartIds = childIds.map(id => after.charts.get(id)?.chartId);
   return {
@@ -74,8 +75,13 @@ const HEADLINES = {
   added_parent: () => msg('Add a guardian from an imported list.'),
   removal: ({ family, child }) =>
     msg('Remove {{family}} as a guardian of {{child}}', { family, child }),
-  child_merge: ({ child, intoChild }) =>
-    msg('Merge the chart of {{child}} into the chart of {{intoChild}}', { child, intoChild }),
+  child_merge: ({ child, family, intoChild, intoFamily }) =>
+    msg('Merge {{child}} (family of {{family}}) into {{intoChild}} (family of {{intoFamily}}).', {
+      child,
+      family,
+      intoChild,
+      intoFamily,
+    }),
   family_merge: ({ family, intoFamily }) =>
     msg('Close the entry of {{family}}, and merge it into {{intoFamily}}.', { family, intoFamily }),
   move: ({ child, intoFamily }) =>

@@ -13,11 +13,13 @@ function RequestCard({ request, approve }) {
   return (
     <Card>
       <Text variant="strong">{headline}</Text>
-      {effects.length > 0 ? <Text>{effects.join('\n')}</Text> : null}
+      {effects.map(effect => (
+        <Text key={effect}>{effect}</Text>
+      ))}
       {warnings.length > 0 ? <Notice tone="caution" message={warnings.join('\n')} /> : null}
       {refusal ? <Notice tone="bad" message={refusal.message} /> : null}
-      <View className="flex-row flex-wrap items-center gap-2">
-        <Text variant="quiet" className="shrink grow basis-48">
+      <View className="flex-row flex-wrap items-center justify-end gap-2">
+        <Text variant="quiet" className="shrink grow basis-64">
           {`Asked by ${requestedByName ?? 'the front desk'} on ${formatLocalDate(createdAt)}.`}
         </Text>
         <Button
