@@ -10,10 +10,10 @@ const PLACEHOLDER = new RegExp(
   ].join('|')})$`,
 );
 
-export const isPlaceholder = text => PLACEHOLDER.test(searchKey(text));
+export const isPlaceholder = text => text === '' || PLACEHOLDER.test(searchKey(text));
 
 // The apostrophe in "'+1 212…" only keeps a spreadsheet from running the cell as a formula.
-export const cleanCell = (cell = '') =>
+const tidied = cell =>
   cell
     .toWellFormed()
     .normalize('NFC')
@@ -23,6 +23,11 @@ export const cleanCell = (cell = '') =>
     .trim()
     .replace(/^' ?(?=[=+\-@])/, '')
     .replace(/^="(.*)"$/, '$1');
+
+// Most cells are plain ASCII with single spaces, and need none of that.
+const MAY_BE_UNTIDY = /[^ -~]|^[ '=]| {2}| $/;
+
+export const cleanCell = (cell = '') => (MAY_BE_UNTIDY.test(cell) ? tidied(cell) : cell);
 
 const SHOWN_LENGTH = 60;
 

@@ -188,13 +188,16 @@ function connectedGroups(children) {
 
 function familyOf(group) {
   const guardians = [...new Set(group.flatMap(child => child.guardians))];
-  const children = group.map(({ lines, ...child }) => ({
-    ...child,
-    guardians: child.guardians.map(guardian => guardians.indexOf(guardian)),
-    rows: lines.map(({ row, cells }) => ({ row, cells })),
-    warnings: lines.flatMap(({ row, warnings }) => warnings.map(message => ({ row, message }))),
-  }));
-  return { guardians, children };
+  for (const child of group) {
+    const { lines } = child;
+    child.guardians = child.guardians.map(guardian => guardians.indexOf(guardian));
+    child.rows = lines.map(({ row, cells }) => ({ row, cells }));
+    child.warnings = lines.flatMap(({ row, warnings }) =>
+      warnings.map(message => ({ row, message })),
+    );
+    child.lines = undefined;
+  }
+  return { guardians, children: group };
 }
 
 // `lines` are the rows as they were read. Gives the `rejected` ones, and `families` as

@@ -65,7 +65,7 @@ export function readFamilies(bytes, { dateOrder, today, settings, ...options }) 
   const [accepted, rejected] = [[], []];
   for (const record of records) {
     try {
-      accepted.push({ ...record, ...readRow(record.cells) });
+      accepted.push(readRow(record));
     } catch (problem) {
       if (!(problem instanceof RowProblem)) throw problem;
       rejected.push({ ...record, message: problem.message });

@@ -55,6 +55,7 @@ export function createReport(file, { language, fromRow = 1 }) {
   const counts = { families: 0, children: 0, updated: 0, unchanged: 0 };
   const warnings = [];
   let examples = [];
+  let lastRow = Infinity;
 
   // Thousands of rows may have the same message, and wording one is slow.
   const worded = new Map();
@@ -80,7 +81,8 @@ export function createReport(file, { language, fromRow = 1 }) {
       for (const { row, message } of list)
         warnings.push({ row, childName: child.fullName, kind, message: word(message) });
     }
-    if (child.row >= fromRow) examples.push({ row: child.row, status, view: exampleOf(outcome) });
+    if (child.row >= fromRow && child.row < lastRow)
+      examples.push({ row: child.row, status, view: exampleOf(outcome) });
   }
 
   function count({ outcomes }) {
@@ -90,6 +92,7 @@ export function createReport(file, { language, fromRow = 1 }) {
     counts.families += new Set(mainGuardians.filter(guardian => guardian.isNew)).size;
     outcomes.forEach(countChild);
     examples = examples.sort(byRow).slice(0, MAX_EXAMPLES + 1);
+    lastRow = examples[MAX_EXAMPLES]?.row ?? Infinity;
   }
 
   function finish() {

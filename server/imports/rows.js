@@ -138,7 +138,7 @@ function readAllergyCells({ columnsOf, cellsOf, besideAllergies }, warn) {
     );
   }
   const words = wordsOnceStored(cells, besideAllergies);
-  return { ...read, otherWords: words.filter(word => !read.allergies.includes(word)) };
+  return { otherWords: words.filter(word => !read.allergies.includes(word)), ...read };
 }
 
 // The first is the main guardian: the first with an email, or else with a phone, or else a name.
@@ -176,14 +176,16 @@ function readGuardians({ text, cellsOf }, settings, warn) {
   }
   const homeAddress = readPlace(cellsOf('homeAddress'), warn);
   const language = readLanguage(text('language'), warn);
-  return [main, second].filter(Boolean).map(({ fields, ...parent }, index) => ({
-    ...parent,
+  return [main, second].filter(Boolean).map(({ fullName, email: address, phones }, index) => ({
+    fullName,
+    email: address,
+    phones,
     homeAddress: index === 0 ? homeAddress : null,
     language,
   }));
 }
 
-// Gives `readRow(cells)`, which gives { child, guardians, warnings } or throws a RowProblem.
+// Gives `readRow({ row, cells })`, which adds `child`, `guardians` and `warnings`, or throws a RowProblem.
 export function rowReader({ headings, fields }, { settings, ...dates }) {
   const columns = headings.map((heading, index) => ({
     index,
@@ -199,7 +201,7 @@ export function rowReader({ headings, fields }, { settings, ...dates }) {
   const columnsOf = field => columnsByField.get(field) ?? [];
   const beside = columns.filter(({ field, isOnAllergies }) => isOnAllergies && !field);
 
-  return cells => {
+  return ({ row, cells }) => {
     // A comma in a cell without quotation marks shifts the cells, or cuts a list of allergies short.
     if (cells.slice(headings.length).some(cleanCell)) {
       refuse(msg('This row has more cells than there are headings.'));
@@ -229,6 +231,14 @@ export function rowReader({ headings, fields }, { settings, ...dates }) {
     const parentNames = PARENT_FIELDS.map(({ name, lastName }) =>
       joinName(text(name), text(lastName)),
     ).filter(Boolean);
-    return { child, guardians, parentNames, hasOnlyBadContacts, warnings: [...warnings.values()] };
+    return {
+      row,
+      cells,
+      child,
+      guardians,
+      parentNames,
+      hasOnlyBadContacts,
+      warnings: [...warnings.values()],
+    };
   };
 }

@@ -165,7 +165,7 @@ export async function writePlan(trx, actor, { guardians, outcomes }, importId) {
   const links = linksOf(added, parent => !isOnApp(parent));
   await addGuardianships(
     trx,
-    links.map(link => ({ ...link, addedBy: actor.id })),
+    links.map(link => ({ addedBy: actor.id, ...link })),
   );
   const invited = added.filter(outcome => !isUninvited(outcome));
   await addParents(trx, actor, [...linksOf(invited, isOnApp), ...linksOf(onFile)]);
