@@ -7,7 +7,7 @@ import { t } from '../../utils/i18n';
 import { Avatar, Button, Columns, EmptyState, ListRow, Text } from '../common';
 import { SearchField } from '../inputs';
 import { FamilyPanel } from './FamilyPanel';
-import { FamilyResults, SEARCH_LABEL } from './FamilyResults';
+import { FamilyResults, searchLabel } from './FamilyResults';
 import { RegisterSheet } from './FamilySheets';
 import { describeFamily } from './RegisterEntries';
 
@@ -57,7 +57,7 @@ export function Families({ search, onSearch, guardianId, onOpen }) {
 
   const finder = (
     <>
-      <SearchField label={SEARCH_LABEL} value={search} onChange={onSearch} autoFocus={isWide} />
+      <SearchField label={searchLabel()} value={search} onChange={onSearch} autoFocus={isWide} />
       {settled ? <Results search={settled} {...{ guardianId, onOpen }} /> : null}
       <Button
         variant="secondary"

@@ -1,8 +1,9 @@
 import { MIN_SEARCH_LENGTH } from '../../../../rules/schemas/guardians.js';
 import { useFamilySearch } from '../../hooks/desk/useFamilies';
+import { t } from '../../utils/i18n';
 import { EmptyState, QueryState, RowGroup } from '../common';
 
-export const SEARCH_LABEL = 'Name, phone, e-mail or birth date';
+export const searchLabel = () => t('Name, phone, email, birth date or chart number');
 
 // `renderRows(families)` gives the rows of what `search` finds.
 export function FamilyResults({ search, whenNone, renderRows }) {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useDebounced } from '../../hooks/useDebounced';
 import { Sheet } from '../common';
 import { SearchField } from '../inputs';
-import { FamilyResults, SEARCH_LABEL } from './FamilyResults';
+import { FamilyResults, searchLabel } from './FamilyResults';
 import { ChildEntry, FamilyEntry } from './RegisterEntries';
 
 const PLAIN_ROW = 'bg-card px-0';
@@ -12,7 +12,7 @@ function SearchSheet({ title, firstSearch = '', renderRows, onClose }) {
   const settled = useDebounced(search.trim());
   return (
     <Sheet title={title} onClose={onClose}>
-      <SearchField label={SEARCH_LABEL} value={search} onChange={setSearch} autoFocus />
+      <SearchField label={searchLabel()} value={search} onChange={setSearch} autoFocus />
       {settled ? (
         <FamilyResults search={settled} whenNone="Nobody matches." renderRows={renderRows} />
       ) : null}
