@@ -1,5 +1,6 @@
 // Words messages in a reader's language. The server and the app each make one translator.
 import { createInstance } from 'i18next';
+import { DATE_KEY, wordDate } from './date-styles.js';
 import { isMessage } from './text.js';
 
 export const SOURCE_LANGUAGE = 'en';
@@ -33,6 +34,7 @@ export function createTranslator() {
   function translate(language, message) {
     if (!isMessage(message)) return message;
     const lng = language ?? SOURCE_LANGUAGE;
+    if (message.key === DATE_KEY) return wordDate(lng, message.values);
     const { defaultValue_one, context, ...values } = message.values;
     const replace = {};
     for (const name in values) replace[name] = prepareValue(lng, values[name]);

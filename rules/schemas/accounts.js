@@ -10,7 +10,7 @@ import { date, email, fullName, homeAddress, optional, phone, text, yesOrNo } fr
 import { schemaMsg } from '../text.js';
 
 const password = z
-  .string('Enter a password.')
+  .string(schemaMsg('Enter a password.'))
   .max(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters.`);
 
 export const newPassword = password.min(
@@ -47,7 +47,7 @@ export const signUp = z.object({ fullName, email, password: newPassword, phone: 
 
 export const signIn = z.object({
   email,
-  password: password.min(1, 'Enter your password.'),
+  password: password.min(1, schemaMsg('Enter your password.')),
   authenticatorCode: optional(authenticatorCode),
 });
 
@@ -57,7 +57,7 @@ export const codeSignIn = z.object({
   email,
   code,
   authenticatorCode: optional(authenticatorCode),
-  childName: optional(text("the child's name", MAX_NAME_LENGTH)),
+  childName: optional(text(schemaMsg("Enter the child's name."), MAX_NAME_LENGTH)),
   childDateOfBirth: optional(date),
   // Agrees to an empty account, where the address has none or its children are someone else's.
   newAccount: yesOrNo.optional(),

@@ -37,18 +37,18 @@ export const MAX_AFTER_HOURS_NOTE = 200;
 // Short numbers such as 911 belong to no numbering plan, so only the digits are checked.
 const emergencyNumber = phone
   .overwrite(typed => typed.replace(/[\s().-]/g, ''))
-  .regex(/^\+?\d{2,15}$/, 'Enter one number in digits, such as 911.');
+  .regex(/^\+?\d{2,15}$/, schemaMsg('Enter one number in digits, such as 911.'));
 
 export const newClinic = z.object({
-  name: requiredText("the clinic's name", 120),
-  timezone: text('a time zone', 64)
+  name: requiredText(schemaMsg("Enter the clinic's name."), 120),
+  timezone: text(schemaMsg('Enter a time zone.'), 64)
     .overwrite(tidyZone)
-    .refine(isTimeZone, 'Enter a time zone by its city, such as America/New_York.'),
+    .refine(isTimeZone, schemaMsg('Enter a time zone by its city, such as America/New_York.')),
   phone: optional(phone),
-  address: optional(text('an address', 300)),
-  queueOrder: z.enum(QUEUE_ORDERS, 'Choose "arrival" or "booked".').optional(),
+  address: optional(text(schemaMsg('Enter an address.'), 300)),
+  queueOrder: z.enum(QUEUE_ORDERS, schemaMsg('Choose "arrival" or "booked".')).optional(),
   afterHoursPhone: optional(phone),
-  afterHoursNote: optional(text('a note', MAX_AFTER_HOURS_NOTE)),
+  afterHoursNote: optional(text(schemaMsg('Enter a note.'), MAX_AFTER_HOURS_NOTE)),
   emergencyNumber: optional(emergencyNumber),
   clientId: id.optional(),
 });
@@ -56,29 +56,29 @@ export const newClinic = z.object({
 export const clinicChanges = newClinic.omit({ clientId: true }).partial();
 
 // People copy an address without its https://.
-const webAddress = text('a web address', 500)
+const webAddress = text(schemaMsg('Enter a web address.'), 500)
   .overwrite(typed => (/^[a-z][a-z+-]*:/i.test(typed) ? typed : `https://${typed}`))
   .pipe(z.httpUrl(schemaMsg('Enter a web address, such as https://example.org/privacy.')));
 
 export const practiceChanges = z.object({
-  name: optional(text("the practice's name", 120)),
+  name: optional(text(schemaMsg("Enter the practice's name."), 120)),
   phone: optional(phone),
   privacyUrl: optional(webAddress),
   requiresAuthenticator: yesOrNo.optional(),
 });
 
 export const newUser = z.object({
-  role: z.enum(['doctor', 'staff', 'admin', 'guardian'], 'Choose a role.'),
+  role: z.enum(['doctor', 'staff', 'admin', 'guardian'], schemaMsg('Choose a role.')),
   fullName,
   email,
   password: newPassword,
   // Left out for an account that a script uses.
   mustChangePassword: yesOrNo.optional(),
   clinicId: optional(id),
-  specialty: optional(text('a specialty', 80)),
+  specialty: optional(text(schemaMsg('Enter a specialty.'), 80)),
   consultTypes: z
     .array(appointmentType)
-    .min(1, 'Choose at least one kind of visit.')
+    .min(1, schemaMsg('Choose at least one kind of visit.'))
     .max(10)
     .optional(),
   clientId: id.optional(),
@@ -94,7 +94,7 @@ export const userChanges = newUser
   .partial();
 
 export const firstAdmin = z.object({
-  setupCode: requiredText('the set-up code', 100),
+  setupCode: requiredText(schemaMsg('Enter the set-up code.'), 100),
   fullName,
   email,
   password: newPassword,

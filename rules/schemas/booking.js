@@ -5,13 +5,13 @@ import { schemaMsg } from '../text.js';
 import { MAX_ALONG_WITH } from '../trips.js';
 import { attempt, date, id, instant, text, appointmentType, yesOrNo } from './common.js';
 
-export const purpose = z.enum(PURPOSES, 'Choose sick, checkup or any.');
+export const purpose = z.enum(PURPOSES, schemaMsg('Choose sick, checkup or any.'));
 
 export const HOW_MANY_CHILDREN = schemaMsg('Choose 1 to {{most}} children.', {
   most: MAX_BOOKED_TOGETHER,
 });
 
-const reason = text('the reason for the visit', MAX_REASON_LENGTH);
+const reason = text(schemaMsg('Enter the reason for the visit.'), MAX_REASON_LENGTH);
 
 export const appointmentReason = reason.nullish().transform(typed => typed ?? '');
 
@@ -74,7 +74,10 @@ export const appointmentChanges = z.object({
 
 export const reasonForm = z.object({ reason, photos: z.array(z.unknown()) });
 
-export const walkIn = z.object({ doctorId: z.guid('Choose a doctor.'), reason: appointmentReason });
+export const walkIn = z.object({
+  doctorId: z.guid(schemaMsg('Choose a doctor.')),
+  reason: appointmentReason,
+});
 
 export const newFollowUp = z.object({
   dueOn: date,

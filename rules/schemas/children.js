@@ -7,21 +7,21 @@ import { date, fullName, id, optional, requiredText, text, yesOrNo } from './com
 const childFields = z.object({
   fullName,
   dateOfBirth: date,
-  sex: z.enum(['f', 'm', 'other'], 'Choose one.'),
-  bloodGroup: optional(text('a blood group', 20)),
+  sex: z.enum(['f', 'm', 'other'], schemaMsg('Choose one.')),
+  bloodGroup: optional(text(schemaMsg('Enter a blood group.'), 20)),
   allergies: z
-    .array(requiredText('an allergy', 80), 'List the allergies.')
+    .array(requiredText(schemaMsg('Enter an allergy.'), 80), schemaMsg('List the allergies.'))
     .max(MAX_ALLERGIES, `List at most ${MAX_ALLERGIES} allergies.`)
     .optional(),
   noKnownAllergies: yesOrNo.optional(),
   medicines: z
-    .array(requiredText('a medicine', 120), 'List the medicines.')
+    .array(requiredText(schemaMsg('Enter a medicine.'), 120), schemaMsg('List the medicines.'))
     .max(MAX_MEDICINES, `List at most ${MAX_MEDICINES} medicines.`)
     .optional(),
-  interpreterLanguage: optional(text('a language', 40)),
+  interpreterLanguage: optional(text(schemaMsg('Enter a language.'), 40)),
   primaryDoctorId: optional(id),
   photoKey: optional(id),
-  pharmacy: optional(text('a pharmacy', MAX_ADDRESS_LENGTH)),
+  pharmacy: optional(text(schemaMsg('Enter a pharmacy.'), MAX_ADDRESS_LENGTH)),
   insuranceCardKeys: z
     .array(id, schemaMsg('Add the front and the back of the card.'))
     .max(CARD_SIDES, schemaMsg('Add only the front and the back of the card.'))
@@ -60,7 +60,7 @@ export const paperworkForm = childFields
 // The app's form. What is still in a list's text box counts as entered.
 export const childForm = childFields
   .extend({
-    dateOfBirth: z.string().min(1, 'Enter the date of birth.').pipe(date),
+    dateOfBirth: z.string().min(1, schemaMsg('Enter the date of birth.')).pipe(date),
     typedAllergy: z.string(),
     typedMedicine: z.string().default(''),
     newPhoto: z.any().optional(),

@@ -20,7 +20,9 @@ export const addressCorrection = z.object({ email });
 
 export const childToMatch = z.object({ fullName, dateOfBirth: date, guardianId: id.optional() });
 
-export const childPair = z.object({ childIds: z.array(id).length(2, 'Choose two children.') });
+export const childPair = z.object({
+  childIds: z.array(id).length(2, schemaMsg('Choose two children.')),
+});
 
 export const familyPair = z.object({
   guardianIds: z.array(id).length(2, schemaMsg('Choose two families.')),

@@ -1,5 +1,6 @@
 // The hours editor's forms, over the API's schemas.
 import * as z from 'zod';
+import { schemaMsg } from '../text.js';
 import { daysOff, overlapProblem, weeklyHours } from './schedule.js';
 
 const FIELDS = ['start', 'end', 'slotMinutes', 'purpose', 'opensHoursBefore', 'clinicId'];
@@ -31,7 +32,7 @@ const endOfDay = end => (end === '00:00' ? '24:00' : end);
 export const hoursForm = ({ blocks, original, zoneOf, now }) =>
   z
     .object({
-      weekdays: z.array(z.int()).min(1, 'Choose at least one day.'),
+      weekdays: z.array(z.int()).min(1, schemaMsg('Choose at least one day.')),
       start: z.string(),
       end: z.string().transform(endOfDay),
       slotMinutes: z.string().transform(Number),
@@ -58,7 +59,7 @@ export const daysOffForm = z
   .looseObject({ isPartOfDay: z.boolean() })
   .refine(({ isPartOfDay, start }) => !isPartOfDay || start, {
     path: ['start'],
-    error: 'Enter a time, such as 09:30.',
+    error: schemaMsg('Enter a time, such as 09:30.'),
   })
   .transform(({ isPartOfDay, start, end, ...rest }) =>
     isPartOfDay ? { ...rest, start, end: endOfDay(end) } : rest,

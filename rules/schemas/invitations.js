@@ -1,12 +1,13 @@
 import * as z from 'zod';
 import { plainInvitationCode } from '../invitations.js';
 import { MAX_CHILDREN, MAX_NAME_LENGTH } from '../limits.js';
+import { schemaMsg } from '../text.js';
 import { newPassword } from './accounts.js';
 import { date, email, id, optional, requiredText } from './common.js';
 
 export const MAX_APPROVALS_AT_ONCE = 1000;
 
-const chooseChild = 'Choose at least one child.';
+const chooseChild = schemaMsg('Choose at least one child.');
 
 export const newInvitation = z
   .object({
@@ -16,10 +17,10 @@ export const newInvitation = z
   })
   .refine(({ childIds, guardianId }) => Boolean(childIds) !== Boolean(guardianId), {
     path: ['childIds'],
-    error: 'Choose either the children or the family.',
+    error: schemaMsg('Choose either the children or the family.'),
   });
 
-const enterCode = 'Enter the code from the invitation.';
+const enterCode = schemaMsg('Enter the code from the invitation.');
 export const invitationCode = z
   .string(enterCode)
   .max(100, enterCode)
@@ -27,7 +28,7 @@ export const invitationCode = z
   .min(1, enterCode);
 
 export const childAnswers = z.object({
-  childName: requiredText("the child's name", MAX_NAME_LENGTH),
+  childName: requiredText(schemaMsg("Enter the child's name."), MAX_NAME_LENGTH),
   childDateOfBirth: date,
 });
 
@@ -40,7 +41,7 @@ export const accountRecovery = childAnswers.extend({ code: invitationCode, email
 
 export const approvalChoice = z.object({
   ids: z
-    .array(id, 'Choose the requests.')
-    .min(1, 'Choose at least one request.')
+    .array(id, schemaMsg('Choose the requests.'))
+    .min(1, schemaMsg('Choose at least one request.'))
     .max(MAX_APPROVALS_AT_ONCE, `Approve at most ${MAX_APPROVALS_AT_ONCE} at once.`),
 });

@@ -11,7 +11,7 @@ const withDoctorOrDesk = fields =>
     .object({ ...fields, doctorId: optional(id), clinicId: optional(id) })
     .refine(({ doctorId, clinicId }) => Boolean(doctorId) !== Boolean(clinicId), {
       path: ['doctorId'],
-      error: "Choose either a doctor or a clinic's front desk.",
+      error: schemaMsg("Choose either a doctor or a clinic's front desk."),
     });
 
 export const conversationPair = withDoctorOrDesk({ childId: id });
@@ -29,15 +29,15 @@ export const newMessage = z
   .object({
     clientId: id,
     conversationId: id,
-    body: text('a message', MAX_MESSAGE_LENGTH)
+    body: text(schemaMsg('Enter a message.'), MAX_MESSAGE_LENGTH)
       .overwrite(typed => (isBlank(typed) ? '' : typed))
       .nullish(),
     attachmentKey: optional(id),
-    attachmentName: optional(text("the file's name", MAX_FILE_NAME_LENGTH)),
+    attachmentName: optional(text(schemaMsg("Enter the file's name."), MAX_FILE_NAME_LENGTH)),
     writtenAt: optional(instant),
     upToSeq: seq.nullish(),
   })
   .refine(({ body, attachmentKey }) => Boolean(body || attachmentKey), {
     path: ['body'],
-    error: 'Write a message or add an image or a PDF.',
+    error: schemaMsg('Write a message or add an image or a PDF.'),
   });

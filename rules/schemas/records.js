@@ -12,7 +12,7 @@ export const NOTE_DUE_DAYS = 30;
 
 export const RECORD_KINDS = ['visit_note', 'lab_result', 'vaccination', 'prescription', 'document'];
 
-export const recordKind = z.enum(RECORD_KINDS, 'Choose a kind of record.');
+export const recordKind = z.enum(RECORD_KINDS, schemaMsg('Choose a kind of record.'));
 
 function measurement(name) {
   const { label, unit, min, max, example } = VITALS[name];
@@ -23,15 +23,15 @@ function measurement(name) {
 
 const vitals = z.object(
   Object.fromEntries(Object.keys(VITALS).map(name => [name, measurement(name)])),
-  'Give the vitals as weightKg, heightCm and tempC.',
+  schemaMsg('Give the vitals as weightKg, heightCm and tempC.'),
 );
 
 export const newRecord = z.object({
   kind: recordKind,
-  title: requiredText('a title', MAX_TITLE_LENGTH),
-  body: optional(text('the note', MAX_NOTE_LENGTH)),
-  diagnosisCode: optional(text('a diagnosis code', 8)),
-  diagnosisTitle: optional(text('the name of the diagnosis', 300)),
+  title: requiredText(schemaMsg('Enter a title.'), MAX_TITLE_LENGTH),
+  body: optional(text(schemaMsg('Enter the note.'), MAX_NOTE_LENGTH)),
+  diagnosisCode: optional(text(schemaMsg('Enter a diagnosis code.'), 8)),
+  diagnosisTitle: optional(text(schemaMsg('Enter the name of the diagnosis.'), 300)),
   vitals: optional(vitals),
   fileKey: optional(id),
   moreFileKeys: z
@@ -52,7 +52,7 @@ export const recordChanges = newRecord
 
 // A diagnosis that was typed and never chosen must not be left out unnoticed.
 export const noteForm = newRecord.extend({
-  diagnosisSearch: z.string().trim().max(0, 'Choose a diagnosis, or clear the search.'),
+  diagnosisSearch: z.string().trim().max(0, schemaMsg('Choose a diagnosis, or clear the search.')),
 });
 
 export const amendmentForm = recordChanges.extend({

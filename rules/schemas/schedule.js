@@ -16,14 +16,14 @@ const [MIN_HOLD_HOURS, MAX_HOLD_HOURS] = [LEAD_HOURS + 1, DAYS_AHEAD * 24];
 
 const wholeNumber = (min, max, message) => z.int(message).min(min, message).max(max, message);
 
-const endTime = z.union([time, z.literal('24:00')], 'Enter a time, such as 17:00.');
+const endTime = z.union([time, z.literal('24:00')], schemaMsg('Enter a time, such as 17:00.'));
 
 const hoursBlock = z
   .object({
-    weekday: wholeNumber(0, 6, 'Choose a day, from 0 (Sunday) to 6.'),
+    weekday: wholeNumber(0, 6, schemaMsg('Choose a day, from 0 (Sunday) to 6.')),
     start: time,
     end: endTime,
-    slotMinutes: wholeNumber(10, 60, 'A slot lasts 10 to 60 minutes.'),
+    slotMinutes: wholeNumber(10, 60, schemaMsg('A slot lasts 10 to 60 minutes.')),
     purpose: purpose.nullish().transform(given => given ?? 'any'),
     opensHoursBefore: optional(
       wholeNumber(
@@ -37,14 +37,16 @@ const hoursBlock = z
   .superRefine((block, context) => {
     if (context.issues.length > 0 || slotsInBlock(block) >= 1) return;
     const message =
-      block.end <= block.start ? 'End after the start.' : 'Leave room for at least one slot.';
+      block.end <= block.start
+        ? schemaMsg('End after the start.')
+        : schemaMsg('Leave room for at least one slot.');
     context.addIssue({ code: 'custom', path: ['end'], message });
   });
 
 // Whether blocks overlap depends on their clinics' zones: see `overlapProblem`.
 export const weeklyHours = z.object({
   blocks: z
-    .array(hoursBlock, 'List the hours.')
+    .array(hoursBlock, schemaMsg('List the hours.'))
     .max(MAX_BLOCKS, `A week holds at most ${MAX_BLOCKS} blocks of hours.`),
   version: z.string(schemaMsg('Send the version that came with the hours.')).optional(),
 });
@@ -62,12 +64,12 @@ export function overlapProblem(blocks, now) {
     index,
     message:
       blocks[index].clinicId === blocks[other].clinicId
-        ? 'These hours overlap others on the same day.'
-        : 'These hours overlap those at another clinic on the same day.',
+        ? schemaMsg('These hours overlap others on the same day.')
+        : schemaMsg('These hours overlap those at another clinic on the same day.'),
   };
 }
 
-const reason = optional(text('a reason', MAX_BLOCK_REASON_LENGTH));
+const reason = optional(text(schemaMsg('Enter a reason.'), MAX_BLOCK_REASON_LENGTH));
 
 // `until` makes it a run of days, both ends included.
 const runOfDays = fields =>
@@ -75,11 +77,11 @@ const runOfDays = fields =>
     .object({ date, until: optional(date), reason, ...fields })
     .refine(({ date, until }) => !until || until >= date, {
       path: ['until'],
-      error: 'The last day cannot be before the first.',
+      error: schemaMsg('The last day cannot be before the first.'),
     })
     .refine(({ date, until }) => !until || daysBetween(date, until) < MAX_DAYS_BLOCKED_AT_ONCE, {
       path: ['until'],
-      error: 'Block at most a year at once.',
+      error: schemaMsg('Block at most a year at once.'),
     });
 
 export const closure = runOfDays();
@@ -90,9 +92,15 @@ export const daysOff = runOfDays({
   end: optional(endTime),
   coverDoctorId: optional(id),
 })
-  .refine(({ start, end }) => start || !end, { path: ['start'], error: 'Enter the start too.' })
-  .refine(({ start, end }) => end || !start, { path: ['end'], error: 'Enter the end too.' })
+  .refine(({ start, end }) => start || !end, {
+    path: ['start'],
+    error: schemaMsg('Enter the start too.'),
+  })
+  .refine(({ start, end }) => end || !start, {
+    path: ['end'],
+    error: schemaMsg('Enter the end too.'),
+  })
   .refine(({ start, end }) => !start || !end || start < end, {
     path: ['end'],
-    error: 'End after the start.',
+    error: schemaMsg('End after the start.'),
   });

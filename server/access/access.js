@@ -1,5 +1,6 @@
 // Who may see what is decided here and nowhere else.
 import { sql } from 'kysely';
+import { msg } from '../../rules/text.js';
 import { forbidden, invalid, notFound, Refusal } from '../http/refusal.js';
 import { childIdsOf, guardianIdsColumn } from './guardians.js';
 
@@ -45,7 +46,7 @@ const CHILD_ACCESS = {
 };
 
 export function checkChild(actor, child, need) {
-  if (!child || child.deletedAt) throw notFound('child');
+  if (!child || child.deletedAt) throw notFound(msg('This child could not be found.'));
   if (!CHILD_ACCESS[need](actor, child)) throw forbidden();
   return child;
 }
@@ -89,7 +90,9 @@ export const seesInvitationAddress = (actor, { invitedBy }) =>
 
 export function checkMayDelete(actor, child) {
   if (isMain(actor, child)) return;
-  const message = 'Only the main guardian can delete a child. You can leave, under Who has access.';
+  const message = msg(
+    'Only the main guardian can delete a child. You can leave, under Who has access.',
+  );
   throw new Refusal('forbidden', message);
 }
 
@@ -110,7 +113,7 @@ export function checkMayWithdraw(user, invitation, children) {
 // The family that a request is about: one's own, or the one that the desk names.
 export function guardianIdFor(actor, guardianId) {
   if (actor.role === 'staff') {
-    if (!guardianId) throw invalid({ guardianId: 'Choose the family.' });
+    if (!guardianId) throw invalid({ guardianId: msg('Choose the family.') });
     return guardianId;
   }
   if (guardianId && guardianId !== actor.id) throw forbidden();
@@ -170,7 +173,9 @@ export async function checkNewThread(db, childId, doctorId) {
   if (rows.length > 0) return;
   throw new Refusal(
     'forbidden',
-    "You can write to your child's primary doctor, or to a doctor with whom your child has a visit.",
+    msg(
+      "You can write to your child's primary doctor, or to a doctor with whom your child has a visit.",
+    ),
   );
 }
 
@@ -192,7 +197,7 @@ export function checkOwner(actor, { userId }) {
 }
 
 export function checkUploader(actor, file) {
-  if (!file) throw notFound('file');
+  if (!file) throw notFound(msg('This file could not be found.'));
   if (file.uploaderId !== actor.id) throw forbidden();
 }
 
@@ -200,7 +205,7 @@ export function checkUploader(actor, file) {
 // profile or thread that holds it, and is gone when they are. Gives that holder.
 export function checkFile(actor, file, holders) {
   if (!file?.wasAttached) return checkUploader(actor, file);
-  if (holders.length === 0) throw notFound('file');
+  if (holders.length === 0) throw notFound(msg('This file could not be found.'));
   const holder = holders.find(({ need, ...thing }) =>
     need === 'thread' ? isThreadParty(actor, thing) : CHILD_ACCESS[need](actor, thing),
   );

@@ -1,5 +1,6 @@
 // Who sees and writes the entries of a chart, among those who may open it.
 import { sql } from 'kysely';
+import { msg } from '../../rules/text.js';
 import { forbidden, notFound } from '../http/refusal.js';
 import { checkAuthor, hasAppointmentWith, requireChild } from './access.js';
 
@@ -39,5 +40,5 @@ export async function requireChartToWriteIn(trx, actor, childId) {
     .executeTakeFirst();
   if (child?.mergedInto) return requireChartToWriteIn(trx, actor, child.mergedInto);
   if (child?.hasAppointment) return child;
-  throw !child || child.deletedAt ? notFound('child') : forbidden();
+  throw !child || child.deletedAt ? notFound(msg('This child could not be found.')) : forbidden();
 }

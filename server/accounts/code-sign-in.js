@@ -2,6 +2,7 @@
 // enough to be given a child: a first sign-in also asks a child's name and birth date.
 import { MAX_WRONG_ANSWERS } from '../../rules/invitations.js';
 import { MAX_NAME_LENGTH } from '../../rules/limits.js';
+import { msg } from '../../rules/text.js';
 import { audit } from '../access/audit.js';
 import { lockAccessChanges } from '../access/gate.js';
 import { childrenOf } from '../children/children.js';
@@ -149,18 +150,19 @@ async function enter(context, trx, input, passwordHash) {
   const isClaimed = claimant?.children.length > 0;
   if (!newAccount) {
     if (claimant?.mayBeAsked || invitations.some(({ guardianId }) => guardianId)) {
-      const message = "To be sure it is you, enter one child's name and date of birth.";
+      const message = msg("To be sure it is you, enter one child's name and date of birth.");
       throw new Refusal('needs_birth_date', message);
     }
     if (isClaimed) {
-      const message =
-        'A code no longer opens this account. Sign in with its password, or ask the front desk.';
+      const message = msg(
+        'A code no longer opens this account. Sign in with its password, or ask the front desk.',
+      );
       throw new Refusal('forbidden', message);
     }
     if (!user && passwordHash) {
       throw new Refusal(
         'no_account',
-        'No account has this e-mail address. Do you want to make one?',
+        msg('No account has this e-mail address. Do you want to make one?'),
       );
     }
   }

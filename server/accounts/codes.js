@@ -2,6 +2,7 @@ import { createHmac, randomInt } from 'node:crypto';
 import { sql } from 'kysely';
 import { DAY, HOUR, MINUTE } from '../../rules/calendar.js';
 import { CODE_DIGITS, CODE_MINUTES } from '../../rules/limits.js';
+import { msg } from '../../rules/text.js';
 import { rateLimited } from '../http/rate-limits.js';
 import { Refusal } from '../http/refusal.js';
 
@@ -16,7 +17,7 @@ const CODES_PER_CALLER = { name: 'codes', points: 100, seconds: 15 * 60 };
 export class WrongTry extends Refusal {}
 
 function wrongCode() {
-  const message = 'This code is wrong or has run out. Check it, or ask for a new one.';
+  const message = msg('This code is wrong or has run out. Check it, or ask for a new one.');
   return new WrongTry('unauthorized', message, { fields: { code: message } });
 }
 

@@ -1,3 +1,4 @@
+import { msg } from '../../rules/text.js';
 import { audit } from '../access/audit.js';
 import { invalid } from '../http/refusal.js';
 import { endSessions } from '../users/end-sessions.js';
@@ -10,7 +11,7 @@ export async function changePassword(context, actor, { newPassword, ...proof }) 
   const user = await findUser(db, actor.id);
   await checkMayChangeSignIn(context, actor, user, proof);
   if (user.mustChangePassword && newPassword === proof.currentPassword) {
-    throw invalid({ newPassword: 'Choose a password that the admin does not know.' });
+    throw invalid({ newPassword: msg('Choose a password that the admin does not know.') });
   }
   const passwordHash = await passwords.hash(newPassword);
   return context.transaction(async trx => {

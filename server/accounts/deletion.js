@@ -1,3 +1,4 @@
+import { msg } from '../../rules/text.js';
 import { audit } from '../access/audit.js';
 import { lockAccessChanges } from '../access/gate.js';
 import { hasUpcomingAppointment } from '../appointments/upcoming.js';
@@ -10,7 +11,9 @@ import { lockOwnAccount } from './sessions.js';
 
 async function checkNoPatientIsLeftWaiting(trx, doctor) {
   if (await hasUpcomingAppointment(trx, 'a.doctorId', doctor.id)) {
-    const message = 'You have upcoming visits. Ask the front desk to move or cancel them first.';
+    const message = msg(
+      'You have upcoming visits. Ask the front desk to move or cancel them first.',
+    );
     throw new Refusal('has_appointments', message);
   }
 }
@@ -25,7 +28,10 @@ async function checkAnAdminRemains(trx) {
     .forNoKeyUpdate()
     .execute();
   if (admins.length < 2) {
-    throw new Refusal('forbidden', 'You are the only admin. Make someone else an admin first.');
+    throw new Refusal(
+      'forbidden',
+      msg('You are the only admin. Make someone else an admin first.'),
+    );
   }
 }
 

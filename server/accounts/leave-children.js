@@ -1,5 +1,6 @@
 // What becomes of the children when a guardian deletes their account.
 import { sql } from 'kysely';
+import { msg } from '../../rules/text.js';
 import { passGate } from '../access/gate.js';
 import { hasStatus } from '../appointments/statuses.js';
 import { upcomingCondition } from '../appointments/upcoming.js';
@@ -24,7 +25,7 @@ async function checkNoConsultIsRunning(trx, childIds) {
     (await upcoming.execute()).map(({ doctorId }) => doctorId),
   );
   if (await upcoming.where(hasStatus(['in_consult'])).executeTakeFirst()) {
-    const message = 'A consult is under way. You can delete your account once it is over.';
+    const message = msg('A consult is under way. You can delete your account once it is over.');
     throw new Refusal('has_appointments', message);
   }
 }

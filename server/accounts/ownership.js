@@ -1,5 +1,6 @@
 // A phone that was left signed in is not enough to delete an account, or to take it from its owner.
 import { MINUTE } from '../../rules/calendar.js';
+import { msg } from '../../rules/text.js';
 import { invalid } from '../http/refusal.js';
 
 const FRESH_SIGN_IN = 10 * MINUTE;
@@ -13,10 +14,10 @@ export const hasJustSignedIn = (db, { sessionId }) =>
     .executeTakeFirst();
 
 export async function checkCurrentPassword({ passwords }, { email, passwordHash }, password) {
-  if (!passwordHash) throw invalid({ code: 'Ask for a code by e-mail, and enter it.' });
-  if (!password) throw invalid({ currentPassword: 'Enter your current password.' });
+  if (!passwordHash) throw invalid({ code: msg('Ask for a code by e-mail, and enter it.') });
+  if (!password) throw invalid({ currentPassword: msg('Enter your current password.') });
   if (!(await passwords.matches({ email, password, passwordHash }))) {
-    throw invalid({ currentPassword: 'This is not your current password.' });
+    throw invalid({ currentPassword: msg('This is not your current password.') });
   }
 }
 

@@ -1,5 +1,6 @@
 // For a family that cannot sign in: the desk's code for its place gives it a new password.
 import { sql } from 'kysely';
+import { msg } from '../../rules/text.js';
 import { audit } from '../access/audit.js';
 import { invalid } from '../http/refusal.js';
 import {
@@ -56,7 +57,7 @@ export async function recoverAccount(context, { code, email, newPassword, ...ans
     const found = await invitationsWithCode(trx, codeDigest);
     if (found[0]?.kind !== 'guardian') return found;
     throw invalid({
-      code: 'This invitation is for a child. Sign in or sign up, and enter it there.',
+      code: msg('This invitation is for a child. Sign in or sign up, and enter it there.'),
     });
   }
   const user = await withRightAnswers(context, answers, find, async (trx, invitation, child) => {

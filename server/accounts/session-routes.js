@@ -1,5 +1,6 @@
 import { MAX_PAGE_SIZE } from '../../rules/limits.js';
 import { idParams } from '../../rules/schemas/common.js';
+import { msg } from '../../rules/text.js';
 import { checkOwner } from '../access/access.js';
 import { audit } from '../access/audit.js';
 import { notFound } from '../http/refusal.js';
@@ -60,7 +61,7 @@ export const sessionRoutes = [
         .select('userId')
         .where('id', '=', params.id)
         .executeTakeFirst();
-      if (!session) throw notFound('device');
+      if (!session) throw notFound(msg('This device could not be found.'));
       checkOwner(actor, session);
       await signOutDevices(context, actor, { only: params.id });
     },

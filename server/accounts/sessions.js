@@ -95,7 +95,7 @@ export function createSessions({ db }, signingKey) {
   // A device whose deletion lost its reply learns here that it worked.
   async function whySignedOut(userId) {
     if (await findUser(db, userId)) return signedOut();
-    const message = 'Your account is deleted.';
+    const message = msg('Your account is deleted.');
     return new Refusal('unauthorized', message, { fields: { deletedAccount: message } });
   }
 
@@ -111,7 +111,10 @@ export function createSessions({ db }, signingKey) {
         throw await whySignedOut(sub);
       const actor = await actorIn(session);
       if (session.mustChangePassword && !beforeNewPassword) {
-        throw new Refusal('must_change_password', 'An admin set your password. Choose a new one.');
+        throw new Refusal(
+          'must_change_password',
+          msg('An admin set your password. Choose a new one.'),
+        );
       }
       if (session.mustAddAuthenticator && !beforeNewPassword) {
         const message = msg('Your practice requires an authenticator app. Add one to go on.');

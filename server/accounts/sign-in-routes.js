@@ -1,5 +1,6 @@
 import { signIn, signUp } from '../../rules/schemas/accounts.js';
 import { accountRecovery } from '../../rules/schemas/invitations.js';
+import { msg } from '../../rules/text.js';
 import { audit } from '../access/audit.js';
 import { askedLanguage, withLanguage } from '../http/language.js';
 import { Refusal } from '../http/refusal.js';
@@ -19,7 +20,7 @@ import { recoverAccount } from './recovery.js';
 import { signInReply } from './replies.js';
 
 const wrongPassword = () =>
-  new Refusal('unauthorized', 'The e-mail address or the password is wrong.');
+  new Refusal('unauthorized', msg('The e-mail address or the password is wrong.'));
 
 // A password takes a while to check. One that was replaced in that while must not yield a token.
 export const signedIn = (context, checked, request) =>

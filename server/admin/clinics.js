@@ -1,3 +1,4 @@
+import { msg } from '../../rules/text.js';
 import { audit } from '../access/audit.js';
 import { idOfNewRow } from '../database/ids.js';
 import { readPhone } from '../users/phone.js';
@@ -42,11 +43,12 @@ export async function addClinic(context, actor, { clientId, ...fields }) {
 export const changeClinic = (context, actor, id, fields) =>
   context.transaction(async trx => {
     const before = await findClinic(trx, id);
-    if (!before) throw notFound('clinic');
+    if (!before) throw notFound(msg('This clinic could not be found.'));
     const movesZone = fields.timezone && fields.timezone !== before.timezone;
     if (movesZone && (await hasUpcomingAppointment(trx, 'a.clinicId', id))) {
-      const message =
-        'A new time zone would shift the visits that are booked. Have the desk cancel them first.';
+      const message = msg(
+        'A new time zone would shift the visits that are booked. Have the desk cancel them first.',
+      );
       throw new Refusal('has_appointments', message, { fields: { timezone: message } });
     }
     const detail = { fields: Object.keys(fields) };

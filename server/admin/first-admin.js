@@ -1,5 +1,6 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 import { sql } from 'kysely';
+import { msg } from '../../rules/text.js';
 import { invalid, Refusal } from '../http/refusal.js';
 import { insertByAdmin } from './users.js';
 
@@ -37,10 +38,12 @@ async function addFirstAdmin(context, { password, ...fields }) {
 }
 
 export async function setUpByCode(context, { setupCode, ...fields }) {
-  const alreadySetUp = new Refusal('forbidden', 'This practice is already set up. Sign in.');
+  const alreadySetUp = new Refusal('forbidden', msg('This practice is already set up. Sign in.'));
   if (!(await needsFirstAdmin(context.db))) throw alreadySetUp;
   if (!isSetupCode(context, setupCode)) {
-    throw invalid({ setupCode: 'This is not the code that the server showed when it started.' });
+    throw invalid({
+      setupCode: msg('This is not the code that the server showed when it started.'),
+    });
   }
   const admin = await addFirstAdmin(context, fields);
   if (!admin) throw alreadySetUp;

@@ -20,7 +20,7 @@ async function clinicIdFor(trx, clinicId) {
     .$if(Boolean(clinicId), query => query.where('id', '=', clinicId))
     .limit(2)
     .execute();
-  if (clinics.length !== 1) throw invalid({ clinicId: 'Choose the clinic where they work.' });
+  if (clinics.length !== 1) throw invalid({ clinicId: msg('Choose the clinic where they work.') });
   return clinics[0].id;
 }
 
@@ -78,15 +78,17 @@ const hasChildren = async (trx, user) =>
 async function checkLeavesFamilyAlone(trx, before, { role, email, password, active }) {
   const isMoved = email !== undefined && email !== before.email;
   if (role === 'guardian' && (password || isMoved)) {
-    const message =
-      "An admin sets no family's password or address. A family that is locked out asks the front desk.";
+    const message = msg(
+      "An admin sets no family's password or address. A family that is locked out asks the front desk.",
+    );
     throw new Refusal('forbidden', message, {
       fields: { [password ? 'password' : 'email']: message },
     });
   }
   if (active === false && before.active && (await hasChildren(trx, before))) {
-    const message =
-      'An admin cannot switch a family off. The front desk can ask to remove a guardian.';
+    const message = msg(
+      'An admin cannot switch a family off. The front desk can ask to remove a guardian.',
+    );
     throw new Refusal('forbidden', message);
   }
 }
@@ -110,7 +112,9 @@ async function checkMayLeavePost(trx, user) {
   }
   if (user.role !== 'doctor') return;
   if (await hasUpcomingAppointment(trx, 'a.doctorId', user.id)) {
-    const message = 'This doctor has upcoming visits. Have the desk move or cancel them first.';
+    const message = msg(
+      'This doctor has upcoming visits. Have the desk move or cancel them first.',
+    );
     throw new Refusal('has_appointments', message);
   }
 }
@@ -135,7 +139,7 @@ export async function changeUser(context, actor, userId, { password, ...fields }
   const passwordHash = password && (await passwords.hash(password));
   const user = await context.transaction(async trx => {
     const before = await lockBoth(trx, actor, userId);
-    if (!before || !usesApp(before)) throw notFound('account');
+    if (!before || !usesApp(before)) throw notFound(msg('This account could not be found.'));
     const post = await roleColumns(trx, { ...before, ...fields });
     const changesPost = post.role !== before.role || post.clinicId !== before.clinicId;
     const losesAccess = changesPost || fields.active === false;
@@ -171,7 +175,7 @@ export async function changeUser(context, actor, userId, { password, ...fields }
 export const clearColleaguesAuthenticator = (context, actor, userId) =>
   context.transaction(async trx => {
     const user = await lockBoth(trx, actor, userId);
-    if (!user || !usesApp(user)) throw notFound('account');
+    if (!user || !usesApp(user)) throw notFound(msg('This account could not be found.'));
     if (user.id === actor.id) {
       throw new Refusal('forbidden', msg('Remove your own authenticator app in Settings.'));
     }

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { isRoomOpen, NOT_YET_SEEN } from '../../rules/appointment-status.js';
 import { hasBookedTime } from '../../rules/queue.js';
+import { msg } from '../../rules/text.js';
 import { checkParty } from '../access/access.js';
 import { contactsView, mainGuardianColumns, otherGuardiansColumn } from '../access/contacts.js';
 import { guardianIdsColumn } from '../access/guardians.js';
@@ -92,6 +93,6 @@ export const findAppointment = batchedOn(async (db, ids) => {
 
 export async function requireAppointment(db, actor, appointmentId) {
   const row = await findAppointment(db, appointmentId);
-  if (!row) throw notFound('visit');
+  if (!row) throw notFound(msg('This visit could not be found.'));
   return checkParty(actor, row);
 }

@@ -1,5 +1,6 @@
 // An admin approves or declines what the desk has asked.
 import { sql } from 'kysely';
+import { msg } from '../../rules/text.js';
 import { closeApprovals, selectOpenApprovals } from '../access/approvals.js';
 import { audit } from '../access/audit.js';
 import { changeAccess, foreseeEffect, passWithApproval } from '../access/gate.js';
@@ -27,7 +28,7 @@ export const WORK = {
 
 async function requireInvitation(trx, id) {
   const found = await selectOpenInvitations(trx).where(isInvitation(id)).executeTakeFirst();
-  if (!found) throw notFound('invitation');
+  if (!found) throw notFound(msg('This invitation could not be found.'));
   return found;
 }
 
@@ -59,7 +60,7 @@ async function recordDecision(trx, actor, request, isApproved) {
 async function checkWasApproved(trx, id) {
   const { rows } = await sql`
     select from approvals where id = ${id} and approved_by is not null`.execute(trx);
-  if (rows.length === 0) throw notFound('request');
+  if (rows.length === 0) throw notFound(msg('This request could not be found.'));
 }
 
 export const approve = (context, actor, id) =>
@@ -67,7 +68,10 @@ export const approve = (context, actor, id) =>
     const request = await findOpen(trx, id);
     if (!request) return checkWasApproved(trx, id);
     if (request.requestedBy === actor.id) {
-      throw new Refusal('forbidden', 'You asked for this yourself, so another admin must approve.');
+      throw new Refusal(
+        'forbidden',
+        msg('You asked for this yourself, so another admin must approve.'),
+      );
     }
     await asApprovedBy(actor.id, passWithApproval, trx, request);
     await recordDecision(trx, actor, request, true);
@@ -92,7 +96,7 @@ export async function approveMany(context, actor, ids) {
 export const decline = (context, actor, id) =>
   changeAccess(context, async trx => {
     const request = await findOpen(trx, id);
-    if (!request) throw notFound('request');
+    if (!request) throw notFound(msg('This request could not be found.'));
     await closeApprovals(trx, [id]);
     await endInvitations(trx, sql`approval_id = ${id}`);
     await recordDecision(trx, actor, request, false);

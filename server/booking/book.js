@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { msg } from '../../rules/text.js';
 import { checkChild } from '../access/access.js';
 import { findAppointment } from '../appointments/view.js';
 import { lockChild } from '../children/children.js';
@@ -61,7 +62,8 @@ export async function bookVisits(context, actor, request) {
     const mayBeRepeat = isRefusal || error.constraint === 'appointments_once';
     if (!request.clientId || !mayBeRepeat) throw error;
     const firstTry = await findFirstTry(context.db, actor, request.clientId);
-    if (firstTry.length === 0) throw isRefusal ? error : notFound('visit');
+    if (firstTry.length === 0)
+      throw isRefusal ? error : notFound(msg('This visit could not be found.'));
     return { rows: await repeatBooking(context, actor, firstTry, request), isRepeat: true };
   }
 }

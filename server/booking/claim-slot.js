@@ -27,7 +27,7 @@ import { calendarKey, readCalendars } from '../schedule/calendars.js';
 
 const notASlot = message => new Refusal('not_a_slot', message);
 
-const slotTaken = () => new Refusal('slot_taken', 'Slot just taken. Choose another time.');
+const slotTaken = () => new Refusal('slot_taken', msg('Slot just taken. Choose another time.'));
 
 // Both are kept for the transaction, so that the bookings of one group commit see each other's claims.
 const calendarOf = batchedOn(readCalendars, { cache: true });
@@ -129,7 +129,9 @@ function checkChildIsFree({ actor, overLimit }, { child, moving }, others, perio
     throw limitReached(actor, child);
   }
   if (others.some(appointment => overlaps(periodOf(appointment), period))) {
-    const message = `${child.fullName} has another visit at this time. Choose a different time.`;
+    const message = msg('{{child}} has another visit at this time. Choose a different time.', {
+      child: child.fullName,
+    });
     throw new Refusal('child_busy', message);
   }
 }

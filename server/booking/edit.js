@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { sql } from 'kysely';
 import { NOT_YET_SEEN } from '../../rules/appointment-status.js';
 import { hasBookedTime } from '../../rules/queue.js';
+import { msg } from '../../rules/text.js';
 import { findAppointment, requireAppointment } from '../appointments/view.js';
 import { Refusal } from '../http/refusal.js';
 import { recordChange } from '../queue/changes.js';
@@ -22,14 +23,16 @@ function columnsFor(before, { reason, photoKeys, wantsEarlier }) {
   if (Object.keys(columns).length > 0 && !NOT_YET_SEEN.includes(before.status)) {
     throw new Refusal(
       'wrong_status',
-      'The reason can be changed only until the consult starts. Please send a message instead.',
+      msg(
+        'The reason can be changed only until the consult starts. Please send a message instead.',
+      ),
     );
   }
   if (wantsEarlier !== undefined && wantsEarlier !== Boolean(before.wantsEarlierSince)) {
     if (wantsEarlier && (before.status !== 'booked' || !hasBookedTime(before))) {
       throw new Refusal(
         'wrong_status',
-        'Only a visit that is still booked can get an earlier time.',
+        msg('Only a visit that is still booked can get an earlier time.'),
       );
     }
     columns.wantsEarlierSince = wantsEarlier ? nextTurn(before.doctorId) : null;

@@ -79,7 +79,7 @@ export async function repeatBooking(context, actor, firstTry, request) {
   // Whoever booked them may correct them, also a desk that booked them at another site.
   async function read(db) {
     const rows = await Promise.all(ids.map(id => findAppointment(db, id)));
-    if (!rows.every(Boolean)) throw notFound('visit');
+    if (!rows.every(Boolean)) throw notFound(msg('This visit could not be found.'));
     return rows;
   }
   const locked = work => withTripLocked(context, read, work, doctorId);

@@ -1,5 +1,6 @@
 import jwt from 'jsonwebtoken';
 import { HOUR } from '../../rules/calendar.js';
+import { msg } from '../../rules/text.js';
 import { forbidden, Refusal } from '../http/refusal.js';
 
 const TOKEN_LIFE = 2 * HOUR;
@@ -29,6 +30,6 @@ export function readCallToken(signingKey, actor, token) {
     });
   } catch (error) {
     if (error.name !== 'TokenExpiredError') throw forbidden();
-    throw new Refusal('forbidden', 'This call has reached its two-hour limit. Join it again.');
+    throw new Refusal('forbidden', msg('This call has reached its two-hour limit. Join it again.'));
   }
 }

@@ -1,5 +1,6 @@
 import { idParams } from '../../rules/schemas/common.js';
 import { isRoomOpen } from '../../rules/appointment-status.js';
+import { msg } from '../../rules/text.js';
 import { audit } from '../access/audit.js';
 import { requireAppointment } from '../appointments/view.js';
 import { Refusal } from '../http/refusal.js';
@@ -13,7 +14,7 @@ import { signalFrame } from './signal.js';
 const PARTICIPANTS = ['guardian', 'doctor'];
 
 const roomClosed = () =>
-  new Refusal('room_closed', 'This call is not open. You can join once the doctor starts it.');
+  new Refusal('room_closed', msg('This call is not open. You can join once the doctor starts it.'));
 
 async function requireOpenRoom(db, actor, appointmentId) {
   const appointment = await requireAppointment(db, actor, appointmentId);

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { birthDateProblem } from '../../rules/age.js';
 import { dateIn } from '../../rules/calendar.js';
 import { MAX_CHILDREN } from '../../rules/limits.js';
+import { msg } from '../../rules/text.js';
 import { guardianIdFor, needToChange, requireChild, seesProfile } from '../access/access.js';
 import { audit } from '../access/audit.js';
 import { mustAcceptChildren } from '../access/families.js';
@@ -69,7 +70,8 @@ async function checkBirthDate(db, dateOfBirth) {
 
 async function checkPrimaryDoctor(db, doctorId) {
   const doctor = await findDoctor(db, doctorId);
-  if (!doctor?.active) throw invalid({ primaryDoctorId: "Choose one of the practice's doctors." });
+  if (!doctor?.active)
+    throw invalid({ primaryDoctorId: msg("Choose one of the practice's doctors.") });
 }
 
 async function swapPhoto(trx, actor, oldKey, newKey) {
@@ -147,7 +149,7 @@ export const addChild = (context, actor, { guardianId: givenGuardianId, clientId
   context.transaction(async trx => {
     const guardianId = guardianIdFor(actor, givenGuardianId);
     const family = await lockUser(trx, guardianId);
-    if (family?.role !== 'guardian') throw notFound('family');
+    if (family?.role !== 'guardian') throw notFound(msg('This family could not be found.'));
     const siblings = await childrenShownTo(trx, actor, guardianId);
     const addedBefore = clientId && siblings.find(sibling => sibling.clientId === clientId);
     if (addedBefore) {

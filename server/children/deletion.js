@@ -1,3 +1,4 @@
+import { msg } from '../../rules/text.js';
 import { checkMayDelete, requireChild } from '../access/access.js';
 import { audit } from '../access/audit.js';
 import { hasUpcomingAppointment } from '../appointments/upcoming.js';
@@ -9,7 +10,9 @@ export async function checkNoUpcomingAppointment(db, child) {
   if (await hasUpcomingAppointment(db, 'a.childId', child.id)) {
     throw new Refusal(
       'has_appointments',
-      `${child.fullName} has an upcoming visit. Cancel it first, or wait until it is over.`,
+      msg('{{child}} has an upcoming visit. Cancel it first, or wait until it is over.', {
+        child: child.fullName,
+      }),
     );
   }
 }

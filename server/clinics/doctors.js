@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { msg } from '../../rules/text.js';
 import { batchedOn, byId } from '../database/batching.js';
 import { anyId } from '../database/planner-hints.js';
 import { precompiled } from '../database/precompiled.js';
@@ -32,7 +33,7 @@ export const selectDoctors = db =>
     .where('deletedAt', 'is', null);
 
 function checkDoctor(doctor) {
-  if (!doctor) throw notFound('doctor');
+  if (!doctor) throw notFound(msg('This doctor could not be found.'));
   return doctor;
 }
 

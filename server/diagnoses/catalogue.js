@@ -1,5 +1,6 @@
 import { statSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
+import { msg } from '../../rules/text.js';
 import { invalid } from '../http/refusal.js';
 import { parseCodeFile, printedCode } from './code-file.js';
 import { importedCodesPath } from './import.js';
@@ -27,6 +28,6 @@ export async function diagnosisColumns({ catalogue }, { diagnosisCode, diagnosis
   if (!diagnosisCode) return {};
   const code = printedCode(diagnosisCode);
   const title = code && ((await catalogue()).titleOf(code) ?? diagnosisTitle);
-  if (!title) throw invalid({ diagnosisCode: 'Choose an ICD-10-CM code from the search.' });
+  if (!title) throw invalid({ diagnosisCode: msg('Choose an ICD-10-CM code from the search.') });
   return { diagnosisCode: code, diagnosisTitle: title };
 }

@@ -1,5 +1,6 @@
 // Makes one child of two entries. It keeps every visit, record, message and file.
 import { sql } from 'kysely';
+import { msg } from '../../rules/text.js';
 import { requireChild } from '../access/access.js';
 import { NOT_ASKED } from '../access/approvals.js';
 import { audit } from '../access/audit.js';
@@ -38,7 +39,7 @@ function joinedProfile(from, into) {
 }
 
 async function lockBoth(trx, actor, { childId, intoChildId }) {
-  if (childId === intoChildId) throw invalid({ intoChildId: 'Choose another child.' });
+  if (childId === intoChildId) throw invalid({ intoChildId: msg('Choose another child.') });
   const locked = new Map();
   for (const id of [childId, intoChildId].sort()) {
     locked.set(id, await requireChild(trx, actor, id, 'register', { lock: true }));

@@ -1,4 +1,5 @@
 // Makes one guardian of two entries. Children who are then there twice are merged one by one.
+import { msg } from '../../rules/text.js';
 import { deskMayEdit, usesApp } from '../access/families.js';
 import { gated } from '../access/gate.js';
 import { invalid, notFound } from '../http/refusal.js';
@@ -8,11 +9,12 @@ import { lockUser, updateUser } from '../users/users.js';
 
 async function lockBoth(trx, { guardianId, intoGuardianId }) {
   const [from, into] = [await lockUser(trx, guardianId), await lockUser(trx, intoGuardianId)];
-  if (from?.role !== 'guardian' || into?.role !== 'guardian') throw notFound('family');
-  if (from.id === into.id) throw invalid({ intoGuardianId: 'Choose another family.' });
+  if (from?.role !== 'guardian' || into?.role !== 'guardian')
+    throw notFound(msg('This family could not be found.'));
+  if (from.id === into.id) throw invalid({ intoGuardianId: msg('Choose another family.') });
   if (usesApp(from) && !usesApp(into)) {
     throw invalid({
-      intoGuardianId: 'Keep the entry that uses the app, and merge the other into it.',
+      intoGuardianId: msg('Keep the entry that uses the app, and merge the other into it.'),
     });
   }
   return [from, into];

@@ -2,6 +2,7 @@
 import { sql } from 'kysely';
 import { DAY } from '../../rules/calendar.js';
 import { isImage } from '../../rules/files.js';
+import { msg } from '../../rules/text.js';
 import {
   checkFile,
   checkUploader,
@@ -48,7 +49,8 @@ export async function attachFile(trx, actor, key, options = {}) {
   if (!(mayBeShared && (await isInThreadAbout(trx, actor, key, childId))))
     checkUploader(actor, file);
   if (actor.role === 'guardian') await checkStillSees(trx, actor, key);
-  if (imageOnly && !isImage(file.mime)) throw invalid({ [field]: 'Choose a JPEG or PNG picture.' });
+  if (imageOnly && !isImage(file.mime))
+    throw invalid({ [field]: msg('Choose a JPEG or PNG picture.') });
   return file;
 }
 

@@ -5,6 +5,7 @@ import { promisify } from 'node:util';
 import { Mutex, Semaphore } from 'async-mutex';
 import sharp from 'sharp';
 import { JPEG, MEGABYTE, pictureSizeProblem, storedSize } from '../../rules/files.js';
+import { msg } from '../../rules/text.js';
 import { Refusal } from '../http/refusal.js';
 import { render } from './render.js';
 
@@ -31,7 +32,10 @@ const smallRenders = new Mutex();
 // The system's errors, such as a full disk, have an errno. sharp's have none.
 function throwImageError({ message, code, errno }) {
   if (errno) throw Object.assign(new Error(message), { code, errno });
-  throw new Refusal('unsupported_type', 'This picture is damaged or cut off. Choose it again.');
+  throw new Refusal(
+    'unsupported_type',
+    msg('This picture is damaged or cut off. Choose it again.'),
+  );
 }
 
 // A picture streams through in strips, but a progressive one is first decoded whole (a JPEG at two
@@ -64,8 +68,9 @@ export async function prepareImage(source, mime) {
   const job = { source, mime, ...storedSize(header.autoOrient) };
   const workingBytes = estimateWorkingBytes(header, job);
   if (workingBytes > MAX_WORKING_BYTES) {
-    const message =
-      'This picture is too large for the way it was saved. Save it at a smaller size.';
+    const message = msg(
+      'This picture is too large for the way it was saved. Save it at a smaller size.',
+    );
     throw new Refusal('too_large', message);
   }
   if (header.width * header.height <= MAX_PIXELS_IN_SERVER) {

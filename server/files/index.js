@@ -4,6 +4,7 @@ import { MINUTE } from '../../rules/calendar.js';
 import { isImage, JPEG } from '../../rules/files.js';
 import { CARE_ROLES } from '../../rules/roles.js';
 import { id } from '../../rules/schemas/common.js';
+import { msg } from '../../rules/text.js';
 import { auditChartRead } from '../access/audit.js';
 import { notFound, Refusal } from '../http/refusal.js';
 import { requireFile } from './attachments.js';
@@ -20,7 +21,7 @@ function reportMissing(log, filePath) {
   log.error({ file: path.basename(filePath) }, 'a stored file is missing');
   return new Refusal(
     'not_found',
-    "This file is missing from the clinic's server. Tell the clinic.",
+    msg("This file is missing from the clinic's server. Tell the clinic."),
   );
 }
 
@@ -67,7 +68,7 @@ const routes = [
     async handle({ db, log, settings: { DATA_DIR } }, { actor, params, query, response }) {
       const { file, holder } = await requireFile(db, actor, params.fileKey);
       if (query.size) {
-        if (!isImage(file.mime)) throw notFound('thumbnail');
+        if (!isImage(file.mime)) throw notFound(msg('This thumbnail could not be found.'));
         return send({ response, log }, pathOfThumbnail(DATA_DIR, file.key), JPEG);
       }
       if (holder?.need === 'records') await auditChartRead(db, actor, holder.childId, file.key);

@@ -3,6 +3,7 @@ import { pipeline } from 'node:stream';
 import { promisify } from 'node:util';
 import multer from 'multer';
 import { MAX_FILE_BYTES, MEGABYTE, tooLargeMessage } from '../../rules/files.js';
+import { msg } from '../../rules/text.js';
 import { invalid, Refusal } from '../http/refusal.js';
 import { paced } from './pacing.js';
 
@@ -11,7 +12,7 @@ const MAX_REQUEST_BYTES = MAX_FILE_BYTES + MEGABYTE;
 
 const tooLarge = () => new Refusal('too_large', tooLargeMessage());
 const notOneFile = () =>
-  invalid({ file: 'Send one whole file, as multipart form data in the field "file".' });
+  invalid({ file: msg('Send one whole file, as multipart form data in the field "file".') });
 
 // multer reads an oversized body to its end before it fails, and a chunked body may never end.
 const rejectWhenTooLarge = request =>

@@ -31,7 +31,7 @@ async function formatOf(source) {
 
 async function prepare(source) {
   const { size } = await stat(source);
-  if (size === 0) throw invalid({ file: 'This file is empty.' });
+  if (size === 0) throw invalid({ file: msg('This file is empty.') });
   const format = await formatOf(source);
   const mime = MIME_OF_FORMAT[format];
   if (!mime) throw new Refusal('unsupported_type', wrongTypeMessage(format));

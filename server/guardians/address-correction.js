@@ -1,3 +1,4 @@
+import { msg } from '../../rules/text.js';
 import { askedView, NOT_ASKED, selectOpenApprovals } from '../access/approvals.js';
 import { audit } from '../access/audit.js';
 import { deskMayEdit } from '../access/families.js';
@@ -9,9 +10,9 @@ import { lockUser, updateUser } from '../users/users.js';
 
 async function lockEntry(trx, guardianId) {
   const family = await lockUser(trx, guardianId);
-  if (family?.role !== 'guardian') throw notFound('family');
+  if (family?.role !== 'guardian') throw notFound(msg('This family could not be found.'));
   if (deskMayEdit(family)) return family;
-  const message = 'This family has signed in, so only they can change their address.';
+  const message = msg('This family has signed in, so only they can change their address.');
   throw new Refusal('forbidden', message, { fields: { email: message } });
 }
 

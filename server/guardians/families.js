@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { searchKey } from '../../rules/search-key.js';
+import { msg } from '../../rules/text.js';
 import { audit } from '../access/audit.js';
 import { deskMayEdit, isAccount } from '../access/families.js';
 import { changeAccess } from '../access/gate.js';
@@ -66,7 +67,7 @@ export async function readFamilies(db, actor, ids) {
 
 export async function requireFamily(db, actor, guardianId) {
   const [family] = await readFamilies(db, actor, [guardianId]);
-  if (!family) throw notFound('family');
+  if (!family) throw notFound(msg('This family could not be found.'));
   return family;
 }
 
@@ -113,9 +114,12 @@ export async function registerFamily(
 export const correctContact = (context, actor, guardianId, { phone, ...fields }) =>
   context.transaction(async trx => {
     const user = await lockUser(trx, guardianId);
-    if (user?.role !== 'guardian') throw notFound('family');
+    if (user?.role !== 'guardian') throw notFound(msg('This family could not be found.'));
     if (!deskMayEdit(user)) {
-      throw new Refusal('forbidden', 'This family uses the app, and changes this in its Settings.');
+      throw new Refusal(
+        'forbidden',
+        msg('This family uses the app, and changes this in its Settings.'),
+      );
     }
     await updateUser(trx, guardianId, {
       ...fields,

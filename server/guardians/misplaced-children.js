@@ -1,5 +1,6 @@
 // A child who is under the wrong family, should not have been entered, or has lost their family.
 import { sql } from 'kysely';
+import { msg } from '../../rules/text.js';
 import { requireChild } from '../access/access.js';
 import { audit } from '../access/audit.js';
 import { mustAcceptChildren } from '../access/families.js';
@@ -23,7 +24,7 @@ export async function putUnderFamily(
   { approvalId, ...grant },
 ) {
   const family = await lockUser(trx, intoGuardianId);
-  if (family?.role !== 'guardian') throw notFound('family');
+  if (family?.role !== 'guardian') throw notFound(msg('This family could not be found.'));
   const child = await lockEntry(trx, actor, childId);
   if (child.guardianId === family.id) return;
   for (const id of child.guardianIds) if (id !== family.id) await dropLink(trx, childId, id);
@@ -64,7 +65,7 @@ export async function reopenEntry(trx, actor, details, grant) {
   const { rows } = await sql`
     update children set deleted_at = null where id = ${childId} and ${isRestorable}
     returning id`.execute(trx);
-  if (rows.length === 0) throw notFound('child');
+  if (rows.length === 0) throw notFound(msg('This child could not be found.'));
   await audit(trx, actor, 'child.restored', { childId });
   await putUnderFamily(trx, actor, details, grant);
 }

@@ -1,6 +1,7 @@
 import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
+import { msg } from '../../rules/text.js';
 import { errorHandler, routePatternOf } from './failures.js';
 import { healthCheck } from './health.js';
 import { notFound } from './refusal.js';
@@ -69,7 +70,7 @@ export function createApi(context, routes) {
   api.use(routerOf(routes, routeHandlers(context)));
   api.use(webApp());
   api.use(() => {
-    throw notFound('address');
+    throw notFound(msg('This address could not be found.'));
   });
   api.use(errorHandler(context.log));
   return api;

@@ -1,4 +1,5 @@
 import os from 'node:os';
+import { msg } from '../../rules/text.js';
 import { isOutage } from '../database/connection.js';
 import { readerLanguage, translateAll } from './language.js';
 import { invalid, Refusal } from './refusal.js';
@@ -26,19 +27,20 @@ function unavailable(error, log, cause, message) {
 export function refusalFor(error, log, place) {
   if (error instanceof Refusal) return error;
   if (isDiskFull(error)) {
-    const message =
-      "The clinic's server has run out of space. Try again later, or call the clinic.";
+    const message = msg(
+      "The clinic's server has run out of space. Try again later, or call the clinic.",
+    );
     return unavailable(error, log, 'the disk is full', message);
   }
   if (isOutage(error)) {
-    const message = "The clinic's records cannot be reached just now. Try again in a moment.";
+    const message = msg("The clinic's records cannot be reached just now. Try again in a moment.");
     return unavailable(error, log, 'the database is unavailable', message);
   }
   // Express's own refusals, such as of a broken percent sign.
   if (error.status >= 400 && error.status < 500)
-    return invalid({ address: 'This address could not be read.' });
+    return invalid({ address: msg('This address could not be read.') });
   log.error({ err: error, place }, 'request failed');
-  return new Refusal('internal', 'Something went wrong on our side. Please try again.');
+  return new Refusal('internal', msg('Something went wrong on our side. Please try again.'));
 }
 
 // Logs name the route pattern and not the URL, whose query can hold a name.

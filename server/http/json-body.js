@@ -1,4 +1,5 @@
 import getRawBody from 'raw-body';
+import { msg } from '../../rules/text.js';
 import { invalid, Refusal } from './refusal.js';
 
 const MAX_KILOBYTES = 64;
@@ -16,7 +17,7 @@ export async function readJsonBody(request) {
   } catch (error) {
     // Discard the rest of the body, or the client would get a broken pipe instead of the reply.
     request.resume();
-    if (error.status !== 413) throw invalid({ body: 'Send well-formed JSON.' });
+    if (error.status !== 413) throw invalid({ body: msg('Send well-formed JSON.') });
     throw new Refusal('too_large', `This request is too large. The limit is ${MAX_KILOBYTES} KB.`);
   }
 }

@@ -1,3 +1,4 @@
+import { msg } from '../../rules/text.js';
 import { translate } from './language.js';
 
 const STATUS_OF_CODE = {
@@ -40,8 +41,8 @@ export class Refusal extends Error {
 
 export const invalid = fields => new Refusal('invalid', Object.values(fields)[0], { fields });
 
-export const forbidden = () => new Refusal('forbidden', 'You do not have access to this.');
+export const forbidden = () => new Refusal('forbidden', msg('You do not have access to this.'));
 
-export const notFound = thing => new Refusal('not_found', `This ${thing} could not be found.`);
+export const notFound = message => new Refusal('not_found', message);
 
-export const signedOut = () => new Refusal('unauthorized', 'Please sign in again.');
+export const signedOut = () => new Refusal('unauthorized', msg('Please sign in again.'));

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { msg } from '../../rules/text.js';
 import { selectOpenApprovals } from '../access/approvals.js';
 import { audit } from '../access/audit.js';
 import { isAccount } from '../access/families.js';
@@ -20,15 +21,16 @@ import {
 } from './store.js';
 
 function deadInvitation() {
-  const message =
-    'This invitation is unknown, used or has run out. Check the code, or ask for a new one.';
+  const message = msg(
+    'This invitation is unknown, used or has run out. Check the code, or ask for a new one.',
+  );
   return new Refusal('not_found', message, { fields: { code: message } });
 }
 
 const awaitsApproval = () =>
   new Refusal(
     'needs_approval',
-    'The practice has yet to approve this invitation. Try again later.',
+    msg('The practice has yet to approve this invitation. Try again later.'),
   );
 
 // The desk's word was enough when it invited. It no longer is once another guardian uses the app,
@@ -166,7 +168,7 @@ export async function acceptInvitation(context, actor, { code, invitationId, ...
     const found = await invitationsWithCode(trx, codeDigest, actor.id);
     if (found[0]?.invitedBy !== actor.id) return found;
     throw invalid({
-      code: 'This is your own invitation. The other person enters it in their app.',
+      code: msg('This is your own invitation. The other person enters it in their app.'),
     });
   }
   return withRightAnswers(context, answers, find, async (trx, invitation, namedChild) => {

@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { PRINTED_INVITATIONS } from '../../rules/imports.js';
+import { msg } from '../../rules/text.js';
 import { changeAccess, passGate } from '../access/gate.js';
 import { guardianIdsOf } from '../access/guardians.js';
 import { byId } from '../database/batching.js';
@@ -78,7 +79,7 @@ async function inviteBatch(trx, actor, condition, secrets, bulkDeadline) {
 // Mails each a code. A run that was cut off can be repeated, and invites nobody twice.
 export async function inviteImported(context, actor) {
   if (!context.mail.available) {
-    const message = 'This practice sends no mail. Print the invitations instead.';
+    const message = msg('This practice sends no mail. Print the invitations instead.');
     throw new Refusal('wrong_status', message);
   }
   const outcome = { invited: 0, needApproval: 0 };

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { DAY } from '../../rules/calendar.js';
 import { INVITATION_DAYS } from '../../rules/invitations.js';
+import { msg } from '../../rules/text.js';
 import { requireChild } from '../access/access.js';
 import { audit } from '../access/audit.js';
 import { usesApp } from '../access/families.js';
@@ -65,7 +66,7 @@ async function offerChildren(trx, actor, { childIds, email }) {
     children.push(await requireChild(trx, actor, childId, 'invite'));
   }
   if (new Set(children.map(child => child.guardianId)).size > 1) {
-    throw invalid({ childIds: 'Choose the children of one family.' });
+    throw invalid({ childIds: msg('Choose the children of one family.') });
   }
   // A second try to the same address, as after a lost reply, replaces the first.
   await endInvitations(
@@ -78,7 +79,7 @@ async function offerChildren(trx, actor, { childIds, email }) {
 async function offerPlace(trx, actor, { guardianId, email }) {
   if (actor.role !== 'staff') throw forbidden();
   const family = await lockUser(trx, guardianId);
-  if (family?.role !== 'guardian') throw notFound('family');
+  if (family?.role !== 'guardian') throw notFound(msg('This family could not be found.'));
   await endInvitations(trx, sql`${offersPlaceOf(family.id)} and code_digest is not null`);
   if (usesApp(family)) return { family, email };
   if (family.imported) await updateUser(trx, family.id, { imported: false });

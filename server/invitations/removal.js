@@ -1,4 +1,5 @@
 // Taking a guardian off a child, and withdrawing an invitation.
+import { msg } from '../../rules/text.js';
 import { checkMayWithdraw, checkMayRemove, requireChild } from '../access/access.js';
 import { audit } from '../access/audit.js';
 import { changeAccess, gated } from '../access/gate.js';
@@ -10,10 +11,12 @@ import { childrenOffered, endInvitations, isInvitation, selectOpenInvitations } 
 export async function takeGuardianOff(trx, actor, { childId, guardianId }) {
   const child = await requireChild(trx, actor, childId, 'book', { lock: true });
   checkMayRemove(actor, child, guardianId);
-  if (!child.guardianIds.includes(guardianId)) throw notFound('guardian');
+  if (!child.guardianIds.includes(guardianId))
+    throw notFound(msg('This guardian could not be found.'));
   if (actor.id === guardianId && child.guardianIds.length === 1) {
-    const message =
-      "You are this child's only guardian. Invite another first, or delete the child.";
+    const message = msg(
+      "You are this child's only guardian. Invite another first, or delete the child.",
+    );
     throw new Refusal('wrong_status', message);
   }
   await unlinkGuardian(trx, actor, childId, { id: guardianId });
@@ -24,7 +27,7 @@ export const removeGuardian = gated('removal', takeGuardianOff);
 export const withdrawInvitation = (context, actor, id) =>
   changeAccess(context, async trx => {
     const invitation = await selectOpenInvitations(trx).where(isInvitation(id)).executeTakeFirst();
-    if (!invitation) throw notFound('invitation');
+    if (!invitation) throw notFound(msg('This invitation could not be found.'));
     const children = await childrenOffered(trx, invitation);
     checkMayWithdraw(await findUser(trx, actor.id), invitation, children);
     await endInvitations(trx, isInvitation(id));

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { msg } from '../../rules/text.js';
 import {
   checkNewThread,
   checkParty,
@@ -19,11 +20,11 @@ import { conversationView, isOpen, selectConversationsFor } from './view.js';
 export const doctorHasLeft = () =>
   new Refusal(
     'wrong_status',
-    'This doctor is no longer at the practice. Write to another doctor or the front desk.',
+    msg('This doctor is no longer at the practice. Write to another doctor or the front desk.'),
   );
 
 async function checkThread(db, actor, thread) {
-  if (!thread) throw notFound('conversation');
+  if (!thread) throw notFound(msg('This conversation could not be found.'));
   if (isParty(actor, thread)) return thread;
   const cover = await withCover(db, actor);
   if (!isThreadParty(cover, thread)) throw forbidden();
@@ -72,7 +73,7 @@ const checkClinic = (trx, clinicId) =>
     .selectFrom('clinics')
     .select('id')
     .where('id', '=', clinicId)
-    .executeTakeFirstOrThrow(() => notFound('clinic'));
+    .executeTakeFirstOrThrow(() => notFound(msg('This clinic could not be found.')));
 
 // The caller holds the child's lock.
 export async function findOrStartThread(trx, actor, pair) {

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { msg } from '../../rules/text.js';
 import { attachFile } from '../files/attachments.js';
 import { Refusal } from '../http/refusal.js';
 import { doctorHasLeft, requireThread } from './conversations.js';
@@ -87,7 +88,7 @@ export async function sendMessage({ db, transaction }, actor, written) {
   if (!isRepeatOf(earlier, draft)) {
     throw new Refusal(
       'already_sent',
-      'The first version of this message was delivered. Send the change as a new message.',
+      msg('The first version of this message was delivered. Send the change as a new message.'),
     );
   }
   return { message: earlier, isNew: false };

@@ -1,6 +1,7 @@
 // Which of a family's messages still need a reply. An action by the practice settles only those that
 // its user saw.
 import { sql } from 'kysely';
+import { msg } from '../../rules/text.js';
 import { audit } from '../access/audit.js';
 import { notFound, Refusal } from '../http/refusal.js';
 import { requireThread } from './conversations.js';
@@ -11,7 +12,7 @@ export const lockThread = (trx, id) =>
     .select(['isDone', 'waitingSince'])
     .where('id', '=', id)
     .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(() => notFound('conversation'));
+    .executeTakeFirstOrThrow(() => notFound(msg('This conversation could not be found.')));
 
 // Ends the wait of the messages that meet the SQL condition `isSettled`. Gives whether the thread
 // still needs a reply. The caller holds the thread's lock.
@@ -46,7 +47,7 @@ async function checkAllSeen(trx, conversationId, upToSeq) {
   if (unseen.length === 0) return;
   throw new Refusal(
     'wrong_status',
-    'There is a message here that you have not seen. Read it first.',
+    msg('There is a message here that you have not seen. Read it first.'),
   );
 }
 

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { requiredText } from '../../rules/schemas/common.js';
+import { schemaMsg } from '../../rules/text.js';
 import { SIGNED_IN } from '../http/roles.js';
 import { deviceReply } from './replies.js';
 
@@ -25,8 +26,8 @@ export const deviceRoute = {
   summary: 'Register this device for notices',
   roles: SIGNED_IN,
   body: z.object({
-    pushToken: requiredText('a push token', 512),
-    platform: requiredText('a platform', 20),
+    pushToken: requiredText(schemaMsg('Enter a push token.'), 512),
+    platform: requiredText(schemaMsg('Enter a platform.'), 20),
   }),
   reply: deviceReply,
   handle: (context, { actor, body }) => registerDevice(context, actor, body),

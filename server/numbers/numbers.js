@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { addDays, DAY, daysBetween, offsetAt } from '../../rules/calendar.js';
 import { instantAt } from '../../rules/hours.js';
+import { msg } from '../../rules/text.js';
 import { checkRunsClinic } from '../access/sites.js';
 import { notFound } from '../http/refusal.js';
 
@@ -76,7 +77,7 @@ export async function readNumbers(db, actor, clinicId, range) {
     .selectFrom('clinics')
     .select(['id', 'timezone'])
     .where('id', '=', clinicId)
-    .executeTakeFirstOrThrow(() => notFound('clinic'));
+    .executeTakeFirstOrThrow(() => notFound(msg('This clinic could not be found.')));
   checkRunsClinic(actor, clinic);
 
   const rows = [

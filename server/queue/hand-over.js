@@ -4,6 +4,7 @@ import { dateIn } from '../../rules/calendar.js';
 import { isWithinHours, overlaps } from '../../rules/hours.js';
 import { hasBookedTime, inQueueOrder, joinedByTimeWaited } from '../../rules/queue.js';
 import { periodOf } from '../../rules/slots.js';
+import { msg } from '../../rules/text.js';
 import { checkWorksWith, isParty } from '../access/access.js';
 import { findAppointment, requireAppointment } from '../appointments/view.js';
 import { lockUsers, requireDoctor } from '../clinics/doctors.js';
@@ -95,10 +96,10 @@ export async function handOver(context, actor, appointmentId, doctorId) {
     if (appointment.doctorId === doctorId) {
       // A repeat after a lost reply.
       if (appointment.timesMoved > 0) return appointment;
-      throw invalid({ doctorId: 'This visit is with this doctor already. Choose another.' });
+      throw invalid({ doctorId: msg('This visit is with this doctor already. Choose another.') });
     }
     if (appointment.doctorId !== seen.doctorId) {
-      throw new Refusal('wrong_status', 'This visit has just gone to another doctor.');
+      throw new Refusal('wrong_status', msg('This visit has just gone to another doctor.'));
     }
     checkStep(actor, 'hand-over', appointment);
     const taker = await loadTaker(trx, actor, doctorId);
@@ -113,7 +114,7 @@ export const handOverAll = (context, actor, fromDoctorId, doctorId) =>
   context.transaction(async trx => {
     await lockUsers(trx, [fromDoctorId, doctorId]);
     checkWorksWith(actor, await requireDoctor(trx, fromDoctorId));
-    if (fromDoctorId === doctorId) throw invalid({ doctorId: 'Choose another doctor.' });
+    if (fromDoctorId === doctorId) throw invalid({ doctorId: msg('Choose another doctor.') });
     const taker = await loadTaker(trx, actor, doctorId);
     const open = (await appointmentsOfDay(trx, fromDoctorId, taker.date)).filter(
       row => OPEN_STATUSES.includes(row.status) && isParty(actor, row),

@@ -36,7 +36,7 @@ export const callNext = (context, actor, doctorId, { appointmentId } = {}) =>
     const isEmpty = inQueueOrder(day.appointments).every(isInConsult);
     throw new Refusal(
       'wrong_status',
-      isEmpty ? 'Nobody is waiting.' : 'Nobody in the queue is here yet.',
+      isEmpty ? msg('Nobody is waiting.') : msg('Nobody in the queue is here yet.'),
     );
   });
 
@@ -60,7 +60,7 @@ export const moveEntry = (context, actor, doctorId, { appointmentId, toPosition,
     const appointment = queue[index];
     if (!appointment || isInConsult(appointment)) {
       await requireAppointment(trx, actor, appointmentId);
-      throw new Refusal('wrong_status', 'This child is not waiting in this queue any more.');
+      throw new Refusal('wrong_status', msg('This child is not waiting in this queue any more.'));
     }
     const position = toPosition ?? positionAfterSkip(queue, index, behindId);
     if (behindId && position === index + 1) return doctor;

@@ -4,6 +4,7 @@ import { MAX_REASON_LENGTH } from '../../rules/booking.js';
 import { MAX_TRAVEL_MINUTES } from '../../rules/queue.js';
 import { alongWith } from '../../rules/schemas/booking.js';
 import { appointmentType, id, idParams, optional, text } from '../../rules/schemas/common.js';
+import { schemaMsg } from '../../rules/text.js';
 import { appointmentReply } from '../appointments/replies.js';
 import { takeStep } from './steps.js';
 import { takeTripStep } from './trip-steps.js';
@@ -60,7 +61,7 @@ export const stepRoutes = [
       childId: id,
       doctorId: id,
       type: appointmentType,
-      reason: optional(text('a reason', MAX_REASON_LENGTH)),
+      reason: optional(text(schemaMsg('Enter a reason.'), MAX_REASON_LENGTH)),
     }),
     status: 201,
     reply: appointmentReply,

@@ -12,6 +12,7 @@ import {
 import { dateIn, MINUTE } from '../../rules/calendar.js';
 import { isAway, joinedByBookedTime, movedTo } from '../../rules/queue.js';
 import { formatPhone } from '../../rules/phone.js';
+import { msg } from '../../rules/text.js';
 import { isInClinic } from '../../rules/visit-type.js';
 import { waitsOf } from '../../rules/waits.js';
 import { belongsToDay, childIsQueued, hasStatus } from '../appointments/statuses.js';
@@ -68,7 +69,9 @@ async function storeStep(trx, { id, childId, childName }, columns, joins) {
     .where(sql`not ${childIsQueued('own', carriedOverSince(Date.now()))}`)
     .executeTakeFirst();
   if (stored) return stored;
-  const message = `${childName} is already in a queue, and can hold only one place at a time.`;
+  const message = msg('{{child}} is already in a queue, and can hold only one place at a time.', {
+    child: childName,
+  });
   throw new Refusal('child_busy', message);
 }
 
@@ -125,7 +128,7 @@ async function placeNewEntry(trx, { action, behindId }, appointment) {
 export async function storeStatus(trx, change) {
   const { appointment: before, status } = change;
   if (status === 'in_consult' && (await isDoctorBusy(trx, before))) {
-    const message = 'Complete your current patient first, or return them to the queue.';
+    const message = msg('Complete your current patient first, or return them to the queue.');
     throw new Refusal('wrong_status', message);
   }
   const joins = QUEUED_STATUSES.includes(status) && !QUEUED_STATUSES.includes(before.status);

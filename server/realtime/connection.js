@@ -1,4 +1,5 @@
 import { SIGNED_OUT } from '../../rules/socket.js';
+import { msg } from '../../rules/text.js';
 import { refusalFor } from '../http/failures.js';
 import { parseInput } from '../http/input.js';
 import { translate } from '../http/language.js';
@@ -53,7 +54,7 @@ export function connectionHandler(context, frames) {
       await limitFrames(socket.actor.id);
       if (frame.type === 'ping') return reply({ type: 'pong' });
       const definition = definitions.get(frame.type);
-      if (!definition) throw invalid({ type: 'Send a JSON object with a known type.' });
+      if (!definition) throw invalid({ type: msg('Send a JSON object with a known type.') });
       const actor = await sessions.actorOfSession(socket.actor.sessionId);
       socket.actor.language = actor.language;
       if (!definition.roles.includes(actor.role)) throw forbidden();

@@ -1,4 +1,5 @@
 import { isAdult } from '../../rules/age.js';
+import { msg } from '../../rules/text.js';
 import { checkMayWrite } from '../access/access.js';
 import { audit } from '../access/audit.js';
 import { checkNotKeptFrom, requireChartToWriteIn } from '../access/records.js';
@@ -17,7 +18,7 @@ import { checkRecordDate, todayFor } from './dates.js';
 import { pageColumns, pagesOf, savedFilesOf } from './pages.js';
 import { findRecord, recordView } from './view.js';
 
-const usedForAnotherChild = () => invalid({ clientId: 'This id was used for another child.' });
+const usedForAnotherChild = () => invalid({ clientId: msg('This id was used for another child.') });
 
 async function checkAppointment(trx, childId, appointmentId) {
   const appointment = await trx
@@ -25,7 +26,7 @@ async function checkAppointment(trx, childId, appointmentId) {
     .select('id')
     .where(eb => eb.and({ id: appointmentId, childId }))
     .executeTakeFirst();
-  if (!appointment) throw invalid({ appointmentId: "Choose one of this child's visits." });
+  if (!appointment) throw invalid({ appointmentId: msg("Choose one of this child's visits.") });
 }
 
 // All that the author says, with null for what is left out, so that a correction can clear it.
@@ -77,7 +78,7 @@ async function repeatSave(trx, actor, earlier, content, attempt) {
 // A withdrawn entry is not brought back by its repeat. Corrected, it is a new entry.
 async function releaseClientId(trx, withdrawn, content, attempt) {
   if (attempt < withdrawn.attempt || fieldsThatDiffer(withdrawn, content).length === 0) {
-    throw new Refusal('not_found', 'This entry was saved, and has since been withdrawn.');
+    throw new Refusal('not_found', msg('This entry was saved, and has since been withdrawn.'));
   }
   await updateRecord(trx, withdrawn, { clientId: null });
 }

@@ -1,4 +1,5 @@
 import { dateIn } from '../../rules/calendar.js';
+import { msg } from '../../rules/text.js';
 import { invalid } from '../http/refusal.js';
 
 // Today at a doctor's own clinic. For a family it is the latest date that any clinic has reached.
@@ -15,8 +16,8 @@ export async function todayFor(db, actor) {
 
 // A document may be older than the child, as a scan from the pregnancy is.
 export function checkRecordDate({ occurredOn, kind }, child, today) {
-  if (occurredOn > today) throw invalid({ occurredOn: 'The date cannot be in the future.' });
+  if (occurredOn > today) throw invalid({ occurredOn: msg('The date cannot be in the future.') });
   if (occurredOn < child.dateOfBirth && kind !== 'document') {
-    throw invalid({ occurredOn: 'This is before the child was born. Check the year.' });
+    throw invalid({ occurredOn: msg('This is before the child was born. Check the year.') });
   }
 }

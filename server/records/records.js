@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { msg } from '../../rules/text.js';
 import { checkAuthor, checkMayWrite, requireChild } from '../access/access.js';
 import { audit, auditChartRead } from '../access/audit.js';
 import { checkMayRemoveRecord, checkNotKeptFrom } from '../access/records.js';
@@ -56,7 +57,7 @@ export async function changeRecord(context, actor, recordId, fields) {
     const { childId } = await findRecord(trx, recordId);
     const child = await requireChild(trx, actor, childId, 'records', { lock: true });
     const before = await storedRecord(trx, { id: recordId });
-    if (!before || before.withdrawnAt) throw notFound('record');
+    if (!before || before.withdrawnAt) throw notFound(msg('This record could not be found.'));
     checkAuthor(actor, before);
     checkMayWrite(actor, { ...changes, kind: before.kind });
     checkNotKeptFrom(actor, changes);
@@ -85,7 +86,7 @@ export async function removeRecord(context, actor, recordId) {
       .where('id', '=', recordId)
       .where('withdrawnAt', 'is', null)
       .returning('id')
-      .executeTakeFirstOrThrow(() => notFound('record'));
+      .executeTakeFirstOrThrow(() => notFound(msg('This record could not be found.')));
     if (erases) for (const key of pagesOf(record)) await releaseFile(trx, key);
     const action = erases ? 'record.deleted' : 'record.withdrawn';
     await audit(trx, actor, action, { childId: child.id, subjectId: recordId });

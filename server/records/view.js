@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { msg } from '../../rules/text.js';
 import { isRecordShownTo } from '../access/records.js';
 import { notFound } from '../http/refusal.js';
 
@@ -44,7 +45,7 @@ export const selectChart = (db, actor, childId) =>
 export const findRecord = (db, recordId) =>
   selectRecords(db)
     .where('records.id', '=', recordId)
-    .executeTakeFirstOrThrow(() => notFound('record'));
+    .executeTakeFirstOrThrow(() => notFound(msg('This record could not be found.')));
 
 export function recordView({
   seq,

@@ -1,6 +1,7 @@
 // What every change of a schedule shares.
 import { sql } from 'kysely';
 import { addDays, daysBetween } from '../../rules/calendar.js';
+import { msg } from '../../rules/text.js';
 import { checkSetsHours, isParty } from '../access/access.js';
 import { selectAppointments } from '../appointments/view.js';
 import { findDoctor, lockDoctor } from '../clinics/doctors.js';
@@ -15,8 +16,9 @@ const MAX_DAYS_AHEAD = 2 * 366;
 // Every date of a run that may be blocked.
 export function datesOfRun({ date, until }, today) {
   const daysAway = daysBetween(today, date);
-  if (daysAway < 0) throw invalid({ date: 'Choose today or a later day.' });
-  if (daysAway > MAX_DAYS_AHEAD) throw invalid({ date: 'Choose a day within the next two years.' });
+  if (daysAway < 0) throw invalid({ date: msg('Choose today or a later day.') });
+  if (daysAway > MAX_DAYS_AHEAD)
+    throw invalid({ date: msg('Choose a day within the next two years.') });
   const length = daysBetween(date, until ?? date) + 1;
   return Array.from({ length }, (_, index) => addDays(date, index));
 }

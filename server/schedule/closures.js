@@ -1,6 +1,7 @@
 // A closure blocks every doctor's hours at one clinic. Their hours at other sites stay.
 import { sql } from 'kysely';
 import { dateIn } from '../../rules/calendar.js';
+import { msg } from '../../rules/text.js';
 import { audit } from '../access/audit.js';
 import { checkRunsClinic } from '../access/sites.js';
 import { lockDoctors, selectDoctors, worksAt } from '../clinics/doctors.js';
@@ -14,7 +15,7 @@ export async function requireClinic(db, clinicId) {
     .select(['id', 'timezone'])
     .where('id', '=', clinicId)
     .executeTakeFirst();
-  if (!clinic) throw notFound('clinic');
+  if (!clinic) throw notFound(msg('This clinic could not be found.'));
   return clinic;
 }
 
@@ -70,7 +71,7 @@ export async function reopenClinic(context, actor, clinicId, { date, until = dat
       .where('clinicId', '=', clinicId)
       .where(eb => eb.between('date', date, until))
       .executeTakeFirst();
-    if (!numDeletedRows) throw notFound('closure');
+    if (!numDeletedRows) throw notFound(msg('This closure could not be found.'));
     await audit(trx, actor, 'clinic.reopened', { subjectId: clinicId, detail: { date, until } });
   });
 }

@@ -10,6 +10,7 @@ import {
   servesPurpose,
   soonestFirst,
 } from '../../rules/slots.js';
+import { msg } from '../../rules/text.js';
 import { notFound } from '../http/refusal.js';
 
 // Doctors' slots begin and end at the same instants.
@@ -31,7 +32,7 @@ export async function readFreeDays({ calendarOf }, doctorId, search, now) {
   const { purpose, clinicId } = search;
   const dates = datesInWindow(now, search);
   const calendar = await calendarOf(doctorId, dates);
-  if (!calendar) throw notFound('doctor');
+  if (!calendar) throw notFound(msg('This doctor could not be found.'));
   const blocks = calendar.blocks.filter(
     block => servesPurpose(block, purpose) && (!clinicId || block.clinicId === clinicId),
   );

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { msg } from '../../rules/text.js';
 import { audit } from '../access/audit.js';
 import { findDoctor } from '../clinics/doctors.js';
 import { todayOfDoctor } from '../clinics/hours.js';
@@ -6,9 +7,9 @@ import { invalid, notFound } from '../http/refusal.js';
 import { changeSchedule, datesOfRun, strandedReply } from './changes.js';
 
 async function checkCover(trx, doctor, coverDoctorId) {
-  if (coverDoctorId === doctor.id) throw invalid({ coverDoctorId: 'Choose another doctor.' });
+  if (coverDoctorId === doctor.id) throw invalid({ coverDoctorId: msg('Choose another doctor.') });
   if (!(await findDoctor(trx, coverDoctorId))?.active) {
-    throw invalid({ coverDoctorId: 'Choose a doctor who works at the practice.' });
+    throw invalid({ coverDoctorId: msg('Choose a doctor who works at the practice.') });
   }
 }
 
@@ -53,7 +54,7 @@ export async function unblockDates(context, actor, doctorId, range) {
       .$if(Boolean(start), query => query.where('start', '=', start))
       .$if(Boolean(keepParts), query => query.where('start', 'is', null))
       .executeTakeFirst();
-    if (!numDeletedRows) throw notFound('blocked date');
+    if (!numDeletedRows) throw notFound(msg('This blocked date could not be found.'));
     const detail = { date, until, start };
     await audit(trx, actor, 'date.unblocked', { subjectId: doctorId, detail });
   });

@@ -23,7 +23,7 @@ async function placeBlocks(trx, doctor, blocks) {
   const clinics = byId(await trx.selectFrom('clinics').select(['id', 'timezone']).execute());
   const placed = blocks.map((block, index) => {
     const clinic = clinics.get(block.clinicId ?? doctor.clinicId);
-    if (!clinic) throw invalid({ [`blocks.${index}.clinicId`]: 'Choose one of the clinics.' });
+    if (!clinic) throw invalid({ [`blocks.${index}.clinicId`]: msg('Choose one of the clinics.') });
     return { ...block, clinicId: clinic.id, timezone: clinic.timezone };
   });
   const problem = overlapProblem(placed, Date.now());
@@ -36,7 +36,10 @@ export async function checkHoursInNewZone(trx, clinicId) {
   for (const doctor of await selectDoctors(trx).where(worksAt(clinicId)).execute()) {
     if (!overlapProblem(await weeklyBlocksOf(trx, doctor.id), Date.now())) continue;
     throw invalid({
-      timezone: `In this zone, the hours of ${doctor.fullName} would overlap those at another clinic. Change the hours first.`,
+      timezone: msg(
+        'In this zone, the hours of {{doctor}} would overlap those at another clinic. Change the hours first.',
+        { doctor: doctor.fullName },
+      ),
     });
   }
 }

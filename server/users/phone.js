@@ -1,4 +1,5 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
+import { msg } from '../../rules/text.js';
 import { invalid } from '../http/refusal.js';
 
 // A number as typed, in E.164, with any extension as a tel: link writes it. A missing or cleared one
@@ -8,6 +9,6 @@ export function readPhone(typed, { PHONE_REGION }, field = 'phone') {
   const phone = parsePhoneNumberFromString(typed, PHONE_REGION);
   if (phone?.isPossible()) return phone.ext ? `${phone.number};ext=${phone.ext}` : phone.number;
   throw invalid({
-    [field]: 'Enter the whole phone number, with its area code. Start a foreign one with +.',
+    [field]: msg('Enter the whole phone number, with its area code. Start a foreign one with +.'),
   });
 }

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { msg } from '../../rules/text.js';
 import { isAccount } from '../access/families.js';
 import { nameColumns } from '../database/search.js';
 import { Refusal } from '../http/refusal.js';
@@ -59,7 +60,7 @@ export const lockUserByEmail = (trx, email) =>
 
 export function checkActive(user) {
   if (!user.active) {
-    throw new Refusal('unauthorized', 'This account is switched off. Ask the practice.');
+    throw new Refusal('unauthorized', msg('This account is switched off. Ask the practice.'));
   }
 }
 

@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { confirmDiscard } from '../components/common/confirmDiscard';
+import { t } from '../utils/i18n';
 
 // When a browser's Back is blocked, React Navigation restores the URL, unless that history entry
 // dates from before a reload. Such a Back arrives as a RESET with no state key, and is undone here.
@@ -20,7 +21,7 @@ export function useLeaveGuard(hasUnsavedChanges, stepBack) {
     const leave =
       canLeave.current ||
       !hasUnsavedChanges ||
-      (await confirmDiscard('Discard changes?', 'What you entered has not been saved.'));
+      (await confirmDiscard(t('Discard changes?'), t('What you entered has not been saved.')));
     if (leave) navigation.dispatch(data.action);
   });
 

@@ -1,5 +1,6 @@
 import { getPathFromState } from '@react-navigation/native';
 import { expo } from '../../app.json';
+import { t } from '../utils/i18n';
 
 const pathsOf = routes => Object.fromEntries(routes.map(({ name, path }) => [name, `app/${path}`]));
 
@@ -15,7 +16,7 @@ export function linkingFor({ tabs, stack }) {
   return {
     prefixes: [`${expo.scheme}://`],
     config: {
-      initialRouteName: hasTabs ? 'Tabs' : stack[0].name,
+      initialRouteName: hasTabs ? t('Tabs') : stack[0].name,
       screens: { ...(hasTabs && { Tabs: { screens: pathsOf(tabs) } }), ...pathsOf(stack) },
     },
     getPathFromState: (state, config) => onlyIds(getPathFromState(state, config)),

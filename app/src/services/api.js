@@ -1,6 +1,6 @@
 import axios from 'axios';
 import { isUnanswered } from '../utils/errors';
-import { i18n } from '../utils/i18n';
+import { i18n, t } from '../utils/i18n';
 import { ApiError, unreachable } from './ApiError';
 import { serverUrl } from './serverUrl';
 import { currentToken, expireSession } from './session';
@@ -31,7 +31,8 @@ async function request({ keepSession, headers, ...options }) {
     });
     return response.data;
   } catch (failure) {
-    if (axios.isCancel(failure)) throw new ApiError({ code: 'cancelled', message: 'Cancelled.' });
+    if (axios.isCancel(failure))
+      throw new ApiError({ code: 'cancelled', message: t('Cancelled.') });
     const error = await toApiError(failure);
     // A change that got no reply may still have been made.
     if (error.code === 'unreachable' && token && options.method) error.details.mayHaveActed = true;

@@ -1,6 +1,7 @@
 import * as LocalAuthentication from 'expo-local-authentication';
 import * as ScreenCapture from 'expo-screen-capture';
 import { AppState, Platform } from 'react-native';
+import { t } from '../utils/i18n';
 import { isSystemDialogOpen, withSystemDialog } from '../utils/systemDialog';
 
 const MAX_DIALOG_MS = 5 * 60_000;
@@ -12,7 +13,7 @@ export async function askToUnlock() {
     const level = await LocalAuthentication.getEnrolledLevelAsync();
     if (level === LocalAuthentication.SecurityLevel.NONE) return 'no-lock';
     const { success } = await withSystemDialog(() =>
-      LocalAuthentication.authenticateAsync({ promptMessage: 'Unlock Pediatric Telemedicine' }),
+      LocalAuthentication.authenticateAsync({ promptMessage: t('Unlock Pediatric Telemedicine') }),
     );
     return success ? 'passed' : 'failed';
   } catch {

@@ -1,4 +1,5 @@
 // Takes a child off this device once the signed-in guardian no longer has them.
+import { t } from '../utils/i18n';
 import { toast } from '../utils/toast';
 import { fetchChild } from './children';
 import { deleteDownloads } from './localFiles';
@@ -37,7 +38,7 @@ export async function forgetUnsent(store, childId) {
   const keys = (await store.keys('')).filter(key => key.includes(childId));
   await Promise.all(keys.map(store.removeItem));
   if (messages.length > 0) {
-    toast('You no longer have access to a child. Unsent messages about them were erased.', {
+    toast(t('You no longer have access to a child. Unsent messages about them were erased.'), {
       tone: 'caution',
     });
   }

@@ -39,7 +39,7 @@ async function loadLibrary(signal) {
     return pdfjs;
   } catch {
     failedLoads += 1;
-    throw new DOMException('The viewer could not be loaded.', 'NetworkError');
+    throw new DOMException(t('The viewer could not be loaded.'), 'NetworkError');
   }
 }
 

@@ -12,6 +12,7 @@ import {
   tooLargeMessage,
   wrongTypeMessage,
 } from '../../../rules/files.js';
+import { t } from '../utils/i18n';
 import { inspectFile } from './localFiles';
 import { toJpeg } from './toJpeg';
 
@@ -37,7 +38,7 @@ async function convert({ uri, name }) {
 
 async function prepareImage(file, extension) {
   const refuse = () => {
-    const damaged = 'This picture cannot be read. Choose another.';
+    const damaged = t('This picture cannot be read. Choose another.');
     throw new Error(isImage(file.mime) ? damaged : wrongTypeMessage(extension));
   };
   if (!isImage(file.mime)) return convert(file).catch(refuse);

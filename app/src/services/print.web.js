@@ -1,4 +1,5 @@
 import { PDF } from '../../../rules/files.js';
+import { t } from '../utils/i18n';
 import { toDataUri } from './localFiles';
 import { picturesOfPdf } from './pdfViewer';
 import { session } from './session';
@@ -12,7 +13,7 @@ session.subscribe(({ token }, before) => token !== before.token && frame?.remove
 // expo-print would print the open screen, so the document gets an unseen frame of its own.
 export async function printHtml(html) {
   frame?.remove();
-  frame = Object.assign(document.createElement('iframe'), { title: 'Print', tabIndex: -1 });
+  frame = Object.assign(document.createElement('iframe'), { title: t('Print'), tabIndex: -1 });
   frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0; visibility: hidden';
   document.body.append(frame);
   const { contentDocument, contentWindow } = frame;

@@ -1,4 +1,5 @@
 import { isUnanswered } from '../utils/errors';
+import { t } from '../utils/i18n';
 import { toast } from '../utils/toast';
 import { changePassword } from './account';
 import { authHeaders } from './api';
@@ -29,9 +30,14 @@ export async function signInAsTried(values, unanswered) {
     await changePassword(passwords, { headers: authHeaders(session.token) });
   }
   if (saved.email !== email) {
-    toast(`Your first try was saved, with ${saved.email}. You can change that in Settings.`, {
-      tone: 'caution',
-    });
+    toast(
+      t('Your first try was saved, with {{email}}. You can change that in Settings.', {
+        email: saved.email,
+      }),
+      {
+        tone: 'caution',
+      },
+    );
   }
   return session;
 }

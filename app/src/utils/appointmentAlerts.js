@@ -1,10 +1,10 @@
 // What a phone schedules before it sleeps. It may sleep through a change, and the words allow for
 // that.
 import { DAY, HOUR, MINUTE } from '../../../rules/calendar.js';
-import { formatAppointmentTime } from '../../../rules/clinic-time.js';
 import { links } from '../../../rules/links.js';
 import { firstToLeaveFor, tripsOf } from '../../../rules/trips.js';
 import { isInClinic } from '../../../rules/visit-type.js';
+import { formatAppointmentTime } from './dates';
 import { t } from './i18n';
 import { namesOf } from './tripCards';
 

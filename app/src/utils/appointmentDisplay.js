@@ -1,5 +1,6 @@
 // How an appointment's type and status are shown.
 import { isOver, OPEN_STATUSES } from '../../../rules/appointment-status.js';
+import { t } from './i18n';
 
 export const TYPE_DISPLAY = {
   clinic: { label: 'In clinic', icon: 'local-hospital' },
@@ -22,12 +23,12 @@ export const STATUS_DISPLAY = {
 // One that is still open after its day says so, until the desk records what became of it.
 export const statusDisplay = (appointment, now) =>
   OPEN_STATUSES.includes(appointment.status) && isOver(appointment, now)
-    ? { label: 'Not recorded as seen', tone: 'caution' }
+    ? { label: t('Not recorded as seen'), tone: 'caution' }
     : STATUS_DISPLAY[appointment.status];
 
 // How the staff see a family that waits elsewhere.
 export const awayDisplay = ({ toldToComeIn, travelMinutes }) => ({
-  label: toldToComeIn ? 'Away, told to come in' : `${travelMinutes} min away`,
+  label: toldToComeIn ? t('Away, told to come in') : `${travelMinutes} min away`,
   tone: 'caution',
   icon: 'directions-walk',
 });

@@ -1,8 +1,9 @@
 // What is handed to an invited person. It never names the child: that is the other half of the key.
 import escapeHtml from 'escape-html';
-import { formatLocalDate } from '../../../rules/clinic-time.js';
 import { links } from '../../../rules/links.js';
 import { formatPhone } from '../../../rules/phone.js';
+import { formatLocalDate } from './dates';
+import { t } from './i18n';
 
 const OPENING = "You are invited to a child's visits, records and messages at the clinic.";
 
@@ -29,7 +30,7 @@ const STYLE = `body { font: 12pt/1.4 sans-serif }
 const slip = (appUrl, practice) => invitation =>
   `<section>
     <strong>${escapeHtml(senderOf(practice))}</strong>
-    <h1>${escapeHtml(invitation.fullName ? `Invitation for ${invitation.fullName}` : 'Invitation')}</h1>
+    <h1>${escapeHtml(invitation.fullName ? t('Invitation for {{name}}', { name: invitation.fullName }) : t('Invitation'))}</h1>
     <p>${OPENING}</p>
     <p>Open ${escapeHtml(appUrl)}, sign up or sign in, and choose "Enter an invitation code".</p>
     <code>${escapeHtml(invitation.code)}</code>

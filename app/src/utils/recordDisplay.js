@@ -1,4 +1,4 @@
-import { formatDate, formatLocalDate } from '../../../rules/clinic-time.js';
+import { formatDate, formatLocalDate } from './dates';
 import { t } from './i18n';
 
 export const KIND_DISPLAY = {

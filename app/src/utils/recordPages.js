@@ -1,8 +1,8 @@
 // Records as pages to print. The `markup` tag escapes every value, so users' text stays text.
 import escapeHtml from 'escape-html';
-import { formatDate } from '../../../rules/clinic-time.js';
 import { formatPhone } from '../../../rules/phone.js';
 import { formatVitalBothWays, VITALS } from '../../../rules/vitals.js';
+import { formatDate } from './dates';
 import { t } from './i18n';
 import {
   formatAmendment,
@@ -46,8 +46,8 @@ function letterhead(records) {
 
 function factsTable(child, more = []) {
   const facts = [
-    ['Child', child.fullName],
-    ['Date of birth', formatDate(child.dateOfBirth)],
+    [t('Child'), child.fullName],
+    [t('Date of birth'), formatDate(child.dateOfBirth)],
     ...more,
   ];
   const rows = facts
@@ -72,11 +72,11 @@ export function recordPage(record, child, { photo, sheets = [] } = {}) {
     record.vitals?.[name] && formatVitalBothWays(name, record.vitals[name]),
   ]);
   const facts = factsTable(child, [
-    ['Kind', KIND_DISPLAY[record.kind].label],
-    ['Date', formatRecordDate(record)],
-    ['Diagnosis', formatDiagnosis(record)],
+    [t('Kind'), KIND_DISPLAY[record.kind].label],
+    [t('Date'), formatRecordDate(record)],
+    [t('Diagnosis'), formatDiagnosis(record)],
     ...vitals,
-    ['Confidential', record.keptFromFamily && 'This entry is kept from the family.'],
+    [t('Confidential'), record.keptFromFamily && t('This entry is kept from the family.')],
   ]);
   const byline = [formatAuthorship(record), formatAmendment(record)].filter(Boolean).join(' · ');
   const picture = photo && markup`<p><img src="${photo}" alt="The attached photo" /></p>`;
@@ -98,5 +98,5 @@ export function vaccinationsPage(records, child) {
   );
   const table = markup`<table class="doses">
 <thead><tr><th>Date</th><th>Vaccine</th><th>Recorded by</th></tr></thead><tbody>${rows}</tbody></table>`;
-  return page('Vaccinations', doses, markup`${factsTable(child)}${table}`);
+  return page(t('Vaccinations'), doses, markup`${factsTable(child)}${table}`);
 }

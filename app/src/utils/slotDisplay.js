@@ -1,4 +1,5 @@
 import { MINUTE } from '../../../rules/calendar.js';
+import { t } from './i18n';
 
 export const PURPOSE_DISPLAY = {
   sick: { label: 'Sick', icon: 'sick' },
@@ -10,7 +11,7 @@ export const minutesOfSlot = ({ startsAt, endsAt }) =>
 
 // What the desk should know before it uses a slot: "Held", "Sick", both or neither.
 export const restrictionsOf = ({ opensAt, purpose }) =>
-  [opensAt && 'Held', PURPOSE_DISPLAY[purpose]?.label].filter(Boolean);
+  [opensAt && t('Held'), PURPOSE_DISPLAY[purpose]?.label].filter(Boolean);
 
 // A slot, and those that follow it when siblings are booked together.
 export const runOf = slot => [slot, ...(slot.followedBy ?? [])];

@@ -1,6 +1,7 @@
 import { ageInWords } from '../../../rules/age.js';
 import { dateIn } from '../../../rules/calendar.js';
-import { formatDate } from '../../../rules/clinic-time.js';
+import { formatDate } from './dates';
+import { t } from './i18n';
 
 // The `viewId` of the threads that wait for the practice.
 export const NEEDS_REPLY = 'needs-reply';
@@ -16,7 +17,7 @@ export const isCovering = (thread, user) =>
 export const leaveOf = (thread, now) =>
   thread.away?.until >= dateIn(zoneOf(thread), now) ? thread.away : null;
 
-export const lastDayOfLeave = ({ until }) => formatDate(until, 'EEE, MMM d');
+export const lastDayOfLeave = ({ until }) => formatDate(until, 'day');
 
 // A sender is named unless that is the reader, or the one person whom the thread's title names.
 export function needsName({ senderId }, { doctorId, guardian, guardians = [] }, user) {
@@ -33,8 +34,8 @@ export function threadLabels(thread, role, now) {
     const age = ageInWords(child.dateOfBirth, dateIn(zoneOf(thread), now));
     return { title: child.fullName, subtitle: `${age} · ${guardian.fullName}` };
   }
-  const about = `About ${child.fullName}`;
+  const about = t('About {{child}}', { child: child.fullName });
   return doctor
     ? { title: doctor.fullName, subtitle: about }
-    : { title: 'Front desk', subtitle: `${about} · ${clinic.name}` };
+    : { title: t('Front desk'), subtitle: `${about} · ${clinic.name}` };
 }

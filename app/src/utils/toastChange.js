@@ -1,3 +1,4 @@
+import { t } from './i18n';
 import { toast } from './toast';
 
 // Confirms a change to these appointments, and says if a family will not see it in the app.
@@ -6,7 +7,7 @@ export function toastChange(message, ...appointments) {
   if (count === 0) return toast(message);
   const warning =
     appointments.length === 1
-      ? 'This family is not on the app, so tell them yourself.'
-      : 'Not all of these families are on the app. Check the To phone list.';
+      ? t('This family is not on the app, so tell them yourself.')
+      : t('Not all of these families are on the app. Check the To phone list.');
   toast(`${message} ${warning}`, { tone: 'caution' });
 }

@@ -41,8 +41,8 @@ export const accessKinds = {
     text: facts => wordsOf(facts)[1],
     path: ({ childId }) => (childId ? links.access(childId) : links.home()),
     mail: {
-      subject: () => 'There is a change to your family in the app',
-      opening: () => "A child's profile, or who has access to it, has changed.",
+      subject: () => msg('There is a change to your family in the app'),
+      opening: () => msg("A child's profile, or who has access to it, has changed."),
       details: (facts, named) => (named ? [`${wordsOf(facts)[0]}.`, wordsOf(facts)[1]] : []),
       outlivesNotice: true,
     },

@@ -87,8 +87,8 @@ export const appointmentKinds = {
     ...base,
     toggle: 'reminders',
     mail: {
-      subject: () => 'A reminder of your visit',
-      opening: () => 'Your visit is coming up.',
+      subject: () => msg('A reminder of your visit'),
+      opening: () => msg('Your visit is coming up.'),
       details: (facts, named) =>
         [facts, ...facts.alongWith].flatMap((visit, index) =>
           (index === facts.alongWith.length ? withPlace : appointmentLines)(visit, named),
@@ -101,8 +101,8 @@ export const appointmentKinds = {
     series: 'change',
     title: ({ byClinic, childName }) =>
       byClinic
-        ? `The clinic moved the visit for ${childName}`
-        : `Another guardian moved the visit for ${childName}`,
+        ? msg('The clinic moved the visit for {{child}}', { child: childName })
+        : msg('Another guardian moved the visit for {{child}}', { child: childName }),
     text: whatChanged,
     say: facts => `We have moved the visit for ${facts.childName}. ${whatChanged(facts)}`,
     mail: {
@@ -116,7 +116,8 @@ export const appointmentKinds = {
   handed_over: {
     ...base,
     series: 'change',
-    title: ({ childName, doctorName }) => `${doctorName} will see ${childName}`,
+    title: ({ childName, doctorName }) =>
+      msg('{{doctor}} will see {{child}}', { doctor: doctorName, child: childName }),
     // It takes the place of an unseen notice of a move, so it must then tell of that too.
     text: facts =>
       hasNewTime(facts) || hasNewPlace(facts)
@@ -124,8 +125,8 @@ export const appointmentKinds = {
         : `${facts.doctorName} takes the place of ${facts.previous.doctorName}. The visit goes ahead, and any time that you have waited counts.`,
     say: facts => `Another doctor will see ${facts.childName}. ${whatChanged(facts)}`,
     mail: {
-      subject: () => 'Your visit is with another doctor',
-      opening: () => 'Your visit goes ahead, and another doctor will see your child.',
+      subject: () => msg('Your visit is with another doctor'),
+      opening: () => msg('Your visit goes ahead, and another doctor will see your child.'),
       details: movedLines,
       outlivesNotice: true,
     },
@@ -136,17 +137,17 @@ export const appointmentKinds = {
     series: 'change',
     title: ({ byClinic, childName }) =>
       byClinic
-        ? `The clinic cancelled the visit for ${childName}`
-        : `Another guardian cancelled the visit for ${childName}`,
+        ? msg('The clinic cancelled the visit for {{child}}', { child: childName })
+        : msg('Another guardian cancelled the visit for {{child}}', { child: childName }),
     text: ({ previous }) => `It was on ${when(previous)}.`,
     say: ({ childName, previous }) =>
       `We have cancelled the visit for ${childName} on ${when(previous)}. Would you like another time?`,
     mail: {
-      subject: () => 'Your visit was cancelled',
+      subject: () => msg('Your visit was cancelled'),
       opening: ({ byClinic }) =>
         byClinic
-          ? 'The clinic has cancelled this visit. You can book another in the app.'
-          : 'This visit is cancelled, as your family asked.',
+          ? msg('The clinic has cancelled this visit. You can book another in the app.')
+          : msg('This visit is cancelled, as your family asked.'),
       details: appointmentLines,
       outlivesNotice: true,
     },
@@ -159,9 +160,11 @@ export const appointmentKinds = {
     toggle: 'visits',
     path: links.home,
     mail: {
-      subject: () => 'A visit was taken off your calendar',
+      subject: () => msg('A visit was taken off your calendar'),
       opening: () =>
-        'You no longer have access to this child, so their visit is taken off your calendar. This does not cancel the visit.',
+        msg(
+          'You no longer have access to this child, so their visit is taken off your calendar. This does not cancel the visit.',
+        ),
     },
   },
 };

@@ -9,12 +9,12 @@ export const chartKinds = {
   message: {
     series: 'thread',
     toggle: 'messages',
-    title: ({ childName }) => `A new message about ${childName}`,
-    text: ({ senderName }) => `${senderName} has written to you.`,
+    title: ({ childName }) => msg('A new message about {{child}}', { child: childName }),
+    text: ({ senderName }) => msg('{{sender}} has written to you.', { sender: senderName }),
     path: ({ conversationId }) => links.conversation(conversationId),
     mail: {
-      subject: () => 'You have a new message',
-      opening: () => 'A message is waiting for you in the app.',
+      subject: () => msg('You have a new message'),
+      opening: () => msg('A message is waiting for you in the app.'),
       details: fromLines,
       delayMs: 5 * MINUTE,
       oncePerSeries: true,
@@ -37,14 +37,19 @@ export const chartKinds = {
   unanswered: {
     series: 'unanswered',
     toggle: 'messages',
-    title: ({ childName }) => `Your message about ${childName} was not answered`,
+    title: ({ childName }) =>
+      msg('Your message about {{child}} was not answered', { child: childName }),
     text: ({ doctorName }) =>
-      `${doctorName} is no longer at the practice. Please write to another doctor.`,
+      msg('{{doctor}} is no longer at the practice. Please write to another doctor.', {
+        doctor: doctorName,
+      }),
     path: ({ conversationId }) => links.conversation(conversationId),
     mail: {
-      subject: () => 'Your message was not answered',
+      subject: () => msg('Your message was not answered'),
       opening: () =>
-        'The doctor to whom you wrote is no longer at the practice. Please write to another doctor in the app.',
+        msg(
+          'The doctor to whom you wrote is no longer at the practice. Please write to another doctor in the app.',
+        ),
       details: ({ childName, doctorName }, named) =>
         named ? [`About: ${childName}`, `Written to: ${doctorName}`] : [],
     },
@@ -88,11 +93,11 @@ export const chartKinds = {
       recordIds?.length > 1 ? links.records(childId) : links.record(recordId),
     mail: {
       subject: ({ isCorrected }) =>
-        isCorrected ? 'A record was corrected' : 'There is a new record',
+        isCorrected ? msg('A record was corrected') : msg('There is a new record'),
       opening: ({ isCorrected }) =>
         isCorrected
-          ? "The doctor has changed a record in your child's chart. Please read it again."
-          : "The doctor has added a record to your child's chart.",
+          ? msg("The doctor has changed a record in your child's chart. Please read it again.")
+          : msg("The doctor has added a record to your child's chart."),
       details: fromLines,
     },
   },

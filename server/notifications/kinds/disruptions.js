@@ -26,7 +26,7 @@ export const disruptionKinds = {
     title: facts =>
       facts.doctorLeft
         ? msg('{{doctor}} has left', namesIn(facts))
-        : `The visit for ${facts.childName} needs a new time`,
+        : msg('The visit for {{child}} needs a new time', { child: facts.childName }),
     text: facts =>
       facts.doctorLeft
         ? msg(
@@ -43,13 +43,15 @@ export const disruptionKinds = {
         : `${facts.doctorName} cannot see ${facts.childName} on ${when(facts)}. Can we find another time?`,
     mail: {
       subject: ({ doctorLeft }) =>
-        doctorLeft ? msg('The doctor has left') : 'Your visit needs a new time',
+        doctorLeft ? msg('The doctor has left') : msg('Your visit needs a new time'),
       opening: ({ doctorLeft }) =>
         doctorLeft
           ? msg(
               'The doctor has left and cannot see your child. Please call the clinic or ask at the front desk for another doctor or a new time.',
             )
-          : 'The doctor is not available for this visit. Please choose a new time in the app, or call the clinic, before you set off.',
+          : msg(
+              'The doctor is not available for this visit. Please choose a new time in the app, or call the clinic, before you set off.',
+            ),
       details: appointmentLines,
       delayMs: STRANDED_MAIL_DELAY,
     },
@@ -59,7 +61,7 @@ export const disruptionKinds = {
   restored: {
     ...base,
     series: 'stranded',
-    title: ({ childName }) => `The visit for ${childName} stands after all`,
+    title: ({ childName }) => msg('The visit for {{child}} stands after all', { child: childName }),
     text: facts =>
       facts.isQueued
         ? stillInLine(facts)
@@ -69,8 +71,8 @@ export const disruptionKinds = {
         ? stillInLine(facts)
         : `${facts.doctorName} can see ${facts.childName} on ${when(facts)} after all, as booked.`,
     mail: {
-      subject: () => 'Your visit stands after all',
-      opening: () => 'The doctor is available again, so your visit goes ahead as booked.',
+      subject: () => msg('Your visit stands after all'),
+      opening: () => msg('The doctor is available again, so your visit goes ahead as booked.'),
       details: withPlace,
     },
   },

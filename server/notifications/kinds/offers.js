@@ -1,3 +1,4 @@
+import { msg } from '../../../rules/text.js';
 import { appointmentKind, peopleLines, when } from './appointment-facts.js';
 
 export const offerKinds = {
@@ -5,7 +6,7 @@ export const offerKinds = {
     ...appointmentKind,
     series: 'earlier',
     toggle: 'visits',
-    title: ({ childName }) => `An earlier time is free for ${childName}`,
+    title: ({ childName }) => msg('An earlier time is free for {{child}}', { child: childName }),
     text: facts =>
       `${facts.doctorName} is free on ${when(facts.offer)}. Unless you take it, the visit stays on ${when(facts)}.`,
     fields: facts => ({
@@ -13,9 +14,11 @@ export const offerKinds = {
       offer: { doctorId: facts.offer.doctorId, startsAt: new Date(facts.offer.startsAt) },
     }),
     mail: {
-      subject: () => 'An earlier time is free',
+      subject: () => msg('An earlier time is free'),
       opening: () =>
-        'An earlier time is free, as you asked. The first family to take it in the app has it. Until then your visit stays as it is.',
+        msg(
+          'An earlier time is free, as you asked. The first family to take it in the app has it. Until then your visit stays as it is.',
+        ),
       details: (facts, named) => [
         ...peopleLines(facts, named),
         `Free: ${when(facts.offer)}`,

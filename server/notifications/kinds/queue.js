@@ -18,57 +18,70 @@ export const queueKinds = {
   next: {
     ...base,
     series: 'turn',
-    title: () => "You're next",
+    title: () => msg("You're next"),
     text: facts =>
       isCall(facts.type)
-        ? `${facts.doctorName} will call ${facts.childName} next. Please keep the app open.`
-        : `${facts.doctorName} will see ${facts.childName} next. Please stay close by.`,
+        ? msg('{{doctor}} will call {{child}} next. Please keep the app open.', {
+            doctor: facts.doctorName,
+            child: facts.childName,
+          })
+        : msg('{{doctor}} will see {{child}} next. Please stay close by.', {
+            doctor: facts.doctorName,
+            child: facts.childName,
+          }),
     mail: {
       ...turnMail,
-      subject: () => "You're next",
+      subject: () => msg("You're next"),
       opening: facts =>
         isCall(facts.type)
-          ? 'You are next in the queue. Please open the app, so that you can join the call.'
-          : 'You are next in the queue. Please stay close by.',
+          ? msg('You are next in the queue. Please open the app, so that you can join the call.')
+          : msg('You are next in the queue. Please stay close by.'),
     },
   },
 
   ready: {
     ...base,
     series: 'turn',
-    title: facts => (isCall(facts.type) ? 'The doctor is ready' : "It's your turn"),
+    title: facts => (isCall(facts.type) ? msg('The doctor is ready') : msg("It's your turn")),
     text: facts =>
       isCall(facts.type)
-        ? `${facts.doctorName} has started the call for ${facts.childName}. Join it now.`
-        : `${facts.doctorName} will see ${facts.childName} now.`,
+        ? msg('{{doctor}} has started the call for {{child}}. Join it now.', {
+            doctor: facts.doctorName,
+            child: facts.childName,
+          })
+        : msg('{{doctor}} will see {{child}} now.', {
+            doctor: facts.doctorName,
+            child: facts.childName,
+          }),
     mail: {
       ...turnMail,
-      subject: () => 'The doctor is ready',
+      subject: () => msg('The doctor is ready'),
       opening: facts =>
         isCall(facts.type)
-          ? 'The doctor has started your call. Please join it in the app now.'
-          : "It's your turn. The doctor will see you now.",
+          ? msg('The doctor has started your call. Please join it in the app now.')
+          : msg("It's your turn. The doctor will see you now."),
     },
   },
 
   come_in: {
     ...base,
     series: 'come_in',
-    title: () => 'Time to come in',
+    title: () => msg('Time to come in'),
     text: ({ clinicName: clinic }) =>
       msg('Please leave for {{clinic}} now. It will soon be your turn.', { clinic }),
     say: () => msg('Please come in now. It will soon be your turn.'),
     mail: {
       ...turnMail,
-      subject: () => 'Time to come in',
-      opening: () => 'Please set off for the clinic now, and say in the app when you are there.',
+      subject: () => msg('Time to come in'),
+      opening: () =>
+        msg('Please set off for the clinic now, and say in the app when you are there.'),
     },
   },
 
   late: {
     ...base,
     series: 'late',
-    title: ({ doctorName }) => `${doctorName} is running late`,
+    title: ({ doctorName }) => msg('{{doctor}} is running late', { doctor: doctorName }),
     text: ({ childName, minutes }) =>
       `The doctor is at least ${minutes} minutes behind, so the visit for ${childName} may start late.`,
     mail: {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useSession } from '../../context/SessionContext';
 import { useDismissCorrection } from '../../hooks/account/useDismissCorrection';
 import { usePractice } from '../../hooks/account/usePractice';
+import { t } from '../../utils/i18n';
 import { Button, ListRow, Notice } from '../common';
 
 function CorrectionNotice({ correction: { from, to } }) {
@@ -15,7 +16,7 @@ function CorrectionNotice({ correction: { from, to } }) {
       message={`The front desk ${change} ${to}. If that is wrong, tell the clinic.`}>
       <Button
         variant="link"
-        label="Got it"
+        label={t('Got it')}
         busy={dismiss.busy}
         onPress={dismiss.run}
         className="-ml-2 self-start"
@@ -36,8 +37,8 @@ export function AddressPrompt({ onlyUrgent }) {
         <ListRow
           icon="mark-email-unread"
           tone="note"
-          title="Confirm your e-mail"
-          subtitle="So that you can always get back in, and invitations find you."
+          title={t('Confirm your e-mail')}
+          subtitle={t('So that you can always get back in, and invitations find you.')}
           onPress={() => navigation.navigate('EmailAddress')}
           className="rounded-2xl bg-card"
         />
@@ -46,8 +47,8 @@ export function AddressPrompt({ onlyUrgent }) {
         <ListRow
           icon="mark-email-unread"
           tone="caution"
-          title="Add an e-mail address"
-          subtitle="The one you gave is someone else's. Without one you cannot sign in again."
+          title={t('Add an e-mail address')}
+          subtitle={t("The one you gave is someone else's. Without one you cannot sign in again.")}
           onPress={() => navigation.navigate('EmailAddress')}
           className="rounded-2xl bg-card"
         />

@@ -1,3 +1,4 @@
+import { t } from '../../utils/i18n';
 import { TextField } from '../inputs';
 
 export function ContactFields({ control, setFocus }) {
@@ -6,7 +7,7 @@ export function ContactFields({ control, setFocus }) {
       <TextField
         control={control}
         name="fullName"
-        label="Your name"
+        label={t('Your name')}
         kind="name"
         autoComplete="name"
         enterKeyHint="next"
@@ -15,8 +16,8 @@ export function ContactFields({ control, setFocus }) {
       <TextField
         control={control}
         name="phone"
-        label="Phone (optional)"
-        hint="So that the clinic can reach you about a visit."
+        label={t('Phone (optional)')}
+        hint={t('So that the clinic can reach you about a visit.')}
         kind="phone"
       />
     </>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useApprovals } from '../../hooks/admin/useApprovals';
+import { t } from '../../utils/i18n';
 import { ListRow } from '../common';
 
 // Shows only while the desk waits for an admin.
@@ -13,7 +14,7 @@ export function ApprovalsPrompt() {
       icon="verified-user"
       tone="caution"
       title={count === 1 ? '1 request waits for approval' : `${count} requests wait for approval`}
-      subtitle="From the front desk"
+      subtitle={t('From the front desk')}
       onPress={() => navigation.navigate('Approvals')}
       className="rounded-2xl bg-card"
     />

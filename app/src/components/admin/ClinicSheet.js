@@ -1,5 +1,6 @@
 import { MAX_AFTER_HOURS_NOTE } from '../../../../rules/schemas/admin.js';
 import { useClinicForm } from '../../hooks/admin/useClinicForm';
+import { t } from '../../utils/i18n';
 import { ChoiceField, FormSheet, TextField } from '../inputs';
 
 const QUEUE_ORDERS = [
@@ -11,52 +12,57 @@ export function ClinicSheet({ clinic, onClose }) {
   const form = useClinicForm(clinic, onClose);
   const { control } = form;
   return (
-    <FormSheet title={clinic.id ? 'Edit clinic' : 'New clinic'} form={form} onClose={onClose}>
-      <TextField control={control} name="name" label="Name" kind="name" />
+    <FormSheet title={clinic.id ? t('Edit clinic') : t('New clinic')} form={form} onClose={onClose}>
+      <TextField control={control} name="name" label={t('Name')} kind="name" />
       <TextField
         control={control}
         name="timezone"
-        label="Time zone"
-        hint="Such as America/New_York. Hours and visits are in this zone."
+        label={t('Time zone')}
+        hint={t('Such as America/New_York. Hours and visits are in this zone.')}
         autoCapitalize="none"
         autoCorrect={false}
       />
       <TextField
         control={control}
         name="phone"
-        label="Phone"
-        hint="Families are told to call this number when it is urgent."
+        label={t('Phone')}
+        hint={t('Families are told to call this number when it is urgent.')}
         kind="phone"
         autoComplete="off"
       />
-      <TextField control={control} name="address" label="Address" onSubmitEditing={form.submit} />
+      <TextField
+        control={control}
+        name="address"
+        label={t('Address')}
+        onSubmitEditing={form.submit}
+      />
       <ChoiceField
         control={control}
         name="queueOrder"
-        label="Order of the queue"
-        hint="By booked time, late families and walk-ins join at the back."
+        label={t('Order of the queue')}
+        hint={t('By booked time, late families and walk-ins join at the back.')}
         options={QUEUE_ORDERS}
       />
       <TextField
         control={control}
         name="afterHoursPhone"
-        label="After-hours phone"
-        hint="Families see this and the next two while the clinic is closed."
+        label={t('After-hours phone')}
+        hint={t('Families see this and the next two while the clinic is closed.')}
         kind="phone"
         autoComplete="off"
       />
       <TextField
         control={control}
         name="emergencyNumber"
-        label="Emergency number"
-        hint="Such as 911 or 112."
+        label={t('Emergency number')}
+        hint={t('Such as 911 or 112.')}
         kind="phone"
         autoComplete="off"
       />
       <TextField
         control={control}
         name="afterHoursNote"
-        label="After-hours note"
+        label={t('After-hours note')}
         limit={MAX_AFTER_HOURS_NOTE}
         multiline
       />

@@ -2,6 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useSession } from '../../context/SessionContext';
 import { useStaffForm } from '../../hooks/admin/useStaff';
 import { TYPE_DISPLAY } from '../../utils/appointmentDisplay';
+import { t } from '../../utils/i18n';
 import { PASSWORD_HINT } from '../auth/NewPasswordField';
 import { Notice } from '../common';
 import { ChoiceField, FormSheet, TextField, ToggleRow } from '../inputs';
@@ -31,21 +32,23 @@ export function StaffSheet({ person, clinics, onClose }) {
   const roles = toOptions(ROLE_LABELS).filter(({ value }) => !isNew || value !== 'guardian');
 
   return (
-    <FormSheet title={person.email ?? 'New person'} form={form} onClose={onClose}>
-      <ChoiceField control={control} name="role" label="Role" options={roles} />
+    <FormSheet title={person.email ?? t('New person')} form={form} onClose={onClose}>
+      <ChoiceField control={control} name="role" label={t('Role')} options={roles} />
       {person.role === 'guardian' && role !== 'guardian' && !person.emailProven ? (
         <Notice
           tone="caution"
-          message="This address is not proven, so anyone could have signed up with it. Set a new password below and hand it over in person."
+          message={t(
+            'This address is not proven, so anyone could have signed up with it. Set a new password below and hand it over in person.',
+          )}
         />
       ) : null}
-      <TextField control={control} name="fullName" label="Name" kind="name" />
+      <TextField control={control} name="fullName" label={t('Name')} kind="name" />
       {role === 'guardian' ? null : (
         <TextField
           control={control}
           name="email"
-          label="E-mail"
-          hint={isNew ? undefined : 'They sign in with it. A change signs them out.'}
+          label={t('E-mail')}
+          hint={isNew ? undefined : t('They sign in with it. A change signs them out.')}
           kind="email"
           autoComplete="off"
         />
@@ -54,36 +57,40 @@ export function StaffSheet({ person, clinics, onClose }) {
         <ChoiceField
           control={control}
           name="clinicId"
-          label="Clinic"
-          hint={clinics.length === 0 ? 'Add a clinic first, under Clinics.' : undefined}
+          label={t('Clinic')}
+          hint={clinics.length === 0 ? t('Add a clinic first, under Clinics.') : undefined}
           options={clinics.map(clinic => ({ value: clinic.id, label: clinic.name }))}
         />
       ) : null}
       {role === 'doctor' ? (
         <>
-          <TextField control={control} name="specialty" label="Specialty" />
+          <TextField control={control} name="specialty" label={t('Specialty')} />
           <ChoiceField
             control={control}
             name="consultTypes"
-            label="Kinds of visit"
+            label={t('Kinds of visit')}
             options={TYPE_OPTIONS}
             multiple
           />
         </>
       ) : null}
       {role === 'guardian' ? (
-        <Notice message="An admin sets no family's password or address. A family that is locked out asks the front desk." />
+        <Notice
+          message={t(
+            "An admin sets no family's password or address. A family that is locked out asks the front desk.",
+          )}
+        />
       ) : (
         <TextField
           control={control}
           name="password"
-          label={isNew ? 'First password' : 'New password'}
+          label={isNew ? t('First password') : t('New password')}
           hint={`${isNew ? PASSWORD_HINT : 'Leave it empty to keep their password.'} ${REPLACED_HINT}`}
           kind="newPassword"
         />
       )}
       {isNew ? null : (
-        <ToggleRow control={control} name="active" title="Can sign in" className="px-0" />
+        <ToggleRow control={control} name="active" title={t('Can sign in')} className="px-0" />
       )}
       {person.hasAuthenticator && !isMe ? <ClearAuthenticatorButton person={person} /> : null}
     </FormSheet>

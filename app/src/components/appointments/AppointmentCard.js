@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { formatAppointmentDay, formatAppointmentTime } from '../../../../rules/clinic-time.js';
 import { useNow } from '../../hooks/useNow';
 import { statusDisplay, STRANDED_DISPLAY, TYPE_DISPLAY } from '../../utils/appointmentDisplay';
+import { formatAppointmentDay, formatAppointmentTime } from '../../utils/dates';
 import { Avatar, Card, Icon, StatusPill, Text, Touchable } from '../common';
 
 function Fact({ icon, label }) {

@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 import { ageInWords } from '../../../../rules/age.js';
 import { dateIn } from '../../../../rules/calendar.js';
-import { formatAppointmentWhen } from '../../../../rules/clinic-time.js';
 import { isInClinic } from '../../../../rules/visit-type.js';
 import { useSession } from '../../context/SessionContext';
 import { useChildren } from '../../hooks/children/useChildren';
 import { useNow } from '../../hooks/useNow';
 import { awayDisplay, statusDisplay, TYPE_DISPLAY } from '../../utils/appointmentDisplay';
+import { formatAppointmentWhen } from '../../utils/dates';
 import { t } from '../../utils/i18n';
 import { usePhotosOf } from '../booking/VisitPhotos';
 import { ChildAvatar } from '../children/ChildAvatar';
@@ -55,7 +55,7 @@ export function AppointmentFacts({ appointment }) {
       <Fact
         icon="schedule"
         title={formatAppointmentWhen(appointment, now)}
-        detail={appointment.scheduled ? null : 'Without a booking'}
+        detail={appointment.scheduled ? null : t('Without a booking')}
       />
       {queue && !isFamily ? (
         <Fact
@@ -77,14 +77,14 @@ export function AppointmentFacts({ appointment }) {
       </Fact>
       <Fact icon="medical-services" title={doctor.fullName} detail={doctor.specialty} />
       {appointment.reason || photos.length > 0 ? (
-        <Fact icon="notes" title="Reason" detail={appointment.reason}>
+        <Fact icon="notes" title={t('Reason')} detail={appointment.reason}>
           <FileStrip files={photos} title={t('Photos')} />
         </Fact>
       ) : null}
       {isFamily
         ? null
         : guardians.map(({ id, fullName, phone, secondPhone }) => (
-            <Fact key={id} icon="person" title={fullName} detail="Guardian">
+            <Fact key={id} icon="person" title={fullName} detail={t('Guardian')}>
               <PhoneLink phone={phone} />
               <PhoneLink phone={secondPhone} />
             </Fact>

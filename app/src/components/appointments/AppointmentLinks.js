@@ -5,6 +5,7 @@ import { useSession } from '../../context/SessionContext';
 import { useAddToCalendar } from '../../hooks/appointments/useAddToCalendar';
 import { useOpenConversation } from '../../hooks/messages/useOpenConversation';
 import { now } from '../../utils/clock';
+import { t } from '../../utils/i18n';
 import { ListRow, RowGroup } from '../common';
 import { ShareWaitRow } from '../trips/ShareWait';
 
@@ -24,27 +25,27 @@ export function AppointmentLinks({ appointment, visits }) {
       {role === 'guardian' && status === 'booked' ? (
         <ListRow
           icon="event"
-          title="Add to calendar"
+          title={t('Add to calendar')}
           onPress={() => addToCalendar.run(appointment)}
         />
       ) : null}
       {role === 'doctor' ? (
         <ListRow
           icon="folder-shared"
-          title="Open chart"
+          title={t('Open chart')}
           onPress={() => navigation.navigate('PatientChart', { childId })}
         />
       ) : null}
       {role === 'doctor' && (status === 'in_consult' || status === 'completed') ? (
         <ListRow
           icon="note-add"
-          title="Add note"
+          title={t('Add note')}
           onPress={() => navigation.navigate('NoteEditor', { childId, appointmentId: id })}
         />
       ) : null}
       <ListRow
         icon="chat"
-        title={role === 'guardian' ? 'Message the doctor' : 'Message the family'}
+        title={role === 'guardian' ? t('Message the doctor') : t('Message the family')}
         onPress={() => openConversation(thread)}
       />
     </RowGroup>

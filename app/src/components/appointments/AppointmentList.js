@@ -1,3 +1,4 @@
+import { t } from '../../utils/i18n';
 import { Button, QueryState } from '../common';
 
 // A short paged list of appointments that is not virtualized, so it can sit inside a scrolling
@@ -11,7 +12,7 @@ export function AppointmentList({ query, empty, renderAppointment }) {
           {query.hasNextPage ? (
             <Button
               variant="link"
-              label="Show more"
+              label={t('Show more')}
               busy={query.isFetchingNextPage}
               onPress={query.fetchNextPage}
             />

@@ -1,4 +1,5 @@
 import { useOpenConversation } from '../../hooks/messages/useOpenConversation';
+import { t } from '../../utils/i18n';
 import { Button, PhoneLink, Sheet, Text } from '../common';
 
 // As stored, or as the server formats it. It is shown below the message, as a link.
@@ -16,11 +17,11 @@ export function RefusalSheet({ appointment, refusal, onClose }) {
 
   return (
     <Sheet
-      title={isForTheDesk ? 'Ask the front desk' : 'Not yet'}
+      title={isForTheDesk ? t('Ask the front desk') : t('Not yet')}
       onClose={onClose}
       footer={
         isForTheDesk ? (
-          <Button label="Message the front desk" icon="chat" onPress={messageDesk} />
+          <Button label={t('Message the front desk')} icon="chat" onPress={messageDesk} />
         ) : null
       }>
       <Text>{refusal.message.replace(PHONE_NUMBER, 'the clinic')}</Text>

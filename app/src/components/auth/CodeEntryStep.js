@@ -1,4 +1,5 @@
 import { useAnotherCode, useCodeForm } from '../../hooks/auth/useCodeForms';
+import { t } from '../../utils/i18n';
 import { toast } from '../../utils/toast';
 import { Button, confirm, ErrorNotice } from '../common';
 import { ChildAnswerFields } from '../guardians/ChildAnswerFields';
@@ -21,18 +22,18 @@ export function CodeEntryStep({ email, resetsPassword, onEntered, onBack }) {
   const { control, submit, submitAsNew, busy, error, needsAnswers } = form;
   const anotherCode = useAnotherCode(() => {
     form.resetField('code');
-    toast('A new code is on its way. Use the newest one.');
+    toast(t('A new code is on its way. Use the newest one.'));
   });
   const mainAction =
     error?.code === 'no_account'
-      ? { label: 'Make a new account', onPress: submitAsNew }
-      : { label: resetsPassword ? 'Save and sign in' : 'Sign in', onPress: submit };
+      ? { label: t('Make a new account'), onPress: submitAsNew }
+      : { label: resetsPassword ? t('Save and sign in') : t('Sign in'), onPress: submit };
 
   return (
     <AuthFrame
       icon="mark-email-unread"
-      title="Enter your code"
-      subtitle={`We sent it to ${email}.`}>
+      title={t('Enter your code')}
+      subtitle={t('We sent it to {{email}}.', { email })}>
       <CodeField control={control} name="code" onSubmitEditing={submit} />
       {resetsPassword ? <NewPasswordField control={control} onSubmitEditing={submit} /> : null}
       <ErrorNotice error={error} tone={QUESTIONS.includes(error?.code) ? 'note' : 'bad'} />
@@ -42,17 +43,17 @@ export function CodeEntryStep({ email, resetsPassword, onEntered, onBack }) {
       {needsAnswers || error?.code === 'forbidden' ? (
         <Button
           variant="link"
-          label="I have no child at this practice yet"
+          label={t('I have no child at this practice yet')}
           onPress={async () => (await confirm(START_EMPTY)) && submitAsNew()}
         />
       ) : null}
       <Button
         variant="link"
-        label="Send a new code"
+        label={t('Send a new code')}
         busy={anotherCode.busy}
         onPress={() => anotherCode.run({ email })}
       />
-      <Button variant="link" label="Use another address" onPress={onBack} />
+      <Button variant="link" label={t('Use another address')} onPress={onBack} />
     </AuthFrame>
   );
 }

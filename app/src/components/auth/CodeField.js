@@ -2,6 +2,7 @@ import { useId, useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { CODE_DIGITS, CODE_MINUTES } from '../../../../rules/limits.js';
 import { digitsIn } from '../../../../rules/schemas/accounts.js';
+import { t } from '../../utils/i18n';
 import { Text } from '../common';
 import { bindToForm, Field } from '../inputs';
 
@@ -26,7 +27,7 @@ export const CodeField = bindToForm(function CodeField({ value, onChange, error,
   };
 
   return (
-    <Field label="Code" hint={`It works for ${CODE_MINUTES} minutes.`} {...{ error, noteId }}>
+    <Field label={t('Code')} hint={`It works for ${CODE_MINUTES} minutes.`} {...{ error, noteId }}>
       <View>
         <View aria-hidden className="flex-row gap-[8px]">
           {DIGIT_INDEXES.map(index => (
@@ -38,7 +39,7 @@ export const CodeField = bindToForm(function CodeField({ value, onChange, error,
           ))}
         </View>
         <TextInput
-          aria-label="Code"
+          aria-label={t('Code')}
           aria-invalid={Boolean(error)}
           aria-describedby={noteId}
           autoFocus

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCodeRequestForm } from '../../hooks/auth/useCodeForms';
+import { t } from '../../utils/i18n';
 import { Button, ErrorNotice } from '../common';
 import { TextField } from '../inputs';
 import { AuthFrame } from './AuthFrame';
@@ -11,28 +12,32 @@ export function CodeRequestStep({ title, email, resetsPassword, onSent, onNoMail
   const navigation = useNavigation();
   const { control, submit, handleSubmit, busy, error } = useCodeRequestForm(email, onSent);
   return (
-    <AuthFrame title={title} subtitle="We will e-mail you a six-digit code.">
+    <AuthFrame title={title} subtitle={t('We will e-mail you a six-digit code.')}>
       <TextField
         control={control}
         name="email"
-        label="E-mail"
+        label={t('E-mail')}
         hint={resetsPassword ? undefined : FIRST_CODE_HINT}
         kind="email"
         enterKeyHint="send"
         onSubmitEditing={submit}
       />
       <ErrorNotice error={error} />
-      <Button label="Send code" busy={busy} onPress={submit} className="mt-2" />
+      <Button label={t('Send code')} busy={busy} onPress={submit} className="mt-2" />
       {/* A phone's browser may reload the page while the user is in the mail app. */}
       <Button
         variant="link"
-        label="I already have a code"
+        label={t('I already have a code')}
         onPress={handleSubmit(request => onSent(request.email))}
       />
       {resetsPassword ? (
-        <Button variant="link" label="I can't get to my e-mail" onPress={onNoMailbox} />
+        <Button variant="link" label={t("I can't get to my e-mail")} onPress={onNoMailbox} />
       ) : null}
-      <Button variant="link" label="Back to sign in" onPress={() => navigation.popTo('SignIn')} />
+      <Button
+        variant="link"
+        label={t('Back to sign in')}
+        onPress={() => navigation.popTo('SignIn')}
+      />
     </AuthFrame>
   );
 }

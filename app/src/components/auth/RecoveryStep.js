@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRecoveryForm } from '../../hooks/auth/useRecoveryForm';
+import { t } from '../../utils/i18n';
 import { Button, ErrorNotice, Notice } from '../common';
 import { TextField } from '../inputs';
 import { ChildAnswerFields } from '../guardians/ChildAnswerFields';
@@ -14,16 +15,20 @@ export function RecoveryStep({ email }) {
   return (
     <AuthFrame
       icon="support-agent"
-      title="Get back in"
-      subtitle="Call or visit your clinic's front desk, and ask for an invitation code.">
-      <Notice message="If you work at the practice, ask an admin to set a new password." />
+      title={t('Get back in')}
+      subtitle={t("Call or visit your clinic's front desk, and ask for an invitation code.")}>
+      <Notice message={t('If you work at the practice, ask an admin to set a new password.')} />
       <InvitationCodeField control={control} />
       <ChildAnswerFields control={control} />
-      <TextField control={control} name="email" label="Your e-mail" kind="email" />
+      <TextField control={control} name="email" label={t('Your e-mail')} kind="email" />
       <NewPasswordField control={control} onSubmitEditing={submit} />
       <ErrorNotice error={error} tone={error?.code === 'needs_approval' ? 'note' : 'bad'} />
-      <Button label="Save and sign in" busy={busy} onPress={submit} className="mt-2" />
-      <Button variant="link" label="Back to sign in" onPress={() => navigation.popTo('SignIn')} />
+      <Button label={t('Save and sign in')} busy={busy} onPress={submit} className="mt-2" />
+      <Button
+        variant="link"
+        label={t('Back to sign in')}
+        onPress={() => navigation.popTo('SignIn')}
+      />
     </AuthFrame>
   );
 }

@@ -1,4 +1,5 @@
 import { useWelcomeForm } from '../../hooks/auth/useCodeForms';
+import { t } from '../../utils/i18n';
 import { ContactFields } from '../account/ContactFields';
 import { Button, ErrorNotice, Notice } from '../common';
 import { AuthFrame } from './AuthFrame';
@@ -9,24 +10,28 @@ export function WelcomeStep({ entry }) {
   const { user, arrival } = entry;
   const subtitle =
     arrival === 'new'
-      ? `${user.email} had no account, so this is a new one.`
-      : 'Your address is confirmed. Check your details.';
+      ? t('{{email}} had no account, so this is a new one.', { email: user.email })
+      : t('Your address is confirmed. Check your details.');
 
   return (
-    <AuthFrame title="Welcome" subtitle={subtitle}>
+    <AuthFrame title={t('Welcome')} subtitle={subtitle}>
       <ContactFields control={control} setFocus={setFocus} />
       {arrival === 'first' && !user.hasPassword ? (
-        <Notice message="To keep your account safe, any earlier password has stopped working. Set a new one, or sign in by code each time." />
+        <Notice
+          message={t(
+            'To keep your account safe, any earlier password has stopped working. Set a new one, or sign in by code each time.',
+          )}
+        />
       ) : null}
       {user.hasPassword ? null : (
         <NewPasswordField
           control={control}
-          label="New password (optional)"
+          label={t('New password (optional)')}
           onSubmitEditing={submit}
         />
       )}
       <ErrorNotice error={error} />
-      <Button label="Continue" busy={busy} onPress={submit} className="mt-2" />
+      <Button label={t('Continue')} busy={busy} onPress={submit} className="mt-2" />
     </AuthFrame>
   );
 }

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { isInsideCutoff, NOT_YET_SEEN } from '../../../../rules/appointment-status.js';
-import { formatAppointmentWhen } from '../../../../rules/clinic-time.js';
 import { useSession } from '../../context/SessionContext';
 import { useReasonForm, useWantsEarlier } from '../../hooks/booking/useAppointmentEdits';
 import { useEarlierSlot } from '../../hooks/booking/useEarlierSlot';
 import { useNoticeQuery } from '../../hooks/notices/useNotices';
 import { useNow } from '../../hooks/useNow';
+import { formatAppointmentWhen } from '../../utils/dates';
 import { t } from '../../utils/i18n';
 import { toast } from '../../utils/toast';
 import { ListRow, Notice, RowGroup } from '../common';
@@ -18,11 +18,11 @@ import { PhotosField } from './VisitReasons';
 function ReasonSheet({ appointment, onClose }) {
   const isFamily = useSession().user.role === 'guardian';
   const form = useReasonForm(appointment, usePhotosOf(appointment), () => {
-    toast('The reason is saved.');
+    toast(t('The reason is saved.'));
     onClose();
   });
   return (
-    <FormSheet title="Edit the reason" {...{ form, onClose }}>
+    <FormSheet title={t('Edit the reason')} {...{ form, onClose }}>
       <ReasonField control={form.control} name="reason" />
       {isFamily ? (
         <PhotosField
@@ -66,9 +66,11 @@ function EarlierTimeRow({ appointment, isFamily }) {
       <ToggleRow
         icon="update"
         title={
-          isFamily ? 'Tell me if an earlier time opens' : 'Tell the family if an earlier time opens'
+          isFamily
+            ? t('Tell me if an earlier time opens')
+            : t('Tell the family if an earlier time opens')
         }
-        subtitle="The visit stays as it is until an earlier time is taken."
+        subtitle={t('The visit stays as it is until an earlier time is taken.')}
         value={wantsEarlier}
         onChange={setWantsEarlier}
       />
@@ -106,7 +108,7 @@ export function AppointmentOptions({ appointment }) {
           ) : null}
           <ListRow
             icon="edit-note"
-            title={reason ? 'Edit the reason' : 'Add a reason'}
+            title={reason ? t('Edit the reason') : t('Add a reason')}
             onPress={() => setEditing(true)}
           />
         </RowGroup>

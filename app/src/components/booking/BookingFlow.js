@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { formatAppointmentWhen } from '../../../../rules/clinic-time.js';
 import { useSession } from '../../context/SessionContext';
 import { useAppointments } from '../../hooks/appointments/useAppointments';
 import { isSlotUnavailable, useConfirmBooking } from '../../hooks/booking/useConfirmBooking';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { now } from '../../utils/clock';
+import { formatAppointmentWhen } from '../../utils/dates';
 import { t } from '../../utils/i18n';
 import { toastChange } from '../../utils/toastChange';
 import { NoticeIfClosed } from '../clinics/ClosedNotice';
@@ -126,19 +126,19 @@ export function BookingFlow(props) {
           />
         ) : null}
         <Button
-          label={rescheduling ? 'Confirm new time' : 'Confirm booking'}
+          label={rescheduling ? t('Confirm new time') : t('Confirm booking')}
           busy={confirming.busy}
           disabled={visits.some(reasonErrorOf)}
           onPress={() => confirming.run({ ...chosen, visits })}
         />
       </>
     ) : (
-      steps.isAnswered && <Button label="Continue" onPress={() => answer({})} />
+      steps.isAnswered && <Button label={t('Continue')} onPress={() => answer({})} />
     );
 
   return (
     <Screen
-      title={rescheduling ? 'Reschedule' : 'Book a visit'}
+      title={rescheduling ? t('Reschedule') : t('Book a visit')}
       subtitle={QUESTIONS[step]}
       scrollRef={scrollRef}
       footer={action || emergencyLine}>

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { CUTOFF_HOURS, isInsideCutoff } from '../../../../rules/appointment-status.js';
 import { MAX_UPCOMING_APPOINTMENTS } from '../../../../rules/booking.js';
-import { formatAppointmentWhen } from '../../../../rules/clinic-time.js';
 import { useNow } from '../../hooks/useNow';
+import { formatAppointmentWhen } from '../../utils/dates';
 import { t } from '../../utils/i18n';
 import { Button, ErrorNotice, Notice, PhoneLink, Text } from '../common';
 
@@ -56,7 +56,7 @@ export function BookingRefusal({ error, phone }) {
     <ErrorNotice error={error}>
       {error.code === 'unreachable' ? (
         <Text className="text-sm text-bad">
-          Confirming again is safe: it never books twice, and keeps your changes.
+          {t('Confirming again is safe: it never books twice, and keeps your changes.')}
         </Text>
       ) : null}
       {['staff_only', 'limit_reached'].includes(error.code) ? <PhoneLink phone={phone} /> : null}

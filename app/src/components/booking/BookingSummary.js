@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 import { ageInWords } from '../../../../rules/age.js';
 import { dateIn } from '../../../../rules/calendar.js';
-import { formatAppointmentTime, formatAppointmentWhen } from '../../../../rules/clinic-time.js';
 import { isInClinic } from '../../../../rules/visit-type.js';
 import { useNow } from '../../hooks/useNow';
 import { TYPE_DISPLAY } from '../../utils/appointmentDisplay';
+import { formatAppointmentTime, formatAppointmentWhen } from '../../utils/dates';
 import { t } from '../../utils/i18n';
 import { PURPOSE_DISPLAY } from '../../utils/slotDisplay';
 import { Chip, Icon, ListRow, RowGroup, StatusPill } from '../common';
@@ -89,7 +89,7 @@ export function BookingSummary({ steps, rescheduling }) {
       step: 'type',
       icon: TYPE_DISPLAY[type].icon,
       title: TYPE_DISPLAY[type].label,
-      subtitle: isInClinic(type) ? clinic.name : 'In this app',
+      subtitle: isInClinic(type) ? clinic.name : t('In this app'),
     },
   ].filter(Boolean);
   return (
@@ -100,7 +100,7 @@ export function BookingSummary({ steps, rescheduling }) {
           {...row}
           className="py-2"
           {...(steps.canChange(step) && {
-            'aria-label': `${row.title}, change`,
+            'aria-label': t('{{title}}, change', { title: row.title }),
             right: <Icon name="edit" color="link" />,
             onPress: () => steps.revisit(step),
           })}

@@ -1,5 +1,5 @@
 import { MAX_BOOKED_TOGETHER } from '../../../../rules/booking.js';
-import { formatDate } from '../../../../rules/clinic-time.js';
+import { formatDate } from '../../utils/dates';
 import { t } from '../../utils/i18n';
 import { ChildAvatar } from '../children/ChildAvatar';
 import { Button, Text } from '../common';

@@ -1,5 +1,6 @@
 import { clinicPlace } from '../../../../rules/words.js';
 import { TYPE_DISPLAY } from '../../utils/appointmentDisplay';
+import { t } from '../../utils/i18n';
 import { sitesOf } from '../../utils/sites';
 import { PURPOSE_DISPLAY } from '../../utils/slotDisplay';
 import { IconCircle } from '../common';
@@ -12,7 +13,7 @@ const PURPOSE_MEANINGS = {
 
 export function PurposePicker({ chosen, onChoose }) {
   return (
-    <ChoiceList label="Purpose">
+    <ChoiceList label={t('Purpose')}>
       {Object.entries(PURPOSE_DISPLAY).map(([purpose, { icon, label }]) => (
         <ChoiceCard
           key={purpose}
@@ -32,11 +33,11 @@ export function TypePicker({ types, type: chosen, doctor, clinic, startsAt, onCh
   const sites = startsAt ? [clinic] : sitesOf(doctor);
   const meanings = {
     clinic: sites.map(site => clinicPlace(site.name, site.address)).join('\n'),
-    remote: 'Talk by audio and text, in this app',
-    video: 'A live video call, in this app',
+    remote: t('Talk by audio and text, in this app'),
+    video: t('A live video call, in this app'),
   };
   return (
-    <ChoiceList label="Type of visit">
+    <ChoiceList label={t('Type of visit')}>
       {Object.entries(TYPE_DISPLAY)
         .filter(([type]) => types.includes(type))
         .map(([type, { icon, label }]) => (

@@ -1,13 +1,14 @@
 import { memo, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import { formatDate, formatFullDay } from '../../../../rules/clinic-time.js';
 import { useStableCallback } from '../../hooks/useStableCallback';
+import { formatDate, formatFullDay } from '../../utils/dates';
+import { t } from '../../utils/i18n';
 import { IconButton, Text, Touchable } from '../common';
 
 const Day = memo(function Day({ date, freeSlots, heldSlots, isToday, selected, onChoose }) {
   const hasRoom = freeSlots > 0;
   const ink = usual => (selected ? 'text-on-brand' : hasRoom ? usual : 'text-quiet');
-  const room = hasRoom ? `${freeSlots} free` : heldSlots ? 'Later' : 'None';
+  const room = hasRoom ? `${freeSlots} free` : heldSlots ? t('Later') : t('None');
   const roomInWords = hasRoom ? room : heldSlots ? 'times open later' : 'no free times';
   return (
     <Touchable
@@ -20,10 +21,10 @@ const Day = memo(function Day({ date, freeSlots, heldSlots, isToday, selected, o
       onPress={() => onChoose(date)}
       className={`mr-2 w-[4rem] items-center rounded-xl py-2 ${selected ? 'bg-brand' : hasRoom ? 'bg-card' : 'bg-inset'}`}>
       <Text variant="caption" maxFontSizeMultiplier={1.5} className={ink('text-quiet')}>
-        {isToday ? 'Today' : formatDate(date, 'EEE')}
+        {isToday ? t('Today') : formatDate(date, 'shortWeekday')}
       </Text>
       <Text variant="title" maxFontSizeMultiplier={1.5} className={ink('text-ink')}>
-        {formatDate(date, 'd')}
+        {formatDate(date, 'dayOfMonth')}
       </Text>
       <Text variant="caption" maxFontSizeMultiplier={1.5} className={ink('text-good')}>
         {room}
@@ -57,13 +58,13 @@ export function DayStrip({ days, date, today, onChoose }) {
         <IconButton
           icon="chevron-left"
           repeatable
-          label="Earlier day"
+          label={t('Earlier day')}
           {...arrow(days.slice(0, index).findLast(hasRoom))}
         />
         <IconButton
           icon="chevron-right"
           repeatable
-          label="Later day"
+          label={t('Later day')}
           className="-mr-2"
           {...arrow(days.slice(index + 1).find(hasRoom))}
         />
@@ -75,7 +76,7 @@ export function DayStrip({ days, date, today, onChoose }) {
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         onContentSizeChange={setContentWidth}
         className="-mx-5 grow-0">
-        <View role="radiogroup" aria-label="Day" className="flex-row pl-5 pr-3">
+        <View role="radiogroup" aria-label={t('Day')} className="flex-row pl-5 pr-3">
           {days.map((day, at) => (
             <Day
               key={day.date}

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { DAYS_AHEAD } from '../../../../rules/booking.js';
-import { formatWhen } from '../../../../rules/clinic-time.js';
 import { matchesEveryWord } from '../../../../rules/search.js';
 import { useSession } from '../../context/SessionContext';
 import { useDoctorsFor } from '../../hooks/booking/useDoctors';
 import { useNow } from '../../hooks/useNow';
 import { TYPE_DISPLAY } from '../../utils/appointmentDisplay';
+import { formatWhen } from '../../utils/dates';
+import { t } from '../../utils/i18n';
 import { siteOf, sitesOf, worksAt } from '../../utils/sites';
 import { Avatar, Chip, EmptyState, Icon, StatusPill, Text } from '../common';
 import { SearchField } from '../inputs';
@@ -28,7 +29,7 @@ const inOrder = (doctors, primaryId) =>
   );
 
 function nextFreeText(doctor, now) {
-  if (!doctor) return 'Looking for the next free time';
+  if (!doctor) return t('Looking for the next free time');
   if (!doctor.nextFreeAt) return `No free times in the next ${DAYS_AHEAD} days`;
   const { timezone } = siteOf(doctor, doctor.nextFreeClinicId);
   return `Next free: ${formatWhen(doctor.nextFreeAt, timezone, now)}`;
@@ -46,7 +47,7 @@ function DoctorChoice({ doctor, fitting, isPrimary, ...props }) {
       subtitle={[specialty, siteNames(doctor).join(' · ')].filter(Boolean).join('\n')}
       {...props}>
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
-        {isPrimary ? <StatusPill label="Primary doctor" icon="favorite" /> : null}
+        {isPrimary ? <StatusPill label={t('Primary doctor')} icon="favorite" /> : null}
         <Text variant="quiet" className="shrink">
           {consultTypes.map(type => TYPE_DISPLAY[type].label).join(' · ')}
         </Text>
@@ -76,7 +77,7 @@ export function DoctorPicker({ doctors, chosen, onChoose, firstAvailable }) {
   const filtered = useDoctorsFor({ purpose, clinicId, count });
   const fitting = filtered.isEnabled ? filtered.data : doctors;
   if (doctors.length === 0) {
-    const message = 'No doctor takes these bookings yet. Please contact the clinic.';
+    const message = t('No doctor takes these bookings yet. Please contact the clinic.');
     return <EmptyState icon="medical-services" message={message} />;
   }
 
@@ -86,8 +87,8 @@ export function DoctorPicker({ doctors, chosen, onChoose, firstAvailable }) {
   return (
     <>
       {choosesClinic ? (
-        <View role="radiogroup" aria-label="Clinic" className="flex-row flex-wrap gap-2">
-          {[[null, 'All clinics'], ...clinics].map(([id, name]) => (
+        <View role="radiogroup" aria-label={t('Clinic')} className="flex-row flex-wrap gap-2">
+          {[[null, t('All clinics')], ...clinics].map(([id, name]) => (
             <Chip
               key={id}
               label={name}
@@ -101,17 +102,17 @@ export function DoctorPicker({ doctors, chosen, onChoose, firstAvailable }) {
         <>
           <FirstAvailable {...firstAvailable} {...{ doctors, clinicId }} />
           <Text variant="heading" className="px-1">
-            Or choose a doctor
+            {t('Or choose a doctor')}
           </Text>
         </>
       ) : null}
       {doctors.length > FEW_DOCTORS ? (
-        <SearchField label="Search by name or specialty" value={search} onChange={setSearch} />
+        <SearchField label={t('Search by name or specialty')} value={search} onChange={setSearch} />
       ) : null}
       {shown.length === 0 ? (
-        <EmptyState icon="search" message="No doctor matches. Try fewer words." />
+        <EmptyState icon="search" message={t('No doctor matches. Try fewer words.')} />
       ) : (
-        <ChoiceList label="Doctor">
+        <ChoiceList label={t('Doctor')}>
           {shown.map(doctor => (
             <DoctorChoice
               key={doctor.id}

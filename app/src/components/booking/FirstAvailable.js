@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { DAYS_AHEAD } from '../../../../rules/booking.js';
-import { formatAppointmentWhen } from '../../../../rules/clinic-time.js';
 import { isInClinic } from '../../../../rules/visit-type.js';
 import { useFirstSlots } from '../../hooks/booking/useSlots';
 import { useNow } from '../../hooks/useNow';
 import { TYPE_DISPLAY } from '../../utils/appointmentDisplay';
+import { formatAppointmentWhen } from '../../utils/dates';
+import { t } from '../../utils/i18n';
 import { siteOf, sitesOf } from '../../utils/sites';
 import { minutesOfSlot } from '../../utils/slotDisplay';
 import { Button, Card, Chip, Icon, QueryState, StatusPill, Text, Touchable } from '../common';
@@ -19,7 +20,7 @@ function SlotRow({ slot, doctor, type, details, isPrimary, onPress }) {
     doctor.fullName,
     details.site && isInClinic(type) && clinic.name,
     details.length && `${minutesOfSlot(slot)} min`,
-    slot.opensAt && 'Held',
+    slot.opensAt && t('Held'),
   ];
   return (
     <Touchable
@@ -30,7 +31,7 @@ function SlotRow({ slot, doctor, type, details, isPrimary, onPress }) {
           <Text variant="strong" className="shrink text-good">
             {when}
           </Text>
-          {isPrimary ? <StatusPill label="Primary doctor" icon="favorite" /> : null}
+          {isPrimary ? <StatusPill label={t('Primary doctor')} icon="favorite" /> : null}
         </View>
         <Text variant="quiet">{facts.filter(Boolean).join(' · ')}</Text>
       </View>
@@ -63,7 +64,7 @@ function SlotRows({ slots, doctors, primaryId, type, onChoose }) {
       {slots.length > SHOWN_AT_FIRST ? (
         <Button
           variant="link"
-          label={showsMore ? 'Fewer times' : 'More times'}
+          label={showsMore ? t('Fewer times') : t('More times')}
           aria-expanded={showsMore}
           onPress={() => setShowsMore(!showsMore)}
         />
@@ -92,9 +93,12 @@ export function FirstAvailable(props) {
       );
 
   return (
-    <Card title="First available" className="pb-1">
+    <Card title={t('First available')} className="pb-1">
       {types.length > 1 ? (
-        <View role="radiogroup" aria-label="Show times for" className="flex-row flex-wrap gap-2">
+        <View
+          role="radiogroup"
+          aria-label={t('Show times for')}
+          className="flex-row flex-wrap gap-2">
           {types.map(one => (
             <Chip
               key={one}

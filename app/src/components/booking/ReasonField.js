@@ -31,7 +31,7 @@ export const ReasonField = bindToForm(function ReasonField({ title, value, onCha
   return (
     <View className="gap-3">
       <Text variant="heading">{title || t('What is the visit about?')}</Text>
-      <View role="group" aria-label="Common reasons" className="flex-row flex-wrap gap-2">
+      <View role="group" aria-label={t('Common reasons')} className="flex-row flex-wrap gap-2">
         {COMMON_REASONS.map(reason => (
           <Chip
             key={reason}
@@ -44,7 +44,7 @@ export const ReasonField = bindToForm(function ReasonField({ title, value, onCha
         ))}
       </View>
       <TextField
-        label="Reason (optional)"
+        label={t('Reason (optional)')}
         multiline
         limit={MAX_REASON_LENGTH}
         {...{ value, onChange, error }}

@@ -1,5 +1,7 @@
 import { View } from 'react-native';
 import { dateIn } from '../../../../rules/calendar.js';
+import { isInClinic } from '../../../../rules/visit-type.js';
+import { useDeskWidth } from '../../hooks/useDeskWidth';
 import {
   foreignZoneName,
   formatDate,
@@ -7,9 +9,8 @@ import {
   formatTime,
   ownDate,
   partOfDay,
-} from '../../../../rules/clinic-time.js';
-import { isInClinic } from '../../../../rules/visit-type.js';
-import { useDeskWidth } from '../../hooks/useDeskWidth';
+} from '../../utils/dates';
+import { t } from '../../utils/i18n';
 import { siteOf, sitesOf } from '../../utils/sites';
 import { minutesOfSlot, restrictionsOf } from '../../utils/slotDisplay';
 import { Icon, Notice, Text, Touchable } from '../common';
@@ -40,7 +41,7 @@ function SlotButton({ time, notes, selected, ...props }) {
 function clinicTimeOf({ startsAt }, timezone) {
   const date = dateIn(timezone, startsAt);
   const time = formatTime(startsAt, timezone);
-  return date === ownDate(startsAt) ? time : `${formatDate(date, 'EEE')} ${time}`;
+  return date === ownDate(startsAt) ? time : `${formatDate(date, 'shortWeekday')} ${time}`;
 }
 
 // Neighbouring slots of one part of the day and one site.
@@ -63,9 +64,9 @@ function ZoneNotice({ groups, byOwnClock }) {
   const messages = byOwnClock
     ? [
         `Times are yours. Under each is the clinic's, in ${zones[0]}.`,
-        "Times are yours. Under each is the clinic's.",
+        t("Times are yours. Under each is the clinic's."),
       ]
-    : [`Times are the clinic's, in ${zones[0]}.`, "Times are each clinic's own."];
+    : [`Times are the clinic's, in ${zones[0]}.`, t("Times are each clinic's own.")];
   return <Notice icon="public" message={messages[zones.length === 1 ? 0 : 1]} />;
 }
 
@@ -79,7 +80,7 @@ export function SlotGroups(props) {
   const lengthsDiffer = new Set(slots.map(minutesOfSlot)).size > 1;
 
   function notesOf(slot, { timezone }) {
-    if (slot.isBooked) return ['Booked now'];
+    if (slot.isBooked) return [t('Booked now')];
     return [
       byOwnClock && foreignZoneName(timezone, slot.startsAt) && clinicTimeOf(slot, timezone),
       lengthsDiffer && `${minutesOfSlot(slot)} min`,
@@ -121,7 +122,7 @@ export function SlotGroups(props) {
         );
       })}
       {slots.some(clashes) ? (
-        <Text variant="quiet">Dimmed times overlap another of this child's visits.</Text>
+        <Text variant="quiet">{t("Dimmed times overlap another of this child's visits.")}</Text>
       ) : null}
     </>
   );

@@ -1,10 +1,11 @@
 import { useMemo } from 'react';
 import { DAYS_AHEAD } from '../../../../rules/booking.js';
 import { addDays, dateIn, daysBetween } from '../../../../rules/calendar.js';
-import { foreignZoneName, formatAppointmentWhen, ownDate } from '../../../../rules/clinic-time.js';
 import { isCall } from '../../../../rules/visit-type.js';
 import { useAllSlots, useDays, useSlots } from '../../hooks/booking/useSlots';
 import { useNow } from '../../hooks/useNow';
+import { foreignZoneName, formatAppointmentWhen, ownDate } from '../../utils/dates';
+import { t } from '../../utils/i18n';
 import { siteOf, sitesOf } from '../../utils/sites';
 import { EmptyState, Notice, PhoneLink, QueryState } from '../common';
 import { DayStrip } from './DayStrip';
@@ -64,7 +65,7 @@ function DaySlots({ slots, shown, rescheduling, dateOf, ...props }) {
     : slots;
   if (all.length > 0) return <SlotGroups slots={all} {...props} />;
   return shown.heldSlots ? null : (
-    <EmptyState icon="event-busy" message="This day is full. Choose another." />
+    <EmptyState icon="event-busy" message={t('This day is full. Choose another.')} />
   );
 }
 

@@ -1,7 +1,7 @@
-import { formatAppointmentWhen, formatDay } from '../../../../rules/clinic-time.js';
 import { overlaps } from '../../../../rules/hours.js';
 import { periodOf } from '../../../../rules/slots.js';
 import { useNow } from '../../hooks/useNow';
+import { formatAppointmentWhen, formatDay } from '../../utils/dates';
 import { t } from '../../utils/i18n';
 import { runOf } from '../../utils/slotDisplay';
 import { Notice } from '../common';

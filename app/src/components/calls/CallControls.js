@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { t } from '../../utils/i18n';
 import { Icon, Text, Touchable } from '../common';
 
 const VARIANTS = {
@@ -30,7 +31,7 @@ export function CallControls({ call: { phase, muted, cameraOn }, media, video, o
     <View className="flex-row justify-center">
       <Control
         icon={muted ? 'mic-off' : 'mic'}
-        label={muted ? 'Unmute' : 'Mute'}
+        label={muted ? t('Unmute') : t('Mute')}
         variant={muted ? 'off' : 'plain'}
         disabled={disabled}
         onPress={() => media.setMuted(!muted)}
@@ -39,20 +40,20 @@ export function CallControls({ call: { phase, muted, cameraOn }, media, video, o
         <>
           <Control
             icon={cameraOn ? 'videocam' : 'videocam-off'}
-            label={cameraOn ? 'Stop camera' : 'Start camera'}
+            label={cameraOn ? t('Stop camera') : t('Start camera')}
             variant={cameraOn ? 'plain' : 'off'}
             disabled={disabled}
             onPress={() => media.setCamera(!cameraOn)}
           />
           <Control
             icon="cameraswitch"
-            label="Flip camera"
+            label={t('Flip camera')}
             disabled={!cameraOn}
             onPress={media.flip}
           />
         </>
       ) : null}
-      <Control icon="call-end" label="End call" variant="end" onPress={onEnd} />
+      <Control icon="call-end" label={t('End call')} variant="end" onPress={onEnd} />
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { t } from '../../utils/i18n';
 import { Button, Notice } from '../common';
 import { describeCallProblem } from './describeCallProblem';
 import { openSettings } from './permissionHelp';
@@ -11,16 +12,16 @@ export function CallProblemNotice({ call, media, onRejoin, onMessage }) {
 
   const { title, message, tone = 'caution', denied } = problem;
   const actions = {
-    rejoin: { label: 'Join again', onPress: () => onRejoin() },
-    takeOver: { label: 'Take over the call', onPress: () => onRejoin({ takesOver: true }) },
-    audioOnly: { label: 'Switch to audio only', onPress: media.setAudioOnly },
-    withoutCamera: { label: 'Continue with audio only', onPress: () => media.setCamera(false) },
-    camera: { label: 'Try again', onPress: () => media.setCamera(true) },
+    rejoin: { label: t('Join again'), onPress: () => onRejoin() },
+    takeOver: { label: t('Take over the call'), onPress: () => onRejoin({ takesOver: true }) },
+    audioOnly: { label: t('Switch to audio only'), onPress: media.setAudioOnly },
+    withoutCamera: { label: t('Continue with audio only'), onPress: () => media.setCamera(false) },
+    camera: { label: t('Try again'), onPress: () => media.setCamera(true) },
   };
   const buttons = [
     ...problem.actions.map(name => actions[name]),
-    ...(denied && openSettings ? [{ label: 'Open Settings', onPress: openSettings }] : []),
-    { label: 'Send a message', onPress: onMessage },
+    ...(denied && openSettings ? [{ label: t('Open Settings'), onPress: openSettings }] : []),
+    { label: t('Send a message'), onPress: onMessage },
   ];
 
   return (

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { t } from '../../utils/i18n';
 import { Avatar, StatusPill, Text } from '../common';
 import { StreamSound, StreamView } from './StreamView';
 
@@ -25,9 +26,9 @@ function SelfView({ call: { camera, facing } }) {
   return (
     <View className="absolute bottom-3 right-3 h-28 w-20 items-center justify-center overflow-hidden rounded-xl border border-edge bg-inset">
       {camera ? (
-        <StreamView inset stream={camera} label="Your video" mirror={side !== 'environment'} />
+        <StreamView inset stream={camera} label={t('Your video')} mirror={side !== 'environment'} />
       ) : (
-        <Text variant="caption">{side === 'user' ? 'Front' : 'Back'}</Text>
+        <Text variant="caption">{side === 'user' ? t('Front') : t('Back')}</Text>
       )}
     </View>
   );
@@ -44,17 +45,19 @@ export function CallStage({ call, name }) {
     <View
       className={`min-h-[280px] grow overflow-hidden rounded-2xl ${showsRemoteVideo ? 'bg-black' : 'bg-card'}`}>
       {remoteAudio ? <StreamSound stream={remoteAudio} /> : null}
-      {showsRemoteVideo ? <StreamView stream={remoteVideo} label={`Video of ${name}`} /> : null}
+      {showsRemoteVideo ? (
+        <StreamView stream={remoteVideo} label={t('Video of {{name}}', { name })} />
+      ) : null}
       <View className="min-h-12 flex-row flex-wrap gap-2 p-3">
         {live && call.quality ? <StatusPill {...QUALITY[call.quality]} /> : null}
         {live && other?.muted ? (
-          <StatusPill tone="quiet" icon="mic-off" label="They are muted" />
+          <StatusPill tone="quiet" icon="mic-off" label={t('They are muted')} />
         ) : null}
         {live && (call.audioOnly || other?.audioOnly) ? (
           <StatusPill
             tone="note"
             icon="videocam-off"
-            label={call.audioOnly ? 'Audio only' : 'They chose audio only'}
+            label={call.audioOnly ? t('Audio only') : t('They chose audio only')}
           />
         ) : null}
       </View>

@@ -34,9 +34,14 @@ export function OpenCall({ appointment, takesOver, onEnd, onRejoin, onMessage, o
       right={
         <>
           {isDoctor ? (
-            <IconButton icon="description" label="Chart" variant="secondary" onPress={openChart} />
+            <IconButton
+              icon="description"
+              label={t('Chart')}
+              variant="secondary"
+              onPress={openChart}
+            />
           ) : null}
-          <IconButton icon="chat" label="Messages" variant="secondary" onPress={onMessage} />
+          <IconButton icon="chat" label={t('Messages')} variant="secondary" onPress={onMessage} />
         </>
       }
       footer={<CallControls call={call} media={media} video={type === 'video'} onEnd={end} />}>

@@ -1,7 +1,8 @@
-import { formatTime } from '../../../../rules/clinic-time.js';
 import { useCoveredCall } from '../../hooks/calls/useCoveredCall';
 import { useStartConsult } from '../../hooks/calls/useStartConsult';
 import { TYPE_DISPLAY } from '../../utils/appointmentDisplay';
+import { formatTime } from '../../utils/dates';
+import { t } from '../../utils/i18n';
 import { Button, ListRow, RowGroup, Sheet } from '../common';
 
 const BOOKED_CALL = {
@@ -19,13 +20,13 @@ function WhichCallSheet({ consult: { candidates, start, cancel } }) {
   // A child who is in the queue already cannot get a second place in it.
   const canBeSeparate = candidates.every(({ status }) => status === 'booked');
   return (
-    <Sheet title="Which call do you mean?" onClose={cancel}>
+    <Sheet title={t('Which call do you mean?')} onClose={cancel}>
       <RowGroup>
         {canBeSeparate ? (
           <ListRow
             icon="call"
-            title="A separate audio call"
-            subtitle="What is booked for today stays booked."
+            title={t('A separate audio call')}
+            subtitle={t('What is booked for today stays booked.')}
             onPress={() => start()}
           />
         ) : null}
@@ -56,7 +57,7 @@ export function StartConsultButton({ conversation }) {
         pill
         variant="secondary"
         icon="call"
-        label="Start remote consult"
+        label={t('Start remote consult')}
         busy={consult.busy}
         onPress={consult.begin}
       />

@@ -1,3 +1,4 @@
+import { t } from '../../utils/i18n';
 import { permissionInstructions } from './permissionHelp';
 
 function deviceProblem(device, errorKind) {
@@ -10,21 +11,21 @@ function deviceProblem(device, errorKind) {
   }
   const message =
     errorKind === 'insecure'
-      ? 'A browser shares it only with an https:// address. Ask the clinic for that address.'
+      ? t('A browser shares it only with an https:// address. Ask the clinic for that address.')
       : `Check that this device has a ${device} and that no other app is using it.`;
   return { title: `The ${device} could not be used`, message };
 }
 
 const STOP_CAUSES = {
   microphone: errorKind => deviceProblem('microphone', errorKind),
-  refused: message => ({ title: 'You are not in the call', message }),
+  refused: message => ({ title: t('You are not in the call'), message }),
   elsewhere: () => ({
-    title: 'You joined somewhere else',
-    message: 'The call goes on there. Join again to bring it back here.',
+    title: t('You joined somewhere else'),
+    message: t('The call goes on there. Join again to bring it back here.'),
   }),
   occupied: name => ({
-    title: `${name} is in this call`,
-    message: 'One guardian can be in a call at a time. If you take over, it ends for them.',
+    title: t('{{name}} is in this call', { name }),
+    message: t('One guardian can be in a call at a time. If you take over, it ends for them.'),
     tone: 'note',
     actions: ['takeOver'],
   }),
@@ -37,21 +38,26 @@ export function describeCallProblem(call) {
     return { tone: 'bad', actions: ['rejoin'], ...STOP_CAUSES[stoppedBy.cause](stoppedBy.detail) };
   }
   if (phase === 'placeholder') {
-    const message = 'This version of the app cannot make calls. Nobody can see or hear you.';
-    return { title: 'This is not a live call', message, actions: [] };
+    const message = t('This version of the app cannot make calls. Nobody can see or hear you.');
+    return { title: t('This is not a live call'), message, actions: [] };
   }
   const hasVideo = !call.audioOnly && (call.cameraOn || call.other?.cameraOn);
   const audioOnlyAction = hasVideo ? ['audioOnly'] : [];
   if (call.stalled) {
-    const message = 'The two devices cannot reach each other. Another network may help.';
-    return { title: 'The call is not connecting', message, tone: 'bad', actions: audioOnlyAction };
+    const message = t('The two devices cannot reach each other. Another network may help.');
+    return {
+      title: t('The call is not connecting'),
+      message,
+      tone: 'bad',
+      actions: audioOnlyAction,
+    };
   }
   if (cameraError) {
     return { ...deviceProblem('camera', cameraError), actions: ['withoutCamera', 'camera'] };
   }
   if (phase === 'live' && call.slow) {
-    const message = hasVideo ? 'Sound is clearer without video.' : 'Sound may break up.';
-    return { title: 'The connection is slow', message, actions: audioOnlyAction };
+    const message = hasVideo ? t('Sound is clearer without video.') : t('Sound may break up.');
+    return { title: t('The connection is slow'), message, actions: audioOnlyAction };
   }
   return null;
 }

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatAppointmentWhen } from '../../../../rules/clinic-time.js';
 import { useSession } from '../../context/SessionContext';
 import { useAppointments } from '../../hooks/appointments/useAppointments';
 import { useOpenConversation } from '../../hooks/messages/useOpenConversation';
@@ -7,6 +6,8 @@ import { useThreadList } from '../../hooks/messages/useThreadList';
 import { useRecords } from '../../hooks/records/useRecords';
 import { useNow } from '../../hooks/useNow';
 import { STRANDED_DISPLAY, TYPE_DISPLAY } from '../../utils/appointmentDisplay';
+import { formatAppointmentWhen } from '../../utils/dates';
+import { t } from '../../utils/i18n';
 import { formatRecordDate, KIND_DISPLAY } from '../../utils/recordDisplay';
 import { ListRow } from '../common';
 import { ThreadRow } from '../messages/ThreadRow';
@@ -22,10 +23,10 @@ export function NextAppointment({ childId }) {
   const now = useNow(60_000);
   return (
     <Section
-      title="Next visit"
+      title={t('Next visit')}
       query={useAppointments({ view: 'upcoming' })}
       pick={all => about(childId)(all).slice(0, 1)}
-      empty="No visit is booked.">
+      empty={t('No visit is booked.')}>
       {appointment => {
         const { id, type, doctor, stranded } = appointment;
         return (
@@ -47,12 +48,16 @@ export function RecentRecords({ childId }) {
   const navigation = useNavigation();
   const query = useRecords(childId);
   const seeAll = {
-    label: 'See all',
-    'aria-label': 'See all records',
+    label: t('See all'),
+    'aria-label': t('See all records'),
     onPress: () => navigation.popTo('Tabs', { screen: 'Records', params: { childId } }),
   };
   return (
-    <Section title="Recent records" query={query} pick={all => all.slice(0, SHOWN)} link={seeAll}>
+    <Section
+      title={t('Recent records')}
+      query={query}
+      pick={all => all.slice(0, SHOWN)}
+      link={seeAll}>
       {record => (
         <ListRow
           key={record.id}
@@ -72,7 +77,7 @@ export function Threads({ childId }) {
   const openConversation = useOpenConversation();
   const now = useNow(60_000);
   return (
-    <Section title="Messages" query={useThreadList({})} pick={about(childId)}>
+    <Section title={t('Messages')} query={useThreadList({})} pick={about(childId)}>
       {thread => (
         <ThreadRow
           key={thread.key}

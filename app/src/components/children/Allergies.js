@@ -1,11 +1,12 @@
 import { View } from 'react-native';
 import { withoutAllergiesInWords } from '../../../../rules/allergies.js';
+import { t } from '../../utils/i18n';
 import { StatusPill, Text } from '../common';
 
 export function Allergies({ child }) {
   return (
     <View className="flex-row flex-wrap items-center gap-2">
-      <Text variant="label">Allergies</Text>
+      <Text variant="label">{t('Allergies')}</Text>
       {child.allergies.map((allergy, index) => (
         <StatusPill key={index} label={allergy} tone="bad" icon="warning" />
       ))}

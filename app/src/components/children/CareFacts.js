@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { t } from '../../utils/i18n';
 import { StatusPill, Text } from '../common';
 import { Allergies } from './Allergies';
 import { InterpreterPill } from './InterpreterPill';
@@ -10,11 +11,11 @@ export function CareFacts({ child }) {
     <>
       <Allergies child={child} />
       <View className="flex-row flex-wrap items-center gap-2">
-        <Text variant="label">Medicines</Text>
+        <Text variant="label">{t('Medicines')}</Text>
         {medicines.map(medicine => (
           <StatusPill key={medicine} label={medicine} tone="caution" icon="medication" />
         ))}
-        {medicines.length === 0 ? <StatusPill label="None listed" tone="quiet" /> : null}
+        {medicines.length === 0 ? <StatusPill label={t('None listed')} tone="quiet" /> : null}
       </View>
       <InterpreterPill language={interpreterLanguage} />
     </>

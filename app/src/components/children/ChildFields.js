@@ -4,6 +4,7 @@ import { ageInWords, birthDateProblem } from '../../../../rules/age.js';
 import { addDays } from '../../../../rules/calendar.js';
 import { useToday } from '../../hooks/useToday';
 import { SEX_LABELS } from '../../utils/childDisplay';
+import { t } from '../../utils/i18n';
 import { ChoiceField, DateField, TextField } from '../inputs';
 import { AllergyField, MedicineField } from './ListFields';
 import { PrimaryDoctorField } from './PrimaryDoctorField';
@@ -21,7 +22,7 @@ function BirthDateField({ control }) {
     <DateField
       control={control}
       name="dateOfBirth"
-      label="Date of birth"
+      label={t('Date of birth')}
       hint={isPlausible ? `Age: ${ageInWords(date, today)}` : undefined}
       // One day ahead, because a clinic in another time zone may already be in tomorrow.
       max={addDays(today, 1)}
@@ -33,9 +34,11 @@ function BloodGroupField({ control }) {
   const saved = useWatch({ control, name: 'bloodGroup' });
   const options = [...new Set([null, ...BLOOD_GROUPS, saved])].map(value => ({
     value,
-    label: value ?? 'Not known',
+    label: value ?? t('Not known'),
   }));
-  return <ChoiceField control={control} name="bloodGroup" label="Blood group" options={options} />;
+  return (
+    <ChoiceField control={control} name="bloodGroup" label={t('Blood group')} options={options} />
+  );
 }
 
 // The fields of a useChildForm.
@@ -45,20 +48,22 @@ export function ChildFields({ control }) {
       <TextField
         control={control}
         name="fullName"
-        label="Child's full name"
+        label={t("Child's full name")}
         kind="name"
         autoComplete="off"
       />
       <BirthDateField control={control} />
-      <ChoiceField control={control} name="sex" label="Sex" options={SEXES} />
+      <ChoiceField control={control} name="sex" label={t('Sex')} options={SEXES} />
       <AllergyField control={control} />
       <MedicineField control={control} />
       <BloodGroupField control={control} />
       <TextField
         control={control}
         name="interpreterLanguage"
-        label="Interpreter needed (optional)"
-        hint="The language, such as Spanish or sign language. The desk and the doctor see it on each visit."
+        label={t('Interpreter needed (optional)')}
+        hint={t(
+          'The language, such as Spanish or sign language. The desk and the doctor see it on each visit.',
+        )}
         kind="name"
         autoComplete="off"
       />

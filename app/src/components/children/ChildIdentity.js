@@ -1,5 +1,5 @@
-import { formatDate } from '../../../../rules/clinic-time.js';
 import { useAge } from '../../hooks/children/useAge';
+import { formatDate } from '../../utils/dates';
 import { t } from '../../utils/i18n';
 import { MediaRow, Text } from '../common';
 import { ChildAvatar } from './ChildAvatar';

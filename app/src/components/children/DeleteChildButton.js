@@ -19,7 +19,7 @@ export function DeleteChildButton({ child, onDeleted }) {
   const guardians = useAccess(child.id).data?.items;
   const navigation = useNavigation();
   const seeAppointments = {
-    label: 'See visits',
+    label: t('See visits'),
     onPress: () => navigation.popTo('Tabs', { screen: 'Appointments' }),
   };
   const { run, busy } = useDeleteChild(child.id, {
@@ -33,7 +33,7 @@ export function DeleteChildButton({ child, onDeleted }) {
 
   async function ask() {
     const isSure = await confirm({
-      title: `Delete ${child.fullName}?`,
+      title: t('Delete {{child}}?', { child: child.fullName }),
       message: [
         whoElseLoses(child.fullName, guardians),
         t(
@@ -42,14 +42,20 @@ export function DeleteChildButton({ child, onDeleted }) {
       ]
         .filter(Boolean)
         .join(' '),
-      confirmLabel: 'Delete profile',
-      cancelLabel: 'Keep it',
+      confirmLabel: t('Delete profile'),
+      cancelLabel: t('Keep it'),
       danger: true,
     });
     if (isSure) run();
   }
 
   return (
-    <IconButton variant="danger" icon="delete" label="Delete child" disabled={busy} onPress={ask} />
+    <IconButton
+      variant="danger"
+      icon="delete"
+      label={t('Delete child')}
+      disabled={busy}
+      onPress={ask}
+    />
   );
 }

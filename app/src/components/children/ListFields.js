@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { withoutAllergiesInWords } from '../../../../rules/allergies.js';
 import { listProblem, TYPED_LISTS } from '../../../../rules/schemas/children.js';
 import { tones } from '../../theme/tones';
+import { t } from '../../utils/i18n';
 import { Button, Chip, Icon, Text, Touchable } from '../common';
 import { TextField } from '../inputs';
 
@@ -75,15 +76,15 @@ export function AllergyField({ control }) {
     <ListField
       control={control}
       name="allergies"
-      label="Allergies"
-      addLabel="Add allergy"
+      label={t('Allergies')}
+      addLabel={t('Add allergy')}
       tone="bad"
       emptyHint={`${status}. Type a medicine, food or anything else.`}
       onAdd={() => noneKnown.onChange(false)}
       whenEmpty={
         <Chip
           role="checkbox"
-          label="None known"
+          label={t('None known')}
           icon={noneKnown.value ? 'check-box' : 'check-box-outline-blank'}
           selected={noneKnown.value}
           onPress={() => noneKnown.onChange(!noneKnown.value)}
@@ -97,9 +98,9 @@ export const MedicineField = ({ control }) => (
   <ListField
     control={control}
     name="medicines"
-    label="Current medicines (optional)"
-    addLabel="Add medicine"
+    label={t('Current medicines (optional)')}
+    addLabel={t('Add medicine')}
     tone="caution"
-    emptyHint="One at a time, with the dose if you know it."
+    emptyHint={t('One at a time, with the dose if you know it.')}
   />
 );

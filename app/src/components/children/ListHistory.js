@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { formatLocalDate } from '../../../../rules/clinic-time.js';
+import { formatLocalDate } from '../../utils/dates';
 import { t } from '../../utils/i18n';
 import { Notice, Text } from '../common';
 

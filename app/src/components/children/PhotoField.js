@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
+import { t } from '../../utils/i18n';
 import { Button, IconCircle } from '../common';
 import { FilePicker } from '../files/FilePicker';
 import { LocalImage } from '../files/LocalImage';
@@ -38,11 +39,16 @@ export function PhotoField({ control }) {
         pill
         variant="secondary"
         icon={hasPhoto ? undefined : 'photo-camera'}
-        label={hasPhoto ? 'Change photo' : 'Add a photo'}
+        label={hasPhoto ? t('Change photo') : t('Add a photo')}
         onPress={() => setPicking(true)}
       />
       {hasPhoto ? (
-        <Button variant="link" label="Remove" aria-label="Remove photo" onPress={remove} />
+        <Button
+          variant="link"
+          label={t('Remove')}
+          aria-label={t('Remove photo')}
+          onPress={remove}
+        />
       ) : null}
       <FilePicker
         imagesOnly

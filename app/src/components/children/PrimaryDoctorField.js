@@ -1,14 +1,15 @@
 import { useState } from 'react';
 import { useDoctors } from '../../hooks/booking/useDoctors';
+import { t } from '../../utils/i18n';
 import { DoctorPicker } from '../booking/DoctorPicker';
 import { Button, Icon, QueryState, Sheet, Text, Touchable } from '../common';
 import { bindToForm, Field } from '../inputs';
 import { inputBox } from '../inputs/Field';
 
 function nameOf(doctorId, doctors) {
-  if (!doctorId) return 'None chosen';
-  if (!doctors) return 'Chosen earlier';
-  return doctors.find(({ id }) => id === doctorId)?.fullName ?? 'No longer at the practice';
+  if (!doctorId) return t('None chosen');
+  if (!doctors) return t('Chosen earlier');
+  return doctors.find(({ id }) => id === doctorId)?.fullName ?? t('No longer at the practice');
 }
 
 export const PrimaryDoctorField = bindToForm(function PrimaryDoctorField(props) {
@@ -23,15 +24,15 @@ export const PrimaryDoctorField = bindToForm(function PrimaryDoctorField(props) 
   }
 
   const clear = (
-    <Button variant="secondary" label="No primary doctor" onPress={() => choose(null)} />
+    <Button variant="secondary" label={t('No primary doctor')} onPress={() => choose(null)} />
   );
   return (
     <Field
-      label="Primary doctor (optional)"
-      hint="Comes first when booking, and can be written to before a first visit."
+      label={t('Primary doctor (optional)')}
+      hint={t('Comes first when booking, and can be written to before a first visit.')}
       error={error}>
       <Touchable
-        aria-label={`Primary doctor: ${name}`}
+        aria-label={t('Primary doctor: {{name}}', { name })}
         onPress={() => setChoosing(true)}
         className={`flex-row items-center gap-2 ${inputBox(error)}`}>
         <Text className={`flex-1 ${value ? '' : 'text-quiet'}`}>{name}</Text>
@@ -39,7 +40,7 @@ export const PrimaryDoctorField = bindToForm(function PrimaryDoctorField(props) 
       </Touchable>
       <Sheet
         visible={choosing}
-        title="Primary doctor"
+        title={t('Primary doctor')}
         onClose={() => setChoosing(false)}
         footer={value ? clear : null}>
         <QueryState query={doctors}>

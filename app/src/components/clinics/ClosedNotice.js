@@ -1,15 +1,19 @@
 import { View } from 'react-native';
-import { formatWhen } from '../../../../rules/clinic-time.js';
 import { useClosedClinic } from '../../hooks/clinics/useClosedClinics';
 import { now } from '../../utils/clock';
+import { formatWhen } from '../../utils/dates';
+import { t } from '../../utils/i18n';
 import { Notice, PhoneLink, Text } from '../common';
 
 function wordsFor({ name, opening, timezone }) {
   if (!opening) {
-    return { title: `${name} may be closed`, message: 'Its hours will load when you reconnect.' };
+    return {
+      title: t('{{name}} may be closed', { name }),
+      message: t('Its hours will load when you reconnect.'),
+    };
   }
   const message = opening.opensAt && `Opens: ${formatWhen(opening.opensAt, timezone, now())}`;
-  return { title: `${name} is closed`, message };
+  return { title: t('{{name}} is closed', { name }), message };
 }
 
 function NumberToCall({ label, phone }) {
@@ -29,13 +33,15 @@ export function ClosedNotice({ clinic }) {
       {afterHoursNote ? <Text className="text-sm text-note">{afterHoursNote}</Text> : null}
       {emergencyNumber ? null : (
         <Text className="text-sm text-note">
-          In an emergency, call your local emergency number.
+          {t('In an emergency, call your local emergency number.')}
         </Text>
       )}
       {afterHoursPhone || emergencyNumber ? (
         <View className="flex-row flex-wrap gap-x-6 gap-y-2 pt-1">
-          {afterHoursPhone ? <NumberToCall label="After hours" phone={afterHoursPhone} /> : null}
-          {emergencyNumber ? <NumberToCall label="Emergency" phone={emergencyNumber} /> : null}
+          {afterHoursPhone ? (
+            <NumberToCall label={t('After hours')} phone={afterHoursPhone} />
+          ) : null}
+          {emergencyNumber ? <NumberToCall label={t('Emergency')} phone={emergencyNumber} /> : null}
         </View>
       ) : null}
     </Notice>

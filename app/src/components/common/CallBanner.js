@@ -1,15 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCoveredCall } from '../../hooks/calls/useCoveredCall';
 import { useOpenCall } from '../../hooks/calls/useOpenCall';
+import { t } from '../../utils/i18n';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 function describeDevices({ muted, cameraOn }) {
-  if (cameraOn && muted) return { icon: 'videocam', text: 'Your camera is on. You are muted.' };
-  if (cameraOn) return { icon: 'videocam', text: 'Your camera and microphone are on.' };
-  if (muted) return { icon: 'mic-off', text: 'You are muted.' };
-  return { icon: 'mic', text: 'Your microphone is on.' };
+  if (cameraOn && muted) return { icon: 'videocam', text: t('Your camera is on. You are muted.') };
+  if (cameraOn) return { icon: 'videocam', text: t('Your camera and microphone are on.') };
+  if (muted) return { icon: 'mic-off', text: t('You are muted.') };
+  return { icon: 'mic', text: t('Your microphone is on.') };
 }
 
 function Banner({ call }) {
@@ -23,7 +24,7 @@ function Banner({ call }) {
       <Icon name={icon} size={18} color="good" />
       <Text className="shrink text-sm text-good">{text}</Text>
       <Text variant="label" className="text-good underline">
-        Back to call
+        {t('Back to call')}
       </Text>
     </Touchable>
   );

@@ -1,5 +1,6 @@
 import { Component } from 'react';
 import { View } from 'react-native';
+import { t } from '../../utils/i18n';
 import { restartApp } from '../../utils/restartApp';
 import { EmptyState } from './EmptyState';
 
@@ -15,8 +16,8 @@ export class CrashBoundary extends Component {
         <EmptyState
           icon="error"
           tone="bad"
-          message="This screen could not be shown. Check your connection and reload."
-          action={{ label: 'Reload', icon: 'refresh', onPress: restartApp }}
+          message={t('This screen could not be shown. Check your connection and reload.')}
+          action={{ label: t('Reload'), icon: 'refresh', onPress: restartApp }}
         />
       </View>
     );

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
+import { t } from '../../utils/i18n';
 import { PhoneLink } from './PhoneLink';
 import { Text } from './Text';
 
@@ -15,7 +16,7 @@ export function EmergencyLine({ phone, className }) {
         variant="caption"
         maxFontSizeMultiplier={1.4}
         className="shrink text-center web:text-[length:min(0.75rem,5vw)] web:leading-snug">
-        {phone ? 'Not for emergencies. Clinic:' : 'Not for emergencies.'}
+        {phone ? t('Not for emergencies. Clinic:') : t('Not for emergencies.')}
       </Text>
       <PhoneLink phone={phone} />
     </View>

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useOnline, useSocketStatus } from '../../hooks/useConnection';
 import { useDebounced } from '../../hooks/useDebounced';
+import { t } from '../../utils/i18n';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -23,9 +24,9 @@ export function OfflineBanner() {
       className="flex-row flex-wrap items-center justify-center gap-x-2 bg-caution-tint px-5 py-2">
       <Icon name="cloud-off" size={16} color="caution" />
       <Text variant="label" className="text-caution">
-        Offline
+        {t('Offline')}
       </Text>
-      <Text className="shrink text-sm text-caution">This may be out of date.</Text>
+      <Text className="shrink text-sm text-caution">{t('This may be out of date.')}</Text>
     </View>
   );
 }

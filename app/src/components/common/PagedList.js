@@ -1,6 +1,7 @@
 // Not in this folder's index: Home has no such list, and FlatList is large.
 import { useState } from 'react';
 import { FlatList, View } from 'react-native';
+import { t } from '../../utils/i18n';
 import { Button } from './Button';
 import { QueryState, usableData } from './QueryState';
 
@@ -21,7 +22,7 @@ export function PagedList({ query, renderItem, header, empty, columns = 1, ...li
   const more = query.hasNextPage ? (
     <Button
       variant="link"
-      label={query.isFetchNextPageError ? "Couldn't load more. Try again" : 'Show more'}
+      label={query.isFetchNextPageError ? t("Couldn't load more. Try again") : t('Show more')}
       busy={query.isFetchingNextPage}
       onPress={query.fetchNextPage}
     />

@@ -1,13 +1,14 @@
 import { ActivityIndicator, View } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
 import { isGoneOrForbidden } from '../../utils/errors';
+import { t } from '../../utils/i18n';
 import { EmptyState } from './EmptyState';
 
 export function Loading() {
   const { colors } = useAppearance();
   return (
     <View className="items-center py-10">
-      <ActivityIndicator aria-label="Loading" size="large" color={colors.brand} />
+      <ActivityIndicator aria-label={t('Loading')} size="large" color={colors.brand} />
     </View>
   );
 }
@@ -26,11 +27,11 @@ export function QueryState({ query, empty, children }) {
     return <EmptyState icon="block" tone="quiet" message={query.error.message} />;
   }
   if (query.isPaused) {
-    const message = 'This is not saved on this device. It will load when you reconnect.';
+    const message = t('This is not saved on this device. It will load when you reconnect.');
     return <EmptyState icon="cloud-off" tone="caution" message={message} />;
   }
   if (!query.isError) return <Loading />;
 
-  const retry = { label: 'Try again', icon: 'refresh', onPress: query.refetch };
+  const retry = { label: t('Try again'), icon: 'refresh', onPress: query.refetch };
   return <EmptyState icon="error" tone="bad" message={query.error.message} action={retry} />;
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useSession } from '../../context/SessionContext';
+import { t } from '../../utils/i18n';
 import { Avatar } from './Avatar';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -15,7 +16,7 @@ export function ScreenHeader({ title, subtitle, right, onBack, isTab, className 
   return (
     <View className={`min-h-[68px] flex-row items-center gap-2 px-5 py-2.5 ${className}`}>
       {goBack ? (
-        <IconButton icon="arrow-back" label="Back" onPress={goBack} className="-ml-3" />
+        <IconButton icon="arrow-back" label={t('Back')} onPress={goBack} className="-ml-3" />
       ) : null}
       <View className="flex-1">
         <Text
@@ -40,7 +41,7 @@ export function ScreenHeader({ title, subtitle, right, onBack, isTab, className 
       {right}
       {isTab ? (
         <Touchable
-          aria-label="Settings"
+          aria-label={t('Settings')}
           onPress={() => navigation.navigate('Settings')}
           className="items-center justify-center rounded-full">
           <Avatar name={user.fullName} />

@@ -2,6 +2,7 @@ import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFocusReturn } from '../../hooks/keyboardFocus';
 import { useDeskWidth } from '../../hooks/useDeskWidth';
+import { t } from '../../utils/i18n';
 import { acceptTap } from './doubleTap';
 import { IconButton } from './IconButton';
 import { FormScroll, KeyboardAvoidingView } from './keyboard';
@@ -33,7 +34,7 @@ export function Sheet({ visible = true, title, onClose, footer, children }) {
                 className="flex-1 font-bold text-lg web:text-[length:min(1.125rem,7vw)] web:leading-snug">
                 {title}
               </Text>
-              <IconButton icon="close" label="Close" color="quiet" onPress={onClose} />
+              <IconButton icon="close" label={t('Close')} color="quiet" onPress={onClose} />
             </View>
             <FormScroll tabIndex={0} keyboardShouldPersistTaps="handled">
               <View className="gap-4 px-5 py-1">{children}</View>

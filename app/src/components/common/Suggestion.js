@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { t } from '../../utils/i18n';
 import { Button } from './Button';
 import { Card } from './Card';
 import { ListRow } from './ListRow';
@@ -18,7 +19,7 @@ export function Suggestion({ icon, title, message, action, onClose }) {
         <Button
           pill
           variant={action ? 'link' : 'secondary'}
-          label={action ? 'No thanks' : 'OK'}
+          label={action ? t('No thanks') : t('OK')}
           onPress={onClose}
         />
       </View>

@@ -1,7 +1,8 @@
 import { Alert } from 'react-native';
+import { t } from '../../utils/i18n';
 
 // Asks a yes-or-no question, and resolves to the answer.
-export function confirm({ title, message, confirmLabel, cancelLabel = 'Cancel', danger }) {
+export function confirm({ title, message, confirmLabel, cancelLabel = t('Cancel'), danger }) {
   return new Promise(resolve => {
     const no = () => resolve(false);
     const yes = () => resolve(true);

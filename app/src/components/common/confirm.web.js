@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
+import { t } from '../../utils/i18n';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
@@ -22,7 +23,7 @@ export function ConfirmHost() {
   useEffect(() => () => answer(false), []);
   if (!question) return null;
 
-  const { title, message, confirmLabel, cancelLabel = 'Cancel', danger } = question;
+  const { title, message, confirmLabel, cancelLabel = t('Cancel'), danger } = question;
   const buttons = (
     <>
       <Button

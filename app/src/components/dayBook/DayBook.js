@@ -2,7 +2,6 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { bookingWindow, DAYS_AHEAD } from '../../../../rules/booking.js';
 import { addDays, dateIn } from '../../../../rules/calendar.js';
-import { formatDate } from '../../../../rules/clinic-time.js';
 import { date as dateSchema } from '../../../../rules/schemas/common.js';
 import { useSession } from '../../context/SessionContext';
 import { useClinics } from '../../hooks/clinics/useClinics';
@@ -10,6 +9,7 @@ import { printDay, useDayBook } from '../../hooks/booking/useDayBook';
 import { useDeskWidth } from '../../hooks/useDeskWidth';
 import { useNow } from '../../hooks/useNow';
 import { useStableCallback } from '../../hooks/useStableCallback';
+import { formatDate } from '../../utils/dates';
 import { t } from '../../utils/i18n';
 import { Button, EmptyState, Notice, QueryState } from '../common';
 import { FreeSlotSheet, AppointmentSheet } from './DayBookSheets';
@@ -24,11 +24,13 @@ function MovingNotice({ appointment, onStop }) {
     <Notice
       role="status"
       icon="open-with"
-      title={`Choose a free slot for ${appointment.child.fullName}, on any day.`}
+      title={t('Choose a free slot for {{child}}, on any day.', {
+        child: appointment.child.fullName,
+      })}
       className="z-20 border border-brand web:sticky web:bottom-2">
       <Button
         variant="link"
-        label="Keep the visit where it is"
+        label={t('Keep the visit where it is')}
         className="self-start px-0"
         onPress={onStop}
       />
@@ -73,7 +75,7 @@ function ClinicDay({ clinic }) {
           pill
           variant="secondary"
           icon="print"
-          label="Print"
+          label={t('Print')}
           disabled={!query.data?.items.length}
           onPress={() => printDay(printedDay(query.data, clinic.name))}
         />
@@ -81,7 +83,7 @@ function ClinicDay({ clinic }) {
       {query.data?.closure ? (
         <Notice
           tone="caution"
-          title="The clinic is closed on this day."
+          title={t('The clinic is closed on this day.')}
           message={query.data.closure.reason}
         />
       ) : null}
@@ -100,7 +102,7 @@ function ClinicDay({ clinic }) {
       {isWide ? null : movingNotice}
       <QueryState
         query={query}
-        empty={<EmptyState icon="event" message="No doctor has hours here on this day." />}>
+        empty={<EmptyState icon="event" message={t('No doctor has hours here on this day.')} />}>
         {({ items }) => (
           <Day
             key={date}

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { formatTime } from '../../../../rules/clinic-time.js';
 import { isCall } from '../../../../rules/visit-type.js';
 import { STATUS_DISPLAY, STRANDED_DISPLAY, TYPE_DISPLAY } from '../../utils/appointmentDisplay';
+import { formatTime } from '../../utils/dates';
 import { t } from '../../utils/i18n';
 import { StatusPill, Text, Touchable } from '../common';
 

@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { formatDate, formatWhen } from '../../../../rules/clinic-time.js';
 import { formatPhone } from '../../../../rules/phone.js';
 import { MIN_SEARCH_LENGTH } from '../../../../rules/schemas/guardians.js';
 import { useAvailableActions } from '../../hooks/appointments/useAvailableActions';
 import { useFamilySearch } from '../../hooks/desk/useFamilies';
 import { useDebounced } from '../../hooks/useDebounced';
 import { useNow } from '../../hooks/useNow';
+import { formatDate, formatWhen } from '../../utils/dates';
+import { t } from '../../utils/i18n';
 import { ActionButton } from '../appointments/ActionButton';
 import { AppointmentCard } from '../appointments/AppointmentCard';
 import { Avatar, Button, ListRow, QueryState, Sheet, Text } from '../common';
@@ -15,7 +16,9 @@ import { GuardianContacts } from '../guardians/GuardianContacts';
 import { SearchField } from '../inputs';
 
 function Matches({ search, onPick }) {
-  const empty = <Text variant="quiet">No family matches. Register a new one under Families.</Text>;
+  const empty = (
+    <Text variant="quiet">{t('No family matches. Register a new one under Families.')}</Text>
+  );
   return (
     <QueryState query={useFamilySearch(search)} empty={empty}>
       {({ items }) =>
@@ -60,11 +63,11 @@ export function FreeSlotSheet({ entry: { doctor, slot }, timezone, onClose }) {
     });
   }
   return (
-    <Sheet title={`Book with ${doctor.fullName}`} onClose={onClose}>
+    <Sheet title={t('Book with {{doctor}}', { doctor: doctor.fullName })} onClose={onClose}>
       <Text variant="strong">{formatWhen(startsAt, timezone, useNow())}</Text>
       <SearchField
         autoFocus
-        label="Child, parent, phone or e-mail"
+        label={t('Child, parent, phone or e-mail')}
         value={typed}
         onChange={setTyped}
       />
@@ -83,14 +86,14 @@ export function AppointmentSheet({ appointment, onMove, onClose }) {
   const actions = (
     <View className="flex-row flex-wrap gap-2">
       {reschedule && !reschedule.refusal ? (
-        <Button pill icon="open-with" label="Move" onPress={onMove} />
+        <Button pill icon="open-with" label={t('Move')} onPress={onMove} />
       ) : null}
       <ActionButton appointment={appointment} action="cancel" inList />
-      <Button pill variant="secondary" label="Details" onPress={openDetails} />
+      <Button pill variant="secondary" label={t('Details')} onPress={openDetails} />
     </View>
   );
   return (
-    <Sheet title="Visit" footer={actions} onClose={onClose}>
+    <Sheet title={t('Visit')} footer={actions} onClose={onClose}>
       <AppointmentCard appointment={appointment} className="p-0" />
       <GuardianContacts of={appointment} />
     </Sheet>

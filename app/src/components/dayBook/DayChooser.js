@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { addDays } from '../../../../rules/calendar.js';
-import { formatFullDay } from '../../../../rules/clinic-time.js';
 import { date as dateSchema } from '../../../../rules/schemas/common.js';
+import { formatFullDay } from '../../utils/dates';
+import { t } from '../../utils/i18n';
 import { Button, IconButton, Text } from '../common';
 import { DateTimeInput } from '../inputs/DateTimeInput';
 
@@ -20,23 +21,25 @@ export function DayChooser({ date, today, onChoose, children }) {
         <IconButton
           icon="chevron-left"
           repeatable
-          label="Day before"
+          label={t('Day before')}
           onPress={() => enter(addDays(date, -1))}
         />
         <View className="w-[10.5rem] max-w-full">
-          <DateTimeInput mode="date" label="Day" value={typed} onChange={enter} />
+          <DateTimeInput mode="date" label={t('Day')} value={typed} onChange={enter} />
         </View>
         <IconButton
           icon="chevron-right"
           repeatable
-          label="Day after"
+          label={t('Day after')}
           onPress={() => enter(addDays(date, 1))}
         />
       </View>
       <Text variant="heading" aria-live="polite" className="shrink grow">
         {date === today ? `Today, ${formatFullDay(date)}` : formatFullDay(date)}
       </Text>
-      {date === today ? null : <Button variant="link" label="Today" onPress={() => enter(today)} />}
+      {date === today ? null : (
+        <Button variant="link" label={t('Today')} onPress={() => enter(today)} />
+      )}
       {children}
     </View>
   );

@@ -1,9 +1,10 @@
 import { useCallback, useDeferredValue, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { HOUR, MINUTE, offsetAt } from '../../../../rules/calendar.js';
-import { formatTime } from '../../../../rules/clinic-time.js';
 import { useHeldList } from '../../hooks/lists/useHeldList';
 import { tones } from '../../theme/tones';
+import { formatTime } from '../../utils/dates';
+import { t } from '../../utils/i18n';
 import { restrictionsOf } from '../../utils/slotDisplay';
 import { Text, Touchable } from '../common';
 import { HeldRow } from '../lists/HeldRow';
@@ -21,7 +22,7 @@ const lacksSlot = entry => !entry.hasSlot;
 
 function linesOf({ slot, appointment, period }, timezone) {
   const time = formatTime(period[0], timezone);
-  if (slot) return { time, title: time, detail: ['Free', ...restrictionsOf(slot)].join(' · ') };
+  if (slot) return { time, title: time, detail: [t('Free'), ...restrictionsOf(slot)].join(' · ') };
   const facts = [time, standingOf(appointment)?.label, topicOf(appointment)];
   return { time, title: appointment.child.fullName, detail: facts.filter(Boolean).join(' · ') };
 }

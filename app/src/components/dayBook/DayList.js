@@ -2,6 +2,7 @@ import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { useHeldList } from '../../hooks/lists/useHeldList';
 import { useParamState } from '../../hooks/useParamState';
+import { t } from '../../utils/i18n';
 import { restrictionsOf } from '../../utils/slotDisplay';
 import { EmptyState, Notice, RowGroup, Text } from '../common';
 import { ChoiceField } from '../inputs';
@@ -24,7 +25,7 @@ const EntryRow = memoRow(function EntryRow({ entry, timezone, namesDoctor, onPre
   return (
     <TimedRow startsAt={slot.startsAt} timezone={timezone} onPress={press}>
       <Text variant="label" className="text-link">
-        {['Free', ...restrictionsOf(slot)].join(' · ')}
+        {[t('Free'), ...restrictionsOf(slot)].join(' · ')}
       </Text>
     </TimedRow>
   );
@@ -52,9 +53,9 @@ export function DayList({ columns, timezone, onPress }) {
     <>
       {ids.length > 1 ? (
         <ChoiceField
-          label="Doctor"
-          hint={chosen ? undefined : 'Choose a doctor to see their free slots too.'}
-          options={[{ label: 'All' }, ...doctors]}
+          label={t('Doctor')}
+          hint={chosen ? undefined : t('Choose a doctor to see their free slots too.')}
+          options={[{ label: t('All') }, ...doctors]}
           value={doctorId}
           onChange={setDoctorId}
         />
@@ -71,7 +72,7 @@ export function DayList({ columns, timezone, onPress }) {
           </RowGroup>
         </View>
       ) : (
-        <EmptyState icon="event" message="No visits on this day." />
+        <EmptyState icon="event" message={t('No visits on this day.')} />
       )}
     </>
   );

@@ -1,6 +1,7 @@
 // A day book's column is `{ doctor, appointments, freeSlots, timeOff }`, as the API gives it.
-import { formatClock } from '../../../../rules/clinic-time.js';
 import { periodOf } from '../../../../rules/slots.js';
+import { formatClock } from '../../utils/dates';
+import { t } from '../../utils/i18n';
 
 // A column's visits and free slots in order, each `{ key, doctor, period, hasSlot }` with its
 // `appointment` or `slot`. A slot keeps its key whether it is free or booked, so its cell and the
@@ -26,7 +27,7 @@ export const idOfEntry = entry => entry.appointment?.id ?? entry.key;
 
 export function timeOffText({ timeOff }) {
   if (timeOff.length === 0) return null;
-  if (timeOff.some(({ start }) => !start)) return 'Away all day';
+  if (timeOff.some(({ start }) => !start)) return t('Away all day');
   return `Away ${timeOff.map(({ start, end }) => `${formatClock(start)} – ${formatClock(end)}`).join(', ')}`;
 }
 

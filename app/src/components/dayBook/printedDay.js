@@ -1,6 +1,7 @@
 import escapeHtml from 'escape-html';
-import { formatDate, formatTime } from '../../../../rules/clinic-time.js';
 import { formatPhone } from '../../../../rules/phone.js';
+import { formatDate, formatTime } from '../../utils/dates';
+import { t } from '../../utils/i18n';
 import { restrictionsOf } from '../../utils/slotDisplay';
 import { entriesOf, timeOffText } from './entries';
 import { standingOf, topicOf } from './DayBookRow';
@@ -17,7 +18,7 @@ const STYLE = `@page { size: landscape; margin: 10mm }
 const joined = parts => escapeHtml(parts.filter(Boolean).join(' · '));
 
 function entryHtml({ slot, appointment }) {
-  if (slot) return `<p><i>${joined(['Free', ...restrictionsOf(slot)])}</i></p>`;
+  if (slot) return `<p><i>${joined([t('Free'), ...restrictionsOf(slot)])}</i></p>`;
   const { child, guardian } = appointment;
   const details = [
     standingOf(appointment)?.label,
@@ -49,7 +50,7 @@ function tableHtml(columns, timezone) {
 
 // The day book as a document to print, with a number to phone for each visit.
 export function printedDay({ date, timezone, items }, clinicName) {
-  const heading = `<h1>${joined([clinicName, formatDate(date, 'EEEE, MMMM d, yyyy')])}</h1>`;
+  const heading = `<h1>${joined([clinicName, formatDate(date, 'fullDayAndYear')])}</h1>`;
   const pages = [];
   for (let from = 0; from < items.length; from += COLUMNS_PER_PAGE) {
     pages.push(heading + tableHtml(items.slice(from, from + COLUMNS_PER_PAGE), timezone));

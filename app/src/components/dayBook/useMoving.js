@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { formatWhen } from '../../../../rules/clinic-time.js';
 import { useAlongWith } from '../../hooks/booking/useAlongWith';
 import { useMoveAppointment } from '../../hooks/booking/useDayBook';
 import { now } from '../../utils/clock';
+import { formatWhen } from '../../utils/dates';
 import { t } from '../../utils/i18n';
 import { minutesOfSlot } from '../../utils/slotDisplay';
 import { toast } from '../../utils/toast';
@@ -47,13 +47,13 @@ export function useMoving(timezone) {
     }
     const when = ({ startsAt }) => formatWhen(startsAt, timezone, now());
     const agreed = await confirm({
-      title: `Move the visit for ${moving.child.fullName}?`,
+      title: t('Move the visit for {{child}}?', { child: moving.child.fullName }),
       message: [
         `To: ${when(slot)}, with ${doctor.fullName}\nFrom: ${when(moving)}, with ${moving.doctor.fullName}`,
         ...warningsOf(moving, slot),
       ].join('\n\n'),
-      confirmLabel: 'Yes, move it',
-      cancelLabel: 'Not there',
+      confirmLabel: t('Yes, move it'),
+      cancelLabel: t('Not there'),
     });
     if (!agreed) return;
     const alongWith = (await ask(moving, 'reschedule')).map(({ id }) => id);

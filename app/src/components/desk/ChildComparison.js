@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { formatDate } from '../../../../rules/clinic-time.js';
 import { formatPhone } from '../../../../rules/phone.js';
 import { SEX_LABELS } from '../../utils/childDisplay';
+import { formatDate } from '../../utils/dates';
 import { t } from '../../utils/i18n';
 import { Icon, Text } from '../common';
 

@@ -12,11 +12,11 @@ import { ChildPicker, FamilyPicker } from './RegisterPickers';
 function CorrectionSheet({ child, onClose }) {
   const form = useChildCorrectionForm(child, onClose);
   return (
-    <FormSheet title="Correct name or birth date" {...{ form, onClose }}>
+    <FormSheet title={t('Correct name or birth date')} {...{ form, onClose }}>
       <TextField
         control={form.control}
         name="fullName"
-        label="Child's full name"
+        label={t("Child's full name")}
         kind="name"
         autoComplete="off"
         autoFocus
@@ -25,8 +25,8 @@ function CorrectionSheet({ child, onClose }) {
       <DateField
         control={form.control}
         name="dateOfBirth"
-        label="Date of birth"
-        hint="Guardians on the app are told of the change."
+        label={t('Date of birth')}
+        hint={t('Guardians on the app are told of the change.')}
       />
     </FormSheet>
   );
@@ -36,15 +36,15 @@ function MoveSheet({ child, onClose }) {
   const { run } = useMoveChild(onClose);
   async function ask(family) {
     const isSure = await confirm({
-      title: `Move ${child.fullName} to ${family.fullName}?`,
-      message: 'The visits and the chart go along. Every other guardian loses the child.',
-      confirmLabel: 'Move',
+      title: t('Move {{child}} to {{family}}?', { child: child.fullName, family: family.fullName }),
+      message: t('The visits and the chart go along. Every other guardian loses the child.'),
+      confirmLabel: t('Move'),
     });
     if (isSure) run({ childId: child.id, intoGuardianId: family.id });
   }
   return (
     <FamilyPicker
-      title="Move to which family?"
+      title={t('Move to which family?')}
       exceptId={child.guardianId}
       onPick={ask}
       onClose={onClose}
@@ -57,7 +57,7 @@ function DoubleSheet({ child, onClose }) {
   if (double) return <MergeChildrenSheet pair={[child, double]} onClose={onClose} />;
   return (
     <ChildPicker
-      title="Which entry is the same child?"
+      title={t('Which entry is the same child?')}
       firstSearch={child.dateOfBirth}
       exceptId={child.id}
       onPick={setDouble}
@@ -88,9 +88,9 @@ export function ChildMenu({ child, onClose }) {
 
   async function askToRemove() {
     const isSure = await confirm({
-      title: `Remove ${child.fullName} from the register?`,
-      message: 'This is for a child who was entered by mistake. It cannot be undone.',
-      confirmLabel: 'Remove',
+      title: t('Remove {{child}} from the register?', { child: child.fullName }),
+      message: t('This is for a child who was entered by mistake. It cannot be undone.'),
+      confirmLabel: t('Remove'),
       danger: true,
     });
     if (isSure) remove.run(child.id);
@@ -104,9 +104,17 @@ export function ChildMenu({ child, onClose }) {
           title={t('Pharmacy and insurance')}
           onPress={() => choose('paperwork')}
         />
-        <ListRow icon="people" title="Who has access" onPress={openAccess} />
-        <ListRow icon="edit" title="Correct name or birth date" onPress={() => choose('correct')} />
-        <ListRow icon="swap-horiz" title="Move to another family" onPress={() => choose('move')} />
+        <ListRow icon="people" title={t('Who has access')} onPress={openAccess} />
+        <ListRow
+          icon="edit"
+          title={t('Correct name or birth date')}
+          onPress={() => choose('correct')}
+        />
+        <ListRow
+          icon="swap-horiz"
+          title={t('Move to another family')}
+          onPress={() => choose('move')}
+        />
         <ListRow
           icon="call-merge"
           title={t('Merge with a duplicate')}
@@ -115,7 +123,7 @@ export function ChildMenu({ child, onClose }) {
         <ListRow
           icon="delete"
           tone="bad"
-          title="Remove from the register"
+          title={t('Remove from the register')}
           right={null}
           onPress={askToRemove}
         />

@@ -1,4 +1,5 @@
 import { useAppointments } from '../../hooks/appointments/useAppointments';
+import { t } from '../../utils/i18n';
 import { AppointmentList } from '../appointments/AppointmentList';
 import { Columns, EmptyState, Text } from '../common';
 import { TimeOffEditor } from '../schedule/TimeOffEditor';
@@ -10,7 +11,7 @@ export function DaysOff() {
   const strandedList = (
     <>
       <Text variant="heading" className="px-1">
-        Visits that need a new time
+        {t('Visits that need a new time')}
       </Text>
       <AppointmentList
         query={stranded}
@@ -18,7 +19,7 @@ export function DaysOff() {
           <EmptyState
             icon="check-circle"
             tone="good"
-            message="Every booked visit has its doctor."
+            message={t('Every booked visit has its doctor.')}
           />
         }
         renderAppointment={appointment => (

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { t } from '../../utils/i18n';
 import { ActionButton } from '../appointments/ActionButton';
 import { AppointmentCard } from '../appointments/AppointmentCard';
 import { StatusPill } from '../common';
@@ -14,7 +15,7 @@ export function DeskAppointment({ appointment, withContact }) {
       appointment={appointment}
       onPress={() => navigation.navigate('AppointmentDetail', { appointmentId: appointment.id })}>
       {withContact && appointment.familyOnApp === false ? (
-        <StatusPill tone="caution" icon="phonelink-off" label="Not on the app" />
+        <StatusPill tone="caution" icon="phonelink-off" label={t('Not on the app')} />
       ) : null}
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         {withContact ? (

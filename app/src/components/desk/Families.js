@@ -26,7 +26,7 @@ function Results({ search, guardianId, onOpen }) {
   return (
     <FamilyResults
       search={search}
-      whenNone="No family matches. Try less, or register them."
+      whenNone={t('No family matches. Try less, or register them.')}
       renderRows={families => families.map(renderRow)}
     />
   );
@@ -37,8 +37,8 @@ function RegisterTools() {
   const open = screen => () => navigation.navigate(screen);
   return (
     <View className="flex-row flex-wrap justify-center gap-x-4">
-      <Button variant="link" label={t('Possible duplicates')} onPress={open('Duplicates')} />
-      <Button variant="link" label="Import families" onPress={open('ImportFamilies')} />
+      <Button variant="link" label={t('Possible duplicates')} onPress={open(t('Duplicates'))} />
+      <Button variant="link" label={t('Import families')} onPress={open('ImportFamilies')} />
     </View>
   );
 }
@@ -62,12 +62,12 @@ export function Families({ search, onSearch, guardianId, onOpen }) {
       <Button
         variant="secondary"
         icon="person-add"
-        label="Register a family"
+        label={t('Register a family')}
         onPress={() => setRegistering(true)}
       />
       {settled || isWide ? null : (
         <Text variant="quiet" className="text-center">
-          Find a family to book a visit or add a walk-in.
+          {t('Find a family to book a visit or add a walk-in.')}
         </Text>
       )}
       <RegisterTools />
@@ -81,7 +81,9 @@ export function Families({ search, onSearch, guardianId, onOpen }) {
       onOpen={onOpen}
     />
   ) : (
-    isWide && <EmptyState icon="people" message="Find a family to book a visit or add a walk-in." />
+    isWide && (
+      <EmptyState icon="people" message={t('Find a family to book a visit or add a walk-in.')} />
+    )
   );
   return (
     <>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { t } from '../../utils/i18n';
 import { ChildIdentity } from '../children/ChildIdentity';
 import { Button, Card, IconButton, StatusPill, Text } from '../common';
 
@@ -18,17 +19,17 @@ function ChildRow({ child, guardianId, onOpen }) {
     <View className="flex-row flex-wrap items-center gap-2 border-t border-line pt-3">
       <ChildIdentity child={child} className="shrink grow-[9] basis-56">
         {child.awaitsInvitation ? (
-          <StatusPill label="Not in the family's app yet" tone="caution" className="mt-1" />
+          <StatusPill label={t("Not in the family's app yet")} tone="caution" className="mt-1" />
         ) : null}
       </ChildIdentity>
       <View className="max-w-full grow flex-row flex-wrap gap-2">
-        {pill('Book', book, 'main')}
+        {pill(t('Book'), book, 'main')}
         {pill('Walk-in', () => onOpen('walk-in', child))}
-        {child.awaitsInvitation ? pill('Invite', () => onOpen('invite-to-child', child)) : null}
+        {child.awaitsInvitation ? pill(t('Invite'), () => onOpen('invite-to-child', child)) : null}
         <IconButton
           icon="more-vert"
           color="quiet"
-          label={`More for ${child.fullName}`}
+          label={t('More for {{child}}', { child: child.fullName })}
           onPress={() => onOpen('child-menu', child)}
         />
       </View>
@@ -39,12 +40,12 @@ function ChildRow({ child, guardianId, onOpen }) {
 // `onOpen(name, child)` opens one of the family's sheets.
 export function FamilyChildren({ family, onOpen }) {
   const add = (
-    <Button variant="link" icon="add" label="Add a child" onPress={() => onOpen('child')} />
+    <Button variant="link" icon="add" label={t('Add a child')} onPress={() => onOpen('child')} />
   );
   return (
-    <Card title="Children" action={add}>
+    <Card title={t('Children')} action={add}>
       {family.children.length === 0 ? (
-        <Text variant="quiet">Add a child to book a visit.</Text>
+        <Text variant="quiet">{t('Add a child to book a visit.')}</Text>
       ) : null}
       {family.children.map(child => (
         <ChildRow key={child.id} child={child} guardianId={family.id} onOpen={onOpen} />

@@ -28,7 +28,7 @@ export function FamilyContact({ family, takesFocus, onOpen, onClose }) {
             onPress={() => onOpen('contact')}
           />
         ) : null}
-        <IconButton icon="close" color="quiet" label="Close this family" onPress={onClose} />
+        <IconButton icon="close" color="quiet" label={t('Close this family')} onPress={onClose} />
       </View>
       <View className="flex-row flex-wrap items-center gap-x-4">
         <PhoneLink phone={phone} className="self-center" />
@@ -38,14 +38,14 @@ export function FamilyContact({ family, takesFocus, onOpen, onClose }) {
         ))}
         <View className="min-h-11 max-w-full flex-row flex-wrap content-center items-center gap-x-2">
           <Text variant="quiet" className="shrink">
-            {email ?? 'No e-mail address'}
+            {email ?? t('No e-mail address')}
           </Text>
           {email ? (
             <StatusPill
               className="self-center"
               {...(emailProven
-                ? { label: 'Confirmed', tone: 'good' }
-                : { label: 'Not confirmed', tone: 'caution' })}
+                ? { label: t('Confirmed'), tone: 'good' }
+                : { label: t('Not confirmed'), tone: 'caution' })}
             />
           ) : null}
         </View>
@@ -56,9 +56,9 @@ export function FamilyContact({ family, takesFocus, onOpen, onClose }) {
         </Text>
       ) : null}
       <View className="-mx-2 -mb-2 flex-row flex-wrap gap-x-2">
-        {keptByDesk ? link(email ? 'Correct e-mail' : 'Add e-mail', 'address') : null}
+        {keptByDesk ? link(email ? t('Correct e-mail') : t('Add e-mail'), 'address') : null}
         {family.children.length > 0
-          ? link(keptByDesk ? 'Invite to the app' : 'Locked out?', 'invite')
+          ? link(keptByDesk ? t('Invite to the app') : t('Locked out?'), 'invite')
           : null}
         {link(t('Merge with a duplicate'), 'merge')}
         {link(t('Restore a child'), 'restore')}

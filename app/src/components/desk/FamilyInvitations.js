@@ -1,3 +1,4 @@
+import { t } from '../../utils/i18n';
 import { InviteSheet } from '../guardians/InviteSheet';
 
 // Offers the family's own place: to one that never signed in, or to one that is locked out.
@@ -6,8 +7,10 @@ export function FamilyInviteSheet({ family, onClose }) {
   if (family.keptByDesk) {
     return (
       <InviteSheet
-        title={`Invite ${fullName} to the app`}
-        intro="With the code, and a child's name and date of birth, they get this family's children."
+        title={t('Invite {{name}} to the app', { name: fullName })}
+        intro={t(
+          "With the code, and a child's name and date of birth, they get this family's children.",
+        )}
         offer={{ guardianId, email }}
         onClose={onClose}
       />
@@ -15,10 +18,14 @@ export function FamilyInviteSheet({ family, onClose }) {
   }
   return (
     <InviteSheet
-      title={`Let ${fullName} back in`}
-      intro="For a family that can no longer sign in. Be sure who is asking: the code takes over the account. An admin approves it first."
+      title={t('Let {{name}} back in', { name: fullName })}
+      intro={t(
+        'For a family that can no longer sign in. Be sure who is asking: the code takes over the account. An admin approves it first.',
+      )}
       offer={{ guardianId }}
-      advice={`They choose "Forgot password?", and enter this code with a child's name and date of birth.`}
+      advice={t(
+        'They choose "Forgot password?", and enter this code with a child\'s name and date of birth.',
+      )}
       onClose={onClose}
     />
   );
@@ -27,8 +34,10 @@ export function FamilyInviteSheet({ family, onClose }) {
 // For a child whom the desk has put under a family that is on the app.
 export const ChildInviteSheet = ({ family, child, onClose }) => (
   <InviteSheet
-    title={`Invite ${family.fullName}`}
-    intro={`${child.fullName} shows in the family's app once they accept. You can already book.`}
+    title={t('Invite {{family}}', { family: family.fullName })}
+    intro={t("{{child}} shows in the family's app once they accept. You can already book.", {
+      child: child.fullName,
+    })}
     offer={{ childIds: [child.id], email: family.email }}
     onClose={onClose}
   />

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useAppointments } from '../../hooks/appointments/useAppointments';
 import { useFamily } from '../../hooks/desk/useFamilies';
+import { t } from '../../utils/i18n';
 import { AppointmentList } from '../appointments/AppointmentList';
 import { Button, QueryState, Text } from '../common';
 import { NotOnAppNotice } from '../notices/NotOnAppNotice';
@@ -47,7 +48,7 @@ export function FamilyPanel({ guardianId, isNew, onOpen }) {
   return (
     <>
       {query.isError ? (
-        <Button variant="link" label="Back to the search" onPress={closeFamily} />
+        <Button variant="link" label={t('Back to the search')} onPress={closeFamily} />
       ) : null}
       <QueryState query={query}>
         {family => (
@@ -60,19 +61,19 @@ export function FamilyPanel({ guardianId, isNew, onOpen }) {
             />
             {family.keptByDesk ? (
               <NotOnAppNotice
-                title={`${family.fullName} is not on the app`}
-                message="Tell them of each booking or change by phone or in person."
+                title={t('{{family}} is not on the app', { family: family.fullName })}
+                message={t('Tell them of each booking or change by phone or in person.')}
               />
             ) : null}
             <FamilyChildren family={family} onOpen={openSheet} />
             <Text variant="heading" className="px-1 pt-1">
-              Upcoming visits here
+              {t('Upcoming visits here')}
             </Text>
             <AppointmentList
               query={upcoming}
               empty={
                 <Text variant="quiet" className="px-1">
-                  None at this clinic.
+                  {t('None at this clinic.')}
                 </Text>
               }
               renderAppointment={appointment => (

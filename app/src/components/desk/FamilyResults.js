@@ -7,13 +7,13 @@ export const searchLabel = () => t('Name, phone, email, birth date or chart numb
 
 // `renderRows(families)` gives the rows of what `search` finds.
 export function FamilyResults({ search, whenNone, renderRows }) {
-  const message = search.length < MIN_SEARCH_LENGTH ? 'Type a little more.' : whenNone;
+  const message = search.length < MIN_SEARCH_LENGTH ? t('Type a little more.') : whenNone;
   return (
     <QueryState
       query={useFamilySearch(search)}
       empty={<EmptyState icon="search" message={message} />}>
       {({ items, hasMore }) => (
-        <RowGroup footnote={hasMore && 'There are more matches. Type more to narrow them.'}>
+        <RowGroup footnote={hasMore && t('There are more matches. Type more to narrow them.')}>
           {renderRows(items)}
         </RowGroup>
       )}

@@ -25,7 +25,7 @@ function Matches({ entries }) {
   return (
     <View ref={list} tabIndex={-1} className="gap-2">
       <Text variant="label">
-        Already in the register. Open one, or go on if this is someone else.
+        {t('Already in the register. Open one, or go on if this is someone else.')}
       </Text>
       {entries}
     </View>
@@ -38,11 +38,11 @@ function ContactFields({ form }) {
       <TextField
         {...fieldOf(form)}
         name="fullName"
-        label="Guardian's full name"
+        label={t("Guardian's full name")}
         kind="name"
         autoFocus
       />
-      <TextField {...fieldOf(form)} name="phone" label="Phone" kind="phone" />
+      <TextField {...fieldOf(form)} name="phone" label={t('Phone')} kind="phone" />
     </>
   );
 }
@@ -54,17 +54,19 @@ export function RegisterSheet({ search, onDone, onClose }) {
   ));
   return (
     <FormSheet
-      title="Register a family"
-      submitLabel={form.matches.length > 0 ? 'Register anyway' : 'Register'}
+      title={t('Register a family')}
+      submitLabel={form.matches.length > 0 ? t('Register anyway') : t('Register')}
       {...{ form, onClose }}>
       <Matches entries={matches} />
       <ContactFields form={form} />
       <TextField
         {...fieldOf(form)}
         name="email"
-        label="E-mail (optional)"
+        label={t('E-mail (optional)')}
         kind="email"
-        hint="The family can then sign in with a code sent there, and a child's name and birth date."
+        hint={t(
+          "The family can then sign in with a code sent there, and a child's name and birth date.",
+        )}
       />
     </FormSheet>
   );
@@ -93,17 +95,21 @@ export function ContactSheet({ family, onClose }) {
 
 export function AddressSheet({ family, onClose }) {
   const form = useAddressForm(family, reply => {
-    toastDoneOrAsked(reply, 'Address saved.');
+    toastDoneOrAsked(reply, t('Address saved.'));
     onClose();
   });
   return (
-    <FormSheet title={`E-mail for ${family.fullName}`} {...{ form, onClose }}>
+    <FormSheet
+      title={t('E-mail for {{family}}', { family: family.fullName })}
+      {...{ form, onClose }}>
       <TextField
         {...fieldOf(form)}
         name="email"
-        label="E-mail"
+        label={t('E-mail')}
         kind="email"
-        hint="Be sure who is asking: this address stands as their invitation, and the old one stops working."
+        hint={t(
+          'Be sure who is asking: this address stands as their invitation, and the old one stops working.',
+        )}
         autoFocus
       />
     </FormSheet>
@@ -117,8 +123,8 @@ export function AddChildSheet({ family, onOpenFamily, onClose }) {
   ));
   return (
     <FormSheet
-      title={`Add a child for ${family.fullName}`}
-      submitLabel={form.matches.length > 0 ? 'Add anyway' : 'Add child'}
+      title={t('Add a child for {{family}}', { family: family.fullName })}
+      submitLabel={form.matches.length > 0 ? t('Add anyway') : t('Add child')}
       {...{ form, onClose }}>
       <Matches entries={matches} />
       <ChildFields control={form.control} />

@@ -108,7 +108,7 @@ export function FamilyDoubleSheet({ family, onOpenFamily, onClose }) {
   }
   return (
     <FamilyPicker
-      title="Which entry is the same person?"
+      title={t('Which entry is the same person?')}
       firstSearch={family.fullName}
       exceptId={family.id}
       onPick={setDouble}

@@ -1,13 +1,14 @@
 // Entries of the register, with enough to tell two alike ones apart.
-import { formatDate } from '../../../../rules/clinic-time.js';
 import { formatPhone } from '../../../../rules/phone.js';
+import { formatDate } from '../../utils/dates';
+import { t } from '../../utils/i18n';
 import { ListRow } from '../common';
 
 const lines = (...all) => all.filter(Boolean).join('\n');
 
 const contactOf = ({ phone, email }) => [formatPhone(phone), email].filter(Boolean).join(' · ');
 
-const standingOf = family => (family.keptByDesk ? 'Not on the app' : 'Uses the app');
+const standingOf = family => (family.keptByDesk ? t('Not on the app') : t('Uses the app'));
 
 const withBirthDate = child => `${child.fullName}, born ${formatDate(child.dateOfBirth)}`;
 

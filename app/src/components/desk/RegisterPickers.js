@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useDebounced } from '../../hooks/useDebounced';
+import { t } from '../../utils/i18n';
 import { Sheet } from '../common';
 import { SearchField } from '../inputs';
 import { FamilyResults, searchLabel } from './FamilyResults';
@@ -14,7 +15,7 @@ function SearchSheet({ title, firstSearch = '', renderRows, onClose }) {
     <Sheet title={title} onClose={onClose}>
       <SearchField label={searchLabel()} value={search} onChange={setSearch} autoFocus />
       {settled ? (
-        <FamilyResults search={settled} whenNone="Nobody matches." renderRows={renderRows} />
+        <FamilyResults search={settled} whenNone={t('Nobody matches.')} renderRows={renderRows} />
       ) : null}
     </Sheet>
   );

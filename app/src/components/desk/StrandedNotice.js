@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAppointments } from '../../hooks/appointments/useAppointments';
+import { t } from '../../utils/i18n';
 import { Button, Notice } from '../common';
 
 export function StrandedNotice() {
@@ -13,7 +14,7 @@ export function StrandedNotice() {
     <Notice tone="caution" title={`${countText} a new time, because the doctor is not there.`}>
       <Button
         variant="link"
-        label="Work through them"
+        label={t('Work through them')}
         className="self-start px-0"
         onPress={() => navigation.navigate('Book', { viewId: 'daysOff' })}
       />

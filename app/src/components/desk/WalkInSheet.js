@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { MAX_REASON_LENGTH } from '../../../../rules/booking.js';
-import { formatTime } from '../../../../rules/clinic-time.js';
 import { isInClinic } from '../../../../rules/visit-type.js';
 import { useStatusChange } from '../../hooks/appointments/useStatusChange';
 import { useWalkInForm } from '../../hooks/desk/useFamilies';
 import { useDesk } from '../../hooks/queue/useQueues';
+import { formatTime } from '../../utils/dates';
+import { t } from '../../utils/i18n';
 import { toast } from '../../utils/toast';
 import { Button, Sheet, Text } from '../common';
 import { FormSheet, TextField } from '../inputs';
@@ -15,7 +16,10 @@ const toastPlace = onClose => appointment => {
   toast(
     queue
       ? `${child.fullName} is number ${queue.position} in the queue for ${doctor.fullName}.`
-      : `${child.fullName} is in the queue for ${doctor.fullName}.`,
+      : t('{{child}} is in the queue for {{doctor}}.', {
+          child: child.fullName,
+          doctor: doctor.fullName,
+        }),
   );
   onClose();
 };
@@ -25,12 +29,12 @@ function WalkInForm({ title, child, queues, onClose }) {
   const form = useWalkInForm({ child, doctors }, toastPlace(onClose));
   const { control, submit } = form;
   return (
-    <FormSheet submitLabel="Add to the queue" {...{ title, form, onClose }}>
+    <FormSheet submitLabel={t('Add to the queue')} {...{ title, form, onClose }}>
       <DoctorChoice control={control} queues={queues} />
       <TextField
         control={control}
         name="reason"
-        label="Reason (optional)"
+        label={t('Reason (optional)')}
         limit={MAX_REASON_LENGTH}
         autoComplete="off"
         onSubmitEditing={submit}
@@ -44,8 +48,13 @@ function BookingOffer({ title, booking, onDecline, onClose }) {
   const { run, busy } = useStatusChange(booking.id, 'check-in', toastPlace(onClose));
   const footer = (
     <>
-      <Button label="Check in for this visit" icon="how-to-reg" busy={busy} onPress={() => run()} />
-      <Button variant="link" label="Add a separate walk-in" onPress={onDecline} />
+      <Button
+        label={t('Check in for this visit')}
+        icon="how-to-reg"
+        busy={busy}
+        onPress={() => run()}
+      />
+      <Button variant="link" label={t('Add a separate walk-in')} onPress={onDecline} />
     </>
   );
   return (

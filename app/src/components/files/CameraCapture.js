@@ -1,5 +1,6 @@
 import { Camera, CameraView } from 'expo-camera';
 import { useEffect, useRef, useState } from 'react';
+import { t } from '../../utils/i18n';
 import { withSystemDialog } from '../../utils/systemDialog';
 import { toast } from '../../utils/toast';
 import { CameraScreen } from './CameraScreen';
@@ -28,7 +29,7 @@ export function CameraCapture({ onPhoto, onClose, onUnavailable }) {
     try {
       onPhoto({ uri: (await camera.current.takePictureAsync(PHOTO)).uri });
     } catch {
-      toast('The camera was not ready. Try again.', { tone: 'bad' });
+      toast(t('The camera was not ready. Try again.'), { tone: 'bad' });
       setStage('ready');
     }
   }

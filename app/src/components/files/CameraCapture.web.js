@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { JPEG } from '../../../../rules/files.js';
+import { t } from '../../utils/i18n';
 import { CameraScreen } from './CameraScreen';
 
 // More than any webcam has, so each gives its best. Unasked, a browser gives 640 by 480, and
@@ -53,7 +54,7 @@ export function CameraCapture({ onPhoto, onClose, onUnavailable }) {
     <CameraScreen stage={stage} onFlip={flip} onTake={takePhoto} onClose={onClose}>
       <video
         ref={video}
-        aria-label="Viewfinder"
+        aria-label={t('Viewfinder')}
         autoPlay
         playsInline
         muted

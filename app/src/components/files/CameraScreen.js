@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { t } from '../../utils/i18n';
 import { Button, IconButton } from '../common';
 import { FullScreen } from './FullScreen';
 
@@ -6,14 +7,14 @@ import { FullScreen } from './FullScreen';
 export function CameraScreen({ stage, onFlip, onTake, onClose, children }) {
   return (
     <FullScreen
-      title="Take a photo"
-      action={<IconButton icon="flip-camera-android" label="Flip camera" onPress={onFlip} />}
+      title={t('Take a photo')}
+      action={<IconButton icon="flip-camera-android" label={t('Flip camera')} onPress={onFlip} />}
       onClose={onClose}>
       <View className="flex-1 bg-black">{children}</View>
       <View className="w-full max-w-lg self-center px-5 py-3">
         <Button
           icon="photo-camera"
-          label="Take photo"
+          label={t('Take photo')}
           disabled={stage === 'starting'}
           busy={stage === 'taking'}
           onPress={onTake}

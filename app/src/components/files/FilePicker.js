@@ -1,3 +1,4 @@
+import { t } from '../../utils/i18n';
 import { Sheet } from '../common';
 import { FileSources } from './FileSources';
 
@@ -12,7 +13,7 @@ export function FilePicker({ visible, title, imagesOnly, limit, onPicked, onClos
   return (
     <Sheet
       visible={visible}
-      title={title ?? (imagesOnly ? 'Add a photo' : 'Add a file')}
+      title={title ?? (imagesOnly ? t('Add a photo') : t('Add a file'))}
       onClose={onClose}>
       <FileSources imagesOnly={imagesOnly} limit={limit} onPicked={accept} />
     </Sheet>

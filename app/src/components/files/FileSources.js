@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { formatBytes, MAX_FILE_BYTES } from '../../../../rules/files.js';
 import { useFileChoice } from '../../hooks/files/useFileChoice';
+import { t } from '../../utils/i18n';
 import { ErrorNotice, ListRow, Loading, Notice, RowGroup } from '../common';
 import { CameraCapture, prefersCameraApp } from './CameraCapture';
 
@@ -12,7 +13,7 @@ const NO_CAMERA = 'The camera is not available. Allow it in your settings, or ch
 export function FileSources({ imagesOnly, limit, onPicked }) {
   const choice = useFileChoice({ imagesOnly, limit, onPicked });
   const [camera, setCamera] = useState('closed');
-  const kinds = imagesOnly ? 'JPEG or PNG' : 'PDF, JPEG or PNG';
+  const kinds = imagesOnly ? t('JPEG or PNG') : t('PDF, JPEG or PNG');
   const accessProblem = choice.photosDenied ? NO_PHOTOS : camera === 'unavailable' && NO_CAMERA;
 
   const openCamera = () => (prefersCameraApp() ? choice.fromCameraApp() : setCamera('open'));
@@ -29,14 +30,18 @@ export function FileSources({ imagesOnly, limit, onPicked }) {
       {accessProblem ? <Notice role="status" message={accessProblem} /> : null}
       <RowGroup>
         {accessProblem ? null : (
-          <ListRow icon="photo-camera" title="Take a photo" onPress={openCamera} />
+          <ListRow icon="photo-camera" title={t('Take a photo')} onPress={openCamera} />
         )}
         {choice.photosDenied ? null : (
-          <ListRow icon="photo-library" title="Choose from gallery" onPress={choice.fromGallery} />
+          <ListRow
+            icon="photo-library"
+            title={t('Choose from gallery')}
+            onPress={choice.fromGallery}
+          />
         )}
         <ListRow
           icon="attach-file"
-          title="Choose a file"
+          title={t('Choose a file')}
           subtitle={`${kinds}, up to ${formatBytes(MAX_FILE_BYTES)}`}
           onPress={choice.fromFiles}
         />

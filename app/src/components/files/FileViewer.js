@@ -20,8 +20,8 @@ function FileContent({ file, title, saving }) {
   const fallback = (
     <EmptyState
       icon="picture-as-pdf"
-      message="This PDF cannot be shown here."
-      action={saving && { ...saving, label: 'Open in another app' }}
+      message={t('This PDF cannot be shown here.')}
+      action={saving && { ...saving, label: t('Open in another app') }}
     />
   );
 
@@ -65,7 +65,7 @@ function Viewer({ file: first, files = [first], title: sharedTitle, onClose }) {
   return (
     <FullScreen
       title={title}
-      action={saving ? <Button variant="link" label="Save" {...saving} /> : null}
+      action={saving ? <Button variant="link" label={t('Save')} {...saving} /> : null}
       onClose={onClose}>
       <View className="flex-1">
         <FileContent key={idOfFile(file)} {...{ file, title, saving }} />

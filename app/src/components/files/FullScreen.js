@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '../../utils/i18n';
 import { IconButton, Text, ToastHost } from '../common';
 import { CallBanner } from '../common/CallBanner';
 import { KeyboardAvoidingView } from '../common/keyboard';
@@ -20,7 +21,7 @@ export function FullScreen({ title, action, onClose, children }) {
             paddingRight: right,
           }}>
           <View className="flex-row items-center gap-2 p-2">
-            <IconButton icon="close" label="Close" onPress={onClose} />
+            <IconButton icon="close" label={t('Close')} onPress={onClose} />
             <Text variant="heading" numberOfLines={2} className="flex-1">
               {title}
             </Text>

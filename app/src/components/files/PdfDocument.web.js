@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useShownPdf } from '../../hooks/files/useShownPdf';
+import { t } from '../../utils/i18n';
 import { EmptyState, Loading, Text } from '../common';
 import { PdfPasswordPrompt } from './PdfPasswordPrompt';
 import { ZoomControls } from './ZoomControls';
@@ -48,7 +49,7 @@ export function PdfDocument({ uri, label, fallback }) {
     return <PdfPasswordPrompt wasWrong={password !== ''} onEnter={tryAgain} />;
   }
   if (problem.name !== 'NetworkError') return fallback;
-  const retry = { label: 'Try again', icon: 'refresh', onPress: () => tryAgain(password) };
-  const message = 'Showing this PDF needs a connection.';
+  const retry = { label: t('Try again'), icon: 'refresh', onPress: () => tryAgain(password) };
+  const message = t('Showing this PDF needs a connection.');
   return <EmptyState icon="cloud-off" tone="caution" message={message} action={retry} />;
 }

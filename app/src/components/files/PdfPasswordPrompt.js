@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { t } from '../../utils/i18n';
 import { Button } from '../common';
 import { TextField } from '../inputs';
 
@@ -9,13 +10,13 @@ export function PdfPasswordPrompt({ wasWrong, onEnter }) {
     <View className="w-full max-w-lg gap-4 self-center p-5">
       <TextField
         kind="password"
-        label="This PDF's password"
+        label={t("This PDF's password")}
         autoComplete="off"
         value={typed}
         onChange={setTyped}
-        error={wasWrong ? 'That password does not open it.' : undefined}
+        error={wasWrong ? t('That password does not open it.') : undefined}
       />
-      <Button label="Open" onPress={() => onEnter(typed)} />
+      <Button label={t('Open')} onPress={() => onEnter(typed)} />
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { PDF } from '../../../../rules/files.js';
 import { useFile } from '../../hooks/files/useFileContent';
+import { t } from '../../utils/i18n';
 import { Icon, Text } from '../common';
 import { Picture } from './Picture';
 
@@ -15,7 +16,7 @@ export function Thumbnail({ file, label, className }) {
     <View className={`items-center justify-center overflow-hidden bg-inset p-1 ${className}`}>
       <Icon name="picture-as-pdf" size={24} color="link" />
       <Text variant="caption" numberOfLines={1} className="max-w-full text-ink">
-        {file.name ?? 'PDF'}
+        {file.name ?? t('PDF')}
       </Text>
     </View>
   );

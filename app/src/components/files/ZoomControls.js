@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { t } from '../../utils/i18n';
 import { MAX_SCALE } from '../../utils/zoom';
 import { IconButton, Text } from '../common';
 
@@ -10,7 +11,7 @@ export function ZoomControls({ scale, onZoom, children }) {
       <IconButton
         repeatable
         icon="zoom-out"
-        label="Zoom out"
+        label={t('Zoom out')}
         variant="secondary"
         disabled={scale === 1}
         onPress={() => onZoom(1 / 2)}
@@ -21,7 +22,7 @@ export function ZoomControls({ scale, onZoom, children }) {
       <IconButton
         repeatable
         icon="zoom-in"
-        label="Zoom in"
+        label={t('Zoom in')}
         variant="secondary"
         disabled={scale === MAX_SCALE}
         onPress={() => onZoom(2)}

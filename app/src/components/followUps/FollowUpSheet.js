@@ -1,11 +1,11 @@
 import { add } from 'date-fns/add';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { formatDay, ownDate } from '../../../../rules/clinic-time.js';
 import { FOLLOW_UP_NOTICE_DAYS } from '../../../../rules/follow-ups.js';
 import { useAddFollowUp, useFollowUps } from '../../hooks/followUps/useFollowUps';
 import { useToday } from '../../hooks/useToday';
 import { now } from '../../utils/clock';
+import { formatDay, ownDate } from '../../utils/dates';
 import { t } from '../../utils/i18n';
 import { toast } from '../../utils/toast';
 import { Button, ErrorNotice, ListRow, Sheet } from '../common';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { formatDate, formatDay } from '../../../../rules/clinic-time.js';
 import { useToday } from '../../hooks/useToday';
+import { formatDate, formatDay } from '../../utils/dates';
 import { t } from '../../utils/i18n';
 import { Button, Card, EmptyState, QueryState, Text } from '../common';
 import { GuardianContacts } from '../guardians/GuardianContacts';

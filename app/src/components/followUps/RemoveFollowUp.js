@@ -1,5 +1,5 @@
-import { formatDay } from '../../../../rules/clinic-time.js';
 import { useRemoveFollowUp } from '../../hooks/followUps/useFollowUps';
+import { formatDay } from '../../utils/dates';
 import { t } from '../../utils/i18n';
 import { Button, confirm } from '../common';
 

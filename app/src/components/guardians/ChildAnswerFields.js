@@ -1,3 +1,4 @@
+import { t } from '../../utils/i18n';
 import { DateField, TextField } from '../inputs';
 
 // The two facts that go with an invitation, or with a first sign-in by code.
@@ -7,12 +8,12 @@ export function ChildAnswerFields({ control }) {
       <TextField
         control={control}
         name="childName"
-        label="Child's first name"
-        hint="If there are several children, any one of them."
+        label={t("Child's first name")}
+        hint={t('If there are several children, any one of them.')}
         kind="name"
         autoComplete="off"
       />
-      <DateField control={control} name="childDateOfBirth" label="Child's date of birth" />
+      <DateField control={control} name="childDateOfBirth" label={t("Child's date of birth")} />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
-import { formatLocalDate } from '../../../../rules/clinic-time.js';
+import { formatLocalDate } from '../../utils/dates';
+import { t } from '../../utils/i18n';
 import { Avatar, Card, MediaRow, PhoneLink, StatusPill, Text } from '../common';
 
 function originOf({ id, addedBy, addedByName, addedByDesk, approvedByName, since }) {
@@ -18,13 +19,13 @@ export function GuardianCard({ guardian, isMe, action }) {
     <Card className="flex-row flex-wrap items-center">
       <MediaRow top picture={<Avatar name={fullName} />} className="shrink grow basis-40">
         <View className="gap-1">
-          <Text variant="strong">{isMe ? `${fullName} (you)` : fullName}</Text>
+          <Text variant="strong">{isMe ? t('{{name}} (you)', { name: fullName }) : fullName}</Text>
           {isMain || !usesApp || removalAsked ? (
             <View className="flex-row flex-wrap gap-1.5">
-              {isMain ? <StatusPill label="Main guardian" /> : null}
-              {usesApp ? null : <StatusPill label="Not on the app" tone="quiet" />}
+              {isMain ? <StatusPill label={t('Main guardian')} /> : null}
+              {usesApp ? null : <StatusPill label={t('Not on the app')} tone="quiet" />}
               {removalAsked ? (
-                <StatusPill label="Removal waits for an admin" tone="caution" />
+                <StatusPill label={t('Removal waits for an admin')} tone="caution" />
               ) : null}
             </View>
           ) : null}

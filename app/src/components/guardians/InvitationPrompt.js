@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useLinkedCode, useWaitingInvitations } from '../../hooks/guardians/useInvitations';
+import { t } from '../../utils/i18n';
 import { ListRow } from '../common';
 
 // On Home, for an invitation that came by a link or waits for this account's address.
@@ -14,11 +15,11 @@ export function InvitationPrompt() {
     <ListRow
       icon="group-add"
       tone="note"
-      title="You have an invitation"
+      title={t('You have an invitation')}
       subtitle={
         isHeldUp
-          ? 'The practice has yet to approve it.'
-          : "Accept it with the child's name and date of birth."
+          ? t('The practice has yet to approve it.')
+          : t("Accept it with the child's name and date of birth.")
       }
       onPress={() =>
         navigation.navigate('AcceptInvitation', linkedCode ? {} : { invitationId: invitation.id })

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { formatLocalDate } from '../../../../rules/clinic-time.js';
 import { usePractice } from '../../hooks/account/usePractice';
 import { useInviteForm } from '../../hooks/guardians/useAccess';
 import { useHandOver } from '../../hooks/guardians/useHandOver';
+import { formatLocalDate } from '../../utils/dates';
 import { t } from '../../utils/i18n';
 import { Button, Notice, Sheet, Text } from '../common';
 import { ChoiceField, FormSheet, TextField } from '../inputs';
@@ -16,9 +16,9 @@ const SHARE_BUTTONS = {
 function CodeSheet({ invitation, wasMailed, advice, onClose }) {
   const { code, expiresAt, approvalId, warnings, email } = invitation;
   const { method, share, print } = useHandOver(invitation);
-  const footer = <Button label="Done" onPress={onClose} />;
+  const footer = <Button label={t('Done')} onPress={onClose} />;
   return (
-    <Sheet title="Invitation code" onClose={onClose} footer={footer}>
+    <Sheet title={t('Invitation code')} onClose={onClose} footer={footer}>
       <View className="items-center gap-1 rounded-xl bg-inset px-3 py-5">
         <Text selectable variant="title" className="text-center text-2xl tracking-wider">
           {code}
@@ -31,9 +31,17 @@ function CodeSheet({ invitation, wasMailed, advice, onClose }) {
         {method ? (
           <Button variant="secondary" {...SHARE_BUTTONS[method]} onPress={share} className="grow" />
         ) : null}
-        <Button variant="secondary" icon="print" label="Print" onPress={print} className="grow" />
+        <Button
+          variant="secondary"
+          icon="print"
+          label={t('Print')}
+          onPress={print}
+          className="grow"
+        />
       </View>
-      {wasMailed ? <Notice tone="good" message={`It is on its way to ${email}.`} /> : null}
+      {wasMailed ? (
+        <Notice tone="good" message={t('It is on its way to {{email}}.', { email })} />
+      ) : null}
       {approvalId ? (
         <Notice
           tone="caution"
@@ -44,7 +52,9 @@ function CodeSheet({ invitation, wasMailed, advice, onClose }) {
       ) : null}
       <Text>
         {advice ??
-          "They sign up or sign in, and enter this code with the child's name and date of birth."}
+          t(
+            "They sign up or sign in, and enter this code with the child's name and date of birth.",
+          )}
       </Text>
     </Sheet>
   );
@@ -61,13 +71,13 @@ export function InviteSheet({ title, intro, offer, choices = [], advice, onClose
     return <CodeSheet {...{ invitation, wasMailed, advice, onClose }} />;
   }
   return (
-    <FormSheet title={title} submitLabel="Make the invitation" {...{ form, onClose }}>
+    <FormSheet title={title} submitLabel={t('Make the invitation')} {...{ form, onClose }}>
       <Text>{intro}</Text>
       {choices.length > 1 ? (
         <ChoiceField
           control={form.control}
           name="childIds"
-          label="Children to share"
+          label={t('Children to share')}
           options={choices.map(({ id, fullName }) => ({ value: id, label: fullName }))}
           multiple
         />
@@ -76,8 +86,8 @@ export function InviteSheet({ title, intro, offer, choices = [], advice, onClose
         <TextField
           control={form.control}
           name="email"
-          label="Their e-mail (optional)"
-          hint="We mail the code there. You also get it here, to read out, share or print."
+          label={t('Their e-mail (optional)')}
+          hint={t('We mail the code there. You also get it here, to read out, share or print.')}
           kind="email"
           autoComplete="off"
           onSubmitEditing={form.submit}

@@ -1,24 +1,27 @@
-import { formatLocalDate } from '../../../../rules/clinic-time.js';
 import { useEndInvitation } from '../../hooks/guardians/useAccess';
+import { formatLocalDate } from '../../utils/dates';
+import { t } from '../../utils/i18n';
 import { toast } from '../../utils/toast';
 import { Button, ListRow, RowGroup } from '../common';
 
 const describe = ({ byDesk, invitedByName, expiresAt, needsApproval }) =>
   [
-    byDesk ? 'From the front desk.' : `From ${invitedByName}.`,
+    byDesk ? t('From the front desk.') : t('From {{invitedBy}}.', { invitedBy: invitedByName }),
     expiresAt && `It works until ${formatLocalDate(expiresAt)}.`,
-    needsApproval && 'It waits for an admin.',
+    needsApproval && t('It waits for an admin.'),
   ]
     .filter(Boolean)
     .join(' ');
 
 export function OpenInvitations({ invitations, canWithdraw }) {
-  const withdraw = useEndInvitation(() => toast('The invitation no longer works.'));
+  const withdraw = useEndInvitation(() => toast(t('The invitation no longer works.')));
   if (invitations.length === 0) return null;
   return (
-    <RowGroup title="Invited, and not yet accepted" footnote="They see nothing until they accept.">
+    <RowGroup
+      title={t('Invited, and not yet accepted')}
+      footnote={t('They see nothing until they accept.')}>
       {invitations.map(invitation => {
-        const title = invitation.email ?? 'Whoever has the code';
+        const title = invitation.email ?? t('Whoever has the code');
         return (
           <ListRow
             key={invitation.id}
@@ -29,8 +32,8 @@ export function OpenInvitations({ invitations, canWithdraw }) {
               canWithdraw ? (
                 <Button
                   variant="link"
-                  label="Withdraw"
-                  aria-label={`Withdraw: ${title}`}
+                  label={t('Withdraw')}
+                  aria-label={t('Withdraw: {{title}}', { title })}
                   busy={withdraw.busy && withdraw.input === invitation.id}
                   onPress={() => withdraw.run(invitation.id)}
                   className="max-w-[45%]"

@@ -2,20 +2,25 @@ import { useNavigation } from '@react-navigation/native';
 import { useSession } from '../../context/SessionContext';
 import { useRemoveGuardian } from '../../hooks/guardians/useAccess';
 import { toastDoneOrAsked } from '../../utils/approvalWords';
+import { t } from '../../utils/i18n';
 import { toast } from '../../utils/toast';
 import { Button, confirm } from '../common';
 
 const questionToLeave = child => ({
-  title: `Give up your access to ${child.fullName}?`,
-  message:
+  title: t('Give up your access to {{child}}?', { child: child.fullName }),
+  message: t(
     'The visits, records and messages stay with the other guardians. To come back you need a new invitation.',
-  confirmLabel: 'Give up access',
+  ),
+  confirmLabel: t('Give up access'),
 });
 
 const questionToRemove = (child, guardian) => ({
-  title: `Remove ${guardian.fullName}?`,
-  message: `They lose ${child.fullName}'s visits, records and messages, and are told. Open invitations to this child end too.`,
-  confirmLabel: 'Remove access',
+  title: t('Remove {{guardian}}?', { guardian: guardian.fullName }),
+  message: t(
+    "They lose {{child}}'s visits, records and messages, and are told. Open invitations to this child end too.",
+    { child: child.fullName },
+  ),
+  confirmLabel: t('Remove access'),
 });
 
 // For one's own entry it is Leave.
@@ -23,9 +28,13 @@ export function RemoveGuardianButton({ child, guardian }) {
   const navigation = useNavigation();
   const isMe = guardian.id === useSession().user.id;
   const { run, busy } = useRemoveGuardian(reply => {
-    if (!isMe) return toastDoneOrAsked(reply, `${guardian.fullName} no longer has access.`);
+    if (!isMe)
+      return toastDoneOrAsked(
+        reply,
+        t('{{guardian}} no longer has access.', { guardian: guardian.fullName }),
+      );
     navigation.popTo('Tabs', { screen: 'Home' });
-    toast('You no longer have access to that child.');
+    toast(t('You no longer have access to that child.'));
   });
 
   async function ask() {
@@ -39,8 +48,8 @@ export function RemoveGuardianButton({ child, guardian }) {
     <Button
       pill
       variant="danger"
-      label={isMe ? 'Leave' : 'Remove'}
-      aria-label={isMe ? 'Leave' : `Remove ${guardian.fullName}`}
+      label={isMe ? t('Leave') : t('Remove')}
+      aria-label={isMe ? t('Leave') : t('Remove {{guardian}}', { guardian: guardian.fullName })}
       busy={busy}
       onPress={ask}
       className="ml-auto"

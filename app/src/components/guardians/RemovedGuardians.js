@@ -1,4 +1,4 @@
-import { formatDate } from '../../../../rules/clinic-time.js';
+import { formatDate } from '../../utils/dates';
 import { t } from '../../utils/i18n';
 import { Notice } from '../common';
 

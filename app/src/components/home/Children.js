@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAge } from '../../hooks/children/useAge';
+import { t } from '../../utils/i18n';
 import { ChildAvatar } from '../children/ChildAvatar';
 import { IconCircle, ListRow, RowGroup } from '../common';
 
@@ -19,13 +20,13 @@ export function Children({ family }) {
   const navigation = useNavigation();
   const open = childId => navigation.navigate('ChildPage', { childId });
   return (
-    <RowGroup title="Your children">
+    <RowGroup title={t('Your children')}>
       {family.map(child => (
         <ChildRow key={child.id} child={child} onPress={() => open(child.id)} />
       ))}
       <ListRow
         left={<IconCircle name="add" tone="quiet" />}
-        title="Add a child"
+        title={t('Add a child')}
         onPress={() => navigation.navigate('ChildProfile')}
       />
     </RowGroup>

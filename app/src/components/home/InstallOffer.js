@@ -1,5 +1,6 @@
 import { useInstallation } from '../../hooks/useInstallation';
 import { useSuggestion } from '../../hooks/useSuggestion';
+import { t } from '../../utils/i18n';
 import { Suggestion } from '../common';
 
 const MESSAGES = {
@@ -16,9 +17,9 @@ export function InstallOffer() {
   return (
     <Suggestion
       icon="add-to-home-screen"
-      title="Put the app on your home screen"
+      title={t('Put the app on your home screen')}
       message={MESSAGES[way]}
-      action={install && { label: 'Install', onPress: install }}
+      action={install && { label: t('Install'), onPress: install }}
       onClose={close}
     />
   );

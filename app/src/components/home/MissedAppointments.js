@@ -1,7 +1,8 @@
 import { isToday } from '../../../../rules/appointment-status.js';
-import { formatAppointmentTime } from '../../../../rules/clinic-time.js';
 import { useAppointments } from '../../hooks/appointments/useAppointments';
 import { useNow } from '../../hooks/useNow';
+import { formatAppointmentTime } from '../../utils/dates';
+import { t } from '../../utils/i18n';
 import { Notice, PhoneLink } from '../common';
 
 const LATEST = 10;
@@ -19,7 +20,7 @@ export function MissedAppointments() {
         role="status"
         tone="caution"
         title={`${child.fullName} missed the visit at ${formatAppointmentTime({ type, startsAt, clinic })}`}
-        message="The front desk can put you back in today's queue, or you can book again."
+        message={t("The front desk can put you back in today's queue, or you can book again.")}
         className="rounded-2xl p-4">
         <PhoneLink phone={clinic.phone} />
       </Notice>

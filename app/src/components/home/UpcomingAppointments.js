@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { hasQueueCard } from '../../../../rules/appointment-status.js';
-import { formatAppointmentWhen } from '../../../../rules/clinic-time.js';
 import { useAppointments } from '../../hooks/appointments/useAppointments';
 import { useNow } from '../../hooks/useNow';
 import { STRANDED_DISPLAY, TYPE_DISPLAY } from '../../utils/appointmentDisplay';
+import { formatAppointmentWhen } from '../../utils/dates';
+import { t } from '../../utils/i18n';
 import { cardsOf } from '../../utils/tripCards';
 import { ListRow, QueryState, RowGroup } from '../common';
 import { TripCard } from './TripCard';
@@ -33,7 +34,7 @@ export function UpcomingAppointments({ family }) {
           <TripCard key={visits[0].id} {...{ visits, family, query, now }} />
         ))}
         {next.length > 0 ? (
-          <RowGroup title={next.length === 1 ? 'Next visit' : 'Next visits'}>
+          <RowGroup title={next.length === 1 ? t('Next visit') : t('Next visits')}>
             {next.map(appointment => (
               <ListRow
                 key={appointment.id}
@@ -53,8 +54,8 @@ export function UpcomingAppointments({ family }) {
           <RowGroup>
             <ListRow
               icon="event-available"
-              title="No visits are booked"
-              subtitle="On the day of a visit, your place in the queue shows here."
+              title={t('No visits are booked')}
+              subtitle={t('On the day of a visit, your place in the queue shows here.')}
             />
           </RowGroup>
         )}

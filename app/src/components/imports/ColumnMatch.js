@@ -14,7 +14,7 @@ export function ColumnMatch({ columns, onMatch }) {
   const [opened, setOpened] = useState(null);
   return (
     <>
-      <RowGroup title="Columns" footnote="Open a column to change what it is read as.">
+      <RowGroup title={t('Columns')} footnote={t('Open a column to change what it is read as.')}>
         {columns.map((column, index) =>
           column.heading || column.example ? (
             <ListRow
@@ -36,7 +36,7 @@ export function ColumnMatch({ columns, onMatch }) {
       {opened === null ? null : (
         <Sheet title={headingOf(columns[opened], opened)} onClose={() => setOpened(null)}>
           <ChoiceField
-            label="This column holds"
+            label={t('This column holds')}
             options={CHOICES.map(value => ({ value, label: labelOf(value) }))}
             value={columns[opened].field}
             onChange={field => {

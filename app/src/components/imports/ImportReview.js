@@ -28,7 +28,7 @@ function Preview({ preview, dateOrder, setDateOrder, showFrom }) {
       {dateOrder || refusal?.fields?.dateOrder ? (
         <Card>
           <ChoiceField
-            label="Order of dates"
+            label={t('Order of dates')}
             options={DATE_ORDERS}
             value={dateOrder}
             onChange={setDateOrder}
@@ -67,7 +67,7 @@ function ImportFooter({ preview, start, progress, busy, error }) {
     <>
       <ErrorNotice error={withRowsIn(error, progress)} />
       <Button
-        label={error ? 'Go on with the import' : 'Import'}
+        label={error ? t('Go on with the import') : t('Import')}
         disabled={!preview.data?.children && !preview.data?.updated}
         onPress={start}
       />
@@ -78,7 +78,7 @@ function ImportFooter({ preview, start, progress, busy, error }) {
 // `chooser` is the control that picks another file.
 export function ImportReview({ spreadsheet, chooser }) {
   const job = useImport(spreadsheet);
-  const header = { title: 'Import families', subtitle: spreadsheet.file.name };
+  const header = { title: t('Import families'), subtitle: spreadsheet.file.name };
   if (job.result) {
     return (
       <Screen {...header}>

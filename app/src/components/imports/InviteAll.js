@@ -1,4 +1,3 @@
-import { formatLocalDate, formatOwnTime } from '../../../../rules/clinic-time.js';
 import { PRINTED_INVITATIONS } from '../../../../rules/imports.js';
 import { counted } from '../../../../rules/words.js';
 import { usePractice } from '../../hooks/account/usePractice';
@@ -8,6 +7,7 @@ import {
   usePrintedInvitations,
   useUninvited,
 } from '../../hooks/imports/useInviteAll';
+import { formatLocalDate, formatOwnTime } from '../../utils/dates';
 import { t } from '../../utils/i18n';
 import { Button, Card, confirm, Notice, ProgressBar, Text } from '../common';
 import { MailWarning } from '../notices/MailWarning';
@@ -18,7 +18,7 @@ const askToMail = count =>
     message: t(
       'Each imported family with an email gets a code. A long list goes out a few at a time.',
     ),
-    confirmLabel: 'Mail them',
+    confirmLabel: t('Mail them'),
   });
 
 function Mailed({ result: { invited, needApproval } }) {
@@ -74,7 +74,7 @@ export function InviteAll() {
   const printLabel = `Print ${counted(Math.min(toPrint, PRINTED_INVITATIONS), 'invitation')}`;
 
   return (
-    <Card title="Invite the imported families">
+    <Card title={t('Invite the imported families')}>
       <Text variant="quiet">
         {`Not invited yet: ${(toMail + toPrint).toLocaleString('en-US')}. You can already book for them.`}
       </Text>
@@ -92,16 +92,17 @@ export function InviteAll() {
         <Button
           variant="secondary"
           icon="print"
-          label={print.isBatchLost ? 'Try printing again' : printLabel}
+          label={print.isBatchLost ? t('Try printing again') : printLabel}
           busy={print.busy}
           onPress={() => print.run()}
         />
       ) : null}
       {print.result?.length > 0 ? (
-        <Notice message="Check the printed slips before you go on: their codes are not shown again.">
+        <Notice
+          message={t('Check the printed slips before you go on: their codes are not shown again.')}>
           <Button
             variant="link"
-            label="Print them again"
+            label={t('Print them again')}
             onPress={print.printAgain}
             className="-ml-2 self-start"
           />

@@ -1,6 +1,7 @@
 import { TextInput, View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { useAppearance } from '../../context/AppearanceContext';
+import { t } from '../../utils/i18n';
 import { inputBox } from './Field';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
@@ -29,7 +30,7 @@ export function SearchField({ label, value, onChange, ...input }) {
       {value ? (
         <IconButton
           icon="close"
-          label="Clear search"
+          label={t('Clear search')}
           color="quiet"
           onPress={() => onChange('')}
           className="absolute right-1"

@@ -2,6 +2,7 @@ import { useId, useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { useAppearance } from '../../context/AppearanceContext';
+import { t } from '../../utils/i18n';
 import { bindToForm, Field, inputBox } from './Field';
 import { IconButton } from '../common/IconButton';
 
@@ -51,7 +52,7 @@ export const TextField = bindToForm(function TextField(props) {
         {secret ? (
           <IconButton
             icon={revealed ? 'visibility-off' : 'visibility'}
-            label={revealed ? 'Hide password' : 'Show password'}
+            label={revealed ? t('Hide password') : t('Show password')}
             color="quiet"
             onPress={() => setRevealed(!revealed)}
             className="absolute right-1"

@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { FlatList } from 'react-native';
+import { t } from '../../utils/i18n';
 
 // A row counts once it shows whole, or fills half of the list, for a moment.
 const VIEWABILITY = { viewAreaCoveragePercentThreshold: 50, minimumViewTime: 150 };
@@ -53,7 +54,7 @@ export function BottomUpList(props) {
     <FlatList
       ref={list}
       inverted
-      aria-label="Messages"
+      aria-label={t('Messages')}
       data={rows}
       renderItem={({ item }) => renderRow(item)}
       initialNumToRender={20}

@@ -1,5 +1,6 @@
 import { useEffect, useImperativeHandle, useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
+import { t } from '../../utils/i18n';
 
 const LOOK_EVERY_MS = 100;
 // Padding at a row's edge, which need not be on screen.
@@ -93,7 +94,7 @@ export function BottomUpList(props) {
     <div
       ref={box}
       role="log"
-      aria-label="Messages"
+      aria-label={t('Messages')}
       tabIndex={0}
       style={scroller}
       onScroll={onScroll}>

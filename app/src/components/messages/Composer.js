@@ -65,15 +65,15 @@ export function Composer({ conversation, onMoveOn }) {
       <View className="-mx-2 flex-row items-end gap-1.5">
         <IconButton
           icon="add-a-photo"
-          label="Add a photo or PDF"
+          label={t('Add a photo or PDF')}
           color="link"
           onPress={pickFiles}
         />
         <TextInput
           ref={input}
           multiline
-          aria-label="Message"
-          placeholder="Message"
+          aria-label={t('Message')}
+          placeholder={t('Message')}
           placeholderTextColor={colors.quiet}
           value={text}
           onChangeText={type}
@@ -82,14 +82,14 @@ export function Composer({ conversation, onMoveOn }) {
         />
         <IconButton
           icon="send"
-          label="Send"
+          label={t('Send')}
           variant="main"
           disabled={!composer.canSend}
           onPress={sendAndGoOn}
         />
       </View>
       <FilePicker
-        title="Add a photo or PDF"
+        title={t('Add a photo or PDF')}
         visible={picking}
         onClose={() => setPicking(false)}
         limit={MAX_ATTACHMENTS - files.length}

@@ -4,6 +4,7 @@ import { useSession } from '../../context/SessionContext';
 import { useAskAnotherDoctor } from '../../hooks/messages/useAskAnotherDoctor';
 import { useRecipients } from '../../hooks/messages/useInbox';
 import { useOpenConversation } from '../../hooks/messages/useOpenConversation';
+import { t } from '../../utils/i18n';
 import { Button, Notice, Sheet } from '../common';
 import { Recipient } from './RecipientList';
 
@@ -34,16 +35,19 @@ export function DoctorHasLeft({ conversation }) {
         message={waitingSince ? UNANSWERED : HAS_LEFT}
       />
       {doctors.length > 0 ? (
-        <Button label="Write to another doctor" onPress={() => setChoosing(true)} />
+        <Button label={t('Write to another doctor')} onPress={() => setChoosing(true)} />
       ) : null}
       {clinic ? (
         <Button
           variant={doctors.length > 0 ? 'secondary' : 'main'}
-          label="Write to the front desk"
+          label={t('Write to the front desk')}
           onPress={() => open({ childId, clinicId: clinic.id })}
         />
       ) : null}
-      <Sheet visible={choosing} title="Write to another doctor" onClose={() => setChoosing(false)}>
+      <Sheet
+        visible={choosing}
+        title={t('Write to another doctor')}
+        onClose={() => setChoosing(false)}>
         <View className="-mx-4">
           {doctors.map(one => (
             <Recipient key={one.doctorId} recipient={one} onPress={() => choose(one)} />

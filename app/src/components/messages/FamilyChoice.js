@@ -1,21 +1,25 @@
 import { useState } from 'react';
-import { formatDate } from '../../../../rules/clinic-time.js';
 import { formatPhone } from '../../../../rules/phone.js';
 import { MIN_SEARCH_LENGTH } from '../../../../rules/schemas/guardians.js';
 import { useSession } from '../../context/SessionContext';
 import { useFamilySearch } from '../../hooks/desk/useFamilies';
 import { useDebounced } from '../../hooks/useDebounced';
+import { formatDate } from '../../utils/dates';
+import { t } from '../../utils/i18n';
 import { Avatar, EmptyState, ListRow, QueryState, RowGroup } from '../common';
 import { SearchField } from '../inputs';
 
 function Family({ family: { fullName, phone, email, children }, onPick }) {
   const { clinicId } = useSession().user;
   // A family with no e-mail address cannot sign in, so it would never read the message.
-  const caveat = !email && 'This family has no e-mail address and cannot read messages. Call them.';
+  const caveat =
+    !email && t('This family has no e-mail address and cannot read messages. Call them.');
   return (
     <RowGroup
       title={phone ? `${fullName} · ${formatPhone(phone)}` : fullName}
-      footnote={children.length > 0 ? caveat : 'This family has no children to write about yet.'}>
+      footnote={
+        children.length > 0 ? caveat : t('This family has no children to write about yet.')
+      }>
       {children.map(child => (
         <ListRow
           key={child.id}
@@ -30,7 +34,7 @@ function Family({ family: { fullName, phone, email, children }, onPick }) {
 }
 
 function Matches({ search, onPick }) {
-  const empty = <EmptyState icon="search" message="No family matches. Check the spelling." />;
+  const empty = <EmptyState icon="search" message={t('No family matches. Check the spelling.')} />;
   return (
     <QueryState query={useFamilySearch(search)} empty={empty}>
       {({ items }) => items.map(family => <Family key={family.id} {...{ family, onPick }} />)}
@@ -46,12 +50,12 @@ export function FamilyChoice({ onPick }) {
     <>
       <SearchField
         autoFocus
-        label="Name, phone, e-mail or child"
+        label={t('Name, phone, e-mail or child')}
         value={typed}
         onChange={setTyped}
       />
       {search.length < MIN_SEARCH_LENGTH ? (
-        <EmptyState icon="people" message="Find the family that you want to write to." />
+        <EmptyState icon="people" message={t('Find the family that you want to write to.')} />
       ) : (
         <Matches {...{ search, onPick }} />
       )}

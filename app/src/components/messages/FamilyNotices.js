@@ -1,6 +1,7 @@
 import { ScrollView } from 'react-native';
 import { useClosedClinic } from '../../hooks/clinics/useClosedClinics';
 import { useNow } from '../../hooks/useNow';
+import { t } from '../../utils/i18n';
 import { lastDayOfLeave, leaveOf } from '../../utils/threadLabels';
 import { ClosedNotice } from '../clinics/ClosedNotice';
 import { Notice } from '../common';
@@ -12,8 +13,10 @@ function LeaveNotice({ doctor, leave }) {
       title={`${doctor.fullName} is away through ${lastDayOfLeave(leave)}`}
       message={
         leave.cover
-          ? `${leave.cover.fullName} is covering, and reads this conversation meanwhile.`
-          : 'Nobody is covering these messages. For an earlier answer, call the clinic.'
+          ? t('{{name}} is covering, and reads this conversation meanwhile.', {
+              name: leave.cover.fullName,
+            })
+          : t('Nobody is covering these messages. For an earlier answer, call the clinic.')
       }
     />
   );

@@ -6,6 +6,7 @@ import { useReadMarks } from '../../hooks/messages/useReadMarks';
 import { useWaitingMessages } from '../../hooks/messages/useWaitingMessages';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useNow } from '../../hooks/useNow';
+import { t } from '../../utils/i18n';
 import { isCovering, needsName, zoneOf } from '../../utils/threadLabels';
 import { fileOf, timelineOf } from '../../utils/timeline';
 import { Button } from '../common';
@@ -18,8 +19,9 @@ const NEAR_END = 80;
 const NONE = [];
 
 function OlderMessages({ load, busy, failed, isPaused }) {
-  const waiting = isPaused && 'Older messages will load when you reconnect';
-  const label = waiting || (failed ? "Couldn't load older messages. Try again" : 'Older messages');
+  const waiting = isPaused && t('Older messages will load when you reconnect');
+  const label =
+    waiting || (failed ? t("Couldn't load older messages. Try again") : t('Older messages'));
   return <Button variant="link" label={label} busy={busy} onPress={load} />;
 }
 
@@ -87,7 +89,12 @@ export function MessageList({ conversation, history, older, waiting }) {
     };
   const jump =
     toUnseen ||
-    (!atEnd && { variant: 'secondary', label: 'Latest', icon: 'arrow-downward', onPress: toEnd });
+    (!atEnd && {
+      variant: 'secondary',
+      label: t('Latest'),
+      icon: 'arrow-downward',
+      onPress: toEnd,
+    });
 
   const renderRow = ({ entry, group, day, startsTurn }) =>
     entry ? (

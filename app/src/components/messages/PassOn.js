@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { formatWhen } from '../../../../rules/clinic-time.js';
 import { threadKey } from '../../../../rules/messages.js';
 import { useCachedHistory } from '../../hooks/messages/useHistory';
 import { useDestinations, usePassOn } from '../../hooks/messages/usePassOn';
 import { now } from '../../utils/clock';
+import { formatWhen } from '../../utils/dates';
 import { t } from '../../utils/i18n';
 import { lastDayOfLeave, zoneOf } from '../../utils/threadLabels';
 import { fileOf, groupsOf } from '../../utils/timeline';

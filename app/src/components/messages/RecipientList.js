@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { threadKey } from '../../../../rules/messages.js';
 import { useRecipients } from '../../hooks/messages/useInbox';
 import { now } from '../../utils/clock';
+import { t } from '../../utils/i18n';
 import { lastDayOfLeave, leaveOf } from '../../utils/threadLabels';
 import { Avatar, EmptyState, IconCircle, ListRow, QueryState, RowGroup } from '../common';
 
@@ -10,7 +11,7 @@ const NO_DOCTOR = 'To write to a doctor, choose a primary doctor in the profile 
 export function Recipient({ recipient, onPress }) {
   const { doctor, clinic, isPrimary } = recipient;
   const leave = leaveOf(recipient, now());
-  const role = isPrimary ? 'Primary doctor' : doctor?.specialty;
+  const role = isPrimary ? t('Primary doctor') : doctor?.specialty;
   return doctor ? (
     <ListRow
       left={<Avatar name={doctor.fullName} />}
@@ -21,7 +22,7 @@ export function Recipient({ recipient, onPress }) {
   ) : (
     <ListRow
       left={<IconCircle name="support-agent" tone="good" />}
-      title="Front desk"
+      title={t('Front desk')}
       subtitle={clinic.name}
       onPress={onPress}
     />
@@ -31,11 +32,11 @@ export function Recipient({ recipient, onPress }) {
 // Whom a family can write to, child by child, or only about the child `onlyChildId`.
 export function RecipientList({ onlyChildId, onPick }) {
   const navigation = useNavigation();
-  const addChild = { label: 'Add a child', onPress: () => navigation.replace('ChildProfile') };
+  const addChild = { label: t('Add a child'), onPress: () => navigation.replace('ChildProfile') };
   const empty = (
     <EmptyState
       icon="child-care"
-      message="Each conversation is about one child."
+      message={t('Each conversation is about one child.')}
       action={addChild}
     />
   );
@@ -48,7 +49,7 @@ export function RecipientList({ onlyChildId, onPick }) {
       return (
         <RowGroup
           key={child.id}
-          title={`About ${child.fullName}`}
+          title={t('About {{child}}', { child: child.fullName })}
           footnote={own[0].doctor ? null : NO_DOCTOR}>
           {own.map(recipient => (
             <Recipient

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { useSession } from '../../context/SessionContext';
 import { useConversation } from '../../hooks/messages/useConversation';
 import { now } from '../../utils/clock';
+import { t } from '../../utils/i18n';
 import { threadLabels } from '../../utils/threadLabels';
 import { EmptyState, QueryState, Screen, Text } from '../common';
 import { ThreadBody } from './ThreadBody';
@@ -29,7 +30,7 @@ export function SideBySide({ list, action, conversationId, onMoveOn, ...header }
   const placeholder = conversationId ? (
     <QueryState query={query} />
   ) : (
-    <EmptyState icon="forum" message="Choose a conversation." />
+    <EmptyState icon="forum" message={t('Choose a conversation.')} />
   );
   const footer = (
     <View className="flex-row items-end gap-10">

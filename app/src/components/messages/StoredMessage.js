@@ -2,13 +2,8 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { shallow } from 'zustand/vanilla/shallow';
 import { dateIn } from '../../../../rules/calendar.js';
-import {
-  foreignZoneName,
-  formatDay,
-  formatTime,
-  formatWhen,
-} from '../../../../rules/clinic-time.js';
 import { now } from '../../utils/clock';
+import { foreignZoneName, formatDay, formatTime, formatWhen } from '../../utils/dates';
 import { t } from '../../utils/i18n';
 import { StatusPill, Text } from '../common';
 import { Attachments } from './Attachments';
@@ -55,10 +50,10 @@ function MessageGroup(props) {
   return (
     <View>
       {day ? <Divider label={formatDay(day, today) + (zone ? ` · ${zone}` : '')} /> : null}
-      {isFirstNew ? <Divider isNew label="New messages" /> : null}
+      {isFirstNew ? <Divider isNew label={t('New messages')} /> : null}
       <View
         role="article"
-        aria-label={`From ${senderName}`}
+        aria-label={t('From {{sender}}', { sender: senderName })}
         className={startsTurn ? 'pt-3' : 'pt-1'}>
         {caption ? (
           <Text variant="caption" className={`px-3 pb-1 ${side}`}>

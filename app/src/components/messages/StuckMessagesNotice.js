@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useOpenConversation } from '../../hooks/messages/useOpenConversation';
 import { useStuckMessages } from '../../hooks/messages/useUnsent';
+import { t } from '../../utils/i18n';
 import { Button, Notice } from '../common';
 
 // Messages that are no longer tried. Their writer may well think that they have arrived.
@@ -22,7 +23,7 @@ export function StuckMessagesNotice() {
       title={isOne ? '1 message was not sent' : `${stuck.length} messages were not sent`}>
       <Button
         variant="link"
-        label={isOne ? 'Show the message' : 'Show the messages'}
+        label={isOne ? t('Show the message') : t('Show the messages')}
         onPress={show}
         className="-my-2.5 -ml-2 self-start"
       />

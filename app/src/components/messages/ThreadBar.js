@@ -17,7 +17,7 @@ function DoctorActions({ conversation }) {
   return (
     <>
       <StartConsultButton conversation={conversation} />
-      <Button pill variant="secondary" icon="description" label="Chart" onPress={openChart} />
+      <Button pill variant="secondary" icon="description" label={t('Chart')} onPress={openChart} />
     </>
   );
 }
@@ -89,7 +89,7 @@ export function ThreadBar({ conversation }) {
       contentContainerClassName="px-5">
       {conversation.familyOnApp === false ? (
         <NotOnAppNotice
-          message="They will not see a message. Please phone them."
+          message={t('They will not see a message. Please phone them.')}
           className="mt-2"
         />
       ) : null}

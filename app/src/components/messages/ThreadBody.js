@@ -9,12 +9,13 @@ import { MessageList } from './MessageList';
 import { ThreadBar } from './ThreadBar';
 
 function emptyMessage({ doctor, guardian }, isFamily) {
-  if (!isFamily) return `No messages yet. Write to ${guardian.fullName} below.`;
+  if (!isFamily)
+    return t('No messages yet. Write to {{guardian}} below.', { guardian: guardian.fullName });
   return doctor
     ? t(
         'No messages yet. Ask a question or send a photo. The front desk sees only what the doctor passes on.',
       )
-    : 'No messages yet. Ask the front desk about visits or forms.';
+    : t('No messages yet. Ask the front desk about visits or forms.');
 }
 
 export function ThreadBody({ conversation }) {

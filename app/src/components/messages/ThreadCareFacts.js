@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { withoutAllergiesInWords } from '../../../../rules/allergies.js';
-import { formatDate } from '../../../../rules/clinic-time.js';
 import { formatVitalBothWays } from '../../../../rules/vitals.js';
+import { formatDate } from '../../utils/dates';
 import { t } from '../../utils/i18n';
 import { Text } from '../common';
 

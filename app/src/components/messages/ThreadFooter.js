@@ -1,5 +1,6 @@
 import { useSession } from '../../context/SessionContext';
 import { useUnsentIn } from '../../hooks/messages/useUnsent';
+import { t } from '../../utils/i18n';
 import { Notice } from '../common';
 import { Composer } from './Composer';
 import { DoctorHasLeft } from './DoctorHasLeft';
@@ -13,7 +14,7 @@ export function ThreadFooter({ conversation, onMoveOn }) {
         <Notice
           role="alert"
           tone="caution"
-          message={isFamily ? 'Not delivered yet. Call if urgent.' : 'Not delivered yet.'}
+          message={isFamily ? t('Not delivered yet. Call if urgent.') : t('Not delivered yet.')}
           className="py-2"
         />
       ) : null}

@@ -4,6 +4,7 @@ import { useNeedsReplyCount, useUnreadCount } from '../../hooks/messages/useInbo
 import { useThreadList } from '../../hooks/messages/useThreadList';
 import { useDebounced } from '../../hooks/useDebounced';
 import { useNow } from '../../hooks/useNow';
+import { t } from '../../utils/i18n';
 import { NEEDS_REPLY } from '../../utils/threadLabels';
 import { EmptyState, Segments } from '../common';
 import { SearchField } from '../inputs';
@@ -21,7 +22,10 @@ const FAMILY_VIEW = {
   filters: {},
   empty: "No messages yet. Write to your child's doctor or the front desk.",
 };
-const searchFor = q => ({ filters: { q }, empty: 'No conversation matches. Check the spelling.' });
+const searchFor = q => ({
+  filters: { q },
+  empty: t('No conversation matches. Check the spelling.'),
+});
 
 // A family has a handful of threads, and a search only where they outgrow a screen.
 const FEW_THREADS = 6;
@@ -30,11 +34,11 @@ export const viewIdsOf = role => (role === 'guardian' ? ['all'] : Object.keys(VI
 
 function ViewChoice(props) {
   const options = [
-    { value: NEEDS_REPLY, label: 'Needs reply', count: useNeedsReplyCount() },
-    { value: 'unread', label: 'Unread', count: useUnreadCount() },
-    { value: 'all', label: 'All' },
+    { value: NEEDS_REPLY, label: t('Needs reply'), count: useNeedsReplyCount() },
+    { value: 'unread', label: t('Unread'), count: useUnreadCount() },
+    { value: 'all', label: t('All') },
   ];
-  return <Segments label="Show" options={options} {...props} />;
+  return <Segments label={t('Show')} options={options} {...props} />;
 }
 
 // A search looks through every thread, whichever view is chosen.
@@ -52,7 +56,9 @@ export function ThreadList({ viewId, onChooseView, openId, onOpen }) {
 
   const header = (hasSearch || hasOrphans) && (
     <>
-      {hasSearch ? <SearchField label="Search by name" value={typed} onChange={setTyped} /> : null}
+      {hasSearch ? (
+        <SearchField label={t('Search by name')} value={typed} onChange={setTyped} />
+      ) : null}
       {isFamily || q ? null : <ViewChoice value={viewId} onChange={onChooseView} />}
       {viewId === 'all' ? null : <StuckMessagesNotice />}
       {hasOrphans ? <OrphanedMessages entries={threads.orphans} /> : null}

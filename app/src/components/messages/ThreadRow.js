@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { dateIn } from '../../../../rules/calendar.js';
-import { formatDay, formatTime } from '../../../../rules/clinic-time.js';
+import { formatDay, formatTime } from '../../utils/dates';
 import { threadLabels, zoneOf } from '../../utils/threadLabels';
 import {
   Avatar,

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { PDF } from '../../../../rules/files.js';
 import { useOutbox } from '../../hooks/messages/useUnsent';
+import { t } from '../../utils/i18n';
 import { toast } from '../../utils/toast';
 import { Button, confirm, IconButton, Text } from '../common';
 import { LocalImage } from '../files/LocalImage';
@@ -25,7 +26,7 @@ const UnsentFile = ({ file }) =>
   file.mime === PDF ? (
     <PdfTile name={file.name} />
   ) : (
-    <LocalImage file={file} label="Your photo" className={PICTURE} />
+    <LocalImage file={file} label={t('Your photo')} className={PICTURE} />
   );
 
 export function UnsentMessage({ entry }) {
@@ -36,8 +37,8 @@ export function UnsentMessage({ entry }) {
   async function discard() {
     const sure = await confirm({
       ...(isInDoubt ? IN_DOUBT : NEVER_SENT),
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep',
+      confirmLabel: t('Discard'),
+      cancelLabel: t('Keep'),
       danger: true,
     });
     if (!sure) return;
@@ -46,12 +47,12 @@ export function UnsentMessage({ entry }) {
   }
 
   return (
-    <View role="article" aria-label="Unsent message" className="pt-1">
+    <View role="article" aria-label={t('Unsent message')} className="pt-1">
       <View className="flex-row items-center justify-end">
         {isLate ? (
           <IconButton
             icon="delete-outline"
-            label="Discard message"
+            label={t('Discard message')}
             color="quiet"
             onPress={discard}
           />

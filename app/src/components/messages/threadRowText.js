@@ -1,6 +1,7 @@
 import { DAY, HOUR, MINUTE } from '../../../../rules/calendar.js';
 import { PDF } from '../../../../rules/files.js';
 import { counted } from '../../../../rules/words.js';
+import { t } from '../../utils/i18n';
 import { isCovering, lastDayOfLeave, leaveOf, needsName } from '../../utils/threadLabels';
 
 const A_PHOTO = { name: 'Photo', icon: 'photo-camera' };
@@ -10,7 +11,7 @@ const kindOf = file => file && (file.mime === PDF ? A_PDF : A_PHOTO);
 
 function senderOf(thread, user) {
   const { senderId, senderName } = thread.lastMessage;
-  if (senderId === user.id) return 'You';
+  if (senderId === user.id) return t('You');
   return needsName({ senderId }, thread, user) ? senderName : null;
 }
 
@@ -21,13 +22,13 @@ export function previewOf(thread, user) {
     const stuck = waiting.find(entry => entry.state !== 'sending');
     const { body, file } = stuck ?? waiting.at(-1);
     const state = stuck
-      ? { prefix: 'Not sent', color: 'text-bad' }
-      : { prefix: 'Sending', color: 'text-caution' };
+      ? { prefix: t('Not sent'), color: 'text-bad' }
+      : { prefix: t('Sending'), color: 'text-caution' };
     return { ...state, text: body, file: kindOf(file) };
   }
   if (draft?.files.length > 0 || draft?.text.trim()) {
     return {
-      prefix: 'Draft',
+      prefix: t('Draft'),
       color: 'text-link',
       text: draft.text.trim(),
       file: kindOf(draft.files[0]),
@@ -46,8 +47,8 @@ function formatWait(ms) {
 function statusesForFamily(thread, now) {
   if (thread.open === false) {
     return thread.waitingSince
-      ? [{ label: 'Not answered: this doctor has left', tone: 'bad' }]
-      : [{ label: 'This doctor has left', tone: 'quiet' }];
+      ? [{ label: t('Not answered: this doctor has left'), tone: 'bad' }]
+      : [{ label: t('This doctor has left'), tone: 'quiet' }];
   }
   const leave = leaveOf(thread, now);
   return leave ? [{ label: `Away through ${lastDayOfLeave(leave)}`, tone: 'note' }] : [];
@@ -62,6 +63,9 @@ export function statusesOf(thread, user, now) {
       label: `Waiting ${formatWait(now - Date.parse(waitingSince))}`,
       tone: 'caution',
     },
-    isCovering(thread, user) && { label: `For ${doctor.fullName}`, tone: 'note' },
+    isCovering(thread, user) && {
+      label: t('For {{doctor}}', { doctor: doctor.fullName }),
+      tone: 'note',
+    },
   ].filter(Boolean);
 }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useHeldList } from '../../hooks/lists/useHeldList';
 import { useCallsToMake, useTickOffCall } from '../../hooks/notices/useCallsToMake';
+import { t } from '../../utils/i18n';
 import { Button, EmptyState, Notice, Sheet, Text } from '../common';
 import { GuardianContacts } from '../guardians/GuardianContacts';
 import { HeldRows } from '../lists/HeldRow';
@@ -19,16 +20,16 @@ function CallToMake({ call: { id, say, appointment }, onOpen }) {
         <Button
           pill
           icon="check"
-          label="Told them"
-          aria-label={`Told them: ${fullName}`}
+          label={t('Told them')}
+          aria-label={t('Told them: {{name}}', { name: fullName })}
           busy={tickOff.busy}
           onPress={() => tickOff.run(id)}
         />
         <Button
           pill
           variant="secondary"
-          label="Open the visit"
-          aria-label={`Open the visit: ${fullName}`}
+          label={t('Open the visit')}
+          aria-label={t('Open the visit: {{name}}', { name: fullName })}
           onPress={() => onOpen(appointment.id)}
         />
       </View>
@@ -61,13 +62,13 @@ export function CallsToMake() {
           }>
           <Button
             variant="link"
-            label="To phone"
+            label={t('To phone')}
             className="self-start px-0"
             onPress={() => setOpen(true)}
           />
         </Notice>
       ) : null}
-      <Sheet visible={isOpen} title="To phone" onClose={() => setOpen(false)}>
+      <Sheet visible={isOpen} title={t('To phone')} onClose={() => setOpen(false)}>
         {rows.length > 0 ? (
           <View role="list" {...hold.props}>
             <HeldRows rows={rows} role="listitem">
@@ -75,7 +76,7 @@ export function CallsToMake() {
             </HeldRows>
           </View>
         ) : (
-          <EmptyState icon="check" tone="good" message="Every family has been told." />
+          <EmptyState icon="check" tone="good" message={t('Every family has been told.')} />
         )}
       </Sheet>
     </>

@@ -30,7 +30,7 @@ function NoticeCard({ notice }) {
         </Touchable>
         <IconButton
           icon="close"
-          label={`Dismiss: ${notice.title}`}
+          label={t('Dismiss: {{title}}', { title: notice.title })}
           color={color}
           onPress={() => dismiss.run(notice.id)}
         />
@@ -60,7 +60,7 @@ export function NoticeCards({ notices: chosen, shownAtFirst = 2 }) {
       {moreCount > 0 ? (
         <Button
           variant="link"
-          label={showsAll ? 'Show fewer' : showMore}
+          label={showsAll ? t('Show fewer') : showMore}
           aria-expanded={showsAll}
           onPress={() => setShowsAll(!showsAll)}
           className="-my-1 self-center"

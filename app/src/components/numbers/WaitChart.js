@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { formatClock } from '../../../../rules/clinic-time.js';
+import { formatClock } from '../../utils/dates';
 import { t } from '../../utils/i18n';
 import { Card, Text } from '../common';
 import { formatMinutes } from './Figures';

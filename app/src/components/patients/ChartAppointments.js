@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAppointments } from '../../hooks/appointments/useAppointments';
+import { t } from '../../utils/i18n';
 import { AppointmentCard } from '../appointments/AppointmentCard';
 import { EmptyState } from '../common';
 import { PagedList } from '../common/PagedList';
@@ -11,7 +12,7 @@ export function ChartAppointments({ childId, header }) {
     <PagedList
       query={useAppointments({ childId })}
       header={header}
-      empty={<EmptyState icon="event" message="No visits with you yet." />}
+      empty={<EmptyState icon="event" message={t('No visits with you yet.')} />}
       renderItem={appointment => (
         <AppointmentCard
           appointment={appointment}

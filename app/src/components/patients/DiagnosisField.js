@@ -1,6 +1,7 @@
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { useDiagnoses } from '../../hooks/records/useRecords';
+import { t } from '../../utils/i18n';
 import { formatDiagnosis } from '../../utils/recordDisplay';
 import { IconButton, ListRow, QueryState, RowGroup, Text } from '../common';
 import { Field, SearchField } from '../inputs';
@@ -9,12 +10,14 @@ const SHOWN = 8;
 const ABOVE_FIELD = 8;
 
 function Matches({ query, onChoose }) {
-  const none = <Text variant="quiet">No diagnosis matches. Try other words, or a code.</Text>;
-  if (query.isPaused) return <Text variant="quiet">The search needs a connection.</Text>;
+  const none = (
+    <Text variant="quiet">{t('No diagnosis matches. Try other words, or a code.')}</Text>
+  );
+  if (query.isPaused) return <Text variant="quiet">{t('The search needs a connection.')}</Text>;
   return (
     <QueryState query={query} empty={none}>
       {matches => (
-        <RowGroup footnote={matches.length > SHOWN && 'Add a word to narrow the list.'}>
+        <RowGroup footnote={matches.length > SHOWN && t('Add a word to narrow the list.')}>
           {matches.slice(0, SHOWN).map(({ code, title }) => (
             <ListRow
               key={code}
@@ -53,7 +56,7 @@ export function DiagnosisField({ form: { control, setValue, formState }, scrollR
   return (
     <View className="gap-1.5" onLayout={showMatches}>
       <Field
-        label="Diagnosis"
+        label={t('Diagnosis')}
         error={(fieldState.error ?? formState.errors.diagnosisCode)?.message}>
         {diagnosisCode ? (
           <View className="flex-row items-center gap-2 rounded-lg bg-brand-tint py-1 pl-3.5 pr-1">
@@ -62,7 +65,7 @@ export function DiagnosisField({ form: { control, setValue, formState }, scrollR
             </Text>
             <IconButton
               icon="close"
-              label="Remove diagnosis"
+              label={t('Remove diagnosis')}
               color="link"
               onPress={() => choose('', '')}
             />
@@ -70,8 +73,8 @@ export function DiagnosisField({ form: { control, setValue, formState }, scrollR
         ) : (
           <SearchField
             ref={search.ref}
-            label="Search diagnoses"
-            placeholder="Name or ICD-10 code"
+            label={t('Search diagnoses')}
+            placeholder={t('Name or ICD-10 code')}
             value={typed}
             onChange={setTyped}
           />

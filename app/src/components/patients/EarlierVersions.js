@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { formatLocalDate, formatOwnTime } from '../../../../rules/clinic-time.js';
 import { useVersions } from '../../hooks/records/useAmendment';
+import { formatLocalDate, formatOwnTime } from '../../utils/dates';
 import { t } from '../../utils/i18n';
 import { formatRecordDate } from '../../utils/recordDisplay';
 import { Button, QueryState, Text } from '../common';

@@ -4,6 +4,7 @@ import { useChild } from '../../hooks/children/useChildren';
 import { useNoteDraft } from '../../hooks/records/useNoteDraft';
 import { useNoteForm } from '../../hooks/records/useNoteForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { t } from '../../utils/i18n';
 import { toast } from '../../utils/toast';
 import { Button, confirmDiscard, Notice, RowGroup, Text } from '../common';
 import { ChildCard } from '../records/ChildCard';
@@ -17,11 +18,11 @@ const MAY_BE_SAVED =
 function Readers({ control, isGone }) {
   const isKept = useWatch({ control, name: 'keptFromFamily' });
   const shared = isGone
-    ? 'The family will see this entry, unless it deleted the profile.'
-    : 'The family will see this entry once you save it.';
+    ? t('The family will see this entry, unless it deleted the profile.')
+    : t('The family will see this entry once you save it.');
   return (
     <Text variant="quiet" className="text-center">
-      {isKept ? 'Only doctors will see this entry.' : shared}
+      {isKept ? t('Only doctors will see this entry.') : shared}
     </Text>
   );
 }
@@ -37,7 +38,7 @@ function NoteForm({ Frame, childId, appointmentId, date, childQuery, draft, onCl
     date,
     draft,
     onSuccess() {
-      toast(isGone ? "Filed with the child's other records" : 'Saved to the chart');
+      toast(isGone ? t("Filed with the child's other records") : t('Saved to the chart'));
       leave();
     },
   });
@@ -50,7 +51,7 @@ function NoteForm({ Frame, childId, appointmentId, date, childQuery, draft, onCl
   }
 
   async function discard() {
-    if (!(await confirmDiscard('Discard this note?'))) return;
+    if (!(await confirmDiscard(t('Discard this note?')))) return;
     form.dropDraft();
     leave();
   }
@@ -58,13 +59,13 @@ function NoteForm({ Frame, childId, appointmentId, date, childQuery, draft, onCl
   const footer = (
     <>
       <Readers control={form.control} isGone={isGone} />
-      <SaveFooter form={form} icon="check" label="Save" />
+      <SaveFooter form={form} icon="check" label={t('Save')} />
     </>
   );
   return (
     <Frame
       onClose={onClose}
-      title="Add note"
+      title={t('Add note')}
       subtitle={child?.fullName ?? draft.saved?.childName}
       scrollRef={scrollRef}
       footer={footer}>
@@ -72,14 +73,16 @@ function NoteForm({ Frame, childId, appointmentId, date, childQuery, draft, onCl
       {isGone ? (
         <Notice
           tone="caution"
-          title="This profile was deleted, or merged with another."
-          message="You can still save this note. It is filed with the child's other records, which the clinic retains."
+          title={t('This profile was deleted, or merged with another.')}
+          message={t(
+            "You can still save this note. It is filed with the child's other records, which the clinic retains.",
+          )}
         />
       ) : null}
       {draft.saved ? (
         <Notice
           icon="edit-note"
-          title="This is your unsaved draft."
+          title={t('This is your unsaved draft.')}
           message={draft.saved.lastTry && MAY_BE_SAVED}
         />
       ) : null}
@@ -87,7 +90,7 @@ function NoteForm({ Frame, childId, appointmentId, date, childQuery, draft, onCl
       <RowGroup>
         <KeepFromFamily control={form.control} />
       </RowGroup>
-      <Button variant="link" label="Discard note" disabled={form.busy} onPress={discard} />
+      <Button variant="link" label={t('Discard note')} disabled={form.busy} onPress={discard} />
     </Frame>
   );
 }
@@ -102,6 +105,6 @@ export function NewNote(props) {
   const awaitsChild = childQuery.isLoading && !childQuery.isFetched && !childQuery.failureCount;
   const hasOpened = useRef(false);
   hasOpened.current ||= draft.saved !== undefined && !awaitsChild;
-  if (!hasOpened.current) return <Frame title="Add note" onClose={onClose} />;
+  if (!hasOpened.current) return <Frame title={t('Add note')} onClose={onClose} />;
   return <NoteForm {...props} {...{ childQuery, draft }} />;
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { RECORD_KINDS } from '../../../../rules/schemas/records.js';
+import { t } from '../../utils/i18n';
 import { KIND_DISPLAY } from '../../utils/recordDisplay';
 import { Button } from '../common';
 import { ChoiceField, TextField } from '../inputs';
@@ -16,12 +17,17 @@ function Attachment({ form: { file, setFile, busy } }) {
   return (
     <>
       {file ? (
-        <ChosenFile file={file} action="Remove" disabled={busy} onAction={() => setFile(null)} />
+        <ChosenFile
+          file={file}
+          action={t('Remove')}
+          disabled={busy}
+          onAction={() => setFile(null)}
+        />
       ) : (
         <Button
           variant="secondary"
           icon="attach-file"
-          label="Attach a file"
+          label={t('Attach a file')}
           disabled={busy}
           onPress={() => setPicking(true)}
         />
@@ -37,7 +43,7 @@ export function NoteContentFields({ form, scrollRef }) {
   return (
     <>
       <TitleAndDate form={form} />
-      <TextField {...text} name="body" label="Note" multiline />
+      <TextField {...text} name="body" label={t('Note')} multiline />
       <DiagnosisField form={form} scrollRef={scrollRef} />
       <VitalsFields {...text} />
     </>
@@ -47,7 +53,7 @@ export function NoteContentFields({ form, scrollRef }) {
 export function NoteFields({ form, scrollRef }) {
   return (
     <>
-      <ChoiceField control={form.control} name="kind" label="Kind" options={KINDS} />
+      <ChoiceField control={form.control} name="kind" label={t('Kind')} options={KINDS} />
       <NoteContentFields form={form} scrollRef={scrollRef} />
       <Attachment form={form} />
     </>

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { formatAppointmentWhen } from '../../../../rules/clinic-time.js';
 import { useNotesDue } from '../../hooks/records/useNotesDue';
 import { useNow } from '../../hooks/useNow';
+import { formatAppointmentWhen } from '../../utils/dates';
 import { t } from '../../utils/i18n';
 import { Button, ListRow, RowGroup } from '../common';
 

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { usePatients } from '../../hooks/records/useRecords';
+import { t } from '../../utils/i18n';
 import { ChildIdentity } from '../children/ChildIdentity';
 import { Card, EmptyState, Icon, Text } from '../common';
 import { PagedList } from '../common/PagedList';
@@ -18,7 +19,7 @@ export function PatientList({ above, untilSearch, empty, columns, onPick }) {
       header={
         <>
           {above}
-          <SearchField label="Search by child's name" value={typed} onChange={setTyped} />
+          <SearchField label={t("Search by child's name")} value={typed} onChange={setTyped} />
           {typed.trim() ? null : untilSearch}
         </>
       }

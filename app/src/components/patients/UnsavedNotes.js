@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { t } from '../../utils/i18n';
 import { ListRow, RowGroup } from '../common';
 
 // `drafts` come from useNoteDrafts. This is also the way to a note whose patient has left the list.
@@ -12,7 +13,9 @@ export function UnsavedNotes({ drafts }) {
           key={childId}
           icon="edit-note"
           tone="caution"
-          title={childName ? `Unsaved note about ${childName}` : 'Unsaved note'}
+          title={
+            childName ? t('Unsaved note about {{child}}', { child: childName }) : t('Unsaved note')
+          }
           subtitle={`${title}\nIt is only on this device.`}
           onPress={() => navigation.navigate('NoteEditor', { childId })}
         />

@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { ageInWords } from '../../../../rules/age.js';
 import { dateIn, MINUTE } from '../../../../rules/calendar.js';
-import { formatDay, formatTime } from '../../../../rules/clinic-time.js';
 import { isCall, isInClinic } from '../../../../rules/visit-type.js';
 import { useNow } from '../../hooks/useNow';
 import { awayDisplay, STRANDED_DISPLAY, TYPE_DISPLAY } from '../../utils/appointmentDisplay';
+import { formatDay, formatTime } from '../../utils/dates';
+import { t } from '../../utils/i18n';
 import { InterpreterPill } from '../children/InterpreterPill';
 import { StatusPill, Text, Touchable } from '../common';
 
@@ -49,8 +50,10 @@ export function AppointmentSummary({ appointment, entry, note }) {
           {isInClinic(type) ? null : <StatusPill {...TYPE_DISPLAY[type]} tone="note" />}
           {appointment.stranded ? <StatusPill {...STRANDED_DISPLAY} /> : null}
           {appointment.queue?.away ? <StatusPill {...awayDisplay(appointment.queue)} /> : null}
-          {entry?.online === true ? <StatusPill label="Family online" tone="good" /> : null}
-          {entry?.online === false ? <StatusPill label="Family not online" tone="caution" /> : null}
+          {entry?.online === true ? <StatusPill label={t('Family online')} tone="good" /> : null}
+          {entry?.online === false ? (
+            <StatusPill label={t('Family not online')} tone="caution" />
+          ) : null}
         </View>
       ) : null}
       <InterpreterPill language={appointment.interpreterLanguage} className="mt-1" />

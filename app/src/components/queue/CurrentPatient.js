@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { t } from '../../utils/i18n';
 import { ActionButton } from '../appointments/ActionButton';
 import { JoinButton } from '../appointments/JoinButton';
 import { VisitPhotosButton } from '../booking/VisitPhotos';
@@ -15,9 +16,9 @@ export function CurrentPatient({ entry }) {
 
   return (
     <Card
-      title="With you now"
+      title={t('With you now')}
       role="group"
-      aria-label="With you now"
+      aria-label={t('With you now')}
       className="border-2 border-brand">
       <View className="flex-row items-center gap-3">
         <Avatar name={appointment.child.fullName} size={52} />
@@ -27,13 +28,13 @@ export function CurrentPatient({ entry }) {
         {appointment.roomOpen ? <JoinButton appointment={appointment} {...pill} /> : null}
         <VisitPhotosButton appointment={appointment} className="grow" />
         <Button
-          label="Chart"
+          label={t('Chart')}
           icon="folder-shared"
           onPress={() => navigation.navigate('PatientChart', { childId })}
           {...pill}
         />
         <Button
-          label="Add note"
+          label={t('Add note')}
           icon="note-add"
           onPress={() => navigation.navigate('NoteEditor', { childId, appointmentId })}
           {...pill}

@@ -5,6 +5,7 @@ import { twMerge } from 'tailwind-merge';
 import { isCall } from '../../../../rules/visit-type.js';
 import { useDeskWidth } from '../../hooks/useDeskWidth';
 import { STRANDED_DISPLAY, TYPE_DISPLAY } from '../../utils/appointmentDisplay';
+import { t } from '../../utils/i18n';
 import { Icon, Text, Touchable } from '../common';
 import { useSiblingsText } from '../trips/DeskTrips';
 
@@ -18,7 +19,7 @@ const CLEAR_OF_TOOLS = 'web:[@media(hover:hover)]:max-w-[calc(100%-8rem)]';
 function iconsOf({ type, stranded, interpreterLanguage }) {
   return [
     isCall(type) && { ...TYPE_DISPLAY[type], color: 'note' },
-    interpreterLanguage && { icon: 'translate', label: 'Needs an interpreter', color: 'note' },
+    interpreterLanguage && { icon: 'translate', label: t('Needs an interpreter'), color: 'note' },
     stranded && { icon: 'event-busy', label: STRANDED_DISPLAY.label, color: 'caution' },
   ].filter(Boolean);
 }

@@ -1,3 +1,4 @@
+import { t } from '../../utils/i18n';
 import { EmptyState, QueryState, Sheet } from '../common';
 import { ChoiceField } from '../inputs';
 
@@ -14,12 +15,18 @@ const choiceOf = ({ doctor, entries }) => ({
 });
 
 export const DoctorChoice = ({ control, queues }) => (
-  <ChoiceField control={control} name="doctorId" label="Doctor" options={queues.map(choiceOf)} />
+  <ChoiceField
+    control={control}
+    name="doctorId"
+    label={t('Doctor')}
+    options={queues.map(choiceOf)}
+  />
 );
 
 export function NoDoctorSheet({ title, desk, onClose }) {
-  const message =
-    'No doctor who works here today can take this. Give one hours, or book another day.';
+  const message = t(
+    'No doctor who works here today can take this. Give one hours, or book another day.',
+  );
   return (
     <Sheet {...{ title, onClose }}>
       <QueryState query={desk}>

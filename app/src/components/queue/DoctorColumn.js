@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { isInConsult } from '../../../../rules/queue.js';
 import { useHeldList } from '../../hooks/lists/useHeldList';
 import { useReorder } from '../../hooks/queue/useReorder';
+import { t } from '../../utils/i18n';
 import { Button, Card, Icon, Text } from '../common';
 import { HeldRows } from '../lists/HeldRow';
 import { memoRow } from '../lists/memoRow';
@@ -21,7 +22,7 @@ const CurrentRow = memoRow(function CurrentRow({ appointment, goneNote }) {
           <Icon name="medical-services" size={18} color="link" />
         </View>
       }
-      note="In consult"
+      note={t('In consult')}
       className="rounded-lg border-t-0 bg-brand-tint"
     />
   );
@@ -30,7 +31,7 @@ const CurrentRow = memoRow(function CurrentRow({ appointment, goneNote }) {
 function Header({ queue, order, hasColleagues }) {
   const { doctor, entries, expected, lateMinutes, dayOff } = queue;
   const isAbsent = dayOff || !doctor.active || queue.worksToday === false;
-  const warning = isAbsent ? 'Away today' : lateMinutes > 0 && `${lateMinutes} min behind`;
+  const warning = isAbsent ? t('Away today') : lateMinutes > 0 && `${lateMinutes} min behind`;
   return (
     <View className="min-h-12 flex-row flex-wrap items-center justify-end pl-1.5">
       <View className="shrink grow basis-[8rem] py-1">
@@ -53,8 +54,8 @@ function Header({ queue, order, hasColleagues }) {
           pill
           variant="link"
           icon="sort"
-          label="By time"
-          aria-label={`Order by time booked: ${doctor.fullName}`}
+          label={t('By time')}
+          aria-label={t('Order by time booked: {{doctor}}', { doctor: doctor.fullName })}
           className="gap-1"
           onPress={order.byBookedTime}
         />
@@ -83,11 +84,11 @@ export const DoctorColumn = memo(function DoctorColumn({ queue, fills, hasCollea
         )}
       </HeldRows>
       <WaitingList order={order} {...held} />
-      <ToCheckIn title="Expected" appointments={expected} {...held} />
-      <ToCheckIn title="No-shows" appointments={noShows} note="No-show" {...held} />
+      <ToCheckIn title={t('Expected')} appointments={expected} {...held} />
+      <ToCheckIn title={t('No-shows')} appointments={noShows} note="No-show" {...held} />
       {entries.length + expected.length === 0 ? (
         <Text variant="quiet" className="rounded-lg bg-inset p-3 text-center">
-          Nobody else is booked today.
+          {t('Nobody else is booked today.')}
         </Text>
       ) : null}
     </>

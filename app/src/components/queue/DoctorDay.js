@@ -65,16 +65,16 @@ export function DoctorDay({ queue, onSeeSchedule }) {
   return (
     <View className="gap-4" {...hold.props}>
       <HeldRows rows={current.rows}>{entry => <CurrentPatient entry={entry} />}</HeldRows>
-      <Section title="Waiting" visits={waiting} hold={hold} />
+      <Section title={t('Waiting')} visits={waiting} hold={hold} />
       <NobodyWaiting {...{ queue, hold, onSeeSchedule }} />
       <Section
-        title="Expected"
+        title={t('Expected')}
         visits={expected.map(visitWith(['no-show', ...start]))}
         hold={hold}
         foldedTo={EXPECTED_SHOWN}
       />
-      <Section title="No-shows" visits={noShows.map(visitWith([]))} hold={hold} />
-      <Section title="Just seen" visits={justSeen.map(visitWith(['reopen']))} hold={hold} />
+      <Section title={t('No-shows')} visits={noShows.map(visitWith([]))} hold={hold} />
+      <Section title={t('Just seen')} visits={justSeen.map(visitWith(['reopen']))} hold={hold} />
     </View>
   );
 }
@@ -82,13 +82,13 @@ export function DoctorDay({ queue, onSeeSchedule }) {
 // It takes up room like a row, so it comes and goes only when the rows may move.
 function NobodyWaiting({ queue: { entries, expected }, hold, onSeeSchedule }) {
   const { rows } = useHeldList(entries.length === 0 ? [{ id: 'nobody' }] : [], { hold });
-  const seeSchedule = { label: 'See your schedule', onPress: onSeeSchedule };
+  const seeSchedule = { label: t('See your schedule'), onPress: onSeeSchedule };
   return (
     <HeldRows rows={rows}>
       {() => (
         <EmptyState
           icon="event-seat"
-          message="Nobody is waiting. Patients appear here as they check in."
+          message={t('Nobody is waiting. Patients appear here as they check in.')}
           action={expected.length === 0 ? seeSchedule : null}
         />
       )}

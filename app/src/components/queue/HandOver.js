@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useAvailableActions } from '../../hooks/appointments/useAvailableActions';
 import { useHandOverForm } from '../../hooks/queue/useHandOverForm';
 import { useDesk, useHasColleagues } from '../../hooks/queue/useQueues';
+import { t } from '../../utils/i18n';
 import { toastChange } from '../../utils/toastChange';
 import { Button, IconButton, Text } from '../common';
 import { FormSheet } from '../inputs';
@@ -13,7 +14,7 @@ function handedOverMessage({ items, left }) {
     return `${doctor.fullName} takes ${items.length} of the ${items.length + left.length} visits. The rest need another doctor or a new time.`;
   }
   return items.length === 1
-    ? `${doctor.fullName} will see ${child.fullName}.`
+    ? t('{{doctor}} will see {{child}}.', { doctor: doctor.fullName, child: child.fullName })
     : `${doctor.fullName} takes all ${items.length} visits.`;
 }
 
@@ -23,14 +24,16 @@ function HandOverForm({ title, source, queues, onClose }) {
     onClose();
   });
   return (
-    <FormSheet submitLabel="Hand over" {...{ title, form, onClose }}>
+    <FormSheet submitLabel={t('Hand over')} {...{ title, form, onClose }}>
       <DoctorChoice control={form.control} queues={queues} />
       <Text variant="quiet">
-        A visit keeps its time, and a child who is waiting keeps the time waited.
+        {t('A visit keeps its time, and a child who is waiting keeps the time waited.')}
       </Text>
       {source.staysBookable ? (
         <Text variant="quiet">
-          If the doctor is leaving, give them time off too, or families can book the freed slots.
+          {t(
+            'If the doctor is leaving, give them time off too, or families can book the freed slots.',
+          )}
         </Text>
       ) : null}
     </FormSheet>
@@ -52,13 +55,13 @@ export function HandOverButton({ appointment, ...props }) {
   const hasColleagues = useHasColleagues({ enabled: isAllowed });
   const [isOpen, setOpen] = useState(false);
   if (!isAllowed || !hasColleagues) return null;
-  const title = `Hand over: ${appointment.child.fullName}`;
+  const title = t('Hand over: {{child}}', { child: appointment.child.fullName });
   return (
     <>
       <Button
         variant="secondary"
         icon="swap-horiz"
-        label="Hand over"
+        label={t('Hand over')}
         aria-label={title}
         onPress={() => setOpen(true)}
         {...props}
@@ -77,12 +80,12 @@ export function HandOverButton({ appointment, ...props }) {
 // It stands out for a doctor who is not there.
 export function HandOverAllButton({ doctor, isUrgent }) {
   const [isOpen, setOpen] = useState(false);
-  const title = `Hand over all visits: ${doctor.fullName}`;
+  const title = t('Hand over all visits: {{doctor}}', { doctor: doctor.fullName });
   const button = { icon: 'swap-horiz', onPress: () => setOpen(true) };
   return (
     <>
       {isUrgent ? (
-        <Button pill label="Hand over" aria-label={title} className="gap-1 px-3" {...button} />
+        <Button pill label={t('Hand over')} aria-label={title} className="gap-1 px-3" {...button} />
       ) : (
         <IconButton label={title} color="link" {...button} />
       )}

@@ -1,6 +1,7 @@
 import { matchesEveryWord } from '../../../../rules/search.js';
 import { useHeldList } from '../../hooks/lists/useHeldList';
 import { STATUS_DISPLAY } from '../../utils/appointmentDisplay';
+import { t } from '../../utils/i18n';
 import { Card, EmptyState } from '../common';
 import { HeldRow } from '../lists/HeldRow';
 import { RowSection, AppointmentRow } from './AppointmentRow';
@@ -18,14 +19,16 @@ export function QueueSearchResults({ queues, search, fold, onBook }) {
   const { rows, hold } = useHeldList(appointments, { scope: search, growsAtEnd: true });
 
   if (rows.length === 0) {
-    const action = { label: 'Book or add a walk-in', onPress: onBook };
-    return <EmptyState icon="search" message="Nobody by that name is due today." action={action} />;
+    const action = { label: t('Book or add a walk-in'), onPress: onBook };
+    return (
+      <EmptyState icon="search" message={t('Nobody by that name is due today.')} action={action} />
+    );
   }
   const statusLabel = ({ queue, status }) =>
     queue ? `Position ${queue.position}` : STATUS_DISPLAY[status].label;
   return (
     <Card className="max-w-[720px] pb-2" {...hold.props}>
-      <RowSection title="Found" count={appointments.length}>
+      <RowSection title={t('Found')} count={appointments.length}>
         {rows.map(({ key, item: appointment, isGone }) => (
           // A new status puts Undo where Check in was, so it counts as a move.
           <HeldRow key={key} id={key} place={appointment.status} isGone={isGone}>

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { joinsLater } from '../../../../rules/appointment-status.js';
 import { MINUTE } from '../../../../rules/calendar.js';
-import { formatHourAndMinute } from '../../../../rules/clinic-time.js';
 import { useHeldList } from '../../hooks/lists/useHeldList';
 import { useNow } from '../../hooks/useNow';
+import { formatHourAndMinute } from '../../utils/dates';
 import { t } from '../../utils/i18n';
 import { ActionButton } from '../appointments/ActionButton';
 import { Button, Text } from '../common';
@@ -62,7 +62,7 @@ export function ToCheckIn({ title, appointments, note, hold, goneNoteOf }) {
       {few.length < rows.length ? (
         <Button
           variant="link"
-          label={isOpen ? 'Show fewer' : `All ${appointments.length} ${title.toLowerCase()}`}
+          label={isOpen ? t('Show fewer') : `All ${appointments.length} ${title.toLowerCase()}`}
           aria-expanded={isOpen}
           className="rounded-none border-t border-line"
           onPress={() => setOpen(!isOpen)}

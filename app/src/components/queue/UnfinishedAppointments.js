@@ -65,7 +65,7 @@ export function UnfinishedAppointments({ appointments, count = appointments.leng
       action={
         <Button
           variant="link"
-          label={isOpen ? 'Hide' : 'Review'}
+          label={isOpen ? t('Hide') : t('Review')}
           aria-expanded={isOpen}
           onPress={toggle}
         />
@@ -75,7 +75,7 @@ export function UnfinishedAppointments({ appointments, count = appointments.leng
         <View {...hold.props}>
           {count > 0 ? (
             <Text variant="quiet" className="pb-2">
-              These visits were never closed. Say what became of each.
+              {t('These visits were never closed. Say what became of each.')}
             </Text>
           ) : null}
           {rows.map(({ key, item, isGone }) => (

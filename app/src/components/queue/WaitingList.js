@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
+import { t } from '../../utils/i18n';
 import { ActionButton } from '../appointments/ActionButton';
 import { IconButton, Text } from '../common';
 import { HeldRow } from '../lists/HeldRow';
@@ -11,8 +12,8 @@ import { Grip } from './Grip';
 import { ReorderList } from './ReorderList';
 
 function noteOf({ away, online, enteredAt }, now) {
-  if (away) return { note: 'Away', isNoteUrgent: true };
-  if (online === false) return { note: 'Not online', isNoteUrgent: true };
+  if (away) return { note: t('Away'), isNoteUrgent: true };
+  if (online === false) return { note: t('Not online'), isNoteUrgent: true };
   return { note: `${minutesSince(enteredAt, now)} min` };
 }
 
@@ -31,8 +32,8 @@ const WaitingRow = memoRow(function WaitingRow({ entry, goneNote, onUp, onSkip }
   const tools = (
     <>
       <ActionButton appointment={appointment} action="undo-check-in" inList iconOnly />
-      {tool('arrow-upward', `Move up: ${name}`, onUp)}
-      {tool('arrow-downward', `Skip: ${name}`, onSkip)}
+      {tool('arrow-upward', t('Move up: {{name}}', { name }), onUp)}
+      {tool('arrow-downward', t('Skip: {{name}}', { name }), onSkip)}
     </>
   );
   const arrive = entry.away && <RowStepButton appointment={appointment} action="arrive" iconOnly />;
@@ -72,7 +73,7 @@ export function WaitingList({ order: { rows, drop, moveUp, skip }, hold, goneNot
   );
 
   return (
-    <View role="group" aria-label="Waiting" dataSet={{ slidingRows: true }}>
+    <View role="group" aria-label={t('Waiting')} dataSet={{ slidingRows: true }}>
       <ReorderList {...{ rows, renderRow, hold }} onDrop={drop} />
     </View>
   );

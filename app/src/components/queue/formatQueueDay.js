@@ -1,5 +1,5 @@
-import { foreignZoneName, formatFullDay } from '../../../../rules/clinic-time.js';
 import { now } from '../../utils/clock';
+import { foreignZoneName, formatFullDay } from '../../utils/dates';
 
 // Queue rows show times without a zone, so the header names the clinic's zone when the device is in
 // another.

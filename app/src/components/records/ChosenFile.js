@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { formatBytes, isImage } from '../../../../rules/files.js';
+import { t } from '../../utils/i18n';
 import { Button, Card, IconCircle, Text } from '../common';
 import { LocalImage } from '../files/LocalImage';
 
@@ -8,13 +9,13 @@ export function ChosenFile({ file, action, disabled, onAction }) {
   return (
     <Card>
       {isPicture ? (
-        <LocalImage file={file} label="Preview" fit="contain" className="h-52 rounded-lg" />
+        <LocalImage file={file} label={t('Preview')} fit="contain" className="h-52 rounded-lg" />
       ) : null}
       <View className="flex-row flex-wrap items-center gap-3">
         {isPicture ? null : <IconCircle name="picture-as-pdf" />}
         <View className="grow basis-24">
           <Text variant="label" numberOfLines={2}>
-            {file.name ?? 'Photo'}
+            {file.name ?? t('Photo')}
           </Text>
           <Text variant="quiet">{formatBytes(file.size)}</Text>
         </View>

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useRecordChangeForm } from '../../hooks/records/useRecords';
+import { t } from '../../utils/i18n';
 import { toast } from '../../utils/toast';
 import { Button } from '../common';
 import { FormSheet } from '../inputs';
@@ -8,11 +9,11 @@ import { TitleAndDate } from './RecordFields';
 
 function EditSheet({ record, onClose }) {
   const form = useRecordChangeForm(record, () => {
-    toast('The record is saved.');
+    toast(t('The record is saved.'));
     onClose();
   });
   return (
-    <FormSheet title="Edit record" form={form} onClose={onClose}>
+    <FormSheet title={t('Edit record')} form={form} onClose={onClose}>
       <TitleAndDate form={form} />
     </FormSheet>
   );
@@ -23,7 +24,7 @@ export function EditRecord({ record, ...button }) {
   const RecordSheet = record.authorRole === 'doctor' ? AmendSheet : EditSheet;
   return (
     <>
-      <Button {...button} icon="edit" label="Edit" onPress={() => setIsOpen(true)} />
+      <Button {...button} icon="edit" label={t('Edit')} onPress={() => setIsOpen(true)} />
       {isOpen ? <RecordSheet record={record} onClose={() => setIsOpen(false)} /> : null}
     </>
   );

@@ -1,6 +1,7 @@
 import { ScrollView, View } from 'react-native';
 import { RECORD_KINDS } from '../../../../rules/schemas/records.js';
 import { useDeskWidth } from '../../hooks/useDeskWidth';
+import { t } from '../../utils/i18n';
 import { KIND_DISPLAY } from '../../utils/recordDisplay';
 import { Chip } from '../common';
 
@@ -10,9 +11,9 @@ export function KindFilter({ value, onChange }) {
   const chips = (
     <View
       role="radiogroup"
-      aria-label="Kind of record"
+      aria-label={t('Kind of record')}
       className={`flex-row gap-2 ${isWide ? 'flex-wrap' : 'px-5'}`}>
-      <Chip label="All" selected={!value} onPress={() => onChange()} />
+      <Chip label={t('All')} selected={!value} onPress={() => onChange()} />
       {RECORD_KINDS.map(kind => (
         <Chip
           key={kind}

@@ -1,5 +1,6 @@
 import { useChild } from '../../hooks/children/useChildren';
 import { usePrintRecord, usePrintVaccinations } from '../../hooks/records/usePrint';
+import { t } from '../../utils/i18n';
 import { Button } from '../common';
 
 export function PrintRecord({ record, ...button }) {
@@ -9,7 +10,7 @@ export function PrintRecord({ record, ...button }) {
     <Button
       {...button}
       icon="print"
-      label="Print or save as PDF"
+      label={t('Print or save as PDF')}
       disabled={!child}
       busy={busy}
       onPress={() => run({ record, child })}
@@ -25,7 +26,7 @@ export function PrintVaccinations({ childId }) {
       pill
       variant="secondary"
       icon="print"
-      label="Print or save all as PDF"
+      label={t('Print or save all as PDF')}
       disabled={!child}
       busy={busy}
       onPress={() => run(child)}

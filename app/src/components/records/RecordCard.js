@@ -43,7 +43,7 @@ export function RecordCard({ record, onPress }) {
           <Text variant="quiet">{facts.join(' · ')}</Text>
           <Text variant="quiet">
             {record.authorRole === 'guardian'
-              ? `Uploaded by ${record.authorName}`
+              ? t('Uploaded by {{author}}', { author: record.authorName })
               : record.authorName}
           </Text>
           {record.keptFromFamily ? <StatusPill {...KEPT_DISPLAY} className="mt-1" /> : null}

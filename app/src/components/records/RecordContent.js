@@ -12,7 +12,7 @@ import { StoredImage } from '../files/StoredImage';
 function Vitals({ vitals }) {
   const taken = Object.entries(VITALS).filter(([name]) => name in vitals);
   return (
-    <Card title="Vitals">
+    <Card title={t('Vitals')}>
       <View className="flex-row flex-wrap gap-2">
         {taken.map(([name, { label }]) => (
           <View key={name} accessible className="grow rounded-lg bg-inset px-3 py-2">
@@ -33,10 +33,10 @@ function Attachment({ record: { fileKey, fileMime, fileSize, title } }) {
     <>
       {isImage(fileMime) ? (
         <Card>
-          <Touchable aria-label="Open photo" onPress={open} className="gap-2">
+          <Touchable aria-label={t('Open photo')} onPress={open} className="gap-2">
             <StoredImage thumb fileKey={fileKey} fit="contain" className="h-64 rounded-lg" />
             <Text variant="label" className="text-center text-link">
-              Open photo
+              {t('Open photo')}
             </Text>
           </Touchable>
         </Card>
@@ -44,7 +44,7 @@ function Attachment({ record: { fileKey, fileMime, fileSize, title } }) {
         <RowGroup>
           <ListRow
             icon="picture-as-pdf"
-            title="Open PDF"
+            title={t('Open PDF')}
             subtitle={formatBytes(fileSize)}
             onPress={open}
           />
@@ -61,12 +61,12 @@ export function RecordContent({ record }) {
   return (
     <>
       {diagnosis ? (
-        <Card title="Diagnosis">
+        <Card title={t('Diagnosis')}>
           <Text selectable>{diagnosis}</Text>
         </Card>
       ) : null}
       {record.body ? (
-        <Card title="Note">
+        <Card title={t('Note')}>
           <Text selectable>{record.body}</Text>
         </Card>
       ) : null}

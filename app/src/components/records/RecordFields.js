@@ -1,5 +1,6 @@
 import { MAX_TITLE_LENGTH } from '../../../../rules/schemas/records.js';
 import { useToday } from '../../hooks/useToday';
+import { t } from '../../utils/i18n';
 import { DateField, TextField, ToggleRow } from '../inputs';
 
 export function TitleAndDate({ form: { control, busy }, ...titleProps }) {
@@ -8,7 +9,7 @@ export function TitleAndDate({ form: { control, busy }, ...titleProps }) {
       <TextField
         control={control}
         name="title"
-        label="Title"
+        label={t('Title')}
         limit={MAX_TITLE_LENGTH}
         readOnly={busy}
         {...titleProps}
@@ -16,8 +17,8 @@ export function TitleAndDate({ form: { control, busy }, ...titleProps }) {
       <DateField
         control={control}
         name="occurredOn"
-        label="Date"
-        hint="The day it happened. Records are sorted by it."
+        label={t('Date')}
+        hint={t('The day it happened. Records are sorted by it.')}
         max={useToday()}
       />
     </>
@@ -29,8 +30,8 @@ export function KeepFromFamily({ control, className }) {
     <ToggleRow
       control={control}
       name="keptFromFamily"
-      title="Keep from the family"
-      subtitle="Then only the child's doctors see this entry and its file."
+      title={t('Keep from the family')}
+      subtitle={t("Then only the child's doctors see this entry and its file.")}
       className={className}
     />
   );

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { RECORD_KINDS } from '../../../../rules/schemas/records.js';
 import { useRecords } from '../../hooks/records/useRecords';
 import { useParamState } from '../../hooks/useParamState';
+import { t } from '../../utils/i18n';
 import { KIND_DISPLAY } from '../../utils/recordDisplay';
 import { EmptyState } from '../common';
 import { PagedList } from '../common/PagedList';
@@ -33,7 +34,7 @@ export function RecordList({ childId, header, empty }) {
           <EmptyState
             icon={KIND_DISPLAY[kind].icon}
             message={`No ${KIND_DISPLAY[kind].plural.toLowerCase()} yet.`}
-            action={{ label: 'Show all records', onPress: () => setKind() }}
+            action={{ label: t('Show all records'), onPress: () => setKind() }}
           />
         ) : (
           empty

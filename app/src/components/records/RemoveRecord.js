@@ -1,6 +1,7 @@
 import { useSession } from '../../context/SessionContext';
 import { useAccess } from '../../hooks/guardians/useAccess';
 import { useRemoveRecord } from '../../hooks/records/useRecords';
+import { t } from '../../utils/i18n';
 import { toast } from '../../utils/toast';
 import { Button, confirm, Notice } from '../common';
 
@@ -38,7 +39,7 @@ export function RemoveRecord({ record, onRemoved }) {
   });
 
   async function ask() {
-    if (await confirm({ ...question, cancelLabel: 'Keep', danger: true })) removal.run();
+    if (await confirm({ ...question, cancelLabel: t('Keep'), danger: true })) removal.run();
   }
 
   if (!mayRemove) {
@@ -46,7 +47,7 @@ export function RemoveRecord({ record, onRemoved }) {
       <Notice
         tone="quiet"
         icon="lock"
-        message="Read-only. Only its author can change or remove this record."
+        message={t('Read-only. Only its author can change or remove this record.')}
       />
     );
   }

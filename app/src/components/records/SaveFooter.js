@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { t } from '../../utils/i18n';
 import { Button, ErrorNotice, ProgressBar } from '../common';
 
 function UploadProgress({ progress, onCancel }) {
@@ -7,11 +8,11 @@ function UploadProgress({ progress, onCancel }) {
     <View className="flex-row items-center gap-4">
       <ProgressBar
         name="Upload"
-        label={percent < 100 ? `Uploading… ${percent}%` : 'Finishing…'}
+        label={percent < 100 ? `Uploading… ${percent}%` : t('Finishing…')}
         share={progress}
         className="flex-1"
       />
-      <Button variant="secondary" label="Cancel" onPress={onCancel} />
+      <Button variant="secondary" label={t('Cancel')} onPress={onCancel} />
     </View>
   );
 }
@@ -19,7 +20,7 @@ function UploadProgress({ progress, onCancel }) {
 // The footer of a useRecordForm: its button, or the upload that the button started.
 export function SaveFooter({ form: { progress, cancel, error, busy, submit }, label, icon }) {
   if (progress !== null) return <UploadProgress progress={progress} onCancel={cancel} />;
-  const buttonProps = error ? { label: 'Try again', icon: 'refresh' } : { label, icon };
+  const buttonProps = error ? { label: t('Try again'), icon: 'refresh' } : { label, icon };
   return (
     <>
       <ErrorNotice error={error} />

@@ -5,6 +5,7 @@ import { dateIn } from '../../../../rules/calendar.js';
 import { useDoctors } from '../../hooks/booking/useDoctors';
 import { useBlockedRanges, useBlockForm, useUnblock } from '../../hooks/schedule/useSchedule';
 import { useNow } from '../../hooks/useNow';
+import { t } from '../../utils/i18n';
 import { Button, Card, QueryState, Text } from '../common';
 import { ChoiceField, FormSheet, TimeField, ToggleRow } from '../inputs';
 import { DateRange, DateRangeFields, keyOfRange, ReasonAndNote } from './DateRanges';
@@ -16,14 +17,14 @@ function BlockSheet({ doctor, colleagues, today, onClose }) {
   const covers = colleagues.map(({ id, fullName }) => ({ value: id, label: fullName }));
   return (
     <FormSheet
-      title={`Block dates for ${doctor.fullName}`}
-      submitLabel="Block"
+      title={t('Block dates for {{doctor}}', { doctor: doctor.fullName })}
+      submitLabel={t('Block')}
       {...{ form, onClose }}>
       <DateRangeFields {...{ form, today }} />
       <ToggleRow
         control={control}
         name="isPartOfDay"
-        title="Only part of the day"
+        title={t('Only part of the day')}
         className="min-h-11 p-0"
       />
       {isPartOfDay ? (
@@ -31,19 +32,24 @@ function BlockSheet({ doctor, colleagues, today, onClose }) {
           <TimeField
             control={control}
             name="start"
-            label="From"
+            label={t('From')}
             className="shrink grow basis-[9rem]"
           />
-          <TimeField control={control} name="end" label="To" className="shrink grow basis-[9rem]" />
+          <TimeField
+            control={control}
+            name="end"
+            label={t('To')}
+            className="shrink grow basis-[9rem]"
+          />
         </View>
       ) : null}
       {covers.length > 0 ? (
         <ChoiceField
           control={control}
           name="coverDoctorId"
-          label="Who covers? (optional)"
-          hint="They can read and answer this doctor's messages meanwhile."
-          options={[{ value: '', label: 'Nobody' }, ...covers]}
+          label={t('Who covers? (optional)')}
+          hint={t("They can read and answer this doctor's messages meanwhile.")}
+          options={[{ value: '', label: t('Nobody') }, ...covers]}
         />
       ) : null}
       <ReasonAndNote form={form} />
@@ -58,29 +64,29 @@ export function BlockedDates({ doctor, timezone }) {
   const colleagues = (useDoctors().data ?? []).filter(({ id }) => id !== doctor.id);
   function coverOf({ coverDoctorId }) {
     const cover = colleagues.find(({ id }) => id === coverDoctorId);
-    return cover && `Covered by ${cover.fullName}`;
+    return cover && t('Covered by {{name}}', { name: cover.fullName });
   }
   const block = (
     <Button
       pill
       variant="secondary"
       icon="event-busy"
-      label="Block a date"
+      label={t('Block a date')}
       onPress={() => setBlocking(true)}
     />
   );
   return (
-    <Card title="Blocked dates" action={block}>
+    <Card title={t('Blocked dates')} action={block}>
       <QueryState
         query={useBlockedRanges(doctor.id)}
-        empty={<Text variant="quiet">No dates are blocked.</Text>}>
+        empty={<Text variant="quiet">{t('No dates are blocked.')}</Text>}>
         {ranges =>
           ranges.map(range => (
             <DateRange
               key={keyOfRange(range)}
               {...{ range, today, removal }}
               notes={coverOf(range)}
-              removeLabel="Unblock"
+              removeLabel={t('Unblock')}
             />
           ))
         }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { dateIn } from '../../../../rules/calendar.js';
 import { useClosedRanges, useClosureForm, useReopen } from '../../hooks/schedule/useSchedule';
 import { useNow } from '../../hooks/useNow';
+import { t } from '../../utils/i18n';
 import { Button, Card, QueryState, Text } from '../common';
 import { FormSheet } from '../inputs';
 import { DateRange, DateRangeFields, keyOfRange, ReasonAndNote } from './DateRanges';
@@ -9,7 +10,10 @@ import { DateRange, DateRangeFields, keyOfRange, ReasonAndNote } from './DateRan
 function ClosureSheet({ clinic, today, onClose }) {
   const form = useClosureForm(clinic.id, onClose);
   return (
-    <FormSheet title={`Close ${clinic.name}`} submitLabel="Close the clinic" {...{ form, onClose }}>
+    <FormSheet
+      title={t('Close {{clinic}}', { clinic: clinic.name })}
+      submitLabel={t('Close the clinic')}
+      {...{ form, onClose }}>
       <DateRangeFields {...{ form, today }} />
       <ReasonAndNote form={form} />
     </FormSheet>
@@ -29,16 +33,18 @@ export function Closures({ clinic, isReadOnly }) {
       pill
       variant="secondary"
       icon="domain-disabled"
-      label="Add a closure"
-      aria-label={`Add a closure of ${clinic.name}`}
+      label={t('Add a closure')}
+      aria-label={t('Add a closure of {{clinic}}', { clinic: clinic.name })}
       onPress={() => setAdding(true)}
     />
   );
   const empty = (
-    <Text variant="quiet">None. A closure blocks every doctor here, as for a holiday.</Text>
+    <Text variant="quiet">{t('None. A closure blocks every doctor here, as for a holiday.')}</Text>
   );
   return (
-    <Card title={`Closures of ${clinic.name}`} action={isReadOnly ? null : add}>
+    <Card
+      title={t('Closures of {{clinic}}', { clinic: clinic.name })}
+      action={isReadOnly ? null : add}>
       <QueryState {...{ query, empty }}>
         {ranges =>
           ranges.map(range => (
@@ -46,7 +52,7 @@ export function Closures({ clinic, isReadOnly }) {
               key={keyOfRange(range)}
               {...{ range, today }}
               removal={isReadOnly ? null : reopening}
-              removeLabel="Reopen"
+              removeLabel={t('Reopen')}
             />
           ))
         }

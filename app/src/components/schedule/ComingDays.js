@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { dateIn } from '../../../../rules/calendar.js';
-import { formatDay } from '../../../../rules/clinic-time.js';
 import { useAppointments } from '../../hooks/appointments/useAppointments';
 import { useNow } from '../../hooks/useNow';
+import { formatDay } from '../../utils/dates';
+import { t } from '../../utils/i18n';
 import { AppointmentList } from '../appointments/AppointmentList';
 import { EmptyState, RowGroup } from '../common';
 import { DayBookRow } from '../dayBook/DayBookRow';
@@ -40,7 +41,7 @@ export function ComingDays({ namesSites }) {
   return (
     <AppointmentList
       query={{ ...query, data: query.data && groupedByDay(query.data) }}
-      empty={<EmptyState icon="event" message="No visits are booked with you yet." />}
+      empty={<EmptyState icon="event" message={t('No visits are booked with you yet.')} />}
       renderAppointment={renderDay}
     />
   );

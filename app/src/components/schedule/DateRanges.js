@@ -1,18 +1,19 @@
 // What a doctor's blocked dates and a clinic's closures share.
 import { View } from 'react-native';
-import { formatClock, formatDay } from '../../../../rules/clinic-time.js';
+import { formatClock, formatDay } from '../../utils/dates';
+import { t } from '../../utils/i18n';
 import { Button, Text } from '../common';
 import { DateField, TextField } from '../inputs';
 
 export function DateRangeFields({ form: { control }, today }) {
   return (
     <>
-      <DateField control={control} name="date" label="Date" min={today} />
+      <DateField control={control} name="date" label={t('Date')} min={today} />
       <DateField
         control={control}
         name="until"
-        label="Last day (optional)"
-        hint="For several days in a row."
+        label={t('Last day (optional)')}
+        hint={t('For several days in a row.')}
         min={today}
       />
     </>
@@ -25,11 +26,13 @@ export function ReasonAndNote({ form }) {
       <TextField
         control={form.control}
         name="reason"
-        label="Reason (optional)"
-        hint="Families do not see it."
+        label={t('Reason (optional)')}
+        hint={t('Families do not see it.')}
         onSubmitEditing={form.submit}
       />
-      <Text variant="quiet">Visits that are already booked are kept, and listed to be moved.</Text>
+      <Text variant="quiet">
+        {t('Visits that are already booked are kept, and listed to be moved.')}
+      </Text>
     </>
   );
 }

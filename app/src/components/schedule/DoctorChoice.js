@@ -1,5 +1,6 @@
 import { useManagedDoctors } from '../../hooks/booking/useDoctors';
 import { useParamState } from '../../hooks/useParamState';
+import { t } from '../../utils/i18n';
 import { Card, EmptyState, QueryState, Text } from '../common';
 import { ChoiceField } from '../inputs';
 
@@ -33,7 +34,7 @@ export function DoctorChoice(props) {
   const empty = (
     <EmptyState
       icon="medical-services"
-      message="There are no doctors yet. An admin adds them under Staff."
+      message={t('There are no doctors yet. An admin adds them under Staff.')}
     />
   );
   return (

@@ -1,4 +1,5 @@
 import { useHours } from '../../hooks/schedule/useSchedule';
+import { t } from '../../utils/i18n';
 import { QueryState } from '../common';
 import { DoctorChoice } from './DoctorChoice';
 import { WeeklyHours } from './WeeklyHours';
@@ -14,7 +15,7 @@ function DoctorsHours({ doctor }) {
 // Any doctor's weekly hours, for the desk and an admin.
 export function HoursEditor() {
   return (
-    <DoctorChoice label="Whose hours?">
+    <DoctorChoice label={t('Whose hours?')}>
       {doctor => <DoctorsHours key={doctor.id} doctor={doctor} />}
     </DoctorChoice>
   );

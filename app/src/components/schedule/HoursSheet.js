@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { isSameHours } from '../../../../rules/schemas/hours-form.js';
 import { useHoursForm, useRemoveHours } from '../../hooks/schedule/useSchedule';
+import { t } from '../../utils/i18n';
 import { Button, confirm } from '../common';
 import { ChoiceField, FormSheet, TextField, TimeField } from '../inputs';
 
@@ -29,7 +30,7 @@ function ReservationFields({ control, blocks }) {
     return (
       <Button
         variant="link"
-        label="Keep these hours for sick visits or check-ups"
+        label={t('Keep these hours for sick visits or check-ups')}
         className="self-start px-0"
         onPress={() => setShown(true)}
       />
@@ -40,14 +41,16 @@ function ReservationFields({ control, blocks }) {
       <ChoiceField
         control={control}
         name="purpose"
-        label="These hours are for"
+        label={t('These hours are for')}
         options={PURPOSE_OPTIONS}
       />
       <TextField
         control={control}
         name="opensHoursBefore"
-        label="Open how many hours ahead? (optional)"
-        hint="With 18, families can book a 9 AM slot from 3 PM the day before. The desk always can."
+        label={t('Open how many hours ahead? (optional)')}
+        hint={t(
+          'With 18, families can book a 9 AM slot from 3 PM the day before. The desk always can.',
+        )}
         inputMode="numeric"
       />
     </>
@@ -77,8 +80,8 @@ export function HoursSheet({ doctor, blocks, block, clinics, isNew, onClose }) {
     );
     const agreed = await confirm({
       title: `Remove these hours on ${days.map(({ name }) => name).join(', ')}?`,
-      message: 'Visits that are already booked are kept, and listed for the front desk to move.',
-      confirmLabel: 'Remove',
+      message: t('Visits that are already booked are kept, and listed for the front desk to move.'),
+      confirmLabel: t('Remove'),
       danger: true,
     });
     if (agreed) removal.run(days.map(({ value }) => value));
@@ -86,14 +89,14 @@ export function HoursSheet({ doctor, blocks, block, clinics, isNew, onClose }) {
 
   return (
     <FormSheet
-      title={isNew ? 'Add hours' : 'Change hours'}
-      submitLabel="Save hours"
+      title={isNew ? t('Add hours') : t('Change hours')}
+      submitLabel={t('Save hours')}
       {...{ form, onClose }}>
       <ChoiceField
         control={control}
         name="weekdays"
-        label="Days"
-        hint={isNew ? undefined : 'A day that is not chosen keeps its hours.'}
+        label={t('Days')}
+        hint={isNew ? undefined : t('A day that is not chosen keeps its hours.')}
         multiple
         options={WEEKDAYS}
       />
@@ -101,15 +104,20 @@ export function HoursSheet({ doctor, blocks, block, clinics, isNew, onClose }) {
         <TimeField
           control={control}
           name="start"
-          label="Start"
+          label={t('Start')}
           className="shrink grow basis-[9rem]"
         />
-        <TimeField control={control} name="end" label="End" className="shrink grow basis-[9rem]" />
+        <TimeField
+          control={control}
+          name="end"
+          label={t('End')}
+          className="shrink grow basis-[9rem]"
+        />
       </View>
       <TextField
         control={control}
         name="slotMinutes"
-        label="Slot length in minutes"
+        label={t('Slot length in minutes')}
         inputMode="numeric"
         onSubmitEditing={form.submit}
       />
@@ -117,7 +125,7 @@ export function HoursSheet({ doctor, blocks, block, clinics, isNew, onClose }) {
         <ChoiceField
           control={control}
           name="clinicId"
-          label="Clinic"
+          label={t('Clinic')}
           options={clinics.map(({ id, name }) => ({ value: id, label: name }))}
         />
       ) : null}
@@ -126,7 +134,7 @@ export function HoursSheet({ doctor, blocks, block, clinics, isNew, onClose }) {
         <Button
           pill
           variant="danger"
-          label="Remove these hours"
+          label={t('Remove these hours')}
           busy={removal.busy}
           onPress={remove}
         />

@@ -1,5 +1,6 @@
 import { useSession } from '../../context/SessionContext';
 import { useClinics } from '../../hooks/clinics/useClinics';
+import { t } from '../../utils/i18n';
 import { BlockedDates } from './BlockedDates';
 import { Closures } from './Closures';
 import { DoctorChoice } from './DoctorChoice';
@@ -10,7 +11,7 @@ export function TimeOffEditor() {
   const clinics = (useClinics().data ?? []).filter(({ id }) => role === 'admin' || id === clinicId);
   return (
     <>
-      <DoctorChoice label="Who is away?">
+      <DoctorChoice label={t('Who is away?')}>
         {doctor => (
           <BlockedDates key={doctor.id} doctor={doctor} timezone={doctor.clinic.timezone} />
         )}

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { formatClock, zoneName } from '../../../../rules/clinic-time.js';
 import { USUAL_SLOT_MINUTES } from '../../../../rules/queue.js';
 import { slotsInBlock } from '../../../../rules/slots.js';
 import { counted } from '../../../../rules/words.js';
 import { useClinics } from '../../hooks/clinics/useClinics';
+import { formatClock, zoneName } from '../../utils/dates';
+import { t } from '../../utils/i18n';
 import { PURPOSE_DISPLAY } from '../../utils/slotDisplay';
 import { IconButton, Notice, RowGroup, Text, Touchable } from '../common';
 import { HoursSheet, WEEKDAYS } from './HoursSheet';
@@ -67,13 +68,15 @@ export function WeeklyHours({ doctor, isOwn, hours: { blocks, timezone } }) {
         <Notice
           message={
             isOwn
-              ? 'Families cannot book you yet. Add your hours for a day.'
-              : `Families cannot book ${doctor.fullName} yet. Add hours for a day.`
+              ? t('Families cannot book you yet. Add your hours for a day.')
+              : t('Families cannot book {{doctor}} yet. Add hours for a day.', {
+                  doctor: doctor.fullName,
+                })
           }
         />
       ) : null}
       <RowGroup
-        title="Weekly hours"
+        title={t('Weekly hours')}
         footnote={`In ${hasOneZone ? zoneName(timezone) : "each clinic's own time"}. Tap hours to change them.`}>
         {WEEKDAYS.map(({ value: weekday, label, name }) => {
           const ofDay = blocks.filter(block => block.weekday === weekday);
@@ -84,7 +87,7 @@ export function WeeklyHours({ doctor, isOwn, hours: { blocks, timezone } }) {
                   {label}
                 </Text>
                 <View className="shrink grow basis-40 flex-row flex-wrap gap-2">
-                  {ofDay.length === 0 ? <Text variant="quiet">No hours</Text> : null}
+                  {ofDay.length === 0 ? <Text variant="quiet">{t('No hours')}</Text> : null}
                   {ofDay.map(block => (
                     <Block
                       key={block.start + block.clinicId}
@@ -99,7 +102,7 @@ export function WeeklyHours({ doctor, isOwn, hours: { blocks, timezone } }) {
               <IconButton
                 icon="add"
                 color="link"
-                label={`Add hours on ${name}`}
+                label={t('Add hours on {{name}}', { name })}
                 onPress={() => setEditing({ block: suggestion(weekday, blocks), isNew: true })}
               />
             </View>

@@ -1,5 +1,6 @@
 import { useSession } from '../../context/SessionContext';
 import { useAddressCodeRequest, useNewAddressForm } from '../../hooks/account/useAccountForms';
+import { t } from '../../utils/i18n';
 import { Button, Card, ErrorNotice, StatusPill, Text } from '../common';
 import { TextField } from '../inputs';
 import { CurrentPasswordField } from './CurrentPasswordField';
@@ -9,14 +10,14 @@ export function CurrentAddressCard({ canConfirm, onSent }) {
   const { email, emailProven } = useSession().user;
   const { run, busy } = useAddressCodeRequest(onSent);
   const status = emailProven
-    ? { label: 'Confirmed', tone: 'good', icon: 'verified' }
-    : { label: 'Not confirmed', tone: 'caution' };
+    ? { label: t('Confirmed'), tone: 'good', icon: 'verified' }
+    : { label: t('Not confirmed'), tone: 'caution' };
 
   return (
-    <Card title="Your address" action={<StatusPill {...status} />}>
-      <Text>{email ?? 'None yet'}</Text>
+    <Card title={t('Your address')} action={<StatusPill {...status} />}>
+      <Text>{email ?? t('None yet')}</Text>
       {canConfirm && email && !emailProven ? (
-        <Button label="Confirm it by code" busy={busy} onPress={() => run({ email })} />
+        <Button label={t('Confirm it by code')} busy={busy} onPress={() => run({ email })} />
       ) : null}
     </Card>
   );
@@ -27,19 +28,19 @@ export function NewAddressCard({ onSent }) {
   const form = useNewAddressForm(onSent);
   const { control, submit, busy, error } = form;
   return (
-    <Card title="Change it" className="gap-4">
+    <Card title={t('Change it')} className="gap-4">
       <TextField
         control={control}
         name="email"
-        label="New e-mail"
-        hint="Nothing changes until you enter the code that we send there."
+        label={t('New e-mail')}
+        hint={t('Nothing changes until you enter the code that we send there.')}
         kind="email"
         onSubmitEditing={submit}
       />
       <CurrentPasswordField control={control} enterKeyHint="send" onSubmitEditing={submit} />
       {hasPassword === false ? <OwnerProof form={form} /> : null}
       <ErrorNotice error={error} />
-      <Button variant="secondary" label="Send code" busy={busy} onPress={submit} />
+      <Button variant="secondary" label={t('Send code')} busy={busy} onPress={submit} />
     </Card>
   );
 }

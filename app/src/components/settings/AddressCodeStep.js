@@ -1,4 +1,5 @@
 import { useAddressCodeRequest, useAddressProofForm } from '../../hooks/account/useAccountForms';
+import { t } from '../../utils/i18n';
 import { toast } from '../../utils/toast';
 import { CodeField } from '../auth/CodeField';
 import { Button, Card, ErrorNotice, Screen, Text } from '../common';
@@ -8,14 +9,14 @@ export function AddressCodeStep({ request, onConfirmed, onBack }) {
   const form = useAddressProofForm(request.email, onConfirmed);
   const anotherCode = useAddressCodeRequest(() => {
     form.resetField('code');
-    toast('A new code is on its way. Use the newest one.');
+    toast(t('A new code is on its way. Use the newest one.'));
   });
 
   return (
     <Screen
-      title="Enter your code"
+      title={t('Enter your code')}
       onBack={onBack}
-      footer={<Button label="Confirm address" busy={form.busy} onPress={form.submit} />}>
+      footer={<Button label={t('Confirm address')} busy={form.busy} onPress={form.submit} />}>
       <Card className="gap-4">
         <Text>We sent it to {request.email}.</Text>
         <CodeField control={form.control} name="code" onSubmitEditing={form.submit} />
@@ -23,7 +24,7 @@ export function AddressCodeStep({ request, onConfirmed, onBack }) {
       <ErrorNotice error={form.error} />
       <Button
         variant="link"
-        label="Send a new code"
+        label={t('Send a new code')}
         busy={anotherCode.busy}
         onPress={() => anotherCode.run(request)}
       />

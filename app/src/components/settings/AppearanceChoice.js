@@ -1,4 +1,5 @@
 import { useAppearance } from '../../context/AppearanceContext';
+import { t } from '../../utils/i18n';
 import { RowGroup, Segments } from '../common';
 
 const OPTIONS = [
@@ -10,8 +11,8 @@ const OPTIONS = [
 export function AppearanceChoice() {
   const { choice, choose } = useAppearance();
   return (
-    <RowGroup title="Appearance">
-      <Segments label="Appearance" options={OPTIONS} value={choice} onChange={choose} />
+    <RowGroup title={t('Appearance')}>
+      <Segments label={t('Appearance')} options={OPTIONS} value={choice} onChange={choose} />
     </RowGroup>
   );
 }

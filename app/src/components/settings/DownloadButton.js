@@ -1,4 +1,5 @@
 import { useFamilyZip } from '../../hooks/account/useFamilyZip';
+import { t } from '../../utils/i18n';
 import { Button } from '../common';
 
 export function DownloadButton({ variant }) {
@@ -7,7 +8,7 @@ export function DownloadButton({ variant }) {
     <Button
       variant={variant}
       icon="download"
-      label="Download my data"
+      label={t('Download my data')}
       busy={busy}
       onPress={download}
     />

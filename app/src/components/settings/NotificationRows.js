@@ -62,8 +62,8 @@ export function NotificationRows() {
   const limit = permission === 'granted' && limitOfAlerts(role);
   return (
     <RowGroup
-      title="Notifications"
-      footnote="These switch e-mail and alerts. Badges and banners in the app always show.">
+      title={t('Notifications')}
+      footnote={t('These switch e-mail and alerts. Badges and banners in the app always show.')}>
       {permission === 'granted' || !permission ? null : <AlertsRow permission={permission} />}
       {limit ? <ListRow {...limit} /> : null}
       {rows.map(row => (

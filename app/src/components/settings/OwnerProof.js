@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useSession } from '../../context/SessionContext';
 import { useAddressCodeRequest } from '../../hooks/account/useAccountForms';
 import { usePractice } from '../../hooks/account/usePractice';
+import { t } from '../../utils/i18n';
 import { CodeField } from '../auth/CodeField';
 import { Button, Text } from '../common';
 import { CurrentPasswordField } from './CurrentPasswordField';
@@ -18,7 +19,7 @@ export function OwnerProof({ form: { control, formState, submit } }) {
         <Text>Unless you have just signed in, this takes a code sent to {email}.</Text>
       ) : null}
       {isSent ? (
-        <Text>{`We sent a code to ${email}.`}</Text>
+        <Text>{t('We sent a code to {{email}}.', { email })}</Text>
       ) : (
         <CurrentPasswordField control={control} onSubmitEditing={submit} />
       )}
@@ -28,7 +29,7 @@ export function OwnerProof({ form: { control, formState, submit } }) {
       {canMail ? (
         <Button
           variant="link"
-          label={isSent ? 'Send a new code' : 'E-mail me a code'}
+          label={isSent ? t('Send a new code') : t('E-mail me a code')}
           busy={request.busy}
           onPress={() => request.run({ email })}
           className="-ml-2 self-start"

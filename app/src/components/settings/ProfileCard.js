@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useSession } from '../../context/SessionContext';
+import { t } from '../../utils/i18n';
 import { Avatar, Card, StatusPill, Text } from '../common';
 
 export function ProfileCard() {
@@ -11,7 +12,7 @@ export function ProfileCard() {
         <Text variant="title">{user.fullName}</Text>
         <Text variant="quiet">{user.email}</Text>
         {user.emailProven ? (
-          <StatusPill label="Confirmed" tone="good" icon="verified" className="mt-1" />
+          <StatusPill label={t('Confirmed')} tone="good" icon="verified" className="mt-1" />
         ) : null}
       </View>
     </Card>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatAppointmentTime } from '../../../../rules/clinic-time.js';
+import { formatAppointmentTime } from '../../utils/dates';
 import { t } from '../../utils/i18n';
 import { Avatar, ListRow, RowGroup } from '../common';
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { formatAppointmentTime } from '../../../../rules/clinic-time.js';
+import { formatAppointmentTime } from '../../utils/dates';
 import { t } from '../../utils/i18n';
 import { Icon, ListRow } from '../common';
 

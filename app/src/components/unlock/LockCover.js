@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { BackHandler, Keyboard, Modal, Platform, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { useSignOut } from '../../hooks/account/useSignOut';
+import { t } from '../../utils/i18n';
 import { Button, IconCircle, Text } from '../common';
 
 // The cover must also hide an open sheet, and iOS cannot present two sibling modals at once.
@@ -16,7 +17,7 @@ function OnTop({ children }) {
 
 export const BlankCover = () => (
   <OnTop>
-    <View aria-label="Hidden" className="absolute inset-0 items-center justify-center bg-page">
+    <View aria-label={t('Hidden')} className="absolute inset-0 items-center justify-center bg-page">
       <IconCircle name="lock" size={72} />
     </View>
   </OnTop>
@@ -32,14 +33,14 @@ export function LockCover({ onUnlock }) {
         <View className="items-center gap-3 pb-4">
           <IconCircle name="lock" size={72} />
           <Text variant="title" role="heading">
-            The app is locked
+            {t('The app is locked')}
           </Text>
           <Text className="text-center text-quiet">
-            Unlock it as you unlock this device, or sign out and sign in again.
+            {t('Unlock it as you unlock this device, or sign out and sign in again.')}
           </Text>
         </View>
-        <Button label="Unlock" onPress={onUnlock} />
-        <Button label="Sign out" variant="link" onPress={signOut} />
+        <Button label={t('Unlock')} onPress={onUnlock} />
+        <Button label={t('Sign out')} variant="link" onPress={signOut} />
       </View>
     </OnTop>
   );

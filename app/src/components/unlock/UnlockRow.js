@@ -1,6 +1,7 @@
 import { useContext } from 'react';
 import { Platform } from 'react-native';
 import { UnlockContext } from '../../context/UnlockContext';
+import { t } from '../../utils/i18n';
 import { RowGroup } from '../common';
 import { ToggleRow } from '../inputs';
 
@@ -13,11 +14,11 @@ export function UnlockRow() {
   const gate = useContext(UnlockContext);
   if (!gate) return null;
   return (
-    <RowGroup title="This device" footnote={FOOTNOTE}>
+    <RowGroup title={t('This device')} footnote={FOOTNOTE}>
       <ToggleRow
         icon="fingerprint"
-        title="Ask to unlock"
-        subtitle="Face, fingerprint or passcode, each time you open the app"
+        title={t('Ask to unlock')}
+        subtitle={t('Face, fingerprint or passcode, each time you open the app')}
         value={gate.enabled}
         onChange={gate.setEnabled}
       />

@@ -5,6 +5,7 @@ import * as account from '../../services/account';
 import { ApiError } from '../../services/ApiError';
 import { fetchAccount } from '../../services/auth';
 import { queryKeys } from '../../services/queryKeys';
+import { t } from '../../utils/i18n';
 import { toast } from '../../utils/toast';
 import { useAction } from '../useAction';
 import { useSchemaForm } from '../useSchemaForm';
@@ -99,5 +100,5 @@ export const useDeletionForm = confirmFirst =>
     defaultValues: { currentPassword: '', code: '' },
     confirmFirst,
     send: account.deleteAccount,
-    onSuccess: () => toast('Your account is deleted.'),
+    onSuccess: () => toast(t('Your account is deleted.')),
   });

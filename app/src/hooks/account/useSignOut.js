@@ -2,6 +2,7 @@ import { confirm } from '../../components/common/confirm';
 import { useSession } from '../../context/SessionContext';
 import { readDrafts } from '../../services/messages/drafts';
 import { readNoteDrafts } from '../../services/noteDrafts';
+import { t } from '../../utils/i18n';
 import { useUnsentCount } from '../messages/useUnsent';
 
 const ERASES_UNSENT =
@@ -13,7 +14,7 @@ function warningFor({ notes, messages, drafts }) {
   if (notes.length > 0) {
     const [{ childName }] = notes;
     const one = childName
-      ? `Your note about ${childName} is not saved yet`
+      ? t('Your note about {{child}} is not saved yet', { child: childName })
       : '1 note is not saved yet';
     const title = notes.length === 1 ? one : `${notes.length} notes are not saved yet`;
     return { title, message: ERASES_UNSAVED };

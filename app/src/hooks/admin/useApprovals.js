@@ -1,5 +1,6 @@
 import { approveAll, decline, fetchApprovals } from '../../services/approvals';
 import { queryKeys } from '../../services/queryKeys';
+import { t } from '../../utils/i18n';
 import { toast } from '../../utils/toast';
 import { useAction } from '../useAction';
 import { usePagedQuery } from '../usePagedQuery';
@@ -10,12 +11,13 @@ export const useApprovals = () =>
   usePagedQuery({ queryKey: queryKeys.approvals, fetchPage: fetchApprovals });
 
 function report({ approved, refused }) {
-  if (refused.length > 0) toast('Some could not be approved. Each says why.', { tone: 'caution' });
-  else toast(approved === 1 ? 'The request is approved.' : `${approved} requests are approved.`);
+  if (refused.length > 0)
+    toast(t('Some could not be approved. Each says why.'), { tone: 'caution' });
+  else toast(approved === 1 ? t('The request is approved.') : `${approved} requests are approved.`);
 }
 
 // run(ids). `result.refused` holds those that could not be carried out, with why.
 export const useApprove = () => useAction(approveAll, { invalidates, onSuccess: report });
 
 export const useDecline = () =>
-  useAction(decline, { invalidates, onSuccess: () => toast('The request is declined.') });
+  useAction(decline, { invalidates, onSuccess: () => toast(t('The request is declined.')) });

@@ -1,13 +1,13 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { outcomeOf } from '../../../../rules/appointment-status.js';
-import { formatAppointmentTime } from '../../../../rules/clinic-time.js';
 import { visitsAlongWith } from '../../../../rules/trips.js';
 import { confirm } from '../../components/common/confirm';
 import { useSession } from '../../context/SessionContext';
 import { fetchAppointments } from '../../services/appointments';
 import { queryKeys } from '../../services/queryKeys';
 import { now } from '../../utils/clock';
+import { formatAppointmentTime } from '../../utils/dates';
 import { t } from '../../utils/i18n';
 
 const lineOf = visit =>

@@ -5,6 +5,7 @@ import { findMoved, rescheduleAppointment } from '../../services/appointments';
 import { fetchDayBook } from '../../services/booking';
 import { printHtml } from '../../services/print';
 import { queryKeys } from '../../services/queryKeys';
+import { t } from '../../utils/i18n';
 import { toast } from '../../utils/toast';
 import { useAction } from '../useAction';
 
@@ -18,7 +19,7 @@ export const useDayBook = (clinicId, date, { persist }) =>
   });
 
 export const printDay = html =>
-  printHtml(html).catch(() => toast("This device can't print.", { tone: 'bad' }));
+  printHtml(html).catch(() => toast(t("This device can't print."), { tone: 'bad' }));
 
 export const useMoveAppointment = onSuccess =>
   useAction(({ id, ...time }) => rescheduleAppointment(id, time), {

@@ -36,7 +36,7 @@ export function useTakeOffer({ appointmentId, offer }) {
   const { run, busy } = useAction(() => rescheduleAppointment(appointmentId, offer), {
     findResult: () => findMoved(appointmentId, offer),
     invalidates: [queryKeys.appointments.all, queryKeys.notices, queryKeys.slots.all],
-    onSuccess: () => toast('Visit moved to the earlier time.'),
+    onSuccess: () => toast(t('Visit moved to the earlier time.')),
     onError: ({ code, message }) =>
       code === 'slot_taken' ? toast(LOST, { tone: 'note' }) : toast(message, { tone: 'bad' }),
   });

@@ -1,9 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { formatDate } from '../../../../rules/clinic-time.js';
 import { looksLikeOneChild } from '../../../../rules/likeness.js';
 import { latinSearchKey } from '../../../../rules/search.js';
 import { queryKeys } from '../../services/queryKeys';
 import { findChildrenLike } from '../../services/register';
+import { formatDate } from '../../utils/dates';
+import { t } from '../../utils/i18n';
 import { useMatchCheck } from '../useMatchCheck';
 
 const asOwn = ({ fullName, dateOfBirth }) => ({
@@ -21,7 +22,7 @@ export function useDoubleCheck(guardianId) {
   async function checkDouble({ fullName, dateOfBirth }) {
     if (guardianId) {
       const found = await findChildrenLike({ fullName, dateOfBirth, guardianId });
-      return check(found, 'Not added yet. This child may be in the register already.');
+      return check(found, t('Not added yet. This child may be in the register already.'));
     }
     const own = queryClient.getQueryData(queryKeys.children.ofGuardian()) ?? [];
     const entry = asOwn({ fullName, dateOfBirth });

@@ -19,6 +19,7 @@ import {
 import { queryKeys } from '../../services/queryKeys';
 import { handOver } from '../../services/queue';
 import { findFamiliesLike } from '../../services/register';
+import { t } from '../../utils/i18n';
 import { useMatchCheck } from '../useMatchCheck';
 import { useSchemaForm } from '../useSchemaForm';
 
@@ -58,7 +59,7 @@ export function useRegisterForm(search, onDone) {
       if (form.unanswered().length === 0) {
         check(
           await findFamiliesLike(fields),
-          'Not saved yet. This family may be registered already.',
+          t('Not saved yet. This family may be registered already.'),
         );
       }
       return registerFamily(fields);

@@ -26,19 +26,19 @@ const useRegisterChange = (perform, doneMessage, onDone) =>
   });
 
 export const useMoveChild = onDone =>
-  useRegisterChange(register.moveChild, 'The child is moved.', onDone);
+  useRegisterChange(register.moveChild, t('The child is moved.'), onDone);
 
 export const useRemoveChild = onDone =>
-  useRegisterChange(deleteChild, 'The child is removed from the register.', onDone);
+  useRegisterChange(deleteChild, t('The child is removed from the register.'), onDone);
 
 export const useMergeChild = onDone =>
-  useRegisterChange(register.mergeChild, 'The two entries are now one child.', onDone);
+  useRegisterChange(register.mergeChild, t('The two entries are now one child.'), onDone);
 
 export const useMergeFamily = onDone =>
-  useRegisterChange(register.mergeFamily, 'The two entries are now one family.', onDone);
+  useRegisterChange(register.mergeFamily, t('The two entries are now one family.'), onDone);
 
 export const useDismissDuplicates = () =>
-  useRegisterChange(register.dismissDuplicates, 'They stay two children.');
+  useRegisterChange(register.dismissDuplicates, t('They stay two children.'));
 
 export const useDismissFamilies = () =>
   useRegisterChange(register.dismissFamilies, t('They stay two families.'));

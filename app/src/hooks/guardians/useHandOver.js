@@ -1,12 +1,13 @@
 import { printHtml } from '../../services/print';
 import { serverUrl } from '../../services/serverUrl';
 import { shareText, sharingMethod } from '../../services/shareText';
+import { t } from '../../utils/i18n';
 import { invitationMessage, invitationSlips } from '../../utils/invitationText';
 import { toast } from '../../utils/toast';
 import { usePractice } from '../account/usePractice';
 
 const reportFailure = () =>
-  toast('That did not work on this device. Read the code out instead.', { tone: 'bad' });
+  toast(t('That did not work on this device. Read the code out instead.'), { tone: 'bad' });
 
 export const printInvitations = (invitations, practice) =>
   printHtml(invitationSlips(invitations, serverUrl, practice)).catch(reportFailure);
@@ -17,7 +18,7 @@ export function useHandOver(invitation) {
   const method = sharingMethod();
   const share = () =>
     shareText(invitationMessage(invitation, serverUrl, practice)).then(
-      () => method === 'copy' && toast('The invitation is copied. Paste it into a message.'),
+      () => method === 'copy' && toast(t('The invitation is copied. Paste it into a message.')),
       reportFailure,
     );
   return { method, share, print: () => printInvitations([invitation], practice) };

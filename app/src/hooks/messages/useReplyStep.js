@@ -41,7 +41,9 @@ function useDone(conversation, onDone) {
     invalidates: [queryKeys.conversations.all],
     onSuccess() {
       dropFromNeedsReply(queryClient, id);
-      toast(`Done: ${child.fullName}`, { action: { label: 'Undo', onPress: undo } });
+      toast(t('Done: {{child}}', { child: child.fullName }), {
+        action: { label: t('Undo'), onPress: undo },
+      });
       onDone();
     },
   });
@@ -81,12 +83,12 @@ export function useReplyStep(conversation, composer, onMoveOn) {
       if (sent && waiting.every(({ seq }) => seq <= sent.upToSeq)) moveOn();
     }
     return onMoveOn
-      ? { label: next ? 'Send and next' : 'Send and close', icon: 'skip-next', run }
+      ? { label: next ? t('Send and next') : t('Send and close'), icon: 'skip-next', run }
       : null;
   }
   if (waiting.length > 0) {
     const run = () => done.run(composer.seenSeq());
-    return { label: 'Done', icon: 'check', hint: t('No reply needed?'), busy: done.busy, run };
+    return { label: t('Done'), icon: 'check', hint: t('No reply needed?'), busy: done.busy, run };
   }
-  return next ? { label: 'Next', icon: 'skip-next', run: moveOn } : null;
+  return next ? { label: t('Next'), icon: 'skip-next', run: moveOn } : null;
 }

@@ -6,6 +6,7 @@ import { reportShown, wasShown } from '../../services/notices/notices';
 import * as system from '../../services/notices/systemNotifications';
 import { currentToken } from '../../services/session';
 import { conversationInView } from '../../utils/conversationInView';
+import { t } from '../../utils/i18n';
 import { displayOf } from '../../utils/noticeDisplay';
 import { dismissToast, toast, toasts } from '../../utils/toast';
 import { tagOf } from '../../utils/appointmentAlerts';
@@ -62,7 +63,7 @@ export function useNotifier() {
     if (isOutdated || wasShown(notice) || isThreadInView(notice)) return;
     toast(`${notice.title}. ${notice.text}`, {
       tone: displayOf(notice).tone,
-      action: { label: 'Open', onPress: () => open(notice) },
+      action: { label: t('Open'), onPress: () => open(notice) },
       onShown: () => reportShown(notice),
       noticeId: notice.id,
     });

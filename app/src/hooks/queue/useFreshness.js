@@ -1,4 +1,5 @@
 import { MINUTE } from '../../../../rules/calendar.js';
+import { t } from '../../utils/i18n';
 import { useSocketStatus } from '../useConnection';
 import { useNow } from '../useNow';
 
@@ -17,5 +18,5 @@ export function useFreshness({ dataUpdatedAt, isFetching, isError }) {
   const age = Date.now() - dataUpdatedAt;
   const isCatchingUp = isError || (isFetching && age > MINUTE);
   const isLive = useSocketStatus() === 'ready' && !isCatchingUp;
-  return { isLive, label: isLive ? 'Live' : stalenessText({ dataUpdatedAt }) };
+  return { isLive, label: isLive ? t('Live') : stalenessText({ dataUpdatedAt }) };
 }

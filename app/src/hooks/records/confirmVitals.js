@@ -1,6 +1,7 @@
 import { ageInWords, wholeMonths } from '../../../../rules/age.js';
 import { formatVitalBothWays, implausibleVitals, VITALS } from '../../../../rules/vitals.js';
 import { confirm } from '../../components/common/confirm';
+import { t } from '../../utils/i18n';
 
 // Asks before saving a value that is far from usual for the child's age on the entry's date.
 export function confirmVitals({ vitals, occurredOn }, { dateOfBirth }, today) {
@@ -11,10 +12,10 @@ export function confirmVitals({ vitals, occurredOn }, { dateOfBirth }, today) {
     name => `${VITALS[name].label}: ${formatVitalBothWays(name, vitals[name])}`,
   );
   return confirm({
-    title: 'Is this right?',
+    title: t('Is this right?'),
     message: `${lines.join('\n')}\nAge: ${ageInWords(dateOfBirth, date)}\n\nThis is far from usual. Check the number and its unit.`,
-    confirmLabel: 'Save as it is',
-    cancelLabel: 'Correct it',
+    confirmLabel: t('Save as it is'),
+    cancelLabel: t('Correct it'),
     danger: true,
   });
 }

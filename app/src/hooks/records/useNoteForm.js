@@ -2,6 +2,7 @@ import { useEffect, useRef } from 'react';
 import { isAdult } from '../../../../rules/age.js';
 import { noteForm } from '../../../../rules/schemas/records.js';
 import { deleteLocalFile, persistFile } from '../../services/localFiles';
+import { t } from '../../utils/i18n';
 import { KIND_DISPLAY } from '../../utils/recordDisplay';
 import { toast } from '../../utils/toast';
 import { useStableCallback } from '../useStableCallback';
@@ -89,7 +90,7 @@ export function useNoteForm({ childId, child, appointmentId, date, draft, onSucc
 
   function submit() {
     if (form.file || !isEmptyNote(form.getValues())) return form.submit();
-    const message = 'Write the note, or add a diagnosis, vitals or a file.';
+    const message = t('Write the note, or add a diagnosis, vitals or a file.');
     return form.setError('body', { message }, { shouldFocus: true });
   }
 

@@ -22,6 +22,7 @@ import {
   unblockDates,
 } from '../../services/schedule';
 import { now } from '../../utils/clock';
+import { t } from '../../utils/i18n';
 import { toast } from '../../utils/toast';
 import { useAction } from '../useAction';
 import { useSchemaForm } from '../useSchemaForm';
@@ -39,7 +40,7 @@ const saved = (what, onDone) => ({
   },
 });
 
-const reopened = { invalidates, onSuccess: () => toast('Open for booking again.') };
+const reopened = { invalidates, onSuccess: () => toast(t('Open for booking again.')) };
 
 export const useHours = doctorId =>
   useQuery({ queryKey: queryKeys.doctors.hours(doctorId), queryFn: () => fetchHours(doctorId) });
@@ -67,7 +68,9 @@ const changedMeanwhile = () =>
   new ApiError({
     code: 'changed',
     status: 409,
-    message: 'These hours have changed since you opened them. Close this to see them as they are.',
+    message: t(
+      'These hours have changed since you opened them. Close this to see them as they are.',
+    ),
   });
 
 // The form starts as `block` on `weekdays`. `original` is the block that it replaces there, if any.
@@ -96,7 +99,7 @@ export function useHoursForm(doctor, { blocks, block, weekdays, original, clinic
       clinicId: block.clinicId ?? doctor.clinicId,
     },
     send: edit => changeHours(latest => applyTo(latest, edit)),
-    ...saved('Hours saved.', onDone),
+    ...saved(t('Hours saved.'), onDone),
   });
 }
 
@@ -111,7 +114,7 @@ export function useRemoveHours(doctorId, { original, onDone }) {
     return !weekdays.some(weekday => hasHoursOn(hours.blocks, [weekday], original)) && hours;
   }
   return useAction(weekdays => changeHours(latest => removeFrom(latest, weekdays)), {
-    ...saved('Hours removed.', onDone),
+    ...saved(t('Hours removed.'), onDone),
     findResult,
   });
 }
@@ -152,7 +155,7 @@ export const useBlockForm = (doctorId, { today, onDone }) =>
       coverDoctorId: '',
     },
     send: days => blockDates(doctorId, days),
-    ...saved('Blocked.', onDone),
+    ...saved(t('Blocked.'), onDone),
   });
 
 export const useUnblock = doctorId => useAction(range => unblockDates(doctorId, range), reopened);
@@ -169,7 +172,7 @@ export const useClosureForm = (clinicId, onDone) =>
     schema: closure,
     defaultValues: { date: '', until: '', reason: '' },
     send: days => closeClinic(clinicId, days),
-    ...saved('The clinic is closed then.', onDone),
+    ...saved(t('The clinic is closed then.'), onDone),
   });
 
 export const useReopen = clinicId => useAction(range => reopenClinic(clinicId, range), reopened);

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useSession } from '../../context/SessionContext';
 import { askToUnlock, watchBackgrounding } from '../../services/deviceUnlock';
+import { t } from '../../utils/i18n';
 import { toast } from '../../utils/toast';
 
 const KEY = 'unlock';
@@ -36,14 +37,14 @@ export function useUnlockGate() {
   async function choose(on) {
     const outcome = on ? await askToUnlock() : 'passed';
     if (outcome === 'no-lock') {
-      toast("Set a screen lock in your phone's Settings first.", { tone: 'caution' });
+      toast(t("Set a screen lock in your phone's Settings first."), { tone: 'caution' });
     }
     if (outcome !== 'passed') return;
     try {
       await (on ? store.setItem(KEY, 'on') : store.removeItem(KEY));
       setEnabled(on);
     } catch {
-      toast('This could not be saved on the device. Try again.', { tone: 'bad' });
+      toast(t('This could not be saved on the device. Try again.'), { tone: 'bad' });
     }
   }
 

@@ -1,9 +1,10 @@
 import { View } from 'react-native';
-import { formatLocalDate } from '../../../../rules/clinic-time.js';
 import { MAX_APPROVALS_AT_ONCE } from '../../../../rules/schemas/invitations.js';
 import { Button, Card, confirm, EmptyState, Notice, Screen, Text } from '../../components/common';
 import { HeldPagedList } from '../../components/lists/HeldPagedList';
 import { useApprovals, useApprove, useDecline } from '../../hooks/admin/useApprovals';
+import { formatLocalDate } from '../../utils/dates';
+import { t } from '../../utils/i18n';
 
 function RequestCard({ request, approve }) {
   const { id, summary, warnings, requestedByName, createdAt } = request;
@@ -25,7 +26,7 @@ function RequestCard({ request, approve }) {
         <Button
           pill
           variant="danger"
-          label="Decline"
+          label={t('Decline')}
           aria-label={`Decline: ${summary}`}
           busy={decline.busy}
           onPress={() => decline.run(id)}
@@ -33,7 +34,7 @@ function RequestCard({ request, approve }) {
         <Button
           pill
           variant="secondary"
-          label="Approve"
+          label={t('Approve')}
           aria-label={`Approve: ${summary}`}
           busy={approve.busy && approve.input.includes(id)}
           onPress={() => approve.run([id])}
@@ -52,8 +53,8 @@ export default function Approvals() {
   async function approveListed() {
     const isSure = await confirm({
       title: `Approve these ${ids.length} requests?`,
-      message: "Each changes who can read a child's chart, and is logged under your name.",
-      confirmLabel: 'Approve them',
+      message: t("Each changes who can read a child's chart, and is logged under your name."),
+      confirmLabel: t('Approve them'),
     });
     if (isSure) approve.run(ids);
   }
@@ -63,14 +64,14 @@ export default function Approvals() {
   );
   return (
     <Screen
-      title="Approvals"
-      subtitle="What the front desk may not do alone"
+      title={t('Approvals')}
+      subtitle={t('What the front desk may not do alone')}
       scroll={false}
       footer={ids.length > 1 && approveAll}>
       <HeldPagedList
         query={requests}
         renderItem={request => <RequestCard {...{ request, approve }} />}
-        empty={<EmptyState icon="verified-user" message="Nothing waits for your approval." />}
+        empty={<EmptyState icon="verified-user" message={t('Nothing waits for your approval.')} />}
       />
     </Screen>
   );

@@ -7,24 +7,27 @@ import { Problems } from '../../components/admin/Problems';
 import { Button, EmptyState, ListRow, QueryState, RowGroup, Screen } from '../../components/common';
 import { NumbersButton } from '../../components/numbers/NumbersButton';
 import { useClinics } from '../../hooks/clinics/useClinics';
+import { t } from '../../utils/i18n';
 
 export default function Clinics() {
   const clinics = useClinics();
   const [edited, setEdited] = useState(null);
   return (
     <Screen
-      title="Clinics"
-      subtitle="Where the practice sees its patients"
+      title={t('Clinics')}
+      subtitle={t('Where the practice sees its patients')}
       right={<NumbersButton />}
-      footer={<Button label="Add a clinic" icon="add" onPress={() => setEdited({})} />}>
+      footer={<Button label={t('Add a clinic')} icon="add" onPress={() => setEdited({})} />}>
       <Problems />
       <ApprovalsPrompt />
       <AuthenticatorOffer />
       <QueryState
         query={clinics}
-        empty={<EmptyState icon="local-hospital" message="Start by adding your first clinic." />}>
+        empty={
+          <EmptyState icon="local-hospital" message={t('Start by adding your first clinic.')} />
+        }>
         {items => (
-          <RowGroup footnote="Add each clinic's doctors and front desk under Staff.">
+          <RowGroup footnote={t("Add each clinic's doctors and front desk under Staff.")}>
             {items.map(clinic => (
               <ListRow
                 key={clinic.id}

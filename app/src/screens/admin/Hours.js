@@ -2,6 +2,7 @@ import { Screen, Segments } from '../../components/common';
 import { HoursEditor } from '../../components/schedule/HoursEditor';
 import { TimeOffEditor } from '../../components/schedule/TimeOffEditor';
 import { useParamState } from '../../hooks/useParamState';
+import { t } from '../../utils/i18n';
 
 const VIEWS = [
   { value: 'hours', label: 'Weekly hours' },
@@ -14,8 +15,8 @@ export default function Hours() {
     VIEWS.map(({ value }) => value),
   );
   return (
-    <Screen title="Hours" subtitle="When families can book each doctor">
-      <Segments label="Kind of hours" options={VIEWS} value={view} onChange={setView} />
+    <Screen title={t('Hours')} subtitle={t('When families can book each doctor')}>
+      <Segments label={t('Kind of hours')} options={VIEWS} value={view} onChange={setView} />
       {view === 'hours' ? <HoursEditor /> : <TimeOffEditor />}
     </Screen>
   );

@@ -16,6 +16,7 @@ import { SearchField } from '../../components/inputs';
 import { useClinics } from '../../hooks/clinics/useClinics';
 import { useAccountByEmail, useStaff } from '../../hooks/admin/useStaff';
 import { useDebounced } from '../../hooks/useDebounced';
+import { t } from '../../utils/i18n';
 
 export default function Staff() {
   const [search, setSearch] = useState('');
@@ -27,20 +28,23 @@ export default function Staff() {
 
   return (
     <Screen
-      title="Staff"
-      subtitle="Doctors, front desk and admins"
-      footer={<Button label="Add a person" icon="add" onPress={() => setEdited({})} />}>
+      title={t('Staff')}
+      subtitle={t('Doctors, front desk and admins')}
+      footer={<Button label={t('Add a person')} icon="add" onPress={() => setEdited({})} />}>
       <ApprovalsPrompt />
       <SearchField
-        label="Find any account by its whole e-mail"
+        label={t('Find any account by its whole e-mail')}
         value={search}
         onChange={setSearch}
       />
       <QueryState
         query={found.isEnabled ? found : everyone}
-        empty={<EmptyState icon="search" message="No account has this address." />}>
+        empty={<EmptyState icon="search" message={t('No account has this address.')} />}>
         {people => (
-          <RowGroup footnote="Families can book a doctor once the doctor has hours. Set them under Hours.">
+          <RowGroup
+            footnote={t(
+              'Families can book a doctor once the doctor has hours. Set them under Hours.',
+            )}>
             {people.map(person => (
               <ListRow
                 key={person.id}
@@ -49,7 +53,9 @@ export default function Staff() {
                 subtitle={[ROLE_LABELS[person.role], clinicName(person)]
                   .filter(Boolean)
                   .join(' · ')}
-                right={person.active ? undefined : <StatusPill label="Switched off" tone="quiet" />}
+                right={
+                  person.active ? undefined : <StatusPill label={t('Switched off')} tone="quiet" />
+                }
                 onPress={() => setEdited(person)}
               />
             ))}

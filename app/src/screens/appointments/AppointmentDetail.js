@@ -50,7 +50,7 @@ function mainAction(appointment, visits, role, now, navigation) {
   const action = MAIN_ACTIONS.find(name => name in actionsFor(appointment, role, now));
   if (role === 'doctor' && appointment.status === 'completed' && isToday(appointment, now)) {
     const openQueue = () => navigation.popTo('Tabs', { screen: 'Queue' });
-    return <Button label="Next patient" icon="arrow-forward" onPress={openQueue} />;
+    return <Button label={t('Next patient')} icon="arrow-forward" onPress={openQueue} />;
   }
   if (role !== 'guardian') {
     return (
@@ -79,7 +79,7 @@ export default function AppointmentDetail({ route, navigation }) {
   if (role === 'doctor' && query.data && query.error?.status === 403) {
     const onPress = () => navigation.popTo('Tabs', { screen: 'Queue' });
     return (
-      <Screen title="Appointment">
+      <Screen title={t('Appointment')}>
         <EmptyState
           icon="swap-horiz"
           message={t('This visit is with another doctor now.')}
@@ -90,7 +90,9 @@ export default function AppointmentDetail({ route, navigation }) {
   }
 
   return (
-    <Screen title="Appointment" footer={shown && mainAction(shown, visits, role, now, navigation)}>
+    <Screen
+      title={t('Appointment')}
+      footer={shown && mainAction(shown, visits, role, now, navigation)}>
       <QueryState query={query}>
         {appointment => (
           <>
@@ -121,7 +123,9 @@ export default function AppointmentDetail({ route, navigation }) {
               <JoinButton appointment={appointment} />
             ) : null}
             {appointment.familyOnApp === false ? (
-              <NotOnAppNotice message="Tell them of this visit, and of any change, by phone or in person." />
+              <NotOnAppNotice
+                message={t('Tell them of this visit, and of any change, by phone or in person.')}
+              />
             ) : null}
             <AppointmentFacts appointment={appointment} />
             {role === 'doctor' && appointment.status === 'in_consult' ? (

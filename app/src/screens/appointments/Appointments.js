@@ -4,6 +4,7 @@ import { PagedList } from '../../components/common/PagedList';
 import { useAppointments } from '../../hooks/appointments/useAppointments';
 import { useDeskWidth } from '../../hooks/useDeskWidth';
 import { useParamState } from '../../hooks/useParamState';
+import { t } from '../../utils/i18n';
 
 const VIEWS = [
   { value: 'upcoming', label: 'Upcoming', empty: 'No upcoming visits.' },
@@ -19,21 +20,23 @@ export default function Appointments({ navigation }) {
   const { empty } = VIEWS.find(({ value }) => value === view);
   const appointments = useAppointments({ view });
   const book = {
-    label: 'Book a visit',
+    label: t('Book a visit'),
     icon: 'add',
     onPress: () => navigation.navigate('BookAppointment'),
   };
 
   return (
     <Screen
-      title="Appointments"
-      subtitle="Your children's visits"
+      title={t('Appointments')}
+      subtitle={t("Your children's visits")}
       scroll={false}
       footer={<Button {...book} />}>
       <PagedList
         query={appointments}
         columns={useDeskWidth() ? 2 : 1}
-        header={<Segments label="Visits to show" options={VIEWS} value={view} onChange={setView} />}
+        header={
+          <Segments label={t('Visits to show')} options={VIEWS} value={view} onChange={setView} />
+        }
         empty={<EmptyState icon="event" message={empty} />}
         renderItem={appointment => (
           <AppointmentCard

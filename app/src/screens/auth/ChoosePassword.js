@@ -4,6 +4,7 @@ import { Button, ErrorNotice } from '../../components/common';
 import { CurrentPasswordField } from '../../components/settings/CurrentPasswordField';
 import { useSession } from '../../context/SessionContext';
 import { usePasswordForm } from '../../hooks/account/useAccountForms';
+import { t } from '../../utils/i18n';
 
 // The only screen of someone whose password an admin has set.
 export default function ChoosePassword() {
@@ -12,8 +13,8 @@ export default function ChoosePassword() {
   return (
     <AuthFrame
       icon="lock"
-      title="Choose your own password"
-      subtitle="An admin set your password. Replace it with one that only you know.">
+      title={t('Choose your own password')}
+      subtitle={t('An admin set your password. Replace it with one that only you know.')}>
       <CurrentPasswordField
         control={control}
         enterKeyHint="next"
@@ -21,8 +22,8 @@ export default function ChoosePassword() {
       />
       <NewPasswordField control={control} onSubmitEditing={submit} />
       <ErrorNotice error={error} />
-      <Button label="Save password" busy={busy} onPress={submit} className="mt-2" />
-      <Button variant="link" label="Sign out" onPress={signOut} />
+      <Button label={t('Save password')} busy={busy} onPress={submit} className="mt-2" />
+      <Button variant="link" label={t('Sign out')} onPress={signOut} />
     </AuthFrame>
   );
 }

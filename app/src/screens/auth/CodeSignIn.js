@@ -1,5 +1,6 @@
 import { CodeSteps } from '../../components/auth/CodeSteps';
+import { t } from '../../utils/i18n';
 
 export default function CodeSignIn({ route }) {
-  return <CodeSteps title="Sign in by code" typedEmail={route.params.email} />;
+  return <CodeSteps title={t('Sign in by code')} typedEmail={route.params.email} />;
 }

@@ -6,6 +6,7 @@ import { Button, ErrorNotice, Notice } from '../../components/common';
 import { TextField } from '../../components/inputs';
 import { usePractice } from '../../hooks/account/usePractice';
 import { useSignInForm } from '../../hooks/auth/usePasswordForms';
+import { t } from '../../utils/i18n';
 
 export default function SignIn({ navigation }) {
   const form = useSignInForm();
@@ -14,13 +15,13 @@ export default function SignIn({ navigation }) {
   const open = screen => () => navigation.navigate(screen, { email: getValues('email') });
 
   return (
-    <AuthFrame title="Sign in" subtitle="Your child's clinic, wherever you are.">
+    <AuthFrame title={t('Sign in')} subtitle={t("Your child's clinic, wherever you are.")}>
       <InvitedNotice />
       {needsFirstAdmin ? (
-        <Notice message="This practice has no admin yet.">
+        <Notice message={t('This practice has no admin yet.')}>
           <Button
             variant="link"
-            label="Set up the practice"
+            label={t('Set up the practice')}
             onPress={() => navigation.navigate('SetUp')}
             className="-ml-2 self-start"
           />
@@ -29,7 +30,7 @@ export default function SignIn({ navigation }) {
       <TextField
         control={control}
         name="email"
-        label="E-mail"
+        label={t('E-mail')}
         kind="email"
         enterKeyHint="next"
         onSubmitEditing={() => setFocus('password')}
@@ -37,31 +38,31 @@ export default function SignIn({ navigation }) {
       <TextField
         control={control}
         name="password"
-        label="Password"
+        label={t('Password')}
         kind="password"
         enterKeyHint="go"
         onSubmitEditing={submit}
       />
       <Button
         variant="link"
-        label="Forgot password?"
+        label={t('Forgot password?')}
         onPress={open('PasswordReset')}
         className="-my-3 -mr-2 self-end"
       />
       <ErrorNotice error={error} tone={error?.code === 'needs_authenticator' ? 'note' : 'bad'} />
       <AuthenticatorQuestion form={form} />
-      <Button label="Sign in" busy={busy} onPress={submit} className="mt-2" />
+      <Button label={t('Sign in')} busy={busy} onPress={submit} className="mt-2" />
       {signInByCode ? (
         <Button
           variant="secondary"
           icon="mail"
-          label="E-mail me a code"
+          label={t('E-mail me a code')}
           onPress={open('CodeSignIn')}
         />
       ) : null}
       <AuthSwitch
-        question="New here?"
-        label="Sign up"
+        question={t('New here?')}
+        label={t('Sign up')}
         onPress={() => navigation.navigate('SignUp')}
       />
     </AuthFrame>

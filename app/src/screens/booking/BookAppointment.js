@@ -8,6 +8,7 @@ import { useBookingDraft } from '../../hooks/booking/useBookingDraft';
 import { useDoctors } from '../../hooks/booking/useDoctors';
 import { useChildren } from '../../hooks/children/useChildren';
 import { useFollowUps } from '../../hooks/followUps/useFollowUps';
+import { t } from '../../utils/i18n';
 
 // Shows the loading or error state until the flow's queries have data.
 function Pending({ title, queries }) {
@@ -27,7 +28,7 @@ function NewBooking({ params, navigation, draft, changeDraft }) {
   const queries = [useChildren(guardianId), useDoctors()];
   const followUps = useFollowUps(childId, { enabled: Boolean(childId && followUpId) });
   if (followUps.isLoading) queries.push(followUps);
-  if (!areLoaded(queries)) return <Pending title="Book a visit" queries={queries} />;
+  if (!areLoaded(queries)) return <Pending title={t('Book a visit')} queries={queries} />;
 
   const [children, doctors] = queries.map(query => query.data);
   if (children.length > 0) {
@@ -44,13 +45,13 @@ function NewBooking({ params, navigation, draft, changeDraft }) {
   }
 
   const add = {
-    label: 'Add a child',
+    label: t('Add a child'),
     icon: 'add',
     onPress: () => navigation.navigate('ChildProfile'),
   };
   return (
-    <Screen title="Book a visit">
-      <EmptyState icon="child-care" message="Add a child first." action={isGuardian && add} />
+    <Screen title={t('Book a visit')}>
+      <EmptyState icon="child-care" message={t('Add a child first.')} action={isGuardian && add} />
     </Screen>
   );
 }
@@ -65,7 +66,7 @@ function Reschedule({ params, draft, changeDraft }) {
   );
   const alongWith = params.alongWithId?.split('_') ?? [];
   const queries = [useDoctors(), visit, ...(alongWith.length > 0 ? [upcoming] : [])];
-  if (!areLoaded(queries)) return <Pending title="Reschedule" queries={queries} />;
+  if (!areLoaded(queries)) return <Pending title={t('Reschedule')} queries={queries} />;
 
   const [doctors, first, others = []] = queries.map(query => query.data);
   const moving = [first, ...others.filter(({ id }) => alongWith.includes(id))];

@@ -14,6 +14,7 @@ import { useHasNoteDraft } from '../../hooks/records/useNoteDraft';
 import { useDeskWidth } from '../../hooks/useDeskWidth';
 import { useParamState } from '../../hooks/useParamState';
 import { useStableCallback } from '../../hooks/useStableCallback';
+import { t } from '../../utils/i18n';
 import { toast } from '../../utils/toast';
 
 const NOT_OPEN_YET = 'This call is not open. It opens when the doctor starts the consult.';
@@ -25,7 +26,7 @@ const OVER = {
 
 const whyClosed = ({ type, status }) =>
   isInClinic(type)
-    ? 'This visit is at the clinic. It has no call.'
+    ? t('This visit is at the clinic. It has no call.')
     : (OVER[status] ?? NOT_OPEN_YET);
 
 const nextAttempt = ({ count }, options) => ({ count: count + 1, ...options });
@@ -58,7 +59,7 @@ function AppointmentCall({ appointmentId, navigation }) {
   useEffect(() => {
     if (isOpen) wasOpen.current = true;
     if (isOpen || !wasOpen.current || !focused) return;
-    toast('The call has ended.', { tone: 'note' });
+    toast(t('The call has ended.'), { tone: 'note' });
     end();
   }, [isOpen, focused, end]);
 
@@ -82,10 +83,10 @@ function AppointmentCall({ appointmentId, navigation }) {
     );
   }
 
-  const action = { label: 'Send a message', onPress: message };
+  const action = { label: t('Send a message'), onPress: message };
   return (
     <Screen
-      title="Call"
+      title={t('Call')}
       subtitle={appointment?.child.fullName}
       footer={appointment ? <EmergencyLine phone={appointment.clinic.phone} /> : null}>
       <QueryState query={query}>

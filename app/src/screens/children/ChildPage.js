@@ -5,12 +5,13 @@ import { usableData } from '../../components/common/QueryState';
 import { GuardiansRow } from '../../components/guardians/GuardiansRow';
 import { ChildCard } from '../../components/records/ChildCard';
 import { useChild } from '../../hooks/children/useChildren';
+import { t } from '../../utils/i18n';
 
 export default function ChildPage({ route }) {
   const { childId } = route.params;
   const query = useChild(childId);
   return (
-    <Screen title={usableData(query)?.fullName ?? 'Your child'}>
+    <Screen title={usableData(query)?.fullName ?? t('Your child')}>
       <QueryState query={query}>
         {() => (
           <>

@@ -34,21 +34,23 @@ function ProfileForm({ child, navigation }) {
       {/* The invalid field may have scrolled out of sight. */}
       {Object.keys(formState.errors).length > 0 ? (
         <Text variant="quiet" className="text-center text-bad">
-          Not saved yet. A field above needs a look.
+          {t('Not saved yet. A field above needs a look.')}
         </Text>
       ) : null}
-      <Button label="Save" busy={busy} onPress={submit} />
+      <Button label={t('Save')} busy={busy} onPress={submit} />
     </>
   );
   // Any other guardian leaves instead, under Who has access.
   const deleteButton = child?.guardianId === user.id && (
     <DeleteChildButton
       child={child}
-      onDeleted={() => leave(`${child.fullName} is deleted.`, { isGone: true })}
+      onDeleted={() =>
+        leave(t('{{child}} is deleted.', { child: child.fullName }), { isGone: true })
+      }
     />
   );
   return (
-    <Screen title={child?.fullName ?? 'Add a child'} right={deleteButton} footer={footer}>
+    <Screen title={child?.fullName ?? t('Add a child')} right={deleteButton} footer={footer}>
       <Card className="gap-4">
         <PhotoField control={control} />
         <ChildFields control={control} />
@@ -69,7 +71,7 @@ export default function ChildProfile({ route, navigation }) {
   const child = usableData(query);
   if (child || !childId) return <ProfileForm key={childId} child={child} navigation={navigation} />;
   return (
-    <Screen title="Child profile">
+    <Screen title={t('Child profile')}>
       <QueryState query={query} />
     </Screen>
   );

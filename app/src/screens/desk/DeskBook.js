@@ -28,8 +28,12 @@ export default function DeskBook({ route, navigation }) {
   );
   const [search, setSearch] = useState('');
   return (
-    <Screen title="Book" subtitle="Families, visits and hours" right={<NumbersButton />} wide>
-      <Segments label="Desk task" options={views} value={view} onChange={setView} />
+    <Screen
+      title={t('Book')}
+      subtitle={t('Families, visits and hours')}
+      right={<NumbersButton />}
+      wide>
+      <Segments label={t('Desk task')} options={views} value={view} onChange={setView} />
       {view === 'daysOff' ? <DaysOff /> : <StrandedNotice />}
       {view === 'families' ? (
         <Families

@@ -16,7 +16,7 @@ export default function ImportFamilies() {
       <Button
         variant={spreadsheet ? 'secondary' : 'main'}
         icon="upload-file"
-        label={spreadsheet ? 'Choose another file' : 'Choose a file'}
+        label={spreadsheet ? t('Choose another file') : t('Choose a file')}
         busy={busy}
         onPress={choose}
       />
@@ -25,16 +25,17 @@ export default function ImportFamilies() {
   if (spreadsheet) return <ImportReview key={spreadsheet.file.uri} {...{ spreadsheet, chooser }} />;
 
   return (
-    <Screen title="Import families" footer={chooser}>
-      <Card title="A spreadsheet with one row for each child">
+    <Screen title={t('Import families')} footer={chooser}>
+      <Card title={t('A spreadsheet with one row for each child')}>
         <Text>
           {t(
             "It needs each child's name and date of birth. It may also have the sex, chart number, allergies, and two parents with their email and phones.",
           )}
         </Text>
         <Text>
-          You see a preview before anything is saved. Nobody gets access or mail until you invite
-          them.
+          {t(
+            'You see a preview before anything is saved. Nobody gets access or mail until you invite them.',
+          )}
         </Text>
         <Text variant="quiet">{LIMITS}</Text>
       </Card>

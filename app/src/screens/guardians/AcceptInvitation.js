@@ -9,6 +9,7 @@ import {
   useIsLinkAccepted,
   useLinkedCode,
 } from '../../hooks/guardians/useInvitations';
+import { t } from '../../utils/i18n';
 import { toast } from '../../utils/toast';
 
 const DECLINE_QUESTION = {
@@ -34,18 +35,25 @@ function AcceptForm({ code, invitationId, goHome }) {
   const footer = (
     <>
       <ErrorNotice error={error} tone={error?.code === 'needs_approval' ? 'note' : 'bad'} />
-      <Button label="Accept" busy={busy} onPress={submit} />
+      <Button label={t('Accept')} busy={busy} onPress={submit} />
     </>
   );
   return (
-    <Screen title="Accept an invitation" footer={footer}>
+    <Screen title={t('Accept an invitation')} footer={footer}>
       <Card className="gap-4">
-        <Text>To be sure that it reached the right person, we ask two things about the child.</Text>
+        <Text>
+          {t('To be sure that it reached the right person, we ask two things about the child.')}
+        </Text>
         {invitationId ? null : <InvitationCodeField control={control} />}
         <ChildAnswerFields control={control} />
       </Card>
       {invitationId || code ? (
-        <Button variant="link" label="This is not for me" busy={decline.busy} onPress={putAway} />
+        <Button
+          variant="link"
+          label={t('This is not for me')}
+          busy={decline.busy}
+          onPress={putAway}
+        />
       ) : null}
     </Screen>
   );

@@ -9,6 +9,7 @@ import { RemoveGuardianButton } from '../../components/guardians/RemoveGuardianB
 import { useSession } from '../../context/SessionContext';
 import { useChild, useChildren } from '../../hooks/children/useChildren';
 import { useAccess } from '../../hooks/guardians/useAccess';
+import { t } from '../../utils/i18n';
 
 const FOOTNOTES = {
   guardian:
@@ -22,8 +23,10 @@ function InviteGuardian({ child, onClose }) {
   const family = useChildren(user.role === 'staff' ? child.guardianId : undefined).data ?? [];
   return (
     <InviteSheet
-      title="Invite a guardian"
-      intro="They get their own sign-in, see all visits, records and messages, and can book and write."
+      title={t('Invite a guardian')}
+      intro={t(
+        'They get their own sign-in, see all visits, records and messages, and can book and write.',
+      )}
       offer={{ childIds: [child.id] }}
       choices={family.filter(({ guardianId }) => guardianId === child.guardianId)}
       onClose={onClose}
@@ -45,16 +48,16 @@ export default function WhoHasAccess({ route }) {
   }
 
   const inviteButton = (
-    <Button icon="person-add" label="Invite a guardian" onPress={() => setInviting(true)} />
+    <Button icon="person-add" label={t('Invite a guardian')} onPress={() => setInviting(true)} />
   );
   return (
-    <Screen title="Who has access" subtitle={child?.fullName} footer={manages && inviteButton}>
+    <Screen title={t('Who has access')} subtitle={child?.fullName} footer={manages && inviteButton}>
       <QueryState query={access}>
         {({ items, invitations, removed }) => (
           <>
             <RemovedGuardians removed={removed} />
             {items.length === 0 ? (
-              <Notice message="Nobody yet. The family has to accept an invitation first." />
+              <Notice message={t('Nobody yet. The family has to accept an invitation first.')} />
             ) : null}
             {items.map(guardian => (
               <GuardianCard

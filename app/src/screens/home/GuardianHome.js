@@ -14,11 +14,12 @@ import { useSession } from '../../context/SessionContext';
 import { useTodaysVisits } from '../../hooks/appointments/useTodaysVisits';
 import { useChildren } from '../../hooks/children/useChildren';
 import { useNow } from '../../hooks/useNow';
+import { t } from '../../utils/i18n';
 
 function greetingAt(now) {
   const hour = new Date(now).getHours();
-  if (hour >= 4 && hour < 12) return 'Good morning';
-  return hour >= 12 && hour < 18 ? 'Good afternoon' : 'Good evening';
+  if (hour >= 4 && hour < 12) return t('Good morning');
+  return hour >= 12 && hour < 18 ? t('Good afternoon') : t('Good evening');
 }
 
 export default function GuardianHome({ navigation }) {
@@ -28,12 +29,16 @@ export default function GuardianHome({ navigation }) {
   const isVisitDay = useTodaysVisits().length > 0;
   const footers = {
     book: {
-      label: 'Book a visit',
+      label: t('Book a visit'),
       icon: 'add',
       variant: isVisitDay ? 'secondary' : 'main',
       onPress: () => navigation.navigate('BookAppointment'),
     },
-    add: { label: 'Add a child', icon: 'add', onPress: () => navigation.navigate('ChildProfile') },
+    add: {
+      label: t('Add a child'),
+      icon: 'add',
+      onPress: () => navigation.navigate('ChildProfile'),
+    },
   };
   const mainAction = children.data && footers[children.data.length > 0 ? 'book' : 'add'];
 
@@ -51,10 +56,10 @@ export default function GuardianHome({ navigation }) {
         empty={
           <EmptyState
             icon="child-care"
-            message="Start with your child's name and birthday. Then you can book visits."
+            message={t("Start with your child's name and birthday. Then you can book visits.")}
             action={{
               variant: 'link',
-              label: 'Enter an invitation code',
+              label: t('Enter an invitation code'),
               onPress: () => navigation.navigate('AcceptInvitation'),
             }}
           />

@@ -5,6 +5,7 @@ import { ThreadFooter } from '../../components/messages/ThreadFooter';
 import { useSession } from '../../context/SessionContext';
 import { useConversation } from '../../hooks/messages/useConversation';
 import { now } from '../../utils/clock';
+import { t } from '../../utils/i18n';
 import { NEEDS_REPLY, threadLabels } from '../../utils/threadLabels';
 
 export default function Conversation({ navigation, route }) {
@@ -14,7 +15,7 @@ export default function Conversation({ navigation, route }) {
   const conversation = query.data;
   if (!conversation) {
     return (
-      <Screen title="Conversation">
+      <Screen title={t('Conversation')}>
         <QueryState query={query} />
       </Screen>
     );

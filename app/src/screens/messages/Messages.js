@@ -5,6 +5,7 @@ import { useSession } from '../../context/SessionContext';
 import { useOpenConversation } from '../../hooks/messages/useOpenConversation';
 import { useDeskWidth } from '../../hooks/useDeskWidth';
 import { useParamState } from '../../hooks/useParamState';
+import { t } from '../../utils/i18n';
 import { NEEDS_REPLY } from '../../utils/threadLabels';
 
 const SUBTITLES = {
@@ -28,10 +29,14 @@ export default function Messages({ navigation, route }) {
     navigation.navigate('Conversation', { conversationId: thread.id, ...params });
   }
 
-  const header = { title: 'Messages', subtitle: SUBTITLES[role] };
+  const header = { title: t('Messages'), subtitle: SUBTITLES[role] };
   const list = <ThreadList {...{ viewId, openId }} onChooseView={setViewId} onOpen={open} />;
   const action = (
-    <Button icon="edit" label="New message" onPress={() => navigation.navigate('NewMessage')} />
+    <Button
+      icon="edit"
+      label={t('New message')}
+      onPress={() => navigation.navigate('NewMessage')}
+    />
   );
 
   return isWide ? (

@@ -3,6 +3,7 @@ import { FamilyChoice } from '../../components/messages/FamilyChoice';
 import { PatientChoice } from '../../components/messages/PatientChoice';
 import { RecipientList } from '../../components/messages/RecipientList';
 import { useSession } from '../../context/SessionContext';
+import { t } from '../../utils/i18n';
 
 const CHOICES = { guardian: RecipientList, doctor: PatientChoice, staff: FamilyChoice };
 
@@ -14,8 +15,8 @@ export default function NewMessage({ route, navigation }) {
 
   return (
     <Screen
-      title="New message"
-      subtitle={role === 'guardian' ? 'Choose who to write to' : 'Choose the child'}
+      title={t('New message')}
+      subtitle={role === 'guardian' ? t('Choose who to write to') : t('Choose the child')}
       scroll={role !== 'doctor'}>
       <Choice onlyChildId={route.params?.childId} onPick={open} />
     </Screen>

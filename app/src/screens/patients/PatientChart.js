@@ -14,6 +14,7 @@ import { useNoteDrafts } from '../../hooks/records/useNoteDraft';
 import { useRecords } from '../../hooks/records/useRecords';
 import { useParamState } from '../../hooks/useParamState';
 import { isGoneOrForbidden } from '../../utils/errors';
+import { t } from '../../utils/i18n';
 
 const SECTIONS = [
   { value: 'records', label: 'Records' },
@@ -32,7 +33,7 @@ function Profile({ childId, patient }) {
           pill
           variant="secondary"
           icon="chat"
-          label="Message the family"
+          label={t('Message the family')}
           onPress={() => openConversation({ childId, doctorId: user.id })}
           className="grow"
         />
@@ -40,7 +41,7 @@ function Profile({ childId, patient }) {
           pill
           variant="secondary"
           icon="people"
-          label="Guardians"
+          label={t('Guardians')}
           onPress={() => navigation.navigate('WhoHasAccess', { childId })}
           className="grow"
         />
@@ -57,7 +58,7 @@ export default function PatientChart({ route, navigation }) {
   const records = useRecords(childId);
   const drafts = useNoteDrafts().filter(draft => draft.childId === childId);
   const [section, setSection] = useParamState('viewId', ['records', 'visits']);
-  const frame = { title: 'Patient chart', subtitle: child?.fullName };
+  const frame = { title: t('Patient chart'), subtitle: child?.fullName };
 
   if (child && records.error?.status === 403) {
     return (
@@ -65,8 +66,10 @@ export default function PatientChart({ route, navigation }) {
         <Profile childId={childId} />
         <Notice
           icon="lock"
-          title="The records are not open to you yet."
-          message="They open as soon as this child has a visit with you, booked or started from your conversation."
+          title={t('The records are not open to you yet.')}
+          message={t(
+            'They open as soon as this child has a visit with you, booked or started from your conversation.',
+          )}
         />
       </Screen>
     );
@@ -77,7 +80,7 @@ export default function PatientChart({ route, navigation }) {
       <Profile childId={childId} patient={child} />
       <UnsavedNotes drafts={drafts} />
       <Segments
-        label="Part of the chart"
+        label={t('Part of the chart')}
         options={SECTIONS}
         value={section}
         onChange={setSection}
@@ -89,7 +92,7 @@ export default function PatientChart({ route, navigation }) {
   const addNote = (
     <Button
       icon="edit-note"
-      label="Add note"
+      label={t('Add note')}
       onPress={() => navigation.navigate('NoteEditor', { childId })}
     />
   );
@@ -100,7 +103,9 @@ export default function PatientChart({ route, navigation }) {
         <RecordList
           childId={childId}
           header={header}
-          empty={<EmptyState icon="folder-open" message="No records yet. Add the first note." />}
+          empty={
+            <EmptyState icon="folder-open" message={t('No records yet. Add the first note.')} />
+          }
         />
       ) : (
         <ChartAppointments childId={childId} header={header} />

@@ -4,15 +4,16 @@ import { PatientList } from '../../components/patients/PatientList';
 import { UnsavedNotes } from '../../components/patients/UnsavedNotes';
 import { useNoteDrafts } from '../../hooks/records/useNoteDraft';
 import { useDeskWidth } from '../../hooks/useDeskWidth';
+import { t } from '../../utils/i18n';
 
 export default function Patients({ navigation }) {
   return (
-    <Screen title="Patients" subtitle="Children with a visit to you" wide scroll={false}>
+    <Screen title={t('Patients')} subtitle={t('Children with a visit to you')} wide scroll={false}>
       <PatientList
         above={<UnsavedNotes drafts={useNoteDrafts()} />}
         untilSearch={<NotesDue />}
         columns={useDeskWidth() ? 2 : 1}
-        empty="No patients yet. A child shows here once a visit with you is booked."
+        empty={t('No patients yet. A child shows here once a visit with you is booked.')}
         onPick={child => navigation.navigate('PatientChart', { childId: child.id })}
       />
     </Screen>

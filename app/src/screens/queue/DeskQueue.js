@@ -11,6 +11,7 @@ import { UnfinishedAppointments } from '../../components/queue/UnfinishedAppoint
 import { DeskTrips } from '../../components/trips/DeskTrips';
 import { useDesk } from '../../hooks/queue/useQueues';
 import { useSearchKey } from '../../hooks/useSearchKey';
+import { t } from '../../utils/i18n';
 
 function Day({ desk: { items, unfinished, unfinishedCount }, openBook }) {
   const [search, setSearch] = useState('');
@@ -19,9 +20,9 @@ function Day({ desk: { items, unfinished, unfinishedCount }, openBook }) {
     <>
       <View className="flex-row flex-wrap items-center gap-2">
         <View className="max-w-md shrink grow basis-48">
-          <SearchField label="Find a name" value={search} onChange={setSearch} />
+          <SearchField label={t('Find a name')} value={search} onChange={setSearch} />
         </View>
-        <Button label="Walk-in" icon="add" variant="secondary" onPress={openBook} />
+        <Button label={t('Walk-in')} icon="add" variant="secondary" onPress={openBook} />
       </View>
       {search.trim() ? (
         <QueueSearchResults queues={items} search={search} fold={fold} onBook={openBook} />
@@ -45,13 +46,16 @@ export default function DeskQueue({ navigation }) {
     <Screen
       wide
       className="gap-3 py-3"
-      title="Queue"
+      title={t('Queue')}
       subtitle={desk && `${desk.clinicName} · ${formatQueueDay(desk)}`}>
       <StaffNotices />
       <QueryState
         query={query}
         empty={
-          <EmptyState icon="badge" message="This clinic has no doctors yet. An admin adds them." />
+          <EmptyState
+            icon="badge"
+            message={t('This clinic has no doctors yet. An admin adds them.')}
+          />
         }>
         {() => (
           <DeskTrips queues={desk.items}>

@@ -20,7 +20,7 @@ function CallNextButton({ entries = [] }) {
   return (
     <HeldRow id={next?.id}>
       <Button
-        label={next ? t('Call next: {{child}}', { child: next.child.fullName }) : 'Call next'}
+        label={next ? t('Call next: {{child}}', { child: next.child.fullName }) : t('Call next')}
         icon="campaign"
         disabled={!next}
         busy={busy}
@@ -34,7 +34,7 @@ export default function DoctorQueue({ navigation }) {
   const query = useDoctorQueue(useSession().user.id);
   return (
     <Screen
-      title="Queue"
+      title={t('Queue')}
       subtitle={query.data && formatQueueDay(query.data)}
       footer={<CallNextButton entries={query.data?.entries} />}>
       <StaffNotices />

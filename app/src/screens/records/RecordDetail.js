@@ -8,6 +8,7 @@ import { RecordContent } from '../../components/records/RecordContent';
 import { RemoveRecord } from '../../components/records/RemoveRecord';
 import { useSession } from '../../context/SessionContext';
 import { useRecord } from '../../hooks/records/useRecords';
+import { t } from '../../utils/i18n';
 import {
   formatAmendment,
   formatAuthorship,
@@ -48,7 +49,7 @@ export default function RecordDetail({ route, navigation }) {
   const query = useRecord(route.params.recordId);
 
   return (
-    <Screen title="Record">
+    <Screen title={t('Record')}>
       <QueryState query={query}>
         {record => (
           <>

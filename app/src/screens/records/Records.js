@@ -3,13 +3,14 @@ import { ChoiceField } from '../../components/inputs';
 import { RecordList } from '../../components/records/RecordList';
 import { useAge } from '../../hooks/children/useAge';
 import { useChildren } from '../../hooks/children/useChildren';
+import { t } from '../../utils/i18n';
 
 function ChildRecords({ child, siblings, navigation }) {
   const age = useAge(child.dateOfBirth);
   const upload = () => navigation.navigate('UploadRecord', { childId: child.id });
   const chooser = (
     <ChoiceField
-      label="Child"
+      label={t('Child')}
       options={siblings.map(({ id, fullName }) => ({ value: id, label: fullName }))}
       value={child.id}
       onChange={childId => navigation.setParams({ childId })}
@@ -18,17 +19,17 @@ function ChildRecords({ child, siblings, navigation }) {
 
   return (
     <Screen
-      title="Records"
+      title={t('Records')}
       subtitle={`${child.fullName} · ${age}`}
       scroll={false}
-      footer={<Button icon="upload" label="Upload" onPress={upload} />}>
+      footer={<Button icon="upload" label={t('Upload')} onPress={upload} />}>
       <RecordList
         childId={child.id}
         header={siblings.length > 1 ? chooser : null}
         empty={
           <EmptyState
             icon="folder-open"
-            message="No records yet. Upload a lab sheet, a letter or a photo."
+            message={t('No records yet. Upload a lab sheet, a letter or a photo.')}
           />
         }
       />
@@ -43,17 +44,17 @@ export default function Records({ route, navigation }) {
   if (child) return <ChildRecords child={child} siblings={children} navigation={navigation} />;
 
   const addChild = {
-    label: 'Add a child',
+    label: t('Add a child'),
     icon: 'add',
     onPress: () => navigation.navigate('ChildProfile'),
   };
   return (
-    <Screen title="Records">
+    <Screen title={t('Records')}>
       <QueryState query={query}>
         {() => (
           <EmptyState
             icon="folder-open"
-            message="Add a child to keep their records here."
+            message={t('Add a child to keep their records here.')}
             action={addChild}
           />
         )}

@@ -8,6 +8,7 @@ import { TitleAndDate } from '../../components/records/RecordFields';
 import { SaveFooter } from '../../components/records/SaveFooter';
 import { useRecordForm } from '../../hooks/records/useRecordForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { t } from '../../utils/i18n';
 import { toast } from '../../utils/toast';
 
 const titleFrom = (name = '') =>
@@ -21,7 +22,7 @@ export default function UploadRecord({ route, navigation }) {
     defaultValues: { kind: 'document', title: '' },
     onSuccess() {
       allowLeaving();
-      toast('Document uploaded');
+      toast(t('Document uploaded'));
       if (navigation.isFocused()) navigation.goBack();
     },
   });
@@ -39,21 +40,26 @@ export default function UploadRecord({ route, navigation }) {
 
   return (
     <Screen
-      title="Upload"
-      subtitle="A lab sheet, a letter or a photo"
-      footer={hasFiles && <SaveFooter form={form} icon="upload" label="Upload" />}>
+      title={t('Upload')}
+      subtitle={t('A lab sheet, a letter or a photo')}
+      footer={hasFiles && <SaveFooter form={form} icon="upload" label={t('Upload')} />}>
       <ChildCard childId={childId} />
       {hasFiles ? (
         <>
-          <TitleAndDate form={form} placeholder="Blood test, March" onSubmitEditing={form.submit} />
+          <TitleAndDate
+            form={form}
+            placeholder={t('Blood test, March')}
+            onSubmitEditing={form.submit}
+          />
           <ChosenPages files={files} disabled={busy} onChange={choose} />
         </>
       ) : (
         <FileSources limit={MAX_PAGES} onPicked={(...picked) => choose(picked)} />
       )}
       <Text variant="quiet" className="px-1">
-        Only your child's guardians and doctors can open it. Photos are stored without their
-        location.
+        {t(
+          "Only your child's guardians and doctors can open it. Photos are stored without their location.",
+        )}
       </Text>
     </Screen>
   );

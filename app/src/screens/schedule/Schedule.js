@@ -10,6 +10,7 @@ import { useAppointments } from '../../hooks/appointments/useAppointments';
 import { useDoctors } from '../../hooks/booking/useDoctors';
 import { useHours } from '../../hooks/schedule/useSchedule';
 import { useParamState } from '../../hooks/useParamState';
+import { t } from '../../utils/i18n';
 import { sitesOf } from '../../utils/sites';
 
 const VIEWS = [
@@ -24,8 +25,8 @@ function StrandedAppointments({ navigation }) {
     <>
       <Notice
         tone="caution"
-        title="Booked outside your schedule"
-        message="These visits are kept. The front desk has them listed, to move or cancel."
+        title={t('Booked outside your schedule')}
+        message={t('These visits are kept. The front desk has them listed, to move or cancel.')}
       />
       <AppointmentList
         query={stranded}
@@ -73,8 +74,8 @@ export default function Schedule({ navigation }) {
   const listed = useDoctors().data?.find(({ id }) => id === user.id);
   const sites = listed ? sitesOf(listed) : [];
   return (
-    <Screen title="Schedule" subtitle="When families can book you" wide>
-      <Segments label="Part of the schedule" options={VIEWS} value={view} onChange={setView} />
+    <Screen title={t('Schedule')} subtitle={t('When families can book you')} wide>
+      <Segments label={t('Part of the schedule')} options={VIEWS} value={view} onChange={setView} />
       {view === 'hours' ? (
         <OwnHours doctor={user} {...{ sites, navigation }} />
       ) : (

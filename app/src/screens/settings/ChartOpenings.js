@@ -1,8 +1,9 @@
-import { formatWhen } from '../../../../rules/clinic-time.js';
 import { Avatar, EmptyState, ListRow, Screen } from '../../components/common';
 import { PagedList } from '../../components/common/PagedList';
 import { useChartOpenings, useChild } from '../../hooks/children/useChildren';
 import { useNow } from '../../hooks/useNow';
+import { formatWhen } from '../../utils/dates';
+import { t } from '../../utils/i18n';
 
 export default function ChartOpenings({ route }) {
   const { childId } = route.params;
@@ -11,10 +12,12 @@ export default function ChartOpenings({ route }) {
   const now = useNow();
 
   return (
-    <Screen title="Who opened the chart" subtitle={child?.fullName} scroll={false}>
+    <Screen title={t('Who opened the chart')} subtitle={child?.fullName} scroll={false}>
       <PagedList
         query={openings}
-        empty={<EmptyState icon="visibility-off" message="No doctor has opened this chart yet." />}
+        empty={
+          <EmptyState icon="visibility-off" message={t('No doctor has opened this chart yet.')} />
+        }
         renderItem={({ doctor, openedAt, timezone, coveredFor }) => (
           <ListRow
             left={<Avatar name={doctor.fullName} />}

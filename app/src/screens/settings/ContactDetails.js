@@ -11,7 +11,7 @@ export default function ContactDetails({ navigation }) {
   const { control, setFocus, submit, busy, error, formState } = useContactForm(() => {
     allowLeaving();
     navigation.goBack();
-    toast('Your details are saved.');
+    toast(t('Your details are saved.'));
   });
   const isFamily = useSession().user.role === 'guardian';
   const allowLeaving = useLeaveGuard(formState.isDirty);
@@ -19,14 +19,14 @@ export default function ContactDetails({ navigation }) {
   return (
     <Screen
       title={t('Contact details')}
-      footer={<Button label="Save" busy={busy} onPress={submit} />}>
+      footer={<Button label={t('Save')} busy={busy} onPress={submit} />}>
       <Card className="gap-4">
         <ContactFields control={control} setFocus={setFocus} />
         <TextField
           control={control}
           name="secondPhone"
-          label="Second phone (optional)"
-          hint="A number to try when you do not answer."
+          label={t('Second phone (optional)')}
+          hint={t('A number to try when you do not answer.')}
           kind="phone"
           autoComplete="off"
           enterKeyHint="done"

@@ -11,6 +11,7 @@ import { DownloadButton } from '../../components/settings/DownloadButton';
 import { OwnerProof } from '../../components/settings/OwnerProof';
 import { useSession } from '../../context/SessionContext';
 import { useDeletionForm } from '../../hooks/account/useAccountForms';
+import { t } from '../../utils/i18n';
 
 const signedOut = {
   icon: 'logout',
@@ -62,22 +63,27 @@ export default function DeleteAccount() {
   const footer = (
     <>
       <ErrorNotice error={form.error} />
-      <Button variant="danger" label="Delete my account" busy={form.busy} onPress={form.submit} />
+      <Button
+        variant="danger"
+        label={t('Delete my account')}
+        busy={form.busy}
+        onPress={form.submit}
+      />
     </>
   );
 
   return (
-    <Screen title="Delete account" footer={footer}>
-      <RowGroup title="What the clinic keeps">
+    <Screen title={t('Delete account')} footer={footer}>
+      <RowGroup title={t('What the clinic keeps')}>
         <ListRow icon="inventory-2" tone="caution" top {...retained} />
       </RowGroup>
-      <RowGroup title="What happens now">
+      <RowGroup title={t('What happens now')}>
         {effects.map(effect => (
           <ListRow key={effect.title} top {...effect} />
         ))}
       </RowGroup>
       {isFamily ? <DownloadButton variant="secondary" /> : null}
-      <Card title="Confirm that it is you">
+      <Card title={t('Confirm that it is you')}>
         <OwnerProof form={form} />
       </Card>
     </Screen>

@@ -1,10 +1,11 @@
-import { formatLocalDate, formatOwnTime } from '../../../../rules/clinic-time.js';
 import { Button, IconButton, ListRow, QueryState, RowGroup, Screen } from '../../components/common';
 import {
   useDevices,
   useSignOutDevice,
   useSignOutOtherDevices,
 } from '../../hooks/account/useDevices';
+import { formatLocalDate, formatOwnTime } from '../../utils/dates';
+import { t } from '../../utils/i18n';
 
 const formatMoment = instant => `${formatLocalDate(instant)} at ${formatOwnTime(instant)}`;
 
@@ -14,7 +15,7 @@ const tagOf = ({ id }) => id.slice(0, 4).toUpperCase();
 function DeviceRow({ device }) {
   const { run, busy } = useSignOutDevice();
   const { name, current, createdAt, lastUsedAt } = device;
-  const use = current ? 'This device' : `Last used around ${formatMoment(lastUsedAt)}`;
+  const use = current ? t('This device') : `Last used around ${formatMoment(lastUsedAt)}`;
   return (
     <ListRow
       icon="devices"
@@ -41,14 +42,17 @@ export default function Devices() {
   const { run, busy } = useSignOutOtherDevices();
   const footer =
     devices.data?.length > 1 ? (
-      <Button variant="danger" label="Sign out all other devices" busy={busy} onPress={run} />
+      <Button variant="danger" label={t('Sign out all other devices')} busy={busy} onPress={run} />
     ) : null;
 
   return (
-    <Screen title="Signed-in devices" footer={footer}>
+    <Screen title={t('Signed-in devices')} footer={footer}>
       <QueryState query={devices}>
         {all => (
-          <RowGroup footnote="To find a device's tag, open this list on it. If one is not yours, sign it out and change your password.">
+          <RowGroup
+            footnote={t(
+              "To find a device's tag, open this list on it. If one is not yours, sign it out and change your password.",
+            )}>
             {all.map(device => (
               <DeviceRow key={device.id} device={device} />
             ))}

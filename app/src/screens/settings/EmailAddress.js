@@ -3,6 +3,7 @@ import { Notice, Screen } from '../../components/common';
 import { CurrentAddressCard, NewAddressCard } from '../../components/settings/AddressCards';
 import { AddressCodeStep } from '../../components/settings/AddressCodeStep';
 import { usePractice } from '../../hooks/account/usePractice';
+import { t } from '../../utils/i18n';
 import { toast } from '../../utils/toast';
 
 export default function EmailAddress({ navigation }) {
@@ -11,7 +12,7 @@ export default function EmailAddress({ navigation }) {
 
   function finish() {
     navigation.goBack();
-    toast('Your address is confirmed.');
+    toast(t('Your address is confirmed.'));
   }
 
   if (request) {
@@ -20,12 +21,16 @@ export default function EmailAddress({ navigation }) {
     );
   }
   return (
-    <Screen title="E-mail address">
+    <Screen title={t('E-mail address')}>
       <CurrentAddressCard canConfirm={sendsMail} onSent={setRequest} />
       {sendsMail ? (
         <NewAddressCard onSent={setRequest} />
       ) : (
-        <Notice message="This practice sends no e-mail, so an address cannot be changed here. Ask your clinic." />
+        <Notice
+          message={t(
+            'This practice sends no e-mail, so an address cannot be changed here. Ask your clinic.',
+          )}
+        />
       )}
     </Screen>
   );

@@ -4,22 +4,25 @@ import { CurrentPasswordField } from '../../components/settings/CurrentPasswordF
 import { OwnerProof } from '../../components/settings/OwnerProof';
 import { useSession } from '../../context/SessionContext';
 import { usePasswordForm } from '../../hooks/account/useAccountForms';
+import { t } from '../../utils/i18n';
 import { toast } from '../../utils/toast';
 
 export default function Password({ navigation }) {
   const { hasPassword } = useSession().user;
   const form = usePasswordForm(() => {
     navigation.goBack();
-    toast('Your new password is saved.');
+    toast(t('Your new password is saved.'));
   });
   const { control, setFocus, submit, busy, error } = form;
 
   return (
-    <Screen title="Password" footer={<Button label="Save password" busy={busy} onPress={submit} />}>
+    <Screen
+      title={t('Password')}
+      footer={<Button label={t('Save password')} busy={busy} onPress={submit} />}>
       <Card className="gap-4">
         <CurrentPasswordField
           control={control}
-          hint='Forgotten it? Sign out, then choose "Forgot password?".'
+          hint={t('Forgotten it? Sign out, then choose "Forgot password?".')}
           enterKeyHint="next"
           onSubmitEditing={() => setFocus('newPassword')}
         />
@@ -28,7 +31,7 @@ export default function Password({ navigation }) {
       </Card>
       <ErrorNotice error={error} />
       <Text variant="quiet" className="px-1">
-        Saving signs out your other devices.
+        {t('Saving signs out your other devices.')}
       </Text>
     </Screen>
   );

@@ -17,44 +17,44 @@ export default function Settings({ navigation }) {
   const phones = [user.phone, user.secondPhone].filter(Boolean).map(formatPhone);
 
   return (
-    <Screen title="Settings">
+    <Screen title={t('Settings')}>
       <ProfileCard />
       <AddressPrompt />
-      <RowGroup title="Account">
+      <RowGroup title={t('Account')}>
         <ListRow
           icon="person"
           title={t('Contact details')}
-          subtitle={phones.join('\n') || 'No phone number yet'}
+          subtitle={phones.join('\n') || t('No phone number yet')}
           onPress={open('ContactDetails')}
         />
-        <ListRow icon="mail" title="E-mail address" onPress={open('EmailAddress')} />
+        <ListRow icon="mail" title={t('E-mail address')} onPress={open('EmailAddress')} />
         <ListRow
           icon="lock"
-          title="Password"
-          subtitle={user.hasPassword === false ? 'Not set: you sign in by code' : null}
-          onPress={open('Password')}
+          title={t('Password')}
+          subtitle={user.hasPassword === false ? t('Not set: you sign in by code') : null}
+          onPress={open(t('Password'))}
         />
         {user.role === 'guardian' ? null : (
           <ListRow
             icon="phonelink-lock"
             title={t('Authenticator app')}
             subtitle={user.hasAuthenticator ? null : t('Not set up')}
-            onPress={open('Authenticator')}
+            onPress={open(t('Authenticator'))}
           />
         )}
-        <ListRow icon="devices" title="Signed-in devices" onPress={open('Devices')} />
+        <ListRow icon="devices" title={t('Signed-in devices')} onPress={open(t('Devices'))} />
         {user.role === 'guardian' ? (
           <ListRow
             icon="group-add"
-            title="Enter an invitation code"
+            title={t('Enter an invitation code')}
             onPress={open('AcceptInvitation')}
           />
         ) : null}
         {user.role === 'guardian' ? (
           <ListRow
             icon="privacy-tip"
-            title="Your data"
-            subtitle="Who sees it, and a copy to keep"
+            title={t('Your data')}
+            subtitle={t('Who sees it, and a copy to keep')}
             onPress={open('YourData')}
           />
         ) : null}
@@ -67,7 +67,12 @@ export default function Settings({ navigation }) {
       <UnlockRow />
       <RowGroup>
         <SignOutRow />
-        <ListRow icon="delete" tone="bad" title="Delete account" onPress={open('DeleteAccount')} />
+        <ListRow
+          icon="delete"
+          tone="bad"
+          title={t('Delete account')}
+          onPress={open('DeleteAccount')}
+        />
       </RowGroup>
       <PrivacyLink />
     </Screen>

@@ -2,6 +2,7 @@ import { ChildAvatar } from '../../components/children/ChildAvatar';
 import { Card, ListRow, QueryState, RowGroup, Screen, Text } from '../../components/common';
 import { DownloadButton } from '../../components/settings/DownloadButton';
 import { useChildren } from '../../hooks/children/useChildren';
+import { t } from '../../utils/i18n';
 
 const VIEWERS = [
   {
@@ -33,18 +34,19 @@ const VIEWERS = [
 export default function YourData({ navigation }) {
   const children = useChildren();
   return (
-    <Screen title="Your data">
-      <Card title="A copy to keep">
+    <Screen title={t('Your data')}>
+      <Card title={t('A copy to keep')}>
         <Text variant="quiet">
-          One zip file with your details and each child's profile, visits, records, messages and
-          files.
+          {t(
+            "One zip file with your details and each child's profile, visits, records, messages and files.",
+          )}
         </Text>
         <DownloadButton />
       </Card>
       <QueryState query={children}>
         {all =>
           all.length === 0 ? null : (
-            <RowGroup title="Who opened the chart">
+            <RowGroup title={t('Who opened the chart')}>
               {all.map(child => (
                 <ListRow
                   key={child.id}
@@ -57,7 +59,7 @@ export default function YourData({ navigation }) {
           )
         }
       </QueryState>
-      <RowGroup title="Who can see what">
+      <RowGroup title={t('Who can see what')}>
         {VIEWERS.map(viewer => (
           <ListRow key={viewer.title} top {...viewer} />
         ))}

@@ -1,3 +1,5 @@
+import { t } from '../../utils/i18n';
+
 export const hasWebRtc = () => typeof RTCPeerConnection === 'function';
 
 export const createConnection = config => new RTCPeerConnection(config);
@@ -5,7 +7,7 @@ export const createConnection = config => new RTCPeerConnection(config);
 export const streamOf = track => new MediaStream([track]);
 
 export async function capture(constraints) {
-  if (!isSecureContext) throw new DOMException('Calls need HTTPS.', 'InsecurePageError');
+  if (!isSecureContext) throw new DOMException(t('Calls need HTTPS.'), 'InsecurePageError');
   return navigator.mediaDevices.getUserMedia(constraints);
 }
 
