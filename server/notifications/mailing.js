@@ -39,8 +39,8 @@ function compose(settings, kind, facts, named, language) {
     [mail.opening(facts)],
     mail.details?.(facts, named) ?? [],
     [
-      link ? `Open it in the app: ${link}` : 'The details are in the app.',
-      !named && 'If this is not meant for you, please tell the clinic.',
+      link ? msg('Open it in the app: {{link}}', { link }) : msg('The details are in the app.'),
+      !named && msg('If this is not meant for you, please tell the clinic.'),
     ],
     [CONFIRMATIONS.includes(kind) && howToCancel(language)],
     [facts.clinicName, formatClinicPhone(facts.clinicPhone)],

@@ -2,6 +2,7 @@
 import { dateIn } from '../../../rules/calendar.js';
 import { formatDay, formatTime, zoneName } from '../../../rules/clinic-time.js';
 import { links } from '../../../rules/links.js';
+import { msg } from '../../../rules/text.js';
 import { clinicPlace } from '../../../rules/words.js';
 import { isInClinic } from '../../../rules/visit-type.js';
 
@@ -19,33 +20,38 @@ export const aboutAppointment = (row, facts) => ({
   facts: { childName: row.childName, ...slotFactsOf(row), ...facts },
 });
 
-// Never "today": it is read later, and perhaps in another zone.
-export const when = ({ startsAt, timezone }) =>
-  `${formatDay(dateIn(timezone, startsAt))} at ${formatTime(startsAt, timezone)} (${zoneName(timezone)})`;
+const dayAndTime = ({ startsAt, timezone }) => ({
+  day: formatDay(dateIn(timezone, startsAt)),
+  time: formatTime(startsAt, timezone),
+});
 
-// The time before a move, without the day or the zone where `when(facts)` has just said the same.
+// Never "today": it is read later, and perhaps in another time zone.
+export const when = slot =>
+  msg('{{day}} at {{time}} ({{zone}})', { ...dayAndTime(slot), zone: zoneName(slot.timezone) });
+
+// The time before a move. It leaves out the day and the zone where the new time has the same.
 export function whenBefore({ startsAt, timezone, previous }) {
   if (previous.timezone !== timezone) return when(previous);
-  const date = dateIn(timezone, previous.startsAt);
-  const time = formatTime(previous.startsAt, timezone);
-  return date === dateIn(timezone, startsAt) ? time : `${formatDay(date)} at ${time}`;
+  const { day, time } = dayAndTime(previous);
+  const isSameDay = dateIn(timezone, previous.startsAt) === dateIn(timezone, startsAt);
+  return isSameDay ? time : msg('{{day}} at {{time}}', { day, time });
 }
 
 export const where = ({ type, clinicName, clinicAddress }) =>
-  isInClinic(type) ? clinicPlace(clinicName, clinicAddress) : 'a call in the app';
+  isInClinic(type) ? clinicPlace(clinicName, clinicAddress) : msg('a call in the app');
 
-export const peopleLines = ({ childName, doctorName }, named) =>
-  named ? [`For: ${childName}`, `With: ${doctorName}`] : [];
+export const namesIn = ({ childName, doctorName }) => ({ child: childName, doctor: doctorName });
 
-export const appointmentLines = (facts, named) => [
-  ...peopleLines(facts, named),
-  `When: ${when(facts)}`,
-];
+export const peopleLines = ({ childName: child, doctorName: doctor }, named) =>
+  named ? [msg('For: {{child}}', { child }), doctor && msg('With: {{doctor}}', { doctor })] : [];
 
-export const withPlace = (facts, named) => [
-  ...appointmentLines(facts, named),
-  `Where: ${where(facts)}`,
-];
+export const whenLine = facts => msg('When: {{when}}', { when: when(facts) });
+
+export const whereLine = facts => msg('Where: {{place}}', { place: where(facts) });
+
+export const appointmentLines = (facts, named) => [...peopleLines(facts, named), whenLine(facts)];
+
+export const withPlace = (facts, named) => [...appointmentLines(facts, named), whereLine(facts)];
 
 export const appointmentKind = {
   path: ({ appointmentId }) => links.appointment(appointmentId),
@@ -57,7 +63,7 @@ export const appointmentKind = {
   }),
 };
 
-// A family that has yet to accept the child must still hear when to come, but of no name.
+// A family that has not yet accepted the child in the app is still told when to come, without names.
 export function recipientsOfAppointment({ guardianIds, guardianId }) {
   return guardianIds.length > 0 ? { to: guardianIds } : { to: [guardianId], nameless: true };
 }

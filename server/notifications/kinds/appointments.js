@@ -5,9 +5,12 @@ import { isInClinic } from '../../../rules/visit-type.js';
 import {
   appointmentKind,
   appointmentLines,
+  peopleLines,
   when,
   whenBefore,
+  whenLine,
   where,
+  whereLine,
   withPlace,
 } from './appointment-facts.js';
 import { disruptionKinds } from './disruptions.js';
@@ -30,43 +33,55 @@ const hasNewPlace = ({ type, clinicName, previous }) =>
 export const differsFromPrevious = facts =>
   hasNewTime(facts) || hasNewDoctor(facts) || hasNewPlace(facts);
 
-const sentences = (...all) => all.filter(Boolean).join(' ');
+const sentences = (...all) =>
+  all.filter(Boolean).reduce((first, second) => msg('{{first}} {{second}}', { first, second }));
+
+const newDoctor = ({ doctorName: doctor, previous }) =>
+  msg('{{doctor}} takes the place of {{previous}}.', { doctor, previous: previous.doctorName });
 
 const whatChanged = facts =>
   sentences(
     hasNewTime(facts)
-      ? `It is now on ${when(facts)}, instead of ${whenBefore(facts)}.`
-      : `It is still on ${when(facts)}.`,
-    hasNewDoctor(facts) && `${facts.doctorName} takes the place of ${facts.previous.doctorName}.`,
-    hasNewPlace(facts) && `It is now at ${where(facts)}.`,
+      ? msg('It is now on {{when}}, instead of {{before}}.', {
+          when: when(facts),
+          before: whenBefore(facts),
+        })
+      : msg('It is still on {{when}}.', { when: when(facts) }),
+    hasNewDoctor(facts) && newDoctor(facts),
+    hasNewPlace(facts) && msg('It is now at {{place}}.', { place: where(facts) }),
   );
+
+const insteadOf = previous => msg('Instead of: {{previous}}', { previous });
 
 // Only what changed gets an "Instead of".
 function movedLines(facts, named) {
-  const { childName, doctorName, previous } = facts;
+  const { previous } = facts;
   return [
-    named && `For: ${childName}`,
-    named && `With: ${doctorName}`,
-    hasNewDoctor(facts) && (named ? `Instead of: ${previous.doctorName}` : 'With: another doctor'),
-    `When: ${when(facts)}`,
-    hasNewTime(facts) && `Instead of: ${when(previous)}`,
-    `Where: ${where(facts)}`,
-    hasNewPlace(facts) && `Instead of: ${where(previous)}`,
+    ...peopleLines(facts, named),
+    hasNewDoctor(facts) && (named ? insteadOf(previous.doctorName) : msg('With: another doctor')),
+    whenLine(facts),
+    hasNewTime(facts) && insteadOf(when(previous)),
+    whereLine(facts),
+    hasNewPlace(facts) && insteadOf(where(previous)),
   ];
 }
 
 function movedSubject(facts) {
-  if (hasNewTime(facts)) return 'Your visit was moved';
-  return hasNewDoctor(facts) ? 'Your visit is with another doctor' : 'Your visit has changed';
+  if (hasNewTime(facts)) return msg('Your visit was moved');
+  return hasNewDoctor(facts)
+    ? msg('Your visit is with another doctor')
+    : msg('Your visit has changed');
 }
 
 function movedOpening(facts) {
   if (hasNewTime(facts)) {
-    return facts.byClinic ? 'The clinic has moved your visit.' : 'Your visit has a new time.';
+    return facts.byClinic
+      ? msg('The clinic has moved your visit.')
+      : msg('Your visit has a new time.');
   }
   return hasNewDoctor(facts)
-    ? 'Your visit keeps its time, and is now with another doctor.'
-    : 'Your visit keeps its time and its doctor. Please check where it is.';
+    ? msg('Your visit keeps its time, and is now with another doctor.')
+    : msg('Your visit keeps its time and its doctor. Please check where it is.');
 }
 
 export const appointmentKinds = {
@@ -104,7 +119,11 @@ export const appointmentKinds = {
         ? msg('The clinic moved the visit for {{child}}', { child: childName })
         : msg('Another guardian moved the visit for {{child}}', { child: childName }),
     text: whatChanged,
-    say: facts => `We have moved the visit for ${facts.childName}. ${whatChanged(facts)}`,
+    say: facts =>
+      sentences(
+        msg('We have moved the visit for {{child}}.', { child: facts.childName }),
+        whatChanged(facts),
+      ),
     mail: {
       subject: movedSubject,
       opening: movedOpening,
@@ -122,8 +141,15 @@ export const appointmentKinds = {
     text: facts =>
       hasNewTime(facts) || hasNewPlace(facts)
         ? whatChanged(facts)
-        : `${facts.doctorName} takes the place of ${facts.previous.doctorName}. The visit goes ahead, and any time that you have waited counts.`,
-    say: facts => `Another doctor will see ${facts.childName}. ${whatChanged(facts)}`,
+        : sentences(
+            newDoctor(facts),
+            msg('The visit goes ahead, and any time that you have waited counts.'),
+          ),
+    say: facts =>
+      sentences(
+        msg('Another doctor will see {{child}}.', { child: facts.childName }),
+        whatChanged(facts),
+      ),
     mail: {
       subject: () => msg('Your visit is with another doctor'),
       opening: () => msg('Your visit goes ahead, and another doctor will see your child.'),
@@ -139,9 +165,12 @@ export const appointmentKinds = {
       byClinic
         ? msg('The clinic cancelled the visit for {{child}}', { child: childName })
         : msg('Another guardian cancelled the visit for {{child}}', { child: childName }),
-    text: ({ previous }) => `It was on ${when(previous)}.`,
+    text: ({ previous }) => msg('It was on {{when}}.', { when: when(previous) }),
     say: ({ childName, previous }) =>
-      `We have cancelled the visit for ${childName} on ${when(previous)}. Would you like another time?`,
+      msg('We have cancelled the visit for {{child}} on {{when}}. Would you like another time?', {
+        child: childName,
+        when: when(previous),
+      }),
     mail: {
       subject: () => msg('Your visit was cancelled'),
       opening: ({ byClinic }) =>
@@ -155,7 +184,7 @@ export const appointmentKinds = {
 
   ...disruptionKinds,
 
-  // For someone who has lost the child. It carries the CANCEL that silences their calendar's alarm.
+  // For someone who has lost access to the child. Its attachment removes their calendar entry.
   off_calendar: {
     toggle: 'visits',
     path: links.home,

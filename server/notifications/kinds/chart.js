@@ -3,7 +3,12 @@ import { links } from '../../../rules/links.js';
 import { msg } from '../../../rules/text.js';
 
 const fromLines = ({ childName, senderName }, named) =>
-  named ? [`About: ${childName}`, `From: ${senderName}`] : [];
+  named
+    ? [
+        msg('About: {{child}}', { child: childName }),
+        msg('From: {{sender}}', { sender: senderName }),
+      ]
+    : [];
 
 export const chartKinds = {
   message: {
@@ -51,7 +56,12 @@ export const chartKinds = {
           'The doctor to whom you wrote is no longer at the practice. Please write to another doctor in the app.',
         ),
       details: ({ childName, doctorName }, named) =>
-        named ? [`About: ${childName}`, `Written to: ${doctorName}`] : [],
+        named
+          ? [
+              msg('About: {{child}}', { child: childName }),
+              msg('Written to: {{doctor}}', { doctor: doctorName }),
+            ]
+          : [],
     },
   },
 

@@ -4,6 +4,7 @@ import { msg } from '../../../rules/text.js';
 import {
   appointmentKind,
   appointmentLines,
+  namesIn,
   peopleLines,
   when,
   withPlace,
@@ -14,7 +15,7 @@ export const STRANDED_MAIL_DELAY = 2 * MINUTE;
 
 const base = { ...appointmentKind, toggle: 'visits' };
 
-const namesIn = ({ childName, doctorName }) => ({ child: childName, doctor: doctorName });
+const namesAndTime = facts => ({ ...namesIn(facts), when: when(facts) });
 
 const stillInLine = facts =>
   msg('{{doctor}} can see {{child}} after all. You still have your place in line.', namesIn(facts));
@@ -33,14 +34,20 @@ export const disruptionKinds = {
             'Please call the clinic or ask at the front desk. They will find {{child}} another doctor or a new time.',
             namesIn(facts),
           )
-        : `${facts.doctorName} is not available on ${when(facts)}. Reschedule it, or call the clinic.`,
+        : msg(
+            '{{doctor}} is not available on {{when}}. Reschedule it, or call the clinic.',
+            namesAndTime(facts),
+          ),
     say: facts =>
       facts.doctorLeft
         ? msg(
             '{{doctor}} has left and cannot see {{child}}. Can we find you another doctor or a new time?',
             namesIn(facts),
           )
-        : `${facts.doctorName} cannot see ${facts.childName} on ${when(facts)}. Can we find another time?`,
+        : msg(
+            '{{doctor}} cannot see {{child}} on {{when}}. Can we find another time?',
+            namesAndTime(facts),
+          ),
     mail: {
       subject: ({ doctorLeft }) =>
         doctorLeft ? msg('The doctor has left') : msg('Your visit needs a new time'),
@@ -65,11 +72,14 @@ export const disruptionKinds = {
     text: facts =>
       facts.isQueued
         ? stillInLine(facts)
-        : `${facts.doctorName} will see you on ${when(facts)}, as booked.`,
+        : msg('{{doctor}} will see you on {{when}}, as booked.', namesAndTime(facts)),
     say: facts =>
       facts.isQueued
         ? stillInLine(facts)
-        : `${facts.doctorName} can see ${facts.childName} on ${when(facts)} after all, as booked.`,
+        : msg(
+            '{{doctor}} can see {{child}} on {{when}} after all, as booked.',
+            namesAndTime(facts),
+          ),
     mail: {
       subject: () => msg('Your visit stands after all'),
       opening: () => msg('The doctor is available again, so your visit goes ahead as booked.'),

@@ -1,6 +1,7 @@
 import { formatDay } from '../../../rules/clinic-time.js';
 import { links } from '../../../rules/links.js';
 import { msg } from '../../../rules/text.js';
+import { peopleLines } from './appointment-facts.js';
 
 export const followUpKinds = {
   follow_up: {
@@ -22,10 +23,7 @@ export const followUpKinds = {
         msg('The clinic would like to see your child again around {{day}}. Please book a time.', {
           day: formatDay(dueOn),
         }),
-      details: ({ childName, doctorName }, named) => [
-        named && msg('For: {{child}}', { child: childName }),
-        named && doctorName && msg('With: {{doctor}}', { doctor: doctorName }),
-      ],
+      details: peopleLines,
     },
   },
 };

@@ -1,4 +1,4 @@
-// The catalogue: what each kind of news says, and how it travels. Words never hold clinical text.
+// What each kind of news says, and how it travels. Words never hold clinical text.
 //
 // series    A newer notice of the same series, about the same thing, replaces the older.
 // toggle    The switch in Settings that its mail and alerts follow. Without one they always go.

@@ -8,7 +8,11 @@ export const offerKinds = {
     toggle: 'visits',
     title: ({ childName }) => msg('An earlier time is free for {{child}}', { child: childName }),
     text: facts =>
-      `${facts.doctorName} is free on ${when(facts.offer)}. Unless you take it, the visit stays on ${when(facts)}.`,
+      msg('{{doctor}} is free on {{offered}}. Unless you take it, the visit stays on {{when}}.', {
+        doctor: facts.doctorName,
+        offered: when(facts.offer),
+        when: when(facts),
+      }),
     fields: facts => ({
       ...appointmentKind.fields(facts),
       offer: { doctorId: facts.offer.doctorId, startsAt: new Date(facts.offer.startsAt) },
@@ -21,8 +25,8 @@ export const offerKinds = {
         ),
       details: (facts, named) => [
         ...peopleLines(facts, named),
-        `Free: ${when(facts.offer)}`,
-        `Booked: ${when(facts)}`,
+        msg('Free: {{when}}', { when: when(facts.offer) }),
+        msg('Booked: {{when}}', { when: when(facts) }),
       ],
     },
   },

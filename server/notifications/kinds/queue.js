@@ -83,11 +83,18 @@ export const queueKinds = {
     series: 'late',
     title: ({ doctorName }) => msg('{{doctor}} is running late', { doctor: doctorName }),
     text: ({ childName, minutes }) =>
-      `The doctor is at least ${minutes} minutes behind, so the visit for ${childName} may start late.`,
+      msg(
+        'The doctor is at least {{minutes}} minutes behind, so the visit for {{child}} may start late.',
+        { minutes, child: childName },
+      ),
     mail: {
-      subject: ({ minutes }) => `The doctor is running ${minutes} minutes late or more`,
+      subject: ({ minutes }) =>
+        msg('The doctor is running {{minutes}} minutes late or more', { minutes }),
       opening: ({ minutes }) =>
-        `The doctor is at least ${minutes} minutes behind today. The app shows the latest estimate.`,
+        msg(
+          'The doctor is at least {{minutes}} minutes behind today. The app shows the latest estimate.',
+          { minutes },
+        ),
       details: appointmentLines,
     },
   },
