@@ -16,7 +16,7 @@ const insertAppointment = batchedInsert('appointments');
 async function book(trx, actor, request) {
   const { visits, type, startsAt, purpose, overLimit, clientId, attempt } = request;
   const doctor = await lockDoctor(trx, request.doctorId);
-  // Locks that are asked for together are taken by one statement, in the order of their ids.
+  // These locks are taken by one statement, in the order of the ids, so two bookings cannot deadlock.
   const children = await Promise.all(visits.map(({ childId }) => lockChild(trx, childId)));
   const wanted = children.map(child => ({
     child: checkChild(actor, child, 'book'),
@@ -50,9 +50,9 @@ async function book(trx, actor, request) {
   return together;
 }
 
-// Books `request.visits` back to back, all or none. Gives their rows, and whether they were there
-// already. A retry always fails, on its own slot or on its `clientId`, so only a failure looks for
-// the first try.
+// Books `request.visits` back to back, all or none. Returns their rows, and whether an earlier try
+// had booked them already. Booking the same request again always fails, because its slot is taken or
+// its `clientId` is used. So the earlier try is looked up only after a failure, which saves a query.
 export async function bookVisits(context, actor, request) {
   try {
     const rows = await context.groupCommit(trx => book(trx, actor, request)).catch(explainOverlap);

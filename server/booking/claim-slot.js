@@ -29,7 +29,8 @@ const notASlot = message => new Refusal('not_a_slot', message);
 
 const slotTaken = () => new Refusal('slot_taken', msg('Slot just taken. Choose another time.'));
 
-// Both are kept for the transaction, so that the bookings of one group commit see each other's claims.
+// Bookings that arrive together share one transaction. These two reads are cached for it, and each
+// booking adds its time to the cached result, so that the next one sees the time as taken.
 const calendarOf = batchedOn(readCalendars, { cache: true });
 const upcomingOf = batchedOn(
   async (trx, childIds) => {
@@ -46,32 +47,51 @@ const upcomingOf = batchedOn(
 function checkOffer(doctor, type, start, now) {
   const { earliest, latest } = bookingWindow(now);
   if (!doctor.active)
-    throw notASlot(`${doctor.fullName} takes no bookings. Choose another doctor.`);
+    throw notASlot(
+      msg('{{doctor}} takes no bookings. Choose another doctor.', { doctor: doctor.fullName }),
+    );
   if (!doctor.consultTypes?.includes(type)) {
-    throw notASlot(`${doctor.fullName} does not offer this type of visit. Choose another.`);
+    throw notASlot(
+      msg('{{doctor}} does not offer this type of visit. Choose another.', {
+        doctor: doctor.fullName,
+      }),
+    );
   }
   if (start < earliest) {
-    throw notASlot(`Visits are booked at least ${LEAD_HOURS} hour ahead. Choose a later time.`);
+    throw notASlot(
+      msg('Visits are booked at least {{count}} hours ahead. Choose a later time.', {
+        count: LEAD_HOURS,
+        defaultValue_one: 'Visits are booked at least 1 hour ahead. Choose a later time.',
+      }),
+    );
   }
   if (start > latest) {
-    throw notASlot(`Visits are booked up to ${DAYS_AHEAD} days ahead. Choose an earlier day.`);
+    throw notASlot(
+      msg('Visits are booked up to {{days}} days ahead. Choose an earlier day.', {
+        days: DAYS_AHEAD,
+      }),
+    );
   }
 }
 
 const KEPT_FOR = {
-  sick: 'This time is kept for sick children. Choose another for a check-up.',
-  checkup: 'This time is kept for check-ups. Choose another for a sick child.',
+  sick: msg('This time is kept for sick children. Choose another for a check-up.'),
+  checkup: msg('This time is kept for check-ups. Choose another for a sick child.'),
 };
 
 function checkOpenToFamilies(slot, purpose, now) {
   if (!servesPurpose(slot.block, purpose)) throw notASlot(KEPT_FOR[slot.block.purpose]);
   if (!heldUntil(slot, now)) return;
   throw notASlot(
-    `This time can be booked only from ${slot.block.opensHoursBefore} hours before it starts. Choose another.`,
+    msg('This time can be booked only from {{count}} hours before it starts. Choose another.', {
+      count: slot.block.opensHoursBefore,
+      defaultValue_one:
+        'This time can be booked only from 1 hour before it starts. Choose another.',
+    }),
   );
 }
 
-// The dates that the doctor's sites show at an instant.
+// A doctor's clinics can be in different time zones, so one instant can fall on two dates.
 function datesAt(doctor, instant) {
   const dates = sitesOf(doctor).map(({ timezone }) => dateIn(timezone, instant));
   return [...new Set(dates)].sort();
@@ -87,8 +107,8 @@ function nextSlot(doctor, slots, previous) {
   );
 }
 
-// One of `slots` for each visit, back to back from `start`. Visits that are `moving` do not stand in
-// their own way.
+// Picks one of `slots` for each visit, back to back from `start`. A time that one of these visits
+// is moving out of counts as free.
 function findRun({ actor, doctor }, visits, { slots, busy }, start, now) {
   const vacated = visits
     .filter(({ moving }) => moving?.scheduled && moving.doctorId === doctor.id)
@@ -97,7 +117,9 @@ function findRun({ actor, doctor }, visits, { slots, busy }, start, now) {
 
   const run = slots.filter(({ period }) => period[0] === start).slice(0, 1);
   if (run.length === 0)
-    throw notASlot(`${doctor.fullName} has no slot at this time. Choose another.`);
+    throw notASlot(
+      msg('{{doctor}} has no slot at this time. Choose another.', { doctor: doctor.fullName }),
+    );
   while (run.length < visits.length) run.push(nextSlot(doctor, slots, run.at(-1)));
   for (const [index, slot] of run.entries()) {
     const [from] = slot.period;
@@ -122,7 +144,7 @@ function limitReached(actor, { fullName }) {
 
 // `others` are the child's upcoming visits that stay where they are.
 function checkChildIsFree({ actor, overLimit }, { child, moving }, others, period) {
-  // A walk-in was never counted against the limit, so it is when it takes a slot.
+  // Moving a booked visit adds none. Giving a walk-in a slot does, so the limit applies to it.
   const addsVisit = !(moving && hasBookedTime(moving));
   const isLimited = !(overLimit && mayBookOverLimit(actor));
   if (addsVisit && isLimited && others.length >= MAX_UPCOMING_APPOINTMENTS) {
@@ -173,7 +195,8 @@ export async function claimSlots(trx, request, visits) {
   });
 }
 
-// The database has the last word on overlaps, as after a clinic changes its time zone.
+// The database also refuses overlapping visits. It catches those that the checks above can miss
+// after a clinic changes its time zone.
 export function explainOverlap(error) {
   throw error.constraint === 'appointments_no_overlap' ? slotTaken() : error;
 }

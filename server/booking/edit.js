@@ -10,7 +10,8 @@ import { recordChange } from '../queue/changes.js';
 import { withTripLocked } from '../queue/trip-steps.js';
 import { attachPhotos } from './photos.js';
 
-// Now, and in any case behind everyone who waits for this doctor.
+// Earlier times are offered in the order of this timestamp. It is the present time, or just after
+// the last family's if that is later, so that a new request always goes to the end of the list.
 const nextTurn = doctorId => sql`(
   select greatest(${new Date(Date.now())}, max(wants_earlier_since) + interval '1 millisecond')
   from appointments

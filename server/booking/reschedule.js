@@ -43,7 +43,8 @@ export async function moveAppointments(trx, actor, rows, wanted, changes = {}) {
     .map((before, index) => ({ before, slot: slots[index] }))
     .filter(({ before, slot }) => changes.type || !staysAsItIs(before, slot));
 
-  // One may be given the slot that the next is leaving, and the database checks overlaps row by row.
+  // A visit may move into a sibling's old slot. The database checks for overlaps after each row, so
+  // the siblings' slots are released first.
   for (const { before } of moves.slice(1)) await update(trx, before, { scheduled: false });
   for (const { before, slot } of moves) {
     await update(trx, before, {
@@ -62,7 +63,7 @@ export async function moveAppointments(trx, actor, rows, wanted, changes = {}) {
     });
   }
 
-  // The desk that moved them to another site is no longer a party to them.
+  // Read without an access check: a desk that moved them to another clinic has just lost access.
   const moved = await Promise.all(rows.map(({ id }) => findAppointment(trx, id)));
   for (const { before } of moves) {
     const appointment = moved.find(({ id }) => id === before.id);
@@ -72,7 +73,7 @@ export async function moveAppointments(trx, actor, rows, wanted, changes = {}) {
 }
 
 const hasMoved = row => row.timesMoved > 0;
-const stands = row => row.status === 'booked' && !row.stranded;
+const isStillBooked = row => row.status === 'booked' && !row.stranded;
 
 // This visit takes the new time, and those `alongWith` it follow. If a slot is lost, all stay where
 // they were.
@@ -84,7 +85,7 @@ export async function rescheduleAppointment(context, actor, id, request) {
   function move(trx, rows) {
     const wanted = { ...request, doctorId: request.doctorId ?? rows[0].doctorId };
     // A repeat after a lost reply.
-    if (rows.some(hasMoved) && rows.every(stands) && areAt(rows, wanted)) return rows;
+    if (rows.some(hasMoved) && rows.every(isStillBooked) && areAt(rows, wanted)) return rows;
     for (const row of rows) checkStep(actor, 'reschedule', row);
     return moveAppointments(trx, actor, rows, wanted);
   }

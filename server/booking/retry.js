@@ -12,8 +12,8 @@ import { withTripLocked } from '../queue/trip-steps.js';
 import { applyEdit } from './edit.js';
 import { areAt, moveAppointments } from './reschedule.js';
 
-// For so long a correction may move a visit that is inside the cutoff: its family has not yet
-// learned that it was booked.
+// A family cannot normally move a visit that starts soon. For this long after booking, a correction
+// still can, because the family never saw that its first try went through.
 const CORRECTION_MINUTES = 15;
 
 export function digestOfRequest({ doctorId, type, startsAt, purpose, visits }) {
@@ -43,7 +43,7 @@ function visitIdsFor({ visits }, firstTry) {
   });
 }
 
-// A delayed request must not undo the correction that overtook it.
+// An older attempt that arrives late is not a correction: it must not undo a newer one.
 const isCorrection = ([row], request) =>
   !(request.attempt < row.attempt) && digestOfRequest(request) !== row.requestDigest;
 

@@ -8,7 +8,7 @@ const HOW =
   'Give addresses such as stun:turn.example.org or turn:USER:PASSWORD@turn.example.org:3478, ' +
   'with commas between them, or a JSON list of {"urls", "username", "credential"}.';
 
-// What a browser would refuse in the middle of a call is refused here, at the start.
+// A bad address stops the server from starting. Otherwise it would show only once a call fails.
 function isAddress(url) {
   const [, scheme, , port = 3478, transport] = ADDRESS.exec(url) ?? [];
   return Boolean(scheme) && port > 0 && port < 65536 && !(transport && scheme.startsWith('stun'));

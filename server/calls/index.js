@@ -49,7 +49,7 @@ const routes = [
 ];
 
 // The server keeps nothing about a call, so any server can carry any signal, also after a restart.
-// The sender's own devices hear it too: that is how an older one learns to leave.
+// The sender's other devices get the signal too, so that one that joined earlier knows to hang up.
 const frames = [
   {
     type: 'call.signal',

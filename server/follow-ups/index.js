@@ -60,7 +60,7 @@ const routes = [
 const listeners = {
   'appointment.changed': matchFollowUpToVisit,
 
-  // They are announced again, because their notices named the entry that is gone.
+  // The old notices link to the duplicate profile, which is gone, so the family gets new ones.
   async 'child.merged'(_context, trx, { childId, mergedId }) {
     await trx
       .updateTable('followUps')

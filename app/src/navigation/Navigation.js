@@ -5,6 +5,8 @@ import { expo } from '../../app.json';
 import { useAppearance } from '../context/AppearanceContext';
 import { useSession } from '../context/SessionContext';
 import { useMissedCount } from '../hooks/notices/useNotifier';
+import { useLanguage } from '../hooks/useLanguage';
+import { t } from '../utils/i18n';
 import { linkingFor } from './linking';
 import { Stack } from './navigators';
 import { PreloadScreens } from './PreloadScreens';
@@ -15,8 +17,8 @@ import { useNavigationRestore } from './useNavigationRestore';
 import { WhileSignedIn } from './WhileSignedIn';
 
 const documentTitleWith = count => ({
-  formatter(options, route) {
-    const title = [options?.title ?? route?.name, expo.name].filter(Boolean).join(' · ');
+  formatter(options) {
+    const title = [options?.title, expo.name].filter(Boolean).join(' · ');
     return count > 0 ? `(${count}) ${title}` : title;
   },
 });
@@ -35,6 +37,7 @@ function useNavigationTheme() {
 
 // `user` is null for a role that has no tabs.
 function RoleNavigation({ role, user }) {
+  useLanguage();
   const routes = useMemo(() => routesFor(role), [role]);
   const linking = useMemo(() => linkingFor(routes), [routes]);
   const restoreProps = useNavigationRestore(user, linking);
@@ -60,7 +63,7 @@ function RoleNavigation({ role, user }) {
             key={name}
             name={name}
             component={Screen}
-            options={{ title }}
+            options={{ title: t(title) }}
             initialParams={{}}
           />
         ))}

@@ -4,6 +4,7 @@ import { useNeedsReplyCount, useUnreadCount } from '../hooks/messages/useInbox';
 import { useStuckMessages } from '../hooks/messages/useUnsent';
 import { useNoticeCount } from '../hooks/notices/useNotices';
 import { useLanguage } from '../hooks/useLanguage';
+import { t } from '../utils/i18n';
 
 const useNoticeBadge = () => ({ unread: useNoticeCount() });
 // For a doctor or the desk, a thread that was read and not answered keeps its place on the badge.
@@ -43,14 +44,14 @@ export function TabBar({ tabs, rail, state, navigation, insets }) {
   );
 }
 
-function Tab({ name, icon, rail, chosen, onPress }) {
+function Tab({ name, title, icon, rail, chosen, onPress }) {
   const useBadge = badges[name] ?? useNoBadge;
   const { unread = 0, toAnswer = 0, notSent = 0 } = useBadge();
   const spoken = [
-    name,
-    unread && `${unread} unread`,
-    toAnswer && `${toAnswer} to answer`,
-    notSent && `${notSent} not sent`,
+    t(title),
+    unread && t('{{count}} unread', { count: unread, defaultValue_one: '1 unread' }),
+    toAnswer && t('{{count}} to answer', { count: toAnswer, defaultValue_one: '1 to answer' }),
+    notSent && t('{{count}} not sent', { count: notSent, defaultValue_one: '1 not sent' }),
   ];
   const box = rail
     ? `min-h-12 flex-row gap-3 rounded-lg px-3 ${chosen ? 'bg-brand-tint' : ''}`
@@ -68,7 +69,7 @@ function Tab({ name, icon, rail, chosen, onPress }) {
         numberOfLines={1}
         maxFontSizeMultiplier={1.3}
         className={`font-semibold ${rail ? 'flex-1 text-sm' : 'text-xs web:text-[length:min(0.75rem,3.75vw)] web:leading-snug'} ${chosen ? 'text-link' : 'text-quiet'}`}>
-        {name}
+        {t(title)}
       </Text>
       <CountBadge
         count={notSent ? '!' : toAnswer || unread}

@@ -1,6 +1,5 @@
 import { getPathFromState } from '@react-navigation/native';
 import { expo } from '../../app.json';
-import { t } from '../utils/i18n';
 
 const pathsOf = routes => Object.fromEntries(routes.map(({ name, path }) => [name, `app/${path}`]));
 
@@ -13,10 +12,11 @@ function onlyIds(url) {
 
 export function linkingFor({ tabs, stack }) {
   const hasTabs = tabs.length > 0;
+  const first = hasTabs ? { name: 'Tabs' } : stack[0];
   return {
     prefixes: [`${expo.scheme}://`],
     config: {
-      initialRouteName: hasTabs ? t('Tabs') : stack[0].name,
+      initialRouteName: first.name,
       screens: { ...(hasTabs && { Tabs: { screens: pathsOf(tabs) } }), ...pathsOf(stack) },
     },
     getPathFromState: (state, config) => onlyIds(getPathFromState(state, config)),

@@ -24,5 +24,4 @@ export const formatOwnTime = worded(clinicTime.formatOwnTime);
 export const formatTime = worded(clinicTime.formatTime);
 export const formatWeekday = worded(clinicTime.formatWeekday);
 export const formatWhen = worded(clinicTime.formatWhen);
-export const partOfDay = worded(clinicTime.partOfDay);
 export const zoneName = worded(clinicTime.zoneName);

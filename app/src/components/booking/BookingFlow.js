@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
+import { msg } from '../../../../rules/text.js';
 import { useSession } from '../../context/SessionContext';
 import { useAppointments } from '../../hooks/appointments/useAppointments';
 import { isSlotUnavailable, useConfirmBooking } from '../../hooks/booking/useConfirmBooking';
@@ -19,12 +20,12 @@ import { StepBody } from './StepBody';
 import { reasonErrorOf, VisitReasons } from './VisitReasons';
 
 const QUESTIONS = {
-  child: 'Who is the visit for?',
-  purpose: 'Sick, or a check-up?',
-  doctor: 'Choose a doctor',
-  type: 'Choose the type of visit',
-  slot: 'Choose a time',
-  confirm: 'Check and confirm',
+  child: msg('Who is the visit for?'),
+  purpose: msg('Sick, or a check-up?'),
+  doctor: msg('Choose a doctor'),
+  type: msg('Choose the type of visit'),
+  slot: msg('Choose a time'),
+  confirm: msg('Check and confirm'),
 };
 
 // Gives a function that leaves the flow, once these visits are booked or moved.
@@ -35,7 +36,10 @@ function useFinish(isMove) {
     // The visit now belongs to another desk, so this one cannot open it.
     if (user.role === 'staff' && appointment.clinic.id !== user.clinicId) {
       const when = formatAppointmentWhen(appointment, now());
-      const message = `Booked at ${appointment.clinic.name}: ${when}. Its desk looks after the visit.`;
+      const message = t('Booked at {{clinic}}: {{when}}. Its desk looks after the visit.', {
+        clinic: appointment.clinic.name,
+        when,
+      });
       toastChange(message, appointment);
       return navigation.popToTop();
     }
@@ -104,7 +108,7 @@ export function BookingFlow(props) {
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [step]);
-  useAnnouncement(confirming.error ? null : QUESTIONS[step]);
+  useAnnouncement(confirming.error ? null : t(QUESTIONS[step]));
 
   function answer(changes) {
     confirming.reset();
@@ -139,7 +143,7 @@ export function BookingFlow(props) {
   return (
     <Screen
       title={rescheduling ? t('Reschedule') : t('Book a visit')}
-      subtitle={QUESTIONS[step]}
+      subtitle={t(QUESTIONS[step])}
       scrollRef={scrollRef}
       footer={action || emergencyLine}>
       <StepBar {...steps.progress} />

@@ -11,7 +11,10 @@ export function CutoffNotice({ startsAt }) {
   return (
     <Notice
       tone="caution"
-      message={`This visit starts in less than ${CUTOFF_HOURS} hours. Once you confirm, only clinic staff can cancel or move it.`}
+      message={t(
+        'This visit starts in less than {{hours}} hours. Once you confirm, only clinic staff can cancel or move it.',
+        { hours: CUTOFF_HOURS },
+      )}
     />
   );
 }
@@ -24,7 +27,11 @@ export function LimitNotice({ child, appointments, phone, isDesk }) {
   return (
     <Notice
       tone="caution"
-      title={`${child.fullName} already has ${appointments.length} upcoming visits`}
+      title={t('{{child}} already has {{count}} upcoming visits', {
+        child: child.fullName,
+        count: appointments.length,
+        defaultValue_one: '{{child}} already has 1 upcoming visit',
+      })}
       message={
         isDesk
           ? t('A family can book no more than this. You can still add one.')

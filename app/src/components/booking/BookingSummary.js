@@ -6,7 +6,7 @@ import { useNow } from '../../hooks/useNow';
 import { TYPE_DISPLAY } from '../../utils/appointmentDisplay';
 import { formatAppointmentTime, formatAppointmentWhen } from '../../utils/dates';
 import { t } from '../../utils/i18n';
-import { PURPOSE_DISPLAY } from '../../utils/slotDisplay';
+import { purposeDisplay } from '../../utils/slotDisplay';
 import { Chip, Icon, ListRow, RowGroup, StatusPill } from '../common';
 
 // The answers before the step on screen. One that has alternatives can be tapped to change it.
@@ -18,7 +18,7 @@ export function ChoicesSoFar({ steps }) {
       icon: 'child-care',
       label: t('{{names, list}}', { names: children.map(({ fullName }) => fullName) }),
     },
-    { step: 'purpose', ...PURPOSE_DISPLAY[purpose] },
+    { step: 'purpose', ...purposeDisplay()[purpose] },
     { step: 'doctor', icon: 'medical-services', label: doctor?.fullName },
     { step: 'type', ...TYPE_DISPLAY[type] },
   ].filter(({ step }) => steps.isBehind(step));
@@ -33,7 +33,7 @@ export function ChoicesSoFar({ steps }) {
             key={step}
             {...{ icon, label }}
             lines={step === 'child' ? 2 : 1}
-            aria-label={`${label}, change`}
+            aria-label={t('{{title}}, change', { title: label })}
             className="px-3"
             onPress={() => steps.revisit(step)}
           />
@@ -61,7 +61,8 @@ export function BookingSummary({ steps, rescheduling }) {
       step: 'slot',
       icon: 'event',
       title: formatAppointmentWhen(steps.chosen, now),
-      subtitle: rescheduling && `Was ${formatAppointmentWhen(rescheduling, now)}`,
+      subtitle:
+        rescheduling && t('Was {{when}}', { when: formatAppointmentWhen(rescheduling, now) }),
     },
     ...children.map((child, index) => ({
       step: 'child',
@@ -76,8 +77,8 @@ export function BookingSummary({ steps, rescheduling }) {
     })),
     steps.canChange('purpose') && {
       step: 'purpose',
-      icon: PURPOSE_DISPLAY[purpose].icon,
-      title: PURPOSE_DISPLAY[purpose].label,
+      icon: purposeDisplay()[purpose].icon,
+      title: purposeDisplay()[purpose].label,
     },
     {
       step: 'doctor',

@@ -1,25 +1,26 @@
+import { msg } from '../../../../rules/text.js';
 import { clinicPlace } from '../../../../rules/words.js';
 import { TYPE_DISPLAY } from '../../utils/appointmentDisplay';
 import { t } from '../../utils/i18n';
 import { sitesOf } from '../../utils/sites';
-import { PURPOSE_DISPLAY } from '../../utils/slotDisplay';
+import { purposeDisplay } from '../../utils/slotDisplay';
 import { IconCircle } from '../common';
 import { ChoiceCard, ChoiceList } from './ChoiceCard';
 
 const PURPOSE_MEANINGS = {
-  sick: 'A fever, pain, an injury or another new worry',
-  checkup: 'A routine visit, a vaccination or a form',
+  sick: msg('A fever, pain, an injury or another new worry'),
+  checkup: msg('A routine visit, a vaccination or a form'),
 };
 
 export function PurposePicker({ chosen, onChoose }) {
   return (
     <ChoiceList label={t('Purpose')}>
-      {Object.entries(PURPOSE_DISPLAY).map(([purpose, { icon, label }]) => (
+      {Object.entries(purposeDisplay()).map(([purpose, { icon, label }]) => (
         <ChoiceCard
           key={purpose}
           left={<IconCircle name={icon} />}
           title={label}
-          subtitle={PURPOSE_MEANINGS[purpose]}
+          subtitle={t(PURPOSE_MEANINGS[purpose])}
           selected={purpose === chosen}
           onPress={() => onChoose(purpose)}
         />

@@ -1,15 +1,21 @@
 import { memo, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useLanguage } from '../../hooks/useLanguage';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { formatDate, formatFullDay } from '../../utils/dates';
 import { t } from '../../utils/i18n';
 import { IconButton, Text, Touchable } from '../common';
 
 const Day = memo(function Day({ date, freeSlots, heldSlots, isToday, selected, onChoose }) {
+  useLanguage();
   const hasRoom = freeSlots > 0;
   const ink = usual => (selected ? 'text-on-brand' : hasRoom ? usual : 'text-quiet');
-  const room = hasRoom ? `${freeSlots} free` : heldSlots ? t('Later') : t('None');
-  const roomInWords = hasRoom ? room : heldSlots ? 'times open later' : 'no free times';
+  const room = hasRoom
+    ? t('{{count}} free', { count: freeSlots, defaultValue_one: '1 free' })
+    : heldSlots
+      ? t('Later', { context: 'times' })
+      : t('None', { context: 'times' });
+  const roomInWords = hasRoom ? room : heldSlots ? t('times open later') : t('no free times');
   return (
     <Touchable
       role="radio"
@@ -39,13 +45,13 @@ export function DayStrip({ days, date, today, onChoose }) {
   const [contentWidth, setContentWidth] = useState(0);
   const [width, setWidth] = useState(0);
   const index = days.findIndex(day => day.date === date);
-  const centre = ((index + 0.5) * contentWidth) / days.length;
+  const center = ((index + 0.5) * contentWidth) / days.length;
   const isPlaced = useRef(false);
   useEffect(() => {
-    if (width === 0 || centre === 0) return;
-    strip.current?.scrollTo({ x: Math.max(0, centre - width / 2), animated: isPlaced.current });
+    if (width === 0 || center === 0) return;
+    strip.current?.scrollTo({ x: Math.max(0, center - width / 2), animated: isPlaced.current });
     isPlaced.current = true;
-  }, [centre, width]);
+  }, [center, width]);
 
   const hasRoom = day => day.freeSlots > 0 || day.heldSlots > 0;
   const arrow = day => ({ disabled: !day, onPress: () => onChoose(day.date) });

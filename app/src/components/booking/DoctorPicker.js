@@ -30,9 +30,9 @@ const inOrder = (doctors, primaryId) =>
 
 function nextFreeText(doctor, now) {
   if (!doctor) return t('Looking for the next free time');
-  if (!doctor.nextFreeAt) return `No free times in the next ${DAYS_AHEAD} days`;
+  if (!doctor.nextFreeAt) return t('No free times in the next {{days}} days', { days: DAYS_AHEAD });
   const { timezone } = siteOf(doctor, doctor.nextFreeClinicId);
-  return `Next free: ${formatWhen(doctor.nextFreeAt, timezone, now)}`;
+  return t('Next free: {{when}}', { when: formatWhen(doctor.nextFreeAt, timezone, now) });
 }
 
 // `fitting` is the doctor with the next free time that fits the search, once that is known.

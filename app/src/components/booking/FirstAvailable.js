@@ -19,7 +19,7 @@ function SlotRow({ slot, doctor, type, details, isPrimary, onPress }) {
   const facts = [
     doctor.fullName,
     details.site && isInClinic(type) && clinic.name,
-    details.length && `${minutesOfSlot(slot)} min`,
+    details.length && t('{{minutes}} min', { minutes: minutesOfSlot(slot) }),
     slot.opensAt && t('Held'),
   ];
   return (
@@ -43,7 +43,11 @@ function SlotRow({ slot, doctor, type, details, isPrimary, onPress }) {
 function SlotRows({ slots, doctors, primaryId, type, onChoose }) {
   const [showsMore, setShowsMore] = useState(false);
   if (slots.length === 0) {
-    return <Text variant="quiet">{`No such time is free in the next ${DAYS_AHEAD} days.`}</Text>;
+    return (
+      <Text variant="quiet">
+        {t('No such time is free in the next {{days}} days.', { days: DAYS_AHEAD })}
+      </Text>
+    );
   }
   const shown = slots.slice(0, showsMore ? SHOWN_AT_MOST : SHOWN_AT_FIRST);
   const details = {

@@ -4,15 +4,15 @@ import { t } from '../../utils/i18n';
 import { Chip, Text } from '../common';
 import { bindToForm, TextField } from '../inputs';
 
-const COMMON_REASONS = [
-  'Fever',
-  'Cough or cold',
-  'Ear pain',
-  'Rash',
-  'Upset stomach',
-  'Check-up',
-  'Vaccination',
-  'Follow-up',
+const commonReasons = () => [
+  t('Fever'),
+  t('Cough or cold'),
+  t('Ear pain'),
+  t('Rash'),
+  t('Upset stomach'),
+  t('Check-up'),
+  t('Vaccination'),
+  t('Follow-up'),
 ];
 
 const partsOf = text => text.split(',').filter(part => part.trim() !== '');
@@ -32,7 +32,7 @@ export const ReasonField = bindToForm(function ReasonField({ title, value, onCha
     <View className="gap-3">
       <Text variant="heading">{title || t('What is the visit about?')}</Text>
       <View role="group" aria-label={t('Common reasons')} className="flex-row flex-wrap gap-2">
-        {COMMON_REASONS.map(reason => (
+        {commonReasons().map(reason => (
           <Chip
             key={reason}
             role="checkbox"

@@ -1,15 +1,9 @@
 import { View } from 'react-native';
 import { dateIn } from '../../../../rules/calendar.js';
+import { partOfDay } from '../../../../rules/clinic-time.js';
 import { isInClinic } from '../../../../rules/visit-type.js';
 import { useDeskWidth } from '../../hooks/useDeskWidth';
-import {
-  foreignZoneName,
-  formatDate,
-  formatOwnTime,
-  formatTime,
-  ownDate,
-  partOfDay,
-} from '../../utils/dates';
+import { foreignZoneName, formatDate, formatOwnTime, formatTime, ownDate } from '../../utils/dates';
 import { t } from '../../utils/i18n';
 import { siteOf, sitesOf } from '../../utils/sites';
 import { minutesOfSlot, restrictionsOf } from '../../utils/slotDisplay';
@@ -44,14 +38,14 @@ function clinicTimeOf({ startsAt }, timezone) {
   return date === ownDate(startsAt) ? time : `${formatDate(date, 'shortWeekday')} ${time}`;
 }
 
-// Neighbouring slots of one part of the day and one site.
+// Neighboring slots of one part of the day and one site.
 function groupsOf(slots, doctor, byOwnClock) {
   const groups = [];
   for (const slot of slots) {
     const site = siteOf(doctor, slot.clinicId);
     const part = partOfDay(slot.startsAt, byOwnClock ? undefined : site.timezone);
     const last = groups.at(-1);
-    if (last?.part === part && last.site === site) last.slots.push(slot);
+    if (last?.part.key === part.key && last.site === site) last.slots.push(slot);
     else groups.push({ part, site, slots: [slot] });
   }
   return groups;
@@ -63,10 +57,13 @@ function ZoneNotice({ groups, byOwnClock }) {
   if (!zones.some(Boolean)) return null;
   const messages = byOwnClock
     ? [
-        `Times are yours. Under each is the clinic's, in ${zones[0]}.`,
+        t("Times are yours. Under each is the clinic's, in {{zone}}.", { zone: zones[0] }),
         t("Times are yours. Under each is the clinic's."),
       ]
-    : [`Times are the clinic's, in ${zones[0]}.`, t("Times are each clinic's own.")];
+    : [
+        t("Times are the clinic's, in {{zone}}.", { zone: zones[0] }),
+        t("Times are each clinic's own."),
+      ];
   return <Notice icon="public" message={messages[zones.length === 1 ? 0 : 1]} />;
 }
 
@@ -83,7 +80,7 @@ export function SlotGroups(props) {
     if (slot.isBooked) return [t('Booked now')];
     return [
       byOwnClock && foreignZoneName(timezone, slot.startsAt) && clinicTimeOf(slot, timezone),
-      lengthsDiffer && `${minutesOfSlot(slot)} min`,
+      lengthsDiffer && t('{{minutes}} min', { minutes: minutesOfSlot(slot) }),
       ...(showsRestrictions ? restrictionsOf(slot) : []),
     ].filter(Boolean);
   }
@@ -92,11 +89,11 @@ export function SlotGroups(props) {
     <>
       <ZoneNotice {...{ groups, byOwnClock }} />
       {groups.map(({ part, site, slots: inGroup }) => {
-        const title = namesSite ? `${part} · ${site.name}` : part;
+        const title = namesSite ? `${t(part)} · ${site.name}` : t(part);
         return (
           <View key={inGroup[0].startsAt} className="gap-1">
             <View className="flex-row items-center gap-1.5">
-              <Icon name={PART_ICONS[part]} size={18} />
+              <Icon name={PART_ICONS[part.key]} size={18} />
               <Text variant="label" className="shrink text-quiet">
                 {title}
               </Text>

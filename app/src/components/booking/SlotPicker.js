@@ -18,10 +18,11 @@ function HeldNotice({ day: { heldSlots, opensAt }, doctor, type }) {
   return (
     <Notice
       icon="lock-clock"
-      title={
-        heldSlots === 1 ? '1 time on this day is held' : `${heldSlots} times on this day are held`
-      }
-      message={`Booking starts: ${when}`}
+      title={t('{{count}} times on this day are held', {
+        count: heldSlots,
+        defaultValue_one: '1 time on this day is held',
+      })}
+      message={t('Booking starts: {{when}}', { when })}
     />
   );
 }
@@ -73,7 +74,10 @@ function Days({ days, today, onChooseDay, renderSlots, ...props }) {
   const { doctor, type, showsRestrictions } = props;
   const shown = dayToShow(days, props);
   if (!shown) {
-    const message = `${doctor.fullName} has no free times in the next ${DAYS_AHEAD} days. Choose another doctor, or call the clinic.`;
+    const message = t(
+      '{{doctor}} has no free times in the next {{days}} days. Choose another doctor, or call the clinic.',
+      { doctor: doctor.fullName, days: DAYS_AHEAD },
+    );
     return (
       <>
         <EmptyState icon="event-busy" message={message} />

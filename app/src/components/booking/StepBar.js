@@ -1,11 +1,12 @@
 import { View } from 'react-native';
+import { t } from '../../utils/i18n';
 
 export function StepBar({ done, of }) {
   return (
     <View
       accessible
       role="progressbar"
-      aria-label={`Step ${done} of ${of}`}
+      aria-label={t('Step {{step}} of {{steps}}', { step: done, steps: of })}
       aria-valuemin={0}
       aria-valuemax={of}
       aria-valuenow={done}

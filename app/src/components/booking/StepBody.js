@@ -13,7 +13,7 @@ import { SlotPicker } from './SlotPicker';
 
 function PresentTime({ appointment }) {
   const when = formatAppointmentWhen(appointment, useNow());
-  return <Notice icon="event" title={`Booked now: ${when}`} />;
+  return <Notice icon="event" title={t('Booked now: {{when}}', { when })} />;
 }
 
 // The question of every step but the last. `otherAppointments` are the children's.

@@ -1,23 +1,24 @@
 import { View } from 'react-native';
+import { msg } from '../../../../rules/text.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { t } from '../../utils/i18n';
 import { Avatar, StatusPill, Text } from '../common';
 import { StreamSound, StreamView } from './StreamView';
 
 const QUALITY = {
-  good: { label: 'Good connection', tone: 'good', icon: 'signal-cellular-alt' },
-  fair: { label: 'Fair connection', tone: 'caution', icon: 'signal-cellular-alt-2-bar' },
-  poor: { label: 'Poor connection', tone: 'bad', icon: 'signal-cellular-alt-1-bar' },
+  good: { label: msg('Good connection'), tone: 'good', icon: 'signal-cellular-alt' },
+  fair: { label: msg('Fair connection'), tone: 'caution', icon: 'signal-cellular-alt-2-bar' },
+  poor: { label: msg('Poor connection'), tone: 'bad', icon: 'signal-cellular-alt-1-bar' },
 };
 
 const STATUS = {
-  starting: 'Getting ready…',
-  waiting: 'Waiting for them to join',
-  connecting: 'Connecting…',
-  reconnecting: 'Reconnecting…',
-  live: 'Connected',
-  placeholder: 'Placeholder feed',
-  stopped: 'Not connected',
+  starting: msg('Getting ready…'),
+  waiting: msg('Waiting for them to join'),
+  connecting: msg('Connecting…'),
+  reconnecting: msg('Reconnecting…'),
+  live: msg('Connected'),
+  placeholder: msg('Placeholder feed'),
+  stopped: msg('Not connected'),
 };
 
 function SelfView({ call: { camera, facing } }) {
@@ -28,7 +29,9 @@ function SelfView({ call: { camera, facing } }) {
       {camera ? (
         <StreamView inset stream={camera} label={t('Your video')} mirror={side !== 'environment'} />
       ) : (
-        <Text variant="caption">{side === 'user' ? t('Front') : t('Back')}</Text>
+        <Text variant="caption">
+          {side === 'user' ? t('Front', { context: 'camera' }) : t('Back', { context: 'camera' })}
+        </Text>
       )}
     </View>
   );
@@ -38,7 +41,10 @@ export function CallStage({ call, name }) {
   const { phase, other, leftBy, remoteAudio, remoteVideo } = call;
   const live = phase === 'live';
   const showsRemoteVideo = live && remoteVideo && other?.cameraOn && !call.audioOnly;
-  const status = phase === 'waiting' && leftBy ? `${leftBy} has left the call` : STATUS[phase];
+  const status =
+    phase === 'waiting' && leftBy
+      ? t('{{name}} has left the call', { name: leftBy })
+      : t(STATUS[phase]);
   useAnnouncement(status);
 
   return (
@@ -49,7 +55,9 @@ export function CallStage({ call, name }) {
         <StreamView stream={remoteVideo} label={t('Video of {{name}}', { name })} />
       ) : null}
       <View className="min-h-12 flex-row flex-wrap gap-2 p-3">
-        {live && call.quality ? <StatusPill {...QUALITY[call.quality]} /> : null}
+        {live && call.quality ? (
+          <StatusPill {...QUALITY[call.quality]} label={t(QUALITY[call.quality].label)} />
+        ) : null}
         {live && other?.muted ? (
           <StatusPill tone="quiet" icon="mic-off" label={t('They are muted')} />
         ) : null}

@@ -29,7 +29,7 @@ export function OpenCall({ appointment, takesOver, onEnd, onRejoin, onMessage, o
     <Screen
       wide
       title={child.fullName}
-      subtitle={`${ageInWords(child.dateOfBirth, date)} · with ${name}`}
+      subtitle={t('{{age}} · with {{name}}', { age: ageInWords(child.dateOfBirth, date), name })}
       onBack={end}
       right={
         <>

@@ -1,3 +1,4 @@
+import { msg } from '../../../../rules/text.js';
 import { useCoveredCall } from '../../hooks/calls/useCoveredCall';
 import { useStartConsult } from '../../hooks/calls/useStartConsult';
 import { TYPE_DISPLAY } from '../../utils/appointmentDisplay';
@@ -7,12 +8,12 @@ import { Button, ListRow, RowGroup, Sheet } from '../common';
 
 const BOOKED_CALL = {
   video: {
-    title: time => `The ${time} video visit`,
-    subtitle: 'Starts it now, with your camera on. Completing it uses up that booking.',
+    title: time => t('The {{time}} video visit', { time }),
+    subtitle: msg('Starts it now, with your camera on. Completing it uses up that booking.'),
   },
   remote: {
-    title: time => `The ${time} remote visit`,
-    subtitle: 'Starts it now. Completing it uses up that booking.',
+    title: time => t('The {{time}} remote visit', { time }),
+    subtitle: msg('Starts it now. Completing it uses up that booking.'),
   },
 };
 
@@ -37,7 +38,7 @@ function WhichCallSheet({ consult: { candidates, start, cancel } }) {
               key={id}
               icon={TYPE_DISPLAY[type].icon}
               title={BOOKED_CALL[type].title(formatTime(startsAt, clinic.timezone))}
-              subtitle={BOOKED_CALL[type].subtitle}
+              subtitle={t(BOOKED_CALL[type].subtitle)}
               onPress={() => start(appointment)}
             />
           );

@@ -1,19 +1,30 @@
+import { msg } from '../../../../rules/text.js';
 import { t } from '../../utils/i18n';
-import { permissionInstructions } from './permissionHelp';
+import { HOW_TO_ALLOW } from './permissionHelp';
+
+const DEVICE_TEXTS = {
+  camera: {
+    denied: msg('The camera is not allowed'),
+    failed: msg('The camera could not be used'),
+    advice: msg('Check that this device has a camera and that no other app is using it.'),
+  },
+  microphone: {
+    denied: msg('The microphone is not allowed'),
+    failed: msg('The microphone could not be used'),
+    advice: msg('Check that this device has a microphone and that no other app is using it.'),
+  },
+};
 
 function deviceProblem(device, errorKind) {
+  const { denied, failed, advice } = DEVICE_TEXTS[device];
   if (errorKind === 'denied') {
-    return {
-      title: `The ${device} is not allowed`,
-      message: permissionInstructions(device),
-      denied: true,
-    };
+    return { title: t(denied), message: t(HOW_TO_ALLOW[device]), denied: true };
   }
   const message =
     errorKind === 'insecure'
       ? t('A browser shares it only with an https:// address. Ask the clinic for that address.')
-      : `Check that this device has a ${device} and that no other app is using it.`;
-  return { title: `The ${device} could not be used`, message };
+      : t(advice);
+  return { title: t(failed), message };
 }
 
 const STOP_CAUSES = {

@@ -12,7 +12,7 @@ export function PhoneLink({ phone, className }) {
 
   return (
     <Touchable
-      aria-label={`Call ${formatted}`}
+      aria-label={t('Call {{phone}}', { phone: formatted })}
       {...linkProps(`tel:${phone}`, t("This device can't make calls."))}
       className={twMerge('max-w-full flex-row items-center gap-1.5 self-start', className)}>
       <Icon name="call" size={16} color="link" />

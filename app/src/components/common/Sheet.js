@@ -13,7 +13,7 @@ import { ToastHost } from './ToastHost';
 // Sits at the bottom edge on a phone, and in the middle at desk width.
 export function Sheet({ visible = true, title, onClose, footer, children }) {
   const insets = useSafeAreaInsets();
-  const centred = useDeskWidth();
+  const centered = useDeskWidth();
   useFocusReturn(visible);
   if (!visible) return null;
 
@@ -21,11 +21,11 @@ export function Sheet({ visible = true, title, onClose, footer, children }) {
     <Overlay transparent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View
-          className={`flex-1 items-center bg-black/50 ${centred ? 'justify-center' : 'justify-end'}`}
-          style={{ paddingTop: insets.top + 24, paddingBottom: centred ? 24 : 0 }}>
+          className={`flex-1 items-center bg-black/50 ${centered ? 'justify-center' : 'justify-end'}`}
+          style={{ paddingTop: insets.top + 24, paddingBottom: centered ? 24 : 0 }}>
           <ToastHost className="z-10 w-full max-w-lg" />
           <View
-            className={`z-10 w-full max-w-lg shrink bg-card ${centred ? 'rounded-2xl' : 'rounded-t-2xl'}`}
+            className={`z-10 w-full max-w-lg shrink bg-card ${centered ? 'rounded-2xl' : 'rounded-t-2xl'}`}
             style={{ paddingBottom: insets.bottom + 16 }}>
             <View className="flex-row items-center gap-2 pb-1 pl-5 pr-3 pt-3">
               <Text

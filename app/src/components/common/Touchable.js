@@ -3,7 +3,10 @@ import { twMerge } from 'tailwind-merge';
 import { acceptTap } from './doubleTap';
 
 // The activation key of each role that react-native-web does not handle itself.
-const keys = { checkbox: ' ', radio: ' ', switch: ' ', tab: ' ', link: 'Enter' };
+const activates = (role, key) =>
+  role === 'link'
+    ? key === 'Enter'
+    : key === ' ' && ['checkbox', 'radio', 'switch', 'tab'].includes(role);
 
 // The base of everything that can be tapped: thumb-sized, with feedback, and usable by keyboard.
 // A double tap counts once, unless the control is `repeatable`, as an arrow that steps through days.
@@ -15,7 +18,7 @@ export function Touchable({ role = 'button', onPress, disabled, repeatable, clas
   function onKeyDown(event) {
     // A browser clicks again and again while Enter is held.
     if (event.repeat && event.key === 'Enter' && !repeatable) event.preventDefault();
-    if (!keys[role] || event.key !== keys[role] || disabled || !onPress) return;
+    if (!activates(role, event.key) || disabled || !onPress) return;
     event.preventDefault();
     if (!event.repeat) onPress();
   }

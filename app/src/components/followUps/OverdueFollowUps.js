@@ -30,7 +30,7 @@ function OverdueCard({ followUp }) {
       </View>
       <Button
         pill
-        label={t('Book')}
+        label={t('Book', { context: 'verb' })}
         aria-label={t('Book for {{child}}', { child: child.fullName })}
         onPress={book}
       />

@@ -9,11 +9,13 @@ export function formatMinutes(exact) {
   return t('{{hours}} hours', { hours: Math.round(minutes / 60) });
 }
 
+const formatCount = total => t('{{total, number}}', { total });
+
 const formatShare = share => `${Math.round(share * 100)}%`;
 
 const FIGURES = [
-  { name: 'visits', label: msg('Visits'), format: String },
-  { name: 'noShows', label: msg('No-shows'), format: String },
+  { name: 'visits', label: msg('Visits'), format: formatCount },
+  { name: 'noShows', label: msg('No-shows'), format: formatCount },
   { name: 'medianWaitMinutes', label: msg('Median wait'), format: formatMinutes },
   { name: 'forecastHeld', label: msg('Forecast held'), format: formatShare },
   { name: 'medianReplyMinutes', label: msg('Median reply'), format: formatMinutes },

@@ -12,9 +12,6 @@ import { KeepFromFamily } from '../records/RecordFields';
 import { SaveFooter } from '../records/SaveFooter';
 import { NoteFields } from './NoteFields';
 
-const MAY_BE_SAVED =
-  'It was sent before, and may be in the chart. Saving corrects that entry. For another note, discard this one first.';
-
 function Readers({ control, isGone }) {
   const isKept = useWatch({ control, name: 'keptFromFamily' });
   const shared = isGone
@@ -83,7 +80,12 @@ function NoteForm({ Frame, childId, appointmentId, date, childQuery, draft, onCl
         <Notice
           icon="edit-note"
           title={t('This is your unsaved draft.')}
-          message={draft.saved.lastTry && MAY_BE_SAVED}
+          message={
+            draft.saved.lastTry &&
+            t(
+              'It was sent before, and may be in the chart. Saving corrects that entry. For another note, discard this one first.',
+            )
+          }
         />
       ) : null}
       <NoteFields form={form} scrollRef={scrollRef} />

@@ -6,8 +6,6 @@ import { Card, EmptyState, Icon, Text } from '../common';
 import { PagedList } from '../common/PagedList';
 import { SearchField } from '../inputs';
 
-const NO_MATCH = 'None of your patients has this name. Check the spelling.';
-
 // A doctor's patients under a search by name. `empty` is what to say when they have none.
 // `untilSearch` stands above the patients, and makes way for a search's results.
 export function PatientList({ above, untilSearch, empty, columns, onPick }) {
@@ -23,11 +21,18 @@ export function PatientList({ above, untilSearch, empty, columns, onPick }) {
           {typed.trim() ? null : untilSearch}
         </>
       }
-      empty={<EmptyState icon="person-search" message={typed.trim() ? NO_MATCH : empty} />}
+      empty={
+        <EmptyState
+          icon="person-search"
+          message={
+            typed.trim() ? t('None of your patients has this name. Check the spelling.') : empty
+          }
+        />
+      }
       renderItem={child => (
         <Card className="grow flex-row items-center" onPress={() => onPick(child)}>
           <ChildIdentity child={child} className="flex-1">
-            <Text variant="quiet">Guardian: {child.guardianName}</Text>
+            <Text variant="quiet">{t('Guardian: {{name}}', { name: child.guardianName })}</Text>
           </ChildIdentity>
           <Icon name="chevron-right" size={24} />
         </Card>

@@ -16,7 +16,7 @@ export function UnsavedNotes({ drafts }) {
           title={
             childName ? t('Unsaved note about {{child}}', { child: childName }) : t('Unsaved note')
           }
-          subtitle={`${title}\nIt is only on this device.`}
+          subtitle={`${title}\n${t('It is only on this device.')}`}
           onPress={() => navigation.navigate('NoteEditor', { childId })}
         />
       ))}

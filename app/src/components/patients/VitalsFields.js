@@ -1,6 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { formatVitalBothWays, readVital, VITALS } from '../../../../rules/vitals.js';
+import { t } from '../../utils/i18n';
 import { TextField } from '../inputs';
 
 // Each field says back what it understood, so that a wrong unit shows before it is saved.
@@ -16,7 +17,7 @@ export function VitalsFields({ control, readOnly }) {
             control={control}
             name={`vitals.${name}`}
             label={`${label} (${unit})`}
-            hint={value ? formatVitalBothWays(name, value) : `Or as ${example}`}
+            hint={value ? formatVitalBothWays(name, value) : t('Or as {{example}}', { example })}
             kind="measurement"
             readOnly={readOnly}
             className="grow basis-36"

@@ -6,7 +6,7 @@ import { counted } from '../../../../rules/words.js';
 import { useClinics } from '../../hooks/clinics/useClinics';
 import { formatClock, zoneName } from '../../utils/dates';
 import { t } from '../../utils/i18n';
-import { PURPOSE_DISPLAY } from '../../utils/slotDisplay';
+import { purposeDisplay } from '../../utils/slotDisplay';
 import { IconButton, Notice, RowGroup, Text, Touchable } from '../common';
 import { HoursSheet, WEEKDAYS } from './HoursSheet';
 
@@ -28,7 +28,7 @@ function suggestion(weekday, blocks) {
 const detailsOf = ({ purpose, opensHoursBefore }, clinic) =>
   [
     clinic?.name,
-    PURPOSE_DISPLAY[purpose]?.label,
+    purposeDisplay()[purpose]?.label,
     opensHoursBefore && `Opens ${opensHoursBefore} h ahead`,
   ].filter(Boolean);
 

@@ -10,8 +10,6 @@ import { toast } from '../../utils/toast';
 import { useAppointments } from '../appointments/useAppointments';
 import { useAction } from '../useAction';
 
-const LOST = 'Another family has just taken that time. You keep your visit, and your turn.';
-
 // What a family should know first: that the move is final, or that it splits up siblings.
 function warningsOf({ appointmentId, offer }, upcoming) {
   const visit = upcoming.find(({ id }) => id === appointmentId);
@@ -38,7 +36,11 @@ export function useTakeOffer({ appointmentId, offer }) {
     invalidates: [queryKeys.appointments.all, queryKeys.notices, queryKeys.slots.all],
     onSuccess: () => toast(t('Visit moved to the earlier time.')),
     onError: ({ code, message }) =>
-      code === 'slot_taken' ? toast(LOST, { tone: 'note' }) : toast(message, { tone: 'bad' }),
+      code === 'slot_taken'
+        ? toast(t('Another family has just taken that time. You keep your visit, and your turn.'), {
+            tone: 'note',
+          })
+        : toast(message, { tone: 'bad' }),
   });
 
   async function take() {

@@ -1,15 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
+import { msg } from '../../../../rules/text.js';
 import { useSession } from '../../context/SessionContext';
 import { forgetChoices, restoreChoices } from '../../services/calls/callChoices';
 import { createCallMedia, requestCallToken } from '../../services/calls/calls';
+import { t } from '../../utils/i18n';
 import { useAction } from '../useAction';
 import { useOnline } from '../useConnection';
 import { useCoveredCall } from './useCoveredCall';
 
 // It does not join by itself: the connection may come back when the phone is in a pocket.
-const BACK_ONLINE = 'Your connection is back. Join again when you are ready.';
+const BACK_ONLINE = msg('Your connection is back. Join again when you are ready.');
 
 // Tells the screens that open over the call what is live under them.
 function useShareWhenCovered(appointmentId, childId, { microphone, muted, cameraOn }) {
@@ -59,7 +61,7 @@ export function useCall({ id, childId, type, roomName, guardians }, { takesOver 
     phase: 'stopped',
     stoppedBy: {
       cause: 'refused',
-      detail: error.code === 'offline' && online ? BACK_ONLINE : error.message,
+      detail: error.code === 'offline' && online ? t(BACK_ONLINE) : error.message,
     },
   };
   return {

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useReducer, useRef } from 'react';
+import { msg } from '../../../../rules/text.js';
 import { isInClinic } from '../../../../rules/visit-type.js';
 import { View } from 'react-native';
 import { NoteBesideCall } from '../../components/calls/NoteBesideCall';
@@ -17,17 +18,17 @@ import { useStableCallback } from '../../hooks/useStableCallback';
 import { t } from '../../utils/i18n';
 import { toast } from '../../utils/toast';
 
-const NOT_OPEN_YET = 'This call is not open. It opens when the doctor starts the consult.';
+const NOT_OPEN_YET = msg('This call is not open. It opens when the doctor starts the consult.');
 const OVER = {
-  completed: 'This call has ended, and the visit is complete.',
-  cancelled: 'This visit was cancelled, so there is no call.',
-  no_show: 'This visit was marked as missed, so there is no call.',
+  completed: msg('This call has ended, and the visit is complete.'),
+  cancelled: msg('This visit was cancelled, so there is no call.'),
+  no_show: msg('This visit was marked as missed, so there is no call.'),
 };
 
 const whyClosed = ({ type, status }) =>
   isInClinic(type)
     ? t('This visit is at the clinic. It has no call.')
-    : (OVER[status] ?? NOT_OPEN_YET);
+    : t(OVER[status] ?? NOT_OPEN_YET);
 
 const nextAttempt = ({ count }, options) => ({ count: count + 1, ...options });
 

@@ -16,9 +16,9 @@ import { useParamState } from '../../hooks/useParamState';
 import { isGoneOrForbidden } from '../../utils/errors';
 import { t } from '../../utils/i18n';
 
-const SECTIONS = [
-  { value: 'records', label: 'Records' },
-  { value: 'visits', label: 'Visits' },
+const sections = () => [
+  { value: 'records', label: t('Records') },
+  { value: 'visits', label: t('Visits') },
 ];
 
 // `patient` is the child, if this doctor may write in the chart.
@@ -81,7 +81,7 @@ export default function PatientChart({ route, navigation }) {
       <UnsavedNotes drafts={drafts} />
       <Segments
         label={t('Part of the chart')}
-        options={SECTIONS}
+        options={sections()}
         value={section}
         onChange={setSection}
       />
