@@ -24,6 +24,9 @@ const unusedParts = {
 // Browsers have XMLHttpRequest, which axios prefers.
 const axiosFetchAdapter = /axios\/lib\/adapters\/fetch\.js$/;
 
+// The app never reads axios's table of status codes.
+const axiosStatusCodes = /axios\/lib\/helpers\/HttpStatusCode\.js$/;
+
 // These take a `className` on a phone, but not on the web: see src/theme/nativewind/components.js.
 const unstyledComponents = [
   'FlatList',
@@ -37,7 +40,11 @@ const unstyledComponents = [
   'VirtualizedList',
 ];
 
-const leftOut = [axiosFetchAdapter, ...Object.values(unusedParts).map(({ files }) => files)];
+const leftOut = [
+  axiosFetchAdapter,
+  axiosStatusCodes,
+  ...Object.values(unusedParts).map(({ files }) => files),
+];
 
 // What NativeWind imports, and the file in src/theme/nativewind that it gets instead.
 const standIns = [

@@ -1,4 +1,4 @@
-import { tzOffset } from '@date-fns/tz';
+import { tzOffset } from '@date-fns/tz/tzOffset';
 
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;

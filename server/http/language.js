@@ -47,16 +47,15 @@ export const askedLanguage = request =>
 // An account's own language comes first. `request.actor` is set once its token is checked.
 export const readerLanguage = request => request.actor?.language ?? askedLanguage(request);
 
-// Words every message inside a reply. Parts that hold none are kept, not copied.
+// Words every message inside a reply.
 export function translateAll(language, value) {
   if (typeof value !== 'object' || value === null) return value;
+  if (Array.isArray(value)) return value.map(item => translateAll(language, item));
   if (isMessage(value)) return translate(language, value);
   let result = value;
-  for (const name of Array.isArray(value) ? value.keys() : Object.keys(value)) {
+  for (const name in value) {
     const worded = translateAll(language, value[name]);
-    if (worded === value[name]) continue;
-    if (result === value) result = Array.isArray(value) ? [...value] : { ...value };
-    result[name] = worded;
+    if (worded !== value[name]) result = { ...result, [name]: worded };
   }
   return result;
 }

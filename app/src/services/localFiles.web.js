@@ -1,10 +1,9 @@
 // Unsent attachments are stored in IndexedDB, which all tabs share and which outlives them. Each is
 // encrypted with a `secret` stored in its outbox entry, so a staff tab leaves nothing readable once
 // it is closed.
-import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
-import { bytesToHex, hexToBytes, managedNonce, randomBytes } from '@noble/ciphers/utils.js';
 import { createStore, del, delMany, get, keys, set } from 'idb-keyval';
 import { DAY } from '../../../rules/calendar.js';
+import { loadCipher } from '../utils/lazyCipher';
 import { newId } from '../utils/newId';
 import { fileIsGone } from './ApiError';
 import { forgetDownloads, outlivesTab } from './browserData';
@@ -14,8 +13,6 @@ const FAMILY_NAMESPACE = 'family';
 const TAB_FILE_MAX_AGE = 14 * DAY;
 
 const kept = createStore('files', 'kept');
-
-const cipherOf = secret => managedNonce(xchacha20poly1305)(hexToBytes(secret));
 
 // A browser has one family's session, shared by its tabs, while each staff session has its own tab
 // and so its own namespace.
@@ -42,6 +39,7 @@ async function blobAt(uri) {
 }
 
 async function keptBlob({ keptAs, secret, mime }) {
+  const { cipherOf } = await loadCipher();
   const encrypted = await get(keptAs, kept);
   return encrypted && new Blob([cipherOf(secret).decrypt(encrypted)], { type: mime });
 }
@@ -74,7 +72,8 @@ export const toDataUri = content =>
 export async function persistFile({ uri, ...metadata }) {
   const { user } = await readSession();
   const keptAs = [namespaceOf(user), Date.now(), newId()].join('/');
-  const secret = bytesToHex(randomBytes(32));
+  const { cipherOf, newSecret } = await loadCipher();
+  const secret = newSecret();
   const bytes = new Uint8Array(await (await contentOf({ uri })).arrayBuffer());
   await deleteWhere(isExpired);
   await set(keptAs, cipherOf(secret).encrypt(bytes), kept);
