@@ -30,7 +30,7 @@ const sealOf = ({ signingKey }) => createSeal(signingKey, 'authenticator');
 function checkTriesLeft({ authenticatorWrongTries: tries, authenticatorTriedAt: triedAt }) {
   if (tries < FREE_TRIES) return;
   const left = +triedAt + Math.min(FIRST_WAIT * 2 ** (tries - FREE_TRIES), DAY) - Date.now();
-  if (left > 0) throw rateLimited(left, 'wrong codes');
+  if (left > 0) throw rateLimited(left, msg('Too many wrong codes.'));
 }
 
 // The step that this code belongs to, or null. A phone's clock may be one step off.
@@ -97,6 +97,7 @@ export async function beginAuthenticator(context, actor, { currentPassword }) {
     return updateUser(trx, actor.id, { ...NO_AUTHENTICATOR, authenticatorSecret });
   });
   // A colon would end the issuer's part of the label.
+  // eslint-disable-next-line catalog/no-loose-text -- the product's name
   const issuer = ((await readPractice(db)).name ?? 'Pediatric Telemedicine').replaceAll(':', '');
   return { secret, uri: new TOTP({ issuer, label: user.email, secret }).toString() };
 }

@@ -1,11 +1,12 @@
 import { codeRequest, codeSignIn, passwordReset } from '../../rules/schemas/accounts.js';
+import { askedLanguage } from '../http/language.js';
 import { PUBLIC } from '../http/roles.js';
 import { enterByCode } from './code-sign-in.js';
 import { codeSignInReply } from './replies.js';
 import { signedIn } from './sign-in-routes.js';
 
 async function signInByCode(context, { body, request }) {
-  const { user, arrival } = await enterByCode(context, body);
+  const { user, arrival } = await enterByCode(context, body, askedLanguage(request));
   return { ...(await signedIn(context, user, request)), arrival };
 }
 
@@ -17,7 +18,8 @@ export const codeRoutes = [
     roles: PUBLIC,
     body: codeRequest,
     status: 202,
-    handle: ({ codes }, { body, request }) => codes.send({ ...body, caller: request.ip }),
+    handle: ({ codes }, { body, request }) =>
+      codes.send({ ...body, caller: request.ip, language: askedLanguage(request) }),
   },
   {
     method: 'POST',

@@ -46,13 +46,14 @@ async function openAccount(trx, email, passwordHash) {
 }
 
 // Whoever set the earlier password of an unproven address may not have been its owner.
-async function enterAccount(trx, before, passwordHash) {
+async function enterAccount(trx, before, passwordHash, language) {
   const arrival = before.emailProvenAt ? 'known' : 'first';
   if (arrival === 'known' && !passwordHash) return { user: before, arrival };
   const action = arrival === 'first' ? 'account.taken_over' : 'account.password_reset';
   await audit(trx, before, action, { subjectId: before.id });
   await endSessions(trx, before.id);
-  if (passwordHash) await trx.publish('account.password_changed', { before, isReset: true });
+  if (passwordHash)
+    await trx.publish('account.password_changed', { before, language, isReset: true });
   const user = await updateUser(trx, before.id, {
     passwordHash,
     emailProvenAt: before.emailProvenAt ?? new Date(Date.now()),
@@ -105,7 +106,7 @@ async function claimantOf(trx, user) {
 
 async function enterWithAnswers(
   trx,
-  { email, user, claimant, invitations, answers, passwordHash },
+  { email, user, claimant, invitations, answers, passwordHash, language },
 ) {
   const ownsAccount = claimant?.mayBeAsked && childNamedBy(claimant.children, answers);
   const { invitation, namedChild } = matchAnswers(invitations, answers);
@@ -122,14 +123,14 @@ async function enterWithAnswers(
   const isAnothers = !keepsAccount && claimant?.children.length > 0;
   if (isAnothers) await releaseAddress(trx, claimant);
   const entry = await (user && !isAnothers
-    ? enterAccount(trx, user, passwordHash)
+    ? enterAccount(trx, user, passwordHash, language)
     : openAccount(trx, email, passwordHash));
   if (invitation) await useInvitation(trx, entry.user, invitation, namedChild);
   return { ...entry, user: await lockUser(trx, entry.user.id) };
 }
 
 async function enter(context, trx, input, passwordHash) {
-  const { email, newAccount, childName, childDateOfBirth, authenticatorCode } = input;
+  const { email, newAccount, childName, childDateOfBirth, authenticatorCode, language } = input;
   const hasAnswers = Boolean(childName && childDateOfBirth);
   // Most sign-ins change nobody's access, and need not wait for those that do.
   const isKnown = Boolean((await findUserByEmail(trx, email))?.emailProvenAt);
@@ -138,14 +139,22 @@ async function enter(context, trx, input, passwordHash) {
   if (user) checkActive(user);
   await checkAuthenticator(context, trx, user, authenticatorCode);
   if (user && (user.role !== 'guardian' || (user.emailProvenAt && !hasAnswers))) {
-    return enterAccount(trx, user, passwordHash);
+    return enterAccount(trx, user, passwordHash, language);
   }
 
   const claimant = await claimantOf(trx, user);
   const invitations = (await invitationsTo(trx, email, user?.id)).filter(one => one.isUsable);
   if (hasAnswers && (claimant?.mayBeAsked || invitations.length > 0)) {
     const answers = { childName, childDateOfBirth };
-    return enterWithAnswers(trx, { email, user, claimant, invitations, answers, passwordHash });
+    return enterWithAnswers(trx, {
+      email,
+      user,
+      claimant,
+      invitations,
+      answers,
+      passwordHash,
+      language,
+    });
   }
   const isClaimed = claimant?.children.length > 0;
   if (!newAccount) {
@@ -167,18 +176,18 @@ async function enter(context, trx, input, passwordHash) {
     }
   }
   if (isClaimed) await releaseAddress(trx, claimant);
-  if (user && !isClaimed) return enterAccount(trx, user, passwordHash);
+  if (user && !isClaimed) return enterAccount(trx, user, passwordHash, language);
   return openAccount(trx, email, passwordHash);
 }
 
 // Signs in whoever holds the address's mailbox; with a `newPassword`, sets that too. Gives the user,
 // and `arrival`: "new" for an account made now, "first" at an address's first proof, or "known".
-export async function enterByCode(context, { code, newPassword, ...input }) {
+export async function enterByCode(context, { code, newPassword, ...input }, language) {
   const { codes, passwords } = context;
   const { email } = input;
   const passwordHash = newPassword ? await passwords.hash(newPassword) : null;
   const entry = await codes.redeem({ email, code }, trx =>
-    enter(context, trx, input, passwordHash),
+    enter(context, trx, { ...input, language }, passwordHash),
   );
   if (passwordHash || entry.arrival !== 'known') await passwords.forgetWrongTries(email);
   return entry;

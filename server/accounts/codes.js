@@ -5,13 +5,15 @@ import { CODE_DIGITS, CODE_MINUTES } from '../../rules/limits.js';
 import { msg } from '../../rules/text.js';
 import { rateLimited } from '../http/rate-limits.js';
 import { Refusal } from '../http/refusal.js';
+import { findUserByEmail } from '../users/users.js';
 
 const CODE_LIFE = CODE_MINUTES * MINUTE;
 const TRIES_PER_CODE = 5;
-// Both are an address's, whoever asks and whether or not it has an account.
+// These two are counted per email address, no matter who asks or whether it has an account.
 const CODES_PER_HOUR = 10;
 const WRONG_TRIES_PER_DAY = 20;
-const CODES_PER_CALLER = { name: 'codes', points: 100, seconds: 15 * 60 };
+const tooMany = msg('Too many codes.');
+const CODES_PER_CALLER = { name: 'codes', points: 100, seconds: 15 * 60, tooMany };
 
 // A refusal that uses up one of the code's tries.
 export class WrongTry extends Refusal {}
@@ -35,7 +37,7 @@ async function lockCodesOf(trx, email) {
     .execute();
   const missed = codes.filter(code => code.wrongTries > 0);
   if (missed.reduce((sum, code) => sum + code.wrongTries, 0) >= WRONG_TRIES_PER_DAY) {
-    throw rateLimited(DAY - ageOf(missed[0]), 'wrong codes');
+    throw rateLimited(DAY - ageOf(missed[0]), msg('Too many wrong codes.'));
   }
   return codes;
 }
@@ -51,13 +53,14 @@ export function createCodes(context, signingKey) {
     createHmac('sha256', signingKey).update(`code ${email} ${code}`).digest('base64');
   const latestFor = (codes, userId) => codes.find(code => code.digest && code.userId === userId);
 
-  async function send({ email, userId = null, caller }) {
+  // `language` is for an address that has no account, or whose account has no language.
+  async function send({ email, userId = null, caller, language }) {
     if (!context.mail.available) return;
     const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
     await context.transaction(async trx => {
       const codes = await lockCodesOf(trx, email);
       const recent = codes.filter(earlier => ageOf(earlier) < HOUR);
-      if (recent.length >= CODES_PER_HOUR) throw rateLimited(HOUR - ageOf(recent[0]), 'codes');
+      if (recent.length >= CODES_PER_HOUR) throw rateLimited(HOUR - ageOf(recent[0]), tooMany);
       // Only codes that are sent count, so that one person's retries block nobody on their Wi-Fi.
       await limitCodes(caller);
       const replaced = latestFor(codes, userId);
@@ -71,7 +74,14 @@ export function createCodes(context, signingKey) {
       };
       await trx.insertInto('codes').values(row).execute();
       const expiresAt = new Date(now + CODE_LIFE);
-      await trx.publish('code.issued', { email, code, signsIn: !userId, expiresAt });
+      const account = userId ? null : await findUserByEmail(trx, email);
+      await trx.publish('code.issued', {
+        email,
+        language: account?.language ?? language,
+        code,
+        signsIn: !userId,
+        expiresAt,
+      });
     });
   }
 

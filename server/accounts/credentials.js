@@ -17,7 +17,7 @@ export async function changePassword(context, actor, { newPassword, ...proof }) 
   return context.transaction(async trx => {
     const before = await lockOwnAccount(trx, actor);
     await audit(trx, actor, 'account.password_changed', { subjectId: actor.id });
-    await trx.publish('account.password_changed', { before });
+    await trx.publish('account.password_changed', { before, language: actor.language });
     await endSessions(trx, actor.id, { except: actor.sessionId });
     return updateUser(trx, actor.id, { passwordHash, mustChangePassword: false });
   });
@@ -28,14 +28,14 @@ export async function changePassword(context, actor, { newPassword, ...proof }) 
 export async function sendAddressCode(context, actor, { email, ...proof }) {
   const user = await findUser(context.db, actor.id);
   if (email !== user.email) await checkMayChangeSignIn(context, actor, user, proof);
-  await context.codes.send({ email, userId: actor.id, caller: actor.id });
+  await context.codes.send({ email, userId: actor.id, caller: actor.id, language: actor.language });
 }
 
 export async function confirmAddress(context, actor, { email, code }) {
   return context.codes.redeem({ email, code, userId: actor.id }, async trx => {
     const before = await lockOwnAccount(trx, actor);
     const moved = before.email !== email;
-    if (moved) await trx.publish('account.address_changed', { before });
+    if (moved) await trx.publish('account.address_changed', { before, language: actor.language });
     await trx.publish('account.changed', { userId: actor.id });
     await audit(trx, actor, moved ? 'account.address_changed' : 'account.address_proven', {
       subjectId: actor.id,

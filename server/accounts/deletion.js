@@ -43,7 +43,7 @@ async function removeAccount(trx, actor) {
   if (actor.role === 'guardian') await leaveChildren(trx, before);
   await closeAccount(trx, before);
   await audit(trx, actor, 'account.deleted', { subjectId: actor.id });
-  await trx.publish('account.deleted', { before });
+  await trx.publish('account.deleted', { before, language: actor.language });
 }
 
 // It takes the password, a code mailed to the account's address, or a sign-in of the last ten minutes.

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { Semaphore } from 'async-mutex';
 import { Piscina } from 'piscina';
+import { msg } from '../../rules/text.js';
 import { rateLimited } from '../http/rate-limits.js';
 
 const WRONG_PASSWORDS = { name: 'passwords', points: 10, seconds: 15 * 60 };
@@ -19,7 +20,8 @@ export function createPasswords({ rateLimits, onStop }) {
   const lockOutChecks = new Semaphore(1);
   const wrongPasswords = rateLimits.exact(WRONG_PASSWORDS);
   const keyOf = email => createHash('sha256').update(email).digest('hex');
-  const lockedOut = ({ msBeforeNext }) => rateLimited(msBeforeNext, 'wrong passwords');
+  const lockedOut = ({ msBeforeNext }) =>
+    rateLimited(msBeforeNext, msg('Too many wrong passwords.'));
 
   async function refuseIfLockedOut(key) {
     const tally = await wrongPasswords.get(key);

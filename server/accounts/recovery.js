@@ -16,7 +16,7 @@ import { endInvitations } from '../invitations/store.js';
 import { endSessions } from '../users/end-sessions.js';
 import { lockUser, updateUser } from '../users/users.js';
 
-async function replaceSignIn(trx, { invitation, child, before, email, passwordHash }) {
+async function replaceSignIn(trx, { invitation, child, before, email, passwordHash, language }) {
   const isMoved = before.email !== email;
   // Whoever had the account meanwhile keeps no way in.
   await endSessions(trx, before.id);
@@ -40,14 +40,14 @@ async function replaceSignIn(trx, { invitation, child, before, email, passwordHa
   });
   if (invitation.kind === 'recovery') {
     const event = isMoved ? 'account.address_changed' : 'account.password_changed';
-    await trx.publish(event, { before, isReset: true });
+    await trx.publish(event, { before, language, isReset: true });
   }
   const grant = grantOf(invitation, recovered);
   await openPlace(trx, recovered, grant);
   await linkGuardian(trx, child.id, recovered, grant);
 }
 
-export async function recoverAccount(context, { code, email, newPassword, ...answers }) {
+export async function recoverAccount(context, { code, email, newPassword, ...answers }, language) {
   const { passwords } = context;
   const [codeDigest, passwordHash] = await Promise.all([
     digestOfInvitationCode(code),
@@ -63,7 +63,7 @@ export async function recoverAccount(context, { code, email, newPassword, ...ans
   const user = await withRightAnswers(context, answers, find, async (trx, invitation, child) => {
     const before = await lockUser(trx, invitation.guardianId);
     await whileAccepting(trx, before, invitation, () =>
-      replaceSignIn(trx, { invitation, child, before, email, passwordHash }),
+      replaceSignIn(trx, { invitation, child, before, email, passwordHash, language }),
     );
     return lockUser(trx, before.id);
   });

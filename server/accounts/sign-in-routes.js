@@ -88,7 +88,7 @@ export const signInRoutes = [
     body: accountRecovery,
     reply: signInReply,
     handle: async (context, { body, request }) =>
-      signedIn(context, await recoverAccount(context, body), request),
+      signedIn(context, await recoverAccount(context, body, askedLanguage(request)), request),
   },
   {
     method: 'POST',

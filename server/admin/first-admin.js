@@ -53,5 +53,6 @@ export async function setUpByCode(context, { setupCode, ...fields }) {
 export async function setUpFromSettings(context) {
   const { ADMIN_EMAIL: email, ADMIN_PASSWORD: password } = context.settings;
   if (!email || !password || !(await needsFirstAdmin(context.db))) return;
+  // eslint-disable-next-line catalog/no-loose-text -- a stored name, which its owner can change
   await addFirstAdmin(context, { fullName: 'Administrator', email, password });
 }

@@ -11,6 +11,7 @@ import { hasUpcomingAppointment } from '../appointments/upcoming.js';
 import { forbidden, invalid, notFound, Refusal } from '../http/refusal.js';
 import { childrenOffered } from '../invitations/store.js';
 
+// eslint-disable-next-line catalog/no-loose-text -- stored as if the admin had typed it
 const USUAL_SPECIALTY = 'Pediatrics';
 
 async function clinicIdFor(trx, clinicId) {
@@ -57,7 +58,7 @@ export async function insertByAdmin(
 // A repeated `clientId` corrects the account that it added.
 export async function addUser(context, actor, { clientId, password, ...fields }) {
   if (fields.role === 'guardian') {
-    throw invalid({ role: 'A family signs up by itself, or the front desk registers it.' });
+    throw invalid({ role: msg('A family signs up by itself, or the front desk registers it.') });
   }
   const id = idOfNewRow('user', actor, clientId);
   if (await findUser(context.db, id))
@@ -108,7 +109,9 @@ function signInColumns(actor, before, { role, email, passwordHash }) {
 
 async function checkMayLeavePost(trx, user) {
   if (await hasChildren(trx, user)) {
-    throw invalid({ role: "This is a family's account. Add them with a work address instead." });
+    throw invalid({
+      role: msg("This is a family's account. Add them with a work address instead."),
+    });
   }
   if (user.role !== 'doctor') return;
   if (await hasUpcomingAppointment(trx, 'a.doctorId', user.id)) {
@@ -144,7 +147,7 @@ export async function changeUser(context, actor, userId, { password, ...fields }
     const changesPost = post.role !== before.role || post.clinicId !== before.clinicId;
     const losesAccess = changesPost || fields.active === false;
     if (losesAccess && userId === actor.id) {
-      throw invalid({ role: 'Another admin must change your role or switch you off.' });
+      throw invalid({ role: msg('Another admin must change your role or switch you off.') });
     }
     if (changesPost) await checkMayLeavePost(trx, before);
     const { fullName, active, email } = fields;

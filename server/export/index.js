@@ -1,10 +1,16 @@
+import { msg } from '../../rules/text.js';
 import { audit } from '../access/audit.js';
 import { familyEntries } from './family.js';
 import { writeZip } from './zip.js';
 
 export const familyExport = {
   start: ({ rateLimits }) => ({
-    limitExports: rateLimits.approximate({ name: 'downloads', points: 10, seconds: 60 * 60 }),
+    limitExports: rateLimits.approximate({
+      name: 'downloads',
+      points: 10,
+      seconds: 60 * 60,
+      tooMany: msg('Too many downloads.'),
+    }),
   }),
   routes: [
     {

@@ -81,6 +81,11 @@ export const files = {
   routes,
   jobs: [{ name: 'sweep files', everyMs: 5 * MINUTE, run: sweepFiles }],
   start: ({ rateLimits }) => ({
-    limitUploads: rateLimits.approximate({ name: 'uploads', points: 200, seconds: 600 }),
+    limitUploads: rateLimits.approximate({
+      name: 'uploads',
+      points: 200,
+      seconds: 600,
+      tooMany: msg('Too many uploads.'),
+    }),
   }),
 };

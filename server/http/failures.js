@@ -15,10 +15,13 @@ const isDiskFull = ({ code, errno }) =>
 let outageLoggedAt = -Infinity;
 
 // An outage fails every request, so it is logged once in a while.
-function unavailable(error, log, cause, message) {
+function unavailable(error, log, message) {
   if (performance.now() - outageLoggedAt > RETRY_AFTER_SECONDS * 1000) {
     outageLoggedAt = performance.now();
-    log.error({ err: error }, cause);
+    log.error(
+      { err: error },
+      isDiskFull(error) ? 'the disk is full' : 'the database is unavailable',
+    );
   }
   return new Refusal('unavailable', message, { retryAfterSeconds: RETRY_AFTER_SECONDS });
 }
@@ -30,11 +33,11 @@ export function refusalFor(error, log, place) {
     const message = msg(
       "The clinic's server has run out of space. Try again later, or call the clinic.",
     );
-    return unavailable(error, log, 'the disk is full', message);
+    return unavailable(error, log, message);
   }
   if (isOutage(error)) {
     const message = msg("The clinic's records cannot be reached just now. Try again in a moment.");
-    return unavailable(error, log, 'the database is unavailable', message);
+    return unavailable(error, log, message);
   }
   // Express's own refusals, such as of a broken percent sign.
   if (error.status >= 400 && error.status < 500)

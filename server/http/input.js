@@ -1,4 +1,4 @@
-import { fromSchema } from '../../rules/text.js';
+import { fromSchema, msg } from '../../rules/text.js';
 import { invalid } from './refusal.js';
 
 const MAX_DEPTH = 16;
@@ -11,7 +11,7 @@ const nestsDeeperThan = (levels, value) =>
 export function parseInput(schema, input) {
   if (!schema) return undefined;
   if (nestsDeeperThan(MAX_DEPTH, input)) {
-    throw invalid({ body: `Nest JSON at most ${MAX_DEPTH} levels deep.` });
+    throw invalid({ body: msg('Nest JSON at most {{max}} levels deep.', { max: MAX_DEPTH }) });
   }
   const { data, error } = schema.safeParse(input ?? {});
   if (!error) return data;

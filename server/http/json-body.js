@@ -18,6 +18,9 @@ export async function readJsonBody(request) {
     // Discard the rest of the body, or the client would get a broken pipe instead of the reply.
     request.resume();
     if (error.status !== 413) throw invalid({ body: msg('Send well-formed JSON.') });
-    throw new Refusal('too_large', `This request is too large. The limit is ${MAX_KILOBYTES} KB.`);
+    throw new Refusal(
+      'too_large',
+      msg('This request is too large. The limit is {{max}} KB.', { max: MAX_KILOBYTES }),
+    );
   }
 }

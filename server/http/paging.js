@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { MAX_PAGE_SIZE } from '../../rules/limits.js';
+import { schemaMsg } from '../../rules/text.js';
 
 function decodeCursor(cursor) {
   try {
@@ -16,7 +17,7 @@ export const pageQuery = (...keySchemas) =>
       .string()
       .max(1000)
       .transform(decodeCursor)
-      .pipe(z.tuple(keySchemas, 'Pass the "next" value of the page before.'))
+      .pipe(z.tuple(keySchemas, schemaMsg('Pass the "next" value of the page before.')))
       .optional(),
     limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(50),
   });

@@ -1,16 +1,20 @@
 import { RateLimiterMemory, RateLimiterPostgres } from 'rate-limiter-flexible';
+import { msg } from '../../rules/text.js';
 import { queryOnce } from '../database/connection.js';
 import { Refusal } from './refusal.js';
 
 const REPORTS_PER_WINDOW = 20;
 const MAX_STORED_POINTS = 1e9;
 
-export function rateLimited(msBeforeNext, what = 'requests') {
+// `tooMany` is a whole sentence that says which limit was passed.
+export function rateLimited(msBeforeNext, tooMany = msg('Too many requests.')) {
   const retryAfterSeconds = Math.max(1, Math.ceil(msBeforeNext / 1000));
-  const wait = retryAfterSeconds > 60 ? `${Math.ceil(retryAfterSeconds / 60)} minutes` : 'a minute';
-  return new Refusal('rate_limited', `Too many ${what}. Try again in ${wait}.`, {
-    retryAfterSeconds,
+  const message = msg('{{tooMany}} Try again in {{count}} minutes.', {
+    tooMany,
+    count: Math.ceil(retryAfterSeconds / 60),
+    defaultValue_one: '{{tooMany}} Try again in a minute.',
   });
+  return new Refusal('rate_limited', message, { retryAfterSeconds });
 }
 
 export function createRateLimits(pool, factor, log) {
@@ -30,7 +34,7 @@ export function createRateLimits(pool, factor, log) {
 
   // Counted in memory and written to the database in batches, so that servers share a limit without
   // a write per request. Returns `await limit(key)`, which throws past the limit.
-  function approximate({ name, points: basePoints, seconds }) {
+  function approximate({ name, points: basePoints, seconds, tooMany }) {
     const points = Math.min(MAX_STORED_POINTS, Math.ceil(basePoints * factor));
     const batchSize = Math.ceil(points / REPORTS_PER_WINDOW);
     const localLimiter = new RateLimiterMemory({ points, duration: seconds });
@@ -42,7 +46,7 @@ export function createRateLimits(pool, factor, log) {
       });
     return async key => {
       const { consumedPoints } = await localLimiter.consume(key).catch(({ msBeforeNext }) => {
-        throw rateLimited(msBeforeNext, name);
+        throw rateLimited(msBeforeNext, tooMany);
       });
       if (consumedPoints % batchSize === 0) report(key);
     };

@@ -3,7 +3,7 @@ import { promisify } from 'node:util';
 import compression from 'compression';
 import { parseInput } from './input.js';
 import { readJsonBody } from './json-body.js';
-import { readerLanguage, translateAll } from './language.js';
+import { askedLanguage, readerLanguage, translateAll } from './language.js';
 import { forbidden } from './refusal.js';
 import { PUBLIC } from './roles.js';
 
@@ -15,7 +15,7 @@ const perMinute = (name, points) => ({ name, points, seconds: 60 });
 // A whole waiting room shares one network address. So malformed requests have a limit of their own,
 // and one e-mail address can use only a third of what the others share.
 function publicLimits(rateLimits) {
-  const limitMalformed = rateLimits.approximate(perMinute('malformed requests', 600));
+  const limitMalformed = rateLimits.approximate(perMinute('malformed', 600));
   const limitAddress = rateLimits.approximate(perMinute('tries', 200));
   const limitNetwork = rateLimits.approximate(perMinute('attempts', 600));
   return async (route, request) => {
@@ -49,6 +49,7 @@ export function routeHandlers(context) {
   async function admitSignedIn(route, request) {
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization)?.[1];
     const actor = await sessions.actorOf(token, route);
+    actor.language ??= askedLanguage(request);
     request.actor = actor;
     await limitSignedIn(actor.id);
     if (!route.roles.includes(actor.role)) throw forbidden();

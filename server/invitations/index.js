@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { CARE_ROLES } from '../../rules/roles.js';
 import { id, idParams } from '../../rules/schemas/common.js';
 import { invitationAcceptance, newInvitation } from '../../rules/schemas/invitations.js';
+import { msg } from '../../rules/text.js';
 import { requireChild } from '../access/access.js';
 import { childView } from '../children/children.js';
 import { childProfile } from '../children/replies.js';
@@ -24,7 +25,12 @@ import {
 } from './replies.js';
 
 // Each can send a mail, to any address.
-const INVITATIONS_PER_GUARDIAN = { name: 'invitations', points: 20, seconds: 60 * 60 };
+const INVITATIONS_PER_GUARDIAN = {
+  name: 'invitations',
+  points: 20,
+  seconds: 60 * 60,
+  tooMany: msg('Too many invitations.'),
+};
 
 // For a route that answers 204, or 202 where an admin is needed.
 export function doneOrAsked(response, outcome) {

@@ -53,6 +53,7 @@ const NO_MAIL = {
 function createMail(context) {
   const { SMTP_URL, MAIL_DIR, MAIL_FROM } = context.settings;
   if (!SMTP_URL && !MAIL_DIR) return NO_MAIL;
+  // eslint-disable-next-line catalog/no-loose-text -- the product's name
   const from = MAIL_FROM ?? `Pediatric Telemedicine <no-reply@${hostname()}>`;
   const deliver = startDelivery(context, from);
   const seal = createSeal(context.signingKey);

@@ -2,17 +2,15 @@
 import * as Calendar from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
 import { ALARM_MINUTES, calendarEventOf } from '../../../rules/calendar-event.js';
+import { t } from '../utils/i18n';
 import { withSystemDialog } from '../utils/systemDialog';
-
-const NOT_ALLOWED = "Allow the calendar for this app in your phone's Settings, and try again.";
-const NO_CALENDAR = "Your phone's calendar could not be opened.";
 
 const formNeedsPermission = () => Platform.OS === 'ios' && parseInt(Platform.Version, 10) < 17;
 
 // Opens the system's event form, filled in. The app reads nothing of the calendar.
 export async function addToCalendar({ type, startsAt, endsAt, child, doctor, clinic }) {
   if (formNeedsPermission() && !(await Calendar.requestCalendarPermissionsAsync()).granted) {
-    throw new Error(NOT_ALLOWED);
+    throw new Error(t("Allow the calendar for this app in your phone's Settings, and try again."));
   }
   const { summary, location, description } = calendarEventOf({
     type,
@@ -32,6 +30,6 @@ export async function addToCalendar({ type, startsAt, endsAt, child, doctor, cli
     alarms: [{ relativeOffset: -ALARM_MINUTES }],
   };
   await withSystemDialog(() => Calendar.createEventInCalendarAsync(event)).catch(() => {
-    throw new Error(NO_CALENDAR);
+    throw new Error(t("Your phone's calendar could not be opened."));
   });
 }

@@ -7,6 +7,7 @@ import { fileIsGone } from './ApiError';
 const DOWNLOADS = 'downloads';
 
 // Ours, and those in which the camera, the pickers and the manipulator leave their copies.
+// eslint-disable-next-line catalog/no-loose-text -- folder names
 const CACHE_FOLDERS = [DOWNLOADS, 'Camera', 'DocumentPicker', 'ImagePicker', 'ImageManipulator'];
 
 function ensureFolder(folder) {

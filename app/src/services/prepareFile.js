@@ -63,7 +63,8 @@ export async function prepareFile({ uri, name }, { imagesOnly } = {}) {
   }
   if (file.size > MAX_FILE_BYTES) throw new Error(tooLargeMessage(file.size));
   if (isImage(file.mime)) return file;
-  if (imagesOnly) throw new Error('This is not a picture. Choose a JPEG or PNG.');
-  if (mime !== PDF) throw new Error(size > 0 ? wrongTypeMessage(extension) : 'This file is empty.');
+  if (imagesOnly) throw new Error(t('This is not a picture. Choose a JPEG or PNG.'));
+  if (mime !== PDF)
+    throw new Error(size > 0 ? wrongTypeMessage(extension) : t('This file is empty.'));
   return file;
 }

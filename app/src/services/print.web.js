@@ -4,6 +4,8 @@ import { toDataUri } from './localFiles';
 import { picturesOfPdf } from './pdfViewer';
 import { session } from './session';
 
+const UNSEEN = { position: 'fixed', width: 0, height: 0, border: 0, visibility: 'hidden' };
+
 let frame;
 
 // A phone's browser fires `afterprint` before it has read the page. So the frame stays until the
@@ -14,7 +16,7 @@ session.subscribe(({ token }, before) => token !== before.token && frame?.remove
 export async function printHtml(html) {
   frame?.remove();
   frame = Object.assign(document.createElement('iframe'), { title: t('Print'), tabIndex: -1 });
-  frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0; visibility: hidden';
+  Object.assign(frame.style, UNSEEN);
   document.body.append(frame);
   const { contentDocument, contentWindow } = frame;
   contentDocument.documentElement.innerHTML = html;

@@ -15,8 +15,8 @@ export const queryKeys = {
   appointments: {
     all: [appointments],
     list: filters => [appointments, 'list', filters],
-    notesDue: [appointments, 'notes due'],
-    dayBook: date => [appointments, 'day book', date],
+    notesDue: [appointments, 'notesDue'],
+    dayBook: date => [appointments, 'dayBook', date],
     detail: appointmentId => [appointments, appointmentId],
   },
   callsToMake: [TOPICS.callsToMake],
@@ -99,7 +99,7 @@ export const queryKeys = {
     first: search => [slots, 'first', search],
     days: (doctorId, search) => [slots, doctorId, 'days', search],
     onDate: (doctorId, date, search) => [slots, doctorId, date, search],
-    everyDay: (doctorId, search) => [slots, doctorId, 'every day', search],
+    everyDay: (doctorId, search) => [slots, doctorId, 'everyDay', search],
   },
   staff: {
     all: ['staff'],

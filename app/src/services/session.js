@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { t } from '../utils/i18n';
 import { identityOf } from '../utils/identityOf';
 import { dismissToast, toast } from '../utils/toast';
 import {
@@ -82,8 +83,10 @@ export function expireSession(refusedToken, refusal) {
   const hasUnsent = unsent.getState().entries.length > 0;
   expiredSession = session.getState();
   clearSession({ keepUnsent: true });
-  const aim = hasUnsent ? 'send your unsent messages' : 'continue';
-  toast(`You were signed out. Sign in again to ${aim}.`, { tone: hasUnsent ? 'caution' : 'note' });
+  const message = hasUnsent
+    ? t('You were signed out. Sign in again to send your unsent messages.')
+    : t('You were signed out. Sign in again to continue.');
+  toast(message, { tone: hasUnsent ? 'caution' : 'note' });
 }
 
 // The saved session's user. Requests carry its token from now on, though nobody is signed in yet.

@@ -94,14 +94,3 @@ export const invitationApprovedMail = (link, practice) =>
     NOT_FOR_YOU,
     signatureOf(practice),
   );
-
-export const passwordSetMail = ({ mustChangePassword }, link) =>
-  mail(
-    'An admin set your password',
-    'An admin of your practice set the password of your Pediatric Telemedicine account.',
-    mustChangePassword
-      ? 'Sign in with it, and the app will ask you to choose a new one.'
-      : 'Sign in with it, and choose your own in Settings.',
-    link && `The app: ${link}`,
-    'If you did not expect this, tell the practice now.',
-  );

@@ -13,7 +13,7 @@ import { withdrawAppointmentMails } from '../appointment-news.js';
 import { audiencesOfChild } from '../audiences.js';
 import { markStale } from '../frames.js';
 import { mailInvitation } from '../invitation-mail.js';
-import { invitationApprovedMail, passwordSetMail } from '../kinds/access.js';
+import { invitationApprovedMail } from '../kinds/access.js';
 import { linkTo } from '../mailing.js';
 import { notify, withdrawNotices } from '../notify.js';
 
@@ -165,7 +165,4 @@ export const accessListeners = {
     const content = invitationApprovedMail(link, await readPractice(trx));
     await context.mail.queue(trx, { ...content, to: email });
   },
-
-  'user.password_set': ({ mail, settings }, trx, { user }) =>
-    mail.queue(trx, { ...passwordSetMail(user, linkTo(settings, links.signIn())), to: user.email }),
 };

@@ -1,5 +1,6 @@
 import { invitationMailListeners } from '../invitation-mail.js';
 import { accessListeners } from './access.js';
+import { accountMailListeners } from './account-mails.js';
 import { accountListeners } from './accounts.js';
 import { appointmentListeners } from './appointments.js';
 import { childListeners } from './children.js';
@@ -10,7 +11,6 @@ import { messageListeners } from './messages.js';
 import { queueListeners } from './queue.js';
 import { recordListeners } from './records.js';
 import { scheduleListeners } from './schedule.js';
-import { staffAccountListeners } from './staff-accounts.js';
 
 const tables = [
   accessListeners,
@@ -25,7 +25,7 @@ const tables = [
   queueListeners,
   recordListeners,
   scheduleListeners,
-  staffAccountListeners,
+  accountMailListeners,
 ];
 
 // For each event's name, its listeners. Each is `(context, trx, event) => …`.

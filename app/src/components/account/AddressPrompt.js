@@ -7,13 +7,16 @@ import { Button, ListRow, Notice } from '../common';
 
 function CorrectionNotice({ correction: { from, to } }) {
   const dismiss = useDismissCorrection();
-  const change = from
-    ? `changed your e-mail address from ${from} to`
-    : 'set your e-mail address to';
+  const message = from
+    ? t(
+        'The front desk changed your e-mail address from {{from}} to {{to}}. If that is wrong, tell the clinic.',
+        { from, to },
+      )
+    : t('The front desk set your e-mail address to {{to}}. If that is wrong, tell the clinic.', {
+        to,
+      });
   return (
-    <Notice
-      tone="caution"
-      message={`The front desk ${change} ${to}. If that is wrong, tell the clinic.`}>
+    <Notice tone="caution" message={message}>
       <Button
         variant="link"
         label={t('Got it')}

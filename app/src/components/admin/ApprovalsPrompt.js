@@ -8,12 +8,18 @@ export function ApprovalsPrompt() {
   const navigation = useNavigation();
   const { data = [], hasNextPage } = useApprovals();
   if (data.length === 0) return null;
-  const count = hasNextPage ? `Over ${data.length}` : data.length;
+  const count = data.length;
+  const title = hasNextPage
+    ? t('Over {{number}} requests wait for approval', { number: count })
+    : t('{{count}} requests wait for approval', {
+        count,
+        defaultValue_one: '1 request waits for approval',
+      });
   return (
     <ListRow
       icon="verified-user"
       tone="caution"
-      title={count === 1 ? '1 request waits for approval' : `${count} requests wait for approval`}
+      title={title}
       subtitle={t('From the front desk')}
       onPress={() => navigation.navigate('Approvals')}
       className="rounded-2xl bg-card"

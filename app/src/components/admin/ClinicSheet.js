@@ -3,9 +3,9 @@ import { useClinicForm } from '../../hooks/admin/useClinicForm';
 import { t } from '../../utils/i18n';
 import { ChoiceField, FormSheet, TextField } from '../inputs';
 
-const QUEUE_ORDERS = [
-  { value: 'arrival', label: 'By arrival' },
-  { value: 'booked', label: 'By booked time' },
+const queueOrders = () => [
+  { value: 'arrival', label: t('By arrival') },
+  { value: 'booked', label: t('By booked time') },
 ];
 
 export function ClinicSheet({ clinic, onClose }) {
@@ -41,7 +41,7 @@ export function ClinicSheet({ clinic, onClose }) {
         name="queueOrder"
         label={t('Order of the queue')}
         hint={t('By booked time, late families and walk-ins join at the back.')}
-        options={QUEUE_ORDERS}
+        options={queueOrders()}
       />
       <TextField
         control={control}

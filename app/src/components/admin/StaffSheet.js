@@ -1,4 +1,5 @@
 import { useWatch } from 'react-hook-form';
+import { msg } from '../../../../rules/text.js';
 import { useSession } from '../../context/SessionContext';
 import { useStaffForm } from '../../hooks/admin/useStaff';
 import { TYPE_DISPLAY } from '../../utils/appointmentDisplay';
@@ -10,17 +11,22 @@ import { ClearAuthenticatorButton } from './AuthenticatorControls';
 import { confirmSwitchOff } from './confirmSwitchOff';
 
 export const ROLE_LABELS = {
-  doctor: 'Doctor',
-  staff: 'Front desk',
-  admin: 'Admin',
-  guardian: 'Guardian',
+  doctor: msg('Doctor'),
+  staff: msg('Front desk'),
+  admin: msg('Admin'),
+  guardian: msg('Guardian'),
 };
 
-const REPLACED_HINT = 'They must replace one that you set when they next sign in.';
-
-const toOptions = labels => Object.entries(labels).map(([value, label]) => ({ value, label }));
+const roleOptions = () =>
+  Object.entries(ROLE_LABELS).map(([value, label]) => ({ value, label: t(label) }));
 
 const TYPE_OPTIONS = Object.entries(TYPE_DISPLAY).map(([value, { label }]) => ({ value, label }));
+
+const passwordHint = isNew =>
+  [
+    isNew ? t(PASSWORD_HINT) : t('Leave it empty to keep their password.'),
+    t('They must replace one that you set when they next sign in.'),
+  ].join(' ');
 
 export function StaffSheet({ person, clinics, onClose }) {
   const form = useStaffForm(person, clinics, onClose, count => confirmSwitchOff(person, count));
@@ -29,7 +35,7 @@ export function StaffSheet({ person, clinics, onClose }) {
   const isAtOnlyClinic = clinics.length === 1 && clinicId === clinics[0].id;
   const isMe = useSession().user.id === person.id;
   const isNew = !person.id;
-  const roles = toOptions(ROLE_LABELS).filter(({ value }) => !isNew || value !== 'guardian');
+  const roles = roleOptions().filter(({ value }) => !isNew || value !== 'guardian');
 
   return (
     <FormSheet title={person.email ?? t('New person')} form={form} onClose={onClose}>
@@ -85,7 +91,7 @@ export function StaffSheet({ person, clinics, onClose }) {
           control={control}
           name="password"
           label={isNew ? t('First password') : t('New password')}
-          hint={`${isNew ? PASSWORD_HINT : 'Leave it empty to keep their password.'} ${REPLACED_HINT}`}
+          hint={passwordHint(isNew)}
           kind="newPassword"
         />
       )}

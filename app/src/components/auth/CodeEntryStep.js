@@ -10,12 +10,14 @@ import { NewPasswordField } from './NewPasswordField';
 
 const QUESTIONS = ['needs_authenticator', 'needs_birth_date', 'no_account'];
 
-const START_EMPTY = {
-  title: 'Start an empty account?',
-  message:
-    'Do this only if someone else gave your address by mistake. You will not see the children who are registered under it.',
-  confirmLabel: 'Start empty',
-};
+const askToStartEmpty = () =>
+  confirm({
+    title: t('Start an empty account?'),
+    message: t(
+      'Do this only if someone else gave your address by mistake. You will not see the children who are registered under it.',
+    ),
+    confirmLabel: t('Start empty'),
+  });
 
 export function CodeEntryStep({ email, resetsPassword, onEntered, onBack }) {
   const form = useCodeForm({ email, resetsPassword, onSuccess: onEntered });
@@ -44,7 +46,7 @@ export function CodeEntryStep({ email, resetsPassword, onEntered, onBack }) {
         <Button
           variant="link"
           label={t('I have no child at this practice yet')}
-          onPress={async () => (await confirm(START_EMPTY)) && submitAsNew()}
+          onPress={async () => (await askToStartEmpty()) && submitAsNew()}
         />
       ) : null}
       <Button

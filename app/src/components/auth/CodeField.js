@@ -27,7 +27,10 @@ export const CodeField = bindToForm(function CodeField({ value, onChange, error,
   };
 
   return (
-    <Field label={t('Code')} hint={`It works for ${CODE_MINUTES} minutes.`} {...{ error, noteId }}>
+    <Field
+      label={t('Code')}
+      hint={t('It works for {{minutes}} minutes.', { minutes: CODE_MINUTES })}
+      {...{ error, noteId }}>
       <View>
         <View aria-hidden className="flex-row gap-[8px]">
           {DIGIT_INDEXES.map(index => (

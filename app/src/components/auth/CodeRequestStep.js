@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
+import { msg } from '../../../../rules/text.js';
 import { useCodeRequestForm } from '../../hooks/auth/useCodeForms';
 import { t } from '../../utils/i18n';
 import { Button, ErrorNotice } from '../common';
 import { TextField } from '../inputs';
 import { AuthFrame } from './AuthFrame';
 
-const FIRST_CODE_HINT =
-  'If you never confirmed this address, your old password stops working. You can then set a new one.';
+const FIRST_CODE_HINT = msg(
+  'If you never confirmed this address, your old password stops working. You can then set a new one.',
+);
 
 export function CodeRequestStep({ title, email, resetsPassword, onSent, onNoMailbox }) {
   const navigation = useNavigation();
@@ -17,7 +19,7 @@ export function CodeRequestStep({ title, email, resetsPassword, onSent, onNoMail
         control={control}
         name="email"
         label={t('E-mail')}
-        hint={resetsPassword ? undefined : FIRST_CODE_HINT}
+        hint={resetsPassword ? undefined : t(FIRST_CODE_HINT)}
         kind="email"
         enterKeyHint="send"
         onSubmitEditing={submit}

@@ -18,7 +18,7 @@ export function AddressCodeStep({ request, onConfirmed, onBack }) {
       onBack={onBack}
       footer={<Button label={t('Confirm address')} busy={form.busy} onPress={form.submit} />}>
       <Card className="gap-4">
-        <Text>We sent it to {request.email}.</Text>
+        <Text>{t('We sent it to {{email}}.', { email: request.email })}</Text>
         <CodeField control={form.control} name="code" onSubmitEditing={form.submit} />
       </Card>
       <ErrorNotice error={form.error} />

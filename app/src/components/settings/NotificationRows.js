@@ -1,3 +1,4 @@
+import { msg } from '../../../../rules/text.js';
 import { useSession } from '../../context/SessionContext';
 import { useNotification } from '../../hooks/account/useAccountForms';
 import {
@@ -11,7 +12,7 @@ import { ListRow, RowGroup } from '../common';
 import { ToggleRow } from '../inputs';
 import { AlertsRow } from './AlertsRow';
 
-const messages = { kind: 'messages', icon: 'chat', title: 'New messages' };
+const messages = { kind: 'messages', icon: 'chat', title: msg('New messages') };
 
 const ROWS_OF_ROLE = {
   guardian: [
@@ -19,28 +20,35 @@ const ROWS_OF_ROLE = {
     {
       kind: 'queue',
       icon: 'format-list-numbered',
-      title: 'Your turn',
-      subtitle: "Time to come in, you're next, or the doctor is ready or late",
+      title: msg('Your turn'),
+      subtitle: msg("Time to come in, you're next, or the doctor is ready or late"),
     },
     {
       kind: 'visits',
       icon: 'event',
-      title: 'Visit changes',
-      subtitle: 'Booked, moved, cancelled or in need of a new time',
+      title: msg('Visit changes'),
+      subtitle: msg('Booked, moved, cancelled or in need of a new time'),
     },
     {
       kind: 'reminders',
       icon: 'alarm',
-      title: 'Reminders',
-      subtitle: 'Before a visit',
+      title: msg('Reminders'),
+      subtitle: msg('Before a visit'),
     },
-    { kind: 'records', icon: 'description', title: 'New records', subtitle: 'Added by a doctor' },
+    {
+      kind: 'records',
+      icon: 'description',
+      title: msg('New records'),
+      subtitle: msg('Added by a doctor'),
+    },
   ],
   doctor: [messages],
   staff: [messages],
 };
 
-const NotificationRow = ({ kind, ...row }) => <ToggleRow {...row} {...useNotification(kind)} />;
+const NotificationRow = ({ kind, icon, title, subtitle }) => (
+  <ToggleRow icon={icon} title={t(title)} subtitle={t(subtitle)} {...useNotification(kind)} />
+);
 
 // What this device cannot do, although its alerts are on.
 function limitOfAlerts(role) {

@@ -16,7 +16,9 @@ export function OwnerProof({ form: { control, formState, submit } }) {
   return (
     <>
       {canMail && hasPassword === false && !isSent ? (
-        <Text>Unless you have just signed in, this takes a code sent to {email}.</Text>
+        <Text>
+          {t('Unless you have just signed in, this takes a code sent to {{email}}.', { email })}
+        </Text>
       ) : null}
       {isSent ? (
         <Text>{t('We sent a code to {{email}}.', { email })}</Text>

@@ -13,7 +13,13 @@ export const useApprovals = () =>
 function report({ approved, refused }) {
   if (refused.length > 0)
     toast(t('Some could not be approved. Each says why.'), { tone: 'caution' });
-  else toast(approved === 1 ? t('The request is approved.') : `${approved} requests are approved.`);
+  else
+    toast(
+      t('{{count}} requests are approved.', {
+        count: approved,
+        defaultValue_one: 'The request is approved.',
+      }),
+    );
 }
 
 // run(ids). `result.refused` holds those that could not be carried out, with why.

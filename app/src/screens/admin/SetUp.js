@@ -24,7 +24,7 @@ export default function SetUp({ navigation }) {
         control={control}
         name="password"
         label={t('Password')}
-        hint={PASSWORD_HINT}
+        hint={t(PASSWORD_HINT)}
         kind="newPassword"
         onSubmitEditing={submit}
       />

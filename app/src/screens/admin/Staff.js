@@ -50,7 +50,7 @@ export default function Staff() {
                 key={person.id}
                 left={<Avatar name={person.fullName} size={40} />}
                 title={person.fullName}
-                subtitle={[ROLE_LABELS[person.role], clinicName(person)]
+                subtitle={[t(ROLE_LABELS[person.role]), clinicName(person)]
                   .filter(Boolean)
                   .join(' · ')}
                 right={

@@ -23,7 +23,7 @@ export default function ChartOpenings({ route }) {
             left={<Avatar name={doctor.fullName} />}
             title={doctor.fullName}
             subtitle={[
-              coveredFor && `Saw your messages as cover for ${coveredFor}`,
+              coveredFor && t('Saw your messages as cover for {{doctor}}', { doctor: coveredFor }),
               formatWhen(openedAt, timezone, now),
             ]
               .filter(Boolean)

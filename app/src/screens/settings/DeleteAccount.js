@@ -13,53 +13,57 @@ import { useSession } from '../../context/SessionContext';
 import { useDeletionForm } from '../../hooks/account/useAccountForms';
 import { t } from '../../utils/i18n';
 
-const signedOut = {
+const signedOut = () => ({
   icon: 'logout',
-  title: 'Your sign-in ends',
-  subtitle: 'On every device. Your address is free for a new, empty account.',
-};
+  title: t('Your sign-in ends'),
+  subtitle: t('On every device. Your address is free for a new, empty account.'),
+});
 
-const FOR_A_FAMILY = {
+const forAFamily = () => ({
   retained: {
-    title: "Your children's medical history",
-    subtitle:
+    title: t("Your children's medical history"),
+    subtitle: t(
       'Profiles, visits, records, uploads and messages, with your name and contact details, for as long as its policy requires.',
+    ),
   },
   effects: [
     {
       icon: 'event-busy',
-      title: 'Children with no other guardian leave the app',
-      subtitle: 'Their upcoming visits are cancelled.',
+      title: t('Children with no other guardian leave the app'),
+      subtitle: t('Their upcoming visits are cancelled.'),
     },
     {
       icon: 'people',
-      title: 'Children whom you share stay',
-      subtitle: 'Their other guardians keep the visits, records and messages.',
+      title: t('Children whom you share stay'),
+      subtitle: t('Their other guardians keep the visits, records and messages.'),
     },
-    signedOut,
+    signedOut(),
   ],
-};
+});
 
-const FOR_STAFF = {
+const forStaff = () => ({
   retained: {
-    title: 'Your work',
-    subtitle: 'Your details, the notes and messages that you wrote, and the log of your actions.',
+    title: t('Your work'),
+    subtitle: t(
+      'Your details, the notes and messages that you wrote, and the log of your actions.',
+    ),
   },
-  effects: [signedOut],
-};
+  effects: [signedOut()],
+});
 
-const LAST_QUESTION = {
-  title: 'Delete your account?',
-  message: 'This cannot be undone.',
-  confirmLabel: 'Delete for good',
-  cancelLabel: 'Keep my account',
-  danger: true,
-};
+const askToDelete = () =>
+  confirm({
+    title: t('Delete your account?'),
+    message: t('This cannot be undone.'),
+    confirmLabel: t('Delete for good'),
+    cancelLabel: t('Keep my account'),
+    danger: true,
+  });
 
 export default function DeleteAccount() {
   const isFamily = useSession().user.role === 'guardian';
-  const { retained, effects } = isFamily ? FOR_A_FAMILY : FOR_STAFF;
-  const form = useDeletionForm(() => confirm(LAST_QUESTION));
+  const { retained, effects } = isFamily ? forAFamily() : forStaff();
+  const form = useDeletionForm(askToDelete);
   const footer = (
     <>
       <ErrorNotice error={form.error} />

@@ -7,7 +7,7 @@ import {
 import { formatLocalDate, formatOwnTime } from '../../utils/dates';
 import { t } from '../../utils/i18n';
 
-const formatMoment = instant => `${formatLocalDate(instant)} at ${formatOwnTime(instant)}`;
+const dayAndTime = instant => ({ day: formatLocalDate(instant), time: formatOwnTime(instant) });
 
 // Two phones of one make have one name. Each shows the same tag beside "This device".
 const tagOf = ({ id }) => id.slice(0, 4).toUpperCase();
@@ -15,19 +15,22 @@ const tagOf = ({ id }) => id.slice(0, 4).toUpperCase();
 function DeviceRow({ device }) {
   const { run, busy } = useSignOutDevice();
   const { name, current, createdAt, lastUsedAt } = device;
-  const use = current ? t('This device') : `Last used around ${formatMoment(lastUsedAt)}`;
+  const use = current
+    ? t('This device')
+    : t('Last used around {{day}} at {{time}}', dayAndTime(lastUsedAt));
+  const title = `${name} · ${tagOf(device)}`;
   return (
     <ListRow
       icon="devices"
       tone={current ? 'good' : 'brand'}
-      title={`${name} · ${tagOf(device)}`}
-      subtitle={`${use}\nSigned in ${formatMoment(createdAt)}`}
+      title={title}
+      subtitle={[use, t('Signed in {{day}} at {{time}}', dayAndTime(createdAt))].join('\n')}
       right={
         current ? null : (
           <IconButton
             icon="logout"
             variant="danger"
-            label={`Sign out ${name} · ${tagOf(device)}`}
+            label={t('Sign out {{device}}', { device: title })}
             disabled={busy}
             onPress={() => run(device)}
           />

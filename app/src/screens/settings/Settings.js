@@ -13,7 +13,6 @@ import { t } from '../../utils/i18n';
 
 export default function Settings({ navigation }) {
   const { user } = useSession();
-  const open = screen => () => navigation.navigate(screen);
   const phones = [user.phone, user.secondPhone].filter(Boolean).map(formatPhone);
 
   return (
@@ -25,29 +24,37 @@ export default function Settings({ navigation }) {
           icon="person"
           title={t('Contact details')}
           subtitle={phones.join('\n') || t('No phone number yet')}
-          onPress={open('ContactDetails')}
+          onPress={() => navigation.navigate('ContactDetails')}
         />
-        <ListRow icon="mail" title={t('E-mail address')} onPress={open('EmailAddress')} />
+        <ListRow
+          icon="mail"
+          title={t('E-mail address')}
+          onPress={() => navigation.navigate('EmailAddress')}
+        />
         <ListRow
           icon="lock"
           title={t('Password')}
           subtitle={user.hasPassword === false ? t('Not set: you sign in by code') : null}
-          onPress={open(t('Password'))}
+          onPress={() => navigation.navigate('Password')}
         />
         {user.role === 'guardian' ? null : (
           <ListRow
             icon="phonelink-lock"
             title={t('Authenticator app')}
             subtitle={user.hasAuthenticator ? null : t('Not set up')}
-            onPress={open(t('Authenticator'))}
+            onPress={() => navigation.navigate('Authenticator')}
           />
         )}
-        <ListRow icon="devices" title={t('Signed-in devices')} onPress={open(t('Devices'))} />
+        <ListRow
+          icon="devices"
+          title={t('Signed-in devices')}
+          onPress={() => navigation.navigate('Devices')}
+        />
         {user.role === 'guardian' ? (
           <ListRow
             icon="group-add"
             title={t('Enter an invitation code')}
-            onPress={open('AcceptInvitation')}
+            onPress={() => navigation.navigate('AcceptInvitation')}
           />
         ) : null}
         {user.role === 'guardian' ? (
@@ -55,7 +62,7 @@ export default function Settings({ navigation }) {
             icon="privacy-tip"
             title={t('Your data')}
             subtitle={t('Who sees it, and a copy to keep')}
-            onPress={open('YourData')}
+            onPress={() => navigation.navigate('YourData')}
           />
         ) : null}
       </RowGroup>
@@ -71,7 +78,7 @@ export default function Settings({ navigation }) {
           icon="delete"
           tone="bad"
           title={t('Delete account')}
-          onPress={open('DeleteAccount')}
+          onPress={() => navigation.navigate('DeleteAccount')}
         />
       </RowGroup>
       <PrivacyLink />

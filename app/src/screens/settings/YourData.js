@@ -4,30 +4,34 @@ import { DownloadButton } from '../../components/settings/DownloadButton';
 import { useChildren } from '../../hooks/children/useChildren';
 import { t } from '../../utils/i18n';
 
-const VIEWERS = [
+const viewers = () => [
   {
     icon: 'people',
-    title: "Your child's other guardians",
-    subtitle:
+    title: t("Your child's other guardians"),
+    subtitle: t(
       'Everything about the children you share, including what you write and upload. Of you, only your name.',
+    ),
   },
   {
     icon: 'medical-services',
-    title: "Your child's doctors",
-    subtitle:
+    title: t("Your child's doctors"),
+    subtitle: t(
       'A doctor sees the profile and your contact details once you book or write, and the records once you book. Each sees only their own conversation, which a covering doctor shares while they are away.',
+    ),
   },
   {
     icon: 'support-agent',
-    title: 'The front desk',
-    subtitle:
+    title: t('The front desk'),
+    subtitle: t(
       'Names, birth dates, your contact details, visits with their reason, and what you write to the desk. Never records, or what you write to a doctor.',
+    ),
   },
   {
     icon: 'admin-panel-settings',
-    title: 'Admins and other families',
-    subtitle:
+    title: t('Admins and other families'),
+    subtitle: t(
       "An admin who is asked to approve a change sees the guardians and a child's initials. In a queue, other families see only how many are ahead.",
+    ),
   },
 ];
 
@@ -60,7 +64,7 @@ export default function YourData({ navigation }) {
         }
       </QueryState>
       <RowGroup title={t('Who can see what')}>
-        {VIEWERS.map(viewer => (
+        {viewers().map(viewer => (
           <ListRow key={viewer.title} top {...viewer} />
         ))}
       </RowGroup>
