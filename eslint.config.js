@@ -5,6 +5,7 @@ import react from 'eslint-plugin-react';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 import { unstyledComponents, unusedParts } from './app/metro-web.js';
+import { catalogPlugin } from './scripts/catalog/lint.js';
 
 const tests = ['**/*.test.js'];
 
@@ -131,7 +132,7 @@ export default [
   { ignores: ['web/', 'data/', 'demo-data/', 'test-results/', 'app/{android,ios,dist,.expo}/'] },
   js.configs.recommended,
   {
-    plugins: { import: importPlugin },
+    plugins: { import: importPlugin, catalog: catalogPlugin },
     languageOptions: { ecmaVersion: 'latest', sourceType: 'module' },
     settings: { 'import/ignore': ['node_modules'] },
     rules: {
