@@ -1,5 +1,5 @@
 import { daysBetween } from './calendar.js';
-import { counted } from './words.js';
+import { msg } from './text.js';
 
 const ADULT_YEARS = 18;
 
@@ -14,19 +14,20 @@ export const isAdult = (dateOfBirth, today) => wholeMonths(dateOfBirth, today) >
 // As a pediatrician says it: days for a newborn, then weeks, months until two, then years.
 export function ageInWords(dateOfBirth, today) {
   const days = daysBetween(dateOfBirth, today);
-  if (days <= 0) return 'Newborn';
-  if (days < 28) return counted(days, 'day');
+  if (days <= 0) return msg('Newborn');
+  if (days < 28) return msg('{{count}} days', { count: days, defaultValue_one: '1 day' });
   const months = wholeMonths(dateOfBirth, today);
-  if (months < 2) return counted(Math.floor(days / 7), 'week');
-  if (months < 24) return counted(months, 'month');
-  return counted(Math.floor(months / 12), 'year');
+  const [weeks, years] = [Math.floor(days / 7), Math.floor(months / 12)];
+  if (months < 2) return msg('{{count}} weeks', { count: weeks, defaultValue_one: '1 week' });
+  if (months < 24) return msg('{{count}} months', { count: months, defaultValue_one: '1 month' });
+  return msg('{{count}} years', { count: years, defaultValue_one: '1 year' });
 }
 
 // `today` is the latest date that any of the practice's clinics has reached.
 export function birthDateProblem(dateOfBirth, today) {
-  if (dateOfBirth > today) return 'The date of birth cannot be in the future.';
+  if (dateOfBirth > today) return msg('The date of birth cannot be in the future.');
   if (isAdult(dateOfBirth, today)) {
-    return `The practice sees children under ${ADULT_YEARS}. Check the year.`;
+    return msg('The practice sees children under {{age}}. Check the year.', { age: ADULT_YEARS });
   }
   return null;
 }

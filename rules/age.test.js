@@ -2,8 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addYears, differenceInYears, format, parseISO } from 'date-fns';
 import fc from 'fast-check';
-import { ageInWords, birthDateProblem } from './age.js';
+import * as age from './age.js';
 import { addDays } from './calendar.js';
+import { createTranslator } from './translator.js';
+
+const { translate } = createTranslator();
+const ageInWords = (...dates) => translate('en', age.ageInWords(...dates));
+const birthDateProblem = (...dates) => translate('en', age.birthDateProblem(...dates));
 
 const seeded = { seed: 18, numRuns: 1000 };
 const birthDates = fc.integer({ min: 0, max: 40 * 365 }).map(days => addDays('2000-01-01', days));

@@ -1,6 +1,7 @@
 import { applyListEdits } from './list-edits.js';
+import { msg } from './text.js';
 
-// A comma inside brackets is part of one allergy: "Nuts (cashew, pistachio)".
+// A comma inside parentheses is part of one allergy: "Nuts (cashew, pistachio)".
 const SEPARATOR = /[;\n]|[,،，、](?![^(]*\))/;
 
 const withTyped = separator => (list, typed) =>
@@ -17,6 +18,6 @@ export const withTypedAllergies = withTyped(SEPARATOR);
 // A comma is part of one medicine: "Amoxicillin 5 ml, twice a day".
 export const withTypedMedicines = withTyped(/[;\n]/);
 
-// An empty list means "not recorded" unless the guardian has ticked "no known allergies".
+// An empty list means "not recorded" unless the guardian has checked "no known allergies".
 export const withoutAllergiesInWords = child =>
-  child.noKnownAllergies ? 'None known' : 'Not recorded';
+  child.noKnownAllergies ? msg('None known') : msg('Not recorded');

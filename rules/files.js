@@ -1,3 +1,5 @@
+import { msg } from './text.js';
+
 export const MEGABYTE = 1024 * 1024;
 export const MAX_FILE_BYTES = 10 * MEGABYTE;
 export const MAX_IMAGE_PIXELS = 120_000_000;
@@ -17,26 +19,34 @@ export function formatBytes(bytes) {
   return `${Math.ceil((bytes / MEGABYTE) * 10) / 10} MB`;
 }
 
-export const tooLargeMessage = bytes =>
-  `This file is ${bytes ? formatBytes(bytes) : 'too large'}. ` +
-  `The limit is ${formatBytes(MAX_FILE_BYTES)}.`;
+export function tooLargeMessage(bytes) {
+  const limit = formatBytes(MAX_FILE_BYTES);
+  return bytes
+    ? msg('This file is {{size}}. The limit is {{limit}}.', { size: formatBytes(bytes), limit })
+    : msg('This file is too large. The limit is {{limit}}.', { limit });
+}
 
 export const wrongTypeMessage = format =>
-  `${format ? `This file is in ${format.toUpperCase()} format` : 'This kind of file is not accepted'}. ` +
-  'Choose a JPEG, PNG or PDF.';
+  format
+    ? msg('This file is in {{format}} format. Choose a JPEG, PNG or PDF.', {
+        format: format.toUpperCase(),
+      })
+    : msg('This kind of file is not accepted. Choose a JPEG, PNG or PDF.');
 
 // Why a picture of this size is refused, or null.
 export function pictureSizeProblem({ width, height }) {
   if (Math.max(width, height) > MAX_IMAGE_SIDE) {
-    return `This picture is longer than ${MAX_IMAGE_SIDE.toLocaleString('en-US')} pixels. Send it in parts.`;
+    return msg('This picture is longer than {{max, number}} pixels. Send it in parts.', {
+      max: MAX_IMAGE_SIDE,
+    });
   }
   if (width * height > MAX_IMAGE_PIXELS) {
-    return `This picture has more than ${MAX_IMAGE_PIXELS / 1e6} megapixels.`;
+    return msg('This picture has more than {{max}} megapixels.', { max: MAX_IMAGE_PIXELS / 1e6 });
   }
   return null;
 }
 
-// A scrolling screenshot or a till receipt: read from the top down, not seen at a glance.
+// A scrolling screenshot or a store receipt: read from the top down, not seen at a glance.
 export const isTallPicture = ({ width, height }) => height > 3 * width;
 
 // About 7 megapixels: small print on a photographed page stays sharp.

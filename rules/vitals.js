@@ -1,13 +1,24 @@
 // Vitals are stored in kg, cm and °C, and typed and read in whichever units the scale shows.
+import { msg } from './text.js';
 
 const KG_PER_POUND = 0.45359237;
 const CM_PER_INCH = 2.54;
 
+// Unit symbols are the same in every language, so they are not in the catalog.
+const withUnit = (amount, symbol) => `${amount} ${symbol}`;
+const poundsAndOunces = (pounds, ounces) => `${withUnit(pounds, 'lb')} ${withUnit(ounces, 'oz')}`;
+
 // From an extremely premature baby to a very large teenager.
 export const VITALS = {
-  weightKg: { label: 'Weight', unit: 'kg', min: 0.2, max: 300, example: '7 lb 9 oz' },
-  heightCm: { label: 'Height', unit: 'cm', min: 20, max: 230, example: '21.5 in' },
-  tempC: { label: 'Temperature', unit: '°C', min: 25, max: 45, example: '101.3 F' },
+  weightKg: {
+    label: msg('Weight'),
+    unit: 'kg',
+    min: 0.2,
+    max: 300,
+    example: poundsAndOunces(7, 9),
+  },
+  heightCm: { label: msg('Height'), unit: 'cm', min: 20, max: 230, example: withUnit(21.5, 'in') },
+  tempC: { label: msg('Temperature'), unit: '°C', min: 25, max: 45, example: withUnit(101.3, 'F') },
 };
 
 const rounded = (value, places) => Number(value.toFixed(places));
@@ -41,7 +52,7 @@ const FORMS = {
   ],
   heightCm: [
     [form(NUMBER, '(?:cm)?'), cm => cm],
-    [form(NUMBER, 'm'), metres => rounded(metres * 100, 1)],
+    [form(NUMBER, 'm'), meters => rounded(meters * 100, 1)],
     [form(NUMBER, INCHES), fromInches],
     [form(NUMBER, FEET), feet => fromInches(feet * 12)],
     [
@@ -85,14 +96,14 @@ const OUNCES_BELOW_POUNDS = 30;
 
 function inPounds(kg) {
   const pounds = kg / KG_PER_POUND;
-  if (pounds >= OUNCES_BELOW_POUNDS) return `${rounded(pounds, 1)} lb`;
+  if (pounds >= OUNCES_BELOW_POUNDS) return withUnit(rounded(pounds, 1), 'lb');
   const ounces = Math.round(pounds * 16);
-  return `${Math.floor(ounces / 16)} lb ${ounces % 16} oz`;
+  return poundsAndOunces(Math.floor(ounces / 16), ounces % 16);
 }
 
 const IN_US_UNITS = {
   weightKg: inPounds,
-  heightCm: cm => `${rounded(cm / CM_PER_INCH, 1)} in`,
+  heightCm: cm => withUnit(rounded(cm / CM_PER_INCH, 1), 'in'),
   tempC: degrees => `${rounded(degrees * 1.8 + 32, 1)} °F`,
 };
 

@@ -14,9 +14,27 @@ export const RECORD_KINDS = ['visit_note', 'lab_result', 'vaccination', 'prescri
 
 export const recordKind = z.enum(RECORD_KINDS, schemaMsg('Choose a kind of record.'));
 
+const VITAL_PROBLEMS = {
+  weightKg: ({ min, max, example }) =>
+    schemaMsg(
+      'Enter the weight in kg, from {{min}} to {{max}}, or with its unit, as {{example}}.',
+      { min, max, example },
+    ),
+  heightCm: ({ min, max, example }) =>
+    schemaMsg(
+      'Enter the height in cm, from {{min}} to {{max}}, or with its unit, as {{example}}.',
+      { min, max, example },
+    ),
+  tempC: ({ min, max, example }) =>
+    schemaMsg(
+      'Enter the temperature in °C, from {{min}} to {{max}}, or with its unit, as {{example}}.',
+      { min, max, example },
+    ),
+};
+
 function measurement(name) {
-  const { label, unit, min, max, example } = VITALS[name];
-  const problem = `Enter the ${label.toLowerCase()} in ${unit}, from ${min} to ${max}, or with its unit, as ${example}.`;
+  const { min, max } = VITALS[name];
+  const problem = VITAL_PROBLEMS[name](VITALS[name]);
   const read = value => (typeof value === 'string' ? (readVital(name, value) ?? value) : value);
   return optional(z.preprocess(read, z.number(problem).min(min, problem).max(max, problem)));
 }

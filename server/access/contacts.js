@@ -5,7 +5,7 @@ import { seesOthersContacts } from './access.js';
 // A column for a query of `children as child`: the guardians beside the main one, oldest first.
 export const otherGuardiansColumn = sql`(
   select json_agg(json_build_object('id', other.id, 'fullName', other.full_name,
-    'phone', other.phone, 'secondPhone', other.second_phone,
+    'phone', other.phone, 'secondPhone', other.second_phone, 'language', other.language,
     'keptByDesk', other.kept_by_desk) order by link.since, other.id)
   from guardianships link join users other on other.id = link.guardian_id
   where link.child_id = child.id and link.guardian_id <> child.guardian_id)`.as('otherGuardians');
@@ -16,6 +16,7 @@ export const mainGuardianColumns = [
   'guardian.fullName as guardianName',
   'guardian.phone as guardianPhone',
   'guardian.secondPhone as guardianSecondPhone',
+  'guardian.language as guardianLanguage',
   'guardian.keptByDesk as guardianKeptByDesk',
 ];
 
@@ -25,6 +26,7 @@ export function contactsView(row) {
     fullName: row.guardianName,
     phone: row.guardianPhone,
     secondPhone: row.guardianSecondPhone,
+    language: row.guardianLanguage,
   };
   const others = row.otherGuardians ?? [];
   return {

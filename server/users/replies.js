@@ -17,8 +17,14 @@ export const languageFields = {
 };
 
 const guardianContact = z
-  .strictObject({ id, fullName: text, phone: textOrNull, secondPhone: textOrNull })
-  .meta({ id: 'GuardianContact', description: "A guardian gets null for another's numbers." });
+  .strictObject({
+    id,
+    fullName: text,
+    phone: textOrNull,
+    secondPhone: textOrNull,
+    language: textOrNull.describe('Null while it is unknown.'),
+  })
+  .meta({ id: 'GuardianContact', description: "A guardian gets null for another's details." });
 
 export const guardianContacts = {
   guardian: guardianContact,

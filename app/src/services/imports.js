@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { MAX_FILE_BYTES, tooLargeMessage } from '../../../rules/files.js';
+import { t } from '../utils/i18n';
 import { withSystemDialog } from '../utils/systemDialog';
 import { api } from './api';
 import { ApiError } from './ApiError';
@@ -11,7 +12,7 @@ export async function pickSpreadsheet() {
   if (!assets) return null;
   const [{ uri, name, size }] = assets;
   if (size > MAX_FILE_BYTES) {
-    throw new ApiError({ code: 'too_large', message: tooLargeMessage(size) });
+    throw new ApiError({ code: 'too_large', message: t(tooLargeMessage(size)) });
   }
   return { uri, name, mime: 'application/octet-stream' };
 }

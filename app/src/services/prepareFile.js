@@ -39,14 +39,14 @@ async function convert({ uri, name }) {
 async function prepareImage(file, extension) {
   const refuse = () => {
     const damaged = t('This picture cannot be read. Choose another.');
-    throw new Error(isImage(file.mime) ? damaged : wrongTypeMessage(extension));
+    throw new Error(isImage(file.mime) ? damaged : t(wrongTypeMessage(extension)));
   };
   if (!isImage(file.mime)) return convert(file).catch(refuse);
   const measured = { ...file, ...(await measure(file.uri).catch(refuse)) };
   if (needsNoConversion(measured)) return measured;
   // Scaling down mends too many pixels, but not too long a side.
   const problem = pictureSizeProblem(storedSize(measured));
-  if (problem) throw new Error(problem);
+  if (problem) throw new Error(t(problem));
   return convert(file).catch(refuse);
 }
 
@@ -61,10 +61,10 @@ export async function prepareFile({ uri, name }, { imagesOnly } = {}) {
   if (mime?.startsWith('image/') && size <= MAX_BYTES_TO_SHRINK) {
     file = await prepareImage(file, extension);
   }
-  if (file.size > MAX_FILE_BYTES) throw new Error(tooLargeMessage(file.size));
+  if (file.size > MAX_FILE_BYTES) throw new Error(t(tooLargeMessage(file.size)));
   if (isImage(file.mime)) return file;
   if (imagesOnly) throw new Error(t('This is not a picture. Choose a JPEG or PNG.'));
   if (mime !== PDF)
-    throw new Error(size > 0 ? wrongTypeMessage(extension) : t('This file is empty.'));
+    throw new Error(size > 0 ? t(wrongTypeMessage(extension)) : t('This file is empty.'));
   return file;
 }

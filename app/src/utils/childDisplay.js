@@ -1,5 +1,14 @@
-export const SEX_LABELS = { f: 'Female', m: 'Male', other: 'Other' };
+import { ageInWords as ageMessage } from '../../../rules/age.js';
+import { msg } from '../../../rules/text.js';
+import { t } from './i18n';
+
+export const SEX_LABELS = { f: msg('Female'), m: msg('Male'), other: msg('Other') };
+
+export const ageInWords = (dateOfBirth, today) => t(ageMessage(dateOfBirth, today));
 
 // "Sex: Female · Blood group: O+"
 export const formatSexAndBloodGroup = ({ sex, bloodGroup }) =>
-  `Sex: ${SEX_LABELS[sex] ?? 'not known'} · Blood group: ${bloodGroup ?? 'not known'}`;
+  [
+    sex ? t('Sex: {{sex}}', { sex: SEX_LABELS[sex] }) : t('Sex: not known'),
+    bloodGroup ? t('Blood group: {{bloodGroup}}', { bloodGroup }) : t('Blood group: not known'),
+  ].join(' · ');

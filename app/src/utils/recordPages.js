@@ -3,7 +3,7 @@ import escapeHtml from 'escape-html';
 import { formatPhone } from '../../../rules/phone.js';
 import { formatVitalBothWays, VITALS } from '../../../rules/vitals.js';
 import { formatDate } from './dates';
-import { t } from './i18n';
+import { i18n, t } from './i18n';
 import {
   formatAmendment,
   formatAuthorship,
@@ -60,7 +60,7 @@ function factsTable(child, more = []) {
 }
 
 const page = (title, records, content) =>
-  markup`<!doctype html><html lang="en"><head><meta charset="utf-8" /><title>${title}</title>${STYLE}</head>
+  markup`<!doctype html><html lang="${i18n.language}"><head><meta charset="utf-8" /><title>${title}</title>${STYLE}</head>
 <body>${letterhead(records)}<h1 dir="auto">${title}</h1>${content}</body></html>`.markup;
 
 const note = text => text && markup`<div class="note" dir="auto">${text}</div>`;
@@ -68,18 +68,18 @@ const note = text => text && markup`<div class="note" dir="auto">${text}</div>`;
 // `photo` goes under the facts, and each of `sheets` gets a page of its own. All are data URIs.
 export function recordPage(record, child, { photo, sheets = [] } = {}) {
   const vitals = Object.entries(VITALS).map(([name, { label }]) => [
-    label,
+    t(label),
     record.vitals?.[name] && formatVitalBothWays(name, record.vitals[name]),
   ]);
   const facts = factsTable(child, [
-    [t('Kind'), KIND_DISPLAY[record.kind].label],
+    [t('Kind'), t(KIND_DISPLAY[record.kind].label)],
     [t('Date'), formatRecordDate(record)],
     [t('Diagnosis'), formatDiagnosis(record)],
     ...vitals,
     [t('Confidential'), record.keptFromFamily && t('This entry is kept from the family.')],
   ]);
   const byline = [formatAuthorship(record), formatAmendment(record)].filter(Boolean).join(' · ');
-  const picture = photo && markup`<p><img src="${photo}" alt="The attached photo" /></p>`;
+  const picture = photo && markup`<p><img src="${photo}" alt="${t('The attached photo')}" /></p>`;
   const cover = markup`${facts}${note(record.body)}${picture}<p>${byline}</p>`;
   const attached = sheets.map(
     (sheet, index) =>
@@ -97,6 +97,7 @@ export function vaccinationsPage(records, child) {
 <td>${dose.authorName}<br />${dose.clinic?.name}</td></tr>`,
   );
   const table = markup`<table class="doses">
-<thead><tr><th>Date</th><th>Vaccine</th><th>Recorded by</th></tr></thead><tbody>${rows}</tbody></table>`;
+<thead><tr><th>${t('Date')}</th><th>${t('Vaccine')}</th><th>${t('Recorded by')}</th></tr></thead>
+<tbody>${rows}</tbody></table>`;
   return page(t('Vaccinations'), doses, markup`${factsTable(child)}${table}`);
 }

@@ -1,5 +1,5 @@
-import { ageInWords } from '../../../rules/age.js';
 import { dateIn } from '../../../rules/calendar.js';
+import { ageInWords } from './childDisplay';
 import { formatDate } from './dates';
 import { t } from './i18n';
 

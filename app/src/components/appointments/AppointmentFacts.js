@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { ageInWords } from '../../../../rules/age.js';
+import { ageInWords } from '../../utils/childDisplay';
 import { dateIn } from '../../../../rules/calendar.js';
 import { isInClinic } from '../../../../rules/visit-type.js';
 import { useSession } from '../../context/SessionContext';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { ageInWords } from '../../../../rules/age.js';
+import { ageInWords } from '../../utils/childDisplay';
 import { useSession } from '../../context/SessionContext';
 import { useCall } from '../../hooks/calls/useCall';
 import { t } from '../../utils/i18n';

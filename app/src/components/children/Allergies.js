@@ -12,7 +12,7 @@ export function Allergies({ child }) {
       ))}
       {child.allergies.length === 0 ? (
         <StatusPill
-          label={withoutAllergiesInWords(child)}
+          label={t(withoutAllergiesInWords(child))}
           tone={child.noKnownAllergies ? 'good' : 'quiet'}
         />
       ) : null}

@@ -9,8 +9,6 @@ import { ChoiceField, DateField, TextField } from '../inputs';
 import { AllergyField, MedicineField } from './ListFields';
 import { PrimaryDoctorField } from './PrimaryDoctorField';
 
-const SEXES = Object.entries(SEX_LABELS).map(([value, label]) => ({ value, label }));
-
 const BLOOD_GROUPS = ['A+', 'A-', 'B+', 'B-', 'AB+', 'AB-', 'O+', 'O-'];
 
 // Showing the age lets the parent notice a mistyped year before saving.
@@ -23,7 +21,7 @@ function BirthDateField({ control }) {
       control={control}
       name="dateOfBirth"
       label={t('Date of birth')}
-      hint={isPlausible ? `Age: ${ageInWords(date, today)}` : undefined}
+      hint={isPlausible ? t('Age: {{age}}', { age: ageInWords(date, today) }) : undefined}
       // One day ahead, because a clinic in another time zone may already be in tomorrow.
       max={addDays(today, 1)}
     />
@@ -53,7 +51,12 @@ export function ChildFields({ control }) {
         autoComplete="off"
       />
       <BirthDateField control={control} />
-      <ChoiceField control={control} name="sex" label={t('Sex')} options={SEXES} />
+      <ChoiceField
+        control={control}
+        name="sex"
+        label={t('Sex')}
+        options={Object.entries(SEX_LABELS).map(([value, label]) => ({ value, label: t(label) }))}
+      />
       <AllergyField control={control} />
       <MedicineField control={control} />
       <BloodGroupField control={control} />

@@ -1,6 +1,5 @@
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
-import { withoutAllergiesInWords } from '../../../../rules/allergies.js';
 import { listProblem, TYPED_LISTS } from '../../../../rules/schemas/children.js';
 import { tones } from '../../theme/tones';
 import { t } from '../../utils/i18n';
@@ -11,7 +10,7 @@ function ItemChip({ item, tone, onRemove }) {
   const { background, text, color } = tones[tone];
   return (
     <Touchable
-      aria-label={`Remove ${item}`}
+      aria-label={t('Remove {{item}}', { item })}
       onPress={onRemove}
       className={`max-w-full flex-row items-center gap-1.5 rounded-3xl py-1.5 pl-4 pr-3 ${background}`}>
       <Text variant="label" className={`shrink ${text}`}>
@@ -71,7 +70,6 @@ function ListField({ control, name, label, addLabel, tone, emptyHint, whenEmpty,
 
 export function AllergyField({ control }) {
   const { field: noneKnown } = useController({ control, name: 'noKnownAllergies' });
-  const status = withoutAllergiesInWords({ noKnownAllergies: noneKnown.value });
   return (
     <ListField
       control={control}
@@ -79,7 +77,11 @@ export function AllergyField({ control }) {
       label={t('Allergies')}
       addLabel={t('Add allergy')}
       tone="bad"
-      emptyHint={`${status}. Type a medicine, food or anything else.`}
+      emptyHint={
+        noneKnown.value
+          ? t('None known. Type a medicine, food or anything else.')
+          : t('Not recorded. Type a medicine, food or anything else.')
+      }
       onAdd={() => noneKnown.onChange(false)}
       whenEmpty={
         <Chip

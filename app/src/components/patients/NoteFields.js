@@ -10,7 +10,8 @@ import { TitleAndDate } from '../records/RecordFields';
 import { DiagnosisField } from './DiagnosisField';
 import { VitalsFields } from './VitalsFields';
 
-const KINDS = RECORD_KINDS.map(value => ({ value, label: KIND_DISPLAY[value].label }));
+const kindOptions = () =>
+  RECORD_KINDS.map(value => ({ value, label: t(KIND_DISPLAY[value].label) }));
 
 function Attachment({ form: { file, setFile, busy } }) {
   const [picking, setPicking] = useState(false);
@@ -53,7 +54,7 @@ export function NoteContentFields({ form, scrollRef }) {
 export function NoteFields({ form, scrollRef }) {
   return (
     <>
-      <ChoiceField control={form.control} name="kind" label={t('Kind')} options={KINDS} />
+      <ChoiceField control={form.control} name="kind" label={t('Kind')} options={kindOptions()} />
       <NoteContentFields form={form} scrollRef={scrollRef} />
       <Attachment form={form} />
     </>

@@ -16,7 +16,7 @@ export function VitalsFields({ control, readOnly }) {
             key={name}
             control={control}
             name={`vitals.${name}`}
-            label={`${label} (${unit})`}
+            label={`${t(label)} (${unit})`}
             hint={value ? formatVitalBothWays(name, value) : t('Or as {{example}}', { example })}
             kind="measurement"
             readOnly={readOnly}

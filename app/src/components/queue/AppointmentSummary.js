@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { ageInWords } from '../../../../rules/age.js';
+import { ageInWords } from '../../utils/childDisplay';
 import { dateIn, MINUTE } from '../../../../rules/calendar.js';
 import { isCall, isInClinic } from '../../../../rules/visit-type.js';
 import { useNow } from '../../hooks/useNow';

@@ -17,7 +17,7 @@ export function KindFilter({ value, onChange }) {
       {RECORD_KINDS.map(kind => (
         <Chip
           key={kind}
-          label={KIND_DISPLAY[kind].plural}
+          label={t(KIND_DISPLAY[kind].plural)}
           selected={kind === value}
           onPress={() => onChange(kind)}
         />

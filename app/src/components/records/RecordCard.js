@@ -5,7 +5,7 @@ import { t } from '../../utils/i18n';
 import {
   formatRecordDate,
   formatDiagnosis,
-  KEPT_DISPLAY,
+  keptPill,
   KIND_DISPLAY,
 } from '../../utils/recordDisplay';
 import { MediaRow, Card, Icon, StatusPill, Text } from '../common';
@@ -29,7 +29,7 @@ function Tile({ record: { kind, fileKey, fileMime } }) {
 
 export function RecordCard({ record, onPress }) {
   const diagnosis = formatDiagnosis(record);
-  const { label } = KIND_DISPLAY[record.kind];
+  const label = t(KIND_DISPLAY[record.kind].label);
   const facts = [
     label !== record.title && label,
     formatRecordDate(record),
@@ -46,7 +46,7 @@ export function RecordCard({ record, onPress }) {
               ? t('Uploaded by {{author}}', { author: record.authorName })
               : record.authorName}
           </Text>
-          {record.keptFromFamily ? <StatusPill {...KEPT_DISPLAY} className="mt-1" /> : null}
+          {record.keptFromFamily ? <StatusPill {...keptPill()} className="mt-1" /> : null}
         </MediaRow>
         <Icon name="chevron-right" size={24} />
       </View>

@@ -16,7 +16,7 @@ function Vitals({ vitals }) {
       <View className="flex-row flex-wrap gap-2">
         {taken.map(([name, { label }]) => (
           <View key={name} accessible className="grow rounded-lg bg-inset px-3 py-2">
-            <Text variant="quiet">{label}</Text>
+            <Text variant="quiet">{t(label)}</Text>
             <Text variant="strong">{formatVital(name, vitals[name])}</Text>
             <Text>{formatVitalInUsUnits(name, vitals[name])}</Text>
           </View>

@@ -33,7 +33,7 @@ export function RecordList({ childId, header, empty }) {
         kind ? (
           <EmptyState
             icon={KIND_DISPLAY[kind].icon}
-            message={`No ${KIND_DISPLAY[kind].plural.toLowerCase()} yet.`}
+            message={t(KIND_DISPLAY[kind].empty)}
             action={{ label: t('Show all records'), onPress: () => setKind() }}
           />
         ) : (

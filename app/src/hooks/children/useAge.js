@@ -1,4 +1,4 @@
-import { ageInWords } from '../../../../rules/age.js';
+import { ageInWords } from '../../utils/childDisplay';
 import { useToday } from '../useToday';
 
 export const useAge = dateOfBirth => ageInWords(dateOfBirth, useToday());

@@ -9,11 +9,16 @@ export function confirmVitals({ vitals, occurredOn }, { dateOfBirth }, today) {
   const names = implausibleVitals(vitals, wholeMonths(dateOfBirth, date));
   if (names.length === 0) return true;
   const lines = names.map(
-    name => `${VITALS[name].label}: ${formatVitalBothWays(name, vitals[name])}`,
+    name => `${t(VITALS[name].label)}: ${formatVitalBothWays(name, vitals[name])}`,
   );
   return confirm({
     title: t('Is this right?'),
-    message: `${lines.join('\n')}\nAge: ${ageInWords(dateOfBirth, date)}\n\nThis is far from usual. Check the number and its unit.`,
+    message: [
+      ...lines,
+      t('Age: {{age}}', { age: ageInWords(dateOfBirth, date) }),
+      '',
+      t('This is far from usual. Check the number and its unit.'),
+    ].join('\n'),
     confirmLabel: t('Save as it is'),
     cancelLabel: t('Correct it'),
     danger: true,

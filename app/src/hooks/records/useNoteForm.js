@@ -12,7 +12,6 @@ import { useRecordForm } from './useRecordForm';
 
 const BLANK = {
   kind: 'visit_note',
-  title: KIND_DISPLAY.visit_note.label,
   body: '',
   diagnosisSearch: '',
   diagnosisCode: '',
@@ -20,10 +19,8 @@ const BLANK = {
   vitals: { weightKg: '', heightCm: '', tempC: '' },
 };
 
-const NOT_KEPT = 'This device could not keep the file with the draft. Save before you leave.';
-
 // Until the doctor writes a title, it is the name of the kind.
-const isDefaultTitle = title => Object.values(KIND_DISPLAY).some(({ label }) => label === title);
+const isDefaultTitle = title => Object.values(KIND_DISPLAY).some(({ label }) => t(label) === title);
 
 const isEmptyNote = ({ title, body, diagnosisSearch, diagnosisCode, vitals }) =>
   isDefaultTitle(title) &&
@@ -42,6 +39,7 @@ export function useNoteForm({ childId, child, appointmentId, date, draft, onSucc
     schema: noteForm,
     defaultValues: {
       ...BLANK,
+      title: t(KIND_DISPLAY[BLANK.kind].label),
       keptFromFamily,
       ...(date < today && { occurredOn: date }),
       ...saved,
@@ -69,7 +67,7 @@ export function useNoteForm({ childId, child, appointmentId, date, draft, onSucc
   const onChange = useStableCallback((values, name) => {
     keepDraft();
     if (name === 'kind' && isDefaultTitle(values.title)) {
-      form.setValue('title', KIND_DISPLAY[values.kind].label);
+      form.setValue('title', t(KIND_DISPLAY[values.kind].label));
     }
     if (name === 'body') form.clearErrors('body');
   });
@@ -82,7 +80,10 @@ export function useNoteForm({ childId, child, appointmentId, date, draft, onSucc
   async function setFile(picked) {
     const before = besideValues.current.file;
     const kept = picked && (await persistFile(picked).catch(() => null));
-    if (picked && !kept) toast(NOT_KEPT, { tone: 'caution' });
+    if (picked && !kept)
+      toast(t('This device could not keep the file with the draft. Save before you leave.'), {
+        tone: 'caution',
+      });
     form.setFile(kept ?? picked);
     await keepDraft({ file: kept });
     if (before) await deleteLocalFile(before);

@@ -13,7 +13,7 @@ import {
   formatAmendment,
   formatAuthorship,
   formatRecordDate,
-  KEPT_DISPLAY,
+  keptPill,
   KIND_DISPLAY,
 } from '../../utils/recordDisplay';
 
@@ -23,8 +23,8 @@ function Heading({ record, isOwn }) {
   return (
     <Card>
       <View className="flex-row flex-wrap gap-2">
-        <StatusPill label={label} icon={icon} tone={tone} />
-        {record.keptFromFamily ? <StatusPill {...KEPT_DISPLAY} /> : null}
+        <StatusPill label={t(label)} icon={icon} tone={tone} />
+        {record.keptFromFamily ? <StatusPill {...keptPill()} /> : null}
         {record.amendedAt ? (
           <StatusPill label={formatAmendment(record)} icon="history" tone="note" />
         ) : null}
