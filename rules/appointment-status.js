@@ -1,6 +1,7 @@
 // The state machine of an appointment: which role may change which status, and when. The server
 // enforces it, and the app draws its buttons from it. `appointment` is the API reply.
 import { dateIn, HOUR, MINUTE } from './calendar.js';
+import { msg } from './text.js';
 import { isCall, isInClinic } from './visit-type.js';
 
 export const QUEUED_STATUSES = ['checked_in', 'waiting', 'in_consult'];
@@ -16,7 +17,7 @@ export const isInsideCutoff = (startsAt, now) => new Date(startsAt) - now < CUTO
 const todayOf = (appointment, now) => dateIn(appointment.clinic.timezone, now);
 const minutesSinceStart = (appointment, now) => (now - new Date(appointment.startsAt)) / MINUTE;
 
-// A visit that started after this, and is in the queue at midnight, stays in the new day's.
+// A visit that is still queued at midnight stays in the new day's queue if it started after this.
 export const carriedOverSince = now => new Date(now - CARRY_OVER_HOURS * HOUR);
 
 export function isToday(appointment, now) {
@@ -65,32 +66,40 @@ export const hasQueueCard = (appointment, now) =>
 // A condition returns null when it is met, and otherwise the refusal.
 const unless = (isMet, code, message) => (isMet ? null : { code, message });
 
-const contactSentence = ({ clinic }) =>
-  clinic.phone ? `Please call ${clinic.phone}.` : 'Please contact the clinic.';
+const beforeCutoff = (inQueue, tooLate) => (appointment, now) =>
+  unless(appointment.status === 'booked', 'staff_only', inQueue) ??
+  unless(!isInsideCutoff(appointment.startsAt, now), 'staff_only', tooLate);
 
-const beforeCutoff = verb => (appointment, now) =>
-  unless(
-    appointment.status === 'booked' && !isInsideCutoff(appointment.startsAt, now),
-    'staff_only',
-    `Only clinic staff can ${verb} a visit ${
-      appointment.status === 'booked'
-        ? `less than ${CUTOFF_HOURS} hours before it starts`
-        : 'in the queue'
-    }. ${contactSentence(appointment)}`,
-  );
+const mayStillMove = beforeCutoff(
+  msg('Only clinic staff can move a visit in the queue.'),
+  msg('Only clinic staff can move a visit less than {{hours}} hours before it starts.', {
+    hours: CUTOFF_HOURS,
+  }),
+);
+
+const mayStillCancel = beforeCutoff(
+  msg('Only clinic staff can cancel a visit in the queue.'),
+  msg('Only clinic staff can cancel a visit less than {{hours}} hours before it starts.', {
+    hours: CUTOFF_HOURS,
+  }),
+);
 
 const onlyInClinic = ({ type }) =>
-  unless(isInClinic(type), 'wrong_status', 'A call needs no check-in. It joins the queue itself.');
+  unless(
+    isInClinic(type),
+    'wrong_status',
+    msg('A call needs no check-in. It joins the queue itself.'),
+  );
 
 const onlyCalls = ({ type }) =>
-  unless(isCall(type), 'wrong_status', 'This child has not been checked in yet.');
+  unless(isCall(type), 'wrong_status', msg('This child has not been checked in yet.'));
 
 const onAppointmentDay = (appointment, now) =>
   unless(
     appointment.date <= todayOf(appointment, now),
     'too_early',
-    'This visit is on a later day.',
-  ) ?? unless(isToday(appointment, now), 'wrong_status', 'The day of this visit has passed.');
+    msg('This visit is on a later day.'),
+  ) ?? unless(isToday(appointment, now), 'wrong_status', msg('The day of this visit has passed.'));
 
 const isCurrent = (appointment, now) =>
   hasQueueCard(appointment, now) ? null : onAppointmentDay(appointment, now);
@@ -99,42 +108,47 @@ const doctorIsAvailable = appointment =>
   unless(
     !appointment.stranded,
     'staff_only',
-    `The doctor is not available for this visit, so it needs a new time. ${contactSentence(appointment)}`,
+    msg('The doctor is not available for this visit, so it needs a new time.'),
   );
 
 const inCheckInWindow = (appointment, now) =>
   unless(
     now >= checkInOpensAt(appointment),
     'too_early',
-    `Check-in opens ${CHECK_IN_MINUTES} minutes before the visit.`,
+    msg('Check-in opens {{minutes}} minutes before the visit.', { minutes: CHECK_IN_MINUTES }),
   ) ??
   unless(
     !isMissed(appointment, now),
     'staff_only',
-    `The visit was due over ${CHECK_IN_MINUTES} minutes ago, so only the front desk can check you in. ${contactSentence(appointment)}`,
+    msg(
+      'The visit was due over {{minutes}} minutes ago, so only the front desk can check you in.',
+      { minutes: CHECK_IN_MINUTES },
+    ),
   );
 
 const overdue = (appointment, now) =>
   unless(
     minutesSinceStart(appointment, now) >= NO_SHOW_MINUTES,
     'too_early',
-    `A no-show can be marked from ${NO_SHOW_MINUTES} minutes after the start.`,
+    msg('A no-show can be marked from {{minutes}} minutes after the start.', {
+      minutes: NO_SHOW_MINUTES,
+    }),
   );
 
 const fromEarlierDay = code => (appointment, now) =>
-  unless(isOver(appointment, now), code, 'Until the day is over, this is up to the doctor.');
+  unless(isOver(appointment, now), code, msg('Until the day is over, this is up to the doctor.'));
 
 const completedToday = (appointment, now) =>
   unless(
     isToday({ ...appointment, status: 'in_consult' }, now),
     'wrong_status',
-    'A Complete can be taken back only on the day of the visit.',
+    msg('A Complete can be taken back only on the day of the visit.'),
   );
 
 const isWalkIn = ({ scheduled }) =>
-  unless(!scheduled, 'wrong_status', 'A booked call joins the queue itself.');
+  unless(!scheduled, 'wrong_status', msg('A booked call joins the queue itself.'));
 
-const isAway = ({ queue }) => unless(queue?.away, 'wrong_status', 'This family is here.');
+const isAway = ({ queue }) => unless(queue?.away, 'wrong_status', msg('This family is here.'));
 
 const awaitsJoining = appointment =>
   unless(joinsLater(appointment), 'wrong_status', STATUS_MESSAGES.booked);
@@ -143,13 +157,13 @@ const hadTimeToCome = ({ queue: { comeInAt, travelMinutes } }, now) =>
   unless(
     comeInAt && now - new Date(comeInAt) >= travelMinutes * MINUTE,
     'too_early',
-    'This family waits elsewhere, and has not had time to come in yet.',
+    msg('This family waits elsewhere, and has not had time to come in yet.'),
   );
 
 const neverCame = (appointment, now) =>
   isAway(appointment) ?? hadTimeToCome(appointment, now) ?? overdue(appointment, now);
 
-// A visit whose doctor has left is the desk's to settle.
+// The desk may close a visit from an earlier day, or one whose doctor has left.
 const leftOver = (appointment, now) =>
   appointment.doctorLeft ? null : fromEarlierDay('forbidden')(appointment, now);
 
@@ -199,21 +213,21 @@ const STEPS = [
   ['no-show',       'doctor',   ['checked_in'],            'no_show',    [neverCame]],
   ['no-show',       'staff',    ['checked_in'],            'no_show',    [leftOverOrNeverCame]],
   ['hand-over',     'staff',    OPEN_STATUSES,             handedOver,   [onAppointmentDay]],
-  ['reschedule',    'guardian', NOT_YET_SEEN,              'booked',     [beforeCutoff('move')]],
+  ['reschedule',    'guardian', NOT_YET_SEEN,              'booked',     [mayStillMove]],
   ['reschedule',    'staff',    NOT_YET_SEEN,              'booked',     []],
-  ['cancel',        'guardian', NOT_YET_SEEN,              'cancelled',  [beforeCutoff('cancel')]],
+  ['cancel',        'guardian', NOT_YET_SEEN,              'cancelled',  [mayStillCancel]],
   ['cancel',        'staff',    NOT_YET_SEEN,              'cancelled',  []],
   ['cancel',        'staff',    ['in_consult'],            'cancelled',  [fromEarlierDay('wrong_status')]],
 ].map(([action, role, from, to, when]) => ({ action, role, from, to, when }));
 
 const STATUS_MESSAGES = {
-  booked: 'This visit is booked, and is not in the queue yet.',
-  checked_in: 'This visit is checked in and waiting its turn.',
-  waiting: 'This visit is waiting its turn in the queue.',
-  in_consult: 'This visit is already under way.',
-  completed: 'This visit is already completed.',
-  cancelled: 'This visit has been cancelled.',
-  no_show: 'This visit was marked as missed. The front desk can help.',
+  booked: msg('This visit is booked, and is not in the queue yet.'),
+  checked_in: msg('This visit is checked in and waiting its turn.'),
+  waiting: msg('This visit is waiting its turn in the queue.'),
+  in_consult: msg('This visit is already under way.'),
+  completed: msg('This visit is already completed.'),
+  cancelled: msg('This visit has been cancelled.'),
+  no_show: msg('This visit was marked as missed. The front desk can help.'),
 };
 
 export const rolesFor = action => [
@@ -226,7 +240,7 @@ const stepFor = (action, { status }, role) =>
 // Gives `{ status }` when this role may take this action now, else `{ refusal: { code, message } }`.
 export function outcomeOf(action, appointment, role, now) {
   if (!rolesFor(action).includes(role)) {
-    return { refusal: { code: 'forbidden', message: 'You do not have access to this.' } };
+    return { refusal: { code: 'forbidden', message: msg('You do not have access to this.') } };
   }
   const step = stepFor(action, appointment, role);
   if (!step)

@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import { DAY, MINUTE } from './calendar.js';
 import { APPOINTMENT_TYPES } from './schemas/common.js';
 import { actionsFor, OPEN_STATUSES, outcomeOf } from './appointment-status.js';
+import { createTranslator } from './translator.js';
 
 // Noon in New York.
 const START = Date.parse('2027-03-01T17:00:00Z');
@@ -71,7 +72,10 @@ test('each step has its people, its statuses and its times, to the millisecond',
 
 test('Cancel is still drawn inside the cutoff, to explain itself', () => {
   const { cancel } = actionsFor(appointment('booked'), 'guardian', START - 90 * MINUTE);
-  assert.match(cancel.refusal.message, /Only clinic staff can cancel.*2 hours/);
+  assert.match(
+    createTranslator().translate('en', cancel.refusal.message),
+    /Only clinic staff can cancel.*2 hours/,
+  );
 });
 
 test('Check in is drawn only on the day of a visit in the clinic', () => {

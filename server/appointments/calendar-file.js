@@ -1,10 +1,18 @@
 import ical from 'ical-generator';
 import { ALARM_MINUTES, calendarEventOf } from '../../rules/calendar-event.js';
+import { msg } from '../../rules/text.js';
+import { translate } from '../http/language.js';
+
+// The server reads no replies, so a parent who declines the invitation would still be expected.
+export const HOW_TO_CANCEL = msg(
+  'To cancel, use the app or call the clinic. Replying by email or declining in your calendar does not cancel the visit.',
+);
 
 // Rises with every move and with the cancellation, so that a calendar takes the latest version.
 export const revisionOf = ({ timesMoved, status }) => timesMoved + (status === 'cancelled' ? 1 : 0);
 
-function calendarOf(appointment, method, { named = true, howToCancel, ...people } = {}) {
+function calendarOf(appointment, method, { named = true, language, ...people }) {
+  const word = message => translate(language, message);
   const isCancelled = appointment.status === 'cancelled';
   const event = {
     id: appointment.id,
@@ -13,11 +21,11 @@ function calendarOf(appointment, method, { named = true, howToCancel, ...people 
     start: appointment.startsAt,
     end: appointment.endsAt,
     status: isCancelled ? 'CANCELLED' : 'CONFIRMED',
-    ...calendarEventOf(appointment, { named }),
+    ...calendarEventOf(appointment, word, { named }),
     alarms: isCancelled ? [] : [{ type: 'display', trigger: ALARM_MINUTES * 60 }],
     ...people,
   };
-  if (howToCancel && !isCancelled) event.description += `\n${howToCancel}`;
+  if (method === 'REQUEST') event.description += `\n${word(HOW_TO_CANCEL)}`;
   return { prodId: '//Pediatric Telemedicine//Visits//EN', method, events: [event] };
 }
 

@@ -1,5 +1,6 @@
 import { CARE_ROLES } from '../../rules/roles.js';
 import { idParams } from '../../rules/schemas/common.js';
+import { readerLanguage } from '../http/language.js';
 import { calendarFileOf } from './calendar-file.js';
 import { requireAppointment } from './view.js';
 
@@ -14,7 +15,9 @@ const routes = [
     produces: 'text/calendar',
     async handle({ db }, { actor, params, response }) {
       const appointment = await requireAppointment(db, actor, params.id);
-      response.attachment('visit.ics').send(calendarFileOf(appointment));
+      response
+        .attachment('visit.ics')
+        .send(calendarFileOf(appointment, { language: readerLanguage(response.req) }));
     },
   },
 ];

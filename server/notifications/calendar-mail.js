@@ -2,7 +2,7 @@
 import { calendarFileOf, calendarInvitationOf, revisionOf } from '../appointments/calendar-file.js';
 import { selectAppointments } from '../appointments/view.js';
 import { sentAmong } from '../mail/outbox.js';
-import { howToCancel, mailOnly } from './mailing.js';
+import { mailOnly } from './mailing.js';
 
 // Visits that were booked together share their first mail.
 const keyOf = ({ id, bookedWith }, revision, person) =>
@@ -13,7 +13,7 @@ const calendarFor = ({ mail }, appointment, person, named) =>
     from: mail.senderAddress,
     to: person.email,
     named,
-    howToCancel: howToCancel(person.language),
+    language: person.language,
   });
 
 // Gives `notify`'s `mailOptions`: the calendar part, and a place behind the appointment's last mail,
@@ -34,12 +34,13 @@ export const bookingMailOptions =
     ...calendarMailOptions(context, first)(person, named),
     attachments: siblings.map((row, index) => ({
       filename: `visit-${index + 2}.ics`,
-      content: calendarFileOf(row, { named }),
+      content: calendarFileOf(row, { named, language: person.language }),
     })),
   });
 
-// A guardian who loses a child hears of no later move or cancellation, so the entries go now. Only
-// those whose present time they were mailed: the CANCEL must tell them nothing new.
+// A guardian who loses access to a child is not told of later changes, so the child's visits are
+// taken off their calendar now. A cancellation shows the visit's time, so it is sent only if they
+// were already mailed that time.
 export async function clearCalendarOf(context, trx, guardian, childId) {
   const coming = await selectAppointments(trx)
     .where('a.childId', '=', childId)

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { memoized } from '../../rules/memoized.js';
 import { formatPhone } from '../../rules/phone.js';
 import { msg } from '../../rules/text.js';
+import { HOW_TO_CANCEL } from '../appointments/calendar-file.js';
 import { translate, translateAll } from '../http/language.js';
 import { KINDS } from './kinds/index.js';
 import { recipientsOf, takesMail } from './recipients.js';
@@ -10,16 +11,6 @@ const paragraph = lines => lines.filter(Boolean).join('\n');
 
 // Formatting a number costs as much as the rest of a mail's words, and a practice has few.
 const formatClinicPhone = memoized(formatPhone);
-
-// The app reads no replies, so a parent who declines the invitation would still be expected.
-export const howToCancel = memoized(language =>
-  translate(
-    language,
-    msg(
-      'To cancel, use the app or call the clinic. Replying by email or declining in your calendar does not cancel the visit.',
-    ),
-  ),
-);
 
 const CONFIRMATIONS = [
   KINDS.booked,
@@ -42,11 +33,11 @@ function compose(settings, kind, facts, named, language) {
       link ? msg('Open it in the app: {{link}}', { link }) : msg('The details are in the app.'),
       !named && msg('If this is not meant for you, please tell the clinic.'),
     ],
-    [CONFIRMATIONS.includes(kind) && howToCancel(language)],
+    [CONFIRMATIONS.includes(kind) && HOW_TO_CANCEL],
     [facts.clinicName, formatClinicPhone(facts.clinicPhone)],
   ];
   const text = translateAll(language, paragraphs).map(paragraph).filter(Boolean).join('\n\n');
-  return { subject: translateAll(language, mail.subject(facts)), text: `${text}\n` };
+  return { subject: translate(language, mail.subject(facts)), text: `${text}\n` };
 }
 
 // Queues the mail of `news`, which is `notify`'s argument. Gives its key, or null if none is due.

@@ -38,7 +38,10 @@ function whyNotHandedOver(appointment, { doctor, periods }) {
   return (
     whyNotTaken(doctor, periods, appointment) ??
     (isAhead && !isAtWorkThen
-      ? `${doctor.fullName} is not working at the time of this visit. Choose another doctor, or reschedule it.`
+      ? msg(
+          '{{doctor}} is not working at the time of this visit. Choose another doctor, or reschedule it.',
+          { doctor: doctor.fullName },
+        )
       : null)
   );
 }

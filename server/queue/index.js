@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { id, idParams } from '../../rules/schemas/common.js';
+import { schemaMsg } from '../../rules/text.js';
 import { checkWorksWith } from '../access/access.js';
 import { appointmentReply } from '../appointments/replies.js';
 import { findDoctor, requireDoctor } from '../clinics/doctors.js';
@@ -14,7 +15,7 @@ import { updateTurns } from './turns.js';
 import { viewsWithQueue, viewWithQueue } from './view.js';
 import { visitRoutes } from './visit-routes.js';
 
-const PLACE = 'Enter a place in the queue, from 1.';
+const PLACE = schemaMsg('Enter a place in the queue, from 1.');
 
 const moving = {
   method: 'POST',

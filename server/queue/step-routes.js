@@ -11,39 +11,45 @@ import { takeTripStep } from './trip-steps.js';
 import { addUnscheduledAppointment } from './unscheduled.js';
 import { viewWithQueue } from './view.js';
 
-const STEP_SUMMARIES = {
-  cancel: 'Cancel a visit',
-  'check-in': "Check in; the desk can also put today's no-show at the back of the queue",
-  'undo-check-in': 'Take a check-in back; a walk-in is removed',
-  'wait-elsewhere': 'Keep the place in the queue, and wait this many minutes away',
-  arrive: 'Say that a family that waited elsewhere is here',
-  start: 'Start the consult, which opens the room of a remote or video visit',
-  complete: "Complete the consult; the desk can do so for an earlier day's visit",
-  reopen: 'Take back a Complete of today',
-  return: 'Return the patient in consult to their place in the queue',
-  'no-show':
-    'Mark a no-show; the desk can for an earlier day, an absent family or a doctor who has left',
-};
-
 export function travelMinutes(least) {
-  const message = `Enter the journey in whole minutes, from ${least} to ${MAX_TRAVEL_MINUTES}.`;
+  const message = schemaMsg('Enter the journey in whole minutes, from {{min}} to {{max}}.', {
+    min: least,
+    max: MAX_TRAVEL_MINUTES,
+  });
   return z.int(message).min(least, message).max(MAX_TRAVEL_MINUTES, message);
 }
 
-const STEP_BODIES = {
-  'check-in': z.object({ travelMinutes: travelMinutes(0).optional(), alongWith }),
-  'wait-elsewhere': z.object({ travelMinutes: travelMinutes(1), alongWith }),
-  arrive: z.object({ alongWith }),
-  cancel: z.object({ alongWith }),
+const STEPS = {
+  cancel: { summary: 'Cancel a visit', body: z.object({ alongWith }) },
+  'check-in': {
+    summary: "Check in; the desk can also put today's no-show at the back of the queue",
+    body: z.object({ travelMinutes: travelMinutes(0).optional(), alongWith }),
+  },
+  'undo-check-in': { summary: 'Take a check-in back; a walk-in is removed' },
+  'wait-elsewhere': {
+    summary: 'Keep the place in the queue, and wait this many minutes away',
+    body: z.object({ travelMinutes: travelMinutes(1), alongWith }),
+  },
+  arrive: {
+    summary: 'Say that a family that waited elsewhere is here',
+    body: z.object({ alongWith }),
+  },
+  start: { summary: 'Start the consult, which opens the room of a remote or video visit' },
+  complete: { summary: "Complete the consult; the desk can do so for an earlier day's visit" },
+  reopen: { summary: 'Take back a Complete of today' },
+  return: { summary: 'Return the patient in consult to their place in the queue' },
+  'no-show': {
+    summary:
+      'Mark a no-show; the desk can for an earlier day, an absent family or a doctor who has left',
+  },
 };
 
-const stepRoute = ([action, summary]) => ({
+const stepRoute = ([action, step]) => ({
   method: 'POST',
   path: `/appointments/:id/${action}`,
-  summary,
+  ...step,
   roles: rolesFor(action),
   params: idParams,
-  body: STEP_BODIES[action],
   reply: appointmentReply,
   async handle(context, { actor, params, body }) {
     const take = body?.alongWith?.length > 0 ? takeTripStep : takeStep;
@@ -72,5 +78,5 @@ export const stepRoutes = [
       return viewWithQueue(context, appointment);
     },
   },
-  ...Object.entries(STEP_SUMMARIES).map(stepRoute),
+  ...Object.entries(STEPS).map(stepRoute),
 ];

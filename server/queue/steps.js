@@ -153,6 +153,11 @@ export async function withCheckInTimes(trx, actor, row) {
   return { ...row, wait };
 }
 
+const withHowToAsk = (refusal, phone) =>
+  phone
+    ? msg('{{refusal}} Please call {{phone}}.', { refusal, phone: formatPhone(phone) })
+    : msg('{{refusal}} Please contact the clinic.', { refusal });
+
 // Gives the status that follows, or throws the table's refusal.
 export function checkStep(actor, action, row, now = Date.now()) {
   const { comeInAt, travelMinutes } = row;
@@ -163,12 +168,8 @@ export function checkStep(actor, action, row, now = Date.now()) {
   };
   const { status, refusal } = outcomeOf(action, view, actor.role, now);
   if (!refusal) return status;
-  // Left to the server, so that the app's first load needs no phone library for the status table.
-  const { clinicPhone } = row;
-  const message = clinicPhone
-    ? refusal.message.replace(clinicPhone, formatPhone(clinicPhone))
-    : refusal.message;
-  throw new Refusal(refusal.code, message);
+  const { code, message } = refusal;
+  throw new Refusal(code, code === 'staff_only' ? withHowToAsk(message, row.clinicPhone) : message);
 }
 
 export async function applyStep(trx, actor, action, appointment, fields) {

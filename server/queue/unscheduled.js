@@ -31,12 +31,17 @@ const queuedCalls = (trx, child, doctor) =>
 // Why a doctor cannot take a child who has no booking with them, or null if they can.
 export function whyNotTaken(doctor, periods, { type, clinicId }) {
   const { active, consultTypes, fullName } = doctor;
-  if (!active) return 'This doctor is no longer seeing patients.';
+  if (!active) return msg('This doctor is no longer seeing patients.');
   if (!worksToday(periods, clinicId, Date.now())) {
-    return `${fullName} is not working here today. Choose another doctor, or give them hours first.`;
+    return msg(
+      '{{doctor}} is not working here today. Choose another doctor, or give them hours first.',
+      { doctor: fullName },
+    );
   }
   if (consultTypes.includes(type)) return null;
-  return `${fullName} does not offer this type of visit. Choose another doctor.`;
+  return msg('{{doctor}} does not offer this type of visit. Choose another doctor.', {
+    doctor: fullName,
+  });
 }
 
 async function insertAppointment(trx, actor, { child, doctor, periods, type, reason }) {

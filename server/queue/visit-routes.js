@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { CARE_ROLES } from '../../rules/roles.js';
 import { date, id, idParams, instant } from '../../rules/schemas/common.js';
+import { schemaMsg } from '../../rules/text.js';
 import { listAppointments, VIEWS } from '../appointments/list.js';
 import { appointmentReply } from '../appointments/replies.js';
 import { requireAppointment } from '../appointments/view.js';
@@ -25,7 +26,9 @@ export const visitRoutes = [
     summary: "List one's own visits, or the clinic's at the desk",
     roles: CARE_ROLES,
     query: pageQuery(instant, id).extend({
-      view: z.enum(VIEWS, `Choose one of: ${VIEWS.join(', ')}.`).optional(),
+      view: z
+        .enum(VIEWS, schemaMsg('Choose one of: {{choices}}.', { choices: VIEWS.join(', ') }))
+        .optional(),
       childId: id.optional(),
       guardianId: id.optional(),
       doctorId: id.optional(),

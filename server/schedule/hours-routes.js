@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import * as z from 'zod';
 import { date, id, idParams, time } from '../../rules/schemas/common.js';
 import { closure, daysOff, weeklyHours } from '../../rules/schemas/schedule.js';
+import { schemaMsg } from '../../rules/text.js';
 import { checkSetsHours } from '../access/access.js';
 import { upcomingCondition } from '../appointments/upcoming.js';
 import { requireDoctor } from '../clinics/doctors.js';
@@ -94,7 +95,7 @@ export const hoursRoutes = [
     query: z.object({
       until: date.optional(),
       start: time.optional(),
-      keepParts: z.stringbool('Answer true or false.').optional(),
+      keepParts: z.stringbool(schemaMsg('Answer true or false.')).optional(),
     }),
     status: 204,
     handle: (context, { actor, params, query }) =>

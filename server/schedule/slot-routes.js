@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { MAX_BOOKED_TOGETHER } from '../../rules/booking.js';
 import { purpose, HOW_MANY_CHILDREN } from '../../rules/schemas/booking.js';
 import { appointmentType, date, id, idParams, optional } from '../../rules/schemas/common.js';
+import { schemaMsg } from '../../rules/text.js';
 import { usesAnySlot } from '../access/sites.js';
 import { listOf } from '../http/replies.js';
 import { SIGNED_IN } from '../http/roles.js';
@@ -11,7 +12,7 @@ import { listDays, listSlots } from './free-slots.js';
 import { dayBookReply, daysReply, doctorReply, firstSlotsReply, slotsReply } from './replies.js';
 
 const MAX_FIRST_SLOTS = 100;
-const LIMIT = `Ask for 1 to ${MAX_FIRST_SLOTS} slots.`;
+const LIMIT = schemaMsg('Ask for 1 to {{max}} slots.', { max: MAX_FIRST_SLOTS });
 
 const slotFilter = z.object({
   purpose: optional(purpose),
@@ -27,7 +28,7 @@ const slotFilter = z.object({
 
 const dateRange = slotFilter.extend({ from: date, to: date }).refine(({ from, to }) => from <= to, {
   path: ['to'],
-  error: 'The last day cannot be before the first.',
+  error: schemaMsg('The last day cannot be before the first.'),
 });
 
 const searchOf = ({ actor, query }) => ({ ...query, withHeld: usesAnySlot(actor) });

@@ -12,14 +12,15 @@ export async function addToCalendar({ type, startsAt, endsAt, child, doctor, cli
   if (formNeedsPermission() && !(await Calendar.requestCalendarPermissionsAsync()).granted) {
     throw new Error(t("Allow the calendar for this app in your phone's Settings, and try again."));
   }
-  const { summary, location, description } = calendarEventOf({
+  const facts = {
     type,
     childName: child.fullName,
     doctorName: doctor.fullName,
     clinicName: clinic.name,
     clinicAddress: clinic.address,
     clinicPhone: clinic.phone,
-  });
+  };
+  const { summary, location, description } = calendarEventOf(facts, t);
   const event = {
     title: summary,
     ...(location && { location }),

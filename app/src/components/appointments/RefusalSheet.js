@@ -1,10 +1,9 @@
+import { isMessage } from '../../../../rules/text.js';
 import { useOpenConversation } from '../../hooks/messages/useOpenConversation';
 import { t } from '../../utils/i18n';
 import { Button, PhoneLink, Sheet, Text } from '../common';
 
-// As stored, or as the server formats it. It is shown below the message, as a link.
-const PHONE_NUMBER = /\+\d[\d ]+\d(;ext=\d+| ext\. \d+)?/;
-
+// `refusal` is from the app's own rules, or from the server, which has already worded it.
 export function RefusalSheet({ appointment, refusal, onClose }) {
   const openConversation = useOpenConversation();
   const { id: clinicId, phone } = appointment.clinic;
@@ -24,7 +23,7 @@ export function RefusalSheet({ appointment, refusal, onClose }) {
           <Button label={t('Message the front desk')} icon="chat" onPress={messageDesk} />
         ) : null
       }>
-      <Text>{refusal.message.replace(PHONE_NUMBER, 'the clinic')}</Text>
+      <Text>{isMessage(refusal.message) ? t(refusal.message) : refusal.message}</Text>
       {isForTheDesk ? <PhoneLink phone={phone} /> : null}
     </Sheet>
   );
