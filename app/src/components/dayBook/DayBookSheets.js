@@ -29,7 +29,7 @@ function Matches({ search, onPick }) {
               left={<Avatar name={child.fullName} size={40} />}
               title={child.fullName}
               subtitle={[
-                `Born ${formatDate(child.dateOfBirth)}`,
+                t('Born {{date}}', { date: formatDate(child.dateOfBirth) }),
                 family.fullName,
                 formatPhone(family.phone),
               ]

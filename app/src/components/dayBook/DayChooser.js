@@ -35,7 +35,7 @@ export function DayChooser({ date, today, onChoose, children }) {
         />
       </View>
       <Text variant="heading" aria-live="polite" className="shrink grow">
-        {date === today ? `Today, ${formatFullDay(date)}` : formatFullDay(date)}
+        {date === today ? t('Today, {{day}}', { day: formatFullDay(date) }) : formatFullDay(date)}
       </Text>
       {date === today ? null : (
         <Button variant="link" label={t('Today')} onPress={() => enter(today)} />

@@ -28,7 +28,8 @@ export const idOfEntry = entry => entry.appointment?.id ?? entry.key;
 export function timeOffText({ timeOff }) {
   if (timeOff.length === 0) return null;
   if (timeOff.some(({ start }) => !start)) return t('Away all day');
-  return `Away ${timeOff.map(({ start, end }) => `${formatClock(start)} – ${formatClock(end)}`).join(', ')}`;
+  const hours = timeOff.map(({ start, end }) => `${formatClock(start)} – ${formatClock(end)}`);
+  return t('Away {{hours, list}}', { hours });
 }
 
 const STEPS = { ArrowUp: [0, -1], ArrowDown: [0, 1], ArrowLeft: [-1, 0], ArrowRight: [1, 0] };

@@ -1,7 +1,7 @@
 import escapeHtml from 'escape-html';
 import { formatPhone } from '../../../../rules/phone.js';
 import { formatDate, formatTime } from '../../utils/dates';
-import { t } from '../../utils/i18n';
+import { i18n, t } from '../../utils/i18n';
 import { restrictionsOf } from '../../utils/slotDisplay';
 import { entriesOf, timeOffText } from './entries';
 import { standingOf, topicOf } from './DayBookRow';
@@ -45,7 +45,7 @@ function tableHtml(columns, timezone) {
     );
     return `<tr><th>${formatTime(start, timezone)}</th>${cells.map(cell => `<td>${cell}</td>`).join('')}</tr>`;
   });
-  return `<table><thead><tr><th>Time</th>${heads.join('')}</tr></thead><tbody>${rows.join('')}</tbody></table>`;
+  return `<table><thead><tr><th>${escapeHtml(t('Time'))}</th>${heads.join('')}</tr></thead><tbody>${rows.join('')}</tbody></table>`;
 }
 
 // The day book as a document to print, with a number to phone for each visit.
@@ -55,5 +55,5 @@ export function printedDay({ date, timezone, items }, clinicName) {
   for (let from = 0; from < items.length; from += COLUMNS_PER_PAGE) {
     pages.push(heading + tableHtml(items.slice(from, from + COLUMNS_PER_PAGE), timezone));
   }
-  return `<meta charset="utf-8"><title>Day book</title><style>${STYLE}</style>${pages.join('')}`;
+  return `<html lang="${escapeHtml(i18n.language)}"><meta charset="utf-8"><title>${escapeHtml(t('Day book'))}</title><style>${STYLE}</style>${pages.join('')}`;
 }

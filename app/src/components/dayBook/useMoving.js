@@ -46,12 +46,14 @@ export function useMoving(timezone) {
       return toast(lacksType(moving.type, doctor.fullName), { tone: 'bad' });
     }
     const when = ({ startsAt }) => formatWhen(startsAt, timezone, now());
+    const to = t('To: {{when}}, with {{doctor}}', { when: when(slot), doctor: doctor.fullName });
+    const from = t('From: {{when}}, with {{doctor}}', {
+      when: when(moving),
+      doctor: moving.doctor.fullName,
+    });
     const agreed = await confirm({
       title: t('Move the visit for {{child}}?', { child: moving.child.fullName }),
-      message: [
-        `To: ${when(slot)}, with ${doctor.fullName}\nFrom: ${when(moving)}, with ${moving.doctor.fullName}`,
-        ...warningsOf(moving, slot),
-      ].join('\n\n'),
+      message: [`${to}\n${from}`, ...warningsOf(moving, slot)].join('\n\n'),
       confirmLabel: t('Yes, move it'),
       cancelLabel: t('Not there'),
     });

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { useLanguage } from '../../hooks/useLanguage';
 
 // These change for every visit at every change of its queue, and no row of the staff's shows them.
 const UNSHOWN = ['forecast', 'lateMinutes', 'likelyMinutes', 'position', 'range', 'waitMinutes'];
@@ -12,6 +13,11 @@ const looksSame = (one, other) =>
 // A visit's row that is drawn again only when what it shows has changed. Its props must be plain
 // data, or functions that stay the same.
 export const memoRow = Row =>
-  memo(Row, (before, after) =>
-    Object.keys({ ...before, ...after }).every(name => looksSame(before[name], after[name])),
+  memo(
+    function RowInLanguage(props) {
+      useLanguage();
+      return <Row {...props} />;
+    },
+    (before, after) =>
+      Object.keys({ ...before, ...after }).every(name => looksSame(before[name], after[name])),
   );

@@ -55,11 +55,10 @@ export function CallsToMake() {
         <Notice
           tone="caution"
           icon="phone-in-talk"
-          title={
-            calls.length === 1
-              ? '1 change to a visit has not reached its family.'
-              : `${calls.length} changes to visits have not reached their families.`
-          }>
+          title={t('{{count}} changes to visits have not reached their families.', {
+            count: calls.length,
+            defaultValue_one: '1 change to a visit has not reached its family.',
+          })}>
           <Button
             variant="link"
             label={t('To phone')}

@@ -15,8 +15,8 @@ export const minutesSince = (instant, now) =>
 
 const timeSpent = ({ status, calledAt, enteredAt }, now) =>
   status === 'in_consult'
-    ? `In consult ${minutesSince(calledAt, now)} min`
-    : `Waiting ${minutesSince(enteredAt, now)} min`;
+    ? t('In consult {{minutes}} min', { minutes: minutesSince(calledAt, now) })
+    : t('Waiting {{minutes}} min', { minutes: minutesSince(enteredAt, now) });
 
 // An appointment's summary in the staff's queue lists. `entry` is its queue entry, if it has one.
 export function AppointmentSummary({ appointment, entry, note }) {
@@ -27,7 +27,7 @@ export function AppointmentSummary({ appointment, entry, note }) {
   const facts = [
     appointment.date !== today && formatDay(appointment.date, today),
     !appointment.scheduled && isInClinic(type)
-      ? 'Walk-in'
+      ? t('Walk-in')
       : formatTime(appointment.startsAt, clinic.timezone),
     ageInWords(child.dateOfBirth, today),
   ];

@@ -11,7 +11,11 @@ export const queuesTaking = (desk, type) =>
 
 const choiceOf = ({ doctor, entries }) => ({
   value: doctor.id,
-  label: `${doctor.fullName} · ${entries.length} in the queue`,
+  label: t('{{doctor}} · {{count}} in the queue', {
+    doctor: doctor.fullName,
+    count: entries.length,
+    defaultValue_one: '{{doctor}} · 1 in the queue',
+  }),
 });
 
 export const DoctorChoice = ({ control, queues }) => (

@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { isInConsult } from '../../../../rules/queue.js';
 import { useHeldList } from '../../hooks/lists/useHeldList';
 import { useReorder } from '../../hooks/queue/useReorder';
+import { useLanguage } from '../../hooks/useLanguage';
 import { t } from '../../utils/i18n';
 import { Button, Card, Icon, Text } from '../common';
 import { HeldRows } from '../lists/HeldRow';
@@ -31,7 +32,9 @@ const CurrentRow = memoRow(function CurrentRow({ appointment, goneNote }) {
 function Header({ queue, order, hasColleagues }) {
   const { doctor, entries, expected, lateMinutes, dayOff } = queue;
   const isAbsent = dayOff || !doctor.active || queue.worksToday === false;
-  const warning = isAbsent ? t('Away today') : lateMinutes > 0 && `${lateMinutes} min behind`;
+  const warning = isAbsent
+    ? t('Away today')
+    : lateMinutes > 0 && t('{{minutes}} min behind', { minutes: lateMinutes });
   return (
     <View className="min-h-12 flex-row flex-wrap items-center justify-end pl-1.5">
       <View className="shrink grow basis-[8rem] py-1">
@@ -39,13 +42,17 @@ function Header({ queue, order, hasColleagues }) {
           {doctor.fullName}
         </Text>
         <View className="flex-row flex-wrap gap-x-2">
-          <Text variant="caption">{order.count} waiting</Text>
+          <Text variant="caption">
+            {t('{{count}} waiting', { count: order.count, defaultValue_one: '1 waiting' })}
+          </Text>
           {warning ? (
             <Text variant="caption" className="font-semibold text-caution">
               {warning}
             </Text>
           ) : (
-            <Text variant="caption">{expected.length} expected</Text>
+            <Text variant="caption">
+              {t('{{count}} expected', { count: expected.length, defaultValue_one: '1 expected' })}
+            </Text>
           )}
         </View>
       </View>
@@ -71,6 +78,7 @@ function Header({ queue, order, hasColleagues }) {
 // scrolls inside. It is drawn again only when its own queue changes.
 export const DoctorColumn = memo(function DoctorColumn({ queue, fills, hasColleagues, hold }) {
   const { doctor, entries, expected, noShows } = queue;
+  useLanguage();
   const order = useReorder(queue, hold);
   const inConsult = entries.filter(isInConsult).map(entry => entry.appointment);
   const current = useHeldList(inConsult, { hold });
@@ -84,8 +92,19 @@ export const DoctorColumn = memo(function DoctorColumn({ queue, fills, hasCollea
         )}
       </HeldRows>
       <WaitingList order={order} {...held} />
-      <ToCheckIn title={t('Expected')} appointments={expected} {...held} />
-      <ToCheckIn title={t('No-shows')} appointments={noShows} note="No-show" {...held} />
+      <ToCheckIn
+        title={t('Expected')}
+        showAllLabel={t('All {{total}} expected', { total: expected.length })}
+        appointments={expected}
+        {...held}
+      />
+      <ToCheckIn
+        title={t('No-shows')}
+        showAllLabel={t('All {{total}} no-shows', { total: noShows.length })}
+        appointments={noShows}
+        note={t('No-show')}
+        {...held}
+      />
       {entries.length + expected.length === 0 ? (
         <Text variant="quiet" className="rounded-lg bg-inset p-3 text-center">
           {t('Nobody else is booked today.')}

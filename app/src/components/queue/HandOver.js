@@ -11,11 +11,14 @@ import { DoctorChoice, NoDoctorSheet, queuesTaking } from './DoctorChoice';
 function handedOverMessage({ items, left }) {
   const { doctor, child } = items[0];
   if (left.length > 0) {
-    return `${doctor.fullName} takes ${items.length} of the ${items.length + left.length} visits. The rest need another doctor or a new time.`;
+    return t(
+      '{{doctor}} takes {{taken}} of the {{total}} visits. The rest need another doctor or a new time.',
+      { doctor: doctor.fullName, taken: items.length, total: items.length + left.length },
+    );
   }
   return items.length === 1
     ? t('{{doctor}} will see {{child}}.', { doctor: doctor.fullName, child: child.fullName })
-    : `${doctor.fullName} takes all ${items.length} visits.`;
+    : t('{{doctor}} takes all {{total}} visits.', { doctor: doctor.fullName, total: items.length });
 }
 
 function HandOverForm({ title, source, queues, onClose }) {

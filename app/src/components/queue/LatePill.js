@@ -1,6 +1,13 @@
+import { t } from '../../utils/i18n';
 import { StatusPill } from '../common';
 
 export function LatePill({ minutes }) {
   if (!minutes) return null;
-  return <StatusPill label={`${minutes} min behind`} tone="caution" icon="hourglass-top" />;
+  return (
+    <StatusPill
+      label={t('{{minutes}} min behind', { minutes })}
+      tone="caution"
+      icon="hourglass-top"
+    />
+  );
 }

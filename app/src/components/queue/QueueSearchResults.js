@@ -25,7 +25,7 @@ export function QueueSearchResults({ queues, search, fold, onBook }) {
     );
   }
   const statusLabel = ({ queue, status }) =>
-    queue ? `Position ${queue.position}` : STATUS_DISPLAY[status].label;
+    queue ? t('Position {{position}}', { position: queue.position }) : STATUS_DISPLAY[status].label;
   return (
     <Card className="max-w-[720px] pb-2" {...hold.props}>
       <RowSection title={t('Found')} count={appointments.length}>

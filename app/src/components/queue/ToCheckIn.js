@@ -47,7 +47,7 @@ const ExpectedRow = memoRow(function ExpectedRow({ appointment, note, goneNote }
 });
 
 // Visits that the desk can check in, folded to the next few.
-export function ToCheckIn({ title, appointments, note, hold, goneNoteOf }) {
+export function ToCheckIn({ title, showAllLabel, appointments, note, hold, goneNoteOf }) {
   const [isOpen, setOpen] = useState(false);
   const { rows } = useHeldList(appointments, { hold });
   const few = nextFew(rows, useNow(MINUTE));
@@ -62,7 +62,7 @@ export function ToCheckIn({ title, appointments, note, hold, goneNoteOf }) {
       {few.length < rows.length ? (
         <Button
           variant="link"
-          label={isOpen ? t('Show fewer') : `All ${appointments.length} ${title.toLowerCase()}`}
+          label={isOpen ? t('Show fewer') : showAllLabel}
           aria-expanded={isOpen}
           className="rounded-none border-t border-line"
           onPress={() => setOpen(!isOpen)}

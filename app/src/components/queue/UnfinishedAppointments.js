@@ -60,7 +60,9 @@ export function UnfinishedAppointments({ appointments, count = appointments.leng
   return (
     <Card
       title={
-        count > 0 ? `Unfinished from earlier days · ${count}` : t('All earlier visits are closed')
+        count > 0
+          ? `${t('Unfinished from earlier days')} · ${count}`
+          : t('All earlier visits are closed')
       }
       action={
         <Button

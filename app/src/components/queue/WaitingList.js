@@ -14,7 +14,7 @@ import { ReorderList } from './ReorderList';
 function noteOf({ away, online, enteredAt }, now) {
   if (away) return { note: t('Away'), isNoteUrgent: true };
   if (online === false) return { note: t('Not online'), isNoteUrgent: true };
-  return { note: `${minutesSince(enteredAt, now)} min` };
+  return { note: t('{{minutes}} min', { minutes: minutesSince(enteredAt, now) }) };
 }
 
 const WaitingRow = memoRow(function WaitingRow({ entry, goneNote, onUp, onSkip }) {

@@ -41,9 +41,8 @@ export const keyOfRange = ({ date, start }) => `${date} ${start}`;
 
 // `removal` is the action that opens the range again, under `removeLabel`.
 export function DateRange({ range, today, notes, removal, removeLabel }) {
-  const days = [...new Set([range.date, range.until])]
-    .map(date => formatDay(date, today))
-    .join(' to ');
+  const [first, last] = [range.date, range.until].map(date => formatDay(date, today));
+  const days = range.date === range.until ? first : t('{{first}} to {{last}}', { first, last });
   const title = range.start
     ? `${days}, ${formatClock(range.start)} – ${formatClock(range.end)}`
     : days;

@@ -2,22 +2,22 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { isSameHours } from '../../../../rules/schemas/hours-form.js';
 import { useHoursForm, useRemoveHours } from '../../hooks/schedule/useSchedule';
+import { formatWeekday } from '../../utils/dates';
 import { t } from '../../utils/i18n';
 import { Button, confirm } from '../common';
 import { ChoiceField, FormSheet, TextField, TimeField } from '../inputs';
 
-const DAY_NAMES = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
+export const weekdayOptions = () =>
+  [1, 2, 3, 4, 5, 6, 0].map(value => ({
+    value,
+    name: formatWeekday(value),
+    label: formatWeekday(value, 'shortWeekday'),
+  }));
 
-export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0].map(value => ({
-  value,
-  name: DAY_NAMES[value],
-  label: DAY_NAMES[value].slice(0, 3),
-}));
-
-const PURPOSE_OPTIONS = [
-  { value: 'any', label: 'Any visit' },
-  { value: 'sick', label: 'Sick visits' },
-  { value: 'checkup', label: 'Check-ups' },
+const purposeOptions = () => [
+  { value: 'any', label: t('Any visit') },
+  { value: 'sick', label: t('Sick visits') },
+  { value: 'checkup', label: t('Check-ups') },
 ];
 
 const isReserved = ({ purpose = 'any', opensHoursBefore }) =>
@@ -42,7 +42,7 @@ function ReservationFields({ control, blocks }) {
         control={control}
         name="purpose"
         label={t('These hours are for')}
-        options={PURPOSE_OPTIONS}
+        options={purposeOptions()}
       />
       <TextField
         control={control}
@@ -75,11 +75,11 @@ export function HoursSheet({ doctor, blocks, block, clinics, isNew, onClose }) {
 
   async function remove() {
     const chosen = form.getValues('weekdays').filter(weekday => weekdays.includes(weekday));
-    const days = WEEKDAYS.filter(({ value }) =>
+    const days = weekdayOptions().filter(({ value }) =>
       (chosen.length > 0 ? chosen : [block.weekday]).includes(value),
     );
     const agreed = await confirm({
-      title: `Remove these hours on ${days.map(({ name }) => name).join(', ')}?`,
+      title: t('Remove these hours on {{days, list}}?', { days: days.map(({ name }) => name) }),
       message: t('Visits that are already booked are kept, and listed for the front desk to move.'),
       confirmLabel: t('Remove'),
       danger: true,
@@ -98,7 +98,7 @@ export function HoursSheet({ doctor, blocks, block, clinics, isNew, onClose }) {
         label={t('Days')}
         hint={isNew ? undefined : t('A day that is not chosen keeps its hours.')}
         multiple
-        options={WEEKDAYS}
+        options={weekdayOptions()}
       />
       <View className="flex-row flex-wrap gap-3">
         <TimeField

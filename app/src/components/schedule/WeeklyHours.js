@@ -2,13 +2,12 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { USUAL_SLOT_MINUTES } from '../../../../rules/queue.js';
 import { slotsInBlock } from '../../../../rules/slots.js';
-import { counted } from '../../../../rules/words.js';
 import { useClinics } from '../../hooks/clinics/useClinics';
 import { formatClock, zoneName } from '../../utils/dates';
 import { t } from '../../utils/i18n';
 import { purposeDisplay } from '../../utils/slotDisplay';
 import { IconButton, Notice, RowGroup, Text, Touchable } from '../common';
-import { HoursSheet, WEEKDAYS } from './HoursSheet';
+import { HoursSheet, weekdayOptions } from './HoursSheet';
 
 // The default for new hours: a day's first block copies another day's times, and a further one starts
 // where the last ends. They are for any visit, and not held, until someone says otherwise.
@@ -29,13 +28,17 @@ const detailsOf = ({ purpose, opensHoursBefore }, clinic) =>
   [
     clinic?.name,
     purposeDisplay()[purpose]?.label,
-    opensHoursBefore && `Opens ${opensHoursBefore} h ahead`,
+    opensHoursBefore && t('Opens {{hours}} h ahead', { hours: opensHoursBefore }),
   ].filter(Boolean);
 
 function Block({ day, block, clinic, onPress }) {
   const details = detailsOf(block, clinic);
   const hours = `${formatClock(block.start)} – ${formatClock(block.end)}`;
-  const slots = `${counted(slotsInBlock(block), 'slot')} of ${block.slotMinutes} min`;
+  const slots = t('{{count}} slots of {{minutes}} min', {
+    count: slotsInBlock(block),
+    minutes: block.slotMinutes,
+    defaultValue_one: '1 slot of {{minutes}} min',
+  });
   return (
     <Touchable
       aria-label={[day, hours, slots, ...details].join(', ')}
@@ -77,8 +80,12 @@ export function WeeklyHours({ doctor, isOwn, hours: { blocks, timezone } }) {
       ) : null}
       <RowGroup
         title={t('Weekly hours')}
-        footnote={`In ${hasOneZone ? zoneName(timezone) : "each clinic's own time"}. Tap hours to change them.`}>
-        {WEEKDAYS.map(({ value: weekday, label, name }) => {
+        footnote={
+          hasOneZone
+            ? t('In {{zone}}. Tap hours to change them.', { zone: zoneName(timezone) })
+            : t("In each clinic's own time. Tap hours to change them.")
+        }>
+        {weekdayOptions().map(({ value: weekday, label, name }) => {
           const ofDay = blocks.filter(block => block.weekday === weekday);
           return (
             <View key={weekday} className="flex-row items-center gap-2 py-2 pl-4 pr-2">
@@ -102,7 +109,7 @@ export function WeeklyHours({ doctor, isOwn, hours: { blocks, timezone } }) {
               <IconButton
                 icon="add"
                 color="link"
-                label={t('Add hours on {{name}}', { name })}
+                label={t('Add hours on {{weekday}}', { weekday: name })}
                 onPress={() => setEditing({ block: suggestion(weekday, blocks), isNew: true })}
               />
             </View>

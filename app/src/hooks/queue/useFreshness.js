@@ -3,14 +3,13 @@ import { t } from '../../utils/i18n';
 import { useSocketStatus } from '../useConnection';
 import { useNow } from '../useNow';
 
-function howLongAgo(age) {
-  const minutes = Math.floor(age / MINUTE);
-  if (minutes < 1) return 'under a minute ago';
-  return minutes < 120 ? `${minutes} min ago` : `${Math.floor(minutes / 60)} hours ago`;
+export function stalenessText({ dataUpdatedAt }) {
+  const minutes = Math.floor((Date.now() - dataUpdatedAt) / MINUTE);
+  if (minutes < 1) return t('Not live. Updated under a minute ago');
+  return minutes < 120
+    ? t('Not live. Updated {{minutes}} min ago', { minutes })
+    : t('Not live. Updated {{hours}} hours ago', { hours: Math.floor(minutes / 60) });
 }
-
-export const stalenessText = ({ dataUpdatedAt }) =>
-  `Not live. Updated ${howLongAgo(Date.now() - dataUpdatedAt)}`;
 
 // Whether a query's data is being updated live and, if not, how old it is.
 export function useFreshness({ dataUpdatedAt, isFetching, isError }) {

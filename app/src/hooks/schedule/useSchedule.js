@@ -32,10 +32,13 @@ const invalidates = [queryKeys.doctors.all, queryKeys.slots.all, queryKeys.appoi
 const saved = (what, onDone) => ({
   invalidates,
   onSuccess({ strandedCount: count }) {
-    const countText = count === 1 ? '1 booked visit needs' : `${count} booked visits need`;
-    toast(count > 0 ? `${what} ${countText} a new time.` : what, {
-      tone: count > 0 ? 'caution' : 'good',
-    });
+    const stranded =
+      count > 0 &&
+      t('{{count}} booked visits need a new time.', {
+        count,
+        defaultValue_one: '1 booked visit needs a new time.',
+      });
+    toast(stranded ? `${what} ${stranded}` : what, { tone: stranded ? 'caution' : 'good' });
     onDone();
   },
 });

@@ -4,19 +4,19 @@ import { TimeOffEditor } from '../../components/schedule/TimeOffEditor';
 import { useParamState } from '../../hooks/useParamState';
 import { t } from '../../utils/i18n';
 
-const VIEWS = [
-  { value: 'hours', label: 'Weekly hours' },
-  { value: 'daysOff', label: 'Days off' },
+const views = () => [
+  { value: 'hours', label: t('Weekly hours') },
+  { value: 'daysOff', label: t('Days off') },
 ];
 
 export default function Hours() {
   const [view, setView] = useParamState(
     'viewId',
-    VIEWS.map(({ value }) => value),
+    views().map(({ value }) => value),
   );
   return (
     <Screen title={t('Hours')} subtitle={t('When families can book each doctor')}>
-      <Segments label={t('Kind of hours')} options={VIEWS} value={view} onChange={setView} />
+      <Segments label={t('Kind of hours')} options={views()} value={view} onChange={setView} />
       {view === 'hours' ? <HoursEditor /> : <TimeOffEditor />}
     </Screen>
   );

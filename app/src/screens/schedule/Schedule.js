@@ -13,9 +13,9 @@ import { useParamState } from '../../hooks/useParamState';
 import { t } from '../../utils/i18n';
 import { sitesOf } from '../../utils/sites';
 
-const VIEWS = [
-  { value: 'hours', label: 'Hours' },
-  { value: 'days', label: 'Coming days' },
+const views = () => [
+  { value: 'hours', label: t('Hours') },
+  { value: 'days', label: t('Coming days') },
 ];
 
 function StrandedAppointments({ navigation }) {
@@ -69,13 +69,18 @@ export default function Schedule({ navigation }) {
   const { user } = useSession();
   const [view, setView] = useParamState(
     'viewId',
-    VIEWS.map(({ value }) => value),
+    views().map(({ value }) => value),
   );
   const listed = useDoctors().data?.find(({ id }) => id === user.id);
   const sites = listed ? sitesOf(listed) : [];
   return (
     <Screen title={t('Schedule')} subtitle={t('When families can book you')} wide>
-      <Segments label={t('Part of the schedule')} options={VIEWS} value={view} onChange={setView} />
+      <Segments
+        label={t('Part of the schedule')}
+        options={views()}
+        value={view}
+        onChange={setView}
+      />
       {view === 'hours' ? (
         <OwnHours doctor={user} {...{ sites, navigation }} />
       ) : (
