@@ -3,7 +3,7 @@ import { chartKey } from '../../rules/likeness.js';
 
 export { chartKey };
 
-// A condition on `children`, written as its index is.
+// A condition on `children`, with the same expression as the index on chart numbers.
 export const hasChartNumber = (...chartNumbers) =>
   sql`(chart_number is not null
     and ltrim(upper(chart_number), '0') = any(${chartNumbers.map(chartKey)}))`;

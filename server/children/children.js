@@ -45,7 +45,7 @@ export function childView(actor, child) {
   };
 }
 
-// Children as their own pages show them.
+// Each child's view, with the pharmacy and insurance card that this person may see.
 export const profileViews = (db, actor, children) =>
   withPaperwork(
     db,
@@ -99,7 +99,7 @@ const lockRows = precompiled((trx, ids) =>
     .forNoKeyUpdate(),
 );
 
-// Gives what `checkChild` needs for a family or the desk.
+// Locks a child's row. Gives the columns that `checkChild` needs to check a guardian or the desk.
 export const lockChild = batchedOn(async (trx, ids) => byId(await lockRows(trx, ids)));
 
 // Eldest first.
@@ -162,7 +162,10 @@ export const addChild = (context, actor, { guardianId: givenGuardianId, clientId
       return { ...addedBefore, ...(await saveChanges(trx, actor, addedBefore, changes)) };
     }
     if (siblings.length >= MAX_CHILDREN) {
-      throw new Refusal('limit_reached', `An account holds at most ${MAX_CHILDREN} children.`);
+      throw new Refusal(
+        'limit_reached',
+        msg('An account holds at most {{max}} children.', { max: MAX_CHILDREN }),
+      );
     }
     const columns = await checkedColumns(trx, fields);
     await swapPhoto(trx, actor, null, fields.photoKey);
@@ -174,7 +177,8 @@ export const addChild = (context, actor, { guardianId: givenGuardianId, clientId
     await savePaperwork(trx, actor, child.id, fields);
     await recordListChanges(trx, actor, [{ after: child }]);
     await audit(trx, actor, 'child.added', { childId: child.id });
-    // The desk's typing alone links no child to someone who can sign in.
+    // The desk may have picked the wrong family. So a guardian who can sign in gets an invitation,
+    // and has no access until they accept it.
     if (actor.role === 'staff' && mustAcceptChildren(family)) {
       await trx.publish('child.awaits_guardian', { actor, family, child });
       return { ...child, guardianIds: [] };

@@ -3,8 +3,10 @@ import { createReadStream, existsSync } from 'node:fs';
 import { Readable } from 'node:stream';
 import { sql } from 'kysely';
 import { EXTENSIONS } from '../../rules/files.js';
+import { msg } from '../../rules/text.js';
 import { hideOthersContacts } from '../access/contacts.js';
 import { listHistoryOf } from '../children/list-changes.js';
+import { translate } from '../http/language.js';
 import { accountView, findUser } from '../users/users.js';
 import { appointmentView, selectAppointments } from '../appointments/view.js';
 import { openingView, selectChartOpenings } from '../children/chart-openings.js';
@@ -15,28 +17,12 @@ import { listAccess } from '../invitations/lists.js';
 import { selectConversations } from '../messages/view.js';
 import { recordView, selectChart } from '../records/view.js';
 import { createNamer } from './names.js';
+import { readmeIn } from './readme.js';
 
 const MESSAGES_AT_ONCE = 500;
 
-const README = `Your family's data
-
-account.json holds your own details. Each child has a folder under children/:
-
-  profile.json         the profile, beside its photo and your insurance card
-  list-history.json    who added or removed each allergy and medication
-  guardians.json       who has access, who let them in, and when
-  visits.json          every visit; their photos are in visits/
-  follow-ups.json      when the clinic has asked you to come back
-  records.json         every record; their files are in records/
-  messages/            one file a conversation; its pictures and PDFs are beside it
-  chart-openings.json  which doctor opened the chart or covered a conversation, and when
-
-Any text editor opens the .json files. Times are in UTC.
-This is health information: keep it somewhere private.
-`;
-
 // One lost file must not keep a family from all the rest.
-const MISSING_FILE = "This file is missing from the clinic's server. Please tell the clinic.\n";
+const MISSING_FILE = msg("This file is missing from the clinic's server. Please tell the clinic.");
 
 const photosOfVisit = sql`(
   select coalesce(json_agg(json_build_object('key', key, 'mime', mime)), '[]')
@@ -74,7 +60,7 @@ async function* jsonList(items, view) {
 }
 
 // `listFile(folder, title, file)` gives the name under which that file will be in the zip.
-async function* childEntries(db, actor, child, { nameIn, listFile }) {
+async function* childEntries(db, actor, child, { language, nameIn, listFile }) {
   const folder = nameIn('children', child.fullName);
   const listEntry = (name, rows, view) => textEntry(`${folder}/${name}`, jsonList(rows, view));
 
@@ -83,7 +69,9 @@ async function* childEntries(db, actor, child, { nameIn, listFile }) {
   const profile = await profileView(db, actor, child);
   const insuranceCard = profile.paperwork
     .flatMap(entry => entry.insuranceCard ?? [])
-    .map(({ fileKey, mime }) => listFile(folder, 'insurance card', { key: fileKey, mime }));
+    .map(({ fileKey, mime }) =>
+      listFile(folder, translate(language, msg('insurance card')), { key: fileKey, mime }),
+    );
   yield textEntry(`${folder}/profile.json`, asJson({ ...profile, photo, insuranceCard }));
   yield textEntry(`${folder}/list-history.json`, asJson(await listHistoryOf(db, child.id)));
 
@@ -116,7 +104,9 @@ async function* childEntries(db, actor, child, { nameIn, listFile }) {
     .where('c.childId', '=', child.id)
     .where('lastSeq', '>', 0);
   for (const thread of await threads.execute()) {
-    const title = thread.doctorName ?? `Front desk, ${thread.clinicName}`;
+    const title =
+      thread.doctorName ??
+      translate(language, msg('Front desk, {{clinic}}', { clinic: thread.clinicName }));
     const messageView = ({ key, mime, ...message }) => ({
       ...message,
       picture: listFile(`${folder}/messages`, `${message.seq} ${title}`, { key, mime }),
@@ -127,7 +117,7 @@ async function* childEntries(db, actor, child, { nameIn, listFile }) {
 }
 
 // Each entry must be read to its end before the next is asked for.
-export async function* familyEntries({ db, settings }, actor) {
+export async function* familyEntries({ db, settings }, actor, language) {
   const nameIn = createNamer();
   const files = [];
   function listFile(folder, title, file) {
@@ -137,14 +127,14 @@ export async function* familyEntries({ db, settings }, actor) {
     return name;
   }
 
-  yield textEntry('README.txt', README);
+  yield textEntry('README.txt', readmeIn(language));
   yield textEntry('account.json', asJson(accountView(await findUser(db, actor.id))));
   for (const child of await childrenOf(db, actor.id)) {
-    yield* childEntries(db, actor, child, { nameIn, listFile });
+    yield* childEntries(db, actor, child, { language, nameIn, listFile });
   }
   for (const { name, key } of files) {
     const stored = pathOfFile(settings.DATA_DIR, key);
     if (existsSync(stored)) yield { name, stream: createReadStream(stored), compress: false };
-    else yield textEntry(`${name}.missing.txt`, MISSING_FILE);
+    else yield textEntry(`${name}.missing.txt`, `${translate(language, MISSING_FILE)}\n`);
   }
 }

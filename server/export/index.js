@@ -1,5 +1,6 @@
 import { msg } from '../../rules/text.js';
 import { audit } from '../access/audit.js';
+import { readerLanguage } from '../http/language.js';
 import { familyEntries } from './family.js';
 import { writeZip } from './zip.js';
 
@@ -19,11 +20,11 @@ export const familyExport = {
       summary: "Download your family's data and files",
       roles: ['guardian'],
       produces: 'application/zip',
-      async handle(context, { actor, response }) {
+      async handle(context, { actor, request, response }) {
         await context.limitExports(actor.id);
         await audit(context.db, actor, 'account.exported', { subjectId: actor.id });
         response.attachment('family-data.zip').flushHeaders();
-        await writeZip(familyEntries(context, actor), response);
+        await writeZip(familyEntries(context, actor, readerLanguage(request)), response);
       },
     },
   ],

@@ -16,7 +16,7 @@ export async function writeZip(entries, destination) {
     zip.end();
     await written;
   } catch (error) {
-    // A reader who walks away is no fault of ours.
+    // A download that its user canceled is not an error.
     if (!signal.aborted) throw error;
   }
 }

@@ -15,7 +15,8 @@ import { guardianIdsOf } from '../access/guardians.js';
 import { checkNotKeptFrom } from '../access/records.js';
 import { invalid } from '../http/refusal.js';
 
-// Longer than the outbox keeps trying, and than a backup that began before a deletion runs.
+// How long a file that nothing holds is kept. An outbox may still attach it in that time, and a
+// running backup may still need to copy it.
 export const KEEP_LOOSE_FILES_MS = 3 * DAY;
 
 export const reviewTime = () => new Date(Date.now() + KEEP_LOOSE_FILES_MS);
@@ -35,8 +36,9 @@ async function checkStillSees(db, actor, key) {
   if (rows.length > 0) checkFile(actor, { wasAttached: true }, rows);
 }
 
-// Call it in the transaction that stores the key, before it does. `field` names the input in a refusal. With
-// `childId`, a file from one of the actor's threads about that child counts as their own.
+// Checks that the actor may use this file. Call it just before storing the key, in the same
+// transaction. `field` names the input in a refusal. With `childId`, a file from one of the actor's
+// threads about that child counts as their own.
 export async function attachFile(trx, actor, key, options = {}) {
   const { field = 'fileKey', imageOnly = false, childId } = options;
   const file = await trx

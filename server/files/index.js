@@ -4,7 +4,7 @@ import { MINUTE } from '../../rules/calendar.js';
 import { isImage, JPEG } from '../../rules/files.js';
 import { CARE_ROLES } from '../../rules/roles.js';
 import { id } from '../../rules/schemas/common.js';
-import { msg } from '../../rules/text.js';
+import { msg, schemaMsg } from '../../rules/text.js';
 import { auditChartRead } from '../access/audit.js';
 import { notFound, Refusal } from '../http/refusal.js';
 import { requireFile } from './attachments.js';
@@ -16,7 +16,7 @@ import { sweepFiles } from './sweep.js';
 
 const roles = CARE_ROLES;
 
-// After a restore from a backup that lacked it, say.
+// The database lists a file that is not on the disk, as after restoring an incomplete backup.
 function reportMissing(log, filePath) {
   log.error({ file: path.basename(filePath) }, 'a stored file is missing');
   return new Refusal(
@@ -63,7 +63,9 @@ const routes = [
     summary: "Download a file, or a picture's thumbnail",
     roles,
     params: z.object({ fileKey: id }),
-    query: z.object({ size: z.literal('thumb', 'Ask for "thumb", or for no size.').optional() }),
+    query: z.object({
+      size: z.literal('thumb', schemaMsg('Ask for "thumb", or for no size.')).optional(),
+    }),
     produces: 'application/octet-stream',
     async handle({ db, log, settings: { DATA_DIR } }, { actor, params, query, response }) {
       const { file, holder } = await requireFile(db, actor, params.fileKey);

@@ -1,12 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MEGABYTE } from '../../rules/files.js';
 
-// Read as fast as they come, many uploads at once keep the event loop from every other request. So
-// they share one rate, above what a clinic's line carries, and only a little passes at once.
+// If many uploads were read as fast as they arrive, other requests would have to wait. So all uploads
+// share one speed limit, which is higher than a clinic's internet connection reaches.
 const BYTES_PER_MS = (25 * MEGABYTE) / 1000;
 const BURST_MS = MEGABYTE / BYTES_PER_MS;
 
-// A timer and a write cost more than a chunk's bytes do, so several chunks share them.
+// Waiting and writing once for each chunk would be slow, so chunks are passed on in batches.
 const CHUNKS_A_TURN = 4;
 const FIRST_TURN_BYTES = CHUNKS_A_TURN * 64 * 1024;
 
@@ -18,7 +18,7 @@ async function awaitTurn(bytes) {
   if (busyUntil > now) await sleep(busyUntil - now);
 }
 
-// A step of a pipeline.
+// A stream pipeline's step that passes the chunks on within the shared speed limit.
 export async function* paced(chunks) {
   const held = [];
   await awaitTurn(FIRST_TURN_BYTES);

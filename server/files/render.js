@@ -6,7 +6,7 @@ const THUMBNAIL = { width: 480, height: 480, withoutEnlargement: true };
 const WHOLE_PICTURE = { fit: 'inside' };
 const TOP_OF_PICTURE = { fit: 'cover', position: 'top' };
 
-// Optimised coding would hold the whole picture in memory to save 4% of its bytes.
+// Optimized coding would hold the whole picture in memory to save 4% of its bytes.
 const PHOTO = { quality: 88, optimiseCoding: false };
 
 sharp.cache(false);

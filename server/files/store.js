@@ -56,7 +56,10 @@ const register = (transaction, actor, file) =>
       .executeTakeFirstOrThrow();
     const cap = MAX_STORED_BYTES[actor.role];
     if (bytes > cap) {
-      const message = `This account has used its ${cap / GIGABYTE} GB for files. Please tell the clinic.`;
+      const message = msg(
+        'This account has used its {{gigabytes}} GB for files. Please tell the clinic.',
+        { gigabytes: cap / GIGABYTE },
+      );
       throw new Refusal('limit_reached', message);
     }
     const times = { createdAt: new Date(Date.now()), reviewAt: reviewTime() };

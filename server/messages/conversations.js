@@ -32,7 +32,8 @@ async function checkThread(db, actor, thread) {
   return thread;
 }
 
-// Only what a send or a read needs. It is written out because every message runs it.
+// Loads only the columns that sending or reading needs, and checks access. It is plain SQL because
+// it runs for every message, and the query builder is slower.
 export async function requireThread(db, actor, conversationId) {
   const { rows } = await sql`
     select c.id, c.child_id, c.doctor_id, c.clinic_id, c.last_seq, c.family_read_seq,

@@ -46,7 +46,8 @@ function readInbox(db, actor, inbox, order, { cursor, limit, q, ...filters }) {
     .execute();
 }
 
-// A cover's inboxes are read one by one, each in the order of its index, and then merged.
+// A covering doctor has their own inbox and each absent doctor's. Each inbox is read by itself, so
+// that an index can sort it, and the results are merged here.
 export async function listConversations(db, actor, query) {
   const order = query.needsReply ? LONGEST_WAITING_FIRST : LATEST_FIRST;
   const reader = await withCover(db, actor);

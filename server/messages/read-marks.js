@@ -1,4 +1,5 @@
-// The practice reads a thread as one. Each guardian reads it for themselves.
+// A read mark is the last `seq` that someone has read in a thread. Everyone at the practice shares
+// one mark, and each guardian has their own.
 import { sql } from 'kysely';
 
 const isGuardian = actor => actor.role === 'guardian';
@@ -19,7 +20,8 @@ export const unreadOf = actor =>
         where conversation_id = c.id and seq > ${readSeqOf(actor)} and sender_id <> ${actor.id})`
     : sql`c.practice_unread`;
 
-// The other guardians get their rows here, before the family's mark moves away from them.
+// A guardian without a row falls back on the family's mark, which is about to move. So the other
+// guardians get rows with the old mark here, and their unread messages stay unread.
 export const saveGuardianMark = (trx, guardianId, thread, upToSeq) =>
   sql`
     insert into read_marks (conversation_id, guardian_id, seq)

@@ -4,15 +4,16 @@ import { contactsView, mainGuardianColumns, otherGuardiansColumn } from '../acce
 import { guardianIdsColumn } from '../access/guardians.js';
 import { unreadOf } from './read-marks.js';
 
-// With `c` and `doctor`: whether anyone is there to read what the family writes.
+// Whether anyone is there to read what the family writes. The query must have the conversation as
+// `c`, and its doctor as `doctor`.
 export const isOpen = sql`(c.doctor_id is null or (doctor.active and doctor.role = 'doctor'))`;
 
-// On a query of conversations, as `c`. It is the condition of an index.
+// On a query of conversations, as `c`. A partial index has this exact condition, so keep them alike.
 export const needsReply = sql`(c.waiting_since is not null and not c.is_done)`;
 
 export const sideOf = actor => (actor.role === 'guardian' ? 'family' : 'practice');
 
-// Threads, as `c`, with their people and their place.
+// Threads, as `c`, with their child, guardians, doctor and clinic.
 export const selectConversations = db =>
   db
     .selectFrom('conversations as c')
@@ -51,7 +52,7 @@ const previewedSeq = actor =>
         select max(seq) from messages
         where conversation_id = c.id and waiting_since is not null and not is_done), c.last_seq)`;
 
-// Files without words take the words that their side wrote just before them.
+// A file sent without text is previewed with the text that the same side wrote just before it.
 const lastMessageColumn = actor =>
   sql`(
   select json_build_object(

@@ -75,7 +75,8 @@ async function repeatSave(trx, actor, earlier, content, attempt) {
   return correctRecord(trx, actor, earlier, content);
 }
 
-// A withdrawn entry is not brought back by its repeat. Corrected, it is a new entry.
+// Repeating the save of an entry that has since been withdrawn does not bring it back. If the content
+// differs, the old entry gives up its `clientId`, so that a new entry can be saved.
 async function releaseClientId(trx, withdrawn, content, attempt) {
   if (attempt < withdrawn.attempt || fieldsThatDiffer(withdrawn, content).length === 0) {
     throw new Refusal('not_found', msg('This entry was saved, and has since been withdrawn.'));

@@ -8,7 +8,7 @@ import { pageOf } from '../http/paging.js';
 
 const inOrder = query => query.orderBy('searchName').orderBy('id');
 
-// Asking only for ids at first lets it walk the alphabet in the index, without reading a row.
+// The inner query selects only ids, so PostgreSQL can answer it from the name index alone.
 function patientsWhere(db, doctor, condition, after, limit) {
   const firstFew = inOrder(db.selectFrom('children'))
     .select('id')

@@ -66,7 +66,7 @@ export async function changeRecord(context, actor, recordId, fields) {
     if (changes.occurredOn) {
       checkRecordDate({ ...before, ...changes }, child, await todayFor(trx, actor));
     }
-    // An edit counts as a try, so a repeat of the first save that counts none cannot undo it.
+    // Raising `attempt` keeps a late repeat of the first save, which had none, from undoing this edit.
     if (!before.attempt) await updateRecord(trx, before, { attempt: 1 });
     return recordView(await correctRecord(trx, actor, before, changes));
   });

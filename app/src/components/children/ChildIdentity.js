@@ -11,7 +11,9 @@ export function ChildIdentity({ child, size, hidesName, className, children }) {
   return (
     <MediaRow picture={<ChildAvatar child={child} size={size} />} className={className}>
       {hidesName ? null : <Text variant="strong">{child.fullName}</Text>}
-      <Text variant="quiet">{`${age} · born ${formatDate(child.dateOfBirth)}`}</Text>
+      <Text variant="quiet">
+        {t('{{age}} · born {{date}}', { age, date: formatDate(child.dateOfBirth) })}
+      </Text>
       {chartNumber ? (
         <Text variant="quiet">{t('Chart {{chartNumber}}', { chartNumber })}</Text>
       ) : null}

@@ -8,13 +8,13 @@ import { LocalImage } from '../files/LocalImage';
 import { StoredImage } from '../files/StoredImage';
 
 const SIZE = 72;
-const imageProps = {
-  label: "The child's photo",
-  className: 'rounded-full',
-  style: { width: SIZE, height: SIZE },
-};
 
 function Photo({ picked, fileKey }) {
+  const imageProps = {
+    label: t("The child's photo"),
+    className: 'rounded-full',
+    style: { width: SIZE, height: SIZE },
+  };
   if (picked) return <LocalImage file={picked} {...imageProps} />;
   if (fileKey) return <StoredImage fileKey={fileKey} thumb {...imageProps} />;
   return <IconCircle name="child-care" size={SIZE} />;

@@ -5,15 +5,19 @@ import { formatWhen } from '../../utils/dates';
 import { t } from '../../utils/i18n';
 import { Notice, PhoneLink, Text } from '../common';
 
-function wordsFor({ name, opening, timezone }) {
+function wordsFor({ name, isOnlyClinic, opening, timezone }) {
   if (!opening) {
     return {
-      title: t('{{name}} may be closed', { name }),
+      title: isOnlyClinic ? t('The clinic may be closed') : t('{{name}} may be closed', { name }),
       message: t('Its hours will load when you reconnect.'),
     };
   }
-  const message = opening.opensAt && `Opens: ${formatWhen(opening.opensAt, timezone, now())}`;
-  return { title: t('{{name}} is closed', { name }), message };
+  const message =
+    opening.opensAt && t('Opens: {{when}}', { when: formatWhen(opening.opensAt, timezone, now()) });
+  return {
+    title: isOnlyClinic ? t('The clinic is closed') : t('{{name}} is closed', { name }),
+    message,
+  };
 }
 
 function NumberToCall({ label, phone }) {

@@ -6,15 +6,15 @@ import { t } from '../../utils/i18n';
 import { ErrorNotice, ListRow, Loading, Notice, RowGroup } from '../common';
 import { CameraCapture, prefersCameraApp } from './CameraCapture';
 
-const NO_PHOTOS = 'Access to photos is off. Allow it in your settings, or choose a file.';
-const NO_CAMERA = 'The camera is not available. Allow it in your settings, or choose a file.';
-
 // The camera, the gallery and the device's files, as rows.
 export function FileSources({ imagesOnly, limit, onPicked }) {
   const choice = useFileChoice({ imagesOnly, limit, onPicked });
   const [camera, setCamera] = useState('closed');
-  const kinds = imagesOnly ? t('JPEG or PNG') : t('PDF, JPEG or PNG');
-  const accessProblem = choice.photosDenied ? NO_PHOTOS : camera === 'unavailable' && NO_CAMERA;
+  const size = formatBytes(MAX_FILE_BYTES);
+  const accessProblem = choice.photosDenied
+    ? t('Access to photos is off. Allow it in your settings, or choose a file.')
+    : camera === 'unavailable' &&
+      t('The camera is not available. Allow it in your settings, or choose a file.');
 
   const openCamera = () => (prefersCameraApp() ? choice.fromCameraApp() : setCamera('open'));
 
@@ -42,7 +42,11 @@ export function FileSources({ imagesOnly, limit, onPicked }) {
         <ListRow
           icon="attach-file"
           title={t('Choose a file')}
-          subtitle={`${kinds}, up to ${formatBytes(MAX_FILE_BYTES)}`}
+          subtitle={
+            imagesOnly
+              ? t('JPEG or PNG, up to {{size}}', { size })
+              : t('PDF, JPEG or PNG, up to {{size}}', { size })
+          }
           onPress={choice.fromFiles}
         />
       </RowGroup>

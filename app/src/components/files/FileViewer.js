@@ -9,8 +9,6 @@ import { FullScreen } from './FullScreen';
 import { ImageDocument } from './ImageDocument';
 import { PdfDocument } from './PdfDocument';
 
-const SMALL_COPY = 'This is a small copy. The full picture loads when you reconnect.';
-
 function FileContent({ file, title, saving }) {
   const { query, uri } = useFile(file);
   const Content = file.mime === PDF ? PdfDocument : ImageDocument;
@@ -27,7 +25,11 @@ function FileContent({ file, title, saving }) {
 
   return smallCopy ? (
     <>
-      <Notice role="status" message={SMALL_COPY} className="rounded-none" />
+      <Notice
+        role="status"
+        message={t('This is a small copy. The full picture loads when you reconnect.')}
+        className="rounded-none"
+      />
       <ImageDocument uri={smallCopy} label={title} />
     </>
   ) : (

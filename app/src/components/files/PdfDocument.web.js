@@ -28,7 +28,9 @@ function Pages({ uri, label, password, onProblem }) {
       </View>
       {shown ? (
         <ZoomControls scale={scale} onZoom={zoom}>
-          <Text variant="label">{`Page ${page} of ${shown.pageCount}`}</Text>
+          <Text variant="label">
+            {t('Page {{page}} of {{total}}', { page, total: shown.pageCount })}
+          </Text>
         </ZoomControls>
       ) : null}
     </>

@@ -16,7 +16,7 @@ export function PdfPasswordPrompt({ wasWrong, onEnter }) {
         onChange={setTyped}
         error={wasWrong ? t('That password does not open it.') : undefined}
       />
-      <Button label={t('Open')} onPress={() => onEnter(typed)} />
+      <Button label={t('Open', { context: 'verb' })} onPress={() => onEnter(typed)} />
     </View>
   );
 }

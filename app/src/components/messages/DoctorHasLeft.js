@@ -8,10 +8,6 @@ import { t } from '../../utils/i18n';
 import { Button, Notice, Sheet } from '../common';
 import { Recipient } from './RecipientList';
 
-const HAS_LEFT = 'This doctor is no longer at the practice.';
-const UNANSWERED =
-  'This doctor is no longer at the practice, and did not answer your last message.';
-
 export function DoctorHasLeft({ conversation }) {
   const { childId, clinic, waitingSince } = conversation;
   const isFamily = useSession().user.role === 'guardian';
@@ -21,7 +17,7 @@ export function DoctorHasLeft({ conversation }) {
   const doctors = (useRecipients().data ?? []).filter(
     one => one.childId === childId && one.doctorId && one.doctorId !== conversation.doctorId,
   );
-  if (!isFamily) return <Notice message={HAS_LEFT} />;
+  if (!isFamily) return <Notice message={t('This doctor is no longer at the practice.')} />;
 
   function choose(recipient) {
     setChoosing(false);
@@ -32,7 +28,11 @@ export function DoctorHasLeft({ conversation }) {
     <>
       <Notice
         tone={waitingSince ? 'caution' : 'note'}
-        message={waitingSince ? UNANSWERED : HAS_LEFT}
+        message={
+          waitingSince
+            ? t('This doctor is no longer at the practice, and did not answer your last message.')
+            : t('This doctor is no longer at the practice.')
+        }
       />
       {doctors.length > 0 ? (
         <Button label={t('Write to another doctor')} onPress={() => setChoosing(true)} />

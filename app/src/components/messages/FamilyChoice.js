@@ -25,7 +25,7 @@ function Family({ family: { fullName, phone, email, children }, onPick }) {
           key={child.id}
           left={<Avatar name={child.fullName} />}
           title={child.fullName}
-          subtitle={`Born ${formatDate(child.dateOfBirth)}`}
+          subtitle={t('Born {{date}}', { date: formatDate(child.dateOfBirth) })}
           onPress={() => onPick({ childId: child.id, clinicId })}
         />
       ))}

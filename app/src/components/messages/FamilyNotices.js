@@ -10,7 +10,10 @@ function LeaveNotice({ doctor, leave }) {
   return (
     <Notice
       icon="event-busy"
-      title={`${doctor.fullName} is away through ${lastDayOfLeave(leave)}`}
+      title={t('{{doctor}} is away through {{date}}', {
+        doctor: doctor.fullName,
+        date: lastDayOfLeave(leave),
+      })}
       message={
         leave.cover
           ? t('{{name}} is covering, and reads this conversation meanwhile.', {

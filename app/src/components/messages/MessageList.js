@@ -53,7 +53,9 @@ export function MessageList({ conversation, history, older, waiting }) {
     );
   const passedOver = useWaitingMessages(conversation).filter(one => one.wasPassedOver);
   const savesToRecords = user.role !== 'staff' && !isCovering(conversation, user);
-  useAnnouncement(unread.length > 0 && `New message from ${unread.at(-1).senderName}`);
+  useAnnouncement(
+    unread.length > 0 && t('New message from {{sender}}', { sender: unread.at(-1).senderName }),
+  );
 
   // The thread opens at its first unread message, which may lie before the newest page.
   const isCatchingUp = startsEarlier && Boolean(older) && !older.failed && !older.isPaused;
@@ -83,7 +85,7 @@ export function MessageList({ conversation, history, older, waiting }) {
   const hasSkipped = unseen.length > 0 && unseen.at(-1) !== unread.at(-1);
   const toUnseen = unseen.length > 0 &&
     (!atEnd || hasSkipped) && {
-      label: `${unseen.length} new`,
+      label: t('{{count}} new', { count: unseen.length, defaultValue_one: '1 new' }),
       icon: hasSkipped ? 'arrow-upward' : 'arrow-downward',
       onPress: toFirstUnseen,
     };

@@ -6,8 +6,6 @@ import { t } from '../../utils/i18n';
 import { lastDayOfLeave, leaveOf } from '../../utils/threadLabels';
 import { Avatar, EmptyState, IconCircle, ListRow, QueryState, RowGroup } from '../common';
 
-const NO_DOCTOR = 'To write to a doctor, choose a primary doctor in the profile or book a visit.';
-
 export function Recipient({ recipient, onPress }) {
   const { doctor, clinic, isPrimary } = recipient;
   const leave = leaveOf(recipient, now());
@@ -16,7 +14,9 @@ export function Recipient({ recipient, onPress }) {
     <ListRow
       left={<Avatar name={doctor.fullName} />}
       title={doctor.fullName}
-      subtitle={leave ? `${role} · Away through ${lastDayOfLeave(leave)}` : role}
+      subtitle={
+        leave ? `${role} · ${t('Away through {{date}}', { date: lastDayOfLeave(leave) })}` : role
+      }
       onPress={onPress}
     />
   ) : (
@@ -50,7 +50,11 @@ export function RecipientList({ onlyChildId, onPick }) {
         <RowGroup
           key={child.id}
           title={t('About {{child}}', { child: child.fullName })}
-          footnote={own[0].doctor ? null : NO_DOCTOR}>
+          footnote={
+            own[0].doctor
+              ? null
+              : t('To write to a doctor, choose a primary doctor in the profile or book a visit.')
+          }>
           {own.map(recipient => (
             <Recipient
               key={threadKey(recipient)}

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { shallow } from 'zustand/vanilla/shallow';
 import { dateIn } from '../../../../rules/calendar.js';
+import { useLanguage } from '../../hooks/useLanguage';
 import { now } from '../../utils/clock';
 import { foreignZoneName, formatDay, formatTime, formatWhen } from '../../utils/dates';
 import { t } from '../../utils/i18n';
@@ -11,8 +12,25 @@ import { Bubble } from './Bubble';
 import { PassedOnNote } from './PassedOnNote';
 import { SaveToRecords } from './SaveToRecords';
 
-const SENT = { label: 'sent', icon: 'done' };
-const READ = { label: 'read', icon: 'done-all' };
+const markOf = isRead =>
+  isRead
+    ? { label: t('read', { context: 'status' }), icon: 'done-all' }
+    : { label: t('sent'), icon: 'done' };
+
+// A message that was held up, in an outbox or in another thread, also says when it was written.
+function timesOf({ writtenAt, sentAt }, timezone, isOurs) {
+  const arrived = formatTime(sentAt, timezone);
+  if (!writtenAt || isOurs) return arrived;
+  return dateIn(timezone, writtenAt) === dateIn(timezone, sentAt)
+    ? t('Written at {{time}} · arrived {{arrived}}', {
+        time: formatTime(writtenAt, timezone),
+        arrived,
+      })
+    : t('Written {{when}} · arrived {{arrived}}', {
+        when: formatWhen(writtenAt, timezone, now()),
+        arrived,
+      });
+}
 
 function Divider({ label, isNew }) {
   const line = `h-px flex-1 ${isNew ? 'bg-brand' : 'bg-line'}`;
@@ -29,17 +47,11 @@ function Divider({ label, isNew }) {
 
 // One bubble: a message, or a `group` of files that were sent together.
 function MessageGroup(props) {
+  useLanguage();
   const { group, childId, day, today, timezone, startsTurn, isOurs, isRead, isFirstNew } = props;
-  const { senderName, body, attachmentKey, writtenAt, sentAt, passedTo, passedByName } = group[0];
+  const { senderName, body, attachmentKey, sentAt, passedTo, passedByName } = group[0];
   const side = isOurs ? 'self-end' : 'self-start';
   const zone = day && foreignZoneName(timezone, sentAt);
-  const wasDelayed = writtenAt && !isOurs;
-  const written =
-    wasDelayed &&
-    (dateIn(timezone, writtenAt) === dateIn(timezone, sentAt)
-      ? `Written at ${formatTime(writtenAt, timezone)}`
-      : `Written ${formatWhen(writtenAt, timezone, now())}`);
-  const time = formatTime(sentAt, timezone);
   const caption = [
     startsTurn && props.showsName && senderName,
     passedByName && t('Passed on by {{name}}', { name: passedByName }),
@@ -64,8 +76,8 @@ function MessageGroup(props) {
           variant={isOurs ? 'ours' : 'theirs'}
           attachment={attachmentKey && <Attachments group={group} onOpen={props.onOpenFile} />}
           body={body}
-          note={written ? `${written} · arrived ${time}` : time}
-          mark={isOurs && (isRead ? READ : SENT)}
+          note={timesOf(group[0], timezone, isOurs)}
+          mark={isOurs && markOf(isRead)}
         />
         {passedTo ? <PassedOnNote {...{ passedTo, childId }} className={side} /> : null}
         {props.stillWaits ? (

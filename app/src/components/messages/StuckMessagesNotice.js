@@ -20,7 +20,10 @@ export function StuckMessagesNotice() {
   return (
     <Notice
       tone="bad"
-      title={isOne ? '1 message was not sent' : `${stuck.length} messages were not sent`}>
+      title={t('{{count}} messages were not sent', {
+        count: stuck.length,
+        defaultValue_one: '1 message was not sent',
+      })}>
       <Button
         variant="link"
         label={isOne ? t('Show the message') : t('Show the messages')}

@@ -6,6 +6,7 @@ import { useClosedClinic } from '../../hooks/clinics/useClosedClinics';
 import { t } from '../../utils/i18n';
 import { isCovering } from '../../utils/threadLabels';
 import { StartConsultButton } from '../calls/StartConsultButton';
+import { GuardianLanguages } from '../children/GuardianLanguages';
 import { Button, EmergencyLine, PhoneLink, Text } from '../common';
 import { NotOnAppNotice } from '../notices/NotOnAppNotice';
 import { PassOn } from './PassOn';
@@ -67,12 +68,15 @@ function Shortcuts({ conversation }) {
       {user.role === 'doctor' ? <ThreadCareFacts facts={conversation.careFacts} /> : null}
       {isCovering(conversation, user) ? (
         <Text variant="caption" className="pt-2">
-          You are covering for {conversation.doctor.fullName}. Replies carry your own name.
+          {t('You are covering for {{doctor}}. Replies carry your own name.', {
+            doctor: conversation.doctor.fullName,
+          })}
         </Text>
       ) : null}
       <View className="flex-row flex-wrap items-center gap-2 py-2">
         <Actions conversation={conversation} />
         <PassOn conversation={conversation} />
+        <GuardianLanguages guardians={conversation.guardians ?? []} />
       </View>
     </>
   );

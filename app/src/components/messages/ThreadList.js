@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { msg } from '../../../../rules/text.js';
 import { useSession } from '../../context/SessionContext';
 import { useNeedsReplyCount, useUnreadCount } from '../../hooks/messages/useInbox';
 import { useThreadList } from '../../hooks/messages/useThreadList';
@@ -14,17 +15,17 @@ import { StuckMessagesNotice } from './StuckMessagesNotice';
 import { ThreadRow } from './ThreadRow';
 
 const VIEWS = {
-  [NEEDS_REPLY]: { filters: { needsReply: true }, empty: 'Nothing needs a reply.' },
-  unread: { filters: { unread: true }, empty: 'Everything is read.' },
-  all: { filters: {}, empty: 'No messages yet. Write to a family.' },
+  [NEEDS_REPLY]: { filters: { needsReply: true }, empty: msg('Nothing needs a reply.') },
+  unread: { filters: { unread: true }, empty: msg('Everything is read.') },
+  all: { filters: {}, empty: msg('No messages yet. Write to a family.') },
 };
 const FAMILY_VIEW = {
   filters: {},
-  empty: "No messages yet. Write to your child's doctor or the front desk.",
+  empty: msg("No messages yet. Write to your child's doctor or the front desk."),
 };
 const searchFor = q => ({
   filters: { q },
-  empty: t('No conversation matches. Check the spelling.'),
+  empty: msg('No conversation matches. Check the spelling.'),
 });
 
 // A family has a handful of threads, and a search only where they outgrow a screen.
@@ -78,7 +79,7 @@ export function ThreadList({ viewId, onChooseView, openId, onOpen }) {
           onPress={() => onOpen(thread)}
         />
       )}
-      empty={<EmptyState icon="chat" message={empty} />}
+      empty={<EmptyState icon="chat" message={t(empty)} />}
     />
   );
 }

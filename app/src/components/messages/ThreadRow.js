@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { dateIn } from '../../../../rules/calendar.js';
 import { formatDay, formatTime } from '../../utils/dates';
+import { t } from '../../utils/i18n';
 import { threadLabels, zoneOf } from '../../utils/threadLabels';
 import {
   Avatar,
@@ -27,7 +28,15 @@ export function ThreadRow({ thread, user, now, isOpen, onPress }) {
   const statuses = statusesOf(thread, user, now);
   const { unread, lastMessageAt } = thread;
   const time = lastMessageAt && timeOf(thread, now);
-  const spoken = [title, subtitle, unread && `${unread} unread`, prefix, text, file?.name, time];
+  const spoken = [
+    title,
+    subtitle,
+    unread && t('{{count}} unread', { count: unread, defaultValue_one: '1 unread' }),
+    prefix,
+    text,
+    file?.name,
+    time,
+  ];
   const picture =
     user.role === 'guardian' && !thread.doctor ? (
       <IconCircle name="support-agent" tone="good" size={48} />

@@ -8,19 +8,20 @@ import { LocalImage } from '../files/LocalImage';
 import { Bubble, PICTURE } from './Bubble';
 import { PdfTile } from './PdfTile';
 
-const SENDING = { label: 'sending', icon: 'schedule' };
-const NOT_SENT = { label: 'not sent', icon: 'error' };
-
-const NEVER_SENT = {
-  title: 'Discard this message?',
-  message: 'It has not been delivered. It will be removed from this device and not tried again.',
-};
-const IN_DOUBT = {
-  title: 'This message may have arrived',
-  message:
-    'Discarding it stops further tries, but cannot take it back. If it did arrive, it will show here as sent.',
-};
-const SENT_MEANWHILE = 'The message went out before you discarded it, and cannot be taken back.';
+const discardQuestion = isInDoubt =>
+  isInDoubt
+    ? {
+        title: t('This message may have arrived'),
+        message: t(
+          'Discarding it stops further tries, but cannot take it back. If it did arrive, it will show here as sent.',
+        ),
+      }
+    : {
+        title: t('Discard this message?'),
+        message: t(
+          'It has not been delivered. It will be removed from this device and not tried again.',
+        ),
+      };
 
 const UnsentFile = ({ file }) =>
   file.mime === PDF ? (
@@ -36,14 +37,17 @@ export function UnsentMessage({ entry }) {
 
   async function discard() {
     const sure = await confirm({
-      ...(isInDoubt ? IN_DOUBT : NEVER_SENT),
+      ...discardQuestion(isInDoubt),
       confirmLabel: t('Discard'),
       cancelLabel: t('Keep'),
       danger: true,
     });
     if (!sure) return;
     const isGone = await outbox.discard(clientId);
-    if (!isGone && !isInDoubt) toast(SENT_MEANWHILE, { tone: 'caution' });
+    if (!isGone && !isInDoubt)
+      toast(t('The message went out before you discarded it, and cannot be taken back.'), {
+        tone: 'caution',
+      });
   }
 
   return (
@@ -61,7 +65,11 @@ export function UnsentMessage({ entry }) {
           variant={isStuck ? 'stuck' : 'waiting'}
           attachment={file && <UnsentFile file={file} />}
           body={body}
-          mark={isStuck ? NOT_SENT : SENDING}
+          mark={
+            isStuck
+              ? { label: t('not sent'), icon: 'error' }
+              : { label: t('sending'), icon: 'schedule' }
+          }
         />
       </View>
       {refusal ? (
@@ -73,7 +81,7 @@ export function UnsentMessage({ entry }) {
         <Button
           variant="link"
           icon="refresh"
-          label="failed – tap to retry"
+          label={t('failed – tap to retry')}
           onPress={() => outbox.retry(clientId)}
           className="self-end"
         />

@@ -1,13 +1,12 @@
 import { DAY, HOUR, MINUTE } from '../../../../rules/calendar.js';
 import { PDF } from '../../../../rules/files.js';
-import { counted } from '../../../../rules/words.js';
 import { t } from '../../utils/i18n';
 import { isCovering, lastDayOfLeave, leaveOf, needsName } from '../../utils/threadLabels';
 
-const A_PHOTO = { name: 'Photo', icon: 'photo-camera' };
-const A_PDF = { name: 'PDF', icon: 'picture-as-pdf' };
+const aPhoto = () => ({ name: t('Photo'), icon: 'photo-camera' });
+const aPdf = () => ({ name: t('PDF'), icon: 'picture-as-pdf' });
 
-const kindOf = file => file && (file.mime === PDF ? A_PDF : A_PHOTO);
+const kindOf = file => file && (file.mime === PDF ? aPdf() : aPhoto());
 
 function senderOf(thread, user) {
   const { senderId, senderName } = thread.lastMessage;
@@ -35,13 +34,18 @@ export function previewOf(thread, user) {
     };
   }
   const { preview, hasImage, hasPdf } = lastMessage;
-  const file = (hasImage && A_PHOTO) || (hasPdf && A_PDF) || null;
+  const file = (hasImage && aPhoto()) || (hasPdf && aPdf()) || null;
   return { prefix: senderOf(thread, user), color: 'text-quiet', text: preview, file };
 }
 
-function formatWait(ms) {
-  if (ms < HOUR) return `${Math.max(1, Math.floor(ms / MINUTE))} min`;
-  return ms < 2 * DAY ? `${Math.floor(ms / HOUR)} h` : counted(Math.floor(ms / DAY), 'day');
+function waitingLabel(ms) {
+  if (ms < HOUR)
+    return t('Waiting {{minutes}} min', { minutes: Math.max(1, Math.floor(ms / MINUTE)) });
+  if (ms < 2 * DAY) return t('Waiting {{hours}} h', { hours: Math.floor(ms / HOUR) });
+  return t('Waiting {{count}} days', {
+    count: Math.floor(ms / DAY),
+    defaultValue_one: 'Waiting 1 day',
+  });
 }
 
 function statusesForFamily(thread, now) {
@@ -51,7 +55,9 @@ function statusesForFamily(thread, now) {
       : [{ label: t('This doctor has left'), tone: 'quiet' }];
   }
   const leave = leaveOf(thread, now);
-  return leave ? [{ label: `Away through ${lastDayOfLeave(leave)}`, tone: 'note' }] : [];
+  return leave
+    ? [{ label: t('Away through {{date}}', { date: lastDayOfLeave(leave) }), tone: 'note' }]
+    : [];
 }
 
 // The pills under a thread in the list.
@@ -60,7 +66,7 @@ export function statusesOf(thread, user, now) {
   const { waitingSince, doctor } = thread;
   return [
     waitingSince && {
-      label: `Waiting ${formatWait(now - Date.parse(waitingSince))}`,
+      label: waitingLabel(now - Date.parse(waitingSince)),
       tone: 'caution',
     },
     isCovering(thread, user) && {

@@ -5,20 +5,20 @@ import { t } from '../../utils/i18n';
 import { toast } from '../../utils/toast';
 import { Button, confirm, Notice } from '../common';
 
-const TEXTS = {
-  guardian: {
-    confirmLabel: 'Delete',
-    title: 'Delete this document?',
-    message: 'It goes from the chart, for you and for the doctors. This cannot be undone.',
-    done: 'Document deleted',
-  },
-  doctor: {
-    confirmLabel: 'Withdraw',
-    title: 'Withdraw this entry as made in error?',
-    message: 'It is hidden from the family and from other doctors. The clinic retains it.',
-    done: 'Entry withdrawn',
-  },
-};
+const textsFor = ({ authorRole }) =>
+  authorRole === 'guardian'
+    ? {
+        confirmLabel: t('Delete'),
+        title: t('Delete this document?'),
+        message: t('It goes from the chart, for you and for the doctors. This cannot be undone.'),
+        done: t('Document deleted'),
+      }
+    : {
+        confirmLabel: t('Withdraw'),
+        title: t('Withdraw this entry as made in error?'),
+        message: t('It is hidden from the family and from other doctors. The clinic retains it.'),
+        done: t('Entry withdrawn'),
+      };
 
 // Its author removes a record. The main guardian also deletes what a former guardian uploaded.
 function useMayRemove({ childId, authorId, authorRole }) {
@@ -32,7 +32,7 @@ function useMayRemove({ childId, authorId, authorRole }) {
 
 export function RemoveRecord({ record, onRemoved }) {
   const mayRemove = useMayRemove(record);
-  const { done, ...question } = TEXTS[record.authorRole];
+  const { done, ...question } = textsFor(record);
   const removal = useRemoveRecord(record, () => {
     toast(done);
     onRemoved();

@@ -7,8 +7,8 @@ function UploadProgress({ progress, onCancel }) {
   return (
     <View className="flex-row items-center gap-4">
       <ProgressBar
-        name="Upload"
-        label={percent < 100 ? `Uploading… ${percent}%` : t('Finishing…')}
+        name={t('Upload', { context: 'noun' })}
+        label={percent < 100 ? t('Uploading… {{percent}}%', { percent }) : t('Finishing…')}
         share={progress}
         className="flex-1"
       />

@@ -30,7 +30,10 @@ export function useDoubleCheck(guardianId) {
     if (!double) return;
     check(
       [double],
-      `${double.fullName}, born ${formatDate(double.dateOfBirth)}, is already in your list. If this is another child, save again.`,
+      t(
+        '{{child}}, born {{date}}, is already in your list. If this is another child, save again.',
+        { child: double.fullName, date: formatDate(double.dateOfBirth) },
+      ),
     );
   }
 

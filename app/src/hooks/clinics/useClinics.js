@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { fetchClinics } from '../../services/admin';
 import { queryKeys } from '../../services/queryKeys';
+import { t } from '../../utils/i18n';
 import { useRecipients } from '../messages/useInbox';
 
 export const useClinics = () => useQuery({ queryKey: queryKeys.clinics, queryFn: fetchClinics });
@@ -10,7 +11,7 @@ export const useClinics = () => useQuery({ queryKey: queryKeys.clinics, queryFn:
 export function useFamilyClinics() {
   const clinics = useClinics().data ?? [];
   const recipients = useRecipients();
-  if (clinics.length === 1) return [{ ...clinics[0], name: 'The clinic' }];
+  if (clinics.length === 1) return [{ ...clinics[0], name: t('The clinic'), isOnlyClinic: true }];
   if (recipients.isLoading) return [];
   const doctors = (recipients.data ?? []).filter(({ doctorId }) => doctorId);
   const own = clinics.filter(({ id }) => doctors.some(({ clinic }) => clinic.id === id));

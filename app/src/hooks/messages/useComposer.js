@@ -12,10 +12,8 @@ import {
   saveDraft,
 } from '../../services/messages/drafts';
 import { unsent } from '../../services/messages/unsent';
+import { t } from '../../utils/i18n';
 import { useSeenSeq } from './useSeenSeq';
-
-const NOT_SAVED = 'This device could not save the message. Free some space and send it again.';
-const FILE_NOT_SAVED = 'This device could not keep the file. Free some space and choose it again.';
 
 function contentOf({ text, files }) {
   const body = isBlank(text) ? '' : text.trim();
@@ -35,7 +33,9 @@ export function useComposer(conversation) {
   async function addFiles(...picked) {
     for (const one of picked) {
       const file = await persistFile(one).catch(() => {
-        throw new Error(FILE_NOT_SAVED);
+        throw new Error(
+          t('This device could not keep the file. Free some space and choose it again.'),
+        );
       });
       changeDraft(store, thread, { files: [...draftOf(thread).files, file] });
     }
@@ -74,7 +74,11 @@ export function useComposer(conversation) {
   }
 
   const tooLong =
-    excess > 0 && `Too long by ${excess}. A message holds ${MAX_MESSAGE_LENGTH} characters.`;
+    excess > 0 &&
+    t('Too long by {{excess}}. A message holds {{max}} characters.', {
+      excess,
+      max: MAX_MESSAGE_LENGTH,
+    });
   return {
     ...draft,
     setText,
@@ -85,6 +89,9 @@ export function useComposer(conversation) {
     seenSeq,
     canSend,
     send,
-    problem: tooLong || (saveFailed && NOT_SAVED),
+    problem:
+      tooLong ||
+      (saveFailed &&
+        t('This device could not save the message. Free some space and send it again.')),
   };
 }

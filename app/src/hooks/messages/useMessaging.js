@@ -26,7 +26,7 @@ function useUnansweredWarning(userId) {
     toast(t('Your reply was sent. A newer message from that family still needs a reply.'), {
       tone: 'caution',
       action: {
-        label: t('Open'),
+        label: t('Open', { context: 'verb' }),
         onPress: () => navigation.navigate('Conversation', { conversationId }),
       },
     });

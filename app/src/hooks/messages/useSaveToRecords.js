@@ -11,8 +11,6 @@ import { t } from '../../utils/i18n';
 import { toast } from '../../utils/toast';
 import { useAction } from '../useAction';
 
-const NO_VISIT_YET = 'The records open to you once this child has a visit with you.';
-
 function titleOf([{ attachmentName, attachmentMime, senderName: sender }, ...others]) {
   const name = attachmentName?.replace(/\.pdf$/i, '') ?? '';
   if (!isBlank(name)) return name;
@@ -44,7 +42,12 @@ export function useSaveToRecords(group, childId) {
   const saving = useAction(save, {
     invalidates: [queryKeys.records.ofChild(childId)],
     onError: error =>
-      toast(isDoctor && error.status === 403 ? NO_VISIT_YET : error.message, { tone: 'bad' }),
+      toast(
+        isDoctor && error.status === 403
+          ? t('The records open to you once this child has a visit with you.')
+          : error.message,
+        { tone: 'bad' },
+      ),
   });
   const open = () => navigation.navigate('RecordDetail', { recordId: recordIdOf(group.at(-1)) });
   return { save: () => saving.run(), busy: saving.busy, isSaved: group.every(recordIdOf), open };

@@ -15,7 +15,12 @@ function ProfileForm({ child, navigation }) {
   const { user } = useSession();
   const { control, submit, busy, error, formState } = useChildForm({
     child,
-    onSuccess: saved => leave(`${saved.fullName} is ${child ? 'saved' : 'added'}.`),
+    onSuccess: ({ fullName }) =>
+      leave(
+        child
+          ? t('{{child}} is saved.', { child: fullName })
+          : t('{{child}} is added.', { child: fullName }),
+      ),
   });
   const siblings = useChildren().data?.filter(({ id }) => id !== child?.id) ?? [];
   const allowLeaving = useLeaveGuard(formState.isDirty);

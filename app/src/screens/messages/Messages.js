@@ -1,3 +1,4 @@
+import { msg } from '../../../../rules/text.js';
 import { Button, Screen } from '../../components/common';
 import { SideBySide } from '../../components/messages/SideBySide';
 import { ThreadList, viewIdsOf } from '../../components/messages/ThreadList';
@@ -9,9 +10,9 @@ import { t } from '../../utils/i18n';
 import { NEEDS_REPLY } from '../../utils/threadLabels';
 
 const SUBTITLES = {
-  guardian: 'Doctors and the front desk',
-  doctor: "With your patients' families",
-  staff: 'Shared by the front desk',
+  guardian: msg('Doctors and the front desk'),
+  doctor: msg("With your patients' families"),
+  staff: msg('Shared by the front desk'),
 };
 
 export default function Messages({ navigation, route }) {
@@ -29,7 +30,7 @@ export default function Messages({ navigation, route }) {
     navigation.navigate('Conversation', { conversationId: thread.id, ...params });
   }
 
-  const header = { title: t('Messages'), subtitle: SUBTITLES[role] };
+  const header = { title: t('Messages'), subtitle: t(SUBTITLES[role]) };
   const list = <ThreadList {...{ viewId, openId }} onChooseView={setViewId} onOpen={open} />;
   const action = (
     <Button
