@@ -7,5 +7,6 @@ export const isMessage = value => typeof value?.key === 'string' && Boolean(valu
 // Zod keeps only a string as an error's message, so a schema's message travels as JSON.
 export const schemaMsg = (key, values) => JSON.stringify(msg(key, values));
 
-// The message in a `schemaMsg`. Any other string is given back as it is.
-export const fromSchema = text => (text?.startsWith('{"key":') ? JSON.parse(text) : text);
+// The message in a `schemaMsg`. Anything else is given back as it is.
+export const fromSchema = text =>
+  typeof text === 'string' && text.startsWith('{"key":') ? JSON.parse(text) : text;

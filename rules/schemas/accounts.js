@@ -11,20 +11,25 @@ import { schemaMsg } from '../text.js';
 
 const password = z
   .string(schemaMsg('Enter a password.'))
-  .max(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters.`);
+  .max(
+    MAX_PASSWORD_LENGTH,
+    schemaMsg('Use at most {{max}} characters.', { max: MAX_PASSWORD_LENGTH }),
+  );
 
 export const newPassword = password.min(
   MIN_PASSWORD_LENGTH,
-  `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
+  schemaMsg('Use at least {{min}} characters.', { min: MIN_PASSWORD_LENGTH }),
 );
 
-// An account that signs in only by code has none.
+// Optional, because an account that signs in only by code has no password.
 const currentPassword = password.optional();
 
 // Arabic, Persian and East Asian keyboards type digits of their own.
 export const digitsIn = typed => parseDigits(typed);
 
-const enterCode = `Enter the ${CODE_DIGITS} digits from the e-mail.`;
+const enterCode = schemaMsg('Enter the {{digits}} digits from the e-mail.', {
+  digits: CODE_DIGITS,
+});
 const code = z
   .string(enterCode)
   .overwrite(digitsIn)
@@ -59,7 +64,8 @@ export const codeSignIn = z.object({
   authenticatorCode: optional(authenticatorCode),
   childName: optional(text(schemaMsg("Enter the child's name."), MAX_NAME_LENGTH)),
   childDateOfBirth: optional(date),
-  // Agrees to an empty account, where the address has none or its children are someone else's.
+  // True asks for a new, empty account: the email has none yet, or the children on file under it
+  // are someone else's.
   newAccount: yesOrNo.optional(),
 });
 
@@ -74,7 +80,7 @@ export const addressRequest = ownerProof.extend({ email });
 
 export const addressProof = z.object({ email, code });
 
-// Neither is needed within ten minutes of signing in.
+// No password or code is needed within ten minutes of signing in.
 export const accountDeletion = ownerProof;
 
 export const profile = z.object({

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { withTypedAllergies, withTypedMedicines } from '../allergies.js';
 import { CARD_SIDES, MAX_ADDRESS_LENGTH, MAX_ALLERGIES, MAX_MEDICINES } from '../limits.js';
-import { schemaMsg } from '../text.js';
+import { fromSchema, schemaMsg } from '../text.js';
 import { date, fullName, id, optional, requiredText, text, yesOrNo } from './common.js';
 
 const childFields = z.object({
@@ -11,12 +11,12 @@ const childFields = z.object({
   bloodGroup: optional(text(schemaMsg('Enter a blood group.'), 20)),
   allergies: z
     .array(requiredText(schemaMsg('Enter an allergy.'), 80), schemaMsg('List the allergies.'))
-    .max(MAX_ALLERGIES, `List at most ${MAX_ALLERGIES} allergies.`)
+    .max(MAX_ALLERGIES, schemaMsg('List at most {{max}} allergies.', { max: MAX_ALLERGIES }))
     .optional(),
   noKnownAllergies: yesOrNo.optional(),
   medicines: z
     .array(requiredText(schemaMsg('Enter a medicine.'), 120), schemaMsg('List the medicines.'))
-    .max(MAX_MEDICINES, `List at most ${MAX_MEDICINES} medicines.`)
+    .max(MAX_MEDICINES, schemaMsg('List at most {{max}} medicines.', { max: MAX_MEDICINES }))
     .optional(),
   interpreterLanguage: optional(text(schemaMsg('Enter a language.'), 40)),
   primaryDoctorId: optional(id),
@@ -42,9 +42,10 @@ export const childChanges = childFields.partial().extend({
     .optional(),
 });
 
-// `name` is "allergies" or "medicines".
-export const listProblem = (name, list) =>
-  childFields.shape[name].safeParse(list).error?.issues[0].message;
+const listError = (name, list) => childFields.shape[name].safeParse(list).error?.issues[0].message;
+
+// A `msg` that says why the list cannot be saved, if so. `name` is "allergies" or "medicines".
+export const listProblem = (name, list) => fromSchema(listError(name, list));
 
 // Each list of the app's form, with the text box that adds to it.
 export const TYPED_LISTS = {
@@ -70,7 +71,7 @@ export const childForm = childFields
     for (const [name, { typedIn, withTyped }] of Object.entries(TYPED_LISTS)) {
       fields[name] = withTyped(fields[name] ?? [], fields[typedIn]);
       delete fields[typedIn];
-      const message = listProblem(name, fields[name]);
+      const message = listError(name, fields[name]);
       if (message) context.issues.push({ code: 'custom', path: [typedIn], message });
     }
     return fields;

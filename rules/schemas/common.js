@@ -9,7 +9,7 @@ export const text = (ifMissing, max) =>
   z
     .string(ifMissing)
     .trim()
-    .max(max, `Use at most ${max} characters.`)
+    .max(max, schemaMsg('Use at most {{max}} characters.', { max }))
     .refine(isStorable, schemaMsg('This holds a character that cannot be saved.'));
 
 const INVISIBLE_CHARACTERS = /\p{Cf}/gu;
@@ -35,7 +35,8 @@ export const yesOrNo = z.boolean(schemaMsg('Answer yes or no.'));
 
 export const id = z.guid(schemaMsg('This is not a valid id.')).toLowerCase();
 
-// Counts a form's tries, so that a delayed request cannot undo the correction that overtook it.
+// Numbers each try at sending a form, so that an earlier try that arrives late cannot overwrite a
+// later, corrected one.
 export const attempt = z.int().min(1).max(1_000_000).optional();
 
 export const idParams = z.object({ id });

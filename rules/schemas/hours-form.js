@@ -52,7 +52,7 @@ export const hoursForm = ({ blocks, original, zoneOf, now }) =>
         week.map(block => ({ ...block, timezone: zoneOf(block.clinicId) })),
         now,
       );
-      if (problem) refuse('start', problem.message);
+      if (problem) refuse('start', schemaMsg(problem.message.key, problem.message.values));
     });
 
 export const daysOffForm = z

@@ -43,5 +43,8 @@ export const approvalChoice = z.object({
   ids: z
     .array(id, schemaMsg('Choose the requests.'))
     .min(1, schemaMsg('Choose at least one request.'))
-    .max(MAX_APPROVALS_AT_ONCE, `Approve at most ${MAX_APPROVALS_AT_ONCE} at once.`),
+    .max(
+      MAX_APPROVALS_AT_ONCE,
+      schemaMsg('Approve at most {{max}} at once.', { max: MAX_APPROVALS_AT_ONCE }),
+    ),
 });

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { schemaMsg } from '../text.js';
+import { msg, schemaMsg } from '../text.js';
 import { DAYS_AHEAD, LEAD_HOURS } from '../booking.js';
 import { daysBetween } from '../calendar.js';
 import { formatDate } from '../clinic-time.js';
@@ -29,7 +29,10 @@ const hoursBlock = z
       wholeNumber(
         MIN_HOLD_HOURS,
         MAX_HOLD_HOURS,
-        `Enter a whole number of hours, from ${MIN_HOLD_HOURS} to ${MAX_HOLD_HOURS}.`,
+        schemaMsg('Enter a whole number of hours, from {{min}} to {{max}}.', {
+          min: MIN_HOLD_HOURS,
+          max: MAX_HOLD_HOURS,
+        }),
       ),
     ),
     clinicId: optional(id),
@@ -47,7 +50,10 @@ const hoursBlock = z
 export const weeklyHours = z.object({
   blocks: z
     .array(hoursBlock, schemaMsg('List the hours.'))
-    .max(MAX_BLOCKS, `A week holds at most ${MAX_BLOCKS} blocks of hours.`),
+    .max(
+      MAX_BLOCKS,
+      schemaMsg('A week holds at most {{max}} blocks of hours.', { max: MAX_BLOCKS }),
+    ),
   version: z.string(schemaMsg('Send the version that came with the hours.')).optional(),
 });
 
@@ -57,15 +63,18 @@ export function overlapProblem(blocks, now) {
   if (!overlap) return null;
   const { index, other, date } = overlap;
   if (date) {
-    const message = `These hours overlap those at a clinic in another time zone, first on ${formatDate(date)}.`;
+    const message = msg(
+      'These hours overlap those at a clinic in another time zone, first on {{date}}.',
+      { date: formatDate(date) },
+    );
     return { index, message };
   }
   return {
     index,
     message:
       blocks[index].clinicId === blocks[other].clinicId
-        ? schemaMsg('These hours overlap others on the same day.')
-        : schemaMsg('These hours overlap those at another clinic on the same day.'),
+        ? msg('These hours overlap others on the same day.')
+        : msg('These hours overlap those at another clinic on the same day.'),
   };
 }
 

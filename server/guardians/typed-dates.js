@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { isValid } from 'date-fns/isValid';
 import { parse } from 'date-fns/parse';
-import { searchKey } from '../../rules/search-key.js';
+import { dateWords } from './date-words.js';
 
 // Each shape of a date, with its separators as spaces, and the ways in which it can be meant.
 const SHAPES = [
@@ -18,10 +18,7 @@ const SHAPES = [
 
 // Every date that the text can stand for, as year-month-day. "4/5/20" gives two.
 export function datesMeantBy(typed) {
-  const words = searchKey(typed)
-    .replace(/(\d)(st|nd|rd|th)\b( of\b)?/, '$1')
-    .replace(/\bsept\b/, 'sep')
-    .replace(/(?<=\d)(?=[a-z])|(?<=[a-z])(?=\d)/g, ' ');
+  const words = dateWords(typed);
   const [, patterns = []] = SHAPES.find(([shape]) => shape.test(words)) ?? [];
   return patterns
     .map(pattern => parse(words, pattern, new Date(Date.now())))

@@ -1,16 +1,16 @@
 // Dates as spreadsheets write them.
+/* eslint-disable catalog/no-loose-text -- These patterns match what files say. */
 import { UTCDate } from '@date-fns/utc';
 import { format } from 'date-fns/format';
 import { isValid } from 'date-fns/isValid';
 import { parse } from 'date-fns/parse';
-import { searchKey } from '../../rules/search-key.js';
 import { msg } from '../../rules/text.js';
+import { dateWords } from '../guardians/date-words.js';
 import { invalid } from '../http/refusal.js';
 import { asDigits, shortened } from './cells.js';
 
 const SERIAL = /^\d{5}([.,]\d+)?$/;
 const TIME_OR_ZONE = /[T ]\d{1,2}:\d\d.*$|(?<=\d)T\d+.*$|(?<=^\d{4}-\d\d-\d\d)(Z|[+-]\d\d:\d\d)$/i;
-const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]* /;
 // A calculated midnight can fall a moment short of its day.
 const HALF_A_SECOND = 0.5 / 86_400;
 
@@ -42,11 +42,7 @@ export function dateReadings(text, today, is1904) {
     const date = dateOfSerial(text.replace(',', '.'), is1904);
     return { mdy: date, dmy: date };
   }
-  const words = searchKey(asDigits(shortened(text)).replace(TIME_OR_ZONE, ''))
-    .replace(WEEKDAY, '')
-    .replace(/(\d)(st|nd|rd|th)\b/, '$1')
-    .replace(/^(\d+)([a-z]{3})(\d+)$/, '$1 $2 $3')
-    .replace(/\bsept\b/, 'sep');
+  const words = dateWords(asDigits(shortened(text)).replace(TIME_OR_ZONE, ''));
   const [, patterns] = SHAPES.find(([shape]) => shape.test(words)) ?? [];
   if (!patterns) return { mdy: null, dmy: null };
   const read = pattern => isoDate(parse(words, pattern, new UTCDate(today)));

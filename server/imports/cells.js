@@ -1,4 +1,5 @@
 // What holds for the text of any cell.
+/* eslint-disable catalog/no-loose-text -- These patterns match what files say. */
 import { searchKey } from '../../rules/search-key.js';
 
 // What offices and their programs write where they have nothing, as a `searchKey`.

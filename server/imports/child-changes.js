@@ -1,5 +1,6 @@
 // What a row changes about a child who is on file: it fills what is empty and adds what is new.
 // The desk sees nothing clinical, so a difference never quotes the profile.
+import { formatDate } from '../../rules/clinic-time.js';
 import { searchKey } from '../../rules/search-key.js';
 import { msg } from '../../rules/text.js';
 import { UNNAMED_ALLERGY } from './allergies.js';
@@ -121,7 +122,7 @@ export function changeChild(child, entry, isOldRow, notes) {
     notes.warn(
       msg('This child is on file as {{child}}, born {{date}}. That is kept.', {
         child: entry.fullName,
-        date: entry.dateOfBirth,
+        date: formatDate(entry.dateOfBirth),
       }),
     );
   }

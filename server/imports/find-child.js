@@ -1,4 +1,5 @@
 // Which child of the register a file's child is.
+import { formatDate } from '../../rules/clinic-time.js';
 import { msg } from '../../rules/text.js';
 import { contactsOf, mayBeOneChild, nameKey, sharesContact } from './identity.js';
 
@@ -16,7 +17,11 @@ function byChartNumber(child, importedBefore, register) {
   return {
     problem: msg(
       'Chart number {{chartNumber}} belongs to {{child}}, born {{date}}. This row has another name, birth date or sex.',
-      { chartNumber: child.chartNumber, child: holder.fullName, date: holder.dateOfBirth },
+      {
+        chartNumber: child.chartNumber,
+        child: holder.fullName,
+        date: formatDate(holder.dateOfBirth),
+      },
     ),
   };
 }

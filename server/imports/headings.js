@@ -1,4 +1,5 @@
 // Which column holds which field, by its heading.
+/* eslint-disable catalog/no-loose-text -- These patterns match what files say. */
 import { IMPORT_FIELDS } from '../../rules/imports.js';
 import { searchKey } from '../../rules/search-key.js';
 

@@ -1,20 +1,25 @@
 import * as z from 'zod';
 import { IMPORT_FIELDS } from '../../rules/imports.js';
+import { schemaMsg } from '../../rules/text.js';
 import { importFamilies } from './import-families.js';
 import { createReader } from './reader.js';
 import { columnsReply, importReply } from './replies.js';
 
 const FIELDS = Object.keys(IMPORT_FIELDS);
-const nameFields = `Name each column's field in turn, or leave it empty: ${FIELDS.join(', ')}.`;
+const nameFields = schemaMsg("Name each column's field in turn, or leave it empty: {{fields}}.", {
+  fields: FIELDS.join(', '),
+});
 
 const importQuery = z.object({
-  dryRun: z.stringbool('Answer true or false.').optional(),
-  dateOrder: z.enum(['mdy', 'dmy'], 'Choose "mdy" or "dmy".').optional(),
+  dryRun: z.stringbool(schemaMsg('Answer true or false.')).optional(),
+  dateOrder: z.enum(['mdy', 'dmy'], schemaMsg('Choose "mdy" or "dmy".')).optional(),
   fromRow: z.coerce.number().int().min(1).describe('Where `examples` start.').optional(),
   columns: z
     .string(nameFields)
     .refine(list => list.split(',').every(field => !field || FIELDS.includes(field)), nameFields)
-    .describe(`In place of the match by headings. ${nameFields}`)
+    .describe(
+      `Each column's field in turn, in place of the match by headings. Empty, or one of: ${FIELDS.join(', ')}.`,
+    )
     .optional(),
 });
 

@@ -1,5 +1,6 @@
 // What importing some of a file's families would do. A preview and a real run make the same plan.
 import { randomUUID } from 'node:crypto';
+import { formatDate } from '../../rules/clinic-time.js';
 import { MAX_CHILDREN } from '../../rules/limits.js';
 import { standInName } from '../../rules/stand-in-name.js';
 import { msg } from '../../rules/text.js';
@@ -86,7 +87,7 @@ function planNewChild(outcome, register) {
     return outcome.refuse(
       msg(
         "An earlier import saved this child as born {{date}}. Correct the date on the family's page or in this row.",
-        { date: misdated.dateOfBirth },
+        { date: formatDate(misdated.dateOfBirth) },
       ),
     );
   }

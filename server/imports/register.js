@@ -157,7 +157,7 @@ export async function readRegister(db, families, options) {
   const current = entry => (entry?.mergedInto ? current(byId.get(entry.mergedInto)) : entry);
   const index = createIndex();
   for (const guardian of guardians.filter(({ id }) => !options.addedGuardianIds.has(id)))
-    index.add([`guardian ${guardian.key}`], guardian);
+    index.add([`guardian:${guardian.key}`], guardian);
   for (const child of children) {
     child.guardians = [...new Set(child.guardianIds)].map(id => byId.get(id));
     child.oldFingerprints = child.isFromOldImport
@@ -197,7 +197,7 @@ export async function readRegister(db, families, options) {
     current,
     namesakesOf: child => index.find([child.key]),
     holdersOf: chartNumber => index.find([`#${chartKey(chartNumber)}`]),
-    guardiansNamed: ({ key }) => (key ? index.find([`guardian ${key}`]) : []),
+    guardiansNamed: ({ key }) => (key ? index.find([`guardian:${key}`]) : []),
     knows: fingerprint => rowOf.has(fingerprint),
     childOf: fingerprint => current(byId.get(rowOf.get(fingerprint)?.childId)),
     guardianOf: fingerprint => current(byId.get(rowOf.get(fingerprint)?.guardianId)),

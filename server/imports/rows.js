@@ -1,9 +1,10 @@
 // From one row's cells to a child and their guardians.
 import { birthDateProblem } from '../../rules/age.js';
+import { formatDate } from '../../rules/clinic-time.js';
 import { MAX_ADDRESS_LENGTH, MAX_NAME_LENGTH } from '../../rules/limits.js';
 import { listProblem } from '../../rules/schemas/children.js';
 import { searchKey } from '../../rules/search-key.js';
-import { fromSchema, msg } from '../../rules/text.js';
+import { msg } from '../../rules/text.js';
 import { catalogs } from '../http/language.js';
 import { readAllergies, saysEnded, wordsOnceStored } from './allergies.js';
 import { asDigits, cleanCell, isPlaceholder, shortened } from './cells.js';
@@ -63,7 +64,7 @@ function readBirthDate(text, { dateOf, today }) {
     refuse(msg('"{{cell}}" is not a date of birth that can be read.', { cell: shortened(text) }));
   const problem = birthDateProblem(date, today);
   return problem
-    ? refuse(msg('The date of birth is {{date}}. {{problem}}', { date, problem }))
+    ? refuse(msg('The date of birth is {{date}}. {{problem}}', { date: formatDate(date), problem }))
     : date;
 }
 
@@ -113,7 +114,7 @@ function readPlace(cells, warn) {
 }
 
 export function allergyProblem(allergies) {
-  const problem = fromSchema(listProblem('allergies', allergies));
+  const problem = listProblem('allergies', allergies);
   return problem && msg('The allergies cannot be saved. {{problem}}', { problem });
 }
 

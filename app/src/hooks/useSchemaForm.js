@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { get, useForm } from 'react-hook-form';
+import { fallbackMessage } from '../../../rules/schemas/fallback.js';
 import { fromSchema, isMessage } from '../../../rules/text.js';
 import { t } from '../utils/i18n';
 import { useAction } from './useAction';
@@ -15,7 +16,7 @@ function wordErrors(errors) {
 const resolverOf =
   schema =>
   async (...input) => {
-    const result = await zodResolver(schema)(...input);
+    const result = await zodResolver(schema, { error: fallbackMessage })(...input);
     wordErrors(result.errors);
     return result;
   };

@@ -15,11 +15,6 @@ import { ColumnMatch } from './ColumnMatch';
 import { ImportReport } from './ImportReport';
 import { InviteAll } from './InviteAll';
 
-const DATE_ORDERS = [
-  { value: 'mdy', label: 'Month first' },
-  { value: 'dmy', label: 'Day first' },
-];
-
 function Preview({ preview, dateOrder, setDateOrder, showFrom }) {
   const refusal = preview.error?.code === 'invalid' ? preview.error : null;
   return (
@@ -29,7 +24,10 @@ function Preview({ preview, dateOrder, setDateOrder, showFrom }) {
         <Card>
           <ChoiceField
             label={t('Order of dates')}
-            options={DATE_ORDERS}
+            options={[
+              { value: 'mdy', label: t('Month first') },
+              { value: 'dmy', label: t('Day first') },
+            ]}
             value={dateOrder}
             onChange={setDateOrder}
           />
@@ -60,14 +58,18 @@ function ImportFooter({ preview, start, progress, busy, error }) {
   if (busy) {
     const share = progress ? progress.done / progress.total : 0;
     return (
-      <ProgressBar name="Import" label={`Importing… ${Math.round(share * 100)}%`} share={share} />
+      <ProgressBar
+        name={t('Import')}
+        label={t('Importing… {{percent}}%', { percent: Math.round(share * 100) })}
+        share={share}
+      />
     );
   }
   return (
     <>
       <ErrorNotice error={withRowsIn(error, progress)} />
       <Button
-        label={error ? t('Go on with the import') : t('Import')}
+        label={error ? t('Go on with the import') : t('Import', { context: 'verb' })}
         disabled={!preview.data?.children && !preview.data?.updated}
         onPress={start}
       />

@@ -1,5 +1,4 @@
 import { PRINTED_INVITATIONS } from '../../../../rules/imports.js';
-import { counted } from '../../../../rules/words.js';
 import { usePractice } from '../../hooks/account/usePractice';
 import {
   useMailing,
@@ -14,7 +13,10 @@ import { MailWarning } from '../notices/MailWarning';
 
 const askToMail = count =>
   confirm({
-    title: `Mail ${counted(count, 'invitation')}?`,
+    title: t('Mail {{count, number}} invitations?', {
+      count,
+      defaultValue_one: 'Mail 1 invitation?',
+    }),
     message: t(
       'Each imported family with an email gets a code. A long list goes out a few at a time.',
     ),
@@ -26,10 +28,14 @@ function Mailed({ result: { invited, needApproval } }) {
     <>
       <Notice
         tone="good"
-        message={`Invitations on their way: ${invited.toLocaleString('en-US')}.`}
+        message={t('Invitations on their way: {{invited, number}}.', { invited })}
       />
       {needApproval > 0 ? (
-        <Notice message={`Of those, waiting for an admin's approval: ${needApproval}.`} />
+        <Notice
+          message={t("Of those, waiting for an admin's approval: {{needApproval, number}}.", {
+            needApproval,
+          })}
+        />
       ) : null}
     </>
   );
@@ -71,19 +77,27 @@ export function InviteAll() {
     : [0, withAddress + withoutAddress];
   const hasNews = isMailing || mail.result || print.result || print.isBatchLost;
   if (toMail + toPrint === 0 && !hasNews) return null;
-  const printLabel = `Print ${counted(Math.min(toPrint, PRINTED_INVITATIONS), 'invitation')}`;
+  const printLabel = t('Print {{count, number}} invitations', {
+    count: Math.min(toPrint, PRINTED_INVITATIONS),
+    defaultValue_one: 'Print 1 invitation',
+  });
 
   return (
     <Card title={t('Invite the imported families')}>
       <Text variant="quiet">
-        {`Not invited yet: ${(toMail + toPrint).toLocaleString('en-US')}. You can already book for them.`}
+        {t('Not invited yet: {{families, number}}. You can already book for them.', {
+          families: toMail + toPrint,
+        })}
       </Text>
       {mail.result ? <Mailed result={mail.result} /> : null}
       {isMailing ? <Progress {...mailing} /> : null}
       {toMail > 0 ? (
         <Button
           icon="mail"
-          label={`Mail ${counted(toMail, 'invitation')}`}
+          label={t('Mail {{count, number}} invitations', {
+            count: toMail,
+            defaultValue_one: 'Mail 1 invitation',
+          })}
           busy={mail.busy}
           onPress={async () => (await askToMail(toMail)) && mail.run()}
         />

@@ -1,6 +1,17 @@
 import { useId } from 'react';
+import { Platform } from 'react-native';
+import { date } from '../../../../rules/schemas/common.js';
+import { formatDate } from '../../utils/dates';
+import { Text } from '../common/Text';
 import { DateTimeInput } from './DateTimeInput';
 import { bindToForm, Field } from './Field';
+
+// In a browser a date is typed in digits, and many people write the day first. Showing it back in
+// words makes a swap easy to see. A phone's picker shows words already.
+function DateInWords({ value }) {
+  if (Platform.OS !== 'web' || !date.safeParse(value).success) return null;
+  return <Text className="text-sm">{formatDate(value, 'longDate')}</Text>;
+}
 
 const fieldFor = mode =>
   bindToForm(function DateTimeField({ label, hint, error, className, ...input }) {
@@ -8,6 +19,7 @@ const fieldFor = mode =>
     return (
       <Field {...{ label, hint, error, noteId, className }}>
         <DateTimeInput {...{ mode, label, error, noteId }} {...input} />
+        {mode === 'date' ? <DateInWords value={input.value} /> : null}
       </Field>
     );
   });

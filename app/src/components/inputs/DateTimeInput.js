@@ -5,6 +5,7 @@ import { useEffect, useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
 import { formatClock, formatDate } from '../../utils/dates';
+import { t } from '../../utils/i18n';
 import { inputBox } from './Field';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
@@ -19,6 +20,7 @@ const modes = {
     fromPicker: moment => format(moment, 'yyyy-MM-dd'),
     current: () => format(Date.now(), 'yyyy-MM-dd'),
     formatValue: formatDate,
+    prompt: () => t('Choose a date'),
   },
   time: {
     timeZoneName: 'UTC',
@@ -26,6 +28,7 @@ const modes = {
     fromPicker: moment => moment.toISOString().slice(11, 16),
     current: () => format(Date.now(), 'HH:mm'),
     formatValue: formatClock,
+    prompt: () => t('Choose a time'),
   },
 };
 
@@ -33,8 +36,8 @@ const modes = {
 export function DateTimeInput({ mode, label, error, value, onChange, min, max }) {
   const { scheme } = useAppearance();
   const [expanded, setExpanded] = useState(false);
-  const { timeZoneName, toPicker, fromPicker, current, formatValue } = modes[mode];
-  const text = value ? formatValue(value) : `Choose a ${mode}`;
+  const { timeZoneName, toPicker, fromPicker, current, formatValue, prompt } = modes[mode];
+  const text = value ? formatValue(value) : prompt();
   const shown = value || (min > current() ? min : current());
   const picker = {
     mode,

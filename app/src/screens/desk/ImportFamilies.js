@@ -6,8 +6,6 @@ import { InviteAll } from '../../components/imports/InviteAll';
 import { useSpreadsheet } from '../../hooks/imports/useImport';
 import { t } from '../../utils/i18n';
 
-const LIMITS = `CSV or xlsx, up to ${formatBytes(MAX_FILE_BYTES)} and ${MAX_IMPORT_ROWS.toLocaleString('en-US')} rows.`;
-
 export default function ImportFamilies() {
   const { spreadsheet, choose, busy, error } = useSpreadsheet();
   const chooser = (
@@ -37,7 +35,12 @@ export default function ImportFamilies() {
             'You see a preview before anything is saved. Nobody gets access or mail until you invite them.',
           )}
         </Text>
-        <Text variant="quiet">{LIMITS}</Text>
+        <Text variant="quiet">
+          {t('CSV or xlsx, up to {{size}} and {{rows, number}} rows.', {
+            size: formatBytes(MAX_FILE_BYTES),
+            rows: MAX_IMPORT_ROWS,
+          })}
+        </Text>
       </Card>
       <InviteAll />
     </Screen>
