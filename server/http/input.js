@@ -1,5 +1,6 @@
 import { fromSchema, msg } from '../../rules/text.js';
 import { invalid } from './refusal.js';
+import { fallbackMessage } from '../../rules/schemas/fallback.js';
 
 const MAX_DEPTH = 16;
 
@@ -13,7 +14,7 @@ export function parseInput(schema, input) {
   if (nestsDeeperThan(MAX_DEPTH, input)) {
     throw invalid({ body: msg('Nest JSON at most {{max}} levels deep.', { max: MAX_DEPTH }) });
   }
-  const { data, error } = schema.safeParse(input ?? {});
+  const { data, error } = schema.safeParse(input ?? {}, { error: fallbackMessage });
   if (!error) return data;
   const fields = {};
   for (const { path, message } of error.issues.slice(0, 20))

@@ -238,7 +238,10 @@ test('a child whom 2.0.0 misfiled or misdated is listed, and nobody is added', a
     `May Moe,Zoe Moe,${mother.email},2125550111`,
   );
   assert.deepEqual(counts, [0, 0, 0, 2, 1]);
-  assert.match(said, /born 2020-05-04.*Half Moe is filed under another.*Other Moe is filed under/s);
+  assert.match(
+    said,
+    /born May 4, 2020.*Half Moe is filed under another.*Other Moe is filed under/s,
+  );
   assert.deepEqual(await guardiansOf('Half Moe'), ['Zoe Moe']);
 
   await importAsBefore(mother, 'Zoe Moe', { fullName: 'Far Moe' });

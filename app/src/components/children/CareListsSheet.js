@@ -54,7 +54,7 @@ function ListEditor({ child, name, title, addLabel, history, typed, onType, chil
         label={addLabel}
         value={typed}
         onChange={onType}
-        error={problem ?? adding.error?.message}
+        error={t(problem) ?? adding.error?.message}
         readOnly={adding.busy}
         autoComplete="off"
         enterKeyHint="done"

@@ -45,7 +45,7 @@ function ListField({ control, name, label, addLabel, tone, emptyHint, whenEmpty,
         hint={all.length === 0 ? emptyHint : undefined}
         value={typed.value}
         onChange={typed.onChange}
-        error={problem ?? fieldState.error?.message}
+        error={t(problem) ?? fieldState.error?.message}
         autoComplete="off"
         enterKeyHint="done"
         blurOnSubmit={false}
