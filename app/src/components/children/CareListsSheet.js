@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { listProblem, TYPED_LISTS } from '../../../../rules/schemas/children.js';
-import { fromSchema } from '../../../../rules/text.js';
 import { useListChange } from '../../hooks/children/useCareLists';
 import { t } from '../../utils/i18n';
 import { Button, Chip, confirm, confirmDiscard, IconButton, Sheet, Text } from '../common';
@@ -13,7 +12,7 @@ function ListEditor({ child, name, title, addLabel, history, typed, onType, chil
   const adding = useListChange(child.id, { onSuccess: () => onType(''), onError: null });
   const removal = useListChange(child.id);
   const items = TYPED_LISTS[name].withTyped([], typed);
-  const problem = t(fromSchema(listProblem(name, items)));
+  const problem = listProblem(name, items);
   const add = () =>
     items.length > 0 && !problem && adding.run({ edits: { [name]: { add: items } } });
 

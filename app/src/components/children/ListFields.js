@@ -1,7 +1,6 @@
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { listProblem, TYPED_LISTS } from '../../../../rules/schemas/children.js';
-import { fromSchema } from '../../../../rules/text.js';
 import { tones } from '../../theme/tones';
 import { t } from '../../utils/i18n';
 import { Button, Chip, Icon, Text, Touchable } from '../common';
@@ -28,7 +27,7 @@ function ListField({ control, name, label, addLabel, tone, emptyHint, whenEmpty,
   const { field: list, fieldState } = useController({ control, name });
   const { field: typed } = useController({ control, name: typedIn });
   const all = withTyped(list.value, typed.value);
-  const problem = t(fromSchema(listProblem(name, all)));
+  const problem = listProblem(name, all);
 
   function add() {
     if (problem || all.length === 0) return;
