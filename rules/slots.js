@@ -62,6 +62,12 @@ export function offeredSlots(schedule, date, now) {
 
 export const isTaken = ({ busy }, period) => busy.some(taken => overlaps(taken, period));
 
+// When the slots start that these visits, as database rows, would leave free by moving.
+export const vacatedStarts = (visits, doctorId) =>
+  visits
+    .filter(visit => visit.scheduled && visit.status !== 'cancelled' && visit.doctorId === doctorId)
+    .map(visit => +visit.startsAt);
+
 // A request that names no purpose fits every block.
 export const servesPurpose = (block, purpose) =>
   !purpose || purpose === 'any' || block.purpose === 'any' || block.purpose === purpose;

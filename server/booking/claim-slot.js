@@ -15,6 +15,7 @@ import {
   periodOf,
   servesPurpose,
   slotsOn,
+  vacatedStarts,
 } from '../../rules/slots.js';
 import { msg } from '../../rules/text.js';
 import { mayBookOverLimit, usesAnySlot } from '../access/sites.js';
@@ -110,9 +111,10 @@ function nextSlot(doctor, slots, previous) {
 // Picks one of `slots` for each visit, back to back from `start`. A time that one of these visits
 // is moving out of counts as free.
 function findRun({ actor, doctor }, visits, { slots, busy }, start, now) {
-  const vacated = visits
-    .filter(({ moving }) => moving?.scheduled && moving.doctorId === doctor.id)
-    .map(({ moving }) => +moving.startsAt);
+  const vacated = vacatedStarts(
+    visits.flatMap(({ moving }) => moving ?? []),
+    doctor.id,
+  );
   const others = { busy: busy.filter(([from]) => !vacated.includes(from)) };
 
   const run = slots.filter(({ period }) => period[0] === start).slice(0, 1);

@@ -152,6 +152,19 @@ test("siblings move together, also into each other's slots, or not at all", asyn
   const move = (time, alongWith = [leo.id]) =>
     family.post(`/appointments/${mia.id}/reschedule`, { startsAt: at(time), alongWith });
 
+  const monday = `/doctors/${doctor.id}/slots?from=2027-03-08&to=2027-03-08&count=2`;
+  const moving = `moving=${mia.id},${leo.id}`;
+  const { items } = await family.ok.get(`${monday}&${moving}`);
+  assert.deepEqual(
+    items.slice(0, 2).map(slot => slot.startsAt),
+    [at('09:00'), at('09:15')],
+  );
+  const days = await family.ok.get(`/doctors/${doctor.id}/days?count=2&${moving}`);
+  assert.equal(days.items.find(({ date }) => date === '2027-03-08').freeSlots, items.length);
+  assert.equal((await family.ok.get(monday)).items[0].startsAt, at('09:30'));
+  assert.equal((await family.get(`${monday}&moving=${strangers.id}`)).status, 403);
+  assert.equal((await family.get(`${monday}&moving=mia`)).status, 400);
+
   for (const { body } of await times(2, () => move('09:15'))) assert.equal(body.id, mia.id);
   assert.equal((await move('11:00')).body.error.code, 'slot_taken');
   assert.equal((await move('13:00', [strangers.id])).status, 403);

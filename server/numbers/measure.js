@@ -4,17 +4,35 @@ import { sql } from 'kysely';
 import { waitsOf } from '../../rules/waits.js';
 import { loadDay } from '../queue/day.js';
 
-// A family that checks in again, after an undo or a no-show, is measured by its new forecast.
-export async function keepForecast(_context, trx, { action, appointment }) {
-  if (action !== 'checked_in') return;
-  const { id, doctorId, timezone } = appointment;
+// A family that checks in again after a no-show is measured by its new forecast.
+async function storeForecast(trx, { id, doctorId, timezone }) {
+  const now = Date.now();
   const day = await loadDay(trx, { id: doctorId, timezone });
-  const { earliestAt = null, latestAt = null } = waitsOf(day, Date.now()).get(id)?.forecast ?? {};
+  const { earliestAt = null, latestAt = null } = waitsOf(day, now).get(id)?.forecast ?? {};
+  const columns = { checkedInAt: new Date(now), earliestAt, latestAt };
   await trx
     .insertInto('checkInForecasts')
-    .values({ appointmentId: id, earliestAt, latestAt })
-    .onConflict(conflict => conflict.column('appointmentId').doUpdateSet({ earliestAt, latestAt }))
+    .values({ appointmentId: id, ...columns })
+    .onConflict(conflict => conflict.column('appointmentId').doUpdateSet(columns))
     .execute();
+}
+
+// A sibling who was checked in ahead joins the queue later with no actor. That is no new check-in.
+const isCheckIn = ({ action, actor, appointment }) =>
+  action === 'checked_in_ahead' ||
+  (action === 'checked_in' && Boolean(actor)) ||
+  (action === 'walked_in' && appointment.status === 'checked_in');
+
+const undoesCheckIn = ({ action, before }) =>
+  action === 'check_in_undone' ||
+  (action === 'rescheduled' && (before.status !== 'booked' || Boolean(before.joinsAt)));
+
+export async function keepForecast(_context, trx, change) {
+  const { appointment } = change;
+  if (isCheckIn(change)) await storeForecast(trx, appointment);
+  if (undoesCheckIn(change)) {
+    await trx.deleteFrom('checkInForecasts').where('appointmentId', '=', appointment.id).execute();
+  }
 }
 
 // `thread` is as it was before the message. If the same question still waits, this was no answer.

@@ -30,7 +30,8 @@ const offsetsOf = ({ timezone }, { from, to }) =>
   );
 
 // A row for the clinic, one for each doctor and one for each hour of arrival, as its `part` says.
-// A call has no arrival, so it counts as a visit and has no wait.
+// A call has no arrival, so it counts as a visit and has no wait. A sibling who entered the queue
+// later has waited since the family checked in.
 async function visitFigures(db, clinic, range) {
   const [start, end] = boundsOf(clinic, range);
   const { rows } = await sql`
@@ -44,10 +45,13 @@ async function visitFigures(db, clinic, range) {
       select doctor_id, status, ${minutesIn(sql`called_at - arrival`)} as wait,
         (floor((date_part('epoch', arrival)
           + (${offsetsOf(clinic, range)}::int[])[date - ${range.from}::date + 1]) / 3600)::int % 24) as hour,
-        (select called_at between earliest_at and latest_at
-          from check_in_forecasts where appointment_id = a.id) as held
-      from appointments a, lateral (
-        select case when type = 'clinic' then coalesce(arrived_at, entered_at) end as arrival) came
+        called_at between earliest_at and latest_at as held
+      from appointments a
+      left join lateral (
+        select checked_in_at, earliest_at, latest_at
+        from check_in_forecasts where appointment_id = a.id limit 1) given on true
+      cross join lateral (select case when type = 'clinic'
+        then coalesce(arrived_at, least(checked_in_at, entered_at)) end as arrival) came
       where clinic_id = ${clinic.id} and date between ${range.from} and ${range.to}
         and starts_at between ${new Date(start - DAY)} and ${new Date(end + DAY)}
         and status in ('in_consult', 'completed', 'no_show')

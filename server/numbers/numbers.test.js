@@ -3,8 +3,16 @@ import { readFileSync } from 'node:fs';
 import { after, beforeEach, test } from 'node:test';
 import { sql } from 'kysely';
 import { MINUTE } from '../../rules/calendar.js';
+import { queueDueSiblings } from '../queue/trip-steps.js';
 import { startPractice } from '../testing/practice.js';
-import { act, bookedFamily, MID_MORNING, TODAY } from '../testing/queue.js';
+import {
+  act,
+  actTogether,
+  bookedFamily,
+  familyOnTrip,
+  MID_MORNING,
+  TODAY,
+} from '../testing/queue.js';
 import { addThread, write } from '../testing/threads.js';
 
 const practice = await startPractice({ now: MID_MORNING });
@@ -17,6 +25,13 @@ async function newClinic() {
   const path = (from = TODAY, to = from) => `/clinics/${clinic.id}/numbers?from=${from}&to=${to}`;
   return { desk, path, doctor: await practice.addDoctor({ clinic }) };
 }
+
+const forecastKeptFor = ({ id }) =>
+  practice.context.db
+    .selectFrom('checkInForecasts')
+    .selectAll()
+    .where('appointmentId', '=', id)
+    .executeTakeFirst();
 
 function goToMinute(minutes) {
   practice.clock.set(Date.parse(MID_MORNING) + minutes * MINUTE);
@@ -77,6 +92,41 @@ test('the wait counts from arrival, and the forecast is the one given at check-i
     ],
   });
   assert.equal((await desk.ok.get(path('2027-03-02'))).visits, 0);
+});
+
+test("a sibling who joins the queue later is measured from the family's check-in", async () => {
+  const { desk, doctor, path } = await newClinic();
+  const family = await familyOnTrip(practice, [
+    ['Mia', doctor, 20],
+    ['Leo', doctor, 90],
+  ]);
+  const [, leo] = family.appointments;
+  goToMinute(0);
+  await actTogether(family, 'check-in', family.appointments);
+  const { status, forecast } = await family.ok.get(`/appointments/${leo.id}`);
+  assert.equal(status, 'booked');
+  goToMinute(80);
+  await queueDueSiblings(practice.context);
+  goToMinute(90);
+  await act(doctor, 'start', leo);
+  assert.equal((await desk.ok.get(path())).medianWaitMinutes, 90);
+  assert.equal((await forecastKeptFor(leo)).latestAt.toISOString(), forecast.latestAt);
+});
+
+test("a walk-in's forecast is kept, and that of an undone check-in is not", async () => {
+  const { desk, doctor } = await newClinic();
+  const { appointment } = await bookedFamily(practice, doctor, 20);
+  await act(desk, 'check-in', appointment);
+  await act(desk, 'undo-check-in', appointment);
+  assert.equal(await forecastKeptFor(appointment), undefined);
+
+  const { child } = await practice.addFamily();
+  const walkIn = await desk.ok.post('/appointments/unscheduled', {
+    childId: child.id,
+    doctorId: doctor.id,
+    type: 'clinic',
+  });
+  assert.equal((await forecastKeptFor(walkIn)).latestAt.toISOString(), walkIn.forecast.latestAt);
 });
 
 test('a reply is timed from the first unanswered message, and an upgrade finds the same times', async () => {

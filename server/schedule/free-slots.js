@@ -1,4 +1,5 @@
-// A doctor's free slots, for a `search` of `{ purpose?, clinicId?, count?, withHeld }`.
+// A doctor's free slots, for a `search` of `{ purpose?, clinicId?, count?, moving?, withHeld }`.
+// `moving` are visits that are being moved, whose own times count as free.
 import { bookingWindow } from '../../rules/booking.js';
 import { addDays, dateIn } from '../../rules/calendar.js';
 import { memoized } from '../../rules/memoized.js';
@@ -9,6 +10,7 @@ import {
   runStarts,
   servesPurpose,
   soonestFirst,
+  vacatedStarts,
 } from '../../rules/slots.js';
 import { msg } from '../../rules/text.js';
 import { notFound } from '../http/refusal.js';
@@ -29,14 +31,16 @@ export function slotView(slot, now) {
 
 // Gives the `calendar`, and its `days` with the free slots that fit, held or not.
 export async function readFreeDays({ calendarOf }, doctorId, search, now) {
-  const { purpose, clinicId } = search;
+  const { purpose, clinicId, moving = [] } = search;
   const dates = datesInWindow(now, search);
   const calendar = await calendarOf(doctorId, dates);
   if (!calendar) throw notFound(msg('This doctor could not be found.'));
   const blocks = calendar.blocks.filter(
     block => servesPurpose(block, purpose) && (!clinicId || block.clinicId === clinicId),
   );
-  return { calendar, days: freeDays({ ...calendar, blocks }, dates.from, dates.to, now) };
+  const vacated = vacatedStarts(moving, doctorId);
+  const busy = calendar.busy.filter(([start]) => !vacated.includes(start));
+  return { calendar, days: freeDays({ ...calendar, blocks, busy }, dates.from, dates.to, now) };
 }
 
 export const bookable = (slots, { withHeld, count }, now) =>

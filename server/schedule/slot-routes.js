@@ -1,9 +1,10 @@
 import * as z from 'zod';
 import { MAX_BOOKED_TOGETHER } from '../../rules/booking.js';
-import { purpose, HOW_MANY_CHILDREN } from '../../rules/schemas/booking.js';
+import { alongWith, purpose, HOW_MANY_CHILDREN } from '../../rules/schemas/booking.js';
 import { appointmentType, date, id, idParams, optional } from '../../rules/schemas/common.js';
 import { schemaMsg } from '../../rules/text.js';
 import { usesAnySlot } from '../access/sites.js';
+import { requireAppointment } from '../appointments/view.js';
 import { listOf } from '../http/replies.js';
 import { SIGNED_IN } from '../http/roles.js';
 import { readDayBook } from './day-book.js';
@@ -26,12 +27,29 @@ const slotFilter = z.object({
     .describe('Only slots that begin a free run of so many, back to back.'),
 });
 
-const dateRange = slotFilter.extend({ from: date, to: date }).refine(({ from, to }) => from <= to, {
-  path: ['to'],
-  error: schemaMsg('The last day cannot be before the first.'),
+const doctorFilter = slotFilter.extend({
+  moving: z
+    .preprocess(ids => (ids ? String(ids).split(',') : []), alongWith)
+    .optional()
+    .describe(
+      'The ids of visits to move, with commas between them. Their own times count as free.',
+    ),
 });
 
+const dateRange = doctorFilter
+  .extend({ from: date, to: date })
+  .refine(({ from, to }) => from <= to, {
+    path: ['to'],
+    error: schemaMsg('The last day cannot be before the first.'),
+  });
+
 const searchOf = ({ actor, query }) => ({ ...query, withHeld: usesAnySlot(actor) });
+
+async function doctorSearchOf({ db }, request) {
+  const ids = request.query.moving ?? [];
+  const moving = await Promise.all(ids.map(one => requireAppointment(db, request.actor, one)));
+  return { ...searchOf(request), moving };
+}
 
 export const slotRoutes = [
   {
@@ -70,7 +88,8 @@ export const slotRoutes = [
     params: idParams,
     query: dateRange,
     reply: slotsReply,
-    handle: (context, request) => listSlots(context, request.params.id, searchOf(request)),
+    handle: async (context, request) =>
+      listSlots(context, request.params.id, await doctorSearchOf(context, request)),
   },
   {
     method: 'GET',
@@ -78,9 +97,10 @@ export const slotRoutes = [
     summary: "Count a doctor's free and held slots on each day that can be booked",
     roles: SIGNED_IN,
     params: idParams,
-    query: slotFilter,
+    query: doctorFilter,
     reply: daysReply,
-    handle: (context, request) => listDays(context, request.params.id, searchOf(request)),
+    handle: async (context, request) =>
+      listDays(context, request.params.id, await doctorSearchOf(context, request)),
   },
   {
     method: 'GET',

@@ -35,7 +35,8 @@ async function request({ keepSession, headers, ...options }) {
       throw new ApiError({ code: 'cancelled', message: t('Cancelled.') });
     const error = await toApiError(failure);
     // A change that got no reply may still have been made.
-    if (error.code === 'unreachable' && token && options.method) error.details.mayHaveActed = true;
+    if (error.code === 'unreachable' && token && options.method && options.method !== 'head')
+      error.details.mayHaveActed = true;
     if (error.code === 'unauthorized' && !keepSession) expireSession(token, error);
     throw error;
   }

@@ -5,7 +5,7 @@ export const fetchDoctors = async filters => (await api.get('/doctors', filters)
 export const fetchDays = async (doctorId, search) =>
   (await api.get(`/doctors/${doctorId}/days`, search)).items;
 
-// search: { from, to, purpose?, count? }
+// search: { from, to, purpose?, count?, moving? }
 export const fetchSlots = async (doctorId, search) =>
   (await api.get(`/doctors/${doctorId}/slots`, search)).items;
 

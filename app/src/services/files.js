@@ -38,6 +38,12 @@ export async function uploadFile(file, { onProgress, signal } = {}) {
 
 export const filePath = fileKey => `/files/${fileKey}`;
 
+export const fetchFileType = fileKey =>
+  api.get(filePath(fileKey), undefined, {
+    method: 'head',
+    transformResponse: (_body, headers) => headers['content-type'],
+  });
+
 export const fetchFile = (fileKey, { thumb }) =>
   thumb
     ? download(`${filePath(fileKey)}?size=thumb`, `${fileKey}-thumb`)

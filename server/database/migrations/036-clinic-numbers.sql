@@ -1,6 +1,7 @@
 -- The range of times that a family was given when it checked in.
 create table check_in_forecasts (
   appointment_id uuid primary key references appointments on delete cascade,
+  checked_in_at timestamptz not null,
   earliest_at timestamptz,
   latest_at timestamptz
 );

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { msg } from '../../../../rules/text.js';
 import { useSession } from '../../context/SessionContext';
 import { useAppointments } from '../../hooks/appointments/useAppointments';
 import { isSlotUnavailable, useConfirmBooking } from '../../hooks/booking/useConfirmBooking';
+import { useDraftPhotos } from '../../hooks/booking/useDraftPhotos';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { now } from '../../utils/clock';
@@ -72,7 +73,7 @@ export function BookingFlow(props) {
   const { children } = chosen;
   const setDay = day => changeDraft({ day });
 
-  const [photos, setPhotos] = useState({});
+  const [photos, setPhotos] = useDraftPhotos(draft, changeDraft);
   const visits = children.map(child => ({
     child,
     reason: draft.reasons[child.id] ?? draft.reasons.onlyChild ?? '',
@@ -170,13 +171,13 @@ export function BookingFlow(props) {
               visits={visits}
               takesPhotos={isGuardian}
               onReason={(id, text) => changeDraft({ reasons: { ...draft.reasons, [id]: text } })}
-              onPhotos={(id, files) => setPhotos(before => ({ ...before, [id]: files }))}
+              onPhotos={setPhotos}
             />
           )}
         </>
       ) : (
         <StepBody
-          {...{ steps, rescheduling, otherAppointments, dueOn }}
+          {...{ steps, moving, otherAppointments, dueOn }}
           day={draft.day}
           isDesk={!isGuardian}
           onChooseDay={setDay}

@@ -11,7 +11,12 @@ import { EmptyState, Notice, PhoneLink, QueryState } from '../common';
 import { DayStrip } from './DayStrip';
 import { SlotGroups } from './SlotGroups';
 
-const searchOf = ({ purpose, count }) => ({ purpose, count });
+// Siblings who move together can move into each other's times.
+const searchOf = ({ purpose, count, moving }) => ({
+  purpose,
+  count,
+  moving: moving.length > 1 ? moving.map(({ id }) => id).join() : undefined,
+});
 
 function HeldNotice({ day: { heldSlots, opensAt }, doctor, type }) {
   const when = formatAppointmentWhen({ startsAt: opensAt, type, clinic: doctor.clinic }, useNow());
@@ -60,7 +65,8 @@ function DaySlots({ slots, shown, rescheduling, dateOf, ...props }) {
     booked?.scheduled &&
     !booked.stranded &&
     booked.doctorId === props.doctor.id &&
-    dateOf(booked) === shown.date;
+    dateOf(booked) === shown.date &&
+    slots.every(({ startsAt }) => startsAt !== booked.startsAt);
   const all = isAmongThem
     ? [...slots, booked].sort((one, other) => Date.parse(one.startsAt) - Date.parse(other.startsAt))
     : slots;

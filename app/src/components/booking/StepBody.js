@@ -18,8 +18,8 @@ function PresentTime({ appointment }) {
 
 // The question of every step but the last. `otherAppointments` are the children's.
 export function StepBody(props) {
-  const { steps, rescheduling, otherAppointments, isDesk, day, dueOn, onChooseDay, onAnswer } =
-    props;
+  const { steps, moving, otherAppointments, isDesk, day, dueOn, onChooseDay, onAnswer } = props;
+  const [rescheduling] = moving;
   const { step, chosen, options } = steps;
   const { children, purpose, doctor } = chosen;
   const count = children.length > 1 ? children.length : undefined;
@@ -78,7 +78,7 @@ export function StepBody(props) {
       ) : null}
       <SlotPicker
         {...chosen}
-        {...{ rescheduling, count, clashes, day, dueOn, onChooseDay }}
+        {...{ rescheduling, moving, count, clashes, day, dueOn, onChooseDay }}
         purpose={isDesk ? undefined : purpose}
         showsRestrictions={isDesk}
         onChoose={slot => onAnswer({ slot: { ...slot, doctorId: doctor.id } })}

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { JPEG } from '../../../../rules/files.js';
 import { useSession } from '../../context/SessionContext';
 import { t } from '../../utils/i18n';
 import { Button } from '../common';
@@ -8,7 +7,7 @@ import { FileViewer } from '../files/FileViewer';
 // The photos that the family added to a visit's reason. The desk cannot open them.
 export function usePhotosOf({ photoKeys = [] }) {
   const isDesk = useSession().user.role === 'staff';
-  return isDesk ? [] : photoKeys.map(fileKey => ({ fileKey, mime: JPEG }));
+  return isDesk ? [] : photoKeys.map(fileKey => ({ fileKey }));
 }
 
 // For a queue row or a call, which have no room for thumbnails.

@@ -1,7 +1,9 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useSession } from '../../context/SessionContext';
+import { deleteLocalFile } from '../../services/localFiles';
 import { newId } from '../../utils/newId';
+import { useStableCallback } from '../useStableCallback';
 
 const KEY = 'booking-draft';
 
@@ -17,6 +19,7 @@ const draftFrom = ({ draftId, childId, doctorId, type, purpose, startsAt, clinic
   revisited: null,
   day: null,
   reasons: {},
+  photos: {},
   clientIds: {},
 });
 
@@ -41,7 +44,7 @@ export function useBookingDraft(params) {
     if (draft) return;
     store.getItem(KEY).then(text => {
       const saved = JSON.parse(text);
-      setDraft(saved?.id === blank.id ? upgraded(saved) : blank);
+      setDraft(saved?.id === blank.id ? { ...blank, ...upgraded(saved) } : blank);
     });
   }, [store, draft, blank]);
 
@@ -49,7 +52,13 @@ export function useBookingDraft(params) {
     if (draft && isFocused) store.setItem(KEY, JSON.stringify(draft));
   }, [store, draft, isFocused]);
 
-  useEffect(() => () => void store.removeItem(KEY), [store]);
+  const discard = useStableCallback(() => {
+    store.removeItem(KEY);
+    Object.values(draft?.photos ?? {})
+      .flat()
+      .forEach(deleteLocalFile);
+  });
+  useEffect(() => discard, [discard]);
 
   useEffect(() => {
     if (params.draftId !== blank.id) navigation.setParams({ draftId: blank.id });

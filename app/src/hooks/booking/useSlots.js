@@ -22,7 +22,7 @@ function usePolledQuery(queryKey, queryFn, everyMs) {
   });
 }
 
-// A `search` is `{ purpose?, count? }`.
+// A `search` is `{ purpose?, count?, moving? }`.
 export const useDays = (doctorId, search) =>
   usePolledQuery(
     queryKeys.slots.days(doctorId, search),

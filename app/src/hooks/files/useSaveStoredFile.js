@@ -1,13 +1,17 @@
 import { EXTENSIONS } from '../../../../rules/files.js';
-import { filePath } from '../../services/files';
+import { fetchFileType, filePath } from '../../services/files';
+import { saveFile } from '../../services/saveFile';
 import { t } from '../../utils/i18n';
-import { useSaveFile } from '../useSaveFile';
+import { useAction } from '../useAction';
 
 const UNSAFE_IN_FILE_NAME = /[\s"#%*./:<>?\\|]+/g;
 
+// A visit's photos come without their `mime`, so the server is asked for it.
 export function useSaveStoredFile({ fileKey, mime }, title) {
-  const { run, busy } = useSaveFile();
   const name = title.replace(UNSAFE_IN_FILE_NAME, ' ').trim() || t('File');
-  const fileName = `${name}${EXTENSIONS[mime]}`;
-  return { busy, save: () => run({ path: filePath(fileKey), fileName, mimeType: mime }) };
+  const { run, busy } = useAction(async () => {
+    const mimeType = mime ?? (await fetchFileType(fileKey));
+    await saveFile({ path: filePath(fileKey), fileName: name + EXTENSIONS[mimeType], mimeType });
+  });
+  return { busy, save: () => run() };
 }
