@@ -16,6 +16,9 @@ export const newGuardian = guardianContact.omit({ secondPhone: true }).extend({
   clientId: id.optional(),
 });
 
+// For the desk's forms. Only the server knows which languages the practice has.
+export const withLanguageChoice = schema => schema.extend({ language: z.string().optional() });
+
 export const addressCorrection = z.object({ email });
 
 export const childToMatch = z.object({ fullName, dateOfBirth: date, guardianId: id.optional() });

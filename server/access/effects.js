@@ -1,6 +1,7 @@
 // The effect of a change as a request stores it, and the same in words. An admin reads it, so it
 // holds only a child's initials.
 import { isDeepStrictEqual } from 'node:util';
+import { formatDate } from '../../rules/clinic-time.js';
 import { msg } from '../../rules/text.js';
 import { usesApp } from './families.js';
 import { removalView } from './removals.js';
@@ -52,21 +53,19 @@ export function effectOf({ details, before, after, gained, lost, doubts, removal
 
 export const isSameEffect = isDeepStrictEqual;
 
-function whoOf({ name, email, hasCode }) {
-  if (name) return email ? `${name} (${email})` : name;
-  if (!hasCode) return email;
-  return email
-    ? msg('{{email}}, or anyone with the code,', { email })
-    : msg('Anyone with the code');
-}
+// Null for a code that was sent to nobody.
+const whoOf = ({ name, email }) => (name && email ? `${name} (${email})` : (name ?? email));
 
 function invitationHeadline({ family, familyUsesApp, gained }) {
   if (!family) return msg('Invite another guardian.');
   if (!familyUsesApp) return msg('Invite {{family}} to the app.', { family });
-  return msg('{{family}} is locked out. {{who}} can take over the account.', {
-    family,
-    who: whoOf(gained[0]),
-  });
+  const who = whoOf(gained[0]);
+  return who
+    ? msg(
+        '{{family}} is locked out. {{who}}, or anyone with the code, can take over the account.',
+        { family, who },
+      )
+    : msg('{{family}} is locked out. Anyone with the code can take over the account.', { family });
 }
 
 const HEADLINES = {
@@ -104,31 +103,34 @@ const DOUBTS = {
 function sentencesAbout(ways, sentence) {
   const holders = new Map();
   for (const way of ways.filter(({ childId }) => childId)) {
-    const key = JSON.stringify([way.via === 'contact', whoOf(way)]);
+    const key = JSON.stringify([way.via === 'contact', way.hasCode, whoOf(way)]);
     holders.set(key, { ...way, children: [...(holders.get(key)?.children ?? []), way.child] });
   }
-  return [...holders.values()].map(holder =>
-    sentence({ who: whoOf(holder), children: holder.children }, holder.via),
-  );
+  return [...holders.values()].map(holder => sentence({ ...holder, who: whoOf(holder) }));
 }
 
-const gainSentence = (values, via) =>
-  via === 'contact'
-    ? msg('{{who}} will be listed as a guardian of {{children, list}}', values)
-    : msg('{{who}} will get access to {{children, list}}', values);
+function gainSentence({ who, children, via, hasCode }) {
+  if (via === 'contact') {
+    return msg('{{who}} will be listed as a guardian of {{children, list}}', { who, children });
+  }
+  if (!hasCode) return msg('{{who}} will get access to {{children, list}}', { who, children });
+  return who
+    ? msg('{{who}}, or anyone with the code, will get access to {{children, list}}', {
+        who,
+        children,
+      })
+    : msg('Anyone with the code will get access to {{children, list}}', { children });
+}
 
-const lossSentence = values =>
-  msg('{{who}} will no longer be a guardian of {{children, list}}', values);
+const lossSentence = ({ who, children }) =>
+  msg('{{who}} will no longer be a guardian of {{children, list}}', { who, children });
 
 const removalSentence = ({ fullName, child, removedOn }) =>
-  msg(
-    '{{fullName}} was removed as a guardian of {{child}} on {{date, datetime(dateStyle: medium; timeZone: UTC)}}.',
-    {
-      fullName,
-      child,
-      date: Date.parse(removedOn),
-    },
-  );
+  msg('{{name}} was removed as a guardian of {{child}} on {{date}}.', {
+    name: fullName,
+    child,
+    date: formatDate(removedOn),
+  });
 
 function linesOf(kind, effect) {
   if (kind === 'removal') return [];

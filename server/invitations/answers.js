@@ -1,5 +1,6 @@
 // The second half of every invitation: the child's name and birth date.
 import { searchKey } from '../../rules/search-key.js';
+import { msg } from '../../rules/text.js';
 
 const joined = name => searchKey(name).replaceAll(' ', '');
 const inAnyOrder = name => searchKey(name).split(' ').sort().join(' ');
@@ -17,8 +18,12 @@ export const childNamedBy = (children, { childName, childDateOfBirth }) =>
   );
 
 // It never says which of the two was wrong.
-export function wrongAnswerMessage(triesLeft) {
-  const wrong = 'The name or the date of birth does not match.';
-  if (triesLeft <= 0) return `${wrong} That was the last try. Ask for a new invitation.`;
-  return `${wrong} ${triesLeft === 1 ? 'One try is left.' : `${triesLeft} tries are left.`}`;
-}
+export const wrongAnswerMessage = triesLeft =>
+  triesLeft <= 0
+    ? msg(
+        'The name or the date of birth does not match. That was the last try. Ask for a new invitation.',
+      )
+    : msg('The name or the date of birth does not match. {{count}} tries are left.', {
+        count: triesLeft,
+        defaultValue_one: 'The name or the date of birth does not match. One try is left.',
+      });

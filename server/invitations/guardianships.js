@@ -3,6 +3,7 @@
 import { sql } from 'kysely';
 import { MAX_GUARDIANS } from '../../rules/invitations.js';
 import { standInName } from '../../rules/stand-in-name.js';
+import { msg } from '../../rules/text.js';
 import { audit } from '../access/audit.js';
 import { usesApp } from '../access/families.js';
 import { addGuardianships, childIdsOf, guardiansOfChild } from '../access/guardians.js';
@@ -31,7 +32,10 @@ export async function linkGuardian(trx, childId, guardian, grant) {
   const { guardianIds } = await lockChild(trx, childId);
   if (guardianIds.includes(guardian.id)) return;
   if (guardianIds.length >= MAX_GUARDIANS) {
-    throw new Refusal('limit_reached', `A child has at most ${MAX_GUARDIANS} guardians.`);
+    throw new Refusal(
+      'limit_reached',
+      msg('A child has at most {{max}} guardians.', { max: MAX_GUARDIANS }),
+    );
   }
   await addGuardianships(trx, [{ childId, guardianId: guardian.id, ...grant }]);
   await settleMainGuardian(trx, childId);

@@ -11,6 +11,7 @@ import { newInvitationCode } from './codes.js';
 import { storeInvitation } from './issue.js';
 import { bulkDeadlineFor, extendApprovals } from './mailed.js';
 import { selectOpenInvitations } from './store.js';
+import { withWordings } from './wordings.js';
 
 // Each batch is a short transaction, so that other requests get their turn.
 const BATCH = 200;
@@ -40,7 +41,7 @@ async function newCodes(count) {
 // `condition` chooses among the families that wait.
 async function inviteBatch(trx, actor, condition, secrets, bulkDeadline) {
   const { rows } = await sql`
-    select users.id, full_name, users.email, kept_by_desk,
+    select users.*,
       (select json_agg(json_build_object('id', id, 'fullName', full_name))
         from children where id = any(child_ids)) as children
     from (select * from ${waiting} waiting where ${condition} limit ${secrets.length}) batch
@@ -99,17 +100,18 @@ export async function inviteImported(context, actor) {
 
 // Only hashes are stored, so a batch whose reply was lost gets new codes.
 async function renewCodes(trx, actor, printId, secrets) {
-  const familyName = sql`(select full_name from users where id = coalesce(invitations.guardian_id,
-    (select guardian_id from children where id = invitations.child_ids[1])))`;
+  const ofFamily = column =>
+    sql`(select ${sql.ref(column)} from users where id = coalesce(invitations.guardian_id,
+    (select guardian_id from children where id = invitations.child_ids[1])))`.as(column);
   const lost = await selectOpenInvitations(trx)
-    .select(familyName.as('fullName'))
+    .select([ofFamily('fullName'), ofFamily('language')])
     .where(eb => eb.and({ printId, invitedBy: actor.id }))
     .execute();
   return Promise.all(
-    lost.map(async ({ id, expiresAt, approvalId, fullName }, index) => {
+    lost.map(async ({ id, expiresAt, approvalId, fullName, language }, index) => {
       const { code, codeDigest } = secrets[index];
       await trx.updateTable('invitations').set({ codeDigest }).where('id', '=', id).execute();
-      return { id, code, expiresAt, approvalId, fullName };
+      return { id, code, expiresAt, approvalId, fullName, language };
     }),
   );
 }
@@ -126,5 +128,6 @@ export async function inviteOnPaper(context, actor, { clientId = randomUUID() })
     await sql`update invitations set print_id = ${clientId} where id = any(${ids})`.execute(trx);
     return made;
   });
-  return slips.sort((one, other) => one.fullName.localeCompare(other.fullName));
+  slips.sort((one, other) => one.fullName.localeCompare(other.fullName));
+  return withWordings(context.db, slips);
 }

@@ -13,6 +13,7 @@ import { forbidden, invalid, notFound } from '../http/refusal.js';
 import { findUser, lockUser, updateUser } from '../users/users.js';
 import { newInvitationCode } from './codes.js';
 import { endInvitations, offersPlaceOf } from './store.js';
+import { withWordings } from './wordings.js';
 
 const insertRow = batchedInsert('invitations');
 
@@ -21,8 +22,9 @@ function kindOf({ family, children }) {
   return usesApp(family) ? 'recovery' : 'family';
 }
 
-// It offers `children`, or else the place of `family`. Without a `code` it is a standing one.
-// With a `bulkDeadline`, its mail is bulk mail, and it stays open for that until then.
+// It offers `children`, or else the place of `family`: its entry or account, with all its children.
+// One without a `code` does not expire, and waits for its email or its `inviteeId` to sign in.
+// With a `bulkDeadline`, its mail is part of a slow mass mailing, and it stays open until then.
 // Calls that run concurrently share their statements.
 export async function storeInvitation(trx, actor, offer) {
   const { family, children, email = null, code, codeDigest, approvalId = null } = offer;
@@ -51,10 +53,13 @@ export async function storeInvitation(trx, actor, offer) {
     subjectId: id,
     detail: { childIds, guardianId: family.id, email },
   });
-  const made = { id, code, expiresAt, email, childIds, isBulk, language: family.language };
+  // A second guardian may not read the language of the first.
+  const isToFamily = !children || (email && email === family.email);
+  const language = isToFamily ? family.language : null;
+  const made = { id, code, expiresAt, email, childIds, isBulk, language };
   // Its mail says whether an admin must approve it, which is known only after the gate.
   const announce = needsApproval => trx.publish('invitation.made', { ...made, needsApproval });
-  return { invitation: { id, code, expiresAt }, announce };
+  return { invitation: { id, code, expiresAt, language }, announce };
 }
 
 export const insertInvitation = async (trx, actor, offer) =>
@@ -97,7 +102,8 @@ export async function invite(context, actor, details) {
     }
     const outcome = await passGate(trx, actor, { kind: 'invitation', details, work });
     await stored.announce(Boolean(outcome.approvalId));
-    return { ...stored.invitation, ...outcome };
+    const [invitation] = await withWordings(trx, [stored.invitation]);
+    return { ...invitation, ...outcome };
   });
 }
 

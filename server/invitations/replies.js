@@ -15,6 +15,11 @@ export const newInvitationReply = approvalReply.extend({
   id,
   code: text.describe('It is shown only this once.'),
   expiresAt: instant,
+  wordings: z
+    .array(z.strictObject({ language: text, title: text, slip: text, message: text }))
+    .describe(
+      "What to print or share with the code: in its reader's language, or in each if that is unknown.",
+    ),
 });
 
 export const printedInvitationReply = newInvitationReply.extend({ fullName: text });

@@ -64,7 +64,7 @@ export function checkActive(user) {
   }
 }
 
-export const emailTaken = (message = 'This e-mail address already has an account.') =>
+export const emailTaken = (message = msg('This e-mail address already has an account.')) =>
   new Refusal('email_taken', message, { fields: { email: message } });
 
 function explainTakenEmail(error) {

@@ -9,6 +9,7 @@ import { readPractice } from '../../clinics/practice.js';
 import { batchedOn } from '../../database/batching.js';
 import { withdrawMail } from '../../mail/outbox.js';
 import { toUser } from '../../realtime/audiences.js';
+import { findUser } from '../../users/users.js';
 import { withdrawAppointmentMails } from '../appointment-news.js';
 import { audiencesOfChild } from '../audiences.js';
 import { markStale } from '../frames.js';
@@ -89,18 +90,23 @@ async function familyHandedOver(context, trx, { from, to }) {
 }
 
 // Concurrent calls share one query.
-const accountIdAt = batchedOn(async (trx, emails) => {
+const accountAt = batchedOn(async (trx, emails) => {
   const { rows } = await sql`
-    select id, email from users
+    select id, email, language from users
     where email = any(${emails}) and ${isAccount()} and deleted_at is null
       and email_proven_at is not null`.execute(trx);
-  return new Map(rows.map(({ id, email }) => [email, id]));
+  return new Map(rows.map(account => [account.email, account]));
 });
 
 async function refreshInvitees(context, trx, { emails }) {
-  const ids = await Promise.all(emails.filter(Boolean).map(email => accountIdAt(trx, email)));
-  for (const id of ids.filter(Boolean)) markStale(context, trx, [toUser(id)], [TOPICS.invitations]);
+  const found = await Promise.all(emails.filter(Boolean).map(email => accountAt(trx, email)));
+  for (const { id } of found.filter(Boolean))
+    markStale(context, trx, [toUser(id)], [TOPICS.invitations]);
 }
+
+// Whoever has an account at that email has chosen their own language.
+const languageAt = async (trx, email, familyLanguage) =>
+  (await accountAt(trx, email))?.language ?? familyLanguage;
 
 async function refreshAdmins(context, trx) {
   const { rows } = await sql`select id from users where role = 'admin' and active`.execute(trx);
@@ -155,14 +161,19 @@ export const accessListeners = {
     const { code, email, childIds } = invitation;
     await refreshInvitees(context, trx, { emails: [email] });
     await refreshAccessLists(context, trx, childIds);
-    if (code && email) await mailInvitation(context, trx, invitation);
+    if (!code || !email) return;
+    const language = await languageAt(trx, email, invitation.language);
+    await mailInvitation(context, trx, { ...invitation, language });
   },
 
-  async 'invitation.approved'(context, trx, { email, childIds }) {
+  async 'invitation.approved'(context, trx, { email, childIds, guardianId }) {
     await refreshInvitees(context, trx, { emails: [email] });
     await refreshAccessLists(context, trx, childIds);
+    if (!email) return;
+    const family = guardianId && (await findUser(trx, guardianId));
+    const language = await languageAt(trx, email, family?.language);
     const link = linkTo(context.settings, links.home());
-    const content = invitationApprovedMail(link, await readPractice(trx));
+    const content = invitationApprovedMail(language, link, await readPractice(trx));
     await context.mail.queue(trx, { ...content, to: email });
   },
 };

@@ -34,11 +34,18 @@ function Results({ search, guardianId, onOpen }) {
 
 function RegisterTools() {
   const navigation = useNavigation();
-  const open = screen => () => navigation.navigate(screen);
   return (
     <View className="flex-row flex-wrap justify-center gap-x-4">
-      <Button variant="link" label={t('Possible duplicates')} onPress={open(t('Duplicates'))} />
-      <Button variant="link" label={t('Import families')} onPress={open('ImportFamilies')} />
+      <Button
+        variant="link"
+        label={t('Possible duplicates')}
+        onPress={() => navigation.navigate('Duplicates')}
+      />
+      <Button
+        variant="link"
+        label={t('Import families')}
+        onPress={() => navigation.navigate('ImportFamilies')}
+      />
     </View>
   );
 }

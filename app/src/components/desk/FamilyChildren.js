@@ -6,13 +6,9 @@ import { Button, Card, IconButton, StatusPill, Text } from '../common';
 
 function ChildRow({ child, guardianId, onOpen }) {
   const navigation = useNavigation();
-  const pill = (label, onPress, variant = 'secondary') => (
-    <Button
-      pill
-      {...{ label, variant, onPress }}
-      aria-label={`${label} for ${child.fullName}`}
-      className="grow"
-    />
+  const name = child.fullName;
+  const pill = (label, spokenLabel, onPress, variant = 'secondary') => (
+    <Button pill {...{ label, variant, onPress }} aria-label={spokenLabel} className="grow" />
   );
   const book = () => navigation.navigate('BookAppointment', { guardianId, childId: child.id });
   return (
@@ -23,9 +19,20 @@ function ChildRow({ child, guardianId, onOpen }) {
         ) : null}
       </ChildIdentity>
       <View className="max-w-full grow flex-row flex-wrap gap-2">
-        {pill(t('Book'), book, 'main')}
-        {pill('Walk-in', () => onOpen('walk-in', child))}
-        {child.awaitsInvitation ? pill(t('Invite'), () => onOpen('invite-to-child', child)) : null}
+        {pill(
+          t('Book', { context: 'verb' }),
+          t('Book for {{child}}', { child: name }),
+          book,
+          'main',
+        )}
+        {pill(t('Walk-in'), t('Walk-in for {{child}}', { child: name }), () =>
+          onOpen('walk-in', child),
+        )}
+        {child.awaitsInvitation
+          ? pill(t('Invite'), t('Invite for {{child}}', { child: name }), () =>
+              onOpen('invite-to-child', child),
+            )
+          : null}
         <IconButton
           icon="more-vert"
           color="quiet"

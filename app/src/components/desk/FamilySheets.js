@@ -1,12 +1,13 @@
 import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
+import { useLanguageOptions } from '../../hooks/account/useLanguageChoice';
 import { useChildForm } from '../../hooks/children/useChildForm';
 import { useAddressForm, useContactForm, useRegisterForm } from '../../hooks/desk/useFamilies';
 import { toastDoneOrAsked } from '../../utils/approvalWords';
 import { t } from '../../utils/i18n';
 import { ChildFields } from '../children/ChildFields';
 import { Text } from '../common';
-import { FormSheet, TextField } from '../inputs';
+import { ChoiceField, FormSheet, TextField } from '../inputs';
 import { ChildEntry, FamilyEntry } from './RegisterEntries';
 
 // The browser's autofill would offer the clerk's own details.
@@ -47,6 +48,18 @@ function ContactFields({ form }) {
   );
 }
 
+function LanguageField({ control }) {
+  const options = useLanguageOptions();
+  if (options.length < 2) return null;
+  return (
+    <ChoiceField
+      {...{ control, options }}
+      name="language"
+      label={t('Language for emails and invitations (optional)')}
+    />
+  );
+}
+
 export function RegisterSheet({ search, onDone, onClose }) {
   const form = useRegisterForm(search, onDone);
   const matches = form.matches.map(family => (
@@ -68,6 +81,7 @@ export function RegisterSheet({ search, onDone, onClose }) {
           "The family can then sign in with a code sent there, and a child's name and birth date.",
         )}
       />
+      <LanguageField control={form.control} />
     </FormSheet>
   );
 }
@@ -89,6 +103,7 @@ export function ContactSheet({ family, onClose }) {
         label={t('Home address (optional)')}
         kind="name"
       />
+      <LanguageField control={form.control} />
     </FormSheet>
   );
 }

@@ -10,7 +10,8 @@ const contactOf = ({ phone, email }) => [formatPhone(phone), email].filter(Boole
 
 const standingOf = family => (family.keptByDesk ? t('Not on the app') : t('Uses the app'));
 
-const withBirthDate = child => `${child.fullName}, born ${formatDate(child.dateOfBirth)}`;
+const withBirthDate = child =>
+  t('{{child}}, born {{date}}', { child: child.fullName, date: formatDate(child.dateOfBirth) });
 
 export const describeFamily = family =>
   lines(...family.children.map(withBirthDate), contactOf(family));

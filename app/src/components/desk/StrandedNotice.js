@@ -8,10 +8,14 @@ export function StrandedNotice() {
   const stranded = useAppointments({ view: 'stranded' });
   const count = stranded.data?.length;
   if (!count) return null;
-  const countText =
-    count === 1 ? '1 visit needs' : `${count}${stranded.hasNextPage ? '+' : ''} visits need`;
+  const title = stranded.hasNextPage
+    ? t('{{number}}+ visits need a new time, because the doctor is not there.', { number: count })
+    : t('{{count}} visits need a new time, because the doctor is not there.', {
+        count,
+        defaultValue_one: '1 visit needs a new time, because the doctor is not there.',
+      });
   return (
-    <Notice tone="caution" title={`${countText} a new time, because the doctor is not there.`}>
+    <Notice tone="caution" title={title}>
       <Button
         variant="link"
         label={t('Work through them')}

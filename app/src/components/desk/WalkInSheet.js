@@ -15,7 +15,11 @@ const toastPlace = onClose => appointment => {
   const { child, doctor, queue } = appointment;
   toast(
     queue
-      ? `${child.fullName} is number ${queue.position} in the queue for ${doctor.fullName}.`
+      ? t('{{child}} is number {{position}} in the queue for {{doctor}}.', {
+          child: child.fullName,
+          position: queue.position,
+          doctor: doctor.fullName,
+        })
       : t('{{child}} is in the queue for {{doctor}}.', {
           child: child.fullName,
           doctor: doctor.fullName,
@@ -60,8 +64,11 @@ function BookingOffer({ title, booking, onDecline, onClose }) {
   return (
     <Sheet {...{ title, footer, onClose }}>
       <Text>
-        {child.fullName} is booked today at {formatTime(startsAt, clinic.timezone)} with{' '}
-        {doctor.fullName}.
+        {t('{{child}} is booked today at {{time}} with {{doctor}}.', {
+          child: child.fullName,
+          time: formatTime(startsAt, clinic.timezone),
+          doctor: doctor.fullName,
+        })}
       </Text>
     </Sheet>
   );
@@ -75,7 +82,7 @@ const todaysBookingOf = (desk, child) =>
 export function WalkInSheet({ child, onClose }) {
   const desk = useDesk();
   const [isDeclined, setDeclined] = useState(false);
-  const title = `Walk-in: ${child.fullName}`;
+  const title = t('Walk-in: {{child}}', { child: child.fullName });
   const booking = !isDeclined && todaysBookingOf(desk.data, child);
   const queues = queuesTaking(desk.data, 'clinic');
   if (booking) {

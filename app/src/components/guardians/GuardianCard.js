@@ -5,11 +5,16 @@ import { Avatar, Card, MediaRow, PhoneLink, StatusPill, Text } from '../common';
 
 function originOf({ id, addedBy, addedByName, addedByDesk, approvedByName, since }) {
   const date = formatLocalDate(since);
-  if (addedBy === id) return `Has had access since ${date}.`;
-  if (!addedByDesk) return `Let in by ${addedByName} on ${date}.`;
+  const name = addedByName;
+  if (addedBy === id) return t('Has had access since {{date}}.', { date });
+  if (!addedByDesk) return t('Let in by {{name}} on {{date}}.', { name, date });
   return approvedByName
-    ? `Let in by ${addedByName} at the front desk on ${date}, approved by ${approvedByName}.`
-    : `Added by ${addedByName} at the front desk on ${date}.`;
+    ? t('Let in by {{name}} at the front desk on {{date}}, approved by {{admin}}.', {
+        name,
+        date,
+        admin: approvedByName,
+      })
+    : t('Added by {{name}} at the front desk on {{date}}.', { name, date });
 }
 
 // The server sends contact details only to the doctor and the desk.

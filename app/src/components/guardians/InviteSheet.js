@@ -8,10 +8,10 @@ import { t } from '../../utils/i18n';
 import { Button, Notice, Sheet, Text } from '../common';
 import { ChoiceField, FormSheet, TextField } from '../inputs';
 
-const SHARE_BUTTONS = {
-  share: { icon: 'share', label: 'Share' },
-  copy: { icon: 'content-copy', label: 'Copy' },
-};
+const shareButton = method =>
+  method === 'share'
+    ? { icon: 'share', label: t('Share') }
+    : { icon: 'content-copy', label: t('Copy') };
 
 function CodeSheet({ invitation, wasMailed, advice, onClose }) {
   const { code, expiresAt, approvalId, warnings, email } = invitation;
@@ -24,12 +24,14 @@ function CodeSheet({ invitation, wasMailed, advice, onClose }) {
           {code}
         </Text>
         <Text variant="quiet" className="text-center">
-          {`It works once, until ${formatLocalDate(expiresAt)}, and is not shown again.`}
+          {t('It works once, until {{date}}, and is not shown again.', {
+            date: formatLocalDate(expiresAt),
+          })}
         </Text>
       </View>
       <View className="flex-row flex-wrap gap-2">
         {method ? (
-          <Button variant="secondary" {...SHARE_BUTTONS[method]} onPress={share} className="grow" />
+          <Button variant="secondary" {...shareButton(method)} onPress={share} className="grow" />
         ) : null}
         <Button
           variant="secondary"

@@ -7,7 +7,7 @@ import { Button, ListRow, RowGroup } from '../common';
 const describe = ({ byDesk, invitedByName, expiresAt, needsApproval }) =>
   [
     byDesk ? t('From the front desk.') : t('From {{invitedBy}}.', { invitedBy: invitedByName }),
-    expiresAt && `It works until ${formatLocalDate(expiresAt)}.`,
+    expiresAt && t('It works until {{date}}.', { date: formatLocalDate(expiresAt) }),
     needsApproval && t('It waits for an admin.'),
   ]
     .filter(Boolean)

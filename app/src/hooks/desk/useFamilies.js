@@ -5,6 +5,7 @@ import {
   addressCorrection,
   guardianContact,
   newGuardian,
+  withLanguageChoice,
 } from '../../../../rules/schemas/guardians.js';
 import { ApiError } from '../../services/ApiError';
 import { addWalkIn, fetchAppointments } from '../../services/appointments';
@@ -51,7 +52,7 @@ export function useRegisterForm(search, onDone) {
   const queryClient = useQueryClient();
   const { matches, check } = useMatchCheck();
   const form = useSchemaForm({
-    schema: newGuardian,
+    schema: withLanguageChoice(newGuardian),
     defaultValues: fieldsFrom(search),
     saves: 'new',
     async send(fields) {
@@ -82,17 +83,18 @@ export const useAddressForm = (family, onSuccess) =>
     onSuccess,
   });
 
-export const useContactForm = ({ id, fullName, homeAddress, phone, secondPhone }, onSuccess) =>
+export const useContactForm = (family, onSuccess) =>
   useSchemaForm({
-    schema: guardianContact,
+    schema: withLanguageChoice(guardianContact),
     defaultValues: {
-      fullName,
-      homeAddress: homeAddress ?? '',
-      phone: formatPhone(phone),
-      secondPhone: formatPhone(secondPhone),
+      fullName: family.fullName,
+      homeAddress: family.homeAddress ?? '',
+      phone: formatPhone(family.phone),
+      secondPhone: formatPhone(family.secondPhone),
+      language: family.languageKnown ? family.language : undefined,
     },
     saves: 'changes',
-    send: fields => correctContact(id, fields),
+    send: fields => correctContact(family.id, fields),
     invalidates: [queryKeys.guardians.all, queryKeys.appointments.all],
     onSuccess,
   });

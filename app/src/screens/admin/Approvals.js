@@ -9,6 +9,7 @@ import { t } from '../../utils/i18n';
 function RequestCard({ request, approve }) {
   const { id, summary, warnings, requestedByName, createdAt } = request;
   const [headline, ...effects] = request.lines;
+  const date = formatLocalDate(createdAt);
   const decline = useDecline();
   const refusal = approve.result?.refused.find(refused => refused.id === id);
   return (
@@ -21,13 +22,15 @@ function RequestCard({ request, approve }) {
       {refusal ? <Notice tone="bad" message={refusal.message} /> : null}
       <View className="flex-row flex-wrap items-center justify-end gap-2">
         <Text variant="quiet" className="shrink grow basis-64">
-          {`Asked by ${requestedByName ?? 'the front desk'} on ${formatLocalDate(createdAt)}.`}
+          {requestedByName
+            ? t('Asked by {{name}} on {{date}}.', { name: requestedByName, date })
+            : t('Asked by the front desk on {{date}}.', { date })}
         </Text>
         <Button
           pill
           variant="danger"
           label={t('Decline')}
-          aria-label={`Decline: ${summary}`}
+          aria-label={t('Decline: {{summary}}', { summary })}
           busy={decline.busy}
           onPress={() => decline.run(id)}
         />
@@ -35,7 +38,7 @@ function RequestCard({ request, approve }) {
           pill
           variant="secondary"
           label={t('Approve')}
-          aria-label={`Approve: ${summary}`}
+          aria-label={t('Approve: {{summary}}', { summary })}
           busy={approve.busy && approve.input.includes(id)}
           onPress={() => approve.run([id])}
         />
@@ -52,7 +55,7 @@ export default function Approvals() {
 
   async function approveListed() {
     const isSure = await confirm({
-      title: `Approve these ${ids.length} requests?`,
+      title: t('Approve these {{number, number}} requests?', { number: ids.length }),
       message: t("Each changes who can read a child's chart, and is logged under your name."),
       confirmLabel: t('Approve them'),
     });
@@ -60,7 +63,11 @@ export default function Approvals() {
   }
 
   const approveAll = (
-    <Button label={`Approve all ${ids.length}`} busy={approve.busy} onPress={approveListed} />
+    <Button
+      label={t('Approve all {{number, number}}', { number: ids.length })}
+      busy={approve.busy}
+      onPress={approveListed}
+    />
   );
   return (
     <Screen

@@ -11,17 +11,16 @@ import { useOverdueFollowUps } from '../../hooks/followUps/useFollowUps';
 import { useParamState } from '../../hooks/useParamState';
 import { t } from '../../utils/i18n';
 
-const VIEWS = [
-  { value: 'families', label: 'Families' },
-  { value: 'visits', label: 'Day book' },
-  { value: 'hours', label: 'Hours' },
-  { value: 'daysOff', label: 'Days off' },
-];
-
 // The view and the open family are in the address, so a reload keeps them.
 export default function DeskBook({ route, navigation }) {
   const overdue = useOverdueFollowUps();
-  const views = [...VIEWS, { value: 'overdue', label: t('Overdue'), count: overdue.data?.length }];
+  const views = [
+    { value: 'families', label: t('Families') },
+    { value: 'visits', label: t('Day book') },
+    { value: 'hours', label: t('Hours') },
+    { value: 'daysOff', label: t('Days off') },
+    { value: 'overdue', label: t('Overdue'), count: overdue.data?.length },
+  ];
   const [view, setView] = useParamState(
     'viewId',
     views.map(({ value }) => value),

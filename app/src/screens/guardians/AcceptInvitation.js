@@ -12,22 +12,27 @@ import {
 import { t } from '../../utils/i18n';
 import { toast } from '../../utils/toast';
 
-const DECLINE_QUESTION = {
-  title: 'Decline this invitation?',
-  message: 'It will stop working.',
-  confirmLabel: 'Decline',
-  danger: true,
-};
+const confirmDecline = () =>
+  confirm({
+    title: t('Decline this invitation?'),
+    message: t('It will stop working.'),
+    confirmLabel: t('Decline'),
+    danger: true,
+  });
 
 function AcceptForm({ code, invitationId, goHome }) {
   const { control, submit, busy, error } = useAcceptForm({ code, invitationId }, children => {
     goHome();
-    toast(`You now have access to ${children.map(child => child.fullName).join(', ')}.`);
+    toast(
+      t('You now have access to {{names, list}}.', {
+        names: children.map(child => child.fullName),
+      }),
+    );
   });
   const decline = useEndInvitation(goHome);
 
   async function putAway() {
-    if (invitationId) return (await confirm(DECLINE_QUESTION)) && decline.run(invitationId);
+    if (invitationId) return (await confirmDecline()) && decline.run(invitationId);
     goHome();
     forgetLinkedCode();
   }

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { msg } from '../../../../rules/text.js';
 import { Button, Notice, QueryState, Screen, Text } from '../../components/common';
 import { usableData } from '../../components/common/QueryState';
 import { GuardianCard } from '../../components/guardians/GuardianCard';
@@ -12,10 +13,12 @@ import { useAccess } from '../../hooks/guardians/useAccess';
 import { t } from '../../utils/i18n';
 
 const FOOTNOTES = {
-  guardian:
+  guardian: msg(
     "Guardians see each other's names, never each other's phone or e-mail. The main guardian invites and removes the others.",
-  staff:
+  ),
+  staff: msg(
     'Once a child has a guardian on the app or an entry by a doctor, an admin approves what you change here.',
+  ),
 };
 
 function InviteGuardian({ child, onClose }) {
@@ -74,7 +77,7 @@ export default function WhoHasAccess({ route }) {
             <OpenInvitations invitations={invitations} canWithdraw={manages} />
             {FOOTNOTES[user.role] ? (
               <Text variant="quiet" className="px-1">
-                {FOOTNOTES[user.role]}
+                {t(FOOTNOTES[user.role])}
               </Text>
             ) : null}
           </>
