@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { translate } from '../http/language.js';
 import { assertRefused } from '../testing/client.js';
 import { startMailbox } from '../testing/mailbox.js';
 import { PASSWORD } from '../testing/people.js';
@@ -108,7 +109,7 @@ test('a device is named as its owner knows it', () => {
     'okhttp/4.12.0',
     'PediatricTelemedicine/1 CFNetwork/1568.100.1 Darwin/24.0.0',
     null,
-  ].map(deviceName);
+  ].map(agent => translate('en', deviceName(agent)));
   assert.deepEqual(names, [
     'Firefox on Windows',
     'Android app',
