@@ -53,7 +53,7 @@ export function createCodes(context, signingKey) {
     createHmac('sha256', signingKey).update(`code ${email} ${code}`).digest('base64');
   const latestFor = (codes, userId) => codes.find(code => code.digest && code.userId === userId);
 
-  // `language` is for an address that has no account, or whose account has no language.
+  // A sign-in code is mailed in the language of the address's account, or else in `language`.
   async function send({ email, userId = null, caller, language }) {
     if (!context.mail.available) return;
     const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
@@ -74,12 +74,13 @@ export function createCodes(context, signingKey) {
       };
       await trx.insertInto('codes').values(row).execute();
       const expiresAt = new Date(now + CODE_LIFE);
-      const account = userId ? null : await findUserByEmail(trx, email);
+      const account = await findUserByEmail(trx, email);
       await trx.publish('code.issued', {
         email,
-        language: account?.language ?? language,
+        language: userId ? language : (account?.language ?? language),
         code,
         signsIn: !userId,
+        isAddressKnown: Boolean(account?.emailProvenAt),
         expiresAt,
       });
     });

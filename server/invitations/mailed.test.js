@@ -1,8 +1,10 @@
 // Invite all, through a mail server that has a real one's limits.
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { DAY, MINUTE } from '../../rules/calendar.js';
 import { mail as mailSubject } from '../mail/index.js';
+import { mailOnly } from '../notifications/mailing.js';
 import { addImportedFamilies } from '../testing/imported-families.js';
 import { startLimitedMailbox } from '../testing/limited-mailbox.js';
 import { startPractice } from '../testing/practice.js';
@@ -123,14 +125,26 @@ test('an invitation that is withdrawn while it waits is not mailed', async t => 
   assert.deepEqual(mailbox.mails, []);
 });
 
-test("the admin is told when the day's allowance holds mail back", async t => {
-  const { practice, mailbox, pass } = await startScene(t, 0, { perDay: 2 });
-  for (const name of ['a', 'b', 'c']) {
-    await practice.stranger.ok.post('/auth/otp/request', { email: `${name}@example.org` });
+test("codes for strangers cannot use up the day's mail, and the admin is told of what waits", async t => {
+  const { practice, mailbox, pass } = await startScene(t, 0, { perDay: 10 });
+  const { context, stranger } = practice;
+  const family = await practice.addFamily({ emailProvenAt: new Date(Date.now()) });
+  async function askForCodes(emailOf) {
+    for (let n = 0; n < 10; n++) await stranger.ok.post('/auth/otp/request', { email: emailOf(n) });
+    await pass(0);
   }
-  await pass(0);
+  await askForCodes(n => `stranger${n}@example.org`);
+  assert.equal(mailbox.mails.length, 4);
   await pass(6 * MINUTE);
   const { problems } = await (await practice.addAdmin()).ok.get('/admin/status');
   assert.match(problems[0].message, /MAIL_PER_DAY/);
-  assert.deepEqual([mailbox.mails.length, mailbox.state.overLimit], [2, 0]);
+
+  await askForCodes(() => family.email);
+  assert.equal(mailbox.mails.length, 9);
+  const facts = { type: 'clinic', childName: 'Mia', doctorName: 'Dr. Rao', clinicPhone: null };
+  const news = { kind: 'come_in', to: [family.id], appointmentId: randomUUID(), facts };
+  await context.transaction(trx => mailOnly(context, trx, news));
+  await pass(0);
+  assert.match(mailbox.mails.at(-1).subject, /come in/i);
+  assert.deepEqual([mailbox.mails.length, mailbox.state.overLimit], [10, 0]);
 });

@@ -1,7 +1,8 @@
-// How the mail server's allowance is shared out between urgent, ordinary and bulk mail.
+// How the mail server's allowance is shared between the kinds of mail.
 import { DAY, MINUTE } from '../../rules/calendar.js';
 
-export const PRIORITY = { bulk: 0, ordinary: 1, urgent: 2 };
+// The highest goes first. A `firstCode` is a code for an address that no account has confirmed.
+export const PRIORITY = { bulk: 0, ordinary: 1, firstCode: 2, code: 3, urgent: 4 };
 
 // Microsoft 365 refuses a fourth.
 export const CONNECTIONS = 3;
@@ -14,27 +15,54 @@ const LONGEST_PAUSE = 2 * MINUTE;
 
 const share = (allowance, part) => Math.max(1, Math.floor(allowance * part));
 
-// Ordinary mail stops short of the whole, so that a sign-in code always finds room.
-export const limitsOf = ({ MAIL_PER_MINUTE: minute, MAIL_PER_DAY: day }) => ({
-  urgent: { connections: CONNECTIONS, minute, day },
-  ordinary: { connections: CONNECTIONS - 1, minute: share(minute, 0.8), day: share(day, 0.9) },
-  bulk: { connections: 1, minute: share(minute, 0.5), day: share(day, 0.5) },
-});
+// A kind of mail goes while the count of `all` mail, and its `own` count, are under these limits.
+// Each kind leaves room for the more urgent ones. Anyone can ask for a code, so codes can never use
+// up the room for "Time to come in", and codes for unknown addresses cannot use up everyone else's.
+export function limitsOf({ MAIL_PER_MINUTE: minute, MAIL_PER_DAY: day }) {
+  const withCodes = {
+    connections: CONNECTIONS,
+    minute: Math.ceil(minute * 0.9),
+    day: share(day, 0.9),
+  };
+  const withOthers = {
+    connections: CONNECTIONS - 1,
+    minute: share(minute, 0.8),
+    day: share(day, 0.8),
+  };
+  return {
+    urgent: { all: { connections: CONNECTIONS, minute, day } },
+    code: { all: withCodes },
+    firstCode: { all: { ...withCodes, day: share(day, 0.85) }, own: { day: share(day, 0.4) } },
+    ordinary: { all: withOthers },
+    bulk: {
+      all: withOthers,
+      own: { connections: 1, minute: share(minute, 0.5), day: share(day, 0.5) },
+    },
+  };
+}
 
-const hasRoom = (used, limit) => Object.keys(limit).every(name => used[name] < limit[name]);
+const hasRoom = (used, limit = {}) => Object.keys(limit).every(name => used[name] < limit[name]);
 
-// The lowest priority that may be offered to the mail server now, or null if none may.
-// `usage` has the open `connections` and the last `minute`'s and `day`'s mail, for `all` and `bulk`.
-export function lowestPriorityAllowed({ limits, usage, outage, now }) {
-  if (!hasRoom(usage.all, limits.urgent)) return null;
+// Whether the mail server's last failure holds this kind of mail back.
+function isPaused({ usage, outage, now }, kind) {
   // A clock that was set back must not make a pause longer.
-  if (outage && outage.failedAt <= now) {
-    if (now - outage.failedAt < FIRST_PAUSE) return null;
-    // When the pause is over, one connection finds out whether the mail server is back.
-    if (now < outage.pausedUntil || usage.all.connections > 0) return PRIORITY.urgent;
-  }
-  if (!hasRoom(usage.all, limits.ordinary)) return PRIORITY.urgent;
-  return hasRoom(usage.bulk, limits.bulk) ? PRIORITY.bulk : PRIORITY.ordinary;
+  if (!outage || outage.failedAt > now) return false;
+  if (now - outage.failedAt < FIRST_PAUSE) return true;
+  if (PRIORITY[kind] > PRIORITY.ordinary) return false;
+  // When the pause is over, one connection finds out whether the mail server is back.
+  return now < outage.pausedUntil || usage.all.connections > 0;
+}
+
+// The kinds of mail that may be offered to the mail server now. `usage` has the open `connections`
+// and the last `minute`'s and `day`'s mail, for `all` mail and for each kind.
+export function kindsAllowed(state) {
+  const { limits, usage } = state;
+  return Object.keys(PRIORITY).filter(
+    kind =>
+      hasRoom(usage.all, limits[kind].all) &&
+      hasRoom(usage[kind], limits[kind].own) &&
+      !isPaused(state, kind),
+  );
 }
 
 // Each pause is twice the last. Urgent mail that fails during a pause does not make it longer.
@@ -48,7 +76,8 @@ export function outageAfterFailure(outage, now) {
 
 // About when `count` more bulk mails will have gone out. The day's allowance comes back 24 hours
 // after it was used, which began at `usage.bulk.firstAt`.
-export function bulkEnd({ limits: { bulk: limit }, usage: { bulk: used }, now }, count) {
+export function bulkEnd({ limits, usage, now }, count) {
+  const [limit, used] = [limits.bulk.own, usage.bulk];
   const timeFor = mails => Math.ceil(mails / limit.minute) * MINUTE_WINDOW;
   const leftOver = count - Math.max(0, limit.day - used.day);
   if (leftOver <= 0) return new Date(now + timeFor(count));

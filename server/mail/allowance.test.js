@@ -2,44 +2,40 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { DAY, MINUTE } from '../../rules/calendar.js';
-import {
-  bulkEnd,
-  limitsOf,
-  lowestPriorityAllowed,
-  outageAfterFailure,
-  PRIORITY,
-} from './allowance.js';
+import { bulkEnd, kindsAllowed, limitsOf, outageAfterFailure, PRIORITY } from './allowance.js';
 
 const limits = limitsOf({ MAIL_PER_MINUTE: 30, MAIL_PER_DAY: 2000 });
 const unused = () => ({ connections: 0, minute: 0, day: 0 });
+const noUsage = () =>
+  Object.fromEntries(['all', ...Object.keys(PRIORITY)].map(kind => [kind, unused()]));
 
 test('in any order, bulk mail gets at most half, and other mail leaves room for an urgent one', () => {
   const allowance = fc.integer({ min: 2, max: 60 });
-  const offers = fc.array(fc.constantFrom(PRIORITY.bulk, PRIORITY.ordinary), { minLength: 100 });
-  const property = fc.property(allowance, allowance, offers, (minute, day, priorities) => {
-    const usage = { all: unused(), bulk: unused() };
+  const offers = fc.array(fc.constantFrom('bulk', 'ordinary'), { minLength: 100 });
+  const property = fc.property(allowance, allowance, offers, (minute, day, kinds) => {
+    const usage = noUsage();
     const state = { limits: limitsOf({ MAIL_PER_MINUTE: minute, MAIL_PER_DAY: day }), usage };
-    for (const priority of priorities) {
-      if (priority < lowestPriorityAllowed(state)) continue;
-      for (const used of priority === PRIORITY.bulk ? [usage.all, usage.bulk] : [usage.all]) {
+    for (const kind of kinds) {
+      if (!kindsAllowed(state).includes(kind)) continue;
+      for (const used of [usage.all, usage[kind]]) {
         used.minute += 1;
         used.day += 1;
       }
     }
     assert.ok(usage.bulk.minute <= Math.min(minute, day) / 2);
-    assert.notEqual(lowestPriorityAllowed(state), null);
+    assert.ok(kindsAllowed(state).includes('urgent'));
   });
   fc.assert(property, { seed: 1 });
 });
 
 test('a day of refusals costs a connection every two minutes, and holds urgent mail 5 seconds', () => {
-  const usage = { all: unused(), bulk: unused() };
+  const usage = noUsage();
   let outage;
   let connections = 0;
   for (let now = 0; now < DAY; now += 1000) {
-    const lowest = lowestPriorityAllowed({ limits, usage, outage, now });
-    if (lowest === null) assert.ok(now - outage.failedAt < 5000);
-    if (lowest !== PRIORITY.bulk) continue;
+    const kinds = kindsAllowed({ limits, usage, outage, now });
+    if (!kinds.includes('firstCode')) assert.ok(now - outage.failedAt < 5000);
+    if (!kinds.includes('bulk')) continue;
     connections += 1;
     outage = outageAfterFailure(outage, now);
   }

@@ -70,12 +70,17 @@ function createMail(context) {
     // Call it in the transaction that makes the change. A `key` is mailed once, however often it is
     // queued, and waits for the key that it `follows`. With a `userId` it follows that account to a
     // new address, but only to a confirmed one if it `namesPeople`. One that `isUrgent` goes first,
-    // and one that `isBulk` last. One that `reportsSent` publishes `mail.sent` once it is accepted.
-    async queue(trx, { key = randomUUID(), to, ...message }) {
-      const { userId, follows, isUrgent, isBulk, delayMs, expiresAt, ...content } = message;
+    // then one that `isCode`, and one that `isBulk` last. One that `reportsSent` publishes
+    // `mail.sent` once it is accepted.
+    async queue(
+      trx,
+      { key = randomUUID(), to, isUrgent, isCode, isAddressKnown, isBulk, ...message },
+    ) {
+      const { userId, follows, delayMs, expiresAt, ...content } = message;
       if (!to) return;
       const sealed = seal.close({ ...content, to: { address: to } });
-      await storeMail(trx, { key, sealed, userId, follows, isUrgent, isBulk, delayMs, expiresAt });
+      const urgency = { isUrgent, isCode, isAddressKnown, isBulk };
+      await storeMail(trx, { key, sealed, userId, follows, delayMs, expiresAt, ...urgency });
       if (!delayMs) trx.afterCommit(sendDue);
     },
   };

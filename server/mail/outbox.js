@@ -13,7 +13,7 @@ const FIRST_WAIT = 5000;
 const LONGEST_WAIT = 15 * MINUTE;
 const URGENT_WAIT = 8000;
 
-// For a mail that holds a code. Backups leave these out, since they hold the key that opens them.
+// For a mail that holds a code. A backup leaves these out, since it has the key that decrypts them.
 export const SECRET_MAIL_PREFIX = 'secret:';
 export const secretMailKey = () => SECRET_MAIL_PREFIX + randomUUID();
 
@@ -21,8 +21,9 @@ const inMs = ms => new Date(Date.now() + ms);
 
 const insertMail = batchedInsert('mails', 'on conflict do nothing');
 
-function priorityOf({ isUrgent, isBulk }) {
+function priorityOf({ isUrgent, isBulk, isCode, isAddressKnown }) {
   if (isUrgent) return PRIORITY.urgent;
+  if (isCode) return isAddressKnown ? PRIORITY.code : PRIORITY.firstCode;
   return isBulk ? PRIORITY.bulk : PRIORITY.ordinary;
 }
 
@@ -74,19 +75,22 @@ export async function countBulkMail(db) {
 const isDueBy = time => sql`sealed is not null and next_try_at <= ${time}
   and (select sealed from mails earlier where earlier.key = mails.follows) is null`;
 
-export async function hasDueMail(db, { lowestPriority = PRIORITY.bulk, forMs = 0 } = {}) {
+const isOfKinds = (kinds = Object.keys(PRIORITY)) =>
+  sql`priority in (${sql.join(kinds.map(kind => sql.lit(PRIORITY[kind])))})`;
+
+export async function hasDueMail(db, { kinds, forMs = 0 } = {}) {
   const { rows } = await sql`
-    select key from mails where priority >= ${sql.lit(lowestPriority)} and ${isDueBy(inMs(-forMs))}
+    select key from mails where ${isOfKinds(kinds)} and ${isDueBy(inMs(-forMs))}
     order by priority, next_try_at limit 1`.execute(db);
   return rows.length > 0;
 }
 
 // The urgent first, and then the newest: after an outage, today's news goes ahead of the backlog.
-export async function claimDueMails(db, { limit, lowestPriority = PRIORITY.bulk, except = [] }) {
+export async function claimDueMails(db, { limit, kinds, except = [] }) {
   const { rows } = await sql`
     with due as materialized (
       select key from mails
-      where priority >= ${sql.lit(lowestPriority)} and ${isDueBy(inMs(0))} and key <> all(${except})
+      where ${isOfKinds(kinds)} and ${isDueBy(inMs(0))} and key <> all(${except})
       order by priority desc, next_try_at desc limit ${limit} for update skip locked
     )
     update mails set tries = tries + 1, next_try_at = ${inMs(CLAIM_LIFE)}
@@ -100,8 +104,8 @@ export async function claimDueMails(db, { limit, lowestPriority = PRIORITY.bulk,
 const update = (db, { key }, columns) =>
   db.updateTable('mails').set(columns).where('key', '=', key).execute();
 
-// A mail that a transaction holds is marked by itself afterwards. So this never waits for one row
-// while it holds another, and cannot deadlock.
+// Rows that another transaction has locked are skipped, and then updated one at a time. So this never
+// waits for one row while it holds another, and cannot deadlock.
 export async function markAllSent(db, keys) {
   const sentAt = inMs(0);
   const { rows } = await sql`
@@ -121,7 +125,7 @@ export const release = (db, mail) => update(db, mail, { hasFailed: true, nextTry
 
 export function tryLater(db, mail) {
   const wait =
-    mail.priority === PRIORITY.urgent
+    mail.priority > PRIORITY.ordinary
       ? URGENT_WAIT
       : Math.min(FIRST_WAIT * 2 ** (mail.tries - 1), LONGEST_WAIT);
   return update(db, mail, {

@@ -26,10 +26,11 @@ export async function findMailProblem({ db, settings }) {
     return explainFailure(outage.failure);
   }
   // Bulk mail is meant to wait, so it is never overdue.
-  const overdue = { lowestPriority: PRIORITY.ordinary, forMs: OVERDUE_MINUTES * MINUTE };
+  const kinds = Object.keys(PRIORITY).filter(kind => kind !== 'bulk');
+  const overdue = { kinds, forMs: OVERDUE_MINUTES * MINUTE };
   if (!(await hasDueMail(db, overdue))) return null;
   const { usage, limits } = await readServerState(db, settings);
-  if (usage.all.day >= limits.ordinary.day) {
+  if (usage.all.day >= limits.ordinary.all.day || usage.firstCode.day >= limits.firstCode.own.day) {
     return msg('The daily limit is used up. Raise MAIL_PER_DAY if the mail server allows more.');
   }
   return msg('Some email has waited over {{minutes}} minutes for the mail server.', {

@@ -1,6 +1,6 @@
 // Empties the outbox in the background, so that no request waits for the mail server.
 import { batched } from '../database/batching.js';
-import { CONNECTIONS, lowestPriorityAllowed, PRIORITY } from './allowance.js';
+import { CONNECTIONS, kindsAllowed, PRIORITY } from './allowance.js';
 import {
   describeFailure,
   isAboutRecipient,
@@ -26,10 +26,10 @@ import {
   updateAttempt,
 } from './server-state.js';
 
-// Also the most mails that a crash can leave written but unmarked, to be written again.
+// How many mails are written to MAIL_DIR at once. After a crash, at most these are written twice.
 export const FOLDER_BATCH = 4;
 const RENEW_EVERY_MS = 5000;
-// A stop has 30 seconds in all, and a mail server may take 10 minutes to accept a mail.
+// A shutdown must end within 30 seconds, so it cannot wait out a slow mail server.
 const STOP_PATIENCE_MS = 25_000;
 
 // Gives `await send(mail)`, which gives the error of a delivery that failed.
@@ -101,14 +101,17 @@ function serverLanes({ db, log, settings, transaction }, send, open) {
 
   async function claimNext(trx, lane) {
     await lockServerState(trx);
-    const lowestPriority = lowestPriorityAllowed(await readServerState(trx, settings));
-    if (lowestPriority === null) return {};
+    const kinds = kindsAllowed(await readServerState(trx, settings));
+    if (kinds.length === 0) return {};
     const except = keysUnderWay.filter(Boolean);
-    const [claimed] = await claimDueMails(trx, { limit: 1, lowestPriority, except });
+    const [claimed] = await claimDueMails(trx, { limit: 1, kinds, except });
     const mail = claimed && (await prepare(trx, log, open, claimed));
     if (!mail) return { claimed };
     keysUnderWay[lane] = mail.key;
-    const attemptId = await openAttempt(trx, mail.priority === PRIORITY.bulk);
+    const attemptId = await openAttempt(
+      trx,
+      kinds.find(kind => PRIORITY[kind] === mail.priority),
+    );
     return { claimed, mail: { ...mail, attemptId } };
   }
 

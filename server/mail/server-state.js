@@ -3,9 +3,9 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { DAY } from '../../rules/calendar.js';
-import { limitsOf, MINUTE_WINDOW, outageAfterFailure } from './allowance.js';
+import { limitsOf, MINUTE_WINDOW, outageAfterFailure, PRIORITY } from './allowance.js';
 
-// A connection whose server has shown no sign of life for this long died with it.
+// A server renews its open attempts every few seconds. One that is older was left by a crash.
 const OPEN_ATTEMPT_LIFE = 15_000;
 
 const ago = ms => new Date(Date.now() - ms);
@@ -21,15 +21,16 @@ export const readOutage = db => db.selectFrom('mailOutage').selectAll().executeT
 
 async function readUsage(db) {
   const { rows } = await sql`
-    select is_bulk, min(at) as first_at,
+    select coalesce(kind, 'all') as kind, min(at) as first_at,
       count(*) filter (where outcome = 'open' and at > ${ago(OPEN_ATTEMPT_LIFE)})::int as connections,
       count(*) filter (where at > ${ago(MINUTE_WINDOW)})::int as minute,
       count(*) filter (where outcome <> 'refused')::int as day
-    from mail_attempts where at > ${ago(DAY)} group by rollup (is_bulk)`.execute(db);
-  return {
-    all: rows.find(({ isBulk }) => isBulk === null),
-    bulk: rows.find(({ isBulk }) => isBulk) ?? { connections: 0, minute: 0, day: 0 },
-  };
+    from mail_attempts where at > ${ago(DAY)} group by rollup (mail_attempts.kind)`.execute(db);
+  const unused = { connections: 0, minute: 0, day: 0 };
+  const kinds = ['all', ...Object.keys(PRIORITY)];
+  return Object.fromEntries(
+    kinds.map(kind => [kind, rows.find(row => row.kind === kind) ?? unused]),
+  );
 }
 
 // What the rules in allowance.js take.
@@ -40,8 +41,8 @@ export const readServerState = async (db, settings) => ({
   now: Date.now(),
 });
 
-export async function openAttempt(trx, isBulk) {
-  const attempt = { id: randomUUID(), isBulk, outcome: 'open', at: ago(0) };
+export async function openAttempt(trx, kind) {
+  const attempt = { id: randomUUID(), kind, outcome: 'open', at: ago(0) };
   await trx.insertInto('mailAttempts').values(attempt).execute();
   return attempt.id;
 }

@@ -1,7 +1,7 @@
--- 2: somebody is waiting for it. 1: ordinary mail. 0: bulk mail, which has a smaller allowance.
+-- From 0 for bulk mail to 4 for urgent mail. See PRIORITY in mail/allowance.js.
 alter table mails add priority smallint not null default 1;
 -- Waiting mail that holds a code and is not urgent is an invitation.
-update mails set priority = case when is_urgent then 2 else 0 end
+update mails set priority = case when is_urgent then 4 else 0 end
 where sealed is not null and (is_urgent or key like 'secret:%');
 drop index mails_due;
 alter table mails drop is_urgent;
@@ -11,7 +11,8 @@ create index mails_bulk on mails (expires_at) where priority = 0;
 -- The last day's connections to the mail server, by which all servers share its allowance.
 create table mail_attempts (
   id uuid primary key,
-  is_bulk boolean not null,
+  -- The name of its mail's priority.
+  kind text not null,
   outcome text not null check (outcome in ('open', 'accepted', 'refused')),
   -- When it ended. While it is open, when its server last showed that it is alive.
   at timestamptz not null

@@ -46,9 +46,9 @@ export const accountMailListeners = {
   'authenticator.changed': (context, trx, { user, change }) =>
     send(context, trx, user, mails.authenticatorMails[change]),
 
-  'code.issued'(context, trx, { email, language, code, signsIn, expiresAt }) {
+  'code.issued'(context, trx, { email, language, code, signsIn, isAddressKnown, expiresAt }) {
     const content = signsIn ? mails.signInCodeMail(code) : mails.addressCodeMail(code);
-    const options = { key: secretMailKey(), expiresAt, isUrgent: true };
+    const options = { key: secretMailKey(), expiresAt, isCode: true, isAddressKnown };
     return send(context, trx, { email, language }, content, options);
   },
 
