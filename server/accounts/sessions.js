@@ -5,6 +5,8 @@ import { DAY, HOUR, MINUTE } from '../../rules/calendar.js';
 import { ACTIVITY_REPORT_MS } from '../../rules/idle.js';
 import { memoized } from '../../rules/memoized.js';
 import { msg } from '../../rules/text.js';
+import { hasCallType, hasStatus } from '../appointments/statuses.js';
+import { upcomingCondition } from '../appointments/upcoming.js';
 import { batched } from '../database/batching.js';
 import { precompiled } from '../database/precompiled.js';
 import { anyId, filterOnly } from '../database/planner-hints.js';
@@ -47,7 +49,7 @@ export const endIdleSessions = ({ transaction }) =>
     deleteSessions(trx, trx.deleteFrom('sessions').where('idleEndsAt', '<', new Date(Date.now()))),
   );
 
-// For a change that must not land once the actor's token has been ended, as by a takeover.
+// Locks the actor's row, and refuses if they were signed out meanwhile, as by a password reset.
 export async function lockOwnAccount(trx, actor) {
   const user = await lockUser(trx, actor.id);
   const session = trx.selectFrom('sessions').select('id').where('id', '=', actor.sessionId);
@@ -62,6 +64,16 @@ const findLiveSessions = precompiled(
     from sessions s join users u on u.id = s.user_id
     where s.id = ${anyId(ids)} and ${filterOnly(sql`u.active and u.deleted_at is null`)}`,
 );
+
+const isInCall = async (db, doctor) =>
+  db
+    .selectFrom('appointments as a')
+    .select('a.id')
+    .where('a.doctorId', '=', doctor.id)
+    .where(await upcomingCondition(db))
+    .where(hasStatus(['in_consult']))
+    .where(hasCallType)
+    .executeTakeFirst();
 
 export function createSessions({ db }, signingKey) {
   const liveSession = batched(async sessionIds => {
@@ -92,7 +104,7 @@ export function createSessions({ db }, signingKey) {
     }
   });
 
-  // A device whose deletion lost its reply learns here that it worked.
+  // If the reply to deleting an account was lost, this tells the device that the deletion worked.
   async function whySignedOut(userId) {
     if (await findUser(db, userId)) return signedOut();
     const message = msg('Your account is deleted.');
@@ -103,7 +115,7 @@ export function createSessions({ db }, signingKey) {
     actorOfSession: async sessionId => actorIn(await liveSession(sessionId)),
 
     // Whoever must choose a new password, or add an authenticator app, can use only the routes that
-    // are open `beforeNewPassword`.
+    // are open `beforeNewPassword`. A doctor may finish a call before adding the app.
     async actorOf(token, { beforeNewPassword } = {}) {
       const { sid, sub, secret } = claimsOf(token);
       const session = typeof secret === 'string' && (await liveSession(sid));
@@ -116,7 +128,7 @@ export function createSessions({ db }, signingKey) {
           msg('An admin set your password. Choose a new one.'),
         );
       }
-      if (session.mustAddAuthenticator && !beforeNewPassword) {
+      if (session.mustAddAuthenticator && !beforeNewPassword && !(await isInCall(db, actor))) {
         const message = msg('Your practice requires an authenticator app. Add one to go on.');
         throw new Refusal('must_add_authenticator', message);
       }

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { URI } from 'otpauth';
 import { DAY, MINUTE } from '../../rules/calendar.js';
@@ -132,6 +133,24 @@ test('once it is required, staff without one can only add one, and families go o
   await family.ok.get('/clinics');
   await withAuthenticator(desk);
   await desk.ok.get('/clinics');
+});
+
+test('a doctor who is in a call when it is required can finish the call first', async t => {
+  const admin = await withAuthenticator(await practice.addAdmin());
+  const [doctor, { child }] = [await practice.addDoctor(), await practice.addFamily()];
+  const call = {
+    startsAt: Date.now(),
+    type: 'video',
+    status: 'in_consult',
+    roomName: randomUUID(),
+  };
+  const { id } = await practice.addAppointment({ child, doctor, ...call });
+  await admin.ok.patch('/admin/practice', { requiresAuthenticator: true });
+  t.after(() => admin.ok.patch('/admin/practice', { requiresAuthenticator: false }));
+  (await doctor.connect()).close();
+  await doctor.ok.post(`/appointments/${id}/call-token`);
+  await doctor.ok.post(`/appointments/${id}/complete`);
+  assertRefused(await doctor.get('/clinics'), 403, 'must_add_authenticator');
 });
 
 test('it is offered to staff until they answer', async () => {

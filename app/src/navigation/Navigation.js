@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { expo } from '../../app.json';
 import { useAppearance } from '../context/AppearanceContext';
 import { useSession } from '../context/SessionContext';
+import { useIsInCall } from '../hooks/calls/useIsInCall';
 import { useMissedCount } from '../hooks/notices/useNotifier';
 import { useLanguage } from '../hooks/useLanguage';
 import { t } from '../utils/i18n';
@@ -74,8 +75,10 @@ function RoleNavigation({ role, user }) {
 
 export function Navigation() {
   const { user } = useSession();
+  // A call that is under way is finished first.
+  const mustAddAuthenticator = useIsInCall(isInCall => user?.mustAddAuthenticator && !isInCall);
   if (user?.mustChangePassword) return <RoleNavigation key="held" role="newPassword" user={null} />;
-  if (user?.mustAddAuthenticator) {
+  if (mustAddAuthenticator) {
     return <RoleNavigation key="authenticator" role="newAuthenticator" user={null} />;
   }
   return <RoleNavigation role={user?.role ?? 'visitor'} user={user} />;

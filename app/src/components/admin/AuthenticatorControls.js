@@ -8,7 +8,7 @@ const askToRequire = () =>
   confirm({
     title: t('Require an authenticator app?'),
     message: t(
-      'Staff who have none must add one right now, even in the middle of a visit. That goes for you too.',
+      'Staff who have none must add one now, or as soon as their call ends. That goes for you too.',
     ),
     confirmLabel: t('Require it'),
   });

@@ -9,6 +9,7 @@ import { t } from '../../utils/i18n';
 import { useAction } from '../useAction';
 import { useOnline } from '../useConnection';
 import { useCoveredCall } from './useCoveredCall';
+import { useIsInCall } from './useIsInCall';
 
 // It does not join by itself: the connection may come back when the phone is in a pocket.
 const BACK_ONLINE = msg('Your connection is back. Join again when you are ready.');
@@ -54,6 +55,10 @@ export function useCall({ id, childId, type, roomName, guardians }, { takesOver 
     join();
     return media.leave;
   }, [join, media]);
+  useEffect(() => {
+    useIsInCall.setState(true);
+    return () => useIsInCall.setState(false);
+  }, []);
   useShareWhenCovered(id, childId, call);
   useDropRemovedGuardian(media, call.other, guardians);
 
