@@ -1,13 +1,16 @@
 // Generates the Android and iOS projects in a scratch folder, which needs neither SDK, and reads them.
 import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
-import { cp, mkdtemp, readFile, rm, symlink } from 'node:fs/promises';
+import { cp, mkdtemp, readFile, rm, symlink, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, test } from 'node:test';
 import { promisify } from 'node:util';
+import withPermissionTexts from '../app/plugins/withPermissionTexts.js';
 import { palettes } from '../app/src/theme/palettes.js';
+import { msg } from '../rules/text.js';
 import { root } from '../scripts/run.js';
+import { translate } from '../server/http/language.js';
 
 const expo = (cwd, args, variables) =>
   promisify(execFile)(process.execPath, [path.join(root, 'node_modules/expo/bin/cli'), ...args], {
@@ -15,8 +18,14 @@ const expo = (cwd, args, variables) =>
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1', ...variables },
   });
 
-const scratch = await mkdtemp(path.join(tmpdir(), 'pediatric-prebuild-'));
-after(() => rm(scratch, { recursive: true }));
+const clone = await mkdtemp(path.join(tmpdir(), 'pediatric-prebuild-'));
+after(() => rm(clone, { recursive: true }));
+const scratch = path.join(clone, 'app');
+await cp(path.join(root, 'locales'), path.join(clone, 'locales'), { recursive: true });
+// A language that a practice has begun to add.
+const english = withPermissionTexts({ ios: { infoPlist: {} } }).ios.infoPlist;
+const french = { name: 'Français', app: { [english.NSCameraUsageDescription]: 'Les "appels".' } };
+await writeFile(path.join(clone, 'locales/fr.json'), JSON.stringify(french));
 for (const name of ['app.json', 'package.json', 'plugins', 'src/assets']) {
   await cp(path.join(root, 'app', name), path.join(scratch, name), { recursive: true });
 }
@@ -54,6 +63,17 @@ test('iOS explains each permission in our own words', () => {
   const used = ['Calendars', 'Camera', 'FaceID', 'LocalNetwork', 'Microphone', 'PhotoLibrary'];
   assert.deepEqual(names, used);
   for (const [, , text] of texts) assert.doesNotMatch(text, /PRODUCT_NAME/);
+});
+
+test('each file in locales/ gives iOS those texts in its language', async () => {
+  const textsIn = code =>
+    read(`ios/PediatricTelemedicine/Supporting/${code}.lproj/InfoPlist.strings`);
+  const [inSpanish, inFrench] = [await textsIn('es'), await textsIn('fr')];
+  for (const [name, text] of Object.entries(english)) {
+    assert.ok(inSpanish.includes(`${name} = "${translate('es', msg(text))}";`), name);
+  }
+  assert.ok(inFrench.includes('NSCameraUsageDescription = "Les \\"appels\\".";'));
+  assert.ok(inFrench.includes(english.NSMicrophoneUsageDescription));
 });
 
 test('iOS starts through a scene, as the SDK of Xcode 27 demands', async () => {
