@@ -34,7 +34,7 @@ async function openSocket(url, token) {
 
 // `get` and its kin give `{status, body, headers}`; under `ok` they insist on success and give the body.
 // Every reply is checked against its route's schema.
-export function clientFor(url, token) {
+export function clientFor(url, token, moreHeaders) {
   async function request(method, path, body) {
     const isJson = body !== undefined && !(body instanceof FormData);
     const response = await fetch(url + path, {
@@ -42,6 +42,7 @@ export function clientFor(url, token) {
       headers: {
         ...(token && { authorization: `Bearer ${token}` }),
         ...(isJson && { 'content-type': 'application/json' }),
+        ...moreHeaders,
       },
       body: isJson ? JSON.stringify(body) : body,
     });

@@ -8,6 +8,7 @@ import { deviceLanguage } from './deviceLanguage';
 
 const CHOICE = 'language';
 const CATALOG = 'catalog';
+const LONGEST_BLANK_MS = 4000;
 const ENGLISH = { language: SOURCE_LANGUAGE, sentences: {} };
 
 // `language` is the one on screen, or null before the first has loaded. `chosenAtSignIn` is a
@@ -69,14 +70,19 @@ async function languageOf(user) {
   return (await AsyncStorage.getItem(CHOICE).catch(() => null)) ?? deviceLanguage();
 }
 
-// Shows the person's language, or this device's for a visitor. Gives whether that worked: if not,
-// the app stays as it is, or opens in English.
+const openInEnglish = () => languageStore.getState().language ?? apply(ENGLISH);
+
+// Shows the person's language, or this device's for a visitor, and gives whether that worked. On a
+// bad signal the app opens in English, and changes when the language arrives.
 export async function showLanguageOf(user) {
+  const timer = setTimeout(openInEnglish, LONGEST_BLANK_MS);
   try {
     await showLanguage(await languageOf(user));
     return true;
   } catch {
-    if (!languageStore.getState().language) apply(ENGLISH);
+    openInEnglish();
     return false;
+  } finally {
+    clearTimeout(timer);
   }
 }

@@ -20,6 +20,7 @@ export function useLanguageOptions() {
 export function useChooseLanguage() {
   const { user, updateUser } = useSession();
   return useAction(async language => {
+    languageStore.setState({ chosenAtSignIn: null });
     if (user) await updateUser(await changeAccount({ language }));
     await showLanguage(language);
     if (!user) languageStore.setState({ chosenAtSignIn: language });
