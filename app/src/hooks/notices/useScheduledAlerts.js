@@ -10,6 +10,7 @@ import { now } from '../../utils/clock';
 import { appointmentAlerts } from '../../utils/appointmentAlerts';
 import { useAppointments } from '../appointments/useAppointments';
 import { useAppInView } from '../useInView';
+import { useLanguage } from '../useLanguage';
 import { useSuggestion } from '../useSuggestion';
 import { useAlertPermission } from './useAlertPermission';
 
@@ -30,11 +31,12 @@ export function useScheduledAlerts() {
   const enabled = useAlertPermission() === 'granted' && canSchedule && role === 'guardian';
   const { data: appointments } = useAppointments({ view: 'upcoming' }, { enabled });
   const isInView = useAppInView();
+  const language = useLanguage();
   useExactAlarmsQuestion(enabled && isInView && appointments?.length > 0);
 
   // Also on each return to the app: an alarm is exact only if that was allowed when it was set.
   useEffect(() => {
     if (enabled && appointments)
       scheduleNotifications(appointmentAlerts(appointments, toggles, now()));
-  }, [enabled, appointments, toggles, isInView]);
+  }, [enabled, appointments, toggles, isInView, language]);
 }
