@@ -33,7 +33,7 @@ import { WrongTry } from './codes.js';
 const proven = passwordHash => ({ emailProvenAt: new Date(Date.now()), passwordHash });
 
 async function openAccount(trx, email, passwordHash) {
-  // The name stands until the app asks for it, in its next step.
+  // A placeholder, until the app asks for the real name in its next step.
   const fullName = email.split('@')[0].slice(0, MAX_NAME_LENGTH);
   const user = await insertUser(trx, {
     role: 'guardian',

@@ -25,7 +25,7 @@ function wrongCode() {
 
 const ageOf = code => Date.now() - code.createdAt;
 
-// The address's codes of the last day, oldest first. Parallel callers take turns from here on.
+// The address's codes of the last day, oldest first. It locks the address until the commit.
 async function lockCodesOf(trx, email) {
   await sql`select pg_advisory_xact_lock(hashtextextended(${`code ${email}`}, 0))`.execute(trx);
   const codes = await trx
@@ -88,7 +88,7 @@ export function createCodes(context, signingKey) {
 
   // Runs `use(trx)` for the right code, and spends the code with it. `use` may throw a WrongTry,
   // which keeps what it wrote until then; any other refusal leaves the code as it was.
-  // With `orSignIn`, a later code that signs in serves too.
+  // With `orSignIn`, a newer sign-in code for the same address is accepted too.
   async function redeem({ email, code, userId = null, orSignIn = false }, use) {
     const outcome = await context.transaction(async trx => {
       const codes = await lockCodesOf(trx, email);

@@ -29,9 +29,8 @@ export function createPasswords({ rateLimits, onStop }) {
   }
 
   return {
-    // Sign-ins wait for a worker anyway. Waiting before their queries leaves the database's
-    // connections to everyone else.
-    // An address that is locked out is refused first, by a line that waits for no hash.
+    // Only a few sign-ins run at once. They wait before their queries, so that a crowd of them cannot
+    // take all of the database's connections. An address that is locked out is refused without waiting.
     async inTurn(email, signIn) {
       await lockOutChecks.runExclusive(() => refuseIfLockedOut(keyOf(email)));
       return turns.runExclusive(signIn);

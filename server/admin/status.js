@@ -1,4 +1,4 @@
-// What an admin must mend: mail that fails, a disk that fills, and backups that have stopped.
+// What an admin must fix: mail that fails, a disk that fills, and backups that have stopped.
 import { statfs } from 'node:fs/promises';
 import { sql } from 'kysely';
 import { DAY } from '../../rules/calendar.js';
@@ -31,7 +31,7 @@ async function findBackupProblem({ db, settings }) {
     });
     return isOld(last) ? message : null;
   }
-  // A new practice gets as long for its first one.
+  // A new practice has the same two days to make its first backup.
   const { rows } = await sql`
     select min(created_at) as set_up_at from users where role = 'admin'`.execute(db);
   const message = msg('There is no record of a backup. Set up the nightly backup.');

@@ -75,7 +75,7 @@ export async function addUser(context, actor, { clientId, password, ...fields })
 const hasChildren = async (trx, user) =>
   user.role === 'guardian' && (await childrenOffered(trx, { guardianId: user.id })).length > 0;
 
-// An admin alone neither lets anyone in to a family's account nor shuts the family out.
+// An admin acting alone must not be able to take over a family's account, or lock the family out.
 async function checkLeavesFamilyAlone(trx, before, { role, email, password, active }) {
   const isMoved = email !== undefined && email !== before.email;
   if (role === 'guardian' && (password || isMoved)) {
@@ -94,8 +94,8 @@ async function checkLeavesFamilyAlone(trx, before, { role, email, password, acti
   }
 }
 
-// What the admin typed proves an address for staff only. So a password that an admin may know ends
-// when the mailbox's owner first signs in by code.
+// An address that an admin typed counts as confirmed only for staff. When staff become a guardian it
+// is unconfirmed again, so their first sign-in by code ends any password that the admin may know.
 function signInColumns(actor, before, { role, email, passwordHash }) {
   if (role === 'guardian') {
     const mayKnowPassword = before.role !== role && before.passwordHash;
@@ -174,7 +174,7 @@ export async function changeUser(context, actor, userId, { password, ...fields }
   return user;
 }
 
-// Not one's own: that takes a code, or a screen left open would be enough.
+// Admins cannot clear their own here. That takes a code, so that nobody can do it at an open screen.
 export const clearColleaguesAuthenticator = (context, actor, userId) =>
   context.transaction(async trx => {
     const user = await lockBoth(trx, actor, userId);

@@ -25,7 +25,7 @@ function checkTarget(DATA_DIR, file) {
   }
 }
 
-// Adds every file that can be opened. Each upload that is there whole is taken out of `awaited`.
+// Adds every file that can be opened. Each upload that is complete is removed from `awaited`.
 async function addFiles(dataFolder, archive, progress, awaited) {
   for await (const name of backedUpFiles(dataFolder)) {
     const handle = await open(path.join(dataFolder, name)).catch(error =>

@@ -17,7 +17,7 @@ export async function listUploads(db) {
   return expected;
 }
 
-// Of the uploads that a backup did not find, those that the sweep cannot have deleted meanwhile.
+// The uploads that are really missing. An unused one may just have been cleaned up during the backup.
 export async function withoutSweptUploads(db, notFound) {
   if (notFound.size === 0) return [];
   const keys = [...notFound.values()].map(({ key }) => key);

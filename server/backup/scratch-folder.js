@@ -6,7 +6,7 @@ const SCRATCH_NAME = /\.unfinished-[a-z\d]{6}$/i;
 
 const removeFolder = folder => rmSync(folder, { recursive: true, force: true, maxRetries: 5 });
 
-// The system releases it when its holder dies, so a folder that can be locked has no owner.
+// The lock ends when its process dies, so a folder that can be locked is no longer in use.
 const lockScratch = folder => lockFile(path.join(folder, 'lock'));
 
 function removeAbandoned(parent) {

@@ -144,7 +144,7 @@ test("codes for strangers cannot use up the day's mail, and the admin is told of
   const facts = { type: 'clinic', childName: 'Mia', doctorName: 'Dr. Rao', clinicPhone: null };
   const news = { kind: 'come_in', to: [family.id], appointmentId: randomUUID(), facts };
   await context.transaction(trx => mailOnly(context, trx, news));
-  await pass(0);
+  await pass(MINUTE);
   assert.match(mailbox.mails.at(-1).subject, /come in/i);
   assert.deepEqual([mailbox.mails.length, mailbox.state.overLimit], [10, 0]);
 });

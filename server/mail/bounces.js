@@ -8,7 +8,7 @@ const RECIPIENT_CODE = /^\d{3}[ -][45]\.(1\.[1-6]|2\.\d+)\b/;
 // How servers that give no such code say the same.
 const NO_MAILBOX_WORDS =
   /no such|unknown|unrouteable|not found|not exist|n't exist|mailbox unavailable|invalid (recipient|mailbox)|no mailbox|disabled/i;
-// Postfix and Exim wait for the recipient before they refuse a sender.
+// Postfix and Exim refuse a sender only in their answer to the recipient's address.
 const ABOUT_SENDER = /sender/i;
 const ABOUT_SET_UP = /relay|auth|client|host|helo/i;
 
@@ -17,7 +17,7 @@ const MAX_ANSWER_LENGTH = 300;
 const withoutAddresses = response => response.replace(/\S+@\S+/g, '');
 
 // Whether a nodemailer error says that this recipient will never take mail. Any other failure, such
-// as a wrong password or a refused sender, is the practice's to mend, and the mail waits for that.
+// as a wrong password or a refused sender, is for the practice to fix, and the mail waits for that.
 export function isUnknownRecipient({ command, responseCode, response }) {
   if (command !== 'RCPT TO' || !(responseCode >= 500)) return false;
   const words = withoutAddresses(response);
