@@ -16,6 +16,10 @@ export const lastMessageOf = ({ body, attachmentMime, fromFamily, senderId, send
   senderName,
 });
 
+// Whether this message of a conversation still needs a reply there.
+export const isWaiting = ({ seq, fromFamily, passedTo }, { waitingFromSeq }) =>
+  fromFamily && !passedTo && seq >= (waitingFromSeq ?? Infinity);
+
 const GROUP_GAP_MS = 5 * MINUTE;
 
 // Whether the same person sent `message` soon after the one `before` it.

@@ -18,3 +18,18 @@ test('a family is on the app once any guardian has signed in', async () => {
   await practice.addSecondGuardian(child);
   assert.deepEqual(await onApp(), [true, true]);
 });
+
+test("staff see each guardian's language, and a guardian only their own", async () => {
+  const desk = await practice.addDesk();
+  const pat = await practice.addFamily();
+  const robin = await practice.addSecondGuardian(pat.child);
+  await pat.ok.patch('/account', { language: 'en' });
+  await robin.ok.patch('/account', { language: 'es' });
+  async function languagesFor(person) {
+    const thread = { childId: pat.child.id, clinicId: desk.clinic.id };
+    const { guardians } = await person.ok.post('/conversations', thread);
+    return guardians.map(({ language }) => language);
+  }
+  assert.deepEqual(await languagesFor(desk), ['en', 'es']);
+  assert.deepEqual(await languagesFor(pat), ['en', null]);
+});

@@ -55,9 +55,14 @@ export const profileViews = (db, actor, children) =>
 
 export const profileView = async (db, actor, child) => (await profileViews(db, actor, [child]))[0];
 
-// The latest date that any of the practice's clinics has reached.
-export async function latestClinicDate(db) {
-  const clinics = await db.selectFrom('clinics').select('timezone').distinct().execute();
+// The latest date that any of the practice's clinics has reached, or with `clinicId`, today there.
+export async function latestClinicDate(db, clinicId) {
+  const clinics = await db
+    .selectFrom('clinics')
+    .select('timezone')
+    .distinct()
+    .$if(Boolean(clinicId), query => query.where('id', '=', clinicId))
+    .execute();
   const zones = clinics.length > 0 ? clinics.map(clinic => clinic.timezone) : ['UTC'];
   const dates = zones.map(zone => dateIn(zone, Date.now()));
   return dates.sort().at(-1);

@@ -26,26 +26,36 @@ export async function recordListChanges(trx, actor, children) {
   return true;
 }
 
+// When the family puts back an item that it took off, the item stays its first author's. Otherwise a
+// second removal would no longer show that a doctor had added it.
+const isPutBack = (earlier, { authorRole }) =>
+  authorRole === 'guardian' &&
+  earlier?.removed?.authorRole === 'guardian' &&
+  earlier.added?.authorRole === 'doctor';
+
 // One entry for each item that is or was on a list, the latest change first. An item that was
-// listed before the history began has no `added`.
+// listed before the history began has no `added`. An item that is on the list now has no `removed`,
+// since a merge can bring a removed item back.
 export async function listHistoryOf(db, childId) {
   const { rows } = await sql`
-    select list, item, change, at, author_id, author_role, full_name as author_name
-    from list_changes join users on users.id = author_id
+    select list, item, change, at, author_id, author_role, users.full_name as author_name,
+      lower(item) in (
+        select lower(listed) from unnest(case list when 'allergies' then allergies else medicines end) listed
+      ) as is_listed
+    from list_changes join users on users.id = author_id join children on children.id = child_id
     where child_id = ${childId} order by seq`.execute(db);
   const entries = new Map();
-  for (const { list, item, change, ...byWhom } of rows) {
+  for (const { list, item, change, isListed, ...byWhom } of rows) {
     const key = `${list}:${item.toLowerCase()}`;
     const earlier = entries.get(key);
     entries.delete(key);
-    entries.set(
-      key,
-      change === 'added'
-        ? { list, item, added: byWhom, removed: null }
-        : { list, item, added: earlier?.added ?? null, removed: byWhom },
-    );
+    const added = change === 'added' && !isPutBack(earlier, byWhom) ? byWhom : earlier?.added;
+    const removed = change === 'removed' ? byWhom : null;
+    entries.set(key, { list, item, added: added ?? null, removed, isListed });
   }
-  return [...entries.values()].reverse();
+  return [...entries.values()]
+    .map(({ isListed, ...entry }) => (isListed ? { ...entry, removed: null } : entry))
+    .reverse();
 }
 
 export const moveListChanges = (trx, fromId, intoId) =>

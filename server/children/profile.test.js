@@ -130,3 +130,26 @@ test("a doctor adds an allergy, the family is told, and a parent's removal shows
     ],
   );
 });
+
+test("a doctor's entry stays theirs when a parent puts it back and removes it again", async () => {
+  const { robin, path } = await twoParents();
+  const edit = change => ({ edits: { medicines: { [change]: ['Insulin'] } } });
+  await doctor.ok.patch(path, edit('add'));
+  for (const change of ['remove', 'add', 'remove']) await robin.ok.patch(path, edit(change));
+  const [{ added, removed }] = (await doctor.ok.get(`${path}/list-history`)).items;
+  assert.deepEqual([added.authorId, removed.authorId], [doctor.id, robin.id]);
+});
+
+test('an allergy that a merge brings back does not show as removed', async () => {
+  const pat = await practice.addFamily({ child: { allergies: ['Egg'] } });
+  const path = `/children/${pat.child.id}`;
+  const double = await practice.addChild(pat, { allergies: ['egg'] });
+  await pat.ok.patch(path, { allergies: [] });
+  const asked = await desk.ok.post(`/children/${double.id}/merge`, { intoChildId: pat.child.id });
+  if (asked.approvalId) await approve(asked);
+  const { items } = await pat.ok.get(`${path}/list-history`);
+  assert.deepEqual(
+    items.map(({ item, removed }) => [item, removed]),
+    [['Egg', null]],
+  );
+});

@@ -35,6 +35,7 @@ export const conversationReply = parties
       .describe('For its doctor or their cover. Lists leave it out.'),
     unread: count,
     waitingSince: instant.nullable().describe('Set while it needs a reply.'),
+    waitingFromSeq: count.nullable().describe('The first message that still needs a reply.'),
     lastSeq: count,
     lastMessageAt: instant.nullable(),
     lastMessage: z

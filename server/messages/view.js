@@ -72,9 +72,19 @@ const lastMessageColumn = actor =>
   left join files on files.key = last.attachment_key
   where last.conversation_id = c.id and last.seq = ${previewedSeq(actor)})`.as('lastMessage');
 
-// The same, with all that `conversationView` shows to this person.
+// A message that was passed on waits from an earlier time than its place in the thread suggests, so
+// `waitingSince` cannot tell which messages are waiting.
+const waitingFromSeqColumn = sql`(
+  select min(seq) from messages
+  where conversation_id = c.id and waiting_since is not null and not is_done)`.as('waitingFromSeq');
+
+// `selectConversations`, with all that `conversationView` shows to this person.
 export const selectConversationsFor = (db, actor) =>
-  selectConversations(db).select([lastMessageColumn(actor), unreadOf(actor).as('unread')]);
+  selectConversations(db).select([
+    lastMessageColumn(actor),
+    waitingFromSeqColumn,
+    unreadOf(actor).as('unread'),
+  ]);
 
 // What a thread and a possible recipient have in common.
 export const partiesView = row => ({
@@ -103,6 +113,7 @@ export const conversationView = row => ({
   open: row.open,
   unread: row.unread,
   waitingSince: row.isDone ? null : row.waitingSince,
+  waitingFromSeq: row.waitingFromSeq,
   lastSeq: row.lastSeq,
   lastMessageAt: row.lastSeq > 0 ? row.lastMessageAt : null,
   lastMessage: row.lastMessage && lastMessageOf(row.lastMessage),

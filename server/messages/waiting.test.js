@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { MINUTE } from '../../rules/calendar.js';
+import { isWaiting } from '../../rules/messages.js';
 import { assertRefused } from '../testing/client.js';
 import { upload } from '../testing/files.js';
 import { startPractice } from '../testing/practice.js';
@@ -151,4 +152,19 @@ test('a group of photos gives one notice, which stands until the last is read', 
   assert.deepEqual(await kindsFor(doctor), ['message']);
   await doctor.ok.post(`/conversations/${thread.id}/read`, { upToSeq: 3 });
   assert.deepEqual(await kindsFor(doctor), []);
+});
+
+test('a question that is passed on does not make answered ones wait again', async () => {
+  const { doctor, family, thread, deskThread } = await addThreads();
+  const rash = await send(family, deskThread, 'Is this rash bad?');
+  await send(family, thread, 'May she swim?');
+  await send(doctor, thread, 'Yes');
+  await passOn(desk, deskThread, { doctorId: doctor.id, seqs: [rash.seq] });
+  await send(doctor, thread, 'In a pool, too', { upToSeq: 2 });
+  const conversation = await doctor.ok.get(`/conversations/${thread.id}`);
+  const waiting = (await wholeThread(doctor, thread)).filter(one => isWaiting(one, conversation));
+  assert.deepEqual(
+    waiting.map(({ body }) => body),
+    [rash.body],
+  );
 });

@@ -3,6 +3,7 @@ import { msg } from '../../rules/text.js';
 import { checkMayWrite } from '../access/access.js';
 import { audit } from '../access/audit.js';
 import { checkNotKeptFrom, requireChartToWriteIn } from '../access/records.js';
+import { latestClinicDate } from '../children/children.js';
 import { diagnosisColumns } from '../diagnoses/catalogue.js';
 import { attachFile } from '../files/attachments.js';
 import { invalid, Refusal } from '../http/refusal.js';
@@ -14,7 +15,7 @@ import {
   updateRecord,
   vitalsColumn,
 } from './correct.js';
-import { checkRecordDate, todayFor } from './dates.js';
+import { checkRecordDate } from './dates.js';
 import { pageColumns, pagesOf, savedFilesOf } from './pages.js';
 import { findRecord, recordView } from './view.js';
 
@@ -106,7 +107,7 @@ export async function addRecord(context, actor, childId, { clientId, attempt, ..
     const child = await requireChartToWriteIn(trx, actor, childId);
     const earlier = clientId && (await storedRecord(trx, { authorId: actor.id, clientId }));
     if (earlier && earlier.childId !== child.id) throw usedForAnotherChild();
-    const today = await todayFor(trx, actor);
+    const today = await latestClinicDate(trx, actor.clinicId);
     const isKeptByDefault = actor.role === 'doctor' && isAdult(child.dateOfBirth, today);
     content.keptFromFamily = fields.keptFromFamily ?? earlier?.keptFromFamily ?? isKeptByDefault;
     const { occurredOn = earlier?.occurredOn } = fields;

@@ -3,12 +3,13 @@ import { msg } from '../../rules/text.js';
 import { checkAuthor, checkMayWrite, requireChild } from '../access/access.js';
 import { audit, auditChartRead } from '../access/audit.js';
 import { checkMayRemoveRecord, checkNotKeptFrom } from '../access/records.js';
+import { latestClinicDate } from '../children/children.js';
 import { diagnosisColumns } from '../diagnoses/catalogue.js';
 import { releaseFile } from '../files/attachments.js';
 import { pageOf } from '../http/paging.js';
 import { notFound } from '../http/refusal.js';
 import { correctRecord, storedRecord, takenVitals, updateRecord } from './correct.js';
-import { checkRecordDate, todayFor } from './dates.js';
+import { checkRecordDate } from './dates.js';
 import { pagesOf } from './pages.js';
 import { earlierVersionsOf, findRecord, recordView, selectChart } from './view.js';
 
@@ -64,7 +65,11 @@ export async function changeRecord(context, actor, recordId, fields) {
     // A title that comes without a code must not rename the code that the entry has.
     if (before.diagnosisCode && changes.diagnosisCode === undefined) delete changes.diagnosisTitle;
     if (changes.occurredOn) {
-      checkRecordDate({ ...before, ...changes }, child, await todayFor(trx, actor));
+      checkRecordDate(
+        { ...before, ...changes },
+        child,
+        await latestClinicDate(trx, actor.clinicId),
+      );
     }
     // Raising `attempt` keeps a late repeat of the first save, which had none, from undoing this edit.
     if (!before.attempt) await updateRecord(trx, before, { attempt: 1 });

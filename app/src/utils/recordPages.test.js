@@ -1,3 +1,4 @@
+import { i18n } from './i18n';
 import { recordPage, vaccinationsPage } from './recordPages';
 
 const MARKUP = '"><img src=x>';
@@ -24,4 +25,18 @@ test("users' text stays text on a printed page", () => {
 test('the page of vaccinations leaves out what is kept from the family', () => {
   const kept = { ...dose, title: 'HPV', keptFromFamily: true };
   expect(vaccinationsPage([kept, dose], child)).not.toContain('HPV');
+});
+
+test("a printed page is in its reader's language", async () => {
+  i18n.addResourceBundle('es', 'translation', {
+    Vaccine: 'Vacuna',
+    Vaccination: 'Vacunación',
+    Weight: 'Peso',
+  });
+  await i18n.changeLanguage('es');
+  const pages =
+    recordPage({ ...dose, vitals: { weightKg: 20 } }, child) + vaccinationsPage([dose], child);
+  await i18n.changeLanguage('en');
+  for (const part of ['lang="es"', '>Vacuna<', '>Vacunación<', '>Peso<', '2 may'])
+    expect(pages).toContain(part);
 });

@@ -47,6 +47,11 @@ export function Composer({ conversation, onMoveOn }) {
     setPicking(true);
   }
 
+  function closePicker() {
+    composer.endPicking();
+    setPicking(false);
+  }
+
   function sendAndGoOn() {
     send();
     if (text) input.current.focus();
@@ -91,7 +96,7 @@ export function Composer({ conversation, onMoveOn }) {
       <FilePicker
         title={t('Add a photo or PDF')}
         visible={picking}
-        onClose={() => setPicking(false)}
+        onClose={closePicker}
         limit={MAX_ATTACHMENTS - files.length}
         onPicked={composer.addFiles}
       />

@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { threadKey } from '../../../../rules/messages.js';
+import { isWaiting, threadKey } from '../../../../rules/messages.js';
 import { useSession } from '../../context/SessionContext';
 import { draftOf, saveDraft } from '../../services/messages/drafts';
 import { queryKeys } from '../../services/queryKeys';
@@ -16,7 +16,7 @@ export function useAskAnotherDoctor(conversation) {
   return recipient => {
     const history = queryClient.getQueryData(queryKeys.messages.history(conversation.id));
     const unanswered = (history?.newestFirst ?? [])
-      .filter(({ sentAt }) => conversation.waitingSince && sentAt >= conversation.waitingSince)
+      .filter(message => isWaiting(message, conversation))
       .reverse();
     const texts = [...unanswered, ...unsent].map(({ body }) => body);
     const text = [...texts, draftOf(threadKey(conversation)).text].filter(Boolean).join('\n');

@@ -84,6 +84,7 @@ export function useComposer(conversation) {
     setText,
     // The picker covers the thread, so what arrives behind it is not answered either.
     beginPicking: () => setTyping(true),
+    endPicking: () => setTyping(draftOf(thread).text !== '' || draftOf(thread).files.length > 0),
     addFiles,
     removeFile: file => removeDraftFiles(store, thread, [file]),
     seenSeq,

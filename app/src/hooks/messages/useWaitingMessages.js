@@ -1,3 +1,4 @@
+import { isWaiting } from '../../../../rules/messages.js';
 import { useSession } from '../../context/SessionContext';
 import { useCachedHistory } from './useHistory';
 import { useUnsentIn } from './useUnsent';
@@ -10,15 +11,15 @@ export function useWaitingMessages(conversation) {
   const sending = useUnsentIn(conversation).filter(({ state }) => state === 'sending');
   if (user.role === 'guardian') return [];
 
-  const { waitingSince, lastSeq } = conversation;
+  const { lastSeq } = conversation;
   const replySeq = messages.find(({ fromFamily }) => !fromFamily)?.seq ?? 0;
   const answeredSeq = Math.max(0, ...sending.map(({ upToSeq }) => upToSeq ?? 0));
   // Until the conversation is fetched again, it says nothing about the messages after `lastSeq`.
-  const waits = ({ seq, sentAt }) =>
-    seq > lastSeq || replySeq > lastSeq
-      ? seq > replySeq
-      : Boolean(waitingSince) && sentAt >= waitingSince;
+  const waits = message =>
+    message.seq > lastSeq || replySeq > lastSeq
+      ? isWaiting(message, { waitingFromSeq: replySeq + 1 })
+      : isWaiting(message, conversation);
   return messages
-    .filter(one => one.fromFamily && !one.passedTo && one.seq > answeredSeq && waits(one))
+    .filter(one => one.seq > answeredSeq && waits(one))
     .map(({ seq }) => ({ seq, wasPassedOver: seq < replySeq || sending.length > 0 }));
 }
