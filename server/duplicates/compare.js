@@ -1,9 +1,11 @@
 // Keeps the table `possible_duplicates` up to date with the entries that are new or changed.
+import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { possibleDuplicatesAmong, withDayAndMonthSwapped } from '../../rules/likeness.js';
 
 // Each batch is a short transaction, so that other requests get their turn after a large import.
-const BATCH = 5000;
+const BATCH = 1000;
+const LONGEST_WAIT_MS = 2000;
 
 // The same for a date with its day and month swapped.
 const dateKey = sql`extract(year from date_of_birth),
@@ -24,7 +26,7 @@ async function pairsOfChildren(trx, ids) {
       select array_agg(id order by id) as ids
       from children, unnest(string_to_array(search_name, ' ')) word
       where deleted_at is null and date_of_birth = any(${[...new Set(dates)]})
-      group by ${dateKey}, word having count(*) > 1
+      group by ${dateKey}, word having count(*) > 1 and bool_or(id = any(${ids}))
       union
       select array_agg(id order by id) from children
       where deleted_at is null and guardian_id = any(${changed.map(child => child.guardianId)})
@@ -79,12 +81,30 @@ async function compareBatch(trx, ids) {
 }
 
 // In the order of birth, so that a batch has few dates to look through.
-export async function compareChangedEntries(context) {
+async function compareChangedEntries(context, signal) {
   const { rows } = await sql`
     select id from uncompared_entries entry group by id
     order by (select date_of_birth from children where id = entry.id)`.execute(context.db);
-  for (let start = 0; start < rows.length; start += BATCH) {
+  for (let start = 0; start < rows.length && !signal.aborted; start += BATCH) {
     const ids = rows.slice(start, start + BATCH).map(({ id }) => id);
     await context.transaction(trx => compareBatch(trx, ids));
   }
+}
+
+// Gives `compareEntries()`, which resolves to whether the list is up to date. After a large import
+// it stops waiting, and the comparison goes on in the background.
+export function startComparing(context) {
+  const stopping = new AbortController();
+  let lastRun = Promise.resolve();
+  context.onStop(() => {
+    stopping.abort();
+    return lastRun;
+  });
+  function compareEntries() {
+    const run = lastRun.then(() => compareChangedEntries(context, stopping.signal));
+    // A batch that failed stays to be compared, so the next caller meets its error.
+    lastRun = run.catch(() => {});
+    return Promise.race([run.then(() => true), sleep(LONGEST_WAIT_MS, false, { ref: false })]);
+  }
+  return { compareEntries };
 }

@@ -9,15 +9,13 @@ import { selectChildren } from '../children/children.js';
 import { isRestorable } from '../guardians/misplaced-children.js';
 import { guardiansWith } from '../guardians/search.js';
 import { readPhone } from '../users/phone.js';
-import { compareChangedEntries } from './compare.js';
 
 const MAX_PAIRS = 100;
 const MAX_MATCHES = 10;
 
 // The ids of the latest pairs of `children` and of `families`, the earlier entry first.
 export async function findPossibleDuplicates(context) {
-  await compareChangedEntries(context);
-  const found = { hasMore: false };
+  const found = { hasMore: false, isComplete: await context.compareEntries() };
   for (const kind of ['children', 'families']) {
     const { rows } = await sql`
         select id, other_id from possible_duplicates where kind = ${kind} and not is_dismissed

@@ -1,3 +1,4 @@
+import { MINUTE } from '../../rules/calendar.js';
 import { idParams } from '../../rules/schemas/common.js';
 import {
   childMerge,
@@ -11,6 +12,7 @@ import { readFamilies } from '../guardians/families.js';
 import { familyReply } from '../guardians/replies.js';
 import { listOf } from '../http/replies.js';
 import { approvalReply } from '../invitations/replies.js';
+import { startComparing } from './compare.js';
 import {
   childrenLike,
   familiesLike,
@@ -121,4 +123,8 @@ const routes = [
   },
 ];
 
-export const duplicates = { routes };
+const jobs = [
+  { name: 'look for duplicates', everyMs: MINUTE, run: context => context.compareEntries() },
+];
+
+export const duplicates = { routes, jobs, start: startComparing };

@@ -6,6 +6,14 @@ import { chartsOf } from '../access/ways-in.js';
 import { upcomingCondition } from '../appointments/upcoming.js';
 import { Refusal } from '../http/refusal.js';
 
+// A merge that is sent again, as after a lost reply, has nothing left to do.
+export const wasMerged = (db, table, id, mergedInto) =>
+  db
+    .selectFrom(table)
+    .select('id')
+    .where(eb => eb.and({ id, mergedInto }))
+    .executeTakeFirst();
+
 export async function wereToldApart(db, one, other) {
   const [childId, otherId] = [one.id, other.id].sort();
   const marks = db.selectFrom('distinctChildren').selectAll();

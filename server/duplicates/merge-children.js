@@ -2,14 +2,13 @@
 import { sql } from 'kysely';
 import { msg } from '../../rules/text.js';
 import { requireChild } from '../access/access.js';
-import { NOT_ASKED } from '../access/approvals.js';
 import { audit } from '../access/audit.js';
-import { changeAccess, passGate } from '../access/gate.js';
+import { gated } from '../access/gate.js';
 import { moveListChanges } from '../children/list-changes.js';
 import { movePaperwork } from '../children/paperwork.js';
 import { releaseFile } from '../files/attachments.js';
 import { invalid } from '../http/refusal.js';
-import { checkMayBeOneChild, doubtsAbout } from './merge-checks.js';
+import { checkMayBeOneChild, doubtsAbout, wasMerged } from './merge-checks.js';
 import { joinGuardians } from './merge-guardians.js';
 import { mergeThreads } from './merge-threads.js';
 
@@ -57,6 +56,7 @@ const carryDistinctions = (trx, from, into) =>
     on conflict do nothing`.execute(trx);
 
 export async function joinChildren(trx, actor, details, grant) {
+  if (await wasMerged(trx, 'children', details.childId, details.intoChildId)) return undefined;
   const [from, into] = await lockBoth(trx, actor, details);
   await checkMayBeOneChild(trx, from, into);
   const doubts = await doubtsAbout(trx, from, into);
@@ -82,16 +82,4 @@ export async function joinChildren(trx, actor, details, grant) {
   return { doubts };
 }
 
-const wasMerged = (trx, { childId, intoChildId }) =>
-  trx
-    .selectFrom('children')
-    .select('id')
-    .where('id', '=', childId)
-    .where('mergedInto', '=', intoChildId)
-    .executeTakeFirst();
-
-export const mergeChildren = (context, actor, details) =>
-  changeAccess(context, async trx => {
-    if (await wasMerged(trx, details)) return NOT_ASKED;
-    return passGate(trx, actor, { kind: 'child_merge', details, work: joinChildren });
-  });
+export const mergeChildren = gated('child_merge', joinChildren);

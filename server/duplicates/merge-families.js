@@ -6,6 +6,7 @@ import { invalid, notFound } from '../http/refusal.js';
 import { handOverChildren } from '../invitations/guardianships.js';
 import { standByAddress } from '../invitations/issue.js';
 import { lockUser, updateUser } from '../users/users.js';
+import { wasMerged } from './merge-checks.js';
 
 async function lockBoth(trx, { guardianId, intoGuardianId }) {
   const [from, into] = [await lockUser(trx, guardianId), await lockUser(trx, intoGuardianId)];
@@ -21,6 +22,7 @@ async function lockBoth(trx, { guardianId, intoGuardianId }) {
 }
 
 export async function joinFamilies(trx, actor, details, { approvalId, ...grant }) {
+  if (await wasMerged(trx, 'users', details.guardianId, details.intoGuardianId)) return;
   const [from, into] = await lockBoth(trx, details);
   await handOverChildren(trx, actor, from, into, grant);
   if (!deskMayEdit(into) || into.email) return;

@@ -25,6 +25,7 @@ const pairOfChildren = z.strictObject({
 export const duplicatesReply = listOf(pairOfChildren).extend({
   families: z.array(z.array(familyReply)).describe('Pairs with one name and phone number.'),
   hasMore: z.boolean(),
+  isComplete: z.boolean().describe('False while new entries are still being compared. Ask again.'),
 });
 
 export const comparisonReply = pairOfChildren.extend({

@@ -186,3 +186,22 @@ test('a merge of families keeps every phone number, and fills in what is missing
   );
   assert.deepEqual({ homeAddress, language }, details);
 });
+
+test('a merge of families that is sent again succeeds', async () => {
+  const [from, into] = [await register(), await register()];
+  const send = () => desk.ok.post(`/guardians/${from.id}/merge`, { intoGuardianId: into.id });
+  assert.deepEqual([await send(), await send()], [{ approvalId: null }, { approvalId: null }]);
+});
+
+test('the list answers while a long comparison goes on, and says when it is complete', async t => {
+  const born = { fullName: 'Ida Slow', dateOfBirth: '2014-06-27' };
+  const { transaction } = practice.context;
+  await twoEntries(born, born);
+  let release;
+  const held = new Promise(resolve => (release = resolve));
+  t.mock.method(practice.context, 'transaction', work => held.then(() => transaction(work)));
+  const early = await desk.ok.get('/duplicates').finally(release);
+  assert.equal(early.isComplete, false);
+  assert.equal((await desk.ok.get('/duplicates')).isComplete, true);
+  assert.deepEqual(await pairsBorn(born.dateOfBirth), ['Ida Slow = Ida Slow']);
+});

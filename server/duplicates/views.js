@@ -36,14 +36,14 @@ async function pairsOfChildren(db, actor, pairs) {
     }));
 }
 
-export async function viewOfPairs(db, actor, { children, families, hasMore }) {
+export async function viewOfPairs(db, actor, { children, families, ...progress }) {
   const pairs = await pairsOfChildren(db, actor, children);
   const views = byId(await readFamilies(db, actor, families.flat()));
   return {
     // A later import may have given a listed pair their chart numbers.
     items: pairs.filter(pair => !pair.differs.chartNumber),
     families: families.map(ids => ids.map(id => views.get(id))).filter(pair => pair.every(Boolean)),
-    hasMore,
+    ...progress,
   };
 }
 

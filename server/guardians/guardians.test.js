@@ -132,6 +132,7 @@ test("a family is found by a child's birth date, as people type it", async () =>
     'Sept 3rd, 2017',
     '3 september 17',
     '03SEP2017',
+    '3 de septiembre de 2017',
   ];
   for (const q of typed) assert.deepEqual(await namesFor(q), ['Ola Berg'], q);
   for (const q of ['9/4/2017', '31/31/2017', '0000-00-00', '1/1/0000'])

@@ -7,8 +7,7 @@ export const findFamiliesLike = async fields =>
 export const findChildrenLike = async fields =>
   (await api.post('/duplicates/children', fields)).items;
 
-// The first call after a large import compares every new entry, which takes a while.
-export const fetchDuplicates = () => api.get('/duplicates', {}, { timeout: 0 });
+export const fetchDuplicates = () => api.get('/duplicates');
 
 export const dismissDuplicates = childIds => api.post('/duplicates/dismiss', { childIds });
 

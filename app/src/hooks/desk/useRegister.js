@@ -72,6 +72,7 @@ export const useDuplicates = () =>
   useQuery({
     queryKey: queryKeys.guardians.duplicates,
     queryFn: register.fetchDuplicates,
+    refetchInterval: query => query.state.data?.isComplete === false && 3000,
     meta: { persist: false },
   });
 

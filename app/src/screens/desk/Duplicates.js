@@ -1,6 +1,14 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button, Card, EmptyState, QueryState, Screen, Text } from '../../components/common';
+import {
+  Button,
+  Card,
+  EmptyState,
+  Notice,
+  QueryState,
+  Screen,
+  Text,
+} from '../../components/common';
 import { ChildComparison } from '../../components/desk/ChildComparison';
 import { MergeChildrenSheet, MergeFamiliesSheet } from '../../components/desk/MergeSheets';
 import { FamilyEntry } from '../../components/desk/RegisterEntries';
@@ -71,9 +79,15 @@ export default function Duplicates() {
   return (
     <Screen title={t('Possible duplicates')}>
       <QueryState query={useDuplicates()}>
-        {({ items, families, hasMore }) => (
+        {({ items, families, hasMore, isComplete }) => (
           <>
-            {items.length + families.length === 0 ? (
+            {isComplete ? null : (
+              <Notice
+                role="status"
+                message={t('New entries are still being checked. More may show here soon.')}
+              />
+            )}
+            {isComplete && items.length + families.length === 0 ? (
               <EmptyState icon="done-all" message={t('Nobody seems to be there twice.')} />
             ) : null}
             {items.map(item => (
