@@ -29,7 +29,7 @@ const CHILD_ACCESS = {
   contact: (actor, child) => actor.role === 'staff' || CHILD_ACCESS.profile(actor, child),
   profile: (actor, child) =>
     CHILD_ACCESS.records(actor, child) || CHILD_ACCESS.consult(actor, child),
-  // Visits and threads outlast a change of role; what they open does not.
+  // Someone who is no longer a doctor still has old visits and threads, so the role is checked too.
   records: (actor, child) =>
     isOwn(actor, child) || (actor.role === 'doctor' && child.hasAppointment),
   book: (actor, child) => isOwn(actor, child) || actor.role === 'staff',
@@ -40,7 +40,7 @@ const CHILD_ACCESS = {
   edit: isOwn,
   // The photos of a visit go with it from one doctor to the next.
   visit: (actor, visit) => isOwn(actor, visit) || isTheirDoctor(actor, visit),
-  // The desk corrects, moves and merges entries. `approvals.js` says when it needs an admin.
+  // The desk corrects, moves and merges entries. `gate.js` says when it needs an admin.
   register: actor => actor.role === 'staff',
   invite: (actor, child) => isMain(actor, child) || actor.role === 'staff',
 };
@@ -143,8 +143,8 @@ export const isThreadParty = (actor, thread) =>
   isParty(actor, thread) || Boolean(actor.coveredDoctorIds?.includes(thread.doctorId));
 
 // The same rule as conditions on a query of conversations, as `c`: one for the actor's own inbox,
-// and one for each that they cover. A doctor's id and a clinic's never meet, so one index serves
-// both kinds of inbox.
+// and one for each that they cover. A thread belongs to a doctor or to a clinic, never both, so one
+// index on whichever id it has serves both kinds of inbox.
 export function inboxesOf(actor) {
   if (actor.role === 'guardian') return [sql`c.child_id = any(${childIdsOf(actor.id)})`];
   const ownerId = actor.role === 'doctor' ? actor.id : actor.clinicId;

@@ -198,7 +198,9 @@ function judge(world, action, before, now, outcome) {
       const reason = reasonFor(world, was, reader, outcome);
       assert.ok(reason, `${action} let ${reader.fullName} in to ${was.fullName}`);
       reasons.add(reason);
-      if (world.removals.delete(pair)) assert.equal(outcome.invitation?.kind, 'guardian');
+      if (!world.removals.delete(pair)) continue;
+      assert.equal(outcome.invitation?.kind, 'guardian');
+      assert.equal(outcome.invitation.email, reader.email);
     }
   }
 }

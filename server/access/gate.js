@@ -40,7 +40,7 @@ async function scopeOf(db, details) {
   return { childIds, guardianIds };
 }
 
-// An invitation to the child is the one way back, and accepting it clears the removal.
+// Someone who was removed may only be invited to the child again. Accepting that clears the removal.
 function checkNobodyReturns({ gained, removals }) {
   for (const { chartId, person, email, invitation } of gained) {
     const removal = removals.find(
@@ -50,7 +50,7 @@ function checkNobodyReturns({ gained, removals }) {
     throw new Refusal(
       'wrong_status',
       msg(
-        '{{name}} was removed as a guardian of this child. To come back, they need a new invitation to the child.',
+        '{{name}} was removed as a guardian of this child. To come back, they need a new invitation that is made for their email.',
         { name: removal.fullName },
       ),
     );
@@ -85,8 +85,8 @@ function waysForAdmin(change) {
     !childId ||
     before.charts.get(childId).deletedAt ||
     [before, after].some(({ charts }) => charts.get(childId).isProtected);
-  // An imported parent was let in when the list was read, even if the other parent has joined
-  // since. Once a doctor has written, the chart is too much to hand over on that word.
+  // Inviting an imported parent needs no admin just because the other parent joined first. It does
+  // once a doctor has written in the chart.
   function wasPromised({ childId, invitation, email, hasDoctorsEntry }) {
     const family = before.ways.get(`${childId} ${invitation?.guardianId}`)?.person;
     return family?.imported && family.email === email && !hasDoctorsEntry;
@@ -126,9 +126,11 @@ async function recordLoss(trx, actor, change, way, grant) {
   const { chartId: childId, deletedAt } = change.after.charts.get(way.childId);
   const { person: guardian } = way;
   const [hadAccount, isOwnAct] = [way.via === 'account', guardian.id === actor.id];
-  // A deletion is recorded as that. An entry that its family takes over is nobody's loss.
+  // A deletion has its own audit entry. When a family takes over the entry that the desk kept for
+  // it, that entry closes, but nobody has lost access.
   if (deletedAt || (!hadAccount && (isOwnAct || wasMerged(change, way)))) return;
-  // A contact from whom a child is moved was only the wrong family.
+  // Moving a child away from a family that never signed in only corrects a mistake, so it is not
+  // remembered as a removal.
   const isShutOut =
     !isOwnAct && !wasMerged(change, way) && (hadAccount || change.kind === 'removal');
   if (isShutOut) await rememberRemoval(trx, childId, guardian);
@@ -145,7 +147,7 @@ async function record(trx, actor, change, grant) {
   await Promise.all(linksAmong(change.gained).map(way => recordGain(trx, actor, way)));
 }
 
-// For each of these invitations: the request to open what it alone would open.
+// One request for each invitation, with only the access that this invitation would give.
 const requestsFor = (change, invitations) =>
   [...new Set(invitations)].map(invitation => {
     const gained = change.gained.filter(way => way.invitation === invitation);

@@ -77,7 +77,14 @@ test('no move, family merge, import or code meant for another brings him back, b
   const sameAddress = await practice.addGuardian({ ...IMPORTED, email: father.email });
   assert.equal(await importParent(child, sameAddress), 'removed');
   const inviteAt = email => mother.ok.post('/invitations', { childIds: [child.id], email });
-  assertRefused(await accept(father, await inviteAt(newAddress()), child), 409, 'wrong_status');
+  for (const email of [newAddress(), undefined]) {
+    assertRefused(await accept(father, await inviteAt(email), child), 409, 'wrong_status');
+  }
+  const bareCode = await desk.ok.post('/invitations', { childIds: [child.id] });
+  await approve(bareCode);
+  assertRefused(await accept(father, bareCode, child), 409, 'wrong_status');
+  const { hasRemovals, removed } = await mother.ok.get(`/children/${child.id}/guardians`);
+  assert.deepEqual([hasRemovals, removed], [true, undefined]);
   await assertReadsNothing(father, child);
 
   assert.equal((await accept(father, await inviteAt(father.email), child)).status, 200);

@@ -50,7 +50,7 @@ async function usableInvitations(db, childIds, guardianIds) {
 
 export async function peopleAmong(db, ids) {
   const { rows } = await sql`
-    select id, full_name, search_name, email, kept_by_desk, imported, deleted_at, merged_into
+    select id, role, full_name, search_name, email, kept_by_desk, imported, deleted_at, merged_into
     from users where id = any(${ids.filter(Boolean)})`.execute(db);
   return byId(rows);
 }
@@ -112,7 +112,7 @@ function isGain(was, now) {
   return now.via !== 'contact' && now.email !== was.email;
 }
 
-// An invitation that ends shuts nobody out.
+// The end of an invitation is not a loss, since nobody had access through it yet.
 const isLoss = (was, now) =>
   was.via !== 'invitation' && (!now || (was.via === 'account' && now.via !== 'account'));
 

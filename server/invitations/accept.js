@@ -33,8 +33,9 @@ const awaitsApproval = () =>
     msg('The practice has yet to approve this invitation. Try again later.'),
   );
 
-// The desk's word was enough when it invited. It no longer is once another guardian uses the app,
-// unless both came from the practice's own list, or an admin has since given this family the child.
+// Whether an invitation that the desk made alone needs an admin after all, because another guardian
+// has joined the app since. It does not if both parents came from an import, or if an admin has
+// since given this family the child.
 async function wasOvertaken(db, invitation, inviteeId) {
   const { byDesk, fromImport, approvalId, guardianId, children } = invitation;
   if (!byDesk || fromImport || approvalId) return false;
@@ -85,7 +86,7 @@ export const invitationsWithCode = (db, codeDigest, inviteeId) =>
 export const invitationsWaitingFor = (db, { id, email, emailProvenAt }) =>
   offersWhere(db, sql`(invitee_id = ${id} or invitations.email = ${emailProvenAt && email})`, id);
 
-// A standing invitation's request runs out after 14 days, so a later try asks again.
+// An invitation without a code outlasts its request to an admin, so a later try asks again.
 async function askAdmin(trx, invitation) {
   const waiting = selectOpenApprovals(trx).where('id', '=', invitation.approvalId);
   if (!(await waiting.executeTakeFirst())) await askAboutInvitation(trx, invitation);
@@ -107,10 +108,10 @@ async function takePlace(trx, invitee, invitation, namedChild) {
   await handOverChildren(trx, invitee, place, invitee, grantOf(invitation, invitee));
 }
 
-// A removal ends every invitation to the child, so this one was made after it. A code that was
-// sent to someone else was not made to bring this person back.
-const invitesBack = ({ kind, codeDigest, email }, invitee) =>
-  kind === 'guardian' && codeDigest && (!email || email === invitee.email);
+// A removal ends every invitation to the child, so this one was made after it. It was made to bring
+// this person back only if it names their email: a bare code may have been meant for anyone.
+const invitesBack = ({ kind, email }, invitee) =>
+  kind === 'guardian' && Boolean(email) && email === invitee.email;
 
 // Gives `invitee` what a usable invitation offers. `namedChild` is the one whom they answered for.
 export const useInvitation = (trx, invitee, invitation, namedChild) =>

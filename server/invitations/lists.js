@@ -4,7 +4,7 @@ import { selectOpenApprovals } from '../access/approvals.js';
 import { usesApp } from '../access/families.js';
 import { guardiansOfChild } from '../access/guardians.js';
 import { removalsFrom, removalView } from '../access/removals.js';
-import { byId } from '../database/batching.js';
+import { peopleAmong } from '../access/ways-in.js';
 import { findUser } from '../users/users.js';
 import { invitationsWaitingFor } from './accept.js';
 import { namesAnyOf, selectOpenInvitations } from './store.js';
@@ -27,19 +27,13 @@ export async function listWaiting(db, actor) {
   }));
 }
 
-async function peopleNamed(db, ids) {
-  const { rows } = await sql`
-    select id, full_name, role from users where id = any(${ids.filter(Boolean)})`.execute(db);
-  return byId(rows);
-}
-
 // "Who has access": a child's guardians, and the invitations that could add to them.
 export async function listAccess(db, actor, child) {
   const guardians = await guardiansOfChild(db, child.id);
   const isPlace = sql`invitations.guardian_id = any(${guardians.map(({ id }) => id)})`;
   const open = selectOpenInvitations(db).where(sql`(${namesAnyOf([child.id])} or ${isPlace})`);
   const invitations = actor.role === 'doctor' ? [] : await open.execute();
-  const people = await peopleNamed(db, [
+  const people = await peopleAmong(db, [
     ...guardians.flatMap(({ addedBy, approvedBy }) => [addedBy, approvedBy]),
     ...invitations.map(({ invitedBy }) => invitedBy),
   ]);
@@ -48,6 +42,7 @@ export async function listAccess(db, actor, child) {
     .where(sql`details ->> 'childId' = ${child.id}`);
   // A guardian is not warned of a removal that is still to be decided.
   const asked = actor.role === 'staff' ? await removals.execute() : [];
+  const removed = await removalsFrom(db, [child.id]);
 
   const guardianView = guardian => ({
     id: guardian.id,
@@ -82,8 +77,7 @@ export async function listAccess(db, actor, child) {
   return {
     items: guardians.map(guardianView).sort((one, other) => other.isMain - one.isMain),
     invitations: invitations.map(invitationView),
-    ...(actor.role === 'staff' && {
-      removed: (await removalsFrom(db, [child.id])).map(removalView),
-    }),
+    ...(actor.role === 'staff' && { removed: removed.map(removalView) }),
+    ...(actor.id === child.guardianId && removed.length > 0 && { hasRemovals: true }),
   };
 }

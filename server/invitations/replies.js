@@ -62,6 +62,10 @@ const openInvitation = waitingInvitationReply.extend({
 export const accessReply = listOf(childGuardian).extend({
   invitations: z.array(openInvitation),
   removed: removedGuardians.optional(),
+  hasRemovals: z
+    .literal(true)
+    .optional()
+    .describe('For the main guardian: someone was taken off this child.'),
 });
 
 export const uninvitedReply = z.strictObject({ withAddress: count, withoutAddress: count });

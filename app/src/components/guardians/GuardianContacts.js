@@ -2,8 +2,8 @@ import { View } from 'react-native';
 import { t } from '../../utils/i18n';
 import { PhoneLink, Text } from '../common';
 
-// Each guardian of a visit or a thread, for the doctor and the desk. A saved copy may know only one.
-export function GuardianContacts({ of: { guardian, guardians = [guardian] } }) {
+// Each guardian of a visit or a thread, for the doctor and the desk.
+export function GuardianContacts({ of: { guardians } }) {
   return guardians.map(({ id, fullName, phone, secondPhone }) => (
     <View key={id} className="max-w-full flex-row flex-wrap items-center gap-x-3">
       <Text variant="quiet" className="shrink">

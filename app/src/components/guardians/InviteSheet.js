@@ -64,7 +64,8 @@ function CodeSheet({ invitation, wasMailed, advice, onClose }) {
 
 // Makes an invitation, then shows its code. `offer` is that of useInviteForm, and `choices` are the
 // children to choose among. `advice` says how the code is used, where that is not the usual way.
-export function InviteSheet({ title, intro, offer, choices = [], advice, onClose }) {
+// With an `emailHint`, the email is asked for even if the practice sends no mail.
+export function InviteSheet({ title, intro, offer, choices = [], advice, emailHint, onClose }) {
   const { signInByCode: sendsMail } = usePractice();
   const [invitation, setInvitation] = useState(null);
   const form = useInviteForm(offer, setInvitation);
@@ -84,12 +85,15 @@ export function InviteSheet({ title, intro, offer, choices = [], advice, onClose
           multiple
         />
       ) : null}
-      {sendsMail ? (
+      {sendsMail || emailHint ? (
         <TextField
           control={form.control}
           name="email"
           label={t('Their e-mail (optional)')}
-          hint={t('We mail the code there. You also get it here, to read out, share or print.')}
+          hint={
+            emailHint ||
+            t('We mail the code there. You also get it here, to read out, share or print.')
+          }
           kind="email"
           autoComplete="off"
           onSubmitEditing={form.submit}

@@ -24,12 +24,18 @@ const FOOTNOTES = {
 function InviteGuardian({ child, onClose }) {
   const { user } = useSession();
   const family = useChildren(user.role === 'staff' ? child.guardianId : undefined).data ?? [];
+  const { hasRemovals, removed } = useAccess(child.id).data ?? {};
   return (
     <InviteSheet
       title={t('Invite a guardian')}
       intro={t(
         'They get their own sign-in, see all visits, records and messages, and can book and write.',
       )}
+      emailHint={
+        hasRemovals || removed?.length
+          ? t('To bring back someone who was removed, enter the email that they sign in with.')
+          : null
+      }
       offer={{ childIds: [child.id] }}
       choices={family.filter(({ guardianId }) => guardianId === child.guardianId)}
       onClose={onClose}
