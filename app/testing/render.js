@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, render } from '@testing-library/react-native';
 import axios, { AxiosError } from 'axios';
+import { Component } from 'react';
 import { App } from '../App';
 import { ToastHost } from '../src/components/common';
 import { AppearanceProvider } from '../src/context/AppearanceContext';
@@ -37,10 +38,28 @@ function answerWith(replies) {
   return requests;
 }
 
+let crash = null;
+
+// A crash while `findBy` waits would leave it waiting until the test times out. So it is caught
+// here, and fails the test afterwards.
+class CatchCrash extends Component {
+  state = { hasCrashed: false };
+
+  static getDerivedStateFromError = () => ({ hasCrashed: true });
+
+  componentDidCatch(error) {
+    crash = error;
+  }
+
+  render() {
+    return this.state.hasCrashed ? null : this.props.children;
+  }
+}
+
 async function mount(element, { user = personWithRole('guardian'), replies }) {
   const requests = answerWith({ 'GET /account': user, ...replies });
   if (user) await startSession({ token: 'token', user });
-  render(element);
+  render(element, { wrapper: CatchCrash });
   await act(async () => {});
   return { requests };
 }
@@ -66,4 +85,9 @@ export const renderScreen = (Screen, { params = {}, ...options } = {}) =>
 
 // The cache's timers run for days. Fake ones cannot keep Jest alive.
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => act(endSession));
+afterEach(async () => {
+  await act(endSession);
+  const error = crash;
+  crash = null;
+  if (error) throw error;
+});

@@ -1,9 +1,24 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { refusal, renderScreen } from '../../../testing/render';
+import { deleteLocalFile } from '../../services/localFiles';
+import { session } from '../../services/session';
 import BookAppointment from './BookAppointment';
 
+jest.mock('../../services/localFiles', () => ({
+  ...jest.requireActual('../../services/localFiles'),
+  persistFile: async ({ uri, ...file }) => ({ ...file, keptAs: 'copy' }),
+  deleteLocalFile: jest.fn(),
+}));
+jest.mock('../../components/files/FilePicker', () => ({ FilePicker: 'FilePicker' }));
+
 const clinic = { id: 'clinic', name: 'Riverside', timezone: 'America/New_York', phone: null };
-const doctor = { id: 'doctor', fullName: 'Dr. Okafor', consultTypes: ['clinic'], clinic };
+const doctor = {
+  id: 'doctor',
+  fullName: 'Dr. Okafor',
+  consultTypes: ['clinic'],
+  clinic,
+  otherSites: [],
+};
 const child = { id: 'child', fullName: 'Mia Rivera', dateOfBirth: '2020-04-05' };
 const slots = [
   { startsAt: '2027-03-08T14:00:00.000Z', endsAt: '2027-03-08T14:15:00.000Z' },
@@ -34,6 +49,20 @@ test('steps with one answer are skipped, and a lost slot keeps the reason', asyn
   expect(sent.map(({ body }) => body)).toMatchObject(
     slots.map(({ startsAt }) => ({ childId: 'child', type: 'clinic', startsAt, reason: 'Fever' })),
   );
+});
+
+test('a photo is saved with the draft, and deleted when the screen is left', async () => {
+  await renderScreen(BookAppointment, { replies: practice });
+  await press('radio', '9:00 AM');
+  await screen.findByText('Add photos for the doctor');
+  const { onPicked } = screen.UNSAFE_getByType('FilePicker').props;
+  await act(async () => onPicked({ uri: 'file:///rash.png', mime: 'image/png' }));
+
+  const kept = { keptAs: 'copy', mime: 'image/png' };
+  const draft = JSON.parse(await session.getState().store.getItem('booking-draft'));
+  expect(draft.photos).toEqual({ child: [kept] });
+  screen.unmount();
+  expect(deleteLocalFile.mock.lastCall[0]).toEqual(kept);
 });
 
 test('a parent without a child is led to add one', async () => {

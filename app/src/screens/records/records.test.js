@@ -24,6 +24,8 @@ const record = {
   authorRole: 'doctor',
   authorName: 'Dr. Okafor',
   vitals: { tempC: 38.5 },
+  moreFiles: [],
+  occurredOn: '2027-03-01',
   createdAt: '2027-03-01T14:00:00Z',
 };
 const replies = {
