@@ -52,6 +52,7 @@ const stubs = [
   'hooks/useFormattedPhone',
   'navigation/useNavigationRestore',
   'services/calls/wakeLock',
+  'services/followedToken',
   'services/installation',
   'services/keyboardViewport',
   'services/offlineCopy',

@@ -1,23 +1,28 @@
 // How an appointment's type and status are shown.
 import { isOver, OPEN_STATUSES } from '../../../rules/appointment-status.js';
+import { msg } from '../../../rules/text.js';
 import { t } from './i18n';
 
+// The label is worded each time that it is read, so it follows a change of language.
+const labeled = (message, look) =>
+  Object.defineProperty(look, 'label', { enumerable: true, get: () => t(message) });
+
 export const TYPE_DISPLAY = {
-  clinic: { label: 'In clinic', icon: 'local-hospital' },
-  remote: { label: 'Remote', icon: 'call' },
-  video: { label: 'Video', icon: 'videocam' },
+  clinic: labeled(msg('In clinic'), { icon: 'local-hospital' }),
+  remote: labeled(msg('Remote'), { icon: 'call' }),
+  video: labeled(msg('Video'), { icon: 'videocam' }),
 };
 
-export const STRANDED_DISPLAY = { label: 'Needs a new time', tone: 'caution' };
+export const STRANDED_DISPLAY = labeled(msg('Needs a new time'), { tone: 'caution' });
 
 export const STATUS_DISPLAY = {
-  booked: { label: 'Booked', tone: 'brand' },
-  checked_in: { label: 'Checked in', tone: 'good' },
-  waiting: { label: 'Waiting', tone: 'caution' },
-  in_consult: { label: 'In consult', tone: 'note' },
-  completed: { label: 'Completed', tone: 'quiet' },
-  cancelled: { label: 'Cancelled', tone: 'bad' },
-  no_show: { label: 'No-show', tone: 'bad' },
+  booked: labeled(msg('Booked'), { tone: 'brand' }),
+  checked_in: labeled(msg('Checked in'), { tone: 'good' }),
+  waiting: labeled(msg('Waiting'), { tone: 'caution' }),
+  in_consult: labeled(msg('In consult'), { tone: 'note' }),
+  completed: labeled(msg('Completed'), { tone: 'quiet' }),
+  cancelled: labeled(msg('Cancelled'), { tone: 'bad' }),
+  no_show: labeled(msg('No-show'), { tone: 'bad' }),
 };
 
 // One that is still open after its day says so, until the desk records what became of it.
@@ -28,7 +33,9 @@ export const statusDisplay = (appointment, now) =>
 
 // How the staff see a family that waits elsewhere.
 export const awayDisplay = ({ toldToComeIn, travelMinutes }) => ({
-  label: toldToComeIn ? t('Away, told to come in') : `${travelMinutes} min away`,
+  label: toldToComeIn
+    ? t('Away, told to come in')
+    : t('{{minutes}} min away', { minutes: travelMinutes }),
   tone: 'caution',
   icon: 'directions-walk',
 });

@@ -10,7 +10,7 @@ function situationOf(visit, trip, now) {
   // Two parents may each bring a child, from different places.
   if (new Set(trip.map(travelOf).filter(Boolean)).size > 1 && travelOf(visit))
     return travelOf(visit);
-  return visit.status === 'booked' && !joinsLater(visit) ? 'expected' : 'checked in';
+  return visit.status === 'booked' && !joinsLater(visit) ? 'expected' : 'checked_in';
 }
 
 // A trip has one card, unless its children need different things, as when one was left out of the

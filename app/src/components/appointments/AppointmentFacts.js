@@ -1,11 +1,12 @@
 import { View } from 'react-native';
-import { ageInWords } from '../../utils/childDisplay';
 import { dateIn } from '../../../../rules/calendar.js';
+import { msg } from '../../../../rules/text.js';
 import { isInClinic } from '../../../../rules/visit-type.js';
 import { useSession } from '../../context/SessionContext';
 import { useChildren } from '../../hooks/children/useChildren';
 import { useNow } from '../../hooks/useNow';
 import { awayDisplay, statusDisplay, TYPE_DISPLAY } from '../../utils/appointmentDisplay';
+import { ageInWords } from '../../utils/childDisplay';
 import { formatAppointmentWhen } from '../../utils/dates';
 import { t } from '../../utils/i18n';
 import { usePhotosOf } from '../booking/VisitPhotos';
@@ -17,8 +18,8 @@ import { forecastText, waitText } from '../queue/queueCardText';
 import { AppointmentNeeds } from './AppointmentNeeds';
 
 const TYPE_HINTS = {
-  remote: 'Audio and text, here in the app',
-  video: 'A video call, here in the app',
+  remote: msg('Audio and text, here in the app'),
+  video: msg('A video call, here in the app'),
 };
 
 function Fact({ icon, title, detail, children }) {
@@ -60,7 +61,7 @@ export function AppointmentFacts({ appointment }) {
       {queue && !isFamily ? (
         <Fact
           icon="format-list-numbered"
-          title={`Position ${queue.position}`}
+          title={t('Position {{position}}', { position: queue.position })}
           detail={
             appointment.forecast && !queue.isNext
               ? `${waitText(queue)}\n${forecastText(appointment)}`
@@ -72,7 +73,7 @@ export function AppointmentFacts({ appointment }) {
       <Fact
         icon={TYPE_DISPLAY[type].icon}
         title={TYPE_DISPLAY[type].label}
-        detail={TYPE_HINTS[type] ?? clinic.name}>
+        detail={t(TYPE_HINTS[type]) ?? clinic.name}>
         {isInClinic(type) ? <AddressLink address={clinic.address} className="-my-2" /> : null}
       </Fact>
       <Fact icon="medical-services" title={doctor.fullName} detail={doctor.specialty} />

@@ -1,12 +1,12 @@
 import { checkInOpensAt, isCheckedIn, isToday } from '../../../../rules/appointment-status.js';
 import { isCall } from '../../../../rules/visit-type.js';
 import { useTripStep } from '../../hooks/appointments/useTrip';
+import { useLazyModule } from '../../hooks/useLazyModule';
 import { t } from '../../utils/i18n';
 import { leadOf } from '../../utils/tripCards';
 import { Button } from '../common';
 import { linkProps } from '../common/linkProps';
 import { needsTheDesk, stageOf } from '../queue/queueCardText';
-import { ActionButton } from './ActionButton';
 import { JoinButton } from './JoinButton';
 import { WhereaboutsButton } from './WhereaboutsButton';
 
@@ -30,11 +30,17 @@ export function nextStepOf(visits, now, { possible } = {}) {
     : null;
 }
 
-function ArriveButton({ visits, ...props }) {
+function ArriveButton({ visits }) {
   const { run, busy } = useTripStep(visits.filter(isCheckedIn), 'arrive');
-  return (
-    <Button label={t("I'm here")} icon="how-to-reg" busy={busy} onPress={() => run()} {...props} />
-  );
+  return <Button label={t("I'm here")} icon="how-to-reg" busy={busy} onPress={() => run()} />;
+}
+
+// It is seldom needed, so its code stays out of Home's first load.
+const loadReschedule = () => import('./RescheduleButton');
+
+function LazyRescheduleButton({ appointment }) {
+  const loaded = useLazyModule(loadReschedule);
+  return loaded ? <loaded.RescheduleButton appointment={appointment} /> : null;
 }
 
 // The button for a `step` of `nextStepOf`.
@@ -42,7 +48,7 @@ export function FamilyAction({ step, visits, now }) {
   const lead = leadOf(visits);
   switch (step) {
     case 'reschedule':
-      return <ActionButton appointment={lead} action="reschedule" variant="main" />;
+      return <LazyRescheduleButton appointment={lead} />;
     case 'phone':
       return (
         <Button

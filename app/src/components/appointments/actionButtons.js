@@ -1,72 +1,90 @@
-import { formatAppointmentWhen } from '../../../../rules/clinic-time.js';
+import { formatAppointmentWhen } from '../../utils/dates';
 import { now } from '../../utils/clock';
+import { t } from '../../utils/i18n';
 
-const START = {
-  clinic: { label: 'Call in', icon: 'campaign' },
-  remote: { label: 'Start call', icon: 'call' },
-  video: { label: 'Start video', icon: 'videocam' },
-};
+const startButtons = () => ({
+  clinic: { label: t('Call in'), icon: 'campaign' },
+  remote: { label: t('Start call'), icon: 'call' },
+  video: { label: t('Start video'), icon: 'videocam' },
+});
 
 // Each action's button: its label and icon, the `question` to confirm first, and the toast once it
 // is `done`.
 export const ACTION_BUTTONS = {
   'check-in': ({ status, child }) =>
     status === 'no_show'
-      ? { label: 'Back to queue', icon: 'low-priority', done: `${child.fullName} is in the queue.` }
-      : { label: 'Check in', icon: 'how-to-reg', done: `${child.fullName} is checked in.` },
-  start: ({ type }) => START[type],
-  'wait-elsewhere': () => ({ label: 'Wait somewhere else', icon: 'directions-walk' }),
+      ? {
+          label: t('Back to queue'),
+          icon: 'low-priority',
+          done: t('{{child}} is in the queue.', { child: child.fullName }),
+        }
+      : {
+          label: t('Check in'),
+          icon: 'how-to-reg',
+          done: t('{{child}} is checked in.', { child: child.fullName }),
+        },
+  start: ({ type }) => startButtons()[type],
   arrive: ({ child }) => ({
-    label: 'Arrived',
+    label: t('Arrived'),
     icon: 'how-to-reg',
-    done: `${child.fullName} is here.`,
+    done: t('{{child}} is here.', { child: child.fullName }),
   }),
   complete: ({ status }) => ({
-    label: status === 'in_consult' ? 'Complete' : 'Mark as seen',
+    label: status === 'in_consult' ? t('Complete') : t('Mark as seen'),
     icon: 'check',
   }),
   reopen: ({ child }) => ({
-    label: 'Take back Complete',
+    label: t('Take back Complete'),
     icon: 'undo',
-    done: `The visit for ${child.fullName} is open again.`,
+    done: t('The visit for {{child}} is open again.', { child: child.fullName }),
   }),
-  return: () => ({ label: 'Return to queue', icon: 'undo' }),
+  return: () => ({ label: t('Return to queue'), icon: 'undo' }),
   'undo-check-in': ({ child, scheduled }) =>
     scheduled
-      ? { label: 'Undo check-in', icon: 'undo', done: `${child.fullName} is expected again.` }
-      : {
-          label: 'Undo walk-in',
+      ? {
+          label: t('Undo check-in'),
           icon: 'undo',
-          done: `${child.fullName} is out of the queue.`,
+          done: t('{{child}} is expected again.', { child: child.fullName }),
+        }
+      : {
+          label: t('Undo walk-in'),
+          icon: 'undo',
+          done: t('{{child}} is out of the queue.', { child: child.fullName }),
           question: {
-            title: 'Undo this walk-in?',
-            message: `${child.fullName} leaves the queue, and has no visit left to go back to.`,
-            confirmLabel: 'Yes, undo it',
-            cancelLabel: 'Keep the place',
+            title: t('Undo this walk-in?'),
+            message: t('{{child}} leaves the queue, and has no visit left to go back to.', {
+              child: child.fullName,
+            }),
+            confirmLabel: t('Yes, undo it'),
+            cancelLabel: t('Keep the place'),
             danger: true,
           },
         },
   'no-show': ({ child }) => ({
-    label: 'Mark no-show',
+    label: t('Mark no-show'),
     icon: 'person-off',
     done: `${child.fullName} is marked as a no-show.`,
   }),
-  reschedule: () => ({ label: 'Reschedule', icon: 'edit-calendar' }),
+  reschedule: () => ({ label: t('Reschedule'), icon: 'edit-calendar' }),
   cancel: appointment => ({
-    label: 'Cancel visit',
+    label: t('Cancel visit'),
     icon: 'event-busy',
     variant: 'danger',
-    done: 'The visit is cancelled.',
+    done: t('The visit is cancelled.'),
     question: {
-      title: 'Cancel this visit?',
+      title: t('Cancel this visit?'),
       // Worked out only when it is asked: every row of a list has this button.
       get message() {
         const { child, doctor } = appointment;
         const when = formatAppointmentWhen(appointment, now());
-        return `${when}. ${child.fullName} will not be seen by ${doctor.fullName}. This cannot be undone.`;
+        return t('{{when}}. {{child}} will not be seen by {{doctor}}. This cannot be undone.', {
+          when,
+          child: child.fullName,
+          doctor: doctor.fullName,
+        });
       },
-      confirmLabel: 'Yes, cancel it',
-      cancelLabel: 'Keep the visit',
+      confirmLabel: t('Yes, cancel it'),
+      cancelLabel: t('Keep the visit'),
       danger: true,
     },
   }),

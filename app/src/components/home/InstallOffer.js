@@ -1,12 +1,14 @@
+import { msg } from '../../../../rules/text.js';
 import { useInstallation } from '../../hooks/useInstallation';
 import { useSuggestion } from '../../hooks/useSuggestion';
 import { t } from '../../utils/i18n';
 import { Suggestion } from '../common';
 
 const MESSAGES = {
-  prompt: 'It then opens with one tap, also without a signal.',
-  share:
+  prompt: msg('It then opens with one tap, also without a signal.'),
+  share: msg(
     'Tap Share, then Add to Home Screen, and sign in there. Otherwise this browser signs you out after a week without use.',
+  ),
 };
 
 export function InstallOffer() {
@@ -18,7 +20,7 @@ export function InstallOffer() {
     <Suggestion
       icon="add-to-home-screen"
       title={t('Put the app on your home screen')}
-      message={MESSAGES[way]}
+      message={t(MESSAGES[way])}
       action={install && { label: t('Install'), onPress: install }}
       onClose={close}
     />

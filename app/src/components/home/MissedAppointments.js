@@ -19,7 +19,10 @@ export function MissedAppointments() {
         key={id}
         role="status"
         tone="caution"
-        title={`${child.fullName} missed the visit at ${formatAppointmentTime({ type, startsAt, clinic })}`}
+        title={t('{{child}} missed the visit at {{time}}', {
+          child: child.fullName,
+          time: formatAppointmentTime({ type, startsAt, clinic }),
+        })}
         message={t("The front desk can put you back in today's queue, or you can book again.")}
         className="rounded-2xl p-4">
         <PhoneLink phone={clinic.phone} />

@@ -10,7 +10,8 @@ import { ListRow, QueryState, RowGroup } from '../common';
 import { TripCard } from './TripCard';
 
 const describe = ({ child, doctor, stranded }) =>
-  `${child.fullName} with ${doctor.fullName}${stranded ? `\n${STRANDED_DISPLAY.label}` : ''}`;
+  t('{{child}} with {{doctor}}', { child: child.fullName, doctor: doctor.fullName }) +
+  (stranded ? `\n${STRANDED_DISPLAY.label}` : '');
 
 // A card for each of today's trips, or else the visits of the next booked day. A later visit that
 // needs a new time is always listed.

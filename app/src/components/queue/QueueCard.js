@@ -78,6 +78,8 @@ export function QueueCard({ visits, only, now, label, staleness, silent, onChang
     saysLate &&
     t('The doctor is running about {{minutes}} min late.', { minutes: visit.lateMinutes });
   const zone = (stage === 'expected' || stage === 'waiting') && zoneText(visit, now);
+  // The visit's own page gives the booked time among its facts.
+  const hasHeadline = !only || stage !== 'expected';
   const spoken = [
     visit.child?.fullName,
     position && t('position {{position}}', { position }),
@@ -97,9 +99,11 @@ export function QueueCard({ visits, only, now, label, staleness, silent, onChang
             <Icon name={icon} size={36} color={color} />
           )}
           <View className="shrink grow basis-32 gap-0.5">
-            <Text className={`font-bold ${needsTheDesk(stage) ? 'text-lg' : 'text-2xl'} ${text}`}>
-              {headline}
-            </Text>
+            {hasHeadline ? (
+              <Text className={`font-bold ${needsTheDesk(stage) ? 'text-lg' : 'text-2xl'} ${text}`}>
+                {headline}
+              </Text>
+            ) : null}
             {/* Screen readers announce the headline, and leave its times to be read. */}
             {forecast ? (
               <Text aria-live="off" className={`font-semibold text-sm ${text}`}>

@@ -6,12 +6,7 @@ import {
   joinsLater,
 } from '../../../../rules/appointment-status.js';
 import { MINUTE } from '../../../../rules/calendar.js';
-import {
-  foreignZoneName,
-  formatHourAndMinute,
-  formatOwnTime,
-  formatTime,
-} from '../../../../rules/clinic-time.js';
+import { foreignZoneName, formatHourAndMinute, formatOwnTime, formatTime } from '../../utils/dates';
 import { isCall } from '../../../../rules/visit-type.js';
 import { t } from '../../utils/i18n';
 
@@ -35,13 +30,17 @@ export const orderText = ({ queueOrder }) =>
 const isOnTime = ({ status, type, startsAt, forecast }) =>
   status === 'booked' && !isCall(type) && Date.parse(forecast.likelyAt) < Date.parse(startsAt);
 
+// The "AM" of "10:25 AM".
+const halfOfDay = time => time.replace(/[\d:]/g, '');
+
 export function forecastText(visit) {
   if (!visit.forecast) return null;
   if (isOnTime(visit)) return t('Likely seen on time');
   const { earliestAt, latestAt } = visit.forecast;
+  const [from, to] = [earliestAt, latestAt].map(instant => timeOn(visit, instant));
   return t('Likely seen {{from}}–{{to}}', {
-    from: formatHourAndMinute(earliestAt, zoneOf(visit)),
-    to: timeOn(visit, latestAt),
+    from: halfOfDay(from) === halfOfDay(to) ? formatHourAndMinute(earliestAt, zoneOf(visit)) : from,
+    to,
   });
 }
 

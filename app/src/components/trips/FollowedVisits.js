@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { checkInOpensAt, hasQueueCard, isCheckedIn } from '../../../../rules/appointment-status.js';
-import { formatAppointmentWhen } from '../../../../rules/clinic-time.js';
+import { formatAppointmentWhen } from '../../utils/dates';
 import { useFollowedStep } from '../../hooks/appointments/useFollowed';
-import { stalenessText } from '../../hooks/queue/useFreshness';
+import { stalenessText } from '../../hooks/queue/useStaleness';
 import { useNow } from '../../hooks/useNow';
 import { now as serverNow } from '../../utils/clock';
 import { t } from '../../utils/i18n';

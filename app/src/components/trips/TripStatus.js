@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import { useFreshness } from '../../hooks/queue/useFreshness';
+import { useStaleness } from '../../hooks/queue/useStaleness';
 import { useNow } from '../../hooks/useNow';
 import { t } from '../../utils/i18n';
 import { namesOf } from '../../utils/tripCards';
@@ -9,7 +9,7 @@ import { TripSheet } from './TripSheet';
 
 // A signed-in family's QueueCard. `query` loaded the visits, and tells how old they are.
 export function TripStatus({ visits, only, query }) {
-  const { isLive, label } = useFreshness(query);
+  const staleness = useStaleness(query);
   const [isChangingTravel, setChangingTravel] = useState(false);
   return (
     <>
@@ -18,7 +18,7 @@ export function TripStatus({ visits, only, query }) {
         only={only}
         now={useNow()}
         label={t('Queue for {{names, list}}', { names: namesOf(only ? [only] : visits) })}
-        staleness={isLive ? null : label}
+        staleness={staleness}
         silent={!useIsFocused()}
         onChangeTravel={() => setChangingTravel(true)}
       />

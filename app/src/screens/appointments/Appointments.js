@@ -6,18 +6,18 @@ import { useDeskWidth } from '../../hooks/useDeskWidth';
 import { useParamState } from '../../hooks/useParamState';
 import { t } from '../../utils/i18n';
 
-const VIEWS = [
-  { value: 'upcoming', label: 'Upcoming', empty: 'No upcoming visits.' },
-  { value: 'past', label: 'Past', empty: 'No past visits yet.' },
-  { value: 'cancelled', label: 'Cancelled', empty: 'No cancelled visits.' },
+const views = () => [
+  { value: 'upcoming', label: t('Upcoming'), empty: t('No upcoming visits.') },
+  { value: 'past', label: t('Past'), empty: t('No past visits yet.') },
+  { value: 'cancelled', label: t('Cancelled'), empty: t('No cancelled visits.') },
 ];
 
 export default function Appointments({ navigation }) {
   const [view, setView] = useParamState(
     'viewId',
-    VIEWS.map(({ value }) => value),
+    views().map(({ value }) => value),
   );
-  const { empty } = VIEWS.find(({ value }) => value === view);
+  const { empty } = views().find(({ value }) => value === view);
   const appointments = useAppointments({ view });
   const book = {
     label: t('Book a visit'),
@@ -35,7 +35,7 @@ export default function Appointments({ navigation }) {
         query={appointments}
         columns={useDeskWidth() ? 2 : 1}
         header={
-          <Segments label={t('Visits to show')} options={VIEWS} value={view} onChange={setView} />
+          <Segments label={t('Visits to show')} options={views()} value={view} onChange={setView} />
         }
         empty={<EmptyState icon="event" message={empty} />}
         renderItem={appointment => (

@@ -11,11 +11,11 @@ export function stalenessText({ dataUpdatedAt }) {
     : t('Not live. Updated {{hours}} hours ago', { hours: Math.floor(minutes / 60) });
 }
 
-// Whether a query's data is being updated live and, if not, how old it is.
-export function useFreshness({ dataUpdatedAt, isFetching, isError }) {
+// How old a query's data is, in words, or null while it is being updated live.
+export function useStaleness({ dataUpdatedAt, isFetching, isError }) {
   useNow();
   const age = Date.now() - dataUpdatedAt;
   const isCatchingUp = isError || (isFetching && age > MINUTE);
   const isLive = useSocketStatus() === 'ready' && !isCatchingUp;
-  return { isLive, label: isLive ? t('Live') : stalenessText({ dataUpdatedAt }) };
+  return isLive ? null : stalenessText({ dataUpdatedAt });
 }
