@@ -38,12 +38,14 @@ export const settleByReply = (trx, conversationId, upToSeq) =>
       and ${upToSeq} > (select renumbered_up_to from conversations where id = ${conversationId})`,
   );
 
+// If a merge may have renumbered the messages since `upToSeq` was read, an unread one below it
+// counts as unseen too.
 async function checkAllSeen(trx, conversationId, upToSeq) {
   const { rows: unseen } = await sql`
-    select from messages
-    where conversation_id = ${conversationId} and seq > ${upToSeq} and from_family limit 1`.execute(
-    trx,
-  );
+    select from conversations c join messages on conversation_id = c.id
+    where c.id = ${conversationId} and from_family and seq > least(${upToSeq},
+      case when ${upToSeq} <= renumbered_up_to then practice_read_seq end)
+    limit 1`.execute(trx);
   if (unseen.length === 0) return;
   throw new Refusal(
     'wrong_status',

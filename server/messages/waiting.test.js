@@ -75,6 +75,24 @@ test("a reply written before a merge does not answer the other thread's question
   assert.equal(await waitingSince(doctor, thread), null);
 });
 
+test("a Done from before a merge does not clear the other thread's question", async () => {
+  const { doctor, family, thread } = await addThread(practice);
+  const double = await practice.addChild(family, { primaryDoctorId: doctor.id });
+  const other = await family.ok.post('/conversations', { childId: double.id, doctorId: doctor.id });
+  await send(family, other, 'Her lips are swelling');
+  await send(family, thread, 'Thanks');
+  await send(doctor, thread, 'Written hours ago', { upToSeq: 0 });
+  const { approvalId } = await desk.ok.post(`/children/${double.id}/merge`, {
+    intoChildId: family.child.id,
+  });
+  if (approvalId) await (await practice.addAdmin()).ok.post(`/approvals/${approvalId}/approve`);
+  const path = `/conversations/${thread.id}`;
+  assertRefused(await doctor.post(`${path}/done`, { upToSeq: 2 }), 409, 'wrong_status');
+  await doctor.ok.post(`${path}/read`, { upToSeq: 2 });
+  await doctor.ok.post(`${path}/done`, { upToSeq: 2 });
+  assert.equal(await waitingSince(doctor, thread), null);
+});
+
 test('Undo brings back only what the last Done cleared', async () => {
   const { doctor, family, thread } = await addThread(practice);
   const done = `/conversations/${thread.id}/done`;

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
-import { ageInWords } from '../../utils/childDisplay';
 import { dateIn } from '../../../../rules/calendar.js';
 import { isInClinic } from '../../../../rules/visit-type.js';
 import { useNow } from '../../hooks/useNow';
 import { TYPE_DISPLAY } from '../../utils/appointmentDisplay';
+import { ageInWords } from '../../utils/childDisplay';
 import { formatAppointmentTime, formatAppointmentWhen } from '../../utils/dates';
 import { t } from '../../utils/i18n';
 import { purposeDisplay } from '../../utils/slotDisplay';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { ageInWords } from '../../utils/childDisplay';
 import { useSession } from '../../context/SessionContext';
 import { useCall } from '../../hooks/calls/useCall';
+import { ageInWords } from '../../utils/childDisplay';
 import { t } from '../../utils/i18n';
 import { VisitPhotosButton } from '../booking/VisitPhotos';
 import { Button, EmergencyLine, IconButton, Screen } from '../common';

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { ageInWords } from '../../utils/childDisplay';
 import { dateIn, MINUTE } from '../../../../rules/calendar.js';
 import { isCall, isInClinic } from '../../../../rules/visit-type.js';
 import { useNow } from '../../hooks/useNow';
 import { awayDisplay, STRANDED_DISPLAY, TYPE_DISPLAY } from '../../utils/appointmentDisplay';
+import { ageInWords } from '../../utils/childDisplay';
 import { formatDay, formatTime } from '../../utils/dates';
 import { t } from '../../utils/i18n';
 import { InterpreterPill } from '../children/InterpreterPill';
