@@ -126,6 +126,12 @@ const oneWayImports = [
   },
 ];
 
+// What only the server's operator reads stays in English, outside the catalog.
+const forOperators = [
+  'server/{backup,database,demo}/**',
+  'server/{admin/rescue,calls/ice-servers,diagnoses/import,diagnoses/code-file,http/openapi}.js',
+];
+
 const NOT_ON_THE_WEB = 'The web build leaves this out. See app/metro-web.js.';
 
 export default [
@@ -238,6 +244,11 @@ export default [
       'react/no-unescaped-entities': 'off',
       'react-hooks/exhaustive-deps': 'error',
     },
+  },
+  {
+    files: ['app/src/**', 'rules/**', 'server/*/**'],
+    ignores: [...tests, 'server/testing/**', ...forOperators],
+    rules: { 'catalog/no-loose-text': 'error', 'catalog/whole-sentences': 'error' },
   },
   {
     files: ['app/**/*.test.js', 'app/testing/**'],
