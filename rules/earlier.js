@@ -6,7 +6,7 @@ import { instantAt } from './hours.js';
 import { heldUntil } from './slots.js';
 import { isCall } from './visit-type.js';
 
-// A few, so that the slot is likely to be used and most who are told do not lose it.
+// Enough families that one is likely to take the slot, but few who then find it gone.
 export const FAMILIES_PER_OFFER = 3;
 const MAX_OFFERS_PER_VISIT = 3;
 

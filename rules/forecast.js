@@ -17,14 +17,15 @@ const LONG_CONSULT_SHARE = 0.85;
 const SOONEST_ARRIVAL_MINUTES = 2;
 // Of those who come at all, this share is later than any that the history holds.
 const VERY_LATE_SHARE = 0.01;
-// A family that is this long overdue from its journey is as likely as not to stay away.
+// A family that was told to come in and is this late has an even chance of not coming at all.
 const GIVEN_UP_MINUTES = 30;
 
 // A prime, so that slots of any length take different shuffles.
 const SHUFFLES = 251;
 
-// Each is the evenly spaced shares of 1 in an order of its own. They are fixed, so every server
-// gives the same forecast, and an appointment keeps its own, so a forecast moves only for a reason.
+// These stand in for random numbers: each shuffle holds evenly spaced values from 0 to 1 in its own
+// order. They are fixed, so every server gives the same forecast. An appointment always uses the
+// same shuffle, so its forecast changes only when the day does.
 function fixedShuffles(seed) {
   let state = seed;
   return Array.from({ length: SHUFFLES }, () => {
@@ -76,7 +77,8 @@ function expectationOf(appointment, minutesTo, { arrivals, noShowRate }) {
   };
 }
 
-// A family that waits elsewhere is here a journey after it is told, which is now at the soonest.
+// A family that waits elsewhere arrives its travel time after it is told to leave. If it has not
+// been told yet, the soonest that can happen is now.
 function journeyOf(appointment, minutesTo) {
   if (!isAway(appointment)) return { hereAt: 0, absence: 0 };
   const { comeInAt, travelMinutes } = appointment;
@@ -145,7 +147,7 @@ function minutesTakenBy(child, replay, { shape, gapMinutes, doubt }) {
   return child.walkIns[replay] < child.walkInRate ? own + mean + gapMinutes : own;
 }
 
-// The counterpart of `joinedByBookedTime`.
+// Adds a child to a replay's queue, by the same rule as `joinedByBookedTime` in queue.js.
 function join(queue, child, isByBookedTime) {
   const isPunctual = child.joinsAt - child.startsAt <= GRACE_MINUTES;
   child.dueAt = isPunctual ? child.startsAt : child.joinsAt;

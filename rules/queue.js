@@ -70,7 +70,7 @@ export const inBookedOrder = queue =>
     .sort((one, other) => one.enteredAt - other.enteredAt)
     .reduce(joinedByBookedTime, queue.filter(isInConsult));
 
-// From when it is the doctor who keeps a family waiting: not while it is late or slow to come in.
+// When the wait began to be the doctor's doing. Time lost by a family that came late does not count.
 function keptWaitingSince(entry, now) {
   const { startsAt, enteredAt, travelMinutes, comeInAt, arrivedAt } = entry;
   const travel = (travelMinutes ?? 0) * MINUTE;

@@ -24,8 +24,9 @@ function clockTimesOf({ earliest, likely, latest }, now) {
   };
 }
 
-// Rounding moves the range's ends back and forth as the clock runs. A sum that it would take in and
-// leave out by turns is always taken in, so that the card does not flip between two answers.
+// Rounding moves the range's ends back and forth as the clock runs. If the wait by the schedule is so
+// near an end that it would fall in and out of the range, the range is stretched to include it. That
+// keeps the card from flipping between two answers.
 function steadied(forecast, { earliest, latest }, waitMinutes, now) {
   const slack = STEP_MINUTES / 2;
   const highest = Math.max(latest, earliest + STEP_MINUTES) + slack;
@@ -38,8 +39,8 @@ function steadied(forecast, { earliest, latest }, waitMinutes, now) {
   };
 }
 
-// The schedule's own sum leads unless the forecast rules it out. Until the doctor's pace is known,
-// a range is given only to say so.
+// The wait by the schedule is shown unless it is outside the forecast's range. Until the doctor's
+// pace is known, a range is given only in that case.
 function minutesOf(waitMinutes, forecast, isPaceKnown, now) {
   if (!forecast) return { range: null, likelyMinutes: waitMinutes };
   const lowMinutes = Math.max(0, (forecast.earliestAt - now) / MINUTE);
@@ -52,7 +53,8 @@ function minutesOf(waitMinutes, forecast, isPaceKnown, now) {
   return { range, likelyMinutes: Math.min(Math.max(middle, lowMinutes), highMinutes) };
 }
 
-// A family sets off one journey before the earliest that its turn may come. Once told, it stays told.
+// A family should leave its travel time before its earliest possible turn. Once it has been told to
+// leave, that is not taken back.
 function comeInTimeOf(entry, forecast, now) {
   if (!isAway(entry)) return null;
   if (entry.comeInAt) return entry.comeInAt;

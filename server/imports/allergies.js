@@ -16,6 +16,9 @@ const KIND =
 const KINDS = `${KIND}(?:(?:,? (?:or|and|&) |, ?| ?/ ?)${KIND}){0,5}`;
 const WRITTEN_DOWN = '(?:on file|on record|recorded|documented|listed|entered|specified)';
 const SPEAKER = '(?:patient|pt|parent|mother|mom|father|dad|guardian|family)';
+const UNTIL_NOW = '(?:at this time|at present|to date|so far|currently)';
+// As in "Food: none" or "Drug allergies: NKDA".
+const KIND_LABEL = `\\b${KIND}(?: allerg(?:y|ies))?: ?`;
 
 // A phrase that rules allergies out. It may stand beside a real one, as in "NKDA, but peanuts".
 const DENIAL = new RegExp(
@@ -27,7 +30,13 @@ const DENIAL = new RegExp(
       `(?: to (?:${KINDS}|\\w+))?(?: (?:known|reported|noted|${WRITTEN_DOWN}))?\\b`,
     `\\b(?:no known ${KINDS}|not allergic to (?:${KINDS}|\\w+))\\b`,
     '\\bn[./]? ?k[./]? ?(?:[dfemlo][./]? ?){0,3}a\\b',
-  ].join('|'),
+    `\\bnegative for ${KINDS} allergies\\b|\\bno known intolerances\\b`,
+    '\\bnone(?=,? (?:except|but|other than) )',
+    '\\b(?:sin|niega|no tiene) alergias?(?: conocidas?)?(?: a (?:l[aeo]s? )?[a-zá-ú]+| alimentarias?)?',
+  ]
+    .map(phrase => `(?:${KIND_LABEL})?(?:${phrase})`)
+    .concat(`${KIND_LABEL}(?:none|no|nil|denies|negative)(?: known)?(?= ?(?:$|[;,.|/\\n]))`)
+    .join('|'),
   'gi',
 );
 const JOINING_WORDS =
@@ -35,12 +44,14 @@ const JOINING_WORDS =
 
 // These are tested on a `searchKey`.
 const NO = anyOf(
-  'n|no|0|false|neg|negative',
+  'n|no|0|false|neg|negative|none yet',
+  'ningun[ao](?: conocid[ao])?|no tiene|niega|nada',
   `(?:${SPEAKER} )?(?:denies|denied)(?: any| all)?`,
-  '(?:none|nil|no|nothing)(?: (?:known|reported|noted|active|stated|identified|at this time|(?:that )?(?:we|i) know of))?',
+  '(?:none|nil|no|nothing)(?: (?:known|reported|noted|active|stated|identified|(?:that )?(?:we|i) know of))?',
 );
 const NONE_AT_ALL = anyOf(
-  'n ?k ?a|not allergic to anything',
+  'n ?k ?a|not allergic(?: to anything)?|negative for allergies',
+  '(?:sin|niega|no tiene) alergias?(?: conocidas?)?',
   `(?:${SPEAKER} )?(?:has |reports |states )?(?:no|denies|denied|nil|none)(?: (?:any|known|active|current|reported|history of))* allerg\\w+(?: (?:or |and )?(?:intolerances|sensitivities|adverse reactions))?(?: known| reported| noted)?`,
 );
 const NOT_RECORDED = anyOf(
@@ -49,18 +60,24 @@ const NOT_RECORDED = anyOf(
   `no (?:allergy )?(?:information|info|data)(?: available| about allergies| ${WRITTEN_DOWN})?`,
   `(?:allerg\\w+ )?(?:status |history )?(?:unknown|unavailable|not ${WRITTEN_DOWN})`,
   'unable to (?:assess|obtain|verify|determine)|unobtainable|unassessed|unspecified|undocumented|unsure|pending',
+  '(?:do not|dont|does not|doesnt) know|did not ask|(?:declined|refused) to answer|not tested',
+  'desconocid[ao]s?|no se|no sabe',
 );
-const YES = anyOf('y|yes|x|1|true|positive|has allergies|see (?:chart|notes?|list|attached|below)');
+const YES = anyOf(
+  'y|yes|si|x|1|true|positive|has allergies|see (?:chart|notes?|list|attached|below)',
+);
 const NUMBER_OR_DATE =
   '\\d[\\d tz]*(?: ?[ap]m)?|(?:\\d+ )?(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?:r?uary|ch|il|e|y|ust|[tem]*o?ber)? \\d[\\d ]*';
 const ENDED = anyOf('inactive|resolved|refuted|entered in error|deleted|outgrown');
 const REMARK = anyOf(
-  `(?:active|current|(?:un)?confirmed|(?:un)?verified|reviewed|as of|situation|finding|per ${SPEAKER})(?: (?:on )?(?:${NUMBER_OR_DATE}))?`,
+  `(?:active|current|(?:un)?confirmed|(?:un)?verified|reviewed|as of|situation|finding|no changes?|${UNTIL_NOW}|per ${SPEAKER})(?: (?:on )?(?:${NUMBER_OR_DATE}))?`,
 );
 const ONLY_DIGITS = anyOf(NUMBER_OR_DATE);
+// A severity by itself, or a spreadsheet's error such as #REF!.
+const STRAY_WORD = anyOf('mild|moderate|severe|ref|value|name|div 0');
 const TYPE = anyOf(`(?:${KIND} ?)?(?:allergy|intolerance|ingredient|class)?`);
 
-const LABEL_OR_SOURCE = new RegExp(`^allergies (?=no)| per ${SPEAKER}$`);
+const LABEL_OR_SOURCE = new RegExp(`^allergies (?=no)| (?:per ${SPEAKER}|${UNTIL_NOW})$`);
 
 const MEANINGS = Object.entries({
   no: NO,
@@ -68,7 +85,7 @@ const MEANINGS = Object.entries({
   yes: YES,
   blank: { test: key => isPlaceholder(key) || NOT_RECORDED.test(key) },
   remark: REMARK,
-  unclear: { test: key => ENDED.test(key) || ONLY_DIGITS.test(key) },
+  unclear: { test: key => [ENDED, ONLY_DIGITS, STRAY_WORD].some(form => form.test(key)) },
 });
 
 function itemOf(text, otherwise) {
@@ -81,10 +98,12 @@ const linesOf = cell => cell.split('\n').map(cleanCell).join('\n');
 // Gives [{ text, meaning }]. Beyond MEANINGS, a meaning is "allergy" or "noneOfAKind".
 function itemsIn(cell) {
   const denials = [];
-  const rest = linesOf(cell).replace(DENIAL, phrase => {
-    denials.push(itemOf(phrase, 'noneOfAKind'));
-    return ';';
-  });
+  const rest = linesOf(cell)
+    .replace(/^allerg(y|ies): ?/i, '')
+    .replace(DENIAL, phrase => {
+      denials.push(itemOf(phrase, 'noneOfAKind'));
+      return ';';
+    });
   const parts = withTypedAllergies([], rest.replaceAll('|', ';').replace(/^yes ?[:–-] ?/i, 'yes;'));
   const bare = part => part.replace(JOINING_WORDS, '').replace(/^\(([^()]*)\)$/, '$1');
   const items = parts.map(part => (denials.length > 0 ? bare(part) : part)).filter(Boolean);

@@ -25,6 +25,7 @@ const SHAPES = [
   [/^\d\d? [a-z]{3,} \d{4}$/, { any: 'd MMMM yyyy' }],
   [/^\d\d? [a-z]{3,} \d\d$/, { any: 'd MMMM yy' }],
   [/^[a-z]{3,} \d\d? \d{4}$/, { any: 'MMMM d yyyy' }],
+  [/^[a-z]{3,} \d\d? \d\d$/, { any: 'MMMM d yy' }],
 ];
 
 const isoDate = date => (isValid(date) ? format(date, 'yyyy-MM-dd') : null);
@@ -49,7 +50,8 @@ export function dateReadings(text, today, is1904) {
   return { mdy: read(patterns.mdy ?? patterns.any), dmy: read(patterns.dmy ?? patterns.any) };
 }
 
-// In a real list, three dates in five can be read only one way. Far fewer may be slips.
+// In a real list, three dates in five have a day past the 12th, which shows the order. If far fewer
+// do, those few may be typing mistakes.
 const isEnough = (showing, unclear) =>
   unclear.length === 0 || showing.length >= Math.max(2, unclear.length / 4);
 

@@ -12,8 +12,11 @@ const MAX_CONTACT_LENGTH = 600;
 const NOBODY =
   /^(no|none|no[-_.]?(e-?mail|mail|reply|address)|n\/a|null|unknown|declined|refused|nobody|dummy|do[-_.]?not[-_.]?(reply|e?mail)|not[-_.]?(provided|given|available)|x{3,})\d*@/;
 const NOWHERE =
-  /@(no|none|na|no-?e?mail|unknown|null|declined|refused)\.(com|net|org)$|\.(invalid|none)$|^(na|test|email|x)@(\4|e?mail|gmail|example)\./;
+  /@(no|none|na|no-?e?mail|unknown|null|declined|refused|nowhere|fake)\.(com|net|org)$|\.(invalid|none)$|^(na|test|email|x)@(\4|e?mail|gmail|example)\./;
 const NO_NUMBER = /^1?((\d)\2{6,}|1234567890|\d{3}(0{7}|9{7}))$/;
+// A space alone separates two numbers only where both are whole: "212-555-0153 H: 212-555-0154".
+const BETWEEN_PHONES =
+  /[/;,|&]| or | and |(?<=\d{3}\D{0,2}\d{3}\D?\d{4}(?: \(\w+\))?) (?=(?:[a-z]+:? )?\(?\d{3}\D{0,2}\d{3}\D?\d{4})/i;
 
 export const isPlaceholderEmail = address => NOBODY.test(address) || NOWHERE.test(address);
 
@@ -63,7 +66,7 @@ const isNoNumber = text => isPlaceholder(text) || NO_NUMBER.test(text.replace(/\
 function phonesIn(cell, settings, warn) {
   const text = asDigits(linesOf(cell));
   if (isNoNumber(text)) return [];
-  const parts = (text.length > MAX_CONTACT_LENGTH ? [text] : text.split(/[/;,|&]| or | and /i))
+  const parts = (text.length > MAX_CONTACT_LENGTH ? [text] : text.split(BETWEEN_PHONES))
     .map(part => part.trim())
     .filter(part => !isNoNumber(part));
   const numbers = parts.map(part => phoneOrNull(part, settings));

@@ -74,7 +74,7 @@ function conflictOf([match, second], child) {
   );
 }
 
-// The rows that say most go first, so that the order of a file decides nothing.
+// Rows with a chart number or a sex go first, so that the result does not depend on the rows' order.
 function groupChildren(lines, refuse) {
   const detail = ({ child }) => (child.chartNumber ? 2 : 0) + (child.sex ? 1 : 0);
   const [children, index] = [[], createIndex()];
@@ -130,7 +130,7 @@ function joinGuardian(known, guardian, warn) {
   fillIn(known, guardian, ['homeAddress', 'language'], warn);
 }
 
-// Gives each child its `guardians`, the main one first. Here too, those that say most go first.
+// Gives each child its `guardians`, the main one first. The fullest entries are matched first.
 function groupGuardians(children) {
   const mentions = children.flatMap(child => {
     child.guardians = [];

@@ -18,7 +18,8 @@ function newDetails(guardian, entry) {
   const phones = guardian.phones.filter(number => !entry.phones.includes(number));
   return [
     guardian.key !== entry.key && detail('fullName', true),
-    // An email is a way in. For a protected child it is added on the family's page, past an admin.
+    // Whoever owns the email can sign in. So for a protected child, the desk adds it on the family's
+    // page, where an admin must approve it.
     guardian.email !== entry.email && detail('email', !entry.hasProtectedChild),
     ...phones.map((number, index) => ({
       shown: formatPhone(number),

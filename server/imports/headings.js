@@ -51,7 +51,8 @@ const HEADINGS = Object.entries({
     `${AT_HOME}(?:(?:address|addr|street)(?: line)?(?: \\d)?|apt|city|town|state|zip(?: ?code)?|post(?:al)? ?code)`,
   ],
   language: [
-    `(?:${CHILD} |family |parent |guardian )?(?:preferred |primary |home |spoken )?lang(?:uage)?(?: preference| spoken)?`,
+    `(?:${CHILD} |family |parent |guardian )?(?:preferred |primary |home |spoken )?lang(?:uage)?(?: preference| spoken| code)?`,
+    'idioma(?: preferido)?',
   ],
 }).map(([field, forms]) => [field, forms.map(whole)]);
 
@@ -75,9 +76,10 @@ const PARENT_PARTS = Object.entries({
 
 const ABOUT_ALLERGIES =
   /\b(allergist|status|types?|category|class|severity|criticality|dates?|onset|by|(?<!^)(reviewed|updated|verified|entered)|code(?! display| text)|id|count|source|plan|symptoms?|manifestation|shots?|test(s|ing)?)\b|^no\b|\ballerg(y|en|ic) (reactions?|treatment)\b/;
-const ALLERGY_NOTES = /\ballergy (notes?|comments?)\b/;
+const ALLERGY_NOTES =
+  /\ballergy (notes?|comments?|noted|recorded|active|confirmed|resolved|start|stop|end)\b/;
 const GENERAL_ALLERGY_WORDS = new RegExp(
-  `\\b(?:allerg\\w*|${CHILD}|known|active|current|has|have|does|your|the|any|all|list|name|description|desc|details?|info|information|substance|reactions?|intolerances?|sensitivities|adverse|notes?|comments?|medical|conditions|alerts?|and|or|to|of|if|please|specify|y|n|yes|no|\\d+)\\b`,
+  `\\b(?:allerg\\w*|${CHILD}|known|active|current|has|have|does|your|the|any|all|list|name|description|desc|details?|history|hx|free|text|code|display|info|information|substance|reactions?|intolerances?|sensitivities|adverse|notes?|comments?|medical|conditions|alerts?|and|or|to|of|if|please|specify|y|n|yes|no|\\d+)\\b`,
   'g',
 );
 
@@ -154,7 +156,7 @@ function matchParents(keys) {
   });
 }
 
-// A column of notes counts only where no other holds the allergies.
+// A column like "Allergy notes" or "Allergy noted" counts only where no other holds the allergies.
 function allergyColumns(keys) {
   const all = [...keys.keys()].filter(
     at => /allerg/.test(keys[at]) && !ABOUT_ALLERGIES.test(keys[at]),

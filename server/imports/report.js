@@ -40,8 +40,8 @@ function exampleOf({ child, entry, parents }) {
   };
 }
 
-// The cause comes first, so that a row with too many cells still has too many. The byte order mark
-// tells Excel that the file is UTF-8.
+// The cause is the first column. As the last, it would give a heading to a row's extra cell, and the
+// unmended row would pass next time. The byte order mark tells Excel that the file is UTF-8.
 function csvOfRefused(headings, rejected, word) {
   const rows = [
     [word(msg('Why it was refused')), ...headings],

@@ -5,7 +5,7 @@ import { MAX_ADDRESS_LENGTH, MAX_NAME_LENGTH } from '../../rules/limits.js';
 import { listProblem } from '../../rules/schemas/children.js';
 import { searchKey } from '../../rules/search-key.js';
 import { msg } from '../../rules/text.js';
-import { catalogs } from '../http/language.js';
+import { catalogs, LANGUAGES } from '../http/language.js';
 import { readAllergies, saysEnded, wordsOnceStored } from './allergies.js';
 import { asDigits, cleanCell, isPlaceholder, shortened } from './cells.js';
 import { readEmail, readPhones } from './contacts.js';
@@ -13,7 +13,7 @@ import { PARENT_FIELDS, traitsOf } from './headings.js';
 import { contactsOf } from './identity.js';
 import { isBlankName, isRealName, joinName } from './names.js';
 
-// Parting a list takes time that grows with the square of its length.
+// Splitting a list takes time that grows with the square of its length.
 const MAX_ALLERGIES_LENGTH = 5000;
 const MAX_CHART_NUMBER_LENGTH = 40;
 
@@ -21,16 +21,17 @@ const PHONE_FIELDS = ['phone', 'guardian2Phone', 'familyPhone'];
 const CONTACT_FIELDS = [...PHONE_FIELDS, 'email', 'guardian2Email', 'familyEmail'];
 
 const SEXES = [
-  ['f', /^(f|female|girl)$/],
-  ['m', /^(m|male|boy)$/],
+  ['f', /^(f|female|girl|femenino|nina)$/],
+  ['m', /^(m|male|boy|masculino|nino)$/],
   ['other', /^(o|x|other|intersex|non ?binary)$/],
 ];
 const SEX_NOT_KNOWN = /^(u|un|unspecified|undetermined|undisclosed|prefer not to say)$/;
 
 const LANGUAGE_OF_NAME = new Map(
   Object.entries(catalogs).flatMap(([code, { name }]) => {
-    const inEnglish = new Intl.DisplayNames('en', { type: 'language' }).of(code);
-    return [code, name, inEnglish, inEnglish.slice(0, 3)].map(word => [searchKey(word), code]);
+    const nameIn = language => new Intl.DisplayNames(language, { type: 'language' }).of(code);
+    const words = [code, name, ...LANGUAGES.map(nameIn), nameIn('en').slice(0, 3)];
+    return words.map(word => [searchKey(word), code]);
   }),
 );
 
@@ -55,6 +56,13 @@ function readName(...parts) {
       limit: MAX_NAME_LENGTH,
     }),
   );
+}
+
+function readParentName(parts, warn) {
+  const name = readName(...parts);
+  const word = !name && parts.find(part => !isPlaceholder(part));
+  if (word) warn(msg('"{{cell}}" is not a name, so it is left out.', { cell: shortened(word) }));
+  return name;
 }
 
 function readBirthDate(text, { dateOf, today }) {
@@ -146,7 +154,7 @@ function readAllergyCells({ columnsOf, cellsOf, besideAllergies }, warn) {
 function readGuardians({ text, cellsOf }, settings, warn) {
   const parents = PARENT_FIELDS.map(fields => ({
     fields,
-    fullName: readName(text(fields.name), text(fields.lastName)),
+    fullName: readParentName([text(fields.name), text(fields.lastName)], warn),
     email: readEmail(cellsOf(fields.email)[0], warn),
     phones: readPhones(cellsOf(fields.phone), settings, warn),
   }));

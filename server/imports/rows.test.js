@@ -187,3 +187,44 @@ test('the untidy sample is read as it is meant', untidy, async () => {
     'ama.work@example.org is left out, because each parent has one email.',
   ]);
 });
+
+test('a word in place of a name does not join two families on one phone', () => {
+  for (const word of ['Mom', 'same as above']) {
+    const { families, warnings } = read(
+      'Child,DOB,Parent,Phone',
+      `Al Lee,2020-01-31,${word},2125550101`,
+      `Ed Fox,2021-01-31,${word},2125550101`,
+    );
+    assert.equal(families.length, 2);
+    assert.equal(warnings[0], `"${word}" is not a name, so it is left out.`);
+  }
+});
+
+test('two phones with only a space between them are both kept', () => {
+  for (const cell of [
+    '212-555-0153 212-555-0154',
+    'C: 212-555-0153 H: (212) 555-0154',
+    '2125550153 (cell) 2125550154 (home)',
+  ]) {
+    assert.deepEqual(readOne('Parent,Phone', `Ana,${cell}`).guardians, [['Ana 0153 0154']], cell);
+  }
+});
+
+test('a yes or no in a status column says nothing about allergies', () => {
+  for (const cells of ['NKDA,N,', ',Y,2020-02-01']) {
+    const [child] = readOne('Allergies,Allergy Active,Allergy Noted', cells).children;
+    assert.deepEqual([child.allergies, child.noKnownAllergies], [[], false]);
+  }
+});
+
+test('cells may be in Spanish', () => {
+  const {
+    children: [child],
+    families,
+    warnings,
+  } = read('Child,DOB,Sex,Idioma', 'Ana,4 de marzo de 2020,Niña,Inglés');
+  assert.deepEqual(
+    [child.dateOfBirth, child.sex, families[0].guardians[0].language, warnings],
+    ['2020-03-04', 'f', 'en', []],
+  );
+});
