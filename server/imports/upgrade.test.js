@@ -31,6 +31,15 @@ test('an upgrade removes the placeholder emails that 2.0.0 imported, and no othe
       .values([...placeholders, ...kept])
       .execute(),
   );
+  const invited = [placeholders[0], kept[0]].map(({ id, email }) => ({
+    guardianId: id,
+    email,
+    byDesk: true,
+    createdAt: MONDAY_MORNING,
+  }));
+  await withConnection(storage.variables, connection =>
+    queryBuilderWithin(connection).insertInto('invitations').values(invited).execute(),
+  );
 
   const practice = await startPractice({ storage });
   t.after(() => practice.stop().then(storage.remove));
@@ -38,4 +47,10 @@ test('an upgrade removes the placeholder emails that 2.0.0 imported, and no othe
   const emailOf = ({ id }) => users.find(user => user.id === id).email;
   assert.deepEqual(placeholders.map(emailOf), [null, null, null]);
   for (const user of kept) assert.equal(emailOf(user), user.email);
+  const open = await practice.context.db
+    .selectFrom('invitations')
+    .select('email')
+    .where('endedAt', 'is', null)
+    .execute();
+  assert.deepEqual(open, [{ email: 'nora@example.org' }]);
 });
