@@ -3,7 +3,7 @@
 import { NOT_YET_SEEN } from './appointment-status.js';
 import { appointmentAtHand, STILL_AT_WORK_MINUTES } from './breaks.js';
 import { HOUR, MINUTE } from './calendar.js';
-import { inQueueOrder, isAway, lateMinutesOf } from './queue.js';
+import { inQueueOrder, isAway, isInConsult, lateMinutesOf } from './queue.js';
 import { isInClinic } from './visit-type.js';
 
 // A visit that began longer ago than this was most likely left open by mistake.
@@ -52,15 +52,18 @@ function hasGoneHome(day, visit, now) {
 export function hasDoctorLeft(day, visit, now) {
   const { status, clinicId, startsAt } = visit;
   if (!NOT_YET_SEEN.includes(status)) return false;
+  // The next day's hours do not bring the doctor back to a visit that was carried over midnight.
+  if (visit.doctorLeft && visit.date < day.date) return true;
   const end = day.periods.findLast(period => period.clinicId === clinicId)?.end;
   const wasDueNearEnd = startsAt < end && startsAt >= end - EXPECTED_FOR;
   if (status === 'booked' && !wasDueNearEnd) return false;
   return elsewhereUntil(day, visit, now) === Infinity || hasGoneHome(day, visit, now);
 }
 
-// How far behind the doctor is with the families that they can still see.
-export const latenessOf = (day, now) =>
-  lateMinutesOf(
-    inQueueOrder(day.appointments).filter(entry => !hasDoctorLeft(day, entry, now)),
-    now,
-  );
+// How far behind the doctor is with the families that they can see where they are now.
+export function latenessOf(day, now) {
+  const canBeSeen = entry =>
+    isInConsult(entry) ||
+    (elsewhereUntil(day, entry, now) <= now && !hasDoctorLeft(day, entry, now));
+  return lateMinutesOf(inQueueOrder(day.appointments).filter(canBeSeen), now);
+}

@@ -70,6 +70,13 @@ test('a child at a site that the doctor returns to waits for that', () => {
   };
   assert.equal(hasDoctorLeft(day, waiting, at('14:00')), false);
   assert.equal(elsewhereUntil(day, waiting, at('14:00')), at('17:00'));
+  assert.equal(latenessOf(day, at('14:00')), 0);
+});
+
+test('midnight does not bring back a doctor who left in the evening', () => {
+  const waiting = visitAt('a', at('22:00'), { date: '2027-03-01', doctorLeft: true });
+  const day = { date: '2027-03-02', periods: [], history: [], appointments: [waiting] };
+  assert.equal(hasDoctorLeft(day, waiting, at('24:00')), true);
 });
 
 test('children left at the morning site change neither the calls nor the lateness of the afternoon', () => {

@@ -77,8 +77,9 @@ export const orderByBookedTime = (context, actor, doctorId) =>
     const sorted = inBookedOrder(queue.filter(entry => isParty(actor, entry)));
     const order = withOwnOrder(actor, queue, sorted);
     await storeOrder(trx, order);
-    for (const appointment of order.filter((entry, index) => entry !== queue[index])) {
-      await recordChange(trx, { actor, action: 'reordered', appointment });
-    }
+    const changes = order
+      .filter((entry, index) => entry !== queue[index])
+      .map(appointment => ({ actor, action: 'reordered', appointment }));
+    await recordChange(trx, ...changes);
     return doctor;
   });

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import {
   carriedOverSince,
+  CHECK_IN_MINUTES,
   isOver,
   OPEN_STATUSES,
   outcomeOf,
@@ -148,7 +149,8 @@ export async function enterStatus(trx, change) {
 
 // Whether an overdue family may still check in depends on how far the doctor has got.
 export async function withCheckInTimes(trx, actor, row) {
-  if (actor.role !== 'guardian' || row.startsAt > Date.now()) return row;
+  const isOverdue = Date.now() - row.startsAt > CHECK_IN_MINUTES * MINUTE;
+  if (actor.role !== 'guardian' || !isOverdue) return row;
   const wait = waitsOf(await loadDay(trx, doctorOf(row)), Date.now()).get(row.id);
   return { ...row, wait };
 }
@@ -179,7 +181,7 @@ export async function applyStep(trx, actor, action, appointment, fields) {
   }
   const row = action === 'check-in' ? await withCheckInTimes(trx, actor, appointment) : appointment;
   let status = checkStep(actor, action, row);
-  // With the next patient already called, one who was completed by a slip waits at the front.
+  // If the next patient was already called, one who was completed by mistake waits at the front.
   if (action === 'reopen' && (await isDoctorBusy(trx, appointment))) {
     status = waitingStatusOf(appointment);
   }

@@ -1,4 +1,4 @@
-// Visits that were closed by a slip.
+// Visits that were closed by mistake.
 import { sql } from 'kysely';
 import { carriedOverSince } from '../../rules/appointment-status.js';
 import { dateIn } from '../../rules/calendar.js';

@@ -89,7 +89,17 @@ async function checkIns(trx, actor, rows, columns) {
   return changes;
 }
 
+const cancellations = (actor, rows) =>
+  rows
+    .filter((row, index) => index === 0 || row.status !== 'cancelled')
+    .map(appointment => ({
+      action: 'cancelled',
+      appointment,
+      status: checkStep(actor, 'cancel', appointment),
+    }));
+
 async function changesFor(trx, actor, action, rows, travelMinutes) {
+  if (action === 'cancel') return cancellations(actor, rows);
   const checkedIn = rows.filter(isCheckedIn);
   const columns = travelColumns(checkedIn, travelMinutes);
   const moves = travelMinutes > 0 ? departures(checkedIn, columns) : arrivals(checkedIn);
@@ -112,12 +122,8 @@ function markAsTogether(trx, rows) {
 
 // The caller holds the doctors' locks.
 export async function applyTripStep(trx, actor, action, rows, { travelMinutes = 0 } = {}) {
-  if (action === 'cancel') {
-    const remaining = rows.filter((row, index) => index === 0 || row.status !== 'cancelled');
-    for (const row of remaining) await applyStep(trx, actor, action, row);
-    return;
-  }
-  // All are stored before anyone is told, or the family would be called in for one child at a time.
+  // All are stored before anyone is told. Otherwise the family would be called in for one child at
+  // a time, or hear that a visit is next while it is being canceled.
   const stored = [];
   for (const change of await changesFor(trx, actor, action, rows, travelMinutes)) {
     const appointment = await storeStatus(trx, {
@@ -127,7 +133,7 @@ export async function applyTripStep(trx, actor, action, rows, { travelMinutes = 
     });
     stored.push({ actor, action: change.action, appointment, before: change.appointment });
   }
-  await markAsTogether(trx, rows);
+  if (action !== 'cancel') await markAsTogether(trx, rows);
   await recordChange(trx, ...stored);
 }
 

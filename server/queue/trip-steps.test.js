@@ -200,3 +200,16 @@ test('check-in stays open while the doctor is late, and a missed visit promises 
   assert.equal((await read(absent))[0].forecast, null);
   assertRefused(await actTogether(absent, 'check-in', absent.appointments), 403, 'staff_only');
 });
+
+test('a family whose trip is canceled never hears that its second child is next', async () => {
+  const family = await tripOf(['Mia', doctor, 5], ['Leo', doctor, 20]);
+  await together(family, 'check-in');
+  const socket = await family.connect();
+  await actTogether(desk.ok, 'cancel', family.appointments);
+  await socket.next(
+    'notice.new',
+    ({ kind, childName }) => kind === 'cancelled' && childName === 'Leo',
+  );
+  const notices = socket.frames.filter(({ type }) => type === 'notice.new');
+  assert.deepEqual([...new Set(notices.map(({ kind }) => kind))], ['cancelled']);
+});
