@@ -13,7 +13,8 @@ export const doctorIsAway = sql`(a.stranded or a.doctor_left or not exists (
     and (clinic_id = a.clinic_id or a.clinic_id = any(array(
       select clinic_id from availability where doctor_id = a.doctor_id)))))`;
 
-// These take the `since` of `carriedOverSince`. The first is for visits of an earlier date.
+// A visit from an earlier date is still in today's queue. Here and below, `since` is the result of
+// `carriedOverSince`.
 export const isCarriedOver = since =>
   sql`(${hasStatus(QUEUED_STATUSES)} and a.starts_at > ${since})`;
 

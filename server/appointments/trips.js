@@ -6,7 +6,8 @@ import { registeredChildIdsOf } from '../access/guardians.js';
 import { invalid } from '../http/refusal.js';
 import { requireAppointment, selectAppointments } from './view.js';
 
-// Whose trips a visit is part of. A child who awaits an invitation has only the desk's contact.
+// The guardians who may bring the child. Until an invitation is accepted, that is the contact that
+// the desk entered.
 export const travelersOf = ({ guardianIds, guardianId }) =>
   guardianIds.length > 0 ? guardianIds : [guardianId];
 
@@ -19,7 +20,7 @@ export async function visitsOfGuardian(db, guardianId, date) {
 }
 
 async function isOneTrip(db, actor, rows) {
-  // A visit that was canceled meanwhile is the action's to refuse, in words that say so.
+  // A visit that was just canceled passes here, so that the action can refuse it with a clear reason.
   const named = rows.map(row => ({ ...row, status: 'booked' }));
   const isNamed = ({ id }) => named.some(row => row.id === id);
   const links = others =>
@@ -28,7 +29,7 @@ async function isOneTrip(db, actor, rows) {
     .filter(id => rows.every(row => travelersOf(row).includes(id)))
     .filter(id => actor.role !== 'guardian' || id === actor.id);
   if (guardianIds.length > 0 && links([])) return true;
-  // The visit of a child who was unticked may be what links the others.
+  // A visit that the user left out may lie between two others, and so make them one trip.
   for (const guardianId of guardianIds) {
     const visits = await visitsOfGuardian(db, guardianId, rows[0].date);
     if (links(visits.filter(visit => !isNamed(visit)))) return true;

@@ -5,7 +5,7 @@ import { DAYS_AHEAD } from '../../rules/booking.js';
 import { addDays, dateIn, earliestToday } from '../../rules/calendar.js';
 import { sitesOf } from './doctors.js';
 
-// Blocks of hours with their `site`, whose id may be stored or be the doctor's own clinic's.
+// Blocks of hours with their `site`. A block that names none is at the doctor's own clinic.
 const blocksWhere = condition => sql`(
   select coalesce(json_agg(json_build_object(
     'weekday', weekday, 'start', start, 'end', "end", 'slotMinutes', slot_minutes,
@@ -25,7 +25,7 @@ export const timeOffBetween = (doctorId, from, to) => sql`(
   select coalesce(json_agg(json_build_object('date', date, 'start', start, 'end', "end")), '[]')
   from blocked_dates where doctor_id = ${doctorId} and date between ${from} and ${to})`;
 
-// Of every clinic.
+// The closures of every clinic between two dates.
 export const closuresBetween = (from, to) => sql`(
   select coalesce(json_agg(json_build_object('clinicId', clinic_id, 'date', date)), '[]')
   from closures where date between ${from} and ${to})`;

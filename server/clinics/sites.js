@@ -28,7 +28,7 @@ async function presentSiteId(db, doctor) {
   return blocks.sort((one, other) => one.away - other.away)[0]?.id;
 }
 
-// The doctor as this person meets them: at the desk's clinic, or wherever the doctor is now.
+// The doctor at the site that matters to this user: a desk's own clinic, or else where they are now.
 export async function atSiteFor(db, actor, doctor) {
   if (doctor.otherSites.length === 0) return doctor;
   return atSite(doctor, actor.role === 'staff' ? actor.clinicId : await presentSiteId(db, doctor));

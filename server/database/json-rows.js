@@ -18,7 +18,7 @@ const shapeOf = memoized(columns => {
   return { fields, blank: Object.fromEntries(fields.map(({ name }) => [name, null])) };
 });
 
-// Gives a row as a query of its own would have. An instant's column ends in "_at" or "_since".
+// Turns a JSON row into an ordinary one. Columns that end in "_at" or "_since" become Dates.
 export function fromJsonRow(stored) {
   const { fields, blank } = shapeOf(Object.keys(stored).join());
   const row = { ...blank };

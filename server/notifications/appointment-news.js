@@ -23,7 +23,8 @@ const SAME_DAY_NOTICE_LIFE = 16 * HOUR;
 // Tidying up an earlier day's visit is nothing to phone about.
 const isStillOfUse = row => !isOver(appointmentView(row), Date.now());
 
-// All that still waits for one guardian about a child's visits. Reminders' keys have this shape too.
+// Withdraws one guardian's unsent mail about a child's visits, reminders included. A key's second
+// part is the visit's id, and its fourth is the guardian's.
 export async function withdrawAppointmentMails(trx, childId, guardianId) {
   const { rows } = await sql`
     select key from mails

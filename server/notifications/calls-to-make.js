@@ -3,8 +3,10 @@
 import { sql } from 'kysely';
 import { earliestToday, MINUTE } from '../../rules/calendar.js';
 import { isInBuilding } from '../../rules/queue.js';
+import { SOURCE_LANGUAGE } from '../../rules/translator.js';
 import { checkParty } from '../access/access.js';
 import { appointmentView, selectAppointments } from '../appointments/view.js';
+import { translate } from '../http/language.js';
 import { mailIsFailing } from '../mail/server-state.js';
 import { STRANDED_MAIL_DELAY } from './kinds/disruptions.js';
 import { KINDS } from './kinds/index.js';
@@ -42,7 +44,14 @@ function hasComeSince({ createdAt }, row) {
   return isInBuilding(row) && (row.arrivedAt ?? row.enteredAt) >= createdAt;
 }
 
-export async function listCallsToMake(db, clinicId) {
+// The desk can read these out to a guardian whose language is not its own.
+function translationsOf(say, guardians, deskLanguage) {
+  const languages = new Set(guardians.map(({ language }) => language ?? SOURCE_LANGUAGE));
+  languages.delete(deskLanguage ?? SOURCE_LANGUAGE);
+  return [...languages].map(language => ({ language, say: translate(language, say) }));
+}
+
+export async function listCallsToMake(db, clinicId, deskLanguage) {
   const found = await selectNotices(db)
     .distinctOn('n.key')
     .where('n.deskClinicId', '=', clinicId)
@@ -69,13 +78,14 @@ export async function listCallsToMake(db, clinicId) {
         kind,
         createdAt,
         say,
+        translations: translationsOf(say, appointment.guardians, deskLanguage),
         guardian: appointment.guardian,
         appointment,
       };
     });
 }
 
-// One that is gone already was outdated meanwhile, which is no error.
+// A notice that no longer exists was replaced or withdrawn. That is not an error.
 export async function tickOffCall(context, trx, actor, id) {
   const notice = await trx
     .selectFrom('notices')
@@ -85,6 +95,8 @@ export async function tickOffCall(context, trx, actor, id) {
   if (!notice) return;
   checkParty(actor, { clinicId: notice.deskClinicId });
   const phonedAt = new Date(Date.now());
-  await trx.updateTable('notices').set({ phonedAt }).where('key', '=', notice.key).execute();
+  // By id again, so that newer news that has just replaced this is not marked as told.
+  const key = sql`(select key from notices where id = ${id})`;
+  await trx.updateTable('notices').set({ phonedAt }).where('key', '=', key).execute();
   refreshNoticeLists(context, trx, notice);
 }

@@ -1,6 +1,7 @@
 import { HOUR, MINUTE } from '../../rules/calendar.js';
 import { CARE_ROLES } from '../../rules/roles.js';
 import { idParams } from '../../rules/schemas/common.js';
+import { readerLanguage } from '../http/language.js';
 import { listOf } from '../http/replies.js';
 import { listCallsToMake, tickOffCall } from './calls-to-make.js';
 import { coverJob } from './cover-news.js';
@@ -50,7 +51,9 @@ const routes = [
     summary: 'List the families to phone about a visit, soonest visit first',
     roles: ['staff'],
     reply: listOf(callToMakeReply),
-    handle: async ({ db }, { actor }) => ({ items: await listCallsToMake(db, actor.clinicId) }),
+    handle: async ({ db }, { actor, response }) => ({
+      items: await listCallsToMake(db, actor.clinicId, readerLanguage(response.req)),
+    }),
   },
   {
     method: 'DELETE',

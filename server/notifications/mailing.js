@@ -23,7 +23,7 @@ const CONFIRMATIONS = [
 // Links start with the setting, never with a request's Host, which its sender chooses.
 export const linkTo = ({ PUBLIC_URL }, path) => PUBLIC_URL && PUBLIC_URL + path;
 
-function compose(settings, kind, facts, named, language) {
+export function composeMail(settings, kind, facts, named, language) {
   const { mail, path } = kind;
   const link = linkTo(settings, path(facts));
   const paragraphs = [
@@ -55,7 +55,7 @@ export async function mailPerson({ mail, settings }, trx, person, news) {
     expiresAt,
     delayMs: kind.mail.delayMs,
     isUrgent: kind.mail.isUrgent,
-    ...compose(settings, kind, { ...ids, ...facts }, named, person.language),
+    ...composeMail(settings, kind, { ...ids, ...facts }, named, person.language),
     ...mailOptions?.(person, named),
   };
   await mail.queue(trx, message);

@@ -28,7 +28,7 @@ export async function listNotices(db, actor) {
   return rows.map(noticeView);
 }
 
-// One that is gone already was outdated meanwhile, which is no error.
+// A notice that no longer exists was replaced or withdrawn. That is not an error.
 export async function markSeen(context, trx, actor, id, { dismiss = false } = {}) {
   const now = new Date(Date.now());
   const notice = await trx

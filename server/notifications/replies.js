@@ -38,6 +38,9 @@ export const callToMakeReply = z.strictObject({
   kind: kindsWith('say'),
   createdAt: instant,
   say: text.describe('What to tell the family.'),
+  translations: z
+    .array(z.strictObject({ language: text, say: text }))
+    .describe("The same in each guardian's language, other than the reader's."),
   guardian: appointmentReply.shape.guardian,
   appointment: appointmentReply,
 });

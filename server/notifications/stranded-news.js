@@ -19,15 +19,15 @@ function tell(context, trx, kind, appointment, noticeFacts) {
   });
 }
 
-// `notices` say that it stood after an earlier loss. A family that missed those still believes in
-// that loss.
+// Any `notices` say that the doctor was back after an earlier absence. A family that missed them
+// still thinks that the doctor is away, which `isKnown` records.
 async function tellOfLoss(context, trx, appointment, notices) {
   const isKnown = notices.some(notice => !notice.seenAt && !notice.phonedAt);
   if (appointment.comeInAt) await withdrawSeries(context, trx, 'come_in', appointment.id);
   await tell(context, trx, 'stranded', appointment, { isKnown });
 }
 
-// A family that never learned of the loss hears nothing of the return.
+// A family that never heard that the doctor was away is not told that they are back.
 async function tellOfReturn(context, trx, appointment, notices) {
   const wasReached = await withdrawNotices(context, trx, notices);
   const isKnown = wasReached || notices.some(notice => notice.facts.isKnown);

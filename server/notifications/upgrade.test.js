@@ -2,8 +2,11 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { sql } from 'kysely';
+import { startMailbox } from '../testing/mailbox.js';
 import { startPractice } from '../testing/practice.js';
+import { MID_MORNING, runTurnJobs } from '../testing/queue.js';
 import { newReleasedStorage } from '../testing/storage.js';
+import { queueReminders } from './reminders.js';
 
 test("1.0.0's unseen notice and waiting mails open whole", async t => {
   const [clinic, doctor, parent, child, visit] = Array.from({ length: 5 }, () => randomUUID());
@@ -49,4 +52,88 @@ test("1.0.0's unseen notice and waiting mails open whole", async t => {
     [`reminder:${visit}:1804086000:${parent}`, 'reminder', null],
     [`visit:${visit}:1:${parent}`, 'moved', `visit:${visit}:0:${parent}`],
   ]);
+});
+
+test("in the middle of a morning, 2.0.0's notices still show and nothing is sent again", async t => {
+  const [clinic, doctor] = [randomUUID(), randomUUID()];
+  const slot = {
+    timezone: 'America/New_York',
+    type: 'clinic',
+    doctorName: 'Dr. Okafor',
+    clinicName: 'Riverside',
+  };
+  // It is 10:00, and the doctor is 30 minutes behind. The last family has yet to get its reminder.
+  const families = [
+    { startsAt: '2027-03-01T14:30Z', status: 'checked_in', kind: 'next', series: 'turn' },
+    { startsAt: '2027-03-01T15:30Z', kind: 'late', facts: { minutes: 20 } },
+    {
+      startsAt: '2027-03-01T20:00Z',
+      kind: 'moved',
+      series: 'change',
+      facts: { byClinic: true, previous: { ...slot, startsAt: '2027-03-01T19:00Z' } },
+    },
+    { startsAt: '2027-03-01T23:00Z', kind: 'stranded', facts: { isKnown: false } },
+    { startsAt: '2027-03-02T14:30Z' },
+  ].map(family => ({ ...family, id: randomUUID() }));
+
+  function rowsOf({ id, startsAt, status = 'booked', kind, series = kind, facts }) {
+    const [child, visit] = [randomUUID(), randomUUID()];
+    const booking = `
+      insert into users (id, role, full_name, search_name, email, email_proven_at, created_at)
+        values ('${id}', 'guardian', 'Pat', 'pat', '${kind ?? 'due'}@example.org', now(), now());
+      insert into children (id, guardian_id, full_name, search_name, date_of_birth, sex, created_at)
+        values ('${child}', '${id}', 'Mia', 'mia', '2020-04-05', 'f', now());
+      insert into guardianships (child_id, guardian_id, added_by, since) values ('${child}', '${id}', '${id}', now());
+      insert into appointments (id, child_id, doctor_id, clinic_id, booked_by, type, date,
+          starts_at, ends_at, status, stranded, position, entered_at, created_at)
+        values ('${visit}', '${child}', '${doctor}', '${clinic}', '${id}', 'clinic',
+          '${startsAt.slice(0, 10)}', '${startsAt}', '${startsAt}'::timestamptz + '15 min',
+          '${status}', ${kind === 'stranded'},
+          ${status === 'booked' ? 'null, null' : `1, '${startsAt}'`}, now());`;
+    if (!kind) return booking;
+    return `${booking}
+      insert into notices (id, user_id, kind, key, child_id, appointment_id, facts,
+          queue_doctor_id, created_at, expires_at)
+        values ('${id}', '${id}', '${kind}', '${series}:${visit}', '${child}', '${visit}',
+          '${JSON.stringify({ childName: 'Mia', ...slot, startsAt, ...facts })}',
+          ${['next', 'late'].includes(kind) ? `'${doctor}'` : null}, '2027-03-01', '2027-04-01');
+      insert into mails (key, next_try_at, expires_at)
+        values ('reminder:${visit}:${Date.parse(startsAt) / 1000}', now(), '2027-04-01');`;
+  }
+  const stored = `
+    insert into clinics values ('${clinic}', 'Riverside', 'America/New_York');
+    insert into users (id, role, full_name, search_name, clinic_id, consult_types, created_at)
+      values ('${doctor}', 'doctor', 'Dr. Okafor', 'okafor', '${clinic}', '{clinic}', now());
+    insert into availability (doctor_id, weekday, start, "end", slot_minutes)
+      select '${doctor}', generate_series(1, 5), '09:00', '17:00', 15;
+    ${families.map(rowsOf).join('')}`;
+  const storage = await newReleasedStorage(db => sql.raw(stored).execute(db), '022');
+  const mailbox = await startMailbox();
+  const practice = await startPractice({ storage, now: MID_MORNING, variables: mailbox.variables });
+  t.after(() => practice.stop().then(storage.remove).then(mailbox.stop));
+  const { context } = practice;
+  await runTurnJobs(context);
+  await queueReminders(context);
+  await context.mail.sendDue();
+
+  const texts = [];
+  for (const { id, kind } of families) {
+    const { ok } = practice.as(await context.sessions.begin({ id, role: 'guardian' }));
+    const { items } = await ok.get('/notices');
+    assert.deepEqual(
+      items.map(notice => notice.id),
+      kind ? [id] : [],
+      kind,
+    );
+    texts.push(...items.map(({ text }) => text));
+    assert.equal((await ok.get('/appointments')).items[0].doctorLeft, false);
+  }
+  assert.deepEqual(
+    texts.map(text => /Mia|2:00 PM|6:00 PM/.exec(text)[0]),
+    ['Mia', 'Mia', '2:00 PM', '6:00 PM'],
+  );
+  assert.deepEqual(
+    mailbox.mails.map(({ to }) => to),
+    ['due@example.org'],
+  );
 });

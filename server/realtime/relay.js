@@ -70,7 +70,7 @@ export async function openRelay(connectionString, log, deliver) {
     fresh.on('notification', ({ processId, payload }) => {
       if (processId === fresh.processID) return;
       peers.add(processId);
-      // It was listening before this word of it arrived.
+      // If this server just skipped a broadcast, thinking itself alone, the sender has missed it.
       if (performance.now() - skippedAt < ANNOUNCED_WITHIN_MS) send('missed');
       skippedAt = -Infinity;
       read(payload);

@@ -13,7 +13,7 @@ import { markStranded } from './stranded.js';
 
 const MAX_DAYS_AHEAD = 2 * 366;
 
-// Every date of a run that may be blocked.
+// Lists the dates of a range, or refuses a range that cannot be blocked.
 export function datesOfRun({ date, until }, today) {
   const daysAway = daysBetween(today, date);
   if (daysAway < 0) throw invalid({ date: msg('Choose today or a later day.') });

@@ -15,7 +15,7 @@ import {
 import { msg } from '../../rules/text.js';
 import { notFound } from '../http/refusal.js';
 
-// Doctors' slots begin and end at the same instants.
+// Remembered, because many doctors' slots begin and end at the same instants.
 export const iso = memoized(instant => new Date(instant).toISOString());
 
 const periodView = ({ period }) => ({ startsAt: iso(period[0]), endsAt: iso(period[1]) });

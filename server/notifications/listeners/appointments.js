@@ -10,7 +10,7 @@ import { tellOfStranding } from '../stranded-news.js';
 
 const CHANGE_KINDS = { rescheduled: 'moved', handed_over: 'handed_over', cancelled: 'cancelled' };
 
-// Taking back a walk-in cancels it. That mends a slip, and is news only to a family that went to
+// Taking back a walk-in cancels it. That fixes a mistake, and is news only to a family that went to
 // wait elsewhere or was told that its doctor has gone.
 function kindOfChange({ action, appointment, before }) {
   const removesWalkIn = action === 'check_in_undone' && appointment.status === 'cancelled';

@@ -86,7 +86,7 @@ export const messageListeners = {
       upToSeq,
       byFamily: actor.role === 'guardian',
     });
-    // The practice reads as one, and each guardian for themselves.
+    // One staff member's reading counts for the whole practice. A guardian's counts only for them.
     const isTheirs = notice =>
       actor.role === 'guardian' ? notice.userId === actor.id : notice.facts.fromFamily;
     const notices = await noticesAbout(trx, 'thread', thread.id);

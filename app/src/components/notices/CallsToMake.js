@@ -8,7 +8,7 @@ import { Button, EmptyState, Notice, Sheet, Text } from '../common';
 import { GuardianContacts } from '../guardians/GuardianContacts';
 import { HeldRows } from '../lists/HeldRow';
 
-function CallToMake({ call: { id, say, appointment }, onOpen }) {
+function CallToMake({ call: { id, say, translations = [], appointment }, onOpen }) {
   const tickOff = useTickOffCall();
   const { fullName } = appointment.child;
   return (
@@ -16,6 +16,14 @@ function CallToMake({ call: { id, say, appointment }, onOpen }) {
       <Text variant="strong">{fullName}</Text>
       <GuardianContacts of={appointment} />
       <Text className="rounded-lg bg-inset p-3">{say}</Text>
+      {translations.map(translation => (
+        <Text
+          key={translation.language}
+          lang={translation.language}
+          className="rounded-lg bg-inset p-3">
+          {translation.say}
+        </Text>
+      ))}
       <View className="flex-row flex-wrap gap-2 pt-2">
         <Button
           pill
