@@ -15,7 +15,6 @@ import { requireAppointment, selectAppointments } from '../appointments/view.js'
 import { lockUsers } from '../clinics/doctors.js';
 import { recordChange } from './changes.js';
 import {
-  applyStep,
   checkStep,
   enterStatus,
   storeStatus,
