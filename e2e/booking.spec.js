@@ -121,7 +121,7 @@ test('a retry after a lost reply books once', async ({ practice, openAs }) => {
   await slot(page, '9:00 AM').click();
   await page.route(`${practice.url}/appointments`, loseReply, { times: 1 });
   await confirmBooking(page);
-  await expect(page.getByRole('alert')).toContainText("Can't connect");
+  await expect(page.getByRole('alert')).toContainText("we don't know if this went through");
   await confirmBooking(page);
   await expectBooked(page);
   expect(await upcomingOf(family)).toHaveLength(1);
@@ -146,7 +146,7 @@ test('a reload keeps the step and every choice, and a lost reply still books onc
   await page.getByRole('textbox', { name: 'Reason' }).fill('Rash');
   await page.route(`${practice.url}/appointments`, loseReply, { times: 1 });
   await confirmBooking(page);
-  await expect(page.getByRole('alert')).toContainText("Can't connect");
+  await expect(page.getByRole('alert')).toContainText("we don't know if this went through");
   await page.reload();
   await expect(page.getByRole('textbox', { name: 'Reason' })).toHaveValue('Rash');
   expect(page.url()).not.toContain('Rash');

@@ -57,7 +57,7 @@ test('a save whose reply is lost adds one child', async ({ openAs, practice }) =
   });
   await fillChild(page, '2020-04-05');
   await button(page, 'Save').click();
-  await expect(page.getByRole('alert')).toContainText("Can't connect");
+  await expect(page.getByRole('alert')).toContainText("we don't know if this went through");
   await button(page, 'Save').click();
   await expect(tab(page, 'Home')).toBeVisible();
   expect(await childrenOf(guardian)).toHaveLength(1);

@@ -5,10 +5,12 @@ import { button, field, radio, row, tab, title } from './support/locators.js';
 import { loseNextReply } from './support/slips.js';
 import { testWithMail as test } from './support/with-mail.js';
 
-async function pressWithNoReply(page, label, url) {
+const BEFORE_SIGN_IN = "Can't connect";
+
+async function pressWithNoReply(page, label, url, words = "we don't know if this went through") {
   await loseNextReply(page, url);
   await button(page, label).click();
-  await expect(page.getByRole('alert')).toContainText("Can't connect");
+  await expect(page.getByRole('alert')).toContainText(words);
 }
 
 test('a sign-up, an address and a reset each end as last typed', async ({
@@ -24,7 +26,7 @@ test('a sign-up, an address and a reset each end as last typed', async ({
   await field(page, 'Your name').fill('Wulna');
   await field(page, 'E-mail').fill(email);
   await field(page, 'Password').fill('the first try');
-  await pressWithNoReply(page, 'Create account', '**/auth/signup');
+  await pressWithNoReply(page, 'Create account', '**/auth/signup', BEFORE_SIGN_IN);
   await field(page, 'Your name').fill('Wulan');
   await field(page, 'Password').fill(PASSWORD);
   await button(page, 'Create account').click();
@@ -46,7 +48,7 @@ test('a sign-up, an address and a reset each end as last typed', async ({
   await button(other, 'Send code').click();
   await field(other, 'Code').fill(await mailbox.nextCode(email));
   await field(other, 'New password').fill('a fresh strat');
-  await pressWithNoReply(other, 'Save and sign in', '**/auth/password-reset');
+  await pressWithNoReply(other, 'Save and sign in', '**/auth/password-reset', BEFORE_SIGN_IN);
   await field(other, 'New password').fill('a fresh start');
   await button(other, 'Save and sign in').click();
   await expect(tab(other, 'Home')).toBeVisible();

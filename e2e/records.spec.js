@@ -97,7 +97,7 @@ test('an unsaved note survives Back, a reload and a failed save', async ({ pract
   await chooseFile(page, { name: 'lab.pdf', buffer: pdfOf() });
   await page.route('**/records', route => route.abort(), { times: 1 });
   await button(page, 'Save').click();
-  await expect(page.getByRole('alert')).toContainText("Can't connect");
+  await expect(page.getByRole('alert')).toContainText("we don't know if this went through");
   await snap(page, 'note-desk');
   await button(page, 'Try again').click();
   await expect(page.getByText('Saved to the chart')).toBeVisible();

@@ -7,7 +7,8 @@ import { button, field, radio, row, title } from './support/locators.js';
 import { loseNextReply } from './support/slips.js';
 import { chooseFile } from './support/uploads.js';
 
-const expectNoReply = page => expect(page.getByRole('alert')).toContainText("Can't connect");
+const expectNoReply = page =>
+  expect(page.getByRole('alert')).toContainText("we don't know if this went through");
 
 test('a dose that is corrected after a lost reply is the only dose', async ({
   practice,

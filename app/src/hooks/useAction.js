@@ -31,8 +31,10 @@ const toastError = error => toast(error.message, { tone: 'bad' });
 // - `pushed` are keys that the socket updates. They are fetched only if it cannot have done so.
 // - `findResult(input)` asks the server whether a change whose reply was lost has been made. It
 //   resolves to the result if so, and otherwise to false.
+// - `onUnknown(input)` is for a change that cannot be looked up. It runs once the screen has been
+//   fetched again after a lost reply, to close a sheet that would still show the old state.
 export function useAction(perform, options = {}) {
-  const { invalidates = [], pushed = [], findResult, onSuccess } = options;
+  const { invalidates = [], pushed = [], findResult, onSuccess, onUnknown } = options;
   const { onError = toastError, whenOffline = offline } = options;
   const queryClient = useQueryClient();
   const lastRun = useRef(null);
@@ -67,6 +69,7 @@ export function useAction(perform, options = {}) {
     if (!found || !reportsOutcome || lastRun.current !== thisRun) return;
     mutation.reset();
     if (!findResult) {
+      if (isMounted.current) onUnknown?.(input);
       const message = t('The answer was lost. This screen is up to date now, so check it.');
       return toast(message, { tone: 'note' });
     }

@@ -29,7 +29,9 @@ export async function uploadFile(file, { onProgress, signal } = {}) {
       },
     });
   } catch (error) {
-    throw error.code === 'cancelled' && !signal?.aborted ? unreachable() : error;
+    const hasStalled = error.code === 'cancelled' && !signal?.aborted;
+    // An upload counts only once something is saved with it, so a lost reply leaves no doubt.
+    throw hasStalled || error.code === 'unreachable' ? unreachable() : error;
   } finally {
     clearTimeout(stall);
     signal?.removeEventListener('abort', stop);

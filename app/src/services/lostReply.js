@@ -16,7 +16,7 @@ export const outcomeUnknown = () =>
   unknown(t("No answer came, so we don't know if that worked. We will check as soon as we can."));
 
 export const perhapsSaved = () =>
-  unknown(t("Can't connect, so we don't know if this went through. Try again to make sure."));
+  unknown(t("No answer came, so we don't know if this went through. Try again to make sure."));
 
 export const notDone = () =>
   new ApiError({ code: 'not_done', message: t('That did not go through. Try again.') });

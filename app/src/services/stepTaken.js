@@ -26,6 +26,8 @@ const SHOWS_STEP = {
 
 // After a lost reply: the visit if the step was taken, and otherwise false.
 export async function findStepTaken(id, action, fields) {
-  const appointment = await fetchAppointment(id);
-  return SHOWS_STEP[action](appointment, fields) && appointment;
+  // One child may have been checked in or canceled before, so the siblings must show the step too.
+  const siblingIds = (['check-in', 'cancel'].includes(action) && fields?.alongWith) || [];
+  const visits = await Promise.all([id, ...siblingIds].map(one => fetchAppointment(one)));
+  return visits.every(visit => SHOWS_STEP[action](visit, fields)) && visits[0];
 }

@@ -15,10 +15,11 @@ const invalidates = [
   queryKeys.conversations.all,
 ];
 
-// `onDone(input, isDone)` also runs when the change waits for an admin.
+// `onDone(input, isDone)` also runs when the change waits for an admin, or its reply was lost.
 const useRegisterChange = (perform, doneMessage, onDone) =>
   useAction(perform, {
     invalidates,
+    onUnknown: input => onDone?.(input, false),
     onSuccess(reply, input) {
       toastDoneOrAsked(reply, doneMessage);
       onDone?.(input, !reply?.approvalId);
