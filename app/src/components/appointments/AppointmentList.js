@@ -1,14 +1,19 @@
 import { t } from '../../utils/i18n';
 import { Button, QueryState } from '../common';
+import { HeldList } from '../lists/HeldList';
 
 // A short paged list of appointments that is not virtualized, so it can sit inside a scrolling
-// screen.
-export function AppointmentList({ query, empty, renderAppointment }) {
+// screen. `holdsStill` is for a list that several people work through.
+export function AppointmentList({ query, empty, holdsStill, renderAppointment }) {
   return (
     <QueryState query={query} empty={empty}>
       {appointments => (
         <>
-          {appointments.map(renderAppointment)}
+          {holdsStill ? (
+            <HeldList items={appointments}>{renderAppointment}</HeldList>
+          ) : (
+            appointments.map(renderAppointment)
+          )}
           {query.hasNextPage ? (
             <Button
               variant="link"

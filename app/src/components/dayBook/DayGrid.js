@@ -127,7 +127,7 @@ function Grid({ columns, hold, timezone, movingId, onPress }) {
         height: heightOf(entry.period[1] - entry.period[0]),
       })}
       isTabStop={entry.key === tabStop}
-      isMoving={entry.key === movingId}
+      isMoving={idOfEntry(entry) === movingId}
     />
   );
 

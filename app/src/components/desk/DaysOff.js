@@ -15,6 +15,7 @@ export function DaysOff() {
       </Text>
       <AppointmentList
         query={stranded}
+        holdsStill
         empty={
           <EmptyState
             icon="check-circle"

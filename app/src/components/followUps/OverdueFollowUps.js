@@ -5,6 +5,7 @@ import { formatDate, formatDay } from '../../utils/dates';
 import { t } from '../../utils/i18n';
 import { Button, Card, EmptyState, QueryState, Text } from '../common';
 import { GuardianContacts } from '../guardians/GuardianContacts';
+import { HeldList } from '../lists/HeldList';
 import { RemoveFollowUp } from './RemoveFollowUp';
 
 function OverdueCard({ followUp }) {
@@ -46,9 +47,7 @@ export function OverdueFollowUps({ query }) {
     <QueryState query={query} empty={<EmptyState icon="event-repeat" message={message} />}>
       {followUps => (
         <>
-          {followUps.map(followUp => (
-            <OverdueCard key={followUp.id} followUp={followUp} />
-          ))}
+          <HeldList items={followUps}>{followUp => <OverdueCard followUp={followUp} />}</HeldList>
           {query.hasNextPage ? (
             <Button
               variant="link"

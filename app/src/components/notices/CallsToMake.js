@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import { useHeldList } from '../../hooks/lists/useHeldList';
 import { useCallsToMake, useTickOffCall } from '../../hooks/notices/useCallsToMake';
 import { t } from '../../utils/i18n';
+import { GuardianLanguages } from '../children/GuardianLanguages';
+import { InterpreterPill } from '../children/InterpreterPill';
 import { Button, EmptyState, Notice, Sheet, Text } from '../common';
 import { GuardianContacts } from '../guardians/GuardianContacts';
 import { HeldRows } from '../lists/HeldRow';
@@ -15,6 +17,8 @@ function CallToMake({ call: { id, say, translations = [], appointment }, onOpen 
     <View className="gap-1 border-t border-line py-3">
       <Text variant="strong">{fullName}</Text>
       <GuardianContacts of={appointment} />
+      <GuardianLanguages guardians={appointment.guardians ?? []} />
+      <InterpreterPill language={appointment.interpreterLanguage} />
       <Text className="rounded-lg bg-inset p-3">{say}</Text>
       {translations.map(translation => (
         <Text

@@ -16,12 +16,12 @@ const isIdle = ({ worksToday, entries, expected }) =>
 
 // At desk width the columns share the window's height, so that every doctor is in view. They do not
 // stretch to the room that is left, or each toast would move the lower ones.
-export function DoctorColumns({ queues }) {
+export function DoctorColumns({ queues, hold }) {
   const isWide = useDeskWidth();
   const { width, height } = useWindowDimensions();
-  const { rows: doctors, hold } = useHeldList(
+  const { rows: doctors } = useHeldList(
     [...queues].sort((one, other) => isIdle(one) - isIdle(other)),
-    { keyOf: queue => queue.doctorId },
+    { keyOf: queue => queue.doctorId, hold },
   );
   const room = Math.floor((width - BESIDE_COLUMNS) / COLUMN_WIDTH);
   const most = isWide ? Math.min(Math.max(room, 2), MOST_COLUMNS) : 1;

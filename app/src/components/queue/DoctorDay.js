@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { isInConsult } from '../../../../rules/queue.js';
-import { useHeldList, useHold } from '../../hooks/lists/useHeldList';
+import { useHeldList } from '../../hooks/lists/useHeldList';
 import { useJustSeen } from '../../hooks/queue/useQueues';
 import { t } from '../../utils/i18n';
 import { Button, Card, EmptyState } from '../common';
@@ -44,9 +44,8 @@ function Section({ title, visits, hold, foldedTo = Infinity }) {
 }
 
 // A doctor's own queue. Its sections hold still together, since each pushes down the next.
-export function DoctorDay({ queue, onSeeSchedule }) {
+export function DoctorDay({ queue, hold, onSeeSchedule }) {
   const { doctorId, entries, expected, noShows } = queue;
-  const hold = useHold();
   const current = useHeldList(entries.filter(isInConsult), { keyOf: idOf, hold });
   const justSeen = useJustSeen(doctorId, queue.date);
 

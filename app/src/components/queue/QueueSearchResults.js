@@ -8,7 +8,7 @@ import { RowSection, AppointmentRow } from './AppointmentRow';
 import { appointmentsIn } from './goneNote';
 
 // Today's appointments, across the doctors, whose child or guardian has each word in their name.
-export function QueueSearchResults({ queues, search, fold, onBook }) {
+export function QueueSearchResults({ queues, search, fold, hold, onBook }) {
   const matches = ({ child, guardian, guardians = [guardian] }) =>
     matchesEveryWord(
       [child, ...guardians].map(({ fullName }) => fullName),
@@ -16,7 +16,7 @@ export function QueueSearchResults({ queues, search, fold, onBook }) {
       fold,
     );
   const appointments = queues.flatMap(appointmentsIn).filter(matches);
-  const { rows, hold } = useHeldList(appointments, { scope: search, growsAtEnd: true });
+  const { rows } = useHeldList(appointments, { hold, scope: search, growsAtEnd: true });
 
   if (rows.length === 0) {
     const action = { label: t('Book or add a walk-in'), onPress: onBook };

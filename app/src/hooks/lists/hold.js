@@ -6,6 +6,8 @@ const OWN_CHANGE_MS = 300;
 // Knows whether someone is at work in a list. `props` go on the View around it.
 export function createHold() {
   const listeners = new Set();
+  const workListeners = new Set();
+  let wasAtWork = false;
   let heldBy = null;
   let isDragging = false;
   let freeUntil = 0;
@@ -13,15 +15,23 @@ export function createHold() {
 
   const catchUp = () => listeners.forEach(listener => listener());
 
+  function reportWork() {
+    const isAtWork = isDragging || heldBy !== null;
+    if (isAtWork !== wasAtWork) workListeners.forEach(listener => listener(isAtWork));
+    wasAtWork = isAtWork;
+  }
+
   function release() {
     clearTimeout(pause);
     heldBy = null;
+    reportWork();
     catchUp();
   }
 
   function holdBy(means) {
     clearTimeout(pause);
     heldBy = means;
+    reportWork();
     pause = setTimeout(release, PAUSE_MS);
   }
 
@@ -35,12 +45,19 @@ export function createHold() {
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
+    // Calls `listener(isAtWork)` when someone starts or stops.
+    onWork(listener) {
+      workListeners.add(listener);
+      return () => void workListeners.delete(listener);
+    },
+    release,
     showOwnChange() {
       freeUntil = performance.now() + OWN_CHANGE_MS;
       catchUp();
     },
     setDragging(value) {
       isDragging = value;
+      reportWork();
       catchUp();
     },
     props: {

@@ -3,17 +3,19 @@ import { View } from 'react-native';
 import { Button, EmptyState, QueryState, Screen } from '../../components/common';
 import { SearchField } from '../../components/inputs';
 import { StrandedNotice } from '../../components/desk/StrandedNotice';
+import { HeldSpace } from '../../components/lists/HeldSpace';
 import { StaffNotices } from '../../components/notices/StaffNotices';
 import { DoctorColumns } from '../../components/queue/DoctorColumns';
 import { formatQueueDay } from '../../components/queue/formatQueueDay';
 import { QueueSearchResults } from '../../components/queue/QueueSearchResults';
 import { UnfinishedAppointments } from '../../components/queue/UnfinishedAppointments';
 import { DeskTrips } from '../../components/trips/DeskTrips';
+import { useHold } from '../../hooks/lists/useHeldList';
 import { useDesk } from '../../hooks/queue/useQueues';
 import { useSearchKey } from '../../hooks/useSearchKey';
 import { t } from '../../utils/i18n';
 
-function Day({ desk: { items, unfinished, unfinishedCount }, openBook }) {
+function Day({ desk: { items, unfinished, unfinishedCount }, hold, openBook }) {
   const [search, setSearch] = useState('');
   const fold = useSearchKey();
   return (
@@ -25,12 +27,14 @@ function Day({ desk: { items, unfinished, unfinishedCount }, openBook }) {
         <Button label={t('Walk-in')} icon="add" variant="secondary" onPress={openBook} />
       </View>
       {search.trim() ? (
-        <QueueSearchResults queues={items} search={search} fold={fold} onBook={openBook} />
+        <QueueSearchResults queues={items} {...{ search, fold, hold }} onBook={openBook} />
       ) : (
         <>
-          <StrandedNotice />
-          <UnfinishedAppointments appointments={unfinished} count={unfinishedCount} />
-          <DoctorColumns queues={items} />
+          <HeldSpace hold={hold} isDense>
+            <StrandedNotice />
+            <UnfinishedAppointments appointments={unfinished} count={unfinishedCount} />
+          </HeldSpace>
+          <DoctorColumns queues={items} hold={hold} />
         </>
       )}
     </>
@@ -40,6 +44,7 @@ function Day({ desk: { items, unfinished, unfinishedCount }, openBook }) {
 export default function DeskQueue({ navigation }) {
   const query = useDesk();
   const desk = query.data;
+  const hold = useHold();
   const openBook = () => navigation.navigate('Book', { viewId: 'families' });
 
   return (
@@ -48,7 +53,9 @@ export default function DeskQueue({ navigation }) {
       className="gap-3 py-3"
       title={t('Queue')}
       subtitle={desk && `${desk.clinicName} · ${formatQueueDay(desk)}`}>
-      <StaffNotices />
+      <HeldSpace hold={hold} isDense>
+        <StaffNotices />
+      </HeldSpace>
       <QueryState
         query={query}
         empty={
@@ -59,7 +66,7 @@ export default function DeskQueue({ navigation }) {
         }>
         {() => (
           <DeskTrips queues={desk.items}>
-            <Day desk={desk} openBook={openBook} />
+            <Day {...{ desk, hold, openBook }} />
           </DeskTrips>
         )}
       </QueryState>

@@ -1,12 +1,14 @@
 import { isInConsult } from '../../../../rules/queue.js';
 import { Button, QueryState, Screen } from '../../components/common';
 import { HeldRow } from '../../components/lists/HeldRow';
+import { HeldSpace } from '../../components/lists/HeldSpace';
 import { StaffNotices } from '../../components/notices/StaffNotices';
 import { DoctorDay } from '../../components/queue/DoctorDay';
 import { formatQueueDay } from '../../components/queue/formatQueueDay';
 import { LatePill } from '../../components/queue/LatePill';
 import { useSession } from '../../context/SessionContext';
 import { useCallNext } from '../../hooks/appointments/useStatusChange';
+import { useHold } from '../../hooks/lists/useHeldList';
 import { useDoctorQueue } from '../../hooks/queue/useQueues';
 import { t } from '../../utils/i18n';
 
@@ -32,18 +34,19 @@ function CallNextButton({ entries = [] }) {
 
 export default function DoctorQueue({ navigation }) {
   const query = useDoctorQueue(useSession().user.id);
+  const hold = useHold();
   return (
     <Screen
       title={t('Queue')}
       subtitle={query.data && formatQueueDay(query.data)}
       footer={<CallNextButton entries={query.data?.entries} />}>
-      <StaffNotices />
+      <HeldSpace hold={hold}>
+        <StaffNotices />
+        <LatePill minutes={query.data?.lateMinutes} />
+      </HeldSpace>
       <QueryState query={query}>
         {queue => (
-          <>
-            <LatePill minutes={queue.lateMinutes} />
-            <DoctorDay queue={queue} onSeeSchedule={() => navigation.navigate('Schedule')} />
-          </>
+          <DoctorDay {...{ queue, hold }} onSeeSchedule={() => navigation.navigate('Schedule')} />
         )}
       </QueryState>
     </Screen>
