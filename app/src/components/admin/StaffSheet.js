@@ -20,7 +20,8 @@ export const ROLE_LABELS = {
 const roleOptions = () =>
   Object.entries(ROLE_LABELS).map(([value, label]) => ({ value, label: t(label) }));
 
-const TYPE_OPTIONS = Object.entries(TYPE_DISPLAY).map(([value, { label }]) => ({ value, label }));
+const typeOptions = () =>
+  Object.entries(TYPE_DISPLAY).map(([value, { label }]) => ({ value, label }));
 
 const passwordHint = isNew =>
   [
@@ -75,7 +76,7 @@ export function StaffSheet({ person, clinics, onClose }) {
             control={control}
             name="consultTypes"
             label={t('Kinds of visit')}
-            options={TYPE_OPTIONS}
+            options={typeOptions()}
             multiple
           />
         </>
