@@ -33,7 +33,7 @@ test('an admin sets up two sites and their hours through the screens', async ({
     await button(page, 'Add a person').click();
     await inSheet(page, 'radio', 'Doctor').click();
     await field(page, 'Name').fill(`Dr. ${name}`);
-    await field(page, 'E-mail').fill(`${name}@example.org`);
+    await field(page, 'Email').fill(`${name}@example.org`);
     await inSheet(page, 'radio', 'Riverside').click();
     await field(page, 'First password').fill('correct horse battery');
     await button(page, 'Save').click();
@@ -49,7 +49,7 @@ test('an admin sets up two sites and their hours through the screens', async ({
     await field(page, 'End').fill(end);
   }
   await addHours('08:00', '12:00');
-  await button(page, 'Keep these hours for sick visits or check-ups').click();
+  await button(page, 'Keep these hours for sick visits or checkups').click();
   await radio(page, 'Sick visits').click();
   await field(page, 'Open how many hours ahead? (optional)').fill('18');
   await check(page, 'hours-sheet');
@@ -87,7 +87,7 @@ test('an admin sets up two sites and their hours through the screens', async ({
   await check(page, 'time-off-sheet');
   await button(page, 'Block').click();
   await expect(page.getByText('Covered by Dr. Wei')).toBeVisible();
-  await button(page, 'Add a closure of Northside').click();
+  await button(page, 'Add a closure for Northside').click();
   await field(page, 'Date').fill('2027-03-09');
   await button(page, 'Close the clinic').click();
   await expect(button(page, 'Reopen Tue, Mar 9')).toBeVisible();
@@ -203,7 +203,7 @@ test('a parent in Tokyo picks a call by their own day, and a lost reply keeps th
     times: 1,
   });
   await button(page, 'Confirm booking').click();
-  await expect(page.getByText('Confirming again is safe')).toBeVisible();
+  await expect(page.getByText('It is safe to confirm again')).toBeVisible();
   await page.getByLabel('Reason (optional)').fill('Cough, blue lips at night');
   await row(page, /12:00 AM.*change/).click();
   await choice(page, '12:30 AM').click();
@@ -261,7 +261,7 @@ test('the desk books, moves, cancels and prints in the day book, by keyboard', a
   await press('Tab', 'ArrowDown', 'Enter');
   await page.getByRole('dialog').getByRole('searchbox').fill('mia');
   await row(page, 'Mia Rivera').press('Enter');
-  await choice(page, 'Check-up').press('Space');
+  await choice(page, 'Checkup').press('Space');
   await button(page, 'Confirm booking').press('Enter');
   await expect(page.getByText('The visit is booked.')).toBeVisible();
   await button(page, 'Back').press('Enter');

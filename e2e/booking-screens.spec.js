@@ -3,7 +3,7 @@ import { choice } from './support/booking.js';
 import { expect, expectAccessible, test } from './support/index.js';
 import { row } from './support/locators.js';
 
-test('visits are sorted into Upcoming, Past and Cancelled, live', async ({ practice, openAs }) => {
+test('visits are sorted into Upcoming, Past and Canceled, live', async ({ practice, openAs }) => {
   const [doctor, family] = [await practice.addDoctor(), await practice.addFamily()];
   const seen = { startsAt: at('09:00', '2026-12-01'), status: 'completed', reason: 'Flu shot' };
   await practice.addAppointment({ child: family.child, doctor, ...seen });
@@ -14,7 +14,7 @@ test('visits are sorted into Upcoming, Past and Cancelled, live', async ({ pract
   await expect(page.getByText('No upcoming visits.')).toBeVisible();
   await choice(page, 'Past').click();
   await expect(row(page, 'Flu shot')).toContainText('Dec 1, 2026');
-  await choice(page, 'Cancelled').click();
+  await choice(page, 'Canceled').click();
   await row(page, 'Ear pain').click();
   await expect(page).toHaveURL(new RegExp(appointment.id));
 });

@@ -36,7 +36,7 @@ test('a doctor who calls from a thread says which call, and always sees that it 
   );
   const locksHeld = () => page.evaluate(() => window.wakeLocks.filter(one => !one.released).length);
 
-  await button(page, 'Start remote consult').click();
+  await button(page, 'Start audio visit').click();
   await expect(page.getByRole('dialog')).toContainText(/The \d+:\d\d.PM video visit/);
   await expectAccessible(page);
   await snap(page, 'call-which');
@@ -55,7 +55,7 @@ test('a doctor who calls from a thread says which call, and always sees that it 
   const banner = page.getByRole('button', { name: /Back to call$/ });
   await button(page, 'Messages').click();
   await expect(banner).toContainText('Your microphone is on.');
-  await expect(button(page, 'Start remote consult')).toHaveCount(0);
+  await expect(button(page, 'Start audio visit')).toHaveCount(0);
   await expectAccessible(page);
   await snap(page, 'call-under-thread');
   await button(page, 'Chart').click();
@@ -69,7 +69,7 @@ test('a doctor who calls from a thread says which call, and always sees that it 
   expect(await statusOfLater()).toBe('booked');
 
   await page.goto(path);
-  await button(page, 'Start remote consult').click();
+  await button(page, 'Start audio visit').click();
   await page.getByRole('button', { name: /video visit/ }).click();
   await expect(page).toHaveURL(`/app/call/${later.id}`);
 });

@@ -15,7 +15,7 @@ async function printedBy(page, label) {
 
 const withoutPrinting = page => page.addInitScript(() => (window.print = () => {}));
 
-test("a child's page leads with allergies, and the clinic sees medicines and the interpreter", async ({
+test("a child's page leads with allergies, and the clinic sees medications and the interpreter", async ({
   practice,
   openAs,
 }) => {
@@ -32,7 +32,7 @@ test("a child's page leads with allergies, and the clinic sees medicines and the
   await expect(group(page, 'Recent records')).toContainText('May 2, 2023');
 
   await button(page, 'Edit').click();
-  await field(page, 'Current medicines (optional)').fill('Albuterol, 2 puffs as needed');
+  await field(page, 'Current medications (optional)').fill('Albuterol, 2 puffs as needed');
   await field(page, 'Interpreter needed (optional)').fill('Spanish');
   await snap(page, 'child-form');
   await button(page, 'Save').click();
@@ -115,7 +115,7 @@ test("an adult's note is kept from the family, and an odd weight is asked about"
   const { family, doctor, add, recordsOf } = await newChart(practice, adult);
   await add(family, { kind: 'document', title: 'Scan', fileKey: (await upload(family)).fileKey });
   const page = await openAs(doctor, { path: `/app/patients/${family.child.id}` });
-  await expect(page.getByText('Sex: Female · Blood group: O-')).toBeVisible();
+  await expect(page.getByText('Sex: Female · Blood type: O-')).toBeVisible();
   await button(page, 'Add note').click();
   await expect(page.getByText('Only doctors will see this entry.')).toBeInViewport();
   await field(page, 'Weight (kg)').fill('7 lb 9 oz');

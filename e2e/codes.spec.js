@@ -18,8 +18,8 @@ async function registerAtDesk(practice) {
   return email;
 }
 
-async function askForCode(page, email, way = 'E-mail me a code') {
-  await field(page, 'E-mail').fill(email);
+async function askForCode(page, email, way = 'Email me a code') {
+  await field(page, 'Email').fill(email);
   await button(page, way).click();
   await button(page, 'Send code').click();
   await expect(title(page, 'Enter your code')).toBeVisible();
@@ -54,7 +54,7 @@ test('a newcomer signs in by code, after a slip, and gives a name', async ({
   const code = await mailbox.nextCode('wulan@example.org');
   await page.keyboard.type(otherThan(code));
   await button(page, 'Sign in').click();
-  await expect(field(page, 'Code')).toHaveAccessibleDescription(/wrong or has run out/);
+  await expect(field(page, 'Code')).toHaveAccessibleDescription(/wrong or has expired/);
   await expectAccessible(page);
   await snap(page, 'code-wrong');
 
@@ -68,7 +68,7 @@ test('a newcomer signs in by code, after a slip, and gives a name', async ({
   await button(page, 'Continue').click();
   await button(page, 'Settings').click();
   await expect(page.getByRole('main').getByText('Wulan', { exact: true })).toBeVisible();
-  await expect(row(page, /^Password/)).toContainText('you sign in by code');
+  await expect(row(page, /^Password/)).toContainText('You sign in with a code.');
 });
 
 test('a family that the desk registered takes its account over', async ({
@@ -78,9 +78,9 @@ test('a family that the desk registered takes its account over', async ({
 }) => {
   const email = await registerAtDesk(practice);
   const page = await openAs(null, { colorScheme: 'dark' });
-  await field(page, 'E-mail').fill(email);
-  await button(page, 'E-mail me a code').click();
-  await expect(page.getByText('your old password stops working')).toBeVisible();
+  await field(page, 'Email').fill(email);
+  await button(page, 'Email me a code').click();
+  await expect(page.getByText('your old password will stop working')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Send code').click();
   await field(page, 'Code').fill(await mailbox.nextCode(email));
@@ -130,20 +130,20 @@ test('the prompt proves an address, and a wrong code signs nobody out', async ({
 }) => {
   const family = await practice.addFamily();
   const page = await openAs(family, { path: '/app/settings' });
-  await row(page, 'Confirm your e-mail').click();
-  await expect(button(page, 'Confirm it by code')).toBeVisible();
+  await row(page, 'Confirm your email').click();
+  await expect(button(page, 'Confirm it with a code')).toBeVisible();
   await expectAccessible(page);
   await snap(page, 'email-address');
-  await button(page, 'Confirm it by code').click();
+  await button(page, 'Confirm it with a code').click();
   const code = await mailbox.nextCode(family.email);
   await field(page, 'Code').fill(otherThan(code));
-  await button(page, 'Confirm address').click();
+  await button(page, 'Confirm email').click();
   await expect(field(page, 'Code')).toHaveAttribute('aria-invalid', 'true');
   await expectAccessible(page);
   await field(page, 'Code').fill(code);
-  await button(page, 'Confirm address').click();
+  await button(page, 'Confirm email').click();
   await expect(title(page, 'Settings')).toBeVisible();
-  await expect(row(page, 'Confirm your e-mail')).toBeHidden();
+  await expect(row(page, 'Confirm your email')).toBeHidden();
   expect(await signInStatus(practice, family.email, PASSWORD)).toBe(200);
 });
 
@@ -153,12 +153,12 @@ test('an address is changed by a code sent to the new one', async ({
   mailbox,
 }) => {
   const page = await openAs(await practice.addFamily(proven), { path: '/app/settings' });
-  await row(page, 'E-mail address').click();
-  await field(page, 'New e-mail').fill('new@example.org');
+  await row(page, 'Email address').click();
+  await field(page, 'New email').fill('new@example.org');
   await field(page, 'Current password').fill(PASSWORD);
   await button(page, 'Send code').click();
   await field(page, 'Code').fill(await mailbox.nextCode('new@example.org'));
-  await button(page, 'Confirm address').click();
+  await button(page, 'Confirm email').click();
   await expect(title(page, 'Settings')).toBeVisible();
   await expect(page.getByText('new@example.org')).toBeVisible();
 });
@@ -173,7 +173,7 @@ test('the owner of a mistyped address starts an empty account', async ({
   await askForCode(page, email);
   await field(page, 'Code').fill(await mailbox.nextCode(email));
   await button(page, 'Sign in').click();
-  await button(page, 'I have no child at this practice yet').click();
+  await button(page, "I don't have a child at this practice yet").click();
   await button(page, 'Start empty').click();
   await field(page, 'Your name').fill('A Stranger');
   await button(page, 'Continue').click();
@@ -191,7 +191,7 @@ test('a reset for an unknown address asks before it makes an account', async ({
   await field(page, 'Code').fill(await mailbox.nextCode('new@example.org'));
   await field(page, 'New password').fill(PASSWORD);
   await button(page, 'Save and sign in').click();
-  await expect(page.getByText('No account has this e-mail address')).toBeVisible();
+  await expect(page.getByText('No account has this email')).toBeVisible();
   expect(await signInStatus(practice, 'new@example.org', PASSWORD)).toBe(401);
   await button(page, 'Make a new account').click();
   await expect(title(page, 'Welcome')).toBeVisible();
@@ -208,12 +208,12 @@ test('an account that signed in long ago is deleted with a code', async ({
   const page = await openAs(family, { path: '/app/settings/delete' });
   async function tryDeleting() {
     await button(page, 'Delete my account').click();
-    await button(page, 'Delete for good').click();
+    await button(page, 'Delete permanently').click();
   }
   await tryDeleting();
   await expect(field(page, 'Current password')).toHaveAccessibleDescription(/Enter your current/);
   await expect(field(page, 'Current password')).toBeInViewport();
-  await button(page, 'E-mail me a code').click();
+  await button(page, 'Email me a code').click();
   const code = await mailbox.nextCode(family.email);
   await field(page, 'Code').fill(otherThan(code));
   await tryDeleting();
@@ -232,14 +232,14 @@ test('an account without a password brings a code for a new address or a first p
   const family = await practice.addFamily({ ...proven, passwordHash: null });
   practice.clock.set('2027-03-01T13:00:00Z');
   const page = await openAs(family, { path: '/app/settings/email' });
-  await field(page, 'New e-mail').fill('moved@example.org');
+  await field(page, 'New email').fill('moved@example.org');
   await button(page, 'Send code').click();
   await expect(field(page, 'Code')).toHaveAccessibleDescription(/Ask for a code/);
   await snap(page, 'address-needs-code');
 
   await page.goto('/app/settings/password');
   await field(page, 'New password').fill(PASSWORD);
-  await button(page, 'E-mail me a code').click();
+  await button(page, 'Email me a code').click();
   const code = await mailbox.nextCode(family.email);
   await field(page, 'Code').fill(otherThan(code));
   await button(page, 'Save password').click();

@@ -82,6 +82,6 @@ test('an admin is warned before switching off a doctor who has visits', async ({
   await button(page, 'Save').click();
   await expect(page.getByText(/^This doctor has 2 visits/)).toBeVisible();
   expect((await doctor.get('/account')).status).toBe(200);
-  await button(page, 'Switch off').click();
+  await button(page, 'Turn off').click();
   await expect.poll(async () => (await doctor.get('/account')).status).toBe(401);
 });

@@ -51,7 +51,7 @@ test('the desk finds a family by phone and books, by keyboard alone', async ({
   await expect(button(page, 'Book for Leo Rivera')).toBeVisible();
 });
 
-test('the desk registers a family with no e-mail, and adds its child as a walk-in', async ({
+test('the desk registers a family with no email, and adds its child as a walk-in', async ({
   practice,
   openAs,
 }) => {
@@ -85,8 +85,8 @@ test('the desk registers a family with no e-mail, and adds its child as a walk-i
   await field(page, 'Phone').fill('646.555.0112');
   await page.keyboard.press('Enter');
   await expect(page.getByRole('link', { name: /646.*555.*0112/ })).toBeVisible();
-  await button(page, 'Add e-mail').click();
-  await field(page, 'E-mail').fill('Maeve@Example.org');
+  await button(page, 'Add email').click();
+  await field(page, 'Email').fill('Maeve@Example.org');
   await page.keyboard.press('Enter');
   await expect(page.getByText('Not confirmed')).toBeVisible();
   await expect(page.getByText('maeve@example.org', { exact: true })).toBeVisible();
@@ -128,8 +128,8 @@ test("the desk blocks a sick doctor's day and works through its visits", async (
   await page.reload();
   await expect(choice(page, 'Days off')).toBeChecked();
   await page.getByRole('tab', { name: 'Queue' }).click();
-  await expect(page.getByText('2 visits need a new time')).toBeVisible();
-  await button(page, 'Work through them').click();
+  await expect(page.getByText('2 visits need rescheduling')).toBeVisible();
+  await button(page, 'Reschedule them').click();
   await button(page, 'Reschedule: Mia Rivera').click();
   await row(page, `${sick.fullName}, change`).click();
   await choice(page, colleague.fullName).click();
@@ -137,7 +137,7 @@ test("the desk blocks a sick doctor's day and works through its visits", async (
   await button(page, 'Confirm new time').click();
   await button(page, 'Cancel visit: Ana Núñez').click();
   await button(page, 'Yes, cancel it').click();
-  await expect(page.getByText('Every booked visit has its doctor.')).toBeVisible();
+  await expect(page.getByText('No visits need rescheduling.')).toBeVisible();
   expect(await upcomingOf(rivera)).toMatchObject([{ doctorId: colleague.id }]);
   expect(await upcomingOf(nunez)).toEqual([]);
 });
@@ -148,10 +148,10 @@ test("the desk finds any day's visits, also on a small phone", async ({ practice
   await book(family, doctor, at('09:00'));
   const viewport = { width: 320, height: 640 };
   const page = await openAs(await practice.addDesk(), { ...AT_DESK, viewport });
-  await choice(page, 'Day book').click();
+  await choice(page, 'Schedule').click();
   await expect(page.getByText('No visits on this day')).toBeVisible();
   await page.getByLabel('Day', { exact: true }).fill('2027-03-07');
-  await button(page, 'Day after').click();
+  await button(page, 'Next day').click();
   await expect(row(page, 'Mia Rivera')).toBeVisible();
   await snap(page, 'desk-phone-visits');
   await expectAccessible(page);

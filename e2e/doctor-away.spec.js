@@ -21,7 +21,7 @@ test("a family's card says at once that the doctor is away, and offers no check-
   const page = await openAs(await bookedFamily(practice, doctor, 20));
   await expect(button(page, 'Check in')).toBeEnabled();
   await blockToday(desk, doctor);
-  await expect(page.getByText('Needs a new time')).toBeVisible();
+  await expect(page.getByText('Needs rescheduling')).toBeVisible();
   await expect(button(page, 'Check in')).toHaveCount(0);
   await expectAccessible(page);
   await button(page, 'Reschedule').click();
@@ -41,7 +41,7 @@ test("the desk hands a sick doctor's waiting patient to a colleague", async ({
   const page = await openAs(desk, { viewport: DESK });
   const parent = await openAs(family);
   await expect(page.getByText('Away today')).toBeVisible();
-  await button(page, 'Work through them').click();
+  await button(page, 'Reschedule them').click();
   await button(page, 'Hand over: Ada Stone').click();
   await expect(page.getByRole('dialog').getByRole('radio')).toHaveCount(2);
   await choice(page, 'Dr. Li Wei · 0 in the queue').click();

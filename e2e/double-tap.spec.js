@@ -67,7 +67,7 @@ test('by touch, a double tap counts once', async ({ practice, openAs }) => {
   await doubleTap(checkIn, 120, { byTouch: true });
   await settled(page);
   await doubleTap(button(page, "I'm here"), 120, { byTouch: true });
-  await expect(page.getByRole('status', { name: /^Queue for/ })).toContainText('Position');
+  await expect(page.getByRole('status', { name: /^Place in line for/ })).toContainText('Position');
   await settled(page);
   expect(sent).toEqual([`POST /appointments/${family.appointment.id}/check-in`]);
 });
@@ -100,7 +100,7 @@ test('a double tap confirms no booking unread, unblocks one day and mails one co
 
   const visitor = await openAs(null, { path: '/app/code' });
   const requests = changesSentBy(visitor, '/auth');
-  await field(visitor, 'E-mail').fill(family.email);
+  await field(visitor, 'Email').fill(family.email);
   await doubleTap(button(visitor, 'Send code'), 120);
   await settled(visitor);
   expect(requests).toEqual(['POST /auth/otp/request']);

@@ -19,11 +19,11 @@ test('a practice gets from an empty server to its first booking by its screens a
 }) => {
   const admin = await openAs(null, { viewport: DESK });
   await button(admin, 'Set up the practice').click();
-  await expect(field(admin, 'Set-up code')).toBeVisible();
+  await expect(field(admin, 'Setup code')).toBeVisible();
   await fill(admin, {
-    'Set-up code': setupCodeOf(practice.context),
+    'Setup code': setupCodeOf(practice.context),
     'Your name': 'Alex Moreau',
-    'E-mail': 'alex@example.org',
+    Email: 'alex@example.org',
     Password: PASSWORD,
   });
   await expectAccessible(admin);
@@ -42,7 +42,7 @@ test('a practice gets from an empty server to its first booking by its screens a
   await button(admin, 'Add a person').click();
   await fill(admin, {
     Name: 'Dr. Li Wei',
-    'E-mail': 'li@example.org',
+    Email: 'li@example.org',
     'First password': 'a first one',
   });
   await expect(radio(admin, 'Hill Clinic')).toBeHidden();
@@ -68,7 +68,7 @@ test('a practice gets from an empty server to its first booking by its screens a
   const parent = await openAs(null);
   await button(parent, 'Sign up').click();
   await expect(field(parent, 'Your name')).toBeVisible();
-  await fill(parent, { 'Your name': 'Pat', 'E-mail': 'pat@example.org', Password: PASSWORD });
+  await fill(parent, { 'Your name': 'Pat', Email: 'pat@example.org', Password: PASSWORD });
   await button(parent, 'Create account').click();
   await button(parent, 'Add a child').click();
   await fill(parent, { "Child's full name": 'Mia', 'Date of birth': '2020-04-05' });
@@ -94,7 +94,7 @@ test('an admin grants a role, resets a password and switches an account off', as
   await admin.getByLabel('Find any account').fill(newcomer.email.toUpperCase());
   await row(admin, 'Robin Vega').click();
   await radio(admin, 'Front desk').click();
-  await expect(admin.getByText('This address is not proven')).toBeVisible();
+  await expect(admin.getByText('This email is not confirmed')).toBeVisible();
   await fill(admin, { 'New password': 'handed over' });
   await snap(admin, 'admin-grant-role');
   await button(admin, 'Save').click();
@@ -110,6 +110,6 @@ test('an admin grants a role, resets a password and switches an account off', as
   await row(admin, 'Robin Vega').click();
   await admin.getByRole('switch', { name: 'Can sign in' }).click();
   await button(admin, 'Save').click();
-  await expect(row(admin, 'Robin Vega')).toContainText('Switched off');
+  await expect(row(admin, 'Robin Vega')).toContainText('Turned off');
   await expect(button(desk, 'Sign in')).toBeVisible();
 });

@@ -13,7 +13,7 @@ const accessOf = ({ child }) => ({ path: `/app/children/${child.id}/access` });
 async function signUp(page, email) {
   await button(page, 'Sign up').click();
   await field(page, 'Your name').fill('Robin Rivera');
-  await field(page, 'E-mail').fill(email);
+  await field(page, 'Email').fill(email);
   await field(page, 'Phone (optional)').fill('212 555 0199');
   await field(page, 'Password').fill(PASSWORD);
   await button(page, 'Create account').click();
@@ -30,10 +30,10 @@ test('with no mail, one parent reads a code out to the other, who later leaves',
   await row(pat, 'Who has access').click();
   await expect(pat.getByText('Pat Rivera (you)').last()).toBeVisible();
   await expect(button(pat, 'Leave')).toBeHidden();
-  await button(pat, 'Invite a guardian').click();
-  await expect(field(pat, 'Their e-mail (optional)')).toBeHidden();
+  await button(pat, 'Invite a parent or guardian').click();
+  await expect(field(pat, 'Their email (optional)')).toBeHidden();
   await snap(pat, 'invite');
-  await button(pat, 'Make the invitation').click();
+  await button(pat, 'Create invitation').click();
   const code = await readInvitationCode(pat);
   await expect(pat.getByText('on its way')).toBeHidden();
   await expectAccessible(pat);
@@ -64,14 +64,14 @@ test('with no mail, one parent reads a code out to the other, who later leaves',
   await expect(row(robin, 'Leo Rivera')).toBeHidden();
 
   await expect(button(pat, 'Remove Robin Rivera')).toBeVisible();
-  await expect(pat.getByText(/Let in by Pat Rivera on/)).toBeVisible();
+  await expect(pat.getByText(/Added by Pat Rivera on/)).toBeVisible();
   await expect(pat.getByText('Whoever has the code')).toBeHidden();
   expect(await pat.content()).not.toMatch(/robin@|0199/);
   await snap(pat, 'who-has-access');
 
   await robin.goto(accessOf(family).path);
   await expect(button(robin, 'Leave')).toBeVisible();
-  await expect(button(robin, 'Invite a guardian')).toBeHidden();
+  await expect(button(robin, 'Invite a parent or guardian')).toBeHidden();
   await button(robin, 'Leave').click();
   await button(robin, 'Give up access').click();
   await expect(button(robin, 'Add a child')).toBeVisible();
@@ -88,9 +88,9 @@ testWithMail.describe(() => {
       const family = await practice.addFamily();
       const pat = await openAs(family, accessOf(family));
       async function invite(email) {
-        await button(pat, 'Invite a guardian').click();
-        await field(pat, 'Their e-mail (optional)').fill(email);
-        await button(pat, 'Make the invitation').click();
+        await button(pat, 'Invite a parent or guardian').click();
+        await field(pat, 'Their email (optional)').fill(email);
+        await button(pat, 'Create invitation').click();
         await expect(pat.getByText(`on its way to ${email}`)).toBeVisible();
         await button(pat, 'Done').click();
       }

@@ -60,8 +60,8 @@ test('the desk matches columns, previews, imports and invites everyone', async (
   await expect(page.getByText('Not invited yet: 2.')).toBeVisible();
   expect(mailbox.mails).toEqual([]);
   await snap(page, 'import-done');
-  await button(page, 'Mail 1 invitation').click();
-  await button(page, 'Mail them').click();
+  await button(page, 'Email 1 invitation').click();
+  await button(page, 'Email them').click();
   expect((await mailbox.next('jose@example.org')).text).toMatch(/\w{4}-\w{4}-\w{4}/);
   const printed = await watchPrinting(page);
   await loseNextReply(page, '**/invitations/printed');

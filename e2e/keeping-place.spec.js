@@ -63,7 +63,7 @@ test("the desk's day and doctor outlast a reload and a visit to another tab", as
   await practice.addDoctor({ fullName: 'Dr. Li Wei' });
   const page = await openAs(await practice.addDesk(), { path: '/app/desk' });
   const day = page.getByLabel('Day', { exact: true });
-  await radio(page, 'Day book').click();
+  await radio(page, 'Schedule').click();
   await day.fill('2027-03-09');
   await radio(page, 'Dr. Li Wei').click();
   await tab(page, 'Messages').click();

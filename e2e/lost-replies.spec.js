@@ -24,7 +24,7 @@ test('a sign-up, an address and a reset each end as last typed', async ({
   const page = await openAs(null);
   await button(page, 'Sign up').click();
   await field(page, 'Your name').fill('Wulna');
-  await field(page, 'E-mail').fill(email);
+  await field(page, 'Email').fill(email);
   await field(page, 'Password').fill('the first try');
   await pressWithNoReply(page, 'Create account', '**/auth/signup', BEFORE_SIGN_IN);
   await field(page, 'Your name').fill('Wulan');
@@ -34,16 +34,16 @@ test('a sign-up, an address and a reset each end as last typed', async ({
   expect((await signInWith(PASSWORD)).user.fullName).toBe('Wulan');
 
   await page.goto('/app/settings');
-  await row(page, 'Confirm your e-mail').click();
-  await button(page, 'Confirm it by code').click();
+  await row(page, 'Confirm your email').click();
+  await button(page, 'Confirm it with a code').click();
   await field(page, 'Code').fill(await mailbox.nextCode(email));
-  await pressWithNoReply(page, 'Confirm address', '**/account/email/verify');
-  await button(page, 'Confirm address').click();
+  await pressWithNoReply(page, 'Confirm email', '**/account/email/verify');
+  await button(page, 'Confirm email').click();
   await expect(title(page, 'Settings')).toBeVisible();
-  await expect(row(page, 'Confirm your e-mail')).toBeHidden();
+  await expect(row(page, 'Confirm your email')).toBeHidden();
 
   const other = await openAs(null);
-  await field(other, 'E-mail').fill(email);
+  await field(other, 'Email').fill(email);
   await button(other, 'Forgot password?').click();
   await button(other, 'Send code').click();
   await field(other, 'Code').fill(await mailbox.nextCode(email));

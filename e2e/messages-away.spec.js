@@ -79,7 +79,9 @@ test('a family sees who covers before it writes, and the cover answers under the
   await button(page, 'Settings').click();
   await row(page, /Your data/).click();
   await row(page, /Mia Rivera/).click();
-  await expect(page.getByText('Saw your messages as cover for Dr. Amara Okafor')).toBeVisible();
+  await expect(
+    page.getByText('Saw your messages while covering for Dr. Amara Okafor'),
+  ).toBeVisible();
 });
 
 test('a question that a switched-off doctor never answered goes to a colleague without retyping', async ({

@@ -94,7 +94,7 @@ test('a doctor writes to a patient and starts a remote consult from there', asyn
   await expectAccessible(page);
   await page.getByRole('button', { name: /Mia Rivera/ }).click();
   await send(page, 'I will call you now.');
-  await page.getByRole('button', { name: 'Start remote consult' }).click();
+  await page.getByRole('button', { name: 'Start audio visit' }).click();
   await expect(page).toHaveURL(/\/app\/call\//);
   const appointment = await family.ok.get(`/appointments/${page.url().split('/').at(-1)}`);
   expect(appointment).toMatchObject({ type: 'remote', status: 'in_consult', roomOpen: true });

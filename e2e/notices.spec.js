@@ -69,7 +69,9 @@ test("a family's turn stays on every tab, beside a message, and needs no mail", 
   await expect(banner(page, "You're next")).toHaveCount(0);
   await expect.poll(() => seenOf(family)).toEqual([true]);
   await tab(page, 'Home').click();
-  await expect(page.getByRole('status', { name: 'Queue for Mia' })).toContainText("It's your turn");
+  await expect(page.getByRole('status', { name: 'Place in line for Mia' })).toContainText(
+    "It's your turn",
+  );
   await expect(banner(page, "It's your turn")).toHaveCount(0);
   for (const name of ['Messages', 'Appointments']) {
     await tab(page, name).click();
@@ -168,7 +170,7 @@ test('with a toggle off there is no alert, and the badge still counts', async ({
   await page.waitForTimeout(500);
   expect(await notice(page, 'A new message').count()).toBe(0);
   await cancel(desk, appointment);
-  await expect(notice(page, 'The clinic cancelled the visit for Mia Rivera')).toBeVisible();
+  await expect(notice(page, 'The clinic canceled the visit for Mia Rivera')).toBeVisible();
 
   await button(page, 'Settings').click();
   await page.getByRole('switch', { name: /^New records/ }).click();
@@ -195,9 +197,9 @@ test('the desk phones whom nothing reaches, until the family sees it on Home', a
   await cancel(desk, second);
   await write(doctor, family, doctor, 'Sorry about that.');
 
-  await button(deskPage, 'To phone').click();
+  await button(deskPage, 'To call').click();
   const calls = deskPage.getByRole('dialog').getByRole('listitem');
-  await expect(calls).toHaveText([/We have moved the visit for Mia/, /We have cancelled/]);
+  await expect(calls).toHaveText([/We have moved the visit for Mia/, /We have canceled/]);
   await expect(calls.first().getByRole('link')).toHaveAttribute('href', `tel:${user.phone}`);
   await expectAccessible(deskPage);
   await snap(deskPage, 'to-phone');
@@ -217,7 +219,7 @@ test('the desk phones whom nothing reaches, until the family sees it on Home', a
   await button(page, 'Show 1 more').click();
   await snap(page, 'visit-moved-dark');
 
-  await row(page, /^Dismiss: The clinic cancelled/).click();
+  await row(page, /^Dismiss: The clinic canceled/).click();
   await row(card, /^The clinic moved/).click();
   await expect(page).toHaveURL(`/app/appointments/${first.id}`);
   await page.goBack();
@@ -260,10 +262,10 @@ test('a link from a mail leads to its screen after signing in, by password or by
 
   // A phone may reload the page while its owner fetches the code from the mail app.
   const byCode = await openAs(null, { path: link });
-  await button(byCode, 'E-mail me a code').click();
-  await expect(title(byCode, 'Sign in by code')).toBeVisible();
+  await button(byCode, 'Email me a code').click();
+  await expect(title(byCode, 'Sign in with a code')).toBeVisible();
   await byCode.reload();
-  await field(byCode, 'E-mail').fill(email);
+  await field(byCode, 'Email').fill(email);
   await button(byCode, 'Send code').click();
   await field(byCode, 'Code').fill(await mailbox.nextCode(email));
   await button(byCode, 'Sign in').click();

@@ -11,7 +11,7 @@ import { button } from './support/locators.js';
 
 test.use({ now: MID_MORNING });
 
-const cardOf = (page, name) => page.getByRole('status', { name: `Queue for ${name}` });
+const cardOf = (page, name) => page.getByRole('status', { name: `Place in line for ${name}` });
 const detailOf = ({ appointment }) => ({ path: `/app/appointments/${appointment.id}` });
 const staffOf = async practice => ({
   doctor: await practice.addDoctor(),
@@ -23,7 +23,7 @@ test('a new account shows "Add a child" and no other data', async ({ practice, o
   const page = await openAs(null, { path: '/app/sign-up' });
   const field = name => page.getByRole('textbox', { name, exact: true });
   await field('Your name').fill('Dana Whitfield');
-  await field('E-mail').fill('dana@example.org');
+  await field('Email').fill('dana@example.org');
   await field('Password').fill('a long password');
   await button(page, 'Create account').click();
 
@@ -57,7 +57,7 @@ test('cancelling 90 minutes ahead is refused with a staff-only notice', async ({
   expect((await family.ok.get(`/appointments/${family.appointment.id}`)).status).toBe('booked');
 });
 
-test('a later visit goes into the calendar, and is cancelled after a question, online only', async ({
+test('a later visit goes into the calendar, and is canceled after a question, online only', async ({
   practice,
   openAs,
 }) => {
@@ -77,7 +77,7 @@ test('a later visit goes into the calendar, and is cancelled after a question, o
 
   await button(page, 'Cancel visit').click();
   await button(page, 'Yes, cancel it').click();
-  await expect(page.getByText('Cancelled', { exact: true })).toBeVisible();
+  await expect(page.getByText('Canceled', { exact: true })).toBeVisible();
   await expect(button(page, 'Book again')).toBeVisible();
 });
 
@@ -115,7 +115,7 @@ test('the card goes from 4, about 45 min to 3, about 30 min as the doctor comple
   await parent.getByRole('button', { name: "Mia Rivera: open today's visit" }).click();
   await expect(parent.getByRole('heading', { name: 'Appointment' })).toBeVisible();
   await expect(cardOf(parent, 'Mia Rivera')).toContainText('running about 15 min late');
-  await expect(parent.getByText('in the order in which they check in')).toBeVisible();
+  await expect(parent.getByText('in the order they check in')).toBeVisible();
   await expect(cardOf(parent, 'Mia Rivera')).toContainText(/Position\s*4\D*about 45 min/);
 
   await button(doctor, /^Call next: /).click();
@@ -175,7 +175,7 @@ test('a parent waits at home, is told when to set off, and is passed over until 
 
   await button(doctor, 'Complete').click();
   await expect(card).toContainText("You're next");
-  await button(doctor, 'Take back Complete: Ada Brook').click();
+  await button(doctor, 'Undo Complete: Ada Brook').click();
   await expect(doctor.getByRole('group', { name: 'With you now' })).toContainText('Ada Brook');
   await expect(card).toContainText(/Position\s*2/);
 });
@@ -276,7 +276,7 @@ test('a family that is marked no-show is told how to get back in the queue', asy
   await expect(page.getByText('Check in by 10:1')).toBeVisible();
   await act(doctor, 'no-show', family.appointment);
   const notice = page.getByRole('status').filter({ hasText: 'Mia Rivera missed the visit' });
-  await expect(notice).toContainText("put you back in today's queue");
+  await expect(notice).toContainText('put you back in line today');
   await snap(page, 'home-missed');
   await expectAccessible(page);
   await act(desk, 'check-in', family.appointment);

@@ -126,7 +126,7 @@ test('the desk drags a child to the front, and the family sees it', async ({
   }).toPass({ timeout: 30_000 });
   await page.mouse.up();
 
-  await expect(parent.getByRole('status', { name: `Queue for ${CLEO}` })).toContainText(
+  await expect(parent.getByRole('status', { name: `Place in line for ${CLEO}` })).toContainText(
     /Position\s*2/,
   );
   await expect(waiting(page)).toHaveText(startingWith([CLEO, ADA, BEN]));
@@ -219,7 +219,7 @@ test('six doctors with a full day are all in view, and one tap orders a queue by
   openAs,
 }) => {
   const desk = await practice.addDesk();
-  const reasons = ['Earache and fever', 'Cough for three days', 'Check-up', 'Rash on both arms'];
+  const reasons = ['Earache and fever', 'Cough for three days', 'Checkup', 'Rash on both arms'];
   const names = [
     'Amara Okafor',
     'Beatrix Yoon',
@@ -253,7 +253,7 @@ test('six doctors with a full day are all in view, and one tap orders a queue by
   for (const column of columns) await expect(column).toBeInViewport({ ratio: 1 });
   await expect(waiting(columns[0]).last()).toBeInViewport();
   await expect(group(columns[5], 'Expected').getByRole('link')).toHaveCount(3);
-  await expect(waiting(columns[0]).first()).toContainText(/Noor Brook\s*Check-up/);
+  await expect(waiting(columns[0]).first()).toContainText(/Noor Brook\s*Checkup/);
   await waiting(columns[1]).first().hover();
   await snap(page, 'desk-six-doctors');
   await expectAccessible(page);

@@ -70,7 +70,7 @@ test('the desk is shown matches, and corrects, moves, merges and removes entries
   await page.getByRole('button', { name: /^Merge: / }).click();
   await expectAccessible(page);
   await button(page, 'Merge').click();
-  await expect(page.getByText('Nobody seems to be there twice.')).toBeVisible();
+  await expect(page.getByText('No duplicates were found.')).toBeVisible();
   expect(await childrenOf(desk, lind)).toEqual(['Liv Lind']);
 
   await button(page, 'Back').click();
@@ -90,7 +90,7 @@ test('the desk is shown matches, and corrects, moves, merges and removes entries
   expect(await childrenOf(desk, cruz)).toEqual(['Eva Cruz', 'Liv Cruz']);
 
   await row(page, 'Ana Cruz').click();
-  await fromMenu(page, 'Liv Cruz', 'Remove from the register');
+  await fromMenu(page, 'Liv Cruz', 'Remove from the patient list');
   await button(page, 'Remove').click();
   await expect(button(page, 'Book for Liv Cruz')).toBeHidden();
   expect(await childrenOf(desk, cruz)).toEqual(['Eva Cruz']);
@@ -120,10 +120,10 @@ test('with no mail, the desk lets a family back in and removes a guardian, once 
   const adminPage = await openAs(admin, { viewport: DESK });
   const page = await openAs(desk, atDesk(family));
   await expect(button(page, 'Locked out?')).toBeVisible();
-  await expect(button(page, 'Correct e-mail')).toBeHidden();
+  await expect(button(page, 'Correct email')).toBeHidden();
 
   await button(page, 'Locked out?').click();
-  await button(page, 'Make the invitation').click();
+  await button(page, 'Create invitation').click();
   const code = await readInvitationCode(page);
   const printed = await watchPrinting(page);
   await button(page, 'Print').click();
@@ -135,28 +135,28 @@ test('with no mail, the desk lets a family back in and removes a guardian, once 
   await expect(page.getByRole('link', { name: /555.*0143/ })).toBeVisible();
   await button(page, 'Remove Robin Rivera').click();
   await button(page, 'Remove access').click();
-  await expect(page.getByText('Removal waits for an admin')).toBeVisible();
+  await expect(page.getByText('An admin must approve the removal')).toBeVisible();
   await snap(page, 'desk-access');
 
   const phone = await openAs(null);
-  await field(phone, 'E-mail').fill(family.email);
+  await field(phone, 'Email').fill(family.email);
   await button(phone, 'Forgot password?').click();
   await expect(title(phone, 'Get back in')).toBeVisible();
   await field(phone, 'Invitation code').fill(code);
   await answerForChild(phone, 'Mia');
   await field(phone, 'New password').fill('back in again');
   await button(phone, 'Save and sign in').click();
-  await expect(phone.getByText('has yet to approve')).toBeVisible();
+  await expect(phone.getByText('has not approved')).toBeVisible();
   await expectAccessible(phone);
   await snap(phone, 'recovery');
 
-  await row(adminPage, '2 requests wait for approval').click();
+  await row(adminPage, '2 requests need approval').click();
   await expect(button(adminPage, 'Approve all 2')).toBeVisible();
   await expectAccessible(adminPage);
   await snap(adminPage, 'approvals');
   await button(adminPage, 'Approve all 2').click();
   await button(adminPage, 'Approve them').click();
-  await expect(adminPage.getByText('Nothing waits for your approval.')).toBeVisible();
+  await expect(adminPage.getByText('Nothing needs your approval.')).toBeVisible();
   expect((await second.ok.get('/children')).items).toEqual([]);
 
   await button(phone, 'Save and sign in').click();
@@ -167,7 +167,7 @@ test('a member of staff replaces the password that an admin set', async ({ pract
   const [desk, admin] = [await practice.addDesk(), await practice.addAdmin()];
   const adminPage = await openAs(admin, { path: '/app/staff', viewport: DESK });
   await row(adminPage, desk.fullName).click();
-  await field(adminPage, 'E-mail').fill('sam@example.org');
+  await field(adminPage, 'Email').fill('sam@example.org');
   await field(adminPage, 'New password').fill('known to the admin');
   await button(adminPage, 'Save').click();
   await expect(sheet(adminPage)).toBeHidden();

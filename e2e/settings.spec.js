@@ -132,7 +132,7 @@ test('deleting an account says first what is kept', async ({ openAs, practice })
   await family.ok.get('/account');
 
   await button(page, 'Delete my account').click();
-  await button(page, 'Delete for good').click();
+  await button(page, 'Delete permanently').click();
   await expect(page.getByText('Your account is deleted.')).toBeVisible();
   await expect(title(page, 'Sign in')).toBeVisible();
   expect((await family.get('/account')).status).toBe(401);

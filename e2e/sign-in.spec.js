@@ -14,19 +14,19 @@ test('a parent signs up, is told what to mend, and lands on Home', async ({ open
 
   await button(page, 'Sign up').click();
   await field(page, 'Your name').fill('José Núñez');
-  await field(page, 'E-mail').fill(other.email);
+  await field(page, 'Email').fill(other.email);
   await field(page, 'Password').fill('short');
   await button(page, 'Create account').click();
   await expect(field(page, 'Password')).toHaveAccessibleDescription('Use at least 8 characters.');
 
   await field(page, 'Password').fill(PASSWORD);
   await button(page, 'Create account').click();
-  await expect(field(page, 'E-mail')).toHaveAttribute('aria-invalid', 'true');
+  await expect(field(page, 'Email')).toHaveAttribute('aria-invalid', 'true');
   await expect(field(page, 'Your name')).toHaveValue('José Núñez');
   await expectAccessible(page);
   await snap(page, 'sign-up');
 
-  await field(page, 'E-mail').fill(' Jose@Example.org');
+  await field(page, 'Email').fill(' Jose@Example.org');
   await field(page, 'Password').press('Enter');
   await expect(tab(page, 'Home')).toHaveAttribute('aria-selected', 'true');
   await practice.stranger.ok.post('/auth/login', { email: 'jose@example.org', password: PASSWORD });
@@ -37,7 +37,7 @@ test('a wrong password is refused, and the right one signs in', async ({ openAs,
   const page = await openAs(null, { colorScheme: 'dark' });
   await signIn(page, email, 'not my password');
   await expect(page.getByRole('alert')).toContainText(/password/i);
-  await expect(field(page, 'E-mail')).toHaveValue(email);
+  await expect(field(page, 'Email')).toHaveValue(email);
   await expectAccessible(page);
   await snap(page, 'sign-in-dark');
 

@@ -49,7 +49,7 @@ test('a new password and a deleted account are not reported as failures', async 
   await page.goto('/app/settings/delete');
   await loseNextReply(page, '**/account');
   await button(page, 'Delete my account').click();
-  await button(page, 'Delete for good').click();
+  await button(page, 'Delete permanently').click();
   await expect(page.getByText('Your account is deleted.')).toBeVisible();
   await expect(title(page, 'Sign in')).toBeVisible();
 });

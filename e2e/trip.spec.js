@@ -56,8 +56,8 @@ test('two children have one calm card, one check-in and one "I’m here"', async
 }) => {
   const { doctor, desk, ahead, family } = await setScene(practice);
   const page = await openAs(family, { ...PHONE, before: withAlertsUnasked });
-  const card = page.getByRole('status', { name: /^Queue for/ });
-  await expect(card).toHaveAccessibleName(`Queue for ${BOTH}`);
+  const card = page.getByRole('status', { name: /^Place in line for/ });
+  await expect(card).toHaveAccessibleName(`Place in line for ${BOTH}`);
   await expect(card).not.toContainText('Not live');
   await snap(page, 'trip-expected');
   await expectCalm(page);
@@ -114,7 +114,7 @@ test('a child who is unticked is not checked in', async ({ practice, openAs }) =
   await button(page, 'Check in').click();
   await page.getByRole('checkbox', { name: /^Mia/ }).click();
   await button(page, "I'm here").click();
-  await expect(page.getByRole('status', { name: 'Queue for Leo Rivera' })).toContainText(
+  await expect(page.getByRole('status', { name: 'Place in line for Leo Rivera' })).toContainText(
     'Position',
   );
   expect(await namesInQueue(desk, doctor)).toEqual(['Ada', 'Ben', 'Cleo', 'Leo Rivera']);

@@ -100,7 +100,7 @@ test('with the camera denied, the gallery still works and shrinks a photo over 1
   expect(await stored()).toMatchObject([{ fileMime: 'image/jpeg' }]);
 });
 
-test('a slow upload shows progress and can be cancelled, and nothing typed is lost', async ({
+test('a slow upload shows progress and can be canceled, and nothing typed is lost', async ({
   practice,
   openAs,
 }) => {

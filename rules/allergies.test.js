@@ -19,7 +19,7 @@ test('an allergy that was typed but not added is saved, or refused at its field'
   assert.deepEqual(error.issues[0].path, ['typedAllergy']);
 });
 
-test("a medicine's dose stays with it", () => {
+test("a medication's dose stays with it", () => {
   const form = { fullName: 'Mia', dateOfBirth: '2020-04-05', sex: 'f', typedAllergy: '' };
   const { medicines } = childForm.parse({ ...form, typedMedicine: 'Iron 2,5 ml, daily; Zinc' });
   assert.deepEqual(medicines, ['Iron 2,5 ml, daily', 'Zinc']);

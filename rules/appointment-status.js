@@ -71,14 +71,14 @@ const beforeCutoff = (inQueue, tooLate) => (appointment, now) =>
   unless(!isInsideCutoff(appointment.startsAt, now), 'staff_only', tooLate);
 
 const mayStillMove = beforeCutoff(
-  msg('Only clinic staff can move a visit in the queue.'),
+  msg('Only clinic staff can move a visit once your child is in line.'),
   msg('Only clinic staff can move a visit less than {{hours}} hours before it starts.', {
     hours: CUTOFF_HOURS,
   }),
 );
 
 const mayStillCancel = beforeCutoff(
-  msg('Only clinic staff can cancel a visit in the queue.'),
+  msg('Only clinic staff can cancel a visit once your child is in line.'),
   msg('Only clinic staff can cancel a visit less than {{hours}} hours before it starts.', {
     hours: CUTOFF_HOURS,
   }),
@@ -88,7 +88,7 @@ const onlyInClinic = ({ type }) =>
   unless(
     isInClinic(type),
     'wrong_status',
-    msg('A call needs no check-in. It joins the queue itself.'),
+    msg("You don't need to check in for a call. You join the line at your time."),
   );
 
 const onlyCalls = ({ type }) =>
@@ -108,7 +108,7 @@ const doctorIsAvailable = appointment =>
   unless(
     !appointment.stranded,
     'staff_only',
-    msg('The doctor is not available for this visit, so it needs a new time.'),
+    msg('The doctor is not available for this visit, so it needs rescheduling.'),
   );
 
 const inCheckInWindow = (appointment, now) =>
@@ -130,7 +130,7 @@ const overdue = (appointment, now) =>
   unless(
     minutesSinceStart(appointment, now) >= NO_SHOW_MINUTES,
     'too_early',
-    msg('A no-show can be marked from {{minutes}} minutes after the start.', {
+    msg('You can mark a no-show {{minutes}} minutes after the start time.', {
       minutes: NO_SHOW_MINUTES,
     }),
   );
@@ -142,11 +142,11 @@ const completedToday = (appointment, now) =>
   unless(
     isToday({ ...appointment, status: 'in_consult' }, now),
     'wrong_status',
-    msg('A Complete can be taken back only on the day of the visit.'),
+    msg('You can undo Complete only on the day of the visit.'),
   );
 
 const isWalkIn = ({ scheduled }) =>
-  unless(!scheduled, 'wrong_status', msg('A booked call joins the queue itself.'));
+  unless(!scheduled, 'wrong_status', msg('A booked call joins the queue on its own.'));
 
 const isAway = ({ queue }) => unless(queue?.away, 'wrong_status', msg('This family is here.'));
 
@@ -157,7 +157,7 @@ const hadTimeToCome = ({ queue: { comeInAt, travelMinutes } }, now) =>
   unless(
     comeInAt && now - new Date(comeInAt) >= travelMinutes * MINUTE,
     'too_early',
-    msg('This family waits elsewhere, and has not had time to come in yet.'),
+    msg('This family is waiting somewhere else and has not had time to come in yet.'),
   );
 
 const neverCame = (appointment, now) =>
@@ -221,12 +221,12 @@ const STEPS = [
 ].map(([action, role, from, to, when]) => ({ action, role, from, to, when }));
 
 const STATUS_MESSAGES = {
-  booked: msg('This visit is booked, and is not in the queue yet.'),
+  booked: msg('This visit is booked, but is not in line yet.'),
   checked_in: msg('This visit is checked in and waiting its turn.'),
-  waiting: msg('This visit is waiting its turn in the queue.'),
-  in_consult: msg('This visit is already under way.'),
+  waiting: msg('This visit is waiting in line.'),
+  in_consult: msg('This visit has already started.'),
   completed: msg('This visit is already completed.'),
-  cancelled: msg('This visit has been cancelled.'),
+  cancelled: msg('This visit was canceled.'),
   no_show: msg('This visit was marked as missed. The front desk can help.'),
 };
 

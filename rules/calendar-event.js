@@ -4,8 +4,8 @@ import { clinicPlace } from './words.js';
 
 const TITLES = {
   clinic: msg('Clinic visit'),
-  remote: msg('Remote consult'),
-  video: msg('Video consult'),
+  remote: msg('Audio visit'),
+  video: msg('Video visit'),
 };
 
 export const ALARM_MINUTES = 60;

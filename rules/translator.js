@@ -17,6 +17,7 @@ export function createTranslator() {
     // English needs no catalog: a key that is not found is shown as it is.
     fallbackLng: false,
     resources: {},
+    ignoreJSONStructure: false,
     keySeparator: false,
     nsSeparator: false,
     initAsync: false,
@@ -35,6 +36,8 @@ export function createTranslator() {
     if (!isMessage(message)) return message;
     const lng = language ?? SOURCE_LANGUAGE;
     if (message.key === DATE_KEY) return wordDate(lng, message.values);
+    // Most text is this simple, and a screen has hundreds of them.
+    if (lng === SOURCE_LANGUAGE && Object.keys(message.values).length === 0) return message.key;
     const { defaultValue_one, context, ...values } = message.values;
     const replace = {};
     for (const name in values) replace[name] = prepareValue(lng, values[name]);

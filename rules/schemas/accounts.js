@@ -27,7 +27,7 @@ const currentPassword = password.optional();
 // Arabic, Persian and East Asian keyboards type digits of their own.
 export const digitsIn = typed => parseDigits(typed);
 
-const enterCode = schemaMsg('Enter the {{digits}} digits from the e-mail.', {
+const enterCode = schemaMsg('Enter the {{digits}} digits from the email.', {
   digits: CODE_DIGITS,
 });
 const code = z

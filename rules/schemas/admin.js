@@ -78,7 +78,7 @@ export const newUser = z.object({
   specialty: optional(text(schemaMsg('Enter a specialty.'), 80)),
   consultTypes: z
     .array(appointmentType)
-    .min(1, schemaMsg('Choose at least one kind of visit.'))
+    .min(1, schemaMsg('Choose at least one visit type.'))
     .max(10)
     .optional(),
   clientId: id.optional(),
@@ -94,7 +94,7 @@ export const userChanges = newUser
   .partial();
 
 export const firstAdmin = z.object({
-  setupCode: requiredText(schemaMsg('Enter the set-up code.'), 100),
+  setupCode: requiredText(schemaMsg('Enter the setup code.'), 100),
   fullName,
   email,
   password: newPassword,

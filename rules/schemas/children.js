@@ -8,15 +8,15 @@ const childFields = z.object({
   fullName,
   dateOfBirth: date,
   sex: z.enum(['f', 'm', 'other'], schemaMsg('Choose one.')),
-  bloodGroup: optional(text(schemaMsg('Enter a blood group.'), 20)),
+  bloodGroup: optional(text(schemaMsg('Enter a blood type.'), 20)),
   allergies: z
     .array(requiredText(schemaMsg('Enter an allergy.'), 80), schemaMsg('List the allergies.'))
     .max(MAX_ALLERGIES, schemaMsg('List at most {{max}} allergies.', { max: MAX_ALLERGIES }))
     .optional(),
   noKnownAllergies: yesOrNo.optional(),
   medicines: z
-    .array(requiredText(schemaMsg('Enter a medicine.'), 120), schemaMsg('List the medicines.'))
-    .max(MAX_MEDICINES, schemaMsg('List at most {{max}} medicines.', { max: MAX_MEDICINES }))
+    .array(requiredText(schemaMsg('Enter a medication.'), 120), schemaMsg('List the medications.'))
+    .max(MAX_MEDICINES, schemaMsg('List at most {{max}} medications.', { max: MAX_MEDICINES }))
     .optional(),
   interpreterLanguage: optional(text(schemaMsg('Enter a language.'), 40)),
   primaryDoctorId: optional(id),

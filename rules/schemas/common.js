@@ -10,7 +10,10 @@ export const text = (ifMissing, max) =>
     .string(ifMissing)
     .trim()
     .max(max, schemaMsg('Use at most {{max}} characters.', { max }))
-    .refine(isStorable, schemaMsg('This holds a character that cannot be saved.'));
+    .refine(
+      isStorable,
+      schemaMsg('This has a character that cannot be saved. Remove it and try again.'),
+    );
 
 const INVISIBLE_CHARACTERS = /\p{Cf}/gu;
 
@@ -60,11 +63,11 @@ export const instant = z.iso
 
 export const fullName = requiredText(schemaMsg('Enter a name.'), MAX_NAME_LENGTH);
 
-export const email = text(schemaMsg('Enter an e-mail address.'), 254)
+export const email = text(schemaMsg('Enter an email address.'), 254)
   .overwrite(normalizeText)
   .toLowerCase()
-  .regex(z.regexes.html5Email, schemaMsg('Enter an e-mail address, such as pat@example.org.'))
-  .regex(/@.+\./, schemaMsg('Enter an e-mail address, such as pat@example.org.'));
+  .regex(z.regexes.html5Email, schemaMsg('Enter an email address, such as pat@example.org.'))
+  .regex(/@.+\./, schemaMsg('Enter an email address, such as pat@example.org.'));
 
 // The server reads the number in the practice's region and stores it as E.164.
 export const phone = text(schemaMsg('Enter a phone number.'), 40).overwrite(normalizeText);
@@ -79,5 +82,5 @@ export const APPOINTMENT_TYPES = ['clinic', 'remote', 'video'];
 
 export const appointmentType = z.enum(
   APPOINTMENT_TYPES,
-  schemaMsg('Choose in clinic, remote or video.'),
+  schemaMsg('Choose an in-clinic, audio (remote), or video visit.'),
 );

@@ -12,7 +12,7 @@ export const NOTE_DUE_DAYS = 30;
 
 export const RECORD_KINDS = ['visit_note', 'lab_result', 'vaccination', 'prescription', 'document'];
 
-export const recordKind = z.enum(RECORD_KINDS, schemaMsg('Choose a kind of record.'));
+export const recordKind = z.enum(RECORD_KINDS, schemaMsg('Choose a record type.'));
 
 const VITAL_PROBLEMS = {
   weightKg: ({ min, max, example }) =>

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { newRecord } from './records.js';
 
-const read = vitals => newRecord.safeParse({ kind: 'visit_note', title: 'Check-up', vitals });
+const read = vitals => newRecord.safeParse({ kind: 'visit_note', title: 'Checkup', vitals });
 
 test('a weight reads the same as a number, with a point, with a comma and with its unit', () => {
   const property = fc.property(fc.integer({ min: 200, max: 300_000 }), grams => {

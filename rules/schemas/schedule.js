@@ -41,7 +41,7 @@ const hoursBlock = z
     if (context.issues.length > 0 || slotsInBlock(block) >= 1) return;
     const message =
       block.end <= block.start
-        ? schemaMsg('End after the start.')
+        ? schemaMsg('Choose an end time that is after the start.')
         : schemaMsg('Leave room for at least one slot.');
     context.addIssue({ code: 'custom', path: ['end'], message });
   });
@@ -111,5 +111,5 @@ export const daysOff = runOfDays({
   })
   .refine(({ start, end }) => !start || !end || start < end, {
     path: ['end'],
-    error: schemaMsg('End after the start.'),
+    error: schemaMsg('Choose an end time that is after the start.'),
   });

@@ -5,7 +5,7 @@ import { isCatalogCall, sentenceOf, valuesIn } from './calls.js';
 const TECHNICAL_NAMES =
   /^(\w*[cC]lassName|name|screen|eager|summary|description|id|role|key|fontFamily|Authorization|font|display)$/;
 const TECHNICAL_CALLS =
-  /^(Error|TypeError|RangeError|DatabaseDown|RegExp|require|twMerge|describe|meta|navigate|replace|popTo|raw|lit|ref|debug|info|warn|error|fatal|set|get|setHeader|removeHeader|vary|querySelector\w*|closest|matches|matchMedia|startsWith|includes|format|parse|\w+Join\w*|select\w*|\w+From|update|updateTable|batchedInsert|insertInto|returning|where\w*|orderBy|on\w*|eb|using|from)$/;
+  /^(Error|TypeError|RangeError|DatabaseDown|RegExp|require|twMerge|describe|meta|navigate|replace|popTo|raw|lit|ref|debug|info|warn|error|fatal|set|get|setHeader|removeHeader|vary|querySelector\w*|closest|matches|matchMedia|startsWith|endsWith|includes|format|parse|\w+Join\w*|select\w*|\w+From|update|updateTable|batchedInsert|insertInto|returning|where\w*|orderBy|on\w*|eb|using|from)$/;
 
 // Where a string is shown, however short it is.
 const SHOWN_NAMES =

@@ -91,7 +91,7 @@ export const seesInvitationAddress = (actor, { invitedBy }) =>
 export function checkMayDelete(actor, child) {
   if (isMain(actor, child)) return;
   const message = msg(
-    'Only the main guardian can delete a child. You can leave, under Who has access.',
+    'Only the main parent or guardian can delete a child. You can give up your access under Who has access.',
   );
   throw new Refusal('forbidden', message);
 }
@@ -174,7 +174,7 @@ export async function checkNewThread(db, childId, doctorId) {
   throw new Refusal(
     'forbidden',
     msg(
-      "You can write to your child's primary doctor, or to a doctor with whom your child has a visit.",
+      "You can write to your child's primary doctor, or to a doctor your child has a visit with.",
     ),
   );
 }

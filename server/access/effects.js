@@ -70,7 +70,7 @@ function invitationHeadline({ family, familyUsesApp, gained }) {
 
 const HEADLINES = {
   invitation: invitationHeadline,
-  address: ({ family }) => msg('Change the email of {{family}}.', { family }),
+  address: ({ family }) => msg('Change the email for {{family}}.', { family }),
   added_parent: () => msg('Add a guardian from an imported list.'),
   removal: ({ family, child }) =>
     msg('Remove {{family}} as a guardian of {{child}}', { family, child }),

@@ -108,7 +108,7 @@ export const confirmAuthenticator = (context, actor, { authenticatorCode }) =>
     // A repeat, after a reply was lost.
     if (before.authenticatorAddedAt) return before;
     if (!before.authenticatorSecret) {
-      throw new Refusal('wrong_status', msg('This set-up has ended. Start it again.'));
+      throw new Refusal('wrong_status', msg('This setup has ended. Start it again.'));
     }
     await spendCode(context, trx, before, authenticatorCode);
     const user = await updateUser(trx, actor.id, {

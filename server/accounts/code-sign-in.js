@@ -169,10 +169,7 @@ async function enter(context, trx, input, passwordHash) {
       throw new Refusal('forbidden', message);
     }
     if (!user && passwordHash) {
-      throw new Refusal(
-        'no_account',
-        msg('No account has this e-mail address. Do you want to make one?'),
-      );
+      throw new Refusal('no_account', msg('No account has this email. Do you want to make one?'));
     }
   }
   if (isClaimed) await releaseAddress(trx, claimant);

@@ -19,7 +19,7 @@ const CODES_PER_CALLER = { name: 'codes', points: 100, seconds: 15 * 60, tooMany
 export class WrongTry extends Refusal {}
 
 function wrongCode() {
-  const message = msg('This code is wrong or has run out. Check it, or ask for a new one.');
+  const message = msg('This code is wrong or has expired. Check it, or ask for a new one.');
   return new WrongTry('unauthorized', message, { fields: { code: message } });
 }
 

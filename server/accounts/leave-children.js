@@ -25,7 +25,7 @@ async function checkNoConsultIsRunning(trx, childIds) {
     (await upcoming.execute()).map(({ doctorId }) => doctorId),
   );
   if (await upcoming.where(hasStatus(['in_consult'])).executeTakeFirst()) {
-    const message = msg('A consult is under way. You can delete your account once it is over.');
+    const message = msg('A visit is in progress. You can delete your account once it is over.');
     throw new Refusal('has_appointments', message);
   }
 }

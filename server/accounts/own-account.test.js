@@ -64,7 +64,7 @@ test('a new address needs the password and its own code, and the old one is told
   await guardian.ok.post('/account/email/verify', code);
   assert.equal((await signIn(email)).body.user.id, guardian.id);
   assertRefused(await signIn(guardian.email), 401, 'unauthorized');
-  assert.match((await mailbox.next(guardian.email)).subject, /address was changed/);
+  assert.match((await mailbox.next(guardian.email)).subject, /email was changed/);
 });
 
 test('that an address is taken is told only with its code', async () => {

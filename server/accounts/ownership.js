@@ -14,7 +14,7 @@ export const hasJustSignedIn = (db, { sessionId }) =>
     .executeTakeFirst();
 
 export async function checkCurrentPassword({ passwords }, { email, passwordHash }, password) {
-  if (!passwordHash) throw invalid({ code: msg('Ask for a code by e-mail, and enter it.') });
+  if (!passwordHash) throw invalid({ code: msg('Ask for a code by email, and enter it.') });
   if (!password) throw invalid({ currentPassword: msg('Enter your current password.') });
   if (!(await passwords.matches({ email, password, passwordHash }))) {
     throw invalid({ currentPassword: msg('This is not your current password.') });

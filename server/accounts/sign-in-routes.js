@@ -20,7 +20,7 @@ import { recoverAccount } from './recovery.js';
 import { signInReply } from './replies.js';
 
 const wrongPassword = () =>
-  new Refusal('unauthorized', msg('The e-mail address or the password is wrong.'));
+  new Refusal('unauthorized', msg('The email or password is wrong. Check them and try again.'));
 
 // A password takes a while to check. One that was replaced in that while must not yield a token.
 export const signedIn = (context, checked, request) =>

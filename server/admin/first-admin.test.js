@@ -7,7 +7,7 @@ import { startPractice } from '../testing/practice.js';
 import { setupCodeOf } from './first-admin.js';
 import { resetAdminPassword } from './rescue.js';
 
-test('the set-up code makes one admin, once', async t => {
+test('the setup code makes one admin, once', async t => {
   const practice = await startPractice();
   t.after(practice.stop);
   const setUp = (setupCode, email) =>

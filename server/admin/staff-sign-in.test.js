@@ -34,7 +34,7 @@ test("an admin corrects a staff member's address, which signs them out and tells
   const change = email => admin.patch(`/admin/users/${desk.id}`, { email });
   assertRefused(await change(admin.email), 409, 'email_taken');
   assert.equal((await change(' Sam@Example.org')).body.email, 'sam@example.org');
-  assert.match((await mailbox.next(desk.email)).subject, /address was changed/);
+  assert.match((await mailbox.next(desk.email)).subject, /email was changed/);
   assertRefused(await desk.get('/account'), 401, 'unauthorized');
   assertRefused(await signIn(desk.email, PASSWORD), 401, 'unauthorized');
   assert.equal((await signIn('sam@example.org', PASSWORD)).status, 200);

@@ -80,7 +80,7 @@ async function checkLeavesFamilyAlone(trx, before, { role, email, password, acti
   const isMoved = email !== undefined && email !== before.email;
   if (role === 'guardian' && (password || isMoved)) {
     const message = msg(
-      "An admin sets no family's password or address. A family that is locked out asks the front desk.",
+      "An admin cannot set a family's password or email. A family that is locked out should ask the front desk.",
     );
     throw new Refusal('forbidden', message, {
       fields: { [password ? 'password' : 'email']: message },
@@ -88,7 +88,7 @@ async function checkLeavesFamilyAlone(trx, before, { role, email, password, acti
   }
   if (active === false && before.active && (await hasChildren(trx, before))) {
     const message = msg(
-      'An admin cannot switch a family off. The front desk can ask to remove a guardian.',
+      "An admin cannot turn off a family's account. The front desk can ask to remove a guardian.",
     );
     throw new Refusal('forbidden', message);
   }
@@ -110,7 +110,7 @@ function signInColumns(actor, before, { role, email, passwordHash }) {
 async function checkMayLeavePost(trx, user) {
   if (await hasChildren(trx, user)) {
     throw invalid({
-      role: msg("This is a family's account. Add them with a work address instead."),
+      role: msg("This is a family's account. Add them with a work email instead."),
     });
   }
   if (user.role !== 'doctor') return;
@@ -147,7 +147,7 @@ export async function changeUser(context, actor, userId, { password, ...fields }
     const changesPost = post.role !== before.role || post.clinicId !== before.clinicId;
     const losesAccess = changesPost || fields.active === false;
     if (losesAccess && userId === actor.id) {
-      throw invalid({ role: msg('Another admin must change your role or switch you off.') });
+      throw invalid({ role: msg('Another admin must change your role or turn off your account.') });
     }
     if (changesPost) await checkMayLeavePost(trx, before);
     const { fullName, active, email } = fields;

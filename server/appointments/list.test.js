@@ -36,7 +36,7 @@ const listed = async (person, query = '') =>
     .map(appointment => appointment.reason)
     .join(' ');
 
-test("each visit is in one of upcoming, past and cancelled, by its own clinic's day", async () => {
+test("each visit is in one of upcoming, past and canceled, by its own clinic's day", async () => {
   assert.equal(await listed(family, 'view=upcoming'), 'queued coming siblings');
   assert.equal(await listed(family, 'view=past'), 'seen overThere missed');
   assert.equal(await listed(family, 'view=cancelled'), 'dropped');

@@ -21,7 +21,7 @@ function tally(replies) {
   return counts;
 }
 
-test('a booked slot is gone for others, and is free again once cancelled', async () => {
+test('a booked slot is gone for others, and is free again once canceled', async () => {
   const [family, doctor] = await cast();
   const other = await practice.addFamily();
   const { status, body } = await book(family, doctor, '2027-03-08T09:00:00-05:00');

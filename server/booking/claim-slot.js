@@ -49,7 +49,7 @@ function checkOffer(doctor, type, start, now) {
   const { earliest, latest } = bookingWindow(now);
   if (!doctor.active)
     throw notASlot(
-      msg('{{doctor}} takes no bookings. Choose another doctor.', { doctor: doctor.fullName }),
+      msg('{{doctor}} is not taking bookings. Choose another doctor.', { doctor: doctor.fullName }),
     );
   if (!doctor.consultTypes?.includes(type)) {
     throw notASlot(
@@ -76,8 +76,8 @@ function checkOffer(doctor, type, start, now) {
 }
 
 const KEPT_FOR = {
-  sick: msg('This time is kept for sick children. Choose another for a check-up.'),
-  checkup: msg('This time is kept for check-ups. Choose another for a sick child.'),
+  sick: msg('This time is kept for sick children. Choose another for a checkup.'),
+  checkup: msg('This time is kept for checkups. Choose another for a sick child.'),
 };
 
 function checkOpenToFamilies(slot, purpose, now) {
@@ -120,7 +120,7 @@ function findRun({ actor, doctor }, visits, { slots, busy }, start, now) {
   const run = slots.filter(({ period }) => period[0] === start).slice(0, 1);
   if (run.length === 0)
     throw notASlot(
-      msg('{{doctor}} has no slot at this time. Choose another.', { doctor: doctor.fullName }),
+      msg('{{doctor}} is not available at this time. Choose another.', { doctor: doctor.fullName }),
     );
   while (run.length < visits.length) run.push(nextSlot(doctor, slots, run.at(-1)));
   for (const [index, slot] of run.entries()) {
@@ -138,7 +138,7 @@ function limitReached(actor, { fullName }) {
   const message = mayBookOverLimit(actor)
     ? msg('{{child}} already has {{most}} or more upcoming visits.', values)
     : msg(
-        '{{child}} already has {{most}} upcoming visits, the most at one time. Move or cancel one of them first. If your child is sick, call the clinic.',
+        '{{child}} already has {{most}} upcoming visits, which is the limit. Move or cancel one of them first. If your child is sick, call the clinic.',
         values,
       );
   return new Refusal('limit_reached', message);

@@ -24,9 +24,7 @@ function columnsFor(before, { reason, photoKeys, wantsEarlier }) {
   if (Object.keys(columns).length > 0 && !NOT_YET_SEEN.includes(before.status)) {
     throw new Refusal(
       'wrong_status',
-      msg(
-        'The reason can be changed only until the consult starts. Please send a message instead.',
-      ),
+      msg('You can change the reason only until the visit starts. Please send a message instead.'),
     );
   }
   if (wantsEarlier !== undefined && wantsEarlier !== Boolean(before.wantsEarlierSince)) {

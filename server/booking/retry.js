@@ -64,11 +64,14 @@ function withFirstBooking(error, { status, startsAt, timezone }) {
   if (!(error instanceof Refusal) || status === 'cancelled') return error;
   return new Refusal(
     error.code,
-    msg('{{refusal}} Your earlier try was booked, for {{day}} at {{time}}, and still stands.', {
-      refusal: error.text,
-      day: formatDay(dateIn(timezone, startsAt)),
-      time: formatTime(startsAt, timezone),
-    }),
+    msg(
+      '{{refusal}} Your earlier try was booked, for {{day}} at {{time}}. You still have that visit.',
+      {
+        refusal: error.text,
+        day: formatDay(dateIn(timezone, startsAt)),
+        time: formatTime(startsAt, timezone),
+      },
+    ),
   );
 }
 

@@ -143,7 +143,7 @@ test("a change or a deletion refreshes the screens of the child's doctor, and of
   );
 });
 
-test("the desk and the doctor see the interpreter's language on the visit, and only the doctor the medicines", async () => {
+test("the desk and the doctor see the interpreter's language on the visit, and only the doctor the medications", async () => {
   const [desk, doctor] = [await practice.addDesk(), await practice.addDoctor()];
   const family = await practice.addFamily();
   const path = `/children/${family.child.id}`;

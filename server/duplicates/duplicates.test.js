@@ -116,7 +116,7 @@ test("a merge of two parents' entries waits for an admin, and then keeps everyth
     assert.equal((await parent.ok.get(`/appointments/${visit.id}`)).childId, child.id);
     assert.equal((await parent.ok.get(`/children/${child.id}/chart-openings`)).items.length, 1);
     const { items } = await parent.ok.get('/notices');
-    assert.ok(items.some(({ title }) => /joined two entries/.test(title)));
+    assert.ok(items.some(({ title }) => /merged two entries/.test(title)));
   }
   const told = (await other.ok.get('/notices')).items.filter(({ kind }) => kind !== 'access');
   assert.deepEqual(told.map(({ kind, conversationId }) => [kind, conversationId]).sort(), [

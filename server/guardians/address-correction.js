@@ -12,7 +12,7 @@ async function lockEntry(trx, guardianId) {
   const family = await lockUser(trx, guardianId);
   if (family?.role !== 'guardian') throw notFound(msg('This family could not be found.'));
   if (deskMayEdit(family)) return family;
-  const message = msg('This family has signed in, so only they can change their address.');
+  const message = msg('This family has signed in, so only they can change their email.');
   throw new Refusal('forbidden', message, { fields: { email: message } });
 }
 

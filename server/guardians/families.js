@@ -78,7 +78,7 @@ async function checkAddressIsFree(trx, { fullName, email }) {
     .select('id')
     .where(sql`not ${isAccount()} and email = ${email} and search_name = ${searchKey(fullName)}`)
     .executeTakeFirst();
-  if (twin) throw emailTaken(msg('This family is already registered with this e-mail address.'));
+  if (twin) throw emailTaken(msg('This family is already registered with this email.'));
 }
 
 // A retry after a lost reply gives the first entry, with any correction. Gives the family's id.

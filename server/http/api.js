@@ -70,7 +70,7 @@ export function createApi(context, routes) {
   api.use(routerOf(routes, routeHandlers(context)));
   api.use(webApp());
   api.use(() => {
-    throw notFound(msg('This address could not be found.'));
+    throw notFound(msg('This page could not be found.'));
   });
   api.use(errorHandler(context.log));
   return api;

@@ -36,12 +36,12 @@ export function refusalFor(error, log, place) {
     return unavailable(error, log, message);
   }
   if (isOutage(error)) {
-    const message = msg("The clinic's records cannot be reached just now. Try again in a moment.");
+    const message = msg("The clinic's records cannot be reached right now. Try again in a moment.");
     return unavailable(error, log, message);
   }
   // Express's own refusals, such as of a broken percent sign.
   if (error.status >= 400 && error.status < 500)
-    return invalid({ address: msg('This address could not be read.') });
+    return invalid({ address: msg('This link could not be read.') });
   log.error({ err: error, place }, 'request failed');
   return new Refusal('internal', msg('Something went wrong on our side. Please try again.'));
 }

@@ -54,7 +54,7 @@ test("a deleted account's token is told so, and one that was only signed out is 
   assert.equal(await fieldsFor(staying), undefined);
 });
 
-test('allergies and medicines that two devices add are all kept', async () => {
+test('allergies and medications that two devices add are all kept', async () => {
   const family = await practice.addFamily({ child: { allergies: ['Egg'] } });
   const path = `/children/${family.child.id}`;
   const edit = edits => family.patch(path, { edits });
@@ -64,7 +64,7 @@ test('allergies and medicines that two devices add are all kept', async () => {
   ]);
   const { allergies, medicines } = await family.ok.get(path);
   assert.deepEqual([allergies.sort(), medicines], [['Dust', 'Penicillin'], ['Albuterol']]);
-  const thirty = Array.from({ length: 30 }, (_, index) => `Medicine ${index}`);
+  const thirty = Array.from({ length: 30 }, (_, index) => `Medication ${index}`);
   assert.ok(
     assertRefused(await edit({ medicines: { add: thirty } }), 400, 'invalid').fields.medicines,
   );

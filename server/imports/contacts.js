@@ -77,7 +77,7 @@ function phonesIn(cell, settings, warn) {
   for (const part of parts.filter((_, index) => !numbers[index])) {
     warn(
       msg(
-        '"{{cell}}" is not a whole phone number, so it is left out. Start a foreign one with +.',
+        '"{{cell}}" is not a whole phone number, so it is left out. Start an international number with +.',
         { cell: shortened(part) },
       ),
     );

@@ -22,7 +22,7 @@ import {
 
 function deadInvitation() {
   const message = msg(
-    'This invitation is unknown, used or has run out. Check the code, or ask for a new one.',
+    'This invitation is unknown, used, or expired. Check the code, or ask for a new one.',
   );
   return new Refusal('not_found', message, { fields: { code: message } });
 }
@@ -30,7 +30,7 @@ function deadInvitation() {
 const awaitsApproval = () =>
   new Refusal(
     'needs_approval',
-    msg('The practice has yet to approve this invitation. Try again later.'),
+    msg('The practice has not approved this invitation yet. Try again later.'),
   );
 
 // Whether an invitation that the desk made alone needs an admin after all, because another guardian

@@ -34,7 +34,7 @@ export async function linkGuardian(trx, childId, guardian, grant) {
   if (guardianIds.length >= MAX_GUARDIANS) {
     throw new Refusal(
       'limit_reached',
-      msg('A child has at most {{max}} guardians.', { max: MAX_GUARDIANS }),
+      msg('A child can have up to {{max}} parents or guardians.', { max: MAX_GUARDIANS }),
     );
   }
   await addGuardianships(trx, [{ childId, guardianId: guardian.id, ...grant }]);

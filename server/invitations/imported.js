@@ -80,7 +80,7 @@ async function inviteBatch(trx, actor, condition, secrets, bulkDeadline) {
 // Mails each a code. A run that was cut off can be repeated, and invites nobody twice.
 export async function inviteImported(context, actor) {
   if (!context.mail.available) {
-    const message = msg('This practice sends no mail. Print the invitations instead.');
+    const message = msg('This practice does not send email. Print the invitations instead.');
     throw new Refusal('wrong_status', message);
   }
   const outcome = { invited: 0, needApproval: 0 };

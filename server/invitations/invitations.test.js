@@ -183,7 +183,7 @@ test('when the main guardian leaves or deletes the account, the child and visits
     const kept = await desk.ok.get(`/appointments/${visit.id}`);
     assert.deepEqual([kept.status, kept.guardians.map(({ id }) => id)], ['booked', [second.id]]);
     assert.equal((await second.ok.get(`/children/${child.id}`)).guardianId, second.id);
-    assert.match((await noticesOf(second))[0].title, /no longer a guardian/);
+    assert.match((await noticesOf(second))[0].title, /no longer listed as a parent or guardian/);
     const last = await second.delete(`/children/${child.id}/guardians/${second.id}`);
     assertRefused(last, 409, 'wrong_status');
   }
@@ -288,7 +288,7 @@ test('a family that is locked out gets its account back, by the desk and an admi
   assertRefused(oldLogIn, 401, 'unauthorized');
   assertRefused(await recover(), 404, 'not_found');
   assertRefused(await accept(await practice.addGuardian(), hijackersCode, child), 404, 'not_found');
-  await mailbox.next(main.email, ({ subject }) => /address was changed/.test(subject));
+  await mailbox.next(main.email, ({ subject }) => /email was changed/.test(subject));
   assert.equal((await noticesOf(second)).length, 1);
 });
 

@@ -15,7 +15,7 @@ export async function takeGuardianOff(trx, actor, { childId, guardianId }) {
     throw notFound(msg('This guardian could not be found.'));
   if (actor.id === guardianId && child.guardianIds.length === 1) {
     const message = msg(
-      "You are this child's only guardian. Invite another first, or delete the child.",
+      "You are this child's only parent or guardian. Invite another first, or delete the child.",
     );
     throw new Refusal('wrong_status', message);
   }

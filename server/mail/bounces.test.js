@@ -23,7 +23,7 @@ test('a recipient that is not there is given up, however the server words it', (
   }
 });
 
-test("a fault in the practice's own set-up, or a passing one, waits", () => {
+test("a fault in the practice's own setup, or a passing one, waits", () => {
   for (const error of [
     refusal('550 5.1.1 No such user', 'MAIL FROM'),
     refusal('550 5.1.1 <clinic@example.org>: Sender address rejected: User unknown'),

@@ -101,7 +101,7 @@ test('cover holds from the weekend before a leave, with news of what waits, unti
   assertRefused(await cover.get(path), 403, 'forbidden');
 });
 
-test("a doctor and their cover see the child's allergies, medicines and last shared weight", async () => {
+test("a doctor and their cover see the child's allergies, medications and last shared weight", async () => {
   const { doctor, family, cover, path } = await addLeave({ date: '2027-03-01' });
   const { child } = family;
   await practice.addAppointment({ child, doctor, startsAt: '2027-02-01T15:00Z' });

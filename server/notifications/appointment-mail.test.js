@@ -20,8 +20,8 @@ const WEDNESDAY = '2027-03-03T14:00:00Z';
 const LATER_MONDAY = '2027-03-15T13:00:00Z';
 const BOOKED = 'Your visit is booked';
 const REMINDER = 'A reminder of your visit';
-const CANCELLED = 'Your visit was cancelled';
-const STRANDED = 'Your visit needs a new time';
+const CANCELLED = 'Your visit was canceled';
+const STRANDED = 'Your visit needs rescheduling';
 const MOVED = 'Your visit was moved';
 
 async function addBooking(startsAt = WEDNESDAY, columns) {
@@ -76,7 +76,7 @@ test('mail to an unproven address names nobody', async () => {
   }
 });
 
-test('a calendar reads a booking, a move and a cancellation as one event that ends cancelled', async () => {
+test('a calendar reads a booking, a move and a cancellation as one event that ends canceled', async () => {
   const { family, appointment } = await addBooking();
   await cancel(family, await move(desk, appointment, LATER_MONDAY));
   const versions = [];
@@ -154,7 +154,7 @@ test("a visit on its doctor's day off is reminded of only once the day is open a
   assert.deepEqual(await mailsAt('2027-03-02T15:00:00Z', family), [BOOKED, STRANDED]);
   await desk.ok.delete(`${daysOff}/${appointment.date}`);
   const all = await mailsAt('2027-03-02T16:00:00Z', family);
-  assert.deepEqual(all.slice(2).sort(), [REMINDER, 'Your visit stands after all']);
+  assert.deepEqual(all.slice(2).sort(), [REMINDER, 'Your visit is back on']);
 });
 
 test('a reminder that waits for the mail server is withdrawn with its visit', async () => {

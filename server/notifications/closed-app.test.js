@@ -89,9 +89,9 @@ const STORIES = {
     assert.deepEqual(await mailsAfter(5 * MINUTE, family), []);
     assert.deepEqual((await family.ok.get('/notices')).items, []);
     await desk.ok.post(daysOff, { date });
-    assert.deepEqual(await mailsAfter(2 * MINUTE, family), ['Your visit needs a new time']);
+    assert.deepEqual(await mailsAfter(2 * MINUTE, family), ['Your visit needs rescheduling']);
     await desk.ok.delete(`${daysOff}/${date}`);
-    assert.deepEqual(await mailsAfter(0, family), ['Your visit stands after all']);
+    assert.deepEqual(await mailsAfter(0, family), ['Your visit is back on']);
     return `/app/appointments/${id}`;
   },
 
@@ -184,7 +184,7 @@ const STORIES = {
     const moved = { email: `new-${email}` };
     await ok.post('/account/email/request', { ...moved, currentPassword: PASSWORD });
     await ok.post('/account/email/verify', { ...moved, code: await codeFor(moved) });
-    assert.deepEqual(await mailsAfter(0, family), ['Your e-mail address was changed']);
+    assert.deepEqual(await mailsAfter(0, family), ['Your email was changed']);
     await ok.delete('/account', { password: PASSWORD });
     assert.deepEqual(await mailsAfter(0, moved), ['Your account was deleted']);
     return null;

@@ -61,7 +61,7 @@ test('a waiting mail follows its account to a new address', async () => {
   await family.ok.post('/account/email/request', { email, currentPassword: PASSWORD });
   await family.ok.post('/account/email/verify', { email, code: await mailbox.nextCode(email) });
   await letPass(6 * MINUTE);
-  assert.deepEqual(subjectsTo(family.email), ['Your e-mail address was changed']);
+  assert.deepEqual(subjectsTo(family.email), ['Your email was changed']);
   assert.deepEqual(subjectsTo(email).slice(1), ['You have a new message']);
 });
 
@@ -100,7 +100,7 @@ test('a guardian who loses the child gets a CANCEL for its visit, with no names'
   assert.doesNotMatch(mail.text + content, /Mia|Okafor/);
 });
 
-test('"stands after all" is not mailed once the visit is cancelled', async () => {
+test('"stands after all" is not mailed once the visit is canceled', async () => {
   const family = await addFamily();
   const appointment = await booked(family, doctor, THURSDAY);
   await block(appointment.date);
@@ -110,8 +110,8 @@ test('"stands after all" is not mailed once the visit is cancelled', async () =>
     await cancel(desk, appointment);
   });
   assert.deepEqual(subjectsTo(family.email).slice(1), [
-    'Your visit needs a new time',
-    'Your visit was cancelled',
+    'Your visit needs rescheduling',
+    'Your visit was canceled',
   ]);
 });
 

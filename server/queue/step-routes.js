@@ -12,7 +12,7 @@ import { addUnscheduledAppointment } from './unscheduled.js';
 import { viewWithQueue } from './view.js';
 
 export function travelMinutes(least) {
-  const message = schemaMsg('Enter the journey in whole minutes, from {{min}} to {{max}}.', {
+  const message = schemaMsg('Enter the travel time in whole minutes, from {{min}} to {{max}}.', {
     min: least,
     max: MAX_TRAVEL_MINUTES,
   });

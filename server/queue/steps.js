@@ -70,7 +70,7 @@ async function storeStep(trx, { id, childId, childName }, columns, joins) {
     .where(sql`not ${childIsQueued('own', carriedOverSince(Date.now()))}`)
     .executeTakeFirst();
   if (stored) return stored;
-  const message = msg('{{child}} is already in a queue, and can hold only one place at a time.', {
+  const message = msg('{{child}} is already in line, and can hold only one place at a time.', {
     child: childName,
   });
   throw new Refusal('child_busy', message);

@@ -200,7 +200,7 @@ test('a consult from a conversation takes up a call that is waiting in the queue
   assert.deepEqual([status, body.id, body.status], [200, family.appointment.id, 'in_consult']);
 });
 
-test("a family that leaves has its open visits cancelled, and nobody else's", async () => {
+test("a family that leaves has its open visits canceled, and nobody else's", async () => {
   const [leaving] = await queuedFamilies(practice, { doctor, desk }, ['A', 'B']);
   const later = await practice.addAppointment({
     child: leaving.child,

@@ -83,7 +83,7 @@ async function addWalkIn(trx, actor, { childId, ...request }) {
 
 async function startConsult(trx, actor, { childId, ...request }) {
   const child = await requireChild(trx, actor, childId, 'consult', { lock: true });
-  if (isInClinic(request.type)) throw invalid({ type: msg('Choose a remote or video consult.') });
+  if (isInClinic(request.type)) throw invalid({ type: msg('Choose an audio or video visit.') });
   // A call that is booked for later is the family's to keep. Only one in the queue is taken up.
   const calls = await queuedCalls(trx, child, request.doctor);
   const underWay = calls.find(call => call.status === 'in_consult');

@@ -37,7 +37,7 @@ test("a family books only a slot that serves its purpose; without one the visit 
   assert.deepEqual(await purposes('checkup'), ['checkup', 'checkup', 'any', 'any']);
 
   const refused = await book(family, doctor, at('09:00'), { purpose: 'sick' });
-  assert.match(assertRefused(refused, 400, 'not_a_slot').message, /kept for check-ups/);
+  assert.match(assertRefused(refused, 400, 'not_a_slot').message, /kept for checkups/);
   assert.equal((await book(family, doctor, at('09:00'))).body.purpose, 'checkup');
   const { id, purpose } = (await book(family, doctor, at('10:00'), { purpose: 'sick' })).body;
   assert.equal(purpose, 'sick');

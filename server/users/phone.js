@@ -9,6 +9,8 @@ export function readPhone(typed, { PHONE_REGION }, field = 'phone') {
   const phone = parsePhoneNumberFromString(typed, PHONE_REGION);
   if (phone?.isPossible()) return phone.ext ? `${phone.number};ext=${phone.ext}` : phone.number;
   throw invalid({
-    [field]: msg('Enter the whole phone number, with its area code. Start a foreign one with +.'),
+    [field]: msg(
+      'Enter the whole phone number, with its area code. Start an international number with +.',
+    ),
   });
 }

@@ -60,11 +60,11 @@ export const lockUserByEmail = (trx, email) =>
 
 export function checkActive(user) {
   if (!user.active) {
-    throw new Refusal('unauthorized', msg('This account is switched off. Ask the practice.'));
+    throw new Refusal('unauthorized', msg('This account is turned off. Ask the practice.'));
   }
 }
 
-export const emailTaken = (message = msg('This e-mail address already has an account.')) =>
+export const emailTaken = (message = msg('This email already has an account.')) =>
   new Refusal('email_taken', message, { fields: { email: message } });
 
 function explainTakenEmail(error) {

@@ -26,7 +26,7 @@ function lastPdfPageHasInk() {
 async function walk(page, practice, folder) {
   const { family, doctor, thread } = await addThread(practice);
   await page.open(practice.url);
-  await page.type(/^E-mail$/, family.email);
+  await page.type(/^Email$/, family.email);
   await page.type(/^Password$/, PASSWORD);
   await page.tap('button', /^Sign in$/);
 

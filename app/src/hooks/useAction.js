@@ -70,7 +70,9 @@ export function useAction(perform, options = {}) {
     mutation.reset();
     if (!findResult) {
       if (isMounted.current) onUnknown?.(input);
-      const message = t('The answer was lost. This screen is up to date now, so check it.');
+      const message = t(
+        'The connection dropped. This screen is up to date now, so check if that worked.',
+      );
       return toast(message, { tone: 'note' });
     }
     if (!found.result) return toastError(notDone());

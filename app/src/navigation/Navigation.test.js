@@ -20,7 +20,7 @@ test('signing in swaps the form for the tabs', async () => {
   const user = personWithRole('guardian');
   const replies = { 'POST /auth/login': { token: 'new', user }, 'GET /account': user };
   const { requests } = await renderApp({ user: null, replies });
-  fireEvent.changeText(await screen.findByLabelText('E-mail'), user.email);
+  fireEvent.changeText(await screen.findByLabelText('Email'), user.email);
   fireEvent.changeText(screen.getByLabelText('Password'), 'a long password');
   fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
   expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();

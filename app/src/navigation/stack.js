@@ -25,7 +25,7 @@ export const stackScreens = [
   },
   {
     name: 'CodeSignIn',
-    title: msg('Sign in by code'),
+    title: msg('Sign in with a code'),
     path: 'code',
     roles: ['visitor'],
     load: () => import('../screens/auth/CodeSignIn'),
@@ -76,7 +76,7 @@ export const stackScreens = [
   },
   {
     name: 'EmailAddress',
-    title: msg('E-mail address'),
+    title: msg('Email address'),
     path: 'settings/email',
     roles: ROLES,
     load: () => import('../screens/settings/EmailAddress'),

@@ -1,7 +1,6 @@
 import { getStateFromPath } from '@react-navigation/native';
 import { useState } from 'react';
 import { useSession } from '../context/SessionContext';
-import { t } from '../utils/i18n';
 import { identityOf } from '../utils/identityOf';
 
 const KEY = 'place';
@@ -19,7 +18,7 @@ const withOnlyIds = ({ index, routes }) => ({
   index,
   routes: routes.map(({ name, params = {}, state }) => ({
     name,
-    params: Object.fromEntries(Object.entries(params).filter(([key]) => key.endsWith(t('Id')))),
+    params: Object.fromEntries(Object.entries(params).filter(([key]) => key.endsWith('Id'))),
     state: state && withOnlyIds(state),
   })),
 });

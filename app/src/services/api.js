@@ -31,8 +31,7 @@ async function request({ keepSession, headers, ...options }) {
     });
     return response.data;
   } catch (failure) {
-    if (axios.isCancel(failure))
-      throw new ApiError({ code: 'cancelled', message: t('Cancelled.') });
+    if (axios.isCancel(failure)) throw new ApiError({ code: 'cancelled', message: t('Canceled.') });
     const error = await toApiError(failure);
     // A change that got no reply may still have been made.
     if (error.code === 'unreachable' && token && options.method && options.method !== 'head')

@@ -9,19 +9,19 @@ const labeled = (message, look) =>
 
 export const TYPE_DISPLAY = {
   clinic: labeled(msg('In clinic'), { icon: 'local-hospital' }),
-  remote: labeled(msg('Remote'), { icon: 'call' }),
+  remote: labeled(msg('Audio'), { icon: 'call' }),
   video: labeled(msg('Video'), { icon: 'videocam' }),
 };
 
-export const STRANDED_DISPLAY = labeled(msg('Needs a new time'), { tone: 'caution' });
+export const STRANDED_DISPLAY = labeled(msg('Needs rescheduling'), { tone: 'caution' });
 
 export const STATUS_DISPLAY = {
   booked: labeled(msg('Booked'), { tone: 'brand' }),
   checked_in: labeled(msg('Checked in'), { tone: 'good' }),
   waiting: labeled(msg('Waiting'), { tone: 'caution' }),
-  in_consult: labeled(msg('In consult'), { tone: 'note' }),
+  in_consult: labeled(msg('In visit'), { tone: 'note' }),
   completed: labeled(msg('Completed'), { tone: 'quiet' }),
-  cancelled: labeled(msg('Cancelled'), { tone: 'bad' }),
+  cancelled: labeled(msg('Canceled'), { tone: 'bad' }),
   no_show: labeled(msg('No-show'), { tone: 'bad' }),
 };
 

@@ -10,5 +10,5 @@ export const ageInWords = (dateOfBirth, today) => t(ageMessage(dateOfBirth, toda
 export const formatSexAndBloodGroup = ({ sex, bloodGroup }) =>
   [
     sex ? t('Sex: {{sex}}', { sex: SEX_LABELS[sex] }) : t('Sex: not known'),
-    bloodGroup ? t('Blood group: {{bloodGroup}}', { bloodGroup }) : t('Blood group: not known'),
+    bloodGroup ? t('Blood type: {{bloodGroup}}', { bloodGroup }) : t('Blood type: not known'),
   ].join(' · ');

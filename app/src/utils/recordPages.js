@@ -72,7 +72,7 @@ export function recordPage(record, child, { photo, sheets = [] } = {}) {
     record.vitals?.[name] && formatVitalBothWays(name, record.vitals[name]),
   ]);
   const facts = factsTable(child, [
-    [t('Kind'), t(KIND_DISPLAY[record.kind].label)],
+    [t('Type'), t(KIND_DISPLAY[record.kind].label)],
     [t('Date'), formatRecordDate(record)],
     [t('Diagnosis'), formatDiagnosis(record)],
     ...vitals,

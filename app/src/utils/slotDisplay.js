@@ -3,7 +3,7 @@ import { t } from './i18n';
 
 export const purposeDisplay = () => ({
   sick: { label: t('Sick'), icon: 'sick' },
-  checkup: { label: t('Check-up'), icon: 'health-and-safety' },
+  checkup: { label: t('Checkup'), icon: 'health-and-safety' },
 });
 
 export const minutesOfSlot = ({ startsAt, endsAt }) =>

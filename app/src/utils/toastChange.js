@@ -8,6 +8,6 @@ export function toastChange(message, ...appointments) {
   const warning =
     appointments.length === 1
       ? t('This family is not on the app, so tell them yourself.')
-      : t('Not all of these families are on the app. Check the To phone list.');
+      : t('Not all of these families are on the app. Check the To call list.');
   toast(`${message} ${warning}`, { tone: 'caution' });
 }

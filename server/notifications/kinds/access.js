@@ -17,14 +17,14 @@ const WORDS = {
     msg('The visits, records and messages stay as they are.'),
   ],
   left: ({ childName, personName }) => [
-    msg('{{person}} is no longer a guardian of {{child}}', {
+    msg('{{person}} is no longer listed as a parent or guardian of {{child}}', {
       person: personName,
       child: childName,
     }),
     msg('The visits, records and messages stay with you.'),
   ],
   merged: ({ childName }) => [
-    msg('The clinic joined two entries for {{child}}', { child: childName }),
+    msg('The clinic merged two entries for {{child}}', { child: childName }),
     msg('Every visit, record and message is kept. Please check the allergies, and who has access.'),
   ],
   corrected: ({ childName }) => [
@@ -84,7 +84,7 @@ function mail(readerLanguage, subject, paragraphs, { name, phone }) {
 }
 
 const WILL_ASK = msg("The app will ask for the child's name and date of birth.");
-const NOT_FOR_YOU = msg('If this is not meant for you, you can ignore this e-mail.');
+const NOT_FOR_YOU = msg('If this is not meant for you, you can ignore this email.');
 
 // These two name nobody: the address may be mistyped, and the child's name is the answer that the
 // invitation is checked with.
@@ -102,7 +102,7 @@ export const invitationMail = ({ code, needsApproval, language }, link, practice
         { days: INVITATION_DAYS },
       ),
       needsApproval &&
-        msg('The practice must approve it first. You will get another e-mail when it has.'),
+        msg('The practice must approve it first. You will get another email when it has.'),
       link && msg('This link opens the app with the code filled in: {{link}}', { link }),
       NOT_FOR_YOU,
     ],
@@ -115,7 +115,7 @@ export const invitationApprovedMail = (language, link, practice) =>
     msg('Your invitation is ready'),
     [
       msg('The practice has approved your invitation to the Pediatric Telemedicine app.'),
-      msg('Enter its code in the app, or sign in with a code sent to this address.'),
+      msg('Enter its code in the app, or sign in with a code sent to this email.'),
       WILL_ASK,
       link && msg('Open it in the app: {{link}}', { link }),
       NOT_FOR_YOU,

@@ -11,7 +11,7 @@ const codeParagraphs = code => [
   msg('It works once, for {{minutes}} minutes. The clinic will never ask you for it.', {
     minutes: CODE_MINUTES,
   }),
-  msg('If you did not ask for a code, you can ignore this e-mail.'),
+  msg('If you did not ask for a code, you can ignore this email.'),
 ];
 
 export const signInCodeMail = code => [
@@ -21,8 +21,8 @@ export const signInCodeMail = code => [
 ];
 
 export const addressCodeMail = code => [
-  msg('Your code to confirm your address'),
-  msg('Enter this code in the Pediatric Telemedicine app to confirm your address:'),
+  msg('Your code to confirm your email'),
+  msg('Enter this code in the Pediatric Telemedicine app to confirm your email:'),
   ...codeParagraphs(code),
 ];
 
@@ -44,9 +44,9 @@ export const passwordSetMail = ({ mustChangePassword }) => [
 ];
 
 export const addressChangedMail = [
-  msg('Your e-mail address was changed'),
+  msg('Your email was changed'),
   msg(
-    'Your Pediatric Telemedicine account now uses another e-mail address. This one no longer signs in.',
+    'Your Pediatric Telemedicine account now uses another email. You can no longer sign in with this one.',
   ),
   NOT_YOU,
 ];

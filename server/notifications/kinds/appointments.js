@@ -117,7 +117,7 @@ export const appointmentKinds = {
     title: ({ byClinic, childName }) =>
       byClinic
         ? msg('The clinic moved the visit for {{child}}', { child: childName })
-        : msg('Another guardian moved the visit for {{child}}', { child: childName }),
+        : msg('Another parent or guardian moved the visit for {{child}}', { child: childName }),
     text: whatChanged,
     say: facts =>
       sentences(
@@ -143,7 +143,7 @@ export const appointmentKinds = {
         ? whatChanged(facts)
         : sentences(
             newDoctor(facts),
-            msg('The visit goes ahead, and any time that you have waited counts.'),
+            msg('The visit is still on, and the time you have waited counts.'),
           ),
     say: facts =>
       sentences(
@@ -152,7 +152,7 @@ export const appointmentKinds = {
       ),
     mail: {
       subject: () => msg('Your visit is with another doctor'),
-      opening: () => msg('Your visit goes ahead, and another doctor will see your child.'),
+      opening: () => msg('Your visit is still on, and another doctor will see your child.'),
       details: movedLines,
       outlivesNotice: true,
     },
@@ -163,20 +163,20 @@ export const appointmentKinds = {
     series: 'change',
     title: ({ byClinic, childName }) =>
       byClinic
-        ? msg('The clinic cancelled the visit for {{child}}', { child: childName })
-        : msg('Another guardian cancelled the visit for {{child}}', { child: childName }),
+        ? msg('The clinic canceled the visit for {{child}}', { child: childName })
+        : msg('Another parent or guardian canceled the visit for {{child}}', { child: childName }),
     text: ({ previous }) => msg('It was on {{when}}.', { when: when(previous) }),
     say: ({ childName, previous }) =>
-      msg('We have cancelled the visit for {{child}} on {{when}}. Would you like another time?', {
+      msg('We have canceled the visit for {{child}} on {{when}}. Would you like another time?', {
         child: childName,
         when: when(previous),
       }),
     mail: {
-      subject: () => msg('Your visit was cancelled'),
+      subject: () => msg('Your visit was canceled'),
       opening: ({ byClinic }) =>
         byClinic
-          ? msg('The clinic has cancelled this visit. You can book another in the app.')
-          : msg('This visit is cancelled, as your family asked.'),
+          ? msg('The clinic has canceled this visit. You can book another in the app.')
+          : msg('This visit is canceled, as your family asked.'),
       details: appointmentLines,
       outlivesNotice: true,
     },

@@ -15,7 +15,7 @@ export const chartKinds = {
     series: 'thread',
     toggle: 'messages',
     title: ({ childName }) => msg('A new message about {{child}}', { child: childName }),
-    text: ({ senderName }) => msg('{{sender}} has written to you.', { sender: senderName }),
+    text: ({ senderName }) => msg('{{sender}} sent you a message.', { sender: senderName }),
     path: ({ conversationId }) => links.conversation(conversationId),
     mail: {
       subject: () => msg('You have a new message'),
@@ -53,7 +53,7 @@ export const chartKinds = {
       subject: () => msg('Your message was not answered'),
       opening: () =>
         msg(
-          'The doctor to whom you wrote is no longer at the practice. Please write to another doctor in the app.',
+          'The doctor you wrote to is no longer at the practice. Please write to another doctor in the app.',
         ),
       details: ({ childName, doctorName }, named) =>
         named

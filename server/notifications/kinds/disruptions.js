@@ -27,7 +27,7 @@ export const disruptionKinds = {
     title: facts =>
       facts.doctorLeft
         ? msg('{{doctor}} has left', namesIn(facts))
-        : msg('The visit for {{child}} needs a new time', { child: facts.childName }),
+        : msg('The visit for {{child}} needs rescheduling', { child: facts.childName }),
     text: facts =>
       facts.doctorLeft
         ? msg(
@@ -50,14 +50,14 @@ export const disruptionKinds = {
           ),
     mail: {
       subject: ({ doctorLeft }) =>
-        doctorLeft ? msg('The doctor has left') : msg('Your visit needs a new time'),
+        doctorLeft ? msg('The doctor has left') : msg('Your visit needs rescheduling'),
       opening: ({ doctorLeft }) =>
         doctorLeft
           ? msg(
               'The doctor has left and cannot see your child. Please call the clinic or ask at the front desk for another doctor or a new time.',
             )
           : msg(
-              'The doctor is not available for this visit. Please choose a new time in the app, or call the clinic, before you set off.',
+              'The doctor is not available for this visit. Before you leave, please choose a new time in the app or call the clinic.',
             ),
       details: appointmentLines,
       delayMs: STRANDED_MAIL_DELAY,
@@ -68,7 +68,7 @@ export const disruptionKinds = {
   restored: {
     ...base,
     series: 'stranded',
-    title: ({ childName }) => msg('The visit for {{child}} stands after all', { child: childName }),
+    title: ({ childName }) => msg('The visit for {{child}} is back on', { child: childName }),
     text: facts =>
       facts.isQueued
         ? stillInLine(facts)
@@ -81,8 +81,8 @@ export const disruptionKinds = {
             namesAndTime(facts),
           ),
     mail: {
-      subject: () => msg('Your visit stands after all'),
-      opening: () => msg('The doctor is available again, so your visit goes ahead as booked.'),
+      subject: () => msg('Your visit is back on'),
+      opening: () => msg('The doctor is available again, so your visit will happen as booked.'),
       details: withPlace,
     },
   },

@@ -21,7 +21,7 @@ export const offerKinds = {
       subject: () => msg('An earlier time is free'),
       opening: () =>
         msg(
-          'An earlier time is free, as you asked. The first family to take it in the app has it. Until then your visit stays as it is.',
+          'An earlier time is free, as you asked. The first family to take it in the app gets it. Until then, your visit stays as it is.',
         ),
       details: (facts, named) => [
         ...peopleLines(facts, named),

@@ -34,8 +34,8 @@ export const queueKinds = {
       subject: () => msg("You're next"),
       opening: facts =>
         isCall(facts.type)
-          ? msg('You are next in the queue. Please open the app, so that you can join the call.')
-          : msg('You are next in the queue. Please stay close by.'),
+          ? msg('You are next in line. Please open the app so you can join the call.')
+          : msg('You are next in line. Please stay close by.'),
     },
   },
 
@@ -74,7 +74,7 @@ export const queueKinds = {
       ...turnMail,
       subject: () => msg('Time to come in'),
       opening: () =>
-        msg('Please set off for the clinic now, and say in the app when you are there.'),
+        msg('Please leave for the clinic now. Tap "I\'m here" in the app when you arrive.'),
     },
   },
 

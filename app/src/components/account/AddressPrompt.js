@@ -9,10 +9,10 @@ function CorrectionNotice({ correction: { from, to } }) {
   const dismiss = useDismissCorrection();
   const message = from
     ? t(
-        'The front desk changed your e-mail address from {{from}} to {{to}}. If that is wrong, tell the clinic.',
+        'The front desk changed your email from {{from}} to {{to}}. If that is wrong, tell the clinic.',
         { from, to },
       )
-    : t('The front desk set your e-mail address to {{to}}. If that is wrong, tell the clinic.', {
+    : t('The front desk set your email to {{to}}. If that is wrong, tell the clinic.', {
         to,
       });
   return (
@@ -40,8 +40,8 @@ export function AddressPrompt({ onlyUrgent }) {
         <ListRow
           icon="mark-email-unread"
           tone="note"
-          title={t('Confirm your e-mail')}
-          subtitle={t('So that you can always get back in, and invitations find you.')}
+          title={t('Confirm your email')}
+          subtitle={t('Then you can always get back in, and invitations can reach you.')}
           onPress={() => navigation.navigate('EmailAddress')}
           className="rounded-2xl bg-card"
         />
@@ -50,8 +50,8 @@ export function AddressPrompt({ onlyUrgent }) {
         <ListRow
           icon="mark-email-unread"
           tone="caution"
-          title={t('Add an e-mail address')}
-          subtitle={t("The one you gave is someone else's. Without one you cannot sign in again.")}
+          title={t('Add an email')}
+          subtitle={t('The email you gave belongs to someone else. You need one to sign in again.')}
           onPress={() => navigation.navigate('EmailAddress')}
           className="rounded-2xl bg-card"
         />

@@ -17,7 +17,7 @@ export function ContactFields({ control, setFocus }) {
         control={control}
         name="phone"
         label={t('Phone (optional)')}
-        hint={t('So that the clinic can reach you about a visit.')}
+        hint={t('This lets the clinic reach you about a visit.')}
         kind="phone"
       />
     </>

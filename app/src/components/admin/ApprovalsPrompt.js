@@ -10,10 +10,10 @@ export function ApprovalsPrompt() {
   if (data.length === 0) return null;
   const count = data.length;
   const title = hasNextPage
-    ? t('Over {{number}} requests wait for approval', { number: count })
-    : t('{{count}} requests wait for approval', {
+    ? t('Over {{number}} requests need approval', { number: count })
+    : t('{{count}} requests need approval', {
         count,
-        defaultValue_one: '1 request waits for approval',
+        defaultValue_one: '1 request needs approval',
       });
   return (
     <ListRow

@@ -29,7 +29,7 @@ export function RequireAuthenticatorRow() {
 
 const askToClear = name =>
   confirm({
-    title: t('Remove the authenticator app of {{name}}?', { name }),
+    title: t("Remove {{name}}'s authenticator app?", { name }),
     message: t('Do this if their phone is lost. They are signed out and get an email.'),
     confirmLabel: t('Remove it'),
     danger: true,

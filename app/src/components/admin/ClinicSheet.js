@@ -18,7 +18,7 @@ export function ClinicSheet({ clinic, onClose }) {
         control={control}
         name="timezone"
         label={t('Time zone')}
-        hint={t('Such as America/New_York. Hours and visits are in this zone.')}
+        hint={t('For example, America/New_York. Hours and visits use this time zone.')}
         autoCapitalize="none"
         autoCorrect={false}
       />
@@ -39,8 +39,8 @@ export function ClinicSheet({ clinic, onClose }) {
       <ChoiceField
         control={control}
         name="queueOrder"
-        label={t('Order of the queue')}
-        hint={t('By booked time, late families and walk-ins join at the back.')}
+        label={t('Queue order')}
+        hint={t('If you order by booked time, late families and walk-ins go to the back.')}
         options={queueOrders()}
       />
       <TextField
@@ -55,7 +55,7 @@ export function ClinicSheet({ clinic, onClose }) {
         control={control}
         name="emergencyNumber"
         label={t('Emergency number')}
-        hint={t('Such as 911 or 112.')}
+        hint={t('For example, 911.')}
         kind="phone"
         autoComplete="off"
       />

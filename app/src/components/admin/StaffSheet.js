@@ -45,7 +45,7 @@ export function StaffSheet({ person, clinics, onClose }) {
         <Notice
           tone="caution"
           message={t(
-            'This address is not proven, so anyone could have signed up with it. Set a new password below and hand it over in person.',
+            'This email is not confirmed, so anyone could have signed up with it. Set a new password below and give it to them in person.',
           )}
         />
       ) : null}
@@ -54,7 +54,7 @@ export function StaffSheet({ person, clinics, onClose }) {
         <TextField
           control={control}
           name="email"
-          label={t('E-mail')}
+          label={t('Email')}
           hint={isNew ? undefined : t('They sign in with it. A change signs them out.')}
           kind="email"
           autoComplete="off"
@@ -75,7 +75,7 @@ export function StaffSheet({ person, clinics, onClose }) {
           <ChoiceField
             control={control}
             name="consultTypes"
-            label={t('Kinds of visit')}
+            label={t('Visit types')}
             options={typeOptions()}
             multiple
           />
@@ -84,7 +84,7 @@ export function StaffSheet({ person, clinics, onClose }) {
       {role === 'guardian' ? (
         <Notice
           message={t(
-            "An admin sets no family's password or address. A family that is locked out asks the front desk.",
+            "An admin cannot set a family's password or email. A family that is locked out should ask the front desk.",
           )}
         />
       ) : (

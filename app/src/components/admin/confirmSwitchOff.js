@@ -4,7 +4,7 @@ import { confirm } from '../common';
 // `count` is the doctor's upcoming visits, or null if that is not known.
 export const confirmSwitchOff = ({ fullName: doctor }, count) =>
   confirm({
-    title: t('Switch off {{doctor}}?', { doctor }),
+    title: t("Turn off {{doctor}}'s account?", { doctor }),
     message:
       count === null
         ? t('Any visits that this doctor has will need rescheduling. Their families will be told.')
@@ -16,6 +16,6 @@ export const confirmSwitchOff = ({ fullName: doctor }, count) =>
                 'This doctor has 1 visit that will need rescheduling. The family will be told.',
             },
           ),
-    confirmLabel: t('Switch off'),
+    confirmLabel: t('Turn off'),
     danger: true,
   });

@@ -4,7 +4,7 @@ import { ActionButton } from './ActionButton';
 
 jest.mock('../common', () => ({ ...jest.requireActual('../common'), confirm: async () => true }));
 
-const CANCELLED = 'The visit is cancelled.';
+const CANCELLED = 'The visit is canceled.';
 
 test.each([
   [true, CANCELLED],

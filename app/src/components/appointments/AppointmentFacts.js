@@ -56,7 +56,7 @@ export function AppointmentFacts({ appointment }) {
       <Fact
         icon="schedule"
         title={formatAppointmentWhen(appointment, now)}
-        detail={appointment.scheduled ? null : t('Without a booking')}
+        detail={appointment.scheduled ? null : t('Not booked ahead')}
       />
       {queue && !isFamily ? (
         <Fact

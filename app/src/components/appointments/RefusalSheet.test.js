@@ -5,7 +5,7 @@ import { RefusalSheet } from './RefusalSheet';
 
 const phone = '+12125550100;ext=12';
 
-const SENTENCE = 'Only clinic staff can cancel a visit in the queue.';
+const SENTENCE = 'Only clinic staff can cancel a visit once your child is in line.';
 
 test.each([msg(SENTENCE), SENTENCE])("%j is shown with the clinic's number", async message => {
   const refusal = { code: 'staff_only', message };

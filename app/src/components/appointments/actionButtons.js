@@ -34,7 +34,7 @@ export const ACTION_BUTTONS = {
     icon: 'check',
   }),
   reopen: ({ child }) => ({
-    label: t('Take back Complete'),
+    label: t('Undo Complete'),
     icon: 'undo',
     done: t('The visit for {{child}} is open again.', { child: child.fullName }),
   }),
@@ -52,11 +52,11 @@ export const ACTION_BUTTONS = {
           done: t('{{child}} is out of the queue.', { child: child.fullName }),
           question: {
             title: t('Undo this walk-in?'),
-            message: t('{{child}} leaves the queue, and has no visit left to go back to.', {
+            message: t('{{child}} will leave the queue, and the visit will be canceled.', {
               child: child.fullName,
             }),
             confirmLabel: t('Yes, undo it'),
-            cancelLabel: t('Keep the place'),
+            cancelLabel: t('Keep in queue'),
             danger: true,
           },
         },
@@ -70,7 +70,7 @@ export const ACTION_BUTTONS = {
     label: t('Cancel visit'),
     icon: 'event-busy',
     variant: 'danger',
-    done: t('The visit is cancelled.'),
+    done: t('The visit is canceled.'),
     question: {
       title: t('Cancel this visit?'),
       // Worked out only when it is asked: every row of a list has this button.

@@ -14,7 +14,7 @@ const askToStartEmpty = () =>
   confirm({
     title: t('Start an empty account?'),
     message: t(
-      'Do this only if someone else gave your address by mistake. You will not see the children who are registered under it.',
+      'Do this only if someone else gave your email by mistake. You will not see the children who are listed under it.',
     ),
     confirmLabel: t('Start empty'),
   });
@@ -45,7 +45,7 @@ export function CodeEntryStep({ email, resetsPassword, onEntered, onBack }) {
       {needsAnswers || error?.code === 'forbidden' ? (
         <Button
           variant="link"
-          label={t('I have no child at this practice yet')}
+          label={t("I don't have a child at this practice yet")}
           onPress={async () => (await askToStartEmpty()) && submitAsNew()}
         />
       ) : null}
@@ -55,7 +55,7 @@ export function CodeEntryStep({ email, resetsPassword, onEntered, onBack }) {
         busy={anotherCode.busy}
         onPress={() => anotherCode.run({ email })}
       />
-      <Button variant="link" label={t('Use another address')} onPress={onBack} />
+      <Button variant="link" label={t('Use another email')} onPress={onBack} />
     </AuthFrame>
   );
 }

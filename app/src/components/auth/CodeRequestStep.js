@@ -7,18 +7,18 @@ import { TextField } from '../inputs';
 import { AuthFrame } from './AuthFrame';
 
 const FIRST_CODE_HINT = msg(
-  'If you never confirmed this address, your old password stops working. You can then set a new one.',
+  'If you never confirmed this email, your old password will stop working. You can then set a new one.',
 );
 
 export function CodeRequestStep({ title, email, resetsPassword, onSent, onNoMailbox }) {
   const navigation = useNavigation();
   const { control, submit, handleSubmit, busy, error } = useCodeRequestForm(email, onSent);
   return (
-    <AuthFrame title={title} subtitle={t('We will e-mail you a six-digit code.')}>
+    <AuthFrame title={title} subtitle={t('We will email you a six-digit code.')}>
       <TextField
         control={control}
         name="email"
-        label={t('E-mail')}
+        label={t('Email')}
         hint={resetsPassword ? undefined : t(FIRST_CODE_HINT)}
         kind="email"
         enterKeyHint="send"
@@ -33,7 +33,7 @@ export function CodeRequestStep({ title, email, resetsPassword, onSent, onNoMail
         onPress={handleSubmit(request => onSent(request.email))}
       />
       {resetsPassword ? (
-        <Button variant="link" label={t("I can't get to my e-mail")} onPress={onNoMailbox} />
+        <Button variant="link" label={t("I can't get to my email")} onPress={onNoMailbox} />
       ) : null}
       <Button
         variant="link"

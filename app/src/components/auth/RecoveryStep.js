@@ -20,7 +20,7 @@ export function RecoveryStep({ email }) {
       <Notice message={t('If you work at the practice, ask an admin to set a new password.')} />
       <InvitationCodeField control={control} />
       <ChildAnswerFields control={control} />
-      <TextField control={control} name="email" label={t('Your e-mail')} kind="email" />
+      <TextField control={control} name="email" label={t('Your email')} kind="email" />
       <NewPasswordField control={control} onSubmitEditing={submit} />
       <ErrorNotice error={error} tone={error?.code === 'needs_approval' ? 'note' : 'bad'} />
       <Button label={t('Save and sign in')} busy={busy} onPress={submit} className="mt-2" />

@@ -11,7 +11,7 @@ export function WelcomeStep({ entry }) {
   const subtitle =
     arrival === 'new'
       ? t('{{email}} had no account, so this is a new one.', { email: user.email })
-      : t('Your address is confirmed. Check your details.');
+      : t('Your email is confirmed. Check your details.');
 
   return (
     <AuthFrame title={t('Welcome')} subtitle={subtitle}>
@@ -19,7 +19,7 @@ export function WelcomeStep({ entry }) {
       {arrival === 'first' && !user.hasPassword ? (
         <Notice
           message={t(
-            'To keep your account safe, any earlier password has stopped working. Set a new one, or sign in by code each time.',
+            'To keep your account safe, any earlier password has stopped working. Set a new one, or sign in with a code each time.',
           )}
         />
       ) : null}

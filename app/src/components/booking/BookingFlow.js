@@ -22,7 +22,7 @@ import { reasonErrorOf, VisitReasons } from './VisitReasons';
 
 const QUESTIONS = {
   child: msg('Who is the visit for?'),
-  purpose: msg('Sick, or a check-up?'),
+  purpose: msg('Is this a sick visit or a checkup?'),
   doctor: msg('Choose a doctor'),
   type: msg('Choose the type of visit'),
   slot: msg('Choose a time'),
@@ -37,10 +37,13 @@ function useFinish(isMove) {
     // The visit now belongs to another desk, so this one cannot open it.
     if (user.role === 'staff' && appointment.clinic.id !== user.clinicId) {
       const when = formatAppointmentWhen(appointment, now());
-      const message = t('Booked at {{clinic}}: {{when}}. Its desk looks after the visit.', {
-        clinic: appointment.clinic.name,
-        when,
-      });
+      const message = t(
+        "Booked at {{clinic}}: {{when}}. That clinic's front desk handles the visit.",
+        {
+          clinic: appointment.clinic.name,
+          when,
+        },
+      );
       toastChange(message, appointment);
       return navigation.popToTop();
     }

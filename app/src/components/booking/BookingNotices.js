@@ -34,8 +34,8 @@ export function LimitNotice({ child, appointments, phone, isDesk }) {
       })}
       message={
         isDesk
-          ? t('A family can book no more than this. You can still add one.')
-          : t('That is the most at one time. Open one to move or cancel it.')
+          ? t('This is the most that a family can book. You can still add one.')
+          : t('That is the limit. Open one to move or cancel it.')
       }>
       {appointments.map(appointment => (
         <Button
@@ -63,7 +63,7 @@ export function BookingRefusal({ error, phone }) {
     <ErrorNotice error={error}>
       {error.code === 'unreachable' ? (
         <Text className="text-sm text-bad">
-          {t('Confirming again is safe: it never books twice, and keeps your changes.')}
+          {t('It is safe to confirm again. This will not book twice, and it keeps your changes.')}
         </Text>
       ) : null}
       {['staff_only', 'limit_reached'].includes(error.code) ? <PhoneLink phone={phone} /> : null}

@@ -8,7 +8,7 @@ import { IconCircle } from '../common';
 import { ChoiceCard, ChoiceList } from './ChoiceCard';
 
 const PURPOSE_MEANINGS = {
-  sick: msg('A fever, pain, an injury or another new worry'),
+  sick: msg('A fever, pain, an injury, or another new problem'),
   checkup: msg('A routine visit, a vaccination or a form'),
 };
 

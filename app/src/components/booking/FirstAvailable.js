@@ -45,7 +45,7 @@ function SlotRows({ slots, doctors, primaryId, type, onChoose }) {
   if (slots.length === 0) {
     return (
       <Text variant="quiet">
-        {t('No such time is free in the next {{days}} days.', { days: DAYS_AHEAD })}
+        {t('No time like this is free in the next {{days}} days.', { days: DAYS_AHEAD })}
       </Text>
     );
   }

@@ -10,7 +10,7 @@ const commonReasons = () => [
   t('Ear pain'),
   t('Rash'),
   t('Upset stomach'),
-  t('Check-up'),
+  t('Checkup'),
   t('Vaccination'),
   t('Follow-up'),
 ];

@@ -57,12 +57,14 @@ function ZoneNotice({ groups, byOwnClock }) {
   if (!zones.some(Boolean)) return null;
   const messages = byOwnClock
     ? [
-        t("Times are yours. Under each is the clinic's, in {{zone}}.", { zone: zones[0] }),
-        t("Times are yours. Under each is the clinic's."),
+        t("Times are in your time zone. Under each is the clinic's, in {{zone}}.", {
+          zone: zones[0],
+        }),
+        t("Times are in your time zone. Under each is the clinic's."),
       ]
     : [
         t("Times are the clinic's, in {{zone}}.", { zone: zones[0] }),
-        t("Times are each clinic's own."),
+        t("Times are in each clinic's time zone."),
       ];
   return <Notice icon="public" message={messages[zones.length === 1 ? 0 : 1]} />;
 }
@@ -119,7 +121,7 @@ export function SlotGroups(props) {
         );
       })}
       {slots.some(clashes) ? (
-        <Text variant="quiet">{t("Dimmed times overlap another of this child's visits.")}</Text>
+        <Text variant="quiet">{t('Gray times overlap another visit for this child.')}</Text>
       ) : null}
     </>
   );

@@ -9,11 +9,11 @@ import { Button, ListRow, RowGroup, Sheet } from '../common';
 const BOOKED_CALL = {
   video: {
     title: time => t('The {{time}} video visit', { time }),
-    subtitle: msg('Starts it now, with your camera on. Completing it uses up that booking.'),
+    subtitle: msg('This starts it now, with your camera on. It counts as the booked visit.'),
   },
   remote: {
-    title: time => t('The {{time}} remote visit', { time }),
-    subtitle: msg('Starts it now. Completing it uses up that booking.'),
+    title: time => t('The {{time}} audio visit', { time }),
+    subtitle: msg('This starts it now. It counts as the booked visit.'),
   },
 };
 
@@ -58,7 +58,7 @@ export function StartConsultButton({ conversation }) {
         pill
         variant="secondary"
         icon="call"
-        label={t('Start remote consult')}
+        label={t('Start audio visit')}
         busy={consult.busy}
         onPress={consult.begin}
       />

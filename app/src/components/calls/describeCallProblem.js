@@ -22,7 +22,7 @@ function deviceProblem(device, errorKind) {
   }
   const message =
     errorKind === 'insecure'
-      ? t('A browser shares it only with an https:// address. Ask the clinic for that address.')
+      ? t('A browser allows this only on an https:// website. Ask the clinic for that link.')
       : t(advice);
   return { title: t(failed), message };
 }
@@ -32,11 +32,13 @@ const STOP_CAUSES = {
   refused: message => ({ title: t('You are not in the call'), message }),
   elsewhere: () => ({
     title: t('You joined somewhere else'),
-    message: t('The call goes on there. Join again to bring it back here.'),
+    message: t('The call is still on there. Join again to bring it back here.'),
   }),
   occupied: name => ({
     title: t('{{name}} is in this call', { name }),
-    message: t('One guardian can be in a call at a time. If you take over, it ends for them.'),
+    message: t(
+      'Only one parent or guardian can be on the call. If you take over, it ends for them.',
+    ),
     tone: 'note',
     actions: ['takeOver'],
   }),

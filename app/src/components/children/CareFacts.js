@@ -11,7 +11,7 @@ export function CareFacts({ child }) {
     <>
       <Allergies child={child} />
       <View className="flex-row flex-wrap items-center gap-2">
-        <Text variant="label">{t('Medicines')}</Text>
+        <Text variant="label">{t('Medications')}</Text>
         {medicines.map(medicine => (
           <StatusPill key={medicine} label={medicine} tone="caution" icon="medication" />
         ))}

@@ -35,7 +35,7 @@ function BloodGroupField({ control }) {
     label: value ?? t('Not known'),
   }));
   return (
-    <ChoiceField control={control} name="bloodGroup" label={t('Blood group')} options={options} />
+    <ChoiceField control={control} name="bloodGroup" label={t('Blood type')} options={options} />
   );
 }
 
@@ -65,7 +65,7 @@ export function ChildFields({ control }) {
         name="interpreterLanguage"
         label={t('Interpreter needed (optional)')}
         hint={t(
-          'The language, such as Spanish or sign language. The desk and the doctor see it on each visit.',
+          'Enter the language, such as Spanish or sign language. The front desk and the doctor will see it.',
         )}
         kind="name"
         autoComplete="off"

@@ -37,7 +37,7 @@ export function DeleteChildButton({ child, onDeleted }) {
       message: [
         whoElseLoses(child.fullName, guardians),
         t(
-          'The profile, records and messages leave the app, and this cannot be undone. The clinic keeps the medical history as its policy requires.',
+          'The profile, records, and messages will be removed from the app. This cannot be undone. The clinic keeps the medical history as its policy requires.',
         ),
       ]
         .filter(Boolean)

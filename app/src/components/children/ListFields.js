@@ -79,8 +79,8 @@ export function AllergyField({ control }) {
       tone="bad"
       emptyHint={
         noneKnown.value
-          ? t('None known. Type a medicine, food or anything else.')
-          : t('Not recorded. Type a medicine, food or anything else.')
+          ? t('None known. Type a medication, food or anything else.')
+          : t('Not recorded. Type a medication, food or anything else.')
       }
       onAdd={() => noneKnown.onChange(false)}
       whenEmpty={
@@ -100,8 +100,8 @@ export const MedicineField = ({ control }) => (
   <ListField
     control={control}
     name="medicines"
-    label={t('Current medicines (optional)')}
-    addLabel={t('Add medicine')}
+    label={t('Current medications (optional)')}
+    addLabel={t('Add medication')}
     tone="caution"
     emptyHint={t('One at a time, with the dose if you know it.')}
   />

@@ -50,7 +50,7 @@ export function PaperworkSheet({ child, onClose }) {
           items.map(({ id, fullName: name, homeAddress }) => (
             <Detail
               key={id}
-              label={t('Home address of {{name}}', { name })}
+              label={t("{{name}}'s home address", { name })}
               text={homeAddress ?? t('Not recorded')}
             />
           ))

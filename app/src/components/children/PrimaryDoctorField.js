@@ -29,7 +29,9 @@ export const PrimaryDoctorField = bindToForm(function PrimaryDoctorField(props) 
   return (
     <Field
       label={t('Primary doctor (optional)')}
-      hint={t('Comes first when booking, and can be written to before a first visit.')}
+      hint={t(
+        'This doctor is listed first when you book. You can message them before a first visit.',
+      )}
       error={error}>
       <Touchable
         aria-label={t('Primary doctor: {{name}}', { name })}

@@ -67,7 +67,7 @@ export function FreeSlotSheet({ entry: { doctor, slot }, timezone, onClose }) {
       <Text variant="strong">{formatWhen(startsAt, timezone, useNow())}</Text>
       <SearchField
         autoFocus
-        label={t('Child, parent, phone or e-mail')}
+        label={t('Child, parent, phone or email')}
         value={typed}
         onChange={setTyped}
       />

@@ -21,7 +21,7 @@ export function DayChooser({ date, today, onChoose, children }) {
         <IconButton
           icon="chevron-left"
           repeatable
-          label={t('Day before')}
+          label={t('Previous day')}
           onPress={() => enter(addDays(date, -1))}
         />
         <View className="w-[10.5rem] max-w-full">
@@ -30,7 +30,7 @@ export function DayChooser({ date, today, onChoose, children }) {
         <IconButton
           icon="chevron-right"
           repeatable
-          label={t('Day after')}
+          label={t('Next day')}
           onPress={() => enter(addDays(date, 1))}
         />
       </View>

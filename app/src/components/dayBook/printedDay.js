@@ -55,5 +55,5 @@ export function printedDay({ date, timezone, items }, clinicName) {
   for (let from = 0; from < items.length; from += COLUMNS_PER_PAGE) {
     pages.push(heading + tableHtml(items.slice(from, from + COLUMNS_PER_PAGE), timezone));
   }
-  return `<html lang="${escapeHtml(i18n.language)}"><meta charset="utf-8"><title>${escapeHtml(t('Day book'))}</title><style>${STYLE}</style>${pages.join('')}`;
+  return `<html lang="${escapeHtml(i18n.language)}"><meta charset="utf-8"><title>${escapeHtml(t('Schedule'))}</title><style>${STYLE}</style>${pages.join('')}`;
 }

@@ -55,7 +55,7 @@ export function useMoving(timezone) {
       title: t('Move the visit for {{child}}?', { child: moving.child.fullName }),
       message: [`${to}\n${from}`, ...warningsOf(moving, slot)].join('\n\n'),
       confirmLabel: t('Yes, move it'),
-      cancelLabel: t('Not there'),
+      cancelLabel: t('Do not move'),
     });
     if (!agreed) return;
     const alongWith = (await ask(moving, 'reschedule')).map(({ id }) => id);

@@ -26,7 +26,7 @@ function CorrectionSheet({ child, onClose }) {
         control={form.control}
         name="dateOfBirth"
         label={t('Date of birth')}
-        hint={t('Guardians on the app are told of the change.')}
+        hint={t('Guardians on the app are told about the change.')}
       />
     </FormSheet>
   );
@@ -37,7 +37,9 @@ function MoveSheet({ child, onClose }) {
   async function ask(family) {
     const isSure = await confirm({
       title: t('Move {{child}} to {{family}}?', { child: child.fullName, family: family.fullName }),
-      message: t('The visits and the chart go along. Every other guardian loses the child.'),
+      message: t(
+        'The visits and the chart move too. Every other guardian loses access to the child.',
+      ),
       confirmLabel: t('Move'),
     });
     if (isSure) run({ childId: child.id, intoGuardianId: family.id });
@@ -88,7 +90,7 @@ export function ChildMenu({ child, onClose }) {
 
   async function askToRemove() {
     const isSure = await confirm({
-      title: t('Remove {{child}} from the register?', { child: child.fullName }),
+      title: t('Remove {{child}} from the patient list?', { child: child.fullName }),
       message: t('This is for a child who was entered by mistake. It cannot be undone.'),
       confirmLabel: t('Remove'),
       danger: true,
@@ -123,7 +125,7 @@ export function ChildMenu({ child, onClose }) {
         <ListRow
           icon="delete"
           tone="bad"
-          title={t('Remove from the register')}
+          title={t('Remove from the patient list')}
           right={null}
           onPress={askToRemove}
         />

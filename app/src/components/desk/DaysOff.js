@@ -11,17 +11,13 @@ export function DaysOff() {
   const strandedList = (
     <>
       <Text variant="heading" className="px-1">
-        {t('Visits that need a new time')}
+        {t('Visits that need rescheduling')}
       </Text>
       <AppointmentList
         query={stranded}
         holdsStill
         empty={
-          <EmptyState
-            icon="check-circle"
-            tone="good"
-            message={t('Every booked visit has its doctor.')}
-          />
+          <EmptyState icon="check-circle" tone="good" message={t('No visits need rescheduling.')} />
         }
         renderAppointment={appointment => (
           <DeskAppointment key={appointment.id} appointment={appointment} withContact />

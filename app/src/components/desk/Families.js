@@ -26,7 +26,7 @@ function Results({ search, guardianId, onOpen }) {
   return (
     <FamilyResults
       search={search}
-      whenNone={t('No family matches. Try less, or register them.')}
+      whenNone={t('No family matches. Try a shorter search, or register them.')}
       renderRows={families => families.map(renderRow)}
     />
   );

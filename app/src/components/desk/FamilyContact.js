@@ -38,7 +38,7 @@ export function FamilyContact({ family, takesFocus, onOpen, onClose }) {
         ))}
         <View className="min-h-11 max-w-full flex-row flex-wrap content-center items-center gap-x-2">
           <Text variant="quiet" className="shrink">
-            {email ?? t('No e-mail address')}
+            {email ?? t('No email')}
           </Text>
           {email ? (
             <StatusPill
@@ -56,7 +56,7 @@ export function FamilyContact({ family, takesFocus, onOpen, onClose }) {
         </Text>
       ) : null}
       <View className="-mx-2 -mb-2 flex-row flex-wrap gap-x-2">
-        {keptByDesk ? link(email ? t('Correct e-mail') : t('Add e-mail'), 'address') : null}
+        {keptByDesk ? link(email ? t('Correct email') : t('Add email'), 'address') : null}
         {family.children.length > 0
           ? link(keptByDesk ? t('Invite to the app') : t('Locked out?'), 'invite')
           : null}

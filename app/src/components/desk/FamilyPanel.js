@@ -62,7 +62,7 @@ export function FamilyPanel({ guardianId, isNew, onOpen }) {
             {family.keptByDesk ? (
               <NotOnAppNotice
                 title={t('{{family}} is not on the app', { family: family.fullName })}
-                message={t('Tell them of each booking or change by phone or in person.')}
+                message={t('Tell them about each booking or change by phone or in person.')}
               />
             ) : null}
             <FamilyChildren family={family} onOpen={openSheet} />

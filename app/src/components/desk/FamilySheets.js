@@ -26,7 +26,7 @@ function Matches({ entries }) {
   return (
     <View ref={list} tabIndex={-1} className="gap-2">
       <Text variant="label">
-        {t('Already in the register. Open one, or go on if this is someone else.')}
+        {t('These families are already registered. Open one, or continue if this is someone else.')}
       </Text>
       {entries}
     </View>
@@ -75,7 +75,7 @@ export function RegisterSheet({ search, onDone, onClose }) {
       <TextField
         {...fieldOf(form)}
         name="email"
-        label={t('E-mail (optional)')}
+        label={t('Email (optional)')}
         kind="email"
         hint={t(
           "The family can then sign in with a code sent there, and a child's name and birth date.",
@@ -110,20 +110,20 @@ export function ContactSheet({ family, onClose }) {
 
 export function AddressSheet({ family, onClose }) {
   const form = useAddressForm(family, reply => {
-    toastDoneOrAsked(reply, t('Address saved.'));
+    toastDoneOrAsked(reply, t('Email saved.'));
     onClose();
   });
   return (
     <FormSheet
-      title={t('E-mail for {{family}}', { family: family.fullName })}
+      title={t('Email for {{family}}', { family: family.fullName })}
       {...{ form, onClose }}>
       <TextField
         {...fieldOf(form)}
         name="email"
-        label={t('E-mail')}
+        label={t('Email')}
         kind="email"
         hint={t(
-          'Be sure who is asking: this address stands as their invitation, and the old one stops working.',
+          'Make sure you know who is asking. This email will work as their invitation, and the old one will stop working.',
         )}
         autoFocus
       />

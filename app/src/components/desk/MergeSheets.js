@@ -53,7 +53,7 @@ export function MergeChildrenSheet({ pair, onClose }) {
             <ChildComparison
               pair={[intoChildId, childId].map(id => children.find(child => child.id === id))}
               differs={differs}
-              headings={!refusal && [t('This entry stays'), t('This one goes into it')]}
+              headings={!refusal && [t('This entry stays'), t('This one merges into it')]}
             />
             {refusal ? null : (
               <>
@@ -87,14 +87,14 @@ export function MergeFamiliesSheet({ pair, onMerged, onClose }) {
       onClose={onClose}>
       <Text variant="label">{t('This entry stays')}</Text>
       <FamilyEntry family={kept} />
-      <Text variant="label">{t('This one goes into it')}</Text>
+      <Text variant="label">{t('This one merges into it')}</Text>
       <FamilyEntry family={dropped} />
       {kept.keptByDesk === dropped.keptByDesk ? (
         <SwapButton onPress={() => setOrder([dropped, kept])} />
       ) : null}
       <Text variant="quiet">
         {t(
-          'This is for one person who is there twice: their children move to the entry that stays. For a second parent, use Who has access. A merge cannot be undone.',
+          'This is for one person who is listed twice. Their children move to the entry that stays. For a second parent, use Who has access. A merge cannot be undone.',
         )}
       </Text>
     </Sheet>

@@ -9,16 +9,16 @@ export function StrandedNotice() {
   const count = stranded.data?.length;
   if (!count) return null;
   const title = stranded.hasNextPage
-    ? t('{{number}}+ visits need a new time, because the doctor is not there.', { number: count })
-    : t('{{count}} visits need a new time, because the doctor is not there.', {
+    ? t('{{number}}+ visits need rescheduling because the doctor is out.', { number: count })
+    : t('{{count}} visits need rescheduling because the doctor is out.', {
         count,
-        defaultValue_one: '1 visit needs a new time, because the doctor is not there.',
+        defaultValue_one: '1 visit needs rescheduling because the doctor is out.',
       });
   return (
     <Notice tone="caution" title={title}>
       <Button
         variant="link"
-        label={t('Work through them')}
+        label={t('Reschedule them')}
         className="self-start px-0"
         onPress={() => navigation.navigate('Book', { viewId: 'daysOff' })}
       />

@@ -9,7 +9,7 @@ export function ChildAnswerFields({ control }) {
         control={control}
         name="childName"
         label={t("Child's first name")}
-        hint={t('If there are several children, any one of them.')}
+        hint={t('If you have more than one child, enter any of them.')}
         kind="name"
         autoComplete="off"
       />

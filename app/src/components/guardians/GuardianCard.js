@@ -7,9 +7,9 @@ function originOf({ id, addedBy, addedByName, addedByDesk, approvedByName, since
   const date = formatLocalDate(since);
   const name = addedByName;
   if (addedBy === id) return t('Has had access since {{date}}.', { date });
-  if (!addedByDesk) return t('Let in by {{name}} on {{date}}.', { name, date });
+  if (!addedByDesk) return t('Added by {{name}} on {{date}}.', { name, date });
   return approvedByName
-    ? t('Let in by {{name}} at the front desk on {{date}}, approved by {{admin}}.', {
+    ? t('Added by {{name}} at the front desk on {{date}}, approved by {{admin}}.', {
         name,
         date,
         admin: approvedByName,
@@ -27,10 +27,10 @@ export function GuardianCard({ guardian, isMe, action }) {
           <Text variant="strong">{isMe ? t('{{name}} (you)', { name: fullName }) : fullName}</Text>
           {isMain || !usesApp || removalAsked ? (
             <View className="flex-row flex-wrap gap-1.5">
-              {isMain ? <StatusPill label={t('Main guardian')} /> : null}
+              {isMain ? <StatusPill label={t('Main parent or guardian')} /> : null}
               {usesApp ? null : <StatusPill label={t('Not on the app')} tone="quiet" />}
               {removalAsked ? (
-                <StatusPill label={t('Removal waits for an admin')} tone="caution" />
+                <StatusPill label={t('An admin must approve the removal')} tone="caution" />
               ) : null}
             </View>
           ) : null}

@@ -15,7 +15,9 @@ export function GuardiansRow({ childId }) {
     <ListRow
       icon="people"
       title={t('Who has access')}
-      subtitle={isAlone ? t('Only you. You can invite another parent or carer.') : names.join(', ')}
+      subtitle={
+        isAlone ? t('Only you. You can invite another parent or guardian.') : names.join(', ')
+      }
       onPress={() => navigation.navigate('WhoHasAccess', { childId })}
       className="rounded-2xl bg-card"
     />

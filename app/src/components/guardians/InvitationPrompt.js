@@ -18,7 +18,7 @@ export function InvitationPrompt() {
       title={t('You have an invitation')}
       subtitle={
         isHeldUp
-          ? t('The practice has yet to approve it.')
+          ? t('The practice has not approved it yet.')
           : t("Accept it with the child's name and date of birth.")
       }
       onPress={() =>

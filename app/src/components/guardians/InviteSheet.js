@@ -74,7 +74,7 @@ export function InviteSheet({ title, intro, offer, choices = [], advice, emailHi
     return <CodeSheet {...{ invitation, wasMailed, advice, onClose }} />;
   }
   return (
-    <FormSheet title={title} submitLabel={t('Make the invitation')} {...{ form, onClose }}>
+    <FormSheet title={title} submitLabel={t('Create invitation')} {...{ form, onClose }}>
       <Text>{intro}</Text>
       {choices.length > 1 ? (
         <ChoiceField
@@ -89,10 +89,10 @@ export function InviteSheet({ title, intro, offer, choices = [], advice, emailHi
         <TextField
           control={form.control}
           name="email"
-          label={t('Their e-mail (optional)')}
+          label={t('Their email (optional)')}
           hint={
             emailHint ||
-            t('We mail the code there. You also get it here, to read out, share or print.')
+            t('We email the code there. You also get it here to read out, share, or print.')
           }
           kind="email"
           autoComplete="off"

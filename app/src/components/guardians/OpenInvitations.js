@@ -8,7 +8,7 @@ const describe = ({ byDesk, invitedByName, expiresAt, needsApproval }) =>
   [
     byDesk ? t('From the front desk.') : t('From {{invitedBy}}.', { invitedBy: invitedByName }),
     expiresAt && t('It works until {{date}}.', { date: formatLocalDate(expiresAt) }),
-    needsApproval && t('It waits for an admin.'),
+    needsApproval && t('An admin must approve it.'),
   ]
     .filter(Boolean)
     .join(' ');

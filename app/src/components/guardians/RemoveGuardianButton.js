@@ -9,7 +9,7 @@ import { Button, confirm } from '../common';
 const questionToLeave = child => ({
   title: t('Give up your access to {{child}}?', { child: child.fullName }),
   message: t(
-    'The visits, records and messages stay with the other guardians. To come back you need a new invitation.',
+    'The visits, records, and messages stay with the other parents or guardians. To come back, you need a new invitation.',
   ),
   confirmLabel: t('Give up access'),
 });
@@ -17,7 +17,7 @@ const questionToLeave = child => ({
 const questionToRemove = (child, guardian) => ({
   title: t('Remove {{guardian}}?', { guardian: guardian.fullName }),
   message: t(
-    "They lose {{child}}'s visits, records and messages, and are told. Open invitations to this child end too.",
+    "They will lose access to {{child}}'s visits, records, and messages, and we will tell them. Open invitations for this child end too.",
     { child: child.fullName },
   ),
   confirmLabel: t('Remove access'),

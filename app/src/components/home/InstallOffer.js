@@ -5,7 +5,7 @@ import { t } from '../../utils/i18n';
 import { Suggestion } from '../common';
 
 const MESSAGES = {
-  prompt: msg('It then opens with one tap, also without a signal.'),
+  prompt: msg('Then it opens with one tap, even with no signal.'),
   share: msg(
     'Tap Share, then Add to Home Screen, and sign in there. Otherwise this browser signs you out after a week without use.',
   ),

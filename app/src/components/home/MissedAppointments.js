@@ -23,7 +23,7 @@ export function MissedAppointments() {
           child: child.fullName,
           time: formatAppointmentTime({ type, startsAt, clinic }),
         })}
-        message={t("The front desk can put you back in today's queue, or you can book again.")}
+        message={t('The front desk can put you back in line today, or you can book again.')}
         className="rounded-2xl p-4">
         <PhoneLink phone={clinic.phone} />
       </Notice>

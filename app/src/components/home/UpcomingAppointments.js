@@ -56,7 +56,7 @@ export function UpcomingAppointments({ family }) {
             <ListRow
               icon="event-available"
               title={t('No visits are booked')}
-              subtitle={t('On the day of a visit, your place in the queue shows here.')}
+              subtitle={t('On the day of a visit, your place in line shows here.')}
             />
           </RowGroup>
         )}

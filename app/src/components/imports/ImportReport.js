@@ -127,7 +127,7 @@ export function ImportReport({ report, isDone, onShowFrom }) {
     <>
       <Summary report={report} isDone={isDone} />
       <RefusedRows report={report} />
-      <Rows title={t('Worth a look')} rows={warningsOf('check')} renderRow={remarkRow} />
+      <Rows title={t('Please check')} rows={warningsOf('check')} renderRow={remarkRow} />
       <Rows
         title={t('Changes to what is on file')}
         rows={warningsOf('change')}

@@ -48,7 +48,7 @@ function withRowsIn(error, progress) {
   const { rows, totalRows } = progress;
   return {
     message: t(
-      'The import was cut off with at least {{rows, number}} of {{totalRows, number}} rows in. Go on to add the rest.',
+      'The import was cut off with at least {{rows, number}} of {{totalRows, number}} rows in. Continue to add the rest.',
       { rows, totalRows },
     ),
   };
@@ -69,7 +69,7 @@ function ImportFooter({ preview, start, progress, busy, error }) {
     <>
       <ErrorNotice error={withRowsIn(error, progress)} />
       <Button
-        label={error ? t('Go on with the import') : t('Import', { context: 'verb' })}
+        label={error ? t('Continue the import') : t('Import', { context: 'verb' })}
         disabled={!preview.data?.children && !preview.data?.updated}
         onPress={start}
       />

@@ -13,14 +13,14 @@ import { MailWarning } from '../notices/MailWarning';
 
 const askToMail = count =>
   confirm({
-    title: t('Mail {{count, number}} invitations?', {
+    title: t('Email {{count, number}} invitations?', {
       count,
-      defaultValue_one: 'Mail 1 invitation?',
+      defaultValue_one: 'Email 1 invitation?',
     }),
     message: t(
       'Each imported family with an email gets a code. A long list goes out a few at a time.',
     ),
-    confirmLabel: t('Mail them'),
+    confirmLabel: t('Email them'),
   });
 
 function Mailed({ result: { invited, needApproval } }) {
@@ -94,9 +94,9 @@ export function InviteAll() {
       {toMail > 0 ? (
         <Button
           icon="mail"
-          label={t('Mail {{count, number}} invitations', {
+          label={t('Email {{count, number}} invitations', {
             count: toMail,
-            defaultValue_one: 'Mail 1 invitation',
+            defaultValue_one: 'Email 1 invitation',
           })}
           busy={mail.busy}
           onPress={async () => (await askToMail(toMail)) && mail.run()}
@@ -113,7 +113,9 @@ export function InviteAll() {
       ) : null}
       {print.result?.length > 0 ? (
         <Notice
-          message={t('Check the printed slips before you go on: their codes are not shown again.')}>
+          message={t(
+            'Check the printed slips before you continue. Their codes are not shown again.',
+          )}>
           <Button
             variant="link"
             label={t('Print them again')}

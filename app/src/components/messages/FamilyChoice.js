@@ -12,8 +12,7 @@ import { SearchField } from '../inputs';
 function Family({ family: { fullName, phone, email, children }, onPick }) {
   const { clinicId } = useSession().user;
   // A family with no e-mail address cannot sign in, so it would never read the message.
-  const caveat =
-    !email && t('This family has no e-mail address and cannot read messages. Call them.');
+  const caveat = !email && t('This family has no email and cannot read messages. Call them.');
   return (
     <RowGroup
       title={phone ? `${fullName} · ${formatPhone(phone)}` : fullName}
@@ -50,7 +49,7 @@ export function FamilyChoice({ onPick }) {
     <>
       <SearchField
         autoFocus
-        label={t('Name, phone, e-mail or child')}
+        label={t('Name, phone, email or child')}
         value={typed}
         onChange={setTyped}
       />

@@ -16,10 +16,10 @@ function LeaveNotice({ doctor, leave }) {
       })}
       message={
         leave.cover
-          ? t('{{name}} is covering, and reads this conversation meanwhile.', {
+          ? t('{{name}} is covering and will read your messages.', {
               name: leave.cover.fullName,
             })
-          : t('Nobody is covering these messages. For an earlier answer, call the clinic.')
+          : t('Nobody is covering these messages. For a faster answer, call the clinic.')
       }
     />
   );

@@ -68,7 +68,7 @@ function Shortcuts({ conversation }) {
       {user.role === 'doctor' ? <ThreadCareFacts facts={conversation.careFacts} /> : null}
       {isCovering(conversation, user) ? (
         <Text variant="caption" className="pt-2">
-          {t('You are covering for {{doctor}}. Replies carry your own name.', {
+          {t('You are covering for {{doctor}}. Replies show your name.', {
             doctor: conversation.doctor.fullName,
           })}
         </Text>
@@ -93,7 +93,7 @@ export function ThreadBar({ conversation }) {
       contentContainerClassName="px-5">
       {conversation.familyOnApp === false ? (
         <NotOnAppNotice
-          message={t('They will not see a message. Please phone them.')}
+          message={t('They will not see a message. Please call them.')}
           className="mt-2"
         />
       ) : null}

@@ -13,7 +13,7 @@ const discardQuestion = isInDoubt =>
     ? {
         title: t('This message may have arrived'),
         message: t(
-          'Discarding it stops further tries, but cannot take it back. If it did arrive, it will show here as sent.',
+          'If you discard it, we will stop trying to send it. If it did arrive, it will show here as sent.',
         ),
       }
     : {

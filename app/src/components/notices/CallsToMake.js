@@ -73,13 +73,13 @@ export function CallsToMake() {
           })}>
           <Button
             variant="link"
-            label={t('To phone')}
+            label={t('To call')}
             className="self-start px-0"
             onPress={() => setOpen(true)}
           />
         </Notice>
       ) : null}
-      <Sheet visible={isOpen} title={t('To phone')} onClose={() => setOpen(false)}>
+      <Sheet visible={isOpen} title={t('To call')} onClose={() => setOpen(false)}>
         {rows.length > 0 ? (
           <View role="list" {...hold.props}>
             <HeldRows rows={rows} role="listitem">

@@ -17,7 +17,7 @@ const FIGURES = [
   { name: 'visits', label: msg('Visits'), format: formatCount },
   { name: 'noShows', label: msg('No-shows'), format: formatCount },
   { name: 'medianWaitMinutes', label: msg('Median wait'), format: formatMinutes },
-  { name: 'forecastHeld', label: msg('Forecast held'), format: formatShare },
+  { name: 'forecastHeld', label: msg('Estimate was right'), format: formatShare },
   { name: 'medianReplyMinutes', label: msg('Median reply'), format: formatMinutes },
 ];
 

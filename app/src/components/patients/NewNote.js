@@ -72,7 +72,7 @@ function NoteForm({ Frame, childId, appointmentId, date, childQuery, draft, onCl
           tone="caution"
           title={t('This profile was deleted, or merged with another.')}
           message={t(
-            "You can still save this note. It is filed with the child's other records, which the clinic retains.",
+            "You can still save this note. It is filed with the child's other records, which the clinic keeps.",
           )}
         />
       ) : null}

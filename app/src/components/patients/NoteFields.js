@@ -54,7 +54,7 @@ export function NoteContentFields({ form, scrollRef }) {
 export function NoteFields({ form, scrollRef }) {
   return (
     <>
-      <ChoiceField control={form.control} name="kind" label={t('Kind')} options={kindOptions()} />
+      <ChoiceField control={form.control} name="kind" label={t('Type')} options={kindOptions()} />
       <NoteContentFields form={form} scrollRef={scrollRef} />
       <Attachment form={form} />
     </>

@@ -15,7 +15,7 @@ export const minutesSince = (instant, now) =>
 
 const timeSpent = ({ status, calledAt, enteredAt }, now) =>
   status === 'in_consult'
-    ? t('In consult {{minutes}} min', { minutes: minutesSince(calledAt, now) })
+    ? t('In visit {{minutes}} min', { minutes: minutesSince(calledAt, now) })
     : t('Waiting {{minutes}} min', { minutes: minutesSince(enteredAt, now) });
 
 // An appointment's summary in the staff's queue lists. `entry` is its queue entry, if it has one.

@@ -23,7 +23,7 @@ const CurrentRow = memoRow(function CurrentRow({ appointment, goneNote }) {
           <Icon name="medical-services" size={18} color="link" />
         </View>
       }
-      note={t('In consult')}
+      note={t('In visit')}
       className="rounded-lg border-t-0 bg-brand-tint"
     />
   );

@@ -30,7 +30,7 @@ function HandOverForm({ title, source, queues, onClose }) {
     <FormSheet submitLabel={t('Hand over')} {...{ title, form, onClose }}>
       <DoctorChoice control={form.control} queues={queues} />
       <Text variant="quiet">
-        {t('A visit keeps its time, and a child who is waiting keeps the time waited.')}
+        {t('Each visit keeps its time. A child who is waiting gets credit for the wait so far.')}
       </Text>
       {source.staysBookable ? (
         <Text variant="quiet">

@@ -77,7 +77,7 @@ export function UnfinishedAppointments({ appointments, count = appointments.leng
         <View {...hold.props}>
           {count > 0 ? (
             <Text variant="quiet" className="pb-2">
-              {t('These visits were never closed. Say what became of each.')}
+              {t('These visits were never closed. Choose what happened to each one.')}
             </Text>
           ) : null}
           {rows.map(({ key, item, isGone }) => (

@@ -22,8 +22,8 @@ export const zoneText = (visit, now) => zoneOf(visit) && foreignZoneName(zoneOf(
 
 export const orderText = ({ queueOrder }) =>
   queueOrder === 'booked'
-    ? t('Children are seen by booked time. Late arrivals and walk-ins join at the back.')
-    : t('Children are seen in the order in which they check in.');
+    ? t('Children are seen by booked time. Late arrivals and walk-ins go to the back of the line.')
+    : t('Children are seen in the order they check in.');
 
 // The forecast supposes that a family comes early. One that has yet to check in would read a time
 // before its own as a reason to hurry.
@@ -95,11 +95,13 @@ const STAGE_TEXTS = {
   unplaced: (visit, now) =>
     isToday(visit, now)
       ? { headline: t('Updating…') }
-      : { headline: t('Checked in'), detail: t('Your place shows from midnight.') },
+      : { headline: t('Checked in'), detail: t('Your place in line will show after midnight.') },
   waiting: visit => ({ headline: waitText(visit.queue), forecast: forecastText(visit) }),
   next: ({ type }) => ({
     headline: t("You're next"),
-    detail: isCall(type) ? t('Join turns on when the doctor starts.') : t('Please stay close by.'),
+    detail: isCall(type)
+      ? t('You can join when the doctor starts the call.')
+      : t('Please stay close by.'),
   }),
   called: ({ type }) =>
     isCall(type)
@@ -110,7 +112,7 @@ const STAGE_TEXTS = {
     detail: t('Ask the front desk for another doctor or a new time.'),
   }),
   stranded: () => ({
-    headline: t('Needs a new time'),
+    headline: t('Needs rescheduling'),
     detail: t('The doctor is not available for this visit.'),
   }),
   missed: () => ({

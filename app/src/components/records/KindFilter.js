@@ -11,7 +11,7 @@ export function KindFilter({ value, onChange }) {
   const chips = (
     <View
       role="radiogroup"
-      aria-label={t('Kind of record')}
+      aria-label={t('Record type')}
       className={`flex-row gap-2 ${isWide ? 'flex-wrap' : 'px-5'}`}>
       <Chip label={t('All')} selected={!value} onPress={() => onChange()} />
       {RECORD_KINDS.map(kind => (

@@ -10,13 +10,17 @@ const textsFor = ({ authorRole }) =>
     ? {
         confirmLabel: t('Delete'),
         title: t('Delete this document?'),
-        message: t('It goes from the chart, for you and for the doctors. This cannot be undone.'),
+        message: t(
+          'It will be removed from the chart, for you and for the doctors. This cannot be undone.',
+        ),
         done: t('Document deleted'),
       }
     : {
         confirmLabel: t('Withdraw'),
-        title: t('Withdraw this entry as made in error?'),
-        message: t('It is hidden from the family and from other doctors. The clinic retains it.'),
+        title: t('Withdraw this entry as a mistake?'),
+        message: t(
+          'It will be hidden from the family and from other doctors. The clinic keeps it.',
+        ),
         done: t('Entry withdrawn'),
       };
 

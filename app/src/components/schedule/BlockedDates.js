@@ -48,7 +48,7 @@ function BlockSheet({ doctor, colleagues, today, onClose }) {
           control={control}
           name="coverDoctorId"
           label={t('Who covers? (optional)')}
-          hint={t("They can read and answer this doctor's messages meanwhile.")}
+          hint={t("They can read and answer this doctor's messages during that time.")}
           options={[{ value: '', label: t('Nobody') }, ...covers]}
         />
       ) : null}

@@ -34,12 +34,14 @@ export function Closures({ clinic, isReadOnly }) {
       variant="secondary"
       icon="domain-disabled"
       label={t('Add a closure')}
-      aria-label={t('Add a closure of {{clinic}}', { clinic: clinic.name })}
+      aria-label={t('Add a closure for {{clinic}}', { clinic: clinic.name })}
       onPress={() => setAdding(true)}
     />
   );
   const empty = (
-    <Text variant="quiet">{t('None. A closure blocks every doctor here, as for a holiday.')}</Text>
+    <Text variant="quiet">
+      {t('None. A closure, such as a holiday, blocks every doctor here.')}
+    </Text>
   );
   return (
     <Card

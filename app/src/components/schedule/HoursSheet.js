@@ -17,7 +17,7 @@ export const weekdayOptions = () =>
 const purposeOptions = () => [
   { value: 'any', label: t('Any visit') },
   { value: 'sick', label: t('Sick visits') },
-  { value: 'checkup', label: t('Check-ups') },
+  { value: 'checkup', label: t('Checkups') },
 ];
 
 const isReserved = ({ purpose = 'any', opensHoursBefore }) =>
@@ -30,7 +30,7 @@ function ReservationFields({ control, blocks }) {
     return (
       <Button
         variant="link"
-        label={t('Keep these hours for sick visits or check-ups')}
+        label={t('Keep these hours for sick visits or checkups')}
         className="self-start px-0"
         onPress={() => setShown(true)}
       />

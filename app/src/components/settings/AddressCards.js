@@ -14,10 +14,10 @@ export function CurrentAddressCard({ canConfirm, onSent }) {
     : { label: t('Not confirmed'), tone: 'caution' };
 
   return (
-    <Card title={t('Your address')} action={<StatusPill {...status} />}>
+    <Card title={t('Your email')} action={<StatusPill {...status} />}>
       <Text>{email ?? t('None yet')}</Text>
       {canConfirm && email && !emailProven ? (
-        <Button label={t('Confirm it by code')} busy={busy} onPress={() => run({ email })} />
+        <Button label={t('Confirm it with a code')} busy={busy} onPress={() => run({ email })} />
       ) : null}
     </Card>
   );
@@ -32,7 +32,7 @@ export function NewAddressCard({ onSent }) {
       <TextField
         control={control}
         name="email"
-        label={t('New e-mail')}
+        label={t('New email')}
         hint={t('Nothing changes until you enter the code that we send there.')}
         kind="email"
         onSubmitEditing={submit}

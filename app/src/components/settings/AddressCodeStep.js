@@ -16,7 +16,7 @@ export function AddressCodeStep({ request, onConfirmed, onBack }) {
     <Screen
       title={t('Enter your code')}
       onBack={onBack}
-      footer={<Button label={t('Confirm address')} busy={form.busy} onPress={form.submit} />}>
+      footer={<Button label={t('Confirm email')} busy={form.busy} onPress={form.submit} />}>
       <Card className="gap-4">
         <Text>{t('We sent it to {{email}}.', { email: request.email })}</Text>
         <CodeField control={form.control} name="code" onSubmitEditing={form.submit} />

@@ -27,7 +27,7 @@ const ROWS_OF_ROLE = {
       kind: 'visits',
       icon: 'event',
       title: msg('Visit changes'),
-      subtitle: msg('Booked, moved, cancelled or in need of a new time'),
+      subtitle: msg('Booked, moved, canceled, or needs rescheduling'),
     },
     {
       kind: 'reminders',
@@ -71,7 +71,9 @@ export function NotificationRows() {
   return (
     <RowGroup
       title={t('Notifications')}
-      footnote={t('These switch e-mail and alerts. Badges and banners in the app always show.')}>
+      footnote={t(
+        'These turn email and alerts on or off. Badges and banners in the app always show.',
+      )}>
       {permission === 'granted' || !permission ? null : <AlertsRow permission={permission} />}
       {limit ? <ListRow {...limit} /> : null}
       {rows.map(row => (

@@ -17,7 +17,7 @@ export function OwnerProof({ form: { control, formState, submit } }) {
     <>
       {canMail && hasPassword === false && !isSent ? (
         <Text>
-          {t('Unless you have just signed in, this takes a code sent to {{email}}.', { email })}
+          {t('Unless you just signed in, you will need a code sent to {{email}}.', { email })}
         </Text>
       ) : null}
       {isSent ? (
@@ -31,7 +31,7 @@ export function OwnerProof({ form: { control, formState, submit } }) {
       {canMail ? (
         <Button
           variant="link"
-          label={isSent ? t('Send a new code') : t('E-mail me a code')}
+          label={isSent ? t('Send a new code') : t('Email me a code')}
           busy={request.busy}
           onPress={() => request.run({ email })}
           className="-ml-2 self-start"

@@ -8,7 +8,7 @@ export function TravelChoice({ disabled, onChoose }) {
   return (
     <>
       <Text>
-        {t('You keep your place while you wait somewhere else, and we say when to leave.')}
+        {t('You keep your place while you wait somewhere else. We will tell you when to leave.')}
       </Text>
       <View className="flex-row flex-wrap gap-2">
         {TRAVEL_MINUTES.map(minutes => (

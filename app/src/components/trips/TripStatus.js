@@ -17,7 +17,7 @@ export function TripStatus({ visits, only, query }) {
         visits={visits}
         only={only}
         now={useNow()}
-        label={t('Queue for {{names, list}}', { names: namesOf(only ? [only] : visits) })}
+        label={t('Place in line for {{names, list}}', { names: namesOf(only ? [only] : visits) })}
         staleness={staleness}
         silent={!useIsFocused()}
         onChangeTravel={() => setChangingTravel(true)}

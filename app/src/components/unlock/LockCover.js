@@ -36,7 +36,7 @@ export function LockCover({ onUnlock }) {
             {t('The app is locked')}
           </Text>
           <Text className="text-center text-quiet">
-            {t('Unlock it as you unlock this device, or sign out and sign in again.')}
+            {t('Unlock it the way you unlock this device, or sign out and sign in again.')}
           </Text>
         </View>
         <Button label={t('Unlock')} onPress={onUnlock} />

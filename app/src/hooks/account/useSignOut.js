@@ -16,7 +16,7 @@ function warningFor({ notes, messages, drafts }) {
             count: notes.length,
             defaultValue_one: '1 note is not saved yet',
           }),
-      message: t('Signing out erases what is unsaved or unsent from this device.'),
+      message: t('If you sign out, anything not saved or sent will be erased from this device.'),
     };
   }
   const count = messages + Object.keys(drafts).length;
@@ -26,7 +26,9 @@ function warningFor({ notes, messages, drafts }) {
       count,
       defaultValue_one: '1 message is not sent yet',
     }),
-    message: t('Signing out erases what is unsent from this device, and it will never arrive.'),
+    message: t(
+      'If you sign out, unsent messages will be erased from this device and will never arrive.',
+    ),
   };
 }
 

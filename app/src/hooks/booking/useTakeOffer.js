@@ -37,7 +37,7 @@ export function useTakeOffer({ appointmentId, offer }) {
     onSuccess: () => toast(t('Visit moved to the earlier time.')),
     onError: ({ code, message }) =>
       code === 'slot_taken'
-        ? toast(t('Another family has just taken that time. You keep your visit, and your turn.'), {
+        ? toast(t('Another family just took that time. You keep your visit, and your turn.'), {
             tone: 'note',
           })
         : toast(message, { tone: 'bad' }),

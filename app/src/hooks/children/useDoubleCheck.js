@@ -22,7 +22,7 @@ export function useDoubleCheck(guardianId) {
   async function checkDouble({ fullName, dateOfBirth }) {
     if (guardianId) {
       const found = await findChildrenLike({ fullName, dateOfBirth, guardianId });
-      return check(found, t('Not added yet. This child may be in the register already.'));
+      return check(found, t('Not added yet. This child may be registered already.'));
     }
     const own = queryClient.getQueryData(queryKeys.children.ofGuardian()) ?? [];
     const entry = asOwn({ fullName, dateOfBirth });

@@ -30,7 +30,7 @@ export const useMoveChild = onDone =>
   useRegisterChange(register.moveChild, t('The child is moved.'), onDone);
 
 export const useRemoveChild = onDone =>
-  useRegisterChange(deleteChild, t('The child is removed from the register.'), onDone);
+  useRegisterChange(deleteChild, t('The child is removed from the patient list.'), onDone);
 
 export const useMergeChild = onDone =>
   useRegisterChange(register.mergeChild, t('The two entries are now one child.'), onDone);

@@ -44,7 +44,7 @@ export function useSaveToRecords(group, childId) {
     onError: error =>
       toast(
         isDoctor && error.status === 403
-          ? t('The records open to you once this child has a visit with you.')
+          ? t('You can open the records once this child has a visit with you.')
           : error.message,
         { tone: 'bad' },
       ),

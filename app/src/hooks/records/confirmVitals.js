@@ -17,9 +17,9 @@ export function confirmVitals({ vitals, occurredOn }, { dateOfBirth }, today) {
       ...lines,
       t('Age: {{age}}', { age: ageInWords(dateOfBirth, date) }),
       '',
-      t('This is far from usual. Check the number and its unit.'),
+      t('This is very unusual. Check the number and its unit.'),
     ].join('\n'),
-    confirmLabel: t('Save as it is'),
+    confirmLabel: t('Save anyway'),
     cancelLabel: t('Correct it'),
     danger: true,
   });

@@ -34,9 +34,9 @@ const saved = (what, onDone) => ({
   onSuccess({ strandedCount: count }) {
     const stranded =
       count > 0 &&
-      t('{{count}} booked visits need a new time.', {
+      t('{{count}} booked visits need rescheduling.', {
         count,
-        defaultValue_one: '1 booked visit needs a new time.',
+        defaultValue_one: '1 booked visit needs rescheduling.',
       });
     toast(stranded ? `${what} ${stranded}` : what, { tone: stranded ? 'caution' : 'good' });
     onDone();

@@ -56,7 +56,7 @@ export default function Approvals() {
   async function approveListed() {
     const isSure = await confirm({
       title: t('Approve these {{number, number}} requests?', { number: ids.length }),
-      message: t("Each changes who can read a child's chart, and is logged under your name."),
+      message: t("Each one changes who can read a child's chart, and is logged under your name."),
       confirmLabel: t('Approve them'),
     });
     if (isSure) approve.run(ids);
@@ -72,13 +72,13 @@ export default function Approvals() {
   return (
     <Screen
       title={t('Approvals')}
-      subtitle={t('What the front desk may not do alone')}
+      subtitle={t('Requests from the front desk')}
       scroll={false}
       footer={ids.length > 1 && approveAll}>
       <HeldPagedList
         query={requests}
         renderItem={request => <RequestCard {...{ request, approve }} />}
-        empty={<EmptyState icon="verified-user" message={t('Nothing waits for your approval.')} />}
+        empty={<EmptyState icon="verified-user" message={t('Nothing needs your approval.')} />}
       />
     </Screen>
   );

@@ -16,7 +16,7 @@ export default function Hours() {
   );
   return (
     <Screen title={t('Hours')} subtitle={t('When families can book each doctor')}>
-      <Segments label={t('Kind of hours')} options={views()} value={view} onChange={setView} />
+      <Segments label={t('Type of hours')} options={views()} value={view} onChange={setView} />
       {view === 'hours' ? <HoursEditor /> : <TimeOffEditor />}
     </Screen>
   );

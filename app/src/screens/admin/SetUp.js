@@ -13,13 +13,13 @@ export default function SetUp({ navigation }) {
       <TextField
         control={control}
         name="setupCode"
-        label={t('Set-up code')}
+        label={t('Setup code')}
         hint={t('The server showed it when it started.')}
         autoCapitalize="none"
         autoCorrect={false}
       />
       <TextField control={control} name="fullName" label={t('Your name')} kind="name" />
-      <TextField control={control} name="email" label={t('E-mail')} kind="email" />
+      <TextField control={control} name="email" label={t('Email')} kind="email" />
       <TextField
         control={control}
         name="password"

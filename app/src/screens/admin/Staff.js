@@ -33,13 +33,13 @@ export default function Staff() {
       footer={<Button label={t('Add a person')} icon="add" onPress={() => setEdited({})} />}>
       <ApprovalsPrompt />
       <SearchField
-        label={t('Find any account by its whole e-mail')}
+        label={t('Find any account by its full email')}
         value={search}
         onChange={setSearch}
       />
       <QueryState
         query={found.isEnabled ? found : everyone}
-        empty={<EmptyState icon="search" message={t('No account has this address.')} />}>
+        empty={<EmptyState icon="search" message={t('No account has this email.')} />}>
         {people => (
           <RowGroup
             footnote={t(
@@ -54,7 +54,7 @@ export default function Staff() {
                   .filter(Boolean)
                   .join(' · ')}
                 right={
-                  person.active ? undefined : <StatusPill label={t('Switched off')} tone="quiet" />
+                  person.active ? undefined : <StatusPill label={t('Turned off')} tone="quiet" />
                 }
                 onPress={() => setEdited(person)}
               />

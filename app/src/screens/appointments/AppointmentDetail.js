@@ -124,7 +124,7 @@ export default function AppointmentDetail({ route, navigation }) {
             ) : null}
             {appointment.familyOnApp === false ? (
               <NotOnAppNotice
-                message={t('Tell them of this visit, and of any change, by phone or in person.')}
+                message={t('Tell them about this visit, and any change, by phone or in person.')}
               />
             ) : null}
             <AppointmentFacts appointment={appointment} />

@@ -30,7 +30,7 @@ export default function SignIn({ navigation }) {
       <TextField
         control={control}
         name="email"
-        label={t('E-mail')}
+        label={t('Email')}
         kind="email"
         enterKeyHint="next"
         onSubmitEditing={() => setFocus('password')}
@@ -56,7 +56,7 @@ export default function SignIn({ navigation }) {
         <Button
           variant="secondary"
           icon="mail"
-          label={t('E-mail me a code')}
+          label={t('Email me a code')}
           onPress={open('CodeSignIn')}
         />
       ) : null}

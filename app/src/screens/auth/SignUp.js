@@ -12,7 +12,7 @@ export default function SignUp({ navigation }) {
   const { signInByCode } = usePractice();
   const thenFocus = name => ({ enterKeyHint: 'next', onSubmitEditing: () => setFocus(name) });
   return (
-    <AuthFrame title={t('Sign up')} subtitle={t('An account for a parent or carer.')}>
+    <AuthFrame title={t('Sign up')} subtitle={t('Create an account as a parent or guardian.')}>
       <TextField
         control={control}
         name="fullName"
@@ -24,12 +24,12 @@ export default function SignUp({ navigation }) {
       <TextField
         control={control}
         name="email"
-        label={t('E-mail')}
+        label={t('Email')}
         kind="email"
         {...thenFocus('phone')}
       />
       {signInByCode && addressIsTaken ? (
-        <Notice message={t('If this address is yours, a code sent there lets you in.')}>
+        <Notice message={t('If this email is yours, we can send a code there to let you in.')}>
           <Button
             variant="link"
             label={t('Sign in with a code')}
@@ -42,7 +42,7 @@ export default function SignUp({ navigation }) {
         control={control}
         name="phone"
         label={t('Phone (optional)')}
-        hint={t('So that the clinic can reach you about a visit.')}
+        hint={t('This lets the clinic reach you about a visit.')}
         kind="phone"
         {...thenFocus('password')}
       />

@@ -18,10 +18,10 @@ import { useStableCallback } from '../../hooks/useStableCallback';
 import { t } from '../../utils/i18n';
 import { toast } from '../../utils/toast';
 
-const NOT_OPEN_YET = msg('This call is not open. It opens when the doctor starts the consult.');
+const NOT_OPEN_YET = msg('This call is not open. It opens when the doctor starts the visit.');
 const OVER = {
   completed: msg('This call has ended, and the visit is complete.'),
-  cancelled: msg('This visit was cancelled, so there is no call.'),
+  cancelled: msg('This visit was canceled, so there is no call.'),
   no_show: msg('This visit was marked as missed, so there is no call.'),
 };
 

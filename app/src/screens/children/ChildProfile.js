@@ -39,7 +39,7 @@ function ProfileForm({ child, navigation }) {
       {/* The invalid field may have scrolled out of sight. */}
       {Object.keys(formState.errors).length > 0 ? (
         <Text variant="quiet" className="text-center text-bad">
-          {t('Not saved yet. A field above needs a look.')}
+          {t('Not saved yet. Check the marked field above.')}
         </Text>
       ) : null}
       <Button label={t('Save')} busy={busy} onPress={submit} />

@@ -16,7 +16,7 @@ export default function DeskBook({ route, navigation }) {
   const overdue = useOverdueFollowUps();
   const views = [
     { value: 'families', label: t('Families') },
-    { value: 'visits', label: t('Day book') },
+    { value: 'visits', label: t('Schedule') },
     { value: 'hours', label: t('Hours') },
     { value: 'daysOff', label: t('Days off') },
     { value: 'overdue', label: t('Overdue'), count: overdue.data?.length },

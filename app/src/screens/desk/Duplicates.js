@@ -88,7 +88,7 @@ export default function Duplicates() {
               />
             )}
             {isComplete && items.length + families.length === 0 ? (
-              <EmptyState icon="done-all" message={t('Nobody seems to be there twice.')} />
+              <EmptyState icon="done-all" message={t('No duplicates were found.')} />
             ) : null}
             {items.map(item => (
               <ChildPair key={idsOf(item.children).join()} item={item} onMerge={setChildPair} />
@@ -102,7 +102,7 @@ export default function Duplicates() {
               <FamilyPair key={idsOf(pair).join()} pair={pair} onMerge={setFamilyPair} />
             ))}
             {hasMore ? (
-              <Text variant="quiet">{t('More will show as you settle these.')}</Text>
+              <Text variant="quiet">{t('More will show as you finish these.')}</Text>
             ) : null}
           </>
         )}

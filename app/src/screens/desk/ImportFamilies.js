@@ -32,7 +32,7 @@ export default function ImportFamilies() {
         </Text>
         <Text>
           {t(
-            'You see a preview before anything is saved. Nobody gets access or mail until you invite them.',
+            'You see a preview before anything is saved. Nobody gets access or email until you invite them.',
           )}
         </Text>
         <Text variant="quiet">

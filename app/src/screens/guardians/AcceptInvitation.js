@@ -47,7 +47,7 @@ function AcceptForm({ code, invitationId, goHome }) {
     <Screen title={t('Accept an invitation')} footer={footer}>
       <Card className="gap-4">
         <Text>
-          {t('To be sure that it reached the right person, we ask two things about the child.')}
+          {t('To make sure this reached the right person, we ask two things about the child.')}
         </Text>
         {invitationId ? null : <InvitationCodeField control={control} />}
         <ChildAnswerFields control={control} />

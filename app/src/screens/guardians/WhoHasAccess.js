@@ -14,7 +14,7 @@ import { t } from '../../utils/i18n';
 
 const FOOTNOTES = {
   guardian: msg(
-    "Guardians see each other's names, never each other's phone or e-mail. The main guardian invites and removes the others.",
+    "Parents and guardians see each other's names, but never each other's phone or email. The main one invites and removes the others.",
   ),
   staff: msg(
     'Once a child has a guardian on the app or an entry by a doctor, an admin approves what you change here.',
@@ -27,7 +27,7 @@ function InviteGuardian({ child, onClose }) {
   const { hasRemovals, removed } = useAccess(child.id).data ?? {};
   return (
     <InviteSheet
-      title={t('Invite a guardian')}
+      title={t('Invite a parent or guardian')}
       intro={t(
         'They get their own sign-in, see all visits, records and messages, and can book and write.',
       )}
@@ -57,7 +57,11 @@ export default function WhoHasAccess({ route }) {
   }
 
   const inviteButton = (
-    <Button icon="person-add" label={t('Invite a guardian')} onPress={() => setInviting(true)} />
+    <Button
+      icon="person-add"
+      label={t('Invite a parent or guardian')}
+      onPress={() => setInviting(true)}
+    />
   );
   return (
     <Screen title={t('Who has access')} subtitle={child?.fullName} footer={manages && inviteButton}>

@@ -123,7 +123,7 @@ test('the doctor sees when a late message was written, and it is read once on sc
   );
   await settle();
   expect(marks().map(({ body }) => body)).toEqual([{ upToSeq: 1 }]);
-  expect(screen.getByRole('button', { name: 'Start remote consult' })).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Start audio visit' })).toBeVisible();
 });
 
 test('a message that skips a place brings the missing one with it', async () => {
@@ -132,7 +132,7 @@ test('a message that skips a place brings the missing one with it', async () => 
   await settle(() => socket.receive({ type: 'message.new', message }));
   expect(screen.getByText('Missed')).toBeVisible();
   expect(screen.getByText('Told')).toBeVisible();
-  expect(screen.queryByText('Start remote consult')).toBeNull();
+  expect(screen.queryByText('Start audio visit')).toBeNull();
 });
 
 test("a thread that is not this person's shows only the refusal", async () => {

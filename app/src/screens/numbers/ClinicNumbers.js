@@ -26,7 +26,7 @@ function Numbers({ clinic, range }) {
           ))}
           <Text variant="quiet" className="px-1">
             {t(
-              "A wait runs from arrival to being called. A forecast held if the child was called within the times given at check-in. A reply is timed from the family's first unanswered message, nights and weekends included.",
+              "A wait runs from arrival to being called. An estimate was right if the child was called within the times given at check-in. A reply is timed from the family's first unanswered message, including nights and weekends.",
             )}
           </Text>
         </>

@@ -8,7 +8,11 @@ import { t } from '../../utils/i18n';
 
 export default function Patients({ navigation }) {
   return (
-    <Screen title={t('Patients')} subtitle={t('Children with a visit to you')} wide scroll={false}>
+    <Screen
+      title={t('Patients')}
+      subtitle={t('Children who have a visit with you')}
+      wide
+      scroll={false}>
       <PatientList
         above={<UnsavedNotes drafts={useNoteDrafts()} />}
         untilSearch={<NotesDue />}

@@ -58,7 +58,7 @@ export default function UploadRecord({ route, navigation }) {
       )}
       <Text variant="quiet" className="px-1">
         {t(
-          "Only your child's guardians and doctors can open it. Photos are stored without their location.",
+          "Only your child's parents, guardians, and doctors can open it. Photos are saved without their location.",
         )}
       </Text>
     </Screen>

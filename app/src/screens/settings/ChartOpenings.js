@@ -23,7 +23,8 @@ export default function ChartOpenings({ route }) {
             left={<Avatar name={doctor.fullName} />}
             title={doctor.fullName}
             subtitle={[
-              coveredFor && t('Saw your messages as cover for {{doctor}}', { doctor: coveredFor }),
+              coveredFor &&
+                t('Saw your messages while covering for {{doctor}}', { doctor: coveredFor }),
               formatWhen(openedAt, timezone, now),
             ]
               .filter(Boolean)

@@ -15,8 +15,8 @@ import { t } from '../../utils/i18n';
 
 const signedOut = () => ({
   icon: 'logout',
-  title: t('Your sign-in ends'),
-  subtitle: t('On every device. Your address is free for a new, empty account.'),
+  title: t('You are signed out'),
+  subtitle: t('This happens on every device. You can use your email for a new, empty account.'),
 });
 
 const forAFamily = () => ({
@@ -29,13 +29,13 @@ const forAFamily = () => ({
   effects: [
     {
       icon: 'event-busy',
-      title: t('Children with no other guardian leave the app'),
-      subtitle: t('Their upcoming visits are cancelled.'),
+      title: t('Children with no other parent or guardian are removed from the app'),
+      subtitle: t('Their upcoming visits are canceled.'),
     },
     {
       icon: 'people',
-      title: t('Children whom you share stay'),
-      subtitle: t('Their other guardians keep the visits, records and messages.'),
+      title: t('Children you share stay in the app'),
+      subtitle: t('Their other parents or guardians keep the visits, records, and messages.'),
     },
     signedOut(),
   ],
@@ -55,7 +55,7 @@ const askToDelete = () =>
   confirm({
     title: t('Delete your account?'),
     message: t('This cannot be undone.'),
-    confirmLabel: t('Delete for good'),
+    confirmLabel: t('Delete permanently'),
     cancelLabel: t('Keep my account'),
     danger: true,
   });

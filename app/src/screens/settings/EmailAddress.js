@@ -12,7 +12,7 @@ export default function EmailAddress({ navigation }) {
 
   function finish() {
     navigation.goBack();
-    toast(t('Your address is confirmed.'));
+    toast(t('Your email is confirmed.'));
   }
 
   if (request) {
@@ -21,14 +21,14 @@ export default function EmailAddress({ navigation }) {
     );
   }
   return (
-    <Screen title={t('E-mail address')}>
+    <Screen title={t('Email address')}>
       <CurrentAddressCard canConfirm={sendsMail} onSent={setRequest} />
       {sendsMail ? (
         <NewAddressCard onSent={setRequest} />
       ) : (
         <Notice
           message={t(
-            'This practice sends no e-mail, so an address cannot be changed here. Ask your clinic.',
+            'This practice does not send email, so you cannot change yours here. Ask your clinic.',
           )}
         />
       )}

@@ -22,7 +22,7 @@ export default function Password({ navigation }) {
       <Card className="gap-4">
         <CurrentPasswordField
           control={control}
-          hint={t('Forgotten it? Sign out, then choose "Forgot password?".')}
+          hint={t('Forgot it? Sign out, then choose "Forgot password?".')}
           enterKeyHint="next"
           onSubmitEditing={() => setFocus('newPassword')}
         />

@@ -28,13 +28,13 @@ export default function Settings({ navigation }) {
         />
         <ListRow
           icon="mail"
-          title={t('E-mail address')}
+          title={t('Email address')}
           onPress={() => navigation.navigate('EmailAddress')}
         />
         <ListRow
           icon="lock"
           title={t('Password')}
-          subtitle={user.hasPassword === false ? t('Not set: you sign in by code') : null}
+          subtitle={user.hasPassword === false ? t('Not set. You sign in with a code.') : null}
           onPress={() => navigation.navigate('Password')}
         />
         {user.role === 'guardian' ? null : (

@@ -63,7 +63,7 @@ test('a deletion that is refused says why, and keeps the session', async () => {
     user: personWithRole('admin'),
     replies: { 'DELETE /account': refused },
   });
-  answerWith('Delete for good');
+  answerWith('Delete permanently');
   await press('Delete my account');
   expect(await screen.findByText('You are the only admin.')).toBeOnTheScreen();
   expect(currentToken()).toBe('token');
@@ -83,7 +83,7 @@ const replies = {
 
 test.each([
   ['Second phone (optional)', ContactDetails],
-  ['Confirm it by code', EmailAddress],
+  ['Confirm it with a code', EmailAddress],
   ['Current password', Password],
   ['Android app · ONE', Devices],
   ['Mia Rivera', YourData],

@@ -7,9 +7,9 @@ import { t } from '../../utils/i18n';
 const viewers = () => [
   {
     icon: 'people',
-    title: t("Your child's other guardians"),
+    title: t("Your child's other parents or guardians"),
     subtitle: t(
-      'Everything about the children you share, including what you write and upload. Of you, only your name.',
+      'They see everything about the children you share, including what you write and upload. They see your name, but not your contact details.',
     ),
   },
   {
@@ -30,7 +30,7 @@ const viewers = () => [
     icon: 'admin-panel-settings',
     title: t('Admins and other families'),
     subtitle: t(
-      "An admin who is asked to approve a change sees the guardians and a child's initials. In a queue, other families see only how many are ahead.",
+      "An admin who is asked to approve a change sees the parents or guardians and a child's initials. Other families in line see only how many are ahead.",
     ),
   },
 ];
