@@ -40,7 +40,7 @@ test('a thread opens at its first unread message, and only what was on screen is
   await expect(
     page
       .getByRole('dialog')
-      .getByText(/new message|has written/)
+      .getByText(/new message|sent you a message/)
       .first(),
   ).toBeVisible();
   expect(await unread()).toBe(1);

@@ -10,6 +10,10 @@ export const SOURCE_LANGUAGE = 'en';
 const hideSyntax = text => text.replaceAll('{', '\uFDD0').replaceAll('$', '\uFDD1');
 const restoreSyntax = text => text.replaceAll('\uFDD0', '{').replaceAll('\uFDD1', '$');
 
+// In Spanish, "9:00 a.m." brings its own period to the end of a sentence, and one o'clock is singular.
+const fitTimes = text =>
+  text.replace(/(\d [ap]\. ?m\.)\./g, '$1').replace(/\blas (?=1:\d\d [ap]\.)/g, 'la ');
+
 export function createTranslator() {
   const i18n = createInstance();
   i18n.init({
@@ -42,7 +46,8 @@ export function createTranslator() {
     const replace = {};
     for (const name in values) replace[name] = prepareValue(lng, values[name]);
     const options = { lng, context, count: values.count, defaultValue_one, replace };
-    return restoreSyntax(i18n.t(message.key, options));
+    const text = restoreSyntax(i18n.t(message.key, options));
+    return lng === 'es' ? fitTimes(text) : text;
   }
 
   return { i18n, translate };

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { formatClock } from './clinic-time.js';
 import { fromSchema, msg, schemaMsg } from './text.js';
 import { createTranslator } from './translator.js';
 
@@ -10,6 +11,7 @@ i18n.addResourceBundle('es', 'translation', {
   '{{count}} visits_one': '1 cita',
   '{{count}} visits_other': '{{count}} citas',
   '{{names, list}} are here.': '{{names, list}} están aquí.',
+  'Leave at {{time}}.': 'Salga a las {{time}}.',
   Today: 'Hoy',
 });
 
@@ -49,6 +51,12 @@ test("what a user wrote is never read as the library's syntax", () => {
     assert.equal(translate('es', message), `Nota: ${first} le escribió a ${second}.`);
   });
   fc.assert(property, { seed: 25 });
+});
+
+test('a time fits the Spanish sentence around it', () => {
+  const leaveAt = time => translate('es', msg('Leave at {{time}}.', { time: formatClock(time) }));
+  assert.equal(leaveAt('11:30'), 'Salga a las 11:30 a.m.');
+  assert.equal(leaveAt('13:15'), 'Salga a la 1:15 p.m.');
 });
 
 test("a schema's message keeps its values", () => {

@@ -40,7 +40,7 @@ function MoveSheet({ child, onClose }) {
       message: t(
         'The visits and the chart move too. Every other guardian loses access to the child.',
       ),
-      confirmLabel: t('Move'),
+      confirmLabel: t('Move', { context: 'child' }),
     });
     if (isSure) run({ childId: child.id, intoGuardianId: family.id });
   }

@@ -9,7 +9,11 @@ import { t } from '../../utils/i18n';
 const views = () => [
   { value: 'upcoming', label: t('Upcoming'), empty: t('No upcoming visits.') },
   { value: 'past', label: t('Past'), empty: t('No past visits yet.') },
-  { value: 'cancelled', label: t('Canceled'), empty: t('No canceled visits.') },
+  {
+    value: 'cancelled',
+    label: t('Canceled', { context: 'visits' }),
+    empty: t('No canceled visits.'),
+  },
 ];
 
 export default function Appointments({ navigation }) {
