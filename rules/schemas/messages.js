@@ -23,6 +23,7 @@ export const messagesToPassOn = withDoctorOrDesk({
     .array(seq, chooseMessages)
     .min(1, chooseMessages)
     .max(MAX_PAGE_SIZE, schemaMsg('Choose at most {{max}} messages.', { max: MAX_PAGE_SIZE })),
+  messageIds: z.array(id, chooseMessages).max(MAX_PAGE_SIZE, chooseMessages).nullish(),
 });
 
 export const newMessage = z

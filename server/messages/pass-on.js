@@ -8,6 +8,7 @@ import { invalid, Refusal } from '../http/refusal.js';
 import { findOrStartThread, requireThread } from './conversations.js';
 import { messageColumns } from './history.js';
 import { recipientsFor } from './recipients.js';
+import { requireThreadOrHeir } from './send.js';
 import { lockThread, settleMessages } from './waiting.js';
 
 async function destinationsOf(db, thread) {
@@ -33,12 +34,26 @@ async function requireDestination(trx, thread, { doctorId, clinicId }) {
   );
 }
 
+const threadsWereJoined = () =>
+  new Refusal(
+    'changed',
+    msg('This conversation was just joined with another. Check the messages, and try again.'),
+  );
+
+// A merge gives messages new numbers, and their ids show whether these are still the ones meant.
+// Without ids, a renumbered message counts only once the practice has read it.
+const areAsSeen = (chosen, messageIds) =>
+  chosen.every(({ id, mayBeUnseen }) => (messageIds ? messageIds.includes(id) : !mayBeUnseen));
+
 // Leaves out what has gone to this destination already, so that a retry copies nothing.
-async function seqsToCopy(trx, thread, seqs, destination) {
+async function seqsToCopy(trx, thread, { seqs, messageIds }, destination) {
   const { rows: chosen } = await sql`
-    select seq, coalesce(passed_to_doctor_id, passed_to_clinic_id) as passed_to from messages
-    where conversation_id = ${thread.id} and seq = any(${seqs}) and from_family`.execute(trx);
-  if (chosen.length < new Set(seqs).size) {
+    select m.id, seq, from_family, coalesce(passed_to_doctor_id, passed_to_clinic_id) as passed_to,
+      seq <= renumbered_up_to and seq > practice_read_seq as may_be_unseen
+    from messages m join conversations c on c.id = conversation_id
+    where conversation_id = ${thread.id} and seq = any(${seqs})`.execute(trx);
+  if (!areAsSeen(chosen, messageIds)) throw threadsWereJoined();
+  if (chosen.filter(({ fromFamily }) => fromFamily).length < new Set(seqs).size) {
     throw invalid({ seqs: msg('Choose only messages that the family sent here.') });
   }
   const destinationId = destination.doctorId ?? destination.clinicId;
@@ -77,15 +92,16 @@ async function copyMessages(trx, actor, seqs, fromId, intoId) {
 }
 
 // Gives the id of the other conversation.
-export const passOn = (context, actor, conversationId, { seqs: chosenSeqs, ...to }) =>
+export const passOn = (context, actor, conversationId, choice) =>
   context.transaction(async trx => {
-    const from = await requireThread(trx, actor, conversationId);
+    const from = await requireThreadOrHeir(trx, actor, conversationId);
+    if (from.id !== conversationId) throw threadsWereJoined();
     // With the child locked, two people passing in opposite directions cannot deadlock.
     await lockChild(trx, from.childId);
     await lockThread(trx, from.id);
-    const destination = await requireDestination(trx, from, to);
+    const destination = await requireDestination(trx, from, choice);
     const { childId, doctorId, clinicId } = destination;
-    const seqs = await seqsToCopy(trx, from, chosenSeqs, destination);
+    const seqs = await seqsToCopy(trx, from, choice, destination);
     const { id } = await findOrStartThread(trx, actor, { childId, doctorId, clinicId });
     if (seqs.length === 0) return { id };
 

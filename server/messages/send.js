@@ -66,7 +66,7 @@ const isRepeatOf = (message, draft) =>
   message.attachmentKey === (draft.attachmentKey ?? null);
 
 // A message written offline may name a thread that a merge has since joined to another.
-const requireThreadOrHeir = (db, actor, conversationId) =>
+export const requireThreadOrHeir = (db, actor, conversationId) =>
   requireThread(db, actor, conversationId).catch(async error => {
     if (error.code !== 'not_found') throw error;
     const { rows } = await sql`

@@ -93,6 +93,32 @@ test("a Done from before a merge does not clear the other thread's question", as
   assert.equal(await waitingSince(doctor, thread), null);
 });
 
+test('a pass-on from before a merge copies no other message', async () => {
+  const { doctor, family, thread } = await addThread(practice);
+  const double = await practice.addChild(family, { primaryDoctorId: doctor.id });
+  const other = await family.ok.post('/conversations', { childId: double.id, doctorId: doctor.id });
+  await send(family, other, 'For the doctor only');
+  const parking = await send(family, thread, 'Where do we park?');
+  const { approvalId } = await desk.ok.post(`/children/${double.id}/merge`, {
+    intoChildId: family.child.id,
+  });
+  if (approvalId) await (await practice.addAdmin()).ok.post(`/approvals/${approvalId}/approve`);
+
+  const byNumber = { clinicId: desk.clinicId, seqs: [1] };
+  const withIds = { ...byNumber, messageIds: [parking.id] };
+  assertRefused(await passOn(doctor, other, byNumber), 409, 'changed');
+  assertRefused(await passOn(doctor, thread, byNumber), 409, 'changed');
+  await doctor.ok.post(`/conversations/${thread.id}/read`, { upToSeq: 2 });
+  assertRefused(await passOn(doctor, thread, withIds), 409, 'changed');
+
+  const { body: into } = await passOn(doctor, thread, { ...withIds, seqs: [2] });
+  const { items } = await desk.ok.get(`/conversations/${into.id}/messages`);
+  assert.deepEqual(
+    items.map(({ body }) => body),
+    [parking.body],
+  );
+});
+
 test('Undo brings back only what the last Done cleared', async () => {
   const { doctor, family, thread } = await addThread(practice);
   const done = `/conversations/${thread.id}/done`;

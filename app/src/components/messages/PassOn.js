@@ -64,7 +64,7 @@ function PassOnSheet({ conversation, groups, title, onClose }) {
   const isChosen = ([{ id }]) => chosenIds.includes(id);
   const toggle = ([{ id }]) =>
     setChosenIds(ids => (ids.includes(id) ? ids.filter(one => one !== id) : [...ids, id]));
-  const seqs = groups.filter(isChosen).flatMap(group => group.map(({ seq }) => seq));
+  const chosen = groups.filter(isChosen).flat();
   const noDoctor = <Notice message={t('This child has no doctor yet. Book a visit first.')} />;
 
   const footer = (
@@ -72,10 +72,15 @@ function PassOnSheet({ conversation, groups, title, onClose }) {
       <ErrorNotice error={passing.error} />
       <Button
         label={t('Pass on')}
-        disabled={!destination || seqs.length === 0}
+        disabled={!destination || chosen.length === 0}
         busy={passing.busy}
         onPress={() =>
-          passing.run({ doctorId: destination.doctorId, clinicId: destination.clinicId, seqs })
+          passing.run({
+            doctorId: destination.doctorId,
+            clinicId: destination.clinicId,
+            seqs: chosen.map(({ seq }) => seq),
+            messageIds: chosen.map(({ id }) => id),
+          })
         }
       />
     </>
