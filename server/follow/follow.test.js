@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { DAY } from '../../rules/calendar.js';
+import { msg } from '../../rules/text.js';
+import { translate } from '../http/language.js';
 import { assertRefused } from '../testing/client.js';
 import { startPracticeWithMail } from '../testing/practice-with-mail.js';
 import {
@@ -57,6 +59,18 @@ test('a link checks in, follows and arrives, names nobody and opens nothing else
     assertRefused(await link.get(path), 401, 'unauthorized');
   }
   assert.ok(!JSON.stringify(await storedLinks()).includes(link.token));
+});
+
+test("the desk's slip is in the family's language, or in both while that is unknown", async () => {
+  async function slipFor(language) {
+    await db.updateTable('users').set({ language }).where('id', '=', family.id).execute();
+    return (await actTogether(desk.ok, 'follow-link', [mia, leo])).slip;
+  }
+  const [english] = await slipFor('en');
+  assert.match(english, /camera/);
+  const spanish = translate('es', msg(english));
+  assert.deepEqual(await slipFor('es'), [spanish]);
+  assert.deepEqual(await slipFor(null), [english, spanish]);
 });
 
 test('a link covers only the named visits, and brings no child who was left out', async () => {

@@ -9,7 +9,7 @@ import { travelMinutes } from '../queue/step-routes.js';
 import { applyTripStep, withTripLocked } from '../queue/trip-steps.js';
 import { viewsWithQueue } from '../queue/view.js';
 import { addLink, endLinks, forgetOldLinks, requireFollowed } from './links.js';
-import { followReply, followView, linkReply } from './replies.js';
+import { followReply, followView, linkReply, slipLinesOf } from './replies.js';
 
 const tokenOf = request => /^Bearer (\S+)$/i.exec(request.headers.authorization)?.[1] ?? '';
 
@@ -62,12 +62,15 @@ const routes = [
     status: 201,
     reply: linkReply,
     async handle(context, { actor, params, body, request }) {
-      const token = await context.transaction(trx =>
+      const { token, rows } = await context.transaction(trx =>
         addLink(trx, actor, params.id, body.alongWith),
       );
       // Unlike a link in mail, this one goes only to the sender, so the request's own host is safe.
       const origin = context.settings.PUBLIC_URL ?? `${request.protocol}://${request.host}`;
-      return { url: origin + links.follow(token) };
+      return {
+        url: origin + links.follow(token),
+        slip: actor.role === 'staff' ? slipLinesOf(rows) : [],
+      };
     },
   },
   {

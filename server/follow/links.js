@@ -17,7 +17,7 @@ const hasEnded = row => !isInClinic(row.type) || isOver(appointmentView(row), Da
 const auditEach = (trx, actor, action, rows) =>
   Promise.all(rows.map(({ id, childId }) => audit(trx, actor, action, { childId, subjectId: id })));
 
-// Gives the new link's token.
+// Gives the new link's `token`, and the rows of its visits.
 export async function addLink(trx, actor, appointmentId, alongWith) {
   const appointment = await requireAppointment(trx, actor, appointmentId);
   const rows = [appointment, ...(await requireAlong(trx, actor, appointment, alongWith))];
@@ -34,7 +34,7 @@ export async function addLink(trx, actor, appointmentId, alongWith) {
     .values(rows.map(({ id, date }) => ({ ...link, appointmentId: id, date })))
     .execute();
   await auditEach(trx, actor, 'follow_link.made', rows);
-  return token;
+  return { token, rows };
 }
 
 // Ends each whole link that covers this visit: a guardian's own, or all of them for the desk.

@@ -1,6 +1,10 @@
 import * as z from 'zod';
+import { msg } from '../../rules/text.js';
+import { contactsView } from '../access/contacts.js';
 import { appointmentReply } from '../appointments/replies.js';
+import { translate } from '../http/language.js';
 import { instant, text } from '../http/replies.js';
+import { invitationLanguages } from '../invitations/wordings.js';
 
 // All that a link shows. None of it names a child, a doctor or a reason, and none of it is an id.
 const CLINIC_FIELDS = ['name', 'address', 'phone', 'timezone'];
@@ -19,7 +23,21 @@ const VISIT_FIELDS = [
 
 const pick = (object, names) => Object.fromEntries(names.map(name => [name, object[name]]));
 
-export const linkReply = z.strictObject({ url: text.describe('Its token follows the `#`.') });
+export const linkReply = z.strictObject({
+  url: text.describe('Its token follows the `#`.'),
+  slip: z
+    .array(text)
+    .describe("For the desk: what to print with the code, in the family's languages."),
+});
+
+// Any of the guardians may be the one at the desk, so the slip has a line in each one's language.
+export function slipLinesOf(rows) {
+  const languages = rows
+    .flatMap(row => contactsView(row).guardians)
+    .flatMap(({ language }) => invitationLanguages(language));
+  const line = msg("Scan this with your phone's camera to see your place in line.");
+  return [...new Set(languages)].map(language => translate(language, line));
+}
 
 export const followReply = z.strictObject({
   clinic: z.strictObject(pick(appointmentReply.shape.clinic.shape, CLINIC_FIELDS)),

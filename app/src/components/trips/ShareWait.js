@@ -12,9 +12,9 @@ import { Button, ListRow, Sheet, Text } from '../common';
 import { QrCode } from '../common/QrCode';
 import { useWhoIsComing, WhoIsComing } from './WhoIsComing';
 
-function HandOutButtons({ url, clinic }) {
+function HandOutButtons({ link, clinic }) {
   const isDesk = useSession().user.role === 'staff';
-  const { method, share, print } = useHandOut(url, clinic);
+  const { method, share, print } = useHandOut(link, clinic);
   return (
     <>
       {isDesk ? <Button label={t('Print the code')} icon="print" onPress={print} /> : null}
@@ -45,7 +45,7 @@ export function ShareWaitSheet({ visits, onClose }) {
       footer={
         <>
           {url ? (
-            <HandOutButtons url={url} clinic={visits[0].clinic} />
+            <HandOutButtons link={add.result} clinic={visits[0].clinic} />
           ) : (
             <Button
               label={t('Make a link')}

@@ -18,7 +18,8 @@ export function useLanguageOptions() {
 
 // A language belongs to the person. One that is chosen before signing in goes to the account then.
 export function useChooseLanguage() {
-  const { user, updateUser } = useSession();
+  // The page of a shared link has no session.
+  const { user, updateUser } = useSession() ?? {};
   return useAction(async language => {
     languageStore.setState({ chosenAtSignIn: null });
     if (user) await updateUser(await changeAccount({ language }));

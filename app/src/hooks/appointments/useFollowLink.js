@@ -11,22 +11,23 @@ import { useAction } from '../useAction';
 export const useAddFollowLink = () => useAction(addFollowLink);
 export const useEndFollowLinks = onSuccess => useAction(endFollowLinks, { onSuccess });
 
-const slipOf = (url, clinic) => `
+const slipOf = ({ url, slip }, clinic) => `
+  <meta charset=utf-8>
   <body style="font-family: sans-serif; text-align: center">
     <h2>${escapeHtml(clinic.name)}</h2>
     <div style="width: 6cm; margin: auto">${renderSVG(url, { border: 4 })}</div>
-    <p>${escapeHtml(t("Scan this with your phone's camera to see your place in line."))}</p>
+    ${slip.map(line => `<p>${escapeHtml(line)}</p>`).join('')}
   </body>`;
 
 const sayFailed = () =>
   toast(t('That did not work. Scan the code, or copy the link under it.'), { tone: 'bad' });
 
-export function useHandOut(url, clinic) {
+export function useHandOut(link, clinic) {
   const method = sharingMethod();
   const sayShared = () => method === 'copy' && toast(t('The link is copied.'));
   return {
     method,
-    share: () => shareText(url).then(sayShared, sayFailed),
-    print: () => printHtml(slipOf(url, clinic)).catch(sayFailed),
+    share: () => shareText(link.url).then(sayShared, sayFailed),
+    print: () => printHtml(slipOf(link, clinic)).catch(sayFailed),
   };
 }

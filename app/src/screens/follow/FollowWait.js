@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { ScrollView, View } from 'react-native';
 import { AddressLink } from '../../components/clinics/AddressLink';
 import { Card, EmptyState, PhoneLink, QueryState, Text, ToastHost } from '../../components/common';
+import { LanguageChoice } from '../../components/settings/LanguageChoice';
 import { FollowedVisits } from '../../components/trips/FollowedVisits';
 import { hasEnded, useFollowed, useStandalonePage } from '../../hooks/appointments/useFollowed';
 import { t } from '../../utils/i18n';
@@ -9,7 +10,13 @@ import { t } from '../../utils/i18n';
 function Body({ token }) {
   const query = useFollowed(token);
   if (hasEnded(query.error))
-    return <EmptyState icon="link-off" tone="quiet" message={query.error.message} />;
+    return (
+      <EmptyState
+        icon="link-off"
+        tone="quiet"
+        message={t('This link has ended. Ask the person who shared it for a new one.')}
+      />
+    );
   return (
     <QueryState query={query}>
       {({ clinic, visits }) => (
@@ -41,6 +48,7 @@ export default function FollowWait({ token }) {
         <ScrollView tabIndex={0}>
           <View className={`gap-4 px-5 py-4 ${column}`}>
             <Body token={token} />
+            <LanguageChoice />
           </View>
         </ScrollView>
         <ToastHost underOverlays className={column} />
