@@ -55,7 +55,7 @@ const rows = {
   Home: { shows: /about \d+ min/ },
   Appointments: { shows: /Leo Rivera/ },
   Records: { shows: /Rivera/ },
-  Messages: { shows: /Keep her drinking|behind the building|Nothing needs a reply/ },
+  Messages: { shows: /Leo Rivera|Keep her drinking|behind the building|Nothing needs a reply/ },
   Queue: { shows: /Maeve O'Hara/ },
   Schedule: { shows: /7:00 AM/, opens: [/^Block/, 'Date'] },
   Hours: { shows: 'Dr. Amara Okafor' },

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
 import { test } from 'node:test';
-import { HOUR } from '../../rules/calendar.js';
+import { addDays, HOUR } from '../../rules/calendar.js';
+import { joinsGroup } from '../../rules/messages.js';
 import { clientFor } from '../testing/client.js';
 import { clock } from '../testing/clock.js';
 import { daytimeZone, DEMO_PASSWORD } from './cast.js';
@@ -27,11 +28,11 @@ test('in the middle of a Sunday night it has a queue and slots today, and leaves
   for (const email of printed.mock.calls[0].arguments[0].match(/\S+@example\.org/g)) {
     const signIn = { email, password: DEMO_PASSWORD };
     const { token, user } = await clientFor(demo.url).ok.post('/auth/login', signIn);
-    clients[user.role] = clientFor(demo.url, token);
+    clients[user.language === 'es' ? 'spanish' : user.role] = clientFor(demo.url, token);
   }
-  assert.deepEqual(Object.keys(clients), ['guardian', 'doctor', 'staff', 'admin']);
+  assert.deepEqual(Object.keys(clients), ['guardian', 'spanish', 'doctor', 'staff', 'admin']);
 
-  const [{ queue, forecast, doctorId, date }, sibling] = (
+  const [{ queue, forecast, doctorId, clinic, date }, sibling] = (
     await clients.guardian.ok.get('/appointments?view=upcoming')
   ).items;
   assert.deepEqual([queue.position, queue.likelyMinutes, Boolean(forecast)], [4, 45, true]);
@@ -39,6 +40,25 @@ test('in the middle of a Sunday night it has a queue and slots today, and leaves
   assert.deepEqual([sibling.queue.position, sibling.queue.comeInAt], [5, queue.comeInAt]);
   const slots = await clients.guardian.ok.get(`/doctors/${doctorId}/slots?from=${date}&to=${date}`);
   assert.ok(slots.items.length > 0);
+
+  const [inSpanish] = (await clients.spanish.ok.get('/appointments?view=upcoming')).items;
+  assert.deepEqual([inSpanish.date, inSpanish.queue.position], [date, 3]);
+
+  const [thread] = (await clients.doctor.ok.get('/conversations?needsReply=true')).items;
+  const { items } = await clients.doctor.ok.get(`/conversations/${thread.id}/messages`);
+  const photos = items.toSorted((one, other) => one.seq - other.seq);
+  assert.ok(joinsGroup(photos[0], photos[1]) && joinsGroup(photos[1], photos[2]));
+
+  const range = `from=${addDays(date, -29)}&to=${addDays(date, -1)}`;
+  const numbers = await clients.admin.ok.get(`/clinics/${clinic.id}/numbers?${range}`);
+  assert.equal(numbers.byDoctor.length, 2);
+  for (const figures of [numbers, ...numbers.byDoctor]) {
+    const { visits, noShows, medianWaitMinutes, forecastHeld, medianReplyMinutes } = figures;
+    assert.ok(visits > 300 && noShows > 0 && noShows < visits / 10);
+    assert.ok(medianWaitMinutes > 3 && medianWaitMinutes < 20 && medianReplyMinutes > 0);
+    assert.ok(forecastHeld > 0.7 && forecastHeld < 0.9);
+  }
+  assert.ok(numbers.byHour.length >= 8);
 
   const { entries } = await clients.doctor.ok.get(`/doctors/${doctorId}/queue`);
   await clients.doctor.ok.post(`/appointments/${entries[0].appointmentId}/complete`);
