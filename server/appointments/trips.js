@@ -6,10 +6,12 @@ import { registeredChildIdsOf } from '../access/guardians.js';
 import { invalid } from '../http/refusal.js';
 import { requireAppointment, selectAppointments } from './view.js';
 
+// A child whom the desk entered may be under the wrong family, until a guardian accepts the child.
+export const isAccepted = ({ guardianIds }) => guardianIds.length > 0;
+
 // The guardians who may bring the child. Until an invitation is accepted, that is the contact that
 // the desk entered.
-export const travelersOf = ({ guardianIds, guardianId }) =>
-  guardianIds.length > 0 ? guardianIds : [guardianId];
+export const travelersOf = row => (isAccepted(row) ? row.guardianIds : [row.guardianId]);
 
 export async function visitsOfGuardian(db, guardianId, date) {
   const rows = await selectAppointments(db)

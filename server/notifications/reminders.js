@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { addDays, DAY, dateIn, HOUR } from '../../rules/calendar.js';
 import { tripOf } from '../../rules/trips.js';
 import { doctorIsAway } from '../appointments/statuses.js';
-import { travelersOf, visitsOfGuardian } from '../appointments/trips.js';
+import { isAccepted, travelersOf, visitsOfGuardian } from '../appointments/trips.js';
 import { selectAppointments } from '../appointments/view.js';
 import { storeMail, withdrawMail } from '../mail/outbox.js';
 import { aboutAppointment, recipientsOfAppointment } from './kinds/appointment-facts.js';
@@ -62,7 +62,11 @@ async function remindOfTrip(context, trx, appointment, guardianId) {
   const visits = await visitsOfGuardian(trx, guardianId, appointment.date);
   const [first, ...others] = tripOf(
     appointment,
-    visits.filter(row => row.status === 'booked' && !row.doctorAway),
+    // A child who is not accepted yet must not be named, and so has a mail apart.
+    visits.filter(
+      row =>
+        row.status === 'booked' && !row.doctorAway && isAccepted(row) === isAccepted(appointment),
+    ),
   );
   await mailOnly(context, trx, {
     kind: 'reminder',

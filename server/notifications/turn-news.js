@@ -5,7 +5,7 @@ import { tripOf } from '../../rules/trips.js';
 import { lateStepOf, turnsOf } from '../../rules/turns.js';
 import { hasDoctorLeft, latenessOf } from '../../rules/whereabouts.js';
 import { contactsView } from '../access/contacts.js';
-import { travelersOf } from '../appointments/trips.js';
+import { isAccepted, travelersOf } from '../appointments/trips.js';
 import { lockUsers } from '../clinics/doctors.js';
 import { loadDay } from '../queue/day.js';
 import { aboutAppointment } from './kinds/appointment-facts.js';
@@ -24,6 +24,7 @@ const isToldForSibling = ({ row }, delays) =>
   delays.some(
     ({ row: earlier }) =>
       earlier.startsAt < row.startsAt &&
+      isAccepted(earlier) === isAccepted(row) &&
       travelersOf(row).every(id => travelersOf(earlier).includes(id)) &&
       tripOf(row, [earlier]).length > 1,
   );
@@ -70,7 +71,7 @@ const tellOfQueue = (context, trx, { kind, row, minutes }) =>
 export async function tellToComeIn(context, trx, { appointments }) {
   const expiresAt = new Date(Date.now() + COME_IN_NOTICE_LIFE);
   const told = new Set();
-  for (const row of appointments) {
+  for (const row of appointments.toSorted((one, other) => isAccepted(other) - isAccepted(one))) {
     const news = aboutAppointment(row);
     const to = news.to.filter(id => !told.has(id));
     for (const id of to) told.add(id);

@@ -182,6 +182,20 @@ test('a trip has one reminder, which names only its reader’s children', async 
   assert.deepEqual(await namesIn(onlyLeos), [['Leo']]);
 });
 
+test('a reminder does not name a child whom its reader has yet to accept', async () => {
+  const family = await tripOf(['Mia', doctor, 24 * 60 + 5], ['Leo', doctor, 24 * 60 + 20]);
+  const { childId } = family.appointments[1];
+  await practice.context.db.deleteFrom('guardianships').where('childId', '=', childId).execute();
+  await pass(30);
+  await queueReminders(practice.context);
+  const mails = await mailsTo(family, /reminder/);
+  assert.equal(mails.length, 2);
+  assert.deepEqual(
+    mails.flatMap(({ text }) => text.match(/\b(Mia|Leo)\b/g) ?? []),
+    ['Mia'],
+  );
+});
+
 test('check-in stays open while the doctor is late, and a missed visit promises no time', async () => {
   const [first] = await queueUp('A');
   const family = await tripOf(['Mia', doctor, 20], ['Leo', doctor, 35]);
