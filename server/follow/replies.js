@@ -2,9 +2,8 @@ import * as z from 'zod';
 import { msg } from '../../rules/text.js';
 import { contactsView } from '../access/contacts.js';
 import { appointmentReply } from '../appointments/replies.js';
-import { translate } from '../http/language.js';
+import { LANGUAGES, translate } from '../http/language.js';
 import { instant, text } from '../http/replies.js';
-import { invitationLanguages } from '../invitations/wordings.js';
 
 // All that a link shows. None of it names a child, a doctor or a reason, and none of it is an id.
 const CLINIC_FIELDS = ['name', 'address', 'phone', 'timezone'];
@@ -34,7 +33,7 @@ export const linkReply = z.strictObject({
 export function slipLinesOf(rows) {
   const languages = rows
     .flatMap(row => contactsView(row).guardians)
-    .flatMap(({ language }) => invitationLanguages(language));
+    .flatMap(({ language }) => language ?? LANGUAGES);
   const line = msg("Scan this with your phone's camera to see your place in line.");
   return [...new Set(languages)].map(language => translate(language, line));
 }
