@@ -6,6 +6,7 @@ import { startMailbox } from '../testing/mailbox.js';
 import { startPractice } from '../testing/practice.js';
 import { MID_MORNING, runTurnJobs } from '../testing/queue.js';
 import { newReleasedStorage } from '../testing/storage.js';
+import { coverJob } from './cover-news.js';
 import { queueReminders } from './reminders.js';
 
 test("1.0.0's unseen notice and waiting mails open whole", async t => {
@@ -136,4 +137,37 @@ test("in the middle of a morning, 2.0.0's notices still show and nothing is sent
     mailbox.mails.map(({ to }) => to),
     ['due@example.org'],
   );
+});
+
+test('a cover that began under 2.0.0 is not announced again, but a later one is', async t => {
+  const [clinic, absent, today, tomorrow, family, child, thread] = Array.from({ length: 7 }, () =>
+    randomUUID(),
+  );
+  const stored = `
+    insert into clinics values ('${clinic}', 'Riverside', 'America/New_York');
+    insert into users (id, role, full_name, search_name, clinic_id, created_at)
+      select unnest('{${[absent, today, tomorrow]}}'::uuid[]), 'doctor', 'Dr. Lee', 'lee', '${clinic}', now();
+    insert into availability (doctor_id, weekday, start, "end", slot_minutes)
+      select '${absent}', generate_series(1, 5), '09:00', '17:00', 15;
+    insert into blocked_dates (doctor_id, date, cover_doctor_id)
+      values ('${absent}', '2027-03-01', '${today}'), ('${absent}', '2027-03-02', '${tomorrow}');
+    insert into users (id, role, full_name, search_name, created_at)
+      values ('${family}', 'guardian', 'Pat', 'pat', now());
+    insert into children (id, guardian_id, full_name, search_name, date_of_birth, sex, created_at)
+      values ('${child}', '${family}', 'Mia', 'mia', '2020-04-05', 'f', now());
+    insert into conversations (id, child_id, doctor_id, last_seq, waiting_since)
+      values ('${thread}', '${child}', '${absent}', 1, '2027-03-01T14:00Z');
+    insert into messages (conversation_id, seq, sender_id, from_family, client_id, body, sent_at)
+      values ('${thread}', 1, '${family}', true, '${thread}', 'Hello', '2027-03-01T14:00Z');`;
+  const storage = await newReleasedStorage(db => sql.raw(stored).execute(db), '022');
+  const practice = await startPractice({ storage, now: MID_MORNING });
+  t.after(() => practice.stop().then(storage.remove));
+  async function whoIsTold() {
+    await coverJob.run(practice.context);
+    return practice.context.db.selectFrom('notices').select('userId').execute();
+  }
+
+  assert.deepEqual(await whoIsTold(), []);
+  practice.clock.set('2027-03-02T15:00:00Z');
+  assert.deepEqual(await whoIsTold(), [{ userId: tomorrow }]);
 });

@@ -25,6 +25,9 @@ create table announced_covers (
   cover_id uuid not null references users,
   primary key (doctor_id, cover_id)
 );
+-- So that a cover under way is not announced again. The first start removes those that are not.
+insert into announced_covers
+select distinct doctor_id, cover_doctor_id from blocked_dates where cover_doctor_id is not null;
 
 create index blocked_dates_covered on blocked_dates (date) where cover_doctor_id is not null;
 
