@@ -39,8 +39,13 @@ const installed = JSON.parse(fs.readFileSync(path.join(place, 'package-lock.json
 const phoneParts = Object.keys(installed).filter(name => /\/@?(react|expo|metro)\b/.test(name));
 assert.deepEqual(phoneParts, [], "The server's install holds the phone app's packages.");
 
-const timer = path.join(place, 'node_modules/pediatric-telemedicine/deploy/clinic-backup.timer');
-assert.ok(fs.existsSync(timer), 'The package lacks its systemd files.');
+for (const folder of ['deploy', 'locales', 'server/database/migrations']) {
+  assert.deepEqual(
+    fs.readdirSync(path.join(place, 'node_modules/pediatric-telemedicine', folder)),
+    fs.readdirSync(path.join(root, folder)),
+    `The package lacks part of ${folder}/.`,
+  );
+}
 
 const demo = spawn(path.join(place, 'node_modules/.bin/pediatric-telemedicine'), ['demo'], {
   cwd: place,

@@ -30,12 +30,15 @@ export async function emptyRestoreTarget(t, cluster) {
 
 // The data folder that a release's backup was made from: its files, and its rows in its own tables,
 // not yet migrated. The folder itself is megabytes, too many to keep for each release.
-export async function releasedDataFolder(t, archive) {
+export async function releasedDataFolder(t, archive, cluster) {
   const unpacked = scratchFolder(t);
   execFileSync('tar', ['-xzf', archive, '-C', unpacked]);
   const read = (...names) => JSON.parse(readFileSync(path.join(unpacked, ...names), 'utf8'));
   const { migrations, tables, sequences } = read('manifest.json');
-  const variables = { DATA_DIR: path.join(unpacked, 'files') };
+  const variables = {
+    DATA_DIR: path.join(unpacked, 'files'),
+    ...(cluster && { DATABASE_URL: cluster.url }),
+  };
 
   await withConnection(variables, async connection => {
     await migrate(queryBuilderWithin(connection), { only: migrations });
@@ -45,6 +48,8 @@ export async function releasedDataFolder(t, archive) {
       const { columns } = tables[table];
       const insert = `insert into ${quoted(table)} (${columns.map(quoted)})
         overriding system value values (${columns.map((_, index) => `$${index + 1}`)})`;
+      // A migration may have put rows of its own there.
+      await connection.query(`delete from ${quoted(table)}`);
       for (const row of read('tables', table, '1.json')) await connection.query(insert, row);
     }
     for (const { name, value } of sequences) {

@@ -12,14 +12,14 @@ import {
   needsPostgres,
   storageOn,
 } from '../support/databases.js';
-import { setScene } from '../support/scene.js';
 import { mustRun, startProcess } from '../support/server-process.js';
 import { snapshotOf } from '../support/snapshot.js';
 import { addBusyFamilies, newLedger, startWorkload } from '../support/workload.js';
+import { setFullScene } from './full-scene.js';
 import { emptyRestoreTarget, scratchFolder } from './places.js';
 
 async function addAwkwardData(practice) {
-  const { people } = await setScene(practice);
+  const { people } = await setFullScene(practice);
   await practice.addChild(people.guardian, {
     fullName: 'José "J" \\N\t語😀',
     allergies: ['NULL', '{a,b}', ''],

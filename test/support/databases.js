@@ -7,10 +7,12 @@ export const needsPostgres = { skip: !findPostgres() && 'install PostgreSQL 15 o
 const embedded = { database: 'the embedded database', options: {} };
 const postgres = { database: 'PostgreSQL', options: needsPostgres };
 
+export const BOTH_DATABASES = [embedded, postgres];
+
 // A plain `npm test` takes the quicker one, and leaves the other to `npm test all`.
 export const DATABASES = process.env.TEST_ONE_OF_EACH
   ? [findPostgres() ? postgres : embedded]
-  : [embedded, postgres];
+  : BOTH_DATABASES;
 
 // node:test runs a test's `after` hooks first to last, and things must close last to first.
 const closersOf = new WeakMap();

@@ -207,7 +207,10 @@ test("a later version's entry is left alone, and does not stop the rest", async 
   expect([delivered(), disk.size]).toEqual([['A'], 2]);
 });
 
-test('an outbox that 1.0.0 saved is sent whole, with its photo', async () => {
+test.each([
+  ['1.0.0', 1, { image: { kept: 'rash' } }],
+  ['2.0.0', 2, { file: { kept: 'rash' } }],
+])('an outbox that %s saved is sent whole, with its photo', async (_release, version, photo) => {
   const entry = {
     clientId: 'old',
     thread: 'mia:okafor',
@@ -217,15 +220,15 @@ test('an outbox that 1.0.0 saved is sent whole, with its photo', async () => {
     writtenAt: Date.now() - HOUR,
     writtenOffline: true,
     tryUntil: Date.now() + 23 * HOUR,
-    image: { kept: 'rash' },
+    ...photo,
     order: Date.now() - HOUR,
   };
-  disk.set('person:pat:unsent:message:old', JSON.stringify({ version: 1, entry }));
+  disk.set('person:pat:unsent:message:old', JSON.stringify({ version, entry }));
   await (await start()).write('And a fever');
   socket.connect();
   await pass();
   expect(socket.stored()).toMatchObject([
-    { clientId: 'old', body: 'A rash', attachmentKey: 'key-of-rash' },
+    { clientId: 'old', body: 'A rash', attachmentKey: 'key-of-rash', upToSeq: 0 },
     { body: 'And a fever' },
   ]);
   expect(disk.size).toBe(0);
