@@ -11,8 +11,12 @@ import { queryKeys } from '../../services/queryKeys';
 import { useAction } from '../useAction';
 
 // [{ value, label }], each language under its own name.
-export function useLanguageOptions() {
-  const { data = [] } = useQuery({ queryKey: queryKeys.languages, queryFn: fetchLanguages });
+export function useLanguageOptions({ enabled } = {}) {
+  const { data = [] } = useQuery({
+    queryKey: queryKeys.languages,
+    queryFn: fetchLanguages,
+    enabled,
+  });
   return data.map(({ code, name }) => ({ value: code, label: name }));
 }
 
