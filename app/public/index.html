@@ -31,6 +31,7 @@
       :root :placeholder-shown,
       :root ::placeholder {
         color: rgb(var(--quiet));
+        text-overflow: ellipsis;
       }
       :root :focus-visible {
         outline: 2px solid rgb(var(--link));

@@ -15,7 +15,12 @@ export function AuthFrame({ icon = 'child-care', title, subtitle, children }) {
             {name}
           </Text>
         ) : null}
-        <Text variant="display" role="heading" aria-level={1} className="mt-2 text-center">
+        <Text
+          variant="display"
+          role="heading"
+          aria-level={1}
+          maxFontSizeMultiplier={1.3}
+          className="mt-2 text-center web:text-[length:min(1.875rem,12vw)] web:leading-tight">
           {title}
         </Text>
         <Text className="text-center text-quiet">{subtitle}</Text>

@@ -22,7 +22,7 @@ export function GuardianCard({ guardian, isMe, action }) {
   const { fullName, isMain, usesApp, removalAsked, phone, secondPhone, email } = guardian;
   return (
     <Card className="flex-row flex-wrap items-center">
-      <MediaRow top picture={<Avatar name={fullName} />} className="shrink grow basis-40">
+      <MediaRow top picture={<Avatar name={fullName} />} className="shrink grow basis-56">
         <View className="gap-1">
           <Text variant="strong">{isMe ? t('{{name}} (you)', { name: fullName }) : fullName}</Text>
           {isMain || !usesApp || removalAsked ? (
