@@ -45,7 +45,9 @@ export function createTranslator() {
     const { defaultValue_one, context, ...values } = message.values;
     const replace = {};
     for (const name in values) replace[name] = prepareValue(lng, values[name]);
-    const options = { lng, context, count: values.count, defaultValue_one, replace };
+    // In the United States, Spanish too writes a thousand as 1,000.
+    const locale = `${lng}-US`;
+    const options = { lng, locale, context, count: values.count, defaultValue_one, replace };
     const text = restoreSyntax(i18n.t(message.key, options));
     return lng === 'es' ? fitTimes(text) : text;
   }

@@ -22,6 +22,10 @@ test('English is the key, and another language comes from its catalog', () => {
   assert.equal(translate('es', message), 'Nota: Ana le escribió a Bo.');
 });
 
+test('numbers are written as in the United States', () => {
+  assert.equal(translate('es', msg('{{total, number}}', { total: 100000.5 })), '100,000.5');
+});
+
 test('plurals and lists follow the language', () => {
   const visits = count => msg('{{count}} visits', { count, defaultValue_one: '1 visit' });
   const inBoth = message => ['en', 'es'].map(language => translate(language, message));
