@@ -14,7 +14,8 @@ async function axeViolations(page) {
   );
 }
 
-function layoutFaults() {
+// Runs in the page.
+export function layoutFaults() {
   const roles = ['button', 'link', 'tab', 'radio', 'checkbox', 'switch', 'option'];
   const targets = ['a, button, input, textarea, select', ...roles.map(role => `[role=${role}]`)];
   const describe = (element, box) =>
@@ -37,6 +38,15 @@ function layoutFaults() {
   }
   return faults;
 }
+
+// Runs in the page: the texts that have lost their end to a limit on their lines.
+export const textsCutShort = () =>
+  [...document.querySelectorAll('[dir=auto]:not(input, textarea)')]
+    .filter(text => text.clientWidth > 1 && getComputedStyle(text).overflow !== 'visible')
+    .filter(
+      text => text.scrollWidth > text.clientWidth || text.scrollHeight > text.clientHeight + 8,
+    )
+    .map(text => text.textContent);
 
 // No axe-core violation, no target under 44 points, and nothing off the side of the screen.
 export async function expectAccessible(page, { soft = false } = {}) {
