@@ -14,12 +14,41 @@ const inPixels = scale =>
   );
 const face = name => [name, 'system-ui', 'sans-serif'];
 
+const isWeb = (process.env.NATIVEWIND_OS ?? 'web') === 'web';
+
+// How React Native for Web styles a View and a Text, for src/theme/nativewind/plainElements.js.
+const box = { position: 'relative', border: '0 solid black' };
+const plainElements = {
+  '.plain-view': {
+    ...box,
+    display: 'flex',
+    flexDirection: 'column',
+    flexShrink: '0',
+    alignContent: 'flex-start',
+    alignItems: 'stretch',
+    minWidth: '0',
+    minHeight: '0',
+    zIndex: '0',
+  },
+  '.plain-text': {
+    ...box,
+    display: 'inline',
+    font: '14px system-ui',
+    textAlign: 'start',
+    whiteSpace: 'pre-wrap',
+    overflowWrap: 'break-word',
+  },
+};
+
 module.exports = {
   content: { relative: true, files: ['./App.js', './src/**/*.js'] },
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   // Phones need a font family for each weight, so `font-bold` picks a family.
   corePlugins: { fontWeight: false },
+  // Otherwise a browser works out fifty unused variables for every element.
+  experimental: isWeb ? { optimizeUniversalDefaults: true } : {},
+  plugins: isWeb ? [({ addBase }) => addBase(plainElements)] : [],
   theme: {
     colors: {
       ...Object.fromEntries(tokens),

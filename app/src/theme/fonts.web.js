@@ -1,6 +1,5 @@
 import iconFont from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialIcons.ttf';
 import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/MaterialIcons.json';
-import { Text } from 'react-native';
 import { textFonts } from './textFonts';
 
 function load(family, url, display) {
@@ -16,8 +15,11 @@ load('material', iconFont, 'block');
 // A browser redraws text when a font arrives.
 export const useCanDrawText = () => true;
 
-export const Glyph = ({ name, size, color, style }) => (
-  <Text className="select-none" style={[{ fontFamily: 'material', fontSize: size, color }, style]}>
+export const Glyph = ({ name, size, color }) => (
+  <div
+    aria-hidden
+    className="plain-view select-none"
+    style={{ width: size, height: size, font: `${size}px/1 material`, color }}>
     {glyphs[name] ? String.fromCodePoint(glyphs[name]) : '?'}
-  </Text>
+  </div>
 );

@@ -6,11 +6,7 @@ import { tones } from '../../theme/tones';
 // Write `name` out in full somewhere in the source: the web build keeps only the icons it finds.
 export function Icon({ name, size = 20, color = 'quiet' }) {
   const { colors } = useAppearance();
-  return (
-    <View aria-hidden style={{ width: size, height: size }}>
-      <Glyph name={name} size={size} color={colors[color] ?? color} style={{ lineHeight: size }} />
-    </View>
-  );
+  return <Glyph name={name} size={size} color={colors[color] ?? color} />;
 }
 
 export function IconCircle({ name, tone = 'brand', size = 44 }) {

@@ -10,8 +10,12 @@ import {
   TextInput,
   View,
 } from 'react-native';
+import { interopComponents } from 'react-native-css-interop/dist/runtime/api';
+import { plainTextOr, plainViewOr } from './plainElements';
 
-for (const component of [ActivityIndicator, Image, Pressable, Text, TextInput, View]) {
+for (const component of [ActivityIndicator, Image, Pressable, TextInput]) {
   cssInterop(component, { className: 'style' });
 }
 cssInterop(ScrollView, { className: 'style', contentContainerClassName: 'contentContainerStyle' });
+interopComponents.set(View, plainViewOr(cssInterop(View, { className: 'style' })));
+interopComponents.set(Text, plainTextOr(cssInterop(Text, { className: 'style' })));
