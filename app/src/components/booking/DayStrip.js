@@ -1,10 +1,14 @@
-import { memo, useEffect, useRef, useState } from 'react';
+import { memo, useDeferredValue, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { formatDate, formatFullDay } from '../../utils/dates';
 import { t } from '../../utils/i18n';
 import { IconButton, Text, Touchable } from '../common';
+
+const DAY_BOX = 'mr-2 w-[4rem]';
+// The widest strip shows no more days than this beside the chosen one.
+const NEAR_DAYS = 10;
 
 const Day = memo(function Day({ date, freeSlots, heldSlots, isToday, selected, onChoose }) {
   useLanguage();
@@ -25,7 +29,7 @@ const Day = memo(function Day({ date, freeSlots, heldSlots, isToday, selected, o
       // Only the selected day is a tab stop. Keyboard users change the day with the arrow buttons.
       tabIndex={selected ? 0 : -1}
       onPress={() => onChoose(date)}
-      className={`mr-2 w-[4rem] items-center rounded-xl py-2 ${selected ? 'bg-brand' : hasRoom ? 'bg-card' : 'bg-inset'}`}>
+      className={`${DAY_BOX} items-center rounded-xl py-2 ${selected ? 'bg-brand' : hasRoom ? 'bg-card' : 'bg-inset'}`}>
       <Text variant="caption" maxFontSizeMultiplier={1.5} className={ink('text-quiet')}>
         {isToday ? t('Today') : formatDate(date, 'shortWeekday')}
       </Text>
@@ -52,6 +56,9 @@ export function DayStrip({ days, date, today, onChoose }) {
     strip.current?.scrollTo({ x: Math.max(0, center - width / 2), animated: isPlaced.current });
     isPlaced.current = true;
   }, [center, width]);
+
+  // The days in view show before the rest are drawn.
+  const reach = useDeferredValue(Infinity, NEAR_DAYS);
 
   const hasRoom = day => day.freeSlots > 0 || day.heldSlots > 0;
   const arrow = day => ({ disabled: !day, onPress: () => onChoose(day.date) });
@@ -83,15 +90,19 @@ export function DayStrip({ days, date, today, onChoose }) {
         onContentSizeChange={setContentWidth}
         className="-mx-5 grow-0">
         <View role="radiogroup" aria-label={t('Day')} className="flex-row pl-5 pr-3">
-          {days.map((day, at) => (
-            <Day
-              key={day.date}
-              {...day}
-              isToday={day.date === today}
-              selected={at === index}
-              onChoose={choose}
-            />
-          ))}
+          {days.map((day, at) =>
+            Math.abs(at - index) > reach ? (
+              <View key={day.date} className={DAY_BOX} />
+            ) : (
+              <Day
+                key={day.date}
+                {...day}
+                isToday={day.date === today}
+                selected={at === index}
+                onChoose={choose}
+              />
+            ),
+          )}
         </View>
       </ScrollView>
     </View>

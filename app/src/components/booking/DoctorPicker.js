@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { DAYS_AHEAD } from '../../../../rules/booking.js';
 import { matchesEveryWord } from '../../../../rules/search.js';
@@ -76,6 +76,8 @@ export function DoctorPicker({ doctors, chosen, onChoose, firstAvailable }) {
   );
   const filtered = useDoctorsFor({ purpose, clinicId, count });
   const fitting = filtered.isEnabled ? filtered.data : doctors;
+  // A few cards fill the screen, so they show before the rest are drawn.
+  const drawn = useDeferredValue(Infinity, FEW_DOCTORS);
   if (doctors.length === 0) {
     const message = t('No doctor takes these bookings yet. Please contact the clinic.');
     return <EmptyState icon="medical-services" message={message} />;
@@ -113,7 +115,7 @@ export function DoctorPicker({ doctors, chosen, onChoose, firstAvailable }) {
         <EmptyState icon="search" message={t('No doctor matches. Try fewer words.')} />
       ) : (
         <ChoiceList label={t('Doctor')}>
-          {shown.map(doctor => (
+          {shown.slice(0, drawn).map(doctor => (
             <DoctorChoice
               key={doctor.id}
               doctor={doctor}

@@ -1,6 +1,7 @@
 // Not in this folder's index: Home has no such list, and FlatList is large.
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { FlatList, View } from 'react-native';
+import { useLanguage } from '../../hooks/useLanguage';
 import { t } from '../../utils/i18n';
 import { Button } from './Button';
 import { QueryState, usableData } from './QueryState';
@@ -8,6 +9,16 @@ import { QueryState, usableData } from './QueryState';
 const SPACING = { gap: 12, paddingHorizontal: 14, paddingVertical: 16 };
 
 const byId = item => item.id;
+
+// FlatList asks for all its rows again whenever it adds a few.
+const Cell = memo(function Cell({ item, index, columns, renderItem }) {
+  useLanguage();
+  return (
+    <View className="px-1.5" style={{ width: `${100 / columns}%` }}>
+      {renderItem(item, index)}
+    </View>
+  );
+});
 
 // The body of a <Screen scroll={false}>, for a usePagedQuery. `header` scrolls with the items.
 export function PagedList({ query, renderItem, header, empty, columns = 1, ...list }) {
@@ -34,11 +45,7 @@ export function PagedList({ query, renderItem, header, empty, columns = 1, ...li
       data={usableData(query) ?? []}
       keyExtractor={byId}
       numColumns={columns}
-      renderItem={({ item, index }) => (
-        <View className="px-1.5" style={{ width: `${100 / columns}%` }}>
-          {renderItem(item, index)}
-        </View>
-      )}
+      renderItem={({ item, index }) => <Cell {...{ item, index, columns, renderItem }} />}
       ListHeaderComponent={header ? <View className="gap-3 px-1.5">{header}</View> : null}
       ListEmptyComponent={<QueryState query={query}>{() => empty}</QueryState>}
       ListFooterComponent={more}

@@ -1,15 +1,30 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { usePatients } from '../../hooks/records/useRecords';
+import { useLanguage } from '../../hooks/useLanguage';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { t } from '../../utils/i18n';
 import { ChildIdentity } from '../children/ChildIdentity';
 import { Card, EmptyState, Icon, Text } from '../common';
 import { PagedList } from '../common/PagedList';
 import { SearchField } from '../inputs';
 
+const PatientCard = memo(function PatientCard({ child, onPick }) {
+  useLanguage();
+  return (
+    <Card className="grow flex-row items-center" onPress={() => onPick(child)}>
+      <ChildIdentity child={child} className="flex-1">
+        <Text variant="quiet">{t('Guardian: {{name}}', { name: child.guardianName })}</Text>
+      </ChildIdentity>
+      <Icon name="chevron-right" size={24} />
+    </Card>
+  );
+});
+
 // A doctor's patients under a search by name. `empty` is what to say when they have none.
 // `untilSearch` stands above the patients, and makes way for a search's results.
 export function PatientList({ above, untilSearch, empty, columns, onPick }) {
   const [typed, setTyped] = useState('');
+  const pick = useStableCallback(onPick);
   return (
     <PagedList
       query={usePatients(typed)}
@@ -29,14 +44,7 @@ export function PatientList({ above, untilSearch, empty, columns, onPick }) {
           }
         />
       }
-      renderItem={child => (
-        <Card className="grow flex-row items-center" onPress={() => onPick(child)}>
-          <ChildIdentity child={child} className="flex-1">
-            <Text variant="quiet">{t('Guardian: {{name}}', { name: child.guardianName })}</Text>
-          </ChildIdentity>
-          <Icon name="chevron-right" size={24} />
-        </Card>
-      )}
+      renderItem={child => <PatientCard child={child} onPick={pick} />}
     />
   );
 }
