@@ -12,14 +12,14 @@ import {
   guardianIdsColumn,
   registeredChildIdsOf,
 } from '../access/guardians.js';
-import { lockUser } from '../users/users.js';
+import { lockFamily } from '../users/users.js';
 import { findDoctor } from '../clinics/doctors.js';
 import { batchedOn, byId } from '../database/batching.js';
 import { anyId } from '../database/planner-hints.js';
 import { precompiled } from '../database/precompiled.js';
 import { nameColumns } from '../database/search.js';
 import { attachFile, releaseFile } from '../files/attachments.js';
-import { invalid, notFound, Refusal } from '../http/refusal.js';
+import { invalid, Refusal } from '../http/refusal.js';
 import { recordListChanges } from './list-changes.js';
 import { savePaperwork, withPaperwork } from './paperwork.js';
 import { withEditedLists } from './profile-lists.js';
@@ -153,8 +153,7 @@ async function saveChanges(trx, actor, before, fields) {
 export const addChild = (context, actor, { guardianId: givenGuardianId, clientId, ...fields }) =>
   context.transaction(async trx => {
     const guardianId = guardianIdFor(actor, givenGuardianId);
-    const family = await lockUser(trx, guardianId);
-    if (family?.role !== 'guardian') throw notFound(msg('This family could not be found.'));
+    const family = await lockFamily(trx, guardianId);
     const siblings = await childrenShownTo(trx, actor, guardianId);
     const addedBefore = clientId && siblings.find(sibling => sibling.clientId === clientId);
     if (addedBefore) {

@@ -2,16 +2,15 @@
 import { msg } from '../../rules/text.js';
 import { deskMayEdit, usesApp } from '../access/families.js';
 import { gated } from '../access/gate.js';
-import { invalid, notFound } from '../http/refusal.js';
+import { invalid } from '../http/refusal.js';
 import { handOverChildren } from '../invitations/guardianships.js';
 import { standByAddress } from '../invitations/issue.js';
-import { lockUser, updateUser } from '../users/users.js';
+import { lockFamily, updateUser } from '../users/users.js';
 import { wasMerged } from './merge-checks.js';
 
 async function lockBoth(trx, { guardianId, intoGuardianId }) {
-  const [from, into] = [await lockUser(trx, guardianId), await lockUser(trx, intoGuardianId)];
-  if (from?.role !== 'guardian' || into?.role !== 'guardian')
-    throw notFound(msg('This family could not be found.'));
+  const from = await lockFamily(trx, guardianId);
+  const into = await lockFamily(trx, intoGuardianId);
   if (from.id === into.id) throw invalid({ intoGuardianId: msg('Choose another family.') });
   if (usesApp(from) && !usesApp(into)) {
     throw invalid({

@@ -3,14 +3,13 @@ import { askedView, NOT_ASKED, selectOpenApprovals } from '../access/approvals.j
 import { audit } from '../access/audit.js';
 import { deskMayEdit } from '../access/families.js';
 import { changeAccess, passGate } from '../access/gate.js';
-import { notFound, Refusal } from '../http/refusal.js';
+import { Refusal } from '../http/refusal.js';
 import { standByAddress } from '../invitations/issue.js';
 import { endInvitations, offersPlaceOf, selectOpenInvitations } from '../invitations/store.js';
-import { lockUser, updateUser } from '../users/users.js';
+import { lockFamily, updateUser } from '../users/users.js';
 
 async function lockEntry(trx, guardianId) {
-  const family = await lockUser(trx, guardianId);
-  if (family?.role !== 'guardian') throw notFound(msg('This family could not be found.'));
+  const family = await lockFamily(trx, guardianId);
   if (deskMayEdit(family)) return family;
   const message = msg('This family has signed in, so only they can change their email.');
   throw new Refusal('forbidden', message, { fields: { email: message } });

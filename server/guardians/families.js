@@ -12,7 +12,7 @@ import {
   findUserByEmail,
   insertUser,
   languageView,
-  lockUser,
+  lockFamily,
   updateUser,
 } from '../users/users.js';
 import { profileViews, selectChildren } from '../children/children.js';
@@ -113,8 +113,7 @@ export async function registerFamily(
 
 export const correctContact = (context, actor, guardianId, { phone, ...fields }) =>
   context.transaction(async trx => {
-    const user = await lockUser(trx, guardianId);
-    if (user?.role !== 'guardian') throw notFound(msg('This family could not be found.'));
+    const user = await lockFamily(trx, guardianId);
     if (!deskMayEdit(user)) {
       throw new Refusal(
         'forbidden',

@@ -11,7 +11,7 @@ import { notFound } from '../http/refusal.js';
 import { dropLink, setMainGuardian } from '../invitations/guardianships.js';
 import { inviteFamilyToChild } from '../invitations/issue.js';
 import { endInvitations, namesAnyOf } from '../invitations/store.js';
-import { lockUser } from '../users/users.js';
+import { lockFamily } from '../users/users.js';
 
 const lockEntry = (trx, actor, childId) =>
   requireChild(trx, actor, childId, 'register', { lock: true });
@@ -23,8 +23,7 @@ export async function putUnderFamily(
   { childId, intoGuardianId },
   { approvalId, ...grant },
 ) {
-  const family = await lockUser(trx, intoGuardianId);
-  if (family?.role !== 'guardian') throw notFound(msg('This family could not be found.'));
+  const family = await lockFamily(trx, intoGuardianId);
   const child = await lockEntry(trx, actor, childId);
   if (child.guardianId === family.id) return;
   for (const id of child.guardianIds) if (id !== family.id) await dropLink(trx, childId, id);

@@ -9,8 +9,8 @@ import { audit } from '../access/audit.js';
 import { usesApp } from '../access/families.js';
 import { changeAccess, passGate } from '../access/gate.js';
 import { batchedInsert } from '../database/batching.js';
-import { forbidden, invalid, notFound } from '../http/refusal.js';
-import { findUser, lockUser, updateUser } from '../users/users.js';
+import { forbidden, invalid } from '../http/refusal.js';
+import { findUser, lockFamily, updateUser } from '../users/users.js';
 import { newInvitationCode } from './codes.js';
 import { endInvitations, offersPlaceOf } from './store.js';
 import { withWordings } from './wordings.js';
@@ -83,8 +83,7 @@ async function offerChildren(trx, actor, { childIds, email }) {
 
 async function offerPlace(trx, actor, { guardianId, email }) {
   if (actor.role !== 'staff') throw forbidden();
-  const family = await lockUser(trx, guardianId);
-  if (family?.role !== 'guardian') throw notFound(msg('This family could not be found.'));
+  const family = await lockFamily(trx, guardianId);
   await endInvitations(trx, sql`${offersPlaceOf(family.id)} and code_digest is not null`);
   if (usesApp(family)) return { family, email };
   if (family.imported) await updateUser(trx, family.id, { imported: false });

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { msg } from '../../rules/text.js';
 import { isAccount } from '../access/families.js';
 import { nameColumns } from '../database/search.js';
-import { Refusal } from '../http/refusal.js';
+import { notFound, Refusal } from '../http/refusal.js';
 
 export const userView = user => ({
   id: user.id,
@@ -49,6 +49,12 @@ export const findUser = (db, id) => liveUsers(db).where('id', '=', id).executeTa
 
 export const lockUser = (trx, id) =>
   liveUsers(trx).where('id', '=', id).forNoKeyUpdate().executeTakeFirst();
+
+export async function lockFamily(trx, id) {
+  const family = await lockUser(trx, id);
+  if (family?.role !== 'guardian') throw notFound(msg('This family could not be found.'));
+  return family;
+}
 
 // An address that the desk typed is a contact detail, and belongs to no account.
 const accountAt = (db, email) => liveUsers(db).where('email', '=', email).where(isAccount());
