@@ -39,13 +39,15 @@ async function isOneTrip(db, actor, rows) {
   return false;
 }
 
-// Gives the rows of the visits that a request names `alongWith` this one, or refuses.
-export async function requireAlong(db, actor, appointment, alongWith = []) {
-  const ids = [...new Set(alongWith)];
-  const others = await Promise.all(
-    ids.filter(id => id !== appointment.id).map(id => requireAppointment(db, actor, id)),
-  );
-  if (others.length === 0 || (await isOneTrip(db, actor, [appointment, ...others]))) return others;
+// Gives the row of a visit and then those that a request names `alongWith` it, or refuses.
+export async function requireTrip(db, actor, appointmentId, alongWith = []) {
+  const first = await requireAppointment(db, actor, appointmentId);
+  const otherIds = [...new Set(alongWith)].filter(id => id !== first.id);
+  const rows = [
+    first,
+    ...(await Promise.all(otherIds.map(id => requireAppointment(db, actor, id)))),
+  ];
+  if (rows.length === 1 || (await isOneTrip(db, actor, rows))) return rows;
   throw invalid({
     alongWith: msg('These visits are not on the same trip. Check their times, and try again.'),
   });

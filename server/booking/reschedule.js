@@ -1,6 +1,6 @@
 import { checkChild } from '../access/access.js';
-import { requireAlong } from '../appointments/trips.js';
-import { findAppointment, requireAppointment } from '../appointments/view.js';
+import { requireTrip } from '../appointments/trips.js';
+import { findAppointment } from '../appointments/view.js';
 import { lockChild } from '../children/children.js';
 import { requireDoctor } from '../clinics/doctors.js';
 import { recordChange } from '../queue/changes.js';
@@ -78,10 +78,7 @@ const isStillBooked = row => row.status === 'booked' && !row.stranded;
 // This visit takes the new time, and those `alongWith` it follow. If a slot is lost, all stay where
 // they were.
 export async function rescheduleAppointment(context, actor, id, request) {
-  async function read(db) {
-    const row = await requireAppointment(db, actor, id);
-    return [row, ...(await requireAlong(db, actor, row, request.alongWith))];
-  }
+  const read = db => requireTrip(db, actor, id, request.alongWith);
   function move(trx, rows) {
     const wanted = { ...request, doctorId: request.doctorId ?? rows[0].doctorId };
     // A repeat after a lost reply.

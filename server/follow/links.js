@@ -6,7 +6,7 @@ import { addDays, earliestToday } from '../../rules/calendar.js';
 import { msg } from '../../rules/text.js';
 import { isInClinic } from '../../rules/visit-type.js';
 import { audit } from '../access/audit.js';
-import { requireAlong } from '../appointments/trips.js';
+import { requireTrip } from '../appointments/trips.js';
 import { appointmentView, requireAppointment, selectAppointments } from '../appointments/view.js';
 import { Refusal } from '../http/refusal.js';
 
@@ -19,9 +19,8 @@ const auditEach = (trx, actor, action, rows) =>
 
 // Gives the new link's `token`, and the rows of its visits.
 export async function addLink(trx, actor, appointmentId, alongWith) {
-  const appointment = await requireAppointment(trx, actor, appointmentId);
-  const rows = [appointment, ...(await requireAlong(trx, actor, appointment, alongWith))];
-  if (hasEnded(appointment) || !rows.some(({ status }) => OPEN_STATUSES.includes(status))) {
+  const rows = await requireTrip(trx, actor, appointmentId, alongWith);
+  if (hasEnded(rows[0]) || !rows.some(({ status }) => OPEN_STATUSES.includes(status))) {
     throw new Refusal(
       'wrong_status',
       msg('You can share the wait only for a visit at the clinic that is not over yet.'),

@@ -10,7 +10,7 @@ import {
 import { dateIn } from '../../rules/calendar.js';
 import { checkInPlanOf, inTimeOrder } from '../../rules/trips.js';
 import { childIsQueued } from '../appointments/statuses.js';
-import { requireAlong } from '../appointments/trips.js';
+import { requireTrip } from '../appointments/trips.js';
 import { requireAppointment, selectAppointments } from '../appointments/view.js';
 import { lockUsers } from '../clinics/doctors.js';
 import { recordChange } from './changes.js';
@@ -138,10 +138,7 @@ export async function applyTripStep(trx, actor, action, rows, { travelMinutes = 
 
 // Gives the row of the visit `id`.
 export async function takeTripStep(context, actor, action, id, { alongWith, ...fields }) {
-  async function read(db) {
-    const appointment = await requireAppointment(db, actor, id);
-    return [appointment, ...(await requireAlong(db, actor, appointment, alongWith))];
-  }
+  const read = db => requireTrip(db, actor, id, alongWith);
   await withTripLocked(context, read, (trx, rows) =>
     applyTripStep(trx, actor, action, rows, fields),
   );
