@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { after, beforeEach, test } from 'node:test';
 import { sql } from 'kysely';
 import { MINUTE } from '../../rules/calendar.js';
-import { queueDueSiblings } from '../queue/trip-steps.js';
+import { queueDueSiblings } from '../queue/jobs.js';
 import { startPractice } from '../testing/practice.js';
 import {
   act,

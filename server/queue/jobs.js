@@ -5,7 +5,6 @@ import { dateIn, DAY } from '../../rules/calendar.js';
 import { childIsQueued, hasStatus, hasCallType } from '../appointments/statuses.js';
 import { selectAppointments } from '../appointments/view.js';
 import { enterStatus, withDoctorLocked } from './steps.js';
-import { queueDueSiblings } from './trip-steps.js';
 import { updateDueTurns } from './turns.js';
 
 // One whose child is in another queue joins when that visit is over.
@@ -33,6 +32,45 @@ export async function queueDueCalls(context) {
         appointment,
         status: 'waiting',
       });
+    });
+  }
+}
+
+const selectDueSiblings = db =>
+  selectAppointments(db)
+    // A check-in that was undone, or that ended in a no-show, brings no sibling after it.
+    .select(
+      sql`exists (
+      select from appointments sibling
+      where sibling.check_in_key = a.check_in_key and sibling.status not in ('booked', 'no_show'))`.as(
+        'familyCame',
+      ),
+    )
+    .where('a.status', '=', 'booked')
+    .where('a.joinsAt', '<=', new Date(Date.now()))
+    .where(sql`not ${childIsQueued('a', carriedOverSince(Date.now()))}`)
+    .orderBy('a.startsAt');
+
+async function queueSibling(trx, { familyCame, ...appointment }) {
+  const { travelMinutes, comeInAt, arrivedAt, date, timezone } = appointment;
+  const change =
+    familyCame && date >= dateIn(timezone, Date.now())
+      ? {
+          action: 'checked_in',
+          status: 'checked_in',
+          columns: { travelMinutes, comeInAt, arrivedAt },
+        }
+      : { action: 'check_in_undone', status: 'booked' };
+  await enterStatus(trx, { actor: null, appointment, ...change });
+}
+
+// A visit that was checked in ahead joins its queue when its own check-in opens.
+export async function queueDueSiblings(context) {
+  for (const { id, doctorId } of await selectDueSiblings(context.db).execute()) {
+    await withDoctorLocked(context, doctorId, async trx => {
+      const row = await selectDueSiblings(trx).where('a.id', '=', id).executeTakeFirst();
+      // Another server may have been first.
+      if (row?.doctorId === doctorId) await queueSibling(trx, row);
     });
   }
 }

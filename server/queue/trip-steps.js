@@ -1,27 +1,12 @@
 // One step for several visits of a family's trip, all or none.
 import { randomUUID } from 'node:crypto';
-import { sql } from 'kysely';
-import {
-  carriedOverSince,
-  checkInOpensAt,
-  isCheckedIn,
-  joinsLater,
-} from '../../rules/appointment-status.js';
-import { dateIn } from '../../rules/calendar.js';
+import { checkInOpensAt, isCheckedIn, joinsLater } from '../../rules/appointment-status.js';
 import { checkInPlanOf, inTimeOrder } from '../../rules/trips.js';
-import { childIsQueued } from '../appointments/statuses.js';
 import { requireTrip } from '../appointments/trips.js';
-import { requireAppointment, selectAppointments } from '../appointments/view.js';
+import { requireAppointment } from '../appointments/view.js';
 import { lockUsers } from '../clinics/doctors.js';
 import { recordChange } from './changes.js';
-import {
-  checkStep,
-  enterStatus,
-  storeStatus,
-  travelColumns,
-  withCheckInTimes,
-  withDoctorLocked,
-} from './steps.js';
+import { checkStep, storeStatus, travelColumns, withCheckInTimes } from './steps.js';
 
 // Runs `work(trx, rows)` with each visit's doctor locked, and `otherDoctorId` too, and gives its
 // result. `read(db)` gives the rows, or refuses.
@@ -143,43 +128,4 @@ export async function takeTripStep(context, actor, action, id, { alongWith, ...f
     applyTripStep(trx, actor, action, rows, fields),
   );
   return requireAppointment(context.db, actor, id);
-}
-
-const selectDueSiblings = db =>
-  selectAppointments(db)
-    // A check-in that was undone, or that ended in a no-show, brings no sibling after it.
-    .select(
-      sql`exists (
-      select from appointments sibling
-      where sibling.check_in_key = a.check_in_key and sibling.status not in ('booked', 'no_show'))`.as(
-        'familyCame',
-      ),
-    )
-    .where('a.status', '=', 'booked')
-    .where('a.joinsAt', '<=', new Date(Date.now()))
-    .where(sql`not ${childIsQueued('a', carriedOverSince(Date.now()))}`)
-    .orderBy('a.startsAt');
-
-async function queueSibling(trx, { familyCame, ...appointment }) {
-  const { travelMinutes, comeInAt, arrivedAt, date, timezone } = appointment;
-  const change =
-    familyCame && date >= dateIn(timezone, Date.now())
-      ? {
-          action: 'checked_in',
-          status: 'checked_in',
-          columns: { travelMinutes, comeInAt, arrivedAt },
-        }
-      : { action: 'check_in_undone', status: 'booked' };
-  await enterStatus(trx, { actor: null, appointment, ...change });
-}
-
-// A visit that was checked in ahead joins its queue when its own check-in opens.
-export async function queueDueSiblings(context) {
-  for (const { id, doctorId } of await selectDueSiblings(context.db).execute()) {
-    await withDoctorLocked(context, doctorId, async trx => {
-      const row = await selectDueSiblings(trx).where('a.id', '=', id).executeTakeFirst();
-      // Another server may have been first.
-      if (row?.doctorId === doctorId) await queueSibling(trx, row);
-    });
-  }
 }

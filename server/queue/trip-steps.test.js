@@ -15,7 +15,7 @@ import {
   queuedFamilies,
   runTurnJobs,
 } from '../testing/queue.js';
-import { queueDueSiblings } from './trip-steps.js';
+import { queueDueSiblings } from './jobs.js';
 
 const { practice, mailbox } = await startPracticeWithMail({ now: MID_MORNING });
 
