@@ -3,15 +3,12 @@ import { sql } from 'kysely';
 import { isOver } from '../../rules/appointment-status.js';
 import { HOUR } from '../../rules/calendar.js';
 import { hasBookedTime } from '../../rules/queue.js';
+import { isAccepted, travelersOf } from '../appointments/trips.js';
 import { appointmentView } from '../appointments/view.js';
 import { withdrawMail } from '../mail/outbox.js';
 import { bookingMailOptions, calendarMailOptions } from './calendar-mail.js';
 import { deskToCall } from './calls-to-make.js';
-import {
-  aboutAppointment,
-  recipientsOfAppointment,
-  slotFactsOf,
-} from './kinds/appointment-facts.js';
+import { aboutAppointment, slotFactsOf } from './kinds/appointment-facts.js';
 import { differsFromPrevious } from './kinds/appointments.js';
 import { mailOnly } from './mailing.js';
 import { noticesAbout, notify, withdrawNotices } from './notify.js';
@@ -39,15 +36,15 @@ export async function withdrawAppointmentMails(trx, childId, guardianId) {
 // Visits that were booked `together` give each guardian one mail, about their own children only.
 export async function tellOfBooking(context, trx, { appointment, together = [appointment] }) {
   await skipNeedlessReminder(context, trx, appointment);
-  const mails = recipientsOfAppointment(appointment).to.map(guardianId => {
-    const own = together.filter(row => recipientsOfAppointment(row).to.includes(guardianId));
+  const mails = travelersOf(appointment).map(guardianId => {
+    const own = together.filter(row => travelersOf(row).includes(guardianId));
     if (own[0] !== appointment) return null;
     const siblings = own.slice(1).map(({ childName, startsAt }) => ({ childName, startsAt }));
     return mailOnly(context, trx, {
       kind: 'booked',
       ...aboutAppointment(appointment, { siblings }),
       to: [guardianId],
-      nameless: own.some(row => recipientsOfAppointment(row).nameless),
+      nameless: !own.every(isAccepted),
       mailOptions: bookingMailOptions(context, own),
     });
   });

@@ -5,7 +5,7 @@ import { doctorIsAway } from '../appointments/statuses.js';
 import { isAccepted, travelersOf, visitsOfGuardian } from '../appointments/trips.js';
 import { selectAppointments } from '../appointments/view.js';
 import { storeMail, withdrawMail } from '../mail/outbox.js';
-import { aboutAppointment, recipientsOfAppointment } from './kinds/appointment-facts.js';
+import { aboutAppointment } from './kinds/appointment-facts.js';
 import { mailOnly } from './mailing.js';
 
 const LEAD = DAY;
@@ -25,7 +25,7 @@ const markReminded = (trx, appointment) =>
 // A reminder that still waits for the mail server would say what no longer holds.
 export async function withdrawReminder({ mail }, trx, appointment) {
   if (!mail.available) return;
-  const keys = recipientsOfAppointment(appointment).to.map(id => mailKeyOf(appointment, id));
+  const keys = travelersOf(appointment).map(id => mailKeyOf(appointment, id));
   await Promise.all(keys.map(key => withdrawMail(trx, key)));
 }
 

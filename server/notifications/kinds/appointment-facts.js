@@ -5,6 +5,7 @@ import { links } from '../../../rules/links.js';
 import { msg } from '../../../rules/text.js';
 import { clinicPlace } from '../../../rules/words.js';
 import { isInClinic } from '../../../rules/visit-type.js';
+import { isAccepted, travelersOf } from '../../appointments/trips.js';
 
 // From a row of `selectAppointments`: where, when and with whom.
 export function slotFactsOf(row) {
@@ -14,7 +15,9 @@ export function slotFactsOf(row) {
 
 // The part of `notify`'s argument that comes from a row of `selectAppointments`.
 export const aboutAppointment = (row, facts) => ({
-  ...recipientsOfAppointment(row),
+  to: travelersOf(row),
+  // A family that has not yet accepted the child is still told when to come, without names.
+  ...(!isAccepted(row) && { nameless: true }),
   childId: row.childId,
   appointmentId: row.id,
   facts: { childName: row.childName, ...slotFactsOf(row), ...facts },
@@ -62,8 +65,3 @@ export const appointmentKind = {
     ...(previous && { previousStartsAt: new Date(previous.startsAt) }),
   }),
 };
-
-// A family that has not yet accepted the child in the app is still told when to come, without names.
-export function recipientsOfAppointment({ guardianIds, guardianId }) {
-  return guardianIds.length > 0 ? { to: guardianIds } : { to: [guardianId], nameless: true };
-}
