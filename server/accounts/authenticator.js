@@ -9,7 +9,7 @@ import { Refusal } from '../http/refusal.js';
 import { createSeal } from '../database/seal.js';
 import { endSessions } from '../users/end-sessions.js';
 import { findUser, lockUser, updateUser } from '../users/users.js';
-import { WrongTry } from './codes.js';
+import { countingWrongTries, WrongTry } from './codes.js';
 import { checkCurrentPassword, hasJustSignedIn } from './ownership.js';
 import { lockOwnAccount } from './sessions.js';
 
@@ -56,15 +56,6 @@ async function spendCode(context, trx, user, code) {
     ? msg('This code was already used. Wait for the next one in your authenticator app.')
     : msg('This code is wrong. Enter the one that your authenticator app shows now.');
   throw new WrongTry('unauthorized', message, { fields: { authenticatorCode: message } });
-}
-
-// A transaction that a WrongTry does not roll back.
-async function countingWrongTries(context, work) {
-  const outcome = await context.transaction(trx =>
-    work(trx).catch(error => (error instanceof WrongTry ? error : Promise.reject(error))),
-  );
-  if (outcome instanceof WrongTry) throw outcome;
-  return outcome;
 }
 
 // Every way in calls this, after its own proof and before it changes anything.

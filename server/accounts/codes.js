@@ -18,6 +18,15 @@ const CODES_PER_CALLER = { name: 'codes', points: 100, seconds: 15 * 60, tooMany
 // A refusal that uses up one of the code's tries.
 export class WrongTry extends Refusal {}
 
+// A transaction that a WrongTry does not roll back.
+export async function countingWrongTries(context, work) {
+  const outcome = await context.transaction(trx =>
+    work(trx).catch(error => (error instanceof WrongTry ? error : Promise.reject(error))),
+  );
+  if (outcome instanceof WrongTry) throw outcome;
+  return outcome;
+}
+
 function wrongCode() {
   const message = msg('This code is wrong or has expired. Check it, or ask for a new one.');
   return new WrongTry('unauthorized', message, { fields: { code: message } });
@@ -89,8 +98,8 @@ export function createCodes(context, signingKey) {
   // Runs `use(trx)` for the right code, and spends the code with it. `use` may throw a WrongTry,
   // which keeps what it wrote until then; any other refusal leaves the code as it was.
   // With `orSignIn`, a newer sign-in code for the same address is accepted too.
-  async function redeem({ email, code, userId = null, orSignIn = false }, use) {
-    const outcome = await context.transaction(async trx => {
+  function redeem({ email, code, userId = null, orSignIn = false }, use) {
+    return countingWrongTries(context, async trx => {
       const codes = await lockCodesOf(trx, email);
       const usable = [latestFor(codes, userId), orSignIn && latestFor(codes, null)];
       const live = codes.findLast(one => usable.includes(one));
@@ -101,14 +110,10 @@ export function createCodes(context, signingKey) {
         await update(trx, live, { digest: null });
         return result;
       } catch (error) {
-        if (!(error instanceof WrongTry)) throw error;
-        await update(trx, live, { wrongTries: live.wrongTries + 1 });
-        // Returned, not thrown, so that the count is committed.
-        return error;
+        if (error instanceof WrongTry) await update(trx, live, { wrongTries: live.wrongTries + 1 });
+        throw error;
       }
     });
-    if (outcome instanceof WrongTry) throw outcome;
-    return outcome;
   }
 
   return { send, redeem };
