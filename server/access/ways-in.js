@@ -37,6 +37,11 @@ export async function chartsOf(db, childIds) {
   }));
 }
 
+export async function protectedAmong(db, childIds) {
+  const charts = childIds.length > 0 ? await chartsOf(db, childIds) : [];
+  return new Set(charts.filter(chart => chart.isProtected).map(chart => chart.childId));
+}
+
 async function usableInvitations(db, childIds, guardianIds) {
   const { rows } = await sql`
     select id, child_ids, guardian_id, invitee_id, email, code_digest is not null as has_code

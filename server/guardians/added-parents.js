@@ -3,7 +3,7 @@ import { mustAcceptChildren } from '../access/families.js';
 import { passGate } from '../access/gate.js';
 import { addGuardianships } from '../access/guardians.js';
 import { isRemovalOf, removalsFrom } from '../access/removals.js';
-import { chartsOf, peopleAmong } from '../access/ways-in.js';
+import { peopleAmong, protectedAmong } from '../access/ways-in.js';
 import { insertInvitation } from '../invitations/issue.js';
 import { namesAnyOf, selectOpenInvitations } from '../invitations/store.js';
 
@@ -38,10 +38,7 @@ export async function foreseeParents(db, parents) {
     parents.map(parent => parent.guardianId),
   );
   const removals = await removalsFrom(db, childIds);
-  const charts = await chartsOf(db, childIds);
-  const protectedIds = new Set(
-    charts.filter(chart => chart.isProtected).map(chart => chart.childId),
-  );
+  const protectedIds = await protectedAmong(db, childIds);
   return parents.map(({ childId, guardianId, email }) => {
     const person = people.get(guardianId) ?? { email };
     if (removals.some(one => one.childId === childId && isRemovalOf(one, person)))

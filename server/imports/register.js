@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { searchKey } from '../../rules/search-key.js';
 import { mustAcceptChildren } from '../access/families.js';
 import { guardianIdsOf, registeredChildIdsOf } from '../access/guardians.js';
-import { chartsOf } from '../access/ways-in.js';
+import { protectedAmong } from '../access/ways-in.js';
 import { chartKey, hasChartNumber } from '../children/chart-numbers.js';
 import { isPlaceholderEmail } from './contacts.js';
 import { oldFingerprintOf } from './fingerprints.js';
@@ -178,17 +178,8 @@ export async function readRegister(db, families, options) {
 
   const mayGetEmail = guardians
     .filter(({ email }) => !email)
-    .flatMap(guardian => guardian.children);
-  const charts =
-    mayGetEmail.length > 0
-      ? await chartsOf(
-          db,
-          mayGetEmail.map(({ id }) => id),
-        )
-      : [];
-  const protectedIds = new Set(
-    charts.filter(chart => chart.isProtected).map(chart => chart.childId),
-  );
+    .flatMap(guardian => guardian.children.map(({ id }) => id));
+  const protectedIds = await protectedAmong(db, mayGetEmail);
   for (const guardian of guardians)
     guardian.hasProtectedChild = guardian.children.some(({ id }) => protectedIds.has(id));
 
