@@ -1,7 +1,7 @@
 // Reads what the register holds about some of a file's families, in a few queries.
 import { sql } from 'kysely';
 import { searchKey } from '../../rules/search-key.js';
-import { mustAcceptChildren } from '../access/families.js';
+import { usesApp } from '../access/families.js';
 import { guardianIdsOf, registeredChildIdsOf } from '../access/guardians.js';
 import { protectedAmong } from '../access/ways-in.js';
 import { chartKey, hasChartNumber } from '../children/chart-numbers.js';
@@ -118,7 +118,7 @@ function asGuardian(user) {
   return {
     ...user,
     stored: user,
-    hasSignedIn: mustAcceptChildren(user),
+    hasSignedIn: usesApp(user),
     fullName,
     key: nameKey(fullName),
     email: user.email && !isPlaceholderEmail(user.email) ? user.email : null,

@@ -3,6 +3,7 @@
 import { sql } from 'kysely';
 import { DAY, MINUTE } from '../../rules/calendar.js';
 import { INVITATION_DAYS } from '../../rules/invitations.js';
+import { isAccount } from '../access/families.js';
 import { isOpenInvitation } from '../access/ways-in.js';
 import { lockAccessChanges } from '../access/gate.js';
 import { endInvitations } from './store.js';
@@ -49,7 +50,8 @@ export async function takeBackInvitations(trx, unsent) {
   const familyIds = missed.flatMap(({ guardianId }) => guardianId ?? []);
   const childIds = missed.flatMap(invitation => invitation.childIds ?? []);
   await sql`
-    update users set imported = true where id = any(${familyIds}) and kept_by_desk and not exists (
+    update users set imported = true
+    where id = any(${familyIds}) and not ${isAccount()} and not exists (
       select from invitations where guardian_id = users.id and ${isOpenInvitation()})`.execute(trx);
   await sql`update children set uninvited = true where id = any(${childIds})`.execute(trx);
 }
