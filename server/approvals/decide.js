@@ -11,7 +11,7 @@ import { replaceAddress } from '../guardians/address-correction.js';
 import { hideEntry, putUnderFamily, reopenEntry } from '../guardians/misplaced-children.js';
 import { notFound, Refusal } from '../http/refusal.js';
 import { takeGuardianOff } from '../invitations/removal.js';
-import { endInvitations, isInvitation, selectOpenInvitations } from '../invitations/store.js';
+import { endInvitations, requireInvitation } from '../invitations/store.js';
 
 // The work of each kind of request. An invitation has only to be announced.
 export const WORK = {
@@ -25,12 +25,6 @@ export const WORK = {
   restore: reopenEntry,
   deletion: hideEntry,
 };
-
-async function requireInvitation(trx, id) {
-  const found = await selectOpenInvitations(trx).where(isInvitation(id)).executeTakeFirst();
-  if (!found) throw notFound(msg('This invitation could not be found.'));
-  return found;
-}
 
 // Hands `pass`, a function of the gate, the change that approving this request makes.
 async function asApprovedBy(adminId, pass, trx, { id, kind, details, effect, requestedBy }) {

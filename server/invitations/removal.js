@@ -6,7 +6,7 @@ import { changeAccess, gated } from '../access/gate.js';
 import { notFound, Refusal } from '../http/refusal.js';
 import { findUser } from '../users/users.js';
 import { unlinkGuardian } from './guardianships.js';
-import { childrenOffered, endInvitations, isInvitation, selectOpenInvitations } from './store.js';
+import { childrenOffered, endInvitations, isInvitation, requireInvitation } from './store.js';
 
 export async function takeGuardianOff(trx, actor, { childId, guardianId }) {
   const child = await requireChild(trx, actor, childId, 'book', { lock: true });
@@ -26,8 +26,7 @@ export const removeGuardian = gated('removal', takeGuardianOff);
 
 export const withdrawInvitation = (context, actor, id) =>
   changeAccess(context, async trx => {
-    const invitation = await selectOpenInvitations(trx).where(isInvitation(id)).executeTakeFirst();
-    if (!invitation) throw notFound(msg('This invitation could not be found.'));
+    const invitation = await requireInvitation(trx, id);
     const children = await childrenOffered(trx, invitation);
     checkMayWithdraw(await findUser(trx, actor.id), invitation, children);
     await endInvitations(trx, isInvitation(id));

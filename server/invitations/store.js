@@ -1,9 +1,11 @@
 import { sql } from 'kysely';
 import { MAX_WRONG_ANSWERS } from '../../rules/invitations.js';
+import { msg } from '../../rules/text.js';
 import { closeApprovals } from '../access/approvals.js';
 import { guardianIdsColumn, registeredChildIdsOf } from '../access/guardians.js';
 import { isOpenInvitation } from '../access/ways-in.js';
 import { selectChildren } from '../children/children.js';
+import { notFound } from '../http/refusal.js';
 
 // Those that can still be used, now or once an admin approves. Oldest first.
 export const selectOpenInvitations = db =>
@@ -20,6 +22,12 @@ export const selectOpenInvitations = db =>
 export const namesAnyOf = childIds => sql`invitations.child_ids && ${childIds}::uuid[]`;
 export const offersPlaceOf = guardianId => sql`invitations.guardian_id = ${guardianId}`;
 export const isInvitation = id => sql`invitations.id = ${id}`;
+
+export async function requireInvitation(trx, id) {
+  const found = await selectOpenInvitations(trx).where(isInvitation(id)).executeTakeFirst();
+  if (!found) throw notFound(msg('This invitation could not be found.'));
+  return found;
+}
 
 // Their requests to an admin end with them.
 export async function endInvitations(trx, condition) {
