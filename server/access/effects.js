@@ -3,6 +3,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { formatDate } from '../../rules/clinic-time.js';
 import { msg } from '../../rules/text.js';
+import { sentences } from '../http/language.js';
 import { usesApp } from './families.js';
 import { removalView } from './removals.js';
 
@@ -147,8 +148,5 @@ export function wordsOfRequest({ kind, effect, summary }) {
   const warnings = effect
     ? [...effect.doubts.map(doubt => DOUBTS[doubt]), ...effect.removed.map(removalSentence)]
     : [];
-  const joined = [...lines, ...warnings].reduce((first, second) =>
-    msg('{{first}} {{second}}', { first, second }),
-  );
-  return { summary: joined, lines, warnings };
+  return { summary: sentences(...lines, ...warnings), lines, warnings };
 }

@@ -1,7 +1,7 @@
 // The languages that the server speaks: English, and one for each file in locales/.
 import { readdirSync, readFileSync } from 'node:fs';
 import * as z from 'zod';
-import { isMessage, schemaMsg } from '../../rules/text.js';
+import { isMessage, msg, schemaMsg } from '../../rules/text.js';
 import { createTranslator, SOURCE_LANGUAGE } from '../../rules/translator.js';
 
 const FOLDER = new URL('../../locales/', import.meta.url);
@@ -39,6 +39,10 @@ for (const [code, { app, server }] of Object.entries(catalogs)) {
 
 // translate(language, message). A language of null is English.
 export const { translate } = translator;
+
+// Joins whole sentences into one message, leaving out any that are false.
+export const sentences = (...all) =>
+  all.filter(Boolean).reduce((first, second) => msg('{{first}} {{second}}', { first, second }));
 
 // The best match for the request's Accept-Language, or null if it has none.
 export const askedLanguage = request =>

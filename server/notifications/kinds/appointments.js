@@ -2,6 +2,7 @@ import { formatTime } from '../../../rules/clinic-time.js';
 import { links } from '../../../rules/links.js';
 import { msg } from '../../../rules/text.js';
 import { isInClinic } from '../../../rules/visit-type.js';
+import { sentences } from '../../http/language.js';
 import {
   appointmentKind,
   appointmentLines,
@@ -32,9 +33,6 @@ const hasNewPlace = ({ type, clinicName, previous }) =>
 
 export const differsFromPrevious = facts =>
   hasNewTime(facts) || hasNewDoctor(facts) || hasNewPlace(facts);
-
-const sentences = (...all) =>
-  all.filter(Boolean).reduce((first, second) => msg('{{first}} {{second}}', { first, second }));
 
 const newDoctor = ({ doctorName: doctor, previous }) =>
   msg('{{doctor}} takes the place of {{previous}}.', { doctor, previous: previous.doctorName });
