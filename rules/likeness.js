@@ -43,7 +43,8 @@ export function looksLikeOneChild(one, other) {
 
 const firstNameOf = ({ searchName }) => searchName.split(' ')[0];
 
-const conflict = (one, other) => Boolean(one && other) && one !== other;
+// What is not known differs from nothing.
+export const differ = (one, other) => Boolean(one && other) && one !== other;
 
 // Letter case does not count, and neither do the leading zeros that spreadsheets drop.
 export const chartKey = chartNumber => chartNumber?.toUpperCase().replace(/^0+/, '');
@@ -66,8 +67,8 @@ export const differencesOf = (one, other) => ({
     !haveSameName(one, other) &&
     (firstNameOf(one) !== firstNameOf(other) || isUnnamed(one) || haveOtherMiddleNames(one, other)),
   dateOfBirth: one.dateOfBirth !== other.dateOfBirth,
-  sex: conflict(one.sex, other.sex),
-  chartNumber: conflict(chartKey(one.chartNumber), chartKey(other.chartNumber)),
+  sex: differ(one.sex, other.sex),
+  chartNumber: differ(chartKey(one.chartNumber), chartKey(other.chartNumber)),
 });
 
 // One file, or one person within one family, would not give one child two names or two sexes.
@@ -76,7 +77,7 @@ const wereEnteredAsTwo = (one, other) =>
     (one.enteredUnder === other.enteredUnder &&
       one.enteredBy === other.enteredBy &&
       one.importId === other.importId)) &&
-  (!haveSameName(one, other) || conflict(one.sex, other.sex));
+  (!haveSameName(one, other) || differ(one.sex, other.sex));
 
 // The pairs of these children that may be one, each in the order given.
 export function possibleDuplicatesAmong(children) {
@@ -105,7 +106,7 @@ export function possibleDuplicatesAmong(children) {
 
 // Whether two guardians of one child are one person. Different addresses mean two people.
 export function looksLikeOneGuardian(one, other) {
-  if (conflict(one.email, other.email)) return false;
+  if (differ(one.email, other.email)) return false;
   if (haveSameName(one, other)) return true;
   const contactsOf = ({ email, phone, secondPhone }) => [email, phone, secondPhone].filter(Boolean);
   const sharesContact = contactsOf(one).some(contact => contactsOf(other).includes(contact));

@@ -1,8 +1,6 @@
 import { sql } from 'kysely';
 import { chartKey } from '../../rules/likeness.js';
 
-export { chartKey };
-
 // A condition on `children`, with the same expression as the index on chart numbers.
 export const hasChartNumber = (...chartNumbers) =>
   sql`(chart_number is not null

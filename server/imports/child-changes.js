@@ -1,10 +1,10 @@
 // What a row changes about a child who is on file: it fills what is empty and adds what is new.
 // The desk sees nothing clinical, so a difference never quotes the profile.
 import { formatDate } from '../../rules/clinic-time.js';
+import { differ } from '../../rules/likeness.js';
 import { searchKey } from '../../rules/search-key.js';
 import { msg } from '../../rules/text.js';
 import { UNNAMED_ALLERGY } from './allergies.js';
-import { differ } from './identity.js';
 import { allergyProblem } from './rows.js';
 
 const among = list => {

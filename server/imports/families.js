@@ -1,16 +1,15 @@
 // Which rows of one file are one child, one guardian and one family.
 import { MAX_GUARDIANS } from '../../rules/invitations.js';
+import { chartKey, differ } from '../../rules/likeness.js';
 import { MAX_CHILDREN } from '../../rules/limits.js';
 import { withoutRepeats } from '../../rules/list-edits.js';
 import { msg } from '../../rules/text.js';
-import { chartKey } from '../children/chart-numbers.js';
 import { MAX_PHONES, phoneLeftOut } from './contacts.js';
 import { addFingerprints } from './fingerprints.js';
 import {
   childKey,
   contactsOf,
   createIndex,
-  differ,
   isOneGuardian,
   mayBeOneChild,
   nameKey,

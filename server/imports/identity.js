@@ -1,7 +1,7 @@
 // Who is who, for two rows of a file and for a row and the register alike. A name alone matches
 // nobody, and neither does a contact: offices put their own number on every family that gave none.
+import { chartKey, differ } from '../../rules/likeness.js';
 import { searchKey } from '../../rules/search-key.js';
-import { chartKey } from '../children/chart-numbers.js';
 
 // "Chen, Mei" and "Mei Chen" are one name.
 export const nameKey = fullName => fullName && searchKey(fullName).split(' ').sort().join(' ');
@@ -13,13 +13,8 @@ export const contactsOf = ({ email, phones }) => [email, ...phones].filter(Boole
 export const sharesContact = (one, other) =>
   contactsOf(one).some(contact => contactsOf(other).includes(contact));
 
-// What is not known differs from nothing.
-export const differ = (one, other) => Boolean(one && other && one !== other);
-
-const chartOf = ({ chartNumber }) => chartNumber && chartKey(chartNumber);
-
 export const mayBeOneChild = (one, other) =>
-  !differ(one.sex, other.sex) && !differ(chartOf(one), chartOf(other));
+  !differ(one.sex, other.sex) && !differ(chartKey(one.chartNumber), chartKey(other.chartNumber));
 
 // Stands in for the parent on a row that has none.
 export const isNobody = guardian => !guardian.fullName && contactsOf(guardian).length === 0;

@@ -1,10 +1,11 @@
 // Which guardians of the register a file's parents are, and which of them a child on file lacks.
 import { MAX_GUARDIANS } from '../../rules/invitations.js';
+import { differ } from '../../rules/likeness.js';
 import { formatPhone } from '../../rules/phone.js';
 import { msg } from '../../rules/text.js';
 import { foreseeParents } from '../guardians/added-parents.js';
 import { tooManyGuardians } from './families.js';
-import { differ, isNobody, isOneGuardian, sharesContact } from './identity.js';
+import { isNobody, isOneGuardian, sharesContact } from './identity.js';
 
 export const nameOf = ({ fullName, email, phones, stored }) =>
   fullName ?? email ?? stored?.fullName ?? formatPhone(phones[0]);

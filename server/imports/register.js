@@ -1,10 +1,11 @@
 // Reads what the register holds about some of a file's families, in a few queries.
 import { sql } from 'kysely';
+import { chartKey } from '../../rules/likeness.js';
 import { searchKey } from '../../rules/search-key.js';
 import { usesApp } from '../access/families.js';
 import { guardianIdsOf, registeredChildIdsOf } from '../access/guardians.js';
 import { protectedAmong } from '../access/ways-in.js';
-import { chartKey, hasChartNumber } from '../children/chart-numbers.js';
+import { hasChartNumber } from '../children/chart-numbers.js';
 import { isPlaceholderEmail } from './contacts.js';
 import { oldFingerprintOf } from './fingerprints.js';
 import { childKey, contactsOf, createIndex, nameKey } from './identity.js';
