@@ -2,6 +2,7 @@
 export const toUser = userId => `user:${userId}`;
 export const toSession = sessionId => `session:${sessionId}`;
 export const toDesk = clinicId => `desk:${clinicId}`;
+export const toStaffOf = ({ doctorId, clinicId }) => [toUser(doctorId), toDesk(clinicId)];
 export const isDesk = audience => audience.startsWith('desk:');
 
 export const audiencesOf = actor => [

@@ -1,7 +1,7 @@
 import { dateIn } from '../../../rules/calendar.js';
 import { isAway } from '../../../rules/queue.js';
 import { TOPICS } from '../../../rules/topics.js';
-import { toDesk, toUser } from '../../realtime/audiences.js';
+import { toDesk, toStaffOf, toUser } from '../../realtime/audiences.js';
 import { tellOfBooking, tellOfChange, tellOfLostPlace } from '../appointment-news.js';
 import { clearCalendarOf } from '../calendar-mail.js';
 import { markStale } from '../frames.js';
@@ -51,7 +51,7 @@ async function appointmentChanged(context, trx, change) {
   const { appointment, before } = change;
   const { guardianIds } = appointment;
   const versions = before ? [before, appointment] : [appointment];
-  const staff = versions.flatMap(({ doctorId, clinicId }) => [toUser(doctorId), toDesk(clinicId)]);
+  const staff = versions.flatMap(toStaffOf);
   markStale(context, trx, [...guardianIds.map(toUser), ...staff], [TOPICS.appointments]);
   for (const { clinicId, timezone, date } of versions) {
     const today = dateIn(timezone, Date.now());

@@ -4,13 +4,11 @@ import { TOPICS } from '../../../rules/topics.js';
 import { registeredChildIdsOf } from '../../access/guardians.js';
 import { selectAppointments } from '../../appointments/view.js';
 import { doctorOf } from '../../queue/day.js';
-import { toDesk, toUser } from '../../realtime/audiences.js';
+import { toStaffOf, toUser } from '../../realtime/audiences.js';
 import { markStale } from '../frames.js';
 import { pushQueueAfterCommit } from '../queue-frames.js';
 import { tellOfStranding } from '../stranded-news.js';
 import { tellOfTurns, tellToComeIn } from '../turn-news.js';
-
-const staffOf = ({ doctorId, clinicId }) => [toUser(doctorId), toDesk(clinicId)];
 
 // The staff's lists show each child's name and their guardians' phone numbers.
 async function refreshVisitsOf(context, trx, childIds) {
@@ -20,7 +18,7 @@ async function refreshVisitsOf(context, trx, childIds) {
     .where('a.date', '>=', today)
     .execute();
   if (visits.length === 0) return;
-  markStale(context, trx, visits.flatMap(staffOf), [TOPICS.appointments, TOPICS.callsToMake]);
+  markStale(context, trx, visits.flatMap(toStaffOf), [TOPICS.appointments, TOPICS.callsToMake]);
   for (const visit of visits.filter(({ date }) => date <= addDays(today, 2))) {
     pushQueueAfterCommit(context, trx, doctorOf(visit), []);
   }
@@ -37,7 +35,7 @@ export const queueListeners = {
       markStale(
         context,
         trx,
-        [...row.guardianIds.map(toUser), ...staffOf(row)],
+        [...row.guardianIds.map(toUser), ...toStaffOf(row)],
         [TOPICS.appointments],
       );
       pushQueueAfterCommit(context, trx, doctorOf(row), row.guardianIds);
