@@ -3,6 +3,8 @@
 import { sql } from 'kysely';
 import { TOPICS } from '../../rules/topics.js';
 import { coversOf, currentCovers } from '../access/cover.js';
+import { lockUsers } from '../clinics/doctors.js';
+import { needsReply } from '../messages/view.js';
 import { toUser } from '../realtime/audiences.js';
 import { markStale } from './frames.js';
 import { notify, withdrawNotices } from './notify.js';
@@ -16,8 +18,7 @@ async function tellOfWaitingThreads(context, trx, cover) {
       select seq, from_family, (select full_name from users where id = sender_id) as sender_name
       from messages where conversation_id = c.id and from_family order by seq desc limit 1
     ) question
-    where coalesce(c.doctor_id, c.clinic_id) = ${cover.doctorId}
-      and c.waiting_since is not null and not c.is_done
+    where coalesce(c.doctor_id, c.clinic_id) = ${cover.doctorId} and ${needsReply}
     order by c.id for no key update of c`.execute(trx);
   const tell = ({ id, childId, ...facts }) =>
     notify(context, trx, {
@@ -79,7 +80,7 @@ async function followClock(context) {
   ];
   for (const doctorId of new Set(changed.map(cover => cover.doctorId))) {
     await context.transaction(async trx => {
-      await sql`select from users where id = ${doctorId} for no key update`.execute(trx);
+      await lockUsers(trx, [doctorId]);
       await announceCovers(context, trx, doctorId);
     });
   }
