@@ -1,9 +1,10 @@
 import { sql } from 'kysely';
-import { addDays, dateIn } from '../../rules/calendar.js';
+import { addDays } from '../../rules/calendar.js';
 import { MAX_FOLLOW_UP_YEARS, MAX_OPEN_FOLLOW_UPS } from '../../rules/follow-ups.js';
 import { msg } from '../../rules/text.js';
 import { requireChild } from '../access/access.js';
 import { audit } from '../access/audit.js';
+import { latestClinicDate } from '../children/children.js';
 import { requireDoctor } from '../clinics/doctors.js';
 import { pageOf } from '../http/paging.js';
 import { invalid, Refusal } from '../http/refusal.js';
@@ -13,11 +14,6 @@ import { followUpView, openFollowUpsOf, overdueView, selectOpenFollowUps } from 
 // A follow-up is open to whoever may book for the child, and to the child's doctors.
 const requireChildFor = (db, actor, childId, options) =>
   requireChild(db, actor, childId, actor.role === 'doctor' ? 'records' : 'book', options);
-
-async function todayAt(db, clinicId) {
-  const clinic = db.selectFrom('clinics').select('timezone').where('id', '=', clinicId);
-  return dateIn((await clinic.executeTakeFirstOrThrow()).timezone, Date.now());
-}
 
 function checkDueDate(dueOn, today) {
   if (dueOn < today) throw invalid({ dueOn: msg('Choose a day that has not passed.') });
@@ -60,7 +56,7 @@ export const addFollowUp = (context, actor, childId, request) =>
     const { doctorId, clinicId } = await doctorAndClinicFor(trx, actor, child, request.doctorId);
     const { dueOn } = request;
     const purpose = request.purpose ?? 'any';
-    checkDueDate(dueOn, await todayAt(trx, clinicId));
+    checkDueDate(dueOn, await latestClinicDate(trx, clinicId));
 
     const open = await openFollowUpsOf(trx, childId);
     const same = open.find(
@@ -109,7 +105,7 @@ export async function listFollowUps(db, actor, childId) {
 export async function listOverdue(db, { clinicId }, { cursor, limit }) {
   const rows = await selectOpenFollowUps(db)
     .where('f.clinicId', '=', clinicId)
-    .where('f.dueOn', '<', await todayAt(db, clinicId))
+    .where('f.dueOn', '<', await latestClinicDate(db, clinicId))
     .$if(Boolean(cursor), query =>
       query.where(sql`(f.due_on, f.id) > (${cursor[0]}, ${cursor[1]})`),
     )
