@@ -1,6 +1,6 @@
 import { msg } from '../../../rules/text.js';
 import { isCall } from '../../../rules/visit-type.js';
-import { appointmentKind, appointmentLines, peopleLines } from './appointment-facts.js';
+import { appointmentKind, appointmentLines, namesIn, peopleLines } from './appointment-facts.js';
 
 // Time for an app in view to say that it has shown the notice. Asking the app, not the socket,
 // also catches a phone that has lost its signal without a word.
@@ -21,14 +21,8 @@ export const queueKinds = {
     title: () => msg("You're next"),
     text: facts =>
       isCall(facts.type)
-        ? msg('{{doctor}} will call {{child}} next. Please keep the app open.', {
-            doctor: facts.doctorName,
-            child: facts.childName,
-          })
-        : msg('{{doctor}} will see {{child}} next. Please stay close by.', {
-            doctor: facts.doctorName,
-            child: facts.childName,
-          }),
+        ? msg('{{doctor}} will call {{child}} next. Please keep the app open.', namesIn(facts))
+        : msg('{{doctor}} will see {{child}} next. Please stay close by.', namesIn(facts)),
     mail: {
       ...turnMail,
       subject: () => msg("You're next"),
@@ -45,14 +39,8 @@ export const queueKinds = {
     title: facts => (isCall(facts.type) ? msg('The doctor is ready') : msg("It's your turn")),
     text: facts =>
       isCall(facts.type)
-        ? msg('{{doctor}} has started the call for {{child}}. Join it now.', {
-            doctor: facts.doctorName,
-            child: facts.childName,
-          })
-        : msg('{{doctor}} will see {{child}} now.', {
-            doctor: facts.doctorName,
-            child: facts.childName,
-          }),
+        ? msg('{{doctor}} has started the call for {{child}}. Join it now.', namesIn(facts))
+        : msg('{{doctor}} will see {{child}} now.', namesIn(facts)),
     mail: {
       ...turnMail,
       subject: () => msg('The doctor is ready'),
