@@ -7,7 +7,7 @@ import { heldUntil } from './slots.js';
 import { isCall } from './visit-type.js';
 
 // Enough families that one is likely to take the slot, but few who then find it gone.
-export const FAMILIES_PER_OFFER = 3;
+const FAMILIES_PER_OFFER = 3;
 const MAX_OFFERS_PER_VISIT = 3;
 
 // Minutes since midnight, by the clinic's clock.

@@ -2,8 +2,8 @@ import { msg } from './text.js';
 
 export const MEGABYTE = 1024 * 1024;
 export const MAX_FILE_BYTES = 10 * MEGABYTE;
-export const MAX_IMAGE_PIXELS = 120_000_000;
-export const MAX_IMAGE_SIDE = 30_000;
+const MAX_IMAGE_PIXELS = 120_000_000;
+const MAX_IMAGE_SIDE = 30_000;
 
 export const JPEG = 'image/jpeg';
 export const PNG = 'image/png';

@@ -5,7 +5,7 @@ import { MINUTE } from './calendar.js';
 import { isInClinic } from './visit-type.js';
 
 export const RECENT_APPOINTMENTS = 100;
-export const MIN_TIMED_CONSULTS = 30;
+const MIN_TIMED_CONSULTS = 30;
 
 // Outside these, Call next or Complete was tapped after the fact.
 const SHORTEST_CONSULT_MINUTES = 1;

@@ -3,7 +3,7 @@ import { HOUR, MINUTE } from './calendar.js';
 import { nextInLine } from './next-in-line.js';
 import { isAway, isInConsult } from './queue.js';
 
-export const LATE_NOTICE_MINUTES = 20;
+const LATE_NOTICE_MINUTES = 20;
 // By the time of a later visit the doctor may well have caught up.
 const LATE_NOTICE_HORIZON = 3 * HOUR;
 

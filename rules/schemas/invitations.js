@@ -21,13 +21,13 @@ export const newInvitation = z
   });
 
 const enterCode = schemaMsg('Enter the code from the invitation.');
-export const invitationCode = z
+const invitationCode = z
   .string(enterCode)
   .max(100, enterCode)
   .overwrite(plainInvitationCode)
   .min(1, enterCode);
 
-export const childAnswers = z.object({
+const childAnswers = z.object({
   childName: requiredText(schemaMsg("Enter the child's name."), MAX_NAME_LENGTH),
   childDateOfBirth: date,
 });

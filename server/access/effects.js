@@ -7,7 +7,7 @@ import { sentences } from '../http/language.js';
 import { usesApp } from './families.js';
 import { removalView } from './removals.js';
 
-export const initialsOf = fullName =>
+const initialsOf = fullName =>
   fullName
     .split(/\s+/)
     .map(word => `${[...word][0]}.`)

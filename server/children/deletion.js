@@ -6,7 +6,7 @@ import { releaseFile } from '../files/attachments.js';
 import { Refusal } from '../http/refusal.js';
 import { deletePaperwork } from './paperwork.js';
 
-export async function checkNoUpcomingAppointment(db, child) {
+async function checkNoUpcomingAppointment(db, child) {
   if (await hasUpcomingAppointment(db, 'a.childId', child.id)) {
     throw new Refusal(
       'has_appointments',

@@ -4,7 +4,7 @@ import { mkdir, open, readdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { Mutex } from 'async-mutex';
 
-export const filesFolder = dataDir => path.join(dataDir, 'files');
+const filesFolder = dataDir => path.join(dataDir, 'files');
 const incomingFolder = dataDir => path.join(dataDir, 'incoming');
 
 export const pathOfFile = (dataDir, key) => path.join(filesFolder(dataDir), key.slice(0, 2), key);
