@@ -32,9 +32,15 @@ test('a question that comes while a doctor types stays, and a second Ctrl+Enter 
   await snap(page, 'question-still-waits');
 
   await page.waitForTimeout(1000);
+  // However slowly the test runs, the page sees no time pass between the two presses.
+  await page.evaluate(() => {
+    const stopped = performance.now();
+    performance.now = () => stopped;
+  });
   await page.keyboard.press('Control+Enter');
   await bubble(page, 'He has a fever').waitFor();
   await page.keyboard.press('Control+Enter');
+  await page.evaluate(() => delete performance.now);
   await untilRead(doctor, next.thread);
   const { items } = await doctor.ok.get('/conversations?needsReply=true');
   expect(items.map(({ id }) => id)).toEqual([next.thread.id]);
