@@ -7,7 +7,14 @@ import path from 'node:path';
 
 const LOGINS = { guardian: 'parent', doctor: 'doctor', staff: 'desk', admin: 'admin' };
 
-function addressOf(server) {
+let server;
+
+// Also after a start that failed or timed out: a server that is left running keeps Jest from exiting.
+afterAll(async () => {
+  if (server?.kill()) await once(server, 'exit');
+});
+
+function addressOfServer() {
   return new Promise((resolve, reject) => {
     server.stdout.on('data', text => {
       const [, address] = /practice is at (\S+)/.exec(text) ?? [];
@@ -32,11 +39,11 @@ async function send(address, config) {
 
 // The real server with the sample practice, which from now on answers the app's requests.
 export async function startDemoPractice() {
-  const server = spawn(process.execPath, [path.join(__dirname, '../../server/cli.js'), 'demo'], {
+  server = spawn(process.execPath, [path.join(__dirname, '../../server/cli.js'), 'demo'], {
     env: { ...process.env, PORT: '0' },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
-  const address = await addressOf(server);
+  const address = await addressOfServer();
   const underWay = [];
   const refused = [];
   axios.defaults.adapter = config => {
@@ -70,10 +77,6 @@ export async function startDemoPractice() {
         });
       }
       return refused.splice(0);
-    },
-    async stop() {
-      server.kill();
-      await once(server, 'exit');
     },
   };
 }

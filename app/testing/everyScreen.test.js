@@ -45,6 +45,7 @@ const rows = {
   Approvals: { shows: /Nothing needs/ },
   BookAppointment: { query: ['childId'], shows: /Haddad/ },
   AppointmentDetail: { shows: 'Earache and fever' },
+  ClinicNumbers: { shows: 'Median wait by hour of arrival' },
   RecordDetail: { shows: 'Yearly checkup' },
   UploadRecord: { shows: 'Choose from gallery' },
   NoteEditor: { shows: 'Mia Rivera' },
@@ -65,10 +66,13 @@ const rows = {
   Staff: { shows: 'Dr. Amara Okafor', opens: [/Okafor/, 'Specialty'] },
 };
 
+// The rule that leads there holds all staff from then on, so that screen is opened last.
+const needsTheRule = ({ role }) => role === 'newAuthenticator';
+
 const routes = [
   ...Object.entries(tabsByRole).flatMap(([role, tabs]) => tabs.map(tab => ({ ...tab, role }))),
   ...stackScreens.flatMap(route => route.roles.map(role => ({ ...route, role }))),
-];
+].sort((one, other) => needsTheRule(one) - needsTheRule(other));
 
 let practice;
 let idsFor;
@@ -96,15 +100,20 @@ function linkTo({ path, role }, query = []) {
   return `${expo.scheme}://app/${path.replace(/:(\w+)\??/g, (_, name) => ids[name])}?${search}`;
 }
 
+async function requireAuthenticators() {
+  const data = { requiresAuthenticator: true };
+  await practice.ask('admin', { method: 'patch', url: '/admin/practice', data });
+  const user = await practice.ask('staff', { url: '/account' });
+  practice.sessions.newAuthenticator = { ...practice.sessions.staff, user };
+}
+
 beforeAll(async () => {
   applyNativeStyles();
   practice = await startDemoPractice();
   idsFor = await findIds();
   const { token, user } = practice.sessions.staff;
   practice.sessions.newPassword = { token, user: { ...user, mustChangePassword: true } };
-  practice.sessions.newAuthenticator = { token, user: { ...user, mustAddAuthenticator: true } };
 });
-afterAll(() => practice.stop());
 
 test('the rows are those of the navigation tables', () => {
   expect(new Set(Object.keys(rows))).toEqual(new Set(routes.map(({ name }) => name)));
@@ -114,6 +123,7 @@ test.each(routes)('$name, as $role', async route => {
   const { shows, query, opens } = rows[route.name];
   const errors = jest.spyOn(console, 'error').mockClear();
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(linkTo(route, query));
+  if (needsTheRule(route)) await requireAuthenticators();
   if (route.role !== 'visitor') await startSession(practice.sessions[route.role]);
 
   async function expectToShow(text) {
