@@ -1,5 +1,5 @@
-import { t } from '../../utils/i18n';
-import { Button, QueryState } from '../common';
+import { QueryState } from '../common';
+import { ShowMoreButton } from '../common/ShowMoreButton';
 import { HeldList } from '../lists/HeldList';
 
 // A short paged list of appointments that is not virtualized, so it can sit inside a scrolling
@@ -14,14 +14,7 @@ export function AppointmentList({ query, empty, holdsStill, renderAppointment })
           ) : (
             appointments.map(renderAppointment)
           )}
-          {query.hasNextPage ? (
-            <Button
-              variant="link"
-              label={t('Show more')}
-              busy={query.isFetchingNextPage}
-              onPress={query.fetchNextPage}
-            />
-          ) : null}
+          <ShowMoreButton query={query} />
         </>
       )}
     </QueryState>

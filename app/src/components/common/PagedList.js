@@ -2,9 +2,8 @@
 import { memo, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { useLanguage } from '../../hooks/useLanguage';
-import { t } from '../../utils/i18n';
-import { Button } from './Button';
 import { QueryState, usableData } from './QueryState';
+import { ShowMoreButton } from './ShowMoreButton';
 
 const SPACING = { gap: 12, paddingHorizontal: 14, paddingVertical: 16 };
 
@@ -30,15 +29,6 @@ export function PagedList({ query, renderItem, header, empty, columns = 1, ...li
     query.refetch().finally(() => setRefreshing(false));
   }
 
-  const more = query.hasNextPage ? (
-    <Button
-      variant="link"
-      label={query.isFetchNextPageError ? t("Couldn't load more. Try again") : t('Show more')}
-      busy={query.isFetchingNextPage}
-      onPress={query.fetchNextPage}
-    />
-  ) : null;
-
   return (
     <FlatList
       key={columns}
@@ -48,7 +38,7 @@ export function PagedList({ query, renderItem, header, empty, columns = 1, ...li
       renderItem={({ item, index }) => <Cell {...{ item, index, columns, renderItem }} />}
       ListHeaderComponent={header ? <View className="gap-3 px-1.5">{header}</View> : null}
       ListEmptyComponent={<QueryState query={query}>{() => empty}</QueryState>}
-      ListFooterComponent={more}
+      ListFooterComponent={query.hasNextPage ? <ShowMoreButton query={query} /> : null}
       onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
       refreshing={refreshing && !query.isPaused}
       onRefresh={refresh}

@@ -4,6 +4,7 @@ import { useToday } from '../../hooks/useToday';
 import { formatDate, formatDay } from '../../utils/dates';
 import { t } from '../../utils/i18n';
 import { Button, Card, EmptyState, QueryState, Text } from '../common';
+import { ShowMoreButton } from '../common/ShowMoreButton';
 import { GuardianContacts } from '../guardians/GuardianContacts';
 import { HeldList } from '../lists/HeldList';
 import { RemoveFollowUp } from './RemoveFollowUp';
@@ -48,14 +49,7 @@ export function OverdueFollowUps({ query }) {
       {followUps => (
         <>
           <HeldList items={followUps}>{followUp => <OverdueCard followUp={followUp} />}</HeldList>
-          {query.hasNextPage ? (
-            <Button
-              variant="link"
-              label={t('Show more')}
-              busy={query.isFetchingNextPage}
-              onPress={query.fetchNextPage}
-            />
-          ) : null}
+          <ShowMoreButton query={query} />
         </>
       )}
     </QueryState>

@@ -30,7 +30,7 @@ function HandOutButtons({ link, clinic }) {
   );
 }
 
-export function ShareWaitSheet({ visits, onClose }) {
+function ShareWaitSheet({ visits, onClose }) {
   const coming = useWhoIsComing(visits);
   const add = useAddFollowLink();
   const end = useEndFollowLinks(() => {
