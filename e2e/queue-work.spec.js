@@ -228,12 +228,19 @@ test('six doctors with a full day are all in view, and one tap orders a queue by
     'Priya Raman',
     'Tomás Lindgren',
   ];
+  const firstNames =
+    `Ada Mateo Noor Theo Lily Omar Iris Jonah Zoe Caleb Maya Eli Nina Diego Ruby Kofi
+    Hana Owen Aria Luis Cora Ravi Elena Miles Tess Jamal Ivy Felix June Arlo Sana`.split(/\s+/);
+  const lastNames =
+    `Ellis Núñez Brook Adeyemi Chen Farah Novak Weiss Park Turner Shah Cohen Silva Vargas
+    Doyle Mensah Sato Reed Rossi Ortega Banks Patel Petrov Grant Kelly Carter Tran Meyer Hill Lund
+    Aziz Moss Frost Diaz Lowe Quinn Bell Hart Kim Wolfe Ford Nash Cruz`.split(/\s+/);
   const doctors = [];
   for (const [number, name] of names.entries()) {
     const doctor = await practice.addDoctor({ fullName: `Dr. ${name}` });
     const day = [];
     for (let slot = 0; slot < 21; slot++) {
-      const fullName = `${['Ada', 'Mateo', 'Noor', 'Theo', 'Lily', 'Omar', 'Iris'][slot % 7]} ${['Brook', 'Núñez', 'Adeyemi'][Math.floor(slot / 7)]}`;
+      const fullName = `${firstNames[(slot + 5 * number) % firstNames.length]} ${lastNames[(slot + 7 * number) % lastNames.length]}`;
       const { child } = await practice.addFamily({ child: { fullName } });
       const startsAt = minutesFromNow(15 * slot - 15);
       day.push(
@@ -260,7 +267,7 @@ test('six doctors with a full day are all in view, and one tap orders a queue by
   await snap(await openDesk(openAs, desk, { colorScheme: 'dark' }), 'desk-six-doctors-dark');
 
   await button(page, 'Order by time booked: Dr. Amara Okafor').click();
-  await expect(waiting(columns[0]).first()).toContainText('Mateo Brook');
+  await expect(waiting(columns[0]).first()).toContainText('Mateo Núñez');
   await button(columns[5], 'All 20 expected').click();
   await expect(group(columns[5], 'Expected').getByRole('link')).toHaveCount(20);
   await (

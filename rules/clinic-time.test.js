@@ -1,13 +1,19 @@
 import assert from 'node:assert/strict';
 import process from 'node:process';
 import { test } from 'node:test';
-import {
-  formatAppointmentWhen,
-  formatClock,
-  formatDate,
-  formatDay,
-  formatWhen,
-} from './clinic-time.js';
+import * as clinicTime from './clinic-time.js';
+import { createTranslator } from './translator.js';
+
+const { translate } = createTranslator();
+const inEnglish =
+  format =>
+  (...input) =>
+    translate('en', format(...input));
+const formatAppointmentWhen = inEnglish(clinicTime.formatAppointmentWhen);
+const formatClock = inEnglish(clinicTime.formatClock);
+const formatDate = inEnglish(clinicTime.formatDate);
+const formatDay = inEnglish(clinicTime.formatDay);
+const formatWhen = inEnglish(clinicTime.formatWhen);
 
 const NEW_YORK = 'America/New_York';
 const now = Date.parse('2027-03-02T03:00:00Z');
@@ -60,4 +66,12 @@ test("a call is told by the reader's own day and time, and 'Today' is never anot
   );
   process.env.TZ = NEW_YORK;
   assert.equal(when('video', '2027-03-02T14:00:00Z', now), 'Tomorrow at 9:00 AM');
+});
+
+test('Spanish puts the day first, and keeps the 12-hour clock', () => {
+  assert.equal(
+    translate('es', clinicTime.formatDate('2020-04-05', 'longDate')),
+    '5 de abril de 2020',
+  );
+  assert.equal(translate('es', clinicTime.formatClock('14:05')), '2:05 p.m.');
 });

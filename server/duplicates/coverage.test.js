@@ -41,7 +41,7 @@ test('a merge of children knows everything that names a child', async () => {
     ended: 'invitations.child_ids',
   });
   assertAllDecided(await columnsOf('children'), {
-    joined: `allergies no_known_allergies medications blood_group interpreter_language photo_key
+    joined: `allergies no_known_allergies medicines blood_group interpreter_language photo_key
       primary_doctor_id sex chart_number import_id former_ids guardian_id`,
     ofTheEntryThatStays: `id full_name search_name date_of_birth client_id created_at deleted_at
       merged_into uninvited first_guardian_id`,

@@ -14,7 +14,6 @@ import { isOnApp } from './parents.js';
 
 const insertGuardian = batchedInsert('users');
 const insertChild = batchedInsert('children');
-// eslint-disable-next-line catalog/no-loose-text
 const insertFingerprint = batchedInsert('imported_rows', 'on conflict do nothing');
 
 const detail = { imported: true };
