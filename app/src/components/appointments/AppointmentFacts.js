@@ -38,7 +38,7 @@ export function AppointmentFacts({ appointment }) {
   const { user } = useSession();
   const now = useNow();
   const photos = usePhotosOf(appointment);
-  const { child, clinic, doctor, guardian, guardians = [guardian], queue, type } = appointment;
+  const { child, clinic, doctor, guardians, queue, type } = appointment;
   const isFamily = user.role === 'guardian';
   const { data: family } = useChildren(undefined, { enabled: isFamily });
 

@@ -9,7 +9,7 @@ import { appointmentsIn } from './goneNote';
 
 // Today's appointments, across the doctors, whose child or guardian has each word in their name.
 export function QueueSearchResults({ queues, search, fold, hold, onBook }) {
-  const matches = ({ child, guardian, guardians = [guardian] }) =>
+  const matches = ({ child, guardians }) =>
     matchesEveryWord(
       [child, ...guardians].map(({ fullName }) => fullName),
       search,

@@ -21,7 +21,7 @@ function sharedTripsIn(queues) {
   const byGuardian = new Map();
   for (const { entries, expected } of queues) {
     for (const visit of [...entries.map(entry => entry.appointment), ...expected]) {
-      for (const { id } of visit.guardians ?? [])
+      for (const { id } of visit.guardians)
         byGuardian.set(id, [...(byGuardian.get(id) ?? []), visit]);
     }
   }

@@ -29,6 +29,7 @@ const queueOf = (doctorId, fullName) => ({
       status: 'booked',
       type: 'clinic',
       child: { fullName },
+      guardians: [],
       clinic: day,
     },
   ],

@@ -29,6 +29,7 @@ const appointment = {
   child,
   doctor,
   guardian: { fullName: 'Pat Rivera' },
+  guardians: [{ id: 'pat', fullName: 'Pat Rivera' }],
   clinic: { name: 'Riverside', timezone: day.timezone, phone: '+12125550100' },
 };
 const entryOf = appointment => ({
