@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useNow } from '../../hooks/useNow';
+import { useValueNow } from '../../hooks/useNow';
 import { t } from '../../utils/i18n';
 import { ActionButton } from '../appointments/ActionButton';
 import { IconButton, Text } from '../common';
@@ -19,7 +19,7 @@ function noteOf({ away, online, enteredAt }, now) {
 
 const WaitingRow = memoRow(function WaitingRow({ entry, goneNote, onUp, onSkip }) {
   const { appointment } = entry;
-  const now = useNow();
+  const note = useValueNow(now => noteOf(entry, now));
   const name = appointment.child.fullName;
   const tool = (icon, label, move) => (
     <IconButton
@@ -40,7 +40,7 @@ const WaitingRow = memoRow(function WaitingRow({ entry, goneNote, onUp, onSkip }
   return (
     <DeskRow
       {...{ appointment, tools, goneNote }}
-      {...noteOf(entry, now)}
+      {...note}
       action={arrive || null}
       className="flex-1 border-t-0"
     />

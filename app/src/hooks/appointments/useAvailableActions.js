@@ -1,7 +1,9 @@
 import { actionsFor } from '../../../../rules/appointment-status.js';
 import { useSession } from '../../context/SessionContext';
-import { useNow } from '../useNow';
+import { useValueNow } from '../useNow';
 
 // What this person may do with an appointment at this moment, by action.
-export const useAvailableActions = appointment =>
-  actionsFor(appointment, useSession().user.role, useNow());
+export function useAvailableActions(appointment) {
+  const { role } = useSession().user;
+  return useValueNow(now => actionsFor(appointment, role, now));
+}
