@@ -49,8 +49,11 @@ function keepFocus(rows) {
   if (!focused) return;
   if (focused.target.isConnected && !focused.target.disabled) return noteFocus(focused);
   const { id, screen, offset } = focused;
+  const offsets = new Map();
   const distanceTo = row =>
-    row.dataset.row === id ? -1 : Math.hypot(...offsetOf(row).map((at, axis) => at - offset[axis]));
+    row.dataset.row === id
+      ? -1
+      : Math.hypot(...offsetOf(row, offsets).map((at, axis) => at - offset[axis]));
   const [nearest] = rows
     .filter(row => screenOf(row) === screen)
     .sort((one, other) => distanceTo(one) - distanceTo(other));
