@@ -7,6 +7,9 @@ import { ShowMoreButton } from './ShowMoreButton';
 
 const SPACING = { gap: 12, paddingHorizontal: 14, paddingVertical: 16 };
 
+// The one in view, and three on each side.
+const DRAWN_SCREENS = 7;
+
 const byId = item => item.id;
 
 // FlatList asks for all its rows again whenever it adds a few.
@@ -35,6 +38,7 @@ export function PagedList({ query, renderItem, header, empty, columns = 1, ...li
       data={usableData(query) ?? []}
       keyExtractor={byId}
       numColumns={columns}
+      windowSize={DRAWN_SCREENS}
       renderItem={({ item, index }) => <Cell {...{ item, index, columns, renderItem }} />}
       ListHeaderComponent={header ? <View className="gap-3 px-1.5">{header}</View> : null}
       ListEmptyComponent={<QueryState query={query}>{() => empty}</QueryState>}
