@@ -50,7 +50,7 @@ test('a family with no address is listed, with its number and what to say, until
     [call.appointmentId, call.kind, call.guardian.phone, others],
     [appointment.id, 'cancelled', '+12125550142', []],
   );
-  assert.match(call.say, /cancelled the visit for Mia Rivera on Tue, Mar 2, 2027 at 9:00 AM/);
+  assert.match(call.say, /canceled the visit for Mia Rivera on Tue, Mar 2, 2027 at 9:00 AM/);
   await desk.ok.delete(`/calls-to-make/${call.id}`);
   await desk.ok.delete(`/calls-to-make/${call.id}`);
   assert.deepEqual(await toPhone(), []);
