@@ -75,8 +75,15 @@ export async function countBulkMail(db) {
 const isDueBy = time => sql`sealed is not null and next_try_at <= ${time}
   and (select sealed from mails earlier where earlier.key = mails.follows) is null`;
 
-const isOfKinds = (kinds = Object.keys(PRIORITY)) =>
-  sql`priority in (${sql.join(kinds.map(kind => sql.lit(PRIORITY[kind])))})`;
+// A range with gaps, and not a list: given a list, PostgreSQL sorts the whole backlog for each mail
+// instead of reading the index in order.
+function isOfKinds(kinds = Object.keys(PRIORITY)) {
+  const allowed = kinds.map(kind => PRIORITY[kind]);
+  const lowest = Math.min(...allowed);
+  const gaps = Object.values(PRIORITY).filter(one => one > lowest && !allowed.includes(one));
+  const range = lowest > PRIORITY.bulk ? sql`priority >= ${sql.lit(lowest)}` : sql`true`;
+  return sql.join([range, ...gaps.map(gap => sql`priority <> ${sql.lit(gap)}`)], sql` and `);
+}
 
 export async function hasDueMail(db, { kinds, forMs = 0 } = {}) {
   const { rows } = await sql`
