@@ -40,13 +40,16 @@ export function createTranslator() {
     if (!isMessage(message)) return message;
     const lng = language ?? SOURCE_LANGUAGE;
     if (message.key === DATE_KEY) return wordDate(lng, message.values);
-    // Most text is this simple, and a screen has hundreds of them.
-    if (lng === SOURCE_LANGUAGE && Object.keys(message.values).length === 0) return message.key;
     const { defaultValue_one, context, ...values } = message.values;
     const replace = {};
     for (const name in values) replace[name] = prepareValue(lng, values[name]);
     // In the United States, Spanish too writes a thousand as 1,000.
     const locale = `${lng}-US`;
+    // English is its own key, so only a plural has to be looked up.
+    if (lng === SOURCE_LANGUAGE && !defaultValue_one) {
+      const { interpolator } = i18n.services;
+      return restoreSyntax(interpolator.interpolate(message.key, replace, lng, { locale }));
+    }
     const options = { lng, locale, context, count: values.count, defaultValue_one, replace };
     const text = restoreSyntax(i18n.t(message.key, options));
     return lng === 'es' ? fitTimes(text) : text;
