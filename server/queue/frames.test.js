@@ -4,6 +4,7 @@ import { after, beforeEach, test } from 'node:test';
 import { createQueuePusher } from '../notifications/queue-frames.js';
 import { startPractice } from '../testing/practice.js';
 import { act, MID_MORNING, minutesFromNow, queuedFamilies, TODAY } from '../testing/queue.js';
+import { readDay } from './view.js';
 
 const practice = await startPractice({ now: MID_MORNING });
 after(practice.stop);
@@ -42,6 +43,18 @@ test("a changed phone number or name reaches the desk's queue at once", async ()
 test('a queue that was read before a change is not sent after it', async () => {
   const [first] = await queueUp('Ada', 'Ben');
   const site = { id: doctor.id, clinicId: clinic.id, timezone: clinic.timezone };
+  let readBefore;
+  const keepResult = {
+    transformQuery: ({ node }) => node,
+    transformResult: async ({ result }) => {
+      readBefore ??= structuredClone(result);
+      return result;
+    },
+  };
+  await readDay({ ...practice.context, db: practice.context.db.withPlugin(keepResult) }, site);
+  await act(desk, 'cancel', first.appointment);
+
+  // The first read gives the queue as it was, and the change is announced while it is under way.
   const lengths = [];
   let isFirstRead = true;
   const slowFirstRead = {
@@ -49,9 +62,8 @@ test('a queue that was read before a change is not sent after it', async () => {
     async transformResult({ result }) {
       if (!isFirstRead) return result;
       isFirstRead = false;
-      await act(desk, 'cancel', first.appointment);
       push(site, []);
-      return result;
+      return readBefore;
     },
   };
   const push = createQueuePusher({
