@@ -5,8 +5,8 @@ import { installIfNeeded } from './install.js';
 import { findPostgres } from './postgres-cluster.js';
 import { buildInBackground, suites } from './testing/suites.js';
 
-// npm test        every suite, on one database and one phone platform
-// npm test all    every suite, on both of each
+// npm test        each suite's `everyday` part, on one database and one phone platform
+// npm test all    every test, on both of each
 // npm test SUITE... [PART OF A TEST FILE'S PATH...]
 
 const isSuite = word => Object.hasOwn(suites, word);
@@ -17,9 +17,9 @@ if (words.length > 0 && !given.some(isSuite)) {
   console.error(`Name a suite first: ${Object.keys(suites).join(', ')}.`);
   process.exit(2);
 }
-const isOneOfEach = given.length === 0 && !isAll;
-if (isOneOfEach) process.env.TEST_ONE_OF_EACH = '1';
-const secondDatabase = isOneOfEach && (findPostgres() ? 'embedded' : 'postgres');
+const isEveryday = given.length === 0 && !isAll;
+if (isEveryday) process.env.TEST_ONE_OF_EACH = '1';
+const secondDatabase = isEveryday && (findPostgres() ? 'embedded' : 'postgres');
 const usual = Object.keys(suites).filter(
   name => !suites[name].onlyWhenNamed && name !== secondDatabase,
 );
@@ -38,7 +38,7 @@ const summary = [];
 const results = [];
 let failed = false;
 for (const name of chosen) {
-  const { run, needs = [] } = suites[name];
+  const { run, needs = [], everyday = [] } = suites[name];
   const lacking = needs.filter(({ found }) => !found()).map(({ install }) => install);
   if (lacking.length > 0) {
     results.push({ name: `the ${name} suite`, skip: `install ${lacking.join(', ')}` });
@@ -46,7 +46,7 @@ for (const name of chosen) {
   }
   console.log(`\n=== ${name} ===`);
   const startedAt = performance.now();
-  const outcome = await run(path.join(reports, `${name}.json`), words);
+  const outcome = await run(path.join(reports, `${name}.json`), isEveryday ? everyday : words);
   const seconds = Math.round((performance.now() - startedAt) / 1000);
   summary.push(`${outcome.passed ? 'passed ' : 'FAILED '} ${name} (${seconds} s)`);
   results.push(...outcome.results);
@@ -59,6 +59,7 @@ const skips = results.filter(({ name }) => !ran.has(name));
 const skipLines = skips.map(
   ({ name, skip }) => `skipped ${name}${skip === true ? '' : `: ${skip}`}`,
 );
+if (isEveryday) summary.push('`npm test all` adds the slower tests.');
 console.log(['', ...summary, ...new Set(skipLines)].join('\n'));
 
 // The samples in ../shared are no part of the repository, so CI may lack them.

@@ -161,14 +161,35 @@ const namespaces = {
   install: 'Linux with user and network namespaces',
 };
 
+// What a plain `npm test` runs of the two slowest suites: running a server, and the main flows.
+const EVERYDAY_SYSTEM = [
+  'catalog',
+  'command',
+  'logs',
+  'phone-config',
+  'round-trip',
+  'several-servers',
+];
+const EVERYDAY_BROWSER = [
+  'booking',
+  'booking-together',
+  'call-from-thread',
+  'first-booking',
+  'guardians',
+  'messages',
+  'spanish',
+  'trip',
+  'uploads',
+].map(name => `e2e/${name}.spec.js`);
+
 export const suites = {
   rules: { run: onEmbedded('rules') },
   embedded: { run: onEmbedded('server') },
   postgres: { run: serverOnPostgres, needs: [postgres] },
-  system: { run: onEmbedded('test') },
+  system: { run: onEmbedded('test'), everyday: EVERYDAY_SYSTEM },
   app: { run: app },
   build: { run: () => build() },
-  browser: { run: browser, needs: [chromium] },
+  browser: { run: browser, needs: [chromium], everyday: EVERYDAY_BROWSER },
   quick: { run: quick, onlyWhenNamed: true },
   'other-browsers': {
     run: soakTest('other-browsers'),
