@@ -27,7 +27,7 @@ const axiosFetchAdapter = /axios\/lib\/adapters\/fetch\.js$/;
 // The app never reads axios's table of status codes.
 const axiosStatusCodes = /axios\/lib\/helpers\/HttpStatusCode\.js$/;
 
-// These take a `className` on a phone, but not on the web: see src/theme/nativewind/components.js.
+// These take a `className` on a phone, but not on the web: see src/theme/nativewind/wrapJsx.js.
 const unstyledComponents = [
   'FlatList',
   'ImageBackground',
@@ -48,7 +48,7 @@ const leftOut = [
 
 // What NativeWind imports, and the file in src/theme/nativewind that it gets instead.
 const standIns = [
-  [/react-native-css-interop\/dist\/runtime\/components\.js$/, 'components.js'],
+  [/react-native-css-interop\/dist\/runtime\/wrap-jsx\.js$/, 'wrapJsx.js'],
   [/react-native-web\/dist\/index\.js$/, 'reactNative.js'],
 ];
 

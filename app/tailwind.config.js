@@ -18,6 +18,7 @@ const isWeb = (process.env.NATIVEWIND_OS ?? 'web') === 'web';
 
 // How React Native for Web styles a View and a Text, for src/theme/nativewind/plainElements.js.
 const box = { position: 'relative', border: '0 solid black' };
+const cutShort = { maxWidth: '100%', textOverflow: 'ellipsis' };
 const plainElements = {
   '.plain-view': {
     ...box,
@@ -37,6 +38,13 @@ const plainElements = {
     textAlign: 'start',
     whiteSpace: 'pre-wrap',
     overflowWrap: 'break-word',
+  },
+  '.one-line': { ...cutShort, overflow: 'hidden', whiteSpace: 'nowrap' },
+  '.few-lines': {
+    ...cutShort,
+    overflow: 'clip',
+    display: '-webkit-box',
+    '-webkit-box-orient': 'vertical',
   },
 };
 

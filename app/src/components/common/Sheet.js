@@ -1,4 +1,4 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFocusReturn } from '../../hooks/keyboardFocus';
 import { useDeskWidth } from '../../hooks/useDeskWidth';
@@ -7,6 +7,7 @@ import { acceptTap } from './doubleTap';
 import { IconButton } from './IconButton';
 import { FormScroll, KeyboardAvoidingView } from './keyboard';
 import { Overlay } from './Overlay';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
 

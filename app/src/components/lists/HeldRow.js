@@ -5,12 +5,13 @@ const GONE = { opacity: 0.5, pointerEvents: 'none' };
 
 // A row of `useHeldList`, at index `place`. It takes no press just after it has moved. One that
 // `isGone` only keeps its place: it is dimmed, and takes no press at all.
-export function HeldRow({ id, place, isGone, style, ...props }) {
+export function HeldRow({ id, place, isGone, style, className, ...props }) {
   return (
     <View
       {...useRowGuard({ id, place, isGone })}
       aria-disabled={isGone || undefined}
       style={isGone ? { ...style, ...GONE } : style}
+      className={className}
       {...props}
     />
   );

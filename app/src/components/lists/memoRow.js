@@ -4,13 +4,18 @@ import { useLanguage } from '../../hooks/useLanguage';
 // These change for every visit at every change of its queue, and no row of the staff's shows them.
 const UNSHOWN = ['forecast', 'lateMinutes', 'likelyMinutes', 'position', 'range', 'waitMinutes'];
 
-const shownOf = value =>
-  JSON.stringify(value, (name, inner) => (UNSHOWN.includes(name) ? undefined : inner));
+const isData = value => typeof value === 'object' && value !== null;
 
-const looksSame = (one, other) =>
-  one === other || (typeof one === 'object' && shownOf(one) === shownOf(other));
+const namesIn = (one, other) => Object.keys({ ...one, ...other });
 
-// A visit's row that is drawn again only when what it shows has changed. Its props must be plain
+function looksSame(one, other) {
+  if (one === other || !isData(one) || !isData(other)) return one === other;
+  return namesIn(one, other).every(
+    name => UNSHOWN.includes(name) || looksSame(one[name], other[name]),
+  );
+}
+
+// A row that is drawn again only when what it shows has changed. Its props must be plain
 // data, or functions that stay the same.
 export const memoRow = Row =>
   memo(
@@ -18,6 +23,5 @@ export const memoRow = Row =>
       useLanguage();
       return <Row {...props} />;
     },
-    (before, after) =>
-      Object.keys({ ...before, ...after }).every(name => looksSame(before[name], after[name])),
+    (before, after) => namesIn(before, after).every(name => looksSame(before[name], after[name])),
   );

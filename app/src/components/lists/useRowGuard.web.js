@@ -4,6 +4,7 @@ import { useLayoutEffect } from 'react';
 import { JUST_MOVED_MS } from './justMoved';
 
 let isWatching = false;
+let hasPageChanged = false;
 let placesByScreen = new Map();
 let focused = null;
 
@@ -22,20 +23,19 @@ function offsetOf(element, known = new Map()) {
   return known.get(element);
 }
 
-function guardMovedRows(rows) {
+// Gives the rows that have moved since the last call.
+function movedRows(rows) {
   const before = placesByScreen;
   const offsets = new Map();
   placesByScreen = new Map();
-  for (const row of rows) {
+  return rows.filter(row => {
     const screen = screenOf(row);
     // Rows that can be dragged slide about, so they are told apart by their place in the list.
-    const offset = offsetOf(row.closest('[data-sliding-rows]') ?? row, offsets);
+    const offset = offsetOf(row.closest('[data-sliding]') ?? row, offsets);
     const place = [row.dataset.row, row.dataset.place, offset].join();
     placesByScreen.set(screen, (placesByScreen.get(screen) ?? new Set()).add(place));
-    if (before.get(screen)?.has(place) === false) {
-      row.animate({ pointerEvents: ['none', 'none'] }, JUST_MOVED_MS);
-    }
-  }
+    return before.get(screen)?.has(place) === false;
+  });
 }
 
 function noteFocus({ target }) {
@@ -62,16 +62,34 @@ function keepFocus(rows) {
   next?.focus({ preventScroll: true });
 }
 
+// Makes the rows that have moved take no press for a moment, and gives them.
+function look() {
+  hasPageChanged = false;
+  const rows = shownRows();
+  const moved = movedRows(rows);
+  keepFocus(rows);
+  for (const row of moved) row.animate({ pointerEvents: ['none', 'none'] }, JUST_MOVED_MS);
+  return moved;
+}
+
+// Looking takes time, so the change is drawn first.
+function lookOnceDrawn() {
+  if (!hasPageChanged) requestAnimationFrame(() => setTimeout(look));
+  hasPageChanged = true;
+}
+
+// A click can come between a change and the look at it.
+function guardEarlyClick(event) {
+  const row = hasPageChanged && event.detail > 0 && event.target.closest('[data-row]');
+  if (row && look().includes(row)) swallow(event);
+}
+
 function watchRows() {
   if (isWatching) return;
   isWatching = true;
-  function look() {
-    const rows = shownRows();
-    guardMovedRows(rows);
-    keepFocus(rows);
-  }
   document.addEventListener('focusin', noteFocus);
-  new MutationObserver(look).observe(document.body, {
+  document.addEventListener('click', guardEarlyClick, { capture: true });
+  new MutationObserver(lookOnceDrawn).observe(document.body, {
     subtree: true,
     childList: true,
     characterData: true,
@@ -80,14 +98,15 @@ function watchRows() {
   // Otherwise a late font or a resize would count as a move at the next change.
   document.fonts.addEventListener('loadingdone', look);
   addEventListener('resize', look);
-  queueMicrotask(look);
+  lookOnceDrawn();
 }
 
-function swallowPress(event) {
-  if (event.key !== 'Enter' && event.key !== ' ') return;
+function swallow(event) {
   event.preventDefault();
   event.stopPropagation();
 }
+
+const swallowPress = event => (event.key === 'Enter' || event.key === ' ') && swallow(event);
 
 // Props for a row's View.
 export function useRowGuard({ id, place, isGone }) {

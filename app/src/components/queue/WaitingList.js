@@ -73,7 +73,7 @@ export function WaitingList({ order: { rows, drop, moveUp, skip }, hold, goneNot
   );
 
   return (
-    <View role="group" aria-label={t('Waiting')} dataSet={{ slidingRows: true }}>
+    <View role="group" aria-label={t('Waiting')} dataSet={{ sliding: true }}>
       <ReorderList {...{ rows, renderRow, hold }} onDrop={drop} />
     </View>
   );

@@ -1,31 +1,48 @@
-// Most Views and Texts have only classes and children, yet React Native for Web readies each one for
-// touches, measuring and styles. These draw the same markup as one bare element instead. Their base
-// classes are in tailwind.config.js.
-import { useContext } from 'react';
-import TextAncestorContext from 'react-native-web/dist/exports/Text/TextAncestorContext';
+// React Native for Web readies every View and Text for gestures and measuring, which few of them
+// need. This gives the same markup as one plain element, `{ tag, attributes }`, or null if a prop
+// needs the full component. The base classes are in tailwind.config.js.
+import { StyleSheet } from 'react-native';
 
-// A browser ignores the last two.
-const PLAIN_PROPS = new Set(['className', 'children', 'allowFontScaling', 'maxFontSizeMultiplier']);
+const TAGS = {
+  article: 'article',
+  button: 'button',
+  complementary: 'aside',
+  list: 'ul',
+  listitem: 'li',
+  main: 'main',
+  navigation: 'nav',
+  region: 'section',
+};
 
-const isPlain = props => Object.keys(props).every(name => PLAIN_PROPS.has(name));
+const SAME_IN_HTML =
+  /^(children|role|id|lang|tabIndex|aria-\w+|on(Blur|Focus|Key|Pointer|Touch|Wheel)\w*)$/;
+const FOR_PHONES = new Set(['accessible', 'allowFontScaling', 'maxFontSizeMultiplier']);
 
-// What is nested in a Text must learn so from the full one.
-const hasOnlyWords = ({ children }) => [children].flat().every(child => Object(child) !== child);
+function plainElement(baseClasses, props) {
+  // Only libraries give styles without classes, and the base class would override theirs.
+  if ('style' in props && !('className' in props)) return null;
+  const attributes = { className: baseClasses };
+  for (const name in props) {
+    const value = props[name];
+    if (name === 'className') attributes.className += ` ${value || ''}`;
+    else if (SAME_IN_HTML.test(name)) attributes[name] = value;
+    else if (name === 'style') [, attributes.style] = StyleSheet([value]);
+    else if (name === 'testID') attributes['data-testid'] = value;
+    else if (name === 'dataSet') for (const key in value) attributes[`data-${key}`] = value[key];
+    else if (!FOR_PHONES.has(name)) return null;
+  }
+  const tag = props.role === 'heading' ? `h${props['aria-level'] ?? 1}` : TAGS[props.role];
+  return { tag: tag ?? 'div', attributes };
+}
 
-export const plainViewOr = FullView =>
-  function View(props) {
-    if (useContext(TextAncestorContext) || !isPlain(props)) return <FullView {...props} />;
-    return <div className={`plain-view ${props.className || ''}`}>{props.children}</div>;
-  };
+export const plainView = props => plainElement('plain-view', props);
 
-export const plainTextOr = FullText =>
-  function Text(props) {
-    if (useContext(TextAncestorContext) || !isPlain(props) || !hasOnlyWords(props)) {
-      return <FullText {...props} />;
-    }
-    return (
-      <div dir="auto" className={`plain-text ${props.className || ''}`}>
-        {props.children}
-      </div>
-    );
-  };
+export function plainText({ numberOfLines, selectable, ...props }) {
+  const lines = numberOfLines > 1 ? ' few-lines' : numberOfLines ? ' one-line' : '';
+  const element = plainElement(`plain-text${lines}${selectable ? ' select-text' : ''}`, props);
+  if (!element) return null;
+  const { attributes } = element;
+  attributes.dir = 'auto';
+  if (numberOfLines > 1) attributes.style = { ...attributes.style, WebkitLineClamp: numberOfLines };
+  return element;
+}
