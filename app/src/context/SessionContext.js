@@ -4,7 +4,8 @@ import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { signOut } from '../services/auth';
 import { watchConnectivity } from '../services/connectivity';
-import { createQueryClient, persistOptionsFor } from '../services/queryCache';
+import { createQueryClient } from '../services/queryCache';
+import { persistOptionsFor } from '../services/savedCache';
 import {
   hasSessionExpired,
   restoreSession,
@@ -46,16 +47,19 @@ export function SessionProvider({ onCacheRestored, children }) {
 
   return (
     <SessionContext.Provider key={identityOf(user)} value={value}>
-      <PersonalCache store={store} onRestored={client => onCacheRestored?.(client, user)}>
+      <PersonalCache
+        store={store}
+        role={user?.role}
+        onRestored={client => onCacheRestored?.(client, user)}>
         {children}
       </PersonalCache>
     </SessionContext.Provider>
   );
 }
 
-function PersonalCache({ store, onRestored, children }) {
-  const [client] = useState(createQueryClient);
-  const persistence = useMemo(() => store && persistOptionsFor(store), [store]);
+function PersonalCache({ store, role, onRestored, children }) {
+  const [client] = useState(() => createQueryClient(role));
+  const persistence = useMemo(() => store && persistOptionsFor(store, role), [store, role]);
   useEffect(() => () => client.clear(), [client]);
 
   if (!store) return <QueryClientProvider client={client}>{children}</QueryClientProvider>;

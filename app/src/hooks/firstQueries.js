@@ -30,11 +30,13 @@ export async function askAhead() {
   if (user) askedAhead = { person: identityOf(user), queries: queriesOf(user).map(withHeadStart) };
 }
 
+export const prefetch = (queryClient, query) =>
+  query.getNextPageParam
+    ? queryClient.prefetchInfiniteQuery(query)
+    : queryClient.prefetchQuery(query);
+
 export function prefetchFirstQueries(queryClient, user) {
   const queries = askedAhead?.person === identityOf(user) ? askedAhead.queries : queriesOf(user);
   askedAhead = null;
-  for (const query of queries) {
-    if (query.getNextPageParam) queryClient.prefetchInfiniteQuery(query);
-    else queryClient.prefetchQuery(query);
-  }
+  for (const query of queries) prefetch(queryClient, query);
 }

@@ -6,6 +6,7 @@ import {
 } from '@tanstack/react-query';
 import { useCallback, useEffect, useRef } from 'react';
 import { offline } from '../services/ApiError';
+import { fetchUnlessPushed } from '../services/liveUpdates';
 import {
   lookOnce,
   lookWhenReachable,
@@ -28,7 +29,7 @@ const toastError = error => toast(error.message, { tone: 'bad' });
 // that repeats the one under way is ignored.
 // - `invalidates` are query keys to fetch again. That happens after a failure too, which often
 //   means that the screen was out of date.
-// - `pushed` are keys that the socket updates. They are fetched only if it cannot have done so.
+// - `pushed` are keys that the socket updates. They are fetched only if it has not done so.
 // - `findResult(input)` asks the server whether a change whose reply was lost has been made. It
 //   resolves to the result if so, and otherwise to false.
 // - `onUnknown(input)` is for a change that cannot be looked up. It runs once the screen has been
@@ -92,9 +93,12 @@ export function useAction(perform, options = {}) {
       return onError?.(error, input);
     },
     onSettled(_result, error) {
-      const isPushed = !error && socket.status() === 'ready';
+      const isPushed = pushed.length > 0 && !error && socket.status() === 'ready';
       noteOwnChange();
-      fetchAgain(isPushed ? invalidates : [...invalidates, ...pushed])
+      Promise.all([
+        fetchAgain(invalidates),
+        isPushed ? fetchUnlessPushed(queryClient, pushed, lastRun.current.at) : fetchAgain(pushed),
+      ])
         .then(() => whenIdle(queryClient))
         .then(noteOwnChange);
     },
@@ -105,7 +109,7 @@ export function useAction(perform, options = {}) {
     input => {
       const last = lastRun.current;
       if (last && !last.isOver && isSame(last.input, input)) return;
-      lastRun.current = { input };
+      lastRun.current = { input, at: Date.now() };
       mutate(input);
     },
     [mutate],

@@ -54,7 +54,7 @@ function RoleNavigation({ role, user }) {
       documentTitle={documentTitleWith(missedCount)}
       {...restoreProps}>
       {user ? <WhileSignedIn /> : null}
-      <PreloadScreens routes={routes} />
+      <PreloadScreens routes={routes} user={user} />
       <Stack.Navigator screenLayout={screenLayout} screenOptions={{ headerShown: false }}>
         {user ? (
           <Stack.Screen name="Tabs">{() => <RoleTabs tabs={routes.tabs} />}</Stack.Screen>

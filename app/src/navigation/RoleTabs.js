@@ -15,13 +15,7 @@ export function RoleTabs({ tabs }) {
       screenOptions={{ headerShown: false, tabBarPosition: rail ? 'left' : 'bottom' }}
       tabBar={props => <TabBar {...props} tabs={tabs} rail={rail} />}>
       {tabs.map(({ name, title, Screen }) => (
-        <Tabs.Screen
-          key={name}
-          name={name}
-          component={Screen}
-          options={{ title: t(title) }}
-          initialParams={{}}
-        />
+        <Tabs.Screen key={name} name={name} component={Screen} options={{ title: t(title) }} />
       ))}
     </Tabs.Navigator>
   );

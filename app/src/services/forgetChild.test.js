@@ -1,7 +1,8 @@
 import { dehydrate, QueryObserver } from '@tanstack/react-query';
 import { forgetCopies } from './forgetChild';
-import { createQueryClient, persistOptionsFor } from './queryCache';
+import { createQueryClient } from './queryCache';
 import { queryKeys } from './queryKeys';
+import { persistOptionsFor } from './savedCache';
 
 jest.mock('./localFiles');
 

@@ -10,6 +10,18 @@ import { socket } from './socket';
 
 const ASK_WHY_MS = 3000;
 
+// A change's `stale` frame comes just before its queue frame, which would restart any fetch under
+// way. So the fetch waits this long.
+const QUEUE_FRAME_MS = 100;
+
+// After a change that began at `since`, fetches what the socket has not updated. On a weak signal,
+// a socket can die unnoticed.
+export async function fetchUnlessPushed(queryClient, keys, since) {
+  await new Promise(resolve => setTimeout(resolve, 2 * QUEUE_FRAME_MS));
+  const missed = { fetchStatus: 'idle', predicate: ({ state }) => state.dataUpdatedAt <= since };
+  await Promise.all(keys.map(key => refetch(queryClient, key, missed)));
+}
+
 // A socket is closed without a reason. A request's refusal says if the account is deleted.
 const endRefusedSession = token =>
   api
@@ -35,7 +47,9 @@ export function startLiveUpdates(token, queryClient) {
       refetch(queryClient, undefined, { predicate: query => !isCurrent(query) });
     }),
     socket.on('resync', () => refetch(queryClient)),
-    socket.on('stale', ({ keys }) => keys.forEach(key => refetch(queryClient, key))),
+    socket.on('stale', ({ keys }) =>
+      setTimeout(() => keys.forEach(key => refetch(queryClient, key)), QUEUE_FRAME_MS),
+    ),
     socket.on('queue.updated', frame => applyQueueFrame(queryClient, frame)),
     socket.on('refused', endRefusedSession),
     onlineManager.subscribe(online => (online ? socket.wake() : socket.drop())),

@@ -13,9 +13,16 @@ import { RefusalSheet } from './RefusalSheet';
 // The button for one status action. It renders nothing if this role does not have the action. If
 // the action is refused for now, pressing it says why. `inList` hides refused actions, and adds the
 // child's name to the accessibility label. `iconOnly` is for a row of one line.
-export function ActionButton({
+export function ActionButton(props) {
+  const outcome = useAvailableActions(props.appointment)[props.action];
+  if (!outcome || (props.inList && outcome.refusal)) return null;
+  return <OfferedAction outcome={outcome} {...props} />;
+}
+
+function OfferedAction({
   appointment,
   action,
+  outcome,
   inList,
   iconOnly,
   onDone,
@@ -23,7 +30,6 @@ export function ActionButton({
   ...props
 }) {
   const navigation = useNavigation();
-  const outcome = useAvailableActions(appointment)[action];
   const [refusal, setRefusal] = useState(null);
   const defaults = ACTION_BUTTONS[action](appointment);
   const { question, done, ...buttonProps } = { variant, ...defaults, ...props };
@@ -38,7 +44,6 @@ export function ActionButton({
   }
   const { run, busy } = useStatusChange(appointment.id, action, showDone, showFailure);
   const { ask, isLooking } = useAlongWith();
-  if (!outcome || (inList && outcome.refusal)) return null;
 
   async function press() {
     if (outcome.refusal) return setRefusal(outcome.refusal);

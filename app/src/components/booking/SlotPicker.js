@@ -157,6 +157,15 @@ function OwnDays({ days: clinicDays, ...props }) {
   );
 }
 
+const FirstDayAhead = ({ doctor, date, search }) => void useSlots(doctor.id, date, search);
+
+// Draws nothing. It fetches what SlotPicker will show first, while the step before it is answered.
+export function SlotsAhead({ doctor, ...props }) {
+  const search = searchOf(props);
+  const date = useDays(doctor.id, search).data?.find(day => day.freeSlots > 0)?.date;
+  return date ? <FirstDayAhead {...{ doctor, date, search }} /> : null;
+}
+
 // `day` is the `{ doctorId, date }` last looked at, or a slot whose day to show. A call with a
 // clinic in another zone is chosen by the reader's own days and times.
 export function SlotPicker(props) {

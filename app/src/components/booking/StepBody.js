@@ -9,7 +9,7 @@ import { ChildPicker } from './ChildPicker';
 import { PurposePicker, TypePicker } from './ChoicePickers';
 import { DoctorPicker } from './DoctorPicker';
 import { FirstAvailable } from './FirstAvailable';
-import { SlotPicker } from './SlotPicker';
+import { SlotPicker, SlotsAhead } from './SlotPicker';
 
 function PresentTime({ appointment }) {
   const when = formatAppointmentWhen(appointment, useNow());
@@ -40,6 +40,8 @@ export function StepBody(props) {
     onChoose: (slot, type) => onAnswer({ doctorId: slot.doctorId, type, slot }),
   };
 
+  const slotSearch = { moving, count, purpose: isDesk ? undefined : purpose };
+
   if (step === 'child') return <ChildPicker steps={steps} onAnswer={onAnswer} />;
   if (step === 'purpose') {
     return <PurposePicker chosen={purpose} onChoose={answer => onAnswer({ purpose: answer })} />;
@@ -67,6 +69,7 @@ export function StepBody(props) {
           />
         ) : null}
         <TypePicker {...chosen} types={options.types} onChoose={type => onAnswer({ type })} />
+        {chosen.startsAt ? null : <SlotsAhead doctor={doctor} {...slotSearch} />}
       </>
     );
   }
@@ -78,8 +81,8 @@ export function StepBody(props) {
       ) : null}
       <SlotPicker
         {...chosen}
-        {...{ rescheduling, moving, count, clashes, day, dueOn, onChooseDay }}
-        purpose={isDesk ? undefined : purpose}
+        {...{ rescheduling, clashes, day, dueOn, onChooseDay }}
+        {...slotSearch}
         showsRestrictions={isDesk}
         onChoose={slot => onAnswer({ slot: { ...slot, doctorId: doctor.id } })}
       />

@@ -84,7 +84,7 @@ export function Threads({ childId }) {
           thread={thread}
           user={user}
           now={now}
-          onPress={() => openConversation(thread)}
+          onOpen={openConversation}
         />
       )}
     </Section>

@@ -7,8 +7,12 @@ import { ShowMoreButton } from './ShowMoreButton';
 
 const SPACING = { gap: 12, paddingHorizontal: 14, paddingVertical: 16 };
 
-// The one in view, and three on each side.
-const DRAWN_SCREENS = 7;
+// About what fills a phone. These show first, and more are added in batches too short to delay a tap.
+const FIRST_ROWS = 6;
+const ROWS_IN_A_BATCH = 3;
+
+// The one in view, and two on each side.
+const DRAWN_SCREENS = 5;
 
 const byId = item => item.id;
 
@@ -38,6 +42,8 @@ export function PagedList({ query, renderItem, header, empty, columns = 1, ...li
       data={usableData(query) ?? []}
       keyExtractor={byId}
       numColumns={columns}
+      initialNumToRender={FIRST_ROWS}
+      maxToRenderPerBatch={ROWS_IN_A_BATCH}
       windowSize={DRAWN_SCREENS}
       renderItem={({ item, index }) => <Cell {...{ item, index, columns, renderItem }} />}
       ListHeaderComponent={header ? <View className="gap-3 px-1.5">{header}</View> : null}

@@ -5,6 +5,7 @@ import { useNeedsReplyCount, useUnreadCount } from '../../hooks/messages/useInbo
 import { useThreadList } from '../../hooks/messages/useThreadList';
 import { useDebounced } from '../../hooks/useDebounced';
 import { useNow } from '../../hooks/useNow';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { t } from '../../utils/i18n';
 import { NEEDS_REPLY } from '../../utils/threadLabels';
 import { EmptyState, Segments } from '../common';
@@ -52,6 +53,7 @@ export function ThreadList({ viewId, onChooseView, openId, onOpen }) {
   const { filters, empty } = q ? searchFor(q) : view;
   const threads = useThreadList(filters);
   const now = useNow(60_000);
+  const open = useStableCallback(onOpen);
   const hasSearch = !isFamily || Boolean(typed || q) || threads.data?.length > FEW_THREADS;
   const hasOrphans = threads.orphans?.length > 0;
 
@@ -76,7 +78,7 @@ export function ThreadList({ viewId, onChooseView, openId, onOpen }) {
         <ThreadRow
           {...{ thread, user, now }}
           isOpen={Boolean(openId) && thread.id === openId}
-          onPress={() => onOpen(thread)}
+          onOpen={open}
         />
       )}
       empty={<EmptyState icon="chat" message={t(empty)} />}

@@ -13,6 +13,7 @@ import {
   Text,
   Touchable,
 } from '../common';
+import { memoRow } from '../lists/memoRow';
 import { previewOf, statusesOf } from './threadRowText';
 
 function timeOf(thread, now) {
@@ -22,7 +23,7 @@ function timeOf(thread, now) {
 }
 
 // Names are never cut short: twins' threads may differ only at the end of one.
-export function ThreadRow({ thread, user, now, isOpen, onPress }) {
+export const ThreadRow = memoRow(function ThreadRow({ thread, user, now, isOpen, onOpen }) {
   const { title, subtitle } = threadLabels(thread, user.role, now);
   const { prefix, color, text, file } = previewOf(thread, user);
   const statuses = statusesOf(thread, user, now);
@@ -48,7 +49,7 @@ export function ThreadRow({ thread, user, now, isOpen, onPress }) {
     <Touchable
       aria-label={[...spoken, ...statuses.map(({ label }) => label)].filter(Boolean).join(', ')}
       aria-current={isOpen || undefined}
-      onPress={onPress}
+      onPress={() => onOpen(thread)}
       className={`rounded-2xl border-2 bg-card p-3.5 ${isOpen ? 'border-brand' : 'border-card'}`}>
       <MediaRow picture={picture}>
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
@@ -78,4 +79,4 @@ export function ThreadRow({ thread, user, now, isOpen, onPress }) {
       </MediaRow>
     </Touchable>
   );
-}
+});

@@ -1,6 +1,5 @@
-import { memo, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { usePatients } from '../../hooks/records/useRecords';
-import { useLanguage } from '../../hooks/useLanguage';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { t } from '../../utils/i18n';
 import { ChildIdentity } from '../children/ChildIdentity';
@@ -8,8 +7,7 @@ import { Card, EmptyState, Icon, Text } from '../common';
 import { PagedList } from '../common/PagedList';
 import { SearchField } from '../inputs';
 
-const PatientCard = memo(function PatientCard({ child, onPick }) {
-  useLanguage();
+function PatientCard({ child, onPick }) {
   return (
     <Card className="grow flex-row items-center" onPress={() => onPick(child)}>
       <ChildIdentity child={child} className="flex-1">
@@ -18,13 +16,14 @@ const PatientCard = memo(function PatientCard({ child, onPick }) {
       <Icon name="chevron-right" size={24} />
     </Card>
   );
-});
+}
 
 // A doctor's patients under a search by name. `empty` is what to say when they have none.
 // `untilSearch` stands above the patients, and makes way for a search's results.
 export function PatientList({ above, untilSearch, empty, columns, onPick }) {
   const [typed, setTyped] = useState('');
   const pick = useStableCallback(onPick);
+  const renderCard = useCallback(child => <PatientCard child={child} onPick={pick} />, [pick]);
   return (
     <PagedList
       query={usePatients(typed)}
@@ -44,7 +43,7 @@ export function PatientList({ above, untilSearch, empty, columns, onPick }) {
           }
         />
       }
-      renderItem={child => <PatientCard child={child} onPick={pick} />}
+      renderItem={renderCard}
     />
   );
 }

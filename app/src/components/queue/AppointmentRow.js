@@ -13,13 +13,16 @@ function PositionBadge({ position }) {
   );
 }
 
+// A row's position and buttons change more often than its summary.
+const Summary = memoRow(AppointmentSummary);
+
 // Of the `actions` listed, only those allowed at this moment get a button.
 export const AppointmentRow = memoRow(function AppointmentRow({ position, actions, ...summary }) {
   return (
     <View className="flex-row items-center gap-3 border-t border-line bg-card py-2">
       {position ? <PositionBadge position={position} /> : null}
       <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-2 gap-y-1">
-        <AppointmentSummary {...summary} />
+        <Summary {...summary} />
         <VisitPhotosButton appointment={summary.appointment} />
         {actions.map(action => (
           <RowStepButton key={action} appointment={summary.appointment} action={action} />

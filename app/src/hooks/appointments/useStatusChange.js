@@ -10,10 +10,8 @@ import { useAction } from '../useAction';
 function useStatusMutation(perform, findResult, onDone, onError) {
   const openCall = useOpenCall();
   const { role } = useSession().user;
-  const keys = [queryKeys.appointments.all, queryKeys.queue.all];
   return useAction(perform, {
-    // On a family's weak signal, the socket may have died unnoticed.
-    ...(role === 'guardian' ? { invalidates: keys } : { pushed: keys }),
+    pushed: [queryKeys.appointments.all, queryKeys.queue.all],
     findResult,
     onError,
     onSuccess(appointment, fields) {

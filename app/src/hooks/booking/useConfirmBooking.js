@@ -71,7 +71,8 @@ export function useConfirmBooking({ moving, draft, changeDraft, onDone, onSlotLo
   }
 
   return useAction(book, {
-    invalidates: [queryKeys.appointments.all, queryKeys.slots.all, queryKeys.doctors.all],
+    invalidates: [queryKeys.slots.all, queryKeys.doctors.all],
+    pushed: [queryKeys.appointments.all],
     onSuccess(appointment) {
       if (!appointment) return;
       queryClient.setQueryData(queryKeys.appointments.detail(appointment.id), appointment);

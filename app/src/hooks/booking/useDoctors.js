@@ -5,8 +5,9 @@ import { fetchDoctors } from '../../services/booking';
 import { queryKeys } from '../../services/queryKeys';
 import { worksAt } from '../../utils/sites';
 
-export const useDoctors = options =>
-  useQuery({ queryKey: queryKeys.doctors.all, queryFn: () => fetchDoctors(), ...options });
+export const doctorsQuery = { queryKey: queryKeys.doctors.all, queryFn: () => fetchDoctors() };
+
+export const useDoctors = options => useQuery({ ...doctorsQuery, ...options });
 
 // The doctors whose hours this person sets: a desk's own clinic's, and an admin's all.
 export function useManagedDoctors() {

@@ -1,10 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
+import { MINUTE } from '../../../../rules/calendar.js';
 import { fetchClinics } from '../../services/admin';
 import { queryKeys } from '../../services/queryKeys';
 import { t } from '../../utils/i18n';
 import { useRecipients } from '../messages/useInbox';
 
-export const useClinics = () => useQuery({ queryKey: queryKeys.clinics, queryFn: fetchClinics });
+// Many screens show them, and they seldom change.
+export const useClinics = () =>
+  useQuery({ queryKey: queryKeys.clinics, queryFn: fetchClinics, staleTime: MINUTE });
 
 // The clinics of a family's doctors. A family that has no doctor yet gets them all. A
 // practice's only clinic needs no name.

@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useSession } from '../../context/SessionContext';
 import {
   fetchConversations,
@@ -7,18 +7,20 @@ import {
   fetchUnread,
 } from '../../services/messages/conversations';
 import { queryKeys } from '../../services/queryKeys';
-import { usePagedQuery } from '../usePagedQuery';
+import { pagedQuery } from '../usePagedQuery';
 
 // A search's results stay on screen until the next one's have come, and are not saved.
 const AS_SEARCH = { placeholderData: keepPreviousData, gcTime: 0, meta: { persist: false } };
 
-export const useInbox = ({ unread = false, needsReply, q, enabled = true } = {}) =>
-  usePagedQuery({
+export const inboxQuery = ({ unread = false, needsReply, q, enabled = true } = {}) =>
+  pagedQuery({
     queryKey: queryKeys.conversations.list({ unread, needsReply, q }),
     fetchPage: cursor => fetchConversations({ cursor, unread, needsReply, q }),
     enabled,
     ...(q && AS_SEARCH),
   });
+
+export const useInbox = filters => useInfiniteQuery(inboxQuery(filters));
 
 export const useUnreadCount = () =>
   useQuery({ queryKey: queryKeys.conversations.unreadCount, queryFn: fetchUnread }).data?.total ??

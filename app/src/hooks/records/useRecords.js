@@ -1,5 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { recordChanges } from '../../../../rules/schemas/records.js';
 import { isGone } from '../../services/lostReply';
 import { queryKeys } from '../../services/queryKeys';
@@ -13,7 +18,7 @@ import {
 } from '../../services/records';
 import { useAction } from '../useAction';
 import { useDebounced } from '../useDebounced';
-import { usePagedQuery } from '../usePagedQuery';
+import { pagedQuery, usePagedQuery } from '../usePagedQuery';
 import { useSchemaForm } from '../useSchemaForm';
 
 export const useRecords = (childId, kind) =>
@@ -61,15 +66,19 @@ export const useRemoveRecord = (record, onSuccess) =>
     onSuccess,
   });
 
-export function usePatients(typed) {
-  const q = useDebounced(typed.trim());
-  return usePagedQuery({
+export const patientsQuery = q =>
+  pagedQuery({
     queryKey: queryKeys.children.patients(q),
     fetchPage: cursor => fetchPatients(q, cursor),
+    meta: { persist: q === '' },
+  });
+
+export function usePatients(typed) {
+  return useInfiniteQuery({
+    ...patientsQuery(useDebounced(typed.trim())),
     placeholderData: keepPreviousData,
     // The tab stays mounted, and a new booking may have added a patient since it was last in view.
     subscribed: useIsFocused(),
-    meta: { persist: q === '' },
   });
 }
 

@@ -45,8 +45,12 @@ const saved = (what, onDone) => ({
 
 const reopened = { invalidates, onSuccess: () => toast(t('Open for booking again.')) };
 
-export const useHours = doctorId =>
-  useQuery({ queryKey: queryKeys.doctors.hours(doctorId), queryFn: () => fetchHours(doctorId) });
+export const hoursQuery = doctorId => ({
+  queryKey: queryKeys.doctors.hours(doctorId),
+  queryFn: () => fetchHours(doctorId),
+});
+
+export const useHours = doctorId => useQuery(hoursQuery(doctorId));
 
 // The week is saved whole, so it is read again first: someone else may have changed another part.
 // Its `version` covers the moment between that read and the save.

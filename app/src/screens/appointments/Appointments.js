@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { AppointmentCard } from '../../components/appointments/AppointmentCard';
 import { Button, EmptyState, Screen, Segments } from '../../components/common';
 import { PagedList } from '../../components/common/PagedList';
@@ -28,6 +29,16 @@ export default function Appointments({ navigation }) {
     icon: 'add',
     onPress: () => navigation.navigate('BookAppointment'),
   };
+  const renderCard = useCallback(
+    appointment => (
+      <AppointmentCard
+        appointment={appointment}
+        className="grow"
+        onPress={() => navigation.navigate('AppointmentDetail', { appointmentId: appointment.id })}
+      />
+    ),
+    [navigation],
+  );
 
   return (
     <Screen
@@ -42,15 +53,7 @@ export default function Appointments({ navigation }) {
           <Segments label={t('Visits to show')} options={views()} value={view} onChange={setView} />
         }
         empty={<EmptyState icon="event" message={empty} />}
-        renderItem={appointment => (
-          <AppointmentCard
-            appointment={appointment}
-            className="grow"
-            onPress={() =>
-              navigation.navigate('AppointmentDetail', { appointmentId: appointment.id })
-            }
-          />
-        )}
+        renderItem={renderCard}
       />
     </Screen>
   );

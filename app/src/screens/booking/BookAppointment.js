@@ -5,7 +5,7 @@ import { useSession } from '../../context/SessionContext';
 import { useAppointment } from '../../hooks/appointments/useAppointment';
 import { useAppointments } from '../../hooks/appointments/useAppointments';
 import { useBookingDraft } from '../../hooks/booking/useBookingDraft';
-import { useDoctors } from '../../hooks/booking/useDoctors';
+import { doctorsQuery, useDoctors } from '../../hooks/booking/useDoctors';
 import { useChildren } from '../../hooks/children/useChildren';
 import { useFollowUps } from '../../hooks/followUps/useFollowUps';
 import { t } from '../../utils/i18n';
@@ -77,6 +77,8 @@ function Reschedule({ params, draft, changeDraft }) {
     />
   );
 }
+
+export const firstQueries = () => [doctorsQuery];
 
 // params: `appointmentId` to reschedule, and in `alongWithId` the visits that move too, joined by "_".
 // Else any of childId, doctorId, type, purpose, followUpId, and startsAt with its clinicId, and at

@@ -3,6 +3,7 @@ import { Button, Screen } from '../../components/common';
 import { SideBySide } from '../../components/messages/SideBySide';
 import { ThreadList, viewIdsOf } from '../../components/messages/ThreadList';
 import { useSession } from '../../context/SessionContext';
+import { inboxQuery } from '../../hooks/messages/useInbox';
 import { useOpenConversation } from '../../hooks/messages/useOpenConversation';
 import { useDeskWidth } from '../../hooks/useDeskWidth';
 import { useParamState } from '../../hooks/useParamState';
@@ -14,6 +15,10 @@ const SUBTITLES = {
   doctor: msg("With your patients' families"),
   staff: msg('Shared by the front desk'),
 };
+
+export const firstQueries = ({ role }) => [
+  inboxQuery(role === 'guardian' ? {} : { needsReply: true }),
+];
 
 export default function Messages({ navigation, route }) {
   const { role } = useSession().user;

@@ -3,8 +3,12 @@ import { NotesDue } from '../../components/patients/NotesDue';
 import { PatientList } from '../../components/patients/PatientList';
 import { UnsavedNotes } from '../../components/patients/UnsavedNotes';
 import { useNoteDrafts } from '../../hooks/records/useNoteDraft';
+import { notesDueQuery } from '../../hooks/records/useNotesDue';
+import { patientsQuery } from '../../hooks/records/useRecords';
 import { useDeskWidth } from '../../hooks/useDeskWidth';
 import { t } from '../../utils/i18n';
+
+export const firstQueries = () => [notesDueQuery, patientsQuery('')];
 
 export default function Patients({ navigation }) {
   return (

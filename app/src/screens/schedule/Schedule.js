@@ -8,7 +8,7 @@ import { WeeklyHours } from '../../components/schedule/WeeklyHours';
 import { useSession } from '../../context/SessionContext';
 import { useAppointments } from '../../hooks/appointments/useAppointments';
 import { useDoctors } from '../../hooks/booking/useDoctors';
-import { useHours } from '../../hooks/schedule/useSchedule';
+import { hoursQuery, useHours } from '../../hooks/schedule/useSchedule';
 import { useParamState } from '../../hooks/useParamState';
 import { t } from '../../utils/i18n';
 import { sitesOf } from '../../utils/sites';
@@ -64,6 +64,8 @@ function OwnHours({ doctor, sites, navigation }) {
     </QueryState>
   );
 }
+
+export const firstQueries = user => [hoursQuery(user.id)];
 
 export default function Schedule({ navigation }) {
   const { user } = useSession();
