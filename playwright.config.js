@@ -2,12 +2,10 @@ import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { launchOptions } from './e2e/support/chromium.js';
 
-const cores = availableParallelism();
-
 export default defineConfig({
   testDir: 'e2e',
-  // Each test runs a server and a browser or three: about a core, and two during a call.
-  workers: cores < 4 ? 1 : Math.min(cores, 8),
+  // Each test runs a server and a browser or three, which take about a core.
+  workers: Math.min(availableParallelism(), 8),
   // Node runs these as they are.
   build: { external: ['**/server/**', '**/rules/**'] },
   fullyParallel: true,

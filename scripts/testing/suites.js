@@ -57,7 +57,7 @@ function serverOnPostgres(report, words) {
 }
 
 async function app(report, words) {
-  const flags = ['--json', `--outputFile=${report}`, `--maxWorkers=${CORES < 4 ? 1 : 4}`];
+  const flags = ['--json', `--outputFile=${report}`, `--maxWorkers=${Math.min(CORES, 4)}`];
   const platforms = process.env.TEST_ONE_OF_EACH ? ['--selectProjects', 'android'] : [];
   const passed = await run('npm', ['test', '-w', 'app', '--', ...flags, ...words, ...platforms]);
   const results = (readReport(report)?.testResults ?? [])
