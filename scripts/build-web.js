@@ -6,6 +6,7 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { root } from './run.js';
 import { compressFolder } from './web/compress.js';
+import { addCompileHints } from './web/eager-compile.js';
 import { splitOffHeadStart } from './web/head-start.js';
 import { copyPdfViewer } from './web/pdf-viewer.js';
 import { buildServiceWorker } from './web/service-worker.js';
@@ -55,6 +56,7 @@ if (built === digest || built === stamp) {
   exportApp(await subsetFonts(sources));
   divideSharedChunk(exportDir);
   splitOffHeadStart(exportDir);
+  addCompileHints(exportDir);
   copyPdfViewer(exportDir);
   await buildServiceWorker(exportDir);
   if (!quick) await compressFolder(exportDir);
