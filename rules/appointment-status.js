@@ -250,15 +250,21 @@ export function outcomeOf(action, appointment, role, now) {
   return { status: typeof step.to === 'function' ? step.to(appointment, now) : step.to };
 }
 
-// The buttons to draw, by action. An action that is only too early, or needs the front desk, is
-// included with its refusal, so that the button can say why.
+// An action's outcome if it gets a button, and otherwise null. One that is only too early, or needs
+// the front desk, has a button that says why.
+export function offeredOutcome(action, appointment, role, now) {
+  const outcome = outcomeOf(action, appointment, role, now);
+  const code = outcome.refusal?.code;
+  const isOffered =
+    !code || code === 'staff_only' || (code === 'too_early' && isToday(appointment, now));
+  return isOffered ? outcome : null;
+}
+
+// The outcomes of all actions that get a button, by action.
 export function actionsFor(appointment, role, now) {
-  const outcomes = STEPS.filter(step => step === stepFor(step.action, appointment, role)).map(
-    ({ action }) => [action, outcomeOf(action, appointment, role, now)],
-  );
-  const isWorthShowing = ({ refusal }) =>
-    !refusal ||
-    refusal.code === 'staff_only' ||
-    (refusal.code === 'too_early' && isToday(appointment, now));
-  return Object.fromEntries(outcomes.filter(([, outcome]) => isWorthShowing(outcome)));
+  const outcomes = STEPS.map(({ action }) => [
+    action,
+    offeredOutcome(action, appointment, role, now),
+  ]);
+  return Object.fromEntries(outcomes.filter(([, outcome]) => outcome));
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useAvailableActions } from '../../hooks/appointments/useAvailableActions';
+import { useOfferedOutcome } from '../../hooks/appointments/useOfferedOutcome';
 import { useStatusChange } from '../../hooks/appointments/useStatusChange';
 import { useAlongWith } from '../../hooks/booking/useAlongWith';
 import { t } from '../../utils/i18n';
@@ -14,7 +14,7 @@ import { RefusalSheet } from './RefusalSheet';
 // the action is refused for now, pressing it says why. `inList` hides refused actions, and adds the
 // child's name to the accessibility label. `iconOnly` is for a row of one line.
 export function ActionButton(props) {
-  const outcome = useAvailableActions(props.appointment)[props.action];
+  const outcome = useOfferedOutcome(props.action, props.appointment);
   if (!outcome || (props.inList && outcome.refusal)) return null;
   return <OfferedAction outcome={outcome} {...props} />;
 }

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { formatPhone } from '../../../../rules/phone.js';
 import { MIN_SEARCH_LENGTH } from '../../../../rules/schemas/guardians.js';
-import { useAvailableActions } from '../../hooks/appointments/useAvailableActions';
+import { useOfferedOutcome } from '../../hooks/appointments/useOfferedOutcome';
 import { useFamilySearch } from '../../hooks/desk/useFamilies';
 import { useDebounced } from '../../hooks/useDebounced';
 import { useNow } from '../../hooks/useNow';
@@ -78,7 +78,7 @@ export function FreeSlotSheet({ entry: { doctor, slot }, timezone, onClose }) {
 
 export function AppointmentSheet({ appointment, onMove, onClose }) {
   const navigation = useNavigation();
-  const { reschedule } = useAvailableActions(appointment);
+  const reschedule = useOfferedOutcome('reschedule', appointment);
   function openDetails() {
     onClose();
     navigation.navigate('AppointmentDetail', { appointmentId: appointment.id });

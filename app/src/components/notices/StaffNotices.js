@@ -1,4 +1,6 @@
+import { memo } from 'react';
 import { useSession } from '../../context/SessionContext';
+import { useLanguage } from '../../hooks/useLanguage';
 import { AuthenticatorOffer } from '../account/AuthenticatorOffer';
 import { AlertsOffer } from './AlertsOffer';
 import { CallsToMake } from './CallsToMake';
@@ -6,7 +8,8 @@ import { MailWarning } from './MailWarning';
 import { NoticeCards } from './NoticeCards';
 
 // What stands above a doctor's or the desk's queue.
-export function StaffNotices() {
+export const StaffNotices = memo(function StaffNotices() {
+  useLanguage();
   const isDesk = useSession().user.role === 'staff';
   return (
     <>
@@ -17,4 +20,4 @@ export function StaffNotices() {
       <AlertsOffer />
     </>
   );
-}
+});

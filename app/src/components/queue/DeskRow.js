@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { isCall } from '../../../../rules/visit-type.js';
@@ -38,8 +37,7 @@ export function DeskRow({
 }) {
   const navigation = useNavigation();
   const isWide = useDeskWidth();
-  // The tools are half of a row's cost and mostly unseen, so the rows show first.
-  const hasTools = useDeferredValue(true, !isWide) && Boolean(tools) && !(isWide && goneNote);
+  const hasTools = Boolean(tools) && !(isWide && goneNote);
   const { id: appointmentId, child, reason } = appointment;
   const siblings = useSiblingsText(appointment);
   const nameAndReason = (

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useAvailableActions } from '../../hooks/appointments/useAvailableActions';
+import { useOfferedOutcome } from '../../hooks/appointments/useOfferedOutcome';
 import { useHandOverForm } from '../../hooks/queue/useHandOverForm';
 import { useDesk, useHasColleagues } from '../../hooks/queue/useQueues';
 import { t } from '../../utils/i18n';
@@ -54,7 +54,7 @@ function HandOverSheet({ title, source, onClose }) {
 }
 
 export function HandOverButton({ appointment, ...props }) {
-  const isAllowed = Boolean(useAvailableActions(appointment)['hand-over']?.status);
+  const isAllowed = Boolean(useOfferedOutcome('hand-over', appointment)?.status);
   const hasColleagues = useHasColleagues({ enabled: isAllowed });
   const [isOpen, setOpen] = useState(false);
   if (!isAllowed || !hasColleagues) return null;
