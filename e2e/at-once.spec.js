@@ -101,17 +101,21 @@ test('a row takes no press just after it has moved, and the focus follows its ch
       ),
   });
 
-  // Cleo's button is about to take the place of Ben's. This looks there at the very next frame.
+  // Cleo's button is about to take the place of Ben's. This clicks there at the very next frame.
+  const changes = changesSentBy(page);
   const spot = await centerOf(button(page, `Check in: ${BEN}`));
   await button(page, `Check in: ${BEN}`).evaluate((aimedAt, { x, y }) => {
     window.pressable = new Promise(function look(resolve) {
-      if (aimedAt.isConnected) requestAnimationFrame(() => look(resolve));
-      else resolve(document.elementFromPoint(x, y).closest('button')?.ariaLabel ?? null);
+      if (aimedAt.isConnected) return requestAnimationFrame(() => look(resolve));
+      const click = new MouseEvent('click', { bubbles: true, detail: 1 });
+      document.elementFromPoint(x, y).dispatchEvent(click);
+      resolve(document.elementFromPoint(x, y).closest('button')?.ariaLabel ?? null);
     });
   }, spot);
   await act(desk, 'check-in', ben.appointment);
   expect(await page.evaluate(() => window.pressable)).toBeNull();
   expect(await centerOf(button(page, `Check in: ${CLEO}`))).toEqual(spot);
+  expect(changes).toEqual([]);
 
   await button(page, `Check in: ${CLEO}`).press('Enter');
   await expect(group(page, 'Waiting').getByRole('link', { name: CLEO })).toBeFocused();

@@ -46,8 +46,9 @@ const testedIn = {
   'services/toJpeg': 'components/files/FileSources',
 };
 
-// On a phone these are empty stubs or re-exports, with no behaviour to check.
+// On a phone these are empty stubs or re-exports, with no behavior to check.
 const stubs = [
+  'components/common/Pressable',
   'components/messages/composerInput',
   'hooks/files/useContentUri',
   'hooks/keyboardFocus',
