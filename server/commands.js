@@ -41,7 +41,7 @@ export const commands = {
   },
   backup: {
     takes: 'FILE',
-    summary: 'Write the database and files to one archive, also while the server runs',
+    summary: 'Write the database and files to one archive, encrypted if FILE ends in .age',
     async run(file) {
       const { backUp } = await import('./backup/backup.js');
       await backUp(readSettings(process.env), file, console.log);

@@ -9,6 +9,7 @@ import { syncToDisk } from '../database/sync-to-disk.js';
 import { recordBackup } from '../files/last-backup.js';
 import { writeArchive } from './archive.js';
 import { dumpTables } from './dump-tables.js';
+import { encrypt } from './encrypt.js';
 import { backedUpFiles } from './kept-files.js';
 import { listUploads, withoutSweptUploads } from './missing-uploads.js';
 import { createProgress } from './progress.js';
@@ -64,10 +65,13 @@ const incompleteBackup = (dataFolder, missing) =>
 
 // Rows are dumped before files. A file is written before any row refers to it and is deleted days
 // after that row, so the later file pass finds every file that the rows need.
-// `encrypt(archive)` gives the file to keep in the archive's place.
-export async function backUp(settings, givenFile, print, encrypt = archive => archive) {
+export async function backUp(settings, givenFile, print) {
   const file = path.resolve(givenFile);
-  const { DATA_DIR, DATABASE_URL } = settings;
+  const { DATA_DIR, DATABASE_URL, BACKUP_PUBLIC_KEY } = settings;
+  const isEncrypted = file.endsWith('.age');
+  if (isEncrypted && !BACKUP_PUBLIC_KEY) {
+    throw new Error('BACKUP_PUBLIC_KEY: Set it to the public key that age-keygen prints.');
+  }
   requirePractice(settings);
   checkTarget(DATA_DIR, file);
   print(`Backing up ${DATABASE_URL ? 'PostgreSQL' : 'the embedded database'} and ${DATA_DIR}`);
@@ -83,10 +87,12 @@ export async function backUp(settings, givenFile, print, encrypt = archive => ar
         addPractice(connection, DATA_DIR, archive, progress),
       );
     });
-    await rename(await encrypt(draft), file);
+    await rename(isEncrypted ? await encrypt(BACKUP_PUBLIC_KEY, draft) : draft, file);
     syncToDisk(path.dirname(file));
   });
   print(`Wrote ${progress.summary()} to ${file}`);
+  if (!isEncrypted)
+    print('It is not encrypted. For a copy that leaves here, end its name in .age.');
   if (missing.length > 0) throw incompleteBackup(DATA_DIR, missing);
   // A backup from a full or read-only data folder is still a good one.
   await recordBackup(DATA_DIR).catch(({ code }) => print(`Its time was not recorded (${code}).`));

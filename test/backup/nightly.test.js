@@ -23,6 +23,8 @@ test("the timer's backup is encrypted, prunes, and restores", needsAge, async t 
   for (const name of [...earlier, 'notes.txt']) writeFileSync(`${folder}/${name}`, 'old');
   const variables = { ...live.storage.variables, BACKUPS_KEPT: '2' };
 
+  const keyless = await runCommand(['backup', `${folder}/by-hand.tar.gz.age`], variables);
+  assert.match(keyless.output, /BACKUP_PUBLIC_KEY/);
   const failed = await runCommand([command, folder], {
     ...variables,
     BACKUP_PUBLIC_KEY: 'age1typo',
