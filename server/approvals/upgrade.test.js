@@ -7,13 +7,14 @@ import { addStaff } from '../testing/guardians.js';
 import { startPractice } from '../testing/practice.js';
 import { newReleasedStorage } from '../testing/storage.js';
 
+const person = (id, name, role = 'guardian') =>
+  `('${id}', '${role}', '${name}', '', '${name}@example.org', 'x', now())`;
+
 test("2.0.0's removals are remembered through its merges, and its requests can still be decided", async t => {
   const [mother, father, heir, aunt, clerk, child, double, request, stale] = Array.from(
     { length: 9 },
     () => randomUUID(),
   );
-  const person = (id, name, role = 'guardian') =>
-    `('${id}', '${role}', '${name}', '', '${name}@example.org', 'x', now())`;
   const removalOf = (id, guardianId) =>
     `('${id}', 'removal', '${JSON.stringify({ childId: child, guardianId })}', 'As 2.0.0 put it.', '${clerk}', '2027-02-28', '2027-03-14')`;
   const rows = `
@@ -57,4 +58,33 @@ test("2.0.0's removals are remembered through its merges, and its requests can s
     409,
     'wrong_status',
   );
+});
+
+test('an admin is asked about each removed guardian whom a merge in 2.0.0 brought back', async t => {
+  const [mother, father, aunt, child, double] = Array.from({ length: 5 }, () => randomUUID());
+  const rows = `
+    insert into users (id, role, full_name, search_name, email, password_hash, created_at)
+      values ${[person(mother, 'Pat'), person(father, 'Robin'), person(aunt, 'Kim')]};
+    insert into children (id, guardian_id, full_name, search_name, date_of_birth, sex, created_at, merged_into, deleted_at)
+      values ('${double}', '${father}', 'Mia Rivera', 'mia rivera', '2020-04-05', 'f', now(), null, null),
+        ('${child}', '${mother}', 'Mia Rivera', 'mia rivera', '2020-04-05', 'f', now(), '${double}', now());
+    insert into guardianships (child_id, guardian_id, added_by, since)
+      select '${double}', id, id, now() from users;
+    insert into audit_events (at, actor_id, action, child_id, subject_id) values
+      ('2027-01-15', '${mother}', 'guardian.removed', '${child}', '${father}'),
+      ('2027-01-15', '${mother}', 'guardian.removed', '${child}', '${aunt}'),
+      ('2027-01-16', '${aunt}', 'guardian.added', '${child}', '${aunt}'),
+      ('2027-01-17', null, 'child.merged', '${double}', '${child}')`;
+  const storage = await newReleasedStorage(db => sql.raw(rows).execute(db), '022');
+  const practice = await startPractice({ storage });
+  t.after(() => practice.stop().then(storage.remove));
+  const { desk, admin, approve } = await addStaff(practice);
+
+  const { items: requests } = await admin.ok.get('/approvals');
+  assert.equal(requests.length, 1);
+  assert.match(requests[0].summary, /^Remove Robin as a guardian of M\. R\. again\./);
+  await approve({ approvalId: requests[0].id });
+  const { items, removed } = await desk.ok.get(`/children/${double}/guardians`);
+  const namesOf = people => people.map(({ fullName }) => fullName).sort();
+  assert.deepEqual([namesOf(items), namesOf(removed)], [['Kim', 'Pat'], ['Robin']]);
 });

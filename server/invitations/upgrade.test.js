@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { sql } from 'kysely';
+import { DAY } from '../../rules/calendar.js';
 import { hash } from '../accounts/password-worker.js';
 import { assertRefused } from '../testing/client.js';
 import { addStaff, answersFor, childIdsOf, MIA } from '../testing/guardians.js';
@@ -50,4 +51,29 @@ test("1.0.0's families keep their children, and what staff set for them opens no
   const [guardian] = (await ok.get(`/children/${tampered}/guardians`)).items;
   assert.deepEqual([guardian.id, guardian.isMain, guardian.addedByName], [tampered, true, 'Sam']);
   assert.equal((await ok.get('/account/sessions')).items.length, 1);
+});
+
+test('a family whose invitation 2.0.0 never mailed can be invited again once it runs out', async t => {
+  const [expired, waiting, mailed] = ['2027-02-20', '2027-03-05', '2027-02-21'];
+  const rows = `
+    insert into users (role, full_name, search_name, email, created_at)
+      select 'guardian', day, '', day || '@example.org', now()
+      from unnest('{${[expired, waiting, mailed]}}'::text[]) day;
+    insert into invitations (guardian_id, email, by_desk, created_at, expires_at)
+      select id, email, true, now(), full_name::timestamptz from users;
+    insert into mails (key, next_try_at, expires_at, sent_at)
+      select 'secret:' || id, now(), full_name::timestamptz,
+        case when full_name = '${mailed}' then now() end from users`;
+  const storage = await newReleasedStorage(db => sql.raw(rows).execute(db), '022');
+  const practice = await startPractice({ storage });
+  t.after(() => practice.stop().then(storage.remove));
+  const desk = await practice.addDesk();
+  async function uninvited() {
+    await practice.context.takeBackUnsentInvitations();
+    return (await desk.ok.get('/imports/uninvited')).withAddress;
+  }
+
+  assert.equal(await uninvited(), 1);
+  practice.clock.advance(5 * DAY);
+  assert.equal(await uninvited(), 2);
 });

@@ -29,10 +29,11 @@ export const invitationMailListeners = {
 };
 
 // Their mail ran out, bounced or was left out of a backup, or they ended while it waited.
+// One made by 2.0.0 is not `from_import` and its mail has another key, so it is left until it runs out.
 async function findUnsent(db) {
   const { rows } = await sql`
     select id, guardian_id, child_ids, ended_at from invitations
-    where awaits_mail and not exists (
+    where awaits_mail and (from_import or expires_at <= ${new Date(Date.now())}) and not exists (
       select from mails where key = ${KEY_PREFIX} || invitations.id and sealed is not null
         and ${isOpenInvitation()})
     limit ${BATCH}`.execute(db);

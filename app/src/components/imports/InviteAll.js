@@ -86,7 +86,7 @@ export function InviteAll() {
     <Card title={t('Invite the imported families')}>
       <Text variant="quiet">
         {t('Not invited yet: {{families, number}}. You can already book for them.', {
-          families: toMail + toPrint,
+          families: toMail + toPrint + (mailing?.waiting ?? 0),
         })}
       </Text>
       {mail.result ? <Mailed result={mail.result} /> : null}
