@@ -5,14 +5,15 @@ import { isMessage } from './text.js';
 
 export const SOURCE_LANGUAGE = 'en';
 
-// i18next would look for its own syntax inside a value. So it gets each "{" and "$" as a character
-// that Unicode reserves for a program's internal use, and they are put back afterwards.
-const hideSyntax = text => text.replaceAll('{', '\uFDD0').replaceAll('$', '\uFDD1');
-const restoreSyntax = text => text.replaceAll('\uFDD0', '{').replaceAll('\uFDD1', '$');
+// i18next would look for its own syntax inside a value, and `fitTimes` for its words. So each "{", "$",
+// period and space of a value is hidden meanwhile, as a character that Unicode reserves for that.
+const SYNTAX = '{$. ';
+const HIDDEN = '\uFDD0\uFDD1\uFDD2\uFDD3';
+const hideSyntax = text => text.replace(/[{$. ]/g, one => HIDDEN[SYNTAX.indexOf(one)]);
+const restoreSyntax = text => text.replace(/[\uFDD0-\uFDD3]/g, one => SYNTAX[HIDDEN.indexOf(one)]);
 
 // In Spanish, "9:00 a.m." brings its own period to the end of a sentence, and one o'clock is singular.
-const fitTimes = text =>
-  text.replace(/(\d [ap]\. ?m\.)\./g, '$1').replace(/\blas (?=1:\d\d [ap]\.)/g, 'la ');
+const fitTimes = text => text.replaceAll('\uFDD2.', '.').replace(/\blas (?=1:\d\d)/g, 'la ');
 
 export function createTranslator() {
   const i18n = createInstance();
@@ -51,8 +52,8 @@ export function createTranslator() {
       return restoreSyntax(interpolator.interpolate(message.key, replace, lng, { locale }));
     }
     const options = { lng, locale, context, count: values.count, defaultValue_one, replace };
-    const text = restoreSyntax(i18n.t(message.key, options));
-    return lng === 'es' ? fitTimes(text) : text;
+    const text = i18n.t(message.key, options);
+    return restoreSyntax(lng === 'es' ? fitTimes(text) : text);
   }
 
   return { i18n, translate };
