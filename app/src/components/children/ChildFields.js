@@ -6,6 +6,7 @@ import { useToday } from '../../hooks/useToday';
 import { SEX_LABELS } from '../../utils/childDisplay';
 import { t } from '../../utils/i18n';
 import { ChoiceField, DateField, TextField } from '../inputs';
+import { ChildNameField } from './ChildNameField';
 import { AllergyField, MedicineField } from './ListFields';
 import { PrimaryDoctorField } from './PrimaryDoctorField';
 
@@ -43,13 +44,7 @@ function BloodGroupField({ control }) {
 export function ChildFields({ control }) {
   return (
     <View className="gap-4">
-      <TextField
-        control={control}
-        name="fullName"
-        label={t("Child's full name")}
-        kind="name"
-        autoComplete="off"
-      />
+      <ChildNameField control={control} />
       <BirthDateField control={control} />
       <ChoiceField
         control={control}

@@ -3,9 +3,10 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useChildCorrectionForm, useMoveChild, useRemoveChild } from '../../hooks/desk/useRegister';
 import { t } from '../../utils/i18n';
+import { ChildNameField } from '../children/ChildNameField';
 import { DeskPaperworkSheet } from '../children/PaperworkSheets';
 import { confirm, ListRow, Sheet } from '../common';
-import { DateField, FormSheet, TextField } from '../inputs';
+import { DateField, FormSheet } from '../inputs';
 import { MergeChildrenSheet } from './MergeSheets';
 import { ChildPicker, FamilyPicker } from './RegisterPickers';
 
@@ -13,15 +14,7 @@ function CorrectionSheet({ child, onClose }) {
   const form = useChildCorrectionForm(child, onClose);
   return (
     <FormSheet title={t('Correct name or birth date')} {...{ form, onClose }}>
-      <TextField
-        control={form.control}
-        name="fullName"
-        label={t("Child's full name")}
-        kind="name"
-        autoComplete="off"
-        autoFocus
-        onSubmitEditing={form.submit}
-      />
+      <ChildNameField control={form.control} autoFocus onSubmitEditing={form.submit} />
       <DateField
         control={form.control}
         name="dateOfBirth"

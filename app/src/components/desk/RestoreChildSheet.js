@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useRestorableSearch, useRestoreChild } from '../../hooks/desk/useRegister';
 import { t } from '../../utils/i18n';
+import { ChildNameField } from '../children/ChildNameField';
 import { Button, Notice, Text } from '../common';
-import { DateField, FormSheet, TextField } from '../inputs';
+import { DateField, FormSheet } from '../inputs';
 
 // A child whose family deleted its account is in no list, so the desk asks by name and birth date.
 export function RestoreChildSheet({ family, onClose }) {
@@ -15,15 +16,7 @@ export function RestoreChildSheet({ family, onClose }) {
       submitLabel={t('Find the child')}
       {...{ form, onClose }}>
       <Text>{t('This is for a family that deleted its account and has come back.')}</Text>
-      <TextField
-        control={form.control}
-        name="fullName"
-        label={t("Child's full name")}
-        kind="name"
-        autoComplete="off"
-        autoFocus
-        onSubmitEditing={form.submit}
-      />
+      <ChildNameField control={form.control} autoFocus onSubmitEditing={form.submit} />
       <DateField control={form.control} name="dateOfBirth" label={t('Date of birth')} />
       {found?.length === 0 ? (
         <Notice

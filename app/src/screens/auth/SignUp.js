@@ -1,3 +1,4 @@
+import { OwnNameField, OwnPhoneField } from '../../components/account/ContactFields';
 import { AuthFrame } from '../../components/auth/AuthFrame';
 import { AuthSwitch } from '../../components/auth/AuthSwitch';
 import { NewPasswordField } from '../../components/auth/NewPasswordField';
@@ -13,14 +14,7 @@ export default function SignUp({ navigation }) {
   const thenFocus = name => ({ enterKeyHint: 'next', onSubmitEditing: () => setFocus(name) });
   return (
     <AuthFrame title={t('Sign up')} subtitle={t('Create an account as a parent or guardian.')}>
-      <TextField
-        control={control}
-        name="fullName"
-        label={t('Your name')}
-        kind="name"
-        autoComplete="name"
-        {...thenFocus('email')}
-      />
+      <OwnNameField control={control} {...thenFocus('email')} />
       <TextField
         control={control}
         name="email"
@@ -38,14 +32,7 @@ export default function SignUp({ navigation }) {
           />
         </Notice>
       ) : null}
-      <TextField
-        control={control}
-        name="phone"
-        label={t('Phone (optional)')}
-        hint={t('This lets the clinic reach you about a visit.')}
-        kind="phone"
-        {...thenFocus('password')}
-      />
+      <OwnPhoneField control={control} {...thenFocus('password')} />
       <NewPasswordField
         control={control}
         name="password"
