@@ -21,3 +21,9 @@ export const withTypedMedicines = withTyped(/[;\n]/);
 // An empty list means "not recorded" unless the guardian has checked "no known allergies".
 export const withoutAllergiesInWords = child =>
   child.noKnownAllergies ? msg('None known') : msg('Not recorded');
+
+// What an import stores for a cell that says only "Yes".
+const UNNAMED = msg('Unnamed allergy');
+export const UNNAMED_ALLERGY = UNNAMED.key;
+
+export const allergyInWords = allergy => (allergy === UNNAMED_ALLERGY ? UNNAMED : allergy);

@@ -6,7 +6,7 @@ import { EXTENSIONS } from '../../rules/files.js';
 import { msg } from '../../rules/text.js';
 import { hideOthersContacts } from '../access/contacts.js';
 import { listHistoryOf } from '../children/list-changes.js';
-import { translate } from '../http/language.js';
+import { translate, translateAll } from '../http/language.js';
 import { accountView, findUser } from '../users/users.js';
 import { appointmentView, selectAppointments } from '../appointments/view.js';
 import { openingView, selectChartOpenings } from '../children/chart-openings.js';
@@ -75,7 +75,8 @@ async function* childEntries(db, actor, child, { language, nameIn, listFile }) {
   yield textEntry(`${folder}/profile.json`, asJson({ ...profile, photo, insuranceCard }));
   yield textEntry(`${folder}/list-history.json`, asJson(await listHistoryOf(db, child.id)));
 
-  yield textEntry(`${folder}/guardians.json`, asJson(await listAccess(db, actor, child)));
+  const guardians = translateAll(language, await listAccess(db, actor, child));
+  yield textEntry(`${folder}/guardians.json`, asJson(guardians));
 
   const appointments = selectAppointments(db)
     .select(photosOfVisit.as('photos'))

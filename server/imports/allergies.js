@@ -1,13 +1,11 @@
 // Allergies in the words of clinical systems. A text that is not known to mean something else is an
 // allergy, since losing one does the most harm.
 /* eslint-disable catalog/no-loose-text -- These patterns match what files say. */
-import { withTypedAllergies } from '../../rules/allergies.js';
+import { UNNAMED_ALLERGY, withTypedAllergies } from '../../rules/allergies.js';
 import { withoutRepeats } from '../../rules/list-edits.js';
 import { searchKey } from '../../rules/search-key.js';
 import { msg } from '../../rules/text.js';
 import { cleanCell, isPlaceholder, shortened } from './cells.js';
-
-export const UNNAMED_ALLERGY = 'Unnamed allergy';
 
 const anyOf = (...forms) => new RegExp(`^(?:${forms.join('|')})$`);
 

@@ -1,10 +1,10 @@
 // What a row changes about a child who is on file: it fills what is empty and adds what is new.
 // The desk sees nothing clinical, so a difference never quotes the profile.
+import { allergyInWords, UNNAMED_ALLERGY } from '../../rules/allergies.js';
 import { formatDate } from '../../rules/clinic-time.js';
 import { differ } from '../../rules/likeness.js';
 import { searchKey } from '../../rules/search-key.js';
 import { msg } from '../../rules/text.js';
-import { UNNAMED_ALLERGY } from './allergies.js';
 import { allergyProblem } from './rows.js';
 
 const among = list => {
@@ -65,7 +65,9 @@ function addAllergies(child, entry, isOldRow, notes) {
   const problem = allergyProblem([...entry.allergies, ...added]);
   if (problem) return notes.warn(problem);
   Object.assign(entry, { allergies: [...entry.allergies, ...added], noKnownAllergies: false });
-  notes.change(msg('This is added to the allergies: {{added, list}}.', { added }));
+  notes.change(
+    msg('This is added to the allergies: {{added, list}}.', { added: added.map(allergyInWords) }),
+  );
 }
 
 function changeAllergies(child, entry, isOldRow, notes) {

@@ -85,3 +85,18 @@ test('a request is stored as facts, and worded for each admin who reads it', asy
   await admin.ok.patch('/account', { language: 'es' });
   assert.match(await summary(), /1 mar 2027/);
 });
+
+test('a parent with no name is "Family of" the child in the language of the family that reads it', async () => {
+  await addImportedFamilies(practice, 1, {
+    fullName: 'Family of M. R.',
+    email: null,
+    language: 'es',
+  });
+  const { items } = await desk.ok.post('/imports/invitations/printed', {});
+  assert.equal(items[0].wordings[0].title, 'Invitación para Familia de M. R.');
+
+  const mother = await practice.addFamily({ language: 'es' });
+  await practice.addSecondGuardian(mother.child, { fullName: 'Family of M. R.' });
+  const access = await mother.ok.get(`/children/${mother.child.id}/guardians`);
+  assert.equal(access.items[1].fullName, 'Familia de M. R.');
+});

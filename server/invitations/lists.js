@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { nameInWords } from '../../rules/stand-in-name.js';
 import { seesInvitationAddress, seesOthersContacts } from '../access/access.js';
 import { selectOpenApprovals } from '../access/approvals.js';
 import { usesApp } from '../access/families.js';
@@ -46,7 +47,7 @@ export async function listAccess(db, actor, child) {
 
   const guardianView = guardian => ({
     id: guardian.id,
-    fullName: guardian.fullName,
+    fullName: nameInWords(guardian.fullName),
     isMain: guardian.id === child.guardianId,
     usesApp: usesApp(guardian),
     addedBy: guardian.addedBy,

@@ -4,6 +4,7 @@
 import { sql } from 'kysely';
 import { dateIn } from '../../rules/calendar.js';
 import { formatDate } from '../../rules/clinic-time.js';
+import { nameInWords } from '../../rules/stand-in-name.js';
 import { msg } from '../../rules/text.js';
 import { LANGUAGES, translate } from '../http/language.js';
 
@@ -21,7 +22,9 @@ function wordingIn(language, name, date) {
     );
   return {
     language,
-    title: say(name ? msg('Invitation for {{name}}', { name }) : msg('Invitation')),
+    title: say(
+      name ? msg('Invitation for {{name}}', { name: nameInWords(name) }) : msg('Invitation'),
+    ),
     slip: around(
       msg('Open the website below, sign up or sign in, and choose "Enter an invitation code".'),
     ),

@@ -5,6 +5,7 @@ import { tones } from '../../theme/tones';
 import { t } from '../../utils/i18n';
 import { Button, Chip, Icon, Text, Touchable } from '../common';
 import { TextField } from '../inputs';
+import { itemLabel } from './Allergies';
 
 function ItemChip({ item, tone, onRemove }) {
   const { background, text, color } = tones[tone];
@@ -54,7 +55,7 @@ function ListField({ control, name, label, addLabel, tone, emptyHint, whenEmpty,
         {list.value.map((item, index) => (
           <ItemChip
             key={index}
-            item={item}
+            item={itemLabel(item)}
             tone={tone}
             onRemove={() => list.onChange(list.value.filter((_, other) => other !== index))}
           />

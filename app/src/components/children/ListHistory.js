@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { formatLocalDate } from '../../utils/dates';
 import { t } from '../../utils/i18n';
 import { Notice, Text } from '../common';
+import { itemLabel } from './Allergies';
 
 const byWhom = ({ authorName, at }) => ({ name: authorName, date: formatLocalDate(at) });
 
@@ -27,13 +28,13 @@ export function ListHistory({ entries }) {
           <Notice
             key={entry.list + entry.item}
             tone="caution"
-            title={t('The family removed {{item}}', { item: entry.item })}
+            title={t('The family removed {{item}}', { item: itemLabel(entry.item) })}
             message={authorshipOf(entry)}
           />
         ) : (
           <Text
             key={entry.list + entry.item}
-            variant="caption">{`${entry.item}: ${authorshipOf(entry)}`}</Text>
+            variant="caption">{`${itemLabel(entry.item)}: ${authorshipOf(entry)}`}</Text>
         ),
       )}
     </View>

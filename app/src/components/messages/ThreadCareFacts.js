@@ -3,6 +3,7 @@ import { withoutAllergiesInWords } from '../../../../rules/allergies.js';
 import { formatVitalBothWays } from '../../../../rules/vitals.js';
 import { formatDate } from '../../utils/dates';
 import { t } from '../../utils/i18n';
+import { itemLabel } from '../children/Allergies';
 import { Text } from '../common';
 
 function Fact({ label, value, className = '' }) {
@@ -36,7 +37,7 @@ export function ThreadCareFacts({ facts }) {
     <View className="flex-row flex-wrap gap-x-5 gap-y-0.5 pt-2">
       <Fact
         label={t('Allergies')}
-        value={allergies.join('; ') || t(withoutAllergiesInWords(facts))}
+        value={allergies.map(itemLabel).join('; ') || t(withoutAllergiesInWords(facts))}
         className={allergies.length > 0 ? 'text-bad' : ''}
       />
       <Fact
