@@ -173,3 +173,19 @@ test.describe('when the session ends with a photo unsent', () => {
     expect(await bodiesOf(doctor, thread)).toEqual([]);
   });
 });
+
+test('signing out offline ends the session on the server once the signal is back', async ({
+  practice,
+  openAs,
+}) => {
+  const family = await practice.addFamily();
+  const page = await openAs(family, { path: '/app/settings' });
+  await page.route('**/auth/logout', route => route.abort());
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByRole('button', { name: 'Sign in', exact: true })).toBeVisible();
+  const status = async () => (await family.get('/children')).status;
+  expect(await status()).toBe(200);
+
+  await page.unroute('**/auth/logout');
+  await expect.poll(status).toBe(401);
+});

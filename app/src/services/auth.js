@@ -1,3 +1,4 @@
+import { isUnanswered } from '../utils/errors';
 import { api, authHeaders } from './api';
 import { linkedInvitation, setLinkedCode } from './linkedInvitation';
 import { endSession } from './session';
@@ -36,8 +37,16 @@ export const fetchPractice = () => api.get('/practice');
 
 export const fetchAccount = () => api.get('/account');
 
+const RETRY_MS = 5000;
+
+// Keeps trying while the app is open. The token stays only in memory, so nobody can find it later.
+const endToken = headers =>
+  api
+    .post('/auth/logout', undefined, { keepSession: true, headers })
+    .catch(error => isUnanswered(error) && setTimeout(endToken, RETRY_MS, headers));
+
 // Clears the local session at once, even if the server cannot be reached.
 export function signOut() {
-  api.post('/auth/logout', undefined, { keepSession: true }).catch(() => {});
+  endToken(authHeaders());
   return endSession();
 }
