@@ -130,3 +130,30 @@ test("the desk sees who is overdue, and the clinic's numbers", async ({ practice
   );
   await check(page, 'numbers');
 });
+
+test("a note about an earlier visit has that visit's date, however it is opened", async ({
+  practice,
+  openAs,
+}) => {
+  const [{ child }, doctor] = [await practice.addFamily(), await practice.addDoctor()];
+  const startsAt = '2027-02-26T15:00:00Z';
+  const [enteredAt, calledAt] = [new Date(startsAt), new Date(startsAt)];
+  const visit = await practice.addAppointment({
+    child,
+    doctor,
+    startsAt,
+    status: 'completed',
+    enteredAt,
+    calledAt,
+  });
+  const page = await openAs(doctor, {
+    path: `/app/patients/${child.id}/note?appointmentId=${visit.id}`,
+  });
+  await expect(page.getByLabel('Date', { exact: true })).toHaveValue('2027-02-26');
+  await field(page, 'Note').fill('Left ear');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Saved to the chart')).toBeVisible();
+  expect((await doctor.ok.get(`/children/${child.id}/records`)).items).toMatchObject([
+    { appointmentId: visit.id, occurredOn: '2027-02-26' },
+  ]);
+});

@@ -1,7 +1,10 @@
+import { useQuery } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { isAdult } from '../../../../rules/age.js';
 import { noteForm } from '../../../../rules/schemas/records.js';
+import { fetchAppointment } from '../../services/appointments';
 import { deleteLocalFile, persistFile } from '../../services/localFiles';
+import { queryKeys } from '../../services/queryKeys';
 import { t } from '../../utils/i18n';
 import { KIND_DISPLAY } from '../../utils/recordDisplay';
 import { toast } from '../../utils/toast';
@@ -26,9 +29,17 @@ const isEmptyNote = ({ title, body, diagnosisSearch, diagnosisCode, vitals }) =>
   isDefaultTitle(title) &&
   [body, diagnosisSearch, diagnosisCode, ...Object.values(vitals)].join('').trim() === '';
 
+const useVisitDate = id =>
+  useQuery({
+    queryKey: queryKeys.appointments.detail(id),
+    queryFn: () => fetchAppointment(id),
+    select: visit => visit.date,
+    enabled: Boolean(id),
+  }).data;
+
 // `draft` is a loaded useNoteDraft: the form starts from it, and every change goes to it. `child`
 // is missing where the profile cannot be read, and then the age is unknown too.
-export function useNoteForm({ childId, child, appointmentId, date, draft, onSuccess }) {
+export function useNoteForm({ childId, child, appointmentId, draft, onSuccess }) {
   const today = useToday();
   const { lastTry, file, childName, ...saved } = draft.saved ?? {};
   const besideValues = useRef({ lastTry, file, childName: child?.fullName ?? childName });
@@ -41,7 +52,6 @@ export function useNoteForm({ childId, child, appointmentId, date, draft, onSucc
       ...BLANK,
       title: t(KIND_DISPLAY[BLANK.kind].label),
       keptFromFamily,
-      ...(date < today && { occurredOn: date }),
       ...saved,
       ...(appointmentId && { appointmentId }),
     },
@@ -54,6 +64,14 @@ export function useNoteForm({ childId, child, appointmentId, date, draft, onSucc
       onSuccess();
     },
   });
+
+  // A note about an earlier day's visit has that day, unless the doctor has chosen another.
+  const visitDate = useVisitDate(appointmentId);
+  const takeVisitDate = useStableCallback(() => {
+    const isUntouched = !saved.occurredOn && form.getValues('occurredOn') === today;
+    if (visitDate < today && isUntouched) form.setValue('occurredOn', visitDate);
+  });
+  useEffect(takeVisitDate, [visitDate, takeVisitDate]);
 
   const dropDraft = () => draft.drop(besideValues.current.file);
 

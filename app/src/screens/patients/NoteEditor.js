@@ -4,9 +4,9 @@ import { NewNote } from '../../components/patients/NewNote';
 import { useCoveredCall } from '../../hooks/calls/useCoveredCall';
 import { useDeskWidth } from '../../hooks/useDeskWidth';
 
-// params: childId, and for a visit's note its appointmentId and its date as dayId.
+// params: childId, and for a visit's note its appointmentId.
 export default function NoteEditor({ route, navigation }) {
-  const { childId, appointmentId, dayId: date } = route.params;
+  const { childId, appointmentId } = route.params;
   const isWide = useDeskWidth();
   // On a wide screen, a note about the child in the call goes beside that call.
   const [callId] = useState(() => {
@@ -19,5 +19,5 @@ export default function NoteEditor({ route, navigation }) {
   if (callId) return null;
 
   const close = () => navigation.isFocused() && navigation.goBack();
-  return <NewNote Frame={Screen} {...{ childId, appointmentId, date }} onClose={close} />;
+  return <NewNote Frame={Screen} {...{ childId, appointmentId }} onClose={close} />;
 }
