@@ -1,26 +1,42 @@
-// releases/1.0.0-storage.json is what the released web app wrote to a browser, for each role, with
-// made-up people. Never edit it.
+// Each file in releases/ is what that version's web app wrote to a browser, for each role, with
+// made-up people. Never edit one.
 import { readFileSync } from 'node:fs';
-import { addThread } from '../server/testing/threads.js';
+import sharp from 'sharp';
+import { addThread, wholeThread } from '../server/testing/threads.js';
 import { expect, offlineCopyReady, test } from './support/index.js';
-import { row, tab, title } from './support/locators.js';
+import { button, field, row, tab, title } from './support/locators.js';
 import { signIn } from './support/sign-in.js';
 import { addressOf, bodiesOf, bubble, messageBox } from './support/threads.js';
 
-const releasedText = readFileSync(new URL('releases/1.0.0-storage.json', import.meta.url), 'utf8');
-const released = JSON.parse(releasedText);
-const { ids } = released;
-
 test.use({ now: '2027-03-01T15:00:00Z' });
 
-// The released storage, about the people who now have `newIds`.
-const storageWith = newIds =>
-  JSON.parse(
-    Object.entries(newIds).reduce(
-      (text, [name, id]) => text.replaceAll(ids[name], id),
-      releasedText,
-    ),
+// A release's storage, about the people who now have `newIds`.
+function storageOf(version, newIds = {}) {
+  const released = readFileSync(
+    new URL(`releases/${version}-storage.json`, import.meta.url),
+    'utf8',
   );
+  const { ids } = JSON.parse(released);
+  return JSON.parse(
+    Object.entries(newIds).reduce((text, [name, id]) => text.replaceAll(ids[name], id), released),
+  );
+}
+
+// Runs in the page: puts unsent files, given in base64, where the app keeps them.
+const restoreFiles = files =>
+  new Promise(resolve => {
+    const opening = indexedDB.open('files');
+    opening.onupgradeneeded = () => {
+      const kept = opening.result.createObjectStore('kept');
+      for (const [name, text] of Object.entries(files)) {
+        kept.put(
+          Uint8Array.from(atob(text), byte => byte.charCodeAt(0)),
+          name,
+        );
+      }
+    };
+    opening.onsuccess = () => resolve(opening.result.close());
+  });
 
 // Times by the device's clock move along, as if it had been saved just now.
 const restore = (storage, role) => async page => {
@@ -31,6 +47,7 @@ const restore = (storage, role) => async page => {
     ([area, items]) => void Object.assign(window[area], items),
     [role === 'guardian' ? 'localStorage' : 'sessionStorage', JSON.parse(moved)],
   );
+  if (storage.files) await page.evaluate(restoreFiles, storage.files[role]);
 };
 
 async function cutOffServer(page) {
@@ -47,7 +64,7 @@ for (const [role, firstTab] of [
 ]) {
   test(`a ${role}'s app opens offline without the replies that 1.0.0 saved`, async ({ openAs }) => {
     async function before(page) {
-      await restore(released, role)(page);
+      await restore(storageOf('1.0.0'), role)(page);
       await cutOffServer(page);
     }
     const page = await openAs(null, { before });
@@ -63,7 +80,12 @@ test("1.0.0's outbox and drafts outlast the sign-in that the upgrade asks for", 
 }) => {
   const { doctor, family, thread } = await addThread(practice);
   const child = family.child.id;
-  const storage = storageWith({ family: family.id, child, doctor: doctor.id, thread: thread.id });
+  const storage = storageOf('1.0.0', {
+    family: family.id,
+    child,
+    doctor: doctor.id,
+    thread: thread.id,
+  });
 
   const page = await openAs(null, {
     path: addressOf(thread),
@@ -81,6 +103,56 @@ test("1.0.0's outbox and drafts outlast the sign-in that the upgrade asks for", 
   await expect(atDoctor.getByRole('textbox', { name: /^Note/ })).toHaveValue(
     'Recheck the left ear',
   );
+});
+
+test("2.0.0's sign-ins, outbox and drafts open whole, with their files", async ({
+  openAs,
+  practice,
+}) => {
+  const { doctor, family, thread } = await addThread(practice);
+  const child = family.child.id;
+  const storage = storageOf('2.0.0', {
+    familyToken: family.token,
+    doctorToken: doctor.token,
+    family: family.id,
+    child,
+    doctor: doctor.id,
+    clinic: doctor.clinic.id,
+    thread: thread.id,
+  });
+  const widthOf = async key => {
+    const headers = { authorization: `Bearer ${doctor.token}` };
+    const file = await fetch(`${practice.url}/files/${key}`, { headers });
+    return (await sharp(await file.arrayBuffer()).metadata()).width;
+  };
+
+  const page = await openAs(null, {
+    path: addressOf(thread),
+    before: restore(storage, 'guardian'),
+  });
+  await expect(bubble(page, 'Written offline')).toContainText('sent');
+  await expect(messageBox(page)).toHaveValue('Half a sentence');
+  await button(page, 'Send').click();
+  await expect
+    .poll(() => bodiesOf(doctor, thread))
+    .toEqual(['The rash today', 'Written offline', 'Half a sentence']);
+  const [waited, , drafted] = await wholeThread(doctor, thread);
+  expect([await widthOf(waited.attachmentKey), await widthOf(drafted.attachmentKey)]).toEqual([
+    90, 80,
+  ]);
+
+  const atDoctor = await openAs(null, {
+    path: addressOf(thread),
+    before: restore(storage, 'doctor'),
+  });
+  await expect(messageBox(atDoctor)).toHaveValue('Half a reply');
+  await atDoctor.goto(`/app/patients/${child}/note`);
+  await expect(field(atDoctor, 'Note')).toHaveValue('Recheck the left ear');
+  await button(atDoctor, 'Save').click();
+  await expect(atDoctor.getByText('Saved to the chart')).toBeVisible();
+  const [note] = (await family.ok.get(`/children/${child}/records`)).items;
+  expect(note).toMatchObject({ diagnosisCode: 'H66.90', vitals: { weightKg: 21.5 } });
+  expect(await widthOf(note.fileKey)).toBe(70);
 });
 
 test('a browser that keeps an older app gets this one, also for use offline', async ({
