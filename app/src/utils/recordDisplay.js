@@ -50,7 +50,7 @@ export const formatAuthorship = ({ authorRole, authorName: author, createdAt }) 
 export const formatAmendment = ({ amendedAt }) =>
   amendedAt ? t('Amended on {{date}}', { date: formatLocalDate(amendedAt) }) : '';
 
-export const filesOfRecord = ({ fileKey, fileMime, moreFiles = [] }) =>
+export const filesOfRecord = ({ fileKey, fileMime, moreFiles }) =>
   fileKey ? [{ fileKey, mime: fileMime }, ...moreFiles] : [];
 
 export const keptPill = () => ({ label: t('Kept from the family'), icon: 'lock', tone: 'caution' });

@@ -10,7 +10,7 @@ import { Button, EmptyState, Notice, Sheet, Text } from '../common';
 import { GuardianContacts } from '../guardians/GuardianContacts';
 import { HeldRows } from '../lists/HeldRow';
 
-function CallToMake({ call: { id, say, translations = [], appointment }, onOpen }) {
+function CallToMake({ call: { id, say, translations, appointment }, onOpen }) {
   const tickOff = useTickOffCall();
   const { fullName } = appointment.child;
   return (
