@@ -111,6 +111,7 @@ test("2.0.0's sign-ins, outbox and drafts open whole, with their files", async (
 }) => {
   const { doctor, family, thread } = await addThread(practice);
   const child = family.child.id;
+  await practice.addAppointment({ child: family.child, doctor, startsAt: Date.now() });
   const storage = storageOf('2.0.0', {
     familyToken: family.token,
     doctorToken: doctor.token,
