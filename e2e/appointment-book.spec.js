@@ -280,7 +280,8 @@ test('the desk books, moves, cancels and prints in the day book, by keyboard', a
   await button(page, 'Print').click();
   const printed = page.frameLocator('iframe[title=Print]');
   await expect(printed.getByText('<b>Child</b> 0-0')).toBeAttached();
-  await expect(printed.getByText('Mia Rivera')).toBeAttached();
+  // 8 points, so that six doctors fit a page.
+  await expect(printed.getByText('Mia Rivera')).toHaveCSS('font-size', /^10\.6/);
 
   await row(page, 'Mia Rivera').click();
   await button(page, 'Cancel visit: Mia Rivera').click();

@@ -21,7 +21,7 @@ const markup = (parts, ...values) => ({
 
 const STYLE = markup`<style>
   @page { margin: 18mm; }
-  body { font: 11pt/1.45 sans-serif; color: #000; overflow-wrap: break-word; }
+  body, table { font: 11pt/1.45 sans-serif; color: #000; overflow-wrap: break-word; }
   header { border-bottom: 1px solid; padding-bottom: 6pt; }
   h1 { font-size: 18pt; margin: 14pt 0 6pt; }
   table { border-collapse: collapse; width: 100%; margin: 10pt 0; }

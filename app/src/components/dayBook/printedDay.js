@@ -9,23 +9,20 @@ import { standingOf, topicOf } from './DayBookRow';
 const COLUMNS_PER_PAGE = 6;
 
 const STYLE = `@page { size: landscape; margin: 10mm }
-  body { font: 8pt/1.25 sans-serif } h1 { font-size: 12pt }
+  body, table { font: 8pt/1.25 sans-serif } h1 { font-size: 12pt }
   table { width: 100%; border-collapse: collapse; table-layout: fixed }
   table + h1 { break-before: page } tr { break-inside: avoid }
   th, td { border: 1px solid #999; padding: 1mm; text-align: left; vertical-align: top; overflow-wrap: anywhere }
-  tr > :first-child { width: 16mm } p { margin: 0 } i { color: #555 }`;
+  tr > :first-child { width: 20mm; white-space: nowrap } p { margin: 0 } i { color: #555 }`;
 
 const joined = parts => escapeHtml(parts.filter(Boolean).join(' · '));
 
 function entryHtml({ slot, appointment }) {
   if (slot) return `<p><i>${joined([t('Free'), ...restrictionsOf(slot)])}</i></p>`;
   const { child, guardian } = appointment;
-  const details = [
-    standingOf(appointment)?.label,
-    topicOf(appointment),
-    formatPhone(guardian.phone),
-  ];
-  return `<p><b>${escapeHtml(child.fullName)}</b><br>${joined(details)}</p>`;
+  const details = joined([standingOf(appointment)?.label, topicOf(appointment)]);
+  const phone = joined([formatPhone(guardian.phone)]);
+  return `<p><b>${escapeHtml(child.fullName)}</b></p><p>${details}</p><p>${phone}</p>`;
 }
 
 function tableHtml(columns, timezone) {
