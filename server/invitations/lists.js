@@ -73,6 +73,7 @@ export async function listAccess(db, actor, child) {
     byDesk: invitation.byDesk,
     createdAt: invitation.createdAt,
     expiresAt: invitation.expiresAt,
+    awaitsMail: invitation.awaitsMail && invitation.fromImport,
     needsApproval: Boolean(invitation.approvalId && !invitation.approvedBy),
   });
   return {

@@ -110,14 +110,13 @@ test('a practice that is refused for 15 days knows it, and can invite those fami
 });
 
 test('an invitation that is withdrawn while it waits is not mailed', async t => {
-  const { practice, mailbox, desk, pass, uninvited } = await startScene(t, 1);
+  const { mailbox, desk, families, pass, uninvited } = await startScene(t, 1);
   mailbox.state.isBlocked = true;
   await desk.ok.post('/imports/invitations');
   await pass(0);
-  const { id } = await practice.context.db
-    .selectFrom('invitations')
-    .select('id')
-    .executeTakeFirst();
+  const access = await desk.ok.get(`/children/${families[0].child.id}/guardians`);
+  const [{ id, awaitsMail }] = access.invitations;
+  assert.equal(awaitsMail, true);
   await desk.ok.delete(`/invitations/${id}`);
   assert.equal(await uninvited(), 0);
   mailbox.state.isBlocked = false;

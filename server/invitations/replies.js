@@ -57,6 +57,7 @@ const openInvitation = waitingInvitationReply.extend({
   guardianId: id.nullable().describe('Set where it offers the place of this guardian.'),
   invitedBy: id.nullable(),
   invitedByName: textOrNull,
+  awaitsMail: z.boolean().describe('It is for an imported family, and its email has not gone out.'),
 });
 
 export const accessReply = listOf(childGuardian).extend({

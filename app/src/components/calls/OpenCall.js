@@ -60,8 +60,9 @@ export function OpenCall({ appointment, takesOver, onEnd, onRejoin, onMessage, o
             />
           ) : null}
         </View>
-      ) : null}
-      <EmergencyLine phone={clinic.phone} className="-my-3" />
+      ) : (
+        <EmergencyLine phone={clinic.phone} className="-my-3" />
+      )}
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { msg } from '../../../../rules/text.js';
 import { SOURCE_LANGUAGE } from '../../../../rules/translator.js';
 import { useLanguageOptions } from '../../hooks/account/useLanguageChoice';
@@ -22,7 +23,11 @@ function LanguagePill({ guardian: { fullName: name, language: code }, isNamed })
 export function GuardianLanguages({ guardians }) {
   const known = guardians.filter(({ language }) => language);
   if (!known.some(isUnexpected)) return null;
-  return known.map(guardian => (
-    <LanguagePill key={guardian.id} guardian={guardian} isNamed={guardians.length > 1} />
-  ));
+  return (
+    <View className="max-w-full flex-row flex-wrap gap-2">
+      {known.map(guardian => (
+        <LanguagePill key={guardian.id} guardian={guardian} isNamed={guardians.length > 1} />
+      ))}
+    </View>
+  );
 }

@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { t } from '../../utils/i18n';
+import { GuardianLanguages } from '../children/GuardianLanguages';
 import { Avatar, Button, Card, IconButton, MediaRow, PhoneLink, StatusPill, Text } from '../common';
 
 // `onOpen(name)` opens one of the family's sheets.
@@ -49,6 +50,7 @@ export function FamilyContact({ family, takesFocus, onOpen, onClose }) {
             />
           ) : null}
         </View>
+        <GuardianLanguages guardians={[family]} />
       </View>
       {family.homeAddress ? (
         <Text selectable variant="quiet">

@@ -73,7 +73,7 @@ export function FamilyPanel({ guardianId, isNew, onOpen }) {
               query={upcoming}
               empty={
                 <Text variant="quiet" className="px-1">
-                  {t('None at this clinic.')}
+                  {t('None booked.')}
                 </Text>
               }
               renderAppointment={appointment => (

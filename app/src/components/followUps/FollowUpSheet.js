@@ -87,7 +87,7 @@ function FollowUpSheet({ child, saveLabel = t('Save'), onSaved, onClose }) {
       />
       <DateField
         label={t('Around this date')}
-        hint={t('The family is asked to book {{days}} days before this date.', {
+        hint={t('The family gets a reminder to book, up to {{days}} days ahead.', {
           days: FOLLOW_UP_NOTICE_DAYS,
         })}
         min={today}

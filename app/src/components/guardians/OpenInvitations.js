@@ -4,10 +4,12 @@ import { t } from '../../utils/i18n';
 import { toast } from '../../utils/toast';
 import { Button, ListRow, RowGroup } from '../common';
 
-const describe = ({ byDesk, invitedByName, expiresAt, needsApproval }) =>
+const describe = ({ byDesk, invitedByName, expiresAt, awaitsMail, needsApproval }) =>
   [
     byDesk ? t('From the front desk.') : t('From {{invitedBy}}.', { invitedBy: invitedByName }),
-    expiresAt && t('It works until {{date}}.', { date: formatLocalDate(expiresAt) }),
+    awaitsMail
+      ? t('Its email has not gone out yet.')
+      : expiresAt && t('It works until {{date}}.', { date: formatLocalDate(expiresAt) }),
     needsApproval && t('An admin must approve it.'),
   ]
     .filter(Boolean)

@@ -27,7 +27,10 @@ export function Figures({ title, figures }) {
     <Card title={title} role="group" aria-label={title}>
       <View className="flex-row flex-wrap gap-2">
         {FIGURES.map(({ name, label, format }) => (
-          <View key={name} accessible className="grow basis-28 rounded-lg bg-inset px-3 py-2">
+          <View
+            key={name}
+            accessible
+            className="grow basis-28 justify-between rounded-lg bg-inset px-3 py-2">
             <Text variant="quiet">{t(label)}</Text>
             <Text variant="strong">
               {figures[name] === null ? t('No data') : format(figures[name])}
