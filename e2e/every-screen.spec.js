@@ -43,7 +43,7 @@ const search = text => page => page.getByRole('searchbox').fill(text);
 
 const CODE_BY_MAIL = 'We will email you a six-digit code.';
 const SLOTS = '{{count}} slots of {{minutes}} min';
-const THREE_PM = /^3:00\sp/i;
+const THREE_PM = /^3:00 p/i;
 
 // For each screen, words that show once it has loaded, then any further states: a step and its
 // words. Words are a whole sentence of the catalog, or what a user wrote. `role:Name` is for one

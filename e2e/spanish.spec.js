@@ -61,7 +61,7 @@ test('a parent with a Spanish phone meets no English, from signing up to writing
 
   await checkAndPress('home', button(page, es('Book a visit')));
   await checkAndPress('book-type', page.getByRole('radio', { name: es('In clinic') }));
-  await checkAndPress('book-time', page.getByRole('radio', { name: /^11:15\sa/ }));
+  await checkAndPress('book-time', page.getByRole('radio', { name: /^11:15 a/ }));
   await checkAndPress('book-confirm', button(page, es('Confirm booking')));
   await check('booked', button(page, es('Add to calendar')));
   practice.clock.advance(50 * MINUTE);

@@ -73,5 +73,5 @@ test('Spanish puts the day first, and keeps the 12-hour clock', () => {
     translate('es', clinicTime.formatDate('2020-04-05', 'longDate')),
     '5 de abril de 2020',
   );
-  assert.equal(translate('es', clinicTime.formatClock('14:05')), '2:05\u00A0p.m.');
+  assert.equal(translate('es', clinicTime.formatClock('14:05')), '2:05 p.m.');
 });

@@ -33,11 +33,7 @@ const formatOf = memoized(language =>
 );
 
 export function wordDate(language, { wallClock, style }) {
-  // Engines differ in the kind of space that they put before "AM". Spanish gets one that does not
-  // break, since its longer lines would often leave "a.m." alone.
-  const words = formatOf(language)(style)
-    .format(wallClock)
-    .replace(/\s/g, ' ')
-    .replace(/ (?=[apm]\.)/g, '\u00A0');
+  // Engines differ in the kind of space that they put before "AM".
+  const words = formatOf(language)(style).format(wallClock).replace(/\s/g, ' ');
   return style === 'bareTime' ? words.replace(/^\P{N}+|\P{N}+$/gu, '') : words;
 }

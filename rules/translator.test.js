@@ -59,8 +59,8 @@ test("what a user wrote is never read as the library's syntax", () => {
 
 test('a time fits the Spanish sentence around it', () => {
   const leaveAt = time => translate('es', msg('Leave at {{time}}.', { time: formatClock(time) }));
-  assert.equal(leaveAt('11:30'), 'Salga a las 11:30\u00A0a.m.');
-  assert.equal(leaveAt('13:15'), 'Salga a la 1:15\u00A0p.m.');
+  assert.equal(leaveAt('11:30'), 'Salga a las 11:30 a.m.');
+  assert.equal(leaveAt('13:15'), 'Salga a la 1:15 p.m.');
   const typed = { first: 'a las 1:30 p.m... o 2 p.m..', second: 'M. R.' };
   assert.equal(
     translate('es', msg('Note: {{first}} wrote to {{second}}.', typed)),
