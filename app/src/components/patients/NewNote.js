@@ -24,7 +24,7 @@ function Readers({ control, isGone }) {
   );
 }
 
-function NoteForm({ Frame, childId, appointmentId, childQuery, draft, onClose }) {
+function NoteForm({ Frame, childId, appointmentId, date, childQuery, draft, onClose }) {
   const child = childQuery.data;
   const isGone = childQuery.error?.status === 404;
   const scrollRef = useRef(null);
@@ -32,6 +32,7 @@ function NoteForm({ Frame, childId, appointmentId, childQuery, draft, onClose })
     childId,
     child,
     appointmentId,
+    date,
     draft,
     onSuccess() {
       toast(isGone ? t("Filed with the child's other records") : t('Saved to the chart'));
@@ -97,7 +98,7 @@ function NoteForm({ Frame, childId, appointmentId, childQuery, draft, onClose })
 }
 
 // The editor of a new note. `Frame` is a Screen, or a panel that takes the same props and `onClose`.
-// A note about a visit has its `appointmentId`.
+// A note about a visit has its `appointmentId`, and may have its `date`.
 export function NewNote(props) {
   const { Frame, childId, onClose } = props;
   const draft = useNoteDraft(childId);

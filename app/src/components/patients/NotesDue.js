@@ -34,6 +34,7 @@ export function NotesDue() {
             navigation.navigate('NoteEditor', {
               childId: visit.childId,
               appointmentId: visit.id,
+              dayId: visit.date,
             })
           }
         />
