@@ -7,6 +7,7 @@ import { CallsToMake } from './CallsToMake';
 const callFor = (fullName, language) => ({
   id: fullName,
   say: 'The visit has moved.',
+  translations: [],
   appointment: { child: { fullName }, guardians: [{ id: 'pat', fullName: 'Pat', language }] },
 });
 

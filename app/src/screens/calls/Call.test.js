@@ -12,6 +12,7 @@ const appointment = {
   id: 'v',
   type: 'video',
   date: '2027-03-01',
+  photoKeys: [],
   roomOpen: true,
   roomName: 'room',
   child: { fullName: 'Mia Rivera', dateOfBirth: '2020-04-05' },
