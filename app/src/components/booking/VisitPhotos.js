@@ -5,7 +5,7 @@ import { Button } from '../common';
 import { FileViewer } from '../files/FileViewer';
 
 // The photos that the family added to a visit's reason. The desk cannot open them.
-export function usePhotosOf({ photoKeys = [] }) {
+export function usePhotosOf({ photoKeys }) {
   const isDesk = useSession().user.role === 'staff';
   return isDesk ? [] : photoKeys.map(fileKey => ({ fileKey }));
 }

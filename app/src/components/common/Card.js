@@ -9,7 +9,7 @@ export function Card({ title, action, className, children, ...props }) {
   return (
     <Box className={twMerge('gap-3 rounded-2xl bg-card p-4', className)} {...props}>
       {title ? (
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2">
           <Text variant="heading" className="shrink">
             {title}
           </Text>

@@ -24,7 +24,7 @@ function Readers({ control, isGone }) {
   );
 }
 
-function NoteForm({ Frame, childId, appointmentId, date, childQuery, draft, onClose }) {
+function NoteForm({ Frame, childId, appointmentId, childQuery, draft, onClose }) {
   const child = childQuery.data;
   const isGone = childQuery.error?.status === 404;
   const scrollRef = useRef(null);
@@ -32,7 +32,6 @@ function NoteForm({ Frame, childId, appointmentId, date, childQuery, draft, onCl
     childId,
     child,
     appointmentId,
-    date,
     draft,
     onSuccess() {
       toast(isGone ? t("Filed with the child's other records") : t('Saved to the chart'));
@@ -98,7 +97,7 @@ function NoteForm({ Frame, childId, appointmentId, date, childQuery, draft, onCl
 }
 
 // The editor of a new note. `Frame` is a Screen, or a panel that takes the same props and `onClose`.
-// A note about a visit has its `appointmentId`, and may have its `date`.
+// A note about a visit has its `appointmentId`.
 export function NewNote(props) {
   const { Frame, childId, onClose } = props;
   const draft = useNoteDraft(childId);

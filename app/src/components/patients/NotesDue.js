@@ -34,7 +34,6 @@ export function NotesDue() {
             navigation.navigate('NoteEditor', {
               childId: visit.childId,
               appointmentId: visit.id,
-              dayId: visit.date,
             })
           }
         />

@@ -15,8 +15,11 @@ const STEP_MINUTES = 5;
 // All the times on a card are in one zone: the clinic's, or for a call the reader's own.
 const zoneOf = ({ type, clinic }) => (isCall(type) ? null : clinic.timezone);
 
+// The longer Spanish lines would leave "a.m." alone on the next.
+const unbroken = time => time.replace(/ (?=[ap]\.)/, '\u00A0');
+
 const timeOn = (visit, instant) =>
-  zoneOf(visit) ? formatTime(instant, zoneOf(visit)) : formatOwnTime(instant);
+  unbroken(zoneOf(visit) ? formatTime(instant, zoneOf(visit)) : formatOwnTime(instant));
 
 export const zoneText = (visit, now) => zoneOf(visit) && foreignZoneName(zoneOf(visit), now);
 

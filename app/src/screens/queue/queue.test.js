@@ -22,6 +22,7 @@ const appointment = {
   date: day.date,
   startsAt: NOW,
   scheduled: true,
+  photoKeys: [],
   type: 'clinic',
   status: 'checked_in',
   queue: place,
