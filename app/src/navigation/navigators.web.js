@@ -19,7 +19,10 @@ const COVERED = CSS.supports('content-visibility', 'hidden')
 
 const Scene = memo(function Scene({ descriptor, isFocused }) {
   return (
-    <View aria-hidden={!isFocused} className="absolute inset-0" style={isFocused ? null : COVERED}>
+    <View
+      aria-hidden={!isFocused || undefined}
+      className="absolute inset-0"
+      style={isFocused ? null : COVERED}>
       {descriptor.render()}
     </View>
   );

@@ -8,7 +8,14 @@ function ScreenLayout({ children }) {
   return (
     <View {...useScreenFocus(useIsFocused())} className="flex-1 justify-center">
       <CrashBoundary>
-        <Suspense fallback={<Loading />}>{children}</Suspense>
+        <Suspense
+          fallback={
+            <View role="main">
+              <Loading />
+            </View>
+          }>
+          {children}
+        </Suspense>
       </CrashBoundary>
     </View>
   );
