@@ -128,6 +128,14 @@ test('a row takes no press just after it has moved, and the focus follows its ch
     (await button(page, `Undo check-in: ${long}`).boundingBox()).x,
   );
   await snap(page, 'desk-long-name');
+
+  // Selecting a name to copy it does not open the visit.
+  await page.getByText(long).hover({ position: { x: 1, y: 8 } });
+  await page.mouse.down();
+  await page.mouse.move(name.x + 60, name.y + 8);
+  await page.mouse.up();
+  expect(await page.evaluate(() => String(getSelection()))).toMatch(/^Maxi/);
+  expect(page.url()).toMatch(/queue$/);
 });
 
 test('a drag by touch lands where it was aimed, although the queue changes under it', async ({

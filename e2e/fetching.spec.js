@@ -1,5 +1,5 @@
 // What the app asks the server for, and when.
-import { bookedFamily, MID_MORNING } from '../server/testing/queue.js';
+import { act, bookedFamily, MID_MORNING, queuedFamilies } from '../server/testing/queue.js';
 import { expect, test } from './support/index.js';
 import { button, tab } from './support/locators.js';
 
@@ -42,7 +42,7 @@ for (const isDead of [false, true]) {
   });
 }
 
-test("a doctor's other tabs have their content before they are first opened", async ({
+test("a doctor's Schedule and Patients have their content before they are first opened", async ({
   practice,
   openAs,
 }) => {
@@ -50,9 +50,7 @@ test("a doctor's other tabs have their content before they are first opened", as
   await bookedFamily(practice, doctor, 20, { name: 'Ada Brook' });
   const fetched = [];
   const before = page =>
-    fetched.push(
-      ...[/availability/, /patients/, /needsReply/].map(url => page.waitForResponse(url)),
-    );
+    fetched.push(...[/availability/, /patients/].map(url => page.waitForResponse(url)));
   const page = await openAs(doctor, { before });
   await Promise.all(fetched);
   await page.route('**', route => route.request().resourceType() === 'xhr' || route.continue());
@@ -61,6 +59,26 @@ test("a doctor's other tabs have their content before they are first opened", as
   await expect(page.getByRole('heading', { name: 'Weekly hours' })).toBeVisible();
   await tab(page, 'Patients').click();
   await expect(button(page, /Ada Brook.*Guardian/)).toBeVisible();
-  await tab(page, 'Messages').click();
-  await expect(page.getByText('Nothing needs a reply.')).toBeVisible();
+  // Listing conversations is recorded as having seen them, so that waits for the tab.
+  const asked = await page.evaluate(() => performance.getEntries().map(({ name }) => name));
+  expect(asked.filter(url => url.includes('/conversations?'))).toEqual([]);
+});
+
+test('a visit that is opened again shows the place that it has now', async ({
+  practice,
+  openAs,
+}) => {
+  const staff = { doctor: await practice.addDoctor(), desk: await practice.addDesk() };
+  const [ahead, family] = await queuedFamilies(practice, staff, ['Ada', 'Ben']);
+  const { page } = await openWithSocket(openAs, family);
+  const place = page.getByRole('main').getByLabel('Place in line for Ben');
+  await button(page, /open today's visit/).click();
+  await expect(place).toContainText(/Position\s*2/);
+  await button(page, 'Back').click();
+
+  await act(staff.desk, 'undo-check-in', ahead.appointment);
+  await expect(place).toContainText(/Position\s*1/);
+  await button(page, /open today's visit/).click();
+  await expect(button(page, 'Back')).toBeVisible();
+  await expect(place).toContainText(/Position\s*1/);
 });

@@ -14,12 +14,13 @@ const ASK_WHY_MS = 3000;
 // way. So the fetch waits this long.
 const QUEUE_FRAME_MS = 100;
 
-// After a change that began at `since`, fetches what the socket has not updated. On a weak signal,
+let lastPushAt = 0;
+
+// Fetches `keys` if the socket stays silent about a change that began at `since`. On a weak signal,
 // a socket can die unnoticed.
 export async function fetchUnlessPushed(queryClient, keys, since) {
   await new Promise(resolve => setTimeout(resolve, 2 * QUEUE_FRAME_MS));
-  const missed = { fetchStatus: 'idle', predicate: ({ state }) => state.dataUpdatedAt <= since };
-  await Promise.all(keys.map(key => refetch(queryClient, key, missed)));
+  if (lastPushAt < since) await Promise.all(keys.map(key => refetch(queryClient, key)));
 }
 
 // A socket is closed without a reason. A request's refusal says if the account is deleted.
@@ -51,6 +52,7 @@ export function startLiveUpdates(token, queryClient) {
       setTimeout(() => keys.forEach(key => refetch(queryClient, key)), QUEUE_FRAME_MS),
     ),
     socket.on('queue.updated', frame => applyQueueFrame(queryClient, frame)),
+    ...['stale', 'queue.updated'].map(type => socket.on(type, () => (lastPushAt = Date.now()))),
     socket.on('refused', endRefusedSession),
     onlineManager.subscribe(online => (online ? socket.wake() : socket.drop())),
     focusManager.subscribe(focused => focused && socket.wake()),

@@ -4,13 +4,12 @@ import { isUnanswered } from '../utils/errors';
 import { queryKeys } from './queryKeys';
 import { socket } from './socket';
 
-// The socket tells these roles of every change to these, so a screen that opens need not ask again.
-const { appointments, children, conversations, doctors } = queryKeys;
-const PUSHED_TO = {
-  guardian: [appointments.all, children.ofGuardian(), children.recipients, conversations.inbox],
-  doctor: [conversations.inbox, doctors.all],
-  staff: [conversations.inbox],
-};
+// The socket tells of every change to these, so a screen that opens need not ask again.
+const { appointments, children, conversations } = queryKeys;
+const pushedTo = role =>
+  role === 'guardian'
+    ? [conversations.inbox, appointments.list({ view: 'upcoming' }), children.ofGuardian()]
+    : [conversations.inbox];
 
 // Not for long, since some of it changes with the time of day alone.
 const FRESH_WHILE_CONNECTED = {
@@ -30,7 +29,7 @@ export function createQueryClient(role) {
       mutations: { networkMode: 'always' },
     },
   });
-  for (const key of PUSHED_TO[role] ?? []) client.setQueryDefaults(key, FRESH_WHILE_CONNECTED);
+  for (const key of pushedTo(role)) client.setQueryDefaults(key, FRESH_WHILE_CONNECTED);
   return client;
 }
 

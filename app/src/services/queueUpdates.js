@@ -27,8 +27,7 @@ function applyToAppointment(appointment, { doctorId, date, entries, expected = [
     };
   }
   if (appointment.date !== date || appointment.stranded) return appointment;
-  // The frame does not say why it left the queue. The `stale` frame that follows refetches its
-  // status.
+  // The frame does not say why it left the queue. The change's `stale` frame refetches its status.
   const { forecast, checkInClosesAt } = expected.find(isThis) ?? appointment;
   return { ...appointment, queue: null, roomOpen: false, forecast, checkInClosesAt, lateMinutes };
 }
@@ -51,9 +50,9 @@ function applyToDesk(desk, queue) {
   return { ...desk, items: desk.items.map(item => (isThis(item) ? { ...item, ...queue } : item)) };
 }
 
-// Updates active queries only. An inactive one keeps its timestamp and is refetched when a screen
-// needs it.
+// What no screen shows is not updated, but fetched when one does.
 function update(queryClient, key, change) {
+  refetch(queryClient, key, { type: 'inactive' });
   for (const { queryKey, state } of queryClient
     .getQueryCache()
     .findAll({ queryKey: key, type: 'active' })) {
@@ -73,6 +72,4 @@ export function applyQueueFrame(queryClient, { type, ...queue }) {
     shown => shown.date === queue.date && queue,
   );
   update(queryClient, queryKeys.queue.desk, desk => applyToDesk(desk, queue));
-  // A queue that no screen shows has missed this frame, so it is fetched when one does.
-  refetch(queryClient, queryKeys.queue.all, { type: 'inactive' });
 }

@@ -157,7 +157,10 @@ function OwnDays({ days: clinicDays, ...props }) {
   );
 }
 
-const FirstDayAhead = ({ doctor, date, search }) => void useSlots(doctor.id, date, search);
+function FirstDayAhead({ doctor, date, search }) {
+  useSlots(doctor.id, date, search);
+  return null;
+}
 
 // Draws nothing. It fetches what SlotPicker will show first, while the step before it is answered.
 export function SlotsAhead({ doctor, ...props }) {

@@ -1,3 +1,9 @@
+// Dragging across a name to copy it ends in a click too.
+function endsSelection({ detail, currentTarget }) {
+  const selection = getSelection();
+  return detail > 0 && !selection.isCollapsed && currentTarget.contains(selection.anchorNode);
+}
+
 // One plain element. React Native for Web's own follows hover, focus and touches in JavaScript,
 // which makes it the costliest part of a row. Here the `active:` classes show a press.
 export function Pressable({ role, onPress, disabled, href, hrefAttrs, className, ...props }) {
@@ -6,7 +12,7 @@ export function Pressable({ role, onPress, disabled, href, hrefAttrs, className,
   // A sheet's clicks bubble to whatever opened it, so a press stops here.
   function onClick(event) {
     event.stopPropagation();
-    if (!disabled) onPress?.(event);
+    if (!disabled && !(Tag === 'div' && endsSelection(event))) onPress?.(event);
   }
 
   // A browser presses only its own buttons and links by keyboard.

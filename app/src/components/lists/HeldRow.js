@@ -11,6 +11,7 @@ export function HeldRow({ id, place, isGone, style, className, ...props }) {
       {...useRowGuard({ id, place, isGone })}
       aria-disabled={isGone || undefined}
       style={isGone ? { ...style, ...GONE } : style}
+      // On the web, a View with a style is a plain element only if it has this prop too.
       className={className}
       {...props}
     />

@@ -16,9 +16,9 @@ const SUBTITLES = {
   staff: msg('Shared by the front desk'),
 };
 
-export const firstQueries = ({ role }) => [
-  inboxQuery(role === 'guardian' ? {} : { needsReply: true }),
-];
+// Not for a doctor: a family is shown that a covering doctor has listed its messages.
+export const firstQueries = ({ role }) =>
+  role === 'staff' ? [inboxQuery({ needsReply: true })] : [];
 
 export default function Messages({ navigation, route }) {
   const { role } = useSession().user;
