@@ -1,9 +1,9 @@
 import path from 'node:path';
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pino from 'pino';
 import { openEmbedded } from './embedded/open.js';
 import { migrate } from './migrate.js';
 import { openPostgres } from './postgres.js';
+import { queryBuilderOn } from './query-builder.js';
 
 // The embedded database's lock files and temporary folder are its siblings, named `database.*`.
 export const embeddedFolder = dataFolder => path.join(dataFolder, 'database');
@@ -12,12 +12,6 @@ const openPool = ({ DATABASE_URL, DATA_DIR }, log) =>
   DATABASE_URL
     ? openPostgres(DATABASE_URL, log)
     : openEmbedded({ folder: embeddedFolder(DATA_DIR), log });
-
-const queryBuilderOn = pool =>
-  new Kysely({
-    dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });
 
 // Runs its queries in whatever transaction the connection is in.
 export const queryBuilderWithin = ({ query }) =>
