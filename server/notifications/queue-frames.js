@@ -1,6 +1,6 @@
 // Sends `queue.updated` frames. Each server reads a changed queue for its own sockets.
 import { HOUR, MINUTE } from '../../rules/calendar.js';
-import { queueAtClinic, readDay } from '../queue/view.js';
+import { dayKeyOf, queueAtClinic, readDay } from '../queue/view.js';
 import { toDesk, toUser } from '../realtime/audiences.js';
 
 // The forecast of a later visit hardly moves, so its family is sent only lateness.
@@ -113,8 +113,7 @@ export function createQueuePusher(context) {
   }
 
   function pushQueue(doctor, guardianIds) {
-    // Sites in different zones can be on different days.
-    const key = `${doctor.id} ${doctor.timezone}`;
+    const key = dayKeyOf(doctor);
     if (!streams.has(key)) streams.set(key, {});
     const stream = streams.get(key);
     if (!stream.pending) {

@@ -1,6 +1,6 @@
 import { idParams } from '../../rules/schemas/common.js';
 import { numbersRange } from '../../rules/schemas/numbers.js';
-import { keepForecast, keepReplyTime } from './measure.js';
+import { keepForecasts, keepReplyTime } from './measure.js';
 import { readNumbers } from './numbers.js';
 import { numbersReply } from './replies.js';
 
@@ -19,5 +19,5 @@ const routes = [
 
 export const numbers = {
   routes,
-  listeners: { 'appointment.changed': keepForecast, 'message.sent': keepReplyTime },
+  listeners: { 'queue.settled': keepForecasts, 'message.sent': keepReplyTime },
 };

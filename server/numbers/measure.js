@@ -2,13 +2,13 @@
 // how long a question had waited when it was answered.
 import { sql } from 'kysely';
 import { waitsOf } from '../../rules/waits.js';
-import { loadDay } from '../queue/day.js';
 
 // A family that checks in again after a no-show is measured by its new forecast.
-async function storeForecast(trx, { id, doctorId, timezone }) {
+async function storeForecast(trx, { id }, days) {
   const now = Date.now();
-  const day = await loadDay(trx, { id: doctorId, timezone });
-  const { earliestAt = null, latestAt = null } = waitsOf(day, now).get(id)?.forecast ?? {};
+  // A visit just after midnight can be checked in before its day has begun.
+  const day = days.find(({ appointments }) => appointments.some(row => row.id === id));
+  const { earliestAt = null, latestAt = null } = (day && waitsOf(day, now).get(id).forecast) ?? {};
   const columns = { checkedInAt: new Date(now), earliestAt, latestAt };
   await trx
     .insertInto('checkInForecasts')
@@ -27,10 +27,12 @@ const undoesCheckIn = ({ action, before }) =>
   action === 'check_in_undone' ||
   (action === 'rescheduled' && (before.status !== 'booked' || Boolean(before.joinsAt)));
 
-export async function keepForecast(_context, trx, change) {
-  const { appointment } = change;
-  if (isCheckIn(change)) await storeForecast(trx, appointment);
-  if (undoesCheckIn(change)) {
+// `days` are the doctors' days of today as these changes have left them.
+export async function keepForecasts(_context, trx, { changes, days }) {
+  for (const { appointment } of changes.filter(isCheckIn)) {
+    await storeForecast(trx, appointment, days);
+  }
+  for (const { appointment } of changes.filter(undoesCheckIn)) {
     await trx.deleteFrom('checkInForecasts').where('appointmentId', '=', appointment.id).execute();
   }
 }

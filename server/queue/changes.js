@@ -34,9 +34,12 @@ export async function recordChange(trx, ...changes) {
     await audit(trx, change.actor, `appointment.${change.action}`, { childId, subjectId: id });
     await trx.publish('appointment.changed', change);
   }
+  // A new booking takes nobody's turn.
+  const movesTurns = changes.some(({ action }) => action !== 'booked');
+  const days = [];
   for (const { doctor, guardianIds } of queuesOf(changes)) {
-    // A new booking takes nobody's turn.
-    if (changes.some(({ action }) => action !== 'booked')) await updateTurns(trx, doctor);
+    if (movesTurns) days.push(await updateTurns(trx, doctor));
     await trx.publish('queue.changed', { doctor, guardianIds });
   }
+  if (movesTurns) await trx.publish('queue.settled', { changes, days });
 }

@@ -13,6 +13,7 @@ import { belongsToDay, hasStatus } from '../appointments/statuses.js';
 import { selectAppointments } from '../appointments/view.js';
 import { closuresBetween, timeOffBetween, weeklyBlocks } from '../clinics/hours.js';
 import { fromJsonRow, jsonRows } from '../database/json-rows.js';
+import { precompiled } from '../database/precompiled.js';
 
 // Names the queue that a visit is in: its doctor, at its site.
 export const doctorOf = ({ doctorId, clinicId, timezone }) => ({
@@ -41,19 +42,19 @@ export const selectExpected = (db, within) =>
     .where('a.startsAt', '<', new Date(Date.now() + within));
 
 // The visits of a doctor's day that someone may still act on.
-const selectVisitsOfDay = (db, doctorId, date) =>
+const selectVisitsOfDay = (db, doctorId, date, since) =>
   selectAppointments(db)
     .where('a.doctorId', '=', doctorId)
-    .where(belongsToDay(date, carriedOverSince(Date.now())))
+    .where(belongsToDay(date, since))
     .where(hasStatus([...OPEN_STATUSES, 'no_show']))
     .orderBy('a.startsAt')
     .orderBy('a.id');
 
 export const appointmentsOfDay = (db, doctorId, date) =>
-  selectVisitsOfDay(db, doctorId, date).execute();
+  selectVisitsOfDay(db, doctorId, date, carriedOverSince(Date.now())).execute();
 
-const scheduleColumns = (doctorId, date) => sql`
-  ${weeklyBlocks(doctorId, sql`weekday = ${weekdayOf(date)}`)} as blocks,
+const scheduleColumns = (doctorId, date, weekday = weekdayOf(date)) => sql`
+  ${weeklyBlocks(doctorId, sql`weekday = ${weekday}`)} as blocks,
   ${timeOffBetween(doctorId, date, date)} as time_off, ${closuresBetween(date, date)} as closures`;
 
 // A doctor's `schedule` and `periods` of a date.
@@ -74,12 +75,17 @@ const historyOf = doctorId =>
     from appointments a where doctor_id = ${doctorId} and ${hasStatus(['completed', 'no_show'])}
     order by starts_at desc limit ${sql.lit(RECENT_APPOINTMENTS)})`;
 
+const selectDay = precompiled(
+  (db, doctorId, date, weekday, since) => sql`
+    select ${jsonRows(selectVisitsOfDay(db, doctorId, date, since))} as visits,
+      ${jsonRows(historyOf(doctorId))} as history, ${scheduleColumns(doctorId, date, weekday)}`,
+);
+
 // Its `appointments` are rows of `selectAppointments`.
 export async function loadDay(db, { id, timezone }) {
-  const date = dateIn(timezone, Date.now());
-  const { rows } = await sql`
-    select ${jsonRows(selectVisitsOfDay(db, id, date))} as visits,
-      ${jsonRows(historyOf(id))} as history, ${scheduleColumns(id, date)}`.execute(db);
+  const now = Date.now();
+  const date = dateIn(timezone, now);
+  const rows = await selectDay(db, id, date, weekdayOf(date), carriedOverSince(now));
   const [{ visits, history, ...schedule }] = rows;
   const appointments = visits.map(fromJsonRow);
   return {

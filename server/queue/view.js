@@ -8,6 +8,7 @@ import { isInClinic } from '../../rules/visit-type.js';
 import { latenessOf } from '../../rules/whereabouts.js';
 import { queueAtDesk } from '../access/sites.js';
 import { appointmentView, selectAppointments } from '../appointments/view.js';
+import { batchedOn } from '../database/batching.js';
 import { loadDay } from './day.js';
 
 function withQueue({ online }, day, { id: doctorId, timezone }) {
@@ -45,9 +46,22 @@ function withQueue({ online }, day, { id: doctorId, timezone }) {
   return { ...day, queue };
 }
 
+// Sites in different zones can be on different days.
+export const dayKeyOf = ({ id, timezone }) => `${id} ${timezone}`;
+
+const readByKey = batchedOn(async (context, keys) => {
+  async function read(key) {
+    const [id, timezone] = key.split(' ');
+    const doctor = { id, timezone };
+    return [key, withQueue(context, await loadDay(context.db, doctor), doctor)];
+  }
+  return new Map(await Promise.all(keys.map(read)));
+});
+
 // Gives today's whole `queue`, with the day that it was made from. Not for use in a transaction.
-export const readDay = async (context, doctor) =>
-  withQueue(context, await loadDay(context.db, doctor), doctor);
+// Callers that ask at the same moment, like a change's reply and its frames, get the same object,
+// so none may change it.
+export const readDay = (context, doctor) => readByKey(context, dayKeyOf(doctor));
 
 // The queue of `readDay` as one clinic's desk has it.
 export const queueAtClinic = ({ queue, periods }, clinicId) => ({
@@ -71,8 +85,7 @@ export function viewsWithQueue(context, rows) {
   const now = Date.now();
   const days = new Map();
   function dayOf({ doctorId: id, timezone }) {
-    // Sites in different zones can be on different days.
-    const key = `${id} ${timezone}`;
+    const key = dayKeyOf({ id, timezone });
     if (!days.has(key)) days.set(key, readDay(context, { id, timezone }));
     return days.get(key);
   }
