@@ -78,6 +78,7 @@ const isDueBy = time => sql`sealed is not null and next_try_at <= ${time}
 // A range with gaps, and not a list: given a list, PostgreSQL sorts the whole backlog for each mail
 // instead of reading the index in order.
 function isOfKinds(kinds = Object.keys(PRIORITY)) {
+  if (kinds.length === 0) return sql`false`;
   const allowed = kinds.map(kind => PRIORITY[kind]);
   const lowest = Math.min(...allowed);
   const gaps = Object.values(PRIORITY).filter(one => one > lowest && !allowed.includes(one));
