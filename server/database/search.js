@@ -18,21 +18,25 @@ const wordsOf = query => searchKey(query).split(' ').filter(Boolean).slice(0, 6)
 const allOf = conditions =>
   conditions.length > 0 ? sql`(${sql.join(conditions, sql` and `)})` : sql`false`;
 
+// The search indexes hold each name without its spaces, and then with a space on both sides of each
+// word: "delacruz de la cruz ".
+const indexHolds = (name, text) =>
+  sql`(replace(${name}, ' ', '') || ' ' || ${name} || ' ') like ${`%${text}%`}`;
+
 // Matches a `searchName` column that holds every word of the query, in any order, with or without
 // the spaces inside a name such as De La Cruz.
 export function nameMatches(column, query) {
   const name = sql.ref(column);
-  const joinedHolds = text => sql`replace(${name}, ' ', '') like ${`%${text}%`}`;
 
   function holds(word, index, words) {
     // In some scripts one or two letters are a whole syllable.
     if (word.length >= SHORTEST_INDEXED || !isInLatinScript(query)) {
-      return sql`(${joinedHolds(word)}
+      return sql`(${indexHolds(name, word)}
         and (strpos(${name}, ${word}) > 0 or ${name} ~ ${wordPattern(word)}))`;
     }
     // Otherwise they start a word, or carry on the word that was typed before them.
-    const carriesOn = index > 0 ? joinedHolds(words[index - 1] + word) : sql`false`;
-    return sql`(${name} like ${`${word}%`} or ${name} like ${`% ${word}%`} or ${carriesOn})`;
+    const carriesOn = index > 0 ? indexHolds(name, words[index - 1] + word) : sql`false`;
+    return sql`(${indexHolds(name, ` ${word}`)} or ${carriesOn})`;
   }
   return allOf(wordsOf(query).map(holds));
 }
@@ -41,11 +45,9 @@ export function nameMatches(column, query) {
 // only so many rows asks for each, or a crowd of loose matches would hide the close one.
 export function nameMatchesByCloseness(column, query) {
   const [name, words] = [sql.ref(column), wordsOf(query)];
-  const inParts = nameMatches(column, query);
-  const isWhole = word => sql`strpos(' ' || ${name} || ' ', ${` ${word} `}) > 0`;
   return [
     sql`${name} in (${words.join(' ') || null}, ${words.toReversed().join(' ') || null})`,
-    allOf([inParts, ...words.map(isWhole)]),
-    inParts,
+    allOf(words.map(word => indexHolds(name, ` ${word} `))),
+    nameMatches(column, query),
   ];
 }

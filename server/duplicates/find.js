@@ -7,7 +7,7 @@ import { changeAccess } from '../access/gate.js';
 import { peopleAmong } from '../access/ways-in.js';
 import { selectChildren } from '../children/children.js';
 import { isRestorable } from '../guardians/misplaced-children.js';
-import { guardiansWith } from '../guardians/search.js';
+import { guardiansWith, selectGuardians } from '../guardians/search.js';
 import { readPhone } from '../users/phone.js';
 
 const MAX_PAIRS = 100;
@@ -82,10 +82,15 @@ export async function childrenLike(db, { fullName, dateOfBirth, guardianId }) {
 // The ids of the families with this address, phone number or name, in that order.
 export async function familiesLike({ db, settings }, { fullName, email, phone }) {
   const number = readPhone(phone, settings);
-  const wanted = { email, phone: number, secondPhone: number, searchName: searchKey(fullName) };
+  const byContact = Object.entries({ email, phone: number, secondPhone: number })
+    .filter(([, given]) => given)
+    .map(([column, value]) => guardiansWith(db, column, value));
+  const byName = selectGuardians(db)
+    .select('id')
+    .where('searchName', '=', searchKey(fullName) || null);
   const ids = [];
-  for (const [column, value] of Object.entries(wanted).filter(([, given]) => given)) {
-    const found = await guardiansWith(db, column, value).limit(MAX_MATCHES).execute();
+  for (const query of [...byContact, byName]) {
+    const found = await query.limit(MAX_MATCHES).execute();
     ids.push(...found.map(({ id }) => id));
   }
   return [...new Set(ids)].slice(0, MAX_MATCHES);

@@ -14,7 +14,7 @@ const LINE_DIGITS = 6;
 const containing = text => `%${text.replace(/[\\%_]/g, '\\$&')}%`;
 
 export const selectGuardians = db =>
-  db.selectFrom('users').where('role', '=', 'guardian').where('deletedAt', 'is', null);
+  db.selectFrom('users').where('role', '=', sql.lit('guardian')).where('deletedAt', 'is', null);
 
 // What a stored E.164 number holds of a whole or partial one: no dialling prefix, no punctuation.
 function phoneDigits(typed, region) {
