@@ -1,4 +1,5 @@
 // From a file's bytes to its sheets.
+import { isUtf8 } from 'node:buffer';
 import chardet from 'chardet';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
@@ -11,6 +12,7 @@ import { readWorkbook } from './workbook.js';
 export const MAX_HEADING_ROW = 20;
 
 const ZIP_SIGNATURE = Buffer.from([0x50, 0x4b, 3, 4]);
+const ESCAPE = 0x1b;
 
 export const tooManyRows = () =>
   new Refusal(
@@ -63,7 +65,8 @@ function withoutEmptyTail(text) {
 }
 
 function readDelimited(bytes) {
-  const encoding = chardet.detect(bytes);
+  // Guessing is slow. Of the other encodings, only those with escape codes pass as valid UTF-8.
+  const encoding = isUtf8(bytes) && !bytes.includes(ESCAPE) ? 'UTF-8' : chardet.detect(bytes);
   if (!iconv.encodingExists(encoding)) throw unreadable();
   const text = withoutEmptyTail(iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n'));
   if (!isPlainText(text)) throw otherKind();
