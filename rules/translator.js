@@ -41,6 +41,7 @@ export function createTranslator() {
     if (!isMessage(message)) return message;
     const lng = language ?? SOURCE_LANGUAGE;
     if (message.key === DATE_KEY) return wordDate(lng, message.values);
+    if (lng === SOURCE_LANGUAGE && Object.keys(message.values).length === 0) return message.key;
     const { defaultValue_one, context, ...values } = message.values;
     const replace = {};
     for (const name in values) replace[name] = prepareValue(lng, values[name]);

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { isOver, OPEN_STATUSES } from '../../rules/appointment-status.js';
 import {
   bookingWindow,
   DAYS_AHEAD,
@@ -19,10 +20,11 @@ import {
 } from '../../rules/slots.js';
 import { msg } from '../../rules/text.js';
 import { mayBookOverLimit, usesAnySlot } from '../access/sites.js';
-import { upcomingCondition } from '../appointments/upcoming.js';
+import { hasStatus } from '../appointments/statuses.js';
 import { sitesOf } from '../clinics/doctors.js';
 import { batchedOn } from '../database/batching.js';
 import { anyId, filterOnly } from '../database/planner-hints.js';
+import { precompiled } from '../database/precompiled.js';
 import { Refusal } from '../http/refusal.js';
 import { calendarKey, readCalendars } from '../schedule/calendars.js';
 
@@ -30,16 +32,20 @@ const notASlot = message => new Refusal('not_a_slot', message);
 
 const slotTaken = () => new Refusal('slot_taken', msg('Slot just taken. Choose another time.'));
 
+const selectOpenVisits = precompiled(
+  (_trx, childIds) => sql`
+    select a.id, a.child_id, a.status, a.date, a.starts_at, a.ends_at,
+      (select json_build_object('timezone', timezone) from clinics where id = a.clinic_id) as clinic
+    from appointments a
+    where a.child_id = ${anyId(childIds)} and ${filterOnly(hasStatus(OPEN_STATUSES))}`,
+);
+
 // Bookings that arrive together share one transaction. These two reads are cached for it, and each
 // booking adds its time to the cached result, so that the next one sees the time as taken.
 const calendarOf = batchedOn(readCalendars, { cache: true });
 const upcomingOf = batchedOn(
   async (trx, childIds) => {
-    const { rows } = await sql`
-      select a.id, a.child_id, a.starts_at, a.ends_at from appointments a
-      where a.child_id = ${anyId(childIds)} and ${filterOnly(await upcomingCondition(trx))}`.execute(
-      trx,
-    );
+    const rows = (await selectOpenVisits(trx, childIds)).filter(row => !isOver(row, Date.now()));
     return new Map(childIds.map(id => [id, rows.filter(row => row.childId === id)]));
   },
   { cache: true },

@@ -1,6 +1,6 @@
 // A booking that is sent again with the same `clientId`, after its reply was lost. The same request
 // gives the visits as they are now. A changed one is a correction, and the visits follow it.
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { dateIn, MINUTE } from '../../rules/calendar.js';
 import { formatDay, formatTime } from '../../rules/clinic-time.js';
 import { msg } from '../../rules/text.js';
@@ -19,7 +19,7 @@ const CORRECTION_MINUTES = 15;
 export function digestOfRequest({ doctorId, type, startsAt, purpose, visits }) {
   const reasons = visits.flatMap(({ reason, photoKeys }) => [reason, ...photoKeys]);
   const content = [doctorId, type, Date.parse(startsAt), purpose, ...reasons];
-  return createHash('sha256').update(JSON.stringify(content)).digest('base64url');
+  return hash('sha256', JSON.stringify(content), 'base64url');
 }
 
 // The visits that this person has booked under `clientId`.

@@ -29,7 +29,7 @@ export const selectDoctors = db =>
     .innerJoin('clinics', 'clinics.id', 'users.clinicId')
     .select(['users.id', 'fullName', 'specialty', 'consultTypes', 'active', 'clinicId', 'timezone'])
     .select(otherSites.as('otherSites'))
-    .where('role', '=', 'doctor')
+    .where('role', '=', sql.lit('doctor'))
     .where('deletedAt', 'is', null);
 
 function checkDoctor(doctor) {

@@ -1,4 +1,4 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 import { hostname } from 'node:os';
 import parseAddresses from 'nodemailer/lib/addressparser';
 import { Piscina } from 'piscina';
@@ -12,8 +12,7 @@ import { createSender, FOLDER_BATCH } from './sender.js';
 import { forgetOldAttempts, readServerState } from './server-state.js';
 
 // A retry keeps its Message-ID, so a mailbox can drop a copy whose first delivery went unconfirmed.
-const messageIdOf = sealed =>
-  `<${createHash('sha256').update(sealed).digest('hex').slice(0, 32)}@pediatric-telemedicine>`;
+const messageIdOf = sealed => `<${hash('sha256', sealed).slice(0, 32)}@pediatric-telemedicine>`;
 
 function startDelivery({ settings, onStop }, from) {
   const worker = new Piscina({
