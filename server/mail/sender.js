@@ -1,5 +1,4 @@
 // Empties the outbox in the background, so that no request waits for the mail server.
-import { batched } from '../database/batching.js';
 import { CONNECTIONS, kindsAllowed, PRIORITY } from './allowance.js';
 import {
   describeFailure,
@@ -32,23 +31,32 @@ const RENEW_EVERY_MS = 5000;
 // A shutdown must end within 30 seconds, so it cannot wait out a slow mail server.
 const STOP_PATIENCE_MS = 25_000;
 
-// Gives `await send(mail)`, which gives the error of a delivery that failed.
+// Gives `await send(mails)`, which gives for each the error of its delivery, if that failed.
 function createSend({ db, transaction, log }, deliver) {
-  const markSent = batched(keys => markAllSent(db, keys));
-  const markSentAndReport = batched(keys =>
-    transaction(async trx => {
-      await trx.publish('mail.sent', { keys });
-      await markAllSent(trx, keys);
-    }),
-  );
-  return async ({ key, tries, message: { reportsSent, ...message } }) => {
+  async function failureOf({ tries, message: { reportsSent, ...message } }) {
     try {
       await deliver(message);
     } catch (error) {
       log.warn({ err: error, smtpCode: error.responseCode, tries }, 'mail not sent');
       return error;
     }
-    await (reportsSent ? markSentAndReport : markSent)(key);
+  }
+
+  function markSent(mails) {
+    const keys = mails.map(({ key }) => key);
+    const reported = mails.filter(({ message }) => message.reportsSent).map(({ key }) => key);
+    if (reported.length === 0) return markAllSent(db, keys);
+    return transaction(async trx => {
+      await trx.publish('mail.sent', { keys: reported });
+      await markAllSent(trx, keys);
+    });
+  }
+
+  return async mails => {
+    const errors = await Promise.all(mails.map(failureOf));
+    const sent = mails.filter((_, index) => !errors[index]);
+    if (sent.length > 0) await markSent(sent);
+    return errors;
   };
 }
 
@@ -70,14 +78,13 @@ async function prepare(db, log, open, mail) {
 
 // A lane is a function that sends the next mail, and gives whether there was any.
 function folderLanes({ db, log }, send, open) {
-  async function write(claimed) {
-    const mail = await prepare(db, log, open, claimed);
-    if (mail && (await send(mail))) await tryLater(db, mail);
-  }
   async function writeNext() {
-    const mails = await claimDueMails(db, { limit: FOLDER_BATCH });
-    await Promise.all(mails.map(write));
-    return mails.length > 0;
+    const claimed = await claimDueMails(db, { limit: FOLDER_BATCH });
+    const prepared = await Promise.all(claimed.map(mail => prepare(db, log, open, mail)));
+    const mails = prepared.filter(Boolean);
+    const errors = await send(mails);
+    for (const mail of mails.filter((_, index) => errors[index])) await tryLater(db, mail);
+    return claimed.length > 0;
   }
   return [writeNext];
 }
@@ -120,7 +127,7 @@ function serverLanes({ db, log, settings, transaction }, send, open) {
       Promise.allSettled([renewClaim(db, mail), updateAttempt(db, mail.attemptId, 'open')]);
     let renewal;
     const timer = setInterval(() => (renewal = renew()), RENEW_EVERY_MS);
-    const error = await send(mail).finally(() => clearInterval(timer));
+    const [error] = await send([mail]).finally(() => clearInterval(timer));
     await renewal;
     if (error) return transaction(trx => settleFailure(trx, mail, error));
     await updateAttempt(db, mail.attemptId, 'accepted');
