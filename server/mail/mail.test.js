@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
-import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
+import { mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, test } from 'node:test';
@@ -12,6 +12,7 @@ import { mailOnly } from '../notifications/mailing.js';
 import { startMailbox } from '../testing/mailbox.js';
 import { startPractice } from '../testing/practice.js';
 import { mail as mailSubject } from './index.js';
+import { hasDueMail, sentAmong } from './outbox.js';
 import { createTransport } from './transport.js';
 
 const refusals = {
@@ -181,4 +182,28 @@ test('with a mail folder, each mail is an .eml file', async t => {
   const { subject, to } = await simpleParser(await readFile(path.join(MAIL_DIR, name)));
   assert.deepEqual([path.extname(name), others], ['.eml', []]);
   assert.deepEqual([subject, to.text], ['Hello', 'pat@example.org']);
+});
+
+test('a mail folder takes every waiting mail once, also after a write failed', async t => {
+  const parent = await mkdtemp(path.join(tmpdir(), 'pediatric-mail-'));
+  const MAIL_DIR = path.join(parent, 'mail');
+  await writeFile(MAIL_DIR, 'A file is in the way.');
+  const { context, stop } = await startPractice({ variables: { MAIL_DIR } });
+  t.after(() => stop().then(() => rm(parent, { recursive: true })));
+  const { db, mail, transaction } = context;
+  const keys = ['a', 'b', 'c', 'd', 'e', 'f'];
+  const message = { to: 'pat@example.org', subject: 'Hello', text: 'Hi' };
+  await transaction(trx => Promise.all(keys.map(key => mail.queue(trx, { key, ...message }))));
+  await mail.sendDue();
+  assert.deepEqual(await sentAmong(db, keys), []);
+
+  await rm(MAIL_DIR);
+  await db
+    .updateTable('mails')
+    .set({ nextTryAt: new Date(0) })
+    .execute();
+  assert.equal(await hasDueMail(db, { kinds: [] }), false);
+  await mail.sendDue();
+  assert.deepEqual((await sentAmong(db, keys)).sort(), keys);
+  assert.equal((await readdir(MAIL_DIR)).length, keys.length);
 });
