@@ -1,4 +1,5 @@
 import { tzOffset } from '@date-fns/tz/tzOffset';
+import { memoized } from './memoized.js';
 
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
@@ -8,19 +9,13 @@ export const utcDate = instant => new Date(instant).toISOString().slice(0, 10);
 
 // Asking Intl is slow, and clocks change only on a quarter hour.
 const QUARTER_HOUR = 15 * MINUTE;
-const MAX_KNOWN_OFFSETS = 10_000;
-const knownOffsets = new Map();
+const offsetsOf = memoized(timezone =>
+  memoized(quarter => tzOffset(timezone, new Date(quarter * QUARTER_HOUR)) * MINUTE),
+);
 
 // How far a zone's clocks are ahead of UTC at an instant, in milliseconds.
-export function offsetAt(timezone, instant) {
-  const moment = new Date(instant);
-  const key = `${timezone} ${Math.floor(moment / QUARTER_HOUR)}`;
-  if (!knownOffsets.has(key)) {
-    if (knownOffsets.size >= MAX_KNOWN_OFFSETS) knownOffsets.clear();
-    knownOffsets.set(key, tzOffset(timezone, moment) * MINUTE);
-  }
-  return knownOffsets.get(key);
-}
+export const offsetAt = (timezone, instant) =>
+  offsetsOf(timezone)(Math.floor(new Date(instant) / QUARTER_HOUR));
 
 // The calendar date, as YYYY-MM-DD, that a zone's clocks show at an instant.
 export const dateIn = (timezone, instant) =>
