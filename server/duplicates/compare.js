@@ -80,14 +80,18 @@ async function compareBatch(trx, ids) {
   await savePairs(trx, 'families', await pairsOfFamilies(trx, ids));
 }
 
-// In the order of birth, so that a batch has few dates to look through.
+// In the order of birth, so that a batch has few dates to look through. The ids come as one value,
+// because reading a large import's as rows would hold up other requests.
 async function compareChangedEntries(context, signal) {
   const { rows } = await sql`
-    select id from uncompared_entries entry group by id
-    order by (select date_of_birth from children where id = entry.id)`.execute(context.db);
-  for (let start = 0; start < rows.length && !signal.aborted; start += BATCH) {
-    const ids = rows.slice(start, start + BATCH).map(({ id }) => id);
-    await context.transaction(trx => compareBatch(trx, ids));
+    select to_json(array(
+      select id from uncompared_entries entry group by id
+      order by (select date_of_birth from children where id = entry.id))) as ids`.execute(
+    context.db,
+  );
+  const [{ ids }] = rows;
+  for (let start = 0; start < ids.length && !signal.aborted; start += BATCH) {
+    await context.transaction(trx => compareBatch(trx, ids.slice(start, start + BATCH)));
   }
 }
 

@@ -56,7 +56,8 @@ export async function importFamilies(context, { actor, query, request, response 
       throw cutOff(refusalFor(error, log, routePatternOf(request)), rows, totalRows);
     });
 
-  for (const [index, chunk] of chunks.entries()) {
+  for (const [index, blob] of chunks.entries()) {
+    const chunk = await blob.text();
     const plan = await (query.dryRun
       ? planImport(db, JSON.parse(chunk), run)
       : save(chunk, index + 1));

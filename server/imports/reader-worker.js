@@ -19,10 +19,13 @@ const task =
 
 export const columns = task(readColumns);
 
-// Each chunk travels as JSON, so that the main thread unpacks one at a time.
+// Each chunk is a Blob of JSON, which passes between threads without being copied. The main thread
+// unpacks one at a time.
 export const families = task((bytes, options) => {
   const { families: all, ...rest } = readFamilies(bytes, options);
   const chunks = [];
-  while (all.length > 0) chunks.push(JSON.stringify(all.splice(0, FAMILIES_PER_CHUNK)));
+  while (all.length > 0) {
+    chunks.push(new Blob([JSON.stringify(all.splice(0, FAMILIES_PER_CHUNK))]));
+  }
   return { chunks, ...rest };
 });
