@@ -1,4 +1,5 @@
-// Reads what the register holds about some of a file's families, in a few queries.
+// Reads what the register holds about some of a file's families, in a few queries. Each is planned
+// afresh: a plan from before the import, when a table was empty, would read all of it for every row.
 import { sql } from 'kysely';
 import { chartKey } from '../../rules/likeness.js';
 import { searchKey } from '../../rules/search-key.js';
@@ -6,6 +7,7 @@ import { usesApp } from '../access/families.js';
 import { guardianIdsOf, registeredChildIdsOf } from '../access/guardians.js';
 import { protectedAmong } from '../access/ways-in.js';
 import { hasChartNumber } from '../children/chart-numbers.js';
+import { skipPlanCache } from '../database/planner-hints.js';
 import { isPlaceholderEmail } from './contacts.js';
 import { oldFingerprintOf } from './fingerprints.js';
 import { childKey, contactsOf, createIndex, nameKey } from './identity.js';
@@ -21,9 +23,8 @@ async function importedRows(db, fingerprints) {
   if (fingerprints.length === 0) return [];
   const { rows } = await sql`
     select known.* from unnest(${fingerprints}::text[]) wanted (fingerprint),
-    lateral (select * from imported_rows where fingerprint = wanted.fingerprint offset 0) known`.execute(
-    db,
-  );
+    lateral (select * from imported_rows where fingerprint = wanted.fingerprint offset 0) known
+    ${skipPlanCache}`.execute(db);
   return rows;
 }
 
@@ -42,7 +43,7 @@ async function idsOfChildrenLike(db, children, knownIds, { importId }) {
     union all select id, merged_into from children
     where ${hasChartNumber(...children.flatMap(child => child.chartNumber ?? []))}
     union all select id, (select merged_into from children where id = known.id)
-    from unnest(${knownIds}::uuid[]) known (id)`.execute(db);
+    from unnest(${knownIds}::uuid[]) known (id) ${skipPlanCache}`.execute(db);
   return [...new Set(rows.flatMap(({ id, mergedInto }) => [id, mergedInto ?? id]))].sort();
 }
 
@@ -73,7 +74,7 @@ async function readChildren(db, ids, { lock }) {
         (select coalesce(json_agg(json_build_object('item', item, 'change', change, 'at', at)), '[]')
           from list_changes where child_id = children.id and list = 'allergies'
             and author_role <> 'staff') as allergy_history
-      from children where id = wanted.id offset 0) child`.execute(db);
+      from children where id = wanted.id offset 0) child ${skipPlanCache}`.execute(db);
   return rows.map(child => ({
     ...child,
     key: childKey(child),
@@ -109,7 +110,7 @@ async function readGuardians(db, ids, listed) {
             'dateOfBirth', date_of_birth, 'isFromOldImport', ${cameFromOldImport})), '[]')
           from children where id = any(${registeredChildIdsOf(sql.ref('users.id'))})
             and deleted_at is null) as children
-      from users where id = wanted.id offset 0) guardian`.execute(db);
+      from users where id = wanted.id offset 0) guardian ${skipPlanCache}`.execute(db);
   return rows.map(asGuardian);
 }
 
