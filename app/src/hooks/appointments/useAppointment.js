@@ -16,12 +16,13 @@ function newestListedCopy(queryClient, id) {
     .sort((one, other) => other.updatedAt - one.updatedAt)[0];
 }
 
-export function useAppointment(id) {
+export function useAppointment(id, options) {
   const queryClient = useQueryClient();
   return useQuery({
     queryKey: queryKeys.appointments.detail(id),
     queryFn: () => fetchAppointment(id),
     initialData: () => newestListedCopy(queryClient, id)?.appointment,
     initialDataUpdatedAt: () => newestListedCopy(queryClient, id)?.updatedAt,
+    ...options,
   });
 }

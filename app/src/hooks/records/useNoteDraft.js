@@ -1,4 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useSession } from '../../context/SessionContext';
 import {
@@ -34,7 +35,7 @@ export function useNoteDrafts() {
   const [drafts, setDrafts] = useState([]);
   useFocusEffect(
     useCallback(() => {
-      readNoteDrafts(store).then(setDrafts);
+      readNoteDrafts(store).then(read => setDrafts(shown => replaceEqualDeep(shown, read)));
     }, [store]),
   );
   return drafts;

@@ -1,10 +1,11 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import {
   keepPreviousData,
   useInfiniteQuery,
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import { recordChanges } from '../../../../rules/schemas/records.js';
 import { isGone } from '../../services/lostReply';
 import { queryKeys } from '../../services/queryKeys';
@@ -74,12 +75,14 @@ export const patientsQuery = q =>
   });
 
 export function usePatients(typed) {
-  return useInfiniteQuery({
+  const query = useInfiniteQuery({
     ...patientsQuery(useDebounced(typed.trim())),
     placeholderData: keepPreviousData,
-    // The tab stays mounted, and a new booking may have added a patient since it was last in view.
-    subscribed: useIsFocused(),
   });
+  // The tab stays mounted, and a new booking may have added a patient since it was last in view.
+  const { refetch } = query;
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+  return query;
 }
 
 export function useDiagnoses(typed) {

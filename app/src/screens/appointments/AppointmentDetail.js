@@ -70,7 +70,7 @@ export default function AppointmentDetail({ route, navigation }) {
   const { appointmentId, justBooked } = route.params;
   const { role } = useSession().user;
   const now = useNow();
-  const query = useAppointment(appointmentId);
+  const query = useAppointment(appointmentId, { refetchOnMount: !justBooked });
   const shown = usableData(query);
   const visits = useTrip(shown, now);
   const isFamily = role === 'guardian';
