@@ -1,8 +1,8 @@
 // Hashes by which a row is known again after its child or parent was corrected, merged or removed.
-import { hash } from 'node:crypto';
+import { createHash } from 'node:crypto';
 import { contactsOf, nameKey } from './identity.js';
 
-const hashOf = (...parts) => hash('sha256', parts.join('|'), 'base64url');
+const hashOf = (...parts) => createHash('sha256').update(parts.join('|')).digest('base64url');
 
 // Adds to each of a file's children, who are in the order of their rows:
 // - `fingerprints`, one for each guardian;

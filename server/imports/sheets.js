@@ -1,5 +1,4 @@
 // From a file's bytes to its sheets.
-import { isUtf8 } from 'node:buffer';
 import chardet from 'chardet';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
@@ -12,7 +11,6 @@ import { readWorkbook } from './workbook.js';
 export const MAX_HEADING_ROW = 20;
 
 const ZIP_SIGNATURE = Buffer.from([0x50, 0x4b, 3, 4]);
-const ESCAPE = 0x1b;
 
 export const tooManyRows = () =>
   new Refusal(
@@ -65,8 +63,7 @@ function withoutEmptyTail(text) {
 }
 
 function readDelimited(bytes) {
-  // Guessing is slow. Of the other encodings, only those with escape codes pass as valid UTF-8.
-  const encoding = isUtf8(bytes) && !bytes.includes(ESCAPE) ? 'UTF-8' : chardet.detect(bytes);
+  const encoding = chardet.detect(bytes);
   if (!iconv.encodingExists(encoding)) throw unreadable();
   const text = withoutEmptyTail(iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n'));
   if (!isPlainText(text)) throw otherKind();
