@@ -42,7 +42,7 @@ for (const isDead of [false, true]) {
   });
 }
 
-test("a doctor's Schedule and Patients have their content before they are first opened", async ({
+test("a doctor's other tabs have their content before they are first opened", async ({
   practice,
   openAs,
 }) => {
@@ -50,7 +50,9 @@ test("a doctor's Schedule and Patients have their content before they are first 
   await bookedFamily(practice, doctor, 20, { name: 'Ada Brook' });
   const fetched = [];
   const before = page =>
-    fetched.push(...[/availability/, /patients/].map(url => page.waitForResponse(url)));
+    fetched.push(
+      ...[/availability/, /patients/, /needsReply/].map(url => page.waitForResponse(url)),
+    );
   const page = await openAs(doctor, { before });
   await Promise.all(fetched);
   await page.route('**', route => route.request().resourceType() === 'xhr' || route.continue());
@@ -59,9 +61,13 @@ test("a doctor's Schedule and Patients have their content before they are first 
   await expect(page.getByRole('heading', { name: 'Weekly hours' })).toBeVisible();
   await tab(page, 'Patients').click();
   await expect(button(page, /Ada Brook.*Guardian/)).toBeVisible();
-  // Listing conversations is recorded as having seen them, so that waits for the tab.
+  // Listing a colleague's conversations is recorded as having seen them, so that waits for the tab.
   const asked = await page.evaluate(() => performance.getEntries().map(({ name }) => name));
-  expect(asked.filter(url => url.includes('/conversations?'))).toEqual([]);
+  expect(asked.filter(url => url.includes('/conversations?'))).toEqual([
+    expect.stringContaining('own=true'),
+  ]);
+  await tab(page, 'Messages').click();
+  await expect(page.getByText('Nothing needs a reply.')).toBeVisible();
 });
 
 test('a visit that is opened again shows the place that it has now', async ({

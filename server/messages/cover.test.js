@@ -56,6 +56,13 @@ test("a cover's lists merge both inboxes, and the family sees that its thread wa
     await write(made.family, made.thread, 'Hello');
     practice.clock.advance(MINUTE);
   }
+  const openingsPath = `/children/${family.child.id}/chart-openings`;
+  const ownOnly = await itemsAt(cover, '/conversations?needsReply=true&own=true');
+  assert.deepEqual(
+    [ownOnly.map(({ id }) => id), await itemsAt(family, openingsPath)],
+    [[own.thread.id], []],
+  );
+
   const inOrder = [thread.id, own.thread.id, later.thread.id];
   for (const [filter, expected] of [
     ['needsReply=true', inOrder],
@@ -70,7 +77,7 @@ test("a cover's lists merge both inboxes, and the family sees that its thread wa
   }
   assert.deepEqual(await cover.ok.get('/conversations/needs-reply'), { total: 3 });
 
-  const openings = await itemsAt(family, `/children/${family.child.id}/chart-openings`);
+  const openings = await itemsAt(family, openingsPath);
   assert.deepEqual(
     openings.map(opening => [opening.doctor.fullName, opening.coveredFor]),
     [['Dr. Lee', doctor.fullName]],

@@ -50,7 +50,7 @@ function readInbox(db, actor, inbox, order, { cursor, limit, q, ...filters }) {
 // that an index can sort it, and the results are merged here.
 export async function listConversations(db, actor, query) {
   const order = query.needsReply ? LONGEST_WAITING_FIRST : LATEST_FIRST;
-  const reader = await withCover(db, actor);
+  const reader = query.own ? actor : await withCover(db, actor);
   const inboxes = inboxesOf(reader).map(inbox => readInbox(db, actor, inbox, order, query));
   const rows = (await Promise.all(inboxes))
     .flat()

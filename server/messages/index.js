@@ -49,6 +49,7 @@ const routes = [
       ...searchQuery.shape,
       unread: z.stringbool().optional(),
       needsReply: z.stringbool().optional(),
+      own: z.stringbool().optional().describe('Leaves out those that you cover for a colleague.'),
     }),
     reply: pagedListOf(conversationReply),
     handle: ({ db }, { actor, query }) => listConversations(db, actor, query),

@@ -12,13 +12,17 @@ import { pagedQuery } from '../usePagedQuery';
 // A search's results stay on screen until the next one's have come, and are not saved.
 const AS_SEARCH = { placeholderData: keepPreviousData, gcTime: 0, meta: { persist: false } };
 
-export const inboxQuery = ({ unread = false, needsReply, q, enabled = true } = {}) =>
+const inboxQuery = ({ unread = false, needsReply, own, q, ...options }) =>
   pagedQuery({
-    queryKey: queryKeys.conversations.list({ unread, needsReply, q }),
-    fetchPage: cursor => fetchConversations({ cursor, unread, needsReply, q }),
-    enabled,
+    queryKey: queryKeys.conversations.list({ unread, needsReply, own, q }),
+    fetchPage: cursor => fetchConversations({ cursor, unread, needsReply, own, q }),
+    ...options,
     ...(q && AS_SEARCH),
   });
+
+// This is fetched before Messages is opened. So it leaves out the threads that a doctor only covers:
+// listing one tells its family that the doctor saw it.
+export const ownNeedsReplyQuery = inboxQuery({ needsReply: true, own: true });
 
 export const useInbox = filters => useInfiniteQuery(inboxQuery(filters));
 

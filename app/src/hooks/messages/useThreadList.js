@@ -1,12 +1,17 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { threadKey } from '../../../../rules/messages.js';
-import { useInbox, useRecipients } from './useInbox';
+import { ownNeedsReplyQuery, useInbox, useRecipients } from './useInbox';
 import { useMergedDrafts } from './useMergedDrafts';
 import { useDrafts, useUnsent } from './useUnsent';
 
 // The inbox merged with this device's drafts and unsent messages. Empty threads are left out, and
 // in the whole list those with unsent messages come first.
 export function useThreadList(filters) {
-  const inbox = useInbox(filters);
+  const fetchedAhead = useQueryClient().getQueryData(ownNeedsReplyQuery.queryKey);
+  const inbox = useInbox({
+    ...filters,
+    ...(filters.needsReply && { placeholderData: fetchedAhead }),
+  });
   const isFiltered = Object.values(filters).some(Boolean);
   const recipients = useRecipients().data ?? [];
   const entries = useUnsent();

@@ -3,7 +3,7 @@ import { Button, Screen } from '../../components/common';
 import { SideBySide } from '../../components/messages/SideBySide';
 import { ThreadList, viewIdsOf } from '../../components/messages/ThreadList';
 import { useSession } from '../../context/SessionContext';
-import { inboxQuery } from '../../hooks/messages/useInbox';
+import { ownNeedsReplyQuery } from '../../hooks/messages/useInbox';
 import { useOpenConversation } from '../../hooks/messages/useOpenConversation';
 import { useDeskWidth } from '../../hooks/useDeskWidth';
 import { useParamState } from '../../hooks/useParamState';
@@ -16,9 +16,7 @@ const SUBTITLES = {
   staff: msg('Shared by the front desk'),
 };
 
-// Not for a doctor: a family is shown that a covering doctor has listed its messages.
-export const firstQueries = ({ role }) =>
-  role === 'staff' ? [inboxQuery({ needsReply: true })] : [];
+export const firstQueries = ({ role }) => (role === 'guardian' ? [] : [ownNeedsReplyQuery]);
 
 export default function Messages({ navigation, route }) {
   const { role } = useSession().user;
