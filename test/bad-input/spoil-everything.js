@@ -30,12 +30,15 @@ export async function spoilEverything(t, database) {
   const statuses = [];
 
   for (let round = 0; round < ROUNDS; round += 1) {
+    const testRoute = route =>
+      t.test(nameOf(route), async () => {
+        statuses.push(...(await spoilRoute(practice, route, otherScene, round)));
+      });
+    // This one runs alone. While it requires an authenticator app, all staff are shut out.
+    const settings = routes.find(route => nameOf(route) === 'PATCH /admin/practice');
+    await testRoute(settings);
     await Promise.all([
-      ...routes.map(route =>
-        t.test(nameOf(route), async () => {
-          statuses.push(...(await spoilRoute(practice, route, otherScene, round)));
-        }),
-      ),
+      ...routes.filter(route => route !== settings).map(testRoute),
       ...frames.map(frame =>
         t.test(frame.type, () => spoilFrame(practice, frame, otherScene, round)),
       ),
