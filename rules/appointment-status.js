@@ -262,9 +262,7 @@ export function offeredOutcome(action, appointment, role, now) {
 
 // The outcomes of all actions that get a button, by action.
 export function actionsFor(appointment, role, now) {
-  const outcomes = STEPS.map(({ action }) => [
-    action,
-    offeredOutcome(action, appointment, role, now),
-  ]);
+  const actions = [...new Set(STEPS.map(step => step.action))];
+  const outcomes = actions.map(action => [action, offeredOutcome(action, appointment, role, now)]);
   return Object.fromEntries(outcomes.filter(([, outcome]) => outcome));
 }

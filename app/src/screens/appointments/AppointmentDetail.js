@@ -4,6 +4,7 @@ import {
   hasQueueCard,
   isOver,
   isToday,
+  offeredOutcome,
   OPEN_STATUSES,
 } from '../../../../rules/appointment-status.js';
 import { isCall } from '../../../../rules/visit-type.js';
@@ -47,7 +48,7 @@ const canChange = (appointment, now) =>
 
 function mainAction(appointment, visits, role, now, navigation) {
   const isOpen = OPEN_STATUSES.includes(appointment.status) && !isOver(appointment, now);
-  const action = MAIN_ACTIONS.find(name => name in actionsFor(appointment, role, now));
+  const action = MAIN_ACTIONS.find(name => offeredOutcome(name, appointment, role, now));
   if (role === 'doctor' && appointment.status === 'completed' && isToday(appointment, now)) {
     const openQueue = () => navigation.popTo('Tabs', { screen: 'Queue' });
     return <Button label={t('Next patient')} icon="arrow-forward" onPress={openQueue} />;
