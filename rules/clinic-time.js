@@ -1,6 +1,6 @@
 // Times and days as messages. A visit at the clinic is told by the clinic's clock, and a call by the
 // reader's own. The app's utils/dates gives the same in words.
-import { dateIn, daysBetween, MINUTE, offsetAt } from './calendar.js';
+import { dateIn, daysBetween, MINUTE, offsetAt, utcDate } from './calendar.js';
 import { dateMessage } from './date-styles.js';
 import { msg } from './text.js';
 import { isInClinic } from './visit-type.js';
@@ -42,7 +42,7 @@ export const formatWeekday = (weekday, style = 'weekday') =>
   dateMessage(Date.UTC(2027, 0, 3 + weekday), style);
 
 // The date that this device shows at an instant, as YYYY-MM-DD.
-export const ownDate = instant => new Date(wallClockAt(instant)).toISOString().slice(0, 10);
+export const ownDate = instant => utcDate(wallClockAt(instant));
 
 // The reader's own date at an instant, for what belongs to no clinic.
 export const formatLocalDate = instant => formatDate(ownDate(instant));

@@ -1,9 +1,8 @@
 import { sql } from 'kysely';
 import { addDays, DAY, daysBetween, offsetAt } from '../../rules/calendar.js';
 import { instantAt } from '../../rules/hours.js';
-import { msg } from '../../rules/text.js';
 import { checkRunsClinic } from '../access/sites.js';
-import { notFound } from '../http/refusal.js';
+import { requireClinic } from '../schedule/closures.js';
 
 const NO_CASES = {
   visits: 0,
@@ -77,11 +76,7 @@ function figuresOf(rows) {
 }
 
 export async function readNumbers(db, actor, clinicId, range) {
-  const clinic = await db
-    .selectFrom('clinics')
-    .select(['id', 'timezone'])
-    .where('id', '=', clinicId)
-    .executeTakeFirstOrThrow(() => notFound(msg('This clinic could not be found.')));
+  const clinic = await requireClinic(db, clinicId);
   checkRunsClinic(actor, clinic);
 
   const rows = [
